@@ -1,0 +1,34 @@
+/** Exact arithmetic. Amounts and quantities are decimal strings everywhere, never floats. */
+import createBig from "big.js";
+
+/** Decimal places that a quotient keeps, such as a unit cost or a share of a batch. */
+export const FINE_PLACES = 12;
+
+export const Big = createBig();
+Big.DP = FINE_PLACES;
+Big.RM = Big.roundHalfUp;
+
+/** The one spelling of a number: no exponent and no trailing zeros. */
+export const decimal = (value) => Big(value).toFixed();
+
+export const add = (a, b) => Big(a).plus(b).toFixed();
+export const subtract = (a, b) => Big(a).minus(b).toFixed();
+export const multiply = (a, b) => Big(a).times(b).toFixed();
+export const divide = (a, b) => Big(a).div(b).toFixed();
+export const negate = (value) => Big(value).neg().toFixed();
+export const sum = (values) => values.reduce((total, next) => total.plus(next), Big(0)).toFixed();
+
+/** Rounds half up. */
+export const round = (value, places) => Big(value).round(places).toFixed();
+export const roundUp = (value, places = 0) => Big(value).round(places, Big.roundUp).toFixed();
+
+export const compare = (a, b) => Big(a).cmp(b);
+export const isZero = (value) => compare(value, 0) === 0;
+export const isPositive = (value) => compare(value, 0) > 0;
+export const isNegative = (value) => compare(value, 0) < 0;
+export const min = (a, b) => decimal(compare(a, b) <= 0 ? a : b);
+export const max = (a, b) => decimal(compare(a, b) >= 0 ? a : b);
+
+/** `part` as a percentage of `whole`, to one decimal, or null when there is no whole. */
+export const percentOf = (part, whole) =>
+	isZero(whole) ? null : round(divide(multiply(part, 100), whole), 1);
