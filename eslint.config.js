@@ -1,0 +1,140 @@
+// Expo's lint rules, plus the one-way imports, the Hermes bans and the single home for colours.
+import { builtinModules } from "node:module";
+import expoConfig from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+
+const within = (...folders) => folders.map((folder) => `${folder}/**/*.{js,jsx}`);
+
+const APP_FOLDERS = ["app", "components", "hooks", "src", "services", "constants", "utils"];
+const APP = ["index.js", ...within(...APP_FOLDERS)];
+const TESTS = within("**/tests");
+
+/** Files in `target` may not import from `from`. */
+const zone = (target, from, message, except) => ({ target, from, message, except });
+
+const ZONES = [
+	zone(
+		["index.js", ...APP_FOLDERS, "core", "server"],
+		["dev", "e2e", "bench", "app/tests", "core/tests", "server/tests", "services/tests"],
+		"Nothing shipped imports dev or test code.",
+	),
+	zone("core", [...APP_FOLDERS, "server"], "core/ depends on nothing else of ours."),
+	zone("server", APP_FOLDERS, "The server shares only core/ with the app."),
+	zone(["index.js", ...APP_FOLDERS], "server", "The app shares only core/ with the server."),
+	zone(
+		["constants", "utils", "src/styles", "src/config"],
+		["app", "components", "hooks", "src/stores", "services"],
+		"Constants, formatting, styles and config sit below the services.",
+	),
+	zone("services", ["app", "components", "hooks", "src/stores"], "Services sit below the stores."),
+	zone("src/stores", ["app", "components", "hooks"], "Stores sit below the hooks."),
+	zone("hooks", ["app", "components"], "Hooks sit below the components."),
+	zone("components", "app", "Components sit below the navigators."),
+	zone("components/!(screens)/**", "components/screens", "Only the navigators mount screens."),
+	zone("components/ui", "components", "Primitives know no business.", ["ui"]),
+	zone("components/ui", "core", "Primitives know no business.", ["decimal.js"]),
+	zone("components/ui", "services", "Primitives know no business.", ["device"]),
+];
+
+const REACT = "^(react|zustand|@react-navigation/|@tanstack/)";
+const NATIVE = "^(expo|@expo|@react-native)";
+const NODE = `^(node:|(${builtinModules.join("|")})$)`;
+const DATABASE = "^(pg($|[-/])|node-pg-migrate)";
+
+const NO_NODE = { regex: NODE, message: "Phones have no Node modules." };
+const NO_ASYNC_STORAGE = {
+	regex: "^@react-native-async-storage/",
+	message: "Go through services/storage.js.",
+};
+const NO_BUSINESS_STATE = {
+	regex: "/(hooks|stores)/(?!use(Theme|Layout|Services|Toast|Dialog|Appearance))",
+	message: "Primitives use only the theme, layout, services, toasts, dialogs and appearance.",
+};
+
+const banImports = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
+
+const HERMES_SYNTAX = [
+	{
+		selector: "Property[key.name='notation'][value.value='compact']",
+		message: "Hermes on iOS has no compact notation.",
+	},
+	{ selector: "Property[key.name='signDisplay']", message: "Hermes on iOS has no signDisplay." },
+	{
+		selector: "NewExpression[callee.name='TextDecoder'] > .arguments:first-child[value!='utf-8']",
+		message: "Hermes decodes only UTF-8.",
+	},
+];
+
+const HERMES_PROPERTIES = [
+	{ property: "toSorted" },
+	{ property: "formatToParts" },
+	{ object: "Object", property: "groupBy" },
+	{ object: "Map", property: "groupBy" },
+	{ object: "Array", property: "fromAsync" },
+	...["DisplayNames", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter"].map(
+		(property) => ({ object: "Intl", property }),
+	),
+	{ object: "Intl", property: "supportedValuesOf" },
+].map((ban) => ({ ...ban, message: "Hermes lacks it on at least one platform." }));
+
+const COLOUR = "/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|\\b(rgb|hsl)a?\\(/i";
+const COLOUR_SYNTAX = [
+	`Literal[value=${COLOUR}]`,
+	`TemplateElement[value.raw=${COLOUR}]`,
+	":matches(Property[key.name=/color$/i], JSXAttribute[name.name=/color$|^fill$|^stroke$/i]) > Literal[value=/^(white|black|gr[ae]y|red|green|blue|orange|yellow)$/]",
+].map((selector) => ({ selector, message: "Take colours from the theme in src/styles." }));
+
+export default defineConfig([
+	globalIgnores(["**/.*/", "**/dist/", "ios/", "android/", "test-results/", "playwright-report/"]),
+	expoConfig,
+	{
+		languageOptions: { ecmaVersion: "latest", parserOptions: { ecmaVersion: "latest" } },
+		// Parsing the libraries to check their exports would take most of the run.
+		settings: { "import/ignore": ["node_modules"] },
+		rules: {
+			"no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+			"import/no-cycle": ["error", { ignoreExternal: true }],
+		},
+	},
+	{
+		files: ["*.config.js", "**/*.cjs", ...within("server", "dev", "e2e", "bench"), ...TESTS],
+		languageOptions: { globals: globals.node },
+		// These two guard Metro's inlining of settings, which Node doesn't need.
+		rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
+	},
+	{ files: within("app/tests"), languageOptions: { globals: globals.jest } },
+	// Playwright's fixtures call a `use` that is not React's.
+	{ files: within("e2e"), rules: { "react-hooks/rules-of-hooks": "off" } },
+	{
+		files: [...APP, ...within("core", "server")],
+		ignores: TESTS,
+		rules: {
+			"import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: ZONES }],
+		},
+	},
+	{
+		files: [...APP, ...within("core")],
+		ignores: TESTS,
+		rules: {
+			...banImports(NO_NODE, NO_ASYNC_STORAGE),
+			"no-restricted-globals": ["error", { name: "crypto", message: "Hermes has no crypto." }],
+			"no-restricted-properties": ["error", ...HERMES_PROPERTIES],
+			"no-restricted-syntax": ["error", ...HERMES_SYNTAX, ...COLOUR_SYNTAX],
+		},
+	},
+	{ files: within("src/styles"), rules: { "no-restricted-syntax": ["error", ...HERMES_SYNTAX] } },
+	{ files: ["services/storage.js"], rules: banImports(NO_NODE) },
+	{
+		files: within("components/ui"),
+		rules: banImports(NO_NODE, NO_ASYNC_STORAGE, NO_BUSINESS_STATE),
+	},
+	{
+		files: within("core", "services/sync"),
+		ignores: TESTS,
+		rules: banImports({
+			regex: [REACT, NATIVE, NODE, DATABASE].join("|"),
+			message: "This code runs on phones and in Node: no React, Expo, Node or database module.",
+		}),
+	},
+]);

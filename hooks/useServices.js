@@ -1,0 +1,8 @@
+// The services that the entry point handed to <App>.
+import { createContext, useContext } from "react";
+
+export const ServicesContext = createContext(null);
+
+export function useServices() {
+	return useContext(ServicesContext);
+}
