@@ -1,0 +1,56 @@
+// Awning's identity, icons and permissions on iOS and Android.
+const path = require("node:path");
+const { version } = require("./package.json");
+
+const NIGHT = "#0C0F17";
+const IDENTIFIER = "app.awning.stall";
+
+// Whole paths, because dev/ builds on this config from its own folder.
+const image = (name) => path.join(__dirname, "assets/images", name);
+
+module.exports = {
+	name: "Awning",
+	slug: "awning",
+	scheme: "awning",
+	version,
+	platforms: ["ios", "android"],
+	orientation: "default",
+	userInterfaceStyle: "automatic",
+	backgroundColor: NIGHT,
+	icon: image("icon.png"),
+	ios: {
+		bundleIdentifier: IDENTIFIER,
+		buildNumber: "1",
+		supportsTablet: true,
+		config: { usesNonExemptEncryption: false },
+	},
+	android: {
+		package: IDENTIFIER,
+		versionCode: 1,
+		adaptiveIcon: { foregroundImage: image("adaptive-icon.png"), backgroundColor: NIGHT },
+		// The server is the backup; a stall's books don't belong in a staff member's Google account.
+		allowBackup: false,
+		// WRITE_EXTERNAL_STORAGE stays: the camera won't open without it before Android 10.
+		blockedPermissions: [
+			"android.permission.ACCESS_WIFI_STATE",
+			"android.permission.READ_EXTERNAL_STORAGE",
+			"android.permission.SYSTEM_ALERT_WINDOW",
+		],
+	},
+	plugins: [
+		["expo-splash-screen", { image: image("splash.png"), imageWidth: 200, backgroundColor: NIGHT }],
+		[
+			"expo-image-picker",
+			{
+				cameraPermission:
+					"Awning uses the camera to scan your menu and to photograph receipts and proof of payment.",
+				photosPermission:
+					"Awning uses the photos you choose to read your menu and to attach receipts and proof of payment.",
+				microphonePermission: false,
+			},
+		],
+		["expo-secure-store", { faceIDPermission: false }],
+		"expo-localization",
+		[require.resolve("./plugins/withAsyncStorageSize.cjs"), { megabytes: 200 }],
+	],
+};

@@ -1,0 +1,36 @@
+// Dev entry: the same app with the fake store and, in a browser, stand-ins for the phone's services.
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import App from "../app/App.jsx";
+import DatePicker from "../components/shared/DatePicker.jsx";
+import device from "../services/device/index.js";
+import browser from "./browser/index.js";
+import DevPanel from "./DevPanel.jsx";
+import fakeBilling from "./fakeBilling.js";
+
+const inBrowser = Platform.OS === "web";
+
+// A browser test names its own server before the page loads.
+const testApiUrl = globalThis.AWNING_API_URL;
+
+// The dev server runs on the machine that served this bundle.
+function devServerUrl() {
+	const { hostname } = inBrowser ? location : new URL(`http://${Constants.expoConfig.hostUri}`);
+	return `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT ?? 4000}`;
+}
+
+const services = {
+	...device,
+	DatePicker,
+	...(inBrowser && browser),
+	billing: fakeBilling,
+	apiUrl: testApiUrl ?? devServerUrl(),
+};
+
+function Root() {
+	const app = <App services={services} />;
+	return testApiUrl ? app : <DevPanel apiUrl={services.apiUrl}>{app}</DevPanel>;
+}
+
+registerRootComponent(Root);

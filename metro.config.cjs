@@ -1,0 +1,8 @@
+// Expo's bundler settings. Every production build passes through here.
+const { getDefaultConfig } = require("expo/metro-config");
+const { readApiUrl } = require("./src/config/api.js");
+
+// A missing or insecure address stops the build, rather than the app on someone's phone.
+readApiUrl();
+
+module.exports = getDefaultConfig(__dirname);

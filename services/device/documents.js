@@ -1,0 +1,24 @@
+// The system's file picker.
+import { getDocumentAsync } from "expo-document-picker";
+
+// Android's file providers know a .csv by any of these, and grey out a type that isn't listed.
+const CSV_TYPES = [
+	"text/csv",
+	"text/comma-separated-values",
+	"text/tab-separated-values",
+	"text/plain",
+	"application/csv",
+	"application/vnd.ms-excel",
+];
+
+const documents = {
+	/** Gives `{ uri, name, size }`, or null if cancelled. */
+	async pickCsv() {
+		const result = await getDocumentAsync({ type: CSV_TYPES, copyToCacheDirectory: true });
+		if (result.canceled) return null;
+		const [{ uri, name, size }] = result.assets;
+		return { uri, name, size };
+	},
+};
+
+export default documents;

@@ -1,0 +1,30 @@
+// Hands text, files and images to the system's share sheet.
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+// A name may hold the owner's own words, and a slash in them must not become a folder.
+const outgoingFile = (name) => new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, "-"));
+
+const sharing = {
+	async shareText({ title, text }) {
+		await Share.share({ title, message: text }, { subject: title, dialogTitle: title });
+	},
+
+	async shareFile({ name, text, mimeType }) {
+		const file = outgoingFile(name);
+		file.create({ overwrite: true });
+		file.write(text);
+		await shareAsync(file.uri, { mimeType, dialogTitle: name });
+	},
+
+	/** `name` ends in the image's extension, from which the system takes its type. */
+	async shareImage({ name, uri }) {
+		const file = outgoingFile(name);
+		// On iOS a captured view comes as a bare path.
+		await new File(uri.replace(/^\//, "file:///")).copy(file, { overwrite: true });
+		await shareAsync(file.uri, { dialogTitle: name });
+	},
+};
+
+export default sharing;
