@@ -1,0 +1,80 @@
+// Puts a sheet or a dialog over everything opened before it.
+import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
+import { useContext, useId, useLayoutEffect } from "react";
+import { FormProvider, useFormContext } from "react-hook-form";
+import { Modal, Platform, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Toaster from "./Toaster.jsx";
+import useLayerStore from "./useLayerStore.js";
+
+/**
+ * Each layer is a Modal, except on iOS, which refuses to present a second one beside the first and
+ * can strand a nested pair that closes at once. There, the lowest layer draws the others as guests.
+ */
+export default function Layer({ label, onRequestClose, children }) {
+	const id = useId();
+	const depth = useLayerStore((state) => state.ids.indexOf(id));
+
+	useLayoutEffect(() => {
+		const { open, close } = useLayerStore.getState();
+		open(id);
+		return () => close(id);
+	}, [id]);
+
+	if (depth < 0) return null;
+	if (depth > 0 && Platform.OS === "ios") return <Guest id={id}>{children}</Guest>;
+
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			supportedOrientations={["portrait", "landscape"]}
+			aria-label={label}
+			onRequestClose={onRequestClose}
+		>
+			<GestureHandlerRootView style={styles.fill}>
+				{children}
+				{depth === 0 ? <Guests /> : null}
+				<Toaster layer={id} />
+			</GestureHandlerRootView>
+		</Modal>
+	);
+}
+
+/** Hands its content to the lowest layer, along with the screen and the form that it belongs to. */
+function Guest({ id, children }) {
+	const navigation = useContext(NavigationContext);
+	const route = useContext(NavigationRouteContext);
+	const form = useFormContext();
+
+	useLayoutEffect(() => {
+		const content = (
+			<NavigationContext value={navigation}>
+				<NavigationRouteContext value={route}>
+					{form ? <FormProvider {...form}>{children}</FormProvider> : children}
+				</NavigationRouteContext>
+			</NavigationContext>
+		);
+		useLayerStore.getState().draw(id, content);
+	}, [id, children, navigation, route, form]);
+
+	return null;
+}
+
+function Guests() {
+	const guests = useLayerStore((state) => state.guests);
+	const ids = useLayerStore((state) => state.ids);
+
+	return ids
+		.slice(1)
+		.filter((id) => guests[id])
+		.map((id) => (
+			<View key={id} aria-modal={id === ids.at(-1)} style={StyleSheet.absoluteFill}>
+				{guests[id]}
+				<Toaster layer={id} />
+			</View>
+		));
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

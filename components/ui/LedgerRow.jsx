@@ -1,0 +1,36 @@
+// A label at the left and its amount, in bold, at the right.
+import { StyleSheet, View } from "react-native";
+import Row from "./Row.jsx";
+import Text from "./Text.jsx";
+
+export default function LedgerRow({ label, hint, value, total, tone = total ? "accent" : "text" }) {
+	return (
+		<Row accessible gap="md" style={styles.row}>
+			<View style={styles.label}>
+				<Text variant={total ? "subtitle" : "body"} tone={total ? "text" : "secondary"}>
+					{label}
+				</Text>
+				{hint ? (
+					<Text variant="caption" tone="muted">
+						{hint}
+					</Text>
+				) : null}
+			</View>
+			<Text
+				variant={total ? "title" : "strong"}
+				bold
+				tone={tone}
+				align="right"
+				style={styles.value}
+			>
+				{value}
+			</Text>
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { minHeight: 26 },
+	label: { flex: 1 },
+	value: { maxWidth: "75%" },
+});

@@ -1,0 +1,76 @@
+// A virtualised list on the page's width rules, with its header, empty and loading states.
+import { FlatList, StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/scales.js";
+import { useStyles } from "../../hooks/useStyles.js";
+import Skeleton from "./Skeleton.jsx";
+import Stack from "./Stack.jsx";
+import { usePage } from "./usePage.js";
+
+export default function List({
+	data,
+	renderItem,
+	header,
+	empty,
+	footer,
+	loading,
+	grouped,
+	gap = "sm",
+	padded = true,
+	fullWidth,
+	contentContainerStyle,
+	...rest
+}) {
+	const styles = useStyles(createStyles);
+	const { column, insets } = usePage(fullWidth);
+	const padding = padded ? SPACE.lg : 0;
+	const between = grouped ? 0 : SPACE[gap];
+	const margin = Math.max(SPACE.md - between, 0);
+
+	const renderGrouped = (row) => (
+		<View
+			style={[
+				styles.row,
+				row.index === 0 && styles.first,
+				row.index === data.length - 1 && styles.last,
+			]}
+		>
+			{renderItem(row)}
+		</View>
+	);
+
+	return (
+		<FlatList
+			data={data}
+			renderItem={grouped ? renderGrouped : renderItem}
+			tabIndex={0}
+			keyboardShouldPersistTaps="handled"
+			initialNumToRender={12}
+			windowSize={7}
+			ListHeaderComponent={header ? <Stack style={{ marginBottom: margin }}>{header}</Stack> : null}
+			ListEmptyComponent={<View style={styles.fill}>{loading ? <Skeleton /> : empty}</View>}
+			ListFooterComponent={footer ? <Stack style={{ marginTop: margin }}>{footer}</Stack> : null}
+			columnWrapperStyle={rest.numColumns > 1 ? { gap: between } : undefined}
+			contentContainerStyle={[
+				column,
+				styles.fill,
+				{ gap: between, padding, paddingBottom: padding + insets.bottom },
+				contentContainerStyle,
+			]}
+			{...rest}
+		/>
+	);
+}
+
+const createStyles = ({ colors, radius }) =>
+	StyleSheet.create({
+		fill: { flexGrow: 1 },
+		row: {
+			backgroundColor: colors.card,
+			borderColor: colors.hairline,
+			borderWidth: 1,
+			borderTopWidth: 0,
+			overflow: "hidden",
+		},
+		first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+		last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+	});

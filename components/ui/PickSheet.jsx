@@ -1,0 +1,81 @@
+// One choice from a long list, by search. With `onCreate`, a name that isn't there can be added.
+import { useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../constants/scales.js";
+import AddButton from "./AddButton.jsx";
+import ChoiceRow from "./ChoiceRow.jsx";
+import EmptyState from "./EmptyState.jsx";
+import List from "./List.jsx";
+import SearchField from "./SearchField.jsx";
+import Sheet from "./Sheet.jsx";
+import Stack from "./Stack.jsx";
+
+const fold = (text) =>
+	text
+		.normalize("NFD")
+		.replace(/[\u0300-\u036f]/g, "")
+		.toLowerCase();
+
+export default function PickSheet({
+	title,
+	options,
+	value,
+	onPick,
+	onCreate,
+	onClose,
+	emptyTitle = "Nothing to choose from yet",
+}) {
+	const [query, setQuery] = useState("");
+	const names = useMemo(() => options.map((option) => fold(option.label)), [options]);
+	const name = query.trim();
+	const words = fold(name).split(/\s+/);
+	const matches = options.filter((_option, index) =>
+		words.every((word) => names[index].includes(word)),
+	);
+	const creatable = onCreate && name !== "" && !names.includes(fold(name));
+
+	// Closing comes first, so that a handler is free to open the next sheet.
+	function finish(handler, answer) {
+		onClose();
+		handler(answer);
+	}
+
+	const empty = name ? (
+		<EmptyState
+			icon="search-outline"
+			title="No match"
+			message="Check the spelling, or try fewer letters."
+		/>
+	) : (
+		<EmptyState title={emptyTitle} message={onCreate && "Type a name above to create one."} />
+	);
+
+	return (
+		<Sheet title={title} onClose={onClose} scroll={false} padded={false} gap="none" tall>
+			<Stack style={styles.search}>
+				<SearchField value={query} onChange={setQuery} />
+				{creatable ? (
+					<AddButton label={`Create “${name}”`} onPress={() => finish(onCreate, name)} />
+				) : null}
+			</Stack>
+			<List
+				data={matches}
+				keyExtractor={(option) => String(option.value)}
+				empty={empty}
+				renderItem={({ item }) => (
+					<ChoiceRow
+						title={item.label}
+						subtitle={item.subtitle}
+						icon={item.icon}
+						trailing={item.trailing}
+						disabled={item.disabled}
+						selected={item.value === value}
+						onPress={() => finish(onPick, item.value)}
+					/>
+				)}
+			/>
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg } });

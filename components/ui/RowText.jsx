@@ -1,0 +1,21 @@
+// A row's title, with an optional line under it.
+import { StyleSheet, View } from "react-native";
+import Text from "./Text.jsx";
+
+export default function RowText({ title, subtitle, tone, children }) {
+	return (
+		<View style={styles.block}>
+			<Text variant="strong" tone={tone} lines={3}>
+				{title}
+			</Text>
+			{subtitle ? (
+				<Text variant="caption" tone="secondary">
+					{subtitle}
+				</Text>
+			) : null}
+			{children}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ block: { flex: 1, gap: 2 } });

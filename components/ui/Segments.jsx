@@ -1,0 +1,78 @@
+// A switcher between a few views, each with an optional count. It scrolls when they don't fit.
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useStyles } from "../../hooks/useStyles.js";
+import Text from "./Text.jsx";
+import Touchable from "./Touchable.jsx";
+
+export default function Segments({ label, options, value, onChange }) {
+	const styles = useStyles(createStyles);
+	return (
+		<View style={styles.track}>
+			<ScrollView
+				horizontal
+				showsHorizontalScrollIndicator={false}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.fill}
+			>
+				<View role="tablist" aria-label={label} style={styles.tabs}>
+					{options.map((option) => (
+						<Segment
+							key={String(option.value)}
+							label={option.label}
+							count={option.count}
+							selected={option.value === value}
+							onPress={() => onChange(option.value)}
+						/>
+					))}
+				</View>
+			</ScrollView>
+		</View>
+	);
+}
+
+function Segment({ label, count, selected, onPress }) {
+	const styles = useStyles(createStyles);
+	const counted = count !== undefined;
+	return (
+		<Touchable
+			role="tab"
+			label={counted ? `${label}, ${count}` : label}
+			aria-selected={selected}
+			onPress={onPress}
+			style={[styles.tab, selected && styles.selected]}
+		>
+			{counted ? (
+				<Text variant="subtitle" tone={selected ? "onAccent" : "text"}>
+					{count}
+				</Text>
+			) : null}
+			<Text variant={counted ? "tiny" : "label"} tone={selected ? "onAccent" : "secondary"}>
+				{label}
+			</Text>
+		</Touchable>
+	);
+}
+
+const createStyles = ({ colors, radius, size, space }) =>
+	StyleSheet.create({
+		track: {
+			backgroundColor: colors.raised,
+			borderRadius: radius.lg,
+			borderWidth: 1,
+			borderColor: colors.hairline,
+			overflow: "hidden",
+		},
+		fill: { flexGrow: 1 },
+		tabs: { flexGrow: 1, flexDirection: "row", padding: 3 },
+		tab: {
+			flexGrow: 1,
+			alignItems: "center",
+			justifyContent: "center",
+			minHeight: size.target,
+			minWidth: size.target,
+			paddingHorizontal: 6,
+			paddingVertical: space.xs,
+			borderRadius: radius.md,
+		},
+		selected: { backgroundColor: colors.accentFill },
+	});

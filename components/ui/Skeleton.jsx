@@ -1,0 +1,52 @@
+// Pulsing outlines of the rows that are loading.
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+	useAnimatedStyle,
+	useSharedValue,
+	withRepeat,
+	withTiming,
+} from "react-native-reanimated";
+import { useStyles } from "../../hooks/useStyles.js";
+import Row from "./Row.jsx";
+import RowGroup from "./RowGroup.jsx";
+import Stack from "./Stack.jsx";
+
+const TITLE_WIDTHS = ["70%", "50%", "85%", "60%"];
+
+export default function Skeleton({ rows = 5 }) {
+	const styles = useStyles(createStyles);
+	const opacity = useSharedValue(1);
+	const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+	useEffect(() => {
+		opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
+	}, [opacity]);
+
+	return (
+		<Animated.View accessible role="progressbar" aria-label="Loading" style={pulse}>
+			<RowGroup>
+				{Array.from({ length: rows }, (_, index) => (
+					<Row key={index} gap="md" padding="lg">
+						<View style={styles.tile} />
+						<Stack gap="sm" grow>
+							<View style={[styles.line, { width: TITLE_WIDTHS[index % TITLE_WIDTHS.length] }]} />
+							<View style={styles.line} />
+						</Stack>
+					</Row>
+				))}
+			</RowGroup>
+		</Animated.View>
+	);
+}
+
+const createStyles = ({ colors, radius }) =>
+	StyleSheet.create({
+		tile: { width: 36, height: 36, borderRadius: radius.md, backgroundColor: colors.neutralTint },
+		line: {
+			width: "35%",
+			height: 10,
+			borderRadius: radius.sm,
+			backgroundColor: colors.neutralTint,
+		},
+	});

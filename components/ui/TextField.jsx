@@ -1,0 +1,84 @@
+// A labelled text input. `numeric` gives a decimal keypad; the value is the text as typed.
+import { StyleSheet, TextInput as NativeInput, View } from "react-native";
+import { TextInput } from "react-native-paper";
+import { useStyles } from "../../hooks/useStyles.js";
+import { useTheme } from "../../hooks/useTheme.js";
+import FieldFrame from "./FieldFrame.jsx";
+import FieldLabel from "./FieldLabel.jsx";
+import Text from "./Text.jsx";
+import { useTypedText } from "./useTypedText.js";
+
+export default function TextField({
+	label,
+	hideLabel,
+	value,
+	onChange,
+	hint,
+	error,
+	prefix,
+	suffix,
+	numeric,
+	multiline,
+	grow,
+	style,
+	inputStyle,
+	...rest
+}) {
+	const { colors, dark } = useTheme();
+	const styles = useStyles(createStyles);
+	const text = useTypedText(value, onChange);
+
+	const renderInput = (input) => (
+		<View style={styles.line}>
+			{prefix ? (
+				<Text tone="secondary" style={styles.prefix}>
+					{prefix}
+				</Text>
+			) : null}
+			<NativeInput
+				{...input}
+				style={[input.style, styles.input, multiline && styles.multiline, inputStyle]}
+			/>
+			{suffix ? (
+				<Text tone="secondary" lines={1} style={styles.suffix}>
+					{suffix}
+				</Text>
+			) : null}
+		</View>
+	);
+
+	return (
+		<FieldFrame hint={hint} error={error} grow={grow} style={style}>
+			{hideLabel ? null : <FieldLabel>{label}</FieldLabel>}
+			<TextInput
+				mode="outlined"
+				aria-label={label}
+				aria-invalid={Boolean(error)}
+				accessibilityHint={error || hint}
+				error={Boolean(error)}
+				inputMode={numeric ? "decimal" : undefined}
+				selectTextOnFocus={numeric}
+				multiline={multiline}
+				keyboardAppearance={dark ? "dark" : "light"}
+				placeholderTextColor={colors.muted}
+				outlineStyle={styles.outline}
+				style={[styles.field, !multiline && styles.oneLine]}
+				render={renderInput}
+				{...text}
+				{...rest}
+			/>
+		</FieldFrame>
+	);
+}
+
+const createStyles = ({ colors, radius, size, space, type }) =>
+	StyleSheet.create({
+		field: { backgroundColor: colors.card, fontSize: type.body.fontSize },
+		oneLine: { height: size.control },
+		outline: { borderRadius: radius.md },
+		line: { flexDirection: "row", alignItems: "center" },
+		input: { flex: 1, minWidth: 0, paddingHorizontal: space.md },
+		multiline: { minHeight: size.control * 2, paddingTop: space.md, paddingBottom: space.md },
+		prefix: { flexShrink: 0, marginLeft: space.md, marginRight: -space.xs },
+		suffix: { flexShrink: 0, maxWidth: "45%", marginLeft: -space.xs, marginRight: space.md },
+	});

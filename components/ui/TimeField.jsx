@@ -1,0 +1,20 @@
+// A time of day, as "HH:mm", shown the way the phone writes times.
+import { parseISO } from "date-fns/parseISO";
+import MomentField from "./MomentField.jsx";
+
+// No clock changed on this day, so every time of day exists on it.
+const PLAIN_DAY = "2020-01-15";
+
+export default function TimeField({ value, ...field }) {
+	const time = value ? parseISO(`${PLAIN_DAY}T${value}`) : null;
+	return (
+		<MomentField
+			mode="time"
+			pattern="HH:mm"
+			icon="time-outline"
+			moment={time}
+			text={time?.toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" })}
+			{...field}
+		/>
+	);
+}

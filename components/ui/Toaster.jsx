@@ -1,0 +1,72 @@
+// Shows the current toast at the top, away from the selling buttons. Only its Undo takes a tap.
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStyles } from "../../hooks/useStyles.js";
+import useToastStore from "../../src/stores/useToastStore.js";
+import Button from "./Button.jsx";
+import Icon from "./Icon.jsx";
+import Text from "./Text.jsx";
+import { TONE_ICONS } from "./toneIcons.js";
+import useLayerStore from "./useLayerStore.js";
+
+/** The root and every layer hold one, and the topmost of them draws the toast. */
+export default function Toaster({ layer }) {
+	const styles = useStyles(createStyles);
+	const { top } = useSafeAreaInsets();
+	const current = useToastStore((state) => state.current);
+	const dismiss = useToastStore((state) => state.dismiss);
+	const topmost = useLayerStore((state) => state.ids.at(-1) === layer);
+	if (!current || !topmost) return null;
+
+	function undo() {
+		dismiss();
+		current.undo();
+	}
+
+	return (
+		<View style={[styles.lane, { top }]}>
+			<View role="status" style={styles.toast}>
+				<View style={styles.words}>
+					<Icon name={TONE_ICONS[current.tone]} tone={current.tone} />
+					<Text variant="strong">{current.message}</Text>
+				</View>
+				{current.undo ? <Button variant="ghost" compact label="Undo" onPress={undo} /> : null}
+			</View>
+		</View>
+	);
+}
+
+const createStyles = ({ colors, radius, size, space }) =>
+	StyleSheet.create({
+		lane: {
+			position: "absolute",
+			left: 0,
+			right: 0,
+			flexDirection: "row",
+			justifyContent: "center",
+			paddingHorizontal: space.md,
+			paddingTop: space.xs,
+			pointerEvents: "box-none",
+		},
+		toast: {
+			flexDirection: "row",
+			flexShrink: 1,
+			alignItems: "center",
+			maxWidth: size.sheet,
+			paddingRight: space.xs,
+			borderRadius: radius.lg,
+			borderWidth: 1,
+			borderColor: colors.outline,
+			backgroundColor: colors.raised,
+			boxShadow: `0 6px 20px ${colors.shadow}`,
+			pointerEvents: "box-none",
+		},
+		words: {
+			flexDirection: "row",
+			flexShrink: 1,
+			alignItems: "center",
+			gap: space.sm,
+			padding: space.md,
+			pointerEvents: "none",
+		},
+	});

@@ -1,0 +1,21 @@
+// The width and safe-area rules that Screen and List share.
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { createContext, useContext } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SIZE } from "../../constants/scales.js";
+
+/** True inside a part that already keeps its content above the home bar. */
+export const ClearsHomeBarContext = createContext(false);
+
+const FULL = { width: "100%" };
+const CENTRED = { ...FULL, maxWidth: SIZE.page, alignSelf: "center" };
+
+export function usePage(fullWidth) {
+	const insets = useSafeAreaInsets();
+	const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+	const cleared = useContext(ClearsHomeBarContext);
+	return {
+		column: fullWidth ? FULL : CENTRED,
+		insets: { ...insets, bottom: aboveTabs || cleared ? 0 : insets.bottom },
+	};
+}
