@@ -1,0 +1,181 @@
+/** The menu: products with their variants, option groups, prices and availability. */
+import { z } from "zod";
+import { add, isNegative } from "../decimal.js";
+import * as field from "../fields.js";
+import { LIMITS } from "../limits.js";
+import { roundMoney } from "../money.js";
+import { optionsOf } from "../products.js";
+import { recipeSchema, saveRecipe } from "../recipes.js";
+import { Refusal } from "../refusal.js";
+
+const optionSchema = z
+	.object({
+		id: field.id,
+		name: field.name,
+		price: field.amount,
+		itemId: field.blankable(field.id),
+		qty: field.blankable(field.positiveQuantity),
+	})
+	.refine(({ itemId, qty }) => !itemId || qty, {
+		message: "Enter how much it uses.",
+		path: ["qty"],
+	});
+
+export const groupSchema = z
+	.object({
+		id: field.id,
+		name: field.name,
+		min: field.wholeNumber(0),
+		max: field.wholeNumber(1),
+		options: field.someOf(optionSchema, "Add at least one option."),
+	})
+	.refine(({ min, max }) => min <= max, {
+		message: "Can't be less than the minimum.",
+		path: ["max"],
+	})
+	.refine(({ min, options }) => min <= options.length, {
+		message: "There aren't that many options.",
+		path: ["min"],
+	});
+
+/** A `recipe` that is left out stays as it is, and one with no lines is removed. */
+export const variantSchema = z.object({
+	id: field.id,
+	name: field.name,
+	priceDelta: field.signedAmount,
+	recipe: recipeSchema.optional(),
+});
+
+const productSchema = z.object({
+	id: field.id,
+	name: field.name,
+	category: field.shortText.default(""),
+	basePrice: field.amount,
+	itemId: field.blankable(field.id),
+	availableAt: field.blankable(field.listOf(field.id)),
+	variants: field
+		.listOf(variantSchema)
+		.superRefine(field.distinct("id", "This variant is listed twice."))
+		.default([]),
+	modifierGroups: field.listOf(groupSchema).default([]),
+	recipe: recipeSchema.optional(),
+});
+
+function saveProduct(draft, { recipe, ...details }, { business }) {
+	const price = (amount) => roundMoney(amount, business.currency);
+	const before = draft.get("product", details.id);
+	const product = {
+		archived: false,
+		soldOutAt: [],
+		locationPrices: [],
+		...before,
+		...details,
+		basePrice: price(details.basePrice),
+		variants: details.variants.map(({ id, name, priceDelta }) => ({
+			id,
+			name,
+			priceDelta: price(priceDelta),
+		})),
+		modifierGroups: details.modifierGroups.map((group) => ({
+			...group,
+			options: group.options.map((option) => ({ ...option, price: price(option.price) })),
+		})),
+	};
+	const belowZero = product.variants.findIndex(({ priceDelta }) =>
+		isNegative(add(product.basePrice, priceDelta)),
+	);
+	if (belowZero >= 0) {
+		throw new Refusal("invalid", "A variant can't cost less than 0.", {
+			field: `variants.${belowZero}.priceDelta`,
+		});
+	}
+	for (const { itemId } of [product, ...optionsOf(product)]) if (itemId) draft.need("item", itemId);
+	for (const locationId of product.availableAt ?? []) draft.need("location", locationId);
+	draft.put("product", product);
+
+	const productId = product.id;
+	if (recipe) saveRecipe(draft, { id: productId, targetType: "product", productId }, recipe);
+	for (const { id, recipe: own } of details.variants) {
+		if (own) saveRecipe(draft, { id, targetType: "variant", productId }, own);
+	}
+	for (const { id } of before?.variants ?? []) {
+		const isGone = !product.variants.some((variant) => variant.id === id);
+		if (isGone && draft.get("recipe", id)?.productId === productId) draft.remove("recipe", id);
+	}
+}
+
+const onProduct = (definition, fields, change) => ({
+	right: "owner",
+	...definition,
+	schema: z.object({ productId: field.id, ...fields }),
+	apply: (draft, payload, context) =>
+		change(draft, draft.need("product", payload.productId), payload, context),
+});
+
+/** The copy's id is the command's. */
+function duplicate(draft, product, { name }, context) {
+	const withRecipe = (part, id) => ({ ...part, id, recipe: draft.get("recipe", part.id) });
+	const variants = product.variants.map((variant, index) =>
+		withRecipe(variant, `${context.id}.${index}`),
+	);
+	const copy = {
+		...withRecipe(product, context.id),
+		name,
+		variants,
+		archived: false,
+		soldOutAt: [],
+	};
+	saveProduct(draft, copy, context);
+}
+
+/** A group of the same name on the other product is replaced, so copying again updates it. */
+function copyGroup(draft, product, { groupId, toProductIds }) {
+	const group = product.modifierGroups.find(({ id }) => id === groupId);
+	if (!group) throw new Refusal("invalid", `${product.name} no longer has that group.`);
+	for (const target of toProductIds.map((id) => draft.need("product", id))) {
+		const others = target.modifierGroups.filter(
+			({ id, name }) => id !== group.id && name !== group.name,
+		);
+		if (others.length >= LIMITS.lines) {
+			throw new Refusal("limit", `A product can have ${LIMITS.lines} groups at most.`);
+		}
+		draft.put("product", { ...target, modifierGroups: [...others, group] });
+	}
+}
+
+function setLocationPrice(draft, product, { locationId, price }, { business }) {
+	const locationPrices = product.locationPrices.filter((other) => other.locationId !== locationId);
+	if (price !== null)
+		locationPrices.push({ locationId, price: roundMoney(price, business.currency) });
+	draft.put("product", { ...product, locationPrices });
+}
+
+function setSoldOut(draft, product, { locationId, soldOut }) {
+	const elsewhere = product.soldOutAt.filter((other) => other !== locationId);
+	draft.put("product", { ...product, soldOutAt: soldOut ? [...elsewhere, locationId] : elsewhere });
+}
+
+export default {
+	"product.save": { label: "Product", right: "owner", schema: productSchema, apply: saveProduct },
+	"product.archive": onProduct(
+		{ label: "Product archived or restored" },
+		{ archived: z.boolean() },
+		(draft, product, { archived }) => draft.put("product", { ...product, archived }),
+	),
+	"product.duplicate": onProduct({ label: "Copy of a product" }, { name: field.name }, duplicate),
+	"product.copyGroup": onProduct(
+		{ label: "Copy of an option group" },
+		{ groupId: field.id, toProductIds: field.someOf(field.id, "Choose at least one product.") },
+		copyGroup,
+	),
+	"product.price": onProduct(
+		{ label: "Location price", feature: "locationPrices" },
+		{ locationId: field.id, price: field.blankable(field.amount) },
+		setLocationPrice,
+	),
+	"product.soldOut": onProduct(
+		{ label: "Sold out or back", right: "sales" },
+		{ locationId: field.id, soldOut: z.boolean() },
+		setSoldOut,
+	),
+};

@@ -1,0 +1,110 @@
+/** Adjusting, moving and counting stock. */
+import { z } from "zod";
+import { unitCosts, valueOf } from "../costing.js";
+import { negate } from "../decimal.js";
+import * as field from "../fields.js";
+import { postCount, postEntry } from "../ledger.js";
+import { LIMITS } from "../limits.js";
+import { ADJUST_REASONS } from "../stock.js";
+
+const adjust = {
+	label: "Stock adjustment",
+	right: "inventory",
+	schema: z
+		.object({
+			locationId: field.id,
+			itemId: field.id,
+			qtyDelta: field.signedQuantity.refine((qty) => qty !== "0", "Must be more than 0."),
+			reason: field.oneOf(ADJUST_REASONS, "Choose a reason."),
+			note: field.note.default(""),
+		})
+		.refine(
+			({ qtyDelta, reason }) => ADJUST_REASONS[reason][Number(qtyDelta) < 0 ? "removes" : "adds"],
+			{
+				message: "This reason moves stock the other way.",
+				path: ["reason"],
+			},
+		),
+	apply(draft, { locationId, itemId, qtyDelta, reason, note }, { id, at, day, member }) {
+		draft.need("item", itemId);
+		const lines = { [itemId]: qtyDelta };
+		const entry = {
+			id,
+			type: "adjust",
+			reason,
+			note,
+			locationId,
+			memberId: member.id,
+			at,
+			day,
+			lines,
+		};
+		postEntry(draft, entry);
+		if (ADJUST_REASONS[reason].column === "wasted") {
+			draft.tally("dayTotal", entry, { waste: valueOf(lines, unitCosts(draft, at)) }, -1);
+		}
+	},
+};
+
+const transfer = {
+	label: "Stock transfer",
+	right: "inventory",
+	schema: z
+		.object({
+			itemId: field.id,
+			fromLocationId: field.id,
+			toLocationId: field.id,
+			qty: field.positiveQuantity,
+			note: field.note.default(""),
+		})
+		.refine(({ fromLocationId, toLocationId }) => fromLocationId !== toLocationId, {
+			message: "Choose a different location.",
+			path: ["toLocationId"],
+		}),
+	locations: ({ fromLocationId, toLocationId }) => [fromLocationId, toLocationId],
+	apply(draft, { itemId, fromLocationId, toLocationId, qty, note }, { id, at, day, member }) {
+		draft.need("item", itemId);
+		const post = (type, locationId, refId, qtyDelta) =>
+			postEntry(draft, {
+				id: `${id}:${type}`,
+				type,
+				refId,
+				note,
+				locationId,
+				memberId: member.id,
+				at,
+				day,
+				lines: { [itemId]: qtyDelta },
+			});
+		post("transferOut", fromLocationId, toLocationId, negate(qty));
+		post("transferIn", toLocationId, fromLocationId, qty);
+	},
+};
+
+const countedLine = z.object({ itemId: field.id, counted: field.quantity, at: field.moment });
+
+const count = {
+	label: "Stock count",
+	right: "inventory",
+	schema: z.object({
+		locationId: field.id,
+		kind: z.enum(["opening", "closing"]),
+		lines: field
+			.someOf(countedLine, "Count at least one item.", LIMITS.countLines)
+			.superRefine(field.distinct("itemId", "This item is counted twice.")),
+	}),
+	apply(draft, { locationId, kind, lines }, { id, at, createdAt, day, member }) {
+		const costOf = unitCosts(draft, at);
+		// A fast clock was as fast when each line was entered as when the count was saved.
+		const entered = lines.map((line) => ({
+			...line,
+			at: Math.max(0, Math.min(line.at, createdAt) - (createdAt - at)),
+			unitCost: costOf(line.itemId),
+		}));
+		for (const { itemId } of lines) draft.need("item", itemId);
+		const record = { id, locationId, kind, memberId: member.id, at, day, lines: entered };
+		draft.put("stockCount", { ...record, lines: postCount(draft, record) });
+	},
+};
+
+export default { "stock.adjust": adjust, "stock.transfer": transfer, "stock.count": count };

@@ -1,0 +1,136 @@
+/** Stock that is bought or made, and undoing either. */
+import { z } from "zod";
+import { changeCost, undoCostChange, weightedAverage } from "../costHistory.js";
+import { unitCosts } from "../costing.js";
+import { sum } from "../decimal.js";
+import * as field from "../fields.js";
+import { negateLines, postEntry } from "../ledger.js";
+import { roundMoney } from "../money.js";
+import { hasFeature } from "../plans.js";
+import { planProduction } from "../production.js";
+import { sumFigures } from "../records/tally.js";
+import { Refusal } from "../refusal.js";
+import { ITEM_KINDS, onHandEverywhere } from "../stock.js";
+
+/** What each kind of record does: its stock movements by type, and its part in the day's total. */
+const EFFECTS = {
+	purchase: ({ lines, total }) => ({
+		movements: { purchase: sumFigures(lines.map(({ itemId, qty }) => ({ [itemId]: qty }))) },
+		figures: { purchases: total },
+	}),
+	production: ({ itemId, qtyMade, materials, deducted, waste }) => ({
+		movements: {
+			production: { [itemId]: qtyMade },
+			consumption: deducted ? negateLines(materials) : {},
+		},
+		figures: { waste },
+	}),
+};
+
+/** Posts a record's effects, or reverses them when `sign` is -1, dated as the record is. */
+function post(draft, kind, record, { id, member }, sign = 1) {
+	const { movements, figures } = EFFECTS[kind](record);
+	draft.tally("dayTotal", record, figures, sign);
+	for (const [type, lines] of Object.entries(movements)) {
+		postEntry(draft, {
+			id: `${id}:${type}`,
+			type,
+			reason: sign < 0 ? "reversal" : null,
+			refId: record.id,
+			locationId: record.locationId,
+			memberId: member.id,
+			at: record.at,
+			day: record.day,
+			lines: sign < 0 ? negateLines(lines) : lines,
+		});
+	}
+}
+
+function record(draft, kind, details, context) {
+	const { id, member, at, day } = context;
+	const made = { id, ...details, memberId: member.id, at, day, undone: false };
+	draft.put(kind, made);
+	post(draft, kind, made, context);
+}
+
+const undoing = (kind, definition, alsoUndo) => ({
+	right: "inventory",
+	...definition,
+	schema: z.object({ id: field.id }),
+	locations: ({ id }, draft) => [draft.need(kind, id).locationId],
+	apply(draft, { id }, context) {
+		const mistake = draft.need(kind, id);
+		if (mistake.undone) return;
+		draft.put(kind, { ...mistake, undone: true });
+		post(draft, kind, mistake, context, -1);
+		alsoUndo?.(draft, mistake);
+	},
+});
+
+const purchase = {
+	label: "Purchase",
+	right: "inventory",
+	feature: "purchases",
+	schema: z.object({
+		locationId: field.id,
+		supplier: field.shortText.default(""),
+		lines: field.someOf(
+			z.object({ itemId: field.id, qty: field.positiveQuantity, total: field.amount }),
+			"Add what you bought.",
+		),
+	}),
+	apply(draft, { locationId, supplier, lines: typed }, context) {
+		const { id, at, day, business } = context;
+		const lines = typed.map((line) => ({
+			...line,
+			total: roundMoney(line.total, business.currency),
+		}));
+		const byItem = sumFigures(
+			lines.map(({ itemId, qty, total }) => ({ [itemId]: { qty, total } })),
+		);
+		for (const [itemId, { qty, total = "0" }] of Object.entries(byItem)) {
+			const bought = { purchaseId: id, onHand: onHandEverywhere(draft, itemId), qty, total };
+			const item = draft.need("item", itemId);
+			const unitCost = weightedAverage(item.unitCost, bought);
+			changeCost(draft, item, { id: `${id}:${itemId}`, unitCost, bought, at, day });
+		}
+		const total = sum(lines.map((line) => line.total));
+		record(draft, "purchase", { locationId, supplier, lines, total }, context);
+	},
+};
+
+function undoCosts(draft, { id, lines }) {
+	for (const itemId of new Set(lines.map((line) => line.itemId))) {
+		undoCostChange(draft, `${id}:${itemId}`);
+	}
+}
+
+const produce = {
+	label: "Production",
+	right: "inventory",
+	schema: z.object({
+		locationId: field.id,
+		itemId: field.id,
+		batches: field.positiveQuantity,
+		qtyMade: field.positiveQuantity,
+	}),
+	apply(draft, run, context) {
+		if (!ITEM_KINDS[draft.need("item", run.itemId).kind].isMade) {
+			throw new Refusal("invalid", "Choose a prepared or finished item.", { field: "itemId" });
+		}
+		const plan = planProduction(draft, run, unitCosts(draft, context.at));
+		const deducted = hasFeature(context.business, "productionDeducts");
+		record(draft, "production", { ...run, ...plan, deducted }, context);
+	},
+};
+
+export default {
+	"purchase.record": purchase,
+	"purchase.undo": undoing(
+		"purchase",
+		{ label: "Purchase undone", feature: "purchases" },
+		undoCosts,
+	),
+	"production.record": produce,
+	"production.undo": undoing("production", { label: "Production undone" }),
+};

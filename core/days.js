@@ -1,0 +1,76 @@
+/** Business days. A day is "YYYY-MM-DD", and a time is epoch milliseconds. */
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+// Every zone's offset changes on a quarter hour, so one slow Intl call serves a whole quarter.
+const QUARTER = 15 * MINUTE;
+const zones = new Map();
+
+function zoneNamed(timeZone) {
+	if (!zones.has(timeZone)) {
+		const clock = new Intl.DateTimeFormat("en-US", {
+			timeZone,
+			hour12: false,
+			year: "numeric",
+			month: "numeric",
+			day: "numeric",
+			hour: "numeric",
+			minute: "numeric",
+		});
+		zones.set(timeZone, { clock });
+	}
+	return zones.get(timeZone);
+}
+
+function offsetAt(at, timeZone) {
+	const zone = zoneNamed(timeZone);
+	const quarter = Math.floor(at / QUARTER) * QUARTER;
+	if (zone.quarter !== quarter) {
+		const [month, day, year, hour, minute] = zone.clock.format(quarter).match(/\d+/g).map(Number);
+		zone.offset = Date.UTC(year, month - 1, day, hour % 24, minute) - quarter;
+		zone.quarter = quarter;
+	}
+	return zone.offset;
+}
+
+const dayOf = (utc) => new Date(utc).toISOString().slice(0, 10);
+const sinceMidnight = (time) => Number(time.slice(0, 2)) * HOUR + Number(time.slice(3)) * MINUTE;
+const wallTime = (at, { timeZone }) => at + offsetAt(at, timeZone);
+
+export function isTimeZone(name) {
+	try {
+		return Boolean(zoneNamed(name));
+	} catch {
+		return false;
+	}
+}
+
+/** The day that a moment counts towards: until the day start, it is still the night before. */
+export const businessDay = (at, business) =>
+	dayOf(wallTime(at, business) - sinceMidnight(business.dayStart));
+
+export const hourOfDay = (at, business) => Math.floor((wallTime(at, business) % DAY) / HOUR);
+
+/** The calendar date and "HH:mm" that a clock at the stall shows. */
+export function wallClock(at, business) {
+	const text = new Date(wallTime(at, business)).toISOString();
+	return { date: text.slice(0, 10), time: text.slice(11, 16) };
+}
+
+/** The moment at which a clock at the stall shows this calendar date and "HH:mm". */
+export function momentOf({ date, time }, { timeZone }) {
+	const wall = Date.parse(date) + sinceMidnight(time);
+	return wall - offsetAt(wall - offsetAt(wall, timeZone), timeZone);
+}
+
+export const addDays = (day, count) => dayOf(Date.parse(day) + count * DAY);
+
+/** How many days `from` to `to` covers, both included. */
+export const countDays = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY + 1;
+
+export const listDays = (from, to) =>
+	Array.from({ length: countDays(from, to) }, (_, index) => addDays(from, index));
+
+/** The `count` days that end with `day`. */
+export const lastDays = (count, day) => ({ from: addDays(day, 1 - count), to: day });

@@ -1,0 +1,82 @@
+/** A paid sale is never thrown away: one that can't apply is held for the owner to decide. */
+import { COMMANDS, runCommand } from "./commands/index.js";
+import { id as idSchema, moment } from "./fields.js";
+import { LIMITS } from "./limits.js";
+import { priceOrder } from "./pricing.js";
+import { Refusal } from "./refusal.js";
+
+export const SALE = "order.sell";
+
+/** What the owner is shown of a held sale, or null when it can't be read. */
+function summarizeSale(payload) {
+	const { data: sale } = COMMANDS[SALE].schema.safeParse(payload);
+	if (!sale) return null;
+	const { number, locationId, payMethod, currency, backdatedTo } = sale;
+	const lines = sale.lines.map(({ name, variantName, qty }) => ({ name, variantName, qty }));
+	return {
+		number,
+		locationId,
+		payMethod,
+		currency,
+		backdatedTo,
+		lines,
+		total: priceOrder(sale).total,
+	};
+}
+
+// Commands are kept as JSON text, which can hold what PostgreSQL's own JSON can't.
+function freeze(command, now) {
+	const createdAt = Math.min(moment.catch(now).parse(command.createdAt), now);
+	const { id, type, payload } = command;
+	return { createdAt, text: JSON.stringify({ id, type, createdAt, payload }) };
+}
+
+/** Holds a refused sale, or a later command on a held one. Returns false for any other command. */
+function hold(draft, command, reason, { memberId, now }) {
+	if (command.type === SALE) {
+		const { createdAt, text } = freeze(command, now);
+		const sale = summarizeSale(command.payload);
+		draft.put("heldSale", {
+			id: command.id,
+			memberId,
+			reason,
+			sale,
+			at: createdAt,
+			commands: [text],
+		});
+		return true;
+	}
+	const { data: orderId } = idSchema.safeParse(command.payload?.orderId);
+	const isOrderChange = typeof command.type === "string" && command.type.startsWith("order.");
+	const held = isOrderChange && orderId && draft.get("heldSale", orderId);
+	if (!held || held.memberId !== memberId || held.commands.length >= LIMITS.lines) return false;
+	draft.put("heldSale", { ...held, commands: [...held.commands, freeze(command, now).text] });
+	return true;
+}
+
+/** Runs a command that a phone sent, and returns its result: applied, held or refused. */
+export function settleCommand(draft, command, sender) {
+	try {
+		runCommand(draft, command, sender);
+		return { status: "applied" };
+	} catch (error) {
+		if (!(error instanceof Refusal)) throw error;
+		return turnDown(draft, command, error, sender);
+	}
+}
+
+export function turnDown(draft, command, { code, message, details }, sender) {
+	const status = hold(draft, command, message, sender) ? "held" : "refused";
+	return { status, error: { code, message, ...details } };
+}
+
+/** Applies a held sale as it was rung up, then whichever of its later changes still apply. */
+export function acceptHeldSale(draft, id, now) {
+	const { memberId, commands } = draft.need("heldSale", id);
+	const [sale, ...changes] = commands.map((text) => JSON.parse(text));
+	const sender = { memberId, now, approved: true };
+	runCommand(draft, sale, sender);
+	draft.need("location", draft.need("order", id).locationId);
+	draft.remove("heldSale", id);
+	for (const change of changes) settleCommand(draft, change, sender);
+}

@@ -1,0 +1,100 @@
+/** Changes in the making, over a source of records. Commands read and write through one. */
+import { Refusal } from "../refusal.js";
+import { KINDS, totalId } from "./kinds.js";
+import { Tally } from "./tally.js";
+
+export class Draft {
+	written = {};
+	tallies = {};
+	undoLog = [];
+	additions = [];
+
+	/** `source` has `get`, `all` and `since`, as `Records` does. */
+	constructor(source) {
+		this.source = source;
+	}
+
+	/** Totals read as they were before this draft's tallies, which `changes` adds in. */
+	get(kind, id) {
+		const record = this.written[kind]?.get(id);
+		return record === undefined ? this.source.get(kind, id) : (record ?? undefined);
+	}
+
+	/** As `get`, but a missing record refuses the command. */
+	need(kind, id) {
+		const record = this.get(kind, id);
+		if (!record) throw new Refusal("missing", `That ${KINDS[kind].noun} can't be found.`, { kind });
+		return record;
+	}
+
+	all(kind) {
+		return this.overlay(kind, this.source.all(kind));
+	}
+
+	since(kind, at) {
+		return this.overlay(kind, this.source.since(kind, at)).filter((record) => record.at >= at);
+	}
+
+	get business() {
+		return this.all("business")[0];
+	}
+
+	put(kind, record) {
+		this.write(kind, record.id, record);
+	}
+
+	remove(kind, id) {
+		if (this.get(kind, id)) this.write(kind, id, null);
+	}
+
+	/** Adds figures to the total of a location's day, or takes them away when `sign` is -1. */
+	tally(kind, { locationId, day }, figures, sign = 1) {
+		const id = totalId(locationId, day);
+		const total = this.source.get(kind, id) ?? { id, locationId, day };
+		this.additions.push({ kind, total, figures, sign });
+	}
+
+	/** Runs `work`, and takes back everything it changed if it throws. */
+	attempt(work) {
+		const [writes, additions] = [this.undoLog.length, this.additions.length];
+		try {
+			return work();
+		} catch (error) {
+			for (const [table, id, before] of this.undoLog.splice(writes).reverse()) {
+				if (before === undefined) table.delete(id);
+				else table.set(id, before);
+			}
+			this.additions.length = additions;
+			throw error;
+		}
+	}
+
+	/** What changed: a Map by id for each kind, with null for a removed record. */
+	changes() {
+		for (const { kind, total, figures, sign } of this.additions.splice(0)) {
+			const open = (this.tallies[kind] ??= new Map());
+			if (!open.has(total.id)) open.set(total.id, { total, tally: new Tally() });
+			open.get(total.id).tally.add(figures, sign);
+		}
+		const changes = { ...this.written };
+		for (const [kind, open] of Object.entries(this.tallies)) {
+			changes[kind] = new Map();
+			for (const [id, { total, tally }] of open) {
+				changes[kind].set(id, { ...total, figures: tally.result(total.figures) });
+			}
+		}
+		return Object.fromEntries(Object.entries(changes).filter(([, table]) => table.size > 0));
+	}
+
+	write(kind, id, record) {
+		const table = (this.written[kind] ??= new Map());
+		this.undoLog.push([table, id, table.get(id)]);
+		table.set(id, record);
+	}
+
+	overlay(kind, records) {
+		const table = this.written[kind];
+		if (!table?.size) return records;
+		return [...records.filter(({ id }) => !table.has(id)), ...[...table.values()].filter(Boolean)];
+	}
+}

@@ -1,0 +1,41 @@
+/** Every kind of record, and how much of each a phone keeps. */
+import { lastDays } from "../days.js";
+
+const RECENT_DAYS = 3;
+const MONTH_DAYS = 31;
+
+/** Kinds with `localDays` are history: each record has a `day`, and a phone keeps that many. */
+export const KINDS = {
+	business: { noun: "business" },
+	location: { noun: "location" },
+	member: { noun: "team member" },
+	item: { noun: "item" },
+	product: { noun: "product" },
+	recipe: { noun: "recipe" },
+	level: { noun: "stock level" },
+	event: { noun: "event" },
+	eventPlan: { noun: "saved plan" },
+	heldSale: { noun: "held sale" },
+	dayTotal: { noun: "day", localDays: MONTH_DAYS },
+	tillTotal: { noun: "day", localDays: MONTH_DAYS },
+	stockTotal: { noun: "day", localDays: MONTH_DAYS },
+	cashEntry: { noun: "cash entry", localDays: MONTH_DAYS },
+	costChange: { noun: "cost change", localDays: MONTH_DAYS },
+	expense: { noun: "expense", localDays: MONTH_DAYS },
+	purchase: { noun: "purchase", localDays: MONTH_DAYS },
+	production: { noun: "production run", localDays: MONTH_DAYS },
+	stockCount: { noun: "stock count", localDays: RECENT_DAYS },
+	stockEntry: { noun: "stock movement", localDays: RECENT_DAYS },
+	order: { noun: "order", localDays: RECENT_DAYS },
+};
+
+export const isHistory = (kind) => Boolean(KINDS[kind].localDays);
+
+/** The first day of a history kind that a phone keeps. */
+export const localStart = (kind, today) => lastDays(KINDS[kind].localDays, today).from;
+
+export const levelId = (itemId, locationId) => `${itemId}:${locationId}`;
+export const totalId = (locationId, day) => `${locationId}:${day}`;
+
+/** When a history record happened. Totals belong to a whole day and have no time. */
+export const timeOf = (record) => record.soldAt ?? record.at ?? 0;
