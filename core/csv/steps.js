@@ -1,0 +1,17 @@
+/** Long reads are generators that yield their progress, from 0 to 1, so a screen can paint. */
+const ROWS_A_STEP = 500;
+
+/** Visits each row, yielding a progress that rises across the span `[from, to]`. */
+export function* eachInSteps(rows, [from, to], visit) {
+	for (let start = 0; start < rows.length; start += ROWS_A_STEP) {
+		yield from + ((to - from) * start) / rows.length;
+		rows.slice(start, start + ROWS_A_STEP).forEach((row) => visit(row));
+	}
+}
+
+/** Runs every step at once and returns the result. */
+export function finish(steps) {
+	let step = steps.next();
+	while (!step.done) step = steps.next();
+	return step.value;
+}

@@ -1,0 +1,16 @@
+/** Writes products in the form that the items import reads back unchanged. */
+import { compare, min } from "../decimal.js";
+import { writeCsv } from "./write.js";
+
+function productRows({ name, price, category, variants = [] }) {
+	const own = [name, price, category, ""];
+	if (!variants.length) return [own];
+	const rows = variants.map((variant) => [name, variant.price, category, variant.name]);
+	// Without a row of its own, a product is read at its cheapest variant's price.
+	const cheapest = variants.map((variant) => variant.price).reduce((a, b) => min(a, b));
+	return compare(price, cheapest) === 0 ? rows : [own, ...rows];
+}
+
+/** Takes `{ name, price, category, variants: [{ name, price }] }`, with each price in full. */
+export const writeItemsCsv = (products) =>
+	writeCsv(["name", "price", "category", "variant"], products.flatMap(productRows));
