@@ -1,4 +1,5 @@
 // Stands in for native code under Jest, with each library's own mock where it publishes one.
+import { NativeModules } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -21,3 +22,12 @@ jest.mock("react-native-reanimated", () => ({
 jest.mock("expo-crypto", () => ({
 	getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),
 }));
+
+// On Android the date picker looks its dialogs up on import. They stay open until a test answers
+// them with the helpers in "@react-native-community/datetimepicker/jest".
+for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
+	NativeModules[`RNC${dialog}Picker`] = {
+		open: () => new Promise(() => {}),
+		dismiss: async () => true,
+	};
+}
