@@ -42,6 +42,7 @@ export { default as Sheet } from "./Sheet.jsx";
 export { default as Skeleton } from "./Skeleton.jsx";
 export { default as Spinner } from "./Spinner.jsx";
 export { default as Stack } from "./Stack.jsx";
+export { default as StepDots } from "./StepDots.jsx";
 export { default as Stepper } from "./Stepper.jsx";
 export { default as SwitchRow } from "./SwitchRow.jsx";
 export { default as Text } from "./Text.jsx";
