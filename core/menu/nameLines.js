@@ -1,0 +1,134 @@
+/** Finds the lines that make up each item's name, which is not always the line beside its price. */
+import {
+	areAligned,
+	nearestAbove,
+	nearestBelow,
+	nearestLeft,
+	overlap,
+	shareOf,
+	width,
+} from "./geometry.js";
+import { differInColour, emphasis, lookAlike } from "./style.js";
+import { countLetters, endsOpen, isColumnTitle, isProse, startsOpen } from "./wording.js";
+
+const MAX_LINES_ABOVE = 5;
+const STANDS_OUT = 0.12;
+
+const step = (a, b) => Math.abs(a.y - b.y) / Math.max(a.size, b.size);
+
+const isPricedBelow = ({ anchor, prices }) =>
+	overlap(anchor, prices[0]) > 0 && prices[0].y - anchor.y > anchor.size;
+
+/** The unpriced line right above or below, if it belongs to the same paragraph. */
+function neighbour(line, nearest, { pieces, free }) {
+	const other = nearest(line, pieces);
+	if (!free.has(other) || isColumnTitle(other.text) || step(line, other) > 2.7) return undefined;
+	return areAligned(line, other) || Math.abs(line.left - other.left) < 3 * line.size
+		? other
+		: undefined;
+}
+
+/** The line that heads the paragraph which `anchor` ends, if one stands out from the rest. */
+function titleAbove(anchor, page) {
+	let line = anchor;
+	for (let count = 0; count < MAX_LINES_ABOVE; count++) {
+		line = neighbour(line, nearestAbove, page);
+		if (!line) return undefined;
+		const lead = emphasis(line, anchor) + (differInColour(line, anchor) ? 0.08 : 0);
+		if (lead > STANDS_OUT && (!isProse(line.text) || lead > 2 * STANDS_OUT)) return line;
+	}
+	return undefined;
+}
+
+/**
+ * A bold line over a priced one is a heading when it is rare, and the item's name when most lines
+ * like the priced one have one: those are then descriptions or translations.
+ */
+function findTitles(entries, page) {
+	const titles = new Map(entries.map(({ anchor }) => [anchor, titleAbove(anchor, page)]));
+	const anchors = [...titles.keys()];
+	return entries.map((entry) => {
+		const { anchor } = entry;
+		const title = titles.get(anchor);
+		if (!title) return anchor;
+		const peers = anchors.filter((other) => lookAlike(other, anchor));
+		const isUsual = shareOf(peers, (peer) => titles.get(peer)) > 0.6;
+		const isLikeOtherNames =
+			shareOf(anchors, (other) => lookAlike(other, title)) > peers.length / anchors.length;
+		const describes = isProse(anchor.text) || isColumnTitle(anchor.text);
+		return isLikeOtherNames ||
+			isColumnTitle(anchor.text) ||
+			(isUsual && (peers.length > 2 || describes))
+			? title
+			: anchor;
+	});
+}
+
+/** OCR may cut a row at a wide space, and a badge or an aside may stand between name and price. */
+function startOfRow(line, page) {
+	const before = nearestLeft(line, page.pieces);
+	if (!page.free.has(before) || countLetters(before.text) < 2) return line;
+	const gap = -overlap(before, line) / before.size;
+	const startsColumn = (piece) =>
+		page.titles.filter(
+			(title) =>
+				title !== line &&
+				step(title, piece) < 12 &&
+				Math.abs(title.left - piece.left) < piece.size &&
+				lookAlike(title, piece),
+		).length;
+	if (gap > 1.5 && startsColumn(before) <= startsColumn(line)) return line;
+	page.free.delete(before);
+	if (gap > 1.5) return before;
+	const joined = {
+		...before,
+		text: `${before.text} ${line.text}`,
+		right: line.right,
+		words: [...before.words, ...line.words],
+	};
+	return joined;
+}
+
+/** Whether `lower` carries on from `upper`: its first word would not have fitted up there. */
+function wraps(upper, lower, room) {
+	if (Math.abs(emphasis(upper, lower)) < 0.2 && (endsOpen(upper.text) || lower.text === "&"))
+		return true;
+	if (!lookAlike(upper, lower) || isProse(lower.text) || isProse(upper.text)) return false;
+	return startsOpen(lower.text) || width(upper) + width(lower.words[0]) > room;
+}
+
+function withWrappedLines(title, entry, page) {
+	const column = page.titles.filter((other) => areAligned(other, title) && step(other, title) < 25);
+	const room = Math.max(width(title), ...column.map(width));
+	const lines = [title];
+	while (lines.length < 4) {
+		const above = neighbour(lines[0], nearestAbove, page);
+		if (!above || !wraps(above, lines[0], isPricedBelow(entry) ? 0 : room)) break;
+		page.free.delete(above);
+		lines.unshift(above);
+	}
+	const below = lines.length === 1 && neighbour(title, nearestBelow, page);
+	if (!below || !wraps(title, below, room)) return lines;
+	const next = nearestBelow(below, page.titles);
+	const leadsNext =
+		next &&
+		lookAlike(below, next) &&
+		(endsOpen(below.text) || next.y - below.y < 0.85 * (below.y - title.y));
+	if (leadsNext || (width(below) > width(title) && !endsOpen(title.text))) return lines;
+	page.free.delete(below);
+	return [title, below];
+}
+
+/** Adds `lines` to each entry, and gives the texts that no name took as `spare`. */
+export function findNameLines(entries, { texts, prices }) {
+	const page = { pieces: [...texts, ...prices], free: new Set(texts) };
+	for (const { anchor } of entries) page.free.delete(anchor);
+	page.titles = findTitles(entries, page);
+	for (const title of page.titles) page.free.delete(title);
+	page.titles = page.titles.map((title) => startOfRow(title, page));
+	const named = entries.map((entry, index) => ({
+		...entry,
+		lines: withWrappedLines(page.titles[index], entry, page),
+	}));
+	return { named, spare: [...page.free] };
+}

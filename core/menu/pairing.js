@@ -1,0 +1,124 @@
+/** Ties each run of prices to its anchor: the text before it, after it or above it. */
+import {
+	areAligned,
+	centre,
+	minBy,
+	nearestAbove,
+	nearestLeft,
+	nearestRight,
+	onSameRow,
+	overlap,
+	shareOf,
+} from "./geometry.js";
+import { toColumns, toRuns } from "./priceColumns.js";
+import { emphasis } from "./style.js";
+import { countLetters, isColumnTitle } from "./wording.js";
+
+// How far a column of prices may sit above or below its names, in letter heights: paper curls.
+const DRIFTS = [0, -0.3, 0.3, -0.6, 0.6, -0.9, 0.9];
+const ROW_REACH = 1.25;
+
+const canBeName = (piece) => Boolean(piece?.text) && /\p{L}.*\p{L}|\p{Lo}|\d/u.test(piece.text);
+
+/** The texts near a run's row, between it and the prices of the column before. */
+function textsBefore(run, { texts, runs }) {
+	const fence = nearestLeft(run, runs)?.left ?? -Infinity;
+	return texts.filter(
+		(text) =>
+			Math.abs(text.y - run.y) < 3 * Math.max(text.size, run.size) &&
+			text.left > fence &&
+			text.right < centre(run) &&
+			canBeName(text),
+	);
+}
+
+const rowMiss = (text, run, drift) =>
+	Math.abs(text.y - run.y - drift * run.size) / Math.max(text.size, run.size);
+
+/** Of the texts on the run's row, the nearest, unless that is a mere badge or aside to a name. */
+function pickOnRow(run, candidates, drift) {
+	const sameLine = candidates.filter((text) => text.line === run.line);
+	const near = candidates.filter((text) => rowMiss(text, run, drift) < ROW_REACH);
+	const last = minBy(sameLine.length > 0 ? sameLine : near, (text) => -text.right);
+	if (!last || last.line === run.line) return last;
+	const stack = near.filter((text) => overlap(text, last) > 0);
+	return minBy(stack, (text) => rowMiss(text, run, drift) - emphasis(text, last));
+}
+
+function anchorsBefore(column, page) {
+	const candidates = column.map((run) => textsBefore(run, page));
+	const attempts = DRIFTS.map((drift) => {
+		const anchors = column.map((run, row) => pickOnRow(run, candidates[row], drift));
+		const misses = anchors.map((anchor, row) =>
+			anchor && anchor !== anchors[row - 1] ? rowMiss(anchor, column[row], drift) : 2 * ROW_REACH,
+		);
+		return {
+			anchors,
+			cost: misses.reduce((sum, miss) => sum + miss + 0.4 * Math.abs(drift), 3 * Math.abs(drift)),
+		};
+	});
+	return minBy(attempts, (attempt) => attempt.cost).anchors;
+}
+
+function anchorAfter(run, { pieces }) {
+	const text = nearestRight(run, pieces);
+	return canBeName(text) ? text : undefined;
+}
+
+function anchorAbove(run, { pieces }) {
+	const text = nearestAbove(run, pieces);
+	if (!canBeName(text) || isColumnTitle(text.text)) return undefined;
+	return run.y - text.y < 4.5 * Math.max(text.size, run.size) ? text : undefined;
+}
+
+/** A whole column reads one way, so its runs vote on where their names are. */
+function chooseAnchors(column, page, taken) {
+	const free = (text) => (taken.has(text) ? undefined : text);
+	const before = anchorsBefore(column, page).map(free);
+	const after = column.map((run) => free(anchorAfter(run, page)));
+	const above = column.map((run) => free(anchorAbove(run, page)));
+	const beforeVotes = shareOf(before, Boolean);
+	const aboveVotes = shareOf(
+		column,
+		(run, row) => above[row] && areAligned(run, above[row]) && before[row]?.line !== run.line,
+	);
+	const afterVotes = shareOf(
+		column,
+		(run, row) => after[row] && -overlap(run, after[row]) < 8 * run.size,
+	);
+	const sizeVotes = shareOf(column, (run) => taken.has(nearestLeft(run, page.pieces)));
+
+	if (aboveVotes > 0.6 && (aboveVotes > beforeVotes || (column.length > 1 && aboveVotes === 1)))
+		return above;
+	if (sizeVotes > 0.5) return before;
+	if (afterVotes > 0.6 && afterVotes > beforeVotes) return after;
+	return before.map((anchor, row) => anchor ?? above[row]);
+}
+
+/** Gives entries, `{ anchor, prices }`, from the top of the page down. */
+export function pairPrices({ texts, prices }) {
+	const runs = toRuns({ texts, prices });
+	const wordy = texts.filter((text) => countLetters(text.text) > 1 || canBeName(text));
+	const page = { texts: wordy, runs, pieces: [...wordy, ...runs] };
+	const entryOf = new Map();
+	for (const column of toColumns(runs)) {
+		const pairs = chooseAnchors(column, page, entryOf)
+			.map((anchor, row) => ({ anchor, run: column[row] }))
+			.filter(({ anchor }) => anchor)
+			.sort((a, b) => rowMiss(a.anchor, a.run, 0) - rowMiss(b.anchor, b.run, 0));
+		for (const { anchor, run } of pairs) {
+			if (entryOf.has(anchor)) continue;
+			const entry = { anchor, prices: [...run.prices] };
+			entryOf.set(anchor, entry).set(run, entry);
+		}
+	}
+	// What is left to the right of a priced row is that row's further sizes.
+	for (const run of runs.filter((other) => !entryOf.has(other)).sort((a, b) => a.left - b.left)) {
+		const previous = nearestLeft(run, page.pieces);
+		const entry = previous?.prices && onSameRow(previous, run) && entryOf.get(previous);
+		if (!entry) continue;
+		entry.prices.push(...run.prices);
+		entryOf.set(run, entry);
+	}
+	return [...new Set(entryOf.values())].sort((a, b) => a.anchor.y - b.anchor.y);
+}

@@ -1,0 +1,117 @@
+/** Cuts OCR boxes into pieces of text and prices, each with its place on the straightened page. */
+import { z } from "zod";
+import { median } from "./geometry.js";
+import { findPrices } from "./prices.js";
+import { distance, straightener } from "./straighten.js";
+import { countLetters } from "./wording.js";
+
+const MAX_PIECES = 1000;
+const MAX_LINE_LENGTH = 300;
+const LEGIBLE = 0.55;
+// Small letters with nothing rising above them are about this share of a capital's height.
+const SMALL_LETTER_HEIGHT = 0.73;
+
+const share = z.number().min(0).max(1);
+const place = z.number().min(-1e5).max(1e5);
+const boxSchema = z.object({
+	corners: z.array(z.object({ x: place, y: place })).length(4),
+	colour: z.array(z.number()).length(3),
+	words: z
+		.array(
+			z.object({
+				text: z.string().min(1),
+				from: share,
+				to: share,
+				confidence: share,
+				rise: share,
+				stroke: share,
+			}),
+		)
+		.min(1),
+});
+
+function toLine({ corners, colour, words }, straighten) {
+	const [a, b, c, d] = corners.map(straighten);
+	const [left, right] = [(a.x + d.x) / 2, (b.x + c.x) / 2];
+	const height = distance(corners[0], corners[3]);
+	let text = "";
+	const placed = words.map((word) => {
+		const spelling = word.text.normalize("NFKC").replace(/\s/g, " ").replace(/[。·]/g, ".");
+		const start = text.length;
+		text += `${spelling} `;
+		const isLow = /^[acegmnopqrsuvwxyz.,]+$/.test(spelling);
+		return {
+			text: spelling,
+			start,
+			end: start + spelling.length,
+			left: left + word.from * (right - left),
+			right: left + word.to * (right - left),
+			size: (Math.max(word.rise, 0.2) * height) / (isLow ? SMALL_LETTER_HEIGHT : 1),
+			stroke: Math.max(word.stroke, 0.01) * height,
+			confidence: word.confidence,
+		};
+	});
+	return {
+		text: text.trimEnd().slice(0, MAX_LINE_LENGTH),
+		words: placed,
+		y: (a.y + b.y + c.y + d.y) / 4,
+		colour,
+	};
+}
+
+/** The piece of a line between two of its characters. */
+function slice(line, start, end) {
+	const words = line.words
+		.filter((word) => word.end > start && word.start < end)
+		.map((word) => {
+			const [from, to] = [Math.max(start, word.start), Math.min(end, word.end)];
+			const x = (index) =>
+				word.left + ((index - word.start) / word.text.length) * (word.right - word.left);
+			return { ...word, text: line.text.slice(from, to), left: x(from), right: x(to) };
+		});
+	const byLetter = words.flatMap((word) => (word.text.match(/[\p{L}\d]/gu) ?? []).map(() => word));
+	const typical = (key) =>
+		median((byLetter.length > 0 ? byLetter : words).map((word) => word[key]));
+	return {
+		line,
+		words,
+		text: line.text.slice(start, end),
+		left: words[0].left,
+		right: words.at(-1).right,
+		y: line.y,
+		colour: line.colour,
+		size: typical("size"),
+		stroke: typical("stroke"),
+		confidence: typical("confidence"),
+	};
+}
+
+/** The words between two characters, less the bullets and leaders around them. */
+function textBetween(line, start, end) {
+	const found = line.text.slice(start, end).match(/[\p{L}\d(&"#](.*[\p{L}\d)&,:!?%"'/])?/u);
+	if (!found || (countLetters(found[0]) === 0 && found[0] !== "&" && !/\d"/.test(found[0])))
+		return [];
+	return [slice(line, start + found.index, start + found.index + found[0].length)];
+}
+
+export function toPieces(boxes) {
+	const valid = boxes.filter((box) => boxSchema.safeParse(box).success);
+	const straighten = straightener(valid.map((box) => box.corners));
+	const texts = [];
+	const prices = [];
+	for (const line of valid.map((box) => toLine(box, straighten))) {
+		let cursor = 0;
+		for (const price of findPrices(line.text)) {
+			texts.push(...textBetween(line, cursor, price.start));
+			prices.push({ ...price, ...slice(line, price.start, price.end) });
+			cursor = price.end;
+		}
+		texts.push(...textBetween(line, cursor, line.text.length));
+	}
+	const usable = (pieces) =>
+		pieces
+			.filter((piece) => piece.confidence >= LEGIBLE && piece.size > 0 && piece.right > piece.left)
+			.slice(0, MAX_PIECES)
+			.sort((a, b) => a.y - b.y);
+	return { texts: usable(texts), prices: usable(prices) };
+}

@@ -1,0 +1,97 @@
+/** Finds the prices in a line of text, and leaves alone the digits that are something else. */
+import { SIZE } from "./wording.js";
+
+const SIGN = "[$€£¥₱₹₫₩฿₦₺]";
+const CODE = "rs|rp|rm|php|usd|eur|gbp|inr|idr|vnd|aed|chf|ksh|kr";
+// The model has no €, £, ₱ or ₹, and writes the letter that looks most like each.
+const BEFORE = `(?:[a-z]{0,2}\\$|(?:${CODE})[.:]?|[cep]\\.?|[fr])`;
+const AFTER = `(?:${SIGN}|/[-=]?(?!\\s?[\\p{L}\\d$])|[.,]-|[元円]|(?:${CODE}|euros?|baht|pesos?|tl|zl|lei|[cedđ])(?!\\p{L}))`;
+const NUMBER = "\\d{1,3}(?:[.,]\\d{3}| 000)+(?:[.,]\\d{2})?(?!\\d)|\\d+(?:[.,]\\d{1,2}(?!\\d))?";
+const PRICE = new RegExp(
+	`(?<before>(?:(?<![\\p{L}\\d'])${BEFORE}|${SIGN}\\.?) ?)?(?<number>${NUMBER})(?<thousands> ?(?:k|rb)(?!\\p{L}))?(?<after> ?${AFTER}(?! ?\\d+[.,]\\d+$)(?!\\d))?`,
+	"giu",
+);
+const MEASURE =
+	/^ ?(%|"|”|°|-?(oz|ml|cl|lt?r?|lit(er|re)s?|gr?|gms?|grams?|kg|lbs?|cm|inch(es)?|pcs?|pieces?|pz|k?cal\w*|kj|mins?|hrs?|h|[ap]\.?m|years?|yrs?|st|nd|rd|th)(?![\p{L}:]))/iu;
+const PER_UNIT = /^ ?(\/ ?\d* ?\p{L}+\.?|(each|ea|pp|only|per \p{L}+)(?!\p{L})\.?)/iu;
+const SIZE_BEFORE = new RegExp(`(?<![\\p{L}\\d'’])\\(?(${SIZE})\\)?[ .:=-]*$`, "iu");
+const SIZE_AFTER = new RegExp(`^ ?\\((${SIZE})\\)`, "iu");
+const NO_PRICE = [
+	/\d{1,2}[:h]\d{2}(?!\d)(?=.*\d{1,2}[:h]\d{2}| ?[ap]m).*/gi,
+	/\d{1,2}([.:]\d{2})? ?([ap]m)? ?(-|to) ?\d{1,2}([.:]\d{2})? ?[ap]m/gi,
+	/(\+\d|(?<![\d.,])0\d|\(\d{2,4}\))[\d ()-]{7,}/g,
+	/\d{3}[-.]\d{4}(?!\d)|\d{3}[-.]\d{3}[-.]\d{4}|\d{1,2}[/.]\d{1,2}[/.]\d{4}/g,
+];
+
+/** Mends what OCR does to numbers, and keeps the text's length so that places still hold. */
+const mendDigits = (text) =>
+	text
+		.replace(/(?<=\d[.,]?\d?)[oO]+(?=[\dkK]|[^\p{L}]|$)/gu, (zeros) => "0".repeat(zeros.length))
+		.replace(/(?<![\p{L}\d])S(?=\d+\.\d\d)/gu, "$")
+		.replace(/(?<=^[^\p{L}\d]*\d{1,3}):(?=\d\d$)/gu, ".")
+		.replace(
+			/(?<![\d.,])(\d{1,3})(?:([.,]) | ([.,]))(\d\d|000)(?![\d.,])(?! ?\p{L}{2})/gu,
+			"$1$2$3$4 ",
+		);
+
+function readNumber(number, inThousands) {
+	const [, whole, fraction = ""] = number.match(/^(.+?)(?:[.,](\d{1,2}))?$/);
+	const digits = whole.replace(/\D/g, "");
+	return {
+		amount: Number(`${digits}.${fraction}0e${inThousands ? 3 : 0}`),
+		decimals: fraction.length,
+	};
+}
+
+function readPrice(match, text) {
+	const { before, number, thousands, after } = match.groups;
+	const head = text.slice(0, match.index);
+	const tail = text.slice(match.index + match[0].length);
+	const marked = Boolean(before || thousands || after);
+	const bare = !marked && /^\d+$/.test(number);
+	if (/^0\d/.test(number) || (!marked && MEASURE.test(tail) && !/^ L \W?\d/.test(tail))) return [];
+	if (bare && (/[\p{L}#]$|\b(no|for|of|x)\.? $/iu.test(head) || /^-?\p{L}/u.test(tail))) return [];
+	const { amount, decimals } = readNumber(number, thousands);
+	if (amount === 0) return [];
+	const size = tail.match(SIZE_AFTER);
+	const end = match.index + match[0].length + ((size ?? tail.match(PER_UNIT))?.[0].length ?? 0);
+	return [
+		{
+			start: match.index,
+			end,
+			number,
+			amount,
+			decimals,
+			bare,
+			inThousands: Boolean(thousands),
+			label: size?.[1],
+		},
+	];
+}
+
+/**
+ * Each price has its `start` and `end` in the text, its `amount`, and the size that `label`s it.
+ * A `bare` one has no currency and no decimals, so only its place on the page makes it a price.
+ */
+export function findPrices(line) {
+	const text = NO_PRICE.reduce(
+		(rest, pattern) => rest.replace(pattern, (found) => "x".repeat(found.length)),
+		mendDigits(line),
+	);
+	const found = [...text.matchAll(PRICE)].flatMap((match) => readPrice(match, text));
+	const prices = [];
+	for (let index = found.length - 1; index >= 0; index--) {
+		const price = found[index];
+		const following = text.slice(price.end, prices[0]?.start);
+		const endsSentence =
+			price.start > 25 &&
+			/^ \p{Lu}\p{Ll}/u.test(following) &&
+			/\p{L} $/u.test(text.slice(0, price.start));
+		if (price.bare && /\p{L}/u.test(following) && !(endsSentence && prices.length === 0)) continue;
+		const size = text.slice(found[index - 1]?.end ?? 0, price.start).match(SIZE_BEFORE);
+		prices.unshift(
+			size ? { ...price, start: price.start - size[0].length, label: size[1] } : price,
+		);
+	}
+	return prices;
+}

@@ -1,0 +1,51 @@
+/** Names the sizes of an item with several prices. */
+import { centre, minBy, nearestAbove, onSameRow, overlap } from "./geometry.js";
+import { tidy } from "./nameText.js";
+import { isColumnTitle } from "./wording.js";
+
+/** Folds rows such as "Small 3.00" and "Large 4.00" into the item that they stand under. */
+export function foldSizeRows(entries) {
+	const anchors = entries.map((entry) => entry.anchor);
+	const itemOf = new Map();
+	for (const entry of entries) {
+		const { anchor, lines } = entry;
+		const isSize = isColumnTitle(anchor.text);
+		const prices = entry.prices.map((price) => (isSize ? { ...price, label: anchor.text } : price));
+		const owner = isSize && lines[0] === anchor && itemOf.get(nearestAbove(anchor, anchors));
+		if (owner) owner.prices.push(...prices);
+		itemOf.set(anchor, owner || { ...entry, prices });
+	}
+	return [...new Set(itemOf.values())];
+}
+
+/** The row of texts that titles an entry's columns of prices. */
+export function columnTitles({ lines: [name], prices }, spare) {
+	if (prices.length < 2) return [];
+	const span = { ...prices[0], right: prices.at(-1).right };
+	const over = spare.filter(
+		(text) =>
+			overlap(text, span) > 0 &&
+			text.left > Math.max(centre(name), span.left - 4 * span.size) &&
+			text.size < 1.4 * span.size,
+	);
+	const nearest = nearestAbove(span, over);
+	return nearest ? over.filter((text) => onSameRow(text, nearest)) : [];
+}
+
+/** A size is named beside its price, or at the top of its column, or else only numbered. */
+export function sizeNames({ prices, titles }) {
+	const words = titles.flatMap((title) => title.words).sort((a, b) => a.left - b.left);
+	const columnOf = (word) => minBy(prices, (price) => Math.abs(centre(price) - centre(word)));
+	const names = prices.map((price) =>
+		tidy(
+			price.label ??
+				words
+					.filter((word) => columnOf(word) === price && overlap(word, price) > -price.size / 2)
+					.map((word) => word.text)
+					.join(" "),
+		),
+	);
+	return names.map((name, index) =>
+		name && names.indexOf(name) === names.lastIndexOf(name) ? name : `Size ${index + 1}`,
+	);
+}

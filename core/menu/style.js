@@ -1,0 +1,16 @@
+/** Compares how two lines are printed. */
+import { isCapitals } from "./wording.js";
+
+export const differInColour = (a, b) =>
+	Math.hypot(...a.colour.map((level, channel) => level - b.colour[channel])) > 70;
+
+/** How much more `a` catches the eye than `b`: about 0 when alike, and 0.2 when plainly more. */
+export function emphasis(a, b) {
+	const capitals = Number(isCapitals(a.text)) - Number(isCapitals(b.text));
+	return 0.6 * Math.log(a.size / b.size) + 0.6 * Math.log(a.stroke / b.stroke) + 0.12 * capitals;
+}
+
+export const lookAlike = (a, b) =>
+	Math.abs(emphasis(a, b)) < 0.14 &&
+	isCapitals(a.text) === isCapitals(b.text) &&
+	!differInColour(a, b);

@@ -1,0 +1,40 @@
+/** What a line's words alone say about its job on a menu. */
+
+/** A pattern for the name of one size. */
+export const SIZE =
+	'x{0,2}[sml]|sm|sml|med|lg|lrg|reg|small|medium|large|regular|half|full|single|double|glass|bottle|btl|pint|hot|iced|cold|tall|grande|venti|[a-z]\\d(?= )|\\d+(?:[.,]\\d+)? ?(?:oz|ml|cl|l|cm|pcs?|inch|")';
+
+const ONLY_SIZES = new RegExp(`^(?:(?:${SIZE}|prices?|items?|size|qty|rate)[ .:/|]+)+$`, "iu");
+const NOTICE =
+	/www\.|\.com\b|\w@\w|\b(tel|phone|hotline|call us|whatsapp|wi-?fi|open(ing)? (daily|hours|from)|gratuity|service charge|tax(es)?|vat|gst|minimum order|follow us|thank you|est\.|since|page)(?![a-z])/i;
+const JOINER = "and|with|or|in|on|of|w/|con|e|y|de|di|al|alla|et|au|aux|mit|und|com";
+const ENDS_OPEN = new RegExp(`([,&+/-]| (${JOINER}))$`, "i");
+const STARTS_OPEN = new RegExp(`^([&+]|(${JOINER}) )`, "i");
+
+export const countLetters = (text) => (text.match(/\p{L}/gu) ?? []).length;
+
+export const countWords = (text) => text.split(" ").filter(countLetters).length;
+
+export const isCapitals = (text) =>
+	(text.match(/\p{Lu}/gu) ?? []).length > 0.75 * countLetters(text);
+
+/** The head of a table: "Small Large", "Price". */
+export const isColumnTitle = (text) => text.length < 60 && ONLY_SIZES.test(`${text} `);
+
+/** Contact details and small print. */
+export const isNotice = (text) => NOTICE.test(text);
+
+export const endsOpen = (text) => ENDS_OPEN.test(text);
+
+export const startsOpen = (text) => STARTS_OPEN.test(text);
+
+/** Whether a line reads like a sentence or a list of ingredients. */
+export function isProse(line) {
+	const text = line.replace(/ ?\([^)]*\)?/g, "");
+	const commas = (text.match(/\p{L}{2}[,;.] |,$/gu) ?? []).length;
+	return (
+		countWords(text) + 2 * commas >= 8 ||
+		/^(served|with|choice|topped|includes?)\b/i.test(text) ||
+		!text
+	);
+}
