@@ -48,7 +48,7 @@ const NO_ASYNC_STORAGE = {
 	message: "Go through services/storage.js.",
 };
 const NO_BUSINESS_STATE = {
-	regex: "/(hooks|stores)/(?!use(Theme|Layout|Services|Toast|Dialog|Appearance))",
+	regex: "/(hooks|stores)/(?!use(Theme|Styles|Layout|Services|Toast|Dialog|Appearance))",
 	message: "Primitives use only the theme, layout, services, toasts, dialogs and appearance.",
 };
 
@@ -90,8 +90,12 @@ export default defineConfig([
 	expoConfig,
 	{
 		languageOptions: { ecmaVersion: "latest", parserOptions: { ecmaVersion: "latest" } },
-		// Parsing the libraries to check their exports would take most of the run.
-		settings: { "import/ignore": ["node_modules"] },
+		settings: {
+			// Parsing the libraries to check their exports would take most of the run.
+			"import/ignore": ["node_modules"],
+			// Follows the workspace link, so that @awning/core is checked as our own code.
+			"import/resolver": { node: { preserveSymlinks: false } },
+		},
 		rules: {
 			"no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
 			"import/no-cycle": ["error", { ignoreExternal: true }],

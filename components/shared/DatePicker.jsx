@@ -59,8 +59,8 @@ function IosPanel({ mode, value, minimumDate, maximumDate, label, onChoose, onCl
 				style={styles.wheels}
 			/>
 			<View style={styles.actions}>
-				<Button variant="secondary" label="Cancel" onPress={onClose} style={styles.action} />
-				<Button label="Done" onPress={() => onChoose(draft)} style={styles.action} />
+				<Button variant="secondary" label="Cancel" onPress={onClose} grow />
+				<Button label="Done" onPress={() => onChoose(draft)} grow />
 			</View>
 		</View>
 	);
@@ -70,5 +70,4 @@ const createStyles = ({ space }) => ({
 	panel: { gap: space.sm },
 	wheels: { alignSelf: "center" },
 	actions: { flexDirection: "row", gap: space.sm },
-	action: { flex: 1 },
 });
