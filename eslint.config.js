@@ -98,6 +98,8 @@ export default defineConfig([
 		},
 		rules: {
 			"no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+			"import/default": "error",
+			"import/named": "error",
 			"import/no-cycle": ["error", { ignoreExternal: true }],
 		},
 	},
