@@ -68,5 +68,5 @@ const createStyles = ({ colors, radius, size, space }) =>
 		large: { minHeight: size.selling },
 		compact: { minHeight: size.target, paddingHorizontal: space.md, borderRadius: radius.md },
 		grow: { flexGrow: 1, flexShrink: 1 },
-		busy: { opacity: 0.85 },
+		busy: { opacity: 1 },
 	});

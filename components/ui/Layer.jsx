@@ -14,6 +14,7 @@ import useLayerStore from "./useLayerStore.js";
 export default function Layer({ label, onRequestClose, children }) {
 	const id = useId();
 	const depth = useLayerStore((state) => state.ids.indexOf(id));
+	const covered = useLayerStore((state) => state.ids.at(-1) !== id);
 
 	useLayoutEffect(() => {
 		const { open, close } = useLayerStore.getState();
@@ -31,6 +32,8 @@ export default function Layer({ label, onRequestClose, children }) {
 			navigationBarTranslucent
 			supportedOrientations={["portrait", "landscape"]}
 			aria-label={label}
+			// Phones hide a covered window from screen readers by themselves.
+			aria-hidden={covered && Platform.OS === "web"}
 			onRequestClose={onRequestClose}
 		>
 			<GestureHandlerRootView style={styles.fill}>

@@ -1,11 +1,12 @@
 // A label at the left and its amount, in bold, at the right.
 import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/scales.js";
 import Row from "./Row.jsx";
 import Text from "./Text.jsx";
 
 export default function LedgerRow({ label, hint, value, total, tone = total ? "accent" : "text" }) {
 	return (
-		<Row accessible gap="md" style={styles.row}>
+		<Row accessible wrap gap="none" style={styles.row}>
 			<View style={styles.label}>
 				<Text variant={total ? "subtitle" : "body"} tone={total ? "text" : "secondary"}>
 					{label}
@@ -30,7 +31,8 @@ export default function LedgerRow({ label, hint, value, total, tone = total ? "a
 }
 
 const styles = StyleSheet.create({
-	row: { minHeight: 26 },
-	label: { flex: 1 },
-	value: { maxWidth: "75%" },
+	row: { minHeight: 26, alignContent: "center", columnGap: SPACE.md },
+	// An amount that would squeeze the label further drops to a line of its own.
+	label: { flexGrow: 1, flexBasis: "35%" },
+	value: { marginLeft: "auto" },
 });

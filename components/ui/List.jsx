@@ -46,6 +46,7 @@ export default function List({
 			keyboardShouldPersistTaps="handled"
 			initialNumToRender={12}
 			windowSize={7}
+			style={styles.list}
 			ListHeaderComponent={header ? <Stack style={{ marginBottom: margin }}>{header}</Stack> : null}
 			ListEmptyComponent={<View style={styles.fill}>{loading ? <Skeleton /> : empty}</View>}
 			ListFooterComponent={footer ? <Stack style={{ marginTop: margin }}>{footer}</Stack> : null}
@@ -63,6 +64,7 @@ export default function List({
 
 const createStyles = ({ colors, radius }) =>
 	StyleSheet.create({
+		list: { flex: 1 },
 		fill: { flexGrow: 1 },
 		row: {
 			backgroundColor: colors.card,

@@ -1,8 +1,11 @@
 // What the date and time fields share: text in a fixed pattern, chosen in the phone's picker.
 import { format } from "date-fns/format";
 import { useState } from "react";
+import { Platform } from "react-native";
 import { useServices } from "../../hooks/useServices.js";
+import { clampDate } from "../../utils/clampDate.js";
 import FieldButton from "./FieldButton.jsx";
+import Sheet from "./Sheet.jsx";
 
 export default function MomentField({
 	mode,
@@ -18,34 +21,35 @@ export default function MomentField({
 	const { DatePicker } = useServices();
 	const [opensAt, setOpensAt] = useState(null);
 
-	function open() {
-		const start = moment ?? new Date();
-		setOpensAt(new Date(Math.min(Math.max(start, earliest ?? -Infinity), latest ?? Infinity)));
-	}
+	const close = () => setOpensAt(null);
 
-	function pick(date) {
-		setOpensAt(null);
-		onChange(format(date, pattern));
-	}
+	const picker = opensAt && (
+		<DatePicker
+			mode={mode}
+			label={label}
+			value={opensAt}
+			minimumDate={earliest}
+			maximumDate={latest}
+			onPick={(date) => onChange(format(date, pattern))}
+			onClose={close}
+		/>
+	);
 
 	return (
 		<FieldButton
 			{...field}
 			label={label}
-			onPress={open}
+			onPress={() => setOpensAt(clampDate(moment ?? new Date(), earliest, latest))}
 			onClear={clearable ? () => onChange(null) : undefined}
 		>
-			{opensAt ? (
-				<DatePicker
-					mode={mode}
-					label={label}
-					value={opensAt}
-					minimumDate={earliest}
-					maximumDate={latest}
-					onPick={pick}
-					onClose={() => setOpensAt(null)}
-				/>
-			) : null}
+			{/* The wheels on iOS are wider than a field that shares its row. */}
+			{picker && Platform.OS === "ios" ? (
+				<Sheet title={label} onClose={close}>
+					{picker}
+				</Sheet>
+			) : (
+				picker
+			)}
 		</FieldButton>
 	);
 }

@@ -51,7 +51,7 @@ export default function PickSheet({
 	);
 
 	return (
-		<Sheet title={title} onClose={onClose} scroll={false} padded={false} gap="none" tall>
+		<Sheet title={title} onClose={onClose} scroll={false} padded={false} gap="none">
 			<Stack style={styles.search}>
 				<SearchField value={query} onChange={setQuery} />
 				{creatable ? (

@@ -5,7 +5,7 @@ import Text from "./Text.jsx";
 export default function RowText({ title, subtitle, tone, children }) {
 	return (
 		<View style={styles.block}>
-			<Text variant="strong" tone={tone} lines={3}>
+			<Text variant="strong" tone={tone}>
 				{title}
 			</Text>
 			{subtitle ? (

@@ -36,7 +36,7 @@ function Segment({ label, count, selected, onPress }) {
 	return (
 		<Touchable
 			role="tab"
-			label={counted ? `${label}, ${count}` : label}
+			label={counted ? `${count} ${label}` : label}
 			aria-selected={selected}
 			onPress={onPress}
 			style={[styles.tab, selected && styles.selected]}

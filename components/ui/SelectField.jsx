@@ -60,7 +60,6 @@ export default function SelectField({
 			{wheelAt === null ? null : (
 				<Sheet
 					title={label}
-					scroll={false}
 					onClose={() => setWheelAt(null)}
 					footer={<Button label="Done" onPress={() => choose(wheelAt)} />}
 				>
@@ -84,7 +83,7 @@ const createStyles = ({ colors, type }) =>
 			position: "absolute",
 			width: "100%",
 			height: "100%",
-			opacity: 0.01,
+			opacity: 0,
 			color: colors.text,
 			backgroundColor: colors.card,
 			fontSize: type.body.fontSize,

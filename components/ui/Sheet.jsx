@@ -34,7 +34,7 @@ function Panel({
 	footer,
 	scroll = true,
 	padded = true,
-	tall,
+	tall = !scroll,
 	gap = "lg",
 	children,
 }) {

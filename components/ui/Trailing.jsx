@@ -3,19 +3,19 @@ import { isValidElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Text from "./Text.jsx";
 
+// An amount shrinks to stay on one line. Anything longer is words, which wrap.
+const LONGEST_AMOUNT = 18;
+
 export default function Trailing({ children }) {
 	if (!children && children !== 0) return null;
+	if (isValidElement(children)) return <View style={styles.part}>{children}</View>;
 	return (
-		<View style={styles.end}>
-			{isValidElement(children) ? (
-				children
-			) : (
-				<Text variant="strong" align="right">
-					{children}
-				</Text>
-			)}
+		<View style={styles.text}>
+			<Text variant="strong" align="right" fit={String(children).length <= LONGEST_AMOUNT}>
+				{children}
+			</Text>
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({ end: { maxWidth: "55%" } });
+const styles = StyleSheet.create({ part: { maxWidth: "60%" }, text: { maxWidth: "38%" } });
