@@ -7,8 +7,8 @@ import { Refusal } from "./refusal.js";
 
 export const SALE = "order.sell";
 
-/** What the owner is shown of a held sale, or null when it can't be read. */
-function summarizeSale(payload) {
+/** A sale in brief, from its payload, or null when it can't be read. */
+export function summarizeSale(payload) {
 	const { data: sale } = COMMANDS[SALE].schema.safeParse(payload);
 	if (!sale) return null;
 	const { number, locationId, payMethod, currency, backdatedTo } = sale;

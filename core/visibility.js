@@ -63,6 +63,7 @@ const STAFF_VIEW = {
  */
 export function createViewer(records, member, now) {
 	const { business } = records;
+	const { plan, timeZone, dayStart } = business;
 	const today = businessDay(now, business);
 	const duties = isOwner(member) ? [] : dutiesFrom(records, member, today);
 	const idsOf = (key) => [...new Set(duties.flatMap((duty) => duty[key] ?? []))].sort();
@@ -76,7 +77,15 @@ export function createViewer(records, member, now) {
 		eventIds,
 		historyFrom: historyStart(business, today),
 		isAt: (locationId) => !locationIds || locationIds.includes(locationId),
-		scope: JSON.stringify([member.id, business.plan, rights.sort(), locationIds, eventIds]),
+		scope: JSON.stringify([
+			member.id,
+			rights.sort(),
+			locationIds,
+			eventIds,
+			plan,
+			timeZone,
+			dayStart,
+		]),
 	};
 }
 

@@ -8,13 +8,17 @@ export class Records {
 		this.tables = tables;
 	}
 
+	table(kind) {
+		return this.tables[kind] ?? EMPTY;
+	}
+
 	get(kind, id) {
-		return this.tables[kind]?.get(id);
+		return this.table(kind).get(id);
 	}
 
 	/** Every record of a kind. The array is shared until that kind changes: copy it to sort it. */
 	all(kind) {
-		const table = this.tables[kind] ?? EMPTY;
+		const table = this.table(kind);
 		if (!lists.has(table)) lists.set(table, Object.freeze([...table.values()]));
 		return lists.get(table);
 	}

@@ -1,0 +1,30 @@
+/** The HTTP API. */
+import compression from "compression";
+import express from "express";
+import helmet from "helmet";
+import { pinoHttp } from "pino-http";
+import { createGuards } from "./middlewares/authenticate.js";
+import { notFound, sendError } from "./middlewares/errors.js";
+import routes from "./routes/index.js";
+
+// Headers, queries and a failed row's values can hold tokens and codes, so none is logged.
+const serializers = {
+	req: ({ method, url }) => ({ method, path: url.split("?")[0] }),
+	res: ({ statusCode }) => ({ status: statusCode }),
+	err: ({ type, message, stack, code }) => ({ type, message, stack, code }),
+};
+
+export function createApp(context, { proxies, before }) {
+	const guards = createGuards(context);
+	return express()
+		.set("trust proxy", proxies)
+		.set("etag", false)
+		.use(pinoHttp({ logger: context.logger, serializers }), helmet(), ...before)
+		.use((request, response, next) => {
+			response.set("Cache-Control", "no-store");
+			next();
+		})
+		.use(compression({ threshold: "16kb" }))
+		.use(routes.map((group) => group(context, guards)))
+		.use(notFound, sendError);
+}

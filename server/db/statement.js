@@ -1,0 +1,44 @@
+/** Builds one SQL statement for one business, whose id is always `$1`. */
+import { TABLES } from "./tables.js";
+
+const MOST_PREPARED = 200;
+const names = new Map();
+
+function nameFor(text) {
+	if (!names.has(text) && names.size < MOST_PREPARED) names.set(text, `awning_${names.size}`);
+	return names.get(text);
+}
+
+/** Runs a statement that PostgreSQL should plan once on each connection, not every time. */
+export const runPrepared = (db, text, values) => db.query({ name: nameFor(text), text, values });
+
+export class Statement {
+	constructor(businessId) {
+		this.values = [businessId];
+	}
+
+	/** Adds a value and returns its placeholder. */
+	bind = (value) => `$${this.values.push(value)}`;
+
+	/** An expression for the business's records of a kind, as a JSON array. */
+	records(kind, conditions = [], ending = "") {
+		const { name, selectList, businessColumn } = TABLES[kind];
+		const where = [`${businessColumn} = $1::text`, ...conditions].join(" AND ");
+		return `(SELECT coalesce(json_agg(r), '[]')
+			FROM (SELECT ${selectList} FROM ${name} t WHERE ${where} ${ending}) r)`;
+	}
+
+	/** Evaluates named expressions together, so that they see the database at one instant. */
+	async select(db, expressions, { prepared = true } = {}) {
+		const columns = Object.entries(expressions).map(([key, sql]) => `${sql} AS "${key}"`);
+		const text = `SELECT ${columns.join(", ")}`;
+		const result = await (prepared
+			? runPrepared(db, text, this.values)
+			: db.query(text, this.values));
+		return result.rows[0];
+	}
+}
+
+/** An expression for the business's latest `{ version, stamp }`. */
+export const HEAD = `(SELECT json_build_object('version', version, 'stamp', stamp)
+	FROM business_versions WHERE business_id = $1::text ORDER BY version DESC LIMIT 1)`;

@@ -1,0 +1,152 @@
+/** Where each kind of record is stored, and how its fields map to columns. */
+import { searchTextOf } from "@awning/core/history.js";
+
+/** How a type travels in JSON: amounts as exact text, and times as epoch milliseconds. */
+const TYPES = {
+	numeric: { read: (column) => `${column}::text` },
+	time: {
+		wire: "bigint",
+		read: (column) => `round(date_part('epoch', ${column}) * 1000)::bigint`,
+		write: (value) => `to_timestamp(${value}::float8 / 1000)`,
+	},
+};
+
+export const asTimestamp = TYPES.time.write;
+export const asMilliseconds = TYPES.time.read;
+
+/** `fieldsByType` lists field names under each SQL type. `derived` columns are only written. */
+function table(name, fieldsByType, { derived = {}, ...options } = {}) {
+	const lists = [["text", "id"], ...Object.entries(fieldsByType)];
+	const typed = lists.flatMap(([type, keys]) => keys.split(" ").map((key) => [key, type]));
+	const fields = [...typed, ...Object.keys(derived).map((key) => [key, "text"])].map(
+		([key, type]) => {
+			const column = `"${key.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`)}"`;
+			const { wire = type, read = String, write = String } = TYPES[type] ?? {};
+			return { key, column, wire, read: `${read(column)} AS "${key}"`, write: write(`"${key}"`) };
+		},
+	);
+	return {
+		name,
+		fields,
+		derived,
+		columns: Object.fromEntries(fields.map(({ key, column }) => [key, column])),
+		selectList: fields
+			.filter(({ key }) => !derived[key])
+			.map(({ read }) => read)
+			.join(", "),
+		businessColumn: "business_id",
+		...options,
+	};
+}
+
+const totals = (name) => table(name, { text: "locationId", date: "day", json: "figures" });
+
+export const TABLES = {
+	business: table(
+		"businesses",
+		{ text: "name currency plan timeZone dayStart", numeric: "dailyGoal", time: "createdAt" },
+		{ businessColumn: "id" },
+	),
+	location: table("locations", { text: "name", boolean: "active readOnly", time: "createdAt" }),
+	member: table("members", {
+		text: "userId email name role status",
+		json: "rights assignments",
+		boolean: "readOnly",
+		time: "inviteExpiresAt createdAt",
+	}),
+	item: table("items", {
+		text: "name kind unit",
+		json: "packs",
+		numeric: "unitCost lowStockLevel",
+		time: "costAt",
+		boolean: "archived",
+	}),
+	product: table("products", {
+		text: "name category itemId",
+		numeric: "basePrice",
+		json: "availableAt soldOutAt locationPrices variants modifierGroups",
+		boolean: "archived",
+	}),
+	recipe: table("recipes", { text: "targetType productId", numeric: "yield", json: "lines" }),
+	level: table("stock_levels", { text: "itemId locationId", numeric: "qty", json: "lastCount" }),
+	event: table("events", {
+		text: "locationId name",
+		date: "startDate endDate",
+		numeric: "dailyGoal",
+		json: "shifts",
+	}),
+	eventPlan: table("event_plans", {
+		numeric: "bufferPercent",
+		boolean: "matchWeekdays",
+		json: "overrides products items",
+		time: "savedAt",
+	}),
+	heldSale: table("held_sales", { text: "memberId reason", json: "sale commands", time: "at" }),
+	dayTotal: totals("day_totals"),
+	tillTotal: totals("till_totals"),
+	stockTotal: totals("stock_totals"),
+	cashEntry: table("cash_entries", {
+		text: "locationId kind note memberId",
+		numeric: "amount",
+		time: "at",
+		date: "day",
+	}),
+	costChange: table("cost_changes", {
+		text: "itemId",
+		numeric: "previous unitCost",
+		json: "bought",
+		time: "at",
+		date: "day",
+	}),
+	expense: table("expenses", {
+		text: "locationId category note supplier receiptPhotoId memberId",
+		numeric: "amount",
+		time: "at",
+		date: "day",
+	}),
+	purchase: table("purchases", {
+		text: "locationId supplier memberId",
+		json: "lines",
+		numeric: "total",
+		boolean: "undone",
+		time: "at",
+		date: "day",
+	}),
+	production: table("productions", {
+		text: "locationId itemId memberId",
+		numeric: "batches qtyMade expectedQty cost waste",
+		json: "materials",
+		boolean: "deducted undone",
+		time: "at",
+		date: "day",
+	}),
+	stockCount: table("stock_counts", {
+		text: "locationId kind memberId",
+		json: "lines",
+		time: "at",
+		date: "day",
+	}),
+	stockEntry: table(
+		"stock_entries",
+		{ text: "locationId type reason note refId memberId", jsonb: "lines", time: "at", date: "day" },
+		{ appendOnly: true },
+	),
+	order: table(
+		"orders",
+		{
+			text: "locationId number staffId currency payMethod proofPhotoId customer note status",
+			json: "lines log",
+			numeric: "orderDiscount total estCost tendered change refunded",
+			time: "statusAt soldAt createdAt",
+			date: "day rungDay",
+			smallint: "hour",
+			boolean: "backdated voided",
+		},
+		{ derived: { searchText: searchTextOf } },
+	),
+
+	// The server's own, which no phone keeps.
+	importedDay: table("imported_days", { text: "locationId", date: "day", json: "lines" }),
+	tombstone: table("tombstones", { text: "kind recordId locationId" }),
+	commandResult: table("command_results", { text: "status", json: "error" }, { appendOnly: true }),
+};

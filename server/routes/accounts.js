@@ -1,0 +1,54 @@
+/** Signing in and out, starting or joining a business, and deleting an account. */
+import { Router } from "express";
+import { addressSchema, joinSchema, signInSchema } from "@awning/core/accounts.js";
+import { newBusinessSchema } from "@awning/core/business.js";
+import { parse } from "@awning/core/fields.js";
+import { jsonBody } from "../middlewares/jsonBody.js";
+import { createBusiness, deleteAccount } from "../services/accounts.js";
+import { acceptInvite } from "../services/invites.js";
+import { endOtherSessions, endSession } from "../services/sessions.js";
+import { sendSignInCode, signIn } from "../services/signIn.js";
+
+export default (context, guards) =>
+	Router()
+		.post("/auth/code", jsonBody(), async (request, response) => {
+			const address = parse(addressSchema, request.body).email;
+			await context.spend("codesPerAddress", request.ip);
+			await context.spend("codesPerEmail", address);
+			await sendSignInCode(context, address);
+			response.json({});
+		})
+		.post("/auth/verify", jsonBody(), async (request, response) => {
+			const attempt = parse(signInSchema, request.body);
+			await context.spend("signInsPerAddress", request.ip);
+			response.json(await signIn(context, attempt));
+		})
+		.post("/auth/sign-out", guards.user, async ({ session }, response) => {
+			await endSession(context, session);
+			response.json({});
+		})
+		.post("/auth/sign-out-others", guards.user, async ({ session }, response) => {
+			await endOtherSessions(context, session);
+			response.json({});
+		})
+		.delete("/account", guards.user, async ({ session }, response) => {
+			await deleteAccount(context, session);
+			response.json({});
+		})
+		.post("/businesses", guards.user, jsonBody(), async ({ session, body }, response) => {
+			response.json({
+				account: await createBusiness(context, session, parse(newBusinessSchema, body)),
+			});
+		})
+		.post("/invites/accept", guards.user, jsonBody(), async ({ session, body, ip }, response) => {
+			const { code } = parse(joinSchema, { code: body?.code ?? body?.token });
+			await context.spend("joinsPerAddress", ip);
+			await context.spend("joinsPerUser", session.userId);
+			response.json({ account: await acceptInvite(context, session, code) });
+		})
+		// Mail apps and cameras open web links only, so an invite's link comes here on its way to the app.
+		.get("/join", (request, response) => {
+			response.redirect(
+				`awning://join?code=${encodeURIComponent(parse(joinSchema, request.query).code)}`,
+			);
+		});

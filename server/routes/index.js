@@ -1,0 +1,8 @@
+/** Every group of routes. Each is a function of the server's context and its guards. */
+import accounts from "./accounts.js";
+import health from "./health.js";
+import plan from "./plan.js";
+import sync from "./sync.js";
+import team from "./team.js";
+
+export default [sync, accounts, team, plan, health];

@@ -1,0 +1,36 @@
+/** The business's plan, which changes only on a receipt that the verifier accepts. */
+import { Router } from "express";
+import { z } from "zod";
+import { id, listOf, parse } from "@awning/core/fields.js";
+import { planOf } from "@awning/core/plans.js";
+import { Refusal } from "@awning/core/refusal.js";
+import { fitToPlan, setPlan } from "@awning/core/team.js";
+import { jsonBody } from "../middlewares/jsonBody.js";
+import { applyRule } from "../services/changeBusiness.js";
+
+const receiptSchema = z.object({ receipt: z.string("Send the store's receipt.") });
+const picksSchema = z.object({ ids: listOf(id) });
+
+export default (context, guards) =>
+	Router()
+		.get("/plan", guards.member, ({ session }, response) => {
+			response.json({ plan: planOf(session.business).id });
+		})
+		.post("/plan/receipt", guards.owner, jsonBody(), async ({ session, body }, response) => {
+			const plan = await context.verifyReceipt(
+				parse(receiptSchema, body).receipt,
+				session.businessId,
+			);
+			if (!plan)
+				throw new Refusal(
+					"invalid",
+					"That purchase couldn't be confirmed. Your plan is unchanged.",
+				);
+			await applyRule(context, session, (draft) => setPlan(draft, plan));
+			response.json({ plan });
+		})
+		.put("/plan/writable", guards.owner, jsonBody(), async ({ session, body }, response) => {
+			const { ids } = parse(picksSchema, body);
+			await applyRule(context, session, (draft) => fitToPlan(draft, ids));
+			response.json({});
+		});

@@ -1,0 +1,69 @@
+/** Pushing commands, pulling changes, and reading history. */
+import { Router } from "express";
+import { z } from "zod";
+import { id, parse } from "@awning/core/fields.js";
+import { historyFilterSchema } from "@awning/core/history.js";
+import { LIMITS } from "@awning/core/limits.js";
+import { isHistory, KINDS } from "@awning/core/records/kinds.js";
+import { isRemoved, removal } from "../middlewares/authenticate.js";
+import { jsonBody } from "../middlewares/jsonBody.js";
+import { readHistory, readRecord } from "../services/history.js";
+import { pull } from "../services/pull.js";
+import { push } from "../services/push.js";
+
+const batchSchema = z.object({
+	commands: z
+		.array(z.unknown(), "Send a list of commands.")
+		.max(LIMITS.batchCommands, `The limit is ${LIMITS.batchCommands} commands at once.`),
+});
+const kindSchema = z.enum(Object.keys(KINDS).filter(isHistory), "There is no such history.");
+const pageSchema = historyFilterSchema.extend({
+	before: z.string().optional(),
+	limit: z.coerce.number().int().min(1).max(2000).default(50),
+});
+
+/** A removed member is refused, but the sales in their last pushes are held for the owner first. */
+async function holdLastSales(context, session, commands) {
+	try {
+		await context.spend("pushesAfterRemoval", session.memberId);
+		await push(context, session, commands);
+	} catch (error) {
+		if (error.code !== "tooOften") throw error;
+	}
+	throw removal(session);
+}
+
+export default (context, guards) =>
+	Router()
+		.post(
+			"/sync",
+			guards.memberEvenIfRemoved,
+			jsonBody(LIMITS.batchBytes),
+			async ({ session, body }, response) => {
+				const { commands } = parse(batchSchema, body);
+				if (isRemoved(session)) await holdLastSales(context, session, commands);
+				response.json({ results: await push(context, session, commands) });
+			},
+		)
+		.get("/sync", guards.member, async ({ session, query }, response) => {
+			response.json(await pull(context, session, query.since));
+		})
+		.get("/history/:kind", guards.member, async ({ session, params, query }, response) => {
+			response.json(
+				await readHistory(
+					context,
+					session,
+					parse(kindSchema, params.kind),
+					parse(pageSchema, query),
+				),
+			);
+		})
+		.get("/history/:kind/:id", guards.member, async ({ session, params }, response) => {
+			const record = await readRecord(
+				context,
+				session,
+				parse(kindSchema, params.kind),
+				parse(id, params.id),
+			);
+			response.json({ record });
+		});

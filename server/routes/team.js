@@ -1,0 +1,83 @@
+/** The owner's staff, locations and held sales. */
+import { Router } from "express";
+import { z } from "zod";
+import { businessDay } from "@awning/core/days.js";
+import { id, parse, someOf } from "@awning/core/fields.js";
+import { acceptHeldSale } from "@awning/core/heldSales.js";
+import {
+	inviteSchema,
+	locationSchema,
+	memberSchema,
+	removeMember,
+	saveLocation,
+	updateMember,
+} from "@awning/core/team.js";
+import { jsonBody } from "../middlewares/jsonBody.js";
+import { applyRule, changeBusiness } from "../services/changeBusiness.js";
+import { createInvite, renewInvite } from "../services/invites.js";
+
+const idsSchema = z.object({ ids: someOf(id, "Choose a sale.") });
+
+export default (context, guards) => {
+	const owner = [guards.owner, jsonBody()];
+
+	/** A handler whose whole job is `rule(draft, id, body)`. The phone then pulls the result. */
+	const ruling =
+		(rule) =>
+		async ({ session, params, body }, response) => {
+			const recordId = parse(id, params.id);
+			await applyRule(context, session, (draft) => rule(draft, recordId, body));
+			response.json({});
+		};
+
+	const deciding =
+		(decide) =>
+		async ({ session, body }, response) => {
+			const { ids } = parse(idsSchema, body);
+			await changeBusiness(context, session, async ({ run }) => {
+				for (const saleId of new Set(ids))
+					await run((draft) => decide(draft, draft.need("heldSale", saleId).id));
+			});
+			response.json({});
+		};
+
+	return Router()
+		.post("/invites", owner, async ({ session, body }, response) => {
+			const details = parse(inviteSchema, body);
+			await context.spend("invitesPerBusiness", session.businessId);
+			response.json(await createInvite(context, session, details));
+		})
+		.post("/members/:id/invite", owner, async ({ session, params }, response) => {
+			await context.spend("invitesPerBusiness", session.businessId);
+			response.json(await renewInvite(context, session, parse(id, params.id)));
+		})
+		.put(
+			"/members/:id",
+			owner,
+			ruling((draft, memberId, body) => updateMember(draft, memberId, parse(memberSchema, body))),
+		)
+		.delete(
+			"/members/:id",
+			owner,
+			ruling((draft, memberId) =>
+				removeMember(draft, memberId, businessDay(context.now(), draft.business)),
+			),
+		)
+		.put(
+			"/locations/:id",
+			owner,
+			ruling((draft, locationId, body) =>
+				saveLocation(draft, { id: locationId, ...parse(locationSchema, body) }, context.now()),
+			),
+		)
+		.post(
+			"/held-sales/accept",
+			owner,
+			deciding((draft, saleId) => acceptHeldSale(draft, saleId, context.now())),
+		)
+		.post(
+			"/held-sales/dismiss",
+			owner,
+			deciding((draft, saleId) => draft.remove("heldSale", saleId)),
+		);
+};

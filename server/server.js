@@ -1,0 +1,61 @@
+/** Builds and starts the server from the parts that an entry point hands it. */
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { HOUR } from "@awning/core/days.js";
+import { createApp } from "./app.js";
+import { migrate } from "./db/migrate.js";
+import { createPool } from "./db/pool.js";
+import { createNudges } from "./services/nudges.js";
+import { pruneExpired } from "./services/prune.js";
+import { createRateLimits } from "./services/rateLimits.js";
+
+/**
+ * `verifyReceipt(receipt, businessId)` resolves to the plan that a receipt paid for, or null.
+ * `proxies` is how many stand in front, and `before` is middleware to run ahead of the routes.
+ */
+export async function startServer({
+	databaseUrl,
+	host,
+	port,
+	publicUrl,
+	proxies = 0,
+	before = [],
+	logger,
+	mailer,
+	menuReader,
+	verifyReceipt,
+	now = Date.now,
+}) {
+	await migrate(databaseUrl, logger);
+	const pool = createPool(databaseUrl, logger);
+	const context = {
+		pool,
+		logger,
+		mailer,
+		menuReader,
+		verifyReceipt,
+		now,
+		spend: createRateLimits(pool),
+	};
+	const httpServer = createServer(
+		{ keepAliveTimeout: 75_000 },
+		createApp(context, { proxies, before }),
+	);
+	context.nudges = createNudges(httpServer, context);
+	await once(httpServer.listen(port, host), "listening");
+	const url = `http://127.0.0.1:${httpServer.address().port}`;
+	context.publicUrl = publicUrl ?? url;
+
+	const prune = () => pruneExpired(context).catch((err) => logger.warn({ err }, "pruning failed"));
+	const firstPrune = prune();
+	const pruning = setInterval(prune, HOUR);
+
+	async function stop() {
+		clearInterval(pruning);
+		const closing = setInterval(() => httpServer.closeIdleConnections(), 50);
+		await Promise.all([context.nudges.close(), firstPrune]);
+		clearInterval(closing);
+		await Promise.all([menuReader.close(), pool.end()]);
+	}
+	return { url, context, stop };
+}

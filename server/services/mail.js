@@ -1,0 +1,23 @@
+/** Sending email. A mailer is anything with `send({ to, subject, text })`. */
+import { createTransport } from "nodemailer";
+import { Refusal } from "@awning/core/refusal.js";
+
+// Under the app's own timeout, so that the user hears why a code didn't come.
+const TIMEOUT = 10_000;
+
+export function createSmtpMailer({ url, from }) {
+	const transport = createTransport(
+		{ url, connectionTimeout: TIMEOUT, greetingTimeout: TIMEOUT, socketTimeout: TIMEOUT },
+		{ from },
+	);
+	return { send: (message) => transport.sendMail(message) };
+}
+
+export async function sendMail({ mailer, logger }, { to, subject, paragraphs }) {
+	try {
+		await mailer.send({ to, subject, text: `${paragraphs.join("\n\n")}\n` });
+	} catch (error) {
+		logger.error({ reason: error.message }, "email could not be sent");
+		throw new Refusal("busy", "The email couldn't be sent. Check the address and try again.");
+	}
+}

@@ -1,0 +1,27 @@
+/** Tells a business's phones, on any server process, that there is something to pull. No data. */
+import { createAdapter } from "@socket.io/postgres-adapter";
+import { Server } from "socket.io";
+import { findSession } from "./sessions.js";
+
+export function createNudges(httpServer, { pool, logger }) {
+	const io = new Server(httpServer, {
+		serveClient: false,
+		transports: ["websocket"],
+		maxHttpBufferSize: 1024,
+	});
+	const errorHandler = (error) => logger.warn({ reason: error.message }, "nudges interrupted");
+	io.adapter(createAdapter(pool, { errorHandler }));
+	io.use(async (socket, next) => {
+		const session = await findSession({ pool }, socket.handshake.auth.token).catch(errorHandler);
+		if (session?.member?.status !== "active") return next(new Error("Sign in again."));
+		socket.join([session.businessId, session.tokenHash]);
+		return next();
+	});
+	return {
+		/** The session that made the change needs no telling. */
+		send: (businessId, senderTokenHash = []) =>
+			io.to(businessId).except(senderTokenHash).emit("changed"),
+		/** Also closes the HTTP server, once its requests have been answered. */
+		close: () => io.close(),
+	};
+}

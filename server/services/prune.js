@@ -1,0 +1,17 @@
+/** Deletes rows that have expired. Any process may do it, at any time. */
+const EXPIRED = [
+	"DELETE FROM sign_in_codes WHERE expires_at < now()",
+	"DELETE FROM rate_limits WHERE expire < date_part('epoch', now()) * 1000",
+	"DELETE FROM sessions WHERE coalesce(last_sync_at, created_at) < now() - interval '1 year'",
+	`DELETE FROM invites i USING members m WHERE (m.business_id, m.id) = (i.business_id, i.member_id)
+		AND (m.status = 'removed' OR m.invite_expires_at < now())`,
+	// A cursor at a version that is gone gets a snapshot, and so needs no tombstones.
+	`DELETE FROM business_versions v WHERE made_at < now() - interval '7 days' AND EXISTS (
+		SELECT FROM business_versions WHERE business_id = v.business_id AND version = v.version + 1)`,
+	`DELETE FROM tombstones t WHERE NOT EXISTS (
+		SELECT FROM business_versions WHERE business_id = t.business_id AND version < t.version)`,
+];
+
+export async function pruneExpired({ pool }) {
+	for (const statement of EXPIRED) await pool.query(statement);
+}

@@ -1,0 +1,45 @@
+/** How often costly or guessable things may be asked for, counted in PostgreSQL. */
+import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import { Refusal } from "@awning/core/refusal.js";
+import { hash } from "./secrets.js";
+
+const RATES = {
+	codesPerEmail: { points: 5, minutes: 15 },
+	codesPerAddress: { points: 30, minutes: 15 },
+	signInsPerAddress: { points: 100, minutes: 15 },
+	invitesPerBusiness: { points: 20, minutes: 60 },
+	joinsPerUser: { points: 10, minutes: 15 },
+	joinsPerAddress: { points: 50, minutes: 15 },
+	scansPerBusiness: { points: 30, minutes: 60 },
+	photosPerBusiness: { points: 1000, minutes: 60 },
+	// Room for a full outbox, and no more.
+	pushesAfterRemoval: { points: 60, minutes: 365 * 24 * 60 },
+};
+
+/** Returns `spend(rate, key)`, which counts one use and refuses when the rate is used up. */
+export function createRateLimits(pool) {
+	const limiters = Object.fromEntries(
+		Object.entries(RATES).map(([keyPrefix, { points, minutes }]) => [
+			keyPrefix,
+			new RateLimiterPostgres({
+				storeClient: pool,
+				storeType: "pool",
+				tableName: "rate_limits",
+				tableCreated: true,
+				clearExpiredByTimeout: false,
+				keyPrefix,
+				points,
+				duration: minutes * 60,
+			}),
+		]),
+	);
+	return async (rate, key) => {
+		try {
+			await limiters[rate].consume(hash(String(key)));
+		} catch (outcome) {
+			if (!(outcome instanceof RateLimiterRes)) throw outcome;
+			const minutes = Math.ceil(outcome.msBeforeNext / 60_000);
+			throw new Refusal("tooOften", `Too many tries. Try again in ${minutes} min.`);
+		}
+	};
+}

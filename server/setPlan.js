@@ -1,0 +1,34 @@
+/** The operator's command: `npm run set-plan -- OWNER_EMAIL PLAN`. */
+import { pino } from "pino";
+import { PLANS } from "@awning/core/plans.js";
+import { setPlan } from "@awning/core/team.js";
+import { createPool } from "./db/pool.js";
+import { applyRule } from "./services/changeBusiness.js";
+import { readSettings } from "./settings.js";
+
+async function run([email, planId]) {
+	const plan = PLANS.find(({ id }) => id === planId);
+	if (!plan)
+		throw new Error(
+			`Usage: npm run set-plan -- OWNER_EMAIL ${PLANS.map(({ id }) => id).join("|")}`,
+		);
+	const pool = createPool(readSettings("DATABASE_URL").DATABASE_URL, pino());
+	try {
+		const { rows } = await pool.query(
+			`SELECT b.id AS "businessId", b.name FROM members m JOIN businesses b ON b.id = m.business_id
+			WHERE m.role = 'owner' AND m.email = lower($1)`,
+			[email],
+		);
+		if (rows.length === 0) throw new Error(`${email} owns no business.`);
+		// No phone is connected to this process. Each sees the plan at its next sync.
+		await applyRule({ pool, nudges: { send() {} } }, rows[0], (draft) => setPlan(draft, plan.id));
+		console.log(`${rows[0].name} is now on ${plan.name}.`);
+	} finally {
+		await pool.end();
+	}
+}
+
+await run(process.argv.slice(2)).catch((error) => {
+	console.error(error.message || error.code);
+	process.exitCode = 1;
+});
