@@ -37,7 +37,7 @@ const ZONES = [
 	zone("components/ui", "services", "Primitives know no business.", ["device"]),
 ];
 
-const REACT = "^(react|zustand|@react-navigation/|@tanstack/)";
+const REACT = "^(react|zustand(?!/vanilla$)|@react-navigation/|@tanstack/)";
 const NATIVE = "^(expo|@expo|@react-native)";
 const NODE = `^(node:|(${builtinModules.join("|")})$)`;
 const DATABASE = "^(pg($|[-/])|node-pg-migrate)";

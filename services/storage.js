@@ -2,11 +2,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createJSONStorage } from "zustand/middleware";
 
+// A full phone must not stop a tap: the store keeps its state, and its next change saves it again.
+const storeStorage = createJSONStorage(() => ({
+	getItem: (key) => AsyncStorage.getItem(key),
+	setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => {}),
+	removeItem: (key) => AsyncStorage.removeItem(key),
+}));
+
 /** Options for zustand's `persist`, which keep a store under a name and a format version. */
 export const persistedAs = (name, version = 1) => ({
 	name: `awning/store/${name}`,
 	version,
-	storage: createJSONStorage(() => AsyncStorage),
+	storage: storeStorage,
 });
 
 export default AsyncStorage;

@@ -1,0 +1,34 @@
+/** An HTTP client for our server. Every failure is thrown as a `Refusal` that a screen can show. */
+import { create } from "axios";
+import { Refusal } from "@awning/core/refusal.js";
+
+const TIMEOUT = 15_000;
+
+export const unreachable = () =>
+	new Refusal("unreachable", "Can't reach the server. Check your connection and try again.");
+
+function explain({ code: cause, response }) {
+	if (cause === "ECONNABORTED")
+		return new Refusal("timeout", "The server took too long to answer. Try again.");
+	// An answer that isn't in our form came from something in between, such as a Wi-Fi login page.
+	if (!response?.data?.error?.code) return unreachable();
+	const { code, message, ...details } = response.data.error;
+	return new Refusal(code, message, { ...details, status: response.status });
+}
+
+export const isUnauthorized = (error) => error.details?.status === 401;
+
+/** Calls resolve to the reply's body. */
+export function createHttp({ baseUrl, token, timeout = TIMEOUT } = {}) {
+	const http = create({
+		baseURL: baseUrl,
+		timeout,
+		maxRedirects: 0,
+		headers: token ? { Authorization: `Bearer ${token}` } : {},
+	});
+	http.interceptors.response.use(
+		(response) => response.data,
+		(error) => Promise.reject(explain(error)),
+	);
+	return http;
+}

@@ -1,0 +1,45 @@
+/** How the local copy is cut up, so that a sale rewrites little and no stored value is large. */
+import { HOUR } from "@awning/core/days.js";
+import { isHistory, timeOf } from "@awning/core/records/kinds.js";
+
+const CATALOGUE_PARTS = 8;
+const BUSY_KINDS = ["order", "stockEntry"];
+
+// At three bytes a character at worst, a piece stays under 256 KB.
+const PIECE_LENGTH = 80_000;
+
+/** The chunk that holds a record: "kind/day/part", with no day for the catalogue. */
+export function chunkOf(kind, record) {
+	if (!isHistory(kind)) return `${kind}//${record.id.charCodeAt(0) % CATALOGUE_PARTS}`;
+	return `${kind}/${record.day}/${BUSY_KINDS.includes(kind) ? Math.floor(timeOf(record) / HOUR) % 24 : 0}`;
+}
+
+export const kindOfChunk = (chunk) => chunk.split("/")[0];
+
+export function isPastChunk(chunk, today) {
+	const [, day] = chunk.split("/");
+	return day !== "" && day < today;
+}
+
+/** The records that belong in each of the named chunks, or in every chunk when `names` is null. */
+export function gatherChunks(records, names) {
+	const chunks = new Map([...(names ?? [])].map((name) => [name, []]));
+	const kinds = names ? new Set([...names].map(kindOfChunk)) : Object.keys(records.tables);
+	for (const kind of kinds) {
+		for (const record of records.all(kind)) {
+			const name = chunkOf(kind, record);
+			if (!names && !chunks.has(name)) chunks.set(name, []);
+			chunks.get(name)?.push(record);
+		}
+	}
+	return chunks;
+}
+
+export function cutIntoPieces(text) {
+	const pieces = [];
+	for (let start = 0; start < text.length; start += pieces.at(-1).length) {
+		const splitsEmoji = text.codePointAt(start + PIECE_LENGTH - 1) > 0xffff;
+		pieces.push(text.slice(start, start + PIECE_LENGTH + Number(splitsEmoji)));
+	}
+	return pieces;
+}

@@ -1,0 +1,40 @@
+/** The two calls that sync makes: pushing a batch, and pulling until the server has no more. */
+import { LIMITS } from "@awning/core/limits.js";
+import { unreachable } from "../http.js";
+
+/** The characters that always fit in a batch, at three bytes each. */
+export const BATCH_LENGTH = Math.floor(LIMITS.batchBytes / 3) - 1000;
+
+/** Pushes the first of the outbox's entries, and returns those that were answered with their results. */
+export async function pushBatch(http, entries, most) {
+	let length = 0;
+	const batch = entries
+		.slice(0, most)
+		.filter(({ size }, index) => (length += size) <= BATCH_LENGTH || index === 0);
+	const { results } = await http.post("/sync", { commands: batch.map(({ command }) => command) });
+	const firstUnanswered = batch.findIndex(
+		({ command }, index) => results?.[index]?.id !== command.id,
+	);
+	if (firstUnanswered === 0) throw unreachable();
+	return { answered: firstUnanswered < 0 ? batch : batch.slice(0, firstUnanswered), results };
+}
+
+/** Gathers every page of a pull into one set of changes, as only the whole is consistent. */
+export async function pullChanges(http, cursor) {
+	const pulled = { changes: {}, reset: false, hasRemovals: false };
+	const tableOf = (kind) => (pulled.changes[kind] ??= new Map());
+	for (let since = cursor; ;) {
+		const page = await http.get("/sync", { params: { since } });
+		if (typeof page.cursor !== "string") throw unreachable();
+		if (page.reset) Object.assign(pulled, { changes: {}, reset: true });
+		for (const [kind, ids] of Object.entries(page.removed)) {
+			for (const id of ids) tableOf(kind).set(id, null);
+			pulled.hasRemovals = true;
+		}
+		for (const [kind, records] of Object.entries(page.records)) {
+			for (const record of records) tableOf(kind).set(record.id, record);
+		}
+		if (!page.more) return { ...pulled, cursor: page.cursor, today: page.today, now: page.now };
+		since = page.cursor;
+	}
+}

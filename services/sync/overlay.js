@@ -1,0 +1,29 @@
+/** What a phone shows: the server's last known records, with its own commands applied on top. */
+import { runCommand } from "@awning/core/commands/index.js";
+import { MINUTE } from "@awning/core/days.js";
+import { Draft } from "@awning/core/records/draft.js";
+import { isHistory } from "@awning/core/records/kinds.js";
+import { Refusal } from "@awning/core/refusal.js";
+
+function apply(records, commands, { memberId, now }, isTolerated) {
+	const draft = new Draft(records);
+	for (const command of commands) {
+		try {
+			// Stamps made in quick succession run a little ahead of the clock.
+			runCommand(draft, command, { memberId, now: now + MINUTE });
+		} catch (error) {
+			if (!(error instanceof Refusal) || !isTolerated(error)) throw error;
+		}
+	}
+	return records.with(draft.changes());
+}
+
+const needsOlderHistory = ({ code, details }) => code === "missing" && isHistory(details.kind);
+
+/** Throws if the rules refuse the command. One on a record too old to be here is left to the server. */
+export const withNewCommand = (records, command, sender) =>
+	apply(records, [command], sender, needsOlderHistory);
+
+/** A command that no longer applies is passed over, as the server has the last word on it. */
+export const withCommands = (records, commands, sender) =>
+	records.business ? apply(records, commands, sender, () => true) : records;
