@@ -1,0 +1,33 @@
+/** The tabs, and the screens that open over them. A member has only those that their rights open. */
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { can } from "@awning/core/rights.js";
+import UpgradeSheet from "../components/modals/UpgradeSheet.jsx";
+import ScreenHeader from "../components/shared/ScreenHeader.jsx";
+import routes from "./routes/index.js";
+import { layoutOf } from "./screenLayout.jsx";
+import TabNavigator from "./TabNavigator.jsx";
+
+const Stack = createNativeStackNavigator();
+const screenOptions = { header: (props) => <ScreenHeader {...props} /> };
+
+export default function BusinessNavigator({ member }) {
+	return (
+		<>
+			<Stack.Navigator screenOptions={screenOptions}>
+				<Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+				{routes
+					.filter(({ right }) => !right || can(member, right))
+					.map((route) => (
+						<Stack.Screen
+							key={route.name}
+							name={route.name}
+							component={route.component}
+							layout={layoutOf(route)}
+							options={{ title: route.title }}
+						/>
+					))}
+			</Stack.Navigator>
+			<UpgradeSheet />
+		</>
+	);
+}

@@ -1,0 +1,40 @@
+/** The bottom tabs. */
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { can } from "@awning/core/rights.js";
+import ItemsScreen from "../components/screens/ItemsScreen.jsx";
+import MoreScreen from "../components/screens/MoreScreen.jsx";
+import DashboardScreen from "../components/screens/owner/DashboardScreen.jsx";
+import QueueScreen from "../components/screens/QueueScreen.jsx";
+import SellScreen from "../components/screens/SellScreen.jsx";
+import BusinessHeader from "../components/shared/BusinessHeader.jsx";
+import TabBar from "../components/shared/TabBar.jsx";
+import { useMember } from "../hooks/useBusiness.js";
+import { layoutOf } from "./screenLayout.jsx";
+
+const TABS = [
+	{ name: "Home", icon: "home", right: "owner", component: DashboardScreen },
+	{ name: "Sell", icon: "storefront", right: "sales", component: SellScreen },
+	{ name: "Queue", icon: "receipt", right: "sales", component: QueueScreen },
+	{ name: "Stock", icon: "cube", right: "inventory", component: ItemsScreen },
+	{ name: "More", icon: "grid", component: MoreScreen },
+];
+
+const Tabs = createBottomTabNavigator();
+const screenOptions = { header: () => <BusinessHeader /> };
+const tabBar = (props) => <TabBar {...props} tabs={TABS} />;
+
+export default function TabNavigator() {
+	const member = useMember();
+	return (
+		<Tabs.Navigator screenOptions={screenOptions} tabBar={tabBar}>
+			{TABS.filter(({ right }) => !right || can(member, right)).map((tab) => (
+				<Tabs.Screen
+					key={tab.name}
+					name={tab.name}
+					component={tab.component}
+					layout={layoutOf(tab)}
+				/>
+			))}
+		</Tabs.Navigator>
+	);
+}

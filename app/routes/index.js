@@ -1,0 +1,22 @@
+/** Every screen that opens over the tabs: `{ name, title, component }`, and the `right` it needs. */
+import SyncScreen from "../../components/screens/SyncScreen.jsx";
+import events from "./events.js";
+import importing from "./importing.js";
+import insights from "./insights.js";
+import menu from "./menu.js";
+import orders from "./orders.js";
+import stock from "./stock.js";
+import supply from "./supply.js";
+import team from "./team.js";
+
+export default [
+	{ name: "Sync", title: "Sync", component: SyncScreen },
+	...orders,
+	...menu,
+	...stock,
+	...supply,
+	...events,
+	...insights,
+	...importing,
+	...team,
+];

@@ -1,0 +1,21 @@
+/** The wait for a phone's first copy of the business, which is the one time it needs a connection. */
+import { useAction } from "../../hooks/useAction.js";
+import useSyncStore, { syncNow } from "../../src/stores/useSyncStore.js";
+import AuthPage from "../auth/AuthPage.jsx";
+import SignedInAs from "../auth/SignedInAs.jsx";
+import SubmitButton from "../auth/SubmitButton.jsx";
+import { Spinner } from "../ui/index.js";
+
+export default function FirstSyncScreen() {
+	const failure = useSyncStore((state) => state.error?.message);
+	const [submit, busy] = useAction(syncNow);
+	return (
+		<AuthPage tagline="Getting your stall ready on this phone." below={<SignedInAs />}>
+			{failure ? (
+				<SubmitButton form={{ submit, busy, failure }} />
+			) : (
+				<Spinner label="Loading your business" large />
+			)}
+		</AuthPage>
+	);
+}

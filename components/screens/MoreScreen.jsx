@@ -1,0 +1,64 @@
+/** The way to everything that has no tab of its own. */
+import { can, isOwner } from "@awning/core/rights.js";
+import { useMember } from "../../hooks/useBusiness.js";
+import { ListRow, RowGroup, Screen, SectionLabel, Stack } from "../ui/index.js";
+
+const link = (route, title, subtitle, icon, right) => ({ route, title, subtitle, icon, right });
+
+const SECTIONS = {
+	Money: [
+		link("Orders", "Orders", "Receipts, refunds and corrections", "receipt-outline", "sales"),
+		link("CashUp", "Cash-up", "Float, cash count and the day's report", "cash-outline", "sales"),
+		link("Expenses", "Expenses", "Fees, gas, transport and the rest", "wallet-outline", "expenses"),
+		link("Insights", "Insights", "Profit, margins and what sells", "stats-chart-outline", "owner"),
+	],
+	Planning: [
+		link("Menu", "Menu", "Products, prices and recipes", "restaurant-outline", "owner"),
+		link("Events", "Events", "Markets, shifts and what to bring", "calendar-outline", "owner"),
+		{
+			...link("Shifts", "My shifts", "Where and when you're on", "calendar-outline"),
+			isForStaff: true,
+		},
+	],
+	Business: [
+		link("Staff", "Staff", "Invites, rights and assignments", "people-outline", "owner"),
+		link(
+			"Locations",
+			"Locations",
+			"Your stalls and what each one sells",
+			"storefront-outline",
+			"owner",
+		),
+		link("Plan", "Plan", "Compare and change plans", "ribbon-outline", "owner"),
+		link("Settings", "Settings", "Preferences and your account", "settings-outline"),
+	],
+};
+
+export default function MoreScreen({ navigation }) {
+	const member = useMember();
+	const isShown = ({ right, isForStaff }) =>
+		isForStaff ? !isOwner(member) : !right || can(member, right);
+	return (
+		<Screen>
+			{Object.entries(SECTIONS)
+				.filter(([, links]) => links.some(isShown))
+				.map(([heading, links]) => (
+					<Stack key={heading} gap="sm">
+						<SectionLabel>{heading}</SectionLabel>
+						<RowGroup>
+							{links.filter(isShown).map(({ route, title, subtitle, icon }) => (
+								<ListRow
+									key={route}
+									label={title}
+									title={title}
+									subtitle={subtitle}
+									icon={icon}
+									onPress={() => navigation.navigate(route)}
+								/>
+							))}
+						</RowGroup>
+					</Stack>
+				))}
+		</Screen>
+	);
+}

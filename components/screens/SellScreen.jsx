@@ -1,0 +1,3 @@
+export default function SellScreen() {
+	return null;
+}

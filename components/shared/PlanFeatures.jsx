@@ -1,0 +1,24 @@
+/** What a plan gives, as a ticked list. */
+import { PLANS } from "@awning/core/plans.js";
+import { plural } from "../../utils/format.js";
+import { Icon, Row, Stack, Text } from "../ui/index.js";
+
+export default function PlanFeatures({ plan }) {
+	const cheaper = PLANS[PLANS.indexOf(plan) - 1];
+	const lines = Object.values({
+		...plan.adds,
+		locations: plural(plan.locations, "location"),
+		staff: plan.staff > 0 && plural(plan.staff, "staff account"),
+		rest: cheaper && `Everything in ${cheaper.name}`,
+	});
+	return (
+		<Stack gap="sm">
+			{lines.filter(Boolean).map((line) => (
+				<Row key={line} gap="sm" align="start">
+					<Icon name="checkmark" size={18} tone="success" />
+					<Text grow>{line}</Text>
+				</Row>
+			))}
+		</Stack>
+	);
+}

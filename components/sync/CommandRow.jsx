@@ -1,0 +1,48 @@
+/** One change in the outbox, in words: what it was, when, and why it was turned down if it was. */
+import { COMMANDS } from "@awning/core/commands/index.js";
+import { SALE, summarizeSale } from "@awning/core/heldSales.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useSynced } from "../../hooks/useRecords.js";
+import { IconButton, ListRow, Text } from "../ui/index.js";
+
+const LOOKS = {
+	waiting: { icon: "time-outline", tone: "warning" },
+	held: { icon: "hand-left-outline", tone: "info", verdict: "Held for the owner to accept." },
+	refused: { icon: "close-circle-outline", tone: "error", verdict: "Not saved." },
+};
+
+function subjectOf(records, { name, number, orderId, itemId, productId }) {
+	const named = records.get("item", itemId) ?? records.get("product", productId);
+	return name ?? number ?? records.get("order", orderId)?.number ?? named?.name;
+}
+
+export default function CommandRow({ command, status = "waiting", error, onDismiss }) {
+	const format = useFormat();
+	const subject = useSynced(({ records }) => subjectOf(records, command.payload));
+	const sale = command.type === SALE && summarizeSale(command.payload);
+	const title = [
+		COMMANDS[command.type].label,
+		subject,
+		sale && format.money(sale.total, sale.currency),
+	]
+		.filter(Boolean)
+		.join(" · ");
+	const { icon, tone, verdict } = LOOKS[status];
+	return (
+		<ListRow
+			icon={icon}
+			tone={tone}
+			title={title}
+			subtitle={format.moment(command.createdAt)}
+			trailing={
+				error ? <IconButton icon="close" label={`Dismiss ${title}`} onPress={onDismiss} /> : null
+			}
+		>
+			{error ? (
+				<Text variant="caption" tone={tone}>
+					{verdict} {error.message}
+				</Text>
+			) : null}
+		</ListRow>
+	);
+}

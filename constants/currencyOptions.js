@@ -1,0 +1,7 @@
+/** The currencies as choices. */
+import { CURRENCIES } from "@awning/core/currencies.js";
+
+export const CURRENCY_OPTIONS = Object.values(CURRENCIES).map(({ code, name }) => ({
+	value: code,
+	label: `${name} (${code})`,
+}));

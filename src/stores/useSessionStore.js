@@ -1,0 +1,95 @@
+/** Who is signed in. The token is in the phone's secure store, and the rest in its storage. */
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+import accountService from "../../services/accountService.js";
+import api, { pointApiAt } from "../../services/api.js";
+import { newId } from "../../services/device/ids.js";
+import { isUnauthorized } from "../../services/http.js";
+import { persistedAs } from "../../services/storage.js";
+import { loadAccountStores } from "./accountStore.js";
+import useSyncStore, { startSync, stopSync, wakeSync } from "./useSyncStore.js";
+
+let services;
+let token = null;
+
+function createSession(set, get) {
+	async function enter(account, isNewBusiness = false) {
+		pointApiAt(services.apiUrl, token);
+		if (account?.businessId) {
+			await Promise.all([
+				loadAccountStores(account),
+				startSync({ baseUrl: services.apiUrl, token, account }),
+			]);
+		}
+		set({ account, isNewBusiness, isLoaded: true, notice: null });
+	}
+
+	return {
+		isLoaded: false,
+		account: null,
+		deviceId: null,
+		/** True from creating a business until the app is next opened. */
+		isNewBusiness: false,
+		/** Why the last session ended, when the user didn't end it. */
+		notice: null,
+
+		async load(phoneServices) {
+			services = phoneServices;
+			[token] = await Promise.all([
+				services.tokenStore.read(),
+				useSessionStore.persist.rehydrate(),
+			]);
+			if (!get().deviceId) set({ deviceId: newId() });
+			await enter(token ? get().account : null);
+		},
+
+		async signIn({ email, code }) {
+			const reply = await accountService.verifyCode({ email, code, deviceId: get().deviceId });
+			await services.tokenStore.write(reply.token);
+			token = reply.token;
+			await enter(reply.account);
+		},
+
+		createBusiness: async (details) => enter(await accountService.createBusiness(details), true),
+		join: async (code) => enter(await accountService.acceptInvite(code)),
+
+		/** Forgets the token and the local copy. The outbox stays for its author's return. */
+		async clear(notice = null) {
+			token = null;
+			pointApiAt(services.apiUrl, null);
+			set({ account: null, notice });
+			await Promise.all([stopSync(), services.tokenStore.clear()]);
+		},
+
+		async signOut() {
+			// Signing out works offline: the server is told if it can be reached.
+			accountService.signOut().catch(() => {});
+			await get().clear();
+		},
+	};
+}
+
+const useSessionStore = create(
+	persist(createSession, {
+		...persistedAs("session"),
+		skipHydration: true,
+		partialize: ({ account, deviceId }) => ({ account, deviceId }),
+	}),
+);
+
+useSyncStore.subscribe(({ error }, before) => {
+	if (error && error !== before.error && isUnauthorized(error))
+		useSessionStore.getState().clear(error.message);
+});
+
+// A member's 401 is left for sync to meet, as it offers the unsent sales before the session ends.
+api.interceptors.response.use(null, (error) => {
+	const { account, clear } = useSessionStore.getState();
+	if (isUnauthorized(error) && account) {
+		if (account.businessId) wakeSync();
+		else clear(error.message);
+	}
+	throw error;
+});
+
+export default useSessionStore;

@@ -1,0 +1,72 @@
+/** Figures, dates and names as people read them. */
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { CURRENCIES } from "@awning/core/currencies.js";
+import { addDays, wallClock } from "@awning/core/days.js";
+import { round } from "@awning/core/decimal.js";
+
+/** "Sat 9 Jan". Given `today`, it says "Today" or "Yesterday", and adds the year when that differs. */
+export function formatDay(day, today) {
+	if (day === today) return "Today";
+	if (today && day === addDays(today, -1)) return "Yesterday";
+	const isOtherYear = today && day.slice(0, 4) !== today.slice(0, 4);
+	return format(parseISO(day), isOtherYear ? "EEE d MMM yyyy" : "EEE d MMM");
+}
+
+export const formatDays = ({ from, to }, today) =>
+	from === to ? formatDay(from, today) : `${formatDay(from, today)} – ${formatDay(to, today)}`;
+
+export const plural = (count, one, many = `${one}s`) =>
+	`${count} ${Number(count) === 1 ? one : many}`;
+
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** Sorts records by name, as in `[...items].sort(byName)`. */
+export const byName = (a, b) => collator.compare(a.name, b.name);
+
+export function createFormat(business, locale) {
+	const formatters = new Map();
+	// Rounding is done exactly first, so the float that Intl takes can't change a digit.
+	function print(value, { currency, least = 0, most }) {
+		const key = `${currency} ${least} ${most}`;
+		if (!formatters.has(key)) {
+			const style = currency ? { style: "currency", currency } : {};
+			formatters.set(
+				key,
+				new Intl.NumberFormat(locale, {
+					...style,
+					minimumFractionDigits: least,
+					maximumFractionDigits: most,
+				}),
+			);
+		}
+		return formatters.get(key).format(Number(round(value, most)));
+	}
+	function money(amount, currency = business.currency, extraDigits = 0) {
+		const { digits } = CURRENCIES[currency];
+		return print(amount, { currency, least: digits, most: digits + extraDigits });
+	}
+	const number = (value) => print(value, { most: Math.abs(value) < 1 ? 4 : 3 });
+	const time = (at) => wallClock(at, business).time;
+	return {
+		money: (amount, currency) => money(amount, currency),
+		/** A cost per unit, which can be a small part of a coin. */
+		unitCost: (amount) => money(amount, business.currency, Math.abs(amount) < 1 ? 3 : 1),
+		/** An amount as a field first shows it: "3.50", with no symbol or thousands marks. */
+		typed(amount) {
+			const [whole, fraction = ""] = amount.split(".");
+			return `${whole}.${fraction.padEnd(CURRENCIES[business.currency].digits, "0")}`.replace(
+				/\.$/,
+				"",
+			);
+		},
+		symbol: money(0)
+			.replace(/\p{Nd}+([.,٫]\p{Nd}+)?/u, "")
+			.trim(),
+		number,
+		qty: (value, unit) => `${number(value)} ${unit}`,
+		percent: (value) => `${print(value, { most: 1 })}%`,
+		time,
+		moment: (at) => `${formatDay(wallClock(at, business).date)}, ${time(at)}`,
+	};
+}
