@@ -24,10 +24,17 @@ export const test = base.extend({
 	 */
 	async openPhone({ browser, server }, provide) {
 		const [contexts, errors] = [[], []];
-		await provide(async (actor, { path = "/", ...options } = {}) => {
+		await provide(async (actor, { path = "/", appearance, ...options } = {}) => {
 			const context = await browser.newContext({ timezoneId: MIDDAY_ZONE, ...options });
 			contexts.push(context);
 			await context.addInitScript((url) => (globalThis.AWNING_API_URL = url), server.url);
+			if (appearance) {
+				const saved = JSON.stringify({ state: appearance, version: 1 });
+				await context.addInitScript(
+					(text) => localStorage.setItem("awning/store/appearance", text),
+					saved,
+				);
+			}
 			const page = await context.newPage();
 			page.on("pageerror", (error) => errors.push(error.stack));
 			page.on("console", (message) => {

@@ -1,0 +1,45 @@
+/**
+ * Walks each tour of the demo stall, and checks every screen and sheet on the way. With
+ * `SCREENSHOTS` set to a folder, it also saves a picture of each.
+ */
+import { readdirSync } from "node:fs";
+import { seedDemo } from "../dev/demo/seed.js";
+import { TEST_LOGINS } from "../dev/testLogins.js";
+import { expect, test } from "./support/fixtures.js";
+import { findFaults } from "./support/inspect.js";
+
+const SETTLE_TIME = 300;
+const LOOKS = {
+	"phone-dark": {
+		viewport: { width: 360, height: 740 },
+		appearance: { mode: "dark", textSize: "normal" },
+	},
+	"phone-light-largest": {
+		viewport: { width: 360, height: 740 },
+		appearance: { mode: "light", textSize: "largest" },
+	},
+	"tablet-light": {
+		viewport: { width: 1024, height: 768 },
+		appearance: { mode: "light", textSize: "normal" },
+	},
+};
+
+for (const file of readdirSync(new URL("tours", import.meta.url))) {
+	const name = file.replace(".js", "");
+	const { default: tour } = await import(`./tours/${file}`);
+	for (const [look, options] of Object.entries(LOOKS)) {
+		test(`${name} screens are accessible: ${look}`, async ({ openPhone, server }) => {
+			await seedDemo(server);
+			const page = await openPhone({ account: TEST_LOGINS[0] }, options);
+			async function visit(stop, shown = page) {
+				await shown.waitForTimeout(SETTLE_TIME);
+				if (process.env.SCREENSHOTS)
+					await shown.screenshot({
+						path: `${process.env.SCREENSHOTS}/${look}/${name}-${stop}.png`,
+					});
+				expect.soft(await findFaults(shown), stop).toEqual([]);
+			}
+			await tour(page, visit, { server, openPhone: (actor) => openPhone(actor, options) });
+		});
+	}
+}
