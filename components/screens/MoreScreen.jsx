@@ -49,7 +49,6 @@ export default function MoreScreen({ navigation }) {
 							{links.filter(isShown).map(({ route, title, subtitle, icon }) => (
 								<ListRow
 									key={route}
-									label={title}
 									title={title}
 									subtitle={subtitle}
 									icon={icon}

@@ -7,6 +7,13 @@ const exactly = (name) => ({ name, exact: typeof name === "string" });
 export const button = (scope, name) => scope.getByRole("button", exactly(name));
 export const field = (scope, name) => scope.getByRole("textbox", exactly(name));
 export const sheet = (page, name) => page.getByRole("dialog", exactly(name));
+
+/** A button that says more than its title, such as a list's row. */
+export const row = (scope, title) =>
+	scope
+		.getByRole("button")
+		.filter({ has: (scope.page?.() ?? scope).getByText(title, { exact: true }) });
+
 export const badge = (page) => button(page, /^Sync: /);
 
 /** Text on the screen that is showing. Tabs and screens underneath stay in the page. */
@@ -28,7 +35,7 @@ export async function goTo(page, tabName, ...buttons) {
 		expect(await badge(page).isVisible()).toBe(true);
 	}).toPass({ intervals: [50], timeout: 15_000 });
 	await tab.click();
-	for (const name of buttons) await button(page, name).click();
+	for (const name of buttons) await button(page, name).or(row(page, name)).click();
 }
 
 export async function signInAs(page, server, email) {
