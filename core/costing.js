@@ -1,5 +1,6 @@
 /** What things cost to make: unit costs, recipes, margins, and the stock that a sale uses. */
-import { add, Big, divide, multiply, percentOf, subtract, sum } from "./decimal.js";
+import { CURRENCIES } from "./currencies.js";
+import { add, Big, divide, multiply, percentOf, roundUp, subtract, sum } from "./decimal.js";
 import { optionsOf } from "./products.js";
 
 const COST_PLACES = 8;
@@ -47,6 +48,10 @@ export function valueOf(quantities, costOf) {
 /** The margin in percent, or null when there is no price or no cost yet. */
 export const marginOf = (price, cost) =>
 	cost === null ? null : percentOf(subtract(price, cost), price);
+
+/** The lowest price, in whole coins, that leaves `margin` percent, which is under 100. */
+export const priceForMargin = (cost, margin, currency) =>
+	roundUp(divide(multiply(cost, 100), subtract(100, margin)), CURRENCIES[currency].digits);
 
 /**
  * The stock that selling a line takes, as `{ [itemId]: qty }`. It stops at prepared and finished

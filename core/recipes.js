@@ -12,31 +12,64 @@ export const recipeSchema = z.object({
 	),
 });
 
-/** Refuses recipes that lead back to themselves, or that nest too deep, starting with `itemId`. */
-function checkNesting(records, itemId) {
-	const depths = new Map();
-	function depthOf(path) {
-		const current = path.at(-1);
-		if (path.indexOf(current) < path.length - 1) {
-			const names = path.map((step) => records.get("item", step)?.name);
-			const line = records.get("recipe", path[0]).lines.findIndex((row) => row.itemId === path[1]);
-			throw new Refusal("invalid", `${names[0]} can't be made from itself: ${names.join(" → ")}.`, {
-				field: `lines.${line}.itemId`,
-			});
-		}
-		if (!depths.has(current)) {
-			const lines = records.get("recipe", current)?.lines ?? [];
-			depths.set(current, Math.max(0, ...lines.map((line) => 1 + depthOf([...path, line.itemId]))));
-		}
-		return depths.get(current);
+const partsOf = (records, targetId) =>
+	records.get("recipe", targetId)?.lines.map((line) => line.itemId) ?? [];
+
+/** Why the item `targetId` can't be made from `itemId`, naming the way back, or null when it can. */
+export function whyCircular(records, targetId, itemId) {
+	const seen = new Set();
+	function wayBack(from) {
+		if (from === targetId) return [from];
+		if (seen.has(from)) return null;
+		seen.add(from);
+		const rest = partsOf(records, from).map(wayBack).find(Boolean);
+		return rest ? [from, ...rest] : null;
 	}
-	const made = records.all("recipe").filter((recipe) => recipe.targetType === "item");
-	for (const start of [itemId, ...made.map((recipe) => recipe.id)]) {
-		if (depthOf([start]) > LIMITS.recipeDepth) {
-			throw new Refusal("limit", `Recipes can nest ${LIMITS.recipeDepth} levels deep at most.`);
-		}
+	const way = wayBack(itemId);
+	if (!way) return null;
+	const names = [targetId, ...way].map((step) => records.get("item", step).name);
+	return `${names[0]} can't be made from itself: ${names.join(" → ")}.`;
+}
+
+/** Refuses an item's recipe that leads back to it, or that makes any recipe nest too deep. */
+function checkNesting(records, itemId) {
+	const parts = partsOf(records, itemId);
+	const atLine = (index) => ({ field: `lines.${index}.itemId` });
+	parts.forEach((part, index) => {
+		const reason = whyCircular(records, itemId, part);
+		if (reason) throw new Refusal("invalid", reason, atLine(index));
+	});
+
+	const known = new Map();
+	function depthOf(madeId) {
+		if (!known.has(madeId))
+			known.set(madeId, 1 + Math.max(-1, ...partsOf(records, madeId).map(depthOf)));
+		return known.get(madeId);
+	}
+	const isTooDeep = (recipe) =>
+		recipe.targetType === "item" && depthOf(recipe.id) > LIMITS.recipeDepth;
+	if (records.all("recipe").some(isTooDeep)) {
+		const depths = parts.map(depthOf);
+		const message = `Recipes can nest ${LIMITS.recipeDepth} levels deep at most.`;
+		throw new Refusal("limit", message, atLine(depths.indexOf(Math.max(...depths))));
 	}
 }
+
+/** Brings archived items back, with whatever they are made from: nothing in use stays hidden. */
+export function restoreItems(draft, itemIds) {
+	const needed = new Set(itemIds);
+	for (const itemId of needed) {
+		const item = draft.need("item", itemId);
+		if (item.archived) draft.put("item", { ...item, archived: false });
+		for (const part of partsOf(draft, itemId)) needed.add(part);
+	}
+}
+
+/** The items that a product's recipes, finished item and options take. */
+export const itemsUsedBy = (records, product) => [
+	...[product, ...product.variants].flatMap((target) => partsOf(records, target.id)),
+	...[product, ...optionsOf(product)].flatMap((part) => part.itemId ?? []),
+];
 
 /** Stores a recipe for `{ id, targetType, productId }`. One with no lines is removed. */
 export function saveRecipe(draft, target, recipe) {
@@ -52,6 +85,8 @@ export function saveRecipe(draft, target, recipe) {
 	for (const line of recipe.lines) draft.need("item", line.itemId);
 	draft.put("recipe", { ...target, yield: recipe.yield, lines: recipe.lines });
 	if (target.targetType === "item") checkNesting(draft, target.id);
+	const user = draft.get(target.productId ? "product" : "item", target.productId ?? target.id);
+	if (!user.archived) restoreItems(draft, partsOf(draft, target.id));
 }
 
 /** The products and items, archived ones aside, that use an item: `{ kind, id, name }` each. */

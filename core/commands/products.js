@@ -4,8 +4,9 @@ import { add, isNegative } from "../decimal.js";
 import * as field from "../fields.js";
 import { LIMITS } from "../limits.js";
 import { roundMoney } from "../money.js";
+import { categoriesOf, isSameName } from "../productNames.js";
 import { optionsOf } from "../products.js";
-import { recipeSchema, saveRecipe } from "../recipes.js";
+import { itemsUsedBy, recipeSchema, restoreItems, saveRecipe } from "../recipes.js";
 import { Refusal } from "../refusal.js";
 
 const optionSchema = z
@@ -27,7 +28,10 @@ export const groupSchema = z
 		name: field.name,
 		min: field.wholeNumber(0),
 		max: field.wholeNumber(1),
-		options: field.someOf(optionSchema, "Add at least one option."),
+		options: field
+			.someOf(optionSchema, "Add at least one option.")
+			.superRefine(field.distinct("id", "This option is listed twice."))
+			.superRefine(field.distinct("name", "Two options share this name.")),
 	})
 	.refine(({ min, max }) => min <= max, {
 		message: "Can't be less than the minimum.",
@@ -46,7 +50,7 @@ export const variantSchema = z.object({
 	recipe: recipeSchema.optional(),
 });
 
-const productSchema = z.object({
+export const productSchema = z.object({
 	id: field.id,
 	name: field.name,
 	category: field.shortText.default(""),
@@ -60,6 +64,18 @@ const productSchema = z.object({
 	modifierGroups: field.listOf(groupSchema).default([]),
 	recipe: recipeSchema.optional(),
 });
+
+export const renameCategorySchema = z.object({ from: field.shortText, to: field.shortText });
+
+/** An item can be archived while nothing on the menu uses it, so it comes back with what does. */
+function restoreItemsOf(draft, product) {
+	if (!product.archived) restoreItems(draft, itemsUsedBy(draft, product));
+}
+
+function update(draft, product) {
+	draft.put("product", product);
+	restoreItemsOf(draft, product);
+}
 
 function saveProduct(draft, { recipe, ...details }, { business }) {
 	const price = (amount) => roundMoney(amount, business.currency);
@@ -102,6 +118,7 @@ function saveProduct(draft, { recipe, ...details }, { business }) {
 		const isGone = !product.variants.some((variant) => variant.id === id);
 		if (isGone && draft.get("recipe", id)?.productId === productId) draft.remove("recipe", id);
 	}
+	restoreItemsOf(draft, product);
 }
 
 const onProduct = (definition, fields, change) => ({
@@ -133,13 +150,24 @@ function copyGroup(draft, product, { groupId, toProductIds }) {
 	const group = product.modifierGroups.find(({ id }) => id === groupId);
 	if (!group) throw new Refusal("invalid", `${product.name} no longer has that group.`);
 	for (const target of toProductIds.map((id) => draft.need("product", id))) {
-		const others = target.modifierGroups.filter(
-			({ id, name }) => id !== group.id && name !== group.name,
-		);
-		if (others.length >= LIMITS.lines) {
+		const isReplaced = ({ id, name }) => id === group.id || isSameName(name, group.name);
+		const place = target.modifierGroups.findIndex(isReplaced);
+		const modifierGroups = target.modifierGroups.filter((other) => !isReplaced(other));
+		if (modifierGroups.length >= LIMITS.lines) {
 			throw new Refusal("limit", `A product can have ${LIMITS.lines} groups at most.`);
 		}
-		draft.put("product", { ...target, modifierGroups: [...others, group] });
+		modifierGroups.splice(place < 0 ? modifierGroups.length : place, 0, group);
+		update(draft, { ...target, modifierGroups });
+	}
+}
+
+/** Another category's name merges the two, and a blank one leaves the products with none. */
+function renameCategory(draft, { from, to }) {
+	const products = draft.all("product");
+	const category =
+		categoriesOf(products).find((other) => other !== from && isSameName(other, to)) ?? to;
+	for (const product of products) {
+		if (product.category === from) draft.put("product", { ...product, category });
 	}
 }
 
@@ -160,7 +188,7 @@ export default {
 	"product.archive": onProduct(
 		{ label: "Product archived or restored" },
 		{ archived: z.boolean() },
-		(draft, product, { archived }) => draft.put("product", { ...product, archived }),
+		(draft, product, { archived }) => update(draft, { ...product, archived }),
 	),
 	"product.duplicate": onProduct({ label: "Copy of a product" }, { name: field.name }, duplicate),
 	"product.copyGroup": onProduct(
@@ -168,6 +196,12 @@ export default {
 		{ groupId: field.id, toProductIds: field.someOf(field.id, "Choose at least one product.") },
 		copyGroup,
 	),
+	"product.renameCategory": {
+		label: "Category renamed",
+		right: "owner",
+		schema: renameCategorySchema,
+		apply: renameCategory,
+	},
 	"product.price": onProduct(
 		{ label: "Location price", feature: "locationPrices" },
 		{ locationId: field.id, price: field.blankable(field.amount) },

@@ -1,0 +1,30 @@
+/** Products' names and categories. A product is known by the two together, whatever their case. */
+import { LIMITS } from "./limits.js";
+
+const plain = (name) => name.trim().replace(/\s+/g, " ").toLowerCase();
+
+export const isSameName = (a, b) => plain(a) === plain(b);
+
+/** The categories that these products are in, in no set order. */
+export const categoriesOf = (products) =>
+	[...new Set(products.map((product) => product.category))].filter(Boolean);
+
+/** Another product of the same name and category, if there is one: an archived one comes last. */
+export function namesakeOf(records, { id, name, category }) {
+	const namesakes = records
+		.all("product")
+		.filter(
+			(other) =>
+				other.id !== id && isSameName(other.name, name) && isSameName(other.category, category),
+		);
+	return namesakes.find((other) => !other.archived) ?? namesakes[0];
+}
+
+/** "Tea (copy)", or "Tea (copy 2)" if that is taken, cut to the longest that a name may be. */
+export function nameForCopy(records, { name, category }) {
+	for (let count = 1; ; count++) {
+		const mark = count === 1 ? " (copy)" : ` (copy ${count})`;
+		const candidate = name.slice(0, LIMITS.nameLength - mark.length) + mark;
+		if (!namesakeOf(records, { name: candidate, category })) return candidate;
+	}
+}

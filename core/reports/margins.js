@@ -1,0 +1,50 @@
+/** Each product's price, cost and margin. Reads products, recipes and items. */
+import { marginOf, productCost, unitCosts } from "../costing.js";
+import { saleLine } from "../products.js";
+
+/**
+ * One `{ id, productId, variantId, name, price, cost, margin }` for each variant, or for the product
+ * itself when it has none. `cost` and `margin` are null while it has no cost yet. Without a
+ * `locationId`, the price is the usual one.
+ */
+export function productMargins(records, product, { locationId, costOf = unitCosts(records) } = {}) {
+	const variantIds = product.variants.length > 0 ? product.variants.map(({ id }) => id) : [null];
+	return variantIds.map((variantId) => {
+		const line = saleLine(product, { variantId }, locationId, records.business);
+		const cost = productCost(records, line, costOf);
+		return {
+			id: variantId ?? product.id,
+			productId: product.id,
+			variantId,
+			name: variantId ? `${product.name} (${line.variantName})` : product.name,
+			price: line.unitPrice,
+			cost,
+			margin: marginOf(line.unitPrice, cost),
+		};
+	});
+}
+
+/** The rows of `productMargins` for every product that isn't archived, in no set order. */
+export function menuMargins(records, locationId) {
+	const costOf = unitCosts(records);
+	return records
+		.all("product")
+		.filter((product) => !product.archived)
+		.flatMap((product) => productMargins(records, product, { locationId, costOf }));
+}
+
+/**
+ * Compares two results of `menuMargins`: the later rows whose margin moved, furthest first, each
+ * with its `costBefore` and `marginBefore`.
+ */
+export function movedMargins(before, after) {
+	const earlier = new Map(before.map((row) => [row.id, row]));
+	const distance = (row) => Math.abs(row.margin - row.marginBefore);
+	return after
+		.flatMap((row) => {
+			const { cost, margin = null } = earlier.get(row.id) ?? {};
+			const hasMoved = margin !== null && row.margin !== null && margin !== row.margin;
+			return hasMoved ? { ...row, costBefore: cost, marginBefore: margin } : [];
+		})
+		.sort((a, b) => distance(b) - distance(a));
+}

@@ -1,0 +1,41 @@
+/** Building the menu through its screens. */
+import { expect } from "@playwright/test";
+import { button, field, fillIn, goTo, sheet } from "./screens.js";
+
+export const toggle = (scope, name) => scope.getByRole("switch", { name, exact: true });
+
+/** Checks the figures of the recipe that is showing, given as `{ [label]: text }`. */
+export async function expectFigures(scope, figures) {
+	for (const [label, value] of Object.entries(figures)) {
+		await expect(
+			scope.getByRole("group", { name: `${label}: ${value}`, exact: true }),
+		).toBeVisible();
+	}
+}
+
+/** Opens the field called `label` within `scope`, and picks the choice that starts with `name`. */
+export async function pick(page, label, name, scope = page) {
+	await button(scope, new RegExp(`^${label}: `)).click();
+	await sheet(page, label).getByLabel("Search", { exact: true }).fill(name);
+	await sheet(page, label).getByRole("radio", { name }).first().click();
+}
+
+/** Adds `{ [item's name]: quantity }` to the recipe that is open, in each item's own unit. */
+export async function addIngredients(page, uses, scope = page) {
+	for (const [name, qty] of Object.entries(uses)) {
+		await pick(page, "Add an ingredient", name, scope);
+		await field(scope, name).fill(qty);
+	}
+}
+
+/** Adds a product, with a `recipe` of existing items if one is given, and ends on the Menu. */
+export async function addProduct(page, { name, price, recipe }) {
+	await goTo(page, "More", "Menu", "Add product");
+	await fillIn(page, { Name: name, Price: price });
+	if (recipe) {
+		await toggle(page, "Recipe").click();
+		await addIngredients(page, recipe);
+	}
+	await button(page, "Save").click();
+	await expect(button(page, "Add product")).toBeVisible();
+}
