@@ -15,6 +15,7 @@ export { default as DialogHost } from "./DialogHost.jsx";
 export { default as Divider } from "./Divider.jsx";
 export { default as EmptyState } from "./EmptyState.jsx";
 export { default as ErrorBoundary } from "./ErrorBoundary.jsx";
+export { default as FieldButton } from "./FieldButton.jsx";
 export { default as FieldFrame } from "./FieldFrame.jsx";
 export { default as FieldLabel } from "./FieldLabel.jsx";
 export { default as FigureStrip } from "./FigureStrip.jsx";
