@@ -13,6 +13,9 @@ export const UNITS = {
 	"fl oz": { name: "Fluid ounce", measures: "volume", size: "29.5735295625" },
 };
 
+/** The larger unit in which a small one is usually priced. */
+export const BULK_UNITS = { g: "kg", ml: "l", oz: "lb" };
+
 /** The item's own unit first, then the others of its kind, then its packs' names. */
 export function measuresOf({ unit, packs }) {
 	const others = Object.keys(UNITS).filter(

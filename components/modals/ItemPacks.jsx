@@ -1,0 +1,38 @@
+/** The item form's packs: the named amounts in which an item is bought or counted. */
+import { useFieldArray } from "react-hook-form";
+import { inOwnUnit } from "@awning/core/itemForm.js";
+import MeasureField from "../shared/MeasureField.jsx";
+import { AddButton, Card, FormField, SectionLabel, Stack } from "../ui/index.js";
+
+export default function ItemPacks({ control, unit }) {
+	const { fields, append, remove } = useFieldArray({ control, name: "packs" });
+	return (
+		<Stack gap="sm">
+			{fields.map(({ id }, index) => (
+				<Card key={id} role="group" aria-label={`Pack ${index + 1}`} gap="md" padding="md">
+					<SectionLabel action={{ label: "Remove", onPress: () => remove(index) }}>
+						Pack {index + 1}
+					</SectionLabel>
+					<FormField
+						control={control}
+						name={`packs.${index}.name`}
+						label="Pack name"
+						placeholder="sack, case, tray"
+						autoCapitalize="none"
+					/>
+					<FormField
+						control={control}
+						name={`packs.${index}.qty`}
+						as={MeasureField}
+						label="One pack holds"
+						item={{ unit, packs: [] }}
+					/>
+				</Card>
+			))}
+			<AddButton
+				label={fields.length > 0 ? "Add another pack" : "Add a pack, like a sack"}
+				onPress={() => append({ name: "", qty: inOwnUnit("") })}
+			/>
+		</Stack>
+	);
+}

@@ -1,0 +1,97 @@
+/** Adds an item, or edits one. */
+import { useWatch } from "react-hook-form";
+import { itemFormSchema, measurable, unitCostOf } from "@awning/core/itemForm.js";
+import { ITEM_KINDS } from "@awning/core/stock.js";
+import { UNITS } from "@awning/core/units.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useItemForm } from "../../hooks/useItemForm.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import MeasureField from "../shared/MeasureField.jsx";
+import { Button, FormField, Notice, Row, SelectField, Sheet } from "../ui/index.js";
+import ItemPacks from "./ItemPacks.jsx";
+
+const UNIT_OPTIONS = Object.entries(UNITS).map(([value, { name }]) => ({ value, label: name }));
+
+function Amounts({ control, isNew }) {
+	const format = useFormat();
+	const { location, closedReason } = useLocation();
+	const typed = useWatch({ control });
+	const hasRecipe = Boolean(useRecord("recipe", typed.id));
+	const measured = { control, as: MeasureField, item: measurable(typed) };
+	const { data } = itemFormSchema.safeParse(typed);
+	const costHint = data?.price
+		? `One ${data.unit} costs ${format.unitCost(unitCostOf(data))}.`
+		: "How much that cost buys.";
+	return (
+		<>
+			{hasRecipe ? (
+				<Notice icon="restaurant-outline" message="Its cost comes from its recipe." />
+			) : (
+				<>
+					<FormField control={control} name="price" label="Cost" numeric prefix={format.symbol} />
+					<FormField {...measured} name="per" label="Per" hint={costHint} />
+				</>
+			)}
+			<ItemPacks control={control} unit={typed.unit} />
+			{isNew && !closedReason ? (
+				<FormField
+					{...measured}
+					name="opening"
+					label="Opening stock"
+					hint={`What you have at ${location.name} now.`}
+				/>
+			) : null}
+			<FormField
+				{...measured}
+				name="lowStockLevel"
+				label="Low-stock level"
+				hint="Flagged at this or less. Leave blank for no flag."
+			/>
+		</>
+	);
+}
+
+/** Edits `item`, or starts a new one with `name` and `kind`. `onSaved` gets its id, name and kind. */
+export default function ItemSheet({
+	item,
+	name = "",
+	kinds = Object.keys(ITEM_KINDS),
+	kind = kinds[0],
+	onSaved,
+	onClose,
+}) {
+	const { control, submit, busy, dirty } = useItemForm(item ?? { name, kind }, (saved) => {
+		onClose();
+		onSaved(saved);
+	});
+	return (
+		<Sheet
+			title={item ? "Edit item" : "New item"}
+			dirty={dirty}
+			onClose={onClose}
+			footer={<Button label="Save item" busy={busy} onPress={submit} />}
+		>
+			<FormField control={control} name="name" label="Name" />
+			<Row align="start">
+				<FormField
+					grow
+					control={control}
+					name="kind"
+					as={SelectField}
+					label="Kind"
+					options={kinds.map((value) => ({ value, label: ITEM_KINDS[value].name }))}
+				/>
+				<FormField
+					grow
+					control={control}
+					name="unit"
+					as={SelectField}
+					label="Unit"
+					options={UNIT_OPTIONS}
+				/>
+			</Row>
+			<Amounts control={control} isNew={!item} />
+		</Sheet>
+	);
+}

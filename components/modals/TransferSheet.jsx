@@ -1,0 +1,68 @@
+/** Moves stock of one item from one location to another. */
+import { useWatch } from "react-hook-form";
+import { COMMANDS } from "@awning/core/commands/index.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useRecords } from "../../hooks/useRecords.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import ItemField from "../shared/ItemField.jsx";
+import LevelPreview from "../shared/LevelPreview.jsx";
+import QuantityField from "../shared/QuantityField.jsx";
+import { Button, FormField, Row, SelectField, Sheet } from "../ui/index.js";
+
+/** All but `onClose` are optional, and only start the form off. */
+export default function TransferSheet({ itemId, fromLocationId, toLocationId, qty, onClose }) {
+	const [records, format] = [useRecords("item"), useFormat()];
+	const { location, locations } = useLocation();
+	const otherThan = (taken) => [location, ...locations].find(({ id }) => id !== taken)?.id ?? null;
+	const from = fromLocationId ?? otherThan(toLocationId);
+	const first = {
+		itemId: itemId ?? null,
+		fromLocationId: from,
+		toLocationId: toLocationId ?? otherThan(from),
+		qty: qty ?? "",
+		note: "",
+	};
+	const { schema } = COMMANDS["stock.transfer"];
+	const { control, submit, busy, dirty } = useSchemaForm(schema, first, async (transfer) => {
+		await send("stock.transfer", transfer);
+		const { unit } = records.get("item", transfer.itemId);
+		const { name } = locations.find(({ id }) => id === transfer.toLocationId);
+		toast(`Moved ${format.qty(transfer.qty, unit)} to ${name}`);
+		onClose();
+	});
+	const typed = useWatch({ control });
+	const item = records.get("item", typed.itemId);
+	const options = locations.map(({ id, name }) => ({ value: id, label: name }));
+	const place = { control, as: SelectField, options, grow: true };
+
+	return (
+		<Sheet
+			title="Transfer stock"
+			subtitle={itemId ? item.name : undefined}
+			dirty={dirty}
+			onClose={onClose}
+			footer={<Button label="Transfer" busy={busy} onPress={submit} />}
+		>
+			{itemId ? null : (
+				<FormField control={control} name="itemId" as={ItemField} label="Item" creatable={false} />
+			)}
+			<Row align="start">
+				<FormField {...place} name="fromLocationId" label="From" />
+				<FormField {...place} name="toLocationId" label="To" />
+			</Row>
+			<FormField control={control} name="qty" as={QuantityField} label="Quantity" item={item} />
+			{item && typed.toLocationId && typed.fromLocationId !== typed.toLocationId ? (
+				<LevelPreview
+					item={item}
+					qty={typed.qty}
+					fromLocationId={typed.fromLocationId}
+					toLocationId={typed.toLocationId}
+				/>
+			) : null}
+			<FormField control={control} name="note" label="Note" placeholder="Optional" />
+		</Sheet>
+	);
+}
