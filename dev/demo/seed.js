@@ -1,20 +1,41 @@
 /** Builds the demo stall through the real API, unless the database already has it. */
+import { DAY } from "@awning/core/days.js";
 import { hire, signUp } from "../actors.js";
 import { TEST_LOGINS } from "../testLogins.js";
 import { menuCommands } from "./menu.js";
+import { SPECIALS } from "./specials.js";
+import { liveTwoMonths } from "./weekends.js";
+
+const AGE = 66 * DAY;
 
 export async function seedDemo(server) {
 	const [{ email }, staff] = TEST_LOGINS;
 	const existing = await server.context.pool.query("SELECT FROM members WHERE email = $1", [email]);
 	if (existing.rowCount > 0) return;
+	const now = server.context.now();
 	const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+	const settings = { name: "Little Lantern", currency: "USD", timeZone };
 	const owner = await signUp(server, {
+		...settings,
 		email,
-		name: "Little Lantern",
 		locationName: "Riverside",
-		timeZone,
 		plan: "multiStall",
 	});
-	await owner.apply(menuCommands(owner.locationId).map((command) => owner.command(...command)));
-	await hire(server, owner, { email: staff.email });
+	const setUp = [
+		...menuCommands(owner.locationId),
+		...SPECIALS,
+		["business.update", { ...settings, dayStart: "04:00", dailyGoal: "400" }],
+	];
+	await owner.apply(setUp.map((pair, index) => owner.command(...pair, now - AGE + index)));
+
+	const ben = await hire(server, owner, { email: staff.email });
+	const locationId = await owner.addLocation("Old Town");
+	const mia = await hire(server, owner, {
+		email: "mia@awning.test",
+		name: "Mia",
+		rights: { sales: true, inventory: true, expenses: true },
+		assignments: [{ locationId }],
+	});
+	const home = { locationId: owner.locationId, helper: ben };
+	await liveTwoMonths({ owner, home, away: { locationId, helper: mia }, now });
 }
