@@ -1,0 +1,68 @@
+/** Whether an event paid: its days against the goal, its profit, and its plan against its sales. */
+import { CURRENCIES } from "../currencies.js";
+import { listDays } from "../days.js";
+import { compare, divide, isPositive, multiply, roundUp, subtract } from "../decimal.js";
+import { eventOn, isDuring } from "../events.js";
+import { sumFigures } from "../records/tally.js";
+import { summarize } from "./summary.js";
+
+/** The sales at which the margin covers the expenses, or null while there is no margin. */
+function breakEvenOf({ sales, cogs, expenses }, currency) {
+	const margin = subtract(sales, cogs);
+	if (!isPositive(sales) || !isPositive(margin)) return null;
+	return roundUp(divide(multiply(expenses, sales), margin), CURRENCIES[currency].digits);
+}
+
+/** How `sales` stand against a target: `{ target, progress, isMet, gap }`, or null without one. */
+function against(sales, target) {
+	if (!target) return null;
+	const isMet = compare(sales, target) >= 0;
+	return {
+		target,
+		isMet,
+		progress: isMet ? 1 : Number(divide(sales, target)),
+		gap: isMet ? subtract(sales, target) : subtract(target, sales),
+	};
+}
+
+/**
+ * The `summary` of the days that belong to an event, its `breakEven`, and each of its `days` as
+ * `{ day, sales, goal }`. A day that an overlapping event takes is `{ day, takenBy }` instead.
+ * `dayTotals` may hold other days and locations too.
+ */
+export function eventResult(records, event, dayTotals) {
+	const { currency } = records.business;
+	const during = dayTotals.filter((total) => isDuring(event, total));
+	const totalOn = new Map(during.map((total) => [total.day, total]));
+	const dailyGoal = isPositive(event.dailyGoal ?? 0) ? event.dailyGoal : null;
+	const days = listDays(event.startDate, event.endDate).map((day) => {
+		const holder = eventOn(records, event.locationId, day);
+		if (holder.id !== event.id) return { day, takenBy: holder };
+		const sales = totalOn.get(day)?.figures.sales ?? "0";
+		return { day, sales, goal: against(sales, dailyGoal) };
+	});
+	const own = days.flatMap(({ day, takenBy }) => (takenBy ? [] : (totalOn.get(day) ?? [])));
+	const summary = summarize(own, currency);
+	return { summary, days, breakEven: against(summary.sales, breakEvenOf(summary, currency)) };
+}
+
+/** The units sold on all of an event's dates, which is what its plan covers, by product id. */
+export const unitsSold = (event, dayTotals) =>
+	sumFigures(
+		dayTotals
+			.filter((total) => isDuring(event, total))
+			.flatMap(({ figures }) => Object.entries(figures.products ?? {}))
+			.map(([productId, { qty }]) => ({ [productId]: qty })),
+	);
+
+/** `{ productId, planned, sold, difference }` for all that was planned or sold, the largest first. */
+export function plannedAgainstSold(event, savedPlan, dayTotals) {
+	const plans = new Map(savedPlan.products.map(({ productId, qty }) => [productId, qty]));
+	const sales = unitsSold(event, dayTotals);
+	return [...new Set([...plans.keys(), ...Object.keys(sales)])]
+		.map((productId) => {
+			const [planned, sold] = [plans.get(productId) ?? "0", sales[productId] ?? "0"];
+			return { productId, planned, sold, difference: subtract(sold, planned) };
+		})
+		.sort((a, b) => compare(b.planned, a.planned) || compare(b.sold, a.sold));
+}
