@@ -1,16 +1,19 @@
 /** How sync is doing, in one word with its colour and icon. */
 import { useShallow } from "zustand/react/shallow";
+import usePhotoStore from "../src/stores/usePhotoStore.js";
 import { useIsOffline } from "./useBusiness.js";
 import { useSynced } from "./useRecords.js";
 
 export function useSyncStatus() {
-	const [pending, setbacks, isFull] = useSynced(
+	const [unsent, turnedDown, isFull] = useSynced(
 		useShallow(({ pending, setbacks, error }) => [
 			pending.length,
 			setbacks.length,
 			error?.code === "storage",
 		]),
 	);
+	const pending = unsent + usePhotoStore(({ waiting }) => waiting.length);
+	const setbacks = turnedDown + usePhotoStore(({ refused }) => refused.length);
 	const isOffline = useIsOffline();
 	if (pending > 0) {
 		return {

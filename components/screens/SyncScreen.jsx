@@ -3,8 +3,10 @@ import { useAction } from "../../hooks/useAction.js";
 import { useIsOffline } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSyncStatus } from "../../hooks/useSyncStatus.js";
+import usePhotoStore, { dismissPhotos, uploadPhotos } from "../../src/stores/usePhotoStore.js";
 import useSyncStore, { dismissSetbacks, syncNow } from "../../src/stores/useSyncStore.js";
 import CommandRow from "../sync/CommandRow.jsx";
+import PhotoRow from "../sync/PhotoRow.jsx";
 import {
 	Button,
 	Card,
@@ -19,8 +21,8 @@ import {
 	Text,
 } from "../ui/index.js";
 
-function Overview() {
-	const { pending, setbacks, lastSyncAt, error } = useSyncStore();
+function Overview({ waiting, turnedDown }) {
+	const { lastSyncAt, error } = useSyncStore();
 	const [format, status, isOffline] = [useFormat(), useSyncStatus(), useIsOffline()];
 	return (
 		<Stack gap="md">
@@ -30,8 +32,8 @@ function Overview() {
 					<Pill {...status} />
 				</Row>
 				<LedgerRow label="Last sync" value={lastSyncAt ? format.moment(lastSyncAt) : "Not yet"} />
-				<LedgerRow label="Waiting to send" value={format.number(pending.length)} />
-				<LedgerRow label="Turned down or held" value={format.number(setbacks.length)} />
+				<LedgerRow label="Waiting to send" value={format.number(waiting)} />
+				<LedgerRow label="Turned down or held" value={format.number(turnedDown)} />
 			</Card>
 			{isOffline ? (
 				<Notice
@@ -50,12 +52,26 @@ function Overview() {
 export default function SyncScreen() {
 	const pending = useSyncStore((state) => state.pending);
 	const setbacks = useSyncStore((state) => state.setbacks);
-	const [sync, isSyncing] = useAction(syncNow);
-	const [dismiss] = useAction((chosen) => dismissSetbacks(chosen.map(({ command }) => command.id)));
+	const photos = usePhotoStore();
+	const turnedDown = [...setbacks, ...photos.refused.map((photo) => ({ photo }))];
+	const waiting = [
+		...pending.map((command) => ({ command })),
+		...photos.waiting.map((photo) => ({ photo })),
+	];
+	const [sync, isSyncing] = useAction(() => syncNow().then(uploadPhotos));
+	const [dismiss] = useAction(async (chosen) => {
+		const commandIds = chosen.flatMap(({ command }) => command?.id ?? []);
+		if (commandIds.length > 0) await dismissSetbacks(commandIds);
+		await dismissPhotos(chosen.flatMap(({ photo }) => photo?.id ?? []));
+	});
+	function renderRow({ item }) {
+		const Entry = item.photo ? PhotoRow : CommandRow;
+		return <Entry {...item} onDismiss={() => dismiss([item])} />;
+	}
 	const footer = (
 		<Row gap="sm">
-			{setbacks.length > 1 ? (
-				<Button grow variant="secondary" label="Dismiss all" onPress={() => dismiss(setbacks)} />
+			{turnedDown.length > 1 ? (
+				<Button grow variant="secondary" label="Dismiss all" onPress={() => dismiss(turnedDown)} />
 			) : null}
 			<Button grow icon="sync" label="Sync now" busy={isSyncing} onPress={sync} />
 		</Row>
@@ -64,10 +80,10 @@ export default function SyncScreen() {
 		<Screen scroll={false} footer={footer}>
 			<List
 				grouped
-				data={[...setbacks, ...pending.map((command) => ({ command }))]}
-				keyExtractor={({ command, status }) => `${command.id} ${status}`}
-				renderItem={({ item }) => <CommandRow {...item} onDismiss={() => dismiss([item])} />}
-				header={<Overview />}
+				data={[...turnedDown, ...waiting]}
+				keyExtractor={({ photo, command, status }) => `${(photo ?? command).id} ${status}`}
+				renderItem={renderRow}
+				header={<Overview waiting={waiting.length} turnedDown={turnedDown.length} />}
 				empty={
 					<EmptyState
 						icon="cloud-done-outline"

@@ -7,6 +7,7 @@ import { newId } from "../../services/device/ids.js";
 import { isUnauthorized } from "../../services/http.js";
 import { persistedAs } from "../../services/storage.js";
 import { loadAccountStores } from "./accountStore.js";
+import { startPhotos, stopPhotos } from "./usePhotoStore.js";
 import useSyncStore, { startSync, stopSync, wakeSync } from "./useSyncStore.js";
 
 let services;
@@ -16,10 +17,9 @@ function createSession(set, get) {
 	async function enter(account, isNewBusiness = false) {
 		pointApiAt(services.apiUrl, token);
 		if (account?.businessId) {
-			await Promise.all([
-				loadAccountStores(account),
-				startSync({ baseUrl: services.apiUrl, token, account }),
-			]);
+			const sender = { baseUrl: services.apiUrl, token, account };
+			await startPhotos({ ...sender, files: services.files });
+			await Promise.all([loadAccountStores(account), startSync(sender)]);
 		}
 		set({ account, isNewBusiness, isLoaded: true, notice: null });
 	}
@@ -53,11 +53,12 @@ function createSession(set, get) {
 		createBusiness: async (details) => enter(await accountService.createBusiness(details), true),
 		join: async (code) => enter(await accountService.acceptInvite(code)),
 
-		/** Forgets the token and the local copy. The outbox stays for its author's return. */
+		/** Forgets the token and the local copy. The outbox and photos stay for their author. */
 		async clear(notice = null) {
 			token = null;
 			pointApiAt(services.apiUrl, null);
 			set({ account: null, notice });
+			stopPhotos();
 			await Promise.all([stopSync(), services.tokenStore.clear()]);
 		},
 

@@ -1,0 +1,33 @@
+/** A form's photo. Its value is a photo's id, or null. */
+import { keepPhoto } from "../../src/stores/usePhotoStore.js";
+import { FieldFrame, FieldLabel, IconButton, Row, Stack } from "../ui/index.js";
+import Photo from "./Photo.jsx";
+import PhotoChooser from "./PhotoChooser.jsx";
+
+export default function PhotoField({ label, value, onChange, hint, error, hideLabel, disabled }) {
+	return (
+		<FieldFrame hint={hint} error={error}>
+			{hideLabel ? null : <FieldLabel>{label}</FieldLabel>}
+			{value ? (
+				<Row align="start">
+					<Stack grow>
+						<Photo photoId={value} label={label} />
+					</Stack>
+					<IconButton
+						filled
+						icon="trash-outline"
+						tone="error"
+						label="Remove photo"
+						disabled={disabled}
+						onPress={() => onChange(null)}
+					/>
+				</Row>
+			) : (
+				<PhotoChooser
+					disabled={disabled}
+					onPick={async ({ uri }) => onChange(await keepPhoto(uri))}
+				/>
+			)}
+		</FieldFrame>
+	);
+}

@@ -1,0 +1,29 @@
+/** One photo that hasn't reached the server: what it is for, and why it was refused if it was. */
+import { PHOTO_HOLDERS } from "@awning/core/photos.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import { IconButton, ListRow, Text } from "../ui/index.js";
+
+export default function PhotoRow({ photo: { kind, recordId, takenAt, reason }, onDismiss }) {
+	const format = useFormat();
+	const record = useRecord(kind, recordId);
+	const subject = record && (record.number ?? format.money(record.amount));
+	const title = [PHOTO_HOLDERS[kind].label, subject].filter(Boolean).join(" · ");
+	return (
+		<ListRow
+			icon="image-outline"
+			tone={reason ? "error" : "warning"}
+			title={title}
+			subtitle={format.moment(takenAt)}
+			trailing={
+				reason ? <IconButton icon="close" label={`Dismiss ${title}`} onPress={onDismiss} /> : null
+			}
+		>
+			{reason ? (
+				<Text variant="caption" tone="error">
+					Not uploaded. {reason}
+				</Text>
+			) : null}
+		</ListRow>
+	);
+}

@@ -1,0 +1,21 @@
+/** Reads a multipart body with one file, `photo`. Routes put it after their guard. */
+import multer from "multer";
+import { LIMITS, megabytes } from "@awning/core/limits.js";
+import { Refusal } from "@awning/core/refusal.js";
+
+const read = multer({
+	limits: { fileSize: LIMITS.imageBytes, files: 1, fields: 8, fieldSize: 1024 },
+}).single("photo");
+
+const refusalFor = (error) =>
+	error?.code === "LIMIT_FILE_SIZE"
+		? new Refusal(
+				"tooLarge",
+				`That photo is too large. The limit is ${megabytes(LIMITS.imageBytes)}.`,
+			)
+		: new Refusal("invalid", 'Send one photo, as the "photo" part of a multipart form.');
+
+/** The bytes go on `request.file.buffer`, and the other parts on `request.body`. */
+export function photoUpload(request, response, next) {
+	read(request, response, (error) => next(error || !request.file ? refusalFor(error) : undefined));
+}
