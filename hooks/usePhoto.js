@@ -19,7 +19,9 @@ export function usePhoto(photoId) {
 	const hasFailed = status !== "loading" && status !== "shown";
 	const retry = () => setState(anotherTry);
 	const settle = (outcome) =>
-		setState((state) => (state.attempt === attempt ? { ...state, status: outcome } : state));
+		setState((state) =>
+			state.attempt === attempt && state.status !== outcome ? { ...state, status: outcome } : state,
+		);
 
 	useEffect(() => {
 		const show = (uri) =>

@@ -1,4 +1,14 @@
 /** Deletes rows that have expired. Any process may do it, at any time. */
+const PHOTO_IS_DUE = "checked_at < now() - interval '45 days'";
+// Scalar subqueries, so that each record is looked up by its key and no history is scanned.
+const PHOTO_IS_UNUSED = `NOT coalesce(
+	(SELECT proof_photo_id = p.id FROM orders
+		WHERE p.kind = 'order' AND id = p.record_id AND business_id = p.business_id),
+	(SELECT receipt_photo_id = p.id FROM expenses
+		WHERE p.kind = 'expense' AND id = p.record_id AND business_id = p.business_id),
+	(SELECT true FROM held_sales WHERE id = p.record_id AND business_id = p.business_id),
+	false)`;
+
 const EXPIRED = [
 	"DELETE FROM sign_in_codes WHERE expires_at < now()",
 	"DELETE FROM rate_limits WHERE expire < date_part('epoch', now()) * 1000",
@@ -10,6 +20,9 @@ const EXPIRED = [
 		SELECT FROM business_versions WHERE business_id = v.business_id AND version = v.version + 1)`,
 	`DELETE FROM tombstones t WHERE NOT EXISTS (
 		SELECT FROM business_versions WHERE business_id = t.business_id AND version < t.version)`,
+	// A photo goes at the second check in a row that finds it unused, so it always gets a full grace.
+	`DELETE FROM photos p WHERE ${PHOTO_IS_DUE} AND unused AND ${PHOTO_IS_UNUSED}`,
+	`UPDATE photos p SET checked_at = now(), unused = ${PHOTO_IS_UNUSED} WHERE ${PHOTO_IS_DUE}`,
 ];
 
 export async function pruneExpired({ pool }) {
