@@ -9,6 +9,7 @@ import * as field from "../fields.js";
 import { requireFeature } from "../plans.js";
 import { Refusal } from "../refusal.js";
 import { requireRight, whyClosed, whyReadOnly } from "../rights.js";
+import cashCorrection from "./cashCorrection.js";
 import events from "./events.js";
 import items from "./items.js";
 import orderChanges from "./orderChanges.js";
@@ -30,6 +31,7 @@ export const COMMANDS = {
 	...stock,
 	...supply,
 	...spending,
+	...cashCorrection,
 	...events,
 	"business.update": {
 		label: "Business settings",
