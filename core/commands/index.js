@@ -12,8 +12,10 @@ import { requireRight, whyClosed, whyReadOnly } from "../rights.js";
 import cashCorrection from "./cashCorrection.js";
 import events from "./events.js";
 import items from "./items.js";
+import offers from "./offers.js";
 import orderChanges from "./orderChanges.js";
 import products from "./products.js";
+import queue from "./queue.js";
 import sell from "./sell.js";
 import spending from "./spending.js";
 import stock from "./stock.js";
@@ -26,8 +28,10 @@ import supply from "./supply.js";
 export const COMMANDS = {
 	...sell,
 	...orderChanges,
+	...queue,
 	...items,
 	...products,
+	...offers,
 	...stock,
 	...supply,
 	...spending,
