@@ -1,8 +1,9 @@
 /** A paid sale is never thrown away: one that can't apply is held for the owner to decide. */
 import { COMMANDS, runCommand } from "./commands/index.js";
-import { id as idSchema, moment } from "./fields.js";
+import { sum } from "./decimal.js";
+import { id as idSchema, moment, parse } from "./fields.js";
 import { LIMITS } from "./limits.js";
-import { priceOrder } from "./pricing.js";
+import { changeFrom, priceOrder } from "./pricing.js";
 import { Refusal } from "./refusal.js";
 
 export const SALE = "order.sell";
@@ -70,12 +71,37 @@ export function turnDown(draft, command, { code, message, details }, sender) {
 	return { status, error: { code, message, ...details } };
 }
 
+/** The readable changes that were held with a sale, in order, each with its parsed payload. */
+export const laterChanges = ({ commands }) =>
+	commands.slice(1).flatMap((text) => {
+		const change = JSON.parse(text);
+		const payload = COMMANDS[change.type]?.schema.safeParse(change.payload).data;
+		return payload ? { ...change, payload } : [];
+	});
+
+/** What some held sales came to when they were rung up, as `{ currency, total }` for each currency. */
+export function heldTotals(heldSales) {
+	const sales = heldSales.flatMap(({ sale }) => sale ?? []);
+	return [...new Set(sales.map(({ currency }) => currency))].map((currency) => ({
+		currency,
+		total: sum(sales.filter((sale) => sale.currency === currency).map(({ total }) => total)),
+	}));
+}
+
+/** The owner vouches that it was paid, so a short tender or a date in the future can't stop it. */
+function vouchedFor(command) {
+	const sale = parse(COMMANDS[SALE].schema, command.payload);
+	if (changeFrom(sale.tendered ?? 0, priceOrder(sale).total) === null) sale.tendered = null;
+	if (sale.backdatedTo > command.createdAt) sale.backdatedTo = null;
+	return { ...command, payload: sale };
+}
+
 /** Applies a held sale as it was rung up, then whichever of its later changes still apply. */
 export function acceptHeldSale(draft, id, now) {
 	const { memberId, commands } = draft.need("heldSale", id);
 	const [sale, ...changes] = commands.map((text) => JSON.parse(text));
 	const sender = { memberId, now, approved: true };
-	runCommand(draft, sale, sender);
+	runCommand(draft, vouchedFor(sale), sender);
 	draft.need("location", draft.need("order", id).locationId);
 	draft.remove("heldSale", id);
 	for (const change of changes) settleCommand(draft, change, sender);

@@ -1,7 +1,11 @@
 /** Locations and staff, and the room that a plan has for them. */
 import { z } from "zod";
+import { businessDay, DAY } from "./days.js";
 import * as field from "./fields.js";
+import { LIMITS } from "./limits.js";
 import { planOf, PLANS } from "./plans.js";
+import { isSameName } from "./productNames.js";
+import { Draft } from "./records/draft.js";
 import { Refusal } from "./refusal.js";
 import { isOwner, RIGHTS } from "./rights.js";
 
@@ -28,7 +32,12 @@ export const memberSchema = z.object({
 
 export const inviteSchema = memberSchema.extend({ email: field.blankable(field.email) });
 
-/** What a plan limits. Open invites count as staff. */
+export const emailInviteSchema = memberSchema.extend({ email: field.email });
+
+export const isExpired = (member, now) =>
+	member.status === "invited" && member.inviteExpiresAt <= now;
+
+/** What a plan limits. Open invites count as staff, and expired ones don't. */
 const SEATS = {
 	locations: {
 		kind: "location",
@@ -37,25 +46,28 @@ const SEATS = {
 	},
 	staff: {
 		kind: "member",
-		takesSeat: (member) => !isOwner(member) && member.status !== "removed",
+		takesSeat: (member, now) =>
+			!isOwner(member) && member.status !== "removed" && !isExpired(member, now),
 		phrase: (count) => (count ? `${count} staff account${count === 1 ? "" : "s"}` : "no staff"),
 	},
 };
 
-/** The records that count against a plan's "locations" or "staff", oldest first. */
-export const seatHolders = (records, seat) =>
+export const allowanceOf = (plan, seat) => `${plan.name} allows ${SEATS[seat].phrase(plan[seat])}`;
+
+/** What counts against a plan's "locations", or its "staff" as of `now`, oldest first. */
+export const seatHolders = (records, seat, now) =>
 	records
 		.all(SEATS[seat].kind)
-		.filter(SEATS[seat].takesSeat)
+		.filter((holder) => SEATS[seat].takesSeat(holder, now))
 		.sort((a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id));
 
 /** Refuses one more of "locations" or "staff", naming the plan that has room, if any has. */
-export function requireSeat(records, seat) {
+export function requireSeat(records, seat, now) {
 	const plan = planOf(records.business);
-	const taken = seatHolders(records, seat).length;
+	const taken = seatHolders(records, seat, now).length;
 	if (taken < plan[seat]) return;
 	const roomier = PLANS.find((other) => other[seat] > taken);
-	const allowance = `${plan.name} allows ${SEATS[seat].phrase(plan[seat])}`;
+	const allowance = allowanceOf(plan, seat);
 	if (roomier) throw new Refusal("plan", `${allowance}.`, { plan: roomier.id });
 	throw new Refusal("limit", `${allowance}, and you have reached that limit.`);
 }
@@ -64,11 +76,11 @@ export function requireSeat(records, seat) {
  * Makes whatever is past the plan's limits read-only, and frees the rest. Ids that the owner has
  * `picked` come first, then what is writable already, then the oldest.
  */
-export function fitToPlan(draft, picked = []) {
+export function fitToPlan(draft, now, picked = []) {
 	const rank = (holder) => (picked.includes(holder.id) ? 0 : 1 + Number(holder.readOnly));
 	for (const [seat, { kind }] of Object.entries(SEATS)) {
 		const room = planOf(draft.business)[seat];
-		const oldestFirst = seatHolders(draft, seat);
+		const oldestFirst = seatHolders(draft, seat, now);
 		const inTurn = [0, 1, 2].flatMap((turn) =>
 			oldestFirst.filter((holder) => rank(holder) === turn),
 		);
@@ -79,20 +91,36 @@ export function fitToPlan(draft, picked = []) {
 	}
 }
 
-export function setPlan(draft, plan) {
+export function setPlan(draft, plan, now) {
 	draft.put("business", { ...draft.business, plan });
-	fitToPlan(draft);
+	fitToPlan(draft, now);
+}
+
+/** The `features` that a move down to `plan` would lock, and what would be `readOnly` on it. */
+export function previewDowngrade(records, plan, now) {
+	const givenUp = PLANS.slice(PLANS.indexOf(plan) + 1, PLANS.indexOf(planOf(records.business)) + 1);
+	const draft = new Draft(records);
+	setPlan(draft, plan.id, now);
+	return {
+		features: givenUp.flatMap(({ adds }) => Object.keys(adds)),
+		readOnly: Object.keys(SEATS)
+			.flatMap((seat) => seatHolders(draft, seat, now))
+			.filter(({ readOnly }) => readOnly),
+	};
 }
 
 /** Adds a location, or renames, deactivates or reopens one. */
 export function saveLocation(draft, { id, name, active }, now) {
 	const before = draft.get("location", id);
 	if (active && !before?.active) requireSeat(draft, "locations");
+	if (draft.all("location").some((other) => other.id !== id && isSameName(other.name, name))) {
+		throw new Refusal("conflict", "Another location has this name.", { field: "name" });
+	}
 	draft.put("location", { id, readOnly: false, createdAt: now, ...before, name, active });
 	if (seatHolders(draft, "locations").length === 0) {
 		throw new Refusal("conflict", "Keep at least one location active.");
 	}
-	fitToPlan(draft);
+	fitToPlan(draft, now);
 }
 
 function putMember(draft, member) {
@@ -100,14 +128,30 @@ function putMember(draft, member) {
 	draft.put("member", member);
 }
 
+const inviteExpiry = (now) => now + LIMITS.inviteDays * DAY;
+
 export function inviteMember(draft, invite, now) {
-	requireSeat(draft, "staff");
-	const isTaken = (other) => other.email === invite.email && other.status !== "removed";
-	if (invite.email && draft.all("member").some(isTaken)) {
-		throw new Refusal("conflict", "That address is already on the team.", { field: "email" });
+	requireSeat(draft, "staff", now);
+	const hasAddress = (other) => other.email === invite.email && other.status !== "removed";
+	const holder = invite.email && draft.all("member").find(hasAddress);
+	if (holder) {
+		const message =
+			holder.status === "invited"
+				? `That address was invited as ${holder.name}. Open that invite to send it again.`
+				: "That address is already on the team.";
+		throw new Refusal("conflict", message, { field: "email" });
 	}
 	const standing = { userId: null, role: "staff", status: "invited", readOnly: false };
-	putMember(draft, { ...invite, ...standing, createdAt: now });
+	putMember(draft, { ...invite, ...standing, inviteExpiresAt: inviteExpiry(now), createdAt: now });
+}
+
+/** Starts an invite's days again. An expired one gave up its place, so it needs one to be free. */
+export function reopenInvite(draft, id, now) {
+	const member = draft.need("member", id);
+	if (member.status !== "invited") throw new Refusal("conflict", "This invite is no longer open.");
+	if (isExpired(member, now)) requireSeat(draft, "staff", now);
+	draft.put("member", { ...member, inviteExpiresAt: inviteExpiry(now) });
+	fitToPlan(draft, now);
 }
 
 /** The owner has every right everywhere, so only their name can change. */
@@ -117,8 +161,9 @@ export function updateMember(draft, id, changes) {
 	putMember(draft, { ...member, ...(isOwner(member) ? { name: changes.name } : changes) });
 }
 
-/** Removes a member or cancels their invite, and frees the shifts that they had from `today`. */
-export function removeMember(draft, id, today) {
+/** Removes a member or cancels their invite, and frees the shifts that they had from today on. */
+export function removeMember(draft, id, now) {
+	const today = businessDay(now, draft.business);
 	const member = draft.need("member", id);
 	if (isOwner(member)) throw new Refusal("conflict", "The owner can't be removed.");
 	draft.put("member", { ...member, status: "removed", inviteExpiresAt: null });
@@ -126,5 +171,5 @@ export function removeMember(draft, id, today) {
 		const shifts = event.shifts.filter((shift) => shift.memberId !== id || shift.date < today);
 		if (shifts.length < event.shifts.length) draft.put("event", { ...event, shifts });
 	}
-	fitToPlan(draft);
+	fitToPlan(draft, now);
 }

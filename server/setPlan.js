@@ -21,7 +21,9 @@ async function run([email, planId]) {
 		);
 		if (rows.length === 0) throw new Error(`${email} owns no business.`);
 		// No phone is connected to this process. Each sees the plan at its next sync.
-		await applyRule({ pool, nudges: { send() {} } }, rows[0], (draft) => setPlan(draft, plan.id));
+		await applyRule({ pool, nudges: { send() {} } }, rows[0], (draft) =>
+			setPlan(draft, plan.id, Date.now()),
+		);
 		console.log(`${rows[0].name} is now on ${plan.name}.`);
 	} finally {
 		await pool.end();

@@ -26,11 +26,11 @@ export default (context, guards) =>
 					"invalid",
 					"That purchase couldn't be confirmed. Your plan is unchanged.",
 				);
-			await applyRule(context, session, (draft) => setPlan(draft, plan));
+			await applyRule(context, session, (draft) => setPlan(draft, plan, context.now()));
 			response.json({ plan });
 		})
 		.put("/plan/writable", guards.owner, jsonBody(), async ({ session, body }, response) => {
 			const { ids } = parse(picksSchema, body);
-			await applyRule(context, session, (draft) => fitToPlan(draft, ids));
+			await applyRule(context, session, (draft) => fitToPlan(draft, context.now(), ids));
 			response.json({});
 		});

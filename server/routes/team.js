@@ -1,9 +1,9 @@
 /** The owner's staff, locations and held sales. */
 import { Router } from "express";
 import { z } from "zod";
-import { businessDay } from "@awning/core/days.js";
 import { id, parse, someOf } from "@awning/core/fields.js";
 import { acceptHeldSale } from "@awning/core/heldSales.js";
+import { Refusal } from "@awning/core/refusal.js";
 import {
 	inviteSchema,
 	locationSchema,
@@ -30,15 +30,24 @@ export default (context, guards) => {
 			response.json({});
 		};
 
+	/** Each sale stands alone: one that is decided already is skipped, and one that fails stays held. */
 	const deciding =
 		(decide) =>
 		async ({ session, body }, response) => {
 			const { ids } = parse(idsSchema, body);
+			const failed = [];
 			await changeBusiness(context, session, async ({ run }) => {
-				for (const saleId of new Set(ids))
-					await run((draft) => decide(draft, draft.need("heldSale", saleId).id));
+				const held = await run((draft) =>
+					[...new Set(ids)].flatMap((saleId) => draft.get("heldSale", saleId) ?? []),
+				);
+				for (const sale of held.sort((a, b) => a.at - b.at)) {
+					await run((draft) => decide(draft, sale.id)).catch((error) => {
+						if (!(error instanceof Refusal)) throw error;
+						failed.push({ id: sale.id, message: error.message });
+					});
+				}
 			});
-			response.json({});
+			response.json({ failed });
 		};
 
 	return Router()
@@ -59,9 +68,7 @@ export default (context, guards) => {
 		.delete(
 			"/members/:id",
 			owner,
-			ruling((draft, memberId) =>
-				removeMember(draft, memberId, businessDay(context.now(), draft.business)),
-			),
+			ruling((draft, memberId) => removeMember(draft, memberId, context.now())),
 		)
 		.put(
 			"/locations/:id",

@@ -1,6 +1,5 @@
 /** A user's place in a business: starting one, coming back to it and leaving for good. */
 import { foundBusiness } from "@awning/core/business.js";
-import { businessDay } from "@awning/core/days.js";
 import { isOwner } from "@awning/core/rights.js";
 import { removeMember } from "@awning/core/team.js";
 import { changeBusiness } from "./changeBusiness.js";
@@ -49,7 +48,7 @@ async function eraseBusiness(db, businessId) {
 
 /** The business keeps a former member's sales, but nothing that says who they were. */
 function forgetMember(draft, memberId, now) {
-	removeMember(draft, memberId, businessDay(now, draft.business));
+	removeMember(draft, memberId, now);
 	const anonymous = { userId: null, email: null, name: "Former staff" };
 	draft.put("member", { ...draft.need("member", memberId), ...anonymous });
 }

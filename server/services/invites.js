@@ -1,8 +1,7 @@
 /** Inviting staff, and joining with an invite's code. */
-import { DAY } from "@awning/core/days.js";
 import { LIMITS } from "@awning/core/limits.js";
 import { Refusal } from "@awning/core/refusal.js";
-import { inviteMember } from "@awning/core/team.js";
+import { fitToPlan, inviteMember, isExpired, reopenInvite } from "@awning/core/team.js";
 import { findMembership } from "./accounts.js";
 import { changeBusiness } from "./changeBusiness.js";
 import { sendMail } from "./mail.js";
@@ -26,20 +25,13 @@ function emailInvite(context, { business }, { member, code, link }) {
 	});
 }
 
-/** Gives an invited member a new code, which replaces any they had, after `prepare` has run. */
-async function issueInvite(context, session, memberId, prepare) {
+/** Gives an invited member a new code, which replaces any they had, once the rule `open` has run. */
+async function issueInvite(context, session, memberId, open) {
 	const code = newInviteCode().match(/.{4}/g).join("-");
 	const member = await changeBusiness(context, session, async ({ run, db }) => {
 		const invited = await run((draft) => {
-			prepare?.(draft);
-			const open = {
-				...draft.need("member", memberId),
-				inviteExpiresAt: context.now() + LIMITS.inviteDays * DAY,
-			};
-			if (open.status !== "invited")
-				throw new Refusal("conflict", "This invite is no longer open.");
-			draft.put("member", open);
-			return open;
+			open(draft);
+			return draft.need("member", memberId);
 		});
 		await db.query(
 			`INSERT INTO invites (business_id, member_id, code_hash) VALUES ($1, $2, $3)
@@ -66,7 +58,8 @@ export function createInvite(context, session, details) {
 	);
 }
 
-export const renewInvite = (context, session, memberId) => issueInvite(context, session, memberId);
+export const renewInvite = (context, session, memberId) =>
+	issueInvite(context, session, memberId, (draft) => reopenInvite(draft, memberId, context.now()));
 
 export async function acceptInvite(context, session, code) {
 	const { userId, email } = session;
@@ -83,13 +76,14 @@ export async function acceptInvite(context, session, code) {
 			const member = draft.need("member", invite.memberId);
 			// The same user again, after a lost reply.
 			if (membership?.memberId === member.id) return;
-			if (member.status !== "invited" || member.inviteExpiresAt <= context.now())
+			if (member.status !== "invited" || isExpired(member, context.now()))
 				throw refuseCode(NOT_OPEN);
 			if (member.email && member.email !== email) {
 				throw refuseCode("This invite was sent to another address. Sign in with that one.");
 			}
 			if (membership) throw refuseCode("This account already belongs to a business.");
 			draft.put("member", { ...member, userId, email, status: "active", inviteExpiresAt: null });
+			fitToPlan(draft, context.now());
 		});
 		return seatSession(db, session, invite);
 	});
