@@ -1,4 +1,5 @@
 /** Buying a plan through the app store. */
+import { Refusal } from "@awning/core/refusal.js";
 import { syncNow } from "../src/stores/useSyncStore.js";
 import { toast } from "../src/stores/useToastStore.js";
 import { useAction } from "./useAction.js";
@@ -8,7 +9,13 @@ import { useServices } from "./useServices.js";
 export function usePurchase(onBought) {
 	const { billing } = useServices();
 	return useAction(async (plan) => {
-		if (!(await billing.purchase(plan.id))) {
+		const bought = await billing.purchase(plan.id).catch((error) => {
+			// Our own refusals explain themselves. A store's words don't say what became of the plan.
+			throw error instanceof Refusal
+				? error
+				: new Error(`${error.message} Your plan is unchanged.`);
+		});
+		if (!bought) {
 			toast("Purchase cancelled. Your plan is unchanged.", { tone: "info" });
 			return;
 		}

@@ -1,1 +1,25 @@
-export default [];
+/** The team, the stalls, the plan and the settings. */
+import HeldSalesScreen from "../../components/screens/owner/HeldSalesScreen.jsx";
+import LocationPricesScreen from "../../components/screens/owner/LocationPricesScreen.jsx";
+import LocationScreen from "../../components/screens/owner/LocationScreen.jsx";
+import LocationsScreen from "../../components/screens/owner/LocationsScreen.jsx";
+import MemberScreen from "../../components/screens/owner/MemberScreen.jsx";
+import PlanScreen from "../../components/screens/owner/PlanScreen.jsx";
+import StaffScreen from "../../components/screens/owner/StaffScreen.jsx";
+import SettingsScreen from "../../components/screens/SettingsScreen.jsx";
+
+export default [
+	{ name: "Staff", title: "Staff", component: StaffScreen, right: "owner" },
+	{ name: "Member", title: "Staff", component: MemberScreen, right: "owner" },
+	{ name: "HeldSales", title: "Held sales", component: HeldSalesScreen, right: "owner" },
+	{ name: "Locations", title: "Locations", component: LocationsScreen, right: "owner" },
+	{ name: "Location", title: "Location", component: LocationScreen, right: "owner" },
+	{
+		name: "LocationPrices",
+		title: "Prices per location",
+		component: LocationPricesScreen,
+		right: "owner",
+	},
+	{ name: "Plan", title: "Plan", component: PlanScreen, right: "owner" },
+	{ name: "Settings", title: "Settings", component: SettingsScreen },
+];

@@ -1,8 +1,10 @@
 /** Offers the plan that has what the owner just reached for. Staff are told whom to ask. */
 import { PLANS } from "@awning/core/plans.js";
-import { useCan } from "../../hooks/useBusiness.js";
+import { useCan, useIsOffline } from "../../hooks/useBusiness.js";
+import { usePlanChanges } from "../../hooks/usePlan.js";
 import { usePurchase } from "../../hooks/usePurchase.js";
 import useUpgradeStore from "../../src/stores/useUpgradeStore.js";
+import ConnectionNotice from "../shared/ConnectionNotice.jsx";
 import PlanFeatures from "../shared/PlanFeatures.jsx";
 import { Button, Notice, Sheet } from "../ui/index.js";
 
@@ -10,10 +12,17 @@ export default function UpgradeSheet() {
 	const { offer, close } = useUpgradeStore();
 	const isOwner = useCan("owner");
 	const [purchase, busy] = usePurchase(close);
+	const isOffline = useIsOffline();
+	usePlanChanges();
 	if (!offer) return null;
 	const plan = PLANS.find(({ id }) => id === offer.plan);
 	const footer = isOwner ? (
-		<Button label={`Get ${plan.name}`} busy={busy} onPress={() => purchase(plan)} />
+		<Button
+			label={`Get ${plan.name}`}
+			busy={busy}
+			disabled={isOffline}
+			onPress={() => purchase(plan)}
+		/>
 	) : (
 		<Notice tone="info" message="Only the owner can change the plan." />
 	);
@@ -24,6 +33,7 @@ export default function UpgradeSheet() {
 			onClose={close}
 			footer={footer}
 		>
+			{isOwner ? <ConnectionNotice to="change your plan" /> : null}
 			<PlanFeatures plan={plan} />
 		</Sheet>
 	);

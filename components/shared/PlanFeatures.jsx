@@ -6,10 +6,10 @@ import { Icon, Row, Stack, Text } from "../ui/index.js";
 export default function PlanFeatures({ plan }) {
 	const cheaper = PLANS[PLANS.indexOf(plan) - 1];
 	const lines = Object.values({
+		rest: cheaper && `Everything in ${cheaper.name}`,
 		...plan.adds,
 		locations: plural(plan.locations, "location"),
 		staff: plan.staff > 0 && plural(plan.staff, "staff account"),
-		rest: cheaper && `Everything in ${cheaper.name}`,
 	});
 	return (
 		<Stack gap="sm">

@@ -1,2 +1,3 @@
 /** Where one user's data for one business is stored, apart from anyone else's on the phone. */
-export const accountPrefix = ({ userId, businessId }) => `awning/${userId}/${businessId}/`;
+export const userPrefix = ({ userId }) => `awning/${userId}/`;
+export const accountPrefix = (account) => `${userPrefix(account)}${account.businessId}/`;

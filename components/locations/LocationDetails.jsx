@@ -1,0 +1,58 @@
+/** A location's standing, and the rows that rename, price, deactivate or reopen it. */
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { whyClosed } from "@awning/core/rights.js";
+import { useIsOffline, useMember, useToday } from "../../hooks/useBusiness.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useLocationActions } from "../../hooks/useLocationActions.js";
+import { useRecords } from "../../hooks/useRecords.js";
+import ConnectionNotice from "../shared/ConnectionNotice.jsx";
+import { ListRow, Notice, RowGroup } from "../ui/index.js";
+import LocationSheet from "./LocationSheet.jsx";
+
+export default function LocationDetails({ location }) {
+	const [navigation, isOffline, { locations }] = [useNavigation(), useIsOffline(), useLocation()];
+	const closedReason = whyClosed(useRecords("location"), useMember(), location.id, useToday());
+	const { setActive, busy } = useLocationActions(location);
+	const [isRenaming, setRenaming] = useState(false);
+	const seePlans = { label: "See plans", onPress: () => navigation.navigate("Plan") };
+	const switching = {
+		chevron: false,
+		disabled: isOffline || busy,
+		onPress: () => setActive(!location.active),
+	};
+	return (
+		<>
+			<ConnectionNotice to="rename, deactivate or reopen this location" />
+			{closedReason ? (
+				<Notice
+					tone="warning"
+					icon="lock-closed-outline"
+					message={closedReason}
+					action={location.active ? seePlans : undefined}
+				/>
+			) : null}
+			<RowGroup>
+				<ListRow
+					icon="create-outline"
+					title="Rename"
+					disabled={isOffline}
+					onPress={() => setRenaming(true)}
+				/>
+				{location.active ? (
+					<ListRow
+						icon="pricetags-outline"
+						title="Prices here"
+						onPress={() => navigation.navigate("LocationPrices", { locationId: location.id })}
+					/>
+				) : (
+					<ListRow icon="play-outline" tone="success" title="Reopen" {...switching} />
+				)}
+				{location.active && locations.length > 1 ? (
+					<ListRow danger icon="pause-outline" title="Deactivate" {...switching} />
+				) : null}
+			</RowGroup>
+			{isRenaming ? <LocationSheet location={location} onClose={() => setRenaming(false)} /> : null}
+		</>
+	);
+}

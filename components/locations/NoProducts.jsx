@@ -1,0 +1,21 @@
+/** Stands where a stall's products would be: none match, or the menu is empty. */
+import { useNavigation } from "@react-navigation/native";
+import { EmptyState } from "../ui/index.js";
+
+export default function NoProducts({ isSearching }) {
+	const navigation = useNavigation();
+	return isSearching ? (
+		<EmptyState
+			icon="search-outline"
+			title="No match"
+			message="Check the spelling, or try fewer letters."
+		/>
+	) : (
+		<EmptyState
+			icon="restaurant-outline"
+			title="No products yet"
+			message="Build your menu first. Every stall starts with all of it."
+			action={{ label: "Open the menu", onPress: () => navigation.navigate("Menu") }}
+		/>
+	);
+}

@@ -1,0 +1,84 @@
+/** Paid sales that couldn't be recorded as they came, for the owner to accept or dismiss. */
+import { heldTotals } from "@awning/core/heldSales.js";
+import { useIsOffline } from "../../../hooks/useBusiness.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useHeldSales } from "../../../hooks/useHeldSales.js";
+import { plural } from "../../../utils/format.js";
+import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
+import HeldSaleCard from "../../team/HeldSaleCard.jsx";
+import { Button, EmptyState, List, Row, Screen, Stack, Text } from "../../ui/index.js";
+
+function Overview({ sales }) {
+	const format = useFormat();
+	return (
+		<Stack gap="md">
+			<ConnectionNotice to="accept or dismiss these sales" />
+			<Stack gap="xs">
+				<Text variant="overline" tone="secondary">
+					{plural(sales.length, "sale")} waiting
+				</Text>
+				{heldTotals(sales).map(({ currency, total }) => (
+					<Text key={currency} variant="amount" fit>
+						{format.money(total, currency)}
+					</Text>
+				))}
+				<Text variant="caption" tone="secondary">
+					Paid for, but not in your figures yet. An accepted sale counts on the day it was sold.
+				</Text>
+			</Stack>
+		</Stack>
+	);
+}
+
+export default function HeldSalesScreen({ navigation }) {
+	const { sales, decide, isDeciding } = useHeldSales();
+	const isOffline = useIsOffline();
+	const deciding = (verdict, id) => ({
+		grow: true,
+		disabled: isOffline,
+		busy: isDeciding(verdict, id),
+		onPress: () => decide(verdict, id),
+	});
+	const footer = sales.length > 1 && (
+		<Row gap="sm">
+			<Button variant="secondary" label="Dismiss all" {...deciding("dismiss")} />
+			<Button label="Accept all" {...deciding("accept")} />
+		</Row>
+	);
+	const renderSale = ({ item }) => (
+		<HeldSaleCard held={item}>
+			<Row gap="sm">
+				<Button compact variant="danger" label="Dismiss" {...deciding("dismiss", item.id)} />
+				{item.sale ? (
+					<Button
+						compact
+						variant={footer ? "secondary" : "primary"}
+						icon="checkmark"
+						label="Accept"
+						{...deciding("accept", item.id)}
+					/>
+				) : null}
+			</Row>
+		</HeldSaleCard>
+	);
+	return (
+		<Screen scroll={false} footer={footer}>
+			<List
+				gap="md"
+				data={sales}
+				renderItem={renderSale}
+				initialNumToRender={4}
+				header={sales.length > 0 && <Overview sales={sales} />}
+				empty={
+					<EmptyState
+						icon="checkmark-done-outline"
+						tone="success"
+						title="No sales are waiting"
+						message="A paid sale that can't be recorded, such as one from someone you removed, waits here for you."
+						action={{ label: "Done", onPress: () => navigation.goBack() }}
+					/>
+				}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,78 @@
+/** What each product costs a customer at a stall. A row opens the product, where prices are set. */
+import { useState } from "react";
+import { basePriceAt, isOfferedAt } from "@awning/core/products.js";
+import { useBusiness, useFeature } from "../../../hooks/useBusiness.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useLocation } from "../../../hooks/useLocation.js";
+import { useStallMenu } from "../../../hooks/useStallMenu.js";
+import NoProducts from "../../locations/NoProducts.jsx";
+import {
+	ChipGroup,
+	List,
+	ListRow,
+	LockedCard,
+	Screen,
+	SearchField,
+	Stack,
+	Text,
+} from "../../ui/index.js";
+
+export default function LocationPricesScreen({ navigation, route }) {
+	const [business, format, feature] = [useBusiness(), useFormat(), useFeature("locationPrices")];
+	const { location, locations } = useLocation();
+	const [locationId, setLocationId] = useState(route.params?.locationId ?? location.id);
+	const { products, matches, query, setQuery } = useStallMenu();
+
+	if (!feature.allowed) {
+		return (
+			<Screen>
+				<LockedCard
+					title="Prices per location"
+					message="Charge more at the festival and less at your regular pitch, from one menu."
+					plan={feature.planName}
+					onPress={feature.offer}
+				/>
+			</Screen>
+		);
+	}
+
+	function renderProduct({ item }) {
+		const price = basePriceAt(item, locationId, business);
+		return (
+			<ListRow
+				title={item.name}
+				subtitle={isOfferedAt(item, locationId) ? item.category : "Not offered here"}
+				trailing={format.money(price)}
+				onPress={() => navigation.navigate("Product", { productId: item.id })}
+			>
+				{price === item.basePrice ? null : (
+					<Text variant="label" tone="accent">
+						Usually {format.money(item.basePrice)}
+					</Text>
+				)}
+			</ListRow>
+		);
+	}
+	const header = (
+		<Stack gap="md">
+			<ChipGroup
+				label="Location"
+				options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+				value={locationId}
+				onChange={setLocationId}
+			/>
+			<SearchField label="Search products" value={query} onChange={setQuery} />
+		</Stack>
+	);
+	return (
+		<Screen scroll={false}>
+			<List
+				grouped
+				data={matches}
+				renderItem={renderProduct}
+				header={products.length > 0 && header}
+				empty={<NoProducts isSearching={products.length > 0} />}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,67 @@
+/** One stall: its name, whether it is open, and the products that it offers. */
+import { useLayoutEffect } from "react";
+import { basePriceAt, isOfferedAt } from "@awning/core/products.js";
+import { useBusiness } from "../../../hooks/useBusiness.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useLocationActions } from "../../../hooks/useLocationActions.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import { useStallMenu } from "../../../hooks/useStallMenu.js";
+import LocationDetails from "../../locations/LocationDetails.jsx";
+import NoProducts from "../../locations/NoProducts.jsx";
+import { List, Screen, SearchField, SectionLabel, Stack, SwitchRow } from "../../ui/index.js";
+
+export default function LocationScreen({ navigation, route }) {
+	const location = useRecord("location", route.params.locationId);
+	const [business, format] = [useBusiness(), useFormat()];
+	const { products, matches, query, setQuery } = useStallMenu();
+	const { offer } = useLocationActions(location);
+	const isWritable = location.active && !location.readOnly;
+	const isOffered = (product) => isOfferedAt(product, location.id);
+	const hasAll = matches.every(isOffered);
+	const switchAll = {
+		label: hasAll ? "All off" : "All on",
+		onPress: () => offer(matches, !hasAll),
+	};
+
+	useLayoutEffect(
+		() => navigation.setOptions({ title: location.name }),
+		[navigation, location.name],
+	);
+
+	const header = (
+		<Stack gap="lg">
+			<LocationDetails location={location} />
+			{products.length > 0 ? (
+				<>
+					<SectionLabel action={isWritable && matches.length > 0 ? switchAll : undefined}>
+						Offered here: {products.filter(isOffered).length} of {products.length}
+					</SectionLabel>
+					<SearchField label="Search products" value={query} onChange={setQuery} />
+				</>
+			) : null}
+		</Stack>
+	);
+	const renderProduct = ({ item }) => (
+		<SwitchRow
+			label={item.name}
+			hint={[format.money(basePriceAt(item, location.id, business)), item.category]
+				.filter(Boolean)
+				.join(" · ")}
+			value={isOffered(item)}
+			disabled={!isWritable}
+			onChange={(offered) => offer([item], offered)}
+		/>
+	);
+	return (
+		<Screen scroll={false}>
+			<List
+				grouped
+				data={matches}
+				renderItem={renderProduct}
+				initialNumToRender={8}
+				header={header}
+				empty={<NoProducts isSearching={products.length > 0} />}
+			/>
+		</Screen>
+	);
+}

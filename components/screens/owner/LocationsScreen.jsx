@@ -1,0 +1,77 @@
+/** The business's stalls, open and deactivated. */
+import { useState } from "react";
+import { isOfferedAt } from "@awning/core/products.js";
+import { useFeature, useIsOffline } from "../../../hooks/useBusiness.js";
+import { useAll } from "../../../hooks/useRecords.js";
+import { useSeats } from "../../../hooks/useSeats.js";
+import { byName, plural } from "../../../utils/format.js";
+import LocationSheet from "../../locations/LocationSheet.jsx";
+import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
+import SeatSummary from "../../shared/SeatSummary.jsx";
+import {
+	Button,
+	ListRow,
+	LockedCard,
+	Pill,
+	RowGroup,
+	Screen,
+	SectionLabel,
+	Stack,
+} from "../../ui/index.js";
+
+function LocationRow({ location: { id, name, active, readOnly }, onPress }) {
+	const offered = useAll("product").filter((product) => isOfferedAt(product, id));
+	return (
+		<ListRow
+			icon="storefront-outline"
+			tone={active ? "accent" : "neutral"}
+			title={name}
+			subtitle={active ? `Offers ${plural(offered.length, "product")}` : "Its history is kept"}
+			onPress={onPress}
+		>
+			{active && readOnly ? (
+				<Pill tone="warning" icon="lock-closed-outline" label="Read-only" />
+			) : null}
+		</ListRow>
+	);
+}
+
+export default function LocationsScreen({ navigation }) {
+	const [feature, isOffline] = [useFeature("locations"), useIsOffline()];
+	const { holders, ifRoom } = useSeats("locations");
+	const [isAdding, setAdding] = useState(false);
+	const deactivated = useAll("location").filter(({ active }) => !active);
+	const groups = Object.entries({ Open: holders, Deactivated: deactivated.sort(byName) }).filter(
+		([, group]) => group.length > 0,
+	);
+	const add = () => ifRoom(() => setAdding(true));
+	return (
+		<Screen footer={<Button icon="add" label="Add location" disabled={isOffline} onPress={add} />}>
+			<ConnectionNotice to="add or change locations" />
+			<SeatSummary seat="locations" />
+			{groups.map(([heading, group]) => (
+				<Stack key={heading} gap="sm">
+					<SectionLabel>{heading}</SectionLabel>
+					<RowGroup>
+						{group.map((location) => (
+							<LocationRow
+								key={location.id}
+								location={location}
+								onPress={() => navigation.navigate("Location", { locationId: location.id })}
+							/>
+						))}
+					</RowGroup>
+				</Stack>
+			))}
+			{feature.allowed ? null : (
+				<LockedCard
+					title="More than one stall"
+					message="Each has its own stock, products and prices, and you see them side by side."
+					plan={feature.planName}
+					onPress={feature.offer}
+				/>
+			)}
+			{isAdding ? <LocationSheet onClose={() => setAdding(false)} /> : null}
+		</Screen>
+	);
+}

@@ -1,0 +1,70 @@
+/** The four plans side by side, the way between them, and what the current one has no room for. */
+import { useState } from "react";
+import { PLANS } from "@awning/core/plans.js";
+import { useIsOffline } from "../../../hooks/useBusiness.js";
+import { usePlan } from "../../../hooks/usePlan.js";
+import { usePurchase } from "../../../hooks/usePurchase.js";
+import DowngradeSheet from "../../plan/DowngradeSheet.jsx";
+import PlanCard from "../../plan/PlanCard.jsx";
+import PlanTable from "../../plan/PlanTable.jsx";
+import ReadOnlyNotice from "../../plan/ReadOnlyNotice.jsx";
+import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
+import { Button, Screen, Stack, Text } from "../../ui/index.js";
+
+export default function PlanScreen() {
+	const { plan: current, restore, isRestoring } = usePlan();
+	const [purchase, isBuying] = usePurchase();
+	const [higher, setHigher] = useState(null);
+	const [lower, setLower] = useState(null);
+	const disabled = useIsOffline() || isBuying;
+
+	function upgrade(plan) {
+		setHigher(plan);
+		purchase(plan);
+	}
+
+	function wayTo(plan) {
+		if (plan === current) return null;
+		return PLANS.indexOf(plan) > PLANS.indexOf(current) ? (
+			<Button
+				label={`Get ${plan.name}`}
+				busy={isBuying && plan === higher}
+				disabled={disabled}
+				onPress={() => upgrade(plan)}
+			/>
+		) : (
+			<Button
+				variant="secondary"
+				label={`Move down to ${plan.name}`}
+				disabled={disabled}
+				onPress={() => setLower(plan)}
+			/>
+		);
+	}
+
+	return (
+		<Screen>
+			<ConnectionNotice to="change or restore your plan" />
+			<ReadOnlyNotice />
+			<PlanTable current={current} />
+			{PLANS.map((plan) => (
+				<PlanCard key={plan.id} plan={plan} isCurrent={plan === current}>
+					{wayTo(plan)}
+				</PlanCard>
+			))}
+			<Stack gap="none" align="center">
+				<Text variant="caption" tone="secondary" align="center">
+					Paid for a plan that isn&apos;t showing?
+				</Text>
+				<Button
+					variant="ghost"
+					label="Restore purchase"
+					busy={isRestoring}
+					disabled={disabled}
+					onPress={restore}
+				/>
+			</Stack>
+			{lower ? <DowngradeSheet plan={lower} onClose={() => setLower(null)} /> : null}
+		</Screen>
+	);
+}

@@ -1,0 +1,55 @@
+/** Who is signed in, and the ways out. */
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { isOwner } from "@awning/core/rights.js";
+import { useSignOut, useSignOutOthers } from "../../hooks/useAccountActions.js";
+import { useIsOffline, useMember } from "../../hooks/useBusiness.js";
+import DeleteAccountSheet from "../modals/DeleteAccountSheet.jsx";
+import { ListRow } from "../ui/index.js";
+import Section from "./Section.jsx";
+
+export default function AccountRows() {
+	const [navigation, member, isOffline] = [useNavigation(), useMember(), useIsOffline()];
+	const [[signOut], [signOutOthers]] = [useSignOut(), useSignOutOthers()];
+	const [isDeleting, setDeleting] = useState(false);
+	const rename = () => navigation.navigate("Member", { memberId: member.id });
+	const needsServer = {
+		chevron: false,
+		disabled: isOffline,
+		subtitle: isOffline && "Needs a connection",
+	};
+	return (
+		<>
+			<Section title="Account">
+				<ListRow
+					icon="person-outline"
+					title={member.name}
+					subtitle={member.email}
+					onPress={isOwner(member) ? rename : undefined}
+				/>
+				<ListRow
+					icon="log-out-outline"
+					tone="neutral"
+					title="Sign out"
+					chevron={false}
+					onPress={signOut}
+				/>
+				<ListRow
+					icon="phone-portrait-outline"
+					tone="neutral"
+					title="Sign out other phones"
+					onPress={signOutOthers}
+					{...needsServer}
+				/>
+				<ListRow
+					danger
+					icon="trash-outline"
+					title="Delete account"
+					onPress={() => setDeleting(true)}
+					{...needsServer}
+				/>
+			</Section>
+			{isDeleting ? <DeleteAccountSheet onClose={() => setDeleting(false)} /> : null}
+		</>
+	);
+}

@@ -1,0 +1,54 @@
+/** Settings that have screens of their own. Of these, staff have only Sync. */
+import { useNavigation } from "@react-navigation/native";
+import { planOf } from "@awning/core/plans.js";
+import { useBusiness, useCan } from "../../hooks/useBusiness.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useSyncStatus } from "../../hooks/useSyncStatus.js";
+import { ListRow } from "../ui/index.js";
+import Section from "./Section.jsx";
+
+function Link({ to, ...row }) {
+	const navigation = useNavigation();
+	return <ListRow {...row} onPress={() => navigation.navigate(to)} />;
+}
+
+export default function SettingsLinks() {
+	const [business, { locations }, status] = [useBusiness(), useLocation(), useSyncStatus()];
+	const sync = <Link to="Sync" icon="sync-outline" title="Sync" subtitle={status.label} />;
+	if (!useCan("owner")) return <Section title="Data">{sync}</Section>;
+	return (
+		<>
+			<Section title="Stalls and plan">
+				<Link
+					to="Locations"
+					icon="storefront-outline"
+					title="Locations"
+					subtitle={`${locations.length} open`}
+				/>
+				<Link
+					to="LocationPrices"
+					icon="pricetags-outline"
+					title="Prices per location"
+					subtitle="What each stall charges"
+				/>
+				<Link to="Plan" icon="ribbon-outline" title="Plan" subtitle={planOf(business).name} />
+			</Section>
+			<Section title="Data">
+				<Link
+					to="MenuScan"
+					icon="scan-outline"
+					title="Scan a menu"
+					subtitle="Add products from a photo"
+				/>
+				<Link
+					to="Import"
+					icon="download-outline"
+					title="Import"
+					subtitle="Products or past sales, from CSV"
+				/>
+				<Link to="Export" icon="share-outline" title="Export" subtitle="Your records, as CSV" />
+				{sync}
+			</Section>
+		</>
+	);
+}

@@ -1,0 +1,90 @@
+/** One held sale: who rang it up, when and where, why it waits, and what is held with it. */
+import { COMMANDS } from "@awning/core/commands/index.js";
+import { laterChanges } from "@awning/core/heldSales.js";
+import { ORDER_STATUSES } from "@awning/core/orders.js";
+import { PAY_METHODS } from "@awning/core/pricing.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import { Card, Divider, Icon, LedgerRow, Row, Stack, Text } from "../ui/index.js";
+
+const lineText = ({ name, variantName, qty }) =>
+	`${qty} × ${name}${variantName ? ` (${variantName})` : ""}`;
+
+const CHANGE_WORDS = {
+	"order.status": ({ status }) => `Moved to ${ORDER_STATUSES[status].name}`,
+	"order.method": ({ payMethod }) => `Payment corrected to ${PAY_METHODS[payMethod]}`,
+	"order.void": ({ reason }) => `Voided: ${reason}`,
+	"order.refund": ({ lines, reason }, sold) => {
+		const known = lines.filter(({ index }) => sold[index]);
+		const returned = known.map(({ index, qty }) => lineText({ ...sold[index], qty }));
+		return `Refunded ${returned.join(", ")}: ${reason}`;
+	},
+};
+
+function Contents({ held }) {
+	const format = useFormat();
+	const { lines, backdatedTo } = held.sale;
+	const changes = laterChanges(held);
+	return (
+		<Stack gap="xs">
+			{lines.map((line, index) => (
+				<Text key={index}>{lineText(line)}</Text>
+			))}
+			{backdatedTo ? (
+				<Text variant="caption" tone="secondary">
+					Backdated to {format.moment(Math.min(backdatedTo, held.at))}
+				</Text>
+			) : null}
+			{changes.map(({ id, type, createdAt, payload }) => (
+				<Row key={id} gap="xs" align="start">
+					<Icon name="return-down-forward" size={16} tone="secondary" />
+					<Text variant="caption" tone="secondary" grow>
+						{format.time(createdAt)} ·{" "}
+						{CHANGE_WORDS[type]?.(payload, lines) ?? COMMANDS[type].label}
+					</Text>
+				</Row>
+			))}
+		</Stack>
+	);
+}
+
+/** Its children are the buttons that decide on it. */
+export default function HeldSaleCard({ held, children }) {
+	const { sale, memberId, at, reason } = held;
+	const format = useFormat();
+	const [member, location] = [
+		useRecord("member", memberId),
+		useRecord("location", sale?.locationId),
+	];
+	const title = `${sale?.number || "Sale"} by ${member.name}`;
+	const facts = [format.moment(at), location?.name, PAY_METHODS[sale?.payMethod]];
+	return (
+		<Card role="group" aria-label={title} gap="md">
+			<Stack gap="none">
+				<LedgerRow
+					total
+					label={title}
+					value={sale ? format.money(sale.total, sale.currency) : "–"}
+				/>
+				<Text variant="caption" tone="secondary">
+					{facts.filter(Boolean).join(" · ")}
+				</Text>
+			</Stack>
+			<Divider />
+			{sale ? (
+				<Contents held={held} />
+			) : (
+				<Text tone="secondary">
+					This sale arrived damaged. Ask what was sold, and ring it up again.
+				</Text>
+			)}
+			<Row gap="sm" align="start">
+				<Icon name="hand-left-outline" size={16} tone="warning" />
+				<Text variant="label" tone="warning" grow>
+					{reason}
+				</Text>
+			</Row>
+			{children}
+		</Card>
+	);
+}

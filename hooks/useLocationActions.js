@@ -1,0 +1,31 @@
+/** Deactivating or reopening a location, and choosing the products that it offers. */
+import teamService from "../services/teamService.js";
+import { confirm } from "../src/stores/useDialogStore.js";
+import { send, syncNow } from "../src/stores/useSyncStore.js";
+import { toast } from "../src/stores/useToastStore.js";
+import { showFailure, useAction } from "./useAction.js";
+
+const confirmDeactivation = ({ name }) =>
+	confirm({
+		title: `Deactivate ${name}?`,
+		message:
+			"Nobody can sell or move stock there until you reopen it, so transfer any stock that you need first. Its history is kept.",
+		action: "Deactivate",
+		danger: true,
+	});
+
+export function useLocationActions(location) {
+	const [setActive, busy] = useAction(async (active) => {
+		if (!active && !(await confirmDeactivation(location))) return;
+		await teamService.saveLocation({ ...location, active });
+		await syncNow();
+		toast(`${location.name} is ${active ? "open again" : "deactivated"}`);
+	});
+
+	function offer(products, offered) {
+		const productIds = products.map(({ id }) => id);
+		send("location.offer", { locationId: location.id, productIds, offered }).catch(showFailure);
+	}
+
+	return { setActive, busy, offer };
+}

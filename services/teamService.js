@@ -1,0 +1,22 @@
+/** The owner's staff, locations and held sales. */
+import { LIMITS } from "@awning/core/limits.js";
+import api from "./api.js";
+
+export default {
+	invite: (details) => api.post("/invites", details),
+	renewInvite: (memberId) => api.post(`/members/${memberId}/invite`),
+	updateMember: (memberId, details) => api.put(`/members/${memberId}`, details),
+	removeMember: (memberId) => api.delete(`/members/${memberId}`),
+	saveLocation: ({ id, name, active }) => api.put(`/locations/${id}`, { name, active }),
+	keepWritable: (ids) => api.put("/plan/writable", { ids }),
+
+	/** `verdict` is "accept" or "dismiss". Resolves to `{ id, message }` for each that stays held. */
+	async decideHeldSales(verdict, ids) {
+		const failed = [];
+		for (let start = 0; start < ids.length; start += LIMITS.lines) {
+			const some = { ids: ids.slice(start, start + LIMITS.lines) };
+			failed.push(...(await api.post(`/held-sales/${verdict}`, some)).failed);
+		}
+		return failed;
+	},
+};
