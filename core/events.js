@@ -1,5 +1,5 @@
 /** Which event a day belongs to, who works it, and what it clashes with. */
-import { countDays } from "./days.js";
+import { addDays, countDays } from "./days.js";
 import { dutiesFrom } from "./rights.js";
 
 const order = (a, b) => Number(a > b) - Number(a < b);
@@ -46,6 +46,23 @@ export const pastEvents = (records, today) =>
 		.all("event")
 		.filter(({ endDate }) => endDate < today)
 		.sort((a, b) => soonestFirst(b, a));
+
+/** The event on new dates, less the shifts outside them. A start past the end takes the end along. */
+export function withDates(event, { startDate = event.startDate, endDate = event.endDate }) {
+	const end = startDate > endDate ? addDays(startDate, lengthOf(event) - 1) : endDate;
+	const shifts = event.shifts.filter(({ date }) => startDate <= date && date <= end);
+	return { ...event, startDate, endDate: end, shifts };
+}
+
+/** An ended event on the same weekdays from `today` on, with the staff who are still on the team. */
+export function repeatOf(records, event, today) {
+	const weeks = Math.ceil((countDays(event.startDate, today) - 1) / 7);
+	const later = (day) => addDays(day, weeks * 7);
+	const shifts = event.shifts
+		.filter(({ memberId }) => records.get("member", memberId).status !== "removed")
+		.map((shift) => ({ ...shift, date: later(shift.date) }));
+	return { ...event, startDate: later(event.startDate), endDate: later(event.endDate), shifts };
+}
 
 /** Who has shifts, as `{ member, dates }`. */
 export const scheduledStaff = (records, { shifts }) =>

@@ -38,7 +38,8 @@ const saveEvent = {
 	apply(draft, event, { business }) {
 		for (const { memberId } of event.shifts) draft.need("member", memberId);
 		const dailyGoal = event.dailyGoal && roundMoney(event.dailyGoal, business.currency);
-		draft.put("event", { ...event, dailyGoal });
+		const shifts = new Map(event.shifts.map((shift) => [`${shift.memberId} ${shift.date}`, shift]));
+		draft.put("event", { ...event, dailyGoal, shifts: [...shifts.values()] });
 	},
 };
 

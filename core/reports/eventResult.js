@@ -36,7 +36,7 @@ export function eventResult(records, event, dayTotals) {
 	const totalOn = new Map(during.map((total) => [total.day, total]));
 	const dailyGoal = isPositive(event.dailyGoal ?? 0) ? event.dailyGoal : null;
 	const days = listDays(event.startDate, event.endDate).map((day) => {
-		const holder = eventOn(records, event.locationId, day);
+		const holder = eventOn(records, event.locationId, day) ?? event;
 		if (holder.id !== event.id) return { day, takenBy: holder };
 		const sales = totalOn.get(day)?.figures.sales ?? "0";
 		return { day, sales, goal: against(sales, dailyGoal) };

@@ -1,0 +1,67 @@
+/** What a plan's estimate rests on, and the two ways to lean on it. */
+import { countDays } from "@awning/core/days.js";
+import { BASIS_DAYS } from "@awning/core/forecast.js";
+import { useToday } from "../../hooks/useBusiness.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import { plural } from "../../utils/format.js";
+import { ListRow, Notice, RowGroup, Stepper, SwitchRow } from "../ui/index.js";
+import { describeBasis, describeMatching } from "./wording.js";
+
+const MOST_BUFFER = "500";
+
+function NoEstimate({ history: { error, retry } }) {
+	if (!error) {
+		return (
+			<Notice
+				title="No sales to estimate from yet"
+				message="Enter how many of each product you expect to sell, and the rest is worked out."
+			/>
+		);
+	}
+	return (
+		<Notice
+			icon="cloud-offline-outline"
+			title={error.details?.status ? error.message : "Older sales need a connection"}
+			message={`This phone has no sales from the last ${BASIS_DAYS} days. Connect to estimate from earlier ones, or enter your own quantities.`}
+			action={{ label: "Try again", onPress: retry }}
+		/>
+	);
+}
+
+export default function EstimateCard({ event, planner }) {
+	const { estimate, history, choices, reestimate } = planner;
+	const [location, today] = [useRecord("location", event.locationId), useToday()];
+	if (!estimate.basis) return <NoEstimate history={history} />;
+	return (
+		<>
+			{history.error ? <NoEstimate history={history} /> : null}
+			<RowGroup>
+				<ListRow
+					title={`Estimate for ${plural(countDays(event.startDate, event.endDate), "day")}`}
+					subtitle={describeBasis(estimate.basis, location.name, today)}
+				/>
+				<SwitchRow
+					label="Match weekdays"
+					hint={describeMatching(estimate)}
+					value={choices.matchWeekdays}
+					onChange={(matchWeekdays) => reestimate({ matchWeekdays })}
+				/>
+				<ListRow
+					title="Buffer"
+					subtitle={`${choices.bufferPercent}% extra`}
+					trailing={
+						<Stepper
+							whole
+							label="Buffer percent"
+							step="5"
+							max={MOST_BUFFER}
+							value={choices.bufferPercent}
+							edited={choices.bufferPercent !== "0"}
+							onChange={(percent) => reestimate({ bufferPercent: percent || "0" })}
+						/>
+					}
+				/>
+			</RowGroup>
+		</>
+	);
+}

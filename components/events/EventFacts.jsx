@@ -1,0 +1,38 @@
+/** When and where an event is, its goal, and who is on. */
+import { daysOf, scheduledStaff } from "@awning/core/events.js";
+import { countDays } from "@awning/core/days.js";
+import { useToday } from "../../hooks/useBusiness.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecords } from "../../hooks/useRecords.js";
+import { formatDays } from "../../utils/format.js";
+import { Icon, Row, Stack, Text } from "../ui/index.js";
+import { listDates } from "./wording.js";
+
+function Fact({ icon, children }) {
+	return (
+		<Row gap="sm">
+			<Icon name={icon} size={16} tone="secondary" />
+			<Text variant="caption" tone="secondary" grow>
+				{children}
+			</Text>
+		</Row>
+	);
+}
+
+export default function EventFacts({ event }) {
+	const [records, today, format] = [useRecords("location", "member"), useToday(), useFormat()];
+	const length = countDays(event.startDate, event.endDate);
+	const staff = scheduledStaff(records, event).map(({ member, dates }) =>
+		dates.length === length ? member.name : `${member.name} (${listDates(dates)})`,
+	);
+	return (
+		<Stack gap="xs">
+			<Text variant="subtitle">{formatDays(daysOf(event), today)}</Text>
+			<Fact icon="storefront-outline">
+				{records.get("location", event.locationId).name}
+				{event.dailyGoal > 0 ? ` · Goal ${format.money(event.dailyGoal)} a day` : ""}
+			</Fact>
+			{staff.length > 0 ? <Fact icon="people-outline">{staff.join(", ")}</Fact> : null}
+		</Stack>
+	);
+}

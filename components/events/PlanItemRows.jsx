@@ -1,0 +1,57 @@
+/** The rows of a plan's batches, materials and shopping list. */
+import { isPositive } from "@awning/core/decimal.js";
+import { amountToGet } from "@awning/core/shopping.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { plural } from "../../utils/format.js";
+import { ListRow, Pill, Text } from "../ui/index.js";
+
+const ENOUGH = <Pill tone="success" icon="checkmark" label="Enough" />;
+
+function NeedRow({ row: { item, need, stock, short }, onOpen, children }) {
+	const format = useFormat();
+	return (
+		<ListRow
+			title={item.name}
+			subtitle={`Need ${format.qty(need, item.unit)} · have ${format.qty(stock, item.unit)}`}
+			onPress={() => onOpen(item)}
+		>
+			{isPositive(short) ? children : ENOUGH}
+		</ListRow>
+	);
+}
+
+export function BatchRow({ row, onOpen }) {
+	const format = useFormat();
+	return (
+		<NeedRow row={row} onOpen={onOpen}>
+			<Text variant="strong" tone="accent">
+				Make {plural(row.count, "batch", "batches")} ({format.qty(row.makes, row.item.unit)})
+			</Text>
+		</NeedRow>
+	);
+}
+
+export function MaterialRow({ row, onOpen }) {
+	const format = useFormat();
+	return (
+		<NeedRow row={row} onOpen={onOpen}>
+			<Pill
+				tone="error"
+				icon="alert-circle"
+				label={`Short ${format.qty(row.short, row.item.unit)}`}
+			/>
+		</NeedRow>
+	);
+}
+
+export function ShoppingRow({ row, onOpen }) {
+	const format = useFormat();
+	return (
+		<ListRow
+			title={row.item.name}
+			subtitle={amountToGet(row, format)}
+			trailing={format.money(row.cost)}
+			onPress={() => onOpen(row.item)}
+		/>
+	);
+}

@@ -1,0 +1,56 @@
+/** Whether an event paid: its profit, how far its sales are from breaking even, and the sums. */
+import { isNegative, isZero } from "@awning/core/decimal.js";
+import { EXPENSE_CATEGORIES } from "@awning/core/expenses.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import ProfitLedger from "../shared/ProfitLedger.jsx";
+import { Card, Divider, LedgerRow, ProgressBar, Text } from "../ui/index.js";
+
+function BreakEven({ summary, breakEven }) {
+	const format = useFormat();
+	if (isZero(summary.expenses) || !breakEven) {
+		return (
+			<Text variant="caption" tone="secondary">
+				{isZero(summary.expenses)
+					? "No expenses yet. Record the stall fee on one of the event's days to see the break-even point."
+					: "No break-even point yet: sales have left nothing over the cost of their goods."}
+			</Text>
+		);
+	}
+	const { target, progress, isMet, gap } = breakEven;
+	const covered = Object.entries(summary.expensesByCategory).map(
+		([category, amount]) => `${EXPENSE_CATEGORIES[category].toLowerCase()} ${format.money(amount)}`,
+	);
+	return (
+		<>
+			<LedgerRow label="Break-even sales" value={format.money(target)} />
+			<ProgressBar
+				label="Sales against break-even"
+				value={progress}
+				tone={isMet ? "success" : "accent"}
+			/>
+			<Text variant="caption" tone="secondary">
+				{`Sales are ${format.money(gap)} ${isMet ? "past" : "short of"} the point where their margin covers ${covered.join(", ")}.`}
+			</Text>
+		</>
+	);
+}
+
+export default function ResultSummary({ result, isRunning }) {
+	const format = useFormat();
+	const { profit } = result.summary;
+	return (
+		<>
+			<Card role="group" aria-label="Result">
+				<Text variant="overline" tone="secondary">
+					{isRunning ? "Estimated profit so far" : "Estimated profit"}
+				</Text>
+				<Text variant="hero" tone={isNegative(profit) ? "error" : "text"} fit>
+					{format.money(profit)}
+				</Text>
+				<Divider />
+				<BreakEven {...result} />
+			</Card>
+			<ProfitLedger summary={result.summary} />
+		</>
+	);
+}

@@ -1,0 +1,114 @@
+/** How an event went: its profit, each day against the goal, and its plan against its sales. */
+import { useMemo, useState } from "react";
+import { phaseOf } from "@awning/core/events.js";
+import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
+import { eventResult, plannedAgainstSold } from "@awning/core/reports/eventResult.js";
+import { useFeature, useToday } from "../../hooks/useBusiness.js";
+import { useEventTotals } from "../../hooks/useEventTotals.js";
+import { useRecord, useRecords } from "../../hooks/useRecords.js";
+import { formatDay } from "../../utils/format.js";
+import HistoryStatus from "../shared/HistoryStatus.jsx";
+import {
+	EmptyState,
+	List,
+	LockedCard,
+	Screen,
+	SectionLabel,
+	Segments,
+	Stack,
+} from "../ui/index.js";
+import ClashNotices from "./ClashNotices.jsx";
+import EventFacts from "./EventFacts.jsx";
+import { DayRow, PlannedRow } from "./ResultRows.jsx";
+import ResultSummary from "./ResultSummary.jsx";
+
+const VIEWS = [
+	{ value: "days", label: "Day by day" },
+	{ value: "products", label: "Planned and sold" },
+];
+
+function Figures({ event, totals }) {
+	const records = useRecords("event");
+	const today = useToday();
+	const [saved, savedPlans] = [useRecord("eventPlan", event.id), useFeature("savedPlans")];
+	const [view, setView] = useState("days");
+	const result = useMemo(() => eventResult(records, event, totals), [records, event, totals]);
+	const products = useMemo(
+		() => (saved && view === "products" ? plannedAgainstSold(event, saved, totals) : null),
+		[saved, view, event, totals],
+	);
+	const header = (
+		<Stack gap="md">
+			<EventFacts event={event} />
+			<ClashNotices event={event} />
+			<ResultSummary result={result} isRunning={phaseOf(event, today) === "running"} />
+			{saved ? (
+				<Segments label="Result by" options={VIEWS} value={view} onChange={setView} />
+			) : (
+				<SectionLabel>Day by day</SectionLabel>
+			)}
+		</Stack>
+	);
+	const offer = (
+		<LockedCard
+			title="Planned and sold"
+			message="Save a plan before an event, and see afterwards how close it came."
+			plan={savedPlans.planName}
+			onPress={savedPlans.offer}
+		/>
+	);
+	return (
+		<List
+			grouped
+			data={products ?? result.days}
+			keyExtractor={(row) => row.productId ?? row.day}
+			renderItem={({ item }) =>
+				products ? <PlannedRow row={item} /> : <DayRow row={item} today={today} />
+			}
+			header={header}
+			empty={<EmptyState icon="restaurant-outline" title="Nothing planned or sold" />}
+			footer={saved || savedPlans.allowed ? null : offer}
+		/>
+	);
+}
+
+export default function ResultTab({ event, footer }) {
+	const [totals, today, fullHistory] = [
+		useEventTotals(event),
+		useToday(),
+		useFeature("fullHistory"),
+	];
+	if (phaseOf(event, today) === "upcoming") {
+		return (
+			<Screen>
+				<EmptyState
+					icon="hourglass-outline"
+					title={`Starts ${formatDay(event.startDate, today)}`}
+					message="Sell as usual. Sales and expenses at its location on its days add up here."
+				/>
+			</Screen>
+		);
+	}
+	if (totals.records && !totals.isLocked) {
+		return (
+			<Screen scroll={false} footer={footer}>
+				<Figures event={event} totals={totals.records} />
+			</Screen>
+		);
+	}
+	return (
+		<Screen footer={footer}>
+			<EventFacts event={event} />
+			{totals.isLocked ? (
+				<LockedCard
+					title={`This event began over ${FREE_HISTORY_DAYS} days ago`}
+					message="Its result is kept safe, and comes back when you upgrade."
+					plan={fullHistory.planName}
+					onPress={fullHistory.offer}
+				/>
+			) : (
+				<HistoryStatus history={totals} />
+			)}
+		</Screen>
+	);
+}
