@@ -1,0 +1,44 @@
+/** Runs the event estimate on a `date,product,qty` file, as if it were one location's history. */
+import { readFile } from "node:fs/promises";
+import { readImport } from "@awning/core/csv/readImport.js";
+import { finish } from "@awning/core/csv/steps.js";
+import { readTable } from "@awning/core/csv/table.js";
+import { add } from "@awning/core/decimal.js";
+import { estimateSales } from "@awning/core/forecast.js";
+import { Refusal } from "@awning/core/refusal.js";
+
+const locationId = "stall";
+
+/** The file's day totals, with names for product ids. Rows that can't be read go to stderr. */
+export async function readDayTotals(file) {
+	const table = finish(readTable(await readFile(file)));
+	const { question, rows, skipped } = finish(
+		readImport(table, { kind: "sales", totalsOptional: true }),
+	);
+	if (question) {
+		const advice = "Use the columns date,product,qty, with dates as YYYY-MM-DD and decimal points.";
+		throw new Refusal("invalid", `${question.message} ${advice}`);
+	}
+	for (const { line, reason } of skipped) console.error(`Skipped line ${line}: ${reason}`);
+	const days = new Map();
+	for (const { date, product, qty } of rows) {
+		if (!days.has(date)) days.set(date, new Map());
+		const sold = days.get(date);
+		sold.set(product, { qty: add(sold.get(product)?.qty ?? 0, qty) });
+	}
+	return [...days].map(([day, sold]) => ({
+		locationId,
+		day,
+		figures: { products: Object.fromEntries(sold) },
+	}));
+}
+
+/** A Map of each product's units, as estimated on the range's first morning. */
+export function estimateRange(dayTotals, { startDate, endDate }, matchWeekdays) {
+	const { units } = estimateSales(
+		dayTotals.filter(({ day }) => day < startDate),
+		{ locationId, startDate, endDate },
+		{ today: startDate, matchWeekdays },
+	);
+	return new Map(Object.entries(units).map(([product, qty]) => [product, Number(qty)]));
+}
