@@ -1,9 +1,17 @@
 /** Products' names and categories. A product is known by the two together, whatever their case. */
 import { LIMITS } from "./limits.js";
+import { Refusal } from "./refusal.js";
 
-const plain = (name) => name.trim().replace(/\s+/g, " ").toLowerCase();
+const plain = (name) => name.normalize().trim().replace(/\s+/g, " ").toLowerCase();
 
 export const isSameName = (a, b) => plain(a) === plain(b);
+
+/** Refuses a variant or option group that the counter couldn't tell from the product's `others`. */
+export function requireOwnName({ name }, others) {
+	const taken = others.find((other) => isSameName(other.name, name));
+	if (taken)
+		throw new Refusal("conflict", `This product already has ${taken.name}.`, { field: "name" });
+}
 
 /** The categories that these products are in, in no set order. */
 export const categoriesOf = (products) =>

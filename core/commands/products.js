@@ -50,6 +50,9 @@ export const variantSchema = z.object({
 	recipe: recipeSchema.optional(),
 });
 
+export const whyBelowZero = (price, { name, priceDelta }) =>
+	isNegative(add(price, priceDelta)) ? `${name} would sell for less than 0.` : null;
+
 export const productSchema = z.object({
 	id: field.id,
 	name: field.name,
@@ -97,14 +100,10 @@ function saveProduct(draft, { recipe, ...details }, { business }) {
 			options: group.options.map((option) => ({ ...option, price: price(option.price) })),
 		})),
 	};
-	const belowZero = product.variants.findIndex(({ priceDelta }) =>
-		isNegative(add(product.basePrice, priceDelta)),
-	);
-	if (belowZero >= 0) {
-		throw new Refusal("invalid", "A variant can't cost less than 0.", {
-			field: `variants.${belowZero}.priceDelta`,
-		});
-	}
+	product.variants.forEach((variant, index) => {
+		const reason = whyBelowZero(product.basePrice, variant);
+		if (reason) throw new Refusal("invalid", reason, { field: `variants.${index}.priceDelta` });
+	});
 	for (const { itemId } of [product, ...optionsOf(product)]) if (itemId) draft.need("item", itemId);
 	for (const locationId of product.availableAt ?? []) draft.need("location", locationId);
 	draft.put("product", product);

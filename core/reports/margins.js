@@ -1,27 +1,32 @@
 /** Each product's price, cost and margin. Reads products, recipes and items. */
+import { variantsOf } from "../choices.js";
 import { marginOf, productCost, unitCosts } from "../costing.js";
 import { saleLine } from "../products.js";
 
 /**
- * One `{ id, productId, variantId, name, price, cost, margin }` for each variant, or for the product
- * itself when it has none. `cost` and `margin` are null while it has no cost yet. Without a
- * `locationId`, the price is the usual one.
+ * The `{ id, productId, variantId, name, price, cost, margin }` of a product or its variant. `cost`
+ * and `margin` are null while it has no cost yet. Without a `locationId`, the price is the usual one.
  */
+export function marginFor(records, product, { variantId = null, locationId, costOf }) {
+	const line = saleLine(product, { variantId }, locationId, records.business);
+	const cost = productCost(records, line, costOf);
+	return {
+		id: variantId ?? product.id,
+		productId: product.id,
+		variantId,
+		name: line.variantName ? `${product.name} (${line.variantName})` : product.name,
+		price: line.unitPrice,
+		cost,
+		margin: marginOf(line.unitPrice, cost),
+	};
+}
+
+/** A row of `marginFor` for each variant that the counter offers, or for the product itself. */
 export function productMargins(records, product, { locationId, costOf = unitCosts(records) } = {}) {
-	const variantIds = product.variants.length > 0 ? product.variants.map(({ id }) => id) : [null];
-	return variantIds.map((variantId) => {
-		const line = saleLine(product, { variantId }, locationId, records.business);
-		const cost = productCost(records, line, costOf);
-		return {
-			id: variantId ?? product.id,
-			productId: product.id,
-			variantId,
-			name: variantId ? `${product.name} (${line.variantName})` : product.name,
-			price: line.unitPrice,
-			cost,
-			margin: marginOf(line.unitPrice, cost),
-		};
-	});
+	const variantIds = product.variants.length > 0 ? variantsOf(product).map(({ id }) => id) : [null];
+	return variantIds.map((variantId) =>
+		marginFor(records, product, { variantId, locationId, costOf }),
+	);
 }
 
 /** The rows of `productMargins` for every product that isn't archived, in no set order. */

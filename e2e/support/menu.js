@@ -1,6 +1,7 @@
 /** Building the menu through its screens. */
 import { expect } from "@playwright/test";
-import { button, field, fillIn, goTo, sheet } from "./screens.js";
+import { button, fillIn, goTo, sheet } from "./screens.js";
+import { fillQuantity } from "./stock.js";
 
 export const toggle = (scope, name) => scope.getByRole("switch", { name, exact: true });
 
@@ -20,11 +21,11 @@ export async function pick(page, label, name, scope = page) {
 	await sheet(page, label).getByRole("radio", { name }).first().click();
 }
 
-/** Adds `{ [item's name]: quantity }` to the recipe that is open, in each item's own unit. */
+/** Adds `{ [item's name]: quantity }` to the recipe that is open, such as "80" or "2 kg". */
 export async function addIngredients(page, uses, scope = page) {
 	for (const [name, qty] of Object.entries(uses)) {
 		await pick(page, "Add an ingredient", name, scope);
-		await field(scope, name).fill(qty);
+		await fillQuantity(scope, name, qty);
 	}
 }
 
@@ -38,4 +39,14 @@ export async function addProduct(page, { name, price, recipe }) {
 	}
 	await button(page, "Save").click();
 	await expect(button(page, "Add product")).toBeVisible();
+}
+
+/** The row of a product, variant or option group. */
+export const rowOf = (page, name) =>
+	page.getByRole("button").filter({ has: page.getByText(name, { exact: true }) });
+
+export async function openProduct(page, name) {
+	await goTo(page, "More", "Menu");
+	await page.getByRole("searchbox", { name: "Search the menu" }).fill(name);
+	await rowOf(page, name).click();
 }

@@ -1,0 +1,68 @@
+/** Edits a group of options: how many a customer picks, and which other products get a copy. */
+import { useState } from "react";
+import { useFieldArray } from "react-hook-form";
+import { LIMITS } from "@awning/core/limits.js";
+import { groupFormSchema, optionFormValues } from "@awning/core/productForm.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { newId } from "../../services/device/ids.js";
+import { AddButton, FieldFrame, FieldLabel, FormField, Row, Stack, Stepper } from "../ui/index.js";
+import CopyToField from "./CopyToField.jsx";
+import EntrySheet from "./EntrySheet.jsx";
+import OptionFields from "./OptionFields.jsx";
+
+const BLANK = { name: "", min: 0, max: 1, copyTo: [] };
+
+function Count({ label, ...field }) {
+	return (
+		<Stack gap="xs" grow>
+			<FieldLabel>{label}</FieldLabel>
+			<FormField {...field} as={Stepper} label={label} whole edited={false} />
+		</Stack>
+	);
+}
+
+export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
+	const format = useFormat();
+	const [first] = useState(() => {
+		const { options = [{ id: newId() }] } = entry;
+		return {
+			...BLANK,
+			...entry,
+			options: options.map((option) => optionFormValues(option, format.typed)),
+		};
+	});
+	const form = useSchemaForm(groupFormSchema, first, onSave);
+	const { control } = form;
+	const { fields, append, remove } = useFieldArray({ control, name: "options" });
+	const addOption = () =>
+		append(optionFormValues({ id: newId() }), { focusName: `options.${fields.length}.name` });
+
+	return (
+		<EntrySheet noun="group" form={form} {...sheet}>
+			<FormField control={control} name="name" label="Group name" placeholder="Toppings" />
+			<FieldFrame hint="With a minimum of 0, the customer can skip this group.">
+				<Row align="start">
+					<Count control={control} name="min" label="Minimum picks" />
+					<Count control={control} name="max" label="Maximum picks" min="1" />
+				</Row>
+			</FieldFrame>
+			<Stack gap="sm">
+				{fields.map(({ id }, index) => (
+					<OptionFields
+						key={id}
+						control={control}
+						index={index}
+						onRemove={fields.length > 1 ? () => remove(index) : undefined}
+					/>
+				))}
+				<AddButton
+					label="Add an option"
+					disabled={fields.length >= LIMITS.lines}
+					onPress={addOption}
+				/>
+			</Stack>
+			<FormField control={control} name="copyTo" as={CopyToField} productId={productId} />
+		</EntrySheet>
+	);
+}

@@ -1,0 +1,45 @@
+/** One ingredient of a recipe: how much of it, what that costs, and its share of the whole. */
+import { memo } from "react";
+import { useFormat } from "../../hooks/useFormat.js";
+import QuantityField from "../shared/QuantityField.jsx";
+import { FieldFrame, FormField, IconButton, ProgressBar, Row, Stack, Text } from "../ui/index.js";
+
+// Typing one quantity moves every line's share, but needn't redraw every line's field.
+const SteadyField = memo(FormField);
+
+export default function RecipeLine({ control, name, item, figures = {}, error, isNew, onRemove }) {
+	const format = useFormat();
+	const { cost, share, circular } = figures;
+	const isFree = cost === "0";
+	const costWords = [
+		cost && format.unitCost(cost),
+		share && `${format.percent(share)} of the cost`,
+	];
+	return (
+		<FieldFrame error={circular ?? error}>
+			<Row>
+				<Stack gap="none" grow>
+					<Text variant="strong">{item.name}</Text>
+					<Text variant="caption" tone={isFree ? "accent" : "secondary"}>
+						{isFree
+							? "This item has no cost yet"
+							: costWords.filter(Boolean).join(" · ") || "How much goes in?"}
+					</Text>
+				</Stack>
+				<IconButton icon="trash-outline" label={`Remove ${item.name}`} onPress={onRemove} />
+			</Row>
+			<Stack gap="sm">
+				<SteadyField
+					control={control}
+					name={name}
+					as={QuantityField}
+					item={item}
+					label={item.name}
+					hideLabel
+					autoFocus={isNew}
+				/>
+				<ProgressBar label={`${item.name}: share of the cost`} value={share / 100} tone="neutral" />
+			</Stack>
+		</FieldFrame>
+	);
+}

@@ -1,0 +1,37 @@
+/** The price that a target margin needs. */
+import { useState } from "react";
+import { priceForMargin } from "@awning/core/costing.js";
+import { targetMarginSchema } from "@awning/core/recipeDraft.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { Button, FieldFrame, LedgerRow, Row, Stack, Stepper, Text } from "../ui/index.js";
+
+const USUAL_MARGIN = "70";
+
+export default function TargetPrice({ cost, price, onUse }) {
+	const [format, { currency }] = [useFormat(), useBusiness()];
+	const [typed, setTyped] = useState(USUAL_MARGIN);
+	const { data: margin, error } = targetMarginSchema.safeParse(typed);
+	const needed = margin && priceForMargin(cost, margin, currency);
+	return (
+		<Stack gap="sm">
+			<FieldFrame error={typed && error?.issues[0].message}>
+				<Row>
+					<Text tone="secondary" grow>
+						Target margin, %
+					</Text>
+					<Stepper label="Target margin" step="5" max="100" value={typed} onChange={setTyped} />
+				</Row>
+			</FieldFrame>
+			{needed ? <LedgerRow label="Needs a price of" value={format.money(needed)} /> : null}
+			{needed && onUse && needed !== price ? (
+				<Button
+					compact
+					variant="secondary"
+					label={`Set the price to ${format.money(needed)}`}
+					onPress={() => onUse(needed)}
+				/>
+			) : null}
+		</Stack>
+	);
+}

@@ -1,0 +1,34 @@
+/** A product's variants, each with its price, cost and margin. */
+import { useWatch } from "react-hook-form";
+import { draftMargin, productBase } from "@awning/core/productForm.js";
+import { useListEditing } from "../../hooks/useListEditing.js";
+import { useRecords } from "../../hooks/useRecords.js";
+import { AddButton, Divider, FieldFrame, Stack } from "../ui/index.js";
+import PricedRow from "./PricedRow.jsx";
+import VariantSheet from "./VariantSheet.jsx";
+
+export default function VariantList({ control }) {
+	const records = useRecords("recipe", "item");
+	const base = productBase(useWatch({ control }));
+	const { entries, errors, isFull, sheet, edit, add } = useListEditing(control, "variants");
+	return (
+		<>
+			{entries.map((variant, index) => (
+				<Stack key={variant.id} gap="none">
+					<PricedRow
+						name={variant.name}
+						margins={[draftMargin(records, base, variant)]}
+						onPress={() => edit(variant)}
+					>
+						<FieldFrame error={errors?.[index]?.priceDelta?.message} />
+					</PricedRow>
+					<Divider />
+				</Stack>
+			))}
+			<Stack padding="lg">
+				<AddButton label="Add a variant" disabled={isFull} onPress={add} />
+			</Stack>
+			{sheet ? <VariantSheet {...sheet} base={base} /> : null}
+		</>
+	);
+}

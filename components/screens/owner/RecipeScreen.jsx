@@ -1,0 +1,35 @@
+/** The recipe of one product, variant, or prepared or finished item. */
+import { useRecipeForm } from "../../../hooks/useRecipeForm.js";
+import RecipeFields from "../../menu/RecipeFields.jsx";
+import { Button, EmptyState, Screen, Stack, Text } from "../../ui/index.js";
+
+export default function RecipeScreen({ navigation, route }) {
+	const { form, subject } = useRecipeForm(route.params);
+	if (!subject) {
+		return (
+			<Screen centered>
+				<EmptyState
+					title="This can't be found"
+					message="It may not have been saved. The Sync screen shows what was refused."
+					action={{ label: "Go back", onPress: () => navigation.goBack() }}
+				/>
+			</Screen>
+		);
+	}
+	const { name, ...recipe } = subject;
+	return (
+		<Screen footer={<Button label="Save recipe" busy={form.busy} onPress={form.submit} />}>
+			<Stack gap="xs">
+				<Text role="heading" aria-level={2} variant="heading">
+					{name}
+				</Text>
+				<Text tone="secondary">
+					{subject.madeItem
+						? "What goes into one batch. This sets its cost wherever it is used."
+						: "What goes into one batch. Each sale takes its share from stock."}
+				</Text>
+			</Stack>
+			<RecipeFields control={form.control} {...recipe} />
+		</Screen>
+	);
+}

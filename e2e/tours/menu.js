@@ -1,0 +1,40 @@
+/** The menu, the product editor with its sheets, and the recipe editor. */
+import { signUp } from "../../dev/actors.js";
+import { openProduct, rowOf, toggle } from "../support/menu.js";
+import { button, goTo, sheet, text } from "../support/screens.js";
+
+const bringToTop = (part) => part.evaluate((element) => element.scrollIntoView());
+
+export default async function tour(page, visit, { server, openPhone }) {
+	const close = (title) => button(sheet(page, title), "Close").click();
+
+	await goTo(page, "More", "Menu");
+	await visit("list");
+	await button(page, "Rename Bao").click();
+	await visit("category");
+	await close("Rename category");
+
+	await openProduct(page, "Milk tea");
+	await visit("product");
+	await bringToTop(text(page, "Add an ingredient"));
+	await visit("product-cost");
+	await bringToTop(toggle(page, "Variants"));
+	await visit("product-choices");
+	await bringToTop(button(page, "Archive"));
+	await visit("product-locations");
+	await rowOf(page, "Large").click();
+	await visit("variant");
+	await close("Edit variant");
+	await rowOf(page, "Toppings").click();
+	await visit("group");
+	await button(page, "Copy to other products: None").click();
+	await visit("copy-group");
+	await close("Copy to other products");
+	await close("Edit group");
+
+	const newcomer = await openPhone(await signUp(server));
+	await goTo(newcomer, "More", "Menu");
+	await visit("empty", newcomer);
+	await button(newcomer, "Add product").click();
+	await visit("new-product", newcomer);
+}
