@@ -6,6 +6,8 @@ import { changeBusiness } from "./changeBusiness.js";
 import { newId } from "./secrets.js";
 import { seatSession } from "./sessions.js";
 
+const DEPARTED = "The person who recorded this has deleted their account.";
+
 /** The `{ businessId, memberId }` of a user. Each is active in one business at most. */
 export async function findMembership(db, userId) {
 	const { rows } = await db.query(
@@ -47,25 +49,36 @@ async function eraseBusiness(db, businessId) {
 }
 
 /** The business keeps a former member's sales, but nothing that says who they were. */
-function forgetMember(draft, memberId, now) {
-	removeMember(draft, memberId, now);
-	const anonymous = { userId: null, email: null, name: "Former staff" };
-	draft.put("member", { ...draft.need("member", memberId), ...anonymous });
+async function forgetMember({ run, db }, { businessId, id, name }, now) {
+	await run((draft) => {
+		removeMember(draft, id, now);
+		const anonymous = { userId: null, email: null, name: "Former staff" };
+		draft.put("member", { ...draft.need("member", id), ...anonymous });
+		for (const held of draft.all("heldSale")) {
+			if (held.memberId === id) draft.put("heldSale", { ...held, reason: DEPARTED });
+		}
+	});
+	// A refusal that names a member opens with their name.
+	await db.query(
+		`UPDATE command_results SET error = $3 WHERE business_id = $1 AND error->>'message' ^@ ANY ($2)`,
+		[businessId, [`${name} `, `${name}'s `], { code: "forbidden", message: DEPARTED }],
+	);
 }
 
 /** Deletes a user. An owner's business goes too, with all of its records and photos. */
-export async function deleteAccount(context, { userId }) {
+export async function deleteAccount(context, { userId, email }) {
 	const { rows: memberships } = await context.pool.query(
-		`SELECT business_id AS "businessId", id, role FROM members WHERE user_id = $1`,
+		`SELECT business_id AS "businessId", id, role, name FROM members WHERE user_id = $1`,
 		[userId],
 	);
 	for (const member of memberships) {
-		await changeBusiness(context, member, ({ run, db }) =>
+		await changeBusiness(context, member, (change) =>
 			isOwner(member)
-				? eraseBusiness(db, member.businessId)
-				: run((draft) => forgetMember(draft, member.id, context.now())),
+				? eraseBusiness(change.db, member.businessId)
+				: forgetMember(change, member, context.now()),
 		);
 		context.nudges.send(member.businessId);
 	}
+	await context.pool.query("DELETE FROM sign_in_codes WHERE email = $1", [email]);
 	await context.pool.query("DELETE FROM users WHERE id = $1", [userId]);
 }

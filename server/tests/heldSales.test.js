@@ -1,0 +1,116 @@
+/** Removing a member, and the owner's say over sales that were held. */
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { HOUR } from "@awning/core/days.js";
+import { heldTotals, laterChanges } from "@awning/core/heldSales.js";
+import { hire, signIn } from "../../dev/actors.js";
+import { startScratchServer } from "../../dev/server.js";
+import { openTeaStall, teaSale } from "./support/teaStall.js";
+
+const server = await startScratchServer();
+after(server.stop);
+
+const isRemoval = (error) => error.code === "removed" && error.details.status === 401;
+const decide = (owner, verdict, sales) =>
+	owner.http.post(`/held-sales/${verdict}`, { ids: sales.map(({ id }) => id) });
+
+async function stallWithRemovedStaff() {
+	const owner = await openTeaStall(server, { plan: "foodOpsPro" });
+	const staff = await hire(server, owner);
+	await owner.http.delete(`/members/${staff.account.memberId}`);
+	return { owner, staff };
+}
+
+test("a removed member gets 401, and signs in again to no business", async () => {
+	const { owner, staff } = await stallWithRemovedStaff();
+	await assert.rejects(staff.records(), isRemoval);
+	assert.equal((await signIn(server, staff.account.email)).account.businessId, null);
+	await assert.rejects(owner.http.delete(`/members/${owner.account.memberId}`), /can't be removed/);
+});
+
+test("their last sales are held with their later changes, and count once when accepted", async () => {
+	const { owner, staff } = await stallWithRemovedStaff();
+	const [kept, voided] = [teaSale(staff), teaSale(staff)];
+	const outbox = [
+		kept,
+		voided,
+		staff.command("order.method", { orderId: kept.id, payMethod: "wallet" }),
+		staff.command("order.status", { orderId: kept.id, status: "ready", seenAt: 0 }),
+		staff.command("order.void", { orderId: voided.id, reason: "Left", made: false }),
+		staff.command("product.soldOut", {
+			productId: "tea",
+			locationId: staff.locationId,
+			soldOut: true,
+		}),
+	];
+	await assert.rejects(staff.push(outbox), isRemoval);
+	await assert.rejects(staff.push(outbox), isRemoval);
+	const before = await owner.records();
+	const held = before.get("heldSale", kept.id);
+	assert.equal(held.reason, "Ben is no longer on the team.");
+	assert.deepEqual(
+		laterChanges(held).map(({ type }) => type),
+		["order.method", "order.status"],
+	);
+	assert.deepEqual(heldTotals(before.all("heldSale")), [{ currency: "USD", total: "6" }]);
+	assert.deepEqual([before.all("order"), before.get("product", "tea").soldOutAt], [[], []]);
+	assert.equal(await owner.cups(), "10");
+
+	const twice = await Promise.all([1, 2].map(() => decide(owner, "accept", [kept, voided])));
+	assert.deepEqual(twice, [{ failed: [] }, { failed: [] }]);
+	await assert.rejects(staff.push(outbox), isRemoval);
+	const records = await owner.records();
+	const { staffId, payMethod, status, soldAt } = records.get("order", kept.id);
+	assert.deepEqual(
+		[staffId, payMethod, status, soldAt],
+		[staff.account.memberId, "wallet", "ready", held.at],
+	);
+	assert.equal(records.get("order", voided.id).voided, true);
+	assert.deepEqual(records.all("heldSale"), []);
+	assert.equal(await owner.cups(), "8");
+});
+
+test("a dismissed sale never counts, and doesn't come back", async () => {
+	const { owner, staff } = await stallWithRemovedStaff();
+	const sale = teaSale(staff);
+	await assert.rejects(staff.push([sale]), isRemoval);
+	await decide(owner, "dismiss", [sale]);
+	await assert.rejects(staff.push([sale]), isRemoval);
+	await decide(owner, "accept", [sale]);
+	const records = await owner.records();
+	assert.deepEqual(
+		[records.all("heldSale"), records.all("order"), await owner.cups()],
+		[[], [], "10"],
+	);
+});
+
+test("a sale made after its right or assignment was withdrawn is held", async () => {
+	const owner = await openTeaStall(server, { plan: "foodOpsPro" });
+	const staff = await hire(server, owner);
+	const withdrawals = [
+		[{ rights: {}, assignments: [{ locationId: owner.locationId }] }, /Sales right/],
+		[{ rights: { sales: true }, assignments: [] }, /isn't assigned/],
+	];
+	for (const [change, reason] of withdrawals) {
+		await owner.http.put(`/members/${staff.account.memberId}`, { name: "Ben", ...change });
+		const [{ id }] = await staff.push([teaSale(staff)]);
+		assert.match((await owner.records()).get("heldSale", id).reason, reason);
+	}
+});
+
+test("a short tender and a future date can be accepted, and a damaged sale blocks neither", async () => {
+	const owner = await openTeaStall(server);
+	const faults = [{ lines: "?" }, { tendered: "1" }, { backdatedTo: Date.now() + HOUR }];
+	const sales = faults.map((fault) => teaSale(owner, fault));
+	await owner.push(sales);
+	const { failed } = await decide(owner, "accept", sales);
+	const records = await owner.records();
+	for (const left of [failed, records.all("heldSale")]) {
+		assert.deepEqual(
+			left.map(({ id }) => id),
+			[sales[0].id],
+		);
+	}
+	assert.equal(records.get("order", sales[1].id).tendered, "3");
+	assert.equal(await owner.cups(), "6");
+});
