@@ -1,5 +1,5 @@
 /** An order's life after it is paid: its stages, and what may be changed or given back. */
-import { divide, multiply, subtract, sum } from "./decimal.js";
+import { add, divide, multiply, subtract, sum } from "./decimal.js";
 import { roundMoney } from "./money.js";
 import { isOwner } from "./rights.js";
 
@@ -52,3 +52,26 @@ export function partOfLine(line, qty, currency) {
 /** What refunding `{ index, qty }` of an order's lines gives back. */
 export const refundAmount = (order, picks) =>
 	sum(picks.map(({ index, qty }) => partOfLine(order.lines[index], qty, order.currency).paid));
+
+/** All that is left to refund, as `{ index, qty }` of the order's lines. */
+export const leftToRefund = (order) =>
+	order.lines
+		.map((line, index) => ({ index, qty: line.qty - line.refundedQty }))
+		.filter(({ qty }) => qty > 0);
+
+/** How much of an order was given back: "voided", "refunded", "partRefunded", or null for none. */
+export function givenBackOf(order) {
+	if (order.voided) return "voided";
+	if (order.lines.every((line) => line.refundedQty === 0)) return null;
+	return leftToRefund(order).length > 0 ? "partRefunded" : "refunded";
+}
+
+/** A line's price before its own discount. */
+export const grossOf = (line) => add(line.total, line.discount);
+
+export const subtotalOf = (order) => add(order.total, order.orderDiscount);
+export const paidAfterRefunds = (order) => subtract(order.total, order.refunded);
+
+/** The unsent changes that a phone can't show, as their orders are older than those it keeps. */
+export const unshownChanges = (records, commands) =>
+	commands.filter(({ payload: { orderId } }) => orderId && !records.get("order", orderId));

@@ -16,10 +16,11 @@ import { PAY_METHODS } from "../pricing.js";
 import { sumFigures } from "../records/tally.js";
 import { Refusal } from "../refusal.js";
 
-const givenBack = {
+/** What a void and a refund both ask. */
+export const voidSchema = z.object({
 	reason: field.note.min(1, "Say why."),
 	made: z.boolean("Say whether the food was made."),
-};
+});
 
 function refuseIf(reason) {
 	if (reason) throw new Refusal("conflict", reason);
@@ -77,7 +78,9 @@ function correctMethod(draft, order, { payMethod }, context) {
 
 function attachProof(draft, order, { proofPhotoId }, context) {
 	refuseIf(whyNotChangeable(order, context.member, context.day));
-	draft.put("order", { ...order, proofPhotoId, log: logged(order, { type: "proof" }, context) });
+	if (proofPhotoId === order.proofPhotoId) return;
+	const log = logged(order, { type: "proof", removed: !proofPhotoId }, context);
+	draft.put("order", { ...order, proofPhotoId, log });
 }
 
 function voidOrder(draft, order, { reason, made }, context) {
@@ -122,6 +125,11 @@ const refundedLines = field
 	)
 	.superRefine(field.distinct("index", "This line is listed twice."));
 
+export const refundSchema = voidSchema.extend({
+	lines: refundedLines,
+	method: field.oneOf(PAY_METHODS),
+});
+
 export default {
 	"order.status": onOrder(
 		"Queue change",
@@ -134,10 +142,6 @@ export default {
 		correctMethod,
 	),
 	"order.proof": onOrder("Proof photo", { proofPhotoId: field.id.nullable() }, attachProof),
-	"order.void": onOrder("Void", givenBack, voidOrder),
-	"order.refund": onOrder(
-		"Refund",
-		{ lines: refundedLines, method: field.oneOf(PAY_METHODS), ...givenBack },
-		refund,
-	),
+	"order.void": onOrder("Void", voidSchema.shape, voidOrder),
+	"order.refund": onOrder("Refund", refundSchema.shape, refund),
 };

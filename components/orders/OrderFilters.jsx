@@ -1,0 +1,47 @@
+/** Narrows the order history by words, days, payment method, seller and location. */
+import { StyleSheet } from "react-native";
+import { LIMITS } from "@awning/core/limits.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useAll } from "../../hooks/useRecords.js";
+import { byName } from "../../utils/format.js";
+import PeriodPicker from "../shared/PeriodPicker.jsx";
+import { Row, SearchField, SelectField, Stack } from "../ui/index.js";
+import { METHOD_OPTIONS } from "./orderLooks.js";
+
+const optionsOf = (records) => records.map(({ id, name }) => ({ value: id, label: name }));
+
+export default function OrderFilters({ filters }) {
+	const { locations } = useLocation();
+	const sellers = useAll("member")
+		.filter(({ status }) => status !== "invited")
+		.sort(byName);
+	const select = (key, label, any, options) =>
+		options.length > 1 ? (
+			<SelectField
+				hideLabel
+				label={label}
+				options={[{ value: "", label: any }, ...options]}
+				value={filters[key]}
+				onChange={(value) => filters.choose({ [key]: value })}
+				style={styles.select}
+			/>
+		) : null;
+	return (
+		<Stack gap="sm">
+			<SearchField
+				label="Search orders"
+				maxLength={LIMITS.nameLength}
+				value={filters.typed}
+				onChange={filters.setTyped}
+			/>
+			<PeriodPicker period={filters.period} withAnyDay />
+			<Row wrap>
+				{select("payMethod", "Payment method", "Any method", METHOD_OPTIONS)}
+				{select("staffId", "Sold by", "All staff", optionsOf(sellers))}
+				{select("locationId", "Location", "All locations", optionsOf(locations))}
+			</Row>
+		</Stack>
+	);
+}
+
+const styles = StyleSheet.create({ select: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });

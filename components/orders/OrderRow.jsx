@@ -1,0 +1,60 @@
+/** One order in the history, under its day's name when it is the day's first. */
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { givenBackOf } from "@awning/core/orders.js";
+import { PAY_METHODS } from "@awning/core/pricing.js";
+import { useToday } from "../../hooks/useBusiness.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useStyles } from "../../hooks/useStyles.js";
+import { formatDay } from "../../utils/format.js";
+import { listLines } from "../../utils/receipt.js";
+import { Icon, ListRow, Pill, Row, Text } from "../ui/index.js";
+import { GIVEN_BACK_LOOKS, METHOD_ICONS } from "./orderLooks.js";
+
+function DayBand({ day }) {
+	const styles = useStyles(createStyles);
+	return (
+		<Text role="heading" aria-level={2} variant="overline" tone="secondary" style={styles.band}>
+			{formatDay(day, useToday())}
+		</Text>
+	);
+}
+
+function OrderRow({ order, startsDay }) {
+	const [navigation, format] = [useNavigation(), useFormat()];
+	const givenBack = givenBackOf(order);
+	return (
+		<>
+			{startsDay ? <DayBand day={order.day} /> : null}
+			<ListRow
+				title={[order.number, order.customer].filter(Boolean).join(" · ") || "Order"}
+				trailing={format.money(order.total, order.currency)}
+				onPress={() => navigation.navigate("Order", { orderId: order.id })}
+			>
+				<Text variant="caption" tone="secondary" lines={1}>
+					{listLines(order.lines)}
+				</Text>
+				<Row gap="xs">
+					<Icon name={METHOD_ICONS[order.payMethod]} size={14} tone="muted" />
+					<Text variant="caption" tone="muted">
+						{PAY_METHODS[order.payMethod]} · {format.time(order.soldAt)}
+						{order.proofPhotoId ? " · Photo" : ""}
+					</Text>
+				</Row>
+				{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}
+			</ListRow>
+		</>
+	);
+}
+
+export default memo(OrderRow);
+
+const createStyles = ({ colors, space }) =>
+	StyleSheet.create({
+		band: {
+			paddingHorizontal: space.lg,
+			paddingVertical: space.sm,
+			backgroundColor: colors.raised,
+		},
+	});

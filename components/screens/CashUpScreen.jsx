@@ -1,0 +1,86 @@
+/** A day's cash box against its count, with its takings and the report to share. */
+import { useState } from "react";
+import { useCashUp } from "../../hooks/useCashUp.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useLayout } from "../../hooks/useLayout.js";
+import { dayReportOf } from "../../utils/dayReport.js";
+import CashBox from "../cashUp/CashBox.jsx";
+import CashEntries from "../cashUp/CashEntries.jsx";
+import CashEntrySheet from "../cashUp/CashEntrySheet.jsx";
+import DaySwitcher from "../cashUp/DaySwitcher.jsx";
+import ClosedNotice from "../shared/ClosedNotice.jsx";
+import HistoryStatus from "../shared/HistoryStatus.jsx";
+import { Button, Card, LedgerRow, Notice, Row, Screen, SectionLabel, Stack } from "../ui/index.js";
+
+function Ledger({ title, rows }) {
+	return (
+		<Card role="group" aria-label={title}>
+			<SectionLabel>{title}</SectionLabel>
+			{rows.map((row) => (
+				<LedgerRow key={row.label} {...row} />
+			))}
+		</Card>
+	);
+}
+
+function Day({ figures, location, onEdit }) {
+	const { wide } = useLayout();
+	const report = dayReportOf(figures, useFormat());
+	const Columns = wide ? Row : Stack;
+	return (
+		<Columns gap="lg" align={wide ? "start" : undefined}>
+			<Stack gap="lg" grow={wide}>
+				<CashBox figures={figures} report={report} location={location} onEdit={onEdit} />
+				<CashEntries entries={figures.entries} onEdit={onEdit} />
+			</Stack>
+			<Stack gap="lg" grow={wide}>
+				<Ledger title="By method" rows={report.methods} />
+				<Ledger title="Sales" rows={report.sales} />
+			</Stack>
+		</Columns>
+	);
+}
+
+export default function CashUpScreen() {
+	const { location, isOpen, day, setDay, figures, caveat, history, share } = useCashUp();
+	// A stored entry to correct, or just the kind of a new one.
+	const [entry, edit] = useState(null);
+	const needsCount = isOpen && figures?.box.counted === null;
+	const footer = figures && (
+		<Row>
+			{isOpen ? (
+				<Button
+					grow
+					variant={needsCount ? "primary" : "secondary"}
+					label={needsCount ? "Count cash" : "Recount"}
+					onPress={() => edit({ kind: "count" })}
+				/>
+			) : null}
+			<Button
+				grow
+				variant={needsCount ? "secondary" : "primary"}
+				icon="share-outline"
+				label="Share report"
+				onPress={share}
+			/>
+		</Row>
+	);
+	return (
+		<Screen footer={footer}>
+			<DaySwitcher day={day} onChange={setDay} />
+			<ClosedNotice />
+			{caveat && figures ? <Notice icon="cloud-offline-outline" message={caveat} /> : null}
+			{figures ? (
+				<Day figures={figures} location={location} onEdit={isOpen ? edit : null} />
+			) : (
+				<HistoryStatus history={history} />
+			)}
+			{entry ? (
+				<CashEntrySheet
+					entry={{ locationId: location.id, day, ...entry }}
+					onClose={() => edit(null)}
+				/>
+			) : null}
+		</Screen>
+	);
+}

@@ -1,0 +1,28 @@
+/** One order, from the phone's copy or, when it is older, from the server. */
+import { useLayoutEffect } from "react";
+import { useHistoryRecord } from "../../hooks/useHistory.js";
+import OrderDetail from "../orders/OrderDetail.jsx";
+import { EmptyState, Screen, Spinner } from "../ui/index.js";
+
+export default function OrderScreen({ navigation, route }) {
+	const { record: order, error, retry } = useHistoryRecord("order", route.params.orderId);
+	const title = `Order ${order?.number ?? ""}`.trim();
+	useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+	if (order) return <OrderDetail order={order} />;
+	const isOffline = !error?.details?.status;
+	return (
+		<Screen centered>
+			{error ? (
+				<EmptyState
+					icon={isOffline ? "cloud-offline-outline" : "receipt-outline"}
+					title="This order can't be opened"
+					message={isOffline ? "Older orders need a connection." : error.message}
+					action={{ label: "Try again", onPress: retry }}
+				/>
+			) : (
+				<Spinner large label="Loading the order" />
+			)}
+		</Screen>
+	);
+}

@@ -1,0 +1,48 @@
+/** The order history, newest first, with search and filters. */
+import { useOrders } from "../../hooks/useOrders.js";
+import OrderFilters from "../orders/OrderFilters.jsx";
+import OrderRow from "../orders/OrderRow.jsx";
+import HistoryFooter from "../shared/HistoryFooter.jsx";
+import { EmptyState, List, Screen } from "../ui/index.js";
+
+export default function OrdersScreen({ navigation }) {
+	const { history, filters, isFiltered, clear } = useOrders();
+	const orders = history.records;
+	const where = history.error ? " on this phone" : "";
+	const empty = isFiltered ? (
+		<EmptyState
+			icon="search-outline"
+			title={`No orders match${where}`}
+			message="Search by order number, customer, product or note, or widen the filters."
+			action={{ label: "Clear filters", variant: "secondary", onPress: clear }}
+		/>
+	) : (
+		<EmptyState
+			icon="receipt-outline"
+			title={`No orders${where || " to show"}`}
+			message="Each sale lands here with its receipt, ready to share, correct or refund."
+			action={{
+				label: "Start selling",
+				onPress: () => navigation.popTo("Tabs", { screen: "Sell" }),
+			}}
+		/>
+	);
+	return (
+		<Screen scroll={false}>
+			<List
+				grouped
+				data={orders}
+				initialNumToRender={8}
+				keyExtractor={({ id }) => id}
+				renderItem={({ item, index }) => (
+					<OrderRow order={item} startsDay={item.day !== orders[index - 1]?.day} />
+				)}
+				onEndReached={history.loadMore}
+				loading={history.loading}
+				header={<OrderFilters filters={filters} />}
+				empty={empty}
+				footer={<HistoryFooter history={history} />}
+			/>
+		</Screen>
+	);
+}

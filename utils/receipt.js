@@ -1,0 +1,66 @@
+/** An order's receipt in words, for its ticket on screen and for the text that a customer gets. */
+import { isZero, negate } from "@awning/core/decimal.js";
+import { grossOf, paidAfterRefunds, subtotalOf } from "@awning/core/orders.js";
+import { PAY_METHODS } from "@awning/core/pricing.js";
+import { fullMoment, ledgerText } from "./ledgerText.js";
+
+export const lineName = ({ name, variantName }) =>
+	variantName ? `${name} (${variantName})` : name;
+
+/** "2 × Tea, 1 × Bun" */
+export const listLines = (lines) =>
+	lines.map((line) => `${line.qty} × ${lineName(line)}`).join(", ");
+
+/** The `lines`, `totals` and `payment` of a receipt, each a list of ledger rows. */
+export function receiptOf(order, format) {
+	const money = (amount) => format.money(amount, order.currency);
+	const takenOff = (label, amount, tone) =>
+		!isZero(amount) && { label, value: money(negate(amount)), tone };
+	const discount = takenOff("Order discount", order.orderDiscount, "success");
+	const refunded = takenOff("Refunded", order.refunded, "error");
+	return {
+		lines: order.lines.map((line) => ({
+			label: listLines([line]),
+			value: money(grossOf(line)),
+			options: line.options.map(({ name }) => name).join(", "),
+			discount: takenOff("Discount", line.discount, "success"),
+			refunded: line.refundedQty > 0 && `${line.refundedQty} refunded`,
+		})),
+		totals: [
+			discount && { label: "Subtotal", value: money(subtotalOf(order)) },
+			discount,
+			{ label: "Total", value: money(order.total), total: true },
+		].filter(Boolean),
+		payment: [
+			{
+				label: `Paid by ${PAY_METHODS[order.payMethod].toLowerCase()}`,
+				value: money(order.tendered),
+			},
+			!isZero(order.change) && { label: "Change", value: money(order.change) },
+			refunded,
+			refunded && { label: "Paid after refunds", value: money(paidAfterRefunds(order)) },
+		].filter(Boolean),
+	};
+}
+
+/** Text goes by any messenger or SMS, on a weak signal too, and a screen reader can read it. */
+export function receiptText(order, { business, location, format }) {
+	const { lines, totals, payment } = receiptOf(order, format);
+	const under = (words) => words && `   ${words}`;
+	return ledgerText([
+		[business.name, location?.name],
+		[
+			`Order ${order.number}${order.voided ? " (VOIDED)" : ""}`,
+			fullMoment(order.soldAt, business),
+			order.customer && `For ${order.customer}`,
+		],
+		lines.flatMap((line) => [
+			line,
+			under(line.options),
+			line.discount && { ...line.discount, label: under(line.discount.label) },
+			under(line.refunded),
+		]),
+		[...totals, ...payment],
+		[!order.voided && "Thank you!"],
+	]);
+}
