@@ -109,18 +109,22 @@ export function postEntry(draft, entry) {
 	}
 }
 
+/** What the books held at a count's `{ at, countId }`. `entries` include all that came after it. */
+export function levelAt(records, entries, { itemId, locationId, ...point }) {
+	const movedSince = entries
+		.filter((entry) => entry.locationId === locationId && itemId in entry.lines)
+		.filter((entry) => comparePoints(pointOf(entry), point) > 0)
+		.map((entry) => entry.lines[itemId]);
+	return subtract(levelOf(records, itemId, locationId).qty, sum(movedSince));
+}
+
 /** Fixes each line's level as of its own time, and returns the lines with what was `expected`. */
 export function postCount(draft, { id, locationId, memberId, lines }) {
-	const entries = draft
-		.since("stockEntry", Math.min(...lines.map((line) => line.at)))
-		.filter((entry) => entry.locationId === locationId);
+	const entries = draft.since("stockEntry", Math.min(...lines.map((line) => line.at)));
 	return lines.map((line, index) => {
 		const { itemId, counted, at } = line;
 		const point = { at, countId: id };
-		const movedSince = entries
-			.filter((entry) => itemId in entry.lines && comparePoints(pointOf(entry), point) > 0)
-			.map((entry) => entry.lines[itemId]);
-		const expected = subtract(levelOf(draft, itemId, locationId).qty, sum(movedSince));
+		const expected = levelAt(draft, entries, { itemId, locationId, ...point });
 		postEntry(draft, {
 			id: `${id}:${index}`,
 			type: "count",

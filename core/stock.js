@@ -31,6 +31,19 @@ export const MOVEMENT_TYPES = {
 	count: { name: "Count", column: "variance", source: "stockCount" },
 };
 
+export const COUNT_KINDS = {
+	opening: { name: "Opening count" },
+	closing: { name: "Closing count" },
+};
+
+/** The id of the entry that undoes an adjustment, so that two phones undo it once. */
+export const undoIdOf = (entryId) => `${entryId}:undo`;
+
+export const isUndoing = (entry) => entry.id.endsWith(undoIdOf(""));
+
+/** Only an adjustment made by hand can be undone. The rest follow their order, purchase or count. */
+export const isUndoable = (entry) => entry.type === "adjust" && !entry.refId && !isUndoing(entry);
+
 export const columnOf = ({ type, reason }) =>
 	MOVEMENT_TYPES[type].column ?? ADJUST_REASONS[reason].column;
 

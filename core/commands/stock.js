@@ -3,9 +3,17 @@ import { z } from "zod";
 import { unitCosts, valueOf } from "../costing.js";
 import { negate } from "../decimal.js";
 import * as field from "../fields.js";
-import { postCount, postEntry } from "../ledger.js";
+import { negateLines, postCount, postEntry } from "../ledger.js";
 import { LIMITS } from "../limits.js";
-import { ADJUST_REASONS } from "../stock.js";
+import { Refusal } from "../refusal.js";
+import { ADJUST_REASONS, COUNT_KINDS, isUndoable, undoIdOf } from "../stock.js";
+
+function postAdjustment(draft, entry) {
+	postEntry(draft, entry);
+	if (ADJUST_REASONS[entry.reason].column === "wasted") {
+		draft.tally("dayTotal", entry, { waste: valueOf(entry.lines, unitCosts(draft, entry.at)) }, -1);
+	}
+}
 
 const adjust = {
 	label: "Stock adjustment",
@@ -27,8 +35,7 @@ const adjust = {
 		),
 	apply(draft, { locationId, itemId, qtyDelta, reason, note }, { id, at, day, member }) {
 		draft.need("item", itemId);
-		const lines = { [itemId]: qtyDelta };
-		const entry = {
+		postAdjustment(draft, {
 			id,
 			type: "adjust",
 			reason,
@@ -37,12 +44,23 @@ const adjust = {
 			memberId: member.id,
 			at,
 			day,
-			lines,
-		};
-		postEntry(draft, entry);
-		if (ADJUST_REASONS[reason].column === "wasted") {
-			draft.tally("dayTotal", entry, { waste: valueOf(lines, unitCosts(draft, at)) }, -1);
-		}
+			lines: { [itemId]: qtyDelta },
+		});
+	},
+};
+
+const undoAdjust = {
+	label: "Stock adjustment undone",
+	right: "inventory",
+	schema: z.object({ id: field.id }),
+	locations: ({ id }, draft) => [draft.need("stockEntry", id).locationId],
+	apply(draft, { id }, { member }) {
+		const mistake = draft.need("stockEntry", id);
+		if (!isUndoable(mistake))
+			throw new Refusal("invalid", "Only an adjustment can be undone here.");
+		if (draft.get("stockEntry", undoIdOf(id))) return;
+		const lines = negateLines(mistake.lines);
+		postAdjustment(draft, { ...mistake, id: undoIdOf(id), note: "", memberId: member.id, lines });
 	},
 };
 
@@ -88,7 +106,7 @@ const count = {
 	right: "inventory",
 	schema: z.object({
 		locationId: field.id,
-		kind: z.enum(["opening", "closing"]),
+		kind: field.oneOf(COUNT_KINDS),
 		lines: field
 			.someOf(countedLine, "Count at least one item.", LIMITS.countLines)
 			.superRefine(field.distinct("itemId", "This item is counted twice.")),
@@ -107,4 +125,9 @@ const count = {
 	},
 };
 
-export default { "stock.adjust": adjust, "stock.transfer": transfer, "stock.count": count };
+export default {
+	"stock.adjust": adjust,
+	"stock.undoAdjust": undoAdjust,
+	"stock.transfer": transfer,
+	"stock.count": count,
+};

@@ -50,3 +50,18 @@ export async function expectStock(page, name, onHand, kind) {
 	const row = await findItem(page, name, kind);
 	await expect(row.getByText(onHand, { exact: true })).toBeVisible();
 }
+
+export async function openItem(page, name, kind) {
+	await (await findItem(page, name, kind)).click();
+}
+
+/** Gives an actor's location an item, through the API. Its id is its name in lower case. */
+export const stockItem = (actor, name, qty, details) =>
+	actor.send("item.save", {
+		id: name.toLowerCase(),
+		name,
+		kind: "ingredient",
+		unit: "pc",
+		opening: { locationId: actor.locationId, qty },
+		...details,
+	});

@@ -1,0 +1,74 @@
+/** The movement log: every change to stock at this location, by item, type and date. */
+import { useState } from "react";
+import { MOVEMENT_TYPES } from "@awning/core/stock.js";
+import { useMovements } from "../../hooks/useMovements.js";
+import { useOpenMovement } from "../../hooks/useOpenMovement.js";
+import { usePeriod } from "../../hooks/usePeriod.js";
+import HistoryFooter from "../shared/HistoryFooter.jsx";
+import ItemField from "../shared/ItemField.jsx";
+import PeriodPicker from "../shared/PeriodPicker.jsx";
+import MovementRow from "../stock/MovementRow.jsx";
+import MovementSheet from "../stock/MovementSheet.jsx";
+import { EmptyState, List, Row, Screen, SelectField, Stack } from "../ui/index.js";
+
+const TYPES = [
+	{ value: null, label: "Any type" },
+	...Object.entries(MOVEMENT_TYPES).map(([value, { name }]) => ({ value, label: name })),
+];
+
+export default function MovementsScreen({ route }) {
+	const [itemId, setItemId] = useState(route.params?.itemId ?? null);
+	const [type, setType] = useState(null);
+	const period = usePeriod("all");
+	const log = useMovements({ itemId, type, from: period.from, to: period.to });
+	const { open, shown, close } = useOpenMovement();
+
+	const filters = (
+		<Stack gap="sm">
+			<Row align="start">
+				<ItemField
+					grow
+					hideLabel
+					clearable
+					creatable={false}
+					label="Item"
+					placeholder="Any item"
+					value={itemId}
+					onChange={setItemId}
+				/>
+				<SelectField grow hideLabel label="Type" options={TYPES} value={type} onChange={setType} />
+			</Row>
+			<PeriodPicker withAnyDay period={period} />
+		</Stack>
+	);
+	const empty = (
+		<EmptyState
+			icon="swap-vertical-outline"
+			title="No movements"
+			message={
+				itemId || type || period.from
+					? "Try another item, type or date."
+					: "Add stock or make a sale, and every change shows here."
+			}
+		/>
+	);
+
+	return (
+		<Screen scroll={false}>
+			<List
+				grouped
+				data={log.rows}
+				initialNumToRender={8}
+				keyExtractor={(row) => row.id}
+				renderItem={({ item }) => <MovementRow movement={item} onPress={() => open(item)} />}
+				onEndReached={log.loadMore}
+				header={filters}
+				empty={log.history.loading || log.history.error ? null : empty}
+				footer={<HistoryFooter history={log.history} />}
+			/>
+			{shown ? (
+				<MovementSheet movement={shown} isUndone={log.isUndone(shown.entry)} onClose={close} />
+			) : null}
+		</Screen>
+	);
+}

@@ -1,0 +1,94 @@
+/** A saved count: expected beside counted, and what the differences are worth. */
+import { useLayoutEffect } from "react";
+import { COUNT_KINDS } from "@awning/core/stock.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useHistoryRecord } from "../../hooks/useHistory.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import { useCountResult } from "../../hooks/useStockReports.js";
+import HistoryStatus from "../shared/HistoryStatus.jsx";
+import { describeResult, signed, varianceTone } from "../stock/wording.js";
+import {
+	Card,
+	Divider,
+	LedgerRow,
+	List,
+	ListRow,
+	Pill,
+	Screen,
+	SectionLabel,
+	Stack,
+	Text,
+} from "../ui/index.js";
+
+function CountedLine({ line: { itemId, expected, counted, variance, value } }) {
+	const [format, { name, unit }] = [useFormat(), useRecord("item", itemId)];
+	const difference = (
+		<Stack gap="none" align="end">
+			<Text variant="strong" tone={varianceTone(variance)}>
+				{signed(variance, format.qty(variance, unit))}
+			</Text>
+			<Text variant="caption" tone="secondary">
+				{signed(value, format.money(value))}
+			</Text>
+		</Stack>
+	);
+	return (
+		<ListRow
+			accessible
+			title={name}
+			subtitle={`Expected ${format.qty(expected, unit)}`}
+			trailing={variance === "0" ? <Pill label="Matches" icon="checkmark" /> : difference}
+		>
+			<Text variant="caption" tone="secondary">
+				Counted {format.qty(counted, unit)}
+			</Text>
+		</ListRow>
+	);
+}
+
+function Result({ count, navigation }) {
+	const [format, result] = [useFormat(), useCountResult(count)];
+	const member = useRecord("member", count.memberId);
+	const location = useRecord("location", count.locationId);
+	const money = (value) => signed(value, format.money(value));
+	useLayoutEffect(
+		() => navigation.setOptions({ title: COUNT_KINDS[count.kind].name }),
+		[navigation, count.kind],
+	);
+	const header = (
+		<Stack gap="md">
+			<Card>
+				<Text variant="caption" tone="secondary">
+					{[format.moment(count.at), location?.name, member?.name].filter(Boolean).join(" · ")}
+				</Text>
+				<LedgerRow label="Missing" value={money(result.missing)} />
+				<LedgerRow label="Extra" value={money(result.extra)} />
+				<Divider />
+				<LedgerRow total label="Variance" value={money(result.net)} />
+			</Card>
+			<SectionLabel>{describeResult(result)}</SectionLabel>
+		</Stack>
+	);
+	return (
+		<Screen scroll={false}>
+			<List
+				grouped
+				data={result.lines}
+				initialNumToRender={7}
+				keyExtractor={(line) => line.itemId}
+				renderItem={({ item }) => <CountedLine line={item} />}
+				header={header}
+			/>
+		</Screen>
+	);
+}
+
+export default function PastCountScreen({ navigation, route }) {
+	const history = useHistoryRecord("stockCount", route.params.id);
+	if (history.record) return <Result count={history.record} navigation={navigation} />;
+	return (
+		<Screen>
+			<HistoryStatus history={history} />
+		</Screen>
+	);
+}

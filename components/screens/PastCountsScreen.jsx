@@ -1,0 +1,63 @@
+/** The counts taken at this location, each with the value of its variance. */
+import { COUNT_KINDS } from "@awning/core/stock.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useHistory } from "../../hooks/useHistory.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useCountResult } from "../../hooks/useStockReports.js";
+import HistoryFooter from "../shared/HistoryFooter.jsx";
+import { describeResult, signed, varianceTone } from "../stock/wording.js";
+import { EmptyState, List, ListRow, Screen, Text } from "../ui/index.js";
+
+function PastCountRow({ count, onPress }) {
+	const [format, result] = [useFormat(), useCountResult(count)];
+	return (
+		<ListRow
+			title={COUNT_KINDS[count.kind].name}
+			subtitle={describeResult(result)}
+			trailing={
+				<Text variant="strong" align="right" tone={varianceTone(result.net)}>
+					{signed(result.net, format.money(result.net))}
+				</Text>
+			}
+			onPress={onPress}
+		>
+			<Text variant="caption" tone="muted">
+				{format.moment(count.at)}
+			</Text>
+		</ListRow>
+	);
+}
+
+export default function PastCountsScreen({ navigation }) {
+	const history = useHistory("stockCount", { locationId: useLocation().location.id });
+	const empty = (
+		<EmptyState
+			icon="clipboard-outline"
+			title="No counts yet"
+			message="Count when you open or close, and see what went missing."
+			action={{
+				label: "Count stock",
+				onPress: () => navigation.navigate("StockCount", undefined, { pop: true }),
+			}}
+		/>
+	);
+	return (
+		<Screen scroll={false}>
+			<List
+				grouped
+				data={history.records}
+				initialNumToRender={8}
+				keyExtractor={(count) => count.id}
+				renderItem={({ item }) => (
+					<PastCountRow
+						count={item}
+						onPress={() => navigation.push("PastCount", { id: item.id })}
+					/>
+				)}
+				onEndReached={history.loadMore}
+				empty={history.loading || history.error ? null : empty}
+				footer={<HistoryFooter history={history} />}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,79 @@
+/** Each item's opening, in, sold, used, wasted, moved, variance and closing, for a run of days. */
+import { useToday } from "../../hooks/useBusiness.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { usePeriod } from "../../hooks/usePeriod.js";
+import { useStockPeriod } from "../../hooks/useStockReports.js";
+import { formatDays } from "../../utils/format.js";
+import HistoryStatus from "../shared/HistoryStatus.jsx";
+import PeriodPicker from "../shared/PeriodPicker.jsx";
+import NoMatch from "../stock/NoMatch.jsx";
+import PeriodLine from "../stock/PeriodLine.jsx";
+import { signed, varianceTone } from "../stock/wording.js";
+import { EmptyState, FigureStrip, List, Screen, SearchField, Stack, Text } from "../ui/index.js";
+
+export default function StockPeriodScreen({ navigation }) {
+	const [format, today, { location }] = [useFormat(), useToday(), useLocation()];
+	const period = usePeriod(7);
+	const { history, report, query, setQuery, matches } = useStockPeriod(period);
+	const hasLines = report?.lines.length > 0;
+	const figure = (label, value) => ({
+		label,
+		value: signed(value, format.money(value)),
+		tone: varianceTone(value),
+		hint: "At current costs",
+	});
+
+	const header = (
+		<Stack gap="md">
+			<PeriodPicker period={period} />
+			{history.error ? <HistoryStatus history={history} /> : null}
+			{hasLines ? (
+				<>
+					<Text variant="caption" tone="secondary">
+						{location.name} · {formatDays(period, today)}
+					</Text>
+					<FigureStrip
+						figures={[figure("Wasted", report.wasted), figure("Variance", report.variance)]}
+					/>
+					<SearchField label="Search items" value={query} onChange={setQuery} />
+				</>
+			) : null}
+		</Stack>
+	);
+	const empty = hasLines ? (
+		<NoMatch />
+	) : (
+		<EmptyState
+			icon="repeat-outline"
+			title="No stock in these days"
+			message="Choose other dates, or add stock to an item."
+		/>
+	);
+	const legend = (
+		<Text variant="caption" tone="muted">
+			In is bought, made or received. Used went into production. Moved is transfers. Variance is
+			what counts and corrections changed.
+		</Text>
+	);
+
+	return (
+		<Screen scroll={false}>
+			<List
+				data={matches}
+				initialNumToRender={4}
+				keyExtractor={(line) => line.item.id}
+				renderItem={({ item: line }) => (
+					<PeriodLine
+						line={line}
+						onPress={() => navigation.push("Item", { itemId: line.item.id })}
+					/>
+				)}
+				header={header}
+				loading={history.loading}
+				empty={report ? empty : null}
+				footer={matches.length > 0 && legend}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,49 @@
+/** Adds stock of an item at this location, or takes some out, with a reason. */
+import { useWatch } from "react-hook-form";
+import { useAdjustForm } from "../../hooks/useAdjustForm.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import LevelPreview from "../shared/LevelPreview.jsx";
+import QuantityField from "../shared/QuantityField.jsx";
+import { Button, ChipGroup, FieldLabel, FormField, Sheet, Stack } from "../ui/index.js";
+
+export default function AdjustSheet({ item, adds, onClose }) {
+	const { id: locationId } = useLocation().location;
+	const form = useAdjustForm({ item, locationId, adds }, onClose);
+	const { control } = form;
+	const qty = useWatch({ control, name: "qty" });
+	const title = adds ? "Add stock" : "Remove stock";
+	return (
+		<Sheet
+			title={title}
+			subtitle={item.name}
+			dirty={form.dirty}
+			onClose={onClose}
+			footer={<Button label={title} busy={form.busy} onPress={form.submit} />}
+		>
+			<FormField control={control} name="qty" as={QuantityField} label="Quantity" item={item} />
+			<Stack gap="xs">
+				<FieldLabel>Reason</FieldLabel>
+				<FormField
+					control={control}
+					name="reason"
+					as={ChipGroup}
+					wrap
+					label="Reason"
+					options={form.reasons}
+					hint={
+						adds
+							? "The unit cost stays as it is."
+							: "Waste, staff meals and giveaways come off your profit. A correction doesn't."
+					}
+				/>
+			</Stack>
+			<LevelPreview
+				item={item}
+				qty={qty}
+				fromLocationId={adds ? null : locationId}
+				toLocationId={adds ? locationId : null}
+			/>
+			<FormField control={control} name="note" label="Note" placeholder="Optional" />
+		</Sheet>
+	);
+}

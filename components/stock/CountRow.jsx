@@ -1,0 +1,75 @@
+/** One item of a count in progress. The rows of a kind join into one card under its name. */
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { max, round, subtract } from "@awning/core/decimal.js";
+import { ITEM_KINDS } from "@awning/core/stock.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useCountLine } from "../../hooks/useStockCount.js";
+import { useStyles } from "../../hooks/useStyles.js";
+import { SectionLabel, Stepper, Text, Touchable } from "../ui/index.js";
+import { signed, varianceTone } from "./wording.js";
+
+const STEPS = { g: "100", ml: "100" };
+
+function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
+	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	const { counted, expected, enter } = useCountLine(locationId, item.id);
+	const variance = counted && subtract(counted, expected);
+	return (
+		<>
+			{isFirst ? (
+				<View style={styles.heading}>
+					<SectionLabel>{ITEM_KINDS[item.kind].plural}</SectionLabel>
+				</View>
+			) : null}
+			<View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+				<Touchable onPress={() => onOpen(item)} style={styles.words}>
+					<Text variant="strong">{item.name}</Text>
+					<Text variant="caption" tone="secondary">
+						Expected {format.qty(expected, item.unit)}
+					</Text>
+					<Text variant="caption" tone={variance ? varianceTone(variance) : "muted"}>
+						{{ "": "Not counted", 0: "Matches" }[variance] ??
+							signed(variance, format.qty(variance, item.unit))}
+					</Text>
+				</Touchable>
+				<Stepper
+					label={`${item.name} counted`}
+					value={counted}
+					onChange={enter}
+					start={max(round(expected, 3), 0)}
+					step={STEPS[item.unit]}
+					edited={counted !== ""}
+				/>
+			</View>
+		</>
+	);
+}
+
+export default memo(CountRow);
+
+const createStyles = ({ colors, radius, space, textScale }) =>
+	StyleSheet.create({
+		heading: { paddingBottom: space.md },
+		row: {
+			flexDirection: "row",
+			flexWrap: "wrap",
+			alignItems: "center",
+			justifyContent: "flex-end",
+			gap: space.sm,
+			paddingHorizontal: space.md,
+			paddingVertical: space.sm,
+			backgroundColor: colors.card,
+			borderColor: colors.hairline,
+			borderWidth: 1,
+			borderTopWidth: 0,
+		},
+		first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+		last: {
+			marginBottom: space.lg,
+			borderBottomLeftRadius: radius.lg,
+			borderBottomRightRadius: radius.lg,
+		},
+		// A stepper that would squeeze the name further drops to a line of its own.
+		words: { flexGrow: 1, flexBasis: 92 * textScale },
+	});

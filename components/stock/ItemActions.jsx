@@ -1,0 +1,37 @@
+/** The foot of an item's page: add stock, remove some, or move it to another location. */
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useCan, useFeature } from "../../hooks/useBusiness.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import TransferSheet from "../modals/TransferSheet.jsx";
+import { Button, Row } from "../ui/index.js";
+import AdjustSheet from "./AdjustSheet.jsx";
+
+export default function ItemActions({ item }) {
+	const [navigation, isOwner, { locations }] = [useNavigation(), useCan("owner"), useLocation()];
+	const moreLocations = useFeature("locations");
+	const [sheet, setSheet] = useState(null);
+	const close = () => setSheet(null);
+
+	function transfer() {
+		if (locations.length > 1) return setSheet("transfer");
+		if (!moreLocations.allowed) return moreLocations.offer();
+		toast("Add a second location to move stock to.", { tone: "info" });
+		return navigation.navigate("Locations");
+	}
+
+	return (
+		<Row wrap>
+			<Button grow compact variant="secondary" label="Remove" onPress={() => setSheet("remove")} />
+			{isOwner || locations.length > 1 ? (
+				<Button grow compact variant="secondary" label="Transfer" onPress={transfer} />
+			) : null}
+			<Button grow compact label="Add stock" onPress={() => setSheet("add")} />
+			{sheet === "transfer" ? <TransferSheet itemId={item.id} onClose={close} /> : null}
+			{sheet === "add" || sheet === "remove" ? (
+				<AdjustSheet item={item} adds={sheet === "add"} onClose={close} />
+			) : null}
+		</Row>
+	);
+}

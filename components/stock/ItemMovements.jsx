@@ -1,0 +1,33 @@
+/** An item's latest movements at this location. */
+import { useNavigation } from "@react-navigation/native";
+import { useMovements } from "../../hooks/useMovements.js";
+import { useOpenMovement } from "../../hooks/useOpenMovement.js";
+import HistoryStatus from "../shared/HistoryStatus.jsx";
+import { RowGroup, SectionLabel, Stack, Text } from "../ui/index.js";
+import MovementRow from "./MovementRow.jsx";
+import MovementSheet from "./MovementSheet.jsx";
+
+const MOST_SHOWN = 4;
+
+export default function ItemMovements({ itemId }) {
+	const navigation = useNavigation();
+	const { rows, history, isUndone } = useMovements({ itemId });
+	const { open, shown, close } = useOpenMovement();
+	const isEmpty = rows.length === 0 && !history.loading && !history.error;
+	const seeAll = { label: "See all", onPress: () => navigation.push("Movements", { itemId }) };
+	return (
+		<Stack gap="sm">
+			<SectionLabel action={isEmpty ? undefined : seeAll}>Movements</SectionLabel>
+			<RowGroup>
+				{rows.slice(0, MOST_SHOWN).map((row) => (
+					<MovementRow key={row.id} hideItem movement={row} onPress={() => open(row)} />
+				))}
+			</RowGroup>
+			{isEmpty ? <Text tone="secondary">Nothing has moved here lately.</Text> : null}
+			{rows.length < MOST_SHOWN ? <HistoryStatus history={history} /> : null}
+			{shown ? (
+				<MovementSheet movement={shown} isUndone={isUndone(shown.entry)} onClose={close} />
+			) : null}
+		</Stack>
+	);
+}

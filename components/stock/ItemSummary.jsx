@@ -1,0 +1,60 @@
+/** The head of an item's page: what is on hand, what it costs, and its level at each location. */
+import { multiply } from "@awning/core/decimal.js";
+import { BULK_UNITS, toItemUnit } from "@awning/core/units.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { Card, Divider, LedgerRow, Row, SectionLabel, Stack, Text } from "../ui/index.js";
+import StockFlag from "./StockFlag.jsx";
+import { costEach } from "./wording.js";
+
+export default function ItemSummary({ item, detail: { qty, unitCost, worth, levels, recipe } }) {
+	const [format, { location }] = [useFormat(), useLocation()];
+	const amount = (value) => format.qty(value, item.unit);
+	const bulk = unitCost !== "0" && BULK_UNITS[item.unit];
+	const costOf = (measure) => format.money(multiply(unitCost, toItemUnit(item, 1, measure)));
+	return (
+		<>
+			<Card gap="md">
+				<Stack gap="none">
+					<Text variant="subtitle">{item.name}</Text>
+					<Text variant="hero" fit>
+						{amount(qty)}
+					</Text>
+					<Row justify="between" wrap>
+						<Text variant="caption" tone="secondary">
+							On hand at {location.name}
+						</Text>
+						<StockFlag item={item} qty={qty} />
+					</Row>
+				</Stack>
+				<Divider />
+				<Stack gap="xs">
+					<LedgerRow
+						label="Unit cost"
+						hint={recipe ? "From its recipe" : undefined}
+						value={costEach(format, unitCost, item.unit)}
+					/>
+					{bulk ? <LedgerRow label={`One ${bulk}`} value={costOf(bulk)} /> : null}
+					{item.packs.map(({ name, qty: size }) => (
+						<LedgerRow key={name} label={`One ${name}`} hint={amount(size)} value={costOf(name)} />
+					))}
+					<LedgerRow label="Stock value" value={format.money(worth)} />
+					<LedgerRow
+						label="Low-stock level"
+						value={item.lowStockLevel === null ? "Not set" : amount(item.lowStockLevel)}
+					/>
+				</Stack>
+			</Card>
+			{levels.length > 1 ? (
+				<Stack gap="sm">
+					<SectionLabel>By location</SectionLabel>
+					<Card gap="xs" role="group" aria-label="By location">
+						{levels.map((level) => (
+							<LedgerRow key={level.id} label={level.name} value={amount(level.qty)} />
+						))}
+					</Card>
+				</Stack>
+			) : null}
+		</>
+	);
+}

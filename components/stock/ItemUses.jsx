@@ -1,0 +1,83 @@
+/** An item's own recipe, the recipes and products that use it, and the way to sell it. */
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { ITEM_KINDS } from "@awning/core/stock.js";
+import { useCan } from "../../hooks/useBusiness.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { byName, plural } from "../../utils/format.js";
+import { ListRow, PickSheet, RowGroup, SectionLabel, Stack, Text } from "../ui/index.js";
+
+const MOST_SHOWN = 5;
+
+function Making({ item, recipe, isSold }) {
+	const [navigation, format, isOwner] = [useNavigation(), useFormat(), useCan("owner")];
+	const openRecipe = () => navigation.push("Recipe", { targetType: "item", targetId: item.id });
+	return (
+		<RowGroup>
+			{recipe || (isOwner && ITEM_KINDS[item.kind].isMade) ? (
+				<ListRow
+					icon="restaurant-outline"
+					title={recipe ? "Recipe" : "Add a recipe"}
+					subtitle={
+						recipe
+							? `${plural(recipe.lines.length, "item")}, makes ${format.qty(recipe.yield, item.unit)}`
+							: "If you make it yourself, to work out its cost"
+					}
+					onPress={isOwner ? openRecipe : undefined}
+				/>
+			) : null}
+			{isOwner && item.kind === "finished" && !item.archived && !isSold ? (
+				<ListRow
+					icon="pricetag-outline"
+					title="Sell as a product"
+					subtitle="Each sale takes one from stock"
+					onPress={() => navigation.push("Product", { itemId: item.id })}
+				/>
+			) : null}
+		</RowGroup>
+	);
+}
+
+export default function ItemUses({ item, detail: { recipe, users, isSold } }) {
+	const [navigation, isOwner] = [useNavigation(), useCan("owner")];
+	const [showsAll, setShowsAll] = useState(false);
+	const options = [...users].sort(byName).map(({ kind, id, name }) => ({
+		value: id,
+		label: name,
+		subtitle: kind === "product" ? "On the menu" : "Made ahead",
+		disabled: kind === "product" && !isOwner,
+	}));
+	function open(id) {
+		if (users.find((user) => user.id === id).kind === "item")
+			navigation.push("Item", { itemId: id });
+		else navigation.push("Product", { productId: id });
+	}
+	const seeAll = { label: `See all ${users.length}`, onPress: () => setShowsAll(true) };
+	return (
+		<>
+			<Making item={item} recipe={recipe} isSold={isSold} />
+			<Stack gap="sm">
+				<SectionLabel action={users.length > MOST_SHOWN ? seeAll : undefined}>Used in</SectionLabel>
+				{users.length === 0 ? <Text tone="secondary">No recipe or product uses it.</Text> : null}
+				<RowGroup>
+					{options.slice(0, MOST_SHOWN).map(({ value, label, subtitle, disabled }) => (
+						<ListRow
+							key={value}
+							title={label}
+							subtitle={subtitle}
+							onPress={disabled ? undefined : () => open(value)}
+						/>
+					))}
+				</RowGroup>
+			</Stack>
+			{showsAll ? (
+				<PickSheet
+					title="Used in"
+					options={options}
+					onPick={open}
+					onClose={() => setShowsAll(false)}
+				/>
+			) : null}
+		</>
+	);
+}

@@ -1,0 +1,50 @@
+/** A movement that has no page of its own, such as an adjustment or a transfer. */
+import { isUndoable } from "@awning/core/stock.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { Button, Card, LedgerRow, Notice, Sheet, Stack, Text } from "../ui/index.js";
+import { describeEntry, signed } from "./wording.js";
+
+export default function MovementSheet({ movement, isUndone, onClose }) {
+	const { entry, itemId, memberId, refId, qtyDelta, note, at } = movement;
+	const [format, { location, closedReason }] = [useFormat(), useLocation()];
+	const [item, member] = [useRecord("item", itemId), useRecord("member", memberId)];
+	const title = describeEntry(entry, useRecord("location", refId));
+	const [undo, busy] = useAction(async () => {
+		await send("stock.undoAdjust", { id: entry.id });
+		toast("Adjustment undone");
+		onClose();
+	});
+	const canUndo = isUndoable(entry) && !isUndone && !closedReason;
+	return (
+		<Sheet
+			title={title}
+			subtitle={item.name}
+			onClose={onClose}
+			footer={
+				canUndo && (
+					<Button variant="danger" label="Undo this adjustment" busy={busy} onPress={undo} />
+				)
+			}
+		>
+			<Text variant="amount" fit>
+				{signed(qtyDelta, format.qty(qtyDelta, item.unit))}
+			</Text>
+			<Stack gap="xs">
+				<LedgerRow label="Location" value={location.name} />
+				<LedgerRow label="By" value={member?.name ?? "Someone"} />
+				<LedgerRow label="When" value={format.moment(at)} />
+			</Stack>
+			{note ? (
+				<Card padding="md">
+					<Text>{note}</Text>
+				</Card>
+			) : null}
+			{isUndone ? <Notice icon="arrow-undo-outline" message="This has been undone." /> : null}
+		</Sheet>
+	);
+}

@@ -1,0 +1,51 @@
+/** The Stock tab's way to the count, production, purchases, the movement log and reports. */
+import { useNavigation } from "@react-navigation/native";
+import { ScrollView, StyleSheet } from "react-native";
+import { SIZE, SPACE } from "../../constants/scales.js";
+import { IconTile, Text, Touchable } from "../ui/index.js";
+
+const SHORTCUTS = [
+	{ route: "StockCount", label: "Count", icon: "clipboard-outline" },
+	{ route: "Production", label: "Production", icon: "flame-outline" },
+	{ route: "Purchases", label: "Purchases", icon: "cart-outline" },
+	{ route: "Movements", label: "Movements", icon: "swap-vertical-outline" },
+	{ route: "StockReports", label: "Reports", icon: "document-text-outline" },
+];
+
+export default function StockShortcuts() {
+	const navigation = useNavigation();
+	return (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			style={styles.edgeToEdge}
+			contentContainerStyle={styles.row}
+		>
+			{SHORTCUTS.map(({ route, label, icon }) => (
+				<Touchable
+					key={route}
+					label={label}
+					onPress={() => navigation.navigate(route)}
+					style={styles.shortcut}
+				>
+					<IconTile icon={icon} size={SIZE.target} />
+					<Text variant="tiny" tone="secondary">
+						{label}
+					</Text>
+				</Touchable>
+			))}
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	edgeToEdge: { flexGrow: 0, marginHorizontal: -SPACE.lg },
+	row: { flexGrow: 1, justifyContent: "space-around", paddingHorizontal: SPACE.xs },
+	shortcut: {
+		alignItems: "center",
+		gap: SPACE.xs,
+		minWidth: SIZE.selling,
+		paddingHorizontal: SPACE.xs,
+	},
+});

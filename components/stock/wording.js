@@ -1,0 +1,26 @@
+/** How stock figures and movements are put into words. */
+import { compare, isPositive } from "@awning/core/decimal.js";
+import { ADJUST_REASONS, isUndoing, MOVEMENT_TYPES } from "@awning/core/stock.js";
+
+/** `text` is `change` already formatted, which gains a plus sign when stock went up. */
+export const signed = (change, text) => (isPositive(change) ? `+${text}` : text);
+
+export const varianceTone = (variance) => ["error", "text", "success"][compare(variance, 0) + 1];
+
+export const costEach = (format, unitCost, unit) =>
+	unitCost === "0" ? "No cost yet" : `${format.unitCost(unitCost)} / ${unit}`;
+
+/** What happened in a ledger entry. `otherEnd` is a transfer's other location, if it may be seen. */
+export function describeEntry(entry, otherEnd) {
+	const { type, reason } = entry;
+	const place = otherEnd?.name ?? "another location";
+	if (type === "transferIn") return `Transfer from ${place}`;
+	if (type === "transferOut") return `Transfer to ${place}`;
+	if (reason === "late") return "Count, updated for a late change";
+	const { name } = type === "adjust" ? ADJUST_REASONS[reason] : MOVEMENT_TYPES[type];
+	return reason === "reversal" || isUndoing(entry) ? `${name}, undone` : name;
+}
+
+/** "12 counted, 2 off", for a `countResult`. */
+export const describeResult = ({ lines, differing }) =>
+	`${lines.length} counted, ${differing || "none"} off`;

@@ -1,0 +1,22 @@
+/** What a count found: each line's variance, valued at the unit cost that held when it was taken. */
+import { Big, isNegative, isPositive, multiply, subtract, sum } from "../decimal.js";
+import { roundMoney } from "../money.js";
+
+/** Lines come with the largest difference first. `missing` is negative, and `net` adds `extra` to it. */
+export function countResult(count, currency) {
+	const lines = count.lines.map((line) => {
+		const variance = subtract(line.counted, line.expected);
+		return { ...line, variance, value: roundMoney(multiply(variance, line.unitCost), currency) };
+	});
+	const differing = lines
+		.filter((line) => line.variance !== "0")
+		.sort((a, b) => Big(b.value).abs().cmp(Big(a.value).abs()));
+	const values = differing.map((line) => line.value);
+	return {
+		lines: [...differing, ...lines.filter((line) => line.variance === "0")],
+		differing: differing.length,
+		missing: sum(values.filter(isNegative)),
+		extra: sum(values.filter(isPositive)),
+		net: sum(values),
+	};
+}

@@ -1,0 +1,31 @@
+/** A count while it is being taken. */
+import { sum } from "./decimal.js";
+import { levelAt } from "./ledger.js";
+import { totalId } from "./records/kinds.js";
+import { onHand } from "./stock.js";
+import { toItemUnit } from "./units.js";
+
+// An unsaved count has no id yet. This one sorts after any that a saved count can have.
+const UNSAVED = "~";
+
+/** What the books expect of an item: as of `at`, when its line was entered, or else now. */
+export function expectedOf(records, { itemId, locationId, at }) {
+	if (at === undefined) return onHand(records, itemId, locationId);
+	const line = { itemId, locationId, at, countId: UNSAVED };
+	return levelAt(records, records.since("stockEntry", at), line);
+}
+
+/** `packCounts` follow the item's packs, and `loose` is in its own unit. Null when all are blank. */
+export function countedTotal(item, { packCounts, loose }) {
+	const packed = packCounts.map(
+		(qty, index) => qty && toItemUnit(item, qty, item.packs[index].name),
+	);
+	const parts = [...packed, loose].filter((qty) => qty !== null);
+	return parts.length > 0 ? sum(parts) : null;
+}
+
+/** A count opens the day until some stock has been sold. */
+export function likelyCountKind(records, locationId, today) {
+	const { figures = {} } = records.get("stockTotal", totalId(locationId, today)) ?? {};
+	return Object.values(figures).some(({ sold }) => sold) ? "closing" : "opening";
+}
