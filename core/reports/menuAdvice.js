@@ -1,0 +1,97 @@
+/** Recommendations about the menu. Each gives its findings, or null when there is too little data. */
+import { marginOf, productCost, unitCosts } from "../costing.js";
+import { add, compare, divide, isPositive, multiply, round, sum } from "../decimal.js";
+import { largestFirst } from "./breakdowns.js";
+import { movedMargins, productMargins } from "./margins.js";
+
+const LEAST_FALL = 2;
+const BEST_SELLERS = 5;
+const LEAST_SOLD = 10;
+const THIN_MARGIN = 25;
+const THIN_GAP = 15;
+const LEAST_DAYS = 4;
+const LEAST_AVERAGE = 5;
+const SLOW_SHARE = 0.2;
+
+const onMenu = (records) => records.all("product").filter((product) => !product.archived);
+
+/** Items that purchases made dearer since their cost was last typed in, by id. */
+function risenItems(records, costChanges) {
+	const cheapest = new Map();
+	for (const change of [...costChanges].sort((a, b) => a.at - b.at)) {
+		const { itemId, previous, bought, day } = change;
+		if (!bought) cheapest.delete(itemId);
+		else if (
+			isPositive(previous) &&
+			compare(previous, cheapest.get(itemId)?.was ?? previous) <= 0
+		) {
+			cheapest.set(itemId, { item: records.get("item", itemId), was: previous, day });
+		}
+	}
+	return new Map([...cheapest].filter(([, { item, was }]) => compare(item.unitCost, was) > 0));
+}
+
+/** Unit costs as if these rises hadn't happened. */
+const costsWithout = (records, rises) =>
+	unitCosts({
+		get: (kind, id) =>
+			kind === "item" && rises.has(id)
+				? { ...rises.get(id).item, unitCost: rises.get(id).was }
+				: records.get(kind, id),
+	});
+
+/** The `most` margins that purchases cut furthest, each with the `rise` that did most of it. */
+export function fallenMargins(records, costChanges, most) {
+	if (!costChanges.some((change) => change.bought)) return null;
+	const rises = risenItems(records, costChanges);
+	if (rises.size === 0) return [];
+	const marginsAt = (costOf) =>
+		onMenu(records).flatMap((product) => productMargins(records, product, { costOf }));
+	function mainRise(row) {
+		const costs = [...rises].map(([itemId, rise]) => ({
+			rise,
+			cost: productCost(records, row, costsWithout(records, new Map([[itemId, rise]]))),
+		}));
+		return costs.reduce((a, b) => (compare(b.cost, a.cost) < 0 ? b : a)).rise;
+	}
+	return movedMargins(marginsAt(costsWithout(records, rises)), marginsAt(unitCosts(records)))
+		.filter((row) => compare(add(row.margin, LEAST_FALL), row.marginBefore) <= 0)
+		.slice(0, most)
+		.map((row) => ({ ...row, rise: mainRise(row) }));
+}
+
+/**
+ * Best sellers whose margin today is low, or far under the `usual` one of all that sold. A product
+ * with variants is judged by its thinnest. `sold` comes from `productTotals`.
+ */
+export function thinBestSellers(records, sold) {
+	const costOf = unitCosts(records);
+	const costed = largestFirst(sold, "qty").flatMap(({ id, qty }, rank) => {
+		const product = records.get("product", id);
+		if (!product || product.archived || !isPositive(qty)) return [];
+		const rows = productMargins(records, product, { costOf }).filter((row) => row.margin !== null);
+		return rows.length > 0 ? { ...largestFirst(rows, "margin").at(-1), product, qty, rank } : [];
+	});
+	const best = costed.filter(({ rank, qty }) => rank < BEST_SELLERS && qty >= LEAST_SOLD);
+	if (best.length === 0) return null;
+	const total = (key) => sum(costed.map((row) => multiply(row[key], row.qty)));
+	const usual = marginOf(total("price"), total("cost"));
+	return best
+		.filter(({ margin }) => margin < THIN_MARGIN || compare(add(margin, THIN_GAP), usual) <= 0)
+		.map((row) => ({ ...row, usual }));
+}
+
+/** Products on sale that sold under a fifth of the `average` product, slowest first. */
+export function slowProducts(records, sold, sellingDays) {
+	const units = new Map(sold.map(({ id, qty }) => [id, qty]));
+	const rows = onMenu(records)
+		.filter(({ soldOutAt, availableAt }) => soldOutAt.length === 0 && availableAt?.length !== 0)
+		.map(({ id, name }) => ({ id, productId: id, name, qty: units.get(id) ?? "0" }));
+	if (sellingDays < LEAST_DAYS || rows.length < 2) return null;
+	const average = divide(sum(rows.map((row) => row.qty)), rows.length);
+	if (average < LEAST_AVERAGE) return null;
+	return rows
+		.filter(({ qty }) => compare(qty, multiply(average, SLOW_SHARE)) < 0)
+		.sort((a, b) => compare(a.qty, b.qty))
+		.map((row) => ({ ...row, sellingDays, average: round(average, 0) }));
+}

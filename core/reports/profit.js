@@ -1,0 +1,37 @@
+/** Where the money from sales went, and which products earned it. */
+import { divide, isZero, percentOf, subtract } from "../decimal.js";
+import { EXPENSE_CATEGORIES } from "../expenses.js";
+import { roundMoney } from "../money.js";
+import { largestFirst, productTotals } from "./breakdowns.js";
+
+/** A summary's margins in percent, and its average order. Each is null with nothing to divide by. */
+export const ratiosOf = ({ sales, imported, orders, cogs, profit }, currency) => ({
+	grossMargin: percentOf(subtract(sales, cogs), sales),
+	netMargin: percentOf(profit, sales),
+	averageOrder: orders > 0 ? roundMoney(divide(subtract(sales, imported), orders), currency) : null,
+});
+
+/** All that stands between sales and profit, as `{ id, name, amount, share }` of sales. */
+export function costsOf({ sales, cogs, waste, expensesByCategory }) {
+	const names = { goods: "Ingredients and packaging", waste: "Waste", ...EXPENSE_CATEGORIES };
+	const rows = Object.entries({ goods: subtract(cogs, waste), waste, ...expensesByCategory })
+		.filter(([, amount]) => !isZero(amount))
+		.map(([id, amount]) => ({ id, name: names[id], amount, share: percentOf(amount, sales) }));
+	return largestFirst(rows, "amount");
+}
+
+/**
+ * Each product's `profit` over the cost that it was sold at, and its `margin`. Sales with no cost
+ * count in neither, and `uncosted` is how many products have only such sales.
+ */
+export function profitByProduct(records, dayTotals) {
+	const sold = productTotals(records, dayTotals, ["sales", "cost", "uncosted"]);
+	const rows = sold
+		.filter((row) => isZero(row.uncosted) || row.uncosted !== row.sales)
+		.map((row) => {
+			const sales = subtract(row.sales, row.uncosted);
+			const profit = subtract(sales, roundMoney(row.cost, records.business.currency));
+			return { id: row.id, name: row.name, sales, profit, margin: percentOf(profit, sales) };
+		});
+	return { rows: largestFirst(rows, "profit"), uncosted: sold.length - rows.length };
+}

@@ -1,0 +1,27 @@
+/** What a business's own last month suggests that it does next. */
+import { lastDays } from "../days.js";
+import { productTotals } from "./breakdowns.js";
+import { fallenMargins, slowProducts, thinBestSellers } from "./menuAdvice.js";
+import { repeatedWaste, runningOut } from "./stockAdvice.js";
+
+export const ADVICE_DAYS = 31;
+const MOST_OF_A_KIND = 3;
+
+/**
+ * The strongest few findings of each kind, the most pressing kind first. A kind is null when there
+ * is too little data to say. `needs` comes from `eventNeeds`.
+ */
+export function recommend(records, today, needs) {
+	const { from } = lastDays(ADVICE_DAYS, today);
+	const recent = (kind) => records.all(kind).filter(({ day }) => day >= from);
+	const selling = recent("dayTotal").filter(({ figures }) => figures.orders || figures.imported);
+	const sold = productTotals(records, recent("dayTotal"), ["qty"]);
+	const strongest = (findings) => findings?.slice(0, MOST_OF_A_KIND) ?? null;
+	return {
+		runningOut: runningOut(needs),
+		fallenMargin: fallenMargins(records, recent("costChange"), MOST_OF_A_KIND),
+		thinMargin: strongest(thinBestSellers(records, sold)),
+		waste: strongest(repeatedWaste(records, recent("stockTotal"))),
+		slow: strongest(slowProducts(records, sold, new Set(selling.map(({ day }) => day)).size)),
+	};
+}

@@ -1,0 +1,56 @@
+/** What the Dashboard says about a day: its goal, its trend, and a new business's first steps. */
+import { businessDay } from "../days.js";
+import { divide, isPositive, max, subtract, sum } from "../decimal.js";
+import { eventOn } from "../events.js";
+import { localStart } from "../records/kinds.js";
+import { hoursIntoDay } from "./breakdowns.js";
+import { changePercent } from "./periods.js";
+
+/** The day's `{ goal, event, left, progress }`, or null. An event's goal comes before the usual one. */
+export function goalProgress(records, { locationId, day }, sales) {
+	const event = eventOn(records, locationId, day);
+	const isEvents = isPositive(event?.dailyGoal ?? 0);
+	const goal = isEvents ? event.dailyGoal : (records.business.dailyGoal ?? 0);
+	if (!isPositive(goal)) return null;
+	const left = max(subtract(goal, sales), 0);
+	return { goal, event: isEvents ? event : null, left, progress: Number(divide(sales, goal)) };
+}
+
+/**
+ * Today's sales against the last selling day's up to the same hour, as `{ day, percent }`, since a
+ * morning can't be held against a whole day. Null with nothing to compare. For one location.
+ */
+export function salesTrend(dayTotals, { day, hour }, business) {
+	const [today, before] = dayTotals
+		.filter((total) => total.day <= day && total.figures.orders)
+		.sort((a, b) => (a.day < b.day ? 1 : -1));
+	if (today?.day !== day || !before) return null;
+	const soFar = ({ figures }) =>
+		sum(
+			Object.entries(figures.hours)
+				.filter(([other]) => hoursIntoDay(other, business) <= hoursIntoDay(hour, business))
+				.map(([, taken]) => taken.sales ?? 0),
+		);
+	const percent = changePercent(soFar(today), soFar(before));
+	return percent === null ? null : { day: before.day, percent };
+}
+
+/**
+ * Which of the steps to a first costed sale are done, or null once the business is selling. One
+ * that is set up and older than the phone's day totals is only back from a break.
+ */
+export function firstSteps(records, today) {
+	if (records.all("dayTotal").some(({ figures }) => figures.orders)) return null;
+	const { business } = records;
+	const products = records.all("product").filter((product) => !product.archived);
+	const isNew = businessDay(business.createdAt, business) >= localStart("dayTotal", today);
+	if (!isNew && products.length > 0) return null;
+	return {
+		menu: products.length > 0,
+		stock: records.all("item").length > 0,
+		costs:
+			products.some((product) => product.itemId) ||
+			records.all("recipe").some((recipe) => recipe.productId),
+		sale: false,
+	};
+}

@@ -1,0 +1,197 @@
+/** After any mix of sales and changes to them, every report agrees with the orders. */
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { HOUR } from "../days.js";
+import { subtract, sum } from "../decimal.js";
+import { matchesFilter } from "../history.js";
+import { saleLine } from "../products.js";
+import { Refusal } from "../refusal.js";
+import {
+	productTotals,
+	salesByCategory,
+	salesByHour,
+	salesByMethod,
+	salesByStaff,
+	summariesByStall,
+} from "../reports/breakdowns.js";
+import { summarySteps } from "../reports/periods.js";
+import { summarize } from "../reports/summary.js";
+import { orderFiguresOf, recountDays } from "./support/recount.js";
+import { createStall, recipeOf } from "./support/stall.js";
+
+const RUNS = { seed: 20_270_109, numRuns: 150 };
+const PLACES = ["main", "park"];
+
+const method = fc.constantFrom("cash", "wallet", "bank");
+const discount = fc.option(
+	fc.oneof(
+		fc.record({ type: fc.constant("percent"), value: fc.integer({ min: 1, max: 100 }) }),
+		fc.record({ type: fc.constant("amount"), value: fc.nat(900).map((cents) => cents / 100) }),
+	),
+	{ freq: 2 },
+);
+const choice = fc.record({
+	productId: fc.constantFrom("tea", "bun", "water"),
+	variantId: fc.constantFrom("small", "large"),
+	optionIds: fc.subarray(["pearls", "ice"]),
+	qty: fc.integer({ min: 1, max: 7 }),
+	discount,
+});
+const step = (type, fields) => fc.record({ type: fc.constant(type), ...fields });
+const change = (type, fields) => step(type, { which: fc.nat(), made: fc.boolean(), ...fields });
+const sale = step("order.sell", {
+	locationId: fc.constantFrom(...PLACES),
+	memberId: fc.constantFrom("owner", "ben"),
+	choices: fc.array(choice, { minLength: 1, maxLength: 3 }),
+	discount,
+	payMethod: method,
+	hoursBack: fc.oneof(fc.constant(0), fc.nat(72)),
+});
+const refund = change("order.refund", {
+	method,
+	lines: fc.uniqueArray(fc.record({ index: fc.nat(1), qty: fc.integer({ min: 1, max: 2 }) }), {
+		minLength: 1,
+		selector: ({ index }) => index,
+	}),
+});
+const steps = fc.array(
+	fc.oneof(
+		sale,
+		sale,
+		refund,
+		refund,
+		change("order.void"),
+		change("order.method", { payMethod: method }),
+		step("wait", { hours: fc.nat(20) }),
+	),
+	{ minLength: 10, maxLength: 40 },
+);
+
+function openStall(currency) {
+	const stall = createStall({ currency, timeZone: "America/Chicago" });
+	const price = (amount) => (currency === "JPY" ? Math.round(amount * 100) : amount);
+	stall.addLocation("park");
+	stall.addStaff(
+		"ben",
+		{ sales: true, backdate: true },
+		PLACES.map((locationId) => ({ locationId })),
+	);
+	stall.addItem("leaf", { unitCost: "0.0317" });
+	stall.addProduct("bun", price(1.1), { category: "Food", recipe: recipeOf({ leaf: 10 }, 3) });
+	stall.addProduct("water", price(0.99));
+	const options = [
+		{ id: "pearls", name: "Pearls", price: price(0.55), itemId: "leaf", qty: 2 },
+		{ id: "ice", name: "Ice", price: 0 },
+	];
+	stall.addProduct("tea", price(3.33), {
+		recipe: recipeOf({ leaf: 50 }, 7),
+		variants: [
+			{ id: "small", name: "Small", priceDelta: 0 },
+			{ id: "large", name: "Large", priceDelta: price(0.95), recipe: recipeOf({ leaf: 11 }) },
+		],
+		modifierGroups: [{ id: "extras", name: "Extras", min: 0, max: 2, options }],
+	});
+	return stall;
+}
+
+function play(stall, { type, ...action }) {
+	const records = stall.records();
+	if (type === "wait") return stall.wait(action.hours * HOUR);
+	if (type === "order.sell") {
+		const { choices, hoursBack, memberId, ...rest } = action;
+		const lines = choices.map((chosen) => ({
+			...saleLine(records.get("product", chosen.productId), chosen, null, records.business),
+			discount: chosen.discount,
+		}));
+		const backdatedTo = hoursBack ? stall.now() - hoursBack * HOUR : null;
+		return stall.sell(lines, { ...rest, backdatedTo }, { memberId });
+	}
+	const orders = records.all("order");
+	const orderId = orders[action.which % orders.length]?.id ?? "none";
+	return stall.send(type, { ...action, orderId, reason: "Mistake" });
+}
+
+/** Runs `check` on the records of many stalls, and makes sure that each kind of step took effect. */
+function afterAnyMix(check) {
+	const applied = {};
+	const property = fc.property(fc.constantFrom("USD", "JPY"), steps, (currency, actions) => {
+		const stall = openStall(currency);
+		for (const action of actions) {
+			try {
+				play(stall, action);
+				applied[action.type] = (applied[action.type] ?? 0) + 1;
+			} catch (error) {
+				if (!(error instanceof Refusal) || action.type === "order.sell") throw error;
+			}
+		}
+		check(stall.records());
+	});
+	fc.assert(property, RUNS);
+	assert.equal(Object.values(applied).filter((count) => count > 100).length, 5);
+}
+
+test("day totals equal a recount from the orders", () =>
+	afterAnyMix((records) =>
+		assert.deepEqual(
+			orderFiguresOf(records.all("dayTotal")),
+			recountDays(records.all("order"), records.business),
+		),
+	));
+
+const salesOf = (rows) => sum(rows.map((row) => row.sales));
+
+function takingsInHistory(records, { locationId, day }) {
+	const orders = records.all("order").filter((order) => !order.voided);
+	const sold = orders.filter((order) => matchesFilter(order, { locationId, from: day, to: day }));
+	const refunds = orders
+		.filter((order) => order.locationId === locationId)
+		.flatMap((order) => order.log.filter((entry) => entry.type === "refund" && entry.day === day));
+	const sales = subtract(
+		sum(sold.map((order) => order.total)),
+		sum(refunds.map((entry) => entry.amount)),
+	);
+	return { orders: sold.length, sales };
+}
+
+test("the Dashboard, Insights, cash-up and history agree to the cent", () =>
+	afterAnyMix((records) => {
+		const { business } = records;
+		const dayTotals = records.all("dayTotal");
+		for (const total of dayTotals) {
+			const { orders, sales } = takingsInHistory(records, total);
+			const [{ summary }] = summarySteps(
+				[total],
+				{ from: total.day, to: total.day },
+				business.currency,
+			);
+			assert.deepEqual([summary.orders, summary.sales], [orders, sales]);
+
+			const products = productTotals(records, [total]);
+			const methods = salesByMethod([total]);
+			const splits = [
+				products,
+				salesByCategory(products),
+				salesByHour([total], business),
+				salesByStaff(records, [total]),
+				methods,
+			];
+			for (const rows of splits) assert.equal(salesOf(rows), sales);
+
+			const till = records.get("tillTotal", total.id).figures;
+			assert.equal(Number(till.orders ?? 0), orders);
+			assert.equal(till.discounts ?? "0", summary.discounts);
+			for (const id of ["cash", "wallet", "bank"]) {
+				const { sales: taken = 0, refunds = 0 } = till.methods?.[id] ?? {};
+				assert.equal(subtract(taken, refunds), salesOf(methods.filter((row) => row.id === id)));
+			}
+		}
+		const kept = records
+			.all("order")
+			.map((order) => (order.voided ? 0 : subtract(order.total, order.refunded)));
+		assert.equal(summarize(dayTotals, business.currency).sales, sum(kept));
+		assert.equal(
+			salesOf(summariesByStall(records, dayTotals).map(({ summary }) => summary)),
+			sum(kept),
+		);
+	}));

@@ -1,0 +1,97 @@
+/**
+ * Day totals worked out again from the orders alone. It shares no arithmetic with the commands, so
+ * that the two can check each other.
+ */
+import createBig from "big.js";
+import { CURRENCIES } from "../../currencies.js";
+
+const Exact = createBig();
+Exact.DP = 12;
+
+const NOT_FROM_ORDERS = ["expenses", "purchases", "waste"];
+
+/** `{ "location:day": figures }` from `[path, amount]` postings. As in the totals, no zero is kept. */
+function nest(postings) {
+	const sums = new Map();
+	for (const [path, amount] of postings) {
+		const key = JSON.stringify(path);
+		sums.set(key, Exact(amount).plus(sums.get(key) ?? 0));
+	}
+	const days = {};
+	for (const [key, amount] of sums) {
+		if (amount.eq(0)) continue;
+		const path = JSON.parse(key);
+		const parent = path.slice(0, -1).reduce((node, step) => (node[step] ??= {}), days);
+		parent[path.at(-1)] = amount.toFixed();
+	}
+	return days;
+}
+
+function* postLine(id, line, { qty, sales, cost }) {
+	const product = [id, "products", line.productId];
+	for (const [key, amount] of Object.entries({ sales, cost, uncosted: line.costed ? 0 : sales })) {
+		yield [[id, key], amount];
+		yield [[...product, key], amount];
+	}
+	yield [[...product, "qty"], qty];
+	for (const option of line.options) yield [[...product, "options", option.id, "qty"], qty];
+	if (!line.variantId) return;
+	yield [[...product, "variants", line.variantId, "qty"], qty];
+	yield [[...product, "variants", line.variantId, "sales"], sales];
+}
+
+function* postTakings(id, branches, { orders, sales }) {
+	yield [[id, "orders"], orders];
+	for (const [branch, key] of Object.entries(branches)) {
+		yield [[id, branch, key, "orders"], orders];
+		yield [[id, branch, key, "sales"], sales];
+	}
+}
+
+function* postRefunds(order, hourAt) {
+	const returned = order.lines.map(() => 0);
+	for (const refund of order.log.filter(({ type }) => type === "refund")) {
+		const id = `${order.locationId}:${refund.day}`;
+		let amount = Exact(0);
+		for (const { index, qty } of refund.lines) {
+			const [line, before] = [order.lines[index], returned[index]];
+			const share = (whole, units, places) => Exact(whole).times(units).div(line.qty).round(places);
+			const less = (whole, places) =>
+				share(whole, before, places).minus(share(whole, before + qty, places));
+			const sales = less(line.paid, CURRENCIES[order.currency].digits);
+			yield* postLine(id, line, { qty: -qty, sales, cost: less(line.cost, Exact.DP) });
+			amount = amount.minus(sales);
+			returned[index] += qty;
+		}
+		const branches = { staff: order.staffId, hours: hourAt(refund.at), methods: refund.method };
+		yield* postTakings(id, branches, { orders: 0, sales: amount.neg() });
+		yield [[id, "refunds"], amount];
+	}
+}
+
+function* postOrder(order, hourAt) {
+	const id = `${order.locationId}:${order.day}`;
+	const branches = { staff: order.staffId, hours: hourAt(order.soldAt), methods: order.payMethod };
+	yield* postTakings(id, branches, { orders: 1, sales: order.total });
+	for (const line of order.lines) {
+		yield* postLine(id, line, { qty: line.qty, sales: line.paid, cost: line.cost });
+		yield [[id, "discounts"], Exact(line.unitPrice).times(line.qty).minus(line.paid)];
+	}
+	yield* postRefunds(order, hourAt);
+}
+
+/** The figures that these orders add up to, by day total's id. Hours are those of `timeZone`. */
+export function recountDays(orders, { timeZone = "UTC" } = {}) {
+	const clock = new Intl.DateTimeFormat("en-GB", { timeZone, hour: "numeric", hourCycle: "h23" });
+	const hourAt = (at) => Number(clock.format(at));
+	return nest(orders.flatMap((order) => (order.voided ? [] : [...postOrder(order, hourAt)])));
+}
+
+/** Day totals in the shape of `recountDays`, without what orders alone can't account for. */
+export const orderFiguresOf = (dayTotals) =>
+	Object.fromEntries(
+		dayTotals.flatMap(({ id, figures }) => {
+			const kept = Object.entries(figures).filter(([key]) => !NOT_FROM_ORDERS.includes(key));
+			return kept.length > 0 ? [[id, Object.fromEntries(kept)]] : [];
+		}),
+	);
