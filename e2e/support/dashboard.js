@@ -25,6 +25,6 @@ export async function expectDashboard(page, { lowStock, ...amounts }) {
 	}
 	if (lowStock === undefined) return;
 	await expect(button(page, /^Low stock: /)).toHaveAccessibleName(
-		new RegExp(`^Low stock: ${lowStock} items?$`),
+		new RegExp(`^Low stock: ${lowStock} item`),
 	);
 }

@@ -1,3 +1,64 @@
-export default function DashboardScreen() {
-	return null;
+/** Home: whether today is paying, what is running low, and what comes next. */
+import { useDashboard } from "../../../hooks/useDashboard.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { plural } from "../../../utils/format.js";
+import FirstSteps from "../../dashboard/FirstSteps.jsx";
+import LowStockRow from "../../dashboard/LowStockRow.jsx";
+import TodayCard from "../../dashboard/TodayCard.jsx";
+import UpcomingEvents from "../../dashboard/UpcomingEvents.jsx";
+import ClosedNotice from "../../shared/ClosedNotice.jsx";
+import StepsChart from "../../shared/StepsChart.jsx";
+import { Card, FigureStrip, Notice, Screen, SectionLabel, Stack, Text } from "../../ui/index.js";
+
+export default function DashboardScreen({ navigation }) {
+	const { summary, week, trend, goal, low, events, steps, heldCount } = useDashboard();
+	const format = useFormat();
+	const link = (label, route) => ({ label, onPress: () => navigation.navigate(route) });
+	const profitTone = { 1: "success", "-1": "error" }[Math.sign(summary.profit)];
+	return (
+		<Screen>
+			<ClosedNotice />
+			{heldCount > 0 ? (
+				<Notice
+					tone="warning"
+					title={`${plural(heldCount, "sale is", "sales are")} waiting for you`}
+					message="A held sale is paid for, but counts nowhere until you accept it."
+					action={link("Review held sales", "HeldSales")}
+				/>
+			) : null}
+			{steps ? <FirstSteps steps={steps} /> : null}
+			<Stack gap="sm">
+				<TodayCard summary={summary} trend={trend} goal={goal} />
+				<FigureStrip
+					figures={[
+						{ label: "Est. COGS", value: format.money(summary.cogs) },
+						{ label: "Expenses", value: format.money(summary.expenses) },
+						{ label: "Est. profit", value: format.money(summary.profit), tone: profitTone },
+					]}
+				/>
+				{summary.cashOut > 0 ? (
+					<Text variant="caption" tone="muted">
+						{`Stock bought: ${format.money(summary.cashOut)}, counted as it's used.`}
+					</Text>
+				) : null}
+			</Stack>
+			<LowStockRow low={low} />
+			{summary.uncostedPercent > 0 ? (
+				<Notice
+					title={`${format.percent(summary.uncostedPercent)} of today's sales have no cost yet`}
+					message="Profit looks higher than it is until those products have a recipe."
+					action={link("Add their costs", "Menu")}
+				/>
+			) : null}
+			<UpcomingEvents events={events} />
+			{week.some((step) => step.summary.sales !== "0") ? (
+				<Stack>
+					<SectionLabel action={link("See insights", "Insights")}>Last 7 days</SectionLabel>
+					<Card padding="md">
+						<StepsChart label="Sales in the last 7 days" steps={week} figure="sales" />
+					</Card>
+				</Stack>
+			) : null}
+		</Screen>
+	);
 }

@@ -1,0 +1,67 @@
+/** Chooses the days and the stall that the figures cover. */
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
+import { SIZE, SPACE } from "../../constants/scales.js";
+import { useFeature, useToday } from "../../hooks/useBusiness.js";
+import { formatDays } from "../../utils/format.js";
+import PeriodPicker from "../shared/PeriodPicker.jsx";
+import { Icon, LockedCard, PickSheet, Row, Text, Touchable } from "../ui/index.js";
+
+/** `filters` comes from `useInsightsFilters`. */
+export default function ScopePicker({ filters: { period, stalls, stall, chooseStall } }) {
+	const [today, fullHistory] = [useToday(), useFeature("fullHistory")];
+	const [isPicking, setPicking] = useState(false);
+	const { label } = stalls.find(({ value }) => value === stall);
+	return (
+		<>
+			<PeriodPicker period={period} />
+			{period.choice === "dates" && !fullHistory.allowed ? (
+				<LockedCard
+					title={`Look back past ${FREE_HISTORY_DAYS} days`}
+					message="Your older figures are kept, and waiting."
+					plan={fullHistory.planName}
+					onPress={fullHistory.offer}
+				/>
+			) : null}
+			{stalls.length > 1 ? (
+				<Row style={styles.row}>
+					<Text variant="caption" tone="secondary" grow>
+						{formatDays(period, today)}
+					</Text>
+					<Touchable
+						label={`Stall: ${label}`}
+						onPress={() => setPicking(true)}
+						style={styles.stall}
+					>
+						<Text variant="strong" tone="accent" lines={1}>
+							{label}
+						</Text>
+						<Icon name="chevron-down" size={14} tone="accent" />
+					</Touchable>
+				</Row>
+			) : null}
+			{isPicking ? (
+				<PickSheet
+					title="Figures of"
+					options={stalls}
+					value={stall}
+					onPick={chooseStall}
+					onClose={() => setPicking(false)}
+				/>
+			) : null}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { marginTop: -SPACE.xs, marginBottom: -SPACE.md },
+	stall: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.xs,
+		minHeight: SIZE.target,
+		minWidth: SIZE.target,
+		maxWidth: "50%",
+	},
+});

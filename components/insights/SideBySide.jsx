@@ -1,0 +1,80 @@
+/** Summaries in columns, figure by figure. */
+import { StyleSheet, View } from "react-native";
+import { ratiosOf } from "@awning/core/reports/profit.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useStyles } from "../../hooks/useStyles.js";
+import { Text } from "../ui/index.js";
+
+/** Each is a label, a figure and its format. One that the summaries lack is left out. */
+const ROWS = [
+	["Days", "days", "number"],
+	["Sales", "sales", "money"],
+	["Orders", "orders", "number"],
+	["Avg. order", "averageOrder", "money"],
+	["Est. COGS", "cogs", "money"],
+	["Expenses", "expenses", "money"],
+	["Est. profit", "profit", "money"],
+	["Profit a day", "dailyProfit", "money"],
+	["Net margin", "netMargin", "percent"],
+];
+
+/** Columns are `{ id, title, summary }`. */
+export default function SideBySide({ label, columns }) {
+	const styles = useStyles(createStyles);
+	const [format, { currency }] = [useFormat(), useBusiness()];
+	const figures = columns.map(({ id, summary }) => ({
+		id,
+		...summary,
+		...ratiosOf(summary, currency),
+	}));
+	function cell(column, key, kind) {
+		const value = column[key];
+		const tone = (value < 0 && "error") || (key === "profit" ? "accent" : "text");
+		return (
+			<View key={column.id} role="cell" style={styles.cell}>
+				<Text variant="strong" align="right" tone={tone} fit>
+					{value === null ? "–" : format[kind](value)}
+				</Text>
+			</View>
+		);
+	}
+	return (
+		<View role="table" aria-label={label}>
+			<View role="row" style={[styles.row, styles.head]}>
+				<View role="cell" style={styles.cell} />
+				{columns.map(({ id, title }) => (
+					<View key={id} role="columnheader" style={styles.cell}>
+						<Text variant="label" tone="secondary" align="right" lines={3}>
+							{title}
+						</Text>
+					</View>
+				))}
+			</View>
+			{ROWS.filter(([, key]) => key in figures[0]).map(([name, key, kind]) => (
+				<View key={key} accessible role="row" style={styles.row}>
+					<View role="rowheader" style={styles.cell}>
+						<Text variant="caption" tone="secondary">
+							{name}
+						</Text>
+					</View>
+					{figures.map((column) => cell(column, key, kind))}
+				</View>
+			))}
+		</View>
+	);
+}
+
+const createStyles = ({ colors, space }) =>
+	StyleSheet.create({
+		row: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: space.sm,
+			paddingVertical: space.sm,
+			borderTopWidth: 1,
+			borderColor: colors.hairline,
+		},
+		head: { alignItems: "flex-end", borderTopWidth: 0 },
+		cell: { flex: 1 },
+	});
