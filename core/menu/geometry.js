@@ -25,7 +25,10 @@ export function minBy(list, cost) {
 	return best;
 }
 
-export const median = (numbers) => [...numbers].sort((a, b) => a - b)[numbers.length >> 1];
+export const quantile = (numbers, share) =>
+	[...numbers].sort((a, b) => a - b)[Math.floor(numbers.length * share)];
+
+export const median = (numbers) => quantile(numbers, 0.5);
 
 export const shareOf = (list, test) => list.filter(test).length / (list.length || 1);
 

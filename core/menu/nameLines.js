@@ -8,8 +8,16 @@ import {
 	shareOf,
 	width,
 } from "./geometry.js";
+import { joinPieces } from "./pieces.js";
 import { differInColour, emphasis, lookAlike } from "./style.js";
-import { countLetters, endsOpen, isColumnTitle, isProse, startsOpen } from "./wording.js";
+import {
+	countLetters,
+	endsOpen,
+	isColumnTitle,
+	isOrnamented,
+	isProse,
+	startsOpen,
+} from "./wording.js";
 
 const MAX_LINES_ABOVE = 5;
 const STANDS_OUT = 0.12;
@@ -18,6 +26,9 @@ const step = (a, b) => Math.abs(a.y - b.y) / Math.max(a.size, b.size);
 
 const isPricedBelow = ({ anchor, prices }) =>
 	overlap(anchor, prices[0]) > 0 && prices[0].y - anchor.y > anchor.size;
+
+const standsAlone = ({ text, line, confidence }) =>
+	isProse(text) || isOrnamented(line.text) || confidence < 0.85;
 
 /** The unpriced line right above or below, if it belongs to the same paragraph. */
 function neighbour(line, nearest, { pieces, free }) {
@@ -33,7 +44,8 @@ function titleAbove(anchor, page) {
 	let line = anchor;
 	for (let count = 0; count < MAX_LINES_ABOVE; count++) {
 		line = neighbour(line, nearestAbove, page);
-		if (!line) return undefined;
+		if (!line || isOrnamented(line.line.text)) return undefined;
+		if (isColumnTitle(anchor.text) && !isProse(line.text)) return line;
 		const lead = emphasis(line, anchor) + (differInColour(line, anchor) ? 0.08 : 0);
 		if (lead > STANDS_OUT && (!isProse(line.text) || lead > 2 * STANDS_OUT)) return line;
 	}
@@ -54,6 +66,7 @@ function findTitles(entries, page) {
 		const peers = anchors.filter((other) => lookAlike(other, anchor));
 		const isUsual = shareOf(peers, (peer) => titles.get(peer)) > 0.6;
 		const isLikeOtherNames =
+			title.confidence > 0.85 &&
 			shareOf(anchors, (other) => lookAlike(other, title)) > peers.length / anchors.length;
 		const describes = isProse(anchor.text) || isColumnTitle(anchor.text);
 		return isLikeOtherNames ||
@@ -77,38 +90,57 @@ function startOfRow(line, page) {
 				Math.abs(title.left - piece.left) < piece.size &&
 				lookAlike(title, piece),
 		).length;
-	if (gap > 1.5 && startsColumn(before) <= startsColumn(line)) return line;
+	const isApart = gap > 1.5 || line.size < 0.75 * before.size;
+	if (isApart && startsColumn(before) <= startsColumn(line)) return line;
 	page.free.delete(before);
-	if (gap > 1.5) return before;
-	const joined = {
-		...before,
-		text: `${before.text} ${line.text}`,
-		right: line.right,
-		words: [...before.words, ...line.words],
-	};
-	return joined;
+	if (isApart) return before;
+	return joinPieces(before, line);
 }
 
-/** Whether `lower` carries on from `upper`: its first word would not have fitted up there. */
-function wraps(upper, lower, room) {
+/** Whether `lower` carries on from `upper`, in a column of names laid out as `column` says. */
+function wraps(upper, lower, column) {
 	if (Math.abs(emphasis(upper, lower)) < 0.2 && (endsOpen(upper.text) || lower.text === "&"))
 		return true;
-	if (!lookAlike(upper, lower) || isProse(lower.text) || isProse(upper.text)) return false;
-	return startsOpen(lower.text) || width(upper) + width(lower.words[0]) > room;
+	if (!lookAlike(upper, lower) || [upper, lower].some(standsAlone)) return false;
+	const isIndented = column.isFlushLeft && lower.left - upper.left > 0.6 * upper.size;
+	const isClose = lower.y - upper.y < 0.8 * column.pitch;
+	const room = isClose ? column.widest : Math.max(column.widest, 0.7 * column.space);
+	return startsOpen(lower.text) || isIndented || width(upper) + width(lower.words[0]) > room;
+}
+
+function measureColumn(title, entry, page) {
+	const names = page.titles.filter((other) => areAligned(other, title) && step(other, title) < 25);
+	const rows = names.map((name) => name.y).sort((a, b) => a - b);
+	const isCaption = isPricedBelow(entry);
+	return {
+		widest: isCaption ? 0 : Math.max(...names.map(width)),
+		space: isCaption ? 0 : entry.prices[0].left - title.left,
+		pitch: Math.min(...rows.slice(1).map((y, index) => y - rows[index])),
+		isFlushLeft:
+			names.length > 2 &&
+			shareOf(names, (name) => Math.abs(name.left - title.left) < 0.5 * title.size) > 0.7,
+	};
+}
+
+/** Whether a line belongs with what is above it rather than with `lower`. */
+function trails(line, lower, page) {
+	const nearer = endsOpen(line.text) || startsOpen(lower.text) ? 0.7 : 0.85;
+	const upper = nearestAbove(line, page.pieces);
+	return line.text.startsWith("(") || line.y - upper?.y < nearer * (lower.y - line.y);
 }
 
 function withWrappedLines(title, entry, page) {
-	const column = page.titles.filter((other) => areAligned(other, title) && step(other, title) < 25);
-	const room = Math.max(width(title), ...column.map(width));
+	const column = measureColumn(title, entry, page);
 	const lines = [title];
 	while (lines.length < 4) {
 		const above = neighbour(lines[0], nearestAbove, page);
-		if (!above || !wraps(above, lines[0], isPricedBelow(entry) ? 0 : room)) break;
+		if (!above || !wraps(above, lines[0], column)) break;
+		if (trails(above, lines[0], page)) break;
 		page.free.delete(above);
 		lines.unshift(above);
 	}
 	const below = lines.length === 1 && neighbour(title, nearestBelow, page);
-	if (!below || !wraps(title, below, room)) return lines;
+	if (!below || !wraps(title, below, column)) return lines;
 	const next = nearestBelow(below, page.titles);
 	const leadsNext =
 		next &&

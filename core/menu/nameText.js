@@ -21,7 +21,8 @@ function turnsToDescription(head, tail) {
 	);
 	if (/^[-–|]/.test(rest) || /[-–|:]$/.test(name))
 		return fade < 0.88 || isProse(rest) || countWords(rest) > 3;
-	if (countWords(rest) < 2) return false;
+	// Outlined letters measure wildly thin.
+	if (countWords(rest.replace(ASIDE, "")) < 2 || fade < 0.45) return false;
 	if (
 		!/\p{Ll}/u.test(name) &&
 		countLetters(name) > 4 &&
@@ -29,7 +30,10 @@ function turnsToDescription(head, tail) {
 	)
 		return true;
 	const edge = typical(tail.slice(0, 1), "stroke") / typical(head.slice(-1), "stroke");
-	return startsOpen(rest) ? fade < 0.82 : fade < 0.78 && edge < 0.8;
+	const isAllLighter = tail.every((word) => word.stroke < 0.92 * typical(head, "stroke"));
+	return startsOpen(rest)
+		? fade < 0.82
+		: isAllLighter && countLetters(name) > 3 && fade < 0.78 && edge < 0.8;
 }
 
 function withoutDescription(words) {
@@ -41,7 +45,7 @@ function withoutDescription(words) {
 
 export const tidy = (text) =>
 	text
-		.replace(/[*†•_]|\.{2,}/g, " ")
+		.replace(/[*†•_]|\.{2,}|^[0oO] /g, " ")
 		.replace(/(?<=\p{L}{2}) ?& ?(?=\p{L}{2})/gu, " & ")
 		.replace(/\s+/g, " ")
 		.slice(0, LIMITS.nameLength)

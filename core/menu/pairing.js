@@ -35,14 +35,17 @@ function textsBefore(run, { texts, runs }) {
 const rowMiss = (text, run, drift) =>
 	Math.abs(text.y - run.y - drift * run.size) / Math.max(text.size, run.size);
 
-/** Of the texts on the run's row, the nearest, unless that is a mere badge or aside to a name. */
+/** Of the texts on the run's row the nearest, and of two rows equally near the bolder. */
 function pickOnRow(run, candidates, drift) {
 	const sameLine = candidates.filter((text) => text.line === run.line);
+	if (sameLine.length > 0) return minBy(sameLine, (text) => -text.right);
 	const near = candidates.filter((text) => rowMiss(text, run, drift) < ROW_REACH);
-	const last = minBy(sameLine.length > 0 ? sameLine : near, (text) => -text.right);
-	if (!last || last.line === run.line) return last;
+	const cost = (text) =>
+		rowMiss(text, run, drift) + 2 * (1 - text.confidence) + (countLetters(text.text) < 4 ? 0.5 : 0);
+	const lowest = Math.min(...near.map(cost));
+	const last = minBy(near, (text) => (cost(text) < lowest + 0.5 ? -text.right : Infinity));
 	const stack = near.filter((text) => overlap(text, last) > 0);
-	return minBy(stack, (text) => rowMiss(text, run, drift) - emphasis(text, last));
+	return minBy(stack, (text) => cost(text) - 0.3 * Math.tanh(4 * emphasis(text, last)));
 }
 
 function anchorsBefore(column, page) {
@@ -65,9 +68,12 @@ function anchorAfter(run, { pieces }) {
 	return canBeName(text) ? text : undefined;
 }
 
+/** Sizes may be named between a caption and its prices. */
 function anchorAbove(run, { pieces }) {
-	const text = nearestAbove(run, pieces);
-	if (!canBeName(text) || isColumnTitle(text.text)) return undefined;
+	const nearest = nearestAbove(run, pieces);
+	const isSize = canBeName(nearest) && isColumnTitle(nearest.text);
+	const text = isSize ? nearestAbove({ ...run, y: nearest.y }, pieces) : nearest;
+	if (!canBeName(text) || (isSize && !areAligned(text, run))) return undefined;
 	return run.y - text.y < 4.5 * Math.max(text.size, run.size) ? text : undefined;
 }
 
@@ -86,19 +92,26 @@ function chooseAnchors(column, page, taken) {
 		column,
 		(run, row) => after[row] && -overlap(run, after[row]) < 8 * run.size,
 	);
-	const sizeVotes = shareOf(column, (run) => taken.has(nearestLeft(run, page.pieces)));
+	const neighbours = column.map((run) => nearestLeft(run, page.pieces));
+	const sizeVotes = shareOf(neighbours, (piece) => piece?.prices && taken.has(piece));
+	const pricesComeFirst =
+		shareOf(
+			[...taken.values()],
+			({ anchor, prices }) => prices[0].right < centre(anchor) && onSameRow(anchor, prices[0]),
+		) > 0.5;
 
 	if (aboveVotes > 0.6 && (aboveVotes > beforeVotes || (column.length > 1 && aboveVotes === 1)))
 		return above;
 	if (sizeVotes > 0.5) return before;
-	if (afterVotes > 0.6 && afterVotes > beforeVotes) return after;
+	if (afterVotes > 0.6 && (afterVotes > beforeVotes + 0.5 || (pricesComeFirst && taken.size > 4)))
+		return after;
 	return before.map((anchor, row) => anchor ?? above[row]);
 }
 
 /** Gives entries, `{ anchor, prices }`, from the top of the page down. */
 export function pairPrices({ texts, prices }) {
 	const runs = toRuns({ texts, prices });
-	const wordy = texts.filter((text) => countLetters(text.text) > 1 || canBeName(text));
+	const wordy = texts.filter(canBeName);
 	const page = { texts: wordy, runs, pieces: [...wordy, ...runs] };
 	const entryOf = new Map();
 	for (const column of toColumns(runs)) {

@@ -1,22 +1,35 @@
 /** Turns the text that OCR found on a menu into draft items. */
-import { LIMITS } from "../limits.js";
-import { priceChecker } from "./amounts.js";
-import { categorise } from "./headings.js";
+import { checkPrices, priceHabits } from "./amounts.js";
+import { categorise } from "./categories.js";
+import { withoutFalsePrices } from "./falsePrices.js";
 import { findNameLines } from "./nameLines.js";
 import { wordNames } from "./nameText.js";
 import { pairPrices } from "./pairing.js";
 import { toPieces } from "./pieces.js";
-import { withoutFalsePrices } from "./priceColumns.js";
+import { spreadSharedPrices } from "./sharedPrices.js";
 import { columnTitles, foldSizeRows, sizeNames } from "./sizes.js";
 import { countLetters, isNotice, isProse } from "./wording.js";
 
 const SURELY_READ = 0.88;
+
+/** Contact details, or a sentence with an amount in the middle. */
+function isSmallPrint({ anchor, prices }) {
+	const { line, end } = prices.at(-1);
+	return (
+		isNotice(anchor.line.text) ||
+		(line === anchor.line &&
+			isProse(line.text) &&
+			/^( \p{Ll}+){2}/u.test(line.text.slice(end)) &&
+			isProse(anchor.text))
+	);
+}
 
 function toItem(entry, name) {
 	const { lines, prices, category } = entry;
 	const words = lines.flatMap((line) => line.words).filter((word) => countLetters(word.text) > 1);
 	const doubtful =
 		isProse(name) ||
+		Boolean(entry.sharesPrice) ||
 		prices.some((price) => price.doubtful) ||
 		[...words, ...prices].some((piece) => piece.confidence < SURELY_READ);
 	const item = { name, price: prices[0].amount, category, doubtful };
@@ -34,24 +47,19 @@ function toItem(entry, name) {
  */
 export function parseMenu(boxes) {
 	const pieces = withoutFalsePrices(toPieces(boxes));
-	const check = priceChecker(pieces.prices);
+	const habits = priceHabits(pieces.prices);
 	const priced = pairPrices(pieces)
-		.map((entry) => ({
-			...entry,
-			prices: check(entry.prices).filter((price) => price.amount <= LIMITS.amount),
-		}))
-		.filter((entry) => entry.prices.length > 0 && !isNotice(entry.anchor.line.text));
+		.map((entry) => ({ ...entry, prices: checkPrices(entry.prices, habits) }))
+		.filter((entry) => entry.prices.length > 0 && !isSmallPrint(entry));
 	const { named, spare } = findNameLines(priced, pieces);
 	const sized = foldSizeRows(named).map((entry) => ({
 		...entry,
 		titles: columnTitles(entry, spare),
 	}));
-	const titles = new Set(sized.flatMap((entry) => entry.titles));
-	const entries = categorise(
-		sized,
-		spare.filter((text) => !titles.has(text)),
-		pieces.texts,
-	);
+	const listed = spreadSharedPrices(sized, spare, pieces);
+	const used = new Set(listed.flatMap((entry) => [...entry.lines, ...entry.titles]));
+	const unused = spare.filter((text) => !used.has(text));
+	const entries = categorise(listed, unused, pieces.texts);
 	const names = wordNames(entries);
 	return entries
 		.map((entry, index) => toItem(entry, names[index]))

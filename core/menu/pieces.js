@@ -1,13 +1,14 @@
 /** Cuts OCR boxes into pieces of text and prices, each with its place on the straightened page. */
 import { z } from "zod";
-import { median } from "./geometry.js";
+import { quantile } from "./geometry.js";
 import { findPrices } from "./prices.js";
 import { distance, straightener } from "./straighten.js";
 import { countLetters } from "./wording.js";
 
 const MAX_PIECES = 1000;
 const MAX_LINE_LENGTH = 300;
-const LEGIBLE = 0.55;
+const LEGIBLE_TEXT = 0.65;
+const LEGIBLE_PRICE = 0.5;
 // Small letters with nothing rising above them are about this share of a capital's height.
 const SMALL_LETTER_HEIGHT = 0.73;
 
@@ -30,27 +31,43 @@ const boxSchema = z.object({
 		.min(1),
 });
 
+/** Mends the letters that OCR takes for their look-alikes. */
+const respell = (word) =>
+	word
+		.normalize("NFKC")
+		.replace(/\s/g, " ")
+		.replace(/[。·]/g, ".")
+		.replace(/(?<=\d)0(?=z\b)/gi, "o")
+		.replace(/(?<=[A-Z]{2})0(?![\d.,])|(?<![\d.,])0(?=[A-Z]{2})/g, "O")
+		.replace(/^l(?=[cdnrst][a-z])/, "I");
+
+/** A bullet or an icon comes out as one unsure character. */
+const isSpeck = ({ text, confidence }) =>
+	text.length === 1 && confidence < (/[\w&$.,/-]/.test(text) ? 0.35 : 0.8);
+
 function toLine({ corners, colour, words }, straighten) {
 	const [a, b, c, d] = corners.map(straighten);
 	const [left, right] = [(a.x + d.x) / 2, (b.x + c.x) / 2];
 	const height = distance(corners[0], corners[3]);
 	let text = "";
-	const placed = words.map((word) => {
-		const spelling = word.text.normalize("NFKC").replace(/\s/g, " ").replace(/[。·]/g, ".");
-		const start = text.length;
-		text += `${spelling} `;
-		const isLow = /^[acegmnopqrsuvwxyz.,]+$/.test(spelling);
-		return {
-			text: spelling,
-			start,
-			end: start + spelling.length,
-			left: left + word.from * (right - left),
-			right: left + word.to * (right - left),
-			size: (Math.max(word.rise, 0.2) * height) / (isLow ? SMALL_LETTER_HEIGHT : 1),
-			stroke: Math.max(word.stroke, 0.01) * height,
-			confidence: word.confidence,
-		};
-	});
+	const placed = words
+		.filter((word) => !isSpeck(word))
+		.map((word) => {
+			const spelling = respell(word.text);
+			const start = text.length;
+			text += `${spelling} `;
+			const isLow = /^[acegmnopqrsuvwxyz.,]+$/.test(spelling);
+			return {
+				text: spelling,
+				start,
+				end: start + spelling.length,
+				left: left + word.from * (right - left),
+				right: left + word.to * (right - left),
+				size: (Math.max(word.rise, 0.2) * height) / (isLow ? SMALL_LETTER_HEIGHT : 1),
+				stroke: Math.max(word.stroke, 0.01) * height,
+				confidence: word.confidence,
+			};
+		});
 	return {
 		text: text.trimEnd().slice(0, MAX_LINE_LENGTH),
 		words: placed,
@@ -70,8 +87,11 @@ function slice(line, start, end) {
 			return { ...word, text: line.text.slice(from, to), left: x(from), right: x(to) };
 		});
 	const byLetter = words.flatMap((word) => (word.text.match(/[\p{L}\d]/gu) ?? []).map(() => word));
-	const typical = (key) =>
-		median((byLetter.length > 0 ? byLetter : words).map((word) => word[key]));
+	const typical = (key, rank = 0.5) =>
+		quantile(
+			(byLetter.length > 0 ? byLetter : words).map((word) => word[key]),
+			rank,
+		);
 	return {
 		line,
 		words,
@@ -80,7 +100,8 @@ function slice(line, start, end) {
 		right: words.at(-1).right,
 		y: line.y,
 		colour: line.colour,
-		size: typical("size"),
+		// Faint ascenders make a word measure short more often than anything makes it tall.
+		size: typical("size", 0.7),
 		stroke: typical("stroke"),
 		confidence: typical("confidence"),
 	};
@@ -93,6 +114,13 @@ function textBetween(line, start, end) {
 		return [];
 	return [slice(line, start + found.index, start + found.index + found[0].length)];
 }
+
+export const joinPieces = (first, second) => ({
+	...first,
+	text: `${first.text} ${second.text}`,
+	right: second.right,
+	words: [...first.words, ...second.words],
+});
 
 export function toPieces(boxes) {
 	const valid = boxes.filter((box) => boxSchema.safeParse(box).success);
@@ -108,10 +136,10 @@ export function toPieces(boxes) {
 		}
 		texts.push(...textBetween(line, cursor, line.text.length));
 	}
-	const usable = (pieces) =>
+	const usable = (pieces, legible) =>
 		pieces
-			.filter((piece) => piece.confidence >= LEGIBLE && piece.size > 0 && piece.right > piece.left)
+			.filter((piece) => piece.confidence >= legible && piece.size > 0 && piece.right > piece.left)
 			.slice(0, MAX_PIECES)
 			.sort((a, b) => a.y - b.y);
-	return { texts: usable(texts), prices: usable(prices) };
+	return { texts: usable(texts, LEGIBLE_TEXT), prices: usable(prices, LEGIBLE_PRICE) };
 }

@@ -8,7 +8,7 @@ const BEFORE = `(?:[a-z]{0,2}\\$|(?:${CODE})[.:]?|[cep]\\.?|[fr])`;
 const AFTER = `(?:${SIGN}|/[-=]?(?!\\s?[\\p{L}\\d$])|[.,]-|[元円]|(?:${CODE}|euros?|baht|pesos?|tl|zl|lei|[cedđ])(?!\\p{L}))`;
 const NUMBER = "\\d{1,3}(?:[.,]\\d{3}| 000)+(?:[.,]\\d{2})?(?!\\d)|\\d+(?:[.,]\\d{1,2}(?!\\d))?";
 const PRICE = new RegExp(
-	`(?<before>(?:(?<![\\p{L}\\d'])${BEFORE}|${SIGN}\\.?) ?)?(?<number>${NUMBER})(?<thousands> ?(?:k|rb)(?!\\p{L}))?(?<after> ?${AFTER}(?! ?\\d+[.,]\\d+$)(?!\\d))?`,
+	`(?<before>(?:(?<![\\p{L}\\d'])${BEFORE}|${SIGN}\\.?) ?)?(?<number>${NUMBER})(?<thousands> ?(?:k|rb)(?!\\p{L}(?![:\\d])))?(?<after> ?${AFTER}(?! ?\\d+[.,]\\d+$)(?!\\d))?`,
 	"giu",
 );
 const MEASURE =
@@ -26,8 +26,11 @@ const NO_PRICE = [
 /** Mends what OCR does to numbers, and keeps the text's length so that places still hold. */
 const mendDigits = (text) =>
 	text
-		.replace(/(?<=\d[.,]?\d?)[oO]+(?=[\dkK]|[^\p{L}]|$)/gu, (zeros) => "0".repeat(zeros.length))
-		.replace(/(?<![\p{L}\d])S(?=\d+\.\d\d)/gu, "$")
+		.replace(/(?<=\d[.,]?\d?)[oO]+(?=[\dkKd]|[^\p{L}]|$)/gu, (zeros) => "0".repeat(zeros.length))
+		.replace(/^\p{Lo}(?=[\d.,]+$)/u, "$")
+		.replace(/(?<![\p{L}\d])S(?=\d+(\.\d\d|$))/gu, "$")
+		.replace(/(?<=^\W*\d[\d.,]*)(?![gklh元円])\p{L}$/giu, "$")
+		.replace(/(?<=\d[.,]\d) (\d)$/, "$1 ")
 		.replace(/(?<=^[^\p{L}\d]*\d{1,3}):(?=\d\d$)/gu, ".")
 		.replace(
 			/(?<![\d.,])(\d{1,3})(?:([.,]) | ([.,]))(\d\d|000)(?![\d.,])(?! ?\p{L}{2})/gu,
@@ -50,11 +53,19 @@ function readPrice(match, text) {
 	const marked = Boolean(before || thousands || after);
 	const bare = !marked && /^\d+$/.test(number);
 	if (/^0\d/.test(number) || (!marked && MEASURE.test(tail) && !/^ L \W?\d/.test(tail))) return [];
-	if (bare && (/[\p{L}#]$|\b(no|for|of|x)\.? $/iu.test(head) || /^-?\p{L}/u.test(tail))) return [];
+	if (
+		bare &&
+		(/(#|(?<!\p{L})\p{L}{1,3})$|\b(no|for|of|x|serves|any)\.? $/iu.test(head) ||
+			/^-?\p{L}/u.test(tail))
+	)
+		return [];
 	const { amount, decimals } = readNumber(number, thousands);
 	if (amount === 0) return [];
 	const size = tail.match(SIZE_AFTER);
-	const end = match.index + match[0].length + ((size ?? tail.match(PER_UNIT))?.[0].length ?? 0);
+	const end =
+		match.index +
+		match[0].length +
+		((size ?? (bare && /\d/.test(tail) ? null : tail.match(PER_UNIT)))?.[0].length ?? 0);
 	return [
 		{
 			start: match.index,
@@ -89,8 +100,10 @@ export function findPrices(line) {
 			/\p{L} $/u.test(text.slice(0, price.start));
 		if (price.bare && /\p{L}/u.test(following) && !(endsSentence && prices.length === 0)) continue;
 		const size = text.slice(found[index - 1]?.end ?? 0, price.start).match(SIZE_BEFORE);
+		// On its own after a name, as in "Water Bottle 1.50", such a word is part of the name.
+		const isSized = size && (found.length > 1 || !/\p{L}/u.test(text.slice(0, size.index)));
 		prices.unshift(
-			size ? { ...price, start: price.start - size[0].length, label: size[1] } : price,
+			isSized ? { ...price, start: price.start - size[0].length, label: size[1] } : price,
 		);
 	}
 	return prices;

@@ -1,7 +1,16 @@
 /** Names the sizes of an item with several prices. */
 import { centre, minBy, nearestAbove, onSameRow, overlap } from "./geometry.js";
 import { tidy } from "./nameText.js";
-import { isColumnTitle } from "./wording.js";
+import { emphasis } from "./style.js";
+import { countWords, isColumnTitle } from "./wording.js";
+
+/** A priced row that only describes, or offers a choice of, the item right above it. */
+function continues(item, anchor, above) {
+	if (anchor.y - above.y > 2.5 * above.size || emphasis(item.lines[0], anchor) < 0.15) return false;
+	return (
+		countWords(anchor.text) > 6 || (anchor.text.includes(":") && item.anchor.text.includes(":"))
+	);
+}
 
 /** Folds rows such as "Small 3.00" and "Large 4.00" into the item that they stand under. */
 export function foldSizeRows(entries) {
@@ -10,10 +19,16 @@ export function foldSizeRows(entries) {
 	for (const entry of entries) {
 		const { anchor, lines } = entry;
 		const isSize = isColumnTitle(anchor.text);
-		const prices = entry.prices.map((price) => (isSize ? { ...price, label: anchor.text } : price));
-		const owner = isSize && lines[0] === anchor && itemOf.get(nearestAbove(anchor, anchors));
-		if (owner) owner.prices.push(...prices);
-		itemOf.set(anchor, owner || { ...entry, prices });
+		const label = isSize ? anchor.text : anchor.text.match(/^([^:]+):/)?.[1];
+		const prices = entry.prices.map((price) => ({ ...price, label: price.label ?? label }));
+		const above = nearestAbove(anchor, anchors);
+		const item = lines[0] === anchor && itemOf.get(above);
+		if (item && (isSize || continues(item, anchor, above))) {
+			item.prices.push(...prices);
+			itemOf.set(anchor, item);
+		} else {
+			itemOf.set(anchor, { ...entry, prices });
+		}
 	}
 	return [...new Set(itemOf.values())];
 }
@@ -26,7 +41,7 @@ export function columnTitles({ lines: [name], prices }, spare) {
 		(text) =>
 			overlap(text, span) > 0 &&
 			text.left > Math.max(centre(name), span.left - 4 * span.size) &&
-			text.size < 1.4 * span.size,
+			(text.size < 1.4 * name.size || isColumnTitle(text.text)),
 	);
 	const nearest = nearestAbove(span, over);
 	return nearest ? over.filter((text) => onSameRow(text, nearest)) : [];

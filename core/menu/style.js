@@ -1,8 +1,11 @@
 /** Compares how two lines are printed. */
 import { isCapitals } from "./wording.js";
 
-export const differInColour = (a, b) =>
-	Math.hypot(...a.colour.map((level, channel) => level - b.colour[channel])) > 70;
+/** Hue counts for more than lightness, which also changes with shade and with thin strokes. */
+export function differInColour(a, b) {
+	const [red, green, blue] = a.colour.map((level, channel) => level - b.colour[channel]);
+	return Math.hypot(red - green, green - blue, (red + green + blue) / 5) > 40;
+}
 
 /** How much more `a` catches the eye than `b`: about 0 when alike, and 0.2 when plainly more. */
 export function emphasis(a, b) {
@@ -11,6 +14,7 @@ export function emphasis(a, b) {
 }
 
 export const lookAlike = (a, b) =>
-	Math.abs(emphasis(a, b)) < 0.14 &&
+	Math.abs(emphasis(a, b)) < 0.16 &&
+	Math.abs(Math.log(a.size / b.size)) < 0.22 &&
 	isCapitals(a.text) === isCapitals(b.text) &&
 	!differInColour(a, b);

@@ -6,7 +6,9 @@ export const SIZE =
 
 const ONLY_SIZES = new RegExp(`^(?:(?:${SIZE}|prices?|items?|size|qty|rate)[ .:/|]+)+$`, "iu");
 const NOTICE =
-	/www\.|\.com\b|\w@\w|\b(tel|phone|hotline|call us|whatsapp|wi-?fi|open(ing)? (daily|hours|from)|gratuity|service charge|tax(es)?|vat|gst|minimum order|follow us|thank you|est\.|since|page)(?![a-z])/i;
+	/www\.|\.com\b|\w@\w|\b(tel|phone|hotline|call us|whatsapp|wi-?fi|open(ing)? (daily|hours|from)|gratuity|service charge|tax(es)?|(incl|excl|plus|%)\S* vat|vat (incl|excl)\w*|gst|minimum order|follow us|thank you|est\.|since|page)(?![a-z])/i;
+const SECTION =
+	/\b(starters|appeti[sz]ers|mains|entr[eé]es|sides|extras|add[ -]?ons|toppings|specials|snacks|desserts?|sweets|drinks|beverages|breakfast|lunch|soups|salads|sandwiches|burgers|pizzas|juices|smoothies|antipasti|dolci|bebidas|postres|entradas|boissons|makanan|minuman)\b/i;
 const JOINER = "and|with|or|in|on|of|w/|con|e|y|de|di|al|alla|et|au|aux|mit|und|com";
 const ENDS_OPEN = new RegExp(`([,&+/-]| (${JOINER}))$`, "i");
 const STARTS_OPEN = new RegExp(`^([&+]|(${JOINER}) )`, "i");
@@ -23,6 +25,11 @@ export const isColumnTitle = (text) => text.length < 60 && ONLY_SIZES.test(`${te
 
 /** Contact details and small print. */
 export const isNotice = (text) => NOTICE.test(text);
+
+export const namesASection = (text) => countWords(text) <= 3 && SECTION.test(text);
+
+/** "- Specials -" */
+export const isOrnamented = (text) => /^[-~*=–—].*[-~*=–—]$/.test(text);
 
 export const endsOpen = (text) => ENDS_OPEN.test(text);
 

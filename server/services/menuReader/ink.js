@@ -2,19 +2,35 @@
 
 const quantile = (sorted, share) => sorted[Math.floor(share * (sorted.length - 1))];
 
-/** How much of each pixel is ink, from 0 to 1. The strip's top and bottom rows show the ground. */
-function inkCover({ values, width, height }) {
+/** Grey levels less the ground's, which is taken from the strip's rim as light varies along it. */
+function againstGround({ values, width, height }) {
 	const plane = width * height;
 	const grey = new Float32Array(plane);
 	for (let at = 0; at < plane; at++) {
 		grey[at] = 0.11 * values[at] + 0.59 * values[plane + at] + 0.3 * values[2 * plane + at];
 	}
-	const rim = Float32Array.from([...grey.subarray(0, width), ...grey.subarray(-width)]).sort();
-	const sample = Float32Array.from({ length: plane / 7 }, (_, index) => grey[index * 7]).sort();
-	const ground = quantile(rim, 0.5);
+	const [top, bottom] = [grey.slice(0, width), grey.slice(-width)];
+	for (let start = 0; start < width; start += height) {
+		const around = [Math.max(0, start - height), start + 2 * height];
+		const rim = Float32Array.from([...top.subarray(...around), ...bottom.subarray(...around)]);
+		const ground = quantile(rim.sort(), 0.5);
+		for (let column = start; column < Math.min(width, start + height); column++) {
+			for (let at = column; at < plane; at += width) grey[at] -= ground;
+		}
+	}
+	return grey;
+}
+
+/** How much of each pixel is ink, from 0 to 1, whether the ink is dark or light. */
+export function inkCover(strip) {
+	const levels = againstGround(strip);
+	const sample = Float32Array.from({ length: levels.length / 7 }, (_, at) => levels[at * 7]).sort();
 	const [dark, light] = [quantile(sample, 0.02), quantile(sample, 0.98)];
-	const contrast = (ground - dark > light - ground ? dark : light) - ground || 1;
-	return grey.map((level) => Math.min(1, Math.max(0, (2 * (level - ground)) / contrast - 0.5)));
+	const ink = (-dark > light ? dark : light) || 1;
+	for (let at = 0; at < levels.length; at++) {
+		levels[at] = Math.min(1, Math.max(0, (2 * levels[at]) / ink - 0.5));
+	}
+	return levels;
 }
 
 function inkColour({ values }, cover) {
@@ -39,7 +55,7 @@ function countRisingRows(rows) {
 	);
 	let top = rows.length / 4 + middle.indexOf(fullest);
 	let bottom = top;
-	while (rows[top - 1] > 0.07 * usual) top -= 1;
+	while (rows[top - 1] > 0.05 * usual) top -= 1;
 	while (rows[bottom + 1] > 0.07 * usual) bottom += 1;
 	while (rows[bottom] < 0.5 * usual) bottom -= 1;
 	return bottom - top + 1;

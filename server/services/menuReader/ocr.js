@@ -4,6 +4,7 @@ import * as ort from "onnxruntime-node";
 import { DetectionService, normalizeInputToRgb } from "paddleocr";
 import { decodeWords } from "./decodeWords.js";
 import { measureInk } from "./ink.js";
+import { mendBoxes } from "./mendBoxes.js";
 import { cutStrip } from "./strip.js";
 
 const SESSION = {
@@ -15,14 +16,31 @@ const SESSION = {
 };
 const DETECTION = {
 	channelOrder: "bgr",
-	maxSideLength: 1280,
-	boxScoreThreshold: 0.5,
+	textPixelThreshold: 0.22,
+	boxScoreThreshold: 0.4,
 	unclipRatio: 1.6,
 };
 const LINES_THAT_TELL_WHICH_WAY_IS_UP = 5;
 const SURELY_UPRIGHT = 0.85;
+const DETECTION_PIXELS = 1.3e6;
+// Letters in a stretch of line as long as it is high.
+const CROWDED = 3.2;
+const SURE_OF_DIGITS = 0.93;
+const WIDER = 1.5;
 
-const mean = (numbers) => numbers.reduce((sum, number) => sum + number, 0) / (numbers.length || 1);
+const isTall = (box) => box.height > 1.5 * box.width;
+
+const spell = (words) => words.map((word) => word.text).join(" ");
+
+const sureness = (words) =>
+	words.reduce((sum, word) => sum + word.confidence, 0) / (words.length || 1);
+
+/** A set number of pixels costs the same for any photo, and keeps a long narrow menu sharp. */
+function detectorInput({ width, height }) {
+	const scale = Math.min(1, Math.sqrt(DETECTION_PIXELS / (width * height)));
+	const side = (pixels) => 32 * Math.max(1, Math.round((pixels * scale) / 32));
+	return { inputShape: [3, side(height), side(width)] };
+}
 
 /** Loads the model, and gives a function from pixels to the text boxes that `parseMenu` takes. */
 export async function loadOcr({ detectionPath, recognitionPath, dictionaryPath }) {
@@ -36,6 +54,8 @@ export async function loadOcr({ detectionPath, recognitionPath, dictionaryPath }
 	const dictionary = await readFile(dictionaryPath, "utf8");
 	const alphabet = ["", ...dictionary.split(/\r?\n/).filter(Boolean), " "];
 
+	const detect = (image) => detector.run(image, detectorInput(image));
+
 	async function readStrip({ values, width, height }) {
 		const input = new ort.Tensor("float32", values, [1, 3, height, width]);
 		const outputs = await recogniser.run({ [recogniser.inputNames[0]]: input });
@@ -45,7 +65,7 @@ export async function loadOcr({ detectionPath, recognitionPath, dictionaryPath }
 	async function legibility(image, quads) {
 		const words = [];
 		for (const corners of quads) words.push(...(await readStrip(cutStrip(image, corners))));
-		return mean(words.map((word) => word.confidence));
+		return sureness(words);
 	}
 
 	async function isUpsideDown(image, boxes) {
@@ -62,28 +82,40 @@ export async function loadOcr({ detectionPath, recognitionPath, dictionaryPath }
 	/** A menu shot flat on a table is often saved sideways or upside down. */
 	async function findLines(photo) {
 		let image = normalizeInputToRgb(photo);
-		let boxes = await detector.run(image);
-		const tall = boxes.filter((box) => box.height > 1.5 * box.width);
+		let boxes = await detect(image);
 		const wide = boxes.filter((box) => box.width > 1.5 * box.height);
-		if (tall.length > 2 * wide.length) {
+		if (boxes.filter(isTall).length > 2 * wide.length) {
 			image = image.rotateClockwise();
-			boxes = await detector.run(image);
+			boxes = await detect(image);
 		}
 		if (await isUpsideDown(image, boxes)) {
 			image = image.rotate180();
-			boxes = await detector.run(image);
+			boxes = await detect(image);
 		}
 		return { image, boxes };
+	}
+
+	/** The model drops letters and points that crowd, so a line in doubt is read again, wider. */
+	async function readLine(image, corners) {
+		const strip = cutStrip(image, corners);
+		let words = await readStrip(strip);
+		const crowding = (spell(words).length * strip.height) / strip.width;
+		if (crowding > CROWDED || (/\d/.test(spell(words)) && sureness(words) < SURE_OF_DIGITS)) {
+			const wider = await readStrip(cutStrip(image, corners, WIDER));
+			if (sureness(wider) > sureness(words)) words = wider;
+		}
+		return { corners, ...measureInk(strip, words) };
 	}
 
 	return async function readText(photo) {
 		const { image, boxes } = await findLines(photo);
 		const lines = [];
-		for (const { points } of boxes) {
-			const strip = cutStrip(image, points);
-			const words = await readStrip(strip);
-			if (words.length > 0) lines.push({ corners: points, ...measureInk(strip, words) });
+		for (const corners of mendBoxes(
+			image,
+			boxes.map((box) => box.points),
+		)) {
+			lines.push(await readLine(image, corners));
 		}
-		return lines;
+		return lines.filter((line) => line.words.length > 0);
 	};
 }

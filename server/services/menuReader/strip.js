@@ -1,15 +1,16 @@
 /** Cuts a line of text out of the photo, level and at the height that the recogniser takes. */
+import { distance } from "@awning/core/menu/straighten.js";
+
 const HEIGHT = 48;
 const MIN_WIDTH = 24;
 const MAX_WIDTH = 3200;
 
-const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 
 /** `values` holds a blue, a green and a red plane, each running from -1 to 1. */
-export function cutStrip(image, [topLeft, topRight, , bottomLeft]) {
+export function cutStrip(image, [topLeft, topRight, , bottomLeft], stretch = 1) {
 	const shape = distance(topLeft, topRight) / Math.max(1, distance(topLeft, bottomLeft));
-	const width = clamp(Math.round((HEIGHT * shape) / 8) * 8, MIN_WIDTH, MAX_WIDTH);
+	const width = clamp(Math.round((HEIGHT * shape * stretch) / 8) * 8, MIN_WIDTH, MAX_WIDTH);
 	const plane = width * HEIGHT;
 	const values = new Float32Array(3 * plane);
 	const { data } = image;

@@ -1,0 +1,102 @@
+/** Gives each item the heading that it stands under. */
+import { centre, minBy, nearestAbove, overlap, width } from "./geometry.js";
+import { findHeadings } from "./headings.js";
+
+/** The rectangle around an entry's name and prices. */
+function toBlock(entry) {
+	const [title] = entry.lines;
+	const parts = [...entry.lines, entry.anchor, ...entry.prices];
+	return {
+		entry,
+		title,
+		y: title.y,
+		size: title.size,
+		bottom: Math.max(...parts.map((part) => part.y)),
+		left: Math.min(...parts.map((part) => part.left)),
+		right: Math.max(...parts.map((part) => part.right)),
+	};
+}
+
+/** Where an item's description ends. */
+function endOf(block, descriptions) {
+	let end = block.bottom;
+	for (const text of descriptions) {
+		if (text.y > end && text.y - end < 2.2 * block.size && overlap(text, block.title) > 0)
+			end = text.y;
+	}
+	return end;
+}
+
+/** A heading also spans the columns that break off for it and resume level with its own. */
+function spans(heading, block, previous, { blocks, descriptions }) {
+	const { first } = heading;
+	if (first && first.y < block.y - 2 * block.size) return false;
+	const isBetweenColumns =
+		blocks.some((other) => other.left < heading.left) &&
+		blocks.some((other) => other.right > heading.right);
+	if (!first && !isBetweenColumns && heading.left > block.left) return false;
+	if (!previous) return true;
+	if (first && Math.abs(centre(first) - centre(heading)) < width(first) / 10 && !isBetweenColumns)
+		return false;
+	const end = endOf(previous, descriptions);
+	return heading.y > end + block.size && block.y - end > 3.5 * block.size;
+}
+
+/** Of the headings since the item before, the nearest plain one, or else the nearest likely one. */
+function headingOver(block, previous, page) {
+	const since = page.headings.filter(
+		(heading) =>
+			heading.y < block.y - block.size / 2 && heading.y > (previous?.bottom ?? -Infinity),
+	);
+	const own = since.filter((heading) => overlap(heading, block) > 0);
+	const spanning = since.filter(
+		(heading) =>
+			!own.some((other) => other.y > heading.y - 3 * heading.size) &&
+			spans(heading, block, previous, page),
+	);
+	const headings = [...own, ...spanning];
+	const plain = headings.filter((heading) => heading.isPlain);
+	return minBy(
+		plain.length > 0 ? plain : headings,
+		(heading) => block.y - heading.y + 0.1 * Math.max(0, -overlap(heading, block.title)),
+	);
+}
+
+/** Down each column from the left, keeping together a section that runs over several. */
+function inReadingOrder(lists) {
+	const column = (list) =>
+		Math.min(
+			...lists
+				.filter((other) => overlap(other, list) > Math.max(width(other), width(list)) / 3)
+				.map(centre),
+		);
+	const sorted = lists
+		.map((list) => ({ ...list, column: column(list) }))
+		.sort((a, b) => a.column - b.column || a.y - b.y);
+	const categories = [...new Set(sorted.map((list) => list.category))];
+	return categories.flatMap((category) => sorted.filter((list) => list.category === category));
+}
+
+/** Adds `category` to the entries that have none, and puts them in reading order. */
+export function categorise(entries, spare, texts) {
+	const blocks = entries.map(toBlock).sort((a, b) => a.y - b.y);
+	const headings = findHeadings(spare, blocks, texts);
+	const descriptions = spare.filter(
+		(text) => !headings.some((heading) => heading.line === text.line),
+	);
+
+	const listOf = new Map();
+	for (const block of blocks) {
+		const previous = nearestAbove(block, blocks);
+		const heading = headingOver(block, previous, { headings, blocks, descriptions });
+		const list =
+			heading || !previous
+				? { ...block, category: heading?.wording ?? "", members: [] }
+				: listOf.get(previous);
+		list.members.push(block.entry);
+		listOf.set(block, list);
+	}
+	return inReadingOrder([...new Set(listOf.values())]).flatMap(({ category, members }) =>
+		members.map((entry) => ({ category, ...entry })),
+	);
+}
