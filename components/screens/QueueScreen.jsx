@@ -1,3 +1,60 @@
+/** Paid orders on their way from Queued to Claimed, live across the location's phones. */
+import { StyleSheet, View } from "react-native";
+import { STALE_MINUTES } from "@awning/core/queue.js";
+import { SPACE } from "../../constants/scales.js";
+import { useIsOffline } from "../../hooks/useBusiness.js";
+import { useLayout } from "../../hooks/useLayout.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useQueue } from "../../hooks/useQueue.js";
+import { plural } from "../../utils/format.js";
+import LeftToMake from "../queue/LeftToMake.jsx";
+import QueueColumns from "../queue/QueueColumns.jsx";
+import QueueSwitcher from "../queue/QueueSwitcher.jsx";
+import StayAwake from "../queue/StayAwake.jsx";
+import ClosedNotice from "../shared/ClosedNotice.jsx";
+import { Notice, Screen } from "../ui/index.js";
+
 export default function QueueScreen() {
-	return null;
+	const { location, closedReason } = useLocation();
+	const [{ wide }, isOffline] = [useLayout(), useIsOffline()];
+	const { all, columns, openCount, toMake, staleCount, onMove, claimStale } = useQueue(location.id);
+	const cards = { columns, onMove, disabled: Boolean(closedReason) };
+	const staleNotice =
+		staleCount > 0 && !closedReason ? (
+			<Notice
+				icon="hourglass-outline"
+				message={`${plural(staleCount, "order is", "orders are")} over ${STALE_MINUTES} minutes old.`}
+				action={{ label: `Mark ${staleCount} as claimed`, onPress: claimStale }}
+			/>
+		) : null;
+
+	return (
+		<Screen scroll={false} fullWidth gap="sm">
+			<StayAwake />
+			<LeftToMake dishes={toMake} />
+			{closedReason || (wide && staleNotice) ? (
+				<View style={styles.gutters}>{staleNotice ?? <ClosedNotice />}</View>
+			) : null}
+			{wide ? (
+				<QueueColumns {...cards} />
+			) : (
+				<QueueSwitcher {...cards} all={all} openCount={openCount} header={staleNotice} />
+			)}
+			{/* At the foot, so that a signal that comes and goes doesn't move the cards. */}
+			{isOffline ? (
+				<View style={[styles.gutters, styles.foot]}>
+					<Notice
+						tone="warning"
+						icon="cloud-offline-outline"
+						message="Offline. Orders from other phones may be missing."
+					/>
+				</View>
+			) : null}
+		</Screen>
+	);
 }
+
+const styles = StyleSheet.create({
+	gutters: { paddingHorizontal: SPACE.lg },
+	foot: { paddingBottom: SPACE.sm },
+});

@@ -1,3 +1,27 @@
+/** The point of sale: the menu's grid and the cart. */
+import { StyleSheet, View } from "react-native";
+import { useCounter } from "../../hooks/useCounter.js";
+import { useLayout } from "../../hooks/useLayout.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import Cart from "../pos/Cart.jsx";
+import Catalogue from "../pos/Catalogue.jsx";
+import { Screen } from "../ui/index.js";
+
+const WIDEST_CART = 360;
+
 export default function SellScreen() {
-	return null;
+	const { location, closedReason } = useLocation();
+	const { width, wide } = useLayout();
+	const cartWidth = wide ? Math.min(WIDEST_CART, width / 2) : 0;
+	const shared = { counter: useCounter(location.id), isClosed: Boolean(closedReason) };
+	return (
+		<Screen scroll={false} fullWidth>
+			<View key={location.id} style={[styles.parts, wide && styles.sideBySide]}>
+				<Catalogue {...shared} width={width - cartWidth} />
+				<Cart {...shared} width={cartWidth} />
+			</View>
+		</Screen>
+	);
 }
+
+const styles = StyleSheet.create({ parts: { flex: 1 }, sideBySide: { flexDirection: "row" } });

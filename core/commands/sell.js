@@ -1,5 +1,6 @@
 /** Ringing up a sale. It carries the names and prices charged, so a changed menu can't stop it. */
 import { z } from "zod";
+import { whyNotBackdated } from "../checkout.js";
 import { stockUsedBy, unitCosts, valueOf } from "../costing.js";
 import { businessDay, HOUR, hourOfDay } from "../days.js";
 import { subtract, sum } from "../decimal.js";
@@ -48,9 +49,8 @@ const schema = z.object({
 
 function whenSold({ backdatedTo }, { at, createdAt, member, lastSyncAt }) {
 	const isBackdated = backdatedTo !== null;
-	if (isBackdated && backdatedTo > createdAt) {
-		throw new Refusal("invalid", "A sale can't be dated in the future.", { field: "backdatedTo" });
-	}
+	const reason = isBackdated && whyNotBackdated(backdatedTo, createdAt);
+	if (reason) throw new Refusal("invalid", reason, { field: "backdatedTo" });
 	// A phone that has synced since can only date a sale this early by turning its clock back.
 	const isEarly = isBackdated || (lastSyncAt && at < lastSyncAt - HOUR);
 	if (isEarly && !can(member, "backdate")) {

@@ -1,0 +1,35 @@
+/** A figure that is read out to the customer, in a tinted and outlined box. */
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../constants/scales.js";
+import { Card, Text } from "../ui/index.js";
+
+export default function AmountBox({ label, value, tone }) {
+	return (
+		<Card
+			accessible
+			role="status"
+			aria-live="polite"
+			aria-label={`${label} ${value}`}
+			tone={tone}
+			gap="md"
+			style={styles.box}
+		>
+			<Text variant="overline" tone={tone} style={styles.label}>
+				{label}
+			</Text>
+			<Text variant="hero" tone={tone} align="right" fit grow>
+				{value}
+			</Text>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	box: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingTop: SPACE.sm,
+		paddingBottom: SPACE.sm,
+	},
+	label: { flexShrink: 0 },
+});

@@ -1,0 +1,61 @@
+/** The cart beside a tablet's grid. Between carts it shows the last sale. */
+import { StyleSheet, View } from "react-native";
+import { countOf, priceCart } from "@awning/core/cart.js";
+import { useCart } from "../../hooks/useCounter.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useLastSale } from "../../hooks/useLastSale.js";
+import { useStyles } from "../../hooks/useStyles.js";
+import { plural } from "../../utils/format.js";
+import { EmptyState, Row, Stack, Text } from "../ui/index.js";
+import CartContents from "./CartContents.jsx";
+import ChangeReminder from "./ChangeReminder.jsx";
+import LastSale from "./LastSale.jsx";
+import PayButtons from "./PayButtons.jsx";
+
+export default function CartColumn({ counter, width, isClosed, onCheckout }) {
+	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	const [cart, { sale }] = [useCart(counter), useLastSale(counter)];
+	const total = format.money(cart ? priceCart(cart, counter.currency).total : "0");
+	const count = plural(countOf(cart?.lines ?? []), "item");
+	return (
+		<View role="group" aria-label={`Cart: ${count}, ${total}`} style={[styles.column, { width }]}>
+			<View style={styles.body}>
+				{cart ? (
+					<CartContents counter={counter} cart={cart} />
+				) : (
+					<EmptyState
+						icon="basket-outline"
+						tone="neutral"
+						title="The cart is empty"
+						message="Tap a product to start an order."
+					/>
+				)}
+			</View>
+			<Stack padding="lg" style={styles.foot}>
+				{sale && !cart ? (
+					<LastSale sale={sale} />
+				) : (
+					<Row>
+						<Stack grow gap="none">
+							<Text variant="caption" tone="secondary">
+								Total for {count}
+							</Text>
+							<Text variant="amount" tone="accent" fit>
+								{total}
+							</Text>
+						</Stack>
+						<ChangeReminder sale={sale} />
+					</Row>
+				)}
+				<PayButtons counter={counter} disabled={!cart || isClosed} onCheckout={onCheckout} />
+			</Stack>
+		</View>
+	);
+}
+
+const createStyles = ({ colors }) =>
+	StyleSheet.create({
+		column: { borderLeftWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
+		body: { flex: 1, overflow: "hidden" },
+		foot: { borderTopWidth: 1, borderColor: colors.hairline },
+	});

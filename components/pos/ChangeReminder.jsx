@@ -1,0 +1,32 @@
+/** The last sale's change, kept in view while the next order is rung up. */
+import { StyleSheet, View } from "react-native";
+import { isPositive } from "@awning/core/decimal.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useStyles } from "../../hooks/useStyles.js";
+import { Text } from "../ui/index.js";
+
+export default function ChangeReminder({ sale }) {
+	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	if (!sale || !isPositive(sale.change)) return null;
+	return (
+		<View accessible style={styles.reminder}>
+			<Text variant="tiny" tone="success" align="right" lines={1}>
+				{sale.number} change
+			</Text>
+			<Text variant="subtitle" tone="success" align="right" fit>
+				{format.money(sale.change, sale.currency)}
+			</Text>
+		</View>
+	);
+}
+
+const createStyles = ({ colors, radius }) =>
+	StyleSheet.create({
+		reminder: {
+			maxWidth: "40%",
+			paddingHorizontal: 10,
+			paddingVertical: 2,
+			borderRadius: radius.md,
+			backgroundColor: colors.successTint,
+		},
+	});

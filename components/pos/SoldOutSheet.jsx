@@ -1,0 +1,42 @@
+/** Marks products sold out at this location, or back on sale. */
+import { isSoldOutAt } from "@awning/core/products.js";
+import { showFailure } from "../../hooks/useAction.js";
+import { useProductFilters } from "../../hooks/useProductFilters.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { EmptyState, List, SearchField, Sheet, SwitchRow } from "../ui/index.js";
+
+export default function SoldOutSheet({ locationId, onClose }) {
+	const { products, query, setQuery } = useProductFilters(locationId);
+	const mark = (productId, soldOut) =>
+		send("product.soldOut", { productId, locationId, soldOut }).catch(showFailure);
+	return (
+		<Sheet
+			title="Sold out"
+			subtitle="Switch on what has run out here, and off when it is back."
+			scroll={false}
+			padded={false}
+			onClose={onClose}
+		>
+			<List
+				grouped
+				data={products}
+				keyExtractor={(product) => product.id}
+				header={<SearchField value={query} onChange={setQuery} />}
+				renderItem={({ item }) => (
+					<SwitchRow
+						label={item.name}
+						value={isSoldOutAt(item, locationId)}
+						onChange={(soldOut) => mark(item.id, soldOut)}
+					/>
+				)}
+				empty={
+					<EmptyState
+						icon="search-outline"
+						title="No product matches"
+						message="Check the spelling, or clear the search."
+					/>
+				}
+			/>
+		</Sheet>
+	);
+}

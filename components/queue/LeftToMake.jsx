@@ -1,0 +1,78 @@
+/** The running count of dishes to make. Its height is fixed, so it never moves the cards. */
+import { Fragment, useState } from "react";
+import { StyleSheet } from "react-native";
+import { countOf } from "@awning/core/cart.js";
+import { useStyles } from "../../hooks/useStyles.js";
+import { EmptyState, Icon, List, ListRow, Sheet, Stack, Text, Touchable } from "../ui/index.js";
+import QuantityChip from "./QuantityChip.jsx";
+
+const MOST_IN_BRIEF = 16;
+
+const nameOf = ({ name, variantName }) => (variantName ? `${name} (${variantName})` : name);
+
+export default function LeftToMake({ dishes }) {
+	const styles = useStyles(createStyles);
+	const [isOpen, setOpen] = useState(false);
+	return (
+		<>
+			<Touchable onPress={() => setOpen(true)} style={styles.line}>
+				<Stack gap="none" align="center" style={styles.total}>
+					<Text variant="heading">{countOf(dishes)}</Text>
+					<Text variant="tiny" tone="secondary">
+						to make
+					</Text>
+				</Stack>
+				<Text tone={dishes.length > 0 ? "text" : "secondary"} lines={2} grow>
+					{dishes.length === 0 ? "All caught up" : null}
+					{dishes.slice(0, MOST_IN_BRIEF).map((dish, index) => (
+						<Fragment key={dish.key}>
+							{index > 0 ? ", " : null}
+							<Text bold tone="accent">
+								{dish.qty}
+							</Text>
+							&nbsp;{nameOf(dish)}
+						</Fragment>
+					))}
+				</Text>
+				<Icon name="chevron-forward" size={16} tone="muted" />
+			</Touchable>
+			{isOpen ? (
+				<Sheet
+					title="Left to make"
+					subtitle="From orders that are queued or being prepared"
+					scroll={false}
+					padded={false}
+					onClose={() => setOpen(false)}
+				>
+					<List
+						grouped
+						data={dishes}
+						renderItem={({ item }) => (
+							<ListRow leading={<QuantityChip qty={item.qty} />} title={nameOf(item)} />
+						)}
+						empty={
+							<EmptyState
+								icon="checkmark-done"
+								title="All caught up"
+								message="Dishes are counted here as orders are paid."
+							/>
+						}
+					/>
+				</Sheet>
+			) : null}
+		</>
+	);
+}
+
+const createStyles = ({ colors, size, space }) =>
+	StyleSheet.create({
+		line: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: space.md,
+			minHeight: size.control,
+			marginTop: space.sm,
+			paddingHorizontal: space.lg,
+		},
+		total: { paddingRight: space.md, borderRightWidth: 1, borderColor: colors.hairline },
+	});

@@ -1,0 +1,96 @@
+/** What a seller can do at this location's counter, and a way to read one part of it. */
+import { useMemo } from "react";
+import { addLine, newCart, replaceLine } from "@awning/core/cart.js";
+import {
+	finishPaying,
+	park,
+	resume,
+	startPaying,
+	withCart,
+	withoutParked,
+	withParked,
+} from "@awning/core/counter.js";
+import { saleLine } from "@awning/core/products.js";
+import * as haptics from "../services/device/haptics.js";
+import { newId } from "../services/device/ids.js";
+import useCounterStore, { changeCounter, counterAt } from "../src/stores/useCounterStore.js";
+import useSyncStore, { send } from "../src/stores/useSyncStore.js";
+import { toast } from "../src/stores/useToastStore.js";
+import { showFailure } from "./useAction.js";
+import { useBusiness } from "./useBusiness.js";
+
+function createCounter(locationId, business) {
+	const { currency } = business;
+	const change = (...how) => changeCounter(locationId, ...how);
+
+	function fail(error) {
+		haptics.warn();
+		showFailure(error);
+	}
+
+	/** Says whether the change was allowed. */
+	function attempt(...how) {
+		try {
+			change(...how);
+		} catch (error) {
+			fail(error);
+			return false;
+		}
+		haptics.tap();
+		return true;
+	}
+
+	const onCart = (edit) => (state) => withCart(state, edit(state.cart ?? newCart(newId())));
+
+	/** Without a `payment`, it is exact cash. */
+	async function pay(payment = { payMethod: "cash" }) {
+		const { cart } = counterAt(locationId);
+		if (!cart) return;
+		const { id, ...sale } = cart;
+		change(startPaying);
+		try {
+			await send("order.sell", { ...sale, ...payment, locationId, currency }, id);
+		} catch (error) {
+			change(resume, cart);
+			fail(new Error(`${error.message} The order is still in the cart.`));
+			return;
+		}
+		change(finishPaying, useSyncStore.getState().records.get("order", id) ?? { id });
+		haptics.success();
+	}
+
+	return {
+		locationId,
+		currency,
+		pay,
+		lineOf: (product, choice = {}) => saleLine(product, choice, locationId, business),
+		add: (line) => attempt(onCart((cart) => addLine(cart, line, currency))),
+		replace: (old, line) => attempt(onCart((cart) => replaceLine(cart, old, line, currency))),
+		/** Sets the cart's `discount`, `customer` or `note`. */
+		amend: (details) => change(onCart((cart) => ({ ...cart, ...details }))),
+		park: () => attempt(park) && toast("Cart parked"),
+		resume: (cart) => attempt(resume, cart),
+		clear() {
+			const { cart } = counterAt(locationId);
+			if (!cart) return;
+			attempt(withCart, null);
+			toast("Cart cleared", { undo: () => change(resume, cart) });
+		},
+		discard(cart) {
+			attempt(withoutParked, cart);
+			toast("Parked cart removed", { undo: () => change(withParked, cart) });
+		},
+	};
+}
+
+/** The same object from tap to tap, so that what it is handed to needn't draw again. */
+export function useCounter(locationId) {
+	const business = useBusiness();
+	return useMemo(() => createCounter(locationId, business), [locationId, business]);
+}
+
+export const useCounterState = ({ locationId }, selector) =>
+	useCounterStore((state) => selector(counterAt(locationId, state)));
+
+/** The cart being rung up, or null. */
+export const useCart = (counter) => useCounterState(counter, ({ cart }) => cart);
