@@ -1,7 +1,7 @@
 /** Ways round Insights. */
 export const section = (page, name) => page.getByRole("region", { name, exact: true });
 
-/** Picks a period or a stall by its chip. */
+/** Picks a period by its chip. */
 export const choose = (page, name) => page.getByRole("radio", { name, exact: true }).click();
 
 /** Switches to one of the tabs of Insights, which must be open. */
