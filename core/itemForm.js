@@ -4,11 +4,11 @@
  */
 import { z } from "zod";
 import items from "./commands/items.js";
-import { divide, multiply, round } from "./decimal.js";
+import { divide, round } from "./decimal.js";
 import * as field from "./fields.js";
 import { isSameName } from "./productNames.js";
 import { Refusal } from "./refusal.js";
-import { BULK_UNITS, measuresOf, toItemUnit } from "./units.js";
+import { BULK_UNITS, measuresOf, pricePer, toItemUnit } from "./units.js";
 
 const PRICE_PLACES = 6;
 const BLANK = { name: "", kind: "ingredient", unit: "pc", packs: [], lowStockLevel: null };
@@ -26,9 +26,7 @@ export function itemFormValues(known) {
 		kind,
 		unit,
 		packs: item.packs.map((pack) => ({ name: pack.name, qty: inOwnUnit(pack.qty) })),
-		price: unitCost
-			? round(multiply(unitCost, toItemUnit(item, 1, bulk ?? unit)), PRICE_PLACES)
-			: "",
+		price: unitCost ? round(pricePer(item, unitCost, bulk ?? unit), PRICE_PLACES) : "",
 		per: { qty: "1", measure: bulk },
 		lowStockLevel: inOwnUnit(item.lowStockLevel),
 		opening: inOwnUnit(""),

@@ -34,5 +34,6 @@ export function toItemUnit(item, qty, measure) {
 	return divide(multiply(qty, UNITS[measure].size), UNITS[item.unit].size);
 }
 
-/** The cost of one of the item's own unit, from the price of one `measure`. */
-export const toUnitCost = (item, price, measure) => divide(price, toItemUnit(item, 1, measure));
+/** The price of one `measure`, from the cost of one of the item's own unit. */
+export const pricePer = (item, unitCost, measure) =>
+	multiply(unitCost, toItemUnit(item, 1, measure));

@@ -22,7 +22,7 @@ export function useAdjustForm({ item, locationId, adds }, onSaved) {
 	const form = useSchemaForm(schema, first, async ({ qty, ...why }) => {
 		const qtyDelta = adds ? qty : negate(qty);
 		const id = await send("stock.adjust", { locationId, itemId: item.id, qtyDelta, ...why });
-		toast(`${adds ? "Added" : "Removed"} ${format.qty(qty, item.unit)}`, {
+		toast(`${adds ? "Added" : "Took out"} ${format.qty(qty, item.unit)}`, {
 			undo: () => send("stock.undoAdjust", { id }).catch(showFailure),
 		});
 		onSaved();

@@ -1,15 +1,15 @@
-/** The movement log at this location, newest first. */
+/** The movement log, newest first. */
 import { useMemo, useState } from "react";
 import { movementsOf, undoIdOf } from "@awning/core/stock.js";
 import { useHistory } from "./useHistory.js";
-import { useLocation } from "./useLocation.js";
+import { useRecords } from "./useRecords.js";
 
 const ENTRIES_AT_A_TIME = 100;
 
-/** `filter` has `itemId`, `type`, `from` and `to`. Each row is a movement with its ledger `entry`. */
+/** `filter` is a history filter. Each row is a movement with its ledger `entry`. */
 export function useMovements(filter) {
-	const { location } = useLocation();
-	const history = useHistory("stockEntry", { ...filter, locationId: location.id });
+	const items = useRecords("item");
+	const history = useHistory("stockEntry", filter);
 	const [reach, setReach] = useState(ENTRIES_AT_A_TIME);
 	const [{ records: entries }, { itemId }] = [history, filter];
 	const rows = useMemo(
@@ -17,9 +17,11 @@ export function useMovements(filter) {
 			entries.slice(0, reach).flatMap((entry) =>
 				movementsOf(entry)
 					.filter((movement) => !itemId || movement.itemId === itemId)
+					// The server may know of an item that this phone has yet to pull.
+					.filter((movement) => items.get("item", movement.itemId))
 					.map((movement) => ({ ...movement, entry })),
 			),
-		[entries, reach, itemId],
+		[entries, reach, itemId, items],
 	);
 	return {
 		rows,

@@ -8,8 +8,15 @@ import { send } from "../src/stores/useSyncStore.js";
 import { useAction } from "./useAction.js";
 import { useToday } from "./useBusiness.js";
 import { useSortedItems } from "./useItems.js";
+import { useLocation } from "./useLocation.js";
 import { useNameSearch } from "./useNameSearch.js";
 import { useRecords, useSynced } from "./useRecords.js";
+
+/** How many items the half-done count at this location has. */
+export function useCountSize() {
+	const { location } = useLocation();
+	return useCountStore(({ counts }) => Object.keys(counts[location.id]?.lines ?? {}).length);
+}
 
 /** The items to count, kind by kind, as `{ item, isFirst, isLast }` within their kind. */
 export function useCountRows(locationId) {

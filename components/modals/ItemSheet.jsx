@@ -21,7 +21,7 @@ function Amounts({ control, isNew }) {
 	const measured = { control, as: MeasureField, item: measurable(typed) };
 	const { data } = itemFormSchema.safeParse(typed);
 	const costHint = data?.price
-		? `One ${data.unit} costs ${format.unitCost(unitCostOf(data))}.`
+		? `1 ${data.unit} costs ${format.unitCost(unitCostOf(data))}.`
 		: "How much that cost buys.";
 	return (
 		<>

@@ -1,6 +1,5 @@
 /** One item: its levels, movements, cost over time and uses. */
 import { useLayoutEffect, useState } from "react";
-import { ITEM_KINDS } from "@awning/core/stock.js";
 import { useItemDetail } from "../../hooks/useItemDetail.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecord } from "../../hooks/useRecords.js";
@@ -19,10 +18,10 @@ function Item({ item, navigation }) {
 	const [isEditing, setEditing] = useState(false);
 	useLayoutEffect(() => {
 		navigation.setOptions({
-			title: ITEM_KINDS[item.kind].name,
+			title: item.name,
 			headerRight: () => <Button variant="ghost" label="Edit" onPress={() => setEditing(true)} />,
 		});
-	}, [navigation, item.kind]);
+	}, [navigation, item.name]);
 
 	const footer = item.archived ? (
 		<Button icon="arrow-undo-outline" label="Restore item" onPress={detail.toggleArchived} />
@@ -35,7 +34,7 @@ function Item({ item, navigation }) {
 			<ItemSummary item={item} detail={detail} />
 			<ItemUses item={item} detail={detail} />
 			<ItemMovements itemId={item.id} />
-			{detail.recipe ? null : <CostHistory item={item} />}
+			<CostHistory item={item} />
 			{item.archived ? null : (
 				<Button
 					variant="danger"

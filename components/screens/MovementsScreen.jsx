@@ -1,6 +1,7 @@
-/** The movement log: every change to stock at this location, by item, type and date. */
+/** The movement log: every change to stock, by location, item, type and date. */
 import { useState } from "react";
 import { MOVEMENT_TYPES } from "@awning/core/stock.js";
+import { useLocation } from "../../hooks/useLocation.js";
 import { useMovements } from "../../hooks/useMovements.js";
 import { useOpenMovement } from "../../hooks/useOpenMovement.js";
 import { usePeriod } from "../../hooks/usePeriod.js";
@@ -19,12 +20,26 @@ const TYPES = [
 export default function MovementsScreen({ route }) {
 	const [itemId, setItemId] = useState(route.params?.itemId ?? null);
 	const [type, setType] = useState(null);
+	const { location, locations } = useLocation();
+	const [locationId, setLocationId] = useState(location.id);
 	const period = usePeriod("all");
-	const log = useMovements({ itemId, type, from: period.from, to: period.to });
+	const log = useMovements({ locationId, itemId, type, from: period.from, to: period.to });
 	const { open, shown, close } = useOpenMovement();
 
 	const filters = (
 		<Stack gap="sm">
+			{locations.length > 1 ? (
+				<SelectField
+					hideLabel
+					label="Location"
+					options={[
+						...locations.map(({ id, name }) => ({ value: id, label: name })),
+						{ value: null, label: "All locations" },
+					]}
+					value={locationId}
+					onChange={setLocationId}
+				/>
+			) : null}
 			<Row align="start">
 				<ItemField
 					grow
@@ -60,7 +75,9 @@ export default function MovementsScreen({ route }) {
 				data={log.rows}
 				initialNumToRender={8}
 				keyExtractor={(row) => row.id}
-				renderItem={({ item }) => <MovementRow movement={item} onPress={() => open(item)} />}
+				renderItem={({ item }) => (
+					<MovementRow movement={item} showLocation={!locationId} onPress={() => open(item)} />
+				)}
 				onEndReached={log.loadMore}
 				header={filters}
 				empty={log.history.loading || log.history.error ? null : empty}

@@ -21,7 +21,8 @@ import {
 } from "../ui/index.js";
 
 function CountedLine({ line: { itemId, expected, counted, variance, value } }) {
-	const [format, { name, unit }] = [useFormat(), useRecord("item", itemId)];
+	const format = useFormat();
+	const { name = "Item not synced yet", unit = "" } = useRecord("item", itemId) ?? {};
 	const difference = (
 		<Stack gap="none" align="end">
 			<Text variant="strong" tone={varianceTone(variance)}>

@@ -11,7 +11,7 @@ export default function AdjustSheet({ item, adds, onClose }) {
 	const form = useAdjustForm({ item, locationId, adds }, onClose);
 	const { control } = form;
 	const qty = useWatch({ control, name: "qty" });
-	const title = adds ? "Add stock" : "Remove stock";
+	const title = adds ? "Add stock" : "Take out stock";
 	return (
 		<Sheet
 			title={title}

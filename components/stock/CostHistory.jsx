@@ -1,9 +1,9 @@
-/** How a bought item's cost has changed: a line, and the latest changes. */
-import { multiply } from "@awning/core/decimal.js";
-import { BULK_UNITS, toItemUnit } from "@awning/core/units.js";
+/** How an item's cost has changed: a line, and the latest changes. */
+import { BULK_UNITS, pricePer } from "@awning/core/units.js";
 import { useToday } from "../../hooks/useBusiness.js";
+import { useCostHistory } from "../../hooks/useCostHistory.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useHistory } from "../../hooks/useHistory.js";
+import { useRecords } from "../../hooks/useRecords.js";
 import { formatDay } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import { Card, LedgerRow, LineChart, SectionLabel, Stack, Text } from "../ui/index.js";
@@ -12,15 +12,17 @@ const MOST_LISTED = 5;
 
 export default function CostHistory({ item }) {
 	const [format, today] = [useFormat(), useToday()];
-	const history = useHistory("costChange", { itemId: item.id });
+	const [history, records] = [useCostHistory(item.id), useRecords("item")];
 	const changes = history.records;
 	const measure = BULK_UNITS[item.unit] ?? item.unit;
-	const priceOf = ({ unitCost }) => multiply(unitCost, toItemUnit(item, 1, measure));
+	const priceOf = ({ unitCost }) => pricePer(item, unitCost, measure);
 	const say = (price) => `${format.unitCost(price)} / ${measure}`;
-	const causeOf = ({ bought, previous }) => {
-		if (bought)
-			return `Bought ${format.qty(bought.qty, item.unit)} for ${format.money(bought.total)}`;
-		return previous === null ? "First cost" : "Changed by hand";
+	const causeOf = ({ itemId, bought, previous }) => {
+		if (previous === null) return "First cost";
+		if (itemId !== item.id) return `New cost of ${records.get("item", itemId).name}`;
+		return bought
+			? `Bought ${format.qty(bought.qty, item.unit)} for ${format.money(bought.total)}`
+			: "Changed by hand";
 	};
 	const points = [...changes].reverse().map((change) => ({
 		label: format.moment(change.at),
@@ -44,6 +46,11 @@ export default function CostHistory({ item }) {
 							value={say(priceOf(change))}
 						/>
 					))}
+					{changes[0].itemId === item.id ? null : (
+						<Text variant="caption" tone="muted">
+							Worked out with the recipe as it is now.
+						</Text>
+					)}
 				</Card>
 			) : null}
 			{changes.length === 0 && !history.loading && !history.error ? (

@@ -23,7 +23,13 @@ export default function ItemActions({ item }) {
 
 	return (
 		<Row wrap>
-			<Button grow compact variant="secondary" label="Remove" onPress={() => setSheet("remove")} />
+			<Button
+				grow
+				compact
+				variant="secondary"
+				label="Take out"
+				onPress={() => setSheet("remove")}
+			/>
 			{isOwner || locations.length > 1 ? (
 				<Button grow compact variant="secondary" label="Transfer" onPress={transfer} />
 			) : null}

@@ -1,5 +1,6 @@
 /** An item's latest movements at this location. */
 import { useNavigation } from "@react-navigation/native";
+import { useLocation } from "../../hooks/useLocation.js";
 import { useMovements } from "../../hooks/useMovements.js";
 import { useOpenMovement } from "../../hooks/useOpenMovement.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
@@ -10,8 +11,8 @@ import MovementSheet from "./MovementSheet.jsx";
 const MOST_SHOWN = 4;
 
 export default function ItemMovements({ itemId }) {
-	const navigation = useNavigation();
-	const { rows, history, isUndone } = useMovements({ itemId });
+	const [navigation, { location }] = [useNavigation(), useLocation()];
+	const { rows, history, isUndone } = useMovements({ itemId, locationId: location.id });
 	const { open, shown, close } = useOpenMovement();
 	const isEmpty = rows.length === 0 && !history.loading && !history.error;
 	const seeAll = { label: "See all", onPress: () => navigation.push("Movements", { itemId }) };

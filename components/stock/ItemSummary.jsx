@@ -1,22 +1,28 @@
 /** The head of an item's page: what is on hand, what it costs, and its level at each location. */
-import { multiply } from "@awning/core/decimal.js";
-import { BULK_UNITS, toItemUnit } from "@awning/core/units.js";
+import { ITEM_KINDS } from "@awning/core/stock.js";
+import { BULK_UNITS, pricePer } from "@awning/core/units.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { Card, Divider, LedgerRow, Row, SectionLabel, Stack, Text } from "../ui/index.js";
 import StockFlag from "./StockFlag.jsx";
 import { costEach } from "./wording.js";
 
+// A name longer than this may be cut short in the header, so the card spells it out.
+const FITS_HEADER = 16;
+
 export default function ItemSummary({ item, detail: { qty, unitCost, worth, levels, recipe } }) {
 	const [format, { location }] = [useFormat(), useLocation()];
 	const amount = (value) => format.qty(value, item.unit);
 	const bulk = unitCost !== "0" && BULK_UNITS[item.unit];
-	const costOf = (measure) => format.money(multiply(unitCost, toItemUnit(item, 1, measure)));
+	const costOf = (measure) => format.money(pricePer(item, unitCost, measure));
 	return (
 		<>
 			<Card gap="md">
 				<Stack gap="none">
-					<Text variant="subtitle">{item.name}</Text>
+					<Text variant="overline" tone="secondary">
+						{ITEM_KINDS[item.kind].name}
+					</Text>
+					{item.name.length > FITS_HEADER ? <Text variant="subtitle">{item.name}</Text> : null}
 					<Text variant="hero" fit>
 						{amount(qty)}
 					</Text>

@@ -6,11 +6,12 @@ import { ListRow, Text } from "../ui/index.js";
 import { describeEntry, signed } from "./wording.js";
 
 /** On an item's own page, `hideItem` leaves its name out. */
-export default function MovementRow({ movement, hideItem, onPress }) {
+export default function MovementRow({ movement, hideItem, showLocation, onPress }) {
 	const { entry, itemId, memberId, refId, qtyDelta, at } = movement;
 	const format = useFormat();
 	const [item, member] = [useRecord("item", itemId), useRecord("member", memberId)];
 	const what = describeEntry(entry, useRecord("location", refId));
+	const location = useRecord("location", entry.locationId);
 	const who = member?.name ?? "Someone";
 	return (
 		<ListRow
@@ -26,6 +27,7 @@ export default function MovementRow({ movement, hideItem, onPress }) {
 			{hideItem ? null : (
 				<Text variant="caption" tone="muted">
 					{format.moment(at)}
+					{showLocation && location ? ` · ${location.name}` : ""}
 				</Text>
 			)}
 		</ListRow>

@@ -1,9 +1,10 @@
 /** A movement that has no page of its own, such as an adjustment or a transfer. */
+import { whyClosed } from "@awning/core/rights.js";
 import { isUndoable } from "@awning/core/stock.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useMember, useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useLocation } from "../../hooks/useLocation.js";
-import { useRecord } from "../../hooks/useRecords.js";
+import { useRecord, useRecords } from "../../hooks/useRecords.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { Button, Card, LedgerRow, Notice, Sheet, Stack, Text } from "../ui/index.js";
@@ -11,9 +12,10 @@ import { describeEntry, signed } from "./wording.js";
 
 export default function MovementSheet({ movement, isUndone, onClose }) {
 	const { entry, itemId, memberId, refId, qtyDelta, note, at } = movement;
-	const [format, { location, closedReason }] = [useFormat(), useLocation()];
+	const [format, records] = [useFormat(), useRecords("location", "event")];
+	const closedReason = whyClosed(records, useMember(), entry.locationId, useToday());
 	const [item, member] = [useRecord("item", itemId), useRecord("member", memberId)];
-	const title = describeEntry(entry, useRecord("location", refId));
+	const title = describeEntry(entry, records.get("location", refId));
 	const [undo, busy] = useAction(async () => {
 		await send("stock.undoAdjust", { id: entry.id });
 		toast("Adjustment undone");
@@ -35,7 +37,7 @@ export default function MovementSheet({ movement, isUndone, onClose }) {
 				{signed(qtyDelta, format.qty(qtyDelta, item.unit))}
 			</Text>
 			<Stack gap="xs">
-				<LedgerRow label="Location" value={location.name} />
+				<LedgerRow label="Location" value={records.get("location", entry.locationId)?.name} />
 				<LedgerRow label="By" value={member?.name ?? "Someone"} />
 				<LedgerRow label="When" value={format.moment(at)} />
 			</Stack>

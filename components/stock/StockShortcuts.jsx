@@ -2,7 +2,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { ScrollView, StyleSheet } from "react-native";
 import { SIZE, SPACE } from "../../constants/scales.js";
-import { IconTile, Text, Touchable } from "../ui/index.js";
+import { useCountSize } from "../../hooks/useStockCount.js";
+import { Badge, IconTile, Text, Touchable } from "../ui/index.js";
 
 const SHORTCUTS = [
 	{ route: "StockCount", label: "Count", icon: "clipboard-outline" },
@@ -13,7 +14,8 @@ const SHORTCUTS = [
 ];
 
 export default function StockShortcuts() {
-	const navigation = useNavigation();
+	const [navigation, counted] = [useNavigation(), useCountSize()];
+	const unsavedAt = (route) => (route === "StockCount" ? counted : 0);
 	return (
 		<ScrollView
 			horizontal
@@ -25,7 +27,7 @@ export default function StockShortcuts() {
 			{SHORTCUTS.map(({ route, label, icon }) => (
 				<Touchable
 					key={route}
-					label={label}
+					label={unsavedAt(route) ? `${label} ${counted} not saved yet` : label}
 					onPress={() => navigation.navigate(route)}
 					style={styles.shortcut}
 				>
@@ -33,6 +35,7 @@ export default function StockShortcuts() {
 					<Text variant="tiny" tone="secondary">
 						{label}
 					</Text>
+					<Badge count={unsavedAt(route)} style={styles.badge} />
 				</Touchable>
 			))}
 		</ScrollView>
@@ -41,11 +44,12 @@ export default function StockShortcuts() {
 
 const styles = StyleSheet.create({
 	edgeToEdge: { flexGrow: 0, marginHorizontal: -SPACE.lg },
-	row: { flexGrow: 1, justifyContent: "space-around", paddingHorizontal: SPACE.xs },
+	row: { flexGrow: 1, justifyContent: "space-between", paddingHorizontal: SPACE.xs },
+	badge: { position: "absolute", top: 0, right: 0 },
 	shortcut: {
 		alignItems: "center",
 		gap: SPACE.xs,
-		minWidth: SIZE.selling,
+		minWidth: 68,
 		paddingHorizontal: SPACE.xs,
 	},
 });

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { createFormat } from "../../utils/format.js";
 import { DAY } from "../days.js";
 import { countResult } from "../reports/countResult.js";
+import { recipeCostHistory } from "../reports/recipeCostHistory.js";
 import { stockPeriod } from "../reports/stockPeriod.js";
 import { stockValue } from "../reports/stockValue.js";
 import { restockOf, shoppingList, shoppingText } from "../shopping.js";
@@ -132,4 +133,23 @@ test("a period runs from opening to closing, whatever moved before, after or els
 		],
 	);
 	assert.deepEqual([report.wasted, report.variance], ["-15", "-5"]);
+});
+
+test("a made item's cost over time follows its materials, through every level", () => {
+	const stall = createStall();
+	stall.addItem("flour", { unit: "g", unitCost: "0.04" });
+	stall.addItem("bag", { unitCost: "0.1" });
+	stall.addItem("dough", { kind: "prepared", unit: "g" });
+	stall.addItem("roll", { kind: "finished" });
+	stall.setRecipe("dough", { flour: 1000 }, 2000);
+	stall.setRecipe("roll", { dough: 80, bag: 1 });
+	stall.addItem("flour", { unit: "g", unitCost: "0.05" });
+	stall.addItem("lime", { unitCost: "9" });
+	stall.addItem("bag", { unitCost: "0.2" });
+	assert.deepEqual(
+		recipeCostHistory(stall.records(), "roll").map(
+			({ itemId, unitCost }) => `${itemId} ${unitCost}`,
+		),
+		["bag 2.2", "flour 2.1", "flour 1.7"],
+	);
 });

@@ -45,7 +45,7 @@ export default async function tour(page, visit, others) {
 	await visit("item");
 	await peek(page, visit, "Edit", "Edit item");
 	await peek(page, visit, "Add stock", "Add stock");
-	await peek(page, visit, "Remove", "Remove stock");
+	await peek(page, visit, "Take out", "Take out stock");
 	await openItem(page, "Steamed bun", "prepared");
 	await visit("prepared-item");
 	await goTo(page, "Stock", "Movements");
