@@ -1,5 +1,6 @@
 /** From an event's estimate to what to bring: products, batches to prepare, and materials. */
 import { stockUsedBy } from "./costing.js";
+import { countDays } from "./days.js";
 import {
 	add,
 	divide,
@@ -51,10 +52,10 @@ function averageUse(records, product, sold) {
 }
 
 /**
- * The products on offer at the event, as `{ product, estimate, uses, costed }`, given what
- * `estimateSales` returns. `uses` is the stock that one of them takes.
+ * The products on offer at the event, as `{ product, estimate, progress, uses, costed }`, given
+ * what `estimateSales` returns. `uses` is the stock that one of them takes.
  */
-export function expectedProducts(records, event, { basis, units }) {
+export function expectedProducts(records, event, { basis, units, progress }) {
 	// Imported days name no variants or options, and would thin the mix.
 	const rungUp = basis?.totals.filter(({ figures }) => figures.orders) ?? [];
 	const mixOf = ({ id, variants, modifierGroups }) =>
@@ -67,6 +68,7 @@ export function expectedProducts(records, event, { basis, units }) {
 		.map((product) => ({
 			product,
 			estimate: units[product.id] ?? "0",
+			progress,
 			...averageUse(records, product, mixOf(product)),
 		}));
 }
@@ -83,11 +85,14 @@ function parentsFirst(records, itemIds) {
 	return [...done].reverse();
 }
 
-/** Nets each item against its stock once, and turns whole batches of the rest into materials. */
-function explode(records, locationId, direct) {
-	const needs = { ...direct };
+/**
+ * The `batches` and `materials` for planned products, as `{ item, need, stock, short }`. A batch
+ * adds the `count` to prepare and what that `makes`. Each item is netted against its stock once.
+ */
+export function planStock(records, { locationId }, products) {
+	const needs = sumFigures(products.map(({ uses, left }) => scaled(uses, left)));
 	const [batches, materials] = [[], []];
-	for (const itemId of parentsFirst(records, Object.keys(direct))) {
+	for (const itemId of parentsFirst(records, Object.keys(needs))) {
 		const need = tidy(needs[itemId] ?? 0);
 		if (!isPositive(need)) continue;
 		const stock = max(onHand(records, itemId, locationId), 0);
@@ -107,31 +112,44 @@ function explode(records, locationId, direct) {
 	return { batches, materials };
 }
 
+/** Each day left keeps its share of the plan, so a busy Saturday can't leave Sunday with nothing. */
+function stillToSell(qty, event, { product, progress }) {
+	if (!progress) return qty;
+	const share = divide(qty, countDays(event.startDate, event.endDate));
+	const today = max(subtract(share, progress.products[product.id]?.qty ?? 0), 0);
+	return roundUp(tidy(add(today, multiply(share, progress.daysLeft - 1))));
+}
+
 /**
- * The plan for `expected` products. Each product's `qty` is its override, else what a saved plan
- * `fixed`, else the `suggested` estimate with its buffer. Items are `{ item, need, stock, short }`,
- * and `batches` add the `count` to prepare and what that `makes`. What an event under way has
- * `sold` has already left the stock, so it needs no more. The three maps are by product id.
+ * Gives each `expected` product a `qty`: its override, else what a saved plan `fixed`, else the
+ * `suggested` estimate with its buffer. Stock is needed for what is `left` of that to sell.
  */
-export function planEvent(records, event, expected, choices = {}) {
-	const { bufferPercent = "0", overrides = {}, fixed = null, sold = {} } = choices;
+export function planProducts(event, expected, choices = {}) {
+	const { bufferPercent = "0", overrides = {}, fixed = null } = choices;
 	const factor = add(1, divide(bufferPercent, 100));
-	const products = expected.map((row) => {
+	return expected.map((row) => {
 		const { id } = row.product;
 		const suggested = roundUp(tidy(multiply(row.estimate, factor)));
 		const planned = fixed ? (fixed[id] ?? "0") : suggested;
-		return { ...row, suggested, planned, qty: overrides[id] ?? planned };
+		const qty = overrides[id] ?? planned;
+		return {
+			...row,
+			suggested,
+			planned,
+			qty,
+			isSet: id in overrides,
+			left: stillToSell(qty, event, row),
+		};
 	});
-	const needs = sumFigures(
-		products.map(({ product, qty, uses }) =>
-			scaled(uses, max(subtract(qty, sold[product.id] ?? 0), 0)),
-		),
-	);
-	return {
-		products,
-		isOutdated: products.some((row) => !(row.product.id in overrides) && row.qty !== row.suggested),
-		...explode(records, event.locationId, needs),
-	};
+}
+
+/** Whether the estimate has moved away from the quantities that a saved plan fixed. */
+export const isOutdated = (products) =>
+	products.some(({ isSet, qty, suggested }) => !isSet && qty !== suggested);
+
+export function planEvent(records, event, expected, choices) {
+	const products = planProducts(event, expected, choices);
+	return { products, ...planStock(records, event, products) };
 }
 
 const byProduct = (rows) => Object.fromEntries(rows.map(({ productId, qty }) => [productId, qty]));

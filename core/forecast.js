@@ -1,6 +1,7 @@
 /** How much of each product an event should sell, from the days on which the stall sold. */
-import { addDays, lastDays, listDays } from "./days.js";
+import { addDays, countDays, lastDays, listDays } from "./days.js";
 import { Big, isPositive } from "./decimal.js";
+import { phaseOf } from "./events.js";
 
 export const BASIS_DAYS = 28;
 
@@ -63,14 +64,24 @@ function unitsFrom(samples) {
 	return Object.fromEntries([...units].map(([id, qty]) => [id, qty.toFixed()]));
 }
 
+/** For an event that is on: its `daysLeft`, today included, and the `products` sold today. */
+function progressOf(dayTotals, event, today) {
+	if (phaseOf(event, today) !== "running") return null;
+	const total = dayTotals.find(
+		({ locationId, day }) => locationId === event.locationId && day === today,
+	);
+	return { daysLeft: countDays(today, event.endDate), products: total?.figures.products ?? {} };
+}
+
 /**
- * An event's `units` by product id, unrounded, and their `basis`. With `matchWeekdays`, each of its
- * days is averaged over the same weekday. A weekday that the basis lacks takes the average of all
- * its days, and is listed in `unmatched`.
+ * An event's `units` by product id, unrounded, their `basis`, and its `progress`. With
+ * `matchWeekdays`, each of its days is averaged over the same weekday. A weekday that the basis
+ * lacks takes the average of all its days, and is listed in `unmatched`.
  */
 export function estimateSales(dayTotals, event, { today, matchWeekdays = false }) {
 	const basis = chooseBasis(dayTotals, event.locationId, today);
-	if (!basis) return { basis, units: {}, unmatched: [] };
+	const progress = progressOf(dayTotals, event, today);
+	if (!basis) return { basis, progress, units: {}, unmatched: [] };
 	const weekdays = listDays(event.startDate, event.endDate).map(weekdayOf);
 	const samples = (matchWeekdays ? [...new Set(weekdays)] : []).map((weekday) => ({
 		weekday,
@@ -81,6 +92,7 @@ export function estimateSales(dayTotals, event, { today, matchWeekdays = false }
 	const otherDays = matched.reduce((left, { days }) => left - days, weekdays.length);
 	return {
 		basis,
+		progress,
 		units: unitsFrom([...matched, { totals: basis.totals, days: otherDays }]),
 		unmatched: samples.flatMap(({ weekday, totals }) => (totals.length > 0 ? [] : weekday)),
 	};

@@ -8,8 +8,11 @@ import { useHistory, useWholeHistory } from "./useHistory.js";
 export function useEstimate(event, matchWeekdays) {
 	const today = useToday();
 	const recent = useWholeHistory("dayTotal", { from: basisWindow(today).from });
-	const needsOlder =
-		recent.records && chooseBasis(recent.records, event.locationId, today)?.period !== "recent";
+	const needsOlder = useMemo(
+		() =>
+			recent.records && chooseBasis(recent.records, event.locationId, today)?.period !== "recent",
+		[recent.records, event.locationId, today],
+	);
 	const all = useHistory("dayTotal", needsOlder ? {} : { from: today });
 	const history = needsOlder ? all : recent;
 

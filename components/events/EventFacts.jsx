@@ -5,19 +5,9 @@ import { useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { formatDays } from "../../utils/format.js";
-import { Icon, Row, Stack, Text } from "../ui/index.js";
+import Fact from "../shared/Fact.jsx";
+import { Stack, Text } from "../ui/index.js";
 import { listDates } from "./wording.js";
-
-function Fact({ icon, children }) {
-	return (
-		<Row gap="sm">
-			<Icon name={icon} size={16} tone="secondary" />
-			<Text variant="caption" tone="secondary" grow>
-				{children}
-			</Text>
-		</Row>
-	);
-}
 
 export default function EventFacts({ event }) {
 	const [records, today, format] = [useRecords("location", "member"), useToday(), useFormat()];

@@ -1,5 +1,5 @@
 /** The rows of a plan's batches, materials and shopping list. */
-import { isPositive } from "@awning/core/decimal.js";
+import { isPositive, roundUp } from "@awning/core/decimal.js";
 import { amountToGet } from "@awning/core/shopping.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { plural } from "../../utils/format.js";
@@ -7,12 +7,15 @@ import { ListRow, Pill, Text } from "../ui/index.js";
 
 const ENOUGH = <Pill tone="success" icon="checkmark" label="Enough" />;
 
+// Thousandths of a gram would pass an estimate off as a measurement.
+const roughly = (qty) => roundUp(qty, qty < 100 ? 2 : 0);
+
 function NeedRow({ row: { item, need, stock, short }, onOpen, children }) {
 	const format = useFormat();
 	return (
 		<ListRow
 			title={item.name}
-			subtitle={`Need ${format.qty(need, item.unit)} · have ${format.qty(stock, item.unit)}`}
+			subtitle={`Need ${format.qty(roughly(need), item.unit)} · have ${format.qty(stock, item.unit)}`}
 			onPress={() => onOpen(item)}
 		>
 			{isPositive(short) ? children : ENOUGH}
@@ -38,7 +41,7 @@ export function MaterialRow({ row, onOpen }) {
 			<Pill
 				tone="error"
 				icon="alert-circle"
-				label={`Short ${format.qty(row.short, row.item.unit)}`}
+				label={`Short ${format.qty(roughly(row.short), row.item.unit)}`}
 			/>
 		</NeedRow>
 	);

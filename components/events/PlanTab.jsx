@@ -2,10 +2,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { isPositive } from "@awning/core/decimal.js";
+import { isOutdated } from "@awning/core/eventPlan.js";
 import { useFeature } from "../../hooks/useBusiness.js";
 import { useEventPlan } from "../../hooks/useEventPlan.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import HistoryStatus from "../shared/HistoryStatus.jsx";
 import {
 	Button,
 	Card,
@@ -71,7 +71,7 @@ const PARTS = {
 };
 
 function PlanHeader({ event, planner, part, onPart }) {
-	const { plan, soFar, sold, reestimate } = planner;
+	const { plan, reestimate } = planner;
 	const format = useFormat();
 	const options = Object.entries(PARTS).map(([value, { label, rowsOf, counts = Boolean }]) => ({
 		value,
@@ -83,18 +83,17 @@ function PlanHeader({ event, planner, part, onPart }) {
 			<EventFacts event={event} />
 			<ClashNotices event={event} />
 			<EstimateCard event={event} planner={planner} />
-			{plan.isOutdated && !planner.history.error ? (
+			{isOutdated(plan.products) && !planner.history.error ? (
 				<Notice
 					title="These are your saved quantities"
 					message="The estimate has changed since."
 					action={{ label: "Use the new estimate", onPress: () => reestimate() }}
 				/>
 			) : null}
-			<HistoryStatus history={soFar} />
 			<Segments label="Part of the plan" options={options} value={part} onChange={onPart} />
-			{part !== "products" && Object.keys(sold).length > 0 ? (
+			{part !== "products" && planner.estimate.progress ? (
 				<Text variant="caption" tone="secondary">
-					For what is still to sell at this event.
+					For the rest of the event, less what has sold today.
 				</Text>
 			) : null}
 			{part === "shopping" && plan.shopping.lines.length > 0 ? (
@@ -109,7 +108,7 @@ function PlanHeader({ event, planner, part, onPart }) {
 export default function PlanTab({ event, planEdits }) {
 	const navigation = useNavigation();
 	const planner = useEventPlan(event, planEdits);
-	const { plan, choices, sold, isSaved } = planner;
+	const { plan, isSaved } = planner;
 	const savedPlans = useFeature("savedPlans");
 	const [part, setPart] = useState("products");
 	const { rowsOf, ItemRow, empty } = PARTS[part];
@@ -130,12 +129,11 @@ export default function PlanTab({ event, planEdits }) {
 		) : (
 			<PlanProductRow
 				{...row}
-				sold={sold[row.product.id]}
-				isSet={row.product.id in choices.overrides}
+
 				onChange={planner.override}
 			/>
 		);
-	const canReset = !ItemRow && Object.keys(choices.overrides).length > 0;
+	const canReset = !ItemRow && plan.products.some(({ isSet }) => isSet);
 	const footer = (
 		<Row gap="sm">
 			{plan.shopping.lines.length > 0 ? (
@@ -167,7 +165,8 @@ export default function PlanTab({ event, planEdits }) {
 				data={rowsOf(plan)}
 				keyExtractor={(row) => `${part} ${(row.product ?? row.item).id}`}
 				renderItem={renderItem}
-				initialNumToRender={8}
+				initialNumToRender={6}
+				windowSize={3}
 				header={<PlanHeader event={event} planner={planner} part={part} onPart={setPart} />}
 				empty={<EmptyState {...empty} action={ItemRow ? undefined : openMenu} />}
 				footer={

@@ -17,9 +17,6 @@ function BreakEven({ summary, breakEven }) {
 		);
 	}
 	const { target, progress, isMet, gap } = breakEven;
-	const covered = Object.entries(summary.expensesByCategory).map(
-		([category, amount]) => `${EXPENSE_CATEGORIES[category].toLowerCase()} ${format.money(amount)}`,
-	);
 	return (
 		<>
 			<LedgerRow label="Break-even sales" value={format.money(target)} />
@@ -29,8 +26,16 @@ function BreakEven({ summary, breakEven }) {
 				tone={isMet ? "success" : "accent"}
 			/>
 			<Text variant="caption" tone="secondary">
-				{`Sales are ${format.money(gap)} ${isMet ? "past" : "short of"} the point where their margin covers ${covered.join(", ")}.`}
+				{`Sales are ${format.money(gap)} ${isMet ? "past" : "short of"} the point where their margin covers the expenses.`}
 			</Text>
+			<Divider />
+			{Object.entries(summary.expensesByCategory).map(([category, amount]) => (
+				<LedgerRow
+					key={category}
+					label={EXPENSE_CATEGORIES[category]}
+					value={format.money(amount)}
+				/>
+			))}
 		</>
 	);
 }

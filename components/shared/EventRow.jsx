@@ -4,8 +4,9 @@ import { daysOf, phaseOf, scheduledStaff } from "@awning/core/events.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { formatDays } from "../../utils/format.js";
-import { Icon, ListRow, Pill, Row, Text } from "../ui/index.js";
+import { ListRow, Pill } from "../ui/index.js";
 import DateTile from "./DateTile.jsx";
+import Fact from "./Fact.jsx";
 
 const TONES = { upcoming: "accent", running: "success", ended: "neutral" };
 
@@ -18,17 +19,13 @@ export default function EventRow({ event, children, ...rest }) {
 		<ListRow
 			leading={<DateTile day={event.startDate} tone={TONES[phase]} />}
 			title={event.name}
-			subtitle={`${formatDays(daysOf(event), today)} · ${records.get("location", event.locationId).name}`}
+			subtitle={formatDays(daysOf(event), today)}
 			onPress={() => navigation.navigate("Event", { eventId: event.id })}
 			{...rest}
 		>
+			<Fact icon="storefront-outline">{records.get("location", event.locationId).name}</Fact>
 			{names.length > 0 && phase !== "ended" ? (
-				<Row gap="xs">
-					<Icon name="people-outline" size={14} tone="secondary" />
-					<Text variant="caption" tone="secondary" lines={2} grow>
-						{names.join(", ")}
-					</Text>
-				</Row>
+				<Fact icon="people-outline">{names.join(", ")}</Fact>
 			) : null}
 			{phase === "running" ? <Pill tone="success" icon="radio-button-on" label="On now" /> : null}
 			{children}

@@ -1,7 +1,7 @@
 /** An event's plan: quantities, the mix, batches, materials, and saving it. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { choicesOf, expectedProducts, planEvent, planToSave } from "../eventPlan.js";
+import { choicesOf, expectedProducts, isOutdated, planEvent, planToSave } from "../eventPlan.js";
 import { estimateSales } from "../forecast.js";
 import { addEvent, sellOn, TODAY } from "./support/markets.js";
 import { createStall, recipeOf } from "./support/stall.js";
@@ -133,10 +133,16 @@ test("thirds that add up to a whole batch don't call for another", () => {
 	});
 });
 
-test("an event under way needs stock only for what is still to sell", () => {
-	const plan = planOf(teaStall(), { overrides: { tea: "50" }, sold: { tea: "20" } });
-	assert.deepEqual(column(plan.products, "qty"), { tea: "50" });
-	assert.deepEqual(column(plan.materials, "need"), { leaf: "300" });
+test("an event under way needs stock for its days left, less today's sales", () => {
+	const stall = teaStall();
+	const plan = () => planOf(stall, { overrides: { tea: "75" } });
+	addEvent(stall, "fair", ["2027-01-08", "2027-01-10"]);
+	sellOn(stall, "2027-01-08", { variantId: "small", qty: 500 });
+	sellOn(stall, TODAY, { variantId: "small", qty: 20 });
+	assert.deepEqual(column(plan().products, "left"), { tea: "30" });
+	assert.deepEqual(column(plan().materials, "need"), { leaf: "240" });
+	sellOn(stall, TODAY, { variantId: "small", qty: 70 });
+	assert.deepEqual(column(plan().products, "left"), { tea: "25" });
 });
 
 test("a saved plan keeps its quantities when later sales move the estimate", () => {
@@ -146,10 +152,13 @@ test("a saved plan keeps its quantities when later sales move the estimate", () 
 	const plan = planOf(stall, choices);
 	stall.send("event.savePlan", planToSave(stall.get("event", "fair"), plan, choices));
 	const reopen = () => planOf(stall, choicesOf(stall.get("eventPlan", "fair")));
-	assert.equal(reopen().isOutdated, false);
+	assert.equal(isOutdated(reopen().products), false);
 	sellOn(stall, "2027-01-03", { variantId: "small", qty: 60 });
-	const { products, isOutdated } = reopen();
-	assert.deepEqual([products[0].qty, products[0].suggested, isOutdated], ["44", "110", true]);
+	const { products } = reopen();
+	assert.deepEqual(
+		[products[0].qty, products[0].suggested, isOutdated(products)],
+		["44", "110", true],
+	);
 	stall.send("event.delete", { id: "fair" });
 	assert.equal(stall.get("eventPlan", "fair"), undefined);
 });

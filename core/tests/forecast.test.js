@@ -68,7 +68,7 @@ test("after a break, the latest 28 selling days stand in", () => {
 test("today counts only when there is no other day, and with none there is no estimate", () => {
 	const { units, basis } = estimate([teas(0, 4)]);
 	assert.deepEqual([units, basis.period], [{ tea: "8" }, "today"]);
-	assert.deepEqual(estimate([]), { basis: null, units: {}, unmatched: [] });
+	assert.deepEqual(estimate([]), { basis: null, progress: null, units: {}, unmatched: [] });
 });
 
 test("matching weekdays averages each event day over its own weekday", () => {

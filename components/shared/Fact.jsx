@@ -1,0 +1,13 @@
+/** A small line of detail behind its icon, such as a place or who is on. */
+import { Icon, Row, Text } from "../ui/index.js";
+
+export default function Fact({ icon, children }) {
+	return (
+		<Row gap="sm">
+			<Icon name={icon} size={14} tone="secondary" />
+			<Text variant="caption" tone="secondary" grow>
+				{children}
+			</Text>
+		</Row>
+	);
+}
