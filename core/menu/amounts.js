@@ -23,13 +23,12 @@ function readings(price, next, { usesCents, knowsCents, usesMarks, isNear }) {
 	const unsigned = [number.replace(/[068]$/, ""), number.replace(/^[23567]/, "")].map(Number);
 	if (price.confidence < 0.85 && unsigned.some((value) => isNear(value, 3)))
 		return [unsigned.find((value) => isNear(value, 3))];
-	// ".50"
-	if (
-		usesCents &&
-		(/^[.,] ?\d\d$/.test(price.line.text) ||
-			(/^\d\d$/.test(price.line.text) && usesMarks && !isNear(amount, 8)))
-	)
-		return [amount / 100];
+	// ".50", "50c" or "50p"
+	const isCents =
+		/^\d\d[cp¢]$/.test(price.text) ||
+		(/^\d\d$/.test(price.text) &&
+			/(?<![.\p{L}])[.,] ?$/u.test(price.line.text.slice(0, price.start)));
+	if (usesCents && isCents) return [amount / 100];
 	if (isNear(amount, 12)) return [amount];
 	// A currency sign after the cents, read as a third decimal.
 	if (usesCents && /^\d+[.,]\d{3}$/.test(number)) return [Math.floor(amount / 10) / 100];

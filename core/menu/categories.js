@@ -27,19 +27,26 @@ function endOf(block, descriptions) {
 	return end;
 }
 
+/** Whether another column runs on, at the heading's height, between the heading and the block. */
+function isCutOff(heading, block, blocks) {
+	const [from, to] = [Math.min(heading.right, block.right), Math.max(heading.left, block.left)];
+	return blocks.some(
+		(other) =>
+			other.left > from && other.right < to && Math.abs(other.y - heading.y) < 1.5 * heading.size,
+	);
+}
+
 /** A heading also spans the columns that break off for it and resume level with its own. */
-function spans(heading, block, previous, { blocks, descriptions }) {
+function spans(heading, block, previous, { blocks, descriptions, extent }) {
 	const { first } = heading;
-	if (first && first.y < block.y - 2 * block.size) return false;
-	const isBetweenColumns =
-		blocks.some((other) => other.left < heading.left) &&
-		blocks.some((other) => other.right > heading.right);
-	if (!first && !isBetweenColumns && heading.left > block.left) return false;
+	if (first?.y < block.y - 2 * block.size || isCutOff(heading, block, blocks)) return false;
+	const isCentredOn = (area) => Math.abs(centre(area) - centre(heading)) < width(area) / 10;
+	const hasOwnColumn = first?.y < block.y + 2 * block.size;
+	if (!hasOwnColumn && !isCentredOn(extent) && heading.left > block.left) return false;
 	if (!previous) return true;
-	if (first && Math.abs(centre(first) - centre(heading)) < width(first) / 10 && !isBetweenColumns)
-		return false;
+	if (hasOwnColumn && isCentredOn(first) && !isCentredOn(extent)) return false;
 	const end = endOf(previous, descriptions);
-	return heading.y > end + block.size && block.y - end > 3.5 * block.size;
+	return heading.y > end + block.size && block.y - end > (hasOwnColumn ? 3.5 : 2.5) * block.size;
 }
 
 /** Of the headings since the item before, the nearest plain one, or else the nearest likely one. */
@@ -85,10 +92,15 @@ export function categorise(entries, spare, texts) {
 		(text) => !headings.some((heading) => heading.line === text.line),
 	);
 
+	const extent = {
+		left: Math.min(...texts.map((text) => text.left)),
+		right: Math.max(...[...texts, ...blocks].map((piece) => piece.right)),
+	};
+
 	const listOf = new Map();
 	for (const block of blocks) {
 		const previous = nearestAbove(block, blocks);
-		const heading = headingOver(block, previous, { headings, blocks, descriptions });
+		const heading = headingOver(block, previous, { headings, blocks, descriptions, extent });
 		const list =
 			heading || !previous
 				? { ...block, category: heading?.wording ?? "", members: [] }

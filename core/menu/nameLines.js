@@ -68,12 +68,10 @@ function findTitles(entries, page) {
 		const isLikeOtherNames =
 			title.confidence > 0.85 &&
 			shareOf(anchors, (other) => lookAlike(other, title)) > peers.length / anchors.length;
-		const describes = isProse(anchor.text) || isColumnTitle(anchor.text);
-		return isLikeOtherNames ||
-			isColumnTitle(anchor.text) ||
-			(isUsual && (peers.length > 2 || describes))
-			? title
-			: anchor;
+		const isNoName =
+			isColumnTitle(anchor.text) || (peers.length < anchors.length / 2 && /,.*,/.test(anchor.text));
+		const describes = isUsual && (peers.length > 2 || isProse(anchor.text));
+		return isLikeOtherNames || isNoName || describes ? title : anchor;
 	});
 }
 
@@ -91,7 +89,8 @@ function startOfRow(line, page) {
 				lookAlike(title, piece),
 		).length;
 	const isApart = gap > 1.5 || line.size < 0.75 * before.size;
-	if (isApart && startsColumn(before) <= startsColumn(line)) return line;
+	const lead = startsColumn(before) - startsColumn(line);
+	if (lead < (isApart ? 1 : -1) || (isColumnTitle(before.text) && lead < 0)) return line;
 	page.free.delete(before);
 	if (isApart) return before;
 	return joinPieces(before, line);
@@ -101,6 +100,7 @@ function startOfRow(line, page) {
 function wraps(upper, lower, column) {
 	if (Math.abs(emphasis(upper, lower)) < 0.2 && (endsOpen(upper.text) || lower.text === "&"))
 		return true;
+	if (lookAlike(upper, lower) && /^(and|&) /i.test(lower.text)) return true;
 	if (!lookAlike(upper, lower) || [upper, lower].some(standsAlone)) return false;
 	const isIndented = column.isFlushLeft && lower.left - upper.left > 0.6 * upper.size;
 	const isClose = lower.y - upper.y < 0.8 * column.pitch;
@@ -126,7 +126,7 @@ function measureColumn(title, entry, page) {
 function trails(line, lower, page) {
 	const nearer = endsOpen(line.text) || startsOpen(lower.text) ? 0.7 : 0.85;
 	const upper = nearestAbove(line, page.pieces);
-	return line.text.startsWith("(") || line.y - upper?.y < nearer * (lower.y - line.y);
+	return /^\(|^[^(]*\)$/.test(line.text) || line.y - upper?.y < nearer * (lower.y - line.y);
 }
 
 function withWrappedLines(title, entry, page) {

@@ -11,6 +11,8 @@ const LEGIBLE_TEXT = 0.65;
 const LEGIBLE_PRICE = 0.5;
 // Small letters with nothing rising above them are about this share of a capital's height.
 const SMALL_LETTER_HEIGHT = 0.73;
+// For a word whose ink could not be told from glare or shadow.
+const USUAL_PRINT = { rise: 0.55, stroke: 0.08 };
 
 const share = z.number().min(0).max(1);
 const place = z.number().min(-1e5).max(1e5);
@@ -37,6 +39,7 @@ const respell = (word) =>
 		.normalize("NFKC")
 		.replace(/\s/g, " ")
 		.replace(/[。·]/g, ".")
+		.replace(/[“”]/g, '"')
 		.replace(/(?<=\d)0(?=z\b)/gi, "o")
 		.replace(/(?<=[A-Z]{2})0(?![\d.,])|(?<![\d.,])0(?=[A-Z]{2})/g, "O")
 		.replace(/^l(?=[cdnrst][a-z])/, "I");
@@ -56,6 +59,7 @@ function toLine({ corners, colour, words }, straighten) {
 			const spelling = respell(word.text);
 			const start = text.length;
 			text += `${spelling} `;
+			const { rise, stroke } = word.rise > 0.15 && word.stroke > 0 ? word : USUAL_PRINT;
 			const isLow = /^[acegmnopqrsuvwxyz.,]+$/.test(spelling);
 			return {
 				text: spelling,
@@ -63,8 +67,8 @@ function toLine({ corners, colour, words }, straighten) {
 				end: start + spelling.length,
 				left: left + word.from * (right - left),
 				right: left + word.to * (right - left),
-				size: (Math.max(word.rise, 0.2) * height) / (isLow ? SMALL_LETTER_HEIGHT : 1),
-				stroke: Math.max(word.stroke, 0.01) * height,
+				size: (rise * height) / (isLow ? SMALL_LETTER_HEIGHT : 1),
+				stroke: stroke * height,
 				confidence: word.confidence,
 			};
 		});

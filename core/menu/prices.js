@@ -5,7 +5,7 @@ const SIGN = "[$€£¥₱₹₫₩฿₦₺]";
 const CODE = "rs|rp|rm|php|usd|eur|gbp|inr|idr|vnd|aed|chf|ksh|kr";
 // The model has no €, £, ₱ or ₹, and writes the letter that looks most like each.
 const BEFORE = `(?:[a-z]{0,2}\\$|(?:${CODE})[.:]?|[cep]\\.?|[fr])`;
-const AFTER = `(?:${SIGN}|/[-=]?(?!\\s?[\\p{L}\\d$])|[.,]-|[元円]|(?:${CODE}|euros?|baht|pesos?|tl|zl|lei|[cedđ])(?!\\p{L}))`;
+const AFTER = `(?:${SIGN}|/[-=]?(?!\\s?[\\p{L}\\d$])|[.,]-|[元円]|(?:${CODE}|euros?|baht|pesos?|tl|zl|lei|[cedđp¢])(?!\\p{L}))`;
 const NUMBER = "\\d{1,3}(?:[.,]\\d{3}| 000)+(?:[.,]\\d{2})?(?!\\d)|\\d+(?:[.,]\\d{1,2}(?!\\d))?";
 const PRICE = new RegExp(
 	`(?<before>(?:(?<![\\p{L}\\d'])${BEFORE}|${SIGN}\\.?) ?)?(?<number>${NUMBER})(?<thousands> ?(?:k|rb)(?!\\p{L}(?![:\\d])))?(?<after> ?${AFTER}(?! ?\\d+[.,]\\d+$)(?!\\d))?`,
@@ -52,7 +52,8 @@ function readPrice(match, text) {
 	const tail = text.slice(match.index + match[0].length);
 	const marked = Boolean(before || thousands || after);
 	const bare = !marked && /^\d+$/.test(number);
-	if (/^0\d/.test(number) || (!marked && MEASURE.test(tail) && !/^ L \W?\d/.test(tail))) return [];
+	if (/^0\d|\d{8}/.test(number) || (!marked && MEASURE.test(tail) && !/^ L \W?\d/.test(tail)))
+		return [];
 	if (
 		bare &&
 		(/(#|(?<!\p{L})\p{L}{1,3})$|\b(no|for|of|x|serves|any)\.? $/iu.test(head) ||

@@ -2,11 +2,11 @@
 
 /** A pattern for the name of one size. */
 export const SIZE =
-	'x{0,2}[sml]|sm|sml|med|lg|lrg|reg|small|medium|large|regular|half|full|single|double|glass|bottle|btl|pint|hot|iced|cold|tall|grande|venti|[a-z]\\d(?= )|\\d+(?:[.,]\\d+)? ?(?:oz|ml|cl|l|cm|pcs?|inch|")';
+	'x?[sml] ?\\d\\d?"|x{0,2}[sml]|sm|sml|med|lg|lrg|reg|small|medium|large|regular|half|full|single|double|glass|bottle|btl|pint|hot|iced|cold|tall|grande|venti|[a-z]\\d(?= )|\\d+(?:[.,]\\d+)? ?(?:oz|ml|cl|l|cm|pcs?|inch|")';
 
 const ONLY_SIZES = new RegExp(`^(?:(?:${SIZE}|prices?|items?|size|qty|rate)[ .:/|]+)+$`, "iu");
 const NOTICE =
-	/www\.|\.com\b|\w@\w|\b(tel|phone|hotline|call us|whatsapp|wi-?fi|open(ing)? (daily|hours|from)|gratuity|service charge|tax(es)?|(incl|excl|plus|%)\S* vat|vat (incl|excl)\w*|gst|minimum order|follow us|thank you|est\.|since|page)(?![a-z])/i;
+	/www\.|\.com\b|\w@\w|\b(tel|phone|hotline|call us|whatsapp|wi-?fi|open(ing)? (daily|hours|from)|gratuity|service charge|tax(es)?|(incl|excl|plus|%)\S* vat|vat (incl|excl)\w*|gst|minimum order|follow us|thank you|est\.? ?\d+|since|page)(?![a-z])/i;
 const SECTION =
 	/\b(starters|appeti[sz]ers|mains|entr[eé]es|sides|extras|add[ -]?ons|toppings|specials|snacks|desserts?|sweets|drinks|beverages|breakfast|lunch|soups|salads|sandwiches|burgers|pizzas|juices|smoothies|antipasti|dolci|bebidas|postres|entradas|boissons|makanan|minuman)\b/i;
 const JOINER = "and|with|or|in|on|of|w/|con|e|y|de|di|al|alla|et|au|aux|mit|und|com";

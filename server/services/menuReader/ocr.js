@@ -13,6 +13,8 @@ const SESSION = {
 	enableCpuMemArena: false,
 	enableMemPattern: false,
 	logSeverityLevel: 3,
+	// A thread that waits by spinning would take processor time from the server.
+	extra: { session: { intra_op: { allow_spinning: "0" } } },
 };
 const DETECTION = {
 	channelOrder: "bgr",
@@ -29,6 +31,8 @@ const SURE_OF_DIGITS = 0.93;
 const WIDER = 1.5;
 
 const isTall = (box) => box.height > 1.5 * box.width;
+
+const fromOppositeCorner = ([a, b, c, d]) => [c, d, a, b];
 
 const spell = (words) => words.map((word) => word.text).join(" ");
 
@@ -75,7 +79,7 @@ export async function loadOcr({ detectionPath, recognitionPath, dictionaryPath }
 			.map((box) => box.points);
 		const upright = await legibility(image, sample);
 		if (upright > SURELY_UPRIGHT) return false;
-		const turned = sample.map(([a, b, c, d]) => [c, d, a, b]);
+		const turned = sample.map(fromOppositeCorner);
 		return (await legibility(image, turned)) > upright + 0.1;
 	}
 
@@ -88,11 +92,13 @@ export async function loadOcr({ detectionPath, recognitionPath, dictionaryPath }
 			image = image.rotateClockwise();
 			boxes = await detect(image);
 		}
-		if (await isUpsideDown(image, boxes)) {
-			image = image.rotate180();
-			boxes = await detect(image);
-		}
-		return { image, boxes };
+		const quads = boxes.map((box) => box.points);
+		if (!(await isUpsideDown(image, boxes))) return { image, quads };
+		const turn = ({ x, y }) => ({ x: image.width - 1 - x, y: image.height - 1 - y });
+		return {
+			image: image.rotate180(),
+			quads: quads.map((quad) => fromOppositeCorner(quad).map(turn)),
+		};
 	}
 
 	/** The model drops letters and points that crowd, so a line in doubt is read again, wider. */
@@ -108,12 +114,9 @@ export async function loadOcr({ detectionPath, recognitionPath, dictionaryPath }
 	}
 
 	return async function readText(photo) {
-		const { image, boxes } = await findLines(photo);
+		const { image, quads } = await findLines(photo);
 		const lines = [];
-		for (const corners of mendBoxes(
-			image,
-			boxes.map((box) => box.points),
-		)) {
+		for (const corners of mendBoxes(image, quads)) {
 			lines.push(await readLine(image, corners));
 		}
 		return lines.filter((line) => line.words.length > 0);
