@@ -55,8 +55,17 @@ function hold(draft, command, reason, { memberId, now }) {
 	return true;
 }
 
+/** A move of many orders passes over those that are held, so each of them keeps its own part. */
+function holdMoves(draft, command, sender) {
+	const { data } = COMMANDS[command.type].schema.safeParse(command.payload);
+	for (const payload of data?.moves ?? []) {
+		hold(draft, { ...command, type: "order.status", payload }, null, sender);
+	}
+}
+
 /** Runs a command that a phone sent, and returns its result: applied, held or refused. */
 export function settleCommand(draft, command, sender) {
+	if (command.type === "queue.move") holdMoves(draft, command, sender);
 	try {
 		runCommand(draft, command, sender);
 		return { status: "applied" };

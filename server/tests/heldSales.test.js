@@ -70,6 +70,16 @@ test("their last sales are held with their later changes, and count once when ac
 	assert.equal(await owner.cups(), "8");
 });
 
+test("a held sale that was cleared with the whole queue isn't queued again when accepted", async () => {
+	const { owner, staff } = await stallWithRemovedStaff();
+	const sale = teaSale(staff);
+	const moves = [{ orderId: sale.id, status: "claimed", seenAt: 0 }];
+	const clearing = staff.command("queue.move", { locationId: staff.locationId, moves });
+	await assert.rejects(staff.push([sale, clearing]), isRemoval);
+	await decide(owner, "accept", [sale]);
+	assert.equal((await owner.records()).get("order", sale.id).status, "claimed");
+});
+
 test("a dismissed sale never counts, and doesn't come back", async () => {
 	const { owner, staff } = await stallWithRemovedStaff();
 	const sale = teaSale(staff);
