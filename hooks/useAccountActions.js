@@ -3,6 +3,7 @@ import accountService from "../services/accountService.js";
 import storage from "../services/storage.js";
 import { userPrefix } from "../services/sync/accountPrefix.js";
 import { confirm } from "../src/stores/useDialogStore.js";
+import usePhotoStore, { dismissPhotos } from "../src/stores/usePhotoStore.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
 import useSyncStore from "../src/stores/useSyncStore.js";
 import { toast } from "../src/stores/useToastStore.js";
@@ -26,7 +27,7 @@ function signOutQuestion(unsent, email) {
 export const useSignOut = () =>
 	useAction(async () => {
 		const { account, signOut } = useSessionStore.getState();
-		const unsent = useSyncStore.getState().pending.length;
+		const unsent = useSyncStore.getState().pending.length + usePhotoStore.getState().waiting.length;
 		if (await confirm(signOutQuestion(unsent, account.email))) await signOut();
 	});
 
@@ -43,13 +44,23 @@ export const useSignOutOthers = () =>
 		toast("Your other phones are signed out");
 	});
 
+async function erasePhotos() {
+	const { waiting, refused } = usePhotoStore.getState();
+	const ids = [...waiting, ...refused].map(({ id }) => id);
+	if (ids.length > 0) await dismissPhotos(ids);
+}
+
+async function eraseStored(account) {
+	const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(userPrefix(account)));
+	if (keys.length > 0) await storage.multiRemove(keys);
+}
+
 export const useDeleteAccount = () =>
 	useAction(async () => {
 		const { account, clear } = useSessionStore.getState();
 		await accountService.deleteAccount();
-		await clear();
-		// Nobody can return for the outbox that a sign-out would keep.
-		const keys = await storage.getAllKeys();
-		await storage.multiRemove(keys.filter((key) => key.startsWith(userPrefix(account))));
+		// Nobody can return for the photos and the outbox that a sign-out would keep.
+		await erasePhotos().finally(() => clear());
+		await eraseStored(account);
 		toast("Your account was deleted");
 	});

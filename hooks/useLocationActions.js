@@ -1,8 +1,11 @@
 /** Deactivating or reopening a location, and choosing the products that it offers. */
+import { useCallback } from "react";
+import { isOfferedAt } from "@awning/core/products.js";
 import teamService from "../services/teamService.js";
 import { confirm } from "../src/stores/useDialogStore.js";
 import { send, syncNow } from "../src/stores/useSyncStore.js";
 import { toast } from "../src/stores/useToastStore.js";
+import { plural } from "../utils/format.js";
 import { showFailure, useAction } from "./useAction.js";
 
 const confirmDeactivation = ({ name }) =>
@@ -22,10 +25,21 @@ export function useLocationActions(location) {
 		toast(`${location.name} is ${active ? "open again" : "deactivated"}`);
 	});
 
-	function offer(products, offered) {
-		const productIds = products.map(({ id }) => id);
-		send("location.offer", { locationId: location.id, productIds, offered }).catch(showFailure);
+	const offer = useCallback(
+		(productIds, offered) =>
+			send("location.offer", { locationId: location.id, productIds, offered }).catch(showFailure),
+		[location.id],
+	);
+
+	function offerAll(products, offered) {
+		const changing = products
+			.filter((product) => isOfferedAt(product, location.id) !== offered)
+			.map(({ id }) => id);
+		offer(changing, offered);
+		toast(`${plural(changing.length, "product")} switched ${offered ? "on" : "off"}`, {
+			undo: () => offer(changing, !offered),
+		});
 	}
 
-	return { setActive, busy, offer };
+	return { setActive, busy, offer, offerAll };
 }

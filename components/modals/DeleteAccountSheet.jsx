@@ -9,7 +9,11 @@ import { Button, Notice, Sheet, Text, TextField } from "../ui/index.js";
 const WORD = "DELETE";
 
 function consequences(member, business) {
-	if (!member) return { lost: "Your account and its email address are erased." };
+	// Before its first sync, a phone can't tell whether the account owns a business.
+	if (!member)
+		return {
+			lost: "Your account is erased. So is any business that it owns, with all of its records.",
+		};
 	if (!isOwner(member)) {
 		return {
 			lost: `Your account is erased, with anything that this phone hasn't sent, and you leave ${business.name}.`,

@@ -29,7 +29,7 @@ export default function DowngradeSheet({ plan, onClose }) {
 					tone="warning"
 					icon="lock-closed-outline"
 					title={`Read-only: ${readOnly.map(({ name }) => name).join(", ")}`}
-					message="Nothing can be recorded at a read-only location or by read-only staff. Where the plan has room, you can then choose which stay in use."
+					message="Nothing new can be recorded at or by these. Afterwards, you can choose which ones the plan keeps in use."
 				/>
 			) : null}
 			{features.includes("fullHistory") ? (

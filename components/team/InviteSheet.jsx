@@ -42,8 +42,8 @@ export default function InviteSheet({ invite: { member, code, link, emailed }, o
 				</Text>
 			</Card>
 			<Text variant="caption" tone="secondary" align="center">
-				They scan it with their camera, or type it into Awning. {terms} It shows only now, but you
-				can make a new one.
+				They scan it with their camera, or type it into Awning. {terms} The code shows only now, but
+				you can make a new one.
 			</Text>
 		</Sheet>
 	);

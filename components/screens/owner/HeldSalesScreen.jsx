@@ -23,7 +23,8 @@ function Overview({ sales }) {
 					</Text>
 				))}
 				<Text variant="caption" tone="secondary">
-					Paid for, but not in your figures yet. An accepted sale counts on the day it was sold.
+					Rung up, but not in your figures yet. An accepted sale counts on the day it was sold, with
+					any changes listed under it.
 				</Text>
 			</Stack>
 		</Stack>

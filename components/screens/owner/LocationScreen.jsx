@@ -1,5 +1,5 @@
 /** One stall: its name, whether it is open, and the products that it offers. */
-import { useLayoutEffect } from "react";
+import { memo, useLayoutEffect } from "react";
 import { basePriceAt, isOfferedAt } from "@awning/core/products.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
 import { useFormat } from "../../../hooks/useFormat.js";
@@ -10,17 +10,21 @@ import LocationDetails from "../../locations/LocationDetails.jsx";
 import NoProducts from "../../locations/NoProducts.jsx";
 import { List, Screen, SearchField, SectionLabel, Stack, SwitchRow } from "../../ui/index.js";
 
+const OfferRow = memo(function OfferRow({ productId, offer, ...row }) {
+	return <SwitchRow {...row} onChange={(offered) => offer([productId], offered)} />;
+});
+
 export default function LocationScreen({ navigation, route }) {
 	const location = useRecord("location", route.params.locationId);
 	const [business, format] = [useBusiness(), useFormat()];
 	const { products, matches, query, setQuery } = useStallMenu();
-	const { offer } = useLocationActions(location);
+	const { offer, offerAll } = useLocationActions(location);
 	const isWritable = location.active && !location.readOnly;
 	const isOffered = (product) => isOfferedAt(product, location.id);
 	const hasAll = matches.every(isOffered);
 	const switchAll = {
 		label: hasAll ? "All off" : "All on",
-		onPress: () => offer(matches, !hasAll),
+		onPress: () => offerAll(matches, !hasAll),
 	};
 
 	useLayoutEffect(
@@ -42,14 +46,15 @@ export default function LocationScreen({ navigation, route }) {
 		</Stack>
 	);
 	const renderProduct = ({ item }) => (
-		<SwitchRow
+		<OfferRow
+			productId={item.id}
 			label={item.name}
 			hint={[format.money(basePriceAt(item, location.id, business)), item.category]
 				.filter(Boolean)
 				.join(" · ")}
 			value={isOffered(item)}
 			disabled={!isWritable}
-			onChange={(offered) => offer([item], offered)}
+			offer={offer}
 		/>
 	);
 	return (
