@@ -1,0 +1,188 @@
+/** Staff, from the invite to the removal. */
+import { readFile } from "node:fs/promises";
+import { addDays, businessDay } from "@awning/core/days.js";
+import { hire, newEmail } from "../dev/actors.js";
+import { openTeaStall, teaSale } from "../server/tests/support/teaStall.js";
+import { formatDay } from "../utils/format.js";
+import { expectDashboard } from "./support/dashboard.js";
+import { expect, test } from "./support/fixtures.js";
+import { toggle } from "./support/menu.js";
+import {
+	button,
+	expectBadge,
+	expectSynced,
+	field,
+	fillIn,
+	goTo,
+	row,
+	signInAs,
+	text,
+} from "./support/screens.js";
+import { sell, tile } from "./support/selling.js";
+import { answer, signOut } from "./support/team.js";
+
+const CODE = /^\w{4}-\w{4}-\w{4}$/;
+const tab = (page, name) => page.getByRole("tab", { name, exact: true });
+const storedText = (page) => page.evaluate(() => Object.values(localStorage).join());
+
+test("a helper joins by link, sells, loses a right and is removed with two sales unsent, which the owner accepts", async ({
+	openPhone,
+	server,
+}) => {
+	const stall = await openTeaStall(server, { plan: "multiStall" });
+	const [owner, email] = [await openPhone(stall), newEmail()];
+	await goTo(owner, "More", "Staff", "Invite staff");
+	await fillIn(owner, { "Display name": "Ben", Email: email });
+	await toggle(owner, "Inventory").click();
+	await button(owner, "Send invite").click();
+	await expect(text(owner, `Emailed to ${email}.`)).toBeVisible();
+	await button(owner, "Done").click();
+	await expect(row(owner, "Ben")).toContainText("Invited");
+
+	const [link] = server.inbox.find(({ to }) => to === email).text.match(/^http\S+$/m);
+	const appLink = (await fetch(link, { redirect: "manual" })).headers.get("location");
+	const phone = await openPhone(null, { path: `/${new URL(appLink).search}` });
+	await signInAs(phone, server, email);
+	await button(phone, "Join").click();
+	await expect(tile(phone, "Tea")).toBeVisible();
+	await sell(phone, ["Tea"]);
+	await expectDashboard(owner, { sales: "$3.00" });
+
+	expect(await storedText(phone)).toContain("0.4321");
+	await goTo(owner, "More", "Staff", "Ben");
+	await toggle(owner, "Inventory").click();
+	await button(owner, "Save").click();
+	await expect(tab(phone, "Stock")).toBeHidden();
+	await expect.poll(() => storedText(phone)).not.toContain("0.4321");
+
+	await phone.context().setOffline(true);
+	await sell(phone, ["Tea", "Tea"]);
+	await sell(phone, ["Tea"]);
+	await expectBadge(phone, "2 pending");
+	await goTo(owner, "More", "Staff", "Ben", "Remove from the team");
+	await answer(owner, "Remove Ben?", "Remove");
+	await expect(text(owner, "Just you so far")).toBeVisible();
+	await phone.context().setOffline(false);
+	await expect(text(phone, "You are no longer on the team at Night Owl.")).toBeVisible();
+
+	await expectDashboard(owner, { sales: "$3.00" });
+	await button(owner, "Review held sales").click();
+	const held = owner.getByRole("group", { name: / by Ben$/ });
+	await expect(held).toHaveText([/\$6\.00.*2 × Tea.*no longer on the team/, /\$3\.00.*1 × Tea/]);
+	await button(owner, "Accept all").click();
+	await expect(text(owner, "No sales are waiting")).toBeVisible();
+	await expectDashboard(owner, { sales: "$12.00" });
+	expect(await stall.cups()).toBe("2");
+
+	const next = await hire(server, stall, { name: "Mia", rights: { expenses: true } });
+	const pushes = [];
+	phone.on(
+		"request",
+		(call) => call.url().endsWith("/sync") && call.postData() && pushes.push(call),
+	);
+	await signInAs(phone, server, next.account.email);
+	await expectSynced(phone);
+	await expect(tab(phone, "Sell")).toBeHidden();
+	await goTo(phone, "More", "Settings", "Sync");
+	await expect(text(phone, "Nothing waiting")).toBeVisible();
+	expect(pushes).toEqual([]);
+});
+
+test("a code is shared, replaced and used, and its holder is told when they are first on", async ({
+	openPhone,
+	server,
+}) => {
+	const stall = await openTeaStall(server, { plan: "foodOpsPro" });
+	const today = businessDay(Date.now(), (await stall.records()).business);
+	const firstDay = addDays(today, 3);
+	const page = await openPhone(stall);
+	await goTo(page, "More", "Staff", "Invite staff");
+	await field(page, "Display name").fill("Mia");
+	await button(page, "Send invite").click();
+	await expect(text(page, /^Enter an email address/)).toBeVisible();
+	await tab(page, "By code").click();
+	await button(page, "First day: Any").click();
+	await page.getByLabel("First day picker").fill(firstDay);
+	await button(page, "Make code").click();
+	const oldCode = await text(page, CODE).textContent();
+	await expect(page.getByRole("img", { name: /^QR code/ })).toBeVisible();
+	const [shared] = await Promise.all([
+		page.waitForEvent("download"),
+		button(page, "Share").click(),
+	]);
+	expect(await readFile(await shared.path(), "utf8")).toContain(`/join?code=${oldCode}`);
+	await button(page, "Done").click();
+
+	await button(page, "Invite staff").click();
+	await expect(text(page, "Food Ops Pro allows 1 staff account.")).toBeVisible();
+	await answer(page, "Upgrade to Multi-Stall", "Close");
+	await goTo(page, "More", "Staff", "Mia", "New code");
+	const newCode = await text(page, CODE).textContent();
+	await button(page, "Done").click();
+
+	await signOut(page);
+	await signInAs(page, server, newEmail());
+	await tab(page, "Join a team").click();
+	await field(page, "Invite code").fill(oldCode);
+	await button(page, "Join").click();
+	await expect(text(page, /^That invite isn't open/)).toBeVisible();
+	await field(page, "Invite code").fill(newCode);
+	await button(page, "Join").click();
+	await expect(
+		text(page, `You're next on ${formatDay(firstDay, today)}, at Main stall.`),
+	).toBeVisible();
+});
+
+test("an expired invite says so and is cancelled, once there is a connection", async ({
+	openPhone,
+	server,
+}) => {
+	const stall = await openTeaStall(server, { plan: "foodOpsPro" });
+	const { member } = await stall.http.post("/invites", {
+		name: "Mia",
+		rights: {},
+		assignments: [],
+	});
+	await server.context.pool.query(
+		"UPDATE members SET invite_expires_at = now() - interval '1 hour' WHERE id = $1",
+		[member.id],
+	);
+	const page = await openPhone(stall);
+	await goTo(page, "More", "Staff");
+	await expect(row(page, "Mia")).toContainText("Invite expired");
+	await expect(text(page, "0 of 1 staff account")).toBeVisible();
+	await row(page, "Mia").click();
+	await page.context().setOffline(true);
+	await expect(text(page, "Connect to save changes here.")).toBeVisible();
+	await expect(button(page, "Cancel invite")).toBeDisabled();
+	await page.context().setOffline(false);
+	await button(page, "Cancel invite").click();
+	await answer(page, "Cancel Mia's invite?", "Cancel invite");
+	await expect(text(page, "Just you so far")).toBeVisible();
+});
+
+test("held sales are accepted and dismissed one by one, with their later changes in view", async ({
+	openPhone,
+	server,
+}) => {
+	const stall = await openTeaStall(server, { plan: "foodOpsPro" });
+	const staff = await hire(server, stall, { assignments: [] });
+	const sales = ["B1", "B2"].map((number) => teaSale(staff, { number }));
+	await staff.push([
+		...sales,
+		staff.command("order.method", { orderId: sales[0].id, payMethod: "bank" }),
+	]);
+	const page = await openPhone(stall);
+	await goTo(page, "Home", "Review held sales");
+	const [first, second] = ["B1", "B2"].map((number) =>
+		page.getByRole("group", { name: `${number} by Ben`, exact: true }),
+	);
+	await expect(first).toContainText("Payment corrected to Bank");
+	await expect(first).toContainText("Ben isn't assigned to this location on this day.");
+	await button(first, "Accept").click();
+	await expect(first).toBeHidden();
+	await button(second, "Dismiss").click();
+	await answer(page, "Dismiss this sale?", "Dismiss");
+	await expect(text(page, "No sales are waiting")).toBeVisible();
+	await expectDashboard(page, { sales: "$3.00" });
+});
