@@ -48,7 +48,7 @@ export default function BusinessHeader() {
 		<HeaderBar>
 			{canSwitch ? (
 				<Touchable
-					label={`Switch location: ${location.name}`}
+					label={`Switch location: ${business.name}, ${location.name}`}
 					onPress={() => setSwitching(true)}
 					style={[styles.part, styles.names]}
 				>
