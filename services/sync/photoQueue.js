@@ -79,6 +79,9 @@ export async function openPhotoQueue({ storage, files, http, account, newId, now
 				if (REFUSED_FOR_GOOD.includes(error.code)) {
 					await update([{ ...photo, status: "refused", reason: error.message }]);
 				} else if (error instanceof Refusal && error.code !== "server") {
+					// To the back, in case it is only this photo that can't get through.
+					photos.delete(photo.id);
+					photos.set(photo.id, photo);
 					return;
 				}
 			}
@@ -119,7 +122,7 @@ export async function openPhotoQueue({ storage, files, http, account, newId, now
 			await Promise.all([...stale, ...having("spent")].map(({ id }) => forget(id)));
 		},
 
-		/** Uploads what is waiting, oldest first. What fails for now stays for the next call. */
+		/** Uploads what is waiting, one at a time. What fails for now stays for the next call. */
 		flush: () => (flushing ??= uploadAll().finally(() => (flushing = null))),
 
 		/** Where the photo is on this phone, or null. */

@@ -91,7 +91,7 @@ test("without the server, or behind a Wi-Fi login page, every photo keeps waitin
 	const queue = await phone.openWithWaiting(2);
 	const failures = ["unreachable", "timeout", "tooOften", "signedOut", "removed"];
 	for (const answer of [...failures.map((code) => refusal(code)), () => "<html>Log in</html>"]) {
-		phone.answers.p1 = answer;
+		phone.answers = { p1: answer, p2: answer };
 		await queue.flush();
 		assert.deepEqual(idsOf(queue, "waiting"), ["p1", "p2"]);
 	}
@@ -114,6 +114,15 @@ test("a photo that is refused, lost or breaks the server doesn't block the rest"
 	);
 	await queue.dismiss(["p1", "p2"]);
 	assert.deepEqual([idsOf(queue, "refused"), [...phone.kept.keys()]], [[], ["p3.jpg"]]);
+});
+
+test("a photo that always times out lets the others go first next time", async () => {
+	const phone = createPhone();
+	const queue = await phone.openWithWaiting(2);
+	phone.answers.p1 = refusal("timeout");
+	await queue.flush();
+	await queue.flush();
+	assert.deepEqual([phone.receivedIds(), idsOf(queue, "waiting")], [["p2"], ["p1"]]);
 });
 
 test("uploads stand aside for a sale", async () => {
