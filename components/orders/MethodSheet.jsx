@@ -1,11 +1,11 @@
 /** Corrects how an order was paid. */
 import { useState } from "react";
 import { PAY_METHODS } from "@awning/core/pricing.js";
+import { METHOD_OPTIONS } from "../../constants/orderLooks.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { Button, ChoiceRow, Sheet, Stack, toast } from "../ui/index.js";
-import { METHOD_OPTIONS } from "./orderLooks.js";
 
 export default function MethodSheet({ order, onClose }) {
 	const format = useFormat();

@@ -1,6 +1,7 @@
 /** An order's ticket, proof photo and change log, with all that can still be done to it. */
 import { useState } from "react";
 import { useOrderActions } from "../../hooks/useOrderActions.js";
+import Columns from "../shared/Columns.jsx";
 import Photo from "../shared/Photo.jsx";
 import PhotoField from "../shared/PhotoField.jsx";
 import {
@@ -22,11 +23,46 @@ import VoidSheet from "./VoidSheet.jsx";
 const SHEETS = { method: MethodSheet, refund: RefundSheet, void: VoidSheet };
 const PROOF = "Proof photo";
 
+function Proof({ order: { proofPhotoId, payMethod }, onChange }) {
+	if (!proofPhotoId && (!onChange || payMethod === "cash")) return null;
+	return (
+		<Stack>
+			<SectionLabel>{PROOF}</SectionLabel>
+			{onChange ? (
+				<PhotoField hideLabel label={PROOF} value={proofPhotoId} onChange={onChange} />
+			) : (
+				<Photo photoId={proofPhotoId} label={PROOF} />
+			)}
+		</Stack>
+	);
+}
+
+function Corrections({ canVoid, onOpen }) {
+	return (
+		<RowGroup>
+			<ListRow
+				icon="swap-horizontal"
+				title="Correct payment method"
+				subtitle="It was paid another way"
+				onPress={() => onOpen("method")}
+			/>
+			{canVoid ? (
+				<ListRow
+					danger
+					icon="ban-outline"
+					title="Void order"
+					subtitle="Cancel the whole sale"
+					onPress={() => onOpen("void")}
+				/>
+			) : null}
+		</RowGroup>
+	);
+}
+
 export default function OrderDetail({ order }) {
 	const { lockedReason, canRefund, canVoid, share, setProof } = useOrderActions(order);
 	const [opened, open] = useState(null);
 	const OpenSheet = SHEETS[opened];
-	const takesProof = !lockedReason && order.payMethod !== "cash";
 	const footer = (
 		<Row>
 			{canRefund ? (
@@ -38,37 +74,14 @@ export default function OrderDetail({ order }) {
 	return (
 		<Screen footer={footer}>
 			{lockedReason && !order.voided ? <Notice message={lockedReason} /> : null}
-			<Ticket order={order} />
-			{order.proofPhotoId || takesProof ? (
-				<Stack>
-					<SectionLabel>{PROOF}</SectionLabel>
-					{lockedReason ? (
-						<Photo photoId={order.proofPhotoId} label={PROOF} />
-					) : (
-						<PhotoField hideLabel label={PROOF} value={order.proofPhotoId} onChange={setProof} />
-					)}
-				</Stack>
-			) : null}
-			{lockedReason ? null : (
-				<RowGroup>
-					<ListRow
-						icon="swap-horizontal"
-						title="Correct payment method"
-						subtitle="It was paid another way"
-						onPress={() => open("method")}
-					/>
-					{canVoid ? (
-						<ListRow
-							danger
-							icon="ban-outline"
-							title="Void order"
-							subtitle="Cancel the whole sale"
-							onPress={() => open("void")}
-						/>
-					) : null}
-				</RowGroup>
-			)}
-			<ChangeLog order={order} />
+			<Columns>
+				<Ticket order={order} />
+				<>
+					<Proof order={order} onChange={lockedReason ? null : setProof} />
+					{lockedReason ? null : <Corrections canVoid={canVoid} onOpen={open} />}
+					<ChangeLog order={order} />
+				</>
+			</Columns>
 			{OpenSheet ? <OpenSheet order={order} onClose={() => open(null)} /> : null}
 		</Screen>
 	);

@@ -1,12 +1,12 @@
 /** Narrows the order history by words, days, payment method, seller and location. */
 import { StyleSheet } from "react-native";
 import { LIMITS } from "@awning/core/limits.js";
+import { METHOD_OPTIONS } from "../../constants/orderLooks.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useAll } from "../../hooks/useRecords.js";
 import { byName } from "../../utils/format.js";
 import PeriodPicker from "../shared/PeriodPicker.jsx";
 import { Row, SearchField, SelectField, Stack } from "../ui/index.js";
-import { METHOD_OPTIONS } from "./orderLooks.js";
 
 const optionsOf = (records) => records.map(({ id, name }) => ({ value: id, label: name }));
 

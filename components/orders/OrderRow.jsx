@@ -4,13 +4,13 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { givenBackOf } from "@awning/core/orders.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
+import { GIVEN_BACK_LOOKS, METHOD_ICONS } from "../../constants/orderLooks.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { formatDay } from "../../utils/format.js";
 import { listLines } from "../../utils/receipt.js";
 import { Icon, ListRow, Pill, Row, Text } from "../ui/index.js";
-import { GIVEN_BACK_LOOKS, METHOD_ICONS } from "./orderLooks.js";
 
 function DayBand({ day }) {
 	const styles = useStyles(createStyles);

@@ -1,14 +1,15 @@
 /** Gives back chosen lines of an order, at the price that was paid for them. */
+import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { refundSchema } from "@awning/core/commands/orderChanges.js";
 import { leftToRefund, refundAmount } from "@awning/core/orders.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
+import { METHOD_OPTIONS } from "../../constants/orderLooks.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { Button, ChipGroup, FieldLabel, FormField, Sheet, Stack, toast } from "../ui/index.js";
 import GiveBackFields from "./GiveBackFields.jsx";
-import { METHOD_OPTIONS } from "./orderLooks.js";
 import RefundLines from "./RefundLines.jsx";
 
 const REASONS = ["Wrong order", "Sold out", "Took too long", "Not happy with it"];
@@ -19,21 +20,34 @@ export default function RefundSheet({ order, onClose }) {
 	const left = leftToRefund(order);
 	const onlyChoice = left.length === 1 && left[0].qty === 1 ? left : [];
 	const blank = { lines: onlyChoice, method: order.payMethod, made: null, reason: "" };
-	const { control, dirty, busy, submit } = useSchemaForm(refundSchema, blank, async (refund) => {
-		await send("order.refund", { orderId: order.id, ...refund });
-		onClose();
-		toast(
-			`Refund recorded. Give back ${amountOf(refund.lines)} by ${PAY_METHODS[refund.method].toLowerCase()}.`,
-		);
-	});
-	const amount = amountOf(useWatch({ control, name: "lines" }));
+	const { control, dirty, busy, submit, resetField } = useSchemaForm(
+		refundSchema,
+		blank,
+		async (refund) => {
+			await send("order.refund", { orderId: order.id, ...refund });
+			onClose();
+			toast(
+				`Refund recorded. Give back ${amountOf(refund.lines)} by ${PAY_METHODS[refund.method].toLowerCase()}.`,
+			);
+		},
+	);
+	const picks = useWatch({ control, name: "lines" });
+
+	// Another phone may refund the same lines while this sheet is open.
+	const isOvertaken = picks.some(
+		(pick) => !left.some(({ index, qty }) => index === pick.index && qty >= pick.qty),
+	);
+	useEffect(() => {
+		if (isOvertaken) resetField("lines", { defaultValue: [] });
+	}, [isOvertaken, resetField]);
+
 	return (
 		<Sheet
 			title="Refund"
 			subtitle="Awning records it. You hand the money back."
 			dirty={dirty}
 			onClose={onClose}
-			footer={<Button label={`Refund ${amount}`} busy={busy} onPress={submit} />}
+			footer={<Button label={`Refund ${amountOf(picks)}`} busy={busy} onPress={submit} />}
 		>
 			<FormField control={control} name="lines" as={RefundLines} order={order} />
 			<Stack gap="xs">

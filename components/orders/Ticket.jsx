@@ -1,14 +1,14 @@
 /** An order as a notched receipt ticket. */
 import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
-import { givenBackOf } from "@awning/core/orders.js";
+import { givenBackOf, ORDER_STATUSES } from "@awning/core/orders.js";
+import { GIVEN_BACK_LOOKS, STATUS_LOOKS } from "../../constants/orderLooks.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { receiptOf } from "../../utils/receipt.js";
 import { LedgerRow, Pill, Row, Stack, Text } from "../ui/index.js";
-import { GIVEN_BACK_LOOKS, STATUS_LOOKS } from "./orderLooks.js";
 
 const NOTCH = 22;
 
@@ -48,7 +48,9 @@ function Heading({ order }) {
 				</Text>
 			) : null}
 			<Row wrap justify="center">
-				{isServed ? <Pill {...STATUS_LOOKS[order.status]} /> : null}
+				{isServed ? (
+					<Pill label={ORDER_STATUSES[order.status].name} {...STATUS_LOOKS[order.status]} />
+				) : null}
 				{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}
 				{order.backdated ? <Pill label="Backdated" icon="calendar-outline" /> : null}
 			</Row>

@@ -2,20 +2,22 @@
 import { useState } from "react";
 import { useCashUp } from "../../hooks/useCashUp.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useLayout } from "../../hooks/useLayout.js";
 import { dayReportOf } from "../../utils/dayReport.js";
 import CashBox from "../cashUp/CashBox.jsx";
 import CashEntries from "../cashUp/CashEntries.jsx";
 import CashEntrySheet from "../cashUp/CashEntrySheet.jsx";
 import DaySwitcher from "../cashUp/DaySwitcher.jsx";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
+import Columns from "../shared/Columns.jsx";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
-import { Button, Card, LedgerRow, Notice, Row, Screen, SectionLabel, Stack } from "../ui/index.js";
+import { Button, Card, LedgerRow, Notice, Row, Screen, Text } from "../ui/index.js";
 
 function Ledger({ title, rows }) {
 	return (
 		<Card role="group" aria-label={title}>
-			<SectionLabel>{title}</SectionLabel>
+			<Text role="heading" aria-level={2} variant="overline" tone="secondary">
+				{title}
+			</Text>
 			{rows.map((row) => (
 				<LedgerRow key={row.label} {...row} />
 			))}
@@ -24,19 +26,17 @@ function Ledger({ title, rows }) {
 }
 
 function Day({ figures, location, onEdit }) {
-	const { wide } = useLayout();
 	const report = dayReportOf(figures, useFormat());
-	const Columns = wide ? Row : Stack;
 	return (
-		<Columns gap="lg" align={wide ? "start" : undefined}>
-			<Stack gap="lg" grow={wide}>
+		<Columns>
+			<>
 				<CashBox figures={figures} report={report} location={location} onEdit={onEdit} />
 				<CashEntries entries={figures.entries} onEdit={onEdit} />
-			</Stack>
-			<Stack gap="lg" grow={wide}>
+			</>
+			<>
 				<Ledger title="By method" rows={report.methods} />
 				<Ledger title="Sales" rows={report.sales} />
-			</Stack>
+			</>
 		</Columns>
 	);
 }

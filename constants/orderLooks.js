@@ -3,7 +3,7 @@ import { PAY_METHODS } from "@awning/core/pricing.js";
 
 export const METHOD_ICONS = {
 	cash: "cash-outline",
-	wallet: "phone-portrait-outline",
+	wallet: "wallet-outline",
 	bank: "business-outline",
 };
 
@@ -14,10 +14,10 @@ export const METHOD_OPTIONS = Object.entries(PAY_METHODS).map(([value, label]) =
 }));
 
 export const STATUS_LOOKS = {
-	queued: { label: "Queued", tone: "accent", icon: "time-outline" },
-	preparing: { label: "Preparing", tone: "info", icon: "flame-outline" },
-	ready: { label: "Ready", tone: "success", icon: "notifications-outline" },
-	claimed: { label: "Claimed", tone: "neutral", icon: "checkmark-done" },
+	queued: { tone: "accent", icon: "time-outline" },
+	preparing: { tone: "info", icon: "flame-outline" },
+	ready: { tone: "success", icon: "notifications-outline" },
+	claimed: { tone: "neutral", icon: "checkmark-done" },
 };
 
 export const GIVEN_BACK_LOOKS = {
