@@ -1,0 +1,20 @@
+/** Order numbers across phones. */
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { createMemoryStorage } from "../../dev/memoryStorage.js";
+import { createPhone } from "./support/phone.js";
+
+test("two offline phones number their first orders A1 and B1", async () => {
+	const phone = await createPhone();
+	const first = phone.client;
+	await phone.sell();
+	const account = { ...phone.server.account, letter: "B" };
+	await phone.restart({ account, storage: createMemoryStorage() });
+	await phone.sync();
+	await phone.sell();
+	await first.sync();
+	await phone.sync();
+	await phone.sell();
+	const numbers = phone.orders().map(({ number }) => number);
+	assert.deepEqual(numbers.sort(), ["A1", "B1", "B2"]);
+});
