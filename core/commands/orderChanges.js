@@ -141,7 +141,7 @@ export default {
 		{ payMethod: field.oneOf(PAY_METHODS) },
 		correctMethod,
 	),
-	"order.proof": onOrder("Proof photo", { proofPhotoId: field.id.nullable() }, attachProof),
+	"order.proof": onOrder("Proof change", { proofPhotoId: field.id.nullable() }, attachProof),
 	"order.void": onOrder("Void", voidSchema.shape, voidOrder),
 	"order.refund": onOrder("Refund", refundSchema.shape, refund),
 };
