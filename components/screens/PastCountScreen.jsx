@@ -6,13 +6,13 @@ import { useHistoryRecord } from "../../hooks/useHistory.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useCountResult } from "../../hooks/useStockReports.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
+import FigureRow from "../stock/FigureRow.jsx";
 import { describeResult, signed, varianceTone } from "../stock/wording.js";
 import {
 	Card,
 	Divider,
 	LedgerRow,
 	List,
-	ListRow,
 	Pill,
 	Screen,
 	SectionLabel,
@@ -23,27 +23,22 @@ import {
 function CountedLine({ line: { itemId, expected, counted, variance, value } }) {
 	const format = useFormat();
 	const { name = "Item not synced yet", unit = "" } = useRecord("item", itemId) ?? {};
-	const difference = (
-		<Stack gap="none" align="end">
-			<Text variant="strong" tone={varianceTone(variance)}>
-				{signed(variance, format.qty(variance, unit))}
-			</Text>
-			<Text variant="caption" tone="secondary">
-				{signed(value, format.money(value))}
-			</Text>
-		</Stack>
-	);
+	const matches = variance === "0";
 	return (
-		<ListRow
-			accessible
+		<FigureRow
 			title={name}
-			subtitle={`Expected ${format.qty(expected, unit)}`}
-			trailing={variance === "0" ? <Pill label="Matches" icon="checkmark" /> : difference}
+			details={[`Expected ${format.qty(expected, unit)}`, `Counted ${format.qty(counted, unit)}`]}
+			figure={matches ? null : signed(variance, format.qty(variance, unit))}
+			tone={varianceTone(variance)}
 		>
-			<Text variant="caption" tone="secondary">
-				Counted {format.qty(counted, unit)}
-			</Text>
-		</ListRow>
+			{matches ? (
+				<Pill label="Matches" icon="checkmark" />
+			) : (
+				<Text variant="caption" tone="secondary">
+					{signed(value, format.money(value))}
+				</Text>
+			)}
+		</FigureRow>
 	);
 }
 

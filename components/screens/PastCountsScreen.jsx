@@ -5,26 +5,20 @@ import { useHistory } from "../../hooks/useHistory.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useCountResult } from "../../hooks/useStockReports.js";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
+import FigureRow from "../stock/FigureRow.jsx";
 import { describeResult, signed, varianceTone } from "../stock/wording.js";
-import { EmptyState, List, ListRow, Screen, Text } from "../ui/index.js";
+import { EmptyState, List, Screen } from "../ui/index.js";
 
 function PastCountRow({ count, onPress }) {
 	const [format, result] = [useFormat(), useCountResult(count)];
 	return (
-		<ListRow
+		<FigureRow
 			title={COUNT_KINDS[count.kind].name}
-			subtitle={describeResult(result)}
-			trailing={
-				<Text variant="strong" align="right" tone={varianceTone(result.net)}>
-					{signed(result.net, format.money(result.net))}
-				</Text>
-			}
+			details={[describeResult(result), format.moment(count.at)]}
+			figure={signed(result.net, format.money(result.net))}
+			tone={varianceTone(result.net)}
 			onPress={onPress}
-		>
-			<Text variant="caption" tone="muted">
-				{format.moment(count.at)}
-			</Text>
-		</ListRow>
+		/>
 	);
 }
 

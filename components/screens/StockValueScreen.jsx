@@ -4,6 +4,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useStockValue } from "../../hooks/useStockReports.js";
 import { plural } from "../../utils/format.js";
+import FigureRow from "../stock/FigureRow.jsx";
 import { costEach } from "../stock/wording.js";
 import {
 	Card,
@@ -11,7 +12,6 @@ import {
 	EmptyState,
 	LedgerRow,
 	List,
-	ListRow,
 	Notice,
 	Screen,
 	Stack,
@@ -56,10 +56,10 @@ export default function StockValueScreen({ navigation }) {
 				initialNumToRender={7}
 				keyExtractor={(line) => line.item.id}
 				renderItem={({ item: { item, qty, unitCost, value } }) => (
-					<ListRow
+					<FigureRow
 						title={item.archived ? `${item.name} (archived)` : item.name}
-						subtitle={`${format.qty(qty, item.unit)} · ${costEach(format, unitCost, item.unit)}`}
-						trailing={format.money(value)}
+						details={[`${format.qty(qty, item.unit)} · ${costEach(format, unitCost, item.unit)}`]}
+						figure={format.money(value)}
 						onPress={() => navigation.push("Item", { itemId: item.id })}
 					/>
 				)}

@@ -4,7 +4,7 @@ import { memo } from "react";
 import { onHand } from "@awning/core/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSynced } from "../../hooks/useRecords.js";
-import { ListRow, Stack, Text } from "../ui/index.js";
+import FigureRow from "./FigureRow.jsx";
 import StockFlag from "./StockFlag.jsx";
 import { costEach } from "./wording.js";
 
@@ -12,20 +12,14 @@ function ItemRow({ item, unitCost, locationId }) {
 	const [navigation, format] = [useNavigation(), useFormat()];
 	const qty = useSynced(({ records }) => onHand(records, item.id, locationId));
 	return (
-		<ListRow
+		<FigureRow
 			title={item.name}
-			subtitle={costEach(format, unitCost, item.unit)}
-			chevron={false}
-			trailing={
-				<Stack gap="xs" align="end">
-					<Text variant="subtitle" align="right">
-						{format.qty(qty, item.unit)}
-					</Text>
-					<StockFlag item={item} qty={qty} />
-				</Stack>
-			}
+			details={[costEach(format, unitCost, item.unit)]}
+			figure={format.qty(qty, item.unit)}
 			onPress={() => navigation.navigate("Item", { itemId: item.id })}
-		/>
+		>
+			<StockFlag item={item} qty={qty} />
+		</FigureRow>
 	);
 }
 

@@ -2,7 +2,7 @@
 import { isPositive } from "@awning/core/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
-import { ListRow, Text } from "../ui/index.js";
+import FigureRow from "./FigureRow.jsx";
 import { describeEntry, signed } from "./wording.js";
 
 /** On an item's own page, `hideItem` leaves its name out. */
@@ -13,23 +13,14 @@ export default function MovementRow({ movement, hideItem, showLocation, onPress 
 	const what = describeEntry(entry, useRecord("location", refId));
 	const location = useRecord("location", entry.locationId);
 	const who = member?.name ?? "Someone";
+	const when = [format.moment(at), showLocation && location?.name].filter(Boolean).join(" · ");
 	return (
-		<ListRow
+		<FigureRow
 			title={hideItem ? what : item.name}
-			subtitle={hideItem ? `${who} · ${format.moment(at)}` : `${what} · ${who}`}
-			trailing={
-				<Text variant="strong" align="right" tone={isPositive(qtyDelta) ? "success" : "text"}>
-					{signed(qtyDelta, format.qty(qtyDelta, item.unit))}
-				</Text>
-			}
+			details={hideItem ? [`${who} · ${when}`] : [`${what} · ${who}`, when]}
+			figure={signed(qtyDelta, format.qty(qtyDelta, item.unit))}
+			tone={isPositive(qtyDelta) ? "success" : "text"}
 			onPress={onPress}
-		>
-			{hideItem ? null : (
-				<Text variant="caption" tone="muted">
-					{format.moment(at)}
-					{showLocation && location ? ` · ${location.name}` : ""}
-				</Text>
-			)}
-		</ListRow>
+		/>
 	);
 }

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ScrollView, StyleSheet } from "react-native";
 import { SIZE, SPACE } from "../../constants/scales.js";
 import { useCountSize } from "../../hooks/useStockCount.js";
+import { useStyles } from "../../hooks/useStyles.js";
 import { Badge, IconTile, Text, Touchable } from "../ui/index.js";
 
 const SHORTCUTS = [
@@ -15,6 +16,7 @@ const SHORTCUTS = [
 
 export default function StockShortcuts() {
 	const [navigation, counted] = [useNavigation(), useCountSize()];
+	const styles = useStyles(createStyles);
 	const unsavedAt = (route) => (route === "StockCount" ? counted : 0);
 	return (
 		<ScrollView
@@ -42,14 +44,16 @@ export default function StockShortcuts() {
 	);
 }
 
-const styles = StyleSheet.create({
-	edgeToEdge: { flexGrow: 0, marginHorizontal: -SPACE.lg },
-	row: { flexGrow: 1, justifyContent: "space-between", paddingHorizontal: SPACE.xs },
-	badge: { position: "absolute", top: 0, right: 0 },
-	shortcut: {
-		alignItems: "center",
-		gap: SPACE.xs,
-		minWidth: 68,
-		paddingHorizontal: SPACE.xs,
-	},
-});
+const createStyles = ({ textScale }) =>
+	StyleSheet.create({
+		edgeToEdge: { flexGrow: 0, marginHorizontal: -SPACE.lg },
+		row: { flexGrow: 1, justifyContent: "space-between", paddingHorizontal: SPACE.xs },
+		badge: { position: "absolute", top: 0, right: 0 },
+		shortcut: {
+			alignItems: "center",
+			gap: SPACE.xs,
+			// Even columns, until larger labels need the room.
+			minWidth: 68 / textScale,
+			paddingHorizontal: SPACE.xs,
+		},
+	});
