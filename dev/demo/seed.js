@@ -6,7 +6,7 @@ import { menuCommands } from "./menu.js";
 import { SPECIALS } from "./specials.js";
 import { liveTwoMonths } from "./weekends.js";
 
-const AGE = 66 * DAY;
+const AGE = 73 * DAY;
 
 export async function seedDemo(server) {
 	const [{ email }, staff] = TEST_LOGINS;

@@ -7,7 +7,7 @@ import { createLarder, stockFor } from "./larder.js";
 import { trade } from "./market.js";
 import { createRandom } from "./random.js";
 
-const FIRST_WEEK = -8;
+const FIRST_WEEK = -9;
 const FRIDAY = 5;
 const PRICE_RISE = { fromWeek: -1, dearer: { pork: 1.6 } };
 
