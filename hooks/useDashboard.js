@@ -14,6 +14,8 @@ export function useDashboard() {
 	const records = useRecords("dayTotal", "event", "item", "level", "product", "recipe", "heldSale");
 	const [locationId, day] = [useLocation().location.id, useToday()];
 	const hour = useSynced((state) => hourOfDay(now(), state.records.business));
+	// A phone that ran out of storage has only today, until its next sync.
+	const hasPast = useSynced((state) => state.hasPast);
 	return useMemo(() => {
 		const { business } = records;
 		const totals = records.all("dayTotal").filter((total) => total.locationId === locationId);
@@ -21,13 +23,13 @@ export function useDashboard() {
 		const { summary } = week.at(-1);
 		return {
 			summary,
-			week,
+			week: hasPast ? week : [],
 			trend: salesTrend(totals, { day, hour }, business),
 			goal: goalProgress(records, { locationId, day }, summary.sales),
 			low: lowStock(records, locationId),
 			events: upcomingEvents(records, day),
-			steps: firstSteps(records, day),
+			steps: hasPast ? firstSteps(records, day) : null,
 			heldCount: records.all("heldSale").length,
 		};
-	}, [records, locationId, day, hour]);
+	}, [records, locationId, day, hour, hasPast]);
 }

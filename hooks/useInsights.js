@@ -8,7 +8,7 @@ import { useBusiness, useFeature, useToday } from "./useBusiness.js";
 import { useWholeHistory } from "./useHistory.js";
 import { useLocation } from "./useLocation.js";
 import { usePeriod } from "./usePeriod.js";
-import { useRecords } from "./useRecords.js";
+import { useRecords, useSynced } from "./useRecords.js";
 
 const EVERY_STALL = { value: "all", label: "All stalls" };
 
@@ -51,15 +51,20 @@ const ADVICE_KINDS = [
 	"costChange",
 ];
 
-/** `findings` and `transfers` are each worked out only on a plan that shows them. */
+/**
+ * `findings` and `transfers` are each worked out only on a plan that shows them, and only once the
+ * phone `hasPast` days, as today alone would give wrong advice.
+ */
 export function useAdvice() {
 	const [records, today] = [useRecords(...ADVICE_KINDS), useToday()];
+	const hasPast = useSynced((state) => state.hasPast);
 	return useMemo(() => {
-		if (!hasFeature(records.business, "recommendations")) return {};
+		if (!hasPast || !hasFeature(records.business, "recommendations")) return { hasPast };
 		const needs = eventNeeds(records, today);
 		return {
+			hasPast,
 			findings: recommend(records, today, needs),
 			transfers: hasFeature(records.business, "crossStall") && coveringTransfers(records, needs),
 		};
-	}, [records, today]);
+	}, [records, today, hasPast]);
 }

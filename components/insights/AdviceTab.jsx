@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ADVICE_DAYS } from "@awning/core/reports/recommendations.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useAdvice } from "../../hooks/useInsights.js";
-import { ListRow, RowGroup, Text } from "../ui/index.js";
+import { ListRow, Notice, RowGroup, Text } from "../ui/index.js";
 import AdviceCard from "./AdviceCard.jsx";
 import { ADVICE } from "./adviceWords.js";
 import Section from "./Section.jsx";
@@ -49,7 +49,8 @@ function Recommendations({ findings }) {
 }
 
 export default function AdviceTab() {
-	const { findings, transfers } = useAdvice();
+	const { hasPast, findings, transfers } = useAdvice();
+	if (!hasPast) return <Notice message="Advice shows once this phone has synced the last month." />;
 	return (
 		<>
 			<Section

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { ratiosOf } from "@awning/core/reports/profit.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useLayout } from "../../hooks/useLayout.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Text } from "../ui/index.js";
 
@@ -23,6 +24,9 @@ const ROWS = [
 export default function SideBySide({ label, columns }) {
 	const styles = useStyles(createStyles);
 	const [format, { currency }] = [useFormat(), useBusiness()];
+	// Three columns of amounts need a phone's whole width, so their label goes above them.
+	const isStacked = !useLayout().wide && columns.length > 2;
+	const align = isStacked ? "left" : "right";
 	const figures = columns.map(({ id, summary }) => ({
 		id,
 		...summary,
@@ -33,7 +37,7 @@ export default function SideBySide({ label, columns }) {
 		const tone = (value < 0 && "error") || (key === "profit" ? "accent" : "text");
 		return (
 			<View key={column.id} role="cell" style={styles.cell}>
-				<Text variant="strong" align="right" tone={tone} fit>
+				<Text variant="strong" align={align} tone={tone} fit>
 					{value === null ? "–" : format[kind](value)}
 				</Text>
 			</View>
@@ -42,10 +46,10 @@ export default function SideBySide({ label, columns }) {
 	return (
 		<View role="table" aria-label={label}>
 			<View role="row" style={[styles.row, styles.head]}>
-				<View role="cell" style={styles.cell} />
+				<View role="cell" style={isStacked ? styles.above : styles.cell} />
 				{columns.map(({ id, title }) => (
 					<View key={id} role="columnheader" style={styles.cell}>
-						<Text variant="label" tone="secondary" align="right" lines={3}>
+						<Text variant="label" tone="secondary" align={align} lines={3}>
 							{title}
 						</Text>
 					</View>
@@ -53,7 +57,7 @@ export default function SideBySide({ label, columns }) {
 			</View>
 			{ROWS.filter(([, key]) => key in figures[0]).map(([name, key, kind]) => (
 				<View key={key} accessible role="row" style={styles.row}>
-					<View role="rowheader" style={styles.cell}>
+					<View role="rowheader" style={isStacked ? styles.above : styles.cell}>
 						<Text variant="caption" tone="secondary">
 							{name}
 						</Text>
@@ -70,11 +74,13 @@ const createStyles = ({ colors, space }) =>
 		row: {
 			flexDirection: "row",
 			alignItems: "center",
-			gap: space.sm,
+			flexWrap: "wrap",
+			columnGap: space.sm,
 			paddingVertical: space.sm,
 			borderTopWidth: 1,
 			borderColor: colors.hairline,
 		},
 		head: { alignItems: "flex-end", borderTopWidth: 0 },
 		cell: { flex: 1 },
+		above: { width: "100%" },
 	});

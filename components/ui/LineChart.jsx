@@ -16,7 +16,7 @@ function shorten(value) {
 }
 
 /** Each point is `{ label, value }`, with a shorter `tick` for the axis and a `before` to compare. */
-export default function LineChart({ label, points, formatValue, goal }) {
+export default function LineChart({ label, points, formatValue }) {
 	const { colors, type } = useTheme();
 	const [width, setWidth] = useState(0);
 	const [tappedLabel, setTappedLabel] = useState(null);
@@ -62,11 +62,10 @@ export default function LineChart({ label, points, formatValue, goal }) {
 						curve="monotone"
 						yDomain={{
 							min: points.some((point) => point.value < 0 || point.before < 0) ? "dataMin" : 0,
-							max: Number(goal) > Number(highest.value) ? Number(goal) : "dataMax",
+							max: "dataMax",
 							includeZero: true,
 							nice: true,
 						}}
-						referenceLines={goal ? [{ ...dashed, y: Number(goal), color: colors.success }] : []}
 						formatXLabel={(place) => points[place]?.tick ?? points[place]?.label ?? ""}
 						formatYLabel={shorten}
 						labelStrategy="skip"
@@ -86,7 +85,7 @@ export default function LineChart({ label, points, formatValue, goal }) {
 							axis: colors.hairline,
 							text: colors.text,
 							mutedText: colors.secondary,
-							typography: { fontFamily: "sans-serif", axisLabelSize: type.tiny.fontSize },
+							typography: { fontFamily: "System, sans-serif", axisLabelSize: type.tiny.fontSize },
 						}}
 					/>
 				) : null}
