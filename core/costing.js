@@ -1,6 +1,16 @@
 /** What things cost to make: unit costs, recipes, margins, and the stock that a sale uses. */
 import { CURRENCIES } from "./currencies.js";
-import { add, Big, divide, multiply, percentOf, roundUp, subtract, sum } from "./decimal.js";
+import {
+	add,
+	Big,
+	divide,
+	isNegative,
+	multiply,
+	percentOf,
+	roundUp,
+	subtract,
+	sum,
+} from "./decimal.js";
 import { optionsOf } from "./products.js";
 
 const COST_PLACES = 8;
@@ -47,7 +57,7 @@ export function valueOf(quantities, costOf) {
 
 /** The margin in percent, or null when there is no price or no cost yet. */
 export const marginOf = (price, cost) =>
-	cost === null ? null : percentOf(subtract(price, cost), price);
+	cost === null || isNegative(price) ? null : percentOf(subtract(price, cost), price);
 
 /** The lowest price, in whole coins, that leaves `margin` percent, which is under 100. */
 export const priceForMargin = (cost, margin, currency) =>

@@ -89,8 +89,8 @@ export function saveRecipe(draft, target, recipe) {
 	if (!user.archived) restoreItems(draft, partsOf(draft, target.id));
 }
 
-/** The products and items, archived ones aside, that use an item: `{ kind, id, name }` each. */
-export function usersOf(records, itemId) {
+/** The products and items that use an item: `{ kind, id, name }` each. */
+export function usersOf(records, itemId, { withArchived = false } = {}) {
 	const byRecipe = new Set(
 		records
 			.all("recipe")
@@ -102,7 +102,7 @@ export function usersOf(records, itemId) {
 	const matching = (kind, uses) =>
 		records
 			.all(kind)
-			.filter((record) => !record.archived && uses(record))
+			.filter((record) => (withArchived || !record.archived) && uses(record))
 			.map(({ id, name }) => ({ kind, id, name }));
 	return [
 		...matching("product", (product) => byRecipe.has(product.id) || linked(product)),

@@ -23,7 +23,12 @@ function subjectOf(records, { targetType, targetId, productId }) {
 
 export function useRecipeForm(target) {
 	const records = useRecords("product", "recipe", "item");
-	const [first] = useState(() => recipeDraftOf(records, target.targetId));
+	const [first] = useState(() => {
+		const recipe = recipeDraftOf(records, target.targetId);
+		// A yield of 1 left by mistake would put a whole batch's cost on one gram.
+		const needsYield = target.targetType === "item" && recipe.lines.length === 0;
+		return needsYield ? { ...recipe, yield: "" } : recipe;
+	});
 	const form = useSchemaForm(recipeSchema, first, save);
 	const leave = useLeaveGuard(form.dirty);
 

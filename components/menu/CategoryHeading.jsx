@@ -6,7 +6,7 @@ import { IconButton, Row, Text } from "../ui/index.js";
 export default function CategoryHeading({ category, onRename }) {
 	return (
 		<Row style={styles.row}>
-			<Text role="heading" aria-level={2} variant="overline" tone="secondary" grow>
+			<Text role="heading" aria-level={2} variant="overline" tone="secondary" lines={2} grow>
 				{category || "No category"}
 			</Text>
 			<IconButton

@@ -34,17 +34,28 @@ export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
 	});
 	const form = useSchemaForm(groupFormSchema, first, onSave);
 	const { control } = form;
+	const { isSubmitted } = form.formState;
 	const { fields, append, remove } = useFieldArray({ control, name: "options" });
-	const addOption = () =>
+	const recheckCounts = () => isSubmitted && form.trigger(["min", "max"]);
+
+	function addOption() {
 		append(optionFormValues({ id: newId() }), { focusName: `options.${fields.length}.name` });
+		recheckCounts();
+	}
 
 	return (
 		<EntrySheet noun="group" form={form} {...sheet}>
 			<FormField control={control} name="name" label="Group name" placeholder="Toppings" />
 			<FieldFrame hint="With a minimum of 0, the customer can skip this group.">
 				<Row align="start">
-					<Count control={control} name="min" label="Minimum picks" />
-					<Count control={control} name="max" label="Maximum picks" min="1" />
+					<Count control={control} name="min" label="Minimum picks" onChange={recheckCounts} />
+					<Count
+						control={control}
+						name="max"
+						label="Maximum picks"
+						min="1"
+						onChange={recheckCounts}
+					/>
 				</Row>
 			</FieldFrame>
 			<Stack gap="sm">

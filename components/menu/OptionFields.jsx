@@ -1,5 +1,4 @@
 /** One option of a group: its name, what it adds to the price, and the stock that it uses. */
-import { StyleSheet } from "react-native";
 import { useWatch } from "react-hook-form";
 import { costDraft } from "@awning/core/recipeDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
@@ -16,17 +15,14 @@ export default function OptionFields({ control, index, onRemove }) {
 	const cost = item && costDraft(records, { yield: "1", lines: [{ itemId, qty }] }).cost;
 	return (
 		<Card role="group" aria-label={`Option ${index + 1}`} padding="md">
-			<Row align="start">
-				<FormField {...at("name")} label="Option" style={styles.name} />
-				<FormField
-					{...at("price")}
-					label="Extra price"
-					numeric
-					prefix={format.symbol}
-					placeholder={format.typed("0")}
-					style={styles.price}
-				/>
-			</Row>
+			<FormField {...at("name")} label="Option" />
+			<FormField
+				{...at("price")}
+				label="Extra price"
+				numeric
+				prefix={format.symbol}
+				placeholder={format.typed("0")}
+			/>
 			<Row justify="between">
 				<FormField {...at("usesStock")} as={Checkbox} label="Uses stock" />
 				{onRemove ? (
@@ -50,5 +46,3 @@ export default function OptionFields({ control, index, onRemove }) {
 		</Card>
 	);
 }
-
-const styles = StyleSheet.create({ name: { flex: 3 }, price: { flex: 2 } });

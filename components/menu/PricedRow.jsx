@@ -14,7 +14,7 @@ export default function PricedRow({ name, margins, onPress, children }) {
 				<Text variant="strong" style={styles.start}>
 					{name}
 				</Text>
-				<Text variant="strong" bold>
+				<Text variant="strong" bold align="right" style={styles.end}>
 					{price}
 				</Text>
 			</Row>
@@ -35,6 +35,7 @@ const createStyles = ({ colors, space }) =>
 	StyleSheet.create({
 		row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
 		pressed: { backgroundColor: colors.neutralTint },
+		end: { marginLeft: "auto" },
 		line: { columnGap: space.md },
 		// A price that would squeeze the name further drops to a line of its own.
 		start: { flexGrow: 1, flexBasis: "40%" },

@@ -54,7 +54,14 @@ export default function ProductBasics({ form: { control, setFocus, clearErrors }
 				enterKeyHint="next"
 				onSubmitEditing={() => setFocus("basePrice")}
 			/>
-			<FormField control={control} name="basePrice" label="Price" numeric prefix={format.symbol} />
+			<FormField
+				control={control}
+				name="basePrice"
+				label="Price"
+				numeric
+				prefix={format.symbol}
+				onChange={() => clearErrors("variants")}
+			/>
 			<FormField
 				control={control}
 				name="category"

@@ -26,7 +26,7 @@ function ProductRow({ product, marginsOf }) {
 	const extras = [
 		variants.length > 0 && plural(variants.length, "variant"),
 		...modifierGroups.map((group) => group.name),
-		availableAt && `Sold at ${plural(availableAt.length, "location")}`,
+		availableAt && (availableAt.length > 0 ? "Some locations only" : "Not on sale anywhere"),
 	].filter(Boolean);
 	return (
 		<RowGroup>

@@ -1,5 +1,5 @@
 /** Edits the recipe of a product, variant or item. Its costs and margin follow the typing. */
-import { useState } from "react";
+import { useDeferredValue } from "react";
 import { get, useFieldArray, useFormState, useWatch } from "react-hook-form";
 import { isPositive } from "@awning/core/decimal.js";
 import { LIMITS } from "@awning/core/limits.js";
@@ -13,6 +13,8 @@ import { FigureStrip, FormField, Stack } from "../ui/index.js";
 import { marginTone } from "./marginWords.js";
 import RecipeLine from "./RecipeLine.jsx";
 import TargetPrice from "./TargetPrice.jsx";
+
+const FIRST_LINES = 4;
 
 function Figures({ draft: { batchCost, cost, margin }, price, madeItem }) {
 	const format = useFormat();
@@ -43,8 +45,9 @@ export default function RecipeFields({
 	const [linesName, yieldName] = [`${prefix}lines`, `${prefix}yield`];
 	const { fields, append, remove } = useFieldArray({ control, name: linesName });
 	const [lines, made] = useWatch({ control, name: [linesName, yieldName] });
+	// A long recipe opens as fast as a short one: the lines out of sight follow a moment later.
+	const drawn = useDeferredValue(Infinity, FIRST_LINES);
 	const { errors } = useFormState({ control, name: linesName });
-	const [addedId, setAddedId] = useState(null);
 
 	const draft = costDraft(
 		records,
@@ -60,8 +63,7 @@ export default function RecipeFields({
 			toast("That is already in the recipe.", { tone: "info" });
 			return;
 		}
-		append({ itemId, qty: "" }, { shouldFocus: false });
-		setAddedId(itemId);
+		append({ itemId, qty: "" }, { focusName: `${linesName}.${fields.length}.qty` });
 	}
 
 	const yieldInput = madeItem
@@ -73,16 +75,16 @@ export default function RecipeFields({
 
 	return (
 		<Stack gap="lg">
-			{fields.map(({ id, itemId }, index) => (
+			{fields.slice(0, drawn).map(({ id, itemId }, index) => (
 				<RecipeLine
 					key={id}
 					control={control}
 					name={`${linesName}.${index}.qty`}
 					item={records.get("item", itemId)}
-					figures={figures.get(itemId)}
+					{...figures.get(itemId)}
 					error={get(errors, `${linesName}.${index}.itemId`)?.message}
-					isNew={itemId === addedId}
-					onRemove={() => remove(index)}
+					index={index}
+					onRemove={remove}
 				/>
 			))}
 			<ItemField

@@ -7,7 +7,7 @@ import { FieldFrame, FormField, IconButton, ProgressBar, Row, Stack, Text } from
 // Typing one quantity moves every line's share, but needn't redraw every line's field.
 const SteadyField = memo(FormField);
 
-export default function RecipeLine({ control, name, item, figures = {}, error, isNew, onRemove }) {
+function RecipeLine({ control, name, index, item, error, onRemove, ...figures }) {
 	const format = useFormat();
 	const { cost, share, circular } = figures;
 	const isFree = cost === "0";
@@ -26,7 +26,11 @@ export default function RecipeLine({ control, name, item, figures = {}, error, i
 							: costWords.filter(Boolean).join(" · ") || "How much goes in?"}
 					</Text>
 				</Stack>
-				<IconButton icon="trash-outline" label={`Remove ${item.name}`} onPress={onRemove} />
+				<IconButton
+					icon="trash-outline"
+					label={`Remove ${item.name}`}
+					onPress={() => onRemove(index)}
+				/>
 			</Row>
 			<Stack gap="sm">
 				<SteadyField
@@ -36,10 +40,11 @@ export default function RecipeLine({ control, name, item, figures = {}, error, i
 					item={item}
 					label={item.name}
 					hideLabel
-					autoFocus={isNew}
 				/>
-				<ProgressBar label={`${item.name}: share of the cost`} value={share / 100} tone="neutral" />
+				<ProgressBar label={`${item.name}: share of the cost`} value={share / 100} tone="info" />
 			</Stack>
 		</FieldFrame>
 	);
 }
+
+export default memo(RecipeLine);

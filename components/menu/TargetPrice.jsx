@@ -1,6 +1,7 @@
 /** The price that a target margin needs. */
 import { useState } from "react";
 import { priceForMargin } from "@awning/core/costing.js";
+import { compare } from "@awning/core/decimal.js";
 import { targetMarginSchema } from "@awning/core/recipeDraft.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
@@ -13,6 +14,9 @@ export default function TargetPrice({ cost, price, onUse }) {
 	const [typed, setTyped] = useState(USUAL_MARGIN);
 	const { data: margin, error } = targetMarginSchema.safeParse(typed);
 	const needed = margin && priceForMargin(cost, margin, currency);
+	// A price cut is offered only to someone who has asked for a margin of their own.
+	const isWorthOffering =
+		needed && needed !== price && (typed !== USUAL_MARGIN || compare(needed, price ?? 0) > 0);
 	return (
 		<Stack gap="sm">
 			<FieldFrame error={typed && error?.issues[0].message}>
@@ -24,7 +28,7 @@ export default function TargetPrice({ cost, price, onUse }) {
 				</Row>
 			</FieldFrame>
 			{needed ? <LedgerRow label="Needs a price of" value={format.money(needed)} /> : null}
-			{needed && onUse && needed !== price ? (
+			{onUse && isWorthOffering ? (
 				<Button
 					compact
 					variant="secondary"

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { draftMargin, productBase } from "@awning/core/productForm.js";
 import { useListEditing } from "../../hooks/useListEditing.js";
 import { useRecords } from "../../hooks/useRecords.js";
-import { AddButton, Divider, FieldFrame, Stack } from "../ui/index.js";
+import { AddButton, Divider, FieldFrame, Row, Stack, Text } from "../ui/index.js";
 import PricedRow from "./PricedRow.jsx";
 import VariantSheet from "./VariantSheet.jsx";
 
@@ -20,7 +20,16 @@ export default function VariantList({ control }) {
 						margins={[draftMargin(records, base, variant)]}
 						onPress={() => edit(variant)}
 					>
-						<FieldFrame error={errors?.[index]?.priceDelta?.message} />
+						<FieldFrame error={errors?.[index]?.priceDelta?.message}>
+							<Row justify="between">
+								<Text variant="caption" tone="muted">
+									{variant.recipe.lines.length > 0 ? "Its own recipe" : "Made like the product"}
+								</Text>
+								<Text variant="label" tone="accent">
+									Edit
+								</Text>
+							</Row>
+						</FieldFrame>
 					</PricedRow>
 					<Divider />
 				</Stack>

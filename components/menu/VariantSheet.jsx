@@ -9,8 +9,8 @@ import EntrySheet from "./EntrySheet.jsx";
 import RecipeFields from "./RecipeFields.jsx";
 
 const DIRECTIONS = [
-	{ value: false, label: "Costs more", icon: "add" },
-	{ value: true, label: "Costs less", icon: "remove" },
+	{ value: false, label: "Higher price", icon: "add" },
+	{ value: true, label: "Lower price", icon: "remove" },
 ];
 
 /** `base` is the product as typed so far, from `productBase`. */
@@ -58,6 +58,7 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 					as={ChipGroup}
 					label="More or less than the product"
 					options={DIRECTIONS}
+					onChange={() => form.clearErrors("difference")}
 					wrap
 				/>
 			</Stack>

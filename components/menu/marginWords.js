@@ -1,12 +1,13 @@
 /** Price, cost and margin in words, as a range when a product's variants differ. */
-import { isPositive, max, min } from "@awning/core/decimal.js";
+import { isNegative, isPositive, max, min } from "@awning/core/decimal.js";
 
 export const marginTone = (margin) => (isPositive(margin) ? "success" : "error");
 
 function range(values, print) {
 	if (values.length === 0) return null;
 	const ends = [min, max].map((pick) => print(values.reduce((a, b) => pick(a, b))));
-	return [...new Set(ends)].join("–");
+	// Beside a minus sign, a dash would read as another.
+	return [...new Set(ends)].join(values.some(isNegative) ? " to " : "–");
 }
 
 /** `rows` are `{ price, cost, margin }`. `price` and `margin` come back null when unknown. */

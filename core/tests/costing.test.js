@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import fc from "fast-check";
-import { priceForMargin, unitCosts } from "../costing.js";
+import { marginOf, priceForMargin, unitCosts } from "../costing.js";
 import { HOUR } from "../days.js";
 import { divide, multiply } from "../decimal.js";
 import { menuMargins, movedMargins } from "../reports/margins.js";
@@ -119,6 +119,10 @@ test("a product with neither recipe nor item has no cost yet, and a free one no 
 		["water", "0", "0.1", null],
 	]);
 	assert.equal(stall.sell([{ productId: "soup", unitPrice: 4 }]).lines[0].costed, false);
+});
+
+test("a price below 0, as while a variant is half typed, has no margin", () => {
+	assert.equal(marginOf("-1", "5"), null);
 });
 
 test("an order is costed at the unit costs that held when it was sold", () => {

@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import { costDraft } from "../recipeDraft.js";
+import { usersOf } from "../recipes.js";
 import { createStall, recipeOf } from "./support/stall.js";
 
 function kitchen(...prepared) {
@@ -71,6 +72,14 @@ test("an item that a recipe uses says so and stays", () => {
 		() => stall.send("item.archive", { itemId: "flour", archived: true }),
 		/used by dough/,
 	);
+});
+
+test("an archived product counts as an item's user only when asked for", () => {
+	const stall = kitchen();
+	stall.addProduct("bread", 3, { recipe: recipeOf({ flour: 1 }) });
+	stall.send("product.archive", { productId: "bread", archived: true });
+	const users = (options) => usersOf(stall.records(), "flour", options).map(({ id }) => id);
+	assert.deepEqual([users(), users({ withArchived: true })], [[], ["bread"]]);
 });
 
 test("a recipe brings back an item that another phone had just archived", () => {

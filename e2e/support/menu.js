@@ -1,7 +1,7 @@
 /** Building the menu through its screens. */
 import { expect } from "@playwright/test";
-import { button, fillIn, goTo, sheet } from "./screens.js";
-import { fillQuantity } from "./stock.js";
+import { button, fillIn, goTo, row, sheet } from "./screens.js";
+import { fillQuantity, findItem } from "./stock.js";
 
 export const toggle = (scope, name) => scope.getByRole("switch", { name, exact: true });
 
@@ -41,12 +41,14 @@ export async function addProduct(page, { name, price, recipe }) {
 	await expect(button(page, "Add product")).toBeVisible();
 }
 
-/** The row of a product, variant or option group. */
-export const rowOf = (page, name) =>
-	page.getByRole("button").filter({ has: page.getByText(name, { exact: true }) });
-
 export async function openProduct(page, name) {
 	await goTo(page, "More", "Menu");
 	await page.getByRole("searchbox", { name: "Search the menu" }).fill(name);
-	await rowOf(page, name).click();
+	await row(page, name).click();
+}
+
+/** Opens the recipe of a prepared or finished item. */
+export async function openRecipe(page, name, kind = "prepared") {
+	await (await findItem(page, name, kind)).click();
+	await button(page, /^(Add a recipe|Recipe)/).click();
 }

@@ -1,7 +1,7 @@
 /** The menu, the product editor with its sheets, and the recipe editor. */
 import { signUp } from "../../dev/actors.js";
-import { openProduct, rowOf, toggle } from "../support/menu.js";
-import { button, goTo, sheet, text } from "../support/screens.js";
+import { openProduct, openRecipe, toggle } from "../support/menu.js";
+import { button, goTo, row, sheet, text } from "../support/screens.js";
 
 const bringToTop = (part) => part.evaluate((element) => element.scrollIntoView());
 
@@ -22,15 +22,18 @@ export default async function tour(page, visit, { server, openPhone }) {
 	await visit("product-choices");
 	await bringToTop(button(page, "Archive"));
 	await visit("product-locations");
-	await rowOf(page, "Large").click();
+	await row(page, "Large").click();
 	await visit("variant");
 	await close("Edit variant");
-	await rowOf(page, "Toppings").click();
+	await row(page, "Toppings").click();
 	await visit("group");
 	await button(page, "Copy to other products: None").click();
 	await visit("copy-group");
 	await close("Copy to other products");
 	await close("Edit group");
+
+	await openRecipe(page, "Steamed bun");
+	await visit("recipe");
 
 	const newcomer = await openPhone(await signUp(server));
 	await goTo(newcomer, "More", "Menu");

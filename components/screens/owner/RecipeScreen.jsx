@@ -1,7 +1,8 @@
 /** The recipe of one product, variant, or prepared or finished item. */
 import { useRecipeForm } from "../../../hooks/useRecipeForm.js";
 import RecipeFields from "../../menu/RecipeFields.jsx";
-import { Button, EmptyState, Screen, Stack, Text } from "../../ui/index.js";
+import RecipeFooter from "../../menu/RecipeFooter.jsx";
+import { EmptyState, Screen, Stack, Text } from "../../ui/index.js";
 
 export default function RecipeScreen({ navigation, route }) {
 	const { form, subject } = useRecipeForm(route.params);
@@ -18,7 +19,7 @@ export default function RecipeScreen({ navigation, route }) {
 	}
 	const { name, ...recipe } = subject;
 	return (
-		<Screen footer={<Button label="Save recipe" busy={form.busy} onPress={form.submit} />}>
+		<Screen footer={<RecipeFooter form={form} {...recipe} />}>
 			<Stack gap="xs">
 				<Text role="heading" aria-level={2} variant="heading">
 					{name}

@@ -1,0 +1,23 @@
+/** An editor's Save button, beside its cost and margin as they stand. */
+import { StyleSheet } from "react-native";
+import { Button, Row, Stack, Text } from "../ui/index.js";
+
+export default function SaveBar({ form: { submit, busy }, headline, tone, caption }) {
+	return (
+		<Row gap="md">
+			<Stack gap="none" grow>
+				{headline ? (
+					<Text variant="strong" tone={tone} fit>
+						{headline}
+					</Text>
+				) : null}
+				<Text variant="caption" tone="secondary" lines={2}>
+					{caption}
+				</Text>
+			</Stack>
+			<Button label="Save" busy={busy} onPress={submit} style={styles.save} />
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({ save: { minWidth: "36%" } });
