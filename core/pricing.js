@@ -19,10 +19,11 @@ function discountOn(amount, discount, currency) {
  */
 export function priceOrder({ lines, discount, currency }) {
 	const priced = lines.map((line) => {
-		const gross = multiply(roundMoney(line.unitPrice, currency), line.qty);
+		const unitPrice = roundMoney(line.unitPrice, currency);
+		const gross = multiply(unitPrice, line.qty);
 		const off = discountOn(gross, line.discount, currency);
 		const total = line.discount ? subtract(gross, off) : gross;
-		return { discount: off, total, paid: total };
+		return { unitPrice, discount: off, total, paid: total };
 	});
 	const totals = priced.map((line) => line.total);
 	const subtotal = sum(totals);

@@ -73,11 +73,8 @@ export class LocalCopy {
 
 	async save(coveredThrough) {
 		const { manifest, unsaved, cursor, day } = this;
-		if (
-			unsaved?.size === 0 &&
-			manifest.cursor === cursor &&
-			manifest.coveredThrough === coveredThrough
-		)
+		const marks = { cursor, day, coveredThrough };
+		if (unsaved?.size === 0 && Object.keys(marks).every((key) => marks[key] === manifest[key]))
 			return;
 		const lean = this.isShortOfRoom;
 		const isKept = (chunk) => !lean || !isPastChunk(chunk, day);
@@ -93,9 +90,7 @@ export class LocalCopy {
 		}
 		const next = {
 			...EMPTY_MANIFEST,
-			cursor,
-			day,
-			coveredThrough,
+			...marks,
 			lastPiece: this.lastPiece,
 			chunks,
 			lean,
