@@ -1,0 +1,111 @@
+/** A row for every type of command: what it needs, and a payload that `openFullStall` accepts. */
+import { teaSale } from "./teaStall.js";
+
+const givenBack = { orderId: "order", reason: "Cold", made: true };
+const move = { orderId: "order", status: "ready", seenAt: 0 };
+
+/** `anywhere` marks a change that belongs to no location. `from` is the cheapest plan that has it. */
+export function commandRows(stall) {
+	const { locationId, otherLocationId, day } = stall;
+	const row = (right, payload, rest) => ({ right, payload, from: "free", ...rest });
+	return {
+		"order.sell": row("sales", teaSale(stall).payload),
+		"order.status": row("sales", move),
+		"order.method": row("sales", { orderId: "order", payMethod: "bank" }),
+		"order.proof": row("sales", { orderId: "order", proofPhotoId: "other" }),
+		"order.void": row("sales", givenBack),
+		"order.refund": row("sales", { ...givenBack, method: "cash", lines: [{ index: 0, qty: 1 }] }),
+		"queue.move": row("sales", { locationId, moves: [move] }),
+		"product.soldOut": row("sales", { productId: "tea", locationId, soldOut: true }),
+		"cash.record": row("sales", { locationId, day, kind: "paidOut", amount: 1 }),
+		"cash.correct": row("sales", { id: "float", amount: 1 }),
+		"cash.delete": row("sales", { id: "float" }),
+
+		"item.save": row(
+			"inventory",
+			{ id: "cup", name: "Mug", kind: "packaging", unit: "pc" },
+			{ anywhere: true },
+		),
+		"item.archive": row("inventory", { itemId: "bun", archived: true }, { anywhere: true }),
+		"stock.adjust": row("inventory", {
+			locationId,
+			itemId: "cup",
+			qtyDelta: 1,
+			reason: "received",
+		}),
+		"stock.undoAdjust": row("inventory", { id: "adjustment" }),
+		"stock.transfer": row(
+			"inventory",
+			{ itemId: "cup", fromLocationId: locationId, toLocationId: otherLocationId, qty: 1 },
+			{ from: "multiStall" },
+		),
+		"stock.count": row("inventory", {
+			locationId,
+			kind: "closing",
+			lines: [{ itemId: "cup", counted: 1, at: Date.now() }],
+		}),
+		"purchase.record": row(
+			"inventory",
+			{ locationId, lines: [{ itemId: "cup", qty: 1, total: 1 }] },
+			{ from: "stallPro" },
+		),
+		"purchase.undo": row("inventory", { id: "purchase" }, { from: "stallPro" }),
+		"production.record": row("inventory", { locationId, itemId: "bun", batches: 1, qtyMade: 1 }),
+		"production.undo": row("inventory", { id: "run" }),
+
+		"expense.save": row(
+			"expenses",
+			{ id: "gas", locationId, amount: 1, category: "other", day, supplier: "Gasco" },
+			{ from: "stallPro" },
+		),
+		"expense.delete": row("expenses", { id: "fee" }),
+
+		"recipe.save": row("owner", {
+			targetType: "item",
+			targetId: "bun",
+			yield: 2,
+			lines: [{ itemId: "cup", qty: 1 }],
+		}),
+		"product.save": row("owner", { id: "tea", name: "Tea", basePrice: 4 }),
+		"product.archive": row("owner", { productId: "tea", archived: true }),
+		"product.duplicate": row("owner", { productId: "tea", name: "Iced tea" }),
+		"product.copyGroup": row("owner", {
+			productId: "toast",
+			groupId: "extras",
+			toProductIds: ["tea"],
+		}),
+		"product.renameCategory": row("owner", { from: "", to: "Drinks" }),
+		"product.price": row(
+			"owner",
+			{ productId: "tea", locationId, price: 5 },
+			{ from: "multiStall" },
+		),
+		"location.offer": row("owner", { locationId, productIds: ["tea"], offered: false }),
+		"event.save": row("owner", {
+			id: "fair",
+			name: "Fête",
+			locationId,
+			startDate: day,
+			endDate: day,
+		}),
+		"event.delete": row("owner", { id: "fair" }),
+		"event.savePlan": row(
+			"owner",
+			{
+				id: "fair",
+				bufferPercent: 0,
+				matchWeekdays: false,
+				overrides: [],
+				products: [],
+				items: [],
+			},
+			{ from: "foodOpsPro" },
+		),
+		"business.update": row("owner", {
+			name: "Renamed",
+			currency: "USD",
+			timeZone: "UTC",
+			dayStart: "04:00",
+		}),
+	};
+}
