@@ -1,0 +1,42 @@
+/** What must be true once every phone has synced. */
+import assert from "node:assert/strict";
+import { KINDS, totalId } from "@awning/core/records/kinds.js";
+import { sumFigures } from "@awning/core/records/tally.js";
+import { columnOf } from "@awning/core/stock.js";
+import { orderFiguresOf, recountDays } from "../../core/tests/support/recount.js";
+import { readStored } from "../readStored.js";
+
+const idsOf = (records) => records.map(({ id }) => id).sort();
+
+export async function checkOutcome(server, phones, confirmedSales) {
+	const stored = await readStored(server, phones[0].actor.account.businessId);
+	assert.deepEqual(
+		idsOf([...stored.order, ...stored.heldSale]),
+		[...confirmedSales].sort(),
+		"each confirmed sale is on the server once",
+	);
+
+	for (const phone of phones) {
+		const truth = await phone.actor.records();
+		assert.deepEqual(phone.state.pending, []);
+		for (const kind of Object.keys(KINDS))
+			assert.deepEqual(phone.state.records.table(kind), truth.table(kind));
+	}
+
+	assert.deepEqual(
+		sumFigures(
+			stored.level.map(({ locationId, itemId, qty }) => ({ [locationId]: { [itemId]: qty } })),
+		),
+		sumFigures(stored.stockEntry.map(({ locationId, lines }) => ({ [locationId]: lines }))),
+	);
+	const inColumns = (entry) =>
+		Object.entries(entry.lines).map(([itemId, qty]) => ({
+			[totalId(entry.locationId, entry.day)]: { [itemId]: { [columnOf(entry)]: qty } },
+		}));
+	assert.deepEqual(
+		sumFigures(stored.stockTotal.map(({ id, figures }) => ({ [id]: figures }))),
+		sumFigures(stored.stockEntry.flatMap(inColumns)),
+	);
+	assert.deepEqual(orderFiguresOf(stored.dayTotal), recountDays(stored.order));
+	return { orders: stored.order.length, held: stored.heldSale.length };
+}

@@ -1,0 +1,178 @@
+/** A random payload for every type of command, from what one phone can see. */
+import { addDays, businessDay, HOUR } from "@awning/core/days.js";
+import { ORDER_STATUSES } from "@awning/core/orders.js";
+import { PAY_METHODS } from "@awning/core/pricing.js";
+import { optionsOf, saleLine } from "@awning/core/products.js";
+
+/** Returns a function for each type. With nothing to pick from, a payload names what isn't there. */
+export function payloadMakers(records, { random, now, newId }) {
+	const { between, chance } = random;
+	const pick = (list) => list[between(0, list.length - 1)];
+	const any = (kind) => pick(records.all(kind)) ?? { id: "unknown" };
+	const some = (make, most = 3) => Array.from({ length: between(1, most) }, make);
+	const newOrOld = (kind) => (chance(0.5) ? newId() : any(kind).id);
+	const amount = () => (between(1, 2000) / 100).toFixed(2);
+	const discount = () =>
+		chance(0.2) ? { type: pick(["percent", "amount"]), value: amount() } : null;
+	const locations = [...records.all("location")].sort((a, b) => a.name.localeCompare(b.name));
+	const somewhere = () => pick(locations)?.id;
+	const [locationId, day, order] = [somewhere(), businessDay(now, records.business), any("order")];
+	const [itemId, productId, payMethod] = [
+		any("item").id,
+		any("product").id,
+		pick(Object.keys(PAY_METHODS)),
+	];
+	const recipe = () => ({
+		yield: between(1, 7),
+		lines: some(() => ({ itemId: any("item").id, qty: amount() })),
+	});
+	const givenBack = () => ({ orderId: order.id, reason: "Wrong order", made: chance(0.5) });
+
+	function line() {
+		const product = pick(records.all("product"));
+		if (!product) return null;
+		const choice = {
+			variantId: pick(product.variants)?.id,
+			optionIds: [pick(optionsOf(product))?.id],
+			qty: between(1, 3),
+		};
+		return { ...saleLine(product, choice, locationId, records.business), discount: discount() };
+	}
+
+	return {
+		"order.sell": () => ({
+			locationId,
+			currency: records.business.currency,
+			lines: some(line),
+			discount: discount(),
+			payMethod,
+			backdatedTo: chance(0.1) ? now - between(1, 100) * HOUR : null,
+		}),
+		"order.status": () => ({
+			orderId: order.id,
+			status: pick(Object.keys(ORDER_STATUSES)),
+			seenAt: order.statusAt,
+		}),
+		"queue.move": () => ({
+			locationId,
+			moves: some(() => ({ orderId: any("order").id, status: "claimed", seenAt: now })),
+		}),
+		"order.method": () => ({ orderId: order.id, payMethod }),
+		"order.proof": () => ({ orderId: order.id, proofPhotoId: newId() }),
+		"order.void": givenBack,
+		"order.refund": () => ({ ...givenBack(), method: payMethod, lines: [{ index: 0, qty: 1 }] }),
+		"item.save": () => ({
+			name: "Item",
+			kind: "prepared",
+			unit: "g",
+			id: newId(),
+			...(chance(0.5) && any("item")),
+			unitCost: amount(),
+			opening: { locationId, qty: amount() },
+		}),
+		"item.archive": () => ({ itemId, archived: chance(0.5) }),
+		"recipe.save": () => ({
+			...recipe(),
+			...pick([
+				{ targetType: "product", targetId: productId },
+				{ targetType: "item", targetId: itemId },
+			]),
+		}),
+		"product.save": () => ({
+			id: newOrOld("product"),
+			name: `Dish ${newId()}`,
+			basePrice: amount(),
+			recipe: recipe(),
+		}),
+		"product.archive": () => ({ productId, archived: chance(0.5) }),
+		"product.duplicate": () => ({ productId, name: `Copy ${newId()}` }),
+		"product.copyGroup": () => ({
+			productId: "milk-tea",
+			groupId: "toppings",
+			toProductIds: [productId],
+		}),
+		"product.renameCategory": () => ({
+			from: any("product").category,
+			to: pick(["Bao", "Specials"]),
+		}),
+		"location.offer": () => ({ locationId, productIds: [productId], offered: chance(0.5) }),
+		"product.price": () => ({ productId, locationId, price: amount() }),
+		"product.soldOut": () => ({ productId, locationId, soldOut: chance(0.5) }),
+		"stock.adjust": () => ({
+			locationId,
+			itemId,
+			...pick([
+				{ qtyDelta: amount(), reason: "received" },
+				{ qtyDelta: `-${amount()}`, reason: "waste" },
+			]),
+		}),
+		"stock.undoAdjust": () => ({
+			id: pick(records.all("stockEntry").filter(({ type }) => type === "adjust"))?.id,
+		}),
+		"stock.transfer": () => ({
+			itemId,
+			fromLocationId: locationId,
+			toLocationId: somewhere(),
+			qty: amount(),
+		}),
+		"stock.count": () => ({
+			locationId,
+			kind: "closing",
+			lines: [...new Set(some(() => any("item").id, 8))].map((id) => ({
+				itemId: id,
+				counted: amount(),
+				at: now - between(0, 3) * HOUR,
+			})),
+		}),
+		"purchase.record": () => ({
+			locationId,
+			lines: some(() => ({ itemId: any("item").id, qty: amount(), total: amount() })),
+		}),
+		"purchase.undo": () => ({ id: any("purchase").id }),
+		"production.record": () => ({
+			locationId,
+			itemId: "bun",
+			batches: between(1, 2),
+			qtyMade: between(40, 100),
+		}),
+		"production.undo": () => ({ id: any("production").id }),
+		"expense.save": () => ({
+			id: newOrOld("expense"),
+			locationId,
+			amount: amount(),
+			category: "other",
+			day: addDays(day, -between(0, 40)),
+		}),
+		"expense.delete": () => ({ id: any("expense").id }),
+		"cash.record": () => ({
+			locationId,
+			day,
+			kind: pick(["float", "paidOut", "count"]),
+			amount: amount(),
+		}),
+		"cash.correct": () => ({ id: any("cashEntry").id, amount: amount() }),
+		"cash.delete": () => ({ id: any("cashEntry").id }),
+		"event.save": () => ({
+			id: newOrOld("event"),
+			name: "Market",
+			locationId,
+			startDate: day,
+			endDate: addDays(day, 1),
+			shifts: [{ memberId: any("member").id, date: day }],
+		}),
+		"event.delete": () => ({ id: any("event").id }),
+		"event.savePlan": () => ({
+			id: any("event").id,
+			bufferPercent: 10,
+			matchWeekdays: false,
+			overrides: [],
+			products: [{ productId, qty: 5 }],
+			items: [],
+		}),
+		"business.update": () => ({
+			...records.business,
+			dayStart: pick(["00:00", "04:00"]),
+			currency: pick(["USD", "USD", "JPY"]),
+		}),
+	};
+}

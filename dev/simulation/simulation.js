@@ -1,0 +1,134 @@
+/** Three real sync clients and the real server, through a seeded run of work and faults. */
+import { COMMANDS } from "@awning/core/commands/index.js";
+import { HOUR, MINUTE } from "@awning/core/days.js";
+import { SALE } from "@awning/core/heldSales.js";
+import { Refusal } from "@awning/core/refusal.js";
+import { RIGHTS } from "@awning/core/rights.js";
+import { hire, signIn, signUp } from "../actors.js";
+import { menuCommands } from "../demo/menu.js";
+import { createRandom } from "../demo/random.js";
+import { startScratchServer } from "../server.js";
+import { checkOutcome } from "./checks.js";
+import { FaultyPhone } from "./faultyPhone.js";
+import { payloadMakers } from "./payloads.js";
+
+const STEPS = 250;
+const WEIGHTS = {
+	sell: 26,
+	command: 36,
+	sync: 22,
+	signal: 3,
+	straggle: 4,
+	kill: 3,
+	restart: 1,
+	fill: 2,
+	skew: 1,
+	night: 0.7,
+	rights: 1.5,
+	plan: 1,
+	accept: 1,
+	remove: 0.1,
+};
+const PLAN_WEIGHTS = { multiStall: 6, foodOpsPro: 1, stallPro: 1, free: 1 };
+
+/** Refusals are part of the game, but a fault of the server's is not. */
+function allowRefusal(error) {
+	if (!(error instanceof Refusal) || error.code === "server") throw error;
+}
+
+async function playSeed(server, clock, seed) {
+	const random = createRandom(1 + ((seed * 7919 + 104_729) % 2e9));
+	const { between, chance, weighted } = random;
+	let ids = 0;
+	const newId = () => `${String.fromCharCode(97 + (++ids % 26))}${ids}`;
+	const anyPhone = () => phones[between(0, 2)];
+	const confirmed = [];
+
+	async function command(phone, type) {
+		if (phone.isKilled || !phone.state.records.business) return;
+		const payload = payloadMakers(phone.state.records, { random, now: phone.client.now(), newId })[
+			type
+		]();
+		await phone.client
+			.send(type, payload)
+			.then((id) => type === SALE && confirmed.push(id), allowRefusal);
+	}
+
+	const owner = await signUp(server, { plan: "multiStall", timeZone: "UTC" });
+	clock.now += MINUTE;
+	const locationIds = [owner.locationId, await owner.addLocation("Second stall")];
+	await owner.apply(menuCommands(owner.locationId).map((step) => owner.command(...step)));
+	const terms = (share) => ({
+		name: "Ben",
+		rights: Object.fromEntries(Object.keys(RIGHTS).map((right) => [right, chance(share)])),
+		assignments: locationIds.filter(() => chance(share)).map((locationId) => ({ locationId })),
+	});
+	const actors = [
+		owner,
+		await signIn(server, owner.account.email),
+		await hire(server, owner, terms(1)),
+	];
+	const staffPath = `/members/${actors[2].account.memberId}`;
+	const meanwhile = () => command(anyPhone(), SALE);
+	const phones = actors.map(
+		(actor) => new FaultyPhone(actor, { random, now: () => clock.now, newId, meanwhile }),
+	);
+	for (const phone of phones) {
+		await phone.start();
+		await phone.client.sync();
+		phone.isReliable = false;
+	}
+
+	const types = Object.keys(COMMANDS);
+	const moves = {
+		sell: (phone) => command(phone, SALE),
+		command: (phone) => command(phone, types[between(0, types.length - 1)]),
+		sync: (phone) => phone.client.sync(),
+		signal: (phone) => (phone.isOffline = chance(0.4)),
+		straggle: (phone) => phone.stragglers.shift()?.(),
+		kill: (phone) => (phone.writesUntilKill = between(0, 40)),
+		restart: (phone) => phone.start(),
+		fill: ({ storage }) =>
+			(storage.capacity = chance(0.5) ? storage.used() + between(0, 3000) : Infinity),
+		skew: (phone) => (phone.skew = between(-5, 5) * HOUR),
+		night: () => (clock.now += between(8, 60) * HOUR),
+		rights: () => owner.http.put(staffPath, terms(0.8)),
+		plan: () => owner.setPlan(weighted(PLAN_WEIGHTS)),
+		remove: () => owner.http.delete(staffPath),
+		accept: () =>
+			owner.http.post("/held-sales/accept", {
+				ids: phones[0].state.records.all("heldSale").map(({ id }) => id),
+			}),
+	};
+	for (let step = 0; step < STEPS; step++) {
+		const phone = anyPhone();
+		clock.now += between(0, 3) * MINUTE;
+		if (phone.isKilled) await phone.start();
+		await Promise.resolve(moves[weighted(WEIGHTS)](phone)).catch(allowRefusal);
+	}
+
+	for (const phone of phones) {
+		await phone.mend();
+		await phone.client.sync().catch(allowRefusal);
+		for (const request of phone.stragglers) await request().catch(allowRefusal);
+	}
+	const remaining = phones.filter((phone) => phone.state.error?.code !== "removed");
+	for (const phone of remaining) {
+		await phone.client.sync();
+		await phone.start();
+	}
+	return checkOutcome(server, remaining, confirmed);
+}
+
+/** A server on a clock of its own. `play(seed)` throws if the seed breaks a promise. */
+export async function startSimulation() {
+	const clock = {};
+	const server = await startScratchServer({ now: () => clock.now });
+	return {
+		stop: server.stop,
+		play(seed) {
+			clock.now = Date.parse("2027-01-09T09:00:00Z");
+			return playSeed(server, clock, seed);
+		},
+	};
+}
