@@ -26,11 +26,15 @@ const NO_PRICE = [
 /** Mends what OCR does to numbers, and keeps the text's length so that places still hold. */
 const mendDigits = (text) =>
 	text
+		// "4.5O"
 		.replace(/(?<=\d[.,]?\d?)[oO]+(?=[\dkKd]|[^\p{L}]|$)/gu, (zeros) => "0".repeat(zeros.length))
+		// A currency sign read as something else: "天180", "S18", "32t", "31.0000"
 		.replace(/^\p{Lo}(?=[\d.,]+$)/u, "$")
 		.replace(/(?<![\p{L}\d])S(?=\d+(\.\d\d|$))/gu, "$")
 		.replace(/(?<=^\W*\d[\d.,]*)(?![gklh元円])\p{L}$/giu, "$")
-		.replace(/(?<=\d[.,]\d) (\d)$/, "$1 ")
+		.replace(/(?<=^\W*\d{1,3}[.,][05]00)\d$/, "$")
+		// "4.7 5", "4:50", "4. 50"
+		.replace(/(?<=\d[.,][279]) ([059])$/, "$1 ")
 		.replace(/(?<=^[^\p{L}\d]*\d{1,3}):(?=\d\d$)/gu, ".")
 		.replace(
 			/(?<![\d.,])(\d{1,3})(?:([.,]) | ([.,]))(\d\d|000)(?![\d.,])(?! ?\p{L}{2})/gu,
