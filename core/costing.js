@@ -41,7 +41,7 @@ export function unitCosts(records, at = Infinity) {
 	return costOf;
 }
 
-export function costRecipe(recipe, costOf) {
+function costRecipe(recipe, costOf) {
 	const lineCosts = recipe.lines.map(({ itemId, qty }) => multiply(qty, costOf(itemId)));
 	const batchCost = sum(lineCosts);
 	return { lineCosts, batchCost, perItemCost: divide(batchCost, recipe.yield) };
