@@ -44,6 +44,13 @@ export function byStage(queue) {
 export const openOrJustClaimed = (queue, since) =>
 	queue.filter((order) => isOpen(order) || order.statusAt > since);
 
+/** When an order last changed stage. A new order's arrival doesn't count. */
+export const lastMovedAt = (queue) =>
+	queue.reduce(
+		(last, { statusAt, createdAt }) => (statusAt > createdAt ? Math.max(last, statusAt) : last),
+		0,
+	);
+
 /** `{ key, name, variantName, qty }` for each dish that is queued or being prepared, most first. */
 export function leftToMake(queue) {
 	const dishes = new Map();

@@ -67,7 +67,7 @@ test("options keep to their limits, and discounts reach the order", async ({
 	});
 
 	await tile(page, "Noodles").click();
-	await expect(text(page, "Heat: choose 1")).toBeVisible();
+	await expect(text(page, "Choose 1 from Heat")).toBeVisible();
 	await expect(button(page, "Add $6.00")).toBeDisabled();
 	for (const name of ["Mild", "Hot", "Egg", "Tofu"]) await choice(page, name).click();
 	await expect(choice(page, "Herbs")).toBeDisabled();

@@ -59,6 +59,8 @@ test("acceptance 5: three taps take a queued order to Claimed", async ({ openPho
 		await expectStatus(page, "A1", status);
 		expect(await orderCard(page, "A1").boundingBox()).toEqual(place);
 	}
+	await expect(page.getByRole("tab", { name: "1 Claimed" })).toBeVisible();
+	await expect(orderCard(page, "A1")).toBeHidden({ timeout: 30_000 });
 });
 
 test("acceptance 6: two offline sales are pending, then reach a second device", async ({

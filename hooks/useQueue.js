@@ -5,6 +5,7 @@ import { LIMITS } from "@awning/core/limits.js";
 import { ORDER_STATUSES } from "@awning/core/orders.js";
 import {
 	byStage,
+	lastMovedAt,
 	leftToMake,
 	moveTo,
 	openOrJustClaimed,
@@ -48,7 +49,7 @@ export function useQueue(locationId) {
 	const staleCount = useSynced(() => staleOrders(queue, now()).length);
 
 	const [tidiedAt, setTidiedAt] = useState(now);
-	const [moves, setMoves] = useState(0);
+	const movedAt = useMemo(() => lastMovedAt(queue), [queue]);
 	const tidy = useCallback(() => {
 		// Another phone's clock may run a little ahead of this one's.
 		const orders = useSyncStore.getState().records.all("order");
@@ -61,12 +62,7 @@ export function useQueue(locationId) {
 		if (!isUntidy) return undefined;
 		const timer = setTimeout(tidy, LULL);
 		return () => clearTimeout(timer);
-	}, [isUntidy, moves, tidy]);
-
-	const onMove = useCallback((order, status) => {
-		setMoves((count) => count + 1);
-		move(order, status);
-	}, []);
+	}, [isUntidy, movedAt, tidy]);
 
 	const [claimStale] = useAction(async () => {
 		const stale = staleOrders(queue, now());
@@ -81,5 +77,5 @@ export function useQueue(locationId) {
 	});
 
 	const openCount = queue.length - columns.claimed.length;
-	return { all, columns, openCount, toMake, staleCount, onMove, claimStale };
+	return { all, columns, openCount, toMake, staleCount, onMove: move, claimStale };
 }

@@ -1,7 +1,7 @@
 /** A figure that is read out to the customer, in a tinted and outlined box. */
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/scales.js";
-import { Card, Text } from "../ui/index.js";
+import { Card, Row, Text } from "../ui/index.js";
 
 export default function AmountBox({ label, value, tone }) {
 	return (
@@ -11,25 +11,21 @@ export default function AmountBox({ label, value, tone }) {
 			aria-live="polite"
 			aria-label={`${label} ${value}`}
 			tone={tone}
-			gap="md"
-			style={styles.box}
+			padding="sm"
 		>
-			<Text variant="overline" tone={tone} style={styles.label}>
-				{label}
-			</Text>
-			<Text variant="hero" tone={tone} align="right" fit grow>
-				{value}
-			</Text>
+			<Row gap="md" style={styles.row}>
+				<Text variant="overline" tone={tone} style={styles.label}>
+					{label}
+				</Text>
+				<Text variant="hero" tone={tone} align="right" fit grow>
+					{value}
+				</Text>
+			</Row>
 		</Card>
 	);
 }
 
 const styles = StyleSheet.create({
-	box: {
-		flexDirection: "row",
-		alignItems: "center",
-		paddingTop: SPACE.sm,
-		paddingBottom: SPACE.sm,
-	},
+	row: { paddingHorizontal: SPACE.sm },
 	label: { flexShrink: 0 },
 });

@@ -1,5 +1,5 @@
 /** All that a cart holds, for its sheet on a phone or its column on a tablet. */
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { lineKey } from "@awning/core/cart.js";
 import { Button, List, Row } from "../ui/index.js";
 import CartLine from "./CartLine.jsx";
@@ -9,6 +9,8 @@ import OrderDiscount from "./OrderDiscount.jsx";
 
 export default function CartContents({ counter, cart }) {
 	const [editing, setEditing] = useState(null);
+	// On a tablet this mounts with a cart's first tap, whose line mustn't wait for the fields.
+	const hasPainted = useDeferredValue(true, false);
 	const footer = (
 		<>
 			<OrderDiscount counter={counter} cart={cart} />
@@ -22,7 +24,7 @@ export default function CartContents({ counter, cart }) {
 				/>
 				<Button grow variant="danger" icon="trash-outline" label="Clear" onPress={counter.clear} />
 			</Row>
-			<CustomerFields counter={counter} cart={cart} />
+			<CustomerFields counter={counter} customer={cart.customer} note={cart.note} />
 		</>
 	);
 	return (
@@ -31,7 +33,7 @@ export default function CartContents({ counter, cart }) {
 				data={cart.lines}
 				keyExtractor={lineKey}
 				renderItem={({ item }) => <CartLine counter={counter} line={item} onEdit={setEditing} />}
-				footer={footer}
+				footer={hasPainted && footer}
 			/>
 			{editing ? (
 				<LineSheet counter={counter} {...editing} onClose={() => setEditing(null)} />

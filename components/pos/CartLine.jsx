@@ -28,7 +28,7 @@ function CartLine({ counter, line, onEdit }) {
 					{line.name}
 				</Text>
 				{choices ? (
-					<Text variant="caption" tone="secondary">
+					<Text variant="caption" tone="secondary" lines={3}>
 						{choices}
 					</Text>
 				) : null}
@@ -38,7 +38,7 @@ function CartLine({ counter, line, onEdit }) {
 					</Text>
 				) : null}
 				<Row>
-					<Text variant="strong" bold tone="accent">
+					<Text variant="strong" bold tone="accent" fit>
 						{total}
 					</Text>
 					<Icon name="create-outline" size={16} tone="muted" />

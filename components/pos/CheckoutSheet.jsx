@@ -64,7 +64,7 @@ export default function CheckoutSheet({ counter, cart, onClose }) {
 					{...checkout.proof}
 				/>
 			)}
-			<CustomerFields counter={counter} cart={cart} />
+			<CustomerFields counter={counter} customer={cart.customer} note={cart.note} />
 			{backdating ? <BackdateFields {...backdating} /> : null}
 		</Sheet>
 	);

@@ -1,8 +1,9 @@
 /** The name to call out and a note for the kitchen, kept with the cart as they are typed. */
+import { memo } from "react";
 import { LIMITS } from "@awning/core/limits.js";
 import { TextField } from "../ui/index.js";
 
-export default function CustomerFields({ counter, cart }) {
+function CustomerFields({ counter, customer, note }) {
 	return (
 		<>
 			<TextField
@@ -11,16 +12,18 @@ export default function CustomerFields({ counter, cart }) {
 				autoCapitalize="words"
 				autoCorrect={false}
 				maxLength={LIMITS.nameLength}
-				value={cart.customer}
-				onChange={(customer) => counter.amend({ customer })}
+				value={customer}
+				onChange={(typed) => counter.amend({ customer: typed })}
 			/>
 			<TextField
 				label="Note"
 				placeholder="Such as no chilli"
 				maxLength={LIMITS.noteLength}
-				value={cart.note}
-				onChange={(note) => counter.amend({ note })}
+				value={note}
+				onChange={(typed) => counter.amend({ note: typed })}
 			/>
 		</>
 	);
 }
+
+export default memo(CustomerFields);

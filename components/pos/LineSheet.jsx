@@ -27,7 +27,7 @@ export default function LineSheet({ counter, product, line, onClose }) {
 		<>
 			{unmet.length > 0 ? (
 				<Text variant="label" tone="accent" align="center" lines={2}>
-					{unmet[0].name}: {ruleOf(unmet[0]).toLowerCase()}
+					{ruleOf(unmet[0])} from {unmet[0].name}
 				</Text>
 			) : (
 				<Text variant="label" tone="secondary" align="center" lines={1}>

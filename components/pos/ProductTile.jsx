@@ -8,6 +8,9 @@ import { useCounterState } from "../../hooks/useCounter.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Badge, Icon, Text, Touchable } from "../ui/index.js";
 
+// Fitting text costs a measurement, which a short price is spared.
+const ALWAYS_FITS = 7;
+
 function ProductTile({ product, counter, format, width, disabled, onPress }) {
 	const styles = useStyles(createStyles);
 	const count = useCounterState(counter, ({ cart }) => countInCart(cart, product.id));
@@ -28,7 +31,12 @@ function ProductTile({ product, counter, format, width, disabled, onPress }) {
 				{product.name}
 			</Text>
 			<View style={styles.foot}>
-				<Text variant="subtitle" tone={isSoldOut ? "error" : "accent"} grow>
+				<Text
+					variant="subtitle"
+					tone={isSoldOut ? "error" : "accent"}
+					fit={price.length > ALWAYS_FITS}
+					grow
+				>
 					{price}
 				</Text>
 				{count === 0 && hasChoices(product) ? <Icon name="options-outline" size={18} /> : null}
@@ -57,5 +65,5 @@ const createStyles = ({ colors, radius, space, textScale }) =>
 		inCart: { backgroundColor: colors.accentTint, borderColor: colors.accentFill },
 		soldOut: { backgroundColor: colors.page, borderStyle: "dashed", borderColor: colors.outline },
 		// As tall as the badge, so that the grid doesn't move when one appears.
-		foot: { flexDirection: "row", alignItems: "center", minHeight: 24 * textScale },
+		foot: { flexDirection: "row", alignItems: "center", gap: space.xs, minHeight: 24 * textScale },
 	});

@@ -12,7 +12,7 @@ export default function SoldOutSheet({ locationId, onClose }) {
 	return (
 		<Sheet
 			title="Sold out"
-			subtitle="Switch on what has run out here, and off when it is back."
+			subtitle="Switch on what has run out here."
 			scroll={false}
 			padded={false}
 			onClose={onClose}

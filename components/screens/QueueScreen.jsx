@@ -6,6 +6,7 @@ import { useIsOffline } from "../../hooks/useBusiness.js";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useQueue } from "../../hooks/useQueue.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { plural } from "../../utils/format.js";
 import LeftToMake from "../queue/LeftToMake.jsx";
 import QueueColumns from "../queue/QueueColumns.jsx";
@@ -14,9 +15,13 @@ import StayAwake from "../queue/StayAwake.jsx";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
 import { Notice, Screen } from "../ui/index.js";
 
+// In narrower columns, a dish's name breaks mid-word.
+const FOUR_COLUMNS_FROM = 720;
+
 export default function QueueScreen() {
 	const { location, closedReason } = useLocation();
-	const [{ wide }, isOffline] = [useLayout(), useIsOffline()];
+	const [{ width }, { textScale }, isOffline] = [useLayout(), useTheme(), useIsOffline()];
+	const wide = width >= FOUR_COLUMNS_FROM * textScale;
 	const { all, columns, openCount, toMake, staleCount, onMove, claimStale } = useQueue(location.id);
 	const cards = { columns, onMove, disabled: Boolean(closedReason) };
 	const staleNotice =

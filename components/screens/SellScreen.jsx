@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useCounter } from "../../hooks/useCounter.js";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useLocation } from "../../hooks/useLocation.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Cart from "../pos/Cart.jsx";
 import Catalogue from "../pos/Catalogue.jsx";
 import { Screen } from "../ui/index.js";
@@ -11,7 +12,8 @@ const WIDEST_CART = 360;
 
 export default function SellScreen() {
 	const { location, closedReason } = useLocation();
-	const { width, wide } = useLayout();
+	const [{ width }, { size, textScale }] = [useLayout(), useTheme()];
+	const wide = width >= size.wideFrom * textScale;
 	const cartWidth = wide ? Math.min(WIDEST_CART, width / 2) : 0;
 	const shared = { counter: useCounter(location.id), isClosed: Boolean(closedReason) };
 	return (

@@ -5,6 +5,7 @@ import { DAY, HOUR, MINUTE } from "../days.js";
 import {
 	byStage,
 	isLate,
+	lastMovedAt,
 	leftToMake,
 	minutesWaited,
 	moveTo,
@@ -87,6 +88,7 @@ test("an unmade order is late from 10 minutes, and any open one is stale from 30
 	move(order, "ready");
 	assert.equal(late(), false);
 	sell("A2");
+	assert.equal(lastMovedAt(queue()), current(order).statusAt);
 	stall.wait(20 * MINUTE);
 	assert.deepEqual(numbers(staleOrders(queue(), stall.now())), ["A1"]);
 });

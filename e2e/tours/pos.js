@@ -78,6 +78,9 @@ async function tourNewStall(page, visit, owner) {
 export default async function tour(page, visit, { server, openPhone }) {
 	await goTo(page, "Queue");
 	await visit("queue");
+	await button(page, /to make/).click();
+	await visit("left-to-make");
+	await close(page, "Left to make");
 	await goTo(page, "Sell");
 	await visit("start");
 	await tourCart(page, visit);
