@@ -1,25 +1,13 @@
 /** One order in the history, under its day's name when it is the day's first. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
 import { givenBackOf } from "@awning/core/orders.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
 import { GIVEN_BACK_LOOKS, METHOD_ICONS } from "../../constants/orderLooks.js";
-import { useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useStyles } from "../../hooks/useStyles.js";
-import { formatDay } from "../../utils/format.js";
 import { listLines } from "../../utils/receipt.js";
+import DayBand from "../shared/DayBand.jsx";
 import { Icon, ListRow, Pill, Row, Text } from "../ui/index.js";
-
-function DayBand({ day }) {
-	const styles = useStyles(createStyles);
-	return (
-		<Text role="heading" aria-level={2} variant="overline" tone="secondary" style={styles.band}>
-			{formatDay(day, useToday())}
-		</Text>
-	);
-}
 
 function OrderRow({ order, startsDay }) {
 	const [navigation, format] = [useNavigation(), useFormat()];
@@ -49,12 +37,3 @@ function OrderRow({ order, startsDay }) {
 }
 
 export default memo(OrderRow);
-
-const createStyles = ({ colors, space }) =>
-	StyleSheet.create({
-		band: {
-			paddingHorizontal: space.lg,
-			paddingVertical: space.sm,
-			backgroundColor: colors.raised,
-		},
-	});
