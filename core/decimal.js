@@ -32,3 +32,9 @@ export const max = (a, b) => decimal(compare(a, b) >= 0 ? a : b);
 /** `part` as a percentage of `whole`, to one decimal, or null when there is no whole. */
 export const percentOf = (part, whole) =>
 	isZero(whole) ? null : round(divide(multiply(part, 100), whole), 1);
+
+/** In "25,000" the comma may mark thousands or decimals, and a guess could be 1,000 times out. */
+export const whyAmbiguous = (typed) =>
+	/^-?[1-9]\d{0,2},\d{3}$/.test(typed)
+		? `Type ${typed.replace(",", "")} or ${Number(typed.replace(",", "."))}, whichever you mean.`
+		: null;

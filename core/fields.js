@@ -2,14 +2,13 @@
 import { z } from "zod";
 import { CURRENCIES } from "./currencies.js";
 import { isTimeZone } from "./days.js";
-import { FINE_PLACES, round } from "./decimal.js";
+import { FINE_PLACES, round, whyAmbiguous } from "./decimal.js";
 import { LIMITS } from "./limits.js";
 import { Refusal } from "./refusal.js";
 
 // Control characters and halves of emoji, which PostgreSQL can't store.
 const UNSTORABLE = /[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/gu;
 const NUMBER = /^-?(\d{1,30}[.,]?\d{0,30}|[.,]\d{1,30})$/;
-const GROUPED = /^-?[1-9]\d{0,2},\d{3}$/;
 
 const cleanText = (text) => text.replace(UNSTORABLE, "").trim();
 const spelled = (limit) => limit.toLocaleString("en-US");
@@ -33,7 +32,7 @@ export const note = text(LIMITS.noteLength);
 export const forgivingText = (most) =>
 	z.string().overwrite((value) => cleanText(value.slice(0, most)));
 
-function number({ most, least = "zero", isMoney = false }) {
+function number({ most, least = "zero" }) {
 	return z.unknown().transform((input, context) => {
 		const fail = (message) => {
 			context.issues.push({ code: "custom", message, input });
@@ -41,7 +40,8 @@ function number({ most, least = "zero", isMoney = false }) {
 		};
 		const typed = typeof input === "string" || typeof input === "number" ? `${input}`.trim() : "";
 		if (!NUMBER.test(typed)) return fail("Enter a number, such as 12 or 3.50.");
-		if (isMoney && GROUPED.test(typed)) return fail("Leave out the thousands mark.");
+		const doubt = whyAmbiguous(typed);
+		if (doubt) return fail(doubt);
 		const value = round(typed.replace(",", "."), FINE_PLACES);
 		const size = Number(value);
 		if (Math.abs(size) > most) return fail(`The limit is ${spelled(most)}.`);
@@ -51,9 +51,9 @@ function number({ most, least = "zero", isMoney = false }) {
 	});
 }
 
-export const amount = number({ most: LIMITS.amount, isMoney: true });
-export const positiveAmount = number({ most: LIMITS.amount, least: "positive", isMoney: true });
-export const signedAmount = number({ most: LIMITS.amount, least: "any", isMoney: true });
+export const amount = number({ most: LIMITS.amount });
+export const positiveAmount = number({ most: LIMITS.amount, least: "positive" });
+export const signedAmount = number({ most: LIMITS.amount, least: "any" });
 export const quantity = number({ most: LIMITS.quantity });
 export const positiveQuantity = number({ most: LIMITS.quantity, least: "positive" });
 export const signedQuantity = number({ most: LIMITS.quantity, least: "any" });

@@ -60,6 +60,7 @@ function append(draft, fields) {
 			at,
 			day,
 			lines,
+			waste: fields.waste ?? null,
 		});
 		draft.tally("stockTotal", fields, figures);
 	}
@@ -99,7 +100,7 @@ function compensate(draft, entry, { itemId, locationId, lastCount }) {
 
 /**
  * Posts `{ id, type, reason, note, refId, locationId, memberId, at, day, lines }`, whose lines are
- * `{ [itemId]: qtyDelta }`.
+ * `{ [itemId]: qtyDelta }`. An adjustment may also keep the value of its `waste`.
  */
 export function postEntry(draft, entry) {
 	for (const level of append(draft, entry)) {

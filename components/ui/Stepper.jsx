@@ -6,6 +6,7 @@ import {
 	max as larger,
 	min as smaller,
 	negate,
+	whyAmbiguous,
 } from "@awning/core/decimal.js";
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
@@ -47,6 +48,7 @@ export default function Stepper({
 
 	const from = quantity || String(start ?? "0");
 	const text = typed ?? quantity;
+	const doubt = typed && whyAmbiguous(typed);
 	const amber = edited ?? quantity !== first;
 	const width = Math.max(
 		size.target,
@@ -62,22 +64,22 @@ export default function Stepper({
 	function enter(next) {
 		if (!(whole ? WHOLE_SO_FAR : QUANTITY_SO_FAR).test(next)) return;
 		setTyped(next);
-		onChange(next && within(quantityOf(next)));
+		onChange(next && !whyAmbiguous(next) ? within(quantityOf(next)) : "");
 	}
 
 	function finishTyping() {
-		setTyped(null);
+		if (!doubt) setTyped(null);
 		onBlur?.();
 	}
 
 	return (
-		<FieldFrame hint={hint} error={error}>
+		<FieldFrame hint={hint} error={doubt || error}>
 			<View
 				style={[
 					styles.box,
 					large && styles.large,
 					amber && styles.edited,
-					Boolean(error) && styles.invalid,
+					Boolean(doubt || error) && styles.invalid,
 				]}
 			>
 				<IconButton
@@ -91,7 +93,7 @@ export default function Stepper({
 				<TextInput
 					ref={ref}
 					aria-label={label}
-					aria-invalid={Boolean(error)}
+					aria-invalid={Boolean(doubt || error)}
 					value={text}
 					onChangeText={enter}
 					onBlur={finishTyping}

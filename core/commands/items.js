@@ -3,7 +3,7 @@ import { z } from "zod";
 import { changeCost } from "../costHistory.js";
 import * as field from "../fields.js";
 import { postEntry } from "../ledger.js";
-import { recipeSchema, saveRecipe, usersOf } from "../recipes.js";
+import { recipeSchema, restoreItems, saveRecipe, usersOf } from "../recipes.js";
 import { levelId } from "../records/kinds.js";
 import { Refusal } from "../refusal.js";
 import { ITEM_KINDS } from "../stock.js";
@@ -18,7 +18,10 @@ function checkEdit(draft, before, { kind, unit }) {
 	const hasMoved = () =>
 		draft.all("location").some((location) => draft.get("level", levelId(before.id, location.id)));
 	const hasRecipe = () => Boolean(draft.get("recipe", before.id));
-	if (unit !== before.unit && (hasMoved() || hasRecipe() || usersOf(draft, before.id).length > 0)) {
+	if (
+		unit !== before.unit &&
+		(hasMoved() || hasRecipe() || usersOf(draft, before.id, { withArchived: true }).length > 0)
+	) {
 		const message = `Stock or recipes already count ${before.name} in ${before.unit}, so its unit stays.`;
 		throw new Refusal("conflict", message, { field: "unit" });
 	}
@@ -80,7 +83,8 @@ const archiveItem = {
 				`${item.name} is used by ${user.name}. Take it out there first.`,
 			);
 		}
-		draft.put("item", { ...item, archived });
+		if (archived) draft.put("item", { ...item, archived });
+		else restoreItems(draft, [itemId]);
 	},
 };
 

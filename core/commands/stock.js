@@ -10,9 +10,7 @@ import { ADJUST_REASONS, COUNT_KINDS, isUndoable, undoIdOf } from "../stock.js";
 
 function postAdjustment(draft, entry) {
 	postEntry(draft, entry);
-	if (ADJUST_REASONS[entry.reason].column === "wasted") {
-		draft.tally("dayTotal", entry, { waste: valueOf(entry.lines, unitCosts(draft, entry.at)) }, -1);
-	}
+	if (entry.waste) draft.tally("dayTotal", entry, { waste: entry.waste });
 }
 
 const adjust = {
@@ -35,6 +33,8 @@ const adjust = {
 		),
 	apply(draft, { locationId, itemId, qtyDelta, reason, note }, { id, at, day, member }) {
 		draft.need("item", itemId);
+		const lines = { [itemId]: qtyDelta };
+		const isWaste = ADJUST_REASONS[reason].column === "wasted";
 		postAdjustment(draft, {
 			id,
 			type: "adjust",
@@ -44,7 +44,8 @@ const adjust = {
 			memberId: member.id,
 			at,
 			day,
-			lines: { [itemId]: qtyDelta },
+			lines,
+			waste: isWaste ? negate(valueOf(lines, unitCosts(draft, at))) : null,
 		});
 	},
 };
@@ -59,8 +60,17 @@ const undoAdjust = {
 		if (!isUndoable(mistake))
 			throw new Refusal("invalid", "Only an adjustment can be undone here.");
 		if (draft.get("stockEntry", undoIdOf(id))) return;
-		const lines = negateLines(mistake.lines);
-		postAdjustment(draft, { ...mistake, id: undoIdOf(id), note: "", memberId: member.id, lines });
+		const reversed = {
+			lines: negateLines(mistake.lines),
+			waste: mistake.waste && negate(mistake.waste),
+		};
+		postAdjustment(draft, {
+			...mistake,
+			...reversed,
+			id: undoIdOf(id),
+			note: "",
+			memberId: member.id,
+		});
 	},
 };
 

@@ -47,7 +47,7 @@ export function eventResult(records, event, dayTotals) {
 }
 
 /** The units sold on all of an event's dates, which is what its plan covers, by product id. */
-export const unitsSold = (event, dayTotals) =>
+const unitsSold = (event, dayTotals) =>
 	sumFigures(
 		dayTotals
 			.filter((total) => isDuring(event, total))

@@ -25,7 +25,6 @@ import { restockOf } from "../shopping.js";
 import { onHand, stockFlag } from "../stock.js";
 import { seatHolders } from "../team.js";
 import { largestFirst } from "./breakdowns.js";
-import { unitsSold } from "./eventResult.js";
 
 /** Further off than this, there is time to shop as usual. */
 export const EVENT_HORIZON = 14;
@@ -78,10 +77,7 @@ export function eventNeeds(records, today) {
 		});
 		if (!estimate.basis && !choices.fixed) return [];
 		const expected = expectedProducts(records, event, estimate);
-		const { materials } = planEvent(records, event, expected, {
-			...choices,
-			sold: unitsSold(event, dayTotals),
-		});
+		const { materials } = planEvent(records, event, expected, choices);
 		const takenBefore = usualTake(records, event, today);
 		const items = materials.map(({ item, stock, need }) => {
 			const before = takenBefore(item.id);

@@ -77,7 +77,7 @@ test("an entry can be corrected and removed by staff who sell there, and by no o
 	stall.addStaff("cy", { sales: true }, [{ locationId: "pier", from: null, to: null }]);
 	const id = stall.enter("paidIn", "500");
 	const correction = { id, amount: "5,005 ", note: "Coins" };
-	assert.throws(() => stall.send("cash.correct", correction), /thousands mark/);
+	assert.throws(() => stall.send("cash.correct", correction), /5005 or 5.005/);
 	correction.amount = "50,5";
 	assert.throws(() => stall.send("cash.correct", correction, { memberId: "cy" }), /isn't assigned/);
 	stall.send("cash.correct", correction, { memberId: "ben" });

@@ -64,7 +64,7 @@ test("a free order is queued, with its stock and cost recorded", () => {
 test("cash received takes a decimal comma, and a blank is the exact total", () => {
 	assert.deepEqual(readTender("3,50", "3", "USD"), { tendered: "3.5", change: "0.5" });
 	assert.deepEqual(readTender(" ", "7.5", "USD"), { tendered: "7.5", change: "0" });
-	assert.match(readTender("1,000", "7.5", "USD").error, /thousands mark/);
+	assert.match(readTender("1,000", "7.5", "USD").error, /1000 or 1,/);
 	assert.match(readTender("ten", "7.5", "USD").error, /Enter a number/);
 });
 

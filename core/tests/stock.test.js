@@ -62,6 +62,41 @@ test("undoing waste gives back the stock and that day's profit, once, at that da
 	});
 });
 
+test("undoing waste takes back what it was valued at, though the recipe has changed", () => {
+	const stall = createStall();
+	stall.addItem("flour", { unitCost: 2 });
+	stall.addItem("bun", { kind: "prepared" });
+	stall.setRecipe("bun", { flour: 1 });
+	const id = stall.send("stock.adjust", {
+		locationId: "main",
+		itemId: "bun",
+		qtyDelta: -3,
+		reason: "waste",
+	});
+	assert.equal(stall.summary().waste, "6");
+	stall.setRecipe("bun", { flour: 5 });
+	stall.send("stock.undoAdjust", { id });
+	assert.equal(stall.summary().waste, "0");
+});
+
+test("a quantity whose comma could mark thousands is asked about, not guessed", () => {
+	const stall = teaStall(0);
+	assert.throws(() => stall.adjust("25,000", "received"), /25000 or 25,/);
+	stall.adjust("2,5", "received");
+	assert.equal(stall.stock("cup"), "2.5");
+});
+
+test("an archived recipe keeps its ingredients' units, and brings them back with it", () => {
+	const stall = createStall();
+	stall.addItem("flour");
+	stall.addItem("bun", { kind: "prepared" });
+	stall.setRecipe("bun", { flour: 1 });
+	for (const itemId of ["bun", "flour"]) stall.send("item.archive", { itemId, archived: true });
+	assert.throws(() => stall.addItem("flour", { unit: "g" }), /its unit stays/);
+	stall.send("item.archive", { itemId: "bun", archived: false });
+	assert.equal(stall.get("item", "flour").archived, false);
+});
+
 test("undoing an adjustment leaves a later count standing", () => {
 	const stall = teaStall(10);
 	const id = stall.adjust(-4, "waste");

@@ -128,7 +128,13 @@ export const TABLES = {
 	}),
 	stockEntry: table(
 		"stock_entries",
-		{ text: "locationId type reason note refId memberId", jsonb: "lines", time: "at", date: "day" },
+		{
+			text: "locationId type reason note refId memberId",
+			jsonb: "lines",
+			numeric: "waste",
+			time: "at",
+			date: "day",
+		},
 		{ appendOnly: true },
 	),
 	order: table(

@@ -286,6 +286,7 @@ CREATE TABLE stock_entries (
 	member_id record_id NOT NULL,
 	at timestamptz NOT NULL,
 	lines jsonb NOT NULL,
+	waste numeric,
 	PRIMARY KEY (id, business_id)
 );
 CREATE INDEX stock_entries_by_day ON stock_entries (business_id, day, at) WHERE day IS NOT NULL;

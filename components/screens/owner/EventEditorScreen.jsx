@@ -6,6 +6,7 @@ import { useFeature, useMember } from "../../../hooks/useBusiness.js";
 import { useEventForm } from "../../../hooks/useEventForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
+import { now } from "../../../src/stores/useSyncStore.js";
 import ClashNotices from "../../events/ClashNotices.jsx";
 import ShiftsField from "../../events/ShiftsField.jsx";
 import {
@@ -23,7 +24,7 @@ import {
 function Shifts({ control, booking, onInvite }) {
 	const [records, owner, staffAccounts] = [useRecords("member"), useMember(), useFeature("staff")];
 	const scheduled = scheduledStaff(records, booking).map(({ member }) => member);
-	const members = [...new Set([...seatHolders(records, "staff"), owner, ...scheduled])];
+	const members = [...new Set([...seatHolders(records, "staff", now()), owner, ...scheduled])];
 	if (members.length > 1 || scheduled.length > 0) {
 		return (
 			<FormField
