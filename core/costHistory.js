@@ -1,5 +1,7 @@
 /** How an item's bought cost changes. The history lets a late sale be costed as of its time. */
+import { businessDay } from "./days.js";
 import { add, divide, max, multiply, subtract } from "./decimal.js";
+import { levelId } from "./records/kinds.js";
 
 /** The cost after buying `qty` for `total` with `onHand` in stock. Stock below 0 counts as 0. */
 export function weightedAverage(unitCost, { onHand, qty, total }) {
@@ -13,26 +15,45 @@ export function changeCost(draft, item, { id, unitCost, bought = null, at, day }
 	const costAt = Math.max(at, (item.costAt ?? 0) + 1);
 	const previous = item.unitCost ?? null;
 	draft.put("item", { ...item, unitCost, costAt });
-	draft.put("costChange", { id, itemId: item.id, previous, unitCost, bought, at: costAt, day });
+	// History is kept and read by day, so whoever holds a change must also hold all that follow it.
+	const when = { at: costAt, day: costAt > at ? businessDay(costAt, draft.business) : day };
+	draft.put("costChange", { id, itemId: item.id, previous, unitCost, bought, ...when });
 }
 
-/** Takes a purchase's change out of the history, and works the later ones out again without it. */
-export function undoCostChange(draft, changeId) {
+export const costChangeId = (purchaseId, itemId) => `${purchaseId}:${itemId}`;
+
+/** When the item was first counted where a purchase put it, or Infinity if it hasn't been. */
+function firstCountAfter(draft, { locationId, at }, itemId) {
+	const lines = draft
+		.since("stockCount", at)
+		.filter((count) => count.locationId === locationId)
+		.flatMap((count) => count.lines.filter((line) => line.itemId === itemId));
+	// A phone keeps only a few days of counts, but always knows the latest.
+	const latest = draft.get("level", levelId(itemId, locationId))?.lastCount ?? [];
+	return Math.min(...lines.concat(latest).flatMap((point) => (point.at >= at ? point.at : [])));
+}
+
+/** Takes a purchase's change out of an item's history, and works the later ones out without it. */
+export function undoCostChange(draft, purchase, itemId) {
+	const changeId = costChangeId(purchase.id, itemId);
 	const undone = draft.need("costChange", changeId);
+	const countedAt = firstCountAfter(draft, purchase, itemId);
 	const later = draft
 		.since("costChange", undone.at + 1)
-		.filter((change) => change.itemId === undone.itemId)
+		.filter((change) => change.itemId === itemId)
 		.sort((a, b) => a.at - b.at);
 	let unitCost = undone.previous;
 	for (const change of later) {
 		const previous = unitCost;
+		// From a count on, the books no longer held the mistaken stock.
+		const mistaken = change.at > countedAt ? 0 : undone.bought.qty;
 		const bought = change.bought && {
 			...change.bought,
-			onHand: subtract(change.bought.onHand, undone.bought.qty),
+			onHand: subtract(change.bought.onHand, mistaken),
 		};
 		unitCost = bought ? weightedAverage(previous, bought) : change.unitCost;
 		draft.put("costChange", { ...change, previous, unitCost, bought });
 	}
 	draft.remove("costChange", changeId);
-	draft.put("item", { ...draft.need("item", undone.itemId), unitCost });
+	draft.put("item", { ...draft.need("item", itemId), unitCost });
 }

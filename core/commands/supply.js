@@ -1,6 +1,6 @@
 /** Stock that is bought or made, and undoing either. */
 import { z } from "zod";
-import { changeCost, undoCostChange, weightedAverage } from "../costHistory.js";
+import { changeCost, costChangeId, undoCostChange, weightedAverage } from "../costHistory.js";
 import { unitCosts } from "../costing.js";
 import { sum } from "../decimal.js";
 import * as field from "../fields.js";
@@ -92,16 +92,16 @@ const purchase = {
 			const bought = { purchaseId: id, onHand: onHandEverywhere(draft, itemId), qty, total };
 			const item = draft.need("item", itemId);
 			const unitCost = weightedAverage(item.unitCost, bought);
-			changeCost(draft, item, { id: `${id}:${itemId}`, unitCost, bought, at, day });
+			changeCost(draft, item, { id: costChangeId(id, itemId), unitCost, bought, at, day });
 		}
 		const total = sum(lines.map((line) => line.total));
 		record(draft, "purchase", { locationId, supplier, lines, total }, context);
 	},
 };
 
-function undoCosts(draft, { id, lines }) {
-	for (const itemId of new Set(lines.map((line) => line.itemId))) {
-		undoCostChange(draft, `${id}:${itemId}`);
+function undoCosts(draft, mistake) {
+	for (const itemId of new Set(mistake.lines.map((line) => line.itemId))) {
+		undoCostChange(draft, mistake, itemId);
 	}
 }
 

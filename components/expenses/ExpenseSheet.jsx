@@ -1,0 +1,102 @@
+/** Adds an expense, or edits or deletes one. */
+import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses.js";
+import { historyStart } from "@awning/core/plans.js";
+import { useBusiness, useFeature, useToday } from "../../hooks/useBusiness.js";
+import { useExpenseForm } from "../../hooks/useExpenseForm.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import PhotoField from "../shared/PhotoField.jsx";
+import SupplierField from "../shared/SupplierField.jsx";
+import {
+	Button,
+	DateField,
+	FormField,
+	LedgerRow,
+	LockedCard,
+	Notice,
+	Row,
+	SelectField,
+	Sheet,
+} from "../ui/index.js";
+
+const CATEGORIES = Object.entries(EXPENSE_CATEGORIES).map(([value, label]) => ({ value, label }));
+const CASH_OUT =
+	"Shows as cash out beside profit, as stock comes off profit when it is sold. It adds no stock, so leave out what is already in Purchases.";
+
+/** After a downgrade, an expense still shows the supplier and receipt that it has. */
+function Details({ control, supplier, hasReceipt }) {
+	const { allowed, planName, offer } = useFeature("expenseDetails");
+	return (
+		<>
+			{allowed ? (
+				<FormField control={control} name="supplier" as={SupplierField} kind="expense" />
+			) : null}
+			{!allowed && supplier ? <LedgerRow label="Supplier" value={supplier} /> : null}
+			{allowed || hasReceipt ? (
+				<FormField control={control} name="receiptPhotoId" as={PhotoField} label="Receipt photo" />
+			) : null}
+			{allowed ? null : (
+				<LockedCard
+					title="Supplier and receipt photo"
+					message="Keep who you paid, and the proof, with each expense."
+					plan={planName}
+					onPress={offer}
+				/>
+			)}
+		</>
+	);
+}
+
+/** `onClose` gets the expense when it was saved. */
+export default function ExpenseSheet({ expense, onClose }) {
+	const [format, today, business] = [useFormat(), useToday(), useBusiness()];
+	const { location, closedReason } = useLocation();
+	const author = useRecord("member", expense?.memberId);
+	const form = useExpenseForm({ expense, locationId: location.id, onDone: onClose });
+	const { control, category, event } = form;
+	const actions = (
+		<Row>
+			{expense ? <Button variant="danger" label="Delete" onPress={form.remove} /> : null}
+			<Button grow label="Save" busy={form.busy} onPress={form.submit} />
+		</Row>
+	);
+
+	return (
+		<Sheet
+			title={expense ? "Edit expense" : "New expense"}
+			subtitle={author ? `${location.name} · Added by ${author.name}` : location.name}
+			dirty={form.dirty}
+			onClose={() => onClose()}
+			footer={closedReason ? <Notice icon="lock-closed-outline" message={closedReason} /> : actions}
+		>
+			<FormField
+				control={control}
+				name="amount"
+				label="Amount"
+				numeric
+				prefix={format.symbol}
+				autoFocus={!expense}
+			/>
+			<FormField
+				control={control}
+				name="category"
+				as={SelectField}
+				label="Category"
+				options={CATEGORIES}
+				hint={isCashOut({ category }) ? CASH_OUT : undefined}
+			/>
+			<FormField
+				control={control}
+				name="day"
+				as={DateField}
+				label="Date"
+				min={historyStart(business, today) ?? undefined}
+				max={today}
+				hint={event ? `Falls in ${event.name}.` : undefined}
+			/>
+			<FormField control={control} name="note" label="Note" placeholder="Optional" />
+			<Details control={control} supplier={expense?.supplier} hasReceipt={form.hasReceipt} />
+		</Sheet>
+	);
+}

@@ -1,0 +1,41 @@
+/** What a period's expenses add up to, in all and by category. */
+import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { Card, Divider, RankedBars, Stack, Text } from "../ui/index.js";
+
+export default function ExpenseTotals({ totals, caption, onCategory }) {
+	const format = useFormat();
+	const rows = totals.categories.map((row) => ({
+		id: row.category,
+		label: EXPENSE_CATEGORIES[row.category],
+		value: Number(row.amount),
+		text: format.money(row.amount),
+		...(isCashOut(row) && { tone: "info", hint: "Shows as cash out, beside profit" }),
+		onPress: () => onCategory(row.category),
+	}));
+	const total = format.money(totals.total);
+	return (
+		<Card gap="md">
+			<Stack gap="none">
+				<Stack gap="none" accessible role="group" aria-label={`Spent: ${total}`}>
+					<Text variant="overline" tone="secondary">
+						Spent
+					</Text>
+					<Text variant="hero" fit>
+						{total}
+					</Text>
+				</Stack>
+				<Text variant="caption" tone="secondary">
+					{caption}
+				</Text>
+				{totals.cashOut === "0" ? null : (
+					<Text variant="caption" tone="secondary">
+						{format.money(totals.offProfit)} of it comes off profit
+					</Text>
+				)}
+			</Stack>
+			<Divider />
+			<RankedBars label="Totals by category" rows={rows} limit={3} />
+		</Card>
+	);
+}

@@ -1,0 +1,74 @@
+/** The production log, searched by item and date, and the way to record a run. */
+import { useState } from "react";
+import { MADE_KINDS } from "@awning/core/production.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useSupplyLog } from "../../hooks/useSupplyLog.js";
+import ClosedNotice from "../shared/ClosedNotice.jsx";
+import HistoryFooter from "../shared/HistoryFooter.jsx";
+import ItemField from "../shared/ItemField.jsx";
+import PeriodPicker from "../shared/PeriodPicker.jsx";
+import ProductionSheet from "../supply/ProductionSheet.jsx";
+import RunRow from "../supply/RunRow.jsx";
+import SupplyLog from "../supply/SupplyLog.jsx";
+import { Button, EmptyState, Screen, Stack } from "../ui/index.js";
+
+export default function ProductionScreen() {
+	const { closedReason } = useLocation();
+	const { history, period, itemId, setItemId, isFiltered, clear } = useSupplyLog("production");
+	const [isRecording, setRecording] = useState(false);
+
+	const header = (
+		<Stack gap="sm">
+			<ClosedNotice />
+			<ItemField
+				hideLabel
+				clearable
+				creatable={false}
+				label="Item"
+				placeholder="Any item"
+				kinds={MADE_KINDS}
+				value={itemId}
+				onChange={setItemId}
+			/>
+			<PeriodPicker withAnyDay period={period} />
+		</Stack>
+	);
+	const where = history.error ? " on this phone" : "";
+	const empty = isFiltered ? (
+		<EmptyState
+			icon="search-outline"
+			title={`No runs match${where}`}
+			message="Try another item or other dates."
+			action={{ label: "Clear filters", variant: "secondary", onPress: clear }}
+		/>
+	) : (
+		<EmptyState
+			icon="flame-outline"
+			title={`No runs${where || " yet"}`}
+			message="Record each batch of dough, sauce or rolls that you make, and it goes into stock."
+		/>
+	);
+	const record = (
+		<Button
+			icon="add"
+			label="Record production"
+			disabled={Boolean(closedReason)}
+			onPress={() => setRecording(true)}
+		/>
+	);
+
+	return (
+		<Screen scroll={false} footer={record}>
+			<SupplyLog
+				history={history}
+				row={RunRow}
+				header={header}
+				empty={empty}
+				footer={<HistoryFooter history={history} />}
+			/>
+			{isRecording ? (
+				<ProductionSheet like={{ itemId }} onSaved={clear} onClose={() => setRecording(false)} />
+			) : null}
+		</Screen>
+	);
+}

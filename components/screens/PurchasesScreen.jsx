@@ -1,0 +1,81 @@
+/** The history of purchases, and the way to record one. */
+import { useState } from "react";
+import { useFeature } from "../../hooks/useBusiness.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useSupplyLog } from "../../hooks/useSupplyLog.js";
+import ClosedNotice from "../shared/ClosedNotice.jsx";
+import HistoryFooter from "../shared/HistoryFooter.jsx";
+import PeriodPicker from "../shared/PeriodPicker.jsx";
+import PurchaseRow from "../supply/PurchaseRow.jsx";
+import PurchaseSheet from "../supply/PurchaseSheet.jsx";
+import SupplyLog from "../supply/SupplyLog.jsx";
+import { Button, EmptyState, LockedCard, Screen, Stack, Text } from "../ui/index.js";
+
+const PURPOSE = "Record what you buy and what you paid. Stock, unit costs and margins follow.";
+
+export default function PurchasesScreen({ navigation }) {
+	const [{ closedReason }, { allowed, planName, offer }] = [useLocation(), useFeature("purchases")];
+	const { history, period, isFiltered, clear } = useSupplyLog("purchase");
+	const [isRecording, setRecording] = useState(false);
+
+	function show(id) {
+		clear();
+		navigation.navigate("Purchase", { id });
+	}
+
+	const lock = allowed ? null : (
+		<>
+			<LockedCard
+				title="Purchases that update your costs"
+				message={PURPOSE}
+				plan={planName}
+				onPress={offer}
+			/>
+			<Text variant="caption" tone="secondary">
+				Until then, use Add stock on an item&apos;s page, and enter what you paid in Expenses as
+				Stock bought.
+			</Text>
+		</>
+	);
+	// Purchases from before a downgrade stay on show.
+	if (lock && !isFiltered && history.records.length === 0) return <Screen>{lock}</Screen>;
+
+	const header = (
+		<Stack gap="md">
+			<ClosedNotice />
+			{lock}
+			<PeriodPicker withAnyDay period={period} />
+		</Stack>
+	);
+	const where = history.error ? " on this phone" : "";
+	const empty = isFiltered ? (
+		<EmptyState
+			icon="search-outline"
+			title={`No purchases in these days${where}`}
+			action={{ label: "Show any day", variant: "secondary", onPress: clear }}
+		/>
+	) : (
+		<EmptyState icon="cart-outline" title={`No purchases${where || " yet"}`} message={PURPOSE} />
+	);
+	const record = (
+		<Button
+			icon="add"
+			label="Record purchase"
+			disabled={Boolean(closedReason)}
+			onPress={() => setRecording(true)}
+		/>
+	);
+
+	return (
+		<Screen scroll={false} footer={allowed ? record : null}>
+			<SupplyLog
+				history={history}
+				row={PurchaseRow}
+				header={header}
+				empty={empty}
+				footer={<HistoryFooter history={history} />}
+			/>
+			{isRecording ? <PurchaseSheet onSaved={show} onClose={() => setRecording(false)} /> : null}
+		</Screen>
+	);
+}

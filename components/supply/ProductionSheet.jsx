@@ -1,0 +1,105 @@
+/** Records a run: the item, its batches, the quantity really made, and the materials it takes. */
+import { MADE_KINDS } from "@awning/core/production.js";
+import { useFeature } from "../../hooks/useBusiness.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { useProductionForm } from "../../hooks/useProductionForm.js";
+import ItemField from "../shared/ItemField.jsx";
+import QuantityField from "../shared/QuantityField.jsx";
+import {
+	Button,
+	FormField,
+	LockedCard,
+	Notice,
+	Row,
+	Sheet,
+	Stack,
+	Stepper,
+	Text,
+} from "../ui/index.js";
+import MaterialNeeds from "./MaterialNeeds.jsx";
+
+function yieldHint({ expectedQty, shortfall, waste }, { unit }, format) {
+	const expected = `Should make ${format.qty(expectedQty, unit)}.`;
+	return shortfall === "0"
+		? `${expected} Enter what you really got.`
+		: `${expected} ${format.qty(shortfall, unit)} short is ${format.money(waste)} of waste.`;
+}
+
+export default function ProductionSheet({ like, onSaved, onClose }) {
+	const [format, { location }] = [useFormat(), useLocation()];
+	const deduction = useFeature("productionDeducts");
+	const form = useProductionForm({
+		locationId: location.id,
+		like,
+		onSaved(id) {
+			onClose();
+			onSaved(id);
+		},
+	});
+	const { control, item, recipe, preview } = form;
+
+	return (
+		<Sheet
+			title="New production run"
+			subtitle={location.name}
+			dirty={form.dirty}
+			onClose={onClose}
+			footer={<Button label="Save run" busy={form.busy} onPress={form.submit} />}
+		>
+			<FormField
+				control={control}
+				name="itemId"
+				as={ItemField}
+				label="What you made"
+				placeholder="A prepared or finished item"
+				kinds={MADE_KINDS}
+				onChange={form.onItem}
+			/>
+			{recipe ? (
+				<Row>
+					<Stack gap="none" grow>
+						<Text variant="strong">Batches</Text>
+						<Text variant="caption" tone="secondary">
+							One makes {format.qty(recipe.yield, item.unit)}
+						</Text>
+					</Stack>
+					<FormField
+						control={control}
+						name="batches"
+						as={Stepper}
+						label="Batches"
+						onChange={form.onBatches}
+					/>
+				</Row>
+			) : null}
+			{item ? (
+				<FormField
+					control={control}
+					name="qtyMade"
+					as={QuantityField}
+					label="Quantity made"
+					item={item}
+					hint={preview ? yieldHint(preview, item, format) : undefined}
+					selectTextOnFocus
+					onChange={form.onQtyMade}
+				/>
+			) : null}
+			{item && !recipe ? (
+				<Notice
+					title="No recipe yet"
+					message="This adds to its stock and takes no materials. The owner can give it a recipe on its page in Stock."
+				/>
+			) : null}
+			{recipe && !deduction.allowed ? (
+				<LockedCard
+					title="Materials not deducted"
+					message="What you made goes into stock, but its materials stay until you take them out or count them."
+					plan={deduction.planName}
+					onPress={deduction.offer}
+				/>
+			) : null}
+			{preview ? <MaterialNeeds preview={preview} deducts={deduction.allowed} /> : null}
+		</Sheet>
+	);
+}

@@ -1,0 +1,52 @@
+/** One line of a new purchase: how much, what was paid, and the unit cost that this leads to. */
+import { memo } from "react";
+import { useFormat } from "../../hooks/useFormat.js";
+import QuantityField from "../shared/QuantityField.jsx";
+import { Card, FieldLabel, FormField, IconButton, Row, Stack, Text } from "../ui/index.js";
+import { costChangeWords } from "./wording.js";
+
+function PurchaseLineFields({ control, index, item, hasRecipe, newCost, onRemove }) {
+	const format = useFormat();
+	const change = { previous: item.unitCost, unitCost: newCost };
+	return (
+		<Card padding="md">
+			<Row>
+				<Stack gap="none" grow>
+					<Text variant="strong">{item.name}</Text>
+					<Text variant="caption" tone={newCost ? "accent" : "secondary"}>
+						{hasRecipe ? "Its cost comes from its recipe" : costChangeWords(format, item, change)}
+					</Text>
+				</Stack>
+				<IconButton
+					icon="trash-outline"
+					label={`Remove ${item.name}`}
+					onPress={() => onRemove(index)}
+				/>
+			</Row>
+			<Stack gap="xs">
+				<FieldLabel>Quantity</FieldLabel>
+				<FormField
+					control={control}
+					name={`lines.${index}.qty`}
+					as={QuantityField}
+					item={item}
+					label={`Quantity of ${item.name}`}
+					hideLabel
+				/>
+			</Stack>
+			<Stack gap="xs">
+				<FieldLabel>Total paid</FieldLabel>
+				<FormField
+					control={control}
+					name={`lines.${index}.total`}
+					label={`Total paid for ${item.name}`}
+					prefix={format.symbol}
+					numeric
+					hideLabel
+				/>
+			</Stack>
+		</Card>
+	);
+}
+
+export default memo(PurchaseLineFields);
