@@ -148,13 +148,6 @@ describe("sharing", () => {
 		expect(await sharedFile().text()).toBe("Café,3.50");
 		expect(shareAsync.mock.lastCall[1].mimeType).toBe("text/csv");
 	});
-
-	test.each(["file://", ""])("an image at %s/… is shared under its name", async (scheme) => {
-		const uri = cachedFile("capture.png", `pixels ${scheme}`).uri.replace("file://", scheme);
-		await sharing.shareImage({ name: "Receipt.png", uri });
-		expect(sharedFile().name).toBe("Receipt.png");
-		expect(await sharedFile().text()).toBe(`pixels ${scheme}`);
-	});
 });
 
 describe("connection", () => {

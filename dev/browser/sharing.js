@@ -8,7 +8,6 @@ const textUri = (text, type) => URL.createObjectURL(new Blob([text], { type }));
 const sharing = {
 	shareText: async ({ title, text }) => download(`${title}.txt`, textUri(text, "text/plain")),
 	shareFile: async ({ name, text, mimeType }) => download(name, textUri(text, mimeType)),
-	shareImage: async ({ name, uri }) => download(name, uri),
 };
 
 export default sharing;

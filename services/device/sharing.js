@@ -1,4 +1,4 @@
-// Hands text, files and images to the system's share sheet.
+// Hands text and files to the system's share sheet.
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
@@ -16,14 +16,6 @@ const sharing = {
 		file.create({ overwrite: true });
 		file.write(text);
 		await shareAsync(file.uri, { mimeType, dialogTitle: name });
-	},
-
-	/** `name` ends in the image's extension, from which the system takes its type. */
-	async shareImage({ name, uri }) {
-		const file = outgoingFile(name);
-		// On iOS a captured view comes as a bare path.
-		await new File(uri.replace(/^\//, "file:///")).copy(file, { overwrite: true });
-		await shareAsync(file.uri, { dialogTitle: name });
 	},
 };
 
