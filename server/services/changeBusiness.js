@@ -25,16 +25,17 @@ function tombstonesFor(changes, stored) {
 }
 
 /**
- * Calls `work({ run, db })` in a transaction that holds the business's lock, and tells its other
- * phones once that has committed. `run(rule)` calls `rule(draft)`, whole or not at all, and again
+ * Calls `work({ run, flush, db })` in a transaction that holds the business's lock, and tells its
+ * other phones once that has committed. `run(rule)` calls `rule(draft)`, whole or not at all, and again
  * until all that it reads is loaded, so a rule must do nothing but read and write the draft.
+ * Long work calls `flush()` between rules, to write what it has so far, uncommitted, and forget it.
  */
 export async function changeBusiness({ pool, nudges }, { businessId, tokenHash }, work) {
 	let changed = false;
 	const outcome = await inTransaction(pool, async (db) => {
 		await runPrepared(db, "SELECT pg_advisory_xact_lock(hashtextextended($1, 0))", [businessId]);
-		const stored = new StoredRecords(db, businessId);
-		const draft = new Draft(stored);
+		let stored = new StoredRecords(db, businessId);
+		let draft = new Draft(stored);
 		async function run(rule) {
 			for (;;) {
 				try {
@@ -49,11 +50,18 @@ export async function changeBusiness({ pool, nudges }, { businessId, tokenHash }
 				}
 			}
 		}
-		const result = await work({ run, db });
-		const changes = draft.changes();
-		changed = Object.keys(changes).length > 0;
-		if (changed)
-			await writeChanges(db, businessId, { ...changes, tombstone: tombstonesFor(changes, stored) });
+		async function flush() {
+			const changes = draft.changes();
+			if (Object.keys(changes).length > 0) {
+				changed = true;
+				const tombstone = tombstonesFor(changes, stored);
+				await writeChanges(db, businessId, { ...changes, tombstone });
+			}
+			stored = new StoredRecords(db, businessId);
+			draft = new Draft(stored);
+		}
+		const result = await work({ run, flush, db });
+		await flush();
 		return result;
 	});
 	if (changed) nudges.send(businessId, tokenHash);

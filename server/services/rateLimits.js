@@ -11,6 +11,7 @@ const RATES = {
 	joinsPerUser: { points: 10, minutes: 15 },
 	joinsPerAddress: { points: 50, minutes: 15 },
 	scansPerBusiness: { points: 30, minutes: 60 },
+	importsPerBusiness: { points: 60, minutes: 60 },
 	photosPerBusiness: { points: 1000, minutes: 60 },
 	// Room for a full outbox, and no more.
 	pushesAfterRemoval: { points: 60, minutes: 365 * 24 * 60 },
