@@ -2,9 +2,10 @@
 import { LIMITS } from "./limits.js";
 import { Refusal } from "./refusal.js";
 
-const plain = (name) => name.normalize().trim().replace(/\s+/g, " ").toLowerCase();
+/** The same text for every way of typing one name. */
+export const nameKey = (name) => name.normalize().trim().replace(/\s+/g, " ").toLowerCase();
 
-export const isSameName = (a, b) => plain(a) === plain(b);
+export const isSameName = (a, b) => nameKey(a) === nameKey(b);
 
 /** Refuses a variant or option group that the counter couldn't tell from the product's `others`. */
 export function requireOwnName({ name }, others) {
