@@ -1,12 +1,16 @@
-// `npm run dev`: the dev server and Expo together, until Ctrl-C.
+// `npm run dev`: the dev server and Expo together, until Ctrl-C. Flags other than ours go to Expo.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { networkInterfaces } from "node:os";
+import createFakeMenuReader from "./fakeMenuReader.js";
 import { startDevServer } from "./server.js";
 
 if (existsSync(".env")) process.loadEnvFile(".env");
 
+const FAKE_MENU = "--fake-menu";
+const flags = process.argv.slice(2);
+const expoFlags = flags.filter((flag) => flag !== FAKE_MENU);
 const port = Number(process.env.PORT || 4000);
 const expoPort = process.env.RCT_METRO_PORT || "8081";
 
@@ -19,6 +23,7 @@ const server = await startDevServer({
 	databaseUrl: process.env.DATABASE_URL,
 	port,
 	demo: true,
+	...(flags.includes(FAKE_MENU) && { menuReader: createFakeMenuReader() }),
 }).catch((error) => {
 	const portTaken = error.code === "EADDRINUSE";
 	console.error(portTaken ? `Port ${port} is in use. Set PORT to a free one.` : error.message);
@@ -33,7 +38,7 @@ Awning is starting.
 Test logins and sign-in codes are behind the violet handle at the app's right edge.
 `);
 
-const expo = spawn("expo", ["start", "--port", expoPort, ...process.argv.slice(2)], {
+const expo = spawn("expo", ["start", "--port", expoPort, ...expoFlags], {
 	cwd: import.meta.dirname,
 	env: { ...process.env, EXPO_PUBLIC_DEV_SERVER_PORT: String(port) },
 	stdio: "inherit",

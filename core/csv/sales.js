@@ -6,11 +6,17 @@ import { NumberColumn } from "./numberColumn.js";
 import { eachInSteps } from "./steps.js";
 import { isTotalLabel, nameFault, tidy } from "./text.js";
 
+const NO_TOTAL = "The total is missing.";
+
 const isTotalsRow = ({ date, product }) => isTotalLabel(date || product);
 
 // A day's subtotal has a date, and would count that day twice.
 const productFault = (product) =>
 	isTotalLabel(product) ? "This looks like a totals row." : nameFault(product, "product");
+
+/** How many skipped rows lack nothing but a total, and so would be read with `totalsOptional`. */
+export const countUntotalled = (skipped) =>
+	skipped.filter(({ reason }) => reason === NO_TOTAL).length;
 
 export function* readSales({ body, columns }, answers) {
 	const dates = new DateColumn();
@@ -43,14 +49,14 @@ export function* readSales({ body, columns }, answers) {
 		quantities.settle(answers.decimalMark, totals);
 	if (question) return { question };
 
+	const blankTotal = answers.totalsOptional ? { value: null } : { fault: NO_TOTAL };
 	const rows = [];
 	const skipped = [];
 	yield* eachInSteps(entries, [0.6, 1], (entry) => {
 		const { line, product } = entry;
 		const date = dates.read(entry.date);
 		const qty = quantities.read(entry.qty);
-		const total =
-			!entry.total && answers.totalsOptional ? { value: null } : totals.read(entry.total);
+		const total = entry.total ? totals.read(entry.total) : blankTotal;
 		const reason =
 			date.fault ??
 			productFault(product) ??

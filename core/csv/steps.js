@@ -15,3 +15,13 @@ export function finish(steps) {
 	while (!step.done) step = steps.next();
 	return step.value;
 }
+
+/** Runs every step and resolves to the result, awaiting `pause(progress)` between them. */
+export async function finishWithPauses(steps, pause) {
+	let step = steps.next();
+	while (!step.done) {
+		await pause(step.value);
+		step = steps.next();
+	}
+	return step.value;
+}

@@ -17,11 +17,15 @@ export function checkRowCount(count) {
 	throw new Refusal("limit", `This file has more than ${most} rows. Split it into smaller files.`);
 }
 
-function decode(bytes) {
-	if (bytes.length > LIMITS.csvBytes) {
+export function checkFileSize(size) {
+	if (size > LIMITS.csvBytes) {
 		const most = megabytes(LIMITS.csvBytes);
 		throw new Refusal("limit", `This file is larger than ${most}. Split it into smaller files.`);
 	}
+}
+
+function decode(bytes) {
+	checkFileSize(bytes.length);
 	try {
 		return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
 	} catch {

@@ -2,7 +2,9 @@
 import { compare, min } from "../decimal.js";
 import { writeCsv } from "./write.js";
 
-function productRows({ name, price, category, variants = [] }) {
+export const ITEM_HEADERS = ["name", "price", "category", "variant"];
+
+export function productRows({ name, price, category, variants = [] }) {
 	const own = [name, price, category, ""];
 	if (!variants.length) return [own];
 	const rows = variants.map((variant) => [name, variant.price, category, variant.name]);
@@ -12,5 +14,4 @@ function productRows({ name, price, category, variants = [] }) {
 }
 
 /** Takes `{ name, price, category, variants: [{ name, price }] }`, with each price in full. */
-export const writeItemsCsv = (products) =>
-	writeCsv(["name", "price", "category", "variant"], products.flatMap(productRows));
+export const writeItemsCsv = (products) => writeCsv(ITEM_HEADERS, products.flatMap(productRows));

@@ -67,6 +67,26 @@ export function routeRows({ locationId, invitedId }) {
 		},
 		"POST /held-sales/accept": { who: "owner", body: { ids: ["held"] } },
 		"POST /held-sales/dismiss": { who: "owner", body: { ids: ["held"] } },
+		"POST /menu-scan": { who: "owner", photo: SMALL_PHOTO },
+		"POST /imports/items": {
+			who: "owner",
+			body: {
+				rows: [{ name: "Tea", price: "3", category: "", variants: [{ name: "Big", price: "4" }] }],
+			},
+		},
+		"POST /imports/sales": {
+			who: "owner",
+			body: {
+				locationId,
+				rows: [{ date: "2025-03-01", product: "Tea", productId: "tea", qty: "2", total: "6" }],
+			},
+			names: true,
+		},
+		"DELETE /imports/sales": {
+			who: "owner",
+			query: { locationId, from: "2025-03-01", to: "2025-03-31" },
+			names: true,
+		},
 		"POST /plan/receipt": { who: "owner", body: { receipt: "dev:free" } },
 		"PUT /plan/writable": { who: "owner", body: { ids: [locationId] } },
 	};

@@ -1,0 +1,65 @@
+/** Asks which column holds what, with a guess and some of the file's own values for each. */
+import { useState } from "react";
+import { quoted } from "@awning/core/csv/text.js";
+import { Screen, Segments, SelectField } from "../ui/index.js";
+import StepButtons from "./StepButtons.jsx";
+import StepHeading from "./StepHeading.jsx";
+
+const KINDS = [
+	{ value: "items", label: "Menu items" },
+	{ value: "sales", label: "Past sales" },
+];
+const ABSENT = "absent";
+
+export default function ColumnsQuestion({ flow }) {
+	const { file, kind, question, answer } = flow;
+	const [picks, setPicks] = useState(question.guesses);
+	const [isChecked, setIsChecked] = useState(false);
+	const options = question.columns.map(({ index, header }) => ({ value: index, label: header }));
+	const columnOf = (field) => (picks[field] === ABSENT ? null : picks[field]);
+
+	function faultOf({ field, required }) {
+		if (required && picks[field] === null) return "Choose a column.";
+		const first = question.fields.find((other) => picks[other.field] === picks[field]);
+		return columnOf(field) !== null && first.field !== field
+			? `${first.label} uses this column.`
+			: null;
+	}
+
+	function optionsFor({ field, required }) {
+		if (field === "total") return [...options, { value: ABSENT, label: "None: use menu prices" }];
+		return required ? options : [{ value: null, label: "Not in this file" }, ...options];
+	}
+
+	function submit() {
+		setIsChecked(true);
+		if (question.fields.some(faultOf)) return;
+		const columns = Object.fromEntries(
+			question.fields.map(({ field }) => [field, columnOf(field)]),
+		);
+		answer({ kind, columns, totalsOptional: picks.total === ABSENT });
+	}
+
+	return (
+		<Screen footer={<StepButtons flow={flow} onPress={submit} />}>
+			<StepHeading file={file} title="Which column holds what?" />
+			<Segments
+				label="This file holds"
+				options={KINDS}
+				value={kind}
+				onChange={(other) => other !== kind && answer({ kind: other })}
+			/>
+			{question.fields.map((entry) => (
+				<SelectField
+					key={entry.field}
+					label={entry.label}
+					options={optionsFor(entry)}
+					value={picks[entry.field]}
+					hint={question.columns[picks[entry.field]]?.samples.map(quoted).join(", ")}
+					error={isChecked ? faultOf(entry) : null}
+					onChange={(index) => setPicks({ ...picks, [entry.field]: index })}
+				/>
+			))}
+		</Screen>
+	);
+}

@@ -1,0 +1,53 @@
+/** A scanned dish: a tick box, what was read, and anything to know before saving it. */
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { isElsewhere } from "@awning/core/importing/scanDrafts.js";
+import { SPACE } from "../../constants/scales.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { Card, Checkbox, ListRow, Pill, Text } from "../ui/index.js";
+import { describeRow } from "./wording.js";
+
+function noteOn(draft, product, format) {
+	if (isElsewhere(draft, product)) {
+		return `${product.category ? `Under ${product.category}` : "With no category"}. Saving adds a second one.`;
+	}
+	if (product.basePrice === draft.price) return null;
+	return `Now ${format.money(product.basePrice)}. Saving changes its price.`;
+}
+
+function DraftCard({ draft, product, fault, onChange, onEdit }) {
+	const format = useFormat();
+	const note = fault ?? (product && noteOn(draft, product, format));
+	return (
+		<Card padding="none" gap="none" style={styles.card}>
+			<Checkbox
+				hideLabel
+				label={`Save ${draft.name}`}
+				value={draft.ticked}
+				onChange={(ticked) => onChange(draft.id, { ticked })}
+			/>
+			<ListRow
+				title={draft.name}
+				subtitle={describeRow(draft, format)}
+				trailing={format.money(draft.price)}
+				onPress={() => onEdit(draft)}
+				style={styles.row}
+			>
+				{draft.doubtful ? <Pill tone="warning" icon="eye-outline" label="Check this" /> : null}
+				{product ? <Pill tone="info" label="On the menu" /> : null}
+				{note ? (
+					<Text variant="caption" tone={fault ? "error" : "secondary"}>
+						{note}
+					</Text>
+				) : null}
+			</ListRow>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexDirection: "row", alignItems: "center", paddingLeft: SPACE.xs },
+	row: { flex: 1, paddingLeft: SPACE.xs },
+});
+
+export default memo(DraftCard);

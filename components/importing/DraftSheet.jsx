@@ -1,0 +1,56 @@
+/** Corrects a scanned dish, or adds one that the scan missed. */
+import { useFieldArray } from "react-hook-form";
+import { draftSchema } from "@awning/core/importing/scanDrafts.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import CategoryField from "../shared/CategoryField.jsx";
+import { AddButton, Button, Card, FormField, IconButton, Notice, Row, Sheet } from "../ui/index.js";
+
+export default function DraftSheet({ draft, drafts, fault, onDone, onClose }) {
+	const format = useFormat();
+	const typed = ({ name, price }) => ({ name, price: price && format.typed(price) });
+	const form = useSchemaForm(
+		draftSchema,
+		{ ...typed(draft), category: draft.category, variants: draft.variants.map(typed) },
+		onDone,
+	);
+	const { control, getValues } = form;
+	const { fields, append, remove } = useFieldArray({ control, name: "variants" });
+	const money = { control, label: "Price", numeric: true, prefix: format.symbol };
+	return (
+		<Sheet
+			title={draft.id ? "Edit dish" : "New dish"}
+			dirty={form.dirty}
+			onClose={onClose}
+			footer={<Button label="Done" onPress={form.submit} />}
+		>
+			{fault ? <Notice tone="error" message={fault} /> : null}
+			<FormField control={control} name="name" label="Name" autoFocus={!draft.id} />
+			{fields.length === 0 ? <FormField {...money} name="price" /> : null}
+			<FormField
+				control={control}
+				name="category"
+				as={CategoryField}
+				label="Category"
+				unsaved={drafts}
+			/>
+			{fields.map(({ id }, index) => (
+				<Card key={id} role="group" aria-label={`Size ${index + 1}`} padding="md">
+					<Row align="start">
+						<FormField grow control={control} name={`variants.${index}.name`} label="Size" />
+						<FormField grow {...money} name={`variants.${index}.price`} />
+						<IconButton
+							icon="close"
+							label={`Remove size ${index + 1}`}
+							onPress={() => remove(index)}
+						/>
+					</Row>
+				</Card>
+			))}
+			<AddButton
+				label="Add a size"
+				onPress={() => append({ name: "", price: fields.length === 0 ? getValues("price") : "" })}
+			/>
+		</Sheet>
+	);
+}

@@ -1,0 +1,43 @@
+/** Chooses the days of a history export, and shares it once every record is here. */
+import { EXPORTS } from "@awning/core/csv/exports.js";
+import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
+import { useFeature } from "../../hooks/useBusiness.js";
+import { useExport } from "../../hooks/useExport.js";
+import { useWholeHistory } from "../../hooks/useHistory.js";
+import HistoryStatus from "../shared/HistoryStatus.jsx";
+import PeriodPicker from "../shared/PeriodPicker.jsx";
+import { Button, Notice, ProgressBar, Sheet } from "../ui/index.js";
+
+export default function ExportSheet({ file: { name, title, subtitle }, period, onClose }) {
+	const history = useWholeHistory(EXPORTS[name].kind, { from: period.from, to: period.to });
+	const { share, busy, progress } = useExport(name);
+	const { allowed, planName, offer } = useFeature("fullHistory");
+	const footer = (
+		<Button
+			icon="share-outline"
+			label="Share CSV"
+			busy={busy}
+			disabled={!history.records}
+			onPress={() => share([...history.records].reverse(), period)}
+		/>
+	);
+	return (
+		<Sheet
+			title={`Export ${title.toLowerCase()}`}
+			subtitle={subtitle}
+			onClose={onClose}
+			footer={footer}
+		>
+			<PeriodPicker period={period} withAnyDay={allowed} />
+			<HistoryStatus history={history} />
+			{busy ? <ProgressBar label="Writing the file" value={progress} /> : null}
+			{allowed ? null : (
+				<Notice
+					icon="lock-closed-outline"
+					message={`Free exports the last ${FREE_HISTORY_DAYS} days.`}
+					action={{ label: `See ${planName}`, onPress: offer }}
+				/>
+			)}
+		</Sheet>
+	);
+}

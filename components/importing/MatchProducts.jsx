@@ -1,0 +1,82 @@
+/** The names in a sales file that aren't on the menu: each is matched, created or left out. */
+import { useState } from "react";
+import { choiceFor, CREATE, LEAVE_OUT } from "@awning/core/importing/preview.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useAll, useRecords } from "../../hooks/useRecords.js";
+import { byName } from "../../utils/format.js";
+import { Button, List, ListRow, PickSheet, Pill, Row, Screen, Stack } from "../ui/index.js";
+import StepButtons from "./StepButtons.jsx";
+import StepHeading from "./StepHeading.jsx";
+import { counted } from "./wording.js";
+
+const CREATING = { value: CREATE, label: "Add as a new product", icon: "add-circle-outline" };
+const LEAVING = { value: LEAVE_OUT, label: "Leave out", icon: "remove-circle-outline" };
+
+function lookOf(name, choice, product, format) {
+	if (product) return { tone: "info", label: "Matched", detail: `Counts as ${product.name}` };
+	if (choice !== LEAVE_OUT)
+		return { tone: "success", label: "New", detail: `${format.money(name.price)} each` };
+	return { label: "Left out", detail: name.isShared && "Several products have this name" };
+}
+
+function ChoiceSheet({ name, ...sheet }) {
+	const products = [...useAll("product")].sort(byName).map((product) => ({
+		value: product.id,
+		label: product.name,
+		subtitle: [product.category, product.archived && "Archived"].filter(Boolean).join(" · "),
+	}));
+	const options = [...(name.isShared ? [] : [CREATING]), LEAVING, ...products];
+	return <PickSheet {...sheet} title={name.name} options={options} />;
+}
+
+export default function MatchProducts({ flow }) {
+	const { file, sales, choices, choose } = flow;
+	const [records, format] = [useRecords("product"), useFormat()];
+	const [opened, setOpened] = useState(null);
+
+	const forAll = (label, choice) => {
+		const isOpen = (name) => !name.isShared && !records.get("product", choiceFor(name, choices));
+		const onPress = () => choose(sales.unknown.filter(isOpen), choice);
+		return <Button grow compact variant="secondary" label={label} onPress={onPress} />;
+	};
+	const header = (
+		<Stack gap="md">
+			<StepHeading
+				file={file}
+				title={`${counted(format, sales.unknown.length, "name")} to match`}
+				message="Tap a name to count it as one of your products. The rest can join the menu, or be left out."
+			/>
+			<Row wrap>
+				{forAll("Add the rest", CREATE)}
+				{forAll("Leave the rest out", LEAVE_OUT)}
+			</Row>
+		</Stack>
+	);
+
+	function renderName({ item: name }) {
+		const choice = choiceFor(name, choices);
+		const { detail, ...pill } = lookOf(name, choice, records.get("product", choice), format);
+		return (
+			<ListRow
+				title={name.name}
+				subtitle={[counted(format, name.rowCount, "row"), detail].filter(Boolean).join(" · ")}
+				trailing={<Pill {...pill} />}
+				onPress={() => setOpened(name)}
+			/>
+		);
+	}
+
+	return (
+		<Screen scroll={false} footer={<StepButtons flow={flow} onPress={flow.finishMatching} />}>
+			<List grouped data={sales.unknown} header={header} renderItem={renderName} />
+			{opened ? (
+				<ChoiceSheet
+					name={opened}
+					value={choiceFor(opened, choices)}
+					onPick={(choice) => choose([opened], choice)}
+					onClose={() => setOpened(null)}
+				/>
+			) : null}
+		</Screen>
+	);
+}

@@ -1,0 +1,98 @@
+/** A sales file day by day, with the days that already have sales from Awning's own till marked. */
+import { useMemo } from "react";
+import { countUntotalled } from "@awning/core/csv/sales.js";
+import { FREE_HISTORY_DAYS, historyStart } from "@awning/core/plans.js";
+import { useBusiness, useFeature, useToday } from "../../hooks/useBusiness.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useWholeHistory } from "../../hooks/useHistory.js";
+import { useLocation } from "../../hooks/useLocation.js";
+import { formatDay, formatDays, plural } from "../../utils/format.js";
+import ClosedNotice from "../shared/ClosedNotice.jsx";
+import HistoryStatus from "../shared/HistoryStatus.jsx";
+import { FigureStrip, ListRow, Notice, Pill, Text } from "../ui/index.js";
+import PreviewList from "./PreviewList.jsx";
+import { counted } from "./wording.js";
+
+function HiddenDaysNotice({ days }) {
+	const shownFrom = historyStart(useBusiness(), useToday());
+	const { planName, offer } = useFeature("fullHistory");
+	const hidden = shownFrom ? days.filter(({ day }) => day < shownFrom).length : 0;
+	if (hidden === 0) return null;
+	return (
+		<Notice
+			icon="lock-closed-outline"
+			title={`${plural(hidden, "older day is", "older days are")} kept but not shown`}
+			message={`Free shows the last ${FREE_HISTORY_DAYS} days. The rest appear when you upgrade.`}
+			action={{ label: `See ${planName}`, onPress: offer }}
+		/>
+	);
+}
+
+export default function SalesPreview({ flow }) {
+	const [format, today, { location, closedReason }] = [useFormat(), useToday(), useLocation()];
+	const { rows, days, total, created, leftOut } = flow.preview;
+	const period = { from: days[days.length - 1]?.day ?? today, to: days[0]?.day ?? today };
+	const tills = useWholeHistory("tillTotal", { locationId: location.id, ...period });
+	const rungUp = useMemo(
+		() => new Set(tills.records?.filter(({ figures }) => figures.orders).map(({ day }) => day)),
+		[tills.records],
+	);
+	const overlap = days.filter(({ day }) => rungUp.has(day)).length;
+	const untotalled = countUntotalled(flow.skipped);
+	const effects = [
+		created > 0 && `Adds ${counted(format, created, "product")} to your menu.`,
+		leftOut > 0 && `${counted(format, leftOut, "row")} left out.`,
+	].filter(Boolean);
+
+	const renderDay = ({ item }) => (
+		<ListRow
+			title={formatDay(item.day, today)}
+			subtitle={`${format.number(item.qty)} sold`}
+			trailing={format.money(item.total)}
+		>
+			{rungUp.has(item.day) ? <Pill tone="warning" label="Has Awning sales" /> : null}
+		</ListRow>
+	);
+	return (
+		<PreviewList
+			flow={flow}
+			message={days.length > 0 && `${formatDays(period, today)}, at ${location.name}`}
+			listName="Days"
+			data={days}
+			renderItem={renderDay}
+			action={{
+				label: `Import ${counted(format, rows.length, "row")}`,
+				disabled: Boolean(closedReason) || !tills.records,
+			}}
+		>
+			<ClosedNotice />
+			<FigureStrip
+				figures={[
+					{ label: "Sales", value: format.money(total), tone: "accent" },
+					{ label: "Days", value: format.number(days.length) },
+				]}
+			/>
+			{effects.length > 0 ? <Text tone="secondary">{effects.join(" ")}</Text> : null}
+			{untotalled > 0 ? (
+				<Notice
+					tone="warning"
+					title={`No total on ${counted(format, untotalled, "row")}`}
+					message="They are skipped, unless you count them at today's prices."
+					action={{
+						label: "Use menu prices",
+						onPress: () => flow.answer({ totalsOptional: true }),
+					}}
+				/>
+			) : null}
+			<HistoryStatus history={tills} />
+			{overlap > 0 ? (
+				<Notice
+					tone="warning"
+					title={`${plural(overlap, "day already has", "days already have")} sales in Awning`}
+					message="The file's sales are added on top. If they are the same sales, take those days out of the file first."
+				/>
+			) : null}
+			<HiddenDaysNotice days={days} />
+		</PreviewList>
+	);
+}

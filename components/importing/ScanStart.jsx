@@ -1,0 +1,48 @@
+/** The scan's first step: what it does, how to take a good photo, and the other ways in. */
+import { useNavigation } from "@react-navigation/native";
+import ConnectionNotice from "../shared/ConnectionNotice.jsx";
+import PhotoChooser from "../shared/PhotoChooser.jsx";
+import { ListRow, RowGroup, Screen, Stack, StepDots, Text } from "../ui/index.js";
+import MenuSketch from "./MenuSketch.jsx";
+import ScanFailure from "./ScanFailure.jsx";
+import ScanProgress from "./ScanProgress.jsx";
+
+export default function ScanStart({ scan }) {
+	const navigation = useNavigation();
+	if (scan.reading) {
+		return (
+			<Screen>
+				<StepDots count={3} step={1} />
+				<ScanProgress photo={scan.reading} />
+			</Screen>
+		);
+	}
+	return (
+		<Screen footer={<PhotoChooser primary onPick={scan.read} />}>
+			<StepDots count={3} step={1} />
+			<ConnectionNotice to="scan a menu" />
+			{scan.failure ? <ScanFailure scan={scan} /> : <MenuSketch />}
+			<Stack gap="xs">
+				<Text role="heading" aria-level={2} variant="heading" align="center">
+					Your menu, from a photo
+				</Text>
+				<Text tone="secondary" align="center">
+					Fill the frame with one page, straight on and without glare. You check every dish before
+					it is saved.
+				</Text>
+			</Stack>
+			<RowGroup>
+				<ListRow
+					icon="create-outline"
+					title="Add items manually"
+					onPress={() => navigation.replace("Product")}
+				/>
+				<ListRow
+					icon="document-text-outline"
+					title="Import from another till"
+					onPress={() => navigation.replace("Import")}
+				/>
+			</RowGroup>
+		</Screen>
+	);
+}

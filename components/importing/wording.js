@@ -1,0 +1,18 @@
+/** How rows on their way in are put into words. */
+const VARIANTS_SHOWN = 4;
+
+/** "Drinks · Small $2.50 · Large $3.50". */
+export function describeRow({ category, variants }, format) {
+	const shown = variants.slice(0, VARIANTS_SHOWN);
+	return [
+		category,
+		...shown.map(({ name, price }) => `${name} ${format.money(price)}`),
+		variants.length > shown.length && `${variants.length - shown.length} more`,
+	]
+		.filter(Boolean)
+		.join(" · ");
+}
+
+/** As `plural`, for counts that can run to thousands. */
+export const counted = (format, count, noun) =>
+	`${format.number(count)} ${noun}${count === 1 ? "" : "s"}`;

@@ -1,0 +1,146 @@
+/** The files that an owner can export, and how a record becomes rows of each. */
+import { unitCosts } from "../costing.js";
+import { wallClock } from "../days.js";
+import { add, multiply, round, subtract } from "../decimal.js";
+import { EXPENSE_CATEGORIES } from "../expenses.js";
+import { roundMoney } from "../money.js";
+import { grossOf, ORDER_STATUSES, partOfLine } from "../orders.js";
+import { PAY_METHODS } from "../pricing.js";
+import {
+	ADJUST_REASONS,
+	isUndoing,
+	ITEM_KINDS,
+	MOVEMENT_TYPES,
+	movementsOf,
+	onHand,
+} from "../stock.js";
+import { eachInSteps } from "./steps.js";
+import { writeCsv } from "./write.js";
+import { ITEM_HEADERS, productRows } from "./writeItems.js";
+
+const QUANTITY_PLACES = 6;
+
+function* salesRows({ day, locationId, figures }, { records, nameOf, money }) {
+	for (const [productId, sold] of Object.entries(figures.products ?? {})) {
+		yield {
+			date: day,
+			product: nameOf("product", productId),
+			qty: sold.qty ?? "0",
+			total: sold.sales ?? "0",
+			category: records.get("product", productId)?.category,
+			"estimated cost": sold.cost && money(sold.cost),
+			location: nameOf("location", locationId),
+		};
+	}
+}
+
+function* orderRows(order, { nameOf, time }) {
+	for (const line of order.lines) {
+		const returnedQty = order.voided ? line.qty : line.refundedQty;
+		const returned = partOfLine({ ...line, refundedQty: 0 }, returnedQty, order.currency).paid;
+		yield {
+			date: order.day,
+			time: time(order.soldAt),
+			order: order.number,
+			product: line.name,
+			variant: line.variantName,
+			options: line.options.map((option) => option.name).join(", "),
+			qty: line.qty,
+			"unit price": line.unitPrice,
+			discount: subtract(grossOf(line), line.paid),
+			paid: line.paid,
+			"given back": returned,
+			net: subtract(line.paid, returned),
+			currency: order.currency,
+			method: PAY_METHODS[order.payMethod],
+			status: order.voided ? "Voided" : ORDER_STATUSES[order.status].name,
+			location: nameOf("location", order.locationId),
+			"sold by": nameOf("member", order.staffId),
+			customer: order.customer,
+			note: order.note,
+		};
+	}
+}
+
+function menuRows({ name, category, basePrice, variants, archived }) {
+	const priced = variants.map((variant) => ({
+		name: variant.name,
+		price: add(basePrice, variant.priceDelta),
+	}));
+	return archived ? [] : productRows({ name, category, price: basePrice, variants: priced });
+}
+
+function* stockRows(item, { records, costOf, money }) {
+	for (const location of records.all("location")) {
+		const qty = onHand(records, item.id, location.id);
+		if (qty === "0" && (item.archived || !location.active)) continue;
+		yield {
+			name: item.name,
+			kind: ITEM_KINDS[item.kind].name,
+			"on hand": round(qty, QUANTITY_PLACES),
+			unit: item.unit,
+			"unit cost": round(costOf(item.id), QUANTITY_PLACES),
+			value: money(multiply(qty, costOf(item.id))),
+			"low-stock level": item.lowStockLevel,
+			location: location.name,
+		};
+	}
+}
+
+function* expenseRows(expense, { nameOf }) {
+	yield {
+		date: expense.day,
+		category: EXPENSE_CATEGORIES[expense.category],
+		amount: expense.amount,
+		supplier: expense.supplier,
+		note: expense.note,
+		location: nameOf("location", expense.locationId),
+		"recorded by": nameOf("member", expense.memberId),
+	};
+}
+
+function* movementRows(entry, { records, nameOf, time }) {
+	const isUndone = entry.reason === "reversal" || isUndoing(entry);
+	for (const { itemId, qtyDelta } of movementsOf(entry)) {
+		yield {
+			date: entry.day,
+			time: time(entry.at),
+			item: nameOf("item", itemId),
+			change: round(qtyDelta, QUANTITY_PLACES),
+			unit: records.get("item", itemId)?.unit,
+			type: MOVEMENT_TYPES[entry.type].name,
+			reason: isUndone ? "Undone" : ADJUST_REASONS[entry.reason]?.name,
+			note: entry.note,
+			location: nameOf("location", entry.locationId),
+			"recorded by": nameOf("member", entry.memberId),
+		};
+	}
+}
+
+/** A row's keys are its file's headers, unless `headers` lists them. */
+export const EXPORTS = {
+	sales: { kind: "dayTotal", rowsOf: salesRows },
+	orders: { kind: "order", rowsOf: orderRows },
+	expenses: { kind: "expense", rowsOf: expenseRows },
+	menu: { kind: "product", rowsOf: menuRows, headers: ITEM_HEADERS },
+	stock: { kind: "item", rowsOf: stockRows },
+	movements: { kind: "stockEntry", rowsOf: movementRows },
+};
+
+/** Writes `list`, records of the export's kind, in steps. Returns the text, or null for no rows. */
+export function* writeExport(name, list, records) {
+	const { rowsOf, headers } = EXPORTS[name];
+	const { business } = records;
+	const helpers = {
+		records,
+		costOf: unitCosts(records),
+		nameOf: (kind, id) => records.get(kind, id)?.name,
+		money: (amount) => roundMoney(amount, business.currency),
+		time: (at) => wallClock(at, business).time,
+	};
+	const rows = [];
+	yield* eachInSteps(list, [0, 1], (record) => {
+		for (const row of rowsOf(record, helpers)) rows.push(row);
+	});
+	return rows.length > 0 ? writeCsv(headers ?? Object.keys(rows[0]), rows) : null;
+}

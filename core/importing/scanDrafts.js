@@ -1,0 +1,63 @@
+/** The dishes read from a menu's photos, while the owner checks them. */
+import { z } from "zod";
+import { finish } from "../csv/steps.js";
+import { roundMoney } from "../money.js";
+import { indexProducts, productKey, productRowSchema } from "./products.js";
+
+/** A dish with sizes is priced by its first. */
+export const draftSchema = z.preprocess(
+	(dish) => ({ ...dish, price: dish.variants[0]?.price ?? dish.price }),
+	productRowSchema,
+);
+
+/** Returns a function from a draft to the product on the menu that it seems to be, if any. */
+export function findOnMenu(products) {
+	const onSale = products.filter((product) => !product.archived);
+	const menu = finish(indexProducts(onSale, [0, 1]));
+	return (draft) => menu.exactly(draft) ?? menu.named(draft.name)[0];
+}
+
+/**
+ * What a page adds to `drafts`. Photos overlap, so a dish that was read before is dropped,
+ * even if it has been edited since. One that is on the menu already starts unticked.
+ */
+export function draftsFrom(records, drafts, items, newId) {
+	const onMenu = findOnMenu(records.all("product"));
+	const priced = ({ name, price }) => ({
+		name,
+		price: roundMoney(price, records.business.currency),
+	});
+	const seen = new Set(drafts.map((draft) => draft.reading));
+	const added = [];
+	for (const item of items) {
+		const row = {
+			...priced(item),
+			category: item.category ?? "",
+			variants: (item.variants ?? []).map(priced),
+		};
+		const reading = `${productKey(row)}\n${row.price}`;
+		if (seen.has(reading)) continue;
+		seen.add(reading);
+		const product = onMenu(row);
+		const isNew = !product || (isElsewhere(row, product) && product.basePrice !== row.price);
+		added.push({ ...row, id: newId(), reading, doubtful: Boolean(item.doubtful), ticked: isNew });
+	}
+	return added;
+}
+
+/** A namesake in another category may be a different dish, so saving the draft leaves it alone. */
+export const isElsewhere = (draft, product) =>
+	draft.category !== "" && productKey(draft) !== productKey(product);
+
+/** Why ticked drafts can't be saved as they are, in a Map by id. */
+export function draftFaults(drafts) {
+	const [faults, listed] = [new Map(), new Set()];
+	for (const draft of drafts.filter(({ ticked }) => ticked)) {
+		const fault = listed.has(productKey(draft))
+			? "Listed twice. Rename or untick one."
+			: productRowSchema.safeParse(draft).error?.issues[0].message;
+		if (fault) faults.set(draft.id, fault);
+		listed.add(productKey(draft));
+	}
+	return faults;
+}

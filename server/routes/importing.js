@@ -1,0 +1,46 @@
+/** Reading a photo of a menu, and saving what a scan or a file brought in. */
+import { Router } from "express";
+import { z } from "zod";
+import { day, id, parse, someOf } from "@awning/core/fields.js";
+import { LIMITS } from "@awning/core/limits.js";
+import { jsonBody } from "../middlewares/jsonBody.js";
+import { photoUpload } from "../middlewares/photoUpload.js";
+import { importItems, importSales, removeImportedSales } from "../services/imports.js";
+
+// Each row is checked later, a slice at a time.
+const itemsSchema = z.object({
+	rows: someOf(z.unknown(), "There is nothing to import.", LIMITS.csvRows),
+});
+const salesSchema = itemsSchema.extend({ locationId: id });
+const removalSchema = z.object({ locationId: id, from: day.optional(), to: day.optional() });
+
+// As JSON, every row of a file also carries its fields' names.
+const rowsBody = jsonBody(3 * LIMITS.csvBytes);
+
+export default (context, guards) => {
+	const ownerWithin = (rate) => [
+		guards.owner,
+		async ({ session }, response, next) => {
+			await context.spend(rate, session.businessId);
+			next();
+		},
+	];
+	const [scanner, importer] = ["scansPerBusiness", "importsPerBusiness"].map(ownerWithin);
+	const saving =
+		(schema, save) =>
+		async ({ session, body }, response) => {
+			const input = parse(schema, body);
+			await save(context, session, input);
+			response.json({ saved: input.rows.length });
+		};
+	return Router()
+		.post("/menu-scan", scanner, photoUpload, async ({ file }, response) => {
+			response.json(await context.menuReader.read(file.buffer));
+		})
+		.post("/imports/items", importer, rowsBody, saving(itemsSchema, importItems))
+		.post("/imports/sales", importer, rowsBody, saving(salesSchema, importSales))
+		.delete("/imports/sales", importer, async ({ session, query }, response) => {
+			const period = parse(removalSchema, query);
+			response.json({ days: await removeImportedSales(context, session, period) });
+		});
+};

@@ -1,0 +1,25 @@
+/** Scanning a menu and saving an import, which both need the server and can take a while. */
+import api from "./api.js";
+import { unreachable } from "./http.js";
+
+const SCAN = { timeout: 90_000 };
+const SAVE = { timeout: 180_000 };
+
+/** A Wi-Fi login page answers anything with success, so a reply must hold what was asked for. */
+async function answerTo(call, key) {
+	const answer = (await call)?.[key];
+	if (answer === undefined) throw unreachable();
+	return answer;
+}
+
+export default {
+	scanMenu(photoPart) {
+		const form = new FormData();
+		form.append("photo", photoPart);
+		return answerTo(api.postForm("/menu-scan", form, SCAN), "items");
+	},
+	saveItems: (rows) => answerTo(api.post("/imports/items", { rows }, SAVE), "saved"),
+	saveSales: (rows, locationId) =>
+		answerTo(api.post("/imports/sales", { rows, locationId }, SAVE), "saved"),
+	removeSales: (params) => answerTo(api.delete("/imports/sales", { ...SAVE, params }), "days"),
+};
