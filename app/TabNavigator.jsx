@@ -9,6 +9,7 @@ import SellScreen from "../components/screens/SellScreen.jsx";
 import BusinessHeader from "../components/shared/BusinessHeader.jsx";
 import TabBar from "../components/shared/TabBar.jsx";
 import { useMember } from "../hooks/useBusiness.js";
+import { useScanOffer } from "../hooks/useScanOffer.js";
 import { layoutOf } from "./screenLayout.jsx";
 
 const TABS = [
@@ -25,6 +26,7 @@ const tabBar = (props) => <TabBar {...props} tabs={TABS} />;
 
 export default function TabNavigator() {
 	const member = useMember();
+	useScanOffer();
 	return (
 		<Tabs.Navigator screenOptions={screenOptions} tabBar={tabBar}>
 			{TABS.filter(({ right }) => !right || can(member, right)).map((tab) => (

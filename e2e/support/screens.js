@@ -47,12 +47,14 @@ export async function signInAs(page, server, email) {
 	await button(page, "Sign in").click();
 }
 
-/** Signs up as a new owner through the screens, and returns their email. */
-export async function startBusiness(page, server) {
+/** Signs up as a new owner through the screens, skips the menu scan, and returns their email. */
+export async function startBusiness(page, server, { skipScan = true } = {}) {
 	const email = newEmail();
 	await signInAs(page, server, email);
 	await fillIn(page, { "Business name": "Night Owl", "Your name": "Ana" });
 	await button(page, "Create business").click();
+	if (!skipScan) return email;
+	await button(page, "Skip").click();
 	await expect(badge(page)).toBeVisible();
 	return email;
 }

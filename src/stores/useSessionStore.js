@@ -28,7 +28,7 @@ function createSession(set, get) {
 		isLoaded: false,
 		account: null,
 		deviceId: null,
-		/** True from creating a business until the app is next opened. */
+		/** True from creating a business until the menu scan has been offered. */
 		isNewBusiness: false,
 		/** Why the last session ended, when the user didn't end it. */
 		notice: null,
