@@ -7,8 +7,11 @@ const TIMEOUT = 15_000;
 export const unreachable = () =>
 	new Refusal("unreachable", "Can't reach the server. Check your connection and try again.");
 
-function explain({ code: cause, response }) {
-	if (cause === "ECONNABORTED")
+// Android reports a call that ran out of time as any other network error.
+const isOverdue = (config) => performance.now() - config?.sentAt >= config?.timeout;
+
+function explain({ code: cause, config, response }) {
+	if (cause === "ECONNABORTED" || (!response && isOverdue(config)))
 		return new Refusal("timeout", "The server took too long to answer. Try again.");
 	// An answer that isn't in our form came from something in between, such as a Wi-Fi login page.
 	if (!response?.data?.error?.code) return unreachable();
@@ -26,6 +29,7 @@ export function createHttp({ baseUrl, token, timeout = TIMEOUT } = {}) {
 		maxRedirects: 0,
 		headers: token ? { Authorization: `Bearer ${token}` } : {},
 	});
+	http.interceptors.request.use((config) => ({ ...config, sentAt: performance.now() }));
 	http.interceptors.response.use(
 		(response) => response.data,
 		(error) => Promise.reject(explain(error)),

@@ -5,9 +5,15 @@ const IDLE_DELAY = 60_000;
 const FIRST_RETRY = 1000;
 const LAST_RETRY = 30_000;
 
+// socket.io would take a folder in the address, as in example.com/awning, for a namespace.
+function openSocket(baseUrl, token) {
+	const { origin, pathname: path } = new URL(`${baseUrl}/socket.io`);
+	return io(origin, { path, transports: ["websocket"], auth: { token }, forceNew: true });
+}
+
 /** Returns `wake`, for when the app or the connection comes back, and `stop`. */
 export function keepInSync(client, { baseUrl, token }) {
-	const socket = io(baseUrl, { transports: ["websocket"], auth: { token }, forceNew: true });
+	const socket = openSocket(baseUrl, token);
 	let [timer, failures, isStopped] = [null, 0, false];
 	let attempt = null;
 
