@@ -1,14 +1,17 @@
 /** Signing out here or elsewhere, and deleting the account. Each returns `[run, busy]`. */
+import { Image } from "expo-image";
 import accountService from "../services/accountService.js";
 import storage from "../services/storage.js";
 import { userPrefix } from "../services/sync/accountPrefix.js";
+import { erasePhotoFiles } from "../services/sync/photoQueue.js";
 import { confirm } from "../src/stores/useDialogStore.js";
-import usePhotoStore, { dismissPhotos } from "../src/stores/usePhotoStore.js";
+import usePhotoStore from "../src/stores/usePhotoStore.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
 import useSyncStore from "../src/stores/useSyncStore.js";
 import { toast } from "../src/stores/useToastStore.js";
 import { plural } from "../utils/format.js";
 import { useAction } from "./useAction.js";
+import { useServices } from "./useServices.js";
 
 function signOutQuestion(unsent, email) {
 	if (unsent === 0) {
@@ -44,23 +47,20 @@ export const useSignOutOthers = () =>
 		toast("Your other phones are signed out");
 	});
 
-async function erasePhotos() {
-	const { waiting, refused } = usePhotoStore.getState();
-	const ids = [...waiting, ...refused].map(({ id }) => id);
-	if (ids.length > 0) await dismissPhotos(ids);
-}
-
 async function eraseStored(account) {
 	const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(userPrefix(account)));
 	if (keys.length > 0) await storage.multiRemove(keys);
 }
 
-export const useDeleteAccount = () =>
-	useAction(async () => {
+export function useDeleteAccount() {
+	const { files } = useServices();
+	return useAction(async () => {
 		const { account, clear } = useSessionStore.getState();
 		await accountService.deleteAccount();
+		await clear();
 		// Nobody can return for the photos and the outbox that a sign-out would keep.
-		await erasePhotos().finally(() => clear());
-		await eraseStored(account);
+		await erasePhotoFiles({ storage, files, account }).finally(() => eraseStored(account));
+		await Image.clearDiskCache();
 		toast("Your account was deleted");
 	});
+}

@@ -6,7 +6,7 @@ import { createStore } from "zustand/vanilla";
 import { DAY } from "@awning/core/days.js";
 import { attachmentsOf } from "@awning/core/photos.js";
 import { Refusal } from "@awning/core/refusal.js";
-import { accountPrefix } from "./accountPrefix.js";
+import { accountPrefix, userPrefix } from "./accountPrefix.js";
 
 const FORMAT = 1;
 const UPLOAD_TIMEOUT = 90_000;
@@ -15,6 +15,14 @@ const UNATTACHED_LIFE = 8 * DAY;
 const REFUSED_FOR_GOOD = ["invalid", "forbidden", "conflict", "tooLarge", "limit"];
 
 const fileOf = (id) => `${id}.jpg`;
+
+/** Erases every photo file that a user has on this phone, attached or not, in any business. */
+export async function erasePhotoFiles({ storage, files, account }) {
+	const ids = (await storage.getAllKeys())
+		.filter((key) => key.startsWith(userPrefix(account)))
+		.flatMap((key) => key.match(/\/photo\/([^/]+)$/)?.[1] ?? []);
+	await Promise.all(ids.map((id) => files.remove(fileOf(id))));
+}
 
 /** `mustYield()` is true while something more urgent than a photo needs the connection. */
 export async function openPhotoQueue({ storage, files, http, account, newId, now, mustYield }) {
