@@ -7,9 +7,20 @@ export const DAY = 24 * HOUR;
 const QUARTER = 15 * MINUTE;
 const zones = new Map();
 
-function zoneNamed(timeZone) {
-	if (!zones.has(timeZone)) {
-		const clock = new Intl.DateTimeFormat("en-US", {
+// An older Android knows none of these names, and each keeps the same time as one that it does.
+const NEWER_ZONES = new Map([
+	["America/Ciudad_Juarez", "America/Denver"],
+	["America/Coyhaique", "America/Argentina/Ushuaia"],
+	["America/Nuuk", "America/Godthab"],
+	["Asia/Qostanay", "Asia/Aqtobe"],
+	["Asia/Yangon", "Asia/Rangoon"],
+	["Europe/Kyiv", "Europe/Kiev"],
+	["Pacific/Kanton", "Pacific/Enderbury"],
+]);
+
+function clockIn(timeZone) {
+	try {
+		return new Intl.DateTimeFormat("en-US", {
 			timeZone,
 			hour12: false,
 			year: "numeric",
@@ -18,8 +29,14 @@ function zoneNamed(timeZone) {
 			hour: "numeric",
 			minute: "numeric",
 		});
-		zones.set(timeZone, { clock });
+	} catch (error) {
+		if (!NEWER_ZONES.has(timeZone)) throw error;
+		return clockIn(NEWER_ZONES.get(timeZone));
 	}
+}
+
+function zoneNamed(timeZone) {
+	if (!zones.has(timeZone)) zones.set(timeZone, { clock: clockIn(timeZone) });
 	return zones.get(timeZone);
 }
 
