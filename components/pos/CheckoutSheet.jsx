@@ -1,6 +1,7 @@
 /** Records how a cart was paid. No money passes through the app. */
 import { priceCart } from "@awning/core/cart.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
+import { METHOD_ICONS } from "../../constants/orderLooks.js";
 import { useCheckout } from "../../hooks/useCheckout.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import PhotoField from "../shared/PhotoField.jsx";
@@ -11,8 +12,6 @@ import CashFields from "./CashFields.jsx";
 import CustomerFields from "./CustomerFields.jsx";
 import OrderDiscount from "./OrderDiscount.jsx";
 import PayButton from "./PayButton.jsx";
-
-const METHOD_ICONS = { cash: "cash-outline", wallet: "wallet-outline", bank: "business-outline" };
 
 function ChangeBox({ tender: { change, short } }) {
 	const format = useFormat();

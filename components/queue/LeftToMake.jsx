@@ -3,12 +3,11 @@ import { Fragment, useState } from "react";
 import { StyleSheet } from "react-native";
 import { countOf } from "@awning/core/cart.js";
 import { useStyles } from "../../hooks/useStyles.js";
+import { lineName } from "../../utils/receipt.js";
 import { EmptyState, Icon, List, ListRow, Sheet, Stack, Text, Touchable } from "../ui/index.js";
 import QuantityChip from "./QuantityChip.jsx";
 
 const MOST_IN_BRIEF = 16;
-
-const nameOf = ({ name, variantName }) => (variantName ? `${name} (${variantName})` : name);
 
 export default function LeftToMake({ dishes }) {
 	const styles = useStyles(createStyles);
@@ -30,7 +29,7 @@ export default function LeftToMake({ dishes }) {
 							<Text bold tone="accent">
 								{dish.qty}
 							</Text>
-							&nbsp;{nameOf(dish)}
+							&nbsp;{lineName(dish)}
 						</Fragment>
 					))}
 				</Text>
@@ -48,7 +47,7 @@ export default function LeftToMake({ dishes }) {
 						grouped
 						data={dishes}
 						renderItem={({ item }) => (
-							<ListRow leading={<QuantityChip qty={item.qty} />} title={nameOf(item)} />
+							<ListRow leading={<QuantityChip qty={item.qty} />} title={lineName(item)} />
 						)}
 						empty={
 							<EmptyState

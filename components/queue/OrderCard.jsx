@@ -6,13 +6,13 @@ import Animated from "react-native-reanimated";
 import { choiceText } from "@awning/core/choices.js";
 import { ORDER_STATUSES } from "@awning/core/orders.js";
 import { isLate, linesOwed, minutesWaited, stageBefore } from "@awning/core/queue.js";
+import { STATUS_LOOKS } from "../../constants/orderLooks.js";
 import { useSynced } from "../../hooks/useRecords.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { Card, Icon, Pill, Row, Stack, Text, toast } from "../ui/index.js";
 import QuantityChip from "./QuantityChip.jsx";
-import { STAGE_LOOKS } from "./stageLooks.js";
 import { useCardMotion } from "./useCardMotion.js";
 
 function ageText(minutes) {
@@ -35,14 +35,14 @@ function Dish({ line }) {
 
 function Destination({ status }) {
 	if (!status) return <View />;
-	return <Icon name={STAGE_LOOKS[status].icon} tone={STAGE_LOOKS[status].tone} size={32} />;
+	return <Icon name={STATUS_LOOKS[status].icon} tone={STATUS_LOOKS[status].tone} size={32} />;
 }
 
 function OrderCard({ order, disabled, onMove }) {
 	const [styles, { tones }] = [useStyles(createStyles), useTheme()];
 	const minutes = useSynced(() => minutesWaited(order, now()));
 	const { number, customer, note, status } = order;
-	const [{ name, next }, { tone, icon }] = [ORDER_STATUSES[status], STAGE_LOOKS[status]];
+	const [{ name, next }, { tone, icon }] = [ORDER_STATUSES[status], STATUS_LOOKS[status]];
 	const [lines, late, back] = [linesOwed(order), isLate(order, minutes), stageBefore(status)];
 	const age = `${late ? "Late · " : ""}${ageText(minutes)}`;
 	const moveTo = (target) => onMove(order, target);

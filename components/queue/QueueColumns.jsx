@@ -2,18 +2,19 @@
 import { StyleSheet } from "react-native";
 import { ORDER_STATUSES } from "@awning/core/orders.js";
 import { STAGES } from "@awning/core/queue.js";
+import { STATUS_LOOKS } from "../../constants/orderLooks.js";
 import { RADIUS, SPACE } from "../../constants/scales.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { Icon, Row, Stack, Text } from "../ui/index.js";
+import { EMPTY_STAGES } from "./emptyStages.js";
 import OrderCards from "./OrderCards.jsx";
-import { STAGE_LOOKS } from "./stageLooks.js";
 
 export default function QueueColumns({ columns, ...card }) {
 	const { tones } = useTheme();
 	return (
 		<Row grow align="stretch" style={styles.board}>
 			{STAGES.map((status) => {
-				const [{ name }, { tone, icon, empty }] = [ORDER_STATUSES[status], STAGE_LOOKS[status]];
+				const [{ name }, { tone, icon }] = [ORDER_STATUSES[status], STATUS_LOOKS[status]];
 				const orders = columns[status];
 				return (
 					<Stack key={status} grow gap="sm" role="group" aria-label={`${orders.length} ${name}`}>
@@ -31,7 +32,7 @@ export default function QueueColumns({ columns, ...card }) {
 							orders={orders}
 							empty={
 								<Text variant="caption" tone="muted" align="center" style={styles.empty}>
-									{empty}
+									{EMPTY_STAGES[status]}
 								</Text>
 							}
 						/>

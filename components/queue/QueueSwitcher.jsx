@@ -3,10 +3,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ORDER_STATUSES } from "@awning/core/orders.js";
 import { STAGES } from "@awning/core/queue.js";
+import { STATUS_LOOKS } from "../../constants/orderLooks.js";
 import { SPACE } from "../../constants/scales.js";
 import { EmptyState, Segments, Text } from "../ui/index.js";
+import { EMPTY_STAGES } from "./emptyStages.js";
 import OrderCards from "./OrderCards.jsx";
-import { STAGE_LOOKS } from "./stageLooks.js";
 
 const NOBODY_WAITING = {
 	icon: "receipt-outline",
@@ -15,12 +16,10 @@ const NOBODY_WAITING = {
 };
 
 function emptyStage(status) {
-	const { icon, tone, empty } = STAGE_LOOKS[status];
 	return {
-		icon,
-		tone,
+		...STATUS_LOOKS[status],
 		title: `Nothing ${ORDER_STATUSES[status].name.toLowerCase()}`,
-		message: empty,
+		message: EMPTY_STAGES[status],
 	};
 }
 
