@@ -1,6 +1,5 @@
 // Shows the question that `confirm` asks, over any open sheet.
-import { useEffect } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import useDialogStore from "../../src/stores/useDialogStore.js";
 import Button from "./Button.jsx";
@@ -13,10 +12,6 @@ export default function DialogHost() {
 	const styles = useStyles(createStyles);
 	const question = useDialogStore((state) => state.question);
 	const answer = useDialogStore((state) => state.answer);
-
-	useEffect(() => {
-		if (question) Keyboard.dismiss();
-	}, [question]);
 
 	if (!question) return null;
 	const decline = () => answer(false);

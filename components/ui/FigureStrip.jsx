@@ -20,7 +20,7 @@ export default function FigureStrip({ figures }) {
 							accessible
 							role="group"
 							aria-label={`${label}: ${value}`}
-							accessibilityHint={hint}
+							accessibilityHint={hint || undefined}
 							style={[styles.figure, index > 0 && styles.divided]}
 						>
 							<Text variant="subtitle" tone={tone} fit>

@@ -1,6 +1,6 @@
-// One line that shrinks to its box. Phones shrink the font; a browser overflows, so it is scaled.
+// One line, scaled down to its box. iOS's own fitting can shrink a line of fixed height to a speck.
 import { useState } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { Platform, StyleSheet, Text, View } from "react-native";
 
 const JUSTIFY = { left: "flex-start", center: "center", right: "flex-end" };
 
@@ -15,7 +15,6 @@ export default function FittedText({ align = "left", boxStyle, style, ...rest })
 			style={[styles.box, { justifyContent: JUSTIFY[align] }, boxStyle]}
 		>
 			<Text
-				adjustsFontSizeToFit
 				numberOfLines={1}
 				onLayout={(event) => setNeeded(event.nativeEvent.layout.width)}
 				style={[style, styles.unclipped, { transform: [{ scale }], transformOrigin: align }]}
@@ -26,6 +25,12 @@ export default function FittedText({ align = "left", boxStyle, style, ...rest })
 }
 
 const styles = StyleSheet.create({
-	box: { flexDirection: "row", flexShrink: 1, maxWidth: "100%", overflow: "hidden" },
+	box: {
+		flexDirection: "row",
+		flexShrink: 1,
+		maxWidth: "100%",
+		// Both clip, but a phone measures the line at its full width only inside "scroll".
+		overflow: Platform.OS === "web" ? "hidden" : "scroll",
+	},
 	unclipped: { flexShrink: 0, maxWidth: 10_000 },
 });

@@ -2,7 +2,7 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { useContext, useId, useLayoutEffect } from "react";
 import { FormProvider, useFormContext } from "react-hook-form";
-import { Modal, Platform, StyleSheet, View } from "react-native";
+import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Toaster from "./Toaster.jsx";
 import useLayerStore from "./useLayerStore.js";
@@ -18,6 +18,8 @@ export default function Layer({ label, onRequestClose, children }) {
 
 	useLayoutEffect(() => {
 		const { open, close } = useLayerStore.getState();
+		// A keyboard left open by what is underneath would cover the new layer.
+		Keyboard.dismiss();
 		open(id);
 		return () => close(id);
 	}, [id]);
@@ -73,7 +75,7 @@ function Guests() {
 		.slice(1)
 		.filter((id) => guests[id])
 		.map((id) => (
-			<View key={id} aria-modal={id === ids.at(-1)} style={StyleSheet.absoluteFill}>
+			<View key={id} accessibilityViewIsModal={id === ids.at(-1)} style={StyleSheet.absoluteFill}>
 				{guests[id]}
 				<Toaster layer={id} />
 			</View>

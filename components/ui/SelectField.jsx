@@ -83,7 +83,8 @@ const createStyles = ({ colors, type }) =>
 			position: "absolute",
 			width: "100%",
 			height: "100%",
-			opacity: 0,
+			// TalkBack skips a view that is wholly transparent.
+			opacity: Platform.OS === "android" ? 0.01 : 0,
 			color: colors.text,
 			backgroundColor: colors.card,
 			fontSize: type.body.fontSize,

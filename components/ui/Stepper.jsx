@@ -99,6 +99,7 @@ export default function Stepper({
 					onBlur={finishTyping}
 					readOnly={disabled}
 					inputMode={whole ? "numeric" : "decimal"}
+					enterKeyHint="done"
 					selectTextOnFocus
 					maxFontSizeMultiplier={1.1}
 					placeholder={String(start ?? "–")}

@@ -18,7 +18,7 @@ export default function SwitchRow({ label, hint, icon, value, onChange, error, d
 			<ListRow
 				role="switch"
 				label={label}
-				accessibilityHint={hint}
+				accessibilityHint={hint || undefined}
 				aria-checked={Boolean(value)}
 				icon={icon}
 				title={label}

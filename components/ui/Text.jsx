@@ -30,7 +30,13 @@ export default function Text({
 
 	if (fit) {
 		return (
-			<FittedText align={align} boxStyle={grow && styles.grow} style={[look, style]} {...rest} />
+			<FittedText
+				maxFontSizeMultiplier={LARGEST_SYSTEM_SCALE}
+				align={align}
+				boxStyle={grow && styles.grow}
+				style={[look, style]}
+				{...rest}
+			/>
 		);
 	}
 	return (

@@ -54,9 +54,11 @@ export default function TextField({
 				mode="outlined"
 				aria-label={label}
 				aria-invalid={Boolean(error)}
-				accessibilityHint={error || hint}
+				accessibilityHint={error || hint || undefined}
 				error={Boolean(error)}
 				inputMode={numeric ? "decimal" : undefined}
+				// The number pads on iOS have no key that puts them away, until this adds one.
+				enterKeyHint={multiline ? undefined : "done"}
 				selectTextOnFocus={numeric}
 				multiline={multiline}
 				keyboardAppearance={dark ? "dark" : "light"}

@@ -6,7 +6,8 @@ export default function Touchable({ label, disabled, style, pressedStyle, ...res
 		<Pressable
 			role="button"
 			aria-label={label}
-			disabled={disabled}
+			// Android crashes on a state that is merely truthy, such as the reason for it.
+			disabled={Boolean(disabled)}
 			style={({ pressed }) => [
 				disabled && styles.disabled,
 				style,
