@@ -4,6 +4,7 @@ import FirstSyncScreen from "../components/screens/FirstSyncScreen.jsx";
 import SignInScreen from "../components/screens/SignInScreen.jsx";
 import StartScreen from "../components/screens/StartScreen.jsx";
 import { useMember } from "../hooks/useBusiness.js";
+import { useUnusableInviteNotice } from "../hooks/useInviteCode.js";
 import { useTheme } from "../hooks/useTheme.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
 import BusinessNavigator from "./BusinessNavigator.jsx";
@@ -13,6 +14,7 @@ export default function RootNavigator() {
 	const account = useSessionStore((state) => state.account);
 	const member = useMember();
 	const theme = useTheme();
+	useUnusableInviteNotice();
 	if (!account) return <SignInScreen />;
 	if (!account.businessId) return <StartScreen />;
 	if (!member) return <FirstSyncScreen />;

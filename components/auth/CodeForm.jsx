@@ -1,6 +1,7 @@
 /** The second step of signing in: the code from the email. */
 import { signInSchema } from "@awning/core/accounts.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useBackButton } from "../../hooks/useBackButton.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import accountService from "../../services/accountService.js";
 import useSessionStore from "../../src/stores/useSessionStore.js";
@@ -14,6 +15,7 @@ export default function CodeForm({ email, onBack }) {
 		await accountService.requestCode(email);
 		toast("A new code is on its way.");
 	});
+	useBackButton(onBack);
 	return (
 		<>
 			<Text tone="secondary">
