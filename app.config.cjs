@@ -23,6 +23,9 @@ module.exports = {
 		buildNumber: "1",
 		supportsTablet: true,
 		config: { usesNonExemptEncryption: false },
+		infoPlist: {
+			NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+		},
 	},
 	android: {
 		package: IDENTIFIER,
@@ -50,7 +53,8 @@ module.exports = {
 			},
 		],
 		["expo-secure-store", { faceIDPermission: false }],
-		"expo-localization",
+		// The words are English, so a phone set to Arabic or Hebrew must not mirror the screens.
+		["expo-localization", { supportsRTL: false }],
 		[require.resolve("./plugins/withAsyncStorageSize.cjs"), { megabytes: 200 }],
 	],
 };
