@@ -1,4 +1,4 @@
-// Expo's lint rules, plus the one-way imports, the Hermes bans and the single home for colours.
+// Expo's lint rules, plus the one-way imports, what phones lack and the single home for colours.
 import { builtinModules } from "node:module";
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
@@ -64,11 +64,25 @@ const HERMES_SYNTAX = [
 		selector: "NewExpression[callee.name='TextDecoder'] > .arguments:first-child[value!='utf-8']",
 		message: "Hermes decodes only UTF-8.",
 	},
+	{
+		selector:
+			"CallExpression[callee.property.name=/^(union|intersection|difference|is(Sub|Super)setOf|isDisjointFrom)$/][callee.object.name!='z']",
+		message: "Hermes can't be counted on for Set's newer methods.",
+	},
+	{ selector: "Literal[regex.flags=/v/]", message: "Hermes has no v flag." },
+	{
+		selector:
+			"MemberExpression[property.name!='next'] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']",
+		message: "Hermes can't be counted on for iterator helpers: spread it into an array first.",
+	},
 ];
 
 const HERMES_PROPERTIES = [
 	{ property: "toSorted" },
 	{ property: "formatToParts" },
+	{ property: "formatRange" },
+	...["isWellFormed", "toWellFormed"].map((property) => ({ property })),
+	{ object: "RegExp", property: "escape" },
 	{ object: "Object", property: "groupBy" },
 	{ object: "Map", property: "groupBy" },
 	{ object: "Array", property: "fromAsync" },
@@ -76,7 +90,37 @@ const HERMES_PROPERTIES = [
 		(property) => ({ object: "Intl", property }),
 	),
 	{ object: "Intl", property: "supportedValuesOf" },
-].map((ban) => ({ ...ban, message: "Hermes lacks it on at least one platform." }));
+].map((ban) => ({ ...ban, message: "Hermes can't be counted on for it on both platforms." }));
+
+const NATIVE_VIEW_SYNTAX = [
+	{
+		selector:
+			":matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator='&&']",
+		message: "A phone can't draw a stray 0 outside <Text>: write `test ? <Part /> : null`.",
+	},
+	{
+		selector: "JSXAttribute[name.name='accessibilityRole']",
+		message: "Use `role`: Android crashes on an accessibilityRole that it doesn't know.",
+	},
+	{
+		selector: "JSXAttribute[name.name='aria-modal']",
+		message: "A phone's <View> ignores it: use accessibilityViewIsModal.",
+	},
+	{
+		selector:
+			"Property[key.name=/^(whiteSpace|wordBreak|textOverflow|overflow(X|Y|Wrap)|gridTemplate.*)$/], Property[key.name='position'][value.value=/^(fixed|sticky)$/]",
+		message: "Only a browser has this style.",
+	},
+];
+
+const BROWSER_GLOBALS = [
+	"crypto",
+	"document",
+	"window",
+	"navigator",
+	"location",
+	"localStorage",
+].map((name) => ({ name, message: "Only a browser has it." }));
 
 const COLOUR = "/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|\\b(rgb|hsl)a?\\(/i";
 const COLOUR_SYNTAX = [
@@ -124,9 +168,9 @@ export default defineConfig([
 		ignores: TESTS,
 		rules: {
 			...banImports(NO_NODE, NO_ASYNC_STORAGE),
-			"no-restricted-globals": ["error", { name: "crypto", message: "Hermes has no crypto." }],
+			"no-restricted-globals": ["error", ...BROWSER_GLOBALS],
 			"no-restricted-properties": ["error", ...HERMES_PROPERTIES],
-			"no-restricted-syntax": ["error", ...HERMES_SYNTAX, ...COLOUR_SYNTAX],
+			"no-restricted-syntax": ["error", ...HERMES_SYNTAX, ...NATIVE_VIEW_SYNTAX, ...COLOUR_SYNTAX],
 		},
 	},
 	{ files: within("src/styles"), rules: { "no-restricted-syntax": ["error", ...HERMES_SYNTAX] } },
