@@ -1,5 +1,5 @@
 /** Recording a production run. The quantity made follows the batches until it is typed over. */
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { COMMANDS } from "@awning/core/commands/index.js";
 import { previewProduction } from "@awning/core/production.js";
@@ -17,8 +17,15 @@ export function useProductionForm({ locationId, like, onSaved }) {
 	const [records, format] = [useRecords("item", "recipe", "level"), useFormat()];
 	const isTypedOver = useRef(false);
 	const expectedOf = (run) => previewProduction(records, run)?.expectedQty;
-	const start = { locationId, itemId: like?.itemId ?? null, batches: like?.batches ?? "1" };
-	const first = { ...start, qtyMade: expectedOf(start) ?? like?.qtyMade ?? "" };
+	const [first] = useState(() => {
+		const isInUse = records.get("item", like?.itemId)?.archived === false;
+		const start = {
+			locationId,
+			itemId: isInUse ? like.itemId : null,
+			batches: like?.batches ?? "1",
+		};
+		return { ...start, qtyMade: expectedOf(start) ?? like?.qtyMade ?? "" };
+	});
 
 	const form = useSchemaForm(schema, first, async (run) => {
 		const id = await send("production.record", run);

@@ -16,7 +16,9 @@ export function usePurchaseForm({ locationId, like, onSaved }) {
 	const first = {
 		locationId,
 		supplier: like?.supplier ?? "",
-		lines: like?.lines.map((line) => ({ ...line, total: format.typed(line.total) })) ?? [],
+		lines: (like?.lines ?? [])
+			.filter(({ itemId }) => records.get("item", itemId)?.archived === false)
+			.map((line) => ({ ...line, total: format.typed(line.total) })),
 	};
 	const form = useSchemaForm(schema, first, async (purchase) => {
 		const id = await send("purchase.record", purchase);

@@ -10,7 +10,8 @@ const WAITING = "Your undo is saved on this phone. Stock will change once it has
 const QUESTIONS = {
 	purchase: {
 		title: "Undo this purchase?",
-		message: "Its stock is taken back out, and unit costs are worked out again without it.",
+		message:
+			"Its stock is taken back out, and unit costs are worked out again without it. Sales already made keep their cost.",
 	},
 	production: {
 		title: "Undo this run?",

@@ -22,7 +22,7 @@ import {
 
 const CATEGORIES = Object.entries(EXPENSE_CATEGORIES).map(([value, label]) => ({ value, label }));
 const CASH_OUT =
-	"Shows as cash out beside profit, as stock comes off profit when it is sold. It adds no stock, so leave out what is already in Purchases.";
+	"Shows as cash out beside profit, since stock comes off profit as it is sold. Leave out anything that is already in Purchases.";
 
 /** After a downgrade, an expense still shows the supplier and receipt that it has. */
 function Details({ control, supplier, hasReceipt }) {

@@ -35,7 +35,7 @@ export default function ExpenseTotals({ totals, caption, onCategory }) {
 				)}
 			</Stack>
 			<Divider />
-			<RankedBars label="Totals by category" rows={rows} limit={3} />
+			<RankedBars label="Totals by category" rows={rows} />
 		</Card>
 	);
 }

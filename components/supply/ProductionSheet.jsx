@@ -94,7 +94,7 @@ export default function ProductionSheet({ like, onSaved, onClose }) {
 			{recipe && !deduction.allowed ? (
 				<LockedCard
 					title="Materials not deducted"
-					message="What you made goes into stock, but its materials stay until you take them out or count them."
+					message="What you made goes into stock, but its materials stay there too until your next count."
 					plan={deduction.planName}
 					onPress={deduction.offer}
 				/>
