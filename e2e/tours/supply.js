@@ -1,0 +1,68 @@
+/** Production, purchases and expenses, on the demo stall and on a new Free one. */
+import { signUp } from "../../dev/actors.js";
+import { menuCommands } from "../../dev/demo/menu.js";
+import { button, goTo, row } from "../support/screens.js";
+import { fillExpense, fillPurchase, fillRun, save } from "../support/supply.js";
+
+async function peek(page, visit, opener, stop) {
+	await button(page, opener).first().click();
+	await visit(stop, page);
+	await button(page, "Close").click();
+}
+
+async function tourNewStall(visit, { server, openPhone }) {
+	const owner = await signUp(server);
+	await owner.apply(menuCommands(owner.locationId).map((command) => owner.command(...command)));
+	const page = await openPhone(owner);
+	await goTo(page, "More", "Expenses");
+	await visit("expenses-empty", page);
+	const expense = await fillExpense(page, "38", "Stock bought");
+	await visit("expense-free", page);
+	await save(expense);
+
+	await goTo(page, "Stock", "Production");
+	await visit("production-empty", page);
+	const run = await fillRun(page, "Steamed bun", { batches: "2", made: "5" });
+	await visit("new-run-free", page);
+	await save(run);
+	await row(page, "Steamed bun").click();
+	await visit("run-free", page);
+
+	await goTo(page, "Stock", "Purchases");
+	await visit("purchases-locked", page);
+	await owner.setPlan("stallPro");
+	await button(page, "Record purchase").waitFor();
+	await visit("purchases-empty", page);
+	const lines = {
+		Flour: ["25 kg", "95"],
+		"Black tea": ["1 kg", "60"],
+		"Chicken thigh": ["5 kg", "9"],
+	};
+	await save(await fillPurchase(page, lines));
+	await visit("margins", page);
+	await peek(page, visit, /^See all/, "all-margins");
+	await button(page, "Undo purchase").click();
+	await button(page, "Undo it").click();
+	await visit("purchase-undone", page);
+}
+
+export default async function tour(page, visit, others) {
+	await goTo(page, "Stock", "Production");
+	await visit("production");
+	await row(page, "Steamed bun").first().click();
+	await visit("run");
+	await peek(page, visit, "Make again", "new-run");
+
+	await goTo(page, "Stock", "Purchases");
+	await visit("purchases");
+	await peek(page, visit, "Record purchase", "new-purchase");
+	await row(page, "Harbour Wholesale").first().click();
+	await visit("purchase");
+	await peek(page, visit, "Buy again", "buy-again");
+
+	await goTo(page, "More", "Expenses");
+	await visit("expenses");
+	await peek(page, visit, "Add expense", "new-expense");
+	await peek(page, visit, /^Stall fee [^:]/, "edit-expense");
+	await tourNewStall(visit, others);
+}
