@@ -16,6 +16,7 @@ export const LIMITS = {
 	imageSide: 1600,
 	csvBytes: 5 * MEGABYTE,
 	csvRows: 50_000,
+	importedProductsADay: 2000,
 	codeTries: 5,
 	codeMinutes: 10,
 	inviteDays: 7,
