@@ -1,23 +1,22 @@
 /** A scanned dish: a tick box, what was read, and anything to know before saving it. */
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { isElsewhere } from "@awning/core/importing/scanDrafts.js";
 import { SPACE } from "../../constants/scales.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { Card, Checkbox, ListRow, Pill, Text } from "../ui/index.js";
 import { describeRow } from "./wording.js";
 
-function noteOn(draft, product, format) {
-	if (isElsewhere(draft, product)) {
+function noteOn({ draft, product, isSame }, format) {
+	if (!isSame) {
 		return `${product.category ? `Under ${product.category}` : "With no category"}. Saving adds a second one.`;
 	}
 	if (product.basePrice === draft.price) return null;
 	return `Now ${format.money(product.basePrice)}. Saving changes its price.`;
 }
 
-function DraftCard({ draft, product, fault, onChange, onEdit }) {
+function DraftCard({ draft, product, isSame, fault, onChange, onEdit }) {
 	const format = useFormat();
-	const note = fault ?? (product && noteOn(draft, product, format));
+	const note = fault ?? (product && noteOn({ draft, product, isSame }, format));
 	return (
 		<Card padding="none" gap="none" style={styles.card}>
 			<Checkbox

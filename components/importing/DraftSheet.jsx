@@ -38,13 +38,13 @@ export default function DraftSheet({ draft, drafts, fault, onDone, onClose }) {
 				<Card key={id} role="group" aria-label={`Size ${index + 1}`} padding="md">
 					<Row align="start">
 						<FormField grow control={control} name={`variants.${index}.name`} label="Size" />
-						<FormField grow {...money} name={`variants.${index}.price`} />
 						<IconButton
 							icon="close"
 							label={`Remove size ${index + 1}`}
 							onPress={() => remove(index)}
 						/>
 					</Row>
+					<FormField {...money} name={`variants.${index}.price`} />
 				</Card>
 			))}
 			<AddButton

@@ -16,7 +16,8 @@ function lookOf(name, choice, product, format) {
 	if (product) return { tone: "info", label: "Matched", detail: `Counts as ${product.name}` };
 	if (choice !== LEAVE_OUT)
 		return { tone: "success", label: "New", detail: `${format.money(name.price)} each` };
-	return { label: "Left out", detail: name.isShared && "Several products have this name" };
+	if (name.isShared) return { label: "Left out", detail: "Several products have this name" };
+	return { label: "Left out", detail: name.price === "0" && "No price in this file" };
 }
 
 function ChoiceSheet({ name, ...sheet }) {

@@ -69,7 +69,7 @@ export default function SalesPreview({ flow }) {
 			<FigureStrip
 				figures={[
 					{ label: "Sales", value: format.money(total), tone: "accent" },
-					{ label: "Days", value: format.number(days.length) },
+					{ label: days.length === 1 ? "Day" : "Days", value: format.number(days.length) },
 				]}
 			/>
 			{effects.length > 0 ? <Text tone="secondary">{effects.join(" ")}</Text> : null}
@@ -77,7 +77,7 @@ export default function SalesPreview({ flow }) {
 				<Notice
 					tone="warning"
 					title={`No total on ${counted(format, untotalled, "row")}`}
-					message="They are skipped, unless you count them at today's prices."
+					message="A row without one is skipped, unless you count it at today's price."
 					action={{
 						label: "Use menu prices",
 						onPress: () => flow.answer({ totalsOptional: true }),

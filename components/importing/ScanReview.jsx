@@ -71,7 +71,7 @@ export default function ScanReview({ scan }) {
 				renderItem={({ item: draft }) => (
 					<DraftCard
 						draft={draft}
-						product={scan.onMenu(draft)}
+						{...scan.onMenu(draft)}
 						fault={faults.get(draft.id)}
 						onChange={scan.change}
 						onEdit={scan.edit}

@@ -27,8 +27,7 @@ export default function ScanStart({ scan }) {
 					Your menu, from a photo
 				</Text>
 				<Text tone="secondary" align="center">
-					Fill the frame with one page, straight on and without glare. You check every dish before
-					it is saved.
+					Fill the frame with one page, straight on and without glare. You check each dish next.
 				</Text>
 			</Stack>
 			<RowGroup>

@@ -1,16 +1,16 @@
 /** How rows on their way in are put into words. */
 const VARIANTS_SHOWN = 4;
 
-/** "Drinks · Small $2.50 · Large $3.50". */
+/** The category, and under it "Small $2.50 · Large $3.50". */
 export function describeRow({ category, variants }, format) {
 	const shown = variants.slice(0, VARIANTS_SHOWN);
-	return [
-		category,
-		...shown.map(({ name, price }) => `${name} ${format.money(price)}`),
+	const sizes = [
+		...shown.map(({ name, price }) => `${name}\u00a0${format.money(price)}`),
 		variants.length > shown.length && `${variants.length - shown.length} more`,
 	]
 		.filter(Boolean)
 		.join(" · ");
+	return [category, sizes].filter(Boolean).join("\n");
 }
 
 /** As `plural`, for counts that can run to thousands. */

@@ -47,9 +47,9 @@ export function* matchSales(records, file, today) {
 	return { rows, skipped: skipped.sort((a, b) => a.line - b.line), known, unknown };
 }
 
-/** `choices` is a Map by key of what the owner picked. */
-export const choiceFor = ({ key, isShared }, choices) =>
-	choices.get(key) ?? (isShared ? LEAVE_OUT : CREATE);
+/** `choices` is a Map by key of what the owner picked. Nothing joins the menu free unasked. */
+export const choiceFor = ({ key, isShared, price }, choices) =>
+	choices.get(key) ?? (isShared || price === "0" ? LEAVE_OUT : CREATE);
 
 /** The `rows` to save and their `days`, newest first. A row with no total takes the menu's price. */
 export function* previewSales(records, { rows: all, known, unknown }, choices, locationId) {

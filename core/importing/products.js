@@ -38,9 +38,12 @@ export function* indexProducts(products, span) {
 		if (byName.has(name)) byName.get(name).push(product);
 		else byName.set(name, [product]);
 	});
+	const named = (name) => onMenu.get(nameKey(name)) ?? archived.get(nameKey(name)) ?? [];
 	return {
+		named,
 		exactly: (row) => byKey.get(productKey(row)),
-		named: (name) => onMenu.get(nameKey(name)) ?? archived.get(nameKey(name)) ?? [],
+		byNameAlone: ({ name, category }) =>
+			!category && named(name).length === 1 ? named(name)[0] : null,
 	};
 }
 
@@ -63,15 +66,12 @@ export function* matchProducts(products, rows) {
 		if (listed.has(key)) throw new Refusal("invalid", `${row.name} is listed twice.`);
 		listed.add(key);
 	});
-	function byNameAlone({ name, category }) {
-		const namesakes = category ? [] : menu.named(name);
-		return namesakes.length === 1 && !listed.has(productKey(namesakes[0])) ? namesakes[0] : null;
-	}
+	const unclaimed = (product) => (product && !listed.has(productKey(product)) ? product : null);
 	const matches = [];
 	yield* eachInSteps(rows, [0.6, 1], (row) =>
 		matches.push({
 			row: { ...row, category: spell(row.category) },
-			product: menu.exactly(row) ?? byNameAlone(row),
+			product: menu.exactly(row) ?? unclaimed(menu.byNameAlone(row)),
 		}),
 	);
 	return matches;

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { stockUsedBy, unitCosts, valueOf } from "../costing.js";
 import { eachInSteps, finish } from "../csv/steps.js";
 import { addDays, momentOf } from "../days.js";
-import { divide, min, sum } from "../decimal.js";
+import { add, divide, min, sum } from "../decimal.js";
 import * as field from "../fields.js";
 import { LIMITS } from "../limits.js";
 import { roundMoney } from "../money.js";
@@ -35,6 +35,17 @@ export function* groupRows(rows, keyOf, span = [0, 1]) {
 	return groups;
 }
 
+/** Returns a Map from each date to its rows, with those of one name and product added up. */
+export function* sumByDay(rows) {
+	const sums = new Map();
+	yield* eachInSteps(rows, [0, 0.7], (row) => {
+		const key = `${row.date} ${row.productId} ${row.product}`;
+		const { qty, total } = sums.get(key) ?? {};
+		sums.set(key, qty ? { ...row, qty: add(qty, row.qty), total: add(total, row.total) } : row);
+	});
+	return yield* groupRows([...sums.values()], (row) => row.date, [0.7, 1]);
+}
+
 /** The product that one name's rows would create, priced at what it last sold for. */
 export function productFromSales(rows, currency) {
 	const priced = rows.filter(({ total }) => Number(total) > 0);
@@ -46,6 +57,13 @@ export function productFromSales(rows, currency) {
 function importedDay(draft, { locationId, day }) {
 	const id = totalId(locationId, day);
 	return draft.get("importedDay", id) ?? { id, locationId, day, lines: {} };
+}
+
+/** A day's total is one record, which every phone of the owner's must be able to keep. */
+function checkDaySize(day, products) {
+	if (products <= LIMITS.importedProductsADay) return;
+	const most = LIMITS.importedProductsADay.toLocaleString("en");
+	throw new Refusal("limit", `${day} would have sales of more than ${most} different products.`);
 }
 
 function tallyImported(draft, place, productId, line, sign) {
@@ -72,7 +90,9 @@ export function importDay(draft, place, rows, today) {
 			([, { names }]) => !names.every((name) => resent.has(name)),
 		),
 	);
-	for (const [productId, own] of finish(groupRows(rows, (row) => row.productId))) {
+	const byProduct = finish(groupRows(rows, (row) => row.productId));
+	checkDaySize(place.day, new Set([...Object.keys(lines), ...byProduct.keys()]).size);
+	for (const [productId, own] of byProduct) {
 		const qty = sum(own.map((row) => row.qty));
 		const paid = roundMoney(sum(own.map((row) => row.total)), business.currency);
 		const earlier = before.lines[productId];

@@ -10,11 +10,17 @@ export const draftSchema = z.preprocess(
 	productRowSchema,
 );
 
-/** Returns a function from a draft to the product on the menu that it seems to be, if any. */
+/**
+ * Returns a function from a draft to its namesake on the menu, as `{ product, isSame }`. One in
+ * another category may be a different dish, so saving the draft would leave it alone.
+ */
 export function findOnMenu(products) {
 	const onSale = products.filter((product) => !product.archived);
 	const menu = finish(indexProducts(onSale, [0, 1]));
-	return (draft) => menu.exactly(draft) ?? menu.named(draft.name)[0];
+	return (draft) => {
+		const same = menu.exactly(draft) ?? menu.byNameAlone(draft);
+		return { product: same ?? menu.named(draft.name)[0], isSame: Boolean(same) };
+	};
 }
 
 /**
@@ -38,16 +44,12 @@ export function draftsFrom(records, drafts, items, newId) {
 		const reading = `${productKey(row)}\n${row.price}`;
 		if (seen.has(reading)) continue;
 		seen.add(reading);
-		const product = onMenu(row);
-		const isNew = !product || (isElsewhere(row, product) && product.basePrice !== row.price);
+		const { product, isSame } = onMenu(row);
+		const isNew = !isSame && product?.basePrice !== row.price;
 		added.push({ ...row, id: newId(), reading, doubtful: Boolean(item.doubtful), ticked: isNew });
 	}
 	return added;
 }
-
-/** A namesake in another category may be a different dish, so saving the draft leaves it alone. */
-export const isElsewhere = (draft, product) =>
-	draft.category !== "" && productKey(draft) !== productKey(product);
 
 /** Why ticked drafts can't be saved as they are, in a Map by id. */
 export function draftFaults(drafts) {

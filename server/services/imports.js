@@ -13,6 +13,7 @@ import {
 	productFromSales,
 	removeImportedDay,
 	salesRowSchema,
+	sumByDay,
 } from "@awning/core/importing/sales.js";
 import { nameKey } from "@awning/core/productNames.js";
 import { Refusal } from "@awning/core/refusal.js";
@@ -32,15 +33,22 @@ async function mapPolitely(list, convert) {
 	return results;
 }
 
+function* slicesOf(entries, linesIn) {
+	let [slice, lines] = [[], 0];
+	for (const entry of entries) {
+		slice.push(entry);
+		lines += linesIn(entry);
+		if (lines < LINES_A_SLICE) continue;
+		yield slice;
+		[slice, lines] = [[], 0];
+	}
+	if (slice.length > 0) yield slice;
+}
+
 /** Runs `rule(draft, entry)` on each entry, and resolves to what each returned. */
 async function inSlices({ run, flush }, entries, linesIn, rule) {
 	const results = [];
-	while (results.length < entries.length) {
-		const slice = [];
-		for (let lines = 0; lines < LINES_A_SLICE && results.length + slice.length < entries.length;) {
-			slice.push(entries[results.length + slice.length]);
-			lines += linesIn(slice.at(-1));
-		}
+	for (const slice of slicesOf(entries, linesIn)) {
 		results.push(...(await run((draft) => slice.map((entry) => rule(draft, entry)))));
 		await flush();
 	}
@@ -98,7 +106,7 @@ export async function importSales(context, session, { locationId, ...input }) {
 		await fillInProducts(change, rows, business);
 		await inSlices(
 			change,
-			[...(await politely(groupRows(rows, (row) => row.date)))],
+			[...(await politely(sumByDay(rows)))],
 			([, own]) => DAY_WEIGHT + own.length,
 			(draft, [day, own]) => importDay(draft, { locationId, day }, own, today),
 		);
