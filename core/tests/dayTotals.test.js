@@ -1,10 +1,11 @@
-/** After any mix of sales and changes to them, every report agrees with the orders. */
+/** After any mix of sales, changes to them and imports, every report agrees with what was sold. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { HOUR } from "../days.js";
+import { addDays, HOUR } from "../days.js";
 import { subtract, sum } from "../decimal.js";
 import { matchesFilter } from "../history.js";
+import { importDay } from "../importing/sales.js";
 import { saleLine } from "../products.js";
 import { Refusal } from "../refusal.js";
 import {
@@ -55,12 +56,25 @@ const refund = change("order.refund", {
 		selector: ({ index }) => index,
 	}),
 });
+const salesFile = step("import", {
+	locationId: fc.constantFrom(...PLACES),
+	daysBack: fc.nat(2),
+	rows: fc.array(
+		fc.record({
+			productId: fc.constantFrom("tea", "bun", "water"),
+			qty: fc.integer({ min: 1, max: 40 }),
+			coins: fc.nat(9999),
+		}),
+		{ minLength: 1, maxLength: 5 },
+	),
+});
 const steps = fc.array(
 	fc.oneof(
 		sale,
 		sale,
 		refund,
 		refund,
+		salesFile,
 		change("order.void"),
 		change("order.method", { payMethod: method }),
 		step("wait", { hours: fc.nat(20) }),
@@ -95,6 +109,25 @@ function openStall(currency) {
 	return stall;
 }
 
+const leafCost = (perBatch, batch) => (qty) =>
+	qty.times(perBatch).div(batch).times("0.0317").round(8);
+const COSTS = { tea: leafCost(50, 7), bun: leafCost(10, 3) };
+
+function importFile(stall, { locationId, daysBack, rows: sold }) {
+	const date = addDays(stall.today(), -daysBack);
+	const coinsPerUnit = stall.records().business.currency === "JPY" ? 1 : 100;
+	const rows = sold.map(({ productId, qty, coins }) => ({
+		date,
+		product: productId,
+		productId,
+		qty,
+		total: coins / coinsPerUnit,
+		costOf: COSTS[productId],
+	}));
+	stall.change((draft) => importDay(draft, { locationId, day: date }, rows, stall.today()));
+	return { locationId, rows };
+}
+
 function play(stall, { type, ...action }) {
 	const records = stall.records();
 	if (type === "wait") return stall.wait(action.hours * HOUR);
@@ -116,26 +149,27 @@ function play(stall, { type, ...action }) {
 function afterAnyMix(check) {
 	const applied = {};
 	const property = fc.property(fc.constantFrom("USD", "JPY"), steps, (currency, actions) => {
-		const stall = openStall(currency);
+		const [stall, imports] = [openStall(currency), []];
 		for (const action of actions) {
 			try {
-				play(stall, action);
+				if (action.type === "import") imports.push(importFile(stall, action));
+				else play(stall, action);
 				applied[action.type] = (applied[action.type] ?? 0) + 1;
 			} catch (error) {
 				if (!(error instanceof Refusal) || action.type === "order.sell") throw error;
 			}
 		}
-		check(stall.records());
+		check(stall.records(), imports);
 	});
 	fc.assert(property, RUNS);
-	assert.equal(Object.values(applied).filter((count) => count > 100).length, 5);
+	assert.equal(Object.values(applied).filter((count) => count > 100).length, 6);
 }
 
-test("day totals equal a recount from the orders", () =>
-	afterAnyMix((records) =>
+test("day totals equal a recount from the orders and imported rows", () =>
+	afterAnyMix((records, imports) =>
 		assert.deepEqual(
 			orderFiguresOf(records.all("dayTotal")),
-			recountDays(records.all("order"), records.business),
+			recountDays(records.all("order"), records.business, imports),
 		),
 	));
 
@@ -155,11 +189,13 @@ function takingsInHistory(records, { locationId, day }) {
 }
 
 test("the Dashboard, Insights, cash-up and history agree to the cent", () =>
-	afterAnyMix((records) => {
+	afterAnyMix((records, imports) => {
 		const { business } = records;
+		const imported = recountDays([], business, imports);
 		const dayTotals = records.all("dayTotal");
 		for (const total of dayTotals) {
-			const { orders, sales } = takingsInHistory(records, total);
+			const { orders, sales: rungUp } = takingsInHistory(records, total);
+			const sales = sum([rungUp, imported[total.id]?.sales ?? 0]);
 			const [{ summary }] = summarySteps(
 				[total],
 				{ from: total.day, to: total.day },
@@ -169,16 +205,11 @@ test("the Dashboard, Insights, cash-up and history agree to the cent", () =>
 
 			const products = productTotals(records, [total]);
 			const methods = salesByMethod([total]);
-			const splits = [
-				products,
-				salesByCategory(products),
-				salesByHour([total], business),
-				salesByStaff(records, [total]),
-				methods,
-			];
+			const splits = [products, salesByCategory(products), salesByStaff(records, [total]), methods];
 			for (const rows of splits) assert.equal(salesOf(rows), sales);
+			assert.equal(salesOf(salesByHour([total], business)), rungUp);
 
-			const till = records.get("tillTotal", total.id).figures;
+			const till = records.get("tillTotal", total.id)?.figures ?? {};
 			assert.equal(Number(till.orders ?? 0), orders);
 			assert.equal(till.discounts ?? "0", summary.discounts);
 			for (const id of ["cash", "wallet", "bank"]) {
@@ -188,7 +219,8 @@ test("the Dashboard, Insights, cash-up and history agree to the cent", () =>
 		}
 		const kept = records
 			.all("order")
-			.map((order) => (order.voided ? 0 : subtract(order.total, order.refunded)));
+			.map((order) => (order.voided ? 0 : subtract(order.total, order.refunded)))
+			.concat(Object.values(imported).map((figures) => figures.sales ?? 0));
 		assert.equal(summarize(dayTotals, business.currency).sales, sum(kept));
 		assert.equal(
 			salesOf(summariesByStall(records, dayTotals).map(({ summary }) => summary)),

@@ -1,6 +1,6 @@
 /**
- * Day totals worked out again from the orders alone. It shares no arithmetic with the commands, so
- * that the two can check each other.
+ * Day totals worked out again from orders and imported rows. It shares no arithmetic with the
+ * commands, so that the two can check each other.
  */
 import createBig from "big.js";
 import { CURRENCIES } from "../../currencies.js";
@@ -80,14 +80,39 @@ function* postOrder(order, hourAt) {
 	yield* postRefunds(order, hourAt);
 }
 
-/** The figures that these orders add up to, by day total's id. Hours are those of `timeZone`. */
-export function recountDays(orders, { timeZone = "UTC" } = {}) {
-	const clock = new Intl.DateTimeFormat("en-GB", { timeZone, hour: "numeric", hourCycle: "h23" });
-	const hourAt = (at) => Number(clock.format(at));
-	return nest(orders.flatMap((order) => (order.voided ? [] : [...postOrder(order, hourAt)])));
+/** Within a file, rows of one day and product add up. Across files, the last one stands. */
+function* postImports(imports) {
+	const standing = new Map();
+	for (const { locationId, rows } of imports) {
+		const keyOf = ({ date, productId }) => `${locationId}:${date}/${productId}`;
+		for (const row of rows)
+			standing.set(
+				keyOf(row),
+				rows.filter((other) => keyOf(other) === keyOf(row)),
+			);
+	}
+	for (const [key, rows] of standing) {
+		const [[id, productId], [{ costOf }]] = [key.split("/"), rows];
+		const total = (figure) => rows.reduce((sum, row) => sum.plus(row[figure]), Exact(0));
+		const [qty, sales] = [total("qty"), total("total")];
+		const line = { productId, options: [], costed: Boolean(costOf) };
+		yield* postLine(id, line, { qty, sales, cost: costOf?.(qty) ?? 0 });
+		yield [[id, "imported"], sales];
+	}
 }
 
-/** Day totals in the shape of `recountDays`, without what orders alone can't account for. */
+/**
+ * The figures that these orders add up to, by day total's id. Hours are those of `timeZone`.
+ * `imports` are `{ locationId, rows }`, oldest first. A costed product's row has `costOf(qty)`.
+ */
+export function recountDays(orders, { timeZone = "UTC" } = {}, imports = []) {
+	const clock = new Intl.DateTimeFormat("en-GB", { timeZone, hour: "numeric", hourCycle: "h23" });
+	const hourAt = (at) => Number(clock.format(at));
+	const rungUp = orders.flatMap((order) => (order.voided ? [] : [...postOrder(order, hourAt)]));
+	return nest([...rungUp, ...postImports(imports)]);
+}
+
+/** Day totals in the shape of `recountDays`, without what sales alone can't account for. */
 export const orderFiguresOf = (dayTotals) =>
 	Object.fromEntries(
 		dayTotals.flatMap(({ id, figures }) => {
