@@ -7,6 +7,7 @@ import {
 	isNegative,
 	multiply,
 	percentOf,
+	round,
 	roundUp,
 	subtract,
 	sum,
@@ -49,10 +50,10 @@ function costRecipe(recipe, costOf) {
 
 /** The value of quantities of stock, given as `{ [itemId]: qty }`. */
 export function valueOf(quantities, costOf) {
-	let value = Big(0);
-	for (const itemId in quantities)
-		value = value.plus(Big(quantities[itemId]).times(costOf(itemId)));
-	return value.round(COST_PLACES).toFixed();
+	const values = Object.keys(quantities).map((itemId) =>
+		multiply(quantities[itemId], costOf(itemId)),
+	);
+	return round(sum(values), COST_PLACES);
 }
 
 /** The margin in percent, or null when there is no price or no cost yet. */

@@ -1,5 +1,6 @@
 /** Exact arithmetic. Amounts and quantities are decimal strings everywhere, never floats. */
 import createBig from "big.js";
+import { remember } from "./remember.js";
 
 /** Decimal places that a quotient keeps, such as a unit cost or a share of a batch. */
 export const FINE_PLACES = 12;
@@ -8,21 +9,25 @@ export const Big = createBig();
 Big.DP = FINE_PLACES;
 Big.RM = Big.roundHalfUp;
 
+/** The value as a big.js number, for a chain of steps. */
+export const exact = remember((value) => Big(value));
+
 /** The one spelling of a number: no exponent and no trailing zeros. */
 export const decimal = (value) => Big(value).toFixed();
 
-export const add = (a, b) => Big(a).plus(b).toFixed();
-export const subtract = (a, b) => Big(a).minus(b).toFixed();
-export const multiply = (a, b) => Big(a).times(b).toFixed();
-export const divide = (a, b) => Big(a).div(b).toFixed();
+export const add = (a, b) => Big(a).plus(exact(b)).toFixed();
+export const subtract = remember((a, b) => Big(a).minus(b).toFixed());
+export const multiply = remember((a, b) => Big(a).times(b).toFixed());
+export const divide = remember((a, b) => Big(a).div(b).toFixed());
 export const negate = (value) => Big(value).neg().toFixed();
-export const sum = (values) => values.reduce((total, next) => total.plus(next), Big(0)).toFixed();
+export const sum = (values) =>
+	values.reduce((total, next) => total.plus(exact(next)), exact(0)).toFixed();
 
 /** Rounds half up. */
-export const round = (value, places) => Big(value).round(places).toFixed();
+export const round = remember((value, places) => Big(value).round(places).toFixed());
 export const roundUp = (value, places = 0) => Big(value).round(places, Big.roundUp).toFixed();
 
-export const compare = (a, b) => Big(a).cmp(b);
+export const compare = (a, b) => exact(a).cmp(exact(b));
 export const isZero = (value) => compare(value, 0) === 0;
 export const isPositive = (value) => compare(value, 0) > 0;
 export const isNegative = (value) => compare(value, 0) < 0;

@@ -1,25 +1,34 @@
 /** Adds up figures: trees of plain objects whose leaves are decimals. A zero leaves no trace. */
-import { Big } from "../decimal.js";
+import { Big, exact } from "../decimal.js";
+
+/** How many times each value was added. Most repeat, so each is multiplied out once, at the end. */
+class Leaf extends Map {}
 
 function gather(node, figures, sign) {
 	for (const key in figures) {
 		const value = figures[key];
-		if (typeof value === "object") {
-			if (!node.has(key)) node.set(key, new Map());
-			gather(node.get(key), value, sign);
-		} else if (value && value !== "0") {
-			const total = node.get(key) ?? Big(0);
-			node.set(key, sign < 0 ? total.minus(value) : total.plus(value));
-		}
+		if (!value || value === "0") continue;
+		const isBranch = typeof value === "object";
+		let child = node.get(key);
+		if (!child) node.set(key, (child = isBranch ? new Map() : new Leaf()));
+		if (isBranch) gather(child, value, sign);
+		else child.set(value, (child.get(value) ?? 0) + sign);
 	}
+}
+
+function totalOf(leaf, base = 0) {
+	let total = Big(base);
+	for (const [value, times] of leaf)
+		total = total.plus(times === 1 ? exact(value) : exact(value).times(exact(times)));
+	return total.toFixed();
 }
 
 function settle(node, base) {
 	const figures = { ...base };
 	for (const [key, child] of node) {
-		const isBranch = child instanceof Map;
-		const value = isBranch ? settle(child, figures[key]) : child.plus(figures[key] ?? 0).toFixed();
-		if (isBranch ? Object.keys(value).length === 0 : value === "0") delete figures[key];
+		const isLeaf = child instanceof Leaf;
+		const value = isLeaf ? totalOf(child, figures[key]) : settle(child, figures[key]);
+		if (isLeaf ? value === "0" : Object.keys(value).length === 0) delete figures[key];
 		else figures[key] = value;
 	}
 	return figures;

@@ -21,11 +21,17 @@ export class Statement {
 	bind = (value) => `$${this.values.push(value)}`;
 
 	/** An expression for the business's records of a kind, as a JSON array. */
-	records(kind, conditions = [], ending = "") {
+	records(kind, conditions = [], ending = "", forEach = "") {
 		const { name, selectList, businessColumn } = TABLES[kind];
 		const where = [`${businessColumn} = $1::text`, ...conditions].join(" AND ");
 		return `(SELECT coalesce(json_agg(r), '[]')
-			FROM (SELECT ${selectList} FROM ${name} t WHERE ${where} ${ending}) r)`;
+			FROM ${forEach} (SELECT ${selectList} FROM ${name} t WHERE ${where} ${ending}) r)`;
+	}
+
+	/** Looks each id up by itself. Given the list, PostgreSQL may read all that the business has. */
+	recordsById(kind, ids) {
+		const forEach = `unnest(${this.bind(ids)}::text[]) wanted, LATERAL`;
+		return this.records(kind, ["id = wanted"], "LIMIT 1", forEach);
 	}
 
 	/** Evaluates named expressions together, so that they see the database at one instant. */

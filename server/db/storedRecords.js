@@ -9,6 +9,7 @@ import { asTimestamp } from "./tables.js";
 
 // Work that keeps coming back for more of the catalogue is quicker with all of that kind.
 const LOADS_BEFORE_WHOLE = 3;
+const TOTALS_KEPT = 3;
 
 class Shelf {
 	records = new Map();
@@ -17,20 +18,28 @@ class Shelf {
 	loads = 0;
 }
 
-function conditionFor({ ids, since }, bind) {
-	if (since === undefined) return `id = ANY(${bind([...ids])}::text[])`;
+const isCatalogue = (kind) => kind in KINDS && !isHistory(kind) && kind !== "heldSale";
+
+function readOf(statement, kind, { whole, since, ids }) {
+	if (whole) return statement.records(kind);
+	if (since === undefined) return statement.recordsById(kind, [...ids]);
 	// The day narrows the search to an index. No zone or day start puts it further back than this.
 	const earliestDay = new Date(since - 2 * DAY).toISOString().slice(0, 10);
-	return `day >= ${bind(earliestDay)} AND at >= ${asTimestamp(bind(since))}`;
+	const { bind } = statement;
+	return statement.records(kind, [
+		`day >= ${bind(earliestDay)}`,
+		`at >= ${asTimestamp(bind(since))}`,
+	]);
 }
 
 export class StoredRecords {
 	shelves = {};
 	misses = new Map();
 
-	constructor(db, businessId) {
-		this.db = db;
+	/** `stamp` is that of the business's version that these records are from. */
+	constructor(businessId, stamp) {
 		this.businessId = businessId;
+		this.stamp = stamp;
 	}
 
 	get(kind, id) {
@@ -52,17 +61,16 @@ export class StoredRecords {
 		return [...shelf.records.values()].filter((record) => record?.at >= at);
 	}
 
-	async loadMisses() {
+	async loadMisses(db) {
 		const misses = [...this.misses].sort(([a], [b]) => (a < b ? -1 : 1));
 		this.misses.clear();
 		const statement = new Statement(this.businessId);
 		const reads = {};
 		for (const [kind, miss] of misses) {
-			const isCatalogue = kind in KINDS && !isHistory(kind) && kind !== "heldSale";
-			miss.whole ||= isCatalogue && this.shelf(kind).loads >= LOADS_BEFORE_WHOLE;
-			reads[kind] = statement.records(kind, miss.whole ? [] : [conditionFor(miss, statement.bind)]);
+			miss.whole ||= isCatalogue(kind) && this.shelf(kind).loads >= LOADS_BEFORE_WHOLE;
+			reads[kind] = readOf(statement, kind, miss);
 		}
-		const loaded = await statement.select(this.db, reads);
+		const loaded = await statement.select(db, reads);
 		for (const [kind, miss] of misses) {
 			const shelf = this.shelf(kind);
 			shelf.loads += 1;
@@ -71,6 +79,26 @@ export class StoredRecords {
 			else for (const id of miss.ids) shelf.records.set(id, null);
 			for (const record of loaded[kind]) shelf.records.set(record.id, record);
 		}
+	}
+
+	absorb(changes) {
+		for (const [kind, changed] of Object.entries(changes)) {
+			const { records } = this.shelf(kind);
+			for (const [id, record] of changed) records.set(id, record);
+		}
+	}
+
+	/** Keeps only what the next sale will need: the catalogue, and a few days' totals. */
+	withoutHistory() {
+		for (const [kind, { records }] of Object.entries(this.shelves)) {
+			const isFewTotals = kind.endsWith("Total") && records.size <= TOTALS_KEPT;
+			if (!isCatalogue(kind) && !isFewTotals) delete this.shelves[kind];
+		}
+		return this;
+	}
+
+	get size() {
+		return Object.values(this.shelves).reduce((count, { records }) => count + records.size, 0);
 	}
 
 	shelf(kind) {

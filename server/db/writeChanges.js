@@ -6,7 +6,7 @@ const NEXT_VERSION = `next AS (
 	INSERT INTO business_versions (business_id, version)
 	VALUES ($1::text, 1 + coalesce((SELECT version FROM business_versions
 		WHERE business_id = $1::text ORDER BY version DESC LIMIT 1), 0))
-	RETURNING version)`;
+	RETURNING version, stamp)`;
 
 function upsert({ name, fields, businessColumn, appendOnly }, placeholder) {
 	const list = (part) => fields.map(part).join(", ");
@@ -25,6 +25,7 @@ function toRow({ derived }, record) {
 	return row;
 }
 
+/** Resolves to the new version's stamp. */
 export async function writeChanges(db, businessId, changes) {
 	const { bind, values } = new Statement(businessId);
 	const steps = [NEXT_VERSION];
@@ -41,5 +42,6 @@ export async function writeChanges(db, businessId, changes) {
 				WHERE business_id = $1::text AND id = ANY(${bind(removedIds)}::text[]))`);
 		}
 	}
-	await runPrepared(db, `WITH ${steps.join(", ")} SELECT version FROM next`, values);
+	const { rows } = await runPrepared(db, `WITH ${steps.join(", ")} SELECT stamp FROM next`, values);
+	return rows[0].stamp;
 }

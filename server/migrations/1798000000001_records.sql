@@ -24,6 +24,13 @@ CREATE TABLE business_versions (
 	PRIMARY KEY (business_id, version)
 );
 
+-- Waits for the business's lock, held until the transaction ends, and then gives its latest stamp.
+CREATE FUNCTION lock_business(id text) RETURNS uuid LANGUAGE plpgsql AS $$
+BEGIN
+	PERFORM pg_advisory_xact_lock(hashtextextended(id, 0));
+	RETURN (SELECT stamp FROM business_versions WHERE business_id = id ORDER BY version DESC LIMIT 1);
+END $$;
+
 CREATE TABLE locations (
 	business_id record_id REFERENCES businesses ON DELETE CASCADE,
 	id record_id,

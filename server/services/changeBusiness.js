@@ -1,70 +1,40 @@
 /** The one way that the server changes a business's records: lock, load, run in memory, write. */
-import { Draft } from "@awning/core/records/draft.js";
+import { LRUCache } from "lru-cache";
 import { inTransaction } from "../db/pool.js";
 import { runPrepared } from "../db/statement.js";
 import { StoredRecords } from "../db/storedRecords.js";
-import { writeChanges } from "../db/writeChanges.js";
+import { openWorkspace } from "../db/workspace.js";
 
-const INCOMPLETE = Symbol("read records that weren't loaded");
+// What recent changes loaded, which is used again only if the business hasn't changed since.
+const recent = new LRUCache({ maxSize: 200_000, sizeCalculation: (stored) => 1 + stored.size });
 
-function tombstonesFor(changes, stored) {
-	const tombstones = new Map();
-	for (const [kind, changed] of Object.entries(changes)) {
-		for (const [recordId, record] of changed) {
-			if (record) continue;
-			const id = `${kind}:${recordId}`;
-			tombstones.set(id, {
-				id,
-				kind,
-				recordId,
-				locationId: stored.get(kind, recordId)?.locationId,
-			});
-		}
-	}
-	return tombstones;
+async function lock(db, businessId) {
+	const { rows } = await runPrepared(db, "SELECT lock_business($1) AS stamp", [businessId]);
+	const known = recent.get(businessId);
+	recent.delete(businessId);
+	return known?.stamp === rows[0].stamp ? known : new StoredRecords(businessId, rows[0].stamp);
 }
 
 /**
- * Calls `work({ run, flush, db })` in a transaction that holds the business's lock, and tells its
- * other phones once that has committed. `run(rule)` calls `rule(draft)`, whole or not at all, and again
- * until all that it reads is loaded, so a rule must do nothing but read and write the draft.
- * Long work calls `flush()` between rules, to write what it has so far, uncommitted, and forget it.
+ * Calls `work({ run, flush, db })`, which is a workspace, in a transaction that holds the
+ * business's lock. Once that has committed, it tells the business's other phones.
  */
 export async function changeBusiness({ pool, nudges }, { businessId, tokenHash }, work) {
-	let changed = false;
+	let stored, stampBefore;
 	const outcome = await inTransaction(pool, async (db) => {
-		await runPrepared(db, "SELECT pg_advisory_xact_lock(hashtextextended($1, 0))", [businessId]);
-		let stored = new StoredRecords(db, businessId);
-		let draft = new Draft(stored);
-		async function run(rule) {
-			for (;;) {
-				try {
-					return draft.attempt(() => {
-						const result = rule(draft);
-						if (stored.misses.size > 0) throw INCOMPLETE;
-						return result;
-					});
-				} catch (error) {
-					if (stored.misses.size === 0) throw error;
-					await stored.loadMisses();
-				}
-			}
+		stored = await lock(db, businessId);
+		stampBefore = stored.stamp;
+		const { run, flush, written } = openWorkspace(db, stored);
+		try {
+			const result = await work({ run, flush, db });
+			await flush();
+			return result;
+		} finally {
+			await written();
 		}
-		async function flush() {
-			const changes = draft.changes();
-			if (Object.keys(changes).length > 0) {
-				changed = true;
-				const tombstone = tombstonesFor(changes, stored);
-				await writeChanges(db, businessId, { ...changes, tombstone });
-			}
-			stored = new StoredRecords(db, businessId);
-			draft = new Draft(stored);
-		}
-		const result = await work({ run, flush, db });
-		await flush();
-		return result;
 	});
-	if (changed) nudges.send(businessId, tokenHash);
+	if (stored.stamp !== stampBefore) nudges.send(businessId, tokenHash);
+	recent.set(businessId, stored.withoutHistory());
 	return outcome;
 }
 

@@ -13,6 +13,8 @@ const UNEXPECTED = new Refusal("invalid", "The server couldn't apply this change
 
 // From this many commands, one read of the catalogue beats looking up what each one needs.
 const LARGE_BATCH = 20;
+const COMMANDS_A_WRITE = 50;
+
 const validId = (id) => (typeof id === "string" && commandIdSchema.safeParse(id).data) || null;
 
 /** Reads in one go what most of the batch will ask for. */
@@ -29,7 +31,7 @@ function preload(draft, commands, ids) {
 function settleAll(context, session, commands, settle) {
 	const now = context.now();
 	const ids = commands.map((command) => validId(command?.id));
-	return changeBusiness(context, session, async ({ run }) => {
+	return changeBusiness(context, session, async ({ run, flush }) => {
 		await run((draft) => preload(draft, commands, ids));
 		const results = [];
 		for (const [index, id] of ids.entries()) {
@@ -44,6 +46,7 @@ function settleAll(context, session, commands, settle) {
 				return result;
 			};
 			results.push(id ? await run(answer) : NO_ID);
+			if (results.length % COMMANDS_A_WRITE === 0) await flush();
 		}
 		return results;
 	});
