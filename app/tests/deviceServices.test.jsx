@@ -4,7 +4,6 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
-import * as SecureStore from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import connection from "../../services/device/connection.js";
@@ -15,7 +14,6 @@ import { readApiUrl } from "../../src/config/api.js";
 
 jest.mock("expo-document-picker");
 jest.mock("expo-image-picker");
-jest.mock("expo-secure-store");
 jest.mock("expo-sharing");
 jest.mock("expo-image-manipulator", () => ({
 	ImageManipulator: { manipulate: jest.fn() },
@@ -34,11 +32,6 @@ function cachedFile(name, text) {
 }
 
 test("the token is written, read back and cleared", async () => {
-	const keychain = new Map();
-	SecureStore.setItemAsync.mockImplementation(async (key, value) => keychain.set(key, value));
-	SecureStore.getItemAsync.mockImplementation(async (key) => keychain.get(key) ?? null);
-	SecureStore.deleteItemAsync.mockImplementation(async (key) => keychain.delete(key));
-
 	await tokenStore.write("secret");
 	expect(await tokenStore.read()).toBe("secret");
 	await tokenStore.clear();

@@ -1,6 +1,8 @@
 // Stands in for native code under Jest, with each library's own mock where it publishes one.
 import { NativeModules } from "react-native";
 import "react-native-gesture-handler/jestSetup";
+// axios looks for XMLHttpRequest as it loads, so this comes before any test imports it.
+import "./support/network.js";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
 	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -22,6 +24,30 @@ jest.mock("react-native-reanimated", () => ({
 jest.mock("expo-crypto", () => ({
 	getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),
 }));
+
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
+jest.mock("expo-constants", () => {
+	const actual = jest.requireActual("expo-constants");
+	// As in a store's build, where links use the app's own scheme.
+	actual.default.executionEnvironment = actual.ExecutionEnvironment.Bare;
+	return actual;
+});
+jest.mock("expo-linking", () => ({
+	...jest.requireActual("expo-linking"),
+	useLinkingURL: jest.fn(),
+}));
+jest.mock("expo-secure-store", () => {
+	const keychain = new Map();
+	return {
+		getItemAsync: async (key) => keychain.get(key) ?? null,
+		setItemAsync: async (key, value) => keychain.set(key, value),
+		deleteItemAsync: async (key) => keychain.delete(key),
+	};
+});
+jest.mock("socket.io-client", () => {
+	const socket = { on: () => socket, connect: () => socket, disconnect: () => socket };
+	return { io: jest.fn(() => socket) };
+});
 
 // On Android the date picker looks its dialogs up on import. They stay open until a test answers
 // them with the helpers in "@react-native-community/datetimepicker/jest".

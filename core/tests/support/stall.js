@@ -26,6 +26,7 @@ export function createStall(settings) {
 	let commands = 0;
 	const server = createMemoryServer({ plan: "multiStall", ...settings, now: () => now });
 	const stall = {
+		server,
 		records: server.records,
 		change: server.change,
 		settle: server.settle,

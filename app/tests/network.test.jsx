@@ -1,0 +1,34 @@
+// The ways in which a phone's network and time zones differ from a browser's.
+import { io } from "socket.io-client";
+import { wallClock } from "@awning/core/days.js";
+import { createHttp } from "../../services/http.js";
+import { keepInSync } from "../../services/sync/keepInSync.js";
+import { API_URL, network } from "./support/network.js";
+
+test.each([
+	[200, "unreachable"],
+	[15_000, "timeout"],
+])("a network error after %i ms is reported as %s", async (wait, code) => {
+	jest.useFakeTimers();
+	network.answers["GET /plan"] = () => jest.advanceTimersByTime(wait);
+	await expect(createHttp({ baseUrl: API_URL }).get("/plan")).rejects.toMatchObject({ code });
+});
+
+test.each(["", "/awning"])("the socket of a server at %j is under that folder", (folder) => {
+	const client = { sync: async () => {}, state: { subscribe: () => () => {} } };
+	keepInSync(client, { baseUrl: API_URL + folder, token: "secret" }).stop();
+	expect(io.mock.lastCall).toMatchObject([
+		API_URL,
+		{ path: `${folder}/socket.io`, transports: ["websocket"] },
+	]);
+});
+
+test("a phone too old to know Kyiv's zone by that name still tells its time", () => {
+	const { DateTimeFormat } = Intl;
+	jest.spyOn(Intl, "DateTimeFormat").mockImplementation((locale, options) => {
+		if (options.timeZone === "Europe/Kyiv") throw new RangeError("Invalid timezone name!");
+		return new DateTimeFormat(locale, options);
+	});
+	const noon = Date.parse("2027-07-01T12:00:00Z");
+	expect(wallClock(noon, { timeZone: "Europe/Kyiv" }).time).toBe("15:00");
+});

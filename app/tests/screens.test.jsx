@@ -1,0 +1,113 @@
+// Every screen of the production app, drawn with a phone's own components.
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { Path } from "react-native-svg";
+import routes from "../routes/index.js";
+import { demoStall, emptyStall } from "./support/demoStall.js";
+import { expectText, launchSignedIn, open, setWindow, step, tap } from "./support/phone.jsx";
+
+const stall = demoStall();
+const { ids } = stall;
+
+const TABS = {
+	Home: ["$9.00", "1 sale is waiting for you", "Lantern Fair"],
+	Sell: ["Pork bao", "$4.50"],
+	Queue: ["B1", "Noor"],
+	Stock: ["Pork belly", "8,160 g"],
+	More: ["Cash-up", "Settings"],
+};
+
+/** What each route `shows` when the owner, or the member named `as`, opens it with `params`. */
+const ROUTES = {
+	Sync: { shows: ["Nothing waiting", "Sat 9 Jan, 12:00"] },
+	Orders: { shows: ["B1 · Noor", "10 × Pork bao", "$45.00"] },
+	Order: { params: { orderId: ids.order }, shows: ["Order B1", "2 × Pork bao", "$9.00"] },
+	CashUp: { shows: [/Expected cash/, "$9.00"] },
+	Menu: { shows: ["Chicken rice bowl", "78.9% margin"] },
+	Product: { params: { productId: "milk-tea" }, shows: ["Black tea", "83.6%"] },
+	Recipe: { params: { targetType: "item", targetId: "bun" }, shows: ["Flour", "$3.18"] },
+	Item: { params: { itemId: "pork" }, shows: ["8,160 g", "$89.76", "-700 g"] },
+	Movements: { shows: ["+48 pc", "-140 g"] },
+	StockCount: { shows: ["Expected 23,000 g"] },
+	PastCounts: { shows: ["1 counted, 1 off", "-$0.28"] },
+	PastCount: { params: { id: ids.count }, shows: ["Expected 300 pc", "Counted 298 pc"] },
+	StockReports: { shows: ["1 item to buy or make"] },
+	LowStock: { shows: ["Tapioca pearls", "Buy 1,100 g"] },
+	StockValue: { shows: ["Pork belly", "$89.76"] },
+	StockPeriod: { shows: ["Cup and lid", "298"] },
+	Production: { shows: ["Steamed bun", "48 pc"] },
+	ProductionRun: { params: { id: ids.run }, shows: ["2 pc short", "$3.18"] },
+	Purchases: { shows: ["Harbour Wholesale", "$6.00"] },
+	Purchase: { params: { id: ids.purchase }, shows: ["20 pc at $0.30 / pc"] },
+	Expenses: { shows: ["Gas bottle", "$22.00"] },
+	Events: { shows: ["Lantern Fair", "Sat 16 Jan – Sun 17 Jan"] },
+	Event: { params: { eventId: "fair" }, shows: ["Pork bao", "Estimate 20"] },
+	EventEditor: { params: { eventId: "fair" }, shows: ["16 Jan 2027", "1 shift"] },
+	Shifts: { as: "Ben", shows: ["Lantern Fair", "Sat 16 Jan · Main stall"] },
+	Insights: { shows: ["Estimated profit", "-$15.23"] },
+	MenuScan: { shows: ["Take photo", "Add items manually"] },
+	Import: { shows: ["Choose a CSV file"] },
+	Export: { shows: ["Stock movements", "Menu items"] },
+	Staff: { shows: ["2 of 5 staff accounts", "Ben", "Mia"] },
+	Member: { params: { memberId: "Ben" }, shows: ["Ben", "Backdate", "Assignment 1"] },
+	HeldSales: { shows: ["C1 by Mia", "$13.50"] },
+	Locations: { shows: ["2 of 3 locations", "Old Town"] },
+	Location: { params: { locationId: "main" }, shows: ["Offered here: 8 of 8"] },
+	LocationPrices: { shows: ["Old Town", "Limeade", "$3.00"] },
+	Plan: { shows: ["Your plan", "Move down to Free"] },
+	Settings: { shows: ["Night Owl", "US dollar (USD)"] },
+};
+
+test("every route has a row in the table", () => {
+	expect(Object.keys(ROUTES).sort()).toEqual(routes.map(({ name }) => name).sort());
+});
+
+test.each([
+	["phone", 390, 844],
+	["tablet", 1180, 820],
+])("every tab on a %s", async (_device, width, height) => {
+	setWindow(width, height);
+	await launchSignedIn(stall);
+	const names = screen.getAllByRole("tab").map(({ props }) => props.accessibilityLabel);
+	expect(names).toEqual(Object.keys(TABS));
+	for (const [name, shows] of Object.entries(TABS)) {
+		await tap(name, "tab");
+		expectText(...shows);
+	}
+});
+
+test.each(Object.entries(ROUTES))("%s", async (name, { as = "owner", params, shows }) => {
+	await launchSignedIn(stall, { memberId: as });
+	await open(name, params);
+	expectText(...shows);
+});
+
+test("a new stall on the free plan can open every list and blank form, and come back", async () => {
+	await launchSignedIn(emptyStall());
+	const lists = Object.keys(ROUTES).filter((name) => !ROUTES[name].params);
+	for (const name of [...lists, "Product", "EventEditor", "Member"]) {
+		await open(name);
+		await tap("Back");
+		expectText("Night Owl");
+	}
+});
+
+test("Insights draws its chart, and each of its tabs", async () => {
+	await launchSignedIn(stall);
+	await open("Insights");
+	const chart = screen.getByRole("img", { name: /Today: \$9\.00/ });
+	const layout = { x: 0, y: 0, width: 340, height: 168 };
+	await step(() => fireEvent(chart.children[0], "layout", { nativeEvent: { layout } }));
+	const lines = within(chart).UNSAFE_getAllByType(Path);
+	for (const { props } of lines) expect(props.d).toMatch(/^M[\d\s.,CLZ-]+$/);
+
+	const tabs = {
+		Sales: "Pork bao",
+		Profit: "Pork bao",
+		Compare: "Old Town",
+		Advice: /From your own figures/,
+	};
+	for (const [name, shown] of Object.entries(tabs)) {
+		await step(() => fireEvent.press(screen.getAllByRole("tab", { name })[0]));
+		expectText(shown);
+	}
+});

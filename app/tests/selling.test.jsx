@@ -1,0 +1,106 @@
+// Selling in the production app: to the queue, through stacked sheets, and with the server down.
+import { screen } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
+import { Keyboard, Modal, Platform } from "react-native";
+import photos from "../../services/device/photos.js";
+import { demoStall } from "./support/demoStall.js";
+import { network, requestsTo } from "./support/network.js";
+import { control, expectText, launchSignedIn, restart, step, tap, type } from "./support/phone.jsx";
+
+const modals = () => screen.UNSAFE_queryAllByType(Modal);
+const ordersNumbered = (stall, number) =>
+	stall
+		.records()
+		.all("order")
+		.filter((order) => order.number === number);
+
+test("a sale goes from its tile to the server, and through the queue", async () => {
+	const stall = demoStall();
+	await launchSignedIn(stall);
+	await tap("Sell", "tab");
+	await tap(/^Limeade, /);
+	await tap(/^Limeade, /);
+	await tap("Exact cash");
+	expect(ordersNumbered(stall, "A1")).toMatchObject([{ total: "6", status: "queued" }]);
+	expect(stall.stock("lime")).toBe("96");
+
+	await tap("Queue", "tab");
+	for (const stage of ["Queued", "Preparing", "Ready"])
+		await tap(new RegExp(`^Order A1, ${stage}`));
+	expect(ordersNumbered(stall, "A1")).toMatchObject([{ status: "claimed" }]);
+});
+
+test("a discount's sheet opens over the checkout, which keeps what was typed", async () => {
+	const stall = demoStall();
+	await launchSignedIn(stall);
+	await tap("Sell", "tab");
+	await tap(/^Milk tea, /);
+	await tap(/^Large/, "radio");
+	await tap(/^Pearls/, "checkbox");
+	await tap(/^Add /);
+	await tap(/^Cart: 1 item, \$5\.00/);
+	await tap("Checkout");
+	await type("Cash received", "10");
+	expect(screen.getByDisplayValue("10").props).toMatchObject({
+		inputMode: "decimal",
+		enterKeyHint: "done",
+	});
+
+	const dismiss = jest.spyOn(Keyboard, "dismiss");
+	await tap(/^Order discount: /);
+	expect(dismiss).toHaveBeenCalled();
+	// iOS presents one modal at a time, and hides what a sheet covers only when told to.
+	if (Platform.OS === "ios") {
+		expect(modals()).toHaveLength(1);
+		expect(screen.queryByRole("button", { name: "Record payment" })).toBeNull();
+	}
+	await tap("Percent", "tab");
+	await type("Percent off", "10");
+	await tap("Apply");
+	expectText("$4.50", "$5.50");
+	await tap("Record payment");
+
+	expect(modals()).toEqual([]);
+	expect(control("Order A1. Paid $4.50 · Cash. Change $5.50", "status")).toBeOnTheScreen();
+	expect(ordersNumbered(stall, "A1")).toMatchObject([{ total: "4.5", change: "5.5" }]);
+});
+
+test("a proof photo follows its sale to the server", async () => {
+	const stall = demoStall();
+	const taken = new File(Paths.cache, "proof.jpg");
+	taken.create();
+	jest.spyOn(photos, "pick").mockResolvedValue({ uri: taken.uri });
+	await launchSignedIn(stall);
+	network.answers["POST /media"] = { path: "/media/proof" };
+	await tap("Sell", "tab");
+	await tap(/^Limeade, /);
+	await tap("Checkout");
+	await tap("Wallet", "radio");
+	await tap("Take photo");
+	await tap("Record payment");
+
+	const [order] = ordersNumbered(stall, "A1");
+	const [{ body }] = requestsTo("POST /media");
+	expect([body.get("id"), body.get("recordId")]).toEqual([order.proofPhotoId, order.id]);
+	expectText("Synced");
+});
+
+test("a sale outlasts a restart with the server down, and arrives once when it is back", async () => {
+	const stall = demoStall();
+	await launchSignedIn(stall);
+	network.isDown = true;
+	await tap("Sell", "tab");
+	await tap(/^Tofu bao, /);
+	await tap("Exact cash");
+
+	await restart();
+	expectText("1 pending", "$13.00");
+	await tap("Queue", "tab");
+	expect(control(/^Order A1, Queued.*1 Tofu bao/)).toBeOnTheScreen();
+	expect(ordersNumbered(stall, "A1")).toEqual([]);
+
+	network.isDown = false;
+	await step(() => jest.advanceTimersByTime(30_000));
+	expectText("Synced");
+	expect(ordersNumbered(stall, "A1")).toMatchObject([{ total: "4" }]);
+});
