@@ -4,7 +4,7 @@ import FirstSyncScreen from "../components/screens/FirstSyncScreen.jsx";
 import SignInScreen from "../components/screens/SignInScreen.jsx";
 import StartScreen from "../components/screens/StartScreen.jsx";
 import { useMember } from "../hooks/useBusiness.js";
-import { useUnusableInviteNotice } from "../hooks/useInviteCode.js";
+import { useUnusableInviteNotice } from "../hooks/auth/useInviteCode.js";
 import { useTheme } from "../hooks/useTheme.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
 import BusinessNavigator from "./BusinessNavigator.jsx";

@@ -9,7 +9,7 @@ import SellScreen from "../components/screens/SellScreen.jsx";
 import BusinessHeader from "../components/shared/BusinessHeader.jsx";
 import TabBar from "../components/shared/TabBar.jsx";
 import { useMember } from "../hooks/useBusiness.js";
-import { useScanOffer } from "../hooks/useScanOffer.js";
+import { useScanOffer } from "../hooks/importing/useScanOffer.js";
 import { layoutOf } from "./screenLayout.jsx";
 
 const TABS = [

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { isPositive } from "@awning/core/decimal.js";
 import { isOutdated } from "@awning/core/eventPlan.js";
 import { useFeature } from "../../hooks/useBusiness.js";
-import { useEventPlan } from "../../hooks/useEventPlan.js";
+import { useEventPlan } from "../../hooks/events/useEventPlan.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import {
 	Button,

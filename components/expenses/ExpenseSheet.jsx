@@ -2,7 +2,7 @@
 import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses.js";
 import { historyStart } from "@awning/core/plans.js";
 import { useBusiness, useFeature, useToday } from "../../hooks/useBusiness.js";
-import { useExpenseForm } from "../../hooks/useExpenseForm.js";
+import { useExpenseForm } from "../../hooks/expenses/useExpenseForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecord } from "../../hooks/useRecords.js";

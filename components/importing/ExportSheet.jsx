@@ -2,7 +2,7 @@
 import { EXPORTS } from "@awning/core/csv/exports.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
 import { useFeature } from "../../hooks/useBusiness.js";
-import { useExport } from "../../hooks/useExport.js";
+import { useExport } from "../../hooks/importing/useExport.js";
 import { useWholeHistory } from "../../hooks/useHistory.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";

@@ -2,7 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { ADVICE_DAYS } from "@awning/core/reports/recommendations.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useAdvice } from "../../hooks/useInsights.js";
+import { useAdvice } from "../../hooks/insights/useInsights.js";
 import { ListRow, Notice, RowGroup, Text } from "../ui/index.js";
 import AdviceCard from "./AdviceCard.jsx";
 import { ADVICE } from "./adviceWords.js";

@@ -5,7 +5,7 @@ import { largestFirst, salesByStaff } from "@awning/core/reports/breakdowns.js";
 import { menuMargins } from "@awning/core/reports/margins.js";
 import { lowStock } from "@awning/core/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useReport } from "../../hooks/useInsights.js";
+import { useReport } from "../../hooks/insights/useInsights.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { plural } from "../../utils/format.js";

@@ -2,7 +2,7 @@
 import { changePercent, periodBefore, summarySteps } from "@awning/core/reports/periods.js";
 import { useBusiness, useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useReport } from "../../hooks/useInsights.js";
+import { useReport } from "../../hooks/insights/useInsights.js";
 import { formatDays } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import StepsChart from "../shared/StepsChart.jsx";

@@ -2,7 +2,7 @@
 import { useMemo } from "react";
 import { costsOf, profitByProduct, ratiosOf } from "@awning/core/reports/profit.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useReport } from "../../hooks/useInsights.js";
+import { useReport } from "../../hooks/insights/useInsights.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { plural } from "../../utils/format.js";

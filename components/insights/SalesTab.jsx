@@ -9,7 +9,7 @@ import {
 } from "@awning/core/reports/breakdowns.js";
 import { useBusiness, useFeature } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useReport } from "../../hooks/useInsights.js";
+import { useReport } from "../../hooks/insights/useInsights.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import { LineChart } from "../ui/index.js";

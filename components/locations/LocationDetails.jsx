@@ -4,7 +4,7 @@ import { useState } from "react";
 import { whyClosed } from "@awning/core/rights.js";
 import { useIsOffline, useMember, useToday } from "../../hooks/useBusiness.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useLocationActions } from "../../hooks/useLocationActions.js";
+import { useLocationActions } from "../../hooks/locations/useLocationActions.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import ConnectionNotice from "../shared/ConnectionNotice.jsx";
 import { ListRow, Notice, RowGroup } from "../ui/index.js";

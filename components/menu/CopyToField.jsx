@@ -1,6 +1,6 @@
 /** Chooses the other products that get a copy of an option group. */
 import { useState } from "react";
-import { useMenu } from "../../hooks/useMenu.js";
+import { useMenu } from "../../hooks/menu/useMenu.js";
 import { plural } from "../../utils/format.js";
 import {
 	Button,

@@ -2,7 +2,7 @@
 import { ruleOf } from "@awning/core/choices.js";
 import { isZero } from "@awning/core/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useListEditing } from "../../hooks/useListEditing.js";
+import { useListEditing } from "../../hooks/menu/useListEditing.js";
 import { plural } from "../../utils/format.js";
 import { AddButton, Divider, ListRow, Stack, Text } from "../ui/index.js";
 import GroupSheet from "./GroupSheet.jsx";

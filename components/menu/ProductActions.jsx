@@ -1,5 +1,5 @@
 /** Duplicate and Archive, which act on the product as it was last saved. */
-import { useProductActions } from "../../hooks/useProductActions.js";
+import { useProductActions } from "../../hooks/menu/useProductActions.js";
 import { Button, FieldFrame, Row } from "../ui/index.js";
 
 export default function ProductActions({ product, dirty }) {

@@ -1,7 +1,7 @@
 /** A product in the menu's list. An archived one can be restored from here. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useProductActions } from "../../hooks/useProductActions.js";
+import { useProductActions } from "../../hooks/menu/useProductActions.js";
 import { plural } from "../../utils/format.js";
 import { Button, RowGroup, Text } from "../ui/index.js";
 import PricedRow from "./PricedRow.jsx";

@@ -2,7 +2,7 @@
 import { PLANS } from "@awning/core/plans.js";
 import { useCan, useIsOffline } from "../../hooks/useBusiness.js";
 import { usePlanChanges } from "../../hooks/usePlan.js";
-import { usePurchase } from "../../hooks/usePurchase.js";
+import { usePlanPurchase } from "../../hooks/usePlanPurchase.js";
 import useUpgradeStore from "../../src/stores/useUpgradeStore.js";
 import ConnectionNotice from "../shared/ConnectionNotice.jsx";
 import PlanFeatures from "../shared/PlanFeatures.jsx";
@@ -11,7 +11,7 @@ import { Button, Notice, Sheet } from "../ui/index.js";
 export default function UpgradeSheet() {
 	const { offer, close } = useUpgradeStore();
 	const isOwner = useCan("owner");
-	const [purchase, busy] = usePurchase(close);
+	const [purchase, busy] = usePlanPurchase(close);
 	const isOffline = useIsOffline();
 	usePlanChanges();
 	if (!offer) return null;

@@ -1,6 +1,6 @@
 /** An order's ticket, proof photo and change log, with all that can still be done to it. */
 import { useState } from "react";
-import { useOrderActions } from "../../hooks/useOrderActions.js";
+import { useOrderActions } from "../../hooks/orders/useOrderActions.js";
 import Columns from "../shared/Columns.jsx";
 import Photo from "../shared/Photo.jsx";
 import PhotoField from "../shared/PhotoField.jsx";

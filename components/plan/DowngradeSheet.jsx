@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { FREE_HISTORY_DAYS, planWith } from "@awning/core/plans.js";
 import { previewDowngrade } from "@awning/core/team.js";
-import { usePurchase } from "../../hooks/usePurchase.js";
+import { usePlanPurchase } from "../../hooks/usePlanPurchase.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { Button, Icon, Notice, Row, SectionLabel, Sheet, Stack, Text } from "../ui/index.js";
@@ -10,7 +10,7 @@ import { Button, Icon, Notice, Row, SectionLabel, Sheet, Stack, Text } from "../
 export default function DowngradeSheet({ plan, onClose }) {
 	const records = useRecords("location", "member");
 	const [{ features, readOnly }] = useState(() => previewDowngrade(records, plan, now()));
-	const [purchase, busy] = usePurchase(onClose);
+	const [purchase, busy] = usePlanPurchase(onClose);
 	const footer = (
 		<Row gap="sm">
 			<Button grow variant="secondary" label="Keep my plan" onPress={onClose} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { countOf, priceCart } from "@awning/core/cart.js";
 import { useCart } from "../../hooks/useCounter.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useLastSale } from "../../hooks/useLastSale.js";
+import { useLastSale } from "../../hooks/pos/useLastSale.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { plural } from "../../utils/format.js";
 import { Icon, Row, Stack, Text, Touchable } from "../ui/index.js";

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { hasChoices } from "@awning/core/choices.js";
 import { isSoldOutAt } from "@awning/core/products.js";
 import { SPACE } from "../../constants/scales.js";
-import { useProductFilters } from "../../hooks/useProductFilters.js";
+import { useProductFilters } from "../../hooks/pos/useProductFilters.js";
 import * as haptics from "../../services/device/haptics.js";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
 import { Button, ChipGroup, Row, SearchField, Stack, toast } from "../ui/index.js";

@@ -1,7 +1,7 @@
 /** Marks products sold out at this location, or back on sale. */
 import { isSoldOutAt } from "@awning/core/products.js";
 import { showFailure } from "../../hooks/useAction.js";
-import { useProductFilters } from "../../hooks/useProductFilters.js";
+import { useProductFilters } from "../../hooks/pos/useProductFilters.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { EmptyState, List, SearchField, Sheet, SwitchRow } from "../ui/index.js";
 

@@ -1,6 +1,6 @@
 /** A day's cash box against its count, with its takings and the report to share. */
 import { useState } from "react";
-import { useCashUp } from "../../hooks/useCashUp.js";
+import { useCashUp } from "../../hooks/cashUp/useCashUp.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { dayReportOf } from "../../utils/dayReport.js";
 import CashBox from "../cashUp/CashBox.jsx";

@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses.js";
 import { useToday } from "../../hooks/useBusiness.js";
-import { useExpenses } from "../../hooks/useExpenses.js";
+import { useExpenses } from "../../hooks/expenses/useExpenses.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { formatDays, plural } from "../../utils/format.js";
 import ExpenseRow from "../expenses/ExpenseRow.jsx";

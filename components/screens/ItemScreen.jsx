@@ -1,6 +1,6 @@
 /** One item: its levels, movements, cost over time and uses. */
 import { useLayoutEffect, useState } from "react";
-import { useItemDetail } from "../../hooks/useItemDetail.js";
+import { useItemDetail } from "../../hooks/stock/useItemDetail.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { toast } from "../../src/stores/useToastStore.js";

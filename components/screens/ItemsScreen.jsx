@@ -1,7 +1,7 @@
 /** The Stock tab: items in four kinds, and the way to everything else about stock. */
 import { useState } from "react";
-import { useItemList } from "../../hooks/useItemList.js";
-import { useUnitCosts } from "../../hooks/useItems.js";
+import { useItemList } from "../../hooks/stock/useItemList.js";
+import { useUnitCosts } from "../../hooks/stock/useItems.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import ItemSheet from "../modals/ItemSheet.jsx";

@@ -2,7 +2,7 @@
 import { amountToGet } from "@awning/core/shopping.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useRestockList } from "../../hooks/useLowStock.js";
+import { useRestockList } from "../../hooks/stock/useLowStock.js";
 import StockFlag from "../stock/StockFlag.jsx";
 import {
 	Button,

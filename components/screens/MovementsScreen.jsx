@@ -2,8 +2,8 @@
 import { useState } from "react";
 import { MOVEMENT_TYPES } from "@awning/core/stock.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useMovements } from "../../hooks/useMovements.js";
-import { useOpenMovement } from "../../hooks/useOpenMovement.js";
+import { useMovements } from "../../hooks/stock/useMovements.js";
+import { useOpenMovement } from "../../hooks/stock/useOpenMovement.js";
 import { usePeriod } from "../../hooks/usePeriod.js";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
 import ItemField from "../shared/ItemField.jsx";

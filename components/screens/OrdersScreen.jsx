@@ -1,5 +1,5 @@
 /** The order history, newest first, with search and filters. */
-import { useOrders } from "../../hooks/useOrders.js";
+import { useOrders } from "../../hooks/orders/useOrders.js";
 import OrderFilters from "../orders/OrderFilters.jsx";
 import OrderRow from "../orders/OrderRow.jsx";
 import HistoryFooter from "../shared/HistoryFooter.jsx";

@@ -4,7 +4,7 @@ import { COUNT_KINDS } from "@awning/core/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useHistoryRecord } from "../../hooks/useHistory.js";
 import { useRecord } from "../../hooks/useRecords.js";
-import { useCountResult } from "../../hooks/useStockReports.js";
+import { useCountResult } from "../../hooks/stock/useStockReports.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import FigureRow from "../stock/FigureRow.jsx";
 import { describeResult, signed, varianceTone } from "../stock/wording.js";

@@ -3,7 +3,7 @@ import { COUNT_KINDS } from "@awning/core/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useHistory } from "../../hooks/useHistory.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useCountResult } from "../../hooks/useStockReports.js";
+import { useCountResult } from "../../hooks/stock/useStockReports.js";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
 import FigureRow from "../stock/FigureRow.jsx";
 import { describeResult, signed, varianceTone } from "../stock/wording.js";

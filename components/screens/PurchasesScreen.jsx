@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { useFeature } from "../../hooks/useBusiness.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useSupplyLog } from "../../hooks/useSupplyLog.js";
+import { useSupplyLog } from "../../hooks/supply/useSupplyLog.js";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";

@@ -5,7 +5,7 @@ import { SPACE } from "../../constants/scales.js";
 import { useIsOffline } from "../../hooks/useBusiness.js";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useQueue } from "../../hooks/useQueue.js";
+import { useQueue } from "../../hooks/queue/useQueue.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { plural } from "../../utils/format.js";
 import LeftToMake from "../queue/LeftToMake.jsx";

@@ -1,6 +1,6 @@
 /** Signs in, or up, with a code that is sent by email. */
 import { useState } from "react";
-import { useInviteCode } from "../../hooks/useInviteCode.js";
+import { useInviteCode } from "../../hooks/auth/useInviteCode.js";
 import useSessionStore from "../../src/stores/useSessionStore.js";
 import AuthPage from "../auth/AuthPage.jsx";
 import CodeForm from "../auth/CodeForm.jsx";

@@ -1,6 +1,6 @@
 /** For someone with no business yet: start one, or join a team. */
 import { useState } from "react";
-import { useInviteCode } from "../../hooks/useInviteCode.js";
+import { useInviteCode } from "../../hooks/auth/useInviteCode.js";
 import AuthPage from "../auth/AuthPage.jsx";
 import JoinForm from "../auth/JoinForm.jsx";
 import NewBusinessForm from "../auth/NewBusinessForm.jsx";

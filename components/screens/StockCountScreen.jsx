@@ -3,7 +3,7 @@ import { useLayoutEffect, useState } from "react";
 import { COUNT_KINDS } from "@awning/core/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useCountDraft, useCountRows } from "../../hooks/useStockCount.js";
+import { useCountDraft, useCountRows } from "../../hooks/stock/useStockCount.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { plural } from "../../utils/format.js";
 import ClosedNotice from "../shared/ClosedNotice.jsx";

@@ -3,7 +3,7 @@ import { useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { usePeriod } from "../../hooks/usePeriod.js";
-import { useStockPeriod } from "../../hooks/useStockReports.js";
+import { useStockPeriod } from "../../hooks/stock/useStockReports.js";
 import { formatDays } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";

@@ -1,8 +1,8 @@
 /** The way to each stock report. */
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useLowStock } from "../../hooks/useLowStock.js";
-import { useStockValue } from "../../hooks/useStockReports.js";
+import { useLowStock } from "../../hooks/stock/useLowStock.js";
+import { useStockValue } from "../../hooks/stock/useStockReports.js";
 import { plural } from "../../utils/format.js";
 import { ListRow, RowGroup, Screen, SectionLabel } from "../ui/index.js";
 

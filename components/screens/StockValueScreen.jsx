@@ -2,7 +2,7 @@
 import { ITEM_KINDS } from "@awning/core/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useStockValue } from "../../hooks/useStockReports.js";
+import { useStockValue } from "../../hooks/stock/useStockReports.js";
 import { plural } from "../../utils/format.js";
 import FigureRow from "../stock/FigureRow.jsx";
 import { costEach } from "../stock/wording.js";

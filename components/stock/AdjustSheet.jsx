@@ -1,6 +1,6 @@
 /** Adds stock of an item at this location, or takes some out, with a reason. */
 import { useWatch } from "react-hook-form";
-import { useAdjustForm } from "../../hooks/useAdjustForm.js";
+import { useAdjustForm } from "../../hooks/stock/useAdjustForm.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import LevelPreview from "../shared/LevelPreview.jsx";
 import QuantityField from "../shared/QuantityField.jsx";

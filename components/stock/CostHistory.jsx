@@ -1,7 +1,7 @@
 /** How an item's cost has changed: a line, and the latest changes. */
 import { BULK_UNITS, pricePer } from "@awning/core/units.js";
 import { useToday } from "../../hooks/useBusiness.js";
-import { useCostHistory } from "../../hooks/useCostHistory.js";
+import { useCostHistory } from "../../hooks/stock/useCostHistory.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { formatDay } from "../../utils/format.js";

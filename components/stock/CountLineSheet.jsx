@@ -6,7 +6,7 @@ import { blankable, parse, quantity } from "@awning/core/fields.js";
 import { countedTotal } from "@awning/core/stockCount.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import { useCountLine } from "../../hooks/useStockCount.js";
+import { useCountLine } from "../../hooks/stock/useStockCount.js";
 import QuantityField from "../shared/QuantityField.jsx";
 import { Button, Card, FormField, LedgerRow, Row, Sheet } from "../ui/index.js";
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { max, round, subtract } from "@awning/core/decimal.js";
 import { ITEM_KINDS } from "@awning/core/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useCountLine } from "../../hooks/useStockCount.js";
+import { useCountLine } from "../../hooks/stock/useStockCount.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { SectionLabel, Stepper, Text, Touchable } from "../ui/index.js";
 import { signed, varianceTone } from "./wording.js";

@@ -1,8 +1,8 @@
 /** An item's latest movements at this location. */
 import { useNavigation } from "@react-navigation/native";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useMovements } from "../../hooks/useMovements.js";
-import { useOpenMovement } from "../../hooks/useOpenMovement.js";
+import { useMovements } from "../../hooks/stock/useMovements.js";
+import { useOpenMovement } from "../../hooks/stock/useOpenMovement.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import { RowGroup, SectionLabel, Stack, Text } from "../ui/index.js";
 import MovementRow from "./MovementRow.jsx";

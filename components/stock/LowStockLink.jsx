@@ -1,7 +1,7 @@
 /** One line that says how many items are low here, and opens the report. */
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { useLowStock } from "../../hooks/useLowStock.js";
+import { useLowStock } from "../../hooks/stock/useLowStock.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { plural } from "../../utils/format.js";
 import { Icon, Text, Touchable } from "../ui/index.js";

@@ -3,7 +3,7 @@ import { MADE_KINDS } from "@awning/core/production.js";
 import { useFeature } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useProductionForm } from "../../hooks/useProductionForm.js";
+import { useProductionForm } from "../../hooks/supply/useProductionForm.js";
 import ItemField from "../shared/ItemField.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
 import {

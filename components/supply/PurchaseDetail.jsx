@@ -2,8 +2,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFeature } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { usePurchaseDetail } from "../../hooks/usePurchaseDetail.js";
-import { useReversal } from "../../hooks/useReversal.js";
+import { usePurchaseDetail } from "../../hooks/supply/usePurchaseDetail.js";
+import { useReversal } from "../../hooks/supply/useReversal.js";
 import { plural } from "../../utils/format.js";
 import { List, ListRow, Screen, SectionLabel, Stack, Text } from "../ui/index.js";
 import MovedMargins from "./MovedMargins.jsx";

@@ -3,7 +3,7 @@ import { useDeferredValue } from "react";
 import { LIMITS } from "@awning/core/limits.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { usePurchaseForm } from "../../hooks/usePurchaseForm.js";
+import { usePurchaseForm } from "../../hooks/supply/usePurchaseForm.js";
 import ItemField from "../shared/ItemField.jsx";
 import SupplierField from "../shared/SupplierField.jsx";
 import { Button, FormField, LedgerRow, Sheet } from "../ui/index.js";

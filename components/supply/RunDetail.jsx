@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { shortfallOf } from "@awning/core/production.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
-import { useReversal } from "../../hooks/useReversal.js";
+import { useReversal } from "../../hooks/supply/useReversal.js";
 import {
 	Divider,
 	LedgerRow,

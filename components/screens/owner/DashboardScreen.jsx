@@ -1,5 +1,5 @@
 /** Home: whether today is paying, what is running low, and what comes next. */
-import { useDashboard } from "../../../hooks/useDashboard.js";
+import { useDashboard } from "../../../hooks/dashboard/useDashboard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { plural } from "../../../utils/format.js";
 import FirstSteps from "../../dashboard/FirstSteps.jsx";

@@ -3,7 +3,7 @@ import { useLayoutEffect } from "react";
 import { scheduledStaff } from "@awning/core/events.js";
 import { seatHolders } from "@awning/core/team.js";
 import { useFeature, useMember } from "../../../hooks/useBusiness.js";
-import { useEventForm } from "../../../hooks/useEventForm.js";
+import { useEventForm } from "../../../hooks/events/useEventForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { now } from "../../../src/stores/useSyncStore.js";

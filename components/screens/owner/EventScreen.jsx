@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { phaseOf } from "@awning/core/events.js";
 import { SIZE, SPACE } from "../../../constants/scales.js";
 import { useToday } from "../../../hooks/useBusiness.js";
-import { usePlanEdits } from "../../../hooks/useEventPlan.js";
+import { usePlanEdits } from "../../../hooks/events/useEventPlan.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import PlanTab from "../../events/PlanTab.jsx";
 import ResultTab from "../../events/ResultTab.jsx";

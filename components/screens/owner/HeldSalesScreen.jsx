@@ -2,7 +2,7 @@
 import { heldTotals } from "@awning/core/heldSales.js";
 import { useIsOffline } from "../../../hooks/useBusiness.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useHeldSales } from "../../../hooks/useHeldSales.js";
+import { useHeldSales } from "../../../hooks/team/useHeldSales.js";
 import { plural } from "../../../utils/format.js";
 import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
 import HeldSaleCard from "../../team/HeldSaleCard.jsx";

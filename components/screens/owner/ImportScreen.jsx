@@ -1,5 +1,5 @@
 /** Brings in menu items or past sales from a CSV file, one step at a time. */
-import { useImport } from "../../../hooks/useImport.js";
+import { useImport } from "../../../hooks/importing/useImport.js";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard.js";
 import ColumnsQuestion from "../../importing/ColumnsQuestion.jsx";
 import FormatQuestion from "../../importing/FormatQuestion.jsx";

@@ -1,6 +1,6 @@
 /** Insights: the figures of any period, and what they suggest. */
 import { memo, useDeferredValue, useState } from "react";
-import { useInsightsFilters } from "../../../hooks/useInsights.js";
+import { useInsightsFilters } from "../../../hooks/insights/useInsights.js";
 import AdviceTab from "../../insights/AdviceTab.jsx";
 import CompareTab from "../../insights/CompareTab.jsx";
 import OverviewTab from "../../insights/OverviewTab.jsx";

@@ -4,7 +4,7 @@ import { basePriceAt, isOfferedAt } from "@awning/core/products.js";
 import { useBusiness, useFeature } from "../../../hooks/useBusiness.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useLocation } from "../../../hooks/useLocation.js";
-import { useStallMenu } from "../../../hooks/useStallMenu.js";
+import { useStallMenu } from "../../../hooks/locations/useStallMenu.js";
 import NoProducts from "../../locations/NoProducts.jsx";
 import {
 	ChipGroup,

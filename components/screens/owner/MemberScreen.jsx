@@ -2,7 +2,7 @@
 import { useLayoutEffect, useState } from "react";
 import { isOwner, whyReadOnly } from "@awning/core/rights.js";
 import { useIsOffline } from "../../../hooks/useBusiness.js";
-import { useMemberForm } from "../../../hooks/useMemberForm.js";
+import { useMemberForm } from "../../../hooks/team/useMemberForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
 import AssignmentFields from "../../team/AssignmentFields.jsx";

@@ -1,7 +1,7 @@
 /** From a photo of a printed menu to products that are ready to sell. */
 import { useLayoutEffect } from "react";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard.js";
-import { useMenuScan } from "../../../hooks/useMenuScan.js";
+import { useMenuScan } from "../../../hooks/importing/useMenuScan.js";
 import { plural } from "../../../utils/format.js";
 import Finished from "../../importing/Finished.jsx";
 import ScanReview from "../../importing/ScanReview.jsx";

@@ -1,6 +1,6 @@
 /** The menu: every product with its price, cost and margin. */
 import { useLayoutEffect, useState } from "react";
-import { useMenu } from "../../../hooks/useMenu.js";
+import { useMenu } from "../../../hooks/menu/useMenu.js";
 import CategoryHeading from "../../menu/CategoryHeading.jsx";
 import CategorySheet from "../../menu/CategorySheet.jsx";
 import MenuFilters from "../../menu/MenuFilters.jsx";

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { PLANS } from "@awning/core/plans.js";
 import { useIsOffline } from "../../../hooks/useBusiness.js";
 import { usePlan } from "../../../hooks/usePlan.js";
-import { usePurchase } from "../../../hooks/usePurchase.js";
+import { usePlanPurchase } from "../../../hooks/usePlanPurchase.js";
 import DowngradeSheet from "../../plan/DowngradeSheet.jsx";
 import PlanCard from "../../plan/PlanCard.jsx";
 import PlanTable from "../../plan/PlanTable.jsx";
@@ -13,7 +13,7 @@ import { Button, Screen, Stack, Text } from "../../ui/index.js";
 
 export default function PlanScreen() {
 	const { plan: current, restore, isRestoring } = usePlan();
-	const [purchase, isBuying] = usePurchase();
+	const [purchase, isBuying] = usePlanPurchase();
 	const [higher, setHigher] = useState(null);
 	const [lower, setLower] = useState(null);
 	const disabled = useIsOffline() || isBuying;

@@ -1,5 +1,5 @@
 /** The recipe of one product, variant, or prepared or finished item. */
-import { useRecipeForm } from "../../../hooks/useRecipeForm.js";
+import { useRecipeForm } from "../../../hooks/menu/useRecipeForm.js";
 import RecipeFields from "../../menu/RecipeFields.jsx";
 import RecipeFooter from "../../menu/RecipeFooter.jsx";
 import { EmptyState, Screen, Stack, Text } from "../../ui/index.js";

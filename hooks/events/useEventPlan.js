@@ -1,0 +1,93 @@
+/** An event's plan as the owner adjusts it, with saving it and sharing its shopping list. */
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { compare } from "@awning/core/decimal.js";
+import {
+	choicesOf,
+	expectedProducts,
+	planEvent,
+	planProducts,
+	planStock,
+	planToSave,
+} from "@awning/core/eventPlan.js";
+import { shoppingList, shoppingText } from "@awning/core/shopping.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { byName } from "../../utils/format.js";
+import { useAction } from "../useAction.js";
+import { useEstimate } from "./useEstimate.js";
+import { useFormat } from "../useFormat.js";
+import { useLeaveGuard } from "../useLeaveGuard.js";
+import { useRecord, useRecords } from "../useRecords.js";
+import { useServices } from "../useServices.js";
+
+const bestSellersFirst = (a, b) => compare(b.estimate, a.estimate) || byName(a.product, b.product);
+const shortFirst = (a, b) => (a.short === "0") - (b.short === "0") || byName(a.item, b.item);
+
+/** `edits` are the unsaved choices, or null. The screen holds them, so they outlast a change of tab. */
+export function useEventPlan(event, { edits, setEdits }) {
+	const [menu, stock] = [useRecords("product", "recipe"), useRecords("recipe", "item", "level")];
+	const [format, { sharing }] = [useFormat(), useServices()];
+	const saved = useRecord("eventPlan", event.id);
+	const choices = useMemo(() => edits ?? choicesOf(saved), [edits, saved]);
+	const { estimate, history } = useEstimate(event, choices.matchWeekdays);
+
+	const expected = useMemo(
+		() => expectedProducts(menu, event, estimate).sort(bestSellersFirst),
+		[menu, event, estimate],
+	);
+	const products = useMemo(
+		() => planProducts(event, expected, choices),
+		[event, expected, choices],
+	);
+	// A stepper's tap is painted first, and the stock that it calls for follows.
+	const settled = useDeferredValue(products);
+	const supplies = useMemo(() => {
+		const { batches, materials } = planStock(stock, event, settled);
+		materials.sort(shortFirst);
+		const shortfalls = materials.map(({ item, short }) => ({ itemId: item.id, qty: short }));
+		// What goes into another batch is made before it.
+		return { batches: batches.reverse(), materials, shopping: shoppingList(stock, shortfalls) };
+	}, [stock, event, settled]);
+
+	/** A `qty` of "" gives the product back to the estimate. */
+	const override = useCallback(
+		(productId, qty) =>
+			setEdits((before) => {
+				const current = before ?? choicesOf(saved);
+				const overrides = { ...current.overrides, [productId]: qty };
+				if (qty === "") delete overrides[productId];
+				return { ...current, overrides };
+			}),
+		[saved, setEdits],
+	);
+	const [save, isSaving] = useAction(async () => {
+		const plan = planEvent(stock, event, expected, choices);
+		await send("event.savePlan", planToSave(event, plan, choices));
+		setEdits(null);
+		toast("Plan saved");
+	});
+	const [share] = useAction(() => {
+		const title = `Shopping for ${event.name}`;
+		return sharing.shareText({ title, text: shoppingText(supplies.shopping, { title, format }) });
+	});
+
+	return {
+		plan: { products, ...supplies },
+		estimate,
+		history,
+		choices,
+		isSaved: Boolean(saved) && !edits,
+		reestimate: (changes) => setEdits({ ...choices, ...changes, fixed: null }),
+		override,
+		save,
+		isSaving,
+		share,
+	};
+}
+
+/** Holds a plan's unsaved choices, and asks before the screen is left with any. */
+export function usePlanEdits() {
+	const [edits, setEdits] = useState(null);
+	useLeaveGuard(edits !== null);
+	return { edits, setEdits };
+}

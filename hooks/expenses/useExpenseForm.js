@@ -1,0 +1,53 @@
+/** Adding, editing or deleting an expense. */
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { COMMANDS } from "@awning/core/commands/index.js";
+import { eventOn } from "@awning/core/events.js";
+import { newId } from "../../services/device/ids.js";
+import { confirm } from "../../src/stores/useDialogStore.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { formatDay } from "../../utils/format.js";
+import { useAction } from "../useAction.js";
+import { useToday } from "../useBusiness.js";
+import { useFormat } from "../useFormat.js";
+import { useRecords } from "../useRecords.js";
+import { useSchemaForm } from "../useSchemaForm.js";
+
+const { schema } = COMMANDS["expense.save"];
+const BLANK = { amount: "", category: null, note: "", supplier: "", receiptPhotoId: null };
+
+/** Without an `expense`, it adds one at `locationId`. */
+export function useExpenseForm({ expense, locationId, onDone }) {
+	const [events, format, today] = [useRecords("event"), useFormat(), useToday()];
+	const [first] = useState(() =>
+		expense
+			? { ...expense, amount: format.typed(expense.amount) }
+			: { ...BLANK, id: newId(), locationId, day: today },
+	);
+	const form = useSchemaForm(schema, first, async (details) => {
+		await send("expense.save", details);
+		toast(details.day === today ? "Expense saved" : `Expense saved for ${formatDay(details.day)}`);
+		onDone(details);
+	});
+	const [category, day, receiptPhotoId] = useWatch({
+		control: form.control,
+		name: ["category", "day", "receiptPhotoId"],
+	});
+
+	const [remove] = useAction(async () => {
+		const agreed = await confirm({
+			title: "Delete this expense?",
+			message: `${format.money(expense.amount)} comes off your totals${expense.receiptPhotoId ? ", and its receipt goes too" : ""}. It can't be brought back.`,
+			action: "Delete expense",
+			danger: true,
+		});
+		if (!agreed) return;
+		await send("expense.delete", { id: expense.id });
+		toast("Expense deleted");
+		onDone();
+	});
+
+	const event = eventOn(events, first.locationId, day);
+	return { ...form, remove, category, event, hasReceipt: Boolean(receiptPhotoId) };
+}

@@ -1,0 +1,34 @@
+/** The current location's expenses in a period, their totals, and a filter by category. */
+import { useMemo, useState } from "react";
+import { totalExpenses } from "@awning/core/expenses.js";
+import { useWholeHistory } from "../useHistory.js";
+import { useLocation } from "../useLocation.js";
+import { usePeriod } from "../usePeriod.js";
+import { useRecords, useSynced } from "../useRecords.js";
+
+/** Leaves out the server's copy of an older expense that this phone has since changed or deleted. */
+function useCurrent(expenses) {
+	const [held, pending] = [useRecords("expense"), useSynced((state) => state.pending)];
+	return useMemo(() => {
+		const deleted = new Set(
+			pending.flatMap(({ type, payload }) => (type === "expense.delete" ? payload.id : [])),
+		);
+		const isLatest = (expense) => (held.get("expense", expense.id) ?? expense) === expense;
+		return expenses?.filter((expense) => !deleted.has(expense.id) && isLatest(expense)) ?? [];
+	}, [expenses, held, pending]);
+}
+
+export function useExpenses() {
+	const [{ location }, period] = [useLocation(), usePeriod(31)];
+	const { from, to } = period;
+	const history = useWholeHistory("expense", { locationId: location.id, from, to });
+	const all = useCurrent(history.records);
+	const totals = useMemo(() => totalExpenses(all), [all]);
+	const [chosen, setCategory] = useState(null);
+	const category = totals.categories.find((row) => row.category === chosen)?.category;
+	const expenses = useMemo(
+		() => (category ? all.filter((expense) => expense.category === category) : all),
+		[all, category],
+	);
+	return { period, history, totals, expenses, category, setCategory };
+}

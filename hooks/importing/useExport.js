@@ -1,0 +1,27 @@
+/** Writes one of the exports and hands it to the share sheet. */
+import { writeExport } from "@awning/core/csv/exports.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { useAction } from "../useAction.js";
+import { useToday } from "../useBusiness.js";
+import { useProgress } from "./useProgress.js";
+import { useRecords } from "../useRecords.js";
+import { useServices } from "../useServices.js";
+
+/** `share(list, period)` exports those records. The period, if there is one, names the file. */
+export function useExport(name) {
+	const [{ sharing }, today] = [useServices(), useToday()];
+	const records = useRecords("product", "item", "recipe", "level", "location", "member");
+	const [work, progress] = useProgress();
+	const [share, busy] = useAction(async (list, period) => {
+		const text = await work(writeExport(name, list, records));
+		if (!text) {
+			toast(period ? "Nothing to export for those days." : "Nothing to export yet.", {
+				tone: "info",
+			});
+			return;
+		}
+		const dates = period?.from ? `${period.from}-to-${period.to}` : today;
+		await sharing.shareFile({ name: `awning-${name}-${dates}.csv`, text, mimeType: "text/csv" });
+	});
+	return { share, busy, progress };
+}

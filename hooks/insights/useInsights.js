@@ -1,0 +1,70 @@
+/** The figures behind Insights: what they cover, a period's totals, and the recommendations. */
+import { useMemo, useState } from "react";
+import { hasFeature } from "@awning/core/plans.js";
+import { recommend } from "@awning/core/reports/recommendations.js";
+import { coveringTransfers, eventNeeds } from "@awning/core/reports/stockAdvice.js";
+import { summarize } from "@awning/core/reports/summary.js";
+import { useBusiness, useFeature, useToday } from "../useBusiness.js";
+import { useWholeHistory } from "../useHistory.js";
+import { useLocation } from "../useLocation.js";
+import { usePeriod } from "../usePeriod.js";
+import { useRecords, useSynced } from "../useRecords.js";
+
+const EVERY_STALL = { value: "all", label: "All stalls" };
+
+/** The chosen period and stall, and the `scope` that they make: `{ from, to, locationId }`. */
+export function useInsightsFilters() {
+	const period = usePeriod(7);
+	const { location, locations } = useLocation();
+	const mayCombine = useFeature("crossStall").allowed && locations.length > 1;
+	const [chosen, chooseStall] = useState(null);
+	const stalls = locations.map(({ id, name }) => ({ value: id, label: name }));
+	if (mayCombine) stalls.unshift(EVERY_STALL);
+	const stall = stalls.some(({ value }) => value === chosen) ? chosen : location.id;
+	const { from, to } = period;
+	const scope = useMemo(
+		() => ({ from, to, locationId: stall === EVERY_STALL.value ? null : stall }),
+		[from, to, stall],
+	);
+	return { period, stalls, stall, chooseStall, scope };
+}
+
+/** A scope's day `totals` and their `summary`, both null until the whole `history` is here. */
+export function useReport(scope) {
+	const { currency } = useBusiness();
+	const history = useWholeHistory("dayTotal", scope);
+	const totals = history.records;
+	const summary = useMemo(() => totals && summarize(totals, currency), [totals, currency]);
+	return { history, totals, summary };
+}
+
+const ADVICE_KINDS = [
+	"location",
+	"product",
+	"recipe",
+	"item",
+	"level",
+	"event",
+	"eventPlan",
+	"dayTotal",
+	"stockTotal",
+	"costChange",
+];
+
+/**
+ * `findings` and `transfers` are each worked out only on a plan that shows them, and only once the
+ * phone `hasPast` days, as today alone would give wrong advice.
+ */
+export function useAdvice() {
+	const [records, today] = [useRecords(...ADVICE_KINDS), useToday()];
+	const hasPast = useSynced((state) => state.hasPast);
+	return useMemo(() => {
+		if (!hasPast || !hasFeature(records.business, "recommendations")) return { hasPast };
+		const needs = eventNeeds(records, today);
+		return {
+			hasPast,
+			findings: recommend(records, today, needs),
+			transfers: hasFeature(records.business, "crossStall") && coveringTransfers(records, needs),
+		};
+	}, [records, today, hasPast]);
+}

@@ -1,0 +1,59 @@
+/** What this member can do to an order today, and why not when they can't. */
+import {
+	leftToRefund,
+	unshownChanges,
+	whyNotChangeable,
+	whyNotVoidable,
+} from "@awning/core/orders.js";
+import { whyClosed } from "@awning/core/rights.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { confirm } from "../../src/stores/useDialogStore.js";
+import { receiptText } from "../../utils/receipt.js";
+import { useAction } from "../useAction.js";
+import { useMember, useToday } from "../useBusiness.js";
+import { useFormat } from "../useFormat.js";
+import { useRecords, useSynced } from "../useRecords.js";
+import { useServices } from "../useServices.js";
+
+const WAITING = "Your change is saved on this phone. It will show here once it has synced.";
+const REMOVE_PROOF = {
+	title: "Remove the proof photo?",
+	message: "It can't be brought back.",
+	action: "Remove",
+	danger: true,
+};
+
+export function useOrderActions(order) {
+	const { sharing } = useServices();
+	const records = useRecords("location", "event");
+	const [member, today, format] = [useMember(), useToday(), useFormat()];
+	// Until such a change shows, another would be made blind, and could refund a line twice.
+	const isWaiting = useSynced((state) =>
+		unshownChanges(state.records, state.pending).some(
+			({ payload }) => payload.orderId === order.id,
+		),
+	);
+	const lockedReason =
+		whyNotChangeable(order, member, today) ??
+		whyClosed(records, member, order.locationId, today) ??
+		(isWaiting ? WAITING : null);
+
+	const [share] = useAction(() => {
+		const { business } = records;
+		const location = records.get("location", order.locationId);
+		const text = receiptText(order, { business, location, format });
+		return sharing.shareText({ title: `Receipt ${order.number}`, text });
+	});
+	const [setProof] = useAction(async (proofPhotoId) => {
+		if (proofPhotoId || (await confirm(REMOVE_PROOF))) {
+			await send("order.proof", { orderId: order.id, proofPhotoId });
+		}
+	});
+	return {
+		lockedReason,
+		canRefund: !lockedReason && leftToRefund(order).length > 0,
+		canVoid: !lockedReason && !whyNotVoidable(order, today),
+		share,
+		setProof,
+	};
+}

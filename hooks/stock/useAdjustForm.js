@@ -1,0 +1,34 @@
+/** The form that adds stock of an item here, or takes some out. */
+import { z } from "zod";
+import { negate } from "@awning/core/decimal.js";
+import * as field from "@awning/core/fields.js";
+import { ADJUST_REASONS } from "@awning/core/stock.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { showFailure } from "../useAction.js";
+import { useFormat } from "../useFormat.js";
+import { useSchemaForm } from "../useSchemaForm.js";
+
+// A phone's decimal keypad has no minus, so the form takes a size and the sheet gives the direction.
+const schema = z.object({
+	qty: field.positiveQuantity,
+	reason: field.oneOf(ADJUST_REASONS, "Choose a reason."),
+	note: field.note,
+});
+
+export function useAdjustForm({ item, locationId, adds }, onSaved) {
+	const format = useFormat();
+	const first = { qty: "", reason: adds ? "received" : null, note: "" };
+	const form = useSchemaForm(schema, first, async ({ qty, ...why }) => {
+		const qtyDelta = adds ? qty : negate(qty);
+		const id = await send("stock.adjust", { locationId, itemId: item.id, qtyDelta, ...why });
+		toast(`${adds ? "Added" : "Took out"} ${format.qty(qty, item.unit)}`, {
+			undo: () => send("stock.undoAdjust", { id }).catch(showFailure),
+		});
+		onSaved();
+	});
+	const reasons = Object.entries(ADJUST_REASONS)
+		.filter(([, reason]) => (adds ? reason.adds : reason.removes))
+		.map(([value, { name }]) => ({ value, label: name }));
+	return { ...form, reasons };
+}

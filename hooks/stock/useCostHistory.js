@@ -1,0 +1,15 @@
+/** An item's cost changes, newest first: its own, or its materials' if it has a recipe. */
+import { useMemo } from "react";
+import { recipeCostHistory } from "@awning/core/reports/recipeCostHistory.js";
+import { useHistory } from "../useHistory.js";
+import { useRecords } from "../useRecords.js";
+
+export function useCostHistory(itemId) {
+	const own = useHistory("costChange", { itemId });
+	const records = useRecords("item", "recipe", "costChange");
+	const ofRecipe = useMemo(
+		() => records.get("recipe", itemId) && { records: recipeCostHistory(records, itemId) },
+		[records, itemId],
+	);
+	return ofRecipe ?? own;
+}

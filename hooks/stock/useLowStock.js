@@ -1,0 +1,34 @@
+/** What is low at this location, and the shopping list that would put it right. */
+import { useMemo } from "react";
+import { restockOf, shoppingList, shoppingText } from "@awning/core/shopping.js";
+import { lowStock } from "@awning/core/stock.js";
+import { byName, formatDay } from "../../utils/format.js";
+import { useAction } from "../useAction.js";
+import { useToday } from "../useBusiness.js";
+import { useFormat } from "../useFormat.js";
+import { useLocation } from "../useLocation.js";
+import { useRecords } from "../useRecords.js";
+import { useServices } from "../useServices.js";
+
+export function useLowStock() {
+	const records = useRecords("item", "level");
+	const { location } = useLocation();
+	return useMemo(() => lowStock(records, location.id), [records, location.id]);
+}
+
+/** Each row is a low item's `{ item, qty, flag }` with its shopping line, `toGet`. */
+export function useRestockList() {
+	const [low, records] = [useLowStock(), useRecords("item", "recipe")];
+	const [format, today, { location }] = [useFormat(), useToday(), useLocation()];
+	const { sharing } = useServices();
+	const { rows, list } = useMemo(() => {
+		const sorted = [...low].sort((a, b) => byName(a.item, b.item));
+		const list = shoppingList(records, sorted.map(restockOf));
+		return { list, rows: sorted.map((row, index) => ({ ...row, toGet: list.lines[index] })) };
+	}, [low, records]);
+	const [share] = useAction(() => {
+		const title = `Shopping list for ${location.name}, ${formatDay(today)}`;
+		return sharing.shareText({ title, text: shoppingText(list, { title, format }) });
+	});
+	return { rows, total: list.total, share };
+}

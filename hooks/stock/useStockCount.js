@@ -1,0 +1,83 @@
+/** Taking a count at this location. */
+import { useMemo } from "react";
+import { ITEM_KINDS } from "@awning/core/stock.js";
+import { expectedOf, likelyCountKind } from "@awning/core/stockCount.js";
+import useCountStore from "../../src/stores/useCountStore.js";
+import { confirm } from "../../src/stores/useDialogStore.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { useAction } from "../useAction.js";
+import { useToday } from "../useBusiness.js";
+import { useSortedItems } from "./useItems.js";
+import { useLocation } from "../useLocation.js";
+import { useNameSearch } from "../useNameSearch.js";
+import { useRecords, useSynced } from "../useRecords.js";
+
+/** How many items the half-done count at this location has. */
+export function useCountSize() {
+	const { location } = useLocation();
+	return useCountStore(({ counts }) => Object.keys(counts[location.id]?.lines ?? {}).length);
+}
+
+/** The items to count, kind by kind, as `{ item, isFirst, isLast }` within their kind. */
+export function useCountRows(locationId) {
+	const { query, setQuery, matches } = useNameSearch(useSortedItems());
+	const rows = useMemo(() => {
+		// An item that was archived after it was counted stays, so that its line can be changed.
+		const entered = useCountStore.getState().counts[locationId]?.lines ?? {};
+		return Object.keys(ITEM_KINDS).flatMap((kind) =>
+			matches
+				.filter((item) => item.kind === kind && (!item.archived || item.id in entered))
+				.map((item, index, all) => ({
+					item,
+					isFirst: index === 0,
+					isLast: index === all.length - 1,
+				})),
+		);
+	}, [matches, locationId]);
+	return { query, setQuery, rows };
+}
+
+/** One item's line. `counted` is "" while it is blank. */
+export function useCountLine(locationId, itemId) {
+	const line = useCountStore(({ counts }) => counts[locationId]?.lines[itemId]);
+	const enter = useCountStore((state) => state.enter);
+	return {
+		counted: line?.counted ?? "",
+		expected: useSynced(({ records }) => expectedOf(records, { itemId, locationId, at: line?.at })),
+		enter: (counted) => enter(locationId, itemId, counted),
+	};
+}
+
+/** The count as a whole. `save(onSaved)` hands on the saved count's id. */
+export function useCountDraft(locationId) {
+	const [records, today] = [useRecords("item", "stockTotal"), useToday()];
+	const { counts, setKind, clear } = useCountStore();
+	const kind = counts[locationId]?.kind ?? likelyCountKind(records, locationId, today);
+	const lines = Object.entries(counts[locationId]?.lines ?? {})
+		.filter(([itemId]) => records.get("item", itemId))
+		.map(([itemId, line]) => ({ itemId, ...line }));
+
+	const [save, isSaving] = useAction(async (onSaved) => {
+		const id = await send("stock.count", { locationId, kind, lines });
+		clear(locationId);
+		onSaved(id);
+	});
+	async function startOver() {
+		const question = {
+			title: "Start this count over?",
+			message: "What you have counted so far is cleared. Your stock doesn't change.",
+			action: "Clear the count",
+			danger: true,
+		};
+		if (await confirm(question)) clear(locationId);
+	}
+	return {
+		kind,
+		setKind: (chosen) => setKind(locationId, chosen),
+		size: lines.length,
+		startedAt: lines.length > 0 ? Math.min(...lines.map((line) => line.at)) : null,
+		save,
+		isSaving,
+		startOver,
+	};
+}

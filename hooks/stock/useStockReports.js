@@ -1,0 +1,38 @@
+/** The figures behind the stock reports at this location. */
+import { useMemo } from "react";
+import { countResult } from "@awning/core/reports/countResult.js";
+import { stockPeriod } from "@awning/core/reports/stockPeriod.js";
+import { stockValue } from "@awning/core/reports/stockValue.js";
+import { byName } from "../../utils/format.js";
+import { useBusiness } from "../useBusiness.js";
+import { useWholeHistory } from "../useHistory.js";
+import { useLocation } from "../useLocation.js";
+import { useNameSearch } from "../useNameSearch.js";
+import { useRecords } from "../useRecords.js";
+
+export function useCountResult(count) {
+	const { currency } = useBusiness();
+	return useMemo(() => countResult(count, currency), [count, currency]);
+}
+
+export function useStockValue() {
+	const [records, { location }] = [useRecords("item", "recipe", "level"), useLocation()];
+	return useMemo(() => stockValue(records, location.id), [records, location.id]);
+}
+
+/** `report` is null until every day's total is here. `matches` are its lines that pass the search. */
+export function useStockPeriod({ from, to }) {
+	const records = useRecords("item", "recipe", "level");
+	const { id: locationId } = useLocation().location;
+	const history = useWholeHistory("stockTotal", { locationId, from });
+	const totals = history.records;
+	const report = useMemo(
+		() => totals && stockPeriod(records, totals, { locationId, from, to }),
+		[records, totals, locationId, from, to],
+	);
+	const lines = useMemo(
+		() => report?.lines.map((line) => ({ ...line, name: line.item.name })).sort(byName) ?? [],
+		[report],
+	);
+	return { history, report, ...useNameSearch(lines) };
+}

@@ -1,0 +1,64 @@
+/** Recording a production run. The quantity made follows the batches until it is typed over. */
+import { useRef, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { COMMANDS } from "@awning/core/commands/index.js";
+import { previewProduction } from "@awning/core/production.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { showFailure } from "../useAction.js";
+import { useFormat } from "../useFormat.js";
+import { useRecords } from "../useRecords.js";
+import { useSchemaForm } from "../useSchemaForm.js";
+
+const { schema } = COMMANDS["production.record"];
+
+/** `like` is an earlier run to start from. `onSaved` gets the new run's id. */
+export function useProductionForm({ locationId, like, onSaved }) {
+	const [records, format] = [useRecords("item", "recipe", "level"), useFormat()];
+	const isTypedOver = useRef(false);
+	const expectedOf = (run) => previewProduction(records, run)?.expectedQty;
+	const [first] = useState(() => {
+		const isInUse = records.get("item", like?.itemId)?.archived === false;
+		const start = {
+			locationId,
+			itemId: isInUse ? like.itemId : null,
+			batches: like?.batches ?? "1",
+		};
+		return { ...start, qtyMade: expectedOf(start) ?? like?.qtyMade ?? "" };
+	});
+
+	const form = useSchemaForm(schema, first, async (run) => {
+		const id = await send("production.record", run);
+		const { name, unit } = records.get("item", run.itemId);
+		toast(`Made ${format.qty(run.qtyMade, unit)} of ${name}`, {
+			undo: () => send("production.undo", { id }).catch(showFailure),
+		});
+		onSaved(id);
+	});
+	const { control, getValues, setValue, clearErrors } = form;
+	const typed = useWatch({ control });
+
+	function suggest(qty) {
+		setValue("qtyMade", qty);
+		clearErrors("qtyMade");
+	}
+
+	return {
+		...form,
+		item: records.get("item", typed.itemId),
+		recipe: records.get("recipe", typed.itemId),
+		preview: previewProduction(records, typed),
+		onItem() {
+			isTypedOver.current = false;
+			setValue("batches", "1", { shouldValidate: true });
+			suggest(expectedOf(getValues()) ?? "");
+		},
+		onBatches() {
+			const expected = expectedOf(getValues());
+			if (expected && !isTypedOver.current) suggest(expected);
+		},
+		onQtyMade() {
+			isTypedOver.current = true;
+		},
+	};
+}

@@ -1,0 +1,35 @@
+/** Undoing a purchase or a production run, and why not when it can't be done. */
+import { whyClosed } from "@awning/core/rights.js";
+import { confirm } from "../../src/stores/useDialogStore.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { useAction } from "../useAction.js";
+import { useMember, useToday } from "../useBusiness.js";
+import { useRecords, useSynced } from "../useRecords.js";
+
+const WAITING = "Your undo is saved on this phone. Stock will change once it has synced.";
+const QUESTIONS = {
+	purchase: {
+		title: "Undo this purchase?",
+		message:
+			"Its stock is taken back out, and unit costs are worked out again without it. Sales already made keep their cost.",
+	},
+	production: {
+		title: "Undo this run?",
+		message: "What it made is taken back out, and any materials that it took are put back.",
+	},
+};
+
+export function useReversal(kind, { id, locationId, undone }) {
+	const [records, member, today] = [useRecords("location", "event"), useMember(), useToday()];
+	const type = `${kind}.undo`;
+	// Only the server can undo a record that is older than the phone's history.
+	const isWaiting = useSynced(({ pending }) =>
+		pending.some((command) => command.type === type && command.payload.id === id),
+	);
+	const [undo] = useAction(async () => {
+		const question = { ...QUESTIONS[kind], action: "Undo it", cancel: "Keep it", danger: true };
+		if (await confirm(question)) await send(type, { id });
+	});
+	const reason = isWaiting ? WAITING : whyClosed(records, member, locationId, today);
+	return { undo, canUndo: !undone && !reason, lockedReason: undone ? null : reason };
+}

@@ -1,0 +1,38 @@
+/** The sales that wait for the owner, oldest first, and deciding on them. */
+import { useMemo, useState } from "react";
+import teamService from "../../services/teamService.js";
+import { confirm } from "../../src/stores/useDialogStore.js";
+import { syncNow } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { plural } from "../../utils/format.js";
+import { useAction } from "../useAction.js";
+import { useAll } from "../useRecords.js";
+
+const confirmDismissal = (count) =>
+	confirm({
+		title: count === 1 ? "Dismiss this sale?" : `Dismiss ${count} sales?`,
+		message: "A dismissed sale never counts in your sales, cash or stock. This can't be undone.",
+		action: "Dismiss",
+		danger: true,
+	});
+
+/** `decide(verdict, id)` accepts or dismisses one sale, or all of them without an id. */
+export function useHeldSales() {
+	const all = useAll("heldSale");
+	const sales = useMemo(() => [...all].sort((a, b) => a.at - b.at), [all]);
+	const [latest, setLatest] = useState(null);
+	const [decide, busy] = useAction(async (verdict, id) => {
+		const ids = id ? [id] : sales.map((sale) => sale.id);
+		setLatest({ verdict, id });
+		if (verdict === "dismiss" && !(await confirmDismissal(ids.length))) return;
+		const failed = await teamService.decideHeldSales(verdict, ids).finally(syncNow);
+		if (failed.length > 0) {
+			throw new Error(
+				`${plural(failed.length, "sale")} couldn't be accepted. ${failed[0].message}`,
+			);
+		}
+		toast(`${plural(ids.length, "sale")} ${verdict}ed`);
+	});
+	const isDeciding = (verdict, id) => busy && latest?.verdict === verdict && latest.id === id;
+	return { sales, decide, isDeciding };
+}

@@ -1,0 +1,85 @@
+/** Inviting someone, and changing or removing a member or an invite. */
+import { useState } from "react";
+import { RIGHTS } from "@awning/core/rights.js";
+import { emailInviteSchema, memberSchema } from "@awning/core/team.js";
+import teamService from "../../services/teamService.js";
+import { confirm } from "../../src/stores/useDialogStore.js";
+import { syncNow } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { useAction } from "../useAction.js";
+import { useLeaveGuard } from "../useLeaveGuard.js";
+import { useLocation } from "../useLocation.js";
+import { useSchemaForm } from "../useSchemaForm.js";
+
+const valuesOf = ({ name, email, rights, assignments }) => ({
+	name,
+	email: email ?? "",
+	rights: Object.fromEntries(Object.keys(RIGHTS).map((right) => [right, Boolean(rights[right])])),
+	assignments,
+});
+
+const newcomerAt = ({ id }) => ({
+	name: "",
+	rights: { sales: true },
+	assignments: [{ locationId: id, from: null, to: null }],
+});
+
+const partingWith = ({ name, status }) =>
+	status === "invited"
+		? {
+				title: `Cancel ${name}'s invite?`,
+				message: "Its code and link will stop working.",
+				action: "Cancel invite",
+				cancel: "Keep it",
+				done: "Invite cancelled",
+			}
+		: {
+				title: `Remove ${name}?`,
+				message:
+					"Their phone is signed out at its next sync. Their past sales stay, and any that are still on their phone come to you to accept.",
+				action: "Remove",
+				done: `${name} was removed`,
+			};
+
+/** Without a `member` it invites one, `by` "email" or "code". `invite` is the code just made. */
+export function useMemberForm(member, by) {
+	const { location } = useLocation();
+	const [invite, setInvite] = useState(null);
+	const schema = !member && by === "email" ? emailInviteSchema : memberSchema;
+	const form = useSchemaForm(schema, valuesOf(member ?? newcomerAt(location)), (details) =>
+		member ? update(details) : issue(teamService.invite(details)),
+	);
+	const leave = useLeaveGuard(form.dirty);
+
+	async function issue(request) {
+		const issued = await request;
+		await syncNow();
+		setInvite(issued);
+	}
+
+	async function finish(message) {
+		await syncNow();
+		toast(message);
+		leave();
+	}
+
+	async function update(details) {
+		await teamService.updateMember(member.id, details);
+		await finish(`Saved ${details.name}`);
+	}
+
+	const [renew, isRenewing] = useAction(() => issue(teamService.renewInvite(member.id)));
+	const [remove, isRemoving] = useAction(async () => {
+		const { done, ...question } = partingWith(member);
+		if (!(await confirm({ ...question, danger: true }))) return;
+		await teamService.removeMember(member.id);
+		await finish(done);
+	});
+
+	function closeInvite() {
+		setInvite(null);
+		if (!member) leave();
+	}
+
+	return { form, invite, closeInvite, renew, isRenewing, remove, isRemoving };
+}
