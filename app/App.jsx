@@ -6,7 +6,13 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { DialogHost, ErrorBoundary, ThemeProvider, Toaster } from "../components/ui/index.js";
+import {
+	DialogHost,
+	ErrorBoundary,
+	TapShield,
+	ThemeProvider,
+	Toaster,
+} from "../components/ui/index.js";
 import { ServicesContext } from "../hooks/useServices.js";
 import { useSyncTriggers } from "../hooks/useSyncTriggers.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
@@ -49,6 +55,7 @@ export default function App({ services }) {
 							<Launch services={services} />
 							<DialogHost />
 							<Toaster />
+							<TapShield />
 						</ErrorBoundary>
 					</ThemeProvider>
 				</ServicesContext>

@@ -1,8 +1,16 @@
 /** The header of a screen that opens over the tabs: back, its title, and its `headerRight`. */
+import { useFocusEffect } from "@react-navigation/native";
+import useToastStore from "../../src/stores/useToastStore.js";
 import { IconButton, Text } from "../ui/index.js";
 import HeaderBar from "./HeaderBar.jsx";
 
+function keepBackInView() {
+	useToastStore.setState({ besideBack: true });
+	return () => useToastStore.setState({ besideBack: false });
+}
+
 export default function ScreenHeader({ navigation, options }) {
+	useFocusEffect(keepBackInView);
 	return (
 		<HeaderBar>
 			<IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />

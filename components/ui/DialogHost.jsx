@@ -7,6 +7,7 @@ import Layer from "./Layer.jsx";
 import Row from "./Row.jsx";
 import Scrim from "./Scrim.jsx";
 import Text from "./Text.jsx";
+import Toaster from "./Toaster.jsx";
 
 export default function DialogHost() {
 	const styles = useStyles(createStyles);
@@ -38,6 +39,7 @@ export default function DialogHost() {
 					</Row>
 				</View>
 			</View>
+			<Toaster />
 		</Layer>
 	);
 }

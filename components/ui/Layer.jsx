@@ -4,8 +4,13 @@ import { useContext, useId, useLayoutEffect } from "react";
 import { FormProvider, useFormContext } from "react-hook-form";
 import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import Toaster from "./Toaster.jsx";
-import useLayerStore from "./useLayerStore.js";
+import TapShield from "./TapShield.jsx";
+import useLayerStore, { LayerContext } from "./useLayerStore.js";
+
+function noteTouch({ nativeEvent }) {
+	useLayerStore.getState().touch({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+	return false;
+}
 
 /**
  * Each layer is a Modal, except on iOS, which refuses to present a second one beside the first and
@@ -25,7 +30,12 @@ export default function Layer({ label, onRequestClose, children }) {
 	}, [id]);
 
 	if (depth < 0) return null;
-	if (depth > 0 && Platform.OS === "ios") return <Guest id={id}>{children}</Guest>;
+	const content = (
+		<View onStartShouldSetResponderCapture={noteTouch} style={styles.fill}>
+			<LayerContext value={id}>{children}</LayerContext>
+		</View>
+	);
+	if (depth > 0 && Platform.OS === "ios") return <Guest id={id}>{content}</Guest>;
 
 	return (
 		<Modal
@@ -39,9 +49,9 @@ export default function Layer({ label, onRequestClose, children }) {
 			onRequestClose={onRequestClose}
 		>
 			<GestureHandlerRootView style={styles.fill}>
-				{children}
+				{content}
 				{depth === 0 ? <Guests /> : null}
-				<Toaster layer={id} />
+				<TapShield layer={id} />
 			</GestureHandlerRootView>
 		</Modal>
 	);
@@ -77,7 +87,7 @@ function Guests() {
 		.map((id) => (
 			<View key={id} accessibilityViewIsModal={id === ids.at(-1)} style={StyleSheet.absoluteFill}>
 				{guests[id]}
-				<Toaster layer={id} />
+				<TapShield layer={id} />
 			</View>
 		));
 }

@@ -11,6 +11,7 @@ import IconButton from "./IconButton.jsx";
 import Layer from "./Layer.jsx";
 import Scrim from "./Scrim.jsx";
 import Text from "./Text.jsx";
+import Toaster from "./Toaster.jsx";
 import { ClearsHomeBarContext } from "./usePage.js";
 import { useSheetMotion } from "./useSheetMotion.js";
 
@@ -79,6 +80,7 @@ function Panel({
 											{subtitle}
 										</Text>
 									) : null}
+									<Toaster inSheet />
 								</View>
 								<IconButton icon="close" label="Close" onPress={onClose} />
 							</View>
@@ -121,7 +123,13 @@ const createStyles = ({ colors, radius, size, space }) =>
 		},
 		floating: { borderRadius: radius.sheet, borderWidth: 1, borderColor: colors.hairline },
 		tall: { height: size.page },
-		header: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.hairline },
+		// Above the body, which a long toast hangs over.
+		header: {
+			zIndex: 1,
+			paddingVertical: space.sm,
+			borderBottomWidth: 1,
+			borderColor: colors.hairline,
+		},
 		handle: {
 			width: 36,
 			height: 4,
@@ -135,7 +143,12 @@ const createStyles = ({ colors, radius, size, space }) =>
 			paddingLeft: space.lg,
 			paddingRight: space.xs,
 		},
-		titles: { flex: 1, paddingVertical: space.xs },
+		titles: {
+			flex: 1,
+			justifyContent: "center",
+			minHeight: size.target,
+			paddingVertical: space.xs,
+		},
 		still: { flexGrow: 1, flexShrink: 1 },
 		padded: { padding: space.lg },
 		footer: {

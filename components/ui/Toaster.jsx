@@ -1,4 +1,5 @@
-// Shows the current toast at the top, away from the selling buttons. Only its Undo takes a tap.
+// Shows the current toast in the title's place, away from the selling buttons. Only Undo takes a tap.
+import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStyles } from "../../hooks/useStyles.js";
@@ -7,14 +8,16 @@ import Button from "./Button.jsx";
 import Icon from "./Icon.jsx";
 import Text from "./Text.jsx";
 import { TONE_ICONS } from "./toneIcons.js";
-import useLayerStore from "./useLayerStore.js";
+import useLayerStore, { LayerContext } from "./useLayerStore.js";
 
 /** The root and every layer hold one, and the topmost of them draws the toast. */
-export default function Toaster({ layer }) {
+export default function Toaster({ inSheet }) {
+	const layer = useContext(LayerContext);
 	const styles = useStyles(createStyles);
 	const { top } = useSafeAreaInsets();
 	const current = useToastStore((state) => state.current);
 	const dismiss = useToastStore((state) => state.dismiss);
+	const besideBack = useToastStore((state) => state.besideBack);
 	const topmost = useLayerStore((state) => state.ids.at(-1) === layer);
 	if (!current || !topmost) return null;
 
@@ -23,8 +26,11 @@ export default function Toaster({ layer }) {
 		current.undo();
 	}
 
+	const place = inSheet
+		? styles.overTitles
+		: [styles.overHeader, besideBack && styles.besideBack, { top }];
 	return (
-		<View style={[styles.lane, { top }]}>
+		<View style={[styles.lane, place]}>
 			<View role="status" style={styles.toast}>
 				<View style={styles.words}>
 					<Icon name={TONE_ICONS[current.tone]} tone={current.tone} />
@@ -36,21 +42,21 @@ export default function Toaster({ layer }) {
 	);
 }
 
-const createStyles = ({ colors, radius, size, space }) =>
+const createStyles = ({ colors, radius, size, space, textScale }) =>
 	StyleSheet.create({
 		lane: {
 			position: "absolute",
 			left: 0,
 			right: 0,
 			flexDirection: "row",
-			justifyContent: "center",
-			paddingHorizontal: space.md,
-			paddingTop: space.xs,
 			pointerEvents: "box-none",
 		},
+		overHeader: { minHeight: size.selling * textScale, padding: space.xs },
+		besideBack: { left: size.target + space.xs },
+		overTitles: { top: 0, left: -space.sm, minHeight: "100%" },
 		toast: {
 			flexDirection: "row",
-			flexShrink: 1,
+			flex: 1,
 			alignItems: "center",
 			maxWidth: size.sheet,
 			paddingRight: space.xs,
@@ -63,10 +69,11 @@ const createStyles = ({ colors, radius, size, space }) =>
 		},
 		words: {
 			flexDirection: "row",
-			flexShrink: 1,
+			flex: 1,
 			alignItems: "center",
 			gap: space.sm,
-			padding: space.md,
+			paddingHorizontal: space.md,
+			paddingVertical: space.xs,
 			pointerEvents: "none",
 		},
 	});

@@ -48,6 +48,7 @@ export { default as Stack } from "./Stack.jsx";
 export { default as StepDots } from "./StepDots.jsx";
 export { default as Stepper } from "./Stepper.jsx";
 export { default as SwitchRow } from "./SwitchRow.jsx";
+export { default as TapShield } from "./TapShield.jsx";
 export { default as Text } from "./Text.jsx";
 export { default as TextField } from "./TextField.jsx";
 export { default as ThemeProvider } from "./ThemeProvider.jsx";

@@ -9,6 +9,8 @@ let timer;
 
 const useToastStore = create((set, get) => ({
 	current: null,
+	/** Whether the header that it shows over has a Back button to leave in view. */
+	besideBack: false,
 	show(current) {
 		clearTimeout(timer);
 		const lingers = current.undo || current.tone !== "success";
