@@ -29,7 +29,7 @@ export default function ChoiceFields({ product, choice, unmet, onChange }) {
 	return (
 		<>
 			{variants.length > 0 ? (
-				<Group single name="Size or kind" rule="Choose 1">
+				<Group single name="Which one?" rule="Choose 1">
 					{variants.map(({ id, name, priceDelta }) => (
 						<ChoiceRow
 							key={id}

@@ -1,4 +1,4 @@
-// A time of day, as "HH:mm", shown the way the phone writes times.
+// A time of day, as "HH:mm", on the 24-hour clock like every time in the app.
 import { parseISO } from "date-fns/parseISO";
 import MomentField from "./MomentField.jsx";
 
@@ -13,7 +13,7 @@ export default function TimeField({ value, ...field }) {
 			pattern="HH:mm"
 			icon="time-outline"
 			moment={time}
-			text={time?.toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" })}
+			text={value || undefined}
 			{...field}
 		/>
 	);
