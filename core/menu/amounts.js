@@ -2,30 +2,47 @@
 import { LIMITS } from "../limits.js";
 import { median, shareOf, width } from "./geometry.js";
 
+const isAlone = (price) => price.line.text === price.number;
+
 /** How this menu writes its prices, and about how large they are. */
 export function priceHabits(prices) {
 	const usual = median(prices.map((price) => price.amount));
+	const alone = prices.filter(isAlone);
 	return {
 		usesCents: shareOf(prices, (price) => price.decimals === 2) > 0.6,
 		knowsCents: prices.filter((price) => price.decimals === 2).length > 1,
 		usesMarks: shareOf(prices, (price) => !price.bare) > 0.8,
+		// The model mostly skips a currency sign that it doesn't know, which leaves a blank in the box.
+		hasSignAsDigit: (price) =>
+			isAlone(price) &&
+			price.confidence < 0.97 &&
+			price.amount > 1.5 * usual &&
+			alone.filter(
+				(other) =>
+					other.number.length === price.number.length - 1 &&
+					other.size < 1.12 * price.size &&
+					Math.abs(Math.log(width(other.line) / width(price.line))) < 0.07,
+			).length > 1,
 		isNear: (amount, times) => amount < usual * times && amount > usual / times,
 	};
 }
 
 /** The amounts that a price stands for: none, one or two. */
-function readings(price, next, { usesCents, knowsCents, usesMarks, isNear }) {
+function readings(price, next, { usesCents, knowsCents, usesMarks, hasSignAsDigit, isNear }) {
 	const { amount, bare, decimals, number } = price;
 	// "10-12k"
 	if (bare && next?.inThousands && amount < 1000) return [amount * 1000];
+	// "₹99" as "299"
+	if (/^[235678][1-9]\d*\.?\d\d?$/.test(number) && hasSignAsDigit(price))
+		return [Number(number.slice(1))];
 	if (isNear(amount, 4) || price.inThousands) return [amount];
 	// A currency sign read as an unsure digit.
-	const unsigned = [number.replace(/[068]$/, ""), number.replace(/^[23567]/, "")].map(Number);
+	const unsigned = [number.replace(/[068]$/, ""), number.replace(/^[235678]/, "")].map(Number);
 	if (price.confidence < 0.85 && unsigned.some((value) => isNear(value, 3)))
 		return [unsigned.find((value) => isNear(value, 3))];
 	// ".50", "50c" or "50p"
 	const isCents =
-		/^\d\d[cp¢]$/.test(price.text) ||
+		/^\d\d[cp¢](?!\w)/.test(price.text) ||
 		(/^\d\d$/.test(price.text) &&
 			/(?<![.\p{L}])[.,] ?$/u.test(price.line.text.slice(0, price.start)));
 	if (usesCents && isCents) return [amount / 100];

@@ -1,6 +1,8 @@
 /** Gives each item the heading that it stands under. */
 import { centre, minBy, nearestAbove, overlap, width } from "./geometry.js";
 import { findHeadings } from "./headings.js";
+import { matchButForWeight } from "./style.js";
+import { namesASection } from "./wording.js";
 
 /** The rectangle around an entry's name and prices. */
 function toBlock(entry) {
@@ -50,14 +52,21 @@ function spans(heading, block, previous, { blocks, descriptions, extent }) {
 }
 
 /** Of the headings since the item before, the nearest plain one, or else the nearest likely one. */
-function headingOver(block, previous, page) {
+function headingOver(block, previous, current, page) {
 	const since = page.headings.filter(
 		(heading) =>
 			heading.y < block.y - block.size / 2 && heading.y > (previous?.bottom ?? -Infinity),
 	);
 	const own = since.filter((heading) => overlap(heading, block) > 0);
+	// A neighbouring panel's title doesn't take over a column whose own headings look different.
+	const followsOn = (heading) =>
+		!current ||
+		overlap(heading, previous) > 0 ||
+		namesASection(heading.text) ||
+		matchButForWeight(heading, current);
 	const spanning = since.filter(
 		(heading) =>
+			followsOn(heading) &&
 			!own.some((other) => other.y > heading.y - 3 * heading.size) &&
 			spans(heading, block, previous, page),
 	);
@@ -80,6 +89,11 @@ function inReadingOrder(lists) {
 	const sorted = lists
 		.map((list) => ({ ...list, column: column(list) }))
 		.sort((a, b) => a.column - b.column || a.y - b.y);
+	// A column that opens with no heading carries on from the foot of the one before.
+	sorted.forEach((list, index) => {
+		const before = sorted[index - 1];
+		list.category ??= list.members.length > 2 && before?.y > list.y ? before.category : "";
+	});
 	const categories = [...new Set(sorted.map((list) => list.category))];
 	return categories.flatMap((category) => sorted.filter((list) => list.category === category));
 }
@@ -97,14 +111,14 @@ export function categorise(entries, spare, texts) {
 		right: Math.max(...[...texts, ...blocks].map((piece) => piece.right)),
 	};
 
+	const page = { headings, blocks, descriptions, extent };
 	const listOf = new Map();
 	for (const block of blocks) {
 		const previous = nearestAbove(block, blocks);
-		const heading = headingOver(block, previous, { headings, blocks, descriptions, extent });
+		const before = listOf.get(previous);
+		const heading = headingOver(block, previous, before?.heading, page);
 		const list =
-			heading || !previous
-				? { ...block, category: heading?.wording ?? "", members: [] }
-				: listOf.get(previous);
+			heading || !before ? { ...block, heading, category: heading?.wording, members: [] } : before;
 		list.members.push(block.entry);
 		listOf.set(block, list);
 	}

@@ -11,7 +11,7 @@ import {
 	width,
 } from "./geometry.js";
 import { tidy } from "./nameText.js";
-import { differInColour, emphasis, lookAlike } from "./style.js";
+import { differInColour, emphasis, lookAlike, matchButForWeight } from "./style.js";
 import {
 	countLetters,
 	countWords,
@@ -20,6 +20,7 @@ import {
 	isOrnamented,
 	isProse,
 	namesASection,
+	withoutAsides,
 } from "./wording.js";
 
 const PLAINLY_A_HEADING = 0.2;
@@ -56,6 +57,7 @@ function strength(text, blocks, texts) {
 	const next = firstUnder(text, blocks);
 	const room = above && next ? (text.y - above.y) / (next.y - text.y) : Infinity;
 	const isClose = above && text.y - above.y < 2.3 * Math.max(above.size, text.size);
+	const hugsNext = next && next.y - text.y < 1.8 * next.size;
 	const clues = [
 		[0.1, room > 1.3],
 		[0.2, namesASection(text.text)],
@@ -64,7 +66,7 @@ function strength(text, blocks, texts) {
 		[-0.25, isClose && room < 0.9 && blocks.some((block) => block.entry.lines.includes(above))],
 		[-0.25, isClose && room < 1.3 && isProse(above.text) && text.size < 1.2 * above.size],
 		// A badge or an icon comes again and again, and a heading once.
-		[-1, texts.filter((other) => other.text === text.text).length > 2],
+		[-1, texts.filter((other) => other.text === text.text).length > (hugsNext ? 1 : 2)],
 		// "Market price", where a price would be.
 		[
 			-1,
@@ -81,23 +83,22 @@ function strength(text, blocks, texts) {
 }
 
 /** A heading's whole wording, which may take two lines or have been cut at a wide space. */
-function wording(text, candidates) {
+function wording(text, candidates, spare) {
 	const above = nearestAbove(text, candidates);
 	const isWrapped = above && areAligned(above, text) && text.y - above.y < 2.2 * text.size;
 	const beside = (nearest) =>
-		[nearest(text, candidates)].filter((other) => other && -overlap(other, text) < 1.5 * text.size);
+		[nearest(text, spare)].filter((other) => other && -overlap(other, text) < 2 * text.size);
 	const parts = [
 		...(isWrapped ? [above] : []),
 		...beside(nearestLeft),
 		text,
 		...beside(nearestRight),
 	];
-	return tidy(
-		parts
-			.filter((part) => lookAlike(part, text))
-			.map((part) => part.text)
-			.join(" "),
-	);
+	const alike = parts.filter((part) => matchButForWeight(part, text));
+	const whole = alike.map((part) => part.text + (part.runIn ?? "")).join(" ");
+	const short = withoutAsides(alike.map((part) => part.text).join(" "));
+	// A word or two more is a translation or a count, and anything longer a description.
+	return tidy(countWords(whole) - countWords(short) > 2 ? short : whole);
 }
 
 /** Each heading has its `wording`, the `first` item under it, and whether it `isPlain` to see. */
@@ -109,16 +110,22 @@ export function findHeadings(spare, blocks, texts) {
 			canBeHeading(text) &&
 			(namesASection(text.text) || !(text.y < pageTitle?.y && overlap(text, pageTitle) > 0)),
 	);
-	return candidates.flatMap((text) => {
+	const headings = candidates.flatMap((text) => {
 		const score = strength(text, blocks, texts);
 		if (!(score >= PERHAPS_A_HEADING)) return [];
 		return [
 			{
 				...text,
-				wording: wording(text, candidates),
+				wording: wording(text, candidates, spare),
 				first: firstUnder(text, blocks),
 				isPlain: score >= PLAINLY_A_HEADING,
 			},
 		];
 	});
+	// Where headings stand out, a line printed like the names is an item whose price was missed.
+	const standOut = headings.filter((heading) => heading.isPlain).length > 1;
+	return headings.filter(
+		(heading) =>
+			heading.isPlain || !standOut || !blocks.some(({ title }) => lookAlike(title, heading)),
+	);
 }

@@ -12,8 +12,10 @@ import { joinPieces } from "./pieces.js";
 import { differInColour, emphasis, lookAlike } from "./style.js";
 import {
 	countLetters,
+	countWords,
 	endsOpen,
 	isColumnTitle,
+	isCapitals,
 	isOrnamented,
 	isProse,
 	startsOpen,
@@ -29,6 +31,10 @@ const isPricedBelow = ({ anchor, prices }) =>
 
 const standsAlone = ({ text, line, confidence }) =>
 	isProse(text) || isOrnamented(line.text) || confidence < 0.85;
+
+/** Whether `line` starts with a name and goes on with a description that ends in `last`. */
+const runsOnTo = (line, last) =>
+	countWords(line.runIn ?? "") > 2 && !last.runIn && line.size < 1.25 * last.size;
 
 /** The unpriced line right above or below, if it belongs to the same paragraph. */
 function neighbour(line, nearest, { pieces, free }) {
@@ -47,7 +53,8 @@ function titleAbove(anchor, page) {
 		if (!line || isOrnamented(line.line.text)) return undefined;
 		if (isColumnTitle(anchor.text) && !isProse(line.text)) return line;
 		const lead = emphasis(line, anchor) + (differInColour(line, anchor) ? 0.08 : 0);
-		if (lead > STANDS_OUT && (!isProse(line.text) || lead > 2 * STANDS_OUT)) return line;
+		const readsOn = isProse(line.text) || endsOpen(line.text);
+		if (lead > (readsOn ? 3 : 1) * STANDS_OUT) return line;
 	}
 	return undefined;
 }
@@ -64,14 +71,20 @@ function findTitles(entries, page) {
 		const title = titles.get(anchor);
 		if (!title) return anchor;
 		const peers = anchors.filter((other) => lookAlike(other, anchor));
-		const isUsual = shareOf(peers, (peer) => titles.get(peer)) > 0.6;
+		const isUsual =
+			shareOf(
+				peers,
+				(peer) => titles.get(peer) && isCapitals(titles.get(peer).text) === isCapitals(title.text),
+			) > 0.6;
 		const isLikeOtherNames =
 			title.confidence > 0.85 &&
 			shareOf(anchors, (other) => lookAlike(other, title)) > peers.length / anchors.length;
 		const isNoName =
-			isColumnTitle(anchor.text) || (peers.length < anchors.length / 2 && /,.*,/.test(anchor.text));
+			isColumnTitle(anchor.text) ||
+			(peers.length < anchors.length / 2 &&
+				(/,.*,|^\p{Ll}.*\.$/u.test(anchor.text) || isProse(anchor.text)));
 		const describes = isUsual && (peers.length > 2 || isProse(anchor.text));
-		return isLikeOtherNames || isNoName || describes ? title : anchor;
+		return runsOnTo(title, anchor) || isLikeOtherNames || isNoName || describes ? title : anchor;
 	});
 }
 
@@ -80,6 +93,8 @@ function startOfRow(line, page) {
 	const before = nearestLeft(line, page.pieces);
 	if (!page.free.has(before) || countLetters(before.text) < 2) return line;
 	const gap = -overlap(before, line) / before.size;
+	// Far off and printed alike, it is a name in another column.
+	if (gap > 12 && lookAlike(before, line)) return line;
 	const startsColumn = (piece) =>
 		page.titles.filter(
 			(title) =>
@@ -93,11 +108,12 @@ function startOfRow(line, page) {
 	if (lead < (isApart ? 1 : -1) || (isColumnTitle(before.text) && lead < 0)) return line;
 	page.free.delete(before);
 	if (isApart) return before;
-	return joinPieces(before, line);
+	return startOfRow(joinPieces(before, line), page);
 }
 
 /** Whether `lower` carries on from `upper`, in a column of names laid out as `column` says. */
 function wraps(upper, lower, column) {
+	if (upper.runIn) return false;
 	if (Math.abs(emphasis(upper, lower)) < 0.2 && (endsOpen(upper.text) || lower.text === "&"))
 		return true;
 	if (lookAlike(upper, lower) && /^(and|&) /i.test(lower.text)) return true;
@@ -129,24 +145,44 @@ function trails(line, lower, page) {
 	return /^\(|^[^(]*\)$/.test(line.text) || line.y - upper?.y < nearer * (lower.y - line.y);
 }
 
+/** Two lines in the same print, nearer to each other than to the like lines around them. */
+function arePaired(upper, lower, page) {
+	if (!lookAlike(upper, lower) || upper.runIn || standsAlone(upper)) return false;
+	const isApart = (line, other) =>
+		!other ||
+		!(page.titles.includes(other) || lookAlike(line, other)) ||
+		Math.abs(line.y - other.y) > 1.2 * (lower.y - upper.y);
+	return (
+		step(upper, lower) < 1.8 &&
+		isApart(upper, nearestAbove(upper, page.pieces)) &&
+		isApart(lower, nearestBelow(lower, page.pieces))
+	);
+}
+
 function withWrappedLines(title, entry, page) {
 	const column = measureColumn(title, entry, page);
 	const lines = [title];
 	while (lines.length < 4) {
 		const above = neighbour(lines[0], nearestAbove, page);
-		if (!above || !wraps(above, lines[0], column)) break;
+		if (!above || !(wraps(above, lines[0], column) || arePaired(above, lines[0], page))) break;
 		if (trails(above, lines[0], page)) break;
 		page.free.delete(above);
 		lines.unshift(above);
 	}
 	const below = lines.length === 1 && neighbour(title, nearestBelow, page);
-	if (!below || !wraps(title, below, column)) return lines;
+	if (!below) return lines;
+	const overflows =
+		wraps(title, below, column) && (width(below) <= width(title) || endsOpen(title.text));
+	const under = neighbour(below, nearestBelow, page);
+	const precedesDescription =
+		under && emphasis(below, under) > 2 * STANDS_OUT && !standsAlone(below);
+	if (!overflows && !(precedesDescription && arePaired(title, below, page))) return lines;
 	const next = nearestBelow(below, page.titles);
 	const leadsNext =
 		next &&
 		lookAlike(below, next) &&
 		(endsOpen(below.text) || next.y - below.y < 0.85 * (below.y - title.y));
-	if (leadsNext || (width(below) > width(title) && !endsOpen(title.text))) return lines;
+	if (leadsNext) return lines;
 	page.free.delete(below);
 	return [title, below];
 }

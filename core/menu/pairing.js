@@ -4,6 +4,7 @@ import {
 	centre,
 	minBy,
 	nearestAbove,
+	nearestBelow,
 	nearestLeft,
 	nearestRight,
 	onSameRow,
@@ -22,13 +23,26 @@ const canBeName = (piece) => Boolean(piece?.text) && /\p{L}.*\p{L}|\p{Lo}|\d/u.t
 
 /** The texts near a run's row, between it and the prices of the column before. */
 function textsBefore(run, { texts, runs }) {
+	const isNear = (piece) => Math.abs(piece.y - run.y) < 3 * Math.max(piece.size, run.size);
+	const near = texts.filter(isNear);
 	const fence = nearestLeft(run, runs)?.left ?? -Infinity;
-	return texts.filter(
+	// The column before may have its prices on other rows, but this one's text starts after them.
+	const columnEnds = runs.filter(
+		(other) =>
+			isNear(other) &&
+			near.some(
+				(text) =>
+					text.line !== other.line &&
+					text.y < run.y + run.size &&
+					text.left > other.right &&
+					text.left < run.left - 4 * run.size,
+			),
+	);
+	return near.filter(
 		(text) =>
-			Math.abs(text.y - run.y) < 3 * Math.max(text.size, run.size) &&
 			text.left > fence &&
 			text.right < centre(run) &&
-			canBeName(text),
+			(text.line === run.line || !columnEnds.some((end) => centre(text) < end.left)),
 	);
 }
 
@@ -77,6 +91,17 @@ function anchorAbove(run, { pieces }) {
 	return run.y - text.y < 4.5 * Math.max(text.size, run.size) ? text : undefined;
 }
 
+/** Whether a run is centred under a text, and only by chance level with one further off. */
+function endsCaption(run, above, before, { pieces }) {
+	return (
+		above &&
+		Math.abs(centre(above) - centre(run)) < run.size &&
+		run.y - above.y < 2.5 * run.size &&
+		-overlap(before, run) > 3 * run.size &&
+		!nearestBelow(run, pieces)?.prices
+	);
+}
+
 /** A whole column reads one way, so its runs vote on where their names are. */
 function chooseAnchors(column, page, taken) {
 	const free = (text) => (taken.has(text) ? undefined : text);
@@ -105,7 +130,13 @@ function chooseAnchors(column, page, taken) {
 	if (sizeVotes > 0.5) return before;
 	if (afterVotes > 0.6 && (afterVotes > beforeVotes + 0.5 || (pricesComeFirst && taken.size > 4)))
 		return after;
-	return before.map((anchor, row) => anchor ?? above[row]);
+	return column.map((run, row) => {
+		// What stands over a stack of prices is the title of their column.
+		if (nearestBelow(run, page.pieces)?.prices && taken.has(neighbours[row])) return before[row];
+		return !before[row] || endsCaption(run, above[row], before[row], page)
+			? above[row]
+			: before[row];
+	});
 }
 
 /** Gives entries, `{ anchor, prices }`, from the top of the page down. */

@@ -1,16 +1,16 @@
 /** Turns the text that OCR found on a menu into draft items. */
 import { checkPrices, priceHabits } from "./amounts.js";
 import { categorise } from "./categories.js";
+import { isDoubtful } from "./doubts.js";
 import { withoutFalsePrices } from "./falsePrices.js";
 import { findNameLines } from "./nameLines.js";
 import { wordNames } from "./nameText.js";
 import { pairPrices } from "./pairing.js";
 import { toPieces } from "./pieces.js";
+import { withoutRunIn } from "./runIns.js";
 import { spreadSharedPrices } from "./sharedPrices.js";
-import { columnTitles, foldSizeRows, sizeNames } from "./sizes.js";
+import { columnTitles, foldSizeRows, sizeNames, withSizeLabels } from "./sizes.js";
 import { countLetters, isNotice, isProse } from "./wording.js";
-
-const SURELY_READ = 0.88;
 
 /** Contact details, or a sentence with an amount in the middle. */
 function isSmallPrint({ anchor, prices }) {
@@ -24,15 +24,12 @@ function isSmallPrint({ anchor, prices }) {
 	);
 }
 
-function toItem(entry, name) {
-	const { lines, prices, category } = entry;
-	const words = lines.flatMap((line) => line.words).filter((word) => countLetters(word.text) > 1);
-	const doubtful =
-		isProse(name) ||
-		Boolean(entry.sharesPrice) ||
-		prices.some((price) => price.doubtful) ||
-		[...words, ...prices].some((piece) => piece.confidence < SURELY_READ);
-	const item = { name, price: prices[0].amount, category, doubtful };
+/** A name and a price that are both hard to read were likely found in a picture. */
+const isNoise = ({ anchor, prices }) => Math.max(anchor.confidence, prices[0].confidence) < 0.8;
+
+function toItem(entry, entries) {
+	const { name, prices, category } = entry;
+	const item = { name, price: prices[0].amount, category, doubtful: isDoubtful(entry, entries) };
 	if (prices.length === 1) return item;
 	return {
 		...item,
@@ -46,11 +43,12 @@ function toItem(entry, name) {
  * letters' `rise` and `stroke` as shares of the box's height. Malformed boxes are left out.
  */
 export function parseMenu(boxes) {
-	const pieces = withoutFalsePrices(toPieces(boxes));
+	const { texts, prices } = withSizeLabels(withoutFalsePrices(toPieces(boxes)));
+	const pieces = { texts: texts.map(withoutRunIn), prices };
 	const habits = priceHabits(pieces.prices);
 	const priced = pairPrices(pieces)
 		.map((entry) => ({ ...entry, prices: checkPrices(entry.prices, habits) }))
-		.filter((entry) => entry.prices.length > 0 && !isSmallPrint(entry));
+		.filter((entry) => entry.prices.length > 0 && !isSmallPrint(entry) && !isNoise(entry));
 	const { named, spare } = findNameLines(priced, pieces);
 	const sized = foldSizeRows(named).map((entry) => ({
 		...entry,
@@ -61,7 +59,8 @@ export function parseMenu(boxes) {
 	const unused = spare.filter((text) => !used.has(text));
 	const entries = categorise(listed, unused, pieces.texts);
 	const names = wordNames(entries);
-	return entries
-		.map((entry, index) => toItem(entry, names[index]))
-		.filter((item) => countLetters(item.name) > 0);
+	const worded = entries
+		.map((entry, index) => ({ ...entry, name: names[index] }))
+		.filter((entry) => countLetters(entry.name) > 0);
+	return worded.map((entry) => toItem(entry, worded));
 }

@@ -3,12 +3,12 @@ import { z } from "zod";
 import { quantile } from "./geometry.js";
 import { findPrices } from "./prices.js";
 import { distance, straightener } from "./straighten.js";
-import { countLetters } from "./wording.js";
+import { countLetters, isColumnTitle } from "./wording.js";
 
 const MAX_PIECES = 1000;
 const MAX_LINE_LENGTH = 300;
 const LEGIBLE_TEXT = 0.65;
-const LEGIBLE_PRICE = 0.5;
+const LEGIBLE_PRICE = 0.3;
 // Small letters with nothing rising above them are about this share of a capital's height.
 const SMALL_LETTER_HEIGHT = 0.73;
 // For a word whose ink could not be told from glare or shadow.
@@ -39,6 +39,7 @@ const respell = (word) =>
 		.normalize("NFKC")
 		.replace(/\s/g, " ")
 		.replace(/[。·]/g, ".")
+		.replace(/^一$/, "-")
 		.replace(/[“”]/g, '"')
 		.replace(/(?<=\d)0(?=z\b)/gi, "o")
 		.replace(/(?<=[A-Z]{2})0(?![\d.,])|(?<![\d.,])0(?=[A-Z]{2})/g, "O")
@@ -46,7 +47,15 @@ const respell = (word) =>
 
 /** A bullet or an icon comes out as one unsure character. */
 const isSpeck = ({ text, confidence }) =>
-	text.length === 1 && confidence < (/[\w&$.,/-]/.test(text) ? 0.35 : 0.8);
+	text.length === 1 && confidence < (/[\w&$.,/-]/.test(text) ? 0.5 : 0.8);
+
+/** "A,C,G,3" after a name. In small raised print OCR loses most of its commas. */
+function isAllergenCode({ text, rise }, first) {
+	if (/^([a-z]{1,2}|\d),(\w{1,3}[,.])+\w{1,3}$/i.test(text) && !/\d{3}/.test(text)) return true;
+	const isCode = /^[\w.,]+$/.test(text) && /[a-z].*\d|\d.*[a-z]|^[A-Z]{1,2}[.,][A-Z]/i.test(text);
+	const isAmount = findPrices(text).some(({ start, end }) => start === 0 && end >= text.length - 1);
+	return isCode && rise < 0.72 * first.rise && !isAmount && !isColumnTitle(text);
+}
 
 function toLine({ corners, colour, words }, straighten) {
 	const [a, b, c, d] = corners.map(straighten);
@@ -55,8 +64,10 @@ function toLine({ corners, colour, words }, straighten) {
 	let text = "";
 	const placed = words
 		.filter((word) => !isSpeck(word))
+		.map((word) => ({ ...word, text: respell(word.text) }))
+		.filter((word, _, [first]) => !isAllergenCode(word, first))
 		.map((word) => {
-			const spelling = respell(word.text);
+			const spelling = word.text;
 			const start = text.length;
 			text += `${spelling} `;
 			const { rise, stroke } = word.rise > 0.15 && word.stroke > 0 ? word : USUAL_PRINT;
@@ -75,13 +86,15 @@ function toLine({ corners, colour, words }, straighten) {
 	return {
 		text: text.trimEnd().slice(0, MAX_LINE_LENGTH),
 		words: placed,
+		left,
+		right,
 		y: (a.y + b.y + c.y + d.y) / 4,
 		colour,
 	};
 }
 
 /** The piece of a line between two of its characters. */
-function slice(line, start, end) {
+export function slice(line, start, end) {
 	const words = line.words
 		.filter((word) => word.end > start && word.start < end)
 		.map((word) => {
@@ -98,6 +111,7 @@ function slice(line, start, end) {
 		);
 	return {
 		line,
+		start,
 		words,
 		text: line.text.slice(start, end),
 		left: words[0].left,

@@ -13,7 +13,7 @@ const PRICE = new RegExp(
 );
 const MEASURE =
 	/^ ?(%|"|”|°|-?(oz|ml|cl|lt?r?|lit(er|re)s?|gr?|gms?|grams?|kg|lbs?|cm|inch(es)?|pcs?|pieces?|pz|k?cal\w*|kj|mins?|hrs?|h|[ap]\.?m|years?|yrs?|st|nd|rd|th)(?![\p{L}:]))/iu;
-const PER_UNIT = /^ ?(\/ ?\d* ?\p{L}+\.?|(each|ea|pp|only|per \p{L}+)(?!\p{L})\.?)/iu;
+const PER_UNIT = /^ ?(\/ ?(\d+|half)? ?\p{L}+\.?|(each|ea|pp|only|per \p{L}+)(?!\p{L})\.?)/iu;
 const SIZE_BEFORE = new RegExp(`(?<![\\p{L}\\d'’])\\(?(${SIZE})\\)?[ .:=-]*$`, "iu");
 const SIZE_AFTER = new RegExp(`^ ?\\((${SIZE})\\)`, "iu");
 const NO_PRICE = [
@@ -21,16 +21,20 @@ const NO_PRICE = [
 	/\d{1,2}([.:]\d{2})? ?([ap]m)? ?(-|to) ?\d{1,2}([.:]\d{2})? ?[ap]m/gi,
 	/(\+\d|(?<![\d.,])0\d|\(\d{2,4}\))[\d ()-]{7,}/g,
 	/\d{3}[-.]\d{4}(?!\d)|\d{3}[-.]\d{3}[-.]\d{4}|\d{1,2}[/.]\d{1,2}[/.]\d{4}/g,
+	// Allergens by number, as in "(1, 4, 12)", unless they are two prices, as in "4.5, 5.5".
+	/(?<![\d.])(?!\d\.\d, \d\.\d)\d[.,] ?\d([.,] ?\d\d?(?!\d))+/g,
 ];
 
 /** Mends what OCR does to numbers, and keeps the text's length so that places still hold. */
 const mendDigits = (text) =>
 	text
-		// "4.5O"
+		// "4.5O", "4.SO", "$I2"
+		.replace(/(?<=\d[.,])s(?=[o05]\b)/gi, "5")
 		.replace(/(?<=\d[.,]?\d?)[oO]+(?=[\dkKd]|[^\p{L}]|$)/gu, (zeros) => "0".repeat(zeros.length))
+		.replace(/(?<=\$|\b[CS])I(?=\d)/g, "1")
 		// A currency sign read as something else: "天180", "S18", "32t", "31.0000"
 		.replace(/^\p{Lo}(?=[\d.,]+$)/u, "$")
-		.replace(/(?<![\p{L}\d])S(?=\d+(\.\d\d|$))/gu, "$")
+		.replace(/(?<![\p{L}\d])S(?=\d+(\.\d|$))/gu, "$")
 		.replace(/(?<=^\W*\d[\d.,]*)(?![gklh元円])\p{L}$/giu, "$")
 		.replace(/(?<=^\W*\d{1,3}[.,][05]00)\d$/, "$")
 		// "4.7 5", "4:50", "4. 50"

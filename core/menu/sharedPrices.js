@@ -2,7 +2,7 @@
 import { nearestBelow } from "./geometry.js";
 import { tidy } from "./nameText.js";
 import { emphasis, lookAlike } from "./style.js";
-import { countWords, isNotice } from "./wording.js";
+import { countWords, isNotice, withoutAsides } from "./wording.js";
 
 const SHORTEST_LIST = 3;
 // What is listed under one of these is its contents, not items for sale.
@@ -13,11 +13,14 @@ const canBeListed = ({ text }) =>
 
 function listUnder(heading, spare, pieces) {
 	const list = [];
-	for (let above = heading; ; above = list.at(-1)) {
+	for (let above = heading; ;) {
 		const line = nearestBelow({ ...heading, y: above.y, size: above.size }, pieces);
-		if (!spare.includes(line) || !canBeListed(line) || line.y - above.y > 5 * above.size)
+		if (!spare.includes(line) || line.y - above.y > 5 * above.size) return list;
+		above = line;
+		// A note in brackets.
+		if (!withoutAsides(line.text)) continue;
+		if (!canBeListed(line) || emphasis(heading, line) < 0.12 || !lookAlike(line, list[0] ?? line))
 			return list;
-		if (emphasis(heading, line) < 0.12 || !lookAlike(line, list[0] ?? line)) return list;
 		list.push(line);
 	}
 }

@@ -1,8 +1,37 @@
 /** Names the sizes of an item with several prices. */
-import { centre, minBy, nearestAbove, onSameRow, overlap } from "./geometry.js";
+import { centre, minBy, nearestAbove, nearestLeft, onSameRow, overlap } from "./geometry.js";
 import { tidy } from "./nameText.js";
 import { emphasis } from "./style.js";
 import { countWords, isColumnTitle } from "./wording.js";
+
+/** Takes "Small" in "Milk Tea   Small 50   Large 60" into its price, where OCR read them apart. */
+export function withSizeLabels({ texts, prices }) {
+	const sizes = texts.filter((text) => isColumnTitle(text.text));
+	const others = [...texts.filter((text) => !sizes.includes(text)), ...prices];
+	const labelsOf = new Map();
+	for (const price of [...prices].sort((a, b) => a.left - b.left)) {
+		const before = nearestLeft({ ...price, size: 2 * price.size }, others);
+		if (!before) continue;
+		const reach = Math.max(price.size, before.size);
+		const labels = sizes.filter(
+			(size) =>
+				Math.abs(size.y - price.y) < 1.2 * reach &&
+				size.left > centre(before) &&
+				size.right < centre(price),
+		);
+		if (labels.length === 0 || -overlap(before, labels[0]) > 6 * reach) continue;
+		if (before.amount ? labelsOf.has(before) : emphasis(before, labels[0]) > 0.15)
+			labelsOf.set(price, labels);
+	}
+	const taken = [...labelsOf.values()].flat();
+	return {
+		texts: texts.filter((text) => !taken.includes(text)),
+		prices: prices.map((price) => {
+			const [label] = labelsOf.get(price) ?? [];
+			return label ? { ...price, label: label.text, left: label.left } : price;
+		}),
+	};
+}
 
 /** A priced row that only describes, or offers a choice of, the item right above it. */
 function continues(item, anchor, above) {

@@ -13,8 +13,10 @@ export function emphasis(a, b) {
 	return 0.6 * Math.log(a.size / b.size) + 0.6 * Math.log(a.stroke / b.stroke) + 0.12 * capitals;
 }
 
-export const lookAlike = (a, b) =>
-	Math.abs(emphasis(a, b)) < 0.16 &&
+/** Large type measures unevenly in weight, so headings are compared without it. */
+export const matchButForWeight = (a, b) =>
 	Math.abs(Math.log(a.size / b.size)) < 0.22 &&
 	isCapitals(a.text) === isCapitals(b.text) &&
 	!differInColour(a, b);
+
+export const lookAlike = (a, b) => Math.abs(emphasis(a, b)) < 0.16 && matchButForWeight(a, b);

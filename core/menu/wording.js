@@ -2,7 +2,7 @@
 
 /** A pattern for the name of one size. */
 export const SIZE =
-	'x?[sml] ?\\d\\d?"|x{0,2}[sml]|sm|sml|med|lg|lrg|reg|small|medium|large|regular|half|full|single|double|glass|bottle|btl|pint|hot|iced|cold|tall|grande|venti|[a-z]\\d(?= )|\\d+(?:[.,]\\d+)? ?(?:oz|ml|cl|l|cm|pcs?|inch|")';
+	'x?[sml] ?\\d\\d?"|x{0,2}[sml]|sm|sml|med|lg|lrg|reg|small|medium|large|regular|half|full|single|double|cup|bowl|glass|bottle|btl|pint|hot|iced|cold|tall|grande|venti|[a-z]\\d(?= )|\\d+(?:[.,]\\d+)? ?(?:oz|ml|cl|l|cm|k?g|gms?|pcs?|inch|")';
 
 const ONLY_SIZES = new RegExp(`^(?:(?:${SIZE}|prices?|items?|size|qty|rate)[ .:/|]+)+$`, "iu");
 const NOTICE =
@@ -35,9 +35,11 @@ export const endsOpen = (text) => ENDS_OPEN.test(text);
 
 export const startsOpen = (text) => STARTS_OPEN.test(text);
 
+export const withoutAsides = (text) => text.replace(/ ?[([][^)\]]*[)\]]?/g, " ").trim();
+
 /** Whether a line reads like a sentence or a list of ingredients. */
 export function isProse(line) {
-	const text = line.replace(/ ?\([^)]*\)?/g, "");
+	const text = withoutAsides(line);
 	const commas = (text.match(/\p{L}{2}[,;.] |,$/gu) ?? []).length;
 	return (
 		countWords(text) + 2 * commas >= 8 ||

@@ -4,35 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { LIMITS } from "../limits.js";
 import { parseMenu } from "../menu/parseMenu.js";
-
-const HEADING = { height: 46, stroke: 0.13 };
-const SMALL = { height: 22, stroke: 0.08 };
-
-function box(text, x, y, { height = 30, stroke = 0.1, confidence = 0.99 } = {}) {
-	const right = x + text.length * height * 0.45;
-	const words = [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => {
-		const [from, to] = [index / text.length, (index + word.length) / text.length];
-		return { text: word, from, to, confidence, rise: 0.65, stroke };
-	});
-	const corners = [
-		{ x, y },
-		{ x: right, y },
-		{ x: right, y: y + height },
-		{ x, y: y + height },
-	];
-	return { corners, colour: [20, 20, 20], words };
-}
-
-/** Rows of `[name, ...prices]`, the prices in columns to the right. */
-const table = (x, y, rows) =>
-	rows.flatMap((cells, row) =>
-		cells.flatMap((cell, column) =>
-			cell ? box(cell, x + (column && 300 + column * 130), y + row * 50) : [],
-		),
-	);
-
-const read = (boxes) =>
-	parseMenu(boxes).map(({ name, price, category }) => `${category}|${name}|${price}`);
+import { box, HEADING, read, SMALL, table } from "./support/menuBoxes.js";
 
 const TWO_COLUMNS = [
 	box("Coffee", 0, 0, HEADING),
@@ -168,6 +140,26 @@ test("a price in a heading goes to the list below it, marked doubtful", () => {
 	];
 	assert.deepEqual(read(boxes), ["Tacos|Carnitas|3", "Tacos|Al Pastor|3", "Tacos|Baja Fish|3"]);
 	assert.ok(parseMenu(boxes).every((item) => item.doubtful));
+});
+
+test("sizes and prices beside a heading go to its list, past a note in brackets", () => {
+	const items = parseMenu([
+		box("Milk Tea", 0, 0, HEADING),
+		box("Small", 220, 12, SMALL),
+		box("P50", 300, 8),
+		box("Large", 380, 12, SMALL),
+		box("P60", 460, 8),
+		...table(0, 70, [["(less ice on request)"], ["Taro"], ["Matcha"], ["Honeydew"]]),
+	]);
+	const variants = [
+		{ name: "Small", price: 50 },
+		{ name: "Large", price: 60 },
+	];
+	const shared = { price: 50, category: "Milk Tea", doubtful: true, variants };
+	assert.deepEqual(
+		items,
+		["Taro", "Matcha", "Honeydew"].map((name) => ({ name, ...shared })),
+	);
 });
 
 test("numbers in names, item numbers and contact details are no prices", () => {

@@ -18,6 +18,10 @@ for (const [text, amounts] of [
 	["31.0000", [31_000]],
 	["4.7 5", [4.75]],
 	["Latte 4.5 5", [4.5, 5]],
+	["$8.SO", [8.5]],
+	["Calamari CI2", [12]],
+	["89 (100gm)", [89]],
+	["Latte 4.5, 5.5", [4.5, 5.5]],
 	["P85", [85]],
 	["Rs. 120/-", [120]],
 	["Rib Eye.......19.95", [19.95]],
@@ -41,6 +45,7 @@ for (const text of [
 	"3 Cheese Pizza",
 	"10oz. Steak",
 	"Serves 2",
+	"(2, 4, 7, 15)",
 ]) {
 	test(`finds no price in ${text}`, () => assert.deepEqual(amountsIn(text), []));
 }
@@ -49,6 +54,12 @@ test("a size beside a price labels it", () => {
 	const labels = (text) => findPrices(text).map((price) => price.label);
 	assert.deepEqual(labels("S:39K L:89K"), ["S", "L"]);
 	assert.deepEqual(labels("Milk Small 2.25 Large 2.95"), ["Small", "Large"]);
+});
+
+test("a misread sign and a unit are part of the price", () => {
+	const printed = (text) => findPrices(text).map(({ start, end }) => text.slice(start, end));
+	assert.deepEqual(printed("Cuban S9.5"), ["S9.5"]);
+	assert.deepEqual(printed("Gateau 500Rs/Half Kg"), ["500Rs/Half Kg"]);
 });
 
 test("a name keeps a last word that could be a size", () => {
