@@ -4,6 +4,7 @@
  */
 import { readdirSync } from "node:fs";
 import { seedDemo } from "../dev/demo/seed.js";
+import { MIDDAY_ZONE } from "../dev/middayZone.js";
 import { TEST_LOGINS } from "../dev/testLogins.js";
 import { expect, test } from "./support/fixtures.js";
 import { findFaults } from "./support/inspect.js";
@@ -29,7 +30,7 @@ for (const file of readdirSync(new URL("tours", import.meta.url))) {
 	const { default: tour } = await import(`./tours/${file}`);
 	for (const [look, options] of Object.entries(LOOKS)) {
 		test(`${name} screens are accessible: ${look}`, async ({ openPhone, server }) => {
-			await seedDemo(server);
+			await seedDemo(server, MIDDAY_ZONE);
 			const page = await openPhone({ account: TEST_LOGINS[0] }, options);
 			async function visit(stop, shown = page) {
 				await shown.waitForTimeout(SETTLE_TIME);

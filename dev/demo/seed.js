@@ -7,13 +7,13 @@ import { SPECIALS } from "./specials.js";
 import { liveTwoMonths } from "./weekends.js";
 
 const AGE = 73 * DAY;
+const LOCAL_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-export async function seedDemo(server) {
+export async function seedDemo(server, timeZone = LOCAL_ZONE) {
 	const [{ email }, staff] = TEST_LOGINS;
 	const existing = await server.context.pool.query("SELECT FROM members WHERE email = $1", [email]);
 	if (existing.rowCount > 0) return;
 	const now = server.context.now();
-	const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 	const settings = { name: "Little Lantern", currency: "USD", timeZone };
 	const owner = await signUp(server, {
 		...settings,
