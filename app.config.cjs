@@ -1,4 +1,4 @@
-// Awning's identity, icons and permissions on iOS and Android.
+/** Awning's identity, icons and permissions on iOS and Android. */
 const path = require("node:path");
 const { version } = require("./package.json");
 

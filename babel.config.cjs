@@ -1,2 +1,2 @@
-// Expo's preset, for Metro and Jest alike.
+/** Expo's preset, for Metro and Jest alike. */
 module.exports = { presets: ["babel-preset-expo"] };

@@ -1,4 +1,4 @@
-// Expo's lint rules, plus the one-way imports, what phones lack and the single home for colours.
+/** Expo's lint rules, plus the one-way imports, what phones lack and the single home for colours. */
 import { builtinModules } from "node:module";
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";

@@ -1,4 +1,4 @@
-// Production entry: hands the phone's services to the app.
+/** Production entry: hands the phone's services to the app. */
 import { registerRootComponent } from "expo";
 import App from "./app/App.jsx";
 import DatePicker from "./components/shared/DatePicker.jsx";

@@ -1,4 +1,4 @@
-// Screen tests run twice: as on iOS and as on Android.
+/** Screen tests run twice: as on iOS and as on Android. */
 
 // Libraries that publish only source or ES modules, which Jest must compile.
 const COMPILED = ["@?react-native", "@?expo", "@react-navigation", "standard-navigation", "nanoid"];

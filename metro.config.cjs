@@ -1,4 +1,4 @@
-// Expo's bundler settings. Every production build passes through here.
+/** Expo's bundler settings. Every production build passes through here. */
 const { getDefaultConfig } = require("expo/metro-config");
 const { readApiUrl } = require("./src/config/api.js");
 

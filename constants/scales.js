@@ -1,4 +1,4 @@
-// The scales that every size in the app is picked from.
+/** The scales that every size in the app is picked from. */
 export const SPACE = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 
 export const RADIUS = { sm: 6, md: 10, lg: 14, xl: 18, sheet: 20, xxl: 24, pill: 999 };

@@ -1,4 +1,4 @@
-// A handle at the screen's edge that opens the test logins, the mail inbox and the billing outcome.
+/** A handle at the screen's edge that opens the test logins, the mail inbox and the billing outcome. */
 import { QueryClient, useQuery } from "@tanstack/react-query";
 import axios from "axios";
 import { useState } from "react";

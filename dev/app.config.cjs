@@ -1,4 +1,4 @@
-// The app's own config, with the browser added as a place to run it.
+/** The app's own config, with the browser added as a place to run it. */
 const path = require("node:path");
 const config = require("../app.config.cjs");
 

@@ -1,4 +1,4 @@
-// Fails unless the production export in dist/ is free of dev code and test logins.
+/** Fails unless the production export in dist/ is free of dev code and test logins. */
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { TEST_LOGINS } from "./testLogins.js";

@@ -1,4 +1,4 @@
-// Billing over a pretend app store that grants any plan at once, or cancels or fails when told to.
+/** Billing over a pretend app store that grants any plan at once, or cancels or fails when told to. */
 import { createBilling } from "../services/billing.js";
 
 export const BILLING_OUTCOMES = ["grant", "cancel", "fail"];

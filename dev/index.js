@@ -1,4 +1,4 @@
-// Dev entry: the same app with the fake store and, in a browser, stand-ins for the phone's services.
+/** Dev entry: the same app with the fake store and, in a browser, stand-ins for the phone's services. */
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { Platform } from "react-native";

@@ -1,4 +1,4 @@
-// Expo's bundler settings, widened to see the whole repository from dev/.
+/** Expo's bundler settings, widened to see the whole repository from dev/. */
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 

@@ -1,4 +1,4 @@
-// `npm run dev`: the dev server and Expo together, until Ctrl-C. Flags other than ours go to Expo.
+/** `npm run dev`: the dev server and Expo together, until Ctrl-C. Flags other than ours go to Expo. */
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync } from "node:fs";

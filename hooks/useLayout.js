@@ -1,4 +1,4 @@
-// The window's width, and whether there is room for a tablet's layout.
+/** The window's width, and whether there is room for a tablet's layout. */
 import { useWindowDimensions } from "react-native";
 import { SIZE } from "../constants/scales.js";
 

@@ -1,4 +1,4 @@
-// Asks before a screen with unsaved changes is left.
+/** Asks before a screen with unsaved changes is left. */
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import { confirmDiscard } from "../src/stores/useDialogStore.js";

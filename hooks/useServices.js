@@ -1,4 +1,4 @@
-// The services that the entry point handed to <App>.
+/** The services that the entry point handed to <App>. */
 import { createContext, useContext } from "react";
 
 export const ServicesContext = createContext(null);

@@ -1,4 +1,4 @@
-// Runs a style factory once for each theme, however many components use it.
+/** Runs a style factory once for each theme, however many components use it. */
 import { useTheme } from "./useTheme.js";
 
 const sheetsByTheme = new WeakMap();

@@ -1,4 +1,4 @@
-// The current theme: colours, tones, type and scales.
+/** The current theme: colours, tones, type and scales. */
 import { createContext, useContext } from "react";
 
 export const ThemeContext = createContext(null);

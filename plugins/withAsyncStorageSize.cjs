@@ -1,4 +1,4 @@
-// Raises AsyncStorage's 6 MB cap on Android, which a long spell of offline sales could fill.
+/** Raises AsyncStorage's 6 MB cap on Android, which a long spell of offline sales could fill. */
 const { withGradleProperties } = require("expo/config-plugins");
 
 const KEY = "AsyncStorage_db_size_in_MB";

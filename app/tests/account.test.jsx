@@ -1,4 +1,4 @@
-// Signing in, invites, plans, failing to start and deleting an account, in the production app.
+/** Signing in, invites, plans, failing to start and deleting an account, in the production app. */
 import { screen } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { Image } from "expo-image";

@@ -1,4 +1,4 @@
-// The date picker's contract, which is the same over Android's dialog and iOS's wheels.
+/** The date picker's contract, which is the same over Android's dialog and iOS's wheels. */
 import {
 	mockAndroidDialogDateChange,
 	mockAndroidDialogDismissal,

@@ -1,4 +1,4 @@
-// Our side of the phone's services, over stand-ins for their native halves.
+/** Our side of the phone's services, over stand-ins for their native halves. */
 import NetInfo from "@react-native-community/netinfo";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";

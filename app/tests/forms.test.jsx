@@ -1,4 +1,4 @@
-// Forms in the production app: the phone's own pickers, and its ways of going back.
+/** Forms in the production app: the phone's own pickers, and its ways of going back. */
 import { mockAndroidDialogDateChange } from "@react-native-community/datetimepicker/jest";
 import { Picker } from "@react-native-picker/picker";
 import { fireEvent, screen } from "@testing-library/react-native";

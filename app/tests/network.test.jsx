@@ -1,4 +1,4 @@
-// The ways in which a phone's network and time zones differ from a browser's.
+/** The ways in which a phone's network and time zones differ from a browser's. */
 import { io } from "socket.io-client";
 import { wallClock } from "@awning/core/days.js";
 import { createHttp } from "../../services/http.js";

@@ -1,4 +1,4 @@
-// The choice of camera or library, when the camera is denied or a file is no photo.
+/** The choice of camera or library, when the camera is denied or a file is no photo. */
 import { render, screen, userEvent } from "@testing-library/react-native";
 import PhotoChooser from "../../components/shared/PhotoChooser.jsx";
 import { ServicesContext } from "../../hooks/useServices.js";

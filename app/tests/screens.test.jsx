@@ -1,4 +1,4 @@
-// Every screen of the production app, drawn with a phone's own components.
+/** Every screen of the production app, drawn with a phone's own components. */
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Path } from "react-native-svg";
 import routes from "../routes/index.js";

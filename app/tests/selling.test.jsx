@@ -1,4 +1,4 @@
-// Selling in the production app: to the queue, through stacked sheets, and with the server down.
+/** Selling in the production app: to the queue, through stacked sheets, and with the server down. */
 import { screen } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { Keyboard, Modal, Platform } from "react-native";

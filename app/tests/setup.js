@@ -1,4 +1,4 @@
-// Stands in for native code under Jest, with each library's own mock where it publishes one.
+/** Stands in for native code under Jest, with each library's own mock where it publishes one. */
 import { NativeModules } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 // axios looks for XMLHttpRequest as it loads, so this comes before any test imports it.

@@ -1,4 +1,4 @@
-// The phone's own date or time picker: a dialog on Android, an inline panel on iOS.
+/** The phone's own date or time picker: a dialog on Android, an inline panel on iOS. */
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Platform, View } from "react-native";

@@ -1,4 +1,4 @@
-// "Add another", in a dashed amber outline.
+/** "Add another", in a dashed amber outline. */
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Button from "./Button.jsx";

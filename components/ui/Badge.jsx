@@ -1,4 +1,4 @@
-// A count in a small solid disc. It shows nothing for zero.
+/** A count in a small solid disc. It shows nothing for zero. */
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import { useTheme } from "../../hooks/useTheme.js";

@@ -1,4 +1,4 @@
-// Awning's mark: a striped stall on a navy tile.
+/** Awning's mark: a striped stall on a navy tile. */
 import { View } from "react-native";
 import { G, Path, Rect, Svg } from "react-native-svg";
 import { BRAND } from "../../src/styles/palettes.js";

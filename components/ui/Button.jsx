@@ -1,4 +1,4 @@
-// A labelled action. Unlike Paper's button its label wraps, so an amount in it is never cut short.
+/** A labelled action. Unlike Paper's button its label wraps, so an amount in it is never cut short. */
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Icon from "./Icon.jsx";

@@ -1,4 +1,4 @@
-// A surface that groups content. It can be tapped, tinted, or striped down its left edge.
+/** A surface that groups content. It can be tapped, tinted, or striped down its left edge. */
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import { useTheme } from "../../hooks/useTheme.js";

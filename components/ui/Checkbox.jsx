@@ -1,4 +1,4 @@
-// A tick box with its label beside it, or with `hideLabel` alone.
+/** A tick box with its label beside it, or with `hideLabel` alone. */
 import { StyleSheet } from "react-native";
 import { SIZE, SPACE } from "../../constants/scales.js";
 import FieldFrame from "./FieldFrame.jsx";

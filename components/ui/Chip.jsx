@@ -1,4 +1,4 @@
-// A small choice, solid amber once chosen. Without `selected` it is a plain button.
+/** A small choice, solid amber once chosen. Without `selected` it is a plain button. */
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Icon from "./Icon.jsx";

@@ -1,4 +1,4 @@
-// One choice, or several, from chips that scroll sideways or wrap.
+/** One choice, or several, from chips that scroll sideways or wrap. */
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACE } from "../../constants/scales.js";
 import Chip from "./Chip.jsx";

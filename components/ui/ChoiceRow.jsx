@@ -1,4 +1,4 @@
-// One option as a large row, tinted and outlined once chosen.
+/** One option as a large row, tinted and outlined once chosen. */
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Icon from "./Icon.jsx";

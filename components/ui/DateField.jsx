@@ -1,4 +1,4 @@
-// A day, as "YYYY-MM-DD", between an optional `min` and `max`.
+/** A day, as "YYYY-MM-DD", between an optional `min` and `max`. */
 import { endOfDay } from "date-fns/endOfDay";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";

@@ -1,4 +1,4 @@
-// Shows the question that `confirm` asks, over any open sheet.
+/** Shows the question that `confirm` asks, over any open sheet. */
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import useDialogStore from "../../src/stores/useDialogStore.js";

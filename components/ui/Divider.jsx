@@ -1,4 +1,4 @@
-// A hairline between rows.
+/** A hairline between rows. */
 import { Divider as PaperDivider } from "react-native-paper";
 
 export default function Divider({ style }) {

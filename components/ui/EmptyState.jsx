@@ -1,4 +1,4 @@
-// What a screen says when it has nothing to show, or couldn't load: why, and what to do next.
+/** What a screen says when it has nothing to show, or couldn't load: why, and what to do next. */
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/scales.js";
 import Button from "./Button.jsx";

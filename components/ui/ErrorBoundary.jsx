@@ -1,4 +1,4 @@
-// Catches a screen that fails to draw, and offers a fresh start in place of a blank page.
+/** Catches a screen that fails to draw, and offers a fresh start in place of a blank page. */
 import { Component } from "react";
 import EmptyState from "./EmptyState.jsx";
 import Screen from "./Screen.jsx";

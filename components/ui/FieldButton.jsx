@@ -1,4 +1,4 @@
-// A field whose value is chosen somewhere else: it looks like an input and opens a picker.
+/** A field whose value is chosen somewhere else: it looks like an input and opens a picker. */
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";

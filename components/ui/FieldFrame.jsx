@@ -1,4 +1,4 @@
-// Puts an input's error, or else its hint, straight under it.
+/** Puts an input's error, or else its hint, straight under it. */
 import Icon from "./Icon.jsx";
 import Row from "./Row.jsx";
 import Stack from "./Stack.jsx";

@@ -1,4 +1,4 @@
-// Two to four labelled figures on one card. On a phone, four sit two by two.
+/** Two to four labelled figures on one card. On a phone, four sit two by two. */
 import { StyleSheet, View } from "react-native";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useStyles } from "../../hooks/useStyles.js";

@@ -1,4 +1,4 @@
-// One line, scaled down to its box. iOS's own fitting can shrink a line of fixed height to a speck.
+/** One line, scaled down to its box. iOS's own fitting can shrink a line of fixed height to a speck. */
 import { useState } from "react";
 import { Platform, StyleSheet, Text, View } from "react-native";
 

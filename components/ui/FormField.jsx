@@ -1,4 +1,4 @@
-// Ties an input to a react-hook-form field: its value, its changes and its error.
+/** Ties an input to a react-hook-form field: its value, its changes and its error. */
 import { useController } from "react-hook-form";
 import TextField from "./TextField.jsx";
 

@@ -1,4 +1,4 @@
-// An Ionicon in a tone. It is decoration: the control round it carries the label.
+/** An Ionicon in a tone. It is decoration: the control round it carries the label. */
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useTheme } from "../../hooks/useTheme.js";
 import { inkOf } from "../../src/styles/buildTheme.js";

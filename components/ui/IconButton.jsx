@@ -1,4 +1,4 @@
-// An action shown as an icon alone; `label` is what a screen reader says.
+/** An action shown as an icon alone; `label` is what a screen reader says. */
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Icon from "./Icon.jsx";

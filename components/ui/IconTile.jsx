@@ -1,4 +1,4 @@
-// An icon on a tinted, rounded square.
+/** An icon on a tinted, rounded square. */
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../hooks/useTheme.js";
 import Icon from "./Icon.jsx";

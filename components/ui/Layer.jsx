@@ -1,4 +1,4 @@
-// Puts a sheet or a dialog over everything opened before it.
+/** Puts a sheet or a dialog over everything opened before it. */
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { useContext, useId, useLayoutEffect } from "react";
 import { FormProvider, useFormContext } from "react-hook-form";

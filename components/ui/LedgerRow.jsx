@@ -1,4 +1,4 @@
-// A label at the left and its amount, in bold, at the right.
+/** A label at the left and its amount, in bold, at the right. */
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/scales.js";
 import Row from "./Row.jsx";

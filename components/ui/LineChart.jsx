@@ -1,4 +1,4 @@
-// A line with a fading fill. A tap reads a point out, and a screen reader gets it all in words.
+/** A line with a fading fill. A tap reads a point out, and a screen reader gets it all in words. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { LineChart as Plot } from "react-native-chart-kit/v2";

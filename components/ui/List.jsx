@@ -1,4 +1,4 @@
-// A virtualised list on the page's width rules, with its header, empty and loading states.
+/** A virtualised list on the page's width rules, with its header, empty and loading states. */
 import { FlatList, StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/scales.js";
 import { useStyles } from "../../hooks/useStyles.js";

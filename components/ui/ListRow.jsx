@@ -1,4 +1,4 @@
-// A row of a list or a group: icon tile, title, subtitle, something at the end, and a chevron.
+/** A row of a list or a group: icon tile, title, subtitle, something at the end, and a chevron. */
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Icon from "./Icon.jsx";

@@ -1,4 +1,4 @@
-// Stands where a feature of a higher plan would be: it names the plan and offers it.
+/** Stands where a feature of a higher plan would be: it names the plan and offers it. */
 import Card from "./Card.jsx";
 import Icon from "./Icon.jsx";
 import IconTile from "./IconTile.jsx";

@@ -1,4 +1,4 @@
-// What the date and time fields share: text in a fixed pattern, chosen in the phone's picker.
+/** What the date and time fields share: text in a fixed pattern, chosen in the phone's picker. */
 import { format } from "date-fns/format";
 import { useState } from "react";
 import { Platform } from "react-native";

@@ -1,4 +1,4 @@
-// A banner in the flow of a screen, with an optional action.
+/** A banner in the flow of a screen, with an optional action. */
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SIZE, SPACE } from "../../constants/scales.js";
 import { useTheme } from "../../hooks/useTheme.js";

@@ -1,4 +1,4 @@
-// A field that opens a searchable list.
+/** A field that opens a searchable list. */
 import { useState } from "react";
 import FieldButton from "./FieldButton.jsx";
 import PickSheet from "./PickSheet.jsx";

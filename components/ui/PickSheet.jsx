@@ -1,4 +1,4 @@
-// One choice from a long list, by search. With `onCreate`, a name that isn't there can be added.
+/** One choice from a long list, by search. With `onCreate`, a name that isn't there can be added. */
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/scales.js";

@@ -1,4 +1,4 @@
-// A status as colour, icon and word.
+/** A status as colour, icon and word. */
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/scales.js";
 import { useTheme } from "../../hooks/useTheme.js";

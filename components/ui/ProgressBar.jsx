@@ -1,4 +1,4 @@
-// A bar filled to `value`, from 0 to 1.
+/** A bar filled to `value`, from 0 to 1. */
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/scales.js";
 import { useTheme } from "../../hooks/useTheme.js";

@@ -1,4 +1,4 @@
-// Labelled figures, each over a bar in proportion to the largest. A sheet holds any past `limit`.
+/** Labelled figures, each over a bar in proportion to the largest. A sheet holds any past `limit`. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SIZE, SPACE } from "../../constants/scales.js";

@@ -1,4 +1,4 @@
-// Children side by side, with a gap from the spacing scale.
+/** Children side by side, with a gap from the spacing scale. */
 import { StyleSheet } from "react-native";
 import Stack from "./Stack.jsx";
 

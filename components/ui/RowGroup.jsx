@@ -1,4 +1,4 @@
-// Rows on one card, with hairlines between them.
+/** Rows on one card, with hairlines between them. */
 import { Children, Fragment } from "react";
 import Card from "./Card.jsx";
 import Divider from "./Divider.jsx";

@@ -1,4 +1,4 @@
-// A row's title, with an optional line under it.
+/** A row's title, with an optional line under it. */
 import { StyleSheet, View } from "react-native";
 import Text from "./Text.jsx";
 

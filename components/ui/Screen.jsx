@@ -1,4 +1,4 @@
-// A page: its ground, width, scrolling, fixed footer, and room for the keyboard and home bar.
+/** A page: its ground, width, scrolling, fixed footer, and room for the keyboard and home bar. */
 import { useRef, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/scales.js";

@@ -1,4 +1,4 @@
-// The dimmed ground behind a sheet or a dialog. A tap on it asks to close.
+/** The dimmed ground behind a sheet or a dialog. A tap on it asks to close. */
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../hooks/useTheme.js";
 

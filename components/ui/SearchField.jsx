@@ -1,4 +1,4 @@
-// A search box with a button that clears it.
+/** A search box with a button that clears it. */
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";

@@ -1,4 +1,4 @@
-// A section's heading in small tracked capitals, with an optional action at its right.
+/** A section's heading in small tracked capitals, with an optional action at its right. */
 import { StyleSheet } from "react-native";
 import { SIZE, SPACE } from "../../constants/scales.js";
 import Row from "./Row.jsx";

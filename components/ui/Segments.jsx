@@ -1,4 +1,4 @@
-// A switcher between a few views, each with an optional count. It scrolls when they don't fit.
+/** A switcher between a few views, each with an optional count. It scrolls when they don't fit. */
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Text from "./Text.jsx";

@@ -1,4 +1,4 @@
-// One of a short list, in the platform's picker: a menu on Android, a wheel in a sheet on iOS.
+/** One of a short list, in the platform's picker: a menu on Android, a wheel in a sheet on iOS. */
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";

@@ -1,4 +1,4 @@
-// A panel over the screen, mounted while it is open: at the foot of a phone, centred on a tablet.
+/** A panel over the screen, mounted while it is open: at the foot of a phone, centred on a tablet. */
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";

@@ -1,4 +1,4 @@
-// Pulsing outlines of the rows that are loading.
+/** Pulsing outlines of the rows that are loading. */
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {

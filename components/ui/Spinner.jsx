@@ -1,4 +1,4 @@
-// Shows that something is under way.
+/** Shows that something is under way. */
 import { ActivityIndicator } from "react-native";
 import { useTheme } from "../../hooks/useTheme.js";
 import { inkOf } from "../../src/styles/buildTheme.js";

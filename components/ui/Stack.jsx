@@ -1,4 +1,4 @@
-// Children one under another, with a gap from the spacing scale.
+/** Children one under another, with a gap from the spacing scale. */
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/scales.js";
 

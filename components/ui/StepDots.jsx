@@ -1,4 +1,4 @@
-// Where the user is in a short flow; `step` counts from 1.
+/** Where the user is in a short flow; `step` counts from 1. */
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Row from "./Row.jsx";

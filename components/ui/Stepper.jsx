@@ -1,4 +1,4 @@
-// A quantity that is typed or tapped up and down. Its value is a decimal string, or "" for blank.
+/** A quantity that is typed or tapped up and down. Its value is a decimal string, or "" for blank. */
 import {
 	add,
 	compare,

@@ -1,4 +1,4 @@
-// A setting that is on or off. The whole row is the switch, so it is one large target.
+/** A setting that is on or off. The whole row is the switch, so it is one large target. */
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useStyles } from "../../hooks/useStyles.js";

@@ -1,4 +1,4 @@
-// Takes the second tap of a double tap, when the first has closed the sheet that was under it.
+/** Takes the second tap of a double tap, when the first has closed the sheet that was under it. */
 import { StyleSheet, View } from "react-native";
 import { SIZE } from "../../constants/scales.js";
 import useLayerStore from "./useLayerStore.js";

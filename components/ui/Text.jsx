@@ -1,4 +1,4 @@
-// Text on the type scale, in a tone, with tabular figures.
+/** Text on the type scale, in a tone, with tabular figures. */
 import { Text as NativeText, StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import { useTheme } from "../../hooks/useTheme.js";

@@ -1,4 +1,4 @@
-// A labelled text input. `numeric` gives a decimal keypad; the value is the text as typed.
+/** A labelled text input. `numeric` gives a decimal keypad; the value is the text as typed. */
 import { StyleSheet, TextInput as NativeInput, View } from "react-native";
 import { TextInput } from "react-native-paper";
 import { useStyles } from "../../hooks/useStyles.js";

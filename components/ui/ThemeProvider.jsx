@@ -1,4 +1,4 @@
-// Gives the app its theme, Paper's with it, and a status bar to match.
+/** Gives the app its theme, Paper's with it, and a status bar to match. */
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";

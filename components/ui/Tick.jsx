@@ -1,4 +1,4 @@
-// The mark of a radio button or a tick box.
+/** The mark of a radio button or a tick box. */
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Icon from "./Icon.jsx";

@@ -1,4 +1,4 @@
-// A time of day, as "HH:mm", on the 24-hour clock like every time in the app.
+/** A time of day, as "HH:mm", on the 24-hour clock like every time in the app. */
 import { parseISO } from "date-fns/parseISO";
 import MomentField from "./MomentField.jsx";
 

@@ -1,4 +1,4 @@
-// Shows the current toast in the title's place, away from the selling buttons. Only Undo takes a tap.
+/** Shows the current toast in the title's place, away from the selling buttons. Only Undo takes a tap. */
 import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

@@ -1,4 +1,4 @@
-// Anything that can be tapped. It dims at once and runs no animation, so a grid of them is cheap.
+/** Anything that can be tapped. It dims at once and runs no animation, so a grid of them is cheap. */
 import { Pressable, StyleSheet } from "react-native";
 
 export default function Touchable({ label, disabled, style, pressedStyle, ...rest }) {

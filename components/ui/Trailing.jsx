@@ -1,4 +1,4 @@
-// What ends a row: text, set in bold, or any other part.
+/** What ends a row: text, set in bold, or any other part. */
 import { isValidElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Text from "./Text.jsx";

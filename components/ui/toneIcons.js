@@ -1,4 +1,4 @@
-// The icon that goes with a message's tone, so that colour never speaks alone.
+/** The icon that goes with a message's tone, so that colour never speaks alone. */
 export const TONE_ICONS = {
 	neutral: "information-circle",
 	accent: "information-circle",

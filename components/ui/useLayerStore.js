@@ -1,4 +1,4 @@
-// The sheets and dialogs that are open, lowest first, and the content of those drawn inside another.
+/** The sheets and dialogs that are open, lowest first, and the content of those drawn inside another. */
 import { createContext } from "react";
 import { create } from "zustand";
 

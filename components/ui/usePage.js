@@ -1,4 +1,4 @@
-// The width and safe-area rules that Screen and List share.
+/** The width and safe-area rules that Screen and List share. */
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { createContext, useContext } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

@@ -1,4 +1,4 @@
-// A sheet's rise as it opens, and the drag that closes it.
+/** A sheet's rise as it opens, and the drag that closes it. */
 import { useEffect } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import {

@@ -1,4 +1,4 @@
-// Holds a keystroke in its field until the field's owner has had time to hand it back.
+/** Holds a keystroke in its field until the field's owner has had time to hand it back. */
 import { startTransition, useState } from "react";
 
 /**

@@ -1,4 +1,4 @@
-// The browser's own date or time field, in place of the phone's picker.
+/** The browser's own date or time field, in place of the phone's picker. */
 import { format, parse } from "date-fns";
 import { useRef } from "react";
 import { clampDate } from "../../utils/clampDate.js";

@@ -1,4 +1,4 @@
-// Kept photos, in the Cache API so that they outlast a reload.
+/** Kept photos, in the Cache API so that they outlast a reload. */
 const openCache = () => caches.open("awning-photos-v1");
 const keyOf = (name) => `/photos/${encodeURIComponent(name)}`;
 const blobAt = async (uri) => (await fetch(uri)).blob();

@@ -1,4 +1,4 @@
-// Browser stand-ins for the phone's services that have no browser version of their own.
+/** Browser stand-ins for the phone's services that have no browser version of their own. */
 import DatePicker from "./DatePicker.jsx";
 import files from "./files.js";
 import sharing from "./sharing.js";

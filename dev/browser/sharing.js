@@ -1,4 +1,4 @@
-// Whatever a phone would share, a browser downloads.
+/** Whatever a phone would share, a browser downloads. */
 function download(name, href) {
 	Object.assign(document.createElement("a"), { download: name, href }).click();
 }

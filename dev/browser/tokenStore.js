@@ -1,4 +1,4 @@
-// The session token, in localStorage.
+/** The session token, in localStorage. */
 const KEY = "awning-dev.v1.token";
 
 const tokenStore = {

@@ -1,4 +1,4 @@
-// Tells when the phone gains or loses its network link.
+/** Tells when the phone gains or loses its network link. */
 import NetInfo from "@react-native-community/netinfo";
 
 // NetInfo would otherwise poll an outside address; a sync finds out whether our server answers.

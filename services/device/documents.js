@@ -1,4 +1,4 @@
-// The system's file picker.
+/** The system's file picker. */
 import { getDocumentAsync } from "expo-document-picker";
 
 // Android's file providers know a .csv by any of these, and grey out a type that isn't listed.

@@ -1,4 +1,4 @@
-// Files on the phone. Photos that await upload live outside the cache, which the system may empty.
+/** Files on the phone. Photos that await upload live outside the cache, which the system may empty. */
 import { Directory, File, Paths } from "expo-file-system";
 
 // Callers hold names, not uris, because iOS moves the app's folder on an update.

@@ -1,4 +1,4 @@
-// Touch feedback, for a seller who is looking at the customer.
+/** Touch feedback, for a seller who is looking at the customer. */
 import * as Haptics from "expo-haptics";
 
 // A phone that can't buzz must not fail the tap that asked it to.

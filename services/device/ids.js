@@ -1,4 +1,4 @@
-// Ids made on the phone: 95 random bits, so two phones offline never make the same one.
+/** Ids made on the phone: 95 random bits, so two phones offline never make the same one. */
 import { getRandomValues } from "expo-crypto";
 import { customRandom } from "nanoid";
 

@@ -1,4 +1,4 @@
-// The phone's services that an entry point hands to <App>.
+/** The phone's services that an entry point hands to <App>. */
 import documents from "./documents.js";
 import files from "./files.js";
 import photos from "./photos.js";

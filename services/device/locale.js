@@ -1,4 +1,4 @@
-// The phone's language, currency and time zone.
+/** The phone's language, currency and time zone. */
 import { getCalendars, getLocales } from "expo-localization";
 
 /** `currency` and `timeZone` are null where the device doesn't say. */

@@ -1,4 +1,4 @@
-// Takes or chooses a photo, and shrinks it for upload.
+/** Takes or chooses a photo, and shrinks it for upload. */
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 

@@ -1,4 +1,4 @@
-// Hands text and files to the system's share sheet.
+/** Hands text and files to the system's share sheet. */
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";

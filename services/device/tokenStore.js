@@ -1,4 +1,4 @@
-// The session token, in the phone's keychain.
+/** The session token, in the phone's keychain. */
 import * as SecureStore from "expo-secure-store";
 
 const KEY = "awning.v1.token";

@@ -1,4 +1,4 @@
-// Both palettes meet WCAG AA wherever the app puts text or an outline.
+/** Both palettes meet WCAG AA wherever the app puts text or an outline. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PALETTES } from "../../src/styles/palettes.js";

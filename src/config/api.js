@@ -1,4 +1,4 @@
-// The server's address, fixed when the app is built.
+/** The server's address, fixed when the app is built. */
 
 /** Throws unless the build was given an HTTPS address. */
 export function readApiUrl() {

@@ -1,4 +1,4 @@
-// This phone's choice of theme and text size.
+/** This phone's choice of theme and text size. */
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 import { persistedAs } from "../../services/storage.js";

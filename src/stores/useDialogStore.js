@@ -1,4 +1,4 @@
-// The one question waiting for a yes or a no.
+/** The one question waiting for a yes or a no. */
 import { create } from "zustand";
 
 const useDialogStore = create((set, get) => ({

@@ -1,4 +1,4 @@
-// The one short message on show. A new one replaces it.
+/** The one short message on show. A new one replaces it. */
 import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 

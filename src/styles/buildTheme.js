@@ -1,4 +1,4 @@
-// The one builder that feeds the style factories, Paper and React Navigation.
+/** The one builder that feeds the style factories, Paper and React Navigation. */
 import { DarkTheme, DefaultTheme } from "@react-navigation/native";
 import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
 import { FONT_SIZE, RADIUS, SIZE, SPACE, TEXT_SCALE } from "../../constants/scales.js";

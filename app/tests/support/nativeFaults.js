@@ -1,4 +1,4 @@
-// Finds what a browser forgives and a phone's native views crash on or ignore.
+/** Finds what a browser forgives and a phone's native views crash on or ignore. */
 import { StyleSheet } from "react-native";
 
 const LENGTH =

@@ -1,4 +1,4 @@
-// The phone's XMLHttpRequest, answered from a stall in memory. Nothing leaves the process.
+/** The phone's XMLHttpRequest, answered from a stall in memory. Nothing leaves the process. */
 import { matchesFilter } from "@awning/core/history.js";
 
 export const API_URL = "https://awning.test";

@@ -1,4 +1,4 @@
-// A phone running the production entry, over stand-ins for its native modules and its network.
+/** A phone running the production entry, over stand-ins for its native modules and its network. */
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { useLinkingURL } from "expo-linking";
