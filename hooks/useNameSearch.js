@@ -1,18 +1,10 @@
-/** Searches records by name: every typed word, in any order, whatever its case or accents. */
+/** A search box's text, and the records whose names match it. */
 import { useMemo, useState } from "react";
-import { fold } from "@awning/core/csv/text.js";
+import { createSearch } from "../utils/search.js";
 
 export function useNameSearch(records) {
 	const [query, setQuery] = useState("");
-	const isSearching = query.trim() !== "";
-	const names = useMemo(
-		() => isSearching && records.map(({ name }) => fold(name)),
-		[records, isSearching],
-	);
-	const matches = useMemo(() => {
-		if (!names) return records;
-		const words = fold(query).split(/\s+/);
-		return records.filter((_record, index) => words.every((word) => names[index].includes(word)));
-	}, [records, names, query]);
+	const search = useMemo(() => createSearch(records, ({ name }) => name), [records]);
+	const matches = useMemo(() => search.find(query), [search, query]);
 	return { query, setQuery, matches };
 }

@@ -2,6 +2,7 @@
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/scales.js";
+import { createSearch } from "../../utils/search.js";
 import AddButton from "./AddButton.jsx";
 import ChoiceRow from "./ChoiceRow.jsx";
 import EmptyState from "./EmptyState.jsx";
@@ -9,12 +10,6 @@ import List from "./List.jsx";
 import SearchField from "./SearchField.jsx";
 import Sheet from "./Sheet.jsx";
 import Stack from "./Stack.jsx";
-
-const fold = (text) =>
-	text
-		.normalize("NFD")
-		.replace(/[\u0300-\u036f]/g, "")
-		.toLowerCase();
 
 export default function PickSheet({
 	title,
@@ -26,13 +21,10 @@ export default function PickSheet({
 	emptyTitle = "Nothing to choose from yet",
 }) {
 	const [query, setQuery] = useState("");
-	const names = useMemo(() => options.map((option) => fold(option.label)), [options]);
+	const search = useMemo(() => createSearch(options, ({ label }) => label), [options]);
 	const name = query.trim();
-	const words = fold(name).split(/\s+/);
-	const matches = options.filter((_option, index) =>
-		words.every((word) => names[index].includes(word)),
-	);
-	const creatable = onCreate && name !== "" && !names.includes(fold(name));
+	const matches = search.find(name);
+	const creatable = onCreate && name !== "" && !search.hasExactly(name);
 
 	// Closing comes first, so that a handler is free to open the next sheet.
 	function finish(handler, answer) {

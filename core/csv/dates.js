@@ -1,5 +1,5 @@
 /** Reads one date as people write it, under each order of day, month and year. */
-import { fold } from "./text.js";
+import { fold } from "../fold.js";
 
 export const DATE_ORDERS = ["dmy", "mdy", "ymd"];
 

@@ -1,5 +1,5 @@
 /** The fields of each kind of import, and the column names that are known to mean them. */
-import { fold } from "./text.js";
+import { fold } from "../fold.js";
 
 /** How far down a file its column names may sit. */
 export const HEADER_SEARCH_ROWS = 30;

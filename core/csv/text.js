@@ -1,4 +1,4 @@
-/** A cell's text: tidied to be kept, folded to be compared, and shortened to be quoted. */
+/** A cell's text: tidied to be kept, and shortened to be quoted. */
 import { LIMITS } from "../limits.js";
 
 const QUOTED_LENGTH = 40;
@@ -11,12 +11,6 @@ export const tidy = (cell = "") =>
 		.replace(/[\s\p{Cc}\u200b]+/gu, " ")
 		.trim()
 		.replace(/^'(?=[' ]*[=+\-@])/, "");
-
-export const fold = (text) =>
-	text
-		.normalize("NFKD")
-		.replace(/[\u0300-\u036f]/g, "")
-		.toLowerCase();
 
 export function quoted(text) {
 	const start = Array.from(text).slice(0, QUOTED_LENGTH).join("");

@@ -1,10 +1,10 @@
 /** The menu as a list: its search, its filter, and products under their categories' headings. */
 import { useMemo, useState } from "react";
 import { unitCosts } from "@awning/core/costing.js";
-import { fold } from "@awning/core/csv/text.js";
 import { categoriesOf } from "@awning/core/productNames.js";
 import { productMargins } from "@awning/core/reports/margins.js";
 import { byName } from "../../utils/format.js";
+import { createSearch } from "../../utils/search.js";
 import { useRecords } from "../useRecords.js";
 
 // A category's name is trimmed, so neither of these can be one.
@@ -12,7 +12,7 @@ const ALL = " all";
 const ARCHIVED = " archived";
 
 const searchTextOf = ({ name, category, variants }) =>
-	fold([name, category, ...variants.map((variant) => variant.name)].join(" "));
+	[name, category, ...variants.map((variant) => variant.name)].join(" ");
 
 /** Products with no category come last. */
 function sectionsOf(products) {
@@ -24,10 +24,10 @@ function sectionsOf(products) {
 }
 
 function rowsOf(sections, search) {
-	const words = fold(search).split(/\s+/).filter(Boolean);
-	const matches = (product) => words.every((word) => searchTextOf(product).includes(word));
 	return sections.flatMap(({ name, products }) => {
-		const found = products.filter(matches).map((product) => ({ key: product.id, product }));
+		const found = createSearch(products, searchTextOf)
+			.find(search)
+			.map((product) => ({ key: product.id, product }));
 		const needsHeading = found.length > 0 && (name !== "" || sections.length > 1);
 		return needsHeading ? [{ key: `/${name}`, category: name }, ...found] : found;
 	});

@@ -1,0 +1,18 @@
+/** Searching a list: every typed word, in any order, whatever its case or accents. */
+import { fold } from "@awning/core/fold.js";
+
+/** Texts are folded at the first search, so a list that is only shown costs nothing. */
+export function createSearch(entries, textOf) {
+	let texts;
+	const folded = () => (texts ??= entries.map((entry) => fold(textOf(entry))));
+	return {
+		find(query) {
+			const words = fold(query).split(/\s+/).filter(Boolean);
+			if (words.length === 0) return entries;
+			return entries.filter((_entry, index) =>
+				words.every((word) => folded()[index].includes(word)),
+			);
+		},
+		hasExactly: (text) => folded().includes(fold(text)),
+	};
+}
