@@ -8,15 +8,8 @@ import { useEventTotals } from "../../hooks/events/useEventTotals.js";
 import { useRecord, useRecords } from "../../hooks/useRecords.js";
 import { formatDay } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
-import {
-	EmptyState,
-	List,
-	LockedCard,
-	Screen,
-	SectionLabel,
-	Segments,
-	Stack,
-} from "../ui/index.js";
+import LockedFeature from "../shared/LockedFeature.jsx";
+import { EmptyState, List, Screen, SectionLabel, Segments, Stack } from "../ui/index.js";
 import ClashNotices from "./ClashNotices.jsx";
 import EventFacts from "./EventFacts.jsx";
 import { DayRow, PlannedRow } from "./ResultRows.jsx";
@@ -30,7 +23,7 @@ const VIEWS = [
 function Figures({ event, totals }) {
 	const records = useRecords("event");
 	const today = useToday();
-	const [saved, savedPlans] = [useRecord("eventPlan", event.id), useFeature("savedPlans")];
+	const saved = useRecord("eventPlan", event.id);
 	const [view, setView] = useState("days");
 	const result = useMemo(() => eventResult(records, event, totals), [records, event, totals]);
 	const products = useMemo(
@@ -50,11 +43,10 @@ function Figures({ event, totals }) {
 		</Stack>
 	);
 	const offer = (
-		<LockedCard
+		<LockedFeature
+			feature="savedPlans"
 			title="Planned and sold"
 			message="Save a plan before an event, and see afterwards how close it came."
-			plan={savedPlans.planName}
-			onPress={savedPlans.offer}
 		/>
 	);
 	return (
@@ -67,7 +59,7 @@ function Figures({ event, totals }) {
 			}
 			header={header}
 			empty={<EmptyState icon="restaurant-outline" title="Nothing planned or sold" />}
-			footer={saved || savedPlans.allowed ? null : offer}
+			footer={saved ? null : offer}
 		/>
 	);
 }
@@ -100,11 +92,10 @@ export default function ResultTab({ event, footer }) {
 		<Screen footer={footer}>
 			<EventFacts event={event} />
 			{totals.isLocked ? (
-				<LockedCard
+				<LockedFeature
+					feature="fullHistory"
 					title={`This event began over ${FREE_HISTORY_DAYS} days ago`}
 					message="Its result is kept safe, and comes back when you upgrade."
-					plan={fullHistory.planName}
-					onPress={fullHistory.offer}
 				/>
 			) : (
 				<HistoryStatus history={totals} />

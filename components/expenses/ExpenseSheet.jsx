@@ -6,6 +6,7 @@ import { useExpenseForm } from "../../hooks/expenses/useExpenseForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import LockedFeature from "../shared/LockedFeature.jsx";
 import PhotoField from "../shared/PhotoField.jsx";
 import SupplierField from "../shared/SupplierField.jsx";
 import {
@@ -13,7 +14,6 @@ import {
 	DateField,
 	FormField,
 	LedgerRow,
-	LockedCard,
 	Notice,
 	Row,
 	SelectField,
@@ -26,7 +26,7 @@ const CASH_OUT =
 
 /** After a downgrade, an expense still shows the supplier and receipt that it has. */
 function Details({ control, supplier, hasReceipt }) {
-	const { allowed, planName, offer } = useFeature("expenseDetails");
+	const { allowed } = useFeature("expenseDetails");
 	return (
 		<>
 			{allowed ? (
@@ -36,14 +36,11 @@ function Details({ control, supplier, hasReceipt }) {
 			{allowed || hasReceipt ? (
 				<FormField control={control} name="receiptPhotoId" as={PhotoField} label="Receipt photo" />
 			) : null}
-			{allowed ? null : (
-				<LockedCard
-					title="Supplier and receipt photo"
-					message="Keep who you paid, and the proof, with each expense."
-					plan={planName}
-					onPress={offer}
-				/>
-			)}
+			<LockedFeature
+				feature="expenseDetails"
+				title="Supplier and receipt photo"
+				message="Keep who you paid, and the proof, with each expense."
+			/>
 		</>
 	);
 }

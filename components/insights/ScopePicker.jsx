@@ -3,25 +3,25 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
 import { SIZE, SPACE } from "../../constants/scales.js";
-import { useFeature, useToday } from "../../hooks/useBusiness.js";
+import { useToday } from "../../hooks/useBusiness.js";
 import { formatDays } from "../../utils/format.js";
+import LockedFeature from "../shared/LockedFeature.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";
-import { Icon, LockedCard, PickSheet, Row, Text, Touchable } from "../ui/index.js";
+import { Icon, PickSheet, Row, Text, Touchable } from "../ui/index.js";
 
 /** `filters` comes from `useInsightsFilters`. */
 export default function ScopePicker({ filters: { period, stalls, stall, chooseStall } }) {
-	const [today, fullHistory] = [useToday(), useFeature("fullHistory")];
+	const today = useToday();
 	const [isPicking, setPicking] = useState(false);
 	const { label } = stalls.find(({ value }) => value === stall);
 	return (
 		<>
 			<PeriodPicker period={period} />
-			{period.choice === "dates" && !fullHistory.allowed ? (
-				<LockedCard
+			{period.choice === "dates" ? (
+				<LockedFeature
+					feature="fullHistory"
 					title={`Look back past ${FREE_HISTORY_DAYS} days`}
 					message="Your older figures are kept, and waiting."
-					plan={fullHistory.planName}
-					onPress={fullHistory.offer}
 				/>
 			) : null}
 			{stalls.length > 1 ? (

@@ -1,11 +1,12 @@
 /** A titled part of Insights. On a plan without its `feature`, it says what it would show. */
 import { useFeature } from "../../hooks/useBusiness.js";
-import { Card, LockedCard, SectionLabel, Stack } from "../ui/index.js";
+import LockedFeature from "../shared/LockedFeature.jsx";
+import { Card, SectionLabel, Stack } from "../ui/index.js";
 
 /** Children go on one card, unless they are `bare`. */
 export default function Section({ title, feature = "summary", pitch, action, bare, children }) {
-	const { allowed, planName, offer } = useFeature(feature);
-	if (!allowed) return <LockedCard title={title} message={pitch} plan={planName} onPress={offer} />;
+	const { allowed } = useFeature(feature);
+	if (!allowed) return <LockedFeature feature={feature} title={title} message={pitch} />;
 	return (
 		<Stack role="region" aria-label={title}>
 			<SectionLabel action={action}>{title}</SectionLabel>

@@ -1,7 +1,8 @@
 /** Where a product is sold, and its price at each location. */
 import { useFeature } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { ChipGroup, FormField, LockedCard } from "../ui/index.js";
+import LockedFeature from "../shared/LockedFeature.jsx";
+import { ChipGroup, FormField } from "../ui/index.js";
 import SwitchCard from "./SwitchCard.jsx";
 
 function LocationChips({ locations, value, ...field }) {
@@ -64,11 +65,10 @@ export default function ProductLocations({ control, locations, product }) {
 					))}
 				</SwitchCard>
 			) : (
-				<LockedCard
+				<LockedFeature
+					feature="locationPrices"
 					title="Prices per location"
 					message="Charge more or less at a stall."
-					plan={localPrices.planName}
-					onPress={localPrices.offer}
 				/>
 			)}
 		</>

@@ -5,16 +5,17 @@ import { useLocation } from "../../hooks/useLocation.js";
 import { useSupplyLog } from "../../hooks/supply/useSupplyLog.js";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
+import LockedFeature from "../shared/LockedFeature.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";
 import PurchaseRow from "../supply/PurchaseRow.jsx";
 import PurchaseSheet from "../supply/PurchaseSheet.jsx";
 import SupplyLog from "../supply/SupplyLog.jsx";
-import { Button, EmptyState, LockedCard, Screen, Stack, Text } from "../ui/index.js";
+import { Button, EmptyState, Screen, Stack, Text } from "../ui/index.js";
 
 const PURPOSE = "Record what you buy and what you paid. Stock, unit costs and margins follow.";
 
 export default function PurchasesScreen({ navigation }) {
-	const [{ closedReason }, { allowed, planName, offer }] = [useLocation(), useFeature("purchases")];
+	const [{ closedReason }, { allowed }] = [useLocation(), useFeature("purchases")];
 	const { history, period, isFiltered, clear } = useSupplyLog("purchase");
 	const [isRecording, setRecording] = useState(false);
 
@@ -25,11 +26,10 @@ export default function PurchasesScreen({ navigation }) {
 
 	const lock = allowed ? null : (
 		<>
-			<LockedCard
+			<LockedFeature
+				feature="purchases"
 				title="Purchases that update your costs"
 				message={PURPOSE}
-				plan={planName}
-				onPress={offer}
 			/>
 			<Text variant="caption" tone="secondary">
 				Until then, use Add stock on an item&apos;s page, and enter what you paid in Expenses as

@@ -5,18 +5,9 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useProductionForm } from "../../hooks/supply/useProductionForm.js";
 import ItemField from "../shared/ItemField.jsx";
+import LockedFeature from "../shared/LockedFeature.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
-import {
-	Button,
-	FormField,
-	LockedCard,
-	Notice,
-	Row,
-	Sheet,
-	Stack,
-	Stepper,
-	Text,
-} from "../ui/index.js";
+import { Button, FormField, Notice, Row, Sheet, Stack, Stepper, Text } from "../ui/index.js";
 import MaterialNeeds from "./MaterialNeeds.jsx";
 
 function yieldHint({ expectedQty, shortfall, waste }, { unit }, format) {
@@ -91,12 +82,11 @@ export default function ProductionSheet({ like, onSaved, onClose }) {
 					message="This adds to its stock and takes no materials. The owner can give it a recipe on its page in Stock."
 				/>
 			) : null}
-			{recipe && !deduction.allowed ? (
-				<LockedCard
+			{recipe ? (
+				<LockedFeature
+					feature="productionDeducts"
 					title="Materials not deducted"
 					message="What you made goes into stock, but its materials stay there too until your next count."
-					plan={deduction.planName}
-					onPress={deduction.offer}
 				/>
 			) : null}
 			{preview ? <MaterialNeeds preview={preview} deducts={deduction.allowed} /> : null}

@@ -18,9 +18,9 @@ export default function LockedCard({ title, message, plan, onPress }) {
 					</Row>
 					<Row gap="xs">
 						<Text variant="label" bold tone="accent">
-							{onPress ? `Unlock with ${plan}` : `Comes with ${plan}`}
+							{`Unlock with ${plan}`}
 						</Text>
-						{onPress ? <Icon name="arrow-forward" size={14} tone="accent" /> : null}
+						<Icon name="arrow-forward" size={14} tone="accent" />
 					</Row>
 				</Stack>
 			</Row>

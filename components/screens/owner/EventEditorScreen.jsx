@@ -9,12 +9,12 @@ import { useRecords } from "../../../hooks/useRecords.js";
 import { now } from "../../../src/stores/useSyncStore.js";
 import ClashNotices from "../../events/ClashNotices.jsx";
 import ShiftsField from "../../events/ShiftsField.jsx";
+import LockedFeature from "../../shared/LockedFeature.jsx";
 import {
 	AddButton,
 	Button,
 	DateField,
 	FormField,
-	LockedCard,
 	Row,
 	Screen,
 	SectionLabel,
@@ -38,11 +38,10 @@ function Shifts({ control, booking, onInvite }) {
 	}
 	if (staffAccounts.allowed) return <AddButton label="Invite staff" onPress={onInvite} />;
 	return (
-		<LockedCard
+		<LockedFeature
+			feature="staff"
 			title="Bring a helper"
 			message="Give staff their shifts, and they can sell on those days."
-			plan={staffAccounts.planName}
-			onPress={staffAccounts.offer}
 		/>
 	);
 }

@@ -6,16 +6,8 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useLocation } from "../../../hooks/useLocation.js";
 import { useStallMenu } from "../../../hooks/locations/useStallMenu.js";
 import NoProducts from "../../locations/NoProducts.jsx";
-import {
-	ChipGroup,
-	List,
-	ListRow,
-	LockedCard,
-	Screen,
-	SearchField,
-	Stack,
-	Text,
-} from "../../ui/index.js";
+import LockedFeature from "../../shared/LockedFeature.jsx";
+import { ChipGroup, List, ListRow, Screen, SearchField, Stack, Text } from "../../ui/index.js";
 
 export default function LocationPricesScreen({ navigation, route }) {
 	const [business, format, feature] = [useBusiness(), useFormat(), useFeature("locationPrices")];
@@ -26,11 +18,10 @@ export default function LocationPricesScreen({ navigation, route }) {
 	if (!feature.allowed) {
 		return (
 			<Screen>
-				<LockedCard
+				<LockedFeature
+					feature="locationPrices"
 					title="Prices per location"
 					message="Charge more at the festival and less at your regular pitch, from one menu."
-					plan={feature.planName}
-					onPress={feature.offer}
 				/>
 			</Screen>
 		);

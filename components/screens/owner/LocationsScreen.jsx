@@ -1,23 +1,15 @@
 /** The business's stalls, open and deactivated. */
 import { useState } from "react";
 import { isOfferedAt } from "@awning/core/products.js";
-import { useFeature, useIsOffline } from "../../../hooks/useBusiness.js";
+import { useIsOffline } from "../../../hooks/useBusiness.js";
 import { useAll } from "../../../hooks/useRecords.js";
 import { useSeats } from "../../../hooks/useSeats.js";
 import { byName, plural } from "../../../utils/format.js";
 import LocationSheet from "../../locations/LocationSheet.jsx";
 import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
+import LockedFeature from "../../shared/LockedFeature.jsx";
 import SeatSummary from "../../shared/SeatSummary.jsx";
-import {
-	Button,
-	ListRow,
-	LockedCard,
-	Pill,
-	RowGroup,
-	Screen,
-	SectionLabel,
-	Stack,
-} from "../../ui/index.js";
+import { Button, ListRow, Pill, RowGroup, Screen, SectionLabel, Stack } from "../../ui/index.js";
 
 function LocationRow({ location: { id, name, active, readOnly }, onPress }) {
 	const offered = useAll("product").filter((product) => isOfferedAt(product, id));
@@ -37,7 +29,7 @@ function LocationRow({ location: { id, name, active, readOnly }, onPress }) {
 }
 
 export default function LocationsScreen({ navigation }) {
-	const [feature, isOffline] = [useFeature("locations"), useIsOffline()];
+	const isOffline = useIsOffline();
 	const { holders, ifRoom } = useSeats("locations");
 	const [isAdding, setAdding] = useState(false);
 	const deactivated = useAll("location").filter(({ active }) => !active);
@@ -63,14 +55,11 @@ export default function LocationsScreen({ navigation }) {
 					</RowGroup>
 				</Stack>
 			))}
-			{feature.allowed ? null : (
-				<LockedCard
-					title="More than one stall"
-					message="Each has its own stock, products and prices, and you see them side by side."
-					plan={feature.planName}
-					onPress={feature.offer}
-				/>
-			)}
+			<LockedFeature
+				feature="locations"
+				title="More than one stall"
+				message="Each has its own stock, products and prices, and you see them side by side."
+			/>
 			{isAdding ? <LocationSheet onClose={() => setAdding(false)} /> : null}
 		</Screen>
 	);

@@ -5,17 +5,10 @@ import { useAll } from "../../../hooks/useRecords.js";
 import { useSeats } from "../../../hooks/useSeats.js";
 import { byName } from "../../../utils/format.js";
 import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
+import LockedFeature from "../../shared/LockedFeature.jsx";
 import SeatSummary from "../../shared/SeatSummary.jsx";
 import MemberRow from "../../team/MemberRow.jsx";
-import {
-	Button,
-	EmptyState,
-	LockedCard,
-	RowGroup,
-	Screen,
-	SectionLabel,
-	Stack,
-} from "../../ui/index.js";
+import { Button, EmptyState, RowGroup, Screen, SectionLabel, Stack } from "../../ui/index.js";
 
 const PITCH = "Helpers sell on their own phones, and see only what you allow.";
 
@@ -52,14 +45,7 @@ export default function StaffScreen({ navigation }) {
 					</RowGroup>
 				</Stack>
 			))}
-			{feature.allowed ? null : (
-				<LockedCard
-					title="Staff accounts"
-					message={PITCH}
-					plan={feature.planName}
-					onPress={feature.offer}
-				/>
-			)}
+			<LockedFeature feature="staff" title="Staff accounts" message={PITCH} />
 			{feature.allowed && members.length === 1 ? (
 				<EmptyState
 					icon="people-outline"
