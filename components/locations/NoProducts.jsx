@@ -1,15 +1,11 @@
 /** Stands where a stall's products would be: none match, or the menu is empty. */
 import { useNavigation } from "@react-navigation/native";
-import { EmptyState } from "../ui/index.js";
+import { EmptyState, NoMatch } from "../ui/index.js";
 
 export default function NoProducts({ isSearching }) {
 	const navigation = useNavigation();
 	return isSearching ? (
-		<EmptyState
-			icon="search-outline"
-			title="No match"
-			message="Check the spelling, or try fewer letters."
-		/>
+		<NoMatch />
 	) : (
 		<EmptyState
 			icon="restaurant-outline"

@@ -2,15 +2,7 @@
 import { useState } from "react";
 import { useMenu } from "../../hooks/menu/useMenu.js";
 import { plural } from "../../utils/format.js";
-import {
-	Button,
-	ChoiceRow,
-	EmptyState,
-	FieldButton,
-	List,
-	SectionLabel,
-	Sheet,
-} from "../ui/index.js";
+import { Button, ChoiceRow, FieldButton, List, NoMatch, SectionLabel, Sheet } from "../ui/index.js";
 import MenuFilters from "./MenuFilters.jsx";
 
 const LABEL = "Copy to other products";
@@ -50,13 +42,7 @@ function ProductChoices({ productId, value, onChange, onClose }) {
 						>{`${value.length} chosen`}</SectionLabel>
 					</>
 				}
-				empty={
-					<EmptyState
-						icon="search-outline"
-						title="No other products here"
-						message="Try another search or category."
-					/>
-				}
+				empty={<NoMatch title="No other products here" message="Try another search or category." />}
 				renderItem={({ item }) => (
 					<ChoiceRow
 						multiple

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { SPACE } from "../../constants/scales.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useTheme } from "../../hooks/useTheme.js";
-import { EmptyState, List } from "../ui/index.js";
+import { List, NoMatch } from "../ui/index.js";
 import ProductTile from "./ProductTile.jsx";
 
 const NARROWEST_TILE = 148;
@@ -29,11 +29,7 @@ function ProductGrid({ products, width, ...tile }) {
 				<ProductTile product={item} format={format} width={room / columns - SPACE.sm} {...tile} />
 			)}
 			empty={
-				<EmptyState
-					icon="search-outline"
-					title="No product matches"
-					message="Check the spelling, or clear the search."
-				/>
+				<NoMatch title="No product matches" message="Check the spelling, or clear the search." />
 			}
 		/>
 	);

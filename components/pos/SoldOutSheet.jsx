@@ -3,7 +3,7 @@ import { isSoldOutAt } from "@awning/core/products.js";
 import { showFailure } from "../../hooks/useAction.js";
 import { useProductFilters } from "../../hooks/pos/useProductFilters.js";
 import { send } from "../../src/stores/useSyncStore.js";
-import { EmptyState, List, SearchField, Sheet, SwitchRow } from "../ui/index.js";
+import { List, NoMatch, SearchField, Sheet, SwitchRow } from "../ui/index.js";
 
 export default function SoldOutSheet({ locationId, onClose }) {
 	const { products, query, setQuery } = useProductFilters(locationId);
@@ -30,11 +30,7 @@ export default function SoldOutSheet({ locationId, onClose }) {
 					/>
 				)}
 				empty={
-					<EmptyState
-						icon="search-outline"
-						title="No product matches"
-						message="Check the spelling, or clear the search."
-					/>
+					<NoMatch title="No product matches" message="Check the spelling, or clear the search." />
 				}
 			/>
 		</Sheet>

@@ -3,15 +3,14 @@ import { useOrders } from "../../hooks/orders/useOrders.js";
 import OrderFilters from "../orders/OrderFilters.jsx";
 import OrderRow from "../orders/OrderRow.jsx";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
-import { EmptyState, List, Screen } from "../ui/index.js";
+import { EmptyState, List, NoMatch, Screen } from "../ui/index.js";
 
 export default function OrdersScreen({ navigation }) {
 	const { history, filters, isFiltered, clear } = useOrders();
 	const orders = history.records;
 	const where = history.error ? " on this phone" : "";
 	const empty = isFiltered ? (
-		<EmptyState
-			icon="search-outline"
+		<NoMatch
 			title={`No orders match${where}`}
 			message="Search by order number, customer, product or note, or widen the filters."
 			action={{ label: "Clear filters", variant: "secondary", onPress: clear }}

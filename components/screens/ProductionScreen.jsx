@@ -10,7 +10,7 @@ import PeriodPicker from "../shared/PeriodPicker.jsx";
 import ProductionSheet from "../supply/ProductionSheet.jsx";
 import RunRow from "../supply/RunRow.jsx";
 import SupplyLog from "../supply/SupplyLog.jsx";
-import { Button, EmptyState, Screen, Stack } from "../ui/index.js";
+import { Button, EmptyState, NoMatch, Screen, Stack } from "../ui/index.js";
 
 export default function ProductionScreen() {
 	const { closedReason } = useLocation();
@@ -35,8 +35,7 @@ export default function ProductionScreen() {
 	);
 	const where = history.error ? " on this phone" : "";
 	const empty = isFiltered ? (
-		<EmptyState
-			icon="search-outline"
+		<NoMatch
 			title={`No runs match${where}`}
 			message="Try another item or other dates."
 			action={{ label: "Clear filters", variant: "secondary", onPress: clear }}

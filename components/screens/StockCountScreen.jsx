@@ -9,12 +9,12 @@ import { plural } from "../../utils/format.js";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
 import CountLineSheet from "../stock/CountLineSheet.jsx";
 import CountRow from "../stock/CountRow.jsx";
-import NoMatch from "../stock/NoMatch.jsx";
 import {
 	Button,
 	EmptyState,
 	IconButton,
 	List,
+	NoMatch,
 	Row,
 	Screen,
 	SearchField,
@@ -87,7 +87,7 @@ export default function StockCountScreen({ navigation }) {
 		</Stack>
 	);
 	const empty = query ? (
-		<NoMatch />
+		<NoMatch title="No match here" />
 	) : (
 		<EmptyState
 			icon="clipboard-outline"

@@ -7,10 +7,18 @@ import { useStockPeriod } from "../../hooks/stock/useStockReports.js";
 import { formatDays } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";
-import NoMatch from "../stock/NoMatch.jsx";
 import PeriodLine from "../stock/PeriodLine.jsx";
 import { signed, varianceTone } from "../stock/wording.js";
-import { EmptyState, FigureStrip, List, Screen, SearchField, Stack, Text } from "../ui/index.js";
+import {
+	EmptyState,
+	FigureStrip,
+	List,
+	NoMatch,
+	Screen,
+	SearchField,
+	Stack,
+	Text,
+} from "../ui/index.js";
 
 export default function StockPeriodScreen({ navigation }) {
 	const [format, today, { location }] = [useFormat(), useToday(), useLocation()];
@@ -42,7 +50,7 @@ export default function StockPeriodScreen({ navigation }) {
 		</Stack>
 	);
 	const empty = hasLines ? (
-		<NoMatch />
+		<NoMatch title="No match here" />
 	) : (
 		<EmptyState
 			icon="repeat-outline"

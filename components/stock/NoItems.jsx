@@ -1,6 +1,5 @@
 /** What an empty tab of items says: what belongs there, or where a search did find something. */
-import { EmptyState } from "../ui/index.js";
-import NoMatch from "./NoMatch.jsx";
+import { EmptyState, NoMatch } from "../ui/index.js";
 
 const INTRODUCTIONS = {
 	ingredient: {
@@ -34,6 +33,7 @@ export default function NoItems({ list: { query, kind, setKind, tabs }, onAdd })
 		const found = tabs.find(({ count }) => count > 0);
 		return (
 			<NoMatch
+				title="No match here"
 				action={
 					found && {
 						label: `See ${found.count} in ${found.label}`,

@@ -7,6 +7,7 @@ import AddButton from "./AddButton.jsx";
 import ChoiceRow from "./ChoiceRow.jsx";
 import EmptyState from "./EmptyState.jsx";
 import List from "./List.jsx";
+import NoMatch from "./NoMatch.jsx";
 import SearchField from "./SearchField.jsx";
 import Sheet from "./Sheet.jsx";
 import Stack from "./Stack.jsx";
@@ -33,11 +34,7 @@ export default function PickSheet({
 	}
 
 	const empty = name ? (
-		<EmptyState
-			icon="search-outline"
-			title="No match"
-			message="Check the spelling, or try fewer letters."
-		/>
+		<NoMatch />
 	) : (
 		<EmptyState title={emptyTitle} message={onCreate && "Type a name above to create one."} />
 	);

@@ -28,6 +28,7 @@ export { default as LineChart } from "./LineChart.jsx";
 export { default as List } from "./List.jsx";
 export { default as ListRow } from "./ListRow.jsx";
 export { default as LockedCard } from "./LockedCard.jsx";
+export { default as NoMatch } from "./NoMatch.jsx";
 export { default as Notice } from "./Notice.jsx";
 export { default as PickField } from "./PickField.jsx";
 export { default as PickSheet } from "./PickSheet.jsx";

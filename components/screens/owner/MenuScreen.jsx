@@ -5,7 +5,7 @@ import CategoryHeading from "../../menu/CategoryHeading.jsx";
 import CategorySheet from "../../menu/CategorySheet.jsx";
 import MenuFilters from "../../menu/MenuFilters.jsx";
 import ProductRow from "../../menu/ProductRow.jsx";
-import { Button, EmptyState, List, Row, Screen } from "../../ui/index.js";
+import { Button, EmptyState, List, NoMatch, Row, Screen } from "../../ui/index.js";
 
 export default function MenuScreen({ navigation }) {
 	const menu = useMenu();
@@ -32,11 +32,7 @@ export default function MenuScreen({ navigation }) {
 	}, [navigation]);
 
 	const empty = menu.search ? (
-		<EmptyState
-			icon="search-outline"
-			title="No match"
-			message="Try fewer letters, or another category."
-		/>
+		<NoMatch message="Try fewer letters, or another category." />
 	) : (
 		<EmptyState
 			icon="restaurant-outline"
