@@ -3,7 +3,7 @@ import { CASH_ENTRY_KINDS } from "@awning/core/cashUp.js";
 import { businessDay } from "@awning/core/days.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
-import { ListRow, Pill, RowGroup, SectionLabel, Stack, Text } from "../ui/index.js";
+import { ListRow, Pill, RowSection, Text } from "../ui/index.js";
 import { ENTRY_LOOKS } from "./entryLooks.js";
 
 export default function CashEntries({ entries, onEdit }) {
@@ -15,24 +15,21 @@ export default function CashEntries({ entries, onEdit }) {
 			businessDay(at, records.business) === day ? format.time(at) : format.moment(at),
 		].join(" · ");
 	return (
-		<Stack>
-			<SectionLabel>Entries</SectionLabel>
-			<RowGroup>
-				{entries.map((entry) => (
-					<ListRow
-						key={entry.id}
-						icon={ENTRY_LOOKS[entry.kind].icon}
-						tone={entry.replaced ? "neutral" : ENTRY_LOOKS[entry.kind].tone}
-						title={CASH_ENTRY_KINDS[entry.kind].name}
-						subtitle={whoAndWhen(entry)}
-						trailing={format.money(entry.amount)}
-						onPress={onEdit ? () => onEdit(entry) : undefined}
-					>
-						{entry.note ? <Text variant="caption">{entry.note}</Text> : null}
-						{entry.replaced ? <Pill label="Replaced" /> : null}
-					</ListRow>
-				))}
-			</RowGroup>
-		</Stack>
+		<RowSection title="Entries">
+			{entries.map((entry) => (
+				<ListRow
+					key={entry.id}
+					icon={ENTRY_LOOKS[entry.kind].icon}
+					tone={entry.replaced ? "neutral" : ENTRY_LOOKS[entry.kind].tone}
+					title={CASH_ENTRY_KINDS[entry.kind].name}
+					subtitle={whoAndWhen(entry)}
+					trailing={format.money(entry.amount)}
+					onPress={onEdit ? () => onEdit(entry) : undefined}
+				>
+					{entry.note ? <Text variant="caption">{entry.note}</Text> : null}
+					{entry.replaced ? <Pill label="Replaced" /> : null}
+				</ListRow>
+			))}
+		</RowSection>
 	);
 }

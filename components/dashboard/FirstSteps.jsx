@@ -1,6 +1,6 @@
 /** Leads a new business from an empty menu to its first costed sale. */
 import { useNavigation } from "@react-navigation/native";
-import { ListRow, RowGroup, SectionLabel, Stack } from "../ui/index.js";
+import { ListRow, RowSection } from "../ui/index.js";
 
 const STEPS = [
 	["menu", "Scan your menu", "One photo adds every dish and price", "camera-outline", "MenuScan"],
@@ -13,20 +13,17 @@ export default function FirstSteps({ steps }) {
 	const navigation = useNavigation();
 	const done = STEPS.filter(([id]) => steps[id]).length;
 	return (
-		<Stack>
-			<SectionLabel>{`First steps · ${done} of ${STEPS.length} done`}</SectionLabel>
-			<RowGroup>
-				{STEPS.map(([id, title, subtitle, icon, route]) => (
-					<ListRow
-						key={id}
-						title={title}
-						subtitle={steps[id] ? "Done" : subtitle}
-						icon={steps[id] ? "checkmark" : icon}
-						tone={steps[id] ? "success" : "accent"}
-						onPress={() => navigation.navigate(route)}
-					/>
-				))}
-			</RowGroup>
-		</Stack>
+		<RowSection title={`First steps · ${done} of ${STEPS.length} done`}>
+			{STEPS.map(([id, title, subtitle, icon, route]) => (
+				<ListRow
+					key={id}
+					title={title}
+					subtitle={steps[id] ? "Done" : subtitle}
+					icon={steps[id] ? "checkmark" : icon}
+					tone={steps[id] ? "success" : "accent"}
+					onPress={() => navigation.navigate(route)}
+				/>
+			))}
+		</RowSection>
 	);
 }

@@ -5,8 +5,7 @@ import { useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { formatDays } from "../../utils/format.js";
-import Fact from "../shared/Fact.jsx";
-import { Stack, Text } from "../ui/index.js";
+import { Fact, Stack, Text } from "../ui/index.js";
 import { listDates } from "./wording.js";
 
 export default function EventFacts({ event }) {

@@ -5,8 +5,7 @@ import { EXPENSE_CATEGORIES } from "@awning/core/expenses.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import DayBand from "../shared/DayBand.jsx";
-import Fact from "../shared/Fact.jsx";
-import { ListRow, Text } from "../ui/index.js";
+import { Fact, ListRow, Text } from "../ui/index.js";
 
 function ExpenseRow({ expense, startsDay, onOpen }) {
 	const { category, amount, supplier, note, receiptPhotoId, locationId, day } = expense;

@@ -3,7 +3,7 @@ import { PAY_METHODS } from "@awning/core/pricing.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { listLines } from "../../utils/receipt.js";
-import { ListRow, RowGroup, SectionLabel, Stack, Text } from "../ui/index.js";
+import { ListRow, RowSection, Text } from "../ui/index.js";
 
 const whyAndStock = ({ reason, made }) =>
 	`${reason} · ${made ? "Counted as waste" : "Back in stock"}`;
@@ -42,19 +42,16 @@ export default function ChangeLog({ order }) {
 	const [records, format] = [useRecords("member"), useFormat()];
 	const entries = [{ type: "sale", memberId: order.staffId, at: order.createdAt }, ...order.log];
 	return (
-		<Stack>
-			<SectionLabel>Change log</SectionLabel>
-			<RowGroup>
-				{entries.map((entry, index) => {
-					const { details, ...row } = WORDS[entry.type](entry, order, format);
-					const who = records.get("member", entry.memberId)?.name ?? "Former staff";
-					return (
-						<ListRow key={index} {...row} subtitle={`${who} · ${format.moment(entry.at)}`}>
-							{details ? <Text variant="caption">{details}</Text> : null}
-						</ListRow>
-					);
-				})}
-			</RowGroup>
-		</Stack>
+		<RowSection title="Change log">
+			{entries.map((entry, index) => {
+				const { details, ...row } = WORDS[entry.type](entry, order, format);
+				const who = records.get("member", entry.memberId)?.name ?? "Former staff";
+				return (
+					<ListRow key={index} {...row} subtitle={`${who} · ${format.moment(entry.at)}`}>
+						{details ? <Text variant="caption">{details}</Text> : null}
+					</ListRow>
+				);
+			})}
+		</RowSection>
 	);
 }

@@ -1,11 +1,11 @@
 /** An order's ticket, proof photo and change log, with all that can still be done to it. */
 import { useState } from "react";
 import { useOrderActions } from "../../hooks/orders/useOrderActions.js";
-import Columns from "../shared/Columns.jsx";
 import Photo from "../shared/Photo.jsx";
 import PhotoField from "../shared/PhotoField.jsx";
 import {
 	Button,
+	Columns,
 	ListRow,
 	Notice,
 	Row,

@@ -8,9 +8,8 @@ import CashEntries from "../cashUp/CashEntries.jsx";
 import CashEntrySheet from "../cashUp/CashEntrySheet.jsx";
 import DaySwitcher from "../cashUp/DaySwitcher.jsx";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
-import Columns from "../shared/Columns.jsx";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
-import { Button, Card, LedgerRow, Notice, Row, Screen, Text } from "../ui/index.js";
+import { Button, Card, Columns, LedgerRow, Notice, Row, Screen, Text } from "../ui/index.js";
 
 function Ledger({ title, rows }) {
 	return (

@@ -1,7 +1,7 @@
 /** The way to everything that has no tab of its own. */
 import { can, isOwner } from "@awning/core/rights.js";
 import { useMember } from "../../hooks/useBusiness.js";
-import { ListRow, RowGroup, Screen, SectionLabel, Stack } from "../ui/index.js";
+import { ListRow, RowSection, Screen } from "../ui/index.js";
 
 const link = (route, title, subtitle, icon, right) => ({ route, title, subtitle, icon, right });
 
@@ -43,20 +43,17 @@ export default function MoreScreen({ navigation }) {
 			{Object.entries(SECTIONS)
 				.filter(([, links]) => links.some(isShown))
 				.map(([heading, links]) => (
-					<Stack key={heading} gap="sm">
-						<SectionLabel>{heading}</SectionLabel>
-						<RowGroup>
-							{links.filter(isShown).map(({ route, title, subtitle, icon }) => (
-								<ListRow
-									key={route}
-									title={title}
-									subtitle={subtitle}
-									icon={icon}
-									onPress={() => navigation.navigate(route)}
-								/>
-							))}
-						</RowGroup>
-					</Stack>
+					<RowSection key={heading} title={heading}>
+						{links.filter(isShown).map(({ route, title, subtitle, icon }) => (
+							<ListRow
+								key={route}
+								title={title}
+								subtitle={subtitle}
+								icon={icon}
+								onPress={() => navigation.navigate(route)}
+							/>
+						))}
+					</RowSection>
 				))}
 		</Screen>
 	);

@@ -5,8 +5,7 @@ import { isOwner } from "@awning/core/rights.js";
 import { useSignOut, useSignOutOthers } from "../../hooks/useAccountActions.js";
 import { useIsOffline, useMember } from "../../hooks/useBusiness.js";
 import DeleteAccountSheet from "../modals/DeleteAccountSheet.jsx";
-import { ListRow } from "../ui/index.js";
-import Section from "./Section.jsx";
+import { ListRow, RowSection } from "../ui/index.js";
 
 export default function AccountRows() {
 	const [navigation, member, isOffline] = [useNavigation(), useMember(), useIsOffline()];
@@ -20,7 +19,7 @@ export default function AccountRows() {
 	};
 	return (
 		<>
-			<Section title="Account">
+			<RowSection title="Account">
 				<ListRow
 					icon="person-outline"
 					title={member.name}
@@ -48,7 +47,7 @@ export default function AccountRows() {
 					onPress={() => setDeleting(true)}
 					{...needsServer}
 				/>
-			</Section>
+			</RowSection>
 			{isDeleting ? <DeleteAccountSheet onClose={() => setDeleting(false)} /> : null}
 		</>
 	);

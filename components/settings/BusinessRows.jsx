@@ -4,8 +4,7 @@ import { CURRENCY_OPTIONS } from "../../constants/currencyOptions.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { zoneName } from "../../utils/timeZones.js";
-import { ListRow, PickField, TimeField } from "../ui/index.js";
-import Section from "./Section.jsx";
+import { ListRow, PickField, RowSection, TimeField } from "../ui/index.js";
 import SettingSheet from "./SettingSheet.jsx";
 import TimeZoneField from "./TimeZoneField.jsx";
 
@@ -76,7 +75,7 @@ export default function BusinessRows() {
 	const [editing, setEditing] = useState(null);
 	return (
 		<>
-			<Section title="Business">
+			<RowSection title="Business">
 				{settings.map(({ icon, shown, field }) => (
 					<ListRow
 						key={field.name}
@@ -86,7 +85,7 @@ export default function BusinessRows() {
 						onPress={() => setEditing(field)}
 					/>
 				))}
-			</Section>
+			</RowSection>
 			{editing ? <SettingSheet {...editing} onClose={() => setEditing(null)} /> : null}
 		</>
 	);

@@ -4,8 +4,7 @@ import { planOf } from "@awning/core/plans.js";
 import { useBusiness, useCan } from "../../hooks/useBusiness.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useSyncStatus } from "../../hooks/useSyncStatus.js";
-import { ListRow } from "../ui/index.js";
-import Section from "./Section.jsx";
+import { ListRow, RowSection } from "../ui/index.js";
 
 function Link({ to, ...row }) {
 	const navigation = useNavigation();
@@ -15,10 +14,10 @@ function Link({ to, ...row }) {
 export default function SettingsLinks() {
 	const [business, { locations }, status] = [useBusiness(), useLocation(), useSyncStatus()];
 	const sync = <Link to="Sync" icon="sync-outline" title="Sync" subtitle={status.label} />;
-	if (!useCan("owner")) return <Section title="Data">{sync}</Section>;
+	if (!useCan("owner")) return <RowSection title="Data">{sync}</RowSection>;
 	return (
 		<>
-			<Section title="Stalls and plan">
+			<RowSection title="Stalls and plan">
 				<Link
 					to="Locations"
 					icon="storefront-outline"
@@ -32,8 +31,8 @@ export default function SettingsLinks() {
 					subtitle="What each stall charges"
 				/>
 				<Link to="Plan" icon="ribbon-outline" title="Plan" subtitle={planOf(business).name} />
-			</Section>
-			<Section title="Data">
+			</RowSection>
+			<RowSection title="Data">
 				<Link
 					to="MenuScan"
 					icon="scan-outline"
@@ -48,7 +47,7 @@ export default function SettingsLinks() {
 				/>
 				<Link to="Export" icon="share-outline" title="Export" subtitle="Your records, as CSV" />
 				{sync}
-			</Section>
+			</RowSection>
 		</>
 	);
 }

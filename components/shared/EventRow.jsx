@@ -4,9 +4,8 @@ import { daysOf, phaseOf, scheduledStaff } from "@awning/core/events.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { formatDays } from "../../utils/format.js";
-import { ListRow, Pill } from "../ui/index.js";
+import { Fact, ListRow, Pill } from "../ui/index.js";
 import DateTile from "./DateTile.jsx";
-import Fact from "./Fact.jsx";
 
 const TONES = { upcoming: "accent", running: "success", ended: "neutral" };
 

@@ -6,16 +6,7 @@ import { usePeriod } from "../../../hooks/usePeriod.js";
 import { useAll } from "../../../hooks/useRecords.js";
 import { byName } from "../../../utils/format.js";
 import ExportSheet from "../../importing/ExportSheet.jsx";
-import {
-	Icon,
-	ListRow,
-	RowGroup,
-	Screen,
-	SectionLabel,
-	Spinner,
-	Stack,
-	Text,
-} from "../../ui/index.js";
+import { Icon, ListRow, RowSection, Screen, Spinner, Text } from "../../ui/index.js";
 
 const HISTORIES = [
 	["sales", "Sales", "Each product's total for each day", "stats-chart-outline"],
@@ -47,37 +38,31 @@ export default function ExportScreen() {
 				CSV files that open in any spreadsheet. They cover all your locations, and what this phone
 				has yet to sync.
 			</Text>
-			<Stack>
-				<SectionLabel>Over a period</SectionLabel>
-				<RowGroup>
-					{HISTORIES.map((file) => (
-						<ListRow
-							key={file.name}
-							icon={file.icon}
-							title={file.title}
-							subtitle={file.subtitle}
-							onPress={() => setOpened(file)}
-						/>
-					))}
-				</RowGroup>
-			</Stack>
-			<Stack>
-				<SectionLabel>As of now</SectionLabel>
-				<RowGroup>
-					<CatalogueRow
-						name="menu"
-						icon="restaurant-outline"
-						title="Menu items"
-						subtitle="Edit the prices, then import it again"
+			<RowSection title="Over a period">
+				{HISTORIES.map((file) => (
+					<ListRow
+						key={file.name}
+						icon={file.icon}
+						title={file.title}
+						subtitle={file.subtitle}
+						onPress={() => setOpened(file)}
 					/>
-					<CatalogueRow
-						name="stock"
-						icon="cube-outline"
-						title="Stock items"
-						subtitle="What is on hand, and its cost"
-					/>
-				</RowGroup>
-			</Stack>
+				))}
+			</RowSection>
+			<RowSection title="As of now">
+				<CatalogueRow
+					name="menu"
+					icon="restaurant-outline"
+					title="Menu items"
+					subtitle="Edit the prices, then import it again"
+				/>
+				<CatalogueRow
+					name="stock"
+					icon="cube-outline"
+					title="Stock items"
+					subtitle="What is on hand, and its cost"
+				/>
+			</RowSection>
 			{opened ? (
 				<ExportSheet file={opened} period={period} onClose={() => setOpened(null)} />
 			) : null}

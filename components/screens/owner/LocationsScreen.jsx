@@ -9,7 +9,7 @@ import LocationSheet from "../../locations/LocationSheet.jsx";
 import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
 import LockedFeature from "../../shared/LockedFeature.jsx";
 import SeatSummary from "../../shared/SeatSummary.jsx";
-import { Button, ListRow, Pill, RowGroup, Screen, SectionLabel, Stack } from "../../ui/index.js";
+import { Button, ListRow, Pill, RowSection, Screen } from "../../ui/index.js";
 
 function LocationRow({ location: { id, name, active, readOnly }, onPress }) {
 	const offered = useAll("product").filter((product) => isOfferedAt(product, id));
@@ -42,18 +42,15 @@ export default function LocationsScreen({ navigation }) {
 			<ConnectionNotice to="add or change locations" />
 			<SeatSummary seat="locations" />
 			{groups.map(([heading, group]) => (
-				<Stack key={heading} gap="sm">
-					<SectionLabel>{heading}</SectionLabel>
-					<RowGroup>
-						{group.map((location) => (
-							<LocationRow
-								key={location.id}
-								location={location}
-								onPress={() => navigation.navigate("Location", { locationId: location.id })}
-							/>
-						))}
-					</RowGroup>
-				</Stack>
+				<RowSection key={heading} title={heading}>
+					{group.map((location) => (
+						<LocationRow
+							key={location.id}
+							location={location}
+							onPress={() => navigation.navigate("Location", { locationId: location.id })}
+						/>
+					))}
+				</RowSection>
 			))}
 			<LockedFeature
 				feature="locations"

@@ -8,7 +8,7 @@ import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
 import LockedFeature from "../../shared/LockedFeature.jsx";
 import SeatSummary from "../../shared/SeatSummary.jsx";
 import MemberRow from "../../team/MemberRow.jsx";
-import { Button, EmptyState, RowGroup, Screen, SectionLabel, Stack } from "../../ui/index.js";
+import { Button, EmptyState, RowSection, Screen } from "../../ui/index.js";
 
 const PITCH = "Helpers sell on their own phones, and see only what you allow.";
 
@@ -32,18 +32,15 @@ export default function StaffScreen({ navigation }) {
 			<ConnectionNotice to="invite or change staff" />
 			<SeatSummary seat="staff" />
 			{groups.map(([heading, group]) => (
-				<Stack key={heading} gap="sm">
-					<SectionLabel>{heading}</SectionLabel>
-					<RowGroup>
-						{group.map((member) => (
-							<MemberRow
-								key={member.id}
-								member={member}
-								onPress={() => navigation.navigate("Member", { memberId: member.id })}
-							/>
-						))}
-					</RowGroup>
-				</Stack>
+				<RowSection key={heading} title={heading}>
+					{group.map((member) => (
+						<MemberRow
+							key={member.id}
+							member={member}
+							onPress={() => navigation.navigate("Member", { memberId: member.id })}
+						/>
+					))}
+				</RowSection>
 			))}
 			<LockedFeature feature="staff" title="Staff accounts" message={PITCH} />
 			{feature.allowed && members.length === 1 ? (

@@ -1,7 +1,8 @@
 /** Two parts of a screen: side by side on a tablet, and one under the other on a phone. */
 import { Children } from "react";
 import { useLayout } from "../../hooks/useLayout.js";
-import { Row, Stack } from "../ui/index.js";
+import Row from "./Row.jsx";
+import Stack from "./Stack.jsx";
 
 export default function Columns({ children }) {
 	const { wide } = useLayout();

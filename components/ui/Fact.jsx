@@ -1,5 +1,7 @@
 /** A small line of detail behind its icon, such as a place or who is on. */
-import { Icon, Row, Text } from "../ui/index.js";
+import Icon from "./Icon.jsx";
+import Row from "./Row.jsx";
+import Text from "./Text.jsx";
 
 export default function Fact({ icon, children }) {
 	return (
