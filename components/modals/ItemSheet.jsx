@@ -8,7 +8,7 @@ import { useItemForm } from "../../hooks/useItemForm.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import MeasureField from "../shared/MeasureField.jsx";
-import { Button, FormField, Notice, Row, SelectField, Sheet } from "../ui/index.js";
+import { FormField, FormSheet, Notice, Row, SelectField } from "../ui/index.js";
 import ItemPacks from "./ItemPacks.jsx";
 
 const UNIT_OPTIONS = Object.entries(UNITS).map(([value, { name }]) => ({ value, label: name }));
@@ -61,16 +61,17 @@ export default function ItemSheet({
 	onSaved,
 	onClose,
 }) {
-	const { control, submit, busy, dirty } = useItemForm(item ?? { name, kind }, (saved) => {
+	const form = useItemForm(item ?? { name, kind }, (saved) => {
 		onClose();
 		onSaved(saved);
 	});
+	const { control } = form;
 	return (
-		<Sheet
+		<FormSheet
 			title={item ? "Edit item" : "New item"}
-			dirty={dirty}
+			form={form}
+			action="Save item"
 			onClose={onClose}
-			footer={<Button label="Save item" busy={busy} onPress={submit} />}
 		>
 			<FormField control={control} name="name" label="Name" />
 			<Row align="start">
@@ -92,6 +93,6 @@ export default function ItemSheet({
 				/>
 			</Row>
 			<Amounts control={control} isNew={!item} />
-		</Sheet>
+		</FormSheet>
 	);
 }

@@ -10,7 +10,7 @@ import { toast } from "../../src/stores/useToastStore.js";
 import ItemField from "../shared/ItemField.jsx";
 import LevelPreview from "../shared/LevelPreview.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
-import { Button, FormField, Row, SelectField, Sheet } from "../ui/index.js";
+import { FormField, FormSheet, Row, SelectField } from "../ui/index.js";
 
 /** All but `onClose` are optional, and only start the form off. */
 export default function TransferSheet({ itemId, fromLocationId, toLocationId, qty, onClose }) {
@@ -26,25 +26,26 @@ export default function TransferSheet({ itemId, fromLocationId, toLocationId, qt
 		note: "",
 	};
 	const { schema } = COMMANDS["stock.transfer"];
-	const { control, submit, busy, dirty } = useSchemaForm(schema, first, async (transfer) => {
+	const form = useSchemaForm(schema, first, async (transfer) => {
 		await send("stock.transfer", transfer);
 		const { unit } = records.get("item", transfer.itemId);
 		const { name } = locations.find(({ id }) => id === transfer.toLocationId);
 		toast(`Moved ${format.qty(transfer.qty, unit)} to ${name}`);
 		onClose();
 	});
+	const { control } = form;
 	const typed = useWatch({ control });
 	const item = records.get("item", typed.itemId);
 	const options = locations.map(({ id, name }) => ({ value: id, label: name }));
 	const place = { control, as: SelectField, options, grow: true };
 
 	return (
-		<Sheet
+		<FormSheet
 			title="Transfer stock"
 			subtitle={itemId ? item.name : undefined}
-			dirty={dirty}
+			form={form}
+			action="Transfer"
 			onClose={onClose}
-			footer={<Button label="Transfer" busy={busy} onPress={submit} />}
 		>
 			{itemId ? null : (
 				<FormField control={control} name="itemId" as={ItemField} label="Item" creatable={false} />
@@ -63,6 +64,6 @@ export default function TransferSheet({ itemId, fromLocationId, toLocationId, qt
 				/>
 			) : null}
 			<FormField control={control} name="note" label="Note" placeholder="Optional" />
-		</Sheet>
+		</FormSheet>
 	);
 }

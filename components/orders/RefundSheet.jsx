@@ -8,7 +8,7 @@ import { METHOD_OPTIONS } from "../../constants/orderLooks.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
-import { Button, ChipGroup, FieldLabel, FormField, Sheet, Stack, toast } from "../ui/index.js";
+import { ChipGroup, FieldLabel, FormField, FormSheet, Stack, toast } from "../ui/index.js";
 import GiveBackFields from "./GiveBackFields.jsx";
 import RefundLines from "./RefundLines.jsx";
 
@@ -20,17 +20,14 @@ export default function RefundSheet({ order, onClose }) {
 	const left = leftToRefund(order);
 	const onlyChoice = left.length === 1 && left[0].qty === 1 ? left : [];
 	const blank = { lines: onlyChoice, method: order.payMethod, made: null, reason: "" };
-	const { control, dirty, busy, submit, resetField } = useSchemaForm(
-		refundSchema,
-		blank,
-		async (refund) => {
-			await send("order.refund", { orderId: order.id, ...refund });
-			onClose();
-			toast(
-				`Refund recorded. Give back ${amountOf(refund.lines)} by ${PAY_METHODS[refund.method].toLowerCase()}.`,
-			);
-		},
-	);
+	const form = useSchemaForm(refundSchema, blank, async (refund) => {
+		await send("order.refund", { orderId: order.id, ...refund });
+		onClose();
+		toast(
+			`Refund recorded. Give back ${amountOf(refund.lines)} by ${PAY_METHODS[refund.method].toLowerCase()}.`,
+		);
+	});
+	const { control, resetField } = form;
 	const picks = useWatch({ control, name: "lines" });
 
 	// Another phone may refund the same lines while this sheet is open.
@@ -42,12 +39,12 @@ export default function RefundSheet({ order, onClose }) {
 	}, [isOvertaken, resetField]);
 
 	return (
-		<Sheet
+		<FormSheet
 			title="Refund"
 			subtitle="Awning records it. You hand the money back."
-			dirty={dirty}
+			form={form}
+			action={`Refund ${amountOf(picks)}`}
 			onClose={onClose}
-			footer={<Button label={`Refund ${amountOf(picks)}`} busy={busy} onPress={submit} />}
 		>
 			<FormField control={control} name="lines" as={RefundLines} order={order} />
 			<Stack gap="xs">
@@ -62,6 +59,6 @@ export default function RefundSheet({ order, onClose }) {
 				/>
 			</Stack>
 			<GiveBackFields control={control} reasons={REASONS} />
-		</Sheet>
+		</FormSheet>
 	);
 }

@@ -4,7 +4,7 @@ import { useAdjustForm } from "../../hooks/stock/useAdjustForm.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import LevelPreview from "../shared/LevelPreview.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
-import { Button, ChipGroup, FieldLabel, FormField, Sheet, Stack } from "../ui/index.js";
+import { ChipGroup, FieldLabel, FormField, FormSheet, Stack } from "../ui/index.js";
 
 export default function AdjustSheet({ item, adds, onClose }) {
 	const { id: locationId } = useLocation().location;
@@ -13,13 +13,7 @@ export default function AdjustSheet({ item, adds, onClose }) {
 	const qty = useWatch({ control, name: "qty" });
 	const title = adds ? "Add stock" : "Take out stock";
 	return (
-		<Sheet
-			title={title}
-			subtitle={item.name}
-			dirty={form.dirty}
-			onClose={onClose}
-			footer={<Button label={title} busy={form.busy} onPress={form.submit} />}
-		>
+		<FormSheet title={title} subtitle={item.name} form={form} action={title} onClose={onClose}>
 			<FormField control={control} name="qty" as={QuantityField} label="Quantity" item={item} />
 			<Stack gap="xs">
 				<FieldLabel>Reason</FieldLabel>
@@ -44,6 +38,6 @@ export default function AdjustSheet({ item, adds, onClose }) {
 				toLocationId={adds ? locationId : null}
 			/>
 			<FormField control={control} name="note" label="Note" placeholder="Optional" />
-		</Sheet>
+		</FormSheet>
 	);
 }

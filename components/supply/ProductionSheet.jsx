@@ -7,7 +7,7 @@ import { useProductionForm } from "../../hooks/supply/useProductionForm.js";
 import ItemField from "../shared/ItemField.jsx";
 import LockedFeature from "../shared/LockedFeature.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
-import { Button, FormField, Notice, Row, Sheet, Stack, Stepper, Text } from "../ui/index.js";
+import { FormField, FormSheet, Notice, Row, Stack, Stepper, Text } from "../ui/index.js";
 import MaterialNeeds from "./MaterialNeeds.jsx";
 
 function yieldHint({ expectedQty, shortfall, waste }, { unit }, format) {
@@ -31,12 +31,12 @@ export default function ProductionSheet({ like, onSaved, onClose }) {
 	const { control, item, recipe, preview } = form;
 
 	return (
-		<Sheet
+		<FormSheet
 			title="New production run"
 			subtitle={location.name}
-			dirty={form.dirty}
+			form={form}
+			action="Save run"
 			onClose={onClose}
-			footer={<Button label="Save run" busy={form.busy} onPress={form.submit} />}
 		>
 			<FormField
 				control={control}
@@ -90,6 +90,6 @@ export default function ProductionSheet({ like, onSaved, onClose }) {
 				/>
 			) : null}
 			{preview ? <MaterialNeeds preview={preview} deducts={deduction.allowed} /> : null}
-		</Sheet>
+		</FormSheet>
 	);
 }

@@ -22,6 +22,7 @@ export { default as FieldFrame } from "./FieldFrame.jsx";
 export { default as FieldLabel } from "./FieldLabel.jsx";
 export { default as FigureStrip } from "./FigureStrip.jsx";
 export { default as FormField } from "./FormField.jsx";
+export { default as FormSheet } from "./FormSheet.jsx";
 export { default as Icon } from "./Icon.jsx";
 export { default as IconButton } from "./IconButton.jsx";
 export { default as IconTile } from "./IconTile.jsx";
