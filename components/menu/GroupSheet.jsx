@@ -6,7 +6,7 @@ import { groupFormSchema, optionFormValues } from "@awning/core/productForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { newId } from "../../services/device/ids.js";
-import { AddButton, FieldFrame, FieldLabel, FormField, Row, Stack, Stepper } from "../ui/index.js";
+import { AddButton, FieldFrame, FormField, Row, Stack, Stepper } from "../ui/index.js";
 import CopyToField from "./CopyToField.jsx";
 import EntrySheet from "./EntrySheet.jsx";
 import OptionFields from "./OptionFields.jsx";
@@ -15,10 +15,9 @@ const BLANK = { name: "", min: 0, max: 1, copyTo: [] };
 
 function Count({ label, ...field }) {
 	return (
-		<Stack gap="xs" grow>
-			<FieldLabel>{label}</FieldLabel>
+		<FieldFrame label={label} grow>
 			<FormField {...field} as={Stepper} label={label} whole edited={false} />
-		</Stack>
+		</FieldFrame>
 	);
 }
 

@@ -1,5 +1,5 @@
 /** What a void and a refund both ask: whether the food was made, and why it is given back. */
-import { ChipGroup, FieldLabel, FormField, Stack, TextField } from "../ui/index.js";
+import { ChipGroup, FieldFrame, FormField, Stack, TextField } from "../ui/index.js";
 
 const MADE = [
 	{ value: false, label: "Not made", hint: "What it would have used goes back in stock." },
@@ -9,8 +9,7 @@ const MADE = [
 function MadeField({ label, ...field }) {
 	const hint = MADE.find(({ value }) => value === field.value)?.hint;
 	return (
-		<Stack gap="xs">
-			<FieldLabel>{label}</FieldLabel>
+		<FieldFrame label={label}>
 			<ChipGroup
 				wrap
 				label={label}
@@ -18,7 +17,7 @@ function MadeField({ label, ...field }) {
 				hint={hint ?? "This decides between restocking and waste."}
 				{...field}
 			/>
-		</Stack>
+		</FieldFrame>
 	);
 }
 

@@ -8,7 +8,7 @@ import { METHOD_OPTIONS } from "../../constants/orderLooks.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
-import { ChipGroup, FieldLabel, FormField, FormSheet, Stack, toast } from "../ui/index.js";
+import { ChipGroup, FieldFrame, FormField, FormSheet, toast } from "../ui/index.js";
 import GiveBackFields from "./GiveBackFields.jsx";
 import RefundLines from "./RefundLines.jsx";
 
@@ -47,8 +47,7 @@ export default function RefundSheet({ order, onClose }) {
 			onClose={onClose}
 		>
 			<FormField control={control} name="lines" as={RefundLines} order={order} />
-			<Stack gap="xs">
-				<FieldLabel>Give back by</FieldLabel>
+			<FieldFrame label="Give back by">
 				<FormField
 					control={control}
 					name="method"
@@ -57,7 +56,7 @@ export default function RefundSheet({ order, onClose }) {
 					label="Give back by"
 					options={METHOD_OPTIONS}
 				/>
-			</Stack>
+			</FieldFrame>
 			<GiveBackFields control={control} reasons={REASONS} />
 		</FormSheet>
 	);

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { quantity } from "@awning/core/fields.js";
 import { measuresOf, toItemUnit } from "@awning/core/units.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { FieldFrame, FieldLabel, Row, SelectField, TextField } from "../ui/index.js";
+import { FieldFrame, Row, SelectField, TextField } from "../ui/index.js";
 
 /** A null measure is the item's own unit. `item` may be missing until one is chosen. */
 export default function MeasureField({
@@ -31,11 +31,12 @@ export default function MeasureField({
 
 	return (
 		<FieldFrame
+			label={label}
+			hideLabel={hideLabel}
 			hint={input.error ? null : [spelled, hint].filter(Boolean).join(" ")}
 			grow={grow}
 			style={style}
 		>
-			{hideLabel ? null : <FieldLabel>{label}</FieldLabel>}
 			<Row align="start">
 				<TextField
 					{...input}

@@ -1,13 +1,12 @@
 /** A form's photo. Its value is a photo's id, or null. */
 import { keepPhoto } from "../../src/stores/usePhotoStore.js";
-import { FieldFrame, FieldLabel, IconButton, Row, Stack } from "../ui/index.js";
+import { FieldFrame, IconButton, Row, Stack } from "../ui/index.js";
 import Photo from "./Photo.jsx";
 import PhotoChooser from "./PhotoChooser.jsx";
 
 export default function PhotoField({ label, value, onChange, hint, error, hideLabel, disabled }) {
 	return (
-		<FieldFrame hint={hint} error={error}>
-			{hideLabel ? null : <FieldLabel>{label}</FieldLabel>}
+		<FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
 			{value ? (
 				<Row align="start">
 					<Stack grow>

@@ -4,7 +4,7 @@ import { useAdjustForm } from "../../hooks/stock/useAdjustForm.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import LevelPreview from "../shared/LevelPreview.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
-import { ChipGroup, FieldLabel, FormField, FormSheet, Stack } from "../ui/index.js";
+import { ChipGroup, FieldFrame, FormField, FormSheet } from "../ui/index.js";
 
 export default function AdjustSheet({ item, adds, onClose }) {
 	const { id: locationId } = useLocation().location;
@@ -15,8 +15,7 @@ export default function AdjustSheet({ item, adds, onClose }) {
 	return (
 		<FormSheet title={title} subtitle={item.name} form={form} action={title} onClose={onClose}>
 			<FormField control={control} name="qty" as={QuantityField} label="Quantity" item={item} />
-			<Stack gap="xs">
-				<FieldLabel>Reason</FieldLabel>
+			<FieldFrame label="Reason">
 				<FormField
 					control={control}
 					name="reason"
@@ -30,7 +29,7 @@ export default function AdjustSheet({ item, adds, onClose }) {
 							: "Waste, staff meals and giveaways come off your profit. A correction doesn't."
 					}
 				/>
-			</Stack>
+			</FieldFrame>
 			<LevelPreview
 				item={item}
 				qty={qty}

@@ -2,7 +2,7 @@
 import { memo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
 import QuantityField from "../shared/QuantityField.jsx";
-import { Card, FieldLabel, FormField, IconButton, Row, Stack, Text } from "../ui/index.js";
+import { Card, FieldFrame, FormField, IconButton, Row, Stack, Text } from "../ui/index.js";
 import { costChangeWords } from "./wording.js";
 
 function PurchaseLineFields({ control, index, item, hasRecipe, newCost, onRemove }) {
@@ -23,8 +23,7 @@ function PurchaseLineFields({ control, index, item, hasRecipe, newCost, onRemove
 					onPress={() => onRemove(index)}
 				/>
 			</Row>
-			<Stack gap="xs">
-				<FieldLabel>Quantity</FieldLabel>
+			<FieldFrame label="Quantity">
 				<FormField
 					control={control}
 					name={`lines.${index}.qty`}
@@ -33,9 +32,8 @@ function PurchaseLineFields({ control, index, item, hasRecipe, newCost, onRemove
 					label={`Quantity of ${item.name}`}
 					hideLabel
 				/>
-			</Stack>
-			<Stack gap="xs">
-				<FieldLabel>Total paid</FieldLabel>
+			</FieldFrame>
+			<FieldFrame label="Total paid">
 				<FormField
 					control={control}
 					name={`lines.${index}.total`}
@@ -44,7 +42,7 @@ function PurchaseLineFields({ control, index, item, hasRecipe, newCost, onRemove
 					numeric
 					hideLabel
 				/>
-			</Stack>
+			</FieldFrame>
 		</Card>
 	);
 }

@@ -3,7 +3,6 @@ import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import FieldFrame from "./FieldFrame.jsx";
-import FieldLabel from "./FieldLabel.jsx";
 import Icon from "./Icon.jsx";
 import IconButton from "./IconButton.jsx";
 import Text from "./Text.jsx";
@@ -45,8 +44,7 @@ export default function FieldButton({
 
 	return (
 		<View style={[grow && styles.grow, style]}>
-			<FieldFrame hint={hint} error={error}>
-				{hideLabel ? null : <FieldLabel>{label}</FieldLabel>}
+			<FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
 				<View
 					onFocus={() => setFocused(true)}
 					onBlur={() => setFocused(false)}

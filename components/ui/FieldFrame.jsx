@@ -1,12 +1,18 @@
-/** Puts an input's error, or else its hint, straight under it. */
+/** An input under its name, and over its error or else its hint. */
 import Icon from "./Icon.jsx";
 import Row from "./Row.jsx";
 import Stack from "./Stack.jsx";
 import Text from "./Text.jsx";
 
-export default function FieldFrame({ hint, error, grow, style, children }) {
+export default function FieldFrame({ label, hideLabel, hint, error, grow, style, children }) {
 	return (
 		<Stack gap="xs" grow={grow} style={style}>
+			{/* The input carries its name too, so a screen reader skips this one. */}
+			{label && !hideLabel ? (
+				<Text aria-hidden variant="label" tone="secondary">
+					{label}
+				</Text>
+			) : null}
 			{children}
 			{error ? (
 				<Row gap="xs" align="start">

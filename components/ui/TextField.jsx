@@ -4,7 +4,6 @@ import { TextInput } from "react-native-paper";
 import { useStyles } from "../../hooks/useStyles.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import FieldFrame from "./FieldFrame.jsx";
-import FieldLabel from "./FieldLabel.jsx";
 import Text from "./Text.jsx";
 import { useTypedText } from "./useTypedText.js";
 
@@ -48,8 +47,14 @@ export default function TextField({
 	);
 
 	return (
-		<FieldFrame hint={hint} error={error} grow={grow} style={style}>
-			{hideLabel ? null : <FieldLabel>{label}</FieldLabel>}
+		<FieldFrame
+			label={label}
+			hideLabel={hideLabel}
+			hint={hint}
+			error={error}
+			grow={grow}
+			style={style}
+		>
 			<TextInput
 				mode="outlined"
 				aria-label={label}

@@ -19,7 +19,6 @@ export { default as ErrorBoundary } from "./ErrorBoundary.jsx";
 export { default as Fact } from "./Fact.jsx";
 export { default as FieldButton } from "./FieldButton.jsx";
 export { default as FieldFrame } from "./FieldFrame.jsx";
-export { default as FieldLabel } from "./FieldLabel.jsx";
 export { default as FigureStrip } from "./FigureStrip.jsx";
 export { default as FormField } from "./FormField.jsx";
 export { default as FormSheet } from "./FormSheet.jsx";
