@@ -4,30 +4,26 @@ import { eventOn } from "@awning/core/events.js";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
-import DayBand from "../shared/DayBand.jsx";
 import { Fact, ListRow, Text } from "../ui/index.js";
 
-function ExpenseRow({ expense, startsDay, onOpen }) {
+function ExpenseRow({ expense, onOpen }) {
 	const { category, amount, supplier, note, receiptPhotoId, locationId, day } = expense;
 	const [format, event] = [useFormat(), eventOn(useRecords("event"), locationId, day)];
 	const words = [supplier, note].filter(Boolean).join(" · ");
 	return (
-		<>
-			{startsDay ? <DayBand day={day} /> : null}
-			<ListRow
-				title={EXPENSE_CATEGORIES[category]}
-				trailing={format.money(amount)}
-				onPress={() => onOpen(expense)}
-			>
-				{words ? (
-					<Text variant="caption" tone="secondary" lines={2}>
-						{words}
-					</Text>
-				) : null}
-				{event ? <Fact icon="calendar-outline">{event.name}</Fact> : null}
-				{receiptPhotoId ? <Fact icon="image-outline">Receipt</Fact> : null}
-			</ListRow>
-		</>
+		<ListRow
+			title={EXPENSE_CATEGORIES[category]}
+			trailing={format.money(amount)}
+			onPress={() => onOpen(expense)}
+		>
+			{words ? (
+				<Text variant="caption" tone="secondary" lines={2}>
+					{words}
+				</Text>
+			) : null}
+			{event ? <Fact icon="calendar-outline">{event.name}</Fact> : null}
+			{receiptPhotoId ? <Fact icon="image-outline">Receipt</Fact> : null}
+		</ListRow>
 	);
 }
 

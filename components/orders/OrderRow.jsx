@@ -6,33 +6,29 @@ import { PAY_METHODS } from "@awning/core/pricing.js";
 import { GIVEN_BACK_LOOKS, METHOD_ICONS } from "../../constants/orderLooks.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { listLines } from "../../utils/receipt.js";
-import DayBand from "../shared/DayBand.jsx";
 import { Icon, ListRow, Pill, Row, Text } from "../ui/index.js";
 
-function OrderRow({ order, startsDay }) {
+function OrderRow({ order }) {
 	const [navigation, format] = [useNavigation(), useFormat()];
 	const givenBack = givenBackOf(order);
 	return (
-		<>
-			{startsDay ? <DayBand day={order.day} /> : null}
-			<ListRow
-				title={[order.number, order.customer].filter(Boolean).join(" · ") || "Order"}
-				trailing={format.money(order.total, order.currency)}
-				onPress={() => navigation.navigate("Order", { orderId: order.id })}
-			>
-				<Text variant="caption" tone="secondary" lines={1}>
-					{listLines(order.lines)}
+		<ListRow
+			title={[order.number, order.customer].filter(Boolean).join(" · ") || "Order"}
+			trailing={format.money(order.total, order.currency)}
+			onPress={() => navigation.navigate("Order", { orderId: order.id })}
+		>
+			<Text variant="caption" tone="secondary" lines={1}>
+				{listLines(order.lines)}
+			</Text>
+			<Row gap="xs">
+				<Icon name={METHOD_ICONS[order.payMethod]} size={14} tone="muted" />
+				<Text variant="caption" tone="muted">
+					{PAY_METHODS[order.payMethod]} · {format.time(order.soldAt)}
+					{order.proofPhotoId ? " · Photo" : ""}
 				</Text>
-				<Row gap="xs">
-					<Icon name={METHOD_ICONS[order.payMethod]} size={14} tone="muted" />
-					<Text variant="caption" tone="muted">
-						{PAY_METHODS[order.payMethod]} · {format.time(order.soldAt)}
-						{order.proofPhotoId ? " · Photo" : ""}
-					</Text>
-				</Row>
-				{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}
-			</ListRow>
-		</>
+			</Row>
+			{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}
+		</ListRow>
 	);
 }
 

@@ -9,10 +9,11 @@ import ExpenseRow from "../expenses/ExpenseRow.jsx";
 import ExpenseSheet from "../expenses/ExpenseSheet.jsx";
 import ExpenseTotals from "../expenses/ExpenseTotals.jsx";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
+import DayLog from "../shared/DayLog.jsx";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";
-import { Button, EmptyState, List, Screen, SectionLabel, Stack } from "../ui/index.js";
+import { Button, EmptyState, Screen, SectionLabel, Stack } from "../ui/index.js";
 
 export default function ExpensesScreen() {
 	const [today, { location, closedReason }] = [useToday(), useLocation()];
@@ -63,18 +64,10 @@ export default function ExpensesScreen() {
 
 	return (
 		<Screen scroll={false} footer={add}>
-			<List
-				grouped
-				data={expenses}
+			<DayLog
+				records={expenses}
+				renderRecord={(expense) => <ExpenseRow expense={expense} onOpen={setOpen} />}
 				initialNumToRender={5}
-				keyExtractor={({ id }) => id}
-				renderItem={({ item, index }) => (
-					<ExpenseRow
-						expense={item}
-						startsDay={item.day !== expenses[index - 1]?.day}
-						onOpen={setOpen}
-					/>
-				)}
 				header={header}
 				loading={history.loading}
 				empty={history.records ? empty : null}

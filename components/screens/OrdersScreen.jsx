@@ -2,12 +2,12 @@
 import { useOrders } from "../../hooks/orders/useOrders.js";
 import OrderFilters from "../orders/OrderFilters.jsx";
 import OrderRow from "../orders/OrderRow.jsx";
+import DayLog from "../shared/DayLog.jsx";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
-import { EmptyState, List, NoMatch, Screen } from "../ui/index.js";
+import { EmptyState, NoMatch, Screen } from "../ui/index.js";
 
 export default function OrdersScreen({ navigation }) {
 	const { history, filters, isFiltered, clear } = useOrders();
-	const orders = history.records;
 	const where = history.error ? " on this phone" : "";
 	const empty = isFiltered ? (
 		<NoMatch
@@ -28,14 +28,9 @@ export default function OrdersScreen({ navigation }) {
 	);
 	return (
 		<Screen scroll={false}>
-			<List
-				grouped
-				data={orders}
-				initialNumToRender={8}
-				keyExtractor={({ id }) => id}
-				renderItem={({ item, index }) => (
-					<OrderRow order={item} startsDay={item.day !== orders[index - 1]?.day} />
-				)}
+			<DayLog
+				records={history.records}
+				renderRecord={(order) => <OrderRow order={order} />}
 				onEndReached={history.loadMore}
 				loading={history.loading}
 				header={<OrderFilters filters={filters} />}

@@ -4,12 +4,12 @@ import { MADE_KINDS } from "@awning/core/production.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useSupplyLog } from "../../hooks/supply/useSupplyLog.js";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
+import DayLog from "../shared/DayLog.jsx";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
 import ItemField from "../shared/ItemField.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";
 import ProductionSheet from "../supply/ProductionSheet.jsx";
 import RunRow from "../supply/RunRow.jsx";
-import SupplyLog from "../supply/SupplyLog.jsx";
 import { Button, EmptyState, NoMatch, Screen, Stack } from "../ui/index.js";
 
 export default function ProductionScreen() {
@@ -58,9 +58,11 @@ export default function ProductionScreen() {
 
 	return (
 		<Screen scroll={false} footer={record}>
-			<SupplyLog
-				history={history}
-				row={RunRow}
+			<DayLog
+				records={history.records}
+				renderRecord={(entry) => <RunRow record={entry} />}
+				onEndReached={history.loadMore}
+				loading={history.loading}
 				header={header}
 				empty={empty}
 				footer={<HistoryFooter history={history} />}

@@ -4,12 +4,12 @@ import { useFeature } from "../../hooks/useBusiness.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useSupplyLog } from "../../hooks/supply/useSupplyLog.js";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
+import DayLog from "../shared/DayLog.jsx";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
 import LockedFeature from "../shared/LockedFeature.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";
 import PurchaseRow from "../supply/PurchaseRow.jsx";
 import PurchaseSheet from "../supply/PurchaseSheet.jsx";
-import SupplyLog from "../supply/SupplyLog.jsx";
 import { Button, EmptyState, Screen, Stack, Text } from "../ui/index.js";
 
 const PURPOSE = "Record what you buy and what you paid. Stock, unit costs and margins follow.";
@@ -68,9 +68,11 @@ export default function PurchasesScreen({ navigation }) {
 
 	return (
 		<Screen scroll={false} footer={allowed ? record : null}>
-			<SupplyLog
-				history={history}
-				row={PurchaseRow}
+			<DayLog
+				records={history.records}
+				renderRecord={(entry) => <PurchaseRow record={entry} />}
+				onEndReached={history.loadMore}
+				loading={history.loading}
 				header={header}
 				empty={empty}
 				footer={<HistoryFooter history={history} />}

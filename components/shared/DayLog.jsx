@@ -1,16 +1,35 @@
-/** The name of a day, over that day's rows in a grouped list. */
+/** Records, newest first, under the names of their days. */
 import { StyleSheet } from "react-native";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { formatDay } from "../../utils/format.js";
-import { Text } from "../ui/index.js";
+import { List, Text } from "../ui/index.js";
 
-export default function DayBand({ day }) {
+function DayBand({ day }) {
 	const styles = useStyles(createStyles);
 	return (
 		<Text role="heading" aria-level={2} variant="overline" tone="secondary" style={styles.band}>
 			{formatDay(day, useToday())}
 		</Text>
+	);
+}
+
+/** Takes `List`'s props too. */
+export default function DayLog({ records, renderRecord, ...list }) {
+	return (
+		<List
+			grouped
+			data={records}
+			initialNumToRender={8}
+			keyExtractor={({ id }) => id}
+			renderItem={({ item, index }) => (
+				<>
+					{item.day === records[index - 1]?.day ? null : <DayBand day={item.day} />}
+					{renderRecord(item)}
+				</>
+			)}
+			{...list}
+		/>
 	);
 }
 
