@@ -19,6 +19,9 @@ export const formatDays = ({ from, to }, today) =>
 export const plural = (count, one, many = `${one}s`) =>
 	`${count} ${Number(count) === 1 ? one : many}`;
 
+/** "Cash · 14:05". Empty parts are left out. */
+export const dotted = (parts) => parts.filter(Boolean).join(" · ");
+
 const collator = new Intl.Collator(undefined, { numeric: true });
 
 /** Sorts records by name, as in `[...items].sort(byName)`. */

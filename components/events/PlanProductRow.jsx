@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { round } from "@awning/core/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
+import { dotted } from "../../utils/format.js";
 import { Row, Stepper, Text } from "../ui/index.js";
 
 function PlanProductRow({ product, estimate, planned, qty, left, costed, isSet, onChange }) {
@@ -17,7 +18,7 @@ function PlanProductRow({ product, estimate, planned, qty, left, costed, isSet, 
 			<View style={styles.words}>
 				<Text variant="strong">{product.name}</Text>
 				<Text variant="caption" tone="secondary">
-					{facts.filter(Boolean).join(" · ")}
+					{dotted(facts)}
 				</Text>
 				{costed ? null : (
 					<Text variant="caption" tone="warning">

@@ -4,12 +4,13 @@ import { eventOn } from "@awning/core/events.js";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
+import { dotted } from "../../utils/format.js";
 import { Fact, ListRow, Text } from "../ui/index.js";
 
 function ExpenseRow({ expense, onOpen }) {
 	const { category, amount, supplier, note, receiptPhotoId, locationId, day } = expense;
 	const [format, event] = [useFormat(), eventOn(useRecords("event"), locationId, day)];
-	const words = [supplier, note].filter(Boolean).join(" · ");
+	const words = dotted([supplier, note]);
 	return (
 		<ListRow
 			title={EXPENSE_CATEGORIES[category]}

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { choiceFor, CREATE, LEAVE_OUT } from "@awning/core/importing/preview.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useAll, useRecords } from "../../hooks/useRecords.js";
-import { byName } from "../../utils/format.js";
+import { byName, dotted } from "../../utils/format.js";
 import { Button, List, ListRow, PickSheet, Pill, Row, Screen, Stack } from "../ui/index.js";
 import StepButtons from "./StepButtons.jsx";
 import StepHeading from "./StepHeading.jsx";
@@ -24,7 +24,7 @@ function ChoiceSheet({ name, ...sheet }) {
 	const products = [...useAll("product")].sort(byName).map((product) => ({
 		value: product.id,
 		label: product.name,
-		subtitle: [product.category, product.archived && "Archived"].filter(Boolean).join(" · "),
+		subtitle: dotted([product.category, product.archived && "Archived"]),
 	}));
 	const options = [...(name.isShared ? [] : [CREATING]), LEAVING, ...products];
 	return <PickSheet {...sheet} title={name.name} options={options} />;
@@ -60,7 +60,7 @@ export default function MatchProducts({ flow }) {
 		return (
 			<ListRow
 				title={name.name}
-				subtitle={[counted(format, name.rowCount, "row"), detail].filter(Boolean).join(" · ")}
+				subtitle={dotted([counted(format, name.rowCount, "row"), detail])}
 				trailing={<Pill {...pill} />}
 				onPress={() => setOpened(name)}
 			/>

@@ -1,6 +1,7 @@
 /** One ingredient of a recipe: how much of it, what that costs, and its share of the whole. */
 import { memo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
+import { dotted } from "../../utils/format.js";
 import QuantityField from "../shared/QuantityField.jsx";
 import { FieldFrame, FormField, IconButton, ProgressBar, Row, Stack, Text } from "../ui/index.js";
 
@@ -21,9 +22,7 @@ function RecipeLine({ control, name, index, item, error, onRemove, ...figures })
 				<Stack gap="none" grow>
 					<Text variant="strong">{item.name}</Text>
 					<Text variant="caption" tone={isFree ? "accent" : "secondary"}>
-						{isFree
-							? "This item has no cost yet"
-							: costWords.filter(Boolean).join(" · ") || "How much goes in?"}
+						{isFree ? "This item has no cost yet" : dotted(costWords) || "How much goes in?"}
 					</Text>
 				</Stack>
 				<IconButton

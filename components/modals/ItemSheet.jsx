@@ -7,11 +7,12 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useItemForm } from "../../hooks/useItemForm.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import { tableOptions } from "../../utils/options.js";
 import MeasureField from "../shared/MeasureField.jsx";
 import { FormField, FormSheet, Notice, Row, SelectField } from "../ui/index.js";
 import ItemPacks from "./ItemPacks.jsx";
 
-const UNIT_OPTIONS = Object.entries(UNITS).map(([value, { name }]) => ({ value, label: name }));
+const UNIT_OPTIONS = tableOptions(UNITS);
 
 function Amounts({ control, isNew }) {
 	const format = useFormat();

@@ -7,6 +7,7 @@ import { useRecords } from "../../hooks/useRecords.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
+import { recordOptions } from "../../utils/options.js";
 import ItemField from "../shared/ItemField.jsx";
 import LevelPreview from "../shared/LevelPreview.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
@@ -36,7 +37,7 @@ export default function TransferSheet({ itemId, fromLocationId, toLocationId, qt
 	const { control } = form;
 	const typed = useWatch({ control });
 	const item = records.get("item", typed.itemId);
-	const options = locations.map(({ id, name }) => ({ value: id, label: name }));
+	const options = recordOptions(locations);
 	const place = { control, as: SelectField, options, grow: true };
 
 	return (

@@ -5,10 +5,9 @@ import { METHOD_OPTIONS } from "../../constants/orderLooks.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useAll } from "../../hooks/useRecords.js";
 import { byName } from "../../utils/format.js";
+import { recordOptions } from "../../utils/options.js";
 import PeriodPicker from "../shared/PeriodPicker.jsx";
 import { Row, SearchField, SelectField, Stack } from "../ui/index.js";
-
-const optionsOf = (records) => records.map(({ id, name }) => ({ value: id, label: name }));
 
 export default function OrderFilters({ filters }) {
 	const { locations } = useLocation();
@@ -37,8 +36,8 @@ export default function OrderFilters({ filters }) {
 			<PeriodPicker period={filters.period} withAnyDay />
 			<Row wrap>
 				{select("payMethod", "Payment method", "Any method", METHOD_OPTIONS)}
-				{select("staffId", "Sold by", "All staff", optionsOf(sellers))}
-				{select("locationId", "Location", "All locations", optionsOf(locations))}
+				{select("staffId", "Sold by", "All staff", recordOptions(sellers))}
+				{select("locationId", "Location", "All locations", recordOptions(locations))}
 			</Row>
 		</Stack>
 	);

@@ -5,6 +5,7 @@ import { givenBackOf } from "@awning/core/orders.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
 import { GIVEN_BACK_LOOKS, METHOD_ICONS } from "../../constants/orderLooks.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { dotted } from "../../utils/format.js";
 import { listLines } from "../../utils/receipt.js";
 import { Icon, ListRow, Pill, Row, Text } from "../ui/index.js";
 
@@ -13,7 +14,7 @@ function OrderRow({ order }) {
 	const givenBack = givenBackOf(order);
 	return (
 		<ListRow
-			title={[order.number, order.customer].filter(Boolean).join(" · ") || "Order"}
+			title={dotted([order.number, order.customer]) || "Order"}
 			trailing={format.money(order.total, order.currency)}
 			onPress={() => navigation.navigate("Order", { orderId: order.id })}
 		>

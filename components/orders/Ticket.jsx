@@ -7,6 +7,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import { dotted } from "../../utils/format.js";
 import { receiptOf } from "../../utils/receipt.js";
 import { LedgerRow, Pill, Row, Stack, Text } from "../ui/index.js";
 
@@ -39,7 +40,7 @@ function Heading({ order }) {
 				{records.business.name}
 			</Text>
 			<Text variant="caption" tone="secondary" align="center">
-				{[place, format.moment(order.soldAt)].filter(Boolean).join(" · ")}
+				{dotted([place, format.moment(order.soldAt)])}
 			</Text>
 			<Text variant="hero">{order.number}</Text>
 			{order.customer ? (

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { mostOf, priceLine } from "@awning/core/cart.js";
 import { choiceOf, choiceText, firstChoice, ruleOf, unmetGroups } from "@awning/core/choices.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { dotted } from "../../utils/format.js";
 import { Button, Row, Sheet, Stepper, Text } from "../ui/index.js";
 import ChoiceFields from "./ChoiceFields.jsx";
 import DiscountRow from "./DiscountRow.jsx";
@@ -31,7 +32,7 @@ export default function LineSheet({ counter, product, line, onClose }) {
 				</Text>
 			) : (
 				<Text variant="label" tone="secondary" align="center" lines={1}>
-					{[`${format.money(draft.unitPrice)} each`, choiceText(draft)].filter(Boolean).join(" · ")}
+					{dotted([`${format.money(draft.unitPrice)} each`, choiceText(draft)])}
 				</Text>
 			)}
 			<Row wrap>

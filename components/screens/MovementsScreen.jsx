@@ -5,6 +5,7 @@ import { useLocation } from "../../hooks/useLocation.js";
 import { useMovements } from "../../hooks/stock/useMovements.js";
 import { useOpenMovement } from "../../hooks/stock/useOpenMovement.js";
 import { usePeriod } from "../../hooks/usePeriod.js";
+import { recordOptions, tableOptions } from "../../utils/options.js";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
 import ItemField from "../shared/ItemField.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";
@@ -12,10 +13,7 @@ import MovementRow from "../stock/MovementRow.jsx";
 import MovementSheet from "../stock/MovementSheet.jsx";
 import { EmptyState, List, Row, Screen, SelectField, Stack } from "../ui/index.js";
 
-const TYPES = [
-	{ value: null, label: "Any type" },
-	...Object.entries(MOVEMENT_TYPES).map(([value, { name }]) => ({ value, label: name })),
-];
+const TYPES = [{ value: null, label: "Any type" }, ...tableOptions(MOVEMENT_TYPES)];
 
 export default function MovementsScreen({ route }) {
 	const [itemId, setItemId] = useState(route.params?.itemId ?? null);
@@ -32,10 +30,7 @@ export default function MovementsScreen({ route }) {
 				<SelectField
 					hideLabel
 					label="Location"
-					options={[
-						...locations.map(({ id, name }) => ({ value: id, label: name })),
-						{ value: null, label: "All locations" },
-					]}
+					options={[...recordOptions(locations), { value: null, label: "All locations" }]}
 					value={locationId}
 					onChange={setLocationId}
 				/>

@@ -5,6 +5,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useHistoryRecord } from "../../hooks/useHistory.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useCountResult } from "../../hooks/stock/useStockReports.js";
+import { dotted } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import FigureRow from "../stock/FigureRow.jsx";
 import { describeResult, signed, varianceTone } from "../stock/wording.js";
@@ -55,7 +56,7 @@ function Result({ count, navigation }) {
 		<Stack gap="md">
 			<Card>
 				<Text variant="caption" tone="secondary">
-					{[format.moment(count.at), location?.name, member?.name].filter(Boolean).join(" · ")}
+					{dotted([format.moment(count.at), location?.name, member?.name])}
 				</Text>
 				<LedgerRow label="Missing" value={money(result.missing)} />
 				<LedgerRow label="Extra" value={money(result.extra)} />

@@ -6,6 +6,7 @@ import { useLocation } from "../../hooks/useLocation.js";
 import { useCountDraft, useCountRows } from "../../hooks/stock/useStockCount.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { plural } from "../../utils/format.js";
+import { tableOptions } from "../../utils/options.js";
 import ClosedNotice from "../shared/ClosedNotice.jsx";
 import CountLineSheet from "../stock/CountLineSheet.jsx";
 import CountRow from "../stock/CountRow.jsx";
@@ -23,7 +24,7 @@ import {
 	Text,
 } from "../ui/index.js";
 
-const KINDS = Object.entries(COUNT_KINDS).map(([value, { name }]) => ({ value, label: name }));
+const KINDS = tableOptions(COUNT_KINDS);
 
 // These two read the draft themselves, so that a tap on a stepper doesn't draw the list again.
 function KindChoice({ locationId }) {

@@ -2,6 +2,7 @@
 import { isPositive } from "@awning/core/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import { dotted } from "../../utils/format.js";
 import FigureRow from "./FigureRow.jsx";
 import { describeEntry, signed } from "./wording.js";
 
@@ -13,7 +14,7 @@ export default function MovementRow({ movement, hideItem, showLocation, onPress 
 	const what = describeEntry(entry, useRecord("location", refId));
 	const location = useRecord("location", entry.locationId);
 	const who = member?.name ?? "Someone";
-	const when = [format.moment(at), showLocation && location?.name].filter(Boolean).join(" · ");
+	const when = dotted([format.moment(at), showLocation && location?.name]);
 	return (
 		<FigureRow
 			title={hideItem ? what : item.name}

@@ -1,6 +1,7 @@
 /** The head of a purchase's or run's page: whether it stands, its figure, and when, where and who. */
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import { dotted } from "../../utils/format.js";
 import { Card, Notice, Stack, Text } from "../ui/index.js";
 import { UNDONE_LOOK } from "./wording.js";
 
@@ -26,7 +27,7 @@ export default function RecordHead({ record, title, figure, lockedReason, childr
 						{figure}
 					</Text>
 					<Text variant="caption" tone="secondary">
-						{[format.moment(record.at), location?.name, member?.name].filter(Boolean).join(" · ")}
+						{dotted([format.moment(record.at), location?.name, member?.name])}
 					</Text>
 				</Stack>
 				{children}

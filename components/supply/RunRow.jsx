@@ -4,6 +4,7 @@ import { memo } from "react";
 import { shortfallOf } from "@awning/core/production.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import { dotted } from "../../utils/format.js";
 import { ListRow, Pill } from "../ui/index.js";
 import { batchWords, UNDONE_LOOK, UNKNOWN_ITEM } from "./wording.js";
 
@@ -16,7 +17,7 @@ function RunRow({ record: run }) {
 	return (
 		<ListRow
 			title={name}
-			subtitle={facts.filter(Boolean).join(" · ")}
+			subtitle={dotted(facts)}
 			trailing={format.qty(run.qtyMade, unit)}
 			onPress={() => navigation.navigate("ProductionRun", { id: run.id })}
 		>

@@ -3,6 +3,7 @@ import { COMMANDS } from "@awning/core/commands/index.js";
 import { SALE, summarizeSale } from "@awning/core/heldSales.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSynced } from "../../hooks/useRecords.js";
+import { dotted } from "../../utils/format.js";
 import { IconButton, ListRow, Text } from "../ui/index.js";
 
 const LOOKS = {
@@ -20,13 +21,11 @@ export default function CommandRow({ command, status = "waiting", error, onDismi
 	const format = useFormat();
 	const subject = useSynced(({ records }) => subjectOf(records, command.payload));
 	const sale = command.type === SALE && summarizeSale(command.payload);
-	const title = [
+	const title = dotted([
 		COMMANDS[command.type].label,
 		subject,
 		sale && format.money(sale.total, sale.currency),
-	]
-		.filter(Boolean)
-		.join(" · ");
+	]);
 	const { icon, tone, verdict } = LOOKS[status];
 	return (
 		<ListRow

@@ -2,13 +2,14 @@
 import { PHOTO_HOLDERS } from "@awning/core/photos.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import { dotted } from "../../utils/format.js";
 import { IconButton, ListRow, Text } from "../ui/index.js";
 
 export default function PhotoRow({ photo: { kind, recordId, takenAt, reason }, onDismiss }) {
 	const format = useFormat();
 	const record = useRecord(kind, recordId);
 	const subject = record && (record.number ?? format.money(record.amount));
-	const title = [PHOTO_HOLDERS[kind].label, subject].filter(Boolean).join(" · ");
+	const title = dotted([PHOTO_HOLDERS[kind].label, subject]);
 	return (
 		<ListRow
 			icon="image-outline"

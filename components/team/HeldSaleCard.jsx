@@ -5,10 +5,9 @@ import { ORDER_STATUSES } from "@awning/core/orders.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import { dotted } from "../../utils/format.js";
+import { listLines } from "../../utils/receipt.js";
 import { Card, Divider, Icon, LedgerRow, Row, Stack, Text } from "../ui/index.js";
-
-const lineText = ({ name, variantName, qty }) =>
-	`${qty} × ${name}${variantName ? ` (${variantName})` : ""}`;
 
 const CHANGE_WORDS = {
 	"order.status": ({ status }) => `Moved to ${ORDER_STATUSES[status].name}`,
@@ -16,8 +15,8 @@ const CHANGE_WORDS = {
 	"order.void": ({ reason }) => `Voided: ${reason}`,
 	"order.refund": ({ lines, reason }, sold) => {
 		const known = lines.filter(({ index }) => sold[index]);
-		const returned = known.map(({ index, qty }) => lineText({ ...sold[index], qty }));
-		return `Refunded ${returned.join(", ")}: ${reason}`;
+		const returned = known.map(({ index, qty }) => ({ ...sold[index], qty }));
+		return `Refunded ${listLines(returned)}: ${reason}`;
 	},
 };
 
@@ -28,7 +27,7 @@ function Contents({ held }) {
 	return (
 		<Stack gap="xs">
 			{lines.map((line, index) => (
-				<Text key={index}>{lineText(line)}</Text>
+				<Text key={index}>{listLines([line])}</Text>
 			))}
 			{backdatedTo ? (
 				<Text variant="caption" tone="secondary">
@@ -67,7 +66,7 @@ export default function HeldSaleCard({ held, children }) {
 					value={sale ? format.money(sale.total, sale.currency) : "–"}
 				/>
 				<Text variant="caption" tone="secondary">
-					{facts.filter(Boolean).join(" · ")}
+					{dotted(facts)}
 				</Text>
 			</Stack>
 			<Divider />

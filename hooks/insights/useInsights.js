@@ -4,6 +4,7 @@ import { hasFeature } from "@awning/core/plans.js";
 import { recommend } from "@awning/core/reports/recommendations.js";
 import { coveringTransfers, eventNeeds } from "@awning/core/reports/stockAdvice.js";
 import { summarize } from "@awning/core/reports/summary.js";
+import { recordOptions } from "../../utils/options.js";
 import { useBusiness, useFeature, useToday } from "../useBusiness.js";
 import { useWholeHistory } from "../useHistory.js";
 import { useLocation } from "../useLocation.js";
@@ -18,7 +19,7 @@ export function useInsightsFilters() {
 	const { location, locations } = useLocation();
 	const mayCombine = useFeature("crossStall").allowed && locations.length > 1;
 	const [chosen, chooseStall] = useState(null);
-	const stalls = locations.map(({ id, name }) => ({ value: id, label: name }));
+	const stalls = recordOptions(locations);
 	if (mayCombine) stalls.unshift(EVERY_STALL);
 	const stall = stalls.some(({ value }) => value === chosen) ? chosen : location.id;
 	const { from, to } = period;

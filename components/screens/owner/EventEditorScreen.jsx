@@ -7,6 +7,7 @@ import { useEventForm } from "../../../hooks/events/useEventForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { now } from "../../../src/stores/useSyncStore.js";
+import { recordOptions } from "../../../utils/options.js";
 import ClashNotices from "../../events/ClashNotices.jsx";
 import ShiftsField from "../../events/ShiftsField.jsx";
 import LockedFeature from "../../shared/LockedFeature.jsx";
@@ -74,7 +75,7 @@ export default function EventEditorScreen({ navigation, route }) {
 				name="locationId"
 				as={SelectField}
 				label="Location"
-				options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+				options={recordOptions(locations)}
 			/>
 			<Row align="start" gap="md">
 				<DateField grow label="Starts" {...dateField("startDate")} />

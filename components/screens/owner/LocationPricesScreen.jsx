@@ -5,6 +5,7 @@ import { useBusiness, useFeature } from "../../../hooks/useBusiness.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useLocation } from "../../../hooks/useLocation.js";
 import { useStallMenu } from "../../../hooks/locations/useStallMenu.js";
+import { recordOptions } from "../../../utils/options.js";
 import NoProducts from "../../locations/NoProducts.jsx";
 import LockedFeature from "../../shared/LockedFeature.jsx";
 import { ChipGroup, List, ListRow, Screen, SearchField, Stack, Text } from "../../ui/index.js";
@@ -48,7 +49,7 @@ export default function LocationPricesScreen({ navigation, route }) {
 		<Stack gap="md">
 			<ChipGroup
 				label="Location"
-				options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+				options={recordOptions(locations)}
 				value={locationId}
 				onChange={setLocationId}
 			/>

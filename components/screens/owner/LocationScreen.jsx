@@ -6,6 +6,7 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useLocationActions } from "../../../hooks/locations/useLocationActions.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useStallMenu } from "../../../hooks/locations/useStallMenu.js";
+import { dotted } from "../../../utils/format.js";
 import LocationDetails from "../../locations/LocationDetails.jsx";
 import NoProducts from "../../locations/NoProducts.jsx";
 import { List, Screen, SearchField, SectionLabel, Stack, SwitchRow } from "../../ui/index.js";
@@ -49,9 +50,7 @@ export default function LocationScreen({ navigation, route }) {
 		<OfferRow
 			productId={item.id}
 			label={item.name}
-			hint={[format.money(basePriceAt(item, location.id, business)), item.category]
-				.filter(Boolean)
-				.join(" · ")}
+			hint={dotted([format.money(basePriceAt(item, location.id, business)), item.category])}
 			value={isOffered(item)}
 			disabled={!isWritable}
 			offer={offer}
