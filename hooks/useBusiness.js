@@ -1,7 +1,7 @@
 /** The business, who is using it, and when. */
 import { useMemo } from "react";
 import { businessDay } from "@awning/core/days.js";
-import { hasFeature, planWith } from "@awning/core/plans.js";
+import { hasFeature, historyStart, planWith } from "@awning/core/plans.js";
 import { can } from "@awning/core/rights.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
 import { now } from "../src/stores/useSyncStore.js";
@@ -20,6 +20,9 @@ export const useCan = (right) => can(useMember(), right);
 
 /** Today's business day, which turns over by itself. */
 export const useToday = () => useSynced(({ records }) => businessDay(now(), records.business));
+
+/** The earliest day that the plan shows, or null when it shows them all. */
+export const useHistoryStart = () => historyStart(useBusiness(), useToday());
 
 /** Whether the plan has a feature, the name of the plan that does, and `offer` to propose that. */
 export function useFeature(feature) {

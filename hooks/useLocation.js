@@ -25,3 +25,8 @@ export function useLocation() {
 		return { location, locations, closedReason, choose };
 	}, [records, member, today, chosenId, choose]);
 }
+
+/** Why this member can record nothing at a location today, or null. */
+export function useClosedReason(locationId) {
+	return whyClosed(useRecords("location", "event"), useMember(), locationId, useToday());
+}

@@ -1,13 +1,12 @@
 /** Moves between the days that the plan's history covers. */
 import { addDays } from "@awning/core/days.js";
-import { historyStart } from "@awning/core/plans.js";
-import { useBusiness, useFeature, useToday } from "../../hooks/useBusiness.js";
+import { useFeature, useHistoryStart, useToday } from "../../hooks/useBusiness.js";
 import { formatDay } from "../../utils/format.js";
 import { DateField, IconButton, Row } from "../ui/index.js";
 
 export default function DaySwitcher({ day, onChange }) {
 	const [today, { offer }] = [useToday(), useFeature("fullHistory")];
-	const earliest = historyStart(useBusiness(), today) ?? undefined;
+	const earliest = useHistoryStart();
 	const goBack = () => (earliest && day <= earliest ? offer() : onChange(addDays(day, -1)));
 	return (
 		<Row>

@@ -1,7 +1,6 @@
 /** Adds an expense, or edits or deletes one. */
 import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses.js";
-import { historyStart } from "@awning/core/plans.js";
-import { useBusiness, useFeature, useToday } from "../../hooks/useBusiness.js";
+import { useFeature, useHistoryStart, useToday } from "../../hooks/useBusiness.js";
 import { useExpenseForm } from "../../hooks/expenses/useExpenseForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
@@ -47,7 +46,7 @@ function Details({ control, supplier, hasReceipt }) {
 
 /** `onClose` gets the expense when it was saved. */
 export default function ExpenseSheet({ expense, onClose }) {
-	const [format, today, business] = [useFormat(), useToday(), useBusiness()];
+	const [format, today, earliest] = [useFormat(), useToday(), useHistoryStart()];
 	const { location, closedReason } = useLocation();
 	const author = useRecord("member", expense?.memberId);
 	const form = useExpenseForm({ expense, locationId: location.id, onDone: onClose });
@@ -88,7 +87,7 @@ export default function ExpenseSheet({ expense, onClose }) {
 				name="day"
 				as={DateField}
 				label="Date"
-				min={historyStart(business, today) ?? undefined}
+				min={earliest}
 				max={today}
 				hint={event ? `Falls in ${event.name}.` : undefined}
 			/>

@@ -1,8 +1,8 @@
 /** A sales file day by day, with the days that already have sales from Awning's own till marked. */
 import { useMemo } from "react";
 import { countUntotalled } from "@awning/core/csv/sales.js";
-import { FREE_HISTORY_DAYS, historyStart } from "@awning/core/plans.js";
-import { useBusiness, useFeature, useToday } from "../../hooks/useBusiness.js";
+import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
+import { useFeature, useHistoryStart, useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useWholeHistory } from "../../hooks/useHistory.js";
 import { useLocation } from "../../hooks/useLocation.js";
@@ -14,7 +14,7 @@ import PreviewList from "./PreviewList.jsx";
 import { counted } from "./wording.js";
 
 function HiddenDaysNotice({ days }) {
-	const shownFrom = historyStart(useBusiness(), useToday());
+	const shownFrom = useHistoryStart();
 	const { planName, offer } = useFeature("fullHistory");
 	const hidden = shownFrom ? days.filter(({ day }) => day < shownFrom).length : 0;
 	if (hidden === 0) return null;

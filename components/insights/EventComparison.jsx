@@ -3,22 +3,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { daysOf } from "@awning/core/events.js";
 import { begunEvents, eventFigures } from "@awning/core/reports/eventComparison.js";
+import { useEventTotals } from "../../hooks/events/useEventTotals.js";
 import { useToday } from "../../hooks/useBusiness.js";
-import { useWholeHistory } from "../../hooks/useHistory.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { formatDays } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import { Button, PickField, Text } from "../ui/index.js";
 import ProfitComparison from "./ProfitComparison.jsx";
 
-const scopeOf = (event) => ({ ...daysOf(event), locationId: event.locationId });
-
 function Figures({ events }) {
 	const [records, today] = [useRecords("event"), useToday()];
-	const histories = [
-		useWholeHistory("dayTotal", scopeOf(events[0])),
-		useWholeHistory("dayTotal", scopeOf(events[1])),
-	];
+	const histories = [useEventTotals(events[0]), useEventTotals(events[1])];
 	const waiting = histories.find((history) => !history.records);
 	if (waiting) return <HistoryStatus history={waiting} />;
 	const columns = events.map((event, index) => ({

@@ -1,18 +1,16 @@
 /** A location's standing, and the rows that rename, price, deactivate or reopen it. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { whyClosed } from "@awning/core/rights.js";
-import { useIsOffline, useMember, useToday } from "../../hooks/useBusiness.js";
-import { useLocation } from "../../hooks/useLocation.js";
+import { useIsOffline } from "../../hooks/useBusiness.js";
+import { useClosedReason, useLocation } from "../../hooks/useLocation.js";
 import { useLocationActions } from "../../hooks/locations/useLocationActions.js";
-import { useRecords } from "../../hooks/useRecords.js";
 import ConnectionNotice from "../shared/ConnectionNotice.jsx";
 import { ListRow, Notice, RowGroup } from "../ui/index.js";
 import LocationSheet from "./LocationSheet.jsx";
 
 export default function LocationDetails({ location }) {
 	const [navigation, isOffline, { locations }] = [useNavigation(), useIsOffline(), useLocation()];
-	const closedReason = whyClosed(useRecords("location"), useMember(), location.id, useToday());
+	const closedReason = useClosedReason(location.id);
 	const { setActive, busy } = useLocationActions(location);
 	const [isRenaming, setRenaming] = useState(false);
 	const seePlans = { label: "See plans", onPress: () => navigation.navigate("Plan") };

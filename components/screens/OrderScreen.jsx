@@ -1,13 +1,13 @@
 /** One order, from the phone's copy or, when it is older, from the server. */
-import { useLayoutEffect } from "react";
 import { useHistoryRecord } from "../../hooks/useHistory.js";
+import { useTitle } from "../../hooks/useTitle.js";
 import OrderDetail from "../orders/OrderDetail.jsx";
 import { EmptyState, Screen, Spinner } from "../ui/index.js";
 
-export default function OrderScreen({ navigation, route }) {
+export default function OrderScreen({ route }) {
 	const { record: order, error, retry } = useHistoryRecord("order", route.params.orderId);
 	const title = `Order ${order?.number ?? ""}`.trim();
-	useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+	useTitle(title);
 
 	if (order) return <OrderDetail order={order} />;
 	const isOffline = !error?.details?.status;

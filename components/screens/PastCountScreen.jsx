@@ -1,10 +1,10 @@
 /** A saved count: expected beside counted, and what the differences are worth. */
-import { useLayoutEffect } from "react";
 import { COUNT_KINDS } from "@awning/core/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useHistoryRecord } from "../../hooks/useHistory.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useCountResult } from "../../hooks/stock/useStockReports.js";
+import { useTitle } from "../../hooks/useTitle.js";
 import { dotted } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import FigureRow from "../stock/FigureRow.jsx";
@@ -43,15 +43,12 @@ function CountedLine({ line: { itemId, expected, counted, variance, value } }) {
 	);
 }
 
-function Result({ count, navigation }) {
+function Result({ count }) {
 	const [format, result] = [useFormat(), useCountResult(count)];
 	const member = useRecord("member", count.memberId);
 	const location = useRecord("location", count.locationId);
 	const money = (value) => signed(value, format.money(value));
-	useLayoutEffect(
-		() => navigation.setOptions({ title: COUNT_KINDS[count.kind].name }),
-		[navigation, count.kind],
-	);
+	useTitle(COUNT_KINDS[count.kind].name);
 	const header = (
 		<Stack gap="md">
 			<Card>
@@ -80,9 +77,9 @@ function Result({ count, navigation }) {
 	);
 }
 
-export default function PastCountScreen({ navigation, route }) {
+export default function PastCountScreen({ route }) {
 	const history = useHistoryRecord("stockCount", route.params.id);
-	if (history.record) return <Result count={history.record} navigation={navigation} />;
+	if (history.record) return <Result count={history.record} />;
 	return (
 		<Screen>
 			<HistoryStatus history={history} />

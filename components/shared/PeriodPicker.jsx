@@ -1,6 +1,5 @@
 /** Chooses a run of days: a recent one by a chip, or any that the plan allows by its dates. */
-import { historyStart } from "@awning/core/plans.js";
-import { useBusiness, useToday } from "../../hooks/useBusiness.js";
+import { useHistoryStart, useToday } from "../../hooks/useBusiness.js";
 import { ChipGroup, DateField, Row, Stack } from "../ui/index.js";
 
 const CHOICES = [
@@ -14,7 +13,7 @@ const CHOICES = [
 /** `period` comes from `usePeriod`. A list can offer `withAnyDay`, where a report needs an end. */
 export default function PeriodPicker({ period, withAnyDay }) {
 	const today = useToday();
-	const earliest = historyStart(useBusiness(), today) ?? undefined;
+	const earliest = useHistoryStart();
 	const { choice, from, to, choose, setDates } = period;
 	return (
 		<Stack gap="sm">

@@ -1,9 +1,8 @@
 /** A movement that has no page of its own, such as an adjustment or a transfer. */
-import { whyClosed } from "@awning/core/rights.js";
 import { isUndoable } from "@awning/core/stock.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useMember, useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useClosedReason } from "../../hooks/useLocation.js";
 import { useRecord, useRecords } from "../../hooks/useRecords.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
@@ -12,8 +11,8 @@ import { describeEntry, signed } from "./wording.js";
 
 export default function MovementSheet({ movement, isUndone, onClose }) {
 	const { entry, itemId, memberId, refId, qtyDelta, note, at } = movement;
-	const [format, records] = [useFormat(), useRecords("location", "event")];
-	const closedReason = whyClosed(records, useMember(), entry.locationId, useToday());
+	const [format, records] = [useFormat(), useRecords("location")];
+	const closedReason = useClosedReason(entry.locationId);
 	const [item, member] = [useRecord("item", itemId), useRecord("member", memberId)];
 	const title = describeEntry(entry, records.get("location", refId));
 	const [undo, busy] = useAction(async () => {

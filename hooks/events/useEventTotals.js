@@ -1,12 +1,11 @@
 /** The day totals of an event's dates, as `useWholeHistory` gives them. */
 import { daysOf } from "@awning/core/events.js";
-import { historyStart } from "@awning/core/plans.js";
-import { useBusiness, useToday } from "../useBusiness.js";
+import { useHistoryStart } from "../useBusiness.js";
 import { useWholeHistory } from "../useHistory.js";
 
 /** `isLocked` is true when the plan's history hides some of them. */
 export function useEventTotals(event) {
 	const history = useWholeHistory("dayTotal", { ...daysOf(event), locationId: event.locationId });
-	const start = historyStart(useBusiness(), useToday());
+	const start = useHistoryStart();
 	return { ...history, isLocked: start !== null && event.startDate < start };
 }

@@ -1,10 +1,9 @@
 /** Undoing a purchase or a production run, and why not when it can't be done. */
-import { whyClosed } from "@awning/core/rights.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { useAction } from "../useAction.js";
-import { useMember, useToday } from "../useBusiness.js";
-import { useRecords, useSynced } from "../useRecords.js";
+import { useClosedReason } from "../useLocation.js";
+import { useSynced } from "../useRecords.js";
 
 const WAITING = "Your undo is saved on this phone. Stock will change once it has synced.";
 const QUESTIONS = {
@@ -20,7 +19,7 @@ const QUESTIONS = {
 };
 
 export function useReversal(kind, { id, locationId, undone }) {
-	const [records, member, today] = [useRecords("location", "event"), useMember(), useToday()];
+	const closedReason = useClosedReason(locationId);
 	const type = `${kind}.undo`;
 	// Only the server can undo a record that is older than the phone's history.
 	const isWaiting = useSynced(({ pending }) =>
@@ -30,6 +29,6 @@ export function useReversal(kind, { id, locationId, undone }) {
 		const question = { ...QUESTIONS[kind], action: "Undo it", cancel: "Keep it", danger: true };
 		if (await confirm(question)) await send(type, { id });
 	});
-	const reason = isWaiting ? WAITING : whyClosed(records, member, locationId, today);
+	const reason = isWaiting ? WAITING : closedReason;
 	return { undo, canUndo: !undone && !reason, lockedReason: undone ? null : reason };
 }

@@ -1,11 +1,11 @@
 /** Adds or edits an event: its name, place, dates, goal and shifts. */
-import { useLayoutEffect } from "react";
 import { scheduledStaff } from "@awning/core/events.js";
 import { seatHolders } from "@awning/core/team.js";
 import { useFeature, useMember } from "../../../hooks/useBusiness.js";
 import { useEventForm } from "../../../hooks/events/useEventForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
+import { useTitle } from "../../../hooks/useTitle.js";
 import { now } from "../../../src/stores/useSyncStore.js";
 import { recordOptions } from "../../../utils/options.js";
 import ClashNotices from "../../events/ClashNotices.jsx";
@@ -52,9 +52,7 @@ export default function EventEditorScreen({ navigation, route }) {
 	const { control, formState } = form;
 	const format = useFormat();
 
-	useLayoutEffect(() => {
-		if (!isNew) navigation.setOptions({ title: "Edit event" });
-	}, [navigation, isNew]);
+	useTitle(isNew ? "New event" : "Edit event");
 
 	const dateField = (name) => ({
 		value: booking[name],

@@ -1,11 +1,12 @@
 /** One stall: its name, whether it is open, and the products that it offers. */
-import { memo, useLayoutEffect } from "react";
+import { memo } from "react";
 import { basePriceAt, isOfferedAt } from "@awning/core/products.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useLocationActions } from "../../../hooks/locations/useLocationActions.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useStallMenu } from "../../../hooks/locations/useStallMenu.js";
+import { useTitle } from "../../../hooks/useTitle.js";
 import { dotted } from "../../../utils/format.js";
 import LocationDetails from "../../locations/LocationDetails.jsx";
 import NoProducts from "../../locations/NoProducts.jsx";
@@ -15,7 +16,7 @@ const OfferRow = memo(function OfferRow({ productId, offer, ...row }) {
 	return <SwitchRow {...row} onChange={(offered) => offer([productId], offered)} />;
 });
 
-export default function LocationScreen({ navigation, route }) {
+export default function LocationScreen({ route }) {
 	const location = useRecord("location", route.params.locationId);
 	const [business, format] = [useBusiness(), useFormat()];
 	const { products, matches, query, setQuery } = useStallMenu();
@@ -28,10 +29,7 @@ export default function LocationScreen({ navigation, route }) {
 		onPress: () => offerAll(matches, !hasAll),
 	};
 
-	useLayoutEffect(
-		() => navigation.setOptions({ title: location.name }),
-		[navigation, location.name],
-	);
+	useTitle(location.name);
 
 	const header = (
 		<Stack gap="lg">

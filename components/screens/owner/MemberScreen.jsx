@@ -1,9 +1,10 @@
 /** Invites someone, or changes a member's name, rights and assignments. */
-import { useLayoutEffect, useState } from "react";
+import { useState } from "react";
 import { isOwner, whyReadOnly } from "@awning/core/rights.js";
 import { useIsOffline } from "../../../hooks/useBusiness.js";
 import { useMemberForm } from "../../../hooks/team/useMemberForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import { useTitle } from "../../../hooks/useTitle.js";
 import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
 import AssignmentFields from "../../team/AssignmentFields.jsx";
 import InviteSheet from "../../team/InviteSheet.jsx";
@@ -31,7 +32,7 @@ export default function MemberScreen({ navigation, route }) {
 	const action = member ? "Save" : WAYS.find(({ value }) => value === by).action;
 	const signsIn = member?.status === "active" ? ` Signs in as ${member.email}.` : "";
 
-	useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+	useTitle(title);
 
 	return (
 		<Screen

@@ -1,10 +1,10 @@
 /** Adds or edits a product. A name and a price are enough; switches reveal the rest. */
-import { useLayoutEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { productBase } from "@awning/core/productForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useProductActions } from "../../../hooks/menu/useProductActions.js";
 import { useProductForm } from "../../../hooks/menu/useProductForm.js";
+import { useTitle } from "../../../hooks/useTitle.js";
 import GroupList from "../../menu/GroupList.jsx";
 import ProductActions from "../../menu/ProductActions.jsx";
 import ProductBasics from "../../menu/ProductBasics.jsx";
@@ -47,14 +47,12 @@ function ProductRecipe({ form: { control, setValue } }) {
 	);
 }
 
-export default function ProductScreen({ navigation, route: { params = {} } }) {
+export default function ProductScreen({ route: { params = {} } }) {
 	const { form, product, locations, startVariants } = useProductForm(params);
 	const { control } = form;
 	const isNew = !product;
 
-	useLayoutEffect(() => {
-		navigation.setOptions({ title: isNew ? "New product" : "Edit product" });
-	}, [navigation, isNew]);
+	useTitle(isNew ? "New product" : "Edit product");
 
 	return (
 		<Screen gap="md" footer={<ProductFooter form={form} />}>
