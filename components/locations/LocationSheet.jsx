@@ -31,7 +31,7 @@ export default function LocationSheet({ location, onClose }) {
 				hint={location ? undefined : "It starts with your menu, and no stock."}
 				autoCapitalize="words"
 				autoFocus
-				onSubmitEditing={submit}
+				onSubmitEditing={form.submit}
 			/>
 		</FormSheet>
 	);

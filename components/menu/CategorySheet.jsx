@@ -17,7 +17,7 @@ export default function CategorySheet({ category, onClose }) {
 				name="to"
 				label="Category name"
 				hint="Another category's name merges the two. Leave it blank to remove the category and keep its products."
-				onSubmitEditing={submit}
+				onSubmitEditing={form.submit}
 			/>
 		</FormSheet>
 	);
