@@ -1,4 +1,6 @@
 /** Business days. A day is "YYYY-MM-DD", and a time is epoch milliseconds. */
+import { Refusal } from "./refusal.js";
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
@@ -91,3 +93,8 @@ export const listDays = (from, to) =>
 
 /** The `count` days that end with `day`. */
 export const lastDays = (count, day) => ({ from: addDays(day, 1 - count), to: day });
+
+export function requireNotFuture(day, today) {
+	if (day > today)
+		throw new Refusal("invalid", "Choose today or an earlier day.", { field: "day" });
+}

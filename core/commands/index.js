@@ -9,15 +9,15 @@ import * as field from "../fields.js";
 import { requireFeature } from "../plans.js";
 import { Refusal } from "../refusal.js";
 import { requireRight, whyClosed, whyReadOnly } from "../rights.js";
-import cashCorrection from "./cashCorrection.js";
+import cash from "./cash.js";
 import events from "./events.js";
+import expenses from "./expenses.js";
 import items from "./items.js";
 import offers from "./offers.js";
 import orderChanges from "./orderChanges.js";
 import products from "./products.js";
 import queue from "./queue.js";
 import sell from "./sell.js";
-import spending from "./spending.js";
 import stock from "./stock.js";
 import supply from "./supply.js";
 
@@ -34,8 +34,8 @@ export const COMMANDS = {
 	...offers,
 	...stock,
 	...supply,
-	...spending,
-	...cashCorrection,
+	...expenses,
+	...cash,
 	...events,
 	"business.update": {
 		label: "Business settings",

@@ -1,5 +1,6 @@
-/** Expenses, and cash that enters or leaves the box other than through sales. */
+/** Saving and deleting expenses. */
 import { z } from "zod";
+import { requireNotFuture } from "../days.js";
 import { isZero } from "../decimal.js";
 import { EXPENSE_CATEGORIES } from "../expenses.js";
 import * as field from "../fields.js";
@@ -7,23 +8,8 @@ import { roundMoney } from "../money.js";
 import { requireFeature } from "../plans.js";
 import { Refusal } from "../refusal.js";
 
-function checkNotFuture(day, today) {
-	if (day > today)
-		throw new Refusal("invalid", "Choose today or an earlier day.", { field: "day" });
-}
-
 const tallyExpense = (draft, expense, sign) =>
 	draft.tally("dayTotal", expense, { expenses: { [expense.category]: expense.amount } }, sign);
-
-const deleting = (kind, definition, alsoUndo) => ({
-	...definition,
-	schema: z.object({ id: field.id }),
-	locations: ({ id }, draft) => [draft.need(kind, id).locationId],
-	apply(draft, { id }) {
-		alsoUndo?.(draft, draft.need(kind, id), -1);
-		draft.remove(kind, id);
-	},
-});
 
 const saveExpense = {
 	label: "Expense",
@@ -40,7 +26,7 @@ const saveExpense = {
 	}),
 	apply(draft, details, { business, member, at, day }) {
 		const before = draft.get("expense", details.id);
-		checkNotFuture(details.day, day);
+		requireNotFuture(details.day, day);
 		if (before && before.locationId !== details.locationId) {
 			throw new Refusal("conflict", "An expense stays at the location where it was recorded.");
 		}
@@ -59,31 +45,15 @@ const saveExpense = {
 	},
 };
 
-/** A day's latest float and latest count stand. What is paid in and out adds up. */
-const recordCash = {
-	label: "Cash-up entry",
-	right: "sales",
-	schema: z.object({
-		locationId: field.id,
-		day: field.day,
-		kind: z.enum(["float", "paidIn", "paidOut", "count"]),
-		amount: field.amount,
-		note: field.note.default(""),
-	}),
-	apply(draft, entry, { id, business, member, at, day }) {
-		checkNotFuture(entry.day, day);
-		const amount = roundMoney(entry.amount, business.currency);
-		draft.put("cashEntry", { id, ...entry, amount, memberId: member.id, at });
+const deleteExpense = {
+	label: "Expense deleted",
+	right: "expenses",
+	schema: z.object({ id: field.id }),
+	locations: ({ id }, draft) => [draft.need("expense", id).locationId],
+	apply(draft, { id }) {
+		tallyExpense(draft, draft.need("expense", id), -1);
+		draft.remove("expense", id);
 	},
 };
 
-export default {
-	"expense.save": saveExpense,
-	"expense.delete": deleting(
-		"expense",
-		{ label: "Expense deleted", right: "expenses" },
-		tallyExpense,
-	),
-	"cash.record": recordCash,
-	"cash.delete": deleting("cashEntry", { label: "Cash-up entry deleted", right: "sales" }),
-};
+export default { "expense.save": saveExpense, "expense.delete": deleteExpense };
