@@ -5,7 +5,7 @@
 import { z } from "zod";
 import { variantsOf } from "./choices.js";
 import { groupSchema, productSchema, variantSchema, whyBelowZero } from "./commands/products.js";
-import { add, isNegative, negate } from "./decimal.js";
+import { add, isNegative, negate, subtract } from "./decimal.js";
 import * as field from "./fields.js";
 import { LIMITS } from "./limits.js";
 import { namesakeOf } from "./productNames.js";
@@ -158,9 +158,24 @@ export function variantFormValues({ id, name = "", priceDelta = "0", recipe = NO
 }
 
 /** Null while the difference isn't an amount. */
-export function typedDelta({ cheaper, difference }) {
+function typedDelta({ cheaper, difference }) {
 	const size = typedPrice(difference || "0");
 	return size && cheaper ? negate(size) : size;
+}
+
+/** Null until both the product's price and the typed difference are amounts. */
+export function typedVariantPrice(basePrice, typed) {
+	const delta = typedDelta(typed);
+	return basePrice && delta && add(basePrice, delta);
+}
+
+/** What to type for a variant to sell at `price`. */
+export function differenceForPrice(basePrice, price, spell) {
+	const { cheaper, difference } = variantFormValues(
+		{ priceDelta: subtract(price, basePrice) },
+		spell,
+	);
+	return { cheaper, difference };
 }
 
 const typedVariant = z.preprocess(

@@ -1,5 +1,5 @@
 /** A count while it is being taken. */
-import { sum } from "./decimal.js";
+import { max, round, subtract, sum } from "./decimal.js";
 import { levelAt } from "./ledger.js";
 import { totalId } from "./records/kinds.js";
 import { onHand } from "./stock.js";
@@ -14,6 +14,11 @@ export function expectedOf(records, { itemId, locationId, at }) {
 	const line = { itemId, locationId, at, countId: UNSAVED };
 	return levelAt(records, records.since("stockEntry", at), line);
 }
+
+/** Where a blank line's stepper starts: what is expected, as a shelf could hold it. */
+export const likelyCount = (expected) => max(round(expected, 3), 0);
+
+export const varianceOf = ({ counted, expected }) => subtract(counted, expected);
 
 /** `packCounts` follow the item's packs, and `loose` is in its own unit. Null when all are blank. */
 export function countedTotal(item, { packCounts, loose }) {

@@ -1,7 +1,11 @@
 /** Edits a variant: its name, how its price differs, and a recipe of its own. */
 import { useWatch } from "react-hook-form";
-import { add, subtract } from "@awning/core/decimal.js";
-import { typedDelta, variantFormSchema, variantFormValues } from "@awning/core/productForm.js";
+import {
+	differenceForPrice,
+	typedVariantPrice,
+	variantFormSchema,
+	variantFormValues,
+} from "@awning/core/productForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { ChipGroup, FormField, Stack, SwitchRow } from "../ui/index.js";
@@ -26,13 +30,12 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 		control,
 		name: ["cheaper", "difference", "hasRecipe"],
 	});
-	const delta = typedDelta({ cheaper, difference });
-	const price = base.price && delta && add(base.price, delta);
+	const price = typedVariantPrice(base.price, { cheaper, difference });
 
 	function setPrice(wanted) {
-		const next = variantFormValues({ priceDelta: subtract(wanted, base.price) }, format.typed);
-		for (const name of ["cheaper", "difference"])
-			setValue(name, next[name], { shouldDirty: true, shouldValidate: true });
+		const next = differenceForPrice(base.price, wanted, format.typed);
+		for (const [name, value] of Object.entries(next))
+			setValue(name, value, { shouldDirty: true, shouldValidate: true });
 	}
 
 	function startFromProduct() {

@@ -1,8 +1,8 @@
 /** One item of a count in progress. The rows of a kind join into one card under its name. */
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { max, round, subtract } from "@awning/core/decimal.js";
 import { ITEM_KINDS } from "@awning/core/stock.js";
+import { likelyCount, varianceOf } from "@awning/core/stockCount.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useCountLine } from "../../hooks/stock/useStockCount.js";
 import { useStyles } from "../../hooks/useStyles.js";
@@ -14,7 +14,7 @@ const STEPS = { g: "100", ml: "100" };
 function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 	const [format, styles] = [useFormat(), useStyles(createStyles)];
 	const { counted, expected, enter } = useCountLine(locationId, item.id);
-	const variance = counted && subtract(counted, expected);
+	const variance = counted && varianceOf({ counted, expected });
 	return (
 		<>
 			{isFirst ? (
@@ -37,7 +37,7 @@ function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 					label={`${item.name} counted`}
 					value={counted}
 					onChange={enter}
-					start={max(round(expected, 3), 0)}
+					start={likelyCount(expected)}
 					step={STEPS[item.unit]}
 					edited={counted !== ""}
 				/>

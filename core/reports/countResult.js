@@ -1,11 +1,12 @@
 /** What a count found: each line's variance, valued at the unit cost that held when it was taken. */
-import { Big, isNegative, isPositive, multiply, subtract, sum } from "../decimal.js";
+import { Big, isNegative, isPositive, multiply, sum } from "../decimal.js";
 import { roundMoney } from "../money.js";
+import { varianceOf } from "../stockCount.js";
 
 /** Lines come with the largest difference first. `missing` is negative, and `net` adds `extra` to it. */
 export function countResult(count, currency) {
 	const lines = count.lines.map((line) => {
-		const variance = subtract(line.counted, line.expected);
+		const variance = varianceOf(line);
 		return { ...line, variance, value: roundMoney(multiply(variance, line.unitCost), currency) };
 	});
 	const differing = lines
