@@ -30,10 +30,12 @@ export function dutiesFrom(records, member, day) {
 		.sort((a, b) => (a.from ?? "").localeCompare(b.from ?? ""));
 }
 
+export const hasBegun = (duty, day) => !duty.from || duty.from <= day;
+
 export const isOnDuty = (records, member, locationId, day) =>
 	isOwner(member) ||
 	dutiesFrom(records, member, day).some(
-		(duty) => duty.locationId === locationId && (!duty.from || duty.from <= day),
+		(duty) => duty.locationId === locationId && hasBegun(duty, day),
 	);
 
 export function requireRight(member, right) {

@@ -1,5 +1,5 @@
 /** Where and when a staff member is on: their assignments and event shifts. */
-import { dutiesFrom } from "@awning/core/rights.js";
+import { dutiesFrom, hasBegun } from "@awning/core/rights.js";
 import { SIZE } from "../../constants/scales.js";
 import { useMember, useToday } from "../../hooks/useBusiness.js";
 import { useRecord, useRecords } from "../../hooks/useRecords.js";
@@ -18,7 +18,7 @@ function DutyRow({ duty, today }) {
 		useRecord("location", duty.locationId),
 		useRecord("event", duty.eventId),
 	];
-	const isOn = !duty.from || duty.from <= today;
+	const isOn = hasBegun(duty, today);
 	const tone = isOn ? "success" : "accent";
 	const dates = describeDates(duty, today);
 	return (

@@ -1,6 +1,6 @@
 /** Says why nothing can be recorded at this location today, and when the member is next on. */
 import { useNavigation } from "@react-navigation/native";
-import { dutiesFrom, isOnDuty, isOwner } from "@awning/core/rights.js";
+import { dutiesFrom, hasBegun, isOnDuty, isOwner } from "@awning/core/rights.js";
 import { useMember, useToday } from "../../hooks/useBusiness.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecords } from "../../hooks/useRecords.js";
@@ -22,7 +22,7 @@ export default function ClosedNotice() {
 	}
 	const placeOf = (duty) => locations.find(({ id }) => id === duty.locationId);
 	const next = dutiesFrom(records, member, today).find(placeOf);
-	const isOnToday = next && (!next.from || next.from <= today);
+	const isOnToday = next && hasBegun(next, today);
 	return (
 		<Notice
 			tone="info"
