@@ -1,5 +1,6 @@
 /** A saved count: expected beside counted, and what the differences are worth. */
 import { COUNT_KINDS } from "@awning/core/stock.js";
+import { UNKNOWN_ITEM } from "../../constants/unknownItem.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useHistoryRecord } from "../../hooks/useHistory.js";
 import { useRecord } from "../../hooks/useRecords.js";
@@ -23,7 +24,7 @@ import {
 
 function CountedLine({ line: { itemId, expected, counted, variance, value } }) {
 	const format = useFormat();
-	const { name = "Item not synced yet", unit = "" } = useRecord("item", itemId) ?? {};
+	const { name, unit } = useRecord("item", itemId) ?? UNKNOWN_ITEM;
 	const matches = variance === "0";
 	return (
 		<FigureRow

@@ -1,5 +1,6 @@
 /** A purchase: what was paid, the margins that it moved, and each line's new unit cost. */
 import { useNavigation } from "@react-navigation/native";
+import { UNKNOWN_ITEM } from "../../constants/unknownItem.js";
 import { useFeature } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { usePurchaseDetail } from "../../hooks/supply/usePurchaseDetail.js";
@@ -10,7 +11,7 @@ import MovedMargins from "./MovedMargins.jsx";
 import PurchaseSheet from "./PurchaseSheet.jsx";
 import RecordActions from "./RecordActions.jsx";
 import RecordHead from "./RecordHead.jsx";
-import { costChangeWords, costWords, UNKNOWN_ITEM } from "./wording.js";
+import { costChangeWords, costWords } from "./wording.js";
 
 const LABELS = { undo: "Undo purchase", repeat: "Buy again" };
 

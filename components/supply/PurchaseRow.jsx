@@ -1,10 +1,11 @@
 /** One purchase in the history. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { UNKNOWN_ITEM } from "../../constants/unknownItem.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { ListRow, Pill, Text } from "../ui/index.js";
-import { UNDONE_LOOK, UNKNOWN_ITEM } from "./wording.js";
+import { UNDONE_LOOK } from "./wording.js";
 
 function PurchaseRow({ record: { id, supplier, lines, total, undone } }) {
 	const [navigation, format, records] = [useNavigation(), useFormat(), useRecords("item")];

@@ -1,6 +1,7 @@
 /** A production run: what it made against what it should have, and the materials that it took. */
 import { useNavigation } from "@react-navigation/native";
 import { shortfallOf } from "@awning/core/production.js";
+import { UNKNOWN_ITEM } from "../../constants/unknownItem.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useReversal } from "../../hooks/supply/useReversal.js";
@@ -18,7 +19,7 @@ import {
 import ProductionSheet from "./ProductionSheet.jsx";
 import RecordActions from "./RecordActions.jsx";
 import RecordHead from "./RecordHead.jsx";
-import { batchWords, UNKNOWN_ITEM } from "./wording.js";
+import { batchWords } from "./wording.js";
 
 const LABELS = { undo: "Undo run", repeat: "Make again" };
 

@@ -2,11 +2,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { shortfallOf } from "@awning/core/production.js";
+import { UNKNOWN_ITEM } from "../../constants/unknownItem.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { dotted } from "../../utils/format.js";
 import { ListRow, Pill } from "../ui/index.js";
-import { batchWords, UNDONE_LOOK, UNKNOWN_ITEM } from "./wording.js";
+import { batchWords, UNDONE_LOOK } from "./wording.js";
 
 function RunRow({ record: run }) {
 	const [navigation, format] = [useNavigation(), useFormat()];

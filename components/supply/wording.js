@@ -1,9 +1,6 @@
 /** How batches and bought costs are put into words. */
 import { BULK_UNITS, pricePer } from "@awning/core/units.js";
 
-/** Stands in for an item that the server knows of and this phone has yet to pull. */
-export const UNKNOWN_ITEM = { name: "Item not synced yet", unit: "" };
-
 export const UNDONE_LOOK = { label: "Undone", icon: "arrow-undo-outline" };
 
 export const batchWords = (format, batches) =>
