@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Button from "./Button.jsx";
 
-export default function AddButton({ style, ...rest }) {
+export default function AddButton(button) {
 	const styles = useStyles(createStyles);
-	return <Button variant="ghost" icon="add" style={[styles.dashed, style]} {...rest} />;
+	return <Button variant="ghost" icon="add" style={styles.dashed} {...button} />;
 }
 
 const createStyles = ({ colors }) =>

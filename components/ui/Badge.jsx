@@ -1,33 +1,24 @@
 /** A count in a small solid disc. It shows nothing for zero. */
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
-import { useTheme } from "../../hooks/useTheme.js";
 import Text from "./Text.jsx";
 
 const LARGEST = 999;
 
-export default function Badge({ count, tone = "accent", style }) {
-	const { colors, tones } = useTheme();
+export default function Badge({ count, style }) {
 	const styles = useStyles(createStyles);
 	if (!count) return null;
-	const amber = tone === "accent";
 
 	return (
-		<View
-			style={[
-				styles.badge,
-				{ backgroundColor: amber ? colors.accentFill : tones[tone].color },
-				style,
-			]}
-		>
-			<Text variant="label" bold tone={amber ? "onAccent" : "card"}>
+		<View style={[styles.badge, style]}>
+			<Text variant="label" bold tone="onAccent">
 				{count > LARGEST ? `${LARGEST}+` : count}
 			</Text>
 		</View>
 	);
 }
 
-const createStyles = ({ radius, textScale }) =>
+const createStyles = ({ colors, radius, textScale }) =>
 	StyleSheet.create({
 		badge: {
 			minWidth: 24 * textScale,
@@ -36,5 +27,6 @@ const createStyles = ({ radius, textScale }) =>
 			justifyContent: "center",
 			paddingHorizontal: 6,
 			borderRadius: radius.pill,
+			backgroundColor: colors.accentFill,
 		},
 	});

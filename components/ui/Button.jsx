@@ -10,7 +10,6 @@ const LABEL_TONES = { primary: "onAccent", secondary: "text", ghost: "accent", d
 
 export default function Button({
 	label,
-	children,
 	variant = "primary",
 	icon,
 	busy = false,
@@ -42,7 +41,7 @@ export default function Button({
 			{busy ? <Spinner aria-hidden tone={tone} /> : null}
 			{icon && !busy ? <Icon name={icon} tone={tone} size={large ? 22 : 18} /> : null}
 			<Text variant={large ? "subtitle" : "strong"} bold tone={tone} align="center">
-				{label ?? children}
+				{label}
 			</Text>
 		</Touchable>
 	);

@@ -10,7 +10,6 @@ export default function Card({
 	tone,
 	gap = "sm",
 	padding = "lg",
-	grow,
 	style,
 	children,
 	...rest
@@ -26,7 +25,6 @@ export default function Card({
 				styles.card,
 				{ gap: space[gap], padding: space[padding] },
 				tone && { backgroundColor: tones[tone].tint, borderColor: tones[tone].color },
-				grow && styles.grow,
 				style,
 			]}
 			{...rest}
@@ -47,5 +45,4 @@ const createStyles = ({ colors, radius }) =>
 			overflow: "hidden",
 		},
 		stripe: { position: "absolute", top: 0, bottom: 0, left: 0, width: 4 },
-		grow: { flex: 1 },
 	});

@@ -15,7 +15,6 @@ export default function ChipGroup({
 	onChange,
 	multiple,
 	wrap,
-	large,
 	hint,
 	error,
 }) {
@@ -29,7 +28,7 @@ export default function ChipGroup({
 					label={option.label}
 					icon={option.icon}
 					disabled={option.disabled}
-					large={large}
+
 					selected={chosen.includes(option.value)}
 					onPress={() => onChange(multiple ? toggled(chosen, option.value) : option.value)}
 				/>

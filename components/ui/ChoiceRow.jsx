@@ -14,7 +14,6 @@ export default function ChoiceRow({
 	trailing,
 	selected,
 	multiple,
-	style,
 	...rest
 }) {
 	const styles = useStyles(createStyles);
@@ -22,7 +21,7 @@ export default function ChoiceRow({
 		<Touchable
 			role={multiple ? "checkbox" : "radio"}
 			aria-checked={Boolean(selected)}
-			style={[styles.row, selected && styles.selected, style]}
+			style={[styles.row, selected && styles.selected]}
 			{...rest}
 		>
 			{icon ? <Icon name={icon} size={24} tone={selected ? "accent" : "secondary"} /> : null}

@@ -1,6 +1,6 @@
 /** A hairline between rows. */
 import { Divider as PaperDivider } from "react-native-paper";
 
-export default function Divider({ style }) {
-	return <PaperDivider bold style={style} />;
+export default function Divider() {
+	return <PaperDivider bold />;
 }

@@ -4,11 +4,11 @@ import { useStyles } from "../../hooks/useStyles.js";
 import Icon from "./Icon.jsx";
 import Touchable from "./Touchable.jsx";
 
-export default function IconButton({ icon, tone = "secondary", filled, large, style, ...rest }) {
+export default function IconButton({ icon, tone = "secondary", filled, large, ...rest }) {
 	const styles = useStyles(createStyles);
 	return (
 		<Touchable
-			style={[styles.button, filled && styles.filled, large && styles.large, style]}
+			style={[styles.button, filled && styles.filled, large && styles.large]}
 			pressedStyle={styles.pressed}
 			{...rest}
 		>

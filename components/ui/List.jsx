@@ -15,14 +15,12 @@ export default function List({
 	loading,
 	grouped,
 	gap = "sm",
-	padded = true,
 	fullWidth,
 	contentContainerStyle,
 	...rest
 }) {
 	const styles = useStyles(createStyles);
 	const { column, insets } = usePage(fullWidth);
-	const padding = padded ? SPACE.lg : 0;
 	const between = grouped ? 0 : SPACE[gap];
 	const margin = Math.max(SPACE.md - between, 0);
 
@@ -54,7 +52,7 @@ export default function List({
 			contentContainerStyle={[
 				column,
 				styles.fill,
-				{ gap: between, padding, paddingBottom: padding + insets.bottom },
+				{ gap: between, padding: SPACE.lg, paddingBottom: SPACE.lg + insets.bottom },
 				contentContainerStyle,
 			]}
 			{...rest}

@@ -7,14 +7,7 @@ import Text from "./Text.jsx";
 import { TONE_ICONS } from "./toneIcons.js";
 import Touchable from "./Touchable.jsx";
 
-export default function Notice({
-	tone = "info",
-	icon = TONE_ICONS[tone],
-	title,
-	children,
-	message = children,
-	action,
-}) {
+export default function Notice({ tone = "info", icon = TONE_ICONS[tone], title, message, action }) {
 	const { tones } = useTheme();
 	return (
 		<View

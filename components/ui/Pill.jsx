@@ -5,14 +5,14 @@ import { useTheme } from "../../hooks/useTheme.js";
 import Icon from "./Icon.jsx";
 import Text from "./Text.jsx";
 
-export default function Pill({ label, children, tone = "neutral", icon }) {
+export default function Pill({ label, tone = "neutral", icon }) {
 	const { tones } = useTheme();
 	return (
 		<View style={styles.hug}>
 			<View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
 				{icon ? <Icon name={icon} size={14} tone={tone} /> : null}
 				<Text variant="label" tone={tone} lines={1}>
-					{label ?? children}
+					{label}
 				</Text>
 			</View>
 		</View>

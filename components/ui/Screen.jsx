@@ -7,13 +7,11 @@ import { ClearsHomeBarContext, usePage } from "./usePage.js";
 
 export default function Screen({
 	scroll = true,
-	padded = scroll,
-	gap = padded ? "lg" : "none",
+	gap = scroll ? "lg" : "none",
 	fullWidth,
 	headerless,
 	centered,
 	footer,
-	scrollRef,
 	children,
 }) {
 	const styles = useStyles(createStyles);
@@ -22,7 +20,7 @@ export default function Screen({
 	// The keyboard's place is given in the window, and a header pushes the page down it.
 	const [pageTop, setPageTop] = useState(0);
 
-	const padding = padded ? SPACE.lg : 0;
+	const padding = scroll ? SPACE.lg : 0;
 	const edges = {
 		paddingTop: headerless ? insets.top : 0,
 		paddingLeft: insets.left,
@@ -44,7 +42,6 @@ export default function Screen({
 				<ClearsHomeBarContext value>
 					{scroll ? (
 						<ScrollView
-							ref={scrollRef}
 							tabIndex={0}
 							keyboardShouldPersistTaps="handled"
 							contentContainerStyle={[styles.scrolled, body]}

@@ -7,14 +7,14 @@ import Icon from "./Icon.jsx";
 import IconButton from "./IconButton.jsx";
 import { useTypedText } from "./useTypedText.js";
 
-export default function SearchField({ label = "Search", value, onChange, grow, style, ...rest }) {
+export default function SearchField({ label = "Search", value, onChange, grow, ...rest }) {
 	const { colors, dark } = useTheme();
 	const styles = useStyles(createStyles);
 	const text = useTypedText(value, onChange);
 	const [focused, setFocused] = useState(false);
 
 	return (
-		<View style={[styles.box, focused && styles.focused, grow && styles.grow, style]}>
+		<View style={[styles.box, focused && styles.focused, grow && styles.grow]}>
 			<Icon name="search" size={18} />
 			<TextInput
 				role="searchbox"

@@ -12,9 +12,9 @@ import Row from "./Row.jsx";
 import RowGroup from "./RowGroup.jsx";
 import Stack from "./Stack.jsx";
 
-const TITLE_WIDTHS = ["70%", "50%", "85%", "60%"];
+const TITLE_WIDTHS = ["70%", "50%", "85%", "60%", "70%"];
 
-export default function Skeleton({ rows = 5 }) {
+export default function Skeleton() {
 	const styles = useStyles(createStyles);
 	const opacity = useSharedValue(1);
 	const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -26,11 +26,11 @@ export default function Skeleton({ rows = 5 }) {
 	return (
 		<Animated.View accessible role="progressbar" aria-label="Loading" style={pulse}>
 			<RowGroup>
-				{Array.from({ length: rows }, (_, index) => (
+				{TITLE_WIDTHS.map((width, index) => (
 					<Row key={index} gap="md" padding="lg">
 						<View style={styles.tile} />
 						<Stack gap="sm" grow>
-							<View style={[styles.line, { width: TITLE_WIDTHS[index % TITLE_WIDTHS.length] }]} />
+							<View style={[styles.line, { width }]} />
 							<View style={styles.line} />
 						</Stack>
 					</Row>

@@ -17,10 +17,8 @@ export default function TextField({
 	prefix,
 	suffix,
 	numeric,
-	multiline,
 	grow,
 	style,
-	inputStyle,
 	...rest
 }) {
 	const { colors, dark } = useTheme();
@@ -34,10 +32,7 @@ export default function TextField({
 					{prefix}
 				</Text>
 			) : null}
-			<NativeInput
-				{...input}
-				style={[input.style, styles.input, multiline && styles.multiline, inputStyle]}
-			/>
+			<NativeInput {...input} style={[input.style, styles.input]} />
 			{suffix ? (
 				<Text tone="secondary" lines={1} style={styles.suffix}>
 					{suffix}
@@ -63,13 +58,12 @@ export default function TextField({
 				error={Boolean(error)}
 				inputMode={numeric ? "decimal" : undefined}
 				// The number pads on iOS have no key that puts them away, until this adds one.
-				enterKeyHint={multiline ? undefined : "done"}
+				enterKeyHint="done"
 				selectTextOnFocus={numeric}
-				multiline={multiline}
 				keyboardAppearance={dark ? "dark" : "light"}
 				placeholderTextColor={colors.muted}
 				outlineStyle={styles.outline}
-				style={[styles.field, !multiline && styles.oneLine]}
+				style={styles.field}
 				render={renderInput}
 				{...text}
 				{...rest}
@@ -80,12 +74,10 @@ export default function TextField({
 
 const createStyles = ({ colors, radius, size, space, type }) =>
 	StyleSheet.create({
-		field: { backgroundColor: colors.card, fontSize: type.body.fontSize },
-		oneLine: { height: size.control },
+		field: { height: size.control, backgroundColor: colors.card, fontSize: type.body.fontSize },
 		outline: { borderRadius: radius.md },
 		line: { flexDirection: "row", alignItems: "center" },
 		input: { flex: 1, minWidth: 0, paddingHorizontal: space.md },
-		multiline: { minHeight: size.control * 2, paddingTop: space.md, paddingBottom: space.md },
 		prefix: { flexShrink: 0, marginLeft: space.md, marginRight: -space.xs },
 		suffix: { flexShrink: 0, maxWidth: "45%", marginLeft: -space.xs, marginRight: space.md },
 	});

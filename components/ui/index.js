@@ -1,5 +1,4 @@
 /** The themed parts that screens are built from. */
-export { confirm } from "../../src/stores/useDialogStore.js";
 export { toast } from "../../src/stores/useToastStore.js";
 export { default as AddButton } from "./AddButton.jsx";
 export { default as Badge } from "./Badge.jsx";
