@@ -5,7 +5,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useAdvice } from "../../hooks/insights/useInsights.js";
 import { ListRow, Notice, RowGroup, Text } from "../ui/index.js";
 import AdviceCard from "./AdviceCard.jsx";
-import { ADVICE } from "./adviceWords.js";
+import { ADVICE } from "./wording.js";
 import Section from "./Section.jsx";
 import Transfers from "./Transfers.jsx";
 

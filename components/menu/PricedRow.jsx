@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Row, Text, Touchable } from "../ui/index.js";
-import { marginWords } from "./marginWords.js";
+import { marginWords } from "./wording.js";
 
 export default function PricedRow({ name, margins, onPress, children }) {
 	const styles = useStyles(createStyles);

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { draftMargins } from "@awning/core/productForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
-import { marginWords } from "./marginWords.js";
+import { marginWords } from "./wording.js";
 import SaveBar from "./SaveBar.jsx";
 
 export default function ProductFooter({ form }) {

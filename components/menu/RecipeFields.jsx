@@ -10,7 +10,7 @@ import { toast } from "../../src/stores/useToastStore.js";
 import ItemField from "../shared/ItemField.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
 import { FigureStrip, FormField, Stack } from "../ui/index.js";
-import { marginTone } from "./marginWords.js";
+import { marginTone } from "./wording.js";
 import RecipeLine from "./RecipeLine.jsx";
 import TargetPrice from "./TargetPrice.jsx";
 

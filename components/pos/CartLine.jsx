@@ -7,7 +7,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Icon, Row, Stepper, Text, Touchable } from "../ui/index.js";
-import { discountText } from "./cartText.js";
+import { discountText } from "./wording.js";
 
 function CartLine({ counter, line, onEdit }) {
 	const [format, styles] = [useFormat(), useStyles(createStyles)];

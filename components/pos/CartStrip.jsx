@@ -7,7 +7,7 @@ import { useLastSale } from "../../hooks/pos/useLastSale.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { plural } from "../../utils/format.js";
 import { Icon, Row, Stack, Text, Touchable } from "../ui/index.js";
-import { linesText } from "./cartText.js";
+import { linesText } from "./wording.js";
 import ChangeReminder from "./ChangeReminder.jsx";
 import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";

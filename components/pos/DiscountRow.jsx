@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Icon, Text, Touchable } from "../ui/index.js";
-import { discountText } from "./cartText.js";
+import { discountText } from "./wording.js";
 import DiscountSheet from "./DiscountSheet.jsx";
 
 export default function DiscountRow({ amount, ...discount }) {

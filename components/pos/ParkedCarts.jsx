@@ -7,7 +7,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { plural } from "../../utils/format.js";
 import { Icon, IconButton, ListRow, Row, RowGroup, Sheet, Text, Touchable } from "../ui/index.js";
-import { linesText } from "./cartText.js";
+import { linesText } from "./wording.js";
 
 function ParkedSheet({ counter, parked, onClose }) {
 	const [format, styles, current] = [useFormat(), useStyles(createStyles), useCart(counter)];

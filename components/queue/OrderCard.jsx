@@ -13,7 +13,7 @@ import { useTheme } from "../../hooks/useTheme.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { Card, Icon, Pill, Row, Stack, Text, toast } from "../ui/index.js";
 import QuantityChip from "./QuantityChip.jsx";
-import { useCardMotion } from "./useCardMotion.js";
+import { useCardMotion } from "../../hooks/queue/useCardMotion.js";
 
 function ageText(minutes) {
 	if (minutes < 1) return "Just now";

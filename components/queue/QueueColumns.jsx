@@ -6,7 +6,7 @@ import { STATUS_LOOKS } from "../../constants/orderLooks.js";
 import { RADIUS, SPACE } from "../../constants/scales.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { Icon, Row, Stack, Text } from "../ui/index.js";
-import { EMPTY_STAGES } from "./emptyStages.js";
+import { EMPTY_STAGES } from "./wording.js";
 import OrderCards from "./OrderCards.jsx";
 
 export default function QueueColumns({ columns, ...card }) {

@@ -6,7 +6,7 @@ import { STAGES } from "@awning/core/queue.js";
 import { STATUS_LOOKS } from "../../constants/orderLooks.js";
 import { SPACE } from "../../constants/scales.js";
 import { EmptyState, Segments, Text } from "../ui/index.js";
-import { EMPTY_STAGES } from "./emptyStages.js";
+import { EMPTY_STAGES } from "./wording.js";
 import OrderCards from "./OrderCards.jsx";
 
 const NOBODY_WAITING = {
