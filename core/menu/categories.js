@@ -48,7 +48,8 @@ function spans(heading, block, previous, { blocks, descriptions, extent }) {
 	if (!previous) return true;
 	if (hasOwnColumn && isCentredOn(first) && !isCentredOn(extent)) return false;
 	const end = endOf(previous, descriptions);
-	return heading.y > end + block.size && block.y - end > (hasOwnColumn ? 3.5 : 2.5) * block.size;
+	const size = Math.max(block.size, previous.size);
+	return heading.y > end + size && block.y - end > (hasOwnColumn ? 3.5 : 2.5) * size;
 }
 
 /** Of the headings since the item before, the nearest plain one, or else the nearest likely one. */

@@ -110,22 +110,17 @@ export function findHeadings(spare, blocks, texts) {
 			canBeHeading(text) &&
 			(namesASection(text.text) || !(text.y < pageTitle?.y && overlap(text, pageTitle) > 0)),
 	);
-	const headings = candidates.flatMap((text) => {
-		const score = strength(text, blocks, texts);
-		if (!(score >= PERHAPS_A_HEADING)) return [];
-		return [
-			{
-				...text,
-				wording: wording(text, candidates, spare),
-				first: firstUnder(text, blocks),
-				isPlain: score >= PLAINLY_A_HEADING,
-			},
-		];
+	const scores = new Map(candidates.map((text) => [text, strength(text, blocks, texts)]));
+	const plain = candidates.filter((text) => scores.get(text) >= PLAINLY_A_HEADING);
+	return [...scores].flatMap(([text, score]) => {
+		const isLikeNames = blocks.some(({ title }) => lookAlike(title, text));
+		const isPlain =
+			plain.includes(text) ||
+			(score > 0 && !isLikeNames && plain.some((other) => lookAlike(other, text)));
+		// Where headings stand out, a line printed like the names is an item whose price was missed.
+		const isLikely = score >= PERHAPS_A_HEADING && !(isLikeNames && plain.length > 1);
+		if (!isPlain && !isLikely) return [];
+		const first = firstUnder(text, blocks);
+		return [{ ...text, wording: wording(text, candidates, spare), first, isPlain }];
 	});
-	// Where headings stand out, a line printed like the names is an item whose price was missed.
-	const standOut = headings.filter((heading) => heading.isPlain).length > 1;
-	return headings.filter(
-		(heading) =>
-			heading.isPlain || !standOut || !blocks.some(({ title }) => lookAlike(title, heading)),
-	);
 }

@@ -71,11 +71,8 @@ function findTitles(entries, page) {
 		const title = titles.get(anchor);
 		if (!title) return anchor;
 		const peers = anchors.filter((other) => lookAlike(other, anchor));
-		const isUsual =
-			shareOf(
-				peers,
-				(peer) => titles.get(peer) && isCapitals(titles.get(peer).text) === isCapitals(title.text),
-			) > 0.6;
+		const isLikeTitle = (other) => other && isCapitals(other.text) === isCapitals(title.text);
+		const isUsual = shareOf(peers, (peer) => isLikeTitle(titles.get(peer))) > 0.6;
 		const isLikeOtherNames =
 			title.confidence > 0.85 &&
 			shareOf(anchors, (other) => lookAlike(other, title)) > peers.length / anchors.length;

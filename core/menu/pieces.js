@@ -1,7 +1,7 @@
 /** Cuts OCR boxes into pieces of text and prices, each with its place on the straightened page. */
 import { z } from "zod";
 import { quantile } from "./geometry.js";
-import { findPrices } from "./prices.js";
+import { findPrices, isCurrency } from "./prices.js";
 import { distance, straightener } from "./straighten.js";
 import { countLetters, isColumnTitle } from "./wording.js";
 
@@ -128,8 +128,8 @@ export function slice(line, start, end) {
 /** The words between two characters, less the bullets and leaders around them. */
 function textBetween(line, start, end) {
 	const found = line.text.slice(start, end).match(/[\p{L}\d(&"#](.*[\p{L}\d)&,:!?%"'/])?/u);
-	if (!found || (countLetters(found[0]) === 0 && found[0] !== "&" && !/\d"/.test(found[0])))
-		return [];
+	if (!found || isCurrency(found[0])) return [];
+	if (countLetters(found[0]) === 0 && found[0] !== "&" && !/\d"/.test(found[0])) return [];
 	return [slice(line, start + found.index, start + found.index + found[0].length)];
 }
 

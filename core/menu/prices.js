@@ -11,6 +11,7 @@ const PRICE = new RegExp(
 	`(?<before>(?:(?<![\\p{L}\\d'])${BEFORE}|${SIGN}\\.?) ?)?(?<number>${NUMBER})(?<thousands> ?(?:k|rb)(?!\\p{L}(?![:\\d])))?(?<after> ?${AFTER}(?! ?\\d+[.,]\\d+$)(?!\\d))?`,
 	"giu",
 );
+const ONLY_CURRENCY = new RegExp(`^(?:${BEFORE}|${AFTER})$`, "iu");
 const MEASURE =
 	/^ ?(%|"|”|°|-?(oz|ml|cl|lt?r?|lit(er|re)s?|gr?|gms?|grams?|kg|lbs?|cm|inch(es)?|pcs?|pieces?|pz|k?cal\w*|kj|mins?|hrs?|h|[ap]\.?m|years?|yrs?|st|nd|rd|th)(?![\p{L}:]))/iu;
 const PER_UNIT = /^ ?(\/ ?(\d+|half)? ?\p{L}+\.?|(each|ea|pp|only|per \p{L}+)(?!\p{L})\.?)/iu;
@@ -44,6 +45,9 @@ const mendDigits = (text) =>
 			/(?<![\d.,])(\d{1,3})(?:([.,]) | ([.,]))(\d\d|000)(?![\d.,])(?! ?\p{L}{2})/gu,
 			"$1$2$3$4 ",
 		);
+
+/** "Rp" or "R$", read apart from its number. */
+export const isCurrency = (text) => ONLY_CURRENCY.test(text);
 
 function readNumber(number, inThousands) {
 	const [, whole, fraction = ""] = number.match(/^(.+?)(?:[.,](\d{1,2}))?$/);

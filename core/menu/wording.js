@@ -43,7 +43,7 @@ export function isProse(line) {
 	const commas = (text.match(/\p{L}{2}[,;.] |,$/gu) ?? []).length;
 	return (
 		countWords(text) + 2 * commas >= 8 ||
-		/^(served|with|choice|topped|includes?)\b/i.test(text) ||
+		/^(served|with|choice|choose|topped|includes?)\b/i.test(text) ||
 		!text
 	);
 }

@@ -118,3 +118,27 @@ test("the title of a panel beside a list doesn't become its heading", () => {
 	];
 	assert.deepEqual(read(boxes), under("Baked", [...PIES, ...TARTS]));
 });
+
+test("a currency read apart from its number is no name", () => {
+	const boxes = [box("Es Teh", 0, 0, SMALL), box("Rp", 400, 0), box("5.000", 450, 0)];
+	assert.deepEqual(read(boxes), ["|Es Teh|5000"]);
+});
+
+test("a short description stays where it tells two items apart", () => {
+	const boxes = ["Chicken", "Halloumi"].flatMap((filling, row) => [
+		mixedBox("Wrap", `- ${filling}`, 0, row * 50),
+		box("6.00", 400, row * 50),
+	]);
+	assert.deepEqual(read(boxes), ["|Wrap - Chicken|6", "|Wrap - Halloumi|6"]);
+});
+
+test("a modest heading printed like a plain one wins over the business's name", () => {
+	const boxes = [
+		box("Corner House", 0, 0, HEADING),
+		box("PIES", 0, 70),
+		...table(0, 130, PIES),
+		box("DESSERTS", 0, 300),
+		...table(0, 360, TARTS),
+	];
+	assert.deepEqual(read(boxes), [...under("PIES", PIES), ...under("DESSERTS", TARTS)]);
+});
