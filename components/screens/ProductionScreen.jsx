@@ -12,10 +12,11 @@ import ProductionSheet from "../supply/ProductionSheet.jsx";
 import RunRow from "../supply/RunRow.jsx";
 import { Button, EmptyState, NoMatch, Screen, Stack } from "../ui/index.js";
 
-export default function ProductionScreen() {
+/** With an `itemId`, it opens with a run of that item ready to record. */
+export default function ProductionScreen({ route: { params } }) {
 	const { closedReason } = useLocation();
 	const { history, period, itemId, setItemId, isFiltered, clear } = useSupplyLog("production");
-	const [isRecording, setRecording] = useState(false);
+	const [newRun, setNewRun] = useState(params?.itemId ? { itemId: params.itemId } : null);
 
 	const header = (
 		<Stack gap="sm">
@@ -52,7 +53,7 @@ export default function ProductionScreen() {
 			icon="add"
 			label="Record production"
 			disabled={Boolean(closedReason)}
-			onPress={() => setRecording(true)}
+			onPress={() => setNewRun({ itemId })}
 		/>
 	);
 
@@ -67,8 +68,8 @@ export default function ProductionScreen() {
 				empty={empty}
 				footer={<HistoryFooter history={history} />}
 			/>
-			{isRecording ? (
-				<ProductionSheet like={{ itemId }} onSaved={clear} onClose={() => setRecording(false)} />
+			{newRun ? (
+				<ProductionSheet like={newRun} onSaved={clear} onClose={() => setNewRun(null)} />
 			) : null}
 		</Screen>
 	);

@@ -1,9 +1,10 @@
-/** An item's own recipe, the recipes and products that use it, and the way to sell it. */
+/** An item's own recipe, the recipes and products that use it, and the ways to make and sell it. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { ITEM_KINDS } from "@awning/core/stock.js";
 import { useCan } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useLocation } from "../../hooks/useLocation.js";
 import { byName, plural } from "../../utils/format.js";
 import { ListRow, PickSheet, RowGroup, SectionLabel, Stack, Text } from "../ui/index.js";
 
@@ -11,6 +12,7 @@ const MOST_SHOWN = 5;
 
 function Making({ item, recipe, isSold }) {
 	const [navigation, format, isOwner] = [useNavigation(), useFormat(), useCan("owner")];
+	const { closedReason } = useLocation();
 	const openRecipe = () => navigation.push("Recipe", { targetType: "item", targetId: item.id });
 	return (
 		<RowGroup>
@@ -24,6 +26,14 @@ function Making({ item, recipe, isSold }) {
 							: "If you make it yourself, to work out its cost"
 					}
 					onPress={isOwner ? openRecipe : undefined}
+				/>
+			) : null}
+			{recipe && !item.archived && !closedReason ? (
+				<ListRow
+					icon="flame-outline"
+					title="Make a batch"
+					subtitle="Record it, and it goes into stock"
+					onPress={() => navigation.push("Production", { itemId: item.id })}
 				/>
 			) : null}
 			{isOwner && item.kind === "finished" && !item.archived && !isSold ? (
