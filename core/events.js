@@ -47,6 +47,10 @@ export const pastEvents = (records, today) =>
 		.filter(({ endDate }) => endDate < today)
 		.sort((a, b) => soonestFirst(b, a));
 
+/** The latest event that has ended, for a week after its last day. */
+export const justEnded = (records, today) =>
+	pastEvents(records, today).find(({ endDate }) => endDate >= addDays(today, -7));
+
 /** The event on new dates, less the shifts outside them. A start past the end takes the end along. */
 export function withDates(event, { startDate = event.startDate, endDate = event.endDate }) {
 	const end = startDate > endDate ? addDays(startDate, lengthOf(event) - 1) : endDate;

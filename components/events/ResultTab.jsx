@@ -4,7 +4,7 @@ import { phaseOf } from "@awning/core/events.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
 import { eventResult, plannedAgainstSold } from "@awning/core/reports/eventResult.js";
 import { useFeature, useToday } from "../../hooks/useBusiness.js";
-import { useEventTotals } from "../../hooks/events/useEventTotals.js";
+import { useEventTotals } from "../../hooks/useEventTotals.js";
 import { useRecord, useRecords } from "../../hooks/useRecords.js";
 import { formatDay } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { daysOf } from "@awning/core/events.js";
 import { begunEvents, eventFigures } from "@awning/core/reports/eventComparison.js";
-import { useEventTotals } from "../../hooks/events/useEventTotals.js";
+import { useEventTotals } from "../../hooks/useEventTotals.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { formatDays } from "../../utils/format.js";

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import {
 	doubleBookings,
 	eventOn,
+	justEnded,
 	overlapsOf,
 	pastEvents,
 	repeatOf,
@@ -30,6 +31,17 @@ function teaStall() {
 	stall.addProduct("tea", 3, { recipe: recipeOf({ leaf: 1 }) });
 	return stall;
 }
+
+test("an event has just ended for the week after its last day", () => {
+	const stall = createStall();
+	addEvent(stall, "before", [SATURDAY, SATURDAY]);
+	addEvent(stall, "fair", [SUNDAY, SUNDAY]);
+	const days = [SATURDAY, SUNDAY, "2027-01-04", "2027-01-10", "2027-01-11"];
+	assert.deepEqual(
+		days.map((day) => justEnded(stall.records(), day)?.id),
+		[undefined, "before", "fair", "fair", undefined],
+	);
+});
 
 test("an event is upcoming through its last day", () => {
 	const stall = createStall();

@@ -1,7 +1,7 @@
 /** Today at the current location, from the phone's own day totals. */
 import { useMemo } from "react";
 import { hourOfDay, lastDays } from "@awning/core/days.js";
-import { upcomingEvents } from "@awning/core/events.js";
+import { justEnded, upcomingEvents } from "@awning/core/events.js";
 import { summarySteps } from "@awning/core/reports/periods.js";
 import { firstSteps, goalProgress, salesTrend } from "@awning/core/reports/today.js";
 import { lowStock } from "@awning/core/stock.js";
@@ -28,6 +28,7 @@ export function useDashboard() {
 			goal: goalProgress(records, { locationId, day }, summary.sales),
 			low: lowStock(records, locationId),
 			events: upcomingEvents(records, day),
+			lastEvent: justEnded(records, day),
 			steps: hasPast ? firstSteps(records, day) : null,
 			heldCount: records.all("heldSale").length,
 		};

@@ -7,11 +7,21 @@ import LowStockRow from "../../dashboard/LowStockRow.jsx";
 import TodayCard from "../../dashboard/TodayCard.jsx";
 import UpcomingEvents from "../../dashboard/UpcomingEvents.jsx";
 import ClosedNotice from "../../shared/ClosedNotice.jsx";
+import EventListRow from "../../shared/EventListRow.jsx";
 import StepsChart from "../../shared/StepsChart.jsx";
-import { Card, FigureStrip, Notice, Screen, SectionLabel, Stack, Text } from "../../ui/index.js";
+import {
+	Card,
+	FigureStrip,
+	Notice,
+	RowGroup,
+	Screen,
+	SectionLabel,
+	Stack,
+	Text,
+} from "../../ui/index.js";
 
 export default function DashboardScreen({ navigation }) {
-	const { summary, week, trend, goal, low, events, steps, heldCount } = useDashboard();
+	const { summary, week, trend, goal, low, events, lastEvent, steps, heldCount } = useDashboard();
 	const format = useFormat();
 	const link = (label, route) => ({ label, onPress: () => navigation.navigate(route) });
 	const profitTone = { 1: "success", "-1": "error" }[Math.sign(summary.profit)];
@@ -49,6 +59,14 @@ export default function DashboardScreen({ navigation }) {
 					message="Profit looks higher than it is until those products have a recipe."
 					action={link("Add their costs", "Menu")}
 				/>
+			) : null}
+			{lastEvent ? (
+				<Stack>
+					<SectionLabel>Last event</SectionLabel>
+					<RowGroup>
+						<EventListRow event={lastEvent} isPast />
+					</RowGroup>
+				</Stack>
 			) : null}
 			<UpcomingEvents events={events} />
 			{week.some((step) => step.summary.sales !== "0") ? (

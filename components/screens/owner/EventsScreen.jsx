@@ -3,7 +3,7 @@ import { useState } from "react";
 import { pastEvents, upcomingEvents } from "@awning/core/events.js";
 import { useToday } from "../../../hooks/useBusiness.js";
 import { useRecords } from "../../../hooks/useRecords.js";
-import EventListRow from "../../events/EventListRow.jsx";
+import EventListRow from "../../shared/EventListRow.jsx";
 import { Button, EmptyState, List, Screen, Segments } from "../../ui/index.js";
 
 const VIEWS = [

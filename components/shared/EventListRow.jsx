@@ -2,10 +2,10 @@
 import { isNegative } from "@awning/core/decimal.js";
 import { doubleBookings, overlapsOf } from "@awning/core/events.js";
 import { eventResult } from "@awning/core/reports/eventResult.js";
-import { useEventTotals } from "../../hooks/events/useEventTotals.js";
+import { useEventTotals } from "../../hooks/useEventTotals.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
-import EventRow from "../shared/EventRow.jsx";
+import EventRow from "./EventRow.jsx";
 import { Pill, Row, Text } from "../ui/index.js";
 
 const WARNING = { tone: "warning", icon: "warning-outline" };

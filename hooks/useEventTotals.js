@@ -1,7 +1,7 @@
 /** The day totals of an event's dates, as `useWholeHistory` gives them. */
 import { daysOf } from "@awning/core/events.js";
-import { useHistoryStart } from "../useBusiness.js";
-import { useWholeHistory } from "../useHistory.js";
+import { useHistoryStart } from "./useBusiness.js";
+import { useWholeHistory } from "./useHistory.js";
 
 /** `isLocked` is true when the plan's history hides some of them. */
 export function useEventTotals(event) {
