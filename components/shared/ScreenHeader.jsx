@@ -4,9 +4,12 @@ import useToastStore from "../../src/stores/useToastStore.js";
 import { IconButton, Text } from "../ui/index.js";
 import HeaderBar from "./HeaderBar.jsx";
 
+const countBack = (step) =>
+	useToastStore.setState(({ backButtons }) => ({ backButtons: backButtons + step }));
+
 function keepBackInView() {
-	useToastStore.setState({ besideBack: true });
-	return () => useToastStore.setState({ besideBack: false });
+	countBack(1);
+	return () => countBack(-1);
 }
 
 export default function ScreenHeader({ navigation, options }) {

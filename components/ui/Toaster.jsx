@@ -1,5 +1,5 @@
 /** Shows the current toast in the title's place, away from the selling buttons. Only Undo takes a tap. */
-import { useContext } from "react";
+import { useContext, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStyles } from "../../hooks/useStyles.js";
@@ -17,9 +17,12 @@ export default function Toaster({ inSheet }) {
 	const { top } = useSafeAreaInsets();
 	const current = useToastStore((state) => state.current);
 	const dismiss = useToastStore((state) => state.dismiss);
-	const besideBack = useToastStore((state) => state.besideBack);
+	const besideBack = useToastStore((state) => state.backButtons > 0);
 	const topmost = useLayerStore((state) => state.ids.at(-1) === layer);
-	if (!current || !topmost) return null;
+	// Good news from before a sheet opened would only hide its title.
+	const [earlier] = useState(current);
+	const isOldNews = inSheet && current === earlier && current?.tone === "success";
+	if (!current || !topmost || isOldNews) return null;
 
 	function undo() {
 		dismiss();

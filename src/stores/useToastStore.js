@@ -9,8 +9,8 @@ let timer;
 
 const useToastStore = create((set, get) => ({
 	current: null,
-	/** Whether the header that it shows over has a Back button to leave in view. */
-	besideBack: false,
+	/** The focused headers with a Back button to leave in view: two while one hands over. */
+	backButtons: 0,
 	show(current) {
 		clearTimeout(timer);
 		const lingers = current.undo || current.tone !== "success";
