@@ -28,7 +28,7 @@ export default function CashEntrySheet({ entry, onClose }) {
 		onClose();
 		// Recording a replaced entry again would make it the latest, which is no undoing.
 		const undo = entry.replaced ? undefined : () => record({ amount, note }).catch(showFailure);
-		toast(`${name} removed.`, { undo });
+		toast(`${name} removed`, { undo });
 	});
 
 	const footer = (

@@ -1,5 +1,5 @@
 /** The rows of an event's result: a day against its goal, and a product against its plan. */
-import { compare, negate } from "@awning/core/decimal.js";
+import { compare, isZero, negate } from "@awning/core/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { formatDay } from "../../utils/format.js";
@@ -47,10 +47,10 @@ export function PlannedRow({ row: { productId, planned, sold, difference } }) {
 	return (
 		<MeasuredRow
 			title={product?.name ?? "Not on the menu"}
-			value={`${format.number(sold)} sold of ${format.number(planned)}`}
+			value={`${format.number(sold)} sold${isZero(planned) ? "" : ` of ${format.number(planned)}`}`}
 			progress={sold / planned}
 			isMet={side >= 0}
-			note={notes[side + 1]}
+			note={isZero(planned) ? "Not in the plan" : notes[side + 1]}
 		/>
 	);
 }

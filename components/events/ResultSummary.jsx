@@ -26,7 +26,7 @@ function BreakEven({ summary, breakEven }) {
 				tone={isMet ? "success" : "accent"}
 			/>
 			<Text variant="caption" tone="secondary">
-				{`Sales are ${format.money(gap)} ${isMet ? "past" : "short of"} the point where their margin covers the expenses.`}
+				{`You sold ${format.money(gap)} ${isMet ? "more" : "less"} than it takes to cover your costs.`}
 			</Text>
 			<Divider />
 			{Object.entries(summary.expensesByCategory).map(([category, amount]) => (

@@ -13,7 +13,7 @@ export default function MethodSheet({ order, onClose }) {
 	const [save, busy] = useAction(async () => {
 		await send("order.method", { orderId: order.id, payMethod });
 		onClose();
-		toast(`Now recorded as paid by ${PAY_METHODS[payMethod].toLowerCase()}.`);
+		toast(`Now recorded as paid by ${PAY_METHODS[payMethod].toLowerCase()}`);
 	});
 	return (
 		<Sheet

@@ -15,7 +15,7 @@ export default function VoidSheet({ order, onClose }) {
 	const form = useSchemaForm(voidSchema, { made: null, reason: "" }, async (answers) => {
 		await send("order.void", { orderId: order.id, ...answers });
 		onClose();
-		toast("Order voided.");
+		toast("Order voided");
 	});
 	return (
 		<Sheet

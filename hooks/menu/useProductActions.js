@@ -11,13 +11,13 @@ export function useProductActions(product) {
 
 	const [restore] = useAction(async () => {
 		await send("product.archive", { productId, archived: false });
-		toast(`${name} is back on the menu.`);
+		toast(`${name} is back on the menu`);
 	});
 
 	const [archive] = useAction(async () => {
 		await send("product.archive", { productId, archived: true });
 		navigation.goBack();
-		toast(`${name} archived.`, { undo: restore });
+		toast(`${name} archived`, { undo: restore });
 	});
 
 	const [duplicate] = useAction(async () => {

@@ -35,7 +35,7 @@ export function useProductForm({ productId, itemId = null, category = "" }) {
 	async function save(values) {
 		for (const [type, payload] of productCommands(records, values)) await send(type, payload);
 		leave();
-		toast(`${values.name} saved.`);
+		toast(`${values.name} saved`);
 	}
 
 	function startVariants(isOn) {

@@ -35,7 +35,7 @@ export function useRecipeForm(target) {
 	async function save(recipe) {
 		await send("recipe.save", { ...target, ...recipe });
 		leave();
-		toast(recipe.lines.length > 0 ? "Recipe saved." : "Saved with no recipe.");
+		toast(recipe.lines.length > 0 ? "Recipe saved" : "Saved with no recipe");
 	}
 
 	return { form, subject: subjectOf(records, target) };
