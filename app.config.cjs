@@ -41,6 +41,8 @@ module.exports = {
 		],
 	},
 	plugins: [
+		// Applies `userInterfaceStyle` and `backgroundColor`; no code of ours imports it.
+		require.resolve("expo-system-ui/app.plugin.js"),
 		["expo-splash-screen", { image: image("splash.png"), imageWidth: 200, backgroundColor: NIGHT }],
 		[
 			"expo-image-picker",
