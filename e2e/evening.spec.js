@@ -1,6 +1,6 @@
 /** An evening's trade on two phones, from the float to the day report. */
 import { hire, signUp } from "../dev/actors.js";
-import { menuCommands } from "../dev/demo/menu.js";
+import { addDemoMenu } from "./support/counter.js";
 import { expect, test } from "./support/fixtures.js";
 import {
 	correctMethod,
@@ -27,7 +27,7 @@ import { addToCart, discountLine, pay, sell } from "./support/selling.js";
 test("an evening on two phones adds up", async ({ openPhone, server }) => {
 	test.slow();
 	const owner = await signUp(server, { plan: "foodOpsPro" });
-	await owner.apply(menuCommands(owner.locationId).map((command) => owner.command(...command)));
+	await addDemoMenu(owner);
 	const ben = await openPhone(await hire(server, owner));
 	const ana = await openPhone(owner);
 	let mias, proved;

@@ -3,13 +3,12 @@ import { MINUTE } from "@awning/core/days.js";
 import { hire, signUp } from "../dev/actors.js";
 import { openCounter } from "./support/counter.js";
 import { expect, test } from "./support/fixtures.js";
-import { button, expectSynced, goTo, text } from "./support/screens.js";
+import { button, expectSynced, goTo, tab, text } from "./support/screens.js";
 import { expectStatus, orderCard, sell, swipe } from "./support/selling.js";
 
 const TABLET = { viewport: { width: 1024, height: 768 } };
 
 const column = (page, name) => page.getByRole("group", { name, exact: true });
-const stage = (page, name) => page.getByRole("tab", { name, exact: true });
 const toMake = (page) => button(page, /to make/);
 
 test("a cook's tablet follows the counter, and the counter follows the cook", async ({
@@ -70,9 +69,9 @@ test("old orders are marked late, and can all be claimed at once", async ({
 
 	const page = await openPhone(owner);
 	await goTo(page, "Queue", "Mark 250 as claimed", "Undo");
-	await expect(stage(page, "252 Queued")).toBeVisible();
+	await expect(tab(page, "252 Queued")).toBeVisible();
 	await button(page, "Mark 250 as claimed").click();
-	await expect(stage(page, "250 Claimed")).toBeVisible();
+	await expect(tab(page, "250 Claimed")).toBeVisible();
 	await expect(button(page, /^Order /)).toHaveCount(2);
 	await expect(orderCard(page, "Z1")).toContainText("Late");
 	await expect(orderCard(page, "Z2")).not.toContainText("Late");

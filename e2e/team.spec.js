@@ -16,13 +16,13 @@ import {
 	goTo,
 	row,
 	signInAs,
+	tab,
 	text,
 } from "./support/screens.js";
 import { sell, tile } from "./support/selling.js";
 import { answer, signOut } from "./support/team.js";
 
 const CODE = /^\w{4}-\w{4}-\w{4}$/;
-const tab = (page, name) => page.getByRole("tab", { name, exact: true });
 const storedText = (page) => page.evaluate(() => Object.values(localStorage).join());
 
 test("a helper joins by link, sells, loses a right and is removed with two sales unsent, which the owner accepts", async ({

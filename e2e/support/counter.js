@@ -3,9 +3,12 @@ import { signUp } from "../../dev/actors.js";
 import { menuCommands } from "../../dev/demo/menu.js";
 import { expectSynced, goTo } from "./screens.js";
 
+export const addDemoMenu = (owner) =>
+	owner.apply(menuCommands(owner.locationId).map((command) => owner.command(...command)));
+
 export async function openCounter({ openPhone, server }, details) {
 	const owner = await signUp(server, details);
-	await owner.apply(menuCommands(owner.locationId).map((command) => owner.command(...command)));
+	await addDemoMenu(owner);
 	const page = await openPhone(owner);
 	await goTo(page, "Sell");
 	await expectSynced(page);

@@ -5,15 +5,6 @@ import { fillQuantity, findItem } from "./stock.js";
 
 export const toggle = (scope, name) => scope.getByRole("switch", { name, exact: true });
 
-/** Checks the figures of the recipe that is showing, given as `{ [label]: text }`. */
-export async function expectFigures(scope, figures) {
-	for (const [label, value] of Object.entries(figures)) {
-		await expect(
-			scope.getByRole("group", { name: `${label}: ${value}`, exact: true }),
-		).toBeVisible();
-	}
-}
-
 /** Opens the field called `label` within `scope`, and picks the choice that starts with `name`. */
 export async function pick(page, label, name, scope = page) {
 	await button(scope, new RegExp(`^${label}: `)).click();

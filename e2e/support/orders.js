@@ -1,6 +1,6 @@
 /** Steps on the order and cash-up screens. */
-import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
+import { readShared } from "./files.js";
 import { button, fillIn, goTo, sheet } from "./screens.js";
 
 const radio = (scope, name) => scope.getByRole("radio", { name });
@@ -40,9 +40,4 @@ export const expectLines = (page, name, lines) =>
 		})
 		.toEqual(lines.flat());
 
-/** The text that a button shares, which a browser downloads. */
-export async function sharedText(page, label) {
-	const download = page.waitForEvent("download");
-	await button(page, label).click();
-	return readFile(await (await download).path(), "utf8");
-}
+export const sharedText = (page, label) => readShared(button(page, label));

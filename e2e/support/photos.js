@@ -1,14 +1,17 @@
 /** Giving the app a photo, and checking that one is really drawn. */
 import { expect } from "@playwright/test";
 import { drawProof } from "../../server/tests/support/photos.js";
+import { giveFile } from "./files.js";
 import { button } from "./screens.js";
 
 /** Taps "Choose photo" within `scope`, and picks a 1200 by 2400 picture of a payment. */
 export async function choosePhoto(page, scope = page) {
-	const chooser = page.waitForEvent("filechooser");
-	await button(scope, "Choose photo").click();
 	const buffer = await drawProof().jpeg().toBuffer();
-	await (await chooser).setFiles({ name: "proof.jpg", mimeType: "image/jpeg", buffer });
+	await giveFile(button(scope, "Choose photo"), {
+		name: "proof.jpg",
+		mimeType: "image/jpeg",
+		buffer,
+	});
 }
 
 /** The picture that `choosePhoto` picked is on screen, shrunk to the limit. */

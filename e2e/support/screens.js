@@ -6,6 +6,7 @@ const exactly = (name) => ({ name, exact: typeof name === "string" });
 
 export const button = (scope, name) => scope.getByRole("button", exactly(name));
 export const field = (scope, name) => scope.getByRole("textbox", exactly(name));
+export const tab = (scope, name) => scope.getByRole("tab", exactly(name));
 export const sheet = (page, name) => page.getByRole("dialog", exactly(name));
 
 /** A button that says more than its title, such as a list's row. */
@@ -23,18 +24,20 @@ export const text = (scope, words) =>
 		.locator("xpath=self::*[not(ancestor::*[@aria-hidden='true'])]")
 		.filter({ visible: true });
 
+export const closeSheet = (page, title) => button(sheet(page, title), "Close").click();
+
 export async function fillIn(scope, values) {
 	for (const [name, value] of Object.entries(values)) await field(scope, name).fill(value);
 }
 
 /** Goes back to the tabs, opens one, and then taps each of `buttons` in turn. */
 export async function goTo(page, tabName, ...buttons) {
-	const [tab, back] = [page.getByRole("tab", exactly(tabName)).last(), button(page, "Back")];
+	const back = button(page, "Back");
 	await expect(async () => {
 		if (await back.isVisible()) await back.click({ timeout: 1000 });
 		expect(await badge(page).isVisible()).toBe(true);
 	}).toPass({ intervals: [50], timeout: 15_000 });
-	await tab.click();
+	await tab(page, tabName).last().click();
 	for (const name of buttons) await button(page, name).or(row(page, name)).click();
 }
 

@@ -2,7 +2,7 @@
 import { expect } from "@playwright/test";
 import { ITEM_KINDS } from "@awning/core/stock.js";
 import { UNITS } from "@awning/core/units.js";
-import { button, field, goTo, sheet } from "./screens.js";
+import { button, field, goTo, row, sheet } from "./screens.js";
 
 export const select = (scope, name, label) =>
 	scope.getByRole("combobox", { name, exact: true }).selectOption({ label });
@@ -42,13 +42,13 @@ export async function addItem(page, item) {
 export async function findItem(page, name, kind = "ingredient") {
 	await goTo(page, "Stock");
 	await page.getByRole("tab", { name: ITEM_KINDS[kind].plural }).click();
-	return page.getByRole("button").filter({ has: page.getByText(name, { exact: true }) });
+	return row(page, name);
 }
 
 /** `onHand` is as the row shows it, such as "8 pc". */
 export async function expectStock(page, name, onHand, kind) {
-	const row = await findItem(page, name, kind);
-	await expect(row.getByText(onHand, { exact: true })).toBeVisible();
+	const item = await findItem(page, name, kind);
+	await expect(item.getByText(onHand, { exact: true })).toBeVisible();
 }
 
 export async function openItem(page, name, kind) {

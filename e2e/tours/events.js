@@ -3,6 +3,7 @@ import { signUp } from "../../dev/actors.js";
 import { TEST_LOGINS } from "../../dev/testLogins.js";
 import { addEvent, openEvent, show } from "../support/events.js";
 import { button, goTo } from "../support/screens.js";
+import { slug } from "../support/tours.js";
 
 async function scrollDown(page) {
 	await page.mouse.move(page.viewportSize().width / 2, 300);
@@ -17,7 +18,7 @@ export default async function tour(page, visit, { server, openPhone }) {
 	for (const part of ["Products", "To prepare", "Materials", "To buy"]) {
 		await show(page, part);
 		await scrollDown(page);
-		await visit(`plan-${part.toLowerCase().replace(" ", "-")}`);
+		await visit(`plan-${slug(part)}`);
 	}
 	await show(page, "Result");
 	await visit("not-started");

@@ -2,6 +2,7 @@
 import { signUp } from "../../dev/actors.js";
 import { choose, section, showTab } from "../support/insights.js";
 import { button, goTo, sheet } from "../support/screens.js";
+import { scrollTo, slug } from "../support/tours.js";
 
 const SECTIONS = {
 	Overview: ["Sales by staff", "Low stock now"],
@@ -10,9 +11,6 @@ const SECTIONS = {
 	Compare: ["Stalls side by side", "Event against event"],
 	Advice: ["Transfers between stalls"],
 };
-
-const slug = (words) => words.toLowerCase().replaceAll(" ", "-");
-const scrollTo = (part) => part.evaluate((element) => element.scrollIntoView());
 
 export default async function tour(page, visit, { server, openPhone }) {
 	await goTo(page, "Home");

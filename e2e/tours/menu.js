@@ -1,36 +1,33 @@
 /** The menu, the product editor with its sheets, and the recipe editor. */
 import { signUp } from "../../dev/actors.js";
 import { openProduct, openRecipe, toggle } from "../support/menu.js";
-import { button, goTo, row, sheet, text } from "../support/screens.js";
-
-const bringToTop = (part) => part.evaluate((element) => element.scrollIntoView());
+import { button, closeSheet, goTo, row, text } from "../support/screens.js";
+import { scrollTo } from "../support/tours.js";
 
 export default async function tour(page, visit, { server, openPhone }) {
-	const close = (title) => button(sheet(page, title), "Close").click();
-
 	await goTo(page, "More", "Menu");
 	await visit("list");
 	await button(page, "Rename Bao").click();
 	await visit("category");
-	await close("Rename category");
+	await closeSheet(page, "Rename category");
 
 	await openProduct(page, "Milk tea");
 	await visit("product");
-	await bringToTop(text(page, "Add an ingredient"));
+	await scrollTo(text(page, "Add an ingredient"));
 	await visit("product-cost");
-	await bringToTop(toggle(page, "Variants"));
+	await scrollTo(toggle(page, "Variants"));
 	await visit("product-choices");
-	await bringToTop(button(page, "Archive"));
+	await scrollTo(button(page, "Archive"));
 	await visit("product-locations");
 	await row(page, "Large").click();
 	await visit("variant");
-	await close("Edit variant");
+	await closeSheet(page, "Edit variant");
 	await row(page, "Toppings").click();
 	await visit("group");
 	await button(page, "Copy to other products: None").click();
 	await visit("copy-group");
-	await close("Copy to other products");
-	await close("Edit group");
+	await closeSheet(page, "Copy to other products");
+	await closeSheet(page, "Edit group");
 
 	await openRecipe(page, "Steamed bun");
 	await visit("recipe");

@@ -4,6 +4,7 @@ import { signUp } from "../../dev/actors.js";
 import { drawProof, uploadPhoto } from "../../server/tests/support/photos.js";
 import { enterCash, openOrder } from "../support/orders.js";
 import { button, goTo, row, text } from "../support/screens.js";
+import { visitSheet } from "../support/tours.js";
 
 const BAO = { productId: "bao", name: "Pork bao", unitPrice: "4.5", qty: 3 };
 const TEA = {
@@ -37,11 +38,6 @@ export default async function tour(demo, visit, { server, openPhone }) {
 
 	const owner = await signUp(server);
 	const page = await openPhone(owner);
-	async function visitSheet(stop, opener) {
-		await opener.click();
-		await visit(stop, page);
-		await button(page, "Close").click();
-	}
 	await goTo(page, "More", "Orders");
 	await visit("history-empty", page);
 	await trade(owner);
@@ -53,21 +49,21 @@ export default async function tour(demo, visit, { server, openPhone }) {
 
 	await openOrder(page, "A1 · Mia");
 	await visit("ticket", page);
-	await visitSheet("photo", button(page, "Open proof photo"));
+	await visitSheet(visit, "photo", button(page, "Open proof photo"));
 	await text(page, /^Refunded \$/).scrollIntoViewIfNeeded();
 	await visit("change-log", page);
-	await visitSheet("refund", button(page, "Refund"));
+	await visitSheet(visit, "refund", button(page, "Refund"));
 	await openOrder(page, "A2");
 	await text(page, "Not uploaded yet").waitFor();
 	await visit("voided", page);
 	await openOrder(page, "A3");
-	await visitSheet("method", row(page, "Correct payment method"));
-	await visitSheet("void", row(page, "Void order"));
+	await visitSheet(visit, "method", row(page, "Correct payment method"));
+	await visitSheet(visit, "void", row(page, "Void order"));
 
 	await goTo(page, "More", "Cash-up");
-	await visitSheet("pay-out", button(page, "Pay out"));
+	await visitSheet(visit, "pay-out", button(page, "Pay out"));
 	await enterCash(button(page, "Set float"), "50");
 	await enterCash(button(page, "Count cash"), "58", "Counted twice");
 	await visit("counted", page);
-	await visitSheet("correct-entry", row(page, "Cash count"));
+	await visitSheet(visit, "correct-entry", row(page, "Cash count"));
 }

@@ -1,11 +1,9 @@
 /** The Sell tab with each of its sheets, and the Queue. */
 import { MINUTE } from "@awning/core/days.js";
 import { signUp } from "../../dev/actors.js";
-import { menuCommands } from "../../dev/demo/menu.js";
-import { button, field, goTo, sheet } from "../support/screens.js";
+import { addDemoMenu } from "../support/counter.js";
+import { button, closeSheet, field, goTo } from "../support/screens.js";
 import { addToCart, choice, giveDiscount, orderCard, pay, tile } from "../support/selling.js";
-
-const close = (page, title) => button(sheet(page, title), "Close").click();
 
 async function tourCart(page, visit) {
 	const isPhone = page.viewportSize().width < 600;
@@ -29,7 +27,7 @@ async function tourCart(page, visit) {
 	await button(page, /^Date/).scrollIntoViewIfNeeded();
 	await visit("checkout-backdate");
 	await backdate.click();
-	await close(page, "Checkout");
+	await closeSheet(page, "Checkout");
 
 	if (isPhone) await button(page, /^Cart: /).click();
 	await button(page, /^Edit Pork bao/).click();
@@ -37,16 +35,16 @@ async function tourCart(page, visit) {
 	await visit("line");
 	await button(page, /^Item discount/).click();
 	await visit("discount");
-	await close(page, "Item discount");
+	await closeSheet(page, "Item discount");
 	await button(page, /^Save /).click();
 	await visit("cart");
 	await button(page, "Park").click();
 	await button(page, "1 parked cart").click();
 	await visit("parked");
-	await close(page, "Parked carts");
+	await closeSheet(page, "Parked carts");
 	await button(page, "Sold out").click();
 	await visit("sold-out");
-	await close(page, "Sold out");
+	await closeSheet(page, "Sold out");
 }
 
 async function tourNewStall(page, visit, owner) {
@@ -56,7 +54,7 @@ async function tourNewStall(page, visit, owner) {
 	await goTo(page, "Queue");
 	await visit("queue-empty", page);
 
-	await owner.apply(menuCommands(locationId).map((command) => owner.command(...command)));
+	await addDemoMenu(owner);
 	await owner.send("product.soldOut", { productId: "tofu-bao", locationId, soldOut: true });
 	const lines = [{ productId: "limeade", name: "Limeade", qty: 3, unitPrice: "3" }];
 	const forgotten = { locationId, number: "Z9", currency: "USD", payMethod: "cash", lines };
@@ -80,7 +78,7 @@ export default async function tour(page, visit, { server, openPhone }) {
 	await visit("queue");
 	await button(page, /to make/).click();
 	await visit("left-to-make");
-	await close(page, "Left to make");
+	await closeSheet(page, "Left to make");
 	await goTo(page, "Sell");
 	await visit("start");
 	await tourCart(page, visit);

@@ -1,14 +1,9 @@
 /** Items, their sheets, the movement log, counts and the stock reports. */
 import { signUp } from "../../dev/actors.js";
-import { menuCommands } from "../../dev/demo/menu.js";
-import { button, field, goTo, sheet } from "../support/screens.js";
+import { addDemoMenu } from "../support/counter.js";
+import { button, field, goTo } from "../support/screens.js";
 import { openItem } from "../support/stock.js";
-
-async function peek(page, visit, opener, title) {
-	await button(page, opener).first().click();
-	await visit(title.toLowerCase().replaceAll(" ", "-"), page);
-	await button(sheet(page, title), "Close").click();
-}
+import { visitSheet } from "../support/tours.js";
 
 async function tourNewStall(visit, { server, openPhone }) {
 	const owner = await signUp(server, { plan: "multiStall" });
@@ -17,12 +12,12 @@ async function tourNewStall(visit, { server, openPhone }) {
 	await goTo(page, "Stock");
 	await visit("empty", page);
 
-	await owner.apply(menuCommands(owner.locationId).map((command) => owner.command(...command)));
+	await addDemoMenu(owner);
 	const lines = [{ itemId: "flour", qty: "25000", total: "38" }];
 	await owner.send("purchase.record", { locationId: owner.locationId, lines });
 	await openItem(page, "Flour");
-	await peek(page, visit, "Transfer", "Transfer stock");
-	await peek(page, visit, /^Opening stock/, "Opening stock");
+	await visitSheet(visit, "transfer-stock", button(page, "Transfer"));
+	await visitSheet(visit, "opening-stock", button(page, /^Opening stock/));
 	await button(page, "Archive item").scrollIntoViewIfNeeded();
 	await visit("cost-over-time", page);
 
@@ -30,7 +25,7 @@ async function tourNewStall(visit, { server, openPhone }) {
 	await field(page, "Black tea counted").fill("940");
 	await field(page, "Chicken thigh counted").fill("9000");
 	await visit("count", page);
-	await peek(page, visit, /^Flour/, "Flour");
+	await visitSheet(visit, "flour", button(page, /^Flour/));
 	await button(page, /^Save count/).click();
 	await visit("past-count", page);
 	await goTo(page, "Stock", "Reports", /^Past counts/);
@@ -40,12 +35,12 @@ async function tourNewStall(visit, { server, openPhone }) {
 export default async function tour(page, visit, others) {
 	await goTo(page, "Stock");
 	await visit("items");
-	await peek(page, visit, "Add item", "New item");
+	await visitSheet(visit, "new-item", button(page, "Add item"));
 	await openItem(page, "Flour");
 	await visit("item");
-	await peek(page, visit, "Edit", "Edit item");
-	await peek(page, visit, "Add stock", "Add stock");
-	await peek(page, visit, "Take out", "Take out stock");
+	await visitSheet(visit, "edit-item", button(page, "Edit"));
+	await visitSheet(visit, "add-stock", button(page, "Add stock"));
+	await visitSheet(visit, "take-out-stock", button(page, "Take out"));
 	await openItem(page, "Steamed bun", "prepared");
 	await visit("prepared-item");
 	await goTo(page, "Stock", "Movements");

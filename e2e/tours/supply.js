@@ -1,18 +1,13 @@
 /** Production, purchases and expenses, on the demo stall and on a new Free one. */
 import { signUp } from "../../dev/actors.js";
-import { menuCommands } from "../../dev/demo/menu.js";
+import { addDemoMenu } from "../support/counter.js";
 import { button, goTo, row } from "../support/screens.js";
 import { fillExpense, fillPurchase, fillRun, save } from "../support/supply.js";
-
-async function peek(page, visit, opener, stop) {
-	await button(page, opener).first().click();
-	await visit(stop, page);
-	await button(page, "Close").click();
-}
+import { visitSheet } from "../support/tours.js";
 
 async function tourNewStall(visit, { server, openPhone }) {
 	const owner = await signUp(server);
-	await owner.apply(menuCommands(owner.locationId).map((command) => owner.command(...command)));
+	await addDemoMenu(owner);
 	const page = await openPhone(owner);
 	await goTo(page, "More", "Expenses");
 	await visit("expenses-empty", page);
@@ -40,7 +35,7 @@ async function tourNewStall(visit, { server, openPhone }) {
 	};
 	await save(await fillPurchase(page, lines));
 	await visit("margins", page);
-	await peek(page, visit, /^See all/, "all-margins");
+	await visitSheet(visit, "all-margins", button(page, /^See all/));
 	await button(page, "Undo purchase").click();
 	await button(page, "Undo it").click();
 	await visit("purchase-undone", page);
@@ -51,18 +46,18 @@ export default async function tour(page, visit, others) {
 	await visit("production");
 	await row(page, "Steamed bun").first().click();
 	await visit("run");
-	await peek(page, visit, "Make again", "new-run");
+	await visitSheet(visit, "new-run", button(page, "Make again"));
 
 	await goTo(page, "Stock", "Purchases");
 	await visit("purchases");
-	await peek(page, visit, "Record purchase", "new-purchase");
+	await visitSheet(visit, "new-purchase", button(page, "Record purchase"));
 	await row(page, "Harbour Wholesale").first().click();
 	await visit("purchase");
-	await peek(page, visit, "Buy again", "buy-again");
+	await visitSheet(visit, "buy-again", button(page, "Buy again"));
 
 	await goTo(page, "More", "Expenses");
 	await visit("expenses");
-	await peek(page, visit, "Add expense", "new-expense");
-	await peek(page, visit, /^Stall fee [^:]/, "edit-expense");
+	await visitSheet(visit, "new-expense", button(page, "Add expense"));
+	await visitSheet(visit, "edit-expense", button(page, /^Stall fee [^:]/));
 	await tourNewStall(visit, others);
 }
