@@ -3,7 +3,7 @@ import { useMemo, useState } from "react";
 import { phaseOf } from "@awning/core/events.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
 import { eventResult, plannedAgainstSold } from "@awning/core/reports/eventResult.js";
-import { useFeature, useToday } from "../../hooks/useBusiness.js";
+import { useToday } from "../../hooks/useBusiness.js";
 import { useEventTotals } from "../../hooks/useEventTotals.js";
 import { useRecord, useRecords } from "../../hooks/useRecords.js";
 import { formatDay } from "../../utils/format.js";
@@ -65,11 +65,7 @@ function Figures({ event, totals }) {
 }
 
 export default function ResultTab({ event, footer }) {
-	const [totals, today, fullHistory] = [
-		useEventTotals(event),
-		useToday(),
-		useFeature("fullHistory"),
-	];
+	const [totals, today] = [useEventTotals(event), useToday()];
 	if (phaseOf(event, today) === "upcoming") {
 		return (
 			<Screen>
