@@ -2,12 +2,11 @@
 import { COUNT_KINDS } from "@awning/core/stock.js";
 import { UNKNOWN_ITEM } from "../../constants/unknownItem.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useHistoryRecord } from "../../hooks/useHistory.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useCountResult } from "../../hooks/stock/useStockReports.js";
 import { useTitle } from "../../hooks/useTitle.js";
 import { dotted } from "../../utils/format.js";
-import HistoryStatus from "../shared/HistoryStatus.jsx";
+import HistoryRecord from "../shared/HistoryRecord.jsx";
 import FigureRow from "../stock/FigureRow.jsx";
 import { describeResult, signed, varianceTone } from "../stock/wording.js";
 import {
@@ -79,11 +78,11 @@ function Result({ count }) {
 }
 
 export default function PastCountScreen({ route }) {
-	const history = useHistoryRecord("stockCount", route.params.id);
-	if (history.record) return <Result count={history.record} />;
 	return (
-		<Screen>
-			<HistoryStatus history={history} />
-		</Screen>
+		<HistoryRecord
+			kind="stockCount"
+			id={route.params.id}
+			render={(count) => <Result count={count} />}
+		/>
 	);
 }
