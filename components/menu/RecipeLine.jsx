@@ -2,8 +2,9 @@
 import { memo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
 import { dotted } from "../../utils/format.js";
+import ItemLineHead from "../shared/ItemLineHead.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
-import { FieldFrame, FormField, IconButton, ProgressBar, Row, Stack, Text } from "../ui/index.js";
+import { FieldFrame, FormField, ProgressBar, Stack } from "../ui/index.js";
 
 // Typing one quantity moves every line's share, but needn't redraw every line's field.
 const SteadyField = memo(FormField);
@@ -18,19 +19,12 @@ function RecipeLine({ control, name, index, item, error, onRemove, ...figures })
 	];
 	return (
 		<FieldFrame error={circular ?? error}>
-			<Row>
-				<Stack gap="none" grow>
-					<Text variant="strong">{item.name}</Text>
-					<Text variant="caption" tone={isFree ? "accent" : "secondary"}>
-						{isFree ? "This item has no cost yet" : dotted(costWords) || "How much goes in?"}
-					</Text>
-				</Stack>
-				<IconButton
-					icon="trash-outline"
-					label={`Remove ${item.name}`}
-					onPress={() => onRemove(index)}
-				/>
-			</Row>
+			<ItemLineHead
+				item={item}
+				caption={isFree ? "This item has no cost yet" : dotted(costWords) || "How much goes in?"}
+				tone={isFree ? "accent" : "secondary"}
+				onRemove={() => onRemove(index)}
+			/>
 			<Stack gap="sm">
 				<SteadyField
 					control={control}

@@ -2,17 +2,14 @@
 import { useFieldArray } from "react-hook-form";
 import { inOwnUnit } from "@awning/core/itemForm.js";
 import MeasureField from "../shared/MeasureField.jsx";
-import { AddButton, Card, FormField, SectionLabel, Stack } from "../ui/index.js";
+import { AddButton, FormField, RemovableCard, Stack } from "../ui/index.js";
 
 export default function ItemPacks({ control, unit }) {
 	const { fields, append, remove } = useFieldArray({ control, name: "packs" });
 	return (
 		<Stack gap="sm">
 			{fields.map(({ id }, index) => (
-				<Card key={id} role="group" aria-label={`Pack ${index + 1}`} gap="md" padding="md">
-					<SectionLabel action={{ label: "Remove", onPress: () => remove(index) }}>
-						Pack {index + 1}
-					</SectionLabel>
+				<RemovableCard key={id} title={`Pack ${index + 1}`} onRemove={() => remove(index)}>
 					<FormField
 						control={control}
 						name={`packs.${index}.name`}
@@ -27,7 +24,7 @@ export default function ItemPacks({ control, unit }) {
 						label="One pack holds"
 						item={{ unit, packs: [] }}
 					/>
-				</Card>
+				</RemovableCard>
 			))}
 			<AddButton
 				label={fields.length > 0 ? "Add another pack" : "Add a pack, like a sack"}

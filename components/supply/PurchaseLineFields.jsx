@@ -1,8 +1,9 @@
 /** One line of a new purchase: how much, what was paid, and the unit cost that this leads to. */
 import { memo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
+import ItemLineHead from "../shared/ItemLineHead.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
-import { Card, FieldFrame, FormField, IconButton, Row, Stack, Text } from "../ui/index.js";
+import { Card, FieldFrame, FormField } from "../ui/index.js";
 import { costChangeWords } from "./wording.js";
 
 function PurchaseLineFields({ control, index, item, hasRecipe, newCost, onRemove }) {
@@ -10,19 +11,14 @@ function PurchaseLineFields({ control, index, item, hasRecipe, newCost, onRemove
 	const change = { previous: item.unitCost, unitCost: newCost };
 	return (
 		<Card padding="md">
-			<Row>
-				<Stack gap="none" grow>
-					<Text variant="strong">{item.name}</Text>
-					<Text variant="caption" tone={newCost ? "accent" : "secondary"}>
-						{hasRecipe ? "Its cost comes from its recipe" : costChangeWords(format, item, change)}
-					</Text>
-				</Stack>
-				<IconButton
-					icon="trash-outline"
-					label={`Remove ${item.name}`}
-					onPress={() => onRemove(index)}
-				/>
-			</Row>
+			<ItemLineHead
+				item={item}
+				caption={
+					hasRecipe ? "Its cost comes from its recipe" : costChangeWords(format, item, change)
+				}
+				tone={newCost ? "accent" : "secondary"}
+				onRemove={() => onRemove(index)}
+			/>
 			<FieldFrame label="Quantity">
 				<FormField
 					control={control}

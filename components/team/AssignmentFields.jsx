@@ -5,9 +5,9 @@ import { useAll } from "../../hooks/useRecords.js";
 import { byName } from "../../utils/format.js";
 import {
 	AddButton,
-	Card,
 	DateField,
 	FormField,
+	RemovableCard,
 	Row,
 	SectionLabel,
 	SelectField,
@@ -33,10 +33,7 @@ export default function AssignmentFields({ control }) {
 		<Stack gap="sm">
 			<SectionLabel>Where and when</SectionLabel>
 			{fields.map(({ id, locationId }, index) => (
-				<Card key={id} role="group" aria-label={`Assignment ${index + 1}`} gap="md" padding="md">
-					<SectionLabel action={{ label: "Remove", onPress: () => remove(index) }}>
-						Assignment {index + 1}
-					</SectionLabel>
+				<RemovableCard key={id} title={`Assignment ${index + 1}`} onRemove={() => remove(index)}>
 					<FormField
 						control={control}
 						name={`assignments.${index}.locationId`}
@@ -58,7 +55,7 @@ export default function AssignmentFields({ control }) {
 							placeholder="No end"
 						/>
 					</Row>
-				</Card>
+				</RemovableCard>
 			))}
 			<AddButton
 				label="Add an assignment"

@@ -36,6 +36,7 @@ export { default as PickSheet } from "./PickSheet.jsx";
 export { default as Pill } from "./Pill.jsx";
 export { default as ProgressBar } from "./ProgressBar.jsx";
 export { default as RankedBars } from "./RankedBars.jsx";
+export { default as RemovableCard } from "./RemovableCard.jsx";
 export { default as Row } from "./Row.jsx";
 export { default as RowGroup } from "./RowGroup.jsx";
 export { default as RowSection } from "./RowSection.jsx";

@@ -1,0 +1,16 @@
+/** The head of an item's line in a form: its name, a caption, and the button that removes it. */
+import { IconButton, Row, Stack, Text } from "../ui/index.js";
+
+export default function ItemLineHead({ item, caption, tone, onRemove }) {
+	return (
+		<Row>
+			<Stack gap="none" grow>
+				<Text variant="strong">{item.name}</Text>
+				<Text variant="caption" tone={tone}>
+					{caption}
+				</Text>
+			</Stack>
+			<IconButton icon="trash-outline" label={`Remove ${item.name}`} onPress={onRemove} />
+		</Row>
+	);
+}
