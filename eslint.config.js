@@ -1,4 +1,5 @@
 /** Expo's lint rules, plus the one-way imports, what phones lack and the single home for colours. */
+import { readdirSync } from "node:fs";
 import { builtinModules } from "node:module";
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
@@ -12,6 +13,25 @@ const TESTS = within("**/tests");
 
 /** Files in `target` may not import from `from`. */
 const zone = (target, from, message, except) => ({ target, from, message, except });
+
+const FEATURES = readdirSync(`${import.meta.dirname}/components`, { withFileTypes: true })
+	.filter((entry) => entry.isDirectory())
+	.map(({ name }) => name)
+	.filter((name) => !["screens", "modals", "shared", "ui"].includes(name));
+
+const foldersOf = (feature) => [`components/${feature}`, `hooks/${feature}`];
+
+const keptToItself = (feature) =>
+	zone(
+		[
+			"components/modals",
+			"components/shared",
+			"hooks/*.js",
+			...FEATURES.filter((other) => other !== feature).flatMap(foldersOf),
+		],
+		foldersOf(feature),
+		"Only screens use a feature's parts and hooks. Move this to components/shared or the top of hooks/.",
+	);
 
 const ZONES = [
 	zone(
@@ -32,6 +52,7 @@ const ZONES = [
 	zone("hooks", ["app", "components"], "Hooks sit below the components."),
 	zone("components", "app", "Components sit below the navigators."),
 	zone("components/!(screens)/**", "components/screens", "Only the navigators mount screens."),
+	...FEATURES.map(keptToItself),
 	zone("components/ui", "components", "Primitives know no business.", ["ui"]),
 	zone("components/ui", "core", "Primitives know no business.", ["decimal.js"]),
 	zone("components/ui", "services", "Primitives know no business.", ["device"]),
