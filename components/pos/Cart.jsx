@@ -1,7 +1,7 @@
 /** The cart as a strip or, given a `width`, as a column, and the sheets that it opens. */
 import { useCallback, useState } from "react";
 import { Keyboard } from "react-native";
-import { useCounterState } from "../../hooks/useCounter.js";
+import { useCounterState } from "../../hooks/pos/useCounter.js";
 import CartColumn from "./CartColumn.jsx";
 import CartSheet from "./CartSheet.jsx";
 import CartStrip from "./CartStrip.jsx";

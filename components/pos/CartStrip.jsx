@@ -1,7 +1,7 @@
 /** The cart above a phone's tabs. Between carts it shows the last sale, at the same height. */
 import { StyleSheet, View } from "react-native";
 import { countOf, priceCart } from "@awning/core/cart.js";
-import { useCart } from "../../hooks/useCounter.js";
+import { useCart } from "../../hooks/pos/useCounter.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLastSale } from "../../hooks/pos/useLastSale.js";
 import { useStyles } from "../../hooks/useStyles.js";

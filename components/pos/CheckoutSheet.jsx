@@ -2,7 +2,7 @@
 import { priceCart } from "@awning/core/cart.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
 import { METHOD_ICONS } from "../../constants/orderLooks.js";
-import { useCheckout } from "../../hooks/useCheckout.js";
+import { useCheckout } from "../../hooks/pos/useCheckout.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import PhotoField from "../shared/PhotoField.jsx";
 import { ChoiceRow, Sheet, Stack } from "../ui/index.js";

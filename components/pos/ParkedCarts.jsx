@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { countOf, priceCart } from "@awning/core/cart.js";
-import { useCart, useCounterState } from "../../hooks/useCounter.js";
+import { useCart, useCounterState } from "../../hooks/pos/useCounter.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { plural } from "../../utils/format.js";

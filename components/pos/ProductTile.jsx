@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { countInCart } from "@awning/core/cart.js";
 import { firstChoice, hasChoices } from "@awning/core/choices.js";
 import { isSoldOutAt } from "@awning/core/products.js";
-import { useCounterState } from "../../hooks/useCounter.js";
+import { useCounterState } from "../../hooks/pos/useCounter.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Badge, Icon, Text, Touchable } from "../ui/index.js";
 

@@ -1,6 +1,6 @@
 /** The point of sale: the menu's grid and the cart. */
 import { StyleSheet, View } from "react-native";
-import { useCounter } from "../../hooks/useCounter.js";
+import { useCounter } from "../../hooks/pos/useCounter.js";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useTheme } from "../../hooks/useTheme.js";

@@ -1,6 +1,6 @@
 /** This phone's last `sale` of the day at a counter, with any later correction, or null. */
 import { useToday } from "../useBusiness.js";
-import { useCounterState } from "../useCounter.js";
+import { useCounterState } from "./useCounter.js";
 import { useRecord } from "../useRecords.js";
 
 export function useLastSale(counter) {

@@ -11,13 +11,13 @@ import {
 	withParked,
 } from "@awning/core/counter.js";
 import { saleLine } from "@awning/core/products.js";
-import * as haptics from "../services/device/haptics.js";
-import { newId } from "../services/device/ids.js";
-import useCounterStore, { changeCounter, counterAt } from "../src/stores/useCounterStore.js";
-import useSyncStore, { send } from "../src/stores/useSyncStore.js";
-import { toast } from "../src/stores/useToastStore.js";
-import { showFailure } from "./useAction.js";
-import { useBusiness } from "./useBusiness.js";
+import * as haptics from "../../services/device/haptics.js";
+import { newId } from "../../services/device/ids.js";
+import useCounterStore, { changeCounter, counterAt } from "../../src/stores/useCounterStore.js";
+import useSyncStore, { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { showFailure } from "../useAction.js";
+import { useBusiness } from "../useBusiness.js";
 
 function createCounter(locationId, business) {
 	const { currency } = business;

@@ -2,9 +2,9 @@
 import { useState } from "react";
 import { readTender, whyNotBackdated } from "@awning/core/checkout.js";
 import { momentOf, wallClock } from "@awning/core/days.js";
-import { now } from "../src/stores/useSyncStore.js";
-import { useAction } from "./useAction.js";
-import { useBusiness, useCan } from "./useBusiness.js";
+import { now } from "../../src/stores/useSyncStore.js";
+import { useAction } from "../useAction.js";
+import { useBusiness, useCan } from "../useBusiness.js";
 
 export function useCheckout(counter, total) {
 	const [business, mayBackdate] = [useBusiness(), useCan("backdate")];
