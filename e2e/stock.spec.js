@@ -89,6 +89,11 @@ test("acceptance 7: moving 5 of 20 leaves 15 and 5, and logs two movements", asy
 	await expectSynced(page);
 	const levels = (await owner.records()).all("level").map(({ qty }) => qty);
 	expect(levels.sort()).toEqual(["15", "5"]);
+
+	await goTo(page, "Stock", "Movements", /^Lime Transfer from A/, "Move it back");
+	await expect(text(form, "15 → 20 pc")).toBeVisible();
+	await button(form, "Transfer").click();
+	await expectStock(page, "Lime", "0 pc");
 });
 
 test("a bad quantity or a transfer to the same place is refused at its field, and by the server", async ({
