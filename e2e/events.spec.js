@@ -155,7 +155,7 @@ test("an event is created, planned and sold offline, and shows its result", asyn
 		"$9.30",
 		"$1.86",
 	);
-	await expectTexts(page, "$10.00", /^Sales are \$2\.00 past/, "Goal met, $1.50 over");
+	await expectTexts(page, "$10.00", /^You sold \$2\.00 more/, "Goal met, $1.50 over");
 	await show(page, "Planned and sold");
 	await expectTexts(page, "3 sold of 160");
 

@@ -1,6 +1,7 @@
 /** Each kind of recommendation in words, with the screen that acts on it and the data it `needs`. */
 import { changePercent } from "@awning/core/reports/periods.js";
 import { EVENT_HORIZON } from "@awning/core/reports/stockAdvice.js";
+import { costWords } from "../../utils/costWords.js";
 import { formatDay, plural } from "../../utils/format.js";
 
 const MOST_NAMED = 3;
@@ -40,7 +41,7 @@ export const ADVICE = {
 		describe: ({ rise: { item, was, day }, ...row }, format) => ({
 			title: `${row.name}'s margin fell from ${format.percent(row.marginBefore)} to ${format.percent(row.margin)}`,
 			lines: [
-				`${item.name} rose ${format.percent(changePercent(item.unitCost, was))}, from ${format.unitCost(was)} to ${format.unitCost(item.unitCost)} per ${item.unit}, after you bought it on ${formatDay(day)}. One now costs ${format.money(row.cost)} to make, up from ${format.money(row.costBefore)}.`,
+				`${item.name} rose ${format.percent(changePercent(item.unitCost, was))} (${costWords(format, item, was, item.unitCost)}) after you bought it on ${formatDay(day)}. One now costs ${format.money(row.cost)} to make, up from ${format.money(row.costBefore)}.`,
 			],
 			action: "Review the price",
 			route: product(row),

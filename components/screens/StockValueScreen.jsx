@@ -58,7 +58,7 @@ export default function StockValueScreen({ navigation }) {
 				renderItem={({ item: { item, qty, unitCost, value } }) => (
 					<FigureRow
 						title={item.archived ? `${item.name} (archived)` : item.name}
-						details={[`${format.qty(qty, item.unit)} · ${costEach(format, unitCost, item.unit)}`]}
+						details={[`${format.qty(qty, item.unit)} · ${costEach(format, unitCost, item)}`]}
 						figure={format.money(value)}
 						onPress={() => navigation.push("Item", { itemId: item.id })}
 					/>

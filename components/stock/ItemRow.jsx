@@ -14,7 +14,7 @@ function ItemRow({ item, unitCost, locationId }) {
 	return (
 		<FigureRow
 			title={item.name}
-			details={[costEach(format, unitCost, item.unit)]}
+			details={[costEach(format, unitCost, item)]}
 			figure={format.qty(qty, item.unit)}
 			onPress={() => navigation.navigate("Item", { itemId: item.id })}
 		>

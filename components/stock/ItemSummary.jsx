@@ -38,7 +38,7 @@ export default function ItemSummary({ item, detail: { qty, unitCost, worth, leve
 					<LedgerRow
 						label="Unit cost"
 						hint={recipe ? "From its recipe" : undefined}
-						value={costEach(format, unitCost, item.unit)}
+						value={costEach(format, unitCost, item)}
 					/>
 					{bulk ? <LedgerRow label={`One ${bulk}`} value={costOf(bulk)} /> : null}
 					{item.packs.map(({ name, qty: size }) => (

@@ -1,14 +1,15 @@
 /** How stock figures and movements are put into words. */
 import { compare, isPositive } from "@awning/core/decimal.js";
 import { ADJUST_REASONS, isUndoing, MOVEMENT_TYPES } from "@awning/core/stock.js";
+import { costWords } from "../../utils/costWords.js";
 
 /** `text` is `change` already formatted, which gains a plus sign when stock went up. */
 export const signed = (change, text) => (isPositive(change) ? `+${text}` : text);
 
 export const varianceTone = (variance) => ["error", "text", "success"][compare(variance, 0) + 1];
 
-export const costEach = (format, unitCost, unit) =>
-	unitCost === "0" ? "No cost yet" : `${format.unitCost(unitCost)} / ${unit}`;
+export const costEach = (format, unitCost, item) =>
+	unitCost === "0" ? "No cost yet" : costWords(format, item, unitCost);
 
 /** What happened in a ledger entry. `otherEnd` is a transfer's other location, if it may be seen. */
 export function describeEntry(entry, otherEnd) {

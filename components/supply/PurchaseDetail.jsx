@@ -6,12 +6,13 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { usePurchaseDetail } from "../../hooks/supply/usePurchaseDetail.js";
 import { useReversal } from "../../hooks/supply/useReversal.js";
 import { plural } from "../../utils/format.js";
+import { costWords } from "../../utils/costWords.js";
 import { List, ListRow, Screen, SectionLabel, Stack, Text } from "../ui/index.js";
 import MovedMargins from "./MovedMargins.jsx";
 import PurchaseSheet from "./PurchaseSheet.jsx";
 import RecordActions from "./RecordActions.jsx";
 import RecordHead from "./RecordHead.jsx";
-import { costChangeWords, costWords } from "./wording.js";
+import { costChangeWords } from "./wording.js";
 
 const LABELS = { undo: "Undo purchase", repeat: "Buy again" };
 
