@@ -19,6 +19,7 @@ export default function MethodSheet({ order, onClose }) {
 		<Sheet
 			title="Correct payment method"
 			subtitle={`How was the ${format.money(order.total, order.currency)} really paid?`}
+			dirty={payMethod !== order.payMethod}
 			onClose={onClose}
 			footer={
 				<Button

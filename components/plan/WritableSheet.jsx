@@ -31,6 +31,7 @@ export default function WritableSheet({ choices, onClose }) {
 		<Sheet
 			title="Which stay in use?"
 			subtitle="The rest are read-only. You can swap at any time."
+			dirty={Object.keys(picks).length > 0}
 			onClose={onClose}
 			footer={<Button label="Save choice" busy={busy} onPress={save} />}
 		>
