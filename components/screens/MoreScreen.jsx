@@ -1,9 +1,11 @@
 /** The way to everything that has no tab of its own. */
 import { can, isOwner } from "@awning/core/rights.js";
 import { useMember } from "../../hooks/useBusiness.js";
-import { ListRow, RowSection, Screen } from "../ui/index.js";
+import { ListRow, Notice, RowSection, Screen } from "../ui/index.js";
 
 const link = (route, title, subtitle, icon, right) => ({ route, title, subtitle, icon, right });
+
+const WORKING_RIGHTS = ["sales", "inventory", "expenses"];
 
 const SECTIONS = {
 	Money: [
@@ -40,6 +42,12 @@ export default function MoreScreen({ navigation }) {
 		isForStaff ? !isOwner(member) : !right || can(member, right);
 	return (
 		<Screen>
+			{WORKING_RIGHTS.some((right) => can(member, right)) ? null : (
+				<Notice
+					title="Nothing is open to you yet"
+					message="Ask the owner for access to sales, inventory or expenses."
+				/>
+			)}
 			{Object.entries(SECTIONS)
 				.filter(([, links]) => links.some(isShown))
 				.map(([heading, links]) => (

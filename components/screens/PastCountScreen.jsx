@@ -10,6 +10,7 @@ import HistoryRecord from "../shared/HistoryRecord.jsx";
 import FigureRow from "../stock/FigureRow.jsx";
 import { describeResult, signed, varianceTone } from "../stock/wording.js";
 import {
+	Button,
 	Card,
 	Divider,
 	LedgerRow,
@@ -72,6 +73,13 @@ function Result({ count }) {
 				keyExtractor={(line) => line.itemId}
 				renderItem={({ item }) => <CountedLine line={item} />}
 				header={header}
+				footer={
+					<Button
+						variant="ghost"
+						label="Miscounted? Count again"
+						onPress={() => navigation.navigate("StockCount", undefined, { pop: true })}
+					/>
+				}
 			/>
 		</Screen>
 	);
