@@ -61,6 +61,29 @@ test("a double tap makes one order, and a tap while it is stored starts the next
 	expect(totalsOf(await orders())).toEqual(["4.5", "4"]);
 });
 
+test("a double tap on a sheet's button reaches nothing underneath", async ({
+	openPhone,
+	server,
+}) => {
+	const { page, orders } = await openCounter({ openPhone, server });
+	await page.clock.install();
+	await tile(page, "Milk tea").click();
+	const add = button(page, /^Add \$/);
+	await add.hover();
+	// With the clock stopped, the taps are as close as a thumb's however slow the machine is.
+	await page.clock.pauseAt(Date.now() + 60_000);
+	await page.mouse.down();
+	await page.mouse.up();
+	await expect(add).toBeHidden();
+	await page.mouse.down();
+	await page.mouse.up();
+	await page.clock.resume();
+	await expectCart(page, "1 item, $3.50");
+	await pay(page);
+	await expectSynced(page);
+	expect(totalsOf(await orders())).toEqual(["3.5"]);
+});
+
 test("a failed save says so, and keeps the cart and the cash entered", async ({
 	openPhone,
 	server,
