@@ -24,10 +24,11 @@ export const test = base.extend({
 	 */
 	async openPhone({ browser, server }, provide) {
 		const [contexts, errors] = [[], []];
-		await provide(async (actor, { path = "/", appearance, ...options } = {}) => {
+		await provide(async (actor, { path = "/", appearance, now, ...options } = {}) => {
 			const context = await browser.newContext({ timezoneId: MIDDAY_ZONE, ...options });
 			contexts.push(context);
 			await context.addInitScript((url) => (globalThis.AWNING_API_URL = url), server.url);
+			if (now) await context.clock.install({ time: now() });
 			if (appearance) {
 				const saved = JSON.stringify({ state: appearance, version: 1 });
 				await context.addInitScript(
