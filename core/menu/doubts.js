@@ -37,7 +37,7 @@ function isUnlikeTheRest(entry, entries) {
 }
 
 export function isDoubtful(entry, entries) {
-	const { name, lines, prices } = entry;
+	const { name, category, lines, prices } = entry;
 	const words = lines
 		.flatMap((line) => line.words)
 		.filter((word) => countLetters(word.text) > 1 && name.includes(word.text.slice(0, -1)));
@@ -47,6 +47,9 @@ export function isDoubtful(entry, entries) {
 		isProse(name) ||
 		isColumnTitle(name) ||
 		GARBLED.test(name) ||
+		entries.some(
+			(other) => other !== entry && other.name === name && other.category === category,
+		) ||
 		isUnlikeTheRest(entry, entries)
 	);
 }

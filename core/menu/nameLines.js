@@ -90,8 +90,8 @@ function startOfRow(line, page) {
 	const before = nearestLeft(line, page.pieces);
 	if (!page.free.has(before) || countLetters(before.text) < 2) return line;
 	const gap = -overlap(before, line) / before.size;
-	// Far off and printed alike, it is a name in another column.
-	if (gap > 12 && lookAlike(before, line)) return line;
+	// Far off and no bolder, it belongs to another column.
+	if (gap > 12 && emphasis(before, line) < STANDS_OUT) return line;
 	const startsColumn = (piece) =>
 		page.titles.filter(
 			(title) =>

@@ -13,7 +13,7 @@ import {
 } from "./geometry.js";
 import { toColumns, toRuns } from "./priceColumns.js";
 import { emphasis } from "./style.js";
-import { countLetters, isColumnTitle } from "./wording.js";
+import { countLetters, isColumnTitle, withoutAsides } from "./wording.js";
 
 // How far a column of prices may sit above or below its names, in letter heights: paper curls.
 const DRIFTS = [0, -0.3, 0.3, -0.6, 0.6, -0.9, 0.9];
@@ -51,9 +51,14 @@ const rowMiss = (text, run, drift) =>
 
 /** Of the texts on the run's row the nearest, and of two rows equally near the bolder. */
 function pickOnRow(run, candidates, drift) {
-	const sameLine = candidates.filter((text) => text.line === run.line);
+	const level = candidates.filter(
+		(text) => text.line === run.line || rowMiss(text, run, drift) < ROW_REACH,
+	);
+	// "(250 g)" may stand between a name and its price.
+	const named = level.filter((text) => withoutAsides(text.text));
+	const near = named.length > 0 ? named : level;
+	const sameLine = near.filter((text) => text.line === run.line);
 	if (sameLine.length > 0) return minBy(sameLine, (text) => -text.right);
-	const near = candidates.filter((text) => rowMiss(text, run, drift) < ROW_REACH);
 	const cost = (text) =>
 		rowMiss(text, run, drift) + 2 * (1 - text.confidence) + (countLetters(text.text) < 4 ? 0.5 : 0);
 	const lowest = Math.min(...near.map(cost));

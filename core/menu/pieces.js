@@ -1,5 +1,6 @@
 /** Cuts OCR boxes into pieces of text and prices, each with its place on the straightened page. */
 import { z } from "zod";
+import { currencyRespeller } from "./currencyWord.js";
 import { quantile } from "./geometry.js";
 import { findPrices, isCurrency } from "./prices.js";
 import { distance, straightener } from "./straighten.js";
@@ -145,7 +146,9 @@ export function toPieces(boxes) {
 	const straighten = straightener(valid.map((box) => box.corners));
 	const texts = [];
 	const prices = [];
-	for (const line of valid.map((box) => toLine(box, straighten))) {
+	const lines = valid.map((box) => toLine(box, straighten));
+	const withSign = currencyRespeller(lines.map((line) => line.text));
+	for (const line of lines.map((read) => ({ ...read, text: withSign(read.text) }))) {
 		let cursor = 0;
 		for (const price of findPrices(line.text)) {
 			texts.push(...textBetween(line, cursor, price.start));

@@ -45,3 +45,43 @@ test("a first digit is a misread currency sign where shorter prices fill as wide
 	assert.equal(parseMenu(menu("₹"))[2].doubtful, true);
 	assert.deepEqual(read(menu("")), ["|Idli|79", "|Vada|89", "|Dosa|299"]);
 });
+
+test("a word that stands by most of a menu's numbers is its currency", () => {
+	const expected = TEAS.map(([name]) => `|${name}|150`);
+	for (const price of ["150 din", "150birr", "Tk. 150", "N150"]) {
+		assert.deepEqual(
+			read(
+				table(
+					0,
+					0,
+					TEAS.map(([name]) => [name, price]),
+				),
+			),
+			expected,
+		);
+	}
+	assert.deepEqual(
+		read(
+			table(
+				0,
+				0,
+				TEAS.map(([name]) => [name, "150 ml"]),
+			),
+		),
+		[],
+	);
+});
+
+test("two rows of one section with the same name are doubtful", () => {
+	const items = parseMenu(
+		table(0, 0, [
+			["Fries", "2.00"],
+			["Fries", "3.00"],
+			["Slaw", "2.50"],
+		]),
+	);
+	assert.deepEqual(
+		items.map((item) => item.doubtful),
+		[true, true, false],
+	);
+});

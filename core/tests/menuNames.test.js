@@ -142,3 +142,8 @@ test("a modest heading printed like a plain one wins over the business's name", 
 	];
 	assert.deepEqual(read(boxes), [...under("PIES", PIES), ...under("DESSERTS", TARTS)]);
 });
+
+test("a weight in brackets before a price is no name", () => {
+	const boxes = [box("Pork Chop", 0, 0), box("(250gr) 9.50", 300, 0)];
+	assert.deepEqual(read(boxes), ["|Pork Chop|9.5"]);
+});
