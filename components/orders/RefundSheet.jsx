@@ -21,7 +21,9 @@ export default function RefundSheet({ order, onClose }) {
 	const onlyChoice = left.length === 1 && left[0].qty === 1 ? left : [];
 	const blank = { lines: onlyChoice, method: order.payMethod, made: null, reason: "" };
 	const form = useSchemaForm(refundSchema, blank, async (refund) => {
-		await send("order.refund", { orderId: order.id, ...refund });
+		// The rules work the amount out again. This one is for the Sync screen, should they refuse.
+		const handedBack = { amount: refundAmount(order, refund.lines), currency: order.currency };
+		await send("order.refund", { orderId: order.id, ...refund, ...handedBack });
 		onClose();
 		toast(
 			`Refund recorded. Give back ${amountOf(refund.lines)} by ${PAY_METHODS[refund.method].toLowerCase()}.`,

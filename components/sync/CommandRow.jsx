@@ -1,5 +1,6 @@
 /** One change in the outbox, in words: what it was, when, and why it was turned down if it was. */
 import { COMMANDS } from "@awning/core/commands/index.js";
+import * as field from "@awning/core/fields.js";
 import { SALE, summarizeSale } from "@awning/core/heldSales.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSynced } from "../../hooks/useRecords.js";
@@ -17,15 +18,27 @@ function subjectOf(records, { name, number, orderId, itemId, productId }) {
 	return name ?? number ?? records.get("order", orderId)?.number ?? named?.name;
 }
 
+function amountOf({ type, payload }, format) {
+	const amount =
+		type === SALE ? summarizeSale(payload)?.total : field.amount.safeParse(payload.amount).data;
+	return amount && format.money(amount, payload.currency);
+}
+
+/** A refund is refused after the money may have been handed over, so the books need telling. */
+function adviceOn({ type, payload }, { givenBack }, amount = "money") {
+	if (type !== "order.refund") return "";
+	if (!givenBack) return `If ${amount} was handed back, the owner can refund it from the order.`;
+	return payload.method === "cash"
+		? `If the customer was paid twice, record the extra ${amount} in Cash-up as Paid out.`
+		: "Check that the customer wasn't paid twice.";
+}
+
 export default function CommandRow({ command, status = "waiting", error, onDismiss }) {
 	const format = useFormat();
 	const subject = useSynced(({ records }) => subjectOf(records, command.payload));
-	const sale = command.type === SALE && summarizeSale(command.payload);
-	const title = dotted([
-		COMMANDS[command.type].label,
-		subject,
-		sale && format.money(sale.total, sale.currency),
-	]);
+	const amount = amountOf(command, format);
+	const advice = status === "refused" && adviceOn(command, error, amount);
+	const title = dotted([COMMANDS[command.type].label, subject, amount]);
 	const { icon, tone, verdict } = LOOKS[status];
 	return (
 		<ListRow
@@ -42,6 +55,7 @@ export default function CommandRow({ command, status = "waiting", error, onDismi
 					{verdict} {error.message}
 				</Text>
 			) : null}
+			{advice ? <Text variant="caption">{advice}</Text> : null}
 		</ListRow>
 	);
 }

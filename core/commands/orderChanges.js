@@ -22,8 +22,8 @@ export const voidSchema = z.object({
 	made: z.boolean("Say whether the food was made."),
 });
 
-function refuseIf(reason) {
-	if (reason) throw new Refusal("conflict", reason);
+function refuseIf(reason, details) {
+	if (reason) throw new Refusal("conflict", reason, details);
 }
 
 const onOrder = (label, fields, change) => ({
@@ -94,16 +94,21 @@ function voidOrder(draft, order, { reason, made }, context) {
 	draft.put("order", { ...order, voided: true, log });
 }
 
+function whyNotLeft({ name, qty: sold, refundedQty }, qty) {
+	if (refundedQty + qty <= sold) return null;
+	if (refundedQty === sold) return `${name} has already been refunded.`;
+	return `That is more ${name} than is left to refund.`;
+}
+
+/** A refusal with `givenBack` says that another void or refund got there first. */
 function refund(draft, order, { lines: picks, method, reason, made }, context) {
 	const { day, at, business } = context;
-	refuseIf(whyNotChangeable(order, context.member, day));
+	refuseIf(whyNotChangeable(order, context.member, day), { givenBack: order.voided });
 	const lines = [...order.lines];
 	const parts = picks.map(({ index, qty }) => {
 		const line = order.lines[index];
 		refuseIf(!line && "That line isn't on this order.");
-		refuseIf(
-			line.refundedQty + qty > line.qty && `That is more ${line.name} than is left to refund.`,
-		);
+		refuseIf(whyNotLeft(line, qty), { givenBack: line.refundedQty > 0 });
 		lines[index] = { ...line, refundedQty: line.refundedQty + qty };
 		return partOfLine(line, qty, order.currency);
 	});
