@@ -6,15 +6,20 @@ import useSyncStore from "../src/stores/useSyncStore.js";
 const queries = { networkMode: "always", retry: false, staleTime: Infinity };
 const hasFailed = (query) => query.state.status === "error";
 
+function mayHaveChanged({ queryKey: [, kind, shape, id] }, { reset, removed }) {
+	return reset || Boolean(shape === "one" ? removed[kind]?.includes(id) : removed[kind]?.length);
+}
+
 export default function HistoryProvider({ children }) {
 	const [client] = useState(() => new QueryClient({ defaultOptions: { queries } }));
 
 	useEffect(() => {
-		const unsubscribe = useSyncStore.subscribe((state, before) => {
-			if (state.lastSyncAt === null || state.lastSyncAt === before.lastSyncAt) return;
-			client.invalidateQueries(
-				state.pastRevision === before.pastRevision ? { predicate: hasFailed } : {},
-			);
+		const unsubscribe = useSyncStore.subscribe(({ lastPull }, before) => {
+			if (!lastPull || lastPull === before.lastPull) return;
+			const hasChanged = (query) => mayHaveChanged(query, lastPull);
+			// An answer that is on its way may be from before the change.
+			client.cancelQueries({ predicate: hasChanged });
+			client.invalidateQueries({ predicate: (query) => hasChanged(query) || hasFailed(query) });
 		});
 		return () => {
 			unsubscribe();

@@ -9,6 +9,7 @@ export const LIMITS = {
 	recipeDepth: 10,
 	quantity: 1e9,
 	amount: 1e12,
+	commandBytes: 250 * 1024,
 	batchCommands: 200,
 	batchBytes: 4 * MEGABYTE,
 	imageBytes: 10 * MEGABYTE,

@@ -42,13 +42,14 @@ function merge(local, older = []) {
  */
 export function useHistory(kind, filter) {
 	const { local, older } = useSplit(kind, filter);
-	const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-		queryKey: ["history", kind, "pages", older],
-		queryFn: ({ pageParam }) => historyService.page(kind, older, pageParam),
-		initialPageParam: null,
-		getNextPageParam: (page) => page.next,
-		enabled: Boolean(older),
-	});
+	const { data, error, isFetching, hasNextPage, fetchNextPage, isFetchNextPageError, refetch } =
+		useInfiniteQuery({
+			queryKey: ["history", kind, "pages", older],
+			queryFn: ({ pageParam }) => historyService.page(kind, older, pageParam),
+			initialPageParam: null,
+			getNextPageParam: (page) => page.next,
+			enabled: Boolean(older),
+		});
 	const records = useMemo(
 		() =>
 			merge(
@@ -62,19 +63,19 @@ export function useHistory(kind, filter) {
 		loading: isFetching,
 		error,
 		loadMore: () => hasNextPage && !isFetching && !error && fetchNextPage(),
-		retry: () => (hasNextPage ? fetchNextPage() : refetch()),
+		retry: () => (isFetchNextPageError ? fetchNextPage() : refetch()),
 	};
 }
 
-/** Every match, for adding up. `records` is null until all are here, as a part would be a wrong number. */
+/** Every match, for adding up. `records` is null while any is missing or out of date. */
 export function useWholeHistory(kind, filter) {
 	const { local, older } = useSplit(kind, filter);
-	const { data, error, refetch } = useQuery({
+	const { data, error, isStale, refetch } = useQuery({
 		queryKey: ["history", kind, "all", older],
 		queryFn: () => historyService.all(kind, older),
 		enabled: Boolean(older),
 	});
-	const isWhole = !older || Boolean(data);
+	const isWhole = !older || !isStale;
 	const records = useMemo(() => (isWhole ? merge(local, data) : null), [isWhole, local, data]);
 	return {
 		records,
@@ -84,15 +85,15 @@ export function useWholeHistory(kind, filter) {
 	};
 }
 
-/** One record, wherever it is. */
+/** One record, wherever it is. An older one that has changed is withheld until it is read again. */
 export function useHistoryRecord(kind, id) {
 	const local = useRecord(kind, id);
-	const { data, error, refetch } = useQuery({
+	const { data, error, isStale, refetch } = useQuery({
 		queryKey: ["history", kind, "one", id],
 		queryFn: () => historyService.record(kind, id),
 		enabled: !local,
 	});
-	const record = local ?? data;
+	const record = local ?? (isStale ? undefined : data);
 	return {
 		record,
 		loading: !record && !error,

@@ -16,7 +16,7 @@ import { useServices } from "../useServices.js";
 function useCaveat() {
 	const isOffline = useIsOffline();
 	const hasUnshown = useSynced(
-		({ records, pending }) => unshownChanges(records, pending).length > 0,
+		({ records, unpulled }) => unshownChanges(records, unpulled).length > 0,
 	);
 	return [
 		isOffline && "This phone is offline, so other phones' sales may be missing.",

@@ -8,14 +8,14 @@ import { useRecords, useSynced } from "../useRecords.js";
 
 /** Leaves out the server's copy of an older expense that this phone has since changed or deleted. */
 function useCurrent(expenses) {
-	const [held, pending] = [useRecords("expense"), useSynced((state) => state.pending)];
+	const [held, unpulled] = [useRecords("expense"), useSynced((state) => state.unpulled)];
 	return useMemo(() => {
 		const deleted = new Set(
-			pending.flatMap(({ type, payload }) => (type === "expense.delete" ? payload.id : [])),
+			unpulled.flatMap(({ type, payload }) => (type === "expense.delete" ? payload.id : [])),
 		);
 		const isLatest = (expense) => (held.get("expense", expense.id) ?? expense) === expense;
 		return expenses?.filter((expense) => !deleted.has(expense.id) && isLatest(expense)) ?? [];
-	}, [expenses, held, pending]);
+	}, [expenses, held, unpulled]);
 }
 
 export function useExpenses() {

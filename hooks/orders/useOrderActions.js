@@ -29,7 +29,7 @@ export function useOrderActions(order) {
 	const [member, today, format] = [useMember(), useToday(), useFormat()];
 	// Until such a change shows, another would be made blind, and could refund a line twice.
 	const isWaiting = useSynced((state) =>
-		unshownChanges(state.records, state.pending).some(
+		unshownChanges(state.records, state.unpulled).some(
 			({ payload }) => payload.orderId === order.id,
 		),
 	);

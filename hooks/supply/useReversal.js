@@ -22,8 +22,8 @@ export function useReversal(kind, { id, locationId, undone }) {
 	const closedReason = useClosedReason(locationId);
 	const type = `${kind}.undo`;
 	// Only the server can undo a record that is older than the phone's history.
-	const isWaiting = useSynced(({ pending }) =>
-		pending.some((command) => command.type === type && command.payload.id === id),
+	const isWaiting = useSynced(({ unpulled }) =>
+		unpulled.some((command) => command.type === type && command.payload.id === id),
 	);
 	const [undo] = useAction(async () => {
 		const question = { ...QUESTIONS[kind], action: "Undo it", cancel: "Keep it", danger: true };

@@ -6,14 +6,16 @@ import { LIMITS } from "@awning/core/limits.js";
 import { Refusal } from "@awning/core/refusal.js";
 import { accountPrefix } from "./accountPrefix.js";
 import { createClock } from "./clock.js";
-import { BATCH_LENGTH, pullChanges, pushBatch } from "./exchange.js";
+import { pullChanges } from "./exchange.js";
 import { LocalCopy } from "./localCopy.js";
 import { openOutbox } from "./outbox.js";
 import { withCommands, withNewCommand } from "./overlay.js";
+import { createPusher } from "./pusher.js";
 import { nextTicket } from "./tickets.js";
 
 const NO_ROOM =
 	"This phone's storage is full, so that wasn't saved. Free some space, or connect to send what is waiting.";
+const TOO_LARGE = `That is too much to save at once. The limit is ${LIMITS.commandBytes / 1024} KB.`;
 
 /** Runs tasks one at a time, in the order given. */
 function createQueue() {
@@ -33,16 +35,19 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 	const outbox = await openOutbox(storage, prefix, storedKeys, copy.manifest.coveredThrough);
 	const clock = createClock(deviceNow, {
 		offset: outbox.notes().clockOffset,
+		syncedAt: outbox.notes().lastSyncAt ?? 0,
 		lastStamp: outbox.commands().at(-1)?.createdAt ?? 0,
 	});
-	const [inSendOrder, inSyncOrder] = [createQueue(), createQueue()];
-	let batchSize = LIMITS.batchCommands;
+	const pusher = createPusher(http, outbox);
+	const [inSendOrder, inSyncOrder, inSaveOrder] = [createQueue(), createQueue(), createQueue()];
 	let nextSync = null;
 	let isClosed = false;
 
 	const sender = () => ({ memberId: account.memberId, now: clock.now() });
 	const outboxState = () => ({
 		pending: outbox.unanswered().map(({ command }) => command),
+		/** The pending commands, and those that were answered but that no pull includes yet. */
+		unpulled: outbox.commands(),
 		setbacks: outbox.setbacks(),
 	});
 	const copyState = () => ({
@@ -50,12 +55,12 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		copyDay: copy.day,
 		hasPast: copy.hasPast,
 	});
-	/** `pastRevision` rises whenever history that is older than the copy may have changed. */
 	const state = createStore(() => ({
 		...copyState(),
 		...outboxState(),
 		lastSyncAt: outbox.notes().lastSyncAt,
-		pastRevision: 0,
+		/** Its `reset`, and the ids `removed` by kind, among them older records that changed. */
+		lastPull: null,
 		error: null,
 	}));
 
@@ -85,7 +90,9 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 			);
 		const payload = ticket ? { ...details, number: `${account.letter}${ticket.count}` } : details;
 		const text = JSON.stringify({ id, type, createdAt, payload });
-		if (text.length > BATCH_LENGTH) throw new Refusal("limit", "That is too much to save at once.");
+		if (new TextEncoder().encode(text).length > LIMITS.commandBytes) {
+			throw new Refusal("limit", TOO_LARGE);
+		}
 		const command = JSON.parse(text);
 		const changed = withNewCommand(records, command, sender());
 		await keep(command);
@@ -98,31 +105,13 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		return id;
 	}
 
-	/** A removed member's pushes are refused, but the server holds the sales in them for the owner. */
-	async function offerTheRest() {
-		const rest = outbox.unanswered();
-		for (let start = batchSize; start < rest.length; start += batchSize) {
-			await pushBatch(http, rest.slice(start), batchSize).catch((error) => {
-				if (error.code !== "removed") throw error;
-			});
-		}
-	}
-
 	async function push() {
 		while (outbox.unanswered().length > 0 && !isClosed) {
-			try {
-				const { answered, results } = await pushBatch(http, outbox.unanswered(), batchSize);
-				if (isClosed) return;
-				await outbox.answer(answered, results);
-				state.setState(outboxState());
-			} catch (error) {
-				// On a weak signal, a smaller batch may get through in time.
-				if (error.code === "timeout") batchSize = Math.ceil(batchSize / 4);
-				if (error.code === "removed") await offerTheRest();
-				throw error;
-			}
+			const { answered, results } = await pusher.pushNext();
+			if (isClosed) return;
+			await outbox.answer(answered, results);
+			state.setState(outboxState());
 		}
-		batchSize = LIMITS.batchCommands;
 	}
 
 	async function saveCopy(coveredThrough) {
@@ -144,9 +133,15 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		copy.apply(pulled);
 		const coveredThrough = outbox.cover();
 		if (outbox.commands().length === 0) clock.rewind();
-		const pastRevision = state.getState().pastRevision + Number(pulled.reset || pulled.hasRemovals);
-		state.setState({ ...copyState(), lastSyncAt, pastRevision, error: null });
-		await saveCopy(coveredThrough).catch(() => {
+		const lastPull = { reset: pulled.reset, removed: pulled.removed };
+		state.setState({
+			...copyState(),
+			unpulled: outbox.commands(),
+			lastSyncAt,
+			lastPull,
+			error: null,
+		});
+		await inSaveOrder(() => saveCopy(coveredThrough)).catch(() => {
 			throw new Refusal(
 				"storage",
 				"This phone's storage is full. Free some space to keep working offline.",
@@ -155,11 +150,23 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		await outbox.note({ clockOffset, lastSyncAt });
 	}
 
-	async function syncOnce() {
-		nextSync = null;
+	async function exchange() {
 		try {
 			await push();
 			if (!isClosed) await pull();
+		} catch (error) {
+			// A removed member can never sign in here again, and may be selling until the session ends.
+			while (error.code === "removed" && (await inSendOrder(pusher.hasUnoffered))) {
+				await pusher.offerNext();
+			}
+			throw error;
+		}
+	}
+
+	async function syncOnce() {
+		nextSync = null;
+		try {
+			await exchange();
 		} catch (error) {
 			state.setState({ error });
 			throw error;
@@ -184,7 +191,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		/** Clears the local copy, for a sign-out. The outbox stays for its author's return. */
 		async close() {
 			isClosed = true;
-			await copy.clear();
+			await inSendOrder(() => inSaveOrder(() => copy.clear()));
 		},
 	};
 }

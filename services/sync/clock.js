@@ -3,8 +3,9 @@ import { MINUTE } from "@awning/core/days.js";
 
 const TOLERANCE = 1000;
 
-export function createClock(deviceNow, { offset, lastStamp }) {
-	const now = () => deviceNow() + offset;
+export function createClock(deviceNow, { offset, syncedAt, lastStamp }) {
+	// A flat battery can set a clock back by years, and a sale dated then would be in no report.
+	const now = () => Math.max(deviceNow() + offset, syncedAt);
 	return {
 		now,
 		/** A time for a command, always later than the one before. */
@@ -14,6 +15,7 @@ export function createClock(deviceNow, { offset, lastStamp }) {
 		learn(serverNow, askedAt) {
 			const measured = serverNow - deviceNow();
 			if (Math.abs(measured - offset) > deviceNow() - askedAt + TOLERANCE) offset = measured;
+			syncedAt = serverNow;
 			return offset;
 		},
 

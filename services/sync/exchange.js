@@ -3,14 +3,16 @@ import { LIMITS } from "@awning/core/limits.js";
 import { unreachable } from "../http.js";
 
 /** The characters that always fit in a batch, at three bytes each. */
-export const BATCH_LENGTH = Math.floor(LIMITS.batchBytes / 3) - 1000;
+const BATCH_LENGTH = Math.floor(LIMITS.batchBytes / 3) - 1000;
 
-/** Pushes the first of the outbox's entries, and returns those that were answered with their results. */
-export async function pushBatch(http, entries, most) {
+/** The first of the outbox's entries: `most` of them, or as many as fit. */
+export function nextBatch(entries, most) {
 	let length = 0;
-	const batch = entries
-		.slice(0, most)
-		.filter(({ size }, index) => (length += size) <= BATCH_LENGTH || index === 0);
+	return entries.slice(0, most).filter(({ size }) => (length += size) <= BATCH_LENGTH);
+}
+
+/** Returns the entries that were answered, with their results. */
+export async function pushBatch(http, batch) {
 	const { results } = await http.post("/sync", { commands: batch.map(({ command }) => command) });
 	const firstUnanswered = batch.findIndex(
 		({ command }, index) => results?.[index]?.id !== command.id,
@@ -21,7 +23,7 @@ export async function pushBatch(http, entries, most) {
 
 /** Gathers every page of a pull into one set of changes, as only the whole is consistent. */
 export async function pullChanges(http, cursor) {
-	const pulled = { changes: {}, reset: false, hasRemovals: false };
+	const pulled = { changes: {}, reset: false, removed: {} };
 	const tableOf = (kind) => (pulled.changes[kind] ??= new Map());
 	for (let since = cursor; ;) {
 		const page = await http.get("/sync", { params: { since } });
@@ -29,7 +31,7 @@ export async function pullChanges(http, cursor) {
 		if (page.reset) Object.assign(pulled, { changes: {}, reset: true });
 		for (const [kind, ids] of Object.entries(page.removed)) {
 			for (const id of ids) tableOf(kind).set(id, null);
-			pulled.hasRemovals = true;
+			pulled.removed[kind] = ids.concat(pulled.removed[kind] ?? []);
 		}
 		for (const [kind, records] of Object.entries(page.records)) {
 			for (const record of records) tableOf(kind).set(record.id, record);

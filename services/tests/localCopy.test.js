@@ -97,3 +97,13 @@ test("pieces never split an emoji", () => {
 	assert.equal(stored.length, 3);
 	assert.equal(stored.join(""), text);
 });
+
+test("a change too large to be read back from storage is refused, with the limit", async () => {
+	const phone = await createPhone();
+	const option = (_, index) => ({ id: `o${index}`, name: `${"茶".repeat(110)}${index}`, price: 0 });
+	const options = Array.from({ length: 200 }, option);
+	const modifierGroups = [..."abcd"].map((id) => ({ id, name: id, min: 0, max: 1, options }));
+	const product = { id: "tea", name: "Tea", basePrice: 3, modifierGroups };
+	await assert.rejects(phone.client.send("product.save", product), /250 KB/);
+	assert.deepEqual(phone.state().pending, []);
+});

@@ -180,3 +180,30 @@ test("commands are dated by the server's clock, in strictly rising order", async
 		[now, now + 1, now + 2],
 	);
 });
+
+test("a clock that a flat battery has reset can't date a sale before the last sync", async () => {
+	const phone = await createPhone();
+	phone.clock.skew = HOUR;
+	await phone.sync();
+	phone.clock.skew = -phone.clock.now;
+	await phone.restart();
+	await phone.sell();
+	phone.clock.now += 2 * HOUR;
+	await phone.sell();
+	const daysOf = (orders) => orders.map(({ day }) => day);
+	assert.deepEqual(daysOf(phone.orders()), ["2027-01-09", "2027-01-09"]);
+	await phone.sync();
+	assert.deepEqual(daysOf(phone.server.records().all("order")), ["2027-01-09", "2027-01-09"]);
+});
+
+test("batches that timeouts have shrunk grow again once the signal is back", async () => {
+	const phone = await createPhone();
+	const [{ http }, sizes] = [phone.server, []];
+	const post = (path, body) => sizes.push(body.commands.length) && http.post(path, body);
+	await phone.restart({ http: { ...http, post } });
+	await phone.sell(63);
+	phone.server.faults = Array(4).fill("timeout");
+	while (phone.server.faults.length > 0) await assert.rejects(phone.sync());
+	await phone.sync();
+	assert.deepEqual(sizes, [63, 50, 13, 4, 1, 2, 4, 8, 16, 32]);
+});

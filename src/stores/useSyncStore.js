@@ -10,10 +10,11 @@ import { keepInSync } from "../../services/sync/keepInSync.js";
 const CLOSED = {
 	records: new Records(),
 	pending: [],
+	unpulled: [],
 	setbacks: [],
 	copyDay: null,
 	hasPast: true,
-	pastRevision: 0,
+	lastPull: null,
 	lastSyncAt: null,
 	error: null,
 };
