@@ -10,6 +10,11 @@ export const settingsSchema = z.object({
 	dailyGoal: field.blankable(field.amount),
 });
 
+/** Only what was changed, so that a phone that has been offline can't put the rest back. */
+export const settingsChangeSchema = settingsSchema
+	.extend({ dailyGoal: settingsSchema.shape.dailyGoal.unwrap() })
+	.partial();
+
 export const newBusinessSchema = settingsSchema
 	.pick({ name: true, currency: true, timeZone: true })
 	.extend({ locationName: field.name, ownerName: field.name });

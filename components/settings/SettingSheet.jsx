@@ -1,17 +1,14 @@
 /** Changes one of the business's settings, offline too. */
 import { settingsSchema } from "@awning/core/business.js";
-import { parse } from "@awning/core/fields.js";
-import { useBusiness } from "../../hooks/useBusiness.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { FormField, FormSheet, Notice, toast } from "../ui/index.js";
 
 /** `first` is the value that the field opens with. Other props go to the field. */
 export default function SettingSheet({ name, label, first, warning, onClose, ...field }) {
-	const business = useBusiness();
 	const schema = settingsSchema.pick({ [name]: true });
 	const form = useSchemaForm(schema, { [name]: first }, async (change) => {
-		await send("business.update", parse(settingsSchema, { ...business, ...change }));
+		await send("business.update", change);
 		toast("Setting saved");
 		onClose();
 	});

@@ -3,7 +3,7 @@
  * The phone and the server run it through the same function.
  */
 import { z } from "zod";
-import { settingsSchema } from "../business.js";
+import { settingsChangeSchema } from "../business.js";
 import { businessDay } from "../days.js";
 import * as field from "../fields.js";
 import { requireFeature } from "../plans.js";
@@ -40,7 +40,7 @@ export const COMMANDS = {
 	"business.update": {
 		label: "Business settings",
 		right: "owner",
-		schema: settingsSchema,
+		schema: settingsChangeSchema,
 		apply: (draft, settings) => draft.put("business", { ...draft.business, ...settings }),
 	},
 };
