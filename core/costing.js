@@ -2,7 +2,6 @@
 import { CURRENCIES } from "./currencies.js";
 import {
 	add,
-	Big,
 	divide,
 	isNegative,
 	multiply,
@@ -82,9 +81,9 @@ export function stockUsedBy(records, { productId, variantId, options = [], qty }
 		take(line.itemId, recipe.yield === "1" ? perBatch : divide(perBatch, recipe.yield));
 	}
 	if (product?.itemId) take(product.itemId, multiply(1, qty));
-	for (const { id } of product ? options : []) {
-		const option = optionsOf(product).find((candidate) => candidate.id === id);
-		if (option?.itemId) take(option.itemId, multiply(option.qty, qty));
+	const chosen = new Set(options.map(({ id }) => id));
+	for (const option of product && chosen.size > 0 ? optionsOf(product) : []) {
+		if (chosen.delete(option.id) && option.itemId) take(option.itemId, multiply(option.qty, qty));
 	}
 	return { uses, costed: Boolean(recipe || product?.itemId) };
 }

@@ -119,13 +119,22 @@ export function levelAt(records, entries, { itemId, locationId, ...point }) {
 	return subtract(levelOf(records, itemId, locationId).qty, sum(movedSince));
 }
 
+function entriesByItem(entries) {
+	const byItem = {};
+	for (const entry of entries) {
+		for (const itemId in entry.lines) (byItem[itemId] ??= []).push(entry);
+	}
+	return byItem;
+}
+
 /** Fixes each line's level as of its own time, and returns the lines with what was `expected`. */
 export function postCount(draft, { id, locationId, memberId, lines }) {
-	const entries = draft.since("stockEntry", Math.min(...lines.map((line) => line.at)));
+	const startedAt = Math.min(...lines.map((line) => line.at));
+	const entries = entriesByItem(draft.since("stockEntry", startedAt));
 	return lines.map((line, index) => {
 		const { itemId, counted, at } = line;
 		const point = { at, countId: id };
-		const expected = levelAt(draft, entries, { itemId, locationId, ...point });
+		const expected = levelAt(draft, entries[itemId] ?? [], { itemId, locationId, ...point });
 		postEntry(draft, {
 			id: `${id}:${index}`,
 			type: "count",
