@@ -24,14 +24,12 @@ const cursorSchema = z.object({
 	round: z
 		.object({
 			until: mark,
-			after: z.partialRecord(
-				z.enum([...Object.keys(KINDS), "tombstone"]),
-				z.string().regex(/^[\w.:-]+$/),
-			),
+			after: z.partialRecord(z.enum(Object.keys(KINDS)), z.string().regex(/^[\w.:-]+$/)),
 		})
 		.nullable(),
 });
 
+/** Null when only a fresh snapshot will do. */
 async function readPage({ pool }, businessId, viewer, { since, round }) {
 	const statement = new Statement(businessId);
 	const { bind } = statement;
@@ -57,7 +55,8 @@ async function readPage({ pool }, businessId, viewer, { since, round }) {
 		);
 	}
 	const { head, wasIssued = true, ...rows } = await statement.select(pool, reads);
-	return wasIssued ? { head, rows } : null;
+	// A tombstone on a later page would remove a record that has since been made again.
+	return wasIssued && rows.tombstone?.length !== PAGE_ROWS ? { head, rows } : null;
 }
 
 /** Sorts rows into records to keep and ids to drop: those deleted, or now too old for a phone. */

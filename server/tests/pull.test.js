@@ -57,6 +57,19 @@ test("deletes travel, and so does a record that moves out of a phone's window", 
 	assert.deepEqual((await pull(owner, cursor)).removed.expense, ["gone", "moved"]);
 });
 
+test("a recipe that was removed and made again outlasts more deletes than a page holds", async () => {
+	const owner = await openTeaStall(server);
+	const { cursor, today: day } = await pull(owner);
+	const entry = { locationId: owner.locationId, day, kind: "paidIn", amount: 1 };
+	const entries = Array.from({ length: 1500 }, () => owner.command("cash.record", entry));
+	await owner.apply([...entries, ...entries.map(({ id }) => owner.command("cash.delete", { id }))]);
+	for (const lines of [[], [{ itemId: "cup", qty: "1" }]]) {
+		await owner.send("recipe.save", { targetType: "product", targetId: "tea", yield: 1, lines });
+	}
+	const { changes } = await pullChanges(owner.http, cursor);
+	assert.deepEqual(changes.recipe.get("tea")?.lines, [{ itemId: "cup", qty: "1" }]);
+});
+
 test("a change of rights or plan, or a cursor that isn't theirs, gives a fresh snapshot", async () => {
 	const owner = await openTeaStall(server, { plan: "multiStall" });
 	const staff = await hire(server, owner);
