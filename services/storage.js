@@ -4,7 +4,8 @@ import { createJSONStorage } from "zustand/middleware";
 
 // A full phone must not stop a tap: the store keeps its state, and its next change saves it again.
 const storeStorage = createJSONStorage(() => ({
-	getItem: (key) => AsyncStorage.getItem(key),
+	// A store whose read failed would keep what it holds, which may be the last user's.
+	getItem: (key) => AsyncStorage.getItem(key).catch(() => null),
 	setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => {}),
 	removeItem: (key) => AsyncStorage.removeItem(key),
 }));

@@ -18,8 +18,12 @@ function createSession(set, get) {
 		pointApiAt(services.apiUrl, token);
 		if (account?.businessId) {
 			const sender = { baseUrl: services.apiUrl, token, account };
-			await startPhotos({ ...sender, files: services.files });
-			await Promise.all([loadAccountStores(account), startSync(sender)]);
+			await Promise.all([
+				loadAccountStores(account),
+				startPhotos({ ...sender, files: services.files }),
+			]);
+			// Sync starts last, so that its 401 can't clear a session that has yet to be set.
+			await startSync(sender);
 		}
 		set({ account, isNewBusiness, isLoaded: true, notice: null });
 	}
