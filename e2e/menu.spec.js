@@ -1,11 +1,11 @@
 /** Building and costing the menu. */
 import { signUp } from "../dev/actors.js";
 import { menuCommands } from "../dev/demo/menu.js";
+import { expectFigures } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
 import {
 	addIngredients,
 	addProduct,
-	expectFigures,
 	openProduct,
 	openRecipe,
 	pick,
