@@ -22,6 +22,7 @@ import {
 const CATEGORIES = Object.entries(EXPENSE_CATEGORIES).map(([value, label]) => ({ value, label }));
 const CASH_OUT =
 	"Shows as cash out beside profit, since stock comes off profit as it is sold. Leave out anything that is already in Purchases.";
+const PAID_AHEAD = "Paid ahead for an event? Once it starts, date this on one of its days.";
 
 /** After a downgrade, an expense still shows the supplier and receipt that it has. */
 function Details({ control, supplier, hasReceipt }) {
@@ -89,7 +90,7 @@ export default function ExpenseSheet({ expense, onClose }) {
 				label="Date"
 				min={earliest}
 				max={today}
-				hint={event ? `Falls in ${event.name}.` : undefined}
+				hint={event ? `Falls in ${event.name}.` : category === "stallFee" && PAID_AHEAD}
 			/>
 			<FormField control={control} name="note" label="Note" placeholder="Optional" />
 			<Details control={control} supplier={expense?.supplier} hasReceipt={form.hasReceipt} />
