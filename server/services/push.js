@@ -1,4 +1,5 @@
 /** Takes a batch of a phone's commands. Each gets its own result, and a repeat gets it again. */
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { commandIdSchema } from "@awning/core/commands/index.js";
 import { settleCommand, turnDown } from "@awning/core/heldSales.js";
 import { Refusal } from "@awning/core/refusal.js";
@@ -14,6 +15,8 @@ const UNEXPECTED = new Refusal("invalid", "The server couldn't apply this change
 // From this many commands, one read of the catalogue beats looking up what each one needs.
 const LARGE_BATCH = 20;
 const COMMANDS_A_WRITE = 50;
+// A batch of very large orders takes seconds, and other businesses' sales mustn't wait for it.
+const LONGEST_TURN = 50;
 
 const validId = (id) => (typeof id === "string" && commandIdSchema.safeParse(id).data) || null;
 
@@ -34,6 +37,7 @@ function settleAll(context, session, commands, settle) {
 	return changeBusiness(context, session, async ({ run, flush }) => {
 		await run((draft) => preload(draft, commands, ids));
 		const results = [];
+		let turnStart = performance.now();
 		for (const [index, id] of ids.entries()) {
 			// Commands from a fast clock are dated at their arrival, a millisecond apart to keep their order.
 			const arrival = now - (commands.length - 1 - index);
@@ -47,6 +51,10 @@ function settleAll(context, session, commands, settle) {
 			};
 			results.push(id ? await run(answer) : NO_ID);
 			if (results.length % COMMANDS_A_WRITE === 0) await flush();
+			if (performance.now() - turnStart > LONGEST_TURN) {
+				await nextTurn();
+				turnStart = performance.now();
+			}
 		}
 		return results;
 	});
