@@ -151,7 +151,7 @@ test("staff add an item by the sack, waste some, undo that, rename it and archiv
 		per: "1 sack",
 		stock: "2 sack",
 	});
-	await expect(await findItem(page, "Flour")).toHaveText("Flour$0.046 / g50,000 g");
+	await expect(await findItem(page, "Flour")).toHaveText("Flour$46.00 / kg50,000 g");
 
 	await openItem(page, "Flour");
 	await button(page, "Take out").click();
