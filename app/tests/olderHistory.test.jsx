@@ -1,4 +1,4 @@
-// Changes to records that are older than the phone's copy, and refunds that another phone beat.
+/** Changes to records that are older than the phone's copy, and refunds that another phone beat. */
 import { screen } from "@testing-library/react-native";
 import { addDays, DAY } from "@awning/core/days.js";
 import { isHistory, localStart } from "@awning/core/records/kinds.js";

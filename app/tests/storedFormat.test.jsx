@@ -1,5 +1,7 @@
-// What phones have in storage. format1.json is what released ones hold, so it is never edited:
-// a change that fails on it needs a new format, and a migration from this one.
+/**
+ * What phones have in storage. format1.json is what released ones hold, so it is never edited:
+ * a change that fails on it needs a new format, and a migration from this one.
+ */
 import { File, Paths } from "expo-file-system";
 import { MINUTE } from "@awning/core/days.js";
 import { summarize } from "@awning/core/reports/summary.js";
