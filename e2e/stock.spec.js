@@ -179,7 +179,7 @@ test("staff add an item by the sack, waste some, undo that, rename it and archiv
 	await button(page, "Save item").click();
 	await button(page, "Archive item").click();
 	await goTo(page, "Stock", "Show 1 archived", /^Bread flour/, "Restore item");
-	await expect(await findItem(page, "Bread flour")).toHaveText("Bread flour$0.05 / g100,000 g");
+	await expect(await findItem(page, "Bread flour")).toHaveText("Bread flour$50.00 / kg100,000 g");
 
 	await page.getByRole("tab", { name: "Packaging" }).click();
 	await page.getByRole("searchbox", { name: "Search items" }).fill("FLOUR bread");
