@@ -72,7 +72,8 @@ function findTitles(entries, page) {
 		if (!title) return anchor;
 		const peers = anchors.filter((other) => lookAlike(other, anchor));
 		const isLikeTitle = (other) => other && isCapitals(other.text) === isCapitals(title.text);
-		const isUsual = shareOf(peers, (peer) => isLikeTitle(titles.get(peer))) > 0.6;
+		const titled = peers.filter((peer) => isLikeTitle(titles.get(peer)));
+		const isUsual = titled.length / peers.length > 0.6;
 		const isLikeOtherNames =
 			title.confidence > 0.85 &&
 			shareOf(anchors, (other) => lookAlike(other, title)) > peers.length / anchors.length;
@@ -80,7 +81,8 @@ function findTitles(entries, page) {
 			isColumnTitle(anchor.text) ||
 			(peers.length < anchors.length / 2 &&
 				(/,.*,|^\p{Ll}.*\.$/u.test(anchor.text) || isProse(anchor.text)));
-		const describes = isUsual && (peers.length > 2 || isProse(anchor.text));
+		// Two of them may only be the headings of a very short menu.
+		const describes = isUsual && (titled.length > 2 || isProse(anchor.text));
 		return runsOnTo(title, anchor) || isLikeOtherNames || isNoName || describes ? title : anchor;
 	});
 }

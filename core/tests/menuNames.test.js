@@ -147,3 +147,14 @@ test("a weight in brackets before a price is no name", () => {
 	const boxes = [box("Pork Chop", 0, 0), box("(250gr) 9.50", 300, 0)];
 	assert.deepEqual(read(boxes), ["|Pork Chop|9.5"]);
 });
+
+test("on a menu of three dishes, two headings are not taken for names", () => {
+	const [pies, tarts] = [PIES.slice(1, 2), TARTS.slice(0, 2)];
+	const boxes = [
+		box("Savoury", 0, 0, HEADING),
+		...table(0, 60, pies),
+		box("Sweet", 0, 160, HEADING),
+		...table(0, 220, tarts),
+	];
+	assert.deepEqual(read(boxes), [...under("Savoury", pies), ...under("Sweet", tarts)]);
+});
