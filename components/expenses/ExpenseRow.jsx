@@ -22,7 +22,11 @@ function ExpenseRow({ expense, onOpen }) {
 					{words}
 				</Text>
 			) : null}
-			{event ? <Fact icon="calendar-outline">{event.name}</Fact> : null}
+			{event ? (
+				<Fact icon="calendar-outline" lines={1}>
+					{event.name}
+				</Fact>
+			) : null}
 			{receiptPhotoId ? <Fact icon="image-outline">Receipt</Fact> : null}
 		</ListRow>
 	);

@@ -11,7 +11,7 @@ export default function PricedRow({ name, margins, onPress, children }) {
 	return (
 		<Touchable onPress={onPress} style={styles.row} pressedStyle={styles.pressed}>
 			<Row wrap gap="none" align="start" style={styles.line}>
-				<Text variant="strong" style={styles.start}>
+				<Text variant="strong" lines={3} style={styles.start}>
 					{name}
 				</Text>
 				<Text variant="strong" bold align="right" style={styles.end}>

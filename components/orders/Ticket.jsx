@@ -36,7 +36,7 @@ function Heading({ order }) {
 	const place = records.get("location", order.locationId)?.name;
 	return (
 		<Stack gap="xs" align="center">
-			<Text variant="brand" align="center">
+			<Text variant="brand" align="center" lines={2}>
 				{records.business.name}
 			</Text>
 			<Text variant="caption" tone="secondary" align="center">

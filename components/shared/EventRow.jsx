@@ -22,9 +22,13 @@ export default function EventRow({ event, children, ...rest }) {
 			onPress={() => navigation.navigate("Event", { eventId: event.id })}
 			{...rest}
 		>
-			<Fact icon="storefront-outline">{records.get("location", event.locationId).name}</Fact>
+			<Fact icon="storefront-outline" lines={1}>
+				{records.get("location", event.locationId).name}
+			</Fact>
 			{names.length > 0 && phase !== "ended" ? (
-				<Fact icon="people-outline">{names.join(", ")}</Fact>
+				<Fact icon="people-outline" lines={2}>
+					{names.join(", ")}
+				</Fact>
 			) : null}
 			{phase === "running" ? <Pill tone="success" icon="radio-button-on" label="On now" /> : null}
 			{children}

@@ -24,7 +24,9 @@ function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 			) : null}
 			<View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
 				<Touchable onPress={() => onOpen(item)} style={styles.words}>
-					<Text variant="strong">{item.name}</Text>
+					<Text variant="strong" lines={3}>
+						{item.name}
+					</Text>
 					<Text variant="caption" tone="secondary">
 						Expected {format.qty(expected, item.unit)}
 					</Text>

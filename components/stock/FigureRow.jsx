@@ -10,7 +10,9 @@ export default function FigureRow({ title, details, figure, tone, onPress, child
 	return (
 		<Surface accessible onPress={onPress} pressedStyle={styles.pressed} style={styles.row}>
 			<View style={styles.words}>
-				<Text variant="strong">{title}</Text>
+				<Text variant="strong" lines={onPress ? 3 : undefined}>
+					{title}
+				</Text>
 				{details.map((line) => (
 					<Text key={line} variant="caption" tone="secondary">
 						{line}

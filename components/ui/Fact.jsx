@@ -3,11 +3,11 @@ import Icon from "./Icon.jsx";
 import Row from "./Row.jsx";
 import Text from "./Text.jsx";
 
-export default function Fact({ icon, children }) {
+export default function Fact({ icon, lines, children }) {
 	return (
 		<Row gap="sm">
 			<Icon name={icon} size={14} tone="secondary" />
-			<Text variant="caption" tone="secondary" grow>
+			<Text variant="caption" tone="secondary" lines={lines} grow>
 				{children}
 			</Text>
 		</Row>

@@ -23,11 +23,13 @@ export default function ListRow({
 }) {
 	const styles = useStyles(createStyles);
 	const Surface = onPress ? Touchable : View;
+	// Only a row that opens something may cut its words short.
+	const lines = onPress ? 3 : undefined;
 
 	return (
 		<Surface onPress={onPress} pressedStyle={styles.pressed} style={[styles.row, style]} {...rest}>
 			{icon ? <IconTile icon={icon} tone={danger ? "error" : tone} /> : leading}
-			<RowText title={title} subtitle={subtitle} tone={danger ? "error" : "text"}>
+			<RowText title={title} subtitle={subtitle} lines={lines} tone={danger ? "error" : "text"}>
 				{children}
 			</RowText>
 			<Trailing>{trailing}</Trailing>

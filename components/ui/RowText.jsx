@@ -2,14 +2,14 @@
 import { StyleSheet, View } from "react-native";
 import Text from "./Text.jsx";
 
-export default function RowText({ title, subtitle, tone, children }) {
+export default function RowText({ title, subtitle, tone, lines, children }) {
 	return (
 		<View style={styles.block}>
-			<Text variant="strong" tone={tone}>
+			<Text variant="strong" tone={tone} lines={lines}>
 				{title}
 			</Text>
 			{subtitle ? (
-				<Text variant="caption" tone="secondary">
+				<Text variant="caption" tone="secondary" lines={lines}>
 					{subtitle}
 				</Text>
 			) : null}

@@ -76,7 +76,7 @@ function Panel({
 										{title}
 									</Text>
 									{subtitle ? (
-										<Text variant="caption" tone="secondary">
+										<Text variant="caption" tone="secondary" lines={3}>
 											{subtitle}
 										</Text>
 									) : null}

@@ -37,7 +37,9 @@ export default function Toaster({ inSheet }) {
 			<View role="status" style={styles.toast}>
 				<View style={styles.words}>
 					<Icon name={TONE_ICONS[current.tone]} tone={current.tone} />
-					<Text variant="strong">{current.message}</Text>
+					<Text variant="strong" lines={current.tone === "success" ? 3 : undefined}>
+						{current.message}
+					</Text>
 				</View>
 				{current.undo ? <Button variant="ghost" compact label="Undo" onPress={undo} /> : null}
 			</View>
