@@ -129,9 +129,9 @@ test("an evening on two phones adds up", async ({ openPhone, server }) => {
 		]);
 		await expectLines(phone, "By method", [
 			["BY METHOD"],
-			["Cash", "2 orders, less $4.05 refunded", "$14.80"],
-			["Wallet", "1 order", "$9.50"],
-			["Bank", "1 order", "$10.50"],
+			["Cash", "$14.80", "2 orders, less $4.05 refunded"],
+			["Wallet", "$9.50", "1 order"],
+			["Bank", "$10.50", "1 order"],
 		]);
 	}
 	const [, sales, , box] = (await sharedText(ben, "Share report")).split("\n\n");

@@ -5,6 +5,7 @@ import { useBusiness } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useStyles } from "../../hooks/useStyles.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import { Text } from "../ui/index.js";
 
 /** Each is a label, a figure and its format. One that the summaries lack is left out. */
@@ -20,12 +21,17 @@ const ROWS = [
 	["Net margin", "netMargin", "percent"],
 ];
 
+const FITS_BESIDE_LABEL = 11;
+
 /** Columns are `{ id, title, summary }`. */
 export default function SideBySide({ label, columns }) {
 	const styles = useStyles(createStyles);
 	const [format, { currency }] = [useFormat(), useBusiness()];
-	// Three columns of amounts need a phone's whole width, so their label goes above them.
-	const isStacked = !useLayout().wide && columns.length > 2;
+	const [{ wide }, { textScale }] = [useLayout(), useTheme()];
+	const isLong = ({ summary }) =>
+		format.money(summary.sales).length * textScale > FITS_BESIDE_LABEL;
+	// Three columns, or long amounts, need a phone's whole width, so their label goes above them.
+	const isStacked = !wide && (columns.length > 2 || columns.some(isLong));
 	const align = isStacked ? "left" : "right";
 	const figures = columns.map(({ id, summary }) => ({
 		id,

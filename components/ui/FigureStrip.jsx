@@ -1,19 +1,32 @@
-/** Two to four labelled figures on one card. On a phone, four sit two by two. */
+/** Two to four labelled figures on one card. Those that would be squeezed go two to a row. */
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useStyles } from "../../hooks/useStyles.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import RowGroup from "./RowGroup.jsx";
 import Text from "./Text.jsx";
 
+// The least room for a character, as a part of the type's size, before a figure looks shrunken.
+const CHARACTER_WIDTH = 0.45;
+
 export default function FigureStrip({ figures }) {
 	const styles = useStyles(createStyles);
-	const { wide } = useLayout();
-	const rows = figures.length > 3 && !wide ? [figures.slice(0, 2), figures.slice(2)] : [figures];
+	const [{ width, wide }, { space, type }] = [useLayout(), useTheme()];
+	const [room, setRoom] = useState(width - 2 * space.lg);
+	const longest = Math.max(...figures.map(({ value }) => String(value).length));
+	const needed = longest * type.subtitle.fontSize * CHARACTER_WIDTH + 2 * space.md;
+	const fits = figures.length * needed <= room && (wide || figures.length < 4);
+	const rows = fits || figures.length < 3 ? [figures] : [figures.slice(0, 2), figures.slice(2)];
 
 	return (
 		<RowGroup>
 			{rows.map((row, rowIndex) => (
-				<View key={rowIndex} style={styles.row}>
+				<View
+					key={rowIndex}
+					onLayout={(event) => setRoom(event.nativeEvent.layout.width || room)}
+					style={styles.row}
+				>
 					{row.map(({ label, value, tone, hint }, index) => (
 						<View
 							key={label}

@@ -1,5 +1,5 @@
-/** A label at the left and its amount, in bold, at the right. */
-import { StyleSheet, View } from "react-native";
+/** A label at the left and its amount, in bold, at the right, over an optional hint. */
+import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/scales.js";
 import Row from "./Row.jsx";
 import Text from "./Text.jsx";
@@ -7,16 +7,13 @@ import Text from "./Text.jsx";
 export default function LedgerRow({ label, hint, value, total, tone = total ? "accent" : "text" }) {
 	return (
 		<Row accessible wrap gap="none" style={styles.row}>
-			<View style={styles.label}>
-				<Text variant={total ? "subtitle" : "body"} tone={total ? "text" : "secondary"}>
-					{label}
-				</Text>
-				{hint ? (
-					<Text variant="caption" tone="muted">
-						{hint}
-					</Text>
-				) : null}
-			</View>
+			<Text
+				variant={total ? "subtitle" : "body"}
+				tone={total ? "text" : "secondary"}
+				style={styles.label}
+			>
+				{label}
+			</Text>
 			<Text
 				variant={total ? "title" : "strong"}
 				bold
@@ -26,6 +23,11 @@ export default function LedgerRow({ label, hint, value, total, tone = total ? "a
 			>
 				{value}
 			</Text>
+			{hint ? (
+				<Text variant="caption" tone="muted" style={styles.hint}>
+					{hint}
+				</Text>
+			) : null}
 		</Row>
 	);
 }
@@ -35,4 +37,5 @@ const styles = StyleSheet.create({
 	// An amount that would squeeze the label further drops to a line of its own.
 	label: { flexGrow: 1, flexBasis: "35%" },
 	value: { marginLeft: "auto" },
+	hint: { width: "100%" },
 });
