@@ -13,8 +13,12 @@ export function formatDay(day, today) {
 	return format(parseISO(day), isOtherYear ? "EEE d MMM yyyy" : "EEE d MMM");
 }
 
-export const formatDays = ({ from, to }, today) =>
-	from === to ? formatDay(from, today) : `${formatDay(from, today)} – ${formatDay(to, today)}`;
+/** "Sat 19 Dec – Sun 20 Dec 2026": a year that both days share is said once. */
+export function formatDays({ from, to }, today) {
+	const [first, last] = [formatDay(from, today), formatDay(to, today)];
+	if (from === to) return first;
+	return `${last.endsWith(from.slice(0, 4)) ? formatDay(from) : first} – ${last}`;
+}
 
 export const plural = (count, one, many = `${one}s`) =>
 	`${count} ${Number(count) === 1 ? one : many}`;

@@ -44,5 +44,5 @@ const createStyles = ({ space, type }) =>
 	StyleSheet.create({
 		row: { paddingHorizontal: space.lg, paddingVertical: space.md },
 		// With large text the stepper drops to its own line, sooner than break a name mid-word.
-		words: { flexGrow: 1, flexBasis: 8 * type.strong.fontSize, gap: 2 },
+		words: { flexGrow: 1, flexBasis: 7 * type.strong.fontSize, gap: 2 },
 	});

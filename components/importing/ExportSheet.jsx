@@ -28,7 +28,7 @@ export default function ExportSheet({ file: { name, title, subtitle }, period, o
 			onClose={onClose}
 			footer={footer}
 		>
-			<PeriodPicker period={period} withAnyDay={allowed} />
+			<PeriodPicker wrap period={period} withAnyDay={allowed} />
 			<HistoryStatus history={history} />
 			{busy ? <ProgressBar label="Writing the file" value={progress} /> : null}
 			{allowed ? null : (

@@ -35,7 +35,7 @@ export default function RemoveSalesSheet({ onClose }) {
 			onClose={onClose}
 			footer={<Button variant="danger" label="Remove sales" busy={busy} onPress={remove} />}
 		>
-			<PeriodPicker period={period} withAnyDay />
+			<PeriodPicker wrap period={period} withAnyDay />
 			<Text tone="secondary">Sales rung up in Awning stay, and so does your menu.</Text>
 		</Sheet>
 	);

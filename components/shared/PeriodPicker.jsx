@@ -11,7 +11,7 @@ const CHOICES = [
 ];
 
 /** `period` comes from `usePeriod`. A list can offer `withAnyDay`, where a report needs an end. */
-export default function PeriodPicker({ period, withAnyDay }) {
+export default function PeriodPicker({ period, withAnyDay, wrap }) {
 	const today = useToday();
 	const earliest = useHistoryStart();
 	const { choice, from, to, choose, setDates } = period;
@@ -22,6 +22,7 @@ export default function PeriodPicker({ period, withAnyDay }) {
 				options={CHOICES.slice(withAnyDay ? 0 : 1)}
 				value={choice}
 				onChange={choose}
+				wrap={wrap}
 			/>
 			{choice === "dates" ? (
 				<Row gap="md" align="start">

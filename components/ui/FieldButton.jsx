@@ -13,6 +13,7 @@ export default function FieldButton({
 	label,
 	hideLabel,
 	text,
+	fit,
 	placeholder = "Choose",
 	icon = "chevron-down",
 	onPress,
@@ -30,7 +31,7 @@ export default function FieldButton({
 	const clearable = Boolean(onClear && text && !disabled);
 	const face = (
 		<>
-			<Text tone={text ? "text" : "muted"} lines={2} grow>
+			<Text tone={text ? "text" : "muted"} lines={2} fit={fit} grow>
 				{text || placeholder}
 			</Text>
 			{clearable ? null : <Icon name={icon} size={18} />}

@@ -38,6 +38,7 @@ export default function MomentField({
 	return (
 		<FieldButton
 			{...field}
+			fit
 			label={label}
 			onPress={() => setOpensAt(clampDate(moment ?? new Date(), earliest, latest))}
 			onClear={clearable ? () => onChange(null) : undefined}

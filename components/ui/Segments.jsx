@@ -1,11 +1,16 @@
 /** A switcher between a few views, each with an optional count. It scrolls when they don't fit. */
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useLayout } from "../../hooks/useLayout.js";
 import { useStyles } from "../../hooks/useStyles.js";
+import { useTheme } from "../../hooks/useTheme.js";
 import Text from "./Text.jsx";
 import Touchable from "./Touchable.jsx";
 
+const LABEL_WIDTH = 60;
+
 export default function Segments({ label, options, value, onChange }) {
 	const styles = useStyles(createStyles);
+	const isCrowded = options.length * LABEL_WIDTH * useTheme().textScale > useLayout().width;
 	return (
 		<View style={styles.track}>
 			<ScrollView
@@ -20,6 +25,7 @@ export default function Segments({ label, options, value, onChange }) {
 							key={String(option.value)}
 							label={option.label}
 							count={option.count}
+							small={isCrowded}
 							selected={option.value === value}
 							onPress={() => onChange(option.value)}
 						/>
@@ -30,7 +36,7 @@ export default function Segments({ label, options, value, onChange }) {
 	);
 }
 
-function Segment({ label, count, selected, onPress }) {
+function Segment({ label, count, small, selected, onPress }) {
 	const styles = useStyles(createStyles);
 	const counted = count !== undefined;
 	return (
@@ -46,7 +52,10 @@ function Segment({ label, count, selected, onPress }) {
 					{count}
 				</Text>
 			) : null}
-			<Text variant={counted ? "tiny" : "label"} tone={selected ? "onAccent" : "secondary"}>
+			<Text
+				variant={counted || small ? "tiny" : "label"}
+				tone={selected ? "onAccent" : "secondary"}
+			>
 				{label}
 			</Text>
 		</Touchable>

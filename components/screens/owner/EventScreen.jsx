@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
 		maxWidth: SIZE.page,
 		paddingHorizontal: SPACE.lg,
 		paddingTop: SPACE.md,
-		paddingBottom: SPACE.xs,
+		paddingBottom: SPACE.sm,
 	},
 });
