@@ -11,6 +11,7 @@ import EventListRow from "../../shared/EventListRow.jsx";
 import StepsChart from "../../shared/StepsChart.jsx";
 import {
 	Card,
+	Columns,
 	FigureStrip,
 	Notice,
 	RowGroup,
@@ -37,46 +38,52 @@ export default function DashboardScreen({ navigation }) {
 				/>
 			) : null}
 			{steps ? <FirstSteps steps={steps} /> : null}
-			<Stack gap="sm">
-				<TodayCard summary={summary} trend={trend} goal={goal} />
-				<FigureStrip
-					figures={[
-						{ label: "Est. COGS", value: format.money(summary.cogs) },
-						{ label: "Expenses", value: format.money(summary.expenses) },
-						{ label: "Est. profit", value: format.money(summary.profit), tone: profitTone },
-					]}
-				/>
-				{summary.cashOut > 0 ? (
-					<Text variant="caption" tone="muted">
-						{`Stock bought: ${format.money(summary.cashOut)}, counted as it's used.`}
-					</Text>
-				) : null}
-			</Stack>
-			<LowStockRow low={low} />
-			{summary.uncostedPercent > 0 ? (
-				<Notice
-					title={`${format.percent(summary.uncostedPercent)} of today's sales have no cost yet`}
-					message="Profit looks higher than it is. Once those products have a recipe, their next sales are costed."
-					action={link("Add their costs", "Menu")}
-				/>
-			) : null}
-			{lastEvent ? (
-				<Stack>
-					<SectionLabel>Last event</SectionLabel>
-					<RowGroup>
-						<EventListRow event={lastEvent} isPast />
-					</RowGroup>
-				</Stack>
-			) : null}
-			<UpcomingEvents events={events} />
-			{week.some((step) => step.summary.sales !== "0") ? (
-				<Stack>
-					<SectionLabel action={link("See insights", "Insights")}>Last 7 days</SectionLabel>
-					<Card padding="md">
-						<StepsChart label="Sales in the last 7 days" steps={week} figure="sales" />
-					</Card>
-				</Stack>
-			) : null}
+			<Columns>
+				<>
+					<Stack gap="sm">
+						<TodayCard summary={summary} trend={trend} goal={goal} />
+						<FigureStrip
+							figures={[
+								{ label: "Est. COGS", value: format.money(summary.cogs) },
+								{ label: "Expenses", value: format.money(summary.expenses) },
+								{ label: "Est. profit", value: format.money(summary.profit), tone: profitTone },
+							]}
+						/>
+						{summary.cashOut > 0 ? (
+							<Text variant="caption" tone="muted">
+								{`Stock bought: ${format.money(summary.cashOut)}, counted as it's used.`}
+							</Text>
+						) : null}
+					</Stack>
+					<LowStockRow low={low} />
+					{summary.uncostedPercent > 0 ? (
+						<Notice
+							title={`${format.percent(summary.uncostedPercent)} of today's sales have no cost yet`}
+							message="Profit looks higher than it is. Once those products have a recipe, their next sales are costed."
+							action={link("Add their costs", "Menu")}
+						/>
+					) : null}
+				</>
+				<>
+					{lastEvent ? (
+						<Stack>
+							<SectionLabel>Last event</SectionLabel>
+							<RowGroup>
+								<EventListRow event={lastEvent} isPast />
+							</RowGroup>
+						</Stack>
+					) : null}
+					<UpcomingEvents events={events} />
+					{week.some((step) => step.summary.sales !== "0") ? (
+						<Stack>
+							<SectionLabel action={link("See insights", "Insights")}>Last 7 days</SectionLabel>
+							<Card padding="md">
+								<StepsChart label="Sales in the last 7 days" steps={week} figure="sales" />
+							</Card>
+						</Stack>
+					) : null}
+				</>
+			</Columns>
 		</Screen>
 	);
 }
