@@ -237,7 +237,7 @@ test("periods, stalls and events compare, and advice opens where one acts on it"
 		"Est. profit": ["$10.00", "$40.00"],
 	});
 	await button(page, "Stall: Main stall").click();
-	await sheet(page, "Figures of").getByText("All stalls").click();
+	await sheet(page, "Choose a stall").getByText("All stalls").click();
 	await expectColumns(page, "Both periods", { Sales: ["$23.00", "$15.00"] });
 
 	await showTab(page, "Advice");

@@ -26,7 +26,7 @@ export default function ScopePicker({ filters: { period, stalls, stall, chooseSt
 			) : null}
 			{stalls.length > 1 ? (
 				<Row style={styles.row}>
-					<Text variant="caption" tone="secondary" grow>
+					<Text variant="caption" tone="secondary" fit grow>
 						{formatDays(period, today)}
 					</Text>
 					<Touchable
@@ -43,7 +43,7 @@ export default function ScopePicker({ filters: { period, stalls, stall, chooseSt
 			) : null}
 			{isPicking ? (
 				<PickSheet
-					title="Figures of"
+					title="Choose a stall"
 					options={stalls}
 					value={stall}
 					onPick={chooseStall}

@@ -1,4 +1,4 @@
-/** One choice from a long list, by search. With `onCreate`, a name that isn't there can be added. */
+/** One choice from a list, by search if it is long. With `onCreate`, a name that isn't there can be added. */
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/scales.js";
@@ -11,6 +11,8 @@ import NoMatch from "./NoMatch.jsx";
 import SearchField from "./SearchField.jsx";
 import Sheet from "./Sheet.jsx";
 import Stack from "./Stack.jsx";
+
+const FITS_WITHOUT_SEARCH = 6;
 
 export default function PickSheet({
 	title,
@@ -33,6 +35,27 @@ export default function PickSheet({
 		handler(answer);
 	}
 
+	const renderOption = (option) => (
+		<ChoiceRow
+			key={String(option.value)}
+			title={option.label}
+			subtitle={option.subtitle}
+			icon={option.icon}
+			trailing={option.trailing}
+			disabled={option.disabled}
+			selected={option.value === value}
+			onPress={() => finish(onPick, option.value)}
+		/>
+	);
+
+	if (!onCreate && options.length > 0 && options.length <= FITS_WITHOUT_SEARCH) {
+		return (
+			<Sheet title={title} onClose={onClose} gap="sm">
+				{options.map(renderOption)}
+			</Sheet>
+		);
+	}
+
 	const empty = name ? (
 		<NoMatch />
 	) : (
@@ -42,7 +65,11 @@ export default function PickSheet({
 	return (
 		<Sheet title={title} onClose={onClose} scroll={false} padded={false} gap="none">
 			<Stack style={styles.search}>
-				<SearchField value={query} onChange={setQuery} />
+				<SearchField
+					value={query}
+					onChange={setQuery}
+					placeholder={onCreate ? "Search, or type a new one" : "Search"}
+				/>
 				{creatable ? (
 					<AddButton label={`Create “${name}”`} onPress={() => finish(onCreate, name)} />
 				) : null}
@@ -51,17 +78,7 @@ export default function PickSheet({
 				data={matches}
 				keyExtractor={(option) => String(option.value)}
 				empty={empty}
-				renderItem={({ item }) => (
-					<ChoiceRow
-						title={item.label}
-						subtitle={item.subtitle}
-						icon={item.icon}
-						trailing={item.trailing}
-						disabled={item.disabled}
-						selected={item.value === value}
-						onPress={() => finish(onPick, item.value)}
-					/>
-				)}
+				renderItem={({ item }) => renderOption(item)}
 			/>
 		</Sheet>
 	);

@@ -8,7 +8,10 @@ export const toggle = (scope, name) => scope.getByRole("switch", { name, exact: 
 /** Opens the field called `label` within `scope`, and picks the choice that starts with `name`. */
 export async function pick(page, label, name, scope = page) {
 	await button(scope, new RegExp(`^${label}: `)).click();
-	await sheet(page, label).getByLabel("Search", { exact: true }).fill(name);
+	await button(sheet(page, label), "Close").waitFor();
+	// A short list has no search.
+	const search = sheet(page, label).getByRole("searchbox");
+	if (await search.isVisible()) await search.fill(name);
 	await sheet(page, label).getByRole("radio", { name }).first().click();
 }
 
