@@ -77,7 +77,7 @@ test("options keep to their limits, and discounts reach the order", async ({
 	await button(page, /^Edit Noodles/).click();
 	await choice(page, "Big").click();
 	await button(page, "Increase Quantity").click();
-	await button(page, "Save $21.00").dblclick();
+	await button(page, "Update $21.00").dblclick();
 	await button(sheet(page, "Cart"), "Close").click();
 	await addToCart(page, "Pork bao");
 	await discountLine(page, "Pork bao", "0,55");

@@ -13,7 +13,7 @@ export default function CashEntrySheet({ entry, onClose }) {
 	const [format, today] = [useFormat(), useToday()];
 	const { id, kind, locationId, day, amount, note = "" } = entry;
 	const { name, schema } = CASH_ENTRY_KINDS[kind];
-	const { about, example, hint } = ENTRY_LOOKS[kind];
+	const { about, example = "Optional", hint } = ENTRY_LOOKS[kind];
 	const record = (values) => send("cash.record", { kind, locationId, day, ...values });
 
 	const first = { amount: id ? format.typed(amount) : "", note };
@@ -57,7 +57,7 @@ export default function CashEntrySheet({ entry, onClose }) {
 				}
 				onSubmitEditing={form.submit}
 			/>
-			<FormField control={form.control} name="note" label="Note (optional)" placeholder={example} />
+			<FormField control={form.control} name="note" label="Note" placeholder={example} />
 		</Sheet>
 	);
 }

@@ -9,13 +9,13 @@ export const ENTRY_LOOKS = {
 		icon: "arrow-down",
 		tone: "success",
 		about: "Cash put in the box that isn't a sale.",
-		example: "More change",
+		example: "Such as more change",
 	},
 	paidOut: {
 		icon: "arrow-up",
 		tone: "error",
 		about: "Cash taken from the box that isn't a refund.",
-		example: "Ice",
+		example: "Such as ice",
 		hint: "This changes the cash box only. To count it against profit, add an expense too.",
 	},
 	count: {

@@ -4,7 +4,7 @@ import { draftSchema } from "@awning/core/importing/scanDrafts.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import CategoryField from "../shared/CategoryField.jsx";
-import { AddButton, Button, Card, FormField, IconButton, Notice, Row, Sheet } from "../ui/index.js";
+import { AddButton, Button, FormField, Notice, RemovableCard, Sheet } from "../ui/index.js";
 
 export default function DraftSheet({ draft, drafts, fault, onDone, onClose }) {
 	const format = useFormat();
@@ -35,17 +35,10 @@ export default function DraftSheet({ draft, drafts, fault, onDone, onClose }) {
 				unsaved={drafts}
 			/>
 			{fields.map(({ id }, index) => (
-				<Card key={id} role="group" aria-label={`Size ${index + 1}`} padding="md">
-					<Row align="start">
-						<FormField grow control={control} name={`variants.${index}.name`} label="Size" />
-						<IconButton
-							icon="close"
-							label={`Remove size ${index + 1}`}
-							onPress={() => remove(index)}
-						/>
-					</Row>
+				<RemovableCard key={id} title={`Size ${index + 1}`} onRemove={() => remove(index)}>
+					<FormField control={control} name={`variants.${index}.name`} label="Size" />
 					<FormField {...money} name={`variants.${index}.price`} />
-				</Card>
+				</RemovableCard>
 			))}
 			<AddButton
 				label="Add a size"

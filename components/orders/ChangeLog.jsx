@@ -42,7 +42,7 @@ export default function ChangeLog({ order }) {
 	const [records, format] = [useRecords("member"), useFormat()];
 	const entries = [{ type: "sale", memberId: order.staffId, at: order.createdAt }, ...order.log];
 	return (
-		<RowSection title="Change log">
+		<RowSection title="What happened">
 			{entries.map((entry, index) => {
 				const { details, ...row } = WORDS[entry.type](entry, order, format);
 				const who = records.get("member", entry.memberId)?.name ?? "Former staff";

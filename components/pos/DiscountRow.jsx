@@ -1,6 +1,7 @@
 /** A discount and the `amount` that it takes off. A tap opens the sheet that sets it. */
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { negate } from "@awning/core/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Icon, Text, Touchable } from "../ui/index.js";
@@ -12,7 +13,7 @@ export default function DiscountRow({ amount, ...discount }) {
 	const [format, styles] = [useFormat(), useStyles(createStyles)];
 	const [isOpen, setOpen] = useState(false);
 	const percent = value?.type === "percent" ? discountText(value, format) : null;
-	const figure = value ? `−${format.money(amount)}` : "Add";
+	const figure = value ? format.money(negate(amount)) : "Add";
 	return (
 		<>
 			<Touchable

@@ -48,7 +48,7 @@ export default function LineSheet({ counter, product, line, onClose }) {
 				<Button
 					large
 					grow
-					label={`${line ? "Save" : "Add"} ${format.money(priced.total)}`}
+					label={`${line ? "Update" : "Add"} ${format.money(priced.total)}`}
 					disabled={unmet.length > 0 || draft.qty === 0}
 					onPress={() => save(draft)}
 				/>

@@ -59,7 +59,12 @@ function Result({ count }) {
 				<LedgerRow label="Missing" value={money(result.missing)} />
 				<LedgerRow label="Extra" value={money(result.extra)} />
 				<Divider />
-				<LedgerRow total label="Variance" value={money(result.net)} />
+				<LedgerRow
+					total
+					label="Variance"
+					value={money(result.net)}
+					tone={varianceTone(result.net)}
+				/>
 			</Card>
 			<SectionLabel>{describeResult(result)}</SectionLabel>
 		</Stack>

@@ -1,6 +1,6 @@
 /** The head of an item's page: what is on hand, what it costs, and its level at each location. */
 import { ITEM_KINDS } from "@awning/core/stock.js";
-import { BULK_UNITS, pricePer } from "@awning/core/units.js";
+import { pricePer } from "@awning/core/units.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { Card, Divider, LedgerRow, Row, SectionLabel, Stack, Text } from "../ui/index.js";
@@ -13,7 +13,6 @@ const FITS_HEADER = 16;
 export default function ItemSummary({ item, detail: { qty, unitCost, worth, levels, recipe } }) {
 	const [format, { location }] = [useFormat(), useLocation()];
 	const amount = (value) => format.qty(value, item.unit);
-	const bulk = unitCost !== "0" && BULK_UNITS[item.unit];
 	const costOf = (measure) => format.money(pricePer(item, unitCost, measure));
 	return (
 		<>
@@ -40,7 +39,6 @@ export default function ItemSummary({ item, detail: { qty, unitCost, worth, leve
 						hint={recipe ? "From its recipe" : undefined}
 						value={costEach(format, unitCost, item)}
 					/>
-					{bulk ? <LedgerRow label={`One ${bulk}`} value={costOf(bulk)} /> : null}
 					{item.packs.map(({ name, qty: size }) => (
 						<LedgerRow key={name} label={`One ${name}`} hint={amount(size)} value={costOf(name)} />
 					))}

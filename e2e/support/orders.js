@@ -26,7 +26,7 @@ export async function correctMethod(page, method) {
 export async function enterCash(opener, amount, note = "") {
 	await opener.click();
 	const form = opener.page().getByRole("dialog");
-	await fillIn(form, { Amount: amount, "Note (optional)": note });
+	await fillIn(form, { Amount: amount, Note: note });
 	await button(form, "Save").click();
 	await expect(form).toBeHidden();
 }

@@ -49,7 +49,7 @@ export async function discountLine(page, name, off) {
 	await cartStrip(page).click();
 	await button(page, startingWith(`Edit ${name}, `)).click();
 	await giveDiscount(page, "Item discount", off);
-	await button(page, /^Save /).click();
+	await button(page, /^Update /).click();
 	await button(sheet(page, "Cart"), "Close").click();
 }
 

@@ -58,7 +58,7 @@ export default async function tour(demo, visit, { server, openPhone }) {
 	await row(page, "Flat White").click();
 	await button(page, "Add a size").click();
 	await visit("scan-dish", page);
-	await button(page, "Remove size 1").click();
+	await button(page, "Remove").click();
 	await button(page, "Done").click();
 	await button(page, "Save 6 dishes").click();
 	await button(page, "Start selling").waitFor();

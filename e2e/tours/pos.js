@@ -36,7 +36,7 @@ async function tourCart(page, visit) {
 	await button(page, /^Item discount/).click();
 	await visit("discount");
 	await closeSheet(page, "Item discount");
-	await button(page, /^Save /).click();
+	await button(page, /^Update /).click();
 	await visit("cart");
 	await button(page, "Park").click();
 	await button(page, "1 parked cart").click();
