@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import { DAY } from "@awning/core/days.js";
 import { hire, signUp } from "../dev/actors.js";
 import { formatDay } from "../utils/format.js";
+import { expectDashboard } from "./support/dashboard.js";
 import { addEvent, calendarOf, openEvent, pickDay, shiftChips, show } from "./support/events.js";
 import { expect, test } from "./support/fixtures.js";
 import {
@@ -16,6 +17,7 @@ import {
 	text,
 } from "./support/screens.js";
 import { sell } from "./support/selling.js";
+import { expectTexts, fillExpense, save } from "./support/supply.js";
 
 const recipe = (batch, uses) => ({
 	yield: batch,
@@ -73,10 +75,6 @@ async function baoStall(
 		...sales.map(sale),
 	]);
 	return owner;
-}
-
-async function expectTexts(scope, ...lines) {
-	for (const line of lines) await expect(text(scope, line)).toBeVisible();
 }
 
 test("acceptance 10: Free previews an event's plan, and Save prompts an upgrade", async ({
@@ -231,4 +229,25 @@ test("the editor warns of clashes, and staff see only their own shifts", async (
 	await button(page, "Delete").click();
 	await expect(button(page, /^Regatta/)).toBeVisible();
 	await expect(text(staffPage, "Book fair")).toHaveCount(0);
+});
+
+test("a saved plan can be deleted, and a fee paid ahead waits for its event", async ({
+	openPhone,
+	server,
+}) => {
+	const owner = await baoStall(server, "foodOpsPro");
+	await addEvent(owner, "Fair", [5, 6]);
+	const page = await openPhone(owner);
+	await openEvent(page, "Fair");
+	for (const name of ["Save plan", "Delete saved plan", "Delete"]) await button(page, name).click();
+	await expect(button(page, "Save plan")).toBeVisible();
+
+	const form = await fillExpense(page, "80", "Stall fee");
+	await pickDay(page, "Date", (await calendarOf(owner))(5));
+	await save(form);
+	await expectTexts(button(page, /Fair/), "$80.00");
+	await expectDashboard(page, { expenses: "$0.00" });
+	await expectSynced(page);
+	const records = await owner.records();
+	expect([records.all("eventPlan").length, records.all("expense").length]).toEqual([0, 1]);
 });

@@ -127,11 +127,7 @@ export default function PlanTab({ event, planEdits }) {
 		ItemRow ? (
 			<ItemRow row={row} onOpen={openItem} />
 		) : (
-			<PlanProductRow
-				{...row}
-
-				onChange={planner.override}
-			/>
+			<PlanProductRow {...row} onChange={planner.override} />
 		);
 	const canReset = !ItemRow && plan.products.some(({ isSet }) => isSet);
 	const footer = (
@@ -170,13 +166,18 @@ export default function PlanTab({ event, planEdits }) {
 				header={<PlanHeader event={event} planner={planner} part={part} onPart={setPart} />}
 				empty={<EmptyState {...empty} action={ItemRow ? undefined : openMenu} />}
 				footer={
-					canReset ? (
-						<Button
-							variant="ghost"
-							label="Clear my quantities"
-							onPress={() => planner.reestimate({ overrides: {} })}
-						/>
-					) : null
+					<>
+						{canReset ? (
+							<Button
+								variant="ghost"
+								label="Clear my quantities"
+								onPress={() => planner.reestimate({ overrides: {} })}
+							/>
+						) : null}
+						{isSaved ? (
+							<Button variant="danger" label="Delete saved plan" onPress={planner.remove} />
+						) : null}
+					</>
 				}
 			/>
 		</Screen>

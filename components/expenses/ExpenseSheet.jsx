@@ -1,6 +1,6 @@
 /** Adds an expense, or edits or deletes one. */
 import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses.js";
-import { useFeature, useHistoryStart, useToday } from "../../hooks/useBusiness.js";
+import { useFeature, useHistoryStart } from "../../hooks/useBusiness.js";
 import { useExpenseForm } from "../../hooks/expenses/useExpenseForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
@@ -22,7 +22,7 @@ import {
 const CATEGORIES = Object.entries(EXPENSE_CATEGORIES).map(([value, label]) => ({ value, label }));
 const CASH_OUT =
 	"Shows as cash out beside profit, since stock comes off profit as it is sold. Leave out anything that is already in Purchases.";
-const PAID_AHEAD = "Paid ahead for an event? Once it starts, date this on one of its days.";
+const PAID_AHEAD = "Paid ahead for an event? Date this on one of its days.";
 
 /** After a downgrade, an expense still shows the supplier and receipt that it has. */
 function Details({ control, supplier, hasReceipt }) {
@@ -47,7 +47,7 @@ function Details({ control, supplier, hasReceipt }) {
 
 /** `onClose` gets the expense when it was saved. */
 export default function ExpenseSheet({ expense, onClose }) {
-	const [format, today, earliest] = [useFormat(), useToday(), useHistoryStart()];
+	const [format, earliest] = [useFormat(), useHistoryStart()];
 	const { location, closedReason } = useLocation();
 	const author = useRecord("member", expense?.memberId);
 	const form = useExpenseForm({ expense, locationId: location.id, onDone: onClose });
@@ -89,7 +89,6 @@ export default function ExpenseSheet({ expense, onClose }) {
 				as={DateField}
 				label="Date"
 				min={earliest}
-				max={today}
 				hint={event ? `Falls in ${event.name}.` : category === "stallFee" && PAID_AHEAD}
 			/>
 			<FormField control={control} name="note" label="Note" placeholder="Optional" />

@@ -74,4 +74,15 @@ const savePlan = {
 	apply: (draft, plan, { at }) => draft.put("eventPlan", { ...plan, savedAt: at }),
 };
 
-export default { "event.save": saveEvent, "event.delete": deleteEvent, "event.savePlan": savePlan };
+const deletePlan = {
+	...deleteEvent,
+	label: "Event plan deleted",
+	apply: (draft, { id }) => draft.remove("eventPlan", id),
+};
+
+export default {
+	"event.save": saveEvent,
+	"event.delete": deleteEvent,
+	"event.savePlan": savePlan,
+	"event.deletePlan": deletePlan,
+};

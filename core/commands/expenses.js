@@ -1,7 +1,7 @@
 /** Saving and deleting expenses. */
 import { z } from "zod";
-import { requireNotFuture } from "../days.js";
 import { isZero } from "../decimal.js";
+import { eventOn } from "../events.js";
 import { EXPENSE_CATEGORIES } from "../expenses.js";
 import * as field from "../fields.js";
 import { roundMoney } from "../money.js";
@@ -26,7 +26,12 @@ const saveExpense = {
 	}),
 	apply(draft, details, { business, member, at, day }) {
 		const before = draft.get("expense", details.id);
-		requireNotFuture(details.day, day);
+		// A stall fee that is paid ahead belongs to the event that it is for.
+		if (details.day > day && !eventOn(draft, details.locationId, details.day)) {
+			throw new Refusal("invalid", "Choose today, an earlier day, or a day of a coming event.", {
+				field: "day",
+			});
+		}
 		if (before && before.locationId !== details.locationId) {
 			throw new Refusal("conflict", "An expense stays at the location where it was recorded.");
 		}

@@ -112,3 +112,16 @@ test("a bad amount, category, day, location or right is refused", () => {
 	assert.throws(() => stall.spend({ amount: 1 }, { memberId: "ben" }), { code: "forbidden" });
 	assert.equal(stall.summary().expenses, "800");
 });
+
+test("a fee can be dated ahead on an event's day, and counts on that day", () => {
+	const stall = createStall();
+	const dates = { startDate: "2027-01-16", endDate: "2027-01-17" };
+	stall.send("event.save", { id: "fair", name: "Fair", locationId: "main", ...dates });
+	const fee = { id: "fee", locationId: "main", amount: 80, category: "stallFee" };
+	assert.throws(() => stall.send("expense.save", { ...fee, day: "2027-01-18" }), /a coming event/);
+	stall.send("expense.save", { ...fee, day: "2027-01-16" });
+	assert.deepEqual(
+		[stall.summary(stall.today()).expenses, stall.summary("2027-01-16").expenses],
+		["0", "80"],
+	);
+});

@@ -161,6 +161,7 @@ export function payloadMakers(records, { random, now, newId }) {
 			shifts: [{ memberId: any("member").id, date: day }],
 		}),
 		"event.delete": () => ({ id: any("event").id }),
+		"event.deletePlan": () => ({ id: any("eventPlan").id }),
 		"event.savePlan": () => ({
 			id: any("event").id,
 			bufferPercent: 10,

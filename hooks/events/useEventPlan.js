@@ -10,6 +10,7 @@ import {
 	planToSave,
 } from "@awning/core/eventPlan.js";
 import { shoppingList, shoppingText } from "@awning/core/shopping.js";
+import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { byName } from "../../utils/format.js";
@@ -66,6 +67,14 @@ export function useEventPlan(event, { edits, setEdits }) {
 		setEdits(null);
 		toast("Plan saved");
 	});
+	const [remove] = useAction(async () => {
+		const message = "The event stays, and its plan goes back to the estimate.";
+		if (
+			!(await confirm({ title: "Delete the saved plan?", message, action: "Delete", danger: true }))
+		)
+			return;
+		await send("event.deletePlan", { id: event.id });
+	});
 	const [share] = useAction(() => {
 		const title = `Shopping for ${event.name}`;
 		return sharing.shareText({ title, text: shoppingText(supplies.shopping, { title, format }) });
@@ -81,6 +90,7 @@ export function useEventPlan(event, { edits, setEdits }) {
 		override,
 		save,
 		isSaving,
+		remove,
 		share,
 	};
 }

@@ -1,6 +1,8 @@
 /** The current location's expenses in a period, their totals, and a filter by category. */
 import { useMemo, useState } from "react";
+import { addDays } from "@awning/core/days.js";
 import { totalExpenses } from "@awning/core/expenses.js";
+import { useToday } from "../useBusiness.js";
 import { useWholeHistory } from "../useHistory.js";
 import { useLocation } from "../useLocation.js";
 import { usePeriod } from "../usePeriod.js";
@@ -26,9 +28,14 @@ export function useExpenses() {
 	const totals = useMemo(() => totalExpenses(all), [all]);
 	const [chosen, setCategory] = useState(null);
 	const category = totals.categories.find((row) => row.category === chosen)?.category;
+	// What is paid ahead is listed first, and counts in a total once its day comes.
+	const ahead = useWholeHistory("expense", {
+		locationId: location.id,
+		from: addDays(useToday(), 1),
+	}).records;
 	const expenses = useMemo(
-		() => (category ? all.filter((expense) => expense.category === category) : all),
-		[all, category],
+		() => [...ahead, ...all].filter((expense) => !category || expense.category === category),
+		[ahead, all, category],
 	);
 	return { period, history, totals, expenses, category, setCategory };
 }

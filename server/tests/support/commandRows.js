@@ -89,6 +89,7 @@ export function commandRows(stall) {
 			endDate: day,
 		}),
 		"event.delete": row("owner", { id: "fair" }),
+		"event.deletePlan": row("owner", { id: "fair" }),
 		"event.savePlan": row(
 			"owner",
 			{
