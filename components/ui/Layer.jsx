@@ -2,10 +2,14 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { useContext, useId, useLayoutEffect } from "react";
 import { FormProvider, useFormContext } from "react-hook-form";
-import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
+import { Keyboard, Modal, Platform, StyleSheet, View, VirtualizedList } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import TapShield from "./TapShield.jsx";
 import useLayerStore, { LayerContext } from "./useLayerStore.js";
+
+// A list opened from within another list would leave its scrolling to that one. A phone's Modal
+// cuts the tie by itself; a browser's does not.
+const OuterList = VirtualizedList.contextType;
 
 function noteTouch({ nativeEvent }) {
 	useLayerStore.getState().touch({ x: nativeEvent.pageX, y: nativeEvent.pageY });
@@ -32,7 +36,9 @@ export default function Layer({ label, onRequestClose, children }) {
 	if (depth < 0) return null;
 	const content = (
 		<View onStartShouldSetResponderCapture={noteTouch} style={styles.fill}>
-			<LayerContext value={id}>{children}</LayerContext>
+			<LayerContext value={id}>
+				<OuterList value={null}>{children}</OuterList>
+			</LayerContext>
 		</View>
 	);
 	if (depth > 0 && Platform.OS === "ios") return <Guest id={id}>{content}</Guest>;

@@ -1,0 +1,19 @@
+/** Sheets behave the same wherever they are opened from. */
+import { signUp } from "../dev/actors.js";
+import { expect, test } from "./support/fixtures.js";
+import { goTo, sheet } from "./support/screens.js";
+import { choice } from "./support/selling.js";
+import { stockItem } from "./support/stock.js";
+
+test("a long list scrolls in a sheet that another list opened", async ({ openPhone, server }) => {
+	const owner = await signUp(server);
+	for (let number = 10; number <= 30; number += 1) await stockItem(owner, `Spice${number}`, 1);
+	const page = await openPhone(owner);
+	await goTo(page, "Stock", "Movements", /^Item: /);
+	const items = sheet(page, "Item");
+	await choice(items, "Spice10").hover();
+	await expect(async () => {
+		await page.mouse.wheel(0, 2000);
+		await expect(choice(items, "Spice30")).toBeInViewport({ timeout: 500 });
+	}).toPass({ timeout: 15_000 });
+});
