@@ -11,3 +11,11 @@ export async function visitSheet(visit, stop, opener) {
 	await visit(stop, opener.page());
 	await button(opener.page(), "Close").click();
 }
+
+/** Keeps the calls to `url` waiting. Returns a function after which they all fail. */
+export async function holdCalls(page, url) {
+	let fail;
+	const failure = new Promise((resolve) => (fail = resolve));
+	await page.route(url, (route) => failure.then(() => route.abort()));
+	return fail;
+}
