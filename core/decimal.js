@@ -13,11 +13,11 @@ Big.RM = Big.roundHalfUp;
 export const exact = remember((value) => Big(value));
 
 /** The one spelling of a number: no exponent and no trailing zeros. */
-export const decimal = (value) => Big(value).toFixed();
+export const decimal = (value) => exact(value).toFixed();
 
 export const add = (a, b) => Big(a).plus(exact(b)).toFixed();
 export const subtract = remember((a, b) => Big(a).minus(b).toFixed());
-export const multiply = remember((a, b) => Big(a).times(b).toFixed());
+export const multiply = remember((a, b) => exact(a).times(exact(b)).toFixed());
 export const divide = remember((a, b) => Big(a).div(b).toFixed());
 export const negate = (value) => Big(value).neg().toFixed();
 export const sum = (values) =>
@@ -34,9 +34,12 @@ export const isNegative = (value) => compare(value, 0) < 0;
 export const min = (a, b) => decimal(compare(a, b) <= 0 ? a : b);
 export const max = (a, b) => decimal(compare(a, b) >= 0 ? a : b);
 
+// Division takes time for each place that it works out, and a percentage needs only one.
+const Percent = Object.assign(createBig(), { DP: 1, RM: Big.RM });
+
 /** `part` as a percentage of `whole`, to one decimal, or null when there is no whole. */
 export const percentOf = (part, whole) =>
-	isZero(whole) ? null : round(divide(multiply(part, 100), whole), 1);
+	isZero(whole) ? null : Percent(part).times(100).div(whole).toFixed();
 
 /** In "25,000" the comma may mark thousands or decimals, and a guess could be 1,000 times out. */
 export const whyAmbiguous = (typed) =>

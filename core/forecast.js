@@ -1,6 +1,6 @@
 /** How much of each product an event should sell, from the days on which the stall sold. */
 import { addDays, countDays, lastDays, listDays } from "./days.js";
-import { Big, isPositive } from "./decimal.js";
+import { add, divide, isPositive, multiply, sum } from "./decimal.js";
 import { phaseOf } from "./events.js";
 
 export const BASIS_DAYS = 28;
@@ -52,16 +52,17 @@ function unitsFrom(samples) {
 	for (const { totals, days } of samples.filter((sample) => sample.days > 0)) {
 		const sold = new Map();
 		for (const { figures } of totals) {
-			for (const [id, { qty = 0 }] of Object.entries(figures.products)) {
-				sold.set(id, Big(qty).plus(sold.get(id) ?? 0));
+			for (const id in figures.products) {
+				if (!sold.has(id)) sold.set(id, []);
+				sold.get(id).push(figures.products[id].qty ?? 0);
 			}
 		}
-		for (const [id, qty] of sold) {
-			const share = qty.times(days).div(totals.length);
-			if (share.gt(0)) units.set(id, share.plus(units.get(id) ?? 0));
+		for (const [id, daily] of sold) {
+			const share = divide(multiply(sum(daily), days), totals.length);
+			if (isPositive(share)) units.set(id, units.has(id) ? add(units.get(id), share) : share);
 		}
 	}
-	return Object.fromEntries([...units].map(([id, qty]) => [id, qty.toFixed()]));
+	return Object.fromEntries(units);
 }
 
 /** For an event that is on: its `daysLeft`, today included, and the `products` sold today. */

@@ -148,6 +148,7 @@ export function coveringTransfers(records, needs) {
 				wants: new Map(items.map((row) => [row.item.id, add(row.need, row.before)])),
 			};
 		});
+	if (stalls.length < 2) return [];
 	function standing({ location, event, wants }, item) {
 		const stock = onHand(records, item.id, location.id);
 		const wanted = wants.get(item.id) ?? 0;
