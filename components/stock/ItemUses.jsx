@@ -82,6 +82,7 @@ export default function ItemUses({ item, detail: { recipe, users, isSold } }) {
 			</Stack>
 			{showsAll ? (
 				<PickSheet
+					asLinks
 					title="Used in"
 					options={options}
 					onPick={open}

@@ -7,6 +7,7 @@ import AddButton from "./AddButton.jsx";
 import ChoiceRow from "./ChoiceRow.jsx";
 import EmptyState from "./EmptyState.jsx";
 import List from "./List.jsx";
+import ListRow from "./ListRow.jsx";
 import NoMatch from "./NoMatch.jsx";
 import SearchField from "./SearchField.jsx";
 import Sheet from "./Sheet.jsx";
@@ -21,6 +22,7 @@ export default function PickSheet({
 	onPick,
 	onCreate,
 	onClose,
+	asLinks,
 	emptyTitle = "Nothing to choose from yet",
 }) {
 	const [query, setQuery] = useState("");
@@ -35,8 +37,9 @@ export default function PickSheet({
 		handler(answer);
 	}
 
+	const OptionRow = asLinks ? ListRow : ChoiceRow;
 	const renderOption = (option) => (
-		<ChoiceRow
+		<OptionRow
 			key={String(option.value)}
 			title={option.label}
 			subtitle={option.subtitle}
