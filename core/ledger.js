@@ -5,6 +5,7 @@
 import { businessDay } from "./days.js";
 import { add, negate, subtract, sum } from "./decimal.js";
 import { levelId } from "./records/kinds.js";
+import { remember } from "./remember.js";
 import { columnOf } from "./stock.js";
 
 /** Orders points in the ledger: by time, then other movements before counts, then by count. */
@@ -12,6 +13,8 @@ const comparePoints = (a, b) =>
 	a.at - b.at || Number(a.countId > b.countId) - Number(a.countId < b.countId);
 
 const pointOf = (entry) => ({ at: entry.at, countId: entry.type === "count" ? entry.refId : "" });
+
+const inColumn = remember((qty, column) => ({ [column]: qty }));
 
 function levelOf(draft, itemId, locationId) {
 	const id = levelId(itemId, locationId);
@@ -43,9 +46,10 @@ function append(draft, fields) {
 		const qtyDelta = fields.lines[itemId];
 		if (qtyDelta === "0") continue;
 		const level = levelOf(draft, itemId, locationId);
-		draft.put("level", { ...level, qty: add(level.qty, qtyDelta) });
+		const qty = add(level.qty, qtyDelta);
+		draft.put("level", { id: level.id, itemId, locationId, qty, lastCount: level.lastCount });
 		lines[itemId] = qtyDelta;
-		figures[itemId] = { [column]: qtyDelta };
+		figures[itemId] = inColumn(qtyDelta, column);
 		levels.push(level);
 	}
 	if (levels.length > 0) {

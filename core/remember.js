@@ -1,7 +1,7 @@
 /** Caching for small pure functions. A stall works with the same few prices and quantities all day. */
 const MOST_KEPT = 20_000;
 
-/** Wraps a function of one or two plain values, so that it works each result out once. */
+/** Wraps a function of one or two arguments, so that it works each result out once. */
 export function remember(compute) {
 	const known = new Map();
 	let kept = 0;

@@ -40,13 +40,13 @@ export function openWorkspace(db, stored) {
 			}
 		},
 
-		/** Starts writing what has changed so far. PostgreSQL works on that while further rules run. */
-		async flush() {
-			const changes = draft.changes();
+		/** Starts writing what has changed, or only some `kinds` of it, while further rules run. */
+		async flush(kinds) {
+			const changes = kinds ? draft.release(kinds) : draft.changes();
 			if (Object.keys(changes).length === 0) return;
 			const tombstone = tombstonesFor(changes, stored);
 			stored.absorb(changes);
-			draft = new Draft(stored);
+			if (!kinds) draft = new Draft(stored);
 			await writing;
 			writing = writeChanges(db, stored.businessId, { ...changes, tombstone }).then(
 				(stamp) => (stored.stamp = stamp),

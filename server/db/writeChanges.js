@@ -1,4 +1,5 @@
 /** Writes a draft's changes in one set-based statement, as the business's next version. */
+import { remember } from "@awning/core/remember.js";
 import { runPrepared, Statement } from "./statement.js";
 import { TABLES } from "./tables.js";
 
@@ -8,7 +9,7 @@ const NEXT_VERSION = `next AS (
 		WHERE business_id = $1::text ORDER BY version DESC LIMIT 1), 0))
 	RETURNING version, stamp)`;
 
-function upsert({ name, fields, businessColumn, appendOnly }, placeholder) {
+const upsert = remember(({ name, fields, businessColumn, appendOnly }, placeholder) => {
 	const list = (part) => fields.map(part).join(", ");
 	const [ownerColumn, owner] = businessColumn === "id" ? ["", ""] : ["business_id,", "$1::text,"];
 	const update = `ON CONFLICT (${ownerColumn} id) DO UPDATE
@@ -17,7 +18,7 @@ function upsert({ name, fields, businessColumn, appendOnly }, placeholder) {
 		SELECT ${owner} (SELECT version FROM next), ${list(({ write }) => write)}
 		FROM json_to_recordset(${placeholder}) AS r(${list(({ key, wire }) => `"${key}" ${wire}`)})
 		${appendOnly ? "" : update}`;
-}
+});
 
 function toRow({ derived }, record) {
 	let row = record;
@@ -30,8 +31,9 @@ export async function writeChanges(db, businessId, changes) {
 	const { bind, values } = new Statement(businessId);
 	const steps = [NEXT_VERSION];
 	for (const [kind, table] of Object.entries(TABLES)) {
+		if (!changes[kind]) continue;
 		const [rows, removedIds] = [[], []];
-		for (const [id, record] of changes[kind] ?? []) {
+		for (const [id, record] of changes[kind]) {
 			if (record) rows.push(toRow(table, record));
 			else removedIds.push(id);
 		}

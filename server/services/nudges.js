@@ -17,10 +17,16 @@ export function createNudges(httpServer, { pool, logger }) {
 		socket.join([session.businessId, session.tokenHash]);
 		return next();
 	});
+	const tellOwnPhones = (businessId, sender) =>
+		io.local.to(businessId).except(sender).emit("changed");
+	io.on("changed", tellOwnPhones);
 	return {
 		/** The session that made the change needs no telling. */
-		send: (businessId, senderTokenHash = []) =>
-			io.to(businessId).except(senderTokenHash).emit("changed"),
+		send(businessId, senderTokenHash = []) {
+			// A plain broadcast would make this process's phones wait for the trip through PostgreSQL.
+			tellOwnPhones(businessId, senderTokenHash);
+			io.serverSideEmit("changed", businessId, senderTokenHash);
+		},
 		/** Also closes the HTTP server, once its requests have been answered. */
 		close: () => io.close(),
 	};

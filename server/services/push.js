@@ -14,7 +14,9 @@ const UNEXPECTED = new Refusal("invalid", "The server couldn't apply this change
 
 // From this many commands, one read of the catalogue beats looking up what each one needs.
 const LARGE_BATCH = 20;
-const COMMANDS_A_WRITE = 50;
+// The rows that each sale adds are written as the batch goes. Levels and totals wait for its end.
+const COMMANDS_A_WRITE = 25;
+const WRITTEN_EARLY = ["order", "stockEntry", "commandResult"];
 // A batch of very large orders takes seconds, and other businesses' sales mustn't wait for it.
 const LONGEST_TURN = 50;
 
@@ -50,7 +52,7 @@ function settleAll(context, session, commands, settle) {
 				return result;
 			};
 			results.push(id ? await run(answer) : NO_ID);
-			if (results.length % COMMANDS_A_WRITE === 0) await flush();
+			if (results.length % COMMANDS_A_WRITE === 0) await flush(WRITTEN_EARLY);
 			if (performance.now() - turnStart > LONGEST_TURN) {
 				await nextTurn();
 				turnStart = performance.now();
