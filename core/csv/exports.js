@@ -15,7 +15,7 @@ import {
 	onHand,
 } from "../stock.js";
 import { eachInSteps } from "./steps.js";
-import { writeCsv } from "./write.js";
+import { writeCsv, writeRows } from "./write.js";
 import { ITEM_HEADERS, productRows } from "./writeItems.js";
 
 const QUANTITY_PLACES = 6;
@@ -129,7 +129,7 @@ export const EXPORTS = {
 
 /** Writes `list`, records of the export's kind, in steps. Returns the text, or null for no rows. */
 export function* writeExport(name, list, records) {
-	const { rowsOf, headers } = EXPORTS[name];
+	let { headers } = EXPORTS[name];
 	const { business } = records;
 	const helpers = {
 		records,
@@ -138,9 +138,12 @@ export function* writeExport(name, list, records) {
 		money: (amount) => roundMoney(amount, business.currency),
 		time: (at) => wallClock(at, business).time,
 	};
-	const rows = [];
+	const parts = [];
 	yield* eachInSteps(list, [0, 1], (record) => {
-		for (const row of rowsOf(record, helpers)) rows.push(row);
+		const rows = [...EXPORTS[name].rowsOf(record, helpers)];
+		if (rows.length === 0) return;
+		headers ??= Object.keys(rows[0]);
+		parts.push((parts.length === 0 ? writeCsv : writeRows)(headers, rows));
 	});
-	return rows.length > 0 ? writeCsv(headers ?? Object.keys(rows[0]), rows) : null;
+	return parts.join("") || null;
 }

@@ -5,10 +5,14 @@ import Papa from "papaparse";
 const FORMULA = /^(?!-\d+(?:\.\d+)?$)(?:['\s]*[=+\-@]|[\t\r])/;
 
 /** `rows` are arrays in the order of `headers`, or objects keyed by them. Null is an empty cell. */
-export function writeCsv(headers, rows) {
+export function writeRows(headers, rows) {
 	const cells = rows.map((row) =>
 		Array.isArray(row) ? row : headers.map((header) => row[header]),
 	);
-	// Without the byte order mark, Excel reads the file in a legacy encoding.
-	return `${Papa.BYTE_ORDER_MARK}${Papa.unparse([headers, ...cells], { escapeFormulae: FORMULA })}\r\n`;
+	// Joining makes one flat string of papaparse's many small ones, which take ten times the memory.
+	return [Papa.unparse(cells, { escapeFormulae: FORMULA }), ""].join("\r\n");
 }
+
+/** A whole file. Without the byte order mark, Excel would read it in a legacy encoding. */
+export const writeCsv = (headers, rows) =>
+	Papa.BYTE_ORDER_MARK + writeRows(headers, [headers, ...rows]);
