@@ -281,7 +281,7 @@ CREATE TABLE orders (
 	search_text text NOT NULL,
 	PRIMARY KEY (id, business_id)
 );
-CREATE INDEX orders_by_day ON orders (business_id, day, sold_at) WHERE day IS NOT NULL;
+CREATE INDEX orders_by_day ON orders (business_id, day, sold_at, id) WHERE day IS NOT NULL;
 
 -- The append-only stock ledger. An entry's lines map each item that it moved to the change.
 CREATE TABLE stock_entries (
@@ -296,7 +296,7 @@ CREATE TABLE stock_entries (
 	waste numeric,
 	PRIMARY KEY (id, business_id)
 );
-CREATE INDEX stock_entries_by_day ON stock_entries (business_id, day, at) WHERE day IS NOT NULL;
+CREATE INDEX stock_entries_by_day ON stock_entries (business_id, day, at, id) WHERE day IS NOT NULL;
 
 -- The answer that each command got, which a repeat gets again.
 CREATE TABLE command_results (
