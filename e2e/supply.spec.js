@@ -66,7 +66,7 @@ test("a mistaken purchase is undone offline under a later one, and entered again
 	await page.context().setOffline(true);
 	await goTo(page, "Stock", "Purchases", "Grove");
 	await undo(page, "Undo purchase");
-	await expectTexts(page, "Undone");
+	await expectTexts(page, "Undone", "Purchase undone");
 	// (10 × 1.00 + 50) ÷ 20.
 	await expectLimes(page, "20 pc", /\$3\.00 \/ pc/);
 

@@ -1,6 +1,8 @@
 /** Undoing a purchase or a production run, and why not when it can't be done. */
+import { COMMANDS } from "@awning/core/commands/index.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "../useAction.js";
 import { useClosedReason } from "../useLocation.js";
 import { useSynced } from "../useRecords.js";
@@ -27,7 +29,9 @@ export function useReversal(kind, { id, locationId, undone }) {
 	);
 	const [undo] = useAction(async () => {
 		const question = { ...QUESTIONS[kind], action: "Undo it", cancel: "Keep it", danger: true };
-		if (await confirm(question)) await send(type, { id });
+		if (!(await confirm(question))) return;
+		await send(type, { id });
+		toast(COMMANDS[type].label);
 	});
 	const reason = isWaiting ? WAITING : closedReason;
 	return { undo, canUndo: !undone && !reason, lockedReason: undone ? null : reason };
