@@ -2,6 +2,7 @@
 import { businessDay } from "./days.js";
 import { add, divide, max, multiply, subtract } from "./decimal.js";
 import { levelId } from "./records/kinds.js";
+import { countedLineOf } from "./stock.js";
 
 /** The cost after buying `qty` for `total` with `onHand` in stock. Stock below 0 counts as 0. */
 export function weightedAverage(unitCost, { onHand, qty, total }) {
@@ -27,7 +28,7 @@ function firstCountAfter(draft, { locationId, at }, itemId) {
 	const lines = draft
 		.since("stockCount", at)
 		.filter((count) => count.locationId === locationId)
-		.flatMap((count) => count.lines.filter((line) => line.itemId === itemId));
+		.flatMap((count) => countedLineOf(count, itemId) ?? []);
 	// A phone keeps only a few days of counts, but always knows the latest.
 	const latest = draft.get("level", levelId(itemId, locationId))?.lastCount ?? [];
 	return Math.min(...lines.concat(latest).flatMap((point) => (point.at >= at ? point.at : [])));

@@ -3,20 +3,23 @@
  * movements, in whatever order they arrive.
  */
 import { businessDay } from "./days.js";
-import { add, negate, subtract, sum } from "./decimal.js";
+import { add, negate } from "./decimal.js";
 import { levelId } from "./records/kinds.js";
 import { remember } from "./remember.js";
-import { columnOf } from "./stock.js";
+import { columnOf, countedLineOf } from "./stock.js";
 
 /** Orders points in the ledger: by time, then other movements before counts, then by count. */
-const comparePoints = (a, b) =>
+export const comparePoints = (a, b) =>
 	a.at - b.at || Number(a.countId > b.countId) - Number(a.countId < b.countId);
 
-const pointOf = (entry) => ({ at: entry.at, countId: entry.type === "count" ? entry.refId : "" });
+export const pointOf = (entry) => ({
+	at: entry.at,
+	countId: entry.type === "count" ? entry.refId : "",
+});
 
 const inColumn = remember((qty, column) => ({ [column]: qty }));
 
-function levelOf(draft, itemId, locationId) {
+export function levelOf(draft, itemId, locationId) {
 	const id = levelId(itemId, locationId);
 	return draft.get("level", id) ?? { id, itemId, locationId, qty: "0", lastCount: null };
 }
@@ -71,17 +74,34 @@ function append(draft, fields) {
 	return levels;
 }
 
-/** A count already saw what this late movement did, so it changes that count's variance. */
-function compensate(draft, entry, { itemId, locationId, lastCount }) {
+/** The first count of a level after a point in the ledger, which must be before its `lastCount`. */
+export function nextCount(draft, after, { itemId, locationId, lastCount }) {
 	const [point = lastCount] = draft
-		.since("stockCount", entry.at)
+		.since("stockCount", after.at)
 		.filter((count) => count.locationId === locationId)
 		.flatMap((count) => {
-			const line = count.lines.find((candidate) => candidate.itemId === itemId);
+			const line = countedLineOf(count, itemId);
 			return line ? [{ at: line.at, countId: count.id }] : [];
 		})
-		.filter((candidate) => comparePoints(pointOf(entry), candidate) < 0)
+		.filter((candidate) => comparePoints(after, candidate) < 0)
 		.sort(comparePoints);
+	return point;
+}
+
+/** Adds `changesTo(line)` to an item's line of a count, unless the count is too old to be here. */
+export function changeCountLine(draft, countId, itemId, changesTo) {
+	const count = draft.get("stockCount", countId);
+	if (!count) return;
+	const lines = count.lines.map((line) =>
+		line.itemId === itemId ? { ...line, ...changesTo(line) } : line,
+	);
+	draft.put("stockCount", { ...count, lines });
+}
+
+/** A count already saw what this late movement did, so it changes that count's variance. */
+function compensate(draft, entry, level) {
+	const { itemId, locationId } = level;
+	const point = nextCount(draft, pointOf(entry), level);
 	const qtyDelta = entry.lines[itemId];
 	append(draft, {
 		id: `${entry.id}:${itemId}`,
@@ -94,12 +114,9 @@ function compensate(draft, entry, { itemId, locationId, lastCount }) {
 		day: businessDay(point.at, draft.business),
 		lines: { [itemId]: negate(qtyDelta) },
 	});
-	const count = draft.get("stockCount", point.countId);
-	if (!count) return;
-	const lines = count.lines.map((line) =>
-		line.itemId === itemId ? { ...line, expected: add(line.expected, qtyDelta) } : line,
-	);
-	draft.put("stockCount", { ...count, lines });
+	changeCountLine(draft, point.countId, itemId, (line) => ({
+		expected: add(line.expected, qtyDelta),
+	}));
 }
 
 /**
@@ -112,47 +129,4 @@ export function postEntry(draft, entry) {
 			compensate(draft, entry, level);
 		}
 	}
-}
-
-/** What the books held at a count's `{ at, countId }`. `entries` include all that came after it. */
-export function levelAt(records, entries, { itemId, locationId, ...point }) {
-	const movedSince = entries
-		.filter((entry) => entry.locationId === locationId && itemId in entry.lines)
-		.filter((entry) => comparePoints(pointOf(entry), point) > 0)
-		.map((entry) => entry.lines[itemId]);
-	return subtract(levelOf(records, itemId, locationId).qty, sum(movedSince));
-}
-
-function entriesByItem(entries) {
-	const byItem = {};
-	for (const entry of entries) {
-		for (const itemId in entry.lines) (byItem[itemId] ??= []).push(entry);
-	}
-	return byItem;
-}
-
-/** Fixes each line's level as of its own time, and returns the lines with what was `expected`. */
-export function postCount(draft, { id, locationId, memberId, lines }) {
-	const startedAt = Math.min(...lines.map((line) => line.at));
-	const entries = entriesByItem(draft.since("stockEntry", startedAt));
-	return lines.map((line, index) => {
-		const { itemId, counted, at } = line;
-		const point = { at, countId: id };
-		const expected = levelAt(draft, entries[itemId] ?? [], { itemId, locationId, ...point });
-		postEntry(draft, {
-			id: `${id}:${index}`,
-			type: "count",
-			refId: id,
-			locationId,
-			memberId,
-			at,
-			day: businessDay(at, draft.business),
-			lines: { [itemId]: subtract(counted, expected) },
-		});
-		const level = levelOf(draft, itemId, locationId);
-		if (!level.lastCount || comparePoints(level.lastCount, point) < 0) {
-			draft.put("level", { ...level, lastCount: point });
-		}
-		return { ...line, expected };
-	});
 }

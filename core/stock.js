@@ -36,6 +36,10 @@ export const COUNT_KINDS = {
 	closing: { name: "Closing count" },
 };
 
+/** A saved count's line for an item. One that was removed stays on the count, but fixes nothing. */
+export const countedLineOf = (count, itemId) =>
+	count.lines.find((line) => line.itemId === itemId && !line.removed);
+
 /** The id of the entry that undoes an adjustment, so that two phones undo it once. */
 export const undoIdOf = (entryId) => `${entryId}:undo`;
 

@@ -1,6 +1,6 @@
 /** A count while it is being taken. */
+import { levelAt } from "./countLedger.js";
 import { max, round, subtract, sum } from "./decimal.js";
-import { levelAt } from "./ledger.js";
 import { totalId } from "./records/kinds.js";
 import { onHand } from "./stock.js";
 import { toItemUnit } from "./units.js";

@@ -3,10 +3,10 @@ import { z } from "zod";
 import { unitCosts, valueOf } from "../costing.js";
 import { negate } from "../decimal.js";
 import * as field from "../fields.js";
-import { negateLines, postCount, postEntry } from "../ledger.js";
-import { LIMITS } from "../limits.js";
+import { negateLines, postEntry } from "../ledger.js";
 import { Refusal } from "../refusal.js";
-import { ADJUST_REASONS, COUNT_KINDS, isUndoable, undoIdOf } from "../stock.js";
+import { ADJUST_REASONS, isUndoable, undoIdOf } from "../stock.js";
+import counts from "./counts.js";
 
 function postAdjustment(draft, entry) {
 	postEntry(draft, entry);
@@ -109,35 +109,9 @@ const transfer = {
 	},
 };
 
-const countedLine = z.object({ itemId: field.id, counted: field.quantity, at: field.moment });
-
-const count = {
-	label: "Stock count",
-	right: "inventory",
-	schema: z.object({
-		locationId: field.id,
-		kind: field.oneOf(COUNT_KINDS),
-		lines: field
-			.someOf(countedLine, "Count at least one item.", LIMITS.countLines)
-			.superRefine(field.distinct("itemId", "This item is counted twice.")),
-	}),
-	apply(draft, { locationId, kind, lines }, { id, at, createdAt, day, member }) {
-		const costOf = unitCosts(draft, at);
-		// A fast clock was as fast when each line was entered as when the count was saved.
-		const entered = lines.map((line) => ({
-			...line,
-			at: Math.max(0, Math.min(line.at, createdAt) - (createdAt - at)),
-			unitCost: costOf(line.itemId),
-		}));
-		for (const { itemId } of lines) draft.need("item", itemId);
-		const record = { id, locationId, kind, memberId: member.id, at, day, lines: entered };
-		draft.put("stockCount", { ...record, lines: postCount(draft, record) });
-	},
-};
-
 export default {
 	"stock.adjust": adjust,
 	"stock.undoAdjust": undoAdjust,
 	"stock.transfer": transfer,
-	"stock.count": count,
+	...counts,
 };

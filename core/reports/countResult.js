@@ -3,12 +3,17 @@ import { Big, isNegative, isPositive, multiply, sum } from "../decimal.js";
 import { roundMoney } from "../money.js";
 import { varianceOf } from "../stockCount.js";
 
-/** Lines come with the largest difference first. `missing` is negative, and `net` adds `extra` to it. */
+/**
+ * Lines come with the largest difference first, without those that were removed. `missing` is
+ * negative, and `net` adds `extra` to it.
+ */
 export function countResult(count, currency) {
-	const lines = count.lines.map((line) => {
-		const variance = varianceOf(line);
-		return { ...line, variance, value: roundMoney(multiply(variance, line.unitCost), currency) };
-	});
+	const lines = count.lines
+		.filter((line) => !line.removed)
+		.map((line) => {
+			const variance = varianceOf(line);
+			return { ...line, variance, value: roundMoney(multiply(variance, line.unitCost), currency) };
+		});
 	const differing = lines
 		.filter((line) => line.variance !== "0")
 		.sort((a, b) => Big(b.value).abs().cmp(Big(a.value).abs()));

@@ -28,6 +28,11 @@ export function payloadMakers(records, { random, now, newId }) {
 	});
 	const givenBack = () => ({ orderId: order.id, reason: "Wrong order", made: chance(0.5) });
 
+	function countedLine() {
+		const { id, lines = [] } = any("stockCount");
+		return { id, itemId: pick(lines)?.itemId };
+	}
+
 	function line() {
 		const product = pick(records.all("product"));
 		if (!product) return null;
@@ -124,6 +129,9 @@ export function payloadMakers(records, { random, now, newId }) {
 				at: now - between(0, 3) * HOUR,
 			})),
 		}),
+		"stock.correctCount": () => ({ ...countedLine(), counted: amount() }),
+		"stock.removeCount": () => (chance(0.5) ? countedLine() : { id: any("stockCount").id }),
+		"stock.countKind": () => ({ id: any("stockCount").id, kind: pick(["opening", "closing"]) }),
 		"purchase.record": () => ({
 			locationId,
 			lines: some(() => ({ itemId: any("item").id, qty: amount(), total: amount() })),

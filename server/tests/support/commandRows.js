@@ -44,6 +44,9 @@ export function commandRows(stall) {
 			kind: "closing",
 			lines: [{ itemId: "cup", counted: 1, at: Date.now() }],
 		}),
+		"stock.correctCount": row("inventory", { id: "count", itemId: "cup", counted: 6 }),
+		"stock.removeCount": row("inventory", { id: "count" }),
+		"stock.countKind": row("inventory", { id: "count", kind: "closing" }),
 		"purchase.record": row(
 			"inventory",
 			{ locationId, lines: [{ itemId: "cup", qty: 1, total: 1 }] },
