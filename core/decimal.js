@@ -1,45 +1,131 @@
-/** Exact arithmetic. Amounts and quantities are decimal strings everywhere, never floats. */
-import createBig from "big.js";
-import { remember } from "./remember.js";
+/**
+ * Exact arithmetic. Amounts and quantities are decimal strings everywhere, never floats, and are
+ * worked on as whole numbers of their smallest unit: "3.25" is 325 hundredths.
+ */
 
 /** Decimal places that a quotient keeps, such as a unit cost or a share of a batch. */
 export const FINE_PLACES = 12;
 
-export const Big = createBig();
-Big.DP = FINE_PLACES;
-Big.RM = Big.roundHalfUp;
+const PLAIN = /^-?(?:\d+\.?\d*|\.\d+)$/;
+const SCIENTIFIC = /^(.+)e([+-]?\d{1,3})$/i;
 
-/** The value as a big.js number, for a chain of steps. */
-export const exact = remember((value) => Big(value));
+const powers = [];
+const tenTo = (power) => (powers[power] ??= BigInt(`1${"0".repeat(power)}`));
+const unitsAt = ({ units, places }, finer) =>
+	finer === places ? units : units * tenTo(finer - places);
+
+function read(value) {
+	const text = `${value}`;
+	if (!PLAIN.test(text)) return readScientific(text);
+	const point = text.indexOf(".");
+	if (point < 0) return { units: BigInt(text), places: 0 };
+	return { units: BigInt(text.replace(".", "")), places: text.length - point - 1 };
+}
+
+/** JavaScript spells its very small and very large numbers with an exponent. */
+function readScientific(text) {
+	const [, digits, exponent] = SCIENTIFIC.exec(text) ?? [];
+	if (!PLAIN.test(digits)) throw new TypeError(`"${text}" is not a number.`);
+	const { units, places } = read(digits);
+	const shifted = { units, places: places - exponent };
+	return shifted.places < 0 ? { units: unitsAt(shifted, 0), places: 0 } : shifted;
+}
+
+function write(units, places) {
+	if (places === 0) return `${units}`;
+	if (units < 0n) return `-${write(-units, places)}`;
+	const digits = `${units}`.padStart(places + 1, "0");
+	const point = digits.length - places;
+	let end = digits.length;
+	while (end > point && digits[end - 1] === "0") end--;
+	const whole = digits.slice(0, point);
+	return end === point ? whole : `${whole}.${digits.slice(point, end)}`;
+}
 
 /** The one spelling of a number: no exponent and no trailing zeros. */
-export const decimal = (value) => exact(value).toFixed();
+export function decimal(value) {
+	const { units, places } = read(value);
+	return write(units, places);
+}
 
-export const add = (a, b) => Big(a).plus(exact(b)).toFixed();
-export const subtract = remember((a, b) => Big(a).minus(b).toFixed());
-export const multiply = remember((a, b) => exact(a).times(exact(b)).toFixed());
-export const divide = remember((a, b) => Big(a).div(b).toFixed());
-export const negate = (value) => Big(value).neg().toFixed();
-export const sum = (values) =>
-	values.reduce((total, next) => total.plus(exact(next)), exact(0)).toFixed();
+/** A running total, which is spelled out only when it is asked for. */
+export class Total {
+	units = 0n;
+	places = 0;
+
+	/** `times` is a whole number, negative to take the value away. */
+	add(value, times = 1) {
+		const next = read(value);
+		const places = Math.max(this.places, next.places);
+		const units = unitsAt(next, places);
+		this.units = unitsAt(this, places) + (times === 1 ? units : units * BigInt(times));
+		this.places = places;
+		return this;
+	}
+
+	get value() {
+		return write(this.units, this.places);
+	}
+}
+
+export const add = (a, b) => new Total().add(a).add(b).value;
+export const subtract = (a, b) => new Total().add(a).add(b, -1).value;
+export const negate = (value) => new Total().add(value, -1).value;
+export const sum = (values) => values.reduce((total, next) => total.add(next), new Total()).value;
+
+export function multiply(a, b) {
+	const x = read(a);
+	const y = read(b);
+	return write(x.units * y.units, x.places + y.places);
+}
+
+// Each way of rounding says whether a remainder takes the result one unit further from zero.
+const halfUp = (remainder, divisor) => remainder * 2n >= divisor;
+const up = (remainder) => remainder > 0n;
+const down = () => false;
+
+const sizeOf = (units) => (units < 0n ? -units : units);
+const ONE = read(1);
+
+function quotient(x, y, places, roundsAway) {
+	const dividend = sizeOf(x.units) * tenTo(y.places + places);
+	const divisor = sizeOf(y.units) * tenTo(x.places);
+	const size = dividend / divisor + (roundsAway(dividend % divisor, divisor) ? 1n : 0n);
+	return write(x.units < 0n === y.units < 0n ? size : -size, places);
+}
+
+function rounding(roundsAway) {
+	return (value, places = 0) => {
+		const x = read(value);
+		return x.places <= places ? write(x.units, x.places) : quotient(x, ONE, places, roundsAway);
+	};
+}
+
+export const divide = (a, b) => quotient(read(a), read(b), FINE_PLACES, halfUp);
+
+/** How many whole times `b` goes into `a`. */
+export const wholeTimes = (a, b) => quotient(read(a), read(b), 0, down);
 
 /** Rounds half up. */
-export const round = remember((value, places) => Big(value).round(places).toFixed());
-export const roundUp = (value, places = 0) => Big(value).round(places, Big.roundUp).toFixed();
+export const round = rounding(halfUp);
+export const roundUp = rounding(up);
+export const roundDown = rounding(down);
 
-export const compare = (a, b) => exact(a).cmp(exact(b));
-export const isZero = (value) => compare(value, 0) === 0;
-export const isPositive = (value) => compare(value, 0) > 0;
-export const isNegative = (value) => compare(value, 0) < 0;
+export function compare(a, b) {
+	const { units } = new Total().add(a).add(b, -1);
+	return units < 0n ? -1 : Number(units > 0n);
+}
+
+export const isZero = (value) => read(value).units === 0n;
+export const isPositive = (value) => read(value).units > 0n;
+export const isNegative = (value) => read(value).units < 0n;
 export const min = (a, b) => decimal(compare(a, b) <= 0 ? a : b);
 export const max = (a, b) => decimal(compare(a, b) >= 0 ? a : b);
-
-// Division takes time for each place that it works out, and a percentage needs only one.
-const Percent = Object.assign(createBig(), { DP: 1, RM: Big.RM });
+export const absolute = (value) => (isNegative(value) ? negate(value) : decimal(value));
 
 /** `part` as a percentage of `whole`, to one decimal, or null when there is no whole. */
 export const percentOf = (part, whole) =>
-	isZero(whole) ? null : Percent(part).times(100).div(whole).toFixed();
+	isZero(whole) ? null : quotient(read(multiply(part, 100)), read(whole), 1, halfUp);
 
 /** In "25,000" the comma may mark thousands or decimals, and a guess could be 1,000 times out. */
 export const whyAmbiguous = (typed) =>

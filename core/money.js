@@ -1,6 +1,16 @@
 /** Rounding and sharing out amounts of a currency. */
 import { CURRENCIES } from "./currencies.js";
-import { Big, isZero, round, sum } from "./decimal.js";
+import {
+	add,
+	compare,
+	divide,
+	isZero,
+	multiply,
+	round,
+	subtract,
+	sum,
+	wholeTimes,
+} from "./decimal.js";
 
 export const roundMoney = (amount, currency) => round(amount, CURRENCIES[currency].digits);
 
@@ -8,15 +18,17 @@ export const roundMoney = (amount, currency) => round(amount, CURRENCIES[currenc
 export function spread(amount, weights, currency) {
 	if (isZero(amount)) return weights.map(() => "0");
 	const coinsPerUnit = 10 ** CURRENCIES[currency].digits;
-	const coins = Big(amount).times(coinsPerUnit);
+	const coins = multiply(amount, coinsPerUnit);
 	const whole = sum(weights);
 	const shares = weights.map((weight, index) => {
-		const scaled = coins.times(weight);
-		const remainder = scaled.mod(whole);
-		return { index, remainder, coins: scaled.minus(remainder).div(whole) };
+		const scaled = multiply(coins, weight);
+		const share = wholeTimes(scaled, whole);
+		return { index, coins: share, remainder: subtract(scaled, multiply(share, whole)) };
 	});
-	const spare = coins.minus(sum(shares.map((share) => share.coins))).toNumber();
-	const byRemainder = [...shares].sort((a, b) => b.remainder.cmp(a.remainder) || a.index - b.index);
-	for (const share of byRemainder.slice(0, spare)) share.coins = share.coins.plus(1);
-	return shares.map((share) => share.coins.div(coinsPerUnit).toFixed());
+	const spare = Number(subtract(coins, sum(shares.map((share) => share.coins))));
+	const byRemainder = [...shares].sort(
+		(a, b) => compare(b.remainder, a.remainder) || a.index - b.index,
+	);
+	for (const share of byRemainder.slice(0, spare)) share.coins = add(share.coins, 1);
+	return shares.map((share) => divide(share.coins, coinsPerUnit));
 }

@@ -1,5 +1,5 @@
 /** Adds up figures: trees of plain objects whose leaves are decimals. A zero leaves no trace. */
-import { Big, exact } from "../decimal.js";
+import { Total } from "../decimal.js";
 
 /** How many times each value was added. Most repeat, so each is multiplied out once, at the end. */
 class Leaf extends Map {}
@@ -17,10 +17,9 @@ function gather(node, figures, sign) {
 }
 
 function totalOf(leaf, base = 0) {
-	let total = Big(base);
-	for (const [value, times] of leaf)
-		total = total.plus(times === 1 ? exact(value) : exact(value).times(exact(times)));
-	return total.toFixed();
+	const total = new Total().add(base);
+	leaf.forEach((times, value) => total.add(value, times));
+	return total.value;
 }
 
 function settle(node, base) {

@@ -1,5 +1,5 @@
 /** What a count found: each line's variance, valued at the unit cost that held when it was taken. */
-import { Big, isNegative, isPositive, multiply, sum } from "../decimal.js";
+import { absolute, compare, isNegative, isPositive, multiply, sum } from "../decimal.js";
 import { roundMoney } from "../money.js";
 import { varianceOf } from "../stockCount.js";
 
@@ -16,7 +16,7 @@ export function countResult(count, currency) {
 		});
 	const differing = lines
 		.filter((line) => line.variance !== "0")
-		.sort((a, b) => Big(b.value).abs().cmp(Big(a.value).abs()));
+		.sort((a, b) => compare(absolute(b.value), absolute(a.value)));
 	const values = differing.map((line) => line.value);
 	return {
 		lines: [...differing, ...lines.filter((line) => line.variance === "0")],

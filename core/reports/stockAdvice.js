@@ -3,7 +3,6 @@ import { unitCosts } from "../costing.js";
 import { addDays, countDays, listDays } from "../days.js";
 import {
 	add,
-	Big,
 	compare,
 	divide,
 	isPositive,
@@ -13,6 +12,7 @@ import {
 	negate,
 	percentOf,
 	round,
+	roundDown,
 	roundUp,
 	subtract,
 	sum,
@@ -159,7 +159,7 @@ export function coveringTransfers(records, needs) {
 			location,
 			stock,
 			short: roundUp(max(forEvent, forShelf)),
-			spare: Big(stock).minus(kept).round(0, Big.roundDown).toFixed(),
+			spare: roundDown(subtract(stock, kept)),
 			event: compare(forEvent, forShelf) > 0 ? event : null,
 		};
 	}
