@@ -1,0 +1,69 @@
+/** A store of any size is kept in small values, and survives a kill at any write. */
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { newCart } from "@awning/core/cart.js";
+import { EMPTY_COUNTER, park, withCart } from "@awning/core/counter.js";
+import { LIMITS } from "@awning/core/limits.js";
+import { createMemoryStorage } from "../../dev/memoryStorage.js";
+import { inPieces } from "../inPieces.js";
+
+/** A counter as it is stored, with carts of the most lines and the longest names. */
+function counterWith(carts) {
+	const lines = Array(LIMITS.lines).fill({
+		name: "🧋茶".repeat(LIMITS.nameLength / 3),
+		qty: carts,
+	});
+	const parked = Array.from({ length: carts }, (_, id) => ({ ...newCart(`cart${id}`), lines }));
+	return JSON.stringify(
+		parked.reduce((counter, cart) => park(withCart(counter, cart)), EMPTY_COUNTER),
+	);
+}
+
+const afterRestart = (storage) => inPieces(storage).getItem("counter");
+
+test("thirty of the largest carts come back whole, and no value passes 256 KB", async () => {
+	const storage = createMemoryStorage();
+	await inPieces(storage).setItem("counter", counterWith(30));
+	assert.ok([...storage.values.values()].every((value) => Buffer.byteLength(value) <= 256 * 1024));
+	assert.ok((await afterRestart(storage)) === counterWith(30));
+});
+
+test("of quick changes the last stands, and a small one leaves no pieces behind", async () => {
+	const storage = createMemoryStorage();
+	const store = inPieces(storage);
+	await Promise.all([30, 5, 8, 0].map((carts) => store.setItem("counter", counterWith(carts))));
+	assert.deepEqual([...storage.values], [["counter", counterWith(0)]]);
+});
+
+for (const sizes of [
+	[0, 8],
+	[8, 5],
+	[5, 0],
+]) {
+	test(`a kill between ${sizes.join(" and ")} carts leaves one or the other`, async () => {
+		const [before, after] = sizes.map(counterWith);
+		const outcomes = new Set();
+		for (let writes = 0; writes < 10; writes++) {
+			const storage = createMemoryStorage();
+			await inPieces(storage).setItem("counter", before);
+			const store = inPieces(storage);
+			await store.getItem("counter");
+			let left = writes;
+			storage.beforeWrite = () => assert.ok(left-- > 0, "killed");
+			await store.setItem("counter", after).catch(() => {});
+			outcomes.add([before, after].indexOf(await afterRestart(storage)));
+		}
+		assert.deepEqual([...outcomes], [0, 1]);
+	});
+}
+
+test("a full phone keeps the old value and its free room, and the next change is saved", async () => {
+	const storage = createMemoryStorage();
+	const store = inPieces(storage);
+	await store.setItem("counter", counterWith(0));
+	storage.capacity = 100_000;
+	await assert.rejects(store.setItem("counter", counterWith(8)), /full/);
+	assert.deepEqual([...storage.values], [["counter", counterWith(0)]]);
+	await store.setItem("counter", counterWith(1));
+	assert.ok((await afterRestart(storage)) === counterWith(1));
+});
