@@ -10,7 +10,7 @@ export function weightedAverage(unitCost, { onHand, qty, total }) {
 	return divide(add(multiply(held, unitCost), total), add(held, qty));
 }
 
-/** Stores `item` at a new cost. `bought` is a purchase's `{ purchaseId, onHand, qty, total }`. */
+/** Stores `item` at a new cost. `bought` is `{ purchaseId, locationId, onHand, qty, total }`. */
 export function changeCost(draft, item, { id, unitCost, bought = null, at, day }) {
 	// An item's changes stay in the order they were applied, even if phones' clocks disagree.
 	const costAt = Math.max(at, (item.costAt ?? 0) + 1);
@@ -48,11 +48,12 @@ export function undoCostChange(draft, purchase, itemId) {
 		const previous = unitCost;
 		// From a count on, the books no longer held the mistaken stock.
 		const mistaken = change.at > countedAt ? 0 : undone.bought.qty;
-		const bought = change.bought && {
-			...change.bought,
-			onHand: subtract(change.bought.onHand, mistaken),
-		};
-		unitCost = bought ? weightedAverage(previous, bought) : change.unitCost;
+		// Staff aren't told the figures of a purchase elsewhere, so its cost waits for the server.
+		const hasFigures = Boolean(change.bought?.qty);
+		const bought = hasFigures
+			? { ...change.bought, onHand: subtract(change.bought.onHand, mistaken) }
+			: change.bought;
+		unitCost = hasFigures ? weightedAverage(previous, bought) : change.unitCost;
 		draft.put("costChange", { ...change, previous, unitCost, bought });
 	}
 	draft.remove("costChange", changeId);

@@ -49,7 +49,13 @@ const STAFF_VIEW = {
 	item: { rights: ["inventory"] },
 	recipe: { rights: ["inventory"] },
 	level: { rights: ["inventory"] },
-	costChange: { rights: ["inventory"] },
+	costChange: {
+		rights: ["inventory"],
+		trim: (change, { isAt }) =>
+			!change.bought || isAt(change.bought.locationId)
+				? change
+				: { ...change, bought: { elsewhere: true } },
+	},
 	stockEntry: { rights: ["inventory"] },
 	stockTotal: { rights: ["inventory"] },
 	stockCount: { rights: ["inventory"] },

@@ -20,6 +20,7 @@ export default function CostHistory({ item }) {
 	const causeOf = ({ itemId, bought, previous }) => {
 		if (previous === null) return "First cost";
 		if (itemId !== item.id) return `New cost of ${records.get("item", itemId).name}`;
+		if (bought?.elsewhere) return "Bought for another location";
 		return bought
 			? `Bought ${format.qty(bought.qty, item.unit)} for ${format.money(bought.total)}`
 			: "Changed by hand";

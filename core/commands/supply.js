@@ -89,7 +89,13 @@ const purchase = {
 			lines.map(({ itemId, qty, total }) => ({ [itemId]: { qty, total } })),
 		);
 		for (const [itemId, { qty, total = "0" }] of Object.entries(byItem)) {
-			const bought = { purchaseId: id, onHand: onHandEverywhere(draft, itemId), qty, total };
+			const bought = {
+				purchaseId: id,
+				locationId,
+				onHand: onHandEverywhere(draft, itemId),
+				qty,
+				total,
+			};
 			const item = draft.need("item", itemId);
 			const unitCost = weightedAverage(item.unitCost, bought);
 			changeCost(draft, item, { id: costChangeId(id, itemId), unitCost, bought, at, day });

@@ -2,10 +2,12 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { COMMANDS } from "@awning/core/commands/index.js";
+import { costChangeId } from "@awning/core/costHistory.js";
 import { isHistory, KINDS } from "@awning/core/records/kinds.js";
 import { hire } from "../../dev/actors.js";
 import { readStored } from "../../dev/readStored.js";
 import { startScratchServer } from "../../dev/server.js";
+import { withNewCommand } from "../../services/sync/overlay.js";
 import { commandRows } from "./support/commandRows.js";
 import { openFullStall } from "./support/fullStall.js";
 import { callRoute, routeRows } from "./support/routeRows.js";
@@ -65,4 +67,31 @@ test("no raw reply to a sales-only member holds a cost, a profit or another loca
 	assert.doesNotMatch(everything, /0\.4321|0\.8642|7\.77|"Pier/);
 	assert.ok(!everything.includes(owner.otherLocationId));
 	assert.ok(!everything.includes(owner.account.email));
+});
+
+test("inventory staff learn the cost that a purchase elsewhere set, but not its figures", async () => {
+	const owner = await openFullStall(server);
+	const staff = await hire(server, owner, { rights: { inventory: true } });
+	const lines = [{ itemId: "bun", qty: "76.5", total: "234.56" }];
+	const id = await owner.send("purchase.record", { locationId: owner.otherLocationId, lines });
+	const changeId = costChangeId(id, "bun");
+	const replies = JSON.stringify([
+		await staff.http.get("/sync"),
+		await staff.http.get("/history/costChange"),
+	]);
+	assert.doesNotMatch(replies, /76\.5|234\.56/);
+	assert.ok(!replies.includes(owner.otherLocationId));
+
+	const [records, whole] = [
+		await staff.records(),
+		(await owner.records()).get("costChange", changeId),
+	];
+	assert.equal(whole.bought.total, "234.56");
+	assert.deepEqual(records.get("costChange", changeId), { ...whole, bought: { elsewhere: true } });
+	assert.equal(records.get("costChange", costChangeId("purchase", "bun")).bought.total, "1");
+
+	// Their phone can still undo the earlier purchase at their own location.
+	const sender = { memberId: staff.account.memberId, now: Date.now() };
+	const shown = withNewCommand(records, staff.command("purchase.undo", { id: "purchase" }), sender);
+	assert.equal(shown.get("purchase", "purchase").undone, true);
 });
