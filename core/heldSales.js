@@ -1,7 +1,11 @@
-/** A paid sale is never thrown away: one that can't apply is held for the owner to decide. */
+/**
+ * A paid sale is never thrown away: one that can't apply is held for the owner to decide. So is a
+ * `change` that moved money, such as a refund, when its author was no longer allowed to make it.
+ */
 import { COMMANDS, runCommand } from "./commands/index.js";
 import { sum } from "./decimal.js";
 import { id as idSchema, moment, parse } from "./fields.js";
+import { summarizeChange, targetsOf } from "./heldChanges.js";
 import { LIMITS } from "./limits.js";
 import { changeFrom, priceOrder } from "./pricing.js";
 import { Refusal } from "./refusal.js";
@@ -32,16 +36,25 @@ function freeze(command, now) {
 	return { createdAt, text: JSON.stringify({ id, type, createdAt, payload }) };
 }
 
-/** Holds a refused sale, or a later command on a held one. Returns false for any other command. */
-function hold(draft, command, reason, { memberId, now }) {
-	if (command.type === SALE) {
-		const { createdAt, text } = freeze(command, now);
-		const sale = summarizeSale(command.payload);
+/** Adds a command to what its author already has held under an id, if anything. */
+function holdWith(draft, id, command, { memberId, now }) {
+	const held = draft.get("heldSale", id);
+	if (!held || held.memberId !== memberId || held.commands.length >= LIMITS.lines) return false;
+	draft.put("heldSale", { ...held, commands: [...held.commands, freeze(command, now).text] });
+	return true;
+}
+
+/** Holds a refused sale, a forbidden change to money or a later command on a held sale, and no other. */
+function hold(draft, command, { code, message }, sender) {
+	const change = code === "forbidden" ? summarizeChange(draft, command) : null;
+	if (command.type === SALE || change) {
+		const { createdAt, text } = freeze(command, sender.now);
 		draft.put("heldSale", {
 			id: command.id,
-			memberId,
-			reason,
-			sale,
+			memberId: sender.memberId,
+			reason: message,
+			sale: change ? null : summarizeSale(command.payload),
+			change,
 			at: createdAt,
 			commands: [text],
 		});
@@ -49,23 +62,28 @@ function hold(draft, command, reason, { memberId, now }) {
 	}
 	const { data: orderId } = idSchema.safeParse(command.payload?.orderId);
 	const isOrderChange = typeof command.type === "string" && command.type.startsWith("order.");
-	const held = isOrderChange && orderId && draft.get("heldSale", orderId);
-	if (!held || held.memberId !== memberId || held.commands.length >= LIMITS.lines) return false;
-	draft.put("heldSale", { ...held, commands: [...held.commands, freeze(command, now).text] });
-	return true;
+	return isOrderChange && Boolean(orderId) && holdWith(draft, orderId, command, sender);
 }
 
 /** A move of many orders passes over those that are held, so each of them keeps its own part. */
 function holdMoves(draft, command, sender) {
 	const { data } = COMMANDS[command.type].schema.safeParse(command.payload);
 	for (const payload of data?.moves ?? []) {
-		hold(draft, { ...command, type: "order.status", payload }, null, sender);
+		holdWith(draft, payload.orderId, { ...command, type: "order.status", payload }, sender);
 	}
 }
 
 /** Runs a command that a phone sent, and returns its result: applied, held or refused. */
 export function settleCommand(draft, command, sender) {
 	if (command.type === "queue.move") holdMoves(draft, command, sender);
+	// By itself, an undo would find nothing to do, and leave the owner to accept the mistake.
+	const heldId = targetsOf(command).find((id) => holdWith(draft, id, command, sender));
+	if (heldId) {
+		return {
+			status: "held",
+			error: { code: "forbidden", message: draft.get("heldSale", heldId).reason },
+		};
+	}
 	try {
 		runCommand(draft, command, sender);
 		return { status: "applied" };
@@ -76,13 +94,13 @@ export function settleCommand(draft, command, sender) {
 }
 
 export function turnDown(draft, command, { code, message, details }, sender) {
-	const status = hold(draft, command, message, sender) ? "held" : "refused";
+	const status = hold(draft, command, { code, message }, sender) ? "held" : "refused";
 	return { status, error: { code, message, ...details } };
 }
 
-/** The readable changes that were held with a sale, in order, each with its parsed payload. */
-export const laterChanges = ({ commands }) =>
-	commands.slice(1).flatMap((text) => {
+/** The readable commands that are held, but for a sale itself, each with its parsed payload. */
+export const laterChanges = (held) =>
+	held.commands.slice(held.change ? 0 : 1).flatMap((text) => {
 		const change = JSON.parse(text);
 		const payload = COMMANDS[change.type]?.schema.safeParse(change.payload).data;
 		return payload ? { ...change, payload } : [];
@@ -105,13 +123,13 @@ function vouchedFor(command) {
 	return { ...command, payload: sale };
 }
 
-/** Applies a held sale as it was rung up, then whichever of its later changes still apply. */
+/** Applies a held sale or change as it was made, then whichever of its later changes still apply. */
 export function acceptHeldSale(draft, id, now) {
-	const { memberId, commands } = draft.need("heldSale", id);
-	const [sale, ...changes] = commands.map((text) => JSON.parse(text));
+	const { memberId, change, commands } = draft.need("heldSale", id);
+	const [first, ...later] = commands.map((text) => JSON.parse(text));
 	const sender = { memberId, now, approved: true };
-	runCommand(draft, vouchedFor(sale), sender);
-	draft.need("location", draft.need("order", id).locationId);
+	runCommand(draft, change ? first : vouchedFor(first), sender);
+	draft.need("location", (change ?? draft.need("order", id)).locationId);
 	draft.remove("heldSale", id);
-	for (const change of changes) settleCommand(draft, change, sender);
+	for (const command of later) settleCommand(draft, command, sender);
 }

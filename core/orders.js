@@ -1,6 +1,5 @@
 /** An order's life after it is paid: its stages, and what may be changed or given back. */
-import { add, divide, multiply, subtract, sum } from "./decimal.js";
-import { roundMoney } from "./money.js";
+import { add, subtract } from "./decimal.js";
 import { isOwner } from "./rights.js";
 
 export const ORDER_STATUSES = {
@@ -10,14 +9,30 @@ export const ORDER_STATUSES = {
 	claimed: { name: "Claimed", next: null },
 };
 
+/** Why the member can't undo an order's void or refund today, or null when they can. */
+export const whyNotUndoable = (order, member, today) =>
+	isOwner(member) || order.rungDay === today
+		? null
+		: "Only the owner can change an earlier day's order.";
+
 /** Why the member can't refund an order or correct its method today, or null when they can. */
-export function whyNotChangeable(order, member, today) {
-	if (order.voided) return "This order was voided.";
-	if (!isOwner(member) && order.rungDay !== today) {
-		return "Only the owner can change an earlier day's order.";
-	}
-	return null;
+export const whyNotChangeable = (order, member, today) =>
+	order.voided ? "This order was voided." : whyNotUndoable(order, member, today);
+
+/** The voids or the refunds in an order's log that haven't been undone. */
+export function standing(order, type) {
+	const undone = new Set(order.log.flatMap((entry) => entry.undoes ?? []));
+	return order.log.filter((entry) => entry.type === type && !undone.has(entry.id));
 }
+
+/** The command that undoes an entry of the log, as `[type, payload]`. */
+export const undoOf = (order, { type, id, repeats = [] }) =>
+	type === "void"
+		? [
+				"order.undoVoid",
+				{ orderId: order.id, voidIds: [id, ...repeats.map((repeat) => repeat.id)] },
+			]
+		: ["order.undoRefund", { orderId: order.id, refundId: id }];
 
 /** Why an order can't be voided today, or null when it can. */
 export function whyNotVoidable(order, today) {
@@ -28,30 +43,6 @@ export function whyNotVoidable(order, today) {
 	if (order.rungDay !== today) return "An earlier day's order can be refunded, but not voided.";
 	return null;
 }
-
-/**
- * The part of a line that its next `qty` units stand for. Each part is the difference between two
- * running shares, so the parts of a line add up to exactly the whole.
- */
-export function partOfLine(line, qty, currency) {
-	const part = (whole, settle = (share) => share) => {
-		const upTo = (units) => settle(divide(multiply(whole, units), line.qty));
-		return subtract(upTo(line.refundedQty + qty), upTo(line.refundedQty));
-	};
-	// A staff member's copy of an order has no cost and no stock use.
-	const uses = Object.entries(line.uses ?? {}).map(([itemId, used]) => [itemId, part(used)]);
-	return {
-		...line,
-		qty,
-		paid: part(line.paid, (share) => roundMoney(share, currency)),
-		cost: part(line.cost ?? 0),
-		uses: Object.fromEntries(uses),
-	};
-}
-
-/** What refunding `{ index, qty }` of an order's lines gives back. */
-export const refundAmount = (order, picks) =>
-	sum(picks.map(({ index, qty }) => partOfLine(order.lines[index], qty, order.currency).paid));
 
 /** All that is left to refund, as `{ index, qty }` of the order's lines. */
 export const leftToRefund = (order) =>

@@ -40,10 +40,16 @@ export const COUNT_KINDS = {
 export const countedLineOf = (count, itemId) =>
 	count.lines.find((line) => line.itemId === itemId && !line.removed);
 
-/** The id of the entry that undoes an adjustment, so that two phones undo it once. */
+/** The id of the entry that undoes another, so that two phones undo it once. */
 export const undoIdOf = (entryId) => `${entryId}:undo`;
 
-export const isUndoing = (entry) => entry.id.endsWith(undoIdOf(""));
+const isUndoing = (entry) => entry.id.endsWith(undoIdOf(""));
+
+const AMENDMENTS = { reversal: "Undone", restored: "Restored", corrected: "Corrected" };
+
+/** What an entry does to an earlier one, in a word, or null if it stands alone. */
+export const amendmentOf = (entry) =>
+	AMENDMENTS[entry.reason] ?? (isUndoing(entry) ? AMENDMENTS.reversal : null);
 
 /** Only an adjustment made by hand can be undone. The rest follow their order, purchase or count. */
 export const isUndoable = (entry) => entry.type === "adjust" && !entry.refId && !isUndoing(entry);

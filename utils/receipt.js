@@ -11,6 +11,10 @@ export const lineName = ({ name, variantName }) =>
 export const listLines = (lines) =>
 	lines.map((line) => `${line.qty} × ${lineName(line)}`).join(", ");
 
+/** The same for `{ index, qty }` picked from lines. A pick that names no line is left out. */
+export const listPicks = (lines, picks) =>
+	listLines(picks.flatMap(({ index, qty }) => (lines[index] ? { ...lines[index], qty } : [])));
+
 /** The `lines`, `totals` and `payment` of a receipt, each a list of ledger rows. */
 export function receiptOf(order, format) {
 	const money = (amount) => format.money(amount, order.currency);

@@ -2,11 +2,13 @@
 import { PAY_METHODS } from "@awning/core/pricing.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
-import { listLines } from "../../utils/receipt.js";
-import { ListRow, RowSection, Text } from "../ui/index.js";
+import { listPicks } from "../../utils/receipt.js";
+import { ListRow, Pill, RowSection, Text } from "../ui/index.js";
 
 const whyAndStock = ({ reason, made }) =>
 	`${reason} · ${made ? "Counted as waste" : "Back in stock"}`;
+
+const UNDONE = { icon: "arrow-redo-outline", tone: "success" };
 
 const WORDS = {
 	sale: () => ({ icon: "receipt-outline", tone: "neutral", title: "Rung up" }),
@@ -27,14 +29,18 @@ const WORDS = {
 		details: whyAndStock(entry),
 	}),
 	refund(entry, order, { money }) {
-		const lines = entry.lines.map(({ index, qty }) => ({ ...order.lines[index], qty }));
 		const method = PAY_METHODS[entry.method].toLowerCase();
 		return {
 			icon: "arrow-undo-outline",
 			tone: "error",
 			title: `Refunded ${money(entry.amount, order.currency)} by ${method}`,
-			details: `${listLines(lines)}\n${whyAndStock(entry)}`,
+			details: `${listPicks(order.lines, entry.lines)}\n${whyAndStock(entry)}`,
 		};
+	},
+	undoVoid: () => ({ ...UNDONE, title: "Void undone" }),
+	undoRefund({ undoes }, order, { money }) {
+		const { amount } = order.log.find(({ id }) => id === undoes);
+		return { ...UNDONE, title: `Refund of ${money(amount, order.currency)} undone` };
 	},
 };
 
@@ -46,9 +52,16 @@ export default function ChangeLog({ order }) {
 			{entries.map((entry, index) => {
 				const { details, ...row } = WORDS[entry.type](entry, order, format);
 				const who = records.get("member", entry.memberId)?.name ?? "Former staff";
+				const isUndone = order.log.some(({ undoes }) => undoes && undoes === entry.id);
 				return (
-					<ListRow key={index} {...row} subtitle={`${who} · ${format.moment(entry.at)}`}>
+					<ListRow
+						key={index}
+						{...row}
+						tone={isUndone ? "neutral" : row.tone}
+						subtitle={`${who} · ${format.moment(entry.at)}`}
+					>
 						{details ? <Text variant="caption">{details}</Text> : null}
+						{isUndone ? <Pill label="Undone" /> : null}
 					</ListRow>
 				);
 			})}

@@ -18,6 +18,7 @@ import ChangeLog from "./ChangeLog.jsx";
 import MethodSheet from "./MethodSheet.jsx";
 import RefundSheet from "./RefundSheet.jsx";
 import Ticket from "./Ticket.jsx";
+import UndoRows from "./UndoRows.jsx";
 import VoidSheet from "./VoidSheet.jsx";
 
 const SHEETS = { method: MethodSheet, refund: RefundSheet, void: VoidSheet };
@@ -60,7 +61,8 @@ function Corrections({ canVoid, onOpen }) {
 }
 
 export default function OrderDetail({ order }) {
-	const { lockedReason, canRefund, canVoid, share, setProof } = useOrderActions(order);
+	const { lockedReason, canChange, canRefund, canVoid, undoable, undo, share, setProof } =
+		useOrderActions(order);
 	const [opened, open] = useState(null);
 	const OpenSheet = SHEETS[opened];
 	const footer = (
@@ -73,12 +75,13 @@ export default function OrderDetail({ order }) {
 	);
 	return (
 		<Screen footer={footer}>
-			{lockedReason && !order.voided ? <Notice message={lockedReason} /> : null}
+			{lockedReason ? <Notice message={lockedReason} /> : null}
 			<Columns>
 				<Ticket order={order} />
 				<>
-					<Proof order={order} onChange={lockedReason ? null : setProof} />
-					{lockedReason ? null : <Corrections canVoid={canVoid} onOpen={open} />}
+					<Proof order={order} onChange={canChange ? setProof : null} />
+					{canChange ? <Corrections canVoid={canVoid} onOpen={open} /> : null}
+					<UndoRows order={order} entries={undoable} onUndo={undo} />
 					<ChangeLog order={order} />
 				</>
 			</Columns>

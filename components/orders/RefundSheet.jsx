@@ -1,10 +1,12 @@
 /** Gives back chosen lines of an order, at the price that was paid for them. */
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
-import { refundSchema } from "@awning/core/commands/orderChanges.js";
-import { leftToRefund, refundAmount } from "@awning/core/orders.js";
+import { refundSchema } from "@awning/core/commands/giveBack.js";
+import { leftToRefund, undoOf } from "@awning/core/orders.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
+import { refundAmount } from "@awning/core/refunds.js";
 import { METHOD_OPTIONS } from "../../constants/orderLooks.js";
+import { showFailure } from "../../hooks/useAction.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -23,10 +25,11 @@ export default function RefundSheet({ order, onClose }) {
 	const form = useSchemaForm(refundSchema, blank, async (refund) => {
 		// The rules work the amount out again. This one is for the Sync screen, should they refuse.
 		const handedBack = { amount: refundAmount(order, refund.lines), currency: order.currency };
-		await send("order.refund", { orderId: order.id, ...refund, ...handedBack });
+		const id = await send("order.refund", { orderId: order.id, ...refund, ...handedBack });
 		onClose();
 		toast(
 			`Refund recorded. Give back ${amountOf(refund.lines)} by ${PAY_METHODS[refund.method].toLowerCase()}.`,
+			{ undo: () => send(...undoOf(order, { type: "refund", id })).catch(showFailure) },
 		);
 	});
 	const { control, resetField } = form;

@@ -1,6 +1,8 @@
 /** Cancels a whole order on the day that it was rung up. */
-import { voidSchema } from "@awning/core/commands/orderChanges.js";
+import { voidSchema } from "@awning/core/commands/giveBack.js";
+import { undoOf } from "@awning/core/orders.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
+import { showFailure } from "../../hooks/useAction.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -13,9 +15,11 @@ export default function VoidSheet({ order, onClose }) {
 	const amount = useFormat().money(order.total, order.currency);
 	const method = PAY_METHODS[order.payMethod].toLowerCase();
 	const form = useSchemaForm(voidSchema, { made: null, reason: "" }, async (answers) => {
-		await send("order.void", { orderId: order.id, ...answers });
+		const id = await send("order.void", { orderId: order.id, ...answers });
 		onClose();
-		toast("Order voided");
+		toast("Order voided", {
+			undo: () => send(...undoOf(order, { type: "void", id })).catch(showFailure),
+		});
 	});
 	return (
 		<Sheet
@@ -28,7 +32,7 @@ export default function VoidSheet({ order, onClose }) {
 		>
 			<Notice
 				tone="warning"
-				message={`The order leaves the queue, and ${amount} comes off ${method} sales. This can't be undone.`}
+				message={`The order leaves the queue, and ${amount} comes off ${method} sales.`}
 			/>
 			<GiveBackFields control={form.control} reasons={REASONS} />
 		</Sheet>

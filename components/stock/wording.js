@@ -1,6 +1,6 @@
 /** How stock figures and movements are put into words. */
 import { compare, isPositive } from "@awning/core/decimal.js";
-import { ADJUST_REASONS, isUndoing, MOVEMENT_TYPES } from "@awning/core/stock.js";
+import { ADJUST_REASONS, amendmentOf, MOVEMENT_TYPES } from "@awning/core/stock.js";
 import { costWords } from "../../utils/costWords.js";
 
 /** `text` is `change` already formatted, which gains a plus sign when stock went up. */
@@ -11,15 +11,20 @@ export const varianceTone = (variance) => ["error", "text", "success"][compare(v
 export const costEach = (format, unitCost, item) =>
 	unitCost === "0" ? "No cost yet" : costWords(format, item, unitCost);
 
-/** What happened in a ledger entry. `otherEnd` is a transfer's other location, if it may be seen. */
-export function describeEntry(entry, otherEnd) {
-	const { type, reason } = entry;
-	const place = otherEnd?.name ?? "another location";
+function nameOf({ type, reason }, place) {
 	if (type === "transferIn") return `Transfer from ${place}`;
 	if (type === "transferOut") return `Transfer to ${place}`;
 	if (reason === "late") return "Count, updated for a late change";
-	const { name } = type === "adjust" ? ADJUST_REASONS[reason] : MOVEMENT_TYPES[type];
-	return reason === "reversal" || isUndoing(entry) ? `${name}, undone` : name;
+	return (type === "adjust" ? ADJUST_REASONS[reason] : MOVEMENT_TYPES[type]).name;
+}
+
+/** What happened in a ledger entry. `otherEnd` is a transfer's other location, if it may be seen. */
+export function describeEntry(entry, otherEnd) {
+	const [name, amendment] = [
+		nameOf(entry, otherEnd?.name ?? "another location"),
+		amendmentOf(entry),
+	];
+	return amendment ? `${name}, ${amendment.toLowerCase()}` : name;
 }
 
 /** "12 counted, 2 off", for a `countResult`. */

@@ -1,4 +1,4 @@
-/** One held sale: who rang it up, when and where, why it waits, and what is held with it. */
+/** One held sale or change: who made it, when and where, why it waits, and what is held with it. */
 import { COMMANDS } from "@awning/core/commands/index.js";
 import { laterChanges } from "@awning/core/heldSales.js";
 import { ORDER_STATUSES } from "@awning/core/orders.js";
@@ -6,23 +6,21 @@ import { PAY_METHODS } from "@awning/core/pricing.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { dotted } from "../../utils/format.js";
-import { listLines } from "../../utils/receipt.js";
+import { listLines, listPicks } from "../../utils/receipt.js";
 import { Card, Divider, Icon, LedgerRow, Row, Stack, Text } from "../ui/index.js";
 
 const CHANGE_WORDS = {
 	"order.status": ({ status }) => `Moved to ${ORDER_STATUSES[status].name}`,
 	"order.method": ({ payMethod }) => `Payment corrected to ${PAY_METHODS[payMethod]}`,
 	"order.void": ({ reason }) => `Voided: ${reason}`,
-	"order.refund": ({ lines, reason }, sold) => {
-		const known = lines.filter(({ index }) => sold[index]);
-		const returned = known.map(({ index, qty }) => ({ ...sold[index], qty }));
-		return `Refunded ${listLines(returned)}: ${reason}`;
-	},
+	"order.refund": ({ lines, reason }, sold) => `Refunded ${listPicks(sold, lines)}: ${reason}`,
+	"cash.record": ({ note }) => note || "No note",
+	"cash.correct": ({ amount }, sold, { money }) => `Corrected to ${money(amount)}`,
 };
 
 function Contents({ held }) {
 	const format = useFormat();
-	const { lines, backdatedTo } = held.sale;
+	const { lines, backdatedTo } = held.sale ?? held.change;
 	const changes = laterChanges(held);
 	return (
 		<Stack gap="xs">
@@ -39,7 +37,7 @@ function Contents({ held }) {
 					<Icon name="return-down-forward" size={16} tone="secondary" />
 					<Text variant="caption" tone="secondary" grow>
 						{format.time(createdAt)} ·{" "}
-						{CHANGE_WORDS[type]?.(payload, lines) ?? COMMANDS[type].label}
+						{CHANGE_WORDS[type]?.(payload, lines, format) ?? COMMANDS[type].label}
 					</Text>
 				</Row>
 			))}
@@ -49,28 +47,29 @@ function Contents({ held }) {
 
 /** Its children are the buttons that decide on it. */
 export default function HeldSaleCard({ held, children }) {
-	const { sale, memberId, at, reason } = held;
+	const { change, memberId, at, reason } = held;
+	const summary = held.sale ?? change;
 	const format = useFormat();
 	const [member, location] = [
 		useRecord("member", memberId),
-		useRecord("location", sale?.locationId),
+		useRecord("location", summary?.locationId),
 	];
-	const title = `${sale?.number || "Sale"} by ${member.name}`;
-	const facts = [format.moment(at), location?.name, PAY_METHODS[sale?.payMethod]];
+	const title = `${dotted([change?.name, summary?.number]) || "Sale"} by ${member.name}`;
+	const facts = [format.moment(at), location?.name, PAY_METHODS[summary?.payMethod]];
 	return (
 		<Card role="group" aria-label={title} gap="md">
 			<Stack gap="none">
 				<LedgerRow
 					total
 					label={title}
-					value={sale ? format.money(sale.total, sale.currency) : "–"}
+					value={summary ? format.money(summary.total, summary.currency) : "–"}
 				/>
 				<Text variant="caption" tone="secondary">
 					{dotted(facts)}
 				</Text>
 			</Stack>
 			<Divider />
-			{sale ? (
+			{summary ? (
 				<Contents held={held} />
 			) : (
 				<Text tone="secondary">

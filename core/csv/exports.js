@@ -4,11 +4,12 @@ import { wallClock } from "../days.js";
 import { add, multiply, round, subtract } from "../decimal.js";
 import { EXPENSE_CATEGORIES } from "../expenses.js";
 import { roundMoney } from "../money.js";
-import { grossOf, ORDER_STATUSES, partOfLine } from "../orders.js";
+import { grossOf, ORDER_STATUSES } from "../orders.js";
+import { refundedOnLine } from "../refunds.js";
 import { PAY_METHODS } from "../pricing.js";
 import {
 	ADJUST_REASONS,
-	isUndoing,
+	amendmentOf,
 	ITEM_KINDS,
 	MOVEMENT_TYPES,
 	movementsOf,
@@ -35,9 +36,8 @@ function* salesRows({ day, locationId, figures }, { records, nameOf, money }) {
 }
 
 function* orderRows(order, { nameOf, time }) {
-	for (const line of order.lines) {
-		const returnedQty = order.voided ? line.qty : line.refundedQty;
-		const returned = partOfLine({ ...line, refundedQty: 0 }, returnedQty, order.currency).paid;
+	for (const [index, line] of order.lines.entries()) {
+		const returned = order.voided ? line.paid : refundedOnLine(order, index);
 		yield {
 			date: order.day,
 			time: time(order.soldAt),
@@ -100,7 +100,6 @@ function* expenseRows(expense, { nameOf }) {
 }
 
 function* movementRows(entry, { records, nameOf, time }) {
-	const isUndone = entry.reason === "reversal" || isUndoing(entry);
 	for (const { itemId, qtyDelta } of movementsOf(entry)) {
 		yield {
 			date: entry.day,
@@ -109,7 +108,7 @@ function* movementRows(entry, { records, nameOf, time }) {
 			change: round(qtyDelta, QUANTITY_PLACES),
 			unit: records.get("item", itemId)?.unit,
 			type: MOVEMENT_TYPES[entry.type].name,
-			reason: isUndone ? "Undone" : ADJUST_REASONS[entry.reason]?.name,
+			reason: amendmentOf(entry) ?? ADJUST_REASONS[entry.reason]?.name,
 			note: entry.note,
 			location: nameOf("location", entry.locationId),
 			"recorded by": nameOf("member", entry.memberId),

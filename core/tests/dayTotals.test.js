@@ -6,6 +6,7 @@ import { addDays, HOUR } from "../days.js";
 import { subtract, sum } from "../decimal.js";
 import { matchesFilter } from "../history.js";
 import { importDay } from "../importing/sales.js";
+import { standing, undoOf } from "../orders.js";
 import { saleLine } from "../products.js";
 import { Refusal } from "../refusal.js";
 import {
@@ -21,7 +22,7 @@ import { summarize } from "../reports/summary.js";
 import { orderFiguresOf, recountDays } from "./support/recount.js";
 import { createStall, recipeOf } from "./support/stall.js";
 
-const RUNS = { seed: 20_270_109, numRuns: 150 };
+const RUNS = { seed: 20_270_109, numRuns: 300 };
 const PLACES = ["main", "park"];
 
 const method = fc.constantFrom("cash", "wallet", "bank");
@@ -76,6 +77,8 @@ const steps = fc.array(
 		refund,
 		salesFile,
 		change("order.void"),
+		change("order.undoVoid"),
+		change("order.undoRefund"),
 		change("order.method", { payMethod: method }),
 		step("wait", { hours: fc.nat(20) }),
 	),
@@ -128,6 +131,8 @@ function importFile(stall, { locationId, daysBack, rows: sold }) {
 	return { locationId, rows };
 }
 
+const UNDONE_BY = { "order.undoVoid": "void", "order.undoRefund": "refund" };
+
 function play(stall, { type, ...action }) {
 	const records = stall.records();
 	if (type === "wait") return stall.wait(action.hours * HOUR);
@@ -141,6 +146,12 @@ function play(stall, { type, ...action }) {
 		return stall.sell(lines, { ...rest, backdatedTo }, { memberId });
 	}
 	const orders = records.all("order");
+	if (type in UNDONE_BY) {
+		const undos = orders.flatMap((order) =>
+			standing(order, UNDONE_BY[type]).map((entry) => undoOf(order, entry)),
+		);
+		return stall.send(...(undos[action.which % undos.length] ?? [type, {}]));
+	}
 	const orderId = orders[action.which % orders.length]?.id ?? "none";
 	return stall.send(type, { ...action, orderId, reason: "Mistake" });
 }
@@ -162,7 +173,7 @@ function afterAnyMix(check) {
 		check(stall.records(), imports);
 	});
 	fc.assert(property, RUNS);
-	assert.equal(Object.values(applied).filter((count) => count > 100).length, 6);
+	assert.equal(Object.values(applied).filter((count) => count > 100).length, 8);
 }
 
 test("day totals equal a recount from the orders and imported rows", () =>
@@ -180,7 +191,7 @@ function takingsInHistory(records, { locationId, day }) {
 	const sold = orders.filter((order) => matchesFilter(order, { locationId, from: day, to: day }));
 	const refunds = orders
 		.filter((order) => order.locationId === locationId)
-		.flatMap((order) => order.log.filter((entry) => entry.type === "refund" && entry.day === day));
+		.flatMap((order) => standing(order, "refund").filter((entry) => entry.day === day));
 	const sales = subtract(
 		sum(sold.map((order) => order.total)),
 		sum(refunds.map((entry) => entry.amount)),

@@ -11,7 +11,7 @@ const idsOf = (records) => records.map(({ id }) => id).sort();
 export async function checkOutcome(server, phones, confirmedSales) {
 	const stored = await readStored(server, phones[0].actor.account.businessId);
 	assert.deepEqual(
-		idsOf([...stored.order, ...stored.heldSale]),
+		idsOf([...stored.order, ...stored.heldSale.filter((held) => !held.change)]),
 		[...confirmedSales].sort(),
 		"each confirmed sale is on the server once",
 	);

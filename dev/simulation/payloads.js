@@ -1,6 +1,6 @@
 /** A random payload for every type of command, from what one phone can see. */
 import { addDays, businessDay, HOUR } from "@awning/core/days.js";
-import { ORDER_STATUSES } from "@awning/core/orders.js";
+import { ORDER_STATUSES, standing, undoOf } from "@awning/core/orders.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
 import { optionsOf, saleLine } from "@awning/core/products.js";
 
@@ -27,6 +27,13 @@ export function payloadMakers(records, { random, now, newId }) {
 		lines: some(() => ({ itemId: any("item").id, qty: amount() })),
 	});
 	const givenBack = () => ({ orderId: order.id, reason: "Wrong order", made: chance(0.5) });
+
+	const undoOfAny = (type) =>
+		pick(
+			records
+				.all("order")
+				.flatMap((sold) => standing(sold, type).map((entry) => undoOf(sold, entry)[1])),
+		) ?? {};
 
 	function countedLine() {
 		const { id, lines = [] } = any("stockCount");
@@ -66,6 +73,8 @@ export function payloadMakers(records, { random, now, newId }) {
 		"order.proof": () => ({ orderId: order.id, proofPhotoId: newId() }),
 		"order.void": givenBack,
 		"order.refund": () => ({ ...givenBack(), method: payMethod, lines: [{ index: 0, qty: 1 }] }),
+		"order.undoVoid": () => undoOfAny("void"),
+		"order.undoRefund": () => undoOfAny("refund"),
 		"item.save": () => ({
 			name: "Item",
 			kind: "prepared",

@@ -30,7 +30,7 @@ export function useDashboard() {
 			events: upcomingEvents(records, day),
 			lastEvent: justEnded(records, day),
 			steps: hasPast ? firstSteps(records, day) : null,
-			heldCount: records.all("heldSale").length,
+			held: records.all("heldSale"),
 		};
 	}, [records, locationId, day, hour, hasPast]);
 }

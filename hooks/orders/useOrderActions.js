@@ -1,13 +1,18 @@
 /** What this member can do to an order today, and why not when they can't. */
+import { COMMANDS } from "@awning/core/commands/index.js";
 import {
 	leftToRefund,
+	standing,
+	undoOf,
 	unshownChanges,
-	whyNotChangeable,
+	whyNotUndoable,
 	whyNotVoidable,
 } from "@awning/core/orders.js";
+import { PAY_METHODS } from "@awning/core/pricing.js";
 import { whyClosed } from "@awning/core/rights.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
 import { receiptText } from "../../utils/receipt.js";
 import { useAction } from "../useAction.js";
 import { useMember, useToday } from "../useBusiness.js";
@@ -23,6 +28,16 @@ const REMOVE_PROOF = {
 	danger: true,
 };
 
+function undoQuestion(order, { type, amount = order.total, method = order.payMethod }, format) {
+	const [money, paidBy] = [format.money(amount, order.currency), PAY_METHODS[method].toLowerCase()];
+	return {
+		title: `Undo this ${type}?`,
+		message: `${money} goes back into ${paidBy} sales, and the food counts as sold again. Do this only if you have the money.`,
+		action: "Undo it",
+		cancel: "Keep it",
+	};
+}
+
 export function useOrderActions(order) {
 	const { sharing } = useServices();
 	const records = useRecords("location", "event");
@@ -34,7 +49,7 @@ export function useOrderActions(order) {
 		),
 	);
 	const lockedReason =
-		whyNotChangeable(order, member, today) ??
+		whyNotUndoable(order, member, today) ??
 		whyClosed(records, member, order.locationId, today) ??
 		(isWaiting ? WAITING : null);
 
@@ -49,10 +64,20 @@ export function useOrderActions(order) {
 			await send("order.proof", { orderId: order.id, proofPhotoId });
 		}
 	});
+	const [undo] = useAction(async (entry) => {
+		if (!(await confirm(undoQuestion(order, entry, format)))) return;
+		const [type, payload] = undoOf(order, entry);
+		await send(type, payload);
+		toast(COMMANDS[type].label);
+	});
+	const canChange = !lockedReason && !order.voided;
 	return {
 		lockedReason,
-		canRefund: !lockedReason && leftToRefund(order).length > 0,
-		canVoid: !lockedReason && !whyNotVoidable(order, today),
+		canChange,
+		canRefund: canChange && leftToRefund(order).length > 0,
+		canVoid: canChange && !whyNotVoidable(order, today),
+		undoable: lockedReason ? [] : standing(order, order.voided ? "void" : "refund"),
+		undo,
 		share,
 		setProof,
 	};

@@ -4,14 +4,14 @@ import teamService from "../../services/teamService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { plural } from "../../utils/format.js";
+import { heldWords } from "../../utils/heldWords.js";
 import { useAction } from "../useAction.js";
 import { useAll } from "../useRecords.js";
 
-const confirmDismissal = (count) =>
+const confirmDismissal = (held) =>
 	confirm({
-		title: count === 1 ? "Dismiss this sale?" : `Dismiss ${count} sales?`,
-		message: "A dismissed sale never counts in your sales, cash or stock. This can't be undone.",
+		title: `Dismiss ${held.length > 1 ? heldWords(held) : `this ${held[0].change ? "change" : "sale"}`}?`,
+		message: "What you dismiss never counts in your sales, cash or stock. This can't be undone.",
 		action: "Dismiss",
 		danger: true,
 	});
@@ -22,16 +22,16 @@ export function useHeldSales() {
 	const sales = useMemo(() => [...all].sort((a, b) => a.at - b.at), [all]);
 	const [latest, setLatest] = useState(null);
 	const [decide, busy] = useAction(async (verdict, id) => {
-		const ids = id ? [id] : sales.map((sale) => sale.id);
+		const chosen = sales.filter((sale) => !id || sale.id === id);
+		const ids = chosen.map((sale) => sale.id);
 		setLatest({ verdict, id });
-		if (verdict === "dismiss" && !(await confirmDismissal(ids.length))) return;
+		if (verdict === "dismiss" && !(await confirmDismissal(chosen))) return;
 		const failed = await teamService.decideHeldSales(verdict, ids).finally(syncNow);
 		if (failed.length > 0) {
-			throw new Error(
-				`${plural(failed.length, "sale")} couldn't be accepted. ${failed[0].message}`,
-			);
+			const left = chosen.filter((sale) => failed.some((failure) => failure.id === sale.id));
+			throw new Error(`${heldWords(left)} couldn't be accepted. ${failed[0].message}`);
 		}
-		toast(`${plural(ids.length, "sale")} ${verdict}ed`);
+		toast(`${heldWords(chosen)} ${verdict}ed`);
 	});
 	const isDeciding = (verdict, id) => busy && latest?.verdict === verdict && latest.id === id;
 	return { sales, decide, isDeciding };

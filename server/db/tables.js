@@ -81,7 +81,11 @@ export const TABLES = {
 		json: "overrides products items",
 		time: "savedAt",
 	}),
-	heldSale: table("held_sales", { text: "memberId reason", json: "sale commands", time: "at" }),
+	heldSale: table("held_sales", {
+		text: "memberId reason",
+		json: "sale change commands",
+		time: "at",
+	}),
 	dayTotal: totals("day_totals"),
 	tillTotal: totals("till_totals"),
 	stockTotal: totals("stock_totals"),

@@ -153,6 +153,7 @@ CREATE TABLE held_sales (
 	member_id record_id NOT NULL,
 	reason text NOT NULL,
 	sale json,
+	change json,
 	at timestamptz NOT NULL,
 	commands json NOT NULL,
 	PRIMARY KEY (business_id, id),

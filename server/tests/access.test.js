@@ -91,7 +91,7 @@ for (const type of Object.keys(COMMANDS)) {
 		const row = commandRows(owner)[type];
 		assert.ok(row, "Every type of command needs a row in commandRows.");
 		const send = async (sender) => (await sender.push([sender.command(type, row.payload)]))[0];
-		const mayHold = type === "order.sell";
+		const mayHold = Boolean(row.held);
 		async function expectTurnedDown(sender, codes) {
 			const { status, error } = await send(sender);
 			assert.equal(status, mayHold ? "held" : "refused");

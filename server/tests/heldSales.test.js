@@ -1,6 +1,7 @@
 /** Removing a member, and the owner's say over sales that were held. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { cashUp } from "@awning/core/cashUp.js";
 import { HOUR } from "@awning/core/days.js";
 import { heldTotals, laterChanges } from "@awning/core/heldSales.js";
 import { hire, signIn } from "../../dev/actors.js";
@@ -123,4 +124,77 @@ test("a short tender and a future date can be accepted, and a damaged sale block
 	}
 	assert.equal(records.get("order", sales[1].id).tendered, "3");
 	assert.equal(await owner.cups(), "6");
+});
+
+const GIVEN_BACK = { reason: "Cold", made: false, method: "cash", lines: [{ index: 0, qty: 1 }] };
+
+/** Ben has sold two teas, which the server has. */
+async function stallWithTwoSales() {
+	const owner = await openTeaStall(server, { plan: "foodOpsPro" });
+	const staff = await hire(server, owner);
+	const sales = ["B1", "B2"].map((number) => teaSale(staff, { number }));
+	await staff.apply(sales);
+	const [refund, cancel] = ["order.refund", "order.void"].map((type, index) =>
+		staff.command(type, { orderId: sales[index].id, ...GIVEN_BACK }),
+	);
+	async function books() {
+		const records = await owner.records();
+		const { expected } = cashUp(records.all("tillTotal")[0], records.all("cashEntry")).box;
+		return { expected, held: records.all("heldSale") };
+	}
+	return { owner, staff, refund, cancel, books };
+}
+
+test("a removed member's refund, void and cash paid out wait for the owner, and count once", async () => {
+	const { owner, staff, refund, cancel, books } = await stallWithTwoSales();
+	await owner.http.delete(`/members/${staff.account.memberId}`);
+	const [{ locationId, day }] = (await owner.records()).all("order");
+	const ice = staff.command("cash.record", { locationId, day, kind: "paidOut", amount: 20 });
+	const outbox = [refund, cancel, ice, staff.command("cash.correct", { id: ice.id, amount: 2 })];
+	await assert.rejects(staff.push(outbox), isRemoval);
+	const { expected, held } = await books();
+	assert.equal(expected, "6");
+	assert.deepEqual(held.map(({ change }) => [change.name, change.number, change.total]).sort(), [
+		["Paid out", undefined, "20"],
+		["Refund", "B1", "3"],
+		["Void", "B2", "3"],
+	]);
+	assert.deepEqual(heldTotals(held), []);
+
+	assert.deepEqual(await decide(owner, "accept", held), { failed: [] });
+	await assert.rejects(staff.push(outbox), isRemoval);
+	assert.deepEqual([await books(), await owner.cups()], [{ expected: "-2", held: [] }, "10"]);
+	const [entry] = (await owner.records()).get("order", refund.payload.orderId).log;
+	assert.equal(entry.memberId, staff.account.memberId);
+});
+
+test("a held refund that the owner has made meanwhile isn't paid out twice", async () => {
+	const { owner, staff, refund, books } = await stallWithTwoSales();
+	await owner.http.delete(`/members/${staff.account.memberId}`);
+	await assert.rejects(staff.push([refund]), isRemoval);
+	await owner.send(refund.type, refund.payload);
+	const { failed } = await decide(owner, "accept", [refund]);
+	assert.match(failed[0].message, /already been refunded/);
+	await decide(owner, "dismiss", [refund]);
+	assert.deepEqual(await books(), { expected: "3", held: [] });
+});
+
+test("the undoing of a held refund or void is held with it, even once the right is back", async () => {
+	const { owner, staff, refund, cancel, books } = await stallWithTwoSales();
+	const terms = { name: "Ben", assignments: [{ locationId: owner.locationId }] };
+	const allow = (sales) =>
+		owner.http.put(`/members/${staff.account.memberId}`, { ...terms, rights: { sales } });
+	await allow(false);
+	await staff.push([refund, cancel]);
+	await allow(true);
+	const results = await staff.push([
+		staff.command("order.undoRefund", { orderId: refund.payload.orderId, refundId: refund.id }),
+		staff.command("order.undoVoid", { orderId: cancel.payload.orderId, voidIds: [cancel.id] }),
+	]);
+	assert.deepEqual(
+		results.map(({ status }) => status),
+		["held", "held"],
+	);
+	await decide(owner, "accept", [refund, cancel]);
+	assert.deepEqual([await books(), await owner.cups()], [{ expected: "6", held: [] }, "6"]);
 });

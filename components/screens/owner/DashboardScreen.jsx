@@ -1,7 +1,7 @@
 /** Home: whether today is paying, what is running low, and what comes next. */
 import { useDashboard } from "../../../hooks/dashboard/useDashboard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { plural } from "../../../utils/format.js";
+import { heldWords } from "../../../utils/heldWords.js";
 import FirstSteps from "../../dashboard/FirstSteps.jsx";
 import LowStockRow from "../../dashboard/LowStockRow.jsx";
 import TodayCard from "../../dashboard/TodayCard.jsx";
@@ -22,18 +22,18 @@ import {
 } from "../../ui/index.js";
 
 export default function DashboardScreen({ navigation }) {
-	const { summary, week, trend, goal, low, events, lastEvent, steps, heldCount } = useDashboard();
+	const { summary, week, trend, goal, low, events, lastEvent, steps, held } = useDashboard();
 	const format = useFormat();
 	const link = (label, route) => ({ label, onPress: () => navigation.navigate(route) });
 	const profitTone = { 1: "success", "-1": "error" }[Math.sign(summary.profit)];
 	return (
 		<Screen>
 			<ClosedNotice />
-			{heldCount > 0 ? (
+			{held.length > 0 ? (
 				<Notice
 					tone="warning"
-					title={`${plural(heldCount, "sale is", "sales are")} waiting for you`}
-					message="A held sale is paid for, but counts nowhere until you accept it."
+					title={`${heldWords(held)} ${held.length > 1 ? "are" : "is"} waiting for you`}
+					message="Money has changed hands, but it counts nowhere until you accept it."
 					action={link("Review held sales", "HeldSales")}
 				/>
 			) : null}

@@ -1,9 +1,9 @@
-/** Paid sales that couldn't be recorded as they came, for the owner to accept or dismiss. */
+/** Sales and till changes that couldn't be recorded as they came, for the owner to accept or dismiss. */
 import { heldTotals } from "@awning/core/heldSales.js";
 import { useIsOffline } from "../../../hooks/useBusiness.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useHeldSales } from "../../../hooks/team/useHeldSales.js";
-import { plural } from "../../../utils/format.js";
+import { heldWords } from "../../../utils/heldWords.js";
 import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
 import HeldSaleCard from "../../team/HeldSaleCard.jsx";
 import { Button, EmptyState, List, Row, Screen, Stack, Text } from "../../ui/index.js";
@@ -12,10 +12,10 @@ function Overview({ sales }) {
 	const format = useFormat();
 	return (
 		<Stack gap="md">
-			<ConnectionNotice to="accept or dismiss these sales" />
+			<ConnectionNotice to="accept or dismiss these" />
 			<Stack gap="xs">
 				<Text variant="overline" tone="secondary">
-					{plural(sales.length, "sale")} waiting
+					{heldWords(sales)} waiting
 				</Text>
 				{heldTotals(sales).map(({ currency, total }) => (
 					<Text key={currency} variant="amount" fit>
@@ -23,8 +23,8 @@ function Overview({ sales }) {
 					</Text>
 				))}
 				<Text variant="caption" tone="secondary">
-					Rung up, but not in your figures yet. An accepted sale counts on the day it was sold, with
-					any changes listed under it.
+					Not in your figures yet. What you accept counts on the day it happened, with any changes
+					listed under it.
 				</Text>
 			</Stack>
 		</Stack>
@@ -50,7 +50,7 @@ export default function HeldSalesScreen({ navigation }) {
 		<HeldSaleCard held={item}>
 			<Row gap="sm">
 				<Button compact variant="danger" label="Dismiss" {...deciding("dismiss", item.id)} />
-				{item.sale ? (
+				{item.sale || item.change ? (
 					<Button
 						compact
 						variant={footer ? "secondary" : "primary"}

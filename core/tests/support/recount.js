@@ -48,20 +48,42 @@ function* postTakings(id, branches, { orders, sales }) {
 	}
 }
 
+/** Each refund that stands, with its lines' `{ index, qty, sales, cost }` as they were worked out then. */
+function refundsOf(order) {
+	let refunds = [];
+	for (const entry of order.log) {
+		if (entry.type === "undoRefund") refunds = refunds.filter(({ id }) => id !== entry.undoes);
+		if (entry.type !== "refund") continue;
+		const lines = entry.lines.map(({ index, qty }) => {
+			const line = order.lines[index];
+			const earlier = refunds
+				.flatMap((refund) => refund.lines)
+				.filter((part) => part.index === index);
+			const given = (key) => earlier.reduce((total, part) => total.plus(part[key]), Exact(0));
+			function owed(key, whole, places) {
+				const rest = given("qty")
+					.plus(qty)
+					.times(whole)
+					.div(line.qty)
+					.round(places)
+					.minus(given(key));
+				return rest.lt(0) ? Exact(0) : rest;
+			}
+			const sales = owed("sales", line.paid, CURRENCIES[order.currency].digits);
+			return { index, qty, sales, cost: owed("cost", line.cost, Exact.DP) };
+		});
+		refunds.push({ ...entry, lines });
+	}
+	return refunds;
+}
+
 function* postRefunds(order, hourAt) {
-	const returned = order.lines.map(() => 0);
-	for (const refund of order.log.filter(({ type }) => type === "refund")) {
+	for (const refund of refundsOf(order)) {
 		const id = `${order.locationId}:${refund.day}`;
 		let amount = Exact(0);
-		for (const { index, qty } of refund.lines) {
-			const [line, before] = [order.lines[index], returned[index]];
-			const share = (whole, units, places) => Exact(whole).times(units).div(line.qty).round(places);
-			const less = (whole, places) =>
-				share(whole, before, places).minus(share(whole, before + qty, places));
-			const sales = less(line.paid, CURRENCIES[order.currency].digits);
-			yield* postLine(id, line, { qty: -qty, sales, cost: less(line.cost, Exact.DP) });
-			amount = amount.minus(sales);
-			returned[index] += qty;
+		for (const { index, qty, sales, cost } of refund.lines) {
+			yield* postLine(id, order.lines[index], { qty: -qty, sales: sales.neg(), cost: cost.neg() });
+			amount = amount.plus(sales);
 		}
 		const branches = { staff: order.staffId, hours: hourAt(refund.at), methods: refund.method };
 		yield* postTakings(id, branches, { orders: 0, sales: amount.neg() });

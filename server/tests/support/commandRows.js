@@ -4,20 +4,26 @@ import { teaSale } from "./teaStall.js";
 const givenBack = { orderId: "order", reason: "Cold", made: true };
 const move = { orderId: "order", status: "ready", seenAt: 0 };
 
-/** `anywhere` marks a change that belongs to no location. `from` is the cheapest plan that has it. */
+/**
+ * `anywhere` marks a change that belongs to no location, and `held` one that moves money, so that it
+ * waits for the owner when it isn't allowed. `from` is the cheapest plan that has it.
+ */
 export function commandRows(stall) {
 	const { locationId, otherLocationId, day } = stall;
 	const row = (right, payload, rest) => ({ right, payload, from: "free", ...rest });
+	const moneyRow = (payload) => row("sales", payload, { held: true });
 	return {
-		"order.sell": row("sales", teaSale(stall).payload),
+		"order.sell": moneyRow(teaSale(stall).payload),
 		"order.status": row("sales", move),
-		"order.method": row("sales", { orderId: "order", payMethod: "bank" }),
+		"order.method": moneyRow({ orderId: "order", payMethod: "bank" }),
 		"order.proof": row("sales", { orderId: "order", proofPhotoId: "other" }),
-		"order.void": row("sales", givenBack),
-		"order.refund": row("sales", { ...givenBack, method: "cash", lines: [{ index: 0, qty: 1 }] }),
+		"order.void": moneyRow(givenBack),
+		"order.refund": moneyRow({ ...givenBack, method: "cash", lines: [{ index: 0, qty: 1 }] }),
+		"order.undoVoid": moneyRow({ orderId: "voided", voidIds: ["void"] }),
+		"order.undoRefund": moneyRow({ orderId: "refunded", refundId: "refund" }),
 		"queue.move": row("sales", { locationId, moves: [move] }),
 		"product.soldOut": row("sales", { productId: "tea", locationId, soldOut: true }),
-		"cash.record": row("sales", { locationId, day, kind: "paidOut", amount: 1 }),
+		"cash.record": moneyRow({ locationId, day, kind: "paidOut", amount: 1 }),
 		"cash.correct": row("sales", { id: "float", amount: 1 }),
 		"cash.delete": row("sales", { id: "float" }),
 

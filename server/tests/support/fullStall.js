@@ -24,6 +24,16 @@ export async function openFullStall(server) {
 		named("a", "item.save", { id: "bun", name: "Bun", kind: "prepared", unit: "pc" }),
 		named("b", "product.save", { id: "toast", name: "Toast", basePrice: 2, modifierGroups }),
 		named("order", "order.sell", teaSale(owner, { proofPhotoId: "proof" }).payload),
+		named("voided", "order.sell", teaSale(owner).payload),
+		named("void", "order.void", { orderId: "voided", reason: "Left", made: false }),
+		named("refunded", "order.sell", teaSale(owner).payload),
+		named("refund", "order.refund", {
+			orderId: "refunded",
+			lines: [{ index: 0, qty: 1 }],
+			method: "cash",
+			reason: "Cold",
+			made: false,
+		}),
 		named("adjustment", "stock.adjust", {
 			locationId,
 			itemId: "cup",
