@@ -8,6 +8,7 @@ import { createPool } from "./db/pool.js";
 import { createNudges } from "./services/nudges.js";
 import { pruneExpired } from "./services/prune.js";
 import { createRateLimits } from "./services/rateLimits.js";
+import { createRecentChanges } from "./services/recentChanges.js";
 
 /**
  * `verifyReceipt(receipt, businessId)` resolves to the plan that a receipt paid for, or null.
@@ -36,6 +37,7 @@ export async function startServer({
 		verifyReceipt,
 		now,
 		spend: createRateLimits(pool),
+		recentChanges: createRecentChanges(),
 	};
 	const httpServer = createServer(
 		{ keepAliveTimeout: 75_000 },

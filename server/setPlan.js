@@ -21,9 +21,8 @@ async function run([email, planId]) {
 		);
 		if (rows.length === 0) throw new Error(`${email} owns no business.`);
 		// No phone is connected to this process. Each sees the plan at its next sync.
-		await applyRule({ pool, nudges: { send() {} } }, rows[0], (draft) =>
-			setPlan(draft, plan.id, Date.now()),
-		);
+		const context = { pool, nudges: { send() {} }, recentChanges: { note() {} } };
+		await applyRule(context, rows[0], (draft) => setPlan(draft, plan.id, Date.now()));
 		console.log(`${rows[0].name} is now on ${plan.name}.`);
 	} finally {
 		await pool.end();

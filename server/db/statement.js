@@ -45,6 +45,6 @@ export class Statement {
 	}
 }
 
-/** An expression for the business's latest `{ version, stamp }`. */
-export const HEAD = `(SELECT json_build_object('version', version, 'stamp', stamp)
-	FROM business_versions WHERE business_id = $1::text ORDER BY version DESC LIMIT 1)`;
+/** An expression for a business's latest `{ version, stamp }`. */
+export const headOf = (businessId) => `(SELECT json_build_object('version', version, 'stamp', stamp)
+	FROM business_versions WHERE business_id = ${businessId} ORDER BY version DESC LIMIT 1)`;

@@ -160,3 +160,14 @@ export const TABLES = {
 	tombstone: table("tombstones", { text: "kind recordId locationId" }),
 	commandResult: table("command_results", { text: "status", json: "error" }, { appendOnly: true }),
 };
+
+/** A record as it reads once it has been stored. */
+export function asStored(kind, record) {
+	const { fields, derived } = TABLES[kind];
+	const stored = {};
+	for (const { key, wire } of fields) {
+		const value = record[key] ?? null;
+		if (!derived[key]) stored[key] = wire === "numeric" && value !== null ? `${value}` : value;
+	}
+	return stored;
+}

@@ -1,6 +1,6 @@
-/** Runs `core`'s rules on a business's stored records, within a transaction. */
+/** Runs `core`'s rules on a business's stored records, and writes what they change. */
 import { Draft } from "@awning/core/records/draft.js";
-import { writeChanges } from "./writeChanges.js";
+import { prepareWrite } from "./writeChanges.js";
 
 const INCOMPLETE = Symbol("read records that weren't loaded");
 
@@ -16,45 +16,54 @@ function tombstonesFor(changes, stored) {
 	return tombstones;
 }
 
-export function openWorkspace(db, stored) {
+/** Calls `work({ run, flush, db })`, writes what it changed, and resolves to its `result`. */
+export async function inWorkspace(db, stored, work) {
 	let draft = new Draft(stored);
-	let writing;
-	return {
-		/**
-		 * Calls `rule(draft)`, whole or not at all, and again until all that it reads is loaded. So a
-		 * rule must do nothing but read and write the draft.
-		 */
-		async run(rule) {
-			for (;;) {
-				try {
-					return draft.attempt(() => {
-						const result = rule(draft);
-						if (stored.misses.size > 0) throw INCOMPLETE;
-						return result;
-					});
-				} catch (error) {
-					if (stored.misses.size === 0) throw error;
-					await writing;
-					await stored.loadMisses(db);
-				}
+	let writing, lastWrite;
+
+	/**
+	 * Calls `rule(draft)`, whole or not at all, and again until all that it reads is loaded. So a
+	 * rule must do nothing but read and write the draft.
+	 */
+	async function run(rule) {
+		for (;;) {
+			try {
+				return draft.attempt(() => {
+					const result = rule(draft);
+					if (stored.misses.size > 0) throw INCOMPLETE;
+					return result;
+				});
+			} catch (error) {
+				if (stored.misses.size === 0) throw error;
+				await writing;
+				await stored.loadMisses(db);
 			}
-		},
+		}
+	}
 
-		/** Starts writing what has changed, or only some `kinds` of it, while further rules run. */
-		async flush(kinds) {
-			const changes = kinds ? draft.release(kinds) : draft.changes();
-			if (Object.keys(changes).length === 0) return;
-			const tombstone = tombstonesFor(changes, stored);
-			stored.absorb(changes);
-			if (!kinds) draft = new Draft(stored);
-			await writing;
-			writing = writeChanges(db, stored.businessId, { ...changes, tombstone }).then(
-				(stamp) => (stored.stamp = stamp),
-			);
-			// A failure is thrown by whatever waits for this write next.
-			writing.catch(() => {});
-		},
+	/** Starts writing what has changed, or only some `kinds` of it, while further rules run. */
+	async function flush(kinds) {
+		const changed = kinds ? draft.release(kinds) : draft.changes();
+		if (Object.keys(changed).length === 0) return;
+		const changes = { ...changed, tombstone: tombstonesFor(changed, stored) };
+		stored.absorb(changed);
+		if (!kinds) draft = new Draft(stored);
+		const write = prepareWrite(stored.businessId, changes);
+		await writing;
+		writing = write(db, stored.stamp).then((stamp) => {
+			lastWrite = { changes, after: stored.stamp, stamp };
+			stored.stamp = stamp;
+		});
+		// A failure is thrown by whatever waits for this write next.
+		writing.catch(() => {});
+	}
 
-		written: () => writing,
-	};
+	let result;
+	try {
+		result = await work({ run, flush, db });
+		await flush();
+	} finally {
+		await writing;
+	}
+	return { result, stored, lastWrite };
 }

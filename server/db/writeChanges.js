@@ -1,23 +1,29 @@
 /** Writes a draft's changes in one set-based statement, as the business's next version. */
 import { remember } from "@awning/core/remember.js";
-import { runPrepared, Statement } from "./statement.js";
+import { runPrepared } from "./statement.js";
 import { TABLES } from "./tables.js";
 
-const NEXT_VERSION = `next AS (
-	INSERT INTO business_versions (business_id, version)
-	VALUES ($1::text, 1 + coalesce((SELECT version FROM business_versions
-		WHERE business_id = $1::text ORDER BY version DESC LIMIT 1), 0))
-	RETURNING version, stamp)`;
-
-const upsert = remember(({ name, fields, businessColumn, appendOnly }, placeholder) => {
+function put({ name, fields, businessColumn, appendOnly }, rows) {
 	const list = (part) => fields.map(part).join(", ");
 	const [ownerColumn, owner] = businessColumn === "id" ? ["", ""] : ["business_id,", "$1::text,"];
 	const update = `ON CONFLICT (${ownerColumn} id) DO UPDATE
 		SET version = excluded.version, ${list(({ column }) => `${column} = excluded.${column}`)}`;
 	return `INSERT INTO ${name} (${ownerColumn} version, ${list(({ column }) => column)})
 		SELECT ${owner} (SELECT version FROM next), ${list(({ write }) => write)}
-		FROM json_to_recordset(${placeholder}) AS r(${list(({ key, wire }) => `"${key}" ${wire}`)})
+		FROM json_to_recordset(${rows}) AS r(${list(({ key, wire }) => `"${key}" ${wire}`)})
 		${appendOnly ? "" : update}`;
+}
+
+const remove = ({ name }, ids) =>
+	`DELETE FROM ${name} WHERE business_id = $1::text AND id = ANY(${ids}::text[])`;
+
+/** `outline` lists the steps, as in "put order,remove level", whose values start at `$3`. */
+const statementFor = remember((outline) => {
+	const steps = outline.split(",").map((step, index) => {
+		const [action, kind] = step.split(" ");
+		return `"${step}" AS (${{ put, remove }[action](TABLES[kind], `$${index + 3}`)})`;
+	});
+	return `WITH next AS (SELECT * FROM next_version($1, $2)), ${steps} SELECT stamp FROM next`;
 });
 
 function toRow({ derived }, record) {
@@ -26,24 +32,24 @@ function toRow({ derived }, record) {
 	return row;
 }
 
-/** Resolves to the new version's stamp. */
-export async function writeChanges(db, businessId, changes) {
-	const { bind, values } = new Statement(businessId);
-	const steps = [NEXT_VERSION];
-	for (const [kind, table] of Object.entries(TABLES)) {
+/**
+ * Returns `write(db, stamp)`, which resolves to the new stamp. It writes nothing, and
+ * fails as `isOvertaken`, unless the business's latest stamp is the one given.
+ */
+export function prepareWrite(businessId, changes) {
+	const steps = {};
+	for (const kind in TABLES) {
 		if (!changes[kind]) continue;
 		const [rows, removedIds] = [[], []];
-		for (const [id, record] of changes[kind]) {
-			if (record) rows.push(toRow(table, record));
-			else removedIds.push(id);
-		}
-		if (rows.length > 0)
-			steps.push(`put_${table.name} AS (${upsert(table, bind(JSON.stringify(rows)))})`);
-		if (removedIds.length > 0) {
-			steps.push(`remove_${table.name} AS (DELETE FROM ${table.name}
-				WHERE business_id = $1::text AND id = ANY(${bind(removedIds)}::text[]))`);
-		}
+		changes[kind].forEach((record, id) =>
+			record ? rows.push(toRow(TABLES[kind], record)) : removedIds.push(id),
+		);
+		if (rows.length > 0) steps[`put ${kind}`] = JSON.stringify(rows);
+		if (removedIds.length > 0) steps[`remove ${kind}`] = removedIds;
 	}
-	const { rows } = await runPrepared(db, `WITH ${steps.join(", ")} SELECT stamp FROM next`, values);
-	return rows[0].stamp;
+	const text = statementFor(Object.keys(steps).join());
+	return async (db, stamp) =>
+		(await runPrepared(db, text, [businessId, stamp, ...Object.values(steps)])).rows[0].stamp;
 }
+
+export const isOvertaken = (error) => error.code === "40001";

@@ -17,7 +17,7 @@ CREATE TABLE businesses (
 
 -- The stamp tells a version from one of the same number that was made after a restore.
 CREATE TABLE business_versions (
-	business_id record_id REFERENCES businesses ON DELETE CASCADE,
+	business_id record_id REFERENCES businesses ON DELETE CASCADE INITIALLY DEFERRED,
 	version bigint,
 	stamp uuid NOT NULL DEFAULT gen_random_uuid(),
 	made_at timestamptz NOT NULL DEFAULT now(),
@@ -29,6 +29,19 @@ CREATE FUNCTION lock_business(id text) RETURNS uuid LANGUAGE plpgsql AS $$
 BEGIN
 	PERFORM pg_advisory_xact_lock(hashtextextended(id, 0));
 	RETURN (SELECT stamp FROM business_versions WHERE business_id = id ORDER BY version DESC LIMIT 1);
+END $$;
+
+-- Raises the business's version, unless it has changed since the stamp that the caller saw.
+CREATE FUNCTION next_version(id text, seen uuid, OUT version bigint, OUT stamp uuid)
+LANGUAGE plpgsql AS $$
+BEGIN
+	IF lock_business(id) IS DISTINCT FROM seen THEN
+		RAISE serialization_failure USING MESSAGE = 'the business changed meanwhile';
+	END IF;
+	INSERT INTO business_versions AS made (business_id, version)
+	VALUES (id, 1 + coalesce((SELECT v.version FROM business_versions v
+		WHERE business_id = id ORDER BY v.version DESC LIMIT 1), 0))
+	RETURNING made.version, made.stamp INTO version, stamp;
 END $$;
 
 CREATE TABLE locations (

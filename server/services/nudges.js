@@ -3,6 +3,9 @@ import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 import { findSession } from "./sessions.js";
 
+// In a rush, one message to the other processes carries all the nudges of a few milliseconds.
+const RELAY_PAUSE = 10;
+
 export function createNudges(httpServer, { pool, logger }) {
 	const io = new Server(httpServer, {
 		serveClient: false,
@@ -19,13 +22,22 @@ export function createNudges(httpServer, { pool, logger }) {
 	});
 	const tellOwnPhones = (businessId, sender) =>
 		io.local.to(businessId).except(sender).emit("changed");
-	io.on("changed", tellOwnPhones);
+	io.on("changed", (nudges) => nudges.forEach((nudge) => tellOwnPhones(...nudge)));
+
+	const unrelayed = [];
+	let pause = null;
+	function relay() {
+		pause = unrelayed.length > 0 ? setTimeout(relay, RELAY_PAUSE) : null;
+		if (pause) io.serverSideEmit("changed", unrelayed.splice(0));
+	}
+
 	return {
 		/** The session that made the change needs no telling. */
 		send(businessId, senderTokenHash = []) {
 			// A plain broadcast would make this process's phones wait for the trip through PostgreSQL.
 			tellOwnPhones(businessId, senderTokenHash);
-			io.serverSideEmit("changed", businessId, senderTokenHash);
+			unrelayed.push([businessId, senderTokenHash]);
+			if (!pause) relay();
 		},
 		/** Also closes the HTTP server, once its requests have been answered. */
 		close: () => io.close(),

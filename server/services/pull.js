@@ -6,7 +6,7 @@ import { z } from "zod";
 import * as field from "@awning/core/fields.js";
 import { isHistory, KINDS, localStart } from "@awning/core/records/kinds.js";
 import { maySeeKind, visibleTo } from "@awning/core/visibility.js";
-import { HEAD, Statement } from "../db/statement.js";
+import { headOf, Statement } from "../db/statement.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { hash } from "./secrets.js";
 import { noteSync } from "./sessions.js";
@@ -30,21 +30,28 @@ const cursorSchema = z.object({
 });
 
 /** Null when only a fresh snapshot will do. */
-async function readPage({ pool }, businessId, viewer, { since, round }) {
+async function readPage({ pool, recentChanges }, { businessId, head }, viewer, cursor) {
+	const { since, round } = cursor;
+	const kinds = Object.keys(KINDS).filter((kind) => maySeeKind(viewer, kind));
+	if (since) kinds.push("tombstone");
+	const rows = since && !round && recentChanges.between(since.stamp, head.stamp, kinds);
+	return rows ? { head, rows } : queryPage(pool, businessId, { ...cursor, kinds }, viewer.today);
+}
+
+async function queryPage(pool, businessId, { since, round, kinds }, today) {
 	const statement = new Statement(businessId);
 	const { bind } = statement;
 	const issued = round?.until ?? since;
-	const reads = { head: HEAD };
+	const reads = { head: headOf("$1::text") };
 	if (issued) {
 		reads.wasIssued = `EXISTS (SELECT FROM business_versions WHERE business_id = $1::text
 			AND version = ${bind(issued.version)} AND stamp = ${bind(issued.stamp)})`;
 	}
-	const kinds = Object.keys(KINDS).filter((kind) => maySeeKind(viewer, kind));
 	const changed = since && `version > ${bind(since.version)}`;
-	for (const kind of since ? [...kinds, "tombstone"] : kinds) {
+	for (const kind of kinds) {
 		if (round && !round.after[kind]) continue;
 		const conditions = [
-			changed || (isHistory(kind) && `day >= ${bind(localStart(kind, viewer.today))}`),
+			changed || (isHistory(kind) && `day >= ${bind(localStart(kind, today))}`),
 			round && `id > ${bind(round.after[kind])}`,
 		];
 		// Sorting by an expression stops PostgreSQL from walking the whole table in id order.
@@ -90,9 +97,9 @@ export async function pull(context, session, cursorText) {
 	const given = decodeCursor(cursorSchema, cursorText);
 	// After days away, a snapshot is smaller than all that has changed.
 	const isCurrent = given?.scope === fresh.scope && given.day >= localStart("order", viewer.today);
-	const resumed = isCurrent && (await readPage(context, session.businessId, viewer, given));
+	const resumed = isCurrent && (await readPage(context, session, viewer, given));
 	const cursor = resumed ? given : fresh;
-	const { head, rows } = resumed || (await readPage(context, session.businessId, viewer, fresh));
+	const { head, rows } = resumed || (await readPage(context, session, viewer, fresh));
 
 	const until = cursor.round?.until ?? head;
 	const unfinished = Object.entries(rows).filter(([, list]) => list.length === PAGE_ROWS);

@@ -3,7 +3,8 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { commandIdSchema } from "@awning/core/commands/index.js";
 import { settleCommand, turnDown } from "@awning/core/heldSales.js";
 import { Refusal } from "@awning/core/refusal.js";
-import { changeBusiness } from "./changeBusiness.js";
+import { isOvertaken } from "../db/writeChanges.js";
+import { changeBusiness, changeIfUndisturbed } from "./changeBusiness.js";
 
 const NO_ID = {
 	id: null,
@@ -23,42 +24,47 @@ const LONGEST_TURN = 50;
 const validId = (id) => (typeof id === "string" && commandIdSchema.safeParse(id).data) || null;
 
 /** Reads in one go what most of the batch will ask for. */
-function preload(draft, commands, ids) {
+function preload(draft, commands) {
 	const catalogue = commands.length >= LARGE_BATCH ? ["product", "recipe", "item", "level"] : [];
 	for (const kind of ["business", "member", "location", ...catalogue]) draft.all(kind);
-	commands.forEach((command, index) => {
+	for (const command of commands) {
 		const orderId = validId(command?.payload?.orderId);
 		if (orderId) draft.get("order", orderId);
-		if (ids[index]) draft.get("commandResult", ids[index]);
-	});
+	}
 }
 
-function settleAll(context, session, commands, settle) {
+/**
+ * A `hopeful` try takes it that no command is a repeat and, for a small batch, that nobody else is
+ * changing the business. If that is wrong, the database refuses the whole of it.
+ */
+function settleAll(context, session, commands, { settle = settleCommand, hopeful = false } = {}) {
 	const now = context.now();
 	const ids = commands.map((command) => validId(command?.id));
-	return changeBusiness(context, session, async ({ run, flush }) => {
-		await run((draft) => preload(draft, commands, ids));
-		const results = [];
+	const change = hopeful && ids.length < COMMANDS_A_WRITE ? changeIfUndisturbed : changeBusiness;
+	return change(context, session, async ({ run, flush }) => {
+		const answers = await run((draft) => {
+			preload(draft, commands);
+			return new Map(hopeful ? [] : ids.map((id) => [id, id && draft.get("commandResult", id)]));
+		});
 		let turnStart = performance.now();
 		for (const [index, id] of ids.entries()) {
 			// Commands from a fast clock are dated at their arrival, a millisecond apart to keep their order.
 			const arrival = now - (commands.length - 1 - index);
 			const sender = { memberId: session.memberId, lastSyncAt: session.lastSyncAt, now: arrival };
 			const answer = (draft) => {
-				const earlier = draft.get("commandResult", id);
-				if (earlier) return earlier;
-				const result = { id, error: null, ...settle(draft, commands[index], sender) };
+				const { status, error = null } = settle(draft, commands[index], sender);
+				const result = { id, status, error };
 				draft.put("commandResult", result);
 				return result;
 			};
-			results.push(id ? await run(answer) : NO_ID);
-			if (results.length % COMMANDS_A_WRITE === 0) await flush(WRITTEN_EARLY);
+			if (id && !answers.get(id)) answers.set(id, await run(answer));
+			if ((index + 1) % COMMANDS_A_WRITE === 0) await flush(WRITTEN_EARLY);
 			if (performance.now() - turnStart > LONGEST_TURN) {
 				await nextTurn();
 				turnStart = performance.now();
 			}
 		}
-		return results;
+		return ids.map((id) => answers.get(id) ?? NO_ID);
 	});
 }
 
@@ -68,16 +74,20 @@ const isPermanent = (error) =>
 
 export async function push(context, session, commands) {
 	try {
-		return await settleAll(context, session, commands, settleCommand);
+		return await settleAll(context, session, commands, { hopeful: true });
+	} catch (error) {
+		if (!isOvertaken(error) && !isPermanent(error)) throw error;
+	}
+	try {
+		return await settleAll(context, session, commands);
 	} catch (error) {
 		if (!isPermanent(error)) throw error;
 		context.logger.error({ err: error }, "a command failed unexpectedly");
 	}
 	// One command must never block the rest, so find it by taking them singly.
 	if (commands.length === 1) {
-		return settleAll(context, session, commands, (draft, command, sender) =>
-			turnDown(draft, command, UNEXPECTED, sender),
-		);
+		const settle = (draft, command, sender) => turnDown(draft, command, UNEXPECTED, sender);
+		return settleAll(context, session, commands, { settle });
 	}
 	const results = [];
 	for (const command of commands) results.push(...(await push(context, session, [command])));

@@ -1,13 +1,13 @@
 /** Sessions: who a token stands for, and the member and phone that it is tied to. */
 import { MINUTE } from "@awning/core/days.js";
-import { runPrepared } from "../db/statement.js";
+import { headOf, runPrepared } from "../db/statement.js";
 import { asMilliseconds, TABLES } from "../db/tables.js";
 import { hash } from "./secrets.js";
 
 const FIND_SESSION = `
 	SELECT s.token_hash AS "tokenHash", s.user_id AS "userId", u.email, s.device_id AS "deviceId",
 		s.business_id AS "businessId", s.member_id AS "memberId",
-		${asMilliseconds("s.last_sync_at")}::float8 AS "lastSyncAt",
+		${asMilliseconds("s.last_sync_at")}::float8 AS "lastSyncAt", ${headOf("s.business_id")} AS head,
 		(SELECT to_json(r) FROM (SELECT ${TABLES.business.selectList} FROM businesses
 			WHERE id = s.business_id) r) AS business,
 		(SELECT to_json(r) FROM (SELECT ${TABLES.member.selectList} FROM members

@@ -32,7 +32,7 @@ async function mostRowsRead(work) {
 		counts.push(rowsReadBy(rows[0]["QUERY PLAN"][0].Plan));
 		return pool.query(statement, values);
 	}
-	await work({ ...server.context, pool: { query } });
+	await work({ ...server.context, pool: { query }, recentChanges: { between: () => null } });
 	return Math.max(...counts);
 }
 
