@@ -34,8 +34,24 @@ function firstCountAfter(draft, { locationId, at }, itemId) {
 	return Math.min(...lines.concat(latest).flatMap((point) => (point.at >= at ? point.at : [])));
 }
 
-/** Takes a purchase's change out of an item's history, and works the later ones out without it. */
-export function undoCostChange(draft, purchase, itemId) {
+/** Puts what was really `paid` in the place of a purchase's change, and returns the cost it gives. */
+function redoCostChange(draft, undone, paid) {
+	const bought = { ...undone.bought, ...paid };
+	const unitCost = weightedAverage(undone.previous, bought);
+	draft.put("costChange", {
+		...undone,
+		id: costChangeId(paid.purchaseId, undone.itemId),
+		unitCost,
+		bought,
+	});
+	return unitCost;
+}
+
+/**
+ * Takes a purchase's change out of an item's history, and works the later ones out without it, or
+ * with what was paid `instead` when the purchase is edited.
+ */
+export function undoCostChange(draft, purchase, itemId, instead) {
 	const changeId = costChangeId(purchase.id, itemId);
 	const undone = draft.need("costChange", changeId);
 	const countedAt = firstCountAfter(draft, purchase, itemId);
@@ -43,11 +59,12 @@ export function undoCostChange(draft, purchase, itemId) {
 		.since("costChange", undone.at + 1)
 		.filter((change) => change.itemId === itemId)
 		.sort((a, b) => a.at - b.at);
-	let unitCost = undone.previous;
+	const excess = subtract(undone.bought.qty, instead?.qty ?? 0);
+	let unitCost = instead ? redoCostChange(draft, undone, instead) : undone.previous;
 	for (const change of later) {
 		const previous = unitCost;
 		// From a count on, the books no longer held the mistaken stock.
-		const mistaken = change.at > countedAt ? 0 : undone.bought.qty;
+		const mistaken = change.at > countedAt ? 0 : excess;
 		// Staff aren't told the figures of a purchase elsewhere, so its cost waits for the server.
 		const hasFigures = Boolean(change.bought?.qty);
 		const bought = hasFigures

@@ -1,5 +1,5 @@
 /** The vocabulary of stock, and what is on hand. */
-import { compare, isNegative, sum } from "./decimal.js";
+import { compare, isNegative, negate, sum } from "./decimal.js";
 import { levelId } from "./records/kinds.js";
 
 export const ITEM_KINDS = {
@@ -51,8 +51,21 @@ const AMENDMENTS = { reversal: "Undone", restored: "Restored", corrected: "Corre
 export const amendmentOf = (entry) =>
 	AMENDMENTS[entry.reason] ?? (isUndoing(entry) ? AMENDMENTS.reversal : null);
 
-/** Only an adjustment made by hand can be undone. The rest follow their order, purchase or count. */
+/** Only an adjustment made by hand can be undone. The rest follow their order. */
 export const isUndoable = (entry) => entry.type === "adjust" && !entry.refId && !isUndoing(entry);
+
+export const transferEndId = (transferId, type) => `${transferId}:${type}`;
+
+/** The transfer that a movement is one end of, with its `id`, or null. */
+export function transferOf({ entry, itemId, qtyDelta }) {
+	const { id, type, locationId, refId, note } = entry;
+	const suffix = transferEndId("", type);
+	if (MOVEMENT_TYPES[type].source !== "location" || !id.endsWith(suffix)) return null;
+	const way = isNegative(qtyDelta)
+		? { fromLocationId: locationId, toLocationId: refId, qty: negate(qtyDelta) }
+		: { fromLocationId: refId, toLocationId: locationId, qty: qtyDelta };
+	return { id: id.slice(0, -suffix.length), itemId, note, ...way };
+}
 
 export const columnOf = ({ type, reason }) =>
 	MOVEMENT_TYPES[type].column ?? ADJUST_REASONS[reason].column;

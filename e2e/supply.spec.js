@@ -94,7 +94,7 @@ test("undoing a purchase that is older than the phone's history waits for the se
 	await expectTexts(page, "10 pc at $3.00 / pc");
 	await page.context().setOffline(true);
 	await undo(page, "Undo purchase");
-	await expectTexts(page, /^Your undo is saved on this phone/);
+	await expectTexts(page, /^Your change is saved on this phone/);
 	await expect(button(page, "Undo purchase")).toBeHidden();
 	await page.context().setOffline(false);
 	await expectTexts(page, "Undone");

@@ -1,6 +1,7 @@
 /** Moves stock of one item from one location to another. */
 import { useWatch } from "react-hook-form";
 import { COMMANDS } from "@awning/core/commands/index.js";
+import { showFailure } from "../../hooks/useAction.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecords } from "../../hooks/useRecords.js";
@@ -13,8 +14,16 @@ import LevelPreview from "../shared/LevelPreview.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
 import { FormField, FormSheet, Row, SelectField } from "../ui/index.js";
 
-/** All but `onClose` are optional, and only start the form off. */
-export default function TransferSheet({ itemId, fromLocationId, toLocationId, qty, onClose }) {
+/** All but `onClose` are optional, and start the form off. `replaces` is a transfer to edit. */
+export default function TransferSheet({
+	itemId,
+	fromLocationId,
+	toLocationId,
+	qty,
+	note = "",
+	replaces = null,
+	onClose,
+}) {
 	const [records, format] = [useRecords("item"), useFormat()];
 	const { location, locations } = useLocation();
 	const otherThan = (taken) => [location, ...locations].find(({ id }) => id !== taken)?.id ?? null;
@@ -24,14 +33,17 @@ export default function TransferSheet({ itemId, fromLocationId, toLocationId, qt
 		fromLocationId: from,
 		toLocationId: toLocationId ?? otherThan(from),
 		qty: qty ?? "",
-		note: "",
+		note,
+		replaces,
 	};
 	const { schema } = COMMANDS["stock.transfer"];
 	const form = useSchemaForm(schema, first, async (transfer) => {
-		await send("stock.transfer", transfer);
+		const id = await send("stock.transfer", transfer);
 		const { unit } = records.get("item", transfer.itemId);
-		const { name } = locations.find(({ id }) => id === transfer.toLocationId);
-		toast(`Moved ${format.qty(transfer.qty, unit)} to ${name}`);
+		const { name } = locations.find((to) => to.id === transfer.toLocationId);
+		const undo = () => send("stock.undoTransfer", { id }).catch(showFailure);
+		if (replaces) toast("Transfer changed");
+		else toast(`Moved ${format.qty(transfer.qty, unit)} to ${name}`, { undo });
 		onClose();
 	});
 	const { control } = form;
@@ -42,10 +54,10 @@ export default function TransferSheet({ itemId, fromLocationId, toLocationId, qt
 
 	return (
 		<FormSheet
-			title="Transfer stock"
+			title={replaces ? "Edit transfer" : "Transfer stock"}
 			subtitle={itemId ? item.name : undefined}
 			form={form}
-			action="Transfer"
+			action={replaces ? "Save changes" : "Transfer"}
 			onClose={onClose}
 		>
 			{itemId ? null : (
@@ -56,7 +68,7 @@ export default function TransferSheet({ itemId, fromLocationId, toLocationId, qt
 				<FormField {...place} name="toLocationId" label="To" />
 			</Row>
 			<FormField control={control} name="qty" as={QuantityField} label="Quantity" item={item} />
-			{item && typed.toLocationId && typed.fromLocationId !== typed.toLocationId ? (
+			{item && !replaces && typed.toLocationId && typed.fromLocationId !== typed.toLocationId ? (
 				<LevelPreview
 					item={item}
 					qty={typed.qty}

@@ -15,7 +15,7 @@ function PastCountRow({ count, onPress }) {
 		<FigureRow
 			title={COUNT_KINDS[count.kind].name}
 			details={[describeResult(result), format.moment(count.at)]}
-			figure={signed(result.net, format.money(result.net))}
+			figure={result.lines.length > 0 && signed(result.net, format.money(result.net))}
 			tone={varianceTone(result.net)}
 			onPress={onPress}
 		/>

@@ -6,14 +6,22 @@ import LevelPreview from "../shared/LevelPreview.jsx";
 import QuantityField from "../shared/QuantityField.jsx";
 import { ChipGroup, FieldFrame, FormField, FormSheet } from "../ui/index.js";
 
-export default function AdjustSheet({ item, adds, onClose }) {
-	const { id: locationId } = useLocation().location;
-	const form = useAdjustForm({ item, locationId, adds }, onClose);
+/** `edited` is the movement of an earlier adjustment, which this one takes the place of. */
+export default function AdjustSheet({ item, adds, edited, onClose }) {
+	const { location } = useLocation();
+	const locationId = edited?.locationId ?? location.id;
+	const form = useAdjustForm({ item, locationId, adds, edited }, onClose);
 	const { control } = form;
 	const qty = useWatch({ control, name: "qty" });
 	const title = adds ? "Add stock" : "Take out stock";
 	return (
-		<FormSheet title={title} subtitle={item.name} form={form} action={title} onClose={onClose}>
+		<FormSheet
+			title={edited ? "Edit adjustment" : title}
+			subtitle={item.name}
+			form={form}
+			action={edited ? "Save changes" : title}
+			onClose={onClose}
+		>
 			<FormField control={control} name="qty" as={QuantityField} label="Quantity" item={item} />
 			<FieldFrame label="Reason">
 				<FormField
@@ -30,12 +38,14 @@ export default function AdjustSheet({ item, adds, onClose }) {
 					}
 				/>
 			</FieldFrame>
-			<LevelPreview
-				item={item}
-				qty={qty}
-				fromLocationId={adds ? null : locationId}
-				toLocationId={adds ? locationId : null}
-			/>
+			{edited ? null : (
+				<LevelPreview
+					item={item}
+					qty={qty}
+					fromLocationId={adds ? null : locationId}
+					toLocationId={adds ? locationId : null}
+				/>
+			)}
 			<FormField control={control} name="note" label="Note" placeholder="Optional" />
 		</FormSheet>
 	);

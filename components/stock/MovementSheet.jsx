@@ -1,52 +1,60 @@
 /** A movement that has no page of its own, such as an adjustment or a transfer. */
 import { useState } from "react";
-import { isNegative, negate } from "@awning/core/decimal.js";
-import { isUndoable } from "@awning/core/stock.js";
-import { useAction } from "../../hooks/useAction.js";
+import { isPositive } from "@awning/core/decimal.js";
+import { useMovementActions } from "../../hooks/stock/useMovementActions.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useClosedReason, useLocation } from "../../hooks/useLocation.js";
 import { useRecord, useRecords } from "../../hooks/useRecords.js";
-import { send } from "../../src/stores/useSyncStore.js";
-import { toast } from "../../src/stores/useToastStore.js";
 import TransferSheet from "../modals/TransferSheet.jsx";
-import { Button, Card, LedgerRow, Notice, Sheet, Stack, Text } from "../ui/index.js";
+import { Button, Card, LedgerRow, Notice, Row, Sheet, Stack, Text } from "../ui/index.js";
+import AdjustSheet from "./AdjustSheet.jsx";
 import { describeEntry, signed } from "./wording.js";
 
-/** The transfer that puts back what either end of an earlier one moved. */
-const wayBack = ({ entry, itemId, refId, qtyDelta }) =>
-	isNegative(qtyDelta)
-		? { itemId, fromLocationId: refId, toLocationId: entry.locationId, qty: negate(qtyDelta) }
-		: { itemId, fromLocationId: entry.locationId, toLocationId: refId, qty: qtyDelta };
+/** A new transfer, for stock that really did go and is now coming back. */
+const wayBack = ({ itemId, fromLocationId, toLocationId, qty }) => ({
+	itemId,
+	fromLocationId: toLocationId,
+	toLocationId: fromLocationId,
+	qty,
+});
 
 export default function MovementSheet({ movement, isUndone, onClose }) {
 	const { entry, itemId, memberId, refId, qtyDelta, note, at } = movement;
 	const [format, records] = [useFormat(), useRecords("location")];
-	const closedReason = useClosedReason(entry.locationId);
 	const [item, member] = [useRecord("item", itemId), useRecord("member", memberId)];
-	const { locations } = useLocation();
-	const [isMovingBack, setMovingBack] = useState(false);
-	const title = describeEntry(entry, records.get("location", refId));
-	const [undo, busy] = useAction(async () => {
-		await send("stock.undoAdjust", { id: entry.id });
-		toast("Adjustment undone");
-		onClose();
-	});
-	const canUndo = isUndoable(entry) && !isUndone && !closedReason;
-	const canMoveBack = !closedReason && !item.archived && locations.some(({ id }) => id === refId);
+	const { transfer, lockedReason, canChange, undo, isUndoing } = useMovementActions(
+		movement,
+		isUndone,
+		onClose,
+	);
+	const [opened, open] = useState(null);
+	const footer = canChange && (
+		<Row wrap>
+			<Button grow compact variant="secondary" label="Edit" onPress={() => open("edit")} />
+			{transfer && !item.archived ? (
+				<Button
+					grow
+					compact
+					variant="secondary"
+					label="Move it back"
+					onPress={() => open("back")}
+				/>
+			) : null}
+			<Button
+				grow
+				compact
+				variant="danger"
+				label={`Undo this ${transfer ? "transfer" : "adjustment"}`}
+				busy={isUndoing}
+				onPress={undo}
+			/>
+		</Row>
+	);
 	return (
 		<Sheet
-			title={title}
+			title={describeEntry(entry, records.get("location", refId))}
 			subtitle={item.name}
 			onClose={onClose}
-			footer={
-				canUndo ? (
-					<Button variant="danger" label="Undo this adjustment" busy={busy} onPress={undo} />
-				) : (
-					canMoveBack && (
-						<Button variant="secondary" label="Move it back" onPress={() => setMovingBack(true)} />
-					)
-				)
-			}
+			footer={footer}
 		>
 			<Text variant="amount" fit>
 				{signed(qtyDelta, format.qty(qtyDelta, item.unit))}
@@ -62,7 +70,14 @@ export default function MovementSheet({ movement, isUndone, onClose }) {
 				</Card>
 			) : null}
 			{isUndone ? <Notice icon="arrow-undo-outline" message="This has been undone." /> : null}
-			{isMovingBack ? <TransferSheet {...wayBack(movement)} onClose={onClose} /> : null}
+			{lockedReason ? <Notice message={lockedReason} /> : null}
+			{opened === "back" ? <TransferSheet {...wayBack(transfer)} onClose={onClose} /> : null}
+			{opened === "edit" && transfer ? (
+				<TransferSheet {...transfer} replaces={transfer.id} onClose={onClose} />
+			) : null}
+			{opened === "edit" && !transfer ? (
+				<AdjustSheet item={item} adds={isPositive(qtyDelta)} edited={movement} onClose={onClose} />
+			) : null}
 		</Sheet>
 	);
 }

@@ -29,4 +29,4 @@ export function describeEntry(entry, otherEnd) {
 
 /** "12 counted, 2 off", for a `countResult`. */
 export const describeResult = ({ lines, differing }) =>
-	`${lines.length} counted, ${differing || "none"} off`;
+	lines.length === 0 ? "Removed" : `${lines.length} counted, ${differing || "none"} off`;

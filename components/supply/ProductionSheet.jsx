@@ -3,6 +3,7 @@ import { MADE_KINDS } from "@awning/core/production.js";
 import { useFeature } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
+import { useRecord } from "../../hooks/useRecords.js";
 import { useProductionForm } from "../../hooks/supply/useProductionForm.js";
 import ItemField from "../shared/ItemField.jsx";
 import LockedFeature from "../shared/LockedFeature.jsx";
@@ -17,12 +18,14 @@ function yieldHint({ expectedQty, shortfall, waste }, { unit }, format) {
 		: `${expected} ${format.qty(shortfall, unit)} short is ${format.money(waste)} of waste.`;
 }
 
-export default function ProductionSheet({ like, onSaved, onClose }) {
-	const [format, { location }] = [useFormat(), useLocation()];
+export default function ProductionSheet({ like, isEdit, onSaved, onClose }) {
+	const [format, here] = [useFormat(), useLocation().location];
+	const location = useRecord("location", isEdit ? like.locationId : here.id);
 	const deduction = useFeature("productionDeducts");
 	const form = useProductionForm({
 		locationId: location.id,
 		like,
+		isEdit,
 		onSaved(id) {
 			onClose();
 			onSaved(id);
@@ -32,7 +35,7 @@ export default function ProductionSheet({ like, onSaved, onClose }) {
 
 	return (
 		<FormSheet
-			title="New production run"
+			title={isEdit ? "Edit production run" : "New production run"}
 			subtitle={location.name}
 			form={form}
 			action="Save run"
@@ -82,14 +85,14 @@ export default function ProductionSheet({ like, onSaved, onClose }) {
 					message="This adds to its stock and takes no materials. The owner can give it a recipe on its page in Stock."
 				/>
 			) : null}
-			{recipe ? (
+			{recipe && !isEdit ? (
 				<LockedFeature
 					feature="productionDeducts"
 					title="Materials not deducted"
 					message="What you made goes into stock, but its materials stay there too until your next count."
 				/>
 			) : null}
-			{preview ? <MaterialNeeds preview={preview} deducts={deduction.allowed} /> : null}
+			{preview && !isEdit ? <MaterialNeeds preview={preview} deducts={deduction.allowed} /> : null}
 		</FormSheet>
 	);
 }

@@ -3,6 +3,7 @@ import { useDeferredValue } from "react";
 import { LIMITS } from "@awning/core/limits.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
+import { useRecord } from "../../hooks/useRecords.js";
 import { usePurchaseForm } from "../../hooks/supply/usePurchaseForm.js";
 import ItemField from "../shared/ItemField.jsx";
 import SupplierField from "../shared/SupplierField.jsx";
@@ -11,11 +12,13 @@ import PurchaseLineFields from "./PurchaseLineFields.jsx";
 
 const FIRST_LINES = 3;
 
-export default function PurchaseSheet({ like, onSaved, onClose }) {
-	const [format, { location }] = [useFormat(), useLocation()];
+export default function PurchaseSheet({ like, isEdit, onSaved, onClose }) {
+	const [format, here] = [useFormat(), useLocation().location];
+	const location = useRecord("location", isEdit ? like.locationId : here.id);
 	const form = usePurchaseForm({
 		locationId: location.id,
 		like,
+		isEdit,
 		onSaved(id) {
 			onClose();
 			onSaved(id);
@@ -33,7 +36,7 @@ export default function PurchaseSheet({ like, onSaved, onClose }) {
 
 	return (
 		<Sheet
-			title="New purchase"
+			title={isEdit ? "Edit purchase" : "New purchase"}
 			subtitle={location.name}
 			dirty={form.dirty}
 			onClose={onClose}

@@ -5,13 +5,58 @@ import { negate } from "../decimal.js";
 import * as field from "../fields.js";
 import { negateLines, postEntry } from "../ledger.js";
 import { Refusal } from "../refusal.js";
-import { ADJUST_REASONS, isUndoable, undoIdOf } from "../stock.js";
+import { ADJUST_REASONS, isUndoable, transferEndId, undoIdOf } from "../stock.js";
 import counts from "./counts.js";
+import { hereAndReplaced, replaces, requireStanding } from "./replacing.js";
 
-function postAdjustment(draft, entry) {
+function post(draft, entry) {
 	postEntry(draft, entry);
 	if (entry.waste) draft.tally("dayTotal", entry, { waste: entry.waste });
 }
+
+function adjustmentEntries(draft, id) {
+	const entry = draft.need("stockEntry", id);
+	if (!isUndoable(entry)) throw new Refusal("invalid", "Only an adjustment can be undone here.");
+	return [entry];
+}
+
+const transferEntries = (draft, id) =>
+	["transferOut", "transferIn"].map((type) => draft.need("stockEntry", transferEndId(id, type)));
+
+const locationsOf = (entries) => entries.map((entry) => entry.locationId);
+
+const isUndone = (draft, [entry]) => Boolean(draft.get("stockEntry", undoIdOf(entry.id)));
+
+function undo(draft, entries, member) {
+	for (const mistake of entries) {
+		post(draft, {
+			...mistake,
+			id: undoIdOf(mistake.id),
+			lines: negateLines(mistake.lines),
+			waste: mistake.waste && negate(mistake.waste),
+			note: "",
+			memberId: member.id,
+		});
+	}
+}
+
+/** Undoes what is being edited, and returns an entry of it to take the date from. */
+function replace(draft, entries, member) {
+	requireStanding(isUndone(draft, entries));
+	undo(draft, entries, member);
+	return entries[0];
+}
+
+const undoing = (label, entriesOf) => ({
+	label,
+	right: "inventory",
+	schema: z.object({ id: field.id }),
+	locations: ({ id }, draft) => locationsOf(entriesOf(draft, id)),
+	apply(draft, { id }, { member }) {
+		const entries = entriesOf(draft, id);
+		if (!isUndone(draft, entries)) undo(draft, entries, member);
+	},
+});
 
 const adjust = {
 	label: "Stock adjustment",
@@ -23,6 +68,7 @@ const adjust = {
 			qtyDelta: field.signedQuantity.refine((qty) => qty !== "0", "Must be more than 0."),
 			reason: field.oneOf(ADJUST_REASONS, "Choose a reason."),
 			note: field.note.default(""),
+			replaces,
 		})
 		.refine(
 			({ qtyDelta, reason }) => ADJUST_REASONS[reason][Number(qtyDelta) < 0 ? "removes" : "adds"],
@@ -31,11 +77,14 @@ const adjust = {
 				path: ["reason"],
 			},
 		),
-	apply(draft, { locationId, itemId, qtyDelta, reason, note }, { id, at, day, member }) {
+	locations: hereAndReplaced("stockEntry"),
+	apply(draft, { locationId, itemId, qtyDelta, reason, note, replaces: oldId }, context) {
+		const { id, member } = context;
+		const { at, day } = oldId ? replace(draft, adjustmentEntries(draft, oldId), member) : context;
 		draft.need("item", itemId);
 		const lines = { [itemId]: qtyDelta };
 		const isWaste = ADJUST_REASONS[reason].column === "wasted";
-		postAdjustment(draft, {
+		post(draft, {
 			id,
 			type: "adjust",
 			reason,
@@ -50,30 +99,6 @@ const adjust = {
 	},
 };
 
-const undoAdjust = {
-	label: "Stock adjustment undone",
-	right: "inventory",
-	schema: z.object({ id: field.id }),
-	locations: ({ id }, draft) => [draft.need("stockEntry", id).locationId],
-	apply(draft, { id }, { member }) {
-		const mistake = draft.need("stockEntry", id);
-		if (!isUndoable(mistake))
-			throw new Refusal("invalid", "Only an adjustment can be undone here.");
-		if (draft.get("stockEntry", undoIdOf(id))) return;
-		const reversed = {
-			lines: negateLines(mistake.lines),
-			waste: mistake.waste && negate(mistake.waste),
-		};
-		postAdjustment(draft, {
-			...mistake,
-			...reversed,
-			id: undoIdOf(id),
-			note: "",
-			memberId: member.id,
-		});
-	},
-};
-
 const transfer = {
 	label: "Stock transfer",
 	right: "inventory",
@@ -84,17 +109,24 @@ const transfer = {
 			toLocationId: field.id,
 			qty: field.positiveQuantity,
 			note: field.note.default(""),
+			replaces,
 		})
 		.refine(({ fromLocationId, toLocationId }) => fromLocationId !== toLocationId, {
 			message: "Choose a different location.",
 			path: ["toLocationId"],
 		}),
-	locations: ({ fromLocationId, toLocationId }) => [fromLocationId, toLocationId],
-	apply(draft, { itemId, fromLocationId, toLocationId, qty, note }, { id, at, day, member }) {
+	locations: ({ fromLocationId, toLocationId, replaces: oldId }, draft) => [
+		fromLocationId,
+		toLocationId,
+		...(oldId ? locationsOf(transferEntries(draft, oldId)) : []),
+	],
+	apply(draft, { itemId, fromLocationId, toLocationId, qty, note, replaces: oldId }, context) {
+		const { id, member } = context;
+		const { at, day } = oldId ? replace(draft, transferEntries(draft, oldId), member) : context;
 		draft.need("item", itemId);
-		const post = (type, locationId, refId, qtyDelta) =>
-			postEntry(draft, {
-				id: `${id}:${type}`,
+		const postEnd = (type, locationId, refId, qtyDelta) =>
+			post(draft, {
+				id: transferEndId(id, type),
 				type,
 				refId,
 				note,
@@ -104,14 +136,15 @@ const transfer = {
 				day,
 				lines: { [itemId]: qtyDelta },
 			});
-		post("transferOut", fromLocationId, toLocationId, negate(qty));
-		post("transferIn", toLocationId, fromLocationId, qty);
+		postEnd("transferOut", fromLocationId, toLocationId, negate(qty));
+		postEnd("transferIn", toLocationId, fromLocationId, qty);
 	},
 };
 
 export default {
 	"stock.adjust": adjust,
-	"stock.undoAdjust": undoAdjust,
+	"stock.undoAdjust": undoing("Stock adjustment undone", adjustmentEntries),
 	"stock.transfer": transfer,
+	"stock.undoTransfer": undoing("Stock transfer undone", transferEntries),
 	...counts,
 };

@@ -10,7 +10,8 @@ import { hasFeature } from "../plans.js";
 import { planProduction } from "../production.js";
 import { sumFigures } from "../records/tally.js";
 import { Refusal } from "../refusal.js";
-import { ITEM_KINDS, onHandEverywhere } from "../stock.js";
+import { ITEM_KINDS, onHandEverywhere, undoIdOf } from "../stock.js";
+import { hereAndReplaced, replaces, requireStanding } from "./replacing.js";
 
 /** What each kind of record does: its stock movements by type, and its part in the day's total. */
 const EFFECTS = {
@@ -46,11 +47,26 @@ function post(draft, kind, record, { id, member }, sign = 1) {
 	}
 }
 
-function record(draft, kind, details, context) {
-	const { id, member, at, day } = context;
+/** It is dated as the command is, or as the record that it replaces. */
+function record(draft, kind, details, { at, day }, context) {
+	const { id, member } = context;
 	const made = { id, ...details, memberId: member.id, at, day, undone: false };
 	draft.put(kind, made);
 	post(draft, kind, made, context);
+}
+
+function undo(draft, kind, mistake, context) {
+	draft.put(kind, { ...mistake, undone: true });
+	post(draft, kind, mistake, context, -1);
+}
+
+/** Undoes the record that is being edited, if there is one, and returns it. */
+function replace(draft, kind, id, context) {
+	if (!id) return null;
+	const mistake = draft.need(kind, id);
+	requireStanding(mistake.undone);
+	undo(draft, kind, mistake, { ...context, id: undoIdOf(context.id) });
+	return mistake;
 }
 
 const undoing = (kind, definition, alsoUndo) => ({
@@ -61,11 +77,27 @@ const undoing = (kind, definition, alsoUndo) => ({
 	apply(draft, { id }, context) {
 		const mistake = draft.need(kind, id);
 		if (mistake.undone) return;
-		draft.put(kind, { ...mistake, undone: true });
-		post(draft, kind, mistake, context, -1);
+		undo(draft, kind, mistake, context);
 		alsoUndo?.(draft, mistake);
 	},
 });
+
+const itemIdsOf = (lines = []) => new Set(lines.map((line) => line.itemId));
+
+function undoCosts(draft, mistake, itemIds = itemIdsOf(mistake.lines)) {
+	for (const itemId of itemIds) undoCostChange(draft, mistake, itemId);
+}
+
+function averageIn(draft, item, paid, when) {
+	const bought = { ...paid, onHand: onHandEverywhere(draft, item.id) };
+	const unitCost = weightedAverage(item.unitCost, bought);
+	changeCost(draft, item, {
+		id: costChangeId(paid.purchaseId, item.id),
+		unitCost,
+		bought,
+		...when,
+	});
+}
 
 const purchase = {
 	label: "Purchase",
@@ -78,9 +110,13 @@ const purchase = {
 			z.object({ itemId: field.id, qty: field.positiveQuantity, total: field.amount }),
 			"Add what you bought.",
 		),
+		replaces,
 	}),
-	apply(draft, { locationId, supplier, lines: typed }, context) {
-		const { id, at, day, business } = context;
+	locations: hereAndReplaced("purchase"),
+	apply(draft, { locationId, supplier, lines: typed, replaces: oldId }, context) {
+		const { id, business } = context;
+		const old = replace(draft, "purchase", oldId, context);
+		const [{ at, day }, dropped] = [old ?? context, itemIdsOf(old?.lines)];
 		const lines = typed.map((line) => ({
 			...line,
 			total: roundMoney(line.total, business.currency),
@@ -89,27 +125,15 @@ const purchase = {
 			lines.map(({ itemId, qty, total }) => ({ [itemId]: { qty, total } })),
 		);
 		for (const [itemId, { qty, total = "0" }] of Object.entries(byItem)) {
-			const bought = {
-				purchaseId: id,
-				locationId,
-				onHand: onHandEverywhere(draft, itemId),
-				qty,
-				total,
-			};
-			const item = draft.need("item", itemId);
-			const unitCost = weightedAverage(item.unitCost, bought);
-			changeCost(draft, item, { id: costChangeId(id, itemId), unitCost, bought, at, day });
+			const paid = { purchaseId: id, locationId, qty, total };
+			if (dropped.delete(itemId)) undoCostChange(draft, old, itemId, paid);
+			else averageIn(draft, draft.need("item", itemId), paid, { at, day });
 		}
+		undoCosts(draft, old, dropped);
 		const total = sum(lines.map((line) => line.total));
-		record(draft, "purchase", { locationId, supplier, lines, total }, context);
+		record(draft, "purchase", { locationId, supplier, lines, total }, { at, day }, context);
 	},
 };
-
-function undoCosts(draft, mistake) {
-	for (const itemId of new Set(mistake.lines.map((line) => line.itemId))) {
-		undoCostChange(draft, mistake, itemId);
-	}
-}
 
 const produce = {
 	label: "Production",
@@ -119,14 +143,18 @@ const produce = {
 		itemId: field.id,
 		batches: field.positiveQuantity,
 		qtyMade: field.positiveQuantity,
+		replaces,
 	}),
-	apply(draft, run, context) {
+	locations: hereAndReplaced("production"),
+	apply(draft, { replaces: oldId, ...run }, context) {
 		if (!ITEM_KINDS[draft.need("item", run.itemId).kind].isMade) {
 			throw new Refusal("invalid", "Choose a prepared or finished item.", { field: "itemId" });
 		}
-		const plan = planProduction(draft, run, unitCosts(draft, context.at));
-		const deducted = hasFeature(context.business, "productionDeducts");
-		record(draft, "production", { ...run, ...plan, deducted }, context);
+		const old = replace(draft, "production", oldId, context);
+		const when = old ?? context;
+		const plan = planProduction(draft, run, unitCosts(draft, when.at));
+		const deducted = old?.deducted ?? hasFeature(context.business, "productionDeducts");
+		record(draft, "production", { ...run, ...plan, deducted }, when, context);
 	},
 };
 

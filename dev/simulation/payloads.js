@@ -28,6 +28,9 @@ export function payloadMakers(records, { random, now, newId }) {
 	});
 	const givenBack = () => ({ orderId: order.id, reason: "Wrong order", made: chance(0.5) });
 
+	const sometimes = (value) => (chance(0.4) ? value : null);
+	const anyMovement = (type) =>
+		pick(records.all("stockEntry").filter((entry) => entry.type === type))?.id.split(":")[0];
 	const undoOfAny = (type) =>
 		pick(
 			records
@@ -113,6 +116,7 @@ export function payloadMakers(records, { random, now, newId }) {
 		"product.price": () => ({ productId, locationId, price: amount() }),
 		"product.soldOut": () => ({ productId, locationId, soldOut: chance(0.5) }),
 		"stock.adjust": () => ({
+			replaces: sometimes(anyMovement("adjust")),
 			locationId,
 			itemId,
 			...pick([
@@ -120,10 +124,10 @@ export function payloadMakers(records, { random, now, newId }) {
 				{ qtyDelta: `-${amount()}`, reason: "waste" },
 			]),
 		}),
-		"stock.undoAdjust": () => ({
-			id: pick(records.all("stockEntry").filter(({ type }) => type === "adjust"))?.id,
-		}),
+		"stock.undoAdjust": () => ({ id: anyMovement("adjust") }),
+		"stock.undoTransfer": () => ({ id: anyMovement("transferOut") }),
 		"stock.transfer": () => ({
+			replaces: sometimes(anyMovement("transferOut")),
 			itemId,
 			fromLocationId: locationId,
 			toLocationId: somewhere(),
@@ -142,11 +146,13 @@ export function payloadMakers(records, { random, now, newId }) {
 		"stock.removeCount": () => (chance(0.5) ? countedLine() : { id: any("stockCount").id }),
 		"stock.countKind": () => ({ id: any("stockCount").id, kind: pick(["opening", "closing"]) }),
 		"purchase.record": () => ({
+			replaces: sometimes(pick(records.all("purchase"))?.id),
 			locationId,
 			lines: some(() => ({ itemId: any("item").id, qty: amount(), total: amount() })),
 		}),
 		"purchase.undo": () => ({ id: any("purchase").id }),
 		"production.record": () => ({
+			replaces: sometimes(pick(records.all("production"))?.id),
 			locationId,
 			itemId: "bun",
 			batches: between(1, 2),

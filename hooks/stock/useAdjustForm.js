@@ -16,15 +16,18 @@ const schema = z.object({
 	note: field.note,
 });
 
-export function useAdjustForm({ item, locationId, adds }, onSaved) {
+export function useAdjustForm({ item, locationId, adds, edited }, onSaved) {
 	const format = useFormat();
-	const first = { qty: "", reason: adds ? "received" : null, note: "" };
+	const directed = (qty) => (adds ? qty : negate(qty));
+	const first = edited
+		? { qty: directed(edited.qtyDelta), reason: edited.reason, note: edited.note }
+		: { qty: "", reason: adds ? "received" : null, note: "" };
 	const form = useSchemaForm(schema, first, async ({ qty, ...why }) => {
-		const qtyDelta = adds ? qty : negate(qty);
-		const id = await send("stock.adjust", { locationId, itemId: item.id, qtyDelta, ...why });
-		toast(`${adds ? "Added" : "Took out"} ${format.qty(qty, item.unit)}`, {
-			undo: () => send("stock.undoAdjust", { id }).catch(showFailure),
-		});
+		const adjustment = { locationId, itemId: item.id, qtyDelta: directed(qty), ...why };
+		const id = await send("stock.adjust", { ...adjustment, replaces: edited?.entry.id });
+		const undo = () => send("stock.undoAdjust", { id }).catch(showFailure);
+		if (edited) toast("Adjustment changed");
+		else toast(`${adds ? "Added" : "Took out"} ${format.qty(qty, item.unit)}`, { undo });
 		onSaved();
 	});
 	const reasons = Object.entries(ADJUST_REASONS)

@@ -12,12 +12,16 @@ import { useSchemaForm } from "../useSchemaForm.js";
 
 const { schema } = COMMANDS["production.record"];
 
-/** `like` is an earlier run to start from. `onSaved` gets the new run's id. */
-export function useProductionForm({ locationId, like, onSaved }) {
+/** `like` is an earlier run to start from, or to replace if `isEdit`. `onSaved` gets the new id. */
+export function useProductionForm({ locationId, like, isEdit, onSaved }) {
 	const [records, format] = [useRecords("item", "recipe", "level"), useFormat()];
-	const isTypedOver = useRef(false);
+	const isTypedOver = useRef(Boolean(isEdit) && like.qtyMade !== like.expectedQty);
 	const expectedOf = (run) => previewProduction(records, run)?.expectedQty;
 	const [first] = useState(() => {
+		if (isEdit) {
+			const { id, itemId, batches, qtyMade } = like;
+			return { locationId, itemId, batches, qtyMade, replaces: id };
+		}
 		const isInUse = records.get("item", like?.itemId)?.archived === false;
 		const start = {
 			locationId,
@@ -30,9 +34,9 @@ export function useProductionForm({ locationId, like, onSaved }) {
 	const form = useSchemaForm(schema, first, async (run) => {
 		const id = await send("production.record", run);
 		const { name, unit } = records.get("item", run.itemId);
-		toast(`Made ${format.qty(run.qtyMade, unit)} of ${name}`, {
-			undo: () => send("production.undo", { id }).catch(showFailure),
-		});
+		const undo = () => send("production.undo", { id }).catch(showFailure);
+		if (isEdit) toast("Run changed");
+		else toast(`Made ${format.qty(run.qtyMade, unit)} of ${name}`, { undo });
 		onSaved(id);
 	});
 	const { control, getValues, setValue, clearErrors } = form;

@@ -10,14 +10,16 @@ import { useSchemaForm } from "../useSchemaForm.js";
 
 const { schema } = COMMANDS["purchase.record"];
 
-/** `like` is an earlier purchase to start from. `onSaved` gets the new one's id. */
-export function usePurchaseForm({ locationId, like, onSaved }) {
+/** `like` is an earlier purchase to start from, or to replace if `isEdit`. `onSaved` gets the new id. */
+export function usePurchaseForm({ locationId, like, isEdit, onSaved }) {
 	const [records, format] = [useRecords("item", "recipe", "level", "location"), useFormat()];
+	const isOffered = (item) => item && (isEdit || !item.archived);
 	const first = {
 		locationId,
+		replaces: isEdit ? like.id : null,
 		supplier: like?.supplier ?? "",
 		lines: (like?.lines ?? [])
-			.filter(({ itemId }) => records.get("item", itemId)?.archived === false)
+			.filter(({ itemId }) => isOffered(records.get("item", itemId)))
 			.map((line) => ({ ...line, total: format.typed(line.total) })),
 	};
 	const form = useSchemaForm(schema, first, async (purchase) => {
@@ -37,7 +39,8 @@ export function usePurchaseForm({ locationId, like, onSaved }) {
 			id,
 			item: records.get("item", itemId),
 			hasRecipe: Boolean(records.get("recipe", itemId)),
-			newCost: newCosts[itemId],
+			// Today's stock and cost already include a purchase that is being edited.
+			newCost: isEdit ? undefined : newCosts[itemId],
 		})),
 		linesError: (fault?.root ?? fault)?.message,
 		removeLine: remove,

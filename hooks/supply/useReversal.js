@@ -3,11 +3,9 @@ import { COMMANDS } from "@awning/core/commands/index.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
+import { useLockedReason } from "../useLockedReason.js";
 import { useAction } from "../useAction.js";
-import { useClosedReason } from "../useLocation.js";
-import { useSynced } from "../useRecords.js";
 
-const WAITING = "Your undo is saved on this phone. Stock will change once it has synced.";
 const QUESTIONS = {
 	purchase: {
 		title: "Undo this purchase?",
@@ -20,19 +18,14 @@ const QUESTIONS = {
 	},
 };
 
-export function useReversal(kind, { id, locationId, undone }) {
-	const closedReason = useClosedReason(locationId);
+export function useReversal(kind, record) {
+	const [{ id, undone }, reason] = [record, useLockedReason(kind, record)];
 	const type = `${kind}.undo`;
-	// Only the server can undo a record that is older than the phone's history.
-	const isWaiting = useSynced(({ unpulled }) =>
-		unpulled.some((command) => command.type === type && command.payload.id === id),
-	);
 	const [undo] = useAction(async () => {
 		const question = { ...QUESTIONS[kind], action: "Undo it", cancel: "Keep it", danger: true };
 		if (!(await confirm(question))) return;
 		await send(type, { id });
 		toast(COMMANDS[type].label);
 	});
-	const reason = isWaiting ? WAITING : closedReason;
-	return { undo, canUndo: !undone && !reason, lockedReason: undone ? null : reason };
+	return { kind, undo, canUndo: !undone && !reason, lockedReason: undone ? null : reason };
 }

@@ -45,6 +45,7 @@ export function commandRows(stall) {
 			{ itemId: "cup", fromLocationId: locationId, toLocationId: otherLocationId, qty: 1 },
 			{ from: "multiStall" },
 		),
+		"stock.undoTransfer": row("inventory", { id: "transfer" }, { from: "multiStall" }),
 		"stock.count": row("inventory", {
 			locationId,
 			kind: "closing",

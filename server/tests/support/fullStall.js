@@ -64,9 +64,12 @@ export async function openFullStall(server) {
 	await owner.push([named("held", "order.sell", teaSale(owner, { tendered: 1 }).payload)]);
 	await uploadPhoto(owner, { id: "proof", kind: "order", recordId: "order" }, SMALL_PHOTO);
 	const { member } = await owner.http.post("/invites", { name: "Cy", rights: {}, assignments: [] });
+	const otherLocationId = await owner.addLocation("Pier");
+	const way = { fromLocationId: locationId, toLocationId: otherLocationId };
+	await owner.apply([named("transfer", "stock.transfer", { itemId: "cup", qty: 1, ...way })]);
 	return Object.assign(owner, {
 		day,
 		invitedId: member.id,
-		otherLocationId: await owner.addLocation("Pier"),
+		otherLocationId,
 	});
 }
