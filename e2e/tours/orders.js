@@ -4,7 +4,7 @@ import { signUp } from "../../dev/actors.js";
 import { drawProof, uploadPhoto } from "../../server/tests/support/photos.js";
 import { enterCash, openOrder } from "../support/orders.js";
 import { button, goTo, row, text } from "../support/screens.js";
-import { visitSheet } from "../support/tours.js";
+import { scrollTo, visitSheet } from "../support/tours.js";
 
 const BAO = { productId: "bao", name: "Pork bao", unitPrice: "4.5", qty: 3 };
 const TEA = {
@@ -56,6 +56,11 @@ export default async function tour(demo, visit, { server, openPhone }) {
 	await openOrder(page, "A2");
 	await text(page, "Not uploaded yet").waitFor();
 	await visit("voided", page);
+	await row(page, "Undo void").click();
+	await visit("undo-void", page);
+	await button(page, "Undo it").click();
+	await scrollTo(text(page, "Undone"));
+	await visit("void-undone", page);
 	await openOrder(page, "A3");
 	await visitSheet(visit, "method", row(page, "Correct payment method"));
 	await visitSheet(visit, "void", row(page, "Void order"));

@@ -1,13 +1,19 @@
 /** Items, their sheets, the movement log, counts and the stock reports. */
 import { signUp } from "../../dev/actors.js";
 import { addDemoMenu } from "../support/counter.js";
-import { button, field, goTo } from "../support/screens.js";
+import { button, closeSheet, field, goTo, row } from "../support/screens.js";
 import { openItem } from "../support/stock.js";
-import { visitSheet } from "../support/tours.js";
+import { slug, visitSheet } from "../support/tours.js";
+
+async function visitEdit(page, visit, title) {
+	await button(page.getByRole("dialog"), "Edit").click();
+	await visit(slug(title), page);
+	await closeSheet(page, title);
+}
 
 async function tourNewStall(visit, { server, openPhone }) {
 	const owner = await signUp(server, { plan: "multiStall" });
-	await owner.addLocation("Harbour");
+	const harbourId = await owner.addLocation("Harbour");
 	const page = await openPhone(owner);
 	await goTo(page, "Stock");
 	await visit("empty", page);
@@ -28,8 +34,26 @@ async function tourNewStall(visit, { server, openPhone }) {
 	await visitSheet(visit, "flour", button(page, /^Flour/));
 	await button(page, /^Save count/).click();
 	await visit("past-count", page);
+	await row(page, "Black tea").click();
+	await field(page, "Counted").fill("490");
+	await visit("correct-count", page);
+	await button(page, "Save correction").click();
+	await visit("count-corrected", page);
 	await goTo(page, "Stock", "Reports", /^Past counts/);
 	await visit("past-counts", page);
+	await row(page, "Opening count").click();
+	await button(page, "Remove count").click();
+	await button(page, "Remove").click();
+	await visit("count-removed", page);
+
+	const way = { fromLocationId: owner.locationId, toLocationId: harbourId };
+	await owner.send("stock.transfer", { itemId: "flour", qty: "500", ...way });
+	await openItem(page, "Flour");
+	await button(page, /^Transfer to Harbour/).click();
+	await visit("transfer", page);
+	await visitEdit(page, visit, "Edit transfer");
+	await button(page, /^Opening stock/).click();
+	await visitEdit(page, visit, "Edit adjustment");
 }
 
 export default async function tour(page, visit, others) {

@@ -47,6 +47,7 @@ export default async function tour(page, visit, others) {
 	await row(page, "Steamed bun").first().click();
 	await visit("run");
 	await visitSheet(visit, "new-run", button(page, "Make again"));
+	await visitSheet(visit, "edit-run", button(page, "Edit"));
 
 	await goTo(page, "Stock", "Purchases");
 	await visit("purchases");
@@ -54,6 +55,7 @@ export default async function tour(page, visit, others) {
 	await row(page, "Harbour Wholesale").first().click();
 	await visit("purchase");
 	await visitSheet(visit, "buy-again", button(page, "Buy again"));
+	await visitSheet(visit, "edit-purchase", button(page, "Edit"));
 
 	await goTo(page, "More", "Expenses");
 	await visit("expenses");

@@ -42,6 +42,11 @@ async function tourChanges(visit, { server, openPhone }) {
 	const owner = await openTeaStall(server, { plan: "multiStall" });
 	await owner.addLocation("Pier");
 	const staff = await hire(server, owner, { assignments: [] });
+	const paid = teaSale(owner, { number: "A1" });
+	await owner.apply([paid]);
+	await staff.push([
+		staff.command("order.void", { orderId: paid.id, reason: "Left", made: false }),
+	]);
 	const sales = ["B1", "B2"].map((number) => teaSale(staff, { number }));
 	await staff.push([
 		...sales,
