@@ -32,6 +32,8 @@ export const memberSchema = z.object({
 
 export const inviteSchema = memberSchema.extend({ email: field.blankable(field.email) });
 
+export const renewalSchema = inviteSchema.pick({ email: true });
+
 export const emailInviteSchema = memberSchema.extend({ email: field.email });
 
 export const isExpired = (member, now) =>
@@ -130,27 +132,36 @@ function putMember(draft, member) {
 
 const inviteExpiry = (now) => now + LIMITS.inviteDays * DAY;
 
+function requireFreeAddress(draft, email) {
+	const holder = draft
+		.all("member")
+		.find((other) => other.email === email && other.status !== "removed");
+	if (!holder) return;
+	const message =
+		holder.status === "invited"
+			? `That address was invited as ${holder.name}. Open that invite to send it again.`
+			: "That address is already on the team.";
+	throw new Refusal("conflict", message, { field: "email" });
+}
+
 export function inviteMember(draft, invite, now) {
 	requireSeat(draft, "staff", now);
-	const hasAddress = (other) => other.email === invite.email && other.status !== "removed";
-	const holder = invite.email && draft.all("member").find(hasAddress);
-	if (holder) {
-		const message =
-			holder.status === "invited"
-				? `That address was invited as ${holder.name}. Open that invite to send it again.`
-				: "That address is already on the team.";
-		throw new Refusal("conflict", message, { field: "email" });
-	}
+	if (invite.email) requireFreeAddress(draft, invite.email);
 	const standing = { userId: null, role: "staff", status: "invited", readOnly: false };
 	putMember(draft, { ...invite, ...standing, inviteExpiresAt: inviteExpiry(now), createdAt: now });
 }
 
-/** Starts an invite's days again. An expired one gave up its place, so it needs one to be free. */
-export function reopenInvite(draft, id, now) {
+/** Starts an invite's days again, at a new `email` if given. An expired one needs a free place. */
+export function reopenInvite(draft, { id, email }, now) {
 	const member = draft.need("member", id);
 	if (member.status !== "invited") throw new Refusal("conflict", "This invite is no longer open.");
 	if (isExpired(member, now)) requireSeat(draft, "staff", now);
-	draft.put("member", { ...member, inviteExpiresAt: inviteExpiry(now) });
+	if (email && email !== member.email) requireFreeAddress(draft, email);
+	draft.put("member", {
+		...member,
+		email: email ?? member.email,
+		inviteExpiresAt: inviteExpiry(now),
+	});
 	fitToPlan(draft, now);
 }
 

@@ -7,6 +7,7 @@ import { expect, test } from "./support/fixtures.js";
 import { giveBack, openOrder } from "./support/orders.js";
 import { button, expectSynced, goTo, row, sheet, text } from "./support/screens.js";
 import { expectTexts } from "./support/supply.js";
+import { answer } from "./support/team.js";
 
 const THREE_TEAS = [{ productId: "tea", name: "Tea", unitPrice: "3", qty: 3 }];
 const refundOf = ({ id }, qty) => ({
@@ -112,7 +113,7 @@ test("the owner hears of a refund and a void that a removed member made", async 
 	await button(refund, "Accept").click();
 	await expect(refund).toBeHidden();
 	await button(cancel, "Dismiss").click();
-	await button(sheet(page, "Dismiss this change?"), "Dismiss").click();
+	await answer(page, "Dismiss this change?", "Dismiss");
 	await expect(cancel).toBeHidden();
 	await expectDashboard(page, { sales: "$12.00" });
 });

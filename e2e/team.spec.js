@@ -186,3 +186,23 @@ test("held sales are accepted and dismissed one by one, with their later changes
 	await expect(text(page, "No sales are waiting")).toBeVisible();
 	await expectDashboard(page, { sales: "$3.00" });
 });
+
+test("an invite's mistyped address is corrected, and the invite goes there", async ({
+	openPhone,
+	server,
+}) => {
+	const [stall, email] = [await openTeaStall(server, { plan: "foodOpsPro" }), newEmail()];
+	await stall.http.post("/invites", {
+		name: "Mia",
+		email: newEmail(),
+		rights: {},
+		assignments: [],
+	});
+	const page = await openPhone(stall);
+	await goTo(page, "More", "Staff", "Mia");
+	await field(page, "Email").fill(email);
+	await button(page, "Save").click();
+	await button(page, "Done").click();
+	await expect(row(page, "Mia")).toBeVisible();
+	expect(server.inbox[0]).toMatchObject({ to: email, subject: "Join Night Owl on Awning" });
+});

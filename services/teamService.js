@@ -4,7 +4,7 @@ import api from "./api.js";
 
 export default {
 	invite: (details) => api.post("/invites", details),
-	renewInvite: (memberId) => api.post(`/members/${memberId}/invite`),
+	renewInvite: (memberId, email) => api.post(`/members/${memberId}/invite`, { email }),
 	updateMember: (memberId, details) => api.put(`/members/${memberId}`, details),
 	removeMember: (memberId) => api.delete(`/members/${memberId}`),
 	saveLocation: ({ id, name, active }) => api.put(`/locations/${id}`, { name, active }),

@@ -11,6 +11,8 @@ import { useLeaveGuard } from "../useLeaveGuard.js";
 import { useLocation } from "../useLocation.js";
 import { useSchemaForm } from "../useSchemaForm.js";
 
+const SAVED = { isFormSaved: true };
+
 const valuesOf = ({ name, email, rights, assignments }) => ({
 	name,
 	email: email ?? "",
@@ -36,7 +38,7 @@ const partingWith = ({ name, status }) =>
 		: {
 				title: `Remove ${name}?`,
 				message:
-					"Their phone is signed out at its next sync. Their past sales stay, and any that are still on their phone come to you to accept.",
+					"Their phone is signed out at its next sync. Their past sales stay, and any sales or refunds still on their phone come to you to accept.",
 				action: "Remove",
 				done: `${name} was removed`,
 			};
@@ -45,16 +47,17 @@ const partingWith = ({ name, status }) =>
 export function useMemberForm(member, by) {
 	const { location } = useLocation();
 	const [invite, setInvite] = useState(null);
-	const schema = !member && by === "email" ? emailInviteSchema : memberSchema;
+	const asksEmail = member ? member.status === "invited" && Boolean(member.email) : by === "email";
+	const schema = asksEmail ? emailInviteSchema : memberSchema;
 	const form = useSchemaForm(schema, valuesOf(member ?? newcomerAt(location)), (details) =>
-		member ? update(details) : issue(teamService.invite(details)),
+		member ? update(details) : issue(teamService.invite(details), SAVED),
 	);
 	const leave = useLeaveGuard(form.dirty);
 
-	async function issue(request) {
+	async function issue(request, outcome) {
 		const issued = await request;
 		await syncNow();
-		setInvite(issued);
+		setInvite({ ...issued, ...outcome });
 	}
 
 	async function finish(message) {
@@ -63,9 +66,11 @@ export function useMemberForm(member, by) {
 		leave();
 	}
 
-	async function update(details) {
+	async function update({ email, ...details }) {
 		await teamService.updateMember(member.id, details);
-		await finish(`Saved ${details.name}`);
+		if (asksEmail && email !== member.email)
+			await issue(teamService.renewInvite(member.id, email), SAVED);
+		else await finish(`Saved ${details.name}`);
 	}
 
 	const [renew, isRenewing] = useAction(() => issue(teamService.renewInvite(member.id)));
@@ -78,8 +83,8 @@ export function useMemberForm(member, by) {
 
 	function closeInvite() {
 		setInvite(null);
-		if (!member) leave();
+		if (invite.isFormSaved) leave();
 	}
 
-	return { form, invite, closeInvite, renew, isRenewing, remove, isRemoving };
+	return { form, asksEmail, invite, closeInvite, renew, isRenewing, remove, isRemoving };
 }

@@ -9,6 +9,7 @@ import {
 	locationSchema,
 	memberSchema,
 	removeMember,
+	renewalSchema,
 	saveLocation,
 	updateMember,
 } from "@awning/core/team.js";
@@ -56,9 +57,10 @@ export default (context, guards) => {
 			await context.spend("invitesPerBusiness", session.businessId);
 			response.json(await createInvite(context, session, details));
 		})
-		.post("/members/:id/invite", owner, async ({ session, params }, response) => {
+		.post("/members/:id/invite", owner, async ({ session, params, body }, response) => {
+			const renewal = { id: parse(id, params.id), ...parse(renewalSchema, body ?? {}) };
 			await context.spend("invitesPerBusiness", session.businessId);
-			response.json(await renewInvite(context, session, parse(id, params.id)));
+			response.json(await renewInvite(context, session, renewal));
 		})
 		.put(
 			"/members/:id",

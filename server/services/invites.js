@@ -58,8 +58,8 @@ export function createInvite(context, session, details) {
 	);
 }
 
-export const renewInvite = (context, session, memberId) =>
-	issueInvite(context, session, memberId, (draft) => reopenInvite(draft, memberId, context.now()));
+export const renewInvite = (context, session, renewal) =>
+	issueInvite(context, session, renewal.id, (draft) => reopenInvite(draft, renewal, context.now()));
 
 export async function acceptInvite(context, session, code) {
 	const { userId, email } = session;

@@ -14,7 +14,7 @@ const NOT_OPEN = { code: "invalid", message: /That invite isn't open/ };
 const newOwner = () => signUp(server, { plan: "foodOpsPro" });
 const newcomer = (email = newEmail()) => signIn(server, email);
 const join = (user, code) => user.http.post("/invites/accept", { code });
-const renew = (owner, { member }) => owner.http.post(`/members/${member.id}/invite`);
+const renew = (owner, { member }, body) => owner.http.post(`/members/${member.id}/invite`, body);
 const invite = ({ http, locationId }, email) =>
 	http.post("/invites", {
 		name: "Ben",
@@ -112,6 +112,19 @@ test("a new code replaces the old, until someone has joined", async () => {
 	await assert.rejects(join(user, first.code), NOT_OPEN);
 	await join(user, second.code);
 	await assert.rejects(renew(owner, first), /no longer open/);
+});
+
+test("an invite that is sent to another address no longer works for the mistyped one", async () => {
+	const [owner, typed, email] = [await newOwner(), newEmail(), newEmail()];
+	const first = await invite(owner, typed);
+	await assert.rejects(renew(owner, first, { email: "ben@" }), /Enter an email/);
+	await assert.rejects(renew(owner, first, { email: owner.account.email }), /already on the team/);
+	const { code } = await renew(owner, first, { email });
+	assert.equal(server.inbox[0].to, email);
+	const stranger = await newcomer(typed);
+	await assert.rejects(join(stranger, first.code), NOT_OPEN);
+	await assert.rejects(join(stranger, code), /another address/);
+	assert.equal((await join(await newcomer(email), code)).account.memberId, first.member.id);
 });
 
 test("after ten wrong codes, even the right one must wait", async () => {

@@ -20,10 +20,8 @@ const WAYS = [
 export default function MemberScreen({ navigation, route }) {
 	const member = useRecord("member", route.params?.memberId);
 	const [by, setBy] = useState("email");
-	const { form, invite, closeInvite, renew, isRenewing, remove, isRemoving } = useMemberForm(
-		member,
-		by,
-	);
+	const { form, asksEmail, invite, closeInvite, renew, isRenewing, remove, isRemoving } =
+		useMemberForm(member, by);
 	const { control } = form;
 	const disabled = useIsOffline();
 	const isStaff = !member || !isOwner(member);
@@ -60,12 +58,16 @@ export default function MemberScreen({ navigation, route }) {
 				hint={`Shown on orders, shifts and reports.${signsIn}`}
 				autoCapitalize="words"
 			/>
-			{!member && by === "email" ? (
+			{asksEmail ? (
 				<FormField
 					control={control}
 					name="email"
 					label="Email"
-					hint="The invite works only for this address."
+					hint={
+						member
+							? "Change it to send a new invite there instead."
+							: "The invite works only for this address."
+					}
 					inputMode="email"
 					autoCapitalize="none"
 					autoCorrect={false}
