@@ -2,6 +2,7 @@
  * Exact arithmetic. Amounts and quantities are decimal strings everywhere, never floats, and are
  * worked on as whole numbers of their smallest unit: "3.25" is 325 hundredths.
  */
+import { remember } from "./remember.js";
 
 /** Decimal places that a quotient keeps, such as a unit cost or a share of a batch. */
 export const FINE_PLACES = 12;
@@ -14,13 +15,13 @@ const tenTo = (power) => (powers[power] ??= BigInt(`1${"0".repeat(power)}`));
 const unitsAt = ({ units, places }, finer) =>
 	finer === places ? units : units * tenTo(finer - places);
 
-function read(value) {
+const read = remember((value) => {
 	const text = `${value}`;
 	if (!PLAIN.test(text)) return readScientific(text);
 	const point = text.indexOf(".");
 	if (point < 0) return { units: BigInt(text), places: 0 };
 	return { units: BigInt(text.replace(".", "")), places: text.length - point - 1 };
-}
+});
 
 /** JavaScript spells its very small and very large numbers with an exponent. */
 function readScientific(text) {
@@ -69,15 +70,15 @@ export class Total {
 }
 
 export const add = (a, b) => new Total().add(a).add(b).value;
-export const subtract = (a, b) => new Total().add(a).add(b, -1).value;
+export const subtract = remember((a, b) => new Total().add(a).add(b, -1).value);
 export const negate = (value) => new Total().add(value, -1).value;
 export const sum = (values) => values.reduce((total, next) => total.add(next), new Total()).value;
 
-export function multiply(a, b) {
+export const multiply = remember((a, b) => {
 	const x = read(a);
 	const y = read(b);
 	return write(x.units * y.units, x.places + y.places);
-}
+});
 
 // Each way of rounding says whether a remainder takes the result one unit further from zero.
 const halfUp = (remainder, divisor) => remainder * 2n >= divisor;
@@ -107,7 +108,7 @@ export const divide = (a, b) => quotient(read(a), read(b), FINE_PLACES, halfUp);
 export const wholeTimes = (a, b) => quotient(read(a), read(b), 0, down);
 
 /** Rounds half up. */
-export const round = rounding(halfUp);
+export const round = remember(rounding(halfUp));
 export const roundUp = rounding(up);
 export const roundDown = rounding(down);
 

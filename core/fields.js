@@ -14,9 +14,10 @@ const cleanText = (text) => text.replace(UNSTORABLE, "").trim();
 const spelled = (limit) => limit.toLocaleString("en-US");
 
 /** Ids become object keys, so none may be the name of something that every object has. */
-export const id = z
-	.string("Choose one.")
-	.refine((text) => /^[\w.-]{1,64}$/.test(text) && !(text in Object.prototype), "Choose one.");
+const ID = new RegExp(
+	`^(?!(?:${Object.getOwnPropertyNames(Object.prototype).join("|")})$)[\\w.-]{1,64}$`,
+);
+export const id = z.string("Choose one.").regex(ID, "Choose one.");
 
 const text = (most) =>
 	z

@@ -1,22 +1,23 @@
 /** What orders add to a location's day: the owner's day total, and the till's total for cash-up. */
 import { sum } from "./decimal.js";
+import { under } from "./records/tally.js";
 
 /** Adds sold lines to a day's sales, cost and products, or takes them away when `sign` is -1. */
 export function tallyLines(draft, place, lines, sign = 1) {
 	for (const { productId, variantId, options = [], qty, paid: sales, cost, costed } of lines) {
 		const uncosted = costed ? "0" : sales;
 		const product = { qty, sales, cost, uncosted };
-		if (variantId) product.variants = { [variantId]: { qty, sales } };
+		if (variantId) product.variants = under(variantId, { qty, sales });
 		if (options.length > 0) {
 			product.options = Object.fromEntries(options.map((option) => [option.id, { qty }]));
 		}
-		const figures = { sales, cost, uncosted, products: { [productId]: product } };
+		const figures = { sales, cost, uncosted, products: under(productId, product) };
 		draft.tally("dayTotal", place, figures, sign);
 	}
 }
 
 export function tallyPayment(draft, order, sign = 1) {
-	const figures = { methods: { [order.payMethod]: { orders: 1, sales: order.total } } };
+	const figures = { methods: under(order.payMethod, { orders: 1, sales: order.total }) };
 	draft.tally("dayTotal", order, figures, sign);
 	draft.tally("tillTotal", order, figures, sign);
 }
@@ -24,8 +25,9 @@ export function tallyPayment(draft, order, sign = 1) {
 export function tallyOrder(draft, order, sign = 1) {
 	const taken = { orders: 1, sales: order.total };
 	const discounts = sum([order.orderDiscount, ...order.lines.map((line) => line.discount)]);
-	const by = { staff: { [order.staffId]: taken }, hours: { [order.hour]: taken } };
-	draft.tally("dayTotal", order, { orders: 1, discounts, ...by }, sign);
+	const staff = under(order.staffId, taken);
+	const hours = under(order.hour, taken);
+	draft.tally("dayTotal", order, { orders: 1, discounts, staff, hours }, sign);
 	draft.tally("tillTotal", order, { orders: 1, discounts }, sign);
 	tallyPayment(draft, order, sign);
 	tallyLines(draft, order, order.lines, sign);

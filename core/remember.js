@@ -3,15 +3,16 @@ const MOST_KEPT = 20_000;
 
 /** Wraps a function of one or two arguments, so that it works each result out once. */
 export function remember(compute) {
-	const known = new Map();
+	const [alone, bySecond] = [new Map(), new Map()];
 	let kept = 0;
 	return (a, b) => {
-		let result = known.get(b)?.get(a);
+		let known = b === undefined ? alone : bySecond.get(b);
+		let result = known?.get(a);
 		if (result === undefined) {
 			result = compute(a, b);
-			if (++kept % MOST_KEPT === 0) known.clear();
-			if (!known.has(b)) known.set(b, new Map());
-			known.get(b).set(a, result);
+			if (!known) bySecond.set(b, (known = new Map()));
+			known.set(a, result);
+			if (++kept % MOST_KEPT === 0) for (const results of [alone, bySecond]) results.clear();
 		}
 		return result;
 	};

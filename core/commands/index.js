@@ -8,6 +8,7 @@ import { businessDay } from "../days.js";
 import * as field from "../fields.js";
 import { requireFeature } from "../plans.js";
 import { Refusal } from "../refusal.js";
+import { remember } from "../remember.js";
 import { requireRight, whyClosed, whyReadOnly } from "../rights.js";
 import cash from "./cash.js";
 import events from "./events.js";
@@ -54,6 +55,8 @@ const envelope = z.object({
 	createdAt: field.moment,
 });
 
+const compiled = remember((schema) => z.compile(schema));
+
 function authorize(draft, { right, feature, locations }, payload, { member, business, day }) {
 	requireRight(member, right);
 	if (feature) requireFeature(business, feature);
@@ -69,9 +72,9 @@ function authorize(draft, { right, feature, locations }, payload, { member, busi
  * `now`. One that the owner has `approved` runs with the owner's authority. Throws a `Refusal`.
  */
 export function runCommand(draft, command, { memberId, now, lastSyncAt, approved = false }) {
-	const { id, type, createdAt } = field.parse(envelope, command);
+	const { id, type, createdAt } = field.parse(compiled(envelope), command);
 	const definition = COMMANDS[type];
-	const payload = field.parse(definition.schema, command.payload);
+	const payload = field.parse(compiled(definition.schema), command.payload);
 	const { business } = draft;
 	const author = draft.need("member", memberId);
 	const member = approved ? { ...author, role: "owner" } : author;

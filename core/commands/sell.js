@@ -1,7 +1,6 @@
 /** Ringing up a sale. It carries the names and prices charged, so a changed menu can't stop it. */
 import { z } from "zod";
 import { whyNotBackdated } from "../checkout.js";
-import { stockUsedBy, unitCosts, valueOf } from "../costing.js";
 import { businessDay, HOUR, hourOfDay } from "../days.js";
 import { subtract, sum } from "../decimal.js";
 import * as field from "../fields.js";
@@ -12,6 +11,7 @@ import { tallyOrder } from "../orderTotals.js";
 import { changeFrom, PAY_METHODS, priceOrder } from "../pricing.js";
 import { Refusal } from "../refusal.js";
 import { can } from "../rights.js";
+import { costLine } from "../saleCosting.js";
 
 const label = field.forgivingText(LIMITS.nameLength).default("");
 
@@ -77,13 +77,28 @@ function apply(draft, sale, context) {
 	const soldAt = whenSold(sale, context);
 	const day = soldAt === context.at ? context.day : businessDay(soldAt, business);
 	const priced = priceOrder(sale);
-	const costOf = unitCosts(draft, soldAt);
 	const taken = {};
 	const lines = sale.lines.map((line, index) => {
-		const { uses, costed } = stockUsedBy(draft, line);
+		const { uses, costed, cost } = costLine(draft, line, soldAt);
 		for (const itemId in uses) taken[itemId] = subtract(taken[itemId] ?? 0, uses[itemId]);
-		const cost = valueOf(uses, costOf);
-		return Object.assign(line, priced.lines[index], { cost, costed, uses, refundedQty: 0 });
+		const { productId, name, variantId, variantName, options, qty } = line;
+		const { unitPrice, discount, total, paid } = priced.lines[index];
+		return {
+			productId,
+			name,
+			variantId,
+			variantName,
+			options,
+			qty,
+			unitPrice,
+			discount,
+			total,
+			paid,
+			cost,
+			costed,
+			uses,
+			refundedQty: 0,
+		};
 	});
 	const { tendered, change } = settlePayment(sale, priced.total);
 	const order = {

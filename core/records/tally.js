@@ -4,16 +4,21 @@ import { Total } from "../decimal.js";
 /** How many times each value was added. Most repeat, so each is multiplied out once, at the end. */
 class Leaf extends Map {}
 
+/** The same as `{ [key]: figures }`, which is slow to make when the key is an id. */
+export const under = (key, figures) => [`${key}`, figures];
+
 function gather(node, figures, sign) {
-	for (const key in figures) {
-		const value = figures[key];
-		if (!value || value === "0") continue;
-		const isBranch = typeof value === "object";
-		let child = node.get(key);
-		if (!child) node.set(key, (child = isBranch ? new Map() : new Leaf()));
-		if (isBranch) gather(child, value, sign);
-		else child.set(value, (child.get(value) ?? 0) + sign);
-	}
+	if (Array.isArray(figures)) gatherUnder(node, figures[0], figures[1], sign);
+	else for (const key in figures) gatherUnder(node, key, figures[key], sign);
+}
+
+function gatherUnder(node, key, value, sign) {
+	if (!value || value === "0") return;
+	const isBranch = typeof value === "object";
+	let child = node.get(key);
+	if (!child) node.set(key, (child = isBranch ? new Map() : new Leaf()));
+	if (isBranch) gather(child, value, sign);
+	else child.set(value, (child.get(value) ?? 0) + sign);
 }
 
 function totalOf(leaf, base = 0) {
