@@ -3,34 +3,50 @@ import { remember } from "@awning/core/remember.js";
 import { runPrepared } from "./statement.js";
 import { TABLES } from "./tables.js";
 
-function put({ name, fields, businessColumn, appendOnly }, rows) {
+/** The rows as a table. PostgreSQL reads what is nested in JSON thrice, so a `bulky` field goes apart. */
+function rowsOf({ fields, bulky }, nextValue) {
+	const packed = fields.filter(({ key }) => key !== bulky);
+	const rows = `json_to_recordset(${nextValue()}) AS (${packed.map(({ key, wire }) => `"${key}" ${wire}`)})`;
+	if (!bulky) return `ROWS FROM (${rows}) r`;
+	return `ROWS FROM (${rows}, unnest(string_to_array(${nextValue()}, E'\\n')::json[]))
+		r(${packed.map(({ key }) => `"${key}"`)}, "${bulky}")`;
+}
+
+function valuesOf({ derived, bulky }, records) {
+	const rows = records.map((record) => {
+		if (!bulky && !derived) return record;
+		const row = { ...record };
+		for (const key in derived) row[key] = derived[key](record);
+		if (bulky) row[bulky] = undefined;
+		return row;
+	});
+	const apart = bulky ? [records.map((record) => JSON.stringify(record[bulky])).join("\n")] : [];
+	return [JSON.stringify(rows), ...apart];
+}
+
+function put(table, nextValue) {
+	const { name, fields, businessColumn, appendOnly } = table;
 	const list = (part) => fields.map(part).join(", ");
 	const [ownerColumn, owner] = businessColumn === "id" ? ["", ""] : ["business_id,", "$1::text,"];
 	const update = `ON CONFLICT (${ownerColumn} id) DO UPDATE
 		SET version = excluded.version, ${list(({ column }) => `${column} = excluded.${column}`)}`;
 	return `INSERT INTO ${name} (${ownerColumn} version, ${list(({ column }) => column)})
 		SELECT ${owner} (SELECT version FROM next), ${list(({ write }) => write)}
-		FROM json_to_recordset(${rows}) AS r(${list(({ key, wire }) => `"${key}" ${wire}`)})
-		${appendOnly ? "" : update}`;
+		FROM ${rowsOf(table, nextValue)} ${appendOnly ? "" : update}`;
 }
 
-const remove = ({ name }, ids) =>
-	`DELETE FROM ${name} WHERE business_id = $1::text AND id = ANY(${ids}::text[])`;
+const remove = ({ name }, nextValue) =>
+	`DELETE FROM ${name} WHERE business_id = $1::text AND id = ANY(${nextValue()}::text[])`;
 
 /** `outline` lists the steps, as in "put order,remove level", whose values start at `$3`. */
 const statementFor = remember((outline) => {
-	const steps = outline.split(",").map((step, index) => {
+	let values = 2;
+	const steps = outline.split(",").map((step) => {
 		const [action, kind] = step.split(" ");
-		return `"${step}" AS (${{ put, remove }[action](TABLES[kind], `$${index + 3}`)})`;
+		return `"${step}" AS (${{ put, remove }[action](TABLES[kind], () => `$${++values}`)})`;
 	});
 	return `WITH next AS (SELECT * FROM next_version($1, $2)), ${steps} SELECT stamp FROM next`;
 });
-
-function toRow({ derived }, record) {
-	let row = record;
-	for (const key in derived) row = { ...row, [key]: derived[key](record) };
-	return row;
-}
 
 /**
  * Returns `write(db, stamp)`, which resolves to the new stamp. It writes nothing, and
@@ -41,15 +57,14 @@ export function prepareWrite(businessId, changes) {
 	for (const kind in TABLES) {
 		if (!changes[kind]) continue;
 		const [rows, removedIds] = [[], []];
-		changes[kind].forEach((record, id) =>
-			record ? rows.push(toRow(TABLES[kind], record)) : removedIds.push(id),
-		);
-		if (rows.length > 0) steps[`put ${kind}`] = JSON.stringify(rows);
-		if (removedIds.length > 0) steps[`remove ${kind}`] = removedIds;
+		changes[kind].forEach((record, id) => (record ? rows.push(record) : removedIds.push(id)));
+		if (rows.length > 0) steps[`put ${kind}`] = valuesOf(TABLES[kind], rows);
+		if (removedIds.length > 0) steps[`remove ${kind}`] = [removedIds];
 	}
 	const text = statementFor(Object.keys(steps).join());
 	return async (db, stamp) =>
-		(await runPrepared(db, text, [businessId, stamp, ...Object.values(steps)])).rows[0].stamp;
+		(await runPrepared(db, text, [businessId, stamp, ...Object.values(steps).flat()])).rows[0]
+			.stamp;
 }
 
 export const isOvertaken = (error) => error.code === "40001";

@@ -21,6 +21,7 @@ export function createNudges(httpServer, { pool, logger }) {
 		return next();
 	});
 	const tellOwnPhones = (businessId, sender) =>
+		io.of("/").adapter.rooms.has(businessId) &&
 		io.local.to(businessId).except(sender).emit("changed");
 	io.on("changed", (nudges) => nudges.forEach((nudge) => tellOwnPhones(...nudge)));
 
@@ -37,7 +38,7 @@ export function createNudges(httpServer, { pool, logger }) {
 			// A plain broadcast would make this process's phones wait for the trip through PostgreSQL.
 			tellOwnPhones(businessId, senderTokenHash);
 			unrelayed.push([businessId, senderTokenHash]);
-			if (!pause) relay();
+			pause ??= setImmediate(relay);
 		},
 		/** Also closes the HTTP server, once its requests have been answered. */
 		close: () => io.close(),

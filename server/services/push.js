@@ -16,7 +16,7 @@ const UNEXPECTED = new Refusal("invalid", "The server couldn't apply this change
 // From this many commands, one read of the catalogue beats looking up what each one needs.
 const LARGE_BATCH = 20;
 // The rows that each sale adds are written as the batch goes. Levels and totals wait for its end.
-const COMMANDS_A_WRITE = 25;
+const COMMANDS_A_WRITE = 40;
 const WRITTEN_EARLY = ["order", "stockEntry", "commandResult"];
 // A batch of very large orders takes seconds, and other businesses' sales mustn't wait for it.
 const LONGEST_TURN = 50;
