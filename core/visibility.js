@@ -3,6 +3,7 @@ import { businessDay } from "./days.js";
 import { historyStart } from "./plans.js";
 import { isHistory } from "./records/kinds.js";
 import { can, dutiesFrom, isOwner } from "./rights.js";
+import { MOVEMENT_TYPES } from "./stock.js";
 
 const without = (record, ...keys) =>
 	Object.fromEntries(Object.entries(record).filter(([key]) => !keys.includes(key)));
@@ -56,7 +57,13 @@ const STAFF_VIEW = {
 				? change
 				: { ...change, bought: { elsewhere: true } },
 	},
-	stockEntry: { rights: ["inventory"] },
+	stockEntry: {
+		rights: ["inventory"],
+		trim: (entry, { isAt }) =>
+			MOVEMENT_TYPES[entry.type].source === "location" && !isAt(entry.refId)
+				? { ...entry, refId: null }
+				: entry,
+	},
 	stockTotal: { rights: ["inventory"] },
 	stockCount: { rights: ["inventory"] },
 	purchase: { rights: ["inventory"] },
