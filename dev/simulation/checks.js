@@ -1,5 +1,6 @@
 /** What must be true once every phone has synced. */
 import assert from "node:assert/strict";
+import { sum } from "@awning/core/decimal.js";
 import { KINDS, totalId } from "@awning/core/records/kinds.js";
 import { sumFigures } from "@awning/core/records/tally.js";
 import { columnOf } from "@awning/core/stock.js";
@@ -7,6 +8,19 @@ import { orderFiguresOf, recountDays } from "../../core/tests/support/recount.js
 import { readStored } from "../readStored.js";
 
 const idsOf = (records) => records.map(({ id }) => id).sort();
+
+/** The latest count line that stands, by time and then id, plus what moved after it. */
+function levelByRule(stored, { itemId, locationId }) {
+	const here = (kind) => stored[kind].filter((record) => record.locationId === locationId);
+	const { counted = 0, at = -1 } =
+		here("stockCount")
+			.flatMap(({ id, lines }) => lines.map((line) => ({ ...line, id })))
+			.filter((line) => line.itemId === itemId && !line.removed)
+			.sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1))
+			.at(-1) ?? {};
+	const later = here("stockEntry").filter((entry) => entry.type !== "count" && entry.at > at);
+	return sum([counted, ...later.map(({ lines }) => lines[itemId] ?? 0)]);
+}
 
 export async function checkOutcome(server, phones, confirmedSales) {
 	const stored = await readStored(server, phones[0].actor.account.businessId);
@@ -29,6 +43,7 @@ export async function checkOutcome(server, phones, confirmedSales) {
 		),
 		sumFigures(stored.stockEntry.map(({ locationId, lines }) => ({ [locationId]: lines }))),
 	);
+	for (const level of stored.level) assert.equal(level.qty, levelByRule(stored, level), level.id);
 	const inColumns = (entry) =>
 		Object.entries(entry.lines).map(([itemId, qty]) => ({
 			[totalId(entry.locationId, entry.day)]: { [itemId]: { [columnOf(entry)]: qty } },
