@@ -109,7 +109,7 @@ test("the owner hears of a refund and a void that a removed member made", async 
 	const [refund, cancel] = ["Refund · B1", "Void · B2"].map((title) =>
 		page.getByRole("group", { name: `${title} by Ben` }),
 	);
-	await expect(refund).toContainText(/\$6\.00.*Refunded 2 × Tea: Cold.*no longer on the team/);
+	await expect(refund).toContainText(/-\$6\.00.*Refunded 2 × Tea: Cold.*no longer on the team/);
 	await button(refund, "Accept").click();
 	await expect(refund).toBeHidden();
 	await button(cancel, "Dismiss").click();

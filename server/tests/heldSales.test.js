@@ -155,9 +155,9 @@ test("a removed member's refund, void and cash paid out wait for the owner, and 
 	const { expected, held } = await books();
 	assert.equal(expected, "6");
 	assert.deepEqual(held.map(({ change }) => [change.name, change.number, change.total]).sort(), [
-		["Paid out", undefined, "20"],
-		["Refund", "B1", "3"],
-		["Void", "B2", "3"],
+		["Paid out", undefined, "-20"],
+		["Refund", "B1", "-3"],
+		["Void", "B2", "-3"],
 	]);
 	assert.deepEqual(heldTotals(held), []);
 
@@ -197,4 +197,19 @@ test("the undoing of a held refund or void is held with it, even once the right 
 	);
 	await decide(owner, "accept", [refund, cancel]);
 	assert.deepEqual([await books(), await owner.cups()], [{ expected: "6", held: [] }, "6"]);
+});
+
+test("a held sale whose void was undone counts when it is accepted", async () => {
+	const { owner, staff } = await stallWithRemovedStaff();
+	const sale = teaSale(staff);
+	const cancel = staff.command("order.void", { orderId: sale.id, ...GIVEN_BACK });
+	const undo = staff.command("order.undoVoid", { orderId: sale.id, voidIds: [cancel.id] });
+	await assert.rejects(staff.push([sale, cancel, undo]), isRemoval);
+	await decide(owner, "accept", [sale]);
+	const records = await owner.records();
+	const { voided, log } = records.get("order", sale.id);
+	assert.deepEqual(
+		[voided, log.length, records.all("heldSale"), await owner.cups()],
+		[false, 2, [], "8"],
+	);
 });

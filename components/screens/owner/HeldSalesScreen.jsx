@@ -19,7 +19,7 @@ function Overview({ sales }) {
 				</Text>
 				{heldTotals(sales).map(({ currency, total }) => (
 					<Text key={currency} variant="amount" fit>
-						{format.money(total, currency)}
+						{`${format.money(total, currency)} in sales`}
 					</Text>
 				))}
 				<Text variant="caption" tone="secondary">
