@@ -125,6 +125,11 @@ test("editing a purchase or a run after a count adds nothing to the counted stoc
 	await owner.count({ lime: 180 });
 	const page = await openPhone(owner);
 	await goTo(page, "Stock", "Purchases", "Grove", "Edit");
+	await save(sheet(page, "Edit purchase"));
+	await goTo(page, "Stock", "Purchases");
+	await expect(row(page, "Grove")).toHaveCount(1);
+
+	await goTo(page, "Stock", "Purchases", "Grove", "Edit");
 	await field(page, "Total paid for Lime").fill("300");
 	await save(sheet(page, "Edit purchase"));
 	await expectTexts(page, "$300.00", "Unit cost $1.00 → $2.00 / pc");

@@ -37,7 +37,7 @@ export default function TransferSheet({
 		replaces,
 	};
 	const { schema } = COMMANDS["stock.transfer"];
-	const form = useSchemaForm(schema, first, async (transfer) => {
+	async function save(transfer) {
 		const id = await send("stock.transfer", transfer);
 		const { unit } = records.get("item", transfer.itemId);
 		const { name } = locations.find((to) => to.id === transfer.toLocationId);
@@ -45,7 +45,8 @@ export default function TransferSheet({
 		if (replaces) toast("Transfer changed");
 		else toast(`Moved ${format.qty(transfer.qty, unit)} to ${name}`, { undo });
 		onClose();
-	});
+	}
+	const form = useSchemaForm(schema, first, save, { onUnchanged: replaces && onClose });
 	const { control } = form;
 	const typed = useWatch({ control });
 	const item = records.get("item", typed.itemId);

@@ -22,14 +22,15 @@ export function useAdjustForm({ item, locationId, adds, edited }, onSaved) {
 	const first = edited
 		? { qty: directed(edited.qtyDelta), reason: edited.reason, note: edited.note }
 		: { qty: "", reason: adds ? "received" : null, note: "" };
-	const form = useSchemaForm(schema, first, async ({ qty, ...why }) => {
+	async function save({ qty, ...why }) {
 		const adjustment = { locationId, itemId: item.id, qtyDelta: directed(qty), ...why };
 		const id = await send("stock.adjust", { ...adjustment, replaces: edited?.entry.id });
 		const undo = () => send("stock.undoAdjust", { id }).catch(showFailure);
 		if (edited) toast("Adjustment changed");
 		else toast(`${adds ? "Added" : "Took out"} ${format.qty(qty, item.unit)}`, { undo });
 		onSaved();
-	});
+	}
+	const form = useSchemaForm(schema, first, save, { onUnchanged: edited && onSaved });
 	const reasons = Object.entries(ADJUST_REASONS)
 		.filter(([, reason]) => (adds ? reason.adds : reason.removes))
 		.map(([value, { name }]) => ({ value, label: name }));

@@ -31,13 +31,16 @@ export function useProductionForm({ locationId, like, isEdit, onSaved }) {
 		return { ...start, qtyMade: expectedOf(start) ?? like?.qtyMade ?? "" };
 	});
 
-	const form = useSchemaForm(schema, first, async (run) => {
+	async function save(run) {
 		const id = await send("production.record", run);
 		const { name, unit } = records.get("item", run.itemId);
 		const undo = () => send("production.undo", { id }).catch(showFailure);
 		if (isEdit) toast("Run changed");
 		else toast(`Made ${format.qty(run.qtyMade, unit)} of ${name}`, { undo });
 		onSaved(id);
+	}
+	const form = useSchemaForm(schema, first, save, {
+		onUnchanged: isEdit && (() => onSaved(like.id)),
 	});
 	const { control, getValues, setValue, clearErrors } = form;
 	const typed = useWatch({ control });

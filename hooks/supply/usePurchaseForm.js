@@ -22,10 +22,13 @@ export function usePurchaseForm({ locationId, like, isEdit, onSaved }) {
 			.filter(({ itemId }) => isOffered(records.get("item", itemId)))
 			.map((line) => ({ ...line, total: format.typed(line.total) })),
 	};
-	const form = useSchemaForm(schema, first, async (purchase) => {
+	async function save(purchase) {
 		const id = await send("purchase.record", purchase);
 		toast("Purchase saved");
 		onSaved(id);
+	}
+	const form = useSchemaForm(schema, first, save, {
+		onUnchanged: isEdit && (() => onSaved(like.id)),
 	});
 	const { control } = form;
 	const { fields, append, remove } = useFieldArray({ control, name: "lines" });
