@@ -11,16 +11,15 @@ import {
 	roundUp,
 	subtract,
 	sum,
+	Total,
 } from "./decimal.js";
 import { isOfferedAt, optionsOf } from "./products.js";
 import { sumFigures } from "./records/tally.js";
+import { remember } from "./remember.js";
 import { onHand } from "./stock.js";
 
 // Three thirds can add up to a hair over one, which must not call for another whole batch.
 const tidy = (qty) => round(qty, 6);
-
-const scaled = (uses, factor) =>
-	Object.fromEntries(Object.entries(uses).map(([itemId, qty]) => [itemId, multiply(qty, factor)]));
 
 /** The share of a product's sales that each variant took. With none sold, they share evenly. */
 function variantShares(records, product, { qty = 0, variants = {} }) {
@@ -58,10 +57,13 @@ function averageUse(records, product, sold) {
 export function expectedProducts(records, event, { basis, units, progress }) {
 	// Imported days name no variants or options, and would thin the mix.
 	const rungUp = basis?.totals.filter(({ figures }) => figures.orders) ?? [];
-	const mixOf = ({ id, variants, modifierGroups }) =>
-		variants.length + modifierGroups.length > 0
-			? sumFigures(rungUp.map(({ figures }) => figures.products[id] ?? {}))
-			: {};
+	function takenBy(product) {
+		const { id, variants, modifierGroups } = product;
+		if (variants.length + modifierGroups.length === 0)
+			return stockUsedBy(records, { productId: id, qty: 1 });
+		const mix = sumFigures(rungUp.map(({ figures }) => figures.products[id] ?? {}));
+		return averageUse(records, product, mix);
+	}
 	return records
 		.all("product")
 		.filter((product) => isOfferedAt(product, event.locationId))
@@ -69,7 +71,7 @@ export function expectedProducts(records, event, { basis, units, progress }) {
 			product,
 			estimate: units[product.id] ?? "0",
 			progress,
-			...averageUse(records, product, mixOf(product)),
+			...takenBy(product),
 		}));
 }
 
@@ -90,13 +92,20 @@ function parentsFirst(records, itemIds) {
  * adds the `count` to prepare and what that `makes`. Each item is netted against its stock once.
  */
 export function planStock(records, { locationId }, products) {
-	const needs = sumFigures(products.map(({ uses, left }) => scaled(uses, left)));
+	const needs = new Map();
+	function take(itemId, qty) {
+		if (qty !== "0") needs.set(itemId, (needs.get(itemId) ?? new Total()).add(qty));
+	}
+	for (const { uses, left } of products) {
+		for (const itemId in uses) take(itemId, multiply(uses[itemId], left));
+	}
 	const [batches, materials] = [[], []];
-	for (const itemId of parentsFirst(records, Object.keys(needs))) {
-		const need = tidy(needs[itemId] ?? 0);
-		if (!isPositive(need)) continue;
-		const stock = max(onHand(records, itemId, locationId), 0);
-		const short = max(tidy(subtract(need, stock)), 0);
+	for (const itemId of parentsFirst(records, [...needs.keys()])) {
+		const need = tidy(needs.get(itemId)?.value ?? 0);
+		if (need <= 0) continue;
+		const level = onHand(records, itemId, locationId);
+		const stock = level > 0 ? level : "0";
+		const short = Number(stock) > Number(need) ? "0" : max(tidy(subtract(need, stock)), 0);
 		const row = { item: records.get("item", itemId), need, stock, short };
 		const recipe = records.get("recipe", itemId);
 		if (!recipe) {
@@ -105,9 +114,7 @@ export function planStock(records, { locationId }, products) {
 		}
 		const count = roundUp(divide(short, recipe.yield));
 		batches.push({ ...row, count, makes: multiply(count, recipe.yield) });
-		for (const line of recipe.lines) {
-			needs[line.itemId] = add(needs[line.itemId] ?? 0, multiply(line.qty, count));
-		}
+		for (const line of recipe.lines) take(line.itemId, multiply(line.qty, count));
 	}
 	return { batches, materials };
 }
@@ -127,9 +134,10 @@ function stillToSell(qty, event, { product, progress }) {
 export function planProducts(event, expected, choices = {}) {
 	const { bufferPercent = "0", overrides = {}, fixed = null } = choices;
 	const factor = add(1, divide(bufferPercent, 100));
+	const suggest = remember((estimate) => roundUp(tidy(multiply(estimate, factor))));
 	return expected.map((row) => {
 		const { id } = row.product;
-		const suggested = roundUp(tidy(multiply(row.estimate, factor)));
+		const suggested = suggest(row.estimate);
 		const planned = fixed ? (fixed[id] ?? "0") : suggested;
 		const qty = overrides[id] ?? planned;
 		return {

@@ -1,7 +1,10 @@
 /** How much of each product an event should sell, from the days on which the stall sold. */
 import { addDays, countDays, lastDays, listDays } from "./days.js";
-import { add, divide, isPositive, multiply, sum } from "./decimal.js";
+import { add, divide, isPositive, multiply } from "./decimal.js";
 import { phaseOf } from "./events.js";
+import { shared } from "./records/derived.js";
+import { remember } from "./remember.js";
+import { unitsSold } from "./reports/unitsSold.js";
 
 export const BASIS_DAYS = 28;
 
@@ -12,8 +15,9 @@ const weekdayOf = (day) => new Date(day).getUTCDay();
 export const basisWindow = (today) => lastDays(BASIS_DAYS, addDays(today, -1));
 
 // A day with only an expense, a refund or a voided sale isn't one on which the stall sold.
-const soldAnything = ({ figures }) =>
-	Object.values(figures.products ?? {}).some(({ qty = 0 }) => isPositive(qty));
+const soldAnything = shared(({ figures: { products = {} } }) =>
+	Object.keys(products).some((id) => isPositive(products[id].qty ?? 0)),
+);
 
 const datesOf = (totals) => [...new Set(totals.map(({ day }) => day))].sort();
 
@@ -50,17 +54,11 @@ export function chooseBasis(dayTotals, locationId, today) {
 function unitsFrom(samples) {
 	const units = new Map();
 	for (const { totals, days } of samples.filter((sample) => sample.days > 0)) {
-		const sold = new Map();
-		for (const { figures } of totals) {
-			for (const id in figures.products) {
-				if (!sold.has(id)) sold.set(id, []);
-				sold.get(id).push(figures.products[id].qty ?? 0);
-			}
-		}
-		for (const [id, daily] of sold) {
-			const share = divide(multiply(sum(daily), days), totals.length);
-			if (isPositive(share)) units.set(id, units.has(id) ? add(units.get(id), share) : share);
-		}
+		const shareOf = remember((sold) => divide(multiply(sold, days), totals.length));
+		unitsSold(totals).forEach((sold, id) => {
+			const share = shareOf(sold);
+			if (share > 0) units.set(id, units.has(id) ? add(units.get(id), share) : share);
+		});
 	}
 	return Object.fromEntries(units);
 }

@@ -2,7 +2,7 @@
 import { NavigationContext } from "@react-navigation/native";
 import { use, useCallback, useMemo, useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { Records } from "@awning/core/records/records.js";
+import { ChosenRecords } from "@awning/core/records/records.js";
 import useSyncStore from "../src/stores/useSyncStore.js";
 
 export function useSynced(selector) {
@@ -21,14 +21,6 @@ export function useSynced(selector) {
 		[navigation],
 	);
 	return useSyncExternalStore(subscribe, () => selector(useSyncStore.getState()));
-}
-
-/** Reading a kind that wasn't asked for would show a wrong number, so it throws instead. */
-class ChosenRecords extends Records {
-	table(kind) {
-		if (!(kind in this.tables)) throw new Error(`Ask useRecords for "${kind}" to read it.`);
-		return super.table(kind);
-	}
 }
 
 /** The business and the named kinds, for `core`'s functions. The same object until one changes. */

@@ -4,6 +4,7 @@ import { parseISO } from "date-fns/parseISO";
 import { CURRENCIES } from "@awning/core/currencies.js";
 import { addDays, wallClock } from "@awning/core/days.js";
 import { round } from "@awning/core/decimal.js";
+import { shared } from "@awning/core/records/derived.js";
 
 /** "Sat 9 Jan". Given `today`, it says "Today" or "Yesterday", and adds the year when that differs. */
 export function formatDay(day, today) {
@@ -30,6 +31,9 @@ const collator = new Intl.Collator(undefined, { numeric: true });
 
 /** Sorts records by name, as in `[...items].sort(byName)`. */
 export const byName = (a, b) => collator.compare(a.name, b.name);
+
+/** All the records of a kind in name order. Screens share the list, so it is sorted once. */
+export const inNameOrder = shared((records) => Object.freeze([...records].sort(byName)));
 
 export function createFormat(business, locale) {
 	const formatters = new Map();

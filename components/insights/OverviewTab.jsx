@@ -1,8 +1,9 @@
 /** What every plan sees: the profit summary, margins, sales by staff and low stock. */
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { largestFirst, salesByStaff } from "@awning/core/reports/breakdowns.js";
+import { salesByStaff } from "@awning/core/reports/breakdowns.js";
 import { menuMargins } from "@awning/core/reports/margins.js";
+import { largestFirst } from "@awning/core/reports/ranking.js";
 import { lowStock } from "@awning/core/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useReport } from "../../hooks/insights/useInsights.js";
@@ -27,18 +28,15 @@ function Margins({ locationId }) {
 		const costed = margins.filter(({ margin }) => margin !== null);
 		return {
 			uncosted: margins.filter(({ cost }) => cost === null).length,
-			rows: largestFirst(costed, "margin")
-				.reverse()
-				.map(({ id, productId, name, price, cost, margin }) => ({
-					id,
-					label: name,
-					value: margin,
-					text: format.percent(margin),
-					hint: `Sells at ${format.money(price)} · costs ${format.money(cost)}`,
-					onPress: () => navigation.navigate("Product", { productId }),
-				})),
+			rows: largestFirst(costed, "margin").reverse(),
 		};
-	}, [records, locationId, format, navigation]);
+	}, [records, locationId]);
+	const describe = ({ productId, name, price, cost, margin }) => ({
+		label: name,
+		text: format.percent(margin),
+		hint: `Sells at ${format.money(price)} · costs ${format.money(cost)}`,
+		onPress: () => navigation.navigate("Product", { productId }),
+	});
 	const missing =
 		uncosted > 0 ? ` ${plural(uncosted, "product has", "products have")} no cost yet.` : "";
 	return (
@@ -49,6 +47,8 @@ function Margins({ locationId }) {
 			<Bars
 				label="Product margins"
 				rows={rows}
+				figure="margin"
+				describe={describe}
 				max={100}
 				empty="No product has a cost yet. Give one a recipe to see its margin."
 				note={`Thinnest first, at today's prices and costs.${missing}`}

@@ -63,14 +63,14 @@ function Earners({ totals }) {
 	return (
 		<Bars
 			label="Profit by product"
-			rows={rows.map(({ id, name, sales, profit, margin }) => ({
-				id,
+			rows={rows}
+			figure="profit"
+			describe={({ name, sales, profit, margin }) => ({
 				label: name,
-				value: profit,
 				text: format.money(profit),
 				hint: margin !== null && `${format.percent(margin)} of ${format.money(sales)} sold`,
 				tone: "success",
-			}))}
+			})}
 			empty="Nothing with a cost was sold in this period."
 			note={`Before waste and expenses.${leftOut}`}
 		/>

@@ -11,12 +11,6 @@ export default function SalesBars({ rows, ...rest }) {
 			orders && plural(orders, "order"),
 			share > 0 && `${format.percent(share)} of sales`,
 		]);
-	const bars = rows.map((row) => ({
-		id: row.id,
-		label: row.name,
-		value: row.sales,
-		text: format.money(row.sales),
-		hint: hintOf(row),
-	}));
-	return <Bars rows={bars} {...rest} />;
+	const describe = (row) => ({ label: row.name, text: format.money(row.sales), hint: hintOf(row) });
+	return <Bars rows={rows} figure="sales" describe={describe} {...rest} />;
 }

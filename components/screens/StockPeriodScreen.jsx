@@ -23,8 +23,8 @@ import {
 export default function StockPeriodScreen({ navigation }) {
 	const [format, today, { location }] = [useFormat(), useToday(), useLocation()];
 	const period = usePeriod(7);
-	const { history, report, query, setQuery, matches } = useStockPeriod(period);
-	const hasLines = report?.lines.length > 0;
+	const { history, report, items, query, setQuery, matches } = useStockPeriod(period);
+	const hasLines = items.length > 0;
 	const figure = (label, value) => ({
 		label,
 		value: signed(value, format.money(value)),
@@ -70,11 +70,10 @@ export default function StockPeriodScreen({ navigation }) {
 			<List
 				data={matches}
 				initialNumToRender={4}
-				keyExtractor={(line) => line.item.id}
-				renderItem={({ item: line }) => (
+				renderItem={({ item }) => (
 					<PeriodLine
-						line={line}
-						onPress={() => navigation.push("Item", { itemId: line.item.id })}
+						line={report.lineOf(item)}
+						onPress={() => navigation.push("Item", { itemId: item.id })}
 					/>
 				)}
 				header={header}

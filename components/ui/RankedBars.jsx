@@ -40,18 +40,27 @@ function Bar({ row: { label, value, text, hint, tone, onPress }, full }) {
 	);
 }
 
-/** Rows are `{ id, label, value, text, hint, tone, onPress }`, where `text` is the value as read. */
-export default function RankedBars({ label, rows, limit = 5, max }) {
+/**
+ * A bar is `{ label, value, text, hint, tone, onPress }`, where `text` is the value as read. Each row
+ * has an `id`, and is a bar or has its value under `figure` and gets the rest from `describe`, which
+ * is called only for the rows that are drawn.
+ */
+export default function RankedBars({ label, rows, figure = "value", describe, limit = 5, max }) {
 	const [isOpen, setOpen] = useState(false);
-	const full = max ?? rows.reduce((most, row) => Math.max(most, Math.abs(row.value)), 0);
+	const full = max ?? rows.reduce((most, row) => Math.max(most, Math.abs(row[figure])), 0);
+	const barOf = (row) => (describe ? { value: row[figure], ...describe(row) } : row);
 	const closingFirst = (onPress) => () => {
 		setOpen(false);
 		onPress();
 	};
+	function renderInSheet({ item }) {
+		const bar = barOf(item);
+		return <Bar row={{ ...bar, onPress: bar.onPress && closingFirst(bar.onPress) }} full={full} />;
+	}
 	return (
 		<Stack role="group" aria-label={label}>
 			{rows.slice(0, limit).map((row) => (
-				<Bar key={row.id} row={row} full={full} />
+				<Bar key={row.id} row={barOf(row)} full={full} />
 			))}
 			{rows.length > limit ? (
 				<Button
@@ -63,16 +72,7 @@ export default function RankedBars({ label, rows, limit = 5, max }) {
 			) : null}
 			{isOpen ? (
 				<Sheet title={label} scroll={false} padded={false} onClose={() => setOpen(false)}>
-					<List
-						gap="md"
-						data={rows}
-						renderItem={({ item }) => (
-							<Bar
-								row={{ ...item, onPress: item.onPress && closingFirst(item.onPress) }}
-								full={full}
-							/>
-						)}
-					/>
+					<List gap="md" data={rows} renderItem={renderInSheet} />
 				</Sheet>
 			) : null}
 		</Stack>

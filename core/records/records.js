@@ -45,3 +45,12 @@ export class Records {
 		return new Records(tables);
 	}
 }
+
+/** Some kinds only. Reading another would show a wrong number, so it throws instead. */
+export class ChosenRecords extends Records {
+	table(kind) {
+		const table = this.tables[kind];
+		if (!table) throw new Error(`Ask for "${kind}" records to read them.`);
+		return table;
+	}
+}

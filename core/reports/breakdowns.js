@@ -1,30 +1,35 @@
 /** Sales split by product, category, hour, method, staff or stall. Each folds only its own branch. */
-import { compare, isZero, percentOf, sum } from "../decimal.js";
+import { isZero, percentOf, sum, Total } from "../decimal.js";
 import { PAY_METHODS } from "../pricing.js";
 import { seatHolders } from "../team.js";
+import { largestFirst } from "./ranking.js";
 import { summarize } from "./summary.js";
 
-/** Sorts rows by a figure, largest first, and then by name. */
-export const largestFirst = (rows, key) =>
-	[...rows].sort((a, b) => compare(b[key], a[key]) || (a.name < b.name ? -1 : 1));
-
-/** Adds up `keys` across `[id, figures]` pairs, into one row for each id. */
-function addUp(pairs, keys) {
+/** Adds up `keys` across objects of figures by id, into one row for each id. */
+function addUp(branches, keys) {
 	const groups = new Map();
-	for (const [id, figures] of pairs) {
-		if (groups.has(id)) groups.get(id).push(figures);
-		else groups.set(id, [figures]);
+	for (const branch of branches) {
+		for (const id in branch) {
+			if (groups.has(id)) groups.get(id).push(branch[id]);
+			else groups.set(id, [branch[id]]);
+		}
 	}
-	return [...groups].map(([id, group]) => {
+	const rows = [];
+	groups.forEach((group, id) => {
 		const row = { id };
-		for (const key of keys) row[key] = sum(group.map((figures) => figures[key]).filter(Boolean));
-		return row;
+		for (const key of keys) {
+			const total = new Total();
+			for (const figures of group) if (figures[key]) total.add(figures[key]);
+			row[key] = total.value;
+		}
+		rows.push(row);
 	});
+	return rows;
 }
 
 const foldBranch = (dayTotals, branch, keys = ["orders", "sales"]) =>
 	addUp(
-		dayTotals.flatMap(({ figures }) => Object.entries(figures[branch] ?? {})),
+		dayTotals.map(({ figures }) => figures[branch]),
 		keys,
 	);
 
@@ -41,17 +46,20 @@ function withImported(rows, dayTotals) {
 	return ranked(isZero(sales) ? rows : [...rows, imported]);
 }
 
+/** Gives a row the `name` and `category` of the product whose `id` it has. */
+export function withProduct(records, row) {
+	const { name = "Not on the menu", category = "" } = records.get("product", row.id) ?? {};
+	return Object.assign(row, { name, category });
+}
+
 /** Each product that sold, as `{ id, name, category }` with the figures that `keys` name. */
 export const productTotals = (records, dayTotals, keys = ["qty", "sales"]) =>
-	foldBranch(dayTotals, "products", keys).map((row) => {
-		const { name = "Not on the menu", category = "" } = records.get("product", row.id) ?? {};
-		return Object.assign(row, { name, category });
-	});
+	foldBranch(dayTotals, "products", keys).map((row) => withProduct(records, row));
 
 /** `products` comes from `productTotals`. */
 export function salesByCategory(products) {
-	const pairs = products.map((product) => [product.category || "No category", product]);
-	return ranked(addUp(pairs, ["qty", "sales"]).map((row) => ({ ...row, name: row.id })));
+	const branches = products.map((product) => ({ [product.category || "No category"]: product }));
+	return ranked(addUp(branches, ["qty", "sales"]).map((row) => ({ ...row, name: row.id })));
 }
 
 export const salesByMethod = (dayTotals) =>

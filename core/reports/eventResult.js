@@ -3,8 +3,8 @@ import { CURRENCIES } from "../currencies.js";
 import { listDays } from "../days.js";
 import { compare, divide, isPositive, multiply, roundUp, subtract } from "../decimal.js";
 import { eventOn, isDuring } from "../events.js";
-import { sumFigures } from "../records/tally.js";
 import { summarize } from "./summary.js";
+import { unitsSold } from "./unitsSold.js";
 
 /** The sales at which the margin covers the expenses, or null while there is no margin. */
 function breakEvenOf({ sales, cogs, expenses }, currency) {
@@ -46,22 +46,15 @@ export function eventResult(records, event, dayTotals) {
 	return { summary, days, breakEven: against(summary.sales, breakEvenOf(summary, currency)) };
 }
 
-/** The units sold on all of an event's dates, which is what its plan covers, by product id. */
-const unitsSold = (event, dayTotals) =>
-	sumFigures(
-		dayTotals
-			.filter((total) => isDuring(event, total))
-			.flatMap(({ figures }) => Object.entries(figures.products ?? {}))
-			.map(([productId, { qty }]) => ({ [productId]: qty })),
-	);
-
 /** `{ productId, planned, sold, difference }` for all that was planned or sold, the largest first. */
 export function plannedAgainstSold(event, savedPlan, dayTotals) {
 	const plans = new Map(savedPlan.products.map(({ productId, qty }) => [productId, qty]));
-	const sales = unitsSold(event, dayTotals);
-	return [...new Set([...plans.keys(), ...Object.keys(sales)])]
+	// A plan covers all of an event's dates, those that another event takes too.
+	const sales = unitsSold(dayTotals.filter((total) => isDuring(event, total)));
+	const soldIds = [...sales.keys()].filter((productId) => sales.get(productId) !== "0");
+	return [...new Set([...plans.keys(), ...soldIds])]
 		.map((productId) => {
-			const [planned, sold] = [plans.get(productId) ?? "0", sales[productId] ?? "0"];
+			const [planned, sold] = [plans.get(productId) ?? "0", sales.get(productId) ?? "0"];
 			return { productId, planned, sold, difference: subtract(sold, planned) };
 		})
 		.sort((a, b) => compare(b.planned, a.planned) || compare(b.sold, a.sold));

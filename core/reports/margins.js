@@ -2,6 +2,8 @@
 import { variantsOf } from "../choices.js";
 import { marginOf, productCost, unitCosts } from "../costing.js";
 import { saleLine } from "../products.js";
+import { derivedFrom } from "../records/derived.js";
+import { remember } from "../remember.js";
 
 /**
  * The `{ id, productId, variantId, name, price, cost, margin }` of a product or its variant. `cost`
@@ -29,13 +31,23 @@ export function productMargins(records, product, { locationId, costOf = unitCost
 	);
 }
 
+/** `productMargins` at today's costs, as a function of a product and a location that screens share. */
+export const currentMargins = derivedFrom(["business", "product", "recipe", "item"], (records) => {
+	const costOf = unitCosts(records);
+	const rowsOf = remember((product, locationId) =>
+		productMargins(records, product, { locationId, costOf }),
+	);
+	return (product, locationId) =>
+		rowsOf(product, product.locationPrices.length > 0 ? locationId : undefined);
+});
+
 /** The rows of `productMargins` for every product that isn't archived, in no set order. */
 export function menuMargins(records, locationId) {
-	const costOf = unitCosts(records);
+	const marginsOf = currentMargins(records);
 	return records
 		.all("product")
 		.filter((product) => !product.archived)
-		.flatMap((product) => productMargins(records, product, { locationId, costOf }));
+		.flatMap((product) => marginsOf(product, locationId));
 }
 
 /**

@@ -1,8 +1,9 @@
 /** Recommendations about the menu. Each gives its findings, or null when there is too little data. */
 import { marginOf, productCost, unitCosts } from "../costing.js";
 import { add, compare, divide, isPositive, multiply, round, sum } from "../decimal.js";
-import { largestFirst } from "./breakdowns.js";
-import { movedMargins, productMargins } from "./margins.js";
+import { withProduct } from "./breakdowns.js";
+import { currentMargins, movedMargins, productMargins } from "./margins.js";
+import { descending, largestFirst } from "./ranking.js";
 
 const LEAST_FALL = 2;
 const BEST_SELLERS = 5;
@@ -40,13 +41,22 @@ const costsWithout = (records, rises) =>
 				: records.get(kind, id),
 	});
 
+/** The ids of the items that go straight into a product or any of its variants. */
+const itemsIn = (records, product) =>
+	[product, ...product.variants]
+		.flatMap(({ id }) => records.get("recipe", id)?.lines ?? [])
+		.map(({ itemId }) => itemId)
+		.concat(product.itemId ?? []);
+
 /** The `most` margins that purchases cut furthest, each with the `rise` that did most of it. */
 export function fallenMargins(records, costChanges, most) {
 	if (!costChanges.some((change) => change.bought)) return null;
 	const rises = risenItems(records, costChanges);
 	if (rises.size === 0) return [];
+	const mayHaveRisen = (itemId) => rises.has(itemId) || records.get("recipe", itemId);
+	const touched = onMenu(records).filter((product) => itemsIn(records, product).some(mayHaveRisen));
 	const marginsAt = (costOf) =>
-		onMenu(records).flatMap((product) => productMargins(records, product, { costOf }));
+		touched.flatMap((product) => productMargins(records, product, { costOf }));
 	function mainRise(row) {
 		const costs = [...rises].map(([itemId, rise]) => ({
 			rise,
@@ -62,36 +72,37 @@ export function fallenMargins(records, costChanges, most) {
 
 /**
  * Best sellers whose margin today is low, or far under the `usual` one of all that sold. A product
- * with variants is judged by its thinnest. `sold` comes from `productTotals`.
+ * with variants is judged by its thinnest. `sold` comes from `unitsSold`.
  */
 export function thinBestSellers(records, sold) {
-	const costOf = unitCosts(records);
-	const costed = largestFirst(sold, "qty").flatMap(({ id, qty }, rank) => {
+	const marginsOf = currentMargins(records);
+	const sellers = Array.from(sold.keys(), (id) => withProduct(records, { id, qty: sold.get(id) }));
+	const costed = largestFirst(sellers, "qty").flatMap(({ id, qty }, rank) => {
 		const product = records.get("product", id);
-		if (!product || product.archived || !isPositive(qty)) return [];
-		const rows = productMargins(records, product, { costOf }).filter((row) => row.margin !== null);
-		return rows.length > 0 ? { ...largestFirst(rows, "margin").at(-1), product, qty, rank } : [];
+		if (!product || product.archived || qty <= 0) return [];
+		const rows = marginsOf(product).filter((row) => row.margin !== null);
+		return rows.length > 0 ? { row: largestFirst(rows, "margin").at(-1), product, qty, rank } : [];
 	});
 	const best = costed.filter(({ rank, qty }) => rank < BEST_SELLERS && qty >= LEAST_SOLD);
 	if (best.length === 0) return null;
-	const total = (key) => sum(costed.map((row) => multiply(row[key], row.qty)));
+	const total = (key) => sum(costed.map(({ row, qty }) => multiply(row[key], qty)));
 	const usual = marginOf(total("price"), total("cost"));
 	return best
-		.filter(({ margin }) => margin < THIN_MARGIN || compare(add(margin, THIN_GAP), usual) <= 0)
-		.map((row) => ({ ...row, usual }));
+		.map(({ row, ...seller }) => ({ ...row, ...seller, usual }))
+		.filter(({ margin }) => margin < THIN_MARGIN || compare(add(margin, THIN_GAP), usual) <= 0);
 }
 
 /** Products on sale that sold under a fifth of the `average` product, slowest first. */
 export function slowProducts(records, sold, sellingDays) {
-	const units = new Map(sold.map(({ id, qty }) => [id, qty]));
 	const rows = onMenu(records)
 		.filter(({ soldOutAt, availableAt }) => soldOutAt.length === 0 && availableAt?.length !== 0)
-		.map(({ id, name }) => ({ id, productId: id, name, qty: units.get(id) ?? "0" }));
+		.map(({ id, name }) => ({ id, productId: id, name, qty: sold.get(id) ?? "0" }));
 	if (sellingDays < LEAST_DAYS || rows.length < 2) return null;
 	const average = divide(sum(rows.map((row) => row.qty)), rows.length);
 	if (average < LEAST_AVERAGE) return null;
+	const least = multiply(average, SLOW_SHARE);
 	return rows
-		.filter(({ qty }) => compare(qty, multiply(average, SLOW_SHARE)) < 0)
-		.sort((a, b) => compare(a.qty, b.qty))
+		.filter(({ qty }) => compare(qty, least) < 0)
+		.sort((a, b) => descending(b.qty, a.qty))
 		.map((row) => ({ ...row, sellingDays, average: round(average, 0) }));
 }

@@ -2,7 +2,8 @@
 import { divide, isZero, percentOf, subtract } from "../decimal.js";
 import { EXPENSE_CATEGORIES } from "../expenses.js";
 import { roundMoney } from "../money.js";
-import { largestFirst, productTotals } from "./breakdowns.js";
+import { productTotals } from "./breakdowns.js";
+import { largestFirst } from "./ranking.js";
 
 /** A summary's margins in percent, and its average order. Each is null with nothing to divide by. */
 export const ratiosOf = ({ sales, imported, orders, cogs, profit }, currency) => ({

@@ -1,8 +1,8 @@
 /** What a business's own last month suggests that it does next. */
 import { lastDays } from "../days.js";
-import { productTotals } from "./breakdowns.js";
 import { fallenMargins, slowProducts, thinBestSellers } from "./menuAdvice.js";
 import { repeatedWaste, runningOut } from "./stockAdvice.js";
+import { unitsSold } from "./unitsSold.js";
 
 export const ADVICE_DAYS = 31;
 const MOST_OF_A_KIND = 3;
@@ -15,7 +15,7 @@ export function recommend(records, today, needs) {
 	const { from } = lastDays(ADVICE_DAYS, today);
 	const recent = (kind) => records.all(kind).filter(({ day }) => day >= from);
 	const selling = recent("dayTotal").filter(({ figures }) => figures.orders || figures.imported);
-	const sold = productTotals(records, recent("dayTotal"), ["qty"]);
+	const sold = unitsSold(recent("dayTotal"));
 	const strongest = (findings) => findings?.slice(0, MOST_OF_A_KIND) ?? null;
 	return {
 		runningOut: runningOut(needs),

@@ -24,16 +24,21 @@ import { sumFigures } from "../records/tally.js";
 import { restockOf } from "../shopping.js";
 import { onHand, stockFlag } from "../stock.js";
 import { seatHolders } from "../team.js";
-import { largestFirst } from "./breakdowns.js";
+import { largestFirst } from "./ranking.js";
+import { lossesOf } from "./stockPeriod.js";
 
 /** Further off than this, there is time to shop as usual. */
 export const EVENT_HORIZON = 14;
 const WASTE_DAYS = 3;
 const WASTE_PERCENT = 5;
 
-const outflow = ({ sold = 0, used = 0, wasted = 0 }) => negate(sum([sold, used, wasted]));
+const outgoings = ({ sold = 0, used = 0, wasted = 0 } = {}) => [sold, used, wasted];
+const outflow = (columns) => negate(sum(outgoings(columns)));
 
-/** What a stall's usual trade takes between today and an event, going by each weekday's average. */
+/**
+ * What a stall's usual trade takes of an item between today and an event, going by each weekday's
+ * average: `exactly`, or `roughly` as a float, which is never shown.
+ */
 function usualTake(records, { locationId, startDate }, today) {
 	const { from, to } = basisWindow(today);
 	const totals = records
@@ -50,17 +55,25 @@ function usualTake(records, { locationId, startDate }, today) {
 			times: countLike(day, ahead),
 			of: countLike(day, listDays(first, to)),
 		}));
-	return (itemId) => {
+	function exactly(itemId) {
 		const shares = samples.map(({ figures, times, of }) =>
-			divide(multiply(outflow(figures[itemId] ?? {}), times), of),
+			divide(multiply(outflow(figures[itemId]), times), of),
 		);
 		return round(max(sum(shares), 0), 2);
-	};
+	}
+	function roughly(itemId) {
+		let taken = 0;
+		for (const { figures, times, of } of samples) {
+			for (const qty of outgoings(figures[itemId])) taken -= (qty * times) / of;
+		}
+		return Math.max(taken, 0);
+	}
+	return { exactly, roughly };
 }
 
 /**
- * Each stall's next event that has an estimate or a saved plan, as `{ event, items }`. An item is
- * `{ item, stock, need, before, short }`, where `before` is what will go before the event starts.
+ * Each stall's next event that has an estimate or a saved plan, as `{ event, materials, before }`:
+ * the materials of its plan, and the `usualTake` before it starts.
  */
 export function eventNeeds(records, today) {
 	const soon = upcomingEvents(records, today).filter(
@@ -78,13 +91,22 @@ export function eventNeeds(records, today) {
 		if (!estimate.basis && !choices.fixed) return [];
 		const expected = expectedProducts(records, event, estimate);
 		const { materials } = planEvent(records, event, expected, choices);
-		const takenBefore = usualTake(records, event, today);
-		const items = materials.map(({ item, stock, need }) => {
-			const before = takenBefore(item.id);
-			return { item, stock, need, before, short: max(subtract(add(need, before), stock), 0) };
-		});
-		return { event, items };
+		return { event, materials, before: usualTake(records, event, today) };
 	});
+}
+
+/** The materials that won't last, as `{ item, stock, need, before, short }`. */
+function shortfallsOf({ materials, before: take }) {
+	// Twice over and one to spare is beyond any error of floats, so these need no exact figure.
+	const hasPlenty = ({ item, stock, need }) =>
+		stock > 2 * (Number(need) + take.roughly(item.id)) + 1;
+	return materials
+		.filter((row) => !hasPlenty(row))
+		.map(({ item, stock, need }) => {
+			const before = take.exactly(item.id);
+			return { item, stock, need, before, short: subtract(add(need, before), stock) };
+		})
+		.filter(({ short }) => isPositive(short));
 }
 
 /** Of `eventNeeds`, the events that stock won't last through, with the emptiest item first. */
@@ -92,10 +114,10 @@ export function runningOut(needs) {
 	if (needs.length === 0) return null;
 	const cover = ({ stock, need, before }) => stock / (Number(need) + Number(before));
 	return needs
-		.map(({ event, items }) => ({
-			id: event.id,
-			event,
-			items: items.filter(({ short }) => isPositive(short)).sort((a, b) => cover(a) - cover(b)),
+		.map((one) => ({
+			id: one.event.id,
+			event: one.event,
+			items: shortfallsOf(one).sort((a, b) => cover(a) - cover(b)),
 		}))
 		.filter(({ items }) => items.length > 0);
 }
@@ -104,9 +126,9 @@ export function runningOut(needs) {
 export function repeatedWaste(records, stockTotals) {
 	if (new Set(stockTotals.map(({ day }) => day)).size < WASTE_DAYS) return null;
 	const wasteDays = new Map();
-	for (const { day, figures } of stockTotals) {
-		for (const id in figures) {
-			if (figures[id].wasted) wasteDays.set(id, (wasteDays.get(id) ?? new Set()).add(day));
+	for (const total of stockTotals) {
+		for (const [id, { wasted }] of lossesOf(total)) {
+			if (wasted) wasteDays.set(id, (wasteDays.get(id) ?? new Set()).add(total.day));
 		}
 	}
 	const costOf = unitCosts(records);
@@ -138,17 +160,16 @@ export function repeatedWaste(records, stockTotals) {
  * gives only what is beyond its own next event and twice its low-stock level.
  */
 export function coveringTransfers(records, needs) {
-	const stalls = seatHolders(records, "locations")
-		.filter(({ readOnly }) => !readOnly)
-		.map((location) => {
-			const { event, items = [] } = needs.find((one) => one.event.locationId === location.id) ?? {};
-			return {
-				location,
-				event,
-				wants: new Map(items.map((row) => [row.item.id, add(row.need, row.before)])),
-			};
-		});
-	if (stalls.length < 2) return [];
+	const locations = seatHolders(records, "locations").filter(({ readOnly }) => !readOnly);
+	if (locations.length < 2) return [];
+	const stalls = locations.map((location) => {
+		const next = needs.find((one) => one.event.locationId === location.id);
+		const wants = next?.materials.map(({ item, need }) => [
+			item.id,
+			add(need, next.before.exactly(item.id)),
+		]);
+		return { location, event: next?.event, wants: new Map(wants) };
+	});
 	function standing({ location, event, wants }, item) {
 		const stock = onHand(records, item.id, location.id);
 		const wanted = wants.get(item.id) ?? 0;

@@ -2,34 +2,55 @@
 import { unitCosts } from "../costing.js";
 import { multiply, subtract, sum } from "../decimal.js";
 import { roundMoney } from "../money.js";
+import { shared } from "../records/derived.js";
 import { sumFigures } from "../records/tally.js";
 import { onHand } from "../stock.js";
 
 const UNMOVED = { in: "0", sold: "0", used: "0", wasted: "0", moved: "0", variance: "0" };
 
-const netOf = (columns = {}) => sum(Object.values(columns));
+const columnsOf = (totals, itemId) =>
+	sumFigures(totals.map(({ figures }) => figures[itemId] ?? {}));
+const netOf = (columns) => sum(Object.values(columns));
+
+/** The few items of a `stockTotal` that have waste or a variance, as `[itemId, columns]`. */
+export const lossesOf = shared(({ figures }) => {
+	const losses = [];
+	for (const itemId in figures) {
+		const columns = figures[itemId];
+		if (columns.wasted || columns.variance) losses.push([itemId, columns]);
+	}
+	return losses;
+});
 
 /**
  * Works back from today's levels, so `totals` are the location's `stockTotal`s from `from` until
- * today, even when `to` is earlier. Every column is signed: opening plus them all is closing. Waste
- * and variance are valued at today's unit costs. An item with no stock and no movement has no line.
+ * today, even when `to` is earlier. `lineOf` works out an item's columns, which are signed: opening
+ * plus them all is closing. `hasLine` is false for an item with no stock and no movement. `wasted`
+ * and `variance` are valued at today's unit costs.
  */
 export function stockPeriod(records, totals, { locationId, from, to }) {
-	const movedOn = (isCounted) =>
-		sumFigures(totals.filter(({ day }) => isCounted(day)).map((total) => total.figures));
-	const during = movedOn((day) => day >= from && day <= to);
-	const after = movedOn((day) => day > to);
-	const lines = records.all("item").flatMap((item) => {
-		const columns = during[item.id];
-		const closing = subtract(onHand(records, item.id, locationId), netOf(after[item.id]));
-		if (!columns && closing === "0") return [];
-		return [{ item, opening: subtract(closing, netOf(columns)), ...UNMOVED, ...columns, closing }];
-	});
+	const during = totals.filter(({ day }) => day >= from && day <= to);
+	const after = totals.filter(({ day }) => day > to);
+	function closingOf({ id }) {
+		const level = onHand(records, id, locationId);
+		return after.length > 0 ? subtract(level, netOf(columnsOf(after, id))) : level;
+	}
+	const hasMoved = ({ id }) => Object.keys(columnsOf(during, id)).length > 0;
+
 	const costOf = unitCosts(records);
+	const losses = during.flatMap((total) => lossesOf(total));
 	const valueOf = (column) =>
 		roundMoney(
-			sum(lines.map((line) => multiply(line[column], costOf(line.item.id)))),
+			sum(losses.map(([itemId, columns]) => multiply(columns[column] ?? 0, costOf(itemId)))),
 			records.business.currency,
 		);
-	return { lines, wasted: valueOf("wasted"), variance: valueOf("variance") };
+	return {
+		hasLine: (item) => closingOf(item) !== "0" || hasMoved(item),
+		lineOf(item) {
+			const [columns, closing] = [columnsOf(during, item.id), closingOf(item)];
+			return { item, opening: subtract(closing, netOf(columns)), ...UNMOVED, ...columns, closing };
+		},
+		wasted: valueOf("wasted"),
+		variance: valueOf("variance"),
+	};
 }

@@ -1,12 +1,13 @@
 /** What the stock on hand is worth, at today's unit costs. */
 import { unitCosts } from "../costing.js";
-import { compare, isNegative, isPositive, max, multiply, sum } from "../decimal.js";
+import { isPositive, multiply, sum } from "../decimal.js";
 import { roundMoney } from "../money.js";
 import { ITEM_KINDS, onHand } from "../stock.js";
+import { descending } from "./ranking.js";
 
 /** Stock below zero is a gap in the records, not a debt, so it is worth nothing. */
 export const worthOf = (qty, unitCost, currency) =>
-	roundMoney(multiply(max(qty, 0), unitCost), currency);
+	isPositive(qty) ? roundMoney(multiply(qty, unitCost), currency) : "0";
 
 /**
  * `lines` are `{ item, qty, unitCost, value }`, most valuable first. Archived items count while
@@ -19,20 +20,21 @@ export function stockValue(records, locationId) {
 		.all("item")
 		.map((item) => ({ item, qty: onHand(records, item.id, locationId) }));
 	const lines = levels
-		.filter(({ qty }) => isPositive(qty))
+		.filter(({ qty }) => qty > 0)
 		.map(({ item, qty }) => {
 			const unitCost = costOf(item.id);
 			return { item, qty, unitCost, value: worthOf(qty, unitCost, currency) };
 		})
-		.sort((a, b) => compare(b.value, a.value));
+		.sort((a, b) => descending(a.value, b.value));
 	const totalOf = (chosen) => sum(chosen.map((line) => line.value));
+	const kinds = Object.keys(ITEM_KINDS).map((kind) => ({
+		kind,
+		value: totalOf(lines.filter(({ item }) => item.kind === kind)),
+	}));
 	return {
 		lines,
-		kinds: Object.keys(ITEM_KINDS).map((kind) => ({
-			kind,
-			value: totalOf(lines.filter(({ item }) => item.kind === kind)),
-		})),
-		total: totalOf(lines),
-		belowZero: levels.filter(({ item, qty }) => !item.archived && isNegative(qty)).length,
+		kinds,
+		total: totalOf(kinds),
+		belowZero: levels.filter(({ item, qty }) => !item.archived && qty < 0).length,
 	};
 }

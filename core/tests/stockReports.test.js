@@ -123,9 +123,10 @@ test("a period runs from opening to closing, whatever moved before, after or els
 		.all("stockTotal")
 		.filter((total) => total.locationId === locationId);
 	const report = stockPeriod(stall.records(), totals, { locationId, from: day, to: day });
+	const rows = stall.records().all("item").filter(report.hasLine).map(report.lineOf);
 	const columns = ["opening", "in", "sold", "used", "wasted", "moved", "variance", "closing"];
 	assert.deepEqual(
-		report.lines.map((line) => [line.item.id, ...columns.map((key) => line[key])].join(" ")),
+		rows.map((line) => [line.item.id, ...columns.map((key) => line[key])].join(" ")),
 		[
 			"flour 5000 25000 -800 -2000 -300 -1000 -100 25800",
 			"salt 3 0 0 0 0 0 0 3",

@@ -1,6 +1,5 @@
 /** An event's plan as the owner adjusts it, with saving it and sharing its shopping list. */
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
-import { compare } from "@awning/core/decimal.js";
 import {
 	choicesOf,
 	expectedProducts,
@@ -9,11 +8,12 @@ import {
 	planStock,
 	planToSave,
 } from "@awning/core/eventPlan.js";
+import { descending } from "@awning/core/reports/ranking.js";
 import { shoppingList, shoppingText } from "@awning/core/shopping.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { byName } from "../../utils/format.js";
+import { inNameOrder } from "../../utils/format.js";
 import { useAction } from "../useAction.js";
 import { useEstimate } from "./useEstimate.js";
 import { useFormat } from "../useFormat.js";
@@ -21,8 +21,16 @@ import { useLeaveGuard } from "../useLeaveGuard.js";
 import { useRecord, useRecords } from "../useRecords.js";
 import { useServices } from "../useServices.js";
 
-const bestSellersFirst = (a, b) => compare(b.estimate, a.estimate) || byName(a.product, b.product);
-const shortFirst = (a, b) => (a.short === "0") - (b.short === "0") || byName(a.item, b.item);
+/** Rows that each have a "product" or an "item", in the name order that other screens have sorted. */
+function byNameOf(kind, rows, records) {
+	const rowOf = new Map(rows.map((row) => [row[kind], row]));
+	return inNameOrder(records.all(kind))
+		.map((record) => rowOf.get(record))
+		.filter(Boolean);
+}
+
+const bestSellersFirst = (a, b) => descending(a.estimate, b.estimate);
+const isShort = ({ short }) => short !== "0";
 
 /** `edits` are the unsaved choices, or null. The screen holds them, so they outlast a change of tab. */
 export function useEventPlan(event, { edits, setEdits }) {
@@ -33,7 +41,7 @@ export function useEventPlan(event, { edits, setEdits }) {
 	const { estimate, history } = useEstimate(event, choices.matchWeekdays);
 
 	const expected = useMemo(
-		() => expectedProducts(menu, event, estimate).sort(bestSellersFirst),
+		() => byNameOf("product", expectedProducts(menu, event, estimate), menu).sort(bestSellersFirst),
 		[menu, event, estimate],
 	);
 	const products = useMemo(
@@ -44,10 +52,15 @@ export function useEventPlan(event, { edits, setEdits }) {
 	const settled = useDeferredValue(products);
 	const supplies = useMemo(() => {
 		const { batches, materials } = planStock(stock, event, settled);
-		materials.sort(shortFirst);
-		const shortfalls = materials.map(({ item, short }) => ({ itemId: item.id, qty: short }));
-		// What goes into another batch is made before it.
-		return { batches: batches.reverse(), materials, shopping: shoppingList(stock, shortfalls) };
+		const named = byNameOf("item", materials, stock);
+		const lacking = named.filter(isShort);
+		const shortfalls = lacking.map(({ item, short }) => ({ itemId: item.id, qty: short }));
+		return {
+			// What goes into another batch is made before it.
+			batches: batches.reverse(),
+			materials: [...lacking, ...named.filter((row) => !isShort(row))],
+			shopping: shoppingList(stock, shortfalls),
+		};
 	}, [stock, event, settled]);
 
 	/** A `qty` of "" gives the product back to the estimate. */

@@ -1,9 +1,8 @@
 /** The menu as a list: its search, its filter, and products under their categories' headings. */
 import { useMemo, useState } from "react";
-import { unitCosts } from "@awning/core/costing.js";
 import { categoriesOf } from "@awning/core/productNames.js";
-import { productMargins } from "@awning/core/reports/margins.js";
-import { byName } from "../../utils/format.js";
+import { currentMargins } from "@awning/core/reports/margins.js";
+import { byName, inNameOrder } from "../../utils/format.js";
 import { createSearch } from "../../utils/search.js";
 import { useRecords } from "../useRecords.js";
 
@@ -19,7 +18,7 @@ function sectionsOf(products) {
 	const named = categoriesOf(products).map((name) => ({ name, products: [] }));
 	const sections = [...named.sort(byName), { name: "", products: [] }];
 	const byCategory = new Map(sections.map((section) => [section.name, section.products]));
-	for (const product of products.sort(byName)) byCategory.get(product.category).push(product);
+	for (const product of products) byCategory.get(product.category).push(product);
 	return sections.filter((section) => section.products.length > 0);
 }
 
@@ -36,7 +35,7 @@ function rowsOf(sections, search) {
 /** Each of `rows` has a `product` or a `category`. `marginsOf` is for the rows that get drawn. */
 export function useMenu() {
 	const records = useRecords("product", "recipe", "item");
-	const products = records.all("product");
+	const products = inNameOrder(records.all("product"));
 	const [search, setSearch] = useState("");
 	const [chosen, setFilter] = useState(ALL);
 
@@ -60,11 +59,7 @@ export function useMenu() {
 		return rowsOf(filter === ARCHIVED ? archived : shown, search);
 	}, [onSale, archived, filter, search]);
 
-	const marginsOf = useMemo(() => {
-		const costOf = unitCosts(records);
-		return (product) => productMargins(records, product, { costOf });
-	}, [records]);
-
+	const marginsOf = currentMargins(records);
 	const category = filter === ALL || filter === ARCHIVED ? "" : filter;
 	const isEmpty = products.length === 0;
 	return { rows, marginsOf, isEmpty, search, setSearch, filters, filter, setFilter, category };

@@ -1,7 +1,7 @@
 /** The products on offer at a location, narrowed by a search or a category. */
 import { useMemo, useState } from "react";
 import { isOfferedAt } from "@awning/core/products.js";
-import { byName } from "../../utils/format.js";
+import { byName, inNameOrder } from "../../utils/format.js";
 import { useNameSearch } from "../useNameSearch.js";
 import { useAll } from "../useRecords.js";
 
@@ -11,7 +11,7 @@ export function useProductFilters(locationId) {
 
 	const shelves = useMemo(() => {
 		const byCategory = new Map();
-		for (const product of all.filter((one) => isOfferedAt(one, locationId)).sort(byName)) {
+		for (const product of inNameOrder(all).filter((one) => isOfferedAt(one, locationId))) {
 			const name = product.category;
 			if (!byCategory.has(name)) byCategory.set(name, { name, products: [] });
 			byCategory.get(name).products.push(product);

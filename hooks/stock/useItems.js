@@ -1,13 +1,10 @@
 /** The items in name order, and what each costs. */
 import { useMemo } from "react";
 import { unitCosts } from "@awning/core/costing.js";
-import { byName } from "../../utils/format.js";
+import { inNameOrder } from "../../utils/format.js";
 import { useAll, useRecords } from "../useRecords.js";
 
-export function useSortedItems() {
-	const items = useAll("item");
-	return useMemo(() => [...items].sort(byName), [items]);
-}
+export const useSortedItems = () => inNameOrder(useAll("item"));
 
 /** A function from an item's id to its unit cost now, which is its recipe's if it has one. */
 export function useUnitCosts() {

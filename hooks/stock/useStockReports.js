@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { countResult } from "@awning/core/reports/countResult.js";
 import { stockPeriod } from "@awning/core/reports/stockPeriod.js";
 import { stockValue } from "@awning/core/reports/stockValue.js";
-import { byName } from "../../utils/format.js";
+import { inNameOrder } from "../../utils/format.js";
 import { useBusiness } from "../useBusiness.js";
 import { useWholeHistory } from "../useHistory.js";
 import { useLocation } from "../useLocation.js";
@@ -20,7 +20,7 @@ export function useStockValue() {
 	return useMemo(() => stockValue(records, location.id), [records, location.id]);
 }
 
-/** `report` is null until every day's total is here. `matches` are its lines that pass the search. */
+/** `report` is null until every day's total is here. `matches` are its `items` that pass the search. */
 export function useStockPeriod({ from, to }) {
 	const records = useRecords("item", "recipe", "level");
 	const { id: locationId } = useLocation().location;
@@ -30,9 +30,9 @@ export function useStockPeriod({ from, to }) {
 		() => totals && stockPeriod(records, totals, { locationId, from, to }),
 		[records, totals, locationId, from, to],
 	);
-	const lines = useMemo(
-		() => report?.lines.map((line) => ({ ...line, name: line.item.name })).sort(byName) ?? [],
-		[report],
+	const items = useMemo(
+		() => (report ? inNameOrder(records.all("item")).filter(report.hasLine) : []),
+		[records, report],
 	);
-	return { history, report, ...useNameSearch(lines) };
+	return { history, report, items, ...useNameSearch(items) };
 }
