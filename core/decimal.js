@@ -15,19 +15,22 @@ const tenTo = (power) => (powers[power] ??= BigInt(`1${"0".repeat(power)}`));
 const unitsAt = ({ units, places }, finer) =>
 	finer === places ? units : units * tenTo(finer - places);
 
-const read = remember((value) => {
+function parse(value) {
 	const text = `${value}`;
-	if (!PLAIN.test(text)) return readScientific(text);
+	if (!PLAIN.test(text)) return parseScientific(text);
 	const point = text.indexOf(".");
 	if (point < 0) return { units: BigInt(text), places: 0 };
 	return { units: BigInt(text.replace(".", "")), places: text.length - point - 1 };
-});
+}
+
+const read = remember(parse);
+const [ZERO, ONE] = [parse(0), parse(1)];
 
 /** JavaScript spells its very small and very large numbers with an exponent. */
-function readScientific(text) {
+function parseScientific(text) {
 	const [, digits, exponent] = SCIENTIFIC.exec(text) ?? [];
 	if (!PLAIN.test(digits)) throw new TypeError(`"${text}" is not a number.`);
-	const { units, places } = read(digits);
+	const { units, places } = parse(digits);
 	const shifted = { units, places: places - exponent };
 	return shifted.places < 0 ? { units: unitsAt(shifted, 0), places: 0 } : shifted;
 }
@@ -51,8 +54,10 @@ export function decimal(value) {
 
 /** A running total, which is spelled out only when it is asked for. */
 export class Total {
-	units = 0n;
-	places = 0;
+	constructor({ units, places } = ZERO) {
+		this.units = units;
+		this.places = places;
+	}
 
 	/** `times` is a whole number, negative to take the value away. */
 	add(value, times = 1) {
@@ -69,7 +74,8 @@ export class Total {
 	}
 }
 
-export const add = (a, b) => new Total().add(a).add(b).value;
+// What is added to is mostly a running figure, such as a level, which isn't worth remembering.
+export const add = (a, b) => new Total(parse(a)).add(b).value;
 export const subtract = remember((a, b) => new Total().add(a).add(b, -1).value);
 export const negate = (value) => new Total().add(value, -1).value;
 export const sum = (values) => values.reduce((total, next) => total.add(next), new Total()).value;
@@ -86,7 +92,6 @@ const up = (remainder) => remainder > 0n;
 const down = () => false;
 
 const sizeOf = (units) => (units < 0n ? -units : units);
-const ONE = read(1);
 
 function quotient(x, y, places, roundsAway) {
 	const dividend = sizeOf(x.units) * tenTo(y.places + places);

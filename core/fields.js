@@ -5,6 +5,7 @@ import { isTimeZone } from "./days.js";
 import { FINE_PLACES, round, whyAmbiguous } from "./decimal.js";
 import { LIMITS } from "./limits.js";
 import { Refusal } from "./refusal.js";
+import { remember } from "./remember.js";
 
 // Control characters and halves of emoji, which PostgreSQL can't store.
 const UNSTORABLE = /[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/gu;
@@ -34,21 +35,24 @@ export const forgivingText = (most) =>
 	z.string().overwrite((value) => cleanText(value.slice(0, most)));
 
 function number({ most, least = "zero" }) {
-	return z.unknown().transform((input, context) => {
-		const fail = (message) => {
-			context.issues.push({ code: "custom", message, input });
-			return z.NEVER;
-		};
-		const typed = typeof input === "string" || typeof input === "number" ? `${input}`.trim() : "";
-		if (!NUMBER.test(typed)) return fail("Enter a number, such as 12 or 3.50.");
+	const check = remember((input) => {
+		const typed = `${input}`.trim();
+		if (!NUMBER.test(typed)) return { message: "Enter a number, such as 12 or 3.50." };
 		const doubt = whyAmbiguous(typed);
-		if (doubt) return fail(doubt);
+		if (doubt) return { message: doubt };
 		const value = round(typed.replace(",", "."), FINE_PLACES);
 		const size = Number(value);
-		if (Math.abs(size) > most) return fail(`The limit is ${spelled(most)}.`);
-		if (least === "positive" && size <= 0) return fail("Must be more than 0.");
-		if (least === "zero" && size < 0) return fail("Can't be less than 0.");
-		return value;
+		if (Math.abs(size) > most) return { message: `The limit is ${spelled(most)}.` };
+		if (least === "positive" && size <= 0) return { message: "Must be more than 0." };
+		if (least === "zero" && size < 0) return { message: "Can't be less than 0." };
+		return { value };
+	});
+	return z.unknown().transform((input, context) => {
+		const mayBeNumber =
+			typeof input === "number" || (typeof input === "string" && input.length < 100);
+		const { value, message } = check(mayBeNumber ? input : "");
+		if (message) context.issues.push({ code: "custom", message, input });
+		return value ?? z.NEVER;
 	});
 }
 

@@ -82,11 +82,7 @@ export class Draft {
 
 	/** What changed: a Map by id for each kind, with null for a removed record. */
 	changes() {
-		for (const { kind, total, figures, sign } of this.additions.splice(0)) {
-			const open = (this.tallies[kind] ??= new Map());
-			if (!open.has(total.id)) open.set(total.id, { total, tally: new Tally() });
-			open.get(total.id).tally.add(figures, sign);
-		}
+		this.keep();
 		const changes = { ...this.written };
 		for (const [kind, open] of Object.entries(this.tallies)) {
 			changes[kind] = new Map();
@@ -99,11 +95,22 @@ export class Draft {
 
 	/** Hands over the changes to some kinds and forgets them, for a source that takes them in. */
 	release(kinds) {
+		this.keep();
 		const released = kinds
 			.map((kind) => [kind, this.written[kind]])
 			.filter(([, table]) => table?.size);
 		for (const kind of kinds) this.written[kind] = new Map();
 		return Object.fromEntries(released);
+	}
+
+	/** Puts everything so far past taking back. */
+	keep() {
+		this.undoLog = [];
+		for (const { kind, total, figures, sign } of this.additions.splice(0)) {
+			const open = (this.tallies[kind] ??= new Map());
+			if (!open.has(total.id)) open.set(total.id, { total, tally: new Tally() });
+			open.get(total.id).tally.add(figures, sign);
+		}
 	}
 
 	write(kind, id, record) {

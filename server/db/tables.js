@@ -15,10 +15,10 @@ export const asTimestamp = TYPES.time.write;
 export const asMilliseconds = TYPES.time.read;
 
 /** `fieldsByType` lists field names under each SQL type. `derived` columns are only written. */
-function table(name, fieldsByType, { derived, ...options } = {}) {
+function table(name, fieldsByType, { derived = {}, ...options } = {}) {
 	const lists = [["text", "id"], ...Object.entries(fieldsByType)];
 	const typed = lists.flatMap(([type, keys]) => keys.split(" ").map((key) => [key, type]));
-	const fields = [...typed, ...Object.keys(derived ?? {}).map((key) => [key, "text"])].map(
+	const fields = [...typed, ...Object.keys(derived).map((key) => [key, "text"])].map(
 		([key, type]) => {
 			const column = `"${key.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`)}"`;
 			const { wire = type, read = String, write = String } = TYPES[type] ?? {};
@@ -31,7 +31,7 @@ function table(name, fieldsByType, { derived, ...options } = {}) {
 		derived,
 		columns: Object.fromEntries(fields.map(({ key, column }) => [key, column])),
 		selectList: fields
-			.filter(({ key }) => !derived?.[key])
+			.filter(({ key }) => !derived[key])
 			.map(({ read }) => read)
 			.join(", "),
 		businessColumn: "business_id",
@@ -167,7 +167,7 @@ export function asStored(kind, record) {
 	const stored = {};
 	for (const { key, wire } of fields) {
 		const value = record[key] ?? null;
-		if (!derived?.[key]) stored[key] = wire === "numeric" && value !== null ? `${value}` : value;
+		if (!derived[key]) stored[key] = wire === "numeric" && value !== null ? `${value}` : value;
 	}
 	return stored;
 }

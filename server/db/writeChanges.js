@@ -3,25 +3,31 @@ import { remember } from "@awning/core/remember.js";
 import { runPrepared } from "./statement.js";
 import { TABLES } from "./tables.js";
 
-/** The rows as a table. PostgreSQL reads what is nested in JSON thrice, so a `bulky` field goes apart. */
-function rowsOf({ fields, bulky }, nextValue) {
-	const packed = fields.filter(({ key }) => key !== bulky);
-	const rows = `json_to_recordset(${nextValue()}) AS (${packed.map(({ key, wire }) => `"${key}" ${wire}`)})`;
-	if (!bulky) return `ROWS FROM (${rows}) r`;
-	return `ROWS FROM (${rows}, unnest(string_to_array(${nextValue()}, E'\\n')::json[]))
-		r(${packed.map(({ key }) => `"${key}"`)}, "${bulky}")`;
+/**
+ * The rows as a table, from the values that `valuesOf` makes. PostgreSQL reads JSON that is nested
+ * in a record set three times over, so a `bulky` field travels apart.
+ */
+function rowsOf({ fields, derived, bulky }, nextValue) {
+	const apart = [...Object.keys(derived), ...(bulky ? [bulky] : [])];
+	const packed = fields.filter(({ key }) => !apart.includes(key));
+	const sources = [
+		`json_to_recordset(${nextValue()}) AS (${packed.map(({ key, wire }) => `"${key}" ${wire}`)})`,
+		...apart.map((key) =>
+			key === bulky
+				? `unnest(string_to_array(${nextValue()}, E'\\n')::json[])`
+				: `json_array_elements_text(${nextValue()})`,
+		),
+	];
+	const keys = [...packed.map(({ key }) => key), ...apart];
+	return `ROWS FROM (${sources}) r(${keys.map((key) => `"${key}"`)})`;
 }
 
 function valuesOf({ derived, bulky }, records) {
-	const rows = records.map((record) => {
-		if (!bulky && !derived) return record;
-		const row = { ...record };
-		for (const key in derived) row[key] = derived[key](record);
-		if (bulky) row[bulky] = undefined;
-		return row;
-	});
-	const apart = bulky ? [records.map((record) => JSON.stringify(record[bulky])).join("\n")] : [];
-	return [JSON.stringify(rows), ...apart];
+	const rows = bulky ? records.map((record) => ({ ...record, [bulky]: undefined })) : records;
+	const lists = [rows, ...Object.values(derived).map((derive) => records.map(derive))];
+	const values = lists.map((list) => JSON.stringify(list));
+	if (bulky) values.push(records.map((record) => JSON.stringify(record[bulky])).join("\n"));
+	return values;
 }
 
 function put(table, nextValue) {

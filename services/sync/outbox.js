@@ -71,7 +71,8 @@ export async function openOutbox(storage, prefix, storedKeys, coveredThrough) {
 					.multiSet(fresh.map((setback) => [setbackKey(setback.command.id), pack(setback)]))
 					.catch(() => {});
 			}
-			await note({ answeredThrough: answered.at(-1).place });
+			// The next batch needn't wait for this to be stored.
+			note({ answeredThrough: answered.at(-1).place });
 		},
 
 		/** Retires the answered commands, now that a pull includes them, and returns the last one's place. */
