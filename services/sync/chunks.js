@@ -1,18 +1,23 @@
 /** How the local copy is cut up, so that a sale rewrites little and no stored value is large. */
-import { HOUR } from "@awning/core/days.js";
+import { DAY, MINUTE } from "@awning/core/days.js";
 import { isHistory, timeOf } from "@awning/core/records/kinds.js";
 
 const CATALOGUE_PARTS = 8;
 const BUSY_KINDS = ["order", "stockEntry"];
+const BUSY_SPAN = 15 * MINUTE;
 
 // At three bytes a character at worst, a piece stays under 256 KB.
 const PIECE_LENGTH = 80_000;
 
-/** The chunk that holds a record: "kind/day/part", with no day for the catalogue. */
-export function chunkOf(kind, record) {
-	if (!isHistory(kind)) return `${kind}//${record.id.charCodeAt(0) % CATALOGUE_PARTS}`;
-	return `${kind}/${record.day}/${BUSY_KINDS.includes(kind) ? Math.floor(timeOf(record) / HOUR) % 24 : 0}`;
+const dayOf = (kind, record) => (isHistory(kind) ? record.day : "");
+
+function partOf(kind, record) {
+	if (!isHistory(kind)) return record.id.charCodeAt(0) % CATALOGUE_PARTS;
+	return BUSY_KINDS.includes(kind) ? Math.floor((timeOf(record) % DAY) / BUSY_SPAN) : 0;
 }
+
+/** The chunk that holds a record: "kind/day/part", with no day for the catalogue. */
+export const chunkOf = (kind, record) => `${kind}/${dayOf(kind, record)}/${partOf(kind, record)}`;
 
 export const kindOfChunk = (chunk) => chunk.split("/")[0];
 
@@ -25,8 +30,10 @@ export function isPastChunk(chunk, today) {
 export function gatherChunks(records, names) {
 	const chunks = new Map([...(names ?? [])].map((name) => [name, []]));
 	const kinds = names ? new Set([...names].map(kindOfChunk)) : Object.keys(records.tables);
+	const parts = names && new Set([...names].map((name) => Number(name.split("/")[2])));
 	for (const kind of kinds) {
 		for (const record of records.all(kind)) {
+			if (parts && !parts.has(partOf(kind, record))) continue;
 			const name = chunkOf(kind, record);
 			if (!names && !chunks.has(name)) chunks.set(name, []);
 			chunks.get(name)?.push(record);

@@ -1,7 +1,7 @@
 /** The sync client against storage that fails. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY, HOUR } from "@awning/core/days.js";
+import { DAY, MINUTE } from "@awning/core/days.js";
 import { cutIntoPieces } from "../sync/chunks.js";
 import { createPhone } from "./support/phone.js";
 
@@ -72,9 +72,9 @@ test("the copy keeps three days of orders and 31 of totals", async () => {
 	assert.deepEqual([phone.orders().length, phone.state().records.all("dayTotal").length], [3, 31]);
 });
 
-test("no value passes 256 KB, and a sale rewrites no earlier hour's orders", async () => {
+test("no value passes 256 KB, and a sale rewrites no earlier quarter hour's orders", async () => {
 	const phone = await createPhone();
-	await sellAndSync(phone, 1000, 2 * HOUR);
+	await sellAndSync(phone, 1000, 16 * MINUTE);
 	const sizes = [...phone.storage.values.values()].map((value) => Buffer.byteLength(value));
 	assert.ok(Math.max(...sizes) <= 256 * 1024);
 	let written = 0;
