@@ -55,7 +55,7 @@ export const PLANS = [
 		adds: {
 			locations: "More than one location",
 			locationPrices: "Prices per location",
-			crossStall: "Stalls side by side",
+			crossStall: "Locations side by side",
 		},
 	},
 ];

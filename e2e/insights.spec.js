@@ -204,7 +204,7 @@ test("each plan opens its sections, and the rest stay in view", async ({ openPho
 	await expectLocks({ Profit: [], Compare: [multi], Advice: [multi] });
 	await expect(text(page, "Too little data yet. Needs a recorded purchase.")).toBeVisible();
 	await owner.setPlan("multiStall");
-	await expect(section(page, "Transfers between stalls")).toBeVisible();
+	await expect(section(page, "Transfers between locations")).toBeVisible();
 });
 
 test("periods, stalls and events compare, and advice opens where one acts on it", async ({
@@ -228,7 +228,7 @@ test("periods, stalls and events compare, and advice opens where one acts on it"
 		Sales: ["$20.00", "$15.00"],
 		"Est. profit": ["$9.00", "$10.00"],
 	});
-	await expectColumns(page, "Every stall", {
+	await expectColumns(page, "Every location", {
 		Sales: ["$20.00", "$3.00"],
 		"Est. profit": ["$9.00", "$1.00"],
 	});
@@ -236,8 +236,8 @@ test("periods, stalls and events compare, and advice opens where one acts on it"
 		Sales: ["$15.00", "$60.00"],
 		"Est. profit": ["$10.00", "$40.00"],
 	});
-	await button(page, "Stall: Main stall").click();
-	await sheet(page, "Choose a stall").getByText("All stalls").click();
+	await button(page, "Location: Main stall").click();
+	await sheet(page, "Choose a location").getByText("All locations").click();
 	await expectColumns(page, "Both periods", { Sales: ["$23.00", "$15.00"] });
 
 	await showTab(page, "Advice");

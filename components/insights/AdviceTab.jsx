@@ -57,15 +57,15 @@ export default function AdviceTab() {
 				bare
 				feature="recommendations"
 				title="Recommendations"
-				pitch="Hear when a margin falls, a product stalls, or stock won't last the next event."
+				pitch="Hear when a margin falls, a product stops selling, or stock won't last the next event."
 			>
 				<Recommendations findings={findings} />
 			</Section>
 			<Section
 				bare
 				feature="crossStall"
-				title="Transfers between stalls"
-				pitch="Cover one stall's shortfall with what another can spare."
+				title="Transfers between locations"
+				pitch="Cover one location's shortfall with what another can spare."
 			>
 				<Transfers transfers={transfers} />
 			</Section>

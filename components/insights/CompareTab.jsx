@@ -1,4 +1,4 @@
-/** Period against period, stalls side by side, and event against event. */
+/** Period against period, locations side by side, and event against event. */
 import { useNavigation } from "@react-navigation/native";
 import { summariesByStall } from "@awning/core/reports/breakdowns.js";
 import { useWholeHistory } from "../../hooks/useHistory.js";
@@ -10,7 +10,7 @@ import PeriodComparison from "./PeriodComparison.jsx";
 import ProfitComparison from "./ProfitComparison.jsx";
 import Section from "./Section.jsx";
 
-function Stalls({ scope: { from, to } }) {
+function Locations({ scope: { from, to } }) {
 	const navigation = useNavigation();
 	const [records, history] = [useRecords("location"), useWholeHistory("dayTotal", { from, to })];
 	if (!history.records) return <HistoryStatus history={history} />;
@@ -19,10 +19,10 @@ function Stalls({ scope: { from, to } }) {
 		title: location.name,
 		summary,
 	}));
-	if (columns.length > 1) return <ProfitComparison label="Every stall" columns={columns} />;
+	if (columns.length > 1) return <ProfitComparison label="Every location" columns={columns} />;
 	return (
 		<>
-			<Text tone="secondary">With a second location, you can see which stall pays better.</Text>
+			<Text tone="secondary">With a second location, you can see which one pays better.</Text>
 			<Button
 				compact
 				variant="secondary"
@@ -45,10 +45,10 @@ export default function CompareTab({ scope }) {
 			</Section>
 			<Section
 				feature="crossStall"
-				title="Stalls side by side"
+				title="Locations side by side"
 				pitch="Every location's sales, costs and profit in one table."
 			>
-				<Stalls scope={scope} />
+				<Locations scope={scope} />
 			</Section>
 			<Section
 				feature="comparisons"

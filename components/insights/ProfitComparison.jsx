@@ -1,4 +1,4 @@
-/** Events or stalls against each other: their profit as bars, and every figure under it. */
+/** Events or locations against each other: their profit as bars, and every figure under it. */
 import { useFormat } from "../../hooks/useFormat.js";
 import { RankedBars } from "../ui/index.js";
 import SideBySide from "./SideBySide.jsx";

@@ -24,7 +24,7 @@ function Margins({ summary }) {
 						value: format.money(summary.profit),
 						tone: summary.profit < 0 ? "error" : "accent",
 					},
-					{ label: "Gross margin", value: percent(grossMargin), hint: "After COGS" },
+					{ label: "Gross margin", value: percent(grossMargin), hint: "After stock used" },
 					{ label: "Net margin", value: percent(netMargin), hint: "After all costs" },
 				]}
 			/>

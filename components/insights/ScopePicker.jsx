@@ -1,4 +1,4 @@
-/** Chooses the days and the stall that the figures cover. */
+/** Chooses the days and the location that the figures cover. */
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
@@ -10,10 +10,10 @@ import PeriodPicker from "../shared/PeriodPicker.jsx";
 import { Icon, PickSheet, Row, Text, Touchable } from "../ui/index.js";
 
 /** `filters` comes from `useInsightsFilters`. */
-export default function ScopePicker({ filters: { period, stalls, stall, chooseStall } }) {
+export default function ScopePicker({ filters: { period, places, place, choosePlace } }) {
 	const today = useToday();
 	const [isPicking, setPicking] = useState(false);
-	const { label } = stalls.find(({ value }) => value === stall);
+	const { label } = places.find(({ value }) => value === place);
 	return (
 		<>
 			<PeriodPicker period={period} />
@@ -24,15 +24,15 @@ export default function ScopePicker({ filters: { period, stalls, stall, chooseSt
 					message="Your older figures are kept, and waiting."
 				/>
 			) : null}
-			{stalls.length > 1 ? (
+			{places.length > 1 ? (
 				<Row style={styles.row}>
 					<Text variant="caption" tone="secondary" fit grow>
 						{formatDays(period, today)}
 					</Text>
 					<Touchable
-						label={`Stall: ${label}`}
+						label={`Location: ${label}`}
 						onPress={() => setPicking(true)}
-						style={styles.stall}
+						style={styles.place}
 					>
 						<Text variant="strong" tone="accent" lines={1}>
 							{label}
@@ -43,10 +43,10 @@ export default function ScopePicker({ filters: { period, stalls, stall, chooseSt
 			) : null}
 			{isPicking ? (
 				<PickSheet
-					title="Choose a stall"
-					options={stalls}
-					value={stall}
-					onPick={chooseStall}
+					title="Choose a location"
+					options={places}
+					value={place}
+					onPick={choosePlace}
 					onClose={() => setPicking(false)}
 				/>
 			) : null}
@@ -56,7 +56,7 @@ export default function ScopePicker({ filters: { period, stalls, stall, chooseSt
 
 const styles = StyleSheet.create({
 	row: { marginTop: -SPACE.xs, marginBottom: -SPACE.md },
-	stall: {
+	place: {
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACE.xs,

@@ -14,7 +14,7 @@ const ROWS = [
 	["Sales", "sales", "money"],
 	["Orders", "orders", "number"],
 	["Avg. order", "averageOrder", "money"],
-	["Est. COGS", "cogs", "money"],
+	["Stock used (COGS)", "cogs", "money"],
 	["Expenses", "expenses", "money"],
 	["Est. profit", "profit", "money"],
 	["Profit a day", "dailyProfit", "money"],

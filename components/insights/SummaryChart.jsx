@@ -1,4 +1,4 @@
-/** Sales, COGS, expenses or profit over a period. A single day has the four side by side. */
+/** Sales, stock used, expenses or profit over a period. A single day has the four side by side. */
 import { useMemo, useState } from "react";
 import { summarySteps } from "@awning/core/reports/periods.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
@@ -8,7 +8,7 @@ import { Card, RankedBars, Segments, Stack, Text } from "../ui/index.js";
 
 const FIGURES = [
 	{ value: "sales", label: "Sales", tone: "accent" },
-	{ value: "cogs", label: "COGS", tone: "info" },
+	{ value: "cogs", label: "Stock used", tone: "info" },
 	{ value: "expenses", label: "Expenses", tone: "neutral" },
 	{ value: "profit", label: "Profit", tone: "success" },
 ];

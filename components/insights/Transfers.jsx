@@ -1,4 +1,4 @@
-/** Moves between stalls that would cover a shortfall. Each opens a transfer, filled in. */
+/** Moves between locations that would cover a shortfall. Each opens a transfer, filled in. */
 import { useState } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
 import TransferSheet from "../modals/TransferSheet.jsx";
@@ -27,7 +27,7 @@ export default function Transfers({ transfers }) {
 		<>
 			{transfers.length === 0 ? (
 				<Card>
-					<Text tone="secondary">No stall is short of something that another can spare.</Text>
+					<Text tone="secondary">No location is short of something that another can spare.</Text>
 				</Card>
 			) : null}
 			{transfers.slice(0, shown).map((move) => (

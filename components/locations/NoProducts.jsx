@@ -1,4 +1,4 @@
-/** Stands where a stall's products would be: none match, or the menu is empty. */
+/** Stands where a location's products would be: none match, or the menu is empty. */
 import { useNavigation } from "@react-navigation/native";
 import { EmptyState, NoMatch } from "../ui/index.js";
 
@@ -10,7 +10,7 @@ export default function NoProducts({ isSearching }) {
 		<EmptyState
 			icon="restaurant-outline"
 			title="No products yet"
-			message="Build your menu first. Every stall starts with all of it."
+			message="Build your menu first. Every location starts with all of it."
 			action={{ label: "Open the menu", onPress: () => navigation.navigate("Menu") }}
 		/>
 	);

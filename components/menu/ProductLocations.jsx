@@ -33,7 +33,7 @@ export default function ProductLocations({ control, locations, product }) {
 					name="has.someLocations"
 					icon="storefront-outline"
 					label="Only at some locations"
-					hint="Otherwise every stall sells it"
+					hint="Otherwise every location sells it"
 				>
 					<FormField
 						control={control}
@@ -50,7 +50,7 @@ export default function ProductLocations({ control, locations, product }) {
 					name="has.prices"
 					icon="pricetags-outline"
 					label="Prices per location"
-					hint="Charge more or less at a stall"
+					hint="Charge more or less at a location"
 				>
 					{locations.map(({ id, name }, index) => (
 						<FormField
@@ -68,7 +68,7 @@ export default function ProductLocations({ control, locations, product }) {
 				<LockedFeature
 					feature="locationPrices"
 					title="Prices per location"
-					message="Charge more or less at a stall."
+					message="Charge more or less at a location."
 				/>
 			)}
 		</>

@@ -4,9 +4,9 @@ import { Card, Divider, IconTile, Pill, Row, Stack, Text } from "../ui/index.js"
 
 const PITCHES = {
 	free: { icon: "storefront-outline", suits: "Start selling and costing" },
-	stallPro: { icon: "trending-up-outline", suits: "Run one stall on real costs" },
+	stallPro: { icon: "trending-up-outline", suits: "Know your real costs" },
 	foodOpsPro: { icon: "calendar-outline", suits: "Plan events, with a helper" },
-	multiStall: { icon: "map-outline", suits: "Several stalls and a team" },
+	multiStall: { icon: "map-outline", suits: "Several locations and a team" },
 };
 
 export default function PlanCard({ plan, isCurrent, children }) {

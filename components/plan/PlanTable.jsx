@@ -6,7 +6,7 @@ import { Card, Text } from "../ui/index.js";
 
 const COLUMNS = [
 	{ heading: "Plan", flex: 9, align: "left", cellOf: (plan) => plan.name },
-	{ heading: "Stalls", flex: 4, align: "center", cellOf: (plan) => plan.locations },
+	{ heading: "Locations", flex: 6, align: "center", cellOf: (plan) => plan.locations },
 	{ heading: "Staff", flex: 4, align: "center", cellOf: (plan) => plan.staff },
 	{
 		heading: "History",

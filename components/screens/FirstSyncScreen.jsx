@@ -10,7 +10,7 @@ export default function FirstSyncScreen() {
 	const failure = useSyncStore((state) => state.error?.message);
 	const [submit, busy] = useAction(syncNow);
 	return (
-		<AuthPage tagline="Getting your stall ready on this phone." below={<SignedInAs />}>
+		<AuthPage tagline="Getting your business ready on this phone." below={<SignedInAs />}>
 			{failure ? (
 				<SubmitButton form={{ submit, busy, failure }} />
 			) : (

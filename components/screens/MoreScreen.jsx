@@ -24,13 +24,7 @@ const SECTIONS = {
 	],
 	Business: [
 		link("Staff", "Staff", "Invites, rights and assignments", "people-outline", "owner"),
-		link(
-			"Locations",
-			"Locations",
-			"Your stalls and what each one sells",
-			"storefront-outline",
-			"owner",
-		),
+		link("Locations", "Locations", "Where you sell, and what", "storefront-outline", "owner"),
 		link("Plan", "Plan", "Compare and change plans", "ribbon-outline", "owner"),
 		link("Settings", "Settings", "Preferences and your account", "settings-outline"),
 	],

@@ -17,7 +17,7 @@ export default function SettingsLinks() {
 	if (!useCan("owner")) return <RowSection title="Data">{sync}</RowSection>;
 	return (
 		<>
-			<RowSection title="Stalls and plan">
+			<RowSection title="Locations and plan">
 				<Link
 					to="Locations"
 					icon="storefront-outline"
@@ -28,7 +28,7 @@ export default function SettingsLinks() {
 					to="LocationPrices"
 					icon="pricetags-outline"
 					title="Prices per location"
-					subtitle="What each stall charges"
+					subtitle="What each location charges"
 				/>
 				<Link to="Plan" icon="ribbon-outline" title="Plan" subtitle={planOf(business).name} />
 			</RowSection>

@@ -3,6 +3,8 @@ import { isZero } from "@awning/core/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { Card, Divider, LedgerRow } from "../ui/index.js";
 
+const COGS = "Estimated cost of goods sold (COGS)";
+
 /** `summary` comes from `summarize`. */
 export default function ProfitLedger({ summary }) {
 	const format = useFormat();
@@ -28,9 +30,9 @@ export default function ProfitLedger({ summary }) {
 				hint={salesHint.filter(Boolean).join(". ")}
 			/>
 			<LedgerRow
-				label="Estimated COGS"
+				label="Stock used"
 				value={format.money(cogs)}
-				hint={mention("Cost of goods, with", { "of waste": waste }) ?? "Cost of goods sold"}
+				hint={mention(`${COGS}, with`, { "of waste": waste }) ?? COGS}
 			/>
 			<LedgerRow label="Expenses" value={format.money(expenses)} />
 			<Divider />

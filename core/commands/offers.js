@@ -22,4 +22,6 @@ function apply(draft, { locationId, productIds, offered }) {
 	}
 }
 
-export default { "location.offer": { label: "A stall's products", right: "owner", schema, apply } };
+export default {
+	"location.offer": { label: "A location's products", right: "owner", schema, apply },
+};

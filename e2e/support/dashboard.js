@@ -12,7 +12,7 @@ export async function expectFigures(scope, figures) {
 
 const LABELS = {
 	sales: "Sales today",
-	cogs: "Est. COGS",
+	cogs: "Stock used",
 	expenses: "Expenses",
 	profit: "Est. profit",
 };

@@ -8,8 +8,8 @@ const SECTIONS = {
 	Overview: ["Sales by staff", "Low stock now"],
 	Sales: ["Sales by hour"],
 	Profit: ["Profit by product"],
-	Compare: ["Stalls side by side", "Event against event"],
-	Advice: ["Transfers between stalls"],
+	Compare: ["Locations side by side", "Event against event"],
+	Advice: ["Transfers between locations"],
 };
 
 export default async function tour(page, visit, { server, openPhone }) {

@@ -5,7 +5,7 @@ import { visitSheet } from "../support/tours.js";
 
 export default async function tour(page, visit) {
 	await goTo(page, "More", "Insights");
-	await visitSheet(visit, "stall", button(page, /^Stall: /));
+	await visitSheet(visit, "location", button(page, /^Location: /));
 	await openItem(page, "Takeaway box", "packaging");
 	await visitSheet(visit, "used-in", button(page, /^See all \d/));
 

@@ -11,23 +11,23 @@ import { useLocation } from "../useLocation.js";
 import { usePeriod } from "../usePeriod.js";
 import { useRecords, useSynced } from "../useRecords.js";
 
-const EVERY_STALL = { value: "all", label: "All stalls" };
+const EVERYWHERE = { value: "all", label: "All locations" };
 
-/** The chosen period and stall, and the `scope` that they make: `{ from, to, locationId }`. */
+/** The chosen period and location, and the `scope` that they make: `{ from, to, locationId }`. */
 export function useInsightsFilters() {
 	const period = usePeriod(7);
 	const { location, locations } = useLocation();
 	const mayCombine = useFeature("crossStall").allowed && locations.length > 1;
-	const [chosen, chooseStall] = useState(null);
-	const stalls = recordOptions(locations);
-	if (mayCombine) stalls.unshift(EVERY_STALL);
-	const stall = stalls.some(({ value }) => value === chosen) ? chosen : location.id;
+	const [chosen, choosePlace] = useState(null);
+	const places = recordOptions(locations);
+	if (mayCombine) places.unshift(EVERYWHERE);
+	const place = places.some(({ value }) => value === chosen) ? chosen : location.id;
 	const { from, to } = period;
 	const scope = useMemo(
-		() => ({ from, to, locationId: stall === EVERY_STALL.value ? null : stall }),
-		[from, to, stall],
+		() => ({ from, to, locationId: place === EVERYWHERE.value ? null : place }),
+		[from, to, place],
 	);
-	return { period, stalls, stall, chooseStall, scope };
+	return { period, places, place, choosePlace, scope };
 }
 
 /** A scope's day `totals` and their `summary`, both null until the whole `history` is here. */

@@ -44,7 +44,7 @@ export default function DashboardScreen({ navigation }) {
 						<TodayCard summary={summary} trend={trend} goal={goal} />
 						<FigureStrip
 							figures={[
-								{ label: "Est. COGS", value: format.money(summary.cogs) },
+								{ label: "Stock used", value: format.money(summary.cogs), hint: "Est. COGS" },
 								{ label: "Expenses", value: format.money(summary.expenses) },
 								{ label: "Est. profit", value: format.money(summary.profit), tone: profitTone },
 							]}

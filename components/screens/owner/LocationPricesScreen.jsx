@@ -1,4 +1,4 @@
-/** What each product costs a customer at a stall. A row opens the product, where prices are set. */
+/** What each product costs a customer at a location. A row opens the product, where prices are set. */
 import { useState } from "react";
 import { basePriceAt, isOfferedAt } from "@awning/core/products.js";
 import { useBusiness, useFeature } from "../../../hooks/useBusiness.js";

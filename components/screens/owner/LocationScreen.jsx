@@ -1,4 +1,4 @@
-/** One stall: its name, whether it is open, and the products that it offers. */
+/** One location: its name, whether it is open, and the products that it offers. */
 import { memo } from "react";
 import { basePriceAt, isOfferedAt } from "@awning/core/products.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";

@@ -1,4 +1,4 @@
-/** The business's stalls, open and deactivated. */
+/** The business's locations, open and deactivated. */
 import { useState } from "react";
 import { isOfferedAt } from "@awning/core/products.js";
 import { useIsOffline } from "../../../hooks/useBusiness.js";
@@ -54,7 +54,7 @@ export default function LocationsScreen({ navigation }) {
 			))}
 			<LockedFeature
 				feature="locations"
-				title="More than one stall"
+				title="More than one location"
 				message="Each has its own stock, products and prices, and you see them side by side."
 			/>
 			{isAdding ? <LocationSheet onClose={() => setAdding(false)} /> : null}
