@@ -11,9 +11,9 @@ import {
 	roundUp,
 	subtract,
 	sum,
-	Total,
 } from "./decimal.js";
 import { isOfferedAt, optionsOf } from "./products.js";
+import { derivedFrom } from "./records/derived.js";
 import { sumFigures } from "./records/tally.js";
 import { remember } from "./remember.js";
 import { onHand } from "./stock.js";
@@ -50,6 +50,11 @@ function averageUse(records, product, sold) {
 	};
 }
 
+/** A function that gives the stock that one of a product takes, when it has no choices. */
+const plainUses = derivedFrom(["product", "recipe"], (records) =>
+	remember((productId) => stockUsedBy(records, { productId, qty: 1 })),
+);
+
 /**
  * The products on offer at the event, as `{ product, estimate, progress, uses, costed }`, given
  * what `estimateSales` returns. `uses` is the stock that one of them takes.
@@ -57,10 +62,10 @@ function averageUse(records, product, sold) {
 export function expectedProducts(records, event, { basis, units, progress }) {
 	// Imported days name no variants or options, and would thin the mix.
 	const rungUp = basis?.totals.filter(({ figures }) => figures.orders) ?? [];
+	const plainUseOf = plainUses(records);
 	function takenBy(product) {
 		const { id, variants, modifierGroups } = product;
-		if (variants.length + modifierGroups.length === 0)
-			return stockUsedBy(records, { productId: id, qty: 1 });
+		if (variants.length + modifierGroups.length === 0) return plainUseOf(id);
 		const mix = sumFigures(rungUp.map(({ figures }) => figures.products[id] ?? {}));
 		return averageUse(records, product, mix);
 	}
@@ -92,16 +97,18 @@ function parentsFirst(records, itemIds) {
  * adds the `count` to prepare and what that `makes`. Each item is netted against its stock once.
  */
 export function planStock(records, { locationId }, products) {
+	// Across a long menu, the same few amounts come up again and again.
+	const [times, tidied] = [remember(multiply), remember(tidy)];
 	const needs = new Map();
 	function take(itemId, qty) {
-		if (qty !== "0") needs.set(itemId, (needs.get(itemId) ?? new Total()).add(qty));
+		if (qty !== "0") needs.set(itemId, needs.has(itemId) ? add(needs.get(itemId), qty) : qty);
 	}
 	for (const { uses, left } of products) {
-		for (const itemId in uses) take(itemId, multiply(uses[itemId], left));
+		for (const itemId in uses) take(itemId, times(uses[itemId], left));
 	}
 	const [batches, materials] = [[], []];
 	for (const itemId of parentsFirst(records, [...needs.keys()])) {
-		const need = tidy(needs.get(itemId)?.value ?? 0);
+		const need = tidied(needs.get(itemId) ?? 0);
 		if (need <= 0) continue;
 		const level = onHand(records, itemId, locationId);
 		const stock = level > 0 ? level : "0";

@@ -2,9 +2,8 @@
 import { addDays, countDays, lastDays, listDays } from "./days.js";
 import { add, divide, isPositive, multiply } from "./decimal.js";
 import { phaseOf } from "./events.js";
-import { shared } from "./records/derived.js";
 import { remember } from "./remember.js";
-import { unitsSold } from "./reports/unitsSold.js";
+import { unitsOn, unitsSold } from "./reports/unitsSold.js";
 
 export const BASIS_DAYS = 28;
 
@@ -15,9 +14,7 @@ const weekdayOf = (day) => new Date(day).getUTCDay();
 export const basisWindow = (today) => lastDays(BASIS_DAYS, addDays(today, -1));
 
 // A day with only an expense, a refund or a voided sale isn't one on which the stall sold.
-const soldAnything = shared(({ figures: { products = {} } }) =>
-	Object.keys(products).some((id) => isPositive(products[id].qty ?? 0)),
-);
+const soldAnything = (total) => unitsOn(total).quantities.some(isPositive);
 
 const datesOf = (totals) => [...new Set(totals.map(({ day }) => day))].sort();
 

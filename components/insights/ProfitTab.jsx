@@ -1,6 +1,6 @@
 /** Profit analysis: the margins, where the money went, and which products earned it. */
 import { useMemo } from "react";
-import { costsOf, profitByProduct, ratiosOf } from "@awning/core/reports/profit.js";
+import { costsOf, marginEarned, profitByProduct, ratiosOf } from "@awning/core/reports/profit.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useReport } from "../../hooks/insights/useInsights.js";
 import { useRecords } from "../../hooks/useRecords.js";
@@ -65,12 +65,15 @@ function Earners({ totals }) {
 			label="Profit by product"
 			rows={rows}
 			figure="profit"
-			describe={({ name, sales, profit, margin }) => ({
-				label: name,
-				text: format.money(profit),
-				hint: margin !== null && `${format.percent(margin)} of ${format.money(sales)} sold`,
-				tone: "success",
-			})}
+			describe={({ name, sales, profit }) => {
+				const margin = marginEarned({ sales, profit });
+				return {
+					label: name,
+					text: format.money(profit),
+					hint: margin !== null && `${format.percent(margin)} of ${format.money(sales)} sold`,
+					tone: "success",
+				};
+			}}
 			empty="Nothing with a cost was sold in this period."
 			note={`Before waste and expenses.${leftOut}`}
 		/>

@@ -1,5 +1,4 @@
 /** Results that screens share. Records never change in place, so the same ones give the same result. */
-import { remember } from "../remember.js";
 import { ChosenRecords } from "./records.js";
 
 /** Wraps a function of records, or of tables or lists of them, so that it runs once for the same ones. */
@@ -16,14 +15,11 @@ export function shared(compute) {
 	};
 }
 
-/**
- * Wraps `compute(records, detail)`, which may read only `kinds`, so that its result for a `detail`
- * is kept until one of those kinds changes.
- */
+/** Wraps `compute(records)`, which may read only `kinds`, so that it runs again only when they change. */
 export function derivedFrom(kinds, compute) {
-	const resultsFor = shared((...tables) => {
-		const chosen = Object.fromEntries(kinds.map((kind, index) => [kind, tables[index]]));
-		return remember((detail) => compute(new ChosenRecords(chosen), detail));
+	const resultFor = shared((...tables) => {
+		const chosen = kinds.map((kind, index) => [kind, tables[index]]);
+		return compute(new ChosenRecords(Object.fromEntries(chosen)));
 	});
-	return (records, detail) => resultsFor(...kinds.map((kind) => records.table(kind)))(detail);
+	return (records) => resultFor(...kinds.map((kind) => records.table(kind)));
 }

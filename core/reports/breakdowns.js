@@ -5,33 +5,31 @@ import { seatHolders } from "../team.js";
 import { largestFirst } from "./ranking.js";
 import { summarize } from "./summary.js";
 
-/** Adds up `keys` across objects of figures by id, into one row for each id. */
-function addUp(branches, keys) {
-	const groups = new Map();
-	for (const branch of branches) {
-		for (const id in branch) {
-			if (groups.has(id)) groups.get(id).push(branch[id]);
-			else groups.set(id, [branch[id]]);
-		}
-	}
-	const rows = [];
-	groups.forEach((group, id) => {
+function addTo(groups, id, figures) {
+	if (groups.has(id)) groups.get(id).push(figures);
+	else groups.set(id, [figures]);
+}
+
+/** Adds up `keys` in each of a Map's lists of figures, into one row for each id. */
+const addUp = (groups, keys) =>
+	Array.from(groups.keys(), (id) => {
 		const row = { id };
 		for (const key of keys) {
 			const total = new Total();
-			for (const figures of group) if (figures[key]) total.add(figures[key]);
+			for (const figures of groups.get(id)) if (figures[key]) total.add(figures[key]);
 			row[key] = total.value;
 		}
-		rows.push(row);
+		return row;
 	});
-	return rows;
-}
 
-const foldBranch = (dayTotals, branch, keys = ["orders", "sales"]) =>
-	addUp(
-		dayTotals.map(({ figures }) => figures[branch]),
-		keys,
-	);
+function foldBranch(dayTotals, name, keys = ["orders", "sales"]) {
+	const groups = new Map();
+	for (const { figures } of dayTotals) {
+		const branch = figures[name];
+		for (const id in branch) addTo(groups, id, branch[id]);
+	}
+	return addUp(groups, keys);
+}
 
 /** Largest sales first, each with its `share` in percent. */
 export function ranked(rows) {
@@ -58,8 +56,9 @@ export const productTotals = (records, dayTotals, keys = ["qty", "sales"]) =>
 
 /** `products` comes from `productTotals`. */
 export function salesByCategory(products) {
-	const branches = products.map((product) => ({ [product.category || "No category"]: product }));
-	return ranked(addUp(branches, ["qty", "sales"]).map((row) => ({ ...row, name: row.id })));
+	const groups = new Map();
+	for (const product of products) addTo(groups, product.category || "No category", product);
+	return ranked(addUp(groups, ["qty", "sales"]).map((row) => ({ ...row, name: row.id })));
 }
 
 export const salesByMethod = (dayTotals) =>

@@ -41,30 +41,34 @@ const costsWithout = (records, rises) =>
 				: records.get(kind, id),
 	});
 
-/** The ids of the items that go straight into a product or any of its variants. */
-const itemsIn = (records, product) =>
-	[product, ...product.variants]
-		.flatMap(({ id }) => records.get("recipe", id)?.lines ?? [])
-		.map(({ itemId }) => itemId)
-		.concat(product.itemId ?? []);
+/** Whether an item that `matches` goes straight into a product or any of its variants. */
+function takesAny(records, product, matches) {
+	const isInRecipe = ({ id }) => records.get("recipe", id)?.lines.some(matches);
+	return matches(product) || isInRecipe(product) || product.variants.some(isInRecipe);
+}
 
 /** The `most` margins that purchases cut furthest, each with the `rise` that did most of it. */
 export function fallenMargins(records, costChanges, most) {
 	if (!costChanges.some((change) => change.bought)) return null;
 	const rises = risenItems(records, costChanges);
 	if (rises.size === 0) return [];
-	const mayHaveRisen = (itemId) => rises.has(itemId) || records.get("recipe", itemId);
-	const touched = onMenu(records).filter((product) => itemsIn(records, product).some(mayHaveRisen));
-	const marginsAt = (costOf) =>
-		touched.flatMap((product) => productMargins(records, product, { costOf }));
+	const isMade = ({ itemId }) => records.get("recipe", itemId);
+	const mayHaveRisen = (line) => rises.has(line.itemId) || isMade(line);
+	const touched = onMenu(records).filter((product) => takesAny(records, product, mayHaveRisen));
+	const [costOf, marginsOf] = [costsWithout(records, rises), currentMargins(records)];
+	const before = touched.flatMap((product) => productMargins(records, product, { costOf }));
+	const after = touched.flatMap((product) => marginsOf(product));
 	function mainRise(row) {
-		const costs = [...rises].map(([itemId, rise]) => ({
+		const product = records.get("product", row.productId);
+		const mayGoIn = ([id]) =>
+			takesAny(records, product, (line) => line.itemId === id || isMade(line));
+		const costs = [...rises].filter(mayGoIn).map(([itemId, rise]) => ({
 			rise,
 			cost: productCost(records, row, costsWithout(records, new Map([[itemId, rise]]))),
 		}));
 		return costs.reduce((a, b) => (compare(b.cost, a.cost) < 0 ? b : a)).rise;
 	}
-	return movedMargins(marginsAt(costsWithout(records, rises)), marginsAt(unitCosts(records)))
+	return movedMargins(before, after)
 		.filter((row) => compare(add(row.margin, LEAST_FALL), row.marginBefore) <= 0)
 		.slice(0, most)
 		.map((row) => ({ ...row, rise: mainRise(row) }));

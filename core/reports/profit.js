@@ -22,7 +22,7 @@ export function costsOf({ sales, cogs, waste, expensesByCategory }) {
 }
 
 /**
- * Each product's `profit` over the cost that it was sold at, and its `margin`. Sales with no cost
+ * Each product's `profit` over the cost that it was sold at, and its `sales`. Sales with no cost
  * count in neither, and `uncosted` is how many products have only such sales.
  */
 export function profitByProduct(records, dayTotals) {
@@ -30,9 +30,12 @@ export function profitByProduct(records, dayTotals) {
 	const rows = sold
 		.filter((row) => isZero(row.uncosted) || row.uncosted !== row.sales)
 		.map((row) => {
-			const sales = subtract(row.sales, row.uncosted);
+			const sales = row.uncosted === "0" ? row.sales : subtract(row.sales, row.uncosted);
 			const profit = subtract(sales, roundMoney(row.cost, records.business.currency));
-			return { id: row.id, name: row.name, sales, profit, margin: percentOf(profit, sales) };
+			return { id: row.id, name: row.name, sales, profit };
 		});
 	return { rows: largestFirst(rows, "profit"), uncosted: sold.length - rows.length };
 }
+
+/** The margin in percent of a row of `profitByProduct`. */
+export const marginEarned = ({ profit, sales }) => percentOf(profit, sales);

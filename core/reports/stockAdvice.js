@@ -33,6 +33,7 @@ const WASTE_DAYS = 3;
 const WASTE_PERCENT = 5;
 
 const outgoings = ({ sold = 0, used = 0, wasted = 0 } = {}) => [sold, used, wasted];
+const minus = (a, b) => a - b;
 const outflow = (columns) => negate(sum(outgoings(columns)));
 
 /**
@@ -62,11 +63,9 @@ function usualTake(records, { locationId, startDate }, today) {
 		return round(max(sum(shares), 0), 2);
 	}
 	function roughly(itemId) {
-		let taken = 0;
-		for (const { figures, times, of } of samples) {
-			for (const qty of outgoings(figures[itemId])) taken -= (qty * times) / of;
-		}
-		return Math.max(taken, 0);
+		const addShare = (taken, { figures, times, of }) =>
+			taken + (outgoings(figures[itemId]).reduce(minus, 0) * times) / of;
+		return Math.max(samples.reduce(addShare, 0), 0);
 	}
 	return { exactly, roughly };
 }

@@ -76,8 +76,8 @@ test("margins are shared until a price or a cost changes", () => {
 });
 
 test("a shared result can't read a kind whose changes it would miss", () => {
-	const count = derivedFrom(["item"], (records, kind) => records.all(kind).length);
 	const records = createStall().records();
-	assert.equal(count(records, "item"), 0);
-	assert.throws(() => count(records, "level"), /Ask for "level"/);
+	const count = (kind) => derivedFrom(["item"], (chosen) => chosen.all(kind).length)(records);
+	assert.equal(count("item"), 0);
+	assert.throws(() => count("level"), /Ask for "level"/);
 });

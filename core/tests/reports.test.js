@@ -12,7 +12,7 @@ import {
 } from "../reports/breakdowns.js";
 import { begunEvents, eventFigures } from "../reports/eventComparison.js";
 import { changePercent, periodBefore, summarySteps } from "../reports/periods.js";
-import { costsOf, profitByProduct, ratiosOf } from "../reports/profit.js";
+import { costsOf, marginEarned, profitByProduct, ratiosOf } from "../reports/profit.js";
 import { summarize } from "../reports/summary.js";
 import { firstSteps, goalProgress, salesTrend } from "../reports/today.js";
 import { createStall, recipeOf } from "./support/stall.js";
@@ -83,12 +83,13 @@ test("a product with no cost is a share of sales, never a 100% margin", () => {
 	stall.sell([buns(3), { productId: "water", unitPrice: 25, qty: 2 }]);
 	assert.equal(stall.summary().uncostedPercent, "25");
 	const earners = () => profitByProduct(stall.records(), totalsOf(stall));
-	assert.deepEqual(columns(earners().rows, "id", "profit", "margin"), [["bun", "105", "70"]]);
+	const earned = () => earners().rows.map((row) => [row.id, row.profit, marginEarned(row)]);
+	assert.deepEqual(earned(), [["bun", "105", "70"]]);
 	assert.equal(earners().uncosted, 1);
 
 	stall.addProduct("water", 25, { recipe: recipeOf({ dough: 1 }) });
 	stall.sell([{ productId: "water", unitPrice: 25 }]);
-	assert.deepEqual(columns(earners().rows, "id", "profit", "margin")[1], ["water", "10", "40"]);
+	assert.deepEqual(earned()[1], ["water", "10", "40"]);
 });
 
 test("at UTC−6, Saturday 19:00 and Sunday 01:30 are both Saturday, in that order", () => {

@@ -1,7 +1,7 @@
 /** The figures behind Insights: what they cover, a period's totals, and the recommendations. */
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { hasFeature } from "@awning/core/plans.js";
-import { recommend } from "@awning/core/reports/recommendations.js";
+import { advisersFor, recommend } from "@awning/core/reports/recommendations.js";
 import { coveringTransfers, eventNeeds } from "@awning/core/reports/stockAdvice.js";
 import { summarize } from "@awning/core/reports/summary.js";
 import { recordOptions } from "../../utils/options.js";
@@ -52,20 +52,33 @@ const ADVICE_KINDS = [
 	"costChange",
 ];
 
+// As many as fill a phone's screen. Like a list's later rows, the rest follow once these are drawn.
+const FIRST_FINDINGS = 4;
+
 /**
  * `findings` and `transfers` are each worked out only on a plan that shows them, and only once the
- * phone `hasPast` days, as today alone would give wrong advice.
+ * phone `hasPast` days, as today alone would give wrong advice. While `hasMore`, only the first
+ * findings are here.
  */
 export function useAdvice() {
 	const [records, today] = [useRecords(...ADVICE_KINDS), useToday()];
 	const hasPast = useSynced((state) => state.hasPast);
-	return useMemo(() => {
-		if (!hasPast || !hasFeature(records.business, "recommendations")) return { hasPast };
+	const [enough, setEnough] = useState(FIRST_FINDINGS);
+	const { needs, advisers } = useMemo(() => {
+		if (!hasPast || !hasFeature(records.business, "recommendations")) return {};
 		const needs = eventNeeds(records, today);
-		return {
-			hasPast,
-			findings: recommend(records, today, needs),
-			transfers: hasFeature(records.business, "crossStall") && coveringTransfers(records, needs),
-		};
+		return { needs, advisers: advisersFor(records, today, needs) };
 	}, [records, today, hasPast]);
+	const findings = advisers && recommend(advisers, enough);
+	const hasMore = Object.keys(advisers ?? {}).some((kind) => !(kind in findings));
+	useEffect(() => {
+		const frame = requestAnimationFrame(() => setEnough(Infinity));
+		return () => cancelAnimationFrame(frame);
+	}, []);
+	const showsTransfers = needs && !hasMore && hasFeature(records.business, "crossStall");
+	const transfers = useMemo(
+		() => showsTransfers && coveringTransfers(records, needs),
+		[showsTransfers, records, needs],
+	);
+	return { hasPast, findings, hasMore, transfers };
 }
