@@ -1,6 +1,7 @@
 /** Sales split by product, category, hour, method, staff or stall. Each folds only its own branch. */
 import { isZero, percentOf, sum, Total } from "../decimal.js";
 import { PAY_METHODS } from "../pricing.js";
+import { remember } from "../remember.js";
 import { seatHolders } from "../team.js";
 import { largestFirst } from "./ranking.js";
 import { summarize } from "./summary.js";
@@ -34,7 +35,8 @@ function foldBranch(dayTotals, name, keys = ["orders", "sales"]) {
 /** Largest sales first, each with its `share` in percent. */
 export function ranked(rows) {
 	const whole = sum(rows.map((row) => row.sales));
-	return largestFirst(rows, "sales").map((row) => ({ ...row, share: percentOf(row.sales, whole) }));
+	const shareOf = remember((sales) => percentOf(sales, whole));
+	return largestFirst(rows, "sales").map((row) => ({ ...row, share: shareOf(row.sales) }));
 }
 
 /** Imported sales have no seller or method, so they get a row of their own. */
