@@ -2,25 +2,29 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { useContext, useId, useLayoutEffect } from "react";
 import { FormProvider, useFormContext } from "react-hook-form";
-import { Keyboard, Modal, Platform, StyleSheet, View, VirtualizedList } from "react-native";
+import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Portal } from "react-native-paper";
 import TapShield from "./TapShield.jsx";
-import useLayerStore, { LayerContext } from "./useLayerStore.js";
-
-// A list opened from within another list would leave its scrolling to that one. A phone's Modal
-// cuts the tie by itself; a browser's does not.
-const OuterList = VirtualizedList.contextType;
+import useLayerStore, { InListContext, LayerContext } from "./useLayerStore.js";
 
 function noteTouch({ nativeEvent }) {
 	useLayerStore.getState().touch({ x: nativeEvent.pageX, y: nativeEvent.pageY });
 	return false;
 }
 
+export default function Layer(props) {
+	const layer = <StackedLayer {...props} />;
+	// A list opened from within another would leave its scrolling to that one. A phone's Modal cuts
+	// the tie by itself; in a browser, the layer is mounted beside the outer list instead.
+	return useContext(InListContext) && Platform.OS === "web" ? <Portal>{layer}</Portal> : layer;
+}
+
 /**
  * Each layer is a Modal, except on iOS, which refuses to present a second one beside the first and
  * can strand a nested pair that closes at once. There, the lowest layer draws the others as guests.
  */
-export default function Layer({ label, onRequestClose, children }) {
+function StackedLayer({ label, onRequestClose, children }) {
 	const id = useId();
 	const depth = useLayerStore((state) => state.ids.indexOf(id));
 	const covered = useLayerStore((state) => state.ids.at(-1) !== id);
@@ -36,9 +40,7 @@ export default function Layer({ label, onRequestClose, children }) {
 	if (depth < 0) return null;
 	const content = (
 		<View onStartShouldSetResponderCapture={noteTouch} style={styles.fill}>
-			<LayerContext value={id}>
-				<OuterList value={null}>{children}</OuterList>
-			</LayerContext>
+			<LayerContext value={id}>{children}</LayerContext>
 		</View>
 	);
 	if (depth > 0 && Platform.OS === "ios") return <Guest id={id}>{content}</Guest>;

@@ -1,9 +1,11 @@
 /** A virtualised list on the page's width rules, with its header, empty and loading states. */
 import { FlatList, StyleSheet, View } from "react-native";
+import { Portal } from "react-native-paper";
 import { SPACE } from "../../constants/scales.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import Skeleton from "./Skeleton.jsx";
 import Stack from "./Stack.jsx";
+import { InListContext } from "./useLayerStore.js";
 import { usePage } from "./usePage.js";
 
 export default function List({
@@ -37,26 +39,34 @@ export default function List({
 	);
 
 	return (
-		<FlatList
-			data={data}
-			renderItem={grouped ? renderGrouped : renderItem}
-			tabIndex={0}
-			keyboardShouldPersistTaps="handled"
-			initialNumToRender={12}
-			windowSize={7}
-			style={styles.list}
-			ListHeaderComponent={header ? <Stack style={{ marginBottom: margin }}>{header}</Stack> : null}
-			ListEmptyComponent={<View style={styles.fill}>{loading ? <Skeleton /> : empty}</View>}
-			ListFooterComponent={footer ? <Stack style={{ marginTop: margin }}>{footer}</Stack> : null}
-			columnWrapperStyle={rest.numColumns > 1 ? { gap: between } : undefined}
-			contentContainerStyle={[
-				column,
-				styles.fill,
-				{ gap: between, padding: SPACE.lg, paddingBottom: SPACE.lg + insets.bottom },
-				contentContainerStyle,
-			]}
-			{...rest}
-		/>
+		<Portal.Host>
+			<InListContext value>
+				<FlatList
+					data={data}
+					renderItem={grouped ? renderGrouped : renderItem}
+					tabIndex={0}
+					keyboardShouldPersistTaps="handled"
+					initialNumToRender={12}
+					windowSize={7}
+					style={styles.list}
+					ListHeaderComponent={
+						header ? <Stack style={{ marginBottom: margin }}>{header}</Stack> : null
+					}
+					ListEmptyComponent={<View style={styles.fill}>{loading ? <Skeleton /> : empty}</View>}
+					ListFooterComponent={
+						footer ? <Stack style={{ marginTop: margin }}>{footer}</Stack> : null
+					}
+					columnWrapperStyle={rest.numColumns > 1 ? { gap: between } : undefined}
+					contentContainerStyle={[
+						column,
+						styles.fill,
+						{ gap: between, padding: SPACE.lg, paddingBottom: SPACE.lg + insets.bottom },
+						contentContainerStyle,
+					]}
+					{...rest}
+				/>
+			</InListContext>
+		</Portal.Host>
 	);
 }
 

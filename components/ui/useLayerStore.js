@@ -8,6 +8,9 @@ const DOUBLE_TAP_MS = 500;
 /** The id of the layer that a part is drawn in. */
 export const LayerContext = createContext();
 
+/** True in the rows, header and footer of a `List`. */
+export const InListContext = createContext(false);
+
 let freshTouch = null;
 let timer;
 
