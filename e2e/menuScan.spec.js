@@ -43,6 +43,7 @@ test("a new owner scans two pages, corrects a dish and makes a sale", async ({
 	await startBusiness(page, server, { skipScan: false });
 	await scanPhoto(page, await drawMenu());
 	await expect(text(page, "Found 6 dishes")).toBeVisible(READING);
+	await expect(text(page, /Check every name and price against your menu/)).toBeVisible();
 	await correct(page, "Flat White", { Name: "House White", Price: "3,95" });
 	await tickBox(page, "Hot Chocolate").click();
 
@@ -97,4 +98,15 @@ test("a failed page says so in the same words, and costs no draft", async ({
 	const records = await owner.records();
 	expect(records.all("product")).toHaveLength(5);
 	expect(records.get("product", "latte").basePrice).toBe("4.5");
+});
+
+test("a photo can't be taken for a scan while offline", async ({ openPhone, server }) => {
+	const page = await openPhone();
+	await startBusiness(page, server, { skipScan: false });
+	await expect(button(page, "Take photo")).toBeEnabled();
+	await page.context().setOffline(true);
+	await expect(button(page, "Take photo")).toBeDisabled();
+	await expect(button(page, "Choose photo")).toBeDisabled();
+	await page.context().setOffline(false);
+	await expect(button(page, "Choose photo")).toBeEnabled();
 });

@@ -3,12 +3,14 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { RADIUS, SIZE } from "../../constants/scales.js";
+import { useIsOffline } from "../../hooks/useBusiness.js";
 import PhotoChooser from "../shared/PhotoChooser.jsx";
 import { Button, Row, Sheet, Touchable } from "../ui/index.js";
 
 export default function ScanPages({ scan: { pages, reading, read, isSaving } }) {
 	const [opened, setOpened] = useState(null);
 	const [isAdding, setIsAdding] = useState(false);
+	const isOffline = useIsOffline();
 	function add(photo) {
 		setIsAdding(false);
 		read(photo);
@@ -24,7 +26,7 @@ export default function ScanPages({ scan: { pages, reading, read, isSaving } }) 
 				variant="secondary"
 				icon="camera-outline"
 				label="Add a page"
-				disabled={Boolean(reading) || isSaving}
+				disabled={Boolean(reading) || isSaving || isOffline}
 				onPress={() => setIsAdding(true)}
 			/>
 			{isAdding ? (
@@ -33,7 +35,7 @@ export default function ScanPages({ scan: { pages, reading, read, isSaving } }) 
 					subtitle="Its dishes join this list."
 					onClose={() => setIsAdding(false)}
 				>
-					<PhotoChooser primary onPick={add} />
+					<PhotoChooser primary disabled={isOffline} onPick={add} />
 				</Sheet>
 			) : null}
 			{opened === null ? null : (

@@ -32,7 +32,7 @@ export default function ScanReview({ scan }) {
 				</Text>
 				<Text tone="secondary">
 					{doubts > 0 ? `${plural(doubts, "was", "were")} hard to read. ` : ""}
-					Tap a dish to correct it.
+					Check every name and price against your menu, and tap a dish to correct it.
 				</Text>
 			</Stack>
 			<ScanPages scan={scan} />

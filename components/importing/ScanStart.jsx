@@ -1,5 +1,6 @@
 /** The scan's first step: what it does, how to take a good photo, and the other ways in. */
 import { useNavigation } from "@react-navigation/native";
+import { useIsOffline } from "../../hooks/useBusiness.js";
 import ConnectionNotice from "../shared/ConnectionNotice.jsx";
 import PhotoChooser from "../shared/PhotoChooser.jsx";
 import { ListRow, RowGroup, Screen, Stack, StepDots, Text } from "../ui/index.js";
@@ -8,7 +9,7 @@ import ScanFailure from "./ScanFailure.jsx";
 import ScanProgress from "./ScanProgress.jsx";
 
 export default function ScanStart({ scan }) {
-	const navigation = useNavigation();
+	const [navigation, isOffline] = [useNavigation(), useIsOffline()];
 	if (scan.reading) {
 		return (
 			<Screen>
@@ -18,7 +19,7 @@ export default function ScanStart({ scan }) {
 		);
 	}
 	return (
-		<Screen footer={<PhotoChooser primary onPick={scan.read} />}>
+		<Screen footer={<PhotoChooser primary disabled={isOffline} onPick={scan.read} />}>
 			<StepDots count={3} step={1} />
 			<ConnectionNotice to="scan a menu" />
 			{scan.failure ? <ScanFailure scan={scan} /> : <MenuSketch />}
