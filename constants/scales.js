@@ -8,4 +8,12 @@ export const FONT_SIZE = { xs: 11, sm: 13, md: 15, lg: 17, xl: 20, xxl: 24, xxxl
 /** What each choice of text size multiplies the type scale by. */
 export const TEXT_SCALE = { normal: 1, large: 1.15, largest: 1.3 };
 
-export const SIZE = { target: 44, control: 48, selling: 56, sheet: 520, page: 720, wideFrom: 600 };
+export const SIZE = {
+	target: 44,
+	control: 48,
+	selling: 56,
+	sheet: 520,
+	page: 720,
+	spread: 1120,
+	wideFrom: 600,
+};

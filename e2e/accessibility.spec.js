@@ -19,9 +19,9 @@ const LOOKS = {
 		viewport: { width: 360, height: 740 },
 		appearance: { mode: "light", textSize: "largest" },
 	},
-	"tablet-light": {
+	"tablet-dark-largest": {
 		viewport: { width: 1024, height: 768 },
-		appearance: { mode: "light", textSize: "normal" },
+		appearance: { mode: "dark", textSize: "largest" },
 	},
 };
 

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ADVICE_DAYS } from "@awning/core/reports/recommendations.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useAdvice } from "../../hooks/insights/useInsights.js";
-import { ListRow, Notice, RowGroup, Text } from "../ui/index.js";
+import { Columns, ListRow, Notice, RowGroup, Text } from "../ui/index.js";
 import AdviceCard from "./AdviceCard.jsx";
 import { ADVICE } from "./wording.js";
 import Section from "./Section.jsx";
@@ -52,7 +52,7 @@ export default function AdviceTab() {
 	const { hasPast, findings, hasMore, transfers } = useAdvice();
 	if (!hasPast) return <Notice message="Advice shows once this phone has synced the last month." />;
 	return (
-		<>
+		<Columns>
 			<Section
 				bare
 				feature="recommendations"
@@ -71,6 +71,6 @@ export default function AdviceTab() {
 					<Transfers transfers={transfers} />
 				</Section>
 			)}
-		</>
+		</Columns>
 	);
 }

@@ -4,7 +4,7 @@ import { summariesByStall } from "@awning/core/reports/breakdowns.js";
 import { useWholeHistory } from "../../hooks/useHistory.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
-import { Button, Text } from "../ui/index.js";
+import { Button, Columns, Text } from "../ui/index.js";
 import EventComparison from "./EventComparison.jsx";
 import PeriodComparison from "./PeriodComparison.jsx";
 import ProfitComparison from "./ProfitComparison.jsx";
@@ -35,7 +35,7 @@ function Locations({ scope: { from, to } }) {
 
 export default function CompareTab({ scope }) {
 	return (
-		<>
+		<Columns>
 			<Section
 				feature="comparisons"
 				title="Period against period"
@@ -43,20 +43,22 @@ export default function CompareTab({ scope }) {
 			>
 				<PeriodComparison scope={scope} />
 			</Section>
-			<Section
-				feature="crossStall"
-				title="Locations side by side"
-				pitch="Every location's sales, costs and profit in one table."
-			>
-				<Locations scope={scope} />
-			</Section>
-			<Section
-				feature="comparisons"
-				title="Event against event"
-				pitch="See which market is worth its fee."
-			>
-				<EventComparison />
-			</Section>
-		</>
+			<>
+				<Section
+					feature="crossStall"
+					title="Locations side by side"
+					pitch="Every location's sales, costs and profit in one table."
+				>
+					<Locations scope={scope} />
+				</Section>
+				<Section
+					feature="comparisons"
+					title="Event against event"
+					pitch="See which market is worth its fee."
+				>
+					<EventComparison />
+				</Section>
+			</>
+		</Columns>
 	);
 }

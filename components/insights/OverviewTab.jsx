@@ -12,6 +12,7 @@ import { useRecords } from "../../hooks/useRecords.js";
 import { plural } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
 import ProfitLedger from "../shared/ProfitLedger.jsx";
+import { Columns } from "../ui/index.js";
 import Bars from "./Bars.jsx";
 import SalesBars from "./SalesBars.jsx";
 import Section from "./Section.jsx";
@@ -93,21 +94,25 @@ export default function OverviewTab({ scope }) {
 	const { history, totals, summary } = useReport(scope);
 	const records = useRecords("member");
 	return (
-		<>
-			<HistoryStatus history={history} />
-			{totals ? (
-				<>
-					{totals.length > 0 ? (
-						<SummaryChart scope={scope} totals={totals} summary={summary} />
-					) : null}
-					<ProfitLedger summary={summary} />
-					<Section title="Sales by staff">
-						<SalesBars label="Sales by staff" rows={salesByStaff(records, totals)} />
-					</Section>
-				</>
-			) : null}
-			<Margins locationId={scope.locationId} />
-			<LowItems locationId={scope.locationId} />
-		</>
+		<Columns>
+			<>
+				<HistoryStatus history={history} />
+				{totals ? (
+					<>
+						{totals.length > 0 ? (
+							<SummaryChart scope={scope} totals={totals} summary={summary} />
+						) : null}
+						<ProfitLedger summary={summary} />
+						<Section title="Sales by staff">
+							<SalesBars label="Sales by staff" rows={salesByStaff(records, totals)} />
+						</Section>
+					</>
+				) : null}
+			</>
+			<>
+				<Margins locationId={scope.locationId} />
+				<LowItems locationId={scope.locationId} />
+			</>
+		</Columns>
 	);
 }

@@ -7,7 +7,7 @@ import { useRecords } from "../../hooks/useRecords.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { plural } from "../../utils/format.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
-import { FigureStrip, Text } from "../ui/index.js";
+import { Columns, FigureStrip, Text } from "../ui/index.js";
 import Bars from "./Bars.jsx";
 import Section from "./Section.jsx";
 
@@ -84,22 +84,24 @@ export default function ProfitTab({ scope }) {
 	const { history, totals, summary } = useReport(scope);
 	if (!totals) return <HistoryStatus history={history} />;
 	return (
-		<>
-			<Section
-				bare
-				feature="profitAnalysis"
-				title="What you keep"
-				pitch="See how much of each sale is left after every cost."
-			>
-				<Margins summary={summary} />
-			</Section>
-			<Section
-				feature="profitAnalysis"
-				title="Where the money went"
-				pitch="Ingredients, waste, fees and wages, as shares of your sales."
-			>
-				<Costs summary={summary} />
-			</Section>
+		<Columns>
+			<>
+				<Section
+					bare
+					feature="profitAnalysis"
+					title="What you keep"
+					pitch="See how much of each sale is left after every cost."
+				>
+					<Margins summary={summary} />
+				</Section>
+				<Section
+					feature="profitAnalysis"
+					title="Where the money went"
+					pitch="Ingredients, waste, fees and wages, as shares of your sales."
+				>
+					<Costs summary={summary} />
+				</Section>
+			</>
 			<Section
 				feature="profitAnalysis"
 				title="Profit by product"
@@ -107,6 +109,6 @@ export default function ProfitTab({ scope }) {
 			>
 				<Earners totals={totals} />
 			</Section>
-		</>
+		</Columns>
 	);
 }

@@ -12,7 +12,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useReport } from "../../hooks/insights/useInsights.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import HistoryStatus from "../shared/HistoryStatus.jsx";
-import { LineChart } from "../ui/index.js";
+import { Columns, LineChart } from "../ui/index.js";
 import SalesBars from "./SalesBars.jsx";
 import Section from "./Section.jsx";
 
@@ -51,35 +51,39 @@ export default function SalesTab({ scope }) {
 	);
 	if (!totals) return <HistoryStatus history={history} />;
 	return (
-		<>
-			<Section
-				feature="breakdowns"
-				title="Sales by product"
-				pitch="See your best sellers, and what barely moves."
-			>
-				<SalesBars label="Sales by product" rows={products} />
-			</Section>
-			<Section
-				feature="breakdowns"
-				title="Sales by category"
-				pitch="See which part of the menu brings the money in."
-			>
-				<SalesBars label="Sales by category" rows={salesByCategory(products)} />
-			</Section>
-			<Section
-				feature="breakdowns"
-				title="Sales by hour"
-				pitch="Know when the rush comes, and when to pack up."
-			>
-				<Hours totals={totals} hasImports={summary.imported > 0} />
-			</Section>
-			<Section
-				feature="breakdowns"
-				title="Sales by payment method"
-				pitch="See how much comes as cash, wallet and bank."
-			>
-				<SalesBars label="Sales by payment method" rows={salesByMethod(totals)} />
-			</Section>
-		</>
+		<Columns>
+			<>
+				<Section
+					feature="breakdowns"
+					title="Sales by product"
+					pitch="See your best sellers, and what barely moves."
+				>
+					<SalesBars label="Sales by product" rows={products} />
+				</Section>
+				<Section
+					feature="breakdowns"
+					title="Sales by category"
+					pitch="See which part of the menu brings the money in."
+				>
+					<SalesBars label="Sales by category" rows={salesByCategory(products)} />
+				</Section>
+			</>
+			<>
+				<Section
+					feature="breakdowns"
+					title="Sales by hour"
+					pitch="Know when the rush comes, and when to pack up."
+				>
+					<Hours totals={totals} hasImports={summary.imported > 0} />
+				</Section>
+				<Section
+					feature="breakdowns"
+					title="Sales by payment method"
+					pitch="See how much comes as cash, wallet and bank."
+				>
+					<SalesBars label="Sales by payment method" rows={salesByMethod(totals)} />
+				</Section>
+			</>
+		</Columns>
 	);
 }

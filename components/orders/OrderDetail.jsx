@@ -74,7 +74,7 @@ export default function OrderDetail({ order }) {
 		</Row>
 	);
 	return (
-		<Screen footer={footer}>
+		<Screen spread footer={footer}>
 			{lockedReason ? <Notice message={lockedReason} /> : null}
 			<Columns>
 				<Ticket order={order} />

@@ -1,15 +1,14 @@
 /** Records how a cart was paid. No money passes through the app. */
 import { priceCart } from "@awning/core/cart.js";
-import { PAY_METHODS } from "@awning/core/pricing.js";
-import { METHOD_ICONS } from "../../constants/orderLooks.js";
 import { useCheckout } from "../../hooks/pos/useCheckout.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import PhotoField from "../shared/PhotoField.jsx";
-import { ChoiceRow, Sheet, Stack } from "../ui/index.js";
+import { Sheet, Stack } from "../ui/index.js";
 import AmountBox from "./AmountBox.jsx";
 import BackdateFields from "./BackdateFields.jsx";
 import CashFields from "./CashFields.jsx";
 import CustomerFields from "./CustomerFields.jsx";
+import MethodField from "./MethodField.jsx";
 import OrderDiscount from "./OrderDiscount.jsx";
 import PayButton from "./PayButton.jsx";
 
@@ -42,17 +41,7 @@ export default function CheckoutSheet({ counter, cart, onClose }) {
 			<Stack gap="sm">
 				<AmountBox tone="accent" label="To pay" value={format.money(total)} />
 				<OrderDiscount counter={counter} cart={cart} />
-				<Stack gap="xs" role="radiogroup" aria-label="Paid by">
-					{Object.entries(PAY_METHODS).map(([method, name]) => (
-						<ChoiceRow
-							key={method}
-							icon={METHOD_ICONS[method]}
-							title={name}
-							selected={method === payMethod}
-							onPress={() => checkout.setPayMethod(method)}
-						/>
-					))}
-				</Stack>
+				<MethodField total={total} value={payMethod} onChange={checkout.setPayMethod} />
 			</Stack>
 			{isCash ? (
 				<CashFields total={total} currency={counter.currency} tender={tender} {...checkout.cash} />

@@ -65,7 +65,7 @@ export default function CashUpScreen() {
 		</Row>
 	);
 	return (
-		<Screen footer={footer}>
+		<Screen spread footer={footer}>
 			<DaySwitcher day={day} onChange={setDay} />
 			<ClosedNotice />
 			{caveat && figures ? <Notice icon="cloud-offline-outline" message={caveat} /> : null}

@@ -11,7 +11,7 @@ import ItemActions from "../stock/ItemActions.jsx";
 import ItemMovements from "../stock/ItemMovements.jsx";
 import ItemSummary from "../stock/ItemSummary.jsx";
 import ItemUses from "../stock/ItemUses.jsx";
-import { Button, EmptyState, Screen } from "../ui/index.js";
+import { Button, Columns, EmptyState, Screen } from "../ui/index.js";
 
 function Item({ item, navigation }) {
 	const [detail, { closedReason }] = [useItemDetail(item), useLocation()];
@@ -29,20 +29,26 @@ function Item({ item, navigation }) {
 		!closedReason && <ItemActions item={item} />
 	);
 	return (
-		<Screen footer={footer}>
+		<Screen spread footer={footer}>
 			<ClosedNotice />
-			<ItemSummary item={item} detail={detail} />
-			<ItemUses item={item} detail={detail} />
-			<ItemMovements itemId={item.id} />
-			<CostHistory item={item} />
-			{item.archived ? null : (
-				<Button
-					variant="danger"
-					icon="archive-outline"
-					label="Archive item"
-					onPress={detail.toggleArchived}
-				/>
-			)}
+			<Columns>
+				<>
+					<ItemSummary item={item} detail={detail} />
+					<ItemUses item={item} detail={detail} />
+				</>
+				<>
+					<ItemMovements itemId={item.id} />
+					<CostHistory item={item} />
+					{item.archived ? null : (
+						<Button
+							variant="danger"
+							icon="archive-outline"
+							label="Archive item"
+							onPress={detail.toggleArchived}
+						/>
+					)}
+				</>
+			</Columns>
 			{isEditing ? (
 				<ItemSheet
 					item={item}

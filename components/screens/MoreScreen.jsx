@@ -1,7 +1,7 @@
 /** The way to everything that has no tab of its own. */
 import { can, isOwner } from "@awning/core/rights.js";
 import { useMember } from "../../hooks/useBusiness.js";
-import { ListRow, Notice, RowSection, Screen } from "../ui/index.js";
+import { Columns, ListRow, Notice, RowSection, Screen } from "../ui/index.js";
 
 const link = (route, title, subtitle, icon, right) => ({ route, title, subtitle, icon, right });
 
@@ -34,29 +34,35 @@ export default function MoreScreen({ navigation }) {
 	const member = useMember();
 	const isShown = ({ right, isForStaff }) =>
 		isForStaff ? !isOwner(member) : !right || can(member, right);
+	const section = (heading) =>
+		SECTIONS[heading].some(isShown) ? (
+			<RowSection title={heading}>
+				{SECTIONS[heading].filter(isShown).map(({ route, title, subtitle, icon }) => (
+					<ListRow
+						key={route}
+						title={title}
+						subtitle={subtitle}
+						icon={icon}
+						onPress={() => navigation.navigate(route)}
+					/>
+				))}
+			</RowSection>
+		) : null;
 	return (
-		<Screen>
+		<Screen spread>
 			{WORKING_RIGHTS.some((right) => can(member, right)) ? null : (
 				<Notice
 					title="Nothing is open to you yet"
 					message="Ask the owner for access to sales, inventory or expenses."
 				/>
 			)}
-			{Object.entries(SECTIONS)
-				.filter(([, links]) => links.some(isShown))
-				.map(([heading, links]) => (
-					<RowSection key={heading} title={heading}>
-						{links.filter(isShown).map(({ route, title, subtitle, icon }) => (
-							<ListRow
-								key={route}
-								title={title}
-								subtitle={subtitle}
-								icon={icon}
-								onPress={() => navigation.navigate(route)}
-							/>
-						))}
-					</RowSection>
-				))}
+			<Columns>
+				<>
+					{section("Money")}
+					{section("Planning")}
+				</>
+				{section("Business")}
+			</Columns>
 		</Screen>
 	);
 }

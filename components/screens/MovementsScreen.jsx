@@ -6,12 +6,13 @@ import { useMovements } from "../../hooks/stock/useMovements.js";
 import { useOpenMovement } from "../../hooks/stock/useOpenMovement.js";
 import { usePeriod } from "../../hooks/usePeriod.js";
 import { recordOptions, tableOptions } from "../../utils/options.js";
+import DayLog from "../shared/DayLog.jsx";
 import HistoryFooter from "../shared/HistoryFooter.jsx";
 import ItemField from "../shared/ItemField.jsx";
 import PeriodPicker from "../shared/PeriodPicker.jsx";
 import MovementRow from "../stock/MovementRow.jsx";
 import MovementSheet from "../stock/MovementSheet.jsx";
-import { EmptyState, List, Row, Screen, SelectField, Stack } from "../ui/index.js";
+import { EmptyState, Row, Screen, SelectField, Stack } from "../ui/index.js";
 
 const TYPES = [{ value: null, label: "Any type" }, ...tableOptions(MOVEMENT_TYPES)];
 
@@ -65,12 +66,9 @@ export default function MovementsScreen({ route }) {
 
 	return (
 		<Screen scroll={false}>
-			<List
-				grouped
-				data={log.rows}
-				initialNumToRender={8}
-				keyExtractor={(row) => row.id}
-				renderItem={({ item }) => (
+			<DayLog
+				records={log.rows}
+				renderRecord={(item) => (
 					<MovementRow movement={item} showLocation={!locationId} onPress={() => open(item)} />
 				)}
 				onEndReached={log.loadMore}

@@ -4,16 +4,22 @@ import AccountRows from "../settings/AccountRows.jsx";
 import AppearanceTiles from "../settings/AppearanceTiles.jsx";
 import BusinessRows from "../settings/BusinessRows.jsx";
 import SettingsLinks from "../settings/SettingsLinks.jsx";
-import { Screen } from "../ui/index.js";
+import { Columns, Screen } from "../ui/index.js";
 
 export default function SettingsScreen() {
 	const isOwner = useCan("owner");
 	return (
-		<Screen>
-			{isOwner ? <BusinessRows /> : null}
-			<AppearanceTiles />
-			<SettingsLinks />
-			<AccountRows />
+		<Screen spread>
+			<Columns>
+				<>
+					{isOwner ? <BusinessRows /> : null}
+					<AppearanceTiles />
+				</>
+				<>
+					<SettingsLinks />
+					<AccountRows />
+				</>
+			</Columns>
 		</Screen>
 	);
 }

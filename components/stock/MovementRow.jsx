@@ -6,7 +6,7 @@ import { dotted } from "../../utils/format.js";
 import FigureRow from "./FigureRow.jsx";
 import { describeEntry, signed } from "./wording.js";
 
-/** On an item's own page, `hideItem` leaves its name out. */
+/** On an item's own page, `hideItem` leaves its name out. In the log, a heading gives the day. */
 export default function MovementRow({ movement, hideItem, showLocation, onPress }) {
 	const { entry, itemId, memberId, refId, qtyDelta, at } = movement;
 	const format = useFormat();
@@ -14,11 +14,13 @@ export default function MovementRow({ movement, hideItem, showLocation, onPress 
 	const what = describeEntry(entry, useRecord("location", refId));
 	const location = useRecord("location", entry.locationId);
 	const who = member?.name ?? "Someone";
-	const when = dotted([format.moment(at), showLocation && location?.name]);
+	const details = hideItem
+		? [who, format.moment(at)]
+		: [what, who, format.time(at), showLocation && location?.name];
 	return (
 		<FigureRow
 			title={hideItem ? what : item.name}
-			details={hideItem ? [`${who} · ${when}`] : [`${what} · ${who}`, when]}
+			details={[dotted(details)]}
 			figure={signed(qtyDelta, format.qty(qtyDelta, item.unit))}
 			tone={isPositive(qtyDelta) ? "success" : "text"}
 			onPress={onPress}

@@ -1,19 +1,22 @@
-/** Two parts of a screen: side by side on a tablet, and one under the other on a phone. */
+/** Two parts of a `spread` screen: side by side where their text has room, or else stacked. */
 import { Children } from "react";
+import { StyleSheet } from "react-native";
 import { useLayout } from "../../hooks/useLayout.js";
-import Row from "./Row.jsx";
+import { useTheme } from "../../hooks/useTheme.js";
 import Stack from "./Stack.jsx";
 
-export default function Columns({ children }) {
-	const { wide } = useLayout();
-	const Frame = wide ? Row : Stack;
+export default function Columns({ gap = "lg", children }) {
+	const [{ width }, { size, textScale }] = [useLayout(), useTheme()];
+	const hasRoom = width >= size.wideFrom * textScale;
 	return (
-		<Frame gap="lg" align={wide ? "start" : undefined}>
+		<Stack gap={hasRoom ? "lg" : gap} style={hasRoom && styles.beside}>
 			{Children.map(children, (column) => (
-				<Stack gap="lg" grow={wide}>
+				<Stack gap={gap} grow={hasRoom}>
 					{column}
 				</Stack>
 			))}
-		</Frame>
+		</Stack>
 	);
 }
+
+const styles = StyleSheet.create({ beside: { flexDirection: "row", alignItems: "flex-start" } });

@@ -1,6 +1,6 @@
 /** What a screen says when it has nothing to show, or couldn't load: why, and what to do next. */
 import { StyleSheet } from "react-native";
-import { SPACE } from "../../constants/scales.js";
+import { useStyles } from "../../hooks/useStyles.js";
 import Button from "./Button.jsx";
 import IconTile from "./IconTile.jsx";
 import Stack from "./Stack.jsx";
@@ -14,6 +14,7 @@ export default function EmptyState({
 	action,
 	secondaryAction,
 }) {
+	const styles = useStyles(createStyles);
 	return (
 		<Stack gap="lg" align="center" justify="center" style={styles.state}>
 			<IconTile icon={icon} tone={tone} size={64} />
@@ -37,8 +38,9 @@ export default function EmptyState({
 	);
 }
 
-const styles = StyleSheet.create({
-	state: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xxxl },
-	words: { width: "100%", maxWidth: 340 },
-	actions: { minWidth: 180, maxWidth: "100%" },
-});
+const createStyles = ({ space, textScale }) =>
+	StyleSheet.create({
+		state: { flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.xxxl },
+		words: { width: "100%", maxWidth: 340 * textScale },
+		actions: { minWidth: 180, maxWidth: "100%" },
+	});

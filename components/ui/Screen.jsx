@@ -9,13 +9,14 @@ export default function Screen({
 	scroll = true,
 	gap = scroll ? "lg" : "none",
 	fullWidth,
+	spread,
 	headerless,
 	centered,
 	footer,
 	children,
 }) {
 	const styles = useStyles(createStyles);
-	const { column, insets } = usePage(fullWidth);
+	const { column, insets } = usePage(fullWidth, spread);
 	const page = useRef(null);
 	// The keyboard's place is given in the window, and a header pushes the page down it.
 	const [pageTop, setPageTop] = useState(0);

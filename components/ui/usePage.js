@@ -9,13 +9,15 @@ export const ClearsHomeBarContext = createContext(false);
 
 const FULL = { width: "100%" };
 const CENTRED = { ...FULL, maxWidth: SIZE.page, alignSelf: "center" };
+const SPREAD = { ...CENTRED, maxWidth: SIZE.spread };
 
-export function usePage(fullWidth) {
+export function usePage(fullWidth, spread) {
 	const insets = useSafeAreaInsets();
 	const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
 	const cleared = useContext(ClearsHomeBarContext);
+	const centred = spread ? SPREAD : CENTRED;
 	return {
-		column: fullWidth ? FULL : CENTRED,
+		column: fullWidth ? FULL : centred,
 		insets: { ...insets, bottom: aboveTabs || cleared ? 0 : insets.bottom },
 	};
 }

@@ -27,7 +27,7 @@ export default function DashboardScreen({ navigation }) {
 	const link = (label, route) => ({ label, onPress: () => navigation.navigate(route) });
 	const profitTone = { 1: "success", "-1": "error" }[Math.sign(summary.profit)];
 	return (
-		<Screen>
+		<Screen spread>
 			<ClosedNotice />
 			{held.length > 0 ? (
 				<Notice

@@ -25,7 +25,7 @@ export default function InsightsScreen() {
 	const Tab = TABS[useDeferredValue(tab, null)];
 	const shownScope = useDeferredValue(filters.scope);
 	return (
-		<Screen>
+		<Screen spread>
 			<Stack gap="sm">
 				<Segments label="Insights" options={OPTIONS} value={tab} onChange={setTab} />
 				{tab === "Advice" ? null : <ScopePicker filters={filters} />}

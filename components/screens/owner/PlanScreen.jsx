@@ -9,7 +9,9 @@ import PlanCard from "../../plan/PlanCard.jsx";
 import PlanTable from "../../plan/PlanTable.jsx";
 import ReadOnlyNotice from "../../plan/ReadOnlyNotice.jsx";
 import ConnectionNotice from "../../shared/ConnectionNotice.jsx";
-import { Button, Screen, Stack, Text } from "../../ui/index.js";
+import { Button, Columns, Screen, Stack, Text } from "../../ui/index.js";
+
+const PLAN_PAIRS = [PLANS.slice(0, 2), PLANS.slice(2)];
 
 export default function PlanScreen() {
 	const { plan: current, restore, isRestoring } = usePlan();
@@ -43,14 +45,18 @@ export default function PlanScreen() {
 	}
 
 	return (
-		<Screen>
+		<Screen spread>
 			<ConnectionNotice to="change or restore your plan" />
 			<ReadOnlyNotice />
 			<PlanTable current={current} />
-			{PLANS.map((plan) => (
-				<PlanCard key={plan.id} plan={plan} isCurrent={plan === current}>
-					{wayTo(plan)}
-				</PlanCard>
+			{PLAN_PAIRS.map((pair) => (
+				<Columns key={pair[0].id}>
+					{pair.map((plan) => (
+						<PlanCard key={plan.id} plan={plan} isCurrent={plan === current}>
+							{wayTo(plan)}
+						</PlanCard>
+					))}
+				</Columns>
 			))}
 			<Stack gap="none" align="center">
 				<Text variant="caption" tone="secondary" align="center">

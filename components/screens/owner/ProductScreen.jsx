@@ -14,7 +14,7 @@ import RecipeFields from "../../menu/RecipeFields.jsx";
 import SwitchCard from "../../menu/SwitchCard.jsx";
 import VariantList from "../../menu/VariantList.jsx";
 import ItemField from "../../shared/ItemField.jsx";
-import { FormField, Notice, Screen, SectionLabel } from "../../ui/index.js";
+import { Columns, FormField, Notice, Screen, SectionLabel } from "../../ui/index.js";
 
 const FINISHED = ["finished"];
 
@@ -55,66 +55,71 @@ export default function ProductScreen({ route: { params = {} } }) {
 	useTitle(isNew ? "New product" : "Edit product");
 
 	return (
-		<Screen gap="md" footer={<ProductFooter form={form} />}>
+		<Screen spread gap="md" footer={<ProductFooter form={form} />}>
 			{product?.archived ? <ArchivedNotice product={product} /> : null}
-			<ProductBasics form={form} isNew={isNew} />
+			<Columns gap="md">
+				<>
+					<ProductBasics form={form} isNew={isNew} />
 
-			<SectionLabel>Cost and stock</SectionLabel>
-			<SwitchCard
-				control={control}
-				name="has.recipe"
-				icon="restaurant-outline"
-				label="Recipe"
-				hint="Each sale uses its ingredients"
-			>
-				<ProductRecipe form={form} />
-			</SwitchCard>
-			<SwitchCard
-				control={control}
-				name="has.item"
-				icon="cube-outline"
-				label="Sell a finished item"
-				hint="Made ahead or bought in"
-			>
-				<FormField
-					control={control}
-					name="itemId"
-					as={ItemField}
-					kinds={FINISHED}
-					label="Finished item"
-					hint="Each sale takes one from stock. Use the recipe only for what you add when serving, such as a bag."
-				/>
-			</SwitchCard>
+					<SectionLabel>Cost and stock</SectionLabel>
+					<SwitchCard
+						control={control}
+						name="has.recipe"
+						icon="restaurant-outline"
+						label="Recipe"
+						hint="Each sale uses its ingredients"
+					>
+						<ProductRecipe form={form} />
+					</SwitchCard>
+					<SwitchCard
+						control={control}
+						name="has.item"
+						icon="cube-outline"
+						label="Sell a finished item"
+						hint="Made ahead or bought in"
+					>
+						<FormField
+							control={control}
+							name="itemId"
+							as={ItemField}
+							kinds={FINISHED}
+							label="Finished item"
+							hint="Each sale takes one from stock. Use the recipe only for what you add when serving, such as a bag."
+						/>
+					</SwitchCard>
+				</>
+				<>
+					<SectionLabel>Choices</SectionLabel>
+					<SwitchCard
+						control={control}
+						name="has.variants"
+						icon="layers-outline"
+						label="Variants"
+						hint="Sizes or flavours"
+						padded={false}
+						onChange={startVariants}
+					>
+						<VariantList control={control} />
+					</SwitchCard>
+					<SwitchCard
+						control={control}
+						name="has.groups"
+						icon="options-outline"
+						label="Options and add-ons"
+						hint="Toppings, sauces, spice"
+						padded={false}
+					>
+						<GroupList control={control} productId={product?.id} />
+					</SwitchCard>
 
-			<SectionLabel>Choices</SectionLabel>
-			<SwitchCard
-				control={control}
-				name="has.variants"
-				icon="layers-outline"
-				label="Variants"
-				hint="Sizes or flavours"
-				padded={false}
-				onChange={startVariants}
-			>
-				<VariantList control={control} />
-			</SwitchCard>
-			<SwitchCard
-				control={control}
-				name="has.groups"
-				icon="options-outline"
-				label="Options and add-ons"
-				hint="Toppings, sauces, spice"
-				padded={false}
-			>
-				<GroupList control={control} productId={product?.id} />
-			</SwitchCard>
+					<SectionLabel>Locations</SectionLabel>
+					<ProductLocations control={control} locations={locations} product={product} />
 
-			<SectionLabel>Locations</SectionLabel>
-			<ProductLocations control={control} locations={locations} product={product} />
-
-			{product && !product.archived ? (
-				<ProductActions product={product} dirty={form.dirty} />
-			) : null}
+					{product && !product.archived ? (
+						<ProductActions product={product} dirty={form.dirty} />
+					) : null}
+				</>
+			</Columns>
 		</Screen>
 	);
 }
