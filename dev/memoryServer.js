@@ -46,6 +46,11 @@ export function createMemoryServer({ now = Date.now, ...settings } = {}) {
 		return { id: command.id, ...results.get(command.id) };
 	}
 
+	function push({ after, commands }) {
+		if (after && !results.has(after)) throw new Refusal("busy", "Earlier changes haven't arrived.");
+		return { results: commands.map((command) => settle(command)) };
+	}
+
 	function pull({ since }) {
 		const [before, after] = [versions[since ?? 0], server.records()];
 		const [records, removed] = [{}, {}];
@@ -87,8 +92,7 @@ export function createMemoryServer({ now = Date.now, ...settings } = {}) {
 		change,
 		settle,
 		http: {
-			post: (path, { commands }) =>
-				answer(() => ({ results: commands.map((command) => settle(command)) })),
+			post: (path, batch) => answer(() => push(batch)),
 			get: (path, { params }) => answer(() => pull(params)),
 		},
 	};

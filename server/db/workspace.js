@@ -1,6 +1,7 @@
 /** Runs `core`'s rules on a business's stored records, and writes what they change. */
+import { randomUUID } from "node:crypto";
 import { Draft } from "@awning/core/records/draft.js";
-import { prepareWrite } from "./writeChanges.js";
+import { writeChanges } from "./writeChanges.js";
 
 const INCOMPLETE = Symbol("read records that weren't loaded");
 
@@ -19,7 +20,8 @@ function tombstonesFor(changes, stored) {
 /** Calls `work({ run, flush, db })`, writes what it changed, and resolves to its `result`. */
 export async function inWorkspace(db, stored, work) {
 	let draft = new Draft(stored);
-	let writing, lastWrite;
+	const writes = [];
+	let lastWrite;
 
 	/**
 	 * Calls `rule(draft)`, whole or not at all, and again until all that it reads is loaded. So a
@@ -35,27 +37,29 @@ export async function inWorkspace(db, stored, work) {
 				});
 			} catch (error) {
 				if (stored.misses.size === 0) throw error;
-				await writing;
+				await Promise.all(writes);
 				await stored.loadMisses(db);
 			}
 		}
 	}
 
-	/** Starts writing what has changed, or only some `kinds` of it, while further rules run. */
-	async function flush(kinds) {
+	/**
+	 * Starts writing what has changed, or only some `kinds` of it, while further rules run. Long work
+	 * awaits it, to stay no more than one write ahead of the database.
+	 */
+	function flush(kinds) {
 		const changed = kinds ? draft.release(kinds) : draft.changes();
 		if (Object.keys(changed).length === 0) return;
 		const changes = { ...changed, tombstone: tombstonesFor(changed, stored) };
 		stored.absorb(changed);
 		if (!kinds) draft = new Draft(stored);
-		const write = prepareWrite(stored.businessId, changes);
-		await writing;
-		writing = write(db, stored.stamp).then((stamp) => {
-			lastWrite = { changes, after: stored.stamp, stamp };
-			stored.stamp = stamp;
-		});
-		// A failure is thrown by whatever waits for this write next.
-		writing.catch(() => {});
+		lastWrite = { changes, after: stored.stamp, stamp: randomUUID() };
+		stored.stamp = lastWrite.stamp;
+		const write = writeChanges(db, stored.businessId, lastWrite);
+		// A failure is thrown by whatever waits for the writes next.
+		write.catch(() => {});
+		writes.push(write);
+		return writes.at(-2);
 	}
 
 	let result;
@@ -63,7 +67,7 @@ export async function inWorkspace(db, stored, work) {
 		result = await work({ run, flush, db });
 		await flush();
 	} finally {
-		await writing;
+		await Promise.all(writes);
 	}
 	return { result, stored, lastWrite };
 }

@@ -44,21 +44,21 @@ function put(table, nextValue) {
 const remove = ({ name }, nextValue) =>
 	`DELETE FROM ${name} WHERE business_id = $1::text AND id = ANY(${nextValue()}::text[])`;
 
-/** `outline` lists the steps, as in "put order,remove level", whose values start at `$3`. */
+/** `outline` lists the steps, as in "put order,remove level", whose values start at `$4`. */
 const statementFor = remember((outline) => {
-	let values = 2;
+	let values = 3;
 	const steps = outline.split(",").map((step) => {
 		const [action, kind] = step.split(" ");
 		return `"${step}" AS (${{ put, remove }[action](TABLES[kind], () => `$${++values}`)})`;
 	});
-	return `WITH next AS (SELECT * FROM next_version($1, $2)), ${steps} SELECT stamp FROM next`;
+	return `WITH next AS (SELECT * FROM next_version($1, $2, $3)), ${steps} SELECT FROM next`;
 });
 
 /**
- * Returns `write(db, stamp)`, which resolves to the new stamp. It writes nothing, and
- * fails as `isOvertaken`, unless the business's latest stamp is the one given.
+ * The new version gets `stamp`. Unless the business's latest stamp is `after`, this writes nothing
+ * and fails as `isOvertaken`.
  */
-export function prepareWrite(businessId, changes) {
+export function writeChanges(db, businessId, { changes, after, stamp }) {
 	const steps = {};
 	for (const kind in TABLES) {
 		if (!changes[kind]) continue;
@@ -68,9 +68,7 @@ export function prepareWrite(businessId, changes) {
 		if (removedIds.length > 0) steps[`remove ${kind}`] = [removedIds];
 	}
 	const text = statementFor(Object.keys(steps).join());
-	return async (db, stamp) =>
-		(await runPrepared(db, text, [businessId, stamp, ...Object.values(steps).flat()])).rows[0]
-			.stamp;
+	return runPrepared(db, text, [businessId, after, stamp, ...Object.values(steps).flat()]);
 }
 
 export const isOvertaken = (error) => error.code === "40001";

@@ -19,7 +19,7 @@ CREATE TABLE businesses (
 CREATE TABLE business_versions (
 	business_id record_id REFERENCES businesses ON DELETE CASCADE INITIALLY DEFERRED,
 	version bigint,
-	stamp uuid NOT NULL DEFAULT gen_random_uuid(),
+	stamp uuid NOT NULL,
 	made_at timestamptz NOT NULL DEFAULT now(),
 	PRIMARY KEY (business_id, version)
 );
@@ -32,16 +32,16 @@ BEGIN
 END $$;
 
 -- Raises the business's version, unless it has changed since the stamp that the caller saw.
-CREATE FUNCTION next_version(id text, seen uuid, OUT version bigint, OUT stamp uuid)
+CREATE FUNCTION next_version(id text, seen uuid, fresh uuid, OUT version bigint)
 LANGUAGE plpgsql AS $$
 BEGIN
 	IF lock_business(id) IS DISTINCT FROM seen THEN
 		RAISE serialization_failure USING MESSAGE = 'the business changed meanwhile';
 	END IF;
-	INSERT INTO business_versions AS made (business_id, version)
-	VALUES (id, 1 + coalesce((SELECT v.version FROM business_versions v
+	INSERT INTO business_versions AS made (business_id, stamp, version)
+	VALUES (id, fresh, 1 + coalesce((SELECT v.version FROM business_versions v
 		WHERE business_id = id ORDER BY v.version DESC LIMIT 1), 0))
-	RETURNING made.version, made.stamp INTO version, stamp;
+	RETURNING made.version INTO version;
 END $$;
 
 CREATE TABLE locations (

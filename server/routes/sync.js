@@ -12,6 +12,7 @@ import { pull } from "../services/pull.js";
 import { push } from "../services/push.js";
 
 const batchSchema = z.object({
+	after: id.optional(),
 	commands: z
 		.array(z.unknown(), "Send a list of commands.")
 		.max(LIMITS.batchCommands, `The limit is ${LIMITS.batchCommands} commands at once.`),
@@ -23,10 +24,10 @@ const pageSchema = historyFilterSchema.extend({
 });
 
 /** A removed member is refused, but the sales in their last pushes are held for the owner first. */
-async function holdLastSales(context, session, commands) {
+async function holdLastSales(context, session, batch) {
 	try {
 		await context.spend("pushesAfterRemoval", session.memberId);
-		await push(context, session, commands);
+		await push(context, session, batch);
 	} catch (error) {
 		if (error.code !== "tooOften") throw error;
 	}
@@ -40,9 +41,9 @@ export default (context, guards) =>
 			guards.memberEvenIfRemoved,
 			jsonBody(LIMITS.batchBytes),
 			async ({ session, body }, response) => {
-				const { commands } = parse(batchSchema, body);
-				if (isRemoved(session)) await holdLastSales(context, session, commands);
-				response.json({ results: await push(context, session, commands) });
+				const batch = parse(batchSchema, body);
+				if (isRemoved(session)) await holdLastSales(context, session, batch);
+				response.json({ results: await push(context, session, batch) });
 			},
 		)
 		.get("/sync", guards.member, async ({ session, query }, response) => {

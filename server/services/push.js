@@ -5,6 +5,7 @@ import { settleCommand, turnDown } from "@awning/core/heldSales.js";
 import { Refusal } from "@awning/core/refusal.js";
 import { isOvertaken } from "../db/writeChanges.js";
 import { changeBusiness, changeIfUndisturbed } from "./changeBusiness.js";
+import { inTurn } from "./pushOrder.js";
 
 const NO_ID = {
 	id: null,
@@ -15,8 +16,8 @@ const UNEXPECTED = new Refusal("invalid", "The server couldn't apply this change
 
 // From this many commands, one read of the catalogue beats looking up what each one needs.
 const LARGE_BATCH = 20;
-// The rows that each sale adds are written as the batch goes. Levels and totals wait for its end.
-const COMMANDS_A_WRITE = 40;
+// From there on, the rows that sales add are written as it goes. Levels and totals wait for its end.
+const COMMANDS_A_WRITE = 45;
 const WRITTEN_EARLY = ["order", "stockEntry", "commandResult"];
 // A batch of very large orders takes seconds, and other businesses' sales mustn't wait for it.
 const LONGEST_TURN = 50;
@@ -33,14 +34,11 @@ function preload(draft, commands) {
 	}
 }
 
-/**
- * A `hopeful` try takes it that no command is a repeat and, for a small batch, that nobody else is
- * changing the business. If that is wrong, the database refuses the whole of it.
- */
-function settleAll(context, session, commands, { settle = settleCommand, hopeful = false } = {}) {
+/** A `hopeful` try takes it that no command is a repeat. If one is, the database refuses the lot. */
+function settleAll(context, session, commands, manner = {}) {
+	const { settle = settleCommand, change = changeBusiness, hopeful = false } = manner;
 	const now = context.now();
 	const ids = commands.map((command) => validId(command?.id));
-	const change = hopeful && ids.length < COMMANDS_A_WRITE ? changeIfUndisturbed : changeBusiness;
 	return change(context, session, async ({ run, flush }) => {
 		const answers = await run((draft) => {
 			preload(draft, commands);
@@ -58,7 +56,7 @@ function settleAll(context, session, commands, { settle = settleCommand, hopeful
 				return result;
 			};
 			if (id && !answers.get(id)) answers.set(id, await run(answer));
-			if ((index + 1) % COMMANDS_A_WRITE === 0) await flush(WRITTEN_EARLY);
+			if ((index + 1) % COMMANDS_A_WRITE === LARGE_BATCH) flush(WRITTEN_EARLY);
 			if (performance.now() - turnStart > LONGEST_TURN) {
 				await nextTurn();
 				turnStart = performance.now();
@@ -72,12 +70,7 @@ function settleAll(context, session, commands, { settle = settleCommand, hopeful
 const isPermanent = (error) =>
 	/^(22|23|54)/.test(error.code) || error instanceof TypeError || error instanceof RangeError;
 
-export async function push(context, session, commands) {
-	try {
-		return await settleAll(context, session, commands, { hopeful: true });
-	} catch (error) {
-		if (!isOvertaken(error) && !isPermanent(error)) throw error;
-	}
+async function pushCarefully(context, session, commands) {
 	try {
 		return await settleAll(context, session, commands);
 	} catch (error) {
@@ -90,6 +83,20 @@ export async function push(context, session, commands) {
 		return settleAll(context, session, commands, { settle });
 	}
 	const results = [];
-	for (const command of commands) results.push(...(await push(context, session, [command])));
+	for (const command of commands)
+		results.push(...(await pushCarefully(context, session, [command])));
 	return results;
+}
+
+export function push(context, session, { after, commands }) {
+	const isOneWrite = !after && commands.length < LARGE_BATCH;
+	const change = isOneWrite ? changeIfUndisturbed : changeBusiness;
+	return inTurn(context, session, { after, lastId: validId(commands.at(-1)?.id) }, async () => {
+		try {
+			return await settleAll(context, session, commands, { change, hopeful: true });
+		} catch (error) {
+			if (!isOvertaken(error) && !isPermanent(error)) throw error;
+			return pushCarefully(context, session, commands);
+		}
+	});
 }

@@ -1,6 +1,7 @@
 /** What one process remembers must never differ from what another reads in the database. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { setTimeout as pause } from "node:timers/promises";
 import { COMMANDS } from "@awning/core/commands/index.js";
 import { startScratchServer } from "../../dev/server.js";
 import { startServerProcess } from "../../dev/serverProcess.js";
@@ -37,7 +38,7 @@ test("a push that another process overtakes is run again on the newer records", 
 	await owner.apply([teaSale(owner)]);
 	const session = await findSession(server.context, owner.token);
 	await atOther(owner).post("/sync", { commands: [teaSale(owner)] });
-	const [{ status }] = await push(server.context, session, [teaSale(owner)]);
+	const [{ status }] = await push(server.context, session, { commands: [teaSale(owner)] });
 	assert.deepEqual([status, await owner.cups()], ["applied", "4"]);
 });
 
@@ -56,4 +57,33 @@ test("small and large pushes, each sent to both processes at once, apply once", 
 		[records.all("order").length, records.all("dayTotal")[0].figures.orders, await owner.cups()],
 		[100, "100", "-190"],
 	);
+});
+
+test("a batch that arrives before the one it follows waits for it, at either process", async () => {
+	const owner = await openTeaStall(server);
+	for (const http of [owner.http, atOther(owner)]) {
+		const sale = teaSale(owner);
+		const commands = [owner.command("order.void", { orderId: sale.id, reason: "No", made: false })];
+		const early = http.post("/sync", { after: sale.id, commands });
+		await pause(100);
+		await owner.apply([sale]);
+		assert.deepEqual([(await early).results[0].status, await owner.cups()], ["applied", "10"]);
+	}
+});
+
+test("batches that follow one that never comes, or each other, are turned away", async () => {
+	const owner = await openTeaStall(server);
+	const [a, b, c, d] = Array.from({ length: 4 }, () => teaSale(owner));
+	const pairs = [
+		[a, "never"],
+		[b, b.id],
+		[c, d.id],
+		[d, c.id],
+	];
+	await Promise.all(
+		pairs.map(([sale, id]) =>
+			assert.rejects(owner.http.post("/sync", { after: id, commands: [sale] }), { code: "busy" }),
+		),
+	);
+	assert.equal(await owner.cups(), "10");
 });

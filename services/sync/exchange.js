@@ -11,9 +11,10 @@ export function nextBatch(entries, most) {
 	return entries.slice(0, most).filter(({ size }) => (length += size) <= BATCH_LENGTH);
 }
 
-/** Returns the entries that were answered, with their results. */
-export async function pushBatch(http, batch) {
-	const { results } = await http.post("/sync", { commands: batch.map(({ command }) => command) });
+/** Returns the entries that were answered, with their results. `after` is a command to wait for. */
+export async function pushBatch(http, batch, after) {
+	const commands = batch.map(({ command }) => command);
+	const { results } = await http.post("/sync", { after, commands });
 	const firstUnanswered = batch.findIndex(
 		({ command }, index) => results?.[index]?.id !== command.id,
 	);

@@ -1,41 +1,74 @@
-/** Sends an outbox's commands in order, in batches that are sized to the signal. */
+/**
+ * Sends an outbox's commands in order, in batches that are sized to the signal. On a good signal,
+ * the next batch travels while the server works on this one.
+ */
 import { LIMITS } from "@awning/core/limits.js";
 import { nextBatch, pushBatch } from "./exchange.js";
 
+const QUICK_ANSWER = 2000;
+
 export function createPusher(http, outbox) {
 	let batchSize = LIMITS.batchCommands;
+	let isSignalGood = true;
 	let offeredThrough = 0;
+	let sentAhead = null;
 
-	const unoffered = () => outbox.unanswered().filter(({ place }) => place > offeredThrough);
+	const unansweredAfter = (last) => outbox.unanswered().filter(({ place }) => place > last);
 
 	function noteArrival(batch) {
 		offeredThrough = Math.max(offeredThrough, batch.at(-1).place);
 		batchSize = Math.min(batchSize * 2, LIMITS.batchCommands);
 	}
 
-	async function pushFirstOf(entries) {
+	function sendFirstOf(entries, after) {
 		const batch = nextBatch(entries, batchSize);
+		const reply = pushBatch(http, batch, after);
+		// Nobody waits for a batch that was sent ahead of one that failed.
+		reply.catch(() => {});
+		return { batch, reply, sentAt: performance.now() };
+	}
+
+	async function answerTo({ batch, reply, sentAt }) {
 		try {
-			const reply = await pushBatch(http, batch);
-			noteArrival(reply.answered);
-			return reply;
+			const answer = await reply;
+			isSignalGood = performance.now() - sentAt < QUICK_ANSWER;
+			noteArrival(answer.answered);
+			if (answer.answered.length < batch.length) sentAhead = null;
+			return answer;
 		} catch (error) {
-			// On a weak signal, a smaller batch may get through in time.
+			// On a weak signal, a smaller batch by itself may get through in time.
 			if (error.code === "timeout") batchSize = Math.ceil(batchSize / 4);
 			if (error.code === "removed") noteArrival(batch);
+			else sentAhead = null;
 			throw error;
 		}
 	}
 
+	function takeOrSend(entries) {
+		const sent = sentAhead ?? sendFirstOf(entries);
+		sentAhead = null;
+		return sent;
+	}
+
+	function sendAhead(last) {
+		const rest = unansweredAfter(last.place);
+		const isWorthIt = rest.length > 0 && isSignalGood && batchSize === LIMITS.batchCommands;
+		return isWorthIt ? sendFirstOf(rest, last.command.id) : null;
+	}
+
 	return {
 		/** Resolves to the entries that were `answered`, with their `results`. */
-		pushNext: () => pushFirstOf(outbox.unanswered()),
+		pushNext() {
+			const sent = takeOrSend(outbox.unanswered());
+			sentAhead = sendAhead(sent.batch.at(-1));
+			return answerTo(sent);
+		},
 
-		hasUnoffered: () => unoffered().length > 0,
+		hasUnoffered: () => unansweredAfter(offeredThrough).length > 0,
 
 		/** A removed member's pushes are refused, but the server holds the sales in them for the owner. */
 		offerNext: () =>
-			pushFirstOf(unoffered()).catch((error) => {
+			answerTo(takeOrSend(unansweredAfter(offeredThrough))).catch((error) => {
 				if (error.code !== "removed") throw error;
 			}),
 	};

@@ -207,3 +207,20 @@ test("batches that timeouts have shrunk grow again once the signal is back", asy
 	await phone.sync();
 	assert.deepEqual(sizes, [63, 50, 13, 4, 1, 2, 4, 8, 16, 32]);
 });
+
+test("a batch that was sent ahead of a lost one never overtakes it", async () => {
+	const phone = await createPhone();
+	await phone.sell(450);
+	const made = phone.state().pending.map(({ id }) => id);
+	phone.server.faults.push("timeout");
+	await assert.rejects(phone.sync(), { code: "timeout" });
+	assert.deepEqual([phone.server.records().all("order"), phone.state().pending.length], [[], 450]);
+	await phone.sync();
+	assert.deepEqual(
+		phone.server
+			.records()
+			.all("order")
+			.map(({ id }) => id),
+		made,
+	);
+});
