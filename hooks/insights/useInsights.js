@@ -1,6 +1,9 @@
 /** The figures behind Insights: what they cover, a period's totals, and the recommendations. */
-import { useEffect, useMemo, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { hasFeature } from "@awning/core/plans.js";
+import { derivedFrom } from "@awning/core/records/derived.js";
+import { remember } from "@awning/core/remember.js";
 import { advisersFor, recommend } from "@awning/core/reports/recommendations.js";
 import { coveringTransfers, eventNeeds } from "@awning/core/reports/stockAdvice.js";
 import { summarize } from "@awning/core/reports/summary.js";
@@ -52,6 +55,35 @@ const ADVICE_KINDS = [
 	"costChange",
 ];
 
+const advisersOn = derivedFrom(["business", ...ADVICE_KINDS], (records) =>
+	remember((today) => {
+		const needs = eventNeeds(records, today);
+		return { needs, advisers: advisersFor(records, today, needs) };
+	}),
+);
+
+function useAdvisers() {
+	const [records, today] = [useRecords(...ADVICE_KINDS), useToday()];
+	const hasPast = useSynced((state) => state.hasPast);
+	const isShown = hasPast && hasFeature(records.business, "recommendations");
+	const prepare = useCallback(
+		() => (isShown ? advisersOn(records)(today) : {}),
+		[isShown, records, today],
+	);
+	return { records, hasPast, prepare };
+}
+
+/** Works out the next event's needs while Insights is in view and idle, ready for its Advice tab. */
+export function usePreparedAdvice() {
+	const { prepare } = useAdvisers();
+	useFocusEffect(
+		useCallback(() => {
+			const request = requestIdleCallback(prepare);
+			return () => cancelIdleCallback(request);
+		}, [prepare]),
+	);
+}
+
 // As many as fill a phone's screen. Like a list's later rows, the rest follow once these are drawn.
 const FIRST_FINDINGS = 4;
 
@@ -61,14 +93,9 @@ const FIRST_FINDINGS = 4;
  * findings are here.
  */
 export function useAdvice() {
-	const [records, today] = [useRecords(...ADVICE_KINDS), useToday()];
-	const hasPast = useSynced((state) => state.hasPast);
+	const { records, hasPast, prepare } = useAdvisers();
+	const { needs, advisers } = prepare();
 	const [enough, setEnough] = useState(FIRST_FINDINGS);
-	const { needs, advisers } = useMemo(() => {
-		if (!hasPast || !hasFeature(records.business, "recommendations")) return {};
-		const needs = eventNeeds(records, today);
-		return { needs, advisers: advisersFor(records, today, needs) };
-	}, [records, today, hasPast]);
 	const findings = advisers && recommend(advisers, enough);
 	const hasMore = Object.keys(advisers ?? {}).some((kind) => !(kind in findings));
 	useEffect(() => {

@@ -1,6 +1,6 @@
 /** Insights: the figures of any period, and what they suggest. */
 import { memo, useDeferredValue, useState } from "react";
-import { useInsightsFilters } from "../../../hooks/insights/useInsights.js";
+import { useInsightsFilters, usePreparedAdvice } from "../../../hooks/insights/useInsights.js";
 import AdviceTab from "../../insights/AdviceTab.jsx";
 import CompareTab from "../../insights/CompareTab.jsx";
 import OverviewTab from "../../insights/OverviewTab.jsx";
@@ -21,6 +21,7 @@ const OPTIONS = Object.keys(TABS).map((name) => ({ value: name, label: name }));
 export default function InsightsScreen() {
 	const [tab, setTab] = useState("Overview");
 	const filters = useInsightsFilters();
+	usePreparedAdvice();
 	// A tap shows at once, and the figures follow when they have been added up.
 	const Tab = TABS[useDeferredValue(tab, null)];
 	const shownScope = useDeferredValue(filters.scope);
