@@ -98,13 +98,13 @@ function parentsFirst(records, itemIds) {
  */
 export function planStock(records, { locationId }, products) {
 	// Across a long menu, the same few amounts come up again and again.
-	const [times, tidied] = [remember(multiply), remember(tidy)];
+	const tidied = remember(tidy);
 	const needs = new Map();
 	function take(itemId, qty) {
 		if (qty !== "0") needs.set(itemId, needs.has(itemId) ? add(needs.get(itemId), qty) : qty);
 	}
 	for (const { uses, left } of products) {
-		for (const itemId in uses) take(itemId, times(uses[itemId], left));
+		for (const itemId in uses) take(itemId, multiply(uses[itemId], left));
 	}
 	const [batches, materials] = [[], []];
 	for (const itemId of parentsFirst(records, [...needs.keys()])) {
