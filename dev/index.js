@@ -11,6 +11,10 @@ import fakeBilling from "./fakeBilling.js";
 
 const inBrowser = Platform.OS === "web";
 
+// React Native has these, and Safari doesn't.
+globalThis.requestIdleCallback ??= (work) => setTimeout(work);
+globalThis.cancelIdleCallback ??= (request) => clearTimeout(request);
+
 // A browser test names its own server before the page loads.
 const testApiUrl = globalThis.AWNING_API_URL;
 
