@@ -1,22 +1,28 @@
 /** One line, scaled down to its box. iOS's own fitting can shrink a line of fixed height to a speck. */
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Platform, StyleSheet, Text, View } from "react-native";
 
 const JUSTIFY = { left: "flex-start", center: "center", right: "flex-end" };
 
 export default function FittedText({ align = "left", boxStyle, style, ...rest }) {
-	const [room, setRoom] = useState(0);
-	const [needed, setNeeded] = useState(0);
-	const scale = room > 0 && needed > room ? room / needed : 1;
+	// Most lines fit, and those are measured without being drawn again.
+	const widths = useRef({ room: 0, needed: 0 });
+	const [scale, setScale] = useState(1);
+
+	function measured(part, { nativeEvent }) {
+		widths.current[part] = nativeEvent.layout.width;
+		const { room, needed } = widths.current;
+		setScale(room > 0 && needed > room ? room / needed : 1);
+	}
 
 	return (
 		<View
-			onLayout={(event) => setRoom(event.nativeEvent.layout.width)}
+			onLayout={(event) => measured("room", event)}
 			style={[styles.box, { justifyContent: JUSTIFY[align] }, boxStyle]}
 		>
 			<Text
 				numberOfLines={1}
-				onLayout={(event) => setNeeded(event.nativeEvent.layout.width)}
+				onLayout={(event) => measured("needed", event)}
 				style={[style, styles.unclipped, { transform: [{ scale }], transformOrigin: align }]}
 				{...rest}
 			/>

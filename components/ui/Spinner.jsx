@@ -1,14 +1,13 @@
 /** Shows that something is under way. */
 import { ActivityIndicator } from "react-native";
 import { useTheme } from "../../hooks/useTheme.js";
-import { inkOf } from "../../src/styles/buildTheme.js";
 
 export default function Spinner({ label = "Loading", tone = "accent", large, ...rest }) {
 	const theme = useTheme();
 	return (
 		<ActivityIndicator
 			aria-label={label}
-			color={inkOf(theme, tone)}
+			color={theme.inks[tone]}
 			size={large ? "large" : "small"}
 			{...rest}
 		/>

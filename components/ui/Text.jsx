@@ -1,14 +1,14 @@
 /** Text on the type scale, in a tone, with tabular figures. */
+import { memo } from "react";
 import { Text as NativeText, StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
-import { useTheme } from "../../hooks/useTheme.js";
-import { inkOf } from "../../src/styles/buildTheme.js";
+import { styleForEach } from "../../src/styles/styleForEach.js";
 import FittedText from "./FittedText.jsx";
 
 // The phone's own text size multiplies ours; past this, a row holds one word.
 const LARGEST_SYSTEM_SCALE = 1.6;
 
-export default function Text({
+function Text({
 	variant = "body",
 	tone = "text",
 	align,
@@ -19,13 +19,13 @@ export default function Text({
 	style,
 	...rest
 }) {
-	const theme = useTheme();
-	const styles = useStyles(createStyles);
+	const [styles, inks] = [useStyles(createStyles), useStyles(createInks)];
 	const look = [
 		styles.figures,
 		styles[variant],
 		bold && styles.bold,
-		{ color: inkOf(theme, tone), textAlign: align },
+		inks[tone],
+		aligned[align],
 	];
 
 	if (fit) {
@@ -49,6 +49,10 @@ export default function Text({
 	);
 }
 
+export default memo(Text);
+
+const aligned = styleForEach({ left: "left", center: "center", right: "right" }, "textAlign");
+const createInks = (theme) => styleForEach(theme.inks, "color");
 const createStyles = (theme) =>
 	StyleSheet.create({
 		...theme.type,

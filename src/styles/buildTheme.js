@@ -37,6 +37,11 @@ const buildTones = (colors) => ({
 	info: { color: colors.info, tint: colors.infoTint },
 });
 
+const buildInks = (colors, tones) => ({
+	...colors,
+	...Object.fromEntries(Object.entries(tones).map(([tone, { color }]) => [tone, color])),
+});
+
 const forPaper = (base, colors, reducedMotion) => ({
 	...base,
 	animation: { scale: reducedMotion ? 0 : 1 },
@@ -75,10 +80,13 @@ const forNavigation = (base, colors) => ({
 export function buildTheme({ scheme, textSize, reducedMotion }) {
 	const dark = scheme === "dark";
 	const colors = PALETTES[scheme];
+	const tones = buildTones(colors);
 	return {
 		dark,
 		colors,
-		tones: buildTones(colors),
+		tones,
+		/** The colour of text or an icon, by tone ("warning") or by palette token ("muted"). */
+		inks: buildInks(colors, tones),
 		type: buildType(TEXT_SCALE[textSize]),
 		textScale: TEXT_SCALE[textSize],
 		space: SPACE,
@@ -88,6 +96,3 @@ export function buildTheme({ scheme, textSize, reducedMotion }) {
 		navigation: forNavigation(dark ? DarkTheme : DefaultTheme, colors),
 	};
 }
-
-/** The colour of text or an icon: a tone ("warning") or a palette token ("muted"). */
-export const inkOf = (theme, tone) => theme.tones[tone]?.color ?? theme.colors[tone];
