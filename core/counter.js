@@ -46,6 +46,12 @@ export const startPaying = (counter) => ({
 	paying: [...counter.paying, counter.cart],
 });
 
+/** The counter as it looked before its latest payment began, unless the next cart is under way. */
+export const beforePaying = (counter) =>
+	counter.cart || counter.paying.length === 0
+		? counter
+		: { ...counter, cart: counter.paying.at(-1), paying: counter.paying.slice(0, -1) };
+
 /** Keeps the sale's figures, as a backdated order may be too old for the phone to hold. */
 export function finishPaying(counter, order) {
 	const { id, number, total, change, payMethod, currency, rungDay } = order;

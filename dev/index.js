@@ -2,6 +2,7 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
+import { enableScreens } from "react-native-screens";
 import App from "../app/App.jsx";
 import DatePicker from "../components/shared/DatePicker.jsx";
 import device from "../services/device/index.js";
@@ -10,6 +11,9 @@ import DevPanel from "./DevPanel.jsx";
 import fakeBilling from "./fakeBilling.js";
 
 const inBrowser = Platform.OS === "web";
+
+// A phone stops drawing the tabs that are out of sight. A browser has to be asked to.
+enableScreens();
 
 // React Native has these, and Safari doesn't.
 globalThis.requestIdleCallback ??= (work) => setTimeout(work);

@@ -17,6 +17,7 @@ export default function Cart({ counter, width, isClosed }) {
 		Keyboard.dismiss();
 		setSheet(name);
 	}, []);
+	const onOpen = useCallback(() => open("cart"), [open]);
 	const onCheckout = useCallback(() => open("checkout"), [open]);
 	const close = () => setSheet(null);
 	const shared = { counter, isClosed, onCheckout };
@@ -26,7 +27,7 @@ export default function Cart({ counter, width, isClosed }) {
 			{width ? (
 				<CartColumn {...shared} width={width} />
 			) : (
-				<CartStrip {...shared} onOpen={() => open("cart")} />
+				<CartStrip {...shared} onOpen={onOpen} />
 			)}
 			{cart && sheet === "cart" ? <CartSheet {...shared} cart={cart} onClose={close} /> : null}
 			{cart && sheet === "checkout" ? (

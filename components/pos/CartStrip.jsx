@@ -1,62 +1,50 @@
 /** The cart above a phone's tabs. Between carts it shows the last sale, at the same height. */
-import { StyleSheet, View } from "react-native";
-import { countOf, priceCart } from "@awning/core/cart.js";
-import { useCart } from "../../hooks/pos/useCounter.js";
-import { useFormat } from "../../hooks/useFormat.js";
+import { Platform, StyleSheet, View } from "react-native";
+import { useCounterState } from "../../hooks/pos/useCounter.js";
 import { useLastSale } from "../../hooks/pos/useLastSale.js";
 import { useStyles } from "../../hooks/useStyles.js";
-import { plural } from "../../utils/format.js";
-import { Icon, Row, Stack, Text, Touchable } from "../ui/index.js";
-import { linesText } from "./wording.js";
+import { Icon, Row, Stack, Text } from "../ui/index.js";
+import CartSummary from "./CartSummary.jsx";
 import ChangeReminder from "./ChangeReminder.jsx";
 import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
 
 export default function CartStrip({ counter, isClosed, onOpen, onCheckout }) {
-	const [format, styles] = [useFormat(), useStyles(createStyles)];
-	const [cart, { sale, isSaving }] = [useCart(counter), useLastSale(counter)];
-	const lines = cart?.lines ?? [];
-	const contents = linesText(lines) || "Empty";
-	const total = format.money(cart ? priceCart(cart, counter.currency).total : "0");
+	const styles = useStyles(createStyles);
+	const hasCart = useCounterState(counter, ({ cart }) => Boolean(cart));
+	const { sale, isSaving } = useLastSale(counter);
 
+	// The cart and the sale take turns at every order, so each is hidden rather than built again.
 	return (
 		<View style={styles.strip}>
-			<View aria-hidden={!cart} style={cart ? null : styles.unseen}>
+			<View aria-hidden={!hasCart} collapsable={false} style={!hasCart && styles.unseen}>
 				<Row style={styles.top}>
-					<Touchable
-						label={`Cart: ${plural(countOf(lines), "item")}, ${total}. ${contents}`}
-						disabled={!cart}
-						onPress={onOpen}
-						style={styles.summary}
-					>
-						<Icon name="chevron-up-circle-outline" size={28} tone="accent" />
-						<Stack grow gap="none">
-							<Text variant="heading" fit>
-								{total}
-							</Text>
-							<Text variant="caption" tone="secondary" lines={1}>
-								{contents}
-							</Text>
-						</Stack>
-					</Touchable>
+					<CartSummary counter={counter} onOpen={onOpen} />
 					<ChangeReminder sale={sale} />
 				</Row>
-				<PayButtons counter={counter} disabled={!cart || isClosed} onCheckout={onCheckout} />
+				<PayButtons counter={counter} disabled={isClosed} onCheckout={onCheckout} />
 			</View>
-			{!cart && sale ? <LastSale sale={sale} style={styles.over} /> : null}
-			{!cart && !sale ? (
-				<Stack gap="xs" align="center" justify="center" style={styles.over}>
-					<Icon name="basket-outline" size={28} tone="muted" />
-					<Text tone="secondary" align="center">
-						{isSaving ? "Saving the sale…" : "Tap a product to start an order"}
-					</Text>
-				</Stack>
-			) : null}
+			<View
+				aria-hidden={hasCart}
+				collapsable={false}
+				style={[styles.over, hasCart && styles.unseen]}
+			>
+				{sale ? (
+					<LastSale sale={sale} style={styles.fill} />
+				) : (
+					<Stack grow gap="xs" align="center" justify="center">
+						<Icon name="basket-outline" size={28} tone="muted" />
+						<Text tone="secondary" align="center">
+							{isSaving ? "Saving the sale…" : "Tap a product to start an order"}
+						</Text>
+					</Stack>
+				)}
+			</View>
 		</View>
 	);
 }
 
-const createStyles = ({ colors, size, space }) =>
+const createStyles = ({ colors, space }) =>
 	StyleSheet.create({
 		strip: {
 			paddingHorizontal: space.lg,
@@ -65,7 +53,10 @@ const createStyles = ({ colors, size, space }) =>
 			borderColor: colors.hairline,
 			backgroundColor: colors.card,
 		},
-		unseen: { opacity: 0 },
+		unseen: Platform.select({
+			web: { visibility: "hidden" },
+			default: { opacity: 0, pointerEvents: "none" },
+		}),
 		over: {
 			position: "absolute",
 			top: space.md,
@@ -74,11 +65,5 @@ const createStyles = ({ colors, size, space }) =>
 			right: space.lg,
 		},
 		top: { paddingVertical: 2 },
-		summary: {
-			flex: 1,
-			flexDirection: "row",
-			alignItems: "center",
-			gap: space.sm,
-			minHeight: size.selling,
-		},
+		fill: { flex: 1 },
 	});

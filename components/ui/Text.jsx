@@ -8,25 +8,9 @@ import FittedText from "./FittedText.jsx";
 // The phone's own text size multiplies ours; past this, a row holds one word.
 const LARGEST_SYSTEM_SCALE = 1.6;
 
-function Text({
-	variant = "body",
-	tone = "text",
-	align,
-	bold,
-	lines,
-	fit,
-	grow,
-	style,
-	...rest
-}) {
+function Text({ variant = "body", tone = "text", align, bold, lines, fit, grow, style, ...rest }) {
 	const [styles, inks] = [useStyles(createStyles), useStyles(createInks)];
-	const look = [
-		styles.figures,
-		styles[variant],
-		bold && styles.bold,
-		inks[tone],
-		aligned[align],
-	];
+	const look = [styles.figures, styles[variant], bold && styles.bold, inks[tone], aligned[align]];
 
 	if (fit) {
 		return (

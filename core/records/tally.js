@@ -27,15 +27,21 @@ function totalOf(leaf, base = 0) {
 	return total.value;
 }
 
+/** The figures with `node` added in, or null if nothing is left of them. */
 function settle(node, base) {
 	const figures = { ...base };
+	let hasSome = false;
 	for (const [key, child] of node) {
 		const isLeaf = child instanceof Leaf;
 		const value = isLeaf ? totalOf(child, figures[key]) : settle(child, figures[key]);
-		if (isLeaf ? value === "0" : Object.keys(value).length === 0) delete figures[key];
-		else figures[key] = value;
+		if (value === null || value === "0") delete figures[key];
+		else {
+			figures[key] = value;
+			hasSome = true;
+		}
 	}
-	return figures;
+	// Listing a thousand items' keys takes as long as copying them.
+	return hasSome || Object.keys(figures).length > 0 ? figures : null;
 }
 
 export class Tally {
@@ -48,7 +54,7 @@ export class Tally {
 
 	/** Everything added so far, on top of `base`, which is left as it is. */
 	result(base = {}) {
-		return settle(this.root, base);
+		return settle(this.root, base) ?? {};
 	}
 }
 

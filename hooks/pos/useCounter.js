@@ -1,20 +1,16 @@
 /** What a seller can do at this location's counter, and a way to read one part of it. */
 import { useMemo } from "react";
 import { addLine, newCart, replaceLine } from "@awning/core/cart.js";
-import {
-	finishPaying,
-	park,
-	resume,
-	startPaying,
-	withCart,
-	withoutParked,
-	withParked,
-} from "@awning/core/counter.js";
+import { park, resume, withCart, withoutParked, withParked } from "@awning/core/counter.js";
 import { saleLine } from "@awning/core/products.js";
 import * as haptics from "../../services/device/haptics.js";
 import { newId } from "../../services/device/ids.js";
-import useCounterStore, { changeCounter, counterAt } from "../../src/stores/useCounterStore.js";
-import useSyncStore, { send } from "../../src/stores/useSyncStore.js";
+import useCounterStore, {
+	changeCounter,
+	counterAt,
+	sellCart,
+	shownCounterAt,
+} from "../../src/stores/useCounterStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { showFailure } from "../useAction.js";
 import { useBusiness } from "../useBusiness.js";
@@ -44,18 +40,13 @@ function createCounter(locationId, business) {
 
 	/** Without a `payment`, it is exact cash. */
 	async function pay(payment = { payMethod: "cash" }) {
-		const { cart } = counterAt(locationId);
-		if (!cart) return;
-		const { id, ...sale } = cart;
-		change(startPaying);
+		if (!counterAt(locationId).cart) return;
 		try {
-			await send("order.sell", { ...sale, ...payment, locationId, currency }, id);
+			await sellCart(locationId, { ...payment, currency });
 		} catch (error) {
-			change(resume, cart);
 			fail(new Error(`${error.message} The order is still in the cart.`));
 			return;
 		}
-		change(finishPaying, useSyncStore.getState().records.get("order", id) ?? { id });
 		haptics.success();
 	}
 
@@ -90,7 +81,7 @@ export function useCounter(locationId) {
 }
 
 export const useCounterState = ({ locationId }, selector) =>
-	useCounterStore((state) => selector(counterAt(locationId, state)));
+	useCounterStore((state) => selector(shownCounterAt(locationId, state)));
 
 /** The cart being rung up, or null. */
 export const useCart = (counter) => useCounterState(counter, ({ cart }) => cart);
