@@ -24,11 +24,7 @@ export default function Cart({ counter, width, isClosed }) {
 
 	return (
 		<>
-			{width ? (
-				<CartColumn {...shared} width={width} />
-			) : (
-				<CartStrip {...shared} onOpen={onOpen} />
-			)}
+			{width ? <CartColumn {...shared} width={width} /> : <CartStrip {...shared} onOpen={onOpen} />}
 			{cart && sheet === "cart" ? <CartSheet {...shared} cart={cart} onClose={close} /> : null}
 			{cart && sheet === "checkout" ? (
 				<CheckoutSheet counter={counter} cart={cart} onClose={close} />

@@ -1,6 +1,7 @@
 /** The cart beside a tablet's grid. Between carts it shows the last sale. */
-import { StyleSheet, View } from "react-native";
-import { countOf, priceCart } from "@awning/core/cart.js";
+import { useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { countOf, newCart, priceCart } from "@awning/core/cart.js";
 import { useCart } from "../../hooks/pos/useCounter.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLastSale } from "../../hooks/pos/useLastSale.js";
@@ -11,25 +12,35 @@ import CartContents from "./CartContents.jsx";
 import ChangeReminder from "./ChangeReminder.jsx";
 import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
+import TwoFaces from "./TwoFaces.jsx";
+
+const NO_CART = newCart(null);
+const NOTHING_YET = (
+	<EmptyState
+		icon="basket-outline"
+		tone="neutral"
+		title="The cart is empty"
+		message="Tap a product to start an order."
+	/>
+);
 
 export default function CartColumn({ counter, width, isClosed, onCheckout }) {
 	const [format, styles] = [useFormat(), useStyles(createStyles)];
 	const [cart, { sale }] = [useCart(counter), useLastSale(counter)];
 	const total = format.money(cart ? priceCart(cart, counter.currency).total : "0");
 	const count = plural(countOf(cart?.lines ?? []), "item");
+	const isEmpty = !cart;
+	// A field that goes out of sight would keep the keyboard.
+	useEffect(() => {
+		if (isEmpty) Keyboard.dismiss();
+	}, [isEmpty]);
+
 	return (
 		<View role="group" aria-label={`Cart: ${count}, ${total}`} style={[styles.column, { width }]}>
 			<View style={styles.body}>
-				{cart ? (
-					<CartContents counter={counter} cart={cart} />
-				) : (
-					<EmptyState
-						icon="basket-outline"
-						tone="neutral"
-						title="The cart is empty"
-						message="Tap a product to start an order."
-					/>
-				)}
+				<TwoFaces showsBack={isEmpty} back={NOTHING_YET} style={styles.body}>
+					<CartContents counter={counter} cart={cart ?? NO_CART} />
+				</TwoFaces>
 			</View>
 			<Stack padding="lg" style={styles.foot}>
 				{sale && !cart ? (

@@ -1,30 +1,29 @@
 /** All that a cart holds, for its sheet on a phone or its column on a tablet. */
-import { useDeferredValue, useState } from "react";
+import { useCallback, useState } from "react";
 import { lineKey } from "@awning/core/cart.js";
 import { List } from "../ui/index.js";
 import CartActions from "./CartActions.jsx";
 import CartLine from "./CartLine.jsx";
 import CustomerFields from "./CustomerFields.jsx";
 import LineSheet from "./LineSheet.jsx";
+import OrderDiscount from "./OrderDiscount.jsx";
 
 export default function CartContents({ counter, cart }) {
 	const [editing, setEditing] = useState(null);
-	// On a tablet this follows every tap on the grid, so the lines are painted before the rest.
-	const paintedCart = useDeferredValue(cart, null);
-	const footer = paintedCart && (
+	const renderLine = useCallback(
+		({ item }) => <CartLine counter={counter} line={item} onEdit={setEditing} />,
+		[counter],
+	);
+	const footer = (
 		<>
-			<CartActions counter={counter} cart={paintedCart} />
+			<OrderDiscount counter={counter} cart={cart} />
+			<CartActions counter={counter} />
 			<CustomerFields counter={counter} customer={cart.customer} note={cart.note} />
 		</>
 	);
 	return (
 		<>
-			<List
-				data={cart.lines}
-				keyExtractor={lineKey}
-				renderItem={({ item }) => <CartLine counter={counter} line={item} onEdit={setEditing} />}
-				footer={footer}
-			/>
+			<List data={cart.lines} keyExtractor={lineKey} renderItem={renderLine} footer={footer} />
 			{editing ? (
 				<LineSheet counter={counter} {...editing} onClose={() => setEditing(null)} />
 			) : null}
