@@ -1,6 +1,7 @@
 /** The kitchen's view of orders: which are waiting, for how long, and what is left to make. */
 import { MINUTE, momentOf } from "./days.js";
 import { ORDER_STATUSES } from "./orders.js";
+import { remember } from "./remember.js";
 
 const LATE_MINUTES = 10;
 
@@ -51,13 +52,17 @@ export const lastMovedAt = (queue) =>
 		0,
 	);
 
+const dishKey = remember((productId, variantId) => `${productId}:${variantId}`);
+
 /** `{ key, name, variantName, qty }` for each dish that is queued or being prepared, most first. */
 export function leftToMake(queue) {
 	const dishes = new Map();
-	for (const line of queue.filter(isUnmade).flatMap(linesOwed)) {
-		const { productId, variantId, name, variantName, qty } = line;
-		const key = `${productId}:${variantId}`;
-		dishes.set(key, { key, name, variantName, qty: qty + (dishes.get(key)?.qty ?? 0) });
+	for (const { lines } of queue.filter(isUnmade)) {
+		for (const line of lines.filter(isOwed)) {
+			const key = dishKey(line.productId, line.variantId);
+			const qty = line.qty - line.refundedQty + (dishes.get(key)?.qty ?? 0);
+			dishes.set(key, { key, name: line.name, variantName: line.variantName, qty });
+		}
 	}
 	return [...dishes.values()].sort((a, b) => b.qty - a.qty);
 }

@@ -1,11 +1,21 @@
 /** Selling in the production app: to the queue, through stacked sheets, and with the server down. */
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { Keyboard, Modal, Platform } from "react-native";
 import photos from "../../services/device/photos.js";
+import storage from "../../services/storage.js";
 import { demoStall } from "./support/demoStall.js";
 import { network, requestsTo } from "./support/network.js";
-import { control, expectText, launchSignedIn, restart, step, tap, type } from "./support/phone.jsx";
+import {
+	control,
+	expectText,
+	launchSignedIn,
+	restart,
+	setWindow,
+	step,
+	tap,
+	type,
+} from "./support/phone.jsx";
 
 const modals = () => screen.UNSAFE_queryAllByType(Modal);
 const ordersNumbered = (stall, number) =>
@@ -28,6 +38,79 @@ test("a sale goes from its tile to the server, and through the queue", async () 
 	for (const stage of ["Queued", "Preparing", "Ready"])
 		await tap(new RegExp(`^Order A1, ${stage}`));
 	expect(ordersNumbered(stall, "A1")).toMatchObject([{ status: "claimed" }]);
+});
+
+/** Holds up the next sale's write. Returns a function that ends it, with an error if given one. */
+function holdNextSale() {
+	const write = storage.setItem.getMockImplementation();
+	let end;
+	const held = new Promise((resolve, reject) => {
+		end = (error) => (error ? reject(error) : resolve());
+	});
+	storage.setItem.mockImplementation(async (key, value) => {
+		if (key.includes("/outbox/")) {
+			storage.setItem.mockImplementation(write);
+			await held;
+		}
+		return write(key, value);
+	});
+	return (error) => step(() => end(error));
+}
+
+async function ringUpLimeade() {
+	const stall = demoStall();
+	await launchSignedIn(stall);
+	await tap("Sell", "tab");
+	await tap(/^Limeade, /);
+	return stall;
+}
+
+const shownSale = () => screen.queryByRole("status", { name: /^Order A1/ });
+
+test("a sale is confirmed only once it is stored, and a slow save makes way for the next", async () => {
+	const stall = await ringUpLimeade();
+	const endWrite = holdNextSale();
+	await act(async () => void fireEvent.press(control("Exact cash")));
+	expect(control(/^Cart: 1 item/)).toBeOnTheScreen();
+	await tap("Exact cash");
+	expectText("Saving the sale…");
+	expect([shownSale(), screen.queryByRole("button", { name: "Exact cash" })]).toEqual([null, null]);
+
+	await tap(/^Limeade, /);
+	await tap(/^Limeade, /);
+	await endWrite();
+	expect(control(/^Cart: 2 items/)).toBeOnTheScreen();
+	expect(ordersNumbered(stall, "A1")).toMatchObject([{ total: "3" }]);
+	expect(ordersNumbered(stall, "A2")).toEqual([]);
+});
+
+test("a slow save that fails leaves the checkout as it was", async () => {
+	const stall = await ringUpLimeade();
+	const endWrite = holdNextSale();
+	await tap("Checkout");
+	await type("Cash received", "10");
+	await tap("Record payment");
+	expect(control("Record payment")).toBeBusy();
+	// The client makes room and writes once more.
+	storage.setItem.mockRejectedValueOnce(new Error("No room"));
+	await endWrite(new Error("No room"));
+	expectText(/storage is full.*still in the cart/);
+	await tap("Record payment");
+	expect(shownSale()).toBeOnTheScreen();
+	expect(ordersNumbered(stall, "A1")).toMatchObject([{ total: "3", change: "7" }]);
+});
+
+test("a tablet's next cart starts without the last one's name, and the keyboard goes", async () => {
+	setWindow(1024, 768);
+	const stall = await ringUpLimeade();
+	await type("Customer name", "Mei");
+	const dismiss = jest.spyOn(Keyboard, "dismiss").mockClear();
+	await tap("Exact cash");
+	expect(dismiss).toHaveBeenCalledTimes(1);
+	expect(screen.queryByLabelText("Customer name")).toBeNull();
+	await tap(/^Limeade, /);
+	expect(screen.getByLabelText("Customer name")).toHaveDisplayValue("");
+	expect(ordersNumbered(stall, "A1")).toMatchObject([{ customer: "Mei" }]);
 });
 
 test("a discount's sheet opens over the checkout, which keeps what was typed", async () => {

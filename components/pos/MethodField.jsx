@@ -1,4 +1,5 @@
 /** Cash, wallet or bank: large rows, or keys side by side where rows would hide the cash fields. */
+import { memo } from "react";
 import { PAY_METHODS } from "@awning/core/pricing.js";
 import { METHOD_ICONS } from "../../constants/orderLooks.js";
 import { useLayout } from "../../hooks/useLayout.js";
@@ -11,7 +12,7 @@ const ROWS_FIT_FROM = 740;
 // From this total up, the quick amounts are too long to share one line.
 const LONG_TOTAL = 1000;
 
-export default function MethodField({ total, value, onChange }) {
+function MethodField({ total, value, onChange }) {
 	const [{ height }, { textScale }] = [useLayout(), useTheme()];
 	const methods = Object.entries(PAY_METHODS).map(([method, label]) => ({
 		label,
@@ -30,3 +31,5 @@ export default function MethodField({ total, value, onChange }) {
 		</Stack>
 	);
 }
+
+export default memo(MethodField);

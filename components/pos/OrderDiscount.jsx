@@ -1,8 +1,9 @@
 /** The discount on a whole cart. */
+import { memo } from "react";
 import { priceCart } from "@awning/core/cart.js";
 import DiscountRow from "./DiscountRow.jsx";
 
-export default function OrderDiscount({ counter, cart }) {
+function OrderDiscount({ counter, cart }) {
 	const priceWith = (discount) => priceCart({ ...cart, discount }, counter.currency);
 	return (
 		<DiscountRow
@@ -14,3 +15,5 @@ export default function OrderDiscount({ counter, cart }) {
 		/>
 	);
 }
+
+export default memo(OrderDiscount);

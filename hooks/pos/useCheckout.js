@@ -3,8 +3,8 @@ import { useState } from "react";
 import { readTender, whyNotBackdated } from "@awning/core/checkout.js";
 import { momentOf, wallClock } from "@awning/core/days.js";
 import { now } from "../../src/stores/useSyncStore.js";
-import { useAction } from "../useAction.js";
 import { useBusiness, useCan } from "../useBusiness.js";
+import { useCounterState } from "./useCounter.js";
 
 export function useCheckout(counter, total) {
 	const [business, mayBackdate] = [useBusiness(), useCan("backdate")];
@@ -18,10 +18,12 @@ export function useCheckout(counter, total) {
 	const backdatedTo = mayBackdate && backdate ? momentOf(backdate, business) : null;
 	const dateError = backdatedTo === null ? null : whyNotBackdated(backdatedTo, now());
 
-	const [pay, busy] = useAction(async () => {
+	const busy = useCounterState(counter, ({ cart }) => !cart);
+
+	function pay() {
 		const details = isCash ? { tendered: tender.tendered } : { proofPhotoId };
-		await counter.pay({ payMethod, backdatedTo, ...details });
-	});
+		counter.pay({ payMethod, backdatedTo, ...details });
+	}
 
 	return {
 		payMethod,

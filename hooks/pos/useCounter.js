@@ -5,10 +5,10 @@ import { park, resume, withCart, withoutParked, withParked } from "@awning/core/
 import { saleLine } from "@awning/core/products.js";
 import * as haptics from "../../services/device/haptics.js";
 import { newId } from "../../services/device/ids.js";
+import { sellCart } from "../../src/stores/sellCart.js";
 import useCounterStore, {
 	changeCounter,
 	counterAt,
-	sellCart,
 	shownCounterAt,
 } from "../../src/stores/useCounterStore.js";
 import { toast } from "../../src/stores/useToastStore.js";

@@ -1,21 +1,11 @@
 /** Each location's cart, parked carts and last sale. */
-import {
-	beforePaying,
-	EMPTY_COUNTER,
-	finishPaying,
-	recover,
-	resume,
-	startPaying,
-} from "@awning/core/counter.js";
-import { SALE } from "@awning/core/heldSales.js";
+import { beforePaying, EMPTY_COUNTER, recover } from "@awning/core/counter.js";
 import { shared } from "@awning/core/records/derived.js";
 import { createAccountStore } from "./accountStore.js";
 import useSessionStore from "./useSessionStore.js";
-import useSyncStore, { send } from "./useSyncStore.js";
+import useSyncStore from "./useSyncStore.js";
 
-const SLOW_SAVE = 100;
-
-const useCounterStore = createAccountStore("counter", () => ({ counters: {}, isSaveSlow: false }), {
+const useCounterStore = createAccountStore("counter", () => ({ counters: {}, slowCartId: null }), {
 	partialize: ({ counters }) => ({ counters }),
 });
 
@@ -33,34 +23,7 @@ const unpaid = shared(beforePaying);
 /** What the screen shows. A quick save goes from the cart to its sale, with no flash between. */
 export function shownCounterAt(locationId, state) {
 	const counter = counterAt(locationId, state);
-	return state.isSaveSlow ? counter : unpaid(counter);
-}
-
-/** Sells a location's cart. If the sale can't be stored, the cart comes back and this throws. */
-export async function sellCart(locationId, details) {
-	const { cart } = counterAt(locationId);
-	const { id, ...sale } = cart;
-	const orderOf = () => useSyncStore.getState().records.get("order", id);
-	const finish = (order) =>
-		counterAt(locationId).paying.includes(cart) && changeCounter(locationId, finishPaying, order);
-
-	changeCounter(locationId, startPaying);
-	const timer = setTimeout(() => useCounterStore.setState({ isSaveSlow: true }), SLOW_SAVE);
-	// Finishing as the order appears lets the screen draw both at once.
-	const stopWatching = useSyncStore.subscribe(() => orderOf() && finish(orderOf()));
-	try {
-		await send(SALE, { ...sale, ...details, locationId }, id);
-		finish(orderOf() ?? { id });
-	} catch (error) {
-		changeCounter(locationId, resume, cart);
-		throw error;
-	} finally {
-		clearTimeout(timer);
-		stopWatching();
-		if (useCounterStore.getState().isSaveSlow && counterAt(locationId).paying.length === 0) {
-			useCounterStore.setState({ isSaveSlow: false });
-		}
-	}
+	return counter.paying.at(-1)?.id === state.slowCartId ? counter : unpaid(counter);
 }
 
 function isStored(id) {
