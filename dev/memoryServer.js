@@ -8,6 +8,7 @@ import { Refusal } from "@awning/core/refusal.js";
 
 const FAILURES = {
 	timeout: new Refusal("timeout", "The server took too long to answer."),
+	unreachable: new Refusal("unreachable", "Can't reach the server."),
 	401: new Refusal("removed", "You are no longer on the team.", { status: 401 }),
 	403: new Refusal("forbidden", "This isn't allowed.", { status: 403 }),
 };
@@ -86,7 +87,7 @@ export function createMemoryServer({ now = Date.now, ...settings } = {}) {
 			memberId: "owner",
 			letter: "A",
 		},
-		/** What happens to each of the next calls: "timeout", "lostReply", 401, 403, or null for nothing. */
+		/** What happens to each of the next calls: one of `FAILURES`, "lostReply", or null for nothing. */
 		faults: [],
 		records: () => versions.at(-1),
 		change,

@@ -6,22 +6,27 @@ import { LIMITS } from "@awning/core/limits.js";
 import { nextBatch, pushBatch } from "./exchange.js";
 
 const QUICK_ANSWER = 2000;
+// Packing full batches takes long enough to hold up a tap, so a phone with no signal retries with few.
+const TRIAL_BATCH = 10;
 
 export function createPusher(http, outbox) {
 	let batchSize = LIMITS.batchCommands;
 	let isSignalGood = true;
+	let isCutOff = false;
 	let offeredThrough = 0;
 	let sentAhead = null;
 
 	const unansweredAfter = (last) => outbox.unanswered().filter(({ place }) => place > last);
+	const mostToSend = () => (isCutOff ? Math.min(batchSize, TRIAL_BATCH) : batchSize);
 
 	function noteArrival(batch) {
+		isCutOff = false;
 		offeredThrough = Math.max(offeredThrough, batch.at(-1).place);
 		batchSize = Math.min(batchSize * 2, LIMITS.batchCommands);
 	}
 
 	function sendFirstOf(entries, after) {
-		const batch = nextBatch(entries, batchSize);
+		const batch = nextBatch(entries, mostToSend());
 		const reply = pushBatch(http, batch, after);
 		// Nobody waits for a batch that was sent ahead of one that failed.
 		reply.catch(() => {});
@@ -38,6 +43,7 @@ export function createPusher(http, outbox) {
 		} catch (error) {
 			// On a weak signal, a smaller batch by itself may get through in time.
 			if (error.code === "timeout") batchSize = Math.ceil(batchSize / 4);
+			if (error.code === "unreachable") isCutOff = true;
 			if (error.code === "removed") noteArrival(batch);
 			else sentAhead = null;
 			throw error;
@@ -52,7 +58,7 @@ export function createPusher(http, outbox) {
 
 	function sendAhead(last) {
 		const rest = unansweredAfter(last.place);
-		const isWorthIt = rest.length > 0 && isSignalGood && batchSize === LIMITS.batchCommands;
+		const isWorthIt = rest.length > 0 && isSignalGood && mostToSend() === LIMITS.batchCommands;
 		return isWorthIt ? sendFirstOf(rest, last.command.id) : null;
 	}
 

@@ -196,11 +196,27 @@ test("a clock that a flat battery has reset can't date a sale before the last sy
 	assert.deepEqual(daysOf(phone.server.records().all("order")), ["2027-01-09", "2027-01-09"]);
 });
 
-test("batches that timeouts have shrunk grow again once the signal is back", async () => {
+/** A phone, and the `sizes` of the batches that it has sent. */
+async function createWatchedPhone() {
 	const phone = await createPhone();
 	const [{ http }, sizes] = [phone.server, []];
 	const post = (path, body) => sizes.push(body.commands.length) && http.post(path, body);
 	await phone.restart({ http: { ...http, post } });
+	return { phone, sizes };
+}
+
+test("a phone with no signal retries with a few commands, and sends the rest once they arrive", async () => {
+	const { phone, sizes } = await createWatchedPhone();
+	await phone.sell(450);
+	phone.server.faults = Array(4).fill("unreachable");
+	while (phone.server.faults.length > 0) await assert.rejects(phone.sync());
+	await phone.sync();
+	assert.deepEqual(sizes, [200, 200, 10, 10, 10, 200, 200, 40]);
+	assert.equal(phone.server.records().all("order").length, 450);
+});
+
+test("batches that timeouts have shrunk grow again once the signal is back", async () => {
+	const { phone, sizes } = await createWatchedPhone();
 	await phone.sell(63);
 	phone.server.faults = Array(4).fill("timeout");
 	while (phone.server.faults.length > 0) await assert.rejects(phone.sync());
