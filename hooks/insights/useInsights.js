@@ -73,19 +73,23 @@ function useAdvisers() {
 	return { records, hasPast, prepare };
 }
 
-/** Works out the next event's needs while Insights is in view and idle, ready for its Advice tab. */
+// As many as fill a phone's screen. Like a list's later rows, the rest follow once these are drawn.
+const FIRST_FINDINGS = 4;
+
+/** Works out the first findings while Insights is in view and idle, ready for its Advice tab. */
 export function usePreparedAdvice() {
 	const { prepare } = useAdvisers();
 	useFocusEffect(
 		useCallback(() => {
-			const request = requestIdleCallback(prepare);
+			// In two steps, so that a tap waits for one at most.
+			let request = requestIdleCallback(() => {
+				const { advisers } = prepare();
+				request = requestIdleCallback(() => recommend(advisers, FIRST_FINDINGS));
+			});
 			return () => cancelIdleCallback(request);
 		}, [prepare]),
 	);
 }
-
-// As many as fill a phone's screen. Like a list's later rows, the rest follow once these are drawn.
-const FIRST_FINDINGS = 4;
 
 /**
  * `findings` and `transfers` are each worked out only on a plan that shows them, and only once the
