@@ -2,6 +2,7 @@
 import { COMMANDS } from "@awning/core/commands/index.js";
 import { HOUR, MINUTE } from "@awning/core/days.js";
 import { SALE } from "@awning/core/heldSales.js";
+import { LIMITS } from "@awning/core/limits.js";
 import { Refusal } from "@awning/core/refusal.js";
 import { RIGHTS } from "@awning/core/rights.js";
 import { hire, signIn, signUp } from "../actors.js";
@@ -17,6 +18,7 @@ const WEIGHTS = {
 	sell: 26,
 	command: 36,
 	sync: 22,
+	rush: 0.02,
 	signal: 3,
 	straggle: 4,
 	kill: 3,
@@ -83,6 +85,10 @@ async function playSeed(server, clock, seed) {
 	const moves = {
 		sell: (phone) => command(phone, SALE),
 		command: (phone) => command(phone, types[between(0, types.length - 1)]),
+		// More than a batch waits, so that one is sent ahead of the other's answer.
+		async rush(phone) {
+			for (let sold = 0; sold <= LIMITS.batchCommands; sold++) await command(phone, SALE);
+		},
 		sync: (phone) => phone.client.sync(),
 		signal: (phone) => (phone.isOffline = chance(0.4)),
 		straggle: (phone) => phone.stragglers.shift()?.(),
