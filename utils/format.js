@@ -5,6 +5,7 @@ import { CURRENCIES } from "@awning/core/currencies.js";
 import { addDays, wallClock } from "@awning/core/days.js";
 import { round } from "@awning/core/decimal.js";
 import { shared } from "@awning/core/records/derived.js";
+import { remember } from "@awning/core/remember.js";
 
 /** "Sat 9 Jan". Given `today`, it says "Today" or "Yesterday", and adds the year when that differs. */
 export function formatDay(day, today) {
@@ -36,22 +37,20 @@ export const byName = (a, b) => collator.compare(a.name, b.name);
 export const inNameOrder = shared((records) => Object.freeze([...records].sort(byName)));
 
 export function createFormat(business, locale) {
-	const formatters = new Map();
-	// Rounding is done exactly first, so the float that Intl takes can't change a digit.
+	const printers = new Map();
 	function print(value, { currency, least = 0, most }) {
 		const key = `${currency} ${least} ${most}`;
-		if (!formatters.has(key)) {
-			const style = currency ? { style: "currency", currency } : {};
-			formatters.set(
-				key,
-				new Intl.NumberFormat(locale, {
-					...style,
-					minimumFractionDigits: least,
-					maximumFractionDigits: most,
-				}),
-			);
+		if (!printers.has(key)) {
+			const formatter = new Intl.NumberFormat(locale, {
+				...(currency && { style: "currency", currency }),
+				minimumFractionDigits: least,
+				maximumFractionDigits: most,
+			});
+			// Rounding is done exactly first, so the float that Intl takes can't change a digit.
+			const printer = remember((figure) => formatter.format(Number(round(figure, most))));
+			printers.set(key, printer);
 		}
-		return formatters.get(key).format(Number(round(value, most)));
+		return printers.get(key)(value);
 	}
 	function money(amount, currency = business.currency, extraDigits = 0) {
 		const { digits } = CURRENCIES[currency];
