@@ -9,6 +9,7 @@ import { createNudges } from "./services/nudges.js";
 import { pruneExpired } from "./services/prune.js";
 import { createRateLimits } from "./services/rateLimits.js";
 import { createRecentChanges } from "./services/recentChanges.js";
+import { createSessionFinder } from "./services/sessions.js";
 
 /**
  * `verifyReceipt(receipt, businessId)` resolves to the plan that a receipt paid for, or null.
@@ -36,6 +37,7 @@ export async function startServer({
 		menuReader,
 		verifyReceipt,
 		now,
+		findSession: createSessionFinder(pool),
 		spend: createRateLimits(pool),
 		recentChanges: createRecentChanges(),
 	};

@@ -1,19 +1,18 @@
 /** Guards that put the caller's session on `request.session`, or refuse the request. */
 import { Refusal } from "@awning/core/refusal.js";
 import { requireRight } from "@awning/core/rights.js";
-import { findSession } from "../services/sessions.js";
 
 export const isRemoved = ({ member }) => member?.status === "removed";
 
 export const removal = ({ business }) =>
 	new Refusal("removed", `You are no longer on the team at ${business.name}.`);
 
-export function createGuards(context) {
+export function createGuards({ findSession }) {
 	const guard =
 		(...checks) =>
 		async (request, response, next) => {
 			const [, token] = /^Bearer (\S+)$/.exec(request.get("authorization")) ?? [];
-			request.session = await findSession(context, token);
+			request.session = await findSession(token);
 			if (!request.session) throw new Refusal("signedOut", "You were signed out. Sign in again.");
 			for (const check of checks) check(request.session);
 			next();

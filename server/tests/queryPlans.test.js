@@ -5,7 +5,6 @@ import { DAY } from "@awning/core/days.js";
 import { startScratchServer } from "../../dev/server.js";
 import { readHistory } from "../services/history.js";
 import { pull } from "../services/pull.js";
-import { findSession } from "../services/sessions.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 
 const server = await startScratchServer();
@@ -45,7 +44,7 @@ test("a page, a snapshot and a pull read only their own rows, with any statistic
 				teaSale(owner, {}, Date.now() - (sale % 100) * DAY),
 			),
 		);
-		const session = await findSession(server.context, owner.token);
+		const session = await server.context.findSession(owner.token);
 		const { cursor, today } = await pull(server.context, session);
 		const filter = { locationId: owner.locationId, from: "2020-01-01", to: today, limit: 50 };
 		for (const prepare of ["SELECT", "ANALYZE"]) {

@@ -8,7 +8,6 @@ import { startServerProcess } from "../../dev/serverProcess.js";
 import { createHttp } from "../../services/http.js";
 import { pullChanges } from "../../services/sync/exchange.js";
 import { push } from "../services/push.js";
-import { findSession } from "../services/sessions.js";
 import { commandRows } from "./support/commandRows.js";
 import { openFullStall } from "./support/fullStall.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
@@ -36,7 +35,7 @@ for (const type of Object.keys(COMMANDS)) {
 test("a push that another process overtakes is run again on the newer records", async () => {
 	const owner = await openTeaStall(server);
 	await owner.apply([teaSale(owner)]);
-	const session = await findSession(server.context, owner.token);
+	const session = await server.context.findSession(owner.token);
 	await atOther(owner).post("/sync", { commands: [teaSale(owner)] });
 	const [{ status }] = await push(server.context, session, { commands: [teaSale(owner)] });
 	assert.deepEqual([status, await owner.cups()], ["applied", "4"]);
