@@ -44,10 +44,12 @@ export function whyNotVoidable(order, today) {
 	return null;
 }
 
+export const unrefundedQty = ({ qty, refundedQty }) => qty - refundedQty;
+
 /** All that is left to refund, as `{ index, qty }` of the order's lines. */
 export const leftToRefund = (order) =>
 	order.lines
-		.map((line, index) => ({ index, qty: line.qty - line.refundedQty }))
+		.map((line, index) => ({ index, qty: unrefundedQty(line) }))
 		.filter(({ qty }) => qty > 0);
 
 /** How much of an order was given back: "voided", "refunded", "partRefunded", or null for none. */

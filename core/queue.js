@@ -1,6 +1,6 @@
 /** The kitchen's view of orders: which are waiting, for how long, and what is left to make. */
 import { MINUTE, momentOf } from "./days.js";
-import { ORDER_STATUSES } from "./orders.js";
+import { ORDER_STATUSES, unrefundedQty } from "./orders.js";
 import { remember } from "./remember.js";
 
 const LATE_MINUTES = 10;
@@ -14,11 +14,11 @@ export const stageBefore = (status) => STAGES[STAGES.indexOf(status) - 1] ?? nul
 
 const isOpen = (order) => order.status !== "claimed";
 const isUnmade = ({ status }) => status === "queued" || status === "preparing";
-const isOwed = (line) => line.qty > line.refundedQty;
+const isOwed = (line) => unrefundedQty(line) > 0;
 
 /** An order's lines, less what was refunded. */
 export const linesOwed = (order) =>
-	order.lines.filter(isOwed).map((line) => ({ ...line, qty: line.qty - line.refundedQty }));
+	order.lines.filter(isOwed).map((line) => ({ ...line, qty: unrefundedQty(line) }));
 
 /** A location's open orders and those claimed today, oldest first. */
 export function queueAt(records, locationId, today) {
@@ -60,7 +60,7 @@ export function leftToMake(queue) {
 	for (const { lines } of queue.filter(isUnmade)) {
 		for (const line of lines.filter(isOwed)) {
 			const key = dishKey(line.productId, line.variantId);
-			const qty = line.qty - line.refundedQty + (dishes.get(key)?.qty ?? 0);
+			const qty = unrefundedQty(line) + (dishes.get(key)?.qty ?? 0);
 			dishes.set(key, { key, name: line.name, variantName: line.variantName, qty });
 		}
 	}
