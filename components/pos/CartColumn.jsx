@@ -1,18 +1,18 @@
 /** The cart beside a tablet's grid. Between carts it shows the last sale. */
 import { useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { countOf, newCart, priceCart } from "@awning/core/cart.js";
+import { newCart } from "@awning/core/cart.js";
 import { useCart } from "../../hooks/pos/useCounter.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLastSale } from "../../hooks/pos/useLastSale.js";
 import { useStyles } from "../../hooks/useStyles.js";
-import { plural } from "../../utils/format.js";
 import { EmptyState, Row, Stack, Text } from "../ui/index.js";
 import CartContents from "./CartContents.jsx";
 import ChangeReminder from "./ChangeReminder.jsx";
 import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
 import TwoFaces from "./TwoFaces.jsx";
+import { cartWords } from "./wording.js";
 
 const NO_CART = newCart(null);
 const NOTHING_YET = (
@@ -27,8 +27,7 @@ const NOTHING_YET = (
 export default function CartColumn({ counter, width, isClosed, onCheckout }) {
 	const [format, styles] = [useFormat(), useStyles(createStyles)];
 	const [cart, { sale }] = [useCart(counter), useLastSale(counter)];
-	const total = format.money(cart ? priceCart(cart, counter.currency).total : "0");
-	const count = plural(countOf(cart?.lines ?? []), "item");
+	const { count, total, spoken } = cartWords(cart, counter.currency, format);
 	const isEmpty = !cart;
 	// A field that goes out of sight would keep the keyboard.
 	useEffect(() => {
@@ -36,7 +35,7 @@ export default function CartColumn({ counter, width, isClosed, onCheckout }) {
 	}, [isEmpty]);
 
 	return (
-		<View role="group" aria-label={`Cart: ${count}, ${total}`} style={[styles.column, { width }]}>
+		<View role="group" aria-label={spoken} style={[styles.column, { width }]}>
 			<View style={styles.body}>
 				<TwoFaces showsBack={isEmpty} back={NOTHING_YET} style={styles.body}>
 					<CartContents counter={counter} cart={cart ?? NO_CART} />

@@ -1,27 +1,22 @@
 /** The cart, opened from its strip on a phone. */
-import { countOf, priceCart } from "@awning/core/cart.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { plural } from "../../utils/format.js";
 import { LedgerRow, Sheet } from "../ui/index.js";
 import CartContents from "./CartContents.jsx";
 import PayButtons from "./PayButtons.jsx";
+import { cartWords } from "./wording.js";
 
 export default function CartSheet({ counter, cart, isClosed, onCheckout, onClose }) {
-	const format = useFormat();
+	const { count, total } = cartWords(cart, counter.currency, useFormat());
 	const footer = (
 		<>
-			<LedgerRow
-				total
-				label="Total"
-				value={format.money(priceCart(cart, counter.currency).total)}
-			/>
+			<LedgerRow total label="Total" value={total} />
 			<PayButtons counter={counter} disabled={isClosed} onCheckout={onCheckout} />
 		</>
 	);
 	return (
 		<Sheet
 			title="Cart"
-			subtitle={plural(countOf(cart.lines), "item")}
+			subtitle={count}
 			scroll={false}
 			padded={false}
 			footer={footer}
