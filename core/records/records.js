@@ -1,19 +1,31 @@
-/** A business's records, read-only. A change makes a new set that shares the untouched tables. */
-const EMPTY = new Map();
+/** A business's records, read-only. A change makes a new set that shares what it left alone. */
+import { Table } from "./table.js";
+
+const EMPTY = new Table();
 const lists = new WeakMap();
 
 export class Records {
 	/** `tables` maps each kind to a Map of its records by id. */
 	constructor(tables = {}) {
-		this.tables = tables;
+		this.byKind = {};
+		for (const kind in tables) this.byKind[kind] = new Table(tables[kind]);
 	}
 
+	ofKind(kind) {
+		return this.byKind[kind] ?? EMPTY;
+	}
+
+	/** A kind's records by id. The Map is shared until that kind changes. */
 	table(kind) {
-		return this.tables[kind] ?? EMPTY;
+		return this.ofKind(kind).whole();
+	}
+
+	get tables() {
+		return Object.fromEntries(Object.keys(this.byKind).map((kind) => [kind, this.table(kind)]));
 	}
 
 	get(kind, id) {
-		return this.table(kind).get(id);
+		return this.ofKind(kind).get(id);
 	}
 
 	/** Every record of a kind. The array is shared until that kind changes: copy it to sort it. */
@@ -33,23 +45,19 @@ export class Records {
 
 	/** `changes` has the shape of `tables`, with null for a record that is gone. */
 	with(changes) {
-		const tables = { ...this.tables };
+		const next = new Records();
+		next.byKind = { ...this.byKind };
 		for (const [kind, changed] of Object.entries(changes)) {
-			if (changed.size === 0) continue;
-			tables[kind] = new Map(tables[kind]);
-			for (const [id, record] of changed) {
-				if (record) tables[kind].set(id, record);
-				else tables[kind].delete(id);
-			}
+			if (changed.size > 0) next.byKind[kind] = next.ofKind(kind).with(changed);
 		}
-		return new Records(tables);
+		return next;
 	}
 }
 
 /** Some kinds only. Reading another would show a wrong number, so it throws instead. */
 export class ChosenRecords extends Records {
-	table(kind) {
-		const table = this.tables[kind];
+	ofKind(kind) {
+		const table = this.byKind[kind];
 		if (!table) throw new Error(`Ask for "${kind}" records to read them.`);
 		return table;
 	}

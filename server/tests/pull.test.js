@@ -43,7 +43,10 @@ test("pages miss nothing, even when sales arrive between them", async () => {
 			owner.http.get(...call).finally(() => ++pages === 1 && owner.apply(sales(owner, 20)));
 		const pulled = await pullChanges({ get }, cursor);
 		assert.equal(pages, 3);
-		assert.deepEqual(new Records().with(changes).with(pulled.changes), await owner.records());
+		assert.deepEqual(
+			new Records().with(changes).with(pulled.changes).tables,
+			(await owner.records()).tables,
+		);
 	}
 });
 
