@@ -42,6 +42,8 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 	const [inSendOrder, inSyncOrder, inSaveOrder] = [createQueue(), createQueue(), createQueue()];
 	let nextSync = null;
 	let isClosed = false;
+	/** The records as the last sale left them. */
+	let afterLastSale = null;
 
 	const sender = () => ({ memberId: account.memberId, now: clock.now() });
 	const outboxState = () => ({
@@ -82,12 +84,10 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		const createdAt = clock.stamp();
 		const ticket =
 			type === SALE &&
-			nextTicket(
-				records,
-				account.letter,
-				businessDay(createdAt, records.business),
-				outbox.notes().ticket,
-			);
+			nextTicket(records, account.letter, businessDay(createdAt, records.business), {
+				...outbox.notes().ticket,
+				isSure: records === afterLastSale,
+			});
 		const payload = ticket ? { ...details, number: `${account.letter}${ticket.count}` } : details;
 		const text = JSON.stringify({ id, type, createdAt, payload });
 		if (new TextEncoder().encode(text).length > LIMITS.commandBytes) {
@@ -101,7 +101,10 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 			...(state.getState().records === records ? { records: changed } : copyState()),
 			...outboxState(),
 		});
-		if (ticket) outbox.note({ ticket });
+		if (ticket) {
+			afterLastSale = changed;
+			outbox.note({ ticket });
+		}
 		return id;
 	}
 

@@ -18,3 +18,17 @@ test("two offline phones number their first orders A1 and B1", async () => {
 	const numbers = phone.orders().map(({ number }) => number);
 	assert.deepEqual(numbers.sort(), ["A1", "B1", "B2"]);
 });
+
+test("a number is never used again once a pull has brought it", async () => {
+	const phone = await createPhone();
+	const beforeReinstall = phone.client;
+	await phone.sell(3);
+	await phone.restart({ storage: createMemoryStorage() });
+	await phone.sync();
+	await phone.sell();
+	await beforeReinstall.sync();
+	await phone.sync();
+	await phone.sell(2);
+	const numbers = phone.state().pending.map(({ payload }) => payload.number);
+	assert.deepEqual(numbers, ["A4", "A5"]);
+});
