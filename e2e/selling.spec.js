@@ -2,7 +2,7 @@
 import { addDays, momentOf, wallClock } from "@awning/core/days.js";
 import { openCounter } from "./support/counter.js";
 import { expect, test } from "./support/fixtures.js";
-import { button, expectSynced, field, sheet, text } from "./support/screens.js";
+import { button, expectSynced, field, goTo, sheet, text } from "./support/screens.js";
 import {
 	addToCart,
 	amountBox,
@@ -37,6 +37,23 @@ test("an exact-cash sale takes two taps, and the grid never moves", async ({
 	await page.getByRole("searchbox").fill("BAO pork");
 	await expect(tile(page, "Pork bao")).toBeVisible();
 	await expect(tile(page, "Limeade")).toBeHidden();
+});
+
+test("what is pressed dims, and comes back even if the tap put it out of sight", async ({
+	openPhone,
+	server,
+}) => {
+	const { page } = await openCounter({ openPhone, server });
+	const pressed = [tile(page, "Pork bao"), button(page, "Exact cash"), button(page, /^Sync: /)];
+	for (const target of pressed) {
+		await target.hover();
+		await page.mouse.down();
+		await expect(target).toHaveCSS("opacity", "0.65");
+		await page.mouse.up();
+	}
+	await goTo(page, "Sell");
+	await tile(page, "Limeade").click();
+	for (const target of pressed) await expect(target).toHaveCSS("opacity", "1");
 });
 
 test("options keep to their limits, and discounts reach the order", async ({

@@ -1,5 +1,8 @@
 /** Anything that can be tapped. It dims at once and runs no animation, so a grid of them is cheap. */
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
+
+// A phone dims as the finger lands, and stays dim a moment after a quick tap. A browser has to be asked.
+const TIMING = Platform.select({ web: { delayPressIn: 0, delayPressOut: 100 } });
 
 export default function Touchable({ label, disabled, style, pressedStyle, ...rest }) {
 	return (
@@ -13,6 +16,7 @@ export default function Touchable({ label, disabled, style, pressedStyle, ...res
 				style,
 				pressed && (pressedStyle ?? styles.pressed),
 			]}
+			{...TIMING}
 			{...rest}
 		/>
 	);
