@@ -1,5 +1,5 @@
 /** Selling in the production app: to the queue, through stacked sheets, and with the server down. */
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { Keyboard, Modal, Platform } from "react-native";
 import photos from "../../services/device/photos.js";
@@ -66,6 +66,31 @@ async function ringUpLimeade() {
 }
 
 const shownSale = () => screen.queryByRole("status", { name: /^Order A1/ });
+
+test("the figures in view follow every tap and every sale", async () => {
+	const expectShown = (element, ...texts) => {
+		for (const text of texts) expect(within(element).getByText(text)).toBeOnTheScreen();
+	};
+	await ringUpLimeade();
+	network.isDown = true;
+	expectShown(control(/^Cart: /), "$3.00", "Limeade");
+	await tap("Exact cash");
+	expectShown(shownSale(), "A1", "Paid $3.00 · Cash", "$0.00");
+	expectText("1 pending");
+
+	await tap(/^Tofu bao, /);
+	await tap(/^Tofu bao, /);
+	expectShown(control(/^Tofu bao, /), "2");
+	expectShown(control(/^Cart: /), "$8.00", "2 × Tofu bao");
+	await tap("Checkout");
+	await type("Cash received", "10");
+	await tap("Record payment");
+	expectShown(control(/^Order A2/, "status"), "A2", "Paid $8.00 · Cash", "$2.00");
+	expectText("2 pending");
+
+	await tap(/^Limeade, /);
+	expectText("A2 change", "$2.00");
+});
 
 test("a sale is confirmed only once it is stored, and a slow save makes way for the next", async () => {
 	const stall = await ringUpLimeade();

@@ -37,7 +37,7 @@ export default function CartColumn({ counter, width, isClosed, onCheckout }) {
 	return (
 		<View role="group" aria-label={spoken} style={[styles.column, { width }]}>
 			<View style={styles.body}>
-				<TwoFaces showsBack={isEmpty} back={NOTHING_YET} style={styles.body}>
+				<TwoFaces counter={counter} back={NOTHING_YET} style={styles.body}>
 					<CartContents counter={counter} cart={cart ?? NO_CART} />
 				</TwoFaces>
 			</View>
@@ -54,7 +54,7 @@ export default function CartColumn({ counter, width, isClosed, onCheckout }) {
 								{total}
 							</Text>
 						</Stack>
-						<ChangeReminder sale={sale} />
+						<ChangeReminder counter={counter} />
 					</Row>
 				)}
 				<PayButtons counter={counter} disabled={!cart || isClosed} onCheckout={onCheckout} />

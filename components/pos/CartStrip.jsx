@@ -1,6 +1,5 @@
 /** The cart above a phone's tabs. Between carts it shows the last sale, at the same height. */
 import { StyleSheet, View } from "react-native";
-import { useCounterState } from "../../hooks/pos/useCounter.js";
 import { useLastSale } from "../../hooks/pos/useLastSale.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Icon, Row, Stack, Text } from "../ui/index.js";
@@ -10,13 +9,10 @@ import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
 import TwoFaces from "./TwoFaces.jsx";
 
-export default function CartStrip({ counter, isClosed, onOpen, onCheckout }) {
-	const styles = useStyles(createStyles);
-	const hasCart = useCounterState(counter, ({ cart }) => Boolean(cart));
-	const { sale, isSaving } = useLastSale(counter);
-	const betweenCarts = sale ? (
-		<LastSale sale={sale} style={styles.fill} />
-	) : (
+function BetweenCarts({ counter }) {
+	const [{ sale, isSaving }, styles] = [useLastSale(counter), useStyles(createStyles)];
+	if (sale) return <LastSale sale={sale} style={styles.fill} />;
+	return (
 		<Stack grow gap="xs" align="center" justify="center">
 			<Icon name="basket-outline" size={28} tone="muted" />
 			<Text tone="secondary" align="center">
@@ -24,13 +20,16 @@ export default function CartStrip({ counter, isClosed, onOpen, onCheckout }) {
 			</Text>
 		</Stack>
 	);
+}
 
+export default function CartStrip({ counter, isClosed, onOpen, onCheckout }) {
+	const styles = useStyles(createStyles);
 	return (
 		<View style={styles.strip}>
-			<TwoFaces showsBack={!hasCart} back={betweenCarts} backStyle={styles.back}>
+			<TwoFaces counter={counter} back={<BetweenCarts counter={counter} />} backStyle={styles.back}>
 				<Row style={styles.top}>
 					<CartSummary counter={counter} onOpen={onOpen} />
-					<ChangeReminder sale={sale} />
+					<ChangeReminder counter={counter} />
 				</Row>
 				<PayButtons counter={counter} disabled={isClosed} onCheckout={onCheckout} />
 			</TwoFaces>

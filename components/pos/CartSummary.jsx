@@ -4,8 +4,22 @@ import { StyleSheet } from "react-native";
 import { SIZE, SPACE } from "../../constants/scales.js";
 import { useCart } from "../../hooks/pos/useCounter.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { Icon, Stack, Text, Touchable } from "../ui/index.js";
+import { Blank, Blanks, Icon, Stack, Text, Touchable } from "../ui/index.js";
 import { cartWords, linesText } from "./wording.js";
+
+const LAYOUT = (
+	<>
+		<Icon name="chevron-up-circle-outline" size={28} tone="accent" />
+		<Stack grow gap="none">
+			<Text variant="heading" fit>
+				<Blank name="total" />
+			</Text>
+			<Text variant="caption" tone="secondary" lines={1}>
+				<Blank name="contents" />
+			</Text>
+		</Stack>
+	</>
+);
 
 function CartSummary({ counter, onOpen }) {
 	const [format, cart] = [useFormat(), useCart(counter)];
@@ -13,15 +27,9 @@ function CartSummary({ counter, onOpen }) {
 	const { total, spoken } = cartWords(cart, counter.currency, format);
 	return (
 		<Touchable label={`${spoken}. ${contents}`} onPress={onOpen} style={styles.summary}>
-			<Icon name="chevron-up-circle-outline" size={28} tone="accent" />
-			<Stack grow gap="none">
-				<Text variant="heading" fit>
-					{total}
-				</Text>
-				<Text variant="caption" tone="secondary" lines={1}>
-					{contents}
-				</Text>
-			</Stack>
+			<Blanks total={total} contents={contents}>
+				{LAYOUT}
+			</Blanks>
 		</Touchable>
 	);
 }

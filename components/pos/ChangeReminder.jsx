@@ -1,11 +1,13 @@
 /** The last sale's change, kept in view while the next order is rung up. */
 import { StyleSheet, View } from "react-native";
 import { isPositive } from "@awning/core/decimal.js";
+import { useLastSale } from "../../hooks/pos/useLastSale.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Text } from "../ui/index.js";
 
-export default function ChangeReminder({ sale }) {
+export default function ChangeReminder({ counter }) {
+	const { sale } = useLastSale(counter);
 	const [format, styles] = [useFormat(), useStyles(createStyles)];
 	if (!sale || !isPositive(sale.change)) return null;
 	return (

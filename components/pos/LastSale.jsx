@@ -5,38 +5,49 @@ import { isPositive } from "@awning/core/decimal.js";
 import { PAY_METHODS } from "@awning/core/pricing.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
-import { Icon, Row, Text } from "../ui/index.js";
+import { Blank, Blanks, Icon, Row, Text } from "../ui/index.js";
 
-function LastSale({ sale, style }) {
-	const [format, styles] = [useFormat(), useStyles(createStyles)];
-	const money = (amount) => format.money(amount, sale.currency);
-	const paid = `Paid ${money(sale.total)} · ${PAY_METHODS[sale.payMethod]}`;
-	const isDue = isPositive(sale.change);
+const Layout = memo(function Layout({ changeTone }) {
+	const styles = useStyles(createStyles);
 	return (
-		<View
-			accessible
-			role="status"
-			aria-live="polite"
-			aria-label={`Order ${sale.number}. ${paid}. Change ${money(sale.change)}`}
-			style={[styles.box, style]}
-		>
+		<>
 			<Row gap="xs">
 				<Icon name="checkmark-circle" size={18} tone="success" />
 				<Text variant="label" lines={1} grow>
-					{paid}
+					<Blank name="paid" />
 				</Text>
-				<Text variant="overline" tone={isDue ? "success" : "secondary"}>
+				<Text variant="overline" tone={changeTone}>
 					Change
 				</Text>
 			</Row>
 			<Row gap="lg">
 				<Text variant="hero" style={styles.number}>
-					{sale.number}
+					<Blank name="number" />
 				</Text>
-				<Text variant="hero" tone={isDue ? "success" : "secondary"} align="right" fit grow>
-					{money(sale.change)}
+				<Text variant="hero" tone={changeTone} align="right" fit grow>
+					<Blank name="change" />
 				</Text>
 			</Row>
+		</>
+	);
+});
+
+function LastSale({ sale, style }) {
+	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	const money = (amount) => format.money(amount, sale.currency);
+	const paid = `Paid ${money(sale.total)} · ${PAY_METHODS[sale.payMethod]}`;
+	const change = money(sale.change);
+	return (
+		<View
+			accessible
+			role="status"
+			aria-live="polite"
+			aria-label={`Order ${sale.number}. ${paid}. Change ${change}`}
+			style={[styles.box, style]}
+		>
+			<Blanks paid={paid} number={sale.number} change={change}>
+				<Layout changeTone={isPositive(sale.change) ? "success" : "secondary"} />
+			</Blanks>
 		</View>
 	);
 }

@@ -1,8 +1,9 @@
 /**
- * Its children, or a `back` in the same space. The two take turns at every order, so the one that
- * is out of sight stays laid out.
+ * Its children while a cart is rung up, and a `back` in the same space between carts. The two take
+ * turns at every order, so the one that is out of sight stays laid out.
  */
 import { Platform, StyleSheet, View } from "react-native";
+import { useHasCart } from "../../hooks/pos/useCounter.js";
 
 function Face({ isShown, style, children }) {
 	return (
@@ -12,13 +13,14 @@ function Face({ isShown, style, children }) {
 	);
 }
 
-export default function TwoFaces({ showsBack, back, backStyle, style, children }) {
+export default function TwoFaces({ counter, back, backStyle, style, children }) {
+	const hasCart = useHasCart(counter);
 	return (
 		<>
-			<Face isShown={!showsBack} style={style}>
+			<Face isShown={hasCart} style={style}>
 				{children}
 			</Face>
-			<Face isShown={showsBack} style={[StyleSheet.absoluteFill, backStyle]}>
+			<Face isShown={!hasCart} style={[StyleSheet.absoluteFill, backStyle]}>
 				{back}
 			</Face>
 		</>

@@ -7,8 +7,10 @@ import { useBusiness } from "../../hooks/useBusiness.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useSyncStatus } from "../../hooks/useSyncStatus.js";
 import LocationSwitcher from "../modals/LocationSwitcher.jsx";
-import { Icon, Pill, Row, Text, Touchable } from "../ui/index.js";
+import { Blank, Blanks, Icon, Pill, Row, Text, Touchable } from "../ui/index.js";
 import HeaderBar from "./HeaderBar.jsx";
+
+const STATUS = <Blank name="status" />;
 
 function PendingBadge() {
 	const navigation = useNavigation();
@@ -19,7 +21,9 @@ function PendingBadge() {
 			onPress={() => navigation.navigate("Sync")}
 			style={styles.part}
 		>
-			<Pill {...status} />
+			<Blanks status={status.label}>
+				<Pill {...status} label={STATUS} />
+			</Blanks>
 		</Touchable>
 	);
 }

@@ -1,5 +1,5 @@
 /** A count in a small solid disc. It shows nothing for zero. */
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";
 import Text from "./Text.jsx";
 
@@ -10,22 +10,19 @@ export default function Badge({ count, style }) {
 	if (!count) return null;
 
 	return (
-		<View style={[styles.badge, style]}>
-			<Text variant="label" bold tone="onAccent">
-				{count > LARGEST ? `${LARGEST}+` : count}
-			</Text>
-		</View>
+		<Text variant="label" bold tone="onAccent" align="center" style={[styles.badge, style]}>
+			{count > LARGEST ? `${LARGEST}+` : count}
+		</Text>
 	);
 }
 
-const createStyles = ({ colors, radius, textScale }) =>
+const createStyles = ({ colors, radius, textScale, type }) =>
 	StyleSheet.create({
 		badge: {
+			flexShrink: 0,
 			minWidth: 24 * textScale,
-			minHeight: 24 * textScale,
-			alignItems: "center",
-			justifyContent: "center",
 			paddingHorizontal: 6,
+			paddingVertical: (24 * textScale - type.label.lineHeight) / 2,
 			borderRadius: radius.pill,
 			backgroundColor: colors.accentFill,
 		},

@@ -6,13 +6,14 @@ const JUSTIFY = { left: "flex-start", center: "center", right: "flex-end" };
 
 export default function FittedText({ align = "left", boxStyle, style, ...rest }) {
 	// Most lines fit, and those are measured without being drawn again.
-	const widths = useRef({ room: 0, needed: 0 });
+	const sizes = useRef({ room: 0, needed: 0, scale: 1 });
 	const [scale, setScale] = useState(1);
 
 	function measured(part, { nativeEvent }) {
-		widths.current[part] = nativeEvent.layout.width;
-		const { room, needed } = widths.current;
-		setScale(room > 0 && needed > room ? room / needed : 1);
+		sizes.current[part] = nativeEvent.layout.width;
+		const { room, needed, scale: before } = sizes.current;
+		sizes.current.scale = room > 0 && needed > room ? room / needed : 1;
+		if (sizes.current.scale !== before) setScale(sizes.current.scale);
 	}
 
 	return (

@@ -1,11 +1,12 @@
 /** A status as colour, icon and word. */
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/scales.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import Icon from "./Icon.jsx";
 import Text from "./Text.jsx";
 
-export default function Pill({ label, tone = "neutral", icon }) {
+function Pill({ label, tone = "neutral", icon }) {
 	const { tones } = useTheme();
 	return (
 		<View style={styles.hug}>
@@ -18,6 +19,8 @@ export default function Pill({ label, tone = "neutral", icon }) {
 		</View>
 	);
 }
+
+export default memo(Pill);
 
 const styles = StyleSheet.create({
 	// Keeps the pill as wide as its word in a column, and centred in a row.

@@ -2,6 +2,7 @@
 export { toast } from "../../src/stores/useToastStore.js";
 export { default as AddButton } from "./AddButton.jsx";
 export { default as Badge } from "./Badge.jsx";
+export { Blank, Blanks } from "./Blanks.jsx";
 export { default as BrandMark } from "./BrandMark.jsx";
 export { default as Button } from "./Button.jsx";
 export { default as Card } from "./Card.jsx";

@@ -85,3 +85,5 @@ export const useCounterState = ({ locationId }, selector) =>
 
 /** The cart being rung up, or null. */
 export const useCart = (counter) => useCounterState(counter, ({ cart }) => cart);
+
+export const useHasCart = (counter) => useCounterState(counter, ({ cart }) => Boolean(cart));
