@@ -13,6 +13,7 @@ export default function FittedText({ align = "left", boxStyle, style, ...rest })
 		sizes.current[part] = nativeEvent.layout.width;
 		const { room, needed, scale: before } = sizes.current;
 		sizes.current.scale = room > 0 && needed > room ? room / needed : 1;
+		// React can render once more even for a state that is set to what it was.
 		if (sizes.current.scale !== before) setScale(sizes.current.scale);
 	}
 

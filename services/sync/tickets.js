@@ -1,6 +1,9 @@
 /** Order numbers: the phone's letter, and a counter that restarts each business day. */
 
-/** The next `{ day, count }`. Unless `last.isSure`, the orders are read too, as its note can be lost. */
+/**
+ * The next `{ day, count }`. The orders are read too, as the note of the `last` one can be lost,
+ * unless it `isSure`: nothing has changed since its sale.
+ */
 export function nextTicket(records, letter, day, last) {
 	let count = last.day === day ? last.count : 0;
 	for (const { rungDay, number } of count && last.isSure ? [] : records.all("order")) {
