@@ -7,14 +7,7 @@ import { roundMoney } from "../money.js";
 import { grossOf, ORDER_STATUSES } from "../orders.js";
 import { refundedOnLine } from "../refunds.js";
 import { PAY_METHODS } from "../pricing.js";
-import {
-	ADJUST_REASONS,
-	amendmentOf,
-	ITEM_KINDS,
-	MOVEMENT_TYPES,
-	movementsOf,
-	onHand,
-} from "../stock.js";
+import { ADJUST_REASONS, amendmentOf, ITEM_KINDS, MOVEMENT_TYPES, onHand } from "../stock.js";
 import { eachInSteps } from "./steps.js";
 import { writeCsv, writeRows } from "./write.js";
 import { ITEM_HEADERS, productRows } from "./writeItems.js";
@@ -35,12 +28,13 @@ function* salesRows({ day, locationId, figures }, { records, nameOf, money }) {
 	}
 }
 
-function* orderRows(order, { nameOf, time }) {
+function* orderRows(order, { nameOf, timeAt }) {
+	const time = timeAt(order.soldAt);
 	for (const [index, line] of order.lines.entries()) {
 		const returned = order.voided ? line.paid : refundedOnLine(order, index);
 		yield {
 			date: order.day,
-			time: time(order.soldAt),
+			time,
 			order: order.number,
 			product: line.name,
 			variant: line.variantName,
@@ -99,11 +93,12 @@ function* expenseRows(expense, { nameOf }) {
 	};
 }
 
-function* movementRows(entry, { records, nameOf, time }) {
-	for (const { itemId, qtyDelta } of movementsOf(entry)) {
+function* movementRows(entry, { records, nameOf, timeAt }) {
+	const time = timeAt(entry.at);
+	for (const [itemId, qtyDelta] of Object.entries(entry.lines)) {
 		yield {
 			date: entry.day,
-			time: time(entry.at),
+			time,
 			item: nameOf("item", itemId),
 			change: round(qtyDelta, QUANTITY_PLACES),
 			unit: records.get("item", itemId)?.unit,
@@ -135,7 +130,7 @@ export function* writeExport(name, list, records) {
 		costOf: unitCosts(records),
 		nameOf: (kind, id) => records.get(kind, id)?.name,
 		money: (amount) => roundMoney(amount, business.currency),
-		time: (at) => wallClock(at, business).time,
+		timeAt: (at) => wallClock(at, business).time,
 	};
 	const parts = [];
 	yield* eachInSteps(list, [0, 1], (record) => {
