@@ -1,5 +1,6 @@
 /** The browser's own date or time field, in place of the phone's picker. */
-import { format, parse } from "date-fns";
+import { format } from "date-fns/format";
+import { parse } from "date-fns/parse";
 import { useRef } from "react";
 import { clampDate } from "../../utils/clampDate.js";
 
