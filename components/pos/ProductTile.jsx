@@ -1,6 +1,6 @@
 /** A product in the grid. It watches only its own count, so a tap draws no other tile again. */
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { countInCart } from "@awning/core/cart.js";
 import { firstChoice, hasChoices } from "@awning/core/choices.js";
 import { isSoldOutAt } from "@awning/core/products.js";
@@ -10,6 +10,8 @@ import { Badge, Icon, Text, Touchable } from "../ui/index.js";
 
 // Fitting text costs a measurement, which a short price is spared.
 const ALWAYS_FITS = 7;
+// A browser would give each part of each tile a layer, and search them all at every tap.
+const FLAT = Platform.select({ web: { position: "static", zIndex: "auto" }, default: {} });
 
 function ProductTile({ product, counter, format, width, disabled, onPress }) {
 	const styles = useStyles(createStyles);
@@ -27,20 +29,21 @@ function ProductTile({ product, counter, format, width, disabled, onPress }) {
 			onPress={() => onPress(product)}
 			style={[styles.tile, { width }, isSoldOut && styles.soldOut, count > 0 && styles.inCart]}
 		>
-			<Text variant="strong" tone={isSoldOut ? "muted" : "text"} lines={3}>
+			<Text variant="strong" tone={isSoldOut ? "muted" : "text"} lines={3} style={styles.flat}>
 				{product.name}
 			</Text>
-			<View style={styles.foot}>
+			<View style={[styles.foot, styles.flat]}>
 				<Text
 					variant="subtitle"
 					tone={isSoldOut ? "error" : "accent"}
 					fit={price.length > ALWAYS_FITS}
 					grow
+					style={styles.flat}
 				>
 					{price}
 				</Text>
 				{count === 0 && hasChoices(product) ? <Icon name="options-outline" size={18} /> : null}
-				<Badge count={count} />
+				<Badge count={count} style={styles.flat} />
 			</View>
 		</Touchable>
 	);
@@ -50,7 +53,9 @@ export default memo(ProductTile);
 
 const createStyles = ({ colors, radius, space, textScale }) =>
 	StyleSheet.create({
+		flat: FLAT,
 		tile: {
+			...FLAT,
 			flexShrink: 1,
 			minHeight: 80,
 			justifyContent: "space-between",
