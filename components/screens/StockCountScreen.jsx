@@ -3,7 +3,7 @@ import { useLayoutEffect, useState } from "react";
 import { COUNT_KINDS } from "@awning/core/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
-import { useCountDraft, useCountRows } from "../../hooks/stock/useStockCount.js";
+import { useCountDraft, useCountKind, useCountRows } from "../../hooks/stock/useStockCount.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { plural } from "../../utils/format.js";
 import { tableOptions } from "../../utils/options.js";
@@ -28,7 +28,7 @@ const KINDS = tableOptions(COUNT_KINDS);
 
 // These two read the draft themselves, so that a tap on a stepper doesn't draw the list again.
 function KindChoice({ locationId }) {
-	const { kind, setKind } = useCountDraft(locationId);
+	const { kind, setKind } = useCountKind(locationId);
 	return <Segments label="Kind of count" options={KINDS} value={kind} onChange={setKind} />;
 }
 

@@ -1,5 +1,6 @@
 /** Adds up figures: trees of plain objects whose leaves are decimals. A zero leaves no trace. */
 import { Total } from "../decimal.js";
+import { copyById } from "./copyById.js";
 
 /** How many times each value was added. Most repeat, so each is multiplied out once, at the end. */
 class Leaf extends Map {}
@@ -29,9 +30,7 @@ function totalOf(leaf, base = 0) {
 
 /** The figures with `node` added in, or null if nothing is left of them. */
 function settle(node, base) {
-	const figures = {};
-	// A spread takes up to 15 times as long over a thousand ids.
-	for (const key in base) figures[key] = base[key];
+	const figures = copyById(base);
 	let hasSome = false;
 	for (const [key, child] of node) {
 		const isLeaf = child instanceof Leaf;

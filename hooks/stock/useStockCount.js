@@ -48,16 +48,27 @@ export function useCountLine(locationId, itemId) {
 	};
 }
 
+/** Whether the count opens or closes the day: as chosen, or else as today's sales suggest. */
+export function useCountKind(locationId) {
+	const [records, today] = [useRecords("stockTotal"), useToday()];
+	const likely = useMemo(
+		() => likelyCountKind(records, locationId, today),
+		[records, locationId, today],
+	);
+	const chosen = useCountStore(({ counts }) => counts[locationId]?.kind);
+	const setKind = useCountStore((state) => state.setKind);
+	return { kind: chosen ?? likely, setKind: (kind) => setKind(locationId, kind) };
+}
+
 /** The count as a whole. `save(onSaved)` hands on the saved count's id. */
 export function useCountDraft(locationId) {
-	const [records, today] = [useRecords("item", "stockTotal"), useToday()];
-	const { counts, setKind, clear } = useCountStore();
-	const kind = counts[locationId]?.kind ?? likelyCountKind(records, locationId, today);
-	const lines = Object.entries(counts[locationId]?.lines ?? {})
-		.filter(([itemId]) => records.get("item", itemId))
-		.map(([itemId, line]) => ({ itemId, ...line }));
+	const [records, { kind }] = [useRecords("item"), useCountKind(locationId)];
+	const { counts, clear } = useCountStore();
+	const entered = counts[locationId]?.lines ?? {};
+	const itemIds = Object.keys(entered).filter((itemId) => records.get("item", itemId));
 
 	const [save, isSaving] = useAction(async (onSaved) => {
+		const lines = itemIds.map((itemId) => ({ itemId, ...entered[itemId] }));
 		const id = await send("stock.count", { locationId, kind, lines });
 		clear(locationId);
 		onSaved(id);
@@ -72,10 +83,8 @@ export function useCountDraft(locationId) {
 		if (await confirm(question)) clear(locationId);
 	}
 	return {
-		kind,
-		setKind: (chosen) => setKind(locationId, chosen),
-		size: lines.length,
-		startedAt: lines.length > 0 ? Math.min(...lines.map((line) => line.at)) : null,
+		size: itemIds.length,
+		startedAt: itemIds.length > 0 ? Math.min(...itemIds.map((id) => entered[id].at)) : null,
 		save,
 		isSaving,
 		startOver,

@@ -1,4 +1,5 @@
 /** The half-done stock count at each location, kept through a restart. */
+import { copyById } from "@awning/core/records/copyById.js";
 import { createAccountStore } from "./accountStore.js";
 import { now } from "./useSyncStore.js";
 
@@ -13,9 +14,12 @@ export default createAccountStore("counts", (set) => {
 		counts: {},
 		setKind: (locationId, kind) => change(locationId, () => ({ kind })),
 		enter: (locationId, itemId, counted) =>
-			change(locationId, ({ lines: { [itemId]: _before, ...others } }) => ({
-				lines: counted ? { ...others, [itemId]: { counted, at: now() } } : others,
-			})),
+			change(locationId, (count) => {
+				const lines = copyById(count.lines);
+				delete lines[itemId];
+				if (counted) lines[itemId] = { counted, at: now() };
+				return { lines };
+			}),
 		clear: (locationId) => change(locationId, () => ({ kind: null, lines: {} })),
 	};
 });
