@@ -1,4 +1,5 @@
 /** What a plan's estimate rests on, and the two ways to lean on it. */
+import { memo } from "react";
 import { countDays } from "@awning/core/days.js";
 import { BASIS_DAYS } from "@awning/core/forecast.js";
 import { useToday } from "../../hooks/useBusiness.js";
@@ -9,8 +10,8 @@ import { describeBasis, describeMatching } from "./wording.js";
 
 const MOST_BUFFER = "500";
 
-function NoEstimate({ history: { error, retry } }) {
-	if (!error) {
+function NoEstimate({ failure }) {
+	if (!failure) {
 		return (
 			<Notice
 				title="No sales to estimate from yet"
@@ -18,6 +19,7 @@ function NoEstimate({ history: { error, retry } }) {
 			/>
 		);
 	}
+	const { error, retry } = failure;
 	return (
 		<Notice
 			icon="cloud-offline-outline"
@@ -28,13 +30,13 @@ function NoEstimate({ history: { error, retry } }) {
 	);
 }
 
-export default function EstimateCard({ event, planner }) {
-	const { estimate, history, choices, reestimate } = planner;
+/** `failure` has the `error` that kept older sales away, and a `retry`. */
+function EstimateCard({ event, estimate, failure, matchWeekdays, bufferPercent, reestimate }) {
 	const [location, today] = [useRecord("location", event.locationId), useToday()];
-	if (!estimate.basis) return <NoEstimate history={history} />;
+	if (!estimate.basis) return <NoEstimate failure={failure} />;
 	return (
 		<>
-			{history.error ? <NoEstimate history={history} /> : null}
+			{failure ? <NoEstimate failure={failure} /> : null}
 			<RowGroup>
 				<ListRow
 					title={`Estimate for ${plural(countDays(event.startDate, event.endDate), "day")}`}
@@ -43,20 +45,20 @@ export default function EstimateCard({ event, planner }) {
 				<SwitchRow
 					label="Match weekdays"
 					hint={describeMatching(estimate)}
-					value={choices.matchWeekdays}
-					onChange={(matchWeekdays) => reestimate({ matchWeekdays })}
+					value={matchWeekdays}
+					onChange={(isOn) => reestimate({ matchWeekdays: isOn })}
 				/>
 				<ListRow
 					title="Buffer"
-					subtitle={`${choices.bufferPercent}% extra`}
+					subtitle={`${bufferPercent}% extra`}
 					trailing={
 						<Stepper
 							whole
 							label="Buffer percent"
 							step="5"
 							max={MOST_BUFFER}
-							value={choices.bufferPercent}
-							edited={choices.bufferPercent !== "0"}
+							value={bufferPercent}
+							edited={bufferPercent !== "0"}
 							onChange={(percent) => reestimate({ bufferPercent: percent || "0" })}
 						/>
 					}
@@ -65,3 +67,5 @@ export default function EstimateCard({ event, planner }) {
 		</>
 	);
 }
+
+export default memo(EstimateCard);

@@ -1,4 +1,5 @@
 /** When and where an event is, its goal, and who is on. */
+import { memo } from "react";
 import { daysOf, scheduledStaff } from "@awning/core/events.js";
 import { countDays } from "@awning/core/days.js";
 import { useToday } from "../../hooks/useBusiness.js";
@@ -8,7 +9,7 @@ import { formatDays } from "../../utils/format.js";
 import { Fact, Stack, Text } from "../ui/index.js";
 import { listDates } from "./wording.js";
 
-export default function EventFacts({ event }) {
+function EventFacts({ event }) {
 	const [records, today, format] = [useRecords("location", "member"), useToday(), useFormat()];
 	const length = countDays(event.startDate, event.endDate);
 	const staff = scheduledStaff(records, event).map(({ member, dates }) =>
@@ -25,3 +26,5 @@ export default function EventFacts({ event }) {
 		</Stack>
 	);
 }
+
+export default memo(EventFacts);

@@ -71,7 +71,7 @@ const PARTS = {
 };
 
 function PlanHeader({ event, planner, part, onPart }) {
-	const { plan, reestimate } = planner;
+	const { plan, estimate, history, choices, reestimate } = planner;
 	const format = useFormat();
 	const options = Object.entries(PARTS).map(([value, { label, rowsOf, counts = Boolean }]) => ({
 		value,
@@ -82,8 +82,15 @@ function PlanHeader({ event, planner, part, onPart }) {
 		<Stack gap="md">
 			<EventFacts event={event} />
 			<ClashNotices event={event} />
-			<EstimateCard event={event} planner={planner} />
-			{isOutdated(plan.products) && !planner.history.error ? (
+			<EstimateCard
+				event={event}
+				estimate={estimate}
+				failure={history.error && history}
+				matchWeekdays={choices.matchWeekdays}
+				bufferPercent={choices.bufferPercent}
+				reestimate={reestimate}
+			/>
+			{isOutdated(plan.products) && !history.error ? (
 				<Notice
 					title="These are your saved quantities"
 					message="The estimate has changed since."
@@ -91,7 +98,7 @@ function PlanHeader({ event, planner, part, onPart }) {
 				/>
 			) : null}
 			<Segments label="Part of the plan" options={options} value={part} onChange={onPart} />
-			{part !== "products" && planner.estimate.progress ? (
+			{part !== "products" && estimate.progress ? (
 				<Text variant="caption" tone="secondary">
 					For the rest of the event, less what has sold today.
 				</Text>

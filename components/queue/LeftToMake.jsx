@@ -1,5 +1,5 @@
 /** The running count of dishes to make. Its height is fixed, so it never moves the cards. */
-import { Fragment, useState } from "react";
+import { Fragment, memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { countOf } from "@awning/core/cart.js";
 import { useStyles } from "../../hooks/useStyles.js";
@@ -9,7 +9,7 @@ import QuantityChip from "./QuantityChip.jsx";
 
 const MOST_IN_BRIEF = 16;
 
-export default function LeftToMake({ dishes }) {
+function LeftToMake({ dishes }) {
 	const styles = useStyles(createStyles);
 	const [isOpen, setOpen] = useState(false);
 	return (
@@ -62,6 +62,9 @@ export default function LeftToMake({ dishes }) {
 		</>
 	);
 }
+
+// Most moves leave the same dishes to make.
+export default memo(LeftToMake, (a, b) => JSON.stringify(a.dishes) === JSON.stringify(b.dishes));
 
 const createStyles = ({ colors, size, space }) =>
 	StyleSheet.create({

@@ -20,18 +20,17 @@ function ageText(minutes) {
 	return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
-function Dish({ line }) {
-	const choices = choiceText(line);
+const Dish = memo(function Dish({ qty, name, choices }) {
 	return (
 		<Row align="start">
-			<QuantityChip qty={line.qty} />
+			<QuantityChip qty={qty} />
 			<Stack grow gap="none">
-				<Text variant="subtitle">{line.name}</Text>
+				<Text variant="subtitle">{name}</Text>
 				{choices ? <Text tone="secondary">{choices}</Text> : null}
 			</Stack>
 		</Row>
 	);
-}
+});
 
 function Destination({ status }) {
 	if (!status) return <View />;
@@ -100,7 +99,7 @@ function OrderCard({ order, disabled, onMove }) {
 							</Row>
 						</View>
 						{lines.map((line, index) => (
-							<Dish key={index} line={line} />
+							<Dish key={index} qty={line.qty} name={line.name} choices={choiceText(line)} />
 						))}
 						{note ? (
 							<Row align="start" style={styles.note}>

@@ -17,6 +17,13 @@ import { Notice, Screen } from "../ui/index.js";
 
 // In narrower columns, a dish's name breaks mid-word.
 const FOUR_COLUMNS_FROM = 720;
+const OFFLINE = (
+	<Notice
+		tone="warning"
+		icon="cloud-offline-outline"
+		message="Offline. Orders from other phones may be missing."
+	/>
+);
 
 export default function QueueScreen() {
 	const { location, closedReason } = useLocation();
@@ -46,15 +53,7 @@ export default function QueueScreen() {
 				<QueueSwitcher {...cards} all={all} openCount={openCount} header={staleNotice} />
 			)}
 			{/* At the foot, so that a signal that comes and goes doesn't move the cards. */}
-			{isOffline ? (
-				<View style={[styles.gutters, styles.foot]}>
-					<Notice
-						tone="warning"
-						icon="cloud-offline-outline"
-						message="Offline. Orders from other phones may be missing."
-					/>
-				</View>
-			) : null}
+			{isOffline ? <View style={[styles.gutters, styles.foot]}>{OFFLINE}</View> : null}
 		</Screen>
 	);
 }

@@ -28,7 +28,6 @@ export default function ChipGroup({
 					label={option.label}
 					icon={option.icon}
 					disabled={option.disabled}
-
 					selected={chosen.includes(option.value)}
 					onPress={() => onChange(multiple ? toggled(chosen, option.value) : option.value)}
 				/>

@@ -1,4 +1,5 @@
 /** A switcher between a few views, each with an optional count. It scrolls when they don't fit. */
+import { memo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useStyles } from "../../hooks/useStyles.js";
@@ -23,11 +24,12 @@ export default function Segments({ label, options, value, onChange }) {
 					{options.map((option) => (
 						<Segment
 							key={String(option.value)}
+							value={option.value}
 							label={option.label}
 							count={option.count}
 							small={isCrowded}
 							selected={option.value === value}
-							onPress={() => onChange(option.value)}
+							onChange={onChange}
 						/>
 					))}
 				</View>
@@ -36,7 +38,7 @@ export default function Segments({ label, options, value, onChange }) {
 	);
 }
 
-function Segment({ label, count, small, selected, onPress }) {
+const Segment = memo(function Segment({ value, label, count, small, selected, onChange }) {
 	const styles = useStyles(createStyles);
 	const counted = count !== undefined;
 	return (
@@ -44,7 +46,7 @@ function Segment({ label, count, small, selected, onPress }) {
 			role="tab"
 			label={counted ? `${count} ${label}` : label}
 			aria-selected={selected}
-			onPress={onPress}
+			onPress={() => onChange(value)}
 			style={[styles.tab, selected && styles.selected]}
 		>
 			{counted ? (
@@ -60,7 +62,7 @@ function Segment({ label, count, small, selected, onPress }) {
 			</Text>
 		</Touchable>
 	);
-}
+});
 
 const createStyles = ({ colors, radius, size, space }) =>
 	StyleSheet.create({

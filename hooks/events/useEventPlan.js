@@ -74,6 +74,11 @@ export function useEventPlan(event, { edits, setEdits }) {
 			}),
 		[saved, setEdits],
 	);
+	const reestimate = useCallback(
+		(changes) =>
+			setEdits((before) => ({ ...(before ?? choicesOf(saved)), ...changes, fixed: null })),
+		[saved, setEdits],
+	);
 	const [save, isSaving] = useAction(async () => {
 		const plan = planEvent(stock, event, expected, choices);
 		await send("event.savePlan", planToSave(event, plan, choices));
@@ -99,7 +104,7 @@ export function useEventPlan(event, { edits, setEdits }) {
 		history,
 		choices,
 		isSaved: Boolean(saved) && !edits,
-		reestimate: (changes) => setEdits({ ...choices, ...changes, fixed: null }),
+		reestimate,
 		override,
 		save,
 		isSaving,
