@@ -1,9 +1,10 @@
 /** Screens use the room that a phone or a tablet has, at any text size. */
 import { signUp } from "../dev/actors.js";
+import { newId } from "../server/services/secrets.js";
 import { expect, test } from "./support/fixtures.js";
 import { section } from "./support/insights.js";
 import { button, field, fillIn, goTo, row } from "./support/screens.js";
-import { addToCart, choice } from "./support/selling.js";
+import { addToCart, choice, tile } from "./support/selling.js";
 import { stockItem } from "./support/stock.js";
 
 const LARGEST = { mode: "dark", textSize: "largest" };
@@ -47,6 +48,50 @@ for (const textSize of ["normal", "largest"]) {
 		await expect(field(page, "Cash received")).toBeInViewport({ ratio: 1 });
 	});
 }
+
+async function openStall({ openPhone, server }, products) {
+	const owner = await signUp(server);
+	await owner.apply(
+		products.map((product) => owner.command("product.save", { id: newId(), ...product })),
+	);
+	const page = await openPhone(owner);
+	await goTo(page, "Sell");
+	return page;
+}
+
+test("a category or a search starts at its first product", async ({ openPhone, server }) => {
+	const products = ["Bao", "Tea"].flatMap((category) =>
+		Array.from({ length: 30 }, (_, at) => ({
+			name: `${category} ${at + 1}`,
+			category,
+			basePrice: 4,
+		})),
+	);
+	const page = await openStall({ openPhone, server }, products);
+	await tile(page, "Bao 20").scrollIntoViewIfNeeded();
+	await choice(page, "Tea").click();
+	await expect(tile(page, "Tea 1")).toBeInViewport({ ratio: 1 });
+
+	await tile(page, "Tea 20").scrollIntoViewIfNeeded();
+	await page.getByRole("searchbox").pressSequentially("bao");
+	await expect(page.getByRole("searchbox")).toHaveValue("bao");
+	await expect(tile(page, "Bao 1")).toBeInViewport({ ratio: 1 });
+});
+
+test("a long amount shrinks to fit, and a short one grows back", async ({ openPhone, server }) => {
+	const page = await openStall({ openPhone, server }, [{ name: "Bao", basePrice: 4 }]);
+	await addToCart(page, "Bao");
+	await button(page, "Checkout").click();
+	async function heightOf(change, received) {
+		await field(page, "Cash received").fill(received);
+		const figure = page.getByText(change, { exact: true });
+		await expect(figure).toBeInViewport({ ratio: 0.99 });
+		return Math.round((await figure.boundingBox()).height);
+	}
+	const full = await heightOf("$1.00", "5");
+	expect(await heightOf("$888,888,888.00", "888888892")).toBeLessThan(full);
+	await expect.poll(() => heightOf("$1.00", "5")).toBe(full);
+});
 
 test("Movements are listed under their day", async ({ openPhone, server }) => {
 	const owner = await signUp(server);

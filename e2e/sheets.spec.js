@@ -5,12 +5,23 @@ import { goTo, sheet } from "./support/screens.js";
 import { choice } from "./support/selling.js";
 import { stockItem } from "./support/stock.js";
 
-test("a long list scrolls in a sheet that another list opened", async ({ openPhone, server }) => {
+async function openSpices({ openPhone, server }) {
 	const owner = await signUp(server);
 	for (let number = 10; number <= 30; number += 1) await stockItem(owner, `Spice${number}`, 1);
 	const page = await openPhone(owner);
 	await goTo(page, "Stock", "Movements", /^Item: /);
-	const items = sheet(page, "Item");
+	return { page, items: sheet(page, "Item") };
+}
+
+test("a search in a scrolled list starts at its first match", async ({ openPhone, server }) => {
+	const { items } = await openSpices({ openPhone, server });
+	await choice(items, "Spice30").scrollIntoViewIfNeeded();
+	await items.getByRole("searchbox").fill("spice");
+	await expect(choice(items, "Spice10")).toBeInViewport();
+});
+
+test("a long list scrolls in a sheet that another list opened", async ({ openPhone, server }) => {
+	const { page, items } = await openSpices({ openPhone, server });
 	await choice(items, "Spice10").hover();
 	await expect(async () => {
 		await page.mouse.wheel(0, 2000);

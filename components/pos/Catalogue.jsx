@@ -52,7 +52,9 @@ function Catalogue({ counter, width, isClosed }) {
 					/>
 				) : null}
 			</Stack>
+			{/* Each category, and a search, starts at its top and draws only its first rows. */}
 			<ProductGrid
+				key={JSON.stringify([category, Boolean(query)])}
 				products={products}
 				width={width}
 				counter={counter}

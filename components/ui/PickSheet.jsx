@@ -77,7 +77,9 @@ export default function PickSheet({
 					<AddButton label={`Create “${name}”`} onPress={() => finish(onCreate, name)} />
 				) : null}
 			</Stack>
+			{/* A search starts at its first match, however far the list was scrolled. */}
 			<List
+				key={Boolean(name)}
 				data={matches}
 				keyExtractor={(option) => String(option.value)}
 				empty={empty}
