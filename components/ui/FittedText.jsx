@@ -25,11 +25,7 @@ export default function FittedText({ align = "left", boxStyle, style, ...rest })
 			<Text
 				numberOfLines={1}
 				onLayout={(event) => measured("needed", event)}
-				style={[
-					style,
-					styles.line,
-					scale < 1 && { transform: [{ scale }], transformOrigin: align },
-				]}
+				style={[style, styles.unclipped, { transform: [{ scale }], transformOrigin: align }]}
 				{...rest}
 			/>
 		</View>
@@ -44,6 +40,5 @@ const styles = StyleSheet.create({
 		// Both clip, but a phone measures the line at its full width only inside "scroll".
 		overflow: Platform.OS === "web" ? "hidden" : "scroll",
 	},
-	// A line that fits fills its box, so new words need no new measurement.
-	line: { flexGrow: 1, flexShrink: 0, maxWidth: 10_000 },
+	unclipped: { flexShrink: 0, maxWidth: 10_000 },
 });
