@@ -71,6 +71,19 @@ test("leaving a changed screen asks first", async () => {
 	expectText("Sales today");
 });
 
+test("a sheet's Close button asks once something is typed, and keeps it", async () => {
+	await launchSignedIn(demoStall());
+	await tap("Stock", "tab");
+	await tap(/^Add/);
+	await type("Name", "Straw");
+	await tap("Close");
+	await tap("Keep editing");
+	expect(screen.getByLabelText("Name")).toHaveDisplayValue("Straw");
+	await tap("Close");
+	await tap("Discard");
+	expect(screen.queryByLabelText("Name")).toBeNull();
+});
+
 if (!isIos) {
 	test("the back button closes only the top layer, and asks before losing what was typed", async () => {
 		const pressBack = () =>

@@ -1,9 +1,10 @@
 /** A figure that is read out to the customer, in a tinted and outlined box. */
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/scales.js";
 import { Card, Row, Text } from "../ui/index.js";
 
-export default function AmountBox({ label, value, tone }) {
+function AmountBox({ label, value, tone }) {
 	return (
 		<Card
 			accessible
@@ -24,6 +25,8 @@ export default function AmountBox({ label, value, tone }) {
 		</Card>
 	);
 }
+
+export default memo(AmountBox);
 
 const styles = StyleSheet.create({
 	row: { paddingHorizontal: SPACE.sm },

@@ -1,5 +1,5 @@
 /** The cart beside a tablet's grid. Between carts it shows the last sale. */
-import { useEffect } from "react";
+import { memo, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { newCart } from "@awning/core/cart.js";
 import { useCart } from "../../hooks/pos/useCounter.js";
@@ -24,7 +24,7 @@ const NOTHING_YET = (
 	/>
 );
 
-export default function CartColumn({ counter, width, isClosed, onCheckout }) {
+function CartColumn({ counter, width, isClosed, onCheckout }) {
 	const [format, styles] = [useFormat(), useStyles(createStyles)];
 	const [cart, { sale }] = [useCart(counter), useLastSale(counter)];
 	const { count, total, spoken } = cartWords(cart, counter.currency, format);
@@ -62,6 +62,8 @@ export default function CartColumn({ counter, width, isClosed, onCheckout }) {
 		</View>
 	);
 }
+
+export default memo(CartColumn);
 
 const createStyles = ({ colors }) =>
 	StyleSheet.create({

@@ -1,4 +1,5 @@
 /** The cart above a phone's tabs. Between carts it shows the last sale, at the same height. */
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLastSale } from "../../hooks/pos/useLastSale.js";
 import { useStyles } from "../../hooks/useStyles.js";
@@ -22,7 +23,7 @@ function BetweenCarts({ counter }) {
 	);
 }
 
-export default function CartStrip({ counter, isClosed, onOpen, onCheckout }) {
+function CartStrip({ counter, isClosed, onOpen, onCheckout }) {
 	const styles = useStyles(createStyles);
 	return (
 		<View style={styles.strip}>
@@ -36,6 +37,8 @@ export default function CartStrip({ counter, isClosed, onOpen, onCheckout }) {
 		</View>
 	);
 }
+
+export default memo(CartStrip);
 
 const createStyles = ({ colors, space }) =>
 	StyleSheet.create({
