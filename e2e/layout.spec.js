@@ -59,15 +59,16 @@ async function openStall({ openPhone, server }, products) {
 	return page;
 }
 
+const LONG_MENU = ["Bao", "Tea"].flatMap((category) =>
+	Array.from({ length: 30 }, (_, at) => ({
+		name: `${category} ${at + 1}`,
+		category,
+		basePrice: 4,
+	})),
+);
+
 test("a category or a search starts at its first product", async ({ openPhone, server }) => {
-	const products = ["Bao", "Tea"].flatMap((category) =>
-		Array.from({ length: 30 }, (_, at) => ({
-			name: `${category} ${at + 1}`,
-			category,
-			basePrice: 4,
-		})),
-	);
-	const page = await openStall({ openPhone, server }, products);
+	const page = await openStall({ openPhone, server }, LONG_MENU);
 	await tile(page, "Bao 20").scrollIntoViewIfNeeded();
 	await choice(page, "Tea").click();
 	await expect(tile(page, "Tea 1")).toBeInViewport({ ratio: 1 });
@@ -76,6 +77,19 @@ test("a category or a search starts at its first product", async ({ openPhone, s
 	await page.getByRole("searchbox").pressSequentially("bao");
 	await expect(page.getByRole("searchbox")).toHaveValue("bao");
 	await expect(tile(page, "Bao 1")).toBeInViewport({ ratio: 1 });
+});
+
+test("a search keeps the keyboard when the grid moves by itself", async ({ openPhone, server }) => {
+	const page = await openStall({ openPhone, server }, LONG_MENU);
+	const search = page.getByRole("searchbox");
+	await search.pressSequentially("bao");
+	// As a flung grid goes on moving under the keyboard.
+	await tile(page, "Bao 26").scrollIntoViewIfNeeded();
+	await expect(tile(page, "Bao 1")).not.toBeInViewport();
+	await page.keyboard.type(" 3");
+	await expect(search).toHaveValue("bao 3");
+	await expect(tile(page, "Bao 3")).toBeInViewport({ ratio: 1 });
+	await expect(search).toBeFocused();
 });
 
 test("a long amount shrinks to fit, and a short one grows back", async ({ openPhone, server }) => {

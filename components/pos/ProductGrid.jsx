@@ -1,5 +1,6 @@
 /** The tiles, in as many columns as `width` has room for. */
 import { memo } from "react";
+import { Keyboard } from "react-native";
 import { SPACE } from "../../constants/scales.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useTheme } from "../../hooks/useTheme.js";
@@ -23,7 +24,8 @@ function ProductGrid({ products, width, ...tile }) {
 			initialNumToRender={7}
 			maxToRenderPerBatch={4}
 			windowSize={5}
-			keyboardDismissMode="on-drag"
+			// Not keyboardDismissMode, which in a browser also ends typing when the grid moves by itself.
+			onScrollBeginDrag={Keyboard.dismiss}
 			contentContainerStyle={{ paddingTop: 0 }}
 			renderItem={({ item }) => (
 				<ProductTile product={item} format={format} width={room / columns - SPACE.sm} {...tile} />
