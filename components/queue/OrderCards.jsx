@@ -2,6 +2,7 @@
 import { StyleSheet } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { SPACE } from "../../constants/scales.js";
+import { ROW_GAPS } from "../ui/index.js";
 import OrderCard from "./OrderCard.jsx";
 
 const CLOSE_GAP = LinearTransition.duration(180);
@@ -18,9 +19,12 @@ export default function OrderCards({ orders, header, empty, footer, padded, ...c
 			maxToRenderPerBatch={4}
 			windowSize={5}
 			tabIndex={0}
+			ItemSeparatorComponent={ROW_GAPS.sm}
 			ListHeaderComponent={header}
+			ListHeaderComponentStyle={styles.header}
 			ListEmptyComponent={empty}
 			ListFooterComponent={orders.length > 0 ? footer : null}
+			ListFooterComponentStyle={styles.footer}
 			style={styles.list}
 			contentContainerStyle={[styles.cards, padded && styles.padded]}
 		/>
@@ -29,6 +33,8 @@ export default function OrderCards({ orders, header, empty, footer, padded, ...c
 
 const styles = StyleSheet.create({
 	list: { flex: 1 },
-	cards: { flexGrow: 1, gap: SPACE.sm, paddingBottom: SPACE.lg },
+	cards: { flexGrow: 1, paddingBottom: SPACE.lg },
+	header: { marginBottom: SPACE.sm },
+	footer: { marginTop: SPACE.sm },
 	padded: { paddingHorizontal: SPACE.lg },
 });

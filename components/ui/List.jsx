@@ -3,9 +3,11 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { SPACE } from "../../constants/scales.js";
 import { useStyles } from "../../hooks/useStyles.js";
+import { ROW_GAPS } from "./rowGaps.jsx";
 import Skeleton from "./Skeleton.jsx";
 import Stack from "./Stack.jsx";
 import { InListContext } from "./useLayerStore.js";
+import { useListWindow } from "./useListWindow.js";
 import { usePage } from "./usePage.js";
 
 export default function List({
@@ -19,12 +21,12 @@ export default function List({
 	gap = "sm",
 	fullWidth,
 	contentContainerStyle,
+	windowSize: smallestWindow = 7,
 	...rest
 }) {
 	const styles = useStyles(createStyles);
 	const { column, insets } = usePage(fullWidth);
-	const between = grouped ? 0 : SPACE[gap];
-	const margin = Math.max(SPACE.md - between, 0);
+	const { windowSize, onListLayout, onHeaderLayout } = useListWindow(smallestWindow);
 
 	const renderGrouped = (row) => (
 		<View
@@ -47,20 +49,24 @@ export default function List({
 					tabIndex={0}
 					keyboardShouldPersistTaps="handled"
 					initialNumToRender={12}
-					windowSize={7}
+					windowSize={windowSize}
+					onLayout={onListLayout}
 					style={styles.list}
+					ItemSeparatorComponent={grouped ? null : ROW_GAPS[gap]}
 					ListHeaderComponent={
-						header ? <Stack style={{ marginBottom: margin }}>{header}</Stack> : null
+						header ? (
+							<Stack onLayout={onHeaderLayout} style={styles.header}>
+								{header}
+							</Stack>
+						) : null
 					}
 					ListEmptyComponent={<View style={styles.fill}>{loading ? <Skeleton /> : empty}</View>}
-					ListFooterComponent={
-						footer ? <Stack style={{ marginTop: margin }}>{footer}</Stack> : null
-					}
-					columnWrapperStyle={rest.numColumns > 1 ? { gap: between } : undefined}
+					ListFooterComponent={footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+					columnWrapperStyle={rest.numColumns > 1 ? { gap: SPACE[gap] } : undefined}
 					contentContainerStyle={[
 						column,
 						styles.fill,
-						{ gap: between, padding: SPACE.lg, paddingBottom: SPACE.lg + insets.bottom },
+						{ padding: SPACE.lg, paddingBottom: SPACE.lg + insets.bottom },
 						contentContainerStyle,
 					]}
 					{...rest}
@@ -74,6 +80,8 @@ const createStyles = ({ colors, radius }) =>
 	StyleSheet.create({
 		list: { flex: 1 },
 		fill: { flexGrow: 1 },
+		header: { marginBottom: SPACE.md },
+		footer: { marginTop: SPACE.md },
 		row: {
 			backgroundColor: colors.card,
 			borderColor: colors.hairline,
