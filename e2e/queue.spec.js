@@ -102,3 +102,15 @@ test("the screen stays awake only while the queue is in view", async ({ openPhon
 	await expect(text(page, "Nobody is waiting")).toBeVisible();
 	await goTo(page, "Sell");
 });
+
+test("a tablet names every dish to make that it has room for", async ({ openPhone, server }) => {
+	const owner = await signUp(server);
+	const names = Array.from({ length: 20 }, (_, index) => `Tea ${index + 1}`);
+	const lines = names.map((name, at) => ({ productId: `tea${at}`, name, qty: 1, unitPrice: "3" }));
+	const sale = { locationId: owner.locationId, currency: "USD", payMethod: "cash", lines };
+	await owner.send("order.sell", { ...sale, number: "Z1" });
+
+	const cook = await openPhone(owner, TABLET);
+	await goTo(cook, "Queue");
+	await expect(toMake(cook)).toHaveAccessibleName(`20 to make 1 ${names.join(", 1 ")}`);
+});

@@ -2,15 +2,24 @@
 import { Fragment, memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { countOf } from "@awning/core/cart.js";
+import { useLayout } from "../../hooks/useLayout.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { lineName } from "../../utils/receipt.js";
 import { EmptyState, Icon, List, ListRow, Sheet, Stack, Text, Touchable } from "../ui/index.js";
 import QuantityChip from "./QuantityChip.jsx";
 
-const MOST_IN_BRIEF = 16;
+// In points, and under the average, so the dishes end in an ellipsis whenever some are left out.
+const NARROW_LETTER = 4;
+
+/** The first dishes, as far as the one that overflows two lines of `width`. */
+function inBrief(dishes, width) {
+	let room = (2 * width) / NARROW_LETTER;
+	const last = dishes.findIndex((dish) => (room -= `${dish.qty} ${lineName(dish)}, `.length) < 0);
+	return last < 0 ? dishes : dishes.slice(0, last + 1);
+}
 
 function LeftToMake({ dishes }) {
-	const styles = useStyles(createStyles);
+	const [styles, { width }] = [useStyles(createStyles), useLayout()];
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<>
@@ -23,7 +32,7 @@ function LeftToMake({ dishes }) {
 				</Stack>
 				<Text tone={dishes.length > 0 ? "text" : "secondary"} lines={2} grow>
 					{dishes.length === 0 ? "All caught up" : null}
-					{dishes.slice(0, MOST_IN_BRIEF).map((dish, index) => (
+					{inBrief(dishes, width).map((dish, index) => (
 						<Fragment key={dish.key}>
 							{index > 0 ? ", " : null}
 							<Text bold tone="accent">
