@@ -58,7 +58,7 @@ function OrderCard({ order, disabled, onMove }) {
 	const backAction = back && { name: "back", label: `Move back to ${ORDER_STATUSES[back].name}` };
 
 	return (
-		<View>
+		<View style={styles.row}>
 			<Animated.View aria-hidden style={[styles.behind, motion.behind]}>
 				<Destination status={next} />
 				<Destination status={back} />
@@ -118,6 +118,8 @@ export default memo(OrderCard);
 
 const createStyles = ({ colors, radius, space }) =>
 	StyleSheet.create({
+		// A `gap` on the list instead would make it draw every card.
+		row: { marginBottom: space.sm },
 		card: { borderLeftWidth: 4 },
 		pressed: { backgroundColor: colors.raised },
 		behind: {

@@ -2,7 +2,6 @@
 import { StyleSheet } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { SPACE } from "../../constants/scales.js";
-import { ROW_GAPS } from "../ui/index.js";
 import OrderCard from "./OrderCard.jsx";
 
 const CLOSE_GAP = LinearTransition.duration(180);
@@ -19,12 +18,10 @@ export default function OrderCards({ orders, header, empty, footer, padded, ...c
 			maxToRenderPerBatch={4}
 			windowSize={5}
 			tabIndex={0}
-			ItemSeparatorComponent={ROW_GAPS.sm}
 			ListHeaderComponent={header}
 			ListHeaderComponentStyle={styles.header}
 			ListEmptyComponent={empty}
 			ListFooterComponent={orders.length > 0 ? footer : null}
-			ListFooterComponentStyle={styles.footer}
 			style={styles.list}
 			contentContainerStyle={[styles.cards, padded && styles.padded]}
 		/>
@@ -35,6 +32,5 @@ const styles = StyleSheet.create({
 	list: { flex: 1 },
 	cards: { flexGrow: 1, paddingBottom: SPACE.lg },
 	header: { marginBottom: SPACE.sm },
-	footer: { marginTop: SPACE.sm },
 	padded: { paddingHorizontal: SPACE.lg },
 });

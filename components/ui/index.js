@@ -39,7 +39,6 @@ export { default as ProgressBar } from "./ProgressBar.jsx";
 export { default as RankedBars } from "./RankedBars.jsx";
 export { default as RemovableCard } from "./RemovableCard.jsx";
 export { default as Row } from "./Row.jsx";
-export { ROW_GAPS } from "./rowGaps.jsx";
 export { default as RowGroup } from "./RowGroup.jsx";
 export { default as RowSection } from "./RowSection.jsx";
 export { default as Screen } from "./Screen.jsx";

@@ -11,4 +11,6 @@ const rowGap = (height) =>
 		return <View style={{ height }} />;
 	});
 
-export const ROW_GAPS = { none: null, sm: rowGap(SPACE.sm), md: rowGap(SPACE.md) };
+export const ROW_GAPS = Object.fromEntries(
+	Object.entries(SPACE).map(([name, height]) => [name, height > 0 ? rowGap(height) : null]),
+);
