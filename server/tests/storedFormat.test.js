@@ -1,0 +1,43 @@
+/** A database that 1.0.0 wrote opens whole, through every later migration. */
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { signIn } from "../../dev/actors.js";
+import { readStored } from "../../dev/readStored.js";
+import { RELEASED_RECORDS, startOnReleasedDatabase } from "./support/releasedDatabase.js";
+import { teaSale } from "./support/teaStall.js";
+
+const server = await startOnReleasedDatabase();
+after(server.stop);
+
+const migrated = await readStored(server, RELEASED_RECORDS.business[0].id);
+
+const isRecord = (value) => value?.constructor === Object;
+
+/** `value` without the fields that later releases added to `released`. */
+function releasedPartOf(value, released) {
+	if (Array.isArray(value) && Array.isArray(released)) {
+		return value.map((entry, index) => releasedPartOf(entry, released[index]));
+	}
+	if (!isRecord(value) || !isRecord(released)) return value;
+	return Object.fromEntries(
+		Object.keys(released).map((key) => [key, releasedPartOf(value[key], released[key])]),
+	);
+}
+
+for (const [kind, released] of Object.entries(RELEASED_RECORDS)) {
+	test(`every ${kind} keeps its values`, () => {
+		assert.ok(released.length > 0);
+		assert.deepEqual(releasedPartOf(migrated[kind], released), released);
+	});
+}
+
+test("its owner signs in and sells, from the same stock and at the same costs", async () => {
+	const owner = await signIn(server, "ana@example.com");
+	owner.locationId = RELEASED_RECORDS.location.find(({ name }) => name === "Main stall").id;
+	const sale = teaSale(owner);
+	await owner.apply([sale]);
+	const records = await owner.records();
+	// 110 cups counted and 100 bought. A tea takes one at 0.5767417, and 30 ml of syrup at 2 ÷ 900.
+	assert.equal(records.get("level", `cup:${owner.locationId}`).qty, "209");
+	assert.equal(records.get("order", sale.id).estCost, "0.64340837");
+});
