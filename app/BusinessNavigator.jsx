@@ -1,6 +1,6 @@
 /** The tabs, and the screens that open over them. A member has only those that their rights open. */
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { can } from "@awning/core/rights.js";
+import { can } from "@awning/core/team/rights.js";
 import UpgradeSheet from "../components/modals/UpgradeSheet.jsx";
 import ScreenHeader from "../components/shared/ScreenHeader.jsx";
 import routes from "./routes/index.js";

@@ -1,6 +1,6 @@
 /** The bottom tabs. */
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { can } from "@awning/core/rights.js";
+import { can } from "@awning/core/team/rights.js";
 import ItemsScreen from "../components/screens/ItemsScreen.jsx";
 import MoreScreen from "../components/screens/MoreScreen.jsx";
 import DashboardScreen from "../components/screens/owner/DashboardScreen.jsx";

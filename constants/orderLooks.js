@@ -1,5 +1,5 @@
 /** How an order's stage, payment method and what was given back are shown. */
-import { PAY_METHODS } from "@awning/core/pricing.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 
 export const METHOD_ICONS = {
 	cash: "cash-outline",

@@ -1,5 +1,5 @@
 /** People who use a dev server through its API, for the demo stall, tests and benchmarks. */
-import { LIMITS } from "@awning/core/limits.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { Records } from "@awning/core/records/records.js";
 import { newId } from "../server/services/secrets.js";
 import { createHttp } from "../services/http.js";

@@ -1,10 +1,10 @@
 /** Stands in for the sync API in memory. It dedupes by id, and can be told to fail. */
-import { foundBusiness } from "@awning/core/business.js";
-import { businessDay } from "@awning/core/days.js";
-import { settleCommand } from "@awning/core/heldSales.js";
+import { foundBusiness } from "@awning/core/team/business.js";
+import { businessDay } from "@awning/core/base/days.js";
+import { settleCommand } from "@awning/core/sync/heldSales.js";
 import { Draft } from "@awning/core/records/draft.js";
 import { Records } from "@awning/core/records/records.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 const FAILURES = {
 	timeout: new Refusal("timeout", "The server took too long to answer."),

@@ -1,11 +1,11 @@
 /** Runs the event estimate on a `date,product,qty` file, as if it were one location's history. */
 import { readFile } from "node:fs/promises";
-import { readImport } from "@awning/core/csv/readImport.js";
-import { finish } from "@awning/core/csv/steps.js";
-import { readTable } from "@awning/core/csv/table.js";
-import { add } from "@awning/core/decimal.js";
-import { estimateSales } from "@awning/core/forecast.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { readImport } from "@awning/core/importing/csv/readImport.js";
+import { finish } from "@awning/core/importing/csv/steps.js";
+import { readTable } from "@awning/core/importing/csv/table.js";
+import { add } from "@awning/core/base/decimal.js";
+import { estimateSales } from "@awning/core/events/forecast.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 const locationId = "stall";
 

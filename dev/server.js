@@ -2,7 +2,7 @@
 import cors from "cors";
 import { Router } from "express";
 import { pino } from "pino";
-import { PLANS } from "@awning/core/plans.js";
+import { PLANS } from "@awning/core/team/plans.js";
 import { startServer } from "../server/server.js";
 import createMenuReader from "../server/services/menuReader/index.js";
 import { configuredDatabase, createScratchDatabase, ensureDatabase } from "./databases.js";

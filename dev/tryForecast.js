@@ -1,7 +1,7 @@
 /** Prints the event estimate for each range of dates, from the days of a sales file before it. */
 import { parseArgs } from "node:util";
-import { day } from "@awning/core/fields.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { day } from "@awning/core/base/fields.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { estimateRange, readDayTotals } from "./salesFile.js";
 
 const USAGE = "Usage: npm run -s try:forecast -- FILE [--weekdays] START:END...";

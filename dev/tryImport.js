@@ -1,13 +1,13 @@
 /** Prints what the app would import from a CSV file, or exits 1 with what it would tell the owner. */
 import { readFile } from "node:fs/promises";
 import { parseArgs } from "node:util";
-import { DATE_ORDERS } from "@awning/core/csv/dates.js";
-import { FIELDS } from "@awning/core/csv/headers.js";
-import { splitHeader } from "@awning/core/csv/layout.js";
-import { readImport } from "@awning/core/csv/readImport.js";
-import { finish } from "@awning/core/csv/steps.js";
-import { readTable } from "@awning/core/csv/table.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { DATE_ORDERS } from "@awning/core/importing/csv/dates.js";
+import { FIELDS } from "@awning/core/importing/csv/headers.js";
+import { splitHeader } from "@awning/core/importing/csv/layout.js";
+import { readImport } from "@awning/core/importing/csv/readImport.js";
+import { finish } from "@awning/core/importing/csv/steps.js";
+import { readTable } from "@awning/core/importing/csv/table.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 const USAGE = `Usage: npm run -s try:import -- FILE [--kind items|sales] [--map FIELD=COLUMN]...
   [--date-order dmy|mdy|ymd] [--decimal-mark .|,] [--currency-digits 0|2|3] [--totals-optional]`;

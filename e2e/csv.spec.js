@@ -1,5 +1,5 @@
 /** Importing menu items and past sales, and exporting records. */
-import { addDays, businessDay, DAY } from "@awning/core/days.js";
+import { addDays, businessDay, DAY } from "@awning/core/base/days.js";
 import { signUp } from "../dev/actors.js";
 import { openTeaStall, teaSale } from "../server/tests/support/teaStall.js";
 import { expectDashboard, expectFigures } from "./support/dashboard.js";

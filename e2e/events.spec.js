@@ -1,6 +1,6 @@
 /** Events: from the editor, through the plan, to the result. */
 import { readFile } from "node:fs/promises";
-import { DAY } from "@awning/core/days.js";
+import { DAY } from "@awning/core/base/days.js";
 import { hire, signUp } from "../dev/actors.js";
 import { formatDay } from "../utils/format.js";
 import { expectDashboard } from "./support/dashboard.js";

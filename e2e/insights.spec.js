@@ -1,5 +1,5 @@
 /** The Dashboard and Insights, on figures that are worked out by hand. */
-import { addDays, businessDay, DAY } from "@awning/core/days.js";
+import { addDays, businessDay, DAY } from "@awning/core/base/days.js";
 import { hire, signUp } from "../dev/actors.js";
 import { expectDashboard, expectFigures } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";

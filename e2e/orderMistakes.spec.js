@@ -1,5 +1,5 @@
 /** Undoing a void or a refund, and the owner's say over those of someone who was removed. */
-import { DAY } from "@awning/core/days.js";
+import { DAY } from "@awning/core/base/days.js";
 import { hire } from "../dev/actors.js";
 import { openTeaStall, teaSale } from "../server/tests/support/teaStall.js";
 import { expectDashboard } from "./support/dashboard.js";

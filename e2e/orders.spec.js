@@ -1,6 +1,6 @@
 /** The order history: its window, its filters, and orders older than a phone keeps. */
-import { DAY } from "@awning/core/days.js";
-import { saleOf } from "../core/tests/support/stall.js";
+import { DAY } from "@awning/core/base/days.js";
+import { saleOf } from "../dev/harness/stall.js";
 import { hire, signUp } from "../dev/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { enterCash, giveBack, openOrder } from "./support/orders.js";

@@ -1,5 +1,5 @@
 /** The queue: live across devices, swipes and Undo, voids and refunds, and forgotten orders. */
-import { MINUTE } from "@awning/core/days.js";
+import { MINUTE } from "@awning/core/base/days.js";
 import { hire, signUp } from "../dev/actors.js";
 import { openCounter } from "./support/counter.js";
 import { expect, test } from "./support/fixtures.js";

@@ -1,5 +1,5 @@
 /** The counter: the two-tap sale, options, discounts, parking, sold out and backdating. */
-import { addDays, momentOf, wallClock } from "@awning/core/days.js";
+import { addDays, momentOf, wallClock } from "@awning/core/base/days.js";
 import { openCounter } from "./support/counter.js";
 import { expect, test } from "./support/fixtures.js";
 import { button, expectSynced, field, goTo, sheet, text } from "./support/screens.js";

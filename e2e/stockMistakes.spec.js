@@ -1,5 +1,5 @@
 /** Editing and removing counts, adjustments, transfers, purchases and runs. */
-import { DAY } from "@awning/core/days.js";
+import { DAY } from "@awning/core/base/days.js";
 import { signUp } from "../dev/actors.js";
 import { expectDashboard } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";

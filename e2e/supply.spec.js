@@ -1,5 +1,5 @@
 /** Purchases and production: costs, margins, undoing, the Free plan and bad quantities. */
-import { DAY } from "@awning/core/days.js";
+import { DAY } from "@awning/core/base/days.js";
 import { hire, signUp } from "../dev/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { pick } from "./support/menu.js";

@@ -1,6 +1,6 @@
 /** Staff, from the invite to the removal. */
 import { readFile } from "node:fs/promises";
-import { addDays, businessDay } from "@awning/core/days.js";
+import { addDays, businessDay } from "@awning/core/base/days.js";
 import { hire, newEmail } from "../dev/actors.js";
 import { openTeaStall, teaSale } from "../server/tests/support/teaStall.js";
 import { formatDay } from "../utils/format.js";

@@ -1,8 +1,8 @@
 /** The business, who is using it, and when. */
 import { useMemo } from "react";
-import { businessDay } from "@awning/core/days.js";
-import { hasFeature, historyStart, planWith } from "@awning/core/plans.js";
-import { can } from "@awning/core/rights.js";
+import { businessDay } from "@awning/core/base/days.js";
+import { hasFeature, historyStart, planWith } from "@awning/core/team/plans.js";
+import { can } from "@awning/core/team/rights.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
 import { now } from "../src/stores/useSyncStore.js";
 import { offerUpgrade } from "../src/stores/useUpgradeStore.js";

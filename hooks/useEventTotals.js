@@ -1,5 +1,5 @@
 /** The day totals of an event's dates, as `useWholeHistory` gives them. */
-import { daysOf } from "@awning/core/events.js";
+import { daysOf } from "@awning/core/events/events.js";
 import { useHistoryStart } from "./useBusiness.js";
 import { useWholeHistory } from "./useHistory.js";
 

@@ -1,9 +1,9 @@
 /** History within the plan's window: recent days from the phone's copy, the rest from the server. */
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { addDays } from "@awning/core/days.js";
-import { matchesFilter, newestFirst } from "@awning/core/history.js";
-import { historyStart } from "@awning/core/plans.js";
+import { addDays } from "@awning/core/base/days.js";
+import { matchesFilter, newestFirst } from "@awning/core/sync/history.js";
+import { historyStart } from "@awning/core/team/plans.js";
 import { localStart } from "@awning/core/records/kinds.js";
 import historyService from "../services/historyService.js";
 import { useBusiness, useToday } from "./useBusiness.js";

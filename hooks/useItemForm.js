@@ -5,7 +5,7 @@ import {
 	itemFormValues,
 	itemPayload,
 	requireNewName,
-} from "@awning/core/itemForm.js";
+} from "@awning/core/stock/itemForm.js";
 import { newId } from "../services/device/ids.js";
 import { send } from "../src/stores/useSyncStore.js";
 import { useFormat } from "./useFormat.js";

@@ -1,7 +1,7 @@
 /** The location that the phone is working at. */
 import { useMemo } from "react";
-import { isOnDuty, whyClosed } from "@awning/core/rights.js";
-import { seatHolders } from "@awning/core/team.js";
+import { isOnDuty, whyClosed } from "@awning/core/team/rights.js";
+import { seatHolders } from "@awning/core/team/team.js";
 import useLocationStore from "../src/stores/useLocationStore.js";
 import { useMember, useToday } from "./useBusiness.js";
 import { useRecords } from "./useRecords.js";

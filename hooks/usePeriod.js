@@ -1,6 +1,6 @@
 /** The state behind a `PeriodPicker`. */
 import { useState } from "react";
-import { lastDays } from "@awning/core/days.js";
+import { lastDays } from "@awning/core/base/days.js";
 import { useToday } from "./useBusiness.js";
 
 /** `initial` is 1, 7 or 31 days, or "all", which has no `from` or `to`. */

@@ -1,6 +1,6 @@
 /** Keeping the phone's idea of the plan in step with billing, and restoring a purchase. */
 import { useEffect } from "react";
-import { planOf } from "@awning/core/plans.js";
+import { planOf } from "@awning/core/team/plans.js";
 import { syncNow } from "../src/stores/useSyncStore.js";
 import { toast } from "../src/stores/useToastStore.js";
 import { useAction } from "./useAction.js";

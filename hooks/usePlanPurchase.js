@@ -1,5 +1,5 @@
 /** Buying a plan through the app store. */
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { syncNow } from "../src/stores/useSyncStore.js";
 import { toast } from "../src/stores/useToastStore.js";
 import { useAction } from "./useAction.js";

@@ -1,6 +1,6 @@
 /** How much of the plan's room for "locations" or "staff" is taken. */
-import { planOf } from "@awning/core/plans.js";
-import { requireSeat, seatHolders } from "@awning/core/team.js";
+import { planOf } from "@awning/core/team/plans.js";
+import { requireSeat, seatHolders } from "@awning/core/team/team.js";
 import { now } from "../src/stores/useSyncStore.js";
 import { useAction } from "./useAction.js";
 import { useRecords } from "./useRecords.js";

@@ -1,7 +1,7 @@
 /** Builds and starts the server from the parts that an entry point hands it. */
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { HOUR } from "@awning/core/days.js";
+import { HOUR } from "@awning/core/base/days.js";
 import { createApp } from "./app.js";
 import { migrate } from "./db/migrate.js";
 import { createPool } from "./db/pool.js";

@@ -1,7 +1,7 @@
 /** The operator's command: `npm run set-plan -- OWNER_EMAIL PLAN`. */
 import { pino } from "pino";
-import { PLANS } from "@awning/core/plans.js";
-import { setPlan } from "@awning/core/team.js";
+import { PLANS } from "@awning/core/team/plans.js";
+import { setPlan } from "@awning/core/team/team.js";
 import { createPool } from "./db/pool.js";
 import { applyRule } from "./services/changeBusiness.js";
 import { readSettings } from "./settings.js";

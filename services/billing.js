@@ -1,5 +1,5 @@
 /** Plans, sold through an app store. The server decides what a store's receipt is worth. */
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import api from "./api.js";
 
 /**

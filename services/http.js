@@ -1,6 +1,6 @@
 /** An HTTP client for our server. Every failure is thrown as a `Refusal` that a screen can show. */
 import { create } from "axios";
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 const TIMEOUT = 15_000;
 

@@ -1,5 +1,5 @@
 /** Photos that the server holds. */
-import { photoPath } from "@awning/core/photos.js";
+import { photoPath } from "@awning/core/sync/photos.js";
 import api from "./api.js";
 
 export default {

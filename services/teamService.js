@@ -1,5 +1,5 @@
 /** The owner's staff, locations and held sales. */
-import { LIMITS } from "@awning/core/limits.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import api from "./api.js";
 
 export default {

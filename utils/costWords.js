@@ -1,5 +1,5 @@
 /** A unit cost as people price things: flour by the kilo, though it is counted by the gram. */
-import { BULK_UNITS, pricePer } from "@awning/core/units.js";
+import { BULK_UNITS, pricePer } from "@awning/core/catalogue/units.js";
 
 /** "$46.00 / kg", or "$40.00 → $46.00 / kg" for two unit costs that read differently. */
 export function costWords(format, item, ...unitCosts) {

@@ -1,7 +1,7 @@
 /** A cash-up in words, for its screen and for the day report that is shared. */
-import { CASH_ENTRY_KINDS } from "@awning/core/cashUp.js";
-import { isNegative, isZero, negate } from "@awning/core/decimal.js";
-import { PAY_METHODS } from "@awning/core/pricing.js";
+import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
+import { isNegative, isZero, negate } from "@awning/core/base/decimal.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { plural } from "./format.js";
 import { fullDay, fullMoment, ledgerText } from "./ledgerText.js";
 

@@ -1,11 +1,11 @@
 /** Figures, dates and names as people read them. */
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { CURRENCIES } from "@awning/core/currencies.js";
-import { addDays, wallClock } from "@awning/core/days.js";
-import { round } from "@awning/core/decimal.js";
+import { CURRENCIES } from "@awning/core/base/currencies.js";
+import { addDays, wallClock } from "@awning/core/base/days.js";
+import { round } from "@awning/core/base/decimal.js";
 import { shared } from "@awning/core/records/derived.js";
-import { remember } from "@awning/core/remember.js";
+import { remember } from "@awning/core/base/remember.js";
 
 /** "Sat 9 Jan". Given `today`, it says "Today" or "Yesterday", and adds the year when that differs. */
 export function formatDay(day, today) {

@@ -1,7 +1,7 @@
 /** Receipts and reports as plain text to share. */
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { wallClock } from "@awning/core/days.js";
+import { wallClock } from "@awning/core/base/days.js";
 
 /** What is shared is read later, so its date always has the year. */
 export const fullDay = (day) => format(parseISO(day), "EEE d MMM yyyy");

@@ -1,7 +1,7 @@
 /** An order's receipt in words, for its ticket on screen and for the text that a customer gets. */
-import { isZero, negate } from "@awning/core/decimal.js";
-import { grossOf, paidAfterRefunds, subtotalOf } from "@awning/core/orders.js";
-import { PAY_METHODS } from "@awning/core/pricing.js";
+import { isZero, negate } from "@awning/core/base/decimal.js";
+import { grossOf, paidAfterRefunds, subtotalOf } from "@awning/core/sales/orders.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { fullMoment, ledgerText } from "./ledgerText.js";
 
 export const lineName = ({ name, variantName }) =>

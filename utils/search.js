@@ -1,5 +1,5 @@
 /** Searching a list: every typed word, in any order, whatever its case or accents. */
-import { fold } from "@awning/core/fold.js";
+import { fold } from "@awning/core/base/fold.js";
 
 /** Texts are folded at the first search, so a list that is only shown costs nothing. */
 export function createSearch(entries, textOf) {

@@ -1,6 +1,6 @@
 /** The ways in which a phone's network and time zones differ from a browser's. */
 import { io } from "socket.io-client";
-import { wallClock } from "@awning/core/days.js";
+import { wallClock } from "@awning/core/base/days.js";
 import { createHttp } from "../../services/http.js";
 import { keepInSync } from "../../services/sync/keepInSync.js";
 import { API_URL, network } from "./support/network.js";

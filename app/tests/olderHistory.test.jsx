@@ -1,9 +1,9 @@
 /** Changes to records that are older than the phone's copy, and refunds that another phone beat. */
 import { screen } from "@testing-library/react-native";
-import { addDays, DAY } from "@awning/core/days.js";
+import { addDays, DAY } from "@awning/core/base/days.js";
 import { isHistory, localStart } from "@awning/core/records/kinds.js";
 import PeriodPicker from "../../components/shared/PeriodPicker.jsx";
-import { createStall } from "../../core/tests/support/stall.js";
+import { createStall } from "../../dev/harness/stall.js";
 import historyService from "../../services/historyService.js";
 import { send, syncNow } from "../../src/stores/useSyncStore.js";
 import { network } from "./support/network.js";

@@ -3,9 +3,9 @@
  * a change that fails on it needs a new format, and a migration from this one.
  */
 import { File, Paths } from "expo-file-system";
-import { MINUTE } from "@awning/core/days.js";
+import { MINUTE } from "@awning/core/base/days.js";
 import { summarize } from "@awning/core/reports/summary.js";
-import { createStall } from "../../core/tests/support/stall.js";
+import { createStall } from "../../dev/harness/stall.js";
 import files from "../../services/device/files.js";
 import tokenStore from "../../services/device/tokenStore.js";
 import storage from "../../services/storage.js";

@@ -1,5 +1,5 @@
 /** The second step of signing in: the code from the email. */
-import { signInSchema } from "@awning/core/accounts.js";
+import { signInSchema } from "@awning/core/team/accounts.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBackButton } from "../../hooks/useBackButton.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";

@@ -1,5 +1,5 @@
 /** The first step of signing in: where to send the code. */
-import { addressSchema } from "@awning/core/accounts.js";
+import { addressSchema } from "@awning/core/team/accounts.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import accountService from "../../services/accountService.js";
 import { FormField } from "../ui/index.js";

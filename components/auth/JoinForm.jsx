@@ -1,5 +1,5 @@
 /** Joins a team with an invite's code. */
-import { joinSchema } from "@awning/core/accounts.js";
+import { joinSchema } from "@awning/core/team/accounts.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import useSessionStore from "../../src/stores/useSessionStore.js";
 import { FormField } from "../ui/index.js";

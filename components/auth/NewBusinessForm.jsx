@@ -1,6 +1,6 @@
 /** Names a new business and its first location. */
-import { newBusinessSchema } from "@awning/core/business.js";
-import { CURRENCIES } from "@awning/core/currencies.js";
+import { newBusinessSchema } from "@awning/core/team/business.js";
+import { CURRENCIES } from "@awning/core/base/currencies.js";
 import { CURRENCY_OPTIONS } from "../../constants/currencyOptions.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { deviceLocale } from "../../services/device/locale.js";

@@ -1,6 +1,6 @@
 /** A day's floats, counts and payments in and out, newest first. A tap corrects one. */
-import { CASH_ENTRY_KINDS } from "@awning/core/cashUp.js";
-import { businessDay } from "@awning/core/days.js";
+import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
+import { businessDay } from "@awning/core/base/days.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { ListRow, Pill, RowSection, Text } from "../ui/index.js";

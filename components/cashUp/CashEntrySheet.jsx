@@ -1,5 +1,5 @@
 /** Records a float, a count or cash paid in or out, or corrects or removes one that has an `id`. */
-import { CASH_ENTRY_KINDS } from "@awning/core/cashUp.js";
+import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
 import { showFailure, useAction } from "../../hooks/useAction.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";

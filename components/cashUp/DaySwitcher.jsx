@@ -1,5 +1,5 @@
 /** Moves between the days that the plan's history covers. */
-import { addDays } from "@awning/core/days.js";
+import { addDays } from "@awning/core/base/days.js";
 import { useFeature, useHistoryStart, useToday } from "../../hooks/useBusiness.js";
 import { formatDay } from "../../utils/format.js";
 import { DateField, IconButton, Row } from "../ui/index.js";

@@ -1,6 +1,6 @@
 /** Today's sales, how they compare, and how far the goal is. */
 import { useNavigation } from "@react-navigation/native";
-import { isZero } from "@awning/core/decimal.js";
+import { isZero } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { formatDay, plural } from "../../utils/format.js";
 import TrendPill from "../shared/TrendPill.jsx";

@@ -1,5 +1,5 @@
 /** Warns of other events on the same days and place, and of members who are booked twice. */
-import { doubleBookings, overlapsOf } from "@awning/core/events.js";
+import { doubleBookings, overlapsOf } from "@awning/core/events/events.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { formatDays } from "../../utils/format.js";
 import { Notice } from "../ui/index.js";

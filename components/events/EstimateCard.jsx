@@ -1,7 +1,7 @@
 /** What a plan's estimate rests on, and the two ways to lean on it. */
 import { memo } from "react";
-import { countDays } from "@awning/core/days.js";
-import { BASIS_DAYS } from "@awning/core/forecast.js";
+import { countDays } from "@awning/core/base/days.js";
+import { BASIS_DAYS } from "@awning/core/events/forecast.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { plural } from "../../utils/format.js";

@@ -1,7 +1,7 @@
 /** When and where an event is, its goal, and who is on. */
 import { memo } from "react";
-import { daysOf, scheduledStaff } from "@awning/core/events.js";
-import { countDays } from "@awning/core/days.js";
+import { daysOf, scheduledStaff } from "@awning/core/events/events.js";
+import { countDays } from "@awning/core/base/days.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";

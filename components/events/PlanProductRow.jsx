@@ -1,7 +1,7 @@
 /** A product in a plan, with its estimate and the quantity that the owner may set instead. */
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { round } from "@awning/core/decimal.js";
+import { round } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { dotted } from "../../utils/format.js";

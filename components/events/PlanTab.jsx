@@ -1,8 +1,8 @@
 /** What to bring to an event: products, batches to prepare, materials, and what to buy. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { isPositive } from "@awning/core/decimal.js";
-import { isOutdated } from "@awning/core/eventPlan.js";
+import { isPositive } from "@awning/core/base/decimal.js";
+import { isOutdated } from "@awning/core/events/eventPlan.js";
 import { useFeature } from "../../hooks/useBusiness.js";
 import { useEventPlan } from "../../hooks/events/useEventPlan.js";
 import { useFormat } from "../../hooks/useFormat.js";

@@ -1,5 +1,5 @@
 /** The rows of an event's result: a day against its goal, and a product against its plan. */
-import { compare, isZero, negate } from "@awning/core/decimal.js";
+import { compare, isZero, negate } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { formatDay } from "../../utils/format.js";

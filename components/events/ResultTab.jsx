@@ -1,7 +1,7 @@
 /** How an event went: its profit, each day against the goal, and its plan against its sales. */
 import { useMemo, useState } from "react";
-import { phaseOf } from "@awning/core/events.js";
-import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
+import { phaseOf } from "@awning/core/events/events.js";
+import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { eventResult, plannedAgainstSold } from "@awning/core/reports/eventResult.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useEventTotals } from "../../hooks/useEventTotals.js";

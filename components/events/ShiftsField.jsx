@@ -2,8 +2,8 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
-import { addDays, countDays, listDays } from "@awning/core/days.js";
-import { doubleBookings } from "@awning/core/events.js";
+import { addDays, countDays, listDays } from "@awning/core/base/days.js";
+import { doubleBookings } from "@awning/core/events/events.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { formatDays, plural } from "../../utils/format.js";
 import { ChipGroup, FieldFrame, IconButton, Row, RowGroup, Stack, Text } from "../ui/index.js";

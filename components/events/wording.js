@@ -1,5 +1,5 @@
 /** Sentences that the event screens put together. */
-import { BASIS_DAYS } from "@awning/core/forecast.js";
+import { BASIS_DAYS } from "@awning/core/events/forecast.js";
 import { formatDay, formatDays, plural } from "../../utils/format.js";
 
 const WEEKDAYS = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];

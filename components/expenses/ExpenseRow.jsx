@@ -1,7 +1,7 @@
 /** One expense, under its day's name when it is the day's first. */
 import { memo } from "react";
-import { eventOn } from "@awning/core/events.js";
-import { EXPENSE_CATEGORIES } from "@awning/core/expenses.js";
+import { eventOn } from "@awning/core/events/events.js";
+import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { dotted } from "../../utils/format.js";

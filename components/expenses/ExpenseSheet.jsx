@@ -1,5 +1,5 @@
 /** Adds an expense, or edits or deletes one. */
-import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses.js";
+import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses/expenses.js";
 import { useFeature, useHistoryStart } from "../../hooks/useBusiness.js";
 import { useExpenseForm } from "../../hooks/expenses/useExpenseForm.js";
 import { useFormat } from "../../hooks/useFormat.js";

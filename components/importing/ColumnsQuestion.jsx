@@ -1,6 +1,6 @@
 /** Asks which column holds what, with a guess and some of the file's own values for each. */
 import { useState } from "react";
-import { quoted } from "@awning/core/csv/text.js";
+import { quoted } from "@awning/core/importing/csv/text.js";
 import { Screen, Segments, SelectField } from "../ui/index.js";
 import StepButtons from "./StepButtons.jsx";
 import StepHeading from "./StepHeading.jsx";

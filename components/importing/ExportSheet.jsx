@@ -1,6 +1,6 @@
 /** Chooses the days of a history export, and shares it once every record is here. */
-import { EXPORTS } from "@awning/core/csv/exports.js";
-import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
+import { EXPORTS } from "@awning/core/importing/csv/exports.js";
+import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { useFeature } from "../../hooks/useBusiness.js";
 import { useExport } from "../../hooks/importing/useExport.js";
 import { useWholeHistory } from "../../hooks/useHistory.js";

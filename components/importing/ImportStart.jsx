@@ -1,6 +1,6 @@
 /** The import's first step: what can come in, a template for each, and the file chooser. */
 import { useState } from "react";
-import { TEMPLATES } from "@awning/core/csv/templates.js";
+import { TEMPLATES } from "@awning/core/importing/csv/templates.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useServices } from "../../hooks/useServices.js";
 import ConnectionNotice from "../shared/ConnectionNotice.jsx";

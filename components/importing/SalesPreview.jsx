@@ -1,7 +1,7 @@
 /** A sales file day by day, with the days that already have sales from Awning's own till marked. */
 import { useMemo } from "react";
-import { countUntotalled } from "@awning/core/csv/sales.js";
-import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
+import { countUntotalled } from "@awning/core/importing/csv/sales.js";
+import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { useFeature, useHistoryStart, useToday } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useWholeHistory } from "../../hooks/useHistory.js";

@@ -1,7 +1,7 @@
 /** Any two events that have begun, against each other. It opens on the latest two. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { daysOf } from "@awning/core/events.js";
+import { daysOf } from "@awning/core/events/events.js";
 import { begunEvents, eventFigures } from "@awning/core/reports/eventComparison.js";
 import { useEventTotals } from "../../hooks/useEventTotals.js";
 import { useToday } from "../../hooks/useBusiness.js";

@@ -2,9 +2,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { salesByStaff } from "@awning/core/reports/breakdowns.js";
-import { menuMargins } from "@awning/core/reports/margins.js";
+import { menuMargins } from "@awning/core/catalogue/margins.js";
 import { largestFirst } from "@awning/core/reports/ranking.js";
-import { lowStock } from "@awning/core/stock.js";
+import { lowStock } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useReport } from "../../hooks/insights/useInsights.js";
 import { useLocation } from "../../hooks/useLocation.js";

@@ -1,7 +1,7 @@
 /** Chooses the days and the location that the figures cover. */
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
+import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { SIZE, SPACE } from "../../constants/scales.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { formatDays } from "../../utils/format.js";

@@ -1,6 +1,6 @@
 /** Names a new location, or renames one. */
 import { useState } from "react";
-import { locationSchema } from "@awning/core/team.js";
+import { locationSchema } from "@awning/core/team/team.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { newId } from "../../services/device/ids.js";
 import teamService from "../../services/teamService.js";

@@ -1,5 +1,5 @@
 /** Renames a category, merges it into another, or removes it. */
-import { renameCategorySchema } from "@awning/core/commands/products.js";
+import { renameCategorySchema } from "@awning/core/catalogue/commands/products.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { FormField, FormSheet } from "../ui/index.js";

@@ -1,6 +1,6 @@
 /** A product's groups of options and add-ons. */
-import { ruleOf } from "@awning/core/choices.js";
-import { isZero } from "@awning/core/decimal.js";
+import { ruleOf } from "@awning/core/catalogue/choices.js";
+import { isZero } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useListEditing } from "../../hooks/menu/useListEditing.js";
 import { plural } from "../../utils/format.js";

@@ -1,8 +1,8 @@
 /** Edits a group of options: how many a customer picks, and which other products get a copy. */
 import { useState } from "react";
 import { useFieldArray } from "react-hook-form";
-import { LIMITS } from "@awning/core/limits.js";
-import { groupFormSchema, optionFormValues } from "@awning/core/productForm.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { groupFormSchema, optionFormValues } from "@awning/core/catalogue/productForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { newId } from "../../services/device/ids.js";

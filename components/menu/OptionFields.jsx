@@ -1,6 +1,6 @@
 /** One option of a group: its name, what it adds to the price, and the stock that it uses. */
 import { useWatch } from "react-hook-form";
-import { costDraft } from "@awning/core/recipeDraft.js";
+import { costDraft } from "@awning/core/catalogue/recipeDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import ItemField from "../shared/ItemField.jsx";

@@ -1,7 +1,7 @@
 /** All that a simple product needs: a name, a price and, if wanted, a category. */
 import { useWatch } from "react-hook-form";
-import { describeNamesake } from "@awning/core/productForm.js";
-import { namesakeOf } from "@awning/core/productNames.js";
+import { describeNamesake } from "@awning/core/catalogue/productForm.js";
+import { namesakeOf } from "@awning/core/catalogue/productNames.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import CategoryField from "../shared/CategoryField.jsx";

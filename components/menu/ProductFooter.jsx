@@ -1,6 +1,6 @@
 /** The product editor's foot, which follows the whole form. */
 import { useWatch } from "react-hook-form";
-import { draftMargins } from "@awning/core/productForm.js";
+import { draftMargins } from "@awning/core/catalogue/productForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { marginWords } from "./wording.js";

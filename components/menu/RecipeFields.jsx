@@ -1,9 +1,9 @@
 /** Edits the recipe of a product, variant or item. Its costs and margin follow the typing. */
 import { useDeferredValue } from "react";
 import { get, useFieldArray, useFormState, useWatch } from "react-hook-form";
-import { isPositive } from "@awning/core/decimal.js";
-import { LIMITS } from "@awning/core/limits.js";
-import { costDraft } from "@awning/core/recipeDraft.js";
+import { isPositive } from "@awning/core/base/decimal.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { costDraft } from "@awning/core/catalogue/recipeDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { toast } from "../../src/stores/useToastStore.js";

@@ -1,6 +1,6 @@
 /** The recipe editor's foot, which keeps the cost in view however long the recipe is. */
 import { useWatch } from "react-hook-form";
-import { costDraft } from "@awning/core/recipeDraft.js";
+import { costDraft } from "@awning/core/catalogue/recipeDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { marginWords } from "./wording.js";

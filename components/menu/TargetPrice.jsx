@@ -1,8 +1,8 @@
 /** The price that a target margin needs. */
 import { useState } from "react";
-import { priceForMargin } from "@awning/core/costing.js";
-import { compare } from "@awning/core/decimal.js";
-import { targetMarginSchema } from "@awning/core/recipeDraft.js";
+import { priceForMargin } from "@awning/core/catalogue/costing.js";
+import { compare } from "@awning/core/base/decimal.js";
+import { targetMarginSchema } from "@awning/core/catalogue/recipeDraft.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { Button, FieldFrame, LedgerRow, Row, Stack, Stepper, Text } from "../ui/index.js";

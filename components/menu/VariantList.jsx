@@ -1,6 +1,6 @@
 /** A product's variants, each with its price, cost and margin. */
 import { useWatch } from "react-hook-form";
-import { draftMargin, productBase } from "@awning/core/productForm.js";
+import { draftMargin, productBase } from "@awning/core/catalogue/productForm.js";
 import { useListEditing } from "../../hooks/menu/useListEditing.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { AddButton, Divider, FieldFrame, Row, Stack, Text } from "../ui/index.js";

@@ -5,7 +5,7 @@ import {
 	typedVariantPrice,
 	variantFormSchema,
 	variantFormValues,
-} from "@awning/core/productForm.js";
+} from "@awning/core/catalogue/productForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { ChipGroup, FormField, Stack, SwitchRow } from "../ui/index.js";

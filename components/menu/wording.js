@@ -1,5 +1,5 @@
 /** Price, cost and margin in words, as a range when a product's variants differ. */
-import { isNegative, isPositive, max, min } from "@awning/core/decimal.js";
+import { isNegative, isPositive, max, min } from "@awning/core/base/decimal.js";
 
 export const marginTone = (margin) => (isPositive(margin) ? "success" : "error");
 

@@ -1,6 +1,6 @@
 /** Deletes the account of an owner, a staff member or someone with no business, once they type a word. */
 import { useState } from "react";
-import { isOwner } from "@awning/core/rights.js";
+import { isOwner } from "@awning/core/team/rights.js";
 import { useDeleteAccount } from "../../hooks/useAccountActions.js";
 import { useBusiness, useMember } from "../../hooks/useBusiness.js";
 import useSessionStore from "../../src/stores/useSessionStore.js";

@@ -1,6 +1,6 @@
 /** The item form's packs: the named amounts in which an item is bought or counted. */
 import { useFieldArray } from "react-hook-form";
-import { inOwnUnit } from "@awning/core/itemForm.js";
+import { inOwnUnit } from "@awning/core/stock/itemForm.js";
 import MeasureField from "../shared/MeasureField.jsx";
 import { AddButton, FormField, RemovableCard, Stack } from "../ui/index.js";
 

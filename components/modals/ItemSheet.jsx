@@ -1,8 +1,8 @@
 /** Adds an item, or edits one. */
 import { useWatch } from "react-hook-form";
-import { itemFormSchema, measurable, unitCostOf } from "@awning/core/itemForm.js";
-import { ITEM_KINDS } from "@awning/core/stock.js";
-import { UNITS } from "@awning/core/units.js";
+import { itemFormSchema, measurable, unitCostOf } from "@awning/core/stock/itemForm.js";
+import { ITEM_KINDS } from "@awning/core/stock/stock.js";
+import { UNITS } from "@awning/core/catalogue/units.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useItemForm } from "../../hooks/useItemForm.js";
 import { useLocation } from "../../hooks/useLocation.js";

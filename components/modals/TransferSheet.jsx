@@ -1,6 +1,6 @@
 /** Moves stock of one item from one location to another. */
 import { useWatch } from "react-hook-form";
-import { COMMANDS } from "@awning/core/commands/index.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
 import { showFailure } from "../../hooks/useAction.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";

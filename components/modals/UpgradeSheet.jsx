@@ -1,5 +1,5 @@
 /** Offers the plan that has what the owner just reached for. Staff are told whom to ask. */
-import { PLANS } from "@awning/core/plans.js";
+import { PLANS } from "@awning/core/team/plans.js";
 import { useCan, useIsOffline } from "../../hooks/useBusiness.js";
 import { usePlanChanges } from "../../hooks/usePlan.js";
 import { usePlanPurchase } from "../../hooks/usePlanPurchase.js";

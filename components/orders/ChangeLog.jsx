@@ -1,5 +1,5 @@
 /** Who rang an order up, and who has changed it since, oldest first. */
-import { PAY_METHODS } from "@awning/core/pricing.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { listPicks } from "../../utils/receipt.js";

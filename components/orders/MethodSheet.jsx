@@ -1,6 +1,6 @@
 /** Corrects how an order was paid. */
 import { useState } from "react";
-import { PAY_METHODS } from "@awning/core/pricing.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { METHOD_OPTIONS } from "../../constants/orderLooks.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useFormat } from "../../hooks/useFormat.js";

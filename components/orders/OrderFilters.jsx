@@ -1,6 +1,6 @@
 /** Narrows the order history by words, days, payment method, seller and location. */
 import { StyleSheet } from "react-native";
-import { LIMITS } from "@awning/core/limits.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { METHOD_OPTIONS } from "../../constants/orderLooks.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useAll } from "../../hooks/useRecords.js";

@@ -1,8 +1,8 @@
 /** One order in the history, under its day's name when it is the day's first. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { givenBackOf } from "@awning/core/orders.js";
-import { PAY_METHODS } from "@awning/core/pricing.js";
+import { givenBackOf } from "@awning/core/sales/orders.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { GIVEN_BACK_LOOKS, METHOD_ICONS } from "../../constants/orderLooks.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { dotted } from "../../utils/format.js";

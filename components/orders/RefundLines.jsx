@@ -1,6 +1,6 @@
 /** Chooses how many of each of an order's lines to refund. Its value is a list of `{ index, qty }`. */
-import { leftToRefund } from "@awning/core/orders.js";
-import { refundAmount } from "@awning/core/refunds.js";
+import { leftToRefund } from "@awning/core/sales/orders.js";
+import { refundAmount } from "@awning/core/sales/refunds.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { lineName } from "../../utils/receipt.js";
 import { FieldFrame, Row, SectionLabel, Stack, Stepper, Text } from "../ui/index.js";

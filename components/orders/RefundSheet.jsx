@@ -1,10 +1,10 @@
 /** Gives back chosen lines of an order, at the price that was paid for them. */
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
-import { refundSchema } from "@awning/core/commands/giveBack.js";
-import { leftToRefund, undoOf } from "@awning/core/orders.js";
-import { PAY_METHODS } from "@awning/core/pricing.js";
-import { refundAmount } from "@awning/core/refunds.js";
+import { refundSchema } from "@awning/core/sales/commands/giveBack.js";
+import { leftToRefund, undoOf } from "@awning/core/sales/orders.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { refundAmount } from "@awning/core/sales/refunds.js";
 import { METHOD_OPTIONS } from "../../constants/orderLooks.js";
 import { showFailure } from "../../hooks/useAction.js";
 import { useFormat } from "../../hooks/useFormat.js";

@@ -1,7 +1,7 @@
 /** An order as a notched receipt ticket. */
 import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
-import { givenBackOf, ORDER_STATUSES } from "@awning/core/orders.js";
+import { givenBackOf, ORDER_STATUSES } from "@awning/core/sales/orders.js";
 import { GIVEN_BACK_LOOKS, STATUS_LOOKS } from "../../constants/orderLooks.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";

@@ -1,7 +1,7 @@
 /** Cancels a whole order on the day that it was rung up. */
-import { voidSchema } from "@awning/core/commands/giveBack.js";
-import { undoOf } from "@awning/core/orders.js";
-import { PAY_METHODS } from "@awning/core/pricing.js";
+import { voidSchema } from "@awning/core/sales/commands/giveBack.js";
+import { undoOf } from "@awning/core/sales/orders.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { showFailure } from "../../hooks/useAction.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";

@@ -1,7 +1,7 @@
 /** Says what a smaller plan would change for this business, before the owner moves to it. */
 import { useState } from "react";
-import { FREE_HISTORY_DAYS, planWith } from "@awning/core/plans.js";
-import { previewDowngrade } from "@awning/core/team.js";
+import { FREE_HISTORY_DAYS, planWith } from "@awning/core/team/plans.js";
+import { previewDowngrade } from "@awning/core/team/team.js";
 import { usePlanPurchase } from "../../hooks/usePlanPurchase.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { now } from "../../src/stores/useSyncStore.js";

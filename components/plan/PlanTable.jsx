@@ -1,6 +1,6 @@
 /** The four plans' limits at a glance, with the current plan's row marked. */
 import { StyleSheet, View } from "react-native";
-import { FREE_HISTORY_DAYS, hasFeature, PLANS } from "@awning/core/plans.js";
+import { FREE_HISTORY_DAYS, hasFeature, PLANS } from "@awning/core/team/plans.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Card, Text } from "../ui/index.js";
 

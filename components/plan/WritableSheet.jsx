@@ -1,6 +1,6 @@
 /** Picks the locations and staff that stay writable when the plan has no room for them all. */
 import { useState } from "react";
-import { allowanceOf } from "@awning/core/team.js";
+import { allowanceOf } from "@awning/core/team/team.js";
 import { useAction } from "../../hooks/useAction.js";
 import teamService from "../../services/teamService.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";

@@ -1,7 +1,7 @@
 /** The cart beside a tablet's grid. Between carts it shows the last sale. */
 import { memo, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { newCart } from "@awning/core/cart.js";
+import { newCart } from "@awning/core/sales/cart.js";
 import { useCart } from "../../hooks/pos/useCounter.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLastSale } from "../../hooks/pos/useLastSale.js";

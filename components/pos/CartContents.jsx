@@ -1,6 +1,6 @@
 /** All that a cart holds, for its sheet on a phone or its column on a tablet. */
 import { useCallback, useState } from "react";
-import { lineKey } from "@awning/core/cart.js";
+import { lineKey } from "@awning/core/sales/cart.js";
 import { List } from "../ui/index.js";
 import CartActions from "./CartActions.jsx";
 import CartLine from "./CartLine.jsx";

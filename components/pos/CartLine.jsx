@@ -1,8 +1,8 @@
 /** One line of the cart: tap it to edit, or step its quantity, down to nothing. */
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { mostOf, priceLine } from "@awning/core/cart.js";
-import { choiceText } from "@awning/core/choices.js";
+import { mostOf, priceLine } from "@awning/core/sales/cart.js";
+import { choiceText } from "@awning/core/catalogue/choices.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useStyles } from "../../hooks/useStyles.js";

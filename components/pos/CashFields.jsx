@@ -1,5 +1,5 @@
 /** The cash handed over: exact, one of the currency's likely notes, or typed. */
-import { quickTenders } from "@awning/core/checkout.js";
+import { quickTenders } from "@awning/core/sales/checkout.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { TextField } from "../ui/index.js";
 import QuickKeys from "./QuickKeys.jsx";

@@ -1,8 +1,8 @@
 /** The menu as a seller works it: search, categories, the grid, and the sheets that open from them. */
 import { memo, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
-import { hasChoices } from "@awning/core/choices.js";
-import { isSoldOutAt } from "@awning/core/products.js";
+import { hasChoices } from "@awning/core/catalogue/choices.js";
+import { isSoldOutAt } from "@awning/core/catalogue/products.js";
 import { SPACE } from "../../constants/scales.js";
 import { useProductFilters } from "../../hooks/pos/useProductFilters.js";
 import * as haptics from "../../services/device/haptics.js";

@@ -1,6 +1,6 @@
 /** The last sale's change, kept in view while the next order is rung up. */
 import { StyleSheet, View } from "react-native";
-import { isPositive } from "@awning/core/decimal.js";
+import { isPositive } from "@awning/core/base/decimal.js";
 import { useLastSale } from "../../hooks/pos/useLastSale.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";

@@ -1,5 +1,5 @@
 /** Records how a cart was paid. No money passes through the app. */
-import { priceCart } from "@awning/core/cart.js";
+import { priceCart } from "@awning/core/sales/cart.js";
 import { useCheckout } from "../../hooks/pos/useCheckout.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import PhotoField from "../shared/PhotoField.jsx";

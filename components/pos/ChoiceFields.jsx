@@ -1,6 +1,12 @@
 /** A product's variants and option groups, each with its rule. */
-import { isFull, ruleOf, takesExactlyOne, toggleOption, variantsOf } from "@awning/core/choices.js";
-import { isPositive, isZero } from "@awning/core/decimal.js";
+import {
+	isFull,
+	ruleOf,
+	takesExactlyOne,
+	toggleOption,
+	variantsOf,
+} from "@awning/core/catalogue/choices.js";
+import { isPositive, isZero } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { ChoiceRow, Row, Stack, Text } from "../ui/index.js";
 

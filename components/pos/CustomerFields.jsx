@@ -1,6 +1,6 @@
 /** The name to call out and a note for the kitchen, kept with the cart as they are typed. */
 import { memo } from "react";
-import { LIMITS } from "@awning/core/limits.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { TextField } from "../ui/index.js";
 
 function CustomerFields({ counter, customer, note }) {

@@ -1,7 +1,7 @@
 /** A discount and the `amount` that it takes off. A tap opens the sheet that sets it. */
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { negate } from "@awning/core/decimal.js";
+import { negate } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Icon, Text, Touchable } from "../ui/index.js";

@@ -1,8 +1,8 @@
 /** The number to call out and the change to hand back, large enough to read at arm's length. */
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { isPositive } from "@awning/core/decimal.js";
-import { PAY_METHODS } from "@awning/core/pricing.js";
+import { isPositive } from "@awning/core/base/decimal.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Blank, Blanks, Icon, Row, Text } from "../ui/index.js";

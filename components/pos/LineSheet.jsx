@@ -1,7 +1,13 @@
 /** A product's options and quantity: for a new line, or for a `line` of the cart with its discount. */
 import { useState } from "react";
-import { mostOf, priceLine } from "@awning/core/cart.js";
-import { choiceOf, choiceText, firstChoice, ruleOf, unmetGroups } from "@awning/core/choices.js";
+import { mostOf, priceLine } from "@awning/core/sales/cart.js";
+import {
+	choiceOf,
+	choiceText,
+	firstChoice,
+	ruleOf,
+	unmetGroups,
+} from "@awning/core/catalogue/choices.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { dotted } from "../../utils/format.js";
 import { Button, Row, Sheet, Stepper, Text } from "../ui/index.js";

@@ -1,6 +1,6 @@
 /** Cash, wallet or bank: large rows, or keys side by side where rows would hide the cash fields. */
 import { memo } from "react";
-import { PAY_METHODS } from "@awning/core/pricing.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { METHOD_ICONS } from "../../constants/orderLooks.js";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useTheme } from "../../hooks/useTheme.js";

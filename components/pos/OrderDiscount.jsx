@@ -1,6 +1,6 @@
 /** The discount on a whole cart. */
 import { memo } from "react";
-import { priceCart } from "@awning/core/cart.js";
+import { priceCart } from "@awning/core/sales/cart.js";
 import DiscountRow from "./DiscountRow.jsx";
 
 function OrderDiscount({ counter, cart }) {

@@ -1,7 +1,7 @@
 /** The count of parked carts, and the sheet that resumes or removes one. */
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { countOf, priceCart } from "@awning/core/cart.js";
+import { countOf, priceCart } from "@awning/core/sales/cart.js";
 import { useCart, useCounterState } from "../../hooks/pos/useCounter.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStyles } from "../../hooks/useStyles.js";

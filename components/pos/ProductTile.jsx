@@ -1,9 +1,9 @@
 /** A product in the grid. It watches only its own count, so a tap draws no other tile again. */
 import { memo } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { countInCart } from "@awning/core/cart.js";
-import { firstChoice, hasChoices } from "@awning/core/choices.js";
-import { isSoldOutAt } from "@awning/core/products.js";
+import { countInCart } from "@awning/core/sales/cart.js";
+import { firstChoice, hasChoices } from "@awning/core/catalogue/choices.js";
+import { isSoldOutAt } from "@awning/core/catalogue/products.js";
 import { useCounterState } from "../../hooks/pos/useCounter.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { Badge, Icon, Text, Touchable } from "../ui/index.js";

@@ -1,5 +1,5 @@
 /** Marks products sold out at this location, or back on sale. */
-import { isSoldOutAt } from "@awning/core/products.js";
+import { isSoldOutAt } from "@awning/core/catalogue/products.js";
 import { showFailure } from "../../hooks/useAction.js";
 import { useProductFilters } from "../../hooks/pos/useProductFilters.js";
 import { send } from "../../src/stores/useSyncStore.js";

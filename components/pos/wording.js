@@ -1,5 +1,5 @@
 /** A cart's parts in words. */
-import { countOf, priceCart } from "@awning/core/cart.js";
+import { countOf, priceCart } from "@awning/core/sales/cart.js";
 import { plural } from "../../utils/format.js";
 
 /** A cart's `count` and `total`, and both as they are `spoken`. No cart reads as an empty one. */

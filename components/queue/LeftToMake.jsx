@@ -1,7 +1,7 @@
 /** The running count of dishes to make. Its height is fixed, so it never moves the cards. */
 import { Fragment, memo, useState } from "react";
 import { StyleSheet } from "react-native";
-import { countOf } from "@awning/core/cart.js";
+import { countOf } from "@awning/core/sales/cart.js";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useStyles } from "../../hooks/useStyles.js";
 import { lineName } from "../../utils/receipt.js";

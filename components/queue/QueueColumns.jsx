@@ -1,7 +1,7 @@
 /** A tablet's queue: the four stages side by side. */
 import { StyleSheet } from "react-native";
-import { ORDER_STATUSES } from "@awning/core/orders.js";
-import { STAGES } from "@awning/core/queue.js";
+import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
+import { STAGES } from "@awning/core/sales/queue.js";
 import { STATUS_LOOKS } from "../../constants/orderLooks.js";
 import { RADIUS, SPACE } from "../../constants/scales.js";
 import { useTheme } from "../../hooks/useTheme.js";

@@ -1,8 +1,8 @@
 /** A phone's queue: every open order in one list, or one stage at a time. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ORDER_STATUSES } from "@awning/core/orders.js";
-import { STAGES } from "@awning/core/queue.js";
+import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
+import { STAGES } from "@awning/core/sales/queue.js";
 import { STATUS_LOOKS } from "../../constants/orderLooks.js";
 import { SPACE } from "../../constants/scales.js";
 import { EmptyState, Segments, Text } from "../ui/index.js";

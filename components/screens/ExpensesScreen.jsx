@@ -1,6 +1,6 @@
 /** Expenses in a period: totals by category, and the list to add to, edit or delete from. */
 import { useState } from "react";
-import { EXPENSE_CATEGORIES } from "@awning/core/expenses.js";
+import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useExpenses } from "../../hooks/expenses/useExpenses.js";
 import { useLocation } from "../../hooks/useLocation.js";

@@ -1,5 +1,5 @@
 /** The low-stock report, which is also a shopping list to share. */
-import { amountToGet } from "@awning/core/shopping.js";
+import { amountToGet } from "@awning/core/stock/shopping.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRestockList } from "../../hooks/stock/useLowStock.js";

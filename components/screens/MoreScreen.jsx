@@ -1,5 +1,5 @@
 /** The way to everything that has no tab of its own. */
-import { can, isOwner } from "@awning/core/rights.js";
+import { can, isOwner } from "@awning/core/team/rights.js";
 import { useMember } from "../../hooks/useBusiness.js";
 import { Columns, ListRow, Notice, RowSection, Screen } from "../ui/index.js";
 

@@ -1,6 +1,6 @@
 /** The movement log: every change to stock, by location, item, type and date. */
 import { useState } from "react";
-import { MOVEMENT_TYPES } from "@awning/core/stock.js";
+import { MOVEMENT_TYPES } from "@awning/core/stock/stock.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useMovements } from "../../hooks/stock/useMovements.js";
 import { useOpenMovement } from "../../hooks/stock/useOpenMovement.js";

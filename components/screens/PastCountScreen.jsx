@@ -1,6 +1,6 @@
 /** A saved count: expected beside counted, and what the differences are worth. */
 import { useState } from "react";
-import { COUNT_KINDS } from "@awning/core/stock.js";
+import { COUNT_KINDS } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useSavedCount } from "../../hooks/stock/useSavedCount.js";

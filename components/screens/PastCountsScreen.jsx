@@ -1,5 +1,5 @@
 /** The counts taken at this location, each with the value of its variance. */
-import { COUNT_KINDS } from "@awning/core/stock.js";
+import { COUNT_KINDS } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useHistory } from "../../hooks/useHistory.js";
 import { useLocation } from "../../hooks/useLocation.js";

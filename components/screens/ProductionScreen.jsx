@@ -1,6 +1,6 @@
 /** The production log, searched by item and date, and the way to record a run. */
 import { useState } from "react";
-import { MADE_KINDS } from "@awning/core/production.js";
+import { MADE_KINDS } from "@awning/core/stock/production.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useSupplyLog } from "../../hooks/supply/useSupplyLog.js";
 import ClosedNotice from "../shared/ClosedNotice.jsx";

@@ -1,6 +1,6 @@
 /** Paid orders on their way from Queued to Claimed, live across the location's phones. */
 import { StyleSheet, View } from "react-native";
-import { STALE_MINUTES } from "@awning/core/queue.js";
+import { STALE_MINUTES } from "@awning/core/sales/queue.js";
 import { SPACE } from "../../constants/scales.js";
 import { useIsOffline } from "../../hooks/useBusiness.js";
 import { useLayout } from "../../hooks/useLayout.js";

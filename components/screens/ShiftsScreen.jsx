@@ -1,5 +1,5 @@
 /** Where and when a staff member is on: their assignments and event shifts. */
-import { dutiesFrom, hasBegun } from "@awning/core/rights.js";
+import { dutiesFrom, hasBegun } from "@awning/core/team/rights.js";
 import { SIZE } from "../../constants/scales.js";
 import { useMember, useToday } from "../../hooks/useBusiness.js";
 import { useRecord, useRecords } from "../../hooks/useRecords.js";

@@ -1,6 +1,6 @@
 /** An opening or closing count: what is expected beside what is there. */
 import { useLayoutEffect, useState } from "react";
-import { COUNT_KINDS } from "@awning/core/stock.js";
+import { COUNT_KINDS } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useCountDraft, useCountKind, useCountRows } from "../../hooks/stock/useStockCount.js";

@@ -1,5 +1,5 @@
 /** What the stock at this location is worth, by kind and by item. */
-import { ITEM_KINDS } from "@awning/core/stock.js";
+import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useStockValue } from "../../hooks/stock/useStockReports.js";

@@ -1,7 +1,7 @@
 /** Who is signed in, and the ways out. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { isOwner } from "@awning/core/rights.js";
+import { isOwner } from "@awning/core/team/rights.js";
 import { useSignOut, useSignOutOthers } from "../../hooks/useAccountActions.js";
 import { useIsOffline, useMember } from "../../hooks/useBusiness.js";
 import DeleteAccountSheet from "../modals/DeleteAccountSheet.jsx";

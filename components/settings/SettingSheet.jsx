@@ -1,5 +1,5 @@
 /** Changes one of the business's settings, offline too. */
-import { settingsSchema } from "@awning/core/business.js";
+import { settingsSchema } from "@awning/core/team/business.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { FormField, FormSheet, Notice, toast } from "../ui/index.js";

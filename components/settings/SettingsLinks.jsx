@@ -1,6 +1,6 @@
 /** Settings that have screens of their own. Of these, staff have only Sync. */
 import { useNavigation } from "@react-navigation/native";
-import { planOf } from "@awning/core/plans.js";
+import { planOf } from "@awning/core/team/plans.js";
 import { useBusiness, useCan } from "../../hooks/useBusiness.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useSyncStatus } from "../../hooks/useSyncStatus.js";

@@ -1,6 +1,6 @@
 /** Picks one of the menu's categories, or names a new one. */
 import { useMemo } from "react";
-import { categoriesOf } from "@awning/core/productNames.js";
+import { categoriesOf } from "@awning/core/catalogue/productNames.js";
 import { useAll } from "../../hooks/useRecords.js";
 import { byName } from "../../utils/format.js";
 import { PickField } from "../ui/index.js";

@@ -1,6 +1,6 @@
 /** Says why nothing can be recorded at this location today, and when the member is next on. */
 import { useNavigation } from "@react-navigation/native";
-import { dutiesFrom, hasBegun, isOnDuty, isOwner } from "@awning/core/rights.js";
+import { dutiesFrom, hasBegun, isOnDuty, isOwner } from "@awning/core/team/rights.js";
 import { useMember, useToday } from "../../hooks/useBusiness.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecords } from "../../hooks/useRecords.js";

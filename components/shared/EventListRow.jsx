@@ -1,6 +1,6 @@
 /** A row of the events list: what needs a look before an event, and what it made afterwards. */
-import { isNegative } from "@awning/core/decimal.js";
-import { doubleBookings, overlapsOf } from "@awning/core/events.js";
+import { isNegative } from "@awning/core/base/decimal.js";
+import { doubleBookings, overlapsOf } from "@awning/core/events/events.js";
 import { eventResult } from "@awning/core/reports/eventResult.js";
 import { useEventTotals } from "../../hooks/useEventTotals.js";
 import { useFormat } from "../../hooks/useFormat.js";

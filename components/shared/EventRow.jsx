@@ -1,6 +1,6 @@
 /** An event in a list, with its dates, its place and who is scheduled. It opens the event. */
 import { useNavigation } from "@react-navigation/native";
-import { daysOf, phaseOf, scheduledStaff } from "@awning/core/events.js";
+import { daysOf, phaseOf, scheduledStaff } from "@awning/core/events/events.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { formatDays } from "../../utils/format.js";

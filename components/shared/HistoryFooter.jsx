@@ -1,5 +1,5 @@
 /** The foot of a history list: how the older part is doing, and where the plan's window ends. */
-import { FREE_HISTORY_DAYS } from "@awning/core/plans.js";
+import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { useCan } from "../../hooks/useBusiness.js";
 import { Stack } from "../ui/index.js";
 import HistoryStatus from "./HistoryStatus.jsx";

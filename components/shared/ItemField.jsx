@@ -1,6 +1,6 @@
 /** Picks an item by search, or creates a missing one without leaving the form. */
 import { useMemo, useState } from "react";
-import { ITEM_KINDS, onHand } from "@awning/core/stock.js";
+import { ITEM_KINDS, onHand } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecord, useRecords } from "../../hooks/useRecords.js";

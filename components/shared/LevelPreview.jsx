@@ -1,7 +1,7 @@
 /** An item's level where stock leaves and where it arrives, now and once a typed quantity moves. */
-import { add, isNegative, subtract } from "@awning/core/decimal.js";
-import { positiveQuantity } from "@awning/core/fields.js";
-import { onHand } from "@awning/core/stock.js";
+import { add, isNegative, subtract } from "@awning/core/base/decimal.js";
+import { positiveQuantity } from "@awning/core/base/fields.js";
+import { onHand } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { Card, LedgerRow } from "../ui/index.js";

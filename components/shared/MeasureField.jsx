@@ -1,7 +1,7 @@
 /** A number beside the unit or pack that it is typed in. Its value is `{ qty, measure }`. */
 import { StyleSheet } from "react-native";
-import { quantity } from "@awning/core/fields.js";
-import { measuresOf, toItemUnit } from "@awning/core/units.js";
+import { quantity } from "@awning/core/base/fields.js";
+import { measuresOf, toItemUnit } from "@awning/core/catalogue/units.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { FieldFrame, Row, SelectField, TextField } from "../ui/index.js";
 

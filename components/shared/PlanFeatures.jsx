@@ -1,5 +1,5 @@
 /** What a plan gives, as a ticked list. */
-import { PLANS } from "@awning/core/plans.js";
+import { PLANS } from "@awning/core/team/plans.js";
 import { plural } from "../../utils/format.js";
 import { Icon, Row, Stack, Text } from "../ui/index.js";
 

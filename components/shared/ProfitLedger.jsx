@@ -1,5 +1,5 @@
 /** From sales down to estimated profit, with what was spent on stock beside it. */
-import { isZero } from "@awning/core/decimal.js";
+import { isZero } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { Card, Divider, LedgerRow } from "../ui/index.js";
 

@@ -1,6 +1,6 @@
 /** A quantity of an item, typed in any of its units or packs. Its value is in the item's own unit. */
 import { useState } from "react";
-import { inOwnUnit, typedInItemUnit } from "@awning/core/itemForm.js";
+import { inOwnUnit, typedInItemUnit } from "@awning/core/stock/itemForm.js";
 import MeasureField from "./MeasureField.jsx";
 
 /** Takes `TextField`'s props too. Text that isn't a number is handed on, for a schema to refuse. */

@@ -1,6 +1,6 @@
 /** How much of the plan's room for "locations" or "staff" is used, and what is past it. */
 import { useNavigation } from "@react-navigation/native";
-import { allowanceOf } from "@awning/core/team.js";
+import { allowanceOf } from "@awning/core/team/team.js";
 import { useSeats } from "../../hooks/useSeats.js";
 import { plural } from "../../utils/format.js";
 import { Card, Notice, ProgressBar, Row, Text } from "../ui/index.js";

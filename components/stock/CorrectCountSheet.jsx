@@ -1,6 +1,6 @@
 /** Corrects a mistyped line of a saved count, or takes it out. */
 import { z } from "zod";
-import { quantity } from "@awning/core/fields.js";
+import { quantity } from "@awning/core/base/fields.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";

@@ -1,5 +1,5 @@
 /** How an item's cost has changed: a line, and the latest changes. */
-import { BULK_UNITS, pricePer } from "@awning/core/units.js";
+import { BULK_UNITS, pricePer } from "@awning/core/catalogue/units.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useCostHistory } from "../../hooks/stock/useCostHistory.js";
 import { useFormat } from "../../hooks/useFormat.js";

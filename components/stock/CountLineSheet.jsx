@@ -1,9 +1,9 @@
 /** Counts one item the way that it sits on the shelf: so many packs, and some loose. */
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
-import { isNegative } from "@awning/core/decimal.js";
-import { blankable, parse, quantity } from "@awning/core/fields.js";
-import { countedTotal } from "@awning/core/stockCount.js";
+import { isNegative } from "@awning/core/base/decimal.js";
+import { blankable, parse, quantity } from "@awning/core/base/fields.js";
+import { countedTotal } from "@awning/core/stock/countDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useCountLine } from "../../hooks/stock/useStockCount.js";

@@ -1,8 +1,8 @@
 /** One item of a count in progress. The rows of a kind join into one card under its name. */
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { ITEM_KINDS } from "@awning/core/stock.js";
-import { likelyCount, varianceOf } from "@awning/core/stockCount.js";
+import { ITEM_KINDS } from "@awning/core/stock/stock.js";
+import { likelyCount, varianceOf } from "@awning/core/stock/countDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useCountLine } from "../../hooks/stock/useStockCount.js";
 import { useStyles } from "../../hooks/useStyles.js";

@@ -1,7 +1,7 @@
 /** An item in the Stock tab: its unit cost, what is on hand here, and its flag. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { onHand } from "@awning/core/stock.js";
+import { onHand } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSynced } from "../../hooks/useRecords.js";
 import FigureRow from "./FigureRow.jsx";

@@ -1,6 +1,6 @@
 /** The head of an item's page: what is on hand, what it costs, and its level at each location. */
-import { ITEM_KINDS } from "@awning/core/stock.js";
-import { pricePer } from "@awning/core/units.js";
+import { ITEM_KINDS } from "@awning/core/stock/stock.js";
+import { pricePer } from "@awning/core/catalogue/units.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { Card, Divider, LedgerRow, Row, SectionLabel, Stack, Text } from "../ui/index.js";

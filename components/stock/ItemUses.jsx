@@ -1,7 +1,7 @@
 /** An item's own recipe, the recipes and products that use it, and the ways to make and sell it. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { ITEM_KINDS } from "@awning/core/stock.js";
+import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { useCan } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";

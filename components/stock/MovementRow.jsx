@@ -1,5 +1,5 @@
 /** One movement of one item: what happened, who did it, when, and by how much. */
-import { isPositive } from "@awning/core/decimal.js";
+import { isPositive } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { dotted } from "../../utils/format.js";

@@ -1,6 +1,6 @@
 /** A movement that has no page of its own, such as an adjustment or a transfer. */
 import { useState } from "react";
-import { isPositive } from "@awning/core/decimal.js";
+import { isPositive } from "@awning/core/base/decimal.js";
 import { useMovementActions } from "../../hooks/stock/useMovementActions.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord, useRecords } from "../../hooks/useRecords.js";

@@ -1,5 +1,5 @@
 /** The pill on an item that is low, below zero or archived. */
-import { stockFlag } from "@awning/core/stock.js";
+import { stockFlag } from "@awning/core/stock/stock.js";
 import { Pill } from "../ui/index.js";
 
 const PILLS = {

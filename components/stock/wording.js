@@ -1,6 +1,6 @@
 /** How stock figures and movements are put into words. */
-import { compare, isPositive } from "@awning/core/decimal.js";
-import { ADJUST_REASONS, amendmentOf, MOVEMENT_TYPES } from "@awning/core/stock.js";
+import { compare, isPositive } from "@awning/core/base/decimal.js";
+import { ADJUST_REASONS, amendmentOf, MOVEMENT_TYPES } from "@awning/core/stock/stock.js";
 import { costWords } from "../../utils/costWords.js";
 
 /** `text` is `change` already formatted, which gains a plus sign when stock went up. */

@@ -1,7 +1,7 @@
 /** The products whose margins a purchase moved, furthest first. A sheet holds a long list. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { compare } from "@awning/core/decimal.js";
+import { compare } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import {
 	Button,

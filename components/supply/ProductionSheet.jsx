@@ -1,5 +1,5 @@
 /** Records a run: the item, its batches, the quantity really made, and the materials it takes. */
-import { MADE_KINDS } from "@awning/core/production.js";
+import { MADE_KINDS } from "@awning/core/stock/production.js";
 import { useFeature } from "../../hooks/useBusiness.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";

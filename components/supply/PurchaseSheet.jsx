@@ -1,6 +1,6 @@
 /** Records a purchase: a supplier, and a line for each item bought. */
 import { useDeferredValue } from "react";
-import { LIMITS } from "@awning/core/limits.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useLocation } from "../../hooks/useLocation.js";
 import { useRecord } from "../../hooks/useRecords.js";

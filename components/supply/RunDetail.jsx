@@ -1,6 +1,6 @@
 /** A production run: what it made against what it should have, and the materials that it took. */
 import { useNavigation } from "@react-navigation/native";
-import { shortfallOf } from "@awning/core/production.js";
+import { shortfallOf } from "@awning/core/stock/production.js";
 import { UNKNOWN_ITEM } from "../../constants/unknownItem.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";

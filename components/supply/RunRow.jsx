@@ -1,7 +1,7 @@
 /** One run in the production log. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { shortfallOf } from "@awning/core/production.js";
+import { shortfallOf } from "@awning/core/stock/production.js";
 import { UNKNOWN_ITEM } from "../../constants/unknownItem.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";

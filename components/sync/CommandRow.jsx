@@ -1,7 +1,7 @@
 /** One change in the outbox, in words: what it was, when, and why it was turned down if it was. */
-import { COMMANDS } from "@awning/core/commands/index.js";
-import * as field from "@awning/core/fields.js";
-import { SALE, summarizeSale } from "@awning/core/heldSales.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import * as field from "@awning/core/base/fields.js";
+import { SALE, summarizeSale } from "@awning/core/sync/heldSales.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSynced } from "../../hooks/useRecords.js";
 import { dotted } from "../../utils/format.js";

@@ -1,5 +1,5 @@
 /** One photo that hasn't reached the server: what it is for, and why it was refused if it was. */
-import { PHOTO_HOLDERS } from "@awning/core/photos.js";
+import { PHOTO_HOLDERS } from "@awning/core/sync/photos.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { dotted } from "../../utils/format.js";

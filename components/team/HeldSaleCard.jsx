@@ -1,8 +1,8 @@
 /** One held sale or change: who made it, when and where, why it waits, and what is held with it. */
-import { COMMANDS } from "@awning/core/commands/index.js";
-import { laterChanges } from "@awning/core/heldSales.js";
-import { ORDER_STATUSES } from "@awning/core/orders.js";
-import { PAY_METHODS } from "@awning/core/pricing.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import { laterChanges } from "@awning/core/sync/heldSales.js";
+import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { dotted } from "../../utils/format.js";

@@ -1,5 +1,5 @@
 /** How an invite that hasn't been taken up stands, with the way to replace its code. */
-import { isExpired } from "@awning/core/team.js";
+import { isExpired } from "@awning/core/team/team.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { Button, Card, Text } from "../ui/index.js";

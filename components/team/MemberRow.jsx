@@ -1,7 +1,7 @@
 /** One person on the team: their initial, what they may do, where, and how their invite stands. */
 import { StyleSheet, View } from "react-native";
-import { dutiesFrom, isOwner, RIGHTS } from "@awning/core/rights.js";
-import { isExpired } from "@awning/core/team.js";
+import { dutiesFrom, isOwner, RIGHTS } from "@awning/core/team/rights.js";
+import { isExpired } from "@awning/core/team/team.js";
 import { useToday } from "../../hooks/useBusiness.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { useStyles } from "../../hooks/useStyles.js";

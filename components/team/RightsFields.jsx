@@ -1,5 +1,5 @@
 /** The member form's four rights. */
-import { RIGHTS } from "@awning/core/rights.js";
+import { RIGHTS } from "@awning/core/team/rights.js";
 import { FormField, RowSection, SwitchRow } from "../ui/index.js";
 
 export default function RightsFields({ control }) {

@@ -7,7 +7,7 @@ import {
 	min as smaller,
 	negate,
 	whyAmbiguous,
-} from "@awning/core/decimal.js";
+} from "@awning/core/base/decimal.js";
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles.js";

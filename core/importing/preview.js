@@ -1,9 +1,9 @@
 /** What an import would do, worked out in steps before anything is saved. */
-import { eachInSteps } from "../csv/steps.js";
-import { add, multiply, sum } from "../decimal.js";
-import { roundMoney } from "../money.js";
-import { nameKey } from "../productNames.js";
-import { basePriceAt } from "../products.js";
+import { eachInSteps } from "./csv/steps.js";
+import { add, multiply, sum } from "../base/decimal.js";
+import { roundMoney } from "../base/money.js";
+import { nameKey } from "../catalogue/productNames.js";
+import { basePriceAt } from "../catalogue/products.js";
 import { indexProducts, matchProducts, outcomeOf } from "./products.js";
 import { groupRows, productFromSales, whyNotImportable } from "./sales.js";
 

@@ -1,13 +1,13 @@
 /** Putting the rows of a file or a scanned menu on the menu, without making duplicates. */
 import { z } from "zod";
-import productCommands from "../commands/products.js";
-import { eachInSteps } from "../csv/steps.js";
-import { add, max, subtract } from "../decimal.js";
-import * as field from "../fields.js";
-import { LIMITS } from "../limits.js";
-import { roundMoney } from "../money.js";
-import { nameKey } from "../productNames.js";
-import { Refusal } from "../refusal.js";
+import productCommands from "../catalogue/commands/products.js";
+import { eachInSteps } from "./csv/steps.js";
+import { add, max, subtract } from "../base/decimal.js";
+import * as field from "../base/fields.js";
+import { LIMITS } from "../base/limits.js";
+import { roundMoney } from "../base/money.js";
+import { nameKey } from "../catalogue/productNames.js";
+import { Refusal } from "../base/refusal.js";
 
 const namedOnce = (variants, context) =>
 	field.distinct("name", "Two variants share this name.")(

@@ -1,16 +1,16 @@
 /** Sales from another till. They are kept by location, day and product, and reach day totals only. */
 import { z } from "zod";
-import { stockUsedBy, unitCosts, valueOf } from "../costing.js";
-import { eachInSteps, finish } from "../csv/steps.js";
-import { addDays, momentOf } from "../days.js";
-import { add, divide, min, sum } from "../decimal.js";
-import * as field from "../fields.js";
-import { LIMITS } from "../limits.js";
-import { roundMoney } from "../money.js";
-import { tallyLines } from "../orderTotals.js";
-import { nameKey } from "../productNames.js";
+import { stockUsedBy, unitCosts, valueOf } from "../catalogue/costing.js";
+import { eachInSteps, finish } from "./csv/steps.js";
+import { addDays, momentOf } from "../base/days.js";
+import { add, divide, min, sum } from "../base/decimal.js";
+import * as field from "../base/fields.js";
+import { LIMITS } from "../base/limits.js";
+import { roundMoney } from "../base/money.js";
+import { tallyLines } from "../sales/orderTotals.js";
+import { nameKey } from "../catalogue/productNames.js";
 import { totalId } from "../records/kinds.js";
-import { Refusal } from "../refusal.js";
+import { Refusal } from "../base/refusal.js";
 
 /** `product` is the name in the file. A row without a `productId` asks for a new product. */
 export const salesRowSchema = z.object({

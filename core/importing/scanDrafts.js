@@ -1,7 +1,7 @@
 /** The dishes read from a menu's photos, while the owner checks them. */
 import { z } from "zod";
-import { finish } from "../csv/steps.js";
-import { roundMoney } from "../money.js";
+import { finish } from "./csv/steps.js";
+import { roundMoney } from "../base/money.js";
 import { indexProducts, productKey, productRowSchema } from "./products.js";
 
 /** A dish with sizes is priced by its first. */

@@ -1,5 +1,5 @@
 /** Changes in the making, over a source of records. Commands read and write through one. */
-import { Refusal } from "../refusal.js";
+import { Refusal } from "../base/refusal.js";
 import { KINDS, totalId } from "./kinds.js";
 import { Tally } from "./tally.js";
 

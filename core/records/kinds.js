@@ -1,6 +1,6 @@
 /** Every kind of record, and how much of each a phone keeps. */
-import { lastDays } from "../days.js";
-import { remember } from "../remember.js";
+import { lastDays } from "../base/days.js";
+import { remember } from "../base/remember.js";
 
 const RECENT_DAYS = 3;
 const MONTH_DAYS = 31;

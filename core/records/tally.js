@@ -1,5 +1,5 @@
 /** Adds up figures: trees of plain objects whose leaves are decimals. A zero leaves no trace. */
-import { Total } from "../decimal.js";
+import { Total } from "../base/decimal.js";
 import { copyById } from "./copyById.js";
 
 /** How many times each value was added. Most repeat, so each is multiplied out once, at the end. */

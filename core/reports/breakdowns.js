@@ -1,8 +1,8 @@
 /** Sales split by product, category, hour, method, staff or stall. Each folds only its own branch. */
-import { isZero, percentOf, sum, Total } from "../decimal.js";
-import { PAY_METHODS } from "../pricing.js";
-import { remember } from "../remember.js";
-import { seatHolders } from "../team.js";
+import { isZero, percentOf, sum, Total } from "../base/decimal.js";
+import { PAY_METHODS } from "../sales/pricing.js";
+import { remember } from "../base/remember.js";
+import { seatHolders } from "../team/team.js";
 import { largestFirst } from "./ranking.js";
 import { summarize } from "./summary.js";
 

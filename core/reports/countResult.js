@@ -1,7 +1,7 @@
 /** What a count found: each line's variance, valued at the unit cost that held when it was taken. */
-import { absolute, compare, isNegative, isPositive, multiply, sum } from "../decimal.js";
-import { roundMoney } from "../money.js";
-import { varianceOf } from "../stockCount.js";
+import { absolute, compare, isNegative, isPositive, multiply, sum } from "../base/decimal.js";
+import { roundMoney } from "../base/money.js";
+import { varianceOf } from "../stock/countDraft.js";
 
 /**
  * Lines come with the largest difference first, without those that were removed. `missing` is

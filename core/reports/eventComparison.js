@@ -1,7 +1,7 @@
 /** Events in the terms in which they can be held against each other. */
-import { divide } from "../decimal.js";
-import { pastEvents, upcomingEvents } from "../events.js";
-import { roundMoney } from "../money.js";
+import { divide } from "../base/decimal.js";
+import { pastEvents, upcomingEvents } from "../events/events.js";
+import { roundMoney } from "../base/money.js";
 import { eventResult } from "./eventResult.js";
 
 /** The events that are on, and then those that have ended, latest first. */

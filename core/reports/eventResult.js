@@ -1,10 +1,10 @@
 /** Whether an event paid: its days against the goal, its profit, and its plan against its sales. */
-import { CURRENCIES } from "../currencies.js";
-import { listDays } from "../days.js";
-import { compare, divide, isPositive, multiply, roundUp, subtract } from "../decimal.js";
-import { eventOn, isDuring } from "../events.js";
+import { CURRENCIES } from "../base/currencies.js";
+import { listDays } from "../base/days.js";
+import { compare, divide, isPositive, multiply, roundUp, subtract } from "../base/decimal.js";
+import { eventOn, isDuring } from "../events/events.js";
 import { summarize } from "./summary.js";
-import { unitsSold } from "./unitsSold.js";
+import { unitsSold } from "../sales/unitsSold.js";
 
 /** The sales at which the margin covers the expenses, or null while there is no margin. */
 function breakEvenOf({ sales, cogs, expenses }, currency) {

@@ -1,8 +1,8 @@
 /** Recommendations about the menu. Each gives its findings, or null when there is too little data. */
-import { marginOf, productCost, unitCosts } from "../costing.js";
-import { add, compare, divide, isPositive, multiply, round, sum } from "../decimal.js";
+import { marginOf, productCost, unitCosts } from "../catalogue/costing.js";
+import { add, compare, divide, isPositive, multiply, round, sum } from "../base/decimal.js";
 import { withProduct } from "./breakdowns.js";
-import { currentMargins, movedMargins, productMargins } from "./margins.js";
+import { currentMargins, movedMargins, productMargins } from "../catalogue/margins.js";
 import { descending, largestFirst } from "./ranking.js";
 
 const LEAST_FALL = 2;

@@ -1,6 +1,6 @@
 /** Day totals over time, and one period against another. */
-import { addDays, countDays } from "../days.js";
-import { isPositive, percentOf, subtract } from "../decimal.js";
+import { addDays, countDays } from "../base/days.js";
+import { isPositive, percentOf, subtract } from "../base/decimal.js";
 import { summarize } from "./summary.js";
 
 const WEEK = 7;

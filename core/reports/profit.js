@@ -1,7 +1,7 @@
 /** Where the money from sales went, and which products earned it. */
-import { divide, isZero, percentOf, subtract } from "../decimal.js";
-import { EXPENSE_CATEGORIES } from "../expenses.js";
-import { roundMoney } from "../money.js";
+import { divide, isZero, percentOf, subtract } from "../base/decimal.js";
+import { EXPENSE_CATEGORIES } from "../expenses/expenses.js";
+import { roundMoney } from "../base/money.js";
 import { productTotals } from "./breakdowns.js";
 import { largestFirst } from "./ranking.js";
 

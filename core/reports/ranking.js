@@ -1,5 +1,5 @@
 /** Putting many figures in order. */
-import { compare } from "../decimal.js";
+import { compare } from "../base/decimal.js";
 
 /** Floats may fail to tell two decimals apart, but never put them the wrong way round. */
 export const descending = (a, b) => (a === b ? 0 : b - a || compare(b, a));

@@ -1,5 +1,5 @@
 /** How the cost of an item with a recipe has followed the costs of its materials. */
-import { unitCosts } from "../costing.js";
+import { unitCosts } from "../catalogue/costing.js";
 
 const MOST_POINTS = 30;
 

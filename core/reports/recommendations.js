@@ -1,9 +1,9 @@
 /** What a business's own last month suggests that it does next. */
-import { lastDays } from "../days.js";
-import { remember } from "../remember.js";
+import { lastDays } from "../base/days.js";
+import { remember } from "../base/remember.js";
 import { fallenMargins, slowProducts, thinBestSellers } from "./menuAdvice.js";
 import { repeatedWaste, runningOut } from "./stockAdvice.js";
-import { unitsSold } from "./unitsSold.js";
+import { unitsSold } from "../sales/unitsSold.js";
 
 export const ADVICE_DAYS = 31;
 const MOST_OF_A_KIND = 3;

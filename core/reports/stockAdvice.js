@@ -1,6 +1,6 @@
 /** Recommendations about stock. Each gives its findings, or null when there is too little data. */
-import { unitCosts } from "../costing.js";
-import { addDays, countDays, listDays } from "../days.js";
+import { unitCosts } from "../catalogue/costing.js";
+import { addDays, countDays, listDays } from "../base/days.js";
 import {
 	add,
 	compare,
@@ -16,14 +16,14 @@ import {
 	roundUp,
 	subtract,
 	sum,
-} from "../decimal.js";
-import { choicesOf, expectedProducts, planEvent } from "../eventPlan.js";
-import { upcomingEvents } from "../events.js";
-import { basisWindow, estimateSales } from "../forecast.js";
+} from "../base/decimal.js";
+import { choicesOf, expectedProducts, planEvent } from "../events/eventPlan.js";
+import { upcomingEvents } from "../events/events.js";
+import { basisWindow, estimateSales } from "../events/forecast.js";
 import { sumFigures } from "../records/tally.js";
-import { restockOf } from "../shopping.js";
-import { onHand, stockFlag } from "../stock.js";
-import { seatHolders } from "../team.js";
+import { restockOf } from "../stock/shopping.js";
+import { onHand, stockFlag } from "../stock/stock.js";
+import { seatHolders } from "../team/team.js";
 import { largestFirst } from "./ranking.js";
 import { lossesOf } from "./stockPeriod.js";
 

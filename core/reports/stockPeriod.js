@@ -1,10 +1,10 @@
 /** Where each item's stock came from and went over a run of days. */
-import { unitCosts } from "../costing.js";
-import { multiply, subtract, sum } from "../decimal.js";
-import { roundMoney } from "../money.js";
+import { unitCosts } from "../catalogue/costing.js";
+import { multiply, subtract, sum } from "../base/decimal.js";
+import { roundMoney } from "../base/money.js";
 import { shared } from "../records/derived.js";
 import { sumFigures } from "../records/tally.js";
-import { onHand } from "../stock.js";
+import { onHand } from "../stock/stock.js";
 
 const UNMOVED = { in: "0", sold: "0", used: "0", wasted: "0", moved: "0", variance: "0" };
 

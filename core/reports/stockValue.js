@@ -1,8 +1,8 @@
 /** What the stock on hand is worth, at today's unit costs. */
-import { unitCosts } from "../costing.js";
-import { isPositive, multiply, sum } from "../decimal.js";
-import { roundMoney } from "../money.js";
-import { ITEM_KINDS, onHand } from "../stock.js";
+import { unitCosts } from "../catalogue/costing.js";
+import { isPositive, multiply, sum } from "../base/decimal.js";
+import { roundMoney } from "../base/money.js";
+import { ITEM_KINDS, onHand } from "../stock/stock.js";
 import { descending } from "./ranking.js";
 
 /** Stock below zero is a gap in the records, not a debt, so it is worth nothing. */

@@ -1,6 +1,6 @@
 /** Sales, costs and profit over any set of day totals. */
-import { add, percentOf, subtract, sum } from "../decimal.js";
-import { roundMoney } from "../money.js";
+import { add, percentOf, subtract, sum } from "../base/decimal.js";
+import { roundMoney } from "../base/money.js";
 import { sumFigures } from "../records/tally.js";
 
 /**

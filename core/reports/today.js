@@ -1,7 +1,7 @@
 /** What the Dashboard says about a day: its goal, its trend, and a new business's first steps. */
-import { businessDay } from "../days.js";
-import { divide, isPositive, max, subtract, sum } from "../decimal.js";
-import { eventOn } from "../events.js";
+import { businessDay } from "../base/days.js";
+import { divide, isPositive, max, subtract, sum } from "../base/decimal.js";
+import { eventOn } from "../events/events.js";
 import { localStart } from "../records/kinds.js";
 import { hoursIntoDay } from "./breakdowns.js";
 import { changePercent } from "./periods.js";

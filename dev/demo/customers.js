@@ -1,6 +1,6 @@
 /** What the demo stall's customers order, and how they pay. */
-import { priceOrder } from "@awning/core/pricing.js";
-import { saleLine } from "@awning/core/products.js";
+import { priceOrder } from "@awning/core/sales/pricing.js";
+import { saleLine } from "@awning/core/catalogue/products.js";
 
 const MAINS = {
 	"pork-bao": 28,

@@ -1,5 +1,5 @@
 /** The demo stall's events, past and to come. */
-import { addDays, listDays } from "@awning/core/days.js";
+import { addDays, listDays } from "@awning/core/base/days.js";
 import { sumFigures } from "@awning/core/records/tally.js";
 import { stockFor } from "./larder.js";
 

@@ -1,7 +1,7 @@
 /** Keeps track of the demo stall's stock, so that it buys, makes and moves what it will sell. */
-import { stockUsedBy } from "@awning/core/costing.js";
+import { stockUsedBy } from "@awning/core/catalogue/costing.js";
 import { sumFigures } from "@awning/core/records/tally.js";
-import { onHand } from "@awning/core/stock.js";
+import { onHand } from "@awning/core/stock/stock.js";
 
 const STEPS = { g: 500, ml: 2000, pc: 10 };
 // The first stall runs these two low, and the second has boxes to spare.

@@ -1,7 +1,7 @@
 /** One day's trading at the demo stall, from the float to the cash count. */
-import { MINUTE } from "@awning/core/days.js";
-import { add } from "@awning/core/decimal.js";
-import { priceOrder } from "@awning/core/pricing.js";
+import { MINUTE } from "@awning/core/base/days.js";
+import { add } from "@awning/core/base/decimal.js";
+import { priceOrder } from "@awning/core/sales/pricing.js";
 
 const FLOAT = "100";
 const OPEN_STAGES = ["ready", "preparing", "preparing", "queued", "queued"];

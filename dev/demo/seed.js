@@ -1,5 +1,5 @@
 /** Builds the demo stall through the real API, unless the database already has it. */
-import { DAY } from "@awning/core/days.js";
+import { DAY } from "@awning/core/base/days.js";
 import { hire, signUp } from "../actors.js";
 import { TEST_LOGINS } from "../testLogins.js";
 import { menuCommands } from "./menu.js";

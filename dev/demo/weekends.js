@@ -1,5 +1,5 @@
 /** Two months of the demo stall's life: Friday nights away, weekends at home, and today so far. */
-import { addDays, businessDay, HOUR, MINUTE, momentOf } from "@awning/core/days.js";
+import { addDays, businessDay, HOUR, MINUTE, momentOf } from "@awning/core/base/days.js";
 import { sumFigures } from "@awning/core/records/tally.js";
 import { randomOrder } from "./customers.js";
 import { eventCommands, EVENTS } from "./events.js";

@@ -1,10 +1,10 @@
 /** What must be true once every phone has synced. */
 import assert from "node:assert/strict";
-import { sum } from "@awning/core/decimal.js";
+import { sum } from "@awning/core/base/decimal.js";
 import { KINDS, totalId } from "@awning/core/records/kinds.js";
 import { sumFigures } from "@awning/core/records/tally.js";
-import { columnOf } from "@awning/core/stock.js";
-import { orderFiguresOf, recountDays } from "../../core/tests/support/recount.js";
+import { columnOf } from "@awning/core/stock/stock.js";
+import { orderFiguresOf, recountDays } from "../harness/recount.js";
 import { readStored } from "../readStored.js";
 
 const idsOf = (records) => records.map(({ id }) => id).sort();

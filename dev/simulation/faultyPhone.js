@@ -1,5 +1,5 @@
 /** A real sync client on a phone whose network, storage and clock all misbehave. */
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { openSyncClient } from "../../services/sync/client.js";
 import { createMemoryStorage } from "../memoryStorage.js";
 

@@ -1,8 +1,8 @@
 /** A random payload for every type of command, from what one phone can see. */
-import { addDays, businessDay, HOUR } from "@awning/core/days.js";
-import { ORDER_STATUSES, standing, undoOf } from "@awning/core/orders.js";
-import { PAY_METHODS } from "@awning/core/pricing.js";
-import { optionsOf, saleLine } from "@awning/core/products.js";
+import { addDays, businessDay, HOUR } from "@awning/core/base/days.js";
+import { ORDER_STATUSES, standing, undoOf } from "@awning/core/sales/orders.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { optionsOf, saleLine } from "@awning/core/catalogue/products.js";
 
 /** Returns a function for each type. With nothing to pick from, a payload names what isn't there. */
 export function payloadMakers(records, { random, now, newId }) {

@@ -1,10 +1,10 @@
 /** Three real sync clients and the real server, through a seeded run of work and faults. */
-import { COMMANDS } from "@awning/core/commands/index.js";
-import { HOUR, MINUTE } from "@awning/core/days.js";
-import { SALE } from "@awning/core/heldSales.js";
-import { LIMITS } from "@awning/core/limits.js";
-import { Refusal } from "@awning/core/refusal.js";
-import { RIGHTS } from "@awning/core/rights.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import { HOUR, MINUTE } from "@awning/core/base/days.js";
+import { SALE } from "@awning/core/sync/heldSales.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { RIGHTS } from "@awning/core/team/rights.js";
 import { hire, signIn, signUp } from "../actors.js";
 import { menuCommands } from "../demo/menu.js";
 import { createRandom } from "../demo/random.js";

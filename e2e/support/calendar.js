@@ -1,5 +1,5 @@
 /** One clock for a server and its phones, which a test moves through the days. It keeps ticking. */
-import { momentOf } from "@awning/core/days.js";
+import { momentOf } from "@awning/core/base/days.js";
 
 export function createCalendar(timeZone) {
 	let offset = 0;

@@ -1,5 +1,5 @@
 /** Setting up and getting round events. */
-import { addDays, businessDay } from "@awning/core/days.js";
+import { addDays, businessDay } from "@awning/core/base/days.js";
 import { button, goTo } from "./screens.js";
 
 /** Resolves to a function from a count of days after today to that business day. */

@@ -1,7 +1,7 @@
 /** Steps through the stock screens. */
 import { expect } from "@playwright/test";
-import { ITEM_KINDS } from "@awning/core/stock.js";
-import { UNITS } from "@awning/core/units.js";
+import { ITEM_KINDS } from "@awning/core/stock/stock.js";
+import { UNITS } from "@awning/core/catalogue/units.js";
 import { button, field, goTo, row, sheet } from "./screens.js";
 
 export const select = (scope, name, label) =>

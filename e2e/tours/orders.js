@@ -1,5 +1,5 @@
 /** Order history, an order with its sheets, and cash-up. */
-import { saleOf } from "../../core/tests/support/stall.js";
+import { saleOf } from "../../dev/harness/stall.js";
 import { signUp } from "../../dev/actors.js";
 import { drawProof, uploadPhoto } from "../../server/tests/support/photos.js";
 import { enterCash, openOrder } from "../support/orders.js";

@@ -1,5 +1,5 @@
 /** The Sell tab with each of its sheets, and the Queue. */
-import { MINUTE } from "@awning/core/days.js";
+import { MINUTE } from "@awning/core/base/days.js";
 import { signUp } from "../../dev/actors.js";
 import { addDemoMenu } from "../support/counter.js";
 import { button, closeSheet, field, goTo } from "../support/screens.js";

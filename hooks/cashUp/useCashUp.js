@@ -1,7 +1,7 @@
 /** One day's cash-up at the current location. */
 import { useMemo, useState } from "react";
-import { cashUp } from "@awning/core/cashUp.js";
-import { unshownChanges } from "@awning/core/orders.js";
+import { cashUp } from "@awning/core/sales/cashUp.js";
+import { unshownChanges } from "@awning/core/sales/orders.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { dayReportText } from "../../utils/dayReport.js";
 import { useAction } from "../useAction.js";

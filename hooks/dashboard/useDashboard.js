@@ -1,10 +1,10 @@
 /** Today at the current location, from the phone's own day totals. */
 import { useMemo } from "react";
-import { hourOfDay, lastDays } from "@awning/core/days.js";
-import { justEnded, upcomingEvents } from "@awning/core/events.js";
+import { hourOfDay, lastDays } from "@awning/core/base/days.js";
+import { justEnded, upcomingEvents } from "@awning/core/events/events.js";
 import { summarySteps } from "@awning/core/reports/periods.js";
 import { firstSteps, goalProgress, salesTrend } from "@awning/core/reports/today.js";
-import { lowStock } from "@awning/core/stock.js";
+import { lowStock } from "@awning/core/stock/stock.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { useToday } from "../useBusiness.js";
 import { useLocation } from "../useLocation.js";

@@ -1,6 +1,11 @@
 /** An event's estimate: from the phone's own days, or the server's when the last 28 sold nothing. */
 import { useEffect, useMemo } from "react";
-import { BASIS_DAYS, basisWindow, chooseBasis, estimateSales } from "@awning/core/forecast.js";
+import {
+	BASIS_DAYS,
+	basisWindow,
+	chooseBasis,
+	estimateSales,
+} from "@awning/core/events/forecast.js";
 import { useToday } from "../useBusiness.js";
 import { useHistory, useWholeHistory } from "../useHistory.js";
 

@@ -2,8 +2,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { COMMANDS } from "@awning/core/commands/index.js";
-import { repeatOf, withDates } from "@awning/core/events.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import { repeatOf, withDates } from "@awning/core/events/events.js";
 import { newId } from "../../services/device/ids.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";

@@ -7,9 +7,9 @@ import {
 	planProducts,
 	planStock,
 	planToSave,
-} from "@awning/core/eventPlan.js";
+} from "@awning/core/events/eventPlan.js";
 import { descending } from "@awning/core/reports/ranking.js";
-import { shoppingList, shoppingText } from "@awning/core/shopping.js";
+import { shoppingList, shoppingText } from "@awning/core/stock/shopping.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";

@@ -1,8 +1,8 @@
 /** Adding, editing or deleting an expense. */
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { COMMANDS } from "@awning/core/commands/index.js";
-import { eventOn } from "@awning/core/events.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import { eventOn } from "@awning/core/events/events.js";
 import { newId } from "../../services/device/ids.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";

@@ -1,7 +1,7 @@
 /** The current location's expenses in a period, their totals, and a filter by category. */
 import { useMemo, useState } from "react";
-import { addDays } from "@awning/core/days.js";
-import { totalExpenses } from "@awning/core/expenses.js";
+import { addDays } from "@awning/core/base/days.js";
+import { totalExpenses } from "@awning/core/expenses/expenses.js";
 import { useToday } from "../useBusiness.js";
 import { useWholeHistory } from "../useHistory.js";
 import { useLocation } from "../useLocation.js";

@@ -1,5 +1,5 @@
 /** Writes one of the exports and hands it to the share sheet. */
-import { writeExport } from "@awning/core/csv/exports.js";
+import { writeExport } from "@awning/core/importing/csv/exports.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "../useAction.js";
 import { useToday } from "../useBusiness.js";

@@ -1,8 +1,8 @@
 /** A CSV import, from choosing the file through its questions and preview to saving it. */
 import { useState } from "react";
-import { readImport } from "@awning/core/csv/readImport.js";
-import { checkFileSize, readTable } from "@awning/core/csv/table.js";
-import { CURRENCIES } from "@awning/core/currencies.js";
+import { readImport } from "@awning/core/importing/csv/readImport.js";
+import { checkFileSize, readTable } from "@awning/core/importing/csv/table.js";
+import { CURRENCIES } from "@awning/core/base/currencies.js";
 import { matchSales, previewItems, previewSales } from "@awning/core/importing/preview.js";
 import importService from "../../services/importService.js";
 import useMatchStore from "../../src/stores/useMatchStore.js";

@@ -1,6 +1,6 @@
 /** Runs one of `core`'s long jobs, pausing often enough for the screen to paint and answer taps. */
 import { useState } from "react";
-import { finishWithPauses } from "@awning/core/csv/steps.js";
+import { finishWithPauses } from "@awning/core/importing/csv/steps.js";
 
 const WORK_BETWEEN_PAINTS = 30;
 

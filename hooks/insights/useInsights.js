@@ -1,9 +1,9 @@
 /** The figures behind Insights: what they cover, a period's totals, and the recommendations. */
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { hasFeature } from "@awning/core/plans.js";
+import { hasFeature } from "@awning/core/team/plans.js";
 import { derivedFrom } from "@awning/core/records/derived.js";
-import { remember } from "@awning/core/remember.js";
+import { remember } from "@awning/core/base/remember.js";
 import { advisersFor, recommend } from "@awning/core/reports/recommendations.js";
 import { coveringTransfers, eventNeeds } from "@awning/core/reports/stockAdvice.js";
 import { summarize } from "@awning/core/reports/summary.js";

@@ -1,6 +1,6 @@
 /** Deactivating or reopening a location, and choosing the products that it offers. */
 import { useCallback } from "react";
-import { isOfferedAt } from "@awning/core/products.js";
+import { isOfferedAt } from "@awning/core/catalogue/products.js";
 import teamService from "../../services/teamService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send, syncNow } from "../../src/stores/useSyncStore.js";

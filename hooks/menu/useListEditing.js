@@ -1,8 +1,8 @@
 /** A form's list of named entries, which are edited one at a time, in a sheet. */
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { LIMITS } from "@awning/core/limits.js";
-import { requireOwnName } from "@awning/core/productNames.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { requireOwnName } from "@awning/core/catalogue/productNames.js";
 import { newId } from "../../services/device/ids.js";
 
 /** `sheet` is null, or the sheet's `{ entry, onSave, onRemove, onClose }`. */

@@ -1,7 +1,7 @@
 /** The menu as a list: its search, its filter, and products under their categories' headings. */
 import { useMemo, useState } from "react";
-import { categoriesOf } from "@awning/core/productNames.js";
-import { currentMargins } from "@awning/core/reports/margins.js";
+import { categoriesOf } from "@awning/core/catalogue/productNames.js";
+import { currentMargins } from "@awning/core/catalogue/margins.js";
 import { byName, inNameOrder } from "../../utils/format.js";
 import { createSearch } from "../../utils/search.js";
 import { useRecords } from "../useRecords.js";

@@ -1,6 +1,6 @@
 /** Archiving, restoring and duplicating a product. */
 import { useNavigation } from "@react-navigation/native";
-import { nameForCopy } from "@awning/core/productNames.js";
+import { nameForCopy } from "@awning/core/catalogue/productNames.js";
 import useSyncStore, { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "../useAction.js";

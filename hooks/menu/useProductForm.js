@@ -5,7 +5,7 @@ import {
 	productFormSchema,
 	productFormValues,
 	REGULAR,
-} from "@awning/core/productForm.js";
+} from "@awning/core/catalogue/productForm.js";
 import { newId } from "../../services/device/ids.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";

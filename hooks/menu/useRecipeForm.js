@@ -1,8 +1,8 @@
 /** The recipe editor's form, and what the recipe is for. */
 import { useState } from "react";
-import { recipeDraftOf } from "@awning/core/recipeDraft.js";
-import { recipeSchema } from "@awning/core/recipes.js";
-import { marginFor } from "@awning/core/reports/margins.js";
+import { recipeDraftOf } from "@awning/core/catalogue/recipeDraft.js";
+import { recipeSchema } from "@awning/core/catalogue/recipes.js";
+import { marginFor } from "@awning/core/catalogue/margins.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useLeaveGuard } from "../useLeaveGuard.js";

@@ -1,5 +1,5 @@
 /** What this member can do to an order today, and why not when they can't. */
-import { COMMANDS } from "@awning/core/commands/index.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
 import {
 	leftToRefund,
 	standing,
@@ -7,9 +7,9 @@ import {
 	unshownChanges,
 	whyNotUndoable,
 	whyNotVoidable,
-} from "@awning/core/orders.js";
-import { PAY_METHODS } from "@awning/core/pricing.js";
-import { whyClosed } from "@awning/core/rights.js";
+} from "@awning/core/sales/orders.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { whyClosed } from "@awning/core/team/rights.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { toast } from "../../src/stores/useToastStore.js";

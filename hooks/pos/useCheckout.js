@@ -1,7 +1,7 @@
 /** A payment being entered: its method, cash, proof and date, and what stops it. */
 import { useState } from "react";
-import { readTender, whyNotBackdated } from "@awning/core/checkout.js";
-import { momentOf, wallClock } from "@awning/core/days.js";
+import { readTender, whyNotBackdated } from "@awning/core/sales/checkout.js";
+import { momentOf, wallClock } from "@awning/core/base/days.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { useBusiness, useCan } from "../useBusiness.js";
 import { useCounterState } from "./useCounter.js";

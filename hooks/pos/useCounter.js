@@ -1,8 +1,8 @@
 /** What a seller can do at this location's counter, and a way to read one part of it. */
 import { useMemo } from "react";
-import { addLine, newCart, replaceLine } from "@awning/core/cart.js";
-import { park, resume, withCart, withoutParked, withParked } from "@awning/core/counter.js";
-import { saleLine } from "@awning/core/products.js";
+import { addLine, newCart, replaceLine } from "@awning/core/sales/cart.js";
+import { park, resume, withCart, withoutParked, withParked } from "@awning/core/sales/till.js";
+import { saleLine } from "@awning/core/catalogue/products.js";
 import * as haptics from "../../services/device/haptics.js";
 import { newId } from "../../services/device/ids.js";
 import { sellCart } from "../../src/stores/sellCart.js";

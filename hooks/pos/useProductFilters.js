@@ -1,6 +1,6 @@
 /** The products on offer at a location, narrowed by a search or a category. */
 import { useMemo, useState } from "react";
-import { isOfferedAt } from "@awning/core/products.js";
+import { isOfferedAt } from "@awning/core/catalogue/products.js";
 import { byName, inNameOrder } from "../../utils/format.js";
 import { useNameSearch } from "../useNameSearch.js";
 import { useAll } from "../useRecords.js";

@@ -1,8 +1,8 @@
 /** A location's queue, and the ways to move its orders. */
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { LIMITS } from "@awning/core/limits.js";
-import { ORDER_STATUSES } from "@awning/core/orders.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
 import {
 	byStage,
 	lastMovedAt,
@@ -11,7 +11,7 @@ import {
 	openOrJustClaimed,
 	queueAt,
 	staleOrders,
-} from "@awning/core/queue.js";
+} from "@awning/core/sales/queue.js";
 import * as haptics from "../../services/device/haptics.js";
 import useSyncStore, { now, send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";

@@ -1,8 +1,8 @@
 /** The form that adds stock of an item here, or takes some out. */
 import { z } from "zod";
-import { negate } from "@awning/core/decimal.js";
-import * as field from "@awning/core/fields.js";
-import { ADJUST_REASONS } from "@awning/core/stock.js";
+import { negate } from "@awning/core/base/decimal.js";
+import * as field from "@awning/core/base/fields.js";
+import { ADJUST_REASONS } from "@awning/core/stock/stock.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { showFailure } from "../useAction.js";

@@ -1,8 +1,8 @@
 /** One item: its level and worth here, where it is used, and archiving it. */
 import { useMemo } from "react";
-import { usersOf } from "@awning/core/recipes.js";
+import { usersOf } from "@awning/core/catalogue/recipes.js";
 import { worthOf } from "@awning/core/reports/stockValue.js";
-import { onHand } from "@awning/core/stock.js";
+import { onHand } from "@awning/core/stock/stock.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "../useAction.js";

@@ -1,6 +1,6 @@
 /** The Stock tab's filters, and the items that pass them. */
 import { useMemo, useState } from "react";
-import { ITEM_KINDS } from "@awning/core/stock.js";
+import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { useSortedItems } from "./useItems.js";
 import { useNameSearch } from "../useNameSearch.js";
 

@@ -1,6 +1,6 @@
 /** The items in name order, and what each costs. */
 import { useMemo } from "react";
-import { unitCosts } from "@awning/core/costing.js";
+import { unitCosts } from "@awning/core/catalogue/costing.js";
 import { inNameOrder } from "../../utils/format.js";
 import { useAll, useRecords } from "../useRecords.js";
 

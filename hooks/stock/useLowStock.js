@@ -1,7 +1,7 @@
 /** What is low at this location, and the shopping list that would put it right. */
 import { useMemo } from "react";
-import { restockOf, shoppingList, shoppingText } from "@awning/core/shopping.js";
-import { lowStock } from "@awning/core/stock.js";
+import { restockOf, shoppingList, shoppingText } from "@awning/core/stock/shopping.js";
+import { lowStock } from "@awning/core/stock/stock.js";
 import { byName, formatDay } from "../../utils/format.js";
 import { useAction } from "../useAction.js";
 import { useToday } from "../useBusiness.js";

@@ -1,5 +1,5 @@
 /** What can still be done to an adjustment or a transfer, and why not when it can't. */
-import { isUndoable, transferOf } from "@awning/core/stock.js";
+import { isUndoable, transferOf } from "@awning/core/stock/stock.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "../useAction.js";

@@ -1,6 +1,6 @@
 /** The movement log, newest first. */
 import { useMemo, useState } from "react";
-import { movementsOf, undoIdOf } from "@awning/core/stock.js";
+import { movementsOf, undoIdOf } from "@awning/core/stock/stock.js";
 import { useHistory } from "../useHistory.js";
 import { useRecords } from "../useRecords.js";
 

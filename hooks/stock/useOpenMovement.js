@@ -1,7 +1,7 @@
 /** Opens what caused a movement, or `shown` holds it when there is no such page for this member. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { MOVEMENT_TYPES } from "@awning/core/stock.js";
+import { MOVEMENT_TYPES } from "@awning/core/stock/stock.js";
 import { useCan } from "../useBusiness.js";
 
 const ROUTES = { purchase: "Purchase", production: "ProductionRun", stockCount: "PastCount" };

@@ -1,5 +1,5 @@
 /** What can be done to a saved count as a whole, and why not when it can't. */
-import { COUNT_KINDS } from "@awning/core/stock.js";
+import { COUNT_KINDS } from "@awning/core/stock/stock.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";

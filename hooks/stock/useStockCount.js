@@ -1,7 +1,7 @@
 /** Taking a count at this location. */
 import { useMemo } from "react";
-import { ITEM_KINDS } from "@awning/core/stock.js";
-import { expectedOf, likelyCountKind } from "@awning/core/stockCount.js";
+import { ITEM_KINDS } from "@awning/core/stock/stock.js";
+import { expectedOf, likelyCountKind } from "@awning/core/stock/countDraft.js";
 import useCountStore from "../../src/stores/useCountStore.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";

@@ -1,8 +1,8 @@
 /** Recording a production run. The quantity made follows the batches until it is typed over. */
 import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { COMMANDS } from "@awning/core/commands/index.js";
-import { previewProduction } from "@awning/core/production.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import { previewProduction } from "@awning/core/stock/production.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { showFailure } from "../useAction.js";

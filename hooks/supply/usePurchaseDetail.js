@@ -1,6 +1,6 @@
 /** A saved purchase's `lines`, and for the owner the `margins` that it moved, if they are known. */
 import { useDeferredValue, useMemo } from "react";
-import { marginsMovedBy, purchaseLines } from "@awning/core/purchases.js";
+import { marginsMovedBy, purchaseLines } from "@awning/core/stock/purchases.js";
 import { useCan } from "../useBusiness.js";
 import { useRecords } from "../useRecords.js";
 

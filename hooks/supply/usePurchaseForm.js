@@ -1,7 +1,7 @@
 /** Recording a purchase. Its total and the new unit costs follow the typing. */
 import { useFieldArray, useWatch } from "react-hook-form";
-import { COMMANDS } from "@awning/core/commands/index.js";
-import { previewPurchase } from "@awning/core/purchases.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import { previewPurchase } from "@awning/core/stock/purchases.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useFormat } from "../useFormat.js";

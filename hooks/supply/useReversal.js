@@ -1,5 +1,5 @@
 /** Undoing a purchase or a production run, and why not when it can't be done. */
-import { COMMANDS } from "@awning/core/commands/index.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";

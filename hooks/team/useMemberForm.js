@@ -1,7 +1,7 @@
 /** Inviting someone, and changing or removing a member or an invite. */
 import { useState } from "react";
-import { RIGHTS } from "@awning/core/rights.js";
-import { emailInviteSchema, memberSchema } from "@awning/core/team.js";
+import { RIGHTS } from "@awning/core/team/rights.js";
+import { emailInviteSchema, memberSchema } from "@awning/core/team/team.js";
 import teamService from "../../services/teamService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";

@@ -2,7 +2,7 @@
  * A business's records as `core` reads them, loaded as they are asked for. A read of something not
  * yet loaded is noted as a miss: the caller loads the misses and runs its work again.
  */
-import { DAY } from "@awning/core/days.js";
+import { DAY } from "@awning/core/base/days.js";
 import { isHistory, KINDS } from "@awning/core/records/kinds.js";
 import { Statement } from "./statement.js";
 import { asTimestamp } from "./tables.js";

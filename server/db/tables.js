@@ -1,5 +1,5 @@
 /** Where each kind of record is stored, and how its fields map to columns. */
-import { searchTextOf } from "@awning/core/history.js";
+import { searchTextOf } from "@awning/core/sync/history.js";
 
 /** How a type travels in JSON: amounts as exact text, and times as epoch milliseconds. */
 const TYPES = {

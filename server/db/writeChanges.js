@@ -1,5 +1,5 @@
 /** Writes a draft's changes in one set-based statement, as the business's next version. */
-import { remember } from "@awning/core/remember.js";
+import { remember } from "@awning/core/base/remember.js";
 import { runPrepared } from "./statement.js";
 import { TABLES } from "./tables.js";
 

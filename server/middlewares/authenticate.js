@@ -1,6 +1,6 @@
 /** Guards that put the caller's session on `request.session`, or refuse the request. */
-import { Refusal } from "@awning/core/refusal.js";
-import { requireRight } from "@awning/core/rights.js";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { requireRight } from "@awning/core/team/rights.js";
 
 export const isRemoved = ({ member }) => member?.status === "removed";
 

@@ -1,6 +1,6 @@
 /** Turns whatever went wrong into `{ error: { code, message } }`. */
-import { megabytes } from "@awning/core/limits.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { megabytes } from "@awning/core/base/limits.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 const STATUSES = {
 	invalid: 400,

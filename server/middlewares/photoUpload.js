@@ -1,7 +1,7 @@
 /** Reads a multipart body with one file, `photo`. Routes put it after their guard. */
 import multer from "multer";
-import { LIMITS, megabytes } from "@awning/core/limits.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { LIMITS, megabytes } from "@awning/core/base/limits.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 const read = multer({
 	limits: { fileSize: LIMITS.imageBytes, files: 1, fields: 8, fieldSize: 1024 },

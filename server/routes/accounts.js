@@ -1,8 +1,8 @@
 /** Signing in and out, starting or joining a business, and deleting an account. */
 import { Router } from "express";
-import { addressSchema, joinSchema, signInSchema } from "@awning/core/accounts.js";
-import { newBusinessSchema } from "@awning/core/business.js";
-import { parse } from "@awning/core/fields.js";
+import { addressSchema, joinSchema, signInSchema } from "@awning/core/team/accounts.js";
+import { newBusinessSchema } from "@awning/core/team/business.js";
+import { parse } from "@awning/core/base/fields.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { createBusiness, deleteAccount } from "../services/accounts.js";
 import { acceptInvite } from "../services/invites.js";

@@ -1,6 +1,6 @@
 /** Says whether this process can reach its database. */
 import { Router } from "express";
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 export default ({ pool }) =>
 	Router().get("/health", async (request, response) => {

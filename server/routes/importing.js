@@ -1,8 +1,8 @@
 /** Reading a photo of a menu, and saving what a scan or a file brought in. */
 import { Router } from "express";
 import { z } from "zod";
-import { day, id, parse, someOf } from "@awning/core/fields.js";
-import { LIMITS } from "@awning/core/limits.js";
+import { day, id, parse, someOf } from "@awning/core/base/fields.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { photoUpload } from "../middlewares/photoUpload.js";
 import { importItems, importSales, removeImportedSales } from "../services/imports.js";

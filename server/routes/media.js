@@ -1,7 +1,7 @@
 /** Uploading and reading proof and receipt photos. */
 import { Router } from "express";
-import { id, parse } from "@awning/core/fields.js";
-import { attachmentSchema, photoPath } from "@awning/core/photos.js";
+import { id, parse } from "@awning/core/base/fields.js";
+import { attachmentSchema, photoPath } from "@awning/core/sync/photos.js";
 import { photoUpload } from "../middlewares/photoUpload.js";
 import { readPhoto, savePhoto } from "../services/photos.js";
 

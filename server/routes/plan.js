@@ -1,10 +1,10 @@
 /** The business's plan, which changes only on a receipt that the verifier accepts. */
 import { Router } from "express";
 import { z } from "zod";
-import { id, listOf, parse } from "@awning/core/fields.js";
-import { planOf } from "@awning/core/plans.js";
-import { Refusal } from "@awning/core/refusal.js";
-import { fitToPlan, setPlan } from "@awning/core/team.js";
+import { id, listOf, parse } from "@awning/core/base/fields.js";
+import { planOf } from "@awning/core/team/plans.js";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { fitToPlan, setPlan } from "@awning/core/team/team.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { applyRule } from "../services/changeBusiness.js";
 

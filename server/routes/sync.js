@@ -1,9 +1,9 @@
 /** Pushing commands, pulling changes, and reading history. */
 import { Router } from "express";
 import { z } from "zod";
-import { id, parse } from "@awning/core/fields.js";
-import { historyFilterSchema } from "@awning/core/history.js";
-import { LIMITS } from "@awning/core/limits.js";
+import { id, parse } from "@awning/core/base/fields.js";
+import { historyFilterSchema } from "@awning/core/sync/history.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { isHistory, KINDS } from "@awning/core/records/kinds.js";
 import { isRemoved, removal } from "../middlewares/authenticate.js";
 import { jsonBody } from "../middlewares/jsonBody.js";

@@ -1,9 +1,9 @@
 /** The owner's staff, locations and held sales. */
 import { Router } from "express";
 import { z } from "zod";
-import { id, parse, someOf } from "@awning/core/fields.js";
-import { acceptHeldSale } from "@awning/core/heldSales.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { id, parse, someOf } from "@awning/core/base/fields.js";
+import { acceptHeldSale } from "@awning/core/sync/heldSales.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import {
 	inviteSchema,
 	locationSchema,
@@ -12,7 +12,7 @@ import {
 	renewalSchema,
 	saveLocation,
 	updateMember,
-} from "@awning/core/team.js";
+} from "@awning/core/team/team.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { applyRule, changeBusiness } from "../services/changeBusiness.js";
 import { createInvite, renewInvite } from "../services/invites.js";

@@ -1,7 +1,7 @@
 /** A user's place in a business: starting one, coming back to it and leaving for good. */
-import { foundBusiness } from "@awning/core/business.js";
-import { isOwner } from "@awning/core/rights.js";
-import { removeMember } from "@awning/core/team.js";
+import { foundBusiness } from "@awning/core/team/business.js";
+import { isOwner } from "@awning/core/team/rights.js";
+import { removeMember } from "@awning/core/team/team.js";
 import { changeBusiness } from "./changeBusiness.js";
 import { newId } from "./secrets.js";
 import { seatSession } from "./sessions.js";

@@ -1,5 +1,5 @@
 /** Re-encodes an upload as an upright JPEG within the size limit, which leaves no metadata. */
-import { LIMITS } from "@awning/core/limits.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { openPhoto, refuseAsUnreadable } from "./openPhoto.js";
 
 const FORMATS = ["jpeg", "png", "webp"];

@@ -1,10 +1,10 @@
 /** Pages through history that is older than a phone keeps, newest first. */
 import { z } from "zod";
-import * as field from "@awning/core/fields.js";
-import { EXACT_FILTERS } from "@awning/core/history.js";
+import * as field from "@awning/core/base/fields.js";
+import { EXACT_FILTERS } from "@awning/core/sync/history.js";
 import { KINDS, timeOf } from "@awning/core/records/kinds.js";
-import { Refusal } from "@awning/core/refusal.js";
-import { maySeeKind, visibleTo } from "@awning/core/visibility.js";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { maySeeKind, visibleTo } from "@awning/core/sync/visibility.js";
 import { Statement } from "../db/statement.js";
 import { asTimestamp, TABLES } from "../db/tables.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";

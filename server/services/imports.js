@@ -3,9 +3,9 @@
  * a long file holds up no other business.
  */
 import { setImmediate } from "node:timers/promises";
-import { eachInSteps, finishWithPauses } from "@awning/core/csv/steps.js";
-import { businessDay } from "@awning/core/days.js";
-import { parse } from "@awning/core/fields.js";
+import { eachInSteps, finishWithPauses } from "@awning/core/importing/csv/steps.js";
+import { businessDay } from "@awning/core/base/days.js";
+import { parse } from "@awning/core/base/fields.js";
 import { importProduct, matchProducts, productRowSchema } from "@awning/core/importing/products.js";
 import {
 	groupRows,
@@ -15,9 +15,9 @@ import {
 	salesRowSchema,
 	sumByDay,
 } from "@awning/core/importing/sales.js";
-import { nameKey } from "@awning/core/productNames.js";
-import { Refusal } from "@awning/core/refusal.js";
-import { whyClosed } from "@awning/core/rights.js";
+import { nameKey } from "@awning/core/catalogue/productNames.js";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { whyClosed } from "@awning/core/team/rights.js";
 import { changeBusiness } from "./changeBusiness.js";
 import { newId } from "./secrets.js";
 

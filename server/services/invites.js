@@ -1,7 +1,7 @@
 /** Inviting staff, and joining with an invite's code. */
-import { LIMITS } from "@awning/core/limits.js";
-import { Refusal } from "@awning/core/refusal.js";
-import { fitToPlan, inviteMember, isExpired, reopenInvite } from "@awning/core/team.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { fitToPlan, inviteMember, isExpired, reopenInvite } from "@awning/core/team/team.js";
 import { findMembership } from "./accounts.js";
 import { changeBusiness } from "./changeBusiness.js";
 import { sendMail } from "./mail.js";

@@ -1,6 +1,6 @@
 /** Sending email. A mailer is anything with `send({ to, subject, text })`. */
 import { createTransport } from "nodemailer";
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 // Under the app's own timeout, so that the user hears why a code didn't come.
 const TIMEOUT = 10_000;

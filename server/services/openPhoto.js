@@ -1,7 +1,7 @@
 /** Opens an upload as a photo, once its header shows a format and a size that we take. */
 import sharp from "sharp";
-import { LIMITS } from "@awning/core/limits.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 export function refuseAsUnreadable() {
 	throw new Refusal("invalid", "That file can't be opened as a photo. Use a JPEG, PNG or WebP.");

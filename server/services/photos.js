@@ -1,7 +1,7 @@
 /** Stores photos, and gives each only to those who may see the record that it was uploaded for. */
-import { PHOTO_HOLDERS, proofAuthorOf } from "@awning/core/photos.js";
-import { Refusal } from "@awning/core/refusal.js";
-import { visibleTo } from "@awning/core/visibility.js";
+import { PHOTO_HOLDERS, proofAuthorOf } from "@awning/core/sync/photos.js";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { visibleTo } from "@awning/core/sync/visibility.js";
 import { Statement } from "../db/statement.js";
 import { cleanPhoto } from "./cleanPhoto.js";
 import { loadViewer } from "./viewer.js";

@@ -3,9 +3,9 @@
  * to the version at which it began, and may take several pages.
  */
 import { z } from "zod";
-import * as field from "@awning/core/fields.js";
+import * as field from "@awning/core/base/fields.js";
 import { isHistory, KINDS, localStart } from "@awning/core/records/kinds.js";
-import { maySeeKind, visibleTo } from "@awning/core/visibility.js";
+import { maySeeKind, visibleTo } from "@awning/core/sync/visibility.js";
 import { headOf, Statement } from "../db/statement.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { hash } from "./secrets.js";

@@ -1,8 +1,8 @@
 /** Takes a batch of a phone's commands. Each gets its own result, and a repeat gets it again. */
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { commandIdSchema } from "@awning/core/commands/index.js";
-import { settleCommand, turnDown } from "@awning/core/heldSales.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { commandIdSchema } from "@awning/core/sync/commands.js";
+import { settleCommand, turnDown } from "@awning/core/sync/heldSales.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { isOvertaken } from "../db/writeChanges.js";
 import { changeBusiness, changeIfUndisturbed } from "./changeBusiness.js";
 import { inTurn } from "./pushOrder.js";

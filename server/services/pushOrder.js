@@ -1,6 +1,6 @@
 /** A phone may send a batch before its last is answered. This keeps the later one waiting its turn. */
 import { setTimeout as pause } from "node:timers/promises";
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { runPrepared } from "../db/statement.js";
 
 // About eight seconds in all, which is well within a phone's patience.

@@ -1,6 +1,6 @@
 /** How often costly or guessable things may be asked for, counted in PostgreSQL. */
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { hash } from "./secrets.js";
 
 const RATES = {

@@ -1,6 +1,6 @@
 /** The small changes that this process has just written, which phones are about to pull. */
 import { LRUCache } from "lru-cache";
-import { MINUTE } from "@awning/core/days.js";
+import { MINUTE } from "@awning/core/base/days.js";
 import { asStored } from "../db/tables.js";
 
 const MOST_ROWS_A_CHANGE = 200;

@@ -1,6 +1,6 @@
 /** Sessions: who a token stands for, and the member and phone that it is tied to. */
 import DataLoader from "dataloader";
-import { MINUTE } from "@awning/core/days.js";
+import { MINUTE } from "@awning/core/base/days.js";
 import { headOf, runPrepared } from "../db/statement.js";
 import { asMilliseconds, TABLES } from "../db/tables.js";
 import { hash } from "./secrets.js";

@@ -1,7 +1,7 @@
 /** Signing in with a six-digit code that is sent by email. */
-import { MINUTE } from "@awning/core/days.js";
-import { LIMITS } from "@awning/core/limits.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { MINUTE } from "@awning/core/base/days.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { resumeMembership } from "./accounts.js";
 import { sendMail } from "./mail.js";
 import { hash, newId, newSignInCode, newToken } from "./secrets.js";

@@ -1,7 +1,7 @@
 /** Loads what is needed to tell what a signed-in member may see. */
 import { Records } from "@awning/core/records/records.js";
-import { isOwner } from "@awning/core/rights.js";
-import { createViewer } from "@awning/core/visibility.js";
+import { isOwner } from "@awning/core/team/rights.js";
+import { createViewer } from "@awning/core/sync/visibility.js";
 import { Statement } from "../db/statement.js";
 
 const byId = (records = []) => new Map(records.map((record) => [record.id, record]));

@@ -1,9 +1,9 @@
 /** Every route and command, tried by everyone who shouldn't get through, and then by one who should. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { COMMANDS } from "@awning/core/commands/index.js";
-import { PLANS } from "@awning/core/plans.js";
-import { RIGHTS } from "@awning/core/rights.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import { PLANS } from "@awning/core/team/plans.js";
+import { RIGHTS } from "@awning/core/team/rights.js";
 import { hire, signUp } from "../../dev/actors.js";
 import createFakeMenuReader from "../../dev/fakeMenuReader.js";
 import { readStored } from "../../dev/readStored.js";

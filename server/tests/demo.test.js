@@ -1,11 +1,11 @@
 /** The demo stall has something to show, on whatever day and at whatever hour it is made. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { businessDay } from "@awning/core/days.js";
-import { pastEvents, upcomingEvents } from "@awning/core/events.js";
+import { businessDay } from "@awning/core/base/days.js";
+import { pastEvents, upcomingEvents } from "@awning/core/events/events.js";
 import { advisersFor, recommend } from "@awning/core/reports/recommendations.js";
 import { coveringTransfers, eventNeeds } from "@awning/core/reports/stockAdvice.js";
-import { lowStock } from "@awning/core/stock.js";
+import { lowStock } from "@awning/core/stock/stock.js";
 import { signIn } from "../../dev/actors.js";
 import { seedDemo } from "../../dev/demo/seed.js";
 import { startScratchServer } from "../../dev/server.js";

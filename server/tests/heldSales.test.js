@@ -1,9 +1,9 @@
 /** Removing a member, and the owner's say over sales that were held. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { cashUp } from "@awning/core/cashUp.js";
-import { HOUR } from "@awning/core/days.js";
-import { heldTotals, laterChanges } from "@awning/core/heldSales.js";
+import { cashUp } from "@awning/core/sales/cashUp.js";
+import { HOUR } from "@awning/core/base/days.js";
+import { heldTotals, laterChanges } from "@awning/core/sync/heldSales.js";
 import { hire, signIn } from "../../dev/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";

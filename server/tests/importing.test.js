@@ -1,8 +1,8 @@
 /** Scanning a menu and saving imports through the API. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { addDays, businessDay } from "@awning/core/days.js";
-import { sum } from "@awning/core/decimal.js";
+import { addDays, businessDay } from "@awning/core/base/days.js";
+import { sum } from "@awning/core/base/decimal.js";
 import createFakeMenuReader from "../../dev/fakeMenuReader.js";
 import { readStored } from "../../dev/readStored.js";
 import { startScratchServer } from "../../dev/server.js";

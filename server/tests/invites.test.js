@@ -1,7 +1,7 @@
 /** Invites: the email, the code and what each refuses. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { DAY, MINUTE } from "@awning/core/days.js";
+import { DAY, MINUTE } from "@awning/core/base/days.js";
 import { newEmail, signIn, signUp } from "../../dev/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { hash } from "../services/secrets.js";

@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import fc from "fast-check";
 import { pino } from "pino";
-import { COMMANDS } from "@awning/core/commands/index.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
 import { forgetRates } from "../../dev/actors.js";
 import createFakeMenuReader from "../../dev/fakeMenuReader.js";
 import { readStored } from "../../dev/readStored.js";

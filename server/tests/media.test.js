@@ -2,9 +2,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import sharp from "sharp";
-import { businessDay, DAY } from "@awning/core/days.js";
-import { LIMITS } from "@awning/core/limits.js";
-import { saleOf } from "../../core/tests/support/stall.js";
+import { businessDay, DAY } from "@awning/core/base/days.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { saleOf } from "../../dev/harness/stall.js";
 import { hire, signUp } from "../../dev/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { pruneExpired } from "../services/prune.js";

@@ -1,8 +1,8 @@
 /** Everything that the server sends to a member who may only sell. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { COMMANDS } from "@awning/core/commands/index.js";
-import { costChangeId } from "@awning/core/costHistory.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import { costChangeId } from "@awning/core/stock/costHistory.js";
 import { isHistory, KINDS } from "@awning/core/records/kinds.js";
 import { hire } from "../../dev/actors.js";
 import { readStored } from "../../dev/readStored.js";

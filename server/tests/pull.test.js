@@ -1,7 +1,7 @@
 /** Pulling changes, snapshots and history. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { addDays, DAY } from "@awning/core/days.js";
+import { addDays, DAY } from "@awning/core/base/days.js";
 import { Records } from "@awning/core/records/records.js";
 import { hire } from "../../dev/actors.js";
 import { startScratchServer } from "../../dev/server.js";

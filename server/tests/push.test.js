@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { pino } from "pino";
-import { HOUR } from "@awning/core/days.js";
+import { HOUR } from "@awning/core/base/days.js";
 import { hire } from "../../dev/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";

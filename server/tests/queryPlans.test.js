@@ -1,7 +1,7 @@
 /** What a query reads must not grow with a business's history, whatever PostgreSQL's statistics say. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { DAY } from "@awning/core/days.js";
+import { DAY } from "@awning/core/base/days.js";
 import { startScratchServer } from "../../dev/server.js";
 import { readHistory } from "../services/history.js";
 import { pull } from "../services/pull.js";

@@ -1,7 +1,7 @@
 /** Sign-in codes, sessions and their limits. */
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
-import { MINUTE } from "@awning/core/days.js";
+import { MINUTE } from "@awning/core/base/days.js";
 import { codeSentTo, forgetRates, newEmail, signIn, signUp } from "../../dev/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { createHttp } from "../../services/http.js";

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { setTimeout as pause } from "node:timers/promises";
-import { COMMANDS } from "@awning/core/commands/index.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
 import { startScratchServer } from "../../dev/server.js";
 import { startServerProcess } from "../../dev/serverProcess.js";
 import { createHttp } from "../../services/http.js";

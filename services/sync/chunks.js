@@ -1,5 +1,5 @@
 /** How the local copy is cut up, so that a sale rewrites little and no stored value is large. */
-import { DAY, MINUTE } from "@awning/core/days.js";
+import { DAY, MINUTE } from "@awning/core/base/days.js";
 import { isHistory, timeOf } from "@awning/core/records/kinds.js";
 
 const CATALOGUE_PARTS = 8;

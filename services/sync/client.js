@@ -1,9 +1,9 @@
 /** One account's data on one phone: takes commands, keeps them safe and syncs when it is asked. */
 import { createStore } from "zustand/vanilla";
-import { businessDay } from "@awning/core/days.js";
-import { SALE } from "@awning/core/heldSales.js";
-import { LIMITS } from "@awning/core/limits.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { businessDay } from "@awning/core/base/days.js";
+import { SALE } from "@awning/core/sync/heldSales.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { accountPrefix } from "./accountPrefix.js";
 import { createClock } from "./clock.js";
 import { pullChanges } from "./exchange.js";

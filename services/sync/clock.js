@@ -1,5 +1,5 @@
 /** The phone's time, corrected by the last known offset from the server's. */
-import { MINUTE } from "@awning/core/days.js";
+import { MINUTE } from "@awning/core/base/days.js";
 
 const TOLERANCE = 1000;
 

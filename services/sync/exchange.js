@@ -1,5 +1,5 @@
 /** The two calls that sync makes: pushing a batch, and pulling until the server has no more. */
-import { LIMITS } from "@awning/core/limits.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { unreachable } from "../http.js";
 
 /** The characters that always fit in a batch, at three bytes each. */

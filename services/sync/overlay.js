@@ -1,9 +1,9 @@
 /** What a phone shows: the server's last known records, with its own commands applied on top. */
-import { runCommand } from "@awning/core/commands/index.js";
-import { MINUTE } from "@awning/core/days.js";
+import { runCommand } from "@awning/core/sync/commands.js";
+import { MINUTE } from "@awning/core/base/days.js";
 import { Draft } from "@awning/core/records/draft.js";
 import { isHistory } from "@awning/core/records/kinds.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 function apply(records, commands, { memberId, now }, isTolerated) {
 	const draft = new Draft(records);

@@ -3,9 +3,9 @@
  * a record, then "waiting" until it is uploaded, or "refused" until that is dismissed.
  */
 import { createStore } from "zustand/vanilla";
-import { DAY } from "@awning/core/days.js";
-import { attachmentsOf } from "@awning/core/photos.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { DAY } from "@awning/core/base/days.js";
+import { attachmentsOf } from "@awning/core/sync/photos.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { accountPrefix, userPrefix } from "./accountPrefix.js";
 
 const FORMAT = 1;

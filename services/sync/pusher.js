@@ -2,7 +2,7 @@
  * Sends an outbox's commands in order, in batches that are sized to the signal. On a good signal,
  * the next batch travels while the server works on this one.
  */
-import { LIMITS } from "@awning/core/limits.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { nextBatch, pushBatch } from "./exchange.js";
 
 const QUICK_ANSWER = 2000;

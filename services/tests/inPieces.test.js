@@ -1,9 +1,9 @@
 /** A store of any size is kept in small values, and survives a kill at any write. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { newCart } from "@awning/core/cart.js";
-import { EMPTY_COUNTER, park, withCart } from "@awning/core/counter.js";
-import { LIMITS } from "@awning/core/limits.js";
+import { newCart } from "@awning/core/sales/cart.js";
+import { EMPTY_COUNTER, park, withCart } from "@awning/core/sales/till.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { createMemoryStorage } from "../../dev/memoryStorage.js";
 import { inPieces } from "../inPieces.js";
 

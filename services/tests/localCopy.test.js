@@ -1,7 +1,7 @@
 /** The sync client against storage that fails. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY, MINUTE } from "@awning/core/days.js";
+import { DAY, MINUTE } from "@awning/core/base/days.js";
 import { cutIntoPieces } from "../sync/chunks.js";
 import { createPhone } from "./support/phone.js";
 

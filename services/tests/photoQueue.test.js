@@ -1,8 +1,8 @@
 /** Photos on their way to the server, through restarts, failures and refusals. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY } from "@awning/core/days.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { DAY } from "@awning/core/base/days.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { createMemoryStorage } from "../../dev/memoryStorage.js";
 import { openPhotoQueue } from "../sync/photoQueue.js";
 

@@ -1,7 +1,7 @@
 /** The sync client against a network that fails. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY, HOUR } from "@awning/core/days.js";
+import { DAY, HOUR } from "@awning/core/base/days.js";
 import { createPhone, TEA } from "./support/phone.js";
 
 const numbers = (phone) => phone.orders().map((order) => order.number);

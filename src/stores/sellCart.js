@@ -1,6 +1,6 @@
 /** Turns a cart into a stored sale. */
-import { finishPaying, resume, startPaying } from "@awning/core/counter.js";
-import { SALE } from "@awning/core/heldSales.js";
+import { finishPaying, resume, startPaying } from "@awning/core/sales/till.js";
+import { SALE } from "@awning/core/sync/heldSales.js";
 import useCounterStore, { changeCounter, counterAt } from "./useCounterStore.js";
 import useSyncStore, { send } from "./useSyncStore.js";
 

@@ -1,5 +1,5 @@
 /** Each location's cart, parked carts and last sale. */
-import { beforePaying, EMPTY_COUNTER, recover } from "@awning/core/counter.js";
+import { beforePaying, EMPTY_COUNTER, recover } from "@awning/core/sales/till.js";
 import { shared } from "@awning/core/records/derived.js";
 import { createAccountStore } from "./accountStore.js";
 import useSessionStore from "./useSessionStore.js";

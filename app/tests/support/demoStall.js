@@ -1,6 +1,6 @@
 /** The demo stall's menu with a little of every kind of history. Today is Saturday 9 January 2027. */
-import { DAY } from "@awning/core/days.js";
-import { createStall, saleOf } from "../../../core/tests/support/stall.js";
+import { DAY } from "@awning/core/base/days.js";
+import { createStall, saleOf } from "../../../dev/harness/stall.js";
 import { menuCommands } from "../../../dev/demo/menu.js";
 
 const here = { locationId: "main" };

@@ -1,5 +1,5 @@
 /** The phone's XMLHttpRequest, answered from a stall in memory. Nothing leaves the process. */
-import { matchesFilter } from "@awning/core/history.js";
+import { matchesFilter } from "@awning/core/sync/history.js";
 
 export const API_URL = "https://awning.test";
 

@@ -1,6 +1,6 @@
 /** Adds or edits an event: its name, place, dates, goal and shifts. */
-import { scheduledStaff } from "@awning/core/events.js";
-import { seatHolders } from "@awning/core/team.js";
+import { scheduledStaff } from "@awning/core/events/events.js";
+import { seatHolders } from "@awning/core/team/team.js";
 import { useFeature, useMember } from "../../../hooks/useBusiness.js";
 import { useEventForm } from "../../../hooks/events/useEventForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";

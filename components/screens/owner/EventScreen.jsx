@@ -2,7 +2,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { phaseOf } from "@awning/core/events.js";
+import { phaseOf } from "@awning/core/events/events.js";
 import { SIZE, SPACE } from "../../../constants/scales.js";
 import { useToday } from "../../../hooks/useBusiness.js";
 import { usePlanEdits } from "../../../hooks/events/useEventPlan.js";

@@ -1,6 +1,6 @@
 /** The markets to come, and those that are over. */
 import { useState } from "react";
-import { pastEvents, upcomingEvents } from "@awning/core/events.js";
+import { pastEvents, upcomingEvents } from "@awning/core/events/events.js";
 import { useToday } from "../../../hooks/useBusiness.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import EventListRow from "../../shared/EventListRow.jsx";

@@ -1,6 +1,6 @@
 /** The business's records as CSV files, for a spreadsheet or an accountant. */
 import { useState } from "react";
-import { EXPORTS } from "@awning/core/csv/exports.js";
+import { EXPORTS } from "@awning/core/importing/csv/exports.js";
 import { useExport } from "../../../hooks/importing/useExport.js";
 import { usePeriod } from "../../../hooks/usePeriod.js";
 import { useAll } from "../../../hooks/useRecords.js";

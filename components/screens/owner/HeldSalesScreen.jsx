@@ -1,5 +1,5 @@
 /** Sales and till changes that couldn't be recorded as they came, for the owner to accept or dismiss. */
-import { heldTotals } from "@awning/core/heldSales.js";
+import { heldTotals } from "@awning/core/sync/heldSales.js";
 import { useIsOffline } from "../../../hooks/useBusiness.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useHeldSales } from "../../../hooks/team/useHeldSales.js";

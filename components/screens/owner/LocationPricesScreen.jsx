@@ -1,6 +1,6 @@
 /** What each product costs a customer at a location. A row opens the product, where prices are set. */
 import { useState } from "react";
-import { basePriceAt, isOfferedAt } from "@awning/core/products.js";
+import { basePriceAt, isOfferedAt } from "@awning/core/catalogue/products.js";
 import { useBusiness, useFeature } from "../../../hooks/useBusiness.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useLocation } from "../../../hooks/useLocation.js";

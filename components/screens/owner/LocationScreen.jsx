@@ -1,6 +1,6 @@
 /** One location: its name, whether it is open, and the products that it offers. */
 import { memo } from "react";
-import { basePriceAt, isOfferedAt } from "@awning/core/products.js";
+import { basePriceAt, isOfferedAt } from "@awning/core/catalogue/products.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useLocationActions } from "../../../hooks/locations/useLocationActions.js";

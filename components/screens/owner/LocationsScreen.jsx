@@ -1,6 +1,6 @@
 /** The business's locations, open and deactivated. */
 import { useState } from "react";
-import { isOfferedAt } from "@awning/core/products.js";
+import { isOfferedAt } from "@awning/core/catalogue/products.js";
 import { useIsOffline } from "../../../hooks/useBusiness.js";
 import { useAll } from "../../../hooks/useRecords.js";
 import { useSeats } from "../../../hooks/useSeats.js";

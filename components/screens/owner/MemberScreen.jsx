@@ -1,6 +1,6 @@
 /** Invites someone, or changes a member's name, rights and assignments. */
 import { useState } from "react";
-import { isOwner, whyReadOnly } from "@awning/core/rights.js";
+import { isOwner, whyReadOnly } from "@awning/core/team/rights.js";
 import { useIsOffline } from "../../../hooks/useBusiness.js";
 import { useMemberForm } from "../../../hooks/team/useMemberForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";

@@ -1,6 +1,6 @@
 /** The four plans side by side, the way between them, and what the current one has no room for. */
 import { useState } from "react";
-import { PLANS } from "@awning/core/plans.js";
+import { PLANS } from "@awning/core/team/plans.js";
 import { useIsOffline } from "../../../hooks/useBusiness.js";
 import { usePlan } from "../../../hooks/usePlan.js";
 import { usePlanPurchase } from "../../../hooks/usePlanPurchase.js";

@@ -1,6 +1,6 @@
 /** Adds or edits a product. A name and a price are enough; switches reveal the rest. */
 import { useWatch } from "react-hook-form";
-import { productBase } from "@awning/core/productForm.js";
+import { productBase } from "@awning/core/catalogue/productForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useProductActions } from "../../../hooks/menu/useProductActions.js";
 import { useProductForm } from "../../../hooks/menu/useProductForm.js";

@@ -1,5 +1,5 @@
 /** The team: the owner, the staff and the invites that are out. */
-import { isOwner } from "@awning/core/rights.js";
+import { isOwner } from "@awning/core/team/rights.js";
 import { useFeature, useIsOffline } from "../../../hooks/useBusiness.js";
 import { useAll } from "../../../hooks/useRecords.js";
 import { useSeats } from "../../../hooks/useSeats.js";

@@ -1,5 +1,5 @@
 /** Turns the recogniser's odds for each step along a line into words and their places. */
-import { median } from "@awning/core/menu/geometry.js";
+import { median } from "../menuScan/parser/geometry.js";
 
 const LIKELY_SPACE = 0.5;
 const POSSIBLE_SPACE = 0.02;

@@ -1,6 +1,6 @@
 /** Reads a photo of a menu into draft items, one photo at a time, away from the server's process. */
-import { LIMITS, megabytes } from "@awning/core/limits.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { LIMITS, megabytes } from "@awning/core/base/limits.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { findModelFiles } from "./modelFiles.js";
 import { startWorker } from "./workerProcess.js";
 

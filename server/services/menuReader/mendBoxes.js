@@ -1,6 +1,6 @@
 /** Mends the detector's boxes where it joined rows, overlapped neighbours or clipped a digit. */
-import { median } from "@awning/core/menu/geometry.js";
-import { distance } from "@awning/core/menu/straighten.js";
+import { median } from "../menuScan/parser/geometry.js";
+import { distance } from "../menuScan/parser/straighten.js";
 import { inkCover } from "./ink.js";
 import { cutStrip } from "./strip.js";
 

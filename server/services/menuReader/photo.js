@@ -1,5 +1,5 @@
 /** Turns an uploaded photo into upright RGB pixels of the size that the phone sends. */
-import { LIMITS } from "@awning/core/limits.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import sharp from "sharp";
 import { openPhoto, refuseAsUnreadable } from "../openPhoto.js";
 

@@ -1,5 +1,5 @@
 /** Cuts a line of text out of the photo, level and at the height that the recogniser takes. */
-import { distance } from "@awning/core/menu/straighten.js";
+import { distance } from "../menuScan/parser/straighten.js";
 
 const HEIGHT = 48;
 const MIN_WIDTH = 24;

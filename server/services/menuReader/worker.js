@@ -1,7 +1,7 @@
 /** The OCR worker's entry point: a photo comes in as a message, and its items go back as one. */
 import os from "node:os";
-import { parseMenu } from "@awning/core/menu/parseMenu.js";
-import { Refusal } from "@awning/core/refusal.js";
+import { parseMenu } from "../menuScan/parser/parseMenu.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { loadOcr } from "./ocr.js";
 import { decodePhoto } from "./photo.js";
 

@@ -1,6 +1,6 @@
 /** Starts and talks to the OCR worker: a process, so native code can be cut short or crash alone. */
 import { fork } from "node:child_process";
-import { Refusal } from "@awning/core/refusal.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 
 export function startWorker(modelFiles) {
 	const child = fork(new URL("./worker.js", import.meta.url), [JSON.stringify(modelFiles)], {

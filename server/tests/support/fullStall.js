@@ -1,5 +1,5 @@
 /** A business with one of everything at its first location, and a second location. */
-import { businessDay } from "@awning/core/days.js";
+import { businessDay } from "@awning/core/base/days.js";
 import { openTeaStall, teaSale } from "./teaStall.js";
 import { drawProof, uploadPhoto } from "./photos.js";
 

@@ -1,5 +1,5 @@
 /** A new business that sells tea, each of which takes two of its ten cups. */
-import { recipeOf, saleOf } from "../../../core/tests/support/stall.js";
+import { recipeOf, saleOf } from "../../../dev/harness/stall.js";
 import { signUp } from "../../../dev/actors.js";
 
 export const teaSale = (seller, changes, createdAt) =>

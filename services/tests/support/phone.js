@@ -1,5 +1,5 @@
 /** A sync client on the in-memory server, with a stall that sells tea. */
-import { recipeOf, saleOf } from "../../../core/tests/support/stall.js";
+import { recipeOf, saleOf } from "../../../dev/harness/stall.js";
 import { createMemoryServer } from "../../../dev/memoryServer.js";
 import { createMemoryStorage } from "../../../dev/memoryStorage.js";
 import { openSyncClient } from "../../sync/client.js";

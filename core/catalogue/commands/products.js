@@ -1,0 +1,214 @@
+/** The menu: products with their variants, option groups, prices and availability. */
+import { z } from "zod";
+import { add, isNegative } from "../../base/decimal.js";
+import * as field from "../../base/fields.js";
+import { LIMITS } from "../../base/limits.js";
+import { roundMoney } from "../../base/money.js";
+import { categoriesOf, isSameName } from "../productNames.js";
+import { optionsOf } from "../products.js";
+import { itemsUsedBy, recipeSchema, restoreItems, saveRecipe } from "../recipes.js";
+import { Refusal } from "../../base/refusal.js";
+
+const optionSchema = z
+	.object({
+		id: field.id,
+		name: field.name,
+		price: field.amount,
+		itemId: field.blankable(field.id),
+		qty: field.blankable(field.positiveQuantity),
+	})
+	.refine(({ itemId, qty }) => !itemId || qty, {
+		message: "Enter how much it uses.",
+		path: ["qty"],
+	});
+
+export const groupSchema = z
+	.object({
+		id: field.id,
+		name: field.name,
+		min: field.wholeNumber(0),
+		max: field.wholeNumber(1),
+		options: field
+			.someOf(optionSchema, "Add at least one option.")
+			.superRefine(field.distinct("id", "This option is listed twice."))
+			.superRefine(field.distinct("name", "Two options share this name.")),
+	})
+	.refine(({ min, max }) => min <= max, {
+		message: "Can't be less than the minimum.",
+		path: ["max"],
+	})
+	.refine(({ min, options }) => min <= options.length, {
+		message: "There aren't that many options.",
+		path: ["min"],
+	});
+
+/** A `recipe` that is left out stays as it is, and one with no lines is removed. */
+export const variantSchema = z.object({
+	id: field.id,
+	name: field.name,
+	priceDelta: field.signedAmount,
+	recipe: recipeSchema.optional(),
+});
+
+export const whyBelowZero = (price, { name, priceDelta }) =>
+	isNegative(add(price, priceDelta)) ? `${name} would sell for less than 0.` : null;
+
+export const productSchema = z.object({
+	id: field.id,
+	name: field.name,
+	category: field.shortText.default(""),
+	basePrice: field.amount,
+	itemId: field.blankable(field.id),
+	availableAt: field.blankable(field.listOf(field.id)),
+	variants: field
+		.listOf(variantSchema)
+		.superRefine(field.distinct("id", "This variant is listed twice."))
+		.default([]),
+	modifierGroups: field.listOf(groupSchema).default([]),
+	recipe: recipeSchema.optional(),
+});
+
+export const renameCategorySchema = z.object({ from: field.shortText, to: field.shortText });
+
+/** An item can be archived while nothing on the menu uses it, so it comes back with what does. */
+function restoreItemsOf(draft, product) {
+	if (!product.archived) restoreItems(draft, itemsUsedBy(draft, product));
+}
+
+function update(draft, product) {
+	draft.put("product", product);
+	restoreItemsOf(draft, product);
+}
+
+function saveProduct(draft, { recipe, ...details }, { business }) {
+	const price = (amount) => roundMoney(amount, business.currency);
+	const before = draft.get("product", details.id);
+	const product = {
+		archived: false,
+		soldOutAt: [],
+		locationPrices: [],
+		...before,
+		...details,
+		basePrice: price(details.basePrice),
+		variants: details.variants.map(({ id, name, priceDelta }) => ({
+			id,
+			name,
+			priceDelta: price(priceDelta),
+		})),
+		modifierGroups: details.modifierGroups.map((group) => ({
+			...group,
+			options: group.options.map((option) => ({ ...option, price: price(option.price) })),
+		})),
+	};
+	product.variants.forEach((variant, index) => {
+		const reason = whyBelowZero(product.basePrice, variant);
+		if (reason) throw new Refusal("invalid", reason, { field: `variants.${index}.priceDelta` });
+	});
+	for (const { itemId } of [product, ...optionsOf(product)]) if (itemId) draft.need("item", itemId);
+	for (const locationId of product.availableAt ?? []) draft.need("location", locationId);
+	draft.put("product", product);
+
+	const productId = product.id;
+	if (recipe) saveRecipe(draft, { id: productId, targetType: "product", productId }, recipe);
+	for (const { id, recipe: own } of details.variants) {
+		if (own) saveRecipe(draft, { id, targetType: "variant", productId }, own);
+	}
+	for (const { id } of before?.variants ?? []) {
+		const isGone = !product.variants.some((variant) => variant.id === id);
+		if (isGone && draft.get("recipe", id)?.productId === productId) draft.remove("recipe", id);
+	}
+	restoreItemsOf(draft, product);
+}
+
+const onProduct = (definition, fields, change) => ({
+	right: "owner",
+	...definition,
+	schema: z.object({ productId: field.id, ...fields }),
+	apply: (draft, payload, context) =>
+		change(draft, draft.need("product", payload.productId), payload, context),
+});
+
+/** The copy's id is the command's. */
+function duplicate(draft, product, { name }, context) {
+	const withRecipe = (part, id) => ({ ...part, id, recipe: draft.get("recipe", part.id) });
+	const variants = product.variants.map((variant, index) =>
+		withRecipe(variant, `${context.id}.${index}`),
+	);
+	const copy = {
+		...withRecipe(product, context.id),
+		name,
+		variants,
+		archived: false,
+		soldOutAt: [],
+	};
+	saveProduct(draft, copy, context);
+}
+
+/** A group of the same name on the other product is replaced, so copying again updates it. */
+function copyGroup(draft, product, { groupId, toProductIds }) {
+	const group = product.modifierGroups.find(({ id }) => id === groupId);
+	if (!group) throw new Refusal("invalid", `${product.name} no longer has that group.`);
+	for (const target of toProductIds.map((id) => draft.need("product", id))) {
+		const isReplaced = ({ id, name }) => id === group.id || isSameName(name, group.name);
+		const place = target.modifierGroups.findIndex(isReplaced);
+		const modifierGroups = target.modifierGroups.filter((other) => !isReplaced(other));
+		if (modifierGroups.length >= LIMITS.lines) {
+			throw new Refusal("limit", `A product can have ${LIMITS.lines} groups at most.`);
+		}
+		modifierGroups.splice(place < 0 ? modifierGroups.length : place, 0, group);
+		update(draft, { ...target, modifierGroups });
+	}
+}
+
+/** Another category's name merges the two, and a blank one leaves the products with none. */
+function renameCategory(draft, { from, to }) {
+	const products = draft.all("product");
+	const category =
+		categoriesOf(products).find((other) => other !== from && isSameName(other, to)) ?? to;
+	for (const product of products) {
+		if (product.category === from) draft.put("product", { ...product, category });
+	}
+}
+
+function setLocationPrice(draft, product, { locationId, price }, { business }) {
+	const locationPrices = product.locationPrices.filter((other) => other.locationId !== locationId);
+	if (price !== null)
+		locationPrices.push({ locationId, price: roundMoney(price, business.currency) });
+	draft.put("product", { ...product, locationPrices });
+}
+
+function setSoldOut(draft, product, { locationId, soldOut }) {
+	const elsewhere = product.soldOutAt.filter((other) => other !== locationId);
+	draft.put("product", { ...product, soldOutAt: soldOut ? [...elsewhere, locationId] : elsewhere });
+}
+
+export default {
+	"product.save": { label: "Product", right: "owner", schema: productSchema, apply: saveProduct },
+	"product.archive": onProduct(
+		{ label: "Product archived or restored" },
+		{ archived: z.boolean() },
+		(draft, product, { archived }) => update(draft, { ...product, archived }),
+	),
+	"product.duplicate": onProduct({ label: "Copy of a product" }, { name: field.name }, duplicate),
+	"product.copyGroup": onProduct(
+		{ label: "Copy of an option group" },
+		{ groupId: field.id, toProductIds: field.someOf(field.id, "Choose at least one product.") },
+		copyGroup,
+	),
+	"product.renameCategory": {
+		label: "Category renamed",
+		right: "owner",
+		schema: renameCategorySchema,
+		apply: renameCategory,
+	},
+	"product.price": onProduct(
+		{ label: "Location price", feature: "locationPrices" },
+		{ locationId: field.id, price: field.blankable(field.amount) },
+		setLocationPrice,
+	),
+	"product.soldOut": onProduct(
+		{ label: "Sold out or back", right: "sales" },
+		{ locationId: field.id, soldOut: z.boolean() },
+		setSoldOut,
+	),
+};

@@ -1,0 +1,223 @@
+/**
+ * A product, variant or option group as it is typed. `has` holds the editor's switches: what is
+ * under one that is off stays in the form, in case it goes back on, and is left out on saving.
+ */
+import { z } from "zod";
+import { variantsOf } from "./choices.js";
+import { groupSchema, productSchema, variantSchema, whyBelowZero } from "./commands/products.js";
+import { add, isNegative, negate, subtract } from "../base/decimal.js";
+import * as field from "../base/fields.js";
+import { LIMITS } from "../base/limits.js";
+import { namesakeOf } from "./productNames.js";
+import { costDraft, NO_RECIPE, recipeDraftOf, typedPrice } from "./recipeDraft.js";
+import { Refusal } from "../base/refusal.js";
+
+const BLANK = {
+	name: "",
+	category: "",
+	basePrice: "",
+	itemId: null,
+	availableAt: null,
+	variants: [],
+	modifierGroups: [],
+	locationPrices: [],
+};
+
+/** The form's first values, for a stored product or what is known of a new one. */
+export function productFormValues(records, known, { locationIds, spell }) {
+	const product = { ...BLANK, ...known };
+	const { id, name, category, basePrice, itemId, availableAt, modifierGroups } = product;
+	const recipe = recipeDraftOf(records, id);
+	const prices = locationIds.map((locationId) => {
+		const local = product.locationPrices.find((price) => price.locationId === locationId);
+		return { locationId, price: local ? spell(local.price) : "" };
+	});
+	return {
+		id,
+		name,
+		category,
+		basePrice: basePrice && spell(basePrice),
+		itemId,
+		recipe,
+		variants: product.variants.map((variant) => ({
+			...variant,
+			recipe: recipeDraftOf(records, variant.id),
+		})),
+		modifierGroups: modifierGroups.map((group) => ({ ...group, copyTo: [] })),
+		availableAt: availableAt ?? locationIds,
+		prices,
+		has: {
+			recipe: recipe.lines.length > 0,
+			item: itemId !== null,
+			variants: product.variants.length > 0,
+			groups: modifierGroups.length > 0,
+			someLocations: availableAt !== null,
+			prices: prices.some(({ price }) => price !== ""),
+		},
+	};
+}
+
+/** The variant that a list starts with, as the counter sells a product with several only as one. */
+export const REGULAR = { name: "Regular", priceDelta: "0", recipe: NO_RECIPE };
+
+const isRealChoice = ({ name, priceDelta, recipe }) =>
+	name !== REGULAR.name || priceDelta !== REGULAR.priceDelta || recipe.lines.length > 0;
+
+const switchedOn = ({ has, ...typed }) => ({
+	...typed,
+	recipe: has.recipe ? typed.recipe : NO_RECIPE,
+	itemId: has.item ? (typed.itemId ?? "") : null,
+	variants: has.variants && typed.variants.some(isRealChoice) ? typed.variants : [],
+	modifierGroups: has.groups ? typed.modifierGroups : [],
+	availableAt: has.someLocations ? typed.availableAt : null,
+	prices: has.prices ? typed.prices : typed.prices.map((local) => ({ ...local, price: "" })),
+});
+
+const groupWithCopies = groupSchema.safeExtend({
+	copyTo: z.array(field.id).max(LIMITS.lines, `Choose up to ${LIMITS.lines} products at a time.`),
+});
+
+function checkLocalPrices({ prices, variants }, context) {
+	prices.forEach(({ price }, index) => {
+		const message = price && variants.map((variant) => whyBelowZero(price, variant)).find(Boolean);
+		if (!message) return;
+		context.addIssue({ code: "custom", message, path: ["prices", index, "price"] });
+	});
+}
+
+export const productFormSchema = z.preprocess(
+	switchedOn,
+	productSchema
+		.extend({
+			itemId: field.id.nullable(),
+			modifierGroups: field.listOf(groupWithCopies),
+			prices: z.array(z.object({ locationId: field.id, price: field.blankable(field.amount) })),
+		})
+		.superRefine(checkLocalPrices),
+);
+
+export const describeNamesake = ({ name, category, archived }) =>
+	archived
+		? `${name} is in the archive, where it can be restored.`
+		: `${category || "The menu"} already has ${name}.`;
+
+/**
+ * The `[type, payload]` pairs that save the form's parsed values. A name clash is refused here and
+ * not by the command, so that a product added on two offline phones loses neither's work.
+ */
+export function productCommands(records, { prices, ...product }) {
+	const { id: productId } = product;
+	const before = records.get("product", productId);
+	const namesake = namesakeOf(records, product);
+	const isRenamed = before?.name !== product.name || before.category !== product.category;
+	if (isRenamed && namesake && !namesake.archived) {
+		throw new Refusal("conflict", describeNamesake(namesake), { field: "name" });
+	}
+	const priceBefore = (locationId) =>
+		before?.locationPrices.find((local) => local.locationId === locationId)?.price ?? null;
+	return [
+		["product.save", product],
+		...prices
+			.filter(({ locationId, price }) => price !== priceBefore(locationId))
+			.map((local) => ["product.price", { productId, ...local }]),
+		...product.modifierGroups
+			.filter(({ copyTo }) => copyTo.length > 0)
+			.map(({ id, copyTo }) => [
+				"product.copyGroup",
+				{ productId, groupId: id, toProductIds: copyTo },
+			]),
+	];
+}
+
+/** What a half-typed product gives its variants: its price, recipe and finished item. */
+export function productBase(typed) {
+	const { basePrice, recipe, itemId } = switchedOn(typed);
+	return { price: typedPrice(basePrice), recipe, soldItemId: itemId };
+}
+
+/** The `{ price, cost, margin }` of a variant of `productBase`, or of the product without one. */
+export function draftMargin(records, base, { priceDelta = "0", recipe = NO_RECIPE } = {}) {
+	const price = base.price && add(base.price, priceDelta);
+	const used = recipe.lines.length > 0 ? recipe : base.recipe;
+	const { cost, margin } = costDraft(records, used, { ...base, price });
+	return { price, cost, margin };
+}
+
+/** A `draftMargin` for each way that the counter would sell a half-typed product. */
+export function draftMargins(records, typed) {
+	const [base, variants] = [productBase(typed), variantsOf(switchedOn(typed))];
+	if (variants.length === 0) return [draftMargin(records, base)];
+	return variants.map((variant) => draftMargin(records, base, variant));
+}
+
+/** A phone's number pad has no minus sign, so a variant is `cheaper` by its `difference`. */
+export function variantFormValues({ id, name = "", priceDelta = "0", recipe = NO_RECIPE }, spell) {
+	const cheaper = isNegative(priceDelta);
+	const difference = priceDelta === "0" ? "" : spell(cheaper ? negate(priceDelta) : priceDelta);
+	return { id, name, cheaper, difference, recipe, hasRecipe: recipe.lines.length > 0 };
+}
+
+/** Null while the difference isn't an amount. */
+function typedDelta({ cheaper, difference }) {
+	const size = typedPrice(difference || "0");
+	return size && cheaper ? negate(size) : size;
+}
+
+/** Null until both the product's price and the typed difference are amounts. */
+export function typedVariantPrice(basePrice, typed) {
+	const delta = typedDelta(typed);
+	return basePrice && delta && add(basePrice, delta);
+}
+
+/** What to type for a variant to sell at `price`. */
+export function differenceForPrice(basePrice, price, spell) {
+	const { cheaper, difference } = variantFormValues(
+		{ priceDelta: subtract(price, basePrice) },
+		spell,
+	);
+	return { cheaper, difference };
+}
+
+const typedVariant = z.preprocess(
+	(typed) => ({ ...typed, recipe: typed.hasRecipe ? typed.recipe : NO_RECIPE }),
+	variantSchema
+		.omit({ priceDelta: true })
+		.extend({ cheaper: z.boolean(), difference: field.blankable(field.amount) }),
+);
+
+/** `basePrice` is null until the product has one. */
+export const variantFormSchema = (basePrice) =>
+	typedVariant.transform(({ id, name, recipe, ...price }, context) => {
+		const variant = { id, name, priceDelta: typedDelta(price), recipe };
+		const message = basePrice && whyBelowZero(basePrice, variant);
+		if (message) context.addIssue({ code: "custom", message, path: ["difference"] });
+		return variant;
+	});
+
+export const optionFormValues = ({ id, name = "", price = "0", itemId = null, qty }, spell) => ({
+	id,
+	name,
+	price: price === "0" ? "" : spell(price),
+	usesStock: itemId !== null,
+	itemId,
+	qty: qty ?? "",
+});
+
+function typedOption({ usesStock, price, ...option }, index, context) {
+	if (usesStock && !option.itemId) {
+		context.addIssue({
+			code: "custom",
+			message: "Choose one.",
+			path: ["options", index, "itemId"],
+		});
+	}
+	return { ...option, price: price || "0", ...(!usesStock && { itemId: null, qty: null }) };
+}
+
+export const groupFormSchema = z.preprocess(
+	(typed, context) => ({
+		...typed,
+		options: typed.options.map((option, index) => typedOption(option, index, context)),
+	}),
+	groupWithCopies,
+);

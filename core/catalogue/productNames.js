@@ -1,0 +1,39 @@
+/** Products' names and categories. A product is known by the two together, whatever their case. */
+import { LIMITS } from "../base/limits.js";
+import { Refusal } from "../base/refusal.js";
+
+/** The same text for every way of typing one name. */
+export const nameKey = (name) => name.normalize().trim().replace(/\s+/g, " ").toLowerCase();
+
+export const isSameName = (a, b) => nameKey(a) === nameKey(b);
+
+/** Refuses a variant or option group that the counter couldn't tell from the product's `others`. */
+export function requireOwnName({ name }, others) {
+	const taken = others.find((other) => isSameName(other.name, name));
+	if (taken)
+		throw new Refusal("conflict", `This product already has ${taken.name}.`, { field: "name" });
+}
+
+/** The categories that these products are in, in no set order. */
+export const categoriesOf = (products) =>
+	[...new Set(products.map((product) => product.category))].filter(Boolean);
+
+/** Another product of the same name and category, if there is one: an archived one comes last. */
+export function namesakeOf(records, { id, name, category }) {
+	const namesakes = records
+		.all("product")
+		.filter(
+			(other) =>
+				other.id !== id && isSameName(other.name, name) && isSameName(other.category, category),
+		);
+	return namesakes.find((other) => !other.archived) ?? namesakes[0];
+}
+
+/** "Tea (copy)", or "Tea (copy 2)" if that is taken, cut to the longest that a name may be. */
+export function nameForCopy(records, { name, category }) {
+	for (let count = 1; ; count++) {
+		const mark = count === 1 ? " (copy)" : ` (copy ${count})`;
+		const candidate = name.slice(0, LIMITS.nameLength - mark.length) + mark;
+		if (!namesakeOf(records, { name: candidate, category })) return candidate;
+	}
+}

@@ -1,0 +1,56 @@
+/** What a recipe costs while it is being typed. A figure that can't be known yet is null. */
+import { marginOf, unitCosts } from "./costing.js";
+import { compare, divide, multiply, percentOf, sum } from "../base/decimal.js";
+import { amount, positiveQuantity, quantity } from "../base/fields.js";
+import { whyCircular } from "./recipes.js";
+
+/** Saving a recipe with no lines removes it. */
+export const NO_RECIPE = { yield: "1", lines: [] };
+
+export const targetMarginSchema = quantity.refine(
+	(margin) => compare(margin, 100) < 0,
+	"Must be under 100.",
+);
+
+export const typedPrice = (text) => amount.safeParse(text).data ?? null;
+const typedQuantity = (text) => positiveQuantity.safeParse(text).data ?? null;
+
+export function recipeDraftOf(records, targetId) {
+	const recipe = records.get("recipe", targetId) ?? NO_RECIPE;
+	return { yield: recipe.yield, lines: recipe.lines };
+}
+
+/**
+ * Gives `{ lines: [{ cost, share, circular }], batchCost, cost, margin }`, where `cost` is for one.
+ * `madeItemId` is the item that the recipe makes, if it makes one, and `soldItemId` the finished
+ * item that a product takes beside its recipe. Only saved recipes are followed, and those have no
+ * cycle, so a draft with one can't loop.
+ */
+export function costDraft(records, recipe, { price = null, madeItemId, soldItemId } = {}) {
+	const costOf = unitCosts(records);
+	const lines = recipe.lines.map(({ itemId, qty }) => {
+		const circular = madeItemId ? whyCircular(records, madeItemId, itemId) : null;
+		const used = circular ? null : typedQuantity(qty);
+		// A line that is still blank waits its turn, but a wrong one would make the total wrong.
+		const isWrong = Boolean(circular) || (used === null && qty !== "");
+		return { circular, isWrong, cost: used && multiply(used, costOf(itemId)) };
+	});
+	const costs = lines.flatMap((line) => line.cost ?? []);
+	const batchCost = costs.length === 0 || lines.some((line) => line.isWrong) ? null : sum(costs);
+	const made = typedQuantity(recipe.yield);
+	const parts = [
+		...(lines.length > 0 ? [batchCost && made && divide(batchCost, made)] : []),
+		...(soldItemId ? [costOf(soldItemId)] : []),
+	];
+	const cost = parts.length === 0 || parts.includes(null) ? null : sum(parts);
+	return {
+		lines: lines.map((line) => ({
+			circular: line.circular,
+			cost: line.cost,
+			share: line.cost && batchCost && percentOf(line.cost, batchCost),
+		})),
+		batchCost,
+		cost,
+		margin: price && marginOf(price, cost),
+	};
+}

@@ -1,0 +1,64 @@
+/** Saving and deleting expenses. */
+import { z } from "zod";
+import { isZero } from "../../base/decimal.js";
+import { eventOn } from "../../events/events.js";
+import { EXPENSE_CATEGORIES } from "../expenses.js";
+import * as field from "../../base/fields.js";
+import { roundMoney } from "../../base/money.js";
+import { requireFeature } from "../../team/plans.js";
+import { Refusal } from "../../base/refusal.js";
+
+const tallyExpense = (draft, expense, sign) =>
+	draft.tally("dayTotal", expense, { expenses: { [expense.category]: expense.amount } }, sign);
+
+const saveExpense = {
+	label: "Expense",
+	right: "expenses",
+	schema: z.object({
+		id: field.id,
+		locationId: field.id,
+		amount: field.positiveAmount,
+		category: field.oneOf(EXPENSE_CATEGORIES, "Choose a category."),
+		day: field.day,
+		note: field.note.default(""),
+		supplier: field.shortText.default(""),
+		receiptPhotoId: field.blankable(field.id),
+	}),
+	apply(draft, details, { business, member, at, day }) {
+		const before = draft.get("expense", details.id);
+		// A stall fee that is paid ahead belongs to the event that it is for.
+		if (details.day > day && !eventOn(draft, details.locationId, details.day)) {
+			throw new Refusal("invalid", "Choose today, an earlier day, or a day of a coming event.", {
+				field: "day",
+			});
+		}
+		if (before && before.locationId !== details.locationId) {
+			throw new Refusal("conflict", "An expense stays at the location where it was recorded.");
+		}
+		// After a downgrade, an expense may keep the details that it already has.
+		if (
+			["supplier", "receiptPhotoId"].some((key) => details[key] && details[key] !== before?.[key])
+		) {
+			requireFeature(business, "expenseDetails");
+		}
+		const amount = roundMoney(details.amount, business.currency);
+		if (isZero(amount)) throw new Refusal("invalid", "Must be more than 0.", { field: "amount" });
+		const expense = { memberId: member.id, at, ...before, ...details, amount };
+		if (before) tallyExpense(draft, before, -1);
+		tallyExpense(draft, expense, 1);
+		draft.put("expense", expense);
+	},
+};
+
+const deleteExpense = {
+	label: "Expense deleted",
+	right: "expenses",
+	schema: z.object({ id: field.id }),
+	locations: ({ id }, draft) => [draft.need("expense", id).locationId],
+	apply(draft, { id }) {
+		tallyExpense(draft, draft.need("expense", id), -1);
+		draft.remove("expense", id);
+	},
+};
+
+export default { "expense.save": saveExpense, "expense.delete": deleteExpense };

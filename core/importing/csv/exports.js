@@ -1,0 +1,149 @@
+/** The files that an owner can export, and how a record becomes rows of each. */
+import { unitCosts } from "../../catalogue/costing.js";
+import { wallClock } from "../../base/days.js";
+import { add, multiply, round, subtract } from "../../base/decimal.js";
+import { EXPENSE_CATEGORIES } from "../../expenses/expenses.js";
+import { roundMoney } from "../../base/money.js";
+import { grossOf, ORDER_STATUSES } from "../../sales/orders.js";
+import { refundedOnLine } from "../../sales/refunds.js";
+import { PAY_METHODS } from "../../sales/pricing.js";
+import {
+	ADJUST_REASONS,
+	amendmentOf,
+	ITEM_KINDS,
+	MOVEMENT_TYPES,
+	onHand,
+} from "../../stock/stock.js";
+import { eachInSteps } from "./steps.js";
+import { writeCsv, writeRows } from "./write.js";
+import { ITEM_HEADERS, productRows } from "./writeItems.js";
+
+const QUANTITY_PLACES = 6;
+
+function* salesRows({ day, locationId, figures }, { records, nameOf, money }) {
+	for (const [productId, sold] of Object.entries(figures.products ?? {})) {
+		yield {
+			date: day,
+			product: nameOf("product", productId),
+			qty: sold.qty ?? "0",
+			total: sold.sales ?? "0",
+			category: records.get("product", productId)?.category,
+			"estimated cost": sold.cost && money(sold.cost),
+			location: nameOf("location", locationId),
+		};
+	}
+}
+
+function* orderRows(order, { nameOf, timeAt }) {
+	const time = timeAt(order.soldAt);
+	for (const [index, line] of order.lines.entries()) {
+		const returned = order.voided ? line.paid : refundedOnLine(order, index);
+		yield {
+			date: order.day,
+			time,
+			order: order.number,
+			product: line.name,
+			variant: line.variantName,
+			options: line.options.map((option) => option.name).join(", "),
+			qty: line.qty,
+			"unit price": line.unitPrice,
+			discount: subtract(grossOf(line), line.paid),
+			paid: line.paid,
+			"given back": returned,
+			net: subtract(line.paid, returned),
+			currency: order.currency,
+			method: PAY_METHODS[order.payMethod],
+			status: order.voided ? "Voided" : ORDER_STATUSES[order.status].name,
+			location: nameOf("location", order.locationId),
+			"sold by": nameOf("member", order.staffId),
+			customer: order.customer,
+			note: order.note,
+		};
+	}
+}
+
+function menuRows({ name, category, basePrice, variants, archived }) {
+	const priced = variants.map((variant) => ({
+		name: variant.name,
+		price: add(basePrice, variant.priceDelta),
+	}));
+	return archived ? [] : productRows({ name, category, price: basePrice, variants: priced });
+}
+
+function* stockRows(item, { records, costOf, money }) {
+	for (const location of records.all("location")) {
+		const qty = onHand(records, item.id, location.id);
+		if (qty === "0" && (item.archived || !location.active)) continue;
+		yield {
+			name: item.name,
+			kind: ITEM_KINDS[item.kind].name,
+			"on hand": round(qty, QUANTITY_PLACES),
+			unit: item.unit,
+			"unit cost": round(costOf(item.id), QUANTITY_PLACES),
+			value: money(multiply(qty, costOf(item.id))),
+			"low-stock level": item.lowStockLevel,
+			location: location.name,
+		};
+	}
+}
+
+function* expenseRows(expense, { nameOf }) {
+	yield {
+		date: expense.day,
+		category: EXPENSE_CATEGORIES[expense.category],
+		amount: expense.amount,
+		supplier: expense.supplier,
+		note: expense.note,
+		location: nameOf("location", expense.locationId),
+		"recorded by": nameOf("member", expense.memberId),
+	};
+}
+
+function* movementRows(entry, { records, nameOf, timeAt }) {
+	const time = timeAt(entry.at);
+	for (const [itemId, qtyDelta] of Object.entries(entry.lines)) {
+		yield {
+			date: entry.day,
+			time,
+			item: nameOf("item", itemId),
+			change: round(qtyDelta, QUANTITY_PLACES),
+			unit: records.get("item", itemId)?.unit,
+			type: MOVEMENT_TYPES[entry.type].name,
+			reason: amendmentOf(entry) ?? ADJUST_REASONS[entry.reason]?.name,
+			note: entry.note,
+			location: nameOf("location", entry.locationId),
+			"recorded by": nameOf("member", entry.memberId),
+		};
+	}
+}
+
+/** A row's keys are its file's headers, unless `headers` lists them. */
+export const EXPORTS = {
+	sales: { kind: "dayTotal", rowsOf: salesRows },
+	orders: { kind: "order", rowsOf: orderRows },
+	expenses: { kind: "expense", rowsOf: expenseRows },
+	menu: { kind: "product", rowsOf: menuRows, headers: ITEM_HEADERS },
+	stock: { kind: "item", rowsOf: stockRows },
+	movements: { kind: "stockEntry", rowsOf: movementRows },
+};
+
+/** Writes `list`, records of the export's kind, in steps. Returns the text, or null for no rows. */
+export function* writeExport(name, list, records) {
+	let { headers } = EXPORTS[name];
+	const { business } = records;
+	const helpers = {
+		records,
+		costOf: unitCosts(records),
+		nameOf: (kind, id) => records.get(kind, id)?.name,
+		money: (amount) => roundMoney(amount, business.currency),
+		timeAt: (at) => wallClock(at, business).time,
+	};
+	const parts = [];
+	yield* eachInSteps(list, [0, 1], (record) => {
+		const rows = [...EXPORTS[name].rowsOf(record, helpers)];
+		if (rows.length === 0) return;
+		headers ??= Object.keys(rows[0]);
+		parts.push((parts.length === 0 ? writeCsv : writeRows)(headers, rows));
+	});
+	return parts.join("") || null;
+}

@@ -1,0 +1,80 @@
+/** A column of numbers, whose decimal mark is decided from all of its values. */
+import { compare, isNegative, round } from "../../base/decimal.js";
+import { numberReadings } from "./numbers.js";
+import { quoted } from "./text.js";
+
+const MARKS = [".", ","];
+const DEFAULT_PLACES = 6;
+
+const otherMark = (mark) => (mark === "." ? "," : ".");
+
+/** Show it every value with `add`, then `settle` it, then `read` each value. */
+export class NumberColumn {
+	constructor({ label, limit, places }) {
+		this.label = label;
+		this.limit = limit;
+		this.places = places ?? DEFAULT_PLACES;
+		this.readings = new Map();
+		// For each mark, how many values can only be read with it as the decimal mark (3.50), and
+		// the values that hold it and can be read both ways (1.234).
+		this.proofs = { ".": 0, ",": 0 };
+		this.doubts = { ".": [], ",": [] };
+		this.mark = ".";
+	}
+
+	add(text, line) {
+		if (this.readings.has(text)) return;
+		const readings = numberReadings(text);
+		this.readings.set(text, readings);
+		if (!readings || readings["."] === readings[","]) return;
+		if (readings["."] && readings[","])
+			this.doubts[text.includes(",") ? "," : "."].push({ text, line });
+		else this.proofs[readings["."] ? "." : ","]++;
+	}
+
+	provenMark() {
+		return MARKS.find((mark) => this.proofs[mark] && !this.proofs[otherMark(mark)]);
+	}
+
+	inferMark(neighbour) {
+		const proven = this.provenMark();
+		// One stray "2.5" must not turn a column of "25.000" into twenty-fives.
+		if (proven) return this.proofs[proven] >= this.doubts[proven].length ? proven : undefined;
+		const written = MARKS.filter((mark) => this.proofs[mark] || this.doubts[mark].length);
+		if (written.length > 1) return undefined;
+		return this.places === 0 ? otherMark(written[0]) : neighbour?.provenMark();
+	}
+
+	/** Fixes the decimal mark, or returns the question that would. */
+	settle(answer, neighbour) {
+		const doubt = this.doubts["."][0] ?? this.doubts[","][0];
+		if (!doubt) return null;
+		this.mark = this.inferMark(neighbour) ?? answer;
+		if (this.mark) return null;
+		const readings = this.readings.get(doubt.text);
+		const [small, large] = [...MARKS].sort((a, b) => compare(readings[a], readings[b]));
+		const [whole, fraction] = readings[small].split(".");
+		const smallLabel = fraction ? `${whole} and a fraction` : whole;
+		return {
+			key: "decimalMark",
+			message: `How much is the ${this.label} ${quoted(doubt.text)} on line ${doubt.line}: ${readings[large]}, or ${smallLabel}?`,
+			...doubt,
+			options: [
+				{ value: large, label: readings[large] },
+				{ value: small, label: smallLabel },
+			],
+		};
+	}
+
+	/** Returns `{ value }`, or `{ fault }` in the owner's words. */
+	read(text) {
+		if (!text) return { fault: `The ${this.label} is missing.` };
+		const refuse = (why) => ({ fault: `The ${this.label} ${quoted(text)} ${why}.` });
+		const readings = this.readings.get(text);
+		if (!readings) return refuse("isn't a number");
+		const value = readings[this.mark] ?? readings[otherMark(this.mark)];
+		if (isNegative(value)) return refuse("is below zero");
+		if (compare(value, this.limit) > 0) return refuse(`is over ${this.limit.toLocaleString("en")}`);
+		return { value: round(value, this.places) };
+	}
+}

@@ -1,0 +1,44 @@
+/** Reads one number as people write it, under each decimal mark. */
+import { decimal } from "../../base/decimal.js";
+
+// Only known currencies are dropped: "2 pcs" and "from 5" are not prices.
+const CURRENCY_WORDS = (
+	"aed ars aud bdt bgn bhd brl cad chf clp cny cop czk dkk egp eur gbp ghs hkd huf idr ils inr " +
+	"isk jod jpy kes krw kwd lkr mad mvr mxn myr ngn nok npr nzd omr pen php pkr pln qar ron rub " +
+	"sar sek sgd thb tnd try twd tzs uah ugx usd vnd xaf xof zar " +
+	"baht euros euro pesos peso ksh lei rmb fr ft kč kr rf rm rp rs tl zł s/ p r đ 円 元 원"
+).replace(/ /g, "|");
+const CURRENCY = `(?:[a-z]{1,3}\\$|(?!¢)\\p{Sc}|(?:${CURRENCY_WORDS})\\.?)`;
+const WRITTEN = new RegExp(
+	`^([-+]?)(?:${CURRENCY} ?)?(-?)([.,]?\\d(?:[\\d.,'’ ]*\\d)?)(e[-+]?\\d{1,2})?(?:[.,/]-)?(?: ?${CURRENCY})?$`,
+	"iu",
+);
+const LONGEST = 48;
+
+// Thousands come in threes, or in India's twos before the last three.
+const SHAPES = {
+	".": /^(\d*|[1-9]\d{0,2}(?:[,'’ ]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?$/,
+	",": /^(\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d+))?$/,
+};
+
+/**
+ * What the text means under each decimal mark, or null when it is no number.
+ * "1.234" gives `{ ".": "1.234", ",": "1234" }`, and "3,50 €" gives `{ ".": null, ",": "3.5" }`.
+ */
+export function numberReadings(text) {
+	if (text.length > LONGEST) return null;
+	const plain = text
+		.replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize("NFKC"))
+		.replace(/[−–]/g, "-")
+		.replace(/^\((.+)\)$/, "-$1");
+	const written = WRITTEN.exec(plain);
+	if (!written) return null;
+	const [, outerSign, innerSign, digits, exponent = ""] = written;
+	const sign = outerSign === "-" ? "-" : innerSign;
+	const under = (mark) => {
+		const shape = SHAPES[mark].exec(digits);
+		return shape && decimal(`${sign}0${shape[1].replace(/\D/g, "")}.${shape[2] ?? 0}${exponent}`);
+	};
+	const readings = { ".": under("."), ",": under(",") };
+	return readings["."] || readings[","] ? readings : null;
+}

@@ -1,0 +1,65 @@
+/** An order before it is paid. Its lines keep the names and prices that the seller was shown. */
+import { compare } from "../base/decimal.js";
+import { LIMITS } from "../base/limits.js";
+import { priceOrder } from "./pricing.js";
+import { isSoldOutAt } from "../catalogue/products.js";
+import { Refusal } from "../base/refusal.js";
+
+/** The cart's id becomes its order's, which is how a paid cart is known after a restart. */
+export const newCart = (id) => ({ id, lines: [], discount: null, customer: "", note: "" });
+
+/** Lines that differ in nothing but quantity have the same key, and are one line. */
+export const lineKey = ({ productId, name, variantId, options, unitPrice, discount }) =>
+	[
+		productId,
+		variantId,
+		options.map((option) => option.id),
+		unitPrice,
+		discount?.type,
+		discount?.value,
+		name,
+	].join("|");
+
+export const countOf = (lines) => lines.reduce((count, line) => count + line.qty, 0);
+
+export const countInCart = (cart, productId) =>
+	cart ? countOf(cart.lines.filter((line) => line.productId === productId)) : 0;
+
+/** The most that a line may be raised to. What is in the cart still sells once it is sold out. */
+export const mostOf = (line, product, locationId) =>
+	product && isSoldOutAt(product, locationId) ? line.qty : LIMITS.quantity;
+
+export const priceCart = ({ lines, discount }, currency) =>
+	priceOrder({ lines, discount, currency });
+
+/** A line's `discount` as an amount, and its `total` after that. */
+export const priceLine = (line, currency) => priceOrder({ lines: [line], currency }).lines[0];
+
+function refuseOver(amount, limit, sentence) {
+	if (compare(amount, limit) > 0) {
+		throw new Refusal("limit", `${sentence} ${limit.toLocaleString("en-US")}.`);
+	}
+}
+
+function withLines(cart, lines, currency) {
+	const merged = new Map();
+	for (const line of lines.filter(({ qty }) => qty > 0)) {
+		const key = lineKey(line);
+		const twin = merged.get(key);
+		merged.set(key, twin ? { ...twin, qty: twin.qty + line.qty } : line);
+		refuseOver(merged.get(key).qty, LIMITS.quantity, "The limit for a quantity is");
+	}
+	const changed = { ...cart, lines: [...merged.values()] };
+	refuseOver(merged.size, LIMITS.lines, "The limit for lines in an order is");
+	refuseOver(priceCart(changed, currency).subtotal, LIMITS.amount, "The limit for a total is");
+	return changed;
+}
+
+export const addLine = (cart, line, currency) => withLines(cart, [...cart.lines, line], currency);
+
+/** Puts `line` in the place of `old`. A quantity of 0 removes it. */
+export function replaceLine(cart, old, line, currency) {
+	const key = lineKey(old);
+	const lines = cart.lines.map((other) => (lineKey(other) === key ? line : other));
+	return withLines(cart, lines, currency);
+}

@@ -1,0 +1,56 @@
+/** A location's day at the till: what was taken by each method, and what the cash box should hold. */
+import { z } from "zod";
+import { add, negate, subtract, sum } from "../base/decimal.js";
+import * as field from "../base/fields.js";
+import { newestFirst } from "../sync/history.js";
+import { PAY_METHODS } from "./pricing.js";
+
+const reading = z.object({ amount: field.amount, note: field.note });
+const payment = z.object({ amount: field.positiveAmount, note: field.note });
+
+/** A day's latest float and latest count stand. What is paid in and out adds up. */
+export const CASH_ENTRY_KINDS = {
+	float: { name: "Float", schema: reading, latestStands: true },
+	paidIn: { name: "Paid in", schema: payment },
+	paidOut: { name: "Paid out", schema: payment },
+	count: { name: "Cash count", schema: reading, latestStands: true },
+};
+
+function takingsOf(figures) {
+	const methods = Object.keys(PAY_METHODS).map((method) => {
+		const { orders = "0", sales = "0", refunds = "0" } = figures.methods?.[method] ?? {};
+		return { method, orders, sales, refunds, net: subtract(sales, refunds) };
+	});
+	const { orders = "0", discounts = "0", voids = "0", voided = "0" } = figures;
+	const total = (key) => sum(methods.map((method) => method[key]));
+	const [gross, refunds, net] = [add(total("sales"), discounts), total("refunds"), total("net")];
+	return { methods, orders, gross, discounts, refunds, net, voids, voided };
+}
+
+/**
+ * `till` is the day's till total, if it has one. `counted` and `difference` are null until the cash
+ * is counted, and a negative difference is a shortage. `entries` come back newest first.
+ */
+export function cashUp(till, cashEntries) {
+	const takings = takingsOf(till?.figures ?? {});
+	const sorted = [...cashEntries].sort(newestFirst);
+	const latest = (kind) => sorted.find((entry) => entry.kind === kind);
+	const total = (kind) => sum(sorted.flatMap((entry) => (entry.kind === kind ? entry.amount : [])));
+	const { sales, refunds } = takings.methods.find(({ method }) => method === "cash");
+	const [float, paidIn, paidOut] = [
+		latest("float")?.amount ?? "0",
+		total("paidIn"),
+		total("paidOut"),
+	];
+	const expected = sum([float, sales, negate(refunds), paidIn, negate(paidOut)]);
+	const counted = latest("count")?.amount ?? null;
+	const difference = counted === null ? null : subtract(counted, expected);
+	return {
+		takings,
+		box: { float, sales, refunds, paidIn, paidOut, expected, counted, difference },
+		entries: sorted.map((entry) => ({
+			...entry,
+			replaced: Boolean(CASH_ENTRY_KINDS[entry.kind].latestStands) && entry !== latest(entry.kind),
+		})),
+	};
+}

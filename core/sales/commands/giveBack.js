@@ -1,0 +1,176 @@
+/** Voids and refunds, and undoing either. */
+import { z } from "zod";
+import { hourOfDay } from "../../base/days.js";
+import { add, negate, subtract, sum } from "../../base/decimal.js";
+import * as field from "../../base/fields.js";
+import { negateLines, postEntry } from "../../stock/ledger.js";
+import { standing, whyNotChangeable, whyNotUndoable, whyNotVoidable } from "../orders.js";
+import { tallyOrder, tallyRefund } from "../orderTotals.js";
+import { PAY_METHODS } from "../pricing.js";
+import { sumFigures } from "../../records/tally.js";
+import { paidFor, partsOfRefund, partsToRefund } from "../refunds.js";
+import { undoIdOf } from "../../stock/stock.js";
+import { logged, onOrder, refuseIf, signed } from "./onOrder.js";
+
+/** What a void and a refund both ask. */
+export const voidSchema = z.object({
+	reason: field.note.min(1, "Say why."),
+	made: z.boolean("Say whether the food was made."),
+});
+
+const refundedLines = field
+	.someOf(
+		z.object({ index: field.wholeNumber(0), qty: field.wholeNumber(1) }),
+		"Choose what to refund.",
+	)
+	.superRefine(field.distinct("index", "This line is listed twice."));
+
+export const refundSchema = voidSchema.extend({
+	lines: refundedLines,
+	method: field.oneOf(PAY_METHODS),
+});
+
+/**
+ * Reverses what lines took from stock. Food that was made leaves again, as waste. With `undoneBy`,
+ * it takes all of that back in that member's name.
+ */
+function returnStock(draft, order, parts, givenBack, undoneBy) {
+	const { id, made, reason, memberId, day = order.day } = givenBack;
+	const { locationId } = order;
+	const dated = { refId: order.id, locationId, at: order.soldAt, day: order.day };
+	const post = (entry) =>
+		postEntry(
+			draft,
+			undoneBy
+				? {
+						...dated,
+						...entry,
+						id: undoIdOf(entry.id),
+						lines: negateLines(entry.lines),
+						memberId: undoneBy.id,
+					}
+				: { ...dated, ...entry, note: reason, memberId },
+		);
+	const lines = sumFigures(parts.map((part) => part.uses ?? {}));
+	post({ id, type: "sale", reason: undoneBy ? "restored" : "reversal", lines });
+	if (!made) return;
+	post({ id: `${id}:waste`, type: "adjust", reason: "waste", lines: negateLines(lines) });
+	const waste = sum(parts.map((part) => part.cost ?? 0));
+	draft.tally("dayTotal", { locationId, day }, { waste }, undoneBy ? -1 : 1);
+}
+
+/** A void's effects on totals and stock, or with `undoneBy` their reverse. */
+function postVoid(draft, order, entry, undoneBy) {
+	const sign = undoneBy ? -1 : 1;
+	tallyOrder(draft, order, -sign);
+	draft.tally("tillTotal", order, { voids: 1, voided: order.total }, sign);
+	returnStock(draft, order, order.lines, entry, undoneBy);
+}
+
+function applyVoid(draft, order, [entry, ...repeats]) {
+	postVoid(draft, order, entry);
+	draft.put("order", { ...order, voided: true, log: [...order.log, { ...entry, repeats }] });
+}
+
+function setRepeats(draft, order, current, repeats) {
+	const log = order.log.map((entry) => (entry === current ? { ...entry, repeats } : entry));
+	draft.put("order", { ...order, log });
+}
+
+/** Several phones may void one order. The first void has the effects, and keeps the rest as `repeats`. */
+function voidOrder(draft, order, { reason, made }, context) {
+	const entry = signed({ type: "void", id: context.id, reason, made }, context);
+	const objection = whyNotVoidable({ ...order, voided: false }, context.day);
+	const [current] = standing(order, "void");
+	if (!current) {
+		refuseIf(objection);
+		applyVoid(draft, order, [entry]);
+	} else if (!objection) setRepeats(draft, order, current, [...current.repeats, entry]);
+}
+
+/** Takes back only the voids that the phone saw, so another's stands in any order of arrival. */
+function undoVoid(draft, order, { voidIds }, context) {
+	const [current] = standing(order, "void");
+	if (!current) return;
+	refuseIf(whyNotUndoable(order, context.member, context.day));
+	const unseen = current.repeats.filter(({ id }) => !voidIds.includes(id));
+	if (!voidIds.includes(current.id)) return setRepeats(draft, order, current, unseen);
+	postVoid(draft, order, current, context.member);
+	const log = logged(order, { type: "undoVoid", undoes: current.id }, context);
+	if (unseen.length > 0) applyVoid(draft, { ...order, log }, unseen);
+	else draft.put("order", { ...order, voided: false, log });
+}
+
+function whyNotLeft({ name, qty: sold, refundedQty }, qty) {
+	if (refundedQty + qty <= sold) return null;
+	if (refundedQty === sold) return `${name} has already been refunded.`;
+	return `That is more ${name} than is left to refund.`;
+}
+
+function linesAfter(order, picks, sign = 1) {
+	const lines = [...order.lines];
+	for (const { index, qty } of picks) {
+		lines[index] = { ...lines[index], refundedQty: lines[index].refundedQty + sign * qty };
+	}
+	return lines;
+}
+
+/** A refusal with `givenBack` says that another void or refund got there first. */
+function refund(draft, order, { lines: picks, method, reason, made }, context) {
+	const { id, day, at, business } = context;
+	refuseIf(whyNotChangeable(order, context.member, day), { givenBack: order.voided });
+	for (const { index, qty } of picks) {
+		const line = order.lines[index];
+		refuseIf(!line && "That line isn't on this order.");
+		refuseIf(whyNotLeft(line, qty), { givenBack: line.refundedQty > 0 });
+	}
+	const parts = partsToRefund(order, picks);
+	const paidOut = { amount: paidFor(parts), method, day, hour: hourOfDay(at, business) };
+	const entry = signed({ type: "refund", id, lines: picks, ...paidOut, reason, made }, context);
+	tallyRefund(draft, order, { ...paidOut, parts });
+	returnStock(draft, order, parts, entry);
+	draft.put("order", {
+		...order,
+		lines: linesAfter(order, picks),
+		refunded: add(order.refunded, paidOut.amount),
+		log: [...order.log, entry],
+	});
+}
+
+const negatePart = (part) => ({
+	...part,
+	qty: -part.qty,
+	paid: negate(part.paid),
+	cost: negate(part.cost),
+});
+
+/** It comes off the day and hour of the refund. One that is undone already, or was refused, needs nothing. */
+function undoRefund(draft, order, { refundId }, context) {
+	const mistake = standing(order, "refund").find(({ id }) => id === refundId);
+	if (!mistake) return;
+	refuseIf(whyNotUndoable(order, context.member, context.day));
+	const parts = partsOfRefund(order, mistake);
+	tallyRefund(draft, order, {
+		...mistake,
+		amount: negate(mistake.amount),
+		parts: parts.map(negatePart),
+	});
+	returnStock(draft, order, parts, mistake, context.member);
+	draft.put("order", {
+		...order,
+		lines: linesAfter(order, mistake.lines, -1),
+		refunded: subtract(order.refunded, mistake.amount),
+		log: logged(order, { type: "undoRefund", undoes: refundId }, context),
+	});
+}
+
+export default {
+	"order.void": onOrder("Void", voidSchema.shape, voidOrder),
+	"order.undoVoid": onOrder(
+		"Void undone",
+		{ voidIds: field.someOf(field.id, "Choose a void.") },
+		undoVoid,
+	),
+	"order.refund": onOrder("Refund", refundSchema.shape, refund),
+	"order.undoRefund": onOrder("Refund undone", { refundId: field.id }, undoRefund),
+};

@@ -1,0 +1,45 @@
+/** Changes to a paid order: its stage, its payment and what is given back. */
+import * as field from "../../base/fields.js";
+import { ORDER_STATUSES, whyNotChangeable } from "../orders.js";
+import { tallyPayment } from "../orderTotals.js";
+import { PAY_METHODS } from "../pricing.js";
+import giveBack from "./giveBack.js";
+import { logged, onOrder, refuseIf } from "./onOrder.js";
+
+/** `seenAt` is the `statusAt` that the phone saw, so that a slow clock can't lose to it. */
+function setStatus(draft, order, { status, seenAt }, { at }) {
+	const statusAt = Math.max(at, Math.min(seenAt, order.statusAt) + 1);
+	if (statusAt >= order.statusAt) draft.put("order", { ...order, status, statusAt });
+}
+
+function correctMethod(draft, order, { payMethod }, context) {
+	refuseIf(whyNotChangeable(order, context.member, context.day));
+	if (payMethod === order.payMethod) return;
+	const log = logged(order, { type: "method", from: order.payMethod, to: payMethod }, context);
+	const corrected = { ...order, payMethod, tendered: order.total, change: "0", log };
+	tallyPayment(draft, order, -1);
+	tallyPayment(draft, corrected);
+	draft.put("order", corrected);
+}
+
+function attachProof(draft, order, { proofPhotoId }, context) {
+	refuseIf(whyNotChangeable(order, context.member, context.day));
+	if (proofPhotoId === order.proofPhotoId) return;
+	const log = logged(order, { type: "proof", removed: !proofPhotoId }, context);
+	draft.put("order", { ...order, proofPhotoId, log });
+}
+
+export default {
+	"order.status": onOrder(
+		"Queue change",
+		{ status: field.oneOf(ORDER_STATUSES), seenAt: field.moment },
+		setStatus,
+	),
+	"order.method": onOrder(
+		"Payment correction",
+		{ payMethod: field.oneOf(PAY_METHODS) },
+		correctMethod,
+	),
+	"order.proof": onOrder("Proof change", { proofPhotoId: field.id.nullable() }, attachProof),
+	...giveBack,
+};

@@ -1,0 +1,49 @@
+/** What orders add to a location's day: the owner's day total, and the till's total for cash-up. */
+import { sum } from "../base/decimal.js";
+import { under } from "../records/tally.js";
+
+/** Adds sold lines to a day's sales, cost and products, or takes them away when `sign` is -1. */
+export function tallyLines(draft, place, lines, sign = 1) {
+	for (const { productId, variantId, options = [], qty, paid: sales, cost, costed } of lines) {
+		const uncosted = costed ? "0" : sales;
+		const product = { qty, sales, cost, uncosted };
+		if (variantId) product.variants = under(variantId, { qty, sales });
+		if (options.length > 0) {
+			product.options = Object.fromEntries(options.map((option) => [option.id, { qty }]));
+		}
+		const figures = { sales, cost, uncosted, products: under(productId, product) };
+		draft.tally("dayTotal", place, figures, sign);
+	}
+}
+
+export function tallyPayment(draft, order, sign = 1) {
+	const figures = { methods: under(order.payMethod, { orders: 1, sales: order.total }) };
+	draft.tally("dayTotal", order, figures, sign);
+	draft.tally("tillTotal", order, figures, sign);
+}
+
+export function tallyOrder(draft, order, sign = 1) {
+	const taken = { orders: 1, sales: order.total };
+	const discounts = sum([order.orderDiscount, ...order.lines.map((line) => line.discount)]);
+	const staff = under(order.staffId, taken);
+	const hours = under(order.hour, taken);
+	draft.tally("dayTotal", order, { orders: 1, discounts, staff, hours }, sign);
+	draft.tally("tillTotal", order, { orders: 1, discounts }, sign);
+	tallyPayment(draft, order, sign);
+	tallyLines(draft, order, order.lines, sign);
+}
+
+/** A refund counts on the day and in the hour that the money leaves. */
+export function tallyRefund(draft, order, { parts, amount, method, day, hour }) {
+	const place = { locationId: order.locationId, day };
+	const returned = { sales: amount };
+	const by = {
+		staff: { [order.staffId]: returned },
+		hours: { [hour]: returned },
+		methods: { [method]: returned },
+	};
+	tallyLines(draft, place, parts, -1);
+	draft.tally("dayTotal", place, by, -1);
+	draft.tally("dayTotal", place, { refunds: amount });
+	draft.tally("tillTotal", place, { methods: { [method]: { refunds: amount } } });
+}

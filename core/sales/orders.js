@@ -1,0 +1,70 @@
+/** An order's life after it is paid: its stages, and what may be changed or given back. */
+import { add, subtract } from "../base/decimal.js";
+import { isOwner } from "../team/rights.js";
+
+export const ORDER_STATUSES = {
+	queued: { name: "Queued", next: "preparing" },
+	preparing: { name: "Preparing", next: "ready" },
+	ready: { name: "Ready", next: "claimed" },
+	claimed: { name: "Claimed", next: null },
+};
+
+/** Why the member can't undo an order's void or refund today, or null when they can. */
+export const whyNotUndoable = (order, member, today) =>
+	isOwner(member) || order.rungDay === today
+		? null
+		: "Only the owner can change an earlier day's order.";
+
+/** Why the member can't refund an order or correct its method today, or null when they can. */
+export const whyNotChangeable = (order, member, today) =>
+	order.voided ? "This order was voided." : whyNotUndoable(order, member, today);
+
+/** The voids or the refunds in an order's log that haven't been undone. */
+export function standing(order, type) {
+	const undone = new Set(order.log.flatMap((entry) => entry.undoes ?? []));
+	return order.log.filter((entry) => entry.type === type && !undone.has(entry.id));
+}
+
+/** The command that undoes an entry of the log, as `[type, payload]`. */
+export const undoOf = (order, { type, id, repeats = [] }) =>
+	type === "void"
+		? [
+				"order.undoVoid",
+				{ orderId: order.id, voidIds: [id, ...repeats.map((repeat) => repeat.id)] },
+			]
+		: ["order.undoRefund", { orderId: order.id, refundId: id }];
+
+/** Why an order can't be voided today, or null when it can. */
+export function whyNotVoidable(order, today) {
+	if (order.voided) return "This order was voided.";
+	if (order.lines.some((line) => line.refundedQty > 0)) {
+		return "Part of this order was refunded. Refund the rest instead.";
+	}
+	if (order.rungDay !== today) return "An earlier day's order can be refunded, but not voided.";
+	return null;
+}
+
+export const unrefundedQty = ({ qty, refundedQty }) => qty - refundedQty;
+
+/** All that is left to refund, as `{ index, qty }` of the order's lines. */
+export const leftToRefund = (order) =>
+	order.lines
+		.map((line, index) => ({ index, qty: unrefundedQty(line) }))
+		.filter(({ qty }) => qty > 0);
+
+/** How much of an order was given back: "voided", "refunded", "partRefunded", or null for none. */
+export function givenBackOf(order) {
+	if (order.voided) return "voided";
+	if (order.lines.every((line) => line.refundedQty === 0)) return null;
+	return leftToRefund(order).length > 0 ? "partRefunded" : "refunded";
+}
+
+/** A line's price before its own discount. */
+export const grossOf = (line) => add(line.total, line.discount);
+
+export const subtotalOf = (order) => add(order.total, order.orderDiscount);
+export const paidAfterRefunds = (order) => subtract(order.total, order.refunded);
+
+/** The changes that a phone can't show yet, as their orders are older than those it keeps. */
+export const unshownChanges = (records, commands) =>
+	commands.filter(({ payload: { orderId } }) => orderId && !records.get("order", orderId));

@@ -1,0 +1,41 @@
+/** What an order comes to, and the change that is due. */
+import { compare, divide, min, multiply, subtract, sum } from "../base/decimal.js";
+import { roundMoney, spread } from "../base/money.js";
+
+export const PAY_METHODS = { cash: "Cash", wallet: "Wallet", bank: "Bank" };
+
+/** A discount is `{ type: "percent" | "amount", value }` or null. It never exceeds the amount. */
+function discountOn(amount, discount, currency) {
+	if (!discount) return "0";
+	const { type, value } = discount;
+	const exact = type === "percent" ? divide(multiply(amount, value), 100) : value;
+	return min(amount, roundMoney(exact, currency));
+}
+
+/**
+ * Prices lines of `{ unitPrice, qty, discount }` under an order's `discount`. Each line gets its
+ * `discount` as an amount, its `total` after that, and what was `paid` for it after its share of
+ * the order's discount.
+ */
+export function priceOrder({ lines, discount, currency }) {
+	const priced = lines.map((line) => {
+		const unitPrice = roundMoney(line.unitPrice, currency);
+		const gross = multiply(unitPrice, line.qty);
+		const off = discountOn(gross, line.discount, currency);
+		const total = line.discount ? subtract(gross, off) : gross;
+		return { unitPrice, discount: off, total, paid: total };
+	});
+	const totals = priced.map((line) => line.total);
+	const subtotal = sum(totals);
+	const orderDiscount = discountOn(subtotal, discount, currency);
+	if (discount) {
+		spread(orderDiscount, totals, currency).forEach((share, index) => {
+			priced[index].paid = subtract(totals[index], share);
+		});
+	}
+	return { lines: priced, subtotal, orderDiscount, total: subtract(subtotal, orderDiscount) };
+}
+
+/** The change from a cash tender, or null when the tender is short. */
+export const changeFrom = (tendered, total) =>
+	compare(tendered, total) < 0 ? null : subtract(tendered, total);

@@ -1,0 +1,78 @@
+/** The kitchen's view of orders: which are waiting, for how long, and what is left to make. */
+import { MINUTE, momentOf } from "../base/days.js";
+import { ORDER_STATUSES, unrefundedQty } from "./orders.js";
+import { remember } from "../base/remember.js";
+
+const LATE_MINUTES = 10;
+
+/** An order still open after this long was most likely handed over without a tap. */
+export const STALE_MINUTES = 30;
+
+export const STAGES = Object.keys(ORDER_STATUSES);
+
+export const stageBefore = (status) => STAGES[STAGES.indexOf(status) - 1] ?? null;
+
+const isOpen = (order) => order.status !== "claimed";
+const isUnmade = ({ status }) => status === "queued" || status === "preparing";
+const isOwed = (line) => unrefundedQty(line) > 0;
+
+/** An order's lines, less what was refunded. */
+export const linesOwed = (order) =>
+	order.lines.filter(isOwed).map((line) => ({ ...line, qty: unrefundedQty(line) }));
+
+/** A location's open orders and those claimed today, oldest first. */
+export function queueAt(records, locationId, today) {
+	const { business } = records;
+	const dayBegan = momentOf({ date: today, time: business.dayStart }, business);
+	// A sale that was backdated to an earlier day was never in the queue.
+	const wasClaimedToday = (order) => order.statusAt >= dayBegan && order.day >= order.rungDay;
+	return records
+		.all("order")
+		.filter((order) => order.locationId === locationId && !order.voided)
+		.filter((order) => (isOpen(order) || wasClaimedToday(order)) && order.lines.some(isOwed))
+		.sort((a, b) => a.soldAt - b.soldAt || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+}
+
+/** The queue's four columns. Claimed has the latest first, as that is the one asked about. */
+export function byStage(queue) {
+	const columns = Object.fromEntries(STAGES.map((status) => [status, []]));
+	for (const order of queue) columns[order.status].push(order);
+	columns.claimed.sort((a, b) => b.statusAt - a.statusAt);
+	return columns;
+}
+
+/** The open orders, with those claimed after `since` still in their places. */
+export const openOrJustClaimed = (queue, since) =>
+	queue.filter((order) => isOpen(order) || order.statusAt > since);
+
+/** When an order last changed stage. A new order's arrival doesn't count. */
+export const lastMovedAt = (queue) =>
+	queue.reduce(
+		(last, { statusAt, createdAt }) => (statusAt > createdAt ? Math.max(last, statusAt) : last),
+		0,
+	);
+
+const dishKey = remember((productId, variantId) => `${productId}:${variantId}`);
+
+/** `{ key, name, variantName, qty }` for each dish that is queued or being prepared, most first. */
+export function leftToMake(queue) {
+	const dishes = new Map();
+	for (const { lines } of queue.filter(isUnmade)) {
+		for (const line of lines.filter(isOwed)) {
+			const key = dishKey(line.productId, line.variantId);
+			const qty = unrefundedQty(line) + (dishes.get(key)?.qty ?? 0);
+			dishes.set(key, { key, name: line.name, variantName: line.variantName, qty });
+		}
+	}
+	return [...dishes.values()].sort((a, b) => b.qty - a.qty);
+}
+
+export const minutesWaited = (order, now) => Math.max(0, Math.floor((now - order.soldAt) / MINUTE));
+
+export const isLate = (order, minutes) => isUnmade(order) && minutes >= LATE_MINUTES;
+
+export const staleOrders = (queue, now) =>
+	queue.filter((order) => isOpen(order) && minutesWaited(order, now) >= STALE_MINUTES);
+
+/** The payload that moves an order, as this phone sees it, to a stage. */
+export const moveTo = (order, status) => ({ orderId: order.id, status, seenAt: order.statusAt });

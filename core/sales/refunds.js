@@ -1,0 +1,54 @@
+/** What part of a line's price, cost and stock each refund stands for. */
+import { divide, max, multiply, subtract, sum } from "../base/decimal.js";
+import { roundMoney } from "../base/money.js";
+
+/**
+ * The part of a line that its next `qty` units stand for: their running share, less what `earlier`
+ * parts took. So the parts add up to exactly the whole, whichever of them are undone on the way.
+ */
+function nextPart(line, qty, earlier, currency) {
+	const units = earlier.reduce((count, part) => count + part.qty, qty);
+	function share(figureOf, settle = (exact) => exact) {
+		const due = settle(divide(multiply(figureOf(line), units), line.qty));
+		return max(subtract(due, sum(earlier.map(figureOf))), 0);
+	}
+	// A staff member's copy of an order has no cost and no stock use.
+	const uses = Object.keys(line.uses ?? {}).map((id) => [id, share((part) => part.uses[id])]);
+	return {
+		...line,
+		qty,
+		paid: share(
+			(part) => part.paid,
+			(exact) => roundMoney(exact, currency),
+		),
+		cost: share((part) => part.cost ?? 0),
+		uses: Object.fromEntries(uses),
+	};
+}
+
+/** A line's refunded parts, by refund id. They are replayed, as costs can't go in the log that staff see. */
+function refundedParts({ lines, log, currency }, index) {
+	const parts = new Map();
+	for (const entry of log) {
+		const pick = entry.lines?.find((candidate) => candidate.index === index);
+		if (pick) parts.set(entry.id, nextPart(lines[index], pick.qty, [...parts.values()], currency));
+		if (entry.undoes) parts.delete(entry.undoes);
+	}
+	return parts;
+}
+
+/** The parts that refunding `{ index, qty }` of an order's lines would give back. */
+export const partsToRefund = (order, picks) =>
+	picks.map(({ index, qty }) =>
+		nextPart(order.lines[index], qty, [...refundedParts(order, index).values()], order.currency),
+	);
+
+/** The parts that a standing refund gave back. */
+export const partsOfRefund = (order, { id, lines }) =>
+	lines.map(({ index }) => refundedParts(order, index).get(id));
+
+export const paidFor = (parts) => sum(parts.map((part) => part.paid));
+
+export const refundAmount = (order, picks) => paidFor(partsToRefund(order, picks));
+
+export const refundedOnLine = (order, index) => paidFor([...refundedParts(order, index).values()]);

@@ -1,0 +1,114 @@
+/** The cash box and the takings of a day. */
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { cashUp } from "../cashUp.js";
+import { addDays, DAY, HOUR } from "../../base/days.js";
+import { totalId } from "../../records/kinds.js";
+import { createStall } from "../../../dev/harness/stall.js";
+
+function till() {
+	const stall = createStall();
+	return Object.assign(stall, {
+		take: (unitPrice, ...rest) => stall.sell([{ productId: "tea", unitPrice }], ...rest).id,
+		enter: (kind, amount, day = stall.today()) =>
+			stall.send("cash.record", { locationId: "main", day, kind, amount }),
+		refund(orderId, method) {
+			const lines = [{ index: 0, qty: 1 }];
+			stall.send("order.refund", { orderId, lines, method, reason: "Cold", made: true });
+		},
+		cashUp(day = stall.today()) {
+			const entries = stall.records().all("cashEntry");
+			const total = stall.get("tillTotal", totalId("main", day));
+			return cashUp(
+				total,
+				entries.filter((entry) => entry.day === day),
+			);
+		},
+	});
+}
+
+test("expected cash is 1,000 + 4,200 − 90 + 0 − 150 = 4,960", () => {
+	const stall = till();
+	stall.enter("float", "1000");
+	stall.take("4110", { tendered: "5000" });
+	stall.refund(stall.take("90"), "cash");
+	stall.take("700", { payMethod: "wallet" });
+	stall.enter("paidOut", "100");
+	stall.enter("paidOut", "50");
+	assert.deepEqual(stall.cashUp().box, {
+		float: "1000",
+		sales: "4200",
+		refunds: "90",
+		paidIn: "0",
+		paidOut: "150",
+		expected: "4960",
+		counted: null,
+		difference: null,
+	});
+});
+
+test("a sale that syncs after the count changes the difference", () => {
+	const stall = till();
+	const [day, soldAt] = [stall.today(), stall.now()];
+	stall.wait(HOUR);
+	stall.enter("count", "12.5");
+	assert.equal(stall.cashUp().box.difference, "12.5");
+	stall.wait(2 * DAY);
+	stall.take("12.5", {}, { createdAt: soldAt });
+	assert.equal(stall.cashUp(day).box.difference, "0");
+});
+
+test("the latest float and count stand, and a count of nothing is still a count", () => {
+	const stall = till();
+	for (const amount of ["20", "30"]) stall.enter("float", amount);
+	for (const amount of ["30", "0"]) stall.enter("count", amount);
+	const { box, entries } = stall.cashUp();
+	assert.deepEqual([box.expected, box.counted, box.difference], ["30", "0", "-30"]);
+	assert.deepEqual(
+		entries.map(({ replaced }) => replaced),
+		[false, true, false, true],
+	);
+});
+
+test("an entry can be corrected and removed by staff who sell there, and by no others", () => {
+	const stall = till();
+	stall.addLocation("pier");
+	stall.addStaff("ben", { sales: true });
+	stall.addStaff("cy", { sales: true }, [{ locationId: "pier", from: null, to: null }]);
+	const id = stall.enter("paidIn", "500");
+	const correction = { id, amount: "5,005 ", note: "Coins" };
+	assert.throws(() => stall.send("cash.correct", correction), /5005 or 5.005/);
+	correction.amount = "50,5";
+	assert.throws(() => stall.send("cash.correct", correction, { memberId: "cy" }), /isn't assigned/);
+	stall.send("cash.correct", correction, { memberId: "ben" });
+	assert.equal(stall.cashUp().box.expected, "50.5");
+	assert.deepEqual(
+		stall.cashUp().entries.map(({ memberId, note }) => [memberId, note]),
+		[["ben", "Coins"]],
+	);
+	stall.send("cash.delete", { id }, { memberId: "ben" });
+	assert.equal(stall.cashUp().box.expected, "0");
+	assert.throws(() => stall.enter("float", "5", addDays(stall.today(), 1)), /today or an earlier/);
+});
+
+test("takings follow corrections, voids and refunds by another method", () => {
+	const stall = till();
+	const discounted = stall.take("10", { discount: { type: "percent", value: "10" } });
+	stall.send("order.method", { orderId: discounted, payMethod: "bank" });
+	stall.send("order.void", { orderId: stall.take("7"), reason: "Mistake", made: false });
+	stall.refund(stall.take("4", { payMethod: "wallet" }), "cash");
+	assert.deepEqual(stall.cashUp().takings, {
+		methods: [
+			{ method: "cash", orders: "0", sales: "0", refunds: "4", net: "-4" },
+			{ method: "wallet", orders: "1", sales: "4", refunds: "0", net: "4" },
+			{ method: "bank", orders: "1", sales: "9", refunds: "0", net: "9" },
+		],
+		orders: "2",
+		gross: "14",
+		discounts: "1",
+		refunds: "4",
+		net: "9",
+		voids: "1",
+		voided: "7",
+	});
+});

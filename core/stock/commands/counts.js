@@ -1,0 +1,83 @@
+/** Counting stock, and putting a saved count right. */
+import { z } from "zod";
+import { unitCosts } from "../../catalogue/costing.js";
+import { correctLine, postCount, removeLine } from "../stocktaking.js";
+import * as field from "../../base/fields.js";
+import { LIMITS } from "../../base/limits.js";
+import { Refusal } from "../../base/refusal.js";
+import { COUNT_KINDS } from "../stock.js";
+
+const countedLine = z.object({ itemId: field.id, counted: field.quantity, at: field.moment });
+
+const count = {
+	label: "Stock count",
+	right: "inventory",
+	schema: z.object({
+		locationId: field.id,
+		kind: field.oneOf(COUNT_KINDS),
+		lines: field
+			.someOf(countedLine, "Count at least one item.", LIMITS.countLines)
+			.superRefine(field.distinct("itemId", "This item is counted twice.")),
+	}),
+	apply(draft, { locationId, kind, lines }, { id, at, createdAt, day, member }) {
+		const costOf = unitCosts(draft, at);
+		// A fast clock was as fast when each line was entered as when the count was saved.
+		const entered = lines.map((line) => ({
+			...line,
+			at: Math.max(0, Math.min(line.at, createdAt) - (createdAt - at)),
+			unitCost: costOf(line.itemId),
+		}));
+		for (const { itemId } of lines) draft.need("item", itemId);
+		const record = { id, locationId, kind, memberId: member.id, at, day, lines: entered };
+		draft.put("stockCount", { ...record, lines: postCount(draft, record) });
+	},
+};
+
+const onCount = (label, fields, change) => ({
+	label,
+	right: "inventory",
+	schema: z.object({ id: field.id, ...fields }),
+	locations: ({ id }, draft) => [draft.need("stockCount", id).locationId],
+	apply: (draft, payload, { id, member, at }) =>
+		change(draft, draft.need("stockCount", payload.id), payload, { id, memberId: member.id, at }),
+});
+
+function needLine({ lines }, itemId) {
+	const line = lines.find((candidate) => candidate.itemId === itemId);
+	if (!line) throw new Refusal("invalid", "That item isn't in this count.");
+	return line;
+}
+
+/** `seenAt` is when the line was last corrected, as the phone saw it: a slow clock can't lose to that. */
+function correct(draft, saved, { itemId, counted, seenAt }, change) {
+	const line = needLine(saved, itemId);
+	if (line.removed) throw new Refusal("conflict", "That line has been removed from the count.");
+	const at = Math.max(change.at, Math.min(seenAt, line.corrected?.at ?? 0) + 1);
+	correctLine(draft, saved, line, counted, { ...change, at });
+}
+
+/** Without an `itemId`, the whole count goes. */
+function remove(draft, saved, { itemId }, change) {
+	for (const line of itemId ? [needLine(saved, itemId)] : saved.lines) {
+		if (!line.removed) removeLine(draft, saved, line, change);
+	}
+}
+
+export default {
+	"stock.count": count,
+	"stock.correctCount": onCount(
+		"Stock count corrected",
+		{ itemId: field.id, counted: field.quantity, seenAt: field.moment.default(0) },
+		correct,
+	),
+	"stock.removeCount": onCount(
+		"Stock count removed",
+		{ itemId: field.blankable(field.id) },
+		remove,
+	),
+	"stock.countKind": onCount(
+		"Stock count renamed",
+		{ kind: field.oneOf(COUNT_KINDS) },
+		(draft, saved, { kind }) => draft.put("stockCount", { ...saved, kind }),
+	),
+};

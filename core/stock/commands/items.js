@@ -1,0 +1,120 @@
+/** Items, and the recipes of items, products and variants. */
+import { z } from "zod";
+import { changeCost } from "../costHistory.js";
+import * as field from "../../base/fields.js";
+import { postEntry } from "../ledger.js";
+import { recipeSchema, restoreItems, saveRecipe, usersOf } from "../../catalogue/recipes.js";
+import { levelId } from "../../records/kinds.js";
+import { Refusal } from "../../base/refusal.js";
+import { ITEM_KINDS } from "../stock.js";
+import { UNITS } from "../../catalogue/units.js";
+
+const pack = z.object({
+	name: field.name.refine((name) => !(name in UNITS), "That is a unit. Try sack, box or tray."),
+	qty: field.positiveQuantity,
+});
+
+function checkEdit(draft, before, { kind, unit }) {
+	const hasMoved = () =>
+		draft.all("location").some((location) => draft.get("level", levelId(before.id, location.id)));
+	const hasRecipe = () => Boolean(draft.get("recipe", before.id));
+	if (
+		unit !== before.unit &&
+		(hasMoved() || hasRecipe() || usersOf(draft, before.id, { withArchived: true }).length > 0)
+	) {
+		const message = `Stock or recipes already count ${before.name} in ${before.unit}, so its unit stays.`;
+		throw new Refusal("conflict", message, { field: "unit" });
+	}
+	if (!ITEM_KINDS[kind].isMade && hasRecipe()) {
+		const message = `${before.name} has a recipe, so it stays prepared or finished.`;
+		throw new Refusal("conflict", message, { field: "kind" });
+	}
+}
+
+const saveItem = {
+	label: "Item",
+	right: "inventory",
+	schema: z.object({
+		id: field.id,
+		name: field.name,
+		kind: field.oneOf(ITEM_KINDS),
+		unit: field.oneOf(UNITS),
+		packs: field
+			.listOf(pack)
+			.superRefine(field.distinct("name", "Two packs share this name."))
+			.default([]),
+		// Blank leaves the cost alone, so that a rename can't undo another phone's purchase.
+		unitCost: field.blankable(field.amount),
+		lowStockLevel: field.blankable(field.quantity),
+		opening: field.blankable(z.object({ locationId: field.id, qty: field.quantity })),
+	}),
+	locations: ({ opening }) => (opening ? [opening.locationId] : []),
+	apply(draft, { unitCost, opening, ...details }, { id, at, day, member }) {
+		const before = draft.get("item", details.id);
+		if (before) checkEdit(draft, before, details);
+		else if (draft.get("recipe", details.id)) throw new Refusal("conflict", "That id is taken.");
+		const item = { archived: false, ...before, ...details };
+		if (before && (unitCost ?? before.unitCost) === before.unitCost) draft.put("item", item);
+		else changeCost(draft, item, { id, unitCost: unitCost ?? "0", at, day });
+		if (before || !opening) return;
+		postEntry(draft, {
+			id,
+			type: "adjust",
+			reason: "opening",
+			locationId: opening.locationId,
+			memberId: member.id,
+			at,
+			day,
+			lines: { [item.id]: opening.qty },
+		});
+	},
+};
+
+const archiveItem = {
+	label: "Item archived or restored",
+	right: "inventory",
+	schema: z.object({ itemId: field.id, archived: z.boolean() }),
+	apply(draft, { itemId, archived }) {
+		const item = draft.need("item", itemId);
+		const [user] = archived ? usersOf(draft, itemId) : [];
+		if (user) {
+			throw new Refusal(
+				"conflict",
+				`${item.name} is used by ${user.name}. Take it out there first.`,
+			);
+		}
+		if (archived) draft.put("item", { ...item, archived });
+		else restoreItems(draft, [itemId]);
+	},
+};
+
+function recipeTarget(draft, { targetType, targetId, productId }) {
+	if (targetType === "item") {
+		if (!ITEM_KINDS[draft.need("item", targetId).kind].isMade) {
+			throw new Refusal("invalid", "Only prepared and finished items have recipes.");
+		}
+		return { id: targetId, targetType, productId: null };
+	}
+	const product = draft.need("product", targetType === "product" ? targetId : (productId ?? ""));
+	if (targetType === "variant" && !product.variants.some(({ id }) => id === targetId)) {
+		throw new Refusal("invalid", `${product.name} no longer has that variant.`);
+	}
+	return { id: targetId, targetType, productId: product.id };
+}
+
+const saveTargetsRecipe = {
+	label: "Recipe",
+	right: "owner",
+	schema: recipeSchema.extend({
+		targetType: z.enum(["product", "variant", "item"]),
+		targetId: field.id,
+		productId: field.blankable(field.id),
+	}),
+	apply: (draft, recipe) => saveRecipe(draft, recipeTarget(draft, recipe), recipe),
+};
+
+export default {
+	"item.save": saveItem,
+	"item.archive": archiveItem,
+	"recipe.save": saveTargetsRecipe,
+};

@@ -1,0 +1,19 @@
+/**
+ * Editing what is in the ledger. A command that `replaces` an earlier one undoes it and takes its
+ * date, so a count made since still fixes the level, and nothing moves to another day.
+ */
+import * as field from "../../base/fields.js";
+import { Refusal } from "../../base/refusal.js";
+
+export const replaces = field.blankable(field.id);
+
+/** Two phones that edit one record would otherwise make two. */
+export function requireStanding(isUndone) {
+	if (isUndone) throw new Refusal("conflict", "That has already been undone or edited.");
+}
+
+/** The `locations` of a command at one location, which may replace a record of `kind`. */
+export const hereAndReplaced =
+	(kind) =>
+	({ locationId, replaces: id }, draft) =>
+		id ? [locationId, draft.need(kind, id).locationId] : [locationId];

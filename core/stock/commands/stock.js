@@ -1,0 +1,150 @@
+/** Adjusting, moving and counting stock. */
+import { z } from "zod";
+import { unitCosts, valueOf } from "../../catalogue/costing.js";
+import { negate } from "../../base/decimal.js";
+import * as field from "../../base/fields.js";
+import { negateLines, postEntry } from "../ledger.js";
+import { Refusal } from "../../base/refusal.js";
+import { ADJUST_REASONS, isUndoable, transferEndId, undoIdOf } from "../stock.js";
+import counts from "./counts.js";
+import { hereAndReplaced, replaces, requireStanding } from "./replacing.js";
+
+function post(draft, entry) {
+	postEntry(draft, entry);
+	if (entry.waste) draft.tally("dayTotal", entry, { waste: entry.waste });
+}
+
+function adjustmentEntries(draft, id) {
+	const entry = draft.need("stockEntry", id);
+	if (!isUndoable(entry)) throw new Refusal("invalid", "Only an adjustment can be undone here.");
+	return [entry];
+}
+
+const transferEntries = (draft, id) =>
+	["transferOut", "transferIn"].map((type) => draft.need("stockEntry", transferEndId(id, type)));
+
+const locationsOf = (entries) => entries.map((entry) => entry.locationId);
+
+const isUndone = (draft, [entry]) => Boolean(draft.get("stockEntry", undoIdOf(entry.id)));
+
+function undo(draft, entries, member) {
+	for (const mistake of entries) {
+		post(draft, {
+			...mistake,
+			id: undoIdOf(mistake.id),
+			lines: negateLines(mistake.lines),
+			waste: mistake.waste && negate(mistake.waste),
+			note: "",
+			memberId: member.id,
+		});
+	}
+}
+
+/** Undoes what is being edited, and returns an entry of it to take the date from. */
+function replace(draft, entries, member) {
+	requireStanding(isUndone(draft, entries));
+	undo(draft, entries, member);
+	return entries[0];
+}
+
+const undoing = (label, entriesOf) => ({
+	label,
+	right: "inventory",
+	schema: z.object({ id: field.id }),
+	locations: ({ id }, draft) => locationsOf(entriesOf(draft, id)),
+	apply(draft, { id }, { member }) {
+		const entries = entriesOf(draft, id);
+		if (!isUndone(draft, entries)) undo(draft, entries, member);
+	},
+});
+
+const adjust = {
+	label: "Stock adjustment",
+	right: "inventory",
+	schema: z
+		.object({
+			locationId: field.id,
+			itemId: field.id,
+			qtyDelta: field.signedQuantity.refine((qty) => qty !== "0", "Must be more than 0."),
+			reason: field.oneOf(ADJUST_REASONS, "Choose a reason."),
+			note: field.note.default(""),
+			replaces,
+		})
+		.refine(
+			({ qtyDelta, reason }) => ADJUST_REASONS[reason][Number(qtyDelta) < 0 ? "removes" : "adds"],
+			{
+				message: "This reason moves stock the other way.",
+				path: ["reason"],
+			},
+		),
+	locations: hereAndReplaced("stockEntry"),
+	apply(draft, { locationId, itemId, qtyDelta, reason, note, replaces: oldId }, context) {
+		const { id, member } = context;
+		const { at, day } = oldId ? replace(draft, adjustmentEntries(draft, oldId), member) : context;
+		draft.need("item", itemId);
+		const lines = { [itemId]: qtyDelta };
+		const isWaste = ADJUST_REASONS[reason].column === "wasted";
+		post(draft, {
+			id,
+			type: "adjust",
+			reason,
+			note,
+			locationId,
+			memberId: member.id,
+			at,
+			day,
+			lines,
+			waste: isWaste ? negate(valueOf(lines, unitCosts(draft, at))) : null,
+		});
+	},
+};
+
+const transfer = {
+	label: "Stock transfer",
+	right: "inventory",
+	schema: z
+		.object({
+			itemId: field.id,
+			fromLocationId: field.id,
+			toLocationId: field.id,
+			qty: field.positiveQuantity,
+			note: field.note.default(""),
+			replaces,
+		})
+		.refine(({ fromLocationId, toLocationId }) => fromLocationId !== toLocationId, {
+			message: "Choose a different location.",
+			path: ["toLocationId"],
+		}),
+	locations: ({ fromLocationId, toLocationId, replaces: oldId }, draft) => [
+		fromLocationId,
+		toLocationId,
+		...(oldId ? locationsOf(transferEntries(draft, oldId)) : []),
+	],
+	apply(draft, { itemId, fromLocationId, toLocationId, qty, note, replaces: oldId }, context) {
+		const { id, member } = context;
+		const { at, day } = oldId ? replace(draft, transferEntries(draft, oldId), member) : context;
+		draft.need("item", itemId);
+		const postEnd = (type, locationId, refId, qtyDelta) =>
+			post(draft, {
+				id: transferEndId(id, type),
+				type,
+				refId,
+				note,
+				locationId,
+				memberId: member.id,
+				at,
+				day,
+				lines: { [itemId]: qtyDelta },
+			});
+		postEnd("transferOut", fromLocationId, toLocationId, negate(qty));
+		postEnd("transferIn", toLocationId, fromLocationId, qty);
+	},
+};
+
+export default {
+	"stock.adjust": adjust,
+	"stock.undoAdjust": undoing("Stock adjustment undone", adjustmentEntries),
+	"stock.transfer": transfer,
+	"stock.undoTransfer": undoing("Stock transfer undone", transferEntries),
+	...counts,
+};

@@ -1,0 +1,170 @@
+/** Stock that is bought or made, and undoing either. */
+import { z } from "zod";
+import { changeCost, costChangeId, undoCostChange, weightedAverage } from "../costHistory.js";
+import { unitCosts } from "../../catalogue/costing.js";
+import { sum } from "../../base/decimal.js";
+import * as field from "../../base/fields.js";
+import { negateLines, postEntry } from "../ledger.js";
+import { roundMoney } from "../../base/money.js";
+import { hasFeature } from "../../team/plans.js";
+import { planProduction } from "../production.js";
+import { sumFigures } from "../../records/tally.js";
+import { Refusal } from "../../base/refusal.js";
+import { ITEM_KINDS, onHandEverywhere, undoIdOf } from "../stock.js";
+import { hereAndReplaced, replaces, requireStanding } from "./replacing.js";
+
+/** What each kind of record does: its stock movements by type, and its part in the day's total. */
+const EFFECTS = {
+	purchase: ({ lines, total }) => ({
+		movements: { purchase: sumFigures(lines.map(({ itemId, qty }) => ({ [itemId]: qty }))) },
+		figures: { purchases: total },
+	}),
+	production: ({ itemId, qtyMade, materials, deducted, waste }) => ({
+		movements: {
+			production: { [itemId]: qtyMade },
+			consumption: deducted ? negateLines(materials) : {},
+		},
+		figures: { waste },
+	}),
+};
+
+/** Posts a record's effects, or reverses them when `sign` is -1, dated as the record is. */
+function post(draft, kind, record, { id, member }, sign = 1) {
+	const { movements, figures } = EFFECTS[kind](record);
+	draft.tally("dayTotal", record, figures, sign);
+	for (const [type, lines] of Object.entries(movements)) {
+		postEntry(draft, {
+			id: `${id}:${type}`,
+			type,
+			reason: sign < 0 ? "reversal" : null,
+			refId: record.id,
+			locationId: record.locationId,
+			memberId: member.id,
+			at: record.at,
+			day: record.day,
+			lines: sign < 0 ? negateLines(lines) : lines,
+		});
+	}
+}
+
+/** It is dated as the command is, or as the record that it replaces. */
+function record(draft, kind, details, { at, day }, context) {
+	const { id, member } = context;
+	const made = { id, ...details, memberId: member.id, at, day, undone: false };
+	draft.put(kind, made);
+	post(draft, kind, made, context);
+}
+
+function undo(draft, kind, mistake, context) {
+	draft.put(kind, { ...mistake, undone: true });
+	post(draft, kind, mistake, context, -1);
+}
+
+/** Undoes the record that is being edited, if there is one, and returns it. */
+function replace(draft, kind, id, context) {
+	if (!id) return null;
+	const mistake = draft.need(kind, id);
+	requireStanding(mistake.undone);
+	undo(draft, kind, mistake, { ...context, id: undoIdOf(context.id) });
+	return mistake;
+}
+
+const undoing = (kind, definition, alsoUndo) => ({
+	right: "inventory",
+	...definition,
+	schema: z.object({ id: field.id }),
+	locations: ({ id }, draft) => [draft.need(kind, id).locationId],
+	apply(draft, { id }, context) {
+		const mistake = draft.need(kind, id);
+		if (mistake.undone) return;
+		undo(draft, kind, mistake, context);
+		alsoUndo?.(draft, mistake);
+	},
+});
+
+const itemIdsOf = (lines = []) => new Set(lines.map((line) => line.itemId));
+
+function undoCosts(draft, mistake, itemIds = itemIdsOf(mistake.lines)) {
+	for (const itemId of itemIds) undoCostChange(draft, mistake, itemId);
+}
+
+function averageIn(draft, item, paid, when) {
+	const bought = { ...paid, onHand: onHandEverywhere(draft, item.id) };
+	const unitCost = weightedAverage(item.unitCost, bought);
+	changeCost(draft, item, {
+		id: costChangeId(paid.purchaseId, item.id),
+		unitCost,
+		bought,
+		...when,
+	});
+}
+
+const purchase = {
+	label: "Purchase",
+	right: "inventory",
+	feature: "purchases",
+	schema: z.object({
+		locationId: field.id,
+		supplier: field.shortText.default(""),
+		lines: field.someOf(
+			z.object({ itemId: field.id, qty: field.positiveQuantity, total: field.amount }),
+			"Add what you bought.",
+		),
+		replaces,
+	}),
+	locations: hereAndReplaced("purchase"),
+	apply(draft, { locationId, supplier, lines: typed, replaces: oldId }, context) {
+		const { id, business } = context;
+		const old = replace(draft, "purchase", oldId, context);
+		const [{ at, day }, dropped] = [old ?? context, itemIdsOf(old?.lines)];
+		const lines = typed.map((line) => ({
+			...line,
+			total: roundMoney(line.total, business.currency),
+		}));
+		const byItem = sumFigures(
+			lines.map(({ itemId, qty, total }) => ({ [itemId]: { qty, total } })),
+		);
+		for (const [itemId, { qty, total = "0" }] of Object.entries(byItem)) {
+			const paid = { purchaseId: id, locationId, qty, total };
+			if (dropped.delete(itemId)) undoCostChange(draft, old, itemId, paid);
+			else averageIn(draft, draft.need("item", itemId), paid, { at, day });
+		}
+		undoCosts(draft, old, dropped);
+		const total = sum(lines.map((line) => line.total));
+		record(draft, "purchase", { locationId, supplier, lines, total }, { at, day }, context);
+	},
+};
+
+const produce = {
+	label: "Production",
+	right: "inventory",
+	schema: z.object({
+		locationId: field.id,
+		itemId: field.id,
+		batches: field.positiveQuantity,
+		qtyMade: field.positiveQuantity,
+		replaces,
+	}),
+	locations: hereAndReplaced("production"),
+	apply(draft, { replaces: oldId, ...run }, context) {
+		if (!ITEM_KINDS[draft.need("item", run.itemId).kind].isMade) {
+			throw new Refusal("invalid", "Choose a prepared or finished item.", { field: "itemId" });
+		}
+		const old = replace(draft, "production", oldId, context);
+		const when = old ?? context;
+		const plan = planProduction(draft, run, unitCosts(draft, when.at));
+		const deducted = old?.deducted ?? hasFeature(context.business, "productionDeducts");
+		record(draft, "production", { ...run, ...plan, deducted }, when, context);
+	},
+};
+
+export default {
+	"purchase.record": purchase,
+	"purchase.undo": undoing(
+		"purchase",
+		{ label: "Purchase undone", feature: "purchases" },
+		undoCosts,
+	),
+	"production.record": produce,
+	"production.undo": undoing("production", { label: "Production undone" }),
+};

@@ -1,0 +1,116 @@
+/**
+ * An item as it is typed. Each quantity is `{ qty, measure }`, in any of the item's units or packs,
+ * and a null measure is its own unit. The cost is a `price` for the quantity `per`.
+ */
+import { z } from "zod";
+import items from "./commands/items.js";
+import { divide, round } from "../base/decimal.js";
+import * as field from "../base/fields.js";
+import { isSameName } from "../catalogue/productNames.js";
+import { Refusal } from "../base/refusal.js";
+import { BULK_UNITS, measuresOf, pricePer, toItemUnit } from "../catalogue/units.js";
+
+const PRICE_PLACES = 6;
+const BLANK = { name: "", kind: "ingredient", unit: "pc", packs: [], lowStockLevel: null };
+
+export const inOwnUnit = (qty) => ({ qty: qty ?? "", measure: null });
+
+/** The form's first values, for a stored item or for what is known of a new one. */
+export function itemFormValues(known) {
+	const item = { ...BLANK, ...known };
+	const { id, name, kind, unit, unitCost } = item;
+	const bulk = (unitCost && BULK_UNITS[unit]) ?? null;
+	return {
+		id,
+		name,
+		kind,
+		unit,
+		packs: item.packs.map((pack) => ({ name: pack.name, qty: inOwnUnit(pack.qty) })),
+		price: unitCost ? round(pricePer(item, unitCost, bulk ?? unit), PRICE_PLACES) : "",
+		per: { qty: "1", measure: bulk },
+		lowStockLevel: inOwnUnit(item.lowStockLevel),
+		opening: inOwnUnit(""),
+	};
+}
+
+/** A typed quantity in the item's unit. What isn't a quantity stays as typed, for a schema to refuse. */
+export function typedInItemUnit(item, { qty, measure }) {
+	const { success, data } = field.signedQuantity.safeParse(qty);
+	return success && measure ? toItemUnit(item, data, measure) : qty.trim();
+}
+
+/** The unit of a half-typed item, and those of its packs that are complete. */
+export function measurable({ unit, packs }) {
+	const bare = { unit, packs: [] };
+	return {
+		unit,
+		packs: packs.flatMap(({ name, qty: size }) => {
+			const qty = isMeasureOf(bare, size) && typedInItemUnit(bare, size);
+			const parsed = items["item.save"].schema.shape.packs.safeParse([{ name, qty }]);
+			return parsed.data ?? [];
+		}),
+	};
+}
+
+const isMeasureOf = (item, { measure }) => !measure || measuresOf(item).includes(measure);
+
+function convert(typed, context) {
+	const item = measurable(typed);
+	function quantityAt(path, quantity) {
+		if (isMeasureOf(item, quantity)) return typedInItemUnit(item, quantity);
+		if (quantity.qty) context.addIssue({ code: "custom", message: "Choose a unit.", path });
+		return "";
+	}
+	return {
+		...typed,
+		packs: typed.packs.map((pack, index) => ({
+			name: pack.name,
+			qty: quantityAt(["packs", index, "qty"], pack.qty),
+		})),
+		per: typed.price ? quantityAt(["per"], typed.per) : "1",
+		lowStockLevel: quantityAt(["lowStockLevel"], typed.lowStockLevel),
+		opening: quantityAt(["opening"], typed.opening),
+	};
+}
+
+export const itemFormSchema = z.preprocess(
+	convert,
+	items["item.save"].schema.omit({ unitCost: true }).extend({
+		price: field.blankable(field.amount),
+		per: field.positiveQuantity,
+		opening: field.blankable(field.quantity),
+	}),
+);
+
+export const unitCostOf = ({ price, per }) => divide(price ?? 0, per);
+
+/**
+ * The `item.save` payload for parsed `values`. A cost that is as the form `first` showed it is left
+ * out, so that a rename can't undo another phone's purchase.
+ */
+export function itemPayload(values, { first, locationId }) {
+	const { price, per, opening, ...details } = values;
+	const unitCost = unitCostOf({ price, per });
+	const shown = unitCostOf({
+		price: first.price || null,
+		per: typedInItemUnit(measurable(first), first.per),
+	});
+	return {
+		...details,
+		unitCost: unitCost === shown ? null : unitCost,
+		opening: opening === null ? null : { locationId, qty: opening },
+	};
+}
+
+/**
+ * Refuses a name that another item of the same kind has. Only the form asks this: two offline phones
+ * may each add "Milk", and the server keeps both, with their stock.
+ */
+export function requireNewName(values, stored) {
+	const isNamesake = (item) => item.kind === values.kind && isSameName(item.name, values.name);
+	const namesakes = stored.filter(isNamesake);
+	const taken = namesakes.find((item) => !item.archived);
+	if (taken && !namesakes.some(({ id }) => id === values.id)) {
+		throw new Refusal("conflict", `You already have ${taken.name}.`, { field: "name" });
+	}
+}

@@ -1,0 +1,132 @@
+/**
+ * The append-only stock ledger. A level is always its sum, and also the latest count plus later
+ * movements, in whatever order they arrive.
+ */
+import { businessDay } from "../base/days.js";
+import { add, negate } from "../base/decimal.js";
+import { levelId } from "../records/kinds.js";
+import { remember } from "../base/remember.js";
+import { columnOf, countedLineOf } from "./stock.js";
+
+/** Orders points in the ledger: by time, then other movements before counts, then by count. */
+export const comparePoints = (a, b) =>
+	a.at - b.at || Number(a.countId > b.countId) - Number(a.countId < b.countId);
+
+export const pointOf = (entry) => ({
+	at: entry.at,
+	countId: entry.type === "count" ? entry.refId : "",
+});
+
+const inColumn = remember((qty, column) => ({ [column]: qty }));
+
+export function levelOf(draft, itemId, locationId) {
+	const id = levelId(itemId, locationId);
+	return draft.get("level", id) ?? { id, itemId, locationId, qty: "0", lastCount: null };
+}
+
+export function negateLines(lines) {
+	const negated = {};
+	for (const itemId in lines) negated[itemId] = negate(lines[itemId]);
+	return negated;
+}
+
+/** Appends an entry, and returns the levels that it moved. */
+function append(draft, fields) {
+	const {
+		id,
+		type,
+		reason = null,
+		note = "",
+		refId = null,
+		locationId,
+		memberId,
+		at,
+		day,
+	} = fields;
+	const column = columnOf(fields);
+	const [lines, figures, levels] = [{}, {}, []];
+	for (const itemId in fields.lines) {
+		const qtyDelta = fields.lines[itemId];
+		if (qtyDelta === "0") continue;
+		const level = levelOf(draft, itemId, locationId);
+		const qty = add(level.qty, qtyDelta);
+		draft.put("level", { id: level.id, itemId, locationId, qty, lastCount: level.lastCount });
+		lines[itemId] = qtyDelta;
+		figures[itemId] = inColumn(qtyDelta, column);
+		levels.push(level);
+	}
+	if (levels.length > 0) {
+		draft.put("stockEntry", {
+			id,
+			type,
+			reason,
+			note,
+			refId,
+			locationId,
+			memberId,
+			at,
+			day,
+			lines,
+			waste: fields.waste ?? null,
+		});
+		draft.tally("stockTotal", fields, figures);
+	}
+	return levels;
+}
+
+/** The first count of a level after a point in the ledger, which must be before its `lastCount`. */
+export function nextCount(draft, after, { itemId, locationId, lastCount }) {
+	const [point = lastCount] = draft
+		.since("stockCount", after.at)
+		.filter((count) => count.locationId === locationId)
+		.flatMap((count) => {
+			const line = countedLineOf(count, itemId);
+			return line ? [{ at: line.at, countId: count.id }] : [];
+		})
+		.filter((candidate) => comparePoints(after, candidate) < 0)
+		.sort(comparePoints);
+	return point;
+}
+
+/** Adds `changesTo(line)` to an item's line of a count, unless the count is too old to be here. */
+export function changeCountLine(draft, countId, itemId, changesTo) {
+	const count = draft.get("stockCount", countId);
+	if (!count) return;
+	const lines = count.lines.map((line) =>
+		line.itemId === itemId ? { ...line, ...changesTo(line) } : line,
+	);
+	draft.put("stockCount", { ...count, lines });
+}
+
+/** A count already saw what this late movement did, so it changes that count's variance. */
+function compensate(draft, entry, level) {
+	const { itemId, locationId } = level;
+	const point = nextCount(draft, pointOf(entry), level);
+	const qtyDelta = entry.lines[itemId];
+	append(draft, {
+		id: `${entry.id}:${itemId}`,
+		type: "count",
+		reason: "late",
+		refId: point.countId,
+		locationId,
+		memberId: entry.memberId,
+		at: point.at,
+		day: businessDay(point.at, draft.business),
+		lines: { [itemId]: negate(qtyDelta) },
+	});
+	changeCountLine(draft, point.countId, itemId, (line) => ({
+		expected: add(line.expected, qtyDelta),
+	}));
+}
+
+/**
+ * Posts `{ id, type, reason, note, refId, locationId, memberId, at, day, lines }`, whose lines are
+ * `{ [itemId]: qtyDelta }`. An adjustment may also keep the value of its `waste`.
+ */
+export function postEntry(draft, entry) {
+	for (const level of append(draft, entry)) {
+		if (level.lastCount && comparePoints(pointOf(entry), level.lastCount) < 0) {
+			compensate(draft, entry, level);
+		}
+	}
+}

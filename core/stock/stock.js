@@ -1,0 +1,100 @@
+/** The vocabulary of stock, and what is on hand. */
+import { compare, isNegative, negate, sum } from "../base/decimal.js";
+import { levelId } from "../records/kinds.js";
+
+export const ITEM_KINDS = {
+	ingredient: { name: "Ingredient", plural: "Ingredients" },
+	packaging: { name: "Packaging", plural: "Packaging" },
+	prepared: { name: "Prepared", plural: "Prepared", isMade: true },
+	finished: { name: "Finished", plural: "Finished", isMade: true },
+};
+
+/** `column` is where a movement counts in the stock report. What is `wasted` counts in COGS. */
+export const ADJUST_REASONS = {
+	received: { name: "Stock received", column: "in", adds: true },
+	opening: { name: "Opening stock", column: "in", adds: true },
+	waste: { name: "Waste", column: "wasted", removes: true },
+	staffMeal: { name: "Staff meal", column: "wasted", removes: true },
+	giveaway: { name: "Giveaway", column: "wasted", removes: true },
+	correction: { name: "Correction", column: "variance", adds: true, removes: true },
+};
+
+/** `source` is the kind of record that a movement's `refId` names. */
+export const MOVEMENT_TYPES = {
+	purchase: { name: "Purchase", column: "in", source: "purchase" },
+	production: { name: "Production", column: "in", source: "production" },
+	consumption: { name: "Used in production", column: "used", source: "production" },
+	sale: { name: "Sale", column: "sold", source: "order" },
+	adjust: { name: "Adjustment", source: "order" },
+	transferIn: { name: "Transfer in", column: "moved", source: "location" },
+	transferOut: { name: "Transfer out", column: "moved", source: "location" },
+	count: { name: "Count", column: "variance", source: "stockCount" },
+};
+
+export const COUNT_KINDS = {
+	opening: { name: "Opening count" },
+	closing: { name: "Closing count" },
+};
+
+/** A saved count's line for an item. One that was removed stays on the count, but fixes nothing. */
+export const countedLineOf = (count, itemId) =>
+	count.lines.find((line) => line.itemId === itemId && !line.removed);
+
+/** The id of the entry that undoes another, so that two phones undo it once. */
+export const undoIdOf = (entryId) => `${entryId}:undo`;
+
+const isUndoing = (entry) => entry.id.endsWith(undoIdOf(""));
+
+const AMENDMENTS = { reversal: "Undone", restored: "Restored", corrected: "Corrected" };
+
+/** What an entry does to an earlier one, in a word, or null if it stands alone. */
+export const amendmentOf = (entry) =>
+	AMENDMENTS[entry.reason] ?? (isUndoing(entry) ? AMENDMENTS.reversal : null);
+
+/** Only an adjustment made by hand can be undone. The rest follow their order. */
+export const isUndoable = (entry) => entry.type === "adjust" && !entry.refId && !isUndoing(entry);
+
+export const transferEndId = (transferId, type) => `${transferId}:${type}`;
+
+/** The transfer that a movement is one end of, with its `id`, or null. */
+export function transferOf({ entry, itemId, qtyDelta }) {
+	const { id, type, locationId, refId, note } = entry;
+	const suffix = transferEndId("", type);
+	if (MOVEMENT_TYPES[type].source !== "location" || !id.endsWith(suffix)) return null;
+	const way = isNegative(qtyDelta)
+		? { fromLocationId: locationId, toLocationId: refId, qty: negate(qtyDelta) }
+		: { fromLocationId: refId, toLocationId: locationId, qty: qtyDelta };
+	return { id: id.slice(0, -suffix.length), itemId, note, ...way };
+}
+
+export const columnOf = ({ type, reason }) =>
+	MOVEMENT_TYPES[type].column ?? ADJUST_REASONS[reason].column;
+
+/** A ledger entry holds the movements of one action. This lists them, one for each item. */
+export const movementsOf = ({ lines, ...entry }) =>
+	Object.entries(lines).map(([itemId, qtyDelta]) => ({
+		...entry,
+		id: `${entry.id}/${itemId}`,
+		itemId,
+		qtyDelta,
+	}));
+
+export const onHand = (records, itemId, locationId) =>
+	records.get("level", levelId(itemId, locationId))?.qty ?? "0";
+
+export const onHandEverywhere = (records, itemId) =>
+	sum(records.all("location").map((location) => onHand(records, itemId, location.id)));
+
+/** "negative", "low" or null. An item with no low-stock level is never low. */
+export function stockFlag(item, qty) {
+	if (isNegative(qty)) return "negative";
+	return item.lowStockLevel !== null && compare(qty, item.lowStockLevel) <= 0 ? "low" : null;
+}
+
+/** The flagged items at a location, as `{ item, qty, flag }`. */
+export const lowStock = (records, locationId) =>
+	records.all("item").flatMap((item) => {
+		const qty = onHand(records, item.id, locationId);
+		const flag = item.archived ? null : stockFlag(item, qty);
+		return flag ? [{ item, qty, flag }] : [];
+	});

@@ -1,0 +1,86 @@
+/**
+ * Every change that a phone can make offline is a command: `{ id, type, createdAt, payload }`.
+ * The phone and the server run it through the same function.
+ */
+import { z } from "zod";
+import { settingsChangeSchema } from "../team/business.js";
+import { businessDay } from "../base/days.js";
+import * as field from "../base/fields.js";
+import { requireFeature } from "../team/plans.js";
+import { Refusal } from "../base/refusal.js";
+import { remember } from "../base/remember.js";
+import { requireRight, whyClosed, whyReadOnly } from "../team/rights.js";
+import cash from "../sales/commands/cash.js";
+import events from "../events/commands/events.js";
+import expenses from "../expenses/commands/expenses.js";
+import items from "../stock/commands/items.js";
+import offers from "../catalogue/commands/offers.js";
+import orderChanges from "../sales/commands/orderChanges.js";
+import products from "../catalogue/commands/products.js";
+import queue from "../sales/commands/queue.js";
+import sell from "../sales/commands/sell.js";
+import stock from "../stock/commands/stock.js";
+import supply from "../stock/commands/supply.js";
+
+/**
+ * Each type has a `label`, a `schema`, the `right` and plan `feature` that it needs, and `apply`.
+ * It acts at its payload's `locationId`, unless `locations` says otherwise.
+ */
+export const COMMANDS = {
+	...sell,
+	...orderChanges,
+	...queue,
+	...items,
+	...products,
+	...offers,
+	...stock,
+	...supply,
+	...expenses,
+	...cash,
+	...events,
+	"business.update": {
+		label: "Business settings",
+		right: "owner",
+		schema: settingsChangeSchema,
+		apply: (draft, settings) => draft.put("business", { ...draft.business, ...settings }),
+	},
+};
+
+/** Shorter than other ids, so that there is room for those that derive from it. */
+export const commandIdSchema = field.id.max(48);
+
+const envelope = z.object({
+	id: commandIdSchema,
+	type: field.oneOf(COMMANDS, "This kind of change isn't known."),
+	createdAt: field.moment,
+});
+
+const compiled = remember((schema) => z.compile(schema));
+
+function authorize(draft, { right, feature, locations }, payload, { member, business, day }) {
+	requireRight(member, right);
+	if (feature) requireFeature(business, feature);
+	const locationIds =
+		locations?.(payload, draft) ?? (payload.locationId ? [payload.locationId] : []);
+	const reasons = locationIds.map((locationId) => whyClosed(draft, member, locationId, day));
+	const reason = whyReadOnly(member) ?? reasons.find(Boolean);
+	if (reason) throw new Refusal("forbidden", reason);
+}
+
+/**
+ * Applies a command to a draft as `memberId`, whole or not at all, and dates it no later than
+ * `now`. One that the owner has `approved` runs with the owner's authority. Throws a `Refusal`.
+ */
+export function runCommand(draft, command, { memberId, now, lastSyncAt, approved = false }) {
+	const { id, type, createdAt } = field.parse(compiled(envelope), command);
+	const definition = COMMANDS[type];
+	const payload = field.parse(compiled(definition.schema), command.payload);
+	const { business } = draft;
+	const author = draft.need("member", memberId);
+	const member = approved ? { ...author, role: "owner" } : author;
+	const at = Math.min(createdAt, now);
+	const day = businessDay(at, business);
+	const context = { id, createdAt, at, day, member, business, lastSyncAt };
+	if (!approved) authorize(draft, definition, payload, context);
+	draft.attempt(() => definition.apply(draft, payload, context));
+}

@@ -1,0 +1,42 @@
+/** Questions about history, which the phone answers from its copy and the server from the rest. */
+import { z } from "zod";
+import { EXPENSE_CATEGORIES } from "../expenses/expenses.js";
+import * as field from "../base/fields.js";
+import { PAY_METHODS } from "../sales/pricing.js";
+import { timeOf } from "../records/kinds.js";
+import { MOVEMENT_TYPES } from "../stock/stock.js";
+
+/** Filters that a record passes by having that value in the field of the same name. */
+const exact = {
+	locationId: field.id,
+	staffId: field.id,
+	payMethod: field.oneOf(PAY_METHODS),
+	type: field.oneOf(MOVEMENT_TYPES),
+	category: field.oneOf(EXPENSE_CATEGORIES),
+};
+
+export const EXACT_FILTERS = Object.keys(exact);
+
+export const historyFilterSchema = z
+	.object({ ...exact, from: field.day, to: field.day, itemId: field.id, search: field.shortText })
+	.partial();
+
+/** The text that a search looks through: an order's number, customer, note and products. */
+export const searchTextOf = (order) =>
+	[order.number, order.customer, order.note, ...order.lines.map((line) => line.name)]
+		.join("\n")
+		.toLowerCase();
+
+export function matchesFilter(record, filter) {
+	const { from, to, itemId, search } = filter;
+	return (
+		(!from || record.day >= from) &&
+		(!to || record.day <= to) &&
+		EXACT_FILTERS.every((key) => !filter[key] || record[key] === filter[key]) &&
+		(!itemId || record.itemId === itemId || itemId in (record.lines ?? {})) &&
+		(!search || searchTextOf(record).includes(search.trim().toLowerCase()))
+	);
+}
+
+export const newestFirst = (a, b) =>
+	Number(b.day > a.day) - Number(b.day < a.day) || timeOf(b) - timeOf(a) || (b.id > a.id ? 1 : -1);

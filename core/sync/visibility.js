@@ -1,0 +1,119 @@
+/** The one filter that decides what a member may see, in pulls, history and exports alike. */
+import { businessDay } from "../base/days.js";
+import { historyStart } from "../team/plans.js";
+import { isHistory } from "../records/kinds.js";
+import { can, dutiesFrom, isOwner } from "../team/rights.js";
+import { MOVEMENT_TYPES } from "../stock/stock.js";
+
+const without = (record, ...keys) =>
+	Object.fromEntries(Object.entries(record).filter(([key]) => !keys.includes(key)));
+
+/**
+ * What staff may see: each kind needs one of its `rights`, if it lists any, and passes through
+ * `trim`, which may hide the record. A kind that isn't here is the owner's.
+ */
+const STAFF_VIEW = {
+	business: { trim: (business) => without(business, "dailyGoal") },
+	location: { trim: (location, viewer) => viewer.isAt(location.id) && location },
+	member: {
+		trim: (member, viewer) =>
+			member.id === viewer.member.id
+				? member
+				: { id: member.id, name: member.name, role: member.role, status: member.status },
+	},
+	event: {
+		trim: (event, viewer) =>
+			viewer.eventIds.includes(event.id) && {
+				...without(event, "dailyGoal"),
+				shifts: event.shifts.filter((shift) => shift.memberId === viewer.member.id),
+			},
+	},
+	product: {
+		rights: ["sales", "inventory"],
+		trim: (product, { isAt }) => ({
+			...product,
+			availableAt: product.availableAt?.filter(isAt) ?? null,
+			soldOutAt: product.soldOutAt.filter(isAt),
+			locationPrices: product.locationPrices.filter(({ locationId }) => isAt(locationId)),
+		}),
+	},
+	order: {
+		rights: ["sales"],
+		trim: (order) => ({
+			...without(order, "estCost"),
+			lines: order.lines.map((line) => without(line, "cost", "costed", "uses")),
+		}),
+	},
+	tillTotal: { rights: ["sales"] },
+	cashEntry: { rights: ["sales"] },
+	expense: { rights: ["expenses"] },
+	item: { rights: ["inventory"] },
+	recipe: { rights: ["inventory"] },
+	level: { rights: ["inventory"] },
+	costChange: {
+		rights: ["inventory"],
+		trim: (change, { isAt }) =>
+			!change.bought || isAt(change.bought.locationId)
+				? change
+				: { ...change, bought: { elsewhere: true } },
+	},
+	stockEntry: {
+		rights: ["inventory"],
+		trim: (entry, { isAt }) =>
+			MOVEMENT_TYPES[entry.type].source === "location" && !isAt(entry.refId)
+				? { ...entry, refId: null }
+				: entry,
+	},
+	stockTotal: { rights: ["inventory"] },
+	stockCount: { rights: ["inventory"] },
+	purchase: { rights: ["inventory"] },
+	production: { rights: ["inventory"] },
+};
+
+/**
+ * What one member may see at one moment. `locationIds` is null for the owner, who sees them all.
+ * `scope` changes whenever a phone's copy must be replaced instead of updated.
+ */
+export function createViewer(records, member, now) {
+	const { business } = records;
+	const { plan, timeZone, dayStart } = business;
+	const today = businessDay(now, business);
+	const duties = isOwner(member) ? [] : dutiesFrom(records, member, today);
+	const idsOf = (key) => [...new Set(duties.flatMap((duty) => duty[key] ?? []))].sort();
+	const locationIds = isOwner(member) ? null : idsOf("locationId");
+	const eventIds = idsOf("eventId");
+	const rights = Object.keys(member.rights).filter((right) => member.rights[right]);
+	return {
+		member,
+		today,
+		locationIds,
+		eventIds,
+		historyFrom: historyStart(business, today),
+		isAt: (locationId) => !locationIds || locationIds.includes(locationId),
+		scope: JSON.stringify([
+			member.id,
+			rights.sort(),
+			locationIds,
+			eventIds,
+			plan,
+			timeZone,
+			dayStart,
+		]),
+	};
+}
+
+export function maySeeKind({ member }, kind) {
+	if (isOwner(member)) return true;
+	const view = STAFF_VIEW[kind];
+	return Boolean(view) && (view.rights?.some((right) => can(member, right)) ?? true);
+}
+
+/** The record as this viewer may see it, or null. */
+export function visibleTo(viewer, kind, record) {
+	if (!maySeeKind(viewer, kind)) return null;
+	if (isHistory(kind) && viewer.historyFrom && record.day < viewer.historyFrom) return null;
+	if (isOwner(viewer.member)) return record;
+	if (record.locationId && !viewer.isAt(record.locationId)) return null;
+	const { trim } = STAFF_VIEW[kind];
+	return trim ? trim(record, viewer) || null : record;
+}

@@ -1,0 +1,24 @@
+/** What someone types to get in. */
+import { z } from "zod";
+import { email, id } from "../base/fields.js";
+
+const SIX_DIGITS = "Enter the six digits from the email.";
+const INVITE_CODE = "Enter the invite code.";
+
+export const addressSchema = z.object({ email });
+
+export const signInSchema = addressSchema.extend({
+	code: z
+		.string(SIX_DIGITS)
+		.overwrite((code) => code.replace(/\s/g, ""))
+		.regex(/^\d{6}$/, SIX_DIGITS),
+	deviceId: id.optional(),
+});
+
+/** Takes an invite's code in any case or spacing, or the whole link that holds it. */
+export const joinSchema = z.object({
+	code: z
+		.string(INVITE_CODE)
+		.overwrite((text) => text.split("code=").pop().trim())
+		.regex(/^[\w -]{1,40}$/, INVITE_CODE),
+});

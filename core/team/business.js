@@ -1,0 +1,48 @@
+/** A business's settings, and the records that a new one starts with. */
+import { z } from "zod";
+import * as field from "../base/fields.js";
+
+export const settingsSchema = z.object({
+	name: field.name,
+	currency: field.currency,
+	timeZone: field.timeZone,
+	dayStart: field.timeOfDay,
+	dailyGoal: field.blankable(field.amount),
+});
+
+/** Only what was changed, so that a phone that has been offline can't put the rest back. */
+export const settingsChangeSchema = settingsSchema
+	.extend({ dailyGoal: settingsSchema.shape.dailyGoal.unwrap() })
+	.partial();
+
+export const newBusinessSchema = settingsSchema
+	.pick({ name: true, currency: true, timeZone: true })
+	.extend({ locationName: field.name, ownerName: field.name });
+
+export function foundBusiness({ locationName, ownerName, ...settings }, { user, now, newId }) {
+	const owner = {
+		id: newId(),
+		userId: user.id,
+		email: user.email,
+		name: ownerName,
+		role: "owner",
+		rights: {},
+		assignments: [],
+		status: "active",
+		readOnly: false,
+		inviteExpiresAt: null,
+		createdAt: now,
+	};
+	return {
+		business: {
+			id: newId(),
+			...settings,
+			plan: "free",
+			dayStart: "04:00",
+			dailyGoal: null,
+			createdAt: now,
+		},
+		location: { id: newId(), name: locationName, active: true, readOnly: false, createdAt: now },
+		member: owner,
+	};
+}

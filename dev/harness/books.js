@@ -1,0 +1,27 @@
+/** Every figure that a stall's screens are made of, for comparing one history with another. */
+import assert from "node:assert/strict";
+import { linesOwed, queueAt } from "@awning/core/sales/queue.js";
+import { sumFigures } from "@awning/core/records/tally.js";
+
+/** It also checks that each level is its ledger's sum. */
+export function booksOf(stall) {
+	const records = stall.records();
+	const total = (kind, figuresOf) => sumFigures(records.all(kind).map(figuresOf));
+	const byDay = (kind) => total(kind, ({ id, figures }) => ({ [id]: figures }));
+	const levels = total("level", ({ locationId, itemId, qty }) => ({
+		[locationId]: { [itemId]: qty },
+	}));
+	assert.deepEqual(
+		levels,
+		total("stockEntry", ({ locationId, lines }) => ({ [locationId]: lines })),
+	);
+	return {
+		levels,
+		costs: total("item", ({ id, unitCost }) => ({ [id]: unitCost })),
+		days: byDay("dayTotal"),
+		tills: byDay("tillTotal"),
+		stock: byDay("stockTotal"),
+		expected: records.all("stockCount").map(({ lines }) => lines.map((line) => line.expected)),
+		queue: queueAt(records, "main", stall.today()).map((order) => [order.status, linesOwed(order)]),
+	};
+}
