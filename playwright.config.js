@@ -1,6 +1,6 @@
 /** Browser tests: the dev entry's web build, in the system's Chromium, against the real server. */
 import { defineConfig } from "@playwright/test";
-import { chromiumOptions } from "./dev/chromium.js";
+import { chromiumOptions } from "./dev/harness/chromium.js";
 
 export default defineConfig({
 	testDir: "e2e",

@@ -3,8 +3,8 @@ import { QueryClient, useQuery } from "@tanstack/react-query";
 import axios from "axios";
 import { useState } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
-import { BILLING_OUTCOMES, billingOutcome, setBillingOutcome } from "./fakeBilling.js";
-import { TEST_LOGINS } from "./testLogins.js";
+import { BILLING_OUTCOMES, billingOutcome, setBillingOutcome } from "./standIns/fakeBilling.js";
+import { TEST_LOGINS } from "./demo/testLogins.js";
 
 const queryClient = new QueryClient();
 

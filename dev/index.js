@@ -6,9 +6,9 @@ import { enableScreens } from "react-native-screens";
 import App from "../app/App.jsx";
 import DatePicker from "../components/shared/DatePicker.jsx";
 import device from "../services/device/index.js";
-import browser from "./browser/index.js";
+import browser from "./standIns/browser/index.js";
 import DevPanel from "./DevPanel.jsx";
-import fakeBilling from "./fakeBilling.js";
+import fakeBilling from "./standIns/fakeBilling.js";
 
 const inBrowser = Platform.OS === "web";
 

@@ -4,10 +4,10 @@ import { Router } from "express";
 import { pino } from "pino";
 import { PLANS } from "@awning/core/team/plans.js";
 import { startServer } from "../server/server.js";
-import createMenuReader from "../server/services/menuReader/index.js";
-import { configuredDatabase, createScratchDatabase, ensureDatabase } from "./databases.js";
+import createMenuReader from "../server/services/menuScan/index.js";
+import { configuredDatabase, createScratchDatabase, ensureDatabase } from "./harness/databases.js";
 import { seedDemo } from "./demo/seed.js";
-import { createPrintingMailer } from "./printingMailer.js";
+import { createPrintingMailer } from "./standIns/printingMailer.js";
 
 const verifyReceipt = async (receipt) =>
 	PLANS.find(({ id }) => receipt === `dev:${id}`)?.id ?? null;

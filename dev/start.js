@@ -3,7 +3,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { networkInterfaces } from "node:os";
-import createFakeMenuReader from "./fakeMenuReader.js";
+import createFakeMenuReader from "./standIns/fakeMenuReader.js";
 import { startDevServer } from "./server.js";
 
 if (existsSync(".env")) process.loadEnvFile(".env");

@@ -4,8 +4,8 @@
  */
 import { readdirSync } from "node:fs";
 import { seedDemo } from "../dev/demo/seed.js";
-import { MIDDAY_ZONE } from "../dev/middayZone.js";
-import { TEST_LOGINS } from "../dev/testLogins.js";
+import { MIDDAY_ZONE } from "../dev/harness/middayZone.js";
+import { TEST_LOGINS } from "../dev/demo/testLogins.js";
 import { expect, test } from "./support/fixtures.js";
 import { findFaults } from "./support/inspect.js";
 

@@ -1,5 +1,5 @@
 /** A day's baking through the screens, with every figure worked out by hand. */
-import { signUp } from "../dev/actors.js";
+import { signUp } from "../dev/harness/actors.js";
 import { expectDashboard, expectFigures } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
 import { addIngredients, openRecipe } from "./support/menu.js";

@@ -1,6 +1,6 @@
 /** Importing menu items and past sales, and exporting records. */
 import { addDays, businessDay, DAY } from "@awning/core/base/days.js";
-import { signUp } from "../dev/actors.js";
+import { signUp } from "../dev/harness/actors.js";
 import { openTeaStall, teaSale } from "../server/tests/support/teaStall.js";
 import { expectDashboard, expectFigures } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";

@@ -1,5 +1,5 @@
 /** An evening's trade on two phones, from the float to the day report. */
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { addDemoMenu } from "./support/counter.js";
 import { expect, test } from "./support/fixtures.js";
 import {

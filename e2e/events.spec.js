@@ -1,7 +1,7 @@
 /** Events: from the editor, through the plan, to the result. */
 import { readFile } from "node:fs/promises";
 import { DAY } from "@awning/core/base/days.js";
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { formatDay } from "../utils/format.js";
 import { expectDashboard } from "./support/dashboard.js";
 import { addEvent, calendarOf, openEvent, pickDay, shiftChips, show } from "./support/events.js";

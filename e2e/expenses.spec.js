@@ -1,5 +1,5 @@
 /** Expenses: receipts, totals, editing and deleting, offline and after a downgrade. */
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { expectDashboard, expectFigures } from "./support/dashboard.js";
 import { addEvent, calendarOf, pickDay } from "./support/events.js";
 import { expect, test } from "./support/fixtures.js";

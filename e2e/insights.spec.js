@@ -1,6 +1,6 @@
 /** The Dashboard and Insights, on figures that are worked out by hand. */
 import { addDays, businessDay, DAY } from "@awning/core/base/days.js";
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { expectDashboard, expectFigures } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
 import { choose, section, showTab } from "./support/insights.js";

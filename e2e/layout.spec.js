@@ -1,5 +1,5 @@
 /** Screens use the room that a phone or a tablet has, at any text size. */
-import { signUp } from "../dev/actors.js";
+import { signUp } from "../dev/harness/actors.js";
 import { newId } from "../server/services/secrets.js";
 import { expect, test } from "./support/fixtures.js";
 import { section } from "./support/insights.js";

@@ -1,5 +1,5 @@
 /** A long list draws only the rows near the screen, wherever it is scrolled to. */
-import { signUp } from "../dev/actors.js";
+import { signUp } from "../dev/harness/actors.js";
 import { newId } from "../server/services/secrets.js";
 import { addEvent } from "./support/events.js";
 import { expect, test } from "./support/fixtures.js";

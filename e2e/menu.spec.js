@@ -1,5 +1,5 @@
 /** Building and costing the menu. */
-import { signUp } from "../dev/actors.js";
+import { signUp } from "../dev/harness/actors.js";
 import { menuCommands } from "../dev/demo/menu.js";
 import { expectFigures } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";

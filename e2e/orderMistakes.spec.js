@@ -1,6 +1,6 @@
 /** Undoing a void or a refund, and the owner's say over those of someone who was removed. */
 import { DAY } from "@awning/core/base/days.js";
-import { hire } from "../dev/actors.js";
+import { hire } from "../dev/harness/actors.js";
 import { openTeaStall, teaSale } from "../server/tests/support/teaStall.js";
 import { expectDashboard } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";

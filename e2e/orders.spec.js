@@ -1,7 +1,7 @@
 /** The order history: its window, its filters, and orders older than a phone keeps. */
 import { DAY } from "@awning/core/base/days.js";
 import { saleOf } from "../dev/harness/stall.js";
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { enterCash, giveBack, openOrder } from "./support/orders.js";
 import { choosePhoto, expectPhoto } from "./support/photos.js";

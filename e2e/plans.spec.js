@@ -1,5 +1,5 @@
 /** Locations, and moving between plans. */
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { openTeaStall } from "../server/tests/support/teaStall.js";
 import { expect, test } from "./support/fixtures.js";
 import { toggle } from "./support/menu.js";

@@ -1,6 +1,6 @@
 /** The queue: live across devices, swipes and Undo, voids and refunds, and forgotten orders. */
 import { MINUTE } from "@awning/core/base/days.js";
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { openCounter } from "./support/counter.js";
 import { expect, test } from "./support/fixtures.js";
 import { button, expectSynced, goTo, tab, text } from "./support/screens.js";

@@ -1,5 +1,5 @@
 /** Staff with a single right: every way on that they are shown opens a screen. */
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { menuCommands } from "../dev/demo/menu.js";
 import { expect, test } from "./support/fixtures.js";
 import { button, goTo, row, text } from "./support/screens.js";

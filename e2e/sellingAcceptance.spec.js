@@ -1,5 +1,5 @@
 /** The acceptance checks for selling and the queue. */
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { addProduct } from "./support/menu.js";
 import {

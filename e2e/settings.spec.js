@@ -1,5 +1,5 @@
 /** Settings, signing out and deleting an account. */
-import { hire, newEmail, signIn, signUp } from "../dev/actors.js";
+import { hire, newEmail, signIn, signUp } from "../dev/harness/actors.js";
 import { openTeaStall } from "../server/tests/support/teaStall.js";
 import { expect, test } from "./support/fixtures.js";
 import { pick } from "./support/menu.js";

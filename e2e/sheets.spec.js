@@ -1,5 +1,5 @@
 /** Sheets behave the same wherever they are opened from. */
-import { signUp } from "../dev/actors.js";
+import { signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { goTo, sheet } from "./support/screens.js";
 import { choice } from "./support/selling.js";

@@ -1,5 +1,5 @@
 /** Getting in: codes, a slow server, a new business and a restart without the server. */
-import { codeSentTo, newEmail, signUp } from "../dev/actors.js";
+import { codeSentTo, newEmail, signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import {
 	button,

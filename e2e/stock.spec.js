@@ -1,6 +1,6 @@
 /** Items, adjustments, transfers, the movement log and the low-stock report. */
 import { readFile } from "node:fs/promises";
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { addProduct } from "./support/menu.js";
 import {

@@ -1,5 +1,5 @@
 /** Counting stock, and the reports that follow from it. */
-import { signUp } from "../dev/actors.js";
+import { signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { badge, button, cutOffServer, field, goTo, sheet, text } from "./support/screens.js";
 import { expectStock, fillQuantity, stockItem } from "./support/stock.js";

@@ -1,6 +1,6 @@
 /** Editing and removing counts, adjustments, transfers, purchases and runs. */
 import { DAY } from "@awning/core/base/days.js";
-import { signUp } from "../dev/actors.js";
+import { signUp } from "../dev/harness/actors.js";
 import { expectDashboard } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
 import { button, expectSynced, field, goTo, row, sheet } from "./support/screens.js";

@@ -1,6 +1,6 @@
 /** Purchases and production: costs, margins, undoing, the Free plan and bad quantities. */
 import { DAY } from "@awning/core/base/days.js";
-import { hire, signUp } from "../dev/actors.js";
+import { hire, signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { pick } from "./support/menu.js";
 import { button, expectSynced, field, goTo, row, sheet, text } from "./support/screens.js";

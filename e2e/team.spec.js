@@ -1,7 +1,7 @@
 /** Staff, from the invite to the removal. */
 import { readFile } from "node:fs/promises";
 import { addDays, businessDay } from "@awning/core/base/days.js";
-import { hire, newEmail } from "../dev/actors.js";
+import { hire, newEmail } from "../dev/harness/actors.js";
 import { openTeaStall, teaSale } from "../server/tests/support/teaStall.js";
 import { formatDay } from "../utils/format.js";
 import { expectDashboard } from "./support/dashboard.js";

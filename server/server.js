@@ -5,11 +5,11 @@ import { HOUR } from "@awning/core/base/days.js";
 import { createApp } from "./app.js";
 import { migrate } from "./db/migrate.js";
 import { createPool } from "./db/pool.js";
-import { createNudges } from "./services/nudges.js";
+import { createNudges } from "./services/sync/nudges.js";
 import { pruneExpired } from "./services/prune.js";
 import { createRateLimits } from "./services/rateLimits.js";
-import { createRecentChanges } from "./services/recentChanges.js";
-import { createSessionFinder } from "./services/sessions.js";
+import { createRecentChanges } from "./services/sync/recentChanges.js";
+import { createSessionFinder } from "./services/accounts/sessions.js";
 
 /**
  * `verifyReceipt(receipt, businessId)` resolves to the plan that a receipt paid for, or null.

@@ -3,7 +3,7 @@ import { pino } from "pino";
 import { PLANS } from "@awning/core/team/plans.js";
 import { setPlan } from "@awning/core/team/team.js";
 import { createPool } from "./db/pool.js";
-import { applyRule } from "./services/changeBusiness.js";
+import { applyRule } from "./services/sync/changeBusiness.js";
 import { readSettings } from "./settings.js";
 
 async function run([email, planId]) {

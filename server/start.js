@@ -1,8 +1,8 @@
 /** The production server: real email, the real menu reader, and no store whose receipts it trusts. */
 import { pino } from "pino";
 import { startServer } from "./server.js";
-import { createSmtpMailer } from "./services/mail.js";
-import createMenuReader from "./services/menuReader/index.js";
+import { createSmtpMailer } from "./services/accounts/mail.js";
+import createMenuReader from "./services/menuScan/index.js";
 import { readSettings } from "./settings.js";
 
 try {

@@ -1,7 +1,7 @@
 /** Builds the demo stall through the real API, unless the database already has it. */
 import { DAY } from "@awning/core/base/days.js";
-import { hire, signUp } from "../actors.js";
-import { TEST_LOGINS } from "../testLogins.js";
+import { hire, signUp } from "../harness/actors.js";
+import { TEST_LOGINS } from "./testLogins.js";
 import { menuCommands } from "./menu.js";
 import { SPECIALS } from "./specials.js";
 import { liveTwoMonths } from "./weekends.js";

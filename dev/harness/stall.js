@@ -1,5 +1,5 @@
 /** A business in memory, with a clock that the test moves, and short ways to say what happens. */
-import { createMemoryServer } from "../memoryServer.js";
+import { createMemoryServer } from "../standIns/memoryServer.js";
 import { runCommand } from "@awning/core/sync/commands.js";
 import { businessDay } from "@awning/core/base/days.js";
 import { summarize } from "@awning/core/reports/summary.js";

@@ -5,7 +5,7 @@ import { KINDS, totalId } from "@awning/core/records/kinds.js";
 import { sumFigures } from "@awning/core/records/tally.js";
 import { columnOf } from "@awning/core/stock/stock.js";
 import { orderFiguresOf, recountDays } from "../harness/recount.js";
-import { readStored } from "../readStored.js";
+import { readStored } from "../harness/readStored.js";
 
 const idsOf = (records) => records.map(({ id }) => id).sort();
 

@@ -1,7 +1,7 @@
 /** A real sync client on a phone whose network, storage and clock all misbehave. */
 import { Refusal } from "@awning/core/base/refusal.js";
 import { openSyncClient } from "../../services/sync/client.js";
-import { createMemoryStorage } from "../memoryStorage.js";
+import { createMemoryStorage } from "../standIns/memoryStorage.js";
 
 const FATES = { fine: 14, dropRequest: 2, dropReply: 2, repeat: 2, delayRequest: 2, delayReply: 2 };
 const timeout = () => Promise.reject(new Refusal("timeout", "Lost on the way."));

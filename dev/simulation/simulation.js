@@ -5,7 +5,7 @@ import { SALE } from "@awning/core/sync/heldSales.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { RIGHTS } from "@awning/core/team/rights.js";
-import { hire, signIn, signUp } from "../actors.js";
+import { hire, signIn, signUp } from "../harness/actors.js";
 import { menuCommands } from "../demo/menu.js";
 import { createRandom } from "../demo/random.js";
 import { startScratchServer } from "../server.js";

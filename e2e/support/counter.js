@@ -1,5 +1,5 @@
 /** A stall with the demo menu, and a phone open at its Sell tab. */
-import { signUp } from "../../dev/actors.js";
+import { signUp } from "../../dev/harness/actors.js";
 import { menuCommands } from "../../dev/demo/menu.js";
 import { expectSynced, goTo } from "./screens.js";
 

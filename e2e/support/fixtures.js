@@ -1,6 +1,6 @@
 /** Gives each worker a real server, and each test as many phones as it asks for. */
 import { test as base, expect } from "@playwright/test";
-import { MIDDAY_ZONE } from "../../dev/middayZone.js";
+import { MIDDAY_ZONE } from "../../dev/harness/middayZone.js";
 import { startScratchServer } from "../../dev/server.js";
 import { badge, signInAs } from "./screens.js";
 

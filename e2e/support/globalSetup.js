@@ -1,5 +1,5 @@
 /** Builds the app once for all workers. */
-import { serveWebBuild } from "../../dev/webBuild.js";
+import { serveWebBuild } from "../../dev/harness/webBuild.js";
 
 export default async function globalSetup() {
 	const { url, stop } = await serveWebBuild();

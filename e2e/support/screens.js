@@ -1,6 +1,6 @@
 /** Ways round the app that every browser test uses. */
 import { expect } from "@playwright/test";
-import { codeSentTo, forgetRates, newEmail } from "../../dev/actors.js";
+import { codeSentTo, forgetRates, newEmail } from "../../dev/harness/actors.js";
 
 const exactly = (name) => ({ name, exact: typeof name === "string" });
 

@@ -1,6 +1,6 @@
 /** Events, their editor, plan and result, and a staff member's shifts. */
-import { signUp } from "../../dev/actors.js";
-import { TEST_LOGINS } from "../../dev/testLogins.js";
+import { signUp } from "../../dev/harness/actors.js";
+import { TEST_LOGINS } from "../../dev/demo/testLogins.js";
 import { addEvent, openEvent, show } from "../support/events.js";
 import { button, goTo } from "../support/screens.js";
 import { slug } from "../support/tours.js";

@@ -1,5 +1,5 @@
 /** The Dashboard and every part of Insights, full on the demo stall and empty on a new business. */
-import { signUp } from "../../dev/actors.js";
+import { signUp } from "../../dev/harness/actors.js";
 import { choose, section, showTab } from "../support/insights.js";
 import { button, goTo, sheet } from "../support/screens.js";
 import { scrollTo, slug } from "../support/tours.js";

@@ -1,5 +1,5 @@
 /** The menu, the product editor with its sheets, and the recipe editor. */
-import { signUp } from "../../dev/actors.js";
+import { signUp } from "../../dev/harness/actors.js";
 import { openProduct, openRecipe, toggle } from "../support/menu.js";
 import { button, closeSheet, goTo, row, text } from "../support/screens.js";
 import { scrollTo } from "../support/tours.js";

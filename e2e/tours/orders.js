@@ -1,6 +1,6 @@
 /** Order history, an order with its sheets, and cash-up. */
 import { saleOf } from "../../dev/harness/stall.js";
-import { signUp } from "../../dev/actors.js";
+import { signUp } from "../../dev/harness/actors.js";
 import { drawProof, uploadPhoto } from "../../server/tests/support/photos.js";
 import { enterCash, openOrder } from "../support/orders.js";
 import { button, goTo, row, text } from "../support/screens.js";

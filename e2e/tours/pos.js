@@ -1,6 +1,6 @@
 /** The Sell tab with each of its sheets, and the Queue. */
 import { MINUTE } from "@awning/core/base/days.js";
-import { signUp } from "../../dev/actors.js";
+import { signUp } from "../../dev/harness/actors.js";
 import { addDemoMenu } from "../support/counter.js";
 import { button, closeSheet, field, goTo } from "../support/screens.js";
 import { addToCart, choice, giveDiscount, orderCard, pay, tile } from "../support/selling.js";

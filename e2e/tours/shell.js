@@ -1,5 +1,5 @@
 /** Getting in, More, and the header's sheet and screen, with work in every state of sending. */
-import { codeSentTo, forgetRates, hire, newEmail } from "../../dev/actors.js";
+import { codeSentTo, forgetRates, hire, newEmail } from "../../dev/harness/actors.js";
 import { openTeaStall } from "../../server/tests/support/teaStall.js";
 import { badge, button, expectSynced, field, fillIn, goTo, tab, text } from "../support/screens.js";
 import { sell } from "../support/selling.js";

@@ -1,5 +1,5 @@
 /** Items, their sheets, the movement log, counts and the stock reports. */
-import { signUp } from "../../dev/actors.js";
+import { signUp } from "../../dev/harness/actors.js";
 import { addDemoMenu } from "../support/counter.js";
 import { button, closeSheet, field, goTo, row } from "../support/screens.js";
 import { openItem } from "../support/stock.js";

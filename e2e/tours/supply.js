@@ -1,5 +1,5 @@
 /** Production, purchases and expenses, on the demo stall and on a new Free one. */
-import { signUp } from "../../dev/actors.js";
+import { signUp } from "../../dev/harness/actors.js";
 import { addDemoMenu } from "../support/counter.js";
 import { button, goTo, row } from "../support/screens.js";
 import { fillExpense, fillPurchase, fillRun, save } from "../support/supply.js";

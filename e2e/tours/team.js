@@ -1,5 +1,5 @@
 /** Staff, held sales, locations, plans and settings. */
-import { hire } from "../../dev/actors.js";
+import { hire } from "../../dev/harness/actors.js";
 import { openTeaStall, teaSale } from "../../server/tests/support/teaStall.js";
 import { button, field, goTo, row } from "../support/screens.js";
 

@@ -4,10 +4,10 @@ import { addressSchema, joinSchema, signInSchema } from "@awning/core/team/accou
 import { newBusinessSchema } from "@awning/core/team/business.js";
 import { parse } from "@awning/core/base/fields.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
-import { createBusiness, deleteAccount } from "../services/accounts.js";
-import { acceptInvite } from "../services/invites.js";
-import { endOtherSessions, endSession } from "../services/sessions.js";
-import { sendSignInCode, signIn } from "../services/signIn.js";
+import { createBusiness, deleteAccount } from "../services/accounts/accounts.js";
+import { acceptInvite } from "../services/accounts/invites.js";
+import { endOtherSessions, endSession } from "../services/accounts/sessions.js";
+import { sendSignInCode, signIn } from "../services/accounts/signIn.js";
 
 export default (context, guards) =>
 	Router()

@@ -5,7 +5,7 @@ import { day, id, parse, someOf } from "@awning/core/base/fields.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { photoUpload } from "../middlewares/photoUpload.js";
-import { importItems, importSales, removeImportedSales } from "../services/imports.js";
+import { importItems, importSales, removeImportedSales } from "../services/imports/imports.js";
 
 // Each row is checked later, a slice at a time.
 const itemsSchema = z.object({

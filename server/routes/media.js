@@ -3,7 +3,7 @@ import { Router } from "express";
 import { id, parse } from "@awning/core/base/fields.js";
 import { attachmentSchema, photoPath } from "@awning/core/sync/photos.js";
 import { photoUpload } from "../middlewares/photoUpload.js";
-import { readPhoto, savePhoto } from "../services/photos.js";
+import { readPhoto, savePhoto } from "../services/media/photos.js";
 
 export default (context, guards) =>
 	Router()

@@ -6,7 +6,7 @@ import { planOf } from "@awning/core/team/plans.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { fitToPlan, setPlan } from "@awning/core/team/team.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
-import { applyRule } from "../services/changeBusiness.js";
+import { applyRule } from "../services/sync/changeBusiness.js";
 
 const receiptSchema = z.object({ receipt: z.string("Send the store's receipt.") });
 const picksSchema = z.object({ ids: listOf(id) });

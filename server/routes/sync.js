@@ -7,9 +7,9 @@ import { LIMITS } from "@awning/core/base/limits.js";
 import { isHistory, KINDS } from "@awning/core/records/kinds.js";
 import { isRemoved, removal } from "../middlewares/authenticate.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
-import { readHistory, readRecord } from "../services/history.js";
-import { pull } from "../services/pull.js";
-import { push } from "../services/push.js";
+import { readHistory, readRecord } from "../services/sync/history.js";
+import { pull } from "../services/sync/pull.js";
+import { push } from "../services/sync/push.js";
 
 const batchSchema = z.object({
 	after: id.optional(),

@@ -14,8 +14,8 @@ import {
 	updateMember,
 } from "@awning/core/team/team.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
-import { applyRule, changeBusiness } from "../services/changeBusiness.js";
-import { createInvite, renewInvite } from "../services/invites.js";
+import { applyRule, changeBusiness } from "../services/sync/changeBusiness.js";
+import { createInvite, renewInvite } from "../services/accounts/invites.js";
 
 const idsSchema = z.object({ ids: someOf(id, "Choose a sale.") });
 

@@ -1,10 +1,10 @@
 /** Deleting an account with its data. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { hire, newEmail, signIn } from "../../dev/actors.js";
+import { hire, newEmail, signIn } from "../../dev/harness/actors.js";
 import { seedDemo } from "../../dev/demo/seed.js";
 import { startScratchServer } from "../../dev/server.js";
-import { TEST_LOGINS } from "../../dev/testLogins.js";
+import { TEST_LOGINS } from "../../dev/demo/testLogins.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 
 const server = await startScratchServer();

@@ -6,10 +6,10 @@ import { pastEvents, upcomingEvents } from "@awning/core/events/events.js";
 import { advisersFor, recommend } from "@awning/core/reports/recommendations.js";
 import { coveringTransfers, eventNeeds } from "@awning/core/reports/stockAdvice.js";
 import { lowStock } from "@awning/core/stock/stock.js";
-import { signIn } from "../../dev/actors.js";
+import { signIn } from "../../dev/harness/actors.js";
 import { seedDemo } from "../../dev/demo/seed.js";
 import { startScratchServer } from "../../dev/server.js";
-import { TEST_LOGINS } from "../../dev/testLogins.js";
+import { TEST_LOGINS } from "../../dev/demo/testLogins.js";
 
 const MOMENTS = {
 	"as a Friday starts": "2027-03-05T04:00:05",

@@ -4,11 +4,11 @@ import { execFileSync } from "node:child_process";
 import { after, test } from "node:test";
 import { setTimeout as pause } from "node:timers/promises";
 import { pino } from "pino";
-import { signIn } from "../../dev/actors.js";
-import { createScratchDatabase } from "../../dev/databases.js";
+import { signIn } from "../../dev/harness/actors.js";
+import { createScratchDatabase } from "../../dev/harness/databases.js";
 import { startScratchServer } from "../../dev/server.js";
-import { startServerProcess } from "../../dev/serverProcess.js";
-import { openSyncedPhone } from "../../dev/syncedPhone.js";
+import { startServerProcess } from "../../dev/harness/serverProcess.js";
+import { openSyncedPhone } from "../../dev/harness/syncedPhone.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 
 const WITHIN = { timeout: 120_000 };

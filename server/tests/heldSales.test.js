@@ -4,7 +4,7 @@ import { after, test } from "node:test";
 import { cashUp } from "@awning/core/sales/cashUp.js";
 import { HOUR } from "@awning/core/base/days.js";
 import { heldTotals, laterChanges } from "@awning/core/sync/heldSales.js";
-import { hire, signIn } from "../../dev/actors.js";
+import { hire, signIn } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY, MINUTE } from "@awning/core/base/days.js";
-import { newEmail, signIn, signUp } from "../../dev/actors.js";
+import { newEmail, signIn, signUp } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { hash } from "../services/secrets.js";
 

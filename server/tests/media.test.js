@@ -5,7 +5,7 @@ import sharp from "sharp";
 import { businessDay, DAY } from "@awning/core/base/days.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { saleOf } from "../../dev/harness/stall.js";
-import { hire, signUp } from "../../dev/actors.js";
+import { hire, signUp } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { pruneExpired } from "../services/prune.js";
 import { drawProof, uploadPhoto } from "./support/photos.js";

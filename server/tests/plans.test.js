@@ -6,7 +6,7 @@ import { promisify } from "node:util";
 import { businessDay, DAY } from "@awning/core/base/days.js";
 import { PLANS } from "@awning/core/team/plans.js";
 import { previewDowngrade } from "@awning/core/team/team.js";
-import { hire, signUp } from "../../dev/actors.js";
+import { hire, signUp } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 

@@ -4,9 +4,9 @@ import { once } from "node:events";
 import { text } from "node:stream/consumers";
 import { after, test } from "node:test";
 import { SMTPServer } from "smtp-server";
-import { createScratchDatabase } from "../../dev/databases.js";
-import { startServerProcess } from "../../dev/serverProcess.js";
-import { TEST_LOGINS } from "../../dev/testLogins.js";
+import { createScratchDatabase } from "../../dev/harness/databases.js";
+import { startServerProcess } from "../../dev/harness/serverProcess.js";
+import { TEST_LOGINS } from "../../dev/demo/testLogins.js";
 import { createHttp } from "../../services/http.js";
 
 const received = [];

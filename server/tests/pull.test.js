@@ -3,11 +3,11 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { addDays, DAY } from "@awning/core/base/days.js";
 import { Records } from "@awning/core/records/records.js";
-import { hire } from "../../dev/actors.js";
+import { hire } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { pullChanges } from "../../services/sync/exchange.js";
 import { pruneExpired } from "../services/prune.js";
-import { createRecentChanges } from "../services/recentChanges.js";
+import { createRecentChanges } from "../services/sync/recentChanges.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 
 const server = await startScratchServer();

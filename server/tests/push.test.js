@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { pino } from "pino";
 import { HOUR } from "@awning/core/base/days.js";
-import { hire } from "../../dev/actors.js";
+import { hire } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 

@@ -3,8 +3,8 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY } from "@awning/core/base/days.js";
 import { startScratchServer } from "../../dev/server.js";
-import { readHistory } from "../services/history.js";
-import { pull } from "../services/pull.js";
+import { readHistory } from "../services/sync/history.js";
+import { pull } from "../services/sync/pull.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 
 const server = await startScratchServer();

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
 import { MINUTE } from "@awning/core/base/days.js";
-import { codeSentTo, forgetRates, newEmail, signIn, signUp } from "../../dev/actors.js";
+import { codeSentTo, forgetRates, newEmail, signIn, signUp } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { createHttp } from "../../services/http.js";
 

@@ -1,8 +1,8 @@
 /** A database that 1.0.0 wrote opens whole, through every later migration. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { signIn } from "../../dev/actors.js";
-import { readStored } from "../../dev/readStored.js";
+import { signIn } from "../../dev/harness/actors.js";
+import { readStored } from "../../dev/harness/readStored.js";
 import { RELEASED_RECORDS, startOnReleasedDatabase } from "./support/releasedDatabase.js";
 import { teaSale } from "./support/teaStall.js";
 

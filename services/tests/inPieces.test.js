@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { newCart } from "@awning/core/sales/cart.js";
 import { EMPTY_COUNTER, park, withCart } from "@awning/core/sales/till.js";
 import { LIMITS } from "@awning/core/base/limits.js";
-import { createMemoryStorage } from "../../dev/memoryStorage.js";
+import { createMemoryStorage } from "../../dev/standIns/memoryStorage.js";
 import { inPieces } from "../inPieces.js";
 
 /** A counter as it is stored, with carts of the most lines and the longest names. */

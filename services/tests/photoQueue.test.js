@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY } from "@awning/core/base/days.js";
 import { Refusal } from "@awning/core/base/refusal.js";
-import { createMemoryStorage } from "../../dev/memoryStorage.js";
+import { createMemoryStorage } from "../../dev/standIns/memoryStorage.js";
 import { openPhotoQueue } from "../sync/photoQueue.js";
 
 const saleWith = (proofPhotoId) => ({ id: `sale-${proofPhotoId}`, payload: { proofPhotoId } });

@@ -1,7 +1,7 @@
 /** Order numbers across phones. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createMemoryStorage } from "../../dev/memoryStorage.js";
+import { createMemoryStorage } from "../../dev/standIns/memoryStorage.js";
 import { createPhone } from "./support/phone.js";
 
 test("two offline phones number their first orders A1 and B1", async () => {

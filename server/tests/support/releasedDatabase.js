@@ -1,7 +1,7 @@
 /** The database that 1.0.0 wrote, and the records that 1.0.0 read from it. */
 import { readFileSync } from "node:fs";
 import pg from "pg";
-import { createScratchDatabase } from "../../../dev/databases.js";
+import { createScratchDatabase } from "../../../dev/harness/databases.js";
 import { startDevServer } from "../../../dev/server.js";
 
 const fixture = (name) =>

@@ -1,6 +1,6 @@
 /** A new business that sells tea, each of which takes two of its ten cups. */
 import { recipeOf, saleOf } from "../../../dev/harness/stall.js";
-import { signUp } from "../../../dev/actors.js";
+import { signUp } from "../../../dev/harness/actors.js";
 
 export const teaSale = (seller, changes, createdAt) =>
 	seller.command(

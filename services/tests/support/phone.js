@@ -1,7 +1,7 @@
 /** A sync client on the in-memory server, with a stall that sells tea. */
 import { recipeOf, saleOf } from "../../../dev/harness/stall.js";
-import { createMemoryServer } from "../../../dev/memoryServer.js";
-import { createMemoryStorage } from "../../../dev/memoryStorage.js";
+import { createMemoryServer } from "../../../dev/standIns/memoryServer.js";
+import { createMemoryStorage } from "../../../dev/standIns/memoryStorage.js";
 import { openSyncClient } from "../../sync/client.js";
 
 export const TEA = saleOf("main", [{ productId: "tea", unitPrice: "3" }]);

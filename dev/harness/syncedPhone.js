@@ -1,0 +1,34 @@
+/** The app's real sync client in Node, on storage in memory. */
+import { newId } from "../../server/services/secrets.js";
+import { createHttp } from "../../services/http.js";
+import { openSyncClient } from "../../services/sync/client.js";
+import { keepInSync } from "../../services/sync/keepInSync.js";
+import { createMemoryStorage } from "../standIns/memoryStorage.js";
+
+/** An actor's phone, talking to the server at `baseUrl`, after its first sync. */
+export async function openSyncedPhone(
+	{ token, account },
+	baseUrl,
+	storage = createMemoryStorage(),
+) {
+	const client = await openSyncClient({
+		storage,
+		http: createHttp({ baseUrl, token }),
+		account,
+		newId,
+	});
+	await client.sync();
+	return {
+		...client,
+		/** Syncs by itself, as the app does, until `stop`. */
+		goLive: () => keepInSync(client, { baseUrl, token }),
+
+		/** Resolves as soon as the phone's state passes a test. */
+		until: (passes) =>
+			new Promise((resolve) => {
+				const check = () => passes(client.state.getState()) && resolve(unsubscribe());
+				const unsubscribe = client.state.subscribe(check);
+				check();
+			}),
+	};
+}

@@ -1,0 +1,84 @@
+/** A user's place in a business: starting one, coming back to it and leaving for good. */
+import { foundBusiness } from "@awning/core/team/business.js";
+import { isOwner } from "@awning/core/team/rights.js";
+import { removeMember } from "@awning/core/team/team.js";
+import { changeBusiness } from "../sync/changeBusiness.js";
+import { newId } from "../secrets.js";
+import { seatSession } from "./sessions.js";
+
+const DEPARTED = "The person who recorded this has deleted their account.";
+
+/** The `{ businessId, memberId }` of a user. Each is active in one business at most. */
+export async function findMembership(db, userId) {
+	const { rows } = await db.query(
+		`SELECT business_id AS "businessId", id AS "memberId" FROM members
+		WHERE user_id = $1 AND status = 'active'`,
+		[userId],
+	);
+	return rows[0];
+}
+
+/** Seats a session in its user's business and returns the account, or null when there is none. */
+export async function resumeMembership(context, session) {
+	const membership = await findMembership(context.pool, session.userId);
+	if (!membership) return null;
+	return changeBusiness(context, membership, ({ db }) => seatSession(db, session, membership));
+}
+
+/** A user who has a business gets that one back, so a retry after a lost reply makes no second. */
+export async function createBusiness(context, session, details) {
+	const existing = await resumeMembership(context, session);
+	if (existing) return existing;
+	const user = { id: session.userId, email: session.email };
+	const records = foundBusiness(details, { user, now: context.now(), newId });
+	await changeBusiness(context, { businessId: records.business.id }, async ({ run, db }) => {
+		await db.query("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [user.id]);
+		if (await findMembership(db, user.id)) return;
+		await run((draft) =>
+			Object.entries(records).forEach(([kind, record]) => draft.put(kind, record)),
+		);
+	});
+	return resumeMembership(context, session);
+}
+
+async function eraseBusiness(db, businessId) {
+	for (const table of ["orders", "stock_entries", "command_results"]) {
+		await db.query(`DELETE FROM ${table} WHERE business_id = $1 AND version > 0`, [businessId]);
+	}
+	await db.query("DELETE FROM businesses WHERE id = $1", [businessId]);
+}
+
+/** The business keeps a former member's sales, but nothing that says who they were. */
+async function forgetMember({ run, db }, { businessId, id, name }, now) {
+	await run((draft) => {
+		removeMember(draft, id, now);
+		const anonymous = { userId: null, email: null, name: "Former staff" };
+		draft.put("member", { ...draft.need("member", id), ...anonymous });
+		for (const held of draft.all("heldSale")) {
+			if (held.memberId === id) draft.put("heldSale", { ...held, reason: DEPARTED });
+		}
+	});
+	// A refusal that names a member opens with their name.
+	await db.query(
+		`UPDATE command_results SET error = $3 WHERE business_id = $1 AND error->>'message' ^@ ANY ($2)`,
+		[businessId, [`${name} `, `${name}'s `], { code: "forbidden", message: DEPARTED }],
+	);
+}
+
+/** Deletes a user. An owner's business goes too, with all of its records and photos. */
+export async function deleteAccount(context, { userId, email }) {
+	const { rows: memberships } = await context.pool.query(
+		`SELECT business_id AS "businessId", id, role, name FROM members WHERE user_id = $1`,
+		[userId],
+	);
+	for (const member of memberships) {
+		await changeBusiness(context, member, (change) =>
+			isOwner(member)
+				? eraseBusiness(change.db, member.businessId)
+				: forgetMember(change, member, context.now()),
+		);
+		context.nudges.send(member.businessId);
+	}
+	await context.pool.query("DELETE FROM sign_in_codes WHERE email = $1", [email]);
+	await context.pool.query("DELETE FROM users WHERE id = $1", [userId]);
+}

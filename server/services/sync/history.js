@@ -1,0 +1,74 @@
+/** Pages through history that is older than a phone keeps, newest first. */
+import { z } from "zod";
+import * as field from "@awning/core/base/fields.js";
+import { EXACT_FILTERS } from "@awning/core/sync/history.js";
+import { KINDS, timeOf } from "@awning/core/records/kinds.js";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { maySeeKind, visibleTo } from "@awning/core/sync/visibility.js";
+import { Statement } from "../../db/statement.js";
+import { asTimestamp, TABLES } from "../../db/tables.js";
+import { decodeCursor, encodeCursor } from "./cursor.js";
+import { loadViewer } from "./viewer.js";
+
+const placeSchema = z.tuple([z.iso.date(), field.moment.max(8e12), z.string().regex(/^[\w.:-]+$/)]);
+
+async function viewerOf(context, session, kind) {
+	const viewer = await loadViewer(context, session);
+	if (!maySeeKind(viewer, kind)) throw new Refusal("forbidden", "Your rights don't include this.");
+	return viewer;
+}
+
+function conditionsFor(kind, filter, viewer, bind) {
+	const column = (key) => {
+		if (TABLES[kind].columns[key]) return TABLES[kind].columns[key];
+		throw new Refusal("invalid", `This history can't be filtered by ${key}.`, { field: key });
+	};
+	const { from, to, itemId, search } = filter;
+	const isLocated = viewer.locationIds && TABLES[kind].columns.locationId;
+	return [
+		"day IS NOT NULL",
+		from && `day >= ${bind(from)}`,
+		to && `day <= ${bind(to)}`,
+		viewer.historyFrom && `day >= ${bind(viewer.historyFrom)}`,
+		isLocated && `location_id = ANY(${bind(viewer.locationIds)}::text[])`,
+		...EXACT_FILTERS.map((key) => filter[key] && `${column(key)} = ${bind(filter[key])}`),
+		itemId &&
+			(kind === "stockEntry" ? `lines ? ${bind(itemId)}` : `${column("itemId")} = ${bind(itemId)}`),
+		search && `strpos(${column("searchText")}, ${bind(search.toLowerCase())}) > 0`,
+	].filter(Boolean);
+}
+
+/** One page of `{ records, next }`, where `next` is the `before` of the page after, or null. */
+export async function readHistory(context, session, kind, { before, limit, ...filter }) {
+	const viewer = await viewerOf(context, session, kind);
+	const statement = new Statement(session.businessId);
+	const { bind } = statement;
+	const { soldAt, at } = TABLES[kind].columns;
+	const time = (soldAt ?? at) ? `t.${soldAt ?? at}` : asTimestamp(0);
+	const conditions = conditionsFor(kind, filter, viewer, bind);
+	if (before) {
+		const place = decodeCursor(placeSchema, before);
+		if (!place) throw new Refusal("invalid", "That page can't be found.", { field: "before" });
+		const [day, moment, id] = place.map(bind);
+		conditions.push(`(day, ${time}, id) < (${day}::date, ${asTimestamp(moment)}, ${id}::text)`);
+	}
+	const order = `ORDER BY t.day DESC, ${time} DESC, t.id DESC LIMIT ${bind(limit)}`;
+	const read = { rows: statement.records(kind, conditions, order) };
+	const { rows } = await statement.select(context.pool, read, { prepared: false });
+	const last = rows.length === limit && rows.at(-1);
+	return {
+		records: rows.map((row) => visibleTo(viewer, kind, row)).filter(Boolean),
+		next: last ? encodeCursor([last.day, timeOf(last), last.id]) : null,
+	};
+}
+
+export async function readRecord(context, session, kind, id) {
+	const viewer = await viewerOf(context, session, kind);
+	const statement = new Statement(session.businessId);
+	const { rows } = await statement.select(context.pool, {
+		rows: statement.records(kind, [`id = ${statement.bind(id)}`]),
+	});
+	const record = rows[0] && visibleTo(viewer, kind, rows[0]);
+	if (!record) throw new Refusal("missing", `That ${KINDS[kind].noun} can't be found.`);
+	return record;
+}

@@ -1,0 +1,102 @@
+/** Takes a batch of a phone's commands. Each gets its own result, and a repeat gets it again. */
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { commandIdSchema } from "@awning/core/sync/commands.js";
+import { settleCommand, turnDown } from "@awning/core/sync/heldSales.js";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { isOvertaken } from "../../db/writeChanges.js";
+import { changeBusiness, changeIfUndisturbed } from "./changeBusiness.js";
+import { inTurn } from "./pushOrder.js";
+
+const NO_ID = {
+	id: null,
+	status: "refused",
+	error: { code: "invalid", message: "This change has no id." },
+};
+const UNEXPECTED = new Refusal("invalid", "The server couldn't apply this change.");
+
+// From this many commands, one read of the catalogue beats looking up what each one needs.
+const LARGE_BATCH = 20;
+// From there on, the rows that sales add are written as it goes. Levels and totals wait for its end.
+const COMMANDS_A_WRITE = 45;
+const WRITTEN_EARLY = ["order", "stockEntry", "commandResult"];
+// A batch of very large orders takes seconds, and other businesses' sales mustn't wait for it.
+const LONGEST_TURN = 50;
+
+const validId = (id) => (typeof id === "string" && commandIdSchema.safeParse(id).data) || null;
+
+/** Reads in one go what most of the batch will ask for. */
+function preload(draft, commands) {
+	const catalogue = commands.length >= LARGE_BATCH ? ["product", "recipe", "item", "level"] : [];
+	for (const kind of ["business", "member", "location", ...catalogue]) draft.all(kind);
+	for (const command of commands) {
+		const orderId = validId(command?.payload?.orderId);
+		if (orderId) draft.get("order", orderId);
+	}
+}
+
+/** A `hopeful` try takes it that no command is a repeat. If one is, the database refuses the lot. */
+function settleAll(context, session, commands, manner = {}) {
+	const { settle = settleCommand, change = changeBusiness, hopeful = false } = manner;
+	const now = context.now();
+	const ids = commands.map((command) => validId(command?.id));
+	return change(context, session, async ({ run, flush }) => {
+		const answers = await run((draft) => {
+			preload(draft, commands);
+			return new Map(hopeful ? [] : ids.map((id) => [id, id && draft.get("commandResult", id)]));
+		});
+		let turnStart = performance.now();
+		for (const [index, id] of ids.entries()) {
+			// Commands from a fast clock are dated at their arrival, a millisecond apart to keep their order.
+			const arrival = now - (commands.length - 1 - index);
+			const sender = { memberId: session.memberId, lastSyncAt: session.lastSyncAt, now: arrival };
+			const answer = (draft) => {
+				const { status, error = null } = settle(draft, commands[index], sender);
+				const result = { id, status, error };
+				draft.put("commandResult", result);
+				return result;
+			};
+			if (id && !answers.get(id)) answers.set(id, await run(answer));
+			if ((index + 1) % COMMANDS_A_WRITE === LARGE_BATCH) flush(WRITTEN_EARLY);
+			if (performance.now() - turnStart > LONGEST_TURN) {
+				await nextTurn();
+				turnStart = performance.now();
+			}
+		}
+		return ids.map((id) => answers.get(id) ?? NO_ID);
+	});
+}
+
+/** A fault in the data or in our rules, which trying again won't mend, unlike a lost connection. */
+const isPermanent = (error) =>
+	/^(22|23|54)/.test(error.code) || error instanceof TypeError || error instanceof RangeError;
+
+async function pushCarefully(context, session, commands) {
+	try {
+		return await settleAll(context, session, commands);
+	} catch (error) {
+		if (!isPermanent(error)) throw error;
+		context.logger.error({ err: error }, "a command failed unexpectedly");
+	}
+	// One command must never block the rest, so find it by taking them singly.
+	if (commands.length === 1) {
+		const settle = (draft, command, sender) => turnDown(draft, command, UNEXPECTED, sender);
+		return settleAll(context, session, commands, { settle });
+	}
+	const results = [];
+	for (const command of commands)
+		results.push(...(await pushCarefully(context, session, [command])));
+	return results;
+}
+
+export function push(context, session, { after, commands }) {
+	const isOneWrite = !after && commands.length < LARGE_BATCH;
+	const change = isOneWrite ? changeIfUndisturbed : changeBusiness;
+	return inTurn(context, session, { after, lastId: validId(commands.at(-1)?.id) }, async () => {
+		try {
+			return await settleAll(context, session, commands, { change, hopeful: true });
+		} catch (error) {
+			if (!isOvertaken(error) && !isPermanent(error)) throw error;
+			return pushCarefully(context, session, commands);
+		}
+	});
+}
