@@ -1,7 +1,7 @@
 /** Production entry: hands the phone's services to the app. */
 import { registerRootComponent } from "expo";
 import App from "./app/App.jsx";
-import DatePicker from "./components/shared/DatePicker.jsx";
+import DatePicker from "./components/fields/DatePicker.jsx";
 import billing from "./services/billing.js";
 import device from "./services/device/index.js";
 import { readApiUrl } from "./src/config/api.js";

@@ -13,8 +13,8 @@ import {
 	ThemeProvider,
 	Toaster,
 } from "../components/ui/index.js";
-import { ServicesContext } from "../hooks/useServices.js";
-import { useSyncTriggers } from "../hooks/useSyncTriggers.js";
+import { ServicesContext } from "../hooks/data/useServices.js";
+import { useSyncTriggers } from "../hooks/data/useSyncTriggers.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
 import RootNavigator from "./RootNavigator.jsx";
 

@@ -1,8 +1,8 @@
 /** The tabs, and the screens that open over them. A member has only those that their rights open. */
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { can } from "@awning/core/team/rights.js";
-import UpgradeSheet from "../components/modals/UpgradeSheet.jsx";
-import ScreenHeader from "../components/shared/ScreenHeader.jsx";
+import UpgradeSheet from "../components/team/plan/UpgradeSheet.jsx";
+import ScreenHeader from "../components/navigation/ScreenHeader.jsx";
 import routes from "./routes/index.js";
 import { layoutOf } from "./screenLayout.jsx";
 import TabNavigator from "./TabNavigator.jsx";

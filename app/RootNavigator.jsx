@@ -1,11 +1,11 @@
 /** Chooses between signing in, starting a business, the first sync and the app itself. */
 import { NavigationContainer } from "@react-navigation/native";
-import FirstSyncScreen from "../components/screens/FirstSyncScreen.jsx";
-import SignInScreen from "../components/screens/SignInScreen.jsx";
-import StartScreen from "../components/screens/StartScreen.jsx";
-import { useMember } from "../hooks/useBusiness.js";
-import { useUnusableInviteNotice } from "../hooks/auth/useInviteCode.js";
-import { useTheme } from "../hooks/useTheme.js";
+import FirstSyncScreen from "../components/screens/sync/FirstSyncScreen.jsx";
+import SignInScreen from "../components/screens/team/SignInScreen.jsx";
+import StartScreen from "../components/screens/team/StartScreen.jsx";
+import { useMember } from "../hooks/account/useBusiness.js";
+import { useUnusableInviteNotice } from "../hooks/team/useInviteCode.js";
+import { useTheme } from "../hooks/theme/useTheme.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
 import BusinessNavigator from "./BusinessNavigator.jsx";
 import HistoryProvider from "./HistoryProvider.jsx";

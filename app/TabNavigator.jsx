@@ -1,14 +1,14 @@
 /** The bottom tabs. */
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { can } from "@awning/core/team/rights.js";
-import ItemsScreen from "../components/screens/ItemsScreen.jsx";
+import ItemsScreen from "../components/screens/stock/ItemsScreen.jsx";
 import MoreScreen from "../components/screens/MoreScreen.jsx";
-import DashboardScreen from "../components/screens/owner/DashboardScreen.jsx";
-import QueueScreen from "../components/screens/QueueScreen.jsx";
-import SellScreen from "../components/screens/SellScreen.jsx";
-import BusinessHeader from "../components/shared/BusinessHeader.jsx";
-import TabBar from "../components/shared/TabBar.jsx";
-import { useMember } from "../hooks/useBusiness.js";
+import DashboardScreen from "../components/screens/reports/DashboardScreen.jsx";
+import QueueScreen from "../components/screens/sales/QueueScreen.jsx";
+import SellScreen from "../components/screens/sales/SellScreen.jsx";
+import BusinessHeader from "../components/navigation/BusinessHeader.jsx";
+import TabBar from "../components/navigation/TabBar.jsx";
+import { useMember } from "../hooks/account/useBusiness.js";
 import { useScanOffer } from "../hooks/importing/useScanOffer.js";
 import { layoutOf } from "./screenLayout.jsx";
 

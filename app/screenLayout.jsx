@@ -1,5 +1,5 @@
 /** What wraps a route's screen. */
-import LocationGate from "../components/shared/LocationGate.jsx";
+import LocationGate from "../components/navigation/LocationGate.jsx";
 
 const atLocation = ({ children }) => <LocationGate>{children}</LocationGate>;
 

@@ -4,7 +4,7 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import App from "../app/App.jsx";
-import DatePicker from "../components/shared/DatePicker.jsx";
+import DatePicker from "../components/fields/DatePicker.jsx";
 import device from "../services/device/index.js";
 import browser from "./standIns/browser/index.js";
 import DevPanel from "./DevPanel.jsx";

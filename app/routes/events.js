@@ -1,8 +1,8 @@
 /** Events with their plans and results, and a staff member's own shifts. */
-import EventEditorScreen from "../../components/screens/owner/EventEditorScreen.jsx";
-import EventScreen from "../../components/screens/owner/EventScreen.jsx";
-import EventsScreen from "../../components/screens/owner/EventsScreen.jsx";
-import ShiftsScreen from "../../components/screens/ShiftsScreen.jsx";
+import EventEditorScreen from "../../components/screens/events/EventEditorScreen.jsx";
+import EventScreen from "../../components/screens/events/EventScreen.jsx";
+import EventsScreen from "../../components/screens/events/EventsScreen.jsx";
+import ShiftsScreen from "../../components/screens/events/ShiftsScreen.jsx";
 
 export default [
 	{ name: "Events", title: "Events", component: EventsScreen, right: "owner" },

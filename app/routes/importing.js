@@ -1,7 +1,7 @@
 /** Bringing a menu or past sales in, and taking records out. */
-import ExportScreen from "../../components/screens/owner/ExportScreen.jsx";
-import ImportScreen from "../../components/screens/owner/ImportScreen.jsx";
-import MenuScanScreen from "../../components/screens/owner/MenuScanScreen.jsx";
+import ExportScreen from "../../components/screens/importing/ExportScreen.jsx";
+import ImportScreen from "../../components/screens/importing/ImportScreen.jsx";
+import MenuScanScreen from "../../components/screens/importing/MenuScanScreen.jsx";
 
 export default [
 	{ name: "MenuScan", title: "Scan a menu", component: MenuScanScreen, right: "owner" },

@@ -1,5 +1,5 @@
 /** Every screen that opens over the tabs: `{ name, title, component }`, and the `right` it needs. */
-import SyncScreen from "../../components/screens/SyncScreen.jsx";
+import SyncScreen from "../../components/screens/sync/SyncScreen.jsx";
 import events from "./events.js";
 import importing from "./importing.js";
 import insights from "./insights.js";

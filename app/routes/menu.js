@@ -1,7 +1,7 @@
 /** The menu and its editors. */
-import MenuScreen from "../../components/screens/owner/MenuScreen.jsx";
-import ProductScreen from "../../components/screens/owner/ProductScreen.jsx";
-import RecipeScreen from "../../components/screens/owner/RecipeScreen.jsx";
+import MenuScreen from "../../components/screens/catalogue/MenuScreen.jsx";
+import ProductScreen from "../../components/screens/catalogue/ProductScreen.jsx";
+import RecipeScreen from "../../components/screens/catalogue/RecipeScreen.jsx";
 
 export default [
 	{ name: "Menu", title: "Menu", component: MenuScreen, right: "owner" },

@@ -1,7 +1,7 @@
 /** Order history and cash-up. */
-import CashUpScreen from "../../components/screens/CashUpScreen.jsx";
-import OrderScreen from "../../components/screens/OrderScreen.jsx";
-import OrdersScreen from "../../components/screens/OrdersScreen.jsx";
+import CashUpScreen from "../../components/screens/sales/CashUpScreen.jsx";
+import OrderScreen from "../../components/screens/sales/OrderScreen.jsx";
+import OrdersScreen from "../../components/screens/sales/OrdersScreen.jsx";
 
 export default [
 	{ name: "Orders", title: "Orders", component: OrdersScreen, right: "sales" },

@@ -1,13 +1,13 @@
 /** Items, movements, counts and the stock reports. */
-import ItemScreen from "../../components/screens/ItemScreen.jsx";
-import LowStockScreen from "../../components/screens/LowStockScreen.jsx";
-import MovementsScreen from "../../components/screens/MovementsScreen.jsx";
-import PastCountScreen from "../../components/screens/PastCountScreen.jsx";
-import PastCountsScreen from "../../components/screens/PastCountsScreen.jsx";
-import StockCountScreen from "../../components/screens/StockCountScreen.jsx";
-import StockPeriodScreen from "../../components/screens/StockPeriodScreen.jsx";
-import StockReportsScreen from "../../components/screens/StockReportsScreen.jsx";
-import StockValueScreen from "../../components/screens/StockValueScreen.jsx";
+import ItemScreen from "../../components/screens/stock/ItemScreen.jsx";
+import LowStockScreen from "../../components/screens/stock/LowStockScreen.jsx";
+import MovementsScreen from "../../components/screens/stock/MovementsScreen.jsx";
+import PastCountScreen from "../../components/screens/stock/PastCountScreen.jsx";
+import PastCountsScreen from "../../components/screens/stock/PastCountsScreen.jsx";
+import StockCountScreen from "../../components/screens/stock/StockCountScreen.jsx";
+import StockPeriodScreen from "../../components/screens/stock/StockPeriodScreen.jsx";
+import StockReportsScreen from "../../components/screens/stock/StockReportsScreen.jsx";
+import StockValueScreen from "../../components/screens/stock/StockValueScreen.jsx";
 
 export default [
 	{ name: "Item", title: "Item", component: ItemScreen },

@@ -1,9 +1,9 @@
 /** Production, purchases and expenses. */
-import ExpensesScreen from "../../components/screens/ExpensesScreen.jsx";
-import ProductionRunScreen from "../../components/screens/ProductionRunScreen.jsx";
-import ProductionScreen from "../../components/screens/ProductionScreen.jsx";
-import PurchaseScreen from "../../components/screens/PurchaseScreen.jsx";
-import PurchasesScreen from "../../components/screens/PurchasesScreen.jsx";
+import ExpensesScreen from "../../components/screens/expenses/ExpensesScreen.jsx";
+import ProductionRunScreen from "../../components/screens/stock/ProductionRunScreen.jsx";
+import ProductionScreen from "../../components/screens/stock/ProductionScreen.jsx";
+import PurchaseScreen from "../../components/screens/stock/PurchaseScreen.jsx";
+import PurchasesScreen from "../../components/screens/stock/PurchasesScreen.jsx";
 
 const right = "inventory";
 

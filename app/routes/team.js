@@ -1,12 +1,12 @@
 /** The team, the stalls, the plan and the settings. */
-import HeldSalesScreen from "../../components/screens/owner/HeldSalesScreen.jsx";
-import LocationPricesScreen from "../../components/screens/owner/LocationPricesScreen.jsx";
-import LocationScreen from "../../components/screens/owner/LocationScreen.jsx";
-import LocationsScreen from "../../components/screens/owner/LocationsScreen.jsx";
-import MemberScreen from "../../components/screens/owner/MemberScreen.jsx";
-import PlanScreen from "../../components/screens/owner/PlanScreen.jsx";
-import StaffScreen from "../../components/screens/owner/StaffScreen.jsx";
-import SettingsScreen from "../../components/screens/SettingsScreen.jsx";
+import HeldSalesScreen from "../../components/screens/sync/HeldSalesScreen.jsx";
+import LocationPricesScreen from "../../components/screens/team/LocationPricesScreen.jsx";
+import LocationScreen from "../../components/screens/team/LocationScreen.jsx";
+import LocationsScreen from "../../components/screens/team/LocationsScreen.jsx";
+import MemberScreen from "../../components/screens/team/MemberScreen.jsx";
+import PlanScreen from "../../components/screens/team/PlanScreen.jsx";
+import StaffScreen from "../../components/screens/team/StaffScreen.jsx";
+import SettingsScreen from "../../components/screens/team/SettingsScreen.jsx";
 
 export default [
 	{ name: "Staff", title: "Staff", component: StaffScreen, right: "owner" },

@@ -5,8 +5,8 @@ import {
 } from "@react-native-community/datetimepicker/jest";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import DatePicker from "../../components/shared/DatePicker.jsx";
-import { ThemeContext } from "../../hooks/useTheme.js";
+import DatePicker from "../../components/fields/DatePicker.jsx";
+import { ThemeContext } from "../../hooks/theme/useTheme.js";
 import { buildTheme } from "../../src/styles/buildTheme.js";
 
 const theme = buildTheme({ scheme: "dark", textSize: "normal" });

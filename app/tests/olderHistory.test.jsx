@@ -2,7 +2,7 @@
 import { screen } from "@testing-library/react-native";
 import { addDays, DAY } from "@awning/core/base/days.js";
 import { isHistory, localStart } from "@awning/core/records/kinds.js";
-import PeriodPicker from "../../components/shared/PeriodPicker.jsx";
+import PeriodPicker from "../../components/history/PeriodPicker.jsx";
 import { createStall } from "../../dev/harness/stall.js";
 import historyService from "../../services/historyService.js";
 import { send, syncNow } from "../../src/stores/useSyncStore.js";

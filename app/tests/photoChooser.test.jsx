@@ -1,8 +1,8 @@
 /** The choice of camera or library, when the camera is denied or a file is no photo. */
 import { render, screen, userEvent } from "@testing-library/react-native";
-import PhotoChooser from "../../components/shared/PhotoChooser.jsx";
-import { ServicesContext } from "../../hooks/useServices.js";
-import { ThemeContext } from "../../hooks/useTheme.js";
+import PhotoChooser from "../../components/photos/PhotoChooser.jsx";
+import { ServicesContext } from "../../hooks/data/useServices.js";
+import { ThemeContext } from "../../hooks/theme/useTheme.js";
 import { buildTheme } from "../../src/styles/buildTheme.js";
 
 function show(pick) {

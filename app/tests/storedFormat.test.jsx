@@ -10,7 +10,7 @@ import files from "../../services/device/files.js";
 import tokenStore from "../../services/device/tokenStore.js";
 import storage from "../../services/storage.js";
 import useAppearanceStore from "../../src/stores/useAppearanceStore.js";
-import useCounterStore from "../../src/stores/useCounterStore.js";
+import useCounterStore from "../../src/stores/useTillStore.js";
 import useCountStore from "../../src/stores/useCountStore.js";
 import useLocationStore from "../../src/stores/useLocationStore.js";
 import useMatchStore from "../../src/stores/useMatchStore.js";

@@ -1,6 +1,6 @@
 /** Warns of other events on the same days and place, and of members who are booked twice. */
 import { doubleBookings, overlapsOf } from "@awning/core/events/events.js";
-import { useRecords } from "../../hooks/useRecords.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
 import { formatDays } from "../../utils/format.js";
 import { Notice } from "../ui/index.js";
 import BookedTwice from "./BookedTwice.jsx";

@@ -2,8 +2,8 @@
 import { memo } from "react";
 import { countDays } from "@awning/core/base/days.js";
 import { BASIS_DAYS } from "@awning/core/events/forecast.js";
-import { useToday } from "../../hooks/useBusiness.js";
-import { useRecord } from "../../hooks/useRecords.js";
+import { useToday } from "../../hooks/account/useBusiness.js";
+import { useRecord } from "../../hooks/data/useRecords.js";
 import { plural } from "../../utils/format.js";
 import { ListRow, Notice, RowGroup, Stepper, SwitchRow } from "../ui/index.js";
 import { describeBasis, describeMatching } from "./wording.js";

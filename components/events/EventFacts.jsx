@@ -2,9 +2,9 @@
 import { memo } from "react";
 import { daysOf, scheduledStaff } from "@awning/core/events/events.js";
 import { countDays } from "@awning/core/base/days.js";
-import { useToday } from "../../hooks/useBusiness.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecords } from "../../hooks/useRecords.js";
+import { useToday } from "../../hooks/account/useBusiness.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
 import { formatDays } from "../../utils/format.js";
 import { Fact, Stack, Text } from "../ui/index.js";
 import { listDates } from "./wording.js";

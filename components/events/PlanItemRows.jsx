@@ -1,7 +1,7 @@
 /** The rows of a plan's batches, materials and shopping list. */
 import { isPositive, roundUp } from "@awning/core/base/decimal.js";
 import { amountToGet } from "@awning/core/stock/shopping.js";
-import { useFormat } from "../../hooks/useFormat.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
 import { plural } from "../../utils/format.js";
 import { ListRow, Pill, Text } from "../ui/index.js";
 

@@ -2,8 +2,8 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { round } from "@awning/core/base/decimal.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useStyles } from "../../hooks/useStyles.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useStyles } from "../../hooks/theme/useStyles.js";
 import { dotted } from "../../utils/format.js";
 import { Row, Stepper, Text } from "../ui/index.js";
 

@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
 import { isOutdated } from "@awning/core/events/eventPlan.js";
-import { useFeature } from "../../hooks/useBusiness.js";
+import { useFeature } from "../../hooks/account/useBusiness.js";
 import { useEventPlan } from "../../hooks/events/useEventPlan.js";
-import { useFormat } from "../../hooks/useFormat.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
 import {
 	Button,
 	Card,

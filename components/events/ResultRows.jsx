@@ -1,7 +1,7 @@
 /** The rows of an event's result: a day against its goal, and a product against its plan. */
 import { compare, isZero, negate } from "@awning/core/base/decimal.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecord } from "../../hooks/useRecords.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecord } from "../../hooks/data/useRecords.js";
 import { formatDay } from "../../utils/format.js";
 import { ListRow, ProgressBar, Row, Stack, Text } from "../ui/index.js";
 

@@ -1,8 +1,8 @@
 /** Whether an event paid: its profit, how far its sales are from breaking even, and the sums. */
 import { isNegative, isZero } from "@awning/core/base/decimal.js";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import ProfitLedger from "../shared/ProfitLedger.jsx";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import ProfitLedger from "../figures/ProfitLedger.jsx";
 import { Card, Divider, LedgerRow, ProgressBar, Text } from "../ui/index.js";
 
 function BreakEven({ summary, breakEven }) {

@@ -4,7 +4,7 @@ import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { addDays, countDays, listDays } from "@awning/core/base/days.js";
 import { doubleBookings } from "@awning/core/events/events.js";
-import { useRecords } from "../../hooks/useRecords.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
 import { formatDays, plural } from "../../utils/format.js";
 import { ChipGroup, FieldFrame, IconButton, Row, RowGroup, Stack, Text } from "../ui/index.js";
 import BookedTwice from "./BookedTwice.jsx";

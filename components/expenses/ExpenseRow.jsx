@@ -2,8 +2,8 @@
 import { memo } from "react";
 import { eventOn } from "@awning/core/events/events.js";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecords } from "../../hooks/useRecords.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";
 import { Fact, ListRow, Text } from "../ui/index.js";
 

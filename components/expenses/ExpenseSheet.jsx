@@ -1,13 +1,13 @@
 /** Adds an expense, or edits or deletes one. */
 import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses/expenses.js";
-import { useFeature, useHistoryStart } from "../../hooks/useBusiness.js";
+import { useFeature, useHistoryStart } from "../../hooks/account/useBusiness.js";
 import { useExpenseForm } from "../../hooks/expenses/useExpenseForm.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useLocation } from "../../hooks/useLocation.js";
-import { useRecord } from "../../hooks/useRecords.js";
-import LockedFeature from "../shared/LockedFeature.jsx";
-import PhotoField from "../shared/PhotoField.jsx";
-import SupplierField from "../shared/SupplierField.jsx";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useLocation } from "../../hooks/account/useLocation.js";
+import { useRecord } from "../../hooks/data/useRecords.js";
+import LockedFeature from "../notices/LockedFeature.jsx";
+import PhotoField from "../photos/PhotoField.jsx";
+import SupplierField from "../fields/SupplierField.jsx";
 import {
 	Button,
 	DateField,

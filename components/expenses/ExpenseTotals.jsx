@@ -1,6 +1,6 @@
 /** What a period's expenses add up to, in all and by category. */
 import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses/expenses.js";
-import { useFormat } from "../../hooks/useFormat.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
 import { Card, Divider, RankedBars, Stack, Text } from "../ui/index.js";
 
 export default function ExpenseTotals({ totals, caption, onCategory }) {

@@ -2,7 +2,7 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/scales.js";
-import { useFormat } from "../../hooks/useFormat.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
 import { Card, Checkbox, ListRow, Pill, Text } from "../ui/index.js";
 import { describeRow } from "./wording.js";
 

@@ -1,9 +1,9 @@
 /** Corrects a scanned dish, or adds one that the scan missed. */
 import { useFieldArray } from "react-hook-form";
 import { draftSchema } from "@awning/core/importing/scanDrafts.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import CategoryField from "../shared/CategoryField.jsx";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
+import CategoryField from "../fields/CategoryField.jsx";
 import { AddButton, Button, FormField, Notice, RemovableCard, Sheet } from "../ui/index.js";
 
 export default function DraftSheet({ draft, drafts, fault, onDone, onClose }) {

@@ -1,11 +1,11 @@
 /** Chooses the days of a history export, and shares it once every record is here. */
 import { EXPORTS } from "@awning/core/importing/csv/exports.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
-import { useFeature } from "../../hooks/useBusiness.js";
+import { useFeature } from "../../hooks/account/useBusiness.js";
 import { useExport } from "../../hooks/importing/useExport.js";
-import { useWholeHistory } from "../../hooks/useHistory.js";
-import HistoryStatus from "../shared/HistoryStatus.jsx";
-import PeriodPicker from "../shared/PeriodPicker.jsx";
+import { useWholeHistory } from "../../hooks/data/useHistory.js";
+import HistoryStatus from "../history/HistoryStatus.jsx";
+import PeriodPicker from "../history/PeriodPicker.jsx";
 import { Button, Notice, ProgressBar, Sheet } from "../ui/index.js";
 
 export default function ExportSheet({ file: { name, title, subtitle }, period, onClose }) {

@@ -1,6 +1,6 @@
 /** What an import saved, and where to go next. */
 import { useNavigation } from "@react-navigation/native";
-import { useFormat } from "../../hooks/useFormat.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
 import Finished from "./Finished.jsx";
 import { counted } from "./wording.js";
 

@@ -1,9 +1,9 @@
 /** The import's first step: what can come in, a template for each, and the file chooser. */
 import { useState } from "react";
 import { TEMPLATES } from "@awning/core/importing/csv/templates.js";
-import { useAction } from "../../hooks/useAction.js";
-import { useServices } from "../../hooks/useServices.js";
-import ConnectionNotice from "../shared/ConnectionNotice.jsx";
+import { useAction } from "../../hooks/forms/useAction.js";
+import { useServices } from "../../hooks/data/useServices.js";
+import ConnectionNotice from "../notices/ConnectionNotice.jsx";
 import { Button, ListRow, Notice, RowGroup, Screen, StepDots, Text } from "../ui/index.js";
 import RemoveSalesSheet from "./RemoveSalesSheet.jsx";
 

@@ -1,5 +1,5 @@
 /** What an items file would add to the menu, and which prices it would change. */
-import { useFormat } from "../../hooks/useFormat.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
 import { FigureStrip, ListRow, Stack, Text } from "../ui/index.js";
 import PreviewList from "./PreviewList.jsx";
 import { counted, describeRow } from "./wording.js";

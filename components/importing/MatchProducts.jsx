@@ -1,8 +1,8 @@
 /** The names in a sales file that aren't on the menu: each is matched, created or left out. */
 import { useState } from "react";
 import { choiceFor, CREATE, LEAVE_OUT } from "@awning/core/importing/preview.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useAll, useRecords } from "../../hooks/useRecords.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useAll, useRecords } from "../../hooks/data/useRecords.js";
 import { byName, dotted } from "../../utils/format.js";
 import { Button, List, ListRow, PickSheet, Pill, Row, Screen, Stack } from "../ui/index.js";
 import StepButtons from "./StepButtons.jsx";

@@ -1,7 +1,7 @@
 /** A drawing of a menu in a camera's frame. */
 import { View } from "react-native";
 import Svg, { G, Path, Rect } from "react-native-svg";
-import { useTheme } from "../../hooks/useTheme.js";
+import { useTheme } from "../../hooks/theme/useTheme.js";
 
 const NAME_WIDTHS = [46, 34, 52, 40, 30];
 const CORNERS =

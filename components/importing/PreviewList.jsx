@@ -1,6 +1,6 @@
 /** The frame of a preview: a summary, the rows that go in or those skipped, and the Import button. */
 import { useState } from "react";
-import ConnectionNotice from "../shared/ConnectionNotice.jsx";
+import ConnectionNotice from "../notices/ConnectionNotice.jsx";
 import { EmptyState, List, ListRow, Screen, Segments, Stack } from "../ui/index.js";
 import StepButtons from "./StepButtons.jsx";
 import StepHeading from "./StepHeading.jsx";

@@ -1,14 +1,14 @@
 /** Takes a period's imported sales out of the current location's reports. */
-import { useAction } from "../../hooks/useAction.js";
-import { useToday } from "../../hooks/useBusiness.js";
-import { useLocation } from "../../hooks/useLocation.js";
-import { usePeriod } from "../../hooks/usePeriod.js";
+import { useAction } from "../../hooks/forms/useAction.js";
+import { useToday } from "../../hooks/account/useBusiness.js";
+import { useLocation } from "../../hooks/account/useLocation.js";
+import { usePeriod } from "../../hooks/data/usePeriod.js";
 import importService from "../../services/importService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { formatDays, plural } from "../../utils/format.js";
-import PeriodPicker from "../shared/PeriodPicker.jsx";
+import PeriodPicker from "../history/PeriodPicker.jsx";
 import { Button, Sheet, Text } from "../ui/index.js";
 
 export default function RemoveSalesSheet({ onClose }) {

@@ -3,8 +3,8 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { RADIUS, SIZE } from "../../constants/scales.js";
-import { useIsOffline } from "../../hooks/useBusiness.js";
-import PhotoChooser from "../shared/PhotoChooser.jsx";
+import { useIsOffline } from "../../hooks/account/useBusiness.js";
+import PhotoChooser from "../photos/PhotoChooser.jsx";
 import { Button, Row, Sheet, Touchable } from "../ui/index.js";
 
 export default function ScanPages({ scan: { pages, reading, read, isSaving } }) {

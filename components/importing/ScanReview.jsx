@@ -1,6 +1,6 @@
 /** The scan's second step: tick, correct and save the dishes that were read. */
 import { plural } from "../../utils/format.js";
-import ConnectionNotice from "../shared/ConnectionNotice.jsx";
+import ConnectionNotice from "../notices/ConnectionNotice.jsx";
 import {
 	AddButton,
 	Button,

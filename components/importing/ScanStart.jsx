@@ -1,8 +1,8 @@
 /** The scan's first step: what it does, how to take a good photo, and the other ways in. */
 import { useNavigation } from "@react-navigation/native";
-import { useIsOffline } from "../../hooks/useBusiness.js";
-import ConnectionNotice from "../shared/ConnectionNotice.jsx";
-import PhotoChooser from "../shared/PhotoChooser.jsx";
+import { useIsOffline } from "../../hooks/account/useBusiness.js";
+import ConnectionNotice from "../notices/ConnectionNotice.jsx";
+import PhotoChooser from "../photos/PhotoChooser.jsx";
 import { ListRow, RowGroup, Screen, Stack, StepDots, Text } from "../ui/index.js";
 import MenuSketch from "./MenuSketch.jsx";
 import ScanFailure from "./ScanFailure.jsx";

@@ -1,6 +1,6 @@
 /** The way to everything that has no tab of its own. */
 import { can, isOwner } from "@awning/core/team/rights.js";
-import { useMember } from "../../hooks/useBusiness.js";
+import { useMember } from "../../hooks/account/useBusiness.js";
 import { Columns, ListRow, Notice, RowSection, Screen } from "../ui/index.js";
 
 const link = (route, title, subtitle, icon, right) => ({ route, title, subtitle, icon, right });

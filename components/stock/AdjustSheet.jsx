@@ -1,9 +1,9 @@
 /** Adds stock of an item at this location, or takes some out, with a reason. */
 import { useWatch } from "react-hook-form";
 import { useAdjustForm } from "../../hooks/stock/useAdjustForm.js";
-import { useLocation } from "../../hooks/useLocation.js";
-import LevelPreview from "../shared/LevelPreview.jsx";
-import QuantityField from "../shared/QuantityField.jsx";
+import { useLocation } from "../../hooks/account/useLocation.js";
+import LevelPreview from "./LevelPreview.jsx";
+import QuantityField from "../fields/QuantityField.jsx";
 import { ChipGroup, FieldFrame, FormField, FormSheet } from "../ui/index.js";
 
 /** `edited` is the movement of an earlier adjustment, which this one takes the place of. */

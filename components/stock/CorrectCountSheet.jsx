@@ -1,13 +1,13 @@
 /** Corrects a mistyped line of a saved count, or takes it out. */
 import { z } from "zod";
 import { quantity } from "@awning/core/base/fields.js";
-import { useAction } from "../../hooks/useAction.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecord } from "../../hooks/useRecords.js";
-import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useAction } from "../../hooks/forms/useAction.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecord } from "../../hooks/data/useRecords.js";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
-import QuantityField from "../shared/QuantityField.jsx";
+import QuantityField from "../fields/QuantityField.jsx";
 import { Button, Card, FormField, FormSheet, LedgerRow, toast } from "../ui/index.js";
 
 const schema = z.object({ counted: quantity });

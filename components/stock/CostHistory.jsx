@@ -1,11 +1,11 @@
 /** How an item's cost has changed: a line, and the latest changes. */
 import { BULK_UNITS, pricePer } from "@awning/core/catalogue/units.js";
-import { useToday } from "../../hooks/useBusiness.js";
+import { useToday } from "../../hooks/account/useBusiness.js";
 import { useCostHistory } from "../../hooks/stock/useCostHistory.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecords } from "../../hooks/useRecords.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
 import { formatDay } from "../../utils/format.js";
-import HistoryStatus from "../shared/HistoryStatus.jsx";
+import HistoryStatus from "../history/HistoryStatus.jsx";
 import { Card, LedgerRow, LineChart, SectionLabel, Stack, Text } from "../ui/index.js";
 
 const MOST_LISTED = 5;

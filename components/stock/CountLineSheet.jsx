@@ -4,10 +4,10 @@ import { z } from "zod";
 import { isNegative } from "@awning/core/base/decimal.js";
 import { blankable, parse, quantity } from "@awning/core/base/fields.js";
 import { countedTotal } from "@awning/core/stock/countDraft.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
 import { useCountLine } from "../../hooks/stock/useStockCount.js";
-import QuantityField from "../shared/QuantityField.jsx";
+import QuantityField from "../fields/QuantityField.jsx";
 import { Button, Card, FormField, LedgerRow, Row, Sheet } from "../ui/index.js";
 
 const schema = z.object({ packCounts: z.array(blankable(quantity)), loose: blankable(quantity) });

@@ -3,9 +3,9 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { likelyCount, varianceOf } from "@awning/core/stock/countDraft.js";
-import { useFormat } from "../../hooks/useFormat.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
 import { useCountLine } from "../../hooks/stock/useStockCount.js";
-import { useStyles } from "../../hooks/useStyles.js";
+import { useStyles } from "../../hooks/theme/useStyles.js";
 import { SectionLabel, Stepper, Text, Touchable } from "../ui/index.js";
 import { signed, varianceTone } from "./wording.js";
 

@@ -1,7 +1,7 @@
 /** A line of a saved count: expected beside counted, and who has changed it since. */
 import { UNKNOWN_ITEM } from "../../constants/unknownItem.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecord } from "../../hooks/useRecords.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecord } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";
 import { Pill, Text } from "../ui/index.js";
 import FigureRow from "./FigureRow.jsx";

@@ -1,6 +1,6 @@
 /** A list row that ends in figures, which drop below the name when both can't fit across. */
 import { StyleSheet, View } from "react-native";
-import { useStyles } from "../../hooks/useStyles.js";
+import { useStyles } from "../../hooks/theme/useStyles.js";
 import { Text, Touchable } from "../ui/index.js";
 
 /** `details` are lines under the title. Children go under the `figure`. */

@@ -1,10 +1,10 @@
 /** The foot of an item's page: add stock, remove some, or move it to another location. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useCan, useFeature } from "../../hooks/useBusiness.js";
-import { useLocation } from "../../hooks/useLocation.js";
+import { useCan, useFeature } from "../../hooks/account/useBusiness.js";
+import { useLocation } from "../../hooks/account/useLocation.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import TransferSheet from "../modals/TransferSheet.jsx";
+import TransferSheet from "./TransferSheet.jsx";
 import { Button, Row } from "../ui/index.js";
 import AdjustSheet from "./AdjustSheet.jsx";
 

@@ -1,9 +1,9 @@
 /** An item's latest movements at this location. */
 import { useNavigation } from "@react-navigation/native";
-import { useLocation } from "../../hooks/useLocation.js";
+import { useLocation } from "../../hooks/account/useLocation.js";
 import { useMovements } from "../../hooks/stock/useMovements.js";
 import { useOpenMovement } from "../../hooks/stock/useOpenMovement.js";
-import HistoryStatus from "../shared/HistoryStatus.jsx";
+import HistoryStatus from "../history/HistoryStatus.jsx";
 import { RowGroup, SectionLabel, Stack, Text } from "../ui/index.js";
 import MovementRow from "./MovementRow.jsx";
 import MovementSheet from "./MovementSheet.jsx";

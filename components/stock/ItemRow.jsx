@@ -2,8 +2,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { onHand } from "@awning/core/stock/stock.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useSynced } from "../../hooks/useRecords.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useSynced } from "../../hooks/data/useRecords.js";
 import FigureRow from "./FigureRow.jsx";
 import StockFlag from "./StockFlag.jsx";
 import { costEach } from "./wording.js";

@@ -1,8 +1,8 @@
 /** The head of an item's page: what is on hand, what it costs, and its level at each location. */
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { pricePer } from "@awning/core/catalogue/units.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useLocation } from "../../hooks/useLocation.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useLocation } from "../../hooks/account/useLocation.js";
 import { Card, Divider, LedgerRow, Row, SectionLabel, Stack, Text } from "../ui/index.js";
 import StockFlag from "./StockFlag.jsx";
 import { costEach } from "./wording.js";

@@ -2,9 +2,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
-import { useCan } from "../../hooks/useBusiness.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useLocation } from "../../hooks/useLocation.js";
+import { useCan } from "../../hooks/account/useBusiness.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useLocation } from "../../hooks/account/useLocation.js";
 import { byName, plural } from "../../utils/format.js";
 import { ListRow, PickSheet, RowGroup, SectionLabel, Stack, Text } from "../ui/index.js";
 

@@ -2,7 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { useLowStock } from "../../hooks/stock/useLowStock.js";
-import { useStyles } from "../../hooks/useStyles.js";
+import { useStyles } from "../../hooks/theme/useStyles.js";
 import { plural } from "../../utils/format.js";
 import { Icon, Text, Touchable } from "../ui/index.js";
 

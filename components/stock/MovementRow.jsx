@@ -1,7 +1,7 @@
 /** One movement of one item: what happened, who did it, when, and by how much. */
 import { isPositive } from "@awning/core/base/decimal.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecord } from "../../hooks/useRecords.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecord } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";
 import FigureRow from "./FigureRow.jsx";
 import { describeEntry, signed } from "./wording.js";

@@ -2,9 +2,9 @@
 import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
 import { useMovementActions } from "../../hooks/stock/useMovementActions.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecord, useRecords } from "../../hooks/useRecords.js";
-import TransferSheet from "../modals/TransferSheet.jsx";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecord, useRecords } from "../../hooks/data/useRecords.js";
+import TransferSheet from "./TransferSheet.jsx";
 import { Button, Card, LedgerRow, Notice, Row, Sheet, Stack, Text } from "../ui/index.js";
 import AdjustSheet from "./AdjustSheet.jsx";
 import { describeEntry, signed } from "./wording.js";

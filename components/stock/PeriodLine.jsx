@@ -1,8 +1,8 @@
 /** One item's card in the period report, which reads from opening to closing. */
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/scales.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useLayout } from "../../hooks/useLayout.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useLayout } from "../../hooks/theme/useLayout.js";
 import { Card, Row, Text } from "../ui/index.js";
 import { signed } from "./wording.js";
 

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ScrollView, StyleSheet } from "react-native";
 import { SIZE, SPACE } from "../../constants/scales.js";
 import { useCountSize } from "../../hooks/stock/useStockCount.js";
-import { useStyles } from "../../hooks/useStyles.js";
+import { useStyles } from "../../hooks/theme/useStyles.js";
 import { Badge, IconTile, Text, Touchable } from "../ui/index.js";
 
 const SHORTCUTS = [

@@ -2,8 +2,8 @@
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import * as field from "@awning/core/base/fields.js";
 import { SALE, summarizeSale } from "@awning/core/sync/heldSales.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useSynced } from "../../hooks/useRecords.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useSynced } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";
 import { IconButton, ListRow, Text } from "../ui/index.js";
 

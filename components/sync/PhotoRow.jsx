@@ -1,7 +1,7 @@
 /** One photo that hasn't reached the server: what it is for, and why it was refused if it was. */
 import { PHOTO_HOLDERS } from "@awning/core/sync/photos.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecord } from "../../hooks/useRecords.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecord } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";
 import { IconButton, ListRow, Text } from "../ui/index.js";
 

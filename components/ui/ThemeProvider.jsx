@@ -5,7 +5,7 @@ import { useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
-import { ThemeContext } from "../../hooks/useTheme.js";
+import { ThemeContext } from "../../hooks/theme/useTheme.js";
 import useAppearanceStore from "../../src/stores/useAppearanceStore.js";
 import { buildTheme } from "../../src/styles/buildTheme.js";
 

@@ -6,8 +6,8 @@ import {
 	chooseBasis,
 	estimateSales,
 } from "@awning/core/events/forecast.js";
-import { useToday } from "../useBusiness.js";
-import { useHistory, useWholeHistory } from "../useHistory.js";
+import { useToday } from "../account/useBusiness.js";
+import { useHistory, useWholeHistory } from "../data/useHistory.js";
 
 /** `history` says whether days that the estimate should use are still loading, or failed to. */
 export function useEstimate(event, matchWeekdays) {

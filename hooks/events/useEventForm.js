@@ -8,13 +8,13 @@ import { newId } from "../../services/device/ids.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { useAction } from "../useAction.js";
-import { useToday } from "../useBusiness.js";
-import { useFormat } from "../useFormat.js";
-import { useLeaveGuard } from "../useLeaveGuard.js";
-import { useLocation } from "../useLocation.js";
-import { useRecords } from "../useRecords.js";
-import { useSchemaForm } from "../useSchemaForm.js";
+import { useAction } from "../forms/useAction.js";
+import { useToday } from "../account/useBusiness.js";
+import { useFormat } from "../data/useFormat.js";
+import { useLeaveGuard } from "../forms/useLeaveGuard.js";
+import { useLocation } from "../account/useLocation.js";
+import { useRecords } from "../data/useRecords.js";
+import { useSchemaForm } from "../forms/useSchemaForm.js";
 
 const DATED_FIELDS = ["startDate", "endDate", "shifts"];
 

@@ -14,12 +14,12 @@ import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { inNameOrder } from "../../utils/format.js";
-import { useAction } from "../useAction.js";
+import { useAction } from "../forms/useAction.js";
 import { useEstimate } from "./useEstimate.js";
-import { useFormat } from "../useFormat.js";
-import { useLeaveGuard } from "../useLeaveGuard.js";
-import { useRecord, useRecords } from "../useRecords.js";
-import { useServices } from "../useServices.js";
+import { useFormat } from "../data/useFormat.js";
+import { useLeaveGuard } from "../forms/useLeaveGuard.js";
+import { useRecord, useRecords } from "../data/useRecords.js";
+import { useServices } from "../data/useServices.js";
 
 /** Rows that each have a "product" or an "item", in the name order that other screens have sorted. */
 function byNameOf(kind, rows, records) {

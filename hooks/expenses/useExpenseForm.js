@@ -8,11 +8,11 @@ import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { formatDay } from "../../utils/format.js";
-import { useAction } from "../useAction.js";
-import { useToday } from "../useBusiness.js";
-import { useFormat } from "../useFormat.js";
-import { useRecords } from "../useRecords.js";
-import { useSchemaForm } from "../useSchemaForm.js";
+import { useAction } from "../forms/useAction.js";
+import { useToday } from "../account/useBusiness.js";
+import { useFormat } from "../data/useFormat.js";
+import { useRecords } from "../data/useRecords.js";
+import { useSchemaForm } from "../forms/useSchemaForm.js";
 
 const { schema } = COMMANDS["expense.save"];
 const BLANK = { amount: "", category: null, note: "", supplier: "", receiptPhotoId: null };

@@ -2,11 +2,11 @@
 import { useMemo, useState } from "react";
 import { addDays } from "@awning/core/base/days.js";
 import { totalExpenses } from "@awning/core/expenses/expenses.js";
-import { useToday } from "../useBusiness.js";
-import { useWholeHistory } from "../useHistory.js";
-import { useLocation } from "../useLocation.js";
-import { usePeriod } from "../usePeriod.js";
-import { useRecords, useSynced } from "../useRecords.js";
+import { useToday } from "../account/useBusiness.js";
+import { useWholeHistory } from "../data/useHistory.js";
+import { useLocation } from "../account/useLocation.js";
+import { usePeriod } from "../data/usePeriod.js";
+import { useRecords, useSynced } from "../data/useRecords.js";
 
 /** Leaves out the server's copy of an older expense that this phone has since changed or deleted. */
 function useCurrent(expenses) {

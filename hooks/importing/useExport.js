@@ -1,11 +1,11 @@
 /** Writes one of the exports and hands it to the share sheet. */
 import { writeExport } from "@awning/core/importing/csv/exports.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { useAction } from "../useAction.js";
-import { useToday } from "../useBusiness.js";
+import { useAction } from "../forms/useAction.js";
+import { useToday } from "../account/useBusiness.js";
 import { useProgress } from "./useProgress.js";
-import { useRecords } from "../useRecords.js";
-import { useServices } from "../useServices.js";
+import { useRecords } from "../data/useRecords.js";
+import { useServices } from "../data/useServices.js";
 
 /** `share(list, period)` exports those records. The period, if there is one, names the file. */
 export function useExport(name) {

@@ -7,12 +7,12 @@ import { matchSales, previewItems, previewSales } from "@awning/core/importing/p
 import importService from "../../services/importService.js";
 import useMatchStore from "../../src/stores/useMatchStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
-import { useAction } from "../useAction.js";
-import { useToday } from "../useBusiness.js";
-import { useLocation } from "../useLocation.js";
+import { useAction } from "../forms/useAction.js";
+import { useToday } from "../account/useBusiness.js";
+import { useLocation } from "../account/useLocation.js";
 import { useProgress } from "./useProgress.js";
-import { useRecords } from "../useRecords.js";
-import { useServices } from "../useServices.js";
+import { useRecords } from "../data/useRecords.js";
+import { useServices } from "../data/useServices.js";
 
 const START = { stage: "start" };
 

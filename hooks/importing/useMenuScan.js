@@ -7,9 +7,9 @@ import importService from "../../services/importService.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { plural } from "../../utils/format.js";
-import { useAction } from "../useAction.js";
-import { useRecords } from "../useRecords.js";
-import { useServices } from "../useServices.js";
+import { useAction } from "../forms/useAction.js";
+import { useRecords } from "../data/useRecords.js";
+import { useServices } from "../data/useServices.js";
 
 export function useMenuScan() {
 	const [{ files }, records] = [useServices(), useRecords("product")];

@@ -5,9 +5,9 @@ import * as field from "@awning/core/base/fields.js";
 import { ADJUST_REASONS } from "@awning/core/stock/stock.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { showFailure } from "../useAction.js";
-import { useFormat } from "../useFormat.js";
-import { useSchemaForm } from "../useSchemaForm.js";
+import { showFailure } from "../forms/useAction.js";
+import { useFormat } from "../data/useFormat.js";
+import { useSchemaForm } from "../forms/useSchemaForm.js";
 
 // A phone's decimal keypad has no minus, so the form takes a size and the sheet gives the direction.
 const schema = z.object({

@@ -1,8 +1,8 @@
 /** An item's cost changes, newest first: its own, or its materials' if it has a recipe. */
 import { useMemo } from "react";
 import { recipeCostHistory } from "@awning/core/reports/recipeCostHistory.js";
-import { useHistory } from "../useHistory.js";
-import { useRecords } from "../useRecords.js";
+import { useHistory } from "../data/useHistory.js";
+import { useRecords } from "../data/useRecords.js";
 
 export function useCostHistory(itemId) {
 	const own = useHistory("costChange", { itemId });

@@ -5,10 +5,10 @@ import { worthOf } from "@awning/core/reports/stockValue.js";
 import { onHand } from "@awning/core/stock/stock.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { useAction } from "../useAction.js";
+import { useAction } from "../forms/useAction.js";
 import { useUnitCosts } from "./useItems.js";
-import { useLocation } from "../useLocation.js";
-import { useRecords } from "../useRecords.js";
+import { useLocation } from "../account/useLocation.js";
+import { useRecords } from "../data/useRecords.js";
 
 export function useItemDetail(item) {
 	const stock = useRecords("level", "location");

@@ -2,7 +2,7 @@
 import { useMemo, useState } from "react";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { useSortedItems } from "./useItems.js";
-import { useNameSearch } from "../useNameSearch.js";
+import { useNameSearch } from "../data/useNameSearch.js";
 
 export function useItemList() {
 	const all = useSortedItems();

@@ -2,7 +2,7 @@
 import { useMemo } from "react";
 import { unitCosts } from "@awning/core/catalogue/costing.js";
 import { inNameOrder } from "../../utils/format.js";
-import { useAll, useRecords } from "../useRecords.js";
+import { useAll, useRecords } from "../data/useRecords.js";
 
 export const useSortedItems = () => inNameOrder(useAll("item"));
 

@@ -3,12 +3,12 @@ import { useMemo } from "react";
 import { restockOf, shoppingList, shoppingText } from "@awning/core/stock/shopping.js";
 import { lowStock } from "@awning/core/stock/stock.js";
 import { byName, formatDay } from "../../utils/format.js";
-import { useAction } from "../useAction.js";
-import { useToday } from "../useBusiness.js";
-import { useFormat } from "../useFormat.js";
-import { useLocation } from "../useLocation.js";
-import { useRecords } from "../useRecords.js";
-import { useServices } from "../useServices.js";
+import { useAction } from "../forms/useAction.js";
+import { useToday } from "../account/useBusiness.js";
+import { useFormat } from "../data/useFormat.js";
+import { useLocation } from "../account/useLocation.js";
+import { useRecords } from "../data/useRecords.js";
+import { useServices } from "../data/useServices.js";
 
 export function useLowStock() {
 	const records = useRecords("item", "level");

@@ -2,9 +2,9 @@
 import { isUndoable, transferOf } from "@awning/core/stock/stock.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { useAction } from "../useAction.js";
-import { useClosedReason } from "../useLocation.js";
-import { useLockedReason } from "../useLockedReason.js";
+import { useAction } from "../forms/useAction.js";
+import { useClosedReason } from "../account/useLocation.js";
+import { useLockedReason } from "./useLockedReason.js";
 
 const NEEDS_BOTH =
 	"A transfer can be changed only by someone who can work at both of its locations.";

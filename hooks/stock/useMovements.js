@@ -1,8 +1,8 @@
 /** The movement log, newest first. */
 import { useMemo, useState } from "react";
 import { movementsOf, undoIdOf } from "@awning/core/stock/stock.js";
-import { useHistory } from "../useHistory.js";
-import { useRecords } from "../useRecords.js";
+import { useHistory } from "../data/useHistory.js";
+import { useRecords } from "../data/useRecords.js";
 
 const ENTRIES_AT_A_TIME = 100;
 

@@ -2,7 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { MOVEMENT_TYPES } from "@awning/core/stock/stock.js";
-import { useCan } from "../useBusiness.js";
+import { useCan } from "../account/useBusiness.js";
 
 const ROUTES = { purchase: "Purchase", production: "ProductionRun", stockCount: "PastCount" };
 

@@ -3,8 +3,8 @@ import { COUNT_KINDS } from "@awning/core/stock/stock.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { useAction } from "../useAction.js";
-import { useLockedReason } from "../useLockedReason.js";
+import { useAction } from "../forms/useAction.js";
+import { useLockedReason } from "./useLockedReason.js";
 
 const REMOVE = {
 	title: "Remove this count?",

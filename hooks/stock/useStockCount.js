@@ -5,12 +5,12 @@ import { expectedOf, likelyCountKind } from "@awning/core/stock/countDraft.js";
 import useCountStore from "../../src/stores/useCountStore.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
-import { useAction } from "../useAction.js";
-import { useToday } from "../useBusiness.js";
+import { useAction } from "../forms/useAction.js";
+import { useToday } from "../account/useBusiness.js";
 import { useSortedItems } from "./useItems.js";
-import { useLocation } from "../useLocation.js";
-import { useNameSearch } from "../useNameSearch.js";
-import { useRecords, useSynced } from "../useRecords.js";
+import { useLocation } from "../account/useLocation.js";
+import { useNameSearch } from "../data/useNameSearch.js";
+import { useRecords, useSynced } from "../data/useRecords.js";
 
 /** How many items the half-done count at this location has. */
 export function useCountSize() {

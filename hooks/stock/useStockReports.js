@@ -4,11 +4,11 @@ import { countResult } from "@awning/core/reports/countResult.js";
 import { stockPeriod } from "@awning/core/reports/stockPeriod.js";
 import { stockValue } from "@awning/core/reports/stockValue.js";
 import { inNameOrder } from "../../utils/format.js";
-import { useBusiness } from "../useBusiness.js";
-import { useWholeHistory } from "../useHistory.js";
-import { useLocation } from "../useLocation.js";
-import { useNameSearch } from "../useNameSearch.js";
-import { useRecords } from "../useRecords.js";
+import { useBusiness } from "../account/useBusiness.js";
+import { useWholeHistory } from "../data/useHistory.js";
+import { useLocation } from "../account/useLocation.js";
+import { useNameSearch } from "../data/useNameSearch.js";
+import { useRecords } from "../data/useRecords.js";
 
 export function useCountResult(count) {
 	const { currency } = useBusiness();

@@ -6,10 +6,10 @@ import teamService from "../../services/teamService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { useAction } from "../useAction.js";
-import { useLeaveGuard } from "../useLeaveGuard.js";
-import { useLocation } from "../useLocation.js";
-import { useSchemaForm } from "../useSchemaForm.js";
+import { useAction } from "../forms/useAction.js";
+import { useLeaveGuard } from "../forms/useLeaveGuard.js";
+import { useLocation } from "../account/useLocation.js";
+import { useSchemaForm } from "../forms/useSchemaForm.js";
 
 const SAVED = { isFormSaved: true };
 

@@ -1,7 +1,7 @@
 /** Turns a cart into a stored sale. */
 import { finishPaying, resume, startPaying } from "@awning/core/sales/till.js";
 import { SALE } from "@awning/core/sync/heldSales.js";
-import useCounterStore, { changeCounter, counterAt } from "./useCounterStore.js";
+import useCounterStore, { changeCounter, counterAt } from "./useTillStore.js";
 import useSyncStore, { send } from "./useSyncStore.js";
 
 const SLOW_SAVE = 100;

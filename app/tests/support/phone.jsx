@@ -4,7 +4,7 @@ import { registerRootComponent } from "expo";
 import { useLinkingURL } from "expo-linking";
 import { format } from "node:util";
 import { Dimensions } from "react-native";
-import TabBar from "../../../components/shared/TabBar.jsx";
+import TabBar from "../../../components/navigation/TabBar.jsx";
 import tokenStore from "../../../services/device/tokenStore.js";
 import storage from "../../../services/storage.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";

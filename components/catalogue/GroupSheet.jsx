@@ -1,0 +1,78 @@
+/** Edits a group of options: how many a customer picks, and which other products get a copy. */
+import { useState } from "react";
+import { useFieldArray } from "react-hook-form";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { groupFormSchema, optionFormValues } from "@awning/core/catalogue/productForm.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
+import { newId } from "../../services/device/ids.js";
+import { AddButton, FieldFrame, FormField, Row, Stack, Stepper } from "../ui/index.js";
+import CopyToField from "./CopyToField.jsx";
+import EntrySheet from "./EntrySheet.jsx";
+import OptionFields from "./OptionFields.jsx";
+
+const BLANK = { name: "", min: 0, max: 1, copyTo: [] };
+
+function Count({ label, ...field }) {
+	return (
+		<FieldFrame label={label} grow>
+			<FormField {...field} as={Stepper} label={label} whole edited={false} />
+		</FieldFrame>
+	);
+}
+
+export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
+	const format = useFormat();
+	const [first] = useState(() => {
+		const { options = [{ id: newId() }] } = entry;
+		return {
+			...BLANK,
+			...entry,
+			options: options.map((option) => optionFormValues(option, format.typed)),
+		};
+	});
+	const form = useSchemaForm(groupFormSchema, first, onSave);
+	const { control } = form;
+	const { isSubmitted } = form.formState;
+	const { fields, append, remove } = useFieldArray({ control, name: "options" });
+	const recheckCounts = () => isSubmitted && form.trigger(["min", "max"]);
+
+	function addOption() {
+		append(optionFormValues({ id: newId() }), { focusName: `options.${fields.length}.name` });
+		recheckCounts();
+	}
+
+	return (
+		<EntrySheet noun="group" form={form} {...sheet}>
+			<FormField control={control} name="name" label="Group name" placeholder="Toppings" />
+			<FieldFrame hint="With a minimum of 0, the customer can skip this group.">
+				<Row align="start">
+					<Count control={control} name="min" label="Minimum picks" onChange={recheckCounts} />
+					<Count
+						control={control}
+						name="max"
+						label="Maximum picks"
+						min="1"
+						onChange={recheckCounts}
+					/>
+				</Row>
+			</FieldFrame>
+			<Stack gap="sm">
+				{fields.map(({ id }, index) => (
+					<OptionFields
+						key={id}
+						control={control}
+						index={index}
+						onRemove={fields.length > 1 ? () => remove(index) : undefined}
+					/>
+				))}
+				<AddButton
+					label="Add an option"
+					disabled={fields.length >= LIMITS.lines}
+					onPress={addOption}
+				/>
+			</Stack>
+			<FormField control={control} name="copyTo" as={CopyToField} productId={productId} />
+		</EntrySheet>
+	);
+}

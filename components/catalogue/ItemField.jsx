@@ -1,0 +1,77 @@
+/** Picks an item by search, or creates a missing one without leaving the form. */
+import { useMemo, useState } from "react";
+import { ITEM_KINDS, onHand } from "@awning/core/stock/stock.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useLocation } from "../../hooks/account/useLocation.js";
+import { useRecord, useRecords } from "../../hooks/data/useRecords.js";
+import { byName } from "../../utils/format.js";
+import ItemSheet from "./ItemSheet.jsx";
+import { FieldButton, PickSheet } from "../ui/index.js";
+
+const ALL_KINDS = Object.keys(ITEM_KINDS);
+
+function ItemChoices({ kinds, ...sheet }) {
+	const [records, format] = [useRecords("item", "level"), useFormat()];
+	const { location } = useLocation();
+	const options = useMemo(
+		() =>
+			records
+				.all("item")
+				.filter((item) => !item.archived && kinds.includes(item.kind))
+				.sort(byName)
+				.map((item) => ({
+					value: item.id,
+					label: item.name,
+					subtitle: ITEM_KINDS[item.kind].name,
+					// Worked out only for the rows that are drawn.
+					get trailing() {
+						return format.qty(onHand(records, item.id, location.id), item.unit);
+					},
+				})),
+		[records, kinds, format, location.id],
+	);
+	return <PickSheet {...sheet} options={options} emptyTitle="No items yet" />;
+}
+
+/** `value` is an item's id. `kinds` narrows the choice, and a filter sets `creatable={false}`. */
+export default function ItemField({
+	label,
+	value,
+	onChange,
+	kinds = ALL_KINDS,
+	creatable = true,
+	clearable,
+	...field
+}) {
+	const item = useRecord("item", value);
+	const [isPicking, setPicking] = useState(false);
+	const [newName, setNewName] = useState(null);
+	return (
+		<FieldButton
+			{...field}
+			label={label}
+			text={item?.name}
+			onPress={() => setPicking(true)}
+			onClear={clearable ? () => onChange(null) : undefined}
+		>
+			{isPicking ? (
+				<ItemChoices
+					title={label}
+					kinds={kinds}
+					value={value}
+					onPick={onChange}
+					onCreate={creatable ? setNewName : undefined}
+					onClose={() => setPicking(false)}
+				/>
+			) : null}
+			{newName ? (
+				<ItemSheet
+					name={newName}
+					kinds={kinds}
+					onSaved={({ id }) => onChange(id)}
+					onClose={() => setNewName(null)}
+				/>
+			) : null}
+		</FieldButton>
+	);
+}

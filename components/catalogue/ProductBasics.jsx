@@ -1,0 +1,50 @@
+/** All that a simple product needs: a name, a price and, if wanted, a category. */
+import { useWatch } from "react-hook-form";
+import { describeNamesake } from "@awning/core/catalogue/productForm.js";
+import { namesakeOf } from "@awning/core/catalogue/productNames.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
+import CategoryField from "../fields/CategoryField.jsx";
+import { FormField, TextField } from "../ui/index.js";
+
+function NameField({ productId, category, error, ...input }) {
+	const records = useRecords("product");
+	const namesake = namesakeOf(records, { id: productId, name: input.value, category });
+	const clash = namesake && describeNamesake(namesake);
+	return <TextField {...input} hint={clash} error={namesake?.archived === false ? clash : error} />;
+}
+
+export default function ProductBasics({ form: { control, setFocus, clearErrors }, isNew }) {
+	const format = useFormat();
+	const [productId, category] = useWatch({ control, name: ["id", "category"] });
+	return (
+		<>
+			<FormField
+				control={control}
+				name="name"
+				as={NameField}
+				label="Name"
+				productId={productId}
+				category={category}
+				autoFocus={isNew}
+				enterKeyHint="next"
+				onSubmitEditing={() => setFocus("basePrice")}
+			/>
+			<FormField
+				control={control}
+				name="basePrice"
+				label="Price"
+				numeric
+				prefix={format.symbol}
+				onChange={() => clearErrors("variants")}
+			/>
+			<FormField
+				control={control}
+				name="category"
+				as={CategoryField}
+				label="Category"
+				onChange={() => clearErrors("name")}
+			/>
+		</>
+	);
+}

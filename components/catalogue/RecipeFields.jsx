@@ -1,0 +1,108 @@
+/** Edits the recipe of a product, variant or item. Its costs and margin follow the typing. */
+import { useDeferredValue } from "react";
+import { get, useFieldArray, useFormState, useWatch } from "react-hook-form";
+import { isPositive } from "@awning/core/base/decimal.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { costDraft } from "@awning/core/catalogue/recipeDraft.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import ItemField from "./ItemField.jsx";
+import QuantityField from "../fields/QuantityField.jsx";
+import { FigureStrip, FormField, Stack } from "../ui/index.js";
+import { marginTone } from "./wording.js";
+import RecipeLine from "./RecipeLine.jsx";
+import TargetPrice from "./TargetPrice.jsx";
+
+const FIRST_LINES = 4;
+
+function Figures({ draft: { batchCost, cost, margin }, price, madeItem }) {
+	const format = useFormat();
+	const figure = (label, value, print) => ({ label, value: value ? print(value) : "–" });
+	const each = madeItem
+		? [figure(`Cost per ${madeItem.unit}`, cost, format.unitCost)]
+		: [
+				figure("Per-item cost", cost, format.money),
+				figure("Selling price", price, format.money),
+				{ ...figure("Margin", margin, format.percent), tone: margin ? marginTone(margin) : "text" },
+			];
+	return <FigureStrip figures={[figure("Batch cost", batchCost, format.money), ...each]} />;
+}
+
+/**
+ * `prefix` is the recipe's place in its form, such as "recipe.". It makes `madeItem`, or else
+ * something that sells for `price` and may also take the finished item `soldItemId`.
+ */
+export default function RecipeFields({
+	control,
+	prefix = "",
+	madeItem,
+	price,
+	soldItemId,
+	onUsePrice,
+}) {
+	const records = useRecords("recipe", "item");
+	const [linesName, yieldName] = [`${prefix}lines`, `${prefix}yield`];
+	const { fields, append, remove } = useFieldArray({ control, name: linesName });
+	const [lines, made] = useWatch({ control, name: [linesName, yieldName] });
+	// A long recipe opens as fast as a short one: the lines out of sight follow a moment later.
+	const drawn = useDeferredValue(Infinity, FIRST_LINES);
+	const { errors } = useFormState({ control, name: linesName });
+
+	const draft = costDraft(
+		records,
+		{ yield: made, lines },
+		{ price, soldItemId, madeItemId: madeItem?.id },
+	);
+	const figures = new Map(lines.map(({ itemId }, index) => [itemId, draft.lines[index]]));
+	const isFull = fields.length >= LIMITS.lines;
+	const soldItem = records.get("item", soldItemId);
+
+	function add(itemId) {
+		if (figures.has(itemId)) {
+			toast("That is already in the recipe.", { tone: "info" });
+			return;
+		}
+		append({ itemId, qty: "" }, { focusName: `${linesName}.${fields.length}.qty` });
+	}
+
+	const yieldInput = madeItem
+		? { as: QuantityField, item: madeItem, hint: "What these quantities make." }
+		: {
+				numeric: true,
+				hint: `How many servings these quantities make.${soldItem ? ` Each also takes one ${soldItem.name}.` : ""}`,
+			};
+
+	return (
+		<Stack gap="lg">
+			{fields.slice(0, drawn).map(({ id, itemId }, index) => (
+				<RecipeLine
+					key={id}
+					control={control}
+					name={`${linesName}.${index}.qty`}
+					item={records.get("item", itemId)}
+					{...figures.get(itemId)}
+					error={get(errors, `${linesName}.${index}.itemId`)?.message}
+					index={index}
+					onRemove={remove}
+				/>
+			))}
+			<ItemField
+				label="Add an ingredient"
+				placeholder="Search, or create a new one"
+				hint={
+					isFull
+						? `A recipe has ${LIMITS.lines} lines at most.`
+						: "Packaging and prepared items count too."
+				}
+				disabled={isFull}
+				onChange={add}
+			/>
+			<FormField control={control} name={yieldName} label="Batch yield" {...yieldInput} />
+			<Figures draft={draft} price={price} madeItem={madeItem} />
+			{draft.cost && isPositive(draft.cost) && madeItem?.kind !== "prepared" ? (
+				<TargetPrice cost={draft.cost} price={price} onUse={onUsePrice} />
+			) : null}
+		</Stack>
+	);
+}

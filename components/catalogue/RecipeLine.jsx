@@ -1,0 +1,43 @@
+/** One ingredient of a recipe: how much of it, what that costs, and its share of the whole. */
+import { memo } from "react";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { dotted } from "../../utils/format.js";
+import ItemLineHead from "../fields/ItemLineHead.jsx";
+import QuantityField from "../fields/QuantityField.jsx";
+import { FieldFrame, FormField, ProgressBar, Stack } from "../ui/index.js";
+
+// Typing one quantity moves every line's share, but needn't redraw every line's field.
+const SteadyField = memo(FormField);
+
+function RecipeLine({ control, name, index, item, error, onRemove, ...figures }) {
+	const format = useFormat();
+	const { cost, share, circular } = figures;
+	const isFree = cost === "0";
+	const costWords = [
+		cost && format.unitCost(cost),
+		share && `${format.percent(share)} of the cost`,
+	];
+	return (
+		<FieldFrame error={circular ?? error}>
+			<ItemLineHead
+				item={item}
+				caption={isFree ? "This item has no cost yet" : dotted(costWords) || "How much goes in?"}
+				tone={isFree ? "accent" : "secondary"}
+				onRemove={() => onRemove(index)}
+			/>
+			<Stack gap="sm">
+				<SteadyField
+					control={control}
+					name={name}
+					as={QuantityField}
+					item={item}
+					label={item.name}
+					hideLabel
+				/>
+				<ProgressBar label={`${item.name}: share of the cost`} value={share / 100} tone="info" />
+			</Stack>
+		</FieldFrame>
+	);
+}
+
+export default memo(RecipeLine);

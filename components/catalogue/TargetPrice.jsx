@@ -1,0 +1,41 @@
+/** The price that a target margin needs. */
+import { useState } from "react";
+import { priceForMargin } from "@awning/core/catalogue/costing.js";
+import { compare } from "@awning/core/base/decimal.js";
+import { targetMarginSchema } from "@awning/core/catalogue/recipeDraft.js";
+import { useBusiness } from "../../hooks/account/useBusiness.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { Button, FieldFrame, LedgerRow, Row, Stack, Stepper, Text } from "../ui/index.js";
+
+const USUAL_MARGIN = "70";
+
+export default function TargetPrice({ cost, price, onUse }) {
+	const [format, { currency }] = [useFormat(), useBusiness()];
+	const [typed, setTyped] = useState(USUAL_MARGIN);
+	const { data: margin, error } = targetMarginSchema.safeParse(typed);
+	const needed = margin && priceForMargin(cost, margin, currency);
+	// A price cut is offered only to someone who has asked for a margin of their own.
+	const isWorthOffering =
+		needed && needed !== price && (typed !== USUAL_MARGIN || compare(needed, price ?? 0) > 0);
+	return (
+		<Stack gap="sm">
+			<FieldFrame error={typed && error?.issues[0].message}>
+				<Row>
+					<Text tone="secondary" grow>
+						Target margin, %
+					</Text>
+					<Stepper label="Target margin" step="5" max="100" value={typed} onChange={setTyped} />
+				</Row>
+			</FieldFrame>
+			{needed ? <LedgerRow label="Needs a price of" value={format.money(needed)} /> : null}
+			{onUse && isWorthOffering ? (
+				<Button
+					compact
+					variant="secondary"
+					label={`Set the price to ${format.money(needed)}`}
+					onPress={() => onUse(needed)}
+				/>
+			) : null}
+		</Stack>
+	);
+}

@@ -1,0 +1,43 @@
+/** A product's variants, each with its price, cost and margin. */
+import { useWatch } from "react-hook-form";
+import { draftMargin, productBase } from "@awning/core/catalogue/productForm.js";
+import { useListEditing } from "../../hooks/catalogue/useListEditing.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
+import { AddButton, Divider, FieldFrame, Row, Stack, Text } from "../ui/index.js";
+import PricedRow from "./PricedRow.jsx";
+import VariantSheet from "./VariantSheet.jsx";
+
+export default function VariantList({ control }) {
+	const records = useRecords("recipe", "item");
+	const base = productBase(useWatch({ control }));
+	const { entries, errors, isFull, sheet, edit, add } = useListEditing(control, "variants");
+	return (
+		<>
+			{entries.map((variant, index) => (
+				<Stack key={variant.id} gap="none">
+					<PricedRow
+						name={variant.name}
+						margins={[draftMargin(records, base, variant)]}
+						onPress={() => edit(variant)}
+					>
+						<FieldFrame error={errors?.[index]?.priceDelta?.message}>
+							<Row justify="between">
+								<Text variant="caption" tone="muted">
+									{variant.recipe.lines.length > 0 ? "Its own recipe" : "Made like the product"}
+								</Text>
+								<Text variant="label" tone="accent">
+									Edit
+								</Text>
+							</Row>
+						</FieldFrame>
+					</PricedRow>
+					<Divider />
+				</Stack>
+			))}
+			<Stack padding="lg">
+				<AddButton label="Add a variant" disabled={isFull} onPress={add} />
+			</Stack>
+			{sheet ? <VariantSheet {...sheet} base={base} /> : null}
+		</>
+	);
+}

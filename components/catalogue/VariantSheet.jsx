@@ -1,0 +1,88 @@
+/** Edits a variant: its name, how its price differs, and a recipe of its own. */
+import { useWatch } from "react-hook-form";
+import {
+	differenceForPrice,
+	typedVariantPrice,
+	variantFormSchema,
+	variantFormValues,
+} from "@awning/core/catalogue/productForm.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
+import { ChipGroup, FormField, Stack, SwitchRow } from "../ui/index.js";
+import EntrySheet from "./EntrySheet.jsx";
+import RecipeFields from "./RecipeFields.jsx";
+
+const DIRECTIONS = [
+	{ value: false, label: "Higher price", icon: "add" },
+	{ value: true, label: "Lower price", icon: "remove" },
+];
+
+/** `base` is the product as typed so far, from `productBase`. */
+export default function VariantSheet({ entry, base, onSave, ...sheet }) {
+	const format = useFormat();
+	const form = useSchemaForm(
+		variantFormSchema(base.price),
+		variantFormValues(entry, format.typed),
+		onSave,
+	);
+	const { control, getValues, setValue } = form;
+	const [cheaper, difference, hasRecipe] = useWatch({
+		control,
+		name: ["cheaper", "difference", "hasRecipe"],
+	});
+	const price = typedVariantPrice(base.price, { cheaper, difference });
+
+	function setPrice(wanted) {
+		const next = differenceForPrice(base.price, wanted, format.typed);
+		for (const [name, value] of Object.entries(next))
+			setValue(name, value, { shouldDirty: true, shouldValidate: true });
+	}
+
+	function startFromProduct() {
+		if (getValues("recipe.lines").length === 0) setValue("recipe", base.recipe);
+	}
+
+	return (
+		<EntrySheet noun="variant" form={form} {...sheet}>
+			<FormField control={control} name="name" label="Variant name" placeholder="Large" />
+			<Stack gap="sm">
+				<FormField
+					control={control}
+					name="difference"
+					label="Price difference"
+					numeric
+					prefix={`${cheaper ? "−" : "+"} ${format.symbol}`}
+					placeholder={format.typed("0")}
+					hint={price && `Sells for ${format.money(price)}.`}
+				/>
+				<FormField
+					control={control}
+					name="cheaper"
+					as={ChipGroup}
+					label="More or less than the product"
+					options={DIRECTIONS}
+					onChange={() => form.clearErrors("difference")}
+					wrap
+				/>
+			</Stack>
+			<FormField
+				control={control}
+				name="hasRecipe"
+				as={SwitchRow}
+				flush
+				label="Its own recipe"
+				hint="Used in place of the product's"
+				onChange={startFromProduct}
+			/>
+			{hasRecipe ? (
+				<RecipeFields
+					control={control}
+					prefix="recipe."
+					price={price}
+					soldItemId={base.soldItemId}
+					onUsePrice={base.price && setPrice}
+				/>
+			) : null}
+		</EntrySheet>
+	);
+}

@@ -1,0 +1,45 @@
+/** A row of the events list: what needs a look before an event, and what it made afterwards. */
+import { isNegative } from "@awning/core/base/decimal.js";
+import { doubleBookings, overlapsOf } from "@awning/core/events/events.js";
+import { eventResult } from "@awning/core/reports/eventResult.js";
+import { useEventTotals } from "../../hooks/events/useEventTotals.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
+import EventRow from "./EventRow.jsx";
+import { Pill, Row, Text } from "../ui/index.js";
+
+const WARNING = { tone: "warning", icon: "warning-outline" };
+
+function Flags({ event }) {
+	const records = useRecords("event", "eventPlan", "member", "location");
+	const flags = [
+		overlapsOf(records, event).length > 0 && { ...WARNING, label: "Overlaps" },
+		doubleBookings(records, event).length > 0 && { ...WARNING, label: "Booked twice" },
+		records.get("eventPlan", event.id) && { tone: "info", icon: "checkmark", label: "Planned" },
+	].filter(Boolean);
+	if (flags.length === 0) return null;
+	return (
+		<Row wrap gap="xs">
+			{flags.map((flag) => (
+				<Pill key={flag.label} {...flag} />
+			))}
+		</Row>
+	);
+}
+
+function Profit({ event }) {
+	const [records, totals, format] = [useRecords("event"), useEventTotals(event), useFormat()];
+	if (!totals.records || totals.isLocked) return null;
+	const { profit } = eventResult(records, event, totals.records).summary;
+	return (
+		<Text variant="label" tone={isNegative(profit) ? "error" : "accent"}>
+			Profit {format.money(profit)}
+		</Text>
+	);
+}
+
+export default function EventListRow({ event, isPast }) {
+	return (
+		<EventRow event={event}>{isPast ? <Profit event={event} /> : <Flags event={event} />}</EventRow>
+	);
+}

@@ -1,0 +1,58 @@
+/** From sales down to estimated profit, with what was spent on stock beside it. */
+import { isZero } from "@awning/core/base/decimal.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { Card, Divider, LedgerRow } from "../ui/index.js";
+
+const COGS = "Estimated cost of goods sold (COGS)";
+
+/** `summary` comes from `summarize`. */
+export default function ProfitLedger({ summary }) {
+	const format = useFormat();
+	const { sales, discounts, refunds, imported, cogs, waste, expenses, profit, cashOut } = summary;
+	const mention = (start, amounts) => {
+		const parts = Object.entries(amounts)
+			.filter(([, amount]) => !isZero(amount))
+			.map(([name, amount]) => `${format.money(amount)} ${name}`);
+		return parts.length > 0 ? `${start} ${parts.join(" and ")}` : null;
+	};
+	const salesHint = [
+		mention("After", { "of discounts": discounts, "of refunds": refunds }),
+		mention("With", { imported }),
+	];
+	const profitHint =
+		summary.uncostedPercent > 0 &&
+		`${format.percent(summary.uncostedPercent)} of sales have no cost yet`;
+	return (
+		<Card role="group" aria-label="Profit summary">
+			<LedgerRow
+				label="Sales"
+				value={format.money(sales)}
+				hint={salesHint.filter(Boolean).join(". ")}
+			/>
+			<LedgerRow
+				label="Stock used"
+				value={format.money(cogs)}
+				hint={mention(`${COGS}, with`, { "of waste": waste }) ?? COGS}
+			/>
+			<LedgerRow label="Expenses" value={format.money(expenses)} />
+			<Divider />
+			<LedgerRow
+				total
+				label="Estimated profit"
+				value={format.money(profit)}
+				tone={profit < 0 ? "error" : "accent"}
+				hint={profitHint}
+			/>
+			{isZero(cashOut) ? null : (
+				<>
+					<Divider />
+					<LedgerRow
+						label="Stock bought"
+						value={format.money(cashOut)}
+						hint="Cash out. It reaches profit as the stock is used"
+					/>
+				</>
+			)}
+		</Card>
+	);
+}

@@ -1,0 +1,20 @@
+/** One figure of a summary, drawn over a period. */
+import { useToday } from "../../hooks/account/useBusiness.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { formatDay, formatDays } from "../../utils/format.js";
+import { LineChart } from "../ui/index.js";
+
+/** `steps` and the optional `stepsBefore` come from `summarySteps`. */
+export default function StepsChart({ label, steps, stepsBefore, figure }) {
+	const [format, today] = [useFormat(), useToday()];
+	const points = steps.map((step, index) => {
+		const [weekday, ...date] = formatDay(step.from).split(" ");
+		return {
+			label: formatDays(step, today),
+			tick: steps.length <= 7 ? weekday : date.join(" "),
+			value: step.summary[figure],
+			before: stepsBefore?.[index].summary[figure],
+		};
+	});
+	return <LineChart label={label} points={points} formatValue={format.money} />;
+}

@@ -1,0 +1,22 @@
+/** The foot of a history list: how the older part is doing, and where the plan's window ends. */
+import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
+import { useCan } from "../../hooks/account/useBusiness.js";
+import { Stack } from "../ui/index.js";
+import HistoryStatus from "./HistoryStatus.jsx";
+import LockedFeature from "../notices/LockedFeature.jsx";
+
+export default function HistoryFooter({ history }) {
+	const isOwner = useCan("owner");
+	return (
+		<Stack gap="md">
+			<HistoryStatus history={history} />
+			{isOwner ? (
+				<LockedFeature
+					feature="fullHistory"
+					title={`The last ${FREE_HISTORY_DAYS} days`}
+					message="Anything older is kept safe, and comes back when you upgrade."
+				/>
+			) : null}
+		</Stack>
+	);
+}

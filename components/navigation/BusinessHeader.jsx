@@ -1,0 +1,73 @@
+/** The tabs' header: the business's name, the location switcher and the pending badge. */
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { SIZE, SPACE } from "../../constants/scales.js";
+import { useBusiness } from "../../hooks/account/useBusiness.js";
+import { useLocation } from "../../hooks/account/useLocation.js";
+import { useSyncStatus } from "../../hooks/data/useSyncStatus.js";
+import LocationSwitcher from "./LocationSwitcher.jsx";
+import { Blank, Blanks, Icon, Pill, Row, Text, Touchable } from "../ui/index.js";
+import HeaderBar from "./HeaderBar.jsx";
+
+const STATUS = <Blank name="status" />;
+
+function PendingBadge() {
+	const navigation = useNavigation();
+	const status = useSyncStatus();
+	return (
+		<Touchable
+			label={`Sync: ${status.label}`}
+			onPress={() => navigation.navigate("Sync")}
+			style={styles.part}
+		>
+			<Blanks status={status.label}>
+				<Pill {...status} label={STATUS} />
+			</Blanks>
+		</Touchable>
+	);
+}
+
+export default function BusinessHeader() {
+	const business = useBusiness();
+	const { location, locations } = useLocation();
+	const [isSwitching, setSwitching] = useState(false);
+	const canSwitch = locations.length > 1;
+	const names = (
+		<>
+			<Text variant="brand" lines={1}>
+				{business.name}
+			</Text>
+			{location ? (
+				<Row gap="xs">
+					<Text variant="label" tone={canSwitch ? "accent" : "secondary"} lines={1}>
+						{location.name}
+					</Text>
+					{canSwitch ? <Icon name="chevron-down" size={14} tone="accent" /> : null}
+				</Row>
+			) : null}
+		</>
+	);
+	return (
+		<HeaderBar>
+			{canSwitch ? (
+				<Touchable
+					label={`Switch location: ${business.name}, ${location.name}`}
+					onPress={() => setSwitching(true)}
+					style={[styles.part, styles.names]}
+				>
+					{names}
+				</Touchable>
+			) : (
+				<View style={[styles.part, styles.names]}>{names}</View>
+			)}
+			<PendingBadge />
+			{isSwitching ? <LocationSwitcher onClose={() => setSwitching(false)} /> : null}
+		</HeaderBar>
+	);
+}
+
+const styles = StyleSheet.create({
+	part: { minHeight: SIZE.selling, justifyContent: "center", paddingHorizontal: SPACE.md },
+	names: { flex: 1, paddingRight: 0, paddingVertical: SPACE.xs },
+});

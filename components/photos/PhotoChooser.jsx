@@ -1,0 +1,48 @@
+/** Takes a photo or picks one from the library, and says so when the camera is denied. */
+import { useState } from "react";
+import { useAction } from "../../hooks/forms/useAction.js";
+import { useServices } from "../../hooks/data/useServices.js";
+import { Button, Notice, Row, Stack } from "../ui/index.js";
+
+const UNREADABLE = "That can't be opened as a photo. Take another, or choose a different one.";
+
+/** `onPick` gets the `{ uri }` of a shrunk JPEG. With `primary`, the camera is the main action. */
+export default function PhotoChooser({ onPick, primary, disabled }) {
+	const { photos } = useServices();
+	const [source, setSource] = useState(null);
+	const [problem, setProblem] = useState(null);
+	const [pick, busy] = useAction(async (from) => {
+		setSource(from);
+		setProblem(null);
+		const photo = await photos.pick(from).catch((error) => {
+			setProblem(error?.code === "camera-denied" ? error.message : UNREADABLE);
+		});
+		if (photo) await onPick(photo);
+	});
+	const choice = (from) => ({
+		grow: true,
+		compact: !primary,
+		busy: busy && source === from,
+		disabled: disabled || busy,
+		onPress: () => pick(from),
+	});
+	return (
+		<Stack gap="sm">
+			{problem ? <Notice tone="warning" icon="camera-outline" message={problem} /> : null}
+			<Row wrap>
+				<Button
+					{...choice("camera")}
+					variant={primary ? "primary" : "secondary"}
+					icon="camera-outline"
+					label="Take photo"
+				/>
+				<Button
+					{...choice("library")}
+					variant="secondary"
+					icon="images-outline"
+					label="Choose photo"
+				/>
+			</Row>
+		</Stack>
+	);
+}

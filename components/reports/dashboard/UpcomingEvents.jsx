@@ -1,0 +1,29 @@
+/** The next few events, with their staff. */
+import { useNavigation } from "@react-navigation/native";
+import EventRow from "../../events/EventRow.jsx";
+import { AddButton, RowGroup, SectionLabel, Stack } from "../../ui/index.js";
+
+const MOST_SHOWN = 3;
+
+export default function UpcomingEvents({ events }) {
+	const navigation = useNavigation();
+	return (
+		<Stack>
+			<SectionLabel action={{ label: "All events", onPress: () => navigation.navigate("Events") }}>
+				Upcoming events
+			</SectionLabel>
+			{events.length > 0 ? (
+				<RowGroup>
+					{events.slice(0, MOST_SHOWN).map((event) => (
+						<EventRow key={event.id} event={event} />
+					))}
+				</RowGroup>
+			) : (
+				<AddButton
+					label="Plan your next market"
+					onPress={() => navigation.navigate("EventEditor")}
+				/>
+			)}
+		</Stack>
+	);
+}

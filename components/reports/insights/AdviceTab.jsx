@@ -1,0 +1,76 @@
+/** Recommendations from the last month's figures, and transfers that would cover a shortfall. */
+import { useNavigation } from "@react-navigation/native";
+import { ADVICE_DAYS } from "@awning/core/reports/recommendations.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useAdvice } from "../../../hooks/reports/useInsights.js";
+import { Columns, ListRow, Notice, RowGroup, Text } from "../../ui/index.js";
+import AdviceCard from "./AdviceCard.jsx";
+import { ADVICE } from "./wording.js";
+import Section from "./Section.jsx";
+import Transfers from "./Transfers.jsx";
+
+function Recommendations({ findings }) {
+	const navigation = useNavigation();
+	const format = useFormat();
+	const kinds = Object.entries(findings).map(([id, found]) => ({ id, kind: ADVICE[id], found }));
+	return (
+		<>
+			<Text variant="caption" tone="secondary">
+				{`From your own figures of the last ${ADVICE_DAYS} days.`}
+			</Text>
+			{kinds.flatMap(({ id, kind, found }) =>
+				(found ?? []).map((finding) => {
+					const { route, ...words } = kind.describe(finding, format);
+					return (
+						<AdviceCard
+							key={`${id} ${finding.id}`}
+							kind={kind}
+							{...words}
+							onPress={() => navigation.navigate(...route)}
+						/>
+					);
+				}),
+			)}
+			<RowGroup>
+				{kinds
+					.filter(({ found }) => !found?.length)
+					.map(({ id, kind, found }) => (
+						<ListRow
+							key={id}
+							title={kind.name}
+							subtitle={found ? kind.fine : `Too little data yet. ${kind.needs}`}
+							icon={found ? "checkmark" : kind.icon}
+							tone={found ? "success" : "neutral"}
+						/>
+					))}
+			</RowGroup>
+		</>
+	);
+}
+
+export default function AdviceTab() {
+	const { hasPast, findings, hasMore, transfers } = useAdvice();
+	if (!hasPast) return <Notice message="Advice shows once this phone has synced the last month." />;
+	return (
+		<Columns>
+			<Section
+				bare
+				feature="recommendations"
+				title="Recommendations"
+				pitch="Hear when a margin falls, a product stops selling, or stock won't last the next event."
+			>
+				<Recommendations findings={findings} />
+			</Section>
+			{hasMore ? null : (
+				<Section
+					bare
+					feature="crossStall"
+					title="Transfers between locations"
+					pitch="Cover one location's shortfall with what another can spare."
+				>
+					<Transfers transfers={transfers} />
+				</Section>
+			)}
+		</Columns>
+	);
+}

@@ -1,0 +1,64 @@
+/** Period against period, locations side by side, and event against event. */
+import { useNavigation } from "@react-navigation/native";
+import { summariesByStall } from "@awning/core/reports/breakdowns.js";
+import { useWholeHistory } from "../../../hooks/data/useHistory.js";
+import { useRecords } from "../../../hooks/data/useRecords.js";
+import HistoryStatus from "../../history/HistoryStatus.jsx";
+import { Button, Columns, Text } from "../../ui/index.js";
+import EventComparison from "./EventComparison.jsx";
+import PeriodComparison from "./PeriodComparison.jsx";
+import ProfitComparison from "./ProfitComparison.jsx";
+import Section from "./Section.jsx";
+
+function Locations({ scope: { from, to } }) {
+	const navigation = useNavigation();
+	const [records, history] = [useRecords("location"), useWholeHistory("dayTotal", { from, to })];
+	if (!history.records) return <HistoryStatus history={history} />;
+	const columns = summariesByStall(records, history.records).map(({ location, summary }) => ({
+		id: location.id,
+		title: location.name,
+		summary,
+	}));
+	if (columns.length > 1) return <ProfitComparison label="Every location" columns={columns} />;
+	return (
+		<>
+			<Text tone="secondary">With a second location, you can see which one pays better.</Text>
+			<Button
+				compact
+				variant="secondary"
+				label="Open locations"
+				onPress={() => navigation.navigate("Locations")}
+			/>
+		</>
+	);
+}
+
+export default function CompareTab({ scope }) {
+	return (
+		<Columns>
+			<Section
+				feature="comparisons"
+				title="Period against period"
+				pitch="See whether this week beat the last."
+			>
+				<PeriodComparison scope={scope} />
+			</Section>
+			<>
+				<Section
+					feature="crossStall"
+					title="Locations side by side"
+					pitch="Every location's sales, costs and profit in one table."
+				>
+					<Locations scope={scope} />
+				</Section>
+				<Section
+					feature="comparisons"
+					title="Event against event"
+					pitch="See which market is worth its fee."
+				>
+					<EventComparison />
+				</Section>
+			</>
+		</Columns>
+	);
+}

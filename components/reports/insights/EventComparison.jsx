@@ -1,0 +1,72 @@
+/** Any two events that have begun, against each other. It opens on the latest two. */
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { daysOf } from "@awning/core/events/events.js";
+import { begunEvents, eventFigures } from "@awning/core/reports/eventComparison.js";
+import { useEventTotals } from "../../../hooks/events/useEventTotals.js";
+import { useToday } from "../../../hooks/account/useBusiness.js";
+import { useRecords } from "../../../hooks/data/useRecords.js";
+import { formatDays } from "../../../utils/format.js";
+import HistoryStatus from "../../history/HistoryStatus.jsx";
+import { Button, PickField, Text } from "../../ui/index.js";
+import ProfitComparison from "./ProfitComparison.jsx";
+
+function Figures({ events }) {
+	const [records, today] = [useRecords("event"), useToday()];
+	const histories = [useEventTotals(events[0]), useEventTotals(events[1])];
+	const waiting = histories.find((history) => !history.records);
+	if (waiting) return <HistoryStatus history={waiting} />;
+	const columns = events.map((event, index) => ({
+		id: event.id,
+		title: event.name,
+		summary: eventFigures(records, event, histories[index].records, today),
+	}));
+	return <ProfitComparison label="Both events" columns={columns} />;
+}
+
+export default function EventComparison() {
+	const navigation = useNavigation();
+	const [records, today] = [useRecords("event"), useToday()];
+	const [[firstId, secondId], choose] = useState([]);
+	const events = begunEvents(records, today);
+	if (events.length < 2) {
+		return (
+			<>
+				<Text tone="secondary">
+					Once you have been to two events, you can see which paid better.
+				</Text>
+				<Button
+					compact
+					variant="secondary"
+					label="Open events"
+					onPress={() => navigation.navigate("Events")}
+				/>
+			</>
+		);
+	}
+	const first = events.find(({ id }) => id === firstId) ?? events[0];
+	const others = events.filter((event) => event !== first);
+	const second = others.find(({ id }) => id === secondId) ?? others[0];
+	const optionOf = (event) => ({
+		value: event.id,
+		label: event.name,
+		subtitle: formatDays(daysOf(event), today),
+	});
+	return (
+		<>
+			<PickField
+				label="Event"
+				options={events.map(optionOf)}
+				value={first.id}
+				onChange={(id) => choose([id, second.id])}
+			/>
+			<PickField
+				label="Against"
+				options={others.map(optionOf)}
+				value={second.id}
+				onChange={(id) => choose([first.id, id])}
+			/>
+			<Figures events={[first, second]} />
+		</>
+	);
+}

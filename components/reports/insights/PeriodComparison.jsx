@@ -1,0 +1,57 @@
+/** The chosen period against the one before it. */
+import { changePercent, periodBefore, summarySteps } from "@awning/core/reports/periods.js";
+import { useBusiness, useToday } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useReport } from "../../../hooks/reports/useInsights.js";
+import { formatDays } from "../../../utils/format.js";
+import HistoryStatus from "../../history/HistoryStatus.jsx";
+import StepsChart from "../../figures/StepsChart.jsx";
+import TrendPill from "../../figures/TrendPill.jsx";
+import { RankedBars, Stack, Text } from "../../ui/index.js";
+import SideBySide from "./SideBySide.jsx";
+
+export default function PeriodComparison({ scope }) {
+	const [{ currency }, today, format] = [useBusiness(), useToday(), useFormat()];
+	const earlier = { ...scope, ...periodBefore(scope) };
+	const [current, before] = [useReport(scope), useReport(earlier)];
+	const waiting = [current, before].find(({ totals }) => !totals);
+	if (waiting) return <HistoryStatus history={waiting.history} />;
+	const percent = changePercent(current.summary.sales, before.summary.sales);
+	const columns = [
+		{ id: "current", title: "This period", summary: current.summary },
+		{ id: "before", title: "Before", summary: before.summary, tone: "neutral" },
+	];
+	const dates = formatDays(earlier, today);
+	return (
+		<>
+			<Stack gap="xs">
+				{percent === null ? null : <TrendPill percent={percent} />}
+				<Text variant="caption" tone="secondary">
+					{percent === null
+						? `No sales to compare with on ${dates}`
+						: `Sales against the same weekdays before: ${dates}`}
+				</Text>
+			</Stack>
+			{scope.from === scope.to ? (
+				<RankedBars
+					label="Sales on both days"
+					rows={columns.map(({ id, title, tone, summary: { sales } }) => ({
+						id,
+						tone,
+						label: title,
+						value: sales,
+						text: format.money(sales),
+					}))}
+				/>
+			) : (
+				<StepsChart
+					label="Sales against the period before"
+					figure="sales"
+					steps={summarySteps(current.totals, scope, currency)}
+					stepsBefore={summarySteps(before.totals, earlier, currency)}
+				/>
+			)}
+			<SideBySide label="Both periods" columns={columns} />
+		</>
+	);
+}

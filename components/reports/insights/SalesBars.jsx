@@ -1,0 +1,16 @@
+/** Rows of `{ id, name, sales, share }`, with their `qty` or their `orders`, as bars. */
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { dotted, plural } from "../../../utils/format.js";
+import Bars from "./Bars.jsx";
+
+export default function SalesBars({ rows, ...rest }) {
+	const format = useFormat();
+	const hintOf = ({ qty, orders, share }) =>
+		dotted([
+			qty && `${format.number(qty)} sold`,
+			orders && plural(orders, "order"),
+			share > 0 && `${format.percent(share)} of sales`,
+		]);
+	const describe = (row) => ({ label: row.name, text: format.money(row.sales), hint: hintOf(row) });
+	return <Bars rows={rows} figure="sales" describe={describe} {...rest} />;
+}

@@ -1,0 +1,89 @@
+/** Sales by product, category, hour and payment method. */
+import { useMemo } from "react";
+import {
+	productTotals,
+	ranked,
+	salesByCategory,
+	salesByHour,
+	salesByMethod,
+} from "@awning/core/reports/breakdowns.js";
+import { useBusiness, useFeature } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useReport } from "../../../hooks/reports/useInsights.js";
+import { useRecords } from "../../../hooks/data/useRecords.js";
+import HistoryStatus from "../../history/HistoryStatus.jsx";
+import { Columns, LineChart } from "../../ui/index.js";
+import SalesBars from "./SalesBars.jsx";
+import Section from "./Section.jsx";
+
+const clock = (hour) => `${String(hour % 24).padStart(2, "0")}:00`;
+
+function Hours({ totals, hasImports }) {
+	const [business, format] = [useBusiness(), useFormat()];
+	const hours = salesByHour(totals, business).map((row) => ({
+		...row,
+		id: clock(row.hour),
+		name: `${clock(row.hour)} – ${clock(row.hour + 1)}`,
+	}));
+	const points = hours.map(({ id, name, sales }) => ({ label: name, tick: id, value: sales }));
+	return (
+		<>
+			{hours.length > 1 ? (
+				<LineChart label="Sales by hour" points={points} formatValue={format.money} />
+			) : null}
+			<SalesBars
+				label="Busiest hours"
+				rows={ranked(hours)}
+				limit={3}
+				empty="No sales were rung up in this period."
+				note={hasImports && "Imported sales have no time of day, so they aren't here."}
+			/>
+		</>
+	);
+}
+
+export default function SalesTab({ scope }) {
+	const { history, totals, summary } = useReport(scope);
+	const [records, { allowed }] = [useRecords("product"), useFeature("breakdowns")];
+	const products = useMemo(
+		() => (allowed && totals ? ranked(productTotals(records, totals)) : []),
+		[allowed, records, totals],
+	);
+	if (!totals) return <HistoryStatus history={history} />;
+	return (
+		<Columns>
+			<>
+				<Section
+					feature="breakdowns"
+					title="Sales by product"
+					pitch="See your best sellers, and what barely moves."
+				>
+					<SalesBars label="Sales by product" rows={products} />
+				</Section>
+				<Section
+					feature="breakdowns"
+					title="Sales by category"
+					pitch="See which part of the menu brings the money in."
+				>
+					<SalesBars label="Sales by category" rows={salesByCategory(products)} />
+				</Section>
+			</>
+			<>
+				<Section
+					feature="breakdowns"
+					title="Sales by hour"
+					pitch="Know when the rush comes, and when to pack up."
+				>
+					<Hours totals={totals} hasImports={summary.imported > 0} />
+				</Section>
+				<Section
+					feature="breakdowns"
+					title="Sales by payment method"
+					pitch="See how much comes as cash, wallet and bank."
+				>
+					<SalesBars label="Sales by payment method" rows={salesByMethod(totals)} />
+				</Section>
+			</>
+		</Columns>
+	);
+}

@@ -1,0 +1,92 @@
+/** Summaries in columns, figure by figure. */
+import { StyleSheet, View } from "react-native";
+import { ratiosOf } from "@awning/core/reports/profit.js";
+import { useBusiness } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useLayout } from "../../../hooks/theme/useLayout.js";
+import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { useTheme } from "../../../hooks/theme/useTheme.js";
+import { Text } from "../../ui/index.js";
+
+/** Each is a label, a figure and its format. One that the summaries lack is left out. */
+const ROWS = [
+	["Days", "days", "number"],
+	["Sales", "sales", "money"],
+	["Orders", "orders", "number"],
+	["Avg. order", "averageOrder", "money"],
+	["Stock used (COGS)", "cogs", "money"],
+	["Expenses", "expenses", "money"],
+	["Est. profit", "profit", "money"],
+	["Profit a day", "dailyProfit", "money"],
+	["Net margin", "netMargin", "percent"],
+];
+
+const FITS_BESIDE_LABEL = 11;
+
+/** Columns are `{ id, title, summary }`. */
+export default function SideBySide({ label, columns }) {
+	const styles = useStyles(createStyles);
+	const [format, { currency }] = [useFormat(), useBusiness()];
+	const [{ wide }, { textScale }] = [useLayout(), useTheme()];
+	const isLong = ({ summary }) =>
+		format.money(summary.sales).length * textScale > FITS_BESIDE_LABEL;
+	// Three columns, or long amounts, need a phone's whole width, so their label goes above them.
+	const isStacked = !wide && (columns.length > 2 || columns.some(isLong));
+	const align = isStacked ? "left" : "right";
+	const figures = columns.map(({ id, summary }) => ({
+		id,
+		...summary,
+		...ratiosOf(summary, currency),
+	}));
+	function cell(column, key, kind) {
+		const value = column[key];
+		const tone = (value < 0 && "error") || (key === "profit" ? "accent" : "text");
+		return (
+			<View key={column.id} role="cell" style={styles.cell}>
+				<Text variant="strong" align={align} tone={tone} fit>
+					{value === null ? "–" : format[kind](value)}
+				</Text>
+			</View>
+		);
+	}
+	return (
+		<View role="table" aria-label={label}>
+			<View role="row" style={[styles.row, styles.head]}>
+				<View role="cell" style={isStacked ? styles.above : styles.cell} />
+				{columns.map(({ id, title }) => (
+					<View key={id} role="columnheader" style={styles.cell}>
+						<Text variant="label" tone="secondary" align={align} lines={3}>
+							{title}
+						</Text>
+					</View>
+				))}
+			</View>
+			{ROWS.filter(([, key]) => key in figures[0]).map(([name, key, kind]) => (
+				<View key={key} accessible role="row" style={styles.row}>
+					<View role="rowheader" style={isStacked ? styles.above : styles.cell}>
+						<Text variant="caption" tone="secondary">
+							{name}
+						</Text>
+					</View>
+					{figures.map((column) => cell(column, key, kind))}
+				</View>
+			))}
+		</View>
+	);
+}
+
+const createStyles = ({ colors, space }) =>
+	StyleSheet.create({
+		row: {
+			flexDirection: "row",
+			alignItems: "center",
+			flexWrap: "wrap",
+			columnGap: space.sm,
+			paddingVertical: space.sm,
+			borderTopWidth: 1,
+			borderColor: colors.hairline,
+		},
+		head: { alignItems: "flex-end", borderTopWidth: 0 },
+		cell: { flex: 1 },
+		above: { width: "100%" },
+	});

@@ -1,0 +1,33 @@
+/** Moves between the days that the plan's history covers. */
+import { addDays } from "@awning/core/base/days.js";
+import { useFeature, useHistoryStart, useToday } from "../../../hooks/account/useBusiness.js";
+import { formatDay } from "../../../utils/format.js";
+import { DateField, IconButton, Row } from "../../ui/index.js";
+
+export default function DaySwitcher({ day, onChange }) {
+	const [today, { offer }] = [useToday(), useFeature("fullHistory")];
+	const earliest = useHistoryStart();
+	const goBack = () => (earliest && day <= earliest ? offer() : onChange(addDays(day, -1)));
+	return (
+		<Row>
+			<IconButton filled icon="chevron-back" label="Previous day" onPress={goBack} />
+			<DateField
+				grow
+				hideLabel
+				label="Day"
+				text={formatDay(day, today)}
+				value={day}
+				min={earliest}
+				max={today}
+				onChange={onChange}
+			/>
+			<IconButton
+				filled
+				icon="chevron-forward"
+				label="Next day"
+				disabled={day >= today}
+				onPress={() => onChange(addDays(day, 1))}
+			/>
+		</Row>
+	);
+}

@@ -1,0 +1,91 @@
+/** An order's ticket, proof photo and change log, with all that can still be done to it. */
+import { useState } from "react";
+import { useOrderActions } from "../../../hooks/sales/useOrderActions.js";
+import Photo from "../../photos/Photo.jsx";
+import PhotoField from "../../photos/PhotoField.jsx";
+import {
+	Button,
+	Columns,
+	ListRow,
+	Notice,
+	Row,
+	RowGroup,
+	Screen,
+	SectionLabel,
+	Stack,
+} from "../../ui/index.js";
+import ChangeLog from "./ChangeLog.jsx";
+import MethodSheet from "./MethodSheet.jsx";
+import RefundSheet from "./RefundSheet.jsx";
+import Ticket from "./Ticket.jsx";
+import UndoRows from "./UndoRows.jsx";
+import VoidSheet from "./VoidSheet.jsx";
+
+const SHEETS = { method: MethodSheet, refund: RefundSheet, void: VoidSheet };
+const PROOF = "Proof photo";
+
+function Proof({ order: { proofPhotoId, payMethod }, onChange }) {
+	if (!proofPhotoId && (!onChange || payMethod === "cash")) return null;
+	return (
+		<Stack>
+			<SectionLabel>{PROOF}</SectionLabel>
+			{onChange ? (
+				<PhotoField hideLabel label={PROOF} value={proofPhotoId} onChange={onChange} />
+			) : (
+				<Photo photoId={proofPhotoId} label={PROOF} />
+			)}
+		</Stack>
+	);
+}
+
+function Corrections({ canVoid, onOpen }) {
+	return (
+		<RowGroup>
+			<ListRow
+				icon="swap-horizontal"
+				title="Correct payment method"
+				subtitle="It was paid another way"
+				onPress={() => onOpen("method")}
+			/>
+			{canVoid ? (
+				<ListRow
+					danger
+					icon="ban-outline"
+					title="Void order"
+					subtitle="Cancel the whole sale"
+					onPress={() => onOpen("void")}
+				/>
+			) : null}
+		</RowGroup>
+	);
+}
+
+export default function OrderDetail({ order }) {
+	const { lockedReason, canChange, canRefund, canVoid, undoable, undo, share, setProof } =
+		useOrderActions(order);
+	const [opened, open] = useState(null);
+	const OpenSheet = SHEETS[opened];
+	const footer = (
+		<Row>
+			{canRefund ? (
+				<Button grow variant="secondary" label="Refund" onPress={() => open("refund")} />
+			) : null}
+			<Button grow icon="share-outline" label="Share receipt" onPress={share} />
+		</Row>
+	);
+	return (
+		<Screen spread footer={footer}>
+			{lockedReason ? <Notice message={lockedReason} /> : null}
+			<Columns>
+				<Ticket order={order} />
+				<>
+					<Proof order={order} onChange={canChange ? setProof : null} />
+					{canChange ? <Corrections canVoid={canVoid} onOpen={open} /> : null}
+					<UndoRows order={order} entries={undoable} onUndo={undo} />
+					<ChangeLog order={order} />
+				</>
+			</Columns>
+			{OpenSheet ? <OpenSheet order={order} onClose={() => open(null)} /> : null}
+		</Screen>
+	);
+}

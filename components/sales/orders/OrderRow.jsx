@@ -1,0 +1,36 @@
+/** One order in the history, under its day's name when it is the day's first. */
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { givenBackOf } from "@awning/core/sales/orders.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { GIVEN_BACK_LOOKS, METHOD_ICONS } from "../../../constants/orderLooks.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { dotted } from "../../../utils/format.js";
+import { listLines } from "../../../src/documents/receipt.js";
+import { Icon, ListRow, Pill, Row, Text } from "../../ui/index.js";
+
+function OrderRow({ order }) {
+	const [navigation, format] = [useNavigation(), useFormat()];
+	const givenBack = givenBackOf(order);
+	return (
+		<ListRow
+			title={dotted([order.number, order.customer]) || "Order"}
+			trailing={format.money(order.total, order.currency)}
+			onPress={() => navigation.navigate("Order", { orderId: order.id })}
+		>
+			<Text variant="caption" tone="secondary" lines={1}>
+				{listLines(order.lines)}
+			</Text>
+			<Row gap="xs">
+				<Icon name={METHOD_ICONS[order.payMethod]} size={14} tone="muted" />
+				<Text variant="caption" tone="muted">
+					{PAY_METHODS[order.payMethod]} · {format.time(order.soldAt)}
+					{order.proofPhotoId ? " · Photo" : ""}
+				</Text>
+			</Row>
+			{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}
+		</ListRow>
+	);
+}
+
+export default memo(OrderRow);

@@ -1,0 +1,139 @@
+/** An order as the cook sees it. A tap or a swipe moves it on. */
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+import { choiceText } from "@awning/core/catalogue/choices.js";
+import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
+import { isLate, linesOwed, minutesWaited, stageBefore } from "@awning/core/sales/queue.js";
+import { STATUS_LOOKS } from "../../../constants/orderLooks.js";
+import { useSynced } from "../../../hooks/data/useRecords.js";
+import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { useTheme } from "../../../hooks/theme/useTheme.js";
+import { now } from "../../../src/stores/useSyncStore.js";
+import { Card, Icon, Pill, Row, Stack, Text, toast } from "../../ui/index.js";
+import QuantityChip from "./QuantityChip.jsx";
+import { useCardMotion } from "../../../hooks/sales/useCardMotion.js";
+
+function ageText(minutes) {
+	if (minutes < 1) return "Just now";
+	return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+const Dish = memo(function Dish({ qty, name, choices }) {
+	return (
+		<Row align="start">
+			<QuantityChip qty={qty} />
+			<Stack grow gap="none">
+				<Text variant="subtitle">{name}</Text>
+				{choices ? <Text tone="secondary">{choices}</Text> : null}
+			</Stack>
+		</Row>
+	);
+});
+
+function Destination({ status }) {
+	if (!status) return <View />;
+	return <Icon name={STATUS_LOOKS[status].icon} tone={STATUS_LOOKS[status].tone} size={32} />;
+}
+
+function OrderCard({ order, disabled, onMove }) {
+	const [styles, { tones }] = [useStyles(createStyles), useTheme()];
+	const minutes = useSynced(() => minutesWaited(order, now()));
+	const { number, customer, note, status } = order;
+	const [{ name, next }, { tone, icon }] = [ORDER_STATUSES[status], STATUS_LOOKS[status]];
+	const [lines, late, back] = [linesOwed(order), isLate(order, minutes), stageBefore(status)];
+	const age = `${late ? "Late · " : ""}${ageText(minutes)}`;
+	const moveTo = (target) => onMove(order, target);
+	const motion = useCardMotion({ status, next, back, enabled: !disabled, onSwipe: moveTo });
+
+	function advance() {
+		if (motion.isSwiping()) return;
+		if (next) moveTo(next);
+		else toast(`${number} is already claimed`, { tone: "info", undo: () => moveTo(back) });
+	}
+
+	const dishes = lines.map((line) => `${line.qty} ${line.name} ${choiceText(line)}`.trim());
+	const spoken = [`Order ${number}`, name, customer, age, ...dishes, note].filter(Boolean);
+	const backAction = back && { name: "back", label: `Move back to ${ORDER_STATUSES[back].name}` };
+
+	return (
+		<View style={styles.row}>
+			<Animated.View aria-hidden style={[styles.behind, motion.behind]}>
+				<Destination status={next} />
+				<Destination status={back} />
+			</Animated.View>
+			<GestureDetector gesture={motion.swipe} touchAction="pan-y">
+				<Animated.View style={motion.card}>
+					<Card
+						label={spoken.join(", ")}
+						accessibilityHint={next ? `Moves it to ${ORDER_STATUSES[next].name}` : undefined}
+						accessibilityActions={back ? [backAction] : undefined}
+						onAccessibilityAction={() => moveTo(back)}
+						disabled={disabled}
+						onPress={advance}
+						pressedStyle={styles.pressed}
+						padding="md"
+						style={[styles.card, { borderLeftColor: tones[tone].color }]}
+					>
+						<Animated.View
+							style={[styles.flash, { backgroundColor: tones[tone].tint }, motion.flash]}
+						/>
+						<View>
+							<Row wrap justify="between">
+								<Text variant="heading">{number}</Text>
+								<Pill label={name} tone={tone} icon={icon} />
+							</Row>
+							<Row wrap gap="xs" style={styles.about}>
+								{customer ? (
+									<Text variant="strong" lines={2} style={styles.customer}>
+										{customer}
+									</Text>
+								) : null}
+								<Row gap="xs">
+									{late ? <Icon name="alert-circle" size={16} tone="error" /> : null}
+									<Text variant="label" tone={late ? "error" : "secondary"}>
+										{age}
+									</Text>
+								</Row>
+							</Row>
+						</View>
+						{lines.map((line, index) => (
+							<Dish key={index} qty={line.qty} name={line.name} choices={choiceText(line)} />
+						))}
+						{note ? (
+							<Row align="start" style={styles.note}>
+								<Icon name="chatbox-ellipses-outline" size={18} tone="accent" />
+								<Text grow>{note}</Text>
+							</Row>
+						) : null}
+					</Card>
+				</Animated.View>
+			</GestureDetector>
+		</View>
+	);
+}
+
+export default memo(OrderCard);
+
+const createStyles = ({ colors, radius, space }) =>
+	StyleSheet.create({
+		// A `gap` on the list instead would make it draw every card.
+		row: { marginBottom: space.sm },
+		card: { borderLeftWidth: 4 },
+		pressed: { backgroundColor: colors.raised },
+		behind: {
+			position: "absolute",
+			inset: 0,
+			flexDirection: "row",
+			alignItems: "center",
+			justifyContent: "space-between",
+			paddingHorizontal: space.xl,
+			borderRadius: radius.lg,
+			backgroundColor: colors.neutralTint,
+		},
+		flash: { position: "absolute", inset: 0, pointerEvents: "none" },
+		about: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.hairline },
+		customer: { marginRight: space.xs },
+		note: { padding: space.sm, borderRadius: radius.md, backgroundColor: colors.accentTint },
+	});

@@ -1,0 +1,62 @@
+/** A phone's queue: every open order in one list, or one stage at a time. */
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
+import { STAGES } from "@awning/core/sales/queue.js";
+import { STATUS_LOOKS } from "../../../constants/orderLooks.js";
+import { SPACE } from "../../../constants/scales.js";
+import { EmptyState, Segments, Text } from "../../ui/index.js";
+import { EMPTY_STAGES } from "./wording.js";
+import OrderCards from "./OrderCards.jsx";
+
+const NOBODY_WAITING = {
+	icon: "receipt-outline",
+	title: "Nobody is waiting",
+	message: "Paid orders from every phone at this location arrive here, oldest first.",
+};
+
+function emptyStage(status) {
+	return {
+		...STATUS_LOOKS[status],
+		title: `Nothing ${ORDER_STATUSES[status].name.toLowerCase()}`,
+		message: EMPTY_STAGES[status],
+	};
+}
+
+export default function QueueSwitcher({ all, columns, openCount, ...cards }) {
+	const [stage, setStage] = useState(null);
+	const stages = STAGES.map((value) => ({
+		value,
+		label: ORDER_STATUSES[value].name,
+		count: columns[value].length,
+	}));
+	return (
+		<>
+			<View style={styles.switcher}>
+				<Segments
+					label="Stage"
+					options={[{ value: null, label: "All", count: openCount }, ...stages]}
+					value={stage}
+					onChange={setStage}
+				/>
+			</View>
+			<OrderCards
+				key={stage}
+				{...cards}
+				padded
+				orders={stage ? columns[stage] : all}
+				empty={<EmptyState {...(stage ? emptyStage(stage) : NOBODY_WAITING)} />}
+				footer={
+					<Text variant="caption" tone="muted" align="center" style={styles.hint}>
+						Tap or swipe right to move an order on.{"\n"}Swipe left to move it back.
+					</Text>
+				}
+			/>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	switcher: { paddingHorizontal: SPACE.lg },
+	hint: { padding: SPACE.sm },
+});

@@ -1,0 +1,34 @@
+/** A figure that is read out to the customer, in a tinted and outlined box. */
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../../constants/scales.js";
+import { Card, Row, Text } from "../../ui/index.js";
+
+function AmountBox({ label, value, tone }) {
+	return (
+		<Card
+			accessible
+			role="status"
+			aria-live="polite"
+			aria-label={`${label} ${value}`}
+			tone={tone}
+			padding="sm"
+		>
+			<Row gap="md" style={styles.row}>
+				<Text variant="overline" tone={tone} style={styles.label}>
+					{label}
+				</Text>
+				<Text variant="hero" tone={tone} align="right" fit grow>
+					{value}
+				</Text>
+			</Row>
+		</Card>
+	);
+}
+
+export default memo(AmountBox);
+
+const styles = StyleSheet.create({
+	row: { paddingHorizontal: SPACE.sm },
+	label: { flexShrink: 0 },
+});

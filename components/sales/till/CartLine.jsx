@@ -1,0 +1,66 @@
+/** One line of the cart: tap it to edit, or step its quantity, down to nothing. */
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { mostOf, priceLine } from "@awning/core/sales/cart.js";
+import { choiceText } from "@awning/core/catalogue/choices.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useRecord } from "../../../hooks/data/useRecords.js";
+import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { Icon, Row, Stepper, Text, Touchable } from "../../ui/index.js";
+import { discountText } from "./wording.js";
+
+function CartLine({ counter, line, onEdit }) {
+	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	const product = useRecord("product", line.productId);
+	const choices = choiceText(line);
+	const name = choices ? `${line.name}, ${choices}` : line.name;
+	const discount = line.discount && discountText(line.discount, format);
+	const total = format.money(priceLine(line, counter.currency).total);
+
+	return (
+		<Row style={styles.line}>
+			<Touchable
+				label={[`Edit ${name}`, discount, total].filter(Boolean).join(", ")}
+				onPress={() => onEdit({ line, product })}
+				style={styles.words}
+			>
+				<Text variant="strong" lines={3}>
+					{line.name}
+				</Text>
+				{choices ? (
+					<Text variant="caption" tone="secondary" lines={3}>
+						{choices}
+					</Text>
+				) : null}
+				{discount ? (
+					<Text variant="label" tone="success">
+						{discount}
+					</Text>
+				) : null}
+				<Row>
+					<Text variant="strong" bold tone="accent" fit>
+						{total}
+					</Text>
+					<Icon name="create-outline" size={16} tone="muted" />
+				</Row>
+			</Touchable>
+			<Stepper
+				large
+				whole
+				edited={false}
+				label={`Quantity of ${name}`}
+				max={mostOf(line, product, counter.locationId)}
+				value={line.qty}
+				onChange={(qty) => qty !== "" && counter.replace(line, { ...line, qty: Number(qty) })}
+			/>
+		</Row>
+	);
+}
+
+export default memo(CartLine);
+
+const createStyles = ({ colors, size, space }) =>
+	StyleSheet.create({
+		line: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.hairline },
+		words: { flex: 1, minHeight: size.selling, justifyContent: "center" },
+	});

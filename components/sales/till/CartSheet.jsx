@@ -1,0 +1,28 @@
+/** The cart, opened from its strip on a phone. */
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { LedgerRow, Sheet } from "../../ui/index.js";
+import CartContents from "./CartContents.jsx";
+import PayButtons from "./PayButtons.jsx";
+import { cartWords } from "./wording.js";
+
+export default function CartSheet({ counter, cart, isClosed, onCheckout, onClose }) {
+	const { count, total } = cartWords(cart, counter.currency, useFormat());
+	const footer = (
+		<>
+			<LedgerRow total label="Total" value={total} />
+			<PayButtons counter={counter} disabled={isClosed} onCheckout={onCheckout} />
+		</>
+	);
+	return (
+		<Sheet
+			title="Cart"
+			subtitle={count}
+			scroll={false}
+			padded={false}
+			footer={footer}
+			onClose={onClose}
+		>
+			<CartContents counter={counter} cart={cart} />
+		</Sheet>
+	);
+}

@@ -1,0 +1,38 @@
+/** The cash handed over: exact, one of the currency's likely notes, or typed. */
+import { quickTenders } from "@awning/core/sales/checkout.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { TextField } from "../../ui/index.js";
+import QuickKeys from "./QuickKeys.jsx";
+
+export default function CashFields({ total, currency, tender, value, onChange }) {
+	const format = useFormat();
+	const notes = quickTenders(total, currency).map((sum) => ({
+		label: format.number(sum),
+		"aria-label": format.money(sum),
+		selected: tender.tendered === sum,
+		onPress: () => onChange(format.typed(sum)),
+	}));
+	const exact = {
+		label: "Exact",
+		selected: tender.tendered === total,
+		onPress: () => onChange(""),
+	};
+	return (
+		<>
+			<QuickKeys
+				role="radiogroup"
+				aria-label="Quick amounts"
+				keys={[exact, ...notes].map((key) => ({ ...key, role: "radio" }))}
+			/>
+			<TextField
+				numeric
+				label="Cash received"
+				prefix={format.symbol}
+				placeholder={format.typed(total)}
+				value={value}
+				onChange={onChange}
+				error={tender.error}
+			/>
+		</>
+	);
+}

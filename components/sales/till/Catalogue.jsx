@@ -1,0 +1,78 @@
+/** The menu as a seller works it: search, categories, the grid, and the sheets that open from them. */
+import { memo, useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+import { hasChoices } from "@awning/core/catalogue/choices.js";
+import { isSoldOutAt } from "@awning/core/catalogue/products.js";
+import { SPACE } from "../../../constants/scales.js";
+import { useProductFilters } from "../../../hooks/sales/useProductFilters.js";
+import * as haptics from "../../../services/device/haptics.js";
+import ClosedNotice from "../../notices/ClosedNotice.jsx";
+import { Button, ChipGroup, Row, SearchField, Stack, toast } from "../../ui/index.js";
+import EmptyMenu from "./EmptyMenu.jsx";
+import LineSheet from "./LineSheet.jsx";
+import ParkedCarts from "./ParkedCarts.jsx";
+import ProductGrid from "./ProductGrid.jsx";
+import SoldOutSheet from "./SoldOutSheet.jsx";
+
+function Catalogue({ counter, width, isClosed }) {
+	const { products, categories, category, setCategory, query, setQuery } = useProductFilters(
+		counter.locationId,
+	);
+	const [choosing, setChoosing] = useState(null);
+	const [isMarking, setMarking] = useState(false);
+
+	const pick = useCallback(
+		(product) => {
+			if (isSoldOutAt(product, counter.locationId)) {
+				haptics.warn();
+				toast(`${product.name} is sold out. Tap Sold out to bring it back.`, { tone: "warning" });
+			} else if (hasChoices(product)) setChoosing(product);
+			else counter.add(counter.lineOf(product));
+		},
+		[counter],
+	);
+
+	if (categories.length === 0) return <EmptyMenu />;
+	const chips = categories.map((name) => ({ value: name, label: name || "No category" }));
+	return (
+		<Stack grow gap="none">
+			<Stack gap="sm" style={styles.tools}>
+				<ClosedNotice />
+				<Row align="stretch">
+					<SearchField grow value={query} onChange={setQuery} />
+					<ParkedCarts counter={counter} />
+					<Button variant="secondary" label="Sold out" onPress={() => setMarking(true)} />
+				</Row>
+				{chips.length > 1 && !query ? (
+					<ChipGroup
+						label="Category"
+						options={[{ value: null, label: "All" }, ...chips]}
+						value={category}
+						onChange={setCategory}
+					/>
+				) : null}
+			</Stack>
+			{/* Each category, and a search, starts at its top and draws only its first rows. */}
+			<ProductGrid
+				key={JSON.stringify([category, Boolean(query)])}
+				products={products}
+				width={width}
+				counter={counter}
+				disabled={isClosed}
+				onPress={pick}
+			/>
+			{choosing ? (
+				<LineSheet counter={counter} product={choosing} onClose={() => setChoosing(null)} />
+			) : null}
+			{isMarking ? (
+				<SoldOutSheet locationId={counter.locationId} onClose={() => setMarking(false)} />
+			) : null}
+		</Stack>
+	);
+}
+
+export default memo(Catalogue);
+
+const styles = StyleSheet.create({
+	tools: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+});

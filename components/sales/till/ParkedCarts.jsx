@@ -1,0 +1,102 @@
+/** The count of parked carts, and the sheet that resumes or removes one. */
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { countOf, priceCart } from "@awning/core/sales/cart.js";
+import { useCart, useCounterState } from "../../../hooks/sales/useTill.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { plural } from "../../../utils/format.js";
+import {
+	Icon,
+	IconButton,
+	ListRow,
+	Row,
+	RowGroup,
+	Sheet,
+	Text,
+	Touchable,
+} from "../../ui/index.js";
+import { linesText } from "./wording.js";
+
+function ParkedSheet({ counter, parked, onClose }) {
+	const [format, styles, current] = [useFormat(), useStyles(createStyles), useCart(counter)];
+	function resume(cart) {
+		counter.resume(cart);
+		onClose();
+	}
+	function discard(cart) {
+		counter.discard(cart);
+		if (parked.length === 1) onClose();
+	}
+	return (
+		<Sheet
+			title="Parked carts"
+			subtitle={`Tap one to resume it.${current ? " The cart you have open will be parked." : ""}`}
+			onClose={onClose}
+		>
+			<RowGroup>
+				{parked.map((cart) => {
+					const title = cart.customer.trim() || plural(countOf(cart.lines), "item");
+					const total = format.money(priceCart(cart, counter.currency).total);
+					const contents = linesText(cart.lines);
+					return (
+						<Row key={cart.id} gap="none">
+							<ListRow
+								label={`Resume ${title}: ${contents}, ${total}`}
+								title={title}
+								subtitle={contents}
+								trailing={total}
+								chevron={false}
+								onPress={() => resume(cart)}
+								style={styles.row}
+							/>
+							<IconButton
+								large
+								icon="trash-outline"
+								label={`Remove ${title}: ${contents}`}
+								onPress={() => discard(cart)}
+							/>
+						</Row>
+					);
+				})}
+			</RowGroup>
+		</Sheet>
+	);
+}
+
+export default function ParkedCarts({ counter }) {
+	const styles = useStyles(createStyles);
+	const parked = useCounterState(counter, (state) => state.parked);
+	const [isOpen, setOpen] = useState(false);
+	if (parked.length === 0) return null;
+	return (
+		<>
+			<Touchable
+				label={plural(parked.length, "parked cart")}
+				onPress={() => setOpen(true)}
+				style={styles.button}
+			>
+				<Icon name="pause-circle-outline" size={22} tone="info" />
+				<Text variant="subtitle" tone="info">
+					{parked.length}
+				</Text>
+			</Touchable>
+			{isOpen ? (
+				<ParkedSheet counter={counter} parked={parked} onClose={() => setOpen(false)} />
+			) : null}
+		</>
+	);
+}
+
+const createStyles = ({ colors, radius, space }) =>
+	StyleSheet.create({
+		button: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: space.xs,
+			paddingHorizontal: space.md,
+			borderRadius: radius.lg,
+			backgroundColor: colors.infoTint,
+		},
+		row: { flex: 1, paddingRight: 0 },
+	});

@@ -1,0 +1,20 @@
+/** The two ways out of a cart: the checkout, or exact cash in one tap. */
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../../constants/scales.js";
+import { Button, Row } from "../../ui/index.js";
+import PayButton from "./PayButton.jsx";
+
+function PayButtons({ counter, disabled, onCheckout }) {
+	const shared = { large: true, grow: true, disabled, style: styles.button };
+	return (
+		<Row align="stretch">
+			<Button {...shared} variant="secondary" label="Checkout" onPress={onCheckout} />
+			<PayButton {...shared} icon="cash-outline" label="Exact cash" onPress={() => counter.pay()} />
+		</Row>
+	);
+}
+
+export default memo(PayButtons);
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACE.sm } });

@@ -1,0 +1,80 @@
+/** The menu: every product with its price, cost and margin. */
+import { useLayoutEffect, useState } from "react";
+import { useMenu } from "../../../hooks/catalogue/useMenu.js";
+import CategoryHeading from "../../catalogue/CategoryHeading.jsx";
+import CategorySheet from "../../catalogue/CategorySheet.jsx";
+import MenuFilters from "../../catalogue/MenuFilters.jsx";
+import ProductRow from "../../catalogue/ProductRow.jsx";
+import { Button, EmptyState, List, NoMatch, Row, Screen } from "../../ui/index.js";
+
+export default function MenuScreen({ navigation }) {
+	const menu = useMenu();
+	const [renaming, setRenaming] = useState(null);
+
+	useLayoutEffect(() => {
+		const link = (route, label, icon) => (
+			<Button
+				compact
+				variant="ghost"
+				icon={icon}
+				label={label}
+				onPress={() => navigation.navigate(route)}
+			/>
+		);
+		navigation.setOptions({
+			headerRight: () => (
+				<Row gap="none">
+					{link("MenuScan", "Scan", "camera-outline")}
+					{link("Import", "Import", "document-text-outline")}
+				</Row>
+			),
+		});
+	}, [navigation]);
+
+	const empty = menu.search ? (
+		<NoMatch message="Try fewer letters, or another category." />
+	) : (
+		<EmptyState
+			icon="restaurant-outline"
+			title="Nothing on the menu yet"
+			message="A name and a price are enough to start selling. Have a printed menu? A photo adds it all at once."
+			action={{
+				label: "Scan a menu",
+				icon: "camera-outline",
+				variant: "secondary",
+				onPress: () => navigation.navigate("MenuScan"),
+			}}
+			secondaryAction={{ label: "Import a CSV file", onPress: () => navigation.navigate("Import") }}
+		/>
+	);
+
+	return (
+		<Screen
+			scroll={false}
+			footer={
+				<Button
+					icon="add"
+					label="Add product"
+					onPress={() => navigation.navigate("Product", { category: menu.category })}
+				/>
+			}
+		>
+			<List
+				data={menu.rows}
+				initialNumToRender={9}
+				header={menu.isEmpty ? null : <MenuFilters menu={menu} />}
+				empty={empty}
+				renderItem={({ item: { product, category } }) =>
+					product ? (
+						<ProductRow product={product} marginsOf={menu.marginsOf} />
+					) : (
+						<CategoryHeading category={category} onRename={setRenaming} />
+					)
+				}
+			/>
+			{renaming === null ? null : (
+				<CategorySheet category={renaming} onClose={() => setRenaming(null)} />
+			)}
+		</Screen>
+	);
+}

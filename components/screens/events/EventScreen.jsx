@@ -1,0 +1,78 @@
+/** One event: its plan until it ends, and its result. */
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useLayoutEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { phaseOf } from "@awning/core/events/events.js";
+import { SIZE, SPACE } from "../../../constants/scales.js";
+import { useToday } from "../../../hooks/account/useBusiness.js";
+import { usePlanEdits } from "../../../hooks/events/useEventPlan.js";
+import { useRecord } from "../../../hooks/data/useRecords.js";
+import PlanTab from "../../events/PlanTab.jsx";
+import ResultTab from "../../events/ResultTab.jsx";
+import { Button, IconButton, Segments } from "../../ui/index.js";
+
+const TABS = [
+	{ value: "plan", label: "Plan" },
+	{ value: "result", label: "Result" },
+];
+
+function EventTabs({ event, tab = "plan", navigation }) {
+	const [today, planEdits] = [useToday(), usePlanEdits()];
+
+	useLayoutEffect(() => {
+		const edit = () => navigation.navigate("EventEditor", { eventId: event.id });
+		navigation.setOptions({
+			title: event.name,
+			headerRight: () => <IconButton icon="create-outline" label="Edit event" onPress={edit} />,
+		});
+	}, [navigation, event.id, event.name]);
+
+	if (phaseOf(event, today) === "ended") {
+		const repeat = () => navigation.navigate("EventEditor", { repeatId: event.id });
+		return (
+			<ResultTab
+				event={event}
+				footer={<Button icon="repeat" label="Plan it again" onPress={repeat} />}
+			/>
+		);
+	}
+	return (
+		<>
+			<View style={styles.tabs}>
+				<Segments
+					label="Event"
+					options={TABS}
+					value={tab}
+					onChange={(next) => navigation.setParams({ tab: next })}
+				/>
+			</View>
+			{tab === "plan" ? (
+				<PlanTab event={event} planEdits={planEdits} />
+			) : (
+				<ResultTab event={event} />
+			)}
+		</>
+	);
+}
+
+export default function EventScreen({ navigation, route: { params } }) {
+	const event = useRecord("event", params.eventId);
+	const isDeleted = useIsFocused() && !event;
+	useEffect(() => {
+		if (isDeleted) navigation.goBack();
+	}, [isDeleted, navigation]);
+	return event ? (
+		<EventTabs key={event.id} event={event} tab={params.tab} navigation={navigation} />
+	) : null;
+}
+
+const styles = StyleSheet.create({
+	tabs: {
+		alignSelf: "center",
+		width: "100%",
+		maxWidth: SIZE.page,
+		paddingHorizontal: SPACE.lg,
+		paddingTop: SPACE.md,
+		paddingBottom: SPACE.sm,
+	},
+});

@@ -1,0 +1,79 @@
+/** Expenses in a period: totals by category, and the list to add to, edit or delete from. */
+import { useState } from "react";
+import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
+import { useToday } from "../../../hooks/account/useBusiness.js";
+import { useExpenses } from "../../../hooks/expenses/useExpenses.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { formatDays, plural } from "../../../utils/format.js";
+import ExpenseRow from "../../expenses/ExpenseRow.jsx";
+import ExpenseSheet from "../../expenses/ExpenseSheet.jsx";
+import ExpenseTotals from "../../expenses/ExpenseTotals.jsx";
+import ClosedNotice from "../../notices/ClosedNotice.jsx";
+import DayLog from "../../history/DayLog.jsx";
+import HistoryFooter from "../../history/HistoryFooter.jsx";
+import HistoryStatus from "../../history/HistoryStatus.jsx";
+import PeriodPicker from "../../history/PeriodPicker.jsx";
+import { Button, EmptyState, Screen, SectionLabel, Stack } from "../../ui/index.js";
+
+export default function ExpensesScreen() {
+	const [today, { location, closedReason }] = [useToday(), useLocation()];
+	const { period, history, totals, expenses, category, setCategory } = useExpenses();
+	const [open, setOpen] = useState(null);
+
+	function close(saved) {
+		setOpen(null);
+		if (saved && saved.category !== category) setCategory(null);
+	}
+
+	const header = (
+		<Stack gap="md">
+			<ClosedNotice />
+			<PeriodPicker period={period} />
+			{history.error ? <HistoryStatus history={history} /> : null}
+			{expenses.length > 0 ? (
+				<>
+					<ExpenseTotals
+						totals={totals}
+						caption={`${location.name} · ${formatDays(period, today)}`}
+						onCategory={setCategory}
+					/>
+					<SectionLabel
+						action={category && { label: "Show all", onPress: () => setCategory(null) }}
+					>
+						{category ? `Only ${EXPENSE_CATEGORIES[category]}` : plural(expenses.length, "expense")}
+					</SectionLabel>
+				</>
+			) : null}
+		</Stack>
+	);
+	const empty = (
+		<EmptyState
+			icon="wallet-outline"
+			title="No expenses in these days"
+			message="Add stall fees, gas, transport and wages, so that your profit is the real one."
+		/>
+	);
+	const add = (
+		<Button
+			icon="add"
+			label="Add expense"
+			disabled={Boolean(closedReason)}
+			onPress={() => setOpen("new")}
+		/>
+	);
+
+	return (
+		<Screen scroll={false} footer={add}>
+			<DayLog
+				records={expenses}
+				renderRecord={(expense) => <ExpenseRow expense={expense} onOpen={setOpen} />}
+				initialNumToRender={5}
+				header={header}
+				loading={history.loading}
+				empty={history.records ? empty : null}
+				footer={history.records ? <HistoryFooter history={history} /> : null}
+			/>
+			{open ? <ExpenseSheet expense={open === "new" ? undefined : open} onClose={close} /> : null}
+		</Screen>
+	);
+}

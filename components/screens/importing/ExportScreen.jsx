@@ -1,0 +1,71 @@
+/** The business's records as CSV files, for a spreadsheet or an accountant. */
+import { useState } from "react";
+import { EXPORTS } from "@awning/core/importing/csv/exports.js";
+import { useExport } from "../../../hooks/importing/useExport.js";
+import { usePeriod } from "../../../hooks/data/usePeriod.js";
+import { useAll } from "../../../hooks/data/useRecords.js";
+import { byName } from "../../../utils/format.js";
+import ExportSheet from "../../importing/ExportSheet.jsx";
+import { Icon, ListRow, RowSection, Screen, Spinner, Text } from "../../ui/index.js";
+
+const HISTORIES = [
+	["sales", "Sales", "Each product's total for each day", "stats-chart-outline"],
+	["orders", "Orders", "Every line of every order", "receipt-outline"],
+	["expenses", "Expenses", "What you spent, and on what", "wallet-outline"],
+	["movements", "Stock movements", "Everything that came in or went out", "swap-vertical-outline"],
+].map(([name, title, subtitle, icon]) => ({ name, title, subtitle, icon }));
+
+function CatalogueRow({ name, ...row }) {
+	const list = useAll(EXPORTS[name].kind);
+	const { share, busy } = useExport(name);
+	return (
+		<ListRow
+			{...row}
+			chevron={false}
+			aria-busy={busy}
+			trailing={busy ? <Spinner aria-hidden /> : <Icon name="share-outline" tone="muted" />}
+			onPress={() => share([...list].sort(byName))}
+		/>
+	);
+}
+
+export default function ExportScreen() {
+	const period = usePeriod(31);
+	const [opened, setOpened] = useState(null);
+	return (
+		<Screen>
+			<Text tone="secondary">
+				CSV files that open in any spreadsheet. They cover all your locations, and what this phone
+				has yet to sync.
+			</Text>
+			<RowSection title="Over a period">
+				{HISTORIES.map((file) => (
+					<ListRow
+						key={file.name}
+						icon={file.icon}
+						title={file.title}
+						subtitle={file.subtitle}
+						onPress={() => setOpened(file)}
+					/>
+				))}
+			</RowSection>
+			<RowSection title="As of now">
+				<CatalogueRow
+					name="menu"
+					icon="restaurant-outline"
+					title="Menu items"
+					subtitle="Edit the prices, then import it again"
+				/>
+				<CatalogueRow
+					name="stock"
+					icon="cube-outline"
+					title="Stock items"
+					subtitle="What is on hand, and its cost"
+				/>
+			</RowSection>
+			{opened ? (
+				<ExportSheet file={opened} period={period} onClose={() => setOpened(null)} />
+			) : null}
+		</Screen>
+	);
+}

@@ -1,0 +1,31 @@
+/** From a photo of a printed menu to products that are ready to sell. */
+import { useLayoutEffect } from "react";
+import { useLeaveGuard } from "../../../hooks/forms/useLeaveGuard.js";
+import { useMenuScan } from "../../../hooks/importing/useMenuScan.js";
+import { plural } from "../../../utils/format.js";
+import Finished from "../../importing/Finished.jsx";
+import ScanReview from "../../importing/ScanReview.jsx";
+import ScanStart from "../../importing/ScanStart.jsx";
+import { Button } from "../../ui/index.js";
+
+export default function MenuScanScreen({ navigation, route }) {
+	const scan = useMenuScan();
+	const hasDrafts = scan.drafts.length > 0;
+	const canSkip = route.params?.isOffer && !hasDrafts;
+	useLeaveGuard(hasDrafts && scan.savedCount === 0);
+	useLayoutEffect(() => {
+		const skip = () => <Button variant="ghost" label="Skip" onPress={() => navigation.goBack()} />;
+		navigation.setOptions({ headerRight: canSkip ? skip : undefined });
+	}, [navigation, canSkip]);
+
+	if (scan.savedCount > 0) {
+		return (
+			<Finished
+				title={`${plural(scan.savedCount, "dish is", "dishes are")} ready to sell`}
+				message="When you have a moment, give each a recipe to see what it earns."
+				secondaryAction={{ label: "See the menu", onPress: () => navigation.popTo("Menu") }}
+			/>
+		);
+	}
+	return hasDrafts ? <ScanReview scan={scan} /> : <ScanStart scan={scan} />;
+}

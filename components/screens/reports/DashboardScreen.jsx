@@ -1,0 +1,89 @@
+/** Home: whether today is paying, what is running low, and what comes next. */
+import { useDashboard } from "../../../hooks/reports/useDashboard.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { heldWords } from "../../../utils/heldWords.js";
+import FirstSteps from "../../reports/dashboard/FirstSteps.jsx";
+import LowStockRow from "../../reports/dashboard/LowStockRow.jsx";
+import TodayCard from "../../reports/dashboard/TodayCard.jsx";
+import UpcomingEvents from "../../reports/dashboard/UpcomingEvents.jsx";
+import ClosedNotice from "../../notices/ClosedNotice.jsx";
+import EventListRow from "../../events/EventListRow.jsx";
+import StepsChart from "../../figures/StepsChart.jsx";
+import {
+	Card,
+	Columns,
+	FigureStrip,
+	Notice,
+	RowGroup,
+	Screen,
+	SectionLabel,
+	Stack,
+	Text,
+} from "../../ui/index.js";
+
+export default function DashboardScreen({ navigation }) {
+	const { summary, week, trend, goal, low, events, lastEvent, steps, held } = useDashboard();
+	const format = useFormat();
+	const link = (label, route) => ({ label, onPress: () => navigation.navigate(route) });
+	const profitTone = { 1: "success", "-1": "error" }[Math.sign(summary.profit)];
+	return (
+		<Screen spread>
+			<ClosedNotice />
+			{held.length > 0 ? (
+				<Notice
+					tone="warning"
+					title={`${heldWords(held)} ${held.length > 1 ? "are" : "is"} waiting for you`}
+					message="Money has changed hands, but it counts nowhere until you accept it."
+					action={link("Review held sales", "HeldSales")}
+				/>
+			) : null}
+			{steps ? <FirstSteps steps={steps} /> : null}
+			<Columns>
+				<>
+					<Stack gap="sm">
+						<TodayCard summary={summary} trend={trend} goal={goal} />
+						<FigureStrip
+							figures={[
+								{ label: "Stock used", value: format.money(summary.cogs), hint: "Est. COGS" },
+								{ label: "Expenses", value: format.money(summary.expenses) },
+								{ label: "Est. profit", value: format.money(summary.profit), tone: profitTone },
+							]}
+						/>
+						{summary.cashOut > 0 ? (
+							<Text variant="caption" tone="muted">
+								{`Stock bought: ${format.money(summary.cashOut)}, counted as it's used.`}
+							</Text>
+						) : null}
+					</Stack>
+					<LowStockRow low={low} />
+					{summary.uncostedPercent > 0 ? (
+						<Notice
+							title={`${format.percent(summary.uncostedPercent)} of today's sales have no cost yet`}
+							message="Profit looks higher than it is. Once those products have a recipe, their next sales are costed."
+							action={link("Add their costs", "Menu")}
+						/>
+					) : null}
+				</>
+				<>
+					{lastEvent ? (
+						<Stack>
+							<SectionLabel>Last event</SectionLabel>
+							<RowGroup>
+								<EventListRow event={lastEvent} isPast />
+							</RowGroup>
+						</Stack>
+					) : null}
+					<UpcomingEvents events={events} />
+					{week.some((step) => step.summary.sales !== "0") ? (
+						<Stack>
+							<SectionLabel action={link("See insights", "Insights")}>Last 7 days</SectionLabel>
+							<Card padding="md">
+								<StepsChart label="Sales in the last 7 days" steps={week} figure="sales" />
+							</Card>
+						</Stack>
+					) : null}
+				</>
+			</Columns>
+		</Screen>
+	);
+}

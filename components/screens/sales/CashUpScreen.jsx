@@ -1,0 +1,85 @@
+/** A day's cash box against its count, with its takings and the report to share. */
+import { useState } from "react";
+import { useCashUp } from "../../../hooks/sales/useCashUp.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { dayReportOf } from "../../../src/documents/dayReport.js";
+import CashBox from "../../sales/cashUp/CashBox.jsx";
+import CashEntries from "../../sales/cashUp/CashEntries.jsx";
+import CashEntrySheet from "../../sales/cashUp/CashEntrySheet.jsx";
+import DaySwitcher from "../../sales/cashUp/DaySwitcher.jsx";
+import ClosedNotice from "../../notices/ClosedNotice.jsx";
+import HistoryStatus from "../../history/HistoryStatus.jsx";
+import { Button, Card, Columns, LedgerRow, Notice, Row, Screen, Text } from "../../ui/index.js";
+
+function Ledger({ title, rows }) {
+	return (
+		<Card role="group" aria-label={title}>
+			<Text role="heading" aria-level={2} variant="overline" tone="secondary">
+				{title}
+			</Text>
+			{rows.map((row) => (
+				<LedgerRow key={row.label} {...row} />
+			))}
+		</Card>
+	);
+}
+
+function Day({ figures, location, onEdit }) {
+	const report = dayReportOf(figures, useFormat());
+	return (
+		<Columns>
+			<>
+				<CashBox figures={figures} report={report} location={location} onEdit={onEdit} />
+				<CashEntries entries={figures.entries} onEdit={onEdit} />
+			</>
+			<>
+				<Ledger title="By method" rows={report.methods} />
+				<Ledger title="Sales" rows={report.sales} />
+			</>
+		</Columns>
+	);
+}
+
+export default function CashUpScreen() {
+	const { location, isOpen, day, setDay, figures, caveat, history, share } = useCashUp();
+	// A stored entry to correct, or just the kind of a new one.
+	const [entry, edit] = useState(null);
+	const needsCount = isOpen && figures?.box.counted === null;
+	const footer = figures && (
+		<Row>
+			{isOpen ? (
+				<Button
+					grow
+					variant={needsCount ? "primary" : "secondary"}
+					label={needsCount ? "Count cash" : "Recount"}
+					onPress={() => edit({ kind: "count" })}
+				/>
+			) : null}
+			<Button
+				grow
+				variant={needsCount ? "secondary" : "primary"}
+				icon="share-outline"
+				label="Share report"
+				onPress={share}
+			/>
+		</Row>
+	);
+	return (
+		<Screen spread footer={footer}>
+			<DaySwitcher day={day} onChange={setDay} />
+			<ClosedNotice />
+			{caveat && figures ? <Notice icon="cloud-offline-outline" message={caveat} /> : null}
+			{figures ? (
+				<Day figures={figures} location={location} onEdit={isOpen ? edit : null} />
+			) : (
+				<HistoryStatus history={history} />
+			)}
+			{entry ? (
+				<CashEntrySheet
+					entry={{ locationId: location.id, day, ...entry }}
+					onClose={() => edit(null)}
+				/>
+			) : null}
+		</Screen>
+	);
+}

@@ -1,0 +1,28 @@
+/** One order, from the phone's copy or, when it is older, from the server. */
+import { useHistoryRecord } from "../../../hooks/data/useHistory.js";
+import { useTitle } from "../../../hooks/navigation/useTitle.js";
+import OrderDetail from "../../sales/orders/OrderDetail.jsx";
+import { EmptyState, Screen, Spinner } from "../../ui/index.js";
+
+export default function OrderScreen({ route }) {
+	const { record: order, error, retry } = useHistoryRecord("order", route.params.orderId);
+	const title = `Order ${order?.number ?? ""}`.trim();
+	useTitle(title);
+
+	if (order) return <OrderDetail order={order} />;
+	const isOffline = !error?.details?.status;
+	return (
+		<Screen centered>
+			{error ? (
+				<EmptyState
+					icon={isOffline ? "cloud-offline-outline" : "receipt-outline"}
+					title="This order can't be opened"
+					message={isOffline ? "Older orders need a connection." : error.message}
+					action={{ label: "Try again", onPress: retry }}
+				/>
+			) : (
+				<Spinner large label="Loading the order" />
+			)}
+		</Screen>
+	);
+}

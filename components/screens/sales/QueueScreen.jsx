@@ -1,0 +1,64 @@
+/** Paid orders on their way from Queued to Claimed, live across the location's phones. */
+import { StyleSheet, View } from "react-native";
+import { STALE_MINUTES } from "@awning/core/sales/queue.js";
+import { SPACE } from "../../../constants/scales.js";
+import { useIsOffline } from "../../../hooks/account/useBusiness.js";
+import { useLayout } from "../../../hooks/theme/useLayout.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { useQueue } from "../../../hooks/sales/useQueue.js";
+import { useTheme } from "../../../hooks/theme/useTheme.js";
+import { plural } from "../../../utils/format.js";
+import LeftToMake from "../../sales/queue/LeftToMake.jsx";
+import QueueColumns from "../../sales/queue/QueueColumns.jsx";
+import QueueSwitcher from "../../sales/queue/QueueSwitcher.jsx";
+import StayAwake from "../../sales/queue/StayAwake.jsx";
+import ClosedNotice from "../../notices/ClosedNotice.jsx";
+import { Notice, Screen } from "../../ui/index.js";
+
+// In narrower columns, a dish's name breaks mid-word.
+const FOUR_COLUMNS_FROM = 720;
+const OFFLINE = (
+	<Notice
+		tone="warning"
+		icon="cloud-offline-outline"
+		message="Offline. Orders from other phones may be missing."
+	/>
+);
+
+export default function QueueScreen() {
+	const { location, closedReason } = useLocation();
+	const [{ width }, { textScale }, isOffline] = [useLayout(), useTheme(), useIsOffline()];
+	const wide = width >= FOUR_COLUMNS_FROM * textScale;
+	const { all, columns, openCount, toMake, staleCount, onMove, claimStale } = useQueue(location.id);
+	const cards = { columns, onMove, disabled: Boolean(closedReason) };
+	const staleNotice =
+		staleCount > 0 && !closedReason ? (
+			<Notice
+				icon="hourglass-outline"
+				message={`${plural(staleCount, "order is", "orders are")} over ${STALE_MINUTES} minutes old.`}
+				action={{ label: `Mark ${staleCount} as claimed`, onPress: claimStale }}
+			/>
+		) : null;
+
+	return (
+		<Screen scroll={false} fullWidth gap="sm">
+			<StayAwake />
+			<LeftToMake dishes={toMake} />
+			{closedReason || (wide && staleNotice) ? (
+				<View style={styles.gutters}>{staleNotice ?? <ClosedNotice />}</View>
+			) : null}
+			{wide ? (
+				<QueueColumns {...cards} />
+			) : (
+				<QueueSwitcher {...cards} all={all} openCount={openCount} header={staleNotice} />
+			)}
+			{/* At the foot, so that a signal that comes and goes doesn't move the cards. */}
+			{isOffline ? <View style={[styles.gutters, styles.foot]}>{OFFLINE}</View> : null}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	gutters: { paddingHorizontal: SPACE.lg },
+	foot: { paddingBottom: SPACE.sm },
+});

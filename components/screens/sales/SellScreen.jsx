@@ -1,0 +1,29 @@
+/** The point of sale: the menu's grid and the cart. */
+import { StyleSheet, View } from "react-native";
+import { useCounter } from "../../../hooks/sales/useTill.js";
+import { useLayout } from "../../../hooks/theme/useLayout.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { useTheme } from "../../../hooks/theme/useTheme.js";
+import Cart from "../../sales/till/Cart.jsx";
+import Catalogue from "../../sales/till/Catalogue.jsx";
+import { Screen } from "../../ui/index.js";
+
+const WIDEST_CART = 360;
+
+export default function SellScreen() {
+	const { location, closedReason } = useLocation();
+	const [{ width }, { size, textScale }] = [useLayout(), useTheme()];
+	const wide = width >= size.wideFrom * textScale;
+	const cartWidth = wide ? Math.min(WIDEST_CART, width / 2) : 0;
+	const shared = { counter: useCounter(location.id), isClosed: Boolean(closedReason) };
+	return (
+		<Screen scroll={false} fullWidth>
+			<View key={location.id} style={[styles.parts, wide && styles.sideBySide]}>
+				<Catalogue {...shared} width={width - cartWidth} />
+				<Cart {...shared} width={cartWidth} />
+			</View>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({ parts: { flex: 1 }, sideBySide: { flexDirection: "row" } });

@@ -1,0 +1,75 @@
+/** The Stock tab: items in four kinds, and the way to everything else about stock. */
+import { useState } from "react";
+import { useItemList } from "../../../hooks/stock/useItemList.js";
+import { useUnitCosts } from "../../../hooks/stock/useItems.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { toast } from "../../../src/stores/useToastStore.js";
+import ItemSheet from "../../catalogue/ItemSheet.jsx";
+import ClosedNotice from "../../notices/ClosedNotice.jsx";
+import ItemRow from "../../stock/ItemRow.jsx";
+import LowStockLink from "../../stock/LowStockLink.jsx";
+import NoItems from "../../stock/NoItems.jsx";
+import StockShortcuts from "../../stock/StockShortcuts.jsx";
+import { Button, List, Row, Screen, SearchField, Segments, Stack } from "../../ui/index.js";
+
+export default function ItemsScreen() {
+	const [list, costOf, { location }] = [useItemList(), useUnitCosts(), useLocation()];
+	const [isAdding, setAdding] = useState(false);
+
+	function reveal({ name, kind }) {
+		list.setKind(kind);
+		list.setQuery("");
+		toast(`${name} added`);
+	}
+
+	const header = (
+		<Stack gap="md">
+			<ClosedNotice />
+			<StockShortcuts />
+			<LowStockLink />
+			<Row>
+				<SearchField grow label="Search items" value={list.query} onChange={list.setQuery} />
+				<Button icon="add" label="Add" aria-label="Add item" onPress={() => setAdding(true)} />
+			</Row>
+			<Segments
+				label="Kind of item"
+				options={list.tabs}
+				value={list.kind}
+				onChange={list.setKind}
+			/>
+		</Stack>
+	);
+	const archived = list.archivedCount > 0 && (
+		<Button
+			variant="ghost"
+			icon="archive-outline"
+			label={list.showsArchived ? "Hide archived" : `Show ${list.archivedCount} archived`}
+			onPress={() => list.setShowsArchived(!list.showsArchived)}
+		/>
+	);
+
+	return (
+		<Screen scroll={false}>
+			<List
+				grouped
+				data={list.items}
+				initialNumToRender={8}
+				keyExtractor={(item) => item.id}
+				renderItem={({ item }) => (
+					<ItemRow item={item} unitCost={costOf(item.id)} locationId={location.id} />
+				)}
+				header={header}
+				footer={archived}
+				empty={<NoItems list={list} onAdd={() => setAdding(true)} />}
+			/>
+			{isAdding ? (
+				<ItemSheet
+					kind={list.kind}
+					name={list.items.length === 0 ? list.query.trim() : ""}
+					onSaved={reveal}
+					onClose={() => setAdding(false)}
+				/>
+			) : null}
+		</Screen>
+	);
+}

@@ -1,0 +1,83 @@
+/** The history of purchases, and the way to record one. */
+import { useState } from "react";
+import { useFeature } from "../../../hooks/account/useBusiness.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { useSupplyLog } from "../../../hooks/stock/useSupplyLog.js";
+import ClosedNotice from "../../notices/ClosedNotice.jsx";
+import DayLog from "../../history/DayLog.jsx";
+import HistoryFooter from "../../history/HistoryFooter.jsx";
+import LockedFeature from "../../notices/LockedFeature.jsx";
+import PeriodPicker from "../../history/PeriodPicker.jsx";
+import PurchaseRow from "../../stock/supply/PurchaseRow.jsx";
+import PurchaseSheet from "../../stock/supply/PurchaseSheet.jsx";
+import { Button, EmptyState, Screen, Stack, Text } from "../../ui/index.js";
+
+const PURPOSE = "Record what you buy and what you paid. Stock, unit costs and margins follow.";
+
+export default function PurchasesScreen({ navigation }) {
+	const [{ closedReason }, { allowed }] = [useLocation(), useFeature("purchases")];
+	const { history, period, isFiltered, clear } = useSupplyLog("purchase");
+	const [isRecording, setRecording] = useState(false);
+
+	function show(id) {
+		clear();
+		navigation.navigate("Purchase", { id });
+	}
+
+	const lock = allowed ? null : (
+		<>
+			<LockedFeature
+				feature="purchases"
+				title="Purchases that update your costs"
+				message={PURPOSE}
+			/>
+			<Text variant="caption" tone="secondary">
+				Until then, use Add stock on an item&apos;s page, and enter what you paid in Expenses as
+				Stock bought.
+			</Text>
+		</>
+	);
+	// Purchases from before a downgrade stay on show.
+	if (lock && !isFiltered && history.records.length === 0) return <Screen>{lock}</Screen>;
+
+	const header = (
+		<Stack gap="md">
+			<ClosedNotice />
+			{lock}
+			<PeriodPicker withAnyDay period={period} />
+		</Stack>
+	);
+	const where = history.error ? " on this phone" : "";
+	const empty = isFiltered ? (
+		<EmptyState
+			icon="search-outline"
+			title={`No purchases in these days${where}`}
+			action={{ label: "Show any day", variant: "secondary", onPress: clear }}
+		/>
+	) : (
+		<EmptyState icon="cart-outline" title={`No purchases${where || " yet"}`} message={PURPOSE} />
+	);
+	const record = (
+		<Button
+			icon="add"
+			label="Record purchase"
+			disabled={Boolean(closedReason)}
+			onPress={() => setRecording(true)}
+		/>
+	);
+
+	return (
+		<Screen scroll={false} footer={allowed ? record : null}>
+			<DayLog
+				records={history.records}
+				renderRecord={(entry) => <PurchaseRow record={entry} />}
+				onEndReached={history.loadMore}
+				loading={history.loading}
+				header={header}
+				empty={empty}
+				footer={<HistoryFooter history={history} />}
+			/>
+			{isRecording ? <PurchaseSheet onSaved={show} onClose={() => setRecording(false)} /> : null}
+		</Screen>
+	);
+}

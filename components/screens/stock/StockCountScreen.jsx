@@ -1,0 +1,124 @@
+/** An opening or closing count: what is expected beside what is there. */
+import { useLayoutEffect, useState } from "react";
+import { COUNT_KINDS } from "@awning/core/stock/stock.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { useCountDraft, useCountKind, useCountRows } from "../../../hooks/stock/useStockCount.js";
+import { toast } from "../../../src/stores/useToastStore.js";
+import { plural } from "../../../utils/format.js";
+import { tableOptions } from "../../../utils/options.js";
+import ClosedNotice from "../../notices/ClosedNotice.jsx";
+import CountLineSheet from "../../stock/CountLineSheet.jsx";
+import CountRow from "../../stock/CountRow.jsx";
+import {
+	Button,
+	EmptyState,
+	IconButton,
+	List,
+	NoMatch,
+	Row,
+	Screen,
+	SearchField,
+	Segments,
+	Stack,
+	Text,
+} from "../../ui/index.js";
+
+const KINDS = tableOptions(COUNT_KINDS);
+
+// These two read the draft themselves, so that a tap on a stepper doesn't draw the list again.
+function KindChoice({ locationId }) {
+	const { kind, setKind } = useCountKind(locationId);
+	return <Segments label="Kind of count" options={KINDS} value={kind} onChange={setKind} />;
+}
+
+function SaveBar({ locationId, isClosed, onSaved }) {
+	const format = useFormat();
+	const { size, startedAt, save, isSaving, startOver } = useCountDraft(locationId);
+	return (
+		<>
+			<Text variant="caption" tone="secondary" align="center">
+				{startedAt ? `Started ${format.moment(startedAt)}` : "Items left blank don't change."}
+			</Text>
+			<Row>
+				<IconButton
+					filled
+					icon="trash-outline"
+					label="Start over"
+					disabled={size === 0}
+					onPress={startOver}
+				/>
+				<Button
+					grow
+					label={size > 0 ? `Save count of ${plural(size, "item")}` : "Save count"}
+					disabled={size === 0 || isClosed}
+					busy={isSaving}
+					onPress={() => save(onSaved)}
+				/>
+			</Row>
+		</>
+	);
+}
+
+export default function StockCountScreen({ navigation }) {
+	const { location, closedReason } = useLocation();
+	const { query, setQuery, rows } = useCountRows(location.id);
+	const [opened, setOpened] = useState(null);
+	useLayoutEffect(() => {
+		navigation.setOptions({
+			headerRight: () => (
+				<Button variant="ghost" label="Past counts" onPress={() => navigation.push("PastCounts")} />
+			),
+		});
+	}, [navigation]);
+
+	function showResult(id) {
+		toast("Count saved");
+		navigation.replace("PastCount", { id });
+	}
+
+	const header = (
+		<Stack gap="md">
+			<ClosedNotice />
+			<KindChoice locationId={location.id} />
+			<SearchField label="Search items" value={query} onChange={setQuery} />
+			<Text variant="caption" tone="secondary">
+				Counting at {location.name}. Tap a name to count in packs or another unit.
+			</Text>
+		</Stack>
+	);
+	const empty = query ? (
+		<NoMatch title="No match here" />
+	) : (
+		<EmptyState
+			icon="clipboard-outline"
+			title="Nothing to count yet"
+			message="Add your ingredients and packaging in the Stock tab first."
+		/>
+	);
+	const footer = (
+		<SaveBar locationId={location.id} isClosed={Boolean(closedReason)} onSaved={showResult} />
+	);
+	const hasItems = rows.length > 0 || query !== "";
+
+	return (
+		<Screen scroll={false} footer={hasItems && footer}>
+			<List
+				gap="none"
+				data={rows}
+				initialNumToRender={7}
+				// Android would take the keyboard away from a field that is clipped out of sight.
+				removeClippedSubviews={false}
+				keyExtractor={(row) => row.item.id}
+				renderItem={({ item: row }) => (
+					<CountRow {...row} locationId={location.id} onOpen={setOpened} />
+				)}
+				header={hasItems && header}
+				empty={empty}
+			/>
+			{opened ? (
+				<CountLineSheet item={opened} locationId={location.id} onClose={() => setOpened(null)} />
+			) : null}
+		</Screen>
+	);
+}

@@ -1,0 +1,86 @@
+/** Each item's opening, in, sold, used, wasted, moved, variance and closing, for a run of days. */
+import { useToday } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { usePeriod } from "../../../hooks/data/usePeriod.js";
+import { useStockPeriod } from "../../../hooks/stock/useStockReports.js";
+import { formatDays } from "../../../utils/format.js";
+import HistoryStatus from "../../history/HistoryStatus.jsx";
+import PeriodPicker from "../../history/PeriodPicker.jsx";
+import PeriodLine from "../../stock/PeriodLine.jsx";
+import { signed, varianceTone } from "../../stock/wording.js";
+import {
+	EmptyState,
+	FigureStrip,
+	List,
+	NoMatch,
+	Screen,
+	SearchField,
+	Stack,
+	Text,
+} from "../../ui/index.js";
+
+export default function StockPeriodScreen({ navigation }) {
+	const [format, today, { location }] = [useFormat(), useToday(), useLocation()];
+	const period = usePeriod(7);
+	const { history, report, items, query, setQuery, matches } = useStockPeriod(period);
+	const hasLines = items.length > 0;
+	const figure = (label, value) => ({
+		label,
+		value: signed(value, format.money(value)),
+		tone: varianceTone(value),
+		hint: "At current costs",
+	});
+
+	const header = (
+		<Stack gap="md">
+			<PeriodPicker period={period} />
+			{history.error ? <HistoryStatus history={history} /> : null}
+			{hasLines ? (
+				<>
+					<Text variant="caption" tone="secondary">
+						{location.name} · {formatDays(period, today)}
+					</Text>
+					<FigureStrip
+						figures={[figure("Wasted", report.wasted), figure("Variance", report.variance)]}
+					/>
+					<SearchField label="Search items" value={query} onChange={setQuery} />
+				</>
+			) : null}
+		</Stack>
+	);
+	const empty = hasLines ? (
+		<NoMatch title="No match here" />
+	) : (
+		<EmptyState
+			icon="repeat-outline"
+			title="No stock in these days"
+			message="Choose other dates, or add stock to an item."
+		/>
+	);
+	const legend = (
+		<Text variant="caption" tone="muted">
+			In is bought, made or received. Used went into production. Moved is transfers. Variance is
+			what counts and corrections changed.
+		</Text>
+	);
+
+	return (
+		<Screen scroll={false}>
+			<List
+				data={matches}
+				initialNumToRender={4}
+				renderItem={({ item }) => (
+					<PeriodLine
+						line={report.lineOf(item)}
+						onPress={() => navigation.push("Item", { itemId: item.id })}
+					/>
+				)}
+				header={header}
+				loading={history.loading}
+				empty={report ? empty : null}
+				footer={matches.length > 0 && legend}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,21 @@
+/** The wait for a phone's first copy of the business, which is the one time it needs a connection. */
+import { useAction } from "../../../hooks/forms/useAction.js";
+import useSyncStore, { syncNow } from "../../../src/stores/useSyncStore.js";
+import AuthPage from "../../team/signIn/AuthPage.jsx";
+import SignedInAs from "../../team/signIn/SignedInAs.jsx";
+import SubmitButton from "../../team/signIn/SubmitButton.jsx";
+import { Spinner } from "../../ui/index.js";
+
+export default function FirstSyncScreen() {
+	const failure = useSyncStore((state) => state.error?.message);
+	const [submit, busy] = useAction(syncNow);
+	return (
+		<AuthPage tagline="Getting your business ready on this phone." below={<SignedInAs />}>
+			{failure ? (
+				<SubmitButton form={{ submit, busy, failure }} />
+			) : (
+				<Spinner label="Loading your business" large />
+			)}
+		</AuthPage>
+	);
+}

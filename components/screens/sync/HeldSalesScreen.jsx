@@ -1,0 +1,85 @@
+/** Sales and till changes that couldn't be recorded as they came, for the owner to accept or dismiss. */
+import { heldTotals } from "@awning/core/sync/heldSales.js";
+import { useIsOffline } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useHeldSales } from "../../../hooks/sync/useHeldSales.js";
+import { heldWords } from "../../../utils/heldWords.js";
+import ConnectionNotice from "../../notices/ConnectionNotice.jsx";
+import HeldSaleCard from "../../sync/HeldSaleCard.jsx";
+import { Button, EmptyState, List, Row, Screen, Stack, Text } from "../../ui/index.js";
+
+function Overview({ sales }) {
+	const format = useFormat();
+	return (
+		<Stack gap="md">
+			<ConnectionNotice to="accept or dismiss these" />
+			<Stack gap="xs">
+				<Text variant="overline" tone="secondary">
+					{heldWords(sales)} waiting
+				</Text>
+				{heldTotals(sales).map(({ currency, total }) => (
+					<Text key={currency} variant="amount" fit>
+						{`${format.money(total, currency)} in sales`}
+					</Text>
+				))}
+				<Text variant="caption" tone="secondary">
+					Not in your figures yet. What you accept counts on the day it happened, with any changes
+					listed under it.
+				</Text>
+			</Stack>
+		</Stack>
+	);
+}
+
+export default function HeldSalesScreen({ navigation }) {
+	const { sales, decide, isDeciding } = useHeldSales();
+	const isOffline = useIsOffline();
+	const deciding = (verdict, id) => ({
+		grow: true,
+		disabled: isOffline,
+		busy: isDeciding(verdict, id),
+		onPress: () => decide(verdict, id),
+	});
+	const footer = sales.length > 1 && (
+		<Row gap="sm">
+			<Button variant="secondary" label="Dismiss all" {...deciding("dismiss")} />
+			<Button label="Accept all" {...deciding("accept")} />
+		</Row>
+	);
+	const renderSale = ({ item }) => (
+		<HeldSaleCard held={item}>
+			<Row gap="sm">
+				<Button compact variant="danger" label="Dismiss" {...deciding("dismiss", item.id)} />
+				{item.sale || item.change ? (
+					<Button
+						compact
+						variant={footer ? "secondary" : "primary"}
+						icon="checkmark"
+						label="Accept"
+						{...deciding("accept", item.id)}
+					/>
+				) : null}
+			</Row>
+		</HeldSaleCard>
+	);
+	return (
+		<Screen scroll={false} footer={footer}>
+			<List
+				gap="md"
+				data={sales}
+				renderItem={renderSale}
+				initialNumToRender={4}
+				header={sales.length > 0 && <Overview sales={sales} />}
+				empty={
+					<EmptyState
+						icon="checkmark-done-outline"
+						tone="success"
+						title="No sales are waiting"
+						message="A paid sale that can't be recorded, such as one from someone you removed, waits here for you."
+						action={{ label: "Done", onPress: () => navigation.goBack() }}
+					/>
+				}
+			/>
+		</Screen>
+	);
+}

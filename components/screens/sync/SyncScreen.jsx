@@ -1,0 +1,97 @@
+/** Behind the pending badge: what is waiting, what was turned down and when the last sync was. */
+import { useAction } from "../../../hooks/forms/useAction.js";
+import { useIsOffline } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useSyncStatus } from "../../../hooks/data/useSyncStatus.js";
+import usePhotoStore, { dismissPhotos, uploadPhotos } from "../../../src/stores/usePhotoStore.js";
+import useSyncStore, { dismissSetbacks, syncNow } from "../../../src/stores/useSyncStore.js";
+import CommandRow from "../../sync/CommandRow.jsx";
+import PhotoRow from "../../sync/PhotoRow.jsx";
+import {
+	Button,
+	Card,
+	EmptyState,
+	LedgerRow,
+	List,
+	Notice,
+	Pill,
+	Row,
+	Screen,
+	Stack,
+	Text,
+} from "../../ui/index.js";
+
+function Overview({ waiting, turnedDown }) {
+	const { lastSyncAt, error } = useSyncStore();
+	const [format, status, isOffline] = [useFormat(), useSyncStatus(), useIsOffline()];
+	return (
+		<Stack gap="md">
+			<Card gap="sm">
+				<Row justify="between">
+					<Text variant="subtitle">This phone</Text>
+					<Pill {...status} />
+				</Row>
+				<LedgerRow label="Last sync" value={lastSyncAt ? format.moment(lastSyncAt) : "Not yet"} />
+				<LedgerRow label="Waiting to send" value={format.number(waiting)} />
+				<LedgerRow label="Turned down or held" value={format.number(turnedDown)} />
+			</Card>
+			{isOffline ? (
+				<Notice
+					tone="info"
+					icon="cloud-offline-outline"
+					message="Keep selling. Everything is saved on this phone, and goes out by itself when the server can be reached."
+				/>
+			) : null}
+			{error && error.code !== "unreachable" ? (
+				<Notice tone="error" message={error.message} />
+			) : null}
+		</Stack>
+	);
+}
+
+export default function SyncScreen() {
+	const pending = useSyncStore((state) => state.pending);
+	const setbacks = useSyncStore((state) => state.setbacks);
+	const photos = usePhotoStore();
+	const turnedDown = [...setbacks, ...photos.refused.map((photo) => ({ photo }))];
+	const waiting = [
+		...pending.map((command) => ({ command })),
+		...photos.waiting.map((photo) => ({ photo })),
+	];
+	const [sync, isSyncing] = useAction(() => syncNow().then(uploadPhotos));
+	const [dismiss] = useAction(async (chosen) => {
+		const commandIds = chosen.flatMap(({ command }) => command?.id ?? []);
+		if (commandIds.length > 0) await dismissSetbacks(commandIds);
+		await dismissPhotos(chosen.flatMap(({ photo }) => photo?.id ?? []));
+	});
+	function renderRow({ item }) {
+		const Entry = item.photo ? PhotoRow : CommandRow;
+		return <Entry {...item} onDismiss={() => dismiss([item])} />;
+	}
+	const footer = (
+		<Row gap="sm">
+			{turnedDown.length > 1 ? (
+				<Button grow variant="secondary" label="Dismiss all" onPress={() => dismiss(turnedDown)} />
+			) : null}
+			<Button grow icon="sync" label="Sync now" busy={isSyncing} onPress={sync} />
+		</Row>
+	);
+	return (
+		<Screen scroll={false} footer={footer}>
+			<List
+				grouped
+				data={[...turnedDown, ...waiting]}
+				keyExtractor={({ photo, command, status }) => `${(photo ?? command).id} ${status}`}
+				renderItem={renderRow}
+				header={<Overview waiting={waiting.length} turnedDown={turnedDown.length} />}
+				empty={
+					<EmptyState
+						icon="cloud-done-outline"
+						title="Nothing waiting"
+						message="Everything from this phone has reached the server."
+					/>
+				}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,30 @@
+/** Signs in, or up, with a code that is sent by email. */
+import { useState } from "react";
+import { useInviteCode } from "../../../hooks/team/useInviteCode.js";
+import useSessionStore from "../../../src/stores/useSessionStore.js";
+import AuthPage from "../../team/signIn/AuthPage.jsx";
+import CodeForm from "../../team/signIn/CodeForm.jsx";
+import EmailForm from "../../team/signIn/EmailForm.jsx";
+import { Notice } from "../../ui/index.js";
+
+export default function SignInScreen() {
+	const notice = useSessionStore((state) => state.notice);
+	const isInvited = Boolean(useInviteCode());
+	const [{ email, isSent }, setStep] = useState({ email: "", isSent: false });
+	return (
+		<AuthPage
+			tagline={
+				isInvited
+					? "Sign in to accept your invite."
+					: "Sell, cost and plan your stall, signal or not."
+			}
+		>
+			{notice ? <Notice tone="warning" message={notice} /> : null}
+			{isSent ? (
+				<CodeForm email={email} onBack={() => setStep({ email, isSent: false })} />
+			) : (
+				<EmailForm email={email} onSent={(address) => setStep({ email: address, isSent: true })} />
+			)}
+		</AuthPage>
+	);
+}

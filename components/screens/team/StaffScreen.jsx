@@ -1,0 +1,55 @@
+/** The team: the owner, the staff and the invites that are out. */
+import { isOwner } from "@awning/core/team/rights.js";
+import { useFeature, useIsOffline } from "../../../hooks/account/useBusiness.js";
+import { useAll } from "../../../hooks/data/useRecords.js";
+import { useSeats } from "../../../hooks/account/useSeats.js";
+import { byName } from "../../../utils/format.js";
+import ConnectionNotice from "../../notices/ConnectionNotice.jsx";
+import LockedFeature from "../../notices/LockedFeature.jsx";
+import SeatSummary from "../../team/plan/SeatSummary.jsx";
+import MemberRow from "../../team/staff/MemberRow.jsx";
+import { Button, EmptyState, RowSection, Screen } from "../../ui/index.js";
+
+const PITCH = "Helpers sell on their own phones, and see only what you allow.";
+
+export default function StaffScreen({ navigation }) {
+	const [feature, isOffline, { ifRoom }] = [useFeature("staff"), useIsOffline(), useSeats("staff")];
+	const members = useAll("member")
+		.filter(({ status }) => status !== "removed")
+		.sort(byName);
+	const groups = Object.entries({
+		You: members.filter(isOwner),
+		Staff: members.filter((member) => !isOwner(member) && member.status === "active"),
+		Invites: members.filter(({ status }) => status === "invited"),
+	}).filter(([, group]) => group.length > 0);
+	const invite = () => ifRoom(() => navigation.navigate("Member"));
+	return (
+		<Screen
+			footer={
+				<Button icon="person-add" label="Invite staff" disabled={isOffline} onPress={invite} />
+			}
+		>
+			<ConnectionNotice to="invite or change staff" />
+			<SeatSummary seat="staff" />
+			{groups.map(([heading, group]) => (
+				<RowSection key={heading} title={heading}>
+					{group.map((member) => (
+						<MemberRow
+							key={member.id}
+							member={member}
+							onPress={() => navigation.navigate("Member", { memberId: member.id })}
+						/>
+					))}
+				</RowSection>
+			))}
+			<LockedFeature feature="staff" title="Staff accounts" message={PITCH} />
+			{feature.allowed && members.length === 1 ? (
+				<EmptyState
+					icon="people-outline"
+					title="Just you so far"
+					message={`${PITCH} Invite one by email or with a code.`}
+				/>
+			) : null}
+		</Screen>
+	);
+}

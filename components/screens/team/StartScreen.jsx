@@ -1,0 +1,25 @@
+/** For someone with no business yet: start one, or join a team. */
+import { useState } from "react";
+import { useInviteCode } from "../../../hooks/team/useInviteCode.js";
+import AuthPage from "../../team/signIn/AuthPage.jsx";
+import JoinForm from "../../team/signIn/JoinForm.jsx";
+import NewBusinessForm from "../../team/signIn/NewBusinessForm.jsx";
+import SignedInAs from "../../team/signIn/SignedInAs.jsx";
+import { Segments } from "../../ui/index.js";
+
+const WAYS = [
+	{ value: "create", label: "New business" },
+	{ value: "join", label: "Join a team" },
+];
+
+export default function StartScreen() {
+	const code = useInviteCode();
+	const [chosen, choose] = useState(null);
+	const way = chosen ?? (code ? "join" : "create");
+	return (
+		<AuthPage tagline="One more step and you can sell." below={<SignedInAs />}>
+			<Segments label="How to start" options={WAYS} value={way} onChange={choose} />
+			{way === "join" ? <JoinForm key={code} code={code} /> : <NewBusinessForm />}
+		</AuthPage>
+	);
+}

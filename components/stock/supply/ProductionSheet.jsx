@@ -1,0 +1,98 @@
+/** Records a run: the item, its batches, the quantity really made, and the materials it takes. */
+import { MADE_KINDS } from "@awning/core/stock/production.js";
+import { useFeature } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { useRecord } from "../../../hooks/data/useRecords.js";
+import { useProductionForm } from "../../../hooks/stock/useProductionForm.js";
+import ItemField from "../../catalogue/ItemField.jsx";
+import LockedFeature from "../../notices/LockedFeature.jsx";
+import QuantityField from "../../fields/QuantityField.jsx";
+import { FormField, FormSheet, Notice, Row, Stack, Stepper, Text } from "../../ui/index.js";
+import MaterialNeeds from "./MaterialNeeds.jsx";
+
+function yieldHint({ expectedQty, shortfall, waste }, { unit }, format) {
+	const expected = `Should make ${format.qty(expectedQty, unit)}.`;
+	return shortfall === "0"
+		? `${expected} Enter what you really got.`
+		: `${expected} ${format.qty(shortfall, unit)} short is ${format.money(waste)} of waste.`;
+}
+
+export default function ProductionSheet({ like, isEdit, onSaved, onClose }) {
+	const [format, here] = [useFormat(), useLocation().location];
+	const location = useRecord("location", isEdit ? like.locationId : here.id);
+	const deduction = useFeature("productionDeducts");
+	const form = useProductionForm({
+		locationId: location.id,
+		like,
+		isEdit,
+		onSaved(id) {
+			onClose();
+			onSaved(id);
+		},
+	});
+	const { control, item, recipe, preview } = form;
+
+	return (
+		<FormSheet
+			title={isEdit ? "Edit production run" : "New production run"}
+			subtitle={location.name}
+			form={form}
+			action="Save run"
+			onClose={onClose}
+		>
+			<FormField
+				control={control}
+				name="itemId"
+				as={ItemField}
+				label="What you made"
+				placeholder="A prepared or finished item"
+				kinds={MADE_KINDS}
+				onChange={form.onItem}
+			/>
+			{recipe ? (
+				<Row>
+					<Stack gap="none" grow>
+						<Text variant="strong">Batches</Text>
+						<Text variant="caption" tone="secondary">
+							One makes {format.qty(recipe.yield, item.unit)}
+						</Text>
+					</Stack>
+					<FormField
+						control={control}
+						name="batches"
+						as={Stepper}
+						label="Batches"
+						onChange={form.onBatches}
+					/>
+				</Row>
+			) : null}
+			{item ? (
+				<FormField
+					control={control}
+					name="qtyMade"
+					as={QuantityField}
+					label="Quantity made"
+					item={item}
+					hint={preview ? yieldHint(preview, item, format) : undefined}
+					selectTextOnFocus
+					onChange={form.onQtyMade}
+				/>
+			) : null}
+			{item && !recipe ? (
+				<Notice
+					title="No recipe yet"
+					message="This adds to its stock and takes no materials. The owner can give it a recipe on its page in Stock."
+				/>
+			) : null}
+			{recipe && !isEdit ? (
+				<LockedFeature
+					feature="productionDeducts"
+					title="Materials not deducted"
+					message="What you made goes into stock, but its materials stay there too until your next count."
+				/>
+			) : null}
+			{preview && !isEdit ? <MaterialNeeds preview={preview} deducts={deduction.allowed} /> : null}
+		</FormSheet>
+	);
+}

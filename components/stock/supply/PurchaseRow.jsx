@@ -1,0 +1,27 @@
+/** One purchase in the history. */
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { UNKNOWN_ITEM } from "../../../constants/unknownItem.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useRecords } from "../../../hooks/data/useRecords.js";
+import { ListRow, Pill, Text } from "../../ui/index.js";
+import { UNDONE_LOOK } from "./wording.js";
+
+function PurchaseRow({ record: { id, supplier, lines, total, undone } }) {
+	const [navigation, format, records] = [useNavigation(), useFormat(), useRecords("item")];
+	const names = lines.map(({ itemId }) => (records.get("item", itemId) ?? UNKNOWN_ITEM).name);
+	return (
+		<ListRow
+			title={supplier || "Purchase"}
+			trailing={format.money(total)}
+			onPress={() => navigation.navigate("Purchase", { id })}
+		>
+			<Text variant="caption" tone="secondary" lines={2}>
+				{names.join(", ")}
+			</Text>
+			{undone ? <Pill {...UNDONE_LOOK} /> : null}
+		</ListRow>
+	);
+}
+
+export default memo(PurchaseRow);

@@ -1,0 +1,65 @@
+/** Records a purchase: a supplier, and a line for each item bought. */
+import { useDeferredValue } from "react";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { useRecord } from "../../../hooks/data/useRecords.js";
+import { usePurchaseForm } from "../../../hooks/stock/usePurchaseForm.js";
+import ItemField from "../../catalogue/ItemField.jsx";
+import SupplierField from "../../fields/SupplierField.jsx";
+import { Button, FormField, LedgerRow, Sheet } from "../../ui/index.js";
+import PurchaseLineFields from "./PurchaseLineFields.jsx";
+
+const FIRST_LINES = 3;
+
+export default function PurchaseSheet({ like, isEdit, onSaved, onClose }) {
+	const [format, here] = [useFormat(), useLocation().location];
+	const location = useRecord("location", isEdit ? like.locationId : here.id);
+	const form = usePurchaseForm({
+		locationId: location.id,
+		like,
+		isEdit,
+		onSaved(id) {
+			onClose();
+			onSaved(id);
+		},
+	});
+	const { control, lines } = form;
+	const drawn = useDeferredValue(Infinity, FIRST_LINES);
+	const isFull = lines.length >= LIMITS.lines;
+	const footer = (
+		<>
+			<LedgerRow total label="Total" value={format.money(form.total)} />
+			<Button label="Save purchase" busy={form.busy} onPress={form.submit} />
+		</>
+	);
+
+	return (
+		<Sheet
+			title={isEdit ? "Edit purchase" : "New purchase"}
+			subtitle={location.name}
+			dirty={form.dirty}
+			onClose={onClose}
+			footer={footer}
+		>
+			<FormField control={control} name="supplier" as={SupplierField} kind="purchase" />
+			{lines.slice(0, drawn).map(({ id, ...line }, index) => (
+				<PurchaseLineFields
+					key={id}
+					{...line}
+					control={control}
+					index={index}
+					onRemove={form.removeLine}
+				/>
+			))}
+			<ItemField
+				label="Add an item"
+				placeholder="Search, or create a new one"
+				hint={isFull ? `A purchase has ${LIMITS.lines} lines at most.` : undefined}
+				error={form.linesError}
+				disabled={isFull}
+				onChange={form.addLine}
+			/>
+		</Sheet>
+	);
+}

@@ -1,0 +1,46 @@
+/** What can be done on a purchase's or run's page: edit it, undo it, or start another like it. */
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useLayoutEffect, useState } from "react";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import useSyncStore from "../../../src/stores/useSyncStore.js";
+import { Button, Row } from "../../ui/index.js";
+
+/** `sheet` is its form. `onLocked` takes every tap when the plan allows none of these. */
+export default function RecordActions({ record, reversal, labels, sheet: Form, onLocked }) {
+	const [navigation, route, { closedReason }] = [useNavigation(), useRoute(), useLocation()];
+	const [opened, open] = useState(null);
+	useLayoutEffect(() => {
+		const edit = <Button variant="ghost" label="Edit" onPress={onLocked ?? (() => open("edit"))} />;
+		navigation.setOptions({ headerRight: () => (reversal.canUndo ? edit : null) });
+	}, [navigation, onLocked, reversal.canUndo]);
+
+	// The edit of a record that is older than the phone's history has no page until it has synced.
+	const show = (id) =>
+		useSyncStore.getState().records.get(reversal.kind, id) &&
+		navigation.replace(route.name, { id });
+
+	return (
+		<Row wrap>
+			{reversal.canUndo ? (
+				<Button
+					grow
+					compact
+					variant="danger"
+					label={labels.undo}
+					onPress={onLocked ?? reversal.undo}
+				/>
+			) : null}
+			<Button
+				grow
+				compact
+				variant={record.undone ? "primary" : "secondary"}
+				label={record.undone ? "Enter it again" : labels.repeat}
+				disabled={Boolean(closedReason)}
+				onPress={onLocked ?? (() => open("repeat"))}
+			/>
+			{opened ? (
+				<Form like={record} isEdit={opened === "edit"} onSaved={show} onClose={() => open(null)} />
+			) : null}
+		</Row>
+	);
+}

@@ -1,0 +1,37 @@
+/** The head of a purchase's or run's page: whether it stands, its figure, and when, where and who. */
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useRecord } from "../../../hooks/data/useRecords.js";
+import { dotted } from "../../../utils/format.js";
+import { Card, Notice, Stack, Text } from "../../ui/index.js";
+import { UNDONE_LOOK } from "./wording.js";
+
+export default function RecordHead({ record, title, figure, lockedReason, children }) {
+	const format = useFormat();
+	const member = useRecord("member", record.memberId);
+	const location = useRecord("location", record.locationId);
+	return (
+		<>
+			{record.undone ? (
+				<Notice
+					tone="neutral"
+					icon={UNDONE_LOOK.icon}
+					title={UNDONE_LOOK.label}
+					message="It no longer counts in your stock, costs or reports."
+				/>
+			) : null}
+			{lockedReason ? <Notice message={lockedReason} /> : null}
+			<Card gap="md">
+				<Stack gap="none">
+					<Text variant="subtitle">{title}</Text>
+					<Text variant="hero" tone={record.undone ? "muted" : "text"} fit>
+						{figure}
+					</Text>
+					<Text variant="caption" tone="secondary">
+						{dotted([format.moment(record.at), location?.name, member?.name])}
+					</Text>
+				</Stack>
+				{children}
+			</Card>
+		</>
+	);
+}

@@ -1,0 +1,106 @@
+/** A production run: what it made against what it should have, and the materials that it took. */
+import { useNavigation } from "@react-navigation/native";
+import { shortfallOf } from "@awning/core/stock/production.js";
+import { UNKNOWN_ITEM } from "../../../constants/unknownItem.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useRecord } from "../../../hooks/data/useRecords.js";
+import { useReversal } from "../../../hooks/stock/useReversal.js";
+import {
+	Divider,
+	LedgerRow,
+	List,
+	ListRow,
+	Notice,
+	Screen,
+	SectionLabel,
+	Stack,
+	Text,
+} from "../../ui/index.js";
+import ProductionSheet from "./ProductionSheet.jsx";
+import RecordActions from "./RecordActions.jsx";
+import RecordHead from "./RecordHead.jsx";
+import { batchWords } from "./wording.js";
+
+const LABELS = { undo: "Undo run", repeat: "Make again" };
+
+function Material({ itemId, qty }) {
+	const [navigation, format, item] = [useNavigation(), useFormat(), useRecord("item", itemId)];
+	const { name, unit } = item ?? UNKNOWN_ITEM;
+	return (
+		<ListRow
+			title={name}
+			trailing={format.qty(qty, unit)}
+			onPress={item && (() => navigation.push("Item", { itemId }))}
+		/>
+	);
+}
+
+function Yield({ run, unit }) {
+	const [format, shortfall] = [useFormat(), shortfallOf(run)];
+	return (
+		<>
+			<Divider />
+			<Stack gap="xs">
+				<LedgerRow
+					label="Should make"
+					hint={batchWords(format, run.batches)}
+					value={format.qty(run.expectedQty, unit)}
+				/>
+				<LedgerRow label="Cost of materials" value={format.money(run.cost)} />
+				{shortfall === "0" ? null : (
+					<LedgerRow
+						label="Waste"
+						hint={`${format.qty(shortfall, unit)} short`}
+						value={format.money(run.waste)}
+						tone="error"
+					/>
+				)}
+			</Stack>
+		</>
+	);
+}
+
+export default function RunDetail({ run }) {
+	const [format, reversal] = [useFormat(), useReversal("production", run)];
+	const { name, unit } = useRecord("item", run.itemId) ?? UNKNOWN_ITEM;
+	const materials = Object.entries(run.materials);
+	const hadRecipe = materials.length > 0;
+	const header = (
+		<Stack gap="md">
+			<RecordHead
+				record={run}
+				title={name}
+				figure={format.qty(run.qtyMade, unit)}
+				lockedReason={reversal.lockedReason}
+			>
+				{hadRecipe ? <Yield run={run} unit={unit} /> : null}
+			</RecordHead>
+			{hadRecipe && !run.deducted ? (
+				<Notice
+					title="Materials not deducted"
+					message="This was recorded on the Free plan, so its materials stayed in stock."
+				/>
+			) : null}
+			{hadRecipe ? <SectionLabel>Materials used</SectionLabel> : null}
+		</Stack>
+	);
+
+	return (
+		<Screen
+			scroll={false}
+			footer={
+				<RecordActions record={run} reversal={reversal} labels={LABELS} sheet={ProductionSheet} />
+			}
+		>
+			<List
+				grouped
+				data={materials}
+				initialNumToRender={6}
+				keyExtractor={([itemId]) => itemId}
+				renderItem={({ item: [itemId, qty] }) => <Material itemId={itemId} qty={qty} />}
+				header={header}
+				empty={<Text tone="secondary">It had no recipe, so it took no materials.</Text>}
+			/>
+		</Screen>
+	);
+}

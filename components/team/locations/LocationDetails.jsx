@@ -1,0 +1,56 @@
+/** A location's standing, and the rows that rename, price, deactivate or reopen it. */
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useIsOffline } from "../../../hooks/account/useBusiness.js";
+import { useClosedReason, useLocation } from "../../../hooks/account/useLocation.js";
+import { useLocationActions } from "../../../hooks/team/useLocationActions.js";
+import ConnectionNotice from "../../notices/ConnectionNotice.jsx";
+import { ListRow, Notice, RowGroup } from "../../ui/index.js";
+import LocationSheet from "./LocationSheet.jsx";
+
+export default function LocationDetails({ location }) {
+	const [navigation, isOffline, { locations }] = [useNavigation(), useIsOffline(), useLocation()];
+	const closedReason = useClosedReason(location.id);
+	const { setActive, busy } = useLocationActions(location);
+	const [isRenaming, setRenaming] = useState(false);
+	const seePlans = { label: "See plans", onPress: () => navigation.navigate("Plan") };
+	const switching = {
+		chevron: false,
+		disabled: isOffline || busy,
+		onPress: () => setActive(!location.active),
+	};
+	return (
+		<>
+			<ConnectionNotice to="rename, deactivate or reopen this location" />
+			{closedReason ? (
+				<Notice
+					tone="warning"
+					icon="lock-closed-outline"
+					message={closedReason}
+					action={location.active ? seePlans : undefined}
+				/>
+			) : null}
+			<RowGroup>
+				<ListRow
+					icon="create-outline"
+					title="Rename"
+					disabled={isOffline}
+					onPress={() => setRenaming(true)}
+				/>
+				{location.active ? (
+					<ListRow
+						icon="pricetags-outline"
+						title="Prices here"
+						onPress={() => navigation.navigate("LocationPrices", { locationId: location.id })}
+					/>
+				) : (
+					<ListRow icon="play-outline" tone="success" title="Reopen" {...switching} />
+				)}
+				{location.active && locations.length > 1 ? (
+					<ListRow danger icon="pause-outline" title="Deactivate" {...switching} />
+				) : null}
+			</RowGroup>
+			{isRenaming ? <LocationSheet location={location} onClose={() => setRenaming(false)} /> : null}
+		</>
+	);
+}

@@ -1,0 +1,38 @@
+/** Names a new location, or renames one. */
+import { useState } from "react";
+import { locationSchema } from "@awning/core/team/team.js";
+import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
+import { newId } from "../../../services/device/ids.js";
+import teamService from "../../../services/teamService.js";
+import { syncNow } from "../../../src/stores/useSyncStore.js";
+import { FormField, FormSheet, toast } from "../../ui/index.js";
+
+export default function LocationSheet({ location, onClose }) {
+	// Made once, so that trying again after a lost reply adds no second location.
+	const [id] = useState(() => location?.id ?? newId());
+	const first = { name: location?.name ?? "" };
+	const form = useSchemaForm(locationSchema, first, async ({ name }) => {
+		await teamService.saveLocation({ id, name, active: location?.active ?? true });
+		await syncNow();
+		toast(`${location ? "Renamed to" : "Added"} ${name}`);
+		onClose();
+	});
+	return (
+		<FormSheet
+			title={location ? "Rename location" : "New location"}
+			form={form}
+			action="Save location"
+			onClose={onClose}
+		>
+			<FormField
+				control={form.control}
+				name="name"
+				label="Name"
+				hint={location ? undefined : "It starts with your menu, and no stock."}
+				autoCapitalize="words"
+				autoFocus
+				onSubmitEditing={form.submit}
+			/>
+		</FormSheet>
+	);
+}

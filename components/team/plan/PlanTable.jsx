@@ -1,0 +1,71 @@
+/** The four plans' limits at a glance, with the current plan's row marked. */
+import { StyleSheet, View } from "react-native";
+import { FREE_HISTORY_DAYS, hasFeature, PLANS } from "@awning/core/team/plans.js";
+import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { Card, Text } from "../../ui/index.js";
+
+const COLUMNS = [
+	{ heading: "Plan", flex: 9, align: "left", cellOf: (plan) => plan.name },
+	{ heading: "Locations", flex: 6, align: "center", cellOf: (plan) => plan.locations },
+	{ heading: "Staff", flex: 4, align: "center", cellOf: (plan) => plan.staff },
+	{
+		heading: "History",
+		flex: 6,
+		align: "right",
+		cellOf: ({ id }) =>
+			hasFeature({ plan: id }, "fullHistory") ? "All" : `${FREE_HISTORY_DAYS} days`,
+	},
+];
+
+export default function PlanTable({ current }) {
+	const styles = useStyles(createStyles);
+	return (
+		<Card padding="sm" gap="xs">
+			<View style={styles.top}>
+				<Text variant="overline" tone="secondary">
+					Your plan
+				</Text>
+				<Text variant="heading">{current.name}</Text>
+			</View>
+			<View role="table" aria-label="The plans' limits">
+				<View role="row" style={styles.row}>
+					{COLUMNS.map(({ heading, flex, align }) => (
+						<Text
+							key={heading}
+							role="columnheader"
+							variant="tiny"
+							tone="secondary"
+							align={align}
+							style={{ flex }}
+						>
+							{heading}
+						</Text>
+					))}
+				</View>
+				{PLANS.map((plan) => (
+					<View key={plan.id} role="row" style={[styles.row, plan === current && styles.current]}>
+						{COLUMNS.map(({ heading, flex, align, cellOf }) => (
+							<Text
+								key={heading}
+								role="cell"
+								variant="strong"
+								tone={plan === current ? "accent" : "text"}
+								align={align}
+								style={{ flex }}
+							>
+								{cellOf(plan)}
+							</Text>
+						))}
+					</View>
+				))}
+			</View>
+		</Card>
+	);
+}
+
+const createStyles = ({ colors, radius, space }) =>
+	StyleSheet.create({
+		top: { paddingHorizontal: space.sm, paddingTop: space.sm },
+		row: { flexDirection: "row", alignItems: "center", padding: space.sm, borderRadius: radius.md },
+		current: { backgroundColor: colors.accentTint },
+	});

@@ -1,0 +1,54 @@
+/** Who is signed in, and the ways out. */
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { isOwner } from "@awning/core/team/rights.js";
+import { useSignOut, useSignOutOthers } from "../../../hooks/account/useAccountActions.js";
+import { useIsOffline, useMember } from "../../../hooks/account/useBusiness.js";
+import DeleteAccountSheet from "./DeleteAccountSheet.jsx";
+import { ListRow, RowSection } from "../../ui/index.js";
+
+export default function AccountRows() {
+	const [navigation, member, isOffline] = [useNavigation(), useMember(), useIsOffline()];
+	const [[signOut], [signOutOthers]] = [useSignOut(), useSignOutOthers()];
+	const [isDeleting, setDeleting] = useState(false);
+	const rename = () => navigation.navigate("Member", { memberId: member.id });
+	const needsServer = {
+		chevron: false,
+		disabled: isOffline,
+		subtitle: isOffline && "Needs a connection",
+	};
+	return (
+		<>
+			<RowSection title="Account">
+				<ListRow
+					icon="person-outline"
+					title={member.name}
+					subtitle={member.email}
+					onPress={isOwner(member) ? rename : undefined}
+				/>
+				<ListRow
+					icon="log-out-outline"
+					tone="neutral"
+					title="Sign out"
+					chevron={false}
+					onPress={signOut}
+				/>
+				<ListRow
+					icon="phone-portrait-outline"
+					tone="neutral"
+					title="Sign out other phones"
+					onPress={signOutOthers}
+					{...needsServer}
+				/>
+				<ListRow
+					danger
+					icon="trash-outline"
+					title="Delete account"
+					onPress={() => setDeleting(true)}
+					{...needsServer}
+				/>
+			</RowSection>
+			{isDeleting ? <DeleteAccountSheet onClose={() => setDeleting(false)} /> : null}
+		</>
+	);
+}

@@ -1,0 +1,53 @@
+/** Settings that have screens of their own. Of these, staff have only Sync. */
+import { useNavigation } from "@react-navigation/native";
+import { planOf } from "@awning/core/team/plans.js";
+import { useBusiness, useCan } from "../../../hooks/account/useBusiness.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { useSyncStatus } from "../../../hooks/data/useSyncStatus.js";
+import { ListRow, RowSection } from "../../ui/index.js";
+
+function Link({ to, ...row }) {
+	const navigation = useNavigation();
+	return <ListRow {...row} onPress={() => navigation.navigate(to)} />;
+}
+
+export default function SettingsLinks() {
+	const [business, { locations }, status] = [useBusiness(), useLocation(), useSyncStatus()];
+	const sync = <Link to="Sync" icon="sync-outline" title="Sync" subtitle={status.label} />;
+	if (!useCan("owner")) return <RowSection title="Data">{sync}</RowSection>;
+	return (
+		<>
+			<RowSection title="Locations and plan">
+				<Link
+					to="Locations"
+					icon="storefront-outline"
+					title="Locations"
+					subtitle={`${locations.length} open`}
+				/>
+				<Link
+					to="LocationPrices"
+					icon="pricetags-outline"
+					title="Prices per location"
+					subtitle="What each location charges"
+				/>
+				<Link to="Plan" icon="ribbon-outline" title="Plan" subtitle={planOf(business).name} />
+			</RowSection>
+			<RowSection title="Data">
+				<Link
+					to="MenuScan"
+					icon="scan-outline"
+					title="Scan a menu"
+					subtitle="Add products from a photo"
+				/>
+				<Link
+					to="Import"
+					icon="download-outline"
+					title="Import"
+					subtitle="Products or past sales, from CSV"
+				/>
+				<Link to="Export" icon="share-outline" title="Export" subtitle="Your records, as CSV" />
+				{sync}
+			</RowSection>
+		</>
+	);
+}

@@ -1,0 +1,46 @@
+/** The second step of signing in: the code from the email. */
+import { signInSchema } from "@awning/core/team/accounts.js";
+import { useAction } from "../../../hooks/forms/useAction.js";
+import { useBackButton } from "../../../hooks/navigation/useBackButton.js";
+import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
+import accountService from "../../../services/accountService.js";
+import useSessionStore from "../../../src/stores/useSessionStore.js";
+import { Button, FormField, Row, Text, toast } from "../../ui/index.js";
+import SubmitButton from "./SubmitButton.jsx";
+
+export default function CodeForm({ email, onBack }) {
+	const signIn = useSessionStore((state) => state.signIn);
+	const form = useSchemaForm(signInSchema, { email, code: "" }, signIn, { inline: true });
+	const [resend, isResending] = useAction(async () => {
+		await accountService.requestCode(email);
+		toast("A new code is on its way.");
+	});
+	useBackButton(onBack);
+	return (
+		<>
+			<Text tone="secondary">
+				We sent a code to <Text bold>{email}</Text>.
+			</Text>
+			<FormField
+				control={form.control}
+				name="code"
+				label="Six-digit code"
+				inputMode="numeric"
+				autoComplete="one-time-code"
+				autoFocus
+				onSubmitEditing={form.submit}
+			/>
+			<SubmitButton form={form} label="Sign in" />
+			<Row wrap justify="center">
+				<Button
+					variant="ghost"
+					compact
+					label="Send a new code"
+					busy={isResending}
+					onPress={resend}
+				/>
+				<Button variant="ghost" compact label="Change email" onPress={onBack} />
+			</Row>
+		</>
+	);
+}

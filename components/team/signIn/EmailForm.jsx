@@ -1,0 +1,34 @@
+/** The first step of signing in: where to send the code. */
+import { addressSchema } from "@awning/core/team/accounts.js";
+import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
+import accountService from "../../../services/accountService.js";
+import { FormField } from "../../ui/index.js";
+import SubmitButton from "./SubmitButton.jsx";
+
+export default function EmailForm({ email, onSent }) {
+	const form = useSchemaForm(
+		addressSchema,
+		{ email },
+		async (values) => {
+			await accountService.requestCode(values.email);
+			onSent(values.email);
+		},
+		{ inline: true },
+	);
+	return (
+		<>
+			<FormField
+				control={form.control}
+				name="email"
+				label="Email"
+				hint="New or returning, we'll email you a six-digit code."
+				inputMode="email"
+				autoCapitalize="none"
+				autoComplete="email"
+				autoCorrect={false}
+				onSubmitEditing={form.submit}
+			/>
+			<SubmitButton form={form} label="Send code" />
+		</>
+	);
+}

@@ -1,0 +1,20 @@
+/** The member form's four rights. */
+import { RIGHTS } from "@awning/core/team/rights.js";
+import { FormField, RowSection, SwitchRow } from "../../ui/index.js";
+
+export default function RightsFields({ control }) {
+	return (
+		<RowSection title="What they can do">
+			{Object.entries(RIGHTS).map(([right, { name, opens }]) => (
+				<FormField
+					key={right}
+					control={control}
+					name={`rights.${right}`}
+					as={SwitchRow}
+					label={name}
+					hint={opens}
+				/>
+			))}
+		</RowSection>
+	);
+}

@@ -1,0 +1,147 @@
+/** A quantity that is typed or tapped up and down. Its value is a decimal string, or "" for blank. */
+import {
+	add,
+	compare,
+	decimal,
+	max as larger,
+	min as smaller,
+	negate,
+	whyAmbiguous,
+} from "@awning/core/base/decimal.js";
+import { useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { useTheme } from "../../../hooks/theme/useTheme.js";
+import FieldFrame from "./FieldFrame.jsx";
+import IconButton from "../controls/IconButton.jsx";
+
+const QUANTITY_SO_FAR = /^\d{0,9}([.,]\d{0,12})?$/;
+const WHOLE_SO_FAR = /^\d{0,9}$/;
+const DIGIT_WIDTH = 0.66;
+
+const quantityOf = (typed) => decimal(`0${typed.replace(",", ".")}`);
+
+/** `start` is what a blank stepper shows faintly and steps from, such as the expected count. */
+export default function Stepper({
+	label,
+	value,
+	onChange,
+	step = "1",
+	min = "0",
+	max,
+	start,
+	whole,
+	edited,
+	large,
+	disabled,
+	hint,
+	error,
+	onBlur,
+	ref,
+}) {
+	const { colors, dark, size, space, type } = useTheme();
+	const styles = useStyles(createStyles);
+	const quantity = String(value ?? "");
+	const [first] = useState(quantity);
+	// Kept while typing, so that "1." is not tidied to "1" under the thumb.
+	const [typed, setTyped] = useState(null);
+
+	const from = quantity || String(start ?? "0");
+	const text = typed ?? quantity;
+	const doubt = typed && whyAmbiguous(typed);
+	const amber = edited ?? quantity !== first;
+	const width = Math.max(
+		size.target,
+		(text || from).length * type.subtitle.fontSize * DIGIT_WIDTH + space.sm,
+	);
+	const within = (next) => larger(min, smaller(next, max ?? next));
+
+	function stepBy(change) {
+		setTyped(null);
+		onChange(within(add(from, change)));
+	}
+
+	function enter(next) {
+		if (!(whole ? WHOLE_SO_FAR : QUANTITY_SO_FAR).test(next)) return;
+		setTyped(next);
+		onChange(next && !whyAmbiguous(next) ? within(quantityOf(next)) : "");
+	}
+
+	function finishTyping() {
+		if (!doubt) setTyped(null);
+		onBlur?.();
+	}
+
+	return (
+		<FieldFrame hint={hint} error={doubt || error}>
+			<View
+				style={[
+					styles.box,
+					large && styles.large,
+					amber && styles.edited,
+					Boolean(doubt || error) && styles.invalid,
+				]}
+			>
+				<IconButton
+					icon="remove"
+					tone="text"
+					label={`Decrease ${label}`}
+					large={large}
+					disabled={disabled || (quantity !== "" && compare(from, min) <= 0)}
+					onPress={() => stepBy(negate(step))}
+				/>
+				<TextInput
+					ref={ref}
+					aria-label={label}
+					aria-invalid={Boolean(doubt || error)}
+					value={text}
+					onChangeText={enter}
+					onBlur={finishTyping}
+					readOnly={disabled}
+					inputMode={whole ? "numeric" : "decimal"}
+					enterKeyHint="done"
+					selectTextOnFocus
+					maxFontSizeMultiplier={1.1}
+					placeholder={String(start ?? "–")}
+					placeholderTextColor={colors.muted}
+					selectionColor={colors.accentFill}
+					keyboardAppearance={dark ? "dark" : "light"}
+					style={[styles.input, { width }, text === "" && styles.blank, amber && styles.editedText]}
+				/>
+				<IconButton
+					icon="add"
+					tone="text"
+					label={`Increase ${label}`}
+					large={large}
+					disabled={disabled || (max !== undefined && compare(from, max) >= 0)}
+					onPress={() => stepBy(step)}
+				/>
+			</View>
+		</FieldFrame>
+	);
+}
+
+const createStyles = ({ colors, radius, type }) =>
+	StyleSheet.create({
+		box: {
+			flexDirection: "row",
+			alignSelf: "flex-start",
+			borderRadius: radius.md,
+			borderWidth: 1,
+			borderColor: colors.outline,
+			backgroundColor: colors.card,
+		},
+		large: { borderRadius: radius.lg },
+		edited: { borderColor: colors.accentFill, backgroundColor: colors.accentTint },
+		invalid: { borderColor: colors.error },
+		input: {
+			padding: 0,
+			color: colors.text,
+			fontSize: type.subtitle.fontSize,
+			fontWeight: "700",
+			fontVariant: ["tabular-nums"],
+			textAlign: "center",
+		},
+		blank: { fontWeight: "400" },
+		editedText: { color: colors.accent },
+	});

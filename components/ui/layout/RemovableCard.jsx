@@ -1,0 +1,12 @@
+/** One of a form's repeated groups of fields, under its title and a way to remove it. */
+import Card from "./Card.jsx";
+import SectionLabel from "../text/SectionLabel.jsx";
+
+export default function RemovableCard({ title, onRemove, children }) {
+	return (
+		<Card role="group" aria-label={title} gap="md" padding="md">
+			<SectionLabel action={{ label: "Remove", onPress: onRemove }}>{title}</SectionLabel>
+			{children}
+		</Card>
+	);
+}

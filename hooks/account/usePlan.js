@@ -1,0 +1,37 @@
+/** Keeping the phone's idea of the plan in step with billing, and restoring a purchase. */
+import { useEffect } from "react";
+import { planOf } from "@awning/core/team/plans.js";
+import { syncNow } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { useAction } from "../forms/useAction.js";
+import { useBusiness } from "./useBusiness.js";
+import { useServices } from "../data/useServices.js";
+
+/** A store can renew or end a plan at any moment, so this is mounted for the whole session. */
+export function usePlanChanges() {
+	const { billing } = useServices();
+	useEffect(() => billing.onPlanChange(syncNow), [billing]);
+}
+
+/** The current plan, checked against billing's. */
+export function usePlan() {
+	const { billing } = useServices();
+	const plan = planOf(useBusiness());
+
+	useEffect(() => {
+		// If billing can't be asked, a sync finds out whether the phone is offline and says so.
+		billing.getPlan().then((planId) => planId !== plan.id && syncNow(), syncNow);
+	}, [billing, plan]);
+
+	const [restore, isRestoring] = useAction(async () => {
+		const restored = await billing.restore();
+		if (!restored) {
+			toast("No purchase to restore. Your plan is unchanged.", { tone: "info" });
+			return;
+		}
+		await syncNow();
+		toast(`Restored ${planOf({ plan: restored }).name}.`);
+	});
+
+	return { plan, restore, isRestoring };
+}

@@ -1,0 +1,26 @@
+/** Buying a plan through the app store. */
+import { Refusal } from "@awning/core/base/refusal.js";
+import { syncNow } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { useAction } from "../forms/useAction.js";
+import { useServices } from "../data/useServices.js";
+
+/** Returns `[purchase, busy]`, where `purchase` takes one of `PLANS`. */
+export function usePlanPurchase(onBought) {
+	const { billing } = useServices();
+	return useAction(async (plan) => {
+		const bought = await billing.purchase(plan.id).catch((error) => {
+			// Our own refusals explain themselves. A store's words don't say what became of the plan.
+			throw error instanceof Refusal
+				? error
+				: new Error(`${error.message} Your plan is unchanged.`);
+		});
+		if (!bought) {
+			toast("Purchase cancelled. Your plan is unchanged.", { tone: "info" });
+			return;
+		}
+		await syncNow();
+		toast(`You're on ${plan.name}.`);
+		onBought?.();
+	});
+}

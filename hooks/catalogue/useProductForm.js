@@ -1,0 +1,47 @@
+/** The product editor's form, and the locations that it can set prices and availability for. */
+import { useState } from "react";
+import {
+	productCommands,
+	productFormSchema,
+	productFormValues,
+	REGULAR,
+} from "@awning/core/catalogue/productForm.js";
+import { newId } from "../../services/device/ids.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { useFormat } from "../data/useFormat.js";
+import { useLeaveGuard } from "../forms/useLeaveGuard.js";
+import { useLocation } from "../account/useLocation.js";
+import { useRecords } from "../data/useRecords.js";
+import { useSchemaForm } from "../forms/useSchemaForm.js";
+
+/** Edits `productId`, or starts a product in `category`, or one that sells the item `itemId`. */
+export function useProductForm({ productId, itemId = null, category = "" }) {
+	const [records, format] = [useRecords("product", "recipe", "item"), useFormat()];
+	// The form's rows of prices are these, whatever another phone does meanwhile.
+	const [locations] = useState(useLocation().locations);
+	const product = records.get("product", productId);
+	const [first] = useState(() => {
+		const name = records.get("item", itemId)?.name ?? "";
+		return productFormValues(records, product ?? { id: newId(), name, category, itemId }, {
+			locationIds: locations.map(({ id }) => id),
+			spell: format.typed,
+		});
+	});
+
+	const form = useSchemaForm(productFormSchema, first, save);
+	const leave = useLeaveGuard(form.dirty);
+
+	async function save(values) {
+		for (const [type, payload] of productCommands(records, values)) await send(type, payload);
+		leave();
+		toast(`${values.name} saved`);
+	}
+
+	function startVariants(isOn) {
+		if (!isOn || form.getValues("variants").length > 0) return;
+		form.setValue("variants", [{ id: newId(), ...REGULAR }]);
+	}
+
+	return { form, product, locations, startVariants };
+}

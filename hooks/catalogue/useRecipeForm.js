@@ -1,0 +1,42 @@
+/** The recipe editor's form, and what the recipe is for. */
+import { useState } from "react";
+import { recipeDraftOf } from "@awning/core/catalogue/recipeDraft.js";
+import { recipeSchema } from "@awning/core/catalogue/recipes.js";
+import { marginFor } from "@awning/core/catalogue/margins.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { useLeaveGuard } from "../forms/useLeaveGuard.js";
+import { useRecords } from "../data/useRecords.js";
+import { useSchemaForm } from "../forms/useSchemaForm.js";
+
+function subjectOf(records, { targetType, targetId, productId }) {
+	if (targetType === "item") {
+		const madeItem = records.get("item", targetId);
+		return madeItem && { name: madeItem.name, madeItem };
+	}
+	const variantId = targetType === "variant" ? targetId : null;
+	const product = records.get("product", variantId ? productId : targetId);
+	if (!product) return undefined;
+	const { name, price } = marginFor(records, product, { variantId });
+	return { name, price, soldItemId: product.itemId };
+}
+
+export function useRecipeForm(target) {
+	const records = useRecords("product", "recipe", "item");
+	const [first] = useState(() => {
+		const recipe = recipeDraftOf(records, target.targetId);
+		// A yield of 1 left by mistake would put a whole batch's cost on one gram.
+		const needsYield = target.targetType === "item" && recipe.lines.length === 0;
+		return needsYield ? { ...recipe, yield: "" } : recipe;
+	});
+	const form = useSchemaForm(recipeSchema, first, save);
+	const leave = useLeaveGuard(form.dirty);
+
+	async function save(recipe) {
+		await send("recipe.save", { ...target, ...recipe });
+		leave();
+		toast(recipe.lines.length > 0 ? "Recipe saved" : "Saved with no recipe");
+	}
+
+	return { form, subject: subjectOf(records, target) };
+}

@@ -1,0 +1,29 @@
+/** Wakes sync when the network or the app comes back, and keeps the business day turning. */
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import connection from "../../services/device/connection.js";
+import useSyncStore, { wakeSync } from "../../src/stores/useSyncStore.js";
+
+const TICK = 15_000;
+const tick = () => useSyncStore.setState({ tick: Date.now() });
+
+export function useSyncTriggers() {
+	useEffect(() => {
+		const ticking = setInterval(tick, TICK);
+		const stopWatching = connection.watch((isConnected) => {
+			const isBack = isConnected && !useSyncStore.getState().isConnected;
+			useSyncStore.setState({ isConnected });
+			if (isBack) wakeSync();
+		});
+		const foreground = AppState.addEventListener("change", (state) => {
+			if (state !== "active") return;
+			tick();
+			wakeSync();
+		});
+		return () => {
+			clearInterval(ticking);
+			stopWatching();
+			foreground.remove();
+		};
+	}, []);
+}

@@ -1,0 +1,39 @@
+/** A form that is checked by one of `core`'s schemas. */
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { toast } from "../../src/stores/useToastStore.js";
+import { useAction } from "./useAction.js";
+
+/**
+ * react-hook-form's form, with `submit`, `busy` and `dirty`. `onSubmit` gets the parsed values. A
+ * refusal that it throws shows at the field that it names, if the form has that field. Any other
+ * is a toast or, with `inline`, the message in `failure`. `onUnchanged`, if given, takes the place
+ * of `onSubmit` when nothing was changed.
+ */
+export function useSchemaForm(
+	schema,
+	defaultValues,
+	onSubmit,
+	{ inline = false, onUnchanged } = {},
+) {
+	const form = useForm({ resolver: zodResolver(schema), defaultValues });
+	const { isDirty, errors } = form.formState;
+	// In a long form, the field at fault may have scrolled out of sight.
+	const pointOut = () =>
+		Object.keys(defaultValues).length > 3 && toast("Check the marked fields.", { tone: "error" });
+
+	async function save(values) {
+		if (onUnchanged && !isDirty) return onUnchanged();
+		try {
+			await onSubmit(values);
+		} catch (error) {
+			const field = error.details?.field;
+			const isAtField = Boolean(field) && form.getValues(field) !== undefined;
+			if (!isAtField && !inline) throw error;
+			form.setError(isAtField ? field : "root", { message: error.message }, { shouldFocus: true });
+			if (isAtField) pointOut();
+		}
+	}
+	const [submit, busy] = useAction(() => form.handleSubmit(save, pointOut)());
+	return { ...form, submit, busy, dirty: isDirty, failure: errors.root?.message };
+}

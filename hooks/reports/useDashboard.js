@@ -1,0 +1,36 @@
+/** Today at the current location, from the phone's own day totals. */
+import { useMemo } from "react";
+import { hourOfDay, lastDays } from "@awning/core/base/days.js";
+import { justEnded, upcomingEvents } from "@awning/core/events/events.js";
+import { summarySteps } from "@awning/core/reports/periods.js";
+import { firstSteps, goalProgress, salesTrend } from "@awning/core/reports/today.js";
+import { lowStock } from "@awning/core/stock/stock.js";
+import { now } from "../../src/stores/useSyncStore.js";
+import { useToday } from "../account/useBusiness.js";
+import { useLocation } from "../account/useLocation.js";
+import { useRecords, useSynced } from "../data/useRecords.js";
+
+export function useDashboard() {
+	const records = useRecords("dayTotal", "event", "item", "level", "product", "recipe", "heldSale");
+	const [locationId, day] = [useLocation().location.id, useToday()];
+	const hour = useSynced((state) => hourOfDay(now(), state.records.business));
+	// A phone that ran out of storage has only today, until its next sync.
+	const hasPast = useSynced((state) => state.hasPast);
+	return useMemo(() => {
+		const { business } = records;
+		const totals = records.all("dayTotal").filter((total) => total.locationId === locationId);
+		const week = summarySteps(totals, lastDays(7, day), business.currency);
+		const { summary } = week.at(-1);
+		return {
+			summary,
+			week: hasPast ? week : [],
+			trend: salesTrend(totals, { day, hour }, business),
+			goal: goalProgress(records, { locationId, day }, summary.sales),
+			low: lowStock(records, locationId),
+			events: upcomingEvents(records, day),
+			lastEvent: justEnded(records, day),
+			steps: hasPast ? firstSteps(records, day) : null,
+			held: records.all("heldSale"),
+		};
+	}, [records, locationId, day, hour, hasPast]);
+}

@@ -1,0 +1,55 @@
+/** One day's cash-up at the current location. */
+import { useMemo, useState } from "react";
+import { cashUp } from "@awning/core/sales/cashUp.js";
+import { unshownChanges } from "@awning/core/sales/orders.js";
+import { now } from "../../src/stores/useSyncStore.js";
+import { dayReportText } from "../../src/documents/dayReport.js";
+import { useAction } from "../forms/useAction.js";
+import { useBusiness, useIsOffline, useToday } from "../account/useBusiness.js";
+import { useFormat } from "../data/useFormat.js";
+import { useWholeHistory } from "../data/useHistory.js";
+import { useLocation } from "../account/useLocation.js";
+import { useSynced } from "../data/useRecords.js";
+import { useServices } from "../data/useServices.js";
+
+/** What the figures may lack until the next sync, in words, or "". */
+function useCaveat() {
+	const isOffline = useIsOffline();
+	const hasUnshown = useSynced(
+		({ records, unpulled }) => unshownChanges(records, unpulled).length > 0,
+	);
+	return [
+		isOffline && "This phone is offline, so other phones' sales may be missing.",
+		hasUnshown && "A change to an older order will count once it has synced.",
+	]
+		.filter(Boolean)
+		.join(" ");
+}
+
+/** `figures` is null while an older day is on its way from the server, as `history` tells. */
+export function useCashUp() {
+	const { sharing } = useServices();
+	const [business, format, caveat] = [useBusiness(), useFormat(), useCaveat()];
+	const { location, closedReason } = useLocation();
+	// The day stays as it was opened, so a count that runs past the day's start lands where it began.
+	const [day, setDay] = useState(useToday());
+	const filter = { locationId: location.id, from: day, to: day };
+	const tills = useWholeHistory("tillTotal", filter);
+	const entries = useWholeHistory("cashEntry", filter);
+	const figures = useMemo(
+		() => tills.records && entries.records && cashUp(tills.records[0], entries.records),
+		[tills.records, entries.records],
+	);
+	const [share] = useAction(() =>
+		sharing.shareText({
+			title: `Day report ${day}`,
+			text: dayReportText(figures, { business, location, day, at: now(), caveat, format }),
+		}),
+	);
+	const history = {
+		loading: tills.loading || entries.loading,
+		error: tills.error ?? entries.error,
+		retry: () => Promise.all([tills.retry(), entries.retry()]),
+	};
+	return { location, isOpen: !closedReason, day, setDay, figures, caveat, history, share };
+}

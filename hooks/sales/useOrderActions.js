@@ -1,0 +1,84 @@
+/** What this member can do to an order today, and why not when they can't. */
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import {
+	leftToRefund,
+	standing,
+	undoOf,
+	unshownChanges,
+	whyNotUndoable,
+	whyNotVoidable,
+} from "@awning/core/sales/orders.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { whyClosed } from "@awning/core/team/rights.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { confirm } from "../../src/stores/useDialogStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { receiptText } from "../../src/documents/receipt.js";
+import { useAction } from "../forms/useAction.js";
+import { useMember, useToday } from "../account/useBusiness.js";
+import { useFormat } from "../data/useFormat.js";
+import { useRecords, useSynced } from "../data/useRecords.js";
+import { useServices } from "../data/useServices.js";
+
+const WAITING = "Your change is saved on this phone. It will show here once it has synced.";
+const REMOVE_PROOF = {
+	title: "Remove the proof photo?",
+	message: "It can't be brought back.",
+	action: "Remove",
+	danger: true,
+};
+
+function undoQuestion(order, { type, amount = order.total, method = order.payMethod }, format) {
+	const [money, paidBy] = [format.money(amount, order.currency), PAY_METHODS[method].toLowerCase()];
+	return {
+		title: `Undo this ${type}?`,
+		message: `${money} goes back into ${paidBy} sales, and the food counts as sold again. Do this only if you have the money.`,
+		action: "Undo it",
+		cancel: "Keep it",
+	};
+}
+
+export function useOrderActions(order) {
+	const { sharing } = useServices();
+	const records = useRecords("location", "event");
+	const [member, today, format] = [useMember(), useToday(), useFormat()];
+	// Until such a change shows, another would be made blind, and could refund a line twice.
+	const isWaiting = useSynced((state) =>
+		unshownChanges(state.records, state.unpulled).some(
+			({ payload }) => payload.orderId === order.id,
+		),
+	);
+	const lockedReason =
+		whyNotUndoable(order, member, today) ??
+		whyClosed(records, member, order.locationId, today) ??
+		(isWaiting ? WAITING : null);
+
+	const [share] = useAction(() => {
+		const { business } = records;
+		const location = records.get("location", order.locationId);
+		const text = receiptText(order, { business, location, format });
+		return sharing.shareText({ title: `Receipt ${order.number}`, text });
+	});
+	const [setProof] = useAction(async (proofPhotoId) => {
+		if (proofPhotoId || (await confirm(REMOVE_PROOF))) {
+			await send("order.proof", { orderId: order.id, proofPhotoId });
+		}
+	});
+	const [undo] = useAction(async (entry) => {
+		if (!(await confirm(undoQuestion(order, entry, format)))) return;
+		const [type, payload] = undoOf(order, entry);
+		await send(type, payload);
+		toast(COMMANDS[type].label);
+	});
+	const canChange = !lockedReason && !order.voided;
+	return {
+		lockedReason,
+		canChange,
+		canRefund: canChange && leftToRefund(order).length > 0,
+		canVoid: canChange && !whyNotVoidable(order, today),
+		undoable: lockedReason ? [] : standing(order, order.voided ? "void" : "refund"),
+		undo,
+		share,
+		setProof,
+	};
+}

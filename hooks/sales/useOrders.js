@@ -1,0 +1,34 @@
+/** The order history, with its search and filters. */
+import { useEffect, useState } from "react";
+import { useHistory } from "../data/useHistory.js";
+import { useLocation } from "../account/useLocation.js";
+import { usePeriod } from "../data/usePeriod.js";
+
+// Older orders are searched on the server, so a search waits for a pause in the typing.
+const TYPING_PAUSE = 200;
+
+export function useOrders() {
+	const { location } = useLocation();
+	const period = usePeriod("all");
+	const [typed, setTyped] = useState("");
+	const [search, setSearch] = useState("");
+	const [chosen, setChosen] = useState({ payMethod: "", staffId: "", locationId: location.id });
+
+	useEffect(() => {
+		const timer = setTimeout(() => setSearch(typed.trim()), TYPING_PAUSE);
+		return () => clearTimeout(timer);
+	}, [typed]);
+
+	const choose = (changes) => setChosen({ ...chosen, ...changes });
+	return {
+		history: useHistory("order", { ...chosen, search, from: period.from, to: period.to }),
+		filters: { ...chosen, choose, typed, setTyped, period },
+		isFiltered: Boolean(search || chosen.payMethod || chosen.staffId || period.from),
+		clear() {
+			choose({ payMethod: "", staffId: "" });
+			setTyped("");
+			setSearch("");
+			period.choose("all");
+		},
+	};
+}

@@ -1,0 +1,89 @@
+/** What a seller can do at this location's counter, and a way to read one part of it. */
+import { useMemo } from "react";
+import { addLine, newCart, replaceLine } from "@awning/core/sales/cart.js";
+import { park, resume, withCart, withoutParked, withParked } from "@awning/core/sales/till.js";
+import { saleLine } from "@awning/core/catalogue/products.js";
+import * as haptics from "../../services/device/haptics.js";
+import { newId } from "../../services/device/ids.js";
+import { sellCart } from "../../src/stores/sellCart.js";
+import useCounterStore, {
+	changeCounter,
+	counterAt,
+	shownCounterAt,
+} from "../../src/stores/useTillStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { showFailure } from "../forms/useAction.js";
+import { useBusiness } from "../account/useBusiness.js";
+
+function createCounter(locationId, business) {
+	const { currency } = business;
+	const change = (...how) => changeCounter(locationId, ...how);
+
+	function fail(error) {
+		haptics.warn();
+		showFailure(error);
+	}
+
+	/** Says whether the change was allowed. */
+	function attempt(...how) {
+		try {
+			change(...how);
+		} catch (error) {
+			fail(error);
+			return false;
+		}
+		haptics.tap();
+		return true;
+	}
+
+	const onCart = (edit) => (state) => withCart(state, edit(state.cart ?? newCart(newId())));
+
+	/** Without a `payment`, it is exact cash. */
+	async function pay(payment = { payMethod: "cash" }) {
+		if (!counterAt(locationId).cart) return;
+		try {
+			await sellCart(locationId, { ...payment, currency });
+		} catch (error) {
+			fail(new Error(`${error.message} The order is still in the cart.`));
+			return;
+		}
+		haptics.success();
+	}
+
+	return {
+		locationId,
+		currency,
+		pay,
+		lineOf: (product, choice = {}) => saleLine(product, choice, locationId, business),
+		add: (line) => attempt(onCart((cart) => addLine(cart, line, currency))),
+		replace: (old, line) => attempt(onCart((cart) => replaceLine(cart, old, line, currency))),
+		/** Sets the cart's `discount`, `customer` or `note`. */
+		amend: (details) => change(onCart((cart) => ({ ...cart, ...details }))),
+		park: () => attempt(park) && toast("Cart parked"),
+		resume: (cart) => attempt(resume, cart),
+		clear() {
+			const { cart } = counterAt(locationId);
+			if (!cart) return;
+			attempt(withCart, null);
+			toast("Cart cleared", { undo: () => change(resume, cart) });
+		},
+		discard(cart) {
+			attempt(withoutParked, cart);
+			toast("Parked cart removed", { undo: () => change(withParked, cart) });
+		},
+	};
+}
+
+/** The same object from tap to tap, so that what it is handed to needn't draw again. */
+export function useCounter(locationId) {
+	const business = useBusiness();
+	return useMemo(() => createCounter(locationId, business), [locationId, business]);
+}
+
+export const useCounterState = ({ locationId }, selector) =>
+	useCounterStore((state) => selector(shownCounterAt(locationId, state)));
+
+/** The cart being rung up, or null. */
+export const useCart = (counter) => useCounterState(counter, ({ cart }) => cart);
+
+export const useHasCart = (counter) => useCounterState(counter, ({ cart }) => Boolean(cart));

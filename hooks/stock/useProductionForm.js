@@ -1,0 +1,71 @@
+/** Recording a production run. The quantity made follows the batches until it is typed over. */
+import { useRef, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import { previewProduction } from "@awning/core/stock/production.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { showFailure } from "../forms/useAction.js";
+import { useFormat } from "../data/useFormat.js";
+import { useRecords } from "../data/useRecords.js";
+import { useSchemaForm } from "../forms/useSchemaForm.js";
+
+const { schema } = COMMANDS["production.record"];
+
+/** `like` is an earlier run to start from, or to replace if `isEdit`. `onSaved` gets the new id. */
+export function useProductionForm({ locationId, like, isEdit, onSaved }) {
+	const [records, format] = [useRecords("item", "recipe", "level"), useFormat()];
+	const isTypedOver = useRef(Boolean(isEdit) && like.qtyMade !== like.expectedQty);
+	const expectedOf = (run) => previewProduction(records, run)?.expectedQty;
+	const [first] = useState(() => {
+		if (isEdit) {
+			const { id, itemId, batches, qtyMade } = like;
+			return { locationId, itemId, batches, qtyMade, replaces: id };
+		}
+		const isInUse = records.get("item", like?.itemId)?.archived === false;
+		const start = {
+			locationId,
+			itemId: isInUse ? like.itemId : null,
+			batches: like?.batches ?? "1",
+		};
+		return { ...start, qtyMade: expectedOf(start) ?? like?.qtyMade ?? "" };
+	});
+
+	async function save(run) {
+		const id = await send("production.record", run);
+		const { name, unit } = records.get("item", run.itemId);
+		const undo = () => send("production.undo", { id }).catch(showFailure);
+		if (isEdit) toast("Run changed");
+		else toast(`Made ${format.qty(run.qtyMade, unit)} of ${name}`, { undo });
+		onSaved(id);
+	}
+	const form = useSchemaForm(schema, first, save, {
+		onUnchanged: isEdit && (() => onSaved(like.id)),
+	});
+	const { control, getValues, setValue, clearErrors } = form;
+	const typed = useWatch({ control });
+
+	function suggest(qty) {
+		setValue("qtyMade", qty);
+		clearErrors("qtyMade");
+	}
+
+	return {
+		...form,
+		item: records.get("item", typed.itemId),
+		recipe: records.get("recipe", typed.itemId),
+		preview: previewProduction(records, typed),
+		onItem() {
+			isTypedOver.current = false;
+			setValue("batches", "1", { shouldValidate: true });
+			suggest(expectedOf(getValues()) ?? "");
+		},
+		onBatches() {
+			const expected = expectedOf(getValues());
+			if (expected && !isTypedOver.current) suggest(expected);
+		},
+		onQtyMade() {
+			isTypedOver.current = true;
+		},
+	};
+}
