@@ -9,36 +9,48 @@ const within = (...folders) => folders.map((folder) => `${folder}/**/*.{js,jsx}`
 
 const APP_FOLDERS = ["app", "components", "hooks", "src", "services", "constants", "utils"];
 const APP = ["index.js", ...within(...APP_FOLDERS)];
+const SHIPPED = ["index.js", ...APP_FOLDERS, "core", "server"];
 const TESTS = within("**/tests");
 
 /** Files in `target` may not import from `from`. */
 const zone = (target, from, message, except) => ({ target, from, message, except });
 
-const FEATURES = readdirSync(`${import.meta.dirname}/components`, { withFileTypes: true })
-	.filter((entry) => entry.isDirectory())
-	.map(({ name }) => name)
-	.filter((name) => !["screens", "modals", "shared", "ui"].includes(name));
+/** Within core/, and among the parts and hooks, a subject may use only those before it. */
+const SUBJECTS = [
+	"base",
+	"records",
+	"team",
+	"catalogue",
+	"stock",
+	"sales",
+	"events",
+	"expenses",
+	"reports",
+	"importing",
+	"sync",
+];
 
-const foldersOf = (feature) => [`components/${feature}`, `hooks/${feature}`];
+const inCore = (subject) => [`core/${subject}`];
+const inApp = (subject) => [`components/${subject}`, `hooks/${subject}`];
 
-const keptToItself = (feature) =>
-	zone(
-		[
-			"components/modals",
-			"components/shared",
-			"hooks/*.js",
-			...FEATURES.filter((other) => other !== feature).flatMap(foldersOf),
-		],
-		foldersOf(feature),
-		"Only screens use a feature's parts and hooks. Move this to components/shared or the top of hooks/.",
+const subjectsInOrder = (foldersOf) =>
+	SUBJECTS.slice(0, -1).map((subject, index) =>
+		zone(
+			foldersOf(subject),
+			SUBJECTS.slice(index + 1).flatMap(foldersOf),
+			`A subject uses only those before it: ${SUBJECTS.join(", ")}.`,
+		),
 	);
 
+const GENERAL_FOLDERS = ["components", "hooks"].flatMap((top) =>
+	readdirSync(`${import.meta.dirname}/${top}`, { withFileTypes: true })
+		.filter((entry) => entry.isDirectory() && ![...SUBJECTS, "screens"].includes(entry.name))
+		.map(({ name }) => `${top}/${name}`),
+);
+
 const ZONES = [
-	zone(
-		["index.js", ...APP_FOLDERS, "core", "server"],
-		["dev", "e2e", "bench", "app/tests", "core/tests", "server/tests", "services/tests"],
-		"Nothing shipped imports dev or test code.",
-	),
+	zone(SHIPPED, ["dev", "e2e", "bench"], "Nothing shipped imports dev code."),
+	zone(SHIPPED, "**/tests/**", "Nothing shipped imports test code."),
 	zone("core", [...APP_FOLDERS, "server"], "core/ depends on nothing else of ours."),
 	zone("server", APP_FOLDERS, "The server shares only core/ with the app."),
 	zone(["index.js", ...APP_FOLDERS], "server", "The app shares only core/ with the server."),
@@ -52,9 +64,15 @@ const ZONES = [
 	zone("hooks", ["app", "components"], "Hooks sit below the components."),
 	zone("components", "app", "Components sit below the navigators."),
 	zone("components/!(screens)/**", "components/screens", "Only the navigators mount screens."),
-	...FEATURES.map(keptToItself),
+	...subjectsInOrder(inCore),
+	...subjectsInOrder(inApp),
+	zone(
+		GENERAL_FOLDERS,
+		SUBJECTS.flatMap(inApp),
+		"A part or hook that serves every subject uses none of theirs.",
+	),
 	zone("components/ui", "components", "Primitives know no business.", ["ui"]),
-	zone("components/ui", "core", "Primitives know no business.", ["decimal.js"]),
+	zone("components/ui", "core", "Primitives know no business.", ["base/decimal.js"]),
 	zone("components/ui", "services", "Primitives know no business.", ["device"]),
 ];
 
@@ -69,7 +87,7 @@ const NO_ASYNC_STORAGE = {
 	message: "Go through services/storage.js.",
 };
 const NO_BUSINESS_STATE = {
-	regex: "/(hooks|stores)/(?!use(Theme|Styles|Layout|Services|Toast|Dialog|Appearance))",
+	regex: "/(hooks|stores)/(?!theme/|data/useServices|use(Toast|Dialog|Appearance))",
 	message: "Primitives use only the theme, layout, services, toasts, dialogs and appearance.",
 };
 

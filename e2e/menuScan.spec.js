@@ -1,6 +1,6 @@
 /** From a photo of a menu to a sale, with the real reader. */
 import { signUp } from "../dev/harness/actors.js";
-import { CAFE_MENU, drawMenu } from "../dev/harness/drawMenu.js";
+import { CAFE_MENU, drawMenu } from "../server/tests/support/drawMenu.js";
 import { expectDashboard } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
 import { scanPhoto } from "./support/importing.js";

@@ -1,6 +1,6 @@
 /** A new owner's first week, through the screens alone, with every figure worked out by hand. */
 import { newEmail } from "../dev/harness/actors.js";
-import { drawMenu } from "../dev/harness/drawMenu.js";
+import { drawMenu } from "../server/tests/support/drawMenu.js";
 import { createCalendar } from "./support/calendar.js";
 import { expectDashboard } from "./support/dashboard.js";
 import { pickDay, shiftChips, show } from "./support/events.js";

@@ -10,7 +10,7 @@ import files from "../../services/device/files.js";
 import tokenStore from "../../services/device/tokenStore.js";
 import storage from "../../services/storage.js";
 import useAppearanceStore from "../../src/stores/useAppearanceStore.js";
-import useCounterStore from "../../src/stores/useTillStore.js";
+import useTillStore from "../../src/stores/useTillStore.js";
 import useCountStore from "../../src/stores/useCountStore.js";
 import useLocationStore from "../../src/stores/useLocationStore.js";
 import useMatchStore from "../../src/stores/useMatchStore.js";
@@ -119,7 +119,7 @@ test("someone whose stores can't be read doesn't get the last user's cart or cou
 		() => Promise.reject(new Error("disk I/O error")),
 		() => signInAgain({ userId: "ben" }),
 	);
-	expect([useCounterStore.getState().counters, useCountStore.getState().counts]).toEqual([{}, {}]);
+	expect([useTillStore.getState().counters, useCountStore.getState().counts]).toEqual([{}, {}]);
 });
 
 test("a 401 that comes sooner than slow storage still ends the session", async () => {

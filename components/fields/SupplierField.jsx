@@ -1,6 +1,6 @@
 /** A supplier's name, typed or tapped from the latest ones. */
 import { useMemo } from "react";
-import { newestFirst } from "@awning/core/sync/history.js";
+import { newestFirst } from "@awning/core/records/kinds.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { ChipGroup, Stack, TextField } from "../ui/index.js";
 

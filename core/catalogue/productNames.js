@@ -1,11 +1,7 @@
 /** Products' names and categories. A product is known by the two together, whatever their case. */
+import { isSameName } from "../base/fold.js";
 import { LIMITS } from "../base/limits.js";
 import { Refusal } from "../base/refusal.js";
-
-/** The same text for every way of typing one name. */
-export const nameKey = (name) => name.normalize().trim().replace(/\s+/g, " ").toLowerCase();
-
-export const isSameName = (a, b) => nameKey(a) === nameKey(b);
 
 /** Refuses a variant or option group that the counter couldn't tell from the product's `others`. */
 export function requireOwnName({ name }, others) {

@@ -2,7 +2,7 @@
 import { eachInSteps } from "./csv/steps.js";
 import { add, multiply, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
-import { nameKey } from "../catalogue/productNames.js";
+import { nameKey } from "../base/fold.js";
 import { basePriceAt } from "../catalogue/products.js";
 import { indexProducts, matchProducts, outcomeOf } from "./products.js";
 import { groupRows, productFromSales, whyNotImportable } from "./sales.js";

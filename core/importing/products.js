@@ -6,7 +6,7 @@ import { add, max, subtract } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
-import { nameKey } from "../catalogue/productNames.js";
+import { nameKey } from "../base/fold.js";
 import { Refusal } from "../base/refusal.js";
 
 const namedOnce = (variants, context) =>

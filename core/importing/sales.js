@@ -8,7 +8,7 @@ import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
 import { tallyLines } from "../sales/orderTotals.js";
-import { nameKey } from "../catalogue/productNames.js";
+import { nameKey } from "../base/fold.js";
 import { totalId } from "../records/kinds.js";
 import { Refusal } from "../base/refusal.js";
 

@@ -41,3 +41,6 @@ export const totalId = remember((locationId, day) => `${locationId}:${day}`);
 
 /** When a history record happened. Totals belong to a whole day and have no time. */
 export const timeOf = (record) => record.soldAt ?? record.at ?? 0;
+
+export const newestFirst = (a, b) =>
+	Number(b.day > a.day) - Number(b.day < a.day) || timeOf(b) - timeOf(a) || (b.id > a.id ? 1 : -1);

@@ -2,7 +2,7 @@
 import { z } from "zod";
 import { add, negate, subtract, sum } from "../base/decimal.js";
 import * as field from "../base/fields.js";
-import { newestFirst } from "../sync/history.js";
+import { newestFirst } from "../records/kinds.js";
 import { PAY_METHODS } from "./pricing.js";
 
 const reading = z.object({ amount: field.amount, note: field.note });

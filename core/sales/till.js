@@ -6,7 +6,7 @@ import { Refusal } from "../base/refusal.js";
 
 const MOST_PARKED = 30;
 
-export const EMPTY_COUNTER = { cart: null, parked: [], paying: [], lastSale: null };
+export const EMPTY_TILL = { cart: null, parked: [], paying: [], lastSale: null };
 
 const without = (carts, id) => carts.filter((cart) => cart.id !== id);
 

@@ -6,7 +6,7 @@ import { z } from "zod";
 import items from "./commands/items.js";
 import { divide, round } from "../base/decimal.js";
 import * as field from "../base/fields.js";
-import { isSameName } from "../catalogue/productNames.js";
+import { isSameName } from "../base/fold.js";
 import { Refusal } from "../base/refusal.js";
 import { BULK_UNITS, measuresOf, pricePer, toItemUnit } from "../catalogue/units.js";
 

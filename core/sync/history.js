@@ -3,7 +3,6 @@ import { z } from "zod";
 import { EXPENSE_CATEGORIES } from "../expenses/expenses.js";
 import * as field from "../base/fields.js";
 import { PAY_METHODS } from "../sales/pricing.js";
-import { timeOf } from "../records/kinds.js";
 import { MOVEMENT_TYPES } from "../stock/stock.js";
 
 /** Filters that a record passes by having that value in the field of the same name. */
@@ -37,6 +36,3 @@ export function matchesFilter(record, filter) {
 		(!search || searchTextOf(record).includes(search.trim().toLowerCase()))
 	);
 }
-
-export const newestFirst = (a, b) =>
-	Number(b.day > a.day) - Number(b.day < a.day) || timeOf(b) - timeOf(a) || (b.id > a.id ? 1 : -1);

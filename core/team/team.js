@@ -4,7 +4,7 @@ import { businessDay, DAY } from "../base/days.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { planOf, PLANS } from "./plans.js";
-import { isSameName } from "../catalogue/productNames.js";
+import { isSameName } from "../base/fold.js";
 import { Draft } from "../records/draft.js";
 import { Refusal } from "../base/refusal.js";
 import { isOwner, RIGHTS } from "./rights.js";

@@ -1,5 +1,5 @@
 /** The menu scan, each step of both imports, and the exports. */
-import { drawMenu } from "../../dev/harness/drawMenu.js";
+import { drawMenu } from "../../server/tests/support/drawMenu.js";
 import { chooseCsv, scanPhoto, showSkipped } from "../support/importing.js";
 import { button, goTo, row, startBusiness, text } from "../support/screens.js";
 import { choice } from "../support/selling.js";

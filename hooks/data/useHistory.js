@@ -2,9 +2,9 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { addDays } from "@awning/core/base/days.js";
-import { matchesFilter, newestFirst } from "@awning/core/sync/history.js";
+import { matchesFilter } from "@awning/core/sync/history.js";
 import { historyStart } from "@awning/core/team/plans.js";
-import { localStart } from "@awning/core/records/kinds.js";
+import { localStart, newestFirst } from "@awning/core/records/kinds.js";
 import historyService from "../../services/historyService.js";
 import { useBusiness, useToday } from "../account/useBusiness.js";
 import { useAll, useRecord, useSynced } from "./useRecords.js";

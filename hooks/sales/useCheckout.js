@@ -4,7 +4,7 @@ import { readTender, whyNotBackdated } from "@awning/core/sales/checkout.js";
 import { momentOf, wallClock } from "@awning/core/base/days.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { useBusiness, useCan } from "../account/useBusiness.js";
-import { useCounterState } from "./useTill.js";
+import { useTillState } from "./useTill.js";
 
 export function useCheckout(counter, total) {
 	const [business, mayBackdate] = [useBusiness(), useCan("backdate")];
@@ -18,7 +18,7 @@ export function useCheckout(counter, total) {
 	const backdatedTo = mayBackdate && backdate ? momentOf(backdate, business) : null;
 	const dateError = backdatedTo === null ? null : whyNotBackdated(backdatedTo, now());
 
-	const busy = useCounterState(counter, ({ cart }) => !cart);
+	const busy = useTillState(counter, ({ cart }) => !cart);
 
 	function pay() {
 		const details = isCash ? { tendered: tender.tendered } : { proofPhotoId };

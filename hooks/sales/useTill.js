@@ -6,18 +6,14 @@ import { saleLine } from "@awning/core/catalogue/products.js";
 import * as haptics from "../../services/device/haptics.js";
 import { newId } from "../../services/device/ids.js";
 import { sellCart } from "../../src/stores/sellCart.js";
-import useCounterStore, {
-	changeCounter,
-	counterAt,
-	shownCounterAt,
-} from "../../src/stores/useTillStore.js";
+import useTillStore, { changeTill, tillAt, shownTillAt } from "../../src/stores/useTillStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { showFailure } from "../forms/useAction.js";
 import { useBusiness } from "../account/useBusiness.js";
 
 function createCounter(locationId, business) {
 	const { currency } = business;
-	const change = (...how) => changeCounter(locationId, ...how);
+	const change = (...how) => changeTill(locationId, ...how);
 
 	function fail(error) {
 		haptics.warn();
@@ -40,7 +36,7 @@ function createCounter(locationId, business) {
 
 	/** Without a `payment`, it is exact cash. */
 	async function pay(payment = { payMethod: "cash" }) {
-		if (!counterAt(locationId).cart) return;
+		if (!tillAt(locationId).cart) return;
 		try {
 			await sellCart(locationId, { ...payment, currency });
 		} catch (error) {
@@ -62,7 +58,7 @@ function createCounter(locationId, business) {
 		park: () => attempt(park) && toast("Cart parked"),
 		resume: (cart) => attempt(resume, cart),
 		clear() {
-			const { cart } = counterAt(locationId);
+			const { cart } = tillAt(locationId);
 			if (!cart) return;
 			attempt(withCart, null);
 			toast("Cart cleared", { undo: () => change(resume, cart) });
@@ -75,15 +71,15 @@ function createCounter(locationId, business) {
 }
 
 /** The same object from tap to tap, so that what it is handed to needn't draw again. */
-export function useCounter(locationId) {
+export function useTill(locationId) {
 	const business = useBusiness();
 	return useMemo(() => createCounter(locationId, business), [locationId, business]);
 }
 
-export const useCounterState = ({ locationId }, selector) =>
-	useCounterStore((state) => selector(shownCounterAt(locationId, state)));
+export const useTillState = ({ locationId }, selector) =>
+	useTillStore((state) => selector(shownTillAt(locationId, state)));
 
 /** The cart being rung up, or null. */
-export const useCart = (counter) => useCounterState(counter, ({ cart }) => cart);
+export const useCart = (counter) => useTillState(counter, ({ cart }) => cart);
 
-export const useHasCart = (counter) => useCounterState(counter, ({ cart }) => Boolean(cart));
+export const useHasCart = (counter) => useTillState(counter, ({ cart }) => Boolean(cart));

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { newCart } from "@awning/core/sales/cart.js";
-import { EMPTY_COUNTER, park, withCart } from "@awning/core/sales/till.js";
+import { EMPTY_TILL, park, withCart } from "@awning/core/sales/till.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { createMemoryStorage } from "../../dev/standIns/memoryStorage.js";
 import { inPieces } from "../inPieces.js";
@@ -15,7 +15,7 @@ function counterWith(carts) {
 	});
 	const parked = Array.from({ length: carts }, (_, id) => ({ ...newCart(`cart${id}`), lines }));
 	return JSON.stringify(
-		parked.reduce((counter, cart) => park(withCart(counter, cart)), EMPTY_COUNTER),
+		parked.reduce((counter, cart) => park(withCart(counter, cart)), EMPTY_TILL),
 	);
 }
 

@@ -1,30 +1,30 @@
 /** Turns a cart into a stored sale. */
 import { finishPaying, resume, startPaying } from "@awning/core/sales/till.js";
 import { SALE } from "@awning/core/sync/heldSales.js";
-import useCounterStore, { changeCounter, counterAt } from "./useTillStore.js";
+import useTillStore, { changeTill, tillAt } from "./useTillStore.js";
 import useSyncStore, { send } from "./useSyncStore.js";
 
 const SLOW_SAVE = 100;
 
 /** Sells a location's cart. If the sale can't be stored, the cart comes back and this throws. */
 export async function sellCart(locationId, details) {
-	const { cart } = counterAt(locationId);
+	const { cart } = tillAt(locationId);
 	const { id, ...sale } = cart;
 	const findOrder = () => useSyncStore.getState().records.get("order", id);
 	function finish() {
-		if (!counterAt(locationId).paying.includes(cart)) return;
-		changeCounter(locationId, finishPaying, findOrder() ?? { id });
+		if (!tillAt(locationId).paying.includes(cart)) return;
+		changeTill(locationId, finishPaying, findOrder() ?? { id });
 	}
 
-	changeCounter(locationId, startPaying);
-	const timer = setTimeout(() => useCounterStore.setState({ slowCartId: id }), SLOW_SAVE);
+	changeTill(locationId, startPaying);
+	const timer = setTimeout(() => useTillStore.setState({ slowCartId: id }), SLOW_SAVE);
 	// Finishing as the order appears lets the screen draw both at once.
 	const stopWatching = useSyncStore.subscribe(() => findOrder() && finish());
 	try {
 		await send(SALE, { ...sale, ...details, locationId }, id);
 		finish();
 	} catch (error) {
-		changeCounter(locationId, resume, cart);
+		changeTill(locationId, resume, cart);
 		throw error;
 	} finally {
 		clearTimeout(timer);

@@ -1,28 +1,28 @@
 /** Each location's cart, parked carts and last sale. */
-import { beforePaying, EMPTY_COUNTER, recover } from "@awning/core/sales/till.js";
+import { beforePaying, EMPTY_TILL, recover } from "@awning/core/sales/till.js";
 import { shared } from "@awning/core/records/derived.js";
 import { createAccountStore } from "./accountStore.js";
 import useSessionStore from "./useSessionStore.js";
 import useSyncStore from "./useSyncStore.js";
 
-const useCounterStore = createAccountStore("counter", () => ({ counters: {}, slowCartId: null }), {
+const useTillStore = createAccountStore("counter", () => ({ counters: {}, slowCartId: null }), {
 	partialize: ({ counters }) => ({ counters }),
 });
 
-export const counterAt = (locationId, { counters } = useCounterStore.getState()) =>
-	counters[locationId] ?? EMPTY_COUNTER;
+export const tillAt = (locationId, { counters } = useTillStore.getState()) =>
+	counters[locationId] ?? EMPTY_TILL;
 
 /** Replaces a location's counter with `change(counter, ...details)`. */
-export const changeCounter = (locationId, change, ...details) =>
-	useCounterStore.setState(({ counters }) => ({
-		counters: { ...counters, [locationId]: change(counterAt(locationId), ...details) },
+export const changeTill = (locationId, change, ...details) =>
+	useTillStore.setState(({ counters }) => ({
+		counters: { ...counters, [locationId]: change(tillAt(locationId), ...details) },
 	}));
 
 const unpaid = shared(beforePaying);
 
 /** What the screen shows. A quick save goes from the cart to its sale, with no flash between. */
-export function shownCounterAt(locationId, state) {
-	const counter = counterAt(locationId, state);
+export function shownTillAt(locationId, state) {
+	const counter = tillAt(locationId, state);
 	return counter.paying.at(-1)?.id === state.slowCartId ? counter : unpaid(counter);
 }
 
@@ -36,9 +36,9 @@ function isStored(id) {
 useSessionStore.subscribe(({ account, isLoaded }, before) => {
 	const hasEntered = isLoaded && (!before.isLoaded || account !== before.account);
 	if (!hasEntered || !account?.businessId) return;
-	for (const locationId in useCounterStore.getState().counters) {
-		changeCounter(locationId, recover, isStored);
+	for (const locationId in useTillStore.getState().counters) {
+		changeTill(locationId, recover, isStored);
 	}
 });
 
-export default useCounterStore;
+export default useTillStore;

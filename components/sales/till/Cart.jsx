@@ -1,7 +1,7 @@
 /** The cart as a strip or, given a `width`, as a column, and the sheets that it opens. */
 import { useCallback, useState } from "react";
 import { Keyboard } from "react-native";
-import { useCounterState } from "../../../hooks/sales/useTill.js";
+import { useTillState } from "../../../hooks/sales/useTill.js";
 import CartColumn from "./CartColumn.jsx";
 import CartSheet from "./CartSheet.jsx";
 import CartStrip from "./CartStrip.jsx";
@@ -10,7 +10,7 @@ import CheckoutSheet from "./CheckoutSheet.jsx";
 export default function Cart({ counter, width, isClosed }) {
 	const [sheet, setSheet] = useState(null);
 	// A sheet stays while its sale is being stored, so that a failure loses nothing entered in it.
-	const cart = useCounterState(counter, (state) => sheet && (state.cart ?? state.paying.at(-1)));
+	const cart = useTillState(counter, (state) => sheet && (state.cart ?? state.paying.at(-1)));
 	if (sheet && !cart) setSheet(null);
 
 	const open = useCallback((name) => {

@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { countOf, priceCart } from "@awning/core/sales/cart.js";
-import { useCart, useCounterState } from "../../../hooks/sales/useTill.js";
+import { useCart, useTillState } from "../../../hooks/sales/useTill.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { plural } from "../../../utils/format.js";
@@ -66,7 +66,7 @@ function ParkedSheet({ counter, parked, onClose }) {
 
 export default function ParkedCarts({ counter }) {
 	const styles = useStyles(createStyles);
-	const parked = useCounterState(counter, (state) => state.parked);
+	const parked = useTillState(counter, (state) => state.parked);
 	const [isOpen, setOpen] = useState(false);
 	if (parked.length === 0) return null;
 	return (

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { countInCart } from "@awning/core/sales/cart.js";
 import { firstChoice, hasChoices } from "@awning/core/catalogue/choices.js";
 import { isSoldOutAt } from "@awning/core/catalogue/products.js";
-import { useCounterState } from "../../../hooks/sales/useTill.js";
+import { useTillState } from "../../../hooks/sales/useTill.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Badge, Icon, Text, Touchable } from "../../ui/index.js";
 
@@ -15,7 +15,7 @@ const FLAT = Platform.select({ web: { position: "static", zIndex: "auto" }, defa
 
 function ProductTile({ product, counter, format, width, disabled, onPress }) {
 	const styles = useStyles(createStyles);
-	const count = useCounterState(counter, ({ cart }) => countInCart(cart, product.id));
+	const count = useTillState(counter, ({ cart }) => countInCart(cart, product.id));
 	const isSoldOut = isSoldOutAt(product, counter.locationId);
 	const price = isSoldOut
 		? "Sold out"

@@ -1,6 +1,6 @@
 /** The point of sale: the menu's grid and the cart. */
 import { StyleSheet, View } from "react-native";
-import { useCounter } from "../../../hooks/sales/useTill.js";
+import { useTill } from "../../../hooks/sales/useTill.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
@@ -15,7 +15,7 @@ export default function SellScreen() {
 	const [{ width }, { size, textScale }] = [useLayout(), useTheme()];
 	const wide = width >= size.wideFrom * textScale;
 	const cartWidth = wide ? Math.min(WIDEST_CART, width / 2) : 0;
-	const shared = { counter: useCounter(location.id), isClosed: Boolean(closedReason) };
+	const shared = { counter: useTill(location.id), isClosed: Boolean(closedReason) };
 	return (
 		<Screen scroll={false} fullWidth>
 			<View key={location.id} style={[styles.parts, wide && styles.sideBySide]}>

@@ -9,7 +9,7 @@ import {
 	unmetGroups,
 	variantsOf,
 } from "../../catalogue/choices.js";
-import { EMPTY_COUNTER, park, recover, resume, startPaying, withCart } from "../till.js";
+import { EMPTY_TILL, park, recover, resume, startPaying, withCart } from "../till.js";
 import { LIMITS } from "../../base/limits.js";
 import { saleLine } from "../../catalogue/products.js";
 import { createStall } from "../../../dev/harness/stall.js";
@@ -97,7 +97,7 @@ test("a product with one variant can also be sold plain", () => {
 });
 
 const [first, second] = ["first", "second"].map((id) => cartOf([lineOf()], id));
-const ringing = (cart, counter = EMPTY_COUNTER) => withCart(counter, cart);
+const ringing = (cart, counter = EMPTY_TILL) => withCart(counter, cart);
 
 test("an emptied cart takes its discount with it", () => {
 	const discount = { type: "percent", value: "50" };
@@ -115,7 +115,7 @@ test("after a restart, a cart whose sale was stored is gone wherever it was last
 	for (const counter of saved) {
 		assert.deepEqual(
 			recover(counter, (id) => id === "first"),
-			EMPTY_COUNTER,
+			EMPTY_TILL,
 		);
 	}
 });

@@ -15,7 +15,7 @@ import {
 	salesRowSchema,
 	sumByDay,
 } from "@awning/core/importing/sales.js";
-import { nameKey } from "@awning/core/catalogue/productNames.js";
+import { nameKey } from "@awning/core/base/fold.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { whyClosed } from "@awning/core/team/rights.js";
 import { changeBusiness } from "../sync/changeBusiness.js";
