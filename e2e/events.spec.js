@@ -98,7 +98,8 @@ test("an event is created, planned and sold offline, and shows its result", asyn
 	server,
 }) => {
 	const owner = await baoStall(server, "foodOpsPro");
-	const [day, { locationId }] = [await calendarOf(owner), owner];
+	const day = await calendarOf(owner);
+	const { locationId } = owner;
 	await hire(server, owner);
 	await owner.send("expense.save", {
 		id: "fee",
@@ -171,7 +172,8 @@ test("after a long break, the estimate asks the server for the latest 28 selling
 }) => {
 	const season = Array.from({ length: 30 }, (_, index) => [120 + index, index < 28 ? 10 : 500]);
 	const owner = await baoStall(server, "stallPro", season);
-	const [day, { locationId }] = [await calendarOf(owner), owner];
+	const day = await calendarOf(owner);
+	const { locationId } = owner;
 	// Enough days with only an expense to push the selling days past the first page of history.
 	const rent = (_, index) =>
 		owner.command("expense.save", {
@@ -200,11 +202,13 @@ test("the editor warns of clashes, and staff see only their own shifts", async (
 }) => {
 	const owner = await signUp(server, { plan: "multiStall" });
 	const day = await calendarOf(owner);
-	const [ben, cy] = [await hire(server, owner), await hire(server, owner, { name: "Cy" })];
+	const ben = await hire(server, owner);
+	const cy = await hire(server, owner, { name: "Cy" });
 	const shift = ({ account }, offset) => ({ memberId: account.memberId, date: day(offset) });
 	await addEvent(owner, "Regatta", [2, 3], { shifts: [shift(ben, 2), shift(cy, 3)] });
 	await addEvent(owner, "Book fair", [2, 5], { shifts: [shift(cy, 5)] });
-	const [page, staffPage] = [await openPhone(owner), await openPhone(ben)];
+	const page = await openPhone(owner);
+	const staffPage = await openPhone(ben);
 	await goTo(staffPage, "More", "My shifts");
 	await expectTexts(staffPage, "Any day", "Regatta", `${formatDay(day(2))} · Main stall`);
 	await expect(text(staffPage, /Book fair|Cy/)).toHaveCount(0);

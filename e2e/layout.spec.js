@@ -10,7 +10,8 @@ import { stockItem } from "./support/stock.js";
 const LARGEST = { mode: "dark", textSize: "largest" };
 
 async function isBeside(first, second) {
-	const [left, right] = [await first.boundingBox(), await second.boundingBox()];
+	const left = await first.boundingBox();
+	const right = await second.boundingBox();
 	return right.x >= left.x + left.width;
 }
 

@@ -14,7 +14,8 @@ async function openLongStall({ openPhone, server }) {
 	const owner = await signUp(server, { plan: "foodOpsPro" });
 	const { locationId, command } = owner;
 	const commands = Array.from({ length: ROWS }, (_, at) => {
-		const [id, name] = [newId(), `Bao ${at + 1}`];
+		const id = newId();
+		const name = `Bao ${at + 1}`;
 		const lines = [{ productId: id, name, qty: 1, unitPrice: "4" }];
 		const sale = { locationId, number: `Z${at + 1}`, currency: "USD", payMethod: "cash", lines };
 		return [command("product.save", { id, name, basePrice: 4 }), command("order.sell", sale)];

@@ -108,7 +108,8 @@ test("an owner signs out their other phone, then deletes the account with its bu
 	server,
 }) => {
 	const owner = await openTeaStall(server);
-	const [page, other] = [await openPhone(owner), await openPhone(owner)];
+	const page = await openPhone(owner);
+	const other = await openPhone(owner);
 	await sell(page, ["Tea"]);
 	await goTo(page, "More", "Settings", "Sign out other phones");
 	await answer(page, "Sign out your other phones?", "Sign them out");
@@ -120,7 +121,8 @@ test("an owner signs out their other phone, then deletes the account with its bu
 });
 
 test("someone with no business can delete their account", async ({ openPhone, server }) => {
-	const [page, email] = [await openPhone(), newEmail()];
+	const page = await openPhone();
+	const email = newEmail();
 	await signInAs(page, server, email);
 	await button(page, "Delete account").click();
 	await confirmDeletion(page);

@@ -101,7 +101,8 @@ test("a bad quantity or a transfer to the same place is refused at its field, an
 	server,
 }) => {
 	const owner = await signUp(server, { plan: "multiStall" });
-	const [here, pier] = [owner.locationId, await owner.addLocation("Pier")];
+	const here = owner.locationId;
+	const pier = await owner.addLocation("Pier");
 	await stockItem(owner, "Lime", 20);
 	const page = await openPhone(owner);
 	await openItem(page, "Lime");

@@ -84,7 +84,8 @@ test("undoing a purchase that is older than the phone's history waits for the se
 	server,
 }) => {
 	const owner = await signUp(server, { plan: "stallPro" });
-	const [{ locationId }, longAgo] = [owner, Date.now() - 50 * DAY];
+	const { locationId } = owner;
+	const longAgo = Date.now() - 50 * DAY;
 	const lime = { id: "lime", name: "Lime", kind: "ingredient", unit: "pc", unitCost: 1 };
 	await owner.send("item.save", { ...lime, opening: { locationId, qty: 10 } }, longAgo);
 	const lines = [{ itemId: "lime", qty: 10, total: 30 }];

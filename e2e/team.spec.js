@@ -30,7 +30,8 @@ test("a helper joins by link, sells, loses a right and is removed with two sales
 	server,
 }) => {
 	const stall = await openTeaStall(server, { plan: "multiStall" });
-	const [owner, email] = [await openPhone(stall), newEmail()];
+	const owner = await openPhone(stall);
+	const email = newEmail();
 	await goTo(owner, "More", "Staff", "Invite staff");
 	await fillIn(owner, { "Display name": "Ben", Email: email });
 	await toggle(owner, "Inventory").click();
@@ -191,7 +192,8 @@ test("an invite's mistyped address is corrected, and the invite goes there", asy
 	openPhone,
 	server,
 }) => {
-	const [stall, email] = [await openTeaStall(server, { plan: "foodOpsPro" }), newEmail()];
+	const stall = await openTeaStall(server, { plan: "foodOpsPro" });
+	const email = newEmail();
 	await stall.http.post("/invites", {
 		name: "Mia",
 		email: newEmail(),

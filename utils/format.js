@@ -17,7 +17,8 @@ export function formatDay(day, today) {
 
 /** "Sat 19 Dec – Sun 20 Dec 2026": a year that both days share is said once. */
 export function formatDays({ from, to }, today) {
-	const [first, last] = [formatDay(from, today), formatDay(to, today)];
+	const first = formatDay(from, today);
+	const last = formatDay(to, today);
 	if (from === to) return first;
 	return `${last.endsWith(from.slice(0, 4)) ? formatDay(from) : first} – ${last}`;
 }

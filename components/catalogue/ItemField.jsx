@@ -11,7 +11,8 @@ import { FieldButton, PickSheet } from "../ui/index.js";
 const ALL_KINDS = Object.keys(ITEM_KINDS);
 
 function ItemChoices({ kinds, ...sheet }) {
-	const [records, format] = [useRecords("item", "level"), useFormat()];
+	const records = useRecords("item", "level");
+	const format = useFormat();
 	const { location } = useLocation();
 	const options = useMemo(
 		() =>

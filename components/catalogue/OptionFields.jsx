@@ -8,7 +8,8 @@ import QuantityField from "../fields/QuantityField.jsx";
 import { Card, Checkbox, FormField, IconButton, Row } from "../ui/index.js";
 
 export default function OptionFields({ control, index, onRemove }) {
-	const [records, format] = [useRecords("recipe", "item"), useFormat()];
+	const records = useRecords("recipe", "item");
+	const format = useFormat();
 	const at = (key) => ({ control, name: `options.${index}.${key}` });
 	const { usesStock, itemId, qty } = useWatch({ control, name: `options.${index}` }) ?? {};
 	const item = usesStock && records.get("item", itemId);

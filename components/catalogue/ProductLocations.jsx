@@ -24,7 +24,8 @@ function LocationChips({ locations, value, ...field }) {
 }
 
 export default function ProductLocations({ control, locations, product }) {
-	const [format, localPrices] = [useFormat(), useFeature("locationPrices")];
+	const format = useFormat();
+	const localPrices = useFeature("locationPrices");
 	return (
 		<>
 			{locations.length > 1 || product?.availableAt ? (

@@ -42,7 +42,8 @@ export default function RecipeFields({
 	onUsePrice,
 }) {
 	const records = useRecords("recipe", "item");
-	const [linesName, yieldName] = [`${prefix}lines`, `${prefix}yield`];
+	const linesName = `${prefix}lines`;
+	const yieldName = `${prefix}yield`;
 	const { fields, append, remove } = useFieldArray({ control, name: linesName });
 	const [lines, made] = useWatch({ control, name: [linesName, yieldName] });
 	// A long recipe opens as fast as a short one: the lines out of sight follow a moment later.

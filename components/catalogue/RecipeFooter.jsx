@@ -7,7 +7,8 @@ import { marginWords } from "./wording.js";
 import SaveBar from "./SaveBar.jsx";
 
 export default function RecipeFooter({ form, madeItem, ...sale }) {
-	const [records, format] = [useRecords("recipe", "item"), useFormat()];
+	const records = useRecords("recipe", "item");
+	const format = useFormat();
 	const typed = useWatch({ control: form.control });
 	const draft = costDraft(records, typed, { ...sale, madeItemId: madeItem?.id });
 	if (madeItem && draft.cost) {

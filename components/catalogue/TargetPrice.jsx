@@ -10,7 +10,8 @@ import { Button, FieldFrame, LedgerRow, Row, Stack, Stepper, Text } from "../ui/
 const USUAL_MARGIN = "70";
 
 export default function TargetPrice({ cost, price, onUse }) {
-	const [format, { currency }] = [useFormat(), useBusiness()];
+	const format = useFormat();
+	const { currency } = useBusiness();
 	const [typed, setTyped] = useState(USUAL_MARGIN);
 	const { data: margin, error } = targetMarginSchema.safeParse(typed);
 	const needed = margin && priceForMargin(cost, margin, currency);

@@ -32,7 +32,8 @@ function NoEstimate({ failure }) {
 
 /** `failure` has the `error` that kept older sales away, and a `retry`. */
 function EstimateCard({ event, estimate, failure, matchWeekdays, bufferPercent, reestimate }) {
-	const [location, today] = [useRecord("location", event.locationId), useToday()];
+	const location = useRecord("location", event.locationId);
+	const today = useToday();
 	if (!estimate.basis) return <NoEstimate failure={failure} />;
 	return (
 		<>

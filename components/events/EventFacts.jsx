@@ -10,7 +10,9 @@ import { Fact, Stack, Text } from "../ui/index.js";
 import { listDates } from "./wording.js";
 
 function EventFacts({ event }) {
-	const [records, today, format] = [useRecords("location", "member"), useToday(), useFormat()];
+	const records = useRecords("location", "member");
+	const today = useToday();
+	const format = useFormat();
 	const length = countDays(event.startDate, event.endDate);
 	const staff = scheduledStaff(records, event).map(({ member, dates }) =>
 		dates.length === length ? member.name : `${member.name} (${listDates(dates)})`,

@@ -28,7 +28,9 @@ function Flags({ event }) {
 }
 
 function Profit({ event }) {
-	const [records, totals, format] = [useRecords("event"), useEventTotals(event), useFormat()];
+	const records = useRecords("event");
+	const totals = useEventTotals(event);
+	const format = useFormat();
 	if (!totals.records || totals.isLocked) return null;
 	const { profit } = eventResult(records, event, totals.records).summary;
 	return (

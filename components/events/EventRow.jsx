@@ -11,7 +11,8 @@ const TONES = { upcoming: "accent", running: "success", ended: "neutral" };
 
 export default function EventRow({ event, children, ...rest }) {
 	const navigation = useNavigation();
-	const [records, today] = [useRecords("location", "member"), useToday()];
+	const records = useRecords("location", "member");
+	const today = useToday();
 	const phase = phaseOf(event, today);
 	const names = scheduledStaff(records, event).map(({ member }) => member.name);
 	return (

@@ -8,7 +8,8 @@ import { dotted } from "../../utils/format.js";
 import { Row, Stepper, Text } from "../ui/index.js";
 
 function PlanProductRow({ product, estimate, planned, qty, left, costed, isSet, onChange }) {
-	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	const format = useFormat();
+	const styles = useStyles(createStyles);
 	const facts = [
 		estimate === "0" ? "No sales to go by" : `Estimate ${format.number(round(estimate, 1))}`,
 		left !== qty && `${format.number(left)} to go`,

@@ -37,7 +37,8 @@ export function DayRow({ row: { day, sales, goal, takenBy }, today }) {
 }
 
 export function PlannedRow({ row: { productId, planned, sold, difference } }) {
-	const [format, product] = [useFormat(), useRecord("product", productId)];
+	const format = useFormat();
+	const product = useRecord("product", productId);
 	const side = compare(difference, 0);
 	const notes = [
 		`${format.number(negate(difference))} fewer than planned`,

@@ -65,7 +65,8 @@ function Figures({ event, totals }) {
 }
 
 export default function ResultTab({ event, footer }) {
-	const [totals, today] = [useEventTotals(event), useToday()];
+	const totals = useEventTotals(event);
+	const today = useToday();
 	if (phaseOf(event, today) === "upcoming") {
 		return (
 			<Screen>

@@ -9,7 +9,8 @@ import { Fact, ListRow, Text } from "../ui/index.js";
 
 function ExpenseRow({ expense, onOpen }) {
 	const { category, amount, supplier, note, receiptPhotoId, locationId, day } = expense;
-	const [format, event] = [useFormat(), eventOn(useRecords("event"), locationId, day)];
+	const format = useFormat();
+	const event = eventOn(useRecords("event"), locationId, day);
 	const words = dotted([supplier, note]);
 	return (
 		<ListRow

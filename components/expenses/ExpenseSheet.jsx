@@ -47,7 +47,8 @@ function Details({ control, supplier, hasReceipt }) {
 
 /** `onClose` gets the expense when it was saved. */
 export default function ExpenseSheet({ expense, onClose }) {
-	const [format, earliest] = [useFormat(), useHistoryStart()];
+	const format = useFormat();
+	const earliest = useHistoryStart();
 	const { location, closedReason } = useLocation();
 	const author = useRecord("member", expense?.memberId);
 	const form = useExpenseForm({ expense, locationId: location.id, onDone: onClose });

@@ -6,7 +6,8 @@ import { LineChart } from "../ui/index.js";
 
 /** `steps` and the optional `stepsBefore` come from `summarySteps`. */
 export default function StepsChart({ label, steps, stepsBefore, figure }) {
-	const [format, today] = [useFormat(), useToday()];
+	const format = useFormat();
+	const today = useToday();
 	const points = steps.map((step, index) => {
 		const [weekday, ...date] = formatDay(step.from).split(" ");
 		return {

@@ -5,7 +5,8 @@ import Finished from "./Finished.jsx";
 import { counted } from "./wording.js";
 
 export default function ImportDone({ flow: { kind, preview, skipped, startOver } }) {
-	const [navigation, format] = [useNavigation(), useFormat()];
+	const navigation = useNavigation();
+	const format = useFormat();
 	const again = { label: "Import another file", onPress: startOver };
 	const ending = skipped.length > 0 ? `, ${counted(format, skipped.length, "row")} skipped.` : ".";
 	if (kind === "items") {

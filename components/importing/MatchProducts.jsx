@@ -32,7 +32,8 @@ function ChoiceSheet({ name, ...sheet }) {
 
 export default function MatchProducts({ flow }) {
 	const { file, sales, choices, choose } = flow;
-	const [records, format] = [useRecords("product"), useFormat()];
+	const records = useRecords("product");
+	const format = useFormat();
 	const [opened, setOpened] = useState(null);
 
 	const forAll = (label, choice) => {

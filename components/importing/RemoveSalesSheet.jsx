@@ -12,7 +12,9 @@ import PeriodPicker from "../history/PeriodPicker.jsx";
 import { Button, Sheet, Text } from "../ui/index.js";
 
 export default function RemoveSalesSheet({ onClose }) {
-	const [{ location }, period, today] = [useLocation(), usePeriod("all"), useToday()];
+	const { location } = useLocation();
+	const period = usePeriod("all");
+	const today = useToday();
 	const [remove, busy] = useAction(async () => {
 		const { from, to } = period;
 		const agreed = await confirm({

@@ -29,7 +29,9 @@ function HiddenDaysNotice({ days }) {
 }
 
 export default function SalesPreview({ flow }) {
-	const [format, today, { location, closedReason }] = [useFormat(), useToday(), useLocation()];
+	const format = useFormat();
+	const today = useToday();
+	const { location, closedReason } = useLocation();
 	const { rows, days, total, created, leftOut } = flow.preview;
 	const period = { from: days[days.length - 1]?.day ?? today, to: days[0]?.day ?? today };
 	const tills = useWholeHistory("tillTotal", { locationId: location.id, ...period });

@@ -9,7 +9,8 @@ import ScanFailure from "./ScanFailure.jsx";
 import ScanProgress from "./ScanProgress.jsx";
 
 export default function ScanStart({ scan }) {
-	const [navigation, isOffline] = [useNavigation(), useIsOffline()];
+	const navigation = useNavigation();
+	const isOffline = useIsOffline();
 	if (scan.reading) {
 		return (
 			<Screen>

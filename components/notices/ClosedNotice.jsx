@@ -10,7 +10,9 @@ import { Notice } from "../ui/index.js";
 export default function ClosedNotice() {
 	const navigation = useNavigation();
 	const { location, locations, closedReason, choose } = useLocation();
-	const [records, member, today] = [useRecords("event"), useMember(), useToday()];
+	const records = useRecords("event");
+	const member = useMember();
+	const today = useToday();
 	if (!closedReason) return null;
 	if (isOnDuty(records, member, location.id, today)) {
 		const action = isOwner(member)

@@ -14,7 +14,8 @@ const schema = z.object({ counted: quantity });
 
 export default function CorrectCountSheet({ countId: id, line, onClose }) {
 	const { itemId } = line;
-	const [format, item] = [useFormat(), useRecord("item", itemId)];
+	const format = useFormat();
+	const item = useRecord("item", itemId);
 	const form = useSchemaForm(schema, { counted: line.counted }, async ({ counted }) => {
 		if (counted !== line.counted) {
 			await send("stock.correctCount", { id, itemId, counted, seenAt: line.corrected?.at });

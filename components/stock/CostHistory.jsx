@@ -11,8 +11,10 @@ import { Card, LedgerRow, LineChart, SectionLabel, Stack, Text } from "../ui/ind
 const MOST_LISTED = 5;
 
 export default function CostHistory({ item }) {
-	const [format, today] = [useFormat(), useToday()];
-	const [history, records] = [useCostHistory(item.id), useRecords("item")];
+	const format = useFormat();
+	const today = useToday();
+	const history = useCostHistory(item.id);
+	const records = useRecords("item");
 	const changes = history.records;
 	const measure = BULK_UNITS[item.unit] ?? item.unit;
 	const priceOf = ({ unitCost }) => pricePer(item, unitCost, measure);

@@ -12,7 +12,8 @@ import { signed, varianceTone } from "./wording.js";
 const STEPS = { g: "100", ml: "100" };
 
 function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
-	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	const format = useFormat();
+	const styles = useStyles(createStyles);
 	const { counted, expected, enter } = useCountLine(locationId, item.id);
 	const variance = counted && varianceOf({ counted, expected });
 	return (

@@ -9,7 +9,9 @@ import { signed, varianceTone } from "./wording.js";
 
 export default function CountedLine({ line, onPress }) {
 	const { itemId, expected, counted, variance, value, corrected, removed } = line;
-	const [format, item, change] = [useFormat(), useRecord("item", itemId), removed ?? corrected];
+	const format = useFormat();
+	const item = useRecord("item", itemId);
+	const change = removed ?? corrected;
 	const author = useRecord("member", change?.memberId);
 	const { name, unit } = item ?? UNKNOWN_ITEM;
 	const qty = (amount) => format.qty(amount, unit);

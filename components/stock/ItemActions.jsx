@@ -9,7 +9,9 @@ import { Button, Row } from "../ui/index.js";
 import AdjustSheet from "./AdjustSheet.jsx";
 
 export default function ItemActions({ item }) {
-	const [navigation, isOwner, { locations }] = [useNavigation(), useCan("owner"), useLocation()];
+	const navigation = useNavigation();
+	const isOwner = useCan("owner");
+	const { locations } = useLocation();
 	const moreLocations = useFeature("locations");
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);

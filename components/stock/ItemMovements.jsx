@@ -11,7 +11,8 @@ import MovementSheet from "./MovementSheet.jsx";
 const MOST_SHOWN = 4;
 
 export default function ItemMovements({ itemId }) {
-	const [navigation, { location }] = [useNavigation(), useLocation()];
+	const navigation = useNavigation();
+	const { location } = useLocation();
 	const { rows, history, isUndone } = useMovements({ itemId, locationId: location.id });
 	const { open, shown, close } = useOpenMovement();
 	const isEmpty = rows.length === 0 && !history.loading && !history.error;

@@ -9,7 +9,8 @@ import StockFlag from "./StockFlag.jsx";
 import { costEach } from "./wording.js";
 
 function ItemRow({ item, unitCost, locationId }) {
-	const [navigation, format] = [useNavigation(), useFormat()];
+	const navigation = useNavigation();
+	const format = useFormat();
 	const qty = useSynced(({ records }) => onHand(records, item.id, locationId));
 	return (
 		<FigureRow

@@ -11,7 +11,8 @@ import { costEach } from "./wording.js";
 const FITS_HEADER = 16;
 
 export default function ItemSummary({ item, detail: { qty, unitCost, worth, levels, recipe } }) {
-	const [format, { location }] = [useFormat(), useLocation()];
+	const format = useFormat();
+	const { location } = useLocation();
 	const amount = (value) => format.qty(value, item.unit);
 	const costOf = (measure) => format.money(pricePer(item, unitCost, measure));
 	return (

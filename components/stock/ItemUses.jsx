@@ -11,7 +11,9 @@ import { ListRow, PickSheet, RowGroup, SectionLabel, Stack, Text } from "../ui/i
 const MOST_SHOWN = 5;
 
 function Making({ item, recipe, isSold }) {
-	const [navigation, format, isOwner] = [useNavigation(), useFormat(), useCan("owner")];
+	const navigation = useNavigation();
+	const format = useFormat();
+	const isOwner = useCan("owner");
 	const { closedReason } = useLocation();
 	const openRecipe = () => navigation.push("Recipe", { targetType: "item", targetId: item.id });
 	return (
@@ -49,7 +51,8 @@ function Making({ item, recipe, isSold }) {
 }
 
 export default function ItemUses({ item, detail: { recipe, users, isSold } }) {
-	const [navigation, isOwner] = [useNavigation(), useCan("owner")];
+	const navigation = useNavigation();
+	const isOwner = useCan("owner");
 	const [showsAll, setShowsAll] = useState(false);
 	const options = [...users].sort(byName).map(({ kind, id, name }) => ({
 		value: id,

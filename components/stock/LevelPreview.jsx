@@ -7,7 +7,8 @@ import { useRecords } from "../../hooks/data/useRecords.js";
 import { Card, LedgerRow } from "../ui/index.js";
 
 export default function LevelPreview({ item, qty, fromLocationId, toLocationId }) {
-	const [records, format] = [useRecords("level", "location"), useFormat()];
+	const records = useRecords("level", "location");
+	const format = useFormat();
 	const { data: moved } = positiveQuantity.safeParse(qty);
 
 	function rowFor(locationId, move) {

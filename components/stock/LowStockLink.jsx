@@ -7,7 +7,8 @@ import { plural } from "../../utils/format.js";
 import { Icon, Text, Touchable } from "../ui/index.js";
 
 export default function LowStockLink() {
-	const [navigation, styles] = [useNavigation(), useStyles(createStyles)];
+	const navigation = useNavigation();
+	const styles = useStyles(createStyles);
 	const { length } = useLowStock();
 	if (length === 0) return null;
 	const label = `${plural(length, "item")} running low`;

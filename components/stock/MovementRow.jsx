@@ -10,7 +10,8 @@ import { describeEntry, signed } from "./wording.js";
 export default function MovementRow({ movement, hideItem, showLocation, onPress }) {
 	const { entry, itemId, memberId, refId, qtyDelta, at } = movement;
 	const format = useFormat();
-	const [item, member] = [useRecord("item", itemId), useRecord("member", memberId)];
+	const item = useRecord("item", itemId);
+	const member = useRecord("member", memberId);
 	const what = describeEntry(entry, useRecord("location", refId));
 	const location = useRecord("location", entry.locationId);
 	const who = member?.name ?? "Someone";

@@ -19,8 +19,10 @@ const wayBack = ({ itemId, fromLocationId, toLocationId, qty }) => ({
 
 export default function MovementSheet({ movement, isUndone, onClose }) {
 	const { entry, itemId, memberId, refId, qtyDelta, note, at } = movement;
-	const [format, records] = [useFormat(), useRecords("location")];
-	const [item, member] = [useRecord("item", itemId), useRecord("member", memberId)];
+	const format = useFormat();
+	const records = useRecords("location");
+	const item = useRecord("item", itemId);
+	const member = useRecord("member", memberId);
 	const { transfer, lockedReason, canChange, undo, isUndoing } = useMovementActions(
 		movement,
 		isUndone,

@@ -20,7 +20,8 @@ const COLUMNS = [
 const SHORT_FIGURE = 8;
 
 export default function PeriodLine({ line, onPress }) {
-	const [format, { wide }] = [useFormat(), useLayout()];
+	const format = useFormat();
+	const { wide } = useLayout();
 	const cells = COLUMNS.map(({ key, label, isLevel, tone }) => {
 		const number = format.number(line[key]);
 		const isQuiet = !isLevel && line[key] === "0";

@@ -15,7 +15,8 @@ const SHORTCUTS = [
 ];
 
 export default function StockShortcuts() {
-	const [navigation, counted] = [useNavigation(), useCountSize()];
+	const navigation = useNavigation();
+	const counted = useCountSize();
 	const styles = useStyles(createStyles);
 	const unsavedAt = (route) => (route === "StockCount" ? counted : 0);
 	return (

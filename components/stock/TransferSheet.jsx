@@ -24,7 +24,8 @@ export default function TransferSheet({
 	replaces = null,
 	onClose,
 }) {
-	const [records, format] = [useRecords("item"), useFormat()];
+	const records = useRecords("item");
+	const format = useFormat();
 	const { location, locations } = useLocation();
 	const otherThan = (taken) => [location, ...locations].find(({ id }) => id !== taken)?.id ?? null;
 	const from = fromLocationId ?? otherThan(toLocationId);

@@ -20,10 +20,8 @@ function nameOf({ type, reason }, place) {
 
 /** What happened in a ledger entry. `otherEnd` is a transfer's other location, if it may be seen. */
 export function describeEntry(entry, otherEnd) {
-	const [name, amendment] = [
-		nameOf(entry, otherEnd?.name ?? "another location"),
-		amendmentOf(entry),
-	];
+	const name = nameOf(entry, otherEnd?.name ?? "another location");
+	const amendment = amendmentOf(entry);
 	return amendment ? `${name}, ${amendment.toLowerCase()}` : name;
 }
 

@@ -50,10 +50,8 @@ export default function HeldSaleCard({ held, children }) {
 	const { change, memberId, at, reason } = held;
 	const summary = held.sale ?? change;
 	const format = useFormat();
-	const [member, location] = [
-		useRecord("member", memberId),
-		useRecord("location", summary?.locationId),
-	];
+	const member = useRecord("member", memberId);
+	const location = useRecord("location", summary?.locationId);
 	const title = `${dotted([change?.name, summary?.number]) || "Sale"} by ${member.name}`;
 	const facts = [format.moment(at), location?.name, PAY_METHODS[summary?.payMethod]];
 	return (

@@ -24,7 +24,8 @@ function parse(value) {
 }
 
 const read = remember(parse);
-const [ZERO, ONE] = [parse(0), parse(1)];
+const ZERO = parse(0);
+const ONE = parse(1);
 
 /** JavaScript spells its very small and very large numbers with an exponent. */
 function parseScientific(text) {

@@ -3,7 +3,8 @@ const MOST_KEPT = 20_000;
 
 /** Wraps a function of one or two arguments, so that it works each result out once. */
 export function remember(compute) {
-	const [alone, bySecond] = [new Map(), new Map()];
+	const alone = new Map();
+	const bySecond = new Map();
 	let kept = 0;
 	return (a, b) => {
 		let known = b === undefined ? alone : bySecond.get(b);

@@ -32,7 +32,8 @@ export function unitCosts(records, at = Infinity) {
 	const known = new Map();
 	function costOf(itemId) {
 		if (!known.has(itemId)) {
-			const [recipe, item] = [records.get("recipe", itemId), records.get("item", itemId)];
+			const recipe = records.get("recipe", itemId);
+			const item = records.get("item", itemId);
 			if (recipe) known.set(itemId, costRecipe(recipe, costOf).perItemCost);
 			else known.set(itemId, item ? boughtCostAt(records, item, at) : "0");
 		}

@@ -145,7 +145,8 @@ export function draftMargin(records, base, { priceDelta = "0", recipe = NO_RECIP
 
 /** A `draftMargin` for each way that the counter would sell a half-typed product. */
 export function draftMargins(records, typed) {
-	const [base, variants] = [productBase(typed), variantsOf(switchedOn(typed))];
+	const base = productBase(typed);
+	const variants = variantsOf(switchedOn(typed));
 	if (variants.length === 0) return [draftMargin(records, base)];
 	return variants.map((variant) => draftMargin(records, base, variant));
 }

@@ -106,7 +106,8 @@ export function planStock(records, { locationId }, products) {
 	for (const { uses, left } of products) {
 		for (const itemId in uses) take(itemId, multiply(uses[itemId], left));
 	}
-	const [batches, materials] = [[], []];
+	const batches = [];
+	const materials = [];
 	for (const itemId of parentsFirst(records, [...needs.keys()])) {
 		const need = tidied(needs.get(itemId) ?? 0);
 		if (need <= 0) continue;

@@ -28,6 +28,7 @@ export function totalExpenses(expenses) {
 		.map(([category, amount]) => ({ category, amount }))
 		.sort((a, b) => compare(b.amount, a.amount));
 	const totalOf = (rows) => sum(rows.map(({ amount }) => amount));
-	const [total, cashOut] = [totalOf(categories), totalOf(categories.filter(isCashOut))];
+	const total = totalOf(categories);
+	const cashOut = totalOf(categories.filter(isCashOut));
 	return { total, cashOut, offProfit: subtract(total, cashOut), categories };
 }

@@ -27,7 +27,8 @@ export function* previewItems(records, rows) {
  * `unknown`. A name that several products share is unknown too, and is never guessed.
  */
 export function* matchSales(records, file, today) {
-	const [rows, skipped] = [[], [...file.skipped]];
+	const rows = [];
+	const skipped = [...file.skipped];
 	for (const row of file.rows) {
 		const reason = whyNotImportable(row.date, today);
 		if (reason) skipped.push({ line: row.line, reason });
@@ -35,7 +36,8 @@ export function* matchSales(records, file, today) {
 	}
 	const menu = yield* indexProducts(records.all("product"), [0, 0.2]);
 	const byName = yield* groupRows(rows, (row) => nameKey(row.product), [0.2, 0.8]);
-	const [known, unknown] = [new Map(), []];
+	const known = new Map();
+	const unknown = [];
 	yield* eachInSteps([...byName], [0.8, 1], ([key, own]) => {
 		const namesakes = menu.named(key);
 		if (namesakes.length === 1) known.set(key, namesakes[0].id);
@@ -56,7 +58,8 @@ export function* previewSales(records, { rows: all, known, unknown }, choices, l
 	const { business } = records;
 	const chosen = new Map(unknown.map((name) => [name.key, choiceFor(name, choices)]));
 	const newPrices = new Map(unknown.map(({ key, price }) => [key, price]));
-	const [rows, days] = [[], new Map()];
+	const rows = [];
+	const days = new Map();
 	yield* eachInSteps(all, [0, 1], ({ date, product: name, qty, total: given }) => {
 		const key = nameKey(name);
 		const choice = known.get(key) ?? chosen.get(key);

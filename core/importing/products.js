@@ -30,9 +30,12 @@ export const productKey = ({ name, category }) => `${nameKey(name)}\n${nameKey(c
 
 /** Returns look-ups over products, in which one on the menu hides archived namesakes. */
 export function* indexProducts(products, span) {
-	const [byKey, onMenu, archived] = [new Map(), new Map(), new Map()];
+	const byKey = new Map();
+	const onMenu = new Map();
+	const archived = new Map();
 	yield* eachInSteps(products, span, (product) => {
-		const [key, name] = [productKey(product), nameKey(product.name)];
+		const key = productKey(product);
+		const name = nameKey(product.name);
 		if (!product.archived || !byKey.has(key)) byKey.set(key, product);
 		const byName = product.archived ? archived : onMenu;
 		if (byName.has(name)) byName.get(name).push(product);

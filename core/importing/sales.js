@@ -114,7 +114,8 @@ function replaceLines(draft, before, lines) {
 		(productId) => before.lines[productId] !== lines[productId],
 	);
 	for (const productId of changed) {
-		const [was, is] = [before.lines[productId], lines[productId]];
+		const was = before.lines[productId];
+		const is = lines[productId];
 		if (was) tallyImported(draft, before, productId, was, -1);
 		if (is) tallyImported(draft, before, productId, is, 1);
 	}

@@ -53,7 +53,8 @@ export function draftsFrom(records, drafts, items, newId) {
 
 /** Why ticked drafts can't be saved as they are, in a Map by id. */
 export function draftFaults(drafts) {
-	const [faults, listed] = [new Map(), new Set()];
+	const faults = new Map();
+	const listed = new Set();
 	for (const draft of drafts.filter(({ ticked }) => ticked)) {
 		const fault = listed.has(productKey(draft))
 			? "Listed twice. Rename or untick one."

@@ -66,7 +66,8 @@ export class Draft {
 
 	/** Runs `work`, and takes back everything it changed if it throws. */
 	attempt(work) {
-		const [writes, additions] = [this.undoLog.length, this.additions.length];
+		const writes = this.undoLog.length;
+		const additions = this.additions.length;
 		try {
 			return work();
 		} catch (error) {

@@ -54,7 +54,8 @@ export function plannedAgainstSold(event, savedPlan, dayTotals) {
 	const soldIds = [...sales.keys()].filter((productId) => sales.get(productId) !== "0");
 	return [...new Set([...plans.keys(), ...soldIds])]
 		.map((productId) => {
-			const [planned, sold] = [plans.get(productId) ?? "0", sales.get(productId) ?? "0"];
+			const planned = plans.get(productId) ?? "0";
+			const sold = sales.get(productId) ?? "0";
 			return { productId, planned, sold, difference: subtract(sold, planned) };
 		})
 		.sort((a, b) => compare(b.planned, a.planned) || compare(b.sold, a.sold));

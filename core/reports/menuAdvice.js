@@ -55,7 +55,8 @@ export function fallenMargins(records, costChanges, most) {
 	const isMade = ({ itemId }) => records.get("recipe", itemId);
 	const mayHaveRisen = (line) => rises.has(line.itemId) || isMade(line);
 	const touched = onMenu(records).filter((product) => takesAny(records, product, mayHaveRisen));
-	const [costOf, marginsOf] = [costsWithout(records, rises), currentMargins(records)];
+	const costOf = costsWithout(records, rises);
+	const marginsOf = currentMargins(records);
 	const before = touched.flatMap((product) => productMargins(records, product, { costOf }));
 	const after = touched.flatMap((product) => marginsOf(product));
 	function mainRise(row) {

@@ -135,7 +135,8 @@ export function repeatedWaste(records, stockTotals) {
 		.filter(([id, days]) => days.size >= WASTE_DAYS && !records.get("item", id).archived)
 		.map(([id, days]) => {
 			const moved = sumFigures(stockTotals.map(({ figures }) => figures[id] ?? {}));
-			const [item, qty] = [records.get("item", id), negate(moved.wasted ?? 0)];
+			const item = records.get("item", id);
+			const qty = negate(moved.wasted ?? 0);
 			const share = percentOf(qty, outflow(moved));
 			return {
 				id,

@@ -47,7 +47,8 @@ export function stockPeriod(records, totals, { locationId, from, to }) {
 	return {
 		hasLine: (item) => closingOf(item) !== "0" || hasMoved(item),
 		lineOf(item) {
-			const [columns, closing] = [columnsOf(during, item.id), closingOf(item)];
+			const columns = columnsOf(during, item.id);
+			const closing = closingOf(item);
 			return { item, opening: subtract(closing, netOf(columns)), ...UNMOVED, ...columns, closing };
 		},
 		wasted: valueOf("wasted"),

@@ -23,7 +23,9 @@ function takingsOf(figures) {
 	});
 	const { orders = "0", discounts = "0", voids = "0", voided = "0" } = figures;
 	const total = (key) => sum(methods.map((method) => method[key]));
-	const [gross, refunds, net] = [add(total("sales"), discounts), total("refunds"), total("net")];
+	const gross = add(total("sales"), discounts);
+	const refunds = total("refunds");
+	const net = total("net");
 	return { methods, orders, gross, discounts, refunds, net, voids, voided };
 }
 
@@ -37,11 +39,9 @@ export function cashUp(till, cashEntries) {
 	const latest = (kind) => sorted.find((entry) => entry.kind === kind);
 	const total = (kind) => sum(sorted.flatMap((entry) => (entry.kind === kind ? entry.amount : [])));
 	const { sales, refunds } = takings.methods.find(({ method }) => method === "cash");
-	const [float, paidIn, paidOut] = [
-		latest("float")?.amount ?? "0",
-		total("paidIn"),
-		total("paidOut"),
-	];
+	const float = latest("float")?.amount ?? "0";
+	const paidIn = total("paidIn");
+	const paidOut = total("paidOut");
 	const expected = sum([float, sales, negate(refunds), paidIn, negate(paidOut)]);
 	const counted = latest("count")?.amount ?? null;
 	const difference = counted === null ? null : subtract(counted, expected);

@@ -44,7 +44,9 @@ function append(draft, fields) {
 		day,
 	} = fields;
 	const column = columnOf(fields);
-	const [lines, figures, levels] = [{}, {}, []];
+	const lines = {};
+	const figures = {};
+	const levels = [];
 	for (const itemId in fields.lines) {
 		const qtyDelta = fields.lines[itemId];
 		if (qtyDelta === "0") continue;

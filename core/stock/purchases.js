@@ -11,7 +11,8 @@ const takesBoughtCost = (records, itemId) => !records.get("recipe", itemId);
 
 /** The `total` of lines as they are typed, and the `newCosts`, by item, of those that are whole. */
 export function previewPurchase(records, lines) {
-	const [paid, newCosts] = [[], {}];
+	const paid = [];
+	const newCosts = {};
 	for (const { itemId, ...typed } of lines) {
 		const { data: qty } = positiveQuantity.safeParse(typed.qty);
 		const { data: price } = amount.safeParse(typed.total);

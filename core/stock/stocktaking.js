@@ -48,7 +48,8 @@ function postLine(draft, count, { itemId, at }, { id, reason, memberId, qtyDelta
 
 /** Points what follows a line, be it a later count or the level, at `target`. Returns its old one. */
 function relink(draft, count, { itemId, at }, target) {
-	const [level, point] = [levelOf(draft, itemId, count.locationId), { at, countId: count.id }];
+	const level = levelOf(draft, itemId, count.locationId);
+	const point = { at, countId: count.id };
 	if (!level.lastCount || comparePoints(level.lastCount, point) <= 0) {
 		draft.put("level", { ...level, lastCount: target });
 		return level.lastCount;

@@ -34,7 +34,8 @@ export function trade({ random, queue }, market) {
 	const counters = new Map();
 	let cash = FLOAT;
 	sales.forEach((sale, index) => {
-		const [seller, at] = [sellers[random.between(0, sellers.length - 1)], times[index]];
+		const seller = sellers[random.between(0, sellers.length - 1)];
+		const at = times[index];
 		counters.set(seller, (counters.get(seller) ?? 0) + 1);
 		const number = `${seller.account.letter}${counters.get(seller)}`;
 		const orderId = queue.add(seller, at, ["order.sell", { ...sale, locationId, number }]);

@@ -44,7 +44,8 @@ function marketsOf({ owner, home, away, random, moment, customers }, week, frida
 			mishap,
 		};
 	}
-	const [saturday, sunday] = [addDays(friday, 1), addDays(friday, 2)];
+	const saturday = addDays(friday, 1);
+	const sunday = addDays(friday, 2);
 	const van = { fee: "25", transport: ["14", "Van"], wages: ["50", "Mia"] };
 	const gas = { fee: "40", utilities: ["22", "Gas bottle"] };
 	const pay = { fee: "40", wages: ["120", "Ben, both days"] };

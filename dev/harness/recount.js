@@ -114,9 +114,11 @@ function* postImports(imports) {
 			);
 	}
 	for (const [key, rows] of standing) {
-		const [[id, productId], [{ costOf }]] = [key.split("/"), rows];
+		const [id, productId] = key.split("/");
+		const [{ costOf }] = rows;
 		const total = (figure) => rows.reduce((sum, row) => sum.plus(row[figure]), Exact(0));
-		const [qty, sales] = [total("qty"), total("total")];
+		const qty = total("qty");
+		const sales = total("total");
 		const line = { productId, options: [], costed: Boolean(costOf) };
 		yield* postLine(id, line, { qty, sales, cost: costOf?.(qty) ?? 0 });
 		yield [[id, "imported"], sales];

@@ -9,7 +9,8 @@ if (![values.seeds, values.from].every((value) => /^\d+$/.test(value))) {
 	console.error("--seeds and --from take whole numbers.");
 	process.exit(2);
 }
-const [seeds, from] = [Number(values.seeds), Number(values.from)];
+const seeds = Number(values.seeds);
+const from = Number(values.from);
 
 const simulation = await startSimulation();
 const totals = { seeds, orders: 0, held: 0, broken: [] };

@@ -16,12 +16,12 @@ export function payloadMakers(records, { random, now, newId }) {
 		chance(0.2) ? { type: pick(["percent", "amount"]), value: amount() } : null;
 	const locations = [...records.all("location")].sort((a, b) => a.name.localeCompare(b.name));
 	const somewhere = () => pick(locations)?.id;
-	const [locationId, day, order] = [somewhere(), businessDay(now, records.business), any("order")];
-	const [itemId, productId, payMethod] = [
-		any("item").id,
-		any("product").id,
-		pick(Object.keys(PAY_METHODS)),
-	];
+	const locationId = somewhere();
+	const day = businessDay(now, records.business);
+	const order = any("order");
+	const itemId = any("item").id;
+	const productId = any("product").id;
+	const payMethod = pick(Object.keys(PAY_METHODS));
 	const recipe = () => ({
 		yield: between(1, 7),
 		lines: some(() => ({ itemId: any("item").id, qty: amount() })),

@@ -53,8 +53,10 @@ export function createMemoryServer({ now = Date.now, ...settings } = {}) {
 	}
 
 	function pull({ since }) {
-		const [before, after] = [versions[since ?? 0], server.records()];
-		const [records, removed] = [{}, {}];
+		const before = versions[since ?? 0];
+		const after = server.records();
+		const records = {};
+		const removed = {};
 		for (const kind of Object.keys(after.tables)) {
 			records[kind] = after.all(kind).filter((record) => before.get(kind, record.id) !== record);
 			removed[kind] = before.all(kind).flatMap(({ id }) => (after.get(kind, id) ? [] : [id]));

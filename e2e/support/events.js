@@ -11,7 +11,8 @@ export async function calendarOf(owner) {
 /** Saves an event whose first and last days are counted from today. */
 export async function addEvent(owner, name, [first, last], rest) {
 	const day = await calendarOf(owner);
-	const [id, { locationId }] = [name.replace(/\W/g, "").slice(0, 40), owner];
+	const id = name.replace(/\W/g, "").slice(0, 40);
+	const { locationId } = owner;
 	await owner.send("event.save", {
 		id,
 		name,

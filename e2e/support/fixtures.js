@@ -23,7 +23,8 @@ export const test = base.extend({
 	 * the screens, or stays signed out without one. An error in the page fails the test.
 	 */
 	async openPhone({ browser, server }, provide) {
-		const [contexts, errors] = [[], []];
+		const contexts = [];
+		const errors = [];
 		await provide(async (actor, { path = "/", appearance, now, ...options } = {}) => {
 			const context = await browser.newContext({ timezoneId: MIDDAY_ZONE, ...options });
 			contexts.push(context);

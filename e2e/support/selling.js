@@ -38,7 +38,8 @@ export async function giveDiscount(page, label, off) {
 	await button(page, startingWith(`${label}: `))
 		.last()
 		.click();
-	const [type, form] = [off.endsWith("%") ? "Percent" : "Amount", sheet(page, label)];
+	const type = off.endsWith("%") ? "Percent" : "Amount";
+	const form = sheet(page, label);
 	await form.getByRole("tab", { name: type }).click();
 	await field(form, `${type} off`).fill(off.replace("%", ""));
 	await button(form, "Apply").click();

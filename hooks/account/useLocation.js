@@ -12,7 +12,8 @@ import { useRecords } from "../data/useRecords.js";
  */
 export function useLocation() {
 	const records = useRecords("location", "event");
-	const [member, today] = [useMember(), useToday()];
+	const member = useMember();
+	const today = useToday();
 	const { chosenId, choose } = useLocationStore();
 	return useMemo(() => {
 		const locations = seatHolders(records, "locations");

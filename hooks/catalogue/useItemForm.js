@@ -15,7 +15,8 @@ import { useSchemaForm } from "../forms/useSchemaForm.js";
 
 /** `known` is a stored item, or the start of a new one. `onSaved` gets what was saved. */
 export function useItemForm(known, onSaved) {
-	const [format, items] = [useFormat(), useAll("item")];
+	const format = useFormat();
+	const items = useAll("item");
 	const { location } = useLocation();
 	const [first] = useState(() => {
 		const values = itemFormValues({ id: newId(), ...known });

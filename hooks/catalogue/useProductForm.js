@@ -17,7 +17,8 @@ import { useSchemaForm } from "../forms/useSchemaForm.js";
 
 /** Edits `productId`, or starts a product in `category`, or one that sells the item `itemId`. */
 export function useProductForm({ productId, itemId = null, category = "" }) {
-	const [records, format] = [useRecords("product", "recipe", "item"), useFormat()];
+	const records = useRecords("product", "recipe", "item");
+	const format = useFormat();
 	// The form's rows of prices are these, whatever another phone does meanwhile.
 	const [locations] = useState(useLocation().locations);
 	const product = records.get("product", productId);

@@ -21,7 +21,9 @@ const DATED_FIELDS = ["startDate", "endDate", "shifts"];
 export function useEventForm({ eventId, repeatId }) {
 	const navigation = useNavigation();
 	const records = useRecords("event", "member", "location");
-	const [today, format, { location, locations }] = [useToday(), useFormat(), useLocation()];
+	const today = useToday();
+	const format = useFormat();
+	const { location, locations } = useLocation();
 
 	const [first] = useState(() => {
 		const repeated = records.get("event", repeatId);

@@ -34,8 +34,10 @@ const isShort = ({ short }) => short !== "0";
 
 /** `edits` are the unsaved choices, or null. The screen holds them, so they outlast a change of tab. */
 export function useEventPlan(event, { edits, setEdits }) {
-	const [menu, stock] = [useRecords("product", "recipe"), useRecords("recipe", "item", "level")];
-	const [format, { sharing }] = [useFormat(), useServices()];
+	const menu = useRecords("product", "recipe");
+	const stock = useRecords("recipe", "item", "level");
+	const format = useFormat();
+	const { sharing } = useServices();
 	const saved = useRecord("eventPlan", event.id);
 	const choices = useMemo(() => edits ?? choicesOf(saved), [edits, saved]);
 	const { estimate, history } = useEstimate(event, choices.matchWeekdays);

@@ -19,7 +19,9 @@ const BLANK = { amount: "", category: null, note: "", supplier: "", receiptPhoto
 
 /** Without an `expense`, it adds one at `locationId`. */
 export function useExpenseForm({ expense, locationId, onDone }) {
-	const [events, format, today] = [useRecords("event"), useFormat(), useToday()];
+	const events = useRecords("event");
+	const format = useFormat();
+	const today = useToday();
 	const [first] = useState(() =>
 		expense
 			? { ...expense, amount: format.typed(expense.amount) }

@@ -10,7 +10,8 @@ import { useRecords, useSynced } from "../data/useRecords.js";
 
 /** Leaves out the server's copy of an older expense that this phone has since changed or deleted. */
 function useCurrent(expenses) {
-	const [held, unpulled] = [useRecords("expense"), useSynced((state) => state.unpulled)];
+	const held = useRecords("expense");
+	const unpulled = useSynced((state) => state.unpulled);
 	return useMemo(() => {
 		const deleted = new Set(
 			unpulled.flatMap(({ type, payload }) => (type === "expense.delete" ? payload.id : [])),
@@ -21,7 +22,8 @@ function useCurrent(expenses) {
 }
 
 export function useExpenses() {
-	const [{ location }, period] = [useLocation(), usePeriod(31)];
+	const { location } = useLocation();
+	const period = usePeriod(31);
 	const { from, to } = period;
 	const history = useWholeHistory("expense", { locationId: location.id, from, to });
 	const all = useCurrent(history.records);

@@ -9,7 +9,8 @@ import { useServices } from "../data/useServices.js";
 
 /** `share(list, period)` exports those records. The period, if there is one, names the file. */
 export function useExport(name) {
-	const [{ sharing }, today] = [useServices(), useToday()];
+	const { sharing } = useServices();
+	const today = useToday();
 	const records = useRecords("product", "item", "recipe", "level", "location", "member");
 	const [work, progress] = useProgress();
 	const [share, busy] = useAction(async (list, period) => {

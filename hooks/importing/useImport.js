@@ -18,8 +18,10 @@ const START = { stage: "start" };
 
 /** `stage` is "start", "question", "match", "preview" or "done". */
 export function useImport() {
-	const [{ documents, files }, { location }] = [useServices(), useLocation()];
-	const [records, today] = [useRecords("product"), useToday()];
+	const { documents, files } = useServices();
+	const { location } = useLocation();
+	const records = useRecords("product");
+	const today = useToday();
 	const [work, progress] = useProgress();
 	const [trail, setTrail] = useState([START]);
 	const [isReading, setIsReading] = useState(false);

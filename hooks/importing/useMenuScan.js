@@ -12,7 +12,8 @@ import { useRecords } from "../data/useRecords.js";
 import { useServices } from "../data/useServices.js";
 
 export function useMenuScan() {
-	const [{ files }, records] = [useServices(), useRecords("product")];
+	const { files } = useServices();
+	const records = useRecords("product");
 	const [drafts, setDrafts] = useState([]);
 	const [pages, setPages] = useState([]);
 	const [reading, setReading] = useState(null);

@@ -12,7 +12,8 @@ import { useRecords, useSynced } from "../data/useRecords.js";
 
 export function useDashboard() {
 	const records = useRecords("dayTotal", "event", "item", "level", "product", "recipe", "heldSale");
-	const [locationId, day] = [useLocation().location.id, useToday()];
+	const locationId = useLocation().location.id;
+	const day = useToday();
 	const hour = useSynced((state) => hourOfDay(now(), state.records.business));
 	// A phone that ran out of storage has only today, until its next sync.
 	const hasPast = useSynced((state) => state.hasPast);

@@ -63,7 +63,8 @@ const advisersOn = derivedFrom(["business", ...ADVICE_KINDS], (records) =>
 );
 
 function useAdvisers() {
-	const [records, today] = [useRecords(...ADVICE_KINDS), useToday()];
+	const records = useRecords(...ADVICE_KINDS);
+	const today = useToday();
 	const hasPast = useSynced((state) => state.hasPast);
 	const isShown = hasPast && hasFeature(records.business, "recommendations");
 	const prepare = useCallback(

@@ -15,7 +15,9 @@ const SETTLE = { duration: 180 };
 const FADE = { duration: 450 };
 
 export function useCardMotion({ status, next, back, enabled, onSwipe }) {
-	const [offset, swiping, flash] = [useSharedValue(0), useSharedValue(0), useSharedValue(0)];
+	const offset = useSharedValue(0);
+	const swiping = useSharedValue(0);
+	const flash = useSharedValue(0);
 	const shown = useRef(status);
 
 	useEffect(() => {

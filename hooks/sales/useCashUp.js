@@ -29,7 +29,9 @@ function useCaveat() {
 /** `figures` is null while an older day is on its way from the server, as `history` tells. */
 export function useCashUp() {
 	const { sharing } = useServices();
-	const [business, format, caveat] = [useBusiness(), useFormat(), useCaveat()];
+	const business = useBusiness();
+	const format = useFormat();
+	const caveat = useCaveat();
 	const { location, closedReason } = useLocation();
 	// The day stays as it was opened, so a count that runs past the day's start lands where it began.
 	const [day, setDay] = useState(useToday());

@@ -7,7 +7,8 @@ import { useBusiness, useCan } from "../account/useBusiness.js";
 import { useTillState } from "./useTill.js";
 
 export function useCheckout(counter, total) {
-	const [business, mayBackdate] = [useBusiness(), useCan("backdate")];
+	const business = useBusiness();
+	const mayBackdate = useCan("backdate");
 	const [payMethod, setPayMethod] = useState("cash");
 	const [received, setReceived] = useState("");
 	const [proofPhotoId, setProofPhotoId] = useState(null);

@@ -29,7 +29,8 @@ const REMOVE_PROOF = {
 };
 
 function undoQuestion(order, { type, amount = order.total, method = order.payMethod }, format) {
-	const [money, paidBy] = [format.money(amount, order.currency), PAY_METHODS[method].toLowerCase()];
+	const money = format.money(amount, order.currency);
+	const paidBy = PAY_METHODS[method].toLowerCase();
 	return {
 		title: `Undo this ${type}?`,
 		message: `${money} goes back into ${paidBy} sales, and the food counts as sold again. Do this only if you have the money.`,
@@ -41,7 +42,9 @@ function undoQuestion(order, { type, amount = order.total, method = order.payMet
 export function useOrderActions(order) {
 	const { sharing } = useServices();
 	const records = useRecords("location", "event");
-	const [member, today, format] = [useMember(), useToday(), useFormat()];
+	const member = useMember();
+	const today = useToday();
+	const format = useFormat();
 	// Until such a change shows, another would be made blind, and could refund a line twice.
 	const isWaiting = useSynced((state) =>
 		unshownChanges(state.records, state.unpulled).some(

@@ -42,7 +42,8 @@ async function moveMany(locationId, moves) {
 }
 
 export function useQueue(locationId) {
-	const [records, today] = [useRecords("order"), useToday()];
+	const records = useRecords("order");
+	const today = useToday();
 	const queue = useMemo(() => queueAt(records, locationId, today), [records, locationId, today]);
 	const columns = useMemo(() => byStage(queue), [queue]);
 	const toMake = useMemo(() => leftToMake(queue), [queue]);

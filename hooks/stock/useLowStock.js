@@ -18,8 +18,11 @@ export function useLowStock() {
 
 /** Each row is a low item's `{ item, qty, flag }` with its shopping line, `toGet`. */
 export function useRestockList() {
-	const [low, records] = [useLowStock(), useRecords("item", "recipe")];
-	const [format, today, { location }] = [useFormat(), useToday(), useLocation()];
+	const low = useLowStock();
+	const records = useRecords("item", "recipe");
+	const format = useFormat();
+	const today = useToday();
+	const { location } = useLocation();
 	const { sharing } = useServices();
 	const { rows, list } = useMemo(() => {
 		const sorted = [...low].sort((a, b) => byName(a.item, b.item));

@@ -10,9 +10,11 @@ const NEEDS_BOTH =
 	"A transfer can be changed only by someone who can work at both of its locations.";
 
 export function useMovementActions(movement, isUndone, onUndone) {
-	const [{ entry }, transfer] = [movement, transferOf(movement)];
+	const { entry } = movement;
+	const transfer = transferOf(movement);
 	const { id } = transfer ?? entry;
-	const [here, there] = [useLockedReason("stockEntry", entry, id), useClosedReason(entry.refId)];
+	const here = useLockedReason("stockEntry", entry, id);
+	const there = useClosedReason(entry.refId);
 	const isStanding = !isUndone && (Boolean(transfer) || isUndoable(entry));
 	const lockedReason = isStanding ? (here ?? (transfer && there && NEEDS_BOTH)) : null;
 	const [undo, isUndoing] = useAction(async () => {

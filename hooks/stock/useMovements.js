@@ -11,7 +11,8 @@ export function useMovements(filter) {
 	const items = useRecords("item");
 	const history = useHistory("stockEntry", filter);
 	const [reach, setReach] = useState(ENTRIES_AT_A_TIME);
-	const [{ records: entries }, { itemId }] = [history, filter];
+	const { records: entries } = history;
+	const { itemId } = filter;
 	const rows = useMemo(
 		() =>
 			entries.slice(0, reach).flatMap((entry) =>

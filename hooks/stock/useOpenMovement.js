@@ -7,7 +7,8 @@ import { useCan } from "../account/useBusiness.js";
 const ROUTES = { purchase: "Purchase", production: "ProductionRun", stockCount: "PastCount" };
 
 export function useOpenMovement() {
-	const [navigation, seesOrders] = [useNavigation(), useCan("sales")];
+	const navigation = useNavigation();
+	const seesOrders = useCan("sales");
 	const [shown, setShown] = useState(null);
 	function open(movement) {
 		const { type, refId } = movement;

@@ -14,7 +14,8 @@ const { schema } = COMMANDS["production.record"];
 
 /** `like` is an earlier run to start from, or to replace if `isEdit`. `onSaved` gets the new id. */
 export function useProductionForm({ locationId, like, isEdit, onSaved }) {
-	const [records, format] = [useRecords("item", "recipe", "level"), useFormat()];
+	const records = useRecords("item", "recipe", "level");
+	const format = useFormat();
 	const isTypedOver = useRef(Boolean(isEdit) && like.qtyMade !== like.expectedQty);
 	const expectedOf = (run) => previewProduction(records, run)?.expectedQty;
 	const [first] = useState(() => {

@@ -12,7 +12,8 @@ const { schema } = COMMANDS["purchase.record"];
 
 /** `like` is an earlier purchase to start from, or to replace if `isEdit`. `onSaved` gets the new id. */
 export function usePurchaseForm({ locationId, like, isEdit, onSaved }) {
-	const [records, format] = [useRecords("item", "recipe", "level", "location"), useFormat()];
+	const records = useRecords("item", "recipe", "level", "location");
+	const format = useFormat();
 	const isOffered = (item) => item && (isEdit || !item.archived);
 	const first = {
 		locationId,

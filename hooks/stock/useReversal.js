@@ -19,7 +19,8 @@ const QUESTIONS = {
 };
 
 export function useReversal(kind, record) {
-	const [{ id, undone }, reason] = [record, useLockedReason(kind, record)];
+	const { id, undone } = record;
+	const reason = useLockedReason(kind, record);
 	const type = `${kind}.undo`;
 	const [undo] = useAction(async () => {
 		const question = { ...QUESTIONS[kind], action: "Undo it", cancel: "Keep it", danger: true };

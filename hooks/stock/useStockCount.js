@@ -50,7 +50,8 @@ export function useCountLine(locationId, itemId) {
 
 /** Whether the count opens or closes the day: as chosen, or else as today's sales suggest. */
 export function useCountKind(locationId) {
-	const [records, today] = [useRecords("stockTotal"), useToday()];
+	const records = useRecords("stockTotal");
+	const today = useToday();
 	const likely = useMemo(
 		() => likelyCountKind(records, locationId, today),
 		[records, locationId, today],
@@ -62,7 +63,8 @@ export function useCountKind(locationId) {
 
 /** The count as a whole. `save(onSaved)` hands on the saved count's id. */
 export function useCountDraft(locationId) {
-	const [records, { kind }] = [useRecords("item"), useCountKind(locationId)];
+	const records = useRecords("item");
+	const { kind } = useCountKind(locationId);
 	const { counts, clear } = useCountStore();
 	const entered = counts[locationId]?.lines ?? {};
 	const itemIds = Object.keys(entered).filter((itemId) => records.get("item", itemId));

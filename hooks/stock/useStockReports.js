@@ -16,7 +16,8 @@ export function useCountResult(count) {
 }
 
 export function useStockValue() {
-	const [records, { location }] = [useRecords("item", "recipe", "level"), useLocation()];
+	const records = useRecords("item", "recipe", "level");
+	const { location } = useLocation();
 	return useMemo(() => stockValue(records, location.id), [records, location.id]);
 }
 

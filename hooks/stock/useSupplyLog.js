@@ -5,7 +5,8 @@ import { useLocation } from "../account/useLocation.js";
 import { usePeriod } from "../data/usePeriod.js";
 
 export function useSupplyLog(kind) {
-	const [{ location }, period] = [useLocation(), usePeriod("all")];
+	const { location } = useLocation();
+	const period = usePeriod("all");
 	const [itemId, setItemId] = useState(null);
 	const { from, to } = period;
 	return {

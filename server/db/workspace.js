@@ -10,7 +10,8 @@ function tombstonesFor(changes, stored) {
 	for (const [kind, changed] of Object.entries(changes)) {
 		for (const [recordId, record] of changed) {
 			if (record) continue;
-			const [id, locationId] = [`${kind}:${recordId}`, stored.get(kind, recordId)?.locationId];
+			const id = `${kind}:${recordId}`;
+			const locationId = stored.get(kind, recordId)?.locationId;
 			tombstones.set(id, { id, kind, recordId, locationId });
 		}
 	}

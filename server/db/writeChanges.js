@@ -62,7 +62,8 @@ export function writeChanges(db, businessId, { changes, after, stamp }) {
 	const steps = {};
 	for (const kind in TABLES) {
 		if (!changes[kind]) continue;
-		const [rows, removedIds] = [[], []];
+		const rows = [];
+		const removedIds = [];
 		changes[kind].forEach((record, id) => (record ? rows.push(record) : removedIds.push(id)));
 		if (rows.length > 0) steps[`put ${kind}`] = valuesOf(TABLES[kind], rows);
 		if (removedIds.length > 0) steps[`remove ${kind}`] = [removedIds];

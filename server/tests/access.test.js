@@ -25,7 +25,8 @@ const ROUTES = routeGroups
 async function gather(lacking) {
 	const owner = await openFullStall(server);
 	const rights = Object.fromEntries(Object.keys(RIGHTS).map((right) => [right, true]));
-	const [here, there] = [{ locationId: owner.locationId }, { locationId: owner.otherLocationId }];
+	const here = { locationId: owner.locationId };
+	const there = { locationId: owner.otherLocationId };
 	const people = {
 		owner,
 		stranger: await signUp(server, { plan: "multiStall" }),

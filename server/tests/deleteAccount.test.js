@@ -37,10 +37,8 @@ test("an owner's deletion leaves no row of their business in any table, and spar
 		businessId,
 		memberId,
 	]);
-	const [before, neighbours] = [
-		await rowsHolding(businessId),
-		await rowsHolding(neighbour.account.businessId),
-	];
+	const before = await rowsHolding(businessId);
+	const neighbours = await rowsHolding(neighbour.account.businessId);
 	for (const table of [
 		"orders",
 		"stock_entries",

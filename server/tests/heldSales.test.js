@@ -31,7 +31,8 @@ test("a removed member gets 401, and signs in again to no business", async () =>
 
 test("their last sales are held with their later changes, and count once when accepted", async () => {
 	const { owner, staff } = await stallWithRemovedStaff();
-	const [kept, voided] = [teaSale(staff), teaSale(staff)];
+	const kept = teaSale(staff);
+	const voided = teaSale(staff);
 	const outbox = [
 		kept,
 		voided,

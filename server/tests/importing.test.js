@@ -104,7 +104,8 @@ test("a refusal at the last row saves none of those before it", async () => {
 
 test("imported sales are removed by location and period, and a read-only stall takes none", async () => {
 	const owner = await openStall({ plan: "multiStall" });
-	const [rows, pier] = [salesOver(owner, 10), await owner.addLocation("Pier")];
+	const rows = salesOver(owner, 10);
+	const pier = await owner.addLocation("Pier");
 	await owner.apply([teaSale(owner)]);
 	await owner.importSales(rows);
 	await owner.importSales(rows, pier);

@@ -24,7 +24,8 @@ const invite = ({ http, locationId }, email) =>
 	});
 
 test("the email names the business, and its link opens the app with the code", async () => {
-	const [owner, email] = [await newOwner(), newEmail()];
+	const owner = await newOwner();
+	const email = newEmail();
 	const { code, emailed } = await invite(owner, ` ${email.toUpperCase()}`);
 	const [{ to, subject, text }] = server.inbox;
 	assert.deepEqual([emailed, to, subject], [true, email, "Join Night Owl on Awning"]);
@@ -38,7 +39,8 @@ test("the email names the business, and its link opens the app with the code", a
 });
 
 test("an emailed invite works only for its address, which can't be invited twice", async () => {
-	const [owner, email] = [await signUp(server, { plan: "multiStall" }), newEmail()];
+	const owner = await signUp(server, { plan: "multiStall" });
+	const email = newEmail();
 	const { code } = await invite(owner, email);
 	await assert.rejects(invite(owner, email), /invited as Ben/);
 	await assert.rejects(join(await newcomer(), code), /sent to another address/);
@@ -86,7 +88,8 @@ test("someone who has a business can't join another, and the code stays good", a
 });
 
 test("a code works for seven days", async () => {
-	const [early, late] = [await invite(await newOwner()), await invite(await newOwner())];
+	const early = await invite(await newOwner());
+	const late = await invite(await newOwner());
 	waited += 7 * DAY - MINUTE;
 	await join(await newcomer(), early.code);
 	waited += MINUTE;
@@ -106,7 +109,8 @@ test("an expired invite gives up its place, and needs a free one to be renewed",
 });
 
 test("a new code replaces the old, until someone has joined", async () => {
-	const [owner, user] = [await newOwner(), await newcomer()];
+	const owner = await newOwner();
+	const user = await newcomer();
 	const first = await invite(owner);
 	const second = await renew(owner, first);
 	await assert.rejects(join(user, first.code), NOT_OPEN);
@@ -115,7 +119,9 @@ test("a new code replaces the old, until someone has joined", async () => {
 });
 
 test("an invite that is sent to another address no longer works for the mistyped one", async () => {
-	const [owner, typed, email] = [await newOwner(), newEmail(), newEmail()];
+	const owner = await newOwner();
+	const typed = newEmail();
+	const email = newEmail();
 	const first = await invite(owner, typed);
 	await assert.rejects(renew(owner, first, { email: "ben@" }), /Enter an email/);
 	await assert.rejects(renew(owner, first, { email: owner.account.email }), /already on the team/);
@@ -128,7 +134,8 @@ test("an invite that is sent to another address no longer works for the mistyped
 });
 
 test("after ten wrong codes, even the right one must wait", async () => {
-	const [{ code }, user] = [await invite(await newOwner()), await newcomer()];
+	const { code } = await invite(await newOwner());
+	const user = await newcomer();
 	for (let tries = 0; tries < 10; tries++)
 		await assert.rejects(join(user, "0000-0000-0000"), NOT_OPEN);
 	await assert.rejects(join(user, code), { code: "tooOften" });

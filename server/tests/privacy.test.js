@@ -82,10 +82,8 @@ test("inventory staff learn the cost that a purchase elsewhere set, but not its 
 	assert.doesNotMatch(replies, /76\.5|234\.56/);
 	assert.ok(!replies.includes(owner.otherLocationId));
 
-	const [records, whole] = [
-		await staff.records(),
-		(await owner.records()).get("costChange", changeId),
-	];
+	const records = await staff.records();
+	const whole = (await owner.records()).get("costChange", changeId);
 	assert.equal(whole.bought.total, "234.56");
 	assert.deepEqual(records.get("costChange", changeId), { ...whole, bought: { elsewhere: true } });
 	assert.equal(records.get("costChange", costChangeId("purchase", "bun")).bought.total, "1");

@@ -45,8 +45,10 @@ test("a code works once, even when it is tried twice at the same moment", async 
 
 test("tokens that arrive together each find their own session, or none", async () => {
 	const { findSession } = server.context;
-	const [ana, ben] = [await signUp(server), await signUp(server)];
-	const [anas, bens] = [ana.account.businessId, ben.account.businessId];
+	const ana = await signUp(server);
+	const ben = await signUp(server);
+	const anas = ana.account.businessId;
+	const bens = ben.account.businessId;
 	const tokens = [ben.token, "unknown", ana.token, undefined, ben.token, { token: ana.token }];
 	const businesses = async () =>
 		(await Promise.all(tokens.map(findSession))).map((session) => session?.business.id ?? null);

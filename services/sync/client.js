@@ -39,7 +39,9 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		lastStamp: outbox.commands().at(-1)?.createdAt ?? 0,
 	});
 	const pusher = createPusher(http, outbox);
-	const [inSendOrder, inSyncOrder, inSaveOrder] = [createQueue(), createQueue(), createQueue()];
+	const inSendOrder = createQueue();
+	const inSyncOrder = createQueue();
+	const inSaveOrder = createQueue();
 	let nextSync = null;
 	let isClosed = false;
 	/** The records as the last sale left them. */

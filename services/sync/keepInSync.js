@@ -14,7 +14,9 @@ function openSocket(baseUrl, token) {
 /** Returns `wake`, for when the app or the connection comes back, and `stop`. */
 export function keepInSync(client, { baseUrl, token }) {
 	const socket = openSocket(baseUrl, token);
-	let [timer, failures, isStopped] = [null, 0, false];
+	let timer = null;
+	let failures = 0;
+	let isStopped = false;
 	let attempt = null;
 
 	async function sync() {

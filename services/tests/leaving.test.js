@@ -6,7 +6,8 @@ import { createPhone, TEA } from "./support/phone.js";
 
 /** Syncs as a removed member, calling `meanwhile` while each call is in flight. */
 async function assertAllOfferedOnce(phone, meanwhile = () => {}) {
-	const [{ http }, offered] = [phone.server, []];
+	const { http } = phone.server;
+	const offered = [];
 	const post = (path, body) =>
 		offered.push(...body.commands) && http.post(path, body).finally(meanwhile);
 	await phone.restart({ http: { post, get: (...call) => http.get(...call).finally(meanwhile) } });

@@ -126,7 +126,8 @@ test("what the server refuses is undone, and shown with its reason until it is d
 
 test("a removed member's phone offers every unsent sale once", async () => {
 	const phone = await createPhone();
-	const [{ http }, offered] = [phone.server, []];
+	const { http } = phone.server;
+	const offered = [];
 	const post = (path, body) => offered.push(...body.commands) && http.post(path, body);
 	await phone.restart({ http: { ...http, post } });
 	await phone.sell(450);
@@ -199,7 +200,8 @@ test("a clock that a flat battery has reset can't date a sale before the last sy
 /** A phone, and the `sizes` of the batches that it has sent. */
 async function createWatchedPhone() {
 	const phone = await createPhone();
-	const [{ http }, sizes] = [phone.server, []];
+	const { http } = phone.server;
+	const sizes = [];
 	const post = (path, body) => sizes.push(body.commands.length) && http.post(path, body);
 	await phone.restart({ http: { ...http, post } });
 	return { phone, sizes };

@@ -12,7 +12,8 @@ import Section from "./Section.jsx";
 
 function Locations({ scope: { from, to } }) {
 	const navigation = useNavigation();
-	const [records, history] = [useRecords("location"), useWholeHistory("dayTotal", { from, to })];
+	const records = useRecords("location");
+	const history = useWholeHistory("dayTotal", { from, to });
 	if (!history.records) return <HistoryStatus history={history} />;
 	const columns = summariesByStall(records, history.records).map(({ location, summary }) => ({
 		id: location.id,

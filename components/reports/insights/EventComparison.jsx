@@ -12,7 +12,8 @@ import { Button, PickField, Text } from "../../ui/index.js";
 import ProfitComparison from "./ProfitComparison.jsx";
 
 function Figures({ events }) {
-	const [records, today] = [useRecords("event"), useToday()];
+	const records = useRecords("event");
+	const today = useToday();
 	const histories = [useEventTotals(events[0]), useEventTotals(events[1])];
 	const waiting = histories.find((history) => !history.records);
 	if (waiting) return <HistoryStatus history={waiting} />;
@@ -26,7 +27,8 @@ function Figures({ events }) {
 
 export default function EventComparison() {
 	const navigation = useNavigation();
-	const [records, today] = [useRecords("event"), useToday()];
+	const records = useRecords("event");
+	const today = useToday();
 	const [[firstId, secondId], choose] = useState([]);
 	const events = begunEvents(records, today);
 	if (events.length < 2) {

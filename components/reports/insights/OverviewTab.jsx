@@ -23,7 +23,8 @@ const WELL_STOCKED = 2;
 
 function Margins({ locationId }) {
 	const navigation = useNavigation();
-	const [records, format] = [useRecords("product", "recipe", "item"), useFormat()];
+	const records = useRecords("product", "recipe", "item");
+	const format = useFormat();
 	const { rows, uncosted } = useMemo(() => {
 		const margins = menuMargins(records, locationId);
 		const costed = margins.filter(({ margin }) => margin !== null);
@@ -60,7 +61,8 @@ function Margins({ locationId }) {
 
 function LowItems({ locationId }) {
 	const navigation = useNavigation();
-	const [records, format] = [useRecords("item", "level"), useFormat()];
+	const records = useRecords("item", "level");
+	const format = useFormat();
 	const { location, locations } = useLocation();
 	const rows = useMemo(
 		() =>

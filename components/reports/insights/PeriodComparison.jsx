@@ -11,9 +11,12 @@ import { RankedBars, Stack, Text } from "../../ui/index.js";
 import SideBySide from "./SideBySide.jsx";
 
 export default function PeriodComparison({ scope }) {
-	const [{ currency }, today, format] = [useBusiness(), useToday(), useFormat()];
+	const { currency } = useBusiness();
+	const today = useToday();
+	const format = useFormat();
 	const earlier = { ...scope, ...periodBefore(scope) };
-	const [current, before] = [useReport(scope), useReport(earlier)];
+	const current = useReport(scope);
+	const before = useReport(earlier);
 	const waiting = [current, before].find(({ totals }) => !totals);
 	if (waiting) return <HistoryStatus history={waiting.history} />;
 	const percent = changePercent(current.summary.sales, before.summary.sales);

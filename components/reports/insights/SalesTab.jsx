@@ -19,7 +19,8 @@ import Section from "./Section.jsx";
 const clock = (hour) => `${String(hour % 24).padStart(2, "0")}:00`;
 
 function Hours({ totals, hasImports }) {
-	const [business, format] = [useBusiness(), useFormat()];
+	const business = useBusiness();
+	const format = useFormat();
 	const hours = salesByHour(totals, business).map((row) => ({
 		...row,
 		id: clock(row.hour),
@@ -44,7 +45,8 @@ function Hours({ totals, hasImports }) {
 
 export default function SalesTab({ scope }) {
 	const { history, totals, summary } = useReport(scope);
-	const [records, { allowed }] = [useRecords("product"), useFeature("breakdowns")];
+	const records = useRecords("product");
+	const { allowed } = useFeature("breakdowns");
 	const products = useMemo(
 		() => (allowed && totals ? ranked(productTotals(records, totals)) : []),
 		[allowed, records, totals],

@@ -26,8 +26,10 @@ const FITS_BESIDE_LABEL = 11;
 /** Columns are `{ id, title, summary }`. */
 export default function SideBySide({ label, columns }) {
 	const styles = useStyles(createStyles);
-	const [format, { currency }] = [useFormat(), useBusiness()];
-	const [{ wide }, { textScale }] = [useLayout(), useTheme()];
+	const format = useFormat();
+	const { currency } = useBusiness();
+	const { wide } = useLayout();
+	const { textScale } = useTheme();
 	const isLong = ({ summary }) =>
 		format.money(summary.sales).length * textScale > FITS_BESIDE_LABEL;
 	// Three columns, or long amounts, need a phone's whole width, so their label goes above them.

@@ -7,7 +7,8 @@ import { ListRow, Pill, RowSection, Text } from "../../ui/index.js";
 import { ENTRY_LOOKS } from "./entryLooks.js";
 
 export default function CashEntries({ entries, onEdit }) {
-	const [records, format] = [useRecords("member"), useFormat()];
+	const records = useRecords("member");
+	const format = useFormat();
 	if (entries.length === 0) return null;
 	const whoAndWhen = ({ memberId, at, day }) =>
 		[

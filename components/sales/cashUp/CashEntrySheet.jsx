@@ -10,7 +10,8 @@ import { Button, FormField, Row, Sheet, toast } from "../../ui/index.js";
 import { ENTRY_LOOKS } from "./entryLooks.js";
 
 export default function CashEntrySheet({ entry, onClose }) {
-	const [format, today] = [useFormat(), useToday()];
+	const format = useFormat();
+	const today = useToday();
 	const { id, kind, locationId, day, amount, note = "" } = entry;
 	const { name, schema } = CASH_ENTRY_KINDS[kind];
 	const { about, example = "Optional", hint } = ENTRY_LOOKS[kind];

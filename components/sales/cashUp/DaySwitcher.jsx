@@ -5,7 +5,8 @@ import { formatDay } from "../../../utils/format.js";
 import { DateField, IconButton, Row } from "../../ui/index.js";
 
 export default function DaySwitcher({ day, onChange }) {
-	const [today, { offer }] = [useToday(), useFeature("fullHistory")];
+	const today = useToday();
+	const { offer } = useFeature("fullHistory");
 	const earliest = useHistoryStart();
 	const goBack = () => (earliest && day <= earliest ? offer() : onChange(addDays(day, -1)));
 	return (

@@ -45,7 +45,8 @@ const WORDS = {
 };
 
 export default function ChangeLog({ order }) {
-	const [records, format] = [useRecords("member"), useFormat()];
+	const records = useRecords("member");
+	const format = useFormat();
 	const entries = [{ type: "sale", memberId: order.staffId, at: order.createdAt }, ...order.log];
 	return (
 		<RowSection title="What happened">

@@ -10,7 +10,8 @@ import { listLines } from "../../../src/documents/receipt.js";
 import { Icon, ListRow, Pill, Row, Text } from "../../ui/index.js";
 
 function OrderRow({ order }) {
-	const [navigation, format] = [useNavigation(), useFormat()];
+	const navigation = useNavigation();
+	const format = useFormat();
 	const givenBack = givenBackOf(order);
 	return (
 		<ListRow

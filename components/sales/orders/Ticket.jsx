@@ -15,7 +15,8 @@ const NOTCH = 22;
 
 // Drawn as a line, since iOS can't dash one side of a border.
 function Perforation() {
-	const [{ colors }, styles] = [useTheme(), useStyles(createStyles)];
+	const { colors } = useTheme();
+	const styles = useStyles(createStyles);
 	return (
 		<Row aria-hidden style={styles.perforation}>
 			<View style={[styles.notch, { marginLeft: -NOTCH / 2 }]} />
@@ -30,7 +31,8 @@ function Perforation() {
 }
 
 function Heading({ order }) {
-	const [records, format] = [useRecords("location"), useFormat()];
+	const records = useRecords("location");
+	const format = useFormat();
 	const givenBack = givenBackOf(order);
 	const isServed = !givenBack || givenBack === "partRefunded";
 	const place = records.get("location", order.locationId)?.name;

@@ -19,7 +19,8 @@ function inBrief(dishes, width) {
 }
 
 function LeftToMake({ dishes }) {
-	const [styles, { width }] = [useStyles(createStyles), useLayout()];
+	const styles = useStyles(createStyles);
+	const { width } = useLayout();
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<>

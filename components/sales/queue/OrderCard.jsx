@@ -38,11 +38,15 @@ function Destination({ status }) {
 }
 
 function OrderCard({ order, disabled, onMove }) {
-	const [styles, { tones }] = [useStyles(createStyles), useTheme()];
+	const styles = useStyles(createStyles);
+	const { tones } = useTheme();
 	const minutes = useSynced(() => minutesWaited(order, now()));
 	const { number, customer, note, status } = order;
-	const [{ name, next }, { tone, icon }] = [ORDER_STATUSES[status], STATUS_LOOKS[status]];
-	const [lines, late, back] = [linesOwed(order), isLate(order, minutes), stageBefore(status)];
+	const { name, next } = ORDER_STATUSES[status];
+	const { tone, icon } = STATUS_LOOKS[status];
+	const lines = linesOwed(order);
+	const late = isLate(order, minutes);
+	const back = stageBefore(status);
 	const age = `${late ? "Late · " : ""}${ageText(minutes)}`;
 	const moveTo = (target) => onMove(order, target);
 	const motion = useCardMotion({ status, next, back, enabled: !disabled, onSwipe: moveTo });

@@ -14,7 +14,8 @@ export default function QueueColumns({ columns, ...card }) {
 	return (
 		<Row grow align="stretch" style={styles.board}>
 			{STAGES.map((status) => {
-				const [{ name }, { tone, icon }] = [ORDER_STATUSES[status], STATUS_LOOKS[status]];
+				const { name } = ORDER_STATUSES[status];
+				const { tone, icon } = STATUS_LOOKS[status];
 				const orders = columns[status];
 				return (
 					<Stack key={status} grow gap="sm" role="group" aria-label={`${orders.length} ${name}`}>

@@ -25,8 +25,10 @@ const NOTHING_YET = (
 );
 
 function CartColumn({ counter, width, isClosed, onCheckout }) {
-	const [format, styles] = [useFormat(), useStyles(createStyles)];
-	const [cart, { sale }] = [useCart(counter), useLastSale(counter)];
+	const format = useFormat();
+	const styles = useStyles(createStyles);
+	const cart = useCart(counter);
+	const { sale } = useLastSale(counter);
 	const { count, total, spoken } = cartWords(cart, counter.currency, format);
 	const isEmpty = !cart;
 	// A field that goes out of sight would keep the keyboard.

@@ -10,7 +10,8 @@ import { Icon, Row, Stepper, Text, Touchable } from "../../ui/index.js";
 import { discountText } from "./wording.js";
 
 function CartLine({ counter, line, onEdit }) {
-	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	const format = useFormat();
+	const styles = useStyles(createStyles);
 	const product = useRecord("product", line.productId);
 	const choices = choiceText(line);
 	const name = choices ? `${line.name}, ${choices}` : line.name;

@@ -11,7 +11,8 @@ import PayButtons from "./PayButtons.jsx";
 import TwoFaces from "./TwoFaces.jsx";
 
 function BetweenCarts({ counter }) {
-	const [{ sale, isSaving }, styles] = [useLastSale(counter), useStyles(createStyles)];
+	const { sale, isSaving } = useLastSale(counter);
+	const styles = useStyles(createStyles);
 	if (sale) return <LastSale sale={sale} style={styles.fill} />;
 	return (
 		<Stack grow gap="xs" align="center" justify="center">

@@ -22,7 +22,8 @@ const LAYOUT = (
 );
 
 function CartSummary({ counter, onOpen }) {
-	const [format, cart] = [useFormat(), useCart(counter)];
+	const format = useFormat();
+	const cart = useCart(counter);
 	const contents = linesText(cart?.lines ?? []) || "Empty";
 	const { total, spoken } = cartWords(cart, counter.currency, format);
 	return (

@@ -8,7 +8,8 @@ import { Text } from "../../ui/index.js";
 
 export default function ChangeReminder({ counter }) {
 	const { sale } = useLastSale(counter);
-	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	const format = useFormat();
+	const styles = useStyles(createStyles);
 	if (!sale || !isPositive(sale.change)) return null;
 	return (
 		<View accessible style={styles.reminder}>

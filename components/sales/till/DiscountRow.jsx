@@ -10,7 +10,8 @@ import DiscountSheet from "./DiscountSheet.jsx";
 
 export default function DiscountRow({ amount, ...discount }) {
 	const { label, value } = discount;
-	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	const format = useFormat();
+	const styles = useStyles(createStyles);
 	const [isOpen, setOpen] = useState(false);
 	const percent = value?.type === "percent" ? discountText(value, format) : null;
 	const figure = value ? format.money(negate(amount)) : "Add";

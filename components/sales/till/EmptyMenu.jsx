@@ -6,7 +6,8 @@ import { EmptyState, Screen } from "../../ui/index.js";
 
 export default function EmptyMenu() {
 	const { navigate } = useNavigation();
-	const [isOwner, products] = [useCan("owner"), useAll("product")];
+	const isOwner = useCan("owner");
+	const products = useAll("product");
 	const forOwner =
 		products.length > 0
 			? {

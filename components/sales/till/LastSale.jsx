@@ -33,7 +33,8 @@ const Layout = memo(function Layout({ changeTone }) {
 });
 
 function LastSale({ sale, style }) {
-	const [format, styles] = [useFormat(), useStyles(createStyles)];
+	const format = useFormat();
+	const styles = useStyles(createStyles);
 	const money = (amount) => format.money(amount, sale.currency);
 	const paid = `Paid ${money(sale.total)} · ${PAY_METHODS[sale.payMethod]}`;
 	const change = money(sale.change);

@@ -13,7 +13,8 @@ const ROWS_FIT_FROM = 740;
 const LONG_TOTAL = 1000;
 
 function MethodField({ total, value, onChange }) {
-	const [{ height }, { textScale }] = [useLayout(), useTheme()];
+	const { height } = useLayout();
+	const { textScale } = useTheme();
 	const methods = Object.entries(PAY_METHODS).map(([method, label]) => ({
 		label,
 		role: "radio",

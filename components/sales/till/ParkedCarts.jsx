@@ -19,7 +19,9 @@ import {
 import { linesText } from "./wording.js";
 
 function ParkedSheet({ counter, parked, onClose }) {
-	const [format, styles, current] = [useFormat(), useStyles(createStyles), useCart(counter)];
+	const format = useFormat();
+	const styles = useStyles(createStyles);
+	const current = useCart(counter);
 	function resume(cart) {
 		counter.resume(cart);
 		onClose();

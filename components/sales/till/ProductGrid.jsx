@@ -11,7 +11,8 @@ const NARROWEST_TILE = 148;
 const idOf = (product) => product.id;
 
 function ProductGrid({ products, width, ...tile }) {
-	const [format, { textScale }] = [useFormat(), useTheme()];
+	const format = useFormat();
+	const { textScale } = useTheme();
 	const room = width - 2 * SPACE.lg + SPACE.sm;
 	const columns = Math.max(2, Math.floor(room / (NARROWEST_TILE * textScale + SPACE.sm)));
 	return (

@@ -23,7 +23,9 @@ import {
 } from "../../ui/index.js";
 
 function Shifts({ control, booking, onInvite }) {
-	const [records, owner, staffAccounts] = [useRecords("member"), useMember(), useFeature("staff")];
+	const records = useRecords("member");
+	const owner = useMember();
+	const staffAccounts = useFeature("staff");
 	const scheduled = scheduledStaff(records, booking).map(({ member }) => member);
 	const members = [...new Set([...seatHolders(records, "staff", now()), owner, ...scheduled])];
 	if (members.length > 1 || scheduled.length > 0) {

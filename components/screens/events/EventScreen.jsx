@@ -17,7 +17,8 @@ const TABS = [
 ];
 
 function EventTabs({ event, tab = "plan", navigation }) {
-	const [today, planEdits] = [useToday(), usePlanEdits()];
+	const today = useToday();
+	const planEdits = usePlanEdits();
 
 	useLayoutEffect(() => {
 		const edit = () => navigation.navigate("EventEditor", { eventId: event.id });

@@ -24,7 +24,8 @@ const VIEWS = [
 ];
 
 export default function EventsScreen({ navigation }) {
-	const [records, today] = [useRecords("event"), useToday()];
+	const records = useRecords("event");
+	const today = useToday();
 	const [view, setView] = useState("upcoming");
 	const { list, title, message } = VIEWS.find(({ value }) => value === view);
 	return (

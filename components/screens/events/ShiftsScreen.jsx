@@ -14,10 +14,8 @@ function describeDates({ from, to }, today) {
 }
 
 function DutyRow({ duty, today }) {
-	const [location, event] = [
-		useRecord("location", duty.locationId),
-		useRecord("event", duty.eventId),
-	];
+	const location = useRecord("location", duty.locationId);
+	const event = useRecord("event", duty.eventId);
 	const isOn = hasBegun(duty, today);
 	const tone = isOn ? "success" : "accent";
 	const dates = describeDates(duty, today);
@@ -39,7 +37,9 @@ function DutyRow({ duty, today }) {
 }
 
 export default function ShiftsScreen() {
-	const [records, member, today] = [useRecords("event", "location"), useMember(), useToday()];
+	const records = useRecords("event", "location");
+	const member = useMember();
+	const today = useToday();
 	const duties = dutiesFrom(records, member, today).filter(
 		({ locationId }) => records.get("location", locationId)?.active,
 	);

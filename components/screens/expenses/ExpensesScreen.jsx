@@ -16,7 +16,8 @@ import PeriodPicker from "../../history/PeriodPicker.jsx";
 import { Button, EmptyState, Screen, SectionLabel, Stack } from "../../ui/index.js";
 
 export default function ExpensesScreen() {
-	const [today, { location, closedReason }] = [useToday(), useLocation()];
+	const today = useToday();
+	const { location, closedReason } = useLocation();
 	const { period, history, totals, expenses, category, setCategory } = useExpenses();
 	const [open, setOpen] = useState(null);
 

@@ -27,7 +27,9 @@ const OFFLINE = (
 
 export default function QueueScreen() {
 	const { location, closedReason } = useLocation();
-	const [{ width }, { textScale }, isOffline] = [useLayout(), useTheme(), useIsOffline()];
+	const { width } = useLayout();
+	const { textScale } = useTheme();
+	const isOffline = useIsOffline();
 	const wide = width >= FOUR_COLUMNS_FROM * textScale;
 	const { all, columns, openCount, toMake, staleCount, onMove, claimStale } = useQueue(location.id);
 	const cards = { columns, onMove, disabled: Boolean(closedReason) };

@@ -12,7 +12,8 @@ const WIDEST_CART = 360;
 
 export default function SellScreen() {
 	const { location, closedReason } = useLocation();
-	const [{ width }, { size, textScale }] = [useLayout(), useTheme()];
+	const { width } = useLayout();
+	const { size, textScale } = useTheme();
 	const wide = width >= size.wideFrom * textScale;
 	const cartWidth = wide ? Math.min(WIDEST_CART, width / 2) : 0;
 	const shared = { counter: useTill(location.id), isClosed: Boolean(closedReason) };

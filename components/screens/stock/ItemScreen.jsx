@@ -14,7 +14,8 @@ import ItemUses from "../../stock/ItemUses.jsx";
 import { Button, Columns, EmptyState, Screen } from "../../ui/index.js";
 
 function Item({ item, navigation }) {
-	const [detail, { closedReason }] = [useItemDetail(item), useLocation()];
+	const detail = useItemDetail(item);
+	const { closedReason } = useLocation();
 	const [isEditing, setEditing] = useState(false);
 	useLayoutEffect(() => {
 		navigation.setOptions({

@@ -13,7 +13,9 @@ import StockShortcuts from "../../stock/StockShortcuts.jsx";
 import { Button, List, Row, Screen, SearchField, Segments, Stack } from "../../ui/index.js";
 
 export default function ItemsScreen() {
-	const [list, costOf, { location }] = [useItemList(), useUnitCosts(), useLocation()];
+	const list = useItemList();
+	const costOf = useUnitCosts();
+	const { location } = useLocation();
 	const [isAdding, setAdding] = useState(false);
 
 	function reveal({ name, kind }) {

@@ -41,7 +41,8 @@ function LowItem({ row: { item, qty, toGet }, onPress }) {
 }
 
 export default function LowStockScreen({ navigation }) {
-	const [format, { location }] = [useFormat(), useLocation()];
+	const format = useFormat();
+	const { location } = useLocation();
 	const { rows, total, share } = useRestockList();
 	const hasRows = rows.length > 0;
 	const footer = (

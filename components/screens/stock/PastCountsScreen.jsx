@@ -10,7 +10,8 @@ import { describeResult, signed, varianceTone } from "../../stock/wording.js";
 import { EmptyState, List, Screen } from "../../ui/index.js";
 
 function PastCountRow({ count, onPress }) {
-	const [format, result] = [useFormat(), useCountResult(count)];
+	const format = useFormat();
+	const result = useCountResult(count);
 	return (
 		<FigureRow
 			title={COUNT_KINDS[count.kind].name}

@@ -15,7 +15,8 @@ import { Button, EmptyState, Screen, Stack, Text } from "../../ui/index.js";
 const PURPOSE = "Record what you buy and what you paid. Stock, unit costs and margins follow.";
 
 export default function PurchasesScreen({ navigation }) {
-	const [{ closedReason }, { allowed }] = [useLocation(), useFeature("purchases")];
+	const { closedReason } = useLocation();
+	const { allowed } = useFeature("purchases");
 	const { history, period, isFiltered, clear } = useSupplyLog("purchase");
 	const [isRecording, setRecording] = useState(false);
 

@@ -21,7 +21,9 @@ import {
 } from "../../ui/index.js";
 
 export default function StockPeriodScreen({ navigation }) {
-	const [format, today, { location }] = [useFormat(), useToday(), useLocation()];
+	const format = useFormat();
+	const today = useToday();
+	const { location } = useLocation();
 	const period = usePeriod(7);
 	const { history, report, items, query, setQuery, matches } = useStockPeriod(period);
 	const hasLines = items.length > 0;

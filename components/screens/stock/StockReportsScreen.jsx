@@ -7,8 +7,10 @@ import { plural } from "../../../utils/format.js";
 import { ListRow, RowGroup, Screen, SectionLabel } from "../../ui/index.js";
 
 export default function StockReportsScreen({ navigation }) {
-	const [format, { location }] = [useFormat(), useLocation()];
-	const [{ length: low }, { total }] = [useLowStock(), useStockValue()];
+	const format = useFormat();
+	const { location } = useLocation();
+	const { length: low } = useLowStock();
+	const { total } = useStockValue();
 	const toRestock = low > 0 ? `${plural(low, "item")} to buy or make` : "Nothing is running low";
 	const reports = [
 		["LowStock", "Low stock", toRestock, "trending-down"],

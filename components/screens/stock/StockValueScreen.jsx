@@ -19,7 +19,8 @@ import {
 } from "../../ui/index.js";
 
 export default function StockValueScreen({ navigation }) {
-	const [format, { location }] = [useFormat(), useLocation()];
+	const format = useFormat();
+	const { location } = useLocation();
 	const { lines, kinds, total, belowZero } = useStockValue();
 	const header = (
 		<Stack gap="md">

@@ -23,7 +23,9 @@ import {
 
 function Overview({ waiting, turnedDown }) {
 	const { lastSyncAt, error } = useSyncStore();
-	const [format, status, isOffline] = [useFormat(), useSyncStatus(), useIsOffline()];
+	const format = useFormat();
+	const status = useSyncStatus();
+	const isOffline = useIsOffline();
 	return (
 		<Stack gap="md">
 			<Card gap="sm">

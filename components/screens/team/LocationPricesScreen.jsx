@@ -11,7 +11,9 @@ import LockedFeature from "../../notices/LockedFeature.jsx";
 import { ChipGroup, List, ListRow, Screen, SearchField, Stack, Text } from "../../ui/index.js";
 
 export default function LocationPricesScreen({ navigation, route }) {
-	const [business, format, feature] = [useBusiness(), useFormat(), useFeature("locationPrices")];
+	const business = useBusiness();
+	const format = useFormat();
+	const feature = useFeature("locationPrices");
 	const { location, locations } = useLocation();
 	const [locationId, setLocationId] = useState(route.params?.locationId ?? location.id);
 	const { products, matches, query, setQuery } = useStallMenu();

@@ -18,7 +18,8 @@ const OfferRow = memo(function OfferRow({ productId, offer, ...row }) {
 
 export default function LocationScreen({ route }) {
 	const location = useRecord("location", route.params.locationId);
-	const [business, format] = [useBusiness(), useFormat()];
+	const business = useBusiness();
+	const format = useFormat();
 	const { products, matches, query, setQuery } = useStallMenu();
 	const { offer, offerAll } = useLocationActions(location);
 	const isWritable = location.active && !location.readOnly;

@@ -13,7 +13,9 @@ import { Button, EmptyState, RowSection, Screen } from "../../ui/index.js";
 const PITCH = "Helpers sell on their own phones, and see only what you allow.";
 
 export default function StaffScreen({ navigation }) {
-	const [feature, isOffline, { ifRoom }] = [useFeature("staff"), useIsOffline(), useSeats("staff")];
+	const feature = useFeature("staff");
+	const isOffline = useIsOffline();
+	const { ifRoom } = useSeats("staff");
 	const members = useAll("member")
 		.filter(({ status }) => status !== "removed")
 		.sort(byName);

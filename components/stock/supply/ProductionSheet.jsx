@@ -19,7 +19,8 @@ function yieldHint({ expectedQty, shortfall, waste }, { unit }, format) {
 }
 
 export default function ProductionSheet({ like, isEdit, onSaved, onClose }) {
-	const [format, here] = [useFormat(), useLocation().location];
+	const format = useFormat();
+	const here = useLocation().location;
 	const location = useRecord("location", isEdit ? like.locationId : here.id);
 	const deduction = useFeature("productionDeducts");
 	const form = useProductionForm({

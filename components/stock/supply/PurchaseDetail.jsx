@@ -17,7 +17,8 @@ import { costChangeWords } from "./wording.js";
 const LABELS = { undo: "Undo purchase", repeat: "Buy again" };
 
 function BoughtLine({ line: { item, qty, total, paidEach, change } }) {
-	const [navigation, format] = [useNavigation(), useFormat()];
+	const navigation = useNavigation();
+	const format = useFormat();
 	if (!item) return <ListRow title={UNKNOWN_ITEM.name} trailing={format.money(total)} />;
 	return (
 		<ListRow
@@ -36,7 +37,8 @@ function BoughtLine({ line: { item, qty, total, paidEach, change } }) {
 }
 
 export default function PurchaseDetail({ purchase }) {
-	const [format, feature] = [useFormat(), useFeature("purchases")];
+	const format = useFormat();
+	const feature = useFeature("purchases");
 	const { lines, margins } = usePurchaseDetail(purchase);
 	const reversal = useReversal("purchase", purchase);
 	const header = (

@@ -8,7 +8,9 @@ import { ListRow, Pill, Text } from "../../ui/index.js";
 import { UNDONE_LOOK } from "./wording.js";
 
 function PurchaseRow({ record: { id, supplier, lines, total, undone } }) {
-	const [navigation, format, records] = [useNavigation(), useFormat(), useRecords("item")];
+	const navigation = useNavigation();
+	const format = useFormat();
+	const records = useRecords("item");
 	const names = lines.map(({ itemId }) => (records.get("item", itemId) ?? UNKNOWN_ITEM).name);
 	return (
 		<ListRow

@@ -13,7 +13,8 @@ import PurchaseLineFields from "./PurchaseLineFields.jsx";
 const FIRST_LINES = 3;
 
 export default function PurchaseSheet({ like, isEdit, onSaved, onClose }) {
-	const [format, here] = [useFormat(), useLocation().location];
+	const format = useFormat();
+	const here = useLocation().location;
 	const location = useRecord("location", isEdit ? like.locationId : here.id);
 	const form = usePurchaseForm({
 		locationId: location.id,

@@ -7,7 +7,9 @@ import { Button, Row } from "../../ui/index.js";
 
 /** `sheet` is its form. `onLocked` takes every tap when the plan allows none of these. */
 export default function RecordActions({ record, reversal, labels, sheet: Form, onLocked }) {
-	const [navigation, route, { closedReason }] = [useNavigation(), useRoute(), useLocation()];
+	const navigation = useNavigation();
+	const route = useRoute();
+	const { closedReason } = useLocation();
 	const [opened, open] = useState(null);
 	useLayoutEffect(() => {
 		const edit = <Button variant="ghost" label="Edit" onPress={onLocked ?? (() => open("edit"))} />;

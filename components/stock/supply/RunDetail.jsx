@@ -24,7 +24,9 @@ import { batchWords } from "./wording.js";
 const LABELS = { undo: "Undo run", repeat: "Make again" };
 
 function Material({ itemId, qty }) {
-	const [navigation, format, item] = [useNavigation(), useFormat(), useRecord("item", itemId)];
+	const navigation = useNavigation();
+	const format = useFormat();
+	const item = useRecord("item", itemId);
 	const { name, unit } = item ?? UNKNOWN_ITEM;
 	return (
 		<ListRow
@@ -36,7 +38,8 @@ function Material({ itemId, qty }) {
 }
 
 function Yield({ run, unit }) {
-	const [format, shortfall] = [useFormat(), shortfallOf(run)];
+	const format = useFormat();
+	const shortfall = shortfallOf(run);
 	return (
 		<>
 			<Divider />
@@ -61,7 +64,8 @@ function Yield({ run, unit }) {
 }
 
 export default function RunDetail({ run }) {
-	const [format, reversal] = [useFormat(), useReversal("production", run)];
+	const format = useFormat();
+	const reversal = useReversal("production", run);
 	const { name, unit } = useRecord("item", run.itemId) ?? UNKNOWN_ITEM;
 	const materials = Object.entries(run.materials);
 	const hadRecipe = materials.length > 0;

@@ -10,7 +10,8 @@ import { ListRow, Pill } from "../../ui/index.js";
 import { batchWords, UNDONE_LOOK } from "./wording.js";
 
 function RunRow({ record: run }) {
-	const [navigation, format] = [useNavigation(), useFormat()];
+	const navigation = useNavigation();
+	const format = useFormat();
 	const { name, unit } = useRecord("item", run.itemId) ?? UNKNOWN_ITEM;
 	const member = useRecord("member", run.memberId);
 	const shortfall = shortfallOf(run);

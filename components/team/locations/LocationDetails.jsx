@@ -9,7 +9,9 @@ import { ListRow, Notice, RowGroup } from "../../ui/index.js";
 import LocationSheet from "./LocationSheet.jsx";
 
 export default function LocationDetails({ location }) {
-	const [navigation, isOffline, { locations }] = [useNavigation(), useIsOffline(), useLocation()];
+	const navigation = useNavigation();
+	const isOffline = useIsOffline();
+	const { locations } = useLocation();
 	const closedReason = useClosedReason(location.id);
 	const { setActive, busy } = useLocationActions(location);
 	const [isRenaming, setRenaming] = useState(false);

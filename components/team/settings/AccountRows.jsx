@@ -8,8 +8,11 @@ import DeleteAccountSheet from "./DeleteAccountSheet.jsx";
 import { ListRow, RowSection } from "../../ui/index.js";
 
 export default function AccountRows() {
-	const [navigation, member, isOffline] = [useNavigation(), useMember(), useIsOffline()];
-	const [[signOut], [signOutOthers]] = [useSignOut(), useSignOutOthers()];
+	const navigation = useNavigation();
+	const member = useMember();
+	const isOffline = useIsOffline();
+	const [signOut] = useSignOut();
+	const [signOutOthers] = useSignOutOthers();
 	const [isDeleting, setDeleting] = useState(false);
 	const rename = () => navigation.navigate("Member", { memberId: member.id });
 	const needsServer = {

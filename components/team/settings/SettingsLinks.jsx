@@ -12,7 +12,9 @@ function Link({ to, ...row }) {
 }
 
 export default function SettingsLinks() {
-	const [business, { locations }, status] = [useBusiness(), useLocation(), useSyncStatus()];
+	const business = useBusiness();
+	const { locations } = useLocation();
+	const status = useSyncStatus();
 	const sync = <Link to="Sync" icon="sync-outline" title="Sync" subtitle={status.label} />;
 	if (!useCan("owner")) return <RowSection title="Data">{sync}</RowSection>;
 	return (

@@ -17,7 +17,8 @@ import {
 
 export default function AssignmentFields({ control }) {
 	const { fields, append, remove } = useFieldArray({ control, name: "assignments" });
-	const [everyLocation, { locations }] = [useAll("location"), useLocation()];
+	const everyLocation = useAll("location");
+	const { locations } = useLocation();
 	const optionsWith = (assignedId) =>
 		everyLocation
 			.filter(({ id, active }) => active || id === assignedId)

@@ -13,7 +13,9 @@ import { Button, Card, Notice, Row, Sheet, Text } from "../../ui/index.js";
 const { text: INK, card: PAPER } = PALETTES.light;
 
 export default function InviteSheet({ invite: { member, code, link, emailed }, onClose }) {
-	const [business, format, { sharing }] = [useBusiness(), useFormat(), useServices()];
+	const business = useBusiness();
+	const format = useFormat();
+	const { sharing } = useServices();
 	const terms = `It works once, until ${format.moment(member.inviteExpiresAt)}${member.email ? `, and only for ${member.email}` : ""}.`;
 	const [share] = useAction(() =>
 		sharing.shareText({

@@ -25,7 +25,8 @@ function rightsOf(member) {
 
 export default function MemberRow({ member, onPress }) {
 	const styles = useStyles(createStyles);
-	const [records, today] = [useRecords("location", "event"), useToday()];
+	const records = useRecords("location", "event");
+	const today = useToday();
 	const places = dutiesFrom(records, member, today)
 		.map(({ locationId }) => records.get("location", locationId))
 		.filter(({ active }) => active);

@@ -6,7 +6,8 @@ import { useTheme } from "../../../hooks/theme/useTheme.js";
 import Stack from "./Stack.jsx";
 
 export default function Columns({ gap = "lg", children }) {
-	const [{ width }, { size, textScale }] = [useLayout(), useTheme()];
+	const { width } = useLayout();
+	const { size, textScale } = useTheme();
 	const hasRoom = width >= size.wideFrom * textScale;
 	return (
 		<Stack gap={hasRoom ? "lg" : gap} style={hasRoom && styles.beside}>

@@ -12,7 +12,8 @@ const CHARACTER_WIDTH = 0.45;
 
 export default function FigureStrip({ figures }) {
 	const styles = useStyles(createStyles);
-	const [{ width, wide }, { space, type }] = [useLayout(), useTheme()];
+	const { width, wide } = useLayout();
+	const { space, type } = useTheme();
 	const [room, setRoom] = useState(width - 2 * space.lg);
 	const longest = Math.max(...figures.map(({ value }) => String(value).length));
 	const needed = longest * type.subtitle.fontSize * CHARACTER_WIDTH + 2 * space.md;

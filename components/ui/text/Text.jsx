@@ -9,7 +9,8 @@ import FittedText from "./FittedText.jsx";
 const LARGEST_SYSTEM_SCALE = 1.6;
 
 function Text({ variant = "body", tone = "text", align, bold, lines, fit, grow, style, ...rest }) {
-	const [styles, inks] = [useStyles(createStyles), useStyles(createInks)];
+	const styles = useStyles(createStyles);
+	const inks = useStyles(createInks);
 	const look = [styles.figures, styles[variant], bold && styles.bold, inks[tone], aligned[align]];
 
 	if (fit) {

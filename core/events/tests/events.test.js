@@ -16,7 +16,8 @@ import { removeMember } from "../../team/team.js";
 import { addEvent, sellOn, spendOn, TODAY } from "../../../dev/harness/markets.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
-const [SATURDAY, SUNDAY] = ["2027-01-02", "2027-01-03"];
+const SATURDAY = "2027-01-02";
+const SUNDAY = "2027-01-03";
 const idsOf = (records) => records.map(({ id }) => id);
 const shiftsOf = (memberId, ...dates) => dates.map((date) => ({ memberId, date }));
 const resultOf = (stall, event) =>

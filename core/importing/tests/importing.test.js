@@ -55,7 +55,8 @@ const importSales = (stall, rows, day = "2027-01-09") =>
 
 test("importing an item again updates its prices, and keeps its recipes, options and ids", () => {
 	const stall = openStall();
-	const [before, recipes] = [stall.get("product", "tea"), stall.records().all("recipe")];
+	const before = stall.get("product", "tea");
+	const recipes = stall.records().all("recipe");
 	const rows = [item("MILK  TEA", "3.5", "drinks", { small: "3.5", Jumbo: "6" })];
 	assert.deepEqual(importItems(stall, rows), ["updated"]);
 	assert.deepEqual(stall.get("product", "tea"), {

@@ -160,7 +160,8 @@ function play(stall, { type, ...action }) {
 function afterAnyMix(check) {
 	const applied = {};
 	const property = fc.property(fc.constantFrom("USD", "JPY"), steps, (currency, actions) => {
-		const [stall, imports] = [openStall(currency), []];
+		const stall = openStall(currency);
+		const imports = [];
 		for (const action of actions) {
 			try {
 				if (action.type === "import") imports.push(importFile(stall, action));

@@ -112,7 +112,8 @@ test("sales split by product, category, method and staff, largest first", () => 
 	stall.addStaff("ben", { sales: true });
 	stall.sell([{ productId: "water", unitPrice: 25, qty: 2 }]);
 	stall.sell([buns(3)], { payMethod: "wallet" }, { memberId: "ben" });
-	const [records, totals] = [stall.records(), totalsOf(stall)];
+	const records = stall.records();
+	const totals = totalsOf(stall);
 	const products = productTotals(records, totals);
 	assert.deepEqual(columns(ranked(products), "name", "qty", "sales", "share"), [
 		["bun", "3", "150", "75"],

@@ -95,7 +95,8 @@ test("a count's variances are valued, the largest first", () => {
 
 test("a period runs from opening to closing, whatever moved before, after or elsewhere", () => {
 	const stall = createStall();
-	const [locationId, itemId] = ["main", "flour"];
+	const locationId = "main";
+	const itemId = "flour";
 	stall.addLocation("pier");
 	stall.addItem("flour", { unit: "g", unitCost: "0.05", stock: 5000 });
 	stall.addItem("salt", { stock: 3 });

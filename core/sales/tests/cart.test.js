@@ -47,7 +47,8 @@ test("the same choice joins its line, and another choice, price or discount star
 });
 
 test("an edited line joins its twin, and a quantity of 0 removes it", () => {
-	const [small, large] = [lineOf({ qty: 2 }), lineOf({ variantId: "large" })];
+	const small = lineOf({ qty: 2 });
+	const large = lineOf({ variantId: "large" });
 	const cart = cartOf([small, large]);
 	assert.deepEqual(quantities(replaceLine(cart, large, lineOf(), "USD")), [3]);
 	assert.deepEqual(replaceLine(cart, small, { ...small, qty: 0 }, "USD").lines, [large]);

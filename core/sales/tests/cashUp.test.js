@@ -49,7 +49,8 @@ test("expected cash is 1,000 + 4,200 − 90 + 0 − 150 = 4,960", () => {
 
 test("a sale that syncs after the count changes the difference", () => {
 	const stall = till();
-	const [day, soldAt] = [stall.today(), stall.now()];
+	const day = stall.today();
+	const soldAt = stall.now();
 	stall.wait(HOUR);
 	stall.enter("count", "12.5");
 	assert.equal(stall.cashUp().box.difference, "12.5");

@@ -56,7 +56,8 @@ test("refunds never exceed what was paid, and asking for too much changes nothin
 	const property = fc.property(sale, steps, (sold, attempts) => {
 		const stall = sell(sold);
 		for (const attempt of attempts) {
-			const [before, picks] = [stall.order(), picksOf(attempt.quantities)];
+			const before = stall.order();
+			const picks = picksOf(attempt.quantities);
 			if (picks.length === 0 || picks.some(({ index, qty }) => qty > leftOf(before, index))) {
 				assert.throws(() => stall.refund(picks, attempt.method), { code: /conflict|invalid/ });
 				assert.deepEqual(stall.order(), before);

@@ -55,7 +55,8 @@ for (const type of ["void", "refund"]) {
 	}
 
 	test(`undoing a ${type} after a count changes its variance, and not the level`, () => {
-		const [stall, faultless] = [afterSale(), afterSale()];
+		const stall = afterSale();
+		const faultless = afterSale();
 		const mistake = stall.giveBack(type);
 		for (const each of [stall, faultless]) {
 			const lines = [{ itemId: "flour", counted: 950, at: each.wait(DAY) }];
@@ -81,7 +82,8 @@ for (const type of ["void", "refund"]) {
 		const stall = afterSale();
 		const first = stall.giveBack(type);
 		stall.undo(first);
-		const [second, before] = [stall.giveBack(type), booksOf(stall)];
+		const second = stall.giveBack(type);
+		const before = booksOf(stall);
 		stall.undo(first, { memberId: "ben" });
 		assert.deepEqual([standing(stall.order(), type), booksOf(stall)], [[second], before]);
 	});
@@ -96,7 +98,8 @@ test("an order whose only refund was undone can be voided", () => {
 
 test("of 10.00 for 3, a second refund keeps its 3.34 when the first is undone, and the rest is 6.66", () => {
 	const stall = afterSale();
-	const [first, second] = [stall.giveBack("refund"), stall.giveBack("refund")];
+	const first = stall.giveBack("refund");
+	const second = stall.giveBack("refund");
 	stall.undo(first);
 	assert.deepEqual(
 		[first.amount, second.amount, stall.order().refunded, refundedOnLine(stall.order(), 0)],
@@ -122,13 +125,12 @@ test("after any refunds and undos, undoing the rest restores the sale, and refun
 		aLine,
 		fc.array(aStep, { minLength: 4, maxLength: 20 }),
 		(line, steps) => {
-			const [restored, refunded] = [afterSale(line), afterSale(line)];
+			const restored = afterSale(line);
+			const refunded = afterSale(line);
 			for (const stall of [restored, refunded]) {
 				for (const { undoes, which, qty, made, days } of steps) {
-					const [refunds, [left]] = [
-						standing(stall.order(), "refund"),
-						leftToRefund(stall.order()),
-					];
+					const refunds = standing(stall.order(), "refund");
+					const [left] = leftToRefund(stall.order());
 					stall.wait(days * DAY);
 					if (!left || (undoes && refunds.length > 0)) stall.undo(refunds[which % refunds.length]);
 					else {
@@ -161,7 +163,8 @@ test("after any refunds and undos, undoing the rest restores the sale, and refun
 /** A phone with no signal that voids and undoes in turn, `taps` times in all. */
 function outboxOf({ taps, made }, phone) {
 	const stall = afterSale();
-	const [draft, orderId] = [new Draft(stall.records()), stall.order().id];
+	const draft = new Draft(stall.records());
+	const orderId = stall.order().id;
 	return Array.from({ length: taps }, (_, tap) => {
 		const order = draft.get("order", orderId);
 		const [type, payload] = order.voided
@@ -178,7 +181,9 @@ test("in any order of arrival, an order is voided once if any phone left it so, 
 	const TURNS = [0, 1, 2].flatMap((phone) => Array(4).fill(phone));
 	const someTurns = fc.shuffledSubarray(TURNS, { minLength: TURNS.length });
 	const property = fc.property(fc.tuple(aPhone, aPhone, aPhone), someTurns, (phones, turns) => {
-		const [stall, faultless, outboxes] = [afterSale(), afterSale(), phones.map(outboxOf)];
+		const stall = afterSale();
+		const faultless = afterSale();
+		const outboxes = phones.map(outboxOf);
 		stall.wait(DAY);
 		for (const command of turns.flatMap((phone) => outboxes[phone].splice(0, 1))) {
 			assert.equal(stall.settle(command).status, "applied");

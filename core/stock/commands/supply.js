@@ -116,7 +116,8 @@ const purchase = {
 	apply(draft, { locationId, supplier, lines: typed, replaces: oldId }, context) {
 		const { id, business } = context;
 		const old = replace(draft, "purchase", oldId, context);
-		const [{ at, day }, dropped] = [old ?? context, itemIdsOf(old?.lines)];
+		const { at, day } = old ?? context;
+		const dropped = itemIdsOf(old?.lines);
 		const lines = typed.map((line) => ({
 			...line,
 			total: roundMoney(line.total, business.currency),

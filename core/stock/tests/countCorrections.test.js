@@ -48,7 +48,8 @@ test("700 typed for 70, then 5 used: the correction leaves 65, and says who made
 
 test("correcting an earlier count changes the next one's variance, and not the level", () => {
 	const stall = cupStall();
-	const [first, second] = [stall.count({ cup: 700 }), stall.count({ cup: 68 })];
+	const first = stall.count({ cup: 700 });
+	const second = stall.count({ cup: 68 });
 	stall.correct(first, 70);
 	assert.deepEqual([stall.stock("cup"), stall.result(second).lines[0].variance], ["68", "-2"]);
 });

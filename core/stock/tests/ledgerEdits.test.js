@@ -45,7 +45,8 @@ function countFlour(stall, counted) {
 
 for (const [type, [typed, meant]] of Object.entries(MISTAKES)) {
 	test(`${type}: an edit on the next day, after a count, lands on the first one's day`, () => {
-		const [stall, faultless] = [openBakery(), openBakery()];
+		const stall = openBakery();
+		const faultless = openBakery();
 		const replaces = stall.send(type, typed);
 		faultless.send(type, meant);
 		for (const each of [stall, faultless]) {
@@ -58,7 +59,8 @@ for (const [type, [typed, meant]] of Object.entries(MISTAKES)) {
 	});
 
 	test(`${type}: a second phone's edit is refused, and an edit can be edited`, () => {
-		const [stall, faultless] = [openBakery(), openBakery()];
+		const stall = openBakery();
+		const faultless = openBakery();
 		const replaces = stall.send(type, typed);
 		const edit = stall.send(type, { ...meant, replaces });
 		assert.throws(() => stall.send(type, { ...meant, replaces }), /already been undone or edited/);
@@ -92,7 +94,8 @@ test("an edited purchase averages with the stock of its own time, and later ones
 });
 
 test("a transfer that two phones undo after a count comes back once, at the end that wasn't counted", () => {
-	const [stall, faultless] = [openBakery(), openBakery()];
+	const stall = openBakery();
+	const faultless = openBakery();
 	const id = stall.send("stock.transfer", { ...TO_PIER, qty: 5 });
 	for (const each of [stall, faultless]) countFlour(each, 10);
 	stall.send("stock.undoTransfer", { id });

@@ -177,7 +177,9 @@ test("undoing purchases, in any order, ends as if they had never been made", () 
 		turn: fc.nat(),
 	});
 	const property = fc.property(fc.array(step, { maxLength: 12 }), (steps) => {
-		const [careless, careful, mistakes] = [limeStall(), limeStall(), []];
+		const careless = limeStall();
+		const careful = limeStall();
+		const mistakes = [];
 		for (const { act, qty, total, turn } of steps) {
 			if (act === "mistake") mistakes.push({ id: careless.buy(qty, total), turn });
 			else for (const stall of [careless, careful]) stall[act](qty, total);

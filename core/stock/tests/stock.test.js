@@ -51,7 +51,8 @@ test("an adjustment needs a quantity, and a reason that goes its way", () => {
 
 test("undoing waste gives back the stock and that day's profit, once, at that day's cost", () => {
 	const stall = teaStall(100);
-	const [day, id] = [stall.today(), stall.adjust(-50, "waste")];
+	const day = stall.today();
+	const id = stall.adjust(-50, "waste");
 	stall.wait(DAY);
 	stall.addItem("cup", { unitCost: "9" });
 	stall.send("stock.undoAdjust", { id });

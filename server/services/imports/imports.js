@@ -34,13 +34,15 @@ async function mapPolitely(list, convert) {
 }
 
 function* slicesOf(entries, linesIn) {
-	let [slice, lines] = [[], 0];
+	let slice = [];
+	let lines = 0;
 	for (const entry of entries) {
 		slice.push(entry);
 		lines += linesIn(entry);
 		if (lines < LINES_A_SLICE) continue;
 		yield slice;
-		[slice, lines] = [[], 0];
+		slice = [];
+		lines = 0;
 	}
 	if (slice.length > 0) yield slice;
 }

@@ -9,7 +9,8 @@ function againstGround({ values, width, height }) {
 	for (let at = 0; at < plane; at++) {
 		grey[at] = 0.11 * values[at] + 0.59 * values[plane + at] + 0.3 * values[2 * plane + at];
 	}
-	const [top, bottom] = [grey.slice(0, width), grey.slice(-width)];
+	const top = grey.slice(0, width);
+	const bottom = grey.slice(-width);
 	for (let start = 0; start < width; start += height) {
 		const around = [Math.max(0, start - height), start + 2 * height];
 		const rim = Float32Array.from([...top.subarray(...around), ...bottom.subarray(...around)]);
@@ -25,7 +26,8 @@ function againstGround({ values, width, height }) {
 export function inkCover(strip) {
 	const levels = againstGround(strip);
 	const sample = Float32Array.from({ length: levels.length / 7 }, (_, at) => levels[at * 7]).sort();
-	const [dark, light] = [quantile(sample, 0.02), quantile(sample, 0.98)];
+	const dark = quantile(sample, 0.02);
+	const light = quantile(sample, 0.98);
 	const ink = (-dark > light ? dark : light) || 1;
 	for (let at = 0; at < levels.length; at++) {
 		levels[at] = Math.min(1, Math.max(0, (2 * levels[at]) / ink - 0.5));

@@ -37,7 +37,8 @@ function unstack(image, corners) {
 	const rows = inkedStretches(cutStrip(image, [topRight, bottomRight, bottomLeft, topLeft]));
 	if (rows.length < 2) return [corners];
 	return rows.map(([from, to]) => {
-		const [top, bottom] = [from - MARGIN * (to - from), to + MARGIN * (to - from)];
+		const top = from - MARGIN * (to - from);
+		const bottom = to + MARGIN * (to - from);
 		return [
 			between(topLeft, bottomLeft, top),
 			between(topRight, bottomRight, top),
@@ -57,7 +58,10 @@ function growScraps(quads) {
 		.sort((a, b) => heightOf(b) - heightOf(a))
 		.map(middleOf)) {
 		if (whole.some((quad) => distance(middleOf(quad), { x, y }) < 0.7 * side)) continue;
-		const [left, right, top, bottom] = [x - side / 2, x + side / 2, y - side / 2, y + side / 2];
+		const left = x - side / 2;
+		const right = x + side / 2;
+		const top = y - side / 2;
+		const bottom = y + side / 2;
 		whole.push([
 			{ x: left, y: top },
 			{ x: right, y: top },
@@ -71,7 +75,8 @@ function growScraps(quads) {
 /** Neighbours that overlap would both read the letter between them, so each gives up half. */
 function withoutOverlap(quad, quads) {
 	const shared = (first, second) => {
-		const [end, start] = [between(first[1], first[2], 0.5), between(second[0], second[3], 0.5)];
+		const end = between(first[1], first[2], 0.5);
+		const start = between(second[0], second[3], 0.5);
 		const height = Math.min(heightOf(first), heightOf(second));
 		const isNext =
 			first !== second && Math.abs(end.y - start.y) < height / 3 && end.x - start.x < 0.8 * height;

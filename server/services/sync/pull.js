@@ -68,7 +68,8 @@ async function queryPage(pool, businessId, { since, round, kinds }, today) {
 
 /** Sorts rows into records to keep and ids to drop: those deleted, or now too old for a phone. */
 function forViewer(viewer, { tombstone = [], ...rows }) {
-	const [records, removed] = [{}, {}];
+	const records = {};
+	const removed = {};
 	const drop = (kind, id, locationId) => {
 		if (maySeeKind(viewer, kind) && (!locationId || viewer.isAt(locationId)))
 			(removed[kind] ??= []).push(id);

@@ -22,7 +22,8 @@ async function untilAnswered(pool, businessId, id) {
 /** Calls `work` for the push that ends with `lastId`, once the command `after` has its result. */
 export async function inTurn({ pool }, { businessId }, { after, lastId }, work) {
 	if (after) await untilAnswered(pool, businessId, after);
-	const [key, outcome] = [`${businessId} ${lastId}`, work()];
+	const key = `${businessId} ${lastId}`;
+	const outcome = work();
 	underWay.set(
 		key,
 		outcome.then(Boolean, () => false),

@@ -31,7 +31,8 @@ function endOf(block, descriptions) {
 
 /** Whether another column runs on, at the heading's height, between the heading and the block. */
 function isCutOff(heading, block, blocks) {
-	const [from, to] = [Math.min(heading.right, block.right), Math.max(heading.left, block.left)];
+	const from = Math.min(heading.right, block.right);
+	const to = Math.max(heading.left, block.left);
 	return blocks.some(
 		(other) =>
 			other.left > from && other.right < to && Math.abs(other.y - heading.y) < 1.5 * heading.size,

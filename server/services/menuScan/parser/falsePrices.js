@@ -12,7 +12,8 @@ import { joinPieces } from "./pieces.js";
 /** "12" in a list that counts 11, 12, 13 down the left of its names. */
 function isItemNumber(price, prices, texts) {
 	if (!price.bare) return false;
-	const [before, after] = [nearestLeft(price, texts), nearestRight(price, texts)];
+	const before = nearestLeft(price, texts);
+	const after = nearestRight(price, texts);
 	if (!after || (before && overlap(price, before) > overlap(price, after))) return false;
 	return (
 		nearestAbove(price, prices)?.amount === price.amount - 1 ||

@@ -60,7 +60,8 @@ function isAllergenCode({ text, rise }, first) {
 
 function toLine({ corners, colour, words }, straighten) {
 	const [a, b, c, d] = corners.map(straighten);
-	const [left, right] = [(a.x + d.x) / 2, (b.x + c.x) / 2];
+	const left = (a.x + d.x) / 2;
+	const right = (b.x + c.x) / 2;
 	const height = distance(corners[0], corners[3]);
 	let text = "";
 	const placed = words
@@ -99,7 +100,8 @@ export function slice(line, start, end) {
 	const words = line.words
 		.filter((word) => word.end > start && word.start < end)
 		.map((word) => {
-			const [from, to] = [Math.max(start, word.start), Math.min(end, word.end)];
+			const from = Math.max(start, word.start);
+			const to = Math.min(end, word.end);
 			const x = (index) =>
 				word.left + ((index - word.start) / word.text.length) * (word.right - word.left);
 			return { ...word, text: line.text.slice(from, to), left: x(from), right: x(to) };

@@ -28,7 +28,8 @@ const isAtDash = ({ head, tail }) => /^[-–|]/.test(spell(tail)) || /[-–|:]$/
 /** Whether the print turns lighter, smaller or from capitals to prose between `head` and `tail`. */
 function turnsToDescription(cut) {
 	const { head, tail } = cut;
-	const [name, rest] = [spell(head), spell(tail)];
+	const name = spell(head);
+	const rest = spell(tail);
 	if (countLetters(name) < 3 || countLetters(withoutAsides(rest)) < 2) return false;
 	if (countLetters(rest) < 4 || /\([^)]*$/.test(name)) return false;
 	const fade = Math.min(...fading(cut));

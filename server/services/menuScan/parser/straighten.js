@@ -7,7 +7,8 @@ const midpoint = (a, b) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
 /** Fits `slope = base + fan * y`: seen at an angle, rows fan out from a vanishing point. */
 function fitSlopes(rows) {
-	let [base, fan] = [0, 0];
+	let base = 0;
+	let fan = 0;
 	for (const tolerance of [0.1, 0.04, 0.02, 0.01]) {
 		const weighted = rows.map((row) => {
 			const miss = (row.slope - base - fan * row.y) / tolerance;
@@ -15,7 +16,8 @@ function fitSlopes(rows) {
 		});
 		const total = weighted.reduce((sum, row) => sum + row.weight, 0);
 		const mean = (value) => weighted.reduce((sum, row) => sum + row.weight * value(row), 0) / total;
-		const [y, slope] = [mean((row) => row.y), mean((row) => row.slope)];
+		const y = mean((row) => row.y);
+		const slope = mean((row) => row.slope);
 		// Rows that lie close together say little about the fan, so their length damps it.
 		const spread = mean((row) => (row.y - y) ** 2 + (row.length / 10) ** 2);
 		fan = mean((row) => (row.y - y) * (row.slope - slope)) / spread;

@@ -7,7 +7,8 @@ export const SMALL = { height: 22, stroke: 0.08 };
 export function box(text, x, y, { height = 30, stroke = 0.1, confidence = 0.99 } = {}) {
 	const right = x + text.length * height * 0.45;
 	const words = [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => {
-		const [from, to] = [index / text.length, (index + word.length) / text.length];
+		const from = index / text.length;
+		const to = (index + word.length) / text.length;
 		const rise = /^[acegmnopqrsuvwxyz.,]+$/.test(word) ? 0.47 : 0.65;
 		return { text: word, from, to, confidence, rise, stroke };
 	});

@@ -149,7 +149,8 @@ test("a weight in brackets before a price is no name", () => {
 });
 
 test("on a menu of three dishes, two headings are not taken for names", () => {
-	const [pies, tarts] = [PIES.slice(1, 2), TARTS.slice(0, 2)];
+	const pies = PIES.slice(1, 2);
+	const tarts = TARTS.slice(0, 2);
 	const boxes = [
 		box("Savoury", 0, 0, HEADING),
 		...table(0, 60, pies),

@@ -123,7 +123,8 @@ test("the worker starts at the first read, and is replaced when it dies", async 
 	await setImmediate();
 	assert.equal(workers.length, before);
 
-	const [doomed, next] = [own.read(image), own.read(image)];
+	const doomed = own.read(image);
+	const next = own.read(image);
 	await setImmediate();
 	workers[before].kill("SIGKILL");
 	await assert.rejects(doomed, /worker stopped/);
