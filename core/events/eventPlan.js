@@ -13,13 +13,13 @@ import {
 	sum,
 } from "../base/decimal.js";
 import { isOfferedAt, optionsOf } from "../catalogue/products.js";
-import { derivedFrom } from "../records/derived.js";
 import { sumFigures } from "../records/tally.js";
-import { remember } from "../base/remember.js";
 import { onHand } from "../stock/stock.js";
 
 // Three thirds can add up to a hair over one, which must not call for another whole batch.
 const tidy = (qty) => round(qty, 6);
+
+const hasChoices = ({ variants, modifierGroups }) => variants.length + modifierGroups.length > 0;
 
 /** The share of a product's sales that each variant took. With none sold, they share evenly. */
 function variantShares(records, product, { qty = 0, variants = {} }) {
@@ -50,11 +50,6 @@ function averageUse(records, product, sold) {
 	};
 }
 
-/** A function that gives the stock that one of a product takes, when it has no choices. */
-const plainUses = derivedFrom(["product", "recipe"], (records) =>
-	remember((productId) => stockUsedBy(records, { productId, qty: 1 })),
-);
-
 /**
  * The products on offer at the event, as `{ product, estimate, progress, uses, costed }`, given
  * what `estimateSales` returns. `uses` is the stock that one of them takes.
@@ -62,13 +57,7 @@ const plainUses = derivedFrom(["product", "recipe"], (records) =>
 export function expectedProducts(records, event, { basis, units, progress }) {
 	// Imported days name no variants or options, and would thin the mix.
 	const rungUp = basis?.totals.filter(({ figures }) => figures.orders) ?? [];
-	const plainUseOf = plainUses(records);
-	function takenBy(product) {
-		const { id, variants, modifierGroups } = product;
-		if (variants.length + modifierGroups.length === 0) return plainUseOf(id);
-		const mix = sumFigures(rungUp.map(({ figures }) => figures.products[id] ?? {}));
-		return averageUse(records, product, mix);
-	}
+	const mixOf = ({ id }) => sumFigures(rungUp.map(({ figures }) => figures.products[id] ?? {}));
 	return records
 		.all("product")
 		.filter((product) => isOfferedAt(product, event.locationId))
@@ -76,7 +65,7 @@ export function expectedProducts(records, event, { basis, units, progress }) {
 			product,
 			estimate: units[product.id] ?? "0",
 			progress,
-			...takenBy(product),
+			...averageUse(records, product, hasChoices(product) ? mixOf(product) : {}),
 		}));
 }
 
@@ -97,23 +86,18 @@ function parentsFirst(records, itemIds) {
  * adds the `count` to prepare and what that `makes`. Each item is netted against its stock once.
  */
 export function planStock(records, { locationId }, products) {
-	// Across a long menu, the same few amounts come up again and again.
-	const tidied = remember(tidy);
 	const needs = new Map();
-	function take(itemId, qty) {
-		if (qty !== "0") needs.set(itemId, needs.has(itemId) ? add(needs.get(itemId), qty) : qty);
-	}
+	const take = (itemId, qty) => needs.set(itemId, add(needs.get(itemId) ?? 0, qty));
 	for (const { uses, left } of products) {
 		for (const itemId in uses) take(itemId, multiply(uses[itemId], left));
 	}
 	const batches = [];
 	const materials = [];
 	for (const itemId of parentsFirst(records, [...needs.keys()])) {
-		const need = tidied(needs.get(itemId) ?? 0);
-		if (need <= 0) continue;
-		const level = onHand(records, itemId, locationId);
-		const stock = level > 0 ? level : "0";
-		const short = Number(stock) > Number(need) ? "0" : max(tidy(subtract(need, stock)), 0);
+		const need = tidy(needs.get(itemId) ?? 0);
+		if (!isPositive(need)) continue;
+		const stock = max(onHand(records, itemId, locationId), 0);
+		const short = max(tidy(subtract(need, stock)), 0);
 		const row = { item: records.get("item", itemId), need, stock, short };
 		const recipe = records.get("recipe", itemId);
 		if (!recipe) {
@@ -142,10 +126,9 @@ function stillToSell(qty, event, { product, progress }) {
 export function planProducts(event, expected, choices = {}) {
 	const { bufferPercent = "0", overrides = {}, fixed = null } = choices;
 	const factor = add(1, divide(bufferPercent, 100));
-	const suggest = remember((estimate) => roundUp(tidy(multiply(estimate, factor))));
 	return expected.map((row) => {
 		const { id } = row.product;
-		const suggested = suggest(row.estimate);
+		const suggested = roundUp(tidy(multiply(row.estimate, factor)));
 		const planned = fixed ? (fixed[id] ?? "0") : suggested;
 		const qty = overrides[id] ?? planned;
 		return {

@@ -2,8 +2,7 @@
 import { addDays, countDays, lastDays, listDays } from "../base/days.js";
 import { add, divide, isPositive, multiply } from "../base/decimal.js";
 import { phaseOf } from "./events.js";
-import { remember } from "../base/remember.js";
-import { unitsOn, unitsSold } from "../sales/unitsSold.js";
+import { unitsSold } from "../sales/unitsSold.js";
 
 export const BASIS_DAYS = 28;
 
@@ -14,7 +13,8 @@ const weekdayOf = (day) => new Date(day).getUTCDay();
 export const basisWindow = (today) => lastDays(BASIS_DAYS, addDays(today, -1));
 
 // A day with only an expense, a refund or a voided sale isn't one on which the stall sold.
-const soldAnything = (total) => unitsOn(total).quantities.some(isPositive);
+const soldAnything = ({ figures }) =>
+	Object.values(figures.products ?? {}).some(({ qty = 0 }) => isPositive(qty));
 
 const datesOf = (totals) => [...new Set(totals.map(({ day }) => day))].sort();
 
@@ -51,10 +51,9 @@ export function chooseBasis(dayTotals, locationId, today) {
 function unitsFrom(samples) {
 	const units = new Map();
 	for (const { totals, days } of samples.filter((sample) => sample.days > 0)) {
-		const shareOf = remember((sold) => divide(multiply(sold, days), totals.length));
 		unitsSold(totals).forEach((sold, id) => {
-			const share = shareOf(sold);
-			if (share > 0) units.set(id, units.has(id) ? add(units.get(id), share) : share);
+			const share = divide(multiply(sold, days), totals.length);
+			if (isPositive(share)) units.set(id, add(units.get(id) ?? 0, share));
 		});
 	}
 	return Object.fromEntries(units);

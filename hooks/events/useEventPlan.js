@@ -1,5 +1,5 @@
 /** An event's plan as the owner adjusts it, with saving it and sharing its shopping list. */
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import {
 	choicesOf,
 	expectedProducts,
@@ -50,10 +50,8 @@ export function useEventPlan(event, { edits, setEdits }) {
 		() => planProducts(event, expected, choices),
 		[event, expected, choices],
 	);
-	// A stepper's tap is painted first, and the stock that it calls for follows.
-	const settled = useDeferredValue(products);
 	const supplies = useMemo(() => {
-		const { batches, materials } = planStock(stock, event, settled);
+		const { batches, materials } = planStock(stock, event, products);
 		const named = byNameOf("item", materials, stock);
 		const lacking = named.filter(isShort);
 		const shortfalls = lacking.map(({ item, short }) => ({ itemId: item.id, qty: short }));
@@ -63,7 +61,7 @@ export function useEventPlan(event, { edits, setEdits }) {
 			materials: [...lacking, ...named.filter((row) => !isShort(row))],
 			shopping: shoppingList(stock, shortfalls),
 		};
-	}, [stock, event, settled]);
+	}, [stock, event, products]);
 
 	/** A `qty` of "" gives the product back to the estimate. */
 	const override = useCallback(
