@@ -49,7 +49,7 @@ export function* matchSales(records, file, today) {
 	return { rows, skipped: skipped.sort((a, b) => a.line - b.line), known, unknown };
 }
 
-/** `choices` is a Map by key of what the owner picked. Nothing joins the menu free unasked. */
+/** `choices` is a Map by key of what the owner picked. A name with no price starts left out. */
 export const choiceFor = ({ key, isShared, price }, choices) =>
 	choices.get(key) ?? (isShared || price === "0" ? LEAVE_OUT : CREATE);
 

@@ -25,7 +25,8 @@ export default (context, guards) => {
 			next();
 		},
 	];
-	const [scanner, importer] = ["scansPerBusiness", "importsPerBusiness"].map(ownerWithin);
+	const scanner = ownerWithin("scansPerBusiness");
+	const importer = ownerWithin("importsPerBusiness");
 	const saving =
 		(schema, save) =>
 		async ({ session, body }, response) => {

@@ -52,16 +52,18 @@ export class NumberColumn {
 		this.mark = this.inferMark(neighbour) ?? answer;
 		if (this.mark) return null;
 		const readings = this.readings.get(doubt.text);
-		const [small, large] = [...MARKS].sort((a, b) => compare(readings[a], readings[b]));
-		const [whole, fraction] = readings[small].split(".");
-		const smallLabel = fraction ? `${whole} and a fraction` : whole;
+		const [fractionMark, thousandsMark] = [...MARKS].sort((a, b) =>
+			compare(readings[a], readings[b]),
+		);
+		const [whole, fraction] = readings[fractionMark].split(".");
+		const fractionLabel = fraction ? `${whole} and a fraction` : whole;
 		return {
 			key: "decimalMark",
-			message: `How much is the ${this.label} ${quoted(doubt.text)} on line ${doubt.line}: ${readings[large]}, or ${smallLabel}?`,
+			message: `How much is the ${this.label} ${quoted(doubt.text)} on line ${doubt.line}: ${readings[thousandsMark]}, or ${fractionLabel}?`,
 			...doubt,
 			options: [
-				{ value: large, label: readings[large] },
-				{ value: small, label: smallLabel },
+				{ value: thousandsMark, label: readings[thousandsMark] },
+				{ value: fractionMark, label: fractionLabel },
 			],
 		};
 	}

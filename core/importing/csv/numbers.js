@@ -1,4 +1,4 @@
-/** Reads one number as people write it, under each decimal mark. */
+/** Reads one number as people write it, with each decimal mark. */
 import { decimal } from "../../base/decimal.js";
 
 // Only known currencies are dropped: "2 pcs" and "from 5" are not prices.
@@ -22,7 +22,7 @@ const SHAPES = {
 };
 
 /**
- * What the text means under each decimal mark, or null when it is no number.
+ * What the text means with each decimal mark, or null when it is no number.
  * "1.234" gives `{ ".": "1.234", ",": "1234" }`, and "3,50 €" gives `{ ".": null, ",": "3.5" }`.
  */
 export function numberReadings(text) {
@@ -35,10 +35,10 @@ export function numberReadings(text) {
 	if (!written) return null;
 	const [, outerSign, innerSign, digits, exponent = ""] = written;
 	const sign = outerSign === "-" ? "-" : innerSign;
-	const under = (mark) => {
+	const readWith = (mark) => {
 		const shape = SHAPES[mark].exec(digits);
 		return shape && decimal(`${sign}0${shape[1].replace(/\D/g, "")}.${shape[2] ?? 0}${exponent}`);
 	};
-	const readings = { ".": under("."), ",": under(",") };
+	const readings = { ".": readWith("."), ",": readWith(",") };
 	return readings["."] || readings[","] ? readings : null;
 }

@@ -22,14 +22,14 @@ import { changeBusiness } from "../sync/changeBusiness.js";
 import { newId } from "../secrets.js";
 
 const LINES_A_SLICE = 500;
-// A day costs about as much as this many lines, however few it has.
-const DAY_WEIGHT = 10;
+// Writing a day takes about as long as this many lines, on top of its own.
+const LINES_A_DAY_COSTS = 10;
 
-const politely = (steps) => finishWithPauses(steps, () => setImmediate());
+const withPauses = (steps) => finishWithPauses(steps, () => setImmediate());
 
-async function mapPolitely(list, convert) {
+async function mapWithPauses(list, convert) {
 	const results = [];
-	await politely(eachInSteps(list, [0, 1], (entry) => results.push(convert(entry))));
+	await withPauses(eachInSteps(list, [0, 1], (entry) => results.push(convert(entry))));
 	return results;
 }
 
@@ -69,12 +69,12 @@ const openLocation = ({ run }, { now }, { member }, locationId) =>
 	});
 
 export async function importItems(context, session, input) {
-	const rows = await mapPolitely(input.rows, (row) => parse(productRowSchema, row));
+	const rows = await mapWithPauses(input.rows, (row) => parse(productRowSchema, row));
 	await changeBusiness(context, session, async (change) => {
 		const products = await change.run((draft) => draft.all("product"));
 		await inSlices(
 			change,
-			await politely(matchProducts(products, rows)),
+			await withPauses(matchProducts(products, rows)),
 			({ row }) => 1 + row.variants.length,
 			(draft, match) => importProduct(draft, match, newId),
 		);
@@ -89,12 +89,12 @@ async function fillInProducts(change, rows, { currency }) {
 	});
 	const unmatched = rows.filter(({ productId }) => !productId);
 	const groups = [
-		...(await politely(groupRows(unmatched, (row) => nameKey(row.product)))).values(),
+		...(await withPauses(groupRows(unmatched, (row) => nameKey(row.product)))).values(),
 	];
-	const wanted = await mapPolitely(groups, (own) => productFromSales(own, currency));
+	const wanted = await mapWithPauses(groups, (own) => productFromSales(own, currency));
 	const ids = await inSlices(
 		change,
-		await politely(matchProducts(products, wanted)),
+		await withPauses(matchProducts(products, wanted)),
 		() => 1,
 		(draft, match) => match.product?.id ?? importProduct(draft, match, newId),
 	);
@@ -102,14 +102,14 @@ async function fillInProducts(change, rows, { currency }) {
 }
 
 export async function importSales(context, session, { locationId, ...input }) {
-	const rows = await mapPolitely(input.rows, (row) => parse(salesRowSchema, row));
+	const rows = await mapWithPauses(input.rows, (row) => parse(salesRowSchema, row));
 	await changeBusiness(context, session, async (change) => {
 		const { business, today } = await openLocation(change, context, session, locationId);
 		await fillInProducts(change, rows, business);
 		await inSlices(
 			change,
-			[...(await politely(sumByDay(rows)))],
-			([, own]) => DAY_WEIGHT + own.length,
+			[...(await withPauses(sumByDay(rows)))],
+			([, own]) => LINES_A_DAY_COSTS + own.length,
 			(draft, [day, own]) => importDay(draft, { locationId, day }, own, today),
 		);
 	});
@@ -128,7 +128,7 @@ export const removeImportedSales = (context, session, { locationId, from, to }) 
 		await inSlices(
 			change,
 			days,
-			({ size }) => DAY_WEIGHT + size,
+			({ size }) => LINES_A_DAY_COSTS + size,
 			(draft, { day }) => removeImportedDay(draft, { locationId, day }),
 		);
 		return days.length;
