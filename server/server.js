@@ -8,8 +8,6 @@ import { createPool } from "./db/pool.js";
 import { createNudges } from "./services/sync/nudges.js";
 import { pruneExpired } from "./services/prune.js";
 import { createRateLimits } from "./services/rateLimits.js";
-import { createRecentChanges } from "./services/sync/recentChanges.js";
-import { createSessionFinder } from "./services/accounts/sessions.js";
 
 /**
  * `verifyReceipt(receipt, businessId)` resolves to the plan that a receipt paid for, or null.
@@ -37,9 +35,7 @@ export async function startServer({
 		menuReader,
 		verifyReceipt,
 		now,
-		findSession: createSessionFinder(pool),
 		spend: createRateLimits(pool),
-		recentChanges: createRecentChanges(),
 	};
 	const httpServer = createServer(
 		{ keepAliveTimeout: 75_000 },

@@ -94,16 +94,6 @@ export class Draft {
 		return Object.fromEntries(Object.entries(changes).filter(([, table]) => table.size > 0));
 	}
 
-	/** Hands over the changes to some kinds and forgets them, for a source that takes them in. */
-	release(kinds) {
-		this.keep();
-		const released = kinds
-			.map((kind) => [kind, this.written[kind]])
-			.filter(([, table]) => table?.size);
-		for (const kind of kinds) this.written[kind] = new Map();
-		return Object.fromEntries(released);
-	}
-
 	/** Puts everything so far past taking back. */
 	keep() {
 		this.undoLog = [];

@@ -147,8 +147,35 @@ function requireFreeAddress(draft, email) {
 export function inviteMember(draft, invite, now) {
 	requireSeat(draft, "staff", now);
 	if (invite.email) requireFreeAddress(draft, invite.email);
-	const standing = { userId: null, role: "staff", status: "invited", readOnly: false };
-	putMember(draft, { ...invite, ...standing, inviteExpiresAt: inviteExpiry(now), createdAt: now });
+	putMember(draft, {
+		...invite,
+		userId: null,
+		role: "staff",
+		status: "invited",
+		readOnly: false,
+		inviteExpiresAt: inviteExpiry(now),
+		createdAt: now,
+	});
+}
+
+const refuseCode = (message) => new Refusal("invalid", message, { field: "code" });
+
+/** One refusal for a code that is unknown, used or expired, so that a guess learns nothing. */
+export const inviteNotOpen = () =>
+	refuseCode("That invite isn't open. Check the code, or ask the owner for a new one.");
+
+/** `user` is `{ userId, email, memberId }`, with a `memberId` if they are active in any business. */
+export function acceptInvite(draft, invitedId, { userId, email, memberId }, now) {
+	const member = draft.need("member", invitedId);
+	// The same user again, after a lost reply.
+	if (memberId === member.id) return;
+	if (member.status !== "invited" || isExpired(member, now)) throw inviteNotOpen();
+	if (member.email && member.email !== email) {
+		throw refuseCode("This invite was sent to another address. Sign in with that one.");
+	}
+	if (memberId) throw refuseCode("This account already belongs to a business.");
+	draft.put("member", { ...member, userId, email, status: "active", inviteExpiresAt: null });
+	fitToPlan(draft, now);
 }
 
 /** Starts an invite's days again, at a new `email` if given. An expired one needs a free place. */

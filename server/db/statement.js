@@ -20,6 +20,11 @@ export class Statement {
 	/** Adds a value and returns its placeholder. */
 	bind = (value) => `$${this.values.push(value)}`;
 
+	// PostgreSQL expects a third of all rows from an open range, and would scan the table for them.
+	fromDay = (day) => `day BETWEEN ${this.bind(day)} AND 'infinity'`;
+	afterVersion = (version) =>
+		`version BETWEEN ${this.bind(version + 1)} AND ${Number.MAX_SAFE_INTEGER}`;
+
 	/** An expression for the business's records of a kind, as a JSON array. */
 	records(kind, conditions = [], ending = "", forEach = "") {
 		const { name, selectList, businessColumn } = TABLES[kind];

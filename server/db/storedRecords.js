@@ -9,7 +9,6 @@ import { asTimestamp } from "./tables.js";
 
 // Work that keeps coming back for more of the catalogue is quicker with all of that kind.
 const LOADS_BEFORE_WHOLE = 3;
-const TOTALS_KEPT = 3;
 
 class Shelf {
 	records = new Map();
@@ -25,10 +24,9 @@ function readOf(statement, kind, { whole, since, ids }) {
 	if (since === undefined) return statement.recordsById(kind, [...ids]);
 	// The day narrows the search to an index. No zone or day start puts it further back than this.
 	const earliestDay = new Date(since - 2 * DAY).toISOString().slice(0, 10);
-	const { bind } = statement;
 	return statement.records(kind, [
-		`day >= ${bind(earliestDay)}`,
-		`at >= ${asTimestamp(bind(since))}`,
+		statement.fromDay(earliestDay),
+		`at >= ${asTimestamp(statement.bind(since))}`,
 	]);
 }
 
@@ -36,10 +34,8 @@ export class StoredRecords {
 	shelves = {};
 	misses = new Map();
 
-	/** `stamp` is that of the business's version that these records are from. */
-	constructor(businessId, stamp) {
+	constructor(businessId) {
 		this.businessId = businessId;
-		this.stamp = stamp;
 	}
 
 	get(kind, id) {
@@ -86,19 +82,6 @@ export class StoredRecords {
 			const { records } = this.shelf(kind);
 			for (const [id, record] of changed) records.set(id, record);
 		}
-	}
-
-	/** Keeps only what the next sale will need: the catalogue, and a few days' totals. */
-	withoutHistory() {
-		for (const [kind, { records }] of Object.entries(this.shelves)) {
-			const isFewTotals = kind.endsWith("Total") && records.size <= TOTALS_KEPT;
-			if (!isCatalogue(kind) && !isFewTotals) delete this.shelves[kind];
-		}
-		return this;
-	}
-
-	get size() {
-		return Object.values(this.shelves).reduce((count, { records }) => count + records.size, 0);
 	}
 
 	shelf(kind) {

@@ -161,13 +161,12 @@ export const TABLES = {
 	commandResult: table("command_results", { text: "status", json: "error" }, { appendOnly: true }),
 };
 
-/** A record as it reads once it has been stored. */
-export function asStored(kind, record) {
-	const { fields, derived } = TABLES[kind];
-	const stored = {};
-	for (const { key, wire } of fields) {
-		const value = record[key] ?? null;
-		if (!derived[key]) stored[key] = wire === "numeric" && value !== null ? `${value}` : value;
+/** A field with no column would be dropped without a word, so it fails the write instead. */
+export function requireColumns(kind, records) {
+	if (!TABLES[kind]) throw new TypeError(`tables.js has no table for ${kind}`);
+	const { columns } = TABLES[kind];
+	for (const record of records) {
+		const stray = Object.keys(record).find((key) => !columns[key]);
+		if (stray) throw new TypeError(`tables.js has no column for ${kind}.${stray}`);
 	}
-	return stored;
 }

@@ -1,6 +1,6 @@
 /** Runs `core`'s rules on a business's stored records, and writes what they change. */
-import { randomUUID } from "node:crypto";
 import { Draft } from "@awning/core/records/draft.js";
+import { StoredRecords } from "./storedRecords.js";
 import { writeChanges } from "./writeChanges.js";
 
 const INCOMPLETE = Symbol("read records that weren't loaded");
@@ -18,11 +18,11 @@ function tombstonesFor(changes, stored) {
 	return tombstones;
 }
 
-/** Calls `work({ run, flush, db })`, writes what it changed, and resolves to its `result`. */
-export async function inWorkspace(db, stored, work) {
+/** Calls `work({ run, flush, db })`, writes its changes, and resolves to `{ result, hasWritten }`. */
+export async function inWorkspace(db, businessId, work) {
+	const stored = new StoredRecords(businessId);
 	let draft = new Draft(stored);
-	const writes = [];
-	let lastWrite;
+	let hasWritten = false;
 
 	/**
 	 * Calls `rule(draft)`, whole or not at all, and again until all that it reads is loaded. So a
@@ -38,37 +38,22 @@ export async function inWorkspace(db, stored, work) {
 				});
 			} catch (error) {
 				if (stored.misses.size === 0) throw error;
-				await Promise.all(writes);
 				await stored.loadMisses(db);
 			}
 		}
 	}
 
-	/**
-	 * Starts writing what has changed, or only some `kinds` of it, while further rules run. Long work
-	 * awaits it, to stay no more than one write ahead of the database.
-	 */
-	function flush(kinds) {
-		const changed = kinds ? draft.release(kinds) : draft.changes();
-		if (Object.keys(changed).length === 0) return;
-		const changes = { ...changed, tombstone: tombstonesFor(changed, stored) };
-		stored.absorb(changed);
-		if (!kinds) draft = new Draft(stored);
-		lastWrite = { changes, after: stored.stamp, stamp: randomUUID() };
-		stored.stamp = lastWrite.stamp;
-		const write = writeChanges(db, stored.businessId, lastWrite);
-		// A failure is thrown by whatever waits for the writes next.
-		write.catch(() => {});
-		writes.push(write);
-		return writes.at(-2);
+	/** Writes what has changed so far. A long import calls it between slices. */
+	async function flush() {
+		const changes = draft.changes();
+		if (Object.keys(changes).length === 0) return;
+		await writeChanges(db, businessId, { ...changes, tombstone: tombstonesFor(changes, stored) });
+		stored.absorb(changes);
+		draft = new Draft(stored);
+		hasWritten = true;
 	}
 
-	let result;
-	try {
-		result = await work({ run, flush, db });
-		await flush();
-	} finally {
-		await Promise.all(writes);
-	}
-	return { result, stored, lastWrite };
+	const result = await work({ run, flush, db });
+	await flush();
+	return { result, hasWritten };
 }

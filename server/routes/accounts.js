@@ -5,7 +5,7 @@ import { newBusinessSchema } from "@awning/core/team/business.js";
 import { parse } from "@awning/core/base/fields.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { createBusiness, deleteAccount } from "../services/accounts/accounts.js";
-import { acceptInvite } from "../services/accounts/invites.js";
+import { joinWithCode } from "../services/accounts/invites.js";
 import { endOtherSessions, endSession } from "../services/accounts/sessions.js";
 import { sendSignInCode, signIn } from "../services/accounts/signIn.js";
 
@@ -44,7 +44,7 @@ export default (context, guards) =>
 			const { code } = parse(joinSchema, { code: body?.code ?? body?.token });
 			await context.spend("joinsPerAddress", ip);
 			await context.spend("joinsPerUser", session.userId);
-			response.json({ account: await acceptInvite(context, session, code) });
+			response.json({ account: await joinWithCode(context, session, code) });
 		})
 		// Mail apps and cameras open web links only, so an invite's link comes here on its way to the app.
 		.get("/join", (request, response) => {

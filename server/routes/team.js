@@ -23,7 +23,7 @@ export default (context, guards) => {
 	const owner = [guards.owner, jsonBody()];
 
 	/** A handler whose whole job is `rule(draft, id, body)`. The phone then pulls the result. */
-	const ruling =
+	const ruleHandler =
 		(rule) =>
 		async ({ session, params, body }, response) => {
 			const recordId = parse(id, params.id);
@@ -32,7 +32,7 @@ export default (context, guards) => {
 		};
 
 	/** Each sale stands alone: one that is decided already is skipped, and one that fails stays held. */
-	const deciding =
+	const heldSalesHandler =
 		(decide) =>
 		async ({ session, body }, response) => {
 			const { ids } = parse(idsSchema, body);
@@ -65,28 +65,30 @@ export default (context, guards) => {
 		.put(
 			"/members/:id",
 			owner,
-			ruling((draft, memberId, body) => updateMember(draft, memberId, parse(memberSchema, body))),
+			ruleHandler((draft, memberId, body) =>
+				updateMember(draft, memberId, parse(memberSchema, body)),
+			),
 		)
 		.delete(
 			"/members/:id",
 			owner,
-			ruling((draft, memberId) => removeMember(draft, memberId, context.now())),
+			ruleHandler((draft, memberId) => removeMember(draft, memberId, context.now())),
 		)
 		.put(
 			"/locations/:id",
 			owner,
-			ruling((draft, locationId, body) =>
+			ruleHandler((draft, locationId, body) =>
 				saveLocation(draft, { id: locationId, ...parse(locationSchema, body) }, context.now()),
 			),
 		)
 		.post(
 			"/held-sales/accept",
 			owner,
-			deciding((draft, saleId) => acceptHeldSale(draft, saleId, context.now())),
+			heldSalesHandler((draft, saleId) => acceptHeldSale(draft, saleId, context.now())),
 		)
 		.post(
 			"/held-sales/dismiss",
 			owner,
-			deciding((draft, saleId) => draft.remove("heldSale", saleId)),
+			heldSalesHandler((draft, saleId) => draft.remove("heldSale", saleId)),
 		);
 };

@@ -7,7 +7,6 @@ import { hire } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { pullChanges } from "../../services/sync/exchange.js";
 import { pruneExpired } from "../services/prune.js";
-import { createRecentChanges } from "../services/sync/recentChanges.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 
 const server = await startScratchServer();
@@ -101,7 +100,6 @@ test("pruning drops old versions with their tombstones, and a cursor from before
 	await owner.send("recipe.save", { targetType: "product", targetId: "tea", yield: 1, lines: [] });
 	const latest = await pull(owner);
 	await pool.query("UPDATE business_versions SET made_at = made_at - interval '8 days'");
-	server.context.recentChanges = createRecentChanges();
 	await pruneExpired(server.context);
 	assert.equal((await pool.query("SELECT FROM tombstones")).rowCount, 0);
 	assert.equal((await pull(owner, before.cursor)).reset, true);

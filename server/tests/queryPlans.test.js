@@ -3,6 +3,8 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY } from "@awning/core/base/days.js";
 import { startScratchServer } from "../../dev/server.js";
+import { inTransaction } from "../db/pool.js";
+import { findSession } from "../services/accounts/sessions.js";
 import { readHistory } from "../services/sync/history.js";
 import { pull } from "../services/sync/pull.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
@@ -11,29 +13,17 @@ const server = await startScratchServer();
 const { pool } = server.context;
 after(server.stop);
 
-const rowsReadBy = (step) =>
-	Math.max(
-		/^(orders|stock_entries)$/.test(step["Relation Name"])
-			? step["Actual Rows"] + (step["Rows Removed by Filter"] ?? 0)
-			: 0,
-		...(step.Plans ?? []).map(rowsReadBy),
-	);
+const ROWS_READ = `SELECT (seq_tup_read + idx_tup_fetch)::int AS count FROM pg_stat_xact_user_tables
+	WHERE relname IN ('orders', 'stock_entries') ORDER BY relname`;
 
-/** The most orders or stock entries that any query of `work(context)` reads. */
-async function mostRowsRead(work) {
-	const counts = [];
-	async function query(statement, values) {
-		const text = statement.text ?? statement;
-		const { rows } = await pool.query(
-			`EXPLAIN (ANALYZE, FORMAT JSON) ${text}`,
-			statement.values ?? values,
-		);
-		counts.push(rowsReadBy(rows[0]["QUERY PLAN"][0].Plan));
-		return pool.query(statement, values);
-	}
-	await work({ ...server.context, pool: { query }, recentChanges: { between: () => null } });
-	return Math.max(...counts);
-}
+/** How many orders `work(context)` reads, or stock entries if they are more. */
+const mostRowsRead = (work) =>
+	inTransaction(pool, async (db) => {
+		const before = await db.query(ROWS_READ);
+		await work({ ...server.context, pool: db });
+		const { rows } = await db.query(ROWS_READ);
+		return Math.max(...rows.map(({ count }, index) => count - before.rows[index].count));
+	});
 
 test("a page, a snapshot and a pull read only their own rows, with any statistics", async () => {
 	// The first business has no statistics and then its own. The second has only the first's.
@@ -44,7 +34,7 @@ test("a page, a snapshot and a pull read only their own rows, with any statistic
 				teaSale(owner, {}, Date.now() - (sale % 100) * DAY),
 			),
 		);
-		const session = await server.context.findSession(owner.token);
+		const session = await findSession(server.context, owner.token);
 		const { cursor, today } = await pull(server.context, session);
 		const filter = { locationId: owner.locationId, from: "2020-01-01", to: today, limit: 50 };
 		for (const prepare of ["SELECT", "ANALYZE"]) {

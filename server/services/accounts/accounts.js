@@ -41,13 +41,6 @@ export async function createBusiness(context, session, details) {
 	return resumeMembership(context, session);
 }
 
-async function eraseBusiness(db, businessId) {
-	for (const table of ["orders", "stock_entries", "command_results"]) {
-		await db.query(`DELETE FROM ${table} WHERE business_id = $1 AND version > 0`, [businessId]);
-	}
-	await db.query("DELETE FROM businesses WHERE id = $1", [businessId]);
-}
-
 /** The business keeps a former member's sales, but nothing that says who they were. */
 async function forgetMember({ run, db }, { businessId, id, name }, now) {
 	await run((draft) => {
@@ -74,7 +67,7 @@ export async function deleteAccount(context, { userId, email }) {
 	for (const member of memberships) {
 		await changeBusiness(context, member, (change) =>
 			isOwner(member)
-				? eraseBusiness(change.db, member.businessId)
+				? change.db.query("DELETE FROM businesses WHERE id = $1", [member.businessId])
 				: forgetMember(change, member, context.now()),
 		);
 		context.nudges.send(member.businessId);

@@ -1,7 +1,6 @@
 /** Inviting staff, and joining with an invite's code. */
 import { LIMITS } from "@awning/core/base/limits.js";
-import { Refusal } from "@awning/core/base/refusal.js";
-import { fitToPlan, inviteMember, isExpired, reopenInvite } from "@awning/core/team/team.js";
+import { acceptInvite, inviteMember, inviteNotOpen, reopenInvite } from "@awning/core/team/team.js";
 import { findMembership } from "./accounts.js";
 import { changeBusiness } from "../sync/changeBusiness.js";
 import { sendMail } from "./mail.js";
@@ -9,8 +8,6 @@ import { hash, newId, newInviteCode } from "../secrets.js";
 import { seatSession } from "./sessions.js";
 
 const hashCode = (code) => hash(code.toUpperCase().replace(/[^A-Z0-9]/g, ""));
-const refuseCode = (message) => new Refusal("invalid", message, { field: "code" });
-const NOT_OPEN = "That invite isn't open. Check the code, or ask the owner for a new one.";
 
 function emailInvite(context, { business }, { member, code, link }) {
 	return sendMail(context, {
@@ -61,30 +58,19 @@ export function createInvite(context, session, details) {
 export const renewInvite = (context, session, renewal) =>
 	issueInvite(context, session, renewal.id, (draft) => reopenInvite(draft, renewal, context.now()));
 
-export async function acceptInvite(context, session, code) {
+export async function joinWithCode(context, session, code) {
 	const { userId, email } = session;
 	const { rows } = await context.pool.query(
 		`SELECT business_id AS "businessId", member_id AS "memberId" FROM invites WHERE code_hash = $1`,
 		[hashCode(code)],
 	);
 	const [invite] = rows;
-	if (!invite) throw refuseCode(NOT_OPEN);
+	if (!invite) throw inviteNotOpen();
 	return changeBusiness(context, invite, async ({ run, db }) => {
 		await db.query("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [userId]);
 		const membership = await findMembership(db, userId);
-		await run((draft) => {
-			const member = draft.need("member", invite.memberId);
-			// The same user again, after a lost reply.
-			if (membership?.memberId === member.id) return;
-			if (member.status !== "invited" || isExpired(member, context.now()))
-				throw refuseCode(NOT_OPEN);
-			if (member.email && member.email !== email) {
-				throw refuseCode("This invite was sent to another address. Sign in with that one.");
-			}
-			if (membership) throw refuseCode("This account already belongs to a business.");
-			draft.put("member", { ...member, userId, email, status: "active", inviteExpiresAt: null });
-			fitToPlan(draft, context.now());
-		});
+		const user = { userId, email, memberId: membership?.memberId };
+		await run((draft) => acceptInvite(draft, invite.memberId, user, context.now()));
 		return seatSession(db, session, invite);
 	});
 }

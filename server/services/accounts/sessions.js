@@ -1,29 +1,23 @@
 /** Sessions: who a token stands for, and the member and phone that it is tied to. */
-import DataLoader from "dataloader";
 import { MINUTE } from "@awning/core/base/days.js";
-import { headOf, runPrepared } from "../../db/statement.js";
+import { runPrepared } from "../../db/statement.js";
 import { asMilliseconds, TABLES } from "../../db/tables.js";
 import { hash } from "../secrets.js";
 
-const FIND_SESSIONS = `
+const FIND_SESSION = `
 	SELECT s.token_hash AS "tokenHash", s.user_id AS "userId", u.email, s.device_id AS "deviceId",
 		s.business_id AS "businessId", s.member_id AS "memberId",
-		${asMilliseconds("s.last_sync_at")}::float8 AS "lastSyncAt", ${headOf("s.business_id")} AS head,
+		${asMilliseconds("s.last_sync_at")}::float8 AS "lastSyncAt",
 		(SELECT to_json(r) FROM (SELECT ${TABLES.business.selectList} FROM businesses
 			WHERE id = s.business_id) r) AS business,
 		(SELECT to_json(r) FROM (SELECT ${TABLES.member.selectList} FROM members
 			WHERE business_id = s.business_id AND id = s.member_id) r) AS member
-	FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.token_hash = ANY($1)`;
+	FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.token_hash = $1`;
 
-/** Returns `findSession(token)`. Requests that arrive together share a query, and nothing is cached. */
-export function createSessionFinder(pool) {
-	async function findAll(hashes) {
-		const { rows } = await runPrepared(pool, FIND_SESSIONS, [hashes]);
-		const found = new Map(rows.map((session) => [session.tokenHash, session]));
-		return hashes.map((tokenHash) => found.get(tokenHash));
-	}
-	const loader = new DataLoader(findAll, { cache: false, batchScheduleFn: setImmediate });
-	return async (token) => (typeof token === "string" ? loader.load(hash(token)) : undefined);
+export async function findSession({ pool }, token) {
+	if (typeof token !== "string") return undefined;
+	const { rows } = await runPrepared(pool, FIND_SESSION, [hash(token)]);
+	return rows[0];
 }
 
 /** 1 is A, 26 is Z and 27 is AA. */

@@ -18,7 +18,7 @@ async function viewerOf(context, session, kind) {
 	return viewer;
 }
 
-function conditionsFor(kind, filter, viewer, bind) {
+function conditionsFor(kind, filter, viewer, { bind, fromDay }) {
 	const column = (key) => {
 		if (TABLES[kind].columns[key]) return TABLES[kind].columns[key];
 		throw new Refusal("invalid", `This history can't be filtered by ${key}.`, { field: key });
@@ -27,9 +27,9 @@ function conditionsFor(kind, filter, viewer, bind) {
 	const isLocated = viewer.locationIds && TABLES[kind].columns.locationId;
 	return [
 		"day IS NOT NULL",
-		from && `day >= ${bind(from)}`,
+		from && fromDay(from),
 		to && `day <= ${bind(to)}`,
-		viewer.historyFrom && `day >= ${bind(viewer.historyFrom)}`,
+		viewer.historyFrom && fromDay(viewer.historyFrom),
 		isLocated && `location_id = ANY(${bind(viewer.locationIds)}::text[])`,
 		...EXACT_FILTERS.map((key) => filter[key] && `${column(key)} = ${bind(filter[key])}`),
 		itemId &&
@@ -45,7 +45,7 @@ export async function readHistory(context, session, kind, { before, limit, ...fi
 	const { bind } = statement;
 	const { soldAt, at } = TABLES[kind].columns;
 	const time = (soldAt ?? at) ? `t.${soldAt ?? at}` : asTimestamp(0);
-	const conditions = conditionsFor(kind, filter, viewer, bind);
+	const conditions = conditionsFor(kind, filter, viewer, statement);
 	if (before) {
 		const place = decodeCursor(placeSchema, before);
 		if (!place) throw new Refusal("invalid", "That page can't be found.", { field: "before" });

@@ -1,11 +1,12 @@
 /** Tells a business's phones, on any server process, that there is something to pull. No data. */
 import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
+import { findSession } from "../accounts/sessions.js";
 
 // In a rush, one message to the other processes carries all the nudges of a few milliseconds.
 const RELAY_PAUSE = 10;
 
-export function createNudges(httpServer, { pool, logger, findSession }) {
+export function createNudges(httpServer, { pool, logger }) {
 	const io = new Server(httpServer, {
 		serveClient: false,
 		transports: ["websocket"],
@@ -14,7 +15,7 @@ export function createNudges(httpServer, { pool, logger, findSession }) {
 	const errorHandler = (error) => logger.warn({ reason: error.message }, "nudges interrupted");
 	io.adapter(createAdapter(pool, { errorHandler }));
 	io.use(async (socket, next) => {
-		const session = await findSession(socket.handshake.auth.token).catch(errorHandler);
+		const session = await findSession({ pool }, socket.handshake.auth.token).catch(errorHandler);
 		if (session?.member?.status !== "active") return next(new Error("Sign in again."));
 		socket.join([session.businessId, session.tokenHash]);
 		return next();

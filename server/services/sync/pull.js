@@ -30,15 +30,9 @@ const cursorSchema = z.object({
 });
 
 /** Null when only a fresh snapshot will do. */
-async function readPage({ pool, recentChanges }, { businessId, head }, viewer, cursor) {
-	const { since, round } = cursor;
+async function readPage({ pool }, { businessId }, viewer, { since, round }) {
 	const kinds = Object.keys(KINDS).filter((kind) => maySeeKind(viewer, kind));
 	if (since) kinds.push("tombstone");
-	const rows = since && !round && recentChanges.between(since.stamp, head.stamp, kinds);
-	return rows ? { head, rows } : queryPage(pool, businessId, { ...cursor, kinds }, viewer.today);
-}
-
-async function queryPage(pool, businessId, { since, round, kinds }, today) {
 	const statement = new Statement(businessId);
 	const { bind } = statement;
 	const issued = round?.until ?? since;
@@ -47,11 +41,11 @@ async function queryPage(pool, businessId, { since, round, kinds }, today) {
 		reads.wasIssued = `EXISTS (SELECT FROM business_versions WHERE business_id = $1::text
 			AND version = ${bind(issued.version)} AND stamp = ${bind(issued.stamp)})`;
 	}
-	const changed = since && `version > ${bind(since.version)}`;
+	const changed = since && statement.afterVersion(since.version);
 	for (const kind of kinds) {
 		if (round && !round.after[kind]) continue;
 		const conditions = [
-			changed || (isHistory(kind) && `day >= ${bind(localStart(kind, today))}`),
+			changed || (isHistory(kind) && statement.fromDay(localStart(kind, viewer.today))),
 			round && `id > ${bind(round.after[kind])}`,
 		];
 		// Sorting by an expression stops PostgreSQL from walking the whole table in id order.

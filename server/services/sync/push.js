@@ -3,8 +3,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { commandIdSchema } from "@awning/core/sync/commands.js";
 import { settleCommand, turnDown } from "@awning/core/sync/heldSales.js";
 import { Refusal } from "@awning/core/base/refusal.js";
-import { isOvertaken } from "../../db/writeChanges.js";
-import { changeBusiness, changeIfUndisturbed } from "./changeBusiness.js";
+import { changeBusiness } from "./changeBusiness.js";
 import { inTurn } from "./pushOrder.js";
 
 const NO_ID = {
@@ -16,9 +15,6 @@ const UNEXPECTED = new Refusal("invalid", "The server couldn't apply this change
 
 // From this many commands, one read of the catalogue beats looking up what each one needs.
 const LARGE_BATCH = 20;
-// From there on, the rows that sales add are written as it goes. Levels and totals wait for its end.
-const COMMANDS_A_WRITE = 45;
-const WRITTEN_EARLY = ["order", "stockEntry", "commandResult"];
 // A batch of very large orders takes seconds, and other businesses' sales mustn't wait for it.
 const LONGEST_TURN = 50;
 
@@ -34,15 +30,13 @@ function preload(draft, commands) {
 	}
 }
 
-/** A `hopeful` try takes it that no command is a repeat. If one is, the database refuses the lot. */
-function settleAll(context, session, commands, manner = {}) {
-	const { settle = settleCommand, change = changeBusiness, hopeful = false } = manner;
+function settleAll(context, session, commands, settle = settleCommand) {
 	const now = context.now();
 	const ids = commands.map((command) => validId(command?.id));
-	return change(context, session, async ({ run, flush }) => {
+	return changeBusiness(context, session, async ({ run }) => {
 		const answers = await run((draft) => {
 			preload(draft, commands);
-			return new Map(hopeful ? [] : ids.map((id) => [id, id && draft.get("commandResult", id)]));
+			return new Map(ids.map((id) => [id, id && draft.get("commandResult", id)]));
 		});
 		let turnStart = performance.now();
 		for (const [index, id] of ids.entries()) {
@@ -56,7 +50,6 @@ function settleAll(context, session, commands, manner = {}) {
 				return result;
 			};
 			if (id && !answers.get(id)) answers.set(id, await run(answer));
-			if ((index + 1) % COMMANDS_A_WRITE === LARGE_BATCH) flush(WRITTEN_EARLY);
 			if (performance.now() - turnStart > LONGEST_TURN) {
 				await nextTurn();
 				turnStart = performance.now();
@@ -70,7 +63,7 @@ function settleAll(context, session, commands, manner = {}) {
 const isPermanent = (error) =>
 	/^(22|23|54)/.test(error.code) || error instanceof TypeError || error instanceof RangeError;
 
-async function pushCarefully(context, session, commands) {
+async function settleBatch(context, session, commands) {
 	try {
 		return await settleAll(context, session, commands);
 	} catch (error) {
@@ -80,23 +73,14 @@ async function pushCarefully(context, session, commands) {
 	// One command must never block the rest, so find it by taking them singly.
 	if (commands.length === 1) {
 		const settle = (draft, command, sender) => turnDown(draft, command, UNEXPECTED, sender);
-		return settleAll(context, session, commands, { settle });
+		return settleAll(context, session, commands, settle);
 	}
 	const results = [];
-	for (const command of commands)
-		results.push(...(await pushCarefully(context, session, [command])));
+	for (const command of commands) results.push(...(await settleBatch(context, session, [command])));
 	return results;
 }
 
 export function push(context, session, { after, commands }) {
-	const isOneWrite = !after && commands.length < LARGE_BATCH;
-	const change = isOneWrite ? changeIfUndisturbed : changeBusiness;
-	return inTurn(context, session, { after, lastId: validId(commands.at(-1)?.id) }, async () => {
-		try {
-			return await settleAll(context, session, commands, { change, hopeful: true });
-		} catch (error) {
-			if (!isOvertaken(error) && !isPermanent(error)) throw error;
-			return pushCarefully(context, session, commands);
-		}
-	});
+	const lastId = validId(commands.at(-1)?.id);
+	return inTurn(context, session, { after, lastId }, () => settleBatch(context, session, commands));
 }
