@@ -71,6 +71,12 @@ function tallyImported(draft, place, productId, line, sign) {
 	draft.tally("dayTotal", place, { imported: line.paid }, sign);
 }
 
+export function tallyImportedDay(draft, imported) {
+	for (const [productId, line] of Object.entries(imported.lines)) {
+		tallyImported(draft, imported, productId, line, 1);
+	}
+}
+
 /**
  * Sets what each product in `rows` sold on one day, at that day's costs. A line remembers the
  * `names` that it had in the file, so matching them to another product moves it, never doubles it.

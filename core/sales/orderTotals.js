@@ -1,6 +1,8 @@
 /** What orders add to a location's day: the owner's day total, and the till's total for cash-up. */
 import { sum } from "../base/decimal.js";
 import { under } from "../records/tally.js";
+import { standing } from "./orders.js";
+import { partsOfRefund } from "./refunds.js";
 
 /** Adds sold lines to a day's sales, cost and products, or takes them away when `sign` is -1. */
 export function tallyLines(draft, place, lines, sign = 1) {
@@ -33,8 +35,19 @@ export function tallyOrder(draft, order, sign = 1) {
 	tallyLines(draft, order, order.lines, sign);
 }
 
+/** Food that was made and then given back is waste. */
+function tallyWaste(draft, place, parts, sign) {
+	draft.tally("dayTotal", place, { waste: sum(parts.map((part) => part.cost ?? 0)) }, sign);
+}
+
+export function tallyVoid(draft, order, { made }, sign = 1) {
+	tallyOrder(draft, order, -sign);
+	draft.tally("tillTotal", order, { voids: 1, voided: order.total }, sign);
+	if (made) tallyWaste(draft, order, order.lines, sign);
+}
+
 /** A refund counts on the day and in the hour that the money leaves. */
-export function tallyRefund(draft, order, { parts, amount, method, day, hour }) {
+export function tallyRefund(draft, order, { parts, amount, method, day, hour, made }, sign = 1) {
 	const place = { locationId: order.locationId, day };
 	const returned = { sales: amount };
 	const by = {
@@ -42,8 +55,18 @@ export function tallyRefund(draft, order, { parts, amount, method, day, hour }) 
 		hours: { [hour]: returned },
 		methods: { [method]: returned },
 	};
-	tallyLines(draft, place, parts, -1);
-	draft.tally("dayTotal", place, by, -1);
-	draft.tally("dayTotal", place, { refunds: amount });
-	draft.tally("tillTotal", place, { methods: { [method]: { refunds: amount } } });
+	tallyLines(draft, place, parts, -sign);
+	draft.tally("dayTotal", place, by, -sign);
+	draft.tally("dayTotal", place, { refunds: amount }, sign);
+	draft.tally("tillTotal", place, { methods: { [method]: { refunds: amount } } }, sign);
+	if (made) tallyWaste(draft, place, parts, sign);
+}
+
+/** All that an order has added to the totals so far: its sale, and what was given back since. */
+export function tallyOrderHistory(draft, order) {
+	tallyOrder(draft, order);
+	for (const entry of standing(order, "void")) tallyVoid(draft, order, entry);
+	for (const entry of standing(order, "refund")) {
+		tallyRefund(draft, order, { ...entry, parts: partsOfRefund(order, entry) });
+	}
 }

@@ -5,7 +5,6 @@
 import { businessDay } from "../base/days.js";
 import { add, negate } from "../base/decimal.js";
 import { levelId } from "../records/kinds.js";
-import { remember } from "../base/remember.js";
 import { columnOf, countedLineOf } from "./stock.js";
 
 /** Orders points in the ledger: by time, then other movements before counts, then by count. */
@@ -17,8 +16,6 @@ export const pointOf = (entry) => ({
 	countId: entry.type === "count" ? entry.refId : "",
 });
 
-const inColumn = remember((qty, column) => ({ [column]: qty }));
-
 export function levelOf(draft, itemId, locationId) {
 	const id = levelId(itemId, locationId);
 	return draft.get("level", id) ?? { id, itemId, locationId, qty: "0", lastCount: null };
@@ -28,6 +25,15 @@ export function negateLines(lines) {
 	const negated = {};
 	for (const itemId in lines) negated[itemId] = negate(lines[itemId]);
 	return negated;
+}
+
+/** Adds an entry's movements, and the value of any waste, to its day's totals. */
+export function tallyEntry(draft, entry) {
+	const column = columnOf(entry);
+	const figures = {};
+	for (const itemId in entry.lines) figures[itemId] = { [column]: entry.lines[itemId] };
+	draft.tally("stockTotal", entry, figures);
+	if (entry.waste) draft.tally("dayTotal", entry, { waste: entry.waste });
 }
 
 /** Appends an entry, and returns the levels that it moved. */
@@ -43,9 +49,7 @@ function append(draft, fields) {
 		at,
 		day,
 	} = fields;
-	const column = columnOf(fields);
 	const lines = {};
-	const figures = {};
 	const levels = [];
 	for (const itemId in fields.lines) {
 		const qtyDelta = fields.lines[itemId];
@@ -54,7 +58,6 @@ function append(draft, fields) {
 		const qty = add(level.qty, qtyDelta);
 		draft.put("level", { id: level.id, itemId, locationId, qty, lastCount: level.lastCount });
 		lines[itemId] = qtyDelta;
-		figures[itemId] = inColumn(qtyDelta, column);
 		levels.push(level);
 	}
 	if (levels.length > 0) {
@@ -71,7 +74,7 @@ function append(draft, fields) {
 			lines,
 			waste: fields.waste ?? null,
 		});
-		draft.tally("stockTotal", fields, figures);
+		tallyEntry(draft, fields);
 	}
 	return levels;
 }

@@ -8,7 +8,7 @@ import { roundMoney } from "../../base/money.js";
 import { requireFeature } from "../../team/plans.js";
 import { Refusal } from "../../base/refusal.js";
 
-const tallyExpense = (draft, expense, sign) =>
+export const tallyExpense = (draft, expense, sign = 1) =>
 	draft.tally("dayTotal", expense, { expenses: { [expense.category]: expense.amount } }, sign);
 
 const saveExpense = {

@@ -1,11 +1,11 @@
 /** Voids and refunds, and undoing either. */
 import { z } from "zod";
 import { hourOfDay } from "../../base/days.js";
-import { add, negate, subtract, sum } from "../../base/decimal.js";
+import { add, subtract } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { negateLines, postEntry } from "../../stock/ledger.js";
 import { standing, whyNotChangeable, whyNotUndoable, whyNotVoidable } from "../orders.js";
-import { tallyOrder, tallyRefund } from "../orderTotals.js";
+import { tallyRefund, tallyVoid } from "../orderTotals.js";
 import { PAY_METHODS } from "../pricing.js";
 import { sumFigures } from "../../records/tally.js";
 import { paidFor, partsOfRefund, partsToRefund } from "../refunds.js";
@@ -35,7 +35,7 @@ export const refundSchema = voidSchema.extend({
  * it takes all of that back in that member's name.
  */
 function returnStock(draft, order, parts, givenBack, undoneBy) {
-	const { id, made, reason, memberId, day = order.day } = givenBack;
+	const { id, made, reason, memberId } = givenBack;
 	const { locationId } = order;
 	const dated = { refId: order.id, locationId, at: order.soldAt, day: order.day };
 	const post = (entry) =>
@@ -55,15 +55,11 @@ function returnStock(draft, order, parts, givenBack, undoneBy) {
 	post({ id, type: "sale", reason: undoneBy ? "restored" : "reversal", lines });
 	if (!made) return;
 	post({ id: `${id}:waste`, type: "adjust", reason: "waste", lines: negateLines(lines) });
-	const waste = sum(parts.map((part) => part.cost ?? 0));
-	draft.tally("dayTotal", { locationId, day }, { waste }, undoneBy ? -1 : 1);
 }
 
 /** A void's effects on totals and stock, or with `undoneBy` their reverse. */
 function postVoid(draft, order, entry, undoneBy) {
-	const sign = undoneBy ? -1 : 1;
-	tallyOrder(draft, order, -sign);
-	draft.tally("tillTotal", order, { voids: 1, voided: order.total }, sign);
+	tallyVoid(draft, order, entry, undoneBy ? -1 : 1);
 	returnStock(draft, order, order.lines, entry, undoneBy);
 }
 
@@ -127,7 +123,7 @@ function refund(draft, order, { lines: picks, method, reason, made }, context) {
 	const parts = partsToRefund(order, picks);
 	const paidOut = { amount: paidFor(parts), method, day, hour: hourOfDay(at, business) };
 	const entry = signed({ type: "refund", id, lines: picks, ...paidOut, reason, made }, context);
-	tallyRefund(draft, order, { ...paidOut, parts });
+	tallyRefund(draft, order, { ...entry, parts });
 	returnStock(draft, order, parts, entry);
 	draft.put("order", {
 		...order,
@@ -137,24 +133,13 @@ function refund(draft, order, { lines: picks, method, reason, made }, context) {
 	});
 }
 
-const negatePart = (part) => ({
-	...part,
-	qty: -part.qty,
-	paid: negate(part.paid),
-	cost: negate(part.cost),
-});
-
 /** It comes off the day and hour of the refund. One that is undone already, or was refused, needs nothing. */
 function undoRefund(draft, order, { refundId }, context) {
 	const mistake = standing(order, "refund").find(({ id }) => id === refundId);
 	if (!mistake) return;
 	refuseIf(whyNotUndoable(order, context.member, context.day));
 	const parts = partsOfRefund(order, mistake);
-	tallyRefund(draft, order, {
-		...mistake,
-		amount: negate(mistake.amount),
-		parts: parts.map(negatePart),
-	});
+	tallyRefund(draft, order, { ...mistake, parts }, -1);
 	returnStock(draft, order, parts, mistake, context.member);
 	draft.put("order", {
 		...order,

@@ -9,11 +9,6 @@ import { ADJUST_REASONS, isUndoable, transferEndId, undoIdOf } from "../stock.js
 import counts from "./counts.js";
 import { hereAndReplaced, replaces, requireStanding } from "./replacing.js";
 
-function post(draft, entry) {
-	postEntry(draft, entry);
-	if (entry.waste) draft.tally("dayTotal", entry, { waste: entry.waste });
-}
-
 function adjustmentEntries(draft, id) {
 	const entry = draft.need("stockEntry", id);
 	if (!isUndoable(entry)) throw new Refusal("invalid", "Only an adjustment can be undone here.");
@@ -29,7 +24,7 @@ const isUndone = (draft, [entry]) => Boolean(draft.get("stockEntry", undoIdOf(en
 
 function undo(draft, entries, member) {
 	for (const mistake of entries) {
-		post(draft, {
+		postEntry(draft, {
 			...mistake,
 			id: undoIdOf(mistake.id),
 			lines: negateLines(mistake.lines),
@@ -84,7 +79,7 @@ const adjust = {
 		draft.need("item", itemId);
 		const lines = { [itemId]: qtyDelta };
 		const isWaste = ADJUST_REASONS[reason].column === "wasted";
-		post(draft, {
+		postEntry(draft, {
 			id,
 			type: "adjust",
 			reason,
@@ -125,7 +120,7 @@ const transfer = {
 		const { at, day } = oldId ? replace(draft, transferEntries(draft, oldId), member) : context;
 		draft.need("item", itemId);
 		const postEnd = (type, locationId, refId, qtyDelta) =>
-			post(draft, {
+			postEntry(draft, {
 				id: transferEndId(id, type),
 				type,
 				refId,

@@ -28,10 +28,14 @@ const EFFECTS = {
 	}),
 };
 
+/** Adds a purchase or a production run to its day's total, or takes it away when `sign` is -1. */
+export const tallySupply = (draft, kind, record, sign = 1) =>
+	draft.tally("dayTotal", record, EFFECTS[kind](record).figures, sign);
+
 /** Posts a record's effects, or reverses them when `sign` is -1, dated as the record is. */
 function post(draft, kind, record, { id, member }, sign = 1) {
-	const { movements, figures } = EFFECTS[kind](record);
-	draft.tally("dayTotal", record, figures, sign);
+	const { movements } = EFFECTS[kind](record);
+	tallySupply(draft, kind, record, sign);
 	for (const [type, lines] of Object.entries(movements)) {
 		postEntry(draft, {
 			id: `${id}:${type}`,
