@@ -7,10 +7,8 @@ import { useBusiness } from "../../hooks/account/useBusiness.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import { useSyncStatus } from "../../hooks/data/useSyncStatus.js";
 import LocationSwitcher from "./LocationSwitcher.jsx";
-import { Blank, Blanks, Icon, Pill, Row, Text, Touchable } from "../ui/index.js";
+import { Icon, Pill, Row, Text, Touchable } from "../ui/index.js";
 import HeaderBar from "./HeaderBar.jsx";
-
-const STATUS = <Blank name="status" />;
 
 function PendingBadge() {
 	const navigation = useNavigation();
@@ -21,9 +19,7 @@ function PendingBadge() {
 			onPress={() => navigation.navigate("Sync")}
 			style={styles.part}
 		>
-			<Blanks status={status.label}>
-				<Pill {...status} label={STATUS} />
-			</Blanks>
+			<Pill {...status} />
 		</Touchable>
 	);
 }

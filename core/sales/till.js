@@ -11,64 +11,58 @@ export const EMPTY_TILL = { cart: null, parked: [], paying: [], lastSale: null }
 const without = (carts, id) => carts.filter((cart) => cart.id !== id);
 
 /** A cart goes with its last line, so that its discount can't pass to the next customer. */
-export const withCart = (counter, cart) => ({ ...counter, cart: cart?.lines.length ? cart : null });
+export const withCart = (till, cart) => ({ ...till, cart: cart?.lines.length ? cart : null });
 
-export const withParked = (counter, cart) => ({ ...counter, parked: [...counter.parked, cart] });
+export const withParked = (till, cart) => ({ ...till, parked: [...till.parked, cart] });
 
-export const withoutParked = (counter, { id }) => ({
-	...counter,
-	parked: without(counter.parked, id),
+export const withoutParked = (till, { id }) => ({
+	...till,
+	parked: without(till.parked, id),
 });
 
-export function park(counter) {
-	if (!counter.cart) return counter;
-	if (counter.parked.length >= MOST_PARKED) {
+export function park(till) {
+	if (!till.cart) return till;
+	if (till.parked.length >= MOST_PARKED) {
 		throw new Refusal("limit", `The limit is ${MOST_PARKED} parked carts. Remove one first.`);
 	}
-	return withCart(withParked(counter, counter.cart), null);
+	return withCart(withParked(till, till.cart), null);
 }
 
 /** Makes `cart` the one being rung up. Another that was under way is parked, not lost. */
-export function resume(counter, cart) {
-	const waiting = counter.cart ? [...counter.parked, counter.cart] : counter.parked;
+export function resume(till, cart) {
+	const waiting = till.cart ? [...till.parked, till.cart] : till.parked;
 	return {
-		...counter,
+		...till,
 		cart,
 		parked: without(waiting, cart.id),
-		paying: without(counter.paying, cart.id),
+		paying: without(till.paying, cart.id),
 	};
 }
 
 /** Sets the cart aside, so that a second tap finds nothing to pay and a new product starts afresh. */
-export const startPaying = (counter) => ({
-	...counter,
+export const startPaying = (till) => ({
+	...till,
 	cart: null,
-	paying: [...counter.paying, counter.cart],
+	paying: [...till.paying, till.cart],
 });
 
-/** The counter as it looked before its latest payment began, unless the next cart is under way. */
-export const beforePaying = (counter) =>
-	counter.cart || counter.paying.length === 0
-		? counter
-		: { ...counter, cart: counter.paying.at(-1), paying: counter.paying.slice(0, -1) };
-
 /** Keeps the sale's figures, as a backdated order may be too old for the phone to hold. */
-export function finishPaying(counter, order) {
+export function finishPaying(till, order) {
 	const { id, number, total, change, payMethod, currency, rungDay } = order;
 	return {
-		...counter,
-		paying: without(counter.paying, id),
+		...till,
+		paying: without(till.paying, id),
 		lastSale: { id, number, total, change, payMethod, currency, rungDay },
 	};
 }
 
 /** After a restart: drops each cart whose sale was stored, and brings back one whose sale wasn't. */
-export function recover(counter, isStored) {
+export function recover(till, isStored) {
 	const isUnpaid = (cart) => cart && !isStored(cart.id);
-	return counter.paying.filter(isUnpaid).reduce(resume, {
-		...counter,
-		cart: isUnpaid(counter.cart) ? counter.cart : null,
-		parked: counter.parked.filter(isUnpaid),
+	return till.paying.filter(isUnpaid).reduce(resume, {
+		...till,
+		cart: isUnpaid(till.cart) ? till.cart : null,
+		parked: till.parked.filter(isUnpaid),
 		paying: [],
 	});
 }

@@ -6,7 +6,7 @@ import { now } from "../../src/stores/useSyncStore.js";
 import { useBusiness, useCan } from "../account/useBusiness.js";
 import { useTillState } from "./useTill.js";
 
-export function useCheckout(counter, total) {
+export function useCheckout(till, total) {
 	const business = useBusiness();
 	const mayBackdate = useCan("backdate");
 	const [payMethod, setPayMethod] = useState("cash");
@@ -15,15 +15,15 @@ export function useCheckout(counter, total) {
 	const [backdate, setBackdate] = useState(null);
 
 	const isCash = payMethod === "cash";
-	const tender = readTender(isCash ? received : "", total, counter.currency);
+	const tender = readTender(isCash ? received : "", total, till.currency);
 	const backdatedTo = mayBackdate && backdate ? momentOf(backdate, business) : null;
 	const dateError = backdatedTo === null ? null : whyNotBackdated(backdatedTo, now());
 
-	const busy = useTillState(counter, ({ cart }) => !cart);
+	const busy = useTillState(till, ({ cart }) => !cart);
 
 	function pay() {
 		const details = isCash ? { tendered: tender.tendered } : { proofPhotoId };
-		counter.pay({ payMethod, backdatedTo, ...details });
+		till.pay({ payMethod, backdatedTo, ...details });
 	}
 
 	return {

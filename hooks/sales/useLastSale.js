@@ -1,14 +1,14 @@
-/** This phone's last `sale` of the day at a counter, with any later correction, or null. */
+/** This phone's last `sale` of the day at a till, with any later correction, or null. */
 import { useToday } from "../account/useBusiness.js";
 import { useTillState } from "./useTill.js";
 import { useRecord } from "../data/useRecords.js";
 
-export function useLastSale(counter) {
+export function useLastSale(till) {
 	const today = useToday();
-	const asSold = useTillState(counter, ({ lastSale }) => lastSale);
-	const isSaving = useTillState(counter, ({ paying }) => paying.length > 0);
+	const asSold = useTillState(till, ({ lastSale }) => lastSale);
+	const isSaving = useTillState(till, ({ paying }) => paying.length > 0);
 	const sale = useRecord("order", asSold?.id) ?? asSold;
-	// While a sale is being stored, the one before it would be taken for it.
+	// Hidden during a save, so that the last customer's change isn't read as this one's.
 	const isShown = !isSaving && sale?.rungDay === today && !sale.voided;
 	return { sale: isShown ? sale : null, isSaving };
 }

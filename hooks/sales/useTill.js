@@ -1,4 +1,4 @@
-/** What a seller can do at this location's counter, and a way to read one part of it. */
+/** What a seller can do at this location's till, and a way to read one part of it. */
 import { useMemo } from "react";
 import { addLine, newCart, replaceLine } from "@awning/core/sales/cart.js";
 import { park, resume, withCart, withoutParked, withParked } from "@awning/core/sales/till.js";
@@ -6,12 +6,12 @@ import { saleLine } from "@awning/core/catalogue/products.js";
 import * as haptics from "../../services/device/haptics.js";
 import { newId } from "../../services/device/ids.js";
 import { sellCart } from "../../src/stores/sellCart.js";
-import useTillStore, { changeTill, tillAt, shownTillAt } from "../../src/stores/useTillStore.js";
+import useTillStore, { changeTill, tillAt } from "../../src/stores/useTillStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { showFailure } from "../forms/useAction.js";
 import { useBusiness } from "../account/useBusiness.js";
 
-function createCounter(locationId, business) {
+function createTill(locationId, business) {
 	const { currency } = business;
 	const change = (...how) => changeTill(locationId, ...how);
 
@@ -70,16 +70,14 @@ function createCounter(locationId, business) {
 	};
 }
 
-/** The same object from tap to tap, so that what it is handed to needn't draw again. */
+/** The till's actions. Read what it holds with `useTillState`. */
 export function useTill(locationId) {
 	const business = useBusiness();
-	return useMemo(() => createCounter(locationId, business), [locationId, business]);
+	return useMemo(() => createTill(locationId, business), [locationId, business]);
 }
 
 export const useTillState = ({ locationId }, selector) =>
-	useTillStore((state) => selector(shownTillAt(locationId, state)));
+	useTillStore((state) => selector(tillAt(locationId, state)));
 
 /** The cart being rung up, or null. */
-export const useCart = (counter) => useTillState(counter, ({ cart }) => cart);
-
-export const useHasCart = (counter) => useTillState(counter, ({ cart }) => Boolean(cart));
+export const useCart = (till) => useTillState(till, ({ cart }) => cart);

@@ -1,30 +1,20 @@
 /** Each location's cart, parked carts and last sale. */
-import { beforePaying, EMPTY_TILL, recover } from "@awning/core/sales/till.js";
-import { shared } from "@awning/core/records/derived.js";
+import { EMPTY_TILL, recover } from "@awning/core/sales/till.js";
 import { createAccountStore } from "./accountStore.js";
 import useSessionStore from "./useSessionStore.js";
 import useSyncStore from "./useSyncStore.js";
 
-const useTillStore = createAccountStore("counter", () => ({ counters: {}, slowCartId: null }), {
-	partialize: ({ counters }) => ({ counters }),
-});
+// Phones have stored their tills under the names "counter" and `counters`.
+const useTillStore = createAccountStore("counter", () => ({ counters: {} }));
 
 export const tillAt = (locationId, { counters } = useTillStore.getState()) =>
 	counters[locationId] ?? EMPTY_TILL;
 
-/** Replaces a location's counter with `change(counter, ...details)`. */
+/** Replaces a location's till with `change(till, ...details)`. */
 export const changeTill = (locationId, change, ...details) =>
 	useTillStore.setState(({ counters }) => ({
 		counters: { ...counters, [locationId]: change(tillAt(locationId), ...details) },
 	}));
-
-const unpaid = shared(beforePaying);
-
-/** What the screen shows. A quick save goes from the cart to its sale, with no flash between. */
-export function shownTillAt(locationId, state) {
-	const counter = tillAt(locationId, state);
-	return counter.paying.at(-1)?.id === state.slowCartId ? counter : unpaid(counter);
-}
 
 function isStored(id) {
 	const { records, pending, setbacks } = useSyncStore.getState();

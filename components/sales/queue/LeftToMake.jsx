@@ -1,26 +1,17 @@
 /** The running count of dishes to make. Its height is fixed, so it never moves the cards. */
-import { Fragment, memo, useState } from "react";
+import { Fragment, useState } from "react";
 import { StyleSheet } from "react-native";
 import { countOf } from "@awning/core/sales/cart.js";
-import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { lineName } from "../../../src/documents/receipt.js";
 import { EmptyState, Icon, List, ListRow, Sheet, Stack, Text, Touchable } from "../../ui/index.js";
 import QuantityChip from "./QuantityChip.jsx";
 
-// In points, and under the average, so the dishes end in an ellipsis whenever some are left out.
-const NARROW_LETTER = 4;
+// More than two lines can show, so the text ends in an ellipsis whenever dishes are left out.
+const MOST_LISTED = 60;
 
-/** The first dishes, as far as the one that overflows two lines of `width`. */
-function inBrief(dishes, width) {
-	let room = (2 * width) / NARROW_LETTER;
-	const last = dishes.findIndex((dish) => (room -= `${dish.qty} ${lineName(dish)}, `.length) < 0);
-	return last < 0 ? dishes : dishes.slice(0, last + 1);
-}
-
-function LeftToMake({ dishes }) {
+export default function LeftToMake({ dishes }) {
 	const styles = useStyles(createStyles);
-	const { width } = useLayout();
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<>
@@ -33,7 +24,7 @@ function LeftToMake({ dishes }) {
 				</Stack>
 				<Text tone={dishes.length > 0 ? "text" : "secondary"} lines={2} grow>
 					{dishes.length === 0 ? "All caught up" : null}
-					{inBrief(dishes, width).map((dish, index) => (
+					{dishes.slice(0, MOST_LISTED).map((dish, index) => (
 						<Fragment key={dish.key}>
 							{index > 0 ? ", " : null}
 							<Text bold tone="accent">
@@ -72,9 +63,6 @@ function LeftToMake({ dishes }) {
 		</>
 	);
 }
-
-// Most moves leave the same dishes to make.
-export default memo(LeftToMake, (a, b) => JSON.stringify(a.dishes) === JSON.stringify(b.dishes));
 
 const createStyles = ({ colors, size, space }) =>
 	StyleSheet.create({

@@ -2,7 +2,7 @@
 import { memo } from "react";
 import { Button, Row } from "../../ui/index.js";
 
-function CartActions({ counter }) {
+function CartActions({ till }) {
 	return (
 		<Row>
 			<Button
@@ -10,9 +10,9 @@ function CartActions({ counter }) {
 				variant="secondary"
 				icon="pause-circle-outline"
 				label="Park"
-				onPress={counter.park}
+				onPress={till.park}
 			/>
-			<Button grow variant="danger" icon="trash-outline" label="Clear" onPress={counter.clear} />
+			<Button grow variant="danger" icon="trash-outline" label="Clear" onPress={till.clear} />
 		</Row>
 	);
 }

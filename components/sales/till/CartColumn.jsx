@@ -1,7 +1,6 @@
 /** The cart beside a tablet's grid. Between carts it shows the last sale. */
-import { memo, useEffect } from "react";
+import { useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { newCart } from "@awning/core/sales/cart.js";
 import { useCart } from "../../../hooks/sales/useTill.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLastSale } from "../../../hooks/sales/useLastSale.js";
@@ -11,27 +10,16 @@ import CartContents from "./CartContents.jsx";
 import ChangeReminder from "./ChangeReminder.jsx";
 import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
-import TwoFaces from "./TwoFaces.jsx";
 import { cartWords } from "./wording.js";
 
-const NO_CART = newCart(null);
-const NOTHING_YET = (
-	<EmptyState
-		icon="basket-outline"
-		tone="neutral"
-		title="The cart is empty"
-		message="Tap a product to start an order."
-	/>
-);
-
-function CartColumn({ counter, width, isClosed, onCheckout }) {
+export default function CartColumn({ till, width, isClosed, onCheckout }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
-	const cart = useCart(counter);
-	const { sale } = useLastSale(counter);
-	const { count, total, spoken } = cartWords(cart, counter.currency, format);
+	const cart = useCart(till);
+	const { sale } = useLastSale(till);
+	const { count, total, spoken } = cartWords(cart, till.currency, format);
 	const isEmpty = !cart;
-	// A field that goes out of sight would keep the keyboard.
+	// The next order starts with the whole grid in view.
 	useEffect(() => {
 		if (isEmpty) Keyboard.dismiss();
 	}, [isEmpty]);
@@ -39,9 +27,16 @@ function CartColumn({ counter, width, isClosed, onCheckout }) {
 	return (
 		<View role="group" aria-label={spoken} style={[styles.column, { width }]}>
 			<View style={styles.body}>
-				<TwoFaces counter={counter} back={NOTHING_YET} style={styles.body}>
-					<CartContents counter={counter} cart={cart ?? NO_CART} />
-				</TwoFaces>
+				{cart ? (
+					<CartContents till={till} cart={cart} />
+				) : (
+					<EmptyState
+						icon="basket-outline"
+						tone="neutral"
+						title="The cart is empty"
+						message="Tap a product to start an order."
+					/>
+				)}
 			</View>
 			<Stack padding="lg" style={styles.foot}>
 				{sale && !cart ? (
@@ -56,16 +51,14 @@ function CartColumn({ counter, width, isClosed, onCheckout }) {
 								{total}
 							</Text>
 						</Stack>
-						<ChangeReminder counter={counter} />
+						<ChangeReminder till={till} />
 					</Row>
 				)}
-				<PayButtons counter={counter} disabled={!cart || isClosed} onCheckout={onCheckout} />
+				<PayButtons till={till} disabled={!cart || isClosed} onCheckout={onCheckout} />
 			</Stack>
 		</View>
 	);
 }
-
-export default memo(CartColumn);
 
 const createStyles = ({ colors }) =>
 	StyleSheet.create({

@@ -8,25 +8,23 @@ import CustomerFields from "./CustomerFields.jsx";
 import LineSheet from "./LineSheet.jsx";
 import OrderDiscount from "./OrderDiscount.jsx";
 
-export default function CartContents({ counter, cart }) {
+export default function CartContents({ till, cart }) {
 	const [editing, setEditing] = useState(null);
 	const renderLine = useCallback(
-		({ item }) => <CartLine counter={counter} line={item} onEdit={setEditing} />,
-		[counter],
+		({ item }) => <CartLine till={till} line={item} onEdit={setEditing} />,
+		[till],
 	);
 	const footer = (
 		<>
-			<OrderDiscount counter={counter} cart={cart} />
-			<CartActions counter={counter} />
-			<CustomerFields counter={counter} customer={cart.customer} note={cart.note} />
+			<OrderDiscount till={till} cart={cart} />
+			<CartActions till={till} />
+			<CustomerFields till={till} customer={cart.customer} note={cart.note} />
 		</>
 	);
 	return (
 		<>
 			<List data={cart.lines} keyExtractor={lineKey} renderItem={renderLine} footer={footer} />
-			{editing ? (
-				<LineSheet counter={counter} {...editing} onClose={() => setEditing(null)} />
-			) : null}
+			{editing ? <LineSheet till={till} {...editing} onClose={() => setEditing(null)} /> : null}
 		</>
 	);
 }

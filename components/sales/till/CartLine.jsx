@@ -9,14 +9,14 @@ import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Icon, Row, Stepper, Text, Touchable } from "../../ui/index.js";
 import { discountText } from "./wording.js";
 
-function CartLine({ counter, line, onEdit }) {
+function CartLine({ till, line, onEdit }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
 	const product = useRecord("product", line.productId);
 	const choices = choiceText(line);
 	const name = choices ? `${line.name}, ${choices}` : line.name;
 	const discount = line.discount && discountText(line.discount, format);
-	const total = format.money(priceLine(line, counter.currency).total);
+	const total = format.money(priceLine(line, till.currency).total);
 
 	return (
 		<Row style={styles.line}>
@@ -50,9 +50,9 @@ function CartLine({ counter, line, onEdit }) {
 				whole
 				edited={false}
 				label={`Quantity of ${name}`}
-				max={mostOf(line, product, counter.locationId)}
+				max={mostOf(line, product, till.locationId)}
 				value={line.qty}
-				onChange={(qty) => qty !== "" && counter.replace(line, { ...line, qty: Number(qty) })}
+				onChange={(qty) => qty !== "" && till.replace(line, { ...line, qty: Number(qty) })}
 			/>
 		</Row>
 	);

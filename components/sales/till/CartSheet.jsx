@@ -5,12 +5,12 @@ import CartContents from "./CartContents.jsx";
 import PayButtons from "./PayButtons.jsx";
 import { cartWords } from "./wording.js";
 
-export default function CartSheet({ counter, cart, isClosed, onCheckout, onClose }) {
-	const { count, total } = cartWords(cart, counter.currency, useFormat());
+export default function CartSheet({ till, cart, isClosed, onCheckout, onClose }) {
+	const { count, total } = cartWords(cart, till.currency, useFormat());
 	const footer = (
 		<>
 			<LedgerRow total label="Total" value={total} />
-			<PayButtons counter={counter} disabled={isClosed} onCheckout={onCheckout} />
+			<PayButtons till={till} disabled={isClosed} onCheckout={onCheckout} />
 		</>
 	);
 	return (
@@ -22,7 +22,7 @@ export default function CartSheet({ counter, cart, isClosed, onCheckout, onClose
 			footer={footer}
 			onClose={onClose}
 		>
-			<CartContents counter={counter} cart={cart} />
+			<CartContents till={till} cart={cart} />
 		</Sheet>
 	);
 }

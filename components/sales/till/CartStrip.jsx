@@ -1,17 +1,20 @@
 /** The cart above a phone's tabs. Between carts it shows the last sale, at the same height. */
-import { memo } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLastSale } from "../../../hooks/sales/useLastSale.js";
+import { useCart } from "../../../hooks/sales/useTill.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Icon, Row, Stack, Text } from "../../ui/index.js";
 import CartSummary from "./CartSummary.jsx";
 import ChangeReminder from "./ChangeReminder.jsx";
 import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
-import TwoFaces from "./TwoFaces.jsx";
 
-function BetweenCarts({ counter }) {
-	const { sale, isSaving } = useLastSale(counter);
+// With a cart, at the normal text size. Larger text is measured.
+const USUAL_HEIGHT = 125;
+
+function BetweenCarts({ till }) {
+	const { sale, isSaving } = useLastSale(till);
 	const styles = useStyles(createStyles);
 	if (sale) return <LastSale sale={sale} style={styles.fill} />;
 	return (
@@ -24,22 +27,31 @@ function BetweenCarts({ counter }) {
 	);
 }
 
-function CartStrip({ counter, isClosed, onOpen, onCheckout }) {
+export default function CartStrip({ till, isClosed, onOpen, onCheckout }) {
 	const styles = useStyles(createStyles);
+	const cart = useCart(till);
+	const [height, setHeight] = useState(USUAL_HEIGHT);
+	if (!cart) {
+		return (
+			<View style={[styles.strip, styles.betweenCarts, { minHeight: height }]}>
+				<BetweenCarts till={till} />
+			</View>
+		);
+	}
 	return (
-		<View style={styles.strip}>
-			<TwoFaces counter={counter} back={<BetweenCarts counter={counter} />} backStyle={styles.back}>
-				<Row style={styles.top}>
-					<CartSummary counter={counter} onOpen={onOpen} />
-					<ChangeReminder counter={counter} />
-				</Row>
-				<PayButtons counter={counter} disabled={isClosed} onCheckout={onCheckout} />
-			</TwoFaces>
+		<View
+			key="cart"
+			style={styles.strip}
+			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+		>
+			<Row style={styles.top}>
+				<CartSummary cart={cart} currency={till.currency} onOpen={onOpen} />
+				<ChangeReminder till={till} />
+			</Row>
+			<PayButtons till={till} disabled={isClosed} onCheckout={onCheckout} />
 		</View>
 	);
 }
-
-export default memo(CartStrip);
 
 const createStyles = ({ colors, space }) =>
 	StyleSheet.create({
@@ -50,7 +62,7 @@ const createStyles = ({ colors, space }) =>
 			borderColor: colors.hairline,
 			backgroundColor: colors.card,
 		},
-		back: { paddingHorizontal: space.lg, paddingVertical: space.md },
+		betweenCarts: { paddingTop: space.md, paddingBottom: space.md },
 		top: { paddingVertical: 2 },
-		fill: { flex: 1 },
+		fill: { flexGrow: 1 },
 	});

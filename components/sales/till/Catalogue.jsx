@@ -14,22 +14,22 @@ import ParkedCarts from "./ParkedCarts.jsx";
 import ProductGrid from "./ProductGrid.jsx";
 import SoldOutSheet from "./SoldOutSheet.jsx";
 
-function Catalogue({ counter, width, isClosed }) {
+function Catalogue({ till, width, isClosed }) {
 	const { products, categories, category, setCategory, query, setQuery } = useProductFilters(
-		counter.locationId,
+		till.locationId,
 	);
 	const [choosing, setChoosing] = useState(null);
 	const [isMarking, setMarking] = useState(false);
 
 	const pick = useCallback(
 		(product) => {
-			if (isSoldOutAt(product, counter.locationId)) {
+			if (isSoldOutAt(product, till.locationId)) {
 				haptics.warn();
 				toast(`${product.name} is sold out. Tap Sold out to bring it back.`, { tone: "warning" });
 			} else if (hasChoices(product)) setChoosing(product);
-			else counter.add(counter.lineOf(product));
+			else till.add(till.lineOf(product));
 		},
-		[counter],
+		[till],
 	);
 
 	if (categories.length === 0) return <EmptyMenu />;
@@ -40,7 +40,7 @@ function Catalogue({ counter, width, isClosed }) {
 				<ClosedNotice />
 				<Row align="stretch">
 					<SearchField grow value={query} onChange={setQuery} />
-					<ParkedCarts counter={counter} />
+					<ParkedCarts till={till} />
 					<Button variant="secondary" label="Sold out" onPress={() => setMarking(true)} />
 				</Row>
 				{chips.length > 1 && !query ? (
@@ -57,15 +57,15 @@ function Catalogue({ counter, width, isClosed }) {
 				key={JSON.stringify([category, Boolean(query)])}
 				products={products}
 				width={width}
-				counter={counter}
+				till={till}
 				disabled={isClosed}
 				onPress={pick}
 			/>
 			{choosing ? (
-				<LineSheet counter={counter} product={choosing} onClose={() => setChoosing(null)} />
+				<LineSheet till={till} product={choosing} onClose={() => setChoosing(null)} />
 			) : null}
 			{isMarking ? (
-				<SoldOutSheet locationId={counter.locationId} onClose={() => setMarking(false)} />
+				<SoldOutSheet locationId={till.locationId} onClose={() => setMarking(false)} />
 			) : null}
 		</Stack>
 	);

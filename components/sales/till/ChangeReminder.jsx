@@ -6,8 +6,8 @@ import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Text } from "../../ui/index.js";
 
-export default function ChangeReminder({ counter }) {
-	const { sale } = useLastSale(counter);
+export default function ChangeReminder({ till }) {
+	const { sale } = useLastSale(till);
 	const format = useFormat();
 	const styles = useStyles(createStyles);
 	if (!sale || !isPositive(sale.change)) return null;

@@ -18,10 +18,10 @@ function ChangeBox({ tender: { change, short } }) {
 	return <AmountBox tone="success" label="Change" value={change ? format.money(change) : "–"} />;
 }
 
-export default function CheckoutSheet({ counter, cart, onClose }) {
+export default function CheckoutSheet({ till, cart, onClose }) {
 	const format = useFormat();
-	const { total } = priceCart(cart, counter.currency);
-	const checkout = useCheckout(counter, total);
+	const { total } = priceCart(cart, till.currency);
+	const checkout = useCheckout(till, total);
 	const { payMethod, isCash, tender, backdating } = checkout;
 
 	const footer = (
@@ -40,11 +40,11 @@ export default function CheckoutSheet({ counter, cart, onClose }) {
 		<Sheet tall title="Checkout" gap="md" footer={footer} dirty={checkout.dirty} onClose={onClose}>
 			<Stack gap="sm">
 				<AmountBox tone="accent" label="To pay" value={format.money(total)} />
-				<OrderDiscount counter={counter} cart={cart} />
+				<OrderDiscount till={till} cart={cart} />
 				<MethodField total={total} value={payMethod} onChange={checkout.setPayMethod} />
 			</Stack>
 			{isCash ? (
-				<CashFields total={total} currency={counter.currency} tender={tender} {...checkout.cash} />
+				<CashFields total={total} currency={till.currency} tender={tender} {...checkout.cash} />
 			) : (
 				<PhotoField
 					label="Proof photo"
@@ -52,7 +52,7 @@ export default function CheckoutSheet({ counter, cart, onClose }) {
 					{...checkout.proof}
 				/>
 			)}
-			<CustomerFields counter={counter} customer={cart.customer} note={cart.note} />
+			<CustomerFields till={till} customer={cart.customer} note={cart.note} />
 			{backdating ? <BackdateFields {...backdating} /> : null}
 		</Sheet>
 	);

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { TextField } from "../../ui/index.js";
 
-function CustomerFields({ counter, customer, note }) {
+function CustomerFields({ till, customer, note }) {
 	return (
 		<>
 			<TextField
@@ -13,14 +13,14 @@ function CustomerFields({ counter, customer, note }) {
 				autoCorrect={false}
 				maxLength={LIMITS.nameLength}
 				value={customer}
-				onChange={(typed) => counter.amend({ customer: typed })}
+				onChange={(typed) => till.amend({ customer: typed })}
 			/>
 			<TextField
 				label="Note"
 				placeholder="Such as no chilli"
 				maxLength={LIMITS.noteLength}
 				value={note}
-				onChange={(typed) => counter.amend({ note: typed })}
+				onChange={(typed) => till.amend({ note: typed })}
 			/>
 		</>
 	);

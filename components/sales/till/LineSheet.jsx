@@ -14,20 +14,20 @@ import { Button, Row, Sheet, Stepper, Text } from "../../ui/index.js";
 import ChoiceFields from "./ChoiceFields.jsx";
 import DiscountRow from "./DiscountRow.jsx";
 
-export default function LineSheet({ counter, product, line, onClose }) {
+export default function LineSheet({ till, product, line, onClose }) {
 	const format = useFormat();
 	const [newChoice, setChoice] = useState(line ? null : firstChoice(product));
 	const [qty, setQty] = useState(String(line?.qty ?? 1));
 	const [discount, setDiscount] = useState(line?.discount ?? null);
 
 	// Until its options are touched, a line keeps the price it was given, whatever the menu says now.
-	const chosen = newChoice ? counter.lineOf(product, newChoice) : line;
+	const chosen = newChoice ? till.lineOf(product, newChoice) : line;
 	const unmet = newChoice ? unmetGroups(product, newChoice) : [];
 	const draft = { ...chosen, qty: Number(qty), discount };
-	const priced = priceLine(draft, counter.currency);
+	const priced = priceLine(draft, till.currency);
 
 	function save(saved) {
-		if (line ? counter.replace(line, saved) : counter.add(saved)) onClose();
+		if (line ? till.replace(line, saved) : till.add(saved)) onClose();
 	}
 
 	const footer = (
@@ -47,7 +47,7 @@ export default function LineSheet({ counter, product, line, onClose }) {
 					whole
 					label="Quantity"
 					min="1"
-					max={line && mostOf(line, product, counter.locationId)}
+					max={line && mostOf(line, product, till.locationId)}
 					value={qty}
 					onChange={setQty}
 				/>
@@ -83,7 +83,7 @@ export default function LineSheet({ counter, product, line, onClose }) {
 						label="Item discount"
 						value={discount}
 						amount={priced.discount}
-						totalWith={(other) => priceLine({ ...draft, discount: other }, counter.currency).total}
+						totalWith={(other) => priceLine({ ...draft, discount: other }, till.currency).total}
 						onChange={setDiscount}
 					/>
 					<Button

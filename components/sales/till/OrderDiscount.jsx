@@ -3,15 +3,15 @@ import { memo } from "react";
 import { priceCart } from "@awning/core/sales/cart.js";
 import DiscountRow from "./DiscountRow.jsx";
 
-function OrderDiscount({ counter, cart }) {
-	const priceWith = (discount) => priceCart({ ...cart, discount }, counter.currency);
+function OrderDiscount({ till, cart }) {
+	const priceWith = (discount) => priceCart({ ...cart, discount }, till.currency);
 	return (
 		<DiscountRow
 			label="Order discount"
 			value={cart.discount}
 			amount={priceWith(cart.discount).orderDiscount}
 			totalWith={(discount) => priceWith(discount).total}
-			onChange={(discount) => counter.amend({ discount })}
+			onChange={(discount) => till.amend({ discount })}
 		/>
 	);
 }

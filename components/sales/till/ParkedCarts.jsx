@@ -18,16 +18,16 @@ import {
 } from "../../ui/index.js";
 import { linesText } from "./wording.js";
 
-function ParkedSheet({ counter, parked, onClose }) {
+function ParkedSheet({ till, parked, onClose }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
-	const current = useCart(counter);
+	const current = useCart(till);
 	function resume(cart) {
-		counter.resume(cart);
+		till.resume(cart);
 		onClose();
 	}
 	function discard(cart) {
-		counter.discard(cart);
+		till.discard(cart);
 		if (parked.length === 1) onClose();
 	}
 	return (
@@ -39,7 +39,7 @@ function ParkedSheet({ counter, parked, onClose }) {
 			<RowGroup>
 				{parked.map((cart) => {
 					const title = cart.customer.trim() || plural(countOf(cart.lines), "item");
-					const total = format.money(priceCart(cart, counter.currency).total);
+					const total = format.money(priceCart(cart, till.currency).total);
 					const contents = linesText(cart.lines);
 					return (
 						<Row key={cart.id} gap="none">
@@ -66,9 +66,9 @@ function ParkedSheet({ counter, parked, onClose }) {
 	);
 }
 
-export default function ParkedCarts({ counter }) {
+export default function ParkedCarts({ till }) {
 	const styles = useStyles(createStyles);
-	const parked = useTillState(counter, (state) => state.parked);
+	const parked = useTillState(till, (state) => state.parked);
 	const [isOpen, setOpen] = useState(false);
 	if (parked.length === 0) return null;
 	return (
@@ -83,9 +83,7 @@ export default function ParkedCarts({ counter }) {
 					{parked.length}
 				</Text>
 			</Touchable>
-			{isOpen ? (
-				<ParkedSheet counter={counter} parked={parked} onClose={() => setOpen(false)} />
-			) : null}
+			{isOpen ? <ParkedSheet till={till} parked={parked} onClose={() => setOpen(false)} /> : null}
 		</>
 	);
 }

@@ -5,12 +5,12 @@ import { SPACE } from "../../../constants/scales.js";
 import { Button, Row } from "../../ui/index.js";
 import PayButton from "./PayButton.jsx";
 
-function PayButtons({ counter, disabled, onCheckout }) {
+function PayButtons({ till, disabled, onCheckout }) {
 	const shared = { large: true, grow: true, disabled, style: styles.button };
 	return (
 		<Row align="stretch">
 			<Button {...shared} variant="secondary" label="Checkout" onPress={onCheckout} />
-			<PayButton {...shared} icon="cash-outline" label="Exact cash" onPress={() => counter.pay()} />
+			<PayButton {...shared} icon="cash-outline" label="Exact cash" onPress={() => till.pay()} />
 		</Row>
 	);
 }

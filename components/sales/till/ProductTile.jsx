@@ -1,6 +1,6 @@
 /** A product in the grid. It watches only its own count, so a tap draws no other tile again. */
 import { memo } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { countInCart } from "@awning/core/sales/cart.js";
 import { firstChoice, hasChoices } from "@awning/core/catalogue/choices.js";
 import { isSoldOutAt } from "@awning/core/catalogue/products.js";
@@ -8,18 +8,16 @@ import { useTillState } from "../../../hooks/sales/useTill.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Badge, Icon, Text, Touchable } from "../../ui/index.js";
 
-// Fitting text costs a measurement, which a short price is spared.
+// A price of up to this many characters fits any tile, so it needn't be measured.
 const ALWAYS_FITS = 7;
-// A browser would give each part of each tile a layer, and search them all at every tap.
-const FLAT = Platform.select({ web: { position: "static", zIndex: "auto" }, default: {} });
 
-function ProductTile({ product, counter, format, width, disabled, onPress }) {
+function ProductTile({ product, till, format, width, disabled, onPress }) {
 	const styles = useStyles(createStyles);
-	const count = useTillState(counter, ({ cart }) => countInCart(cart, product.id));
-	const isSoldOut = isSoldOutAt(product, counter.locationId);
+	const count = useTillState(till, ({ cart }) => countInCart(cart, product.id));
+	const isSoldOut = isSoldOutAt(product, till.locationId);
 	const price = isSoldOut
 		? "Sold out"
-		: format.money(counter.lineOf(product, firstChoice(product)).unitPrice);
+		: format.money(till.lineOf(product, firstChoice(product)).unitPrice);
 	const spoken = [product.name, price, count > 0 && `${count} in the cart`];
 
 	return (
@@ -29,21 +27,20 @@ function ProductTile({ product, counter, format, width, disabled, onPress }) {
 			onPress={() => onPress(product)}
 			style={[styles.tile, { width }, isSoldOut && styles.soldOut, count > 0 && styles.inCart]}
 		>
-			<Text variant="strong" tone={isSoldOut ? "muted" : "text"} lines={3} style={styles.flat}>
+			<Text variant="strong" tone={isSoldOut ? "muted" : "text"} lines={3}>
 				{product.name}
 			</Text>
-			<View style={[styles.foot, styles.flat]}>
+			<View style={styles.foot}>
 				<Text
 					variant="subtitle"
 					tone={isSoldOut ? "error" : "accent"}
 					fit={price.length > ALWAYS_FITS}
 					grow
-					style={styles.flat}
 				>
 					{price}
 				</Text>
 				{count === 0 && hasChoices(product) ? <Icon name="options-outline" size={18} /> : null}
-				<Badge count={count} style={styles.flat} />
+				<Badge count={count} />
 			</View>
 		</Touchable>
 	);
@@ -53,9 +50,7 @@ export default memo(ProductTile);
 
 const createStyles = ({ colors, radius, space, textScale }) =>
 	StyleSheet.create({
-		flat: FLAT,
 		tile: {
-			...FLAT,
 			flexShrink: 1,
 			minHeight: 80,
 			justifyContent: "space-between",

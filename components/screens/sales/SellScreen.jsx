@@ -16,7 +16,7 @@ export default function SellScreen() {
 	const { size, textScale } = useTheme();
 	const wide = width >= size.wideFrom * textScale;
 	const cartWidth = wide ? Math.min(WIDEST_CART, width / 2) : 0;
-	const shared = { counter: useTill(location.id), isClosed: Boolean(closedReason) };
+	const shared = { till: useTill(location.id), isClosed: Boolean(closedReason) };
 	return (
 		<Screen scroll={false} fullWidth>
 			<View key={location.id} style={[styles.parts, wide && styles.sideBySide]}>
