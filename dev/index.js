@@ -15,10 +15,6 @@ const inBrowser = Platform.OS === "web";
 // A phone stops drawing the tabs that are out of sight. A browser has to be asked to.
 enableScreens();
 
-// React Native has these, and Safari doesn't.
-globalThis.requestIdleCallback ??= (work) => setTimeout(work);
-globalThis.cancelIdleCallback ??= (request) => clearTimeout(request);
-
 // A browser test names its own server before the page loads.
 const testApiUrl = globalThis.AWNING_API_URL;
 

@@ -57,7 +57,3 @@ for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
 		dismiss: async () => true,
 	};
 }
-
-// React Native has these, and its Jest presets don't.
-globalThis.requestIdleCallback = (work) => setTimeout(work);
-globalThis.cancelIdleCallback = (request) => clearTimeout(request);

@@ -1,5 +1,4 @@
 /** Edits the recipe of a product, variant or item. Its costs and margin follow the typing. */
-import { useDeferredValue } from "react";
 import { get, useFieldArray, useFormState, useWatch } from "react-hook-form";
 import { isPositive } from "@awning/core/base/decimal.js";
 import { LIMITS } from "@awning/core/base/limits.js";
@@ -13,8 +12,6 @@ import { FigureStrip, FormField, Stack } from "../ui/index.js";
 import { marginTone } from "./wording.js";
 import RecipeLine from "./RecipeLine.jsx";
 import TargetPrice from "./TargetPrice.jsx";
-
-const FIRST_LINES = 4;
 
 function Figures({ draft: { batchCost, cost, margin }, price, madeItem }) {
 	const format = useFormat();
@@ -46,8 +43,6 @@ export default function RecipeFields({
 	const yieldName = `${prefix}yield`;
 	const { fields, append, remove } = useFieldArray({ control, name: linesName });
 	const [lines, made] = useWatch({ control, name: [linesName, yieldName] });
-	// A long recipe opens as fast as a short one: the lines out of sight follow a moment later.
-	const drawn = useDeferredValue(Infinity, FIRST_LINES);
 	const { errors } = useFormState({ control, name: linesName });
 
 	const draft = costDraft(
@@ -76,7 +71,7 @@ export default function RecipeFields({
 
 	return (
 		<Stack gap="lg">
-			{fields.slice(0, drawn).map(({ id, itemId }, index) => (
+			{fields.map(({ id, itemId }, index) => (
 				<RecipeLine
 					key={id}
 					control={control}

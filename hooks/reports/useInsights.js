@@ -1,10 +1,7 @@
 /** The figures behind Insights: what they cover, a period's totals, and the recommendations. */
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { hasFeature } from "@awning/core/team/plans.js";
-import { derivedFrom } from "@awning/core/records/derived.js";
-import { remember } from "@awning/core/base/remember.js";
-import { advisersFor, recommend } from "@awning/core/reports/recommendations.js";
+import { recommend } from "@awning/core/reports/recommendations.js";
 import { coveringTransfers, eventNeeds } from "@awning/core/reports/stockAdvice.js";
 import { summarize } from "@awning/core/reports/summary.js";
 import { recordOptions } from "../../utils/options.js";
@@ -55,62 +52,21 @@ const ADVICE_KINDS = [
 	"costChange",
 ];
 
-const advisersOn = derivedFrom(["business", ...ADVICE_KINDS], (records) =>
-	remember((today) => {
-		const needs = eventNeeds(records, today);
-		return { needs, advisers: advisersFor(records, today, needs) };
-	}),
-);
-
-function useAdvisers() {
+/**
+ * `findings` and `transfers` are each worked out only on a plan that shows them, and only once the
+ * phone `hasPast` days, as today alone would give wrong advice.
+ */
+export function useAdvice() {
 	const records = useRecords(...ADVICE_KINDS);
 	const today = useToday();
 	const hasPast = useSynced((state) => state.hasPast);
-	const isShown = hasPast && hasFeature(records.business, "recommendations");
-	const prepare = useCallback(
-		() => (isShown ? advisersOn(records)(today) : {}),
-		[isShown, records, today],
-	);
-	return { records, hasPast, prepare };
-}
-
-// As many as fill a phone's screen. Like a list's later rows, the rest follow once these are drawn.
-const FIRST_FINDINGS = 4;
-
-/** Works out the first findings while Insights is in view and idle, ready for its Advice tab. */
-export function usePreparedAdvice() {
-	const { prepare } = useAdvisers();
-	useFocusEffect(
-		useCallback(() => {
-			// In two steps, so that a tap waits for one at most.
-			let request = requestIdleCallback(() => {
-				const { advisers } = prepare();
-				request = requestIdleCallback(() => recommend(advisers, FIRST_FINDINGS));
-			});
-			return () => cancelIdleCallback(request);
-		}, [prepare]),
-	);
-}
-
-/**
- * `findings` and `transfers` are each worked out only on a plan that shows them, and only once the
- * phone `hasPast` days, as today alone would give wrong advice. While `hasMore`, only the first
- * findings are here.
- */
-export function useAdvice() {
-	const { records, hasPast, prepare } = useAdvisers();
-	const { needs, advisers } = prepare();
-	const [enough, setEnough] = useState(FIRST_FINDINGS);
-	const findings = advisers && recommend(advisers, enough);
-	const hasMore = Object.keys(advisers ?? {}).some((kind) => !(kind in findings));
-	useEffect(() => {
-		const frame = requestAnimationFrame(() => setEnough(Infinity));
-		return () => cancelAnimationFrame(frame);
-	}, []);
-	const showsTransfers = needs && !hasMore && hasFeature(records.business, "crossStall");
-	const transfers = useMemo(
-		() => showsTransfers && coveringTransfers(records, needs),
-		[showsTransfers, records, needs],
-	);
-	return { hasPast, findings, hasMore, transfers };
+	return useMemo(() => {
+		if (!hasPast || !hasFeature(records.business, "recommendations")) return { hasPast };
+		const needs = eventNeeds(records, today);
+		return {
+			hasPast,
+			findings: recommend(records, today, needs),
+			transfers: hasFeature(records.business, "crossStall") && coveringTransfers(records, needs),
+		};
+	}, [hasPast, records, today]);
 }

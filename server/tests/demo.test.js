@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { businessDay } from "@awning/core/base/days.js";
 import { pastEvents, upcomingEvents } from "@awning/core/events/events.js";
-import { advisersFor, recommend } from "@awning/core/reports/recommendations.js";
+import { recommend } from "@awning/core/reports/recommendations.js";
 import { coveringTransfers, eventNeeds } from "@awning/core/reports/stockAdvice.js";
 import { lowStock } from "@awning/core/stock/stock.js";
 import { signIn } from "../../dev/harness/actors.js";
@@ -29,7 +29,7 @@ for (const [when, moment] of Object.entries(MOMENTS)) {
 		const today = businessDay(now(), records.business);
 		const needs = eventNeeds(records, today);
 		const advice = {
-			...recommend(advisersFor(records, today, needs)),
+			...recommend(records, today, needs),
 			moves: coveringTransfers(records, needs),
 		};
 		assert.deepEqual(

@@ -49,7 +49,7 @@ function Recommendations({ findings }) {
 }
 
 export default function AdviceTab() {
-	const { hasPast, findings, hasMore, transfers } = useAdvice();
+	const { hasPast, findings, transfers } = useAdvice();
 	if (!hasPast) return <Notice message="Advice shows once this phone has synced the last month." />;
 	return (
 		<Columns>
@@ -61,16 +61,14 @@ export default function AdviceTab() {
 			>
 				<Recommendations findings={findings} />
 			</Section>
-			{hasMore ? null : (
-				<Section
-					bare
-					feature="crossStall"
-					title="Transfers between locations"
-					pitch="Cover one location's shortfall with what another can spare."
-				>
-					<Transfers transfers={transfers} />
-				</Section>
-			)}
+			<Section
+				bare
+				feature="crossStall"
+				title="Transfers between locations"
+				pitch="Cover one location's shortfall with what another can spare."
+			>
+				<Transfers transfers={transfers} />
+			</Section>
 		</Columns>
 	);
 }

@@ -1,9 +1,6 @@
 /** What a run needs beside what is on hand, and what it costs. */
-import { useDeferredValue, useMemo } from "react";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { Card, Divider, LedgerRow, Pill, SectionLabel, Stack, Text } from "../../ui/index.js";
-
-const FIRST_NEEDS = 8;
 
 function Need({ item: { name, unit }, needed, held, short }) {
 	const format = useFormat();
@@ -23,15 +20,13 @@ function Need({ item: { name, unit }, needed, held, short }) {
 
 export default function MaterialNeeds({ preview: { needs, cost }, deducts }) {
 	const format = useFormat();
-	const rows = useMemo(() => needs.map((need) => <Need key={need.item.id} {...need} />), [needs]);
-	// A long recipe answers a tap as fast as a short one: the rows out of sight follow a moment later.
-	const laterRows = useDeferredValue(rows, []).slice(FIRST_NEEDS);
 	return (
 		<Stack gap="sm">
 			<SectionLabel>Materials needed</SectionLabel>
 			<Card padding="md">
-				{rows.slice(0, FIRST_NEEDS)}
-				{laterRows}
+				{needs.map((need) => (
+					<Need key={need.item.id} {...need} />
+				))}
 				<Divider />
 				<LedgerRow label="Cost of materials" value={format.money(cost)} tone="accent" />
 			</Card>

@@ -1,5 +1,4 @@
 /** Records a purchase: a supplier, and a line for each item bought. */
-import { useDeferredValue } from "react";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
@@ -9,8 +8,6 @@ import ItemField from "../../catalogue/ItemField.jsx";
 import SupplierField from "../../fields/SupplierField.jsx";
 import { Button, FormField, LedgerRow, Sheet } from "../../ui/index.js";
 import PurchaseLineFields from "./PurchaseLineFields.jsx";
-
-const FIRST_LINES = 3;
 
 export default function PurchaseSheet({ like, isEdit, onSaved, onClose }) {
 	const format = useFormat();
@@ -26,7 +23,6 @@ export default function PurchaseSheet({ like, isEdit, onSaved, onClose }) {
 		},
 	});
 	const { control, lines } = form;
-	const drawn = useDeferredValue(Infinity, FIRST_LINES);
 	const isFull = lines.length >= LIMITS.lines;
 	const footer = (
 		<>
@@ -44,7 +40,7 @@ export default function PurchaseSheet({ like, isEdit, onSaved, onClose }) {
 			footer={footer}
 		>
 			<FormField control={control} name="supplier" as={SupplierField} kind="purchase" />
-			{lines.slice(0, drawn).map(({ id, ...line }, index) => (
+			{lines.map(({ id, ...line }, index) => (
 				<PurchaseLineFields
 					key={id}
 					{...line}
