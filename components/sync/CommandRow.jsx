@@ -1,7 +1,8 @@
 /** One change in the outbox, in words: what it was, when, and why it was turned down if it was. */
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import * as field from "@awning/core/base/fields.js";
-import { SALE, summarizeSale } from "@awning/core/sync/heldSales.js";
+import { SELL_COMMAND } from "@awning/core/sales/commands/sell.js";
+import { summarizeSale } from "@awning/core/sync/heldSales.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSynced } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";
@@ -20,7 +21,9 @@ function subjectOf(records, { name, number, orderId, itemId, productId }) {
 
 function amountOf({ type, payload }, format) {
 	const amount =
-		type === SALE ? summarizeSale(payload)?.total : field.amount.safeParse(payload.amount).data;
+		type === SELL_COMMAND
+			? summarizeSale(payload)?.total
+			: field.amount.safeParse(payload.amount).data;
 	return amount && format.money(amount, payload.currency);
 }
 

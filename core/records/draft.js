@@ -3,14 +3,11 @@ import { Refusal } from "../base/refusal.js";
 import { KINDS, totalId } from "./kinds.js";
 import { Tally } from "./tally.js";
 
-const CATALOGUE = new Set(["product", "recipe", "item"]);
-
 export class Draft {
 	written = {};
 	tallies = {};
 	undoLog = [];
 	additions = [];
-	workedOut = new Map();
 
 	/** `source` has `get`, `all` and `since`, as `Records` does. */
 	constructor(source) {
@@ -42,13 +39,6 @@ export class Draft {
 		return this.all("business")[0];
 	}
 
-	/** What `work` makes of products, recipes and items, kept by `key` until one of them changes. */
-	fromCatalogue(key, work) {
-		let result = this.workedOut.get(key);
-		if (!result) this.workedOut.set(key, (result = work()));
-		return result;
-	}
-
 	put(kind, record) {
 		this.write(kind, record.id, record);
 	}
@@ -76,7 +66,6 @@ export class Draft {
 				else table.set(id, before);
 			}
 			this.additions.length = additions;
-			this.workedOut.clear();
 			throw error;
 		}
 	}
@@ -108,7 +97,6 @@ export class Draft {
 		const table = (this.written[kind] ??= new Map());
 		this.undoLog.push([table, id, table.get(id)]);
 		table.set(id, record);
-		if (CATALOGUE.has(kind)) this.workedOut.clear();
 	}
 
 	overlay(kind, records) {

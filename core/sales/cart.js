@@ -1,6 +1,7 @@
 /** An order before it is paid. Its lines keep the names and prices that the seller was shown. */
 import { compare } from "../base/decimal.js";
 import { LIMITS } from "../base/limits.js";
+import { chargeFor } from "./charged.js";
 import { priceOrder } from "./pricing.js";
 import { isSoldOutAt } from "../catalogue/products.js";
 import { Refusal } from "../base/refusal.js";
@@ -34,6 +35,12 @@ export const priceCart = ({ lines, discount }, currency) =>
 
 /** A line's `discount` as an amount, and its `total` after that. */
 export const priceLine = (line, currency) => priceOrder({ lines: [line], currency }).lines[0];
+
+/** The `order.sell` payload for a cart, with the totals that the seller was shown. */
+export function saleOfCart({ id: _orderId, ...cart }, details) {
+	const sale = { ...cart, ...details };
+	return { ...sale, charged: chargeFor(sale) };
+}
 
 function refuseOver(amount, limit, sentence) {
 	if (compare(amount, limit) > 0) {

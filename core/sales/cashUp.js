@@ -8,12 +8,15 @@ import { PAY_METHODS } from "./pricing.js";
 const reading = z.object({ amount: field.amount, note: field.note });
 const payment = z.object({ amount: field.positiveAmount, note: field.note });
 
-/** A day's latest float and latest count stand. What is paid in and out adds up. */
+/**
+ * Only a day's latest float and latest count are used, while what is paid in and out adds up. Each
+ * kind's `schema` serves its form and its commands.
+ */
 export const CASH_ENTRY_KINDS = {
-	float: { name: "Float", schema: reading, latestStands: true },
+	float: { name: "Float", schema: reading, replacesEarlier: true },
 	paidIn: { name: "Paid in", schema: payment },
 	paidOut: { name: "Paid out", schema: payment },
-	count: { name: "Cash count", schema: reading, latestStands: true },
+	count: { name: "Cash count", schema: reading, replacesEarlier: true },
 };
 
 function takingsOf(figures) {
@@ -50,7 +53,8 @@ export function cashUp(till, cashEntries) {
 		box: { float, sales, refunds, paidIn, paidOut, expected, counted, difference },
 		entries: sorted.map((entry) => ({
 			...entry,
-			replaced: Boolean(CASH_ENTRY_KINDS[entry.kind].latestStands) && entry !== latest(entry.kind),
+			replaced:
+				Boolean(CASH_ENTRY_KINDS[entry.kind].replacesEarlier) && entry !== latest(entry.kind),
 		})),
 	};
 }

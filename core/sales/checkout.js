@@ -12,7 +12,7 @@ export function quickTenders(total, currency) {
 	const { notes } = CURRENCIES[currency];
 	const rounded = notes.map((note) => multiply(roundUp(divide(total, note)), note));
 	const sums = [...new Set(rounded)].filter((sum) => compare(sum, total) > 0).sort(compare);
-	// With too many to show, a handful of small notes is less likely than one large one.
+	// With too many to show, the smallest sum goes first, unless it is a single note.
 	const skipsFirst = sums.length > QUICK_TENDERS && !notes.includes(Number(sums[0]));
 	return sums.slice(skipsFirst ? 1 : 0).slice(0, QUICK_TENDERS);
 }

@@ -1,7 +1,6 @@
 /** What orders add to a location's day: the owner's day total, and the till's total for cash-up. */
 import { sum } from "../base/decimal.js";
-import { under } from "../records/tally.js";
-import { standing } from "./orders.js";
+import { entriesInForce } from "./orders.js";
 import { partsOfRefund } from "./refunds.js";
 
 /** Adds sold lines to a day's sales, cost and products, or takes them away when `sign` is -1. */
@@ -9,17 +8,17 @@ export function tallyLines(draft, place, lines, sign = 1) {
 	for (const { productId, variantId, options = [], qty, paid: sales, cost, costed } of lines) {
 		const uncosted = costed ? "0" : sales;
 		const product = { qty, sales, cost, uncosted };
-		if (variantId) product.variants = under(variantId, { qty, sales });
+		if (variantId) product.variants = { [variantId]: { qty, sales } };
 		if (options.length > 0) {
 			product.options = Object.fromEntries(options.map((option) => [option.id, { qty }]));
 		}
-		const figures = { sales, cost, uncosted, products: under(productId, product) };
+		const figures = { sales, cost, uncosted, products: { [productId]: product } };
 		draft.tally("dayTotal", place, figures, sign);
 	}
 }
 
 export function tallyPayment(draft, order, sign = 1) {
-	const figures = { methods: under(order.payMethod, { orders: 1, sales: order.total }) };
+	const figures = { methods: { [order.payMethod]: { orders: 1, sales: order.total } } };
 	draft.tally("dayTotal", order, figures, sign);
 	draft.tally("tillTotal", order, figures, sign);
 }
@@ -27,8 +26,8 @@ export function tallyPayment(draft, order, sign = 1) {
 export function tallyOrder(draft, order, sign = 1) {
 	const taken = { orders: 1, sales: order.total };
 	const discounts = sum([order.orderDiscount, ...order.lines.map((line) => line.discount)]);
-	const staff = under(order.staffId, taken);
-	const hours = under(order.hour, taken);
+	const staff = { [order.staffId]: taken };
+	const hours = { [order.hour]: taken };
 	draft.tally("dayTotal", order, { orders: 1, discounts, staff, hours }, sign);
 	draft.tally("tillTotal", order, { orders: 1, discounts }, sign);
 	tallyPayment(draft, order, sign);
@@ -65,8 +64,8 @@ export function tallyRefund(draft, order, { parts, amount, method, day, hour, ma
 /** All that an order has added to the totals so far: its sale, and what was given back since. */
 export function tallyOrderHistory(draft, order) {
 	tallyOrder(draft, order);
-	for (const entry of standing(order, "void")) tallyVoid(draft, order, entry);
-	for (const entry of standing(order, "refund")) {
+	for (const entry of entriesInForce(order, "void")) tallyVoid(draft, order, entry);
+	for (const entry of entriesInForce(order, "refund")) {
 		tallyRefund(draft, order, { ...entry, parts: partsOfRefund(order, entry) });
 	}
 }

@@ -20,7 +20,7 @@ export const whyNotChangeable = (order, member, today) =>
 	order.voided ? "This order was voided." : whyNotUndoable(order, member, today);
 
 /** The voids or the refunds in an order's log that haven't been undone. */
-export function standing(order, type) {
+export function entriesInForce(order, type) {
 	const undone = new Set(order.log.flatMap((entry) => entry.undoes ?? []));
 	return order.log.filter((entry) => entry.type === type && !undone.has(entry.id));
 }

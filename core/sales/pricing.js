@@ -12,28 +12,34 @@ function discountOn(amount, discount, currency) {
 	return min(amount, roundMoney(exact, currency));
 }
 
+/** A line's price before any discount. */
+export const fullPriceOf = ({ unitPrice, qty }, currency) =>
+	multiply(roundMoney(unitPrice, currency), qty);
+
 /**
  * Prices lines of `{ unitPrice, qty, discount }` under an order's `discount`. Each line gets its
  * `discount` as an amount, its `total` after that, and what was `paid` for it after its share of
  * the order's discount.
  */
 export function priceOrder({ lines, discount, currency }) {
-	const priced = lines.map((line) => {
-		const unitPrice = roundMoney(line.unitPrice, currency);
-		const gross = multiply(unitPrice, line.qty);
-		const off = discountOn(gross, line.discount, currency);
-		const total = line.discount ? subtract(gross, off) : gross;
-		return { unitPrice, discount: off, total, paid: total };
+	const discounted = lines.map((line) => {
+		const fullPrice = fullPriceOf(line, currency);
+		const amountOff = discountOn(fullPrice, line.discount, currency);
+		return { discount: amountOff, total: subtract(fullPrice, amountOff) };
 	});
-	const totals = priced.map((line) => line.total);
-	const subtotal = sum(totals);
+	const lineTotals = discounted.map((line) => line.total);
+	const subtotal = sum(lineTotals);
 	const orderDiscount = discountOn(subtotal, discount, currency);
-	if (discount) {
-		spread(orderDiscount, totals, currency).forEach((share, index) => {
-			priced[index].paid = subtract(totals[index], share);
-		});
-	}
-	return { lines: priced, subtotal, orderDiscount, total: subtract(subtotal, orderDiscount) };
+	const shares = spread(orderDiscount, lineTotals, currency);
+	return {
+		lines: discounted.map((line, index) => ({
+			...line,
+			paid: subtract(line.total, shares[index]),
+		})),
+		subtotal,
+		orderDiscount,
+		total: subtract(subtotal, orderDiscount),
+	};
 }
 
 /** The change from a cash tender, or null when the tender is short. */

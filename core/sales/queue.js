@@ -1,7 +1,6 @@
 /** The kitchen's view of orders: which are waiting, for how long, and what is left to make. */
 import { MINUTE, momentOf } from "../base/days.js";
 import { ORDER_STATUSES, unrefundedQty } from "./orders.js";
-import { remember } from "../base/remember.js";
 
 const LATE_MINUTES = 10;
 
@@ -52,14 +51,12 @@ export const lastMovedAt = (queue) =>
 		0,
 	);
 
-const dishKey = remember((productId, variantId) => `${productId}:${variantId}`);
-
 /** `{ key, name, variantName, qty }` for each dish that is queued or being prepared, most first. */
 export function leftToMake(queue) {
 	const dishes = new Map();
 	for (const { lines } of queue.filter(isUnmade)) {
 		for (const line of lines.filter(isOwed)) {
-			const key = dishKey(line.productId, line.variantId);
+			const key = `${line.productId}:${line.variantId}`;
 			const qty = unrefundedQty(line) + (dishes.get(key)?.qty ?? 0);
 			dishes.set(key, { key, name: line.name, variantName: line.variantName, qty });
 		}

@@ -3,8 +3,8 @@ import { divide, max, multiply, subtract, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
 
 /**
- * The part of a line that its next `qty` units stand for: their running share, less what `earlier`
- * parts took. So the parts add up to exactly the whole, whichever of them are undone on the way.
+ * The price, cost and stock of the next `qty` units of a line: the share of all units refunded so
+ * far, less what `earlier` refunds took. So 10.00 for three refunds as 3.33, 3.34 and 3.33.
  */
 function nextPart(line, qty, earlier, currency) {
 	const units = earlier.reduce((count, part) => count + part.qty, qty);
@@ -26,7 +26,10 @@ function nextPart(line, qty, earlier, currency) {
 	};
 }
 
-/** A line's refunded parts, by refund id. They are replayed, as costs can't go in the log that staff see. */
+/**
+ * A line's refunded parts, by refund id. They are worked out from the log and not stored in it,
+ * because they hold costs and staff can read the log.
+ */
 function refundedParts({ lines, log, currency }, index) {
 	const parts = new Map();
 	for (const entry of log) {
@@ -43,7 +46,7 @@ export const partsToRefund = (order, picks) =>
 		nextPart(order.lines[index], qty, [...refundedParts(order, index).values()], order.currency),
 	);
 
-/** The parts that a standing refund gave back. */
+/** The parts that a refund gave back. It must not have been undone. */
 export const partsOfRefund = (order, { id, lines }) =>
 	lines.map(({ index }) => refundedParts(order, index).get(id));
 

@@ -7,14 +7,19 @@ import { sum } from "../base/decimal.js";
 import { id as idSchema, moment, parse } from "../base/fields.js";
 import { summarizeChange, targetsOf } from "./heldChanges.js";
 import { LIMITS } from "../base/limits.js";
-import { changeFrom, priceOrder } from "../sales/pricing.js";
+import { changeFrom } from "../sales/pricing.js";
 import { Refusal } from "../base/refusal.js";
+import { chargedSchema, totalsAddUp, totalsOf } from "../sales/charged.js";
+import { SELL_COMMAND } from "../sales/commands/sell.js";
 
-export const SALE = "order.sell";
+/** Drops totals that are unreadable or don't add up, so a sale is shown and accepted at its prices. */
+const heldSaleSchema = COMMANDS[SELL_COMMAND].schema
+	.extend({ charged: chargedSchema.catch(null) })
+	.transform((sale) => (totalsAddUp(sale) ? sale : { ...sale, charged: null }));
 
 /** A sale in brief, from its payload, or null when it can't be read. */
 export function summarizeSale(payload) {
-	const { data: sale } = COMMANDS[SALE].schema.safeParse(payload);
+	const { data: sale } = heldSaleSchema.safeParse(payload);
 	if (!sale) return null;
 	const { number, locationId, payMethod, currency, backdatedTo } = sale;
 	const lines = sale.lines.map(({ name, variantName, qty }) => ({ name, variantName, qty }));
@@ -25,12 +30,12 @@ export function summarizeSale(payload) {
 		currency,
 		backdatedTo,
 		lines,
-		total: priceOrder(sale).total,
+		total: totalsOf(sale).total,
 	};
 }
 
-// Commands are kept as JSON text, which can hold what PostgreSQL's own JSON can't.
-function freeze(command, now) {
+// Commands are kept as text, as a refused one may hold characters that PostgreSQL's jsonb rejects.
+function serialize(command, now) {
 	const createdAt = Math.min(moment.catch(now).parse(command.createdAt), now);
 	const { id, type, payload } = command;
 	return { createdAt, text: JSON.stringify({ id, type, createdAt, payload }) };
@@ -40,15 +45,15 @@ function freeze(command, now) {
 function holdWith(draft, id, command, { memberId, now }) {
 	const held = draft.get("heldSale", id);
 	if (!held || held.memberId !== memberId || held.commands.length >= LIMITS.lines) return false;
-	draft.put("heldSale", { ...held, commands: [...held.commands, freeze(command, now).text] });
+	draft.put("heldSale", { ...held, commands: [...held.commands, serialize(command, now).text] });
 	return true;
 }
 
 /** Holds a refused sale, a forbidden change to money or a later command on a held sale, and no other. */
 function hold(draft, command, { code, message }, sender) {
 	const change = code === "forbidden" ? summarizeChange(draft, command) : null;
-	if (command.type === SALE || change) {
-		const { createdAt, text } = freeze(command, sender.now);
+	if (command.type === SELL_COMMAND || change) {
+		const { createdAt, text } = serialize(command, sender.now);
 		draft.put("heldSale", {
 			id: command.id,
 			memberId: sender.memberId,
@@ -65,7 +70,7 @@ function hold(draft, command, { code, message }, sender) {
 	return isOrderChange && Boolean(orderId) && holdWith(draft, orderId, command, sender);
 }
 
-/** A move of many orders passes over those that are held, so each of them keeps its own part. */
+/** `queue.move` skips held sales, so each one's move is held with it, to apply if it is accepted. */
 function holdMoves(draft, command, sender) {
 	const { data } = COMMANDS[command.type].schema.safeParse(command.payload);
 	for (const payload of data?.moves ?? []) {
@@ -76,7 +81,7 @@ function holdMoves(draft, command, sender) {
 /** Runs a command that a phone sent, and returns its result: applied, held or refused. */
 export function settleCommand(draft, command, sender) {
 	if (command.type === "queue.move") holdMoves(draft, command, sender);
-	// By itself, an undo would find nothing to do, and leave the owner to accept the mistake.
+	// An undo of a held change is held with it, or the owner would accept the mistake without it.
 	const heldId = targetsOf(command).find((id) => holdWith(draft, id, command, sender));
 	if (heldId) {
 		return {
@@ -98,7 +103,7 @@ export function turnDown(draft, command, { code, message, details }, sender) {
 	return { status, error: { code, message, ...details } };
 }
 
-/** The readable commands that are held, but for a sale itself, each with its parsed payload. */
+/** The held commands other than the sale itself, with parsed payloads. Unreadable ones are left out. */
 export const laterChanges = (held) =>
 	held.commands.slice(held.change ? 0 : 1).flatMap((text) => {
 		const change = JSON.parse(text);
@@ -115,10 +120,10 @@ export function heldTotals(heldSales) {
 	}));
 }
 
-/** The owner vouches that it was paid, so a short tender or a date in the future can't stop it. */
+/** The owner vouches that it was paid, so bad totals, a short tender or a future date can't stop it. */
 function vouchedFor(command) {
-	const sale = parse(COMMANDS[SALE].schema, command.payload);
-	if (changeFrom(sale.tendered ?? 0, priceOrder(sale).total) === null) sale.tendered = null;
+	const sale = parse(heldSaleSchema, command.payload);
+	if (changeFrom(sale.tendered ?? 0, totalsOf(sale).total) === null) sale.tendered = null;
 	if (sale.backdatedTo > command.createdAt) sale.backdatedTo = null;
 	return { ...command, payload: sale };
 }
@@ -133,3 +138,5 @@ export function acceptHeldSale(draft, id, now) {
 	draft.remove("heldSale", id);
 	for (const command of later) settleCommand(draft, command, sender);
 }
+
+export { SELL_COMMAND as SALE };

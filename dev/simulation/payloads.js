@@ -1,6 +1,7 @@
 /** A random payload for every type of command, from what one phone can see. */
 import { addDays, businessDay, HOUR } from "@awning/core/base/days.js";
-import { ORDER_STATUSES, standing, undoOf } from "@awning/core/sales/orders.js";
+import { ORDER_STATUSES, entriesInForce, undoOf } from "@awning/core/sales/orders.js";
+import { chargeFor } from "@awning/core/sales/charged.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { optionsOf, saleLine } from "@awning/core/catalogue/products.js";
 
@@ -35,7 +36,7 @@ export function payloadMakers(records, { random, now, newId }) {
 		pick(
 			records
 				.all("order")
-				.flatMap((sold) => standing(sold, type).map((entry) => undoOf(sold, entry)[1])),
+				.flatMap((sold) => entriesInForce(sold, type).map((entry) => undoOf(sold, entry)[1])),
 		) ?? {};
 
 	function countedLine() {
@@ -54,15 +55,21 @@ export function payloadMakers(records, { random, now, newId }) {
 		return { ...saleLine(product, choice, locationId, records.business), discount: discount() };
 	}
 
-	return {
-		"order.sell": () => ({
+	/** Most carry their totals, as a cart's do. The rest are as an older phone sends them. */
+	function sale() {
+		const details = {
 			locationId,
 			currency: records.business.currency,
-			lines: some(line),
+			lines: some(line).filter(Boolean),
 			discount: discount(),
 			payMethod,
 			backdatedTo: chance(0.1) ? now - between(1, 100) * HOUR : null,
-		}),
+		};
+		return chance(0.8) ? { ...details, charged: chargeFor(details) } : details;
+	}
+
+	return {
+		"order.sell": sale,
 		"order.status": () => ({
 			orderId: order.id,
 			status: pick(Object.keys(ORDER_STATUSES)),

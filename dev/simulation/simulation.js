@@ -1,7 +1,7 @@
 /** Three real sync clients and the real server, through a seeded run of work and faults. */
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import { HOUR, MINUTE } from "@awning/core/base/days.js";
-import { SALE } from "@awning/core/sync/heldSales.js";
+import { SELL_COMMAND } from "@awning/core/sales/commands/sell.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { RIGHTS } from "@awning/core/team/rights.js";
@@ -53,7 +53,7 @@ async function playSeed(server, clock, seed) {
 		]();
 		await phone.client
 			.send(type, payload)
-			.then((id) => type === SALE && confirmed.push(id), allowRefusal);
+			.then((id) => type === SELL_COMMAND && confirmed.push(id), allowRefusal);
 	}
 
 	const owner = await signUp(server, { plan: "multiStall", timeZone: "UTC" });
@@ -71,7 +71,7 @@ async function playSeed(server, clock, seed) {
 		await hire(server, owner, terms(1)),
 	];
 	const staffPath = `/members/${actors[2].account.memberId}`;
-	const meanwhile = () => command(anyPhone(), SALE);
+	const meanwhile = () => command(anyPhone(), SELL_COMMAND);
 	const phones = actors.map(
 		(actor) => new FaultyPhone(actor, { random, now: () => clock.now, newId, meanwhile }),
 	);
@@ -83,11 +83,11 @@ async function playSeed(server, clock, seed) {
 
 	const types = Object.keys(COMMANDS);
 	const moves = {
-		sell: (phone) => command(phone, SALE),
+		sell: (phone) => command(phone, SELL_COMMAND),
 		command: (phone) => command(phone, types[between(0, types.length - 1)]),
 		// More than a batch waits, so that one is sent ahead of the other's answer.
 		async rush(phone) {
-			for (let sold = 0; sold <= LIMITS.batchCommands; sold++) await command(phone, SALE);
+			for (let sold = 0; sold <= LIMITS.batchCommands; sold++) await command(phone, SELL_COMMAND);
 		},
 		sync: (phone) => phone.client.sync(),
 		signal: (phone) => (phone.isOffline = chance(0.4)),

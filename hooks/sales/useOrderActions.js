@@ -2,7 +2,7 @@
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import {
 	leftToRefund,
-	standing,
+	entriesInForce,
 	undoOf,
 	unshownChanges,
 	whyNotUndoable,
@@ -79,7 +79,7 @@ export function useOrderActions(order) {
 		canChange,
 		canRefund: canChange && leftToRefund(order).length > 0,
 		canVoid: canChange && !whyNotVoidable(order, today),
-		undoable: lockedReason ? [] : standing(order, order.voided ? "void" : "refund"),
+		undoable: lockedReason ? [] : entriesInForce(order, order.voided ? "void" : "refund"),
 		undo,
 		share,
 		setProof,

@@ -6,7 +6,7 @@ import { addDays, HOUR } from "../../base/days.js";
 import { subtract, sum } from "../../base/decimal.js";
 import { matchesFilter } from "../../sync/history.js";
 import { importDay } from "../../importing/sales.js";
-import { standing, undoOf } from "../../sales/orders.js";
+import { entriesInForce, undoOf } from "../../sales/orders.js";
 import { saleLine } from "../../catalogue/products.js";
 import { Refusal } from "../../base/refusal.js";
 import {
@@ -148,7 +148,7 @@ function play(stall, { type, ...action }) {
 	const orders = records.all("order");
 	if (type in UNDONE_BY) {
 		const undos = orders.flatMap((order) =>
-			standing(order, UNDONE_BY[type]).map((entry) => undoOf(order, entry)),
+			entriesInForce(order, UNDONE_BY[type]).map((entry) => undoOf(order, entry)),
 		);
 		return stall.send(...(undos[action.which % undos.length] ?? [type, {}]));
 	}
@@ -192,7 +192,7 @@ function takingsInHistory(records, { locationId, day }) {
 	const sold = orders.filter((order) => matchesFilter(order, { locationId, from: day, to: day }));
 	const refunds = orders
 		.filter((order) => order.locationId === locationId)
-		.flatMap((order) => standing(order, "refund").filter((entry) => entry.day === day));
+		.flatMap((order) => entriesInForce(order, "refund").filter((entry) => entry.day === day));
 	const sales = subtract(
 		sum(sold.map((order) => order.total)),
 		sum(refunds.map((entry) => entry.amount)),

@@ -3,35 +3,39 @@ import { z } from "zod";
 import { requireNotFuture } from "../../base/days.js";
 import * as field from "../../base/fields.js";
 import { roundMoney } from "../../base/money.js";
+import { CASH_ENTRY_KINDS } from "../cashUp.js";
 
-/** A day's latest float and latest count stand. What is paid in and out adds up. */
+/** The amount is checked after rounding, so that 0.001 can't be stored as a pay-out of nothing. */
+function saveEntry(draft, entry, { business, member, at }) {
+	const rounded = { ...entry, amount: roundMoney(entry.amount, business.currency) };
+	field.parse(CASH_ENTRY_KINDS[entry.kind].schema, rounded);
+	draft.put("cashEntry", { ...rounded, memberId: member.id, at });
+}
+
 const recordCash = {
 	label: "Cash-up entry",
 	right: "sales",
 	schema: z.object({
 		locationId: field.id,
 		day: field.day,
-		kind: z.enum(["float", "paidIn", "paidOut", "count"]),
+		kind: field.oneOf(CASH_ENTRY_KINDS),
 		amount: field.amount,
 		note: field.note.default(""),
 	}),
-	apply(draft, entry, { id, business, member, at, day }) {
-		requireNotFuture(entry.day, day);
-		const amount = roundMoney(entry.amount, business.currency);
-		draft.put("cashEntry", { id, ...entry, amount, memberId: member.id, at });
+	apply(draft, entry, context) {
+		requireNotFuture(entry.day, context.day);
+		saveEntry(draft, { id: context.id, ...entry }, context);
 	},
 };
 
-/** In one step, so that the box is never off by a half-made change. */
+/** One command instead of a delete and a new entry, of which only one might apply. */
 const correctCash = {
 	label: "Cash-up correction",
 	right: "sales",
 	schema: z.object({ id: field.id, amount: field.amount, note: field.note.default("") }),
 	locations: ({ id }, draft) => [draft.need("cashEntry", id).locationId],
-	apply(draft, { id, amount, note }, { business, member, at }) {
-		const entry = draft.need("cashEntry", id);
-		const corrected = { amount: roundMoney(amount, business.currency), note };
-		draft.put("cashEntry", { ...entry, ...corrected, memberId: member.id, at });
+	apply(draft, correction, context) {
+		saveEntry(draft, { ...draft.need("cashEntry", correction.id), ...correction }, context);
 	},
 };
 

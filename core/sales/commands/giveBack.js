@@ -4,7 +4,7 @@ import { hourOfDay } from "../../base/days.js";
 import { add, subtract } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { negateLines, postEntry } from "../../stock/ledger.js";
-import { standing, whyNotChangeable, whyNotUndoable, whyNotVoidable } from "../orders.js";
+import { entriesInForce, whyNotChangeable, whyNotUndoable, whyNotVoidable } from "../orders.js";
 import { tallyRefund, tallyVoid } from "../orderTotals.js";
 import { PAY_METHODS } from "../pricing.js";
 import { sumFigures } from "../../records/tally.js";
@@ -77,16 +77,16 @@ function setRepeats(draft, order, current, repeats) {
 function voidOrder(draft, order, { reason, made }, context) {
 	const entry = signed({ type: "void", id: context.id, reason, made }, context);
 	const objection = whyNotVoidable({ ...order, voided: false }, context.day);
-	const [current] = standing(order, "void");
+	const [current] = entriesInForce(order, "void");
 	if (!current) {
 		refuseIf(objection);
 		applyVoid(draft, order, [entry]);
 	} else if (!objection) setRepeats(draft, order, current, [...current.repeats, entry]);
 }
 
-/** Takes back only the voids that the phone saw, so another's stands in any order of arrival. */
+/** Undoes only the voids that this phone had seen. Another phone's void keeps the order voided. */
 function undoVoid(draft, order, { voidIds }, context) {
-	const [current] = standing(order, "void");
+	const [current] = entriesInForce(order, "void");
 	if (!current) return;
 	refuseIf(whyNotUndoable(order, context.member, context.day));
 	const unseen = current.repeats.filter(({ id }) => !voidIds.includes(id));
@@ -133,9 +133,9 @@ function refund(draft, order, { lines: picks, method, reason, made }, context) {
 	});
 }
 
-/** It comes off the day and hour of the refund. One that is undone already, or was refused, needs nothing. */
+/** Corrects the totals of the refund's own day and hour. Does nothing if the refund isn't in force. */
 function undoRefund(draft, order, { refundId }, context) {
-	const mistake = standing(order, "refund").find(({ id }) => id === refundId);
+	const mistake = entriesInForce(order, "refund").find(({ id }) => id === refundId);
 	if (!mistake) return;
 	refuseIf(whyNotUndoable(order, context.member, context.day));
 	const parts = partsOfRefund(order, mistake);

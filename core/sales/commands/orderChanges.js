@@ -6,7 +6,10 @@ import { PAY_METHODS } from "../pricing.js";
 import giveBack from "./giveBack.js";
 import { logged, onOrder, refuseIf } from "./onOrder.js";
 
-/** `seenAt` is the `statusAt` that the phone saw, so that a slow clock can't lose to it. */
+/**
+ * The latest change wins. `seenAt` is the `statusAt` that the phone saw: this change counts as
+ * later than that one, even if the phone's clock is slow.
+ */
 function setStatus(draft, order, { status, seenAt }, { at }) {
 	const statusAt = Math.max(at, Math.min(seenAt, order.statusAt) + 1);
 	if (statusAt >= order.statusAt) draft.put("order", { ...order, status, statusAt });

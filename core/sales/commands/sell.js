@@ -1,17 +1,21 @@
-/** Ringing up a sale. It carries the names and prices charged, so a changed menu can't stop it. */
+/** Ringing up a sale. It carries its names, prices and totals, so a changed menu can't alter it. */
 import { z } from "zod";
 import { whyNotBackdated } from "../checkout.js";
 import { businessDay, HOUR, hourOfDay } from "../../base/days.js";
-import { subtract, sum } from "../../base/decimal.js";
+import { sum } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
-import { postEntry } from "../../stock/ledger.js";
+import { negateLines, postEntry } from "../../stock/ledger.js";
 import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
 import { tallyOrder } from "../orderTotals.js";
-import { changeFrom, PAY_METHODS, priceOrder } from "../pricing.js";
+import { changeFrom, PAY_METHODS } from "../pricing.js";
 import { Refusal } from "../../base/refusal.js";
 import { can } from "../../team/rights.js";
-import { costLine } from "../saleCosting.js";
+import { stockUsedBy, unitCosts, valueOf } from "../../catalogue/costing.js";
+import { sumFigures } from "../../records/tally.js";
+import { chargedSchema, chargeFor, totalsAddUp, totalsOf } from "../charged.js";
+
+export const SELL_COMMAND = "order.sell";
 
 const label = field.forgivingText(LIMITS.nameLength).default("");
 
@@ -39,6 +43,7 @@ const schema = z.object({
 	currency: field.currency,
 	lines: field.someOf(lineSchema, "Add something to the cart first."),
 	discount: discountSchema.nullable().default(null),
+	charged: chargedSchema.nullable().default(null),
 	payMethod: field.oneOf(PAY_METHODS),
 	tendered: field.amount.nullable().default(null),
 	proofPhotoId: field.id.nullable().default(null),
@@ -51,7 +56,7 @@ function whenSold({ backdatedTo }, { at, createdAt, member, lastSyncAt }) {
 	const isBackdated = backdatedTo !== null;
 	const reason = isBackdated && whyNotBackdated(backdatedTo, createdAt);
 	if (reason) throw new Refusal("invalid", reason, { field: "backdatedTo" });
-	// A phone that has synced since can only date a sale this early by turning its clock back.
+	// A sale dated well before its phone's last sync means that the clock was turned back.
 	const isEarly = isBackdated || (lastSyncAt && at < lastSyncAt - HOUR);
 	if (isEarly && !can(member, "backdate")) {
 		throw new Refusal("forbidden", `${member.name} may not give a sale an earlier date.`);
@@ -72,35 +77,38 @@ function settlePayment({ payMethod, tendered, currency }, total) {
 	return { tendered: handed, change };
 }
 
-function apply(draft, sale, context) {
-	const { id, member, business } = context;
-	const soldAt = whenSold(sale, context);
-	const day = soldAt === context.at ? context.day : businessDay(soldAt, business);
-	const priced = priceOrder(sale);
-	const taken = {};
-	const lines = sale.lines.map((line, index) => {
-		const { uses, costed, cost } = costLine(draft, line, soldAt);
-		for (const itemId in uses) taken[itemId] = subtract(taken[itemId] ?? 0, uses[itemId]);
-		const { productId, name, variantId, variantName, options, qty } = line;
-		const { unitPrice, discount, total, paid } = priced.lines[index];
+function requireSoundTotals(sale) {
+	if (totalsAddUp(sale)) return;
+	const { charged, currency } = sale;
+	const message = `This sale's totals don't add up. It says that ${charged.total} ${currency} was charged, and its prices come to ${chargeFor(sale).total} ${currency}.`;
+	throw new Refusal("invalid", message, { field: "charged" });
+}
+
+/** The order's lines: each with what was charged, the stock that it `uses`, and its cost when sold. */
+function orderLines(draft, sale, totals, soldAt) {
+	const costOf = unitCosts(draft, soldAt);
+	return sale.lines.map((line, index) => {
+		const { uses, costed } = stockUsedBy(draft, line);
 		return {
-			productId,
-			name,
-			variantId,
-			variantName,
-			options,
-			qty,
-			unitPrice,
-			discount,
-			total,
-			paid,
-			cost,
+			...line,
+			...totals.lines[index],
+			unitPrice: roundMoney(line.unitPrice, sale.currency),
+			cost: valueOf(uses, costOf),
 			costed,
 			uses,
 			refundedQty: 0,
 		};
 	});
-	const { tendered, change } = settlePayment(sale, priced.total);
+}
+
+function apply(draft, sale, context) {
+	const { id, member, business } = context;
+	const soldAt = whenSold(sale, context);
+	const day = businessDay(soldAt, business);
+	requireSoundTotals(sale);
+	const totals = totalsOf(sale);
+	const lines = orderLines(draft, sale, totals, soldAt);
+	const { tendered, change } = settlePayment(sale, totals.total);
 	const order = {
 		id,
 		number: sale.number,
@@ -108,8 +116,8 @@ function apply(draft, sale, context) {
 		staffId: member.id,
 		currency: sale.currency,
 		lines,
-		orderDiscount: priced.orderDiscount,
-		total: priced.total,
+		orderDiscount: totals.orderDiscount,
+		total: totals.total,
 		estCost: sum(lines.map((line) => line.cost)),
 		payMethod: sale.payMethod,
 		tendered,
@@ -140,8 +148,8 @@ function apply(draft, sale, context) {
 		memberId: member.id,
 		at: soldAt,
 		day,
-		lines: taken,
+		lines: negateLines(sumFigures(lines.map((line) => line.uses))),
 	});
 }
 
-export default { "order.sell": { label: "Sale", right: "sales", schema, apply } };
+export default { [SELL_COMMAND]: { label: "Sale", right: "sales", schema, apply } };

@@ -113,3 +113,18 @@ test("takings follow corrections, voids and refunds by another method", () => {
 		voided: "7",
 	});
 });
+
+test("cash paid in or out must be more than 0, while a float or a count may be 0", () => {
+	const stall = till();
+	const refusal = { message: "Must be more than 0.", details: { field: "amount" } };
+	for (const kind of ["paidIn", "paidOut"]) {
+		const id = stall.enter(kind, 5);
+		for (const amount of ["0", "0.004"]) {
+			assert.throws(() => stall.enter(kind, amount), refusal);
+			assert.throws(() => stall.send("cash.correct", { id, amount }), refusal);
+		}
+	}
+	stall.enter("float", 0);
+	stall.send("cash.correct", { id: stall.enter("count", 5), amount: 0 });
+	assert.equal(stall.cashUp().box.difference, "0");
+});

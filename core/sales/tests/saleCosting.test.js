@@ -1,4 +1,4 @@
-/** A batch costs each repeated line once, and must still notice what changes within it. */
+/** A sale is costed by the recipes and unit costs that held when it was sold. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { runCommand } from "../../sync/commands.js";

@@ -5,7 +5,7 @@ import fc from "fast-check";
 import { runCommand } from "../../sync/commands.js";
 import { DAY } from "../../base/days.js";
 import { isNegative, sum } from "../../base/decimal.js";
-import { leftToRefund, standing, undoOf } from "../orders.js";
+import { leftToRefund, entriesInForce, undoOf } from "../orders.js";
 import { Draft } from "../../records/draft.js";
 import { refundedOnLine } from "../refunds.js";
 import { booksOf } from "../../../dev/harness/books.js";
@@ -85,7 +85,7 @@ for (const type of ["void", "refund"]) {
 		const second = stall.giveBack(type);
 		const before = booksOf(stall);
 		stall.undo(first, { memberId: "ben" });
-		assert.deepEqual([standing(stall.order(), type), booksOf(stall)], [[second], before]);
+		assert.deepEqual([entriesInForce(stall.order(), type), booksOf(stall)], [[second], before]);
 	});
 }
 
@@ -129,7 +129,7 @@ test("after any refunds and undos, undoing the rest restores the sale, and refun
 			const refunded = afterSale(line);
 			for (const stall of [restored, refunded]) {
 				for (const { undoes, which, qty, made, days } of steps) {
-					const refunds = standing(stall.order(), "refund");
+					const refunds = entriesInForce(stall.order(), "refund");
 					const [left] = leftToRefund(stall.order());
 					stall.wait(days * DAY);
 					if (!left || (undoes && refunds.length > 0)) stall.undo(refunds[which % refunds.length]);
@@ -139,7 +139,7 @@ test("after any refunds and undos, undoing the rest restores the sale, and refun
 					}
 				}
 			}
-			for (const entry of standing(restored.order(), "refund")) restored.undo(entry);
+			for (const entry of entriesInForce(restored.order(), "refund")) restored.undo(entry);
 			assert.deepEqual(booksOf(restored), booksOf(afterSale(line)));
 
 			const lines = leftToRefund(refunded.order());
@@ -168,7 +168,7 @@ function outboxOf({ taps, made }, phone) {
 	return Array.from({ length: taps }, (_, tap) => {
 		const order = draft.get("order", orderId);
 		const [type, payload] = order.voided
-			? undoOf(order, standing(order, "void")[0])
+			? undoOf(order, entriesInForce(order, "void")[0])
 			: ["order.void", { orderId, reason: "Left", made }];
 		const command = { id: `phone${phone}-${tap}`, type, payload, createdAt: stall.wait(1000) };
 		runCommand(draft, command, { memberId: "owner", now: stall.now() });
@@ -191,7 +191,7 @@ test("in any order of arrival, an order is voided once if any phone left it so, 
 		const meant = phones.flatMap(({ taps }, phone) =>
 			taps % 2 ? `phone${phone}-${taps - 1}` : [],
 		);
-		const voids = standing(stall.order(), "void");
+		const voids = entriesInForce(stall.order(), "void");
 		const left = voids.flatMap((entry) => undoOf(stall.order(), entry)[1].voidIds);
 		assert.deepEqual([left.sort(), stall.order().voided], [meant, meant.length > 0]);
 		if (meant.length > 0) faultless.giveBack("void", { made: voids[0].made });

@@ -1,0 +1,47 @@
+/**
+ * The totals that a sale was charged. They travel with it and are only checked to add up, never
+ * worked out again, so a later pricing rule can't change what was paid.
+ */
+import { z } from "zod";
+import { add, compare, sum } from "../base/decimal.js";
+import * as field from "../base/fields.js";
+import { roundMoney } from "../base/money.js";
+import { fullPriceOf, priceOrder } from "./pricing.js";
+
+// A figure that is added here must default to nothing, as sales in older outboxes lack it.
+const optionalAmount = field.amount.default("0");
+
+/** `lines` follow the sale's own. The figures mean what they do in `priceOrder`. */
+export const chargedSchema = z.object({
+	lines: field.listOf(
+		z.object({ discount: optionalAmount, total: field.amount, paid: field.amount }),
+	),
+	orderDiscount: optionalAmount,
+	total: field.amount,
+});
+
+/** What today's rules charge for a sale's `lines`, `discount` and `currency`. */
+export function chargeFor(sale) {
+	const { lines, orderDiscount, total } = priceOrder(sale);
+	return { lines, orderDiscount, total };
+}
+
+/** A sale that carries no totals is priced from what it does carry, and never from the menu. */
+export const totalsOf = (sale) => sale.charged ?? chargeFor(sale);
+
+/** Whether the totals that a sale carries, if any, are whole coins that agree with its prices. */
+export function totalsAddUp({ charged, lines, currency }) {
+	if (!charged) return true;
+	const isWholeCoins = (amount) => roundMoney(amount, currency) === amount;
+	const lineAddsUp = ({ discount, total, paid }, index) =>
+		[discount, total, paid].every(isWholeCoins) &&
+		add(total, discount) === fullPriceOf(lines[index], currency) &&
+		compare(paid, total) <= 0;
+	const sumOf = (figure) => sum(charged.lines.map((line) => line[figure]));
+	return (
+		charged.lines.length === lines.length &&
+		charged.lines.every(lineAddsUp) &&
+		sumOf("total") === add(charged.total, charged.orderDiscount) &&
+		sumOf("paid") === charged.total
+	);
+}
