@@ -6,7 +6,7 @@ export const marginTone = (margin) => (isPositive(margin) ? "success" : "error")
 function range(values, print) {
 	if (values.length === 0) return null;
 	const ends = [min, max].map((pick) => print(values.reduce((a, b) => pick(a, b))));
-	// Beside a minus sign, a dash would read as another.
+	// With a negative end, a dash could be read as a minus sign, so the range says "to".
 	return [...new Set(ends)].join(values.some(isNegative) ? " to " : "–");
 }
 

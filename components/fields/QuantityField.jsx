@@ -7,7 +7,7 @@ import MeasureField from "./MeasureField.jsx";
 export default function QuantityField({ item, value, onChange, ...field }) {
 	const [entry, setEntry] = useState(null);
 	const qty = String(value ?? "");
-	// What was typed stays on show only while it still stands for the value.
+	// The typed text is dropped once the form sets another value or item.
 	const isCurrent = entry?.qty === qty && entry.itemId === item?.id;
 
 	function change(typed) {

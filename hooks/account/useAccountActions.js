@@ -58,7 +58,7 @@ export function useDeleteAccount() {
 		const { account, clear } = useSessionStore.getState();
 		await accountService.deleteAccount();
 		await clear();
-		// Nobody can return for the photos and the outbox that a sign-out would keep.
+		// A sign-out keeps unsent photos and commands for next time. A deleted account has no next time.
 		await erasePhotoFiles({ storage, files, account }).finally(() => eraseStored(account));
 		await Image.clearDiskCache();
 		toast("Your account was deleted");

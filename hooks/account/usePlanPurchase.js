@@ -10,7 +10,7 @@ export function usePlanPurchase(onBought) {
 	const { billing } = useServices();
 	return useAction(async (plan) => {
 		const bought = await billing.purchase(plan.id).catch((error) => {
-			// Our own refusals explain themselves. A store's words don't say what became of the plan.
+			// An app store's error doesn't say whether the plan changed, so that is added.
 			throw error instanceof Refusal
 				? error
 				: new Error(`${error.message} Your plan is unchanged.`);

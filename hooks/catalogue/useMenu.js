@@ -6,7 +6,7 @@ import { byName, inNameOrder } from "../../utils/format.js";
 import { createSearch } from "../../utils/search.js";
 import { useRecords } from "../data/useRecords.js";
 
-// A category's name is trimmed, so neither of these can be one.
+// The leading space keeps these apart from categories' names, which are trimmed.
 const ALL = " all";
 const ARCHIVED = " archived";
 

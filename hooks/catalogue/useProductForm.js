@@ -19,7 +19,7 @@ import { useSchemaForm } from "../forms/useSchemaForm.js";
 export function useProductForm({ productId, itemId = null, category = "" }) {
 	const records = useRecords("product", "recipe", "item");
 	const format = useFormat();
-	// The form's rows of prices are these, whatever another phone does meanwhile.
+	// Fixed as the form opens, so that its price rows don't shift if another phone adds a location.
 	const [locations] = useState(useLocation().locations);
 	const product = records.get("product", productId);
 	const [first] = useState(() => {

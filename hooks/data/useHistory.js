@@ -21,7 +21,7 @@ function useSplit(kind, filter) {
 		const asked = JSON.parse(filterText);
 		const from = [asked.from, planStart].filter(Boolean).sort().pop();
 		const [to] = [asked.to, addDays(heldFrom, -1)].filter(Boolean).sort();
-		// An unsent change to an older day's total is only a part of it, so the server's one stands.
+		// For an older day, the phone's total has only its unsent changes, so the server's is used.
 		const isWhole = (record) => !record.figures || record.day >= heldFrom;
 		const inWindow = { ...asked, from };
 		return {

@@ -80,7 +80,7 @@ function LowItems({ locationId }) {
 				.sort((a, b) => a.value - b.value),
 		[records, locations, locationId, format, navigation],
 	);
-	// The report is of the location that the phone is working at.
+	// The low-stock report shows only the phone's current location, so others get no link.
 	const action = locationId === location.id && {
 		label: "Open report",
 		onPress: () => navigation.navigate("LowStock"),

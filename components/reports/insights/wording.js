@@ -7,7 +7,7 @@ import { formatDay, plural } from "../../../utils/format.js";
 const MOST_NAMED = 3;
 
 function shortLine({ item, stock, need, before }, format) {
-	// Estimates, so fractions of a large amount would only look exact.
+	// These are estimates, so large amounts are shown without decimals.
 	const amount = (qty) => format.qty(qty < 10 ? qty : Math.ceil(qty), item.unit);
 	const sooner = before > 0 ? `, and about ${amount(before)} before then` : "";
 	return `${item.name}: you have ${format.qty(stock, item.unit)}, and need ${amount(need)}${sooner}.`;

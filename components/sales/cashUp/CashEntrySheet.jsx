@@ -27,7 +27,7 @@ export default function CashEntrySheet({ entry, onClose }) {
 	const [remove, isRemoving] = useAction(async () => {
 		await send("cash.delete", { id });
 		onClose();
-		// Recording a replaced entry again would make it the latest, which is no undoing.
+		// No undo for a replaced entry: recorded again, it would override the one that replaced it.
 		const undo = entry.replaced ? undefined : () => record({ amount, note }).catch(showFailure);
 		toast(`${name} removed`, { undo });
 	});

@@ -23,7 +23,7 @@ export default function RefundSheet({ order, onClose }) {
 	const onlyChoice = left.length === 1 && left[0].qty === 1 ? left : [];
 	const blank = { lines: onlyChoice, method: order.payMethod, made: null, reason: "" };
 	const form = useSchemaForm(refundSchema, blank, async (refund) => {
-		// The rules work the amount out again. This one is for the Sync screen, should they refuse.
+		// Sent only so that the Sync screen can say what was handed back if the refund is refused.
 		const handedBack = { amount: refundAmount(order, refund.lines), currency: order.currency };
 		const id = await send("order.refund", { orderId: order.id, ...refund, ...handedBack });
 		onClose();

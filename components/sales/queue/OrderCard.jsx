@@ -20,7 +20,7 @@ function ageText(minutes) {
 	return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
-const Dish = memo(function Dish({ qty, name, choices }) {
+function Dish({ qty, name, choices }) {
 	return (
 		<Row align="start">
 			<QuantityChip qty={qty} />
@@ -30,7 +30,7 @@ const Dish = memo(function Dish({ qty, name, choices }) {
 			</Stack>
 		</Row>
 	);
-});
+}
 
 function Destination({ status }) {
 	if (!status) return <View />;

@@ -1,10 +1,9 @@
 /** A figure that is read out to the customer, in a tinted and outlined box. */
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../../constants/scales.js";
 import { Card, Row, Text } from "../../ui/index.js";
 
-function AmountBox({ label, value, tone }) {
+export default function AmountBox({ label, value, tone }) {
 	return (
 		<Card
 			accessible
@@ -25,8 +24,6 @@ function AmountBox({ label, value, tone }) {
 		</Card>
 	);
 }
-
-export default memo(AmountBox);
 
 const styles = StyleSheet.create({
 	row: { paddingHorizontal: SPACE.sm },

@@ -1,8 +1,7 @@
 /** The ways to put a cart away unpaid: park it or clear it. */
-import { memo } from "react";
 import { Button, Row } from "../../ui/index.js";
 
-function CartActions({ till }) {
+export default function CartActions({ till }) {
 	return (
 		<Row>
 			<Button
@@ -16,5 +15,3 @@ function CartActions({ till }) {
 		</Row>
 	);
 }
-
-export default memo(CartActions);

@@ -1,5 +1,5 @@
 /** The menu as a seller works it: search, categories, the grid, and the sheets that open from them. */
-import { memo, useCallback, useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { hasChoices } from "@awning/core/catalogue/choices.js";
 import { isSoldOutAt } from "@awning/core/catalogue/products.js";
@@ -14,7 +14,7 @@ import ParkedCarts from "./ParkedCarts.jsx";
 import ProductGrid from "./ProductGrid.jsx";
 import SoldOutSheet from "./SoldOutSheet.jsx";
 
-function Catalogue({ till, width, isClosed }) {
+export default function Catalogue({ till, width, isClosed }) {
 	const { products, categories, category, setCategory, query, setQuery } = useProductFilters(
 		till.locationId,
 	);
@@ -70,8 +70,6 @@ function Catalogue({ till, width, isClosed }) {
 		</Stack>
 	);
 }
-
-export default memo(Catalogue);
 
 const styles = StyleSheet.create({
 	tools: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },

@@ -1,9 +1,8 @@
 /** The name to call out and a note for the kitchen, kept with the cart as they are typed. */
-import { memo } from "react";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { TextField } from "../../ui/index.js";
 
-function CustomerFields({ till, customer, note }) {
+export default function CustomerFields({ till, customer, note }) {
 	return (
 		<>
 			<TextField
@@ -25,5 +24,3 @@ function CustomerFields({ till, customer, note }) {
 		</>
 	);
 }
-
-export default memo(CustomerFields);

@@ -1,5 +1,4 @@
 /** Cash, wallet or bank: large rows, or keys side by side where rows would hide the cash fields. */
-import { memo } from "react";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { METHOD_ICONS } from "../../../constants/orderLooks.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
@@ -7,12 +6,12 @@ import { useTheme } from "../../../hooks/theme/useTheme.js";
 import { ChoiceRow, Stack } from "../../ui/index.js";
 import QuickKeys from "./QuickKeys.jsx";
 
-// The window's height that fits the rows and the cash fields, at the normal text size.
+// The least window height with room for a row for each method above the cash fields.
 const ROWS_FIT_FROM = 740;
 // From this total up, the quick amounts are too long to share one line.
 const LONG_TOTAL = 1000;
 
-function MethodField({ total, value, onChange }) {
+export default function MethodField({ total, value, onChange }) {
 	const { height } = useLayout();
 	const { textScale } = useTheme();
 	const methods = Object.entries(PAY_METHODS).map(([method, label]) => ({
@@ -32,5 +31,3 @@ function MethodField({ total, value, onChange }) {
 		</Stack>
 	);
 }
-
-export default memo(MethodField);

@@ -1,9 +1,8 @@
 /** The discount on a whole cart. */
-import { memo } from "react";
 import { priceCart } from "@awning/core/sales/cart.js";
 import DiscountRow from "./DiscountRow.jsx";
 
-function OrderDiscount({ till, cart }) {
+export default function OrderDiscount({ till, cart }) {
 	const priceWith = (discount) => priceCart({ ...cart, discount }, till.currency);
 	return (
 		<DiscountRow
@@ -15,5 +14,3 @@ function OrderDiscount({ till, cart }) {
 		/>
 	);
 }
-
-export default memo(OrderDiscount);

@@ -1,11 +1,10 @@
 /** The two ways out of a cart: the checkout, or exact cash in one tap. */
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../../constants/scales.js";
 import { Button, Row } from "../../ui/index.js";
 import PayButton from "./PayButton.jsx";
 
-function PayButtons({ till, disabled, onCheckout }) {
+export default function PayButtons({ till, disabled, onCheckout }) {
 	const shared = { large: true, grow: true, disabled, style: styles.button };
 	return (
 		<Row align="stretch">
@@ -14,7 +13,5 @@ function PayButtons({ till, disabled, onCheckout }) {
 		</Row>
 	);
 }
-
-export default memo(PayButtons);
 
 const styles = StyleSheet.create({ button: { paddingHorizontal: SPACE.sm } });

@@ -22,7 +22,7 @@ const ROSE = { tone: "success", icon: "trending-up" };
 
 function MarginRow({ row: { productId, name, cost, costBefore, margin, marginBefore }, onOpen }) {
 	const format = useFormat();
-	// A change of less than a coin still moves a margin.
+	// More decimals are shown when both costs would round to the same amount.
 	const print = format.money(costBefore) === format.money(cost) ? format.unitCost : format.money;
 	return (
 		<ListRow

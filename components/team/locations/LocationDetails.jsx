@@ -1,4 +1,4 @@
-/** A location's standing, and the rows that rename, price, deactivate or reopen it. */
+/** A location's status, and the rows that rename, price, deactivate or reopen it. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
