@@ -1,6 +1,5 @@
 /** Business days. A day is "YYYY-MM-DD", and a time is epoch milliseconds. */
 import { Refusal } from "./refusal.js";
-import { remember } from "./remember.js";
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -10,7 +9,7 @@ export const DAY = 24 * HOUR;
 const QUARTER = 15 * MINUTE;
 const zones = new Map();
 
-// An older Android knows none of these names, and each keeps the same time as one that it does.
+// Zone names that an older Android lacks, each with one that it has for the same time.
 const NEWER_ZONES = new Map([
 	["America/Ciudad_Juarez", "America/Denver"],
 	["America/Coyhaique", "America/Argentina/Ushuaia"],
@@ -54,8 +53,7 @@ function offsetAt(at, timeZone) {
 	return zone.offset;
 }
 
-const nthDay = remember((count) => new Date(count * DAY).toISOString().slice(0, 10));
-const dayOf = (utc) => nthDay(Math.floor(utc / DAY));
+const dayOf = (utc) => new Date(utc).toISOString().slice(0, 10);
 const sinceMidnight = (time) => Number(time.slice(0, 2)) * HOUR + Number(time.slice(3)) * MINUTE;
 const wallTime = (at, { timeZone }) => at + offsetAt(at, timeZone);
 

@@ -2,7 +2,6 @@
  * Exact arithmetic. Amounts and quantities are decimal strings everywhere, never floats, and are
  * worked on as whole numbers of their smallest unit: "3.25" is 325 hundredths.
  */
-import { remember } from "./remember.js";
 
 /** Decimal places that a quotient keeps, such as a unit cost or a share of a batch. */
 export const FINE_PLACES = 12;
@@ -23,7 +22,6 @@ function parse(value) {
 	return { units: BigInt(text.replace(".", "")), places: text.length - point - 1 };
 }
 
-const read = remember(parse);
 const ZERO = parse(0);
 const ONE = parse(1);
 
@@ -49,23 +47,23 @@ function write(units, places) {
 
 /** The one spelling of a number: no exponent and no trailing zeros. */
 export function decimal(value) {
-	const { units, places } = read(value);
+	const { units, places } = parse(value);
 	return write(units, places);
 }
 
-/** A running total, which is spelled out only when it is asked for. */
+/** A running total, which becomes a string only when its `value` is read. */
 export class Total {
 	constructor({ units, places } = ZERO) {
 		this.units = units;
 		this.places = places;
 	}
 
-	/** `times` is a whole number, negative to take the value away. */
-	add(value, times = 1) {
-		const next = read(value);
+	/** `sign` is -1 to take the value away. */
+	add(value, sign = 1) {
+		const next = parse(value);
 		const places = Math.max(this.places, next.places);
 		const units = unitsAt(next, places);
-		this.units = unitsAt(this, places) + (times === 1 ? units : units * BigInt(times));
+		this.units = unitsAt(this, places) + (sign < 0 ? -units : units);
 		this.places = places;
 		return this;
 	}
@@ -75,17 +73,16 @@ export class Total {
 	}
 }
 
-// What is added to is mostly a running figure, such as a level, which isn't worth remembering.
 export const add = (a, b) => new Total(parse(a)).add(b).value;
-export const subtract = remember((a, b) => new Total().add(a).add(b, -1).value);
+export const subtract = (a, b) => new Total(parse(a)).add(b, -1).value;
 export const negate = (value) => new Total().add(value, -1).value;
 export const sum = (values) => values.reduce((total, next) => total.add(next), new Total()).value;
 
-export const multiply = remember((a, b) => {
-	const x = read(a);
-	const y = read(b);
+export function multiply(a, b) {
+	const x = parse(a);
+	const y = parse(b);
 	return write(x.units * y.units, x.places + y.places);
-});
+}
 
 // Each way of rounding says whether a remainder takes the result one unit further from zero.
 const halfUp = (remainder, divisor) => remainder * 2n >= divisor;
@@ -103,36 +100,36 @@ function quotient(x, y, places, roundsAway) {
 
 function rounding(roundsAway) {
 	return (value, places = 0) => {
-		const x = read(value);
+		const x = parse(value);
 		return x.places <= places ? write(x.units, x.places) : quotient(x, ONE, places, roundsAway);
 	};
 }
 
-export const divide = (a, b) => quotient(read(a), read(b), FINE_PLACES, halfUp);
+export const divide = (a, b) => quotient(parse(a), parse(b), FINE_PLACES, halfUp);
 
 /** How many whole times `b` goes into `a`. */
-export const wholeTimes = (a, b) => quotient(read(a), read(b), 0, down);
+export const wholeTimes = (a, b) => quotient(parse(a), parse(b), 0, down);
 
 /** Rounds half up. */
-export const round = remember(rounding(halfUp));
+export const round = rounding(halfUp);
 export const roundUp = rounding(up);
 export const roundDown = rounding(down);
 
 export function compare(a, b) {
-	const { units } = new Total().add(a).add(b, -1);
+	const { units } = new Total(parse(a)).add(b, -1);
 	return units < 0n ? -1 : Number(units > 0n);
 }
 
-export const isZero = (value) => read(value).units === 0n;
-export const isPositive = (value) => read(value).units > 0n;
-export const isNegative = (value) => read(value).units < 0n;
+export const isZero = (value) => parse(value).units === 0n;
+export const isPositive = (value) => parse(value).units > 0n;
+export const isNegative = (value) => parse(value).units < 0n;
 export const min = (a, b) => decimal(compare(a, b) <= 0 ? a : b);
 export const max = (a, b) => decimal(compare(a, b) >= 0 ? a : b);
 export const absolute = (value) => (isNegative(value) ? negate(value) : decimal(value));
 
 /** `part` as a percentage of `whole`, to one decimal, or null when there is no whole. */
 export const percentOf = (part, whole) =>
-	isZero(whole) ? null : quotient(read(multiply(part, 100)), read(whole), 1, halfUp);
+	isZero(whole) ? null : quotient(parse(multiply(part, 100)), parse(whole), 1, halfUp);
 
 /** In "25,000" the comma may mark thousands or decimals, and a guess could be 1,000 times out. */
 export const whyAmbiguous = (typed) =>

@@ -5,7 +5,6 @@ import { isTimeZone } from "./days.js";
 import { FINE_PLACES, round, whyAmbiguous } from "./decimal.js";
 import { LIMITS } from "./limits.js";
 import { Refusal } from "./refusal.js";
-import { remember } from "./remember.js";
 
 // Control characters and halves of emoji, which PostgreSQL can't store.
 const UNSTORABLE = /[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/gu;
@@ -14,7 +13,7 @@ const NUMBER = /^-?(\d{1,30}[.,]?\d{0,30}|[.,]\d{1,30})$/;
 const cleanText = (text) => text.replace(UNSTORABLE, "").trim();
 const spelled = (limit) => limit.toLocaleString("en-US");
 
-/** Ids become object keys, so none may be the name of something that every object has. */
+/** Ids become object keys, so "constructor", "__proto__" and the like are refused. */
 const ID = new RegExp(
 	`^(?!(?:${Object.getOwnPropertyNames(Object.prototype).join("|")})$)[\\w.-]{1,64}$`,
 );
@@ -35,7 +34,7 @@ export const forgivingText = (most) =>
 	z.string().overwrite((value) => cleanText(value.slice(0, most)));
 
 function number({ most, least = "zero" }) {
-	const check = remember((input) => {
+	function check(input) {
 		const typed = `${input}`.trim();
 		if (!NUMBER.test(typed)) return { message: "Enter a number, such as 12 or 3.50." };
 		const doubt = whyAmbiguous(typed);
@@ -46,7 +45,7 @@ function number({ most, least = "zero" }) {
 		if (least === "positive" && size <= 0) return { message: "Must be more than 0." };
 		if (least === "zero" && size < 0) return { message: "Can't be less than 0." };
 		return { value };
-	});
+	}
 	return z.unknown().transform((input, context) => {
 		const mayBeNumber =
 			typeof input === "number" || (typeof input === "string" && input.length < 100);

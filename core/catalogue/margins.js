@@ -23,7 +23,7 @@ export function marginFor(records, product, { variantId = null, locationId, cost
 	};
 }
 
-/** A row of `marginFor` for each variant that the counter offers, or for the product itself. */
+/** A row of `marginFor` for each variant that the till offers, or for the product itself. */
 export function productMargins(records, product, { locationId, costOf = unitCosts(records) } = {}) {
 	const variantIds = product.variants.length > 0 ? variantsOf(product).map(({ id }) => id) : [null];
 	return variantIds.map((variantId) =>
@@ -34,11 +34,10 @@ export function productMargins(records, product, { locationId, costOf = unitCost
 /** `productMargins` at today's costs, as a function of a product and a location that screens share. */
 export const currentMargins = derivedFrom(["business", "product", "recipe", "item"], (records) => {
 	const costOf = unitCosts(records);
-	const rowsOf = remember((product, locationId) =>
-		productMargins(records, product, { locationId, costOf }),
+	const marginsAt = remember((locationId) =>
+		remember((product) => productMargins(records, product, { locationId, costOf })),
 	);
-	return (product, locationId) =>
-		rowsOf(product, product.locationPrices.length > 0 ? locationId : undefined);
+	return (product, locationId) => marginsAt(locationId)(product);
 });
 
 /** The rows of `productMargins` for every product that isn't archived, in no set order. */

@@ -1,6 +1,6 @@
 /**
- * A product, variant or option group as it is typed. `has` holds the editor's switches: what is
- * under one that is off stays in the form, in case it goes back on, and is left out on saving.
+ * A product, variant or option group as it is typed. `has` holds the editor's switches. A section
+ * that is switched off keeps its values, in case it goes back on, but they aren't saved.
  */
 import { z } from "zod";
 import { variantsOf } from "./choices.js";
@@ -57,7 +57,7 @@ export function productFormValues(records, known, { locationIds, spell }) {
 	};
 }
 
-/** The variant that a list starts with, as the counter sells a product with several only as one. */
+/** A list of variants starts with this, as a product with several can't be sold plain. */
 export const REGULAR = { name: "Regular", priceDelta: "0", recipe: NO_RECIPE };
 
 const isRealChoice = ({ name, priceDelta, recipe }) =>
@@ -143,7 +143,7 @@ export function draftMargin(records, base, { priceDelta = "0", recipe = NO_RECIP
 	return { price, cost, margin };
 }
 
-/** A `draftMargin` for each way that the counter would sell a half-typed product. */
+/** A `draftMargin` for each way that the till would sell a half-typed product. */
 export function draftMargins(records, typed) {
 	const base = productBase(typed);
 	const variants = variantsOf(switchedOn(typed));

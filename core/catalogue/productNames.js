@@ -3,7 +3,7 @@ import { isSameName } from "../base/fold.js";
 import { LIMITS } from "../base/limits.js";
 import { Refusal } from "../base/refusal.js";
 
-/** Refuses a variant or option group that the counter couldn't tell from the product's `others`. */
+/** Refuses a variant or option group that the till couldn't tell from the product's `others`. */
 export function requireOwnName({ name }, others) {
 	const taken = others.find((other) => isSameName(other.name, name));
 	if (taken)

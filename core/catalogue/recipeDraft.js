@@ -31,7 +31,7 @@ export function costDraft(records, recipe, { price = null, madeItemId, soldItemI
 	const lines = recipe.lines.map(({ itemId, qty }) => {
 		const circular = madeItemId ? whyCircular(records, madeItemId, itemId) : null;
 		const used = circular ? null : typedQuantity(qty);
-		// A line that is still blank waits its turn, but a wrong one would make the total wrong.
+		// A blank line is left out of the total, but with a wrong line there is no total.
 		const isWrong = Boolean(circular) || (used === null && qty !== "");
 		return { circular, isWrong, cost: used && multiply(used, costOf(itemId)) };
 	});

@@ -1,7 +1,7 @@
 /** Results that screens share. Records never change in place, so the same ones give the same result. */
 import { ChosenRecords } from "./records.js";
 
-/** Wraps a function of records, or of tables or lists of them, so that it runs once for the same ones. */
+/** Caches a function by the identity of its arguments, which are records, tables or lists. */
 export function shared(compute) {
 	const root = {};
 	return (...inputs) => {

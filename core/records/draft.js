@@ -1,4 +1,4 @@
-/** Changes in the making, over a source of records. Commands read and write through one. */
+/** Unsaved changes on top of a source of records. Commands read and write through a draft. */
 import { Refusal } from "../base/refusal.js";
 import { KINDS, totalId } from "./kinds.js";
 import { Tally } from "./tally.js";
@@ -14,7 +14,7 @@ export class Draft {
 		this.source = source;
 	}
 
-	/** Totals read as they were before this draft's tallies, which `changes` adds in. */
+	/** A day's total doesn't yet include what this draft has tallied: only `changes` adds that in. */
 	get(kind, id) {
 		const record = this.written[kind]?.get(id);
 		return record === undefined ? this.source.get(kind, id) : (record ?? undefined);
@@ -83,7 +83,7 @@ export class Draft {
 		return Object.fromEntries(Object.entries(changes).filter(([, table]) => table.size > 0));
 	}
 
-	/** Puts everything so far past taking back. */
+	/** Makes the changes so far final, so that a failed `attempt` can no longer take them back. */
 	keep() {
 		this.undoLog = [];
 		for (const { kind, total, figures, sign } of this.additions.splice(0)) {

@@ -1,5 +1,8 @@
-/** The records of one kind. A sale changes a few of thousands, so its changes are laid over the rest. */
-const MOST_LAID_OVER = 200;
+/**
+ * The records of one kind. A sale changes a few of thousands, so recent changes are kept in a small
+ * Map of their own. The table is copied only when it is read whole or that Map grows large.
+ */
+const MOST_RECENT_CHANGES = 200;
 const NONE = new Map();
 
 function merged(base, ...layers) {
@@ -27,13 +30,16 @@ export class Table {
 
 	/** Every record by id, in the same Map each time. */
 	whole() {
-		if (this.recent !== NONE) [this.base, this.recent] = [merged(this.base, this.recent), NONE];
+		if (this.recent !== NONE) {
+			this.base = merged(this.base, this.recent);
+			this.recent = NONE;
+		}
 		return this.base;
 	}
 
 	with(changed) {
 		const { base, recent } = this;
-		if (recent.size + changed.size > MOST_LAID_OVER)
+		if (recent.size + changed.size > MOST_RECENT_CHANGES)
 			return new Table(merged(base, recent, changed));
 		const both = new Map(recent);
 		changed.forEach((record, id) => both.set(id, record));

@@ -1,7 +1,6 @@
-/** Sales split by product, category, hour, method, staff or stall. Each folds only its own branch. */
+/** Sales split by product, category, hour, method, staff or stall. */
 import { isZero, percentOf, sum, Total } from "../base/decimal.js";
 import { PAY_METHODS } from "../sales/pricing.js";
-import { remember } from "../base/remember.js";
 import { seatHolders } from "../team/team.js";
 import { largestFirst } from "./ranking.js";
 import { summarize } from "./summary.js";
@@ -23,7 +22,8 @@ const addUp = (groups, keys) =>
 		return row;
 	});
 
-function foldBranch(dayTotals, name, keys = ["orders", "sales"]) {
+/** Adds up one branch of the day totals, such as "staff", into a row for each id in it. */
+function sumBranch(dayTotals, name, keys = ["orders", "sales"]) {
 	const groups = new Map();
 	for (const { figures } of dayTotals) {
 		const branch = figures[name];
@@ -35,8 +35,7 @@ function foldBranch(dayTotals, name, keys = ["orders", "sales"]) {
 /** Largest sales first, each with its `share` in percent. */
 export function ranked(rows) {
 	const whole = sum(rows.map((row) => row.sales));
-	const shareOf = remember((sales) => percentOf(sales, whole));
-	return largestFirst(rows, "sales").map((row) => ({ ...row, share: shareOf(row.sales) }));
+	return largestFirst(rows, "sales").map((row) => ({ ...row, share: percentOf(row.sales, whole) }));
 }
 
 /** Imported sales have no seller or method, so they get a row of their own. */
@@ -54,7 +53,7 @@ export function withProduct(records, row) {
 
 /** Each product that sold, as `{ id, name, category }` with the figures that `keys` name. */
 export const productTotals = (records, dayTotals, keys = ["qty", "sales"]) =>
-	foldBranch(dayTotals, "products", keys).map((row) => withProduct(records, row));
+	sumBranch(dayTotals, "products", keys).map((row) => withProduct(records, row));
 
 /** `products` comes from `productTotals`. */
 export function salesByCategory(products) {
@@ -65,13 +64,13 @@ export function salesByCategory(products) {
 
 export const salesByMethod = (dayTotals) =>
 	withImported(
-		foldBranch(dayTotals, "methods").map((row) => ({ ...row, name: PAY_METHODS[row.id] })),
+		sumBranch(dayTotals, "methods").map((row) => ({ ...row, name: PAY_METHODS[row.id] })),
 		dayTotals,
 	);
 
 export const salesByStaff = (records, dayTotals) =>
 	withImported(
-		foldBranch(dayTotals, "staff").map((row) => ({
+		sumBranch(dayTotals, "staff").map((row) => ({
 			...row,
 			name: records.get("member", row.id)?.name ?? "Former staff",
 		})),
@@ -83,7 +82,7 @@ export const hoursIntoDay = (hour, { dayStart }) => (hour - dayStart.slice(0, 2)
 
 /** `{ hour, orders, sales }` from the first hour with a sale to the last, quiet hours included. */
 export function salesByHour(dayTotals, business) {
-	const sold = new Map(foldBranch(dayTotals, "hours").map((row) => [Number(row.id), row]));
+	const sold = new Map(sumBranch(dayTotals, "hours").map((row) => [Number(row.id), row]));
 	const places = [...sold.keys()].map((hour) => hoursIntoDay(hour, business));
 	return Array.from({ length: 24 }, (_, hour) => {
 		const { orders = "0", sales = "0" } = sold.get(hour) ?? {};

@@ -1,4 +1,4 @@
-/** Events in the terms in which they can be held against each other. */
+/** The figures by which events are compared. */
 import { divide } from "../base/decimal.js";
 import { pastEvents, upcomingEvents } from "../events/events.js";
 import { roundMoney } from "../base/money.js";

@@ -1,7 +1,7 @@
 /** Putting many figures in order. */
 import { compare } from "../base/decimal.js";
 
-/** Floats may fail to tell two decimals apart, but never put them the wrong way round. */
+/** Compares as floats, which is quick, and exactly when the floats are equal. */
 export const descending = (a, b) => (a === b ? 0 : b - a || compare(b, a));
 
 /** Sorts rows by a figure, largest first, and then by name. */

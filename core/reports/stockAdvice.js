@@ -32,13 +32,11 @@ export const EVENT_HORIZON = 14;
 const WASTE_DAYS = 3;
 const WASTE_PERCENT = 5;
 
-const outgoings = ({ sold = 0, used = 0, wasted = 0 } = {}) => [sold, used, wasted];
-const minus = (a, b) => a - b;
-const outflow = (columns) => negate(sum(outgoings(columns)));
+const outflow = ({ sold = 0, used = 0, wasted = 0 } = {}) => negate(sum([sold, used, wasted]));
 
 /**
- * What a stall's usual trade takes of an item between today and an event, going by each weekday's
- * average: `exactly`, or `roughly` as a float, which is never shown.
+ * A function from an item's id to what a stall's usual trade takes of it between today and an
+ * event, going by each weekday's average.
  */
 function usualTake(records, { locationId, startDate }, today) {
 	const { from, to } = basisWindow(today);
@@ -46,32 +44,26 @@ function usualTake(records, { locationId, startDate }, today) {
 		.all("stockTotal")
 		.filter((total) => total.locationId === locationId && from <= total.day && total.day <= to);
 	const [first] = totals.map(({ day }) => day).sort();
-	const countLike = (day, days) =>
+	const countSameWeekday = (day, days) =>
 		days.filter((other) => (countDays(day, other) - 1) % 7 === 0).length;
 	const ahead = startDate > today ? listDays(addDays(today, 1), addDays(startDate, -1)) : [];
 	const samples = totals
-		.filter(({ day }) => countLike(day, ahead) > 0)
+		.filter(({ day }) => countSameWeekday(day, ahead) > 0)
 		.map(({ day, figures }) => ({
 			figures,
-			times: countLike(day, ahead),
-			of: countLike(day, listDays(first, to)),
+			daysAhead: countSameWeekday(day, ahead),
+			daysSampled: countSameWeekday(day, listDays(first, to)),
 		}));
-	function exactly(itemId) {
-		const shares = samples.map(({ figures, times, of }) =>
-			divide(multiply(outflow(figures[itemId]), times), of),
+	return (itemId) => {
+		const shares = samples.map(({ figures, daysAhead, daysSampled }) =>
+			divide(multiply(outflow(figures[itemId]), daysAhead), daysSampled),
 		);
 		return round(max(sum(shares), 0), 2);
-	}
-	function roughly(itemId) {
-		const addShare = (taken, { figures, times, of }) =>
-			taken + (outgoings(figures[itemId]).reduce(minus, 0) * times) / of;
-		return Math.max(samples.reduce(addShare, 0), 0);
-	}
-	return { exactly, roughly };
+	};
 }
 
 /**
- * Each stall's next event that has an estimate or a saved plan, as `{ event, materials, before }`:
+ * Each stall's next event that has an estimate or a saved plan, as `{ event, materials, takenBefore }`:
  * the materials of its plan, and the `usualTake` before it starts.
  */
 export function eventNeeds(records, today) {
@@ -90,19 +82,15 @@ export function eventNeeds(records, today) {
 		if (!estimate.basis && !choices.fixed) return [];
 		const expected = expectedProducts(records, event, estimate);
 		const { materials } = planEvent(records, event, expected, choices);
-		return { event, materials, before: usualTake(records, event, today) };
+		return { event, materials, takenBefore: usualTake(records, event, today) };
 	});
 }
 
 /** The materials that won't last, as `{ item, stock, need, before, short }`. */
-function shortfallsOf({ materials, before: take }) {
-	// Twice over and one to spare is beyond any error of floats, so these need no exact figure.
-	const hasPlenty = ({ item, stock, need }) =>
-		stock > 2 * (Number(need) + take.roughly(item.id)) + 1;
+function shortfallsOf({ materials, takenBefore }) {
 	return materials
-		.filter((row) => !hasPlenty(row))
 		.map(({ item, stock, need }) => {
-			const before = take.exactly(item.id);
+			const before = takenBefore(item.id);
 			return { item, stock, need, before, short: subtract(add(need, before), stock) };
 		})
 		.filter(({ short }) => isPositive(short));
@@ -166,11 +154,11 @@ export function coveringTransfers(records, needs) {
 		const next = needs.find((one) => one.event.locationId === location.id);
 		const wants = next?.materials.map(({ item, need }) => [
 			item.id,
-			add(need, next.before.exactly(item.id)),
+			add(need, next.takenBefore(item.id)),
 		]);
 		return { location, event: next?.event, wants: new Map(wants) };
 	});
-	function standing({ location, event, wants }, item) {
+	function positionOf({ location, event, wants }, item) {
 		const stock = onHand(records, item.id, location.id);
 		const wanted = wants.get(item.id) ?? 0;
 		const forEvent = wants.has(item.id) ? subtract(wanted, stock) : 0;
@@ -188,7 +176,7 @@ export function coveringTransfers(records, needs) {
 		.all("item")
 		.filter((item) => !item.archived)
 		.flatMap((item) => {
-			const sides = stalls.map((stall) => standing(stall, item));
+			const sides = stalls.map((stall) => positionOf(stall, item));
 			const left = new Map(sides.map((side) => [side, side.spare]));
 			const moves = [];
 			for (const to of sides.filter(({ short }) => isPositive(short))) {

@@ -9,11 +9,11 @@ import { changePercent } from "./periods.js";
 /** The day's `{ goal, event, left, progress }`, or null. An event's goal comes before the usual one. */
 export function goalProgress(records, { locationId, day }, sales) {
 	const event = eventOn(records, locationId, day);
-	const isEvents = isPositive(event?.dailyGoal ?? 0);
-	const goal = isEvents ? event.dailyGoal : (records.business.dailyGoal ?? 0);
+	const hasEventGoal = isPositive(event?.dailyGoal ?? 0);
+	const goal = hasEventGoal ? event.dailyGoal : (records.business.dailyGoal ?? 0);
 	if (!isPositive(goal)) return null;
 	const left = max(subtract(goal, sales), 0);
-	return { goal, event: isEvents ? event : null, left, progress: Number(divide(sales, goal)) };
+	return { goal, event: hasEventGoal ? event : null, left, progress: Number(divide(sales, goal)) };
 }
 
 /**
@@ -36,8 +36,9 @@ export function salesTrend(dayTotals, { day, hour }, business) {
 }
 
 /**
- * Which of the steps to a first costed sale are done, or null once the business is selling. One
- * that is set up and older than the phone's day totals is only back from a break.
+ * Which of the steps to a first costed sale are done, or null once the business is selling. It is
+ * also null for one that has a menu and is older than the phone's day totals, as it may have sold
+ * before them.
  */
 export function firstSteps(records, today) {
 	if (records.all("dayTotal").some(({ figures }) => figures.orders)) return null;

@@ -16,7 +16,7 @@ export function changeCost(draft, item, { id, unitCost, bought = null, at, day }
 	const costAt = Math.max(at, (item.costAt ?? 0) + 1);
 	const previous = item.unitCost ?? null;
 	draft.put("item", { ...item, unitCost, costAt });
-	// History is kept and read by day, so whoever holds a change must also hold all that follow it.
+	// Phones keep history by day, so a change whose time was moved on takes that time's day too.
 	const when = { at: costAt, day: costAt > at ? businessDay(costAt, draft.business) : day };
 	draft.put("costChange", { id, itemId: item.id, previous, unitCost, bought, ...when });
 }
@@ -63,7 +63,7 @@ export function undoCostChange(draft, purchase, itemId, instead) {
 	let unitCost = instead ? redoCostChange(draft, undone, instead) : undone.previous;
 	for (const change of later) {
 		const previous = unitCost;
-		// From a count on, the books no longer held the mistaken stock.
+		// A count put the level right, so purchases after it weren't averaged with the mistaken stock.
 		const mistaken = change.at > countedAt ? 0 : excess;
 		// Staff aren't told the figures of a purchase elsewhere, so its cost waits for the server.
 		const hasFigures = Boolean(change.bought?.qty);

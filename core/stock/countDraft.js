@@ -15,7 +15,7 @@ export function expectedOf(records, { itemId, locationId, at }) {
 	return levelAt(records, records.since("stockEntry", at), line);
 }
 
-/** Where a blank line's stepper starts: what is expected, as a shelf could hold it. */
+/** Where a blank line's stepper starts: what is expected, to three places and never below 0. */
 export const likelyCount = (expected) => max(round(expected, 3), 0);
 
 export const varianceOf = ({ counted, expected }) => subtract(counted, expected);
@@ -29,7 +29,7 @@ export function countedTotal(item, { packCounts, loose }) {
 	return parts.length > 0 ? sum(parts) : null;
 }
 
-/** A count opens the day until some stock has been sold. */
+/** A new count is most likely the opening one until something has sold that day. */
 export function likelyCountKind(records, locationId, today) {
 	const { figures = {} } = records.get("stockTotal", totalId(locationId, today)) ?? {};
 	return Object.values(figures).some(({ sold }) => sold) ? "closing" : "opening";

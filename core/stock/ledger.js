@@ -103,7 +103,10 @@ export function changeCountLine(draft, countId, itemId, changesTo) {
 	draft.put("stockCount", { ...count, lines });
 }
 
-/** A count already saw what this late movement did, so it changes that count's variance. */
+/**
+ * For a movement that is dated before a count but arrives after it. The counted quantity already
+ * includes it, so it is cancelled out of the level and changes the count's variance instead.
+ */
 function compensate(draft, entry, level) {
 	const { itemId, locationId } = level;
 	const point = nextCount(draft, pointOf(entry), level);

@@ -9,7 +9,7 @@ import { onHandEverywhere } from "./stock.js";
 /** An item with a recipe takes its cost from that, whatever is paid for it. */
 const takesBoughtCost = (records, itemId) => !records.get("recipe", itemId);
 
-/** The `total` of lines as they are typed, and the `newCosts`, by item, of those that are whole. */
+/** The `total` of lines as they are typed, and the `newCosts`, by item, of the complete ones. */
 export function previewPurchase(records, lines) {
 	const paid = [];
 	const newCosts = {};
@@ -40,7 +40,7 @@ export const purchaseLines = (records, { id, lines }) =>
 			: undefined,
 	}));
 
-/** The `movedMargins` of today's menu across a purchase's cost changes, or null if none are held. */
+/** The `movedMargins` of today's menu across a purchase's cost changes, or null without any. */
 export function marginsMovedBy(records, { id, locationId, lines }) {
 	const changes = lines.flatMap(
 		({ itemId }) => records.get("costChange", costChangeId(id, itemId)) ?? [],

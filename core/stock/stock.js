@@ -36,7 +36,7 @@ export const COUNT_KINDS = {
 	closing: { name: "Closing count" },
 };
 
-/** A saved count's line for an item. One that was removed stays on the count, but fixes nothing. */
+/** A saved count's line for an item. A removed line stays on the count, and is skipped here. */
 export const countedLineOf = (count, itemId) =>
 	count.lines.find((line) => line.itemId === itemId && !line.removed);
 
@@ -51,7 +51,7 @@ const AMENDMENTS = { reversal: "Undone", restored: "Restored", corrected: "Corre
 export const amendmentOf = (entry) =>
 	AMENDMENTS[entry.reason] ?? (isUndoing(entry) ? AMENDMENTS.reversal : null);
 
-/** Only an adjustment made by hand can be undone. The rest follow their order. */
+/** Only an adjustment made by hand can be undone. A void's or refund's waste is undone with it. */
 export const isUndoable = (entry) => entry.type === "adjust" && !entry.refId && !isUndoing(entry);
 
 export const transferEndId = (transferId, type) => `${transferId}:${type}`;

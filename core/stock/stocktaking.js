@@ -46,7 +46,10 @@ function postLine(draft, count, { itemId, at }, { id, reason, memberId, qtyDelta
 	});
 }
 
-/** Points what follows a line, be it a later count or the level, at `target`. Returns its old one. */
+/**
+ * An item's counts form a chain, back from its level's `lastCount` through each line's `before`.
+ * This sets the link that comes after a line to `target`, and returns what that link held.
+ */
 function relink(draft, count, { itemId, at }, target) {
 	const level = levelOf(draft, itemId, count.locationId);
 	const point = { at, countId: count.id };
@@ -77,7 +80,7 @@ export function postCount(draft, count) {
 
 const isLater = (a, b) => a.at > b.at || (a.at === b.at && a.id > b.id);
 
-/** `change` is its `{ id, memberId, at }`. Of two corrections to one line, the later stands. */
+/** `change` is its `{ id, memberId, at }`. Of two corrections to one line, the later wins. */
 export function correctLine(draft, count, line, counted, change) {
 	if (line.corrected && isLater(line.corrected, change)) return;
 	const corrected = { ...change, from: line.corrected?.from ?? line.counted };

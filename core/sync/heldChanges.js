@@ -1,4 +1,4 @@
-/** The changes, other than sales, that say where money went. The owner must hear of each one. */
+/** Changes other than sales that move money, such as refunds, which are held if they are forbidden. */
 import { CASH_ENTRY_KINDS } from "../sales/cashUp.js";
 import { COMMANDS } from "./commands.js";
 import { negate } from "../base/decimal.js";

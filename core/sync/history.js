@@ -1,4 +1,4 @@
-/** Questions about history, which the phone answers from its copy and the server from the rest. */
+/** Filters on history. The phone applies them to its recent copy, and the server to older records. */
 import { z } from "zod";
 import { EXPENSE_CATEGORIES } from "../expenses/expenses.js";
 import * as field from "../base/fields.js";

@@ -1,4 +1,4 @@
-/** What someone types to get in. */
+/** What someone types to sign in or to join a business. */
 import { z } from "zod";
 import { email, id } from "../base/fields.js";
 

@@ -50,7 +50,7 @@ export function receiptOf(order, format) {
 /** Text goes by any messenger or SMS, on a weak signal too, and a screen reader can read it. */
 export function receiptText(order, { business, location, format }) {
 	const { lines, totals, payment } = receiptOf(order, format);
-	const under = (words) => words && `   ${words}`;
+	const indented = (words) => words && `   ${words}`;
 	return ledgerText([
 		[business.name, location?.name],
 		[
@@ -60,9 +60,9 @@ export function receiptText(order, { business, location, format }) {
 		],
 		lines.flatMap((line) => [
 			line,
-			under(line.options),
-			line.discount && { ...line.discount, label: under(line.discount.label) },
-			under(line.refunded),
+			indented(line.options),
+			line.discount && { ...line.discount, label: indented(line.discount.label) },
+			indented(line.refunded),
 		]),
 		[...totals, ...payment],
 		[!order.voided && "Thank you!"],

@@ -16,7 +16,7 @@ function apply(draft, { locationId, productIds, offered }) {
 		const before = product.availableAt ?? everywhere;
 		if (before.includes(locationId) === offered) continue;
 		const after = everywhere.filter((id) => (id === locationId ? offered : before.includes(id)));
-		// What every stall offers is offered at the next one too.
+		// Null means everywhere, which includes stalls that are added later.
 		const availableAt = after.length === everywhere.length ? null : after;
 		draft.put("product", { ...product, availableAt });
 	}

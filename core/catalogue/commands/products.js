@@ -71,7 +71,7 @@ export const productSchema = z.object({
 
 export const renameCategorySchema = z.object({ from: field.shortText, to: field.shortText });
 
-/** An item can be archived while nothing on the menu uses it, so it comes back with what does. */
+/** A product on the menu never uses an archived item: any that it needs are restored. */
 function restoreItemsOf(draft, product) {
 	if (!product.archived) restoreItems(draft, itemsUsedBy(draft, product));
 }

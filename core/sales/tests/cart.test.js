@@ -1,4 +1,4 @@
-/** A cart's lines and limits, a product's choices, and the carts at a counter. */
+/** A cart's lines and limits, a product's choices, and the carts at a till. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addLine, countInCart, mostOf, newCart, priceCart, replaceLine } from "../cart.js";
@@ -98,7 +98,7 @@ test("a product with one variant can also be sold plain", () => {
 });
 
 const [first, second] = ["first", "second"].map((id) => cartOf([lineOf()], id));
-const ringing = (cart, counter = EMPTY_TILL) => withCart(counter, cart);
+const ringing = (cart, till = EMPTY_TILL) => withCart(till, cart);
 
 test("an emptied cart takes its discount with it", () => {
 	const discount = { type: "percent", value: "50" };
@@ -106,22 +106,22 @@ test("an emptied cart takes its discount with it", () => {
 });
 
 test("resuming a parked cart parks the one under way", () => {
-	const counter = resume(ringing(second, park(ringing(first))), first);
-	assert.deepEqual([counter.cart, counter.parked], [first, [second]]);
-	assert.throws(() => park({ ...counter, parked: Array(30).fill(second) }), /30 parked carts/);
+	const till = resume(ringing(second, park(ringing(first))), first);
+	assert.deepEqual([till.cart, till.parked], [first, [second]]);
+	assert.throws(() => park({ ...till, parked: Array(30).fill(second) }), /30 parked carts/);
 });
 
 test("after a restart, a cart whose sale was stored is gone wherever it was last saved", () => {
 	const saved = [ringing(first), park(ringing(first)), startPaying(ringing(first))];
-	for (const counter of saved) {
+	for (const till of saved) {
 		assert.deepEqual(
-			recover(counter, (id) => id === "first"),
+			recover(till, (id) => id === "first"),
 			EMPTY_TILL,
 		);
 	}
 });
 
 test("after a restart, a sale that wasn't stored is back in the cart, and later taps are kept", () => {
-	const counter = recover(ringing(second, startPaying(ringing(first))), () => false);
-	assert.deepEqual([counter.cart, counter.parked, counter.paying], [first, [second], []]);
+	const till = recover(ringing(second, startPaying(ringing(first))), () => false);
+	assert.deepEqual([till.cart, till.parked, till.paying], [first, [second], []]);
 });

@@ -21,7 +21,7 @@ const count = {
 	}),
 	apply(draft, { locationId, kind, lines }, { id, at, createdAt, day, member }) {
 		const costOf = unitCosts(draft, at);
-		// A fast clock was as fast when each line was entered as when the count was saved.
+		// If the phone's clock was fast, each line's time moves back by as much as the count's did.
 		const entered = lines.map((line) => ({
 			...line,
 			at: Math.max(0, Math.min(line.at, createdAt) - (createdAt - at)),
@@ -48,7 +48,10 @@ function needLine({ lines }, itemId) {
 	return line;
 }
 
-/** `seenAt` is when the line was last corrected, as the phone saw it: a slow clock can't lose to that. */
+/**
+ * `seenAt` is the time of the last correction that the phone saw. This one counts as later than
+ * that, even if the phone's clock is slow.
+ */
 function correct(draft, saved, { itemId, counted, seenAt }, change) {
 	const line = needLine(saved, itemId);
 	if (line.removed) throw new Refusal("conflict", "That line has been removed from the count.");

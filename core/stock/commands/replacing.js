@@ -7,8 +7,8 @@ import { Refusal } from "../../base/refusal.js";
 
 export const replaces = field.blankable(field.id);
 
-/** Two phones that edit one record would otherwise make two. */
-export function requireStanding(isUndone) {
+/** Without this, two phones that edit one record would each leave a replacement for it. */
+export function refuseIfUndone(isUndone) {
 	if (isUndone) throw new Refusal("conflict", "That has already been undone or edited.");
 }
 

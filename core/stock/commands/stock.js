@@ -7,7 +7,7 @@ import { negateLines, postEntry } from "../ledger.js";
 import { Refusal } from "../../base/refusal.js";
 import { ADJUST_REASONS, isUndoable, transferEndId, undoIdOf } from "../stock.js";
 import counts from "./counts.js";
-import { hereAndReplaced, replaces, requireStanding } from "./replacing.js";
+import { hereAndReplaced, replaces, refuseIfUndone } from "./replacing.js";
 
 function adjustmentEntries(draft, id) {
 	const entry = draft.need("stockEntry", id);
@@ -37,7 +37,7 @@ function undo(draft, entries, member) {
 
 /** Undoes what is being edited, and returns an entry of it to take the date from. */
 function replace(draft, entries, member) {
-	requireStanding(isUndone(draft, entries));
+	refuseIfUndone(isUndone(draft, entries));
 	undo(draft, entries, member);
 	return entries[0];
 }

@@ -11,7 +11,7 @@ import { planProduction } from "../production.js";
 import { sumFigures } from "../../records/tally.js";
 import { Refusal } from "../../base/refusal.js";
 import { ITEM_KINDS, onHandEverywhere, undoIdOf } from "../stock.js";
-import { hereAndReplaced, replaces, requireStanding } from "./replacing.js";
+import { hereAndReplaced, replaces, refuseIfUndone } from "./replacing.js";
 
 /** What each kind of record does: its stock movements by type, and its part in the day's total. */
 const EFFECTS = {
@@ -51,7 +51,7 @@ function post(draft, kind, record, { id, member }, sign = 1) {
 	}
 }
 
-/** It is dated as the command is, or as the record that it replaces. */
+/** Stores a purchase or a production run, and posts its effects. */
 function record(draft, kind, details, { at, day }, context) {
 	const { id, member } = context;
 	const made = { id, ...details, memberId: member.id, at, day, undone: false };
@@ -68,7 +68,7 @@ function undo(draft, kind, mistake, context) {
 function replace(draft, kind, id, context) {
 	if (!id) return null;
 	const mistake = draft.need(kind, id);
-	requireStanding(mistake.undone);
+	refuseIfUndone(mistake.undone);
 	undo(draft, kind, mistake, { ...context, id: undoIdOf(context.id) });
 	return mistake;
 }
