@@ -1,35 +1,28 @@
 /** Sales split by product, category, hour, method, staff or stall. */
-import { isZero, percentOf, sum, Total } from "../base/decimal.js";
+import { isZero, percentOf, sum } from "../base/decimal.js";
+import { groupBy } from "../base/groupBy.js";
 import { PAY_METHODS } from "../sales/pricing.js";
 import { seatHolders } from "../team/team.js";
 import { largestFirst } from "./ranking.js";
 import { summarize } from "./summary.js";
 
-function addTo(groups, id, figures) {
-	if (groups.has(id)) groups.get(id).push(figures);
-	else groups.set(id, [figures]);
-}
-
-/** Adds up `keys` in each of a Map's lists of figures, into one row for each id. */
-const addUp = (groups, keys) =>
-	Array.from(groups.keys(), (id) => {
-		const row = { id };
-		for (const key of keys) {
-			const total = new Total();
-			for (const figures of groups.get(id)) if (figures[key]) total.add(figures[key]);
-			row[key] = total.value;
-		}
-		return row;
-	});
+/** Adds up the `keys` of `{ id, figures }` entries, into one row for each id. */
+const sumById = (entries, keys) =>
+	Array.from(
+		groupBy(entries, (entry) => entry.id),
+		([id, group]) => {
+			const row = { id };
+			for (const key of keys) row[key] = sum(group.map(({ figures }) => figures[key] ?? 0));
+			return row;
+		},
+	);
 
 /** Adds up one branch of the day totals, such as "staff", into a row for each id in it. */
 function sumBranch(dayTotals, name, keys = ["orders", "sales"]) {
-	const groups = new Map();
-	for (const { figures } of dayTotals) {
-		const branch = figures[name];
-		for (const id in branch) addTo(groups, id, branch[id]);
-	}
-	return addUp(groups, keys);
+	const entries = dayTotals.flatMap(({ figures }) =>
+		Object.entries(figures[name] ?? {}).map(([id, own]) => ({ id, figures: own })),
+	);
+	return sumById(entries, keys);
 }
 
 /** Largest sales first, each with its `share` in percent. */
@@ -57,9 +50,8 @@ export const productTotals = (records, dayTotals, keys = ["qty", "sales"]) =>
 
 /** `products` comes from `productTotals`. */
 export function salesByCategory(products) {
-	const groups = new Map();
-	for (const product of products) addTo(groups, product.category || "No category", product);
-	return ranked(addUp(groups, ["qty", "sales"]).map((row) => ({ ...row, name: row.id })));
+	const entries = products.map((figures) => ({ id: figures.category || "No category", figures }));
+	return ranked(sumById(entries, ["qty", "sales"]).map((row) => ({ ...row, name: row.id })));
 }
 
 export const salesByMethod = (dayTotals) =>

@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { sum } from "@awning/core/base/decimal.js";
 import { KINDS, totalId } from "@awning/core/records/kinds.js";
 import { sumFigures } from "@awning/core/records/tally.js";
+import { totalsOf } from "@awning/core/sales/charged.js";
 import { columnOf } from "@awning/core/stock/stock.js";
 import { orderFiguresOf, recountDays } from "../harness/recount.js";
 import { readStored } from "../harness/readStored.js";
@@ -22,13 +23,17 @@ function levelByRule(stored, { itemId, locationId }) {
 	return sum([counted, ...later.map(({ lines }) => lines[itemId] ?? 0)]);
 }
 
+/** `confirmedSales` maps the id of each sale that a phone stored to its payload. */
 export async function checkOutcome(server, phones, confirmedSales) {
 	const stored = await readStored(server, phones[0].actor.account.businessId);
 	assert.deepEqual(
 		idsOf([...stored.order, ...stored.heldSale.filter((held) => !held.change)]),
-		[...confirmedSales].sort(),
+		[...confirmedSales.keys()].sort(),
 		"each confirmed sale is on the server once",
 	);
+	for (const { id, total } of stored.order) {
+		assert.equal(total, totalsOf(confirmedSales.get(id)).total, "a sale keeps what it was charged");
+	}
 
 	for (const phone of phones) {
 		const truth = await phone.actor.records();

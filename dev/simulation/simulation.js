@@ -44,7 +44,7 @@ async function playSeed(server, clock, seed) {
 	let ids = 0;
 	const newId = () => `${String.fromCharCode(97 + (++ids % 26))}${ids}`;
 	const anyPhone = () => phones[between(0, 2)];
-	const confirmed = [];
+	const confirmed = new Map();
 
 	async function command(phone, type) {
 		if (phone.isKilled || !phone.state.records.business) return;
@@ -53,7 +53,7 @@ async function playSeed(server, clock, seed) {
 		]();
 		await phone.client
 			.send(type, payload)
-			.then((id) => type === SELL_COMMAND && confirmed.push(id), allowRefusal);
+			.then((id) => type === SELL_COMMAND && confirmed.set(id, payload), allowRefusal);
 	}
 
 	const owner = await signUp(server, { plan: "multiStall", timeZone: "UTC" });

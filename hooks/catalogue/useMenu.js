@@ -1,8 +1,8 @@
 /** The menu as a list: its search, its filter, and products under their categories' headings. */
 import { useMemo, useState } from "react";
-import { categoriesOf } from "@awning/core/catalogue/productNames.js";
 import { currentMargins } from "@awning/core/catalogue/margins.js";
-import { byName, inNameOrder } from "../../utils/format.js";
+import { inNameOrder } from "../../utils/format.js";
+import { groupByCategory } from "../../utils/groupByCategory.js";
 import { createSearch } from "../../utils/search.js";
 import { useRecords } from "../data/useRecords.js";
 
@@ -12,15 +12,6 @@ const ARCHIVED = " archived";
 
 const searchTextOf = ({ name, category, variants }) =>
 	[name, category, ...variants.map((variant) => variant.name)].join(" ");
-
-/** Products with no category come last. */
-function sectionsOf(products) {
-	const named = categoriesOf(products).map((name) => ({ name, products: [] }));
-	const sections = [...named.sort(byName), { name: "", products: [] }];
-	const byCategory = new Map(sections.map((section) => [section.name, section.products]));
-	for (const product of products) byCategory.get(product.category).push(product);
-	return sections.filter((section) => section.products.length > 0);
-}
 
 function rowsOf(sections, search) {
 	return sections.flatMap(({ name, products }) => {
@@ -40,8 +31,8 @@ export function useMenu() {
 	const [chosen, setFilter] = useState(ALL);
 
 	const { onSale, archived, filters } = useMemo(() => {
-		const onSale = sectionsOf(products.filter((product) => !product.archived));
-		const archived = sectionsOf(products.filter((product) => product.archived));
+		const onSale = groupByCategory(products.filter((product) => !product.archived));
+		const archived = groupByCategory(products.filter((product) => product.archived));
 		const filters = [
 			{ value: ALL, label: "All" },
 			...onSale.filter(({ name }) => name).map(({ name }) => ({ value: name, label: name })),
