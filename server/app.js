@@ -5,6 +5,7 @@ import helmet from "helmet";
 import { pinoHttp } from "pino-http";
 import { createGuards } from "./middlewares/authenticate.js";
 import { notFound, sendError } from "./middlewares/errors.js";
+import { checkProtocol } from "./middlewares/protocol.js";
 import routes from "./routes/index.js";
 
 // Headers, queries and a failed row's values can hold tokens and codes, so none is logged.
@@ -25,6 +26,7 @@ export function createApp(context, { proxies, before }) {
 			next();
 		})
 		.use(compression({ threshold: "16kb" }))
+		.use(checkProtocol)
 		.use(routes.map((group) => group(context, guards)))
 		.use(notFound, sendError);
 }

@@ -1,6 +1,7 @@
 /** An HTTP client for our server. Every failure is thrown as a `Refusal` that a screen can show. */
 import { create } from "axios";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { PROTOCOL, PROTOCOL_HEADER } from "@awning/core/sync/protocol.js";
 
 const TIMEOUT = 15_000;
 
@@ -27,7 +28,7 @@ export function createHttp({ baseUrl, token, timeout = TIMEOUT } = {}) {
 		baseURL: baseUrl,
 		timeout,
 		maxRedirects: 0,
-		headers: token ? { Authorization: `Bearer ${token}` } : {},
+		headers: { [PROTOCOL_HEADER]: PROTOCOL, ...(token && { Authorization: `Bearer ${token}` }) },
 	});
 	http.interceptors.request.use((config) => ({ ...config, sentAt: performance.now() }));
 	http.interceptors.response.use(

@@ -1,22 +1,22 @@
 /** The one door to the phone's storage. */
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createJSONStorage } from "zustand/middleware";
-import { inPieces } from "./inPieces.js";
+import { formatOf, migrate } from "./stored/formats.js";
+import { createStoreStorage } from "./stored/storeStorage.js";
 
-const anySize = inPieces(AsyncStorage);
+const stores = createStoreStorage(AsyncStorage);
 
-// A full phone must not stop a tap: the store keeps its state, and its next change saves it again.
-const storeStorage = createJSONStorage(() => ({
+const storeStorage = {
 	// A store whose read failed would keep what it holds, which may be the last user's.
-	getItem: (key) => anySize.getItem(key).catch(() => null),
-	setItem: (key, value) => anySize.setItem(key, value).catch(() => {}),
-	removeItem: (key) => AsyncStorage.removeItem(key),
-}));
+	getItem: (key) => stores.getItem(key).catch(() => null),
+	// A full phone must not stop a tap: the store keeps its state, and its next change saves it again.
+	setItem: (key, value) => stores.setItem(key, value).catch(() => {}),
+};
 
-/** Options for zustand's `persist`, which keep a store under a name and a format version. */
-export const persistedAs = (name, version = 1) => ({
+/** Options for zustand's `persist`, which keep a store under its name in `stored/formats.js`. */
+export const persistedAs = (name) => ({
 	name: `awning/store/${name}`,
-	version,
+	version: formatOf(name),
+	migrate: (state, format) => migrate(name, state, format),
 	storage: storeStorage,
 });
 

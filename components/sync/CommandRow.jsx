@@ -41,14 +41,14 @@ export default function CommandRow({ command, status = "waiting", error, onDismi
 	const subject = useSynced(({ records }) => subjectOf(records, command.payload));
 	const amount = amountOf(command, format);
 	const advice = status === "refused" && adviceOn(command, error, amount);
-	const title = dotted([COMMANDS[command.type].label, subject, amount]);
+	const title = dotted([COMMANDS[command.type]?.label ?? "A change", subject, amount]);
 	const { icon, tone, verdict } = LOOKS[status];
 	return (
 		<ListRow
 			icon={icon}
 			tone={tone}
 			title={title}
-			subtitle={format.moment(command.createdAt)}
+			subtitle={command.createdAt && format.moment(command.createdAt)}
 			trailing={
 				error ? <IconButton icon="close" label={`Dismiss ${title}`} onPress={onDismiss} /> : null
 			}

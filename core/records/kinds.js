@@ -30,7 +30,8 @@ export const KINDS = {
 	order: { noun: "order", localDays: RECENT_DAYS },
 };
 
-export const isHistory = (kind) => Boolean(KINDS[kind].localDays);
+/** A kind that only a newer server knows is kept whole, as the catalogue is. */
+export const isHistory = (kind) => Boolean(KINDS[kind]?.localDays);
 
 /** The first day of a history kind that a phone keeps. */
 export const localStart = (kind, today) => lastDays(KINDS[kind].localDays, today).from;

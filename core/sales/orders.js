@@ -64,7 +64,3 @@ export const grossOf = (line) => add(line.total, line.discount);
 
 export const subtotalOf = (order) => add(order.total, order.orderDiscount);
 export const paidAfterRefunds = (order) => subtract(order.total, order.refunded);
-
-/** The changes that a phone can't show yet, as their orders are older than those it keeps. */
-export const unshownChanges = (records, commands) =>
-	commands.filter(({ payload: { orderId } }) => orderId && !records.get("order", orderId));

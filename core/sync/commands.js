@@ -9,6 +9,7 @@ import * as field from "../base/fields.js";
 import { requireFeature } from "../team/plans.js";
 import { Refusal } from "../base/refusal.js";
 import { remember } from "../base/remember.js";
+import { SAVED_KINDS, withNewerFields } from "../records/newerFields.js";
 import { requireRight, whyClosed, whyReadOnly } from "../team/rights.js";
 import cash from "../sales/commands/cash.js";
 import events from "../events/commands/events.js";
@@ -67,6 +68,11 @@ function authorize(draft, { right, feature, locations }, payload, { member, busi
 	if (reason) throw new Refusal("forbidden", reason);
 }
 
+function wholePayload(draft, { type, payload }) {
+	const kind = SAVED_KINDS[type];
+	return kind ? withNewerFields(draft, kind, payload?.id, payload) : payload;
+}
+
 /**
  * Applies a command to a draft as `memberId`, whole or not at all, and dates it no later than
  * `now`. One that the owner has `approved` runs with the owner's authority. Throws a `Refusal`.
@@ -74,7 +80,7 @@ function authorize(draft, { right, feature, locations }, payload, { member, busi
 export function runCommand(draft, command, { memberId, now, lastSyncAt, approved = false }) {
 	const { id, type, createdAt } = field.parse(compiled(envelope), command);
 	const definition = COMMANDS[type];
-	const payload = field.parse(compiled(definition.schema), command.payload);
+	const payload = field.parse(compiled(definition.schema), wholePayload(draft, command));
 	const { business } = draft;
 	const author = draft.need("member", memberId);
 	const member = approved ? { ...author, role: "owner" } : author;

@@ -2,6 +2,7 @@
 import { foundBusiness } from "@awning/core/team/business.js";
 import { businessDay } from "@awning/core/base/days.js";
 import { settleCommand } from "@awning/core/sync/heldSales.js";
+import { PROTOCOL } from "@awning/core/sync/protocol.js";
 import { Draft } from "@awning/core/records/draft.js";
 import { Records } from "@awning/core/records/records.js";
 import { Refusal } from "@awning/core/base/refusal.js";
@@ -76,7 +77,7 @@ export function createMemoryServer({ now = Date.now, ...settings } = {}) {
 	async function answer(work) {
 		const fault = server.faults.shift();
 		if (FAILURES[fault]) throw FAILURES[fault];
-		const reply = JSON.parse(JSON.stringify(work()));
+		const reply = JSON.parse(JSON.stringify({ protocol: PROTOCOL, ...work() }));
 		if (fault === "lostReply") throw FAILURES.timeout;
 		return reply;
 	}

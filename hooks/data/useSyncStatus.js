@@ -1,20 +1,17 @@
 /** How sync is doing, in one word with its colour and icon. */
-import { useShallow } from "zustand/react/shallow";
 import usePhotoStore from "../../src/stores/usePhotoStore.js";
 import { useIsOffline } from "../account/useBusiness.js";
 import { useSynced } from "./useRecords.js";
 
 export function useSyncStatus() {
-	const [unsent, turnedDown, isFull] = useSynced(
-		useShallow(({ pending, setbacks, error }) => [
-			pending.length,
-			setbacks.length,
-			error?.code === "storage",
-		]),
-	);
+	const unsent = useSynced(({ pending }) => pending.length);
+	const turnedDown = useSynced(({ setbacks }) => setbacks.length);
+	const errorCode = useSynced(({ error }) => error?.code);
 	const pending = unsent + usePhotoStore(({ waiting }) => waiting.length);
 	const setbacks = turnedDown + usePhotoStore(({ refused }) => refused.length);
 	const isOffline = useIsOffline();
+	if (errorCode === "serverBehind")
+		return { label: "Update server", tone: "error", icon: "cloud-download-outline" };
 	if (pending > 0) {
 		return {
 			label: `${pending} pending`,
@@ -22,7 +19,8 @@ export function useSyncStatus() {
 			icon: isOffline ? "cloud-offline-outline" : "cloud-upload-outline",
 		};
 	}
-	if (isFull) return { label: "Storage full", tone: "error", icon: "alert-circle-outline" };
+	if (errorCode === "storage")
+		return { label: "Storage full", tone: "error", icon: "alert-circle-outline" };
 	if (setbacks > 0)
 		return { label: `${setbacks} to check`, tone: "error", icon: "alert-circle-outline" };
 	if (isOffline) return { label: "Offline", tone: "neutral", icon: "cloud-offline-outline" };

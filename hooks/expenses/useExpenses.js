@@ -2,6 +2,7 @@
 import { useMemo, useState } from "react";
 import { addDays } from "@awning/core/base/days.js";
 import { totalExpenses } from "@awning/core/expenses/expenses.js";
+import { awaitsServer } from "@awning/core/records/awaitsServer.js";
 import { useToday } from "../account/useBusiness.js";
 import { useWholeHistory } from "../data/useHistory.js";
 import { useLocation } from "../account/useLocation.js";
@@ -10,15 +11,13 @@ import { useRecords, useSynced } from "../data/useRecords.js";
 
 /** Leaves out the server's copy of an older expense that this phone has since changed or deleted. */
 function useCurrent(expenses) {
-	const held = useRecords("expense");
+	const records = useRecords("expense");
 	const unpulled = useSynced((state) => state.unpulled);
 	return useMemo(() => {
-		const deleted = new Set(
-			unpulled.flatMap(({ type, payload }) => (type === "expense.delete" ? payload.id : [])),
-		);
-		const isLatest = (expense) => (held.get("expense", expense.id) ?? expense) === expense;
-		return expenses?.filter((expense) => !deleted.has(expense.id) && isLatest(expense)) ?? [];
-	}, [expenses, held, unpulled]);
+		const isDeleted = ({ id }) => awaitsServer({ records, unpulled }, "expense", id);
+		const isLatest = (expense) => (records.get("expense", expense.id) ?? expense) === expense;
+		return expenses?.filter((expense) => !isDeleted(expense) && isLatest(expense)) ?? [];
+	}, [expenses, records, unpulled]);
 }
 
 export function useExpenses() {

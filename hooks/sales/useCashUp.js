@@ -1,7 +1,7 @@
 /** One day's cash-up at the current location. */
 import { useMemo, useState } from "react";
 import { cashUp } from "@awning/core/sales/cashUp.js";
-import { unshownChanges } from "@awning/core/sales/orders.js";
+import { awaitsServer } from "@awning/core/records/awaitsServer.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { dayReportText } from "../../src/documents/dayReport.js";
 import { useAction } from "../forms/useAction.js";
@@ -15,8 +15,10 @@ import { useServices } from "../data/useServices.js";
 /** What the figures may lack until the next sync, in words, or "". */
 function useCaveat() {
 	const isOffline = useIsOffline();
-	const hasUnshown = useSynced(
-		({ records, unpulled }) => unshownChanges(records, unpulled).length > 0,
+	const hasUnshown = useSynced((state) =>
+		state.unpulled.some(
+			({ payload: { orderId } }) => orderId && awaitsServer(state, "order", orderId),
+		),
 	);
 	return [
 		isOffline && "This phone is offline, so other phones' sales may be missing.",

@@ -4,10 +4,10 @@ import {
 	leftToRefund,
 	entriesInForce,
 	undoOf,
-	unshownChanges,
 	whyNotUndoable,
 	whyNotVoidable,
 } from "@awning/core/sales/orders.js";
+import { awaitsServer } from "@awning/core/records/awaitsServer.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { whyClosed } from "@awning/core/team/rights.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -46,11 +46,7 @@ export function useOrderActions(order) {
 	const today = useToday();
 	const format = useFormat();
 	// Until such a change shows, another would be made blind, and could refund a line twice.
-	const isWaiting = useSynced((state) =>
-		unshownChanges(state.records, state.unpulled).some(
-			({ payload }) => payload.orderId === order.id,
-		),
-	);
+	const isWaiting = useSynced((state) => awaitsServer(state, "order", order.id));
 	const lockedReason =
 		whyNotUndoable(order, member, today) ??
 		whyClosed(records, member, order.locationId, today) ??

@@ -1,4 +1,5 @@
 /** Why a purchase, run, count or movement can't be changed now, or null when it can. */
+import { awaitsServer } from "@awning/core/records/awaitsServer.js";
 import { useClosedReason } from "../account/useLocation.js";
 import { useSynced } from "../data/useRecords.js";
 
@@ -7,11 +8,6 @@ const WAITING = "Your change is saved on this phone. Stock will change once it h
 /** `namedAs` is the id that commands know the record by. */
 export function useLockedReason(kind, { id, locationId }, namedAs = id) {
 	const closedReason = useClosedReason(locationId);
-	// Only the server can change a record that is older than the phone's history.
-	const isWaiting = useSynced(
-		({ records, unpulled }) =>
-			!records.get(kind, id) &&
-			unpulled.some(({ payload }) => (payload.replaces ?? payload.id) === namedAs),
-	);
+	const isWaiting = useSynced((state) => awaitsServer(state, kind, id, namedAs));
 	return isWaiting ? WAITING : closedReason;
 }

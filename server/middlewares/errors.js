@@ -10,6 +10,7 @@ const STATUSES = {
 	plan: 403,
 	missing: 404,
 	conflict: 409,
+	serverBehind: 409,
 	tooLarge: 413,
 	limit: 422,
 	tooOften: 429,

@@ -5,6 +5,7 @@ import { id, parse } from "@awning/core/base/fields.js";
 import { historyFilterSchema } from "@awning/core/sync/history.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { isHistory, KINDS } from "@awning/core/records/kinds.js";
+import { PROTOCOL } from "@awning/core/sync/protocol.js";
 import { isRemoved, removal } from "../middlewares/authenticate.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { readHistory, readRecord } from "../services/sync/history.js";
@@ -12,7 +13,7 @@ import { pull } from "../services/sync/pull.js";
 import { push } from "../services/sync/push.js";
 
 const batchSchema = z.object({
-	after: id.optional(),
+	after: id.nullish(),
 	commands: z
 		.array(z.unknown(), "Send a list of commands.")
 		.max(LIMITS.batchCommands, `The limit is ${LIMITS.batchCommands} commands at once.`),
@@ -34,20 +35,23 @@ async function holdLastSales(context, session, batch) {
 	throw removal(session);
 }
 
+/** A call with no protocol number gets none back. */
+const numbered = (appProtocol, reply) => (appProtocol ? { protocol: PROTOCOL, ...reply } : reply);
+
 export default (context, guards) =>
 	Router()
 		.post(
 			"/sync",
 			guards.memberEvenIfRemoved,
 			jsonBody(LIMITS.batchBytes),
-			async ({ session, body }, response) => {
+			async ({ session, body, appProtocol }, response) => {
 				const batch = parse(batchSchema, body);
 				if (isRemoved(session)) await holdLastSales(context, session, batch);
-				response.json({ results: await push(context, session, batch) });
+				response.json(numbered(appProtocol, { results: await push(context, session, batch) }));
 			},
 		)
-		.get("/sync", guards.member, async ({ session, query }, response) => {
-			response.json(await pull(context, session, query.since));
+		.get("/sync", guards.member, async ({ session, query, appProtocol }, response) => {
+			response.json(numbered(appProtocol, await pull(context, session, query.since)));
 		})
 		.get("/history/:kind", guards.member, async ({ session, params, query }, response) => {
 			response.json(

@@ -6,9 +6,6 @@ const CATALOGUE_PARTS = 8;
 const BUSY_KINDS = ["order", "stockEntry"];
 const BUSY_SPAN = 15 * MINUTE;
 
-// At three bytes a character at worst, a piece stays under 256 KB.
-const PIECE_LENGTH = 80_000;
-
 const dayOf = (kind, record) => (isHistory(kind) ? record.day : "");
 
 function partOf(kind, record) {
@@ -40,13 +37,4 @@ export function gatherChunks(records, names) {
 		}
 	}
 	return chunks;
-}
-
-export function cutIntoPieces(text) {
-	const pieces = [];
-	for (let start = 0; start < text.length; start += pieces.at(-1).length) {
-		const splitsEmoji = text.codePointAt(start + PIECE_LENGTH - 1) > 0xffff;
-		pieces.push(text.slice(start, start + PIECE_LENGTH + Number(splitsEmoji)));
-	}
-	return pieces;
 }

@@ -4,6 +4,7 @@ import { businessDay } from "@awning/core/base/days.js";
 import { SALE } from "@awning/core/sync/heldSales.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { createQueue } from "../queue.js";
 import { accountPrefix } from "./accountPrefix.js";
 import { createClock } from "./clock.js";
 import { pullChanges } from "./exchange.js";
@@ -17,22 +18,11 @@ const NO_ROOM =
 	"This phone's storage is full, so that wasn't saved. Free some space, or connect to send what is waiting.";
 const TOO_LARGE = `That is too much to save at once. The limit is ${LIMITS.commandBytes / 1024} KB.`;
 
-/** Runs tasks one at a time, in the order given. */
-function createQueue() {
-	let last = Promise.resolve();
-	return (task) => {
-		const result = last.then(task);
-		last = result.catch(() => {});
-		return result;
-	};
-}
-
 export async function openSyncClient({ storage, http, account, newId, deviceNow = Date.now }) {
 	const prefix = accountPrefix(account);
-	const storedKeys = await storage.getAllKeys();
 	const copy = new LocalCopy(storage, prefix);
-	await copy.load(storedKeys);
-	const outbox = await openOutbox(storage, prefix, storedKeys, copy.manifest.coveredThrough);
+	await copy.load();
+	const outbox = await openOutbox(storage, prefix, copy.coveredThrough);
 	const clock = createClock(deviceNow, {
 		offset: outbox.notes().clockOffset,
 		syncedAt: outbox.notes().lastSyncAt ?? 0,
@@ -44,8 +34,6 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 	const inSaveOrder = createQueue();
 	let nextSync = null;
 	let isClosed = false;
-	/** The records as the last sale left them. */
-	let afterLastSale = null;
 
 	const sender = () => ({ memberId: account.memberId, now: clock.now() });
 	const outboxState = () => ({
@@ -84,12 +72,8 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		if (records.get("order", id) || outbox.commands().some((command) => command.id === id))
 			return id;
 		const createdAt = clock.stamp();
-		const ticket =
-			type === SALE &&
-			nextTicket(records, account.letter, businessDay(createdAt, records.business), {
-				...outbox.notes().ticket,
-				isSure: records === afterLastSale,
-			});
+		const day = businessDay(createdAt, records.business);
+		const ticket = type === SALE && nextTicket(records, account.letter, day, outbox.notes().ticket);
 		const payload = ticket ? { ...details, number: `${account.letter}${ticket.count}` } : details;
 		const text = JSON.stringify({ id, type, createdAt, payload });
 		if (new TextEncoder().encode(text).length > LIMITS.commandBytes) {
@@ -103,10 +87,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 			...(state.getState().records === records ? { records: changed } : copyState()),
 			...outboxState(),
 		});
-		if (ticket) {
-			afterLastSale = changed;
-			outbox.note({ ticket });
-		}
+		if (ticket) outbox.note({ ticket });
 		return id;
 	}
 

@@ -1,5 +1,6 @@
 /** The two calls that sync makes: pushing a batch, and pulling until the server has no more. */
 import { LIMITS } from "@awning/core/base/limits.js";
+import { PROTOCOL, serverBehind } from "@awning/core/sync/protocol.js";
 import { unreachable } from "../http.js";
 
 /** The characters that always fit in a batch, at three bytes each. */
@@ -11,14 +12,25 @@ export function nextBatch(entries, most) {
 	return entries.slice(0, most).filter(({ size }) => (length += size) <= BATCH_LENGTH);
 }
 
+// A 1.0.0 server reads no protocol number, but it refuses a whole batch whose `after` is null.
+function explainRefusedBatch(error) {
+	throw error.details?.field === "after" ? serverBehind() : error;
+}
+
+function requireProtocol({ protocol = 1 }) {
+	if (protocol < PROTOCOL) throw serverBehind();
+}
+
 /** Returns the entries that were answered, with their results. `after` is a command to wait for. */
-export async function pushBatch(http, batch, after) {
+export async function pushBatch(http, batch, after = null) {
 	const commands = batch.map(({ command }) => command);
-	const { results } = await http.post("/sync", { after, commands });
+	const reply = await http.post("/sync", { after, commands }).catch(explainRefusedBatch);
+	const { results } = reply;
 	const firstUnanswered = batch.findIndex(
 		({ command }, index) => results?.[index]?.id !== command.id,
 	);
 	if (firstUnanswered === 0) throw unreachable();
+	requireProtocol(reply);
 	return { answered: firstUnanswered < 0 ? batch : batch.slice(0, firstUnanswered), results };
 }
 
@@ -29,6 +41,7 @@ export async function pullChanges(http, cursor) {
 	for (let since = cursor; ;) {
 		const page = await http.get("/sync", { params: { since } });
 		if (typeof page.cursor !== "string") throw unreachable();
+		requireProtocol(page);
 		if (page.reset) Object.assign(pulled, { changes: {}, reset: true });
 		for (const [kind, ids] of Object.entries(page.removed)) {
 			for (const id of ids) tableOf(kind).set(id, null);

@@ -1,20 +1,20 @@
-/**
- * The server's last known records, in memory and in storage. A save writes changed chunks under new
- * keys and then flips one manifest key, so a kill at any write leaves the old copy or the new.
- */
+/** The server's last known records, in memory and in storage. */
 import { isHistory, localStart } from "@awning/core/records/kinds.js";
 import { Records } from "@awning/core/records/records.js";
-import { chunkOf, cutIntoPieces, gatherChunks, isPastChunk, kindOfChunk } from "./chunks.js";
+import { ChunkStore } from "../stored/chunkStore.js";
+import { formatOf, migrate } from "../stored/formats.js";
+import { chunkOf, gatherChunks, isPastChunk, kindOfChunk } from "./chunks.js";
 
-const EMPTY_MANIFEST = {
-	format: 1,
-	cursor: null,
-	day: null,
-	coveredThrough: 0,
-	lastPiece: 0,
-	chunks: {},
-	lean: false,
-};
+const FORMAT = formatOf("copy");
+
+function recordsFrom(kindsAndRecords) {
+	const tables = {};
+	for (const [kind, record] of kindsAndRecords) (tables[kind] ??= new Map()).set(record.id, record);
+	return new Records(tables);
+}
+
+/** A release that didn't know a kind has filed its records as the catalogue's. */
+const isMisfiled = ([chunk, [first]]) => chunkOf(kindOfChunk(chunk), first) !== chunk;
 
 export class LocalCopy {
 	records = new Records();
@@ -24,42 +24,38 @@ export class LocalCopy {
 	/** False when earlier days were dropped for room and haven't been pulled again. */
 	hasPast = true;
 
-	manifest = EMPTY_MANIFEST;
-	lastPiece = 0;
 	/** The chunks that storage doesn't have yet, or null for all of them. */
-	unsaved = new Set();
+	unsaved = null;
 	isShortOfRoom = false;
 
 	constructor(storage, prefix) {
-		this.storage = storage;
-		this.prefix = `${prefix}copy/`;
+		const piecePrefix = `${prefix}copy/`;
+		this.store = new ChunkStore(storage, { manifestKey: `${piecePrefix}manifest`, piecePrefix });
 	}
 
-	async load(storedKeys) {
-		const manifest =
-			JSON.parse(await this.storage.getItem(this.keyOf("manifest"))) ?? EMPTY_MANIFEST;
-		const named = Object.values(manifest.chunks).flat().map(this.keyOf);
-		const pieces = new Map(named.length > 0 ? await this.storage.multiGet(named) : []);
-		const textsOf = (chunk) => manifest.chunks[chunk].map((piece) => pieces.get(this.keyOf(piece)));
-		const missing = Object.keys(manifest.chunks).filter((chunk) => textsOf(chunk).includes(null));
-		const isUsable = missing.every((chunk) => isPastChunk(chunk, manifest.day));
+	/** The place in the outbox of the last command whose effect the stored copy includes. */
+	get coveredThrough() {
+		return this.store.manifest.coveredThrough ?? 0;
+	}
 
-		this.manifest = manifest;
-		this.lastPiece = manifest.lastPiece;
-		this.day = manifest.day;
-		this.hasPast = missing.length === 0 && !manifest.lean;
-		this.cursor = this.hasPast ? manifest.cursor : null;
-		const tables = {};
-		for (const chunk of isUsable ? Object.keys(manifest.chunks) : []) {
-			if (!this.hasPast && isPastChunk(chunk, manifest.day)) continue;
-			const table = (tables[kindOfChunk(chunk)] ??= new Map());
-			for (const record of JSON.parse(textsOf(chunk).join(""))) table.set(record.id, record);
-		}
-		this.records = new Records(tables);
+	/** Whatever can't be read is left out, and the cursor with it, so that the next pull is a fresh one. */
+	async load() {
+		const chunks = [...(await this.store.read().catch(() => []))];
+		const { format, day } = this.store.manifest;
+		const isWhole = chunks.every(([, records]) => records);
+		const kept = isWhole ? chunks : chunks.filter(([chunk]) => !isPastChunk(chunk, day));
+		if (kept.length === 0 || kept.some(([, records]) => !records) || format > FORMAT) return;
 
-		const isOrphan = (key) =>
-			key.startsWith(this.prefix) && key !== this.keyOf("manifest") && !pieces.has(key);
-		await this.erase(storedKeys.filter(isOrphan));
+		const records = kept.flatMap(([chunk, list]) => {
+			const kind = kindOfChunk(chunk);
+			return list.map((record) => [kind, record]);
+		});
+		const stored = migrate("copy", { ...this.store.manifest, records }, format);
+		this.records = recordsFrom(stored.records);
+		this.day = day;
+		this.hasPast = isWhole && stored.hasPast;
+		this.cursor = this.hasPast ? stored.cursor : null;
+		if (format === FORMAT && !kept.some(isMisfiled)) this.unsaved = new Set();
 	}
 
 	/** Takes in a finished pull, in memory. */
@@ -72,62 +68,45 @@ export class LocalCopy {
 	}
 
 	async save(coveredThrough) {
-		const { manifest, unsaved, cursor, day } = this;
+		const { store, unsaved, cursor, day } = this;
 		const marks = { cursor, day, coveredThrough };
-		if (unsaved?.size === 0 && Object.keys(marks).every((key) => marks[key] === manifest[key]))
-			return;
-		const lean = this.isShortOfRoom;
-		const isKept = (chunk) => !lean || !isPastChunk(chunk, day);
-		const untouched = ([chunk]) => unsaved && !unsaved.has(chunk) && isKept(chunk);
-		const chunks = Object.fromEntries(Object.entries(manifest.chunks).filter(untouched));
-		const writes = [];
+		const isMarked = Object.keys(marks).every((key) => marks[key] === store.manifest[key]);
+		if (unsaved?.size === 0 && isMarked) return;
+
+		const hasPast = !this.isShortOfRoom;
+		const isKept = (chunk) => hasPast || !isPastChunk(chunk, day);
+		const outdated = store.names().filter((chunk) => !unsaved || !isKept(chunk));
+		const texts = new Map(outdated.map((chunk) => [chunk, null]));
 		for (const [chunk, records] of gatherChunks(this.records, unsaved)) {
-			if (records.length === 0 || !isKept(chunk)) continue;
-			chunks[chunk] = cutIntoPieces(JSON.stringify(records)).map((text) => {
-				writes.push([this.keyOf(++this.lastPiece), text]);
-				return this.lastPiece;
-			});
+			texts.set(chunk, records.length > 0 && isKept(chunk) ? JSON.stringify(records) : null);
 		}
-		const next = {
-			...EMPTY_MANIFEST,
-			...marks,
-			lastPiece: this.lastPiece,
-			chunks,
-			lean,
-		};
-		try {
-			if (writes.length > 0) await this.storage.multiSet(writes);
-			await this.storage.setItem(this.keyOf("manifest"), JSON.stringify(next));
-		} catch (error) {
-			await this.erase(writes.map(([key]) => key));
-			throw error;
-		}
-		this.manifest = next;
+		await store.write({ format: FORMAT, ...marks, hasPast }, texts);
 		this.unsaved = new Set();
-		await this.eraseChunks(manifest, (chunk) => chunks[chunk] !== manifest.chunks[chunk]);
 	}
 
 	/** Makes room by dropping earlier days from storage. The next start pulls them again. */
 	async dropPast() {
+		const { store } = this;
 		this.isShortOfRoom = true;
-		await this.eraseChunks(this.manifest, (chunk) => isPastChunk(chunk, this.manifest.day));
+		await store.drop(store.names().filter((chunk) => isPastChunk(chunk, store.manifest.day)));
 	}
 
-	async clear() {
-		await this.storage.removeItem(this.keyOf("manifest"));
-		await this.erase(
-			(await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix)),
-		);
+	clear() {
+		return this.store.clear();
 	}
 
 	change(changes) {
-		for (const [kind, changed] of this.unsaved ? Object.entries(changes) : []) {
+		if (this.unsaved) this.noteUnsaved(changes);
+		this.records = this.records.with(changes);
+	}
+
+	noteUnsaved(changes) {
+		for (const [kind, changed] of Object.entries(changes)) {
 			for (const [id, record] of changed) {
 				const versions = [this.records.get(kind, id), record].filter(Boolean);
 				for (const version of versions) this.unsaved.add(chunkOf(kind, version));
 			}
 		}
-		this.records = this.records.with(changes);
 	}
 
 	expiredBy(today) {
@@ -138,19 +117,5 @@ export class LocalCopy {
 			expired[kind] = new Map(old.map(({ id }) => [id, null]));
 		}
 		return expired;
-	}
-
-	keyOf = (piece) => `${this.prefix}${piece}`;
-
-	eraseChunks({ chunks }, isGone) {
-		return this.erase(
-			Object.keys(chunks)
-				.filter(isGone)
-				.flatMap((chunk) => chunks[chunk].map(this.keyOf)),
-		);
-	}
-
-	async erase(keys) {
-		if (keys.length > 0) await this.storage.multiRemove(keys);
 	}
 }

@@ -2,42 +2,67 @@
  * The commands that a phone has made, each under its own key. One stays until the local copy
  * includes its effect. One that the server turned down is kept as a setback until it is dismissed.
  */
-const FORMAT = 1;
+import { pack, readValues, removeKeys } from "../stored/values.js";
 
-export async function openOutbox(storage, prefix, storedKeys, coveredThrough) {
+const DAMAGED = { code: "storage", message: "This phone's storage was damaged. Enter it again." };
+
+export async function openOutbox(storage, prefix, coveredThrough) {
 	const commandKey = (place) => `${prefix}outbox/${place}`;
 	const setbackKey = (id) => `${prefix}setback/${id}`;
 	const notesKey = `${prefix}notes`;
-	const pack = (value) => JSON.stringify({ format: FORMAT, ...value });
-	async function readAll(start) {
-		const keys = storedKeys.filter((key) => key.startsWith(start));
-		const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
-		return pairs.map(([, text]) => ({ ...JSON.parse(text), size: text.length }));
-	}
+	const storedKeys = await storage.getAllKeys();
+	const read = (name, start) =>
+		readValues(
+			storage,
+			name,
+			storedKeys.filter((key) => key.startsWith(start)),
+		);
 
-	const stored = (await readAll(commandKey(""))).sort((a, b) => a.place - b.place);
-	const [storedNotes] = await readAll(notesKey);
+	const stored = (await read("command", commandKey("")))
+		.map(({ key, value, size }) => ({ place: Number(key.split("/").at(-1)), ...value, size }))
+		.sort((a, b) => a.place - b.place);
+	const [storedNotes] = await read("notes", notesKey);
 	let spent = stored.filter(({ place }) => place <= coveredThrough);
-	let entries = stored.slice(spent.length);
-	let setbacks = (await readAll(setbackKey(""))).map(({ command, status, error }) => ({
-		command,
-		status,
-		error,
-	}));
+	let entries = stored.slice(spent.length).filter(({ command }) => command);
+	let setbacks = (await read("setback", setbackKey(""))).flatMap(({ value }) => value ?? []);
 	let notes = {
 		answeredThrough: 0,
 		clockOffset: 0,
 		lastSyncAt: null,
 		ticket: null,
-		...storedNotes?.notes,
+		...storedNotes?.value?.notes,
 	};
 	let lastPlace = Math.max(coveredThrough, notes.answeredThrough, stored.at(-1)?.place ?? 0);
 
 	// Losing a note costs a repeated push at most, so a full phone mustn't stop a sync over one.
 	async function note(changes) {
 		notes = { ...notes, ...changes };
-		await storage.setItem(notesKey, pack({ notes })).catch(() => {});
+		await storage.setItem(notesKey, pack("notes", { notes })).catch(() => {});
 	}
+
+	async function addSetbacks(turnedDown) {
+		const fresh = turnedDown.filter(
+			({ command }) => !setbacks.some((known) => known.command.id === command.id),
+		);
+		if (fresh.length === 0) return;
+		setbacks = [...setbacks, ...fresh];
+		await storage
+			.multiSet(fresh.map((setback) => [setbackKey(setback.command.id), pack("setback", setback)]))
+			.catch(() => {});
+	}
+
+	// A command that can't be read must not stop the rest, nor go without a word.
+	const damaged = stored.slice(spent.length).filter(({ command }) => !command);
+	spent = [...spent, ...damaged];
+	await addSetbacks(
+		damaged
+			.filter(({ place }) => place > notes.answeredThrough)
+			.map(({ place }) => ({
+				command: { id: `damaged.${place}`, payload: {} },
+				status: "refused",
+				error: DAMAGED,
+			})),
+	);
 
 	return {
 		note,
@@ -48,29 +73,19 @@ export async function openOutbox(storage, prefix, storedKeys, coveredThrough) {
 
 		async append(command) {
 			const place = lastPlace + 1;
-			const text = pack({ place, command });
+			const text = pack("command", { place, command });
 			await storage.setItem(commandKey(place), text);
 			lastPlace = place;
 			entries.push({ place, command, size: text.length });
 		},
 
 		async answer(answered, results) {
-			const fresh = answered
-				.map(({ command }, index) => ({
-					command,
-					status: results[index].status,
-					error: results[index].error,
-				}))
-				.filter(
-					({ command, status }) =>
-						status !== "applied" && !setbacks.some((known) => known.command.id === command.id),
-				);
-			if (fresh.length > 0) {
-				setbacks = [...setbacks, ...fresh];
-				await storage
-					.multiSet(fresh.map((setback) => [setbackKey(setback.command.id), pack(setback)]))
-					.catch(() => {});
-			}
+			await addSetbacks(
+				answered.flatMap(({ command }, index) => {
+					const { status, error } = results[index];
+					return status === "applied" ? [] : { command, status, error };
+				}),
+			);
 			// The next batch needn't wait for this to be stored.
 			note({ answeredThrough: answered.at(-1).place });
 		},
@@ -84,7 +99,10 @@ export async function openOutbox(storage, prefix, storedKeys, coveredThrough) {
 		},
 
 		async eraseCovered() {
-			if (spent.length > 0) await storage.multiRemove(spent.map(({ place }) => commandKey(place)));
+			await removeKeys(
+				storage,
+				spent.map(({ place }) => commandKey(place)),
+			);
 			spent = [];
 		},
 

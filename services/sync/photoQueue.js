@@ -6,9 +6,9 @@ import { createStore } from "zustand/vanilla";
 import { DAY } from "@awning/core/base/days.js";
 import { attachmentsOf } from "@awning/core/sync/photos.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { pack, readValues } from "../stored/values.js";
 import { accountPrefix, userPrefix } from "./accountPrefix.js";
 
-const FORMAT = 1;
 const UPLOAD_TIMEOUT = 90_000;
 // A parked cart may hold a photo from one weekend's market to the next.
 const UNATTACHED_LIFE = 8 * DAY;
@@ -28,8 +28,9 @@ export async function erasePhotoFiles({ storage, files, account }) {
 export async function openPhotoQueue({ storage, files, http, account, newId, now, mustYield }) {
 	const keyOf = (id) => `${accountPrefix(account)}photo/${id}`;
 	const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyOf("")));
-	const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
-	const stored = pairs.map(([, text]) => JSON.parse(text).photo);
+	const stored = (await readValues(storage, "photo", keys)).flatMap(
+		({ value }) => value?.photo ?? [],
+	);
 	const photos = new Map(
 		stored.sort((a, b) => a.takenAt - b.takenAt).map((photo) => [photo.id, photo]),
 	);
@@ -40,8 +41,7 @@ export async function openPhotoQueue({ storage, files, http, account, newId, now
 	let flushing = null;
 	let isClosed = false;
 
-	const write = (photo) =>
-		storage.setItem(keyOf(photo.id), JSON.stringify({ format: FORMAT, photo }));
+	const write = (photo) => storage.setItem(keyOf(photo.id), pack("photo", { photo }));
 
 	// On a full phone the change holds in memory, and each later change tries to store it again.
 	async function update(changed) {

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY, MINUTE } from "@awning/core/base/days.js";
-import { cutIntoPieces } from "../sync/chunks.js";
+import { cutIntoPieces } from "../stored/chunkStore.js";
 import { createPhone } from "./support/phone.js";
 
 async function sellAndSync(phone, count, thenWait) {
@@ -106,4 +106,56 @@ test("a change too large to be read back from storage is refused, with the limit
 	const product = { id: "tea", name: "Tea", basePrice: 3, modifierGroups };
 	await assert.rejects(phone.client.send("product.save", product), /250 KB/);
 	assert.deepEqual(phone.state().pending, []);
+});
+
+const keysWith = (phone, part) =>
+	[...phone.storage.values.keys()].filter((key) => key.includes(part));
+const damage = ({ storage }, key) => storage.setItem(key, storage.values.get(key).slice(0, -9));
+
+test("whichever piece of the copy is damaged, the outbox goes out and a fresh pull mends it", async () => {
+	let piece = 0;
+	for (let pieces = 1; piece < pieces; piece++) {
+		const phone = await createPhone();
+		await sellAndSync(phone, 1, DAY);
+		await sellAndSync(phone, 1, 0);
+		await phone.sell();
+		const keys = keysWith(phone, "/copy/");
+		pieces = keys.length;
+		await damage(phone, keys[piece]);
+		await phone.restart();
+		await phone.sync();
+		await phone.restart();
+		assert.equal(phone.orders().length, 3);
+		assert.deepEqual(phone.state().records.tables, phone.server.records().tables);
+	}
+	assert.ok(piece > 15);
+});
+
+test("a damaged command is reported, and the rest go out", async () => {
+	const phone = await createPhone();
+	await phone.sell(3);
+	await damage(phone, keysWith(phone, "/outbox/")[1]);
+	await damage(phone, keysWith(phone, "/notes")[0]);
+	await phone.restart();
+	await phone.sync();
+	await phone.restart();
+	assert.equal(phone.server.records().all("order").length, 2);
+	assert.deepEqual(
+		phone.state().setbacks.map(({ error }) => error.code),
+		["storage"],
+	);
+	assert.deepEqual(keysWith(phone, "/outbox/"), []);
+});
+
+test("kinds and fields that a newer server sends are kept", async () => {
+	const phone = await createPhone();
+	const voucher = { id: "gift", day: "2027-01-09", worth: "5" };
+	phone.server.change((draft) => {
+		draft.put("voucher", voucher);
+		draft.put("product", { ...draft.get("product", "tea"), aroma: "smoky" });
+	});
+	await sellAndSync(phone, 1, DAY);
+	await phone.restart();
+	assert.deepEqual(phone.state().records.all("voucher"), [voucher]);
+	assert.equal(phone.state().records.get("product", "tea").aroma, "smoky");
 });

@@ -1,7 +1,9 @@
 /** The sync client against a network that fails. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { z } from "zod";
 import { DAY, HOUR } from "@awning/core/base/days.js";
+import * as field from "@awning/core/base/fields.js";
 import { createPhone, TEA } from "./support/phone.js";
 
 const numbers = (phone) => phone.orders().map((order) => order.number);
@@ -241,4 +243,25 @@ test("a batch that was sent ahead of a lost one never overtakes it", async () =>
 			.map(({ id }) => id),
 		made,
 	);
+});
+
+test("a phone that is ahead of a 1.0.0 server keeps its outbox, and says why", async () => {
+	const phone = await createPhone();
+	const { http } = phone.server;
+	const firstBatchSchema = z.object({ after: field.id.optional(), commands: z.array(z.unknown()) });
+	const unnumbered = ({ protocol, ...reply }) => reply;
+	await phone.restart({
+		http: {
+			post: async (path, body) =>
+				unnumbered(await http.post(path, field.parse(firstBatchSchema, body))),
+			get: async (...call) => unnumbered(await http.get(...call)),
+		},
+	});
+	await assert.rejects(phone.sync(), { code: "serverBehind" });
+	await phone.sell();
+	await assert.rejects(phone.sync(), /newer than its server/);
+	assert.deepEqual([phone.state().pending.length, phone.server.records().all("order")], [1, []]);
+	await phone.restart();
+	await phone.sync();
+	assert.equal(phone.server.records().all("order").length, 1);
 });

@@ -6,7 +6,7 @@ import { accountPrefix } from "../../services/sync/accountPrefix.js";
 
 const stores = new Map();
 
-/** As zustand's `create`. `options` go to `persist`, such as `partialize`, `version` or `migrate`. */
+/** As zustand's `create`. `options` go to `persist`, such as `partialize`. */
 export function createAccountStore(name, initializer, options) {
 	const merge = (saved) => ({ ...store.getInitialState(), ...saved });
 	const store = create(

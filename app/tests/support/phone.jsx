@@ -70,6 +70,8 @@ async function quit() {
 	if (isLoaded) await clear();
 	useSessionStore.setState(useSessionStore.getInitialState());
 	useToastStore.getState().dismiss();
+	// A read waits for the store's writes, none of which may land after the app is gone.
+	await useSessionStore.persist.rehydrate();
 	await storage.clear();
 }
 

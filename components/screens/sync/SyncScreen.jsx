@@ -37,7 +37,7 @@ function Overview({ waiting, turnedDown }) {
 				<LedgerRow label="Waiting to send" value={format.number(waiting)} />
 				<LedgerRow label="Turned down or held" value={format.number(turnedDown)} />
 			</Card>
-			{isOffline ? (
+			{isOffline && error?.code !== "serverBehind" ? (
 				<Notice
 					tone="info"
 					icon="cloud-offline-outline"

@@ -1,0 +1,38 @@
+/** The format of everything that a phone stores, and how an earlier release's values are read. */
+
+/** By kind, what a record in a 1.0.0 local copy takes for the fields added since, until a pull. */
+const ADDED_IN_FORMAT_2 = {};
+
+/**
+ * By the name of a value or store, the steps that bring it up to date: the first turns format 1
+ * into format 2, and so on. Adding a step raises the format. Never edit a released one.
+ */
+const MIGRATIONS = {
+	copy: [
+		({ lean, records, ...copy }) => ({
+			...copy,
+			hasPast: !lean,
+			records: records.map(([kind, record]) => [kind, { ...ADDED_IN_FORMAT_2[kind], ...record }]),
+		}),
+	],
+	command: [],
+	setback: [],
+	notes: [],
+	photo: [],
+	session: [],
+	appearance: [],
+	counter: [],
+	counts: [],
+	location: [],
+	matches: [],
+};
+
+const stepsOf = (name) => MIGRATIONS[name] ?? [];
+
+export const formatOf = (name) => stepsOf(name).length + 1;
+
+/** A value that was stored in `format`, as this release would have stored it. */
+export const migrate = (name, value, format) =>
+	stepsOf(name)
+		.slice(format - 1)
+		.reduce((older, step) => step(older), value);
