@@ -5,6 +5,7 @@ import { DetectionService, normalizeInputToRgb } from "paddleocr";
 import { decodeWords } from "./decodeWords.js";
 import { measureInk } from "./ink.js";
 import { mendBoxes } from "./mendBoxes.js";
+import { spell } from "./parser/wording.js";
 import { cutStrip } from "./strip.js";
 
 const SESSION = {
@@ -33,8 +34,6 @@ const WIDER = 1.5;
 const isTall = (box) => box.height > 1.5 * box.width;
 
 const fromOppositeCorner = ([a, b, c, d]) => [c, d, a, b];
-
-const spell = (words) => words.map((word) => word.text).join(" ");
 
 const sureness = (words) =>
 	words.reduce((sum, word) => sum + word.confidence, 0) / (words.length || 1);

@@ -1,7 +1,7 @@
 /** Gives each item the heading that it stands under. */
 import { centre, minBy, nearestAbove, overlap, width } from "./geometry.js";
 import { findHeadings } from "./headings.js";
-import { matchButForWeight } from "./style.js";
+import { lookAlike, matchButForWeight } from "./style.js";
 import { namesASection } from "./wording.js";
 
 /** The rectangle around an entry's name and prices. */
@@ -53,6 +53,10 @@ function spans(heading, block, previous, { blocks, descriptions, extent }) {
 	return heading.y > end + size && block.y - end > (hasOwnColumn ? 3.5 : 2.5) * size;
 }
 
+/** A column's `own` heading beats a neighbour's, unless it stands well above it in other print. */
+const outranks = (own, neighbouring) =>
+	own.y > neighbouring.y - 3 * neighbouring.size || (own.isPlain && lookAlike(own, neighbouring));
+
 /** Of the headings since the item before, the nearest plain one, or else the nearest likely one. */
 function headingOver(block, previous, current, page) {
 	const since = page.headings.filter(
@@ -69,7 +73,7 @@ function headingOver(block, previous, current, page) {
 	const spanning = since.filter(
 		(heading) =>
 			followsOn(heading) &&
-			!own.some((other) => other.y > heading.y - 3 * heading.size) &&
+			!own.some((other) => outranks(other, heading)) &&
 			spans(heading, block, previous, page),
 	);
 	const headings = [...own, ...spanning];

@@ -20,7 +20,10 @@ export function minBy(list, cost) {
 	let lowest = Infinity;
 	for (const entry of list) {
 		const value = cost(entry);
-		if (value < lowest) [best, lowest] = [entry, value];
+		if (value < lowest) {
+			best = entry;
+			lowest = value;
+		}
 	}
 	return best;
 }

@@ -101,6 +101,23 @@ function wording(text, candidates, spare) {
 	return tidy(countWords(whole) - countWords(short) > 2 ? short : whole);
 }
 
+/** The business's name stands over every item, and is far larger than the headings among them. */
+function withoutMasthead(headings, blocks) {
+	const amongItems = headings.filter(
+		({ y, isPlain, first }) => isPlain && first && y > blocks[0].y,
+	);
+	const tallest = Math.max(...amongItems.map((heading) => heading.size));
+	if (amongItems.length === 0) return headings;
+	const masthead = headings.findLast(
+		({ y, size, text }) => y < blocks[0].y && size > 1.35 * tallest && !namesASection(text),
+	);
+	const isInMasthead = (heading) =>
+		heading === masthead ||
+		(heading.y < masthead.y + masthead.size / 2 &&
+			!amongItems.some((other) => matchButForWeight(other, heading)));
+	return masthead ? headings.filter((heading) => !isInMasthead(heading)) : headings;
+}
+
 /** Each heading has its `wording`, the `first` item under it, and whether it `isPlain` to see. */
 export function findHeadings(spare, blocks, texts) {
 	// Over the word "Menu" comes the business's name.
@@ -112,7 +129,7 @@ export function findHeadings(spare, blocks, texts) {
 	);
 	const scores = new Map(candidates.map((text) => [text, strength(text, blocks, texts)]));
 	const plain = candidates.filter((text) => scores.get(text) >= PLAINLY_A_HEADING);
-	return [...scores].flatMap(([text, score]) => {
+	const headings = [...scores].flatMap(([text, score]) => {
 		const isLikeNames = blocks.some(({ title }) => lookAlike(title, text));
 		const isPlain =
 			plain.includes(text) ||
@@ -123,4 +140,5 @@ export function findHeadings(spare, blocks, texts) {
 		const first = firstUnder(text, blocks);
 		return [{ ...text, wording: wording(text, candidates, spare), first, isPlain }];
 	});
+	return withoutMasthead(headings, blocks);
 }

@@ -11,6 +11,7 @@ import {
 import { joinPieces } from "./pieces.js";
 import { differInColour, emphasis, lookAlike } from "./style.js";
 import {
+	closesUnopenedBracket,
 	countLetters,
 	countWords,
 	endsOpen,
@@ -18,16 +19,21 @@ import {
 	isCapitals,
 	isOrnamented,
 	isProse,
+	spell,
 	startsOpen,
 } from "./wording.js";
 
 const MAX_LINES_ABOVE = 5;
 const STANDS_OUT = 0.12;
+// From one line of a paragraph to the next, in letter heights.
+const WIDEST_SPACING = { name: 2.7, sentence: 3.3 };
 
 const step = (a, b) => Math.abs(a.y - b.y) / Math.max(a.size, b.size);
 
 const isPricedBelow = ({ anchor, prices }) =>
 	overlap(anchor, prices[0]) > 0 && prices[0].y - anchor.y > anchor.size;
+
+const isPricedInline = ({ anchor, prices }) => prices[0].line === anchor.line;
 
 const standsAlone = ({ text, line, confidence }) =>
 	isProse(text) || isOrnamented(line.text) || confidence < 0.85;
@@ -37,24 +43,36 @@ const runsOnTo = (line, last) =>
 	countWords(line.runIn ?? "") > 2 && !last.runIn && line.size < 1.25 * last.size;
 
 /** The unpriced line right above or below, if it belongs to the same paragraph. */
-function neighbour(line, nearest, { pieces, free }) {
+function neighbour(line, nearest, { pieces, free }, spacing = WIDEST_SPACING.name) {
 	const other = nearest(line, pieces);
-	if (!free.has(other) || isColumnTitle(other.text) || step(line, other) > 2.7) return undefined;
+	if (!free.has(other) || isColumnTitle(other.text) || step(line, other) > spacing)
+		return undefined;
 	return areAligned(line, other) || Math.abs(line.left - other.left) < 3 * line.size
 		? other
 		: undefined;
 }
 
+/** Ink measures badly in thin or blurred print, so a title is also known by its case and its length. */
+function isSetAsTitle(line, description) {
+	const [first] = description;
+	if (line.size < 0.8 * first.size || /^\p{Ll}/u.test(line.text)) return false;
+	if (isCapitals(line.text) && !isCapitals(first.text)) return countLetters(line.text) > 3;
+	return isProse(spell(description)) && width(line) < 0.8 * width(first);
+}
+
 /** The line that heads the paragraph which `anchor` ends, if one stands out from the rest. */
 function titleAbove(anchor, page) {
-	let line = anchor;
-	for (let count = 0; count < MAX_LINES_ABOVE; count++) {
-		line = neighbour(line, nearestAbove, page);
+	const description = [anchor];
+	const spacing = /^\p{Ll}/u.test(anchor.text) ? WIDEST_SPACING.sentence : WIDEST_SPACING.name;
+	while (description.length <= MAX_LINES_ABOVE) {
+		const line = neighbour(description[0], nearestAbove, page, spacing);
 		if (!line || isOrnamented(line.line.text)) return undefined;
 		if (isColumnTitle(anchor.text) && !isProse(line.text)) return line;
 		const lead = emphasis(line, anchor) + (differInColour(line, anchor) ? 0.08 : 0);
 		const readsOn = isProse(line.text) || endsOpen(line.text);
 		if (lead > (readsOn ? 3 : 1) * STANDS_OUT) return line;
+		if (!readsOn && isSetAsTitle(line, description)) return line;
+		description.unshift(line);
 	}
 	return undefined;
 }
@@ -77,8 +95,13 @@ function findTitles(entries, page) {
 		const isLikeOtherNames =
 			title.confidence > 0.85 &&
 			shareOf(anchors, (other) => lookAlike(other, title)) > peers.length / anchors.length;
+		const above = nearestAbove(anchor, page.pieces);
 		const isNoName =
 			isColumnTitle(anchor.text) ||
+			(above !== title &&
+				isProse(above.text) &&
+				lookAlike(above, anchor) &&
+				isPricedInline(entry)) ||
 			(peers.length < anchors.length / 2 &&
 				(/,.*,|^\p{Ll}.*\.$/u.test(anchor.text) || isProse(anchor.text)));
 		// Two of them may only be the headings of a very short menu.
@@ -104,7 +127,9 @@ function startOfRow(line, page) {
 		).length;
 	const isApart = gap > 1.5 || line.size < 0.75 * before.size;
 	const lead = startsColumn(before) - startsColumn(line);
-	if (lead < (isApart ? 1 : -1) || (isColumnTitle(before.text) && lead < 0)) return line;
+	const leadWhenApart = closesUnopenedBracket(line.text) ? 0 : 1;
+	if (lead < (isApart ? leadWhenApart : -1) || (isColumnTitle(before.text) && lead < 0))
+		return line;
 	page.free.delete(before);
 	if (isApart) return before;
 	return startOfRow(joinPieces(before, line), page);
@@ -172,9 +197,9 @@ function withWrappedLines(title, entry, page) {
 	if (!below) return lines;
 	const overflows =
 		wraps(title, below, column) && (width(below) <= width(title) || endsOpen(title.text));
-	const under = neighbour(below, nearestBelow, page);
+	const description = neighbour(below, nearestBelow, page);
 	const precedesDescription =
-		under && emphasis(below, under) > 2 * STANDS_OUT && !standsAlone(below);
+		description && emphasis(below, description) > 2 * STANDS_OUT && !standsAlone(below);
 	if (!overflows && !(precedesDescription && arePaired(title, below, page))) return lines;
 	const next = nearestBelow(below, page.titles);
 	const leadsNext =

@@ -1,5 +1,6 @@
 /** Words an item's name: without its number, its marks or its asides. */
 import { LIMITS } from "@awning/core/base/limits.js";
+import { withOpeningBracket } from "./lostBrackets.js";
 import { countWords, withoutAsides } from "./wording.js";
 
 const ITEM_NUMBER = /^(?:#|no\.? ?)?[a-z]?\d{1,3}[a-z]? ?[.):,-] ?(?=\p{L})/iu;
@@ -15,7 +16,7 @@ export const tidy = (text) =>
 
 /** The names of all entries. Brackets and short descriptions stay only to tell two of them apart. */
 export function wordNames(entries) {
-	const printed = entries.map(({ lines }) => lines.map((line) => line.text).join(" "));
+	const printed = entries.map(({ lines }) => withOpeningBracket(lines));
 	const numbered = printed.filter((name) => ITEM_NUMBER.test(name) || LEADING_NUMBER.test(name));
 	const isNumberedList = numbered.length > Math.max(2, printed.length / 2);
 	const unnumbered = printed.map((name) =>

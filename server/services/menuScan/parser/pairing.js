@@ -49,6 +49,9 @@ function textsBefore(run, { texts, runs }) {
 const rowMiss = (text, run, drift) =>
 	Math.abs(text.y - run.y - drift * run.size) / Math.max(text.size, run.size);
 
+/** A few letters, or the end of a sentence. */
+const isScrap = ({ text }) => countLetters(text) < 4 || /^\p{Ll}/u.test(text);
+
 /** Of the texts on the run's row the nearest, and of two rows equally near the bolder. */
 function pickOnRow(run, candidates, drift) {
 	const level = candidates.filter(
@@ -60,7 +63,7 @@ function pickOnRow(run, candidates, drift) {
 	const sameLine = near.filter((text) => text.line === run.line);
 	if (sameLine.length > 0) return minBy(sameLine, (text) => -text.right);
 	const cost = (text) =>
-		rowMiss(text, run, drift) + 2 * (1 - text.confidence) + (countLetters(text.text) < 4 ? 0.5 : 0);
+		rowMiss(text, run, drift) + 2 * (1 - text.confidence) + (isScrap(text) ? 0.5 : 0);
 	const lowest = Math.min(...near.map(cost));
 	const last = minBy(near, (text) => (cost(text) < lowest + 0.5 ? -text.right : Infinity));
 	const stack = near.filter((text) => overlap(text, last) > 0);

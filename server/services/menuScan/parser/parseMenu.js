@@ -5,24 +5,19 @@ import { isDoubtful } from "./doubts.js";
 import { withoutFalsePrices } from "./falsePrices.js";
 import { findNameLines } from "./nameLines.js";
 import { wordNames } from "./nameText.js";
+import { withoutNotes } from "./notes.js";
 import { pairPrices } from "./pairing.js";
 import { toPieces } from "./pieces.js";
 import { withoutRunIn } from "./runIns.js";
 import { spreadSharedPrices } from "./sharedPrices.js";
-import { columnTitles, foldSizeRows, sizeNames, withSizeLabels } from "./sizes.js";
-import { countLetters, isNotice, isProse } from "./wording.js";
-
-/** Contact details, or a sentence with an amount in the middle. */
-function isSmallPrint({ anchor, prices }) {
-	const { line, end } = prices.at(-1);
-	return (
-		isNotice(anchor.line.text) ||
-		(line === anchor.line &&
-			isProse(line.text) &&
-			/^( \p{Ll}+){2}/u.test(line.text.slice(end)) &&
-			isProse(anchor.text))
-	);
-}
+import {
+	columnTitles,
+	foldSizeRows,
+	sizeNames,
+	withSizeLabels,
+	withSizesFromName,
+} from "./sizes.js";
+import { countLetters } from "./wording.js";
 
 /** A name and a price that are both hard to read were likely found in a picture. */
 const isNoise = ({ anchor, prices }) => Math.max(anchor.confidence, prices[0].confidence) < 0.8;
@@ -48,12 +43,14 @@ export function parseMenu(boxes) {
 	const habits = priceHabits(pieces.prices);
 	const priced = pairPrices(pieces)
 		.map((entry) => ({ ...entry, prices: checkPrices(entry.prices, habits) }))
-		.filter((entry) => entry.prices.length > 0 && !isSmallPrint(entry) && !isNoise(entry));
-	const { named, spare } = findNameLines(priced, pieces);
-	const sized = foldSizeRows(named).map((entry) => ({
-		...entry,
-		titles: columnTitles(entry, spare),
-	}));
+		.filter((entry) => entry.prices.length > 0 && !isNoise(entry));
+	const { named, spare } = findNameLines(withoutNotes(priced, pieces), pieces);
+	const sized = foldSizeRows(named)
+		.map(withSizesFromName)
+		.map((entry) => ({
+			...entry,
+			titles: columnTitles(entry, spare),
+		}));
 	const listed = spreadSharedPrices(sized, spare, pieces);
 	const used = new Set(listed.flatMap((entry) => [...entry.lines, ...entry.titles]));
 	const unused = spare.filter((text) => !used.has(text));

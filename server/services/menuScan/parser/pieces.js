@@ -1,7 +1,9 @@
 /** Cuts OCR boxes into pieces of text and prices, each with its place on the straightened page. */
 import { z } from "zod";
 import { currencyRespeller } from "./currencyWord.js";
+import { bracketDietaryMarks } from "./dietaryMarks.js";
 import { quantile } from "./geometry.js";
+import { mendLeaders } from "./leaders.js";
 import { findPrices, isCurrency } from "./prices.js";
 import { distance, straightener } from "./straighten.js";
 import { countLetters, isColumnTitle } from "./wording.js";
@@ -40,6 +42,8 @@ const respell = (word) =>
 		.normalize("NFKC")
 		.replace(/\s/g, " ")
 		.replace(/[。·]/g, ".")
+		.replaceAll("{", "(")
+		.replaceAll("}", ")")
 		.replace(/^一$/, "-")
 		.replace(/[“”]/g, '"')
 		.replace(/(?<=\d)0(?=z\b)/gi, "o")
@@ -64,27 +68,27 @@ function toLine({ corners, colour, words }, straighten) {
 	const right = (b.x + c.x) / 2;
 	const height = distance(corners[0], corners[3]);
 	let text = "";
-	const placed = words
+	const spelt = words
 		.filter((word) => !isSpeck(word))
 		.map((word) => ({ ...word, text: respell(word.text) }))
-		.filter((word, _, [first]) => !isAllergenCode(word, first))
-		.map((word) => {
-			const spelling = word.text;
-			const start = text.length;
-			text += `${spelling} `;
-			const { rise, stroke } = word.rise > 0.15 && word.stroke > 0 ? word : USUAL_PRINT;
-			const isLow = /^[acegmnopqrsuvwxyz.,]+$/.test(spelling);
-			return {
-				text: spelling,
-				start,
-				end: start + spelling.length,
-				left: left + word.from * (right - left),
-				right: left + word.to * (right - left),
-				size: (rise * height) / (isLow ? SMALL_LETTER_HEIGHT : 1),
-				stroke: stroke * height,
-				confidence: word.confidence,
-			};
-		});
+		.filter((word, _, [first]) => !isAllergenCode(word, first));
+	const placed = bracketDietaryMarks(mendLeaders(spelt)).map((word) => {
+		const spelling = word.text;
+		const start = text.length;
+		text += `${spelling} `;
+		const { rise, stroke } = word.rise > 0.15 && word.stroke > 0 ? word : USUAL_PRINT;
+		const isLow = /^[acegmnopqrsuvwxyz.,]+$/.test(spelling);
+		return {
+			text: spelling,
+			start,
+			end: start + spelling.length,
+			left: left + word.from * (right - left),
+			right: left + word.to * (right - left),
+			size: (rise * height) / (isLow ? SMALL_LETTER_HEIGHT : 1),
+			stroke: stroke * height,
+			confidence: word.confidence,
+		};
+	});
 	return {
 		text: text.trimEnd().slice(0, MAX_LINE_LENGTH),
 		words: placed,

@@ -7,11 +7,10 @@ import {
 	endsOpen,
 	isCapitals,
 	isProse,
+	spell,
 	startsOpen,
 	withoutAsides,
 } from "./wording.js";
-
-const spell = (words) => words.map((word) => word.text).join(" ");
 
 const lettered = (words) => words.filter((word) => countLetters(word.text) > 1);
 

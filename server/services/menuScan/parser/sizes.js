@@ -2,7 +2,7 @@
 import { centre, minBy, nearestAbove, nearestLeft, onSameRow, overlap } from "./geometry.js";
 import { tidy } from "./nameText.js";
 import { emphasis } from "./style.js";
-import { countWords, isColumnTitle } from "./wording.js";
+import { countWords, isColumnTitle, splitSizes } from "./wording.js";
 
 /** Takes "Small" in "Milk Tea   Small 50   Large 60" into its price, where OCR read them apart. */
 export function withSizeLabels({ texts, prices }) {
@@ -30,6 +30,18 @@ export function withSizeLabels({ texts, prices }) {
 			const [label] = labelsOf.get(price) ?? [];
 			return label ? { ...price, label: label.text, left: label.left } : price;
 		}),
+	};
+}
+
+/** Moves the sizes in "Biryani Half/Full   90/160" from the name to the prices. */
+export function withSizesFromName(entry) {
+	const last = entry.lines.at(-1);
+	const { name, sizes } = splitSizes(last.text + (last.runIn ?? ""));
+	if (sizes.length !== entry.prices.length) return entry;
+	return {
+		...entry,
+		lines: entry.lines.with(-1, { ...last, text: last.text.slice(0, name.length) }),
+		prices: entry.prices.map((price, index) => ({ ...price, label: sizes[index] })),
 	};
 }
 

@@ -14,7 +14,7 @@ const TARTS = [
 	["Lime Tart", "4.00"],
 ];
 
-const under = (category, rows) => rows.map(([name, price]) => `${category}|${name}|${+price}`);
+const inCategory = (category, rows) => rows.map(([name, price]) => `${category}|${name}|${+price}`);
 
 test("a bold name that runs into its description takes the price at the paragraph's end", () => {
 	const boxes = [
@@ -53,7 +53,11 @@ test("short lines set close together are one name, whichever has the price", () 
 		box("Lamb Pasty", 0, 258),
 		box("Mild or hot", 0, 290, SMALL),
 	];
-	assert.deepEqual(read(boxes), [...under("", PIES), "|Vegan Nut Roast|8", "|Spiced Lamb Pasty|9"]);
+	assert.deepEqual(read(boxes), [
+		...inCategory("", PIES),
+		"|Vegan Nut Roast|8",
+		"|Spiced Lamb Pasty|9",
+	]);
 });
 
 test("a price on a line of its own isn't given to a name in the column before", () => {
@@ -77,19 +81,19 @@ test("a price centred under a name isn't given to a text that is level with it",
 test("a heading loses its description and keeps its translation", () => {
 	const categoryOf = (rest) =>
 		read([mixedBox("Pies", rest, 0, 0, { stroke: 0.08 }, HEADING), ...table(0, 70, PIES)]);
-	assert.deepEqual(categoryOf("with mash and gravy"), under("Pies", PIES));
-	assert.deepEqual(categoryOf("(all served with mash)"), under("Pies", PIES));
-	assert.deepEqual(categoryOf("- Tourtes"), under("Pies - Tourtes", PIES));
+	assert.deepEqual(categoryOf("with mash and gravy"), inCategory("Pies", PIES));
+	assert.deepEqual(categoryOf("(all served with mash)"), inCategory("Pies", PIES));
+	assert.deepEqual(categoryOf("- Tourtes"), inCategory("Pies - Tourtes", PIES));
 });
 
 test("a heading that OCR cut before the word Menu is read whole", () => {
 	const boxes = [box("Winter", 0, 0, HEADING), box("Menu", 150, 0, HEADING), ...table(0, 70, PIES)];
-	assert.deepEqual(read(boxes), under("Winter Menu", PIES));
+	assert.deepEqual(read(boxes), inCategory("Winter Menu", PIES));
 });
 
 test("a column with no heading carries on the section before it", () => {
 	const boxes = [box("Baked", 0, 0, HEADING), ...table(0, 70, PIES), ...table(600, 0, TARTS)];
-	assert.deepEqual(read(boxes), under("Baked", [...PIES, ...TARTS]));
+	assert.deepEqual(read(boxes), inCategory("Baked", [...PIES, ...TARTS]));
 });
 
 test("neither a badge nor an item with no price is a heading", () => {
@@ -106,7 +110,7 @@ test("neither a badge nor an item with no price is a heading", () => {
 		box("Fig Tart", 0, 560),
 		...table(0, 620, TARTS.slice(2)),
 	];
-	assert.deepEqual(read(boxes), [...under("Pies", PIES), ...under("Tarts", TARTS)]);
+	assert.deepEqual(read(boxes), [...inCategory("Pies", PIES), ...inCategory("Tarts", TARTS)]);
 });
 
 test("the title of a panel beside a list doesn't become its heading", () => {
@@ -116,7 +120,7 @@ test("the title of a panel beside a list doesn't become its heading", () => {
 		box("OUR STORY", 0, 230, { height: 70, stroke: 0.13 }),
 		...table(500, 330, TARTS),
 	];
-	assert.deepEqual(read(boxes), under("Baked", [...PIES, ...TARTS]));
+	assert.deepEqual(read(boxes), inCategory("Baked", [...PIES, ...TARTS]));
 });
 
 test("a currency read apart from its number is no name", () => {
@@ -140,7 +144,7 @@ test("a modest heading printed like a plain one wins over the business's name", 
 		box("DESSERTS", 0, 300),
 		...table(0, 360, TARTS),
 	];
-	assert.deepEqual(read(boxes), [...under("PIES", PIES), ...under("DESSERTS", TARTS)]);
+	assert.deepEqual(read(boxes), [...inCategory("PIES", PIES), ...inCategory("DESSERTS", TARTS)]);
 });
 
 test("a weight in brackets before a price is no name", () => {
@@ -157,5 +161,27 @@ test("on a menu of three dishes, two headings are not taken for names", () => {
 		box("Sweet", 0, 160, HEADING),
 		...table(0, 220, tarts),
 	];
-	assert.deepEqual(read(boxes), [...under("Savoury", pies), ...under("Sweet", tarts)]);
+	assert.deepEqual(read(boxes), [...inCategory("Savoury", pies), ...inCategory("Sweet", tarts)]);
+});
+
+test("the business's name isn't the heading of a column that carries on", () => {
+	const boxes = [
+		box("Corner House", 600, -120, { height: 90, stroke: 0.13 }),
+		box("Sweet", 0, 0, HEADING),
+		...table(0, 70, TARTS),
+		box("Savoury", 0, 300, HEADING),
+		...table(0, 370, [["Pasty", "4.00"]]),
+		...table(600, 0, PIES),
+	];
+	assert.deepEqual(read(boxes).slice(-3), inCategory("Savoury", PIES));
+});
+
+test("a column keeps its own heading when a neighbour's is lower", () => {
+	const boxes = [
+		box("Savoury", 0, 120, HEADING),
+		...table(0, 190, PIES),
+		box("Sweet", 600, 0, HEADING),
+		...table(600, 190, TARTS),
+	];
+	assert.deepEqual(read(boxes), [...inCategory("Savoury", PIES), ...inCategory("Sweet", TARTS)]);
 });
