@@ -1,5 +1,6 @@
 /** Business days. A day is "YYYY-MM-DD", and a time is epoch milliseconds. */
 import { Refusal } from "./refusal.js";
+import { remember } from "./remember.js";
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -53,7 +54,9 @@ function offsetAt(at, timeZone) {
 	return zone.offset;
 }
 
-const dayOf = (utc) => new Date(utc).toISOString().slice(0, 10);
+// Formatting a date is slow, and every command asks for its day.
+const formatEpochDay = remember((count) => new Date(count * DAY).toISOString().slice(0, 10));
+const dayOf = (utc) => formatEpochDay(Math.floor(utc / DAY));
 const sinceMidnight = (time) => Number(time.slice(0, 2)) * HOUR + Number(time.slice(3)) * MINUTE;
 const wallTime = (at, { timeZone }) => at + offsetAt(at, timeZone);
 

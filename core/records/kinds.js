@@ -1,6 +1,5 @@
 /** Every kind of record, and how much of each a phone keeps. */
 import { lastDays } from "../base/days.js";
-import { remember } from "../base/remember.js";
 
 const RECENT_DAYS = 3;
 const MONTH_DAYS = 31;
@@ -36,9 +35,8 @@ export const isHistory = (kind) => Boolean(KINDS[kind]?.localDays);
 /** The first day of a history kind that a phone keeps. */
 export const localStart = (kind, today) => lastDays(KINDS[kind].localDays, today).from;
 
-// A Map finds a string that it has seen before much sooner than a newly joined one.
-export const levelId = remember((itemId, locationId) => `${itemId}:${locationId}`);
-export const totalId = remember((locationId, day) => `${locationId}:${day}`);
+export const levelId = (itemId, locationId) => `${itemId}:${locationId}`;
+export const totalId = (locationId, day) => `${locationId}:${day}`;
 
 /** When a history record happened. Totals belong to a whole day and have no time. */
 export const timeOf = (record) => record.soldAt ?? record.at ?? 0;

@@ -2,9 +2,9 @@
 import { z } from "zod";
 import { whyNotBackdated } from "../checkout.js";
 import { businessDay, HOUR, hourOfDay } from "../../base/days.js";
-import { sum } from "../../base/decimal.js";
+import { subtract, sum } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
-import { negateLines, postEntry } from "../../stock/ledger.js";
+import { postEntry } from "../../stock/ledger.js";
 import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
 import { tallyOrder } from "../orderTotals.js";
@@ -12,7 +12,6 @@ import { changeFrom, PAY_METHODS } from "../pricing.js";
 import { Refusal } from "../../base/refusal.js";
 import { can } from "../../team/rights.js";
 import { stockUsedBy, unitCosts, valueOf } from "../../catalogue/costing.js";
-import { sumFigures } from "../../records/tally.js";
 import { chargedSchema, chargeFor, totalsAddUp, totalsOf } from "../charged.js";
 
 export const SELL_COMMAND = "order.sell";
@@ -101,6 +100,15 @@ function orderLines(draft, sale, totals, soldAt) {
 	});
 }
 
+/** The sale's stock movements, as `{ [itemId]: qtyDelta }`. */
+function stockTakenBy(lines) {
+	const taken = {};
+	for (const { uses } of lines) {
+		for (const itemId in uses) taken[itemId] = subtract(taken[itemId] ?? 0, uses[itemId]);
+	}
+	return taken;
+}
+
 function apply(draft, sale, context) {
 	const { id, member, business } = context;
 	const soldAt = whenSold(sale, context);
@@ -148,7 +156,7 @@ function apply(draft, sale, context) {
 		memberId: member.id,
 		at: soldAt,
 		day,
-		lines: negateLines(sumFigures(lines.map((line) => line.uses))),
+		lines: stockTakenBy(lines),
 	});
 }
 
