@@ -1,7 +1,6 @@
 /** All that a simple product needs: a name, a price and, if wanted, a category. */
 import { useWatch } from "react-hook-form";
-import { describeNamesake } from "@awning/core/catalogue/productForm.js";
-import { namesakeOf } from "@awning/core/catalogue/productNames.js";
+import { describeNamesake, namesakeOf } from "@awning/core/catalogue/productNames.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import CategoryField from "../fields/CategoryField.jsx";

@@ -8,9 +8,7 @@ import { groupSchema, productSchema, variantSchema, whyBelowZero } from "./comma
 import { add, isNegative, negate, subtract } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
-import { namesakeOf } from "./productNames.js";
 import { costDraft, NO_RECIPE, recipeDraftOf, typedPrice } from "./recipeDraft.js";
-import { Refusal } from "../base/refusal.js";
 
 const BLANK = {
 	name: "",
@@ -96,23 +94,10 @@ export const productFormSchema = z.preprocess(
 		.superRefine(checkLocalPrices),
 );
 
-export const describeNamesake = ({ name, category, archived }) =>
-	archived
-		? `${name} is in the archive, where it can be restored.`
-		: `${category || "The menu"} already has ${name}.`;
-
-/**
- * The `[type, payload]` pairs that save the form's parsed values. A name clash is refused here and
- * not by the command, so that a product added on two offline phones loses neither's work.
- */
+/** The `[type, payload]` pairs that save the form's parsed values. */
 export function productCommands(records, { prices, ...product }) {
 	const { id: productId } = product;
 	const before = records.get("product", productId);
-	const namesake = namesakeOf(records, product);
-	const isRenamed = before?.name !== product.name || before.category !== product.category;
-	if (isRenamed && namesake && !namesake.archived) {
-		throw new Refusal("conflict", describeNamesake(namesake), { field: "name" });
-	}
 	const priceBefore = (locationId) =>
 		before?.locationPrices.find((local) => local.locationId === locationId)?.price ?? null;
 	return [

@@ -25,6 +25,21 @@ export function namesakeOf(records, { id, name, category }) {
 	return namesakes.find((other) => !other.archived) ?? namesakes[0];
 }
 
+export const describeNamesake = ({ name, category, archived }) =>
+	archived
+		? `${name} is in the archive, where it can be restored.`
+		: `${category || "The menu"} already has ${name}.`;
+
+/** Twins from two offline phones can each still be saved, as long as the name isn't changed. */
+export function requireUniqueProductName(records, product) {
+	const before = records.get("product", product.id);
+	if (before?.name === product.name && before.category === product.category) return;
+	const namesake = namesakeOf(records, product);
+	if (namesake && !namesake.archived) {
+		throw new Refusal("conflict", describeNamesake(namesake), { field: "name" });
+	}
+}
+
 /** "Tea (copy)", or "Tea (copy 2)" if that is taken, cut to the longest that a name may be. */
 export function nameForCopy(records, { name, category }) {
 	for (let count = 1; ; count++) {

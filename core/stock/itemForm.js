@@ -6,8 +6,6 @@ import { z } from "zod";
 import items from "./commands/items.js";
 import { divide, round } from "../base/decimal.js";
 import * as field from "../base/fields.js";
-import { isSameName } from "../base/fold.js";
-import { Refusal } from "../base/refusal.js";
 import { BULK_UNITS, measuresOf, pricePer, toItemUnit } from "../catalogue/units.js";
 
 const PRICE_PLACES = 6;
@@ -100,17 +98,4 @@ export function itemPayload(values, { first, locationId }) {
 		unitCost: unitCost === shown ? null : unitCost,
 		opening: opening === null ? null : { locationId, qty: opening },
 	};
-}
-
-/**
- * Refuses a name that another item of the same kind has. Only the form asks this: two offline phones
- * may each add "Milk", and the server keeps both, with their stock.
- */
-export function requireNewName(values, stored) {
-	const isNamesake = (item) => item.kind === values.kind && isSameName(item.name, values.name);
-	const namesakes = stored.filter(isNamesake);
-	const taken = namesakes.find((item) => !item.archived);
-	if (taken && !namesakes.some(({ id }) => id === values.id)) {
-		throw new Refusal("conflict", `You already have ${taken.name}.`, { field: "name" });
-	}
 }

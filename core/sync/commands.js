@@ -26,6 +26,9 @@ import supply from "../stock/commands/supply.js";
 /**
  * Each type has a `label`, a `schema`, the `right` and plan `feature` that it needs, and `apply`.
  * It acts at its payload's `locationId`, unless `locations` says otherwise.
+ *
+ * `checkNew` holds rules, such as unique names, that refuse a command only while it is being made.
+ * Later, a refusal would also lose the sales and stock that an offline phone has built on it.
  */
 export const COMMANDS = {
 	...sell,
@@ -75,9 +78,10 @@ function wholePayload(draft, { type, payload }) {
 
 /**
  * Applies a command to a draft as `memberId`, whole or not at all, and dates it no later than
- * `now`. One that the owner has `approved` runs with the owner's authority. Throws a `Refusal`.
+ * `now`. One that the owner has `approved` runs with the owner's authority, and one `isNew` until
+ * its phone has stored it. Throws a `Refusal`.
  */
-export function runCommand(draft, command, { memberId, now, lastSyncAt, approved = false }) {
+export function runCommand(draft, command, { memberId, now, lastSyncAt, approved, isNew }) {
 	const { id, type, createdAt } = field.parse(compiled(envelope), command);
 	const definition = COMMANDS[type];
 	const payload = field.parse(compiled(definition.schema), wholePayload(draft, command));
@@ -88,5 +92,6 @@ export function runCommand(draft, command, { memberId, now, lastSyncAt, approved
 	const day = businessDay(at, business);
 	const context = { id, createdAt, at, day, member, business, lastSyncAt };
 	if (!approved) authorize(draft, definition, payload, context);
+	if (isNew) definition.checkNew?.(draft, payload);
 	draft.attempt(() => definition.apply(draft, payload, context));
 }

@@ -43,9 +43,9 @@ export function createStall(settings) {
 		}),
 
 		/** Applies a command and returns its id, or throws its refusal. */
-		send(type, payload, { createdAt, memberId = "owner" } = {}) {
+		send(type, payload, { createdAt, memberId = "owner", isNew } = {}) {
 			const command = stall.command(type, payload, createdAt);
-			server.change((draft) => runCommand(draft, command, { memberId, now }));
+			server.change((draft) => runCommand(draft, command, { memberId, now, isNew }));
 			return command.id;
 		},
 

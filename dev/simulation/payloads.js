@@ -86,7 +86,8 @@ export function payloadMakers(records, { random, now, newId }) {
 		"order.undoVoid": () => undoOfAny("void"),
 		"order.undoRefund": () => undoOfAny("refund"),
 		"item.save": () => ({
-			name: "Item",
+			// Few enough names that two offline phones sometimes choose the same one.
+			name: `Item ${between(1, 5)}`,
 			kind: "prepared",
 			unit: "g",
 			id: newId(),

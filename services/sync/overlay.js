@@ -5,12 +5,12 @@ import { Draft } from "@awning/core/records/draft.js";
 import { isHistory } from "@awning/core/records/kinds.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 
-function apply(records, commands, { memberId, now }, isTolerated) {
+function apply(records, commands, { memberId, now, isNew }, isTolerated) {
 	const draft = new Draft(records);
 	for (const command of commands) {
 		try {
 			// Stamps made in quick succession run a little ahead of the clock.
-			runCommand(draft, command, { memberId, now: now + MINUTE });
+			runCommand(draft, command, { memberId, now: now + MINUTE, isNew });
 		} catch (error) {
 			if (!(error instanceof Refusal) || !isTolerated(error)) throw error;
 		}
@@ -22,7 +22,7 @@ const needsOlderHistory = ({ code, details }) => code === "missing" && isHistory
 
 /** Throws if the rules refuse the command. One on a record too old to be here is left to the server. */
 export const withNewCommand = (records, command, sender) =>
-	apply(records, [command], sender, needsOlderHistory);
+	apply(records, [command], { ...sender, isNew: true }, needsOlderHistory);
 
 /** A command that no longer applies is passed over, as the server has the last word on it. */
 export const withCommands = (records, commands, sender) =>

@@ -5,7 +5,7 @@ import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
 import { isSameName } from "../../base/fold.js";
-import { categoriesOf } from "../productNames.js";
+import { categoriesOf, requireUniqueProductName } from "../productNames.js";
 import { optionsOf } from "../products.js";
 import { itemsUsedBy, recipeSchema, restoreItems, saveRecipe } from "../recipes.js";
 import { Refusal } from "../../base/refusal.js";
@@ -129,6 +129,10 @@ const onProduct = (definition, fields, change) => ({
 		change(draft, draft.need("product", payload.productId), payload, context),
 });
 
+function requireUniqueCopyName(draft, { productId, name }) {
+	requireUniqueProductName(draft, { name, category: draft.need("product", productId).category });
+}
+
 /** The copy's id is the command's. */
 function duplicate(draft, product, { name }, context) {
 	const withRecipe = (part, id) => ({ ...part, id, recipe: draft.get("recipe", part.id) });
@@ -184,13 +188,23 @@ function setSoldOut(draft, product, { locationId, soldOut }) {
 }
 
 export default {
-	"product.save": { label: "Product", right: "owner", schema: productSchema, apply: saveProduct },
+	"product.save": {
+		label: "Product",
+		right: "owner",
+		schema: productSchema,
+		checkNew: requireUniqueProductName,
+		apply: saveProduct,
+	},
 	"product.archive": onProduct(
 		{ label: "Product archived or restored" },
 		{ archived: z.boolean() },
 		(draft, product, { archived }) => update(draft, { ...product, archived }),
 	),
-	"product.duplicate": onProduct({ label: "Copy of a product" }, { name: field.name }, duplicate),
+	"product.duplicate": onProduct(
+		{ label: "Copy of a product", checkNew: requireUniqueCopyName },
+		{ name: field.name },
+		duplicate,
+	),
 	"product.copyGroup": onProduct(
 		{ label: "Copy of an option group" },
 		{ groupId: field.id, toProductIds: field.someOf(field.id, "Choose at least one product.") },

@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { changeCost } from "../costHistory.js";
 import * as field from "../../base/fields.js";
+import { isSameName } from "../../base/fold.js";
 import { postEntry } from "../ledger.js";
 import { recipeSchema, restoreItems, saveRecipe, usersOf } from "../../catalogue/recipes.js";
 import { levelId } from "../../records/kinds.js";
@@ -31,6 +32,17 @@ function checkEdit(draft, before, { kind, unit }) {
 	}
 }
 
+/** Names are unique within a kind. Twins from two offline phones can each still be saved. */
+function requireUniqueItemName(draft, { id, name, kind }) {
+	const namesakes = draft
+		.all("item")
+		.filter((item) => item.kind === kind && isSameName(item.name, name));
+	const taken = namesakes.find((item) => !item.archived);
+	if (taken && !namesakes.some((item) => item.id === id)) {
+		throw new Refusal("conflict", `You already have ${taken.name}.`, { field: "name" });
+	}
+}
+
 const saveItem = {
 	label: "Item",
 	right: "inventory",
@@ -49,6 +61,7 @@ const saveItem = {
 		opening: field.blankable(z.object({ locationId: field.id, qty: field.quantity })),
 	}),
 	locations: ({ opening }) => (opening ? [opening.locationId] : []),
+	checkNew: requireUniqueItemName,
 	apply(draft, { unitCost, opening, ...details }, { id, at, day, member }) {
 		const before = draft.get("item", details.id);
 		if (before) checkEdit(draft, before, details);
