@@ -6,13 +6,7 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import {
-	DialogHost,
-	ErrorBoundary,
-	TapShield,
-	ThemeProvider,
-	Toaster,
-} from "../components/ui/index.js";
+import { ErrorBoundary, LayerHost, ThemeProvider } from "../components/ui/index.js";
 import { ServicesContext } from "../hooks/data/useServices.js";
 import { useSyncTriggers } from "../hooks/data/useSyncTriggers.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
@@ -52,10 +46,9 @@ export default function App({ services }) {
 				<ServicesContext value={services}>
 					<ThemeProvider>
 						<ErrorBoundary>
-							<Launch services={services} />
-							<DialogHost />
-							<Toaster />
-							<TapShield />
+							<LayerHost>
+								<Launch services={services} />
+							</LayerHost>
 						</ErrorBoundary>
 					</ThemeProvider>
 				</ServicesContext>

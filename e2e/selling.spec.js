@@ -39,21 +39,28 @@ test("an exact-cash sale takes two taps, and the grid never moves", async ({
 	await expect(tile(page, "Limeade")).toBeHidden();
 });
 
-test("what is pressed dims, and comes back even if the tap put it out of sight", async ({
+test("what is pressed shows it, and comes back even if the tap put it out of sight", async ({
 	openPhone,
 	server,
 }) => {
 	const { page } = await openCounter({ openPhone, server });
-	const pressed = [tile(page, "Pork bao"), button(page, "Exact cash"), button(page, /^Sync: /)];
-	for (const target of pressed) {
+	const ripple = page.locator("[data-paper-ripple]");
+	async function press(target, expectSign) {
 		await target.hover();
 		await page.mouse.down();
-		await expect(target).toHaveCSS("opacity", "0.65");
+		await expectSign(target);
 		await page.mouse.up();
 	}
+	const expectDim = (target) => expect(target).toHaveCSS("opacity", "0.65");
+	const bao = tile(page, "Pork bao");
+	const sync = button(page, /^Sync: /);
+	await press(bao, expectDim);
+	await press(button(page, "Exact cash"), (cash) => expect(cash.locator(ripple)).toBeVisible());
+	await press(sync, expectDim);
 	await goTo(page, "Sell");
 	await tile(page, "Limeade").click();
-	for (const target of pressed) await expect(target).toHaveCSS("opacity", "1");
+	for (const target of [bao, sync]) await expect(target).toHaveCSS("opacity", "1");
+	await expect(ripple).toHaveCount(0);
 });
 
 test("options keep to their limits, and discounts reach the order", async ({

@@ -4,11 +4,13 @@ import { expect, test } from "./support/fixtures.js";
 import {
 	badge,
 	button,
+	closeSheet,
 	cutOffServer,
 	expectBadge,
 	expectSynced,
 	field,
 	goTo,
+	sheet,
 	text,
 } from "./support/screens.js";
 import { addToCart, cartStrip, expectCart, lastSale, pay, sell, tile } from "./support/selling.js";
@@ -82,6 +84,25 @@ test("a double tap on a sheet's button reaches nothing underneath", async ({
 	await pay(page);
 	await expectSynced(page);
 	expect(totalsOf(await orders())).toEqual(["3.5"]);
+});
+
+test("a double tap on Checkout records no payment", async ({ openPhone, server }) => {
+	const { page } = await openCounter({ openPhone, server });
+	await page.clock.install();
+	await addToCart(page, "Pork bao");
+	await cartStrip(page).click();
+	await button(sheet(page, "Cart"), "Checkout").hover();
+	await page.clock.pauseAt(Date.now() + 60_000);
+	await page.mouse.down();
+	await page.mouse.up();
+	// Long enough for Record payment to rise under the thumb.
+	await page.clock.runFor(250);
+	await expect(button(page, "Record payment")).toBeInViewport({ ratio: 1 });
+	await page.mouse.down();
+	await page.mouse.up();
+	await page.clock.resume();
+	await closeSheet(page, "Checkout");
+	await expectCart(page, "1 item, $4.50");
 });
 
 test("a failed save says so, and keeps the cart and the cash entered", async ({

@@ -1,7 +1,7 @@
 /** Sheets behave the same wherever they are opened from. */
 import { signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
-import { goTo, sheet } from "./support/screens.js";
+import { button, field, goTo, sheet } from "./support/screens.js";
 import { choice } from "./support/selling.js";
 import { stockItem } from "./support/stock.js";
 
@@ -27,4 +27,26 @@ test("a long list scrolls in a sheet that another list opened", async ({ openPho
 		await page.mouse.wheel(0, 2000);
 		await expect(choice(items, "Spice30")).toBeInViewport({ timeout: 500 });
 	}).toPass({ timeout: 15_000 });
+});
+
+test("the keyboard stays in the top layer, which Escape closes", async ({ openPhone, server }) => {
+	const page = await openPhone(await signUp(server));
+	await goTo(page, "Stock");
+	const opener = button(page, /^Add/).first();
+	await opener.click();
+	await field(page, "Name").pressSequentially("Sw");
+	await page.keyboard.press("ArrowLeft");
+	await page.keyboard.type("tra");
+
+	await page.keyboard.press("Escape");
+	await expect(sheet(page, "Discard your changes?")).toBeFocused();
+	await page.keyboard.press("Escape");
+	await expect(field(page, "Name")).toBeFocused();
+	await expect(field(page, "Name")).toHaveValue("Straw");
+	await opener.focus();
+	await expect(opener).not.toBeFocused();
+
+	await page.keyboard.press("Escape");
+	await button(page, "Discard").press("Enter");
+	await expect(opener).toBeFocused();
 });

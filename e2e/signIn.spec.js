@@ -32,7 +32,7 @@ test("a slow server shows a spinner, times out and can be tried again", async ({
 	await page.route("**/auth/code", () => {}, { times: 1 });
 	await field(page, "Email").fill(newEmail());
 	await button(page, "Send code").click();
-	await expect(button(page, "Send code")).toHaveAttribute("aria-busy", "true");
+	await expect(button(page.locator("[aria-busy=true]"), "Send code")).toBeDisabled();
 	await expect(text(page, /took too long/)).toBeVisible({ timeout: 30_000 });
 	await button(page, "Try again").click();
 	await expect(field(page, "Six-digit code")).toBeVisible();

@@ -2,7 +2,7 @@
 import { mockAndroidDialogDateChange } from "@react-native-community/datetimepicker/jest";
 import { Picker } from "@react-native-picker/picker";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Modal, Platform } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { demoStall } from "./support/demoStall.js";
 import { expectText, launchSignedIn, open, step, tap, type } from "./support/phone.jsx";
 
@@ -86,8 +86,7 @@ test("a sheet's Close button asks once something is typed, and keeps it", async 
 
 if (!isIos) {
 	test("the back button closes only the top layer, and asks before losing what was typed", async () => {
-		const pressBack = () =>
-			step(() => screen.UNSAFE_getAllByType(Modal).at(-1).props.onRequestClose());
+		const pressBack = () => step(() => DeviceEventEmitter.emit("hardwareBackPress"));
 		await launchSignedIn(demoStall());
 		await tap("Stock", "tab");
 		await tap(/^Add/);

@@ -20,4 +20,4 @@ export default function SaveBar({ form: { submit, busy }, headline, tone, captio
 	);
 }
 
-const styles = StyleSheet.create({ save: { minWidth: "36%" } });
+const styles = StyleSheet.create({ save: { minWidth: 120 } });

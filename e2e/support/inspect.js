@@ -6,8 +6,11 @@ const CONTROLS =
 
 /** Runs in the page. */
 function findSmallTargets(selector) {
+	// Paper draws a search field's magnifying glass as a button, which takes no tap.
+	const glass = "[data-testid=search-bar-icon]:disabled";
 	return [...document.querySelectorAll(selector)]
 		.filter((control) => control.checkVisibility() && !control.closest("[aria-hidden=true]"))
+		.filter((control) => !control.matches(glass))
 		.filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
 		.map((control) => `under 44 points: ${control.ariaLabel ?? control.textContent}`);
 }

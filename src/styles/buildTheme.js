@@ -1,6 +1,6 @@
 /** The one builder that feeds the style factories, Paper and React Navigation. */
 import { DarkTheme, DefaultTheme } from "@react-navigation/native";
-import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
 import { FONT_SIZE, RADIUS, SIZE, SPACE, TEXT_SCALE } from "../../constants/scales.js";
 import { PALETTES } from "./palettes.js";
 
@@ -44,6 +44,7 @@ const buildInks = (colors, tones) => ({
 
 const forPaper = (base, colors, reducedMotion) => ({
 	...base,
+	fonts: configureFonts({ config: { fontFamily: "System", letterSpacing: 0 } }),
 	animation: { scale: reducedMotion ? 0 : 1 },
 	colors: {
 		...base.colors,
@@ -57,6 +58,8 @@ const forPaper = (base, colors, reducedMotion) => ({
 		onSurface: colors.text,
 		surfaceVariant: colors.neutralTint,
 		onSurfaceVariant: colors.secondary,
+		inverseSurface: colors.raised,
+		inversePrimary: colors.accent,
 		outline: colors.outline,
 		outlineVariant: colors.hairline,
 		error: colors.error,

@@ -4,7 +4,14 @@ import { StyleSheet } from "react-native";
 const LENGTH =
 	/^(min|max)?(width|height)$|^(margin|padding)|^(top|right|bottom|left|flexBasis)$|gap$/i;
 const NUMBER = /^(flex|flexGrow|flexShrink|fontSize|lineHeight|letterSpacing|opacity)$/;
-const FONTS = ["System", "sans-serif", "sans-serif-medium", "Fraunces_700Bold", "ionicons"];
+const FONTS = [
+	"System",
+	"sans-serif",
+	"sans-serif-medium",
+	"Fraunces_700Bold",
+	"ionicons",
+	"material-community",
+];
 
 // Android casts these props, and throws on any other type.
 const PROP_TYPES = {
@@ -31,6 +38,10 @@ function isBadStyle([name, value]) {
 
 const isControl = ({ type, props }) => type === "TextInput" || Boolean(props.onClick);
 
+/** Takes no tap and says nothing, so there is nothing in it to reach. */
+const isDecoration = ({ props }) =>
+	props["aria-hidden"] && StyleSheet.flatten(props.style)?.pointerEvents === "none";
+
 /** `view` is a node of `screen.toJSON()`. `isGrouped` says that a parent is read out as one. */
 export function nativeFaults(view, isGrouped = false) {
 	if (Array.isArray(view)) return view.flatMap((each) => nativeFaults(each, isGrouped));
@@ -52,6 +63,6 @@ export function nativeFaults(view, isGrouped = false) {
 	}
 	return [
 		...faults,
-		...nativeFaults(children, type !== "Modal" && (isGrouped || props.accessible)),
+		...nativeFaults(children, !isDecoration(view) && (isGrouped || props.accessible)),
 	];
 }

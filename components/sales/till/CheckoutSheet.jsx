@@ -3,14 +3,13 @@ import { priceCart } from "@awning/core/sales/cart.js";
 import { useCheckout } from "../../../hooks/sales/useCheckout.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import PhotoField from "../../photos/PhotoField.jsx";
-import { Sheet, Stack } from "../../ui/index.js";
+import { Button, Sheet, Stack } from "../../ui/index.js";
 import AmountBox from "./AmountBox.jsx";
 import BackdateFields from "./BackdateFields.jsx";
 import CashFields from "./CashFields.jsx";
 import CustomerFields from "./CustomerFields.jsx";
 import MethodField from "./MethodField.jsx";
 import OrderDiscount from "./OrderDiscount.jsx";
-import PayButton from "./PayButton.jsx";
 
 function ChangeBox({ tender: { change, short } }) {
 	const format = useFormat();
@@ -27,7 +26,8 @@ export default function CheckoutSheet({ till, cart, onClose }) {
 	const footer = (
 		<>
 			{isCash ? <ChangeBox tender={tender} /> : null}
-			<PayButton
+			<Button
+				large
 				icon="checkmark"
 				label="Record payment"
 				busy={checkout.busy}

@@ -1,6 +1,5 @@
 /** A row of large keys that share its width. Each of `keys` holds a chip's props. */
 import { StyleSheet } from "react-native";
-import { SPACE } from "../../../constants/scales.js";
 import { Chip, Row } from "../../ui/index.js";
 
 export default function QuickKeys({ keys, ...rest }) {
@@ -13,4 +12,4 @@ export default function QuickKeys({ keys, ...rest }) {
 	);
 }
 
-const styles = StyleSheet.create({ key: { flexGrow: 1, paddingHorizontal: SPACE.xs } });
+const styles = StyleSheet.create({ key: { flexGrow: 1 } });

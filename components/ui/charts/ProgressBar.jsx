@@ -1,28 +1,26 @@
 /** A bar filled to `value`, from 0 to 1. */
 import { StyleSheet, View } from "react-native";
+import { ProgressBar as PaperProgressBar } from "react-native-paper";
 import { RADIUS } from "../../../constants/scales.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 
 export default function ProgressBar({ value, label, tone = "accent" }) {
 	const { colors, tones } = useTheme();
-	const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
-	const fill = tone === "accent" ? colors.accentFill : tones[tone].color;
+	const progress = Math.min(Math.max(value || 0, 0), 1);
 
+	// In a browser, Paper's bar is as tall as its parent and doesn't say its value.
 	return (
-		<View
-			accessible
-			role="progressbar"
-			aria-label={label}
-			aria-valuemin={0}
-			aria-valuemax={100}
-			aria-valuenow={percent}
-			style={[styles.bar, { backgroundColor: colors.neutralTint }]}
-		>
-			<View style={[styles.bar, { width: `${percent}%`, backgroundColor: fill }]} />
+		<View style={styles.bar}>
+			<PaperProgressBar
+				aria-label={label}
+				aria-valuenow={Math.round(progress * 100)}
+				progress={progress}
+				color={tone === "accent" ? colors.accentFill : tones[tone].color}
+				style={styles.bar}
+				fillStyle={styles.bar}
+			/>
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({
-	bar: { height: 8, borderRadius: RADIUS.pill, overflow: "hidden" },
-});
+const styles = StyleSheet.create({ bar: { height: 8, borderRadius: RADIUS.pill } });

@@ -1,15 +1,18 @@
-/** A labelled action. Unlike Paper's button its label wraps, so an amount in it is never cut short. */
+/** A labelled action. */
 import { StyleSheet } from "react-native";
+import { Button as PaperButton } from "react-native-paper";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
-import Icon from "../text/Icon.jsx";
+import { useTheme } from "../../../hooks/theme/useTheme.js";
+import Row from "../layout/Row.jsx";
 import Spinner from "../states/Spinner.jsx";
+import Icon from "../text/Icon.jsx";
 import Text from "../text/Text.jsx";
-import Touchable from "./Touchable.jsx";
 
 const LABEL_TONES = { primary: "onAccent", secondary: "text", ghost: "accent", danger: "error" };
 
 export default function Button({
 	label,
+	"aria-label": spokenLabel,
 	variant = "primary",
 	icon,
 	busy = false,
@@ -20,52 +23,71 @@ export default function Button({
 	style,
 	...rest
 }) {
+	const { inks } = useTheme();
 	const styles = useStyles(createStyles);
 	const tone = LABEL_TONES[variant];
 
-	return (
-		<Touchable
-			aria-busy={busy}
-			disabled={disabled || busy}
-			style={[
-				styles.button,
-				styles[variant],
-				large && styles.large,
-				compact && styles.compact,
-				grow && styles.grow,
-				busy && styles.busy,
-				style,
-			]}
-			{...rest}
-		>
+	// Paper cuts its label at one line, even in an amount. Drawn with the icon, the words can wrap.
+	const renderFace = () => (
+		<Row justify="center" style={styles.face}>
 			{busy ? <Spinner aria-hidden tone={tone} /> : null}
 			{icon && !busy ? <Icon name={icon} tone={tone} size={large ? 22 : 18} /> : null}
 			<Text variant={large ? "subtitle" : "strong"} bold tone={tone} align="center">
 				{label}
 			</Text>
-		</Touchable>
+		</Row>
+	);
+
+	return (
+		<PaperButton
+			mode="contained"
+			compact
+			icon={renderFace}
+			textColor={inks[tone]}
+			accessibilityLabel={spokenLabel ?? label}
+			accessibilityHint={busy ? "This is under way." : undefined}
+			aria-busy={busy}
+			disabled={Boolean(disabled || busy)}
+			style={[
+				styles.button,
+				styles[variant],
+				compact && styles.compact,
+				grow && styles.grow,
+				disabled && !busy && styles.disabled,
+				style,
+			]}
+			contentStyle={[
+				styles.content,
+				(compact || variant === "ghost") && styles.narrow,
+				compact && styles.short,
+				large && styles.large,
+			]}
+			labelStyle={styles.noLabel}
+			{...rest}
+		/>
 	);
 }
 
 const createStyles = ({ colors, radius, size, space }) =>
 	StyleSheet.create({
-		button: {
-			flexDirection: "row",
-			alignItems: "center",
-			justifyContent: "center",
-			gap: space.sm,
-			minHeight: size.control,
-			maxWidth: "100%",
-			paddingHorizontal: space.lg,
-			paddingVertical: space.sm,
-			borderRadius: radius.lg,
-		},
+		button: { justifyContent: "center", maxWidth: "100%", borderRadius: radius.lg },
 		primary: { backgroundColor: colors.accentFill },
 		secondary: { backgroundColor: colors.neutralTint },
-		ghost: { paddingHorizontal: space.md },
+		ghost: { backgroundColor: "transparent" },
 		danger: { backgroundColor: colors.errorTint },
-		large: { minHeight: size.selling },
-		compact: { minHeight: size.target, paddingHorizontal: space.md, borderRadius: radius.md },
+		compact: { borderRadius: radius.md },
 		grow: { flexGrow: 1, flexShrink: 1 },
-		busy: { opacity: 1 },
+		disabled: { opacity: 0.45 },
+		content: {
+			flexDirection: "column",
+			alignItems: "stretch",
+			minHeight: size.control,
+			padding: space.sm,
+		},
+		narrow: { paddingHorizontal: space.xs },
+		short: { minHeight: size.target },
+		large: { minHeight: size.selling, paddingHorizontal: 0 },
+		// Matches the margin that Paper puts before an icon.
+		face: { marginRight: space.sm },
+		noLabel: { display: "none" },
 	});

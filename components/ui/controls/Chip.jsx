@@ -1,44 +1,63 @@
 /** A small choice, solid amber once chosen. Without `selected` it is a plain button. */
 import { StyleSheet } from "react-native";
+import { Chip as PaperChip } from "react-native-paper";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import Icon from "../text/Icon.jsx";
-import Text from "../text/Text.jsx";
+import { LARGEST_SYSTEM_SCALE } from "../text/Text.jsx";
+import Face from "./Face.jsx";
 import Touchable from "./Touchable.jsx";
 
-export default function Chip({ label, icon, selected, large, style, ...rest }) {
+export default function Chip({ label, icon, selected, large, ...rest }) {
 	const styles = useStyles(createStyles);
-	const tone = selected ? "onAccent" : "text";
+
+	// Paper's own touch target can't say that it is checked.
 	return (
 		<Touchable
 			role={selected === undefined ? "button" : "checkbox"}
+			label={label}
 			aria-checked={selected}
-			style={[styles.chip, large && styles.large, selected && styles.selected, style]}
 			{...rest}
 		>
-			{icon ? <Icon name={icon} size={16} tone={tone} /> : null}
-			<Text variant={large ? "subtitle" : "label"} tone={tone} lines={1}>
-				{label}
-			</Text>
+			<Face>
+				<PaperChip
+					maxFontSizeMultiplier={LARGEST_SYSTEM_SCALE}
+					style={[styles.chip, large && styles.large, selected && styles.selected]}
+					textStyle={[styles.label, large && styles.largeLabel, selected && styles.selectedLabel]}
+				>
+					{icon ? <Icon name={icon} size={16} tone={selected ? "onAccent" : "text"} /> : null}
+					{icon ? ` ${label}` : label}
+				</PaperChip>
+			</Face>
 		</Touchable>
 	);
 }
 
-const createStyles = ({ colors, radius, size, space }) =>
+/** Text in `type`, with the margins that make its chip `height` tall inside a one-point border. */
+const filling = (height, type) => ({ ...type, marginVertical: (height - type.lineHeight) / 2 - 1 });
+
+const createStyles = ({ colors, radius, size, space, type }) =>
 	StyleSheet.create({
 		chip: {
-			flexDirection: "row",
-			alignItems: "center",
-			justifyContent: "center",
-			gap: 6,
-			minHeight: size.target,
 			minWidth: size.selling,
-			maxWidth: 280,
-			paddingHorizontal: space.lg,
 			borderRadius: radius.pill,
-			borderWidth: 1,
 			borderColor: colors.hairline,
 			backgroundColor: colors.raised,
 		},
-		large: { minHeight: size.selling, borderRadius: radius.lg },
+		large: { borderRadius: radius.lg },
 		selected: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
+		label: {
+			...filling(size.target, type.label),
+			flexGrow: 1,
+			maxWidth: 248,
+			color: colors.text,
+			textAlign: "center",
+			fontVariant: ["tabular-nums"],
+		},
+		largeLabel: {
+			...filling(size.selling, type.subtitle),
+			maxWidth: "100%",
+			marginLeft: space.xs,
+			marginRight: space.xs,
+		},
+		selectedLabel: { color: colors.onAccent },
 	});

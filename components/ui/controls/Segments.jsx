@@ -1,14 +1,15 @@
 /** A switcher between a few views, each with an optional count. It scrolls when they don't fit. */
 import { memo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import Text from "../text/Text.jsx";
-import Touchable from "./Touchable.jsx";
 
 const LABEL_WIDTH = 60;
 
+/** Paper's SegmentedButtons can't be tabs or hold a count, so these are made of its ripple. */
 export default function Segments({ label, options, value, onChange }) {
 	const styles = useStyles(createStyles);
 	const isCrowded = options.length * LABEL_WIDTH * useTheme().textScale > useLayout().width;
@@ -42,25 +43,28 @@ const Segment = memo(function Segment({ value, label, count, small, selected, on
 	const styles = useStyles(createStyles);
 	const counted = count !== undefined;
 	return (
-		<Touchable
+		<TouchableRipple
+			borderless
 			role="tab"
-			label={counted ? `${count} ${label}` : label}
+			aria-label={counted ? `${count} ${label}` : label}
 			aria-selected={selected}
 			onPress={() => onChange(value)}
 			style={[styles.tab, selected && styles.selected]}
 		>
-			{counted ? (
-				<Text variant="subtitle" tone={selected ? "onAccent" : "text"}>
-					{count}
+			<>
+				{counted ? (
+					<Text variant="subtitle" tone={selected ? "onAccent" : "text"}>
+						{count}
+					</Text>
+				) : null}
+				<Text
+					variant={counted || small ? "tiny" : "label"}
+					tone={selected ? "onAccent" : "secondary"}
+				>
+					{label}
 				</Text>
-			) : null}
-			<Text
-				variant={counted || small ? "tiny" : "label"}
-				tone={selected ? "onAccent" : "secondary"}
-			>
-				{label}
-			</Text>
-		</Touchable>
+			</>
+		</TouchableRipple>
 	);
 });
 

@@ -1,9 +1,10 @@
 /** A tick box with its label beside it, or with `hideLabel` alone. */
 import { StyleSheet } from "react-native";
+import { Checkbox as PaperCheckbox } from "react-native-paper";
 import { SIZE, SPACE } from "../../../constants/scales.js";
 import FieldFrame from "./FieldFrame.jsx";
 import Text from "../text/Text.jsx";
-import Tick from "../controls/Tick.jsx";
+import Face from "../controls/Face.jsx";
 import Touchable from "../controls/Touchable.jsx";
 
 export default function Checkbox({ label, hideLabel, value, onChange, hint, error, disabled }) {
@@ -17,7 +18,9 @@ export default function Checkbox({ label, hideLabel, value, onChange, hint, erro
 				onPress={() => onChange(!value)}
 				style={[styles.row, hideLabel && styles.alone]}
 			>
-				<Tick checked={value} />
+				<Face>
+					<PaperCheckbox.Android status={value ? "checked" : "unchecked"} />
+				</Face>
 				{hideLabel ? null : <Text>{label}</Text>}
 			</Touchable>
 		</FieldFrame>
@@ -28,7 +31,7 @@ const styles = StyleSheet.create({
 	row: {
 		flexDirection: "row",
 		alignItems: "center",
-		gap: SPACE.md,
+		gap: SPACE.xs,
 		minHeight: SIZE.target,
 		minWidth: SIZE.target,
 	},

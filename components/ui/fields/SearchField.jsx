@@ -1,50 +1,52 @@
 /** A search box with a button that clears it. */
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Searchbar } from "react-native-paper";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
-import Icon from "../text/Icon.jsx";
 import IconButton from "../controls/IconButton.jsx";
+import Icon from "../text/Icon.jsx";
 import { useTypedText } from "./useTypedText.js";
 
+const renderGlass = () => <Icon name="search" size={18} />;
+
 export default function SearchField({ label = "Search", value, onChange, grow, ...rest }) {
-	const { colors, dark } = useTheme();
+	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
 	const text = useTypedText(value, onChange);
 	const [focused, setFocused] = useState(false);
 
+	// Paper's own clear button is too small for a thumb.
+	const renderClear = () =>
+		value ? (
+			<IconButton icon="close-circle" label="Clear search" onPress={() => onChange("")} />
+		) : null;
+
 	return (
-		<View style={[styles.box, focused && styles.focused, grow && styles.grow]}>
-			<Icon name="search" size={18} />
-			<TextInput
-				role="searchbox"
-				aria-label={label}
-				placeholder={label}
-				placeholderTextColor={colors.muted}
-				selectionColor={colors.accentFill}
-				keyboardAppearance={dark ? "dark" : "light"}
-				autoCapitalize="none"
-				autoCorrect={false}
-				enterKeyHint="search"
-				onFocus={() => setFocused(true)}
-				onBlur={() => setFocused(false)}
-				style={styles.input}
-				{...text}
-				{...rest}
-			/>
-			{value ? (
-				<IconButton icon="close-circle" label="Clear search" onPress={() => onChange("")} />
-			) : null}
-		</View>
+		<Searchbar
+			role="searchbox"
+			aria-label={label}
+			placeholder={label}
+			placeholderTextColor={colors.muted}
+			icon={renderGlass}
+			searchAccessibilityLabel="Magnifying glass"
+			right={renderClear}
+			autoCapitalize="none"
+			autoCorrect={false}
+			onFocus={() => setFocused(true)}
+			onBlur={() => setFocused(false)}
+			style={[styles.box, focused && styles.focused, grow && styles.grow]}
+			inputStyle={styles.input}
+			{...text}
+			{...rest}
+		/>
 	);
 }
 
 const createStyles = ({ colors, radius, size, space, type }) =>
 	StyleSheet.create({
 		box: {
-			flexDirection: "row",
-			alignItems: "center",
-			paddingLeft: space.md,
+			height: size.control,
 			borderRadius: radius.lg,
 			borderWidth: 1,
 			borderColor: colors.hairline,
@@ -53,13 +55,9 @@ const createStyles = ({ colors, radius, size, space, type }) =>
 		focused: { borderColor: colors.accent },
 		grow: { flex: 1 },
 		input: {
-			flex: 1,
-			minWidth: 0,
-			minHeight: size.control - 2,
-			paddingHorizontal: space.sm,
+			minHeight: 0,
+			marginLeft: -space.sm,
 			color: colors.text,
 			fontSize: type.body.fontSize,
-			outlineStyle: "solid",
-			outlineWidth: 0,
 		},
 	});

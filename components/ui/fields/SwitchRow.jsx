@@ -1,17 +1,14 @@
 /** A setting that is on or off. The whole row is the switch, so it is one large target. */
-import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
-import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { StyleSheet } from "react-native";
+import { Switch } from "react-native-paper";
+import { SPACE } from "../../../constants/scales.js";
+import { useTheme } from "../../../hooks/theme/useTheme.js";
+import Face from "../controls/Face.jsx";
 import FieldFrame from "./FieldFrame.jsx";
 import ListRow from "../layout/ListRow.jsx";
 
-const THUMB_TRAVEL = 20;
-
 export default function SwitchRow({ label, hint, icon, value, onChange, error, disabled, flush }) {
-	const styles = useStyles(createStyles);
-	const slide = useAnimatedStyle(() => ({
-		transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 140 }) }],
-	}));
+	const { colors } = useTheme();
 
 	return (
 		<FieldFrame error={error}>
@@ -28,19 +25,19 @@ export default function SwitchRow({ label, hint, icon, value, onChange, error, d
 				onPress={() => onChange(!value)}
 				style={flush && styles.flush}
 				trailing={
-					<View style={[styles.track, value && styles.on]}>
-						<Animated.View style={[styles.thumb, slide]} />
-					</View>
+					<Face>
+						<Switch
+							value={Boolean(value)}
+							color={colors.accentFill}
+							thumbColor={colors.thumb}
+							trackColor={{ false: colors.outline, true: colors.accentFill }}
+							ios_backgroundColor={colors.outline}
+						/>
+					</Face>
 				}
 			/>
 		</FieldFrame>
 	);
 }
 
-const createStyles = ({ colors, radius, space }) =>
-	StyleSheet.create({
-		flush: { paddingHorizontal: 0, paddingVertical: space.xs },
-		track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
-		on: { backgroundColor: colors.accentFill },
-		thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.thumb },
-	});
+const styles = StyleSheet.create({ flush: { paddingHorizontal: 0, paddingVertical: SPACE.xs } });

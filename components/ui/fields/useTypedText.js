@@ -2,7 +2,7 @@
 import { startTransition, useState } from "react";
 
 /**
- * Props for a text input. A sheet drawn inside another gets its props one render late, and a
+ * Props for a text input. What a portal draws gets its props one render late, and a
  * native input that is handed its old text in between moves the caret to the end.
  */
 export function useTypedText(value, onChange) {

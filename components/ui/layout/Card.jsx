@@ -1,5 +1,6 @@
 /** A surface that groups content. It can be tapped, tinted, or striped down its left edge. */
 import { StyleSheet, View } from "react-native";
+import { Card as PaperCard } from "react-native-paper";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import Touchable from "../controls/Touchable.jsx";
@@ -16,22 +17,26 @@ export default function Card({
 }) {
 	const { space, tones } = useTheme();
 	const styles = useStyles(createStyles);
-	const Surface = onPress ? Touchable : View;
+	// Paper's own touch target takes neither a role nor a label.
+	const Body = onPress ? Touchable : View;
 
 	return (
-		<Surface
-			onPress={onPress}
+		<PaperCard
+			mode="contained"
 			style={[
 				styles.card,
-				{ gap: space[gap], padding: space[padding] },
 				tone && { backgroundColor: tones[tone].tint, borderColor: tones[tone].color },
-				style,
 			]}
-			{...rest}
 		>
-			{stripe ? <View style={[styles.stripe, { backgroundColor: tones[stripe].color }]} /> : null}
-			{children}
-		</Surface>
+			<Body
+				onPress={onPress}
+				style={[{ gap: space[gap], padding: space[padding] }, style]}
+				{...rest}
+			>
+				{stripe ? <View style={[styles.stripe, { backgroundColor: tones[stripe].color }]} /> : null}
+				{children}
+			</Body>
+		</PaperCard>
 	);
 }
 

@@ -1,12 +1,10 @@
 /** A virtualised list on the page's width rules, with its header, empty and loading states. */
 import { FlatList, StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
 import { SPACE } from "../../../constants/scales.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { ROW_GAPS } from "./rowGaps.jsx";
 import Skeleton from "../states/Skeleton.jsx";
 import Stack from "./Stack.jsx";
-import { InListContext } from "../overlays/useLayerStore.js";
 import { useListWindow } from "./useListWindow.js";
 import { usePage } from "./usePage.js";
 
@@ -41,38 +39,34 @@ export default function List({
 	);
 
 	return (
-		<Portal.Host>
-			<InListContext value>
-				<FlatList
-					data={data}
-					renderItem={grouped ? renderGrouped : renderItem}
-					tabIndex={0}
-					keyboardShouldPersistTaps="handled"
-					initialNumToRender={12}
-					windowSize={windowSize}
-					onLayout={onListLayout}
-					style={styles.list}
-					ItemSeparatorComponent={grouped ? null : ROW_GAPS[gap]}
-					ListHeaderComponent={
-						header ? (
-							<Stack onLayout={onHeaderLayout} style={styles.header}>
-								{header}
-							</Stack>
-						) : null
-					}
-					ListEmptyComponent={<View style={styles.fill}>{loading ? <Skeleton /> : empty}</View>}
-					ListFooterComponent={footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
-					columnWrapperStyle={rest.numColumns > 1 ? { gap: SPACE[gap] } : undefined}
-					contentContainerStyle={[
-						column,
-						styles.fill,
-						{ padding: SPACE.lg, paddingBottom: SPACE.lg + insets.bottom },
-						contentContainerStyle,
-					]}
-					{...rest}
-				/>
-			</InListContext>
-		</Portal.Host>
+		<FlatList
+			data={data}
+			renderItem={grouped ? renderGrouped : renderItem}
+			tabIndex={0}
+			keyboardShouldPersistTaps="handled"
+			initialNumToRender={12}
+			windowSize={windowSize}
+			onLayout={onListLayout}
+			style={styles.list}
+			ItemSeparatorComponent={grouped ? null : ROW_GAPS[gap]}
+			ListHeaderComponent={
+				header ? (
+					<Stack onLayout={onHeaderLayout} style={styles.header}>
+						{header}
+					</Stack>
+				) : null
+			}
+			ListEmptyComponent={<View style={styles.fill}>{loading ? <Skeleton /> : empty}</View>}
+			ListFooterComponent={footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+			columnWrapperStyle={rest.numColumns > 1 ? { gap: SPACE[gap] } : undefined}
+			contentContainerStyle={[
+				column,
+				styles.fill,
+				{ padding: SPACE.lg, paddingBottom: SPACE.lg + insets.bottom },
+				contentContainerStyle,
+			]}
+			{...rest}
+		/>
 	);
 }
 

@@ -1,11 +1,11 @@
-/** Takes the second tap of a double tap, when the first has closed the sheet that was under it. */
+/** Takes the second tap of a double tap, when the first has opened or closed a layer. */
 import { StyleSheet, View } from "react-native";
 import { SIZE } from "../../../constants/scales.js";
 import useLayerStore from "./useLayerStore.js";
 
-/** It is only a thumb wide, so a quick tap elsewhere still counts. The topmost layer draws it. */
-export default function TapShield({ layer }) {
-	const spot = useLayerStore((state) => (state.ids.at(-1) === layer ? state.shielded : null));
+/** It is only a thumb wide, so a quick tap elsewhere still counts. */
+export default function TapShield() {
+	const spot = useLayerStore((state) => state.shielded);
 	if (!spot) return null;
 	return (
 		<View

@@ -1,29 +1,33 @@
 /** A count in a small solid disc. It shows nothing for zero. */
 import { StyleSheet } from "react-native";
+import { Badge as PaperBadge } from "react-native-paper";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
-import Text from "./Text.jsx";
+import { useTheme } from "../../../hooks/theme/useTheme.js";
 
 const LARGEST = 999;
 
 export default function Badge({ count, style }) {
+	const { textScale } = useTheme();
 	const styles = useStyles(createStyles);
 	if (!count) return null;
 
 	return (
-		<Text variant="label" bold tone="onAccent" align="center" style={[styles.badge, style]}>
+		<PaperBadge size={24 * textScale} style={[styles.badge, style]}>
 			{count > LARGEST ? `${LARGEST}+` : count}
-		</Text>
+		</PaperBadge>
 	);
 }
 
-const createStyles = ({ colors, radius, textScale, type }) =>
+const createStyles = ({ colors, type }) =>
 	StyleSheet.create({
 		badge: {
+			alignSelf: "auto",
 			flexShrink: 0,
-			minWidth: 24 * textScale,
 			paddingHorizontal: 6,
-			paddingVertical: (24 * textScale - type.label.lineHeight) / 2,
-			borderRadius: radius.pill,
 			backgroundColor: colors.accentFill,
+			color: colors.onAccent,
+			fontSize: type.label.fontSize,
+			fontWeight: "700",
+			fontVariant: ["tabular-nums"],
 		},
 	});

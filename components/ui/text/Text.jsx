@@ -6,7 +6,7 @@ import { styleForEach } from "../../../src/styles/styleForEach.js";
 import FittedText from "./FittedText.jsx";
 
 // The phone's own text size multiplies ours; past this, a row holds one word.
-const LARGEST_SYSTEM_SCALE = 1.6;
+export const LARGEST_SYSTEM_SCALE = 1.6;
 
 function Text({ variant = "body", tone = "text", align, bold, lines, fit, grow, style, ...rest }) {
 	const styles = useStyles(createStyles);
