@@ -2,7 +2,6 @@
 export { toast } from "../../src/stores/useToastStore.js";
 export { default as AddButton } from "./controls/AddButton.jsx";
 export { default as Badge } from "./text/Badge.jsx";
-export { Blank, Blanks } from "./text/Blanks.jsx";
 export { default as BrandMark } from "./text/BrandMark.jsx";
 export { default as Button } from "./controls/Button.jsx";
 export { default as Card } from "./layout/Card.jsx";
