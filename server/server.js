@@ -19,6 +19,7 @@ export async function startServer({
 	port,
 	publicUrl,
 	proxies = 0,
+	startingPlan,
 	before = [],
 	logger,
 	mailer,
@@ -34,6 +35,7 @@ export async function startServer({
 		mailer,
 		menuReader,
 		verifyReceipt,
+		startingPlan,
 		now,
 		spend: createRateLimits(pool),
 	};

@@ -1,6 +1,9 @@
 /** The server's settings, from the environment or a `.env` file. */
 import { existsSync } from "node:fs";
 import { z } from "zod";
+import { PLANS } from "@awning/core/team/plans.js";
+
+const PLAN_IDS = PLANS.map(({ id }) => id);
 
 const address = (protocol, example) =>
 	z.url({ protocol, error: `must be an address such as ${example}` });
@@ -24,6 +27,7 @@ const SETTINGS = z.object({
 	LOG_LEVEL: z
 		.enum(["debug", "info", "warn", "error"], "must be debug, info, warn or error")
 		.default("info"),
+	STARTING_PLAN: z.enum(PLAN_IDS, `must be one of ${PLAN_IDS.join(", ")}`).default("free"),
 	MENU_MODEL_FOLDER: z.string().optional(),
 });
 

@@ -14,6 +14,7 @@ try {
 		port: settings.PORT,
 		publicUrl: settings.PUBLIC_URL,
 		proxies: settings.PROXIES,
+		startingPlan: settings.STARTING_PLAN,
 		logger,
 		mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
 		menuReader: createMenuReader({ modelFolder: settings.MENU_MODEL_FOLDER }),

@@ -5,14 +5,13 @@ import { email, id } from "../base/fields.js";
 const SIX_DIGITS = "Enter the six digits from the email.";
 const INVITE_CODE = "Enter the invite code.";
 
-export const addressSchema = z.object({ email });
+export const addressSchema = z.object({ email, deviceId: id.optional() });
 
 export const signInSchema = addressSchema.extend({
 	code: z
 		.string(SIX_DIGITS)
 		.overwrite((code) => code.replace(/\s/g, ""))
 		.regex(/^\d{6}$/, SIX_DIGITS),
-	deviceId: id.optional(),
 });
 
 /** Takes an invite's code in any case or spacing, or the whole link that holds it. */

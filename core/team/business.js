@@ -19,7 +19,10 @@ export const newBusinessSchema = settingsSchema
 	.pick({ name: true, currency: true, timeZone: true })
 	.extend({ locationName: field.name, ownerName: field.name });
 
-export function foundBusiness({ locationName, ownerName, ...settings }, { user, now, newId }) {
+export function foundBusiness(
+	{ locationName, ownerName, ...settings },
+	{ user, plan = "free", now, newId },
+) {
 	const owner = {
 		id: newId(),
 		userId: user.id,
@@ -37,7 +40,7 @@ export function foundBusiness({ locationName, ownerName, ...settings }, { user, 
 		business: {
 			id: newId(),
 			...settings,
-			plan: "free",
+			plan,
 			dayStart: "04:00",
 			dailyGoal: null,
 			createdAt: now,

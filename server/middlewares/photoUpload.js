@@ -2,6 +2,7 @@
 import multer from "multer";
 import { LIMITS, megabytes } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { takePhoto } from "./shares.js";
 
 const read = multer({
 	limits: { fileSize: LIMITS.imageBytes, files: 1, fields: 8, fieldSize: 1024 },
@@ -17,5 +18,6 @@ const refusalFor = (error) =>
 
 /** The bytes go on `request.file.buffer`, and the other parts on `request.body`. */
 export function photoUpload(request, response, next) {
+	takePhoto(request);
 	read(request, response, (error) => next(error || !request.file ? refusalFor(error) : undefined));
 }

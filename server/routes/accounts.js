@@ -12,16 +12,11 @@ import { sendSignInCode, signIn } from "../services/accounts/signIn.js";
 export default (context, guards) =>
 	Router()
 		.post("/auth/code", jsonBody(), async (request, response) => {
-			const address = parse(addressSchema, request.body).email;
-			await context.spend("codesPerAddress", request.ip);
-			await context.spend("codesPerEmail", address);
-			await sendSignInCode(context, address);
+			await sendSignInCode(context, parse(addressSchema, request.body), request.ip);
 			response.json({});
 		})
 		.post("/auth/verify", jsonBody(), async (request, response) => {
-			const attempt = parse(signInSchema, request.body);
-			await context.spend("signInsPerAddress", request.ip);
-			response.json(await signIn(context, attempt));
+			response.json(await signIn(context, parse(signInSchema, request.body), request.ip));
 		})
 		.post("/auth/sign-out", guards.user, async ({ session }, response) => {
 			await endSession(context, session);

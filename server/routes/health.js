@@ -1,11 +1,17 @@
 /** Says whether this process can reach its database. */
+import { setTimeout as pause } from "node:timers/promises";
 import { Router } from "express";
 import { Refusal } from "@awning/core/base/refusal.js";
 
+// A frozen database takes the query and never answers.
+const PATIENCE = 2000;
+
 export default ({ pool }) =>
 	Router().get("/health", async (request, response) => {
-		await pool.query("SELECT 1").catch(() => {
-			throw new Refusal("busy", "The database can't be reached.");
-		});
+		const answer = await Promise.race([
+			pool.query("SELECT 1").catch(() => null),
+			pause(PATIENCE, null, { ref: false }),
+		]);
+		if (!answer) throw new Refusal("busy", "The database can't be reached.");
 		response.json({ status: "ok" });
 	});

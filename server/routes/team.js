@@ -13,6 +13,7 @@ import {
 	saveLocation,
 	updateMember,
 } from "@awning/core/team/team.js";
+import { withNewerFields } from "@awning/core/records/newerFields.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { applyRule, changeBusiness } from "../services/sync/changeBusiness.js";
 import { createInvite, renewInvite } from "../services/accounts/invites.js";
@@ -22,12 +23,14 @@ const idsSchema = z.object({ ids: someOf(id, "Choose a sale.") });
 export default (context, guards) => {
 	const owner = [guards.owner, jsonBody()];
 
-	/** A handler whose whole job is `rule(draft, id, body)`. The phone then pulls the result. */
-	const ruleHandler =
-		(rule) =>
+	/** Calls `save(draft, id, details)` with the parsed body. The phone then pulls the result. */
+	const saveHandler =
+		(kind, schema, save) =>
 		async ({ session, params, body }, response) => {
 			const recordId = parse(id, params.id);
-			await applyRule(context, session, (draft) => rule(draft, recordId, body));
+			await applyRule(context, session, (draft) =>
+				save(draft, recordId, parse(schema, withNewerFields(draft, kind, recordId, body))),
+			);
 			response.json({});
 		};
 
@@ -62,23 +65,18 @@ export default (context, guards) => {
 			await context.spend("invitesPerBusiness", session.businessId);
 			response.json(await renewInvite(context, session, renewal));
 		})
-		.put(
-			"/members/:id",
-			owner,
-			ruleHandler((draft, memberId, body) =>
-				updateMember(draft, memberId, parse(memberSchema, body)),
-			),
-		)
-		.delete(
-			"/members/:id",
-			owner,
-			ruleHandler((draft, memberId) => removeMember(draft, memberId, context.now())),
-		)
+		.put("/members/:id", owner, saveHandler("member", memberSchema, updateMember))
+		.delete("/members/:id", owner, async ({ session, params }, response) => {
+			const memberId = parse(id, params.id);
+			await applyRule(context, session, (draft) => removeMember(draft, memberId, context.now()));
+			context.nudges.dismiss(memberId);
+			response.json({});
+		})
 		.put(
 			"/locations/:id",
 			owner,
-			ruleHandler((draft, locationId, body) =>
-				saveLocation(draft, { id: locationId, ...parse(locationSchema, body) }, context.now()),
+			saveHandler("location", locationSchema, (draft, locationId, details) =>
+				saveLocation(draft, { id: locationId, ...details }, context.now()),
 			),
 		)
 		.post(

@@ -13,6 +13,7 @@ const EXPIRED = [
 	"DELETE FROM sign_in_codes WHERE expires_at < now()",
 	"DELETE FROM rate_limits WHERE expire < date_part('epoch', now()) * 1000",
 	"DELETE FROM sessions WHERE coalesce(last_sync_at, created_at) < now() - interval '1 year'",
+	"DELETE FROM deleted_sessions WHERE deleted_at < now() - interval '1 year'",
 	`DELETE FROM invites i USING members m WHERE (m.business_id, m.id) = (i.business_id, i.member_id)
 		AND (m.status = 'removed' OR m.invite_expires_at < now())`,
 	// A cursor at a version that is gone gets a snapshot, and so needs no tombstones.

@@ -5,11 +5,13 @@ import { hash } from "./secrets.js";
 
 const RATES = {
 	codesPerEmail: { points: 5, minutes: 15 },
-	codesPerAddress: { points: 30, minutes: 15 },
-	signInsPerAddress: { points: 100, minutes: 15 },
-	invitesPerBusiness: { points: 20, minutes: 60 },
+	codesPerKnownDevice: { points: 5, minutes: 15 },
 	joinsPerUser: { points: 10, minutes: 15 },
-	joinsPerAddress: { points: 50, minutes: 15 },
+	// A carrier can put a whole market behind one address.
+	codesPerAddress: { points: 200, minutes: 15 },
+	signInCalls: { points: 1000, minutes: 15 },
+	joinsPerAddress: { points: 400, minutes: 15 },
+	invitesPerBusiness: { points: 20, minutes: 60 },
 	scansPerBusiness: { points: 30, minutes: 60 },
 	importsPerBusiness: { points: 60, minutes: 60 },
 	photosPerBusiness: { points: 1000, minutes: 60 },
@@ -17,7 +19,10 @@ const RATES = {
 	pushesAfterRemoval: { points: 60, minutes: 365 * 24 * 60 },
 };
 
-/** Returns `spend(rate, key)`, which counts one use and refuses when the rate is used up. */
+/**
+ * Returns `spend(rate, key)`, which counts one use and refuses when the rate is used up. It resolves
+ * to a function that gives the use back.
+ */
 export function createRateLimits(pool) {
 	const limiters = Object.fromEntries(
 		Object.entries(RATES).map(([keyPrefix, { points, minutes }]) => [
@@ -35,8 +40,10 @@ export function createRateLimits(pool) {
 		]),
 	);
 	return async (rate, key) => {
+		const hashed = hash(String(key));
 		try {
-			await limiters[rate].consume(hash(String(key)));
+			await limiters[rate].consume(hashed);
+			return () => limiters[rate].reward(hashed);
 		} catch (outcome) {
 			if (!(outcome instanceof RateLimiterRes)) throw outcome;
 			const minutes = Math.ceil(outcome.msBeforeNext / 60_000);

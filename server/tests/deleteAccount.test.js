@@ -11,6 +11,8 @@ const server = await startScratchServer();
 const { pool } = server.context;
 after(server.stop);
 
+const toldOfDeleted = (deleted) => ({ code: "signedOut", details: { deleted, status: 401 } });
+
 /** How many rows hold `text` in any column, for each table that has some. */
 async function rowsHolding(text) {
 	const tables = await pool.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
@@ -53,7 +55,8 @@ test("an owner's deletion leaves no row of their business in any table, and spar
 	await owner.http.delete("/account");
 	for (const trace of [businessId, userId, email]) assert.deepEqual(await rowsHolding(trace), {});
 	assert.deepEqual(await rowsHolding(neighbour.account.businessId), neighbours);
-	await assert.rejects(staff.records(), { code: "signedOut" });
+	await assert.rejects(owner.records(), toldOfDeleted("account"));
+	await assert.rejects(staff.records(), toldOfDeleted("business"));
 	assert.equal((await signIn(server, staff.account.email)).account.businessId, null);
 });
 
@@ -62,7 +65,9 @@ test("a staff member's deletion keeps their sales without their name, and frees 
 	const staff = await hire(server, owner, { name: "Zebedee Quill" });
 	const { memberId, userId, email } = staff.account;
 	await staff.push([teaSale(staff), teaSale(staff, { backdatedTo: Date.now() - 1000 })]);
+	const secondPhone = await signIn(server, email);
 	await staff.http.delete("/account");
+	await assert.rejects(secondPhone.records(), toldOfDeleted("account"));
 	for (const trace of [userId, email, "Zebedee Quill"])
 		assert.deepEqual(await rowsHolding(trace), {});
 	const records = await owner.records();
@@ -75,5 +80,5 @@ test("someone with no business can delete their account", async () => {
 	const user = await signIn(server, newEmail());
 	await user.http.delete("/account");
 	assert.deepEqual(await rowsHolding(user.account.email), {});
-	await assert.rejects(user.http.delete("/account"), { code: "signedOut" });
+	await assert.rejects(user.http.delete("/account"), toldOfDeleted("account"));
 });

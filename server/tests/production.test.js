@@ -8,13 +8,16 @@ import { createScratchDatabase } from "../../dev/harness/databases.js";
 import { startServerProcess } from "../../dev/harness/serverProcess.js";
 import { TEST_LOGINS } from "../../dev/demo/testLogins.js";
 import { createHttp } from "../../services/http.js";
+import { eventually } from "./support/eventually.js";
+
+const BUSINESS = { name: "A", locationName: "B", ownerName: "C", currency: "USD", timeZone: "UTC" };
 
 const received = [];
 const smtp = new SMTPServer({
 	disabledCommands: ["STARTTLS", "AUTH"],
 	disableReverseLookup: true,
 	onRcptTo: ({ address }, session, done) =>
-		done(address.startsWith("nobody") ? new Error("No such user") : null),
+		done(address.startsWith("nobody") ? new Error(`No such user: ${address}`) : null),
 	onData: async (stream, session, done) => received.push(await text(stream)) && done(),
 });
 await once(smtp.listen(0, "127.0.0.1"), "listening");
@@ -49,8 +52,8 @@ test("two processes that start together both migrate and serve, and stop cleanly
 
 test("it won't start with a setting missing or wrong, and names each", async () => {
 	await assert.rejects(
-		startServerProcess({ SMTP_URL: "", PORT: "many" }),
-		/DATABASE_URL must.*\nSMTP_URL must.*\nPORT must/,
+		startServerProcess({ SMTP_URL: "", PORT: "many", STARTING_PLAN: "gold" }),
+		/DATABASE_URL must.*\nSMTP_URL must.*\nPORT must.*\nSTARTING_PLAN must be one of free, /,
 	);
 });
 
@@ -69,11 +72,13 @@ test("a code goes out by SMTP, and neither it nor the token is logged", async ()
 	assert.doesNotMatch(server.output(), new RegExp(`\\b${code}\\b|${token}|ABCD`));
 });
 
-test("mail that is rejected is reported", async () => {
+test("mail that is rejected is reported, and logged without its address", async () => {
 	await assert.rejects(
 		http.post("/auth/code", { email: "nobody@example.com" }),
 		/couldn't be sent/,
 	);
+	await eventually(() => server.output().includes('"responseCode":550'));
+	assert.doesNotMatch(server.output(), /nobody/);
 });
 
 test("it knows no test login, has no dev inbox and refuses the fake store's receipt", async () => {
@@ -82,16 +87,19 @@ test("it knows no test login, has no dev inbox and refuses the fake store's rece
 	await assert.rejects(http.get("/dev/inbox"), { code: "missing" });
 
 	const owner = createHttp({ baseUrl: server.url, token });
-	await owner.post("/businesses", {
-		name: "A",
-		locationName: "B",
-		ownerName: "C",
-		currency: "USD",
-		timeZone: "UTC",
-	});
+	await owner.post("/businesses", BUSINESS);
 	await assert.rejects(
 		owner.post("/plan/receipt", { receipt: "dev:multiStall" }),
 		/couldn't be confirmed/,
 	);
 	assert.deepEqual(await owner.get("/plan"), { plan: "free" });
+});
+
+test("a new business starts on the plan that the operator set", async (t) => {
+	const generous = await startServerProcess({ ...settings, STARTING_PLAN: "multiStall" });
+	t.after(() => generous.stop());
+	const { token } = await signInByEmail("host@example.com");
+	const owner = createHttp({ baseUrl: generous.url, token });
+	await owner.post("/businesses", BUSINESS);
+	assert.deepEqual(await owner.get("/plan"), { plan: "multiStall" });
 });

@@ -30,7 +30,12 @@ export async function createBusiness(context, session, details) {
 	const existing = await resumeMembership(context, session);
 	if (existing) return existing;
 	const user = { id: session.userId, email: session.email };
-	const records = foundBusiness(details, { user, now: context.now(), newId });
+	const records = foundBusiness(details, {
+		user,
+		plan: context.startingPlan,
+		now: context.now(),
+		newId,
+	});
 	await changeBusiness(context, { businessId: records.business.id }, async ({ run, db }) => {
 		await db.query("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [user.id]);
 		if (await findMembership(db, user.id)) return;
@@ -58,20 +63,42 @@ async function forgetMember({ run, db }, { businessId, id, name }, now) {
 	);
 }
 
+/** Ends the sessions whose `column` holds `id`, and notes what each of their phones should erase. */
+const endAsDeleted = (db, userId, column, id) =>
+	db.query(
+		`WITH ended AS (DELETE FROM sessions WHERE ${column} = $2 RETURNING token_hash, user_id)
+		INSERT INTO deleted_sessions (token_hash, deleted)
+		SELECT token_hash, CASE WHEN user_id = $1 THEN 'account' ELSE 'business' END FROM ended`,
+		[userId, id],
+	);
+
+async function eraseUser(db, { userId, email }) {
+	await endAsDeleted(db, userId, "user_id", userId);
+	await db.query("DELETE FROM sign_in_codes WHERE email = $1", [email]);
+	await db.query("DELETE FROM users WHERE id = $1", [userId]);
+}
+
+async function eraseBusiness(db, { businessId, userId }) {
+	await endAsDeleted(db, userId, "business_id", businessId);
+	await db.query("DELETE FROM businesses WHERE id = $1", [businessId]);
+}
+
 /** Deletes a user. An owner's business goes too, with all of its records and photos. */
-export async function deleteAccount(context, { userId, email }) {
+export async function deleteAccount(context, session) {
+	const { userId } = session;
 	const { rows: memberships } = await context.pool.query(
-		`SELECT business_id AS "businessId", id, role, name FROM members WHERE user_id = $1`,
+		`SELECT business_id AS "businessId", user_id AS "userId", id, role, name, status FROM members
+		WHERE user_id = $1 ORDER BY status = 'active'`,
 		[userId],
 	);
 	for (const member of memberships) {
-		await changeBusiness(context, member, (change) =>
-			isOwner(member)
-				? change.db.query("DELETE FROM businesses WHERE id = $1", [member.businessId])
-				: forgetMember(change, member, context.now()),
-		);
-		context.nudges.send(member.businessId);
+		await changeBusiness(context, member, async (change) => {
+			if (isOwner(member)) await eraseBusiness(change.db, member);
+			else await forgetMember(change, member, context.now());
+			// In the same step, or another phone of theirs could hear "removed" and erase nothing.
+			if (member.status === "active") await endAsDeleted(change.db, userId, "user_id", userId);
+		});
+		context.nudges.dismiss(isOwner(member) ? member.businessId : member.id);
 	}
-	await context.pool.query("DELETE FROM sign_in_codes WHERE email = $1", [email]);
-	await context.pool.query("DELETE FROM users WHERE id = $1", [userId]);
+	await eraseUser(context.pool, session);
 }

@@ -16,8 +16,10 @@ export function createSmtpMailer({ url, from }) {
 export async function sendMail({ mailer, logger }, { to, subject, paragraphs }) {
 	try {
 		await mailer.send({ to, subject, text: `${paragraphs.join("\n\n")}\n` });
-	} catch (error) {
-		logger.error({ reason: error.message }, "email could not be sent");
+	} catch ({ code, command, responseCode, message }) {
+		// Once connected, a mail server's own words may repeat the address.
+		const reason = command === "CONN" ? message : undefined;
+		logger.error({ code, command, responseCode, reason }, "email could not be sent");
 		throw new Refusal("busy", "The email couldn't be sent. Check the address and try again.");
 	}
 }

@@ -20,6 +20,14 @@ export async function findSession({ pool }, token) {
 	return rows[0];
 }
 
+/** For a token with no session: "account" or "business" if it ended when that was deleted. */
+export async function findDeletion({ pool }, token = "") {
+	const { rows } = await pool.query("SELECT deleted FROM deleted_sessions WHERE token_hash = $1", [
+		hash(token),
+	]);
+	return rows[0]?.deleted;
+}
+
 /** 1 is A, 26 is Z and 27 is AA. */
 const letterOf = (number) =>
 	number === 0
@@ -62,13 +70,15 @@ export async function noteSync({ pool, now }, { tokenHash, lastSyncAt }) {
 	]);
 }
 
-export const endSession = ({ pool }, { tokenHash }) =>
-	pool.query("DELETE FROM sessions WHERE token_hash = $1", [tokenHash]);
+export async function endSession({ pool, nudges }, { tokenHash }) {
+	await pool.query("DELETE FROM sessions WHERE token_hash = $1", [tokenHash]);
+	nudges.dismiss(tokenHash);
+}
 
-export async function endOtherSessions({ pool, nudges }, { userId, tokenHash, businessId }) {
+export async function endOtherSessions({ pool, nudges }, { userId, tokenHash }) {
 	await pool.query("DELETE FROM sessions WHERE user_id = $1 AND token_hash <> $2", [
 		userId,
 		tokenHash,
 	]);
-	if (businessId) nudges.send(businessId, tokenHash);
+	nudges.dismiss(userId, tokenHash);
 }

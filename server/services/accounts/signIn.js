@@ -1,23 +1,22 @@
-/** Signing in with a six-digit code that is sent by email. */
+/**
+ * Signing in with a six-digit code that is sent by email. A phone that has signed in before has a
+ * code and an allowance of its own, so a stranger who uses up the shared ones can't lock it out.
+ */
 import { MINUTE } from "@awning/core/base/days.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { resumeMembership } from "./accounts.js";
+import { isKnownDevice, rememberDevice } from "./knownDevices.js";
 import { sendMail } from "./mail.js";
 import { hash, newId, newSignInCode, newToken } from "../secrets.js";
 import { accountOf } from "./sessions.js";
 
+const ANY_DEVICE = "";
+
 const hashCode = (email, code) => hash(`${email} ${code}`);
 
-/** Does the same for every address, so that no one learns which of them has an account. */
-export async function sendSignInCode(context, email) {
-	const code = newSignInCode();
-	await context.pool.query(
-		`INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
-		ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3, tries = 0`,
-		[email, hashCode(email, code), new Date(context.now() + LIMITS.codeMinutes * MINUTE)],
-	);
-	await sendMail(context, {
+const emailCode = (context, email, code) =>
+	sendMail(context, {
 		to: email,
 		subject: `${code} is your Awning code`,
 		paragraphs: [
@@ -25,22 +24,58 @@ export async function sendSignInCode(context, email) {
 			`It works once, for ${LIMITS.codeMinutes} minutes. If you didn't ask for it, ignore this email.`,
 		],
 	});
+
+/** Counts a call under the `key` of its phone if that `isKnown`, and else of its IP address. */
+async function admitCaller(context, { email, deviceId }, ip) {
+	const isKnown = await isKnownDevice(context, { email, deviceId });
+	const key = isKnown ? `${email} ${deviceId}` : ip;
+	await context.spend("signInCalls", key);
+	return { isKnown, key };
 }
 
-async function spendCode({ pool, now }, email, code) {
+/** Does the same for every address, so that no one learns which of them has an account. */
+export async function sendSignInCode(context, { email, deviceId }, ip) {
+	const { pool, spend, now } = context;
+	const { isKnown, key } = await admitCaller(context, { email, deviceId }, ip);
+	const refunds = isKnown
+		? [await spend("codesPerKnownDevice", key)]
+		: [await spend("codesPerAddress", ip), await spend("codesPerEmail", email)];
+	const code = newSignInCode();
+	try {
+		await emailCode(context, email, code);
+	} catch (error) {
+		await Promise.all(refunds.map((refund) => refund()));
+		throw error;
+	}
+	// Only a code that went out replaces the last one.
+	await pool.query(
+		`INSERT INTO sign_in_codes (email, device_id, code_hash, expires_at) VALUES ($1, $2, $3, $4)
+		ON CONFLICT (email, device_id) DO UPDATE SET code_hash = $3, expires_at = $4, tries = 0`,
+		[
+			email,
+			isKnown ? deviceId : ANY_DEVICE,
+			hashCode(email, code),
+			new Date(now() + LIMITS.codeMinutes * MINUTE),
+		],
+	);
+}
+
+/** A phone may use its own code or the shared one, and a try counts against both. */
+async function spendCode({ pool, now }, { email, code, deviceId }) {
 	const tried = await pool.query(
-		"UPDATE sign_in_codes SET tries = tries + 1 WHERE email = $1 AND tries < $2 AND expires_at > $3",
-		[email, LIMITS.codeTries, new Date(now())],
+		`UPDATE sign_in_codes SET tries = tries + 1
+		WHERE email = $1 AND device_id IN ($2, $3) AND tries < $4 AND expires_at > $5 RETURNING device_id`,
+		[email, deviceId, ANY_DEVICE, LIMITS.codeTries, new Date(now())],
 	);
 	if (tried.rowCount === 0) {
 		throw new Refusal("invalid", "That code no longer works. Ask for a new one.", {
 			field: "code",
 		});
 	}
-	const spent = await pool.query("DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2", [
-		email,
-		hashCode(email, code),
-	]);
+	const spent = await pool.query(
+		"DELETE FROM sign_in_codes WHERE email = $1 AND device_id = ANY($2::text[]) AND code_hash = $3",
+		[email, tried.rows.map((row) => row.device_id), hashCode(email, code)],
+	);
 	if (spent.rowCount === 0) {
 		throw new Refusal("invalid", "That code isn't right. Check the email and try again.", {
 			field: "code",
@@ -48,8 +83,9 @@ async function spendCode({ pool, now }, email, code) {
 	}
 }
 
-export async function signIn(context, { email, code, deviceId = newId() }) {
-	await spendCode(context, email, code);
+export async function signIn(context, { email, code, deviceId = newId() }, ip) {
+	await admitCaller(context, { email, deviceId }, ip);
+	await spendCode(context, { email, code, deviceId });
 	const token = newToken();
 	const { rows } = await context.pool.query(
 		`WITH known AS (INSERT INTO users (id, email) VALUES ($1, $2)
@@ -58,5 +94,6 @@ export async function signIn(context, { email, code, deviceId = newId() }) {
 		[newId(), email, hash(token), deviceId],
 	);
 	const session = { tokenHash: hash(token), userId: rows[0].user_id, email, deviceId };
+	await rememberDevice(context, session);
 	return { token, account: (await resumeMembership(context, session)) ?? accountOf(session) };
 }

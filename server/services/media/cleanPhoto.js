@@ -1,10 +1,16 @@
 /** Re-encodes an upload as an upright JPEG within the size limit, which leaves no metadata. */
+import pLimit from "p-limit";
 import { LIMITS } from "@awning/core/base/limits.js";
+import { createTurns } from "../turns.js";
 import { openPhoto, refuseAsUnreadable } from "./openPhoto.js";
 
 const FORMATS = ["jpeg", "png", "webp"];
 
-export async function cleanPhoto(bytes) {
+// The largest photo takes a few hundred megabytes, and one of the four threads that gzip also uses.
+const inDecoder = pLimit(2);
+const inTurn = createTurns();
+
+async function reencode(bytes) {
 	const photo = await openPhoto(bytes, FORMATS);
 	return photo
 		.resize(LIMITS.imageSide, LIMITS.imageSide, { fit: "inside", withoutEnlargement: true })
@@ -12,3 +18,6 @@ export async function cleanPhoto(bytes) {
 		.toBuffer()
 		.catch(refuseAsUnreadable);
 }
+
+export const cleanPhoto = (businessId, bytes) =>
+	inTurn(businessId, () => inDecoder(reencode, bytes));

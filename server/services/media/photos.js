@@ -39,7 +39,7 @@ export async function savePhoto(context, session, attachment, bytes) {
 	const { rowCount } = await pool.query(
 		`INSERT INTO photos (business_id, id, member_id, kind, record_id, jpeg)
 		VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING`,
-		[businessId, id, memberId, kind, recordId, await cleanPhoto(bytes)],
+		[businessId, id, memberId, kind, recordId, await cleanPhoto(businessId, bytes)],
 	);
 	if (rowCount > 0) {
 		nudges.send(businessId, session.tokenHash);

@@ -1,6 +1,7 @@
 /** Tells a business's phones, on any server process, that there is something to pull. No data. */
 import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
+import { createListeningPool } from "../../db/listeningPool.js";
 import { findSession } from "../accounts/sessions.js";
 
 // In a rush, one message to the other processes carries all the nudges of a few milliseconds.
@@ -13,17 +14,24 @@ export function createNudges(httpServer, { pool, logger }) {
 		maxHttpBufferSize: 1024,
 	});
 	const errorHandler = (error) => logger.warn({ reason: error.message }, "nudges interrupted");
-	io.adapter(createAdapter(pool, { errorHandler }));
+	const listeningPool = createListeningPool(pool, errorHandler);
+	io.adapter(createAdapter(listeningPool, { errorHandler }));
 	io.use(async (socket, next) => {
 		const session = await findSession({ pool }, socket.handshake.auth.token).catch(errorHandler);
 		if (session?.member?.status !== "active") return next(new Error("Sign in again."));
-		socket.join([session.businessId, session.tokenHash]);
+		socket.join([session.businessId, session.userId, session.memberId, session.tokenHash]);
 		return next();
 	});
 	const tellOwnPhones = (businessId, sender) =>
 		io.of("/").adapter.rooms.has(businessId) &&
 		io.local.to(businessId).except(sender).emit("changed");
 	io.on("changed", (nudges) => nudges.forEach((nudge) => tellOwnPhones(...nudge)));
+
+	function dismissOwnPhones(room, spared) {
+		tellOwnPhones(room, spared);
+		io.local.in(room).except(spared).disconnectSockets(true);
+	}
+	io.on("dismissed", dismissOwnPhones);
 
 	const unrelayed = [];
 	let pause = null;
@@ -40,7 +48,15 @@ export function createNudges(httpServer, { pool, logger }) {
 			unrelayed.push([businessId, senderTokenHash]);
 			pause ??= setImmediate(relay);
 		},
+		/**
+		 * Closes the sockets of a business, user or member by id, or of one session by its token's hash.
+		 * A last nudge makes each phone sync, and so learn why.
+		 */
+		dismiss(room, sparedTokenHash = []) {
+			dismissOwnPhones(room, sparedTokenHash);
+			io.serverSideEmit("dismissed", room, sparedTokenHash);
+		},
 		/** Also closes the HTTP server, once its requests have been answered. */
-		close: () => io.close(),
+		close: () => io.close().then(listeningPool.end),
 	};
 }

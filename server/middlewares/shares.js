@@ -1,0 +1,24 @@
+/** How much of this process one business's unanswered requests may take up. */
+import { finished } from "node:stream";
+import { LIMITS, megabytes } from "@awning/core/base/limits.js";
+import { tooMuchAtOnce } from "../services/turns.js";
+
+/** Returns `take(request, amount)`, which refuses the request or holds that much until its reply. */
+function createShare(most, limitInWords) {
+	const taken = new Map();
+	return ({ session, res: response }, amount = 1) => {
+		const key = session.businessId ?? session.userId;
+		const total = (taken.get(key) ?? 0) + amount;
+		if (total > most) throw tooMuchAtOnce(limitInWords);
+		taken.set(key, total);
+		finished(response, () => {
+			const left = taken.get(key) - amount;
+			if (left > 0) taken.set(key, left);
+			else taken.delete(key);
+		});
+	};
+}
+
+export const takeRequest = createShare(LIMITS.requestsAtOnce, `${LIMITS.requestsAtOnce} requests`);
+export const takePhoto = createShare(LIMITS.photosAtOnce, `${LIMITS.photosAtOnce} photos`);
+export const takeBytes = createShare(LIMITS.bodyBytesAtOnce, megabytes(LIMITS.bodyBytesAtOnce));
