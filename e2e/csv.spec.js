@@ -4,7 +4,13 @@ import { signUp } from "../dev/harness/actors.js";
 import { openTeaStall, teaSale } from "../server/tests/support/teaStall.js";
 import { expectDashboard, expectFigures } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
-import { chooseCsv, sharedLines, showSkipped } from "./support/importing.js";
+import {
+	chooseCsv,
+	chooseWorkbook,
+	pasteRows,
+	sharedLines,
+	showSkipped,
+} from "./support/importing.js";
 import { button, cutOffServer, expectSynced, goTo, row, text } from "./support/screens.js";
 import { choice, sell } from "./support/selling.js";
 
@@ -18,7 +24,7 @@ test("items come in once mapped, bad rows are listed, and a repeat adds none", a
 	const page = await openPhone(owner);
 	await goTo(page, "More", "Settings", "Import");
 	const [header] = await sharedLines(button(page, "Share the items template"));
-	expect(header).toBe("name,price,category,variant");
+	expect(header).toBe("name,price,category,variant,cost,off sale");
 	await chooseCsv(page, Buffer.from("name,price\nCafé,2", "latin1"));
 	await expect(text(page, /save it as “CSV UTF-8”/)).toBeVisible();
 
@@ -27,7 +33,7 @@ test("items come in once mapped, bad rows are listed, and a repeat adds none", a
 			"Nombre;Vale;Categoría",
 			"Café;S: 2,50 / L: 3,20;Bebidas",
 			`Empanada;${piePrice};Comida`,
-			"Sopa;ask;Comida",
+			"Sopa;soon;Comida",
 		]);
 		await button(page, "Continue").click();
 		await expect(text(page, "Choose a column.")).toBeVisible();
@@ -37,7 +43,7 @@ test("items come in once mapped, bad rows are listed, and a repeat adds none", a
 	await chooseAndMap("4,00 €");
 	await showSkipped(page);
 	await expect(text(page, "Line 4")).toBeVisible();
-	await expect(text(page, "The price “ask” isn't a number.")).toBeVisible();
+	await expect(text(page, "The price “soon” isn't a number.")).toBeVisible();
 	expect((await owner.records()).all("product")).toHaveLength(0);
 	await button(page, "Import 2 products").click();
 
@@ -109,6 +115,41 @@ test("sales come in once the date and names are settled, and count once", async 
 	await expectDashboard(page, { sales: "$3.00", cogs: "$0.86" });
 });
 
+test("a pasted menu is costed from a workbook's two sheets", async ({ openPhone, server }) => {
+	const page = await openPhone(await signUp(server));
+	await goTo(page, "More", "Settings", "Import");
+	await pasteRows(page, ["Name\tPrice\tCost", "Bun\t2.00\t", "Cola\t1.50\t0.40"]);
+	await button(page, "Continue").click();
+	await button(page, "Import 2 products").click();
+	await button(page, "Import another file").click();
+	await chooseWorkbook(page, {
+		Prices: [
+			["Ingredient", "Price paid", "Quantity", "Unit"],
+			["Flour", 30, 25, "kg"],
+		],
+		Batches: [
+			["Product", "Ingredient", "Quantity", "Unit", "Yield"],
+			["Bun", "Flour", 1.125, "kg", 9],
+		],
+	});
+	async function importSheet(name, action) {
+		await choice(page, name).click();
+		await button(page, "Continue").click();
+		await button(page, action).click();
+	}
+	await importSheet("Prices", "Import 1 ingredient");
+	await button(page, "Import another sheet").click();
+	await importSheet("Batches", "Import 1 recipe");
+	await button(page, "Start selling").click();
+	await sell(page, ["Bun", "Cola"]);
+	await expectDashboard(page, { sales: "$3.50", cogs: "$0.55" });
+
+	await goTo(page, "More", "Settings", "Export");
+	expect(await sharedLines(row(page, "Recipes"))).toContain(
+		"Bun,Flour,1125,g,9,,,Product,Ingredient",
+	);
+});
+
 test("exports keep =1+1 as text, hold unsent sales, and stop at the plan's window", async ({
 	openPhone,
 	server,
@@ -130,7 +171,7 @@ test("exports keep =1+1 as text, hold unsent sales, and stop at the plan's windo
 	await button(page, "Close").click();
 
 	await cutOffServer(page, server);
-	expect(await sharedLines(row(page, "Menu items"))).toContain(`"'=1+1",2,,`);
+	expect(await sharedLines(row(page, "Menu items"))).toContain(`"'=1+1",2,,,,no`);
 	await row(page, "Sales").click();
 	expect(await sharedLines(button(page, "Share CSV"))).toEqual([
 		"date,product,qty,total,category,estimated cost,location",

@@ -12,14 +12,20 @@ async function answerTo(call, key) {
 	return answer;
 }
 
+const save = (kind, body) => answerTo(api.post(`/imports/${kind}`, body, SAVE), "saved");
+
 export default {
 	scanMenu(photoPart) {
 		const form = new FormData();
 		form.append("photo", photoPart);
 		return answerTo(api.postForm("/menu-scan", form, SCAN), "items");
 	},
-	saveItems: (rows) => answerTo(api.post("/imports/items", { rows }, SAVE), "saved"),
-	saveSales: (rows, locationId) =>
-		answerTo(api.post("/imports/sales", { rows, locationId }, SAVE), "saved"),
+	/** Unless `namesakes` says otherwise, a name in another category is another product. */
+	saveItems: (rows, { namesakes = "apart" } = {}) => save("items", { rows, namesakes }),
+	saveIngredients: (rows, { locationId }) => save("ingredients", { rows, locationId }),
+	saveRecipes: (rows) => save("recipes", { rows }),
+	saveSales: (rows, { locationId }) => save("sales", { rows, locationId }),
+	previewSales: (rows, locationId) =>
+		answerTo(api.post("/imports/sales/preview", { rows, locationId }, SAVE), "days"),
 	removeSales: (params) => answerTo(api.delete("/imports/sales", { ...SAVE, params }), "days"),
 };

@@ -118,10 +118,10 @@ describe("files", () => {
 test("picking a CSV gives its uri, name and size, or null", async () => {
 	const file = { uri: "file:///menu.csv", name: "menu.csv", size: 120 };
 	getDocumentAsync.mockResolvedValueOnce({ assets: [{ ...file, mimeType: "text/csv" }] });
-	expect(await documents.pickCsv()).toEqual(file);
+	expect(await documents.pickSpreadsheet()).toEqual(file);
 
 	getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
-	expect(await documents.pickCsv()).toBeNull();
+	expect(await documents.pickSpreadsheet()).toBeNull();
 });
 
 describe("sharing", () => {

@@ -1,19 +1,20 @@
 /** Asks which column holds what, with a guess and some of the file's own values for each. */
 import { useState } from "react";
 import { quoted } from "@awning/core/importing/csv/text.js";
-import { Screen, Segments, SelectField } from "../ui/index.js";
+import { Screen, SelectField } from "../ui/index.js";
+import { IMPORT_KINDS } from "./kinds.js";
 import StepButtons from "./StepButtons.jsx";
 import StepHeading from "./StepHeading.jsx";
 
-const KINDS = [
-	{ value: "items", label: "Menu items" },
-	{ value: "sales", label: "Past sales" },
-];
+const KINDS = Object.entries(IMPORT_KINDS).map(([value, { title }]) => ({ value, label: title }));
 const ABSENT = "absent";
 
 export default function ColumnsQuestion({ flow }) {
 	const { file, kind, question, answer } = flow;
-	const [picks, setPicks] = useState(question.guesses);
+	const [picks, setPicks] = useState({
+		...question.guesses,
+		...Object.fromEntries(question.absent.map((field) => [field, ABSENT])),
+	});
 	const [isChecked, setIsChecked] = useState(false);
 	const options = question.columns.map(({ index, header }) => ({ value: index, label: header }));
 	const columnOf = (field) => (picks[field] === ABSENT ? null : picks[field]);
@@ -26,8 +27,8 @@ export default function ColumnsQuestion({ flow }) {
 			: null;
 	}
 
-	function optionsFor({ field, required }) {
-		if (field === "total") return [...options, { value: ABSENT, label: "None: use menu prices" }];
+	function optionsFor({ required, ifAbsent }) {
+		if (ifAbsent) return [...options, { value: ABSENT, label: ifAbsent }];
 		return required ? options : [{ value: null, label: "Not in this file" }, ...options];
 	}
 
@@ -37,17 +38,19 @@ export default function ColumnsQuestion({ flow }) {
 		const columns = Object.fromEntries(
 			question.fields.map(({ field }) => [field, columnOf(field)]),
 		);
-		answer({ kind, columns, totalsOptional: picks.total === ABSENT });
+		answer({ kind, columns, checkColumns: false });
 	}
 
 	return (
 		<Screen footer={<StepButtons flow={flow} onPress={submit} />}>
 			<StepHeading file={file} title="Which column holds what?" />
-			<Segments
+			<SelectField
 				label="This file holds"
 				options={KINDS}
 				value={kind}
-				onChange={(other) => other !== kind && answer({ kind: other })}
+				onChange={(other) =>
+					other !== kind && flow.revise({ kind: other, columns: {}, checkColumns: true })
+				}
 			/>
 			{question.fields.map((entry) => (
 				<SelectField

@@ -4,64 +4,74 @@ import { TEMPLATES } from "@awning/core/importing/csv/templates.js";
 import { useAction } from "../../hooks/forms/useAction.js";
 import { useServices } from "../../hooks/data/useServices.js";
 import ConnectionNotice from "../notices/ConnectionNotice.jsx";
-import { Button, ListRow, Notice, RowGroup, Screen, StepDots, Text } from "../ui/index.js";
+import {
+	Button,
+	IconButton,
+	ListRow,
+	Notice,
+	Row,
+	RowGroup,
+	RowSection,
+	Screen,
+	StepDots,
+	Text,
+} from "../ui/index.js";
+import { IMPORT_KINDS } from "./kinds.js";
+import PasteSheet from "./PasteSheet.jsx";
 import RemoveSalesSheet from "./RemoveSalesSheet.jsx";
 
-export default function ImportStart({ flow: { problem, chooseFile } }) {
+export default function ImportStart({ flow }) {
 	const { sharing } = useServices();
-	const [isRemoving, setIsRemoving] = useState(false);
+	const [sheet, setSheet] = useState(null);
 	const [share] = useAction(({ fileName, text }) =>
 		sharing.shareFile({ name: fileName, text, mimeType: "text/csv" }),
-	);
-	const template = (kind) => (
-		<Button
-			variant="ghost"
-			icon="share-outline"
-			label={`Share the ${kind} template`}
-			onPress={() => share(TEMPLATES[kind])}
-		/>
 	);
 	const footer = (
 		<>
 			<Text variant="caption" tone="secondary" align="center">
-				You see a preview before anything is saved.
+				CSV or Excel. You see a preview before anything is saved.
 			</Text>
-			<Button icon="document-text-outline" label="Choose a CSV file" onPress={chooseFile} />
+			<Row wrap>
+				<Button grow variant="secondary" label="Paste rows" onPress={() => setSheet("paste")} />
+				<Button grow label="Choose a file" onPress={flow.chooseFile} />
+			</Row>
 		</>
 	);
 	return (
 		<Screen footer={footer}>
 			<StepDots count={3} step={1} />
-			{problem ? (
-				<Notice tone="error" title="That file can't be imported" message={problem} />
+			{flow.problem ? (
+				<Notice tone="error" title="That file can't be imported" message={flow.problem} />
 			) : null}
 			<ConnectionNotice to="save an import" />
-			<RowGroup>
-				<ListRow
-					icon="restaurant-outline"
-					title="Menu items"
-					subtitle="Name, price and category. Exports from Loyverse and Square work as they are, variants included."
-				/>
-				{template("items")}
-			</RowGroup>
-			<RowGroup>
-				<ListRow
-					icon="stats-chart-outline"
-					title="Past sales"
-					subtitle="Date, product, qty and total. They feed your reports and event plans, and leave stock and cash alone."
-				/>
-				{template("sales")}
-			</RowGroup>
+			<RowSection title="What can come in, with templates">
+				{Object.entries(IMPORT_KINDS).map(([kind, { icon, title, columns }]) => (
+					<ListRow
+						key={kind}
+						icon={icon}
+						title={title}
+						subtitle={columns}
+						trailing={
+							<IconButton
+								icon="share-outline"
+								label={`Share the ${kind} template`}
+								onPress={() => share(TEMPLATES[kind])}
+							/>
+						}
+					/>
+				))}
+			</RowSection>
 			<RowGroup>
 				<ListRow
 					icon="arrow-undo-outline"
 					tone="neutral"
 					title="Remove imported sales"
 					subtitle="If the wrong file went in"
-					onPress={() => setIsRemoving(true)}
+					onPress={() => setSheet("remove")}
 				/>
 			</RowGroup>
-			{isRemoving ? <RemoveSalesSheet onClose={() => setIsRemoving(false)} /> : null}
+			{sheet === "paste" ? <PasteSheet flow={flow} onClose={() => setSheet(null)} /> : null}
+			{sheet === "remove" ? <RemoveSalesSheet onClose={() => setSheet(null)} /> : null}
 		</Screen>
 	);
 }

@@ -1,6 +1,12 @@
 /** The names in a sales file that aren't on the menu: each is matched, created or left out. */
 import { useState } from "react";
-import { choiceFor, CREATE, LEAVE_OUT } from "@awning/core/importing/preview.js";
+import {
+	choiceFor,
+	choiceOf,
+	CREATE,
+	LEAVE_OUT,
+	matchedTo,
+} from "@awning/core/importing/preview.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useAll, useRecords } from "../../hooks/data/useRecords.js";
 import { byName, dotted } from "../../utils/format.js";
@@ -12,21 +18,29 @@ import { counted } from "./wording.js";
 const CREATING = { value: CREATE, label: "Add as a new product", icon: "add-circle-outline" };
 const LEAVING = { value: LEAVE_OUT, label: "Leave out", icon: "remove-circle-outline" };
 
-function lookOf(name, choice, product, format) {
-	if (product) return { tone: "info", label: "Matched", detail: `Counts as ${product.name}` };
+const nameOf = (product, variant) => (variant ? `${product.name} (${variant.name})` : product.name);
+
+function lookOf(name, choice, { product, variant }, format) {
+	if (product)
+		return { tone: "info", label: "Matched", detail: `Counts as ${nameOf(product, variant)}` };
 	if (choice !== LEAVE_OUT)
 		return { tone: "success", label: "New", detail: `${format.money(name.price)} each` };
 	if (name.isShared) return { label: "Left out", detail: "Several products have this name" };
 	return { label: "Left out", detail: name.price === "0" && "No price in this file" };
 }
 
+/** A name that several products share, or a product's unknown size, can't be added as a new product. */
+const isOnMenu = ({ isShared, productId }) => isShared || Boolean(productId);
+
 function ChoiceSheet({ name, ...sheet }) {
-	const products = [...useAll("product")].sort(byName).map((product) => ({
-		value: product.id,
-		label: product.name,
-		subtitle: dotted([product.category, product.archived && "Archived"]),
-	}));
-	const options = [...(name.isShared ? [] : [CREATING]), LEAVING, ...products];
+	const products = [...useAll("product")].sort(byName).flatMap((product) =>
+		[null, ...product.variants].map((variant) => ({
+			value: choiceOf(product, variant),
+			label: nameOf(product, variant),
+			subtitle: dotted([product.category, product.archived && "Archived"]),
+		})),
+	);
+	const options = [...(isOnMenu(name) ? [] : [CREATING]), LEAVING, ...products];
 	return <PickSheet {...sheet} title={name.name} options={options} />;
 }
 
@@ -37,7 +51,8 @@ export default function MatchProducts({ flow }) {
 	const [opened, setOpened] = useState(null);
 
 	const forAll = (label, choice) => {
-		const isOpen = (name) => !name.isShared && !records.get("product", choiceFor(name, choices));
+		const isOpen = (name) =>
+			!isOnMenu(name) && !matchedTo(records, choiceFor(name, choices)).product;
 		const onPress = () => choose(sales.unknown.filter(isOpen), choice);
 		return <Button grow compact variant="secondary" label={label} onPress={onPress} />;
 	};
@@ -57,11 +72,11 @@ export default function MatchProducts({ flow }) {
 
 	function renderName({ item: name }) {
 		const choice = choiceFor(name, choices);
-		const { detail, ...pill } = lookOf(name, choice, records.get("product", choice), format);
+		const { detail, ...pill } = lookOf(name, choice, matchedTo(records, choice), format);
 		return (
 			<ListRow
 				title={name.name}
-				subtitle={dotted([counted(format, name.rowCount, "row"), detail])}
+				subtitle={dotted([name.category, counted(format, name.rowCount, "row"), detail])}
 				trailing={<Pill {...pill} />}
 				onPress={() => setOpened(name)}
 			/>

@@ -2,6 +2,8 @@
 import { useState } from "react";
 import ConnectionNotice from "../notices/ConnectionNotice.jsx";
 import { EmptyState, List, ListRow, Screen, Segments, Stack } from "../ui/index.js";
+import ColumnsButton from "./ColumnsButton.jsx";
+import IgnoredColumns from "./IgnoredColumns.jsx";
 import StepButtons from "./StepButtons.jsx";
 import StepHeading from "./StepHeading.jsx";
 
@@ -30,6 +32,7 @@ export default function PreviewList({
 			<StepHeading file={file} title="Check, then import" message={message} />
 			<ConnectionNotice to="save this import" />
 			{children}
+			<IgnoredColumns names={flow.ignored} />
 			{skipped.length > 0 ? (
 				<Segments label="Rows" options={tabs} value={tab} onChange={setTab} />
 			) : null}
@@ -44,6 +47,7 @@ export default function PreviewList({
 				renderItem={tab === "rows" ? renderItem : renderSkipped}
 				keyExtractor={(_row, index) => `${tab} ${index}`}
 				header={header}
+				footer={<ColumnsButton flow={flow} />}
 				empty={
 					<EmptyState
 						title="No rows are left"

@@ -1,4 +1,4 @@
-/** A sales file day by day, with the days that already have sales from Awning's own till marked. */
+/** A sales file day by day, before and after, with the days that have sales from Awning's till marked. */
 import { useMemo } from "react";
 import { countUntotalled } from "@awning/core/importing/csv/sales.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
@@ -6,10 +6,11 @@ import { useFeature, useHistoryStart, useToday } from "../../hooks/account/useBu
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useWholeHistory } from "../../hooks/data/useHistory.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
+import { useDayChanges } from "../../hooks/importing/useDayChanges.js";
 import { formatDay, formatDays, plural } from "../../utils/format.js";
 import ClosedNotice from "../notices/ClosedNotice.jsx";
 import HistoryStatus from "../history/HistoryStatus.jsx";
-import { FigureStrip, ListRow, Notice, Pill, Text } from "../ui/index.js";
+import { FigureStrip, ListRow, Notice, Pill, Stack, Text } from "../ui/index.js";
 import PreviewList from "./PreviewList.jsx";
 import { counted } from "./wording.js";
 
@@ -28,11 +29,36 @@ function HiddenDaysNotice({ days }) {
 	);
 }
 
+function DayRow({ day, qty, total, change, isRungUp }) {
+	const format = useFormat();
+	const today = useToday();
+	const isSame = change?.before === change?.after;
+	const trailing = change ? (
+		<Stack gap="none" align="end">
+			<Text variant="strong">{format.money(change.after)}</Text>
+			<Text variant="caption" tone={isSame || change.before === "0" ? "muted" : "info"}>
+				{isSame ? "No change" : `Was ${format.money(change.before)}`}
+			</Text>
+		</Stack>
+	) : null;
+	return (
+		<ListRow
+			title={formatDay(day, today)}
+			subtitle={`${format.number(qty)} sold for ${format.money(total)} in this file`}
+			trailing={trailing}
+		>
+			{isRungUp ? <Pill tone="warning" label="Has Awning sales" /> : null}
+		</ListRow>
+	);
+}
+
 export default function SalesPreview({ flow }) {
 	const format = useFormat();
 	const today = useToday();
 	const { location, closedReason } = useLocation();
-	const { rows, days, total, created, leftOut } = flow.preview;
+	const { rows, days, total, rowCount, created, leftOut } = flow.preview;
+	const { changes, error, loading, retry } = useDayChanges(rows, location.id);
+	const revised = [...(changes?.values() ?? [])].filter(({ before }) => before !== "0").length;
 	const period = { from: days[days.length - 1]?.day ?? today, to: days[0]?.day ?? today };
 	const tills = useWholeHistory("tillTotal", { locationId: location.id, ...period });
 	const rungUp = useMemo(
@@ -44,16 +70,12 @@ export default function SalesPreview({ flow }) {
 	const effects = [
 		created > 0 && `Adds ${counted(format, created, "product")} to your menu.`,
 		leftOut > 0 && `${counted(format, leftOut, "row")} left out.`,
+		revised > 0 &&
+			`${plural(revised, "day was", "days were")} imported before. Each name in this file replaces its own figure, and the other names stay.`,
 	].filter(Boolean);
 
 	const renderDay = ({ item }) => (
-		<ListRow
-			title={formatDay(item.day, today)}
-			subtitle={`${format.number(item.qty)} sold`}
-			trailing={format.money(item.total)}
-		>
-			{rungUp.has(item.day) ? <Pill tone="warning" label="Has Awning sales" /> : null}
-		</ListRow>
+		<DayRow {...item} change={changes?.get(item.day)} isRungUp={rungUp.has(item.day)} />
 	);
 	return (
 		<PreviewList
@@ -63,11 +85,23 @@ export default function SalesPreview({ flow }) {
 			data={days}
 			renderItem={renderDay}
 			action={{
-				label: `Import ${counted(format, rows.length, "row")}`,
-				disabled: Boolean(closedReason) || !tills.records,
+				label:
+					rowCount === 0 && revised > 0
+						? `Update ${counted(format, revised, "day")}`
+						: `Import ${counted(format, rowCount, "row")}`,
+				busy: flow.isSaving || loading,
+				disabled: Boolean(closedReason) || !tills.records || !changes || rowCount + revised === 0,
 			}}
 		>
 			<ClosedNotice />
+			{error && !closedReason ? (
+				<Notice
+					tone="error"
+					title="These days couldn't be checked"
+					message={error.message}
+					action={{ label: "Check again", onPress: retry }}
+				/>
+			) : null}
 			<FigureStrip
 				figures={[
 					{ label: "Sales", value: format.money(total), tone: "accent" },

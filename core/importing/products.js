@@ -1,13 +1,15 @@
 /** Putting the rows of a file or a scanned menu on the menu, without making duplicates. */
 import { z } from "zod";
 import productCommands from "../catalogue/commands/products.js";
-import { eachInSteps } from "./csv/steps.js";
-import { add, max, subtract } from "../base/decimal.js";
+import { eachInSteps, finish, groupRows } from "./csv/steps.js";
+import { add, compare, max, subtract } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
 import { nameKey } from "../base/fold.js";
 import { Refusal } from "../base/refusal.js";
+import { boughtItemOf, createPlainCostSetter, takesPlainCost } from "../stock/plainCost.js";
+import { pairVariants } from "./sizes.js";
 
 const namedOnce = (variants, context) =>
 	field.distinct("name", "Two variants share this name.")(
@@ -21,9 +23,11 @@ export const productRowSchema = z.object({
 	price: field.amount,
 	category: field.shortText.default(""),
 	variants: field
-		.listOf(z.object({ name: field.name, price: field.amount }))
+		.listOf(z.object({ name: field.name, price: field.amount, cost: field.amount.optional() }))
 		.superRefine(namedOnce)
 		.default([]),
+	cost: field.amount.optional(),
+	offSale: z.boolean().optional(),
 });
 
 export const productKey = ({ name, category }) => `${nameKey(name)}\n${nameKey(category)}`;
@@ -51,10 +55,27 @@ export function* indexProducts(products, span) {
 }
 
 /**
- * Pairs each row with the product that it would update, as `{ row, product }`. A row without a
- * category takes the only product of its name, unless another row names that one in full.
+ * What a row is when the only other product of its name is in another category: a new product
+ * ("apart"), that product ("same"), or that product if their prices say so ("likely").
  */
-export function* matchProducts(products, rows) {
+export const namesakesSchema = z.enum(["likely", "same", "apart"]).default("likely");
+
+/** A category was renamed or merged if most rows that went the same way have kept their price. */
+function likelyMoved(matches) {
+	const wayOf = ({ row, namesake }) => `${nameKey(row.category)}\n${nameKey(namesake.category)}`;
+	const keptPrice = ({ row, namesake }) => compare(row.price, namesake.basePrice) === 0;
+	return [...finish(groupRows(matches, wayOf)).values()].flatMap((group) => {
+		const kept = group.filter(keptPrice);
+		return kept.length * 2 >= group.length ? group : kept;
+	});
+}
+
+/**
+ * Pairs each row with the product that it would update, as `{ row, product, namesake }`. A row without
+ * a category takes the only product of its name, unless another row names that one in full.
+ * `namesake` is a product in another category that the row could be.
+ */
+export function* matchProducts(products, rows, namesakes = "likely") {
 	const menu = yield* indexProducts(products, [0, 0.3]);
 	const spellings = new Map();
 	const spell = (category) => {
@@ -69,64 +90,125 @@ export function* matchProducts(products, rows) {
 		if (listed.has(key)) throw new Refusal("invalid", `${row.name} is listed twice.`);
 		listed.add(key);
 	});
-	const unclaimed = (product) => (product && !listed.has(productKey(product)) ? product : null);
+	const isUnlisted = (product) => product && !listed.has(productKey(product));
 	const matches = [];
-	yield* eachInSteps(rows, [0.6, 1], (row) =>
+	yield* eachInSteps(rows, [0.6, 0.9], (row) =>
 		matches.push({
 			row: { ...row, category: spell(row.category) },
-			product: menu.exactly(row) ?? unclaimed(menu.byNameAlone(row)),
+			product: menu.exactly(row) ?? [menu.byNameAlone(row)].find(isUnlisted) ?? null,
 		}),
 	);
+
+	const claimed = new Set(matches.map(({ product }) => product));
+	const unmatched = matches.filter(({ product }) => !product);
+	const atItsPrice = (free, row) =>
+		free.find(({ basePrice }) => compare(basePrice, row.price) === 0);
+	const theOnlyOne = (free) => (free.length === 1 ? free[0] : undefined);
+	for (const pick of [atItsPrice, theOnlyOne]) {
+		yield* eachInSteps(unmatched, [1, 1], (match) => {
+			const free = menu.named(match.row.name).filter((product) => !claimed.has(product));
+			match.namesake ??= pick(free, match.row);
+			claimed.add(match.namesake);
+		});
+	}
+	const doubtful = unmatched.filter(({ namesake }) => namesake);
+	const moved = { apart: [], same: doubtful, likely: likelyMoved(doubtful) }[namesakes];
+	for (const match of moved) match.product = match.namesake;
 	return matches;
 }
 
 /**
  * A variant that the row leaves out stays, as it may have a recipe. It keeps its price when the row
- * prices others, and follows the product's when the row has no variants at all.
+ * prices others, and follows the product's when the row has no variants at all. Each variant comes
+ * with the `cost` that the row gives it.
  */
 function pricesAfter(product, row, currency) {
 	const basePrice = roundMoney(row.price, currency);
-	const deltaOf = (price) => subtract(roundMoney(price, currency), basePrice);
-	const listed = new Map(row.variants.map((variant) => [nameKey(variant.name), variant]));
+	const listed = row.variants.map((size) => ({ ...size, price: roundMoney(size.price, currency) }));
+	const pairs = product?.variants.length ? pairVariants(product, listed) : new Map();
 	const kept = (product?.variants ?? []).map((variant) => {
-		const anchor = row.variants.length > 0 ? product.basePrice : basePrice;
-		const price = listed.get(nameKey(variant.name))?.price ?? add(anchor, variant.priceDelta);
-		listed.delete(nameKey(variant.name));
-		return { ...variant, priceDelta: deltaOf(max(price, 0)) };
+		const anchor = listed.length > 0 ? product.basePrice : basePrice;
+		const { price = max(add(anchor, variant.priceDelta), 0), cost } = pairs.get(variant.id) ?? {};
+		return { ...variant, priceDelta: subtract(price, basePrice), cost };
 	});
-	const added = [...listed.values()].map(({ name, price }) => ({
-		name,
-		priceDelta: deltaOf(price),
-	}));
+	const paired = new Set(pairs.values());
+	const added = listed
+		.filter((size) => !paired.has(size))
+		.map(({ name, price, cost }) => ({ name, priceDelta: subtract(price, basePrice), cost }));
 	return { basePrice, variants: [...kept, ...added] };
 }
 
+export const isOffSale = (product) => product?.availableAt?.length === 0;
+
+/** The fields of a product, other than prices and costs, that a row would change. */
+function changedDetails(product, row) {
+	const changes = {};
+	if (row.offSale !== undefined && row.offSale !== isOffSale(product)) {
+		changes.availableAt = row.offSale ? [] : null;
+	}
+	return changes;
+}
+
+/** The costs that a row gives, as `{ variantId, cost }`, with the product's own last. */
+const costsIn = (row, variants) =>
+	[...variants.map(({ id, cost }) => ({ variantId: id, cost })), { cost: row.cost }].filter(
+		({ cost }) => cost,
+	);
+
+/** Whether a row has a cost that won't be used, as a recipe already gives one. */
+export const keepsRecipeCost = (records, { row, product }) =>
+	Boolean(product) &&
+	costsIn(row, pricesAfter(product, row, records.business.currency).variants).some(
+		({ variantId }) => !takesPlainCost(records, product, variantId),
+	);
+
 /** What saving a match does: "added", "restored", "updated" or "unchanged". */
-export function outcomeOf({ row, product }, currency) {
+export function outcomeOf(records, { row, product }) {
 	if (!product) return "added";
 	if (product.archived) return "restored";
-	const { basePrice, variants } = pricesAfter(product, row, currency);
+	const { basePrice, variants } = pricesAfter(product, row, records.business.currency);
+	const isNewCost = ({ variantId, cost }) =>
+		takesPlainCost(records, product, variantId) &&
+		boughtItemOf(records, product, variantId)?.unitCost !== cost;
 	const isSame =
 		basePrice === product.basePrice &&
-		variants.every(({ priceDelta }, index) => priceDelta === product.variants[index]?.priceDelta);
+		variants.every(({ priceDelta }, index) => priceDelta === product.variants[index]?.priceDelta) &&
+		Object.keys(changedDetails(product, row)).length === 0 &&
+		!costsIn(row, variants).some(isNewCost);
 	return isSame ? "unchanged" : "updated";
 }
 
-/** Saves a match and returns the product's id. Its recipes, options and spelling are left alone. */
-export function importProduct(draft, { row, product }, newId) {
+function importProduct(draft, { row, product }, context, setCost) {
 	const { business } = draft;
-	if (outcomeOf({ row, product }, business.currency) === "unchanged") return product.id;
+	if (outcomeOf(draft, { row, product }) === "unchanged") return product.id;
 	const { schema, apply } = productCommands["product.save"];
-	const { basePrice, variants } = pricesAfter(product, row, business.currency);
-	if (variants.length > LIMITS.lines) {
+	const after = pricesAfter(product, row, business.currency);
+	if (after.variants.length > LIMITS.lines) {
 		throw new Refusal("limit", `${row.name} would have more than ${LIMITS.lines} variants.`);
 	}
+	const variants = after.variants.map((variant) => ({
+		...variant,
+		id: variant.id ?? context.newId(),
+	}));
 	const details = field.parse(schema, {
-		...(product ?? { id: newId(), name: row.name, category: row.category }),
-		basePrice,
-		variants: variants.map((variant) => ({ ...variant, id: variant.id ?? newId() })),
+		...(product ?? { id: context.newId(), name: row.name, category: row.category }),
+		...changedDetails(product, row),
+		basePrice: after.basePrice,
+		variants,
 	});
 	if (product?.archived) draft.put("product", { ...product, archived: false });
-	apply(draft, details, { business });
+	apply(draft, details, { ...context, business });
+	for (const { variantId, cost } of costsIn(row, variants)) {
+		setCost({ productId: details.id, variantId }, cost);
+	}
 	return details.id;
+}
+
+/**
+ * Saves matches and returns their products' ids. Recipes, options, spelling and categories are left
+ * alone. `context` is `{ at, day, newId }`.
+ */
+export function importProducts(draft, matches, context) {
+	const setCost = createPlainCostSetter(draft, context);
+	return matches.map((match) => importProduct(draft, match, context, setCost));
 }

@@ -1,9 +1,12 @@
-/** Sales from another till. They are kept by location, day and product, and reach day totals only. */
+/**
+ * Sales from another till, which reach day totals only. A location's day keeps a line for each name
+ * in the files, so that a name replaces its own figure and no other.
+ */
 import { z } from "zod";
 import { stockUsedBy, unitCosts, valueOf } from "../catalogue/costing.js";
-import { eachInSteps, finish } from "./csv/steps.js";
+import { eachInSteps, finish, groupRows } from "./csv/steps.js";
 import { addDays, momentOf } from "../base/days.js";
-import { add, divide, min, sum } from "../base/decimal.js";
+import { add, divide, isPositive, isZero, min, sum } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
@@ -11,47 +14,69 @@ import { tallyLines } from "../sales/orderTotals.js";
 import { nameKey } from "../base/fold.js";
 import { totalId } from "../records/kinds.js";
 import { Refusal } from "../base/refusal.js";
+import { variantNamed } from "./sizes.js";
 
-/** `product` is the name in the file. A row without a `productId` asks for a new product. */
+/**
+ * `product`, `variant` and `category` are as the file has them. A row without a `productId` asks for
+ * a new product. One that sold nothing for nothing takes out what its name brought in before.
+ */
 export const salesRowSchema = z.object({
 	date: field.day,
 	product: field.name,
+	variant: field.shortText.optional(),
+	category: field.shortText.optional(),
 	productId: field.blankable(field.id),
-	qty: field.positiveQuantity,
-	total: field.amount,
+	variantId: field.blankable(field.id),
+	qty: field.signedQuantity,
+	total: field.signedAmount,
+	cost: field.signedAmount.optional(),
 });
+
+export const hasSales = ({ qty, total, cost = 0 }) => ![qty, total, cost].every(isZero);
 
 export const whyNotImportable = (day, today) =>
 	day > today ? `The date ${day} is in the future.` : null;
 
-/** Returns a Map from each key to its rows. */
-export function* groupRows(rows, keyOf, span = [0, 1]) {
-	const groups = new Map();
-	yield* eachInSteps(rows, span, (row) => {
-		const key = keyOf(row);
-		if (groups.has(key)) groups.get(key).push(row);
-		else groups.set(key, [row]);
-	});
-	return groups;
-}
+const lineKey = ({ product, category = "", variant = "", productId }) =>
+	[nameKey(product), nameKey(category), nameKey(variant), productId].join("\n");
 
 /** Returns a Map from each date to its rows, with those of one name and product added up. */
-export function* sumByDay(rows) {
+export function* sumByDay(rows, [from, to] = [0, 1]) {
 	const sums = new Map();
-	yield* eachInSteps(rows, [0, 0.7], (row) => {
-		const key = `${row.date} ${row.productId} ${row.product}`;
-		const { qty, total } = sums.get(key) ?? {};
-		sums.set(key, qty ? { ...row, qty: add(qty, row.qty), total: add(total, row.total) } : row);
+	yield* eachInSteps(rows, [from, to], (row) => {
+		const key = `${row.date} ${lineKey(row)}`;
+		const { qty = 0, total = 0, cost, ...first } = sums.get(key) ?? {};
+		sums.set(key, {
+			...row,
+			...first,
+			qty: add(qty, row.qty),
+			total: add(total, row.total),
+			cost: row.cost ? add(cost ?? 0, row.cost) : cost,
+		});
 	});
-	return yield* groupRows([...sums.values()], (row) => row.date, [0.7, 1]);
+	return yield* groupRows([...sums.values()], (row) => row.date, [to, to]);
 }
 
-/** The product that one name's rows would create, priced at what it last sold for. */
-export function productFromSales(rows, currency) {
-	const priced = rows.filter(({ total }) => Number(total) > 0);
+function lastPrice(rows, currency) {
+	const priced = rows.filter(({ qty, total }) => isPositive(qty) && isPositive(total ?? 0));
 	const last = priced.reduce((a, b) => (b.date < a.date ? a : b), priced[0]);
-	const each = last ? min(divide(last.total, last.qty), LIMITS.amount) : 0;
-	return { name: rows[0].product, category: "", price: roundMoney(each, currency), variants: [] };
+	return roundMoney(last ? min(divide(last.total, last.qty), LIMITS.amount) : 0, currency);
+}
+
+/** The product that one name's rows would create, with each size priced at what it last sold for. */
+export function productFromSales(rows, currency) {
+	const [{ product: name, category = "" }] = rows;
+	const bySize = finish(groupRows(rows, ({ variant = "" }) => nameKey(variant)));
+	bySize.delete("");
+	// Square calls the only size of a product "Regular".
+	if (bySize.size === 1) bySize.delete("regular");
+	const variants = [...bySize.values()]
+		.slice(0, LIMITS.lines)
+		.map((own) => ({ name: own[0].variant, price: lastPrice(own, currency) }))
+		.filter(({ price }) => price !== "0");
+	const prices = variants.map(({ price }) => price);
+	const price = prices.length > 0 ? prices.reduce((a, b) => min(a, b)) : lastPrice(rows, currency);
+	return { name, category, price, variants };
 }
 
 function importedDay(draft, { locationId, day }) {
@@ -60,27 +85,62 @@ function importedDay(draft, { locationId, day }) {
 }
 
 /** A day's total is one record, which every phone of the owner's must be able to keep. */
-function checkDaySize(day, products) {
-	if (products <= LIMITS.importedProductsADay) return;
+function checkDaySize(day, lines) {
+	const products = new Set(Object.entries(lines).map(([key, line]) => line.productId ?? key));
+	if (products.size <= LIMITS.importedProductsADay) return;
 	const most = LIMITS.importedProductsADay.toLocaleString("en");
 	throw new Refusal("limit", `${day} would have sales of more than ${most} different products.`);
 }
 
-function tallyImported(draft, place, productId, line, sign) {
-	tallyLines(draft, place, [{ ...line, productId }], sign);
+/** Version 1.0.0 kept one line for all of a product's `names`, with the product's id as its key. */
+function tallyImported(draft, place, key, line, sign) {
+	tallyLines(draft, place, [{ productId: key, ...line }], sign);
 	draft.tally("dayTotal", place, { imported: line.paid }, sign);
 }
 
 export function tallyImportedDay(draft, imported) {
-	for (const [productId, line] of Object.entries(imported.lines)) {
-		tallyImported(draft, imported, productId, line, 1);
+	for (const [key, line] of Object.entries(imported.lines)) {
+		tallyImported(draft, imported, key, line, 1);
 	}
 }
 
-/**
- * Sets what each product in `rows` sold on one day, at that day's costs. A line remembers the
- * `names` that it had in the file, so matching them to another product moves it, never doubles it.
- */
+/** A size or category tells two rows of one name apart only when both have one. */
+function replaces(row, line) {
+	const differ = (written = "", kept) => written && kept && nameKey(written) !== kept;
+	const isOtherProduct = differ(row.category, line.category) && row.productId !== line.productId;
+	return !isOtherProduct && !differ(row.variant, line.variant);
+}
+
+/** The lines of a day that `rows` don't replace. */
+function linesKept({ day, lines }, rows) {
+	const byName = finish(groupRows(rows, (row) => nameKey(row.product)));
+	const kept = Object.entries(lines).filter(([, line]) => {
+		const missing = line.names.filter(
+			(name) => !byName.get(name)?.some((row) => replaces(row, line)),
+		);
+		if (missing.length > 0 && missing.length < line.names.length) {
+			const names = line.names.map((name) => `“${name}”`).join(", ");
+			throw new Refusal(
+				"conflict",
+				`On ${day}, these were imported as one figure: ${names}. Import a file that has them all, or remove that day's imported sales first.`,
+			);
+		}
+		return missing.length > 0;
+	});
+	return Object.fromEntries(kept);
+}
+
+const paidOn = (lines) => sum(Object.values(lines).map((line) => line.paid));
+
+/** A day's imported sales `before` and `after` its rows from `sumByDay` are saved. */
+export function previewDay(records, place, rows) {
+	const imported = importedDay(records, place);
+	const added = rows.map(({ total }) => roundMoney(total, records.business.currency));
+	const after = sum([paidOn(linesKept(imported, rows)), ...added]);
+	return { day: place.day, before: paidOn(imported.lines), after };
+}
+
+/** Sets what each name in `rows` sold on one day, at that day's costs. */
 export function importDay(draft, place, rows, today) {
 	const reason = whyNotImportable(place.day, today);
 	if (reason) throw new Refusal("invalid", reason);
@@ -88,26 +148,38 @@ export function importDay(draft, place, rows, today) {
 	const before = importedDay(draft, place);
 	const dayEnd = momentOf({ date: addDays(place.day, 1), time: business.dayStart }, business);
 	const costOf = unitCosts(draft, dayEnd - 1);
-	const namesIn = (some) => [...new Set(some.map((row) => nameKey(row.product)))].sort();
 
-	const resent = new Set(namesIn(rows));
-	const lines = Object.fromEntries(
-		Object.entries(before.lines).filter(
-			([, { names }]) => !names.every((name) => resent.has(name)),
-		),
-	);
-	const byProduct = finish(groupRows(rows, (row) => row.productId));
-	checkDaySize(place.day, new Set([...Object.keys(lines), ...byProduct.keys()]).size);
-	for (const [productId, own] of byProduct) {
-		const qty = sum(own.map((row) => row.qty));
-		const paid = roundMoney(sum(own.map((row) => row.total)), business.currency);
-		const earlier = before.lines[productId];
-		if (earlier?.qty === qty && earlier.paid === paid) lines[productId] = earlier;
-		else {
-			const { uses, costed } = stockUsedBy(draft, { productId, qty });
-			lines[productId] = { names: namesIn(own), qty, paid, cost: valueOf(uses, costOf), costed };
+	function lineFor(row) {
+		const { productId, qty, variant = "", category = "" } = row;
+		const product = draft.need("product", productId);
+		const size =
+			product.variants.find(({ id }) => id === row.variantId) ?? variantNamed(product, variant);
+		const variantId = size?.id ?? null;
+		const paid = roundMoney(row.total, business.currency);
+		const source = {
+			names: [nameKey(row.product)],
+			category: nameKey(category),
+			variant: nameKey(variant),
+		};
+		const line = { ...source, productId, variantId, qty, paid };
+		if (row.cost) return { ...line, cost: row.cost, costed: true };
+		// The same figures keep their cost, whatever has happened to the recipe since.
+		const earlier = before.lines[lineKey(row)] ?? before.lines[productId];
+		if (
+			earlier?.qty === qty &&
+			earlier.paid === paid &&
+			(earlier.variantId ?? null) === variantId
+		) {
+			return { ...line, cost: earlier.cost, costed: earlier.costed };
 		}
+		const { uses, costed } = stockUsedBy(draft, { productId, variantId, qty });
+		return { ...line, cost: valueOf(uses, costOf), costed };
 	}
+
+	const lines = linesKept(before, rows);
+	const summed = [...finish(sumByDay(rows)).values()].flat();
+	for (const row of summed.filter(hasSales)) lines[lineKey(row)] = lineFor(row);
+	checkDaySize(place.day, lines);
 	replaceLines(draft, before, lines);
 }
 
@@ -117,13 +189,11 @@ export const removeImportedDay = (draft, place) =>
 
 function replaceLines(draft, before, lines) {
 	const changed = Object.keys({ ...before.lines, ...lines }).filter(
-		(productId) => before.lines[productId] !== lines[productId],
+		(key) => JSON.stringify(before.lines[key]) !== JSON.stringify(lines[key]),
 	);
-	for (const productId of changed) {
-		const was = before.lines[productId];
-		const is = lines[productId];
-		if (was) tallyImported(draft, before, productId, was, -1);
-		if (is) tallyImported(draft, before, productId, is, 1);
+	for (const key of changed) {
+		if (before.lines[key]) tallyImported(draft, before, key, before.lines[key], -1);
+		if (lines[key]) tallyImported(draft, before, key, lines[key], 1);
 	}
 	if (changed.length > 0) draft.put("importedDay", { ...before, lines });
 }

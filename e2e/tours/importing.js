@@ -1,6 +1,12 @@
-/** The menu scan, each step of both imports, and the exports. */
+/** The menu scan, each step of the imports, and the exports. */
 import { drawMenu } from "../../server/tests/support/drawMenu.js";
-import { chooseCsv, scanPhoto, showSkipped } from "../support/importing.js";
+import {
+	chooseCsv,
+	chooseWorkbook,
+	pasteRows,
+	scanPhoto,
+	showSkipped,
+} from "../support/importing.js";
 import { button, goTo, row, startBusiness, text } from "../support/screens.js";
 import { choice } from "../support/selling.js";
 
@@ -19,10 +25,19 @@ async function tourFiles(page, visit) {
 	await tap("Remove imported sales");
 	await visit("remove");
 	await tap("Close");
-	await chooseCsv(page, ["Nombre,Precio", "Milk tea,9", "Café,S: 2.50 / L: 3.20", "Sopa,ask"]);
+	await chooseCsv(page, [
+		"Nombre,Precio,Categoría,Cost,Available,SKU,Barcode,Supplier,Colour,Notes",
+		"Milk tea,9,Té,1,Y,1,2,3,4,5",
+		"Café,S: 2.50 / L: 3.20",
+		"Flan,3,Postres,0.80,N",
+		"Sopa,soon",
+	]);
 	await visit("columns");
 	await tap("Continue");
 	await visit("items");
+	await tap("See them all");
+	await visit("ignored");
+	await tap("Close");
 	await showSkipped(page);
 	await visit("skipped");
 	await tap("Previous step");
@@ -37,7 +52,42 @@ async function tourFiles(page, visit) {
 	await visit("match-product");
 	await choice(page, "Leave out").click();
 	await tap("Continue");
+	await text(page, "Was $0.00").waitFor();
 	await visit("sales");
+	await tap("Import 1 row");
+	await tap("Import another file");
+
+	await chooseCsv(page, ["Item Name,Items Sold,Net Sales", "Pie,3,$9.00"], "sales-2025-04-04.csv");
+	await visit("day");
+	await tap("Continue");
+	await text(page, "Was $7.00").waitFor();
+	await visit("sales-again");
+	await tap("Previous step");
+	await tap("Previous step");
+
+	await pasteRows(page, [
+		"Ingredient\tPrice paid\tQuantity\tStock",
+		"Rye flour\t18.50\t25 kg\t12",
+		"Plums\t2.40\t12\t",
+	]);
+	await visit("paste");
+	await tap("Continue");
+	await visit("ingredients");
+	await tap("Import 2 ingredients");
+	await tap("Import another file");
+	await chooseWorkbook(page, {
+		Notes: [["Autumn menu"]],
+		Recipes: [
+			["Product", "Ingredient", "Quantity", "Yield"],
+			["Pie", "Rye flour", "400 g", 8],
+			[null, "Plum jam", "300 g"],
+			["Plum jam", "Plums", 12, "600 g"],
+		],
+	});
+	await choice(page, "Recipes").click();
+	await visit("sheet");
+	await tap("Continue");
+	await visit("recipes");
 }
 
 export default async function tour(demo, visit, { server, openPhone }) {

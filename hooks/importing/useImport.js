@@ -1,9 +1,13 @@
-/** A CSV import, from choosing the file through its questions and preview to saving it. */
+/** An import, from choosing the file through its questions and preview to saving it. */
 import { useState } from "react";
-import { readImport } from "@awning/core/importing/csv/readImport.js";
-import { checkFileSize, readTable } from "@awning/core/importing/csv/table.js";
 import { CURRENCIES } from "@awning/core/base/currencies.js";
+import { openFile } from "@awning/core/importing/csv/openFile.js";
+import { readImport } from "@awning/core/importing/csv/readImport.js";
+import { checkFileSize } from "@awning/core/importing/csv/table.js";
+import { previewIngredients } from "@awning/core/importing/ingredients.js";
 import { matchSales, previewItems, previewSales } from "@awning/core/importing/preview.js";
+import { previewRecipes } from "@awning/core/importing/recipes.js";
+import { newId } from "../../services/device/ids.js";
 import importService from "../../services/importService.js";
 import useMatchStore from "../../src/stores/useMatchStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
@@ -15,18 +19,34 @@ import { useRecords } from "../data/useRecords.js";
 import { useServices } from "../data/useServices.js";
 
 const START = { stage: "start" };
+const PREVIEWS = { items: previewItems, ingredients: previewIngredients, recipes: previewRecipes };
+const SAVES = {
+	items: importService.saveItems,
+	ingredients: importService.saveIngredients,
+	recipes: importService.saveRecipes,
+	sales: importService.saveSales,
+};
 
 /** `stage` is "start", "question", "match", "preview" or "done". */
 export function useImport() {
 	const { documents, files } = useServices();
 	const { location } = useLocation();
-	const records = useRecords("product");
+	const records = useRecords("product", "item", "recipe", "level");
 	const today = useToday();
 	const [work, progress] = useProgress();
 	const [trail, setTrail] = useState([START]);
 	const [isReading, setIsReading] = useState(false);
+	const [pasted, setPasted] = useState("");
 	const [choices, setChoices] = useState(() => new Map(useMatchStore.getState().matches));
 	const step = trail[trail.length - 1];
+
+	const contextFor = ({ namesakes = "likely" }) => ({
+		namesakes,
+		locationId: location.id,
+		at: Date.now(),
+		day: today,
+		newId,
+	});
 
 	async function withSalesPreview(matched, span) {
 		const preview = await work(previewSales(records, matched.sales, choices, location.id), span);
@@ -35,24 +55,26 @@ export function useImport() {
 
 	async function interpret(file, answers) {
 		const currencyDigits = CURRENCIES[records.business.currency].digits;
-		const read = await work(readImport(file.table, { ...answers, currencyDigits }), [0.25, 0.75]);
-		const { kind, question, skipped } = read;
-		const next = { file, answers, kind };
+		const read = await work(readImport(file, { ...answers, currencyDigits }), [0.25, 0.75]);
+		const { kind, question, ignored } = read;
+		const next = { file, answers, kind, ignored };
 		if (question) return { ...next, stage: "question", question };
-		if (kind === "items") {
-			const preview = await work(previewItems(records, read.rows), [0.75, 1]);
-			return { ...next, stage: "preview", preview, skipped };
+		if (kind === "sales") {
+			const sales = await work(matchSales(records, read, today), [0.75, 0.85]);
+			const matched = { ...next, stage: "match", sales, skipped: sales.skipped };
+			return sales.unknown.length > 0 ? matched : withSalesPreview(matched, [0.85, 1]);
 		}
-		const sales = await work(matchSales(records, read, today), [0.75, 0.85]);
-		const matched = { ...next, stage: "match", sales, skipped: sales.skipped };
-		return sales.unknown.length > 0 ? matched : withSalesPreview(matched, [0.85, 1]);
+		const preview = await work(PREVIEWS[kind](records, read.rows, contextFor(answers)), [0.75, 1]);
+		const skipped = [...read.skipped, ...preview.skipped].sort((a, b) => a.line - b.line);
+		return { ...next, stage: "preview", preview, skipped };
 	}
 
-	async function advance(findNext) {
+	/** Puts the step that `findNext` resolves to after the `earlier` ones. */
+	async function advance(findNext, earlier = trail) {
 		setIsReading(true);
 		try {
 			const next = await findNext();
-			setTrail([START, ...trail.slice(1), next]);
+			setTrail([START, ...earlier.slice(1), next]);
 		} catch (error) {
 			setTrail([{ ...START, problem: error.message }]);
 		} finally {
@@ -60,27 +82,31 @@ export function useImport() {
 		}
 	}
 
+	async function open(name, bytes) {
+		const file = await openFile({ name, bytes }, (steps) => work(steps, [0, 0.25]));
+		return interpret(file, {});
+	}
+
 	const [chooseFile] = useAction(async () => {
-		const picked = await documents.pickCsv();
+		const picked = await documents.pickSpreadsheet();
 		if (!picked) return;
 		await advance(async () => {
 			checkFileSize(picked.size);
-			const table = await work(readTable(await files.readBytes(picked.uri)), [0, 0.25]);
-			return interpret({ name: picked.name, table }, {});
+			return open(picked.name, await files.readBytes(picked.uri));
 		});
 	});
 
 	const [save, isSaving] = useAction(async () => {
-		const { kind, preview, skipped } = step;
-		if (kind === "items") await importService.saveItems(preview.rows);
-		else {
-			await importService.saveSales(preview.rows, location.id);
-			useMatchStore.getState().remember(choices);
-		}
+		// A row may name a product or an item that this phone has yet to send.
 		await syncNow();
-		setTrail([{ stage: "done", kind, preview, skipped }]);
+		await SAVES[step.kind](step.preview.rows, contextFor(step.answers));
+		if (step.kind === "sales") useMatchStore.getState().remember(choices);
+		await syncNow();
+		setPasted("");
+		setTrail([{ ...step, stage: "done" }]);
 	});
 
+	const readAgain = (more) => () => interpret(step.file, { ...step.answers, ...more });
 	return {
 		...step,
 		hasAnswers: trail.length > 2 || step.stage === "match",
@@ -88,12 +114,18 @@ export function useImport() {
 		progress,
 		choices,
 		isSaving,
+		pasted,
+		setPasted,
 		chooseFile,
+		readPasted: () => advance(() => open("Pasted rows", new TextEncoder().encode(pasted))),
 		save,
-		answer: (more) => advance(() => interpret(step.file, { ...step.answers, ...more })),
+		answer: (more) => advance(readAgain(more)),
+		/** As `answer`, but the result takes this step's place. */
+		revise: (more) => advance(readAgain(more), trail.slice(0, -1)),
 		choose: (names, choice) =>
 			setChoices(new Map([...choices, ...names.map(({ key }) => [key, choice])])),
 		finishMatching: () => advance(() => withSalesPreview(step)),
+		chooseSheet: () => advance(() => interpret(step.file, {})),
 		back: () => setTrail(trail.slice(0, -1)),
 		startOver: () => setTrail([START]),
 	};

@@ -3,15 +3,18 @@ import { Router } from "express";
 import { z } from "zod";
 import { day, id, parse, someOf } from "@awning/core/base/fields.js";
 import { LIMITS } from "@awning/core/base/limits.js";
+import { namesakesSchema } from "@awning/core/importing/products.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { photoUpload } from "../middlewares/photoUpload.js";
-import { importItems, importSales, removeImportedSales } from "../services/imports/imports.js";
+import { importIngredients, importItems, importRecipes } from "../services/imports/catalogue.js";
+import { importSales, previewSalesDays, removeImportedSales } from "../services/imports/sales.js";
 
 // Each row is checked later, a slice at a time.
-const itemsSchema = z.object({
+const rowsSchema = z.object({
 	rows: someOf(z.unknown(), "There is nothing to import.", LIMITS.csvRows),
 });
-const salesSchema = itemsSchema.extend({ locationId: id });
+const itemsSchema = rowsSchema.extend({ namesakes: namesakesSchema });
+const locatedSchema = rowsSchema.extend({ locationId: id });
 const removalSchema = z.object({ locationId: id, from: day.optional(), to: day.optional() });
 
 // As JSON, every row of a file also carries its fields' names.
@@ -27,6 +30,7 @@ export default (context, guards) => {
 	];
 	const scanner = ownerWithin("scansPerBusiness");
 	const importer = ownerWithin("importsPerBusiness");
+	const previewer = ownerWithin("importPreviewsPerBusiness");
 	const saving =
 		(schema, save) =>
 		async ({ session, body }, response) => {
@@ -39,7 +43,12 @@ export default (context, guards) => {
 			response.json(await context.menuReader.read(file.buffer));
 		})
 		.post("/imports/items", importer, rowsBody, saving(itemsSchema, importItems))
-		.post("/imports/sales", importer, rowsBody, saving(salesSchema, importSales))
+		.post("/imports/ingredients", importer, rowsBody, saving(locatedSchema, importIngredients))
+		.post("/imports/recipes", importer, rowsBody, saving(rowsSchema, importRecipes))
+		.post("/imports/sales", importer, rowsBody, saving(locatedSchema, importSales))
+		.post("/imports/sales/preview", previewer, rowsBody, async ({ session, body }, response) => {
+			response.json({ days: await previewSalesDays(context, session, parse(locatedSchema, body)) });
+		})
 		.delete("/imports/sales", importer, async ({ session, query }, response) => {
 			const period = parse(removalSchema, query);
 			response.json({ days: await removeImportedSales(context, session, period) });

@@ -14,6 +14,7 @@ const RATES = {
 	invitesPerBusiness: { points: 20, minutes: 60 },
 	scansPerBusiness: { points: 30, minutes: 60 },
 	importsPerBusiness: { points: 60, minutes: 60 },
+	importPreviewsPerBusiness: { points: 240, minutes: 60 },
 	photosPerBusiness: { points: 1000, minutes: 60 },
 	// Room for a full outbox, and no more.
 	pushesAfterRemoval: { points: 60, minutes: 365 * 24 * 60 },

@@ -11,10 +11,15 @@ const CSV_TYPES = [
 	"application/vnd.ms-excel",
 ];
 
+const WORKBOOK_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
 const documents = {
 	/** Gives `{ uri, name, size }`, or null if cancelled. */
-	async pickCsv() {
-		const result = await getDocumentAsync({ type: CSV_TYPES, copyToCacheDirectory: true });
+	async pickSpreadsheet() {
+		const result = await getDocumentAsync({
+			type: [...CSV_TYPES, WORKBOOK_TYPE],
+			copyToCacheDirectory: true,
+		});
 		if (result.canceled) return null;
 		const [{ uri, name, size }] = result.assets;
 		return { uri, name, size };

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { EXPORTS } from "@awning/core/importing/csv/exports.js";
 import { useExport } from "../../../hooks/importing/useExport.js";
 import { usePeriod } from "../../../hooks/data/usePeriod.js";
-import { useAll } from "../../../hooks/data/useRecords.js";
+import { useRecords } from "../../../hooks/data/useRecords.js";
 import { byName } from "../../../utils/format.js";
 import ExportSheet from "../../importing/ExportSheet.jsx";
 import { Icon, ListRow, RowSection, Screen, Spinner, Text } from "../../ui/index.js";
@@ -16,7 +16,8 @@ const HISTORIES = [
 ].map(([name, title, subtitle, icon]) => ({ name, title, subtitle, icon }));
 
 function CatalogueRow({ name, ...row }) {
-	const list = useAll(EXPORTS[name].kind);
+	const kinds = [EXPORTS[name].kind, EXPORTS[name].andKind].filter(Boolean);
+	const records = useRecords(...kinds);
 	const { share, busy } = useExport(name);
 	return (
 		<ListRow
@@ -24,7 +25,7 @@ function CatalogueRow({ name, ...row }) {
 			chevron={false}
 			aria-busy={busy}
 			trailing={busy ? <Spinner aria-hidden /> : <Icon name="share-outline" tone="muted" />}
-			onPress={() => share([...list].sort(byName))}
+			onPress={() => share(kinds.flatMap((kind) => [...records.all(kind)].sort(byName)))}
 		/>
 	);
 }
@@ -55,6 +56,18 @@ export default function ExportScreen() {
 					icon="restaurant-outline"
 					title="Menu items"
 					subtitle="Edit the prices, then import it again"
+				/>
+				<CatalogueRow
+					name="ingredients"
+					icon="nutrition-outline"
+					title="Ingredients"
+					subtitle="Edit what you pay, then import it again"
+				/>
+				<CatalogueRow
+					name="recipes"
+					icon="reader-outline"
+					title="Recipes"
+					subtitle="What goes into each product and prepared item"
 				/>
 				<CatalogueRow
 					name="stock"

@@ -1,11 +1,12 @@
-/** Brings in menu items or past sales from a CSV file, one step at a time. */
+/** Brings in menu items, ingredients, recipes or past sales from a spreadsheet, one step at a time. */
 import { useImport } from "../../../hooks/importing/useImport.js";
 import { useLeaveGuard } from "../../../hooks/forms/useLeaveGuard.js";
+import CataloguePreview from "../../importing/CataloguePreview.jsx";
+import ChoiceQuestion from "../../importing/ChoiceQuestion.jsx";
 import ColumnsQuestion from "../../importing/ColumnsQuestion.jsx";
-import FormatQuestion from "../../importing/FormatQuestion.jsx";
+import DayQuestion from "../../importing/DayQuestion.jsx";
 import ImportDone from "../../importing/ImportDone.jsx";
 import ImportStart from "../../importing/ImportStart.jsx";
-import ItemsPreview from "../../importing/ItemsPreview.jsx";
 import MatchProducts from "../../importing/MatchProducts.jsx";
 import SalesPreview from "../../importing/SalesPreview.jsx";
 import { Card, ProgressBar, Screen, Text } from "../../ui/index.js";
@@ -29,6 +30,7 @@ export default function ImportScreen() {
 	if (stage === "match") return <MatchProducts flow={flow} />;
 	if (stage === "done") return <ImportDone flow={flow} />;
 	if (question?.key === "columns") return <ColumnsQuestion key={kind} flow={flow} />;
-	if (question) return <FormatQuestion key={question.key} flow={flow} />;
-	return kind === "items" ? <ItemsPreview flow={flow} /> : <SalesPreview flow={flow} />;
+	if (question?.key === "day") return <DayQuestion flow={flow} />;
+	if (question) return <ChoiceQuestion key={question.key} flow={flow} />;
+	return kind === "sales" ? <SalesPreview flow={flow} /> : <CataloguePreview flow={flow} />;
 }

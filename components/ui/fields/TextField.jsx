@@ -63,7 +63,7 @@ export default function TextField({
 				keyboardAppearance={dark ? "dark" : "light"}
 				placeholderTextColor={colors.muted}
 				outlineStyle={styles.outline}
-				style={styles.field}
+				style={[styles.field, rest.multiline && styles.tall]}
 				render={renderInput}
 				{...text}
 				{...rest}
@@ -75,6 +75,7 @@ export default function TextField({
 const createStyles = ({ colors, radius, size, space, type }) =>
 	StyleSheet.create({
 		field: { height: size.control, backgroundColor: colors.card, fontSize: type.body.fontSize },
+		tall: { height: size.control * 4 },
 		outline: { borderRadius: radius.md },
 		line: { flexDirection: "row", alignItems: "center" },
 		input: { flex: 1, minWidth: 0, paddingHorizontal: space.md },

@@ -11,7 +11,29 @@ const LONGEST = 60;
 const DAY_MS = 86_400_000;
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /;
-const TIME = /(?:t|,? )\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]m)? ?(?:z|utc|[+-]\d\d(?::?\d\d)?)?$/;
+const TIME =
+	/(?:t|,? (?:at |- )?)\d\d?(?:[:.h]\d\d(?:[:.]\d\d(?:\.\d+)?)? ?(?:[ap]\.? ?m\.?)?| ?[ap]\.? ?m\.?) ?(?:z|utc|gmt|[a-z]{1,2}[sd]?t)? ?(?:[+-]\d\d?(?::?\d\d)?)?$/;
+const WRITTEN_DATE =
+	/\d{4}[-/._]\d\d?[-/._]\d\d?|\d\d?[-/._]\d\d?[-/._]\d{4}|\d\d? \p{L}{3,10}\.? \d{4}|\p{L}{3,10}\.? \d\d?, \d{4}|\d{8,}/gu;
+// Spanish, Portuguese, French, Italian, German, Dutch and Indonesian, where they start otherwise.
+const OTHER_MONTHS = [
+	"enero janeiro janvier gennaio januari",
+	"febrero fevereiro fevrier febbraio februari",
+	"marzo marco mars maart maret mrt mrz",
+	"abril avril aprile",
+	"mayo maio maggio mei",
+	"junio junho juin giugno",
+	"julio julho juillet luglio",
+	"agosto aout augustus agustus",
+	"septiembre setembro septembre settembre",
+	"octubre outubro octobre ottobre oktober",
+	"noviembre novembro novembre",
+	"diciembre dezembro decembre dicembre dezember desember",
+];
+const MONTH_NAMES = MONTHS.map((name, index) => [
+	name.toLowerCase(),
+	...OTHER_MONTHS[index].split(" "),
+]);
 
 function toDay(year, month, day) {
 	if (!/^(?:20)?\d\d$/.test(year) || !/^\d\d?$/.test(month) || !/^\d\d?$/.test(day)) return null;
@@ -29,12 +51,14 @@ function splitDate(text) {
 	return bare
 		.replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3")
 		.replace(/(\d)(?:st|nd|rd|th)\b/, "$1")
-		.split(/[-/., 年月日]+/)
-		.filter(Boolean);
+		.split(/[-/._, 年月日]+/)
+		.filter((part) => part && part !== "de");
 }
 
 const monthNamed = (word) =>
-	word.length < 3 ? 0 : MONTHS.findIndex((name) => name.toLowerCase().startsWith(word)) + 1;
+	word.length < 3
+		? 0
+		: MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
 
 function readParts([first, second, third]) {
 	if (monthNamed(first)) return { certain: toDay(third, monthNamed(first), second) };
@@ -56,6 +80,9 @@ export function dateReadings(text) {
 	const readings = parts.length === 3 ? readParts(parts) : {};
 	return Object.values(readings).some(Boolean) ? readings : null;
 }
+
+/** The different dates that a file's name or title holds, as they are written. */
+export const datesIn = (text) => [...new Set(text.match(WRITTEN_DATE))].filter(dateReadings);
 
 export function spellDay(day) {
 	const [year, month, date] = day.split("-").map(Number);

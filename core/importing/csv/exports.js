@@ -1,7 +1,7 @@
 /** The files that an owner can export, and how a record becomes rows of each. */
 import { unitCosts } from "../../catalogue/costing.js";
 import { wallClock } from "../../base/days.js";
-import { add, multiply, round, subtract } from "../../base/decimal.js";
+import { multiply, round, subtract } from "../../base/decimal.js";
 import { EXPENSE_CATEGORIES } from "../../expenses/expenses.js";
 import { roundMoney } from "../../base/money.js";
 import { grossOf, ORDER_STATUSES } from "../../sales/orders.js";
@@ -16,7 +16,8 @@ import {
 } from "../../stock/stock.js";
 import { eachInSteps } from "./steps.js";
 import { writeCsv, writeRows } from "./write.js";
-import { ITEM_HEADERS, productRows } from "./writeItems.js";
+import { ingredientRows, recipeRows } from "./writeCosting.js";
+import { menuRows } from "./writeItems.js";
 
 const QUANTITY_PLACES = 6;
 
@@ -60,14 +61,6 @@ function* orderRows(order, { nameOf, timeAt }) {
 			note: order.note,
 		};
 	}
-}
-
-function menuRows({ name, category, basePrice, variants, archived }) {
-	const priced = variants.map((variant) => ({
-		name: variant.name,
-		price: add(basePrice, variant.priceDelta),
-	}));
-	return archived ? [] : productRows({ name, category, price: basePrice, variants: priced });
 }
 
 function* stockRows(item, { records, costOf, money }) {
@@ -117,19 +110,21 @@ function* movementRows(entry, { records, nameOf, timeAt }) {
 	}
 }
 
-/** A row's keys are its file's headers, unless `headers` lists them. */
+/** A row's keys are its file's headers. The records of `andKind` follow those of `kind`. */
 export const EXPORTS = {
 	sales: { kind: "dayTotal", rowsOf: salesRows },
 	orders: { kind: "order", rowsOf: orderRows },
 	expenses: { kind: "expense", rowsOf: expenseRows },
-	menu: { kind: "product", rowsOf: menuRows, headers: ITEM_HEADERS },
+	menu: { kind: "product", rowsOf: menuRows },
+	ingredients: { kind: "item", rowsOf: ingredientRows },
+	recipes: { kind: "product", andKind: "item", rowsOf: recipeRows },
 	stock: { kind: "item", rowsOf: stockRows },
 	movements: { kind: "stockEntry", rowsOf: movementRows },
 };
 
 /** Writes `list`, records of the export's kind, in steps. Returns the text, or null for no rows. */
 export function* writeExport(name, list, records) {
-	let { headers } = EXPORTS[name];
+	let headers;
 	const { business } = records;
 	const helpers = {
 		records,

@@ -1,9 +1,9 @@
-/** Picks the name, category and prices, still as text, out of each row of an items file. */
-import { headerKey, loyverseColumns } from "./headers.js";
-import { tidy } from "./text.js";
+/** Picks the name, category and offers, still as text, out of each row of an items file. */
+import { headerKey, optionColumns } from "./headers.js";
+import { isNo, isYes, textsOf, tidy } from "./text.js";
 
 /** "M: 7.50 / L: 9.50" is two variants in one cell. */
-function splitOffers(price) {
+function splitPrices(price) {
 	const parts = price.split(/[/|;]/).map((part) => part.split(":").map((text) => text.trim()));
 	const labelled = parts.every((part) => part.length === 2 && /\p{L}/u.test(part[0]));
 	return labelled
@@ -11,31 +11,52 @@ function splitOffers(price) {
 		: [{ variant: "", price }];
 }
 
+/** True if any of the cells says yes, false if one says no, and undefined if none says. */
+function flagIn(cells, indexes) {
+	const texts = textsOf(cells, indexes);
+	if (texts.some(isYes)) return true;
+	return texts.some(isNo) ? false : undefined;
+}
+
+function isOffSale(cells, extras) {
+	const available = flagIn(cells, extras.available);
+	return available === undefined ? flagIn(cells, extras.offSale) : !available;
+}
+
 /**
- * Returns a function to call on each row in order. It gives
- * `{ line, name, category, offers: [{ variant, price }] }`, or null for a row that is no product.
+ * Returns the `otherColumns` that it reads, and `readEntry`, to call on each row in order. That gives
+ * `{ line, name, category, offers: [{ variant, price, cost, offSale }] }`, or null for a row that is
+ * no product.
  */
-export function createEntryReader(headers, columns, answers) {
+export function createEntryReader({ headers, columns, extras }, answers) {
 	const keys = headers.map(headerKey);
-	const loyverse = loyverseColumns(keys);
+	const options = optionColumns(keys);
 	const usesOptions =
-		loyverse.options.includes(columns.variant) ||
+		options.includes(columns.variant) ||
 		(columns.variant === null && answers.columns?.variant !== null);
-	const variantColumns = usesOptions ? loyverse.options : [columns.variant];
-	const componentColumn = keys.indexOf("skuofincludeditem");
+	const variantColumns = usesOptions ? options : [columns.variant];
+	const handleColumn = keys.indexOf("handle");
+	const componentColumn = keys.findIndex((key) =>
+		/^(?:skuofincludeditem|refdelcomponente)$/.test(key),
+	);
 	const byHandle = new Map();
 
-	return ({ line, cells }) => {
+	function readEntry({ line, cells }) {
 		const cell = (index) => tidy(cells[index]);
-		const handle = cell(loyverse.handle);
 		const own = { name: cell(columns.name), category: cell(columns.category) };
 		const price = cell(columns.price);
 		const variant = variantColumns.map(cell).filter(Boolean).join(" / ");
 		// Loyverse lists the parts of a composite item on rows of their own.
 		if (!own.name && !price && !variant && cell(componentColumn)) return null;
 
-		if (handle && own.name) byHandle.set(handle, own);
-		const offers = variant ? [{ variant, price }] : splitOffers(price);
-		return { line, ...(byHandle.get(handle) ?? own), offers };
-	};
+		// A variant's row may leave out the name. Without handles, it belongs to the last name above.
+		const handle = cell(handleColumn);
+		if (own.name) byHandle.set(handle, own);
+		const product = ((handle || variant) && byHandle.get(handle)) || own;
+		const details = { cost: cell(extras.cost[0]), offSale: isOffSale(cells, extras) };
+		const prices = variant ? [{ variant, price }] : splitPrices(price);
+		return { line, ...product, offers: prices.map((offer) => ({ ...offer, ...details })) };
+	}
+	const optionPairs = usesOptions ? options.flatMap((index) => [index - 1, index]) : [];
+	return { readEntry, otherColumns: [handleColumn, ...optionPairs] };
 }

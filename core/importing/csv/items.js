@@ -1,15 +1,18 @@
 /** Reads the rows of an items file into products, with their variants gathered. */
-import { min, sum } from "../../base/decimal.js";
+import { isZero, min, sum } from "../../base/decimal.js";
 import { LIMITS } from "../../base/limits.js";
 import { headerKey } from "./headers.js";
 import { createEntryReader } from "./itemEntries.js";
-import { NumberColumn } from "./numberColumn.js";
+import { costColumn, moneyColumn } from "./numberColumn.js";
 import { eachInSteps } from "./steps.js";
-import { isTotalLabel, nameFault, quoted, tidy } from "./text.js";
+import { isTotalLabel, isYes, nameFault, quoted, textsOf } from "./text.js";
 
 /** Files an offer under its product, or returns why it can't be. */
-function addOffer(products, { line, name, category }, variant, price) {
-	const fault = (variant && nameFault(variant, "variant")) || price.fault;
+function addOffer(products, { line, name, category }, offer, { prices, costs }) {
+	const { variant, offSale } = offer;
+	const price = prices.read(offer.price);
+	const cost = /\d/.test(offer.cost) ? costs.read(offer.cost) : { value: "0" };
+	const fault = (variant && nameFault(variant, "variant")) || price.fault || cost.fault;
 	if (fault) return fault;
 	const key = `${name}\n${category}`.toLowerCase();
 	if (!products.has(key)) products.set(key, { line, name, category, offers: new Map() });
@@ -19,19 +22,48 @@ function addOffer(products, { line, name, category }, variant, price) {
 	if (variant && offers.size - Number(offers.has("")) >= LIMITS.lines) {
 		return `A product can have up to ${LIMITS.lines} variants.`;
 	}
-	offers.set(variant.toLowerCase(), { line, name: variant, price: price.value });
+	offers.set(variant.toLowerCase(), {
+		line,
+		name: variant,
+		price: price.value,
+		cost: cost.value,
+		offSale,
+	});
 	return null;
+}
+
+// Other tills write a cost of 0 for one that was never entered.
+const withCost = (offer) => (offer && !isZero(offer.cost) ? { cost: offer.cost } : {});
+
+/** A variant can't be off sale by itself, so it is taken out of a product that is still sold. */
+function dropOffSaleVariants({ name, offers }) {
+	const offSale = [...offers].filter(([, offer]) => offer.offSale);
+	if (offSale.length === offers.size || offers.get("")?.offSale) return [];
+	for (const [key] of offSale) offers.delete(key);
+	return offSale.map(([, offer]) => ({
+		line: offer.line,
+		reason: `${quoted(`${name} ${offer.name}`)} is off sale.`,
+	}));
 }
 
 function toRow({ line, name, category, offers }, fromSquare) {
 	const variants = [...offers.values()]
 		.filter((offer) => offer.name)
-		.map((offer) => ({ name: offer.name, price: offer.price }));
+		.map((offer) => ({ name: offer.name, price: offer.price, ...withCost(offer) }));
 	const price =
 		offers.get("")?.price ?? variants.map((variant) => variant.price).reduce((a, b) => min(a, b));
 	// Square gives a product without variations a single one called "Regular".
 	const plain = fromSquare && offers.size === 1 && offers.has("regular");
-	return { line, name, price, category, variants: plain ? [] : variants };
+	const { offSale } = offers.get("") ?? [...offers.values()][0];
+	return {
+		line,
+		name,
+		price,
+		category,
+		variants: plain ? [] : variants,
+		...withCost(offers.get(plain ? "regular" : "")),
+		...(offSale !== undefined && { offSale }),
+	};
 }
 
 const looksLikeTotals = ({ name, category }) =>
@@ -45,30 +77,35 @@ function endsWithTotals(entries, prices) {
 	return !last.offers[0].price || amounts.pop() === sum(amounts);
 }
 
-export function* readItems({ headers, body, columns }, answers) {
-	const prices = new NumberColumn({
-		label: "price",
-		limit: LIMITS.amount,
-		places: answers.currencyDigits,
-	});
-	const keys = headers.map(headerKey);
-	const archivedColumn = keys.indexOf("archived");
-	const readEntry = createEntryReader(headers, columns, answers);
+/** SumUp names a product on a row with no price, above those of its variants. */
+function isHeading({ name, offers: [offer] }, next) {
+	return !offer.price && !offer.variant && next?.name === name && Boolean(next.offers[0].variant);
+}
+
+export function* readItems(sheet, answers) {
+	const { headers, body, extras } = sheet;
+	const prices = moneyColumn("price", answers);
+	const costs = costColumn("cost", answers);
+	const { readEntry, otherColumns } = createEntryReader(sheet, answers);
 
 	const entries = [];
 	const skipped = [];
 	yield* eachInSteps(body, [0.1, 0.5], (row) => {
 		const entry = readEntry(row);
 		if (!entry) return;
-		if (/^(?:y|yes|true)$/i.test(tidy(row.cells[archivedColumn]))) {
+		if (textsOf(row.cells, extras.archived).some(isYes)) {
 			skipped.push({ line: row.line, reason: `${quoted(entry.name)} is archived.` });
 			return;
 		}
-		entry.offers.forEach(({ price }) => prices.add(price, row.line));
+		for (const { price, cost } of entry.offers) {
+			prices.add(price, row.line);
+			costs.add(cost, row.line);
+		}
+		if (entries.length > 0 && isHeading(entries.at(-1), entry)) entries.pop();
 		entries.push(entry);
 	});
 
-	const question = prices.settle(answers.decimalMark);
+	const question = prices.settle(answers.decimalMark) ?? costs.settle(answers.decimalMark, prices);
 	if (question) return { question };
 	if (endsWithTotals(entries, prices)) entries.pop();
 
@@ -80,15 +117,16 @@ export function* readItems({ headers, body, columns }, answers) {
 		const reason =
 			fault ||
 			entry.offers
-				.map(({ variant, price }) => addOffer(products, entry, variant, prices.read(price)))
+				.map((offer) => addOffer(products, entry, offer, { prices, costs }))
 				.find(Boolean);
 		if (reason) skipped.push({ line: entry.line, reason });
 	});
 
 	const rows = [];
-	const fromSquare = keys.includes("variationname");
-	yield* eachInSteps([...products.values()], [0.9, 1], (product) =>
-		rows.push(toRow(product, fromSquare)),
-	);
-	return { rows, skipped };
+	const fromSquare = headers.map(headerKey).includes("variationname");
+	yield* eachInSteps([...products.values()], [0.9, 1], (product) => {
+		skipped.push(...dropOffSaleVariants(product));
+		rows.push(toRow(product, fromSquare));
+	});
+	return { rows, skipped, otherColumns };
 }

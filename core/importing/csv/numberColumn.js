@@ -1,5 +1,6 @@
 /** A column of numbers, whose decimal mark is decided from all of its values. */
-import { compare, isNegative, round } from "../../base/decimal.js";
+import { compare, FINE_PLACES, isNegative, round } from "../../base/decimal.js";
+import { LIMITS } from "../../base/limits.js";
 import { numberReadings } from "./numbers.js";
 import { quoted } from "./text.js";
 
@@ -10,7 +11,10 @@ const otherMark = (mark) => (mark === "." ? "," : ".");
 
 /** Show it every value with `add`, then `settle` it, then `read` each value. */
 export class NumberColumn {
-	constructor({ label, limit, places }) {
+	/** In a column that is `usuallyWhole`, such as one of rupiah, 14.000 is fourteen thousand. */
+	constructor({ label, limit, places, signed = false, usuallyWhole = places === 0 }) {
+		this.signed = signed;
+		this.usuallyWhole = usuallyWhole;
 		this.label = label;
 		this.limit = limit;
 		this.places = places ?? DEFAULT_PLACES;
@@ -42,7 +46,7 @@ export class NumberColumn {
 		if (proven) return this.proofs[proven] >= this.doubts[proven].length ? proven : undefined;
 		const written = MARKS.filter((mark) => this.proofs[mark] || this.doubts[mark].length);
 		if (written.length > 1) return undefined;
-		return this.places === 0 ? otherMark(written[0]) : neighbour?.provenMark();
+		return this.usuallyWhole ? otherMark(written[0]) : neighbour?.provenMark();
 	}
 
 	/** Fixes the decimal mark, or returns the question that would. */
@@ -72,11 +76,25 @@ export class NumberColumn {
 	read(text) {
 		if (!text) return { fault: `The ${this.label} is missing.` };
 		const refuse = (why) => ({ fault: `The ${this.label} ${quoted(text)} ${why}.` });
-		const readings = this.readings.get(text);
+		const readings = this.readings.get(text) ?? numberReadings(text);
 		if (!readings) return refuse("isn't a number");
 		const value = readings[this.mark] ?? readings[otherMark(this.mark)];
-		if (isNegative(value)) return refuse("is below zero");
-		if (compare(value, this.limit) > 0) return refuse(`is over ${this.limit.toLocaleString("en")}`);
+		if (isNegative(value) && !this.signed) return refuse("is below zero");
+		if (Math.abs(value) > this.limit) return refuse(`is over ${this.limit.toLocaleString("en")}`);
 		return { value: round(value, this.places) };
 	}
 }
+
+export const quantityColumn = (label, options) =>
+	new NumberColumn({ label, limit: LIMITS.quantity, ...options });
+
+export const moneyColumn = (label, { currencyDigits }, options) =>
+	new NumberColumn({ label, limit: LIMITS.amount, places: currencyDigits, ...options });
+
+/** Costs keep their parts of a coin. */
+export const costColumn = (label, answers, options) =>
+	moneyColumn(label, answers, {
+		places: FINE_PLACES,
+		usuallyWhole: answers.currencyDigits === 0,
+		...options,
+	});

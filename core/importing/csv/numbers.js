@@ -42,3 +42,7 @@ export function numberReadings(text) {
 	const readings = { ".": readWith("."), ",": readWith(",") };
 	return readings["."] || readings[","] ? readings : null;
 }
+
+/** Spells a decimal so that its point can't be taken for a thousands mark: 1.125 is "1.1250". */
+export const unmistakable = (value) =>
+	/^-?[1-9]\d{0,2}\.\d{3}$/.test(value) ? `${value}0` : value;

@@ -4,7 +4,9 @@ const isNumberTail = (cell = "") => /^\d{1,3}(?:\.\d+)? ?\p{Sc}?$/u.test(cell);
 
 /** Returns a function that gives the reason to skip a row's cells, or null. */
 export function createShiftCheck(headers, columns, delimiter) {
-	const numberColumns = [columns.price, columns.qty, columns.total].filter(Number.isInteger);
+	const numberColumns = ["price", "qty", "total", "stock", "yield"]
+		.map((field) => columns[field])
+		.filter(Number.isInteger);
 	const mark = delimiter === "\t" ? "a tab" : `“${delimiter}”`;
 
 	// "Tea,2,50" fits under name,price,category, but is not a tea at 2 in category 50.

@@ -25,3 +25,14 @@ export async function finishWithPauses(steps, pause) {
 	}
 	return step.value;
 }
+
+/** Returns a Map from each key to its rows. */
+export function* groupRows(rows, keyOf, span = [0, 1]) {
+	const groups = new Map();
+	yield* eachInSteps(rows, span, (row) => {
+		const key = keyOf(row);
+		if (groups.has(key)) groups.get(key).push(row);
+		else groups.set(key, [row]);
+	});
+	return groups;
+}

@@ -18,6 +18,27 @@ export const TEMPLATES = {
 			},
 		]),
 	},
+	ingredients: {
+		fileName: "awning-ingredients-template.csv",
+		text: writeCsv(
+			["ingredient", "price paid", "quantity", "unit", "stock"],
+			[
+				["Flour", "18.50", "25", "kg", "12"],
+				["Bananas", "2.40", "12", "pc", "30"],
+			],
+		),
+	},
+	recipes: {
+		fileName: "awning-recipes-template.csv",
+		text: writeCsv(
+			["product", "ingredient", "quantity", "unit", "yield", "variant"],
+			[
+				["Banana bread", "Flour", "500", "g", "10", ""],
+				["Banana bread", "Bananas", "6", "pc", "10", ""],
+				["Iced tea", "Tea leaves", "8", "g", "1", "Large"],
+			],
+		),
+	},
 	sales: {
 		fileName: "awning-sales-template.csv",
 		text: writeCsv(

@@ -29,3 +29,8 @@ export function nameFault(text, label) {
 
 export const isTotalLabel = (text) =>
 	/^(?:(?:grand |sub[ -]?)?total(?:s|es?)?|sum|summe|gesamt) ?:?$/i.test(text);
+
+export const textsOf = (cells, indexes) => indexes.map((index) => tidy(cells[index]));
+
+export const isYes = (text) => /^(?:y|yes|true|1|x|✓|s[ií]|sim|oui|ja|ya)$/i.test(text);
+export const isNo = (text) => /^(?:n|no|false|0|não|non|nein|nee|tidak)$/i.test(text);

@@ -1,17 +1,45 @@
 /** Writes products in the form that the items import reads back unchanged. */
-import { compare, min } from "../../base/decimal.js";
+import { add, compare, min } from "../../base/decimal.js";
+import { boughtItemOf } from "../../stock/plainCost.js";
+import { isOffSale } from "../products.js";
+import { unmistakable } from "./numbers.js";
 import { writeCsv } from "./write.js";
 
-export const ITEM_HEADERS = ["name", "price", "category", "variant"];
-
-export function productRows({ name, price, category, variants = [] }) {
-	const own = [name, price, category, ""];
+function productRows({ name, price, category, cost, offSale, variants = [] }) {
+	const rowOf = (offer) => ({
+		name,
+		price: unmistakable(offer.price),
+		category,
+		variant: offer.name,
+		cost: unmistakable(offer.cost),
+		"off sale": { true: "yes", false: "no" }[offSale],
+	});
+	const own = rowOf({ price, cost });
 	if (!variants.length) return [own];
-	const rows = variants.map((variant) => [name, variant.price, category, variant.name]);
 	// Without a row of its own, a product is read at its cheapest variant's price.
 	const cheapest = variants.map((variant) => variant.price).reduce((a, b) => min(a, b));
-	return compare(price, cheapest) === 0 ? rows : [own, ...rows];
+	return [...(cost || compare(price, cheapest) !== 0 ? [own] : []), ...variants.map(rowOf)];
 }
 
-/** Takes `{ name, price, category, variants: [{ name, price }] }`, with each price in full. */
-export const writeItemsCsv = (products) => writeCsv(ITEM_HEADERS, products.flatMap(productRows));
+/** The menu export's rows for a stored product. Its cost is there only if it is a plain one. */
+export function menuRows(product, { records }) {
+	if (product.archived) return [];
+	const costOf = (variantId) => boughtItemOf(records, product, variantId)?.unitCost;
+	return productRows({
+		...product,
+		price: product.basePrice,
+		cost: costOf(),
+		offSale: isOffSale(product),
+		variants: product.variants.map(({ id, name, priceDelta }) => ({
+			name,
+			price: add(product.basePrice, priceDelta),
+			cost: costOf(id),
+		})),
+	});
+}
+
+/** Takes rows as the import reads them, with each price in full. */
+export function writeItemsCsv(products) {
+	const rows = products.flatMap(productRows);
+	return writeCsv(Object.keys(rows[0]), rows);
+}

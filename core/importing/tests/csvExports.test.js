@@ -31,7 +31,9 @@ const LINES = {
 	sales: ['2027-01-09,"\'=1+1",2,5.4,,0.5,Main stall'],
 	orders: ['2027-01-09,12:00,A1,"\'=1+1",,,3,3,0.9,8.1,2.7,5.4,USD,Cash,Queued,Main stall,Ana,,'],
 	expenses: ['2027-01-09,Stall fee,8,,"\'@gate, paid",Main stall,Ana'],
-	menu: ['"\'=1+1",3,,', '"\'=1+1",4,,Large'],
+	menu: ['"\'=1+1",3,,,,no', '"\'=1+1",4,,Large,,no'],
+	ingredients: ["cup,0.25,1,pc,8,,pc,Ingredient,Main stall"],
+	recipes: ['"\'=1+1",cup,1,pc,1,,,Product,Ingredient'],
 	stock: ["cup,Ingredient,8,pc,0.25,2,,Main stall"],
 	movements: [
 		"2027-01-09,12:00,cup,10,pc,Adjustment,Opening stock,,Main stall,Ana",
@@ -49,6 +51,9 @@ for (const name of Object.keys(EXPORTS)) {
 
 test("importing the menu's export changes nothing", () => {
 	const { rows } = finish(readImport(finish(readTable(new TextEncoder().encode(textOf("menu"))))));
-	const { counts } = finish(previewItems(records, rows));
-	assert.deepEqual(counts, { added: 0, restored: 0, updated: 0, unchanged: 1 });
+	const { matches } = finish(previewItems(records, rows));
+	assert.deepEqual(
+		matches.map(({ outcome }) => outcome),
+		["unchanged"],
+	);
 });

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { finish } from "../csv/steps.js";
 import { DAY } from "../../base/days.js";
 import { LEAVE_OUT, matchSales, previewItems, previewSales } from "../preview.js";
-import { importProduct } from "../products.js";
+import { importProducts } from "../products.js";
 import { importDay, removeImportedDay } from "../sales.js";
 import { draftFaults, draftsFrom } from "../scanDrafts.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
@@ -45,7 +45,7 @@ function openStall() {
 
 function importItems(stall, rows) {
 	const { matches } = finish(previewItems(stall.records(), rows));
-	stall.change((draft) => matches.forEach((match) => importProduct(draft, match, newId)));
+	stall.change((draft) => importProducts(draft, matches, { newId }));
 	return matches.map(({ outcome }) => outcome);
 }
 

@@ -82,6 +82,20 @@ export function routeRows({ locationId, invitedId }) {
 			},
 			names: true,
 		},
+		"POST /imports/sales/preview": {
+			who: "owner",
+			body: { locationId, rows: [{ date: "2025-03-01", product: "Tea", qty: "2", total: "6" }] },
+			names: true,
+		},
+		"POST /imports/ingredients": {
+			who: "owner",
+			body: { locationId, rows: [{ name: "Mint", unit: "g", unitCost: "0.02", stock: "50" }] },
+			names: true,
+		},
+		"POST /imports/recipes": {
+			who: "owner",
+			body: { rows: [{ product: "Tea", lines: [{ ingredient: "Cup", qty: "1" }] }] },
+		},
 		"DELETE /imports/sales": {
 			who: "owner",
 			query: { locationId, from: "2025-03-01", to: "2025-03-31" },

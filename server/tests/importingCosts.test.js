@@ -1,0 +1,181 @@
+/** Costing a menu from files: plain costs, ingredients and recipes, and the exports that read back. */
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { productCost, unitCosts } from "@awning/core/catalogue/costing.js";
+import { EXPORTS, writeExport } from "@awning/core/importing/csv/exports.js";
+import { finish } from "@awning/core/importing/csv/steps.js";
+import { onHand } from "@awning/core/stock/stock.js";
+import { signUp } from "../../dev/harness/actors.js";
+import { saleOf } from "../../dev/harness/stall.js";
+import { startScratchServer } from "../../dev/server.js";
+import { importFile } from "./support/importFile.js";
+
+const server = await startScratchServer();
+after(server.stop);
+
+async function itemsOf(owner) {
+	const records = await owner.records();
+	const describe = ({ id, name, kind, unit }) =>
+		`${name}, ${kind}: ${onHand(records, id, owner.locationId)} ${unit} at ${unitCosts(records)(id)}`;
+	return records.all("item").map(describe).sort();
+}
+
+async function costsOf(owner) {
+	const records = await owner.records();
+	const costs = records
+		.all("product")
+		.flatMap((product) =>
+			[{}, ...product.variants].map(({ id, name = "" }) => [
+				`${product.name} ${name}`.trim(),
+				productCost(records, { productId: product.id, variantId: id }),
+			]),
+		);
+	return Object.fromEntries(costs);
+}
+
+async function exported(owner, name) {
+	const records = await owner.records();
+	const { kind, andKind } = EXPORTS[name];
+	const list = [kind, andKind].filter(Boolean).flatMap((each) => records.all(each));
+	return finish(writeExport(name, list, records));
+}
+
+const MENU = [
+	"Name,Category,Variant,Price,Cost,Available for sale [Quay]",
+	"Cola,Cans,,1.50,1.125,Y",
+	"Juice,Cans,Small,2.00,0.60,Y",
+	"Juice,Cans,Large,3.00,0.90,Y",
+	"Scone,Bakes,,2.50,0.70,Y",
+	"Tart,Bakes,,3.00,0.00,N",
+	"Chai,Hot,Small,3.00,,Y",
+	"Chai,Hot,Large,4.00,,Y",
+];
+const INGREDIENTS = [
+	"Name,Price paid,Quantity,Unit,Stock",
+	"Flour,30.00,25,kg,2.5",
+	"Sugar,1.00,500g,,1 kg",
+	"Milk,1.20,1,Litre,",
+	"Eggs,3.00,1,dozen,2",
+];
+const RECIPES = [
+	"Product,Size,Ingredient,Quantity,Unit,Yield",
+	"Scone,,Flour,½,kg,10",
+	",,Eggs,2,,",
+	"Chai,,Milk,200,ml,",
+	"Chai,L,Milk,0.3,l,",
+	",,Syrup,20,ml,",
+	"Syrup,,Sugar,500,g,800",
+];
+
+async function openBakery() {
+	const owner = await signUp(server);
+	for (const file of [MENU, INGREDIENTS, RECIPES]) {
+		assert.deepEqual((await importFile(owner, file)).reasons, []);
+	}
+	return owner;
+}
+
+test("a cost sheet in rupiah gives ingredients, and no products", async () => {
+	const owner = await signUp(server);
+	const sheet = [
+		"Belanja;;;",
+		"Ingredient;Price paid;Quantity;Unit",
+		"Rice;65.000;5;Kg",
+		"Cheese;24.500;200;gr",
+		"Limes;9.000;12;pcs",
+		"Oil;36.000;2;Litre",
+		"Salt;4.000;1;pinch",
+	];
+	const { reasons } = await importFile(owner, sheet, { currencyDigits: 0 });
+	assert.deepEqual(reasons, ["“pinch” isn't a unit. Use g, kg, ml, l or pc."]);
+	assert.deepEqual(await itemsOf(owner), [
+		"Cheese, ingredient: 0 g at 122.5",
+		"Limes, ingredient: 0 pc at 750",
+		"Oil, ingredient: 0 ml at 18",
+		"Rice, ingredient: 0 g at 13",
+	]);
+	assert.deepEqual(await costsOf(owner), {});
+});
+
+test("three files cost a menu, a recipe takes over from a plain cost, and a repeat changes nothing", async () => {
+	const owner = await openBakery();
+	assert.deepEqual(await costsOf(owner), {
+		Cola: "1.125",
+		Juice: null,
+		"Juice Small": "0.6",
+		"Juice Large": "0.9",
+		Scone: "0.11",
+		Tart: null,
+		Chai: "0.24",
+		"Chai Small": "0.24",
+		"Chai Large": "0.385",
+	});
+	const { tables } = await owner.records();
+	const tart = [...tables.product.values()].find(({ name }) => name === "Tart");
+	assert.deepEqual(tart.availableAt, []);
+	for (const file of [MENU, INGREDIENTS, RECIPES]) {
+		assert.deepEqual([...new Set((await importFile(owner, file)).outcomes)], ["unchanged"]);
+	}
+	assert.deepEqual((await owner.records()).tables, tables);
+});
+
+test("a newer sheet changes prices, but not stock that has moved, nor mass into volume", async () => {
+	const owner = await openBakery();
+	const { reasons } = await importFile(owner, [
+		"Ingredient,Price per kg,Stock",
+		"flour,1.50,9",
+		"Milk,2.00,1",
+	]);
+	assert.deepEqual(reasons, ["You count “Milk” in ml, and g can't be turned into that."]);
+	assert.ok((await itemsOf(owner)).includes("Flour, ingredient: 2500 g at 0.0015"));
+	await importFile(owner, ["name,price,cost", "Cola,1.50,0.95"]);
+	assert.equal((await costsOf(owner)).Cola, "0.95");
+});
+
+test("a recipe with a bad line is left out whole, and says why", async () => {
+	const owner = await openBakery();
+	const before = await costsOf(owner);
+	const faults = {
+		"Scone,Saffron,1,g": /“Saffron” isn't one of your items/,
+		"Scone,Milk,50,g": /You count “Milk” in ml/,
+		"Scone,Milk,a splash,": /isn't a number.*“Scone” is left out/,
+		"Scone,Milk, whole,50,ml": /Line 3 can't be read/,
+	};
+	const reasonsFor = async (...rows) =>
+		(await importFile(owner, ["product,ingredient,quantity,unit", ...rows])).reasons.join();
+	for (const [row, reason] of Object.entries(faults)) {
+		assert.match(await reasonsFor("Scone,Flour,90,g", row), reason);
+	}
+	assert.match(await reasonsFor("Waffle,Flour,90,g"), /“Waffle” isn't on your menu/);
+	assert.match(
+		await reasonsFor("Scone,Icing,9,g", "Icing,Sugar,90,g"),
+		/how much a batch of “Icing” makes/,
+	);
+	assert.deepEqual(await costsOf(owner), before);
+});
+
+test("every export that has an import reads back to the same figures, here and in a new business", async () => {
+	const owner = await openBakery();
+	const chai = (await owner.records()).all("product").find(({ name }) => name === "Chai");
+	const names = ["ingredients", "menu", "recipes"];
+	const twin = await signUp(server);
+	for (const name of names) await importFile(twin, await exported(owner, name));
+	assert.deepEqual(await itemsOf(twin), await itemsOf(owner));
+	assert.deepEqual(await costsOf(twin), await costsOf(owner));
+
+	await owner.send(
+		"order.sell",
+		saleOf(owner.locationId, [
+			{ productId: chai.id, variantId: chai.variants[1].id, qty: 2, unitPrice: 4 },
+		]),
+	);
+	await importFile(twin, await exported(owner, "sales"));
+	const lines = async (who, name) => (await exported(who, name)).split("\r\n").sort();
+	for (const name of ["sales", "menu", "recipes"]) {
+		assert.deepEqual(await lines(twin, name), await lines(owner, name));
+	}
+	for (const name of [...names, "stock"]) {
+		const { outcomes, reasons } = await importFile(owner, await exported(owner, name));
+		assert.deepEqual([name, ...new Set(outcomes), ...reasons], [name, "unchanged"]);
+	}
+});
