@@ -1,5 +1,6 @@
 /** The sizes past which input is refused, shared by the forms and the server. */
-const MEGABYTE = 1024 * 1024;
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
 
 export const LIMITS = {
 	nameLength: 120,
@@ -9,13 +10,16 @@ export const LIMITS = {
 	recipeDepth: 10,
 	quantity: 1e9,
 	amount: 1e12,
-	commandBytes: 250 * 1024,
+	commandBytes: 250 * KILOBYTE,
 	batchCommands: 200,
 	batchBytes: 4 * MEGABYTE,
 	requestsAtOnce: 40,
 	bodyBytesAtOnce: 16 * MEGABYTE,
 	photosAtOnce: 4,
 	lockSeconds: 5,
+	changeBytes: 64 * MEGABYTE,
+	historyPageBytes: 4 * MEGABYTE,
+	strayPhotos: 100,
 	imageBytes: 10 * MEGABYTE,
 	imagePixels: 40e6,
 	imageSide: 1600,
@@ -27,4 +31,21 @@ export const LIMITS = {
 	inviteDays: 7,
 };
 
+/**
+ * How many `records` of a kind one business may keep, the `bytes` that they may take together as
+ * JSON, and the bytes that `each` may. Every kind that isn't history needs a line, as it is read whole.
+ */
+export const RECORD_LIMITS = {
+	location: { name: "locations", records: 200 },
+	member: { name: "past and present team members", records: 1000, bytes: 2 * MEGABYTE },
+	item: { name: "items", records: 10_000, bytes: 4 * MEGABYTE },
+	product: { name: "products", records: 10_000, bytes: 8 * MEGABYTE, each: 250 * KILOBYTE },
+	recipe: { name: "recipes", records: 20_000, bytes: 8 * MEGABYTE },
+	level: { name: "stock levels", records: 50_000 },
+	event: { name: "events", records: 3000, bytes: 4 * MEGABYTE },
+	eventPlan: { name: "saved plans", records: 3000, bytes: 16 * MEGABYTE },
+	heldSale: { name: "sales held for the owner", records: 20_000, bytes: 24 * MEGABYTE },
+};
+
+export const kilobytes = (bytes) => `${bytes / KILOBYTE} KB`;
 export const megabytes = (bytes) => `${bytes / MEGABYTE} MB`;

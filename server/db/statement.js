@@ -12,6 +12,12 @@ function nameFor(text) {
 /** Runs a statement that PostgreSQL should plan once on each connection, not every time. */
 export const runPrepared = (db, text, values) => db.query({ name: nameFor(text), text, values });
 
+function rowsOf(kind, conditions = [], ending = "") {
+	const { name, selectList, businessColumn } = TABLES[kind];
+	const where = [`${businessColumn} = $1::text`, ...conditions].join(" AND ");
+	return `(SELECT ${selectList} FROM ${name} t WHERE ${where} ${ending})`;
+}
+
 export class Statement {
 	constructor(businessId) {
 		this.values = [businessId];
@@ -26,11 +32,28 @@ export class Statement {
 		`version BETWEEN ${this.bind(version + 1)} AND ${Number.MAX_SAFE_INTEGER}`;
 
 	/** An expression for the business's records of a kind, as a JSON array. */
-	records(kind, conditions = [], ending = "", forEach = "") {
-		const { name, selectList, businessColumn } = TABLES[kind];
-		const where = [`${businessColumn} = $1::text`, ...conditions].join(" AND ");
-		return `(SELECT coalesce(json_agg(r), '[]')
-			FROM ${forEach} (SELECT ${selectList} FROM ${name} t WHERE ${where} ${ending}) r)`;
+	records(kind, conditions, ending, forEach = "") {
+		return `(SELECT coalesce(json_agg(r), '[]') FROM ${forEach} ${rowsOf(kind, conditions, ending)} r)`;
+	}
+
+	/** As `records`, but gives the `rows` that start within `bytes`, and how many were `found`. */
+	page(kind, conditions, ending, bytes) {
+		return `(SELECT json_build_object('found', count(*), 'rows',
+				coalesce(json_agg(record) FILTER (WHERE coalesce(start, 0) < ${this.bind(bytes)}), '[]'))
+			FROM (SELECT record, sum(octet_length(record::text))
+					OVER (ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING) AS start
+				FROM ${rowsOf(kind, conditions, ending)} r, to_json(r) record) weighed)`;
+	}
+
+	/** An expression for how many `records` of a kind the business has, and their `bytes` as JSON. */
+	usage(kind) {
+		return `(SELECT json_build_object('records', count(*),
+			'bytes', coalesce(sum(octet_length(to_json(r)::text)), 0)) FROM ${rowsOf(kind)} r)`;
+	}
+
+	/** An expression's value as text, or null if that is longer than `bytes`. */
+	textWithin(expression, bytes) {
+		return `(SELECT value FROM concat(${expression}) value WHERE octet_length(value) <= ${this.bind(bytes)})`;
 	}
 
 	/** Looks each id up by itself. Given the list, PostgreSQL may read all that the business has. */

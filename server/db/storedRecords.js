@@ -3,6 +3,8 @@
  * yet loaded is noted as a miss: the caller loads the misses and runs its work again.
  */
 import { DAY } from "@awning/core/base/days.js";
+import { LIMITS, megabytes } from "@awning/core/base/limits.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { isHistory, KINDS } from "@awning/core/records/kinds.js";
 import { Statement } from "./statement.js";
 import { asTimestamp } from "./tables.js";
@@ -10,11 +12,18 @@ import { asTimestamp } from "./tables.js";
 // Work that keeps coming back for more of the catalogue is quicker with all of that kind.
 const LOADS_BEFORE_WHOLE = 3;
 
+export const changeTooLarge = () =>
+	new Refusal(
+		"tooLarge",
+		`That is too much at once. One change can read and write ${megabytes(LIMITS.changeBytes)} of records.`,
+	);
+
 class Shelf {
 	records = new Map();
 	isWhole = false;
 	loadedSince = Infinity;
 	loads = 0;
+	usage = null;
 }
 
 const isCatalogue = (kind) => kind in KINDS && !isHistory(kind) && kind !== "heldSale";
@@ -33,6 +42,9 @@ function readOf(statement, kind, { whole, since, ids }) {
 export class StoredRecords {
 	shelves = {};
 	misses = new Map();
+	unmeasured = new Set();
+	/** How much has been loaded, as JSON. */
+	bytes = 0;
 
 	constructor(businessId) {
 		this.businessId = businessId;
@@ -57,23 +69,40 @@ export class StoredRecords {
 		return [...shelf.records.values()].filter((record) => record?.at >= at);
 	}
 
-	async loadMisses(db) {
+	/** How many `records` of a kind the business has, and their `bytes`. */
+	usage(kind) {
+		const { usage } = this.shelf(kind);
+		if (!usage) this.unmeasured.add(kind);
+		return usage ?? { records: 0, bytes: 0 };
+	}
+
+	get hasMisses() {
+		return this.misses.size > 0 || this.unmeasured.size > 0;
+	}
+
+	/** Refuses, before they reach this process, records of a kind that take more than `room` bytes. */
+	async loadMisses(db, room) {
 		const misses = [...this.misses].sort(([a], [b]) => (a < b ? -1 : 1));
 		this.misses.clear();
 		const statement = new Statement(this.businessId);
 		const reads = {};
 		for (const [kind, miss] of misses) {
 			miss.whole ||= isCatalogue(kind) && this.shelf(kind).loads >= LOADS_BEFORE_WHOLE;
-			reads[kind] = readOf(statement, kind, miss);
+			reads[kind] = statement.textWithin(readOf(statement, kind, miss), room);
 		}
+		for (const kind of this.unmeasured) reads[`${kind} usage`] = statement.usage(kind);
 		const loaded = await statement.select(db, reads);
+		for (const kind of this.unmeasured) this.shelf(kind).usage = loaded[`${kind} usage`];
+		this.unmeasured.clear();
 		for (const [kind, miss] of misses) {
+			if (loaded[kind] === null) throw changeTooLarge();
+			this.bytes += loaded[kind].length;
 			const shelf = this.shelf(kind);
 			shelf.loads += 1;
 			if (miss.whole) shelf.isWhole = true;
 			else if (miss.since !== undefined) shelf.loadedSince = miss.since;
 			else for (const id of miss.ids) shelf.records.set(id, null);
-			for (const record of loaded[kind]) shelf.records.set(record.id, record);
+			for (const record of JSON.parse(loaded[kind])) shelf.records.set(record.id, record);
 		}
 	}
 

@@ -1,6 +1,7 @@
 /** Runs `core`'s rules on a business's stored records, and writes what they change. */
-import { Draft } from "@awning/core/records/draft.js";
-import { StoredRecords } from "./storedRecords.js";
+import { LIMITS } from "@awning/core/base/limits.js";
+import { LimitedDraft } from "./limitedDraft.js";
+import { changeTooLarge, StoredRecords } from "./storedRecords.js";
 import { writeChanges } from "./writeChanges.js";
 
 const INCOMPLETE = Symbol("read records that weren't loaded");
@@ -21,8 +22,9 @@ function tombstonesFor(changes, stored) {
 /** Calls `work({ run, flush, db })`, writes its changes, and resolves to `{ result, hasWritten }`. */
 export async function inWorkspace(db, businessId, work) {
 	const stored = new StoredRecords(businessId);
-	let draft = new Draft(stored);
+	let draft = new LimitedDraft(stored);
 	let hasWritten = false;
+	const roomLeft = () => LIMITS.changeBytes - stored.bytes - draft.bytes;
 
 	/**
 	 * Calls `rule(draft)`, whole or not at all, and again until all that it reads is loaded. So a
@@ -33,12 +35,13 @@ export async function inWorkspace(db, businessId, work) {
 			try {
 				return draft.attempt(() => {
 					const result = rule(draft);
-					if (stored.misses.size > 0) throw INCOMPLETE;
+					if (stored.hasMisses) throw INCOMPLETE;
+					if (roomLeft() < 0) throw changeTooLarge();
 					return result;
 				});
 			} catch (error) {
-				if (stored.misses.size === 0) throw error;
-				await stored.loadMisses(db);
+				if (!stored.hasMisses) throw error;
+				await stored.loadMisses(db, roomLeft());
 			}
 		}
 	}
@@ -49,7 +52,7 @@ export async function inWorkspace(db, businessId, work) {
 		if (Object.keys(changes).length === 0) return;
 		await writeChanges(db, businessId, { ...changes, tombstone: tombstonesFor(changes, stored) });
 		stored.absorb(changes);
-		draft = new Draft(stored);
+		draft = new LimitedDraft(stored, draft.usage);
 		hasWritten = true;
 	}
 

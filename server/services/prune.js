@@ -1,13 +1,7 @@
 /** Deletes rows that have expired. Any process may do it, at any time. */
+import { PHOTO_IS_UNUSED } from "./media/strayPhotos.js";
+
 const PHOTO_IS_DUE = "checked_at < now() - interval '45 days'";
-// Scalar subqueries, so that each record is looked up by its key and no history is scanned.
-const PHOTO_IS_UNUSED = `NOT coalesce(
-	(SELECT proof_photo_id = p.id FROM orders
-		WHERE p.kind = 'order' AND id = p.record_id AND business_id = p.business_id),
-	(SELECT receipt_photo_id = p.id FROM expenses
-		WHERE p.kind = 'expense' AND id = p.record_id AND business_id = p.business_id),
-	(SELECT true FROM held_sales WHERE id = p.record_id AND business_id = p.business_id),
-	false)`;
 
 const EXPIRED = [
 	"DELETE FROM sign_in_codes WHERE expires_at < now()",

@@ -1,7 +1,8 @@
 /** What a rule puts on a record reaches the database, or the write fails and says why. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { KINDS } from "@awning/core/records/kinds.js";
+import { RECORD_LIMITS } from "@awning/core/base/limits.js";
+import { isHistory, KINDS } from "@awning/core/records/kinds.js";
 import { startScratchServer } from "../../dev/server.js";
 import { TABLES } from "../db/tables.js";
 import { applyRule } from "../services/sync/changeBusiness.js";
@@ -18,6 +19,11 @@ test("every kind of record has a table", () => {
 		Object.keys(KINDS).filter((kind) => !TABLES[kind]),
 		[],
 	);
+});
+
+test("every kind that is read whole has a limit", () => {
+	const unlimited = Object.keys(KINDS).filter((kind) => !isHistory(kind) && !RECORD_LIMITS[kind]);
+	assert.deepEqual(unlimited, ["business"]);
 });
 
 test("a field with no column fails its write, by name", async () => {

@@ -4,6 +4,7 @@ import { Refusal } from "@awning/core/base/refusal.js";
 import { visibleTo } from "@awning/core/sync/visibility.js";
 import { Statement } from "../../db/statement.js";
 import { cleanPhoto } from "./cleanPhoto.js";
+import { admitPhoto } from "./strayPhotos.js";
 import { loadViewer } from "../sync/viewer.js";
 
 async function findUpload(pool, businessId, id) {
@@ -36,10 +37,11 @@ export async function savePhoto(context, session, attachment, bytes) {
 	const order = kind === "order" && (await findHolder(pool, businessId, attachment));
 	if (order && proofAuthorOf(order) !== memberId) throw someoneElses();
 
+	const isUnused = await admitPhoto(pool, businessId, attachment);
 	const { rowCount } = await pool.query(
-		`INSERT INTO photos (business_id, id, member_id, kind, record_id, jpeg)
-		VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING`,
-		[businessId, id, memberId, kind, recordId, await cleanPhoto(businessId, bytes)],
+		`INSERT INTO photos (business_id, id, member_id, kind, record_id, unused, jpeg)
+		VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING`,
+		[businessId, id, memberId, kind, recordId, isUnused, await cleanPhoto(businessId, bytes)],
 	);
 	if (rowCount > 0) {
 		nudges.send(businessId, session.tokenHash);

@@ -1,6 +1,7 @@
 /** Pages through history that is older than a phone keeps, newest first. */
 import { z } from "zod";
 import * as field from "@awning/core/base/fields.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { EXACT_FILTERS } from "@awning/core/sync/history.js";
 import { KINDS, timeOf } from "@awning/core/records/kinds.js";
 import { Refusal } from "@awning/core/base/refusal.js";
@@ -53,9 +54,9 @@ export async function readHistory(context, session, kind, { before, limit, ...fi
 		conditions.push(`(day, ${time}, id) < (${day}::date, ${asTimestamp(moment)}, ${id}::text)`);
 	}
 	const order = `ORDER BY t.day DESC, ${time} DESC, t.id DESC LIMIT ${bind(limit)}`;
-	const read = { rows: statement.records(kind, conditions, order) };
-	const { rows } = await statement.select(context.pool, read, { prepared: false });
-	const last = rows.length === limit && rows.at(-1);
+	const read = { page: statement.page(kind, conditions, order, LIMITS.historyPageBytes) };
+	const { rows, found } = (await statement.select(context.pool, read, { prepared: false })).page;
+	const last = (found === limit || rows.length < found) && rows.at(-1);
 	return {
 		records: rows.map((row) => visibleTo(viewer, kind, row)).filter(Boolean),
 		next: last ? encodeCursor([last.day, timeOf(last), last.id]) : null,

@@ -2,6 +2,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { commandIdSchema } from "@awning/core/sync/commands.js";
 import { settleCommand, turnDown } from "@awning/core/sync/heldSales.js";
+import { kilobytes, LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { changeBusiness } from "./changeBusiness.js";
 import { inTurn } from "./pushOrder.js";
@@ -10,6 +11,13 @@ const NO_ID = {
 	id: null,
 	status: "refused",
 	error: { code: "invalid", message: "This change has no id." },
+};
+const OVERSIZED = {
+	status: "refused",
+	error: {
+		code: "limit",
+		message: `The limit is ${kilobytes(LIMITS.commandBytes)} for one change.`,
+	},
 };
 const UNEXPECTED = new Refusal("invalid", "The server couldn't apply this change.");
 
@@ -30,6 +38,10 @@ function preload(draft, commands) {
 	}
 }
 
+/** No phone can have stored such a command, so it is never held, even if it calls itself a sale. */
+const isOversized = ({ type, payload }) =>
+	Buffer.byteLength(JSON.stringify([type, payload])) > LIMITS.commandBytes;
+
 function settleAll(context, session, commands, settle = settleCommand) {
 	const now = context.now();
 	const ids = commands.map((command) => validId(command?.id));
@@ -44,7 +56,10 @@ function settleAll(context, session, commands, settle = settleCommand) {
 			const arrival = now - (commands.length - 1 - index);
 			const sender = { memberId: session.memberId, lastSyncAt: session.lastSyncAt, now: arrival };
 			const answer = (draft) => {
-				const { status, error = null } = settle(draft, commands[index], sender);
+				const command = commands[index];
+				const { status, error = null } = isOversized(command)
+					? OVERSIZED
+					: settle(draft, command, sender);
 				const result = { id, status, error };
 				draft.put("commandResult", result);
 				return result;
@@ -64,15 +79,18 @@ const isPermanent = (error) =>
 	/^(22|23|54)/.test(error.code) || error instanceof TypeError || error instanceof RangeError;
 
 async function settleBatch(context, session, commands) {
+	let reason = UNEXPECTED;
 	try {
 		return await settleAll(context, session, commands);
 	} catch (error) {
-		if (!isPermanent(error)) throw error;
-		context.logger.error({ err: error }, "a command failed unexpectedly");
+		if (error.code === "tooLarge") reason = error;
+		else if (isPermanent(error))
+			context.logger.error({ err: error }, "a command failed unexpectedly");
+		else throw error;
 	}
 	// One command must never block the rest, so find it by taking them singly.
 	if (commands.length === 1) {
-		const settle = (draft, command, sender) => turnDown(draft, command, UNEXPECTED, sender);
+		const settle = (draft, command, sender) => turnDown(draft, command, reason, sender);
 		return settleAll(context, session, commands, settle);
 	}
 	const results = [];
