@@ -25,7 +25,7 @@ export function createApp(context, { proxies, before }) {
 			response.set("Cache-Control", "no-store");
 			next();
 		})
-		.use(compression({ threshold: "16kb" }))
+		.use(compression({ threshold: "2kb" }))
 		.use(checkProtocol)
 		.use(routes.map((group) => group(context, guards)))
 		.use(notFound, sendError);

@@ -1,9 +1,12 @@
 /** An HTTP client for our server. Every failure is thrown as a `Refusal` that a screen can show. */
 import { create } from "axios";
+import { gzipSync, strToU8 } from "fflate";
 import { Refusal } from "@awning/core/base/refusal.js";
-import { PROTOCOL, PROTOCOL_HEADER } from "@awning/core/sync/protocol.js";
+import { PROTOCOL, PROTOCOL_HEADER, serverBehind } from "@awning/core/sync/protocol.js";
 
-const TIMEOUT = 15_000;
+export const TIMEOUT = 15_000;
+// A few sales go quickly enough as they are.
+const WORTH_COMPRESSING = 4096;
 
 export const unreachable = () =>
 	new Refusal("unreachable", "Can't reach the server. Check your connection and try again.");
@@ -15,12 +18,25 @@ function explain({ code: cause, config, response }) {
 	if (cause === "ECONNABORTED" || (!response && isOverdue(config)))
 		return new Refusal("timeout", "The server took too long to answer. Try again.");
 	// An answer that isn't in our form came from something in between, such as a Wi-Fi login page.
-	if (!response?.data?.error?.code) return unreachable();
-	const { code, message, ...details } = response.data.error;
+	const { error, protocol } = response?.data ?? {};
+	if (!error?.code) return unreachable();
+	// A gateway's refusal may look like ours, but it has no protocol number. Nor has a 1.0.0 server's.
+	if (!protocol && response.status < 500) return "field" in error ? serverBehind() : unreachable();
+	const { code, message, ...details } = error;
 	return new Refusal(code, message, { ...details, status: response.status });
 }
 
 export const isUnauthorized = (error) => error.details?.status === 401;
+
+/** Options that send a call's JSON gzipped. Android would strip a `Content-Encoding` header. */
+export const COMPRESSED = {
+	transformRequest(body, headers) {
+		const text = JSON.stringify(body);
+		const isLong = text.length > WORTH_COMPRESSING;
+		headers.setContentType(isLong ? "application/gzip" : "application/json");
+		return isLong ? gzipSync(strToU8(text)).buffer : text;
+	},
+};
 
 /** Calls resolve to the reply's body. */
 export function createHttp({ baseUrl, token, timeout = TIMEOUT } = {}) {

@@ -20,6 +20,7 @@ export const LIMITS = {
 	changeBytes: 64 * MEGABYTE,
 	historyPageBytes: 4 * MEGABYTE,
 	strayPhotos: 100,
+	pullBytes: 2 * MEGABYTE,
 	imageBytes: 10 * MEGABYTE,
 	imagePixels: 40e6,
 	imageSide: 1600,

@@ -138,5 +138,3 @@ export function acceptHeldSale(draft, id, now) {
 	draft.remove("heldSale", id);
 	for (const command of later) settleCommand(draft, command, sender);
 }
-
-export { SELL_COMMAND as SALE };

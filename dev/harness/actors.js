@@ -3,7 +3,7 @@ import { LIMITS } from "@awning/core/base/limits.js";
 import { Records } from "@awning/core/records/records.js";
 import { newId } from "../../server/services/secrets.js";
 import { createHttp } from "../../services/http.js";
-import { pullChanges } from "../../services/sync/exchange.js";
+import { pullChanges } from "./pullChanges.js";
 import { MIDDAY_ZONE } from "./middayZone.js";
 
 export const newEmail = () => `${newId().toLowerCase()}@example.com`;

@@ -9,12 +9,17 @@ import historyService from "../../services/historyService.js";
 import { useBusiness, useToday } from "../account/useBusiness.js";
 import { useAll, useRecord, useSynced } from "./useRecords.js";
 
+const firstHeldDay =
+	(kind) =>
+	({ copyDay, hasPast, hasToday }) => {
+		if (hasPast) return localStart(kind, copyDay);
+		return hasToday ? copyDay : addDays(copyDay, 1);
+	};
+
 /** The matching records that the phone holds, and the filter for the older part, if there is one. */
 function useSplit(kind, filter) {
 	const planStart = historyStart(useBusiness(), useToday());
-	const heldFrom = useSynced(({ copyDay, hasPast }) =>
-		hasPast ? localStart(kind, copyDay) : copyDay,
-	);
+	const heldFrom = useSynced(firstHeldDay(kind));
 	const records = useAll(kind);
 	const filterText = JSON.stringify(filter, (key, value) => value || undefined);
 	return useMemo(() => {

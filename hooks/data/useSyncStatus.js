@@ -7,6 +7,7 @@ export function useSyncStatus() {
 	const unsent = useSynced(({ pending }) => pending.length);
 	const turnedDown = useSynced(({ setbacks }) => setbacks.length);
 	const errorCode = useSynced(({ error }) => error?.code);
+	const hasToday = useSynced((state) => state.hasToday);
 	const pending = unsent + usePhotoStore(({ waiting }) => waiting.length);
 	const setbacks = turnedDown + usePhotoStore(({ refused }) => refused.length);
 	const isOffline = useIsOffline();
@@ -24,5 +25,6 @@ export function useSyncStatus() {
 	if (setbacks > 0)
 		return { label: `${setbacks} to check`, tone: "error", icon: "alert-circle-outline" };
 	if (isOffline) return { label: "Offline", tone: "neutral", icon: "cloud-offline-outline" };
+	if (!hasToday) return { label: "Loading", tone: "info", icon: "cloud-download-outline" };
 	return { label: "Synced", tone: "success", icon: "cloud-done-outline" };
 }

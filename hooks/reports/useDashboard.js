@@ -17,12 +17,14 @@ export function useDashboard() {
 	const hour = useSynced((state) => hourOfDay(now(), state.records.business));
 	// A phone that ran out of storage has only today, until its next sync.
 	const hasPast = useSynced((state) => state.hasPast);
+	const hasToday = useSynced((state) => state.hasToday);
 	return useMemo(() => {
 		const { business } = records;
 		const totals = records.all("dayTotal").filter((total) => total.locationId === locationId);
 		const week = summarySteps(totals, lastDays(7, day), business.currency);
 		const { summary } = week.at(-1);
 		return {
+			hasToday,
 			summary,
 			week: hasPast ? week : [],
 			trend: salesTrend(totals, { day, hour }, business),
@@ -33,5 +35,5 @@ export function useDashboard() {
 			steps: hasPast ? firstSteps(records, day) : null,
 			held: records.all("heldSale"),
 		};
-	}, [records, locationId, day, hour, hasPast]);
+	}, [records, locationId, day, hour, hasPast, hasToday]);
 }

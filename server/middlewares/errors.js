@@ -1,6 +1,7 @@
 /** Turns whatever went wrong into `{ error: { code, message } }`. */
 import { megabytes } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { numbered } from "./protocol.js";
 
 const STATUSES = {
 	invalid: 400,
@@ -43,5 +44,7 @@ export function sendError(error, request, response, next) {
 		return response.status(500).json({ error: { code: "server", message } });
 	}
 	const { code, message, details } = refusal;
-	return response.status(STATUSES[code]).json({ error: { code, message, ...details } });
+	return response
+		.status(STATUSES[code])
+		.json(numbered(request, { error: { code, message, ...details } }));
 }

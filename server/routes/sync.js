@@ -5,9 +5,10 @@ import { id, parse } from "@awning/core/base/fields.js";
 import { historyFilterSchema } from "@awning/core/sync/history.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { isHistory, KINDS } from "@awning/core/records/kinds.js";
-import { PROTOCOL } from "@awning/core/sync/protocol.js";
 import { isRemoved, removal } from "../middlewares/authenticate.js";
+import { gzipBody } from "../middlewares/gzipBody.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
+import { numbered } from "../middlewares/protocol.js";
 import { readHistory, readRecord } from "../services/sync/history.js";
 import { pull } from "../services/sync/pull.js";
 import { push } from "../services/sync/push.js";
@@ -17,6 +18,10 @@ const batchSchema = z.object({
 	commands: z
 		.array(z.unknown(), "Send a list of commands.")
 		.max(LIMITS.batchCommands, `The limit is ${LIMITS.batchCommands} commands at once.`),
+});
+const pullSchema = z.object({
+	since: z.unknown().optional(),
+	bytes: z.coerce.number().int().min(1).optional(),
 });
 const kindSchema = z.enum(Object.keys(KINDS).filter(isHistory), "There is no such history.");
 const pageSchema = historyFilterSchema.extend({
@@ -35,23 +40,24 @@ async function holdLastSales(context, session, batch) {
 	throw removal(session);
 }
 
-/** A call with no protocol number gets none back. */
-const numbered = (appProtocol, reply) => (appProtocol ? { protocol: PROTOCOL, ...reply } : reply);
-
 export default (context, guards) =>
 	Router()
 		.post(
 			"/sync",
 			guards.memberEvenIfRemoved,
+			gzipBody,
 			jsonBody(LIMITS.batchBytes),
-			async ({ session, body, appProtocol }, response) => {
+			async (request, response) => {
+				const { session, body } = request;
 				const batch = parse(batchSchema, body);
 				if (isRemoved(session)) await holdLastSales(context, session, batch);
-				response.json(numbered(appProtocol, { results: await push(context, session, batch) }));
+				response.json(numbered(request, { results: await push(context, session, batch) }));
 			},
 		)
-		.get("/sync", guards.member, async ({ session, query, appProtocol }, response) => {
-			response.json(numbered(appProtocol, await pull(context, session, query.since)));
+		.get("/sync", guards.member, async (request, response) => {
+			const { since, bytes } = parse(pullSchema, request.query);
+			const { hasCatalogue, ...page } = await pull(context, request.session, since, bytes);
+			response.json(numbered(request, page, { hasCatalogue }));
 		})
 		.get("/history/:kind", guards.member, async ({ session, params, query }, response) => {
 			response.json(

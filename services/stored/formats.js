@@ -12,6 +12,7 @@ const MIGRATIONS = {
 		({ lean, records, ...copy }) => ({
 			...copy,
 			hasPast: !lean,
+			hasToday: true,
 			records: records.map(([kind, record]) => [kind, { ...ADDED_IN_FORMAT_2[kind], ...record }]),
 		}),
 	],

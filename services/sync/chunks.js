@@ -18,6 +18,8 @@ export const chunkOf = (kind, record) => `${kind}/${dayOf(kind, record)}/${partO
 
 export const kindOfChunk = (chunk) => chunk.split("/")[0];
 
+export const isCatalogueChunk = (chunk) => chunk.split("/")[1] === "";
+
 export function isPastChunk(chunk, today) {
 	const [, day] = chunk.split("/");
 	return day !== "" && day < today;

@@ -1,21 +1,22 @@
 /** One account's data on one phone: takes commands, keeps them safe and syncs when it is asked. */
 import { createStore } from "zustand/vanilla";
 import { businessDay } from "@awning/core/base/days.js";
-import { SALE } from "@awning/core/sync/heldSales.js";
+import { SELL_COMMAND } from "@awning/core/sales/commands/sell.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { createQueue } from "../queue.js";
 import { accountPrefix } from "./accountPrefix.js";
 import { createClock } from "./clock.js";
-import { pullChanges } from "./exchange.js";
 import { LocalCopy } from "./localCopy.js";
 import { openOutbox } from "./outbox.js";
 import { withCommands, withNewCommand } from "./overlay.js";
+import { createPuller } from "./puller.js";
 import { createPusher } from "./pusher.js";
 import { nextTicket } from "./tickets.js";
 
 const NO_ROOM =
 	"This phone's storage is full, so that wasn't saved. Free some space, or connect to send what is waiting.";
+const NO_ROOM_FOR_COPY = "This phone's storage is full. Free some space to keep working offline.";
 const TOO_LARGE = `That is too much to save at once. The limit is ${LIMITS.commandBytes / 1024} KB.`;
 
 export async function openSyncClient({ storage, http, account, newId, deviceNow = Date.now }) {
@@ -29,11 +30,13 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		lastStamp: outbox.commands().at(-1)?.createdAt ?? 0,
 	});
 	const pusher = createPusher(http, outbox);
+	const puller = createPuller(http);
 	const inSendOrder = createQueue();
 	const inSyncOrder = createQueue();
 	const inSaveOrder = createQueue();
 	let nextSync = null;
 	let isClosed = false;
+	let answerCount = 0;
 
 	const sender = () => ({ memberId: account.memberId, now: clock.now() });
 	const outboxState = () => ({
@@ -46,6 +49,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		records: withCommands(copy.records, outbox.commands(), sender()),
 		copyDay: copy.day,
 		hasPast: copy.hasPast,
+		hasToday: copy.hasToday,
 	});
 	const state = createStore(() => ({
 		...copyState(),
@@ -73,7 +77,8 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 			return id;
 		const createdAt = clock.stamp();
 		const day = businessDay(createdAt, records.business);
-		const ticket = type === SALE && nextTicket(records, account.letter, day, outbox.notes().ticket);
+		const ticket =
+			type === SELL_COMMAND && nextTicket(records, account.letter, day, outbox.notes().ticket);
 		const payload = ticket ? { ...details, number: `${account.letter}${ticket.count}` } : details;
 		const text = JSON.stringify({ id, type, createdAt, payload });
 		if (new TextEncoder().encode(text).length > LIMITS.commandBytes) {
@@ -95,6 +100,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		while (outbox.unanswered().length > 0 && !isClosed) {
 			const { answered, results } = await pusher.pushNext();
 			if (isClosed) return;
+			answerCount += 1;
 			await outbox.answer(answered, results);
 			state.setState(outboxState());
 		}
@@ -110,36 +116,42 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		await outbox.eraseCovered();
 	}
 
-	async function pull() {
-		const askedAt = deviceNow();
-		const pulled = await pullChanges(http, copy.cursor);
-		if (isClosed) return;
-		const clockOffset = clock.learn(pulled.now, askedAt);
-		const lastSyncAt = clock.now();
+	/** Shows and stores pulled changes, which include the effect of every answered command. */
+	async function takeIn(pulled, news) {
 		copy.apply(pulled);
 		const coveredThrough = outbox.cover();
 		if (outbox.commands().length === 0) clock.rewind();
-		const lastPull = { reset: pulled.reset, removed: pulled.removed };
-		state.setState({
-			...copyState(),
-			unpulled: outbox.commands(),
-			lastSyncAt,
-			lastPull,
-			error: null,
-		});
+		state.setState({ ...copyState(), unpulled: outbox.commands(), error: null, ...news });
 		await inSaveOrder(() => saveCopy(coveredThrough)).catch(() => {
-			throw new Refusal(
-				"storage",
-				"This phone's storage is full. Free some space to keep working offline.",
-			);
+			throw new Refusal("storage", NO_ROOM_FOR_COPY);
 		});
-		await outbox.note({ clockOffset, lastSyncAt });
+	}
+
+	/** Resolves to whether there is more to pull. */
+	async function pullPage() {
+		const askedAt = deviceNow();
+		const pulled = await puller.pullNext(copy.cursor);
+		if (isClosed) return false;
+		answerCount += 1;
+		const clockOffset = clock.learn(pulled.now, askedAt);
+		if (!pulled.more) {
+			const lastSyncAt = clock.now();
+			const lastPull = { reset: pulled.reset, removed: pulled.removed };
+			await takeIn(pulled, { lastSyncAt, lastPull });
+			await outbox.note({ clockOffset, lastSyncAt });
+		} else if (pulled.hasCatalogue && !copy.records.business) {
+			// A new phone can sell while the rest arrives.
+			await takeIn(pulled);
+			await outbox.note({ clockOffset });
+		}
+		return pulled.more;
 	}
 
 	async function exchange() {
 		try {
-			await push();
-			if (!isClosed) await pull();
+			// A sale that is made during a long pull goes out between its pages.
+			do await push();
+			while (!isClosed && (await pullPage()));
 		} catch (error) {
 			// A removed member can never sign in here again, and may be selling until the session ends.
 			while (error.code === "removed" && (await inSendOrder(pusher.hasUnoffered))) {
@@ -162,6 +174,8 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 	return {
 		state,
 		now: clock.now,
+		/** How many calls the server has answered. */
+		answerCount: () => answerCount,
 
 		/** Resolves to the command's id once it is stored and shown. Sending an id again does nothing. */
 		send: (type, payload, id = newId()) => inSendOrder(() => send(type, payload, id)),

@@ -24,9 +24,11 @@ export function keepInSync(client, { baseUrl, token }) {
 		const started = client.sync();
 		if (started === attempt) return;
 		attempt = started;
+		const answersBefore = client.answerCount();
 		failures = await started.then(
 			() => 0,
-			() => failures + 1,
+			// A weak signal that let part of it through is worth another try soon.
+			() => (client.answerCount() > answersBefore ? 1 : failures + 1),
 		);
 		clearTimeout(timer);
 		if (isStopped) return;

@@ -3,7 +3,7 @@ import { isHistory, localStart } from "@awning/core/records/kinds.js";
 import { Records } from "@awning/core/records/records.js";
 import { ChunkStore } from "../stored/chunkStore.js";
 import { formatOf, migrate } from "../stored/formats.js";
-import { chunkOf, gatherChunks, isPastChunk, kindOfChunk } from "./chunks.js";
+import { chunkOf, gatherChunks, isCatalogueChunk, isPastChunk, kindOfChunk } from "./chunks.js";
 
 const FORMAT = formatOf("copy");
 
@@ -16,6 +16,11 @@ function recordsFrom(kindsAndRecords) {
 /** A release that didn't know a kind has filed its records as the catalogue's. */
 const isMisfiled = ([chunk, [first]]) => chunkOf(kindOfChunk(chunk), first) !== chunk;
 
+const catalogueOf = (changes) =>
+	Object.fromEntries(Object.entries(changes).filter(([kind]) => !isHistory(kind)));
+
+const isReadable = (chunks) => chunks.every(([, records]) => records);
+
 export class LocalCopy {
 	records = new Records();
 	cursor = null;
@@ -23,6 +28,8 @@ export class LocalCopy {
 	day = null;
 	/** False when earlier days were dropped for room and haven't been pulled again. */
 	hasPast = true;
+	/** False while the copy has the catalogue alone, which is enough to sell from. */
+	hasToday = true;
 
 	/** The chunks that storage doesn't have yet, or null for all of them. */
 	unsaved = null;
@@ -42,9 +49,10 @@ export class LocalCopy {
 	async load() {
 		const chunks = [...(await this.store.read().catch(() => []))];
 		const { format, day } = this.store.manifest;
-		const isWhole = chunks.every(([, records]) => records);
-		const kept = isWhole ? chunks : chunks.filter(([chunk]) => !isPastChunk(chunk, day));
-		if (kept.length === 0 || kept.some(([, records]) => !records) || format > FORMAT) return;
+		const catalogue = chunks.filter(([chunk]) => isCatalogueChunk(chunk));
+		const present = chunks.filter(([chunk]) => !isPastChunk(chunk, day));
+		const kept = [chunks, present, catalogue].find(isReadable);
+		if (!kept?.length || format > FORMAT) return;
 
 		const records = kept.flatMap(([chunk, list]) => {
 			const kind = kindOfChunk(chunk);
@@ -53,34 +61,37 @@ export class LocalCopy {
 		const stored = migrate("copy", { ...this.store.manifest, records }, format);
 		this.records = recordsFrom(stored.records);
 		this.day = day;
-		this.hasPast = isWhole && stored.hasPast;
+		this.hasPast = kept === chunks && stored.hasPast;
+		this.hasToday = kept !== catalogue && stored.hasToday;
 		this.cursor = this.hasPast ? stored.cursor : null;
 		if (format === FORMAT && !kept.some(isMisfiled)) this.unsaved = new Set();
 	}
 
-	/** Takes in a finished pull, in memory. */
-	apply({ changes, reset, cursor, today }) {
-		if (reset) Object.assign(this, { records: new Records(), unsaved: null, hasPast: true });
-		this.change(changes);
+	/** Takes in a pull, in memory. Of one that has `more` to come, it takes only the catalogue. */
+	apply({ changes, reset, cursor, today, more }) {
+		if (reset) Object.assign(this, { records: new Records(), unsaved: null });
+		this.change(more ? catalogueOf(changes) : changes);
 		if (today !== this.day) this.change(this.expiredBy(today));
-		this.cursor = cursor;
+		this.hasPast = !more;
+		this.hasToday = !more;
+		this.cursor = more ? null : cursor;
 		this.day = today;
 	}
 
 	async save(coveredThrough) {
-		const { store, unsaved, cursor, day } = this;
+		const { store, unsaved, cursor, day, hasToday } = this;
 		const marks = { cursor, day, coveredThrough };
 		const isMarked = Object.keys(marks).every((key) => marks[key] === store.manifest[key]);
 		if (unsaved?.size === 0 && isMarked) return;
 
-		const hasPast = !this.isShortOfRoom;
+		const hasPast = this.hasPast && !this.isShortOfRoom;
 		const isKept = (chunk) => hasPast || !isPastChunk(chunk, day);
 		const outdated = store.names().filter((chunk) => !unsaved || !isKept(chunk));
 		const texts = new Map(outdated.map((chunk) => [chunk, null]));
 		for (const [chunk, records] of gatherChunks(this.records, unsaved)) {
 			texts.set(chunk, records.length > 0 && isKept(chunk) ? JSON.stringify(records) : null);
 		}
-		await store.write({ format: FORMAT, ...marks, hasPast }, texts);
+		await store.write({ format: FORMAT, ...marks, hasPast, hasToday }, texts);
 		this.unsaved = new Set();
 	}
 

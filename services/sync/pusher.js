@@ -4,25 +4,33 @@
  */
 import { LIMITS } from "@awning/core/base/limits.js";
 import { nextBatch, pushBatch } from "./exchange.js";
+import { createPace, isSignalFault } from "./pace.js";
 
 const QUICK_ANSWER = 2000;
 // Packing full batches takes long enough to hold up a tap, so a phone with no signal retries with few.
 const TRIAL_BATCH = 10;
 
 export function createPusher(http, outbox) {
-	let batchSize = LIMITS.batchCommands;
+	const usualPace = createPace({ least: 1, most: LIMITS.batchCommands });
+	const trialPace = createPace({ least: 1, most: TRIAL_BATCH });
 	let isSignalGood = true;
 	let isCutOff = false;
 	let offeredThrough = 0;
 	let sentAhead = null;
 
 	const unansweredAfter = (last) => outbox.unanswered().filter(({ place }) => place > last);
-	const mostToSend = () => (isCutOff ? Math.min(batchSize, TRIAL_BATCH) : batchSize);
+	const pace = () => (isCutOff ? trialPace : usualPace);
+	const mostToSend = () => Math.min(pace().size(), usualPace.size());
 
 	function noteArrival(batch) {
 		isCutOff = false;
 		offeredThrough = Math.max(offeredThrough, batch.at(-1).place);
-		batchSize = Math.min(batchSize * 2, LIMITS.batchCommands);
+	}
+
+	function noteLoss(batch) {
+		// A smaller batch may get through, but the loss of a few commands only says there's no signal.
+		if (isCutOff || batch.length > TRIAL_BATCH) pace().noteFailure(batch.length);
+		isCutOff = true;
 	}
 
 	function sendFirstOf(entries, after) {
@@ -36,14 +44,14 @@ export function createPusher(http, outbox) {
 	async function answerTo({ batch, reply, sentAt }) {
 		try {
 			const answer = await reply;
-			isSignalGood = performance.now() - sentAt < QUICK_ANSWER;
+			const duration = performance.now() - sentAt;
+			isSignalGood = duration < QUICK_ANSWER;
+			pace().noteAnswer(duration);
 			noteArrival(answer.answered);
 			if (answer.answered.length < batch.length) sentAhead = null;
 			return answer;
 		} catch (error) {
-			// On a weak signal, a smaller batch by itself may get through in time.
-			if (error.code === "timeout") batchSize = Math.ceil(batchSize / 4);
-			if (error.code === "unreachable") isCutOff = true;
+			if (isSignalFault(error)) noteLoss(batch);
 			if (error.code === "removed") noteArrival(batch);
 			else sentAhead = null;
 			throw error;

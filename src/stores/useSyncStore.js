@@ -14,6 +14,7 @@ const CLOSED = {
 	setbacks: [],
 	copyDay: null,
 	hasPast: true,
+	hasToday: true,
 	lastPull: null,
 	lastSyncAt: null,
 	error: null,

@@ -1,4 +1,5 @@
 /** The phone's XMLHttpRequest, answered from a stall in memory. Nothing leaves the process. */
+import { gunzipSync } from "node:zlib";
 import { matchesFilter } from "@awning/core/sync/history.js";
 
 export const API_URL = "https://awning.test";
@@ -39,7 +40,9 @@ globalThis.XMLHttpRequest = class {
 	}
 
 	async send(data) {
-		const body = typeof data === "string" ? JSON.parse(data) : data;
+		const isGzip = this.headers["Content-Type"] === "application/gzip";
+		const sent = isGzip ? gunzipSync(new Uint8Array(data)).toString() : data;
+		const body = typeof sent === "string" ? JSON.parse(sent) : sent;
 		const request = { ...this.target, headers: this.headers, body };
 		network.requests.push(request);
 		const reply = await (network.isDown ? null : answer(request));

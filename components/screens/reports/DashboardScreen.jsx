@@ -12,6 +12,7 @@ import StepsChart from "../../figures/StepsChart.jsx";
 import {
 	Card,
 	Columns,
+	EmptyState,
 	FigureStrip,
 	Notice,
 	RowGroup,
@@ -22,10 +23,23 @@ import {
 } from "../../ui/index.js";
 
 export default function DashboardScreen({ navigation }) {
-	const { summary, week, trend, goal, low, events, lastEvent, steps, held } = useDashboard();
+	const { hasToday, summary, week, trend, goal, low, events, lastEvent, steps, held } =
+		useDashboard();
 	const format = useFormat();
 	const link = (label, route) => ({ label, onPress: () => navigation.navigate(route) });
 	const profitTone = { 1: "success", "-1": "error" }[Math.sign(summary.profit)];
+	if (!hasToday) {
+		return (
+			<Screen>
+				<EmptyState
+					icon="cloud-download-outline"
+					title="Today's figures are on their way"
+					message="This phone has your menu, so you can sell while the rest arrives."
+					action={link("Start selling", "Sell")}
+				/>
+			</Screen>
+		);
+	}
 	return (
 		<Screen spread>
 			<ClosedNotice />

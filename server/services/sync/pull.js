@@ -4,15 +4,23 @@
  */
 import { z } from "zod";
 import * as field from "@awning/core/base/fields.js";
+import { LIMITS } from "@awning/core/base/limits.js";
 import { isHistory, KINDS, localStart } from "@awning/core/records/kinds.js";
+import { PROTOCOL } from "@awning/core/sync/protocol.js";
 import { maySeeKind, visibleTo } from "@awning/core/sync/visibility.js";
+import { pageAcrossKinds } from "../../db/pageAcrossKinds.js";
 import { headOf, Statement } from "../../db/statement.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { hash } from "../secrets.js";
 import { noteSync } from "../accounts/sessions.js";
 import { loadViewer } from "./viewer.js";
 
-const PAGE_ROWS = 1500;
+/** Removals come first, as a record may have been made again. Then what a phone needs to sell. */
+const KINDS_IN_TURN = [
+	"tombstone",
+	...Object.keys(KINDS).filter((kind) => !isHistory(kind)),
+	...Object.keys(KINDS).filter(isHistory),
+];
 
 const mark = z.object({ version: z.int().min(1), stamp: z.uuid() });
 const cursorSchema = z.object({
@@ -20,19 +28,18 @@ const cursorSchema = z.object({
 	day: field.day,
 	/** Null while a snapshot is under way. */
 	since: mark.nullable(),
-	/** Within a round: where it ends, and the last id sent of each kind that has more. */
+	/** Within a round: where it ends, and the last record sent. */
 	round: z
-		.object({
-			until: mark,
-			after: z.partialRecord(z.enum(Object.keys(KINDS)), z.string().regex(/^[\w.:-]+$/)),
-		})
+		.object({ until: mark, kind: z.enum(KINDS_IN_TURN), id: z.string().regex(/^[^\0]+$/) })
 		.nullable(),
 });
 
 /** Null when only a fresh snapshot will do. */
-async function readPage({ pool }, { businessId }, viewer, { since, round }) {
-	const kinds = Object.keys(KINDS).filter((kind) => maySeeKind(viewer, kind));
-	if (since) kinds.push("tombstone");
+async function readPage({ pool }, { businessId }, viewer, { since, round }, bytes) {
+	const kinds = KINDS_IN_TURN.slice(round ? KINDS_IN_TURN.indexOf(round.kind) : 0).filter((kind) =>
+		kind === "tombstone" ? since : maySeeKind(viewer, kind),
+	);
+	if (kinds.length === 0) return null;
 	const statement = new Statement(businessId);
 	const { bind } = statement;
 	const issued = round?.until ?? since;
@@ -42,49 +49,48 @@ async function readPage({ pool }, { businessId }, viewer, { since, round }) {
 			AND version = ${bind(issued.version)} AND stamp = ${bind(issued.stamp)})`;
 	}
 	const changed = since && statement.afterVersion(since.version);
-	for (const kind of kinds) {
-		if (round && !round.after[kind]) continue;
-		const conditions = [
+	const parts = kinds.map((kind) => ({
+		kind,
+		conditions: [
 			changed || (isHistory(kind) && statement.fromDay(localStart(kind, viewer.today))),
-			round && `id > ${bind(round.after[kind])}`,
-		];
-		// Sorting by an expression stops PostgreSQL from walking the whole table in id order.
-		reads[kind] = statement.records(
-			kind,
-			conditions.filter(Boolean),
-			`ORDER BY t.id || '' LIMIT ${PAGE_ROWS}`,
-		);
-	}
-	const { head, wasIssued = true, ...rows } = await statement.select(pool, reads);
-	// A tombstone on a later page would remove a record that has since been made again.
-	return wasIssued && rows.tombstone?.length !== PAGE_ROWS ? { head, rows } : null;
+			kind === round?.kind && `id > ${bind(round.id)}`,
+		].filter(Boolean),
+	}));
+	reads.page = pageAcrossKinds(statement, parts, bytes);
+	const {
+		head,
+		wasIssued = true,
+		page,
+	} = await statement.select(pool, reads, { prepared: !round });
+	return wasIssued ? { head, ...page } : null;
 }
 
 /** Sorts rows into records to keep and ids to drop: those deleted, or now too old for a phone. */
-function forViewer(viewer, { tombstone = [], ...rows }) {
+function forViewer(viewer, rows) {
 	const records = {};
 	const removed = {};
 	const drop = (kind, id, locationId) => {
 		if (maySeeKind(viewer, kind) && (!locationId || viewer.isAt(locationId)))
 			(removed[kind] ??= []).push(id);
 	};
-	for (const { kind, recordId, locationId } of tombstone) drop(kind, recordId, locationId);
-	for (const [kind, list] of Object.entries(rows)) {
-		const oldest = list.length > 0 && isHistory(kind) && localStart(kind, viewer.today);
-		for (const row of list) {
-			const isTooOld = oldest && row.day < oldest;
-			const visible = !isTooOld && visibleTo(viewer, kind, row);
-			if (isTooOld) drop(kind, row.id, row.locationId);
+	const oldest = {};
+	for (const [kind, row] of rows) {
+		if (isHistory(kind)) oldest[kind] ??= localStart(kind, viewer.today);
+		if (kind === "tombstone") drop(row.kind, row.recordId, row.locationId);
+		else if (row.day < oldest[kind]) drop(kind, row.id, row.locationId);
+		else {
+			const visible = visibleTo(viewer, kind, row);
 			if (visible) (records[kind] ??= []).push(visible);
 		}
 	}
 	return { records, removed };
 }
 
-export async function pull(context, session, cursorText) {
+export async function pull(context, session, cursorText, bytes = LIMITS.pullBytes) {
 	const viewer = await loadViewer(context, session);
 	const fresh = {
-		scope: hash(viewer.scope).slice(0, 16),
+		// A release's migrations add fields to records that haven't changed.
+		scope: hash(`${PROTOCOL} ${viewer.scope}`).slice(0, 16),
 		day: viewer.today,
 		since: null,
 		round: null,
@@ -92,23 +98,26 @@ export async function pull(context, session, cursorText) {
 	const given = decodeCursor(cursorSchema, cursorText);
 	// After days away, a snapshot is smaller than all that has changed.
 	const isCurrent = given?.scope === fresh.scope && given.day >= localStart("order", viewer.today);
-	const resumed = isCurrent && (await readPage(context, session, viewer, given));
+	const read = (from) =>
+		readPage(context, session, viewer, from, Math.min(bytes, LIMITS.pullBytes));
+	const resumed = isCurrent && (await read(given));
 	const cursor = resumed ? given : fresh;
-	const { head, rows } = resumed || (await readPage(context, session, viewer, fresh));
+	const { head, rows, isCut } = resumed || (await read(fresh));
 
 	const until = cursor.round?.until ?? head;
-	const unfinished = Object.entries(rows).filter(([, list]) => list.length === PAGE_ROWS);
-	const after = Object.fromEntries(unfinished.map(([kind, list]) => [kind, list.at(-1).id]));
-	const next =
-		unfinished.length > 0 ? { ...cursor, round: { until, after } } : { ...fresh, since: until };
+	const [kind, last] = rows.at(-1) ?? [];
+	const next = isCut
+		? { ...cursor, round: { until, kind, id: last.id } }
+		: { ...fresh, since: until };
 	// Pages that were read at different versions only agree after one more round.
-	const more = unfinished.length > 0 || until.version !== head.version;
+	const more = isCut || until.version !== head.version;
 	if (!more) await noteSync(context, session);
 	return {
 		...forViewer(viewer, rows),
 		reset: !cursor.since && !cursor.round,
 		cursor: encodeCursor(next),
 		more,
+		hasCatalogue: !isCut || isHistory(kind),
 		today: viewer.today,
 		now: context.now(),
 	};
