@@ -45,7 +45,7 @@ function detectorInput({ width, height }) {
 	return { inputShape: [3, side(height), side(width)] };
 }
 
-/** Loads the model, and gives a function from pixels to the text boxes that `parseMenu` takes. */
+/** Loads the model, and gives a function from pixels to the text `boxes` on the upright `page`. */
 export async function loadOcr({ detectionPath, recognitionPath, dictionaryPath }) {
 	const detection = await ort.InferenceSession.create(detectionPath, SESSION);
 	const detector = new DetectionService(ort, detection, DETECTION);
@@ -86,17 +86,20 @@ export async function loadOcr({ detectionPath, recognitionPath, dictionaryPath }
 	async function findLines(photo) {
 		let image = normalizeInputToRgb(photo);
 		let boxes = await detect(image);
+		let turn = 0;
 		const wide = boxes.filter((box) => box.width > 1.5 * box.height);
 		if (boxes.filter(isTall).length > 2 * wide.length) {
 			image = image.rotateClockwise();
+			turn = Math.PI / 2;
 			boxes = await detect(image);
 		}
 		const quads = boxes.map((box) => box.points);
-		if (!(await isUpsideDown(image, boxes))) return { image, quads };
-		const turn = ({ x, y }) => ({ x: image.width - 1 - x, y: image.height - 1 - y });
+		if (!(await isUpsideDown(image, boxes))) return { image, turn, quads };
+		const flip = ({ x, y }) => ({ x: image.width - 1 - x, y: image.height - 1 - y });
 		return {
 			image: image.rotate180(),
-			quads: quads.map((quad) => fromOppositeCorner(quad).map(turn)),
+			turn: turn + Math.PI,
+			quads: quads.map((quad) => fromOppositeCorner(quad).map(flip)),
 		};
 	}
 
@@ -113,11 +116,14 @@ export async function loadOcr({ detectionPath, recognitionPath, dictionaryPath }
 	}
 
 	return async function readText(photo) {
-		const { image, quads } = await findLines(photo);
+		const { image, turn, quads } = await findLines(photo);
 		const lines = [];
 		for (const corners of mendBoxes(image, quads)) {
 			lines.push(await readLine(image, corners));
 		}
-		return lines.filter((line) => line.words.length > 0);
+		return {
+			boxes: lines.filter((line) => line.words.length > 0),
+			page: { width: image.width, height: image.height, turn },
+		};
 	};
 }

@@ -1,8 +1,9 @@
 /** The OCR worker's entry point: a photo comes in as a message, and its items go back as one. */
 import os from "node:os";
-import { parseMenu } from "./parser/parseMenu.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { areaOnPhoto } from "./areaOnPhoto.js";
 import { loadOcr } from "./ocr.js";
+import { parseMenu } from "./parser/parseMenu.js";
 import { decodePhoto } from "./photo.js";
 
 // Set before the model's threads start, since they inherit it.
@@ -15,7 +16,9 @@ process.on("message", async (image) => {
 	try {
 		const photo = await decodePhoto(image);
 		readText ??= await loadOcr(modelFiles);
-		process.send({ items: parseMenu(await readText(photo)) });
+		const { boxes, page } = await readText(photo);
+		const items = parseMenu(boxes).map((item) => ({ ...item, area: areaOnPhoto(item.area, page) }));
+		process.send({ items });
 	} catch (error) {
 		const { code, message } = error;
 		process.send(error instanceof Refusal ? { refusal: { code, message } } : { failure: error });

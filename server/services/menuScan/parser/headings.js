@@ -108,14 +108,15 @@ function withoutMasthead(headings, blocks) {
 	);
 	const tallest = Math.max(...amongItems.map((heading) => heading.size));
 	if (amongItems.length === 0) return headings;
-	const masthead = headings.findLast(
+	const banners = headings.filter(
 		({ y, size, text }) => y < blocks[0].y && size > 1.35 * tallest && !namesASection(text),
 	);
-	const isInMasthead = (heading) =>
-		heading === masthead ||
-		(heading.y < masthead.y + masthead.size / 2 &&
-			!amongItems.some((other) => matchButForWeight(other, heading)));
-	return masthead ? headings.filter((heading) => !isInMasthead(heading)) : headings;
+	// A slogan beside or above it is small, and further from the items than a heading would be.
+	const isSlogan = ({ y, size, first }) =>
+		size < tallest &&
+		first?.y - y > 4 * size &&
+		banners.some((banner) => y < banner.y + banner.size / 2);
+	return headings.filter((heading) => !banners.includes(heading) && !isSlogan(heading));
 }
 
 /** Each heading has its `wording`, the `first` item under it, and whether it `isPlain` to see. */

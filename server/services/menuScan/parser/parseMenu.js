@@ -8,6 +8,7 @@ import { wordNames } from "./nameText.js";
 import { withoutNotes } from "./notes.js";
 import { pairPrices } from "./pairing.js";
 import { toPieces } from "./pieces.js";
+import { printedArea } from "./printedArea.js";
 import { withoutRunIn } from "./runIns.js";
 import { spreadSharedPrices } from "./sharedPrices.js";
 import {
@@ -38,7 +39,8 @@ function toItem(entry, entries) {
  * letters' `rise` and `stroke` as shares of the box's height. Malformed boxes are left out.
  */
 export function parseMenu(boxes) {
-	const { texts, prices } = withSizeLabels(withoutFalsePrices(toPieces(boxes)));
+	const page = toPieces(boxes);
+	const { texts, prices } = withSizeLabels(withoutFalsePrices(page));
 	const pieces = { texts: texts.map(withoutRunIn), prices };
 	const habits = priceHabits(pieces.prices);
 	const priced = pairPrices(pieces)
@@ -59,5 +61,8 @@ export function parseMenu(boxes) {
 	const worded = entries
 		.map((entry, index) => ({ ...entry, name: names[index] }))
 		.filter((entry) => countLetters(entry.name) > 0);
-	return worded.map((entry) => toItem(entry, worded));
+	return worded.map((entry) => ({
+		...toItem(entry, worded),
+		area: printedArea(entry, page.toPhoto),
+	}));
 }

@@ -62,8 +62,8 @@ function isAllergenCode({ text, rise }, first) {
 	return isCode && rise < 0.72 * first.rise && !isAmount && !isColumnTitle(text);
 }
 
-function toLine({ corners, colour, words }, straighten) {
-	const [a, b, c, d] = corners.map(straighten);
+function toLine({ corners, colour, words }, toPage) {
+	const [a, b, c, d] = corners.map(toPage);
 	const left = (a.x + d.x) / 2;
 	const right = (b.x + c.x) / 2;
 	const height = distance(corners[0], corners[3]);
@@ -149,10 +149,10 @@ export const joinPieces = (first, second) => ({
 
 export function toPieces(boxes) {
 	const valid = boxes.filter((box) => boxSchema.safeParse(box).success);
-	const straighten = straightener(valid.map((box) => box.corners));
+	const { toPage, toPhoto } = straightener(valid.map((box) => box.corners));
 	const texts = [];
 	const prices = [];
-	const lines = valid.map((box) => toLine(box, straighten));
+	const lines = valid.map((box) => toLine(box, toPage));
 	const withSign = currencyRespeller(lines.map((line) => line.text));
 	for (const line of lines.map((read) => ({ ...read, text: withSign(read.text) }))) {
 		let cursor = 0;
@@ -168,5 +168,5 @@ export function toPieces(boxes) {
 			.filter((piece) => piece.confidence >= legible && piece.size > 0 && piece.right > piece.left)
 			.slice(0, MAX_PIECES)
 			.sort((a, b) => a.y - b.y);
-	return { texts: usable(texts, LEGIBLE_TEXT), prices: usable(prices, LEGIBLE_PRICE) };
+	return { texts: usable(texts, LEGIBLE_TEXT), prices: usable(prices, LEGIBLE_PRICE), toPhoto };
 }

@@ -3,7 +3,7 @@ import { median } from "./geometry.js";
 
 export const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
-const midpoint = (a, b) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
+export const midpoint = (a, b) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
 /** Fits `slope = base + fan * y`: seen at an angle, rows fan out from a vanishing point. */
 function fitSlopes(rows) {
@@ -26,10 +26,10 @@ function fitSlopes(rows) {
 	return { base, fan };
 }
 
-/** Gives a function from a point of the photo to its place on the flat page. */
+/** Gives `toPage`, from a point of the photo to its place on the flat page, and `toPhoto`, back. */
 export function straightener(quads) {
 	const long = quads.filter(([a, b, , d]) => distance(a, b) > 3 * distance(a, d));
-	if (long.length === 0) return (point) => point;
+	if (long.length === 0) return { toPage: (point) => point, toPhoto: (point) => point };
 
 	const angle = median(long.map(([a, b]) => Math.atan2(b.y - a.y, b.x - a.x)));
 	const middle = median(long.map(([a, b]) => midpoint(a, b).x));
@@ -44,8 +44,18 @@ export function straightener(quads) {
 			return { slope, y: midpoint(a, b).y, length: distance(a, b) };
 		}),
 	);
-	return (point) => {
-		const { x, y } = turn(point);
-		return { x, y: (y - base * x) / Math.max(0.2, 1 + fan * x) };
+	const spread = (x) => Math.max(0.2, 1 + fan * x);
+	return {
+		toPage(point) {
+			const { x, y } = turn(point);
+			return { x, y: (y - base * x) / spread(x) };
+		},
+		toPhoto({ x, y: row }) {
+			const y = row * spread(x) + base * x;
+			return {
+				x: middle + x * Math.cos(angle) - y * Math.sin(angle),
+				y: y * Math.cos(angle) + x * Math.sin(angle),
+			};
+		},
 	};
 }

@@ -39,3 +39,5 @@ export const table = (x, y, rows) =>
 
 export const read = (boxes) =>
 	parseMenu(boxes).map(({ name, price, category }) => `${category}|${name}|${price}`);
+
+export const withoutArea = ({ area, ...item }) => item;

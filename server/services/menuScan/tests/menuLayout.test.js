@@ -4,7 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { parseMenu } from "../parser/parseMenu.js";
-import { box, HEADING, read, SMALL, table } from "./menuBoxes.js";
+import { box, HEADING, read, SMALL, table, withoutArea } from "./menuBoxes.js";
 
 const TWO_COLUMNS = [
 	box("Coffee", 0, 0, HEADING),
@@ -108,7 +108,7 @@ test("size columns become variants", () => {
 		["Latte", "3.50", "4.20"],
 		["Espresso", "2.50"],
 	];
-	assert.deepEqual(parseMenu(table(0, 0, rows)), [
+	assert.deepEqual(parseMenu(table(0, 0, rows)).map(withoutArea), [
 		{
 			name: "Latte",
 			price: 3.5,
@@ -157,7 +157,7 @@ test("sizes and prices beside a heading go to its list, past a note in brackets"
 	];
 	const shared = { price: 50, category: "Milk Tea", doubtful: true, variants };
 	assert.deepEqual(
-		items,
+		items.map(withoutArea),
 		["Taro", "Matcha", "Honeydew"].map((name) => ({ name, ...shared })),
 	);
 });
@@ -211,6 +211,11 @@ test("any boxes at all give well-formed items", () => {
 				"with",
 				"&",
 				"(",
+				")",
+				"GF",
+				"add",
+				"Sides",
+				"/",
 				"...",
 				"4.50",
 				"25k",
@@ -239,6 +244,7 @@ test("any boxes at all give well-formed items", () => {
 			for (const item of parseMenu(input)) {
 				assert.equal(typeof item.category, "string");
 				assert.equal(typeof item.doubtful, "boolean");
+				assert.ok(Object.values(item.area).every(Number.isFinite) && item.area.width > 0);
 				for (const { name, price } of [item, ...(item.variants ?? [])]) {
 					assert.ok(name.length > 0 && name.length <= LIMITS.nameLength);
 					assert.ok(price > 0 && price <= LIMITS.amount);

@@ -64,6 +64,38 @@ test("reads a photo saved sideways", async () => {
 	await assertReadsCafeMenu(await drawMenu({ tilt: 90 }));
 });
 
+/** Cuts an item's area out of the photo, level. */
+async function cutOut(photo, { x, y, width, height, angle }) {
+	const sent = await sharp(photo).metadata();
+	const side = Math.max(sent.width, sent.height);
+	const { data, info } = await sharp(photo).rotate(-angle).toBuffer({ resolveWithObject: true });
+	const turn = (angle * Math.PI) / 180;
+	const left = x * Math.cos(turn) + y * Math.sin(turn) - width / 2;
+	const top = y * Math.cos(turn) - x * Math.sin(turn) - height / 2;
+	return sharp(data)
+		.extract({
+			left: Math.round(info.width / 2 + left * side),
+			top: Math.round(info.height / 2 + top * side),
+			width: Math.round(width * side),
+			height: Math.round(height * side),
+		})
+		.toBuffer();
+}
+
+test("an item's area holds that item alone, however the photo is turned", async () => {
+	for (const tilt of [4, 93, 180, 270]) {
+		const photo = await drawMenu({ tilt });
+		const { items } = await reader.read(photo);
+		const { area } = items.find(({ name }) => name === "Banana Bread");
+		const inArea = await reader.read(await cutOut(photo, area));
+		assert.deepEqual(
+			inArea.items.map(({ name, price }) => `${name} ${price}`),
+			["Banana Bread 2.95"],
+		);
+		assert.ok(Math.cos(((area.angle - tilt) * Math.PI) / 180) > 0.999);
+	}
+});
+
 test("gives size columns as variants", async () => {
 	const items = [
 		{ name: "Latte", price: [3.5, 4.2] },
