@@ -12,6 +12,7 @@ export function priceHabits(prices) {
 		usesCents: shareOf(prices, (price) => price.decimals === 2) > 0.6,
 		knowsCents: prices.filter((price) => price.decimals === 2).length > 1,
 		usesMarks: shareOf(prices, (price) => !price.bare) > 0.8,
+		usesDollars: shareOf(prices, (price) => /^[$S]/.test(price.text)) > 0.3,
 		// The model mostly skips a currency sign that it doesn't know, which leaves a blank in the box.
 		hasSignAsDigit: (price) =>
 			isAlone(price) &&
@@ -28,7 +29,8 @@ export function priceHabits(prices) {
 }
 
 /** The amounts that a price stands for: none, one or two. */
-function readings(price, next, { usesCents, knowsCents, usesMarks, hasSignAsDigit, isNear }) {
+function readings(price, next, habits) {
+	const { usesCents, knowsCents, usesMarks, usesDollars, hasSignAsDigit, isNear } = habits;
 	const { amount, bare, decimals, number } = price;
 	// "10-12k"
 	if (bare && next?.inThousands && amount < 1000) return [amount * 1000];
@@ -36,6 +38,9 @@ function readings(price, next, { usesCents, knowsCents, usesMarks, hasSignAsDigi
 	if (/^[235678][1-9]\d*\.?\d\d?$/.test(number) && hasSignAsDigit(price))
 		return [Number(number.slice(1))];
 	if (isNear(amount, 4) || price.inThousands) return [amount];
+	// "$380" as "5380"
+	if (usesDollars && /^5[1-9]/.test(price.text) && isNear(Number(number.slice(1)), 3))
+		return [Number(number.slice(1))];
 	// A currency sign read as an unsure digit.
 	const unsigned = [number.replace(/[068]$/, ""), number.replace(/^[235678]/, "")].map(Number);
 	if (price.confidence < 0.85 && unsigned.some((value) => isNear(value, 3)))

@@ -53,9 +53,11 @@ function spans(heading, block, previous, { blocks, descriptions, extent }) {
 	return heading.y > end + size && block.y - end > (hasOwnColumn ? 3.5 : 2.5) * size;
 }
 
-/** A column's `own` heading beats a neighbour's, unless it stands well above it in other print. */
-const outranks = (own, neighbouring) =>
-	own.y > neighbouring.y - 3 * neighbouring.size || (own.isPlain && lookAlike(own, neighbouring));
+/** A column's `own` heading beats a neighbour's that is a little lower, or much lower and its peer. */
+function outranks(own, neighbouring) {
+	const reach = own.isPlain && lookAlike(own, neighbouring) ? 7 : 3;
+	return neighbouring.y - own.y < reach * neighbouring.size;
+}
 
 /** Of the headings since the item before, the nearest plain one, or else the nearest likely one. */
 function headingOver(block, previous, current, page) {

@@ -7,6 +7,7 @@ import {
 	nearestAbove,
 	nearestLeft,
 	nearestRight,
+	onSameRow,
 	overlap,
 	width,
 } from "./geometry.js";
@@ -36,7 +37,11 @@ const canBeHeading = ({ text, words }) =>
 	!isNotice(text) &&
 	!PAGE_TITLE.test(text);
 
-const firstUnder = (text, blocks) =>
+/** As a watermark or a badge does. */
+const liesAcross = (text, block) =>
+	onSameRow(text, block) && overlap(text, block) > 0.8 * width(text);
+
+const firstItemBelow = (text, blocks) =>
 	minBy(blocks, (block) => (block.y > text.y && overlap(block, text) > 0 ? block.y : Infinity));
 
 /** How far a line's print stands out from that of the names nearest to it. */
@@ -54,7 +59,7 @@ function leadOverNames(text, blocks) {
 
 function strength(text, blocks, texts) {
 	const above = nearestAbove(text, texts);
-	const next = firstUnder(text, blocks);
+	const next = firstItemBelow(text, blocks);
 	const room = above && next ? (text.y - above.y) / (next.y - text.y) : Infinity;
 	const isClose = above && text.y - above.y < 2.3 * Math.max(above.size, text.size);
 	const hugsNext = next && next.y - text.y < 1.8 * next.size;
@@ -126,6 +131,7 @@ export function findHeadings(spare, blocks, texts) {
 	const candidates = spare.filter(
 		(text) =>
 			canBeHeading(text) &&
+			!blocks.some((block) => liesAcross(text, block)) &&
 			(namesASection(text.text) || !(text.y < pageTitle?.y && overlap(text, pageTitle) > 0)),
 	);
 	const scores = new Map(candidates.map((text) => [text, strength(text, blocks, texts)]));
@@ -138,7 +144,7 @@ export function findHeadings(spare, blocks, texts) {
 		// Where headings stand out, a line printed like the names is an item whose price was missed.
 		const isLikely = score >= PERHAPS_A_HEADING && !(isLikeNames && plain.length > 1);
 		if (!isPlain && !isLikely) return [];
-		const first = firstUnder(text, blocks);
+		const first = firstItemBelow(text, blocks);
 		return [{ ...text, wording: wording(text, candidates, spare), first, isPlain }];
 	});
 	return withoutMasthead(headings, blocks);

@@ -22,6 +22,7 @@ function isLeader({ text, rise, confidence }, { tallest, hasDots }) {
 const withoutStrayLetters = (text) =>
 	text
 		.replace(LETTERS_AMONG_DOTS, (letters) => (isColumnTitle(letters) ? letters : "."))
+		.replace(STUTTER, "..")
 		.replace(STUTTER_AFTER_WORD, "..");
 
 /** Takes and gives the words of one line. A leader comes after the last of its real words. */
@@ -33,10 +34,10 @@ export function mendLeaders(words) {
 	const lastOfName = words.findLastIndex(
 		(word) => countLetters(word.text) > 1 && !isLeader(word, line),
 	);
-	const start = words.findIndex((word, index) => index > lastOfName && isLeader(word, line));
-	return words.map((word, index) => ({
-		...word,
-		text:
-			start > 0 && index >= start && !/\d/.test(word.text) ? ".." : withoutStrayLetters(word.text),
-	}));
+	let isInLeader = false;
+	return words.map((word, index) => {
+		if (/\d/.test(word.text)) isInLeader = false;
+		else isInLeader ||= index > Math.max(0, lastOfName) && isLeader(word, line);
+		return { ...word, text: isInLeader ? ".." : withoutStrayLetters(word.text) };
+	});
 }

@@ -21,14 +21,17 @@ function isSmallPrint({ anchor, prices }) {
 
 /** "Add bacon" is a note when it hangs from a dish, and an item when it is in a list of extras. */
 function hangsFromDish(anchor, { entries, texts, notes }) {
-	const above = nearestAbove(anchor, texts);
-	if (!above || anchor.y - above.y > 2.7 * Math.max(anchor.size, above.size)) return false;
-	const isPriced = (text) => entries.some((entry) => entry.anchor === text);
-	const dish = [above, nearestAbove(above, texts)].find(isPriced);
-	const isFainter = dish && emphasis(dish, anchor) > 0.12 && emphasis(above, dish) < 0.12;
-	return (
-		isFainter || notes.includes(above) || (isProse(above.text) && emphasis(anchor, above) < 0.3)
-	);
+	let isDescribed = false;
+	for (let line = anchor; ;) {
+		const above = nearestAbove(line, texts);
+		if (!above || line.y - above.y > 2.7 * Math.max(line.size, above.size)) return false;
+		isDescribed ||= isProse(above.text);
+		if (entries.some((entry) => entry.anchor === above))
+			return isDescribed || emphasis(above, anchor) > 0.12 || notes.includes(above);
+		// This is the line's own name or heading, so the price may be that dish's only one.
+		if (!isProse(above.text) && emphasis(above, anchor) > 0.12) return false;
+		line = above;
+	}
 }
 
 function isNote({ anchor, prices }, page) {

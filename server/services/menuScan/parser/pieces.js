@@ -46,8 +46,10 @@ const respell = (word) =>
 		.replaceAll("}", ")")
 		.replace(/^一$/, "-")
 		.replace(/[“”]/g, '"')
+		.replace(/(?<=^\d+)O+(?=(gr?|ml)$)/, (zeros) => "0".repeat(zeros.length))
 		.replace(/(?<=\d)0(?=z\b)/gi, "o")
 		.replace(/(?<=[A-Z]{2})0(?![\d.,])|(?<![\d.,])0(?=[A-Z]{2})/g, "O")
+		.replace(/^[lI](?=(kg|lb|pc)\b)/, "1")
 		.replace(/^l(?=[cdnrst][a-z])/, "I");
 
 /** A bullet or an icon comes out as one unsure character. */
@@ -62,6 +64,10 @@ function isAllergenCode({ text, rise }, first) {
 	return isCode && rise < 0.72 * first.rise && !isAmount && !isColumnTitle(text);
 }
 
+/** A small "NEW" before a name. */
+const isBadge = ({ text, rise }, next) =>
+	/^(new|nuevo|novo|baru)!?$/i.test(text) && rise < 0.72 * next?.rise;
+
 function toLine({ corners, colour, words }, toPage) {
 	const [a, b, c, d] = corners.map(toPage);
 	const left = (a.x + d.x) / 2;
@@ -69,7 +75,7 @@ function toLine({ corners, colour, words }, toPage) {
 	const height = distance(corners[0], corners[3]);
 	let text = "";
 	const spelt = words
-		.filter((word) => !isSpeck(word))
+		.filter((word, index) => !isSpeck(word) && !isBadge(word, words[index + 1]))
 		.map((word) => ({ ...word, text: respell(word.text) }))
 		.filter((word, _, [first]) => !isAllergenCode(word, first));
 	const placed = bracketDietaryMarks(mendLeaders(spelt)).map((word) => {

@@ -6,9 +6,11 @@ const CODE = "rs|rp|rm|php|usd|eur|gbp|inr|idr|vnd|aed|chf|ksh|kr";
 // The model has no €, £, ₱ or ₹, and writes the letter that looks most like each.
 const BEFORE = `(?:[a-z]{0,2}\\$|(?:${CODE})[.:]?|[cep]\\.?|[fr])`;
 const AFTER = `(?:${SIGN}|/[-=]?(?!\\s?[\\p{L}\\d$])|[.,]-|[元円]|(?:${CODE}|euros?|baht|pesos?|tl|zl|lei|[cedđp¢])(?!\\p{L}))`;
-const NUMBER = "\\d{1,3}(?:[.,]\\d{3}| 000)+(?:[.,]\\d{2})?(?!\\d)|\\d+(?:[.,]\\d{1,2}(?!\\d))?";
+// "5 500". Right after a name, as in "Combo 2 500", the first number may be the name's.
+const SPACED_THOUSANDS = "(?<=^|\\.\\.)(?:\\d \\d[05]0|\\d\\d 500)(?![\\d.,])";
+const NUMBER = `${SPACED_THOUSANDS}|\\d{1,3}(?:[.,]\\d{3}| 000)+(?:[.,]\\d{2})?(?!\\d)|\\d+(?:[.,]\\d{1,2}(?!\\d))?`;
 const PRICE = new RegExp(
-	`(?<before>(?:(?<![\\p{L}\\d'])${BEFORE}|${SIGN}\\.?) ?)?(?<number>${NUMBER})(?<thousands> ?(?:k|rb)(?!\\p{L}(?![:\\d])))?(?<after> ?${AFTER}(?! ?\\d+[.,]\\d+$)(?!\\d))?`,
+	`(?<before>(?:(?<![\\p{L}\\d'])${BEFORE}|${SIGN}\\.?) ?)?(?<number>${NUMBER})(?<thousands> ?(?:k(?!g)|rb)(?!\\p{L}(?![:\\d])))?(?<after> ?${AFTER}(?! ?\\d+[.,]\\d+$)(?!\\d))?`,
 	"giu",
 );
 const ONLY_CURRENCY = new RegExp(`^(?:${BEFORE}|${AFTER})$`, "iu");
@@ -38,7 +40,9 @@ const mendDigits = (text) =>
 		.replace(/(?<=\d[.,])s(?=[o05]\b)/gi, "5")
 		.replace(/(?<=\d[.,]?\d?)[oO]+(?=[\dkKd]|[^\p{L}]|$)/gu, (zeros) => "0".repeat(zeros.length))
 		.replace(/(?<=\$|\b[CS])I(?=\d)|(?<=\.\.)[Il](?=\d)/g, "1")
+		.replace(/(?<=\d )OOO/g, "000")
 		// A currency sign read as something else: "天180", "S18", "32t", "31.0000"
+		.replace(/(?<=\$ ?[\d.,]+ ?)S(?= ?\d)/gi, "$")
 		.replace(/^\p{Lo}(?=[\d.,]+$)/u, "$")
 		.replace(/(?<![\p{L}\d])S(?=\d+(\.\d| ?\/|$))/gu, "$")
 		.replace(/(?<=^\W*\d[\d.,]*)(?![gklh元円])\p{L}$/giu, "$")

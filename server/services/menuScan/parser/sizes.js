@@ -53,16 +53,20 @@ function continues(item, anchor, above) {
 	);
 }
 
+/** "Gluten free $11" in "$9 · Gluten free $11", a line that ends the item above it. */
+const followsPriceOf = (item, anchor) =>
+	item?.prices[0].line === anchor.line && item.anchor.line !== anchor.line;
+
 /** Folds rows such as "Small 3.00" and "Large 4.00" into the item that they stand under. */
 export function foldSizeRows(entries) {
 	const anchors = entries.map((entry) => entry.anchor);
 	const itemOf = new Map();
 	for (const entry of entries) {
 		const { anchor, lines } = entry;
-		const isSize = isColumnTitle(anchor.text);
+		const above = nearestAbove(anchor, anchors);
+		const isSize = isColumnTitle(anchor.text) || followsPriceOf(itemOf.get(above), anchor);
 		const label = isSize ? anchor.text : anchor.text.match(/^([^:]+):/)?.[1];
 		const prices = entry.prices.map((price) => ({ ...price, label: price.label ?? label }));
-		const above = nearestAbove(anchor, anchors);
 		const item = lines[0] === anchor && itemOf.get(above);
 		if (item && (isSize || continues(item, anchor, above))) {
 			item.prices.push(...prices);

@@ -9,7 +9,7 @@ const SIZES_AFTER_NAME = new RegExp(`[ (]+((?:(?:${SIZE}) ?[/|] ?)+(?:${SIZE}))\
 const NOTICE =
 	/www\.|\.com\b|\w@\w|\b(tel|phone|hotline|call us|whatsapp|wi-?fi|open(ing)? (daily|hours|from)|gratuity|service charge|tax(es)?|(incl|excl|plus|%)\S* vat|vat (incl|excl)\w*|gst|minimum order|follow us|thank you|est\.? ?\d+|since|page)(?![a-z])/i;
 const SECTION =
-	/\b(starters|appeti[sz]ers|mains|entr[eé]es|sides|extras|add[ -]?ons|toppings|specials|snacks|desserts?|sweets|drinks|beverages|breakfast|lunch|soups|salads|sandwiches|burgers|pizzas|juices|smoothies|sodas|shakes|milkshakes|teas|sauces|refrescos|antipasti|dolci|bebidas|postres|entradas|boissons|makanan|minuman)\b/i;
+	/\b(starters|appeti[sz]ers|mains|entr[eé]es|sides|extras|add[ -]?ons|toppings|specials|snacks|desserts?|sweets|drinks|beverages|breakfast|lunch|soups|salads|sandwiches|burgers|pizzas|juices|smoothies|sodas|shakes|milkshakes|teas|sauces|refrescos|antipasti|dolci|bebidas|postres|entradas|ensaladas|sopas|saladas|sobremesas|lanches|porcoes|sucos|insalate|camilan|boissons|makanan|minuman)\b/i;
 const DIETARY_MARK = "v|vg|vgn|ve|vn|vo|vgo|gf|gfo|gfa|df|nf|n";
 const DIETARY_MARKS = new RegExp(`^[^\\p{L}\\d]*(?:(?:${DIETARY_MARK})[^\\p{L}\\d]+)+$`, "iu");
 const JOINER = "and|with|or|in|on|of|w/|con|e|y|de|di|al|alla|et|au|aux|mit|und|com";

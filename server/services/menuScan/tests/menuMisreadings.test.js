@@ -38,6 +38,8 @@ test("a dotted leader that was read as letters stays out of the name", () => {
 	assert.equal(nameIn(mixedBox("Pad Thai", "S. . R", 0, 0, { confidence: 0.6 })), "Pad Thai");
 	const dots = { confidence: 0.7, rise: 0.12 };
 	assert.equal(nameIn(mixedBox("Pad Thai", "wan", 0, 0, dots)), "Pad Thai");
+	assert.equal(nameIn(box("Pad Thai", 0, 0), box("eeeee", 500, 0)), "Pad Thai");
+	assert.deepEqual(read([box("Pad Thai eeee 25 k", 0, 0)]), ["|Pad Thai|25000"]);
 	assert.equal(nameIn(box("Iced Coffee....", 0, 0)), "Iced Coffee");
 	assert.deepEqual(readAbovePies(box("Pad Thai....l1.25", 0, 0)), ["|Pad Thai|11.25"]);
 });
@@ -78,6 +80,15 @@ test("a note on a dish's own line doesn't take the dish with it", () => {
 	assert.deepEqual(readAbovePies(line), ["|Bean Burger|9"]);
 });
 
+test("a dish's only price is no note, however it is worded", () => {
+	const boxes = [
+		box("Street Tacos", 0, 0),
+		box("Pork, pineapple, onion, coriander,", 0, 32, SMALL),
+		box("three for $9.00", 0, 58, SMALL),
+	];
+	assert.deepEqual(readAbovePies(...boxes), ["|Street Tacos|9"]);
+});
+
 test("a list of extras is for sale", () => {
 	const extras = table(0, 70, [
 		["Add Bacon", "1.50"],
@@ -106,12 +117,19 @@ test("a dietary mark stays where it tells two dishes apart", () => {
 	assert.deepEqual(read(table(0, 0, rows)), ["|Brownie|3", "|Brownie (GF)|3.5"]);
 });
 
+test("a small badge stays out of the name", () => {
+	assert.equal(nameIn(mixedBox("NEW", "Fish Tacos", 0, 0, { rise: 1 })), "Fish Tacos");
+	assert.equal(nameIn(box("New York Bagel", 0, 0)), "New York Bagel");
+});
+
 test("sizes that share a line belong to one dish", () => {
 	for (const [line, sizes] of [
 		["Latte 3.50 small / 4.50 large", "Latte|small 3.5|large 4.5"],
 		["Soup 4 cup 6 bowl", "Soup|cup 4|bowl 6"],
 		["Horchata Chica $30 Grande $45", "Horchata|Chica 30|Grande 45"],
 		["Salad M $158 / G $179", "Salad|M 158|G 179"],
+		["Cake 500g 350 lkg 650", "Cake|500g 350|1kg 650"],
+		["Rice $ 22 S 29", "Rice|Size 1 22|Size 2 29"],
 		["Lemonade Glass 3.00 Pitcher 9.00", "Lemonade|Glass 3|Pitcher 9"],
 		["Fillet 7oz / 10oz 65 / 85", "Fillet|7oz 65|10oz 85"],
 		["Biryani (Half/Full) 90/160", "Biryani|Half 90|Full 160"],
@@ -142,4 +160,38 @@ test("a short list takes the price in its heading", () => {
 test("a dish's ingredients are no list of dishes", () => {
 	const boxes = [box("Mini Burgers 9.00", 0, 0), box("Lettuce, Tomato, Onion", 0, 32, SMALL)];
 	assert.deepEqual(readAbovePies(...boxes), ["|Mini Burgers|9"]);
+});
+
+test("a choice priced after a dish's own price is one of its sizes", () => {
+	const boxes = [box("Fresh Fettuccine", 0, 0), box("$9 Gluten free $11", 0, 34, SMALL)];
+	assert.deepEqual(sizesIn(...boxes), ["Fresh Fettuccine|Size 1 9|Gluten free 11"]);
+});
+
+test("a dollar sign read as a 5 is mended, and marked doubtful", () => {
+	const prices = ["$290", "$320", "5380", "$530"];
+	const items = parseMenu(
+		table(
+			0,
+			0,
+			prices.map((price, row) => [`Pasta ${"ABCD"[row]}`, price]),
+		),
+	);
+	assert.deepEqual(
+		items.map(({ price, doubtful }) => `${price} ${doubtful}`),
+		["290 false", "320 false", "380 true", "530 false"],
+	);
+});
+
+test("a watermark across a row is no heading", () => {
+	const boxes = [box("Pies", 0, 530, HEADING), ...PIES, box("Proof", 250, 608, HEADING)];
+	assert.ok(parseMenu(boxes).every(({ category }) => category === "Pies"));
+});
+
+test("sizes stacked below captions stay with their own dish", () => {
+	const caption = (x, ...lines) => lines.map((text, row) => box(text, x, row * 36));
+	const boxes = [
+		...caption(0, "Plum Cake", "500g: 350", "1kg: 650"),
+		...caption(300, "Nut Cake", "500g: 400", "1kg: 750"),
+	];
+	assert.deepEqual(sizesIn(...boxes), ["Plum Cake|500g 350|1kg 650", "Nut Cake|500g 400|1kg 750"]);
 });
