@@ -85,8 +85,6 @@ test("a failed page says so in the same words, and costs no draft", async ({
 	await button(page, "Add a page").click();
 	await scanPhoto(page, await drawMenu({ sections: [TEAS] }));
 	await expect(text(page, FAILURE)).toBeVisible();
-	await button(page, "Back").click();
-	await button(page, "Keep editing").click();
 	await button(page, "Save 3 dishes").click();
 	await expect(text(page, /^Can't reach the server/)).toBeVisible();
 
@@ -98,6 +96,39 @@ test("a failed page says so in the same words, and costs no draft", async ({
 	const records = await owner.records();
 	expect(records.all("product")).toHaveLength(5);
 	expect(records.get("product", "latte").basePrice).toBe("4.5");
+});
+
+test("a review outlasts a restart, with its strips and a page that zooms", async ({
+	openPhone,
+	server,
+}) => {
+	const page = await openPhone(await signUp(server));
+	const dearDish = { heading: "Specials", items: [{ name: "Party Cake", price: 39.5 }] };
+	await goTo(page, "More", "Settings", "Scan a menu");
+	await scanPhoto(page, await drawMenu({ sections: [dearDish, CAFE_MENU[0]], tilt: 4 }));
+	await expect(text(page, "Found 4 dishes")).toBeVisible(READING);
+	await correct(page, "Flat White", { Name: "House White" });
+	await tickBox(page, "Iced Latte").click();
+
+	await page.reload();
+	await goTo(page, "More", "Settings", "Scan a menu");
+	await expect(tickBox(page, "House White")).toBeChecked();
+	await expect(tickBox(page, "Iced Latte")).not.toBeChecked();
+	await expect(page.getByRole("img", { name: /as printed$/ })).toHaveAccessibleName(
+		"Party Cake, as printed",
+	);
+
+	await button(page, "View page 1").click();
+	const photo = page.getByRole("img", { name: "Your menu" });
+	const shownWidth = async () => (await photo.boundingBox()).width;
+	const fitted = await shownWidth();
+	await button(page, "Zoom in").click();
+	await expect.poll(shownWidth).toBeCloseTo(2 * fitted, 0);
+	await button(page, "Close").click();
+
+	await button(page, "Start over").click();
+	await button(page, "Discard").click();
+	await expect(text(page, "Your menu, from a photo")).toBeVisible();
 });
 
 test("a photo can't be taken for a scan while offline", async ({ openPhone, server }) => {

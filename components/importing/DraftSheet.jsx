@@ -5,8 +5,9 @@ import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
 import CategoryField from "../fields/CategoryField.jsx";
 import { AddButton, Button, FormField, Notice, RemovableCard, Sheet } from "../ui/index.js";
+import DraftStrip from "./DraftStrip.jsx";
 
-export default function DraftSheet({ draft, drafts, fault, onDone, onClose }) {
+export default function DraftSheet({ draft, page, drafts, fault, onDone, onClose }) {
 	const format = useFormat();
 	const typed = ({ name, price }) => ({ name, price: price && format.typed(price) });
 	const form = useSchemaForm(
@@ -25,6 +26,7 @@ export default function DraftSheet({ draft, drafts, fault, onDone, onClose }) {
 			footer={<Button label="Done" onPress={form.submit} />}
 		>
 			{fault ? <Notice tone="error" message={fault} /> : null}
+			{page && draft.area ? <DraftStrip page={page} draft={draft} /> : null}
 			<FormField control={control} name="name" label="Name" autoFocus={!draft.id} />
 			{fields.length === 0 ? <FormField {...money} name="price" /> : null}
 			<FormField

@@ -1,4 +1,4 @@
-/** The pages scanned so far, each of which opens large, and a way to add another. */
+/** The pages scanned so far, each of which opens large, and ways to add another or start over. */
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -6,8 +6,9 @@ import { RADIUS, SIZE } from "../../constants/scales.js";
 import { useIsOffline } from "../../hooks/account/useBusiness.js";
 import PhotoChooser from "../photos/PhotoChooser.jsx";
 import { Button, Row, Sheet, Touchable } from "../ui/index.js";
+import ScanPageSheet from "./ScanPageSheet.jsx";
 
-export default function ScanPages({ scan: { pages, reading, read, isSaving } }) {
+export default function ScanPages({ scan: { pages, reading, read, isSaving, startOver } }) {
 	const [opened, setOpened] = useState(null);
 	const [isAdding, setIsAdding] = useState(false);
 	const isOffline = useIsOffline();
@@ -18,8 +19,12 @@ export default function ScanPages({ scan: { pages, reading, read, isSaving } }) 
 	return (
 		<Row wrap>
 			{pages.map((page, index) => (
-				<Touchable key={index} label={`View page ${index + 1}`} onPress={() => setOpened(index)}>
-					<Image source={page} accessibilityLabel={`Page ${index + 1}`} style={styles.thumbnail} />
+				<Touchable key={page.id} label={`View page ${index + 1}`} onPress={() => setOpened(index)}>
+					<Image
+						source={page.uri}
+						accessibilityLabel={`Page ${index + 1}`}
+						style={styles.thumbnail}
+					/>
 				</Touchable>
 			))}
 			<Button
@@ -28,6 +33,12 @@ export default function ScanPages({ scan: { pages, reading, read, isSaving } }) 
 				label="Add a page"
 				disabled={Boolean(reading) || isSaving || isOffline}
 				onPress={() => setIsAdding(true)}
+			/>
+			<Button
+				variant="ghost"
+				label="Start over"
+				disabled={Boolean(reading) || isSaving}
+				onPress={startOver}
 			/>
 			{isAdding ? (
 				<Sheet
@@ -39,14 +50,11 @@ export default function ScanPages({ scan: { pages, reading, read, isSaving } }) 
 				</Sheet>
 			) : null}
 			{opened === null ? null : (
-				<Sheet title={`Page ${opened + 1}`} scroll={false} onClose={() => setOpened(null)}>
-					<Image
-						source={pages[opened]}
-						accessibilityLabel="Your menu"
-						contentFit="contain"
-						style={styles.large}
-					/>
-				</Sheet>
+				<ScanPageSheet
+					title={`Page ${opened + 1}`}
+					page={pages[opened]}
+					onClose={() => setOpened(null)}
+				/>
 			)}
 		</Row>
 	);
@@ -54,5 +62,4 @@ export default function ScanPages({ scan: { pages, reading, read, isSaving } }) 
 
 const styles = StyleSheet.create({
 	thumbnail: { width: SIZE.control, height: SIZE.control, borderRadius: RADIUS.md },
-	large: { flex: 1 },
 });

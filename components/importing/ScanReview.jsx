@@ -71,6 +71,7 @@ export default function ScanReview({ scan }) {
 				renderItem={({ item: draft }) => (
 					<DraftCard
 						draft={draft}
+						page={scan.pageOf(draft)}
 						{...scan.onMenu(draft)}
 						fault={faults.get(draft.id)}
 						onChange={scan.change}
@@ -81,6 +82,7 @@ export default function ScanReview({ scan }) {
 			{editing ? (
 				<DraftSheet
 					draft={editing}
+					page={scan.pageOf(editing)}
 					drafts={drafts}
 					fault={faults.get(editing.id)}
 					onDone={scan.finishEdit}

@@ -33,7 +33,7 @@ export function draftsFrom(records, drafts, items, newId) {
 		name,
 		price: roundMoney(price, records.business.currency),
 	});
-	const seen = new Set(drafts.map((draft) => draft.reading));
+	const seen = new Set(drafts.map((draft) => draft.readAs));
 	const added = [];
 	for (const item of items) {
 		const row = {
@@ -41,12 +41,19 @@ export function draftsFrom(records, drafts, items, newId) {
 			category: item.category ?? "",
 			variants: (item.variants ?? []).map(priced),
 		};
-		const reading = `${productKey(row)}\n${row.price}`;
-		if (seen.has(reading)) continue;
-		seen.add(reading);
+		const readAs = `${productKey(row)}\n${row.price}`;
+		if (seen.has(readAs)) continue;
+		seen.add(readAs);
 		const { product, isSame } = onMenu(row);
 		const isNew = !isSame && product?.basePrice !== row.price;
-		added.push({ ...row, id: newId(), reading, doubtful: Boolean(item.doubtful), ticked: isNew });
+		added.push({
+			...row,
+			id: newId(),
+			readAs,
+			area: item.area,
+			doubtful: Boolean(item.doubtful),
+			ticked: isNew,
+		});
 	}
 	return added;
 }

@@ -1,21 +1,41 @@
 /** A menu scan: its pages, the drafts read from them, and saving those that are ticked. */
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { productRowSchema } from "@awning/core/importing/products.js";
 import { draftsFrom, draftFaults, findOnMenu } from "@awning/core/importing/scanDrafts.js";
 import { newId } from "../../services/device/ids.js";
 import importService from "../../services/importService.js";
+import { confirm } from "../../src/stores/useDialogStore.js";
+import { dismissPhotos, keepPhoto } from "../../src/stores/usePhotoStore.js";
+import useScanStore from "../../src/stores/useScanStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { plural } from "../../utils/format.js";
-import { useAction } from "../forms/useAction.js";
+import { showFailure, useAction } from "../forms/useAction.js";
 import { useRecords } from "../data/useRecords.js";
 import { useServices } from "../data/useServices.js";
+import { useScanPages } from "./useScanPages.js";
+
+const START_OVER = {
+	title: "Start over?",
+	message: "These dishes haven't been saved. Their photos and your corrections will go too.",
+	action: "Discard",
+	cancel: "Keep checking",
+	danger: true,
+};
+
+const { addDrafts, addPage, change, clear, tickAll } = useScanStore.getState();
+
+async function forgetScan() {
+	const { pageIds } = useScanStore.getState();
+	clear();
+	await dismissPhotos(pageIds);
+}
 
 export function useMenuScan() {
 	const { files } = useServices();
 	const records = useRecords("product");
-	const [drafts, setDrafts] = useState([]);
-	const [pages, setPages] = useState([]);
+	const drafts = useScanStore((scan) => scan.drafts);
+	const pages = useScanPages(useScanStore((scan) => scan.pageIds));
 	const [reading, setReading] = useState(null);
 	const [failure, setFailure] = useState(null);
 	const [editing, setEditing] = useState(null);
@@ -29,12 +49,14 @@ export function useMenuScan() {
 		try {
 			const items = await importService.scanMenu(await files.formPart(photo.uri, "menu.jpg"));
 			if (items.length === 0) return setFailure({ photo });
-			const added = draftsFrom(records, drafts, items, newId);
-			// The list stays open to edits while a page is read.
-			setDrafts((current) => [...current, ...added]);
-			if (added.length > 0) setPages((current) => [...current, photo]);
-			if (added.length === 0) toast("Nothing new on that page", { tone: "info" });
-			else if (drafts.length > 0) toast(`${plural(added.length, "dish", "dishes")} added below`);
+			const earlier = useScanStore.getState().drafts;
+			const added = draftsFrom(records, earlier, items, newId);
+			if (added.length === 0) return toast("Nothing new on that page", { tone: "info" });
+			// On a full phone, the dishes can still be checked without their photo.
+			const pageId = await keepPhoto(photo.uri).catch(showFailure);
+			if (pageId) addPage(pageId);
+			addDrafts(added.map((draft) => ({ ...draft, pageId })));
+			if (earlier.length > 0) toast(`${plural(added.length, "dish", "dishes")} added below`);
 		} catch (error) {
 			setFailure({ photo, error });
 		} finally {
@@ -48,15 +70,14 @@ export function useMenuScan() {
 		await importService.saveItems(ticked.map((draft) => productRowSchema.parse(draft)));
 		await syncNow();
 		setSavedCount(ticked.length);
+		await forgetScan();
 	});
 
-	const change = useCallback(
-		(id, changes) =>
-			setDrafts((current) =>
-				current.map((draft) => (draft.id === id ? { ...draft, ...changes } : draft)),
-			),
-		[],
-	);
+	const [startOver] = useAction(async () => {
+		if (!(await confirm(START_OVER))) return;
+		setFailure(null);
+		await forgetScan();
+	});
 
 	return {
 		drafts,
@@ -73,11 +94,13 @@ export function useMenuScan() {
 		save,
 		change,
 		edit: setEditing,
-		tickAll: (value) => setDrafts(drafts.map((draft) => ({ ...draft, ticked: value }))),
+		tickAll,
+		startOver,
+		pageOf: (draft) => pages.find((page) => page.id === draft.pageId),
 		finishEdit(row) {
 			const checked = { ...row, ticked: true, doubtful: false };
 			if (editing.id) change(editing.id, checked);
-			else setDrafts((current) => [...current, { ...checked, id: newId() }]);
+			else addDrafts([{ ...checked, id: newId() }]);
 			setEditing(null);
 		},
 	};

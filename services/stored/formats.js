@@ -25,6 +25,7 @@ const MIGRATIONS = {
 	counter: [],
 	counts: [],
 	location: [],
+	scan: [],
 	matches: [],
 };
 

@@ -1,6 +1,5 @@
 /** From a photo of a printed menu to products that are ready to sell. */
 import { useLayoutEffect } from "react";
-import { useLeaveGuard } from "../../../hooks/forms/useLeaveGuard.js";
 import { useMenuScan } from "../../../hooks/importing/useMenuScan.js";
 import { plural } from "../../../utils/format.js";
 import Finished from "../../importing/Finished.jsx";
@@ -12,7 +11,6 @@ export default function MenuScanScreen({ navigation, route }) {
 	const scan = useMenuScan();
 	const hasDrafts = scan.drafts.length > 0;
 	const canSkip = route.params?.isOffer && !hasDrafts;
-	useLeaveGuard(hasDrafts && scan.savedCount === 0);
 	useLayoutEffect(() => {
 		const skip = () => <Button variant="ghost" label="Skip" onPress={() => navigation.goBack()} />;
 		navigation.setOptions({ headerRight: canSkip ? skip : undefined });
