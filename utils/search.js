@@ -16,3 +16,6 @@ export function createSearch(entries, textOf) {
 		hasExactly: (text) => folded().includes(fold(text)),
 	};
 }
+
+/** An option is found by its label, and by `keywords` that it doesn't show. */
+export const optionText = ({ label, keywords }) => (keywords ? `${label} ${keywords}` : label);

@@ -1,7 +1,11 @@
 /** Time zones as people know them: by city and country. */
+import { fold } from "@awning/core/base/fold.js";
 import { getAllTimezones, getCountry } from "countries-and-timezones";
 
 const CITY_ZONE = /^(Africa|America|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+const BIG_CITY_POPULATION = 250_000;
+const CITIES_SHOWN = 3;
+const UTC = { value: "UTC", label: "UTC", subtitle: "Coordinated Universal Time", keywords: "GMT" };
 
 /** "Asia/Kuala_Lumpur" is "Kuala Lumpur". "Etc/GMT-8", whose sign is the reverse of ours, is "UTC+8". */
 export const zoneName = (zone) =>
@@ -11,19 +15,40 @@ export const zoneName = (zone) =>
 		.replaceAll("_", " ")
 		.replace(/^GMT([+-])/, (_whole, sign) => (sign === "+" ? "UTC-" : "UTC+"));
 
-/** Every city's zone by name, and the `current` one even if it is no city's. */
-export function timeZoneOptions(current) {
+/** The names of the big ones among `cities`, largest first, in a Map by zone. */
+function bigCitiesByZone(cities) {
+	const big = cities.filter(({ pop }) => pop >= BIG_CITY_POPULATION).sort((a, b) => b.pop - a.pop);
+	const byZone = new Map();
+	for (const { city, timezone } of big)
+		byZone.set(timezone, [...(byZone.get(timezone) ?? []), city]);
+	return byZone;
+}
+
+function toOption({ name, countries, utcOffsetStr }, cities = []) {
+	const others = cities.filter((city) => fold(city) !== fold(zoneName(name)));
+	const shown = others.slice(0, CITIES_SHOWN).join(", ");
+	return {
+		value: name,
+		label: `${zoneName(name)}, ${getCountry(countries[0]).name}`,
+		subtitle: [`UTC${utcOffsetStr}`, shown].filter(Boolean).join(" · "),
+		keywords: others.join(" "),
+	};
+}
+
+/**
+ * Every city's zone by name, UTC, and the `current` zone even if it is neither. A search also finds
+ * a zone by its big `cities`, which are rows of the city-timezones package.
+ */
+export function timeZoneOptions(current, cities) {
+	const citiesIn = bigCitiesByZone(cities);
 	// Many cities, such as Amsterdam, are listed only as "deprecated" names for another city's zone.
 	const zones = Object.values(getAllTimezones({ deprecated: true }));
 	const isOwnCity = ({ name, aliasOf }) => !aliasOf || zoneName(aliasOf) !== zoneName(name);
 	const options = zones
 		.filter((zone) => CITY_ZONE.test(zone.name) && zone.countries.length > 0 && isOwnCity(zone))
-		.map(({ name, countries, utcOffsetStr }) => ({
-			value: name,
-			label: `${zoneName(name)}, ${getCountry(countries[0]).name}`,
-			subtitle: `UTC${utcOffsetStr}`,
-		}))
-		.sort((a, b) => (a.label < b.label ? -1 : 1));
+		.map((zone) => toOption(zone, citiesIn.get(zone.name)))
+		.sort((a, b) => (a.label < b.label ? -1 : 1))
+		.concat(UTC);
 	const isListed = options.some(({ value }) => value === current);
 	return isListed ? options : [{ value: current, label: zoneName(current) }, ...options];
 }

@@ -2,7 +2,7 @@
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../../constants/scales.js";
-import { createSearch } from "../../../utils/search.js";
+import { createSearch, optionText } from "../../../utils/search.js";
 import AddButton from "../controls/AddButton.jsx";
 import ChoiceRow from "../controls/ChoiceRow.jsx";
 import EmptyState from "../states/EmptyState.jsx";
@@ -26,7 +26,7 @@ export default function PickSheet({
 	emptyTitle = "Nothing to choose from yet",
 }) {
 	const [query, setQuery] = useState("");
-	const search = useMemo(() => createSearch(options, ({ label }) => label), [options]);
+	const search = useMemo(() => createSearch(options, optionText), [options]);
 	const name = query.trim();
 	const matches = search.find(name);
 	const creatable = onCreate && name !== "" && !search.hasExactly(name);
