@@ -6,6 +6,7 @@ export const LIMITS = {
 	nameLength: 120,
 	noteLength: 1000,
 	lines: 200,
+	payments: 20,
 	countLines: 2000,
 	recipeDepth: 10,
 	quantity: 1e9,

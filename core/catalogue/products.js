@@ -1,6 +1,7 @@
 /** What a product costs a customer at a location, and which choices it allows. */
 import { max, sum } from "../base/decimal.js";
 import { hasFeature } from "../team/plans.js";
+import { taxRateOf } from "./taxRates.js";
 
 /** A product whose `availableAt` is null is offered everywhere, at later stalls too. */
 export const isOfferedAt = (product, locationId) =>
@@ -26,6 +27,7 @@ export function saleLine(product, { variantId, optionIds = [], qty = 1 }, locati
 		variant?.priceDelta ?? 0,
 		...options.map((option) => option.price),
 	]);
+	const taxRate = taxRateOf(product, business);
 	return {
 		productId: product.id,
 		name: product.name,
@@ -35,5 +37,6 @@ export function saleLine(product, { variantId, optionIds = [], qty = 1 }, locati
 		qty,
 		unitPrice: max(price, 0),
 		discount: null,
+		...(taxRate && { taxRate }),
 	};
 }

@@ -1,7 +1,7 @@
 /** Sales split by product, category, hour, method, staff or stall. */
 import { isZero, percentOf, sum } from "../base/decimal.js";
 import { groupBy } from "../base/groupBy.js";
-import { PAY_METHODS } from "../sales/pricing.js";
+import { methodName, methodOfKey } from "../sales/payments.js";
 import { seatHolders } from "../team/team.js";
 import { largestFirst } from "./ranking.js";
 import { summarize } from "./summary.js";
@@ -56,7 +56,10 @@ export function salesByCategory(products) {
 
 export const salesByMethod = (dayTotals) =>
 	withImported(
-		sumBranch(dayTotals, "methods").map((row) => ({ ...row, name: PAY_METHODS[row.id] })),
+		sumBranch(dayTotals, "methods").map((row) => ({
+			...row,
+			name: methodName(methodOfKey(row.id)),
+		})),
 		dayTotals,
 	);
 

@@ -4,9 +4,9 @@ import { roundMoney } from "../base/money.js";
 import { sumFigures } from "../records/tally.js";
 
 /**
- * Profit is sales, after discounts and refunds, less COGS (waste included) and expenses. Stock that
- * was bought is `cashOut` beside it, as it reaches profit through COGS. COGS is rounded first, so
- * that the figures on a screen add up.
+ * Profit is sales, after discounts and refunds and without tax, plus deposits kept, less COGS (waste
+ * included), expenses, fees and debts written off. Stock that was bought is `cashOut` beside it, as
+ * it reaches profit through COGS. COGS is rounded first, so that the figures on a screen add up.
  */
 export function summarize(dayTotals, currency) {
 	const total = (key) => sum(dayTotals.map(({ figures }) => figures[key] ?? 0));
@@ -16,6 +16,9 @@ export function summarize(dayTotals, currency) {
 	const sales = total("sales");
 	const cogs = roundMoney(add(total("cost"), total("waste")), currency);
 	const expenses = sum(Object.values(byCategory));
+	const fees = total("fees");
+	const writtenOff = total("writtenOff");
+	const depositsKept = total("depositsKept");
 	return {
 		orders: Number(total("orders")),
 		sales,
@@ -26,7 +29,13 @@ export function summarize(dayTotals, currency) {
 		waste: roundMoney(total("waste"), currency),
 		expenses,
 		expensesByCategory: byCategory,
-		profit: subtract(subtract(sales, cogs), expenses),
+		tax: total("tax"),
+		tips: total("tips"),
+		rounding: total("rounding"),
+		fees,
+		writtenOff,
+		depositsKept,
+		profit: subtract(add(sales, depositsKept), sum([cogs, expenses, fees, writtenOff])),
 		cashOut: add(total("purchases"), stockBought),
 		uncostedPercent: percentOf(total("uncosted"), sales),
 	};

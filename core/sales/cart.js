@@ -1,7 +1,8 @@
 /** An order before it is paid. Its lines keep the names and prices that the seller was shown. */
-import { compare } from "../base/decimal.js";
+import { add, compare } from "../base/decimal.js";
 import { LIMITS } from "../base/limits.js";
 import { chargeFor } from "./charged.js";
+import { ownDiscountOn } from "./orders.js";
 import { priceOrder } from "./pricing.js";
 import { isSoldOutAt } from "../catalogue/products.js";
 import { Refusal } from "../base/refusal.js";
@@ -9,17 +10,21 @@ import { Refusal } from "../base/refusal.js";
 /** The cart's id becomes its order's, which is how a paid cart is known after a restart. */
 export const newCart = (id) => ({ id, lines: [], discount: null, customer: "", note: "" });
 
-/** Lines that differ in nothing but quantity have the same key, and are one line. */
-export const lineKey = ({ productId, name, variantId, options, unitPrice, discount }) =>
-	[
-		productId,
-		variantId,
-		options.map((option) => option.id),
-		unitPrice,
-		discount?.type,
-		discount?.value,
-		name,
-	].join("|");
+/** Lines that differ in nothing but quantity and amount off have the same key, and are one line. */
+export const lineKey = ({ discount, ...line }) =>
+	JSON.stringify([
+		line.productId,
+		line.name,
+		line.variantId,
+		line.options.map((option) => option.id),
+		line.unitPrice,
+		line.weight,
+		line.note || null,
+		line.taxRate,
+		discount?.type === "percent" ? discount.value : discount?.type,
+		discount?.name,
+		discount?.idNumber,
+	]);
 
 export const countOf = (lines) => lines.reduce((count, line) => count + line.qty, 0);
 
@@ -30,8 +35,7 @@ export const countInCart = (cart, productId) =>
 export const mostOf = (line, product, locationId) =>
 	product && isSoldOutAt(product, locationId) ? line.qty : LIMITS.quantity;
 
-export const priceCart = ({ lines, discount }, currency) =>
-	priceOrder({ lines, discount, currency });
+export const priceCart = (cart, currency) => priceOrder({ ...cart, currency });
 
 /** A line's `discount` as an amount, and its `total` after that. */
 export const priceLine = (line, currency) => priceOrder({ lines: [line], currency }).lines[0];
@@ -48,12 +52,21 @@ function refuseOver(amount, limit, sentence) {
 	}
 }
 
+/** An amount off is for the whole line, so the amounts of two lines add up. */
+function joinLines(first, second, currency) {
+	const joined = { ...first, qty: first.qty + second.qty };
+	if (first.discount?.type !== "amount") return joined;
+	const amountOff = (line) => ownDiscountOn({ ...line, ...priceLine(line, currency) });
+	const value = add(amountOff(first), amountOff(second));
+	return { ...joined, discount: { ...first.discount, value } };
+}
+
 function withLines(cart, lines, currency) {
 	const merged = new Map();
 	for (const line of lines.filter(({ qty }) => qty > 0)) {
 		const key = lineKey(line);
 		const twin = merged.get(key);
-		merged.set(key, twin ? { ...twin, qty: twin.qty + line.qty } : line);
+		merged.set(key, twin ? joinLines(twin, line, currency) : line);
 		refuseOver(merged.get(key).qty, LIMITS.quantity, "The limit for a quantity is");
 	}
 	const changed = { ...cart, lines: [...merged.values()] };

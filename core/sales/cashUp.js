@@ -1,9 +1,9 @@
 /** A location's day at the till: what was taken by each method, and what the cash box should hold. */
 import { z } from "zod";
-import { add, negate, subtract, sum } from "../base/decimal.js";
+import { negate, subtract, sum } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { newestFirst } from "../records/kinds.js";
-import { PAY_METHODS } from "./pricing.js";
+import { takingsOf } from "./takings.js";
 
 const reading = z.object({ amount: field.amount, note: field.note });
 const payment = z.object({ amount: field.positiveAmount, note: field.note });
@@ -19,19 +19,6 @@ export const CASH_ENTRY_KINDS = {
 	count: { name: "Cash count", schema: reading, replacesEarlier: true },
 };
 
-function takingsOf(figures) {
-	const methods = Object.keys(PAY_METHODS).map((method) => {
-		const { orders = "0", sales = "0", refunds = "0" } = figures.methods?.[method] ?? {};
-		return { method, orders, sales, refunds, net: subtract(sales, refunds) };
-	});
-	const { orders = "0", discounts = "0", voids = "0", voided = "0" } = figures;
-	const total = (key) => sum(methods.map((method) => method[key]));
-	const gross = add(total("sales"), discounts);
-	const refunds = total("refunds");
-	const net = total("net");
-	return { methods, orders, gross, discounts, refunds, net, voids, voided };
-}
-
 /**
  * `till` is the day's till total, if it has one. `counted` and `difference` are null until the cash
  * is counted, and a negative difference is a shortage. `entries` come back newest first.
@@ -41,11 +28,11 @@ export function cashUp(till, cashEntries) {
 	const sorted = [...cashEntries].sort(newestFirst);
 	const latest = (kind) => sorted.find((entry) => entry.kind === kind);
 	const total = (kind) => sum(sorted.flatMap((entry) => (entry.kind === kind ? entry.amount : [])));
-	const { sales, refunds } = takings.methods.find(({ method }) => method === "cash");
+	const { sales, refunds, net } = takings.cash;
 	const float = latest("float")?.amount ?? "0";
 	const paidIn = total("paidIn");
 	const paidOut = total("paidOut");
-	const expected = sum([float, sales, negate(refunds), paidIn, negate(paidOut)]);
+	const expected = sum([float, net, paidIn, negate(paidOut)]);
 	const counted = latest("count")?.amount ?? null;
 	const difference = counted === null ? null : subtract(counted, expected);
 	return {

@@ -3,7 +3,7 @@
  * worked out again, so a later pricing rule can't change what was paid.
  */
 import { z } from "zod";
-import { add, compare, sum } from "../base/decimal.js";
+import { add, compare, subtract, sum } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { roundMoney } from "../base/money.js";
 import { fullPriceOf, priceOrder } from "./pricing.js";
@@ -14,7 +14,13 @@ const optionalAmount = field.amount.default("0");
 /** `lines` follow the sale's own. The figures mean what they do in `priceOrder`. */
 export const chargedSchema = z.object({
 	lines: field.listOf(
-		z.object({ discount: optionalAmount, total: field.amount, paid: field.amount }),
+		z.object({
+			discount: optionalAmount,
+			total: field.amount,
+			exempted: field.amount.optional(),
+			paid: field.amount,
+			tax: field.amount.optional(),
+		}),
 	),
 	orderDiscount: optionalAmount,
 	total: field.amount,
@@ -33,15 +39,25 @@ export const totalsOf = (sale) => sale.charged ?? chargeFor(sale);
 export function totalsAddUp({ charged, lines, currency }) {
 	if (!charged) return true;
 	const isWholeCoins = (amount) => roundMoney(amount, currency) === amount;
-	const lineAddsUp = ({ discount, total, paid }, index) =>
-		[discount, total, paid].every(isWholeCoins) &&
-		add(total, discount) === fullPriceOf(lines[index], currency) &&
-		compare(paid, total) <= 0;
+	const beforeAddedTax = ({ paid, tax = "0" }, index) =>
+		lines[index].taxRate?.included ? paid : subtract(paid, tax);
+	function lineAddsUp(figures, index) {
+		const { discount, total, paid, tax = "0", exempted = "0" } = figures;
+		const { taxRate, deal } = lines[index];
+		const dealOff = deal?.amountOff ?? "0";
+		return (
+			[discount, total, paid, tax, exempted, dealOff].every(isWholeCoins) &&
+			add(total, discount) === fullPriceOf(lines[index], currency) &&
+			compare(add(dealOff, exempted), discount) <= 0 &&
+			compare(tax, taxRate ? paid : 0) <= 0 &&
+			compare(beforeAddedTax(figures, index), total) <= 0
+		);
+	}
 	const sumOf = (figure) => sum(charged.lines.map((line) => line[figure]));
 	return (
 		charged.lines.length === lines.length &&
 		charged.lines.every(lineAddsUp) &&
-		sumOf("total") === add(charged.total, charged.orderDiscount) &&
+		sumOf("total") === add(sum(charged.lines.map(beforeAddedTax)), charged.orderDiscount) &&
 		sumOf("paid") === charged.total
 	);
 }

@@ -1,37 +1,90 @@
 /** What orders add to a location's day: the owner's day total, and the till's total for cash-up. */
-import { sum } from "../base/decimal.js";
+import { multiply, negate, sum } from "../base/decimal.js";
+import { Draft } from "../records/draft.js";
+import { Records } from "../records/records.js";
+import { balanceHistory, paymentsInForce, standingOf } from "./balance.js";
+import { discountsGiven } from "./discountsGiven.js";
 import { entriesInForce } from "./orders.js";
+import { methodKey, paymentsOf, returnedBy } from "./payments.js";
 import { partsOfRefund } from "./refunds.js";
+import { salesOf, taxKey } from "./tax.js";
+
+function tallyBoth(draft, place, figures, sign = 1) {
+	draft.tally("dayTotal", place, figures, sign);
+	draft.tally("tillTotal", place, figures, sign);
+}
+
+const placeOn = ({ locationId }, day) => ({ locationId, day });
 
 /** Adds sold lines to a day's sales, cost and products, or takes them away when `sign` is -1. */
 export function tallyLines(draft, place, lines, sign = 1) {
-	for (const { productId, variantId, options = [], qty, paid: sales, cost, costed } of lines) {
+	for (const line of lines) {
+		const { productId, variantId, options = [], qty, weight, cost, costed, taxRate, tax } = line;
+		const sales = salesOf(line);
 		const uncosted = costed ? "0" : sales;
-		const product = { qty, sales, cost, uncosted };
-		if (variantId) product.variants = { [variantId]: { qty, sales } };
+		const sold = { qty, sales, ...(weight && { weight: multiply(weight, qty) }) };
+		const product = { ...sold, cost, uncosted };
+		if (variantId) product.variants = { [variantId]: sold };
 		if (options.length > 0) {
 			product.options = Object.fromEntries(options.map((option) => [option.id, { qty }]));
 		}
 		const figures = { sales, cost, uncosted, products: { [productId]: product } };
 		draft.tally("dayTotal", place, figures, sign);
+		if (taxRate)
+			tallyBoth(draft, place, { tax, taxes: { [taxKey(taxRate)]: { sales, tax } } }, sign);
 	}
 }
 
-export function tallyPayment(draft, order, sign = 1) {
-	const figures = { methods: { [order.payMethod]: { orders: 1, sales: order.total } } };
-	draft.tally("dayTotal", order, figures, sign);
-	draft.tally("tillTotal", order, figures, sign);
-}
-
-export function tallyOrder(draft, order, sign = 1) {
-	const taken = { orders: 1, sales: order.total };
-	const discounts = sum([order.orderDiscount, ...order.lines.map((line) => line.discount)]);
+function tallySale(draft, order, sign) {
+	const taken = { orders: 1, sales: sum(order.lines.map(salesOf)) };
+	const { discounts, discountsByName } = discountsGiven(order);
 	const staff = { [order.staffId]: taken };
 	const hours = { [order.hour]: taken };
-	draft.tally("dayTotal", order, { orders: 1, discounts, staff, hours }, sign);
-	draft.tally("tillTotal", order, { orders: 1, discounts }, sign);
-	tallyPayment(draft, order, sign);
+	draft.tally("dayTotal", order, { orders: 1, discounts, discountsByName, staff, hours }, sign);
+	draft.tally("tillTotal", order, { ...taken, discounts }, sign);
 	tallyLines(draft, order, order.lines, sign);
+}
+
+/** What comes with a payment's amount: its tip, which is `sellerId`'s, its rounding and its fee. */
+function tallyExtras(draft, place, { sellerId, ...payment }, sign) {
+	const { tip: tips, rounding, fee: fees } = payment;
+	const key = methodKey(payment);
+	if (tips || rounding) {
+		const by = { methods: { [key]: { tips, rounding } }, staff: { [sellerId]: { tips } } };
+		tallyBoth(draft, place, { tips, rounding, ...by }, sign);
+	}
+	if (fees) draft.tally("dayTotal", place, { fees, methods: { [key]: { fees } } }, sign);
+}
+
+/** A deposit that is taken and held. One that is given back has a negative amount and rounding. */
+export function tallyDeposit(draft, place, payment, sign = 1) {
+	const held = { deposits: payment.amount };
+	tallyBoth(draft, place, { ...held, methods: { [methodKey(payment)]: held } }, sign);
+	tallyExtras(draft, place, { ...payment, sellerId: payment.memberId }, sign);
+}
+
+/** Money counts on the day that it arrives. A deposit was counted before, and is now used up. */
+function tallyPayments(draft, order, sign) {
+	for (const payment of paymentsInForce(order).filter(({ deposit }) => !deposit)) {
+		const place = placeOn(order, payment.day ?? order.day);
+		const methods = { [methodKey(payment)]: { orders: 1, sales: payment.amount } };
+		tallyBoth(draft, place, { methods }, sign);
+		tallyExtras(draft, place, { ...payment, sellerId: payment.memberId ?? order.staffId }, sign);
+	}
+	for (const { kind, name, amount } of paymentsOf(order).filter(({ deposit }) => deposit)) {
+		if (order.voided) tallyDeposit(draft, order, { kind, name, amount: negate(amount) }, sign);
+		else tallyBoth(draft, order, { deposits: amount }, -sign);
+	}
+}
+
+/** Each day gets the change in what is owed, overpaid and written off. */
+function tallyBalance(draft, order, sign) {
+	let before = {};
+	for (const { day, ...after } of balanceHistory(order)) {
+		tallyBoth(draft, placeOn(order, day), before, -sign);
+		tallyBoth(draft, placeOn(order, day), after, sign);
+		before = after;
+	}
 }
 
 /** Food that was made and then given back is waste. */
@@ -39,33 +92,48 @@ function tallyWaste(draft, place, parts, sign) {
 	draft.tally("dayTotal", place, { waste: sum(parts.map((part) => part.cost ?? 0)) }, sign);
 }
 
-export function tallyVoid(draft, order, { made }, sign = 1) {
-	tallyOrder(draft, order, -sign);
+function tallyVoid(draft, order, { made }, sign) {
 	draft.tally("tillTotal", order, { voids: 1, voided: order.total }, sign);
 	if (made) tallyWaste(draft, order, order.lines, sign);
 }
 
-/** A refund counts on the day and in the hour that the money leaves. */
-export function tallyRefund(draft, order, { parts, amount, method, day, hour, made }, sign = 1) {
-	const place = { locationId: order.locationId, day };
-	const returned = { sales: amount };
-	const by = {
-		staff: { [order.staffId]: returned },
-		hours: { [hour]: returned },
-		methods: { [method]: returned },
-	};
+/** A refund counts on the day and in the hour that the money leaves. Fees and tips stay. */
+function tallyRefund(draft, order, refund, sign) {
+	const place = placeOn(order, refund.day);
+	const parts = partsOfRefund(order, refund);
+	const sales = sum(parts.map(salesOf));
+	const by = { staff: { [order.staffId]: { sales } }, hours: { [refund.hour]: { sales } } };
 	tallyLines(draft, place, parts, -sign);
 	draft.tally("dayTotal", place, by, -sign);
-	draft.tally("dayTotal", place, { refunds: amount }, sign);
-	draft.tally("tillTotal", place, { methods: { [method]: { refunds: amount } } }, sign);
-	if (made) tallyWaste(draft, place, parts, sign);
+	tallyBoth(draft, place, { refunds: sales }, sign);
+	for (const payment of returnedBy(refund)) {
+		const key = methodKey(payment);
+		draft.tally("dayTotal", place, { methods: { [key]: { sales: payment.amount } } }, -sign);
+		draft.tally("tillTotal", place, { methods: { [key]: { refunds: payment.amount } } }, sign);
+		tallyExtras(draft, place, payment, -sign);
+	}
+	if (refund.made) tallyWaste(draft, place, parts, sign);
 }
 
-/** All that an order has added to the totals so far: its sale, and what was given back since. */
-export function tallyOrderHistory(draft, order) {
-	tallyOrder(draft, order);
-	for (const entry of entriesInForce(order, "void")) tallyVoid(draft, order, entry);
-	for (const entry of entriesInForce(order, "refund")) {
-		tallyRefund(draft, order, { ...entry, parts: partsOfRefund(order, entry) });
+/** All that an order adds to the totals of any day, worked out from its record alone. */
+export function tallyOrderHistory(draft, order, sign = 1) {
+	if (!order.voided) tallySale(draft, order, sign);
+	tallyPayments(draft, order, sign);
+	tallyBalance(draft, order, sign);
+	for (const entry of entriesInForce(order, "void")) tallyVoid(draft, order, entry, sign);
+	for (const entry of entriesInForce(order, "refund")) tallyRefund(draft, order, entry, sign);
+}
+
+/** Stores an order with `changes` to its money, and corrects the totals of only the days that differ. */
+export function reviseOrder(draft, order, changes) {
+	const revised = { ...order, ...changes };
+	const difference = new Draft(new Records());
+	tallyOrderHistory(difference, order, -1);
+	tallyOrderHistory(difference, revised);
+	for (const [kind, totals] of Object.entries(difference.changes())) {
+		for (const { figures, ...place } of totals.values()) {
+			if (Object.keys(figures).length > 0) draft.tally(kind, place, figures);
+		}
 	}
+	draft.put("order", { ...revised, ...standingOf(revised) });
 }

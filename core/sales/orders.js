@@ -1,5 +1,5 @@
 /** An order's life after it is paid: its stages, and what may be changed or given back. */
-import { add, subtract } from "../base/decimal.js";
+import { add, subtract, sum } from "../base/decimal.js";
 import { isOwner } from "../team/rights.js";
 
 export const ORDER_STATUSES = {
@@ -59,8 +59,16 @@ export function givenBackOf(order) {
 	return leftToRefund(order).length > 0 ? "partRefunded" : "refunded";
 }
 
-/** A line's price before its own discount. */
+/** A line's price before any deal or discount. */
 export const grossOf = (line) => add(line.total, line.discount);
 
-export const subtotalOf = (order) => add(order.total, order.orderDiscount);
+/** What a line's own discount took off, apart from its deal and any tax that it was spared. */
+export const ownDiscountOn = ({ discount, deal, exempted = "0" }) =>
+	subtract(discount, add(deal?.amountOff ?? 0, exempted));
+
+/** A line's share of the order's discount. */
+export const orderDiscountOn = ({ total, paid, tax = "0", taxRate }) =>
+	subtract(taxRate?.included ? total : add(total, tax), paid);
+
+export const subtotalOf = (order) => sum(order.lines.map((line) => line.total));
 export const paidAfterRefunds = (order) => subtract(order.total, order.refunded);

@@ -1,7 +1,10 @@
 /** What an order comes to, and the change that is due. */
-import { compare, divide, min, multiply, subtract, sum } from "../base/decimal.js";
+import { add, compare, divide, min, multiply, subtract, sum } from "../base/decimal.js";
 import { roundMoney, spread } from "../base/money.js";
+import { withoutTax } from "../catalogue/taxRates.js";
+import { isExempt, rateCharged, spreadTax, usualRate } from "./tax.js";
 
+/** The three kinds of payment. Each method that an owner names is of one. */
 export const PAY_METHODS = { cash: "Cash", wallet: "Wallet", bank: "Bank" };
 
 /** A discount is `{ type: "percent" | "amount", value }` or null. It never exceeds the amount. */
@@ -16,30 +19,46 @@ function discountOn(amount, discount, currency) {
 export const fullPriceOf = ({ unitPrice, qty }, currency) =>
 	multiply(roundMoney(unitPrice, currency), qty);
 
+/** A deal comes off first, then the tax within an exempt price, and then the line's own discount. */
+function discountLine(line, sale) {
+	const { currency } = sale;
+	const fullPrice = fullPriceOf(line, currency);
+	const deal = line.deal && { type: "amount", value: line.deal.amountOff };
+	const dealPrice = subtract(fullPrice, discountOn(fullPrice, deal, currency));
+	const price = withoutTax(
+		dealPrice,
+		isExempt(line, sale) ? usualRate(line, sale) : null,
+		currency,
+	);
+	const total = subtract(price, discountOn(price, line.discount, currency));
+	return {
+		discount: subtract(fullPrice, total),
+		total,
+		...(price !== dealPrice && { exempted: subtract(dealPrice, price) }),
+	};
+}
+
 /**
- * Prices lines of `{ unitPrice, qty, discount }` under an order's `discount`. Each line gets its
- * `discount` as an amount, its `total` after that, and what was `paid` for it after its share of
- * the order's discount.
+ * Prices a sale's `lines` under its `discount`, `eatIn` and `currency`. Each line gets all that came
+ * off it as `discount`, its `total` after that, and what was `paid` for it: that total less its
+ * share of the order's discount, plus any tax on top. `tax` is the part of `paid` that is tax.
  */
-export function priceOrder({ lines, discount, currency }) {
-	const discounted = lines.map((line) => {
-		const fullPrice = fullPriceOf(line, currency);
-		const amountOff = discountOn(fullPrice, line.discount, currency);
-		return { discount: amountOff, total: subtract(fullPrice, amountOff) };
-	});
+export function priceOrder(sale) {
+	const { discount, currency } = sale;
+	const discounted = sale.lines.map((line) => discountLine(line, sale));
 	const lineTotals = discounted.map((line) => line.total);
 	const subtotal = sum(lineTotals);
 	const orderDiscount = discountOn(subtotal, discount, currency);
-	const shares = spread(orderDiscount, lineTotals, currency);
-	return {
-		lines: discounted.map((line, index) => ({
-			...line,
-			paid: subtract(line.total, shares[index]),
-		})),
-		subtotal,
-		orderDiscount,
-		total: subtract(subtotal, orderDiscount),
-	};
+	const taxable = spread(orderDiscount, lineTotals, currency).map((share, index) => ({
+		amount: subtract(lineTotals[index], share),
+		taxRate: rateCharged(sale.lines[index], sale),
+	}));
+	const lines = spreadTax(taxable, currency).map((tax, index) => {
+		const { amount, taxRate } = taxable[index];
+		if (!taxRate) return { ...discounted[index], paid: amount };
+		return { ...discounted[index], paid: taxRate.included ? amount : add(amount, tax), tax };
+	});
+	return { lines, subtotal, orderDiscount, total: sum(lines.map((line) => line.paid)) };
 }
 
 /** The change from a cash tender, or null when the tender is short. */

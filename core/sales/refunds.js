@@ -12,15 +12,14 @@ function nextPart(line, qty, earlier, currency) {
 		const due = settle(divide(multiply(figureOf(line), units), line.qty));
 		return max(subtract(due, sum(earlier.map(figureOf))), 0);
 	}
+	const toCoins = (exact) => roundMoney(exact, currency);
 	// A staff member's copy of an order has no cost and no stock use.
 	const uses = Object.keys(line.uses ?? {}).map((id) => [id, share((part) => part.uses[id])]);
 	return {
 		...line,
 		qty,
-		paid: share(
-			(part) => part.paid,
-			(exact) => roundMoney(exact, currency),
-		),
+		paid: share((part) => part.paid, toCoins),
+		tax: share((part) => part.tax ?? 0, toCoins),
 		cost: share((part) => part.cost ?? 0),
 		uses: Object.fromEntries(uses),
 	};

@@ -19,6 +19,16 @@ export const newBusinessSchema = settingsSchema
 	.pick({ name: true, currency: true, timeZone: true })
 	.extend({ locationName: field.name, ownerName: field.name });
 
+/** Payment and tax settings with nothing switched on. */
+export const PLAIN_CHECKOUT = {
+	payMethods: [],
+	takesTips: false,
+	cashRounding: null,
+	taxRates: [],
+	defaultTaxRateId: null,
+	asksEatIn: false,
+};
+
 export function foundBusiness(
 	{ locationName, ownerName, ...settings },
 	{ user, plan = "free", now, newId },
@@ -43,6 +53,7 @@ export function foundBusiness(
 			plan,
 			dayStart: "04:00",
 			dailyGoal: null,
+			...PLAIN_CHECKOUT,
 			createdAt: now,
 		},
 		location: { id: newId(), name: locationName, active: true, readOnly: false, createdAt: now },

@@ -44,7 +44,13 @@ const totals = (name) => table(name, { text: "locationId", date: "day", json: "f
 export const TABLES = {
 	business: table(
 		"businesses",
-		{ text: "name currency plan timeZone dayStart", numeric: "dailyGoal", time: "createdAt" },
+		{
+			text: "name currency plan timeZone dayStart defaultTaxRateId",
+			json: "payMethods taxRates",
+			numeric: "dailyGoal cashRounding",
+			boolean: "takesTips asksEatIn",
+			time: "createdAt",
+		},
 		{ businessColumn: "id" },
 	),
 	location: table("locations", { text: "name", boolean: "active readOnly", time: "createdAt" }),
@@ -62,7 +68,7 @@ export const TABLES = {
 		boolean: "archived",
 	}),
 	product: table("products", {
-		text: "name category itemId",
+		text: "name category itemId taxRateId",
 		numeric: "basePrice",
 		json: "availableAt soldOutAt locationPrices variants modifierGroups",
 		boolean: "archived",
@@ -144,13 +150,13 @@ export const TABLES = {
 	order: table(
 		"orders",
 		{
-			text: "locationId number staffId currency payMethod proofPhotoId customer note status",
-			json: "lines log",
-			numeric: "orderDiscount total estCost tendered change refunded",
-			time: "statusAt soldAt createdAt",
-			date: "day rungDay",
+			text: "locationId number staffId currency payMethod proofPhotoId customer note status preOrderId rungById",
+			json: "lines log payments namedDiscount",
+			numeric: "orderDiscount total estCost tendered change refunded balance writtenOff",
+			time: "statusAt soldAt createdAt methodAt voidSeenAt",
+			date: "day rungDay lastDay",
 			smallint: "hour",
-			boolean: "backdated voided",
+			boolean: "backdated voided eatIn",
 		},
 		{ derived: { searchText: searchTextOf }, bulky: "lines" },
 	),

@@ -1,7 +1,23 @@
 /** The format of everything that a phone stores, and how an earlier release's values are read. */
+import { sumFigures } from "@awning/core/records/tally.js";
+import { PLAIN_CHECKOUT } from "@awning/core/team/business.js";
 
 /** By kind, what a record in a 1.0.0 local copy takes for the fields added since, until a pull. */
-const ADDED_IN_FORMAT_2 = {};
+const ADDED_IN_FORMAT_2 = {
+	business: { ...PLAIN_CHECKOUT },
+	product: { taxRateId: null },
+	order: { payments: null, balance: "0", writtenOff: "0", eatIn: null },
+};
+
+/** A 1.0.0 till total has its sales and refunds only by method. */
+function withOwnSales({ figures, ...total }) {
+	const { sales, refunds } = sumFigures(Object.values(figures.methods ?? {}));
+	const hasThem = ["sales", "refunds", "owed"].some((key) => key in figures);
+	return { ...total, figures: hasThem ? figures : sumFigures([figures, { sales, refunds }]) };
+}
+
+const inFormat2 = (kind, record) =>
+	kind === "tillTotal" ? withOwnSales(record) : { ...ADDED_IN_FORMAT_2[kind], ...record };
 
 /**
  * By the name of a value or store, the steps that bring it up to date: the first turns format 1
@@ -13,7 +29,7 @@ const MIGRATIONS = {
 			...copy,
 			hasPast: !lean,
 			hasToday: true,
-			records: records.map(([kind, record]) => [kind, { ...ADDED_IN_FORMAT_2[kind], ...record }]),
+			records: records.map(([kind, record]) => [kind, inFormat2(kind, record)]),
 		}),
 	],
 	command: [],

@@ -1,7 +1,6 @@
 /** A cash-up in words, for its screen and for the day report that is shared. */
 import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
 import { isNegative, isZero, negate } from "@awning/core/base/decimal.js";
-import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { plural } from "../../utils/format.js";
 import { fullDay, fullMoment, ledgerText } from "./ledgerText.js";
 
@@ -25,8 +24,8 @@ export function dayReportOf({ box, takings }, { money }) {
 			row("Paid in", box.paidIn),
 			row("Paid out", negate(box.paidOut)),
 		],
-		methods: takings.methods.map(({ method, orders, refunds, net }) =>
-			row(PAY_METHODS[method], net, {
+		methods: takings.methods.map(({ name, orders, refunds, net }) =>
+			row(name, net, {
 				hint: `${plural(orders, "order")}${isZero(refunds) ? "" : `, less ${money(refunds)} refunded`}`,
 			}),
 		),

@@ -1,6 +1,6 @@
 /** Sets a discount by percent or amount. `totalWith(discount)` says what would be left to pay. */
 import { useWatch } from "react-hook-form";
-import { discountSchema } from "@awning/core/sales/commands/sell.js";
+import { discountSchema } from "@awning/core/sales/saleSchema.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
 import { Button, FormField, LedgerRow, Row, Segments, Sheet } from "../../ui/index.js";

@@ -59,6 +59,7 @@ export const productSchema = z.object({
 	name: field.name,
 	category: field.shortText.default(""),
 	basePrice: field.amount,
+	taxRateId: field.blankable(field.id),
 	itemId: field.blankable(field.id),
 	availableAt: field.blankable(field.listOf(field.id)),
 	variants: field

@@ -5,7 +5,8 @@ import { add, subtract } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { negateLines, postEntry } from "../../stock/ledger.js";
 import { entriesInForce, whyNotChangeable, whyNotUndoable, whyNotVoidable } from "../orders.js";
-import { tallyRefund, tallyVoid } from "../orderTotals.js";
+import { reviseOrder } from "../orderTotals.js";
+import { moneyReturned, returnsSchema } from "../moneyReturned.js";
 import { PAY_METHODS } from "../pricing.js";
 import { sumFigures } from "../../records/tally.js";
 import { paidFor, partsOfRefund, partsToRefund } from "../refunds.js";
@@ -28,6 +29,8 @@ const refundedLines = field
 export const refundSchema = voidSchema.extend({
 	lines: refundedLines,
 	method: field.oneOf(PAY_METHODS),
+	payments: returnsSchema.optional(),
+	cleared: field.amount.optional(),
 });
 
 /**
@@ -57,15 +60,13 @@ function returnStock(draft, order, parts, givenBack, undoneBy) {
 	post({ id: `${id}:waste`, type: "adjust", reason: "waste", lines: negateLines(lines) });
 }
 
-/** A void's effects on totals and stock, or with `undoneBy` their reverse. */
-function postVoid(draft, order, entry, undoneBy) {
-	tallyVoid(draft, order, entry, undoneBy ? -1 : 1);
-	returnStock(draft, order, order.lines, entry, undoneBy);
-}
-
-function applyVoid(draft, order, [entry, ...repeats]) {
-	postVoid(draft, order, entry);
-	draft.put("order", { ...order, voided: true, log: [...order.log, { ...entry, repeats }] });
+function applyVoid(draft, order, [entry, ...repeats], log = order.log) {
+	returnStock(draft, order, order.lines, entry);
+	reviseOrder(draft, order, {
+		voided: true,
+		voidSeenAt: null,
+		log: [...log, { ...entry, repeats }],
+	});
 }
 
 function setRepeats(draft, order, current, repeats) {
@@ -91,10 +92,10 @@ function undoVoid(draft, order, { voidIds }, context) {
 	refuseIf(whyNotUndoable(order, context.member, context.day));
 	const unseen = current.repeats.filter(({ id }) => !voidIds.includes(id));
 	if (!voidIds.includes(current.id)) return setRepeats(draft, order, current, unseen);
-	postVoid(draft, order, current, context.member);
+	returnStock(draft, order, order.lines, current, context.member);
 	const log = logged(order, { type: "undoVoid", undoes: current.id }, context);
-	if (unseen.length > 0) applyVoid(draft, { ...order, log }, unseen);
-	else draft.put("order", { ...order, voided: false, log });
+	if (unseen.length > 0) applyVoid(draft, order, unseen, log);
+	else reviseOrder(draft, order, { voided: false, log });
 }
 
 function whyNotLeft({ name, qty: sold, refundedQty }, qty) {
@@ -112,7 +113,7 @@ function linesAfter(order, picks, sign = 1) {
 }
 
 /** A refusal with `givenBack` says that another void or refund got there first. */
-function refund(draft, order, { lines: picks, method, reason, made }, context) {
+function refund(draft, order, { lines: picks, reason, made, ...stated }, context) {
 	const { id, day, at, business } = context;
 	refuseIf(whyNotChangeable(order, context.member, day), { givenBack: order.voided });
 	for (const { index, qty } of picks) {
@@ -121,14 +122,18 @@ function refund(draft, order, { lines: picks, method, reason, made }, context) {
 		refuseIf(whyNotLeft(line, qty), { givenBack: line.refundedQty > 0 });
 	}
 	const parts = partsToRefund(order, picks);
-	const paidOut = { amount: paidFor(parts), method, day, hour: hourOfDay(at, business) };
+	const amount = paidFor(parts);
+	const paidOut = {
+		amount,
+		...moneyReturned(order, amount, stated),
+		day,
+		hour: hourOfDay(at, business),
+	};
 	const entry = signed({ type: "refund", id, lines: picks, ...paidOut, reason, made }, context);
-	tallyRefund(draft, order, { ...entry, parts });
 	returnStock(draft, order, parts, entry);
-	draft.put("order", {
-		...order,
+	reviseOrder(draft, order, {
 		lines: linesAfter(order, picks),
-		refunded: add(order.refunded, paidOut.amount),
+		refunded: add(order.refunded, amount),
 		log: [...order.log, entry],
 	});
 }
@@ -139,10 +144,8 @@ function undoRefund(draft, order, { refundId }, context) {
 	if (!mistake) return;
 	refuseIf(whyNotUndoable(order, context.member, context.day));
 	const parts = partsOfRefund(order, mistake);
-	tallyRefund(draft, order, { ...mistake, parts }, -1);
 	returnStock(draft, order, parts, mistake, context.member);
-	draft.put("order", {
-		...order,
+	reviseOrder(draft, order, {
 		lines: linesAfter(order, mistake.lines, -1),
 		refunded: subtract(order.refunded, mistake.amount),
 		log: logged(order, { type: "undoRefund", undoes: refundId }, context),

@@ -1,8 +1,7 @@
 /** Changes to a paid order: its stage, its payment and what is given back. */
 import * as field from "../../base/fields.js";
 import { ORDER_STATUSES, whyNotChangeable } from "../orders.js";
-import { tallyPayment } from "../orderTotals.js";
-import { PAY_METHODS } from "../pricing.js";
+import correctPayment from "./correctPayment.js";
 import giveBack from "./giveBack.js";
 import { logged, onOrder, refuseIf } from "./onOrder.js";
 
@@ -13,16 +12,6 @@ import { logged, onOrder, refuseIf } from "./onOrder.js";
 function setStatus(draft, order, { status, seenAt }, { at }) {
 	const statusAt = Math.max(at, Math.min(seenAt, order.statusAt) + 1);
 	if (statusAt >= order.statusAt) draft.put("order", { ...order, status, statusAt });
-}
-
-function correctMethod(draft, order, { payMethod }, context) {
-	refuseIf(whyNotChangeable(order, context.member, context.day));
-	if (payMethod === order.payMethod) return;
-	const log = logged(order, { type: "method", from: order.payMethod, to: payMethod }, context);
-	const corrected = { ...order, payMethod, tendered: order.total, change: "0", log };
-	tallyPayment(draft, order, -1);
-	tallyPayment(draft, corrected);
-	draft.put("order", corrected);
 }
 
 function attachProof(draft, order, { proofPhotoId }, context) {
@@ -38,11 +27,7 @@ export default {
 		{ status: field.oneOf(ORDER_STATUSES), seenAt: field.moment },
 		setStatus,
 	),
-	"order.method": onOrder(
-		"Payment correction",
-		{ payMethod: field.oneOf(PAY_METHODS) },
-		correctMethod,
-	),
+	...correctPayment,
 	"order.proof": onOrder("Proof change", { proofPhotoId: field.id.nullable() }, attachProof),
 	...giveBack,
 };

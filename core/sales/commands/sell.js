@@ -1,55 +1,21 @@
 /** Ringing up a sale. It carries its names, prices and totals, so a changed menu can't alter it. */
-import { z } from "zod";
 import { whyNotBackdated } from "../checkout.js";
 import { businessDay, HOUR, hourOfDay } from "../../base/days.js";
 import { subtract, sum } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { postEntry } from "../../stock/ledger.js";
-import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
-import { tallyOrder } from "../orderTotals.js";
-import { changeFrom, PAY_METHODS } from "../pricing.js";
+import { tallyOrderHistory } from "../orderTotals.js";
 import { Refusal } from "../../base/refusal.js";
 import { can } from "../../team/rights.js";
 import { stockUsedBy, unitCosts, valueOf } from "../../catalogue/costing.js";
-import { chargedSchema, chargeFor, totalsAddUp, totalsOf } from "../charged.js";
+import { standingOf } from "../balance.js";
+import { chargeFor, totalsAddUp, totalsOf } from "../charged.js";
+import { saleSchema as schema } from "../saleSchema.js";
+import { tenderOf, whyUnsettled } from "../settlement.js";
+import { rateCharged } from "../tax.js";
 
 export const SELL_COMMAND = "order.sell";
-
-const label = field.forgivingText(LIMITS.nameLength).default("");
-
-export const discountSchema = z
-	.object({ type: z.enum(["percent", "amount"]), value: field.amount })
-	.refine(({ type, value }) => type === "amount" || Number(value) <= 100, {
-		message: "A discount can't be more than 100%.",
-		path: ["value"],
-	});
-
-const lineSchema = z.object({
-	productId: field.id,
-	name: label,
-	variantId: field.id.nullable().default(null),
-	variantName: label,
-	options: field.listOf(z.object({ id: field.id, name: label, price: field.amount })).default([]),
-	qty: field.wholeNumber(1),
-	unitPrice: field.amount,
-	discount: discountSchema.nullable().default(null),
-});
-
-const schema = z.object({
-	locationId: field.id,
-	number: label,
-	currency: field.currency,
-	lines: field.someOf(lineSchema, "Add something to the cart first."),
-	discount: discountSchema.nullable().default(null),
-	charged: chargedSchema.nullable().default(null),
-	payMethod: field.oneOf(PAY_METHODS),
-	tendered: field.amount.nullable().default(null),
-	proofPhotoId: field.id.nullable().default(null),
-	customer: label,
-	note: field.forgivingText(LIMITS.noteLength).default(""),
-	backdatedTo: field.moment.nullable().default(null),
-});
 
 function whenSold({ backdatedTo }, { at, createdAt, member, lastSyncAt }) {
 	const isBackdated = backdatedTo !== null;
@@ -63,18 +29,34 @@ function whenSold({ backdatedTo }, { at, createdAt, member, lastSyncAt }) {
 	return Math.min(backdatedTo ?? at, at);
 }
 
-function settlePayment({ payMethod, tendered, currency }, total) {
+function settlePayment(sale, total) {
 	field.parse(field.amount, total);
-	if (payMethod !== "cash" || tendered === null) return { tendered: total, change: "0" };
-	const handed = roundMoney(tendered, currency);
-	const change = changeFrom(handed, total);
-	if (change === null) {
+	const reason = whyUnsettled(sale, total);
+	if (reason) throw new Refusal("invalid", reason, { field: "payments" });
+	const tender = tenderOf(sale, total);
+	if (tender.change === null) {
 		throw new Refusal("invalid", "The cash received is less than the total.", {
 			field: "tendered",
 		});
 	}
-	return { tendered: handed, change };
+	return { ...tender, payments: sale.payments };
 }
+
+/** What an order keeps of a saved discount, or null for one that was typed in. */
+function namedDiscountOf({ discount }) {
+	const { type: _type, value: _value, ...named } = discount ?? {};
+	return Object.keys(named).length > 0 ? named : null;
+}
+
+/** On a shared phone a sale is its seller's, and `rungById` is who was signed in. */
+function soldBy(draft, { sellerId }, member) {
+	const isAnother = sellerId && sellerId !== member.id && draft.get("member", sellerId);
+	return isAnother
+		? { staffId: sellerId, rungById: member.id }
+		: { staffId: member.id, rungById: null };
+}
+
+const isHandedOver = (sale) => sale.handedOver || sale.lines.every((line) => line.handedOver);
 
 function requireSoundTotals(sale) {
 	if (totalsAddUp(sale)) return;
@@ -88,9 +70,12 @@ function orderLines(draft, sale, totals, soldAt) {
 	const costOf = unitCosts(draft, soldAt);
 	return sale.lines.map((line, index) => {
 		const { uses, costed } = stockUsedBy(draft, line);
+		const namedDiscount = namedDiscountOf(line);
 		return {
 			...line,
 			...totals.lines[index],
+			...(line.taxRate && { taxRate: rateCharged(line, sale) }),
+			...(namedDiscount && { namedDiscount }),
 			unitPrice: roundMoney(line.unitPrice, sale.currency),
 			cost: valueOf(uses, costOf),
 			costed,
@@ -116,25 +101,26 @@ function apply(draft, sale, context) {
 	requireSoundTotals(sale);
 	const totals = totalsOf(sale);
 	const lines = orderLines(draft, sale, totals, soldAt);
-	const { tendered, change } = settlePayment(sale, totals.total);
 	const order = {
 		id,
 		number: sale.number,
 		locationId: sale.locationId,
-		staffId: member.id,
+		...soldBy(draft, sale, member),
 		currency: sale.currency,
 		lines,
 		orderDiscount: totals.orderDiscount,
+		namedDiscount: namedDiscountOf(sale),
+		eatIn: sale.eatIn,
 		total: totals.total,
 		estCost: sum(lines.map((line) => line.cost)),
-		payMethod: sale.payMethod,
-		tendered,
-		change,
+		...settlePayment(sale, totals.total),
+		methodAt: null,
+		preOrderId: sale.preOrderId,
 		proofPhotoId: sale.proofPhotoId,
 		customer: sale.customer,
 		note: sale.note,
 		// Nobody is still waiting for what was sold on an earlier day.
-		status: day < context.day ? "claimed" : "queued",
+		status: day < context.day || isHandedOver(sale) ? "claimed" : "queued",
 		statusAt: context.at,
 		soldAt,
 		day,
@@ -143,11 +129,12 @@ function apply(draft, sale, context) {
 		rungDay: context.day,
 		backdated: sale.backdatedTo !== null,
 		voided: false,
+		voidSeenAt: null,
 		refunded: "0",
 		log: [],
 	};
-	draft.put("order", order);
-	tallyOrder(draft, order);
+	draft.put("order", { ...order, ...standingOf(order) });
+	tallyOrderHistory(draft, order);
 	postEntry(draft, {
 		id,
 		type: "sale",

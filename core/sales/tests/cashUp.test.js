@@ -98,20 +98,19 @@ test("takings follow corrections, voids and refunds by another method", () => {
 	stall.send("order.method", { orderId: discounted, payMethod: "bank" });
 	stall.send("order.void", { orderId: stall.take("7"), reason: "Mistake", made: false });
 	stall.refund(stall.take("4", { payMethod: "wallet" }), "cash");
-	assert.deepEqual(stall.cashUp().takings, {
-		methods: [
-			{ method: "cash", orders: "0", sales: "0", refunds: "4", net: "-4" },
-			{ method: "wallet", orders: "1", sales: "4", refunds: "0", net: "4" },
-			{ method: "bank", orders: "1", sales: "9", refunds: "0", net: "9" },
+	const { methods, orders, gross, discounts, refunds, net, voids, voided } = stall.cashUp().takings;
+	assert.deepEqual(
+		methods.map((row) => [row.method, row.orders, row.sales, row.refunds, row.net]),
+		[
+			["cash", "0", "0", "4", "-4"],
+			["wallet", "1", "4", "0", "4"],
+			["bank", "1", "9", "0", "9"],
 		],
-		orders: "2",
-		gross: "14",
-		discounts: "1",
-		refunds: "4",
-		net: "9",
-		voids: "1",
-		voided: "7",
-	});
+	);
+	assert.deepEqual(
+		{ orders, gross, discounts, refunds, net, voids, voided },
+		{ orders: "2", gross: "14", discounts: "1", refunds: "4", net: "9", voids: "1", voided: "7" },
+	);
 });
 
 test("cash paid in or out must be more than 0, while a float or a count may be 0", () => {
