@@ -45,7 +45,7 @@ const ROUTES = {
 	Shifts: { as: "Ben", shows: ["Lantern Fair", "Sat 16 Jan · Main stall"] },
 	Insights: { shows: ["Estimated profit", "-$15.23"] },
 	MenuScan: { shows: ["Take photo", "Add items manually"] },
-	Import: { shows: ["Choose a CSV file"] },
+	Import: { shows: ["Choose a file"] },
 	Export: { shows: ["Stock movements", "Menu items"] },
 	Staff: { shows: ["2 of 5 staff accounts", "Ben", "Mia"] },
 	Member: { params: { memberId: "Ben" }, shows: ["Ben", "Backdate", "Assignment 1"] },
