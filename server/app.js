@@ -15,12 +15,17 @@ const serializers = {
 	err: ({ type, message, stack, code }) => ({ type, message, stack, code }),
 };
 
+function customLogLevel(request, { statusCode }) {
+	if (statusCode === 500) return "error";
+	return statusCode > 500 ? "warn" : "info";
+}
+
 export function createApp(context, { proxies, before }) {
 	const guards = createGuards(context);
 	return express()
 		.set("trust proxy", proxies)
 		.set("etag", false)
-		.use(pinoHttp({ logger: context.logger, serializers }), helmet(), ...before)
+		.use(pinoHttp({ logger: context.logger, serializers, customLogLevel }), helmet(), ...before)
 		.use((request, response, next) => {
 			response.set("Cache-Control", "no-store");
 			next();
