@@ -29,7 +29,7 @@ export default function ImportStart({ flow }) {
 	const footer = (
 		<>
 			<Text variant="caption" tone="secondary" align="center">
-				CSV or Excel. You see a preview before anything is saved.
+				CSV or Excel. You see a preview first.
 			</Text>
 			<Row wrap>
 				<Button grow variant="secondary" label="Paste rows" onPress={() => setSheet("paste")} />

@@ -62,12 +62,14 @@ function IngredientRow({ match: { row, item, changes, outcome, keepsStock } }) {
 	const counted = item ?? { unit: row.unit, packs: [] };
 	const measure = BULK_UNITS[counted.unit] ?? counted.unit;
 	const priceOf = (unitCost) =>
-		Number(unitCost) > 0 ? format.unitCost(pricePer(counted, unitCost, measure)) : null;
+		Number(unitCost) > 0
+			? `${format.unitCost(pricePer(counted, unitCost, measure))}/${measure}`
+			: null;
 	const stock = changes.stock && `${format.qty(changes.stock, counted.unit)} in stock`;
 	return (
 		<MatchRow
 			title={row.name}
-			subtitle={dotted([`Price of 1 ${measure}`, stock])}
+			subtitle={stock}
 			outcome={outcome}
 			figure={priceOf(changes.unitCost ?? item?.unitCost) ?? "No price"}
 			figureBefore={priceOf(item?.unitCost)}
@@ -79,6 +81,7 @@ function IngredientRow({ match: { row, item, changes, outcome, keepsStock } }) {
 function RecipeRow({ match }) {
 	const format = useFormat();
 	const { row, item, isNew, product, variant, outcome, cost, costBefore, endsPlainCost } = match;
+	const perUnit = (amount) => `${format.unitCost(amount)}/${item?.unit ?? "pc"}`;
 	const shown = row.lines.slice(0, LINES_SHOWN);
 	const lines = dotted([
 		...shown.map(({ ingredient, qty, unit }) =>
@@ -91,10 +94,10 @@ function RecipeRow({ match }) {
 	return (
 		<MatchRow
 			title={dotted([(item ?? product).name, variant?.name])}
-			subtitle={[lines, dotted([batch, `Cost of 1 ${item?.unit ?? ""}`.trim()])].join("\n")}
+			subtitle={[lines, batch].filter(Boolean).join("\n")}
 			outcome={outcome}
-			figure={format.unitCost(cost)}
-			figureBefore={costBefore && format.unitCost(costBefore)}
+			figure={perUnit(cost)}
+			figureBefore={costBefore && perUnit(costBefore)}
 			notes={[
 				isNew && "This adds a prepared item to your stock.",
 				endsPlainCost && "This takes the place of its plain cost.",

@@ -33,6 +33,7 @@ export default function PreviewList({
 			<ConnectionNotice to="save this import" />
 			{children}
 			<IgnoredColumns names={flow.ignored} />
+			<ColumnsButton flow={flow} />
 			{skipped.length > 0 ? (
 				<Segments label="Rows" options={tabs} value={tab} onChange={setTab} />
 			) : null}
@@ -47,7 +48,6 @@ export default function PreviewList({
 				renderItem={tab === "rows" ? renderItem : renderSkipped}
 				keyExtractor={(_row, index) => `${tab} ${index}`}
 				header={header}
-				footer={<ColumnsButton flow={flow} />}
 				empty={
 					<EmptyState
 						title="No rows are left"

@@ -1,6 +1,6 @@
 /** Putting the rows of a cost sheet among the stock items, without making duplicates. */
 import { z } from "zod";
-import { divide, isZero, multiply } from "../base/decimal.js";
+import { divide, isZero, multiply, round } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { nameKey } from "../base/fold.js";
 import { toItemUnit, UNITS } from "../catalogue/units.js";
@@ -13,6 +13,8 @@ import { ITEM_KINDS } from "../stock/stock.js";
 import { eachInSteps, groupRows } from "./csv/steps.js";
 import { quoted } from "./csv/text.js";
 
+// The stock export rounds to this many places, which is no reason to change a figure.
+const EXPORTED_PLACES = 6;
 const KIND_ORDER = Object.keys(ITEM_KINDS);
 
 /** Every figure is in `unit`. Without a `kind`, a row is the item of its name, or a new ingredient. */
@@ -39,15 +41,16 @@ export function* indexItems(items, span) {
 /** What a row sets, in its item's own unit. A figure that changes nothing is null. */
 function changesTo(records, item, row, locationId) {
 	const inItsUnit = (qty) => qty && toItemUnit(item, qty, row.unit);
-	const unless = (current, value) => (value === current ? null : value);
+	const unlessSame = (current, value) =>
+		current && [current, round(current, EXPORTED_PLACES)].includes(value) ? null : value;
 	const unitCost =
 		row.unitCost && divide(multiply(row.unitCost, UNITS[item.unit].size), UNITS[row.unit].size);
 	// Once stock has moved, an old sheet's figure would undo every sale since.
 	const level = records.get("level", levelId(item.id, locationId));
-	const stock = unless(level?.qty ?? "0", inItsUnit(row.stock));
+	const stock = unlessSame(level?.qty ?? "0", inItsUnit(row.stock));
 	return {
-		unitCost: records.get("recipe", item.id) ? null : unless(item.unitCost, unitCost),
-		lowStockLevel: unless(item.lowStockLevel, inItsUnit(row.lowStockLevel)),
+		unitCost: records.get("recipe", item.id) ? null : unlessSame(item.unitCost, unitCost),
+		lowStockLevel: unlessSame(item.lowStockLevel, inItsUnit(row.lowStockLevel)),
 		stock: level ? null : stock,
 		keepsStock: Boolean(level && stock),
 	};

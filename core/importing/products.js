@@ -1,12 +1,13 @@
 /** Putting the rows of a file or a scanned menu on the menu, without making duplicates. */
 import { z } from "zod";
 import productCommands from "../catalogue/commands/products.js";
-import { eachInSteps, finish, groupRows } from "./csv/steps.js";
+import { eachInSteps } from "./csv/steps.js";
 import { add, compare, max, subtract } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
 import { nameKey } from "../base/fold.js";
+import { groupBy } from "../base/groupBy.js";
 import { Refusal } from "../base/refusal.js";
 import { boughtItemOf, createPlainCostSetter, takesPlainCost } from "../stock/plainCost.js";
 import { pairVariants } from "./sizes.js";
@@ -64,7 +65,7 @@ export const namesakesSchema = z.enum(["likely", "same", "apart"]).default("like
 function likelyMoved(matches) {
 	const wayOf = ({ row, namesake }) => `${nameKey(row.category)}\n${nameKey(namesake.category)}`;
 	const keptPrice = ({ row, namesake }) => compare(row.price, namesake.basePrice) === 0;
-	return [...finish(groupRows(matches, wayOf)).values()].flatMap((group) => {
+	return [...groupBy(matches, wayOf).values()].flatMap((group) => {
 		const kept = group.filter(keptPrice);
 		return kept.length * 2 >= group.length ? group : kept;
 	});

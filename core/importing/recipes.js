@@ -3,6 +3,7 @@ import { z } from "zod";
 import { add } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { isSameName, nameKey } from "../base/fold.js";
+import { groupBy } from "../base/groupBy.js";
 import { LIMITS } from "../base/limits.js";
 import { Refusal } from "../base/refusal.js";
 import { productCost, unitCosts } from "../catalogue/costing.js";
@@ -12,7 +13,7 @@ import { Draft } from "../records/draft.js";
 import { boughtItemOf } from "../stock/plainCost.js";
 import { ITEM_KINDS } from "../stock/stock.js";
 import { unitNamed } from "./csv/measures.js";
-import { eachInSteps, finish, groupRows } from "./csv/steps.js";
+import { eachInSteps } from "./csv/steps.js";
 import { quoted } from "./csv/text.js";
 import { addItem, indexItems } from "./ingredients.js";
 import { createTargetFinder } from "./recipeTargets.js";
@@ -40,7 +41,7 @@ export const recipeRowSchema = z.object({
 
 /** The rows, with each recipe after those that make its ingredients. */
 function partsFirst(rows) {
-	const byName = finish(groupRows(rows, (row) => nameKey(row.product)));
+	const byName = groupBy(rows, (row) => nameKey(row.product));
 	const seen = new Set();
 	const ordered = [];
 	function visit(row, depth) {

@@ -12,6 +12,7 @@ import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
 import { tallyLines } from "../sales/orderTotals.js";
 import { nameKey } from "../base/fold.js";
+import { groupBy } from "../base/groupBy.js";
 import { totalId } from "../records/kinds.js";
 import { Refusal } from "../base/refusal.js";
 import { variantNamed } from "./sizes.js";
@@ -66,7 +67,7 @@ function lastPrice(rows, currency) {
 /** The product that one name's rows would create, with each size priced at what it last sold for. */
 export function productFromSales(rows, currency) {
 	const [{ product: name, category = "" }] = rows;
-	const bySize = finish(groupRows(rows, ({ variant = "" }) => nameKey(variant)));
+	const bySize = groupBy(rows, ({ variant = "" }) => nameKey(variant));
 	bySize.delete("");
 	// Square calls the only size of a product "Regular".
 	if (bySize.size === 1) bySize.delete("regular");
@@ -104,20 +105,32 @@ export function tallyImportedDay(draft, imported) {
 	}
 }
 
-/** A size or category tells two rows of one name apart only when both have one. */
-function replaces(row, line) {
-	const differ = (written = "", kept) => written && kept && nameKey(written) !== kept;
-	const isOtherProduct = differ(row.category, line.category) && row.productId !== line.productId;
-	return !isOtherProduct && !differ(row.variant, line.variant);
+/**
+ * Returns `isResent(name, line)`: whether `rows` hold a new figure for one of a line's names. A size or
+ * category tells two of one name apart only when both have one, and a category only when it has led
+ * to another product.
+ */
+function findResent(rows) {
+	const ANY = null;
+	const keysOf = (name, sizes, groups) =>
+		sizes.flatMap((size) => groups.map((group) => JSON.stringify([name, size, group])));
+	const resent = new Set(
+		rows.flatMap(({ product, variant = "", category = "", productId }) =>
+			keysOf(nameKey(product), [nameKey(variant), ANY], [nameKey(category), { productId }, ANY]),
+		),
+	);
+	return (name, { variant, category, productId }) => {
+		const sizes = variant ? [variant, ""] : [ANY];
+		const groups = category ? [category, "", { productId }] : [ANY];
+		return keysOf(name, sizes, groups).some((key) => resent.has(key));
+	};
 }
 
 /** The lines of a day that `rows` don't replace. */
 function linesKept({ day, lines }, rows) {
-	const byName = finish(groupRows(rows, (row) => nameKey(row.product)));
+	const isResent = findResent(rows);
 	const kept = Object.entries(lines).filter(([, line]) => {
-		const missing = line.names.filter(
-			(name) => !byName.get(name)?.some((row) => replaces(row, line)),
-		);
+		const missing = line.names.filter((name) => !isResent(name, line));
 		if (missing.length > 0 && missing.length < line.names.length) {
 			const names = line.names.map((name) => `“${name}”`).join(", ");
 			throw new Refusal(

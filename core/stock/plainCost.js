@@ -3,6 +3,7 @@
  * finished item, which the product is linked to or, for a variant, is the whole of its recipe.
  */
 import { saveRecipe } from "../catalogue/recipes.js";
+import { forgivingText } from "../base/fields.js";
 import { nameKey } from "../base/fold.js";
 import { LIMITS } from "../base/limits.js";
 import { changeCost } from "./costHistory.js";
@@ -42,11 +43,7 @@ function createItemSupply(draft, newId) {
 	]);
 	return (wanted) => {
 		for (let count = 1; ; count++) {
-			const mark = count === 1 ? "" : ` ${count}`;
-			const name =
-				Array.from(wanted.slice(0, LIMITS.nameLength - mark.length))
-					.filter(isWhole)
-					.join("") + mark;
+			const name = numbered(wanted, count);
 			const item = byName.get(nameKey(name)) ?? newItem(newId(), name);
 			const isNew = !byName.has(nameKey(name));
 			if (!isNew && (used.has(item.id) || !isBought(draft, item))) continue;
@@ -57,8 +54,11 @@ function createItemSupply(draft, newId) {
 	};
 }
 
-// Cutting a name to length can halve an emoji.
-const isWhole = (character) => !/\p{Cs}/u.test(character);
+/** "Cola", then "Cola 2", cut to the longest that a name may be. */
+function numbered(name, count) {
+	const mark = count === 1 ? "" : ` ${count}`;
+	return forgivingText(LIMITS.nameLength - mark.length).parse(name) + mark;
+}
 
 const newItem = (id, name) => ({
 	id,

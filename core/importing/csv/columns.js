@@ -2,6 +2,7 @@
 import { dateReadings } from "./dates.js";
 import { EXTRAS, FIELDS } from "./fields.js";
 import { columnsAmong, columnsNamed, guessColumn, headerKey } from "./headers.js";
+import { splitMeasure, unitInHeader, unitNamed } from "./measures.js";
 import { numberReadings } from "./numbers.js";
 import { tidy } from "./text.js";
 
@@ -62,6 +63,8 @@ function withGuesses({ fields, columns }, { keys, dateColumn }) {
 	return guesses;
 }
 
+const hasCostColumn = (keys) => columnsAmong(EXTRAS.items.cost, keys).length > 0;
+
 /** A cost sheet names its ingredients, or has what was paid or how much for, and no selling price. */
 function isCostSheet({ items, ingredients }, keys) {
 	const [ingredientNames] = FIELDS.ingredients[0].names;
@@ -70,8 +73,20 @@ function isCostSheet({ items, ingredients }, keys) {
 	}
 	if (ingredients.problems.length > 0) return false;
 	if (items.columns.price === null) return true;
-	const hasOwnCost = columnsAmong(EXTRAS.items.cost, keys).length > 0;
-	return !hasOwnCost && ingredients.columns.qty !== null && ingredients.columns.unit !== null;
+	return (
+		!hasCostColumn(keys) && ingredients.columns.qty !== null && ingredients.columns.unit !== null
+	);
+}
+
+/** "Flour, 14, kg" could be on either a cost sheet or a menu, so the owner is asked. */
+function mayBeCostSheet({ items, ingredients }, { keys, described }) {
+	if (ingredients.problems.length > 0 || hasCostColumn(keys)) return false;
+	const { price, qty, unit } = ingredients.columns;
+	const isMassOrVolume = (text) => (unitNamed(splitMeasure(text).unit || text) ?? "pc") !== "pc";
+	return [price, qty, unit]
+		.filter((index) => index !== null && index !== items.columns.variant)
+		.map((index) => described[index])
+		.some(({ header, samples }) => [unitInHeader(header), ...samples].some(isMassOrVolume));
 }
 
 function detectKind(sheet, answers) {
@@ -80,6 +95,8 @@ function detectKind(sheet, answers) {
 	const { date, qty, total } = withGuesses(sales, sheet);
 	const signsOfSales = [date, qty, total].filter((index) => index !== null).length;
 	const isDated = sales.columns.date !== null;
+	const answered = Object.keys(answers.columns ?? {});
+	const doubt = answered.length === 0 && mayBeCostSheet({ items, ingredients }, sheet);
 	const likeliestFirst = [
 		recipes.problems.length === 0 && recipes,
 		isDated && sales.problems.length === 0 && sales,
@@ -88,9 +105,9 @@ function detectKind(sheet, answers) {
 		// Sales with a unit price and no total must not pass for a menu.
 		isDated && (sales.columns.qty !== null || sheet.dateColumn === date) && sales,
 		items.problems.length > 0 && signsOfSales > 1 && sales,
+		doubt && { ...ingredients, problems: ["This could be ingredients or a menu."] },
 		...mappings,
 	].filter(Boolean);
-	const answered = Object.keys(answers.columns ?? {});
 	const fitsAnswers = ({ columns }) => answered.every((field) => field in columns);
 	return likeliestFirst.find(fitsAnswers) ?? likeliestFirst[0];
 }
@@ -102,7 +119,7 @@ function detectKind(sheet, answers) {
 export function chooseColumns(headers, body, answers) {
 	const keys = headers.map(headerKey);
 	const described = describeColumns(headers, body);
-	const sheet = { keys, dateColumn: described.find(holdsDates)?.index ?? null };
+	const sheet = { keys, described, dateColumn: described.find(holdsDates)?.index ?? null };
 	const mapping = answers.kind
 		? mapColumns(answers.kind, sheet, answers)
 		: detectKind(sheet, answers);

@@ -14,7 +14,7 @@ const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /;
 const TIME =
 	/(?:t|,? (?:at |- )?)\d\d?(?:[:.h]\d\d(?:[:.]\d\d(?:\.\d+)?)? ?(?:[ap]\.? ?m\.?)?| ?[ap]\.? ?m\.?) ?(?:z|utc|gmt|[a-z]{1,2}[sd]?t)? ?(?:[+-]\d\d?(?::?\d\d)?)?$/;
 const WRITTEN_DATE =
-	/\d{4}[-/._]\d\d?[-/._]\d\d?|\d\d?[-/._]\d\d?[-/._]\d{4}|\d\d? \p{L}{3,10}\.? \d{4}|\p{L}{3,10}\.? \d\d?, \d{4}|\d{8,}/gu;
+	/\d{4}[-/._]\d\d?[-/._]\d\d?|\d\d?[-/._]\d\d?[-/._]\d{4}|\d\d? \p{L}{3,10}\.? \d{4}|\p{L}{3,10}\.? \d\d?, \d{4}|20\d{6}/gu;
 // Spanish, Portuguese, French, Italian, German, Dutch and Indonesian, where they start otherwise.
 const OTHER_MONTHS = [
 	"enero janeiro janvier gennaio januari",

@@ -97,7 +97,11 @@ export const FIELDS = {
 		field(
 			"qty",
 			"Quantity",
-			[QTY, "qtysold quantitysold itemssold itemqty articulosvendidos", "unitssold units"],
+			[
+				QTY,
+				"qtysold quantitysold itemssold itemqty articulosvendidos itensvendidos articlesvendus",
+				"unitssold units",
+			],
 			{ hint: QTY_HINT, ifAbsent: "None: each row is one sale" },
 		),
 		field(
@@ -105,11 +109,11 @@ export const FIELDS = {
 			"Total",
 			[
 				"total",
-				`netsales netprice netamount finalprice slutpris ventasnetas vendasliquidas ventesnettes
+				`netsales netprice netamount netitemamt finalprice slutpris ventasnetas vendasliquidas ventesnettes
 				venditenette nettoumsatz penjualanbersih`,
 				"totalsales totalamount totalprice linetotal sales revenue amount",
 				// SumUp's, with tax and without.
-				"pricegross pricenet preisbrutto preisnetto",
+				"pricegross pricenet preisbrutto preisnetto prixttc prixht",
 			],
 			{
 				hint: /total|sales|amount|paid|importe|montant|umsatz|betrag/,
@@ -184,12 +188,13 @@ export const EXTRAS = {
 		status: "status orderstatus transactionstatus paymentstatus estado statut stato",
 		voided: "void voided cancelled canceled",
 		type: "type typ receipttype eventtype transactiontype tipoderecibo typederecu jenisstruk",
-		refundedQty: "itemsrefunded articulosreembolsados",
+		refundedQty: "itemsrefunded articulosreembolsados itensreembolsados articlesrembourses",
 		cost: "estimatedcost",
 		location: LOCATION,
 	}),
 	ingredients: byName({
 		kind: "kind",
+		total: "total totalcost totalprice",
 		stockUnit: "stockunit",
 		lowStockLevel: "lowstocklevel lowstock reorderlevel",
 		location: "location",

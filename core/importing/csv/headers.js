@@ -8,7 +8,7 @@ export const HEADER_SEARCH_ROWS = 30;
 /** "Price [Main stall]", "price (€)" and " PRICE " are all "price", but "Price (Net)" is not. */
 export const headerKey = (header) =>
 	fold(header)
-		.replace(/^(price|preis) ?\((gross|net|brutto|netto)\)/, "$1$2")
+		.replace(/^(price|preis|prix) ?\((gross|net|brutto|netto|ttc|ht)\)/, "$1$2")
 		.replace(/\[[^[\]]*\]|\([^()]*\)/g, "")
 		.replace(/[^\p{L}\d#%]/gu, "");
 

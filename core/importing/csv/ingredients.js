@@ -55,6 +55,7 @@ function createEntryReader({ headers, columns, extras }) {
 			name: cell(columns.name),
 			kind: itemKindNamed(cell(extras.kind[0])),
 			price: cell(columns.price),
+			total: cell(extras.total[0]),
 			bought: {
 				amount: isPriceOfOne || columns.qty === null ? "1" : quantity.amount,
 				unit: pricedPer || unit,
@@ -66,6 +67,8 @@ function createEntryReader({ headers, columns, extras }) {
 		};
 	};
 }
+
+const isAbout = (rounded, exact) => Math.abs(rounded - exact) < exact / 100;
 
 /** Returns the row with every figure in the unit that the item is counted in, or `{ fault }`. */
 function rowOf(entry, prices, quantities) {
@@ -85,7 +88,10 @@ function rowOf(entry, prices, quantities) {
 	const level = (measure) => (measure.amount ? convert(measure) : { value: null });
 
 	const price = entry.price ? prices.read(entry.price) : { value: null };
-	const bought = convert(entry.price ? entry.bought : { ...entry.bought, amount: "1" });
+	// A total that is the price times the quantity shows the price to be that of one.
+	const lineTotal = multiply(price.value ?? 0, quantities.read(entry.bought.amount).value ?? 0);
+	const isPriceOfOne = !entry.price || isAbout(prices.read(entry.total).value, lineTotal);
+	const bought = convert(isPriceOfOne ? { ...entry.bought, amount: "1" } : entry.bought);
 	const packSize = quantities.read(entry.packSize);
 	// Stock below zero is a count that was never made, and no way to start.
 	const stock = entry.stock.amount.startsWith("-") ? { value: null } : level(entry.stock);
@@ -119,6 +125,7 @@ export function* readIngredients(sheet, answers) {
 		const entry = readEntry(row);
 		if (isTotalLabel(entry.name)) return;
 		prices.add(entry.price, row.line);
+		prices.add(entry.total, row.line);
 		quantities.add(entry.packSize, row.line);
 		for (const { amount } of [entry.bought, entry.stock, entry.lowStockLevel]) {
 			quantities.add(amount, row.line);

@@ -10,7 +10,7 @@ const CURRENCY_WORDS = (
 ).replace(/ /g, "|");
 const CURRENCY = `(?:[a-z]{1,3}\\$|(?!¢)\\p{Sc}|(?:${CURRENCY_WORDS})\\.?)`;
 const WRITTEN = new RegExp(
-	`^([-+]?)(?:${CURRENCY} ?)?(-?)([.,]?\\d(?:[\\d.,'’ ]*\\d)?)(e[-+]?\\d{1,2})?(?:[.,/]-)?(?: ?${CURRENCY})?$`,
+	`^([-+]?)(?:${CURRENCY} ?)?(-?)([.,]?\\d(?:[\\d.,'’ ]*\\d)?)(e[-+]?\\d{1,2})?(?:[.,/]-|(-))?(?: ?${CURRENCY})?$`,
 	"iu",
 );
 const LONGEST = 48;
@@ -33,8 +33,8 @@ export function numberReadings(text) {
 		.replace(/^\((.+)\)$/, "-$1");
 	const written = WRITTEN.exec(plain);
 	if (!written) return null;
-	const [, outerSign, innerSign, digits, exponent = ""] = written;
-	const sign = outerSign === "-" ? "-" : innerSign;
+	const [, outerSign, innerSign, digits, exponent = "", trailingSign] = written;
+	const sign = [outerSign, innerSign, trailingSign].includes("-") ? "-" : "";
 	const readWith = (mark) => {
 		const shape = SHAPES[mark].exec(digits);
 		return shape && decimal(`${sign}0${shape[1].replace(/\D/g, "")}.${shape[2] ?? 0}${exponent}`);

@@ -14,6 +14,8 @@ const EXPORTS_TO_USE =
 	"Export your sales item by item, with their dates: “Receipts by item” in Loyverse, “Items Detail CSV” in Square, or “Item Details” in Toast.";
 const CANCELLED = /^(?:cancel|void|fail|declin|delet|ann?ul|storn|(?:di)?batal|geannul)/;
 const REFUND = /^(?:refund|return|reembols|devolu|rembours|rimbors|(?:ruck)?erstatt|pengembal)/;
+// Toast's product mix repeats a dish's name on the rows of its modifiers.
+const NO_SALE = /^(?:modifier|special ?request|gift ?card)$/;
 const NO_CATEGORY = /^(?:none|no category|uncategori[sz]ed)$/i;
 
 /** Loyverse's and Square's lists of receipts have a total for each, and none for its items. */
@@ -28,7 +30,7 @@ export function refuseReceiptList(headers) {
 function askForDay(titles) {
 	const [first, second] = titles.map(datesIn).find((dates) => dates.length > 0) ?? [];
 	if (second) {
-		const message = `This file adds up the days from ${first} to ${second}. ${EXPORTS_TO_USE}`;
+		const message = `This file adds up the days from ${first} to ${second}, going by its name or title. ${EXPORTS_TO_USE}`;
 		throw new Refusal("invalid", message);
 	}
 	const days = new Set(first ? Object.values(dateReadings(first)).filter(Boolean) : []);
@@ -57,6 +59,7 @@ function entryOf({ line, cells }, { columns, extras }, day) {
 		refundedQty: cell(extras.refundedQty[0]) || "0",
 		total: cell(columns.total),
 		cost: cell(extras.cost[0]),
+		isNoSale: says(extras.type, NO_SALE),
 		isRefund: says(extras.type, REFUND),
 		isCancelled:
 			says([...extras.status, ...extras.type], CANCELLED) ||
@@ -65,7 +68,8 @@ function entryOf({ line, cells }, { columns, extras }, day) {
 	};
 }
 
-function namesFault({ product, variant, category }) {
+function productFault({ product, variant, category, isNoSale }) {
+	if (isNoSale) return "This row is a modifier or a gift card, not a product.";
 	// A day's subtotal has a date, and would count that day twice.
 	if (isTotalLabel(product)) return "This looks like a totals row.";
 	return (
@@ -133,7 +137,7 @@ export function* readSales(sheet, answers) {
 	yield* eachInSteps(entries, [0.6, 1], (entry) => {
 		const { line, product, variant, category } = entry;
 		const date = dates.read(entry.date);
-		const reason = date.fault ?? namesFault(entry);
+		const reason = date.fault ?? productFault(entry);
 		if (reason) return skipped.push({ line, reason });
 		const row = {
 			line,

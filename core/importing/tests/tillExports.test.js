@@ -58,6 +58,11 @@ const SHAPES = {
 		"1,6/25/2026 12:01 AM,6/24/2026 11:58 PM,77,Wrap,Lunch,Main,Food,16,15,2,false",
 		"2,6/25/2026 12:05 AM,6/25/2026 12:04 AM,77,Wrap,Lunch,Main,Food,8,8,1,TRUE",
 	],
+	"A ledger with its minus signs last": [
+		"2026-06-24|Tea|-1|-2.5",
+		"date,item,qty,total",
+		"2026-06-24,Tea,1-,2.50-",
+	],
 	Zettle: [
 		"2026-06-24|Soup|Bowl|2|11",
 		"Quay Kitchen",
@@ -116,6 +121,16 @@ test("a summary without dates asks for its day, and one of many days names the e
 	await assert.rejects(read(file, {}, "summary-2026-06-01-2026-06-30.csv"), /Items Detail CSV/);
 	const unnamedDates = await read(["When,Item,Qty,Total", "24/06/2026,Chai,1,3"]);
 	assert.equal(unnamedDates.question.guesses.date, 0);
+});
+
+test("Toast's product mix counts each dish once, without its subtotals and modifiers", async () => {
+	const file = [
+		'Type,Menu group,"Item, open item","Modifiers, special requests",Qty sold,Net item amt',
+		",Lunch,,,3,24",
+		"menuItem,Lunch,Wrap,,3,24",
+		"modifier,Lunch,Wrap,Feta,2,2",
+	];
+	assert.deepEqual(await sold(file, { day: "2026-06-24" }), ["2026-06-24|Wrap|Lunch|3|24"]);
 });
 
 test("a list of receipts names the export to use", async () => {
