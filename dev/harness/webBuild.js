@@ -1,18 +1,19 @@
 /** A production-mode web build of the dev entry, served on loopback for tests and benchmarks. */
 import { execFile } from "node:child_process";
 import { once } from "node:events";
+import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import express from "express";
 
-const folder = fileURLToPath(new URL("..", import.meta.url));
+const DEV_FOLDER = fileURLToPath(new URL("..", import.meta.url));
 
-/** Builds and serves the app, unless `APP_URL` says where it is running already. */
-export async function serveWebBuild() {
-	if (process.env.APP_URL) return { url: process.env.APP_URL, stop() {} };
+/** Builds and serves the app, unless `APP_URL` says where this checkout's is running already. */
+export async function serveWebBuild(folder = DEV_FOLDER) {
+	if (process.env.APP_URL && folder === DEV_FOLDER) return { url: process.env.APP_URL, stop() {} };
 	await promisify(execFile)("npx", ["expo", "export", "--platform", "web"], { cwd: folder });
 	const server = express()
-		.use(express.static(`${folder}dist`))
+		.use(express.static(join(folder, "dist")))
 		.listen(0, "127.0.0.1");
 	await once(server, "listening");
 	return { url: `http://127.0.0.1:${server.address().port}`, stop: () => void server.close() };
