@@ -53,6 +53,7 @@ function createEntryReader({ headers, columns, extras }) {
 		return {
 			line,
 			name: cell(columns.name),
+			isHeading: ![columns.price, columns.qty, columns.unit, columns.stock].some(cell),
 			kind: itemKindNamed(cell(extras.kind[0])),
 			price: cell(columns.price),
 			total: cell(extras.total[0]),
@@ -114,8 +115,6 @@ function rowOf(entry, prices, quantities) {
 	};
 }
 
-const isHeading = ({ price, bought, stock }) => !price && !bought.unit && !stock.amount;
-
 export function* readIngredients(sheet, answers) {
 	const prices = costColumn("price", answers);
 	const quantities = new MeasureColumn("quantity");
@@ -141,7 +140,7 @@ export function* readIngredients(sheet, answers) {
 	const skipped = [];
 	yield* eachInSteps(entries, [0.5, 1], (entry) => {
 		const key = `${entry.kind} ${nameKey(entry.name)}`;
-		const row = isHeading(entry)
+		const row = entry.isHeading
 			? { fault: "This row has no price, unit or stock." }
 			: rowOf(entry, prices, quantities);
 		const reason = rows.has(key)
