@@ -32,8 +32,8 @@ async function baoStall(
 	server,
 	plan,
 	sales = [
-		[7, 70],
-		[6, 50],
+		[7, 60],
+		[6, 60],
 	],
 ) {
 	const owner = await signUp(server, { plan });
@@ -135,7 +135,7 @@ test("an event is created, planned and sold offline, and shows its result", asyn
 	const shared = page.waitForEvent("download");
 	await button(page, "Share list").click();
 	expect(await readFile(await (await shared).path(), "utf8")).toContain(
-		"• Box: 2 × case (100 pc)\n• Flour: 1 × sack (5,000 g)\nEstimated cost: $30.00",
+		"To prepare\n• Bun: 3 batches (150 pc)\n\nTo buy\n• Box: 2 × case (100 pc)\n• Flour: 1 × sack (5,000 g)\nEstimated cost: $30.00",
 	);
 	await button(page, "Save plan").click();
 	await expect(button(page, "Saved")).toBeVisible();
@@ -164,6 +164,50 @@ test("an event is created, planned and sold offline, and shows its result", asyn
 	expect((await owner.records()).all("eventPlan")).toMatchObject([
 		{ bufferPercent: "10", products: [{ productId: "bao", qty: "160" }] },
 	]);
+});
+
+test("a weekly market plans by its own past, and its fee and commission reach Home", async ({
+	openPhone,
+	server,
+}) => {
+	const owner = await baoStall(server, "free", [
+		[14, 60],
+		[7, 60],
+		[3, 20],
+	]);
+	const day = await calendarOf(owner);
+	await addEvent(owner, "Park", [-3, -3]);
+	const page = await openPhone(owner);
+	await goTo(page, "More", "Events", "New event");
+	await pickDay(page, "Starts", day(-14));
+	await page.getByRole("combobox", { name: "Repeats" }).selectOption({ index: 1 });
+	await button(page, "Add a fee, commission or pay").click();
+	await fillIn(page, { Name: "Harbour", Fee: "83", Commission: "10" });
+	await button(page, "Save event").click();
+	const shared = page.waitForEvent("download");
+	await button(page, "Share with the organiser").click();
+	expect(await readFile(await (await shared).path(), "utf8")).toContain(
+		"Total sales: $240.00\n\nFee: $83.00\nCommission at 10%: $24.00\nTotal due: $107.00",
+	);
+
+	await openEvent(page, "Harbour,? Today");
+	await expectTexts(page, /at Harbour sell 29% more/, "$100.00");
+	await expect(field(page, "Bao")).toHaveValue("60");
+	await page.getByRole("radio", { name: /^Estimate/ }).click();
+	await expect(field(page, "Bao")).toHaveValue("47");
+
+	await button(page, "Edit event").click();
+	await fillIn(page, { Fee: "90" });
+	await button(page, "Save event").click();
+	await expectTexts(page, "Fee $90.00 · 10% commission");
+	await sell(page, ["Bao"]);
+	await expectDashboard(page, { expenses: "$90.40" });
+
+	await goTo(page, "More", "Events", "New event");
+	await page.getByRole("radio", { name: "Harbour" }).click();
+	await expect(field(page, "Fee")).toHaveValue("90.00");
+	const fees = async () => (await owner.records()).all("event").map(({ fee }) => fee);
+	await expect.poll(async () => (await fees()).filter((fee) => fee === "83").length).toBe(2);
 });
 
 test("after a long break, the estimate asks the server for the latest 28 selling days", async ({
@@ -224,7 +268,6 @@ test("the editor warns of clashes, and staff see only their own shifts", async (
 	);
 	await pickDay(page, "Starts", day(4));
 	await expect(text(page, /Overlaps|booked twice/)).toHaveCount(0);
-	await shiftChips(page, "Ben").first().click();
 	await button(page, "Save event").click();
 	await expectTexts(staffPage, "Book fair", `${formatDay(day(4))} · Main stall`);
 

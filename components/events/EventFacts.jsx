@@ -1,5 +1,4 @@
-/** When and where an event is, its goal, and who is on. */
-import { memo } from "react";
+/** When and where an event is, its goal and terms, and who is on. */
 import { daysOf, scheduledStaff } from "@awning/core/events/events.js";
 import { countDays } from "@awning/core/base/days.js";
 import { useToday } from "../../hooks/account/useBusiness.js";
@@ -7,9 +6,10 @@ import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { formatDays } from "../../utils/format.js";
 import { Fact, Stack, Text } from "../ui/index.js";
+import MarketFacts from "./MarketFacts.jsx";
 import { listDates } from "./wording.js";
 
-function EventFacts({ event }) {
+export default function EventFacts({ event }) {
 	const records = useRecords("location", "member");
 	const today = useToday();
 	const format = useFormat();
@@ -24,9 +24,8 @@ function EventFacts({ event }) {
 				{records.get("location", event.locationId).name}
 				{event.dailyGoal > 0 ? ` · Goal ${format.money(event.dailyGoal)} a day` : ""}
 			</Fact>
+			<MarketFacts event={event} />
 			{staff.length > 0 ? <Fact icon="people-outline">{staff.join(", ")}</Fact> : null}
 		</Stack>
 	);
 }
-
-export default memo(EventFacts);

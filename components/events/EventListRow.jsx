@@ -1,6 +1,7 @@
 /** A row of the events list: what needs a look before an event, and what it made afterwards. */
 import { isNegative } from "@awning/core/base/decimal.js";
 import { doubleBookings, overlapsOf } from "@awning/core/events/events.js";
+import { endsRepeat } from "@awning/core/events/repeats.js";
 import { eventResult } from "@awning/core/reports/eventResult.js";
 import { useEventTotals } from "../../hooks/events/useEventTotals.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -15,6 +16,7 @@ function Flags({ event }) {
 	const flags = [
 		overlapsOf(records, event).length > 0 && { ...WARNING, label: "Overlaps" },
 		doubleBookings(records, event).length > 0 && { ...WARNING, label: "Booked twice" },
+		endsRepeat(records, event) && { tone: "neutral", icon: "repeat", label: "Last repeat" },
 		records.get("eventPlan", event.id) && { tone: "info", icon: "checkmark", label: "Planned" },
 	].filter(Boolean);
 	if (flags.length === 0) return null;

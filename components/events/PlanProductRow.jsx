@@ -1,26 +1,52 @@
-/** A product in a plan, with its estimate and the quantity that the owner may set instead. */
+/** A product in a plan, with its forecast and the quantity that the owner may set instead. */
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { round } from "@awning/core/base/decimal.js";
+import { compare, round, roundUp } from "@awning/core/base/decimal.js";
+import { sellOutDays } from "@awning/core/events/sellOuts.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
 import { useStyles } from "../../hooks/theme/useStyles.js";
-import { dotted } from "../../utils/format.js";
 import { Row, Stepper, Text } from "../ui/index.js";
+import { listDates } from "./wording.js";
 
-function PlanProductRow({ product, estimate, planned, qty, left, costed, isSet, onChange }) {
+/** What to bear in mind about a product's figure, a sentence each. */
+function useNotes({ product, suggestion, planBy, pastDays = [] }) {
+	const soldOut = sellOutDays(useRecords("sellOut", "stockTotal", "level"), product, pastDays);
+	const isSuggested = planBy === "suggestion";
+	const extra = isSuggested ? compare(roundUp(suggestion.qty), roundUp(suggestion.expected)) : 0;
+	return [
+		soldOut.length > 0 && `It sold out on ${listDates(soldOut.reverse())}, so it may sell more.`,
+		isSuggested && suggestion.isNew && "It is new, so it is judged from its first sale.",
+		extra > 0 && "It doesn't keep, but its margin is worth a few spare.",
+		extra < 0 && "It doesn't keep, and its margin is too thin for spares.",
+	].filter(Boolean);
+}
+
+function PlanProductRow(props) {
+	const { product, estimate, suggestion, planBy, planned, qty, left, costed, isSet, onChange } =
+		props;
 	const format = useFormat();
 	const styles = useStyles(createStyles);
+	const notes = useNotes(props);
+	const { expected, low, high } = suggestion;
+	const figure =
+		planBy === "suggestion"
+			? `Expect ${format.number(round(expected))}`
+			: `Estimate ${format.number(round(estimate, 1))}`;
 	const facts = [
-		estimate === "0" ? "No sales to go by" : `Estimate ${format.number(round(estimate, 1))}`,
+		estimate === "0" && high === 0 ? "No sales to go by" : figure,
+		high > 0 && `Likely ${format.number(low)}–${format.number(high)}`,
 		left !== qty && `${format.number(left)} to go`,
 	];
 	return (
 		<Row wrap justify="end" style={styles.row}>
 			<View style={styles.words}>
 				<Text variant="strong">{product.name}</Text>
-				<Text variant="caption" tone="secondary">
-					{dotted(facts)}
-				</Text>
+				{facts.filter(Boolean).map((fact) => (
+					<Text key={fact} variant="caption" tone="secondary">
+						{fact}
+					</Text>
+				))}
 				{costed ? null : (
 					<Text variant="caption" tone="warning">
 						No recipe yet
@@ -35,6 +61,11 @@ function PlanProductRow({ product, estimate, planned, qty, left, costed, isSet, 
 				edited={isSet}
 				onChange={(next) => onChange(product.id, next)}
 			/>
+			{notes.length > 0 ? (
+				<Text variant="caption" tone="muted" style={styles.notes}>
+					{notes.join(" ")}
+				</Text>
+			) : null}
 		</Row>
 	);
 }
@@ -46,4 +77,5 @@ const createStyles = ({ space, type }) =>
 		row: { paddingHorizontal: space.lg, paddingVertical: space.md },
 		// With large text the stepper drops to its own line, sooner than break a name mid-word.
 		words: { flexGrow: 1, flexBasis: 7 * type.strong.fontSize, gap: 2 },
+		notes: { width: "100%" },
 	});

@@ -3,9 +3,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
 import { isOutdated } from "@awning/core/events/eventPlan.js";
-import { useFeature } from "../../hooks/account/useBusiness.js";
+import { daysOf } from "@awning/core/events/events.js";
+import { useFeature, useToday } from "../../hooks/account/useBusiness.js";
 import { useEventPlan } from "../../hooks/events/useEventPlan.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
+import { useServices } from "../../hooks/data/useServices.js";
+import { useAction } from "../../hooks/forms/useAction.js";
+import { formatDays } from "../../utils/format.js";
 import {
 	Button,
 	Card,
@@ -20,11 +24,13 @@ import {
 	Stack,
 	Text,
 } from "../ui/index.js";
+import BreakEvenAhead from "./BreakEvenAhead.jsx";
 import ClashNotices from "./ClashNotices.jsx";
-import EstimateCard from "./EstimateCard.jsx";
 import EventFacts from "./EventFacts.jsx";
+import ForecastCard from "./ForecastCard.jsx";
 import { BatchRow, MaterialRow, ShoppingRow } from "./PlanItemRows.jsx";
 import PlanProductRow from "./PlanProductRow.jsx";
+import { planText } from "./wording.js";
 
 const PARTS = {
 	products: {
@@ -70,8 +76,30 @@ const PARTS = {
 	},
 };
 
+function SavedPlanNotice({ planner: { plan, history, isForOtherDates, reestimate } }) {
+	if (isForOtherDates) {
+		return (
+			<Notice
+				tone="warning"
+				title="This plan was saved for other dates"
+				message="The event has changed since, so these quantities may not be enough."
+				action={{ label: "Work it out again", onPress: () => reestimate({ overrides: {} }) }}
+			/>
+		);
+	}
+	if (!isOutdated(plan.products) || history.error || history.loading) return null;
+	return (
+		<Notice
+			title="These are your saved quantities"
+			message="The forecast has changed since."
+			action={{ label: "Use the new figures", onPress: () => reestimate() }}
+		/>
+	);
+}
+
 function PlanHeader({ event, planner, part, onPart }) {
-	const { plan, estimate, history, choices, reestimate } = planner;
+	const { plan, forecast } = planner;
+	const isAhead = event.startDate >= useToday();
 	const format = useFormat();
 	const options = Object.entries(PARTS).map(([value, { label, rowsOf, counts = Boolean }]) => ({
 		value,
@@ -82,23 +110,11 @@ function PlanHeader({ event, planner, part, onPart }) {
 		<Stack gap="md">
 			<EventFacts event={event} />
 			<ClashNotices event={event} />
-			<EstimateCard
-				event={event}
-				estimate={estimate}
-				failure={history.error && history}
-				matchWeekdays={choices.matchWeekdays}
-				bufferPercent={choices.bufferPercent}
-				reestimate={reestimate}
-			/>
-			{isOutdated(plan.products) && !history.error ? (
-				<Notice
-					title="These are your saved quantities"
-					message="The estimate has changed since."
-					action={{ label: "Use the new estimate", onPress: () => reestimate() }}
-				/>
-			) : null}
+			<ForecastCard event={event} planner={planner} />
+			<SavedPlanNotice planner={planner} />
+			{isAhead ? <BreakEvenAhead event={event} forecast={forecast} /> : null}
 			<Segments label="Part of the plan" options={options} value={part} onChange={onPart} />
-			{part !== "products" && estimate.progress ? (
+			{part !== "products" && forecast.progress ? (
 				<Text variant="caption" tone="secondary">
 					For the rest of the event, less what has sold today.
 				</Text>
@@ -115,12 +131,18 @@ function PlanHeader({ event, planner, part, onPart }) {
 export default function PlanTab({ event, planEdits }) {
 	const navigation = useNavigation();
 	const planner = useEventPlan(event, planEdits);
-	const { plan, isSaved } = planner;
+	const { plan, forecast, isSaved } = planner;
 	const savedPlans = useFeature("savedPlans");
 	const [part, setPart] = useState("products");
 	const { rowsOf, ItemRow, empty } = PARTS[part];
+	const format = useFormat();
+	const { sharing } = useServices();
+	const [share] = useAction(() => {
+		const title = `Plan for ${event.name}, ${formatDays(daysOf(event))}`;
+		return sharing.shareText({ title, text: planText(plan, { title, format }) });
+	});
 
-	if (planner.history.loading) {
+	if (planner.history.loading && !forecast.estimate.basis) {
 		return (
 			<Screen>
 				<Skeleton />
@@ -134,21 +156,20 @@ export default function PlanTab({ event, planEdits }) {
 		ItemRow ? (
 			<ItemRow row={row} onOpen={openItem} />
 		) : (
-			<PlanProductRow {...row} onChange={planner.override} />
+			<PlanProductRow
+				{...row}
+				planBy={forecast.planBy}
+				pastDays={forecast.suggestion?.days}
+				onChange={planner.override}
+			/>
 		);
 	const canReset = !ItemRow && plan.products.some(({ isSet }) => isSet);
 	const footer = (
 		<Row gap="sm">
-			{plan.shopping.lines.length > 0 ? (
-				<Button
-					grow
-					variant="secondary"
-					icon="share-outline"
-					label="Share list"
-					onPress={planner.share}
-				/>
+			{plan.products.some(({ left }) => isPositive(left)) ? (
+				<Button grow variant="secondary" icon="share-outline" label="Share list" onPress={share} />
 			) : null}
-			{isSaved ? (
+			{isSaved && !planner.isForOtherDates ? (
 				<Button grow disabled variant="secondary" icon="checkmark" label="Saved" />
 			) : (
 				<Button

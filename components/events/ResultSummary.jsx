@@ -11,7 +11,7 @@ function BreakEven({ summary, breakEven }) {
 		return (
 			<Text variant="caption" tone="secondary">
 				{isZero(summary.expenses)
-					? "No expenses yet. Record the stall fee on one of the event's days to see the break-even point."
+					? "No expenses yet. Edit the event and add its fee to see the break-even point."
 					: "No break-even point yet: sales have left nothing over the cost of their goods."}
 			</Text>
 		);

@@ -14,6 +14,7 @@ import ClashNotices from "./ClashNotices.jsx";
 import EventFacts from "./EventFacts.jsx";
 import { DayRow, PlannedRow } from "./ResultRows.jsx";
 import ResultSummary from "./ResultSummary.jsx";
+import ShareStatement from "./ShareStatement.jsx";
 
 const VIEWS = [
 	{ value: "days", label: "Day by day" },
@@ -35,6 +36,7 @@ function Figures({ event, totals }) {
 			<EventFacts event={event} />
 			<ClashNotices event={event} />
 			<ResultSummary result={result} isRunning={phaseOf(event, today) === "running"} />
+			<ShareStatement event={event} totals={totals} />
 			{saved ? (
 				<Segments label="Result by" options={VIEWS} value={view} onChange={setView} />
 			) : (

@@ -34,7 +34,11 @@ export default function ProfitLedger({ summary }) {
 				value={format.money(cogs)}
 				hint={mention(`${COGS}, with`, { "of waste": waste }) ?? COGS}
 			/>
-			<LedgerRow label="Expenses" value={format.money(expenses)} />
+			<LedgerRow
+				label="Expenses"
+				value={format.money(expenses)}
+				hint={mention("With", { "of market fees and pay": summary.marketCosts })}
+			/>
 			<Divider />
 			<LedgerRow
 				total

@@ -1,12 +1,15 @@
 /** An item's own recipe, the recipes and products that use it, and the ways to make and sell it. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { ITEM_KINDS } from "@awning/core/stock/stock.js";
+import { isPerishable, ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { useCan } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
+import { showFailure } from "../../hooks/forms/useAction.js";
+import { send } from "../../src/stores/useSyncStore.js";
 import { byName, plural } from "../../utils/format.js";
-import { ListRow, PickSheet, RowGroup, SectionLabel, Stack, Text } from "../ui/index.js";
+import { ListRow, PickSheet, RowGroup, SectionLabel, Stack, SwitchRow, Text } from "../ui/index.js";
 
 const MOST_SHOWN = 5;
 
@@ -15,6 +18,9 @@ function Making({ item, recipe, isSold }) {
 	const format = useFormat();
 	const isOwner = useCan("owner");
 	const { closedReason } = useLocation();
+	const records = useRecords("item", "recipe");
+	const setKeeps = (keeps) =>
+		send("item.perishable", { itemId: item.id, perishable: !keeps }).catch(showFailure);
 	const openRecipe = () => navigation.push("Recipe", { targetType: "item", targetId: item.id });
 	return (
 		<RowGroup>
@@ -36,6 +42,15 @@ function Making({ item, recipe, isSold }) {
 					title="Make a batch"
 					subtitle="Record it, and it goes into stock"
 					onPress={() => navigation.push("Production", { itemId: item.id })}
+				/>
+			) : null}
+			{recipe && !item.archived ? (
+				<SwitchRow
+					icon="time-outline"
+					label="Leftovers keep"
+					hint="If not, plans weigh waste against missed sales"
+					value={!isPerishable(records, item.id)}
+					onChange={setKeeps}
 				/>
 			) : null}
 			{isOwner && item.kind === "finished" && !item.archived && !isSold ? (

@@ -9,6 +9,9 @@ export const isOfferedAt = (product, locationId) =>
 
 export const isSoldOutAt = (product, locationId) => product.soldOutAt.includes(locationId);
 
+/** The id of the record that a product sold out at a location on a day. */
+export const sellOutId = (productId, { locationId, day }) => `${productId}:${locationId}:${day}`;
+
 export const optionsOf = (product) => product.modifierGroups.flatMap((group) => group.options);
 
 export function basePriceAt(product, locationId, business) {

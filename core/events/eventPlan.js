@@ -1,5 +1,4 @@
-/** From an event's estimate to what to bring: products, batches to prepare, and materials. */
-import { stockUsedBy } from "../catalogue/costing.js";
+/** From an event's forecast to what to bring: products, batches to prepare, and materials. */
 import { countDays } from "../base/days.js";
 import {
 	add,
@@ -10,63 +9,31 @@ import {
 	round,
 	roundUp,
 	subtract,
-	sum,
 } from "../base/decimal.js";
-import { isOfferedAt, optionsOf } from "../catalogue/products.js";
 import { sumFigures } from "../records/tally.js";
 import { onHand } from "../stock/stock.js";
+import { expectedProducts } from "./expectedProducts.js";
+import { forecastInUse, whyForecastsDiffer } from "./forecastChoice.js";
+import { pickedForecast } from "./markets.js";
+import { outlookOf } from "./outlook.js";
 
 // Three thirds can add up to a hair over one, which must not call for another whole batch.
 const tidy = (qty) => round(qty, 6);
 
-const hasChoices = ({ variants, modifierGroups }) => variants.length + modifierGroups.length > 0;
-
-/** The share of a product's sales that each variant took. With none sold, they share evenly. */
-function variantShares(records, product, { qty = 0, variants = {} }) {
-	if (product.variants.length === 0) return [{ variantId: null, share: "1" }];
-	const weights = product.variants.map(({ id }) => [id, max(variants[id]?.qty ?? 0, 0)]);
-	if (records.get("recipe", product.id)) {
-		weights.push([null, max(subtract(qty, sum(weights.map(([, sold]) => sold))), 0)]);
-	}
-	const whole = sum(weights.map(([, sold]) => sold));
-	return isPositive(whole)
-		? weights.map(([variantId, sold]) => ({ variantId, share: divide(sold, whole) }))
-		: product.variants.map(({ id }, _, all) => ({ variantId: id, share: divide(1, all.length) }));
-}
-
-/** The stock that one of a product takes on average, in the mix in which it `sold`. */
-function averageUse(records, product, sold) {
-	const variants = variantShares(records, product, sold).map(({ variantId, share }) =>
-		stockUsedBy(records, { productId: product.id, variantId, qty: share }),
-	);
-	const options = optionsOf(product).flatMap(({ id, itemId, qty }) => {
-		const chosen = sold.options?.[id]?.qty ?? 0;
-		if (!itemId || !isPositive(chosen)) return [];
-		return { [itemId]: divide(multiply(qty, chosen), max(sold.qty ?? 0, chosen)) };
-	});
-	return {
-		uses: sumFigures([...variants.map(({ uses }) => uses), ...options]),
-		costed: variants.some(({ costed }) => costed),
-	};
-}
-
 /**
- * The products on offer at the event, as `{ product, estimate, progress, uses, costed }`, given
- * what `estimateSales` returns. `uses` is the stock that one of them takes.
+ * What a plan starts from: the event's outlook, its `expected` products, the `reason` why the
+ * estimate and the suggestion differ, if they do, and which of them to `planBy`.
  */
-export function expectedProducts(records, event, { basis, units, progress }) {
-	// Imported days name no variants or options, and would thin the mix.
-	const rungUp = basis?.totals.filter(({ figures }) => figures.orders) ?? [];
-	const mixOf = ({ id }) => sumFigures(rungUp.map(({ figures }) => figures.products[id] ?? {}));
-	return records
-		.all("product")
-		.filter((product) => isOfferedAt(product, event.locationId))
-		.map((product) => ({
-			product,
-			estimate: units[product.id] ?? "0",
-			progress,
-			...averageUse(records, product, hasChoices(product) ? mixOf(product) : {}),
-		}));
+export function forecastEvent(records, event, dayTotals, today) {
+	const outlook = outlookOf(records, event, dayTotals, today);
+	const expected = expectedProducts(records, event, outlook);
+	const reason = whyForecastsDiffer(expected, outlook);
+	return {
+		...outlook,
+		expected,
+		reason,
+		planBy: forecastInUse(reason, pickedForecast(records, event)),
+	};
 }
 
 /** These items and all that go into them, each after every item that is made from it. */
@@ -81,16 +48,21 @@ function parentsFirst(records, itemIds) {
 	return [...done].reverse();
 }
 
+/** The stock that selling what is `left` of planned products takes, as `{ [itemId]: qty }`. */
+export const stockToSell = (products) =>
+	sumFigures(
+		products.flatMap(({ uses, left }) =>
+			Object.entries(uses).map(([itemId, qty]) => ({ [itemId]: multiply(qty, left) })),
+		),
+	);
+
 /**
- * The `batches` and `materials` for planned products, as `{ item, need, stock, short }`. A batch
+ * The `batches` and `materials` for the `wanted` stock, as `{ item, need, stock, short }`. A batch
  * adds the `count` to prepare and what that `makes`. Each item is netted against its stock once.
  */
-export function planStock(records, { locationId }, products) {
-	const needs = new Map();
+export function planStock(records, { locationId }, wanted) {
+	const needs = new Map(Object.entries(wanted));
 	const take = (itemId, qty) => needs.set(itemId, add(needs.get(itemId) ?? 0, qty));
-	for (const { uses, left } of products) {
-		for (const itemId in uses) take(itemId, multiply(uses[itemId], left));
-	}
 	const batches = [];
 	const materials = [];
 	for (const itemId of parentsFirst(records, [...needs.keys()])) {
@@ -111,44 +83,53 @@ export function planStock(records, { locationId }, products) {
 	return { batches, materials };
 }
 
-/** Each day left keeps its share of the plan, so a busy Saturday can't leave Sunday with nothing. */
-function stillToSell(qty, event, { product, progress }) {
-	if (!progress) return qty;
-	const share = divide(qty, countDays(event.startDate, event.endDate));
-	const today = max(subtract(share, progress.products[product.id]?.qty ?? 0), 0);
-	return roundUp(tidy(add(today, multiply(share, progress.daysLeft - 1))));
+/** Each day keeps its own share of the plan, so a busy Saturday can't leave Sunday with nothing. */
+function stillToSell(qty, productId, progress) {
+	if (!progress) return { today: "0", left: qty };
+	const today = multiply(qty, progress.today);
+	const restOfToday = max(subtract(today, progress.products[productId]?.qty ?? 0), 0);
+	return {
+		today: roundUp(tidy(today)),
+		left: roundUp(tidy(add(restOfToday, multiply(qty, progress.later)))),
+	};
 }
 
 /**
- * Gives each `expected` product a `qty`: its override, else what a saved plan `fixed`, else the
- * `suggested` estimate with its buffer. Stock is needed for what is `left` of that to sell.
+ * Gives each of a forecast's products a `qty`: its override, else what a saved plan `fixed`, else
+ * what is `forecast`, with its buffer. Of that, `today` is today's share, and `left` is still to sell.
  */
-export function planProducts(event, expected, choices = {}) {
+export function planProducts({ expected, progress, planBy }, choices = {}) {
 	const { bufferPercent = "0", overrides = {}, fixed = null } = choices;
 	const factor = add(1, divide(bufferPercent, 100));
 	return expected.map((row) => {
 		const { id } = row.product;
-		const suggested = roundUp(tidy(multiply(row.estimate, factor)));
-		const planned = fixed ? (fixed[id] ?? "0") : suggested;
+		const units = planBy === "suggestion" ? row.suggestion.qty : row.estimate;
+		const forecast = roundUp(tidy(multiply(units, factor)));
+		const planned = fixed ? (fixed[id] ?? "0") : forecast;
 		const qty = overrides[id] ?? planned;
 		return {
 			...row,
-			suggested,
+			forecast,
 			planned,
 			qty,
 			isSet: id in overrides,
-			left: stillToSell(qty, event, row),
+			...stillToSell(qty, id, progress),
 		};
 	});
 }
 
-/** Whether the estimate has moved away from the quantities that a saved plan fixed. */
+/** Whether the forecast has moved away from the quantities that a saved plan fixed. */
 export const isOutdated = (products) =>
-	products.some(({ isSet, qty, suggested }) => !isSet && qty !== suggested);
+	products.some(({ isSet, qty, forecast }) => !isSet && qty !== forecast);
 
-export function planEvent(records, event, expected, choices) {
-	const products = planProducts(event, expected, choices);
-	return { products, ...planStock(records, event, products) };
+/** Whether the event's dates have changed since its plan was `saved`. */
+export const isForOtherDates = (saved, event) =>
+	Boolean(saved?.startDate) &&
+	(saved.startDate !== event.startDate || saved.endDate !== event.endDate);
+
+export function planEvent(records, event, forecast, choices) {
+	const products = planProducts(forecast, choices);
+	return { products, ...planStock(records, event, stockToSell(products)) };
 }
 
 const byProduct = (rows) => Object.fromEntries(rows.map(({ productId, qty }) => [productId, qty]));
@@ -156,16 +137,35 @@ const byProduct = (rows) => Object.fromEntries(rows.map(({ productId, qty }) => 
 /** The choices that give a saved plan back or, without one, those that a new plan starts from. */
 export const choicesOf = (saved) => ({
 	bufferPercent: saved?.bufferPercent ?? "0",
-	matchWeekdays: saved?.matchWeekdays ?? false,
 	overrides: byProduct(saved?.overrides ?? []),
 	fixed: saved ? byProduct(saved.products) : null,
 });
 
+/**
+ * The products that stock must cover. A saved plan may be out of date, so each takes the more of its
+ * saved quantity and its forecast, unless the owner set it by hand for these very dates.
+ */
+export function productsToCover(event, forecast, saved) {
+	const products = planProducts(forecast, choicesOf(saved));
+	const hasMoved = isForOtherDates(saved, event);
+	// With no sales to go by, more days can only take more of the same.
+	const stretch =
+		hasMoved && !forecast.estimate.basis
+			? divide(countDays(event.startDate, event.endDate), countDays(saved.startDate, saved.endDate))
+			: 1;
+	const quantities = products.map((row) => [
+		row.product.id,
+		row.isSet && !hasMoved ? row.qty : max(roundUp(tidy(multiply(row.qty, stretch))), row.forecast),
+	]);
+	return planProducts(forecast, { overrides: Object.fromEntries(quantities) });
+}
+
 /** The payload of `event.savePlan`. */
-export const planToSave = (event, plan, { bufferPercent, matchWeekdays, overrides }) => ({
+export const planToSave = (event, plan, { bufferPercent, overrides }) => ({
 	id: event.id,
+	startDate: event.startDate,
+	endDate: event.endDate,
 	bufferPercent,
-	matchWeekdays,
 	overrides: Object.entries(overrides).map(([productId, qty]) => ({ productId, qty })),
 	products: plan.products
 		.filter(({ qty }) => isPositive(qty))

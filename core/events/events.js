@@ -1,15 +1,18 @@
 /** Which event a day belongs to, who works it, and what it clashes with. */
 import { addDays, countDays } from "../base/days.js";
-import { dutiesFrom } from "../team/rights.js";
+import { dutiesFrom, isOwner } from "../team/rights.js";
 
 const order = (a, b) => Number(a > b) - Number(a < b);
 const lengthOf = ({ startDate, endDate }) => countDays(startDate, endDate);
-const soonestFirst = (a, b) =>
+export const soonestFirst = (a, b) =>
 	order(a.startDate, b.startDate) || order(a.endDate, b.endDate) || order(a.id, b.id);
 
 // A festival inside a season's pitch is the reason for that weekend, so the shorter event leads.
 const strongestFirst = (a, b) =>
 	lengthOf(a) - lengthOf(b) || order(b.startDate, a.startDate) || order(a.id, b.id);
+
+/** Sunday is 0. */
+export const weekdayOf = (day) => new Date(day).getUTCDay();
 
 export const daysOf = ({ startDate, endDate }) => ({ from: startDate, to: endDate });
 
@@ -51,21 +54,35 @@ export const pastEvents = (records, today) =>
 export const justEnded = (records, today) =>
 	pastEvents(records, today).find(({ endDate }) => endDate >= addDays(today, -7));
 
-/** The event on new dates, less the shifts outside them. A start past the end takes the end along. */
-export function withDates(event, { startDate = event.startDate, endDate = event.endDate }) {
-	const end = startDate > endDate ? addDays(startDate, lengthOf(event) - 1) : endDate;
-	const shifts = event.shifts.filter(({ date }) => startDate <= date && date <= end);
-	return { ...event, startDate, endDate: end, shifts };
+/** The event from another start. It keeps its length, and its shifts move with it. */
+export function movedTo(event, startDate) {
+	const moved = (day) => addDays(startDate, countDays(event.startDate, day) - 1);
+	const shifts = event.shifts.map((shift) => ({ ...shift, date: moved(shift.date) }));
+	return { ...event, startDate, endDate: moved(event.endDate), shifts };
 }
 
-/** An ended event on the same weekdays from `today` on, with the staff who are still on the team. */
+/** Another date of an event's market, on its terms, with the staff who are still on the team. */
+export function copyTo(records, event, startDate) {
+	const shifts = event.shifts.filter(
+		({ memberId }) => records.get("member", memberId).status !== "removed",
+	);
+	return movedTo({ ...event, shifts, planBy: null, repeat: null }, startDate);
+}
+
+/** A copy of an event on the same weekdays, in the first later week that isn't before `today`. */
 export function repeatOf(records, event, today) {
-	const weeks = Math.ceil((countDays(event.startDate, today) - 1) / 7);
-	const later = (day) => addDays(day, weeks * 7);
-	const shifts = event.shifts
-		.filter(({ memberId }) => records.get("member", memberId).status !== "removed")
-		.map((shift) => ({ ...shift, date: later(shift.date) }));
-	return { ...event, startDate: later(event.startDate), endDate: later(event.endDate), shifts };
+	const weeks = Math.max(Math.ceil((countDays(event.startDate, today) - 1) / 7), 1);
+	return copyTo(records, event, addDays(event.startDate, weeks * 7));
+}
+
+/** The `events` still to come at a location, and the `staff` who are assigned or on a shift there. */
+export function bookingsAt(records, locationId, today) {
+	const isThere = (booking) => booking.locationId === locationId;
+	const staff = records
+		.all("member")
+		.filter((member) => !isOwner(member) && member.status !== "removed")
+		.filter((member) => dutiesFrom(records, member, today).some(isThere));
+	return { events: upcomingEvents(records, today).filter(isThere), staff };
 }
 
 /** Who has shifts, as `{ member, dates }`. */

@@ -1,18 +1,14 @@
-/** How much of each product an event should sell, from the days on which the stall sold. */
-import { addDays, countDays, lastDays, listDays } from "../base/days.js";
-import { add, divide, isPositive, multiply } from "../base/decimal.js";
-import { phaseOf } from "./events.js";
+/** The estimate: an event's sales as so many average selling days. */
+import { addDays, countDays, lastDays } from "../base/days.js";
+import { divide, isPositive, multiply } from "../base/decimal.js";
 import { unitsSold } from "../sales/unitsSold.js";
 
 export const BASIS_DAYS = 28;
 
-/** Sunday is 0. */
-const weekdayOf = (day) => new Date(day).getUTCDay();
-
 /** The days that an estimate looks at first. Today is unfinished, and would drag the average down. */
 export const basisWindow = (today) => lastDays(BASIS_DAYS, addDays(today, -1));
 
-// A day with only an expense, a refund or a voided sale isn't one on which the stall sold.
+/** A day with only an expense, a refund or a voided sale isn't one on which the stall sold. */
 const soldAnything = ({ figures }) =>
 	Object.values(figures.products ?? {}).some(({ qty = 0 }) => isPositive(qty));
 
@@ -24,17 +20,13 @@ function latestOf(totals) {
 }
 
 /**
- * The selling days to average, as `{ period, isLocal, totals, from, to }`, or null with no sales at
- * all. `period` is "recent", else "older", else "today" for a stall on its first day. In each, the
- * location's own days come before those of all locations.
+ * The selling days to average, as `{ period, isLocal, totals, from, to }`, or null with none before
+ * today. `period` is "recent", else "older". In each, the location's own days come before those of
+ * all locations.
  */
 export function chooseBasis(dayTotals, locationId, today) {
 	const { from, to } = basisWindow(today);
-	const periods = {
-		recent: (day) => from <= day && day <= to,
-		older: (day) => day < from,
-		today: (day) => day === today,
-	};
+	const periods = { recent: (day) => from <= day && day <= to, older: (day) => day < from };
 	for (const [period, includes] of Object.entries(periods)) {
 		const everywhere = dayTotals.filter((total) => includes(total.day) && soldAnything(total));
 		if (everywhere.length === 0) continue;
@@ -47,48 +39,16 @@ export function chooseBasis(dayTotals, locationId, today) {
 	return null;
 }
 
-/** Each sample is some `totals` whose average day stands for a number of the event's `days`. */
-function unitsFrom(samples) {
-	const units = new Map();
-	for (const { totals, days } of samples.filter((sample) => sample.days > 0)) {
-		unitsSold(totals).forEach((sold, id) => {
-			const share = divide(multiply(sold, days), totals.length);
-			if (isPositive(share)) units.set(id, add(units.get(id) ?? 0, share));
-		});
-	}
-	return Object.fromEntries(units);
-}
-
-/** For an event that is on: its `daysLeft`, today included, and the `products` sold today. */
-function progressOf(dayTotals, event, today) {
-	if (phaseOf(event, today) !== "running") return null;
-	const total = dayTotals.find(
-		({ locationId, day }) => locationId === event.locationId && day === today,
+/** The units, by product id, of `dayCount` days like the average of `totals`. */
+export function averageUnits(totals, dayCount) {
+	const sold = [...unitsSold(totals)].filter(([, qty]) => isPositive(qty));
+	return Object.fromEntries(
+		sold.map(([productId, qty]) => [productId, divide(multiply(qty, dayCount), totals.length)]),
 	);
-	return { daysLeft: countDays(today, event.endDate), products: total?.figures.products ?? {} };
 }
 
-/**
- * An event's `units` by product id, unrounded, their `basis`, and its `progress`. With
- * `matchWeekdays`, each of its days is averaged over the same weekday. A weekday that the basis
- * lacks takes the average of all its days, and is listed in `unmatched`.
- */
-export function estimateSales(dayTotals, event, { today, matchWeekdays = false }) {
-	const basis = chooseBasis(dayTotals, event.locationId, today);
-	const progress = progressOf(dayTotals, event, today);
-	if (!basis) return { basis, progress, units: {}, unmatched: [] };
-	const weekdays = listDays(event.startDate, event.endDate).map(weekdayOf);
-	const samples = (matchWeekdays ? [...new Set(weekdays)] : []).map((weekday) => ({
-		weekday,
-		totals: basis.totals.filter(({ day }) => weekdayOf(day) === weekday),
-		days: weekdays.filter((other) => other === weekday).length,
-	}));
-	const matched = samples.filter(({ totals }) => totals.length > 0);
-	const otherDays = matched.reduce((left, { days }) => left - days, weekdays.length);
-	return {
-		basis,
-		progress,
-		units: unitsFrom([...matched, { totals: basis.totals, days: otherDays }]),
-		unmatched: samples.flatMap(({ weekday, totals }) => (totals.length > 0 ? [] : weekday)),
-	};
+/** An event's `units` by product id, unrounded, and their `basis`. */
+export function estimateSales(dayTotals, { locationId, startDate, endDate }, { today }) {
+	const basis = chooseBasis(dayTotals, locationId, today);
+	return { basis, units: averageUnits(basis?.totals ?? [], countDays(startDate, endDate)) };
 }

@@ -24,6 +24,7 @@ export const KINDS = {
 	expense: { noun: "expense", localDays: MONTH_DAYS },
 	purchase: { noun: "purchase", localDays: MONTH_DAYS },
 	production: { noun: "production run", localDays: MONTH_DAYS },
+	sellOut: { noun: "sell-out", localDays: MONTH_DAYS },
 	stockCount: { noun: "stock count", localDays: RECENT_DAYS },
 	stockEntry: { noun: "stock movement", localDays: RECENT_DAYS },
 	order: { noun: "order", localDays: RECENT_DAYS },

@@ -1,17 +1,11 @@
 /** Whether an event paid: its days against the goal, its profit, and its plan against its sales. */
-import { CURRENCIES } from "../base/currencies.js";
 import { listDays } from "../base/days.js";
-import { compare, divide, isPositive, multiply, roundUp, subtract } from "../base/decimal.js";
+import { compare, divide, isPositive, max, subtract } from "../base/decimal.js";
 import { eventOn, isDuring } from "../events/events.js";
-import { summarize } from "./summary.js";
+import { chargesOf, costsOn, ownTotals } from "../events/marketCosts.js";
 import { unitsSold } from "../sales/unitsSold.js";
-
-/** The sales at which the margin covers the expenses, or null while there is no margin. */
-function breakEvenOf({ sales, cogs, expenses }, currency) {
-	const margin = subtract(sales, cogs);
-	if (!isPositive(sales) || !isPositive(margin)) return null;
-	return roundUp(divide(multiply(expenses, sales), margin), CURRENCIES[currency].digits);
-}
+import { breakEvenSales } from "./eventBreakEven.js";
+import { summarize } from "./summary.js";
 
 /** How `sales` stand against a target: `{ target, progress, isMet, gap }`, or null without one. */
 function against(sales, target) {
@@ -41,9 +35,24 @@ export function eventResult(records, event, dayTotals) {
 		const sales = totalOn.get(day)?.figures.sales ?? "0";
 		return { day, sales, goal: against(sales, dailyGoal) };
 	});
-	const own = days.flatMap(({ day, takenBy }) => (takenBy ? [] : (totalOn.get(day) ?? [])));
-	const summary = summarize(own, currency);
-	return { summary, days, breakEven: against(summary.sales, breakEvenOf(summary, currency)) };
+	const own = ownTotals(records, event, during);
+	const summary = summarize([...own, ...chargesOf(records, event, during)], currency);
+	const breakEven = against(summary.sales, breakEvenSales(records, event, during, summary));
+	return { summary, days, breakEven };
+}
+
+/** What the organiser is told: the sales of each of the `days`, what is `due` on them, and what is `paid`. */
+export function organiserStatement(records, event, dayTotals) {
+	const { currency } = records.business;
+	const own = ownTotals(records, event, dayTotals);
+	const { sales, expensesByCategory } = summarize(own, currency);
+	const { fee, commission, organiser: due } = costsOn(event, sales, currency);
+	const paid = expensesByCategory.stallFee ?? "0";
+	const days = own
+		.filter(({ figures }) => figures.sales)
+		.map(({ day, figures }) => ({ day, sales: figures.sales }))
+		.sort((a, b) => Date.parse(a.day) - Date.parse(b.day));
+	return { days, sales, fee, commission, due, paid, owed: max(subtract(due, paid), 0) };
 }
 
 /** `{ productId, planned, sold, difference }` for all that was planned or sold, the largest first. */

@@ -29,6 +29,7 @@ export function summarize(dayTotals, currency) {
 		waste: roundMoney(total("waste"), currency),
 		expenses,
 		expensesByCategory: byCategory,
+		marketCosts: total("marketCosts"),
 		tax: total("tax"),
 		tips: total("tips"),
 		rounding: total("rounding"),

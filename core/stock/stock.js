@@ -85,6 +85,13 @@ export const onHand = (records, itemId, locationId) =>
 export const onHandEverywhere = (records, itemId) =>
 	sum(records.all("location").map((location) => onHand(records, itemId, location.id)));
 
+/** Whether a made item is lost if it doesn't sell. Until the owner says, only a finished one is. */
+export function isPerishable(records, itemId) {
+	if (!records.get("recipe", itemId)) return false;
+	const { perishable, kind } = records.get("item", itemId);
+	return perishable ?? kind === "finished";
+}
+
 /** "negative", "low" or null. An item with no low-stock level is never low. */
 export function stockFlag(item, qty) {
 	if (isNegative(qty)) return "negative";

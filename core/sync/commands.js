@@ -13,6 +13,8 @@ import { SAVED_KINDS, withNewerFields } from "../records/newerFields.js";
 import { requireRight, whyClosed, whyReadOnly } from "../team/rights.js";
 import cash from "../sales/commands/cash.js";
 import events from "../events/commands/events.js";
+import eventPlans from "../events/commands/plans.js";
+import prepaid from "../expenses/commands/prepaid.js";
 import expenses from "../expenses/commands/expenses.js";
 import items from "../stock/commands/items.js";
 import offers from "../catalogue/commands/offers.js";
@@ -42,6 +44,8 @@ export const COMMANDS = {
 	...expenses,
 	...cash,
 	...events,
+	...eventPlans,
+	...prepaid,
 	"business.update": {
 		label: "Business settings",
 		right: "owner",

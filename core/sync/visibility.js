@@ -1,5 +1,6 @@
 /** The one filter that decides what a member may see, in pulls, history and exports alike. */
 import { businessDay } from "../base/days.js";
+import { TERMS } from "../events/marketCosts.js";
 import { historyStart } from "../team/plans.js";
 import { isHistory } from "../records/kinds.js";
 import { can, dutiesFrom, isOwner } from "../team/rights.js";
@@ -24,7 +25,7 @@ const STAFF_VIEW = {
 	event: {
 		trim: (event, viewer) =>
 			viewer.eventIds.includes(event.id) && {
-				...without(event, "dailyGoal"),
+				...without(event, "dailyGoal", "planBy", ...TERMS),
 				shifts: event.shifts.filter((shift) => shift.memberId === viewer.member.id),
 			},
 	},

@@ -1,5 +1,6 @@
 /** The demo stall's events, past and to come. */
 import { addDays, listDays } from "@awning/core/base/days.js";
+import { repeatedId } from "@awning/core/events/repeats.js";
 import { sumFigures } from "@awning/core/records/tally.js";
 import { stockFor } from "./larder.js";
 
@@ -26,6 +27,33 @@ export const EVENTS = {
 	2: { id: "moon-market", name: "Full Moon Market", isAway: true, dailyGoal: "400" },
 };
 
+const LAST_FRIDAY = 8;
+
+/** Books the away stall's weekly market, and skips the Fridays that it spends at other events. */
+export function bookFridays({ owner, away, queue }, at, fridayOf, firstWeek) {
+	const id = "friday-nights";
+	const date = fridayOf(firstWeek);
+	const event = {
+		id,
+		name: "Friday Nights",
+		locationId: away.locationId,
+		startDate: date,
+		endDate: date,
+		fee: "25",
+		commissionPercent: "5",
+		hourlyPay: "10",
+		hours: "5",
+		shifts: [{ memberId: away.helper.account.memberId, date }],
+	};
+	queue.add(owner, at, ["event.save", event]);
+	const weekly = { id, every: "week", until: fridayOf(LAST_FRIDAY) };
+	const repeatId = queue.add(owner, at + 1, ["event.repeat", weekly]);
+	const skips = Object.keys(EVENTS)
+		.filter((week) => EVENTS[week].isAway)
+		.map((week) => ["event.delete", { id: repeatedId(repeatId, fridayOf(week)) }]);
+	queue.addAsOwner(at + 2, ...skips);
+}
+
 /** A plan made for the customers that were `expected`. */
 function planFor(records, id, expected) {
 	const sold = expected.flatMap(({ lines }) =>
@@ -36,7 +64,6 @@ function planFor(records, id, expected) {
 	return {
 		id,
 		bufferPercent: "10",
-		matchWeekdays: false,
 		overrides: [],
 		products: rows("productId", sumFigures(sold)),
 		items: rows("itemId", stockFor(records, expected)),

@@ -2,7 +2,7 @@
 import { addDays, businessDay, HOUR, MINUTE, momentOf } from "@awning/core/base/days.js";
 import { sumFigures } from "@awning/core/records/tally.js";
 import { randomOrder } from "./customers.js";
-import { eventCommands, EVENTS } from "./events.js";
+import { bookFridays, eventCommands, EVENTS } from "./events.js";
 import { createLarder, stockFor } from "./larder.js";
 import { trade } from "./market.js";
 import { createRandom } from "./random.js";
@@ -124,6 +124,7 @@ export async function liveTwoMonths({ owner, home, away, now }) {
 	};
 	const daysSinceFriday = (new Date(today).getUTCDay() - FRIDAY + 7) % 7 || 7;
 	const fridayOf = (week) => addDays(today, week * 7 - daysSinceFriday);
+	bookFridays(demo, demo.moment(fridayOf(FIRST_WEEK), "08:00"), fridayOf, FIRST_WEEK);
 	for (const [week, event] of Object.entries(EVENTS)) {
 		const bookedAt = demo.moment(addDays(fridayOf(Math.min(week, 0)), -2), "20:00");
 		const expected = () => demo.customers(95);

@@ -1,8 +1,11 @@
-/** Prints the event estimate for each range of dates, from the days of a sales file before it. */
+/**
+ * Prints the suggestion's expected sales for each range of dates, from the days of a sales file
+ * before it. With `--weekdays`, it prints the plain mean of the same weekdays instead.
+ */
 import { parseArgs } from "node:util";
 import { day } from "@awning/core/base/fields.js";
 import { Refusal } from "@awning/core/base/refusal.js";
-import { estimateRange, readDayTotals } from "../harness/salesFile.js";
+import { FORECASTS, readDayTotals } from "../harness/salesFile.js";
 
 const USAGE = "Usage: npm run -s try:forecast -- FILE [--weekdays] START:END...";
 
@@ -28,10 +31,13 @@ try {
 	if (texts.length === 0) throw new Refusal("invalid", USAGE);
 	const ranges = texts.map(readRange);
 	const dayTotals = await readDayTotals(file);
+	const forecast = FORECASTS[values.weekdays ? "weekday mean" : "suggestion"];
 	for (const range of ranges) {
-		console.log(
-			JSON.stringify(Object.fromEntries(estimateRange(dayTotals, range, values.weekdays))),
-		);
+		const units = [...forecast(dayTotals, range)].map(([product, qty]) => [
+			product,
+			Number(qty.toFixed(6)),
+		]);
+		console.log(JSON.stringify(Object.fromEntries(units)));
 	}
 } catch (error) {
 	// Refusals, unreadable files and unknown flags all carry a code; anything else is a bug.

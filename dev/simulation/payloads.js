@@ -96,6 +96,7 @@ export function payloadMakers(records, { random, now, newId }) {
 			opening: { locationId, qty: amount() },
 		}),
 		"item.archive": () => ({ itemId, archived: chance(0.5) }),
+		"item.perishable": () => ({ itemId, perishable: chance(0.5) }),
 		"recipe.save": () => ({
 			...recipe(),
 			...pick([
@@ -171,8 +172,8 @@ export function payloadMakers(records, { random, now, newId }) {
 			id: newOrOld("expense"),
 			locationId,
 			amount: amount(),
-			category: "other",
-			day: addDays(day, -between(0, 40)),
+			category: pick(["other", "stallFee"]),
+			day: sometimes(any("event").startDate) ?? addDays(day, -between(0, 40)),
 		}),
 		"expense.delete": () => ({ id: any("expense").id }),
 		"cash.record": () => ({
@@ -183,20 +184,30 @@ export function payloadMakers(records, { random, now, newId }) {
 		}),
 		"cash.correct": () => ({ id: any("cashEntry").id, amount: amount() }),
 		"cash.delete": () => ({ id: any("cashEntry").id }),
-		"event.save": () => ({
-			id: newOrOld("event"),
-			name: "Market",
-			locationId,
-			startDate: day,
-			endDate: addDays(day, 1),
-			shifts: [{ memberId: any("member").id, date: day }],
+		"event.save"() {
+			const startDate = addDays(day, between(-1, 3));
+			return {
+				id: newOrOld("event"),
+				name: pick(["Harbour", "Night market"]),
+				locationId,
+				startDate,
+				endDate: addDays(startDate, 1),
+				fee: sometimes(amount()),
+				shifts: [{ memberId: any("member").id, date: startDate }],
+			};
+		},
+		"event.repeat": () => ({
+			id: any("event").id,
+			every: pick(["week", "twoWeeks", null]),
+			until: addDays(day, between(5, 30)),
 		}),
+		"event.planBy": () => ({ id: any("event").id, planBy: pick(["estimate", "suggestion"]) }),
+		"market.save": () => ({ eventId: any("event").id, commissionPercent: between(0, 20) }),
 		"event.delete": () => ({ id: any("event").id }),
 		"event.deletePlan": () => ({ id: any("eventPlan").id }),
 		"event.savePlan": () => ({
 			id: any("event").id,
 			bufferPercent: 10,
-			matchWeekdays: false,
 			overrides: [],
 			products: [{ productId, qty: 5 }],
 			items: [],

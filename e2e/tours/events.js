@@ -25,6 +25,19 @@ export default async function tour(page, visit, { server, openPhone }) {
 	await button(page, "Edit event").click();
 	await visit("editor");
 	await goTo(page, "More", "Events");
+	await show(page, "Markets");
+	await visit("markets");
+	await button(page, /^Friday Nights/).click();
+	await visit("market");
+	await button(page, /^Friday Nights/)
+		.first()
+		.click();
+	await visit("market-plan");
+	await button(page, "Edit event").click();
+	await visit("market-editor");
+	await scrollDown(page);
+	await visit("market-costs");
+	await goTo(page, "More", "Events");
 	await show(page, "Past");
 	await visit("past");
 	await button(page, /^Lantern Festival/).click();

@@ -8,7 +8,7 @@ const SECTIONS = {
 	Overview: ["Sales by staff", "Low stock now"],
 	Sales: ["Sales by hour"],
 	Profit: ["Profit by product"],
-	Compare: ["Locations side by side", "Event against event"],
+	Compare: ["Locations side by side", "Best markets", "Event against event"],
 	Advice: ["Transfers between locations"],
 };
 

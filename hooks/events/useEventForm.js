@@ -1,22 +1,41 @@
-/** The event editor's form, for a new event, a repeat of one, or an edit. */
+/** The event editor's form, for a new event, another date of a market, or an edit. */
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { COMMANDS } from "@awning/core/sync/commands.js";
-import { repeatOf, withDates } from "@awning/core/events/events.js";
+import { addDays } from "@awning/core/base/days.js";
+import { isSameName } from "@awning/core/base/fold.js";
+import { commandsToSave, eventFormSchema, MARKET_TERMS } from "@awning/core/events/eventForm.js";
+import { movedTo, repeatOf } from "@awning/core/events/events.js";
+import { datesNamed, listMarkets } from "@awning/core/events/markets.js";
 import { newId } from "../../services/device/ids.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { useAction } from "../forms/useAction.js";
+import { formatDay, plural } from "../../utils/format.js";
 import { useToday } from "../account/useBusiness.js";
-import { useFormat } from "../data/useFormat.js";
-import { useLeaveGuard } from "../forms/useLeaveGuard.js";
 import { useLocation } from "../account/useLocation.js";
+import { useFormat } from "../data/useFormat.js";
 import { useRecords } from "../data/useRecords.js";
+import { useAction } from "../forms/useAction.js";
+import { useLeaveGuard } from "../forms/useLeaveGuard.js";
 import { useSchemaForm } from "../forms/useSchemaForm.js";
 
 const DATED_FIELDS = ["startDate", "endDate", "shifts"];
+const USUAL_REPEAT_DAYS = 26 * 7;
+
+/** An event's goal and terms, as their fields first show them. */
+const typedTerms = ({ dailyGoal, fee, commissionPercent, hourlyPay, hours }, format) => ({
+	dailyGoal: dailyGoal ? format.typed(dailyGoal) : "",
+	fee: fee ? format.typed(fee) : "",
+	commissionPercent: commissionPercent ?? "",
+	hourlyPay: hourlyPay ? format.typed(hourlyPay) : "",
+	hours: hours ?? "",
+});
+
+const deletionOf = (event) =>
+	event.repeat
+		? { title: `Skip ${formatDay(event.startDate)}?`, action: "Skip", done: "Date skipped" }
+		: { title: `Delete ${event.name}?`, action: "Delete", done: "Event deleted" };
 
 export function useEventForm({ eventId, repeatId }) {
 	const navigation = useNavigation();
@@ -25,7 +44,7 @@ export function useEventForm({ eventId, repeatId }) {
 	const format = useFormat();
 	const { location, locations } = useLocation();
 
-	const [first] = useState(() => {
+	const [opened] = useState(() => {
 		const repeated = records.get("event", repeatId);
 		const blank = {
 			name: "",
@@ -34,53 +53,97 @@ export function useEventForm({ eventId, repeatId }) {
 			endDate: today,
 			shifts: [],
 		};
-		const event = records.get("event", eventId) ?? {
-			...(repeated ? repeatOf(records, repeated, today) : blank),
-			id: newId(),
-		};
-		return { ...event, dailyGoal: event.dailyGoal ? format.typed(event.dailyGoal) : "" };
+		return (
+			records.get("event", eventId) ?? {
+				...(repeated ? repeatOf(records, repeated, today) : blank),
+				id: newId(),
+			}
+		);
 	});
-	const isNew = first.id !== eventId;
+	const isNew = opened.id !== eventId;
+	const first = {
+		...opened,
+		...typedTerms(opened, format),
+		every: opened.repeat?.every ?? null,
+		until: opened.repeat?.until ?? null,
+		wholeMarket: opened.endDate >= today,
+	};
 
-	const form = useSchemaForm(COMMANDS["event.save"].schema, first, save);
+	const form = useSchemaForm(eventFormSchema, first, save);
 	const leave = useLeaveGuard(form.dirty);
+	const [name, locationId, every, startDate, endDate, shifts] = useWatch({
+		control: form.control,
+		name: ["name", "locationId", "every", ...DATED_FIELDS],
+	});
 
-	async function save(event) {
-		await send("event.save", event);
+	// A new date of a known market takes the market's terms, apart from any that were typed.
+	const markets = isNew ? listMarkets(records, today) : [];
+	const termsFrom = markets.find((market) => isSameName(market.name, name))?.current ?? opened;
+	const takeTerms = useEffectEvent(() => {
+		for (const [term, typed] of Object.entries(typedTerms(termsFrom, format))) {
+			if (!form.getFieldState(term).isTouched) form.setValue(term, typed);
+		}
+	});
+	useEffect(() => takeTerms(), [termsFrom.id]);
+
+	async function save(values) {
+		for (const command of commandsToSave(records, isNew ? null : opened, values)) {
+			await send(...command);
+		}
 		leave();
-		if (isNew) navigation.navigate("Event", { eventId: event.id });
+		if (isNew) navigation.navigate("Event", { eventId: values.id });
 		else toast("Event saved");
 	}
 
 	const [remove] = useAction(async () => {
-		const isSure = await confirm({
-			title: `Delete ${first.name}?`,
-			message: "Its shifts and saved plan go too. Sales and expenses stay.",
-			action: "Delete",
-			danger: true,
-		});
-		if (!isSure) return;
-		await send("event.delete", { id: first.id });
+		const { done, ...question } = deletionOf(opened);
+		const message = "Its shifts and saved plan go too. Sales and expenses stay.";
+		if (!(await confirm({ ...question, message, danger: true }))) return;
+		await send("event.delete", { id: opened.id });
 		leave();
-		toast("Event deleted");
+		toast(done);
 	});
 
-	function setDates(dates) {
-		const moved = withDates(form.getValues(), dates);
-		for (const name of DATED_FIELDS) form.setValue(name, moved[name], { shouldDirty: true });
-		form.clearErrors(DATED_FIELDS);
+	function setFields(values) {
+		for (const [key, value] of Object.entries(values)) {
+			form.setValue(key, value, { shouldDirty: true });
+		}
+		form.clearErrors(Object.keys(values));
 	}
 
-	const [locationId, startDate, endDate, shifts] = useWatch({
-		control: form.control,
-		name: ["locationId", ...DATED_FIELDS],
-	});
+	async function setEnd(day) {
+		const kept = shifts.filter(({ date }) => date <= day);
+		const isAgreed =
+			kept.length === shifts.length ||
+			(await confirm({
+				title: `Remove ${plural(shifts.length - kept.length, "shift")}?`,
+				message: `Nobody can be on after ${formatDay(day)} if the event ends then.`,
+				action: "Remove",
+				danger: true,
+			}));
+		if (isAgreed) setFields({ endDate: day, shifts: kept });
+	}
+
+	const { dirtyFields } = form.formState;
+	const hasOtherDates = !isNew && datesNamed(records, opened.name).length > 1;
 	return {
 		form,
+		opened,
 		isNew,
-		booking: { id: first.id, locationId, startDate, endDate, shifts },
-		locations: [...new Set([...locations, records.get("location", first.locationId)])],
-		setDates,
+		markets,
+		termsFrom,
+		every,
+		booking: { id: opened.id, locationId, startDate, endDate, shifts },
+		locations: [...new Set([...locations, records.get("location", opened.locationId)])],
+		touchesMarket: hasOtherDates && ["name", ...MARKET_TERMS].some((key) => dirtyFields[key]),
+		pickMarket: (market) => setFields({ name: market.name, locationId: market.current.locationId }),
+		setStart: (day) => setFields(movedTo({ startDate, endDate, shifts }, day)),
+		setEnd,
+		setEvery: (next) =>
+			setFields({
+				every: next,
+				until: next && (form.getValues("until") ?? addDays(startDate, USUAL_REPEAT_DAYS)),
+			}),
 		remove,
 	};
 }

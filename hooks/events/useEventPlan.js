@@ -1,25 +1,26 @@
-/** An event's plan as the owner adjusts it, with saving it and sharing its shopping list. */
+/** An event's plan as the owner adjusts it, and saving it. */
 import { useCallback, useMemo, useState } from "react";
 import {
 	choicesOf,
-	expectedProducts,
+	forecastEvent,
+	isForOtherDates,
 	planEvent,
 	planProducts,
 	planStock,
 	planToSave,
+	stockToSell,
 } from "@awning/core/events/eventPlan.js";
 import { descending } from "@awning/core/reports/ranking.js";
-import { shoppingList, shoppingText } from "@awning/core/stock/shopping.js";
+import { shoppingList } from "@awning/core/stock/shopping.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { inNameOrder } from "../../utils/format.js";
 import { useAction } from "../forms/useAction.js";
-import { useEstimate } from "./useEstimate.js";
-import { useFormat } from "../data/useFormat.js";
+import { useToday } from "../account/useBusiness.js";
 import { useLeaveGuard } from "../forms/useLeaveGuard.js";
 import { useRecord, useRecords } from "../data/useRecords.js";
-import { useServices } from "../data/useServices.js";
+import { useSalesHistory } from "./useSalesHistory.js";
 
 /** Rows that each have a "product" or an "item", in the name order that other screens have sorted. */
 function byNameOf(kind, rows, records) {
@@ -34,24 +35,20 @@ const isShort = ({ short }) => short !== "0";
 
 /** `edits` are the unsaved choices, or null. The screen holds them, so they outlast a change of tab. */
 export function useEventPlan(event, { edits, setEdits }) {
-	const menu = useRecords("product", "recipe");
+	const menu = useRecords("product", "recipe", "item", "event");
 	const stock = useRecords("recipe", "item", "level");
-	const format = useFormat();
-	const { sharing } = useServices();
+	const today = useToday();
 	const saved = useRecord("eventPlan", event.id);
 	const choices = useMemo(() => edits ?? choicesOf(saved), [edits, saved]);
-	const { estimate, history } = useEstimate(event, choices.matchWeekdays);
+	const history = useSalesHistory(event);
 
-	const expected = useMemo(
-		() => byNameOf("product", expectedProducts(menu, event, estimate), menu).sort(bestSellersFirst),
-		[menu, event, estimate],
-	);
-	const products = useMemo(
-		() => planProducts(event, expected, choices),
-		[event, expected, choices],
-	);
+	const forecast = useMemo(() => {
+		const found = forecastEvent(menu, event, history.records ?? [], today);
+		return { ...found, expected: byNameOf("product", found.expected, menu).sort(bestSellersFirst) };
+	}, [menu, event, history.records, today]);
+	const products = useMemo(() => planProducts(forecast, choices), [forecast, choices]);
 	const supplies = useMemo(() => {
-		const { batches, materials } = planStock(stock, event, products);
+		const { batches, materials } = planStock(stock, event, stockToSell(products));
 		const named = byNameOf("item", materials, stock);
 		const lacking = named.filter(isShort);
 		const shortfalls = lacking.map(({ item, short }) => ({ itemId: item.id, qty: short }));
@@ -63,7 +60,7 @@ export function useEventPlan(event, { edits, setEdits }) {
 		};
 	}, [stock, event, products]);
 
-	/** A `qty` of "" gives the product back to the estimate. */
+	/** A `qty` of "" gives the product back to the forecast. */
 	const override = useCallback(
 		(productId, qty) =>
 			setEdits((before) => {
@@ -80,36 +77,37 @@ export function useEventPlan(event, { edits, setEdits }) {
 		[saved, setEdits],
 	);
 	const [save, isSaving] = useAction(async () => {
-		const plan = planEvent(stock, event, expected, choices);
+		const plan = planEvent(stock, event, forecast, choices);
 		await send("event.savePlan", planToSave(event, plan, choices));
 		setEdits(null);
 		toast("Plan saved");
 	});
 	const [remove] = useAction(async () => {
-		const message = "The event stays, and its plan goes back to the estimate.";
+		const message = "The event stays, and its plan goes back to the forecast.";
 		if (
 			!(await confirm({ title: "Delete the saved plan?", message, action: "Delete", danger: true }))
 		)
 			return;
 		await send("event.deletePlan", { id: event.id });
 	});
-	const [share] = useAction(() => {
-		const title = `Shopping for ${event.name}`;
-		return sharing.shareText({ title, text: shoppingText(supplies.shopping, { title, format }) });
+	const [pickForecast] = useAction(async (planBy) => {
+		await send("event.planBy", { id: event.id, planBy });
+		if (choices.fixed) reestimate();
 	});
 
 	return {
 		plan: { products, ...supplies },
-		estimate,
+		forecast,
 		history,
 		choices,
 		isSaved: Boolean(saved) && !edits,
+		isForOtherDates: Boolean(choices.fixed) && isForOtherDates(saved, event),
 		reestimate,
 		override,
 		save,
 		isSaving,
 		remove,
-		share,
+		pickForecast,
 	};
 }
 

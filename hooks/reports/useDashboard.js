@@ -2,6 +2,8 @@
 import { useMemo } from "react";
 import { hourOfDay, lastDays } from "@awning/core/base/days.js";
 import { justEnded, upcomingEvents } from "@awning/core/events/events.js";
+import { withMarketCosts } from "@awning/core/events/marketCosts.js";
+import { localStart } from "@awning/core/records/kinds.js";
 import { summarySteps } from "@awning/core/reports/periods.js";
 import { firstSteps, goalProgress, salesTrend } from "@awning/core/reports/today.js";
 import { lowStock } from "@awning/core/stock/stock.js";
@@ -21,7 +23,8 @@ export function useDashboard() {
 	return useMemo(() => {
 		const { business } = records;
 		const totals = records.all("dayTotal").filter((total) => total.locationId === locationId);
-		const week = summarySteps(totals, lastDays(7, day), business.currency);
+		const costed = withMarketCosts(records, totals, hasPast ? localStart("dayTotal", day) : day);
+		const week = summarySteps(costed, lastDays(7, day), business.currency);
 		const { summary } = week.at(-1);
 		return {
 			hasToday,

@@ -2,11 +2,13 @@
 import { useMemo, useState } from "react";
 import { hasFeature } from "@awning/core/team/plans.js";
 import { recommend } from "@awning/core/reports/recommendations.js";
-import { coveringTransfers, eventNeeds } from "@awning/core/reports/stockAdvice.js";
+import { eventNeeds, nextEvents } from "@awning/core/reports/eventNeeds.js";
+import { coveringTransfers } from "@awning/core/reports/stockAdvice.js";
 import { summarize } from "@awning/core/reports/summary.js";
 import { recordOptions } from "../../utils/options.js";
 import { useBusiness, useFeature, useToday } from "../account/useBusiness.js";
-import { useWholeHistory } from "../data/useHistory.js";
+import { useCostedTotals } from "../events/useCostedTotals.js";
+import { useMarketSales } from "../events/useSalesHistory.js";
 import { useLocation } from "../account/useLocation.js";
 import { usePeriod } from "../data/usePeriod.js";
 import { useRecords, useSynced } from "../data/useRecords.js";
@@ -33,7 +35,7 @@ export function useInsightsFilters() {
 /** A scope's day `totals` and their `summary`, both null until the whole `history` is here. */
 export function useReport(scope) {
 	const { currency } = useBusiness();
-	const history = useWholeHistory("dayTotal", scope);
+	const history = useCostedTotals(scope);
 	const totals = history.records;
 	const summary = useMemo(() => totals && summarize(totals, currency), [totals, currency]);
 	return { history, totals, summary };
@@ -60,13 +62,15 @@ export function useAdvice() {
 	const records = useRecords(...ADVICE_KINDS);
 	const today = useToday();
 	const hasPast = useSynced((state) => state.hasPast);
+	const isShown = hasPast && hasFeature(records.business, "recommendations");
+	const sales = useMarketSales(isShown ? nextEvents(records, today) : []).records;
 	return useMemo(() => {
-		if (!hasPast || !hasFeature(records.business, "recommendations")) return { hasPast };
-		const needs = eventNeeds(records, today);
+		if (!isShown) return { hasPast };
+		const needs = eventNeeds(records, today, sales ?? []);
 		return {
 			hasPast,
 			findings: recommend(records, today, needs),
 			transfers: hasFeature(records.business, "crossStall") && coveringTransfers(records, needs),
 		};
-	}, [hasPast, records, today]);
+	}, [hasPast, isShown, records, sales, today]);
 }

@@ -1,25 +1,38 @@
 /** Deactivating or reopening a location, and choosing the products that it offers. */
 import { useCallback } from "react";
 import { isOfferedAt } from "@awning/core/catalogue/products.js";
+import { bookingsAt } from "@awning/core/events/events.js";
 import teamService from "../../services/teamService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send, syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { plural } from "../../utils/format.js";
+import { formatDay, plural } from "../../utils/format.js";
+import { useToday } from "../account/useBusiness.js";
+import { useRecords } from "../data/useRecords.js";
 import { showFailure, useAction } from "../forms/useAction.js";
 
-const confirmDeactivation = ({ name }) =>
-	confirm({
+function confirmDeactivation({ name }, { events, staff }) {
+	const [next] = events;
+	const warnings = [
+		next &&
+			`It has ${plural(events.length, "event")} to come, starting with ${next.name} on ${formatDay(next.startDate)}.`,
+		staff.length > 0 && `These staff work there: ${staff.map((member) => member.name).join(", ")}.`,
+		"Nobody can sell or move stock there until you reopen it, so transfer any stock that you need first. Its history is kept.",
+	];
+	return confirm({
 		title: `Deactivate ${name}?`,
-		message:
-			"Nobody can sell or move stock there until you reopen it, so transfer any stock that you need first. Its history is kept.",
+		message: warnings.filter(Boolean).join("\n\n"),
 		action: "Deactivate",
 		danger: true,
 	});
+}
 
 export function useLocationActions(location) {
+	const records = useRecords("event", "member");
+	const today = useToday();
 	const [setActive, busy] = useAction(async (active) => {
-		if (!active && !(await confirmDeactivation(location))) return;
+		const bookings = bookingsAt(records, location.id, today);
+		if (!active && !(await confirmDeactivation(location, bookings))) return;
 		await teamService.saveLocation({ ...location, active });
 		await syncNow();
 		toast(`${location.name} is ${active ? "open again" : "deactivated"}`);

@@ -65,7 +65,7 @@ export const TABLES = {
 		json: "packs",
 		numeric: "unitCost lowStockLevel",
 		time: "costAt",
-		boolean: "archived",
+		boolean: "archived perishable",
 	}),
 	product: table("products", {
 		text: "name category itemId taxRateId",
@@ -76,12 +76,13 @@ export const TABLES = {
 	recipe: table("recipes", { text: "targetType productId", numeric: "yield", json: "lines" }),
 	level: table("stock_levels", { text: "itemId locationId", numeric: "qty", json: "lastCount" }),
 	event: table("events", {
-		text: "locationId name",
+		text: "locationId name planBy",
 		date: "startDate endDate",
-		numeric: "dailyGoal",
-		json: "shifts",
+		numeric: "dailyGoal fee commissionPercent hourlyPay hours",
+		json: "shifts repeat",
 	}),
 	eventPlan: table("event_plans", {
+		date: "startDate endDate",
 		numeric: "bufferPercent",
 		boolean: "matchWeekdays",
 		json: "overrides products items",
@@ -109,7 +110,7 @@ export const TABLES = {
 		date: "day",
 	}),
 	expense: table("expenses", {
-		text: "locationId category note supplier receiptPhotoId memberId",
+		text: "locationId category note supplier receiptPhotoId memberId eventId",
 		numeric: "amount",
 		time: "at",
 		date: "day",
@@ -130,6 +131,7 @@ export const TABLES = {
 		time: "at",
 		date: "day",
 	}),
+	sellOut: table("sell_outs", { text: "locationId productId", time: "at", date: "day" }),
 	stockCount: table("stock_counts", {
 		text: "locationId kind memberId",
 		json: "lines",

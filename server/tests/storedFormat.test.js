@@ -1,6 +1,8 @@
 /** A database that 1.0.0 wrote opens whole, through every later migration. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { listMarkets } from "@awning/core/events/markets.js";
+import { Records } from "@awning/core/records/records.js";
 import { signIn } from "../../dev/harness/actors.js";
 import { readStored } from "../../dev/harness/readStored.js";
 import { RELEASED_RECORDS, startOnReleasedDatabase } from "./support/releasedDatabase.js";
@@ -30,6 +32,12 @@ for (const [kind, released] of Object.entries(RELEASED_RECORDS)) {
 		assert.deepEqual(releasedPartOf(migrated[kind], released), released);
 	});
 }
+
+test("its events that share a name are one market", () => {
+	const records = new Records({ event: new Map(migrated.event.map((event) => [event.id, event])) });
+	const sizes = listMarkets(records, "2027-01-09").map(({ dates }) => dates.length);
+	assert.equal(Math.max(...sizes), 2);
+});
 
 test("its owner signs in and sells, from the same stock and at the same costs", async () => {
 	const owner = await signIn(server, "ana@example.com");

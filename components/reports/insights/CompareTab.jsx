@@ -1,11 +1,12 @@
-/** Period against period, locations side by side, and event against event. */
+/** Period against period, locations side by side, the best markets, and event against event. */
 import { useNavigation } from "@react-navigation/native";
 import { summariesByStall } from "@awning/core/reports/breakdowns.js";
-import { useWholeHistory } from "../../../hooks/data/useHistory.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
+import { useCostedTotals } from "../../../hooks/events/useCostedTotals.js";
 import HistoryStatus from "../../history/HistoryStatus.jsx";
 import { Button, Columns, Text } from "../../ui/index.js";
 import EventComparison from "./EventComparison.jsx";
+import MarketRanking from "./MarketRanking.jsx";
 import PeriodComparison from "./PeriodComparison.jsx";
 import ProfitComparison from "./ProfitComparison.jsx";
 import Section from "./Section.jsx";
@@ -13,7 +14,7 @@ import Section from "./Section.jsx";
 function Locations({ scope: { from, to } }) {
 	const navigation = useNavigation();
 	const records = useRecords("location");
-	const history = useWholeHistory("dayTotal", { from, to });
+	const history = useCostedTotals({ from, to });
 	if (!history.records) return <HistoryStatus history={history} />;
 	const columns = summariesByStall(records, history.records).map(({ location, summary }) => ({
 		id: location.id,
@@ -54,8 +55,15 @@ export default function CompareTab({ scope }) {
 				</Section>
 				<Section
 					feature="comparisons"
-					title="Event against event"
+					title="Best markets"
 					pitch="See which market is worth its fee."
+				>
+					<MarketRanking />
+				</Section>
+				<Section
+					feature="comparisons"
+					title="Event against event"
+					pitch="Put any two dates side by side."
 				>
 					<EventComparison />
 				</Section>

@@ -1,17 +1,26 @@
 /** Any two events that have begun, against each other. It opens on the latest two. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { nameKey } from "@awning/core/base/fold.js";
+import { groupBy } from "@awning/core/base/groupBy.js";
 import { daysOf } from "@awning/core/events/events.js";
 import { begunEvents, eventFigures } from "@awning/core/reports/eventComparison.js";
 import { useEventTotals } from "../../../hooks/events/useEventTotals.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
-import { formatDays } from "../../../utils/format.js";
+import { formatDay, formatDays } from "../../../utils/format.js";
 import HistoryStatus from "../../history/HistoryStatus.jsx";
 import { Button, PickField, Text } from "../../ui/index.js";
 import ProfitComparison from "./ProfitComparison.jsx";
 
-function Figures({ events }) {
+/** A market's dates share its name, so each also says when it was. */
+function titlesOf(events, today) {
+	const byMarket = groupBy(events, ({ name }) => nameKey(name));
+	return ({ name, startDate }) =>
+		byMarket.get(nameKey(name)).length > 1 ? `${name}, ${formatDay(startDate, today)}` : name;
+}
+
+function Figures({ events, titleOf }) {
 	const records = useRecords("event");
 	const today = useToday();
 	const histories = [useEventTotals(events[0]), useEventTotals(events[1])];
@@ -19,7 +28,7 @@ function Figures({ events }) {
 	if (waiting) return <HistoryStatus history={waiting} />;
 	const columns = events.map((event, index) => ({
 		id: event.id,
-		title: event.name,
+		title: titleOf(event),
 		summary: eventFigures(records, event, histories[index].records, today),
 	}));
 	return <ProfitComparison label="Both events" columns={columns} />;
@@ -49,9 +58,10 @@ export default function EventComparison() {
 	const first = events.find(({ id }) => id === firstId) ?? events[0];
 	const others = events.filter((event) => event !== first);
 	const second = others.find(({ id }) => id === secondId) ?? others[0];
+	const titleOf = titlesOf(events, today);
 	const optionOf = (event) => ({
 		value: event.id,
-		label: event.name,
+		label: titleOf(event),
 		subtitle: formatDays(daysOf(event), today),
 	});
 	return (
@@ -68,7 +78,7 @@ export default function EventComparison() {
 				value={second.id}
 				onChange={(id) => choose([first.id, id])}
 			/>
-			<Figures events={[first, second]} />
+			<Figures events={[first, second]} titleOf={titleOf} />
 		</>
 	);
 }

@@ -1,6 +1,6 @@
 /** Each kind of recommendation in words, with the screen that acts on it and the data it `needs`. */
 import { changePercent } from "@awning/core/reports/periods.js";
-import { EVENT_HORIZON } from "@awning/core/reports/stockAdvice.js";
+import { EVENT_HORIZON } from "@awning/core/reports/eventNeeds.js";
 import { costWords } from "../../../utils/costWords.js";
 import { formatDay, plural } from "../../../utils/format.js";
 

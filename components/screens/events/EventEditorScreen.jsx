@@ -1,7 +1,7 @@
-/** Adds or edits an event: its name, place, dates, goal and shifts. */
-import { scheduledStaff } from "@awning/core/events/events.js";
+/** Adds or edits an event: its name, place, dates, repeat, goal, costs and shifts. */
+import { scheduledStaff, soonestFirst } from "@awning/core/events/events.js";
 import { seatHolders } from "@awning/core/team/team.js";
-import { useFeature, useMember } from "../../../hooks/account/useBusiness.js";
+import { useFeature, useMember, useToday } from "../../../hooks/account/useBusiness.js";
 import { useEventForm } from "../../../hooks/events/useEventForm.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
@@ -9,18 +9,24 @@ import { useTitle } from "../../../hooks/navigation/useTitle.js";
 import { now } from "../../../src/stores/useSyncStore.js";
 import { recordOptions } from "../../../utils/options.js";
 import ClashNotices from "../../events/ClashNotices.jsx";
+import CostFields from "../../events/CostFields.jsx";
+import RepeatFields from "../../events/RepeatFields.jsx";
 import ShiftsField from "../../events/ShiftsField.jsx";
 import LockedFeature from "../../notices/LockedFeature.jsx";
 import {
 	AddButton,
 	Button,
+	ChipGroup,
 	DateField,
 	FormField,
 	Row,
 	Screen,
 	SectionLabel,
 	SelectField,
+	SwitchRow,
 } from "../../ui/index.js";
+
+const MOST_MARKETS = 8;
 
 function Shifts({ control, booking, onInvite }) {
 	const records = useRecords("member");
@@ -49,18 +55,26 @@ function Shifts({ control, booking, onInvite }) {
 	);
 }
 
+/** The markets that were last or are next on, to add a date to with one tap. */
+function MarketChips({ markets, chosen, onPick }) {
+	const options = [...markets]
+		.sort((a, b) => soonestFirst(b.current, a.current))
+		.slice(0, MOST_MARKETS)
+		.map((market) => ({ value: market.current.id, label: market.name }));
+	const pick = (id) => onPick(markets.find(({ current }) => current.id === id));
+	return <ChipGroup label="Your markets" options={options} value={chosen.id} onChange={pick} />;
+}
+
 export default function EventEditorScreen({ navigation, route }) {
-	const { form, isNew, booking, locations, setDates, remove } = useEventForm(route.params ?? {});
+	const editor = useEventForm(route.params ?? {});
+	const { form, opened, isNew, markets, termsFrom, booking } = editor;
 	const { control, formState } = form;
 	const format = useFormat();
+	const today = useToday();
 
 	useTitle(isNew ? "New event" : "Edit event");
 
-	const dateField = (name) => ({
-		value: booking[name],
-		error: formState.errors[name]?.message,
-		onChange: (day) => setDates({ [name]: day }),
-	});
+	const dateField = (name) => ({ value: booking[name], error: formState.errors[name]?.message });
 	return (
 		<Screen footer={<Button label="Save event" busy={form.busy} onPress={form.submit} />}>
 			<FormField
@@ -70,17 +84,36 @@ export default function EventEditorScreen({ navigation, route }) {
 				placeholder="Night market"
 				autoCapitalize="words"
 			/>
+			{markets.length > 0 ? (
+				<MarketChips markets={markets} chosen={termsFrom} onPick={editor.pickMarket} />
+			) : null}
 			<FormField
 				control={control}
 				name="locationId"
 				as={SelectField}
 				label="Location"
-				options={recordOptions(locations)}
+				options={recordOptions(editor.locations)}
 			/>
 			<Row align="start" gap="md">
-				<DateField grow label="Starts" {...dateField("startDate")} />
-				<DateField grow label="Ends" min={booking.startDate} {...dateField("endDate")} />
+				<DateField grow label="Starts" onChange={editor.setStart} {...dateField("startDate")} />
+				<DateField
+					grow
+					label="Ends"
+					min={booking.startDate}
+					onChange={editor.setEnd}
+					{...dateField("endDate")}
+				/>
 			</Row>
+			<ClashNotices event={{ ...booking, shifts: [] }} />
+			{isNew || opened.endDate >= today ? (
+				<RepeatFields
+					form={form}
+					booking={booking}
+					repeat={opened.repeat}
+					every={editor.every}
+					onEvery={editor.setEvery}
+				/>
+			) : null}
 			<FormField
 				numeric
 				control={control}
@@ -89,11 +122,26 @@ export default function EventEditorScreen({ navigation, route }) {
 				prefix={format.symbol}
 				hint="Optional. Home shows it on the event's days."
 			/>
-			<ClashNotices event={{ ...booking, shifts: [] }} />
+			<CostFields control={control} event={termsFrom} />
+			{editor.touchesMarket ? (
+				<FormField
+					flush
+					control={control}
+					name="wholeMarket"
+					as={SwitchRow}
+					label="Change the whole market"
+					hint="The name goes to every date, and the goal and costs to this one and those after it."
+				/>
+			) : null}
 			<SectionLabel>Shifts</SectionLabel>
 			<Shifts control={control} booking={booking} onInvite={() => navigation.navigate("Staff")} />
 			{isNew ? null : (
-				<Button variant="danger" icon="trash-outline" label="Delete event" onPress={remove} />
+				<Button
+					variant="danger"
+					icon="trash-outline"
+					label={opened.repeat ? "Skip this date" : "Delete event"}
+					onPress={editor.remove}
+				/>
 			)}
 		</Screen>
 	);

@@ -6,7 +6,7 @@ import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
 import { isSameName } from "../../base/fold.js";
 import { categoriesOf, requireUniqueProductName } from "../productNames.js";
-import { optionsOf } from "../products.js";
+import { optionsOf, sellOutId } from "../products.js";
 import { itemsUsedBy, recipeSchema, restoreItems, saveRecipe } from "../recipes.js";
 import { Refusal } from "../../base/refusal.js";
 
@@ -183,9 +183,12 @@ function setLocationPrice(draft, product, { locationId, price }, { business }) {
 	draft.put("product", { ...product, locationPrices });
 }
 
-function setSoldOut(draft, product, { locationId, soldOut }) {
+function setSoldOut(draft, product, { locationId, soldOut }, { at, day }) {
 	const elsewhere = product.soldOutAt.filter((other) => other !== locationId);
 	draft.put("product", { ...product, soldOutAt: soldOut ? [...elsewhere, locationId] : elsewhere });
+	const id = sellOutId(product.id, { locationId, day });
+	if (soldOut) draft.put("sellOut", { id, productId: product.id, locationId, day, at });
+	else draft.remove("sellOut", id);
 }
 
 export default {

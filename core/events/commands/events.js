@@ -1,11 +1,57 @@
-/** Events, their shifts and their saved plans. */
+/** Events: their dates, shifts and terms, their repeats, and changes to a whole market. */
 import { z } from "zod";
 import { countDays } from "../../base/days.js";
+import { compare, isPositive } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
+import { Refusal } from "../../base/refusal.js";
+import { copyTo, isDuring } from "../events.js";
+import { datesNamed, termsOfMarket } from "../markets.js";
+import {
+	datesDropped,
+	repeatDays,
+	repeatedId,
+	REPEATS,
+	repeatsOpenTo,
+	seriesOf,
+} from "../repeats.js";
 
 const MOST_DAYS = 366;
+const MONEY_FIELDS = ["dailyGoal", "fee", "hourlyPay"];
+
+const upTo = (most) =>
+	field.quantity.refine((value) => compare(value, most) <= 0, `The limit is ${most}.`);
+
+/** Blank clears it, and a save that doesn't name it leaves it alone. */
+const term = (schema) => field.blankable(schema).unwrap().optional();
+
+const terms = {
+	dailyGoal: term(field.amount),
+	fee: term(field.amount),
+	commissionPercent: term(upTo(100)),
+	hourlyPay: term(field.amount),
+	hours: term(upTo(24)),
+};
+
+const NEW_EVENT = {
+	...Object.fromEntries(Object.keys(terms).map((name) => [name, null])),
+	planBy: null,
+	repeat: null,
+};
+
+function putEvent(draft, details) {
+	const event = { ...NEW_EVENT, ...details };
+	for (const name of MONEY_FIELDS) event[name] &&= roundMoney(event[name], draft.business.currency);
+	for (const { memberId } of event.shifts) draft.need("member", memberId);
+	const shifts = new Map(event.shifts.map((shift) => [`${shift.memberId} ${shift.date}`, shift]));
+	draft.put("event", { ...event, shifts: [...shifts.values()] });
+}
+
+function removeEvent(draft, id) {
+	draft.remove("eventPlan", id);
+	draft.remove("event", id);
+}
 
 const saveEvent = {
 	label: "Event",
@@ -17,6 +63,7 @@ const saveEvent = {
 			locationId: field.id,
 			startDate: field.day,
 			endDate: field.day,
+			...terms,
 			dailyGoal: field.blankable(field.amount),
 			shifts: field
 				.listOf(z.object({ memberId: field.id, date: field.day }), LIMITS.countLines)
@@ -34,12 +81,14 @@ const saveEvent = {
 			({ startDate, endDate, shifts }) =>
 				shifts.every(({ date }) => startDate <= date && date <= endDate),
 			{ message: "Every shift must fall on one of the event's days.", path: ["shifts"] },
-		),
-	apply(draft, event, { business }) {
-		for (const { memberId } of event.shifts) draft.need("member", memberId);
-		const dailyGoal = event.dailyGoal && roundMoney(event.dailyGoal, business.currency);
-		const shifts = new Map(event.shifts.map((shift) => [`${shift.memberId} ${shift.date}`, shift]));
-		draft.put("event", { ...event, dailyGoal, shifts: [...shifts.values()] });
+		)
+		.refine(({ hourlyPay, hours }) => !isPositive(hourlyPay ?? 0) || isPositive(hours ?? 0), {
+			message: "Enter the hours that a shift is paid for.",
+			path: ["hours"],
+		}),
+	apply(draft, details, { day }) {
+		const before = draft.get("event", details.id) ?? termsOfMarket(draft, details.name, day);
+		putEvent(draft, { ...before, ...details });
 	},
 };
 
@@ -49,40 +98,83 @@ const deleteEvent = {
 	schema: z.object({ id: field.id }),
 	apply(draft, { id }) {
 		draft.need("event", id);
-		draft.remove("eventPlan", id);
-		draft.remove("event", id);
+		removeEvent(draft, id);
 	},
 };
 
-const planned = (key) =>
-	field.listOf(z.object({ [key]: field.id, qty: field.quantity }), LIMITS.countLines);
+/** Refuses a repeat that doesn't suit the event's dates. */
+export function checkRepeat(event, { every, until }) {
+	if (!every) return;
+	if (every !== event.repeat?.every && !repeatsOpenTo(event).includes(every)) {
+		throw new Refusal("invalid", "An event on these days can't repeat that way.", {
+			field: "every",
+		});
+	}
+	if (!until || until < event.startDate || countDays(event.startDate, until) > MOST_DAYS + 1) {
+		throw new Refusal("invalid", "Choose a day within a year after this date.", { field: "until" });
+	}
+}
 
-/** A saved plan has its event's id. It keeps the owner's choices and the quantities they gave. */
-const savePlan = {
-	label: "Event plan",
+/** Copies an event to each of the `days`, unless its market is there then already. */
+function addDates(draft, event, days) {
+	const { locationId, name, repeat } = event;
+	const booked = datesNamed(draft, name);
+	for (const day of days) {
+		const id = repeatedId(repeat.id, day);
+		if (draft.get("event", id) || booked.some((date) => isDuring(date, { locationId, day })))
+			continue;
+		putEvent(draft, { ...copyTo(draft, event, day), id, repeat });
+	}
+}
+
+/**
+ * Starts, lengthens, shortens or stops a repeat. Each date is an event of its own, and only days
+ * past the old end are added, so a date that was moved or skipped stays so.
+ */
+const repeatEvent = {
+	label: "Repeating event",
 	right: "owner",
-	feature: "savedPlans",
 	schema: z.object({
 		id: field.id,
-		bufferPercent: field.quantity,
-		matchWeekdays: z.boolean(),
-		overrides: planned("productId"),
-		products: planned("productId"),
-		items: planned("itemId"),
+		every: field.blankable(field.oneOf(REPEATS)),
+		until: field.blankable(field.day),
 	}),
 	locations: ({ id }, draft) => [draft.need("event", id).locationId],
-	apply: (draft, plan, { at }) => draft.put("eventPlan", { ...plan, savedAt: at }),
+	apply(draft, { id, every, until }, { id: commandId, day: today }) {
+		const event = draft.need("event", id);
+		checkRepeat(event, { every, until });
+		for (const date of datesDropped(draft, event, { every, until }, today)) {
+			removeEvent(draft, date.id);
+		}
+		const continued = every && event.repeat?.every === every ? { ...event.repeat, until } : null;
+		for (const date of seriesOf(draft, event)) draft.put("event", { ...date, repeat: continued });
+		if (!every) return;
+		const repeat = continued ?? { id: commandId, every, from: event.startDate, until };
+		const coveredTo = continued ? event.repeat.until : event.startDate;
+		const days = repeatDays(repeat).filter((day) => day > coveredTo);
+		draft.put("event", { ...event, repeat });
+		addDates(draft, { ...event, repeat }, days);
+	},
 };
 
-const deletePlan = {
-	...deleteEvent,
-	label: "Event plan deleted",
-	apply: (draft, { id }) => draft.remove("eventPlan", id),
+/** A new name goes to every date of an event's market, and new terms to that date and later ones. */
+const saveMarket = {
+	label: "Market",
+	right: "owner",
+	schema: z.object({ eventId: field.id, name: field.name.optional(), ...terms }),
+	apply(draft, { eventId, name, ...newTerms }) {
+		const first = draft.need("event", eventId);
+		for (const date of datesNamed(draft, first.name)) {
+			const renamed = { ...date, name: name ?? date.name };
+			if (date.startDate >= first.startDate) putEvent(draft, { ...renamed, ...newTerms });
+			else if (name) putEvent(draft, renamed);
+		}
+	},
 };
 
 export default {
 	"event.save": saveEvent,
 	"event.delete": deleteEvent,
-	"event.savePlan": savePlan,
-	"event.deletePlan": deletePlan,
+	"event.repeat": repeatEvent,
+	"market.save": saveMarket,
 };

@@ -1,18 +1,20 @@
 /** An event's plan: quantities, the mix, batches, materials, and saving it. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { choicesOf, expectedProducts, isOutdated, planEvent, planToSave } from "../eventPlan.js";
-import { estimateSales } from "../forecast.js";
+import { choicesOf, forecastEvent, isOutdated, planEvent, planToSave } from "../eventPlan.js";
 import { addEvent, sellOn, TODAY } from "../../../dev/harness/markets.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
 function planOf(stall, choices, moreTotals = []) {
 	const event = stall.get("event", "fair") ?? addEvent(stall, "fair");
 	const records = stall.records();
-	const estimate = estimateSales([...records.all("dayTotal"), ...moreTotals], event, {
-		today: TODAY,
-	});
-	return planEvent(records, event, expectedProducts(records, event, estimate), choices);
+	const forecast = forecastEvent(
+		records,
+		event,
+		[...records.all("dayTotal"), ...moreTotals],
+		TODAY,
+	);
+	return planEvent(records, event, { ...forecast, planBy: "estimate" }, choices);
 }
 
 const column = (rows, key) =>
@@ -156,7 +158,7 @@ test("a saved plan keeps its quantities when later sales move the estimate", () 
 	sellOn(stall, "2027-01-03", { variantId: "small", qty: 60 });
 	const { products } = reopen();
 	assert.deepEqual(
-		[products[0].qty, products[0].suggested, isOutdated(products)],
+		[products[0].qty, products[0].forecast, isOutdated(products)],
 		["44", "110", true],
 	);
 	stall.send("event.delete", { id: "fair" });

@@ -5,11 +5,11 @@ import {
 	doubleBookings,
 	eventOn,
 	justEnded,
+	movedTo,
 	overlapsOf,
 	pastEvents,
 	repeatOf,
 	upcomingEvents,
-	withDates,
 } from "../events.js";
 import { eventResult, plannedAgainstSold } from "../../reports/eventResult.js";
 import { removeMember } from "../../team/team.js";
@@ -62,12 +62,20 @@ test("dates run forwards, and each shift is kept once, on one of them", () => {
 	assert.throws(() => save(TODAY), /one of the event's days/);
 	const event = save(SUNDAY, SUNDAY);
 	assert.deepEqual(event.shifts, shiftsOf("ben", SUNDAY));
-	assert.deepEqual(withDates(event, { startDate: SUNDAY }), { ...event, startDate: SUNDAY });
-	assert.deepEqual(withDates(event, { startDate: TODAY }), {
-		...event,
+});
+
+test("a new start moves the whole event, earlier or later, with its shifts", () => {
+	const oneDay = { startDate: TODAY, endDate: TODAY, shifts: [] };
+	assert.deepEqual(movedTo(oneDay, SATURDAY), {
+		startDate: SATURDAY,
+		endDate: SATURDAY,
+		shifts: [],
+	});
+	const weekend = { startDate: SATURDAY, endDate: SUNDAY, shifts: shiftsOf("ben", SUNDAY) };
+	assert.deepEqual(movedTo(weekend, TODAY), {
 		startDate: TODAY,
 		endDate: "2027-01-10",
-		shifts: [],
+		shifts: shiftsOf("ben", "2027-01-10"),
 	});
 });
 

@@ -14,8 +14,7 @@ const teas = (ago, qty, locationId = "main") => ({
 	figures: { products: { tea: { qty: `${qty}` } } },
 });
 
-const estimate = (totals, { matchWeekdays, ...event } = {}) =>
-	estimateSales(totals, { ...WEEKEND, ...event }, { today: TODAY, matchWeekdays });
+const estimate = (totals) => estimateSales(totals, WEEKEND, { today: TODAY });
 
 test("800 teas over 8 market nights give 200 for a two-night event", () => {
 	const stall = createStall();
@@ -65,18 +64,6 @@ test("after a break, the latest 28 selling days stand in", () => {
 	assert.deepEqual([basis.period, basis.totals.length], ["older", 28]);
 });
 
-test("today counts only when there is no other day, and with none there is no estimate", () => {
-	const { units, basis } = estimate([teas(0, 4)]);
-	assert.deepEqual([units, basis.period], [{ tea: "8" }, "today"]);
-	assert.deepEqual(estimate([]), { basis: null, progress: null, units: {}, unmatched: [] });
-});
-
-test("matching weekdays averages each event day over its own weekday", () => {
-	const totals = [teas(14, 120), teas(7, 100), teas(6, 20)];
-	assert.deepEqual(estimate(totals).units, { tea: "160" });
-	assert.deepEqual(estimate(totals, { matchWeekdays: true }).units, { tea: "130" });
-	const fromFriday = estimate(totals, { matchWeekdays: true, startDate: "2027-01-15" });
-	assert.deepEqual([fromFriday.units, fromFriday.unmatched], [{ tea: "210" }, [5]]);
-	const nineDays = estimate(totals, { matchWeekdays: true, endDate: "2027-01-24" });
-	assert.deepEqual(nineDays.units, { tea: `${2 * 110 + 2 * 20 + 5 * 80}` });
+test("with no sales before today there is no estimate", () => {
+	assert.deepEqual(estimate([teas(0, 3)]), { basis: null, units: {} });
 });

@@ -26,8 +26,9 @@ const saveExpense = {
 	}),
 	apply(draft, details, { business, member, at, day }) {
 		const before = draft.get("expense", details.id);
+		const event = eventOn(draft, details.locationId, details.day);
 		// A stall fee that is paid ahead belongs to the event that it is for.
-		if (details.day > day && !eventOn(draft, details.locationId, details.day)) {
+		if (details.day > day && !event) {
 			throw new Refusal("invalid", "Choose today, an earlier day, or a day of a coming event.", {
 				field: "day",
 			});
@@ -43,7 +44,8 @@ const saveExpense = {
 		}
 		const amount = roundMoney(details.amount, business.currency);
 		if (isZero(amount)) throw new Refusal("invalid", "Must be more than 0.", { field: "amount" });
-		const expense = { memberId: member.id, at, ...before, ...details, amount };
+		const eventId = (before?.day === details.day ? before.eventId : event?.id) ?? null;
+		const expense = { memberId: member.id, at, ...before, ...details, amount, eventId };
 		if (before) tallyExpense(draft, before, -1);
 		tallyExpense(draft, expense, 1);
 		draft.put("expense", expense);

@@ -3,7 +3,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addDays, DAY } from "../../base/days.js";
 import { recommend } from "../recommendations.js";
-import { coveringTransfers, eventNeeds } from "../stockAdvice.js";
+import { eventNeeds } from "../eventNeeds.js";
+import { coveringTransfers } from "../stockAdvice.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
 const needsOf = (stall) => eventNeeds(stall.records(), stall.today());
@@ -149,12 +150,54 @@ test("a saved plan stands in for the estimate", () => {
 	stall.send("event.savePlan", {
 		id: "fair",
 		bufferPercent: 0,
-		matchWeekdays: false,
 		overrides: [],
 		products,
 		items: [],
 	});
 	assert.deepEqual(columns(adviceOf(stall).runningOut[0].items, "need", "short"), [["130", "30"]]);
+});
+
+test("a saved plan doesn't hide what the event's new dates need", () => {
+	const stall = baoStall();
+	addFair(stall, 3);
+	const products = [{ productId: "bao", qty: 40 }];
+	stall.send("event.savePlan", {
+		id: "fair",
+		bufferPercent: 0,
+		overrides: products,
+		products,
+		items: [],
+	});
+	const shortOf = () =>
+		adviceOf(stall).runningOut.flatMap(({ items }) => columns(items, "need", "short"));
+	assert.deepEqual(shortOf(), []);
+	addFair(stall, 3, 3);
+	assert.deepEqual(shortOf(), [["120", "20"]]);
+	sell(stall, { bao: 30 });
+	stall.wait(DAY);
+	assert.deepEqual(shortOf(), [["90", "20"]]);
+});
+
+test("prepared stock that the weekend before will use up is short, and so is what makes it", () => {
+	const stall = createStall();
+	stall.addItem("flour", { stock: 500 });
+	stall.addItem("bun", { kind: "prepared", stock: 180 });
+	stall.setRecipe("bun", { flour: 1000 }, 50);
+	stall.addProduct("bao", 10, { recipe: recipeOf({ bun: 1 }) });
+	sell(stall, { bao: 80 });
+	const shortOf = () =>
+		adviceOf(stall).runningOut.flatMap(({ items }) =>
+			items.map(({ item, short }) => `${short} ${item.id}`),
+		);
+	stall.wait(DAY);
+	addFair(stall, 3);
+	assert.deepEqual(shortOf(), []);
+	addFair(stall, 8);
+	assert.deepEqual(shortOf(), ["1500 flour", "60 bun"]);
+	// On that Saturday itself, the rest of the day's trade is still to come.
+	stall.wait(6 * DAY);
+	sell(stall, { bao: 30 });
+	assert.deepEqual(shortOf(), ["1500 flour", "60 bun"]);
 });
 
 test("a stall gives only what it can spare, and gives it once", () => {

@@ -101,6 +101,14 @@ const archiveItem = {
 	},
 };
 
+const markPerishable = {
+	label: "Whether an item keeps",
+	right: "inventory",
+	schema: z.object({ itemId: field.id, perishable: z.boolean() }),
+	apply: (draft, { itemId, perishable }) =>
+		draft.put("item", { ...draft.need("item", itemId), perishable }),
+};
+
 function recipeTarget(draft, { targetType, targetId, productId }) {
 	if (targetType === "item") {
 		if (!ITEM_KINDS[draft.need("item", targetId).kind].isMade) {
@@ -129,5 +137,6 @@ const saveTargetsRecipe = {
 export default {
 	"item.save": saveItem,
 	"item.archive": archiveItem,
+	"item.perishable": markPerishable,
 	"recipe.save": saveTargetsRecipe,
 };

@@ -33,6 +33,7 @@ export function commandRows(stall) {
 			{ anywhere: true },
 		),
 		"item.archive": row("inventory", { itemId: "bun", archived: true }, { anywhere: true }),
+		"item.perishable": row("inventory", { itemId: "bun", perishable: true }, { anywhere: true }),
 		"stock.adjust": row("inventory", {
 			locationId,
 			itemId: "cup",
@@ -98,6 +99,9 @@ export function commandRows(stall) {
 			startDate: day,
 			endDate: day,
 		}),
+		"event.repeat": row("owner", { id: "fair", every: "week", until: day }),
+		"event.planBy": row("owner", { id: "fair", planBy: "estimate" }),
+		"market.save": row("owner", { eventId: "fair", fee: 50 }),
 		"event.delete": row("owner", { id: "fair" }),
 		"event.deletePlan": row("owner", { id: "fair" }),
 		"event.savePlan": row(
@@ -105,7 +109,6 @@ export function commandRows(stall) {
 			{
 				id: "fair",
 				bufferPercent: 0,
-				matchWeekdays: false,
 				overrides: [],
 				products: [],
 				items: [],

@@ -1,0 +1,60 @@
+/** The sales that an event needs to cover its costs. */
+import { CURRENCIES } from "../base/currencies.js";
+import { add, divide, isPositive, max, multiply, roundUp, subtract, sum } from "../base/decimal.js";
+import { unitCosts, valueOf } from "../catalogue/costing.js";
+import { basePriceAt } from "../catalogue/products.js";
+import { costsOn, ownTotals } from "../events/marketCosts.js";
+import { summarize } from "./summary.js";
+
+/**
+ * The sales at which the margin of `trade`, a summary, covers the event's terms and the expenses
+ * that `dayTotals` hold for it. Null when that margin, less the commission, is nothing.
+ */
+export function breakEvenSales(records, event, dayTotals, { sales, profit, expenses }) {
+	const { currency } = records.business;
+	const margin = add(profit, expenses);
+	const kept = subtract(margin, divide(multiply(sales, event.commissionPercent ?? 0), 100));
+	if (!isPositive(sales) || !isPositive(kept)) return null;
+	const recorded = summarize(ownTotals(records, event, dayTotals), currency).expensesByCategory;
+	const { stallFee: paid = 0, wages = 0, ...others } = recorded;
+	const { fee, pay } = costsOn(event, 0, currency);
+	const running = sum([max(wages, pay), ...Object.values(others)]);
+	const salesToCover = (costs, earned) => divide(multiply(costs, sales), earned);
+	// The organiser gets the fee and the commission, or keeps what was paid if that is more.
+	const needed = max(
+		salesToCover(add(running, fee), kept),
+		salesToCover(add(running, paid), margin),
+	);
+	return roundUp(needed, CURRENCIES[currency].digits);
+}
+
+/** One order of each of the `expected` products, as day totals, for a stall that has yet to sell. */
+function oneOfEach(records, { locationId }, expected) {
+	const costOf = unitCosts(records);
+	return expected.map(({ product, uses, costed }) => {
+		const sales = basePriceAt(product, locationId, records.business);
+		return {
+			figures: { orders: 1, sales, cost: valueOf(uses, costOf), uncosted: costed ? 0 : sales },
+		};
+	});
+}
+
+/**
+ * What a coming event must sell, as `{ sales, orders, uncostedPercent, isByMenu }`, or null when it
+ * has no costs to cover. It goes by the days behind its `forecast` or, with none, by the menu.
+ * `sales` is null when no amount would do, and `orders` when only imported days are known.
+ */
+export function breakEvenAhead(records, event, dayTotals, { estimate, expected }) {
+	const { currency } = records.business;
+	const { organiser, pay } = costsOn(event, 0, currency);
+	const { expenses } = summarize(ownTotals(records, event, dayTotals), currency);
+	const past = summarize(estimate.basis?.totals ?? [], currency);
+	const isByMenu = !isPositive(past.sales);
+	const trade = isByMenu ? summarize(oneOfEach(records, event, expected), currency) : past;
+	if (!isPositive(sum([organiser, pay, expenses])) || !isPositive(trade.sales)) return null;
+	const sales = breakEvenSales(records, event, dayTotals, trade);
+	const rungUp = subtract(trade.sales, trade.imported);
+	const orders =
+		sales && isPositive(rungUp) ? roundUp(divide(multiply(sales, trade.orders), rungUp)) : null;
+	return { sales, orders, uncostedPercent: trade.uncostedPercent, isByMenu };
+}
