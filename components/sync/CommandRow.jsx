@@ -2,7 +2,7 @@
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import * as field from "@awning/core/base/fields.js";
 import { SELL_COMMAND } from "@awning/core/sales/commands/sell.js";
-import { summarizeSale } from "@awning/core/sync/heldSales.js";
+import { summarizeSale } from "@awning/core/sync/heldSummaries.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSynced } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";

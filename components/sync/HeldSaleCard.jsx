@@ -1,6 +1,6 @@
 /** One held sale or change: who made it, when and where, why it waits, and what is held with it. */
 import { COMMANDS } from "@awning/core/sync/commands.js";
-import { laterChanges } from "@awning/core/sync/heldSales.js";
+import { laterChanges } from "@awning/core/sync/heldSummaries.js";
 import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -60,7 +60,7 @@ export default function HeldSaleCard({ held, children }) {
 				<LedgerRow
 					total
 					label={title}
-					value={summary ? format.money(summary.total, summary.currency) : "–"}
+					value={summary?.total ? format.money(summary.total, summary.currency) : ""}
 				/>
 				<Text variant="caption" tone="secondary">
 					{dotted(facts)}

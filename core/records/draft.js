@@ -23,7 +23,8 @@ export class Draft {
 	/** As `get`, but a missing record refuses the command. */
 	need(kind, id) {
 		const record = this.get(kind, id);
-		if (!record) throw new Refusal("missing", `That ${KINDS[kind].noun} can't be found.`, { kind });
+		if (!record)
+			throw new Refusal("missing", `That ${KINDS[kind].noun} can't be found.`, { kind, id });
 		return record;
 	}
 

@@ -13,10 +13,32 @@ const payment = z.object({ amount: field.positiveAmount, note: field.note });
  * kind's `schema` serves its form and its commands.
  */
 export const CASH_ENTRY_KINDS = {
-	float: { name: "Float", schema: reading, replacesEarlier: true },
-	paidIn: { name: "Paid in", schema: payment },
-	paidOut: { name: "Paid out", schema: payment },
-	count: { name: "Cash count", schema: reading, replacesEarlier: true },
+	float: {
+		name: "Float",
+		corrected: "Float corrected",
+		deleted: "Float deleted",
+		schema: reading,
+		replacesEarlier: true,
+	},
+	paidIn: {
+		name: "Paid in",
+		corrected: "Pay-in corrected",
+		deleted: "Pay-in deleted",
+		schema: payment,
+	},
+	paidOut: {
+		name: "Paid out",
+		corrected: "Pay-out corrected",
+		deleted: "Pay-out deleted",
+		schema: payment,
+	},
+	count: {
+		name: "Cash count",
+		corrected: "Cash count corrected",
+		deleted: "Cash count deleted",
+		schema: reading,
+		replacesEarlier: true,
+	},
 };
 
 /**

@@ -59,6 +59,9 @@ export function givenBackOf(order) {
 	return leftToRefund(order).length > 0 ? "partRefunded" : "refunded";
 }
 
+export const linesInBrief = ({ lines }) =>
+	lines.map(({ name, variantName, qty }) => ({ name, variantName, qty }));
+
 /** A line's price before any deal or discount. */
 export const grossOf = (line) => add(line.total, line.discount);
 

@@ -10,7 +10,7 @@ import { requireFeature } from "../team/plans.js";
 import { Refusal } from "../base/refusal.js";
 import { remember } from "../base/remember.js";
 import { SAVED_KINDS, withNewerFields } from "../records/newerFields.js";
-import { requireRight, whyClosed, whyReadOnly } from "../team/rights.js";
+import { requireRight, whyClosed, whyReadOnly, whyTooEarly } from "../team/rights.js";
 import cash from "../sales/commands/cash.js";
 import events from "../events/commands/events.js";
 import eventPlans from "../events/commands/plans.js";
@@ -28,6 +28,11 @@ import supply from "../stock/commands/supply.js";
 /**
  * Each type has a `label`, a `schema`, the `right` and plan `feature` that it needs, and `apply`.
  * It acts at its payload's `locationId`, unless `locations` says otherwise.
+ *
+ * One that records money or stock has `held(payload, draft)`. If it isn't allowed, it then waits for
+ * the owner, and reads as that returns: any of `name`, `number`, `total` (negative for money that
+ * left), `payMethod`, `lines` and `note`. One that needs a record which is held waits with it, and so
+ * does one that names it in `amends(payload, draft)`.
  *
  * `checkNew` holds rules, such as unique names, that refuse a command only while it is being made.
  * Later, a refusal would also lose the sales and stock that an offline phone has built on it.
@@ -65,13 +70,17 @@ const envelope = z.object({
 
 const compiled = remember((schema) => z.compile(schema));
 
-function authorize(draft, { right, feature, locations }, payload, { member, business, day }) {
+function authorize(draft, definition, payload, { member, business, at, day }, lastSyncAt) {
+	const { right, feature, locations, backdatingRight = "owner" } = definition;
 	requireRight(member, right);
 	if (feature) requireFeature(business, feature);
 	const locationIds =
 		locations?.(payload, draft) ?? (payload.locationId ? [payload.locationId] : []);
 	const reasons = locationIds.map((locationId) => whyClosed(draft, member, locationId, day));
-	const reason = whyReadOnly(member) ?? reasons.find(Boolean);
+	const reason =
+		whyReadOnly(member) ??
+		reasons.find(Boolean) ??
+		whyTooEarly(member, backdatingRight, { at, lastSyncAt });
 	if (reason) throw new Refusal("forbidden", reason);
 }
 
@@ -94,8 +103,9 @@ export function runCommand(draft, command, { memberId, now, lastSyncAt, approved
 	const member = approved ? { ...author, role: "owner" } : author;
 	const at = Math.min(createdAt, now);
 	const day = businessDay(at, business);
-	const context = { id, createdAt, at, day, member, business, lastSyncAt };
-	if (!approved) authorize(draft, definition, payload, context);
+	const context = { id, createdAt, at, day, member, business };
+	if (!approved) authorize(draft, definition, payload, context, lastSyncAt);
+	else if (definition.feature) requireFeature(business, definition.feature);
 	if (isNew) definition.checkNew?.(draft, payload);
 	draft.attempt(() => definition.apply(draft, payload, context));
 }

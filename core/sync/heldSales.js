@@ -1,38 +1,18 @@
 /**
- * A paid sale is never thrown away: one that can't apply is held for the owner to decide. So is a
- * `change` that moved money, such as a refund, when its author was no longer allowed to make it.
+ * A record of money or stock is never thrown away. A sale that can't apply is held for the owner to
+ * decide. So is any other command that its definition calls `held`, if it wasn't allowed.
  */
-import { COMMANDS, runCommand } from "./commands.js";
-import { sum } from "../base/decimal.js";
-import { id as idSchema, moment, parse } from "../base/fields.js";
-import { summarizeChange, targetsOf } from "./heldChanges.js";
+import { moment } from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
-import { changeFrom } from "../sales/pricing.js";
 import { Refusal } from "../base/refusal.js";
-import { chargedSchema, totalsAddUp, totalsOf } from "../sales/charged.js";
 import { SELL_COMMAND } from "../sales/commands/sell.js";
+import { isOwner } from "../team/rights.js";
+import { COMMANDS, runCommand } from "./commands.js";
+import { commandsOf, readCommand, summarizeChange, summarizeSale } from "./heldSummaries.js";
 
-/** Drops totals that are unreadable or don't add up, so a sale is shown and accepted at its prices. */
-const heldSaleSchema = COMMANDS[SELL_COMMAND].schema
-	.extend({ charged: chargedSchema.catch(null) })
-	.transform((sale) => (totalsAddUp(sale) ? sale : { ...sale, charged: null }));
-
-/** A sale in brief, from its payload, or null when it can't be read. */
-export function summarizeSale(payload) {
-	const { data: sale } = heldSaleSchema.safeParse(payload);
-	if (!sale) return null;
-	const { number, locationId, payMethod, currency, backdatedTo } = sale;
-	const lines = sale.lines.map(({ name, variantName, qty }) => ({ name, variantName, qty }));
-	return {
-		number,
-		locationId,
-		payMethod,
-		currency,
-		backdatedTo,
-		lines,
-		total: totalsOf(sale).total,
-	};
-}
+const NOT_ALLOWED = ["forbidden", "plan"];
+const COMMANDS_THAT_AMEND = Object.keys(COMMANDS).filter((type) => COMMANDS[type].amends);
+const TRIAL_OVER = Symbol("a trial is always taken back");
 
 // Commands are kept as text, as a refused one may hold characters that PostgreSQL's jsonb rejects.
 function serialize(command, now) {
@@ -41,54 +21,103 @@ function serialize(command, now) {
 	return { createdAt, text: JSON.stringify({ id, type, createdAt, payload }) };
 }
 
-/** Adds a command to what its author already has held under an id, if anything. */
-function holdWith(draft, id, command, { memberId, now }) {
-	const held = draft.get("heldSale", id);
-	if (!held || held.memberId !== memberId || held.commands.length >= LIMITS.lines) return false;
+function putHeld(draft, command, { reason, sale = null, change = null }, { memberId, now }) {
+	const { createdAt: at, text } = serialize(command, now);
+	draft.put("heldSale", { id: command.id, memberId, reason, sale, change, at, commands: [text] });
+}
+
+/** A record has the id that its command's payload gives it, or one made from the command's own. */
+const wouldMake = (recordId) => (command) =>
+	command.payload?.id === recordId || `${recordId}:`.startsWith(`${command.id}:`);
+
+/** Adds a command to the held work of its author's that makes a record, and returns that, if any. */
+function holdWith(draft, recordId, command, { memberId, now }) {
+	const held =
+		draft.get("heldSale", recordId) ??
+		draft
+			.all("heldSale")
+			.find((work) => work.memberId === memberId && commandsOf(work).some(wouldMake(recordId)));
+	if (held?.memberId !== memberId || held.commands.length >= LIMITS.lines) return null;
 	draft.put("heldSale", { ...held, commands: [...held.commands, serialize(command, now).text] });
+	return held;
+}
+
+/** What would still refuse a command if the owner approved it, or null. */
+function obstacleTo(draft, command, sender) {
+	try {
+		draft.attempt(() => {
+			runCommand(draft, command, { ...sender, approved: true });
+			throw TRIAL_OVER;
+		});
+	} catch (error) {
+		if (error instanceof Refusal) return error;
+		if (error !== TRIAL_OVER) throw error;
+	}
+	return null;
+}
+
+function holdChange(draft, command, refusal, sender) {
+	const read = readCommand(command);
+	if (!read) return false;
+	// It would run with the owner's authority if what it was held with were accepted.
+	if (read.definition.right === "owner" && !isOwner(draft.need("member", sender.memberId))) {
+		return false;
+	}
+	const wasNotAllowed = NOT_ALLOWED.includes(refusal.code);
+	const obstacle = wasNotAllowed ? obstacleTo(draft, command, sender) : refusal;
+	const missingId = obstacle?.code === "missing" && obstacle.details.id;
+	if (missingId && holdWith(draft, missingId, command, sender)) return true;
+	if (!wasNotAllowed || !read.definition.held) return false;
+	const change = { ...summarizeChange(draft, read), feature: obstacle?.details.feature };
+	if (change.locationId && !draft.get("location", change.locationId)) return false;
+	putHeld(draft, command, { reason: refusal.message, change }, sender);
 	return true;
 }
 
-/** Holds a refused sale, a forbidden change to money or a later command on a held sale, and no other. */
-function hold(draft, command, { code, message }, sender) {
-	const change = code === "forbidden" ? summarizeChange(draft, command) : null;
-	if (command.type === SELL_COMMAND || change) {
-		const { createdAt, text } = serialize(command, sender.now);
-		draft.put("heldSale", {
-			id: command.id,
-			memberId: sender.memberId,
-			reason: message,
-			sale: change ? null : summarizeSale(command.payload),
-			change,
-			at: createdAt,
-			commands: [text],
-		});
-		return true;
+/** The result of a command that can't apply: held if it is worth keeping, and else refused. */
+export function turnDown(draft, command, refusal, sender) {
+	const { code, message, details } = refusal;
+	const isSale = command.type === SELL_COMMAND;
+	if (isSale) {
+		putHeld(draft, command, { reason: message, sale: summarizeSale(command.payload) }, sender);
 	}
-	const { data: orderId } = idSchema.safeParse(command.payload?.orderId);
-	const isOrderChange = typeof command.type === "string" && command.type.startsWith("order.");
-	return isOrderChange && Boolean(orderId) && holdWith(draft, orderId, command, sender);
+	const isHeld = isSale || holdChange(draft, command, refusal, sender);
+	return { status: isHeld ? "held" : "refused", error: { code, message, ...details } };
+}
+
+/** As `turnDown`, for a readable command that must be held whatever its type, and whatever it lacks. */
+export function holdAnyway(draft, command, { message }, sender) {
+	const result = turnDown(draft, command, new Refusal("forbidden", message), sender);
+	if (result.status !== "held") {
+		const change = summarizeChange(draft, readCommand(command));
+		putHeld(draft, command, { reason: message, change }, sender);
+	}
+	return { ...result, status: "held" };
 }
 
 /** `queue.move` skips held sales, so each one's move is held with it, to apply if it is accepted. */
 function holdMoves(draft, command, sender) {
-	const { data } = COMMANDS[command.type].schema.safeParse(command.payload);
-	for (const payload of data?.moves ?? []) {
+	for (const payload of readCommand(command)?.payload.moves ?? []) {
+		if (!draft.get("heldSale", payload.orderId)) continue;
 		holdWith(draft, payload.orderId, { ...command, type: "order.status", payload }, sender);
 	}
+}
+
+/** What amends held work is held with it, or the owner would accept the mistake without it. */
+function holdAmendment(draft, command, sender) {
+	const read = COMMANDS_THAT_AMEND.includes(command.type) && readCommand(command);
+	for (const id of read ? read.definition.amends(read.payload, draft) : []) {
+		const held = holdWith(draft, id, command, sender);
+		if (held) return held;
+	}
+	return null;
 }
 
 /** Runs a command that a phone sent, and returns its result: applied, held or refused. */
 export function settleCommand(draft, command, sender) {
 	if (command.type === "queue.move") holdMoves(draft, command, sender);
-	// An undo of a held change is held with it, or the owner would accept the mistake without it.
-	const heldId = targetsOf(command).find((id) => holdWith(draft, id, command, sender));
-	if (heldId) {
-		return {
-			status: "held",
-			error: { code: "forbidden", message: draft.get("heldSale", heldId).reason },
-		};
-	}
+	const amended = holdAmendment(draft, command, sender);
+	if (amended) return { status: "held", error: { code: "forbidden", message: amended.reason } };
 	try {
 		runCommand(draft, command, sender);
 		return { status: "applied" };
@@ -96,45 +125,4 @@ export function settleCommand(draft, command, sender) {
 		if (!(error instanceof Refusal)) throw error;
 		return turnDown(draft, command, error, sender);
 	}
-}
-
-export function turnDown(draft, command, { code, message, details }, sender) {
-	const status = hold(draft, command, { code, message }, sender) ? "held" : "refused";
-	return { status, error: { code, message, ...details } };
-}
-
-/** The held commands other than the sale itself, with parsed payloads. Unreadable ones are left out. */
-export const laterChanges = (held) =>
-	held.commands.slice(held.change ? 0 : 1).flatMap((text) => {
-		const change = JSON.parse(text);
-		const payload = COMMANDS[change.type]?.schema.safeParse(change.payload).data;
-		return payload ? { ...change, payload } : [];
-	});
-
-/** What some held sales came to when they were rung up, as `{ currency, total }` for each currency. */
-export function heldTotals(heldSales) {
-	const sales = heldSales.flatMap(({ sale }) => sale ?? []);
-	return [...new Set(sales.map(({ currency }) => currency))].map((currency) => ({
-		currency,
-		total: sum(sales.filter((sale) => sale.currency === currency).map(({ total }) => total)),
-	}));
-}
-
-/** The owner vouches that it was paid, so bad totals, a short tender or a future date can't stop it. */
-function vouchedFor(command) {
-	const sale = parse(heldSaleSchema, command.payload);
-	if (changeFrom(sale.tendered ?? 0, totalsOf(sale).total) === null) sale.tendered = null;
-	if (sale.backdatedTo > command.createdAt) sale.backdatedTo = null;
-	return { ...command, payload: sale };
-}
-
-/** Applies a held sale or change as it was made, then whichever of its later changes still apply. */
-export function acceptHeldSale(draft, id, now) {
-	const { memberId, change, commands } = draft.need("heldSale", id);
-	const [first, ...later] = commands.map((text) => JSON.parse(text));
-	const sender = { memberId, now, approved: true };
-	runCommand(draft, change ? first : vouchedFor(first), sender);
-	draft.need("location", (change ?? draft.need("order", id)).locationId);
-	draft.remove("heldSale", id);
-	for (const command of later) settleCommand(draft, command, sender);
 }

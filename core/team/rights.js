@@ -1,4 +1,5 @@
 /** Who may do what, where and when. */
+import { HOUR } from "../base/days.js";
 import { Refusal } from "../base/refusal.js";
 
 export const RIGHTS = {
@@ -53,6 +54,12 @@ export function requireRight(member, right) {
 /** Why the member can change nothing at all, or null when they can. */
 export const whyReadOnly = (member) =>
 	member.readOnly ? `${member.name}'s account is read-only on the current plan.` : null;
+
+/** A record dated well before its phone's sign-in or last sync may come from a turned-back clock. */
+export const whyTooEarly = (member, backdatingRight, { at, lastSyncAt }) =>
+	lastSyncAt && at < lastSyncAt - HOUR && !can(member, backdatingRight)
+		? `${member.name}'s phone dated this before its last sign-in or sync.`
+		: null;
 
 /** Why the member can't record anything at a location on a day, or null when they can. */
 export function whyClosed(records, member, locationId, day) {

@@ -36,6 +36,7 @@ export async function seedDemo(server, timeZone = LOCAL_ZONE) {
 		rights: { sales: true, inventory: true, expenses: true },
 		assignments: [{ locationId }],
 	});
+	for (const helper of [ben, mia]) await helper.offlineSince(now - AGE);
 	const home = { locationId: owner.locationId, helper: ben };
 	await liveTwoMonths({ owner, home, away: { locationId, helper: mia }, now });
 }

@@ -1,7 +1,7 @@
 /** People who use a dev server through its API, for the demo stall, tests and benchmarks. */
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Records } from "@awning/core/records/records.js";
-import { newId } from "../../server/services/secrets.js";
+import { hash, newId } from "../../server/services/secrets.js";
 import { createHttp } from "../../services/http.js";
 import { pullChanges } from "./pullChanges.js";
 import { MIDDAY_ZONE } from "./middayZone.js";
@@ -51,6 +51,13 @@ function actorFor(server, { token, account }) {
 		/** What a new phone of theirs would hold. */
 		records: async () => new Records().with((await pullChanges(http)).changes),
 		setPlan: (plan) => http.post("/plan/receipt", { receipt: `dev:${plan}` }),
+
+		/** As if their phone had last synced then, so that work dated since isn't taken for backdated. */
+		offlineSince: (moment) =>
+			server.context.pool.query("UPDATE sessions SET last_sync_at = $2 WHERE token_hash = $1", [
+				hash(token),
+				new Date(moment),
+			]),
 
 		async addLocation(name) {
 			const id = newId();

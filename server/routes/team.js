@@ -2,7 +2,7 @@
 import { Router } from "express";
 import { z } from "zod";
 import { id, parse, someOf } from "@awning/core/base/fields.js";
-import { acceptHeldSale } from "@awning/core/sync/heldSales.js";
+import { acceptHeldSale } from "@awning/core/sync/heldDecisions.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import {
 	inviteSchema,

@@ -50,11 +50,11 @@ async function changesNothing(owner, attempts, { mayHold = false } = {}) {
 }
 
 /** Tries on each plan that is cheaper than `from`, and leaves the business on `from`. */
-async function onLackingPlans(owner, from, attempt) {
+async function onLackingPlans(owner, from, attempt, options) {
 	for (const { id } of PLANS) {
 		await owner.setPlan(id);
 		if (id === from) return;
-		await changesNothing(owner, attempt);
+		await changesNothing(owner, attempt, options);
 	}
 }
 
@@ -92,7 +92,7 @@ for (const type of Object.keys(COMMANDS)) {
 		const row = commandRows(owner)[type];
 		assert.ok(row, "Every type of command needs a row in commandRows.");
 		const send = async (sender) => (await sender.push([sender.command(type, row.payload)]))[0];
-		const mayHold = Boolean(row.held);
+		const mayHold = !row.neverHeld && row.right !== "owner";
 		async function expectTurnedDown(sender, codes) {
 			const { status, error } = await send(sender);
 			assert.equal(status, mayHold ? "held" : "refused");
@@ -108,7 +108,9 @@ for (const type of Object.keys(COMMANDS)) {
 			if (!row.anywhere) await expectTurnedDown(elsewhere, /forbidden/);
 		};
 		await changesNothing(owner, attempts, { mayHold });
-		await onLackingPlans(owner, row.from, () => expectTurnedDown(owner, /plan|forbidden/));
+		await onLackingPlans(owner, row.from, () => expectTurnedDown(owner, /plan|forbidden/), {
+			mayHold,
+		});
 		if (row.right !== "owner") await owner.setPlan("multiStall");
 		assert.equal((await send(row.right === "owner" ? owner : trusted)).status, "applied");
 	});

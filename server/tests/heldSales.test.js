@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { cashUp } from "@awning/core/sales/cashUp.js";
 import { HOUR } from "@awning/core/base/days.js";
-import { heldTotals, laterChanges } from "@awning/core/sync/heldSales.js";
+import { heldTotals, laterChanges } from "@awning/core/sync/heldSummaries.js";
 import { hire, signIn } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";

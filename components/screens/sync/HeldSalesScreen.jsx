@@ -1,5 +1,5 @@
 /** Sales and till changes that couldn't be recorded as they came, for the owner to accept or dismiss. */
-import { heldTotals } from "@awning/core/sync/heldSales.js";
+import { heldTotals } from "@awning/core/sync/heldSummaries.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useHeldSales } from "../../../hooks/sync/useHeldSales.js";

@@ -1,6 +1,6 @@
 /** Saving and deleting expenses. */
 import { z } from "zod";
-import { isZero } from "../../base/decimal.js";
+import { isZero, negate } from "../../base/decimal.js";
 import { eventOn } from "../../events/events.js";
 import { EXPENSE_CATEGORIES } from "../expenses.js";
 import * as field from "../../base/fields.js";
@@ -10,6 +10,12 @@ import { Refusal } from "../../base/refusal.js";
 
 export const tallyExpense = (draft, expense, sign = 1) =>
 	draft.tally("dayTotal", expense, { expenses: { [expense.category]: expense.amount } }, sign);
+
+const expenseInBrief = ({ amount, category, supplier, note, day }) => ({
+	total: negate(amount),
+	day,
+	note: [EXPENSE_CATEGORIES[category], supplier, note].filter(Boolean).join(" · "),
+});
 
 const saveExpense = {
 	label: "Expense",
@@ -24,6 +30,8 @@ const saveExpense = {
 		supplier: field.shortText.default(""),
 		receiptPhotoId: field.blankable(field.id),
 	}),
+	held: expenseInBrief,
+	amends: ({ id }, draft) => (draft.get("expense", id) ? [] : [id]),
 	apply(draft, details, { business, member, at, day }) {
 		const before = draft.get("expense", details.id);
 		const event = eventOn(draft, details.locationId, details.day);
@@ -57,6 +65,7 @@ const deleteExpense = {
 	right: "expenses",
 	schema: z.object({ id: field.id }),
 	locations: ({ id }, draft) => [draft.need("expense", id).locationId],
+	held: ({ id }, draft) => expenseInBrief(draft.need("expense", id)),
 	apply(draft, { id }) {
 		tallyExpense(draft, draft.need("expense", id), -1);
 		draft.remove("expense", id);

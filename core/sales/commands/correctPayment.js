@@ -80,4 +80,8 @@ function correctPayment(draft, order, correction, context) {
 	});
 }
 
-export default { "order.method": onOrder("Payment correction", fields, correctPayment) };
+export default {
+	"order.method": onOrder("Payment correction", fields, correctPayment, {
+		held: (order, { payMethod }) => ({ note: `Payment corrected to ${PAY_METHODS[payMethod]}` }),
+	}),
+};

@@ -1,15 +1,21 @@
 /** Voids and refunds, and undoing either. */
 import { z } from "zod";
 import { hourOfDay } from "../../base/days.js";
-import { add, subtract } from "../../base/decimal.js";
+import { add, negate, subtract } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { negateLines, postEntry } from "../../stock/ledger.js";
-import { entriesInForce, whyNotChangeable, whyNotUndoable, whyNotVoidable } from "../orders.js";
+import {
+	entriesInForce,
+	linesInBrief,
+	whyNotChangeable,
+	whyNotUndoable,
+	whyNotVoidable,
+} from "../orders.js";
 import { reviseOrder } from "../orderTotals.js";
 import { moneyReturned, returnsSchema } from "../moneyReturned.js";
 import { PAY_METHODS } from "../pricing.js";
 import { sumFigures } from "../../records/tally.js";
-import { paidFor, partsOfRefund, partsToRefund } from "../refunds.js";
+import { paidFor, partsOfRefund, partsToRefund, refundAmount } from "../refunds.js";
 import { undoIdOf } from "../../stock/stock.js";
 import { logged, onOrder, refuseIf, signed } from "./onOrder.js";
 
@@ -138,9 +144,12 @@ function refund(draft, order, { lines: picks, reason, made, ...stated }, context
 	});
 }
 
+const refundInForce = (order, refundId) =>
+	entriesInForce(order, "refund").find(({ id }) => id === refundId);
+
 /** Corrects the totals of the refund's own day and hour. Does nothing if the refund isn't in force. */
 function undoRefund(draft, order, { refundId }, context) {
-	const mistake = entriesInForce(order, "refund").find(({ id }) => id === refundId);
+	const mistake = refundInForce(order, refundId);
 	if (!mistake) return;
 	refuseIf(whyNotUndoable(order, context.member, context.day));
 	const parts = partsOfRefund(order, mistake);
@@ -152,13 +161,36 @@ function undoRefund(draft, order, { refundId }, context) {
 	});
 }
 
+function heldRefund(order, { lines: picks, method, reason }) {
+	const isOnOrder = picks.every(({ index, qty }) => qty <= order.lines[index]?.qty);
+	refuseIf(!isOnOrder && "That line isn't on this order.");
+	const sold = linesInBrief(order);
+	return {
+		total: negate(refundAmount(order, picks)),
+		payMethod: method,
+		lines: picks.map(({ index, qty }) => ({ ...sold[index], qty })),
+		note: reason,
+	};
+}
+
+function heldUndoRefund(order, { refundId }) {
+	const mistake = refundInForce(order, refundId);
+	return mistake ? { total: mistake.amount, payMethod: mistake.method } : { total: null };
+}
+
 export default {
-	"order.void": onOrder("Void", voidSchema.shape, voidOrder),
+	"order.void": onOrder("Void", voidSchema.shape, voidOrder, {
+		held: ({ total }, { reason }) => ({ total: negate(total), note: reason }),
+	}),
 	"order.undoVoid": onOrder(
 		"Void undone",
 		{ voidIds: field.someOf(field.id, "Choose a void.") },
 		undoVoid,
+		{ held: () => ({}), amends: ({ voidIds }) => voidIds },
 	),
-	"order.refund": onOrder("Refund", refundSchema.shape, refund),
-	"order.undoRefund": onOrder("Refund undone", { refundId: field.id }, undoRefund),
+	"order.refund": onOrder("Refund", refundSchema.shape, refund, { held: heldRefund }),
+	"order.undoRefund": onOrder("Refund undone", { refundId: field.id }, undoRefund, {
+		held: heldUndoRefund,
+		amends: ({ refundId }) => [refundId],
+	}),
 };

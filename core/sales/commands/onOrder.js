@@ -2,16 +2,30 @@
 import { z } from "zod";
 import * as field from "../../base/fields.js";
 import { Refusal } from "../../base/refusal.js";
+import { linesInBrief } from "../orders.js";
 
 export function refuseIf(reason, details) {
 	if (reason) throw new Refusal("conflict", reason, details);
 }
 
-export const onOrder = (label, fields, change) => ({
+function orderInBrief(order) {
+	const { number, payMethod, currency, total } = order;
+	return { number, payMethod, currency, total, lines: linesInBrief(order) };
+}
+
+const heldOnOrder = (differences) => (payload, draft) => {
+	const order = draft.need("order", payload.orderId);
+	return { ...orderInBrief(order), ...differences(order, payload) };
+};
+
+/** `held(order, payload)` gives only what reads differently from the whole order. */
+export const onOrder = (label, fields, change, { held, amends } = {}) => ({
 	label,
 	right: "sales",
 	schema: z.object({ orderId: field.id, ...fields }),
 	locations: ({ orderId }, draft) => [draft.need("order", orderId).locationId],
+	held: held && heldOnOrder(held),
+	amends,
 	apply: (draft, payload, context) =>
 		change(draft, draft.need("order", payload.orderId), payload, context),
 });

@@ -28,6 +28,8 @@ export default {
 		setStatus,
 	),
 	...correctPayment,
-	"order.proof": onOrder("Proof change", { proofPhotoId: field.id.nullable() }, attachProof),
+	"order.proof": onOrder("Proof change", { proofPhotoId: field.id.nullable() }, attachProof, {
+		held: () => ({}),
+	}),
 	...giveBack,
 };

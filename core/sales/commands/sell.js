@@ -1,6 +1,6 @@
 /** Ringing up a sale. It carries its names, prices and totals, so a changed menu can't alter it. */
 import { whyNotBackdated } from "../checkout.js";
-import { businessDay, HOUR, hourOfDay } from "../../base/days.js";
+import { businessDay, hourOfDay } from "../../base/days.js";
 import { subtract, sum } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { postEntry } from "../../stock/ledger.js";
@@ -17,13 +17,11 @@ import { rateCharged } from "../tax.js";
 
 export const SELL_COMMAND = "order.sell";
 
-function whenSold({ backdatedTo }, { at, createdAt, member, lastSyncAt }) {
+function whenSold({ backdatedTo }, { at, createdAt, member }) {
 	const isBackdated = backdatedTo !== null;
 	const reason = isBackdated && whyNotBackdated(backdatedTo, createdAt);
 	if (reason) throw new Refusal("invalid", reason, { field: "backdatedTo" });
-	// A sale dated well before its phone's last sync means that the clock was turned back.
-	const isEarly = isBackdated || (lastSyncAt && at < lastSyncAt - HOUR);
-	if (isEarly && !can(member, "backdate")) {
+	if (isBackdated && !can(member, "backdate")) {
 		throw new Refusal("forbidden", `${member.name} may not give a sale an earlier date.`);
 	}
 	return Math.min(backdatedTo ?? at, at);
@@ -147,4 +145,6 @@ function apply(draft, sale, context) {
 	});
 }
 
-export default { [SELL_COMMAND]: { label: "Sale", right: "sales", schema, apply } };
+export default {
+	[SELL_COMMAND]: { label: "Sale", right: "sales", backdatingRight: "backdate", schema, apply },
+};

@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { createStall, saleOf } from "../../../dev/harness/stall.js";
-import { acceptHeldSale } from "../../sync/heldSales.js";
+import { acceptHeldSale } from "../../sync/heldDecisions.js";
 import { newCart, priceCart, saleOfCart } from "../cart.js";
 import { refundAmount } from "../refunds.js";
 

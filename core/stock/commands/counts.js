@@ -6,8 +6,24 @@ import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { Refusal } from "../../base/refusal.js";
 import { COUNT_KINDS } from "../stock.js";
+import { itemLine } from "./heldLines.js";
 
 const countedLine = z.object({ itemId: field.id, counted: field.quantity, at: field.moment });
+
+const countedLines = (draft, lines) =>
+	lines.map(({ itemId, counted }) => itemLine(draft, { itemId, qty: counted }));
+
+/** The lines of a saved count that a change is about, as they would then read. */
+function changedLines({ id, itemId, counted }, draft) {
+	const { lines } = draft.need("stockCount", id);
+	const changed = lines.filter((line) => !itemId || line.itemId === itemId);
+	return {
+		lines: countedLines(
+			draft,
+			changed.map((line) => ({ ...line, counted: counted ?? line.counted })),
+		),
+	};
+}
 
 const count = {
 	label: "Stock count",
@@ -19,6 +35,7 @@ const count = {
 			.someOf(countedLine, "Count at least one item.", LIMITS.countLines)
 			.superRefine(field.distinct("itemId", "This item is counted twice.")),
 	}),
+	held: ({ lines }, draft) => ({ lines: countedLines(draft, lines) }),
 	apply(draft, { locationId, kind, lines }, { id, at, createdAt, day, member }) {
 		const costOf = unitCosts(draft, at);
 		// If the phone's clock was fast, each line's time moves back by as much as the count's did.
@@ -38,6 +55,7 @@ const onCount = (label, fields, change) => ({
 	right: "inventory",
 	schema: z.object({ id: field.id, ...fields }),
 	locations: ({ id }, draft) => [draft.need("stockCount", id).locationId],
+	held: changedLines,
 	apply: (draft, payload, { id, member, at }) =>
 		change(draft, draft.need("stockCount", payload.id), payload, { id, memberId: member.id, at }),
 });

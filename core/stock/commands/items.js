@@ -61,6 +61,11 @@ const saveItem = {
 		opening: field.blankable(z.object({ locationId: field.id, qty: field.quantity })),
 	}),
 	locations: ({ opening }) => (opening ? [opening.locationId] : []),
+	held: ({ name, unit, unitCost, opening }) => ({
+		name: "Item saved",
+		lines: [{ name, unit, qty: opening?.qty ?? null, unitCost }],
+	}),
+	amends: ({ id }, draft) => (draft.get("item", id) ? [] : [id]),
 	checkNew: requireUniqueItemName,
 	apply(draft, { unitCost, opening, ...details }, { id, at, day, member }) {
 		const before = draft.get("item", details.id);

@@ -7,6 +7,7 @@ import { negateLines, postEntry } from "../ledger.js";
 import { Refusal } from "../../base/refusal.js";
 import { ADJUST_REASONS, isUndoable, transferEndId, undoIdOf } from "../stock.js";
 import counts from "./counts.js";
+import { itemLine } from "./heldLines.js";
 import { hereAndReplaced, replaces, refuseIfUndone } from "./replacing.js";
 
 function adjustmentEntries(draft, id) {
@@ -47,6 +48,11 @@ const undoing = (label, entriesOf) => ({
 	right: "inventory",
 	schema: z.object({ id: field.id }),
 	locations: ({ id }, draft) => locationsOf(entriesOf(draft, id)),
+	held: ({ id }, draft) => ({
+		lines: Object.entries(entriesOf(draft, id)[0].lines).map(([itemId, qty]) =>
+			itemLine(draft, { itemId, qty }),
+		),
+	}),
 	apply(draft, { id }, { member }) {
 		const entries = entriesOf(draft, id);
 		if (!isUndone(draft, entries)) undo(draft, entries, member);
@@ -73,6 +79,10 @@ const adjust = {
 			},
 		),
 	locations: hereAndReplaced("stockEntry"),
+	held: ({ itemId, qtyDelta, reason, note }, draft) => ({
+		lines: [itemLine(draft, { itemId, qty: qtyDelta })],
+		note: note || ADJUST_REASONS[reason].name,
+	}),
 	apply(draft, { locationId, itemId, qtyDelta, reason, note, replaces: oldId }, context) {
 		const { id, member } = context;
 		const { at, day } = oldId ? replace(draft, adjustmentEntries(draft, oldId), member) : context;
@@ -115,6 +125,10 @@ const transfer = {
 		toLocationId,
 		...(oldId ? locationsOf(transferEntries(draft, oldId)) : []),
 	],
+	held: (move, draft) => ({
+		lines: [itemLine(draft, move)],
+		note: `Moved to ${draft.need("location", move.toLocationId).name}`,
+	}),
 	apply(draft, { itemId, fromLocationId, toLocationId, qty, note, replaces: oldId }, context) {
 		const { id, member } = context;
 		const { at, day } = oldId ? replace(draft, transferEntries(draft, oldId), member) : context;

@@ -2,7 +2,7 @@
 import { z } from "zod";
 import { changeCost, costChangeId, undoCostChange, weightedAverage } from "../costHistory.js";
 import { unitCosts } from "../../catalogue/costing.js";
-import { sum } from "../../base/decimal.js";
+import { negate, sum } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { negateLines, postEntry } from "../ledger.js";
 import { roundMoney } from "../../base/money.js";
@@ -11,6 +11,7 @@ import { planProduction } from "../production.js";
 import { sumFigures } from "../../records/tally.js";
 import { Refusal } from "../../base/refusal.js";
 import { ITEM_KINDS, onHandEverywhere, undoIdOf } from "../stock.js";
+import { itemLine, itemLines } from "./heldLines.js";
 import { hereAndReplaced, replaces, refuseIfUndone } from "./replacing.js";
 
 /** What each kind of record does: its stock movements by type, and its part in the day's total. */
@@ -25,6 +26,17 @@ const EFFECTS = {
 			consumption: deducted ? negateLines(materials) : {},
 		},
 		figures: { waste },
+	}),
+};
+
+const IN_BRIEF = {
+	purchase: ({ lines, supplier }, draft) => ({
+		total: negate(sum(lines.map((line) => line.total))),
+		lines: itemLines(draft, lines),
+		note: supplier,
+	}),
+	production: ({ itemId, qtyMade }, draft) => ({
+		lines: [itemLine(draft, { itemId, qty: qtyMade })],
 	}),
 };
 
@@ -78,6 +90,7 @@ const undoing = (kind, definition, alsoUndo) => ({
 	...definition,
 	schema: z.object({ id: field.id }),
 	locations: ({ id }, draft) => [draft.need(kind, id).locationId],
+	held: ({ id }, draft) => IN_BRIEF[kind](draft.need(kind, id), draft),
 	apply(draft, { id }, context) {
 		const mistake = draft.need(kind, id);
 		if (mistake.undone) return;
@@ -117,6 +130,7 @@ const purchase = {
 		replaces,
 	}),
 	locations: hereAndReplaced("purchase"),
+	held: IN_BRIEF.purchase,
 	apply(draft, { locationId, supplier, lines: typed, replaces: oldId }, context) {
 		const { id, business } = context;
 		const old = replace(draft, "purchase", oldId, context);
@@ -151,6 +165,7 @@ const produce = {
 		replaces,
 	}),
 	locations: hereAndReplaced("production"),
+	held: IN_BRIEF.production,
 	apply(draft, { replaces: oldId, ...run }, context) {
 		if (!ITEM_KINDS[draft.need("item", run.itemId).kind].isMade) {
 			throw new Refusal("invalid", "Choose a prepared or finished item.", { field: "itemId" });

@@ -7,7 +7,7 @@ import { hash } from "../secrets.js";
 const FIND_SESSION = `
 	SELECT s.token_hash AS "tokenHash", s.user_id AS "userId", u.email, s.device_id AS "deviceId",
 		s.business_id AS "businessId", s.member_id AS "memberId",
-		${asMilliseconds("s.last_sync_at")}::float8 AS "lastSyncAt",
+		${asMilliseconds("coalesce(s.last_sync_at, s.created_at)")}::float8 AS "lastSyncAt",
 		(SELECT to_json(r) FROM (SELECT ${TABLES.business.selectList} FROM businesses
 			WHERE id = s.business_id) r) AS business,
 		(SELECT to_json(r) FROM (SELECT ${TABLES.member.selectList} FROM members

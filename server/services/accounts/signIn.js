@@ -90,8 +90,9 @@ export async function signIn(context, { email, code, deviceId = newId() }, ip) {
 	const { rows } = await context.pool.query(
 		`WITH known AS (INSERT INTO users (id, email) VALUES ($1, $2)
 			ON CONFLICT (email) DO UPDATE SET email = $2 RETURNING id)
-		INSERT INTO sessions (token_hash, user_id, device_id) SELECT $3, id, $4 FROM known RETURNING user_id`,
-		[newId(), email, hash(token), deviceId],
+		INSERT INTO sessions (token_hash, user_id, device_id, created_at)
+		SELECT $3, id, $4, $5 FROM known RETURNING user_id`,
+		[newId(), email, hash(token), deviceId, new Date(context.now())],
 	);
 	const session = { tokenHash: hash(token), userId: rows[0].user_id, email, deviceId };
 	await rememberDevice(context, session);

@@ -5,25 +5,25 @@ const givenBack = { orderId: "order", reason: "Cold", made: true };
 const move = { orderId: "order", status: "ready", seenAt: 0 };
 
 /**
- * `anywhere` marks a change that belongs to no location, and `held` one that moves money, so that it
- * waits for the owner when it isn't allowed. `from` is the cheapest plan that has it.
+ * `anywhere` marks a change that belongs to no location, and `neverHeld` staff's work that moves
+ * no money or stock, and so is refused when it isn't allowed. `from` is the cheapest plan that has it.
  */
 export function commandRows(stall) {
 	const { locationId, otherLocationId, day } = stall;
 	const row = (right, payload, rest) => ({ right, payload, from: "free", ...rest });
-	const moneyRow = (payload) => row("sales", payload, { held: true });
+	const neverHeld = true;
 	return {
-		"order.sell": moneyRow(teaSale(stall).payload),
-		"order.status": row("sales", move),
-		"order.method": moneyRow({ orderId: "order", payMethod: "bank" }),
+		"order.sell": row("sales", teaSale(stall).payload),
+		"order.status": row("sales", move, { neverHeld }),
+		"order.method": row("sales", { orderId: "order", payMethod: "bank" }),
 		"order.proof": row("sales", { orderId: "order", proofPhotoId: "other" }),
-		"order.void": moneyRow(givenBack),
-		"order.refund": moneyRow({ ...givenBack, method: "cash", lines: [{ index: 0, qty: 1 }] }),
-		"order.undoVoid": moneyRow({ orderId: "voided", voidIds: ["void"] }),
-		"order.undoRefund": moneyRow({ orderId: "refunded", refundId: "refund" }),
-		"queue.move": row("sales", { locationId, moves: [move] }),
-		"product.soldOut": row("sales", { productId: "tea", locationId, soldOut: true }),
-		"cash.record": moneyRow({ locationId, day, kind: "paidOut", amount: 1 }),
+		"order.void": row("sales", givenBack),
+		"order.refund": row("sales", { ...givenBack, method: "cash", lines: [{ index: 0, qty: 1 }] }),
+		"order.undoVoid": row("sales", { orderId: "voided", voidIds: ["void"] }),
+		"order.undoRefund": row("sales", { orderId: "refunded", refundId: "refund" }),
+		"queue.move": row("sales", { locationId, moves: [move] }, { neverHeld }),
+		"product.soldOut": row("sales", { productId: "tea", locationId, soldOut: true }, { neverHeld }),
+		"cash.record": row("sales", { locationId, day, kind: "paidOut", amount: 1 }),
 		"cash.correct": row("sales", { id: "float", amount: 1 }),
 		"cash.delete": row("sales", { id: "float" }),
 
@@ -32,8 +32,16 @@ export function commandRows(stall) {
 			{ id: "cup", name: "Mug", kind: "packaging", unit: "pc" },
 			{ anywhere: true },
 		),
-		"item.archive": row("inventory", { itemId: "bun", archived: true }, { anywhere: true }),
-		"item.perishable": row("inventory", { itemId: "bun", perishable: true }, { anywhere: true }),
+		"item.archive": row(
+			"inventory",
+			{ itemId: "bun", archived: true },
+			{ anywhere: true, neverHeld },
+		),
+		"item.perishable": row(
+			"inventory",
+			{ itemId: "bun", perishable: true },
+			{ anywhere: true, neverHeld },
+		),
 		"stock.adjust": row("inventory", {
 			locationId,
 			itemId: "cup",

@@ -1,0 +1,37 @@
+/** The owner's say over held work. */
+import { parse } from "../base/fields.js";
+import { totalsOf } from "../sales/charged.js";
+import { minutesWaited, STALE_MINUTES } from "../sales/queue.js";
+import { tenderOf, whyUnsettled } from "../sales/settlement.js";
+import { runCommand } from "./commands.js";
+import { settleCommand } from "./heldSales.js";
+import { commandsOf, heldSaleSchema } from "./heldSummaries.js";
+
+/** The owner vouches that it was paid, so bad totals, a short tender or a future date can't stop it. */
+function vouchedFor(command) {
+	const sale = parse(heldSaleSchema, command.payload);
+	const { total } = totalsOf(sale);
+	if (whyUnsettled(sale, total)) sale.payments = null;
+	if (tenderOf(sale, total).change === null) sale.tendered = null;
+	if (sale.backdatedTo > command.createdAt) sale.backdatedTo = null;
+	return { ...command, payload: sale };
+}
+
+/** Nobody is still waiting for a sale that has been held for long. */
+function keepOutOfQueue(draft, order, now) {
+	if (minutesWaited(order, now) >= STALE_MINUTES)
+		draft.put("order", { ...order, status: "claimed" });
+}
+
+/** Applies held work as it was made, then whichever of its later changes still apply. */
+export function acceptHeldSale(draft, id, now) {
+	const held = draft.need("heldSale", id);
+	const [first, ...later] = commandsOf(held);
+	const sender = { memberId: held.memberId, now, approved: true };
+	runCommand(draft, held.change ? first : vouchedFor(first), sender);
+	const { locationId } = held.change ?? draft.need("order", id);
+	if (locationId) draft.need("location", locationId);
+	draft.remove("heldSale", id);
+	for (const command of later) settleCommand(draft, command, sender);
+	if (!held.change) keepOutOfQueue(draft, draft.need("order", id), now);
+}

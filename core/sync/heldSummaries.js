@@ -1,0 +1,64 @@
+/** How held work reads to the owner. */
+import { sum } from "../base/decimal.js";
+import { Refusal } from "../base/refusal.js";
+import { chargedSchema, totalsAddUp, totalsOf } from "../sales/charged.js";
+import { linesInBrief } from "../sales/orders.js";
+import { saleSchema } from "../sales/saleSchema.js";
+import { COMMANDS } from "./commands.js";
+
+/** Drops totals that are unreadable or don't add up, so a sale is shown and accepted at its prices. */
+export const heldSaleSchema = saleSchema
+	.extend({ charged: chargedSchema.catch(null) })
+	.transform((sale) => (totalsAddUp(sale) ? sale : { ...sale, charged: null }));
+
+/** A sale in brief, from its payload, or null when it can't be read. */
+export function summarizeSale(payload) {
+	const { data: sale } = heldSaleSchema.safeParse(payload);
+	if (!sale) return null;
+	const { number, locationId, payMethod, currency, backdatedTo } = sale;
+	const { total } = totalsOf(sale);
+	return { number, locationId, payMethod, currency, backdatedTo, lines: linesInBrief(sale), total };
+}
+
+/** A command with its `definition` and its payload parsed, or null when it can't be read. */
+export function readCommand(command) {
+	const definition = Object.keys(COMMANDS).includes(command.type) && COMMANDS[command.type];
+	const payload = definition && definition.schema.safeParse(command.payload).data;
+	return payload ? { ...command, definition, payload } : null;
+}
+
+function detailsOf(draft, { definition, payload }) {
+	try {
+		const [locationId] = definition.locations?.(payload, draft) ?? [payload.locationId];
+		return { locationId, ...definition.held?.(payload, draft) };
+	} catch (error) {
+		if (error instanceof Refusal) return { locationId: payload.locationId };
+		throw error;
+	}
+}
+
+/** Any other command in brief. One whose records are missing has only its label as its `name`. */
+export const summarizeChange = (draft, command) => ({
+	name: command.definition.label,
+	currency: draft.business.currency,
+	total: null,
+	lines: [],
+	...detailsOf(draft, command),
+});
+
+export const commandsOf = (held) => held.commands.map((text) => JSON.parse(text));
+
+/** The readable commands that were held with the first. */
+export const laterChanges = (held) =>
+	commandsOf(held)
+		.slice(1)
+		.flatMap((command) => readCommand(command) ?? []);
+
+/** What some held sales came to when they were rung up, as `{ currency, total }` for each currency. */
+export function heldTotals(heldSales) {
+	const sales = heldSales.flatMap(({ sale }) => sale ?? []);
+	return [...new Set(sales.map(({ currency }) => currency))].map((currency) => ({
+		currency,
+		total: sum(sales.filter((sale) => sale.currency === currency).map(({ total }) => total)),
+	}));
+}
