@@ -202,6 +202,8 @@ test("a weekly market plans by its own past, and its fee and commission reach Ho
 	await expectTexts(page, "Fee $90.00 · 10% commission");
 	await sell(page, ["Bao"]);
 	await expectDashboard(page, { expenses: "$90.40" });
+	await goTo(page, "More", "Expenses");
+	await expectTexts(page, /take another \$304\.40 off profit/);
 
 	await goTo(page, "More", "Events", "New event");
 	await page.getByRole("radio", { name: "Harbour" }).click();

@@ -37,7 +37,7 @@ export default function CostFields({ control, event }) {
 			</Row>
 			<Text variant="caption" tone="secondary">
 				These come off your profit from the first sale. If you also record one as a Stall fee or
-				Wages expense, it still counts once.
+				Wages expense on one of its days, it still counts once.
 			</Text>
 		</>
 	);

@@ -44,7 +44,7 @@ function Making({ item, recipe, isSold }) {
 					onPress={() => navigation.push("Production", { itemId: item.id })}
 				/>
 			) : null}
-			{recipe && !item.archived ? (
+			{isOwner && recipe && !item.archived ? (
 				<SwitchRow
 					icon="time-outline"
 					label="Leftovers keep"

@@ -1,13 +1,14 @@
 /** Expenses in a period: totals by category, and the list to add to, edit or delete from. */
 import { useState } from "react";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
-import { useToday } from "../../../hooks/account/useBusiness.js";
+import { useCan, useToday } from "../../../hooks/account/useBusiness.js";
 import { useExpenses } from "../../../hooks/expenses/useExpenses.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { formatDays, plural } from "../../../utils/format.js";
 import ExpenseRow from "../../expenses/ExpenseRow.jsx";
 import ExpenseSheet from "../../expenses/ExpenseSheet.jsx";
 import ExpenseTotals from "../../expenses/ExpenseTotals.jsx";
+import MarketCostsNote from "../../expenses/MarketCostsNote.jsx";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
 import DayLog from "../../history/DayLog.jsx";
 import HistoryFooter from "../../history/HistoryFooter.jsx";
@@ -17,6 +18,7 @@ import { Button, EmptyState, Screen, SectionLabel, Stack } from "../../ui/index.
 
 export default function ExpensesScreen() {
 	const today = useToday();
+	const isOwner = useCan("owner");
 	const { location, closedReason } = useLocation();
 	const { period, history, totals, expenses, category, setCategory } = useExpenses();
 	const [open, setOpen] = useState(null);
@@ -31,6 +33,7 @@ export default function ExpensesScreen() {
 			<ClosedNotice />
 			<PeriodPicker period={period} />
 			{history.error ? <HistoryStatus history={history} /> : null}
+			{isOwner ? <MarketCostsNote period={period} locationId={location.id} /> : null}
 			{expenses.length > 0 ? (
 				<>
 					<ExpenseTotals

@@ -108,7 +108,7 @@ const archiveItem = {
 
 const markPerishable = {
 	label: "Whether an item keeps",
-	right: "inventory",
+	right: "owner",
 	schema: z.object({ itemId: field.id, perishable: z.boolean() }),
 	apply: (draft, { itemId, perishable }) =>
 		draft.put("item", { ...draft.need("item", itemId), perishable }),
