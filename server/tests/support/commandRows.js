@@ -32,7 +32,11 @@ export function commandRows(stall) {
 			{ id: "cup", name: "Mug", kind: "packaging", unit: "pc" },
 			{ anywhere: true },
 		),
-		"item.archive": row("inventory", { itemId: "bun", archived: true }, { anywhere: true }),
+		"item.archive": row(
+			"inventory",
+			{ itemId: "bun", archived: true },
+			{ anywhere: true, neverHeld },
+		),
 		"item.perishable": row("owner", { itemId: "bun", perishable: true }),
 		"stock.adjust": row("inventory", {
 			locationId,
