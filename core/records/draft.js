@@ -1,6 +1,6 @@
 /** Unsaved changes on top of a source of records. Commands read and write through a draft. */
 import { Refusal } from "../base/refusal.js";
-import { KINDS, totalId } from "./kinds.js";
+import { KINDS, timeOf, totalId } from "./kinds.js";
 import { Tally } from "./tally.js";
 
 export class Draft {
@@ -33,7 +33,7 @@ export class Draft {
 	}
 
 	since(kind, at) {
-		return this.overlay(kind, this.source.since(kind, at)).filter((record) => record.at >= at);
+		return this.overlay(kind, this.source.since(kind, at)).filter((record) => timeOf(record) >= at);
 	}
 
 	get business() {

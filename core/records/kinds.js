@@ -25,6 +25,8 @@ export const KINDS = {
 	purchase: { noun: "purchase", localDays: MONTH_DAYS },
 	production: { noun: "production run", localDays: MONTH_DAYS },
 	sellOut: { noun: "sell-out", localDays: MONTH_DAYS },
+	heldVerdict: { noun: "decision", localDays: MONTH_DAYS },
+	auditEntry: { noun: "logged change", localDays: RECENT_DAYS },
 	stockCount: { noun: "stock count", localDays: RECENT_DAYS },
 	stockEntry: { noun: "stock movement", localDays: RECENT_DAYS },
 	order: { noun: "order", localDays: RECENT_DAYS },

@@ -1,4 +1,5 @@
 /** A business's records, read-only. A change makes a new set that shares what it left alone. */
+import { timeOf } from "./kinds.js";
 import { Table } from "./table.js";
 
 const EMPTY = new Table();
@@ -36,7 +37,7 @@ export class Records {
 	}
 
 	since(kind, at) {
-		return this.all(kind).filter((record) => record.at >= at);
+		return this.all(kind).filter((record) => timeOf(record) >= at);
 	}
 
 	get business() {

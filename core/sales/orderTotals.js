@@ -3,9 +3,10 @@ import { multiply, negate, sum } from "../base/decimal.js";
 import { Draft } from "../records/draft.js";
 import { Records } from "../records/records.js";
 import { balanceHistory, paymentsInForce, standingOf } from "./balance.js";
+import { updateEarlierCounts } from "./cashSinceCount.js";
 import { discountsGiven } from "./discountsGiven.js";
 import { entriesInForce } from "./orders.js";
-import { methodKey, paymentsOf, returnedBy } from "./payments.js";
+import { methodKey, moneyOf, paymentsOf, returnedBy } from "./payments.js";
 import { partsOfRefund } from "./refunds.js";
 import { salesOf, taxKey } from "./tax.js";
 
@@ -45,13 +46,19 @@ function tallySale(draft, order, sign) {
 	tallyLines(draft, order, order.lines, sign);
 }
 
-/** What comes with a payment's amount: its tip, which is `sellerId`'s, its rounding and its fee. */
+/**
+ * What comes with a payment's amount: its tip, which is `sellerId`'s, its rounding and its fee. Cash
+ * that moves `at` a time of its own is listed by that time, to tell if a count came before it.
+ */
 function tallyExtras(draft, place, { sellerId, ...payment }, sign) {
 	const { tip: tips, rounding, fee: fees } = payment;
 	const key = methodKey(payment);
 	if (tips || rounding) {
 		const by = { methods: { [key]: { tips, rounding } }, staff: { [sellerId]: { tips } } };
 		tallyBoth(draft, place, { tips, rounding, ...by }, sign);
+	}
+	if (payment.kind === "cash" && payment.at) {
+		draft.tally("tillTotal", place, { cashAt: { [payment.at]: moneyOf(payment) } }, sign);
 	}
 	if (fees) draft.tally("dayTotal", place, { fees, methods: { [key]: { fees } } }, sign);
 }
@@ -110,7 +117,7 @@ function tallyRefund(draft, order, refund, sign) {
 		const key = methodKey(payment);
 		draft.tally("dayTotal", place, { methods: { [key]: { sales: payment.amount } } }, -sign);
 		draft.tally("tillTotal", place, { methods: { [key]: { refunds: payment.amount } } }, sign);
-		tallyExtras(draft, place, payment, -sign);
+		tallyExtras(draft, place, { ...payment, at: refund.at }, -sign);
 	}
 	if (refund.made) tallyWaste(draft, place, parts, sign);
 }
@@ -135,5 +142,6 @@ export function reviseOrder(draft, order, changes) {
 			if (Object.keys(figures).length > 0) draft.tally(kind, place, figures);
 		}
 	}
+	updateEarlierCounts(draft, revised, order);
 	draft.put("order", { ...revised, ...standingOf(revised) });
 }

@@ -1,4 +1,5 @@
 /** The owner's say over held work. */
+import { businessDay } from "../base/days.js";
 import { parse } from "../base/fields.js";
 import { totalsOf } from "../sales/charged.js";
 import { minutesWaited, STALE_MINUTES } from "../sales/queue.js";
@@ -23,6 +24,24 @@ function keepOutOfQueue(draft, order, now) {
 		draft.put("order", { ...order, status: "claimed" });
 }
 
+const idsOf = (commands) => commands.map(({ id }) => id);
+
+/** Tells the phone that sent some held commands what became of them. */
+function putVerdict(draft, id, { accepted = [], dismissed = [] }, now) {
+	const day = businessDay(now, draft.business);
+	draft.put("heldVerdict", {
+		id,
+		day,
+		acceptedIds: idsOf(accepted),
+		dismissedIds: idsOf(dismissed),
+	});
+}
+
+export function dismissHeldSale(draft, id, now) {
+	putVerdict(draft, id, { dismissed: commandsOf(draft.need("heldSale", id)) }, now);
+	draft.remove("heldSale", id);
+}
+
 /** Applies held work as it was made, then whichever of its later changes still apply. */
 export function acceptHeldSale(draft, id, now) {
 	const held = draft.need("heldSale", id);
@@ -32,6 +51,13 @@ export function acceptHeldSale(draft, id, now) {
 	const { locationId } = held.change ?? draft.need("order", id);
 	if (locationId) draft.need("location", locationId);
 	draft.remove("heldSale", id);
-	for (const command of later) settleCommand(draft, command, sender);
+	const statuses = later.map((command) => settleCommand(draft, command, sender).status);
+	const having = (status) => later.filter((command, index) => statuses[index] === status);
+	putVerdict(
+		draft,
+		id,
+		{ accepted: [first, ...having("applied")], dismissed: having("refused") },
+		now,
+	);
 	if (!held.change) keepOutOfQueue(draft, draft.need("order", id), now);
 }

@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { EXPENSE_CATEGORIES } from "../expenses/expenses.js";
 import * as field from "../base/fields.js";
+import { AUDIT_TOPICS } from "../records/auditLog.js";
 import { PAY_METHODS } from "../sales/pricing.js";
 import { MOVEMENT_TYPES } from "../stock/stock.js";
 
@@ -11,6 +12,8 @@ const exact = {
 	staffId: field.id,
 	payMethod: field.oneOf(PAY_METHODS),
 	type: field.oneOf(MOVEMENT_TYPES),
+	memberId: field.id,
+	topic: field.oneOf(AUDIT_TOPICS),
 	category: field.oneOf(EXPENSE_CATEGORIES),
 };
 

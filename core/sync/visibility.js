@@ -3,7 +3,7 @@ import { businessDay } from "../base/days.js";
 import { TERMS } from "../events/marketCosts.js";
 import { historyStart } from "../team/plans.js";
 import { isHistory } from "../records/kinds.js";
-import { can, dutiesFrom, isOwner } from "../team/rights.js";
+import { can, dutiesFrom, hasBegun, isOwner } from "../team/rights.js";
 import { MOVEMENT_TYPES } from "../stock/stock.js";
 
 const without = (record, ...keys) =>
@@ -11,7 +11,8 @@ const without = (record, ...keys) =>
 
 /**
  * What staff may see: each kind needs one of its `rights`, if it lists any, and passes through
- * `trim`, which may hide the record. A kind that isn't here is the owner's.
+ * `trim`, which may hide the record. A kind that isn't here is the owner's. A location's records
+ * show once a duty there has begun, or `ahead` of it if a first day with no signal needs them.
  */
 const STAFF_VIEW = {
 	business: { trim: (business) => without(business, "dailyGoal") },
@@ -22,7 +23,9 @@ const STAFF_VIEW = {
 				? member
 				: { id: member.id, name: member.name, role: member.role, status: member.status },
 	},
+	heldVerdict: {},
 	event: {
+		ahead: true,
 		trim: (event, viewer) =>
 			viewer.eventIds.includes(event.id) && {
 				...without(event, "dailyGoal", "planBy", ...TERMS),
@@ -50,7 +53,7 @@ const STAFF_VIEW = {
 	expense: { rights: ["expenses"] },
 	item: { rights: ["inventory"] },
 	recipe: { rights: ["inventory"] },
-	level: { rights: ["inventory"] },
+	level: { rights: ["inventory"], ahead: true },
 	costChange: {
 		rights: ["inventory"],
 		trim: (change, { isAt }) =>
@@ -72,7 +75,8 @@ const STAFF_VIEW = {
 };
 
 /**
- * What one member may see at one moment. `locationIds` is null for the owner, who sees them all.
+ * What one member may see at one moment. `locationIds` are where they work today, or null for the
+ * owner, who sees them all. `isAt` also takes in where they are due to work.
  * `scope` changes whenever a phone's copy must be replaced instead of updated.
  */
 export function createViewer(records, member, now) {
@@ -80,8 +84,11 @@ export function createViewer(records, member, now) {
 	const { plan, timeZone, dayStart } = business;
 	const today = businessDay(now, business);
 	const duties = isOwner(member) ? [] : dutiesFrom(records, member, today);
-	const idsOf = (key) => [...new Set(duties.flatMap((duty) => duty[key] ?? []))].sort();
-	const locationIds = isOwner(member) ? null : idsOf("locationId");
+	const begun = duties.filter((duty) => hasBegun(duty, today));
+	const idsOf = (key, some = duties) =>
+		[...new Set(some.flatMap((duty) => duty[key] ?? []))].sort();
+	const locationIds = isOwner(member) ? null : idsOf("locationId", begun);
+	const dueAt = idsOf("locationId");
 	const eventIds = idsOf("eventId");
 	const rights = Object.keys(member.rights).filter((right) => member.rights[right]);
 	return {
@@ -90,11 +97,12 @@ export function createViewer(records, member, now) {
 		locationIds,
 		eventIds,
 		historyFrom: historyStart(business, today),
-		isAt: (locationId) => !locationIds || locationIds.includes(locationId),
+		isAt: (locationId) => !locationIds || dueAt.includes(locationId),
 		scope: JSON.stringify([
 			member.id,
 			rights.sort(),
 			locationIds,
+			dueAt,
 			eventIds,
 			plan,
 			timeZone,
@@ -109,12 +117,17 @@ export function maySeeKind({ member }, kind) {
 	return Boolean(view) && (view.rights?.some((right) => can(member, right)) ?? true);
 }
 
+export function maySeeAt(viewer, kind, locationId) {
+	if (!locationId || !viewer.locationIds) return true;
+	return STAFF_VIEW[kind].ahead ? viewer.isAt(locationId) : viewer.locationIds.includes(locationId);
+}
+
 /** The record as this viewer may see it, or null. */
 export function visibleTo(viewer, kind, record) {
 	if (!maySeeKind(viewer, kind)) return null;
 	if (isHistory(kind) && viewer.historyFrom && record.day < viewer.historyFrom) return null;
 	if (isOwner(viewer.member)) return record;
-	if (record.locationId && !viewer.isAt(record.locationId)) return null;
+	if (!maySeeAt(viewer, kind, record.locationId)) return null;
 	const { trim } = STAFF_VIEW[kind];
 	return trim ? trim(record, viewer) || null : record;
 }

@@ -5,9 +5,9 @@
 import { DAY } from "@awning/core/base/days.js";
 import { LIMITS, megabytes } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
-import { isHistory, KINDS } from "@awning/core/records/kinds.js";
+import { isHistory, KINDS, timeOf } from "@awning/core/records/kinds.js";
 import { Statement } from "./statement.js";
-import { asTimestamp } from "./tables.js";
+import { asTimestamp, TABLES } from "./tables.js";
 
 // Work that keeps coming back for more of the catalogue is quicker with all of that kind.
 const LOADS_BEFORE_WHOLE = 3;
@@ -33,9 +33,10 @@ function readOf(statement, kind, { whole, since, ids }) {
 	if (since === undefined) return statement.recordsById(kind, [...ids]);
 	// The day narrows the search to an index. No zone or day start puts it further back than this.
 	const earliestDay = new Date(since - 2 * DAY).toISOString().slice(0, 10);
+	const { soldAt, at } = TABLES[kind].columns;
 	return statement.records(kind, [
 		statement.fromDay(earliestDay),
-		`at >= ${asTimestamp(statement.bind(since))}`,
+		`${soldAt ?? at} >= ${asTimestamp(statement.bind(since))}`,
 	]);
 }
 
@@ -66,7 +67,7 @@ export class StoredRecords {
 	since(kind, at) {
 		const shelf = this.shelf(kind);
 		if (at < shelf.loadedSince) this.miss(kind).since = Math.min(at, this.miss(kind).since ?? at);
-		return [...shelf.records.values()].filter((record) => record?.at >= at);
+		return [...shelf.records.values()].filter((record) => record && timeOf(record) >= at);
 	}
 
 	/** How many `records` of a kind the business has, and their `bytes`. */

@@ -98,10 +98,18 @@ export const TABLES = {
 	stockTotal: totals("stock_totals"),
 	cashEntry: table("cash_entries", {
 		text: "locationId kind note memberId",
-		numeric: "amount",
+		numeric: "amount salesAfter",
+		boolean: "backdated",
+		json: "log",
 		time: "at",
 		date: "day",
 	}),
+	heldVerdict: table("held_verdicts", { json: "acceptedIds dismissedIds", date: "day" }),
+	auditEntry: table(
+		"audit_entries",
+		{ text: "locationId memberId topic action orderId", json: "details", time: "at", date: "day" },
+		{ appendOnly: true },
+	),
 	costChange: table("cost_changes", {
 		text: "itemId",
 		numeric: "previous unitCost",

@@ -2,7 +2,7 @@
 import { Router } from "express";
 import { z } from "zod";
 import { id, parse, someOf } from "@awning/core/base/fields.js";
-import { acceptHeldSale } from "@awning/core/sync/heldDecisions.js";
+import { acceptHeldSale, dismissHeldSale } from "@awning/core/sync/heldDecisions.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import {
 	inviteSchema,
@@ -45,7 +45,7 @@ export default (context, guards) => {
 					[...new Set(ids)].flatMap((saleId) => draft.get("heldSale", saleId) ?? []),
 				);
 				for (const sale of held.sort((a, b) => a.at - b.at)) {
-					await run((draft) => decide(draft, sale.id)).catch((error) => {
+					await run((draft) => decide(draft, sale.id, context.now())).catch((error) => {
 						if (!(error instanceof Refusal)) throw error;
 						failed.push({ id: sale.id, message: error.message });
 					});
@@ -79,14 +79,6 @@ export default (context, guards) => {
 				saveLocation(draft, { id: locationId, ...details }, context.now()),
 			),
 		)
-		.post(
-			"/held-sales/accept",
-			owner,
-			heldSalesHandler((draft, saleId) => acceptHeldSale(draft, saleId, context.now())),
-		)
-		.post(
-			"/held-sales/dismiss",
-			owner,
-			heldSalesHandler((draft, saleId) => draft.remove("heldSale", saleId)),
-		);
+		.post("/held-sales/accept", owner, heldSalesHandler(acceptHeldSale))
+		.post("/held-sales/dismiss", owner, heldSalesHandler(dismissHeldSale));
 };

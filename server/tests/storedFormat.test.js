@@ -49,3 +49,23 @@ test("its owner signs in and sells, from the same stock and at the same costs", 
 	assert.equal(records.get("level", `cup:${owner.locationId}`).qty, "209");
 	assert.equal(records.get("order", sale.id).estCost, "0.64340837");
 });
+
+test("its orders' discounts and changes open the audit log", () => {
+	const amountsOf = (wanted) =>
+		migrated.auditEntry.flatMap(({ action, details }) => (action === wanted ? details.amount : []));
+	assert.deepEqual(amountsOf("discount").sort(), ["0.12", "1", "1.73"]);
+	assert.deepEqual(amountsOf("refund"), ["4.5"]);
+	assert.deepEqual(
+		["void", "undoVoid", "method"].map((action) => amountsOf(action).length),
+		[2, 1, 1],
+	);
+});
+
+test("what it held can be accepted", async () => {
+	const owner = await signIn(server, "ana@example.com");
+	const ids = RELEASED_RECORDS.heldSale.map(({ id }) => id);
+	assert.deepEqual(await owner.http.post("/held-sales/accept", { ids }), { failed: [] });
+	const { record: sale } = await owner.http.get("/history/order/held-sale");
+	const { record: payOut } = await owner.http.get("/history/cashEntry/held-pay-out");
+	assert.deepEqual([sale.total, payOut.amount], ["2.3", "1"]);
+});

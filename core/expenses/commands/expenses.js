@@ -6,6 +6,7 @@ import { EXPENSE_CATEGORIES } from "../expenses.js";
 import * as field from "../../base/fields.js";
 import { roundMoney } from "../../base/money.js";
 import { requireFeature } from "../../team/plans.js";
+import { audit } from "../../records/auditLog.js";
 import { Refusal } from "../../base/refusal.js";
 
 export const tallyExpense = (draft, expense, sign = 1) =>
@@ -16,6 +17,11 @@ const expenseInBrief = ({ amount, category, supplier, note, day }) => ({
 	day,
 	note: [EXPENSE_CATEGORIES[category], supplier, note].filter(Boolean).join(" · "),
 });
+
+function auditExpense(draft, action, { locationId, category, day, amount }, context, was) {
+	const old = was && { was: { amount: was.amount, day: was.day } };
+	audit(draft, { action, locationId, category, day, amount, ...old }, context);
+}
 
 const saveExpense = {
 	label: "Expense",
@@ -32,7 +38,8 @@ const saveExpense = {
 	}),
 	held: expenseInBrief,
 	amends: ({ id }, draft) => (draft.get("expense", id) ? [] : [id]),
-	apply(draft, details, { business, member, at, day }) {
+	apply(draft, details, context) {
+		const { business, member, at, day } = context;
 		const before = draft.get("expense", details.id);
 		const event = eventOn(draft, details.locationId, details.day);
 		// A stall fee that is paid ahead belongs to the event that it is for.
@@ -57,6 +64,9 @@ const saveExpense = {
 		if (before) tallyExpense(draft, before, -1);
 		tallyExpense(draft, expense, 1);
 		draft.put("expense", expense);
+		if (before && (before.amount !== amount || before.day !== expense.day)) {
+			auditExpense(draft, "expenseCorrected", expense, context, before);
+		}
 	},
 };
 
@@ -66,8 +76,10 @@ const deleteExpense = {
 	schema: z.object({ id: field.id }),
 	locations: ({ id }, draft) => [draft.need("expense", id).locationId],
 	held: ({ id }, draft) => expenseInBrief(draft.need("expense", id)),
-	apply(draft, { id }) {
-		tallyExpense(draft, draft.need("expense", id), -1);
+	apply(draft, { id }, context) {
+		const expense = draft.need("expense", id);
+		auditExpense(draft, "expenseDeleted", expense, context);
+		tallyExpense(draft, expense, -1);
 		draft.remove("expense", id);
 	},
 };

@@ -2,6 +2,7 @@
 import { z } from "zod";
 import * as field from "../../base/fields.js";
 import { Refusal } from "../../base/refusal.js";
+import { auditOrderChange } from "../orderAudit.js";
 import { linesInBrief } from "../orders.js";
 
 export function refuseIf(reason, details) {
@@ -26,8 +27,11 @@ export const onOrder = (label, fields, change, { held, amends } = {}) => ({
 	locations: ({ orderId }, draft) => [draft.need("order", orderId).locationId],
 	held: held && heldOnOrder(held),
 	amends,
-	apply: (draft, payload, context) =>
-		change(draft, draft.need("order", payload.orderId), payload, context),
+	apply(draft, payload, context) {
+		const order = draft.need("order", payload.orderId);
+		change(draft, order, payload, context);
+		auditOrderChange(draft, order, context);
+	},
 });
 
 /** An entry for an order's log, with who made it and when. */

@@ -10,6 +10,8 @@ import { Refusal } from "../../base/refusal.js";
 import { can } from "../../team/rights.js";
 import { stockUsedBy, unitCosts, valueOf } from "../../catalogue/costing.js";
 import { standingOf } from "../balance.js";
+import { updateEarlierCounts } from "../cashSinceCount.js";
+import { auditDiscounts } from "../orderAudit.js";
 import { chargeFor, totalsAddUp, totalsOf } from "../charged.js";
 import { saleSchema as schema } from "../saleSchema.js";
 import { tenderOf, whyUnsettled } from "../settlement.js";
@@ -133,6 +135,8 @@ function apply(draft, sale, context) {
 	};
 	draft.put("order", { ...order, ...standingOf(order) });
 	tallyOrderHistory(draft, order);
+	updateEarlierCounts(draft, order);
+	auditDiscounts(draft, order, context);
 	postEntry(draft, {
 		id,
 		type: "sale",

@@ -7,7 +7,7 @@ import * as field from "@awning/core/base/fields.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { isHistory, KINDS, localStart } from "@awning/core/records/kinds.js";
 import { PROTOCOL } from "@awning/core/sync/protocol.js";
-import { maySeeKind, visibleTo } from "@awning/core/sync/visibility.js";
+import { maySeeAt, maySeeKind, visibleTo } from "@awning/core/sync/visibility.js";
 import { pageAcrossKinds } from "../../db/pageAcrossKinds.js";
 import { headOf, Statement } from "../../db/statement.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
@@ -70,7 +70,7 @@ function forViewer(viewer, rows) {
 	const records = {};
 	const removed = {};
 	const drop = (kind, id, locationId) => {
-		if (maySeeKind(viewer, kind) && (!locationId || viewer.isAt(locationId)))
+		if (maySeeKind(viewer, kind) && maySeeAt(viewer, kind, locationId))
 			(removed[kind] ??= []).push(id);
 	};
 	const oldest = {};

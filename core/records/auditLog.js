@@ -1,0 +1,40 @@
+/** The owner's one list of what was taken back, marked down or changed, with who and when. */
+
+export const AUDIT_TOPICS = {
+	void: "Voids",
+	refund: "Refunds",
+	discount: "Discounts",
+	correction: "Corrections",
+	cash: "Cash edits",
+};
+
+const TOPIC_OF = {
+	void: "void",
+	undoVoid: "void",
+	refund: "refund",
+	undoRefund: "refund",
+	discount: "discount",
+	method: "correction",
+	expenseCorrected: "correction",
+	expenseDeleted: "correction",
+	cashCorrected: "cash",
+	cashDeleted: "cash",
+	cashReplaced: "cash",
+	cashBackdated: "cash",
+};
+
+/** Logs a command's `action`. A command has one entry at most, and nothing ever changes it. */
+export function audit(draft, { action, locationId, orderId = null, ...details }, context) {
+	const { id, member, at, day, business } = context;
+	draft.put("auditEntry", {
+		id,
+		locationId,
+		day,
+		at,
+		memberId: member.id,
+		topic: TOPIC_OF[action],
+		action,
+		orderId,
+		details: { currency: business.currency, ...details },
+	});
+}
