@@ -114,9 +114,13 @@ test("an owner signs out their other phone, then deletes the account with its bu
 	await goTo(page, "More", "Settings", "Sign out other phones");
 	await answer(page, "Sign out your other phones?", "Sign them out");
 	await expect(text(other, "You were signed out. Sign in again.")).toBeVisible();
+	await signInAs(other, server, owner.account.email);
+	await goTo(other, "Sell");
 	await row(page, "Delete account").click();
 	await confirmDeletion(page);
 	expect(await storedKeys(page, owner.account.userId)).toEqual([]);
+	await expect(text(other, "This account was deleted.")).toBeVisible();
+	await expect.poll(() => storedKeys(other, owner.account.userId)).toEqual([]);
 	expect((await signIn(server, owner.account.email)).account.businessId).toBeNull();
 });
 

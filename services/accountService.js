@@ -2,11 +2,10 @@
 import api from "./api.js";
 
 export default {
-	requestCode: (email) => api.post("/auth/code", { email }),
+	requestCode: (caller) => api.post("/auth/code", caller),
 	verifyCode: (attempt) => api.post("/auth/verify", attempt),
 	createBusiness: async (details) => (await api.post("/businesses", details)).account,
 	acceptInvite: async (code) => (await api.post("/invites/accept", { code })).account,
-	signOut: () => api.post("/auth/sign-out"),
 	signOutOthers: () => api.post("/auth/sign-out-others"),
 	deleteAccount: () => api.delete("/account"),
 };

@@ -1,9 +1,5 @@
 /** Signing out here or elsewhere, and deleting the account. Each returns `[run, busy]`. */
-import { Image } from "expo-image";
 import accountService from "../../services/accountService.js";
-import storage from "../../services/storage.js";
-import { userPrefix } from "../../services/sync/accountPrefix.js";
-import { erasePhotoFiles } from "../../services/sync/photoQueue.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import usePhotoStore from "../../src/stores/usePhotoStore.js";
 import useSessionStore from "../../src/stores/useSessionStore.js";
@@ -11,7 +7,6 @@ import useSyncStore from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { plural } from "../../utils/format.js";
 import { useAction } from "../forms/useAction.js";
-import { useServices } from "../data/useServices.js";
 
 function signOutQuestion(unsent, email) {
 	if (unsent === 0) {
@@ -47,20 +42,8 @@ export const useSignOutOthers = () =>
 		toast("Your other phones are signed out");
 	});
 
-async function eraseStored(account) {
-	const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(userPrefix(account)));
-	if (keys.length > 0) await storage.multiRemove(keys);
-}
-
-export function useDeleteAccount() {
-	const { files } = useServices();
-	return useAction(async () => {
-		const { account, clear } = useSessionStore.getState();
-		await accountService.deleteAccount();
-		await clear();
-		// A sign-out keeps unsent photos and commands for next time. A deleted account has no next time.
-		await erasePhotoFiles({ storage, files, account }).finally(() => eraseStored(account));
-		await Image.clearDiskCache();
+export const useDeleteAccount = () =>
+	useAction(async () => {
+		await useSessionStore.getState().deleteAccount();
 		toast("Your account was deleted");
 	});
-}

@@ -2,10 +2,16 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import connection from "../../services/device/connection.js";
+import { sendSignOuts } from "../../src/stores/useSessionStore.js";
 import useSyncStore, { wakeSync } from "../../src/stores/useSyncStore.js";
 
 const TICK = 15_000;
 const tick = () => useSyncStore.setState({ tick: Date.now() });
+
+function wake() {
+	wakeSync();
+	sendSignOuts();
+}
 
 export function useSyncTriggers() {
 	useEffect(() => {
@@ -13,12 +19,12 @@ export function useSyncTriggers() {
 		const stopWatching = connection.watch((isConnected) => {
 			const isBack = isConnected && !useSyncStore.getState().isConnected;
 			useSyncStore.setState({ isConnected });
-			if (isBack) wakeSync();
+			if (isBack) wake();
 		});
 		const foreground = AppState.addEventListener("change", (state) => {
 			if (state !== "active") return;
 			tick();
-			wakeSync();
+			wake();
 		});
 		return () => {
 			clearInterval(ticking);

@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY } from "@awning/core/base/days.js";
+import { hire } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { inTransaction } from "../db/pool.js";
 import { findSession } from "../services/accounts/sessions.js";
@@ -28,7 +29,7 @@ const mostRowsRead = (work) =>
 test("a page, a snapshot and a pull read only their own rows, with any statistics", async () => {
 	// The first business has no statistics and then its own. The second has only the first's.
 	for (const name of ["First", "Second"]) {
-		const owner = await openTeaStall(server, { name, plan: "stallPro" });
+		const owner = await openTeaStall(server, { name, plan: "foodOpsPro" });
 		await owner.apply(
 			Array.from({ length: 2000 }, (_, sale) =>
 				teaSale(owner, {}, Date.now() - (sale % 100) * DAY),
@@ -37,13 +38,21 @@ test("a page, a snapshot and a pull read only their own rows, with any statistic
 		const session = await findSession(server.context, owner.token);
 		const { cursor, today } = await pull(server.context, session);
 		const filter = { locationId: owner.locationId, from: "2020-01-01", to: today, limit: 50 };
+		const staff = await hire(server, owner, { rights: { sales: true, inventory: true } });
+		const readers = [
+			[session, filter],
+			[session, { limit: 50 }],
+			[await findSession(server.context, staff.token), { limit: 50 }],
+		];
 		for (const prepare of ["SELECT", "ANALYZE"]) {
 			await pool.query(prepare);
 			for (const kind of ["order", "stockEntry"]) {
-				assert.equal(
-					await mostRowsRead((context) => readHistory(context, session, kind, filter)),
-					50,
-				);
+				for (const [reader, query] of readers) {
+					assert.equal(
+						await mostRowsRead((context) => readHistory(context, reader, kind, query)),
+						50,
+					);
+				}
 			}
 			// Three days of twenty sales, and the opening stock.
 			assert.equal(await mostRowsRead((context) => pull(context, session)), 61);

@@ -1,15 +1,15 @@
-/** The session token, in the phone's keychain. */
+/** The session token, or another secret by name, in the phone's keychain. */
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "awning.v1.token";
+const keyOf = (name = "token") => `awning.v1.${name}`;
 
 // Readable while the phone is locked in a pocket, and never restored onto another phone.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 const tokenStore = {
-	read: () => SecureStore.getItemAsync(KEY, OPTIONS),
-	write: (token) => SecureStore.setItemAsync(KEY, token, OPTIONS),
-	clear: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+	read: (name) => SecureStore.getItemAsync(keyOf(name), OPTIONS),
+	write: (token, name) => SecureStore.setItemAsync(keyOf(name), token, OPTIONS),
+	clear: (name) => SecureStore.deleteItemAsync(keyOf(name), OPTIONS),
 };
 
 export default tokenStore;

@@ -7,7 +7,7 @@ import { DAY } from "@awning/core/base/days.js";
 import { attachmentsOf } from "@awning/core/sync/photos.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { pack, readValues } from "../stored/values.js";
-import { accountPrefix, userPrefix } from "./accountPrefix.js";
+import { accountPrefix } from "./accountPrefix.js";
 
 const UPLOAD_TIMEOUT = 90_000;
 // A parked cart may hold a photo from one weekend's market to the next.
@@ -16,11 +16,9 @@ const REFUSED_FOR_GOOD = ["invalid", "forbidden", "conflict", "tooLarge", "limit
 
 const fileOf = (id) => `${id}.jpg`;
 
-/** Erases every photo file that a user has on this phone, attached or not, in any business. */
-export async function erasePhotoFiles({ storage, files, account }) {
-	const ids = (await storage.getAllKeys())
-		.filter((key) => key.startsWith(userPrefix(account)))
-		.flatMap((key) => key.match(/\/photo\/([^/]+)$/)?.[1] ?? []);
+/** Erases the file of each photo, attached or not, that is stored under one of these keys. */
+export async function erasePhotoFiles(files, keys) {
+	const ids = keys.flatMap((key) => key.match(/\/photo\/([^/]+)$/)?.[1] ?? []);
 	await Promise.all(ids.map((id) => files.remove(fileOf(id))));
 }
 

@@ -4,7 +4,9 @@ import { persist } from "zustand/middleware";
 import accountService from "../../services/accountService.js";
 import api, { pointApiAt } from "../../services/api.js";
 import { newId } from "../../services/device/ids.js";
+import { eraseAccount } from "../../services/eraseAccount.js";
 import { isUnauthorized } from "../../services/http.js";
+import signOuts from "../../services/signOuts.js";
 import { persistedAs } from "../../services/storage.js";
 import { loadAccountStores } from "./accountStore.js";
 import { startPhotos, stopPhotos } from "./usePhotoStore.js";
@@ -45,7 +47,10 @@ function createSession(set, get) {
 			]);
 			if (!get().deviceId) set({ deviceId: newId() });
 			await enter(token ? get().account : null);
+			signOuts.send(services);
 		},
+
+		requestCode: (email) => accountService.requestCode({ email, deviceId: get().deviceId }),
 
 		async signIn({ email, code }) {
 			const reply = await accountService.verifyCode({ email, code, deviceId: get().deviceId });
@@ -67,9 +72,22 @@ function createSession(set, get) {
 		},
 
 		async signOut() {
-			// Signing out works offline: the server is told if it can be reached.
-			accountService.signOut().catch(() => {});
-			await get().clear();
+			await signOuts.add(services, token).finally(() => get().clear());
+			signOuts.send(services);
+		},
+
+		async deleteAccount() {
+			const { account, clear } = get();
+			await accountService.deleteAccount();
+			await clear();
+			await eraseAccount(services, account, "account");
+		},
+
+		/** Follows a 401, which says so if the account or its business was deleted on another phone. */
+		async endWith({ message, details }) {
+			const { account, clear } = get();
+			await clear(message);
+			if (details.deleted) await eraseAccount(services, account, details.deleted);
 		},
 	};
 }
@@ -84,17 +102,19 @@ const useSessionStore = create(
 
 useSyncStore.subscribe(({ error }, before) => {
 	if (error && error !== before.error && isUnauthorized(error))
-		useSessionStore.getState().clear(error.message);
+		useSessionStore.getState().endWith(error);
 });
 
 // A member's 401 is left for sync to meet, as it offers the unsent sales before the session ends.
 api.interceptors.response.use(null, (error) => {
-	const { account, clear } = useSessionStore.getState();
+	const { account, endWith } = useSessionStore.getState();
 	if (isUnauthorized(error) && account) {
 		if (account.businessId) wakeSync();
-		else clear(error.message);
+		else endWith(error);
 	}
 	throw error;
 });
+
+export const sendSignOuts = () => services && signOuts.send(services);
 
 export default useSessionStore;

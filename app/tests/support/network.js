@@ -1,16 +1,21 @@
 /** The phone's XMLHttpRequest, answered from a stall in memory. Nothing leaves the process. */
 import { gunzipSync } from "node:zlib";
 import { matchesFilter } from "@awning/core/sync/history.js";
+import { PROTOCOL } from "@awning/core/sync/protocol.js";
 
 export const API_URL = "https://awning.test";
 
-/** `answers` maps "METHOD /path" to a reply, or to a function that gives one or drops the call. */
-export const network = { isDown: false, requests: [], answers: {}, server: null };
+/**
+ * `answers` maps "METHOD /path" to a reply, or to a function that gives one or drops the call.
+ * A `refusal`, as `{ status, error }`, answers every call.
+ */
+export const network = { isDown: false, refusal: null, requests: [], answers: {}, server: null };
 
 export const requestsTo = (call) => network.requests.filter((request) => request.call === call);
 
 function answer(request) {
-	const { server, answers } = network;
+	const { server, answers, refusal } = network;
+	if (refusal) return { protocol: PROTOCOL, error: refusal.error };
 	const [, area, kind, id] = request.call.split("/");
 	if (area === "history") {
 		const records = server.records();
@@ -47,7 +52,10 @@ globalThis.XMLHttpRequest = class {
 		network.requests.push(request);
 		const reply = await (network.isDown ? null : answer(request));
 		if (!reply) return this.onerror();
-		Object.assign(this, { status: 200, responseText: JSON.stringify(reply) });
+		Object.assign(this, {
+			status: network.refusal?.status ?? 200,
+			responseText: JSON.stringify(reply),
+		});
 		return this.onloadend();
 	}
 };

@@ -92,7 +92,7 @@ beforeEach(() => {
 	jest.useFakeTimers();
 	setWindow(390, 844);
 	useLinkingURL.mockReturnValue(null);
-	Object.assign(network, { isDown: false, requests: [] });
+	Object.assign(network, { isDown: false, refusal: null, requests: [] });
 	complaints = [];
 	for (const level of ["error", "warn"]) {
 		jest.spyOn(console, level).mockImplementation((...words) => complaints.push(format(...words)));

@@ -3,16 +3,16 @@ import { signInSchema } from "@awning/core/team/accounts.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { useBackButton } from "../../../hooks/navigation/useBackButton.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
-import accountService from "../../../services/accountService.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
 import { Button, FormField, Row, Text, toast } from "../../ui/index.js";
 import SubmitButton from "./SubmitButton.jsx";
 
 export default function CodeForm({ email, onBack }) {
 	const signIn = useSessionStore((state) => state.signIn);
+	const requestCode = useSessionStore((state) => state.requestCode);
 	const form = useSchemaForm(signInSchema, { email, code: "" }, signIn, { inline: true });
 	const [resend, isResending] = useAction(async () => {
-		await accountService.requestCode(email);
+		await requestCode(email);
 		toast("A new code is on its way.");
 	});
 	useBackButton(onBack);

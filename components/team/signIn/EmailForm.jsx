@@ -1,16 +1,17 @@
 /** The first step of signing in: where to send the code. */
 import { addressSchema } from "@awning/core/team/accounts.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
-import accountService from "../../../services/accountService.js";
+import useSessionStore from "../../../src/stores/useSessionStore.js";
 import { FormField } from "../../ui/index.js";
 import SubmitButton from "./SubmitButton.jsx";
 
 export default function EmailForm({ email, onSent }) {
+	const requestCode = useSessionStore((state) => state.requestCode);
 	const form = useSchemaForm(
 		addressSchema,
 		{ email },
 		async (values) => {
-			await accountService.requestCode(values.email);
+			await requestCode(values.email);
 			onSent(values.email);
 		},
 		{ inline: true },

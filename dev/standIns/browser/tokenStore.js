@@ -1,10 +1,10 @@
-/** The session token, in localStorage. */
-const KEY = "awning-dev.v1.token";
+/** The session token, or another secret by name, in localStorage. */
+const keyOf = (name = "token") => `awning-dev.v1.${name}`;
 
 const tokenStore = {
-	read: async () => localStorage.getItem(KEY),
-	write: async (token) => localStorage.setItem(KEY, token),
-	clear: async () => localStorage.removeItem(KEY),
+	read: async (name) => localStorage.getItem(keyOf(name)),
+	write: async (token, name) => localStorage.setItem(keyOf(name), token),
+	clear: async (name) => localStorage.removeItem(keyOf(name)),
 };
 
 export default tokenStore;
