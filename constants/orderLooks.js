@@ -1,5 +1,7 @@
 /** How an order's stage, payment method and what was given back are shown. */
+import { methodKey, methodName } from "@awning/core/sales/payments.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { SPLIT } from "@awning/core/sales/shares.js";
 
 export const METHOD_ICONS = {
 	cash: "cash-outline",
@@ -7,11 +9,15 @@ export const METHOD_ICONS = {
 	bank: "business-outline",
 };
 
-export const METHOD_OPTIONS = Object.entries(PAY_METHODS).map(([value, label]) => ({
-	value,
-	label,
-	icon: METHOD_ICONS[value],
-}));
+export const methodOption = (method) => ({
+	value: methodKey(method),
+	label: methodName(method),
+	icon: METHOD_ICONS[method.kind],
+});
+
+export const METHOD_OPTIONS = Object.keys(PAY_METHODS).map((kind) => methodOption({ kind }));
+
+export const SPLIT_OPTION = { value: SPLIT, label: "Split", icon: "git-branch-outline" };
 
 export const STATUS_LOOKS = {
 	queued: { tone: "accent", icon: "time-outline" },

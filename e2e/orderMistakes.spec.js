@@ -52,6 +52,7 @@ test("staff undo a void with no signal, and the order is back in the queue and t
 	const records = await owner.records();
 	expect(records.all("tillTotal")[0].figures).toEqual({
 		orders: "1",
+		sales: "3",
 		methods: { cash: { orders: "1", sales: "3" } },
 	});
 	expect([records.all("order")[0].log.length, await owner.cups()]).toEqual([4, "8"]);

@@ -4,9 +4,11 @@ import LocationPricesScreen from "../../components/screens/team/LocationPricesSc
 import LocationScreen from "../../components/screens/team/LocationScreen.jsx";
 import LocationsScreen from "../../components/screens/team/LocationsScreen.jsx";
 import MemberScreen from "../../components/screens/team/MemberScreen.jsx";
+import PaymentsScreen from "../../components/screens/sales/PaymentsScreen.jsx";
 import PlanScreen from "../../components/screens/team/PlanScreen.jsx";
 import StaffScreen from "../../components/screens/team/StaffScreen.jsx";
 import SettingsScreen from "../../components/screens/team/SettingsScreen.jsx";
+import TaxScreen from "../../components/screens/sales/TaxScreen.jsx";
 
 export default [
 	{ name: "Staff", title: "Staff", component: StaffScreen, right: "owner" },
@@ -20,6 +22,8 @@ export default [
 		component: LocationPricesScreen,
 		right: "owner",
 	},
+	{ name: "Payments", title: "Payments", component: PaymentsScreen, right: "owner" },
+	{ name: "Tax", title: "Tax", component: TaxScreen, right: "owner" },
 	{ name: "Plan", title: "Plan", component: PlanScreen, right: "owner" },
 	{ name: "Settings", title: "Settings", component: SettingsScreen },
 ];

@@ -54,6 +54,8 @@ const ROUTES = {
 	Locations: { shows: ["2 of 3 locations", "Old Town"] },
 	Location: { params: { locationId: "main" }, shows: ["Offered here: 8 of 8"] },
 	LocationPrices: { shows: ["Limeade", "$3.00"], chip: "Old Town" },
+	Payments: { shows: ["Always offered", "Tips"] },
+	Tax: { shows: ["No tax is recorded"] },
 	Plan: { shows: ["Your plan", "Move down to Free"] },
 	Settings: { shows: ["Night Owl", "US dollar (USD)"] },
 };

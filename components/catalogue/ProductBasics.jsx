@@ -5,6 +5,7 @@ import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import CategoryField from "../fields/CategoryField.jsx";
 import { FormField, TextField } from "../ui/index.js";
+import TaxField from "./TaxField.jsx";
 
 function NameField({ productId, category, error, ...input }) {
 	const records = useRecords("product");
@@ -44,6 +45,7 @@ export default function ProductBasics({ form: { control, setFocus, clearErrors }
 				label="Category"
 				onChange={() => clearErrors("name")}
 			/>
+			<FormField control={control} name="taxRateId" as={TaxField} label="Tax" />
 		</>
 	);
 }

@@ -13,14 +13,16 @@ import { marginTone } from "./wording.js";
 import RecipeLine from "./RecipeLine.jsx";
 import TargetPrice from "./TargetPrice.jsx";
 
-function Figures({ draft: { batchCost, cost, margin }, price, madeItem }) {
+function Figures({ draft: { batchCost, cost, netPrice, margin }, price = null, madeItem }) {
 	const format = useFormat();
 	const figure = (label, value, print) => ({ label, value: value ? print(value) : "–" });
 	const each = madeItem
 		? [figure(`Cost per ${madeItem.unit}`, cost, format.unitCost)]
 		: [
 				figure("Per-item cost", cost, format.money),
-				figure("Selling price", price, format.money),
+				netPrice === price
+					? figure("Selling price", price, format.money)
+					: figure("Price without tax", netPrice, format.money),
 				{ ...figure("Margin", margin, format.percent), tone: margin ? marginTone(margin) : "text" },
 			];
 	return <FigureStrip figures={[figure("Batch cost", batchCost, format.money), ...each]} />;
@@ -35,6 +37,7 @@ export default function RecipeFields({
 	prefix = "",
 	madeItem,
 	price,
+	taxRateId,
 	soldItemId,
 	onUsePrice,
 }) {
@@ -48,7 +51,7 @@ export default function RecipeFields({
 	const draft = costDraft(
 		records,
 		{ yield: made, lines },
-		{ price, soldItemId, madeItemId: madeItem?.id },
+		{ price, taxRateId, soldItemId, madeItemId: madeItem?.id },
 	);
 	const figures = new Map(lines.map(({ itemId }, index) => [itemId, draft.lines[index]]));
 	const isFull = fields.length >= LIMITS.lines;
@@ -97,7 +100,7 @@ export default function RecipeFields({
 			<FormField control={control} name={yieldName} label="Batch yield" {...yieldInput} />
 			<Figures draft={draft} price={price} madeItem={madeItem} />
 			{draft.cost && isPositive(draft.cost) && madeItem?.kind !== "prepared" ? (
-				<TargetPrice cost={draft.cost} price={price} onUse={onUsePrice} />
+				<TargetPrice cost={draft.cost} price={price} taxRateId={taxRateId} onUse={onUsePrice} />
 			) : null}
 		</Stack>
 	);

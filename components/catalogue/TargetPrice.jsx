@@ -1,20 +1,19 @@
 /** The price that a target margin needs. */
 import { useState } from "react";
-import { priceForMargin } from "@awning/core/catalogue/costing.js";
 import { compare } from "@awning/core/base/decimal.js";
-import { targetMarginSchema } from "@awning/core/catalogue/recipeDraft.js";
+import { targetMarginSchema, targetPrice } from "@awning/core/catalogue/recipeDraft.js";
 import { useBusiness } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { Button, FieldFrame, LedgerRow, Row, Stack, Stepper, Text } from "../ui/index.js";
 
 const USUAL_MARGIN = "70";
 
-export default function TargetPrice({ cost, price, onUse }) {
+export default function TargetPrice({ cost, price, taxRateId, onUse }) {
 	const format = useFormat();
-	const { currency } = useBusiness();
+	const business = useBusiness();
 	const [typed, setTyped] = useState(USUAL_MARGIN);
 	const { data: margin, error } = targetMarginSchema.safeParse(typed);
-	const needed = margin && priceForMargin(cost, margin, currency);
+	const needed = margin && targetPrice({ cost, taxRateId }, margin, business);
 	// A price cut is offered only to someone who has asked for a margin of their own.
 	const isWorthOffering =
 		needed && needed !== price && (typed !== USUAL_MARGIN || compare(needed, price ?? 0) > 0);

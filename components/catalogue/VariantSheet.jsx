@@ -79,6 +79,7 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 					control={control}
 					prefix="recipe."
 					price={price}
+					taxRateId={base.taxRateId}
 					soldItemId={base.soldItemId}
 					onUsePrice={base.price && setPrice}
 				/>

@@ -25,3 +25,9 @@ export function marginWords(rows, format) {
 		tone: margins.every(isPositive) ? "success" : "error",
 	};
 }
+
+/** "VAT 20%", or "VAT 0%, eat in 20%" */
+export function rateWords({ name, percent, eatInPercent }, { number }) {
+	const usual = `${name} ${number(percent)}%`;
+	return eatInPercent === null ? usual : `${usual}, eat in ${number(eatInPercent)}%`;
+}

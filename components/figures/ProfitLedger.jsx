@@ -4,6 +4,11 @@ import { useFormat } from "../../hooks/data/useFormat.js";
 import { Card, Divider, LedgerRow } from "../ui/index.js";
 
 const COGS = "Estimated cost of goods sold (COGS)";
+const OCCASIONAL = {
+	fees: "Payment fees",
+	writtenOff: "Debts written off",
+	depositsKept: "Plus deposits kept",
+};
 
 /** `summary` comes from `summarize`. */
 export default function ProfitLedger({ summary }) {
@@ -18,6 +23,7 @@ export default function ProfitLedger({ summary }) {
 	const salesHint = [
 		mention("After", { "of discounts": discounts, "of refunds": refunds }),
 		mention("With", { imported }),
+		mention("Without", { "of tax": summary.tax, "of tips": summary.tips }),
 	];
 	const profitHint =
 		summary.uncostedPercent > 0 &&
@@ -39,6 +45,11 @@ export default function ProfitLedger({ summary }) {
 				value={format.money(expenses)}
 				hint={mention("With", { "of market fees and pay": summary.marketCosts })}
 			/>
+			{Object.entries(OCCASIONAL).map(([key, label]) =>
+				isZero(summary[key]) ? null : (
+					<LedgerRow key={key} label={label} value={format.money(summary[key])} />
+				),
+			)}
 			<Divider />
 			<LedgerRow
 				total

@@ -6,15 +6,15 @@ import { Button, Notice, Row, Stack } from "../ui/index.js";
 
 const UNREADABLE = "That can't be opened as a photo. Take another, or choose a different one.";
 
-/** `onPick` gets the `{ uri }` of a shrunk JPEG. With `primary`, the camera is the main action. */
-export default function PhotoChooser({ onPick, primary, disabled }) {
+/** `onPick` gets a JPEG, shrunk to any `format` given. With `primary`, the camera is the main action. */
+export default function PhotoChooser({ onPick, format, primary, disabled }) {
 	const { photos } = useServices();
 	const [source, setSource] = useState(null);
 	const [problem, setProblem] = useState(null);
 	const [pick, busy] = useAction(async (from) => {
 		setSource(from);
 		setProblem(null);
-		const photo = await photos.pick(from).catch((error) => {
+		const photo = await photos.pick(from, format).catch((error) => {
 			setProblem(error?.code === "camera-denied" ? error.message : UNREADABLE);
 		});
 		if (photo) await onPick(photo);

@@ -61,6 +61,7 @@ export const signedAmount = number({ most: LIMITS.amount, least: "any" });
 export const quantity = number({ most: LIMITS.quantity });
 export const positiveQuantity = number({ most: LIMITS.quantity, least: "positive" });
 export const signedQuantity = number({ most: LIMITS.quantity, least: "any" });
+export const percent = number({ most: 100 });
 
 /** A count of whole things, as a JavaScript number. A form may hand it over as text. */
 export const wholeNumber = (least) =>

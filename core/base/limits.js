@@ -7,6 +7,8 @@ export const LIMITS = {
 	noteLength: 1000,
 	lines: 200,
 	payments: 20,
+	methodsOrRates: 20,
+	qrCharacters: 200_000,
 	countLines: 2000,
 	recipeDepth: 10,
 	quantity: 1e9,
@@ -46,6 +48,7 @@ export const RECORD_LIMITS = {
 	level: { name: "stock levels", records: 50_000 },
 	event: { name: "events", records: 3000, bytes: 4 * MEGABYTE },
 	eventPlan: { name: "saved plans", records: 3000, bytes: 16 * MEGABYTE },
+	paymentQr: { name: "QR codes", records: LIMITS.methodsOrRates },
 	heldSale: { name: "sales held for the owner", records: 20_000, bytes: 24 * MEGABYTE },
 };
 

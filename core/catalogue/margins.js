@@ -1,25 +1,28 @@
 /** Each product's price, cost and margin. Reads products, recipes and items. */
 import { variantsOf } from "./choices.js";
 import { marginOf, productCost, unitCosts } from "./costing.js";
-import { saleLine } from "./products.js";
+import { netPriceOf, saleLine } from "./products.js";
 import { derivedFrom } from "../records/derived.js";
 import { remember } from "../base/remember.js";
 
 /**
  * The `{ id, productId, variantId, name, price, cost, margin }` of a product or its variant. `cost`
  * and `margin` are null while it has no cost yet. Without a `locationId`, the price is the usual one.
+ * The margin is on the `netPrice`, which leaves out the tax of a takeaway sale.
  */
 export function marginFor(records, product, { variantId = null, locationId, costOf }) {
 	const line = saleLine(product, { variantId }, locationId, records.business);
 	const cost = productCost(records, line, costOf);
+	const netPrice = netPriceOf(product, line.unitPrice, records.business);
 	return {
 		id: variantId ?? product.id,
 		productId: product.id,
 		variantId,
 		name: line.variantName ? `${product.name} (${line.variantName})` : product.name,
 		price: line.unitPrice,
+		netPrice,
 		cost,
-		margin: marginOf(line.unitPrice, cost),
+		margin: marginOf(netPrice, cost),
 	};
 }
 

@@ -14,6 +14,7 @@ const BLANK = {
 	name: "",
 	category: "",
 	basePrice: "",
+	taxRateId: null,
 	itemId: null,
 	availableAt: null,
 	variants: [],
@@ -35,6 +36,7 @@ export function productFormValues(records, known, { locationIds, spell }) {
 		name,
 		category,
 		basePrice: basePrice && spell(basePrice),
+		taxRateId: product.taxRateId,
 		itemId,
 		recipe,
 		variants: product.variants.map((variant) => ({
@@ -114,10 +116,10 @@ export function productCommands(records, { prices, ...product }) {
 	];
 }
 
-/** What a half-typed product gives its variants: its price, recipe and finished item. */
+/** What a half-typed product gives its variants: its price, tax, recipe and finished item. */
 export function productBase(typed) {
-	const { basePrice, recipe, itemId } = switchedOn(typed);
-	return { price: typedPrice(basePrice), recipe, soldItemId: itemId };
+	const { basePrice, taxRateId, recipe, itemId } = switchedOn(typed);
+	return { price: typedPrice(basePrice), taxRateId, recipe, soldItemId: itemId };
 }
 
 /** The `{ price, cost, margin }` of a variant of `productBase`, or of the product without one. */

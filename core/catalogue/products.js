@@ -1,7 +1,7 @@
 /** What a product costs a customer at a location, and which choices it allows. */
 import { max, sum } from "../base/decimal.js";
 import { hasFeature } from "../team/plans.js";
-import { taxRateOf } from "./taxRates.js";
+import { taxRateOf, withoutTax } from "./taxRates.js";
 
 /** A product whose `availableAt` is null is offered everywhere, at later stalls too. */
 export const isOfferedAt = (product, locationId) =>
@@ -18,6 +18,10 @@ export function basePriceAt(product, locationId, business) {
 	const local = product.locationPrices.find((price) => price.locationId === locationId);
 	return local && hasFeature(business, "locationPrices") ? local.price : product.basePrice;
 }
+
+/** What a business keeps of a product's `price`, once any tax within it is paid. */
+export const netPriceOf = (product, price, business) =>
+	withoutTax(price, taxRateOf(product, business), business.currency);
 
 /** A line for `order.sell`, which freezes the names and prices of a choice. */
 export function saleLine(product, { variantId, optionIds = [], qty = 1 }, locationId, business) {

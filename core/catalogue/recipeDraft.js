@@ -1,8 +1,10 @@
 /** What a recipe costs while it is being typed. A figure that can't be known yet is null. */
-import { marginOf, unitCosts } from "./costing.js";
+import { marginOf, priceForMargin, unitCosts } from "./costing.js";
 import { compare, divide, multiply, percentOf, sum } from "../base/decimal.js";
 import { amount, positiveQuantity, quantity } from "../base/fields.js";
+import { netPriceOf } from "./products.js";
 import { whyCircular } from "./recipes.js";
+import { taxRateOf, withTax } from "./taxRates.js";
 
 /** Saving a recipe with no lines removes it. */
 export const NO_RECIPE = { yield: "1", lines: [] };
@@ -11,6 +13,12 @@ export const targetMarginSchema = quantity.refine(
 	(margin) => compare(margin, 100) < 0,
 	"Must be under 100.",
 );
+
+/** The menu price at which a product keeps `margin` percent, once any tax within it is paid. */
+export function targetPrice({ cost, taxRateId }, margin, business) {
+	const kept = priceForMargin(cost, margin, business.currency);
+	return withTax(kept, taxRateOf({ taxRateId }, business), business.currency);
+}
 
 export const typedPrice = (text) => amount.safeParse(text).data ?? null;
 const typedQuantity = (text) => positiveQuantity.safeParse(text).data ?? null;
@@ -26,7 +34,11 @@ export function recipeDraftOf(records, targetId) {
  * item that a product takes beside its recipe. Only saved recipes are followed, and those have no
  * cycle, so a draft with one can't loop.
  */
-export function costDraft(records, recipe, { price = null, madeItemId, soldItemId } = {}) {
+export function costDraft(
+	records,
+	recipe,
+	{ price = null, taxRateId, madeItemId, soldItemId } = {},
+) {
 	const costOf = unitCosts(records);
 	const lines = recipe.lines.map(({ itemId, qty }) => {
 		const circular = madeItemId ? whyCircular(records, madeItemId, itemId) : null;
@@ -43,6 +55,7 @@ export function costDraft(records, recipe, { price = null, madeItemId, soldItemI
 		...(soldItemId ? [costOf(soldItemId)] : []),
 	];
 	const cost = parts.length === 0 || parts.includes(null) ? null : sum(parts);
+	const netPrice = price && netPriceOf({ taxRateId }, price, records.business);
 	return {
 		lines: lines.map((line) => ({
 			circular: line.circular,
@@ -51,6 +64,7 @@ export function costDraft(records, recipe, { price = null, madeItemId, soldItemI
 		})),
 		batchCost,
 		cost,
-		margin: price && marginOf(price, cost),
+		netPrice,
+		margin: price && marginOf(netPrice, cost),
 	};
 }

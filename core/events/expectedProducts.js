@@ -1,7 +1,7 @@
 /** The products of an event's plan: how many of each to expect, and the stock that one takes. */
 import { divide, isPositive, max, multiply, round, subtract, sum } from "../base/decimal.js";
 import { stockUsedBy, unitCosts, valueOf } from "../catalogue/costing.js";
-import { basePriceAt, isOfferedAt, optionsOf } from "../catalogue/products.js";
+import { basePriceAt, isOfferedAt, netPriceOf, optionsOf } from "../catalogue/products.js";
 import { sumFigures } from "../records/tally.js";
 import { isPerishable } from "../stock/stock.js";
 import { LIKELY_DEVIATIONS, likelyRange } from "./suggestion.js";
@@ -70,7 +70,7 @@ export function expectedProducts(records, { locationId }, { estimate, suggestion
 		if (!knowsSwing || perishable.length === 0) return 0;
 		const price = isPositive(mix.qty ?? 0)
 			? divide(mix.sales ?? 0, mix.qty)
-			: basePriceAt(product, locationId, records.business);
+			: netPriceOf(product, basePriceAt(product, locationId, records.business), records.business);
 		const margin = subtract(price, valueOf(uses, costOf));
 		return deviationsToMake(margin, valueOf(Object.fromEntries(perishable), costOf));
 	}

@@ -3,7 +3,7 @@ import { eachInSteps, groupRows } from "./csv/steps.js";
 import { add, multiply, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
 import { nameKey } from "../base/fold.js";
-import { basePriceAt } from "../catalogue/products.js";
+import { basePriceAt, netPriceOf } from "../catalogue/products.js";
 import {
 	indexProducts,
 	keepsRecipeCost,
@@ -153,7 +153,13 @@ export function* previewSales(records, sales, choices, locationId) {
 				? add(basePriceAt(product, locationId, business), variant?.priceDelta ?? 0)
 				: (name.price ?? 0);
 		const { qty, cost } = row;
-		const total = row.total ?? roundMoney(multiply(menuPrice(), qty), business.currency);
+		const total =
+			row.total ??
+			netPriceOf(
+				product ?? {},
+				roundMoney(multiply(menuPrice(), qty), business.currency),
+				business,
+			);
 		rows.push({ ...unsold(row), productId: product?.id, variantId: variant?.id, qty, total, cost });
 	});
 	const byDay = yield* sumByDay(rows, [0.5, 1]);

@@ -15,6 +15,7 @@ export const KINDS = {
 	level: { noun: "stock level" },
 	event: { noun: "event" },
 	eventPlan: { noun: "saved plan" },
+	paymentQr: { noun: "QR code" },
 	heldSale: { noun: "held sale" },
 	dayTotal: { noun: "day", localDays: MONTH_DAYS },
 	tillTotal: { noun: "day", localDays: MONTH_DAYS },
@@ -37,6 +38,9 @@ export const isHistory = (kind) => Boolean(KINDS[kind]?.localDays);
 
 /** The first day of a history kind that a phone keeps. */
 export const localStart = (kind, today) => lastDays(KINDS[kind].localDays, today).from;
+
+/** The day by which a phone keeps a record: an order stays while money moved on it lately. */
+export const keptDayOf = (record) => record.lastDay ?? record.day;
 
 export const levelId = (itemId, locationId) => `${itemId}:${locationId}`;
 export const totalId = (locationId, day) => `${locationId}:${day}`;

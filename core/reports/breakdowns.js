@@ -2,6 +2,7 @@
 import { isZero, percentOf, sum } from "../base/decimal.js";
 import { groupBy } from "../base/groupBy.js";
 import { methodName, methodOfKey } from "../sales/payments.js";
+import { taxLabel } from "../sales/tax.js";
 import { seatHolders } from "../team/team.js";
 import { largestFirst } from "./ranking.js";
 import { summarize } from "./summary.js";
@@ -54,23 +55,41 @@ export function salesByCategory(products) {
 	return ranked(sumById(entries, ["qty", "sales"]).map((row) => ({ ...row, name: row.id })));
 }
 
+const withMethod = (row) => ({ ...row, name: methodName(methodOfKey(row.id)) });
+const withMember = (records) => (row) => ({
+	...row,
+	name: records.get("member", row.id)?.name ?? "Former staff",
+});
+
+/** Here `sales` is what was paid towards orders, tax included, and each row has its `fees`. */
 export const salesByMethod = (dayTotals) =>
 	withImported(
-		sumBranch(dayTotals, "methods").map((row) => ({
-			...row,
-			name: methodName(methodOfKey(row.id)),
-		})),
+		sumBranch(dayTotals, "methods", ["orders", "sales", "fees"]).map(withMethod),
 		dayTotals,
 	);
 
 export const salesByStaff = (records, dayTotals) =>
-	withImported(
-		sumBranch(dayTotals, "staff").map((row) => ({
-			...row,
-			name: records.get("member", row.id)?.name ?? "Former staff",
-		})),
-		dayTotals,
-	);
+	withImported(sumBranch(dayTotals, "staff").map(withMember(records)), dayTotals);
+
+/** `{ id, name, tips }` rows, `byMethod` and `bySeller`. It takes day totals or till totals. */
+export function tipsIn(records, totals) {
+	const tipped = (branch) =>
+		largestFirst(
+			sumBranch(totals, branch, ["tips"]).filter(({ tips }) => !isZero(tips)),
+			"tips",
+		);
+	return {
+		byMethod: tipped("methods").map(withMethod),
+		bySeller: tipped("staff").map(withMember(records)),
+	};
+}
+
+/** `{ id, name, sales, tax }` for each rate, after refunds. It takes day totals or till totals. */
+export const taxByRate = (totals) =>
+	largestFirst(sumBranch(totals, "taxes", ["sales", "tax"]), "tax").map((row) => ({
+		...row,
+		name: taxLabel(row.id),
+	}));
 
 /** How far into the business day an hour of the clock comes: 01:00 is after 23:00. */
 export const hoursIntoDay = (hour, { dayStart }) => (hour - dayStart.slice(0, 2) + 24) % 24;

@@ -2,7 +2,7 @@
 import { CURRENCIES } from "../base/currencies.js";
 import { add, divide, isPositive, max, multiply, roundUp, subtract, sum } from "../base/decimal.js";
 import { unitCosts, valueOf } from "../catalogue/costing.js";
-import { basePriceAt } from "../catalogue/products.js";
+import { basePriceAt, netPriceOf } from "../catalogue/products.js";
 import { costsOn, ownTotals } from "../events/marketCosts.js";
 import { summarize } from "./summary.js";
 
@@ -32,7 +32,8 @@ export function breakEvenSales(records, event, dayTotals, { sales, profit, expen
 function oneOfEach(records, { locationId }, expected) {
 	const costOf = unitCosts(records);
 	return expected.map(({ product, uses, costed }) => {
-		const sales = basePriceAt(product, locationId, records.business);
+		const { business } = records;
+		const sales = netPriceOf(product, basePriceAt(product, locationId, business), business);
 		return {
 			figures: { orders: 1, sales, cost: valueOf(uses, costOf), uncosted: costed ? 0 : sales },
 		};

@@ -91,7 +91,7 @@ export function thinBestSellers(records, sold) {
 	const best = costed.filter(({ rank, qty }) => rank < BEST_SELLERS && qty >= LEAST_SOLD);
 	if (best.length === 0) return null;
 	const total = (key) => sum(costed.map(({ row, qty }) => multiply(row[key], qty)));
-	const usual = marginOf(total("price"), total("cost"));
+	const usual = marginOf(total("netPrice"), total("cost"));
 	return best
 		.map(({ row, ...seller }) => ({ ...row, ...seller, usual }))
 		.filter(({ margin }) => margin < THIN_MARGIN || compare(add(margin, THIN_GAP), usual) <= 0);

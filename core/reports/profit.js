@@ -13,9 +13,21 @@ export const ratiosOf = ({ sales, imported, orders, cogs, profit }, currency) =>
 });
 
 /** All that stands between sales and profit, as `{ id, name, amount, share }` of sales. */
-export function costsOf({ sales, cogs, waste, expensesByCategory }) {
-	const names = { goods: "Ingredients and packaging", waste: "Waste", ...EXPENSE_CATEGORIES };
-	const rows = Object.entries({ goods: subtract(cogs, waste), waste, ...expensesByCategory })
+export function costsOf({ sales, cogs, waste, fees, writtenOff, expensesByCategory }) {
+	const names = {
+		goods: "Ingredients and packaging",
+		waste: "Waste",
+		paymentFees: "Payment fees",
+		writtenOff: "Debts written off",
+		...EXPENSE_CATEGORIES,
+	};
+	const rows = Object.entries({
+		goods: subtract(cogs, waste),
+		waste,
+		paymentFees: fees,
+		writtenOff,
+		...expensesByCategory,
+	})
 		.filter(([, amount]) => !isZero(amount))
 		.map(([id, amount]) => ({ id, name: names[id], amount, share: percentOf(amount, sales) }));
 	return largestFirst(rows, "amount");

@@ -4,6 +4,7 @@ import { LIMITS } from "../base/limits.js";
 import { chargeFor } from "./charged.js";
 import { ownDiscountOn } from "./orders.js";
 import { priceOrder } from "./pricing.js";
+import { rateCharged, taxesOf } from "./tax.js";
 import { isSoldOutAt } from "../catalogue/products.js";
 import { Refusal } from "../base/refusal.js";
 
@@ -36,6 +37,14 @@ export const mostOf = (line, product, locationId) =>
 	product && isSoldOutAt(product, locationId) ? line.qty : LIMITS.quantity;
 
 export const priceCart = (cart, currency) => priceOrder({ ...cart, currency });
+
+export const taxesOfCart = (cart, currency) =>
+	taxesOf(
+		priceCart(cart, currency).lines.map((priced, index) => ({
+			...priced,
+			taxRate: rateCharged(cart.lines[index], cart),
+		})),
+	);
 
 /** A line's `discount` as an amount, and its `total` after that. */
 export const priceLine = (line, currency) => priceOrder({ lines: [line], currency }).lines[0];

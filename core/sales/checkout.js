@@ -1,11 +1,16 @@
 /** Taking a payment: the cash that is likely to be handed over, its change, and an earlier date. */
 import { CURRENCIES } from "../base/currencies.js";
-import { compare, divide, multiply, roundUp, subtract } from "../base/decimal.js";
+import { businessDay } from "../base/days.js";
+import { add, compare, divide, isPositive, multiply, roundUp, subtract } from "../base/decimal.js";
 import { amount } from "../base/fields.js";
+import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
+import { historyStart } from "../team/plans.js";
+import { mainPayment, moneyOf, paymentBy, sumOf } from "./payments.js";
 import { changeFrom } from "./pricing.js";
 
 const QUICK_TENDERS = 4;
+const TIP_PERCENTS = [10, 15, 20];
 
 /** The round sums above a total that a customer is likely to pay with, smallest first. */
 export function quickTenders(total, currency) {
@@ -29,6 +34,67 @@ export function readTender(typed, total, currency) {
 	return change === null ? { tendered, short: subtract(total, tendered) } : { tendered, change };
 }
 
+/** `{ percent, tip }` for the usual tips on a total. */
+export const quickTips = (total, currency) =>
+	TIP_PERCENTS.map((percent) => ({
+		percent,
+		tip: roundMoney(divide(multiply(total, percent), 100), currency),
+	}));
+
+/** Reads a typed tip, where a blank is none. Gives the `tip`, and any `error`. */
+export function readTip(typed, currency) {
+	const { data = "0", error } = amount.safeParse(typed.trim() || 0);
+	return { tip: roundMoney(data, currency), error: error?.issues[0].message };
+}
+
+/** What a sale says of its payments. A lone one with nothing but an amount needs only its kind. */
+export function paidBy(payments) {
+	const { kind, amount: _amount, ...details } = mainPayment(payments);
+	const isPlain = payments.length === 1 && Object.keys(details).length === 0;
+	return isPlain ? { payMethod: kind } : { payMethod: kind, payments };
+}
+
+export const paidExactly = (method, total, business) =>
+	paidBy([paymentBy(method, { amount: total }, business)]);
+
+/**
+ * Reads a payment as it is typed, after the `earlier` parts of a split. Gives what is `due` of the
+ * total, the `payment` that would settle it, the money `toCollect` for that and its `tender`. With
+ * enough it has the sale's details in `paid`, and with too little, the `part` that could be taken.
+ */
+export function readCheckout({ earlier, method, received, tip, reference }, total, business) {
+	const due = subtract(total, sumOf(earlier, "amount"));
+	const payment = paymentBy(method, { amount: due, tip, reference }, business);
+	const toCollect = moneyOf(payment);
+	const tender = readTender(received, toCollect, business.currency);
+	const read = { due, payment, toCollect, tender };
+	if (tender.error) return read;
+	if (tender.short) {
+		const isPart = isPositive(tender.tendered) && compare(tender.tendered, due) < 0;
+		if (!isPart || earlier.length + 1 >= LIMITS.payments) return read;
+		const unrounded = { ...business, cashRounding: null };
+		return { ...read, part: paymentBy(method, { amount: tender.tendered, reference }, unrounded) };
+	}
+	const paid = paidBy([...earlier, payment]);
+	if (method.kind === "cash") {
+		const earlierCash = sumOf(
+			earlier.filter(({ kind }) => kind === "cash"),
+			"amount",
+		);
+		return { ...read, paid: { ...paid, tendered: add(earlierCash, tender.tendered) } };
+	}
+	if (!isPositive(tender.change)) return { ...read, paid };
+	return { ...read, tender: { error: "That is more than is left to pay." } };
+}
+
 /** Why a sale can't be backdated to a moment, or null when it can. */
 export const whyNotBackdated = (moment, now) =>
 	moment > now ? "A sale can't be dated in the future." : null;
+
+/** A sale from before the plan's history could never be opened again, not even to void it. */
+export function whyTooFarBack(moment, business, today) {
+	const firstDay = historyStart(business, today);
+	return firstDay && businessDay(moment, business) < firstDay
+		? "That is before your plan's history begins. Choose a later date."
+		: null;
+}

@@ -12,7 +12,7 @@ export const returnsSchema = field.listOf(
 	LIMITS.payments,
 );
 
-const debtClearedBy = (order, amount) => min(amount, debtOn(order));
+export const debtClearedBy = (order, amount) => min(amount, debtOn(order));
 
 /**
  * Another phone's refund can move each line's share by a coin. The money that left is a fact, so

@@ -74,4 +74,3 @@ export const orderDiscountOn = ({ total, paid, tax = "0", taxRate }) =>
 	subtract(taxRate?.included ? total : add(total, tax), paid);
 
 export const subtotalOf = (order) => sum(order.lines.map((line) => line.total));
-export const paidAfterRefunds = (order) => subtract(order.total, order.refunded);

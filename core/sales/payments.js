@@ -22,9 +22,15 @@ export const paymentSchema = z.object({
 	reference: text,
 });
 
-export const methodKey = ({ kind, name }) => namedKey(kind, name);
+/** A method that is named after its kind is that kind. */
+const ownName = ({ kind, name }) => (name === PAY_METHODS[kind] ? undefined : name);
+
+export const methodKey = (method) => namedKey(method.kind, ownName(method));
 
 export const methodName = ({ kind, name }) => name || PAY_METHODS[kind];
+
+/** "Cash + Card", or "" for no payments. */
+export const methodNames = (payments) => [...new Set(payments.map(methodName))].join(" + ");
 
 export function methodOfKey(key) {
 	const { head, name } = readKey(key);
@@ -54,18 +60,22 @@ export const mainPayment = (payments) =>
 const unlessZero = (figures) =>
 	Object.fromEntries(Object.entries(figures).filter(([, amount]) => !isZero(amount)));
 
-function roundingOn(amount, { kind }, { cashRounding }) {
-	if (kind !== "cash" || !cashRounding) return "0";
-	return subtract(multiply(round(divide(amount, cashRounding)), cashRounding), amount);
+function roundingOn(money, { kind }, { cashRounding, currency }) {
+	// The coin may have been chosen under another currency.
+	const coin = kind === "cash" ? roundMoney(cashRounding ?? 0, currency) : "0";
+	return isZero(coin) ? "0" : subtract(multiply(round(divide(money, coin)), coin), money);
 }
 
-/** `amount` given back by a method, with cash rounded to the smallest coin. */
-export const returnBy = (method, amount, business) => ({
+const byMethod = (method, amount, extras) => ({
 	kind: method.kind,
-	...(method.name && { name: method.name }),
+	...(ownName(method) && { name: method.name }),
 	amount,
-	...unlessZero({ rounding: roundingOn(amount, method, business) }),
+	...unlessZero(extras),
 });
+
+/** `amount` given back by a method, with cash rounded to the smallest coin. */
+export const returnBy = (method, amount, business) =>
+	byMethod(method, amount, { rounding: roundingOn(amount, method, business) });
 
 function feeOn(money, { feePercent, feeFixed }, currency) {
 	if (isZero(money)) return "0";
@@ -74,9 +84,9 @@ function feeOn(money, { feePercent, feeFixed }, currency) {
 
 /** `amount` taken by one of a business's methods, with its rounding and its fee. */
 export function paymentBy(method, { amount, tip = "0", reference }, business) {
-	const payment = { ...returnBy(method, amount, business), ...unlessZero({ tip }) };
-	const fee = feeOn(moneyOf(payment), method, business.currency);
-	return { ...payment, ...unlessZero({ fee }), ...(reference && { reference }) };
+	const rounding = roundingOn(add(amount, tip), method, business);
+	const fee = feeOn(moneyOf({ amount, tip, rounding }), method, business.currency);
+	return { ...byMethod(method, amount, { tip, rounding, fee }), ...(reference && { reference }) };
 }
 
 /** Whether a payment is whole coins, with no rounding but of cash, and comes to no less than 0. */

@@ -53,4 +53,4 @@ export const paidFor = (parts) => sum(parts.map((part) => part.paid));
 
 export const refundAmount = (order, picks) => paidFor(partsToRefund(order, picks));
 
-export const refundedOnLine = (order, index) => paidFor([...refundedParts(order, index).values()]);
+export const partsRefundedOf = (order, index) => [...refundedParts(order, index).values()];

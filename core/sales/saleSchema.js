@@ -24,10 +24,10 @@ export const discountSchema = z
 		path: ["value"],
 	});
 
-const taxRateSchema = z.object({
+const lineRateSchema = z.object({
 	name: label,
-	percent: field.quantity,
-	eatInPercent: field.quantity.optional(),
+	percent: field.percent,
+	eatInPercent: field.percent.optional(),
 	included: z.boolean(),
 });
 
@@ -47,7 +47,7 @@ const lineSchema = z.object({
 	qty: field.wholeNumber(1),
 	unitPrice: field.amount,
 	discount: discountSchema.nullable().default(null),
-	taxRate: taxRateSchema.optional(),
+	taxRate: lineRateSchema.optional(),
 	deal: z.object({ id: field.id, name: label, amountOff: field.amount }).optional(),
 	note: note.optional(),
 	// Of each one, whose `unitPrice` is already its weight at `weightPrice`.

@@ -12,6 +12,7 @@ import { remember } from "../base/remember.js";
 import { SAVED_KINDS, withNewerFields } from "../records/newerFields.js";
 import { requireRight, whyClosed, whyReadOnly, whyTooEarly } from "../team/rights.js";
 import cash from "../sales/commands/cash.js";
+import checkoutSettings from "../sales/commands/checkoutSettings.js";
 import events from "../events/commands/events.js";
 import eventPlans from "../events/commands/plans.js";
 import prepaid from "../expenses/commands/prepaid.js";
@@ -41,6 +42,7 @@ export const COMMANDS = {
 	...sell,
 	...orderChanges,
 	...queue,
+	...checkoutSettings,
 	...items,
 	...products,
 	...offers,
@@ -106,6 +108,6 @@ export function runCommand(draft, command, { memberId, now, lastSyncAt, approved
 	const context = { id, createdAt, at, day, member, business };
 	if (!approved) authorize(draft, definition, payload, context, lastSyncAt);
 	else if (definition.feature) requireFeature(business, definition.feature);
-	if (isNew) definition.checkNew?.(draft, payload);
+	if (isNew) definition.checkNew?.(draft, payload, context);
 	draft.attempt(() => definition.apply(draft, payload, context));
 }

@@ -3,6 +3,8 @@ import { z } from "zod";
 import { EXPENSE_CATEGORIES } from "../expenses/expenses.js";
 import * as field from "../base/fields.js";
 import { AUDIT_TOPICS } from "../records/auditLog.js";
+import { keptDayOf } from "../records/kinds.js";
+import { paymentsOf } from "../sales/payments.js";
 import { PAY_METHODS } from "../sales/pricing.js";
 import { MOVEMENT_TYPES } from "../stock/stock.js";
 
@@ -10,7 +12,6 @@ import { MOVEMENT_TYPES } from "../stock/stock.js";
 const exact = {
 	locationId: field.id,
 	staffId: field.id,
-	payMethod: field.oneOf(PAY_METHODS),
 	type: field.oneOf(MOVEMENT_TYPES),
 	memberId: field.id,
 	topic: field.oneOf(AUDIT_TOPICS),
@@ -20,7 +21,16 @@ const exact = {
 export const EXACT_FILTERS = Object.keys(exact);
 
 export const historyFilterSchema = z
-	.object({ ...exact, from: field.day, to: field.day, itemId: field.id, search: field.shortText })
+	.object({
+		...exact,
+		payMethod: field.oneOf(PAY_METHODS),
+		from: field.day,
+		// With this, `from` also takes an earlier order on which money has moved since.
+		withLater: z.stringbool(),
+		to: field.day,
+		itemId: field.id,
+		search: field.shortText,
+	})
 	.partial();
 
 /** The text that a search looks through: an order's number, customer, note and products. */
@@ -30,11 +40,12 @@ export const searchTextOf = (order) =>
 		.toLowerCase();
 
 export function matchesFilter(record, filter) {
-	const { from, to, itemId, search } = filter;
+	const { from, withLater, to, payMethod, itemId, search } = filter;
 	return (
-		(!from || record.day >= from) &&
+		(!from || (withLater ? keptDayOf(record) : record.day) >= from) &&
 		(!to || record.day <= to) &&
 		EXACT_FILTERS.every((key) => !filter[key] || record[key] === filter[key]) &&
+		(!payMethod || paymentsOf(record).some(({ kind }) => kind === payMethod)) &&
 		(!itemId || record.itemId === itemId || itemId in (record.lines ?? {})) &&
 		(!search || searchTextOf(record).includes(search.trim().toLowerCase()))
 	);

@@ -48,6 +48,7 @@ const STAFF_VIEW = {
 			lines: order.lines.map((line) => without(line, "cost", "costed", "uses")),
 		}),
 	},
+	paymentQr: { rights: ["sales"] },
 	tillTotal: { rights: ["sales"] },
 	cashEntry: { rights: ["sales"] },
 	expense: { rights: ["expenses"] },

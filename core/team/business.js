@@ -8,6 +8,9 @@ export const settingsSchema = z.object({
 	timeZone: field.timeZone,
 	dayStart: field.timeOfDay,
 	dailyGoal: field.blankable(field.amount),
+	takesTips: z.boolean(),
+	cashRounding: field.blankable(field.positiveAmount).unwrap(),
+	asksEatIn: z.boolean(),
 });
 
 /** Only what was changed, so that a phone that has been offline can't put the rest back. */

@@ -1,4 +1,7 @@
 /** What the demo stall's customers order, and how they pay. */
+import { paidBy } from "@awning/core/sales/checkout.js";
+import { paymentBy } from "@awning/core/sales/payments.js";
+import { methodsOf } from "@awning/core/sales/payMethods.js";
 import { priceOrder } from "@awning/core/sales/pricing.js";
 import { saleLine } from "@awning/core/catalogue/products.js";
 
@@ -11,7 +14,8 @@ const MAINS = {
 	"pork-bowl": 11,
 };
 const EXTRAS = { "milk-tea": 46, limeade: 26, "sesame-cookie": 16, water: 10, "mango-pudding": 1 };
-const METHODS = { cash: 55, wallet: 35, bank: 10 };
+const METHODS = { cash: 55, wallet: 15, bank: 30 };
+const TIPPED_FROM = 15;
 const NAMES = ["Maya", "Tom", "Priya", "Luis", "Hana", "Omar", "Grace", "Theo"];
 const NOTES = { "": 28, "No chilli": 1, "Sauce on the side": 1 };
 
@@ -33,11 +37,13 @@ export function randomOrder(records, random) {
 	const discount = random.chance(0.06) ? { type: "percent", value: "10" } : null;
 	const payMethod = random.weighted(METHODS);
 	const { total } = priceOrder({ lines, discount, currency });
+	const method = methodsOf(business).find(({ kind }) => kind === payMethod);
+	const tip = payMethod !== "cash" && total >= TIPPED_FROM ? "2" : "0";
 	return {
 		currency,
 		lines,
 		discount,
-		payMethod,
+		...paidBy([paymentBy(method, { amount: total, tip }, business)]),
 		tendered: payMethod === "cash" ? Math.ceil(total / 5) * 5 : null,
 		customer: random.chance(0.5) ? NAMES[random.between(0, NAMES.length - 1)] : "",
 		note: random.weighted(NOTES),

@@ -2,6 +2,7 @@
 import { DAY } from "@awning/core/base/days.js";
 import { hire, signUp } from "../harness/actors.js";
 import { TEST_LOGINS } from "./testLogins.js";
+import { CHECKOUT_SETTINGS } from "./checkout.js";
 import { menuCommands } from "./menu.js";
 import { SPECIALS } from "./specials.js";
 import { liveTwoMonths } from "./weekends.js";
@@ -24,6 +25,7 @@ export async function seedDemo(server, timeZone = LOCAL_ZONE) {
 	const setUp = [
 		...menuCommands(owner.locationId),
 		...SPECIALS,
+		...CHECKOUT_SETTINGS,
 		["business.update", { ...settings, dayStart: "04:00", dailyGoal: "400" }],
 	];
 	await owner.apply(setUp.map((pair, index) => owner.command(...pair, now - AGE + index)));

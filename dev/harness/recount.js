@@ -27,13 +27,20 @@ function nest(postings) {
 	return days;
 }
 
-function* postLine(id, line, { qty, sales, cost }) {
+function* postLine(id, line, { qty, sales, tax = 0, cost }) {
 	const product = [id, "products", line.productId];
 	for (const [key, amount] of Object.entries({ sales, cost, uncosted: line.costed ? 0 : sales })) {
 		yield [[id, key], amount];
 		yield [[...product, key], amount];
 	}
 	yield [[...product, "qty"], qty];
+	if (line.taxRate) {
+		const { name, percent, exempt } = line.taxRate;
+		const rate = [id, "taxes", `${exempt ? "exempt" : percent}:${name}`];
+		yield [[id, "tax"], tax];
+		yield [[...rate, "tax"], tax];
+		yield [[...rate, "sales"], sales];
+	}
 	for (const option of line.options) yield [[...product, "options", option.id, "qty"], qty];
 	if (!line.variantId) return;
 	yield [[...product, "variants", line.variantId, "qty"], qty];
@@ -48,7 +55,31 @@ function* postTakings(id, branches, { orders, sales }) {
 	}
 }
 
-/** Each refund that stands, with its lines' `{ index, qty, sales, cost }` as they were worked out then. */
+/** `sign` is -1 for money that went back. */
+function* postPayment(id, payment, { staffId }, sign) {
+	const method = [id, "methods", [payment.kind, payment.name].filter(Boolean).join(":")];
+	const signed = (amount = 0) => Exact(amount).times(sign);
+	yield [[...method, "orders"], Math.max(sign, 0)];
+	yield [[...method, "sales"], signed(payment.amount)];
+	yield [[id, "staff", staffId, "tips"], signed(payment.tip)];
+	const extras = { tips: payment.tip, rounding: payment.rounding, fees: payment.fee };
+	for (const [key, amount] of Object.entries(extras)) {
+		yield [[id, key], signed(amount)];
+		yield [[...method, key], signed(amount)];
+	}
+}
+
+/** A line's own discount and its share of the order's, each without the tax that was within it. */
+function* postDiscounts(id, { unitPrice, qty, total, paid, tax = 0, taxRate }, currency) {
+	const charged = taxRate?.included ? paid : Exact(paid).minus(tax);
+	const percent = Exact(taxRate?.included ? taxRate.percent : 0);
+	for (const off of [Exact(unitPrice).times(qty).minus(total), Exact(total).minus(charged)]) {
+		const taxWithin = off.times(percent).div(percent.plus(100)).round(CURRENCIES[currency].digits);
+		yield [[id, "discounts"], off.minus(taxWithin)];
+	}
+}
+
+/** Each refund that stands, with its lines' `{ index, qty, paid, tax, cost }` as they were worked out then. */
 function refundsOf(order) {
 	let refunds = [];
 	for (const entry of order.log) {
@@ -69,8 +100,12 @@ function refundsOf(order) {
 					.minus(given(key));
 				return rest.lt(0) ? Exact(0) : rest;
 			}
-			const sales = owed("sales", line.paid, CURRENCIES[order.currency].digits);
-			return { index, qty, sales, cost: owed("cost", line.cost, Exact.DP) };
+			const { digits } = CURRENCIES[order.currency];
+			const money = {
+				paid: owed("paid", line.paid, digits),
+				tax: owed("tax", line.tax ?? 0, digits),
+			};
+			return { index, qty, ...money, cost: owed("cost", line.cost, Exact.DP) };
 		});
 		refunds.push({ ...entry, lines });
 	}
@@ -81,11 +116,20 @@ function* postRefunds(order, hourAt) {
 	for (const refund of refundsOf(order)) {
 		const id = `${order.locationId}:${refund.day}`;
 		let amount = Exact(0);
-		for (const { index, qty, sales, cost } of refund.lines) {
-			yield* postLine(id, order.lines[index], { qty: -qty, sales: sales.neg(), cost: cost.neg() });
+		for (const { index, qty, paid, tax, cost } of refund.lines) {
+			const sales = paid.minus(tax);
+			yield* postLine(id, order.lines[index], {
+				qty: -qty,
+				sales: sales.neg(),
+				tax: tax.neg(),
+				cost: cost.neg(),
+			});
 			amount = amount.plus(sales);
 		}
-		const branches = { staff: order.staffId, hours: hourAt(refund.at), methods: refund.method };
+		const branches = { staff: order.staffId, hours: hourAt(refund.at) };
+		for (const payment of refund.payments ?? [{ kind: refund.method, amount: refund.amount }]) {
+			yield* postPayment(id, payment, order, -1);
+		}
 		yield* postTakings(id, branches, { orders: 0, sales: amount.neg() });
 		yield [[id, "refunds"], amount];
 	}
@@ -93,11 +137,16 @@ function* postRefunds(order, hourAt) {
 
 function* postOrder(order, hourAt) {
 	const id = `${order.locationId}:${order.day}`;
-	const branches = { staff: order.staffId, hours: hourAt(order.soldAt), methods: order.payMethod };
-	yield* postTakings(id, branches, { orders: 1, sales: order.total });
+	const branches = { staff: order.staffId, hours: hourAt(order.soldAt) };
+	yield* postTakings(id, branches, { orders: 1, sales: 0 });
+	for (const payment of order.payments ?? [{ kind: order.payMethod, amount: order.total }]) {
+		yield* postPayment(id, payment, order, 1);
+	}
 	for (const line of order.lines) {
-		yield* postLine(id, line, { qty: line.qty, sales: line.paid, cost: line.cost });
-		yield [[id, "discounts"], Exact(line.unitPrice).times(line.qty).minus(line.paid)];
+		const sales = Exact(line.paid).minus(line.tax ?? 0);
+		yield* postTakings(id, branches, { orders: 0, sales });
+		yield* postLine(id, line, { qty: line.qty, sales, tax: line.tax, cost: line.cost });
+		yield* postDiscounts(id, line, order.currency);
 	}
 	yield* postRefunds(order, hourAt);
 }

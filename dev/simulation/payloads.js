@@ -2,8 +2,10 @@
 import { addDays, businessDay, HOUR } from "@awning/core/base/days.js";
 import { ORDER_STATUSES, entriesInForce, undoOf } from "@awning/core/sales/orders.js";
 import { chargeFor } from "@awning/core/sales/charged.js";
+import { isAtSale, paymentsOf, sumOf } from "@awning/core/sales/payments.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { optionsOf, saleLine } from "@awning/core/catalogue/products.js";
+import { checkoutSettingMakers, randomlyPaid, TAX_RATE_IDS } from "./checkoutPayloads.js";
 
 /** Returns a function for each type. With nothing to pick from, a payload names what isn't there. */
 export function payloadMakers(records, { random, now, newId }) {
@@ -65,7 +67,23 @@ export function payloadMakers(records, { random, now, newId }) {
 			payMethod,
 			backdatedTo: chance(0.1) ? now - between(1, 100) * HOUR : null,
 		};
-		return chance(0.8) ? { ...details, charged: chargeFor(details) } : details;
+		if (chance(0.2)) return details;
+		const eatIn = chance(0.3);
+		const charged = chargeFor({ ...details, eatIn });
+		return {
+			...details,
+			eatIn,
+			charged,
+			...randomlyPaid(charged.total, records.business, { pick, chance }),
+		};
+	}
+
+	function paymentCorrection() {
+		if (!order.lines) return { orderId: order.id, payMethod };
+		const paid = sumOf(paymentsOf(order).filter(isAtSale), "amount");
+		const terms = { ...records.business, currency: order.currency };
+		const refundIds = chance(0.5) ? entriesInForce(order, "refund").map(({ id }) => id) : [];
+		return { orderId: order.id, refundIds, ...randomlyPaid(paid, terms, { pick, chance }) };
 	}
 
 	return {
@@ -79,7 +97,8 @@ export function payloadMakers(records, { random, now, newId }) {
 			locationId,
 			moves: some(() => ({ orderId: any("order").id, status: "claimed", seenAt: now })),
 		}),
-		"order.method": () => ({ orderId: order.id, payMethod }),
+		"order.method": paymentCorrection,
+		...checkoutSettingMakers({ pick, chance }),
 		"order.proof": () => ({ orderId: order.id, proofPhotoId: newId() }),
 		"order.void": givenBack,
 		"order.refund": () => ({ ...givenBack(), method: payMethod, lines: [{ index: 0, qty: 1 }] }),
@@ -108,6 +127,7 @@ export function payloadMakers(records, { random, now, newId }) {
 			id: newOrOld("product"),
 			name: `Dish ${newId()}`,
 			basePrice: amount(),
+			taxRateId: sometimes(pick(TAX_RATE_IDS)),
 			recipe: recipe(),
 		}),
 		"product.archive": () => ({ productId, archived: chance(0.5) }),
@@ -215,6 +235,7 @@ export function payloadMakers(records, { random, now, newId }) {
 		"business.update": () => ({
 			...records.business,
 			dayStart: pick(["00:00", "04:00"]),
+			cashRounding: sometimes("0.05"),
 			currency: pick(["USD", "USD", "JPY"]),
 		}),
 	};

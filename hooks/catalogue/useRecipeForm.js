@@ -18,7 +18,7 @@ function subjectOf(records, { targetType, targetId, productId }) {
 	const product = records.get("product", variantId ? productId : targetId);
 	if (!product) return undefined;
 	const { name, price } = marginFor(records, product, { variantId });
-	return { name, price, soldItemId: product.itemId };
+	return { name, price, taxRateId: product.taxRateId, soldItemId: product.itemId };
 }
 
 export function useRecipeForm(target) {

@@ -1,6 +1,7 @@
 /** One day's cash-up at the current location. */
 import { useMemo, useState } from "react";
 import { cashUp } from "@awning/core/sales/cashUp.js";
+import { taxByRate, tipsIn } from "@awning/core/reports/breakdowns.js";
 import { awaitsServer } from "@awning/core/records/awaitsServer.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { dayReportText } from "../../src/documents/dayReport.js";
@@ -9,7 +10,7 @@ import { useBusiness, useIsOffline, useToday } from "../account/useBusiness.js";
 import { useFormat } from "../data/useFormat.js";
 import { useWholeHistory } from "../data/useHistory.js";
 import { useLocation } from "../account/useLocation.js";
-import { useSynced } from "../data/useRecords.js";
+import { useRecords, useSynced } from "../data/useRecords.js";
 import { useServices } from "../data/useServices.js";
 
 /** What the figures may lack until the next sync, in words, or "". */
@@ -40,9 +41,16 @@ export function useCashUp() {
 	const filter = { locationId: location.id, from: day, to: day };
 	const tills = useWholeHistory("tillTotal", filter);
 	const entries = useWholeHistory("cashEntry", filter);
+	const members = useRecords("member");
 	const figures = useMemo(
-		() => tills.records && entries.records && cashUp(tills.records[0], entries.records),
-		[tills.records, entries.records],
+		() =>
+			tills.records &&
+			entries.records && {
+				...cashUp(tills.records[0], entries.records),
+				rates: taxByRate(tills.records),
+				tips: tipsIn(members, tills.records),
+			},
+		[tills.records, entries.records, members],
 	);
 	const [share] = useAction(() =>
 		sharing.shareText({

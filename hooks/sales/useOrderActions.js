@@ -8,12 +8,14 @@ import {
 	whyNotVoidable,
 } from "@awning/core/sales/orders.js";
 import { awaitsServer } from "@awning/core/records/awaitsServer.js";
-import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { sum } from "@awning/core/base/decimal.js";
+import { moneyOf, paymentsOf, returnedBy } from "@awning/core/sales/payments.js";
 import { whyClosed } from "@awning/core/team/rights.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { receiptText } from "../../src/documents/receipt.js";
+import { methodsInWords } from "../../src/documents/receiptMoney.js";
 import { useAction } from "../forms/useAction.js";
 import { useMember, useToday } from "../account/useBusiness.js";
 import { useFormat } from "../data/useFormat.js";
@@ -28,12 +30,15 @@ const REMOVE_PROOF = {
 	danger: true,
 };
 
-function undoQuestion(order, { type, amount = order.total, method = order.payMethod }, format) {
-	const money = format.money(amount, order.currency);
-	const paidBy = PAY_METHODS[method].toLowerCase();
+function undoQuestion(order, entry, format) {
+	const payments = entry.type === "void" ? paymentsOf(order) : returnedBy(entry);
+	const money = format.money(sum(payments.map(moneyOf)), order.currency);
+	const paidBy = methodsInWords(payments);
 	return {
-		title: `Undo this ${type}?`,
-		message: `${money} goes back into ${paidBy} sales, and the food counts as sold again. Do this only if you have the money.`,
+		title: `Undo this ${entry.type}?`,
+		message: paidBy
+			? `${money} goes back into ${paidBy} sales, and the food counts as sold again. Do this only if you have the money.`
+			: "The food counts as sold again, and is owed for.",
 		action: "Undo it",
 		cancel: "Keep it",
 	};

@@ -1,5 +1,6 @@
 /** The order history, with its search and filters. */
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
+import { orderListRows } from "@awning/core/sales/orderList.js";
 import { useHistory } from "../data/useHistory.js";
 import { useLocation } from "../account/useLocation.js";
 import { usePeriod } from "../data/usePeriod.js";
@@ -20,8 +21,15 @@ export function useOrders() {
 	}, [typed]);
 
 	const choose = (changes) => setChosen({ ...chosen, ...changes });
+	const { from, to } = period;
+	const history = useHistory("order", { ...chosen, search, from, to, withLater: Boolean(from) });
+	const rows = useMemo(
+		() => orderListRows(history.records, { from, to }),
+		[history.records, from, to],
+	);
 	return {
-		history: useHistory("order", { ...chosen, search, from: period.from, to: period.to }),
+		history,
+		rows,
 		filters: { ...chosen, choose, typed, setTyped, period },
 		isFiltered: Boolean(search || chosen.payMethod || chosen.staffId || period.from),
 		clear() {

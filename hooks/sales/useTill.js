@@ -1,6 +1,7 @@
 /** What a seller can do at this location's till, and a way to read one part of it. */
 import { useMemo } from "react";
-import { addLine, newCart, replaceLine } from "@awning/core/sales/cart.js";
+import { addLine, newCart, priceCart, replaceLine } from "@awning/core/sales/cart.js";
+import { paidExactly } from "@awning/core/sales/checkout.js";
 import { park, resume, withCart, withoutParked, withParked } from "@awning/core/sales/till.js";
 import { saleLine } from "@awning/core/catalogue/products.js";
 import * as haptics from "../../services/device/haptics.js";
@@ -34,11 +35,12 @@ function createTill(locationId, business) {
 
 	const onCart = (edit) => (state) => withCart(state, edit(state.cart ?? newCart(newId())));
 
-	/** Without a `payment`, it is exact cash. */
-	async function pay(payment = { payMethod: "cash" }) {
-		if (!tillAt(locationId).cart) return;
+	async function pay(payment) {
+		const { cart } = tillAt(locationId);
+		if (!cart) return;
+		const eatIn = cart.eatIn ?? (business.asksEatIn ? false : undefined);
 		try {
-			await sellCart(locationId, { ...payment, currency });
+			await sellCart(locationId, { ...payment, eatIn, currency });
 		} catch (error) {
 			fail(new Error(`${error.message} The order is still in the cart.`));
 			return;
@@ -46,14 +48,20 @@ function createTill(locationId, business) {
 		haptics.success();
 	}
 
+	function payExactly(method) {
+		const { cart } = tillAt(locationId);
+		if (cart) pay(paidExactly(method, priceCart(cart, currency).total, business));
+	}
+
 	return {
 		locationId,
 		currency,
 		pay,
+		payExactly,
 		lineOf: (product, choice = {}) => saleLine(product, choice, locationId, business),
 		add: (line) => attempt(onCart((cart) => addLine(cart, line, currency))),
 		replace: (old, line) => attempt(onCart((cart) => replaceLine(cart, old, line, currency))),
-		/** Sets the cart's `discount`, `customer` or `note`. */
+		/** Sets the cart's `discount`, `customer`, `note` or `eatIn`. */
 		amend: (details) => change(onCart((cart) => ({ ...cart, ...details }))),
 		park: () => attempt(park) && toast("Cart parked"),
 		resume: (cart) => attempt(resume, cart),

@@ -6,11 +6,13 @@ const SMALL_RECORD_BYTES = 500;
 
 /**
  * An expression for `{ rows, isCut }`, where each row is `[kind, record]`. `parts` lists the
- * `{ kind, conditions }` to read, in turn and each by id. The last row may take it past `bytes`.
+ * `{ kind, conditions }` to read, a kind at a time and each by id. The last row may take it past
+ * `bytes`.
  */
 export function pageAcrossKinds({ bind }, parts, bytes) {
 	const mostRows = bind(Math.ceil(bytes / SMALL_RECORD_BYTES));
-	const selects = parts.map(({ kind, conditions }, turn) => {
+	const selects = parts.map(({ kind, conditions }) => {
+		const turn = parts.findIndex((part) => part.kind === kind);
 		const { name, selectList, businessColumn } = TABLES[kind];
 		const where = [`${businessColumn} = $1::text`, ...conditions].join(" AND ");
 		// Sorting by an expression stops PostgreSQL from walking the whole table in id order.

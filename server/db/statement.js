@@ -28,6 +28,7 @@ export class Statement {
 
 	// PostgreSQL expects a third of all rows from an open range, and would scan the table for them.
 	fromDay = (day) => `day BETWEEN ${this.bind(day)} AND 'infinity'`;
+	fromLastDay = (day) => `last_day BETWEEN ${this.bind(day)} AND 'infinity'`;
 	afterVersion = (version) =>
 		`version BETWEEN ${this.bind(version + 1)} AND ${Number.MAX_SAFE_INTEGER}`;
 

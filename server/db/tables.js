@@ -88,6 +88,7 @@ export const TABLES = {
 		json: "overrides products items",
 		time: "savedAt",
 	}),
+	paymentQr: table("payment_qrs", { text: "picture" }),
 	heldSale: table("held_sales", {
 		text: "memberId reason",
 		json: "sale change commands",
@@ -160,7 +161,7 @@ export const TABLES = {
 	order: table(
 		"orders",
 		{
-			text: "locationId number staffId currency payMethod proofPhotoId customer note status preOrderId rungById",
+			text: "locationId number staffId currency payMethod proofPhotoId customer note status preOrderId rungById timeZone",
 			json: "lines log payments namedDiscount",
 			numeric: "orderDiscount total estCost tendered change refunded balance writtenOff",
 			time: "statusAt soldAt createdAt methodAt voidSeenAt",

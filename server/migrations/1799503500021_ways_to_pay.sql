@@ -8,6 +8,16 @@ ALTER TABLE businesses
 	ADD default_tax_rate_id record_id,
 	ADD asks_eat_in boolean NOT NULL DEFAULT false;
 
+-- A method's QR code, under the method's id. Its picture is a small JPEG in base 64.
+CREATE TABLE payment_qrs (
+	business_id record_id REFERENCES businesses ON DELETE CASCADE,
+	id record_id,
+	version bigint NOT NULL,
+	picture text NOT NULL,
+	PRIMARY KEY (business_id, id)
+);
+CREATE INDEX ON payment_qrs (business_id, version) WHERE version IS NOT NULL;
+
 ALTER TABLE products ADD tax_rate_id record_id;
 
 -- An order with null for its payments was paid whole, by its pay_method.
@@ -17,6 +27,7 @@ ALTER TABLE orders
 	ADD balance numeric NOT NULL DEFAULT 0,
 	ADD written_off numeric NOT NULL DEFAULT 0 CHECK (written_off >= 0),
 	ADD last_day date,
+	ADD time_zone text,
 	ADD eat_in boolean,
 	ADD named_discount json,
 	ADD pre_order_id record_id,
@@ -35,6 +46,9 @@ UPDATE orders SET
 		)
 	)
 WHERE json_array_length(log) > 0;
+
+-- Earlier zones weren't recorded, so today's is the best that is known.
+UPDATE orders SET time_zone = b.time_zone FROM businesses b WHERE b.id = business_id;
 
 CREATE INDEX orders_unsettled ON orders (business_id) WHERE balance <> 0;
 CREATE INDEX orders_by_last_day ON orders (business_id, last_day) WHERE last_day IS NOT NULL;

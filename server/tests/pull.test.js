@@ -136,3 +136,29 @@ test("history pages newest first, through equal times, and searches text as text
 		);
 	}
 });
+
+test("an order is found by any method that paid, and from the day of a later refund", async () => {
+	const owner = await openTeaStall(server);
+	const payments = [
+		{ kind: "cash", amount: "1" },
+		{ kind: "bank", name: "Card", amount: "2" },
+	];
+	const sale = teaSale(owner, { payments, tendered: null, backdatedTo: Date.now() - 7 * DAY });
+	await owner.apply([sale]);
+	const found = async (params) =>
+		(await owner.http.get("/history/order", { params })).records.length;
+	const byMethod = ["cash", "wallet", "bank"].map((payMethod) => found({ payMethod }));
+	assert.deepEqual(await Promise.all(byMethod), [1, 0, 1]);
+	assert.equal((await owner.records()).get("order", sale.id), undefined);
+
+	const lines = [{ index: 0, qty: 1 }];
+	await owner.send("order.refund", {
+		orderId: sale.id,
+		lines,
+		method: "cash",
+		reason: "Cold",
+		made: true,
+	});
+	const { lastDay: from } = (await owner.records()).get("order", sale.id);
+	assert.deepEqual([await found({ from }), await found({ from, withLater: true })], [0, 1]);
+});

@@ -54,6 +54,11 @@ test("a page, a snapshot and a pull read only their own rows, with any statistic
 					);
 				}
 			}
+			const ofToday = { ...filter, from: today, withLater: true };
+			assert.equal(
+				await mostRowsRead((context) => readHistory(context, session, "order", ofToday)),
+				20,
+			);
 			// Three days of twenty sales, and the opening stock.
 			assert.equal(await mostRowsRead((context) => pull(context, session)), 61);
 			assert.equal(await mostRowsRead((context) => pull(context, session, cursor)), 0);

@@ -2,8 +2,7 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
-const LONG_SIDE = 1600;
-const JPEG_QUALITY = 0.8;
+const FOR_UPLOAD = { longSide: 1600, quality: 0.8 };
 const PICKER_OPTIONS = { mediaTypes: ["images"] };
 
 function cameraDenied() {
@@ -23,33 +22,36 @@ async function openCamera() {
 }
 
 // Measures the decoded image: the picker's own figures can be zero, or ignore the rotation.
-async function shrink(uri) {
+async function shrink(uri, { longSide, quality, ...saving }) {
 	const context = ImageManipulator.manipulate(uri);
 	let original, resized;
 	try {
 		original = await context.renderAsync();
 		const { width, height } = original;
-		if (Math.max(width, height) > LONG_SIDE) {
-			context.resize(width >= height ? { width: LONG_SIDE } : { height: LONG_SIDE });
+		if (Math.max(width, height) > longSide) {
+			context.resize(width >= height ? { width: longSide } : { height: longSide });
 			resized = await context.renderAsync();
 		}
 		const image = resized ?? original;
-		return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+		return await image.saveAsync({ format: SaveFormat.JPEG, compress: quality, ...saving });
 	} finally {
 		for (const bitmap of [context, original, resized]) bitmap?.release();
 	}
 }
 
 const photos = {
-	/** `source` is "camera" or "library". Gives a JPEG's `{ uri }`, or null if cancelled. */
-	async pick(source) {
+	/**
+	 * `source` is "camera" or "library". Gives a JPEG's `{ uri }`, with its `base64` if the format asks
+	 * for that, or null if cancelled.
+	 */
+	async pick(source, format = FOR_UPLOAD) {
 		const result =
 			source === "camera"
 				? await openCamera()
 				: await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
 		if (result.canceled) return null;
-		const { uri } = await shrink(result.assets[0].uri);
-		return { uri };
+		const { uri, base64 } = await shrink(result.assets[0].uri, format);
+		return { uri, base64 };
 	},
 };
 

@@ -1,5 +1,5 @@
 /** The server's last known records, in memory and in storage. */
-import { isHistory, localStart } from "@awning/core/records/kinds.js";
+import { isHistory, keptDayOf, localStart } from "@awning/core/records/kinds.js";
 import { Records } from "@awning/core/records/records.js";
 import { ChunkStore } from "../stored/chunkStore.js";
 import { formatOf, migrate } from "../stored/formats.js";
@@ -124,7 +124,7 @@ export class LocalCopy {
 		const expired = {};
 		for (const kind of Object.keys(this.records.tables).filter(isHistory)) {
 			const oldest = localStart(kind, today);
-			const old = this.records.all(kind).filter(({ day }) => day < oldest);
+			const old = this.records.all(kind).filter((record) => keptDayOf(record) < oldest);
 			expired[kind] = new Map(old.map(({ id }) => [id, null]));
 		}
 		return expired;

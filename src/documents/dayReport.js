@@ -2,6 +2,7 @@
 import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
 import { isNegative, isZero, negate } from "@awning/core/base/decimal.js";
 import { plural } from "../../utils/format.js";
+import { taxLedger, tipLedger } from "./besideSales.js";
 import { fullDay, fullMoment, ledgerText } from "./ledgerText.js";
 
 function verdictOf(difference, money) {
@@ -12,23 +13,53 @@ function verdictOf(difference, money) {
 		: { label: `Over by ${money(difference)}`, tone: "info", icon: "arrow-up-circle" };
 }
 
-/** Ledger rows for the cash `box`, the `methods` and the `sales`, and the count's `verdict`. */
-export function dayReportOf({ box, takings }, { money }) {
+function methodHint({ orders, tips, rounding, deposits, refunds }, money) {
+	const unlessZero = (amount, words) => !isZero(amount) && words;
+	return [
+		plural(orders, "order"),
+		unlessZero(tips, `with ${money(tips)} in tips`),
+		unlessZero(rounding, `with ${money(rounding)} of rounding`),
+		unlessZero(deposits, `with ${money(deposits)} in deposits`),
+		unlessZero(refunds, `less ${money(refunds)} refunded`),
+	]
+		.filter(Boolean)
+		.join(", ");
+}
+
+/** Ledger rows for the cash `box`, `methods`, `sales`, `tax` and `tips`, and the count's `verdict`. */
+export function dayReportOf({ box, takings, rates, tips }, { money }) {
 	const row = (label, amount, rest) => ({ label, value: money(amount), ...rest });
+	const rowIfAny = (label, amount) => !isZero(amount) && row(label, amount);
+	const beside = [
+		rowIfAny("Tax", takings.tax),
+		rowIfAny("Tips", takings.tips),
+		rowIfAny("Cash rounding", takings.rounding),
+		rowIfAny("Change in deposits held", takings.deposits),
+		rowIfAny("Deposits kept", takings.depositsKept),
+		rowIfAny("Overpaid", takings.overpaid),
+		rowIfAny(
+			isNegative(takings.owed) ? "Earlier debts settled" : "Still owed",
+			negate(takings.owed),
+		),
+		rowIfAny("Written off", negate(takings.writtenOff)),
+	].filter(Boolean);
 	return {
 		verdict: verdictOf(box.difference, money),
 		box: [
 			row("Float", box.float),
 			row("Cash sales", box.sales),
+			rowIfAny("Cash tips", takings.cash.tips),
+			rowIfAny("Cash rounding", takings.cash.rounding),
+			rowIfAny("Cash deposits", takings.cash.deposits),
 			row("Cash refunds", negate(box.refunds)),
 			row("Paid in", box.paidIn),
 			row("Paid out", negate(box.paidOut)),
-		],
-		methods: takings.methods.map(({ name, orders, refunds, net }) =>
-			row(name, net, {
-				hint: `${plural(orders, "order")}${isZero(refunds) ? "" : `, less ${money(refunds)} refunded`}`,
-			}),
+		].filter(Boolean),
+		methods: takings.methods.map((method) =>
+			row(method.name, method.net, { hint: methodHint(method, money) }),
 		),
+		tax: taxLedger(rates, { money }),
+		tips: tipLedger(tips, { money }),
 		sales: [
 			row("Sales before discounts", takings.gross, { hint: plural(takings.orders, "order") }),
 			row("Discounts", negate(takings.discounts), {
@@ -36,6 +67,8 @@ export function dayReportOf({ box, takings }, { money }) {
 			}),
 			row("Refunds", negate(takings.refunds)),
 			row("Net sales", takings.net, { total: true }),
+			...beside,
+			beside.length > 0 && row("Money taken", takings.received, { total: true }),
 			!isZero(takings.voids) &&
 				row("Voided", takings.voided, {
 					hint: `${plural(takings.voids, "order")}, not counted above`,
@@ -46,12 +79,14 @@ export function dayReportOf({ box, takings }, { money }) {
 }
 
 export function dayReportText(cashUp, { business, location, day, at, caveat, format }) {
-	const { box, methods, sales, verdict } = dayReportOf(cashUp, format);
+	const { box, methods, sales, tax, tips, verdict } = dayReportOf(cashUp, format);
 	const entries = cashUp.entries.filter(({ replaced }) => !replaced).reverse();
 	return ledgerText([
 		[`${business.name}, ${location.name}`, `Day report for ${fullDay(day)}`],
 		["SALES", ...sales],
 		["BY METHOD", ...methods],
+		[tax.length > 0 && "TAX", ...tax],
+		[tips.length > 0 && "TIPS", ...tips],
 		[
 			"CASH BOX",
 			...box,

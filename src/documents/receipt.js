@@ -1,8 +1,8 @@
 /** An order's receipt in words, for its ticket on screen and for the text that a customer gets. */
 import { isZero, negate } from "@awning/core/base/decimal.js";
-import { grossOf, paidAfterRefunds, subtotalOf } from "@awning/core/sales/orders.js";
-import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { grossOf } from "@awning/core/sales/orders.js";
 import { fullMoment, ledgerText } from "./ledgerText.js";
+import { paymentRows, totalRows } from "./receiptMoney.js";
 
 export const lineName = ({ name, variantName }) =>
 	variantName ? `${name} (${variantName})` : name;
@@ -20,8 +20,6 @@ export function receiptOf(order, format) {
 	const money = (amount) => format.money(amount, order.currency);
 	const takenOff = (label, amount, tone) =>
 		!isZero(amount) && { label, value: money(negate(amount)), tone };
-	const discount = takenOff("Order discount", order.orderDiscount, "success");
-	const refunded = takenOff("Refunded", order.refunded, "error");
 	return {
 		lines: order.lines.map((line) => ({
 			label: listLines([line]),
@@ -30,20 +28,8 @@ export function receiptOf(order, format) {
 			discount: takenOff("Discount", line.discount, "success"),
 			refunded: line.refundedQty > 0 && `${line.refundedQty} refunded`,
 		})),
-		totals: [
-			discount && { label: "Subtotal", value: money(subtotalOf(order)) },
-			discount,
-			{ label: "Total", value: money(order.total), total: true },
-		].filter(Boolean),
-		payment: [
-			{
-				label: `Paid by ${PAY_METHODS[order.payMethod].toLowerCase()}`,
-				value: money(order.tendered),
-			},
-			!isZero(order.change) && { label: "Change", value: money(order.change) },
-			refunded,
-			refunded && { label: "Paid after refunds", value: money(paidAfterRefunds(order)) },
-		].filter(Boolean),
+		totals: totalRows(order, money),
+		payment: paymentRows(order, money),
 	};
 }
 

@@ -14,6 +14,7 @@ import HistoryStatus from "../../history/HistoryStatus.jsx";
 import ProfitLedger from "../../figures/ProfitLedger.jsx";
 import { Columns } from "../../ui/index.js";
 import Bars from "./Bars.jsx";
+import BesideSales from "./BesideSales.jsx";
 import SalesBars from "./SalesBars.jsx";
 import Section from "./Section.jsx";
 import SummaryChart from "./SummaryChart.jsx";
@@ -33,10 +34,13 @@ function Margins({ locationId }) {
 			rows: largestFirst(costed, "margin").reverse(),
 		};
 	}, [records, locationId]);
-	const describe = ({ productId, name, price, cost, margin }) => ({
+	const describe = ({ productId, name, price, netPrice, cost, margin }) => ({
 		label: name,
 		text: format.percent(margin),
-		hint: `Sells at ${format.money(price)} · costs ${format.money(cost)}`,
+		hint:
+			netPrice === price
+				? `Sells at ${format.money(price)} · costs ${format.money(cost)}`
+				: `${format.money(netPrice)} without tax · costs ${format.money(cost)}`,
 		onPress: () => navigation.navigate("Product", { productId }),
 	});
 	const missing =
@@ -108,6 +112,7 @@ export default function OverviewTab({ scope }) {
 						<Section title="Sales by staff">
 							<SalesBars label="Sales by staff" rows={salesByStaff(records, totals)} />
 						</Section>
+						<BesideSales totals={totals} />
 					</>
 				) : null}
 			</>

@@ -5,11 +5,12 @@ import Bars from "./Bars.jsx";
 
 export default function SalesBars({ rows, ...rest }) {
 	const format = useFormat();
-	const hintOf = ({ qty, orders, share }) =>
+	const hintOf = ({ qty, orders, share, fees }) =>
 		dotted([
 			qty && `${format.number(qty)} sold`,
 			orders && plural(orders, "order"),
 			share > 0 && `${format.percent(share)} of sales`,
+			fees > 0 && `${format.money(fees)} in fees`,
 		]);
 	const describe = (row) => ({ label: row.name, text: format.money(row.sales), hint: hintOf(row) });
 	return <Bars rows={rows} figure="sales" describe={describe} {...rest} />;

@@ -83,7 +83,11 @@ export default function SalesTab({ scope }) {
 					title="Sales by payment method"
 					pitch="See how much comes as cash, wallet and bank."
 				>
-					<SalesBars label="Sales by payment method" rows={salesByMethod(totals)} />
+					<SalesBars
+						label="Sales by payment method"
+						rows={salesByMethod(totals)}
+						note={summary.tax !== "0" && "This is what customers paid, so it includes tax."}
+					/>
 				</Section>
 			</>
 		</Columns>

@@ -16,11 +16,15 @@ const ROWS = [
 	["Avg. order", "averageOrder", "money"],
 	["Stock used (COGS)", "cogs", "money"],
 	["Expenses", "expenses", "money"],
+	["Payment fees", "fees", "money"],
+	["Debts written off", "writtenOff", "money"],
+	["Deposits kept", "depositsKept", "money"],
 	["Est. profit", "profit", "money"],
 	["Profit a day", "dailyProfit", "money"],
 	["Net margin", "netMargin", "percent"],
 ];
 
+const HIDDEN_AT_ZERO = ["fees", "writtenOff", "depositsKept"];
 const FITS_BESIDE_LABEL = 11;
 
 /** Columns are `{ id, title, summary }`. */
@@ -40,6 +44,10 @@ export default function SideBySide({ label, columns }) {
 		...summary,
 		...ratiosOf(summary, currency),
 	}));
+	const isShown = (key) =>
+		HIDDEN_AT_ZERO.includes(key)
+			? figures.some((column) => Number(column[key]))
+			: key in figures[0];
 	function cell(column, key, kind) {
 		const value = column[key];
 		const tone = (value < 0 && "error") || (key === "profit" ? "accent" : "text");
@@ -63,7 +71,7 @@ export default function SideBySide({ label, columns }) {
 					</View>
 				))}
 			</View>
-			{ROWS.filter(([, key]) => key in figures[0]).map(([name, key, kind]) => (
+			{ROWS.filter(([, key]) => isShown(key)).map(([name, key, kind]) => (
 				<View key={key} accessible role="row" style={styles.row}>
 					<View role="rowheader" style={isStacked ? styles.above : styles.cell}>
 						<Text variant="caption" tone="secondary">

@@ -56,7 +56,7 @@ export const ADVICE = {
 		describe: (row, format) => ({
 			title: `${row.name} sells well but earns little`,
 			lines: [
-				`${row.product.name} is your number ${row.rank + 1}, with ${format.number(row.qty)} sold. It sells at ${format.money(row.price)} and costs ${format.money(row.cost)}: a margin of ${format.percent(row.margin)}, against ${format.percent(row.usual)} across your menu.`,
+				`${row.product.name} is your number ${row.rank + 1}, with ${format.number(row.qty)} sold. It sells at ${format.money(row.netPrice)}${row.netPrice === row.price ? "" : " without tax"} and costs ${format.money(row.cost)}: a margin of ${format.percent(row.margin)}, against ${format.percent(row.usual)} across your menu.`,
 			],
 			action: "Change the price or recipe",
 			route: product(row),

@@ -1,8 +1,9 @@
 /** Who rang an order up, and who has changed it since, oldest first. */
-import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { methodNames, returnedBy } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { listPicks } from "../../../src/documents/receipt.js";
+import { methodsInWords, moneyByMethod } from "../../../src/documents/receiptMoney.js";
 import { ListRow, Pill, RowSection, Text } from "../../ui/index.js";
 
 const whyAndStock = ({ reason, made }) =>
@@ -12,11 +13,14 @@ const UNDONE = { icon: "arrow-redo-outline", tone: "success" };
 
 const WORDS = {
 	sale: () => ({ icon: "receipt-outline", tone: "neutral", title: "Rung up" }),
-	method: ({ from, to }) => ({
-		icon: "swap-horizontal",
-		tone: "info",
-		title: `${PAY_METHODS[from]} corrected to ${PAY_METHODS[to].toLowerCase()}`,
-	}),
+	method({ from, to, before = [{ kind: from }], after = [{ kind: to }] }, order, format) {
+		const look = { icon: "swap-horizontal", tone: "info" };
+		if (methodNames(before) !== methodNames(after)) {
+			return { ...look, title: `${methodNames(before)} corrected to ${methodsInWords(after)}` };
+		}
+		const was = moneyByMethod(before, (amount) => format.money(amount, order.currency));
+		return { ...look, title: "Payment corrected", details: `It was ${was}.` };
+	},
 	proof: ({ removed }) => ({
 		icon: "image-outline",
 		tone: "info",
@@ -28,12 +32,13 @@ const WORDS = {
 		title: "Voided",
 		details: whyAndStock(entry),
 	}),
-	refund(entry, order, { money }) {
-		const method = PAY_METHODS[entry.method].toLowerCase();
+	refund(entry, order, format) {
+		const money = (amount) => format.money(amount, order.currency);
+		const returned = moneyByMethod(returnedBy(entry), money);
 		return {
 			icon: "arrow-undo-outline",
 			tone: "error",
-			title: `Refunded ${money(entry.amount, order.currency)} by ${method}`,
+			title: returned ? `Refunded ${returned}` : `${money(entry.amount)} taken off what is owed`,
 			details: `${listPicks(order.lines, entry.lines)}\n${whyAndStock(entry)}`,
 		};
 	},

@@ -1,47 +1,90 @@
-/** Corrects how an order was paid. */
-import { useState } from "react";
-import { PAY_METHODS } from "@awning/core/sales/pricing.js";
-import { METHOD_OPTIONS } from "../../../constants/orderLooks.js";
-import { useAction } from "../../../hooks/forms/useAction.js";
+/** Corrects how an order was paid, and asks whether its refunds went back the same way. */
+import { LIMITS } from "@awning/core/base/limits.js";
+import { methodNames, returnedBy } from "@awning/core/sales/payments.js";
+import { SPLIT } from "@awning/core/sales/shares.js";
+import { methodOption, SPLIT_OPTION } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
-import { send } from "../../../src/stores/useSyncStore.js";
-import { Button, ChoiceRow, Sheet, Stack, toast } from "../../ui/index.js";
+import { usePaymentCorrection } from "../../../hooks/sales/usePaymentCorrection.js";
+import { moneyByMethod } from "../../../src/documents/receiptMoney.js";
+import {
+	Button,
+	ChipGroup,
+	ChoiceRow,
+	FieldFrame,
+	Sheet,
+	Stack,
+	TextField,
+} from "../../ui/index.js";
+import SplitAmounts from "../payment/SplitAmounts.jsx";
+import TipField from "../payment/TipField.jsx";
+
+function RefundQuestion({ refunds, method, money, value, onChange }) {
+	const returned = refunds.flatMap(returnedBy);
+	const label = "How did the refund go back?";
+	const options = [
+		{ value: false, label: `${methodNames(returned)}, as recorded` },
+		{ value: true, label: `${methodNames([method])} too` },
+	];
+	const hint = `It is recorded as ${moneyByMethod(returned, money)}.`;
+	return (
+		<FieldFrame label={label}>
+			<ChipGroup
+				wrap
+				label={label}
+				options={options}
+				hint={hint}
+				value={value}
+				onChange={onChange}
+			/>
+		</FieldFrame>
+	);
+}
 
 export default function MethodSheet({ order, onClose }) {
 	const format = useFormat();
-	const [payMethod, choose] = useState(order.payMethod);
-	const [save, busy] = useAction(async () => {
-		await send("order.method", { orderId: order.id, payMethod });
-		onClose();
-		toast(`Now recorded as paid by ${PAY_METHODS[payMethod].toLowerCase()}`);
-	});
+	const money = (amount) => format.money(amount, order.currency);
+	const correction = usePaymentCorrection(order, onClose);
+	const { amount, choice, tip, reference, refundQuestion } = correction;
 	return (
 		<Sheet
 			title="Correct payment method"
-			subtitle={`How was the ${format.money(order.total, order.currency)} really paid?`}
-			dirty={payMethod !== order.payMethod}
+			subtitle={`How was the ${money(amount)} really paid?`}
+			dirty={correction.dirty}
 			onClose={onClose}
 			footer={
-				<Button
-					label="Save correction"
-					busy={busy}
-					disabled={payMethod === order.payMethod}
-					onPress={save}
-				/>
+				<>
+					{refundQuestion ? <RefundQuestion {...refundQuestion} money={money} /> : null}
+					<Button
+						label="Save correction"
+						busy={correction.busy}
+						disabled={!correction.canSave}
+						onPress={correction.save}
+					/>
+				</>
 			}
 		>
 			<Stack role="radiogroup" aria-label="Payment method" gap="sm">
-				{METHOD_OPTIONS.map(({ value, label, icon }) => (
+				{[...choice.methods.map(methodOption), SPLIT_OPTION].map(({ value, label, icon }) => (
 					<ChoiceRow
 						key={value}
 						icon={icon}
 						title={label}
-						subtitle={value === order.payMethod ? "As recorded now" : undefined}
-						selected={value === payMethod}
-						onPress={() => choose(value)}
+						subtitle={value === choice.firstKey ? "As recorded now" : undefined}
+						selected={value === choice.key}
+						onPress={() => choice.setKey(value)}
 					/>
 				))}
 			</Stack>
+			{choice.key === SPLIT ? <SplitAmounts {...choice.split} /> : null}
+			{tip ? <TipField total={amount} currency={order.currency} {...tip} /> : null}
+			{reference ? (
+				<TextField
+					label="Reference"
+					autoCorrect={false}
+					maxLength={LIMITS.nameLength}
+					{...reference}
+				/>
+			) : null}
 		</Sheet>
 	);
 }

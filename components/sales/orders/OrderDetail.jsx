@@ -1,5 +1,6 @@
 /** An order's ticket, proof photo and change log, with all that can still be done to it. */
 import { useState } from "react";
+import { isAtSale, paymentsOf } from "@awning/core/sales/payments.js";
 import { useOrderActions } from "../../../hooks/sales/useOrderActions.js";
 import Photo from "../../photos/Photo.jsx";
 import PhotoField from "../../photos/PhotoField.jsx";
@@ -24,8 +25,10 @@ import VoidSheet from "./VoidSheet.jsx";
 const SHEETS = { method: MethodSheet, refund: RefundSheet, void: VoidSheet };
 const PROOF = "Proof photo";
 
-function Proof({ order: { proofPhotoId, payMethod }, onChange }) {
-	if (!proofPhotoId && (!onChange || payMethod === "cash")) return null;
+function Proof({ order, onChange }) {
+	const { proofPhotoId } = order;
+	const isCash = paymentsOf(order).every(({ kind }) => kind === "cash");
+	if (!proofPhotoId && (!onChange || isCash)) return null;
 	return (
 		<Stack>
 			<SectionLabel>{PROOF}</SectionLabel>
@@ -38,15 +41,19 @@ function Proof({ order: { proofPhotoId, payMethod }, onChange }) {
 	);
 }
 
-function Corrections({ canVoid, onOpen }) {
+function Corrections({ order, canVoid, onOpen }) {
+	const wasPaid = paymentsOf(order).some(isAtSale);
+	if (!wasPaid && !canVoid) return null;
 	return (
 		<RowGroup>
-			<ListRow
-				icon="swap-horizontal"
-				title="Correct payment method"
-				subtitle="It was paid another way"
-				onPress={() => onOpen("method")}
-			/>
+			{wasPaid ? (
+				<ListRow
+					icon="swap-horizontal"
+					title="Correct payment method"
+					subtitle="It was paid another way"
+					onPress={() => onOpen("method")}
+				/>
+			) : null}
 			{canVoid ? (
 				<ListRow
 					danger
@@ -80,7 +87,7 @@ export default function OrderDetail({ order }) {
 				<Ticket order={order} />
 				<>
 					<Proof order={order} onChange={canChange ? setProof : null} />
-					{canChange ? <Corrections canVoid={canVoid} onOpen={open} /> : null}
+					{canChange ? <Corrections order={order} canVoid={canVoid} onOpen={open} /> : null}
 					<UndoRows order={order} entries={undoable} onUndo={undo} />
 					<ChangeLog order={order} />
 				</>

@@ -2,7 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { givenBackOf } from "@awning/core/sales/orders.js";
-import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { methodNames, paymentsOf } from "@awning/core/sales/payments.js";
 import { GIVEN_BACK_LOOKS, METHOD_ICONS } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { dotted } from "../../../utils/format.js";
@@ -25,8 +25,11 @@ function OrderRow({ order }) {
 			<Row gap="xs">
 				<Icon name={METHOD_ICONS[order.payMethod]} size={14} tone="muted" />
 				<Text variant="caption" tone="muted">
-					{PAY_METHODS[order.payMethod]} · {format.time(order.soldAt)}
-					{order.proofPhotoId ? " · Photo" : ""}
+					{dotted([
+						methodNames(paymentsOf(order)),
+						format.time(order.soldAt),
+						order.proofPhotoId && "Photo",
+					])}
 				</Text>
 			</Row>
 			{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}

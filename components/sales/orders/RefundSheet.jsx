@@ -1,39 +1,81 @@
 /** Gives back chosen lines of an order, at the price that was paid for them. */
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
+import { isPositive, subtract } from "@awning/core/base/decimal.js";
 import { refundSchema } from "@awning/core/sales/commands/giveBack.js";
 import { leftToRefund, undoOf } from "@awning/core/sales/orders.js";
-import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { debtClearedBy } from "@awning/core/sales/moneyReturned.js";
+import { mainPayment, paymentsOf, returnBy } from "@awning/core/sales/payments.js";
 import { refundAmount } from "@awning/core/sales/refunds.js";
-import { METHOD_OPTIONS } from "../../../constants/orderLooks.js";
+import { amountsAsPaid, keyFor, SPLIT } from "@awning/core/sales/shares.js";
+import { methodOption, SPLIT_OPTION } from "../../../constants/orderLooks.js";
 import { showFailure } from "../../../hooks/forms/useAction.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
+import { useShares } from "../../../hooks/sales/useShares.js";
+import { moneyByMethod } from "../../../src/documents/receiptMoney.js";
 import { send } from "../../../src/stores/useSyncStore.js";
-import { ChipGroup, FieldFrame, FormField, FormSheet, toast } from "../../ui/index.js";
+import { ChipGroup, FieldFrame, FormField, FormSheet, LedgerRow, toast } from "../../ui/index.js";
+import SplitAmounts from "../payment/SplitAmounts.jsx";
 import GiveBackFields from "./GiveBackFields.jsx";
 import RefundLines from "./RefundLines.jsx";
 
 const REASONS = ["Wrong order", "Sold out", "Took too long", "Not happy with it"];
 
+const answersSchema = refundSchema.pick({ lines: true, made: true, reason: true });
+
+function GiveBackBy({ choice: { methods, firstKey, key, setKey, split } }) {
+	const options = [...methods.map(methodOption), ...(firstKey === SPLIT ? [SPLIT_OPTION] : [])];
+	return (
+		<>
+			<FieldFrame label="Give back by">
+				<ChipGroup wrap label="Give back by" options={options} value={key} onChange={setKey} />
+			</FieldFrame>
+			{key === SPLIT ? <SplitAmounts {...split} /> : null}
+		</>
+	);
+}
+
 export default function RefundSheet({ order, onClose }) {
 	const format = useFormat();
-	const amountOf = (lines) => format.money(refundAmount(order, lines), order.currency);
+	const money = (amount) => format.money(amount, order.currency);
 	const left = leftToRefund(order);
 	const onlyChoice = left.length === 1 && left[0].qty === 1 ? left : [];
-	const blank = { lines: onlyChoice, method: order.payMethod, made: null, reason: "" };
-	const form = useSchemaForm(refundSchema, blank, async (refund) => {
-		// Sent only so that the Sync screen can say what was handed back if the refund is refused.
-		const handedBack = { amount: refundAmount(order, refund.lines), currency: order.currency };
-		const id = await send("order.refund", { orderId: order.id, ...refund, ...handedBack });
-		onClose();
-		toast(
-			`Refund recorded. Give back ${amountOf(refund.lines)} by ${PAY_METHODS[refund.method].toLowerCase()}.`,
-			{ undo: () => send(...undoOf(order, { type: "refund", id })).catch(showFailure) },
-		);
-	});
+	const form = useSchemaForm(answersSchema, { lines: onlyChoice, made: null, reason: "" }, save);
 	const { control, resetField } = form;
 	const picks = useWatch({ control, name: "lines" });
+
+	const amount = refundAmount(order, picks);
+	const cleared = debtClearedBy(order, amount);
+	const total = subtract(amount, cleared);
+	const suggested = amountsAsPaid(order, total);
+	const choice = useShares(order, { total, firstKey: keyFor(paymentsOf(order)), suggested });
+	const onlyClears = isPositive(cleared) && !isPositive(total);
+	const payments = (onlyClears ? [] : choice.shares)?.map((share) =>
+		returnBy(share.method, share.amount, choice.terms),
+	);
+	const rounding = payments?.find((payment) => payment.rounding)?.rounding;
+
+	async function save(answers) {
+		if (!payments) throw new Error(`The amounts must come to ${money(total)}.`);
+		const returned = { method: mainPayment(payments)?.kind ?? order.payMethod, payments, cleared };
+		// Sent only so that the Sync screen can say what was handed back if the refund is refused.
+		const handedBack = { amount, currency: order.currency };
+		const id = await send("order.refund", {
+			orderId: order.id,
+			...answers,
+			...returned,
+			...handedBack,
+		});
+		onClose();
+		const giveBack = moneyByMethod(payments, money);
+		toast(
+			giveBack ? `Refund recorded. Give back ${giveBack}.` : "Refund recorded. No money goes back.",
+			{
+				undo: () => send(...undoOf(order, { type: "refund", id })).catch(showFailure),
+			},
+		);
+	}
 
 	// Another phone may refund the same lines while this sheet is open.
 	const isOvertaken = picks.some(
@@ -48,20 +90,15 @@ export default function RefundSheet({ order, onClose }) {
 			title="Refund"
 			subtitle="Awning records it. You hand the money back."
 			form={form}
-			action={`Refund ${amountOf(picks)}`}
+			action={`Refund ${money(amount)}`}
 			onClose={onClose}
 		>
 			<FormField control={control} name="lines" as={RefundLines} order={order} />
-			<FieldFrame label="Give back by">
-				<FormField
-					control={control}
-					name="method"
-					as={ChipGroup}
-					wrap
-					label="Give back by"
-					options={METHOD_OPTIONS}
-				/>
-			</FieldFrame>
+			{isPositive(cleared) ? (
+				<LedgerRow label="Taken off what is owed" value={money(cleared)} />
+			) : null}
+			{onlyClears ? null : <GiveBackBy choice={choice} />}
+			{rounding ? <LedgerRow label="Cash rounding" value={money(rounding)} /> : null}
 			<GiveBackFields control={control} reasons={REASONS} />
 		</FormSheet>
 	);

@@ -55,6 +55,7 @@ function Heading({ order }) {
 					<Pill label={ORDER_STATUSES[order.status].name} {...STATUS_LOOKS[order.status]} />
 				) : null}
 				{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}
+				{order.eatIn ? <Pill label="Eat in" icon="restaurant-outline" /> : null}
 				{order.backdated ? <Pill label="Backdated" icon="calendar-outline" /> : null}
 			</Row>
 		</Stack>
@@ -116,8 +117,8 @@ export default function Ticket({ order }) {
 			</Stack>
 			<Perforation />
 			<Stack gap="xs" style={[styles.paper, styles.foot]}>
-				{[...totals, ...payment].map((row) => (
-					<LedgerRow key={row.label} {...row} />
+				{[...totals, ...payment].map((row, index) => (
+					<LedgerRow key={index} {...row} />
 				))}
 			</Stack>
 		</View>

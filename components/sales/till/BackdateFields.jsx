@@ -1,7 +1,7 @@
 /** An earlier `{ date, time }` for a sale, by the stall's clock, or null for now. */
 import { DateField, FieldFrame, Row, SwitchRow, TimeField } from "../../ui/index.js";
 
-export default function BackdateFields({ value, onChange, latest, error }) {
+export default function BackdateFields({ value, onChange, firstDay, latest, error }) {
 	return (
 		<>
 			<SwitchRow
@@ -17,6 +17,7 @@ export default function BackdateFields({ value, onChange, latest, error }) {
 						<DateField
 							grow
 							label="Date"
+							min={firstDay ?? undefined}
 							max={latest.date}
 							value={value.date}
 							onChange={(date) => onChange({ ...value, date })}

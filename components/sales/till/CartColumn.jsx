@@ -7,7 +7,9 @@ import { useLastSale } from "../../../hooks/sales/useLastSale.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { EmptyState, Row, Stack, Text } from "../../ui/index.js";
 import CartContents from "./CartContents.jsx";
+import CartTaxes from "./CartTaxes.jsx";
 import ChangeReminder from "./ChangeReminder.jsx";
+import EatInChip from "./EatInChip.jsx";
 import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
 import { cartWords } from "./wording.js";
@@ -39,6 +41,7 @@ export default function CartColumn({ till, width, isClosed, onCheckout }) {
 				)}
 			</View>
 			<Stack padding="lg" style={styles.foot}>
+				{cart ? <CartTaxes till={till} cart={cart} /> : null}
 				{sale && !cart ? (
 					<LastSale sale={sale} />
 				) : (
@@ -52,6 +55,7 @@ export default function CartColumn({ till, width, isClosed, onCheckout }) {
 							</Text>
 						</Stack>
 						<ChangeReminder till={till} />
+						<EatInChip till={till} cart={cart} />
 					</Row>
 				)}
 				<PayButtons till={till} disabled={!cart || isClosed} onCheckout={onCheckout} />

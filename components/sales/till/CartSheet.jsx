@@ -1,7 +1,9 @@
 /** The cart, opened from its strip on a phone. */
 import { useFormat } from "../../../hooks/data/useFormat.js";
-import { LedgerRow, Sheet } from "../../ui/index.js";
+import { LedgerRow, Row, Sheet, Stack } from "../../ui/index.js";
 import CartContents from "./CartContents.jsx";
+import CartTaxes from "./CartTaxes.jsx";
+import EatInChip from "./EatInChip.jsx";
 import PayButtons from "./PayButtons.jsx";
 import { cartWords } from "./wording.js";
 
@@ -9,7 +11,13 @@ export default function CartSheet({ till, cart, isClosed, onCheckout, onClose })
 	const { count, total } = cartWords(cart, till.currency, useFormat());
 	const footer = (
 		<>
-			<LedgerRow total label="Total" value={total} />
+			<CartTaxes till={till} cart={cart} />
+			<Row gap="md">
+				<EatInChip till={till} cart={cart} />
+				<Stack grow>
+					<LedgerRow total label="Total" value={total} />
+				</Stack>
+			</Row>
 			<PayButtons till={till} disabled={isClosed} onCheckout={onCheckout} />
 		</>
 	);

@@ -7,6 +7,7 @@ import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Icon, Row, Stack, Text } from "../../ui/index.js";
 import CartSummary from "./CartSummary.jsx";
 import ChangeReminder from "./ChangeReminder.jsx";
+import EatInChip from "./EatInChip.jsx";
 import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
 
@@ -47,6 +48,7 @@ export default function CartStrip({ till, isClosed, onOpen, onCheckout }) {
 			<Row style={styles.top}>
 				<CartSummary cart={cart} currency={till.currency} onOpen={onOpen} />
 				<ChangeReminder till={till} />
+				<EatInChip till={till} cart={cart} />
 			</Row>
 			<PayButtons till={till} disabled={isClosed} onCheckout={onCheckout} />
 		</View>

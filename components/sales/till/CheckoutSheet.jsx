@@ -1,57 +1,39 @@
 /** Records how a cart was paid. No money passes through the app. */
 import { priceCart } from "@awning/core/sales/cart.js";
 import { useCheckout } from "../../../hooks/sales/useCheckout.js";
-import { useFormat } from "../../../hooks/data/useFormat.js";
 import PhotoField from "../../photos/PhotoField.jsx";
-import { Button, Sheet, Stack } from "../../ui/index.js";
-import AmountBox from "./AmountBox.jsx";
+import { Sheet, Stack } from "../../ui/index.js";
+import AmountToPay from "../payment/AmountToPay.jsx";
+import PaymentFields from "../payment/PaymentFields.jsx";
+import PaymentOutcome from "../payment/PaymentOutcome.jsx";
 import BackdateFields from "./BackdateFields.jsx";
-import CashFields from "./CashFields.jsx";
+import CartTaxes from "./CartTaxes.jsx";
 import CustomerFields from "./CustomerFields.jsx";
-import MethodField from "./MethodField.jsx";
 import OrderDiscount from "./OrderDiscount.jsx";
 
-function ChangeBox({ tender: { change, short } }) {
-	const format = useFormat();
-	if (short) return <AmountBox tone="error" label="Short by" value={format.money(short)} />;
-	return <AmountBox tone="success" label="Change" value={change ? format.money(change) : "–"} />;
-}
-
 export default function CheckoutSheet({ till, cart, onClose }) {
-	const format = useFormat();
 	const { total } = priceCart(cart, till.currency);
-	const checkout = useCheckout(till, total);
-	const { payMethod, isCash, tender, backdating } = checkout;
+	const { payment, proof, backdating, canPay, pay, busy, dirty } = useCheckout(till, total);
+	// A discount could bring the total under what has been paid already.
+	const isPartPaid = payment.typed.earlier.length > 0;
 
-	const footer = (
-		<>
-			{isCash ? <ChangeBox tender={tender} /> : null}
-			<Button
-				large
-				icon="checkmark"
-				label="Record payment"
-				busy={checkout.busy}
-				disabled={!checkout.canPay}
-				onPress={checkout.pay}
-			/>
-		</>
-	);
+	const footer = <PaymentOutcome payment={payment} busy={busy} disabled={!canPay} onPress={pay} />;
 	return (
-		<Sheet tall title="Checkout" gap="md" footer={footer} dirty={checkout.dirty} onClose={onClose}>
+		<Sheet tall title="Checkout" gap="md" footer={footer} dirty={dirty} onClose={onClose}>
 			<Stack gap="sm">
-				<AmountBox tone="accent" label="To pay" value={format.money(total)} />
-				<OrderDiscount till={till} cart={cart} />
-				<MethodField total={total} value={payMethod} onChange={checkout.setPayMethod} />
+				<AmountToPay payment={payment}>
+					<CartTaxes till={till} cart={cart} />
+				</AmountToPay>
+				{isPartPaid ? null : <OrderDiscount till={till} cart={cart} />}
+				<PaymentFields payment={payment} onRecord={canPay ? pay : null} />
 			</Stack>
-			{isCash ? (
-				<CashFields total={total} currency={till.currency} tender={tender} {...checkout.cash} />
-			) : (
+			{proof ? (
 				<PhotoField
 					label="Proof photo"
 					hint="Optional. Awning only records the payment, so check that it has arrived."
-					{...checkout.proof}
+					{...proof}
 				/>
-			)}
+			) : null}
 			<CustomerFields till={till} customer={cart.customer} note={cart.note} />
 			{backdating ? <BackdateFields {...backdating} /> : null}
 		</Sheet>

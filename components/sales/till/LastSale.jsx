@@ -1,7 +1,7 @@
 /** The number to call out and the change to hand back, large enough to read at arm's length. */
 import { StyleSheet, View } from "react-native";
-import { isPositive } from "@awning/core/base/decimal.js";
-import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { isPositive, sum } from "@awning/core/base/decimal.js";
+import { methodNames, moneyOf, paymentsOf } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Icon, Row, Text } from "../../ui/index.js";
@@ -10,7 +10,8 @@ export default function LastSale({ sale, style }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
 	const money = (amount) => format.money(amount, sale.currency);
-	const paid = `Paid ${money(sale.total)} · ${PAY_METHODS[sale.payMethod]}`;
+	const payments = paymentsOf(sale);
+	const paid = `Paid ${money(sum(payments.map(moneyOf)))} · ${methodNames(payments)}`;
 	const change = money(sale.change);
 	const changeTone = isPositive(sale.change) ? "success" : "secondary";
 	return (

@@ -1,12 +1,50 @@
-/** The two ways out of a cart: the checkout, or exact cash in one tap. */
-import { Button, Row } from "../../ui/index.js";
+/** The ways out of a cart: the checkout, exact cash, and each method that has a one-tap button. */
+import { priceCart } from "@awning/core/sales/cart.js";
+import { moneyOf, paymentBy } from "@awning/core/sales/payments.js";
+import { CASH } from "@awning/core/sales/payMethods.js";
+import { useBusiness } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useTillState } from "../../../hooks/sales/useTill.js";
+import { Button, Row, Stack } from "../../ui/index.js";
+import OneTapButton from "./OneTapButton.jsx";
+
+// The longest name that still fits between the other two buttons on a phone.
+const SHORT_NAME = 6;
+
+/** When rounding makes cash differ from the cart's total, its button says what to collect. */
+function useCashLabel(till) {
+	const business = useBusiness();
+	const format = useFormat();
+	const cart = useTillState(till, (state) => business.cashRounding && state.cart);
+	const cash = cart && paymentBy(CASH, { amount: priceCart(cart, till.currency).total }, business);
+	return cash?.rounding ? `Cash ${format.money(moneyOf(cash))}` : "Exact cash";
+}
 
 export default function PayButtons({ till, disabled, onCheckout }) {
-	const shared = { large: true, grow: true, disabled };
+	const methods = useBusiness().payMethods.filter(({ oneTap }) => oneTap);
+	const cashLabel = useCashLabel(till);
+	const sharesRow = methods.length === 1 && methods[0].name.length <= SHORT_NAME;
+	const shared = { large: true, grow: true, compact: sharesRow, disabled };
+	const oneTap = methods.map((method) => (
+		<OneTapButton key={method.id} {...shared} till={till} method={method} />
+	));
 	return (
-		<Row align="stretch">
-			<Button {...shared} variant="secondary" label="Checkout" onPress={onCheckout} />
-			<Button {...shared} icon="cash-outline" label="Exact cash" onPress={() => till.pay()} />
-		</Row>
+		<Stack gap="sm">
+			{methods.length > 0 && !sharesRow ? (
+				<Row wrap align="stretch">
+					{oneTap}
+				</Row>
+			) : null}
+			<Row align="stretch">
+				<Button {...shared} variant="secondary" label="Checkout" onPress={onCheckout} />
+				{sharesRow ? oneTap : null}
+				<Button
+					{...shared}
+					icon={sharesRow ? undefined : "cash-outline"}
+					label={cashLabel}
+					onPress={() => till.payExactly(CASH)}
+				/>
+			</Row>
+		</Stack>
 	);
 }

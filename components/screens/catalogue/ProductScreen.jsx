@@ -33,6 +33,7 @@ function ArchivedNotice({ product }) {
 function ProductRecipe({ form: { control, setValue } }) {
 	const format = useFormat();
 	const price = useWatch({ control, compute: (typed) => productBase(typed).price });
+	const taxRateId = useWatch({ control, name: "taxRateId" });
 	const soldItemId = useWatch({ control, compute: (typed) => productBase(typed).soldItemId });
 	const setPrice = (needed) =>
 		setValue("basePrice", format.typed(needed), { shouldDirty: true, shouldValidate: true });
@@ -41,6 +42,7 @@ function ProductRecipe({ form: { control, setValue } }) {
 			control={control}
 			prefix="recipe."
 			price={price}
+			taxRateId={taxRateId}
 			soldItemId={soldItemId}
 			onUsePrice={setPrice}
 		/>

@@ -60,7 +60,13 @@ export default function DashboardScreen({ navigation }) {
 							figures={[
 								{ label: "Stock used", value: format.money(summary.cogs), hint: "Est. COGS" },
 								{ label: "Expenses", value: format.money(summary.expenses) },
-								{ label: "Est. profit", value: format.money(summary.profit), tone: profitTone },
+								{
+									label: "Est. profit",
+									value: format.money(summary.profit),
+									tone: profitTone,
+									hint:
+										summary.fees > 0 ? `After ${format.money(summary.fees)} in fees` : undefined,
+								},
 							]}
 						/>
 						{summary.cashOut > 0 ? (

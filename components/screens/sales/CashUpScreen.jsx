@@ -12,13 +12,14 @@ import HistoryStatus from "../../history/HistoryStatus.jsx";
 import { Button, Card, Columns, LedgerRow, Notice, Row, Screen, Text } from "../../ui/index.js";
 
 function Ledger({ title, rows }) {
+	if (rows.length === 0) return null;
 	return (
 		<Card role="group" aria-label={title}>
 			<Text role="heading" aria-level={2} variant="overline" tone="secondary">
 				{title}
 			</Text>
-			{rows.map((row) => (
-				<LedgerRow key={row.label} {...row} />
+			{rows.map((row, index) => (
+				<LedgerRow key={index} {...row} />
 			))}
 		</Card>
 	);
@@ -35,6 +36,8 @@ function Day({ figures, location, onEdit }) {
 			<>
 				<Ledger title="By method" rows={report.methods} />
 				<Ledger title="Sales" rows={report.sales} />
+				<Ledger title="Tax" rows={report.tax} />
+				<Ledger title="Tips" rows={report.tips} />
 			</>
 		</Columns>
 	);

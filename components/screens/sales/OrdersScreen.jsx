@@ -2,12 +2,13 @@
 import { useOrders } from "../../../hooks/sales/useOrders.js";
 import OrderFilters from "../../sales/orders/OrderFilters.jsx";
 import OrderRow from "../../sales/orders/OrderRow.jsx";
+import RefundRow from "../../sales/orders/RefundRow.jsx";
 import DayLog from "../../history/DayLog.jsx";
 import HistoryFooter from "../../history/HistoryFooter.jsx";
 import { EmptyState, NoMatch, Screen } from "../../ui/index.js";
 
 export default function OrdersScreen({ navigation }) {
-	const { history, filters, isFiltered, clear } = useOrders();
+	const { history, rows, filters, isFiltered, clear } = useOrders();
 	const where = history.error ? " on this phone" : "";
 	const empty = isFiltered ? (
 		<NoMatch
@@ -29,8 +30,10 @@ export default function OrdersScreen({ navigation }) {
 	return (
 		<Screen scroll={false}>
 			<DayLog
-				records={history.records}
-				renderRecord={(order) => <OrderRow order={order} />}
+				records={rows}
+				renderRecord={({ order, refund }) =>
+					refund ? <RefundRow order={order} refund={refund} /> : <OrderRow order={order} />
+				}
 				onEndReached={history.loadMore}
 				loading={history.loading}
 				header={<OrderFilters filters={filters} />}

@@ -19,6 +19,20 @@ export default function SettingsLinks() {
 	if (!useCan("owner")) return <RowSection title="Data">{sync}</RowSection>;
 	return (
 		<>
+			<RowSection title="Selling">
+				<Link
+					to="Payments"
+					icon="card-outline"
+					title="Payments"
+					subtitle="Methods, fees, tips and cash rounding"
+				/>
+				<Link
+					to="Tax"
+					icon="calculator-outline"
+					title="Tax"
+					subtitle="Rates, and eat in or takeaway"
+				/>
+			</RowSection>
 			<RowSection title="Locations and plan">
 				<Link
 					to="Locations"

@@ -1,12 +1,9 @@
 /** The files that an owner can export, and how a record becomes rows of each. */
 import { unitCosts } from "../../catalogue/costing.js";
 import { wallClock } from "../../base/days.js";
-import { multiply, round, subtract } from "../../base/decimal.js";
+import { multiply, round } from "../../base/decimal.js";
 import { EXPENSE_CATEGORIES } from "../../expenses/expenses.js";
 import { roundMoney } from "../../base/money.js";
-import { grossOf, ORDER_STATUSES } from "../../sales/orders.js";
-import { refundedOnLine } from "../../sales/refunds.js";
-import { PAY_METHODS } from "../../sales/pricing.js";
 import {
 	ADJUST_REASONS,
 	amendmentOf,
@@ -18,6 +15,7 @@ import { eachInSteps } from "./steps.js";
 import { writeCsv, writeRows } from "./write.js";
 import { ingredientRows, recipeRows } from "./writeCosting.js";
 import { menuRows } from "./writeItems.js";
+import { orderRows } from "./writeOrders.js";
 
 const QUANTITY_PLACES = 6;
 
@@ -31,34 +29,6 @@ function* salesRows({ day, locationId, figures }, { records, nameOf, money }) {
 			category: records.get("product", productId)?.category,
 			"estimated cost": sold.cost && money(sold.cost),
 			location: nameOf("location", locationId),
-		};
-	}
-}
-
-function* orderRows(order, { nameOf, timeAt }) {
-	const time = timeAt(order.soldAt);
-	for (const [index, line] of order.lines.entries()) {
-		const returned = order.voided ? line.paid : refundedOnLine(order, index);
-		yield {
-			date: order.day,
-			time,
-			order: order.number,
-			product: line.name,
-			variant: line.variantName,
-			options: line.options.map((option) => option.name).join(", "),
-			qty: line.qty,
-			"unit price": line.unitPrice,
-			discount: subtract(grossOf(line), line.paid),
-			paid: line.paid,
-			"given back": returned,
-			net: subtract(line.paid, returned),
-			currency: order.currency,
-			method: PAY_METHODS[order.payMethod],
-			status: order.voided ? "Voided" : ORDER_STATUSES[order.status].name,
-			location: nameOf("location", order.locationId),
-			"sold by": nameOf("member", order.staffId),
-			customer: order.customer,
-			note: order.note,
 		};
 	}
 }

@@ -1,5 +1,5 @@
 /** Ringing up a sale. It carries its names, prices and totals, so a changed menu can't alter it. */
-import { whyNotBackdated } from "../checkout.js";
+import { whyNotBackdated, whyTooFarBack } from "../checkout.js";
 import { businessDay, hourOfDay } from "../../base/days.js";
 import { subtract, sum } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
@@ -125,6 +125,7 @@ function apply(draft, sale, context) {
 		soldAt,
 		day,
 		hour: hourOfDay(soldAt, business),
+		timeZone: business.timeZone,
 		createdAt: context.at,
 		rungDay: context.day,
 		backdated: sale.backdatedTo !== null,
@@ -149,6 +150,18 @@ function apply(draft, sale, context) {
 	});
 }
 
+function checkNew(draft, { backdatedTo }, { business, day }) {
+	const reason = backdatedTo !== null && whyTooFarBack(backdatedTo, business, day);
+	if (reason) throw new Refusal("invalid", reason, { field: "backdatedTo" });
+}
+
 export default {
-	[SELL_COMMAND]: { label: "Sale", right: "sales", backdatingRight: "backdate", schema, apply },
+	[SELL_COMMAND]: {
+		label: "Sale",
+		right: "sales",
+		backdatingRight: "backdate",
+		schema,
+		checkNew,
+		apply,
+	},
 };

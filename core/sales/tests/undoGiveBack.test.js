@@ -7,7 +7,7 @@ import { DAY } from "../../base/days.js";
 import { isNegative, sum } from "../../base/decimal.js";
 import { leftToRefund, entriesInForce, undoOf } from "../orders.js";
 import { Draft } from "../../records/draft.js";
-import { refundedOnLine } from "../refunds.js";
+import { paidFor, partsRefundedOf } from "../refunds.js";
 import { booksOf } from "../../../dev/harness/books.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
@@ -102,7 +102,12 @@ test("of 10.00 for 3, a second refund keeps its 3.34 when the first is undone, a
 	const second = stall.giveBack("refund");
 	stall.undo(first);
 	assert.deepEqual(
-		[first.amount, second.amount, stall.order().refunded, refundedOnLine(stall.order(), 0)],
+		[
+			first.amount,
+			second.amount,
+			stall.order().refunded,
+			paidFor(partsRefundedOf(stall.order(), 0)),
+		],
 		["3.33", "3.34", "3.34", "3.34"],
 	);
 	assert.equal(stall.giveBack("refund", { lines: leftToRefund(stall.order()) }).amount, "6.66");

@@ -19,20 +19,27 @@ async function viewerOf(context, session, kind) {
 	return viewer;
 }
 
-function conditionsFor(kind, filter, viewer, { bind, fromDay }) {
+function conditionsFor(kind, filter, viewer, { bind, fromDay, fromLastDay }) {
 	const column = (key) => {
 		if (TABLES[kind].columns[key]) return TABLES[kind].columns[key];
 		throw new Refusal("invalid", `This history can't be filtered by ${key}.`, { field: key });
 	};
-	const { from, to, itemId, search } = filter;
+	const { from, withLater, to, payMethod, itemId, search } = filter;
+	// The bound lets PostgreSQL stop at the earliest such order, and not read all that came before.
+	const sinceOrLater = (day) => `(${fromDay(day)} OR ${fromLastDay(day)})
+		AND day BETWEEN least(${bind(day)}::date, (SELECT min(day + 0) FROM orders
+			WHERE business_id = $1::text AND ${fromLastDay(day)})) AND 'infinity'`;
 	const isLocated = viewer.locationIds && TABLES[kind].columns.locationId;
 	return [
 		"day IS NOT NULL",
-		from && fromDay(from),
+		from && (withLater ? column("lastDay") && sinceOrLater(from) : fromDay(from)),
 		to && `day <= ${bind(to)}`,
 		viewer.historyFrom && fromDay(viewer.historyFrom),
 		isLocated && `location_id = ANY(${bind(viewer.locationIds)}::text[])`,
 		...EXACT_FILTERS.map((key) => filter[key] && `${column(key)} = ${bind(filter[key])}`),
+		payMethod &&
+			`((${column("payMethod")} = ${bind(payMethod)} AND payments IS NULL)
+				OR payments::jsonb @> ${bind(JSON.stringify([{ kind: payMethod }]))})`,
 		itemId &&
 			(kind === "stockEntry" ? `lines ? ${bind(itemId)}` : `${column("itemId")} = ${bind(itemId)}`),
 		search && `strpos(${column("searchText")}, ${bind(search.toLowerCase())}) > 0`,

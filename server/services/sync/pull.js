@@ -5,7 +5,7 @@
 import { z } from "zod";
 import * as field from "@awning/core/base/fields.js";
 import { LIMITS } from "@awning/core/base/limits.js";
-import { isHistory, KINDS, localStart } from "@awning/core/records/kinds.js";
+import { isHistory, keptDayOf, KINDS, localStart } from "@awning/core/records/kinds.js";
 import { PROTOCOL } from "@awning/core/sync/protocol.js";
 import { maySeeAt, maySeeKind, visibleTo } from "@awning/core/sync/visibility.js";
 import { pageAcrossKinds } from "../../db/pageAcrossKinds.js";
@@ -34,6 +34,15 @@ const cursorSchema = z.object({
 		.nullable(),
 });
 
+/** The sets of a kind's rows that a phone keeps. Joined by OR, they would make PostgreSQL read all. */
+function keptSets(statement, kind, today) {
+	if (!isHistory(kind)) return [null];
+	const oldest = localStart(kind, today);
+	const recent = statement.fromDay(oldest);
+	if (kind !== "order") return [recent];
+	return [recent, `${statement.fromLastDay(oldest)} AND (${recent}) IS NOT TRUE`];
+}
+
 /** Null when only a fresh snapshot will do. */
 async function readPage({ pool }, { businessId }, viewer, { since, round }, bytes) {
 	const kinds = KINDS_IN_TURN.slice(round ? KINDS_IN_TURN.indexOf(round.kind) : 0).filter((kind) =>
@@ -49,13 +58,12 @@ async function readPage({ pool }, { businessId }, viewer, { since, round }, byte
 			AND version = ${bind(issued.version)} AND stamp = ${bind(issued.stamp)})`;
 	}
 	const changed = since && statement.afterVersion(since.version);
-	const parts = kinds.map((kind) => ({
-		kind,
-		conditions: [
-			changed || (isHistory(kind) && statement.fromDay(localStart(kind, viewer.today))),
-			kind === round?.kind && `id > ${bind(round.id)}`,
-		].filter(Boolean),
-	}));
+	const parts = kinds.flatMap((kind) =>
+		(changed ? [changed] : keptSets(statement, kind, viewer.today)).map((set) => ({
+			kind,
+			conditions: [set, kind === round?.kind && `id > ${bind(round.id)}`].filter(Boolean),
+		})),
+	);
 	reads.page = pageAcrossKinds(statement, parts, bytes);
 	const {
 		head,
@@ -77,7 +85,7 @@ function forViewer(viewer, rows) {
 	for (const [kind, row] of rows) {
 		if (isHistory(kind)) oldest[kind] ??= localStart(kind, viewer.today);
 		if (kind === "tombstone") drop(row.kind, row.recordId, row.locationId);
-		else if (row.day < oldest[kind]) drop(kind, row.id, row.locationId);
+		else if (keptDayOf(row) < oldest[kind]) drop(kind, row.id, row.locationId);
 		else {
 			const visible = visibleTo(viewer, kind, row);
 			if (visible) (records[kind] ??= []).push(visible);

@@ -119,6 +119,10 @@ export function commandRows(stall) {
 			},
 			{ from: "foodOpsPro" },
 		),
+		"payMethod.save": row("owner", { id: "card", name: "Card", kind: "bank", qr: "/9j/AAAA" }),
+		"payMethod.delete": row("owner", { id: "card" }),
+		"taxRate.save": row("owner", { id: "vat", name: "VAT", percent: 20, included: true }),
+		"taxRate.delete": row("owner", { id: "vat" }),
 		"business.update": row("owner", {
 			name: "Renamed",
 			currency: "USD",

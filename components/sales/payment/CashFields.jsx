@@ -2,7 +2,7 @@
 import { quickTenders } from "@awning/core/sales/checkout.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { TextField } from "../../ui/index.js";
-import QuickKeys from "./QuickKeys.jsx";
+import QuickKeys from "../till/QuickKeys.jsx";
 
 export default function CashFields({ total, currency, tender, value, onChange }) {
 	const format = useFormat();

@@ -1,0 +1,38 @@
+/** What is left to pay, over the parts that have been paid so far. */
+import { negate } from "@awning/core/base/decimal.js";
+import { methodName } from "@awning/core/sales/payments.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { IconButton, LedgerRow, Row, Stack } from "../../ui/index.js";
+import AmountBox from "../till/AmountBox.jsx";
+
+/** `payment` comes from `usePayment`. Children are rows that explain the total. */
+export default function AmountToPay({ payment, children }) {
+	const { money } = useFormat();
+	const { earlier } = payment.typed;
+	return (
+		<>
+			<AmountBox
+				tone="accent"
+				label={earlier.length > 0 ? "Left to pay" : "To pay"}
+				value={money(payment.toCollect)}
+			/>
+			{children}
+			{earlier.map((part, index) => (
+				<Row key={index}>
+					<Stack grow>
+						<LedgerRow
+							label={`Paid by ${methodName(part)}`}
+							value={money(negate(part.amount))}
+							tone="success"
+						/>
+					</Stack>
+					<IconButton
+						icon="close"
+						label={`Remove the ${money(part.amount)} by ${methodName(part)}`}
+						onPress={() => payment.removePart(part)}
+					/>
+				</Row>
+			))}
+		</>
+	);
+}

@@ -1,0 +1,41 @@
+/** An amount for each method, which together must come to a total. `read` comes from `readShares`. */
+import { isNegative, negate } from "@awning/core/base/decimal.js";
+import { methodKey, methodName } from "@awning/core/sales/payments.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { FieldFrame, Stack, TextField } from "../../ui/index.js";
+
+export default function SplitAmounts({
+	methods,
+	currency,
+	value,
+	onChange,
+	read: { errors, left },
+}) {
+	const format = useFormat();
+	const money = (amount) => format.money(amount, currency);
+	const gap =
+		left &&
+		(isNegative(left)
+			? `That is ${money(negate(left))} too much.`
+			: `${money(left)} is still to be shared out.`);
+	return (
+		<FieldFrame error={gap}>
+			<Stack>
+				{methods.map((method) => {
+					const key = methodKey(method);
+					return (
+						<TextField
+							key={key}
+							numeric
+							label={`Amount by ${methodName(method)}`}
+							placeholder="None"
+							value={value[key] ?? ""}
+							onChange={(typed) => onChange({ ...value, [key]: typed })}
+							error={errors?.[key]}
+						/>
+					);
+				})}
+			</Stack>
+		</FieldFrame>
+	);
+}

@@ -1,0 +1,34 @@
+/** A tip: a usual share of the total, or typed. `tip` is the amount that `value` was read as. */
+import { quickTips } from "@awning/core/sales/checkout.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { Chip, FieldFrame, Row, TextField } from "../../ui/index.js";
+
+export default function TipField({ total, currency, tip, value, onChange, error }) {
+	const format = useFormat();
+	return (
+		<FieldFrame error={error}>
+			<Row align="end" gap="xs">
+				<TextField
+					numeric
+					grow
+					label="Tip"
+					prefix={format.symbol}
+					placeholder="None"
+					value={value}
+					onChange={onChange}
+				/>
+				{quickTips(total, currency).map((usual) => {
+					const isChosen = value !== "" && usual.tip === tip;
+					return (
+						<Chip
+							key={usual.percent}
+							label={format.percent(usual.percent)}
+							selected={isChosen}
+							onPress={() => onChange(isChosen ? "" : format.typed(usual.tip))}
+						/>
+					);
+				})}
+			</Row>
+		</FieldFrame>
+	);
+}

@@ -1,0 +1,120 @@
+/** Adds or edits a payment method. */
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { payMethodSchema } from "@awning/core/sales/payMethods.js";
+import { METHOD_OPTIONS } from "../../../constants/orderLooks.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useRecord } from "../../../hooks/data/useRecords.js";
+import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
+import { newId } from "../../../services/device/ids.js";
+import { send } from "../../../src/stores/useSyncStore.js";
+import { ChipGroup, FieldFrame, FormField, Row, SwitchRow, toast } from "../../ui/index.js";
+import DeletableSheet from "./DeletableSheet.jsx";
+import QrField from "./QrField.jsx";
+
+const KIND_HINTS = {
+	cash: "It goes in the cash box, and counts in cash-up.",
+	wallet: "An app such as GCash or Venmo.",
+	bank: "A card reader or a transfer, such as Pix.",
+};
+
+/** A `method` without an id is new. */
+export default function PayMethodSheet({ method, onClose }) {
+	const format = useFormat();
+	const storedQr = useRecord("paymentQr", method.id)?.picture ?? null;
+	const [first] = useState(() => ({
+		id: newId(),
+		asksReference: false,
+		oneTap: false,
+		...method,
+		feePercent: method.feePercent ?? "",
+		feeFixed: method.feeFixed ? format.typed(method.feeFixed) : "",
+		qr: storedQr,
+	}));
+	const form = useSchemaForm(payMethodSchema, first, async ({ qr, ...saved }) => {
+		await send("payMethod.save", { ...saved, ...(qr !== first.qr && { qr }) });
+		onClose();
+		toast(`${saved.name} saved`);
+	});
+	const { control } = form;
+	const kind = useWatch({ control, name: "kind" });
+	const deletion = method.id && {
+		title: `Delete ${method.name}?`,
+		message: "It leaves the checkout. Past orders and reports keep it.",
+		run: () => send("payMethod.delete", { id: method.id }),
+	};
+	return (
+		<DeletableSheet
+			title={method.name ? "Edit payment method" : "New payment method"}
+			form={form}
+			deletion={deletion}
+			onClose={onClose}
+		>
+			<FormField
+				control={control}
+				name="name"
+				label="Name"
+				placeholder="Card"
+				autoCapitalize="words"
+			/>
+			<FieldFrame label="Kind">
+				<FormField
+					control={control}
+					name="kind"
+					as={ChipGroup}
+					wrap
+					label="Kind"
+					options={METHOD_OPTIONS}
+					hint={KIND_HINTS[kind]}
+				/>
+			</FieldFrame>
+			<FieldFrame hint="What you are charged for each payment. It comes off your profit.">
+				<Row align="start">
+					<FormField
+						control={control}
+						name="feePercent"
+						label="Fee"
+						numeric
+						grow
+						suffix="%"
+						placeholder="None"
+					/>
+					<FormField
+						control={control}
+						name="feeFixed"
+						label="Fixed fee"
+						numeric
+						grow
+						prefix={format.symbol}
+						placeholder="None"
+					/>
+				</Row>
+			</FieldFrame>
+			<FormField
+				control={control}
+				name="oneTap"
+				as={SwitchRow}
+				flush
+				label="One-tap button"
+				hint="Beside Exact cash, under the cart"
+			/>
+			<FormField
+				control={control}
+				name="asksReference"
+				as={SwitchRow}
+				flush
+				label="Ask for a reference"
+				hint="Such as a transaction number, at checkout"
+			/>
+			{kind === "cash" ? null : (
+				<FormField
+					control={control}
+					name="qr"
+					as={QrField}
+					label="Payment QR code"
+					hint="Optional. Customers scan it from your screen, even when you have no signal."
+				/>
+			)}
+		</DeletableSheet>
+	);
+}

@@ -1,0 +1,79 @@
+/** How the stall takes money: its methods, tips and cash rounding. */
+import { useState } from "react";
+import { methodKey, methodName } from "@awning/core/sales/payments.js";
+import { methodsOf, smallestCoins } from "@awning/core/sales/payMethods.js";
+import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { METHOD_ICONS } from "../../../constants/orderLooks.js";
+import { changeSetting } from "../../../hooks/account/changeSetting.js";
+import { useBusiness } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useRecord } from "../../../hooks/data/useRecords.js";
+import { dotted } from "../../../utils/format.js";
+import PayMethodSheet from "../../sales/settings/PayMethodSheet.jsx";
+import { AddButton, ListRow, RowSection, Screen, SelectField, SwitchRow } from "../../ui/index.js";
+
+function MethodRow({ method, onEdit }) {
+	const { money, number } = useFormat();
+	const qr = useRecord("paymentQr", method.id);
+	const { id, kind, feePercent, feeFixed, oneTap } = method;
+	const row = { icon: METHOD_ICONS[kind], title: methodName(method) };
+	if (!id && kind === "cash") return <ListRow {...row} subtitle="Always offered" />;
+	const fee = [feePercent && `${number(feePercent)}%`, feeFixed && money(feeFixed)].filter(Boolean);
+	const facts = [
+		PAY_METHODS[kind],
+		fee.length > 0 && `Fee ${fee.join(" + ")}`,
+		oneTap && "One tap",
+		qr && "QR code",
+	];
+	return (
+		<ListRow
+			{...row}
+			subtitle={id ? dotted(facts) : "Give it your own name, a fee or a QR code"}
+			onPress={() => onEdit({ ...method, name: row.title })}
+		/>
+	);
+}
+
+export default function PaymentsScreen() {
+	const business = useBusiness();
+	const format = useFormat();
+	const [editing, edit] = useState(null);
+	const roundings = [
+		{ value: null, label: "Don't round" },
+		...smallestCoins(business.currency).map((coin) => ({
+			value: coin,
+			label: `To the nearest ${format.money(coin)}`,
+		})),
+	];
+	return (
+		<Screen>
+			<RowSection title="Methods">
+				{methodsOf(business).map((method) => (
+					<MethodRow key={method.id ?? methodKey(method)} method={method} onEdit={edit} />
+				))}
+			</RowSection>
+			<AddButton
+				variant="secondary"
+				label="Add a method"
+				onPress={() => edit({ name: "", kind: "bank" })}
+			/>
+			<RowSection title="At checkout">
+				<SwitchRow
+					icon="heart-outline"
+					label="Tips"
+					hint="Record tips and change that is kept, apart from sales"
+					value={business.takesTips}
+					onChange={changeSetting("takesTips")}
+				/>
+			</RowSection>
+			<SelectField
+				label="Cash rounding"
+				hint="Choose your smallest coin. Other methods pay the exact total."
+				options={roundings}
+				value={business.cashRounding}
+				onChange={changeSetting("cashRounding")}
+			/>
+			{editing ? <PayMethodSheet method={editing} onClose={() => edit(null)} /> : null}
+		</Screen>
+	);
+}

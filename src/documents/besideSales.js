@@ -1,0 +1,29 @@
+/** Tax and tips as ledger rows, for cash-up and Insights. A stall with none gets no rows. */
+import { sumOf } from "@awning/core/sales/payments.js";
+
+/** `rates` come from `taxByRate`. */
+export function taxLedger(rates, { money }) {
+	if (rates.length === 0) return [];
+	return [
+		...rates.map(({ name, sales, tax }) => ({
+			label: name,
+			value: money(tax),
+			hint: `On ${money(sales)} of sales`,
+		})),
+		{ label: "Tax in all", value: money(sumOf(rates, "tax")), total: true },
+	];
+}
+
+/** It takes the result of `tipsIn`. */
+export function tipLedger({ byMethod, bySeller }, { money }) {
+	if (bySeller.length === 0) return [];
+	return [
+		...bySeller.map(({ name, tips }) => ({ label: name, value: money(tips) })),
+		{
+			label: "Tips in all",
+			value: money(sumOf(bySeller, "tips")),
+			hint: byMethod.map(({ name, tips }) => `${name} ${money(tips)}`).join(" · "),
+			total: true,
+		},
+	];
+}
