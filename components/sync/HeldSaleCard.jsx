@@ -2,7 +2,7 @@
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import { laterChanges } from "@awning/core/sync/heldSummaries.js";
 import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
-import { PAY_METHODS } from "@awning/core/sales/pricing.js";
+import { methodNames, paymentsOf } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";
@@ -11,7 +11,7 @@ import { Card, Divider, Icon, LedgerRow, Row, Stack, Text } from "../ui/index.js
 
 const CHANGE_WORDS = {
 	"order.status": ({ status }) => `Moved to ${ORDER_STATUSES[status].name}`,
-	"order.method": ({ payMethod }) => `Payment corrected to ${PAY_METHODS[payMethod]}`,
+	"order.method": (correction) => `Payment corrected to ${methodNames(paymentsOf(correction))}`,
 	"order.void": ({ reason }) => `Voided: ${reason}`,
 	"order.refund": ({ lines, reason }, sold) => `Refunded ${listPicks(sold, lines)}: ${reason}`,
 	"cash.record": ({ note }) => note || "No note",
@@ -53,7 +53,11 @@ export default function HeldSaleCard({ held, children }) {
 	const member = useRecord("member", memberId);
 	const location = useRecord("location", summary?.locationId);
 	const title = `${dotted([change?.name, summary?.number]) || "Sale"} by ${member.name}`;
-	const facts = [format.moment(at), location?.name, PAY_METHODS[summary?.payMethod]];
+	const facts = [
+		format.moment(at),
+		location?.name,
+		summary?.payMethod && methodNames(paymentsOf(summary)),
+	];
 	return (
 		<Card role="group" aria-label={title} gap="md">
 			<Stack gap="none">

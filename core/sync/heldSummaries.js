@@ -15,9 +15,18 @@ export const heldSaleSchema = saleSchema
 export function summarizeSale(payload) {
 	const { data: sale } = heldSaleSchema.safeParse(payload);
 	if (!sale) return null;
-	const { number, locationId, payMethod, currency, backdatedTo } = sale;
+	const { number, locationId, payMethod, payments, currency, backdatedTo } = sale;
 	const { total } = totalsOf(sale);
-	return { number, locationId, payMethod, currency, backdatedTo, lines: linesInBrief(sale), total };
+	return {
+		number,
+		locationId,
+		payMethod,
+		payments,
+		currency,
+		backdatedTo,
+		lines: linesInBrief(sale),
+		total,
+	};
 }
 
 /** A command with its `definition` and its payload parsed, or null when it can't be read. */

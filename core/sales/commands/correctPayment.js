@@ -8,6 +8,7 @@ import {
 	isAtSale,
 	isSound,
 	mainPayment,
+	methodNames,
 	paymentBy,
 	paymentSchema,
 	paymentsOf,
@@ -27,7 +28,7 @@ const fields = {
 };
 
 /** Without `payments`, all that was paid moves to the kind that `payMethod` names. */
-function correctedPayments(before, { payMethod, payments }, { currency }) {
+function paymentsAfter(before, { payMethod, payments }, { currency }) {
 	const amount = sumOf(before, "amount");
 	if (!payments) {
 		if (before.every(({ kind }) => kind === payMethod)) return before;
@@ -61,7 +62,7 @@ function correctPayment(draft, order, correction, context) {
 	const methodAt = Math.max(context.at, Math.min(correction.seenAt ?? 0, lastAt) + 1);
 	if (methodAt < lastAt) return;
 	const before = paymentsOf(order).filter(isAtSale);
-	const after = correctedPayments(before, correction, order);
+	const after = paymentsAfter(before, correction, order);
 	const log = withRefundsMoved(
 		order,
 		correction.refundIds,
@@ -82,6 +83,8 @@ function correctPayment(draft, order, correction, context) {
 
 export default {
 	"order.method": onOrder("Payment correction", fields, correctPayment, {
-		held: (order, { payMethod }) => ({ note: `Payment corrected to ${PAY_METHODS[payMethod]}` }),
+		held: (order, correction) => ({
+			note: `Payment corrected to ${methodNames(paymentsOf(correction))}`,
+		}),
 	}),
 };

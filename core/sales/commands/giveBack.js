@@ -161,13 +161,14 @@ function undoRefund(draft, order, { refundId }, context) {
 	});
 }
 
-function heldRefund(order, { lines: picks, method, reason }) {
+function heldRefund(order, { lines: picks, method, payments, reason }) {
 	const isOnOrder = picks.every(({ index, qty }) => qty <= order.lines[index]?.qty);
 	refuseIf(!isOnOrder && "That line isn't on this order.");
 	const sold = linesInBrief(order);
 	return {
 		total: negate(refundAmount(order, picks)),
 		payMethod: method,
+		payments,
 		lines: picks.map(({ index, qty }) => ({ ...sold[index], qty })),
 		note: reason,
 	};
@@ -175,7 +176,9 @@ function heldRefund(order, { lines: picks, method, reason }) {
 
 function heldUndoRefund(order, { refundId }) {
 	const mistake = refundInForce(order, refundId);
-	return mistake ? { total: mistake.amount, payMethod: mistake.method } : { total: null };
+	return mistake
+		? { total: mistake.amount, payMethod: mistake.method, payments: mistake.payments }
+		: { total: null };
 }
 
 export default {

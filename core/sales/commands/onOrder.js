@@ -10,8 +10,8 @@ export function refuseIf(reason, details) {
 }
 
 function orderInBrief(order) {
-	const { number, payMethod, currency, total } = order;
-	return { number, payMethod, currency, total, lines: linesInBrief(order) };
+	const { number, payMethod, payments, currency, total } = order;
+	return { number, payMethod, payments, currency, total, lines: linesInBrief(order) };
 }
 
 const heldOnOrder = (differences) => (payload, draft) => {
