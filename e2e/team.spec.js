@@ -71,7 +71,7 @@ test("a helper joins by link, sells, loses a right and is removed with two sales
 	const held = owner.getByRole("group", { name: / by Ben$/ });
 	await expect(held).toHaveText([/\$6\.00.*2 × Tea.*no longer on the team/, /\$3\.00.*1 × Tea/]);
 	await button(owner, "Accept all").click();
-	await expect(text(owner, "No sales are waiting")).toBeVisible();
+	await expect(text(owner, "Nothing is waiting")).toBeVisible();
 	await expectDashboard(owner, { sales: "$12.00" });
 	expect(await stall.cups()).toBe("2");
 
@@ -184,7 +184,7 @@ test("held sales are accepted and dismissed one by one, with their later changes
 	await expect(first).toBeHidden();
 	await button(second, "Dismiss").click();
 	await answer(page, "Dismiss this sale?", "Dismiss");
-	await expect(text(page, "No sales are waiting")).toBeVisible();
+	await expect(text(page, "Nothing is waiting")).toBeVisible();
 	await expectDashboard(page, { sales: "$3.00" });
 });
 

@@ -3,7 +3,7 @@ import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses/expenses.js
 import { useFeature, useHistoryStart } from "../../hooks/account/useBusiness.js";
 import { useExpenseForm } from "../../hooks/expenses/useExpenseForm.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
-import { useLocation } from "../../hooks/account/useLocation.js";
+import { useClosedReason } from "../../hooks/account/useLocation.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
 import LockedFeature from "../notices/LockedFeature.jsx";
 import PhotoField from "../photos/PhotoField.jsx";
@@ -25,7 +25,7 @@ const CASH_OUT =
 const PAID_AHEAD = "Paid ahead for an event? Date this on one of its days.";
 
 /** After a downgrade, an expense still shows the supplier and receipt that it has. */
-function Details({ control, supplier, hasReceipt }) {
+function Details({ control, supplier, hasReceipt, onPhotoBusy }) {
 	const { allowed } = useFeature("expenseDetails");
 	return (
 		<>
@@ -34,7 +34,13 @@ function Details({ control, supplier, hasReceipt }) {
 			) : null}
 			{!allowed && supplier ? <LedgerRow label="Supplier" value={supplier} /> : null}
 			{allowed || hasReceipt ? (
-				<FormField control={control} name="receiptPhotoId" as={PhotoField} label="Receipt photo" />
+				<FormField
+					control={control}
+					name="receiptPhotoId"
+					as={PhotoField}
+					label="Receipt photo"
+					onBusy={onPhotoBusy}
+				/>
 			) : null}
 			<LockedFeature
 				feature="expenseDetails"
@@ -46,10 +52,10 @@ function Details({ control, supplier, hasReceipt }) {
 }
 
 /** `onClose` gets the expense when it was saved. */
-export default function ExpenseSheet({ expense, onClose }) {
+export default function ExpenseSheet({ expense, location, onClose }) {
 	const format = useFormat();
 	const earliest = useHistoryStart();
-	const { location, closedReason } = useLocation();
+	const closedReason = useClosedReason(location.id);
 	const author = useRecord("member", expense?.memberId);
 	const form = useExpenseForm({ expense, locationId: location.id, onDone: onClose });
 	const { control, category, event } = form;
@@ -93,7 +99,12 @@ export default function ExpenseSheet({ expense, onClose }) {
 				hint={event ? `Falls in ${event.name}.` : category === "stallFee" && PAID_AHEAD}
 			/>
 			<FormField control={control} name="note" label="Note" placeholder="Optional" />
-			<Details control={control} supplier={expense?.supplier} hasReceipt={form.hasReceipt} />
+			<Details
+				control={control}
+				supplier={expense?.supplier}
+				hasReceipt={form.hasReceipt}
+				onPhotoBusy={form.onPhotoBusy}
+			/>
 		</Sheet>
 	);
 }

@@ -1,10 +1,19 @@
-/** A form's photo. Its value is a photo's id, or null. */
+/** A form's photo. Its value is a photo's id, or null. For `onBusy`, see `useAfterPhoto`. */
 import { keepPhoto } from "../../src/stores/usePhotoStore.js";
 import { FieldFrame, IconButton, Row, Stack } from "../ui/index.js";
 import Photo from "./Photo.jsx";
 import PhotoChooser from "./PhotoChooser.jsx";
 
-export default function PhotoField({ label, value, onChange, hint, error, hideLabel, disabled }) {
+export default function PhotoField({
+	label,
+	value,
+	onChange,
+	onBusy,
+	hint,
+	error,
+	hideLabel,
+	disabled,
+}) {
 	return (
 		<FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
 			{value ? (
@@ -24,6 +33,7 @@ export default function PhotoField({ label, value, onChange, hint, error, hideLa
 			) : (
 				<PhotoChooser
 					disabled={disabled}
+					onBusy={onBusy}
 					onPick={async ({ uri }) => onChange(await keepPhoto(uri))}
 				/>
 			)}

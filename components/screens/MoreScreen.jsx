@@ -13,6 +13,13 @@ const SECTIONS = {
 		link("CashUp", "Cash-up", "Float, cash count and the day's report", "cash-outline", "sales"),
 		link("Expenses", "Expenses", "Fees, gas, transport and the rest", "wallet-outline", "expenses"),
 		link("Insights", "Insights", "Profit, margins and what sells", "stats-chart-outline", "owner"),
+		link(
+			"AuditLog",
+			"Audit log",
+			"Voids, refunds, discounts and cash edits",
+			"shield-checkmark-outline",
+			"owner",
+		),
 	],
 	Planning: [
 		link("Menu", "Menu", "Products, prices and recipes", "restaurant-outline", "owner"),

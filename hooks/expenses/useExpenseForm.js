@@ -9,6 +9,7 @@ import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { formatDay } from "../../utils/format.js";
 import { useAction } from "../forms/useAction.js";
+import { useAfterPhoto } from "../forms/useAfterPhoto.js";
 import { useToday } from "../account/useBusiness.js";
 import { useFormat } from "../data/useFormat.js";
 import { useRecords } from "../data/useRecords.js";
@@ -50,6 +51,16 @@ export function useExpenseForm({ expense, locationId, onDone }) {
 		onDone();
 	});
 
+	const saving = useAfterPhoto(form.submit, receiptPhotoId);
 	const event = eventOn(events, first.locationId, day);
-	return { ...form, remove, category, event, hasReceipt: Boolean(receiptPhotoId) };
+	return {
+		...form,
+		submit: saving.run,
+		busy: form.busy || saving.isWaiting,
+		onPhotoBusy: saving.onBusy,
+		remove,
+		category,
+		event,
+		hasReceipt: Boolean(receiptPhotoId),
+	};
 }

@@ -1,4 +1,4 @@
-/** The current location's expenses in a period, their totals, and a filter by category. */
+/** One location's expenses in a period, their totals, and a filter by category. */
 import { useMemo, useState } from "react";
 import { addDays } from "@awning/core/base/days.js";
 import { totalExpenses } from "@awning/core/expenses/expenses.js";
@@ -7,7 +7,7 @@ import { useToday } from "../account/useBusiness.js";
 import { useWholeHistory } from "../data/useHistory.js";
 import { useLocation } from "../account/useLocation.js";
 import { usePeriod } from "../data/usePeriod.js";
-import { useRecords, useSynced } from "../data/useRecords.js";
+import { useRecord, useRecords, useSynced } from "../data/useRecords.js";
 
 /** Leaves out the server's copy of an older expense that this phone has since changed or deleted. */
 function useCurrent(expenses) {
@@ -21,7 +21,9 @@ function useCurrent(expenses) {
 }
 
 export function useExpenses() {
-	const { location } = useLocation();
+	const here = useLocation().location;
+	const [chosenId, chooseLocation] = useState(null);
+	const location = useRecord("location", chosenId) ?? here;
 	const period = usePeriod(31);
 	const { from, to } = period;
 	const history = useWholeHistory("expense", { locationId: location.id, from, to });
@@ -38,5 +40,5 @@ export function useExpenses() {
 		() => [...ahead, ...all].filter((expense) => !category || expense.category === category),
 		[ahead, all, category],
 	);
-	return { period, history, totals, expenses, category, setCategory };
+	return { location, chooseLocation, period, history, totals, expenses, category, setCategory };
 }

@@ -5,11 +5,11 @@ import { recommend } from "@awning/core/reports/recommendations.js";
 import { eventNeeds, nextEvents } from "@awning/core/reports/eventNeeds.js";
 import { coveringTransfers } from "@awning/core/reports/stockAdvice.js";
 import { summarize } from "@awning/core/reports/summary.js";
-import { recordOptions } from "../../utils/options.js";
 import { useBusiness, useFeature, useToday } from "../account/useBusiness.js";
 import { useCostedTotals } from "../events/useCostedTotals.js";
 import { useMarketSales } from "../events/useSalesHistory.js";
 import { useLocation } from "../account/useLocation.js";
+import { useLocationOptions } from "../data/useFilterOptions.js";
 import { usePeriod } from "../data/usePeriod.js";
 import { useRecords, useSynced } from "../data/useRecords.js";
 
@@ -18,11 +18,11 @@ const EVERYWHERE = { value: "all", label: "All locations" };
 /** The chosen period and location, and the `scope` that they make: `{ from, to, locationId }`. */
 export function useInsightsFilters() {
 	const period = usePeriod(7);
-	const { location, locations } = useLocation();
+	const { location } = useLocation();
+	const locations = useLocationOptions();
 	const mayCombine = useFeature("crossStall").allowed && locations.length > 1;
 	const [chosen, choosePlace] = useState(null);
-	const places = recordOptions(locations);
-	if (mayCombine) places.unshift(EVERYWHERE);
+	const places = mayCombine ? [EVERYWHERE, ...locations] : locations;
 	const place = places.some(({ value }) => value === chosen) ? chosen : location.id;
 	const { from, to } = period;
 	const scope = useMemo(

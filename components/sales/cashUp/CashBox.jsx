@@ -1,12 +1,26 @@
 /** What the cash box should hold, how the count compares, and how that figure comes about. */
+import { isNegative, isZero, negate } from "@awning/core/base/decimal.js";
+import { whyCashEntryIsLocked } from "@awning/core/sales/cashUp.js";
+import { useMember, useToday } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { Button, Card, Divider, LedgerRow, Notice, Row, Stack, Text } from "../../ui/index.js";
 
+function countWords({ amount, at, moved }, { money, time }) {
+	if (isZero(moved)) return `Counted ${money(amount)}`;
+	return isNegative(moved)
+		? `Counted ${money(amount)} at ${time(at)}. Since then, ${money(negate(moved))} has left the box.`
+		: `Counted ${money(amount)} at ${time(at)}. Since then, ${money(moved)} has come in.`;
+}
+
 /** `onEdit` takes an entry, or the kind of a new one. It is null where nothing can be recorded. */
 export default function CashBox({ figures: { box, entries }, report, location, onEdit }) {
-	const { money } = useFormat();
+	const format = useFormat();
+	const member = useMember();
+	const today = useToday();
 	const { verdict } = report;
 	const float = entries.find(({ kind }) => kind === "float");
+	const count = entries.find(({ kind }) => kind === "count");
+	const isFloatLocked = float && whyCashEntryIsLocked(float, member, today);
 	const action = (label, entry) => (
 		<Button grow compact variant="secondary" label={label} onPress={() => onEdit(entry)} />
 	);
@@ -18,7 +32,7 @@ export default function CashBox({ figures: { box, entries }, report, location, o
 						Expected cash · {location.name}
 					</Text>
 					<Text variant="hero" tone="accent" fit>
-						{money(box.expected)}
+						{format.money(box.expected)}
 					</Text>
 				</Stack>
 				{verdict ? (
@@ -26,7 +40,7 @@ export default function CashBox({ figures: { box, entries }, report, location, o
 						tone={verdict.tone}
 						icon={verdict.icon}
 						title={verdict.label}
-						message={`Counted ${money(box.counted)}`}
+						message={countWords(count, format)}
 					/>
 				) : null}
 				<Divider />
@@ -38,7 +52,9 @@ export default function CashBox({ figures: { box, entries }, report, location, o
 			</Card>
 			{onEdit ? (
 				<Row wrap>
-					{action(float ? "Edit float" : "Set float", float ?? { kind: "float" })}
+					{isFloatLocked
+						? null
+						: action(float ? "Edit float" : "Set float", float ?? { kind: "float" })}
 					{action("Pay in", { kind: "paidIn" })}
 					{action("Pay out", { kind: "paidOut" })}
 				</Row>

@@ -1,9 +1,10 @@
 /** Records a float, a count or cash paid in or out, or corrects or removes one that has an `id`. */
 import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
-import { showFailure, useAction } from "../../../hooks/forms/useAction.js";
+import { useAction } from "../../../hooks/forms/useAction.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
+import { confirm } from "../../../src/stores/useDialogStore.js";
 import { send } from "../../../src/stores/useSyncStore.js";
 import { formatDay } from "../../../utils/format.js";
 import { Button, FormField, Row, Sheet, toast } from "../../ui/index.js";
@@ -15,21 +16,25 @@ export default function CashEntrySheet({ entry, onClose }) {
 	const { id, kind, locationId, day, amount, note = "" } = entry;
 	const { name, schema } = CASH_ENTRY_KINDS[kind];
 	const { about, example = "Optional", hint } = ENTRY_LOOKS[kind];
-	const record = (values) => send("cash.record", { kind, locationId, day, ...values });
 
 	const first = { amount: id ? format.typed(amount) : "", note };
 	const form = useSchemaForm(schema, first, async (values) => {
-		if (!id) await record(values);
+		if (!id) await send("cash.record", { kind, locationId, day, ...values });
 		else if (values.amount !== amount || values.note !== note)
 			await send("cash.correct", { id, ...values });
 		onClose();
 	});
 	const [remove, isRemoving] = useAction(async () => {
+		const agreed = await confirm({
+			title: "Remove this entry?",
+			message: "It comes off the cash-up, and stays in the owner's audit log.",
+			action: "Remove",
+			danger: true,
+		});
+		if (!agreed) return;
 		await send("cash.delete", { id });
 		onClose();
-		// No undo for a replaced entry: recorded again, it would override the one that replaced it.
-		const undo = entry.replaced ? undefined : () => record({ amount, note }).catch(showFailure);
-		toast(`${name} removed`, { undo });
+		toast(`${name} removed`);
 	});
 
 	const footer = (
@@ -53,9 +58,7 @@ export default function CashEntrySheet({ entry, onClose }) {
 				numeric
 				autoFocus={!id}
 				prefix={format.symbol}
-				hint={
-					entry.replaced ? "A later one replaced this. If you change it, it stands again." : hint
-				}
+				hint={entry.replaced ? "A later one replaced this, so it no longer counts." : hint}
 				onSubmitEditing={form.submit}
 			/>
 			<FormField control={form.control} name="note" label="Note" placeholder={example} />

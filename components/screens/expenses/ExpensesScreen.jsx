@@ -3,7 +3,8 @@ import { useState } from "react";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
 import { useCan, useToday } from "../../../hooks/account/useBusiness.js";
 import { useExpenses } from "../../../hooks/expenses/useExpenses.js";
-import { useLocation } from "../../../hooks/account/useLocation.js";
+import { useClosedReason, useLocation } from "../../../hooks/account/useLocation.js";
+import { useLocationOptions } from "../../../hooks/data/useFilterOptions.js";
 import { formatDays, plural } from "../../../utils/format.js";
 import ExpenseRow from "../../expenses/ExpenseRow.jsx";
 import ExpenseSheet from "../../expenses/ExpenseSheet.jsx";
@@ -14,13 +15,24 @@ import DayLog from "../../history/DayLog.jsx";
 import HistoryFooter from "../../history/HistoryFooter.jsx";
 import HistoryStatus from "../../history/HistoryStatus.jsx";
 import PeriodPicker from "../../history/PeriodPicker.jsx";
-import { Button, EmptyState, Screen, SectionLabel, Stack } from "../../ui/index.js";
+import {
+	Button,
+	EmptyState,
+	Notice,
+	Screen,
+	SectionLabel,
+	SelectField,
+	Stack,
+} from "../../ui/index.js";
 
 export default function ExpensesScreen() {
 	const today = useToday();
 	const isOwner = useCan("owner");
-	const { location, closedReason } = useLocation();
-	const { period, history, totals, expenses, category, setCategory } = useExpenses();
+	const { location, chooseLocation, period, history, totals, expenses, category, setCategory } =
+		useExpenses();
+	const locations = useLocationOptions();
+	const isHere = useLocation().location.id === location.id;
+	const closedReason = useClosedReason(location.id);
 	const [open, setOpen] = useState(null);
 
 	function close(saved) {
@@ -30,8 +42,20 @@ export default function ExpensesScreen() {
 
 	const header = (
 		<Stack gap="md">
-			<ClosedNotice />
 			<PeriodPicker period={period} />
+			{locations.length > 1 ? (
+				<SelectField
+					hideLabel
+					label="Location"
+					options={locations}
+					value={location.id}
+					onChange={chooseLocation}
+				/>
+			) : null}
+			{isHere ? <ClosedNotice /> : null}
+			{!isHere && closedReason ? (
+				<Notice icon="lock-closed-outline" message={closedReason} />
+			) : null}
 			{history.error ? <HistoryStatus history={history} /> : null}
 			{isOwner ? <MarketCostsNote period={period} locationId={location.id} /> : null}
 			{expenses.length > 0 ? (
@@ -77,7 +101,13 @@ export default function ExpensesScreen() {
 				empty={history.records ? empty : null}
 				footer={history.records ? <HistoryFooter history={history} /> : null}
 			/>
-			{open ? <ExpenseSheet expense={open === "new" ? undefined : open} onClose={close} /> : null}
+			{open ? (
+				<ExpenseSheet
+					expense={open === "new" ? undefined : open}
+					location={location}
+					onClose={close}
+				/>
+			) : null}
 		</Screen>
 	);
 }

@@ -1,4 +1,4 @@
-/** Sales and till changes that couldn't be recorded as they came, for the owner to accept or dismiss. */
+/** Sales and other work that couldn't be recorded as they came, for the owner to accept or dismiss. */
 import { heldTotals } from "@awning/core/sync/heldSummaries.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -74,8 +74,8 @@ export default function HeldSalesScreen({ navigation }) {
 					<EmptyState
 						icon="checkmark-done-outline"
 						tone="success"
-						title="No sales are waiting"
-						message="A paid sale that can't be recorded, such as one from someone you removed, waits here for you."
+						title="Nothing is waiting"
+						message="Sales, cash entries, expenses and stock changes wait here when they can't be recorded, such as from someone you removed."
 						action={{ label: "Done", onPress: () => navigation.goBack() }}
 					/>
 				}

@@ -1,0 +1,42 @@
+/** One entry of the audit log: what was done, by whom and when. One about an order opens it. */
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { businessDay } from "@awning/core/base/days.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
+import { dotted, formatDay } from "../../utils/format.js";
+import { ListRow, Text } from "../ui/index.js";
+import { AUDIT_WORDS } from "./auditWords.js";
+
+const FROM_NEWER_SERVER = { icon: "create-outline", tone: "neutral", title: "A change" };
+
+function AuditRow({ entry: { action, details, memberId, locationId, orderId, at, day } }) {
+	const navigation = useNavigation();
+	const records = useRecords("member", "location");
+	const format = useFormat();
+	const {
+		title,
+		lines = [],
+		...look
+	} = AUDIT_WORDS[action]?.(details, format) ?? FROM_NEWER_SERVER;
+	const whoAndWhen = [
+		records.get("member", memberId)?.name ?? "Former staff",
+		businessDay(at, records.business) === day ? format.time(at) : format.moment(at),
+		records.all("location").length > 1 && records.get("location", locationId)?.name,
+	];
+	const forDay = details.day && details.day !== day && `For ${formatDay(details.day)}`;
+	const caption = dotted([...lines, forDay, details.note]);
+	return (
+		<ListRow
+			{...look}
+			title={dotted([title, details.number])}
+			subtitle={dotted(whoAndWhen)}
+			trailing={format.money(details.amount, details.currency)}
+			onPress={orderId ? () => navigation.navigate("Order", { orderId }) : undefined}
+		>
+			{caption ? <Text variant="caption">{caption}</Text> : null}
+		</ListRow>
+	);
+}
+
+export default memo(AuditRow);
