@@ -8,6 +8,7 @@ import { groupSchema, productSchema, variantSchema, whyBelowZero } from "./comma
 import { add, isNegative, negate, subtract } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
+import { asEdit } from "../records/edits.js";
 import { costDraft, NO_RECIPE, recipeDraftOf, typedPrice } from "./recipeDraft.js";
 
 const BLANK = {
@@ -96,16 +97,17 @@ export const productFormSchema = z.preprocess(
 		.superRefine(checkLocalPrices),
 );
 
-/** The `[type, payload]` pairs that save the form's parsed values. */
-export function productCommands(records, { prices, ...product }) {
+/**
+ * The `[type, payload]` pairs that save the form's parsed values. `stored` is the product that it
+ * `opened` with, unless it is a new one.
+ */
+export function productCommands({ prices, ...product }, { opened, stored }) {
 	const { id: productId } = product;
-	const before = records.get("product", productId);
-	const priceBefore = (locationId) =>
-		before?.locationPrices.find((local) => local.locationId === locationId)?.price ?? null;
+	const { prices: pricesBefore, ...productBefore } = opened;
 	return [
-		["product.save", product],
+		["product.save", stored ? asEdit(stored, productBefore, product) : product],
 		...prices
-			.filter(({ locationId, price }) => price !== priceBefore(locationId))
+			.filter(({ price }, index) => price !== (pricesBefore[index].price || null))
 			.map((local) => ["product.price", { productId, ...local }]),
 		...product.modifierGroups
 			.filter(({ copyTo }) => copyTo.length > 0)

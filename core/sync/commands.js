@@ -9,7 +9,7 @@ import * as field from "../base/fields.js";
 import { requireFeature } from "../team/plans.js";
 import { Refusal } from "../base/refusal.js";
 import { remember } from "../base/remember.js";
-import { SAVED_KINDS, withNewerFields } from "../records/newerFields.js";
+import { readSave } from "../records/edits.js";
 import { requireRight, whyClosed, whyReadOnly, whyTooEarly } from "../team/rights.js";
 import cash from "../sales/commands/cash.js";
 import checkoutSettings from "../sales/commands/checkoutSettings.js";
@@ -34,6 +34,8 @@ import supply from "../stock/commands/supply.js";
  * the owner, and reads as that returns: any of `name`, `number`, `total` (negative for money that
  * left), `payMethod`, `lines` and `note`. One that needs a record which is held waits with it, and so
  * does one that names it in `amends(payload, draft)`.
+ *
+ * One that `saves` a record can also edit just some of its fields: see `readSave`.
  *
  * `checkNew` holds rules, such as unique names, that refuse a command only while it is being made.
  * Later, a refusal would also lose the sales and stock that an offline phone has built on it.
@@ -86,9 +88,9 @@ function authorize(draft, definition, payload, { member, business, at, day }, la
 	if (reason) throw new Refusal("forbidden", reason);
 }
 
-function wholePayload(draft, { type, payload }) {
-	const kind = SAVED_KINDS[type];
-	return kind ? withNewerFields(draft, kind, payload?.id, payload) : payload;
+function readPayload(draft, { schema, saves }, input, madeAt) {
+	if (!saves) return field.parse(compiled(schema), input);
+	return readSave(draft, { ...saves, schema: compiled(schema) }, { id: input?.id, input, madeAt });
 }
 
 /**
@@ -99,11 +101,11 @@ function wholePayload(draft, { type, payload }) {
 export function runCommand(draft, command, { memberId, now, lastSyncAt, approved, isNew }) {
 	const { id, type, createdAt } = field.parse(compiled(envelope), command);
 	const definition = COMMANDS[type];
-	const payload = field.parse(compiled(definition.schema), wholePayload(draft, command));
+	const at = Math.min(createdAt, now);
+	const payload = readPayload(draft, definition, command.payload, at);
 	const { business } = draft;
 	const author = draft.need("member", memberId);
 	const member = approved ? { ...author, role: "owner" } : author;
-	const at = Math.min(createdAt, now);
 	const day = businessDay(at, business);
 	const context = { id, createdAt, at, day, member, business };
 	if (!approved) authorize(draft, definition, payload, context, lastSyncAt);

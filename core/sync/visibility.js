@@ -28,14 +28,14 @@ const STAFF_VIEW = {
 		ahead: true,
 		trim: (event, viewer) =>
 			viewer.eventIds.includes(event.id) && {
-				...without(event, "dailyGoal", "planBy", ...TERMS),
+				...without(event, "dailyGoal", "planBy", "editedAt", ...TERMS),
 				shifts: event.shifts.filter((shift) => shift.memberId === viewer.member.id),
 			},
 	},
 	product: {
 		rights: ["sales", "inventory"],
 		trim: (product, { isAt }) => ({
-			...product,
+			...without(product, "editedAt"),
 			availableAt: product.availableAt?.filter(isAt) ?? null,
 			soldOutAt: product.soldOutAt.filter(isAt),
 			locationPrices: product.locationPrices.filter(({ locationId }) => isAt(locationId)),

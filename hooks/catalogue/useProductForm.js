@@ -22,6 +22,7 @@ export function useProductForm({ productId, itemId = null, category = "" }) {
 	// Fixed as the form opens, so that its price rows don't shift if another phone adds a location.
 	const [locations] = useState(useLocation().locations);
 	const product = records.get("product", productId);
+	const [stored] = useState(product);
 	const [first] = useState(() => {
 		const name = records.get("item", itemId)?.name ?? "";
 		return productFormValues(records, product ?? { id: newId(), name, category, itemId }, {
@@ -33,8 +34,8 @@ export function useProductForm({ productId, itemId = null, category = "" }) {
 	const form = useSchemaForm(productFormSchema, first, save);
 	const leave = useLeaveGuard(form.dirty);
 
-	async function save(values) {
-		for (const [type, payload] of productCommands(records, values)) await send(type, payload);
+	async function save(values, opened) {
+		for (const command of productCommands(values, { opened, stored })) await send(...command);
 		leave();
 		toast(`${values.name} saved`);
 	}

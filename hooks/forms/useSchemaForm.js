@@ -1,14 +1,15 @@
 /** A form that is checked by one of `core`'s schemas. */
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "./useAction.js";
 
 /**
- * react-hook-form's form, with `submit`, `busy` and `dirty`. `onSubmit` gets the parsed values. A
- * refusal that it throws shows at the field that it names, if the form has that field. Any other
- * is a toast or, with `inline`, the message in `failure`. `onUnchanged`, if given, takes the place
- * of `onSubmit` when nothing was changed.
+ * react-hook-form's form, with `submit`, `busy` and `dirty`. `onSubmit` gets the parsed values, and
+ * those that the form opened with. A refusal that it throws shows at the field that it names, if the
+ * form has that field. Any other is a toast or, with `inline`, the message in `failure`.
+ * `onUnchanged`, if given, takes the place of `onSubmit` when nothing was changed.
  */
 export function useSchemaForm(
 	schema,
@@ -17,6 +18,7 @@ export function useSchemaForm(
 	{ inline = false, onUnchanged } = {},
 ) {
 	const form = useForm({ resolver: zodResolver(schema), defaultValues });
+	const [first] = useState(defaultValues);
 	const { isDirty, errors } = form.formState;
 	// In a long form, the field at fault may have scrolled out of sight.
 	const pointOut = () =>
@@ -25,7 +27,7 @@ export function useSchemaForm(
 	async function save(values) {
 		if (onUnchanged && !isDirty) return onUnchanged();
 		try {
-			await onSubmit(values);
+			await onSubmit(values, schema.safeParse(first).data ?? first);
 		} catch (error) {
 			const field = error.details?.field;
 			const isAtField = Boolean(field) && form.getValues(field) !== undefined;

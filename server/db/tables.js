@@ -62,7 +62,7 @@ export const TABLES = {
 	}),
 	item: table("items", {
 		text: "name kind unit",
-		json: "packs",
+		json: "editedAt packs",
 		numeric: "unitCost lowStockLevel",
 		time: "costAt",
 		boolean: "archived perishable",
@@ -70,7 +70,7 @@ export const TABLES = {
 	product: table("products", {
 		text: "name category itemId taxRateId",
 		numeric: "basePrice",
-		json: "availableAt soldOutAt locationPrices variants modifierGroups",
+		json: "editedAt availableAt soldOutAt locationPrices variants modifierGroups",
 		boolean: "archived",
 	}),
 	recipe: table("recipes", { text: "targetType productId", numeric: "yield", json: "lines" }),
@@ -79,7 +79,7 @@ export const TABLES = {
 		text: "locationId name planBy",
 		date: "startDate endDate",
 		numeric: "dailyGoal fee commissionPercent hourlyPay hours",
-		json: "shifts repeat",
+		json: "editedAt shifts repeat",
 	}),
 	eventPlan: table("event_plans", {
 		date: "startDate endDate",
@@ -120,6 +120,7 @@ export const TABLES = {
 	}),
 	expense: table("expenses", {
 		text: "locationId category note supplier receiptPhotoId memberId eventId",
+		json: "editedAt",
 		numeric: "amount",
 		time: "at",
 		date: "day",

@@ -13,7 +13,7 @@ import {
 	saveLocation,
 	updateMember,
 } from "@awning/core/team/team.js";
-import { withNewerFields } from "@awning/core/records/newerFields.js";
+import { readSave } from "@awning/core/records/edits.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { applyRule, changeBusiness } from "../services/sync/changeBusiness.js";
 import { createInvite, renewInvite } from "../services/accounts/invites.js";
@@ -29,7 +29,7 @@ export default (context, guards) => {
 		async ({ session, params, body }, response) => {
 			const recordId = parse(id, params.id);
 			await applyRule(context, session, (draft) =>
-				save(draft, recordId, parse(schema, withNewerFields(draft, kind, recordId, body))),
+				save(draft, recordId, readSave(draft, { kind, schema }, { id: recordId, input: body })),
 			);
 			response.json({});
 		};

@@ -122,6 +122,14 @@ function saveProduct(draft, { recipe, ...details }, { business }) {
 	restoreItemsOf(draft, product);
 }
 
+/** One phone may ask for more choices than another has left in a group. */
+const withGroupsInRange = (product) => ({
+	...product,
+	modifierGroups: product.modifierGroups
+		.filter(({ options }) => options.length > 0)
+		.map((group) => ({ ...group, min: Math.min(group.min, group.max, group.options.length) })),
+});
+
 const onProduct = (definition, fields, change) => ({
 	right: "owner",
 	...definition,
@@ -196,6 +204,7 @@ export default {
 		label: "Product",
 		right: "owner",
 		schema: productSchema,
+		saves: { kind: "product", reconcile: withGroupsInRange },
 		checkNew: requireUniqueProductName,
 		apply: saveProduct,
 	},

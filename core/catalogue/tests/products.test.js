@@ -1,10 +1,9 @@
 /** The commands that change the menu, and the product editor's rules. */
 import assert from "node:assert/strict";
 import test from "node:test";
-import { parse } from "../../base/fields.js";
-import { productCommands, productFormSchema, productFormValues } from "../productForm.js";
 import { nameForCopy } from "../productNames.js";
 import { basePriceAt, isOfferedAt } from "../products.js";
+import { openProductEditor } from "../../../dev/harness/productEditor.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
 const group = (id, name, rest) => ({
@@ -31,16 +30,7 @@ function teaStall(settings) {
 	return stall;
 }
 
-/** Opens the editor on `product`, lets `change` type into it, and saves. */
-function edit(stall, product, change) {
-	const typed = productFormValues(stall.records(), product, {
-		locationIds: ["main"],
-		spell: String,
-	});
-	change(typed);
-	const commands = productCommands(stall.records(), parse(productFormSchema, typed));
-	for (const [type, payload] of commands) stall.send(type, payload);
-}
+const edit = (stall, product, change) => openProductEditor(stall, product)(change);
 
 const atField = (field) => ({ details: { field } });
 

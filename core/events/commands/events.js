@@ -86,6 +86,14 @@ const saveEvent = {
 			message: "Enter the hours that a shift is paid for.",
 			path: ["hours"],
 		}),
+	saves: {
+		kind: "event",
+		together: ["startDate", "endDate"],
+		reconcile: (event) => ({
+			...event,
+			shifts: event.shifts.filter(({ date }) => event.startDate <= date && date <= event.endDate),
+		}),
+	},
 	apply(draft, details, { day }) {
 		const before = draft.get("event", details.id) ?? termsOfMarket(draft, details.name, day);
 		putEvent(draft, { ...before, ...details });

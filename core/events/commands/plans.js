@@ -22,6 +22,7 @@ const savePlan = {
 		products: planned("productId"),
 		items: planned("itemId"),
 	}),
+	saves: { kind: "eventPlan" },
 	locations: ({ id }, draft) => [draft.need("event", id).locationId],
 	apply(draft, plan, { at }) {
 		const { startDate, endDate } = draft.need("event", plan.id);

@@ -36,6 +36,7 @@ const saveExpense = {
 		supplier: field.shortText.default(""),
 		receiptPhotoId: field.blankable(field.id),
 	}),
+	saves: { kind: "expense" },
 	held: expenseInBrief,
 	amends: ({ id }, draft) => (draft.get("expense", id) ? [] : [id]),
 	apply(draft, details, context) {

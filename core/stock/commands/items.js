@@ -60,6 +60,7 @@ const saveItem = {
 		lowStockLevel: field.blankable(field.quantity),
 		opening: field.blankable(z.object({ locationId: field.id, qty: field.quantity })),
 	}),
+	saves: { kind: "item", asSaved: (item) => ({ ...item, unitCost: null }) },
 	locations: ({ opening }) => (opening ? [opening.locationId] : []),
 	held: ({ name, unit, unitCost, opening }) => ({
 		name: "Item saved",
