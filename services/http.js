@@ -38,17 +38,24 @@ export const COMPRESSED = {
 	},
 };
 
-/** Calls resolve to the reply's body. */
-export function createHttp({ baseUrl, token, timeout = TIMEOUT } = {}) {
+/** Calls resolve to the reply's body, once `onAnswer` has seen the call. */
+export function createHttp({ baseUrl, token, timeout = TIMEOUT, onAnswer } = {}) {
 	const http = create({
 		baseURL: baseUrl,
 		timeout,
 		maxRedirects: 0,
 		headers: { [PROTOCOL_HEADER]: PROTOCOL, ...(token && { Authorization: `Bearer ${token}` }) },
 	});
-	http.interceptors.request.use((config) => ({ ...config, sentAt: performance.now() }));
+	http.interceptors.request.use((config) => ({
+		...config,
+		body: config.data,
+		sentAt: performance.now(),
+	}));
 	http.interceptors.response.use(
-		(response) => response.data,
+		async ({ config, data }) => {
+			await onAnswer?.(config);
+			return data;
+		},
 		(error) => Promise.reject(explain(error)),
 	);
 	return http;

@@ -50,6 +50,7 @@ export const RECORD_LIMITS = {
 	eventPlan: { name: "saved plans", records: 3000, bytes: 16 * MEGABYTE },
 	paymentQr: { name: "QR codes", records: LIMITS.methodsOrRates },
 	heldSale: { name: "sales held for the owner", records: 20_000, bytes: 24 * MEGABYTE },
+	restore: { name: "reports of a restore", records: 1 },
 };
 
 export const kilobytes = (bytes) => `${bytes / KILOBYTE} KB`;

@@ -17,6 +17,7 @@ export const KINDS = {
 	eventPlan: { noun: "saved plan" },
 	paymentQr: { noun: "QR code" },
 	heldSale: { noun: "held sale" },
+	restore: { noun: "restore" },
 	dayTotal: { noun: "day", localDays: MONTH_DAYS },
 	tillTotal: { noun: "day", localDays: MONTH_DAYS },
 	stockTotal: { noun: "day", localDays: MONTH_DAYS },

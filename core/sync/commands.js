@@ -11,6 +11,7 @@ import { Refusal } from "../base/refusal.js";
 import { remember } from "../base/remember.js";
 import { readSave } from "../records/edits.js";
 import { requireRight, whyClosed, whyReadOnly, whyTooEarly } from "../team/rights.js";
+import calls from "./calls.js";
 import cash from "../sales/commands/cash.js";
 import checkoutSettings from "../sales/commands/checkoutSettings.js";
 import events from "../events/commands/events.js";
@@ -55,6 +56,7 @@ export const COMMANDS = {
 	...events,
 	...eventPlans,
 	...prepaid,
+	...calls,
 	"business.update": {
 		label: "Business settings",
 		right: "owner",

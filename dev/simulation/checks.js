@@ -23,12 +23,16 @@ function levelByRule(stored, { itemId, locationId }) {
 	return sum([counted, ...later.map(({ lines }) => lines[itemId] ?? 0)]);
 }
 
-/** `confirmedSales` maps the id of each sale that a phone stored to its payload. */
-export async function checkOutcome(server, phones, confirmedSales) {
+/**
+ * `confirmedSales` maps the id of each sale that a phone stored to its payload. One `mayBeLost`
+ * when a restore took it from the server, and a lack of room from its phone.
+ */
+export async function checkOutcome(server, phones, confirmedSales, mayBeLost) {
+	const mustBeKept = (id) => !mayBeLost.includes(id);
 	const stored = await readStored(server, phones[0].actor.account.businessId);
 	assert.deepEqual(
-		idsOf([...stored.order, ...stored.heldSale.filter((held) => !held.change)]),
-		[...confirmedSales.keys()].sort(),
+		idsOf([...stored.order, ...stored.heldSale.filter((held) => !held.change)]).filter(mustBeKept),
+		[...confirmedSales.keys()].filter(mustBeKept).sort(),
 		"each confirmed sale is on the server once",
 	);
 	for (const { id, total } of stored.order) {

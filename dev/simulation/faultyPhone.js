@@ -10,6 +10,8 @@ export class FaultyPhone {
 	storage = createMemoryStorage();
 	isReliable = true;
 	isOffline = false;
+	wasFull = false;
+	madeIds = new Set();
 	skew = 0;
 	writesUntilKill = Infinity;
 	/** Requests that are still on their way, long after the phone gave up on them. */
@@ -63,6 +65,13 @@ export class FaultyPhone {
 			default:
 				return request();
 		}
+	}
+
+	/** Whether it has given up a sent command for room, and so couldn't repeat it after a restore. */
+	hasGivenUp(id) {
+		const holdsIt = ([key, text]) =>
+			key.includes("/sent/") && text.includes(`{"command":{"id":"${id}"`);
+		return this.wasFull && this.madeIds.has(id) && ![...this.storage.values].some(holdsIt);
 	}
 
 	mend() {

@@ -232,6 +232,7 @@ export function payloadMakers(records, { random, now, newId }) {
 			products: [{ productId, qty: 5 }],
 			items: [],
 		}),
+		"call.note": () => ({ route: "POST /imports/:id", id: "items" }),
 		"business.update": () => ({
 			...records.business,
 			dayStart: pick(["00:00", "04:00"]),

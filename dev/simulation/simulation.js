@@ -6,7 +6,9 @@ import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { RIGHTS } from "@awning/core/team/rights.js";
 import { hire, signIn, signUp } from "../harness/actors.js";
+import { dumpBusiness } from "../harness/backup.js";
 import { menuCommands } from "../demo/menu.js";
+import { readStored } from "../harness/readStored.js";
 import { createRandom } from "../demo/random.js";
 import { startScratchServer } from "../server.js";
 import { checkOutcome } from "./checks.js";
@@ -30,6 +32,8 @@ const WEIGHTS = {
 	plan: 1,
 	accept: 1,
 	remove: 0.1,
+	dump: 0.8,
+	restore: 0.6,
 };
 const PLAN_WEIGHTS = { multiStall: 6, foodOpsPro: 1, stallPro: 1, free: 1 };
 
@@ -45,15 +49,19 @@ async function playSeed(server, clock, seed) {
 	const newId = () => `${String.fromCharCode(97 + (++ids % 26))}${ids}`;
 	const anyPhone = () => phones[between(0, 2)];
 	const confirmed = new Map();
+	/** Sales that a restore may have taken from the server. */
+	const rolledBack = new Set();
+	let restoreDump = null;
 
 	async function command(phone, type) {
 		if (phone.isKilled || !phone.state.records.business) return;
 		const payload = payloadMakers(phone.state.records, { random, now: phone.client.now(), newId })[
 			type
 		]();
-		await phone.client
-			.send(type, payload)
-			.then((id) => type === SELL_COMMAND && confirmed.set(id, payload), allowRefusal);
+		await phone.client.send(type, payload).then((id) => {
+			phone.madeIds.add(id);
+			if (type === SELL_COMMAND) confirmed.set(id, payload);
+		}, allowRefusal);
 	}
 
 	const owner = await signUp(server, { plan: "multiStall", timeZone: "UTC" });
@@ -94,8 +102,18 @@ async function playSeed(server, clock, seed) {
 		straggle: (phone) => phone.stragglers.shift()?.(),
 		kill: (phone) => (phone.writesUntilKill = between(0, 40)),
 		restart: (phone) => phone.start(),
-		fill: ({ storage }) =>
-			(storage.capacity = chance(0.5) ? storage.used() + between(0, 3000) : Infinity),
+		fill(phone) {
+			const { storage } = phone;
+			storage.capacity = chance(0.5) ? storage.used() + between(0, 3000) : Infinity;
+			phone.wasFull ||= storage.capacity < Infinity;
+		},
+		dump: async () => (restoreDump = await dumpBusiness(server, owner.account.businessId)),
+		async restore() {
+			if (!restoreDump) return;
+			const before = await readStored(server, owner.account.businessId);
+			for (const { id } of [...before.order, ...before.heldSale]) rolledBack.add(id);
+			await restoreDump();
+		},
 		skew: (phone) => (phone.skew = between(-5, 5) * HOUR),
 		night: () => (clock.now += between(8, 60) * HOUR),
 		rights: () => owner.http.put(staffPath, terms(0.8)),
@@ -123,7 +141,8 @@ async function playSeed(server, clock, seed) {
 		await phone.client.sync();
 		await phone.start();
 	}
-	return checkOutcome(server, remaining, confirmed);
+	const mayBeLost = [...rolledBack].filter((id) => phones.some((phone) => phone.hasGivenUp(id)));
+	return checkOutcome(server, remaining, confirmed, mayBeLost);
 }
 
 /** A server on a clock of its own. `play(seed)` throws if the seed breaks a promise. */

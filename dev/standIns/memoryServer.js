@@ -10,6 +10,7 @@ import { Refusal } from "@awning/core/base/refusal.js";
 const FAILURES = {
 	timeout: new Refusal("timeout", "The server took too long to answer."),
 	unreachable: new Refusal("unreachable", "Can't reach the server."),
+	restored: new Refusal("restored", "The server was restored from a backup."),
 	401: new Refusal("removed", "You are no longer on the team.", { status: 401 }),
 	403: new Refusal("forbidden", "This isn't allowed.", { status: 403 }),
 };

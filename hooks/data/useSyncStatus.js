@@ -2,14 +2,16 @@
 import usePhotoStore from "../../src/stores/usePhotoStore.js";
 import { useIsOffline } from "../account/useBusiness.js";
 import { useSynced } from "./useRecords.js";
+import { useRestoreReport } from "./useRestoreReport.js";
 
 export function useSyncStatus() {
-	const unsent = useSynced(({ pending }) => pending.length);
+	const unsent = useSynced(({ pending, repeating }) => pending.length + repeating);
 	const turnedDown = useSynced(({ setbacks }) => setbacks.length);
 	const errorCode = useSynced(({ error }) => error?.code);
 	const hasToday = useSynced((state) => state.hasToday);
 	const pending = unsent + usePhotoStore(({ waiting }) => waiting.length);
 	const setbacks = turnedDown + usePhotoStore(({ refused }) => refused.length);
+	const restore = useRestoreReport();
 	const isOffline = useIsOffline();
 	if (errorCode === "serverBehind")
 		return { label: "Update server", tone: "error", icon: "cloud-download-outline" };
@@ -22,6 +24,7 @@ export function useSyncStatus() {
 	}
 	if (errorCode === "storage")
 		return { label: "Storage full", tone: "error", icon: "alert-circle-outline" };
+	if (restore.isUnseen) return { label: "Restored", tone: "warning", icon: "refresh-outline" };
 	if (setbacks > 0)
 		return { label: `${setbacks} to check`, tone: "error", icon: "alert-circle-outline" };
 	if (isOffline) return { label: "Offline", tone: "neutral", icon: "cloud-offline-outline" };

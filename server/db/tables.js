@@ -94,6 +94,7 @@ export const TABLES = {
 		json: "sale change commands",
 		time: "at",
 	}),
+	restore: table("restores", { time: "noticedAt updatedAt", json: "memberIds cameBack lost" }),
 	dayTotal: totals("day_totals"),
 	tillTotal: totals("till_totals"),
 	stockTotal: totals("stock_totals"),
@@ -176,7 +177,12 @@ export const TABLES = {
 	// The server's own, which no phone keeps.
 	importedDay: table("imported_days", { text: "locationId", date: "day", json: "lines" }),
 	tombstone: table("tombstones", { text: "kind recordId locationId" }),
-	commandResult: table("command_results", { text: "status", json: "error" }, { appendOnly: true }),
+	waitingRepeat: table("waiting_repeats", { time: "answeredAt" }),
+	commandResult: table(
+		"command_results",
+		{ text: "status receipt", json: "error" },
+		{ appendOnly: true },
+	),
 };
 
 /** A field with no column would be dropped without a word, so it fails the write instead. */

@@ -12,6 +12,7 @@ const STATUSES = {
 	missing: 404,
 	conflict: 409,
 	serverBehind: 409,
+	restored: 409,
 	tooLarge: 413,
 	limit: 422,
 	tooOften: 429,

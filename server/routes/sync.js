@@ -12,15 +12,18 @@ import { numbered } from "../middlewares/protocol.js";
 import { readHistory, readRecord } from "../services/sync/history.js";
 import { pull } from "../services/sync/pull.js";
 import { push } from "../services/sync/push.js";
+import { requireConfirmed } from "../services/sync/receipts.js";
 
 const batchSchema = z.object({
 	after: id.nullish(),
+	confirmed: id.optional(),
 	commands: z
 		.array(z.unknown(), "Send a list of commands.")
 		.max(LIMITS.batchCommands, `The limit is ${LIMITS.batchCommands} commands at once.`),
 });
 const pullSchema = z.object({
 	since: z.unknown().optional(),
+	confirmed: id.optional(),
 	bytes: z.coerce.number().int().min(1).optional(),
 });
 const kindSchema = z.enum(Object.keys(KINDS).filter(isHistory), "There is no such history.");
@@ -50,12 +53,16 @@ export default (context, guards) =>
 			async (request, response) => {
 				const { session, body } = request;
 				const batch = parse(batchSchema, body);
+				await requireConfirmed(context, session, batch.confirmed);
 				if (isRemoved(session)) await holdLastSales(context, session, batch);
-				response.json(numbered(request, { results: await push(context, session, batch) }));
+				const results = await push(context, session, batch);
+				const withoutReceipts = results.map(({ receipt, ...result }) => result);
+				response.json(numbered(request, { results: withoutReceipts }, { results }));
 			},
 		)
 		.get("/sync", guards.member, async (request, response) => {
-			const { since, bytes } = parse(pullSchema, request.query);
+			const { since, confirmed, bytes } = parse(pullSchema, request.query);
+			await requireConfirmed(context, request.session, confirmed);
 			const { hasCatalogue, ...page } = await pull(context, request.session, since, bytes);
 			response.json(numbered(request, page, { hasCatalogue }));
 		})

@@ -5,6 +5,7 @@ const PHOTO_IS_DUE = "checked_at < now() - interval '45 days'";
 
 const EXPIRED = [
 	"DELETE FROM sign_in_codes WHERE expires_at < now()",
+	"DELETE FROM waiting_repeats WHERE answered_at < now() - interval '60 days'",
 	"DELETE FROM rate_limits WHERE expire < date_part('epoch', now()) * 1000",
 	"DELETE FROM sessions WHERE coalesce(last_sync_at, created_at) < now() - interval '1 year'",
 	"DELETE FROM deleted_sessions WHERE deleted_at < now() - interval '1 year'",

@@ -124,7 +124,7 @@ test(
 );
 
 test(
-	"after a restore, a phone takes a fresh snapshot and keeps its outbox",
+	"after a restore, a phone sends its work again, and then its outbox",
 	WITHIN,
 	async (context) => {
 		const owner = await openTeaStall(server);
@@ -133,7 +133,7 @@ test(
 		const backup = execFileSync("pg_dump", ["--format=custom", server.databaseUrl], {
 			maxBuffer: Infinity,
 		});
-		await sell(phone, owner, 1);
+		const lost = await phone.send("order.sell", teaSale(owner).payload);
 		await phone.sync();
 		const unsent = await phone.send("order.sell", teaSale(owner).payload);
 		await original.stop();
@@ -145,6 +145,7 @@ test(
 		// This push reuses the very version number that the phone's cursor has.
 		await phone.sync();
 		const { records, pending } = phone.state.getState();
-		assert.deepEqual([records.all("order").map(({ id }) => id), pending], [[unsent], []]);
+		assert.deepEqual(new Set(records.table("order").keys()), new Set([lost, unsent]));
+		assert.deepEqual([pending, records.all("heldSale")], [[], []]);
 	},
 );

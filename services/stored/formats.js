@@ -34,6 +34,7 @@ const MIGRATIONS = {
 		}),
 	],
 	command: [],
+	sent: [],
 	setback: [],
 	notes: [],
 	photo: [],

@@ -12,6 +12,7 @@ import { openOutbox } from "./outbox.js";
 import { withCommands, withNewCommand } from "./overlay.js";
 import { createPuller } from "./puller.js";
 import { createPusher } from "./pusher.js";
+import { openSentLog } from "./sentLog.js";
 import { nextTicket } from "./tickets.js";
 
 const NO_ROOM =
@@ -29,7 +30,8 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		syncedAt: outbox.notes().lastSyncAt ?? 0,
 		lastStamp: outbox.commands().at(-1)?.createdAt ?? 0,
 	});
-	const pusher = createPusher(http, outbox);
+	const sentLog = await openSentLog(storage, prefix, clock.now);
+	const pusher = createPusher(http, outbox, sentLog);
 	const puller = createPuller(http);
 	const inSendOrder = createQueue();
 	const inSyncOrder = createQueue();
@@ -44,6 +46,8 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		/** The pending commands, and those that were answered but that no pull includes yet. */
 		unpulled: outbox.commands(),
 		setbacks: outbox.setbacks(),
+		/** How many confirmed commands wait to be sent again, after a restore. */
+		repeating: sentLog.repeats().length,
 	});
 	const copyState = () => ({
 		records: withCommands(copy.records, outbox.commands(), sender()),
@@ -62,10 +66,12 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 
 	async function keep(command) {
 		try {
-			await outbox.append(command).catch(async () => {
-				await copy.dropPast();
-				await outbox.append(command);
-			});
+			await sentLog
+				.makingRoom(() => outbox.append(command))
+				.catch(async () => {
+					await copy.dropPast();
+					await outbox.append(command);
+				});
 		} catch {
 			throw new Refusal("storage", NO_ROOM);
 		}
@@ -96,23 +102,39 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		return id;
 	}
 
+	async function takeAnswers(answered, results) {
+		if (answered.length === 0) return;
+		// What was refused may have been entered again, so it is never repeated.
+		await sentLog.add(
+			answered.flatMap(({ command, size }, index) => {
+				const { status, receipt } = results[index];
+				return status === "refused" ? [] : { command, size, receipt };
+			}),
+		);
+		await outbox.answer(answered, results);
+	}
+
 	async function push() {
-		while (outbox.unanswered().length > 0 && !isClosed) {
+		while (pusher.hasUnanswered() && !isClosed) {
 			const { answered, results } = await pusher.pushNext();
 			if (isClosed) return;
 			answerCount += 1;
-			await outbox.answer(answered, results);
+			const repeated = answered.filter(({ command }) => command.repeat).length;
+			sentLog.noteRepeated(repeated);
+			await takeAnswers(answered.slice(repeated), results.slice(repeated));
 			state.setState(outboxState());
 		}
 	}
 
 	async function saveCopy(coveredThrough) {
-		await copy.save(coveredThrough).catch(async () => {
-			// The server has the covered commands, so they too can go to make room.
-			await copy.dropPast();
-			await outbox.eraseCovered();
-			await copy.save(coveredThrough);
-		});
+		await sentLog
+			.makingRoom(() => copy.save(coveredThrough))
+			.catch(async () => {
+				// The server has the covered commands, so they too can go to make room.
+				await copy.dropPast();
+				await outbox.eraseCovered();
+				await copy.save(coveredThrough);
+			});
 		await outbox.eraseCovered();
 	}
 
@@ -130,7 +152,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 	/** Resolves to whether there is more to pull. */
 	async function pullPage() {
 		const askedAt = deviceNow();
-		const pulled = await puller.pullNext(copy.cursor);
+		const pulled = await puller.pullNext(copy.cursor, sentLog.confirmedId());
 		if (isClosed) return false;
 		answerCount += 1;
 		const clockOffset = clock.learn(pulled.now, askedAt);
@@ -139,6 +161,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 			const lastPull = { reset: pulled.reset, removed: pulled.removed };
 			await takeIn(pulled, { lastSyncAt, lastPull });
 			await outbox.note({ clockOffset, lastSyncAt });
+			await sentLog.expire();
 		} else if (pulled.hasCatalogue && !copy.records.business) {
 			// A new phone can sell while the rest arrives.
 			await takeIn(pulled);
@@ -147,24 +170,34 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		return pulled.more;
 	}
 
+	/** A removed member may be selling until the session ends, and the server holds what it is offered. */
+	async function offerTheRest() {
+		await pusher.checkConfirmed();
+		while (await inSendOrder(pusher.hasUnoffered)) await pusher.offerNext();
+	}
+
 	async function exchange() {
 		try {
 			// A sale that is made during a long pull goes out between its pages.
 			do await push();
 			while (!isClosed && (await pullPage()));
 		} catch (error) {
-			// A removed member can never sign in here again, and may be selling until the session ends.
-			while (error.code === "removed" && (await inSendOrder(pusher.hasUnoffered))) {
-				await pusher.offerNext();
-			}
+			if (error.code === "removed") await offerTheRest();
 			throw error;
 		}
+	}
+
+	async function repeatIfRestored(error) {
+		if (error.code !== "restored") throw error;
+		await sentLog.repeatAll();
+		state.setState(outboxState());
+		await exchange();
 	}
 
 	async function syncOnce() {
 		nextSync = null;
 		try {
-			await exchange();
+			await exchange().catch(repeatIfRestored);
 		} catch (error) {
 			state.setState({ error });
 			throw error;

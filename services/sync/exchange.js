@@ -20,9 +20,9 @@ function requireProtocol({ protocol = 1 }) {
  * Returns the entries that were answered, with their results. `after` is a command to wait for.
  * A 1.0.0 server reads no protocol number, but a null `after` makes it refuse the whole batch.
  */
-export async function pushBatch(http, batch, after = null) {
+export async function pushBatch(http, batch, { after = null, confirmed }) {
 	const commands = batch.map(({ command }) => command);
-	const reply = await http.post("/sync", { after, commands }, COMPRESSED);
+	const reply = await http.post("/sync", { after, confirmed, commands }, COMPRESSED);
 	const { results } = reply;
 	const firstUnanswered = batch.findIndex(
 		({ command }, index) => results?.[index]?.id !== command.id,

@@ -23,10 +23,10 @@ export function createPuller(http) {
 	const pace = createPace(PAGE);
 	let unfinished = null;
 
-	async function nextPage(since) {
+	async function nextPage(since, confirmed) {
 		const askedAt = performance.now();
 		try {
-			const page = await pullPage(http, { since, bytes: pace.size() });
+			const page = await pullPage(http, { since, confirmed, bytes: pace.size() });
 			pace.noteAnswer(performance.now() - askedAt);
 			if (!page.more) pace.startOver();
 			return page;
@@ -41,8 +41,8 @@ export function createPuller(http) {
 		 * Resolves to all the pages since `cursor` so far, as one set of changes. Only the whole is
 		 * consistent: while there is `more`, call it again.
 		 */
-		async pullNext(cursor) {
-			const page = await nextPage(unfinished?.cursor ?? cursor);
+		async pullNext(cursor, confirmed) {
+			const page = await nextPage(unfinished?.cursor ?? cursor, confirmed);
 			const { changes, removed, reset } = (!page.reset && unfinished) || nothingPulled(page.reset);
 			const pulled = { ...page, changes, removed, reset };
 			addPage(pulled, page);

@@ -10,15 +10,20 @@ const QUICK_ANSWER = 2000;
 // Packing full batches takes long enough to hold up a tap, so a phone with no signal retries with few.
 const TRIAL_BATCH = 10;
 
-export function createPusher(http, outbox) {
+function allowRemoval(error) {
+	if (error.code !== "removed") throw error;
+}
+
+export function createPusher(http, outbox, sentLog) {
 	const usualPace = createPace({ least: 1, most: LIMITS.batchCommands });
 	const trialPace = createPace({ least: 1, most: TRIAL_BATCH });
 	let isSignalGood = true;
 	let isCutOff = false;
-	let offeredThrough = 0;
+	let offeredThrough = -Infinity;
 	let sentAhead = null;
 
-	const unansweredAfter = (last) => outbox.unanswered().filter(({ place }) => place > last);
+	const unanswered = () => [...sentLog.repeats(), ...outbox.unanswered()];
+	const unansweredAfter = (last) => unanswered().filter(({ place }) => place > last);
 	const pace = () => (isCutOff ? trialPace : usualPace);
 	const mostToSend = () => Math.min(pace().size(), usualPace.size());
 
@@ -35,7 +40,7 @@ export function createPusher(http, outbox) {
 
 	function sendFirstOf(entries, after) {
 		const batch = nextBatch(entries, mostToSend());
-		const reply = pushBatch(http, batch, after);
+		const reply = pushBatch(http, batch, { after, confirmed: sentLog.confirmedId() });
 		// Nobody waits for a batch that was sent ahead of one that failed.
 		reply.catch(() => {});
 		return { batch, reply, sentAt: performance.now() };
@@ -71,19 +76,25 @@ export function createPusher(http, outbox) {
 	}
 
 	return {
+		hasUnanswered: () => unanswered().length > 0,
+
 		/** Resolves to the entries that were `answered`, with their `results`. */
 		pushNext() {
-			const sent = takeOrSend(outbox.unanswered());
+			const sent = takeOrSend(unanswered());
 			sentAhead = sendAhead(sent.batch.at(-1));
 			return answerTo(sent);
+		},
+
+		/** A removed member can't pull, so an empty push is how their phone learns of a restore. */
+		async checkConfirmed() {
+			const confirmed = sentLog.confirmedId();
+			if (!confirmed || unanswered().length > 0) return;
+			await pushBatch(http, [], { confirmed }).catch(allowRemoval);
 		},
 
 		hasUnoffered: () => unansweredAfter(offeredThrough).length > 0,
 
 		/** A removed member's pushes are refused, but the server holds the sales in them for the owner. */
-		offerNext: () =>
-			answerTo(takeOrSend(unansweredAfter(offeredThrough))).catch((error) => {
-				if (error.code !== "removed") throw error;
-			}),
+		offerNext: () => answerTo(takeOrSend(unansweredAfter(offeredThrough))).catch(allowRemoval),
 	};
 }

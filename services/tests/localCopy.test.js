@@ -5,6 +5,9 @@ import { DAY, MINUTE } from "@awning/core/base/days.js";
 import { cutIntoPieces } from "../stored/chunkStore.js";
 import { createPhone } from "./support/phone.js";
 
+const keysWith = (phone, part) =>
+	[...phone.storage.values.keys()].filter((key) => key.includes(part));
+
 async function sellAndSync(phone, count, thenWait) {
 	await phone.sell(count);
 	await phone.sync();
@@ -36,6 +39,7 @@ test("a kill at any write of a sync leaves the old state or the new", async () =
 test("a full phone drops earlier days to keep a sale, and gets them back later", async () => {
 	const phone = await createPhone();
 	await sellAndSync(phone, 20, DAY);
+	await phone.storage.multiRemove(keysWith(phone, "/sent/"));
 	phone.storage.capacity = phone.storage.used();
 	await phone.sell();
 	await phone.restart();
@@ -49,7 +53,7 @@ test("a full phone drops earlier days to keep a sale, and gets them back later",
 
 test("with no room at all, a sale is refused in words and nothing changes", async () => {
 	const phone = await createPhone();
-	phone.storage.capacity = phone.storage.used();
+	phone.storage.capacity = 0;
 	await assert.rejects(phone.sell(), /storage is full/);
 	assert.deepEqual([phone.orders(), phone.state().pending, phone.cups()], [[], [], "10"]);
 });
@@ -108,8 +112,6 @@ test("a change too large to be read back from storage is refused, with the limit
 	assert.deepEqual(phone.state().pending, []);
 });
 
-const keysWith = (phone, part) =>
-	[...phone.storage.values.keys()].filter((key) => key.includes(part));
 const damage = ({ storage }, key) => storage.setItem(key, storage.values.get(key).slice(0, -9));
 
 test("whichever piece of the copy is damaged, the outbox goes out and a fresh pull mends it", async () => {

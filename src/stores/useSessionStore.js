@@ -7,7 +7,8 @@ import { newId } from "../../services/device/ids.js";
 import { eraseAccount } from "../../services/eraseAccount.js";
 import { isUnauthorized } from "../../services/http.js";
 import signOuts from "../../services/signOuts.js";
-import { persistedAs } from "../../services/storage.js";
+import storage, { persistedAs } from "../../services/storage.js";
+import { withStorageId } from "../../services/sync/accountPrefix.js";
 import { loadAccountStores } from "./accountStore.js";
 import { startPhotos, stopPhotos } from "./usePhotoStore.js";
 import useSyncStore, { startSync, stopSync, wakeSync } from "./useSyncStore.js";
@@ -16,7 +17,8 @@ let services;
 let token = null;
 
 function createSession(set, get) {
-	async function enter(account, isNewBusiness = false) {
+	async function enter(given, isNewBusiness = false) {
+		const account = given && (await withStorageId(storage, given));
 		pointApiAt(services.apiUrl, token);
 		if (account?.businessId) {
 			const sender = { baseUrl: services.apiUrl, token, account };

@@ -1,6 +1,8 @@
 /** The signed-in account's records and outbox, as its sync client has them. */
 import { create } from "zustand";
 import { Records } from "@awning/core/records/records.js";
+import { NOTE_COMMAND, noteOf } from "@awning/core/sync/calls.js";
+import { watchCalls } from "../../services/api.js";
 import { newId } from "../../services/device/ids.js";
 import { createHttp } from "../../services/http.js";
 import storage from "../../services/storage.js";
@@ -12,6 +14,7 @@ const CLOSED = {
 	pending: [],
 	unpulled: [],
 	setbacks: [],
+	repeating: 0,
 	copyDay: null,
 	hasPast: true,
 	hasToday: true,
@@ -58,5 +61,11 @@ export const dismissSetbacks = (ids) => open.client.dismissSetbacks(ids);
 
 /** The time by the server's clock, as well as the phone knows it. */
 export const now = () => open?.client.now() ?? Date.now();
+
+watchCalls(({ method, url, body }) => {
+	const note = noteOf(method.toUpperCase(), url, body);
+	// The call has succeeded even if its note is refused, as a staff member's or a full phone's is.
+	return note && open?.client.send(NOTE_COMMAND, note).catch(() => {});
+});
 
 export default useSyncStore;

@@ -1,12 +1,16 @@
 /** Behind the pending badge: what is waiting, what was turned down and when the last sync was. */
+import { useEffect } from "react";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useRestoreReport } from "../../../hooks/data/useRestoreReport.js";
 import { useSyncStatus } from "../../../hooks/data/useSyncStatus.js";
 import usePhotoStore, { dismissPhotos, uploadPhotos } from "../../../src/stores/usePhotoStore.js";
+import useRestoreStore from "../../../src/stores/useRestoreStore.js";
 import useSyncStore, { dismissSetbacks, syncNow } from "../../../src/stores/useSyncStore.js";
 import CommandRow from "../../sync/CommandRow.jsx";
 import PhotoRow from "../../sync/PhotoRow.jsx";
+import RestoreCard from "../../sync/RestoreCard.jsx";
 import {
 	Button,
 	Card,
@@ -22,10 +26,14 @@ import {
 } from "../../ui/index.js";
 
 function Overview({ waiting, turnedDown }) {
-	const { lastSyncAt, error } = useSyncStore();
+	const { lastSyncAt, error, repeating } = useSyncStore();
 	const format = useFormat();
 	const status = useSyncStatus();
 	const isOffline = useIsOffline();
+	const { report } = useRestoreReport();
+	useEffect(() => {
+		if (report) useRestoreStore.setState({ seenAt: report.updatedAt });
+	}, [report]);
 	return (
 		<Stack gap="md">
 			<Card gap="sm">
@@ -34,7 +42,7 @@ function Overview({ waiting, turnedDown }) {
 					<Pill {...status} />
 				</Row>
 				<LedgerRow label="Last sync" value={lastSyncAt ? format.moment(lastSyncAt) : "Not yet"} />
-				<LedgerRow label="Waiting to send" value={format.number(waiting)} />
+				<LedgerRow label="Waiting to send" value={format.number(waiting + repeating)} />
 				<LedgerRow label="Turned down or held" value={format.number(turnedDown)} />
 			</Card>
 			{isOffline && error?.code !== "serverBehind" ? (
@@ -47,6 +55,7 @@ function Overview({ waiting, turnedDown }) {
 			{error && error.code !== "unreachable" ? (
 				<Notice tone="error" message={error.message} />
 			) : null}
+			{report ? <RestoreCard report={report} /> : null}
 		</Stack>
 	);
 }

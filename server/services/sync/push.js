@@ -4,8 +4,11 @@ import { commandIdSchema } from "@awning/core/sync/commands.js";
 import { settleCommand, turnDown } from "@awning/core/sync/heldSales.js";
 import { kilobytes, LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { settleRepeat } from "@awning/core/sync/repeats.js";
 import { changeBusiness } from "./changeBusiness.js";
 import { inTurn } from "./pushOrder.js";
+import { receiptsFor } from "./receipts.js";
+import { finishRepeats } from "./repeats.js";
 
 const NO_ID = {
 	id: null,
@@ -42,34 +45,51 @@ function preload(draft, commands) {
 const isOversized = ({ type, payload }) =>
 	Buffer.byteLength(JSON.stringify([type, payload])) > LIMITS.commandBytes;
 
-function settleAll(context, session, commands, settle = settleCommand) {
+const settleAny = (draft, command, sender) =>
+	(command.repeat ? settleRepeat : settleCommand)(draft, command, sender);
+
+async function settleAll(context, session, commands, settle = settleAny) {
+	const receipts = await receiptsFor(context, session);
 	const now = context.now();
 	const ids = commands.map((command) => validId(command?.id));
-	return changeBusiness(context, session, async ({ run }) => {
+	return changeBusiness(context, session, async ({ run, db }) => {
 		const answers = await run((draft) => {
 			preload(draft, commands);
 			return new Map(ids.map((id) => [id, id && draft.get("commandResult", id)]));
 		});
+		const applied = [];
 		let turnStart = performance.now();
 		for (const [index, id] of ids.entries()) {
+			const command = commands[index];
 			// Commands from a fast clock are dated at their arrival, a millisecond apart to keep their order.
 			const arrival = now - (commands.length - 1 - index);
-			const sender = { memberId: session.memberId, lastSyncAt: session.lastSyncAt, now: arrival };
+			const sender = {
+				memberId: session.memberId,
+				lastSyncAt: session.lastSyncAt,
+				now: arrival,
+				answeredAt: receipts.answeredAtOf(command),
+			};
 			const answer = (draft) => {
-				const command = commands[index];
 				const { status, error = null } = isOversized(command)
 					? OVERSIZED
 					: settle(draft, command, sender);
-				const result = { id, status, error };
+				// The receipt is stored, as a repeat of this id may come with other contents.
+				const receipt =
+					status === "applied" ? receipts.sign(command, sender.answeredAt ?? arrival) : null;
+				const result = { id, status, error, receipt };
 				draft.put("commandResult", result);
 				return result;
 			};
-			if (id && !answers.get(id)) answers.set(id, await run(answer));
+			if (id && !answers.get(id)) {
+				answers.set(id, await run(answer));
+				if (answers.get(id).status === "applied") applied.push(command);
+			}
 			if (performance.now() - turnStart > LONGEST_TURN) {
 				await nextTurn();
 				turnStart = performance.now();
 			}
 		}
+		await finishRepeats(context, session, { run, db }, { commands, applied });
 		return ids.map((id) => answers.get(id) ?? NO_ID);
 	});
 }

@@ -123,6 +123,7 @@ export function commandRows(stall) {
 		"payMethod.delete": row("owner", { id: "card" }),
 		"taxRate.save": row("owner", { id: "vat", name: "VAT", percent: 20, included: true }),
 		"taxRate.delete": row("owner", { id: "vat" }),
+		"call.note": row("owner", { route: "POST /imports/:id", id: "items" }),
 		"business.update": row("owner", {
 			name: "Renamed",
 			currency: "USD",

@@ -1,0 +1,62 @@
+/** The owner's calls that aren't commands. Their phone notes each one, so a restore can't hide it. */
+import { z } from "zod";
+import * as field from "../base/fields.js";
+import {
+	locationSchema,
+	memberSchema,
+	removeMember,
+	saveLocation,
+	updateMember,
+} from "../team/team.js";
+
+export const NOTE_COMMAND = "call.note";
+export const SIGN_OUT_OTHERS = "POST /auth/sign-out-others";
+const REMOVAL = "DELETE /members/:id";
+
+function ensureRemoved(draft, { id }, now) {
+	const member = draft.get("member", id);
+	if (member && member.status !== "removed") removeMember(draft, id, now);
+}
+
+/** By route. After a restore, one with `again` is made again, and the owner is told of the others. */
+export const CALLS = {
+	[REMOVAL]: { label: "Team member removed", again: ensureRemoved },
+	"PUT /members/:id": {
+		label: "Team member changed",
+		again: (draft, { id, body }) => updateMember(draft, id, field.parse(memberSchema, body)),
+	},
+	"PUT /locations/:id": {
+		label: "Location",
+		again: (draft, { id, body }, now) =>
+			saveLocation(draft, { id, ...field.parse(locationSchema, body) }, now),
+	},
+	// Sessions aren't records, so the server ends them itself.
+	[SIGN_OUT_OTHERS]: { label: "Other phones signed out", again() {} },
+	"POST /invites": { label: "Staff invite" },
+	"POST /members/:id/invite": { label: "Invite sent again" },
+	"POST /plan/receipt": { label: "Plan change" },
+	"PUT /plan/writable": { label: "Choice of what stays in use" },
+	"POST /held-sales/:id": { label: "Decision on held work" },
+	"POST /imports/:id": { label: "Import" },
+	"DELETE /imports/:id": { label: "Import removed" },
+};
+
+/** The payload that notes a call, or null for one that needs no note. */
+export function noteOf(method, path, body) {
+	const [, area, id, ...deeper] = path.split("/");
+	const routes = [`${method} ${path}`, deeper.length === 0 && `${method} /${area}/:id`];
+	const route = routes.find((candidate) => candidate in CALLS);
+	return route ? { route, id: id ?? area, body: CALLS[route].again ? body : undefined } : null;
+}
+
+export default {
+	[NOTE_COMMAND]: {
+		label: "Record of an online change",
+		right: "owner",
+		schema: z.object({ route: field.oneOf(CALLS), id: field.id, body: z.unknown().optional() }),
+		// A restore may come between a removal and its note.
+		apply(draft, note, { at }) {
+			if (note.route === REMOVAL) ensureRemoved(draft, note, at);
+		},
+	},
+};
