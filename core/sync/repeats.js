@@ -6,8 +6,9 @@ import { Refusal } from "../base/refusal.js";
 import { SELL_COMMAND } from "../sales/commands/sell.js";
 import { isOwner } from "../team/rights.js";
 import { CALLS, NOTE_COMMAND } from "./calls.js";
-import { COMMANDS, runCommand } from "./commands.js";
+import { runCommand } from "./commands.js";
 import { holdAnyway, settleCommand } from "./heldSales.js";
+import { commandsOf, readCommand } from "./heldSummaries.js";
 import { attachmentsOf } from "./photos.js";
 import { addToReport, LOST_PHOTO } from "./restoreReport.js";
 
@@ -52,8 +53,7 @@ const asFirstSent = (memberId, answeredAt) => ({ memberId, now: answeredAt, last
 
 export function settleRepeat(draft, command, sender) {
 	const { memberId, answeredAt } = sender;
-	const definition = Object.keys(COMMANDS).includes(command.type) && COMMANDS[command.type];
-	const payload = definition && definition.schema.safeParse(command.payload).data;
+	const { definition, payload } = readCommand(command) ?? {};
 	const isFromOwner = isOwner(draft.need("member", memberId));
 	// What could never have applied gets its usual answer, and no place among the owner's decisions.
 	if (!payload || (definition.right === "owner" && !isFromOwner)) {
@@ -83,7 +83,7 @@ export function retryRepeat(draft, { id, answeredAt }, now) {
 	const held = draft.get("heldSale", id);
 	if (!held) return;
 	const { memberId } = held;
-	const [first, ...later] = held.commands.map((text) => JSON.parse(text));
+	const [first, ...later] = commandsOf(held);
 	const refusal = refusalOf(draft, () => {
 		requireRecords(draft, first.type, first.payload);
 		runCommand(draft, first, asFirstSent(memberId, answeredAt));

@@ -50,7 +50,7 @@ export default async function tour(demoPage, visit, { server, openPhone }) {
 	await field(page, "Display name").fill("Ben");
 	await tab(page, "By code").click();
 	await button(page, "Make code").click();
-	await button(page, "Share").waitFor();
+	await button(page.getByRole("dialog"), "Close").click();
 	await goTo(page, "Home");
 	await expectSynced(page);
 	await restore();

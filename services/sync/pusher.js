@@ -9,14 +9,15 @@ import { createPace, isSignalFault } from "./pace.js";
 const QUICK_ANSWER = 2000;
 // Packing full batches takes long enough to hold up a tap, so a phone with no signal retries with few.
 const TRIAL_BATCH = 10;
+// Losing so little says that there's no signal, not that a smaller batch would get through.
+const SMALL_BATCH_LENGTH = 16_000;
 
 function allowRemoval(error) {
 	if (error.code !== "removed") throw error;
 }
 
 export function createPusher(http, outbox, sentLog) {
-	const usualPace = createPace({ least: 1, most: LIMITS.batchCommands });
-	const trialPace = createPace({ least: 1, most: TRIAL_BATCH });
+	const pace = createPace({ least: 1, most: LIMITS.batchCommands });
 	let isSignalGood = true;
 	let isCutOff = false;
 	let offeredThrough = -Infinity;
@@ -24,8 +25,7 @@ export function createPusher(http, outbox, sentLog) {
 
 	const unanswered = () => [...sentLog.repeats(), ...outbox.unanswered()];
 	const unansweredAfter = (last) => unanswered().filter(({ place }) => place > last);
-	const pace = () => (isCutOff ? trialPace : usualPace);
-	const mostToSend = () => Math.min(pace().size(), usualPace.size());
+	const mostToSend = () => (isCutOff ? Math.min(pace.size(), TRIAL_BATCH) : pace.size());
 
 	function noteArrival(batch) {
 		isCutOff = false;
@@ -33,8 +33,8 @@ export function createPusher(http, outbox, sentLog) {
 	}
 
 	function noteLoss(batch) {
-		// A smaller batch may get through, but the loss of a few commands only says there's no signal.
-		if (isCutOff || batch.length > TRIAL_BATCH) pace().noteFailure(batch.length);
+		const length = batch.reduce((sum, { size }) => sum + size, 0);
+		if (length > SMALL_BATCH_LENGTH) pace.noteFailure(batch.length);
 		isCutOff = true;
 	}
 
@@ -51,7 +51,7 @@ export function createPusher(http, outbox, sentLog) {
 			const answer = await reply;
 			const duration = performance.now() - sentAt;
 			isSignalGood = duration < QUICK_ANSWER;
-			pace().noteAnswer(duration);
+			pace.noteAnswer(duration);
 			noteArrival(answer.answered);
 			if (answer.answered.length < batch.length) sentAhead = null;
 			return answer;
