@@ -1,5 +1,6 @@
 /** The owner's staff, locations and held sales. */
 import { LIMITS } from "@awning/core/base/limits.js";
+import { asEdit } from "@awning/core/records/edits.js";
 import api from "./api.js";
 
 export default {
@@ -7,7 +8,9 @@ export default {
 	renewInvite: (memberId, email) => api.post(`/members/${memberId}/invite`, { email }),
 	updateMember: (memberId, details) => api.put(`/members/${memberId}`, details),
 	removeMember: (memberId) => api.delete(`/members/${memberId}`),
-	saveLocation: ({ id, name, active }) => api.put(`/locations/${id}`, { name, active }),
+	addLocation: (id, name) => api.put(`/locations/${id}`, { name }),
+	changeLocation: (location, changes) =>
+		api.put(`/locations/${location.id}`, asEdit(location, location, { ...location, ...changes })),
 	keepWritable: (ids) => api.put("/plan/writable", { ids }),
 
 	/** `verdict` is "accept" or "dismiss". Resolves to `{ id, message }` for each that stays held. */

@@ -1,9 +1,18 @@
 /** A product's variants, each with its price, cost and margin. */
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { draftMargin, productBase } from "@awning/core/catalogue/productForm.js";
 import { useListEditing } from "../../hooks/catalogue/useListEditing.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
-import { AddButton, Divider, FieldFrame, Row, Stack, Text } from "../ui/index.js";
+import {
+	AddButton,
+	Divider,
+	FieldFrame,
+	FormField,
+	Row,
+	Stack,
+	SwitchRow,
+	Text,
+} from "../ui/index.js";
 import PricedRow from "./PricedRow.jsx";
 import VariantSheet from "./VariantSheet.jsx";
 
@@ -11,8 +20,21 @@ export default function VariantList({ control }) {
 	const records = useRecords("recipe", "item");
 	const base = productBase(useWatch({ control }));
 	const { entries, errors, isFull, sheet, edit, add } = useListEditing(control, "variants");
+	const wasSoldPlain = useFormState({ control }).defaultValues.has.plain;
 	return (
 		<>
+			{wasSoldPlain && entries.length === 1 ? (
+				<>
+					<FormField
+						control={control}
+						name="has.plain"
+						as={SwitchRow}
+						label="Standard"
+						hint="Also sell it with no variant, at its own price"
+					/>
+					<Divider />
+				</>
+			) : null}
 			{entries.map((variant, index) => (
 				<Stack key={variant.id} gap="none">
 					<PricedRow

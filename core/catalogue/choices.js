@@ -4,9 +4,11 @@ const PLAIN = { id: null, name: "Standard", priceDelta: "0" };
 export const hasChoices = (product) =>
 	product.variants.length > 0 || product.modifierGroups.length > 0;
 
-/** A lone variant, such as "Large", is an alternative to the plain product. */
-export const variantsOf = ({ variants }) =>
-	variants.length === 1 ? [PLAIN, ...variants] : variants;
+/** A lone variant, such as an imported "Large", sits beside the plain product unless it `isSole`. */
+export const isAlsoSoldPlain = ({ variants }) => variants.length === 1 && !variants[0].isSole;
+
+export const variantsOf = (product) =>
+	isAlsoSoldPlain(product) ? [PLAIN, ...product.variants] : product.variants;
 
 export const firstChoice = (product) => ({
 	variantId: variantsOf(product)[0]?.id ?? null,

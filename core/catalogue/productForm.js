@@ -3,12 +3,13 @@
  * that is switched off keeps its values, in case it goes back on, but they aren't saved.
  */
 import { z } from "zod";
-import { variantsOf } from "./choices.js";
+import { isAlsoSoldPlain, variantsOf } from "./choices.js";
 import { groupSchema, productSchema, variantSchema, whyBelowZero } from "./commands/products.js";
 import { add, isNegative, negate, subtract } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { asEdit } from "../records/edits.js";
+import { hasFeature } from "../team/plans.js";
 import { costDraft, NO_RECIPE, recipeDraftOf, typedPrice } from "./recipeDraft.js";
 
 const BLANK = {
@@ -28,7 +29,9 @@ export function productFormValues(records, known, { locationIds, spell }) {
 	const product = { ...BLANK, ...known };
 	const { id, name, category, basePrice, itemId, availableAt, modifierGroups } = product;
 	const recipe = recipeDraftOf(records, id);
-	const prices = locationIds.map((locationId) => {
+	// Prices that the plan hides stay out of the form, which could neither show nor mark them.
+	const pricedAt = hasFeature(records.business, "locationPrices") ? locationIds : [];
+	const prices = pricedAt.map((locationId) => {
 		const local = product.locationPrices.find((price) => price.locationId === locationId);
 		return { locationId, price: local ? spell(local.price) : "" };
 	});
@@ -51,6 +54,7 @@ export function productFormValues(records, known, { locationIds, spell }) {
 			recipe: recipe.lines.length > 0,
 			item: itemId !== null,
 			variants: product.variants.length > 0,
+			plain: isAlsoSoldPlain(product),
 			groups: modifierGroups.length > 0,
 			someLocations: availableAt !== null,
 			prices: prices.some(({ price }) => price !== ""),
@@ -64,11 +68,16 @@ export const REGULAR = { name: "Regular", priceDelta: "0", recipe: NO_RECIPE };
 const isRealChoice = ({ name, priceDelta, recipe }) =>
 	name !== REGULAR.name || priceDelta !== REGULAR.priceDelta || recipe.lines.length > 0;
 
+function variantsToSave(variants, has) {
+	if (!has.variants || !variants.some(isRealChoice)) return [];
+	return variants.length === 1 ? [{ ...variants[0], isSole: !has.plain }] : variants;
+}
+
 const switchedOn = ({ has, ...typed }) => ({
 	...typed,
 	recipe: has.recipe ? typed.recipe : NO_RECIPE,
 	itemId: has.item ? (typed.itemId ?? "") : null,
-	variants: has.variants && typed.variants.some(isRealChoice) ? typed.variants : [],
+	variants: variantsToSave(typed.variants, has),
 	modifierGroups: has.groups ? typed.modifierGroups : [],
 	availableAt: has.someLocations ? typed.availableAt : null,
 	prices: has.prices ? typed.prices : typed.prices.map((local) => ({ ...local, price: "" })),

@@ -1,5 +1,5 @@
 /** Products' names and categories. A product is known by the two together, whatever their case. */
-import { isSameName } from "../base/fold.js";
+import { isSameName, nameKey } from "../base/fold.js";
 import { LIMITS } from "../base/limits.js";
 import { Refusal } from "../base/refusal.js";
 
@@ -38,6 +38,17 @@ export function requireUniqueProductName(records, product) {
 	if (namesake && !namesake.archived) {
 		throw new Refusal("conflict", describeNamesake(namesake), { field: "name" });
 	}
+}
+
+/** Refuses to bring products into a category that already has one of their names on the menu. */
+export function requireFreeNames(records, products, category) {
+	const arriving = new Set(products.map(({ id }) => id));
+	const names = new Set(products.map(({ name }) => nameKey(name)));
+	const taken = records
+		.all("product")
+		.filter((other) => !other.archived && !arriving.has(other.id))
+		.find((other) => isSameName(other.category, category) && names.has(nameKey(other.name)));
+	if (taken) throw new Refusal("conflict", `${describeNamesake(taken)} Rename one of them first.`);
 }
 
 /** "Tea (copy)", or "Tea (copy 2)" if that is taken, cut to the longest that a name may be. */

@@ -45,6 +45,11 @@ export const asEdit = (record, opened, saved) => ({
 	edit: { fields: changedFields(opened, saved), after: lastEditOf(record) },
 });
 
+export function deletedMeanwhile(kind, id) {
+	const message = `That ${KINDS[kind].noun} was deleted, so it can't be changed.`;
+	return new Refusal("missing", message, { kind, id });
+}
+
 function withNewerFields(name, given, stored) {
 	if (!stored || !given || typeof given !== "object") return given;
 	if (Array.isArray(given) !== Array.isArray(stored)) return given;
@@ -103,9 +108,8 @@ export function readSave(records, saves, { id, input, madeAt = 0 }) {
 	const record = field.id.safeParse(id).success && records.get(kind, id);
 	if (!record) {
 		const details = field.parse(schema, input);
-		if (!input.edit) return details;
-		const message = `That ${KINDS[kind].noun} was deleted, so it can't be changed.`;
-		throw new Refusal("missing", message, { kind, id });
+		if (input.edit) throw deletedMeanwhile(kind, id);
+		return details;
 	}
 	const stored = withoutBlanks(asSaved?.(record) ?? record);
 	const read = input?.edit ? readEdit : readWhole;

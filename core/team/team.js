@@ -30,7 +30,10 @@ export const memberSchema = z.object({
 	assignments: field.listOf(assignmentSchema),
 });
 
-export const inviteSchema = memberSchema.extend({ email: field.blankable(field.email) });
+export const inviteSchema = memberSchema.extend({
+	email: field.blankable(field.email),
+	requestId: field.id.optional(),
+});
 
 export const renewalSchema = inviteSchema.pick({ email: true });
 
@@ -111,6 +114,13 @@ export function previewDowngrade(records, plan, now) {
 	};
 }
 
+/** A new location starts with the whole menu, less what isn't on sale anywhere. */
+function offerMenuAt(draft, locationId) {
+	for (const product of draft.all("product").filter(({ availableAt }) => availableAt?.length > 0)) {
+		draft.put("product", { ...product, availableAt: [...product.availableAt, locationId] });
+	}
+}
+
 /** Adds a location, or renames, deactivates or reopens one. */
 export function saveLocation(draft, { id, name, active }, now) {
 	const before = draft.get("location", id);
@@ -119,6 +129,7 @@ export function saveLocation(draft, { id, name, active }, now) {
 		throw new Refusal("conflict", "Another location has this name.", { field: "name" });
 	}
 	draft.put("location", { id, readOnly: false, createdAt: now, ...before, name, active });
+	if (!before) offerMenuAt(draft, id);
 	if (seatHolders(draft, "locations").length === 0) {
 		throw new Refusal("conflict", "Keep at least one location active.");
 	}
@@ -144,7 +155,17 @@ function requireFreeAddress(draft, email) {
 	throw new Refusal("conflict", message, { field: "email" });
 }
 
+function requireOpenInvite({ status }) {
+	if (status !== "invited") throw new Refusal("conflict", "This invite is no longer open.");
+}
+
+/** The same id again, as after a lost reply, replaces that invite. */
 export function inviteMember(draft, invite, now) {
+	const earlier = draft.get("member", invite.id);
+	if (earlier) {
+		requireOpenInvite(earlier);
+		draft.put("member", { ...earlier, status: "removed" });
+	}
 	requireSeat(draft, "staff", now);
 	if (invite.email) requireFreeAddress(draft, invite.email);
 	putMember(draft, {
@@ -181,7 +202,7 @@ export function acceptInvite(draft, invitedId, { userId, email, memberId }, now)
 /** Starts an invite's days again, at a new `email` if given. An expired one needs a free place. */
 export function reopenInvite(draft, { id, email }, now) {
 	const member = draft.need("member", id);
-	if (member.status !== "invited") throw new Refusal("conflict", "This invite is no longer open.");
+	requireOpenInvite(member);
 	if (isExpired(member, now)) requireSeat(draft, "staff", now);
 	if (email && email !== member.email) requireFreeAddress(draft, email);
 	draft.put("member", {

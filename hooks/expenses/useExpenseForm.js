@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import { eventOn } from "@awning/core/events/events.js";
+import { asEdit, deletedMeanwhile } from "@awning/core/records/edits.js";
 import { newId } from "../../services/device/ids.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -12,7 +13,7 @@ import { useAction } from "../forms/useAction.js";
 import { useAfterPhoto } from "../forms/useAfterPhoto.js";
 import { useToday } from "../account/useBusiness.js";
 import { useFormat } from "../data/useFormat.js";
-import { useRecords } from "../data/useRecords.js";
+import { useRecord, useRecords } from "../data/useRecords.js";
 import { useSchemaForm } from "../forms/useSchemaForm.js";
 
 const { schema } = COMMANDS["expense.save"];
@@ -28,8 +29,12 @@ export function useExpenseForm({ expense, locationId, onDone }) {
 			? { ...expense, amount: format.typed(expense.amount) }
 			: { ...BLANK, id: newId(), locationId, day: today },
 	);
-	const form = useSchemaForm(schema, first, async (details) => {
-		await send("expense.save", details);
+	// An older expense is never on the phone, so only the server can say that it was deleted.
+	const isOnPhone = Boolean(useRecord("expense", first.id));
+	const [wasOnPhone] = useState(isOnPhone);
+	const form = useSchemaForm(schema, first, async (details, opened) => {
+		if (wasOnPhone && !isOnPhone) throw deletedMeanwhile("expense", first.id);
+		await send("expense.save", expense ? asEdit(first, opened, details) : details);
 		toast(details.day === today ? "Expense saved" : `Expense saved for ${formatDay(details.day)}`);
 		onDone(details);
 	});

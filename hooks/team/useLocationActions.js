@@ -33,7 +33,7 @@ export function useLocationActions(location) {
 	const [setActive, busy] = useAction(async (active) => {
 		const bookings = bookingsAt(records, location.id, today);
 		if (!active && !(await confirmDeactivation(location, bookings))) return;
-		await teamService.saveLocation({ ...location, active });
+		await teamService.changeLocation(location, { active });
 		await syncNow();
 		toast(`${location.name} is ${active ? "open again" : "deactivated"}`);
 	});

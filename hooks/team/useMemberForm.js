@@ -1,7 +1,9 @@
 /** Inviting someone, and changing or removing a member or an invite. */
 import { useState } from "react";
+import { asEdit } from "@awning/core/records/edits.js";
 import { RIGHTS } from "@awning/core/team/rights.js";
 import { emailInviteSchema, memberSchema } from "@awning/core/team/team.js";
+import { newId } from "../../services/device/ids.js";
 import teamService from "../../services/teamService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
@@ -47,10 +49,14 @@ const partingWith = ({ name, status }) =>
 export function useMemberForm(member, by) {
 	const { location } = useLocation();
 	const [invite, setInvite] = useState(null);
+	// Made once, so that trying again after a lost reply invites nobody twice.
+	const [requestId] = useState(() => newId());
 	const asksEmail = member ? member.status === "invited" && Boolean(member.email) : by === "email";
 	const schema = asksEmail ? emailInviteSchema : memberSchema;
-	const form = useSchemaForm(schema, valuesOf(member ?? newcomerAt(location)), (details) =>
-		member ? update(details) : issue(teamService.invite(details), SAVED),
+	const form = useSchemaForm(
+		schema,
+		valuesOf(member ?? newcomerAt(location)),
+		member ? update : add,
 	);
 	const leave = useLeaveGuard(form.dirty);
 
@@ -66,9 +72,14 @@ export function useMemberForm(member, by) {
 		leave();
 	}
 
-	async function update({ email, ...details }) {
-		await teamService.updateMember(member.id, details);
-		if (asksEmail && email !== member.email)
+	function add(details) {
+		return issue(teamService.invite({ ...details, requestId }), SAVED);
+	}
+
+	async function update(details, opened) {
+		const { email } = details;
+		await teamService.updateMember(member.id, asEdit(member, opened, details));
+		if (asksEmail && email !== opened.email)
 			await issue(teamService.renewInvite(member.id, email), SAVED);
 		else await finish(`Saved ${details.name}`);
 	}

@@ -140,3 +140,21 @@ test("after ten wrong codes, even the right one must wait", async () => {
 		await assert.rejects(join(user, "0000-0000-0000"), NOT_OPEN);
 	await assert.rejects(join(user, code), { code: "tooOften" });
 });
+
+test("an invite that is retried after a lost reply makes one member, whose latest code works", async () => {
+	const owner = await newOwner();
+	const details = { name: "Ben", rights: {}, assignments: [], requestId: "once" };
+	const lost = await owner.http.post("/invites", details);
+	const retried = await owner.http.post("/invites", { ...details, name: "Benny" });
+	const staff = (await owner.records()).all("member").filter(({ role }) => role === "staff");
+	assert.deepEqual(
+		staff.map(({ name }) => name),
+		["Benny"],
+	);
+	const elsewhere = await (await newOwner()).http.post("/invites", details);
+	assert.notEqual(elsewhere.member.id, retried.member.id);
+	const ben = await newcomer();
+	await assert.rejects(join(ben, lost.code), NOT_OPEN);
+	await join(ben, retried.code);
+	await assert.rejects(owner.http.post("/invites", details), /no longer open/);
+});

@@ -9,10 +9,11 @@ import { FormField, FormSheet, toast } from "../../ui/index.js";
 
 export default function LocationSheet({ location, onClose }) {
 	// Made once, so that trying again after a lost reply adds no second location.
-	const [id] = useState(() => location?.id ?? newId());
+	const [id] = useState(() => newId());
 	const first = { name: location?.name ?? "" };
 	const form = useSchemaForm(locationSchema, first, async ({ name }) => {
-		await teamService.saveLocation({ id, name, active: location?.active ?? true });
+		if (location) await teamService.changeLocation(location, { name });
+		else await teamService.addLocation(id, name);
 		await syncNow();
 		toast(`${location ? "Renamed to" : "Added"} ${name}`);
 		onClose();

@@ -5,7 +5,7 @@ import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
 import { isSameName } from "../../base/fold.js";
-import { categoriesOf, requireUniqueProductName } from "../productNames.js";
+import { categoriesOf, requireFreeNames, requireUniqueProductName } from "../productNames.js";
 import { optionsOf, sellOutId } from "../products.js";
 import { itemsUsedBy, recipeSchema, restoreItems, saveRecipe } from "../recipes.js";
 import { Refusal } from "../../base/refusal.js";
@@ -48,6 +48,7 @@ export const variantSchema = z.object({
 	id: field.id,
 	name: field.name,
 	priceDelta: field.signedAmount,
+	isSole: z.boolean().optional(),
 	recipe: recipeSchema.optional(),
 });
 
@@ -92,10 +93,12 @@ function saveProduct(draft, { recipe, ...details }, { business }) {
 		...before,
 		...details,
 		basePrice: price(details.basePrice),
-		variants: details.variants.map(({ id, name, priceDelta }) => ({
-			id,
-			name,
-			priceDelta: price(priceDelta),
+		variants: details.variants.map(({ recipe: _, isSole, ...variant }) => ({
+			...variant,
+			priceDelta: price(variant.priceDelta),
+			// Once the others are removed, the last variant is the only way to sell the product.
+			...(details.variants.length === 1 &&
+				(isSole || before?.variants.length > 1) && { isSole: true }),
 		})),
 		modifierGroups: details.modifierGroups.map((group) => ({
 			...group,
@@ -174,6 +177,18 @@ function copyGroup(draft, product, { groupId, toProductIds }) {
 	}
 }
 
+function requireNameToRestore(draft, { productId, archived }) {
+	const product = draft.need("product", productId);
+	if (product.archived && !archived) requireFreeNames(draft, [product], product.category);
+}
+
+function requireNamesToMerge(draft, { from, to }) {
+	const moving = draft
+		.all("product")
+		.filter(({ category, archived }) => category === from && !archived);
+	requireFreeNames(draft, moving, to);
+}
+
 /** Another category's name merges the two, and a blank one leaves the products with none. */
 function renameCategory(draft, { from, to }) {
 	const products = draft.all("product");
@@ -209,7 +224,7 @@ export default {
 		apply: saveProduct,
 	},
 	"product.archive": onProduct(
-		{ label: "Product archived or restored" },
+		{ label: "Product archived or restored", checkNew: requireNameToRestore },
 		{ archived: z.boolean() },
 		(draft, product, { archived }) => update(draft, { ...product, archived }),
 	),
@@ -227,6 +242,7 @@ export default {
 		label: "Category renamed",
 		right: "owner",
 		schema: renameCategorySchema,
+		checkNew: requireNamesToMerge,
 		apply: renameCategory,
 	},
 	"product.price": onProduct(

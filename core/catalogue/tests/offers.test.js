@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { isOfferedAt } from "../products.js";
 import { createStall } from "../../../dev/harness/stall.js";
 
-test("a product leaves one stall only, and once back at all of them is at the next one too", () => {
+test("a product leaves one stall only, and a new stall has all that is on sale anywhere", () => {
 	const stall = createStall();
 	stall.addLocation("pier");
 	for (const id of ["tea", "bun"]) stall.addProduct(id, 3);
@@ -16,6 +16,8 @@ test("a product leaves one stall only, and once back at all of them is at the ne
 	offer(["tea", "bun"], false);
 	assert.deepEqual([menuAt("main"), menuAt("pier")], [["tea", "bun"], []]);
 	offer(["tea"], true);
+	stall.addProduct("pie", 3, { availableAt: [] });
 	stall.addLocation("park");
-	assert.deepEqual([menuAt("pier"), menuAt("park")], [["tea"], ["tea"]]);
+	assert.deepEqual([menuAt("pier"), menuAt("park")], [["tea"], ["tea", "bun"]]);
+	assert.deepEqual(stall.get("product", "pie").availableAt, []);
 });

@@ -1,8 +1,10 @@
-/** Two phones that change one product. */
+/** Editing a product, on one phone or on two at once. */
 import assert from "node:assert/strict";
 import test from "node:test";
 import { openProductEditor } from "../../../dev/harness/productEditor.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
+import { setPlan } from "../../team/team.js";
+import { variantsOf } from "../choices.js";
 import { NO_RECIPE } from "../recipeDraft.js";
 
 const size = (id, priceDelta = "1") => ({ id, name: id, priceDelta, recipe: NO_RECIPE });
@@ -95,4 +97,36 @@ test("a group never asks for more choices than it has left", () => {
 		const [{ min, options }] = tea.modifierGroups;
 		assert.deepEqual([min, idsOf(options)], [1, ["ice"]]);
 	}
+});
+
+const namesOnSale = (stall) => variantsOf(stall.get("product", "tea")).map(({ name }) => name);
+
+test("removing one of two sizes leaves only the other on sale, through later saves too", () => {
+	const stall = teaStall();
+	editorOn(stall)((typed) => typed.variants.shift());
+	assert.deepEqual(namesOnSale(stall), ["large"]);
+	editorOn(stall)((typed) => (typed.variants[0] = size("large", "2")));
+	stall.addProduct("tea", 4, { variants: [size("large")] });
+	assert.deepEqual(namesOnSale(stall), ["large"]);
+});
+
+test("an imported lone size is sold beside Standard until that is switched off", () => {
+	const stall = createStall();
+	stall.addProduct("tea", 3, { variants: [size("large")] });
+	editorOn(stall)((typed) => (typed.name = "Chai"));
+	assert.deepEqual(namesOnSale(stall), ["Standard", "large"]);
+	editorOn(stall)((typed) => (typed.has.plain = false));
+	assert.deepEqual(namesOnSale(stall), ["large"]);
+});
+
+test("a location price that the plan hides blocks no save, and is kept", () => {
+	const stall = teaStall();
+	stall.send("product.price", { productId: "tea", locationId: "pier", price: 1 });
+	const cheapen = (typed) => (typed.variants[0].priceDelta = "-2");
+	assert.throws(() => editorOn(stall)(cheapen), { details: { field: "prices.1.price" } });
+	stall.change((draft) => setPlan(draft, "free", stall.now()));
+	editorOn(stall)(cheapen);
+	const { variants, locationPrices } = stall.get("product", "tea");
+	assert.equal(variants[0].priceDelta, "-2");
+	assert.deepEqual(locationPrices, [{ locationId: "pier", price: "1" }]);
 });

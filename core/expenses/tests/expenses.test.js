@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addDays } from "../../base/days.js";
+import { asEdit } from "../../records/edits.js";
 import { totalExpenses } from "../expenses.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
@@ -124,4 +125,19 @@ test("a fee can be dated ahead on an event's day, and counts on that day", () =>
 		[stall.summary(stall.today()).expenses, stall.summary("2027-01-16").expenses],
 		["0", "80"],
 	);
+});
+
+test("a stale form keeps another phone's amount, and doesn't bring a deleted expense back", () => {
+	const stall = spender();
+	stall.spend();
+	const opened = stall.get("expense", "fee");
+	const edit = (changes) =>
+		stall.send("expense.save", asEdit(opened, opened, { ...opened, ...changes }));
+	edit({ amount: "900" });
+	edit({ note: "Corner pitch" });
+	const { amount, note } = stall.get("expense", "fee");
+	assert.deepEqual([amount, note, stall.summary().expenses], ["900", "Corner pitch", "900"]);
+	stall.send("expense.delete", { id: "fee" });
+	assert.throws(() => edit({ note: "Back row" }), /That expense was deleted/);
+	assert.deepEqual([stall.get("expense", "fee"), stall.summary().expenses], [undefined, "0"]);
 });

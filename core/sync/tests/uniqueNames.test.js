@@ -49,3 +49,18 @@ test("an offline phone's twins keep their stock and sales, and can still be edit
 	assert.equal(stall.get("item", "milk2").lowStockLevel, "5");
 	assert.equal(stall.get("product", "tea2").basePrice, "4");
 });
+
+test("a product isn't restored, or merged into a category, beside its namesake", () => {
+	const { stall, tea, enter } = teaStall();
+	const refusal = { message: "Drinks already has Tea. Rename one of them first." };
+	enter("product.save", tea("gift", { name: "TEA", category: "Gifts" }));
+	assert.throws(() => enter("product.renameCategory", { from: "Gifts", to: "drinks" }), refusal);
+	enter("product.archive", { productId: "gift", archived: true });
+	enter("product.renameCategory", { from: "Gifts", to: "drinks" });
+	const restore = () => enter("product.archive", { productId: "gift", archived: false });
+	assert.throws(restore, refusal);
+	enter("product.save", tea("gift", { name: "Gift tea" }));
+	restore();
+	enter("product.renameCategory", { from: "Drinks", to: "DRINKS" });
+	assert.equal(stall.get("product", "gift").category, "DRINKS");
+});

@@ -7,6 +7,8 @@ import { sendMail } from "./mail.js";
 import { hash, newId, newInviteCode } from "../secrets.js";
 import { seatSession } from "./sessions.js";
 
+const MEMBER_ID_LENGTH = 16;
+
 const hashCode = (code) => hash(code.toUpperCase().replace(/[^A-Z0-9]/g, ""));
 
 function emailInvite(context, { business }, { member, code, link }) {
@@ -48,8 +50,9 @@ async function issueInvite(context, session, memberId, open) {
 	return { ...invite, emailed };
 }
 
-export function createInvite(context, session, details) {
-	const id = newId();
+export function createInvite(context, session, { requestId = newId(), ...details }) {
+	// A retry gets the same member, and no caller can choose another business's member's id.
+	const id = hash(`${session.businessId} ${requestId}`).slice(0, MEMBER_ID_LENGTH);
 	return issueInvite(context, session, id, (draft) =>
 		inviteMember(draft, { id, ...details }, context.now()),
 	);
