@@ -1,13 +1,7 @@
 /** The owner's calls that aren't commands. Their phone notes each one, so a restore can't hide it. */
 import { z } from "zod";
 import * as field from "../base/fields.js";
-import {
-	locationSchema,
-	memberSchema,
-	removeMember,
-	saveLocation,
-	updateMember,
-} from "../team/team.js";
+import { removeMember, saveLocation, updateMember } from "../team/team.js";
 
 export const NOTE_COMMAND = "call.note";
 export const SIGN_OUT_OTHERS = "POST /auth/sign-out-others";
@@ -23,12 +17,11 @@ export const CALLS = {
 	[REMOVAL]: { label: "Team member removed", again: ensureRemoved },
 	"PUT /members/:id": {
 		label: "Team member changed",
-		again: (draft, { id, body }) => updateMember(draft, id, field.parse(memberSchema, body)),
+		again: (draft, { id, body }) => updateMember(draft, id, body),
 	},
 	"PUT /locations/:id": {
 		label: "Location",
-		again: (draft, { id, body }, now) =>
-			saveLocation(draft, { id, ...field.parse(locationSchema, body) }, now),
+		again: (draft, { id, body }, now) => saveLocation(draft, id, body, now),
 	},
 	// Sessions aren't records, so the server ends them itself.
 	[SIGN_OUT_OTHERS]: { label: "Other phones signed out", again() {} },

@@ -6,6 +6,7 @@ import { LIMITS } from "../base/limits.js";
 import { planOf, PLANS } from "./plans.js";
 import { isSameName } from "../base/fold.js";
 import { Draft } from "../records/draft.js";
+import { readSave } from "../records/edits.js";
 import { Refusal } from "../base/refusal.js";
 import { isOwner, RIGHTS } from "./rights.js";
 
@@ -122,7 +123,12 @@ function offerMenuAt(draft, locationId) {
 }
 
 /** Adds a location, or renames, deactivates or reopens one. */
-export function saveLocation(draft, { id, name, active }, now) {
+export function saveLocation(draft, id, input, now) {
+	const { name, active } = readSave(
+		draft,
+		{ kind: "location", schema: locationSchema },
+		{ id, input },
+	);
 	const before = draft.get("location", id);
 	if (active && !before?.active) requireSeat(draft, "locations");
 	if (draft.all("location").some((other) => other.id !== id && isSameName(other.name, name))) {
@@ -214,7 +220,8 @@ export function reopenInvite(draft, { id, email }, now) {
 }
 
 /** The owner has every right everywhere, so only their name can change. */
-export function updateMember(draft, id, changes) {
+export function updateMember(draft, id, input) {
+	const changes = readSave(draft, { kind: "member", schema: memberSchema }, { id, input });
 	const member = draft.need("member", id);
 	if (member.status === "removed") throw new Refusal("conflict", `${member.name} was removed.`);
 	putMember(draft, { ...member, ...(isOwner(member) ? { name: changes.name } : changes) });

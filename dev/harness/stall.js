@@ -50,7 +50,7 @@ export function createStall(settings) {
 		},
 
 		addLocation: (id) =>
-			server.change((draft) => saveLocation(draft, { id, name: id, active: true }, (now += 1))),
+			server.change((draft) => saveLocation(draft, id, { name: id }, (now += 1))),
 
 		addStaff(id, rights, assignments = [{ locationId: "main", from: null, to: null }]) {
 			const member = {

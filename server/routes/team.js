@@ -6,14 +6,11 @@ import { acceptHeldSale, dismissHeldSale } from "@awning/core/sync/heldDecisions
 import { Refusal } from "@awning/core/base/refusal.js";
 import {
 	inviteSchema,
-	locationSchema,
-	memberSchema,
 	removeMember,
 	renewalSchema,
 	saveLocation,
 	updateMember,
 } from "@awning/core/team/team.js";
-import { readSave } from "@awning/core/records/edits.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { applyRule, changeBusiness } from "../services/sync/changeBusiness.js";
 import { createInvite, renewInvite } from "../services/accounts/invites.js";
@@ -23,14 +20,12 @@ const idsSchema = z.object({ ids: someOf(id, "Choose a sale.") });
 export default (context, guards) => {
 	const owner = [guards.owner, jsonBody()];
 
-	/** Calls `save(draft, id, details)` with the parsed body. The phone then pulls the result. */
+	/** Calls `save(draft, id, body, now)`. The phone then pulls the result. */
 	const saveHandler =
-		(kind, schema, save) =>
+		(save) =>
 		async ({ session, params, body }, response) => {
 			const recordId = parse(id, params.id);
-			await applyRule(context, session, (draft) =>
-				save(draft, recordId, readSave(draft, { kind, schema }, { id: recordId, input: body })),
-			);
+			await applyRule(context, session, (draft) => save(draft, recordId, body, context.now()));
 			response.json({});
 		};
 
@@ -65,20 +60,14 @@ export default (context, guards) => {
 			await context.spend("invitesPerBusiness", session.businessId);
 			response.json(await renewInvite(context, session, renewal));
 		})
-		.put("/members/:id", owner, saveHandler("member", memberSchema, updateMember))
+		.put("/members/:id", owner, saveHandler(updateMember))
 		.delete("/members/:id", owner, async ({ session, params }, response) => {
 			const memberId = parse(id, params.id);
 			await applyRule(context, session, (draft) => removeMember(draft, memberId, context.now()));
 			context.nudges.dismiss(memberId);
 			response.json({});
 		})
-		.put(
-			"/locations/:id",
-			owner,
-			saveHandler("location", locationSchema, (draft, locationId, details) =>
-				saveLocation(draft, { id: locationId, ...details }, context.now()),
-			),
-		)
+		.put("/locations/:id", owner, saveHandler(saveLocation))
 		.post("/held-sales/accept", owner, heldSalesHandler(acceptHeldSale))
 		.post("/held-sales/dismiss", owner, heldSalesHandler(dismissHeldSale));
 };

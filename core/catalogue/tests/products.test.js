@@ -141,9 +141,10 @@ test("a location's price needs Multi-Stall, and survives edits after a downgrade
 	charge("4,50");
 	assert.equal(price(), "4.5");
 
+	const openedEarlier = openProductEditor(stall, tea());
 	setPlan("free");
 	assert.equal(price(), "3");
-	assert.throws(() => charge("5"), { code: "plan" });
+	assert.throws(() => openedEarlier(({ prices }) => (prices[0].price = "5")), { code: "plan" });
 	edit(stall, tea(), (typed) => (typed.name = "Chai"));
 	setPlan("multiStall");
 	assert.equal(price(), "4.5");
