@@ -72,7 +72,10 @@ const ZONES = [
 		"A part or hook that serves every subject uses none of theirs.",
 	),
 	zone("components/ui", "components", "Primitives know no business.", ["ui"]),
-	zone("components/ui", "core", "Primitives know no business.", ["base/decimal.js"]),
+	zone("components/ui", "core", "Primitives know no business.", [
+		"base/decimal.js",
+		"base/writtenNumbers.js",
+	]),
 	zone("components/ui", "services", "Primitives know no business.", ["device"]),
 ];
 

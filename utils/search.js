@@ -1,5 +1,5 @@
 /** Searching a list: every typed word, in any order, whatever its case or accents. */
-import { fold } from "@awning/core/base/fold.js";
+import { fold, isSameName, searchWords } from "@awning/core/base/fold.js";
 
 /** Texts are folded at the first search, so a list that is only shown costs nothing. */
 export function createSearch(entries, textOf) {
@@ -7,13 +7,13 @@ export function createSearch(entries, textOf) {
 	const folded = () => (texts ??= entries.map((entry) => fold(textOf(entry))));
 	return {
 		find(query) {
-			const words = fold(query).split(/\s+/).filter(Boolean);
+			const words = searchWords(query);
 			if (words.length === 0) return entries;
 			return entries.filter((_entry, index) =>
 				words.every((word) => folded()[index].includes(word)),
 			);
 		},
-		hasExactly: (text) => folded().includes(fold(text)),
+		hasExactly: (text) => entries.some((entry) => isSameName(textOf(entry), text)),
 	};
 }
 

@@ -9,6 +9,7 @@ import { useLocation } from "../../hooks/account/useLocation.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
 import { tableOptions } from "../../utils/options.js";
 import MeasureField from "../fields/MeasureField.jsx";
+import MoneyField from "../fields/MoneyField.jsx";
 import { FormField, FormSheet, Notice, Row, SelectField } from "../ui/index.js";
 import ItemPacks from "./ItemPacks.jsx";
 
@@ -30,7 +31,7 @@ function Amounts({ control, isNew }) {
 				<Notice icon="restaurant-outline" message="Its cost comes from its recipe." />
 			) : (
 				<>
-					<FormField control={control} name="price" label="Cost" numeric prefix={format.symbol} />
+					<FormField control={control} name="price" label="Cost" as={MoneyField} />
 					<FormField {...measured} name="per" label="Per" hint={costHint} />
 				</>
 			)}

@@ -5,6 +5,7 @@ import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import ItemField from "./ItemField.jsx";
 import QuantityField from "../fields/QuantityField.jsx";
+import MoneyField from "../fields/MoneyField.jsx";
 import { Card, Checkbox, FormField, IconButton, Row } from "../ui/index.js";
 
 export default function OptionFields({ control, index, onRemove }) {
@@ -20,8 +21,7 @@ export default function OptionFields({ control, index, onRemove }) {
 			<FormField
 				{...at("price")}
 				label="Extra price"
-				numeric
-				prefix={format.symbol}
+				as={MoneyField}
 				placeholder={format.typed("0")}
 			/>
 			<Row justify="between">

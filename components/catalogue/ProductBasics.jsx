@@ -1,9 +1,9 @@
 /** All that a simple product needs: a name, a price and, if wanted, a category. */
 import { useWatch } from "react-hook-form";
 import { describeNamesake, namesakeOf } from "@awning/core/catalogue/productNames.js";
-import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import CategoryField from "../fields/CategoryField.jsx";
+import MoneyField from "../fields/MoneyField.jsx";
 import { FormField, TextField } from "../ui/index.js";
 import TaxField from "./TaxField.jsx";
 
@@ -15,7 +15,6 @@ function NameField({ productId, category, error, ...input }) {
 }
 
 export default function ProductBasics({ form: { control, setFocus, clearErrors }, isNew }) {
-	const format = useFormat();
 	const [productId, category] = useWatch({ control, name: ["id", "category"] });
 	return (
 		<>
@@ -34,8 +33,7 @@ export default function ProductBasics({ form: { control, setFocus, clearErrors }
 				control={control}
 				name="basePrice"
 				label="Price"
-				numeric
-				prefix={format.symbol}
+				as={MoneyField}
 				onChange={() => clearErrors("variants")}
 			/>
 			<FormField

@@ -1,7 +1,7 @@
 /** Where a product is sold, and its price at each location. */
 import { useFeature } from "../../hooks/account/useBusiness.js";
-import { useFormat } from "../../hooks/data/useFormat.js";
 import LockedFeature from "../notices/LockedFeature.jsx";
+import MoneyField from "../fields/MoneyField.jsx";
 import { ChipGroup, FormField } from "../ui/index.js";
 import SwitchCard from "./SwitchCard.jsx";
 
@@ -24,7 +24,6 @@ function LocationChips({ locations, value, ...field }) {
 }
 
 export default function ProductLocations({ control, locations, product }) {
-	const format = useFormat();
 	const localPrices = useFeature("locationPrices");
 	return (
 		<>
@@ -60,8 +59,7 @@ export default function ProductLocations({ control, locations, product }) {
 							name={`prices.${index}.price`}
 							label={`Price at ${name}`}
 							placeholder="The usual price"
-							numeric
-							prefix={format.symbol}
+							as={MoneyField}
 						/>
 					))}
 				</SwitchCard>

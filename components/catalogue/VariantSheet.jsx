@@ -8,6 +8,7 @@ import {
 } from "@awning/core/catalogue/productForm.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
+import MoneyField from "../fields/MoneyField.jsx";
 import { ChipGroup, FormField, Stack, SwitchRow } from "../ui/index.js";
 import EntrySheet from "./EntrySheet.jsx";
 import RecipeFields from "./RecipeFields.jsx";
@@ -50,8 +51,8 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 					control={control}
 					name="difference"
 					label="Price difference"
-					numeric
-					prefix={`${cheaper ? "−" : "+"} ${format.symbol}`}
+					as={MoneyField}
+					sign={cheaper ? "−" : "+"}
 					placeholder={format.typed("0")}
 					hint={price && `Sells for ${format.money(price)}.`}
 				/>

@@ -1,12 +1,11 @@
 /** A market's fee, commission and pay, out of sight until it has any. */
 import { useState } from "react";
 import { hasCosts } from "@awning/core/events/marketCosts.js";
-import { useFormat } from "../../hooks/data/useFormat.js";
+import MoneyField from "../fields/MoneyField.jsx";
 import { AddButton, FormField, Row, SectionLabel, Text } from "../ui/index.js";
 
 /** `event` is the one whose terms the fields start from. */
 export default function CostFields({ control, event }) {
-	const { symbol } = useFormat();
 	const [isAdding, setAdding] = useState(false);
 	if (!isAdding && !hasCosts(event) && !event.hours) {
 		return <AddButton label="Add a fee, commission or pay" onPress={() => setAdding(true)} />;
@@ -16,7 +15,7 @@ export default function CostFields({ control, event }) {
 		<>
 			<SectionLabel>Costs</SectionLabel>
 			<Row align="start" gap="md">
-				<FormField {...number} name="fee" label="Fee" prefix={symbol} hint="For the whole event" />
+				<FormField {...number} name="fee" label="Fee" as={MoneyField} hint="For the whole event" />
 				<FormField
 					{...number}
 					name="commissionPercent"
@@ -30,7 +29,7 @@ export default function CostFields({ control, event }) {
 					{...number}
 					name="hourlyPay"
 					label="Hourly pay"
-					prefix={symbol}
+					as={MoneyField}
 					hint="For every shift"
 				/>
 				<FormField {...number} name="hours" label="Hours a day" />

@@ -2,12 +2,12 @@
 import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses/expenses.js";
 import { useFeature, useHistoryStart } from "../../hooks/account/useBusiness.js";
 import { useExpenseForm } from "../../hooks/expenses/useExpenseForm.js";
-import { useFormat } from "../../hooks/data/useFormat.js";
 import { useClosedReason } from "../../hooks/account/useLocation.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
 import LockedFeature from "../notices/LockedFeature.jsx";
 import PhotoField from "../photos/PhotoField.jsx";
 import SupplierField from "../fields/SupplierField.jsx";
+import MoneyField from "../fields/MoneyField.jsx";
 import {
 	Button,
 	DateField,
@@ -53,7 +53,6 @@ function Details({ control, supplier, hasReceipt, onPhotoBusy }) {
 
 /** `onClose` gets the expense when it was saved. */
 export default function ExpenseSheet({ expense, location, onClose }) {
-	const format = useFormat();
 	const earliest = useHistoryStart();
 	const closedReason = useClosedReason(location.id);
 	const author = useRecord("member", expense?.memberId);
@@ -78,8 +77,7 @@ export default function ExpenseSheet({ expense, location, onClose }) {
 				control={control}
 				name="amount"
 				label="Amount"
-				numeric
-				prefix={format.symbol}
+				as={MoneyField}
 				autoFocus={!expense}
 			/>
 			<FormField

@@ -22,10 +22,8 @@ export default function MeasureField({
 	const measure = value.measure ?? item?.unit;
 	const hasChoice = measures.length > 1 || Boolean(value.measure);
 	const { data: qty } = quantity.safeParse(value.qty);
-	// A comma is a decimal mark, which someone who types "25,000" needs to see.
-	const needsSpelling = value.measure || /,\d{3}/.test(value.qty);
 	const spelled =
-		qty && needsSpelling && measures.includes(measure)
+		qty && value.measure && measures.includes(measure)
 			? `That is ${format.qty(toItemUnit(item, qty, measure), item.unit)}.`
 			: null;
 

@@ -4,6 +4,7 @@ import { draftSchema } from "@awning/core/importing/scanDrafts.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
 import CategoryField from "../fields/CategoryField.jsx";
+import MoneyField from "../fields/MoneyField.jsx";
 import { AddButton, Button, FormField, Notice, RemovableCard, Sheet } from "../ui/index.js";
 import DraftStrip from "./DraftStrip.jsx";
 
@@ -17,7 +18,7 @@ export default function DraftSheet({ draft, page, drafts, fault, onDone, onClose
 	);
 	const { control, getValues } = form;
 	const { fields, append, remove } = useFieldArray({ control, name: "variants" });
-	const money = { control, label: "Price", numeric: true, prefix: format.symbol };
+	const money = { control, label: "Price", as: MoneyField };
 	return (
 		<Sheet
 			title={draft.id ? "Edit dish" : "New dish"}

@@ -130,9 +130,3 @@ export const absolute = (value) => (isNegative(value) ? negate(value) : decimal(
 /** `part` as a percentage of `whole`, to one decimal, or null when there is no whole. */
 export const percentOf = (part, whole) =>
 	isZero(whole) ? null : quotient(parse(multiply(part, 100)), parse(whole), 1, halfUp);
-
-/** In "25,000" the comma may mark thousands or decimals, and a guess could be 1,000 times out. */
-export const whyAmbiguous = (typed) =>
-	/^-?[1-9]\d{0,2},\d{3}$/.test(typed)
-		? `Type ${typed.replace(",", "")} or ${Number(typed.replace(",", "."))}, whichever you mean.`
-		: null;

@@ -2,9 +2,10 @@
 import { z } from "zod";
 import { CURRENCIES } from "./currencies.js";
 import { isTimeZone } from "./days.js";
-import { FINE_PLACES, round, whyAmbiguous } from "./decimal.js";
+import { FINE_PLACES, round } from "./decimal.js";
 import { LIMITS } from "./limits.js";
 import { Refusal } from "./refusal.js";
+import { NOT_A_NUMBER } from "./writtenNumbers.js";
 
 // Control characters and halves of emoji, which PostgreSQL can't store.
 const UNSTORABLE = /[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/gu;
@@ -33,10 +34,16 @@ export const note = text(LIMITS.noteLength);
 export const forgivingText = (most) =>
 	z.string().overwrite((value) => cleanText(value.slice(0, most)));
 
+/** A command has no locale, so the comma of its "25,000" could mark thousands or decimals. */
+const whyAmbiguous = (typed) =>
+	/^-?[1-9]\d{0,2},\d{3}$/.test(typed)
+		? `Type ${typed.replace(",", "")} or ${Number(typed.replace(",", "."))}, whichever you mean.`
+		: null;
+
 function number({ most, least = "zero" }) {
 	function check(input) {
 		const typed = `${input}`.trim();
-		if (!NUMBER.test(typed)) return { message: "Enter a number, such as 12 or 3.50." };
+		if (!NUMBER.test(typed)) return { message: NOT_A_NUMBER };
 		const doubt = whyAmbiguous(typed);
 		if (doubt) return { message: doubt };
 		const value = round(typed.replace(",", "."), FINE_PLACES);

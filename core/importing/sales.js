@@ -122,7 +122,7 @@ function findResent(rows) {
 	return (name, { variant, category, productId }) => {
 		const sizes = variant ? [variant, ""] : [ANY];
 		const groups = category ? [category, "", { productId }] : [ANY];
-		return keysOf(name, sizes, groups).some((key) => resent.has(key));
+		return keysOf(nameKey(name), sizes, groups).some((key) => resent.has(key));
 	};
 }
 

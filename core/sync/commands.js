@@ -10,6 +10,7 @@ import { requireFeature } from "../team/plans.js";
 import { Refusal } from "../base/refusal.js";
 import { remember } from "../base/remember.js";
 import { readSave } from "../records/edits.js";
+import { requirePricesPayableIn } from "../catalogue/currencyChange.js";
 import { requireRight, whyClosed, whyReadOnly, whyTooEarly } from "../team/rights.js";
 import calls from "./calls.js";
 import cash from "../sales/commands/cash.js";
@@ -61,6 +62,7 @@ export const COMMANDS = {
 		label: "Business settings",
 		right: "owner",
 		schema: settingsChangeSchema,
+		checkNew: (draft, { currency }) => currency && requirePricesPayableIn(draft, currency),
 		apply: (draft, settings) => draft.put("business", { ...draft.business, ...settings }),
 	},
 };

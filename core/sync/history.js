@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { EXPENSE_CATEGORIES } from "../expenses/expenses.js";
 import * as field from "../base/fields.js";
+import { fold, searchWords } from "../base/fold.js";
 import { AUDIT_TOPICS } from "../records/auditLog.js";
 import { keptDayOf } from "../records/kinds.js";
 import { paymentsOf } from "../sales/payments.js";
@@ -33,11 +34,11 @@ export const historyFilterSchema = z
 	})
 	.partial();
 
-/** The text that a search looks through: an order's number, customer, note and products. */
+const namesOn = (line) => [line.name, line.variantName, ...line.options.map(({ name }) => name)];
+
+/** The text that a search looks through: an order's number, customer, note and what was sold. */
 export const searchTextOf = (order) =>
-	[order.number, order.customer, order.note, ...order.lines.map((line) => line.name)]
-		.join("\n")
-		.toLowerCase();
+	fold([order.number, order.customer, order.note, ...order.lines.flatMap(namesOn)].join(" "));
 
 export function matchesFilter(record, filter) {
 	const { from, withLater, to, payMethod, itemId, search } = filter;
@@ -47,6 +48,6 @@ export function matchesFilter(record, filter) {
 		EXACT_FILTERS.every((key) => !filter[key] || record[key] === filter[key]) &&
 		(!payMethod || paymentsOf(record).some(({ kind }) => kind === payMethod)) &&
 		(!itemId || record.itemId === itemId || itemId in (record.lines ?? {})) &&
-		(!search || searchTextOf(record).includes(search.trim().toLowerCase()))
+		(!search || searchWords(search).every((word) => searchTextOf(record).includes(word)))
 	);
 }

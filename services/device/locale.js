@@ -1,9 +1,10 @@
-/** The phone's language, currency and time zone. */
+/** The phone's language, decimal mark, currency and time zone. */
 import { getCalendars, getLocales } from "expo-localization";
 
 /** `currency` and `timeZone` are null where the device doesn't say. */
 export function deviceLocale() {
-	const [{ languageTag, currencyCode }] = getLocales();
+	const [{ languageTag, currencyCode, decimalSeparator }] = getLocales();
 	const [{ timeZone }] = getCalendars();
-	return { languageTag, currency: currencyCode, timeZone };
+	const decimalMark = decimalSeparator === "," ? "," : ".";
+	return { languageTag, decimalMark, currency: currencyCode, timeZone };
 }

@@ -1,4 +1,5 @@
 /** The format of everything that a phone stores, and how an earlier release's values are read. */
+import { nameKey } from "@awning/core/base/fold.js";
 import { sumFigures } from "@awning/core/records/tally.js";
 import { PLAIN_CHECKOUT } from "@awning/core/team/business.js";
 
@@ -44,7 +45,7 @@ const MIGRATIONS = {
 	counts: [],
 	location: [],
 	scan: [],
-	matches: [],
+	matches: [({ matches }) => ({ matches: matches.map(([name, id]) => [nameKey(name), id]) })],
 };
 
 const stepsOf = (name) => MIGRATIONS[name] ?? [];

@@ -7,6 +7,7 @@ import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
 import { confirm } from "../../../src/stores/useDialogStore.js";
 import { send } from "../../../src/stores/useSyncStore.js";
 import { formatDay } from "../../../utils/format.js";
+import MoneyField from "../../fields/MoneyField.jsx";
 import { Button, FormField, Row, Sheet, toast } from "../../ui/index.js";
 import { ENTRY_LOOKS } from "./entryLooks.js";
 
@@ -55,9 +56,8 @@ export default function CashEntrySheet({ entry, onClose }) {
 				control={form.control}
 				name="amount"
 				label="Amount"
-				numeric
+				as={MoneyField}
 				autoFocus={!id}
-				prefix={format.symbol}
 				hint={entry.replaced ? "A later one replaced this, so it no longer counts." : hint}
 				onSubmitEditing={form.submit}
 			/>

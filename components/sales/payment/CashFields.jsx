@@ -1,7 +1,7 @@
 /** The cash handed over: exact, one of the currency's likely notes, or typed. */
 import { quickTenders } from "@awning/core/sales/checkout.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
-import { TextField } from "../../ui/index.js";
+import MoneyField from "../../fields/MoneyField.jsx";
 import QuickKeys from "../till/QuickKeys.jsx";
 
 export default function CashFields({ total, currency, tender, value, onChange }) {
@@ -24,10 +24,8 @@ export default function CashFields({ total, currency, tender, value, onChange })
 				aria-label="Quick amounts"
 				keys={[exact, ...notes].map((key) => ({ ...key, role: "radio" }))}
 			/>
-			<TextField
-				numeric
+			<MoneyField
 				label="Cash received"
-				prefix={format.symbol}
 				placeholder={format.typed(total)}
 				value={value}
 				onChange={onChange}

@@ -3,6 +3,7 @@ import { LIMITS } from "@awning/core/base/limits.js";
 import { methodName } from "@awning/core/sales/payments.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
+import MoneyField from "../../fields/MoneyField.jsx";
 import { Button, LedgerRow, TextField } from "../../ui/index.js";
 import CashFields from "./CashFields.jsx";
 import MethodField from "./MethodField.jsx";
@@ -22,11 +23,9 @@ function PartField({ payment: { method, typed, type, toCollect, tender } }) {
 		);
 	}
 	return (
-		<TextField
-			numeric
+		<MoneyField
 			autoFocus
 			label={`Amount by ${name}`}
-			prefix={format.symbol}
 			placeholder={format.typed(toCollect)}
 			value={typed.received}
 			onChange={(received) => type({ received })}

@@ -1,22 +1,15 @@
 /** A tip: a usual share of the total, or typed. `tip` is the amount that `value` was read as. */
 import { quickTips } from "@awning/core/sales/checkout.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
-import { Chip, FieldFrame, Row, TextField } from "../../ui/index.js";
+import MoneyField from "../../fields/MoneyField.jsx";
+import { Chip, FieldFrame, Row } from "../../ui/index.js";
 
 export default function TipField({ total, currency, tip, value, onChange, error }) {
 	const format = useFormat();
 	return (
 		<FieldFrame error={error}>
 			<Row align="end" gap="xs">
-				<TextField
-					numeric
-					grow
-					label="Tip"
-					prefix={format.symbol}
-					placeholder="None"
-					value={value}
-					onChange={onChange}
-				/>
+				<MoneyField grow label="Tip" placeholder="None" value={value} onChange={onChange} />
 				{quickTips(total, currency).map((usual) => {
 					const isChosen = value !== "" && usual.tip === tip;
 					return (

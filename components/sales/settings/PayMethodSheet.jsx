@@ -8,6 +8,7 @@ import { useRecord } from "../../../hooks/data/useRecords.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
 import { newId } from "../../../services/device/ids.js";
 import { send } from "../../../src/stores/useSyncStore.js";
+import MoneyField from "../../fields/MoneyField.jsx";
 import { ChipGroup, FieldFrame, FormField, Row, SwitchRow, toast } from "../../ui/index.js";
 import DeletableSheet from "./DeletableSheet.jsx";
 import QrField from "./QrField.jsx";
@@ -83,9 +84,8 @@ export default function PayMethodSheet({ method, onClose }) {
 						control={control}
 						name="feeFixed"
 						label="Fixed fee"
-						numeric
+						as={MoneyField}
 						grow
-						prefix={format.symbol}
 						placeholder="None"
 					/>
 				</Row>

@@ -18,6 +18,11 @@ function CartLine({ till, line, onEdit }) {
 	const discount = line.discount && discountText(line.discount, format);
 	const total = format.money(priceLine(line, till.currency).total);
 
+	function setQty(qty, typed) {
+		// Typing may pass through blank or 0. Only the minus key takes a line away.
+		if (typed === undefined || Number(qty) > 0) till.replace(line, { ...line, qty: Number(qty) });
+	}
+
 	return (
 		<Row style={styles.line}>
 			<Touchable
@@ -52,7 +57,7 @@ function CartLine({ till, line, onEdit }) {
 				label={`Quantity of ${name}`}
 				max={mostOf(line, product, till.locationId)}
 				value={line.qty}
-				onChange={(qty) => qty !== "" && till.replace(line, { ...line, qty: Number(qty) })}
+				onChange={setQty}
 			/>
 		</Row>
 	);

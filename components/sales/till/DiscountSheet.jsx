@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 import { discountSchema } from "@awning/core/sales/saleSchema.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
+import MoneyField from "../../fields/MoneyField.jsx";
 import { Button, FormField, LedgerRow, Row, Segments, Sheet } from "../../ui/index.js";
 import QuickKeys from "./QuickKeys.jsx";
 
@@ -46,7 +47,7 @@ export default function DiscountSheet({ label, value, totalWith, onChange, onClo
 				name="value"
 				numeric
 				label={isPercent ? "Percent off" : "Amount off"}
-				prefix={isPercent ? undefined : format.symbol}
+				as={isPercent ? undefined : MoneyField}
 				suffix={isPercent ? "%" : undefined}
 				onSubmitEditing={submit}
 			/>

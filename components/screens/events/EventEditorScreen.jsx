@@ -3,7 +3,6 @@ import { scheduledStaff, soonestFirst } from "@awning/core/events/events.js";
 import { seatHolders } from "@awning/core/team/team.js";
 import { useFeature, useMember, useToday } from "../../../hooks/account/useBusiness.js";
 import { useEventForm } from "../../../hooks/events/useEventForm.js";
-import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { useTitle } from "../../../hooks/navigation/useTitle.js";
 import { now } from "../../../src/stores/useSyncStore.js";
@@ -13,6 +12,7 @@ import CostFields from "../../events/CostFields.jsx";
 import RepeatFields from "../../events/RepeatFields.jsx";
 import ShiftsField from "../../events/ShiftsField.jsx";
 import LockedFeature from "../../notices/LockedFeature.jsx";
+import MoneyField from "../../fields/MoneyField.jsx";
 import {
 	AddButton,
 	Button,
@@ -69,7 +69,6 @@ export default function EventEditorScreen({ navigation, route }) {
 	const editor = useEventForm(route.params ?? {});
 	const { form, opened, isNew, markets, termsFrom, booking } = editor;
 	const { control, formState } = form;
-	const format = useFormat();
 	const today = useToday();
 
 	useTitle(isNew ? "New event" : "Edit event");
@@ -115,11 +114,10 @@ export default function EventEditorScreen({ navigation, route }) {
 				/>
 			) : null}
 			<FormField
-				numeric
+				as={MoneyField}
 				control={control}
 				name="dailyGoal"
 				label="Daily goal"
-				prefix={format.symbol}
 				hint="Optional. Home shows it on the event's days."
 			/>
 			<CostFields control={control} event={termsFrom} />

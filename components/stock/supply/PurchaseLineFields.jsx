@@ -3,6 +3,7 @@ import { memo } from "react";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import ItemLineHead from "../../fields/ItemLineHead.jsx";
 import QuantityField from "../../fields/QuantityField.jsx";
+import MoneyField from "../../fields/MoneyField.jsx";
 import { Card, FieldFrame, FormField } from "../../ui/index.js";
 import { costChangeWords } from "./wording.js";
 
@@ -34,8 +35,7 @@ function PurchaseLineFields({ control, index, item, hasRecipe, newCost, onRemove
 					control={control}
 					name={`lines.${index}.total`}
 					label={`Total paid for ${item.name}`}
-					prefix={format.symbol}
-					numeric
+					as={MoneyField}
 					hideLabel
 				/>
 			</FieldFrame>

@@ -1,27 +1,27 @@
 /** A quantity that is typed or tapped up and down. Its value is a decimal string, or "" for blank. */
-import {
-	add,
-	compare,
-	decimal,
-	max as larger,
-	min as smaller,
-	negate,
-	whyAmbiguous,
-} from "@awning/core/base/decimal.js";
+import { add, compare, max as larger, min as smaller, negate } from "@awning/core/base/decimal.js";
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import FieldFrame from "./FieldFrame.jsx";
 import IconButton from "../controls/IconButton.jsx";
+import { readNumber, spellNumber } from "./typedNumbers.js";
 
-const QUANTITY_SO_FAR = /^\d{0,9}([.,]\d{0,12})?$/;
-const WHOLE_SO_FAR = /^\d{0,9}$/;
 const DIGIT_WIDTH = 0.66;
 
-const quantityOf = (typed) => decimal(`0${typed.replace(",", ".")}`);
+function readQuantity(typed, whole) {
+	const reading = readNumber(typed);
+	if (reading.value?.startsWith("-")) return { error: "Can't be less than 0." };
+	if (whole && reading.value?.includes(".")) return { error: "Enter a whole number." };
+	return /^\d{10}/.test(reading.value) ? { error: "Enter nine digits at most." } : reading;
+}
 
-/** `start` is what a blank stepper shows faintly and steps from, such as the expected count. */
+/**
+ * `start` is what a blank stepper shows faintly and steps from, such as the expected count. Typing
+ * calls `onChange(value, text)`, where the value of text that can't be read is "". `unread` shows
+ * such text again.
+ */
 export default function Stepper({
 	label,
 	value,
@@ -30,6 +30,7 @@ export default function Stepper({
 	min = "0",
 	max,
 	start,
+	unread = null,
 	whole,
 	edited,
 	large,
@@ -44,11 +45,11 @@ export default function Stepper({
 	const quantity = String(value ?? "");
 	const [first] = useState(quantity);
 	// Kept while typing, so that "1." is not tidied to "1" under the thumb.
-	const [typed, setTyped] = useState(null);
+	const [typed, setTyped] = useState(unread);
 
 	const from = quantity || String(start ?? "0");
-	const text = typed ?? quantity;
-	const doubt = typed && whyAmbiguous(typed);
+	const text = typed ?? spellNumber(quantity);
+	const doubt = typed && readQuantity(typed, whole).error;
 	const amber = edited ?? quantity !== first;
 	const width = Math.max(
 		size.target,
@@ -62,9 +63,9 @@ export default function Stepper({
 	}
 
 	function enter(next) {
-		if (!(whole ? WHOLE_SO_FAR : QUANTITY_SO_FAR).test(next)) return;
+		const reading = readQuantity(next, whole);
 		setTyped(next);
-		onChange(next && !whyAmbiguous(next) ? within(quantityOf(next)) : "");
+		onChange(reading.value ? within(reading.value) : "", next);
 	}
 
 	function finishTyping() {
@@ -102,7 +103,7 @@ export default function Stepper({
 					enterKeyHint="done"
 					selectTextOnFocus
 					maxFontSizeMultiplier={1.1}
-					placeholder={String(start ?? "–")}
+					placeholder={spellNumber(start ?? "–")}
 					placeholderTextColor={colors.muted}
 					selectionColor={colors.accentFill}
 					keyboardAppearance={dark ? "dark" : "light"}

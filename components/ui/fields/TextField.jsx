@@ -1,28 +1,29 @@
-/** A labelled text input. `numeric` gives a decimal keypad; the value is the text as typed. */
+/** A labelled text input. A `numeric` one holds a decimal string, however that was typed. */
 import { StyleSheet, TextInput as NativeInput, View } from "react-native";
 import { TextInput } from "react-native-paper";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import FieldFrame from "./FieldFrame.jsx";
 import Text from "../text/Text.jsx";
+import { useNumberInput } from "./useNumberInput.js";
 import { useTypedText } from "./useTypedText.js";
 
 export default function TextField({
 	label,
 	hideLabel,
-	value,
-	onChange,
 	hint,
-	error,
 	prefix,
 	suffix,
 	numeric,
+	places,
 	grow,
 	style,
-	...rest
+	...props
 }) {
 	const { colors, dark } = useTheme();
 	const styles = useStyles(createStyles);
+	const asNumber = useNumberInput(props, places);
+	const { value, onChange, error, ...rest } = numeric ? { ...props, ...asNumber } : props;
 	const text = useTypedText(value, onChange);
 
 	const renderInput = (input) => (

@@ -1,5 +1,6 @@
 /** Reads one number as people write it, with each decimal mark. */
 import { decimal } from "../../base/decimal.js";
+import { readWithMark } from "../../base/writtenNumbers.js";
 
 // Only known currencies are dropped: "2 pcs" and "from 5" are not prices.
 const CURRENCY_WORDS = (
@@ -14,12 +15,6 @@ const WRITTEN = new RegExp(
 	"iu",
 );
 const LONGEST = 48;
-
-// Thousands come in threes, or in India's twos before the last three.
-const SHAPES = {
-	".": /^(\d*|[1-9]\d{0,2}(?:[,'’ ]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?$/,
-	",": /^(\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d+))?$/,
-};
 
 /**
  * What the text means with each decimal mark, or null when it is no number.
@@ -36,13 +31,9 @@ export function numberReadings(text) {
 	const [, outerSign, innerSign, digits, exponent = "", trailingSign] = written;
 	const sign = [outerSign, innerSign, trailingSign].includes("-") ? "-" : "";
 	const readWith = (mark) => {
-		const shape = SHAPES[mark].exec(digits);
-		return shape && decimal(`${sign}0${shape[1].replace(/\D/g, "")}.${shape[2] ?? 0}${exponent}`);
+		const size = readWithMark(digits, mark);
+		return size && decimal(`${sign}${size}${exponent}`);
 	};
 	const readings = { ".": readWith("."), ",": readWith(",") };
 	return readings["."] || readings[","] ? readings : null;
 }
-
-/** Spells a decimal so that its point can't be taken for a thousands mark: 1.125 is "1.1250". */
-export const unmistakable = (value) =>
-	/^-?[1-9]\d{0,2}\.\d{3}$/.test(value) ? `${value}0` : value;

@@ -4,7 +4,7 @@ import readSheets from "read-excel-file/universal";
 import { decimal } from "../../base/decimal.js";
 import { LIMITS, megabytes } from "../../base/limits.js";
 import { Refusal } from "../../base/refusal.js";
-import { unmistakable } from "./numbers.js";
+import { unmistakable } from "../../base/writtenNumbers.js";
 
 const SPREADSHEET_DIGITS = 15;
 const SPREADSHEET_ROWS = 2 ** 20;

@@ -1,7 +1,7 @@
 /** The rows of the ingredients and recipes exports, which their imports read back to the same figures. */
 import { multiply } from "../../base/decimal.js";
 import { ITEM_KINDS, onHand } from "../../stock/stock.js";
-import { unmistakable } from "./numbers.js";
+import { unmistakable } from "../../base/writtenNumbers.js";
 
 // A price per gram has more decimals than a spreadsheet shows.
 const PRICED_PER = { g: "1000", ml: "1000" };

@@ -2,7 +2,7 @@
 import { add, compare, min } from "../../base/decimal.js";
 import { boughtItemOf } from "../../stock/plainCost.js";
 import { isOffSale } from "../products.js";
-import { unmistakable } from "./numbers.js";
+import { unmistakable } from "../../base/writtenNumbers.js";
 import { writeCsv } from "./write.js";
 
 function productRows({ name, price, category, cost, offSale, variants = [] }) {

@@ -55,3 +55,13 @@ test("an unknown plan is Free", () => {
 		["free", false, "2027-01-01"],
 	);
 });
+
+test("a currency that would round a price is refused until that price is changed", () => {
+	const stall = createStall();
+	const changeToYen = () => stall.send("business.update", { currency: "JPY" }, { isNew: true });
+	stall.addProduct("tea", "3.5");
+	assert.throws(changeToYen, /JPY has too few decimals for the prices of tea\./);
+	stall.addProduct("tea", "350");
+	changeToYen();
+	assert.equal(stall.records().business.currency, "JPY");
+});

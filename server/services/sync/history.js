@@ -1,6 +1,7 @@
 /** Pages through history that is older than a phone keeps, newest first. */
 import { z } from "zod";
 import * as field from "@awning/core/base/fields.js";
+import { searchWords } from "@awning/core/base/fold.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { EXACT_FILTERS } from "@awning/core/sync/history.js";
 import { KINDS, timeOf } from "@awning/core/records/kinds.js";
@@ -42,7 +43,9 @@ function conditionsFor(kind, filter, viewer, { bind, fromDay, fromLastDay }) {
 				OR payments::jsonb @> ${bind(JSON.stringify([{ kind: payMethod }]))})`,
 		itemId &&
 			(kind === "stockEntry" ? `lines ? ${bind(itemId)}` : `${column("itemId")} = ${bind(itemId)}`),
-		search && `strpos(${column("searchText")}, ${bind(search.toLowerCase())}) > 0`,
+		...searchWords(search ?? "").map(
+			(word) => `strpos(${column("searchText")}, ${bind(word)}) > 0`,
+		),
 	].filter(Boolean);
 }
 

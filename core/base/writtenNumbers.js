@@ -1,0 +1,70 @@
+/** Numbers as people write them: with either decimal mark, with thousands marks, in any script. */
+import { decimal, negate } from "./decimal.js";
+
+// Thousands come in threes, or in India's twos before the last three.
+const SHAPES = {
+	".": /^(\d*|[1-9]\d{0,2}(?:[,'’ ]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/,
+	",": /^(\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d*))?$/,
+};
+
+// The zero of each script that phones offer a keypad in. Its other digits follow it in Unicode.
+const ZEROS = [..."0٠۰०০੦૦୦௦౦೦൦๐໐༠၀០"].map((zero) => zero.codePointAt(0));
+
+const MINUS = /^[-−]/;
+const THOUSANDS_PLACES = 3;
+
+export const NOT_A_NUMBER = "Enter a number, such as 12 or 3.50.";
+
+/** What digits and marks mean if `mark` is the decimal one, or null if it can't be. */
+export function readWithMark(digits, mark) {
+	const shape = SHAPES[mark].exec(digits);
+	return shape && decimal(`0${shape[1].replace(/\D/g, "")}.${shape[2] ?? ""}`);
+}
+
+/** Spells a decimal so that its point can't be taken for a thousands mark: 1.125 is "1.1250". */
+export const unmistakable = (value) =>
+	/^-?[1-9]\d{0,2}\.\d{3}$/.test(value) ? `${value}0` : value;
+
+function toWesternDigit(digit) {
+	const code = digit.codePointAt(0);
+	const zero = ZEROS.find((first) => code >= first && code <= first + 9);
+	return zero ? `${code - zero}` : digit;
+}
+
+const toWestern = (text) =>
+	text
+		.normalize("NFKC")
+		.trim()
+		.replace(/\p{Nd}/gu, toWesternDigit)
+		.replace(/٫/g, ".")
+		.replace(/٬/g, " ");
+
+/** Whether the mark in "15.000" or "15,000" is for thousands, or null when it could be either. */
+function marksThousands(text, { decimalMark, places }) {
+	if (places === 0) return true;
+	const byPhone = !text.includes(decimalMark);
+	const byCurrency = places === undefined ? byPhone : places < THOUSANDS_PLACES;
+	return byPhone === byCurrency ? byPhone : null;
+}
+
+function readUnsigned(text, habits) {
+	const readings = Object.keys(SHAPES).flatMap((mark) => readWithMark(text, mark) ?? []);
+	const [small, large] = [...new Set(readings)].sort((a, b) => a - b);
+	if (!small || !/\d/.test(text)) return { error: NOT_A_NUMBER };
+	if (!large) return { value: small };
+	const isThousands = marksThousands(text, habits);
+	if (isThousands !== null) return { value: isThousands ? large : small };
+	const fraction = unmistakable(small).replace(".", habits.decimalMark);
+	return { error: `Type ${large} or ${fraction}, whichever you mean.` };
+}
+
+/**
+ * What was typed in a number field, as `{ value }` or `{ error }`. A blank is "". `decimalMark` is
+ * the phone's, and `places` are the currency's when the field holds money.
+ */
+export function readTypedNumber(typed, habits) {
+	const text = toWestern(typed);
+	if (text === "") return { value: "" };
+	const reading = readUnsigned(text.replace(MINUS, ""), habits);
+	return reading.value && MINUS.test(text) ? { value: negate(reading.value) } : reading;
+}
