@@ -1,6 +1,7 @@
 /** The app and its providers. An entry point hands in the phone's `services`. */
 import { Fraunces_700Bold } from "@expo-google-fonts/fraunces/700Bold";
 import Ionicons from "@expo/vector-icons/Ionicons";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
@@ -17,6 +18,8 @@ preventAutoHideAsync();
 /** Keeps the splash screen up until the fonts and the stored session are in. */
 function Launch({ services }) {
 	const [hasFonts, fontError] = useFonts({ Fraunces_700Bold, ...Ionicons.font });
+	// Paper would fetch this at its first use, when a browser may be offline.
+	useFonts(MaterialCommunityIcons.font);
 	const isLoaded = useSessionStore((state) => state.isLoaded);
 	const [failure, setFailure] = useState(null);
 	const isReady = isLoaded && (hasFonts || Boolean(fontError));

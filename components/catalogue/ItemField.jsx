@@ -1,5 +1,5 @@
 /** Picks an item by search, or creates a missing one without leaving the form. */
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { ITEM_KINDS, onHand } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
@@ -47,6 +47,15 @@ export default function ItemField({
 	const item = useRecord("item", value);
 	const [isPicking, setPicking] = useState(false);
 	const [newName, setNewName] = useState(null);
+	const chosenId = useRef(null);
+
+	// The form hears of a choice once the sheets have gone, as it can't focus a field under them.
+	useEffect(() => {
+		if (isPicking || newName || !chosenId.current) return;
+		onChange(chosenId.current);
+		chosenId.current = null;
+	});
+
 	return (
 		<FieldButton
 			{...field}
@@ -60,7 +69,7 @@ export default function ItemField({
 					title={label}
 					kinds={kinds}
 					value={value}
-					onPick={onChange}
+					onPick={(id) => (chosenId.current = id)}
 					onCreate={creatable ? setNewName : undefined}
 					onClose={() => setPicking(false)}
 				/>
@@ -69,7 +78,7 @@ export default function ItemField({
 				<ItemSheet
 					name={newName}
 					kinds={kinds}
-					onSaved={({ id }) => onChange(id)}
+					onSaved={({ id }) => (chosenId.current = id)}
 					onClose={() => setNewName(null)}
 				/>
 			) : null}
