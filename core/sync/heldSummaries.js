@@ -8,7 +8,7 @@ import { COMMANDS } from "./commands.js";
 
 /** Drops totals that are unreadable or don't add up, so a sale is shown and accepted at its prices. */
 export const heldSaleSchema = saleSchema
-	.extend({ charged: chargedSchema.catch(null) })
+	.extend({ charged: chargedSchema.catch(null), payments: saleSchema.shape.payments.catch(null) })
 	.transform((sale) => (totalsAddUp(sale) ? sale : { ...sale, charged: null }));
 
 /** A sale in brief, from its payload, or null when it can't be read. */

@@ -1,4 +1,7 @@
 /** The payment and tax settings, and the checkout, order and cash-up of a stall that uses them all. */
+import { CHECKOUT_SETTINGS } from "../../dev/demo/checkout.js";
+import { signUp } from "../../dev/harness/actors.js";
+import { addDemoMenu } from "../support/counter.js";
 import { openOrder } from "../support/orders.js";
 import { choosePhoto } from "../support/photos.js";
 import { button, closeSheet, field, goTo, row, sheet } from "../support/screens.js";
@@ -20,10 +23,11 @@ async function tourSettings(page, visit) {
 	await page.getByRole("switch", { name: "Eat in or takeaway" }).click();
 	await visit("tax");
 	await visitSheet(visit, "rate", row(page, "Sales tax 6%"));
+	await goTo(page, "More", "Menu", "Pork bao");
+	await visit("product");
 }
 
-export default async function tour(page, visit) {
-	await tourSettings(page, visit);
+async function tourSale(page, visit) {
 	await goTo(page, "Sell");
 	await addToCart(page, "Pork bao", "Pork bao", "Pork bao");
 	await choice(page, "Eat in").click();
@@ -52,4 +56,17 @@ export default async function tour(page, visit) {
 	await goTo(page, "More", "Cash-up");
 	await scrollTo(page.getByRole("group", { name: "Sales", exact: true }));
 	await visit("cash-up");
+	await goTo(page, "More", "Insights");
+	await scrollTo(page.getByRole("group", { name: "Profit summary" }));
+	await visit("insights");
+}
+
+/** It has a stall of its own, as the other tours share the demo's settings. */
+export default async function tour(demo, visit, { server, openPhone }) {
+	const owner = await signUp(server);
+	await addDemoMenu(owner);
+	for (const setting of CHECKOUT_SETTINGS) await owner.send(...setting);
+	const page = await openPhone(owner);
+	await tourSettings(page, (stop) => visit(stop, page));
+	await tourSale(page, (stop) => visit(stop, page));
 }

@@ -100,6 +100,7 @@ test("a draft is costed as typed, with each line's share", () => {
 		],
 		batchCost: "6",
 		cost: "1.5",
+		netPrice: "5",
 		margin: "70",
 	});
 });

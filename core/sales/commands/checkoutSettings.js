@@ -31,8 +31,16 @@ const savePayMethod = {
 	label: "Payment method",
 	right: "owner",
 	schema: payMethodSchema,
-	checkNew: ({ business }, method) =>
-		requireFreeName([{ name: PAY_METHODS.cash }, ...business.payMethods], method),
+	checkNew({ business }, method) {
+		// It may be named after the plain Wallet or Bank that it replaces, and after no other kind.
+		const kinds = Object.keys(PAY_METHODS).filter(
+			(kind) => kind === "cash" || kind !== method.kind,
+		);
+		requireFreeName(
+			[...kinds.map((kind) => ({ name: PAY_METHODS[kind] })), ...business.payMethods],
+			method,
+		);
+	},
 	apply(draft, { qr, ...method }, { business }) {
 		change(draft, { payMethods: withSaved(business.payMethods, method, "payment methods") });
 		if (qr === null || method.kind === "cash") draft.remove("paymentQr", method.id);

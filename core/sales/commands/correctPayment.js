@@ -41,15 +41,15 @@ function paymentsAfter(before, { payMethod, payments }, { currency }) {
 	return payments;
 }
 
-/** The log, with the refunds of `refundIds` as given back by `method`. */
-function withRefundsMoved(order, refundIds, method, business) {
-	const moving = entriesInForce(order, "refund").filter(
-		(refund) => refundIds.includes(refund.id) && returnedBy(refund).length > 0,
-	);
+/** The log, with the refunds of `refundIds` as given back by `method`, unless one was moved later. */
+function withRefundsMoved(order, { refundIds, method, methodAt }, business) {
+	const moving = entriesInForce(order, "refund")
+		.filter((refund) => refundIds.includes(refund.id) && returnedBy(refund).length > 0)
+		.filter((refund) => methodAt >= (refund.methodAt ?? 0));
 	return order.log.map((entry) => {
 		if (!moving.includes(entry)) return entry;
 		const payments = [returnBy(method, sumOf(returnedBy(entry), "amount"), business)];
-		return { ...entry, method: method.kind, payments };
+		return { ...entry, method: method.kind, payments, methodAt };
 	});
 }
 
@@ -60,15 +60,12 @@ function correctPayment(draft, order, correction, context) {
 	refuseIf(whyNotChangeable(order, context.member, context.day));
 	const lastAt = order.methodAt ?? 0;
 	const methodAt = Math.max(context.at, Math.min(correction.seenAt ?? 0, lastAt) + 1);
-	if (methodAt < lastAt) return;
+	const method = mainPayment(correction.payments ?? []) ?? { kind: correction.payMethod };
+	const terms = { ...context.business, currency: order.currency };
+	const log = withRefundsMoved(order, { ...correction, method, methodAt }, terms);
+	if (methodAt < lastAt) return reviseOrder(draft, order, { log });
 	const before = paymentsOf(order).filter(isAtSale);
 	const after = paymentsAfter(before, correction, order);
-	const log = withRefundsMoved(
-		order,
-		correction.refundIds,
-		mainPayment(after) ?? { kind: correction.payMethod },
-		context.business,
-	);
 	if (spelled(after) === spelled(before)) return reviseOrder(draft, order, { methodAt, log });
 	const payments = [...after, ...paymentsOf(order).filter((payment) => !isAtSale(payment))];
 	const tender = tenderOf({ ...order, payments, tendered: null }, order.total);

@@ -73,6 +73,15 @@ test("of three phones' corrections the latest stands, in any order of arrival", 
 	}
 });
 
+test("a correction that comes too late for the order still moves its refund", () => {
+	const { stall, order } = soldForCash();
+	const [{ id }] = stall.refund(order).log;
+	const createdAt = stall.wait(HOUR);
+	stall.correct(order, { payMethod: "bank" });
+	const after = stall.correct(order, { payMethod: "wallet", refundIds: [id] }, { createdAt });
+	assert.deepEqual([after.payMethod, after.log[0].method], ["bank", "wallet"]);
+});
+
 test("a correction made after seeing another stands, though its phone's clock is slow", () => {
 	const { stall, order } = soldForCash();
 	stall.wait(HOUR);

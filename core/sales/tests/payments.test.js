@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { CARD, createCheckoutStall } from "../../../dev/harness/checkoutStall.js";
 import { saleOf } from "../../../dev/harness/stall.js";
 import { salesByMethod, tipsIn } from "../../reports/breakdowns.js";
+import { acceptHeldSale } from "../../sync/heldDecisions.js";
 import { paidExactly } from "../checkout.js";
 import { methodName, moneyOf, returnBy } from "../payments.js";
 import { CASH, methodsFor, methodsOf } from "../payMethods.js";
@@ -138,6 +139,25 @@ test("a sale whose payments don't settle it is held", () => {
 		const { status, error } = stall.settle(stall.command("order.sell", sale), "owner");
 		assert.deepEqual([status, error.field], ["held", "payments"]);
 	}
+});
+
+test("a held sale keeps its split, tip and fee, and one with unreadable payments can be accepted", () => {
+	const stall = selling("5");
+	stall.addStaff("ben", {});
+	const split = [
+		{ kind: "cash", amount: "2" },
+		{ kind: "bank", amount: "3", tip: "1", fee: "0.07" },
+	];
+	for (const payments of [split, "unreadable"]) {
+		const command = stall.command(
+			"order.sell",
+			saleOf("main", [{ productId: "burger", unitPrice: "5" }], { payments }),
+		);
+		assert.equal(stall.settle(command, "ben").status, "held");
+		stall.change((draft) => acceptHeldSale(draft, command.id, stall.now()));
+	}
+	const { sales, tips, fees } = stall.summary();
+	assert.deepEqual([sales, tips, fees, stall.cashUp().box.expected], ["10", "1", "0.07", "7"]);
 });
 
 test("a named method stands for its kind, and stays in reports once it is deleted", () => {
