@@ -3,6 +3,8 @@ import { finished } from "node:stream";
 import { LIMITS, megabytes } from "@awning/core/base/limits.js";
 import { tooMuchAtOnce } from "../services/turns.js";
 
+const STALLED_AFTER = 20_000;
+
 /** Returns `take(request, amount)`, which refuses the request or holds that much until its reply. */
 function createShare(most, limitInWords) {
 	const taken = new Map();
@@ -19,6 +21,14 @@ function createShare(most, limitInWords) {
 	};
 }
 
-export const takeRequest = createShare(LIMITS.requestsAtOnce, `${LIMITS.requestsAtOnce} requests`);
+const takePlace = createShare(LIMITS.requestsAtOnce, `${LIMITS.requestsAtOnce} requests`);
 export const takePhoto = createShare(LIMITS.photosAtOnce, `${LIMITS.photosAtOnce} photos`);
 export const takeBytes = createShare(LIMITS.bodyBytesAtOnce, megabytes(LIMITS.bodyBytesAtOnce));
+
+export function takeRequest(request) {
+	takePlace(request);
+	// A phone that loses its signal in mid-upload says nothing, and would keep its shares for minutes.
+	request.res.setTimeout(STALLED_AFTER, () => {
+		if (!request.complete) request.socket.destroy();
+	});
+}

@@ -1,9 +1,11 @@
 /** One business that sends too much at once is turned away, and its neighbour goes on selling. */
 import assert from "node:assert/strict";
+import { request } from "node:http";
 import { after } from "node:test";
 import sharp from "sharp";
 import { changeBusiness } from "../services/sync/changeBusiness.js";
 import { eventually } from "./support/eventually.js";
+import { SMALL_PHOTO } from "./support/fullStall.js";
 import { uploadPhoto } from "./support/photos.js";
 import { startSmallServer } from "./support/smallServer.js";
 import { teaSale } from "./support/teaStall.js";
@@ -78,5 +80,29 @@ testBesideNeighbour(
 		assertAllMatch(refusals, /^tooOften: .* 4 photos at once/);
 		assert.ok(refusals.length <= 56);
 		assert.deepEqual(await upload("later"), { path: "/media/later" });
+	},
+);
+
+testBesideNeighbour(
+	"uploads that stall are cut off unanswered, and give their places back",
+	async (owner) => {
+		const headers = {
+			authorization: `Bearer ${owner.token}`,
+			"content-type": "multipart/form-data; boundary=edge",
+		};
+		const stall = () =>
+			new Promise((resolve) => {
+				request(`${owner.http.defaults.baseURL}/media`, { method: "POST", headers })
+					.on("response", ({ statusCode }) => resolve({ code: `${statusCode}` }))
+					.on("error", resolve)
+					.write("--edge");
+			});
+		const errors = await Promise.all(Array.from({ length: 4 }, stall));
+		assertAllMatch(
+			errors.map(({ code }) => code),
+			/ECONNRESET/,
+		);
+		const attachment = { id: "next", kind: "order", recordId: "next" };
+		assert.deepEqual(await uploadPhoto(owner, attachment, SMALL_PHOTO), { path: "/media/next" });
 	},
 );

@@ -102,8 +102,10 @@ test("a downgrade keeps the oldest writable, as previewed, until the owner picks
 test("Free gets 31 days of sales, expenses and stock history, and an upgrade brings back the rest", async () => {
 	const owner = await openTeaStall(server, { plan: "stallPro" });
 	const { business } = await owner.records();
-	const [inside, outside] = [30, 31].map((daysAgo) => Date.now() - daysAgo * DAY);
-	const [firstDay, dayBefore] = [inside, outside].map((at) => businessDay(at, business));
+	const inside = Date.now() - 30 * DAY;
+	const outside = Date.now() - 31 * DAY;
+	const firstDay = businessDay(inside, business);
+	const dayBefore = businessDay(outside, business);
 	const sales = [inside, outside].map((backdatedTo) => teaSale(owner, { backdatedTo }));
 	await owner.apply(sales);
 	for (const day of [firstDay, dayBefore]) {
