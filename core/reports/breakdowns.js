@@ -1,9 +1,10 @@
 /** Sales split by product, category, hour, method, staff or stall. */
-import { isZero, percentOf, sum } from "../base/decimal.js";
+import { isZero, max, sum } from "../base/decimal.js";
 import { groupBy } from "../base/groupBy.js";
 import { methodName, methodOfKey } from "../sales/payments.js";
 import { taxLabel } from "../sales/tax.js";
 import { seatHolders } from "../team/team.js";
+import { shareOfSales } from "./percentages.js";
 import { largestFirst } from "./ranking.js";
 import { summarize } from "./summary.js";
 
@@ -26,10 +27,13 @@ function sumBranch(dayTotals, name, keys = ["orders", "sales"]) {
 	return sumById(entries, keys);
 }
 
-/** Largest sales first, each with its `share` in percent. */
+/** Largest sales first, each with its `share` in percent. A row that refunds took below 0 has none. */
 export function ranked(rows) {
-	const whole = sum(rows.map((row) => row.sales));
-	return largestFirst(rows, "sales").map((row) => ({ ...row, share: percentOf(row.sales, whole) }));
+	const whole = sum(rows.map((row) => max(row.sales, 0)));
+	return largestFirst(rows, "sales").map((row) => ({
+		...row,
+		share: shareOfSales(row.sales, whole),
+	}));
 }
 
 /** Imported sales have no seller or method, so they get a row of their own. */

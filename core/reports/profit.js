@@ -1,14 +1,15 @@
 /** Where the money from sales went, and which products earned it. */
-import { divide, isZero, percentOf, subtract } from "../base/decimal.js";
+import { divide, isZero, subtract } from "../base/decimal.js";
 import { EXPENSE_CATEGORIES } from "../expenses/expenses.js";
 import { roundMoney } from "../base/money.js";
 import { productTotals } from "./breakdowns.js";
+import { marginOn, percentOfSales } from "./percentages.js";
 import { largestFirst } from "./ranking.js";
 
 /** A summary's margins in percent, and its average order. Each is null with nothing to divide by. */
 export const ratiosOf = ({ sales, imported, orders, cogs, profit }, currency) => ({
-	grossMargin: percentOf(subtract(sales, cogs), sales),
-	netMargin: percentOf(profit, sales),
+	grossMargin: marginOn(sales, subtract(sales, cogs)),
+	netMargin: marginOn(sales, profit),
 	averageOrder: orders > 0 ? roundMoney(divide(subtract(sales, imported), orders), currency) : null,
 });
 
@@ -29,7 +30,7 @@ export function costsOf({ sales, cogs, waste, fees, writtenOff, expensesByCatego
 		...expensesByCategory,
 	})
 		.filter(([, amount]) => !isZero(amount))
-		.map(([id, amount]) => ({ id, name: names[id], amount, share: percentOf(amount, sales) }));
+		.map(([id, amount]) => ({ id, name: names[id], amount, share: percentOfSales(amount, sales) }));
 	return largestFirst(rows, "amount");
 }
 
@@ -50,4 +51,4 @@ export function profitByProduct(records, dayTotals) {
 }
 
 /** The margin in percent of a row of `profitByProduct`. */
-export const marginEarned = ({ profit, sales }) => percentOf(profit, sales);
+export const marginEarned = ({ profit, sales }) => marginOn(sales, profit);

@@ -1,7 +1,8 @@
 /** Sales, costs and profit over any set of day totals. */
-import { add, percentOf, subtract, sum } from "../base/decimal.js";
+import { add, min, subtract, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
 import { sumFigures } from "../records/tally.js";
+import { shareOfSales } from "./percentages.js";
 
 /**
  * Profit is sales, after discounts and refunds and without tax, plus deposits kept, less COGS (waste
@@ -38,6 +39,6 @@ export function summarize(dayTotals, currency) {
 		depositsKept,
 		profit: subtract(add(sales, depositsKept), sum([cogs, expenses, fees, writtenOff])),
 		cashOut: add(total("purchases"), stockBought),
-		uncostedPercent: percentOf(total("uncosted"), sales),
+		uncostedPercent: shareOfSales(min(total("uncosted"), sales), sales),
 	};
 }

@@ -17,8 +17,8 @@ export function goalProgress(records, { locationId, day }, sales) {
 }
 
 /**
- * Today's sales against the last selling day's up to the same hour, as `{ day, percent }`, since a
- * morning can't be held against a whole day. Null with nothing to compare. For one location.
+ * Today's sales against the last selling day's before `hour` began, as `{ day, hour, percent }`, since
+ * part of an hour can't be held against a whole one. Null with nothing to compare.
  */
 export function salesTrend(dayTotals, { day, hour }, business) {
 	const [today, before] = dayTotals
@@ -28,11 +28,11 @@ export function salesTrend(dayTotals, { day, hour }, business) {
 	const soFar = ({ figures }) =>
 		sum(
 			Object.entries(figures.hours)
-				.filter(([other]) => hoursIntoDay(other, business) <= hoursIntoDay(hour, business))
+				.filter(([other]) => hoursIntoDay(other, business) < hoursIntoDay(hour, business))
 				.map(([, taken]) => taken.sales ?? 0),
 		);
 	const percent = changePercent(soFar(today), soFar(before));
-	return percent === null ? null : { day: before.day, percent };
+	return percent === null ? null : { day: before.day, hour, percent };
 }
 
 /**

@@ -47,7 +47,7 @@ export default function TodayCard({ summary, trend, goal }) {
 					<Row wrap>
 						<TrendPill percent={trend.percent} />
 						<Text variant="caption" tone="secondary">
-							{`vs ${formatDay(trend.day)} by this hour`}
+							{`vs ${formatDay(trend.day)} up to ${String(trend.hour).padStart(2, "0")}:00`}
 						</Text>
 					</Row>
 				) : null}
