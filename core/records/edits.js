@@ -93,15 +93,15 @@ function readEdit({ schema, together = [], reconcile }, { record, stored }, inpu
 	const changedAt = new Map(Object.entries(record.editedAt ?? {}));
 	const fields = [...edit.fields, ...tied].filter((path) => at >= (changedAt.get(path) ?? 0));
 	const merged = mergeFields(stored, given, new Set(fields));
-	return { details: field.parse(schema, reconcile?.(merged) ?? merged), fields, at };
+	return { details: field.parse(schema, reconcile?.(merged, given) ?? merged), fields, at };
 }
 
 /**
  * Parses a save of the record `id` into the whole of what it should now be. `saves` has its `kind`
  * and `schema`, and may have:
- * - `asSaved(record)`, where a save's shape isn't the record's;
+ * - `asSaved(record, input)`, where a save's shape isn't the record's;
  * - `together`, fields that all change when one does;
- * - `reconcile(merged)`, which settles changes that are each sound but clash.
+ * - `reconcile(merged, given)`, which settles changes that are each sound but clash.
  */
 export function readSave(records, saves, { id, input, madeAt = 0 }) {
 	const { kind, schema, asSaved } = saves;
@@ -111,7 +111,7 @@ export function readSave(records, saves, { id, input, madeAt = 0 }) {
 		if (input.edit) throw deletedMeanwhile(kind, id);
 		return details;
 	}
-	const stored = withoutBlanks(asSaved?.(record) ?? record);
+	const stored = withoutBlanks(asSaved?.(record, input) ?? record);
 	const read = input?.edit ? readEdit : readWhole;
 	const { details, fields, at } = read(saves, { record, stored }, input, madeAt);
 	if (!KINDS_EDITED_OFFLINE.includes(kind) || fields.length === 0) return details;

@@ -193,6 +193,7 @@ export function payloadMakers(records, { random, now, newId }) {
 			locationId,
 			amount: amount(),
 			category: pick(["other", "stallFee"]),
+			...(chance(0.3) && { paidFor: any("event").id }),
 			day: sometimes(any("event").startDate) ?? addDays(day, -between(0, 40)),
 		}),
 		"expense.delete": () => ({ id: any("expense").id }),
@@ -214,6 +215,7 @@ export function payloadMakers(records, { random, now, newId }) {
 				endDate: addDays(startDate, 1),
 				fee: sometimes(amount()),
 				shifts: [{ memberId: any("member").id, date: startDate }],
+				edit: sometimes({ fields: [pick(["name", "startDate", "fee"])] }),
 			};
 		},
 		"event.repeat": () => ({

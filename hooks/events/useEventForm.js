@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { addDays } from "@awning/core/base/days.js";
 import { isSameName } from "@awning/core/base/fold.js";
-import { commandsToSave, eventFormSchema, MARKET_TERMS } from "@awning/core/events/eventForm.js";
+import { commandsToSave, eventFormSchema, MARKET_FIELDS } from "@awning/core/events/eventForm.js";
 import { movedTo, repeatOf } from "@awning/core/events/events.js";
 import { datesNamed, listMarkets } from "@awning/core/events/markets.js";
 import { newId } from "../../services/device/ids.js";
@@ -86,8 +86,9 @@ export function useEventForm({ eventId, repeatId }) {
 	});
 	useEffect(() => takeTerms(), [termsFrom.id]);
 
-	async function save(values) {
-		for (const command of commandsToSave(records, isNew ? null : opened, values)) {
+	async function save(values, firstValues) {
+		const editing = isNew ? {} : { event: opened, opened: firstValues };
+		for (const command of commandsToSave(records, values, editing)) {
 			await send(...command);
 		}
 		leave();
@@ -135,7 +136,7 @@ export function useEventForm({ eventId, repeatId }) {
 		every,
 		booking: { id: opened.id, locationId, startDate, endDate, shifts },
 		locations: [...new Set([...locations, records.get("location", opened.locationId)])],
-		touchesMarket: hasOtherDates && ["name", ...MARKET_TERMS].some((key) => dirtyFields[key]),
+		touchesMarket: hasOtherDates && MARKET_FIELDS.some((key) => dirtyFields[key]),
 		pickMarket: (market) => setFields({ name: market.name, locationId: market.current.locationId }),
 		setStart: (day) => setFields(movedTo({ startDate, endDate, shifts }, day)),
 		setEnd,

@@ -34,7 +34,8 @@ export function useExpenseForm({ expense, locationId, onDone }) {
 	const [wasOnPhone] = useState(isOnPhone);
 	const form = useSchemaForm(schema, first, async (details, opened) => {
 		if (wasOnPhone && !isOnPhone) throw deletedMeanwhile("expense", first.id);
-		await send("expense.save", expense ? asEdit(first, opened, details) : details);
+		const paidFor = eventOn(events, details.locationId, details.day)?.id;
+		await send("expense.save", expense ? asEdit(first, opened, details) : { ...details, paidFor });
 		toast(details.day === today ? "Expense saved" : `Expense saved for ${formatDay(details.day)}`);
 		onDone(details);
 	});

@@ -6,7 +6,8 @@ import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
 import { Refusal } from "../../base/refusal.js";
-import { copyTo, isDuring } from "../events.js";
+import { readSave } from "../../records/edits.js";
+import { copyTo, isDuring, movedTo } from "../events.js";
 import { datesNamed, termsOfMarket } from "../markets.js";
 import {
 	datesDropped,
@@ -53,6 +54,20 @@ function removeEvent(draft, id) {
 	draft.remove("event", id);
 }
 
+/** Shifts are merged on the dates that the edit's form had, as either phone may have moved them. */
+function asSaved(event, input) {
+	const isEdit = input?.edit && field.day.safeParse(input.startDate).success;
+	const { shifts } = isEdit ? movedTo(event, input.startDate) : event;
+	return { ...event, shifts, storedHours: event.hours };
+}
+
+/** Puts the merged shifts on the merged dates. Pay keeps its hours, whichever phone cleared them. */
+function reconcile(merged, given) {
+	const { shifts } = movedTo({ ...merged, startDate: given.startDate }, merged.startDate);
+	const hours = merged.hours ?? (merged.hourlyPay ? (given.hours ?? merged.storedHours) : null);
+	return { ...merged, hours, shifts: shifts.filter(({ date }) => date <= merged.endDate) };
+}
+
 const saveEvent = {
 	label: "Event",
 	right: "owner",
@@ -86,14 +101,7 @@ const saveEvent = {
 			message: "Enter the hours that a shift is paid for.",
 			path: ["hours"],
 		}),
-	saves: {
-		kind: "event",
-		together: ["startDate", "endDate"],
-		reconcile: (event) => ({
-			...event,
-			shifts: event.shifts.filter(({ date }) => event.startDate <= date && date <= event.endDate),
-		}),
-	},
+	saves: { kind: "event", together: ["startDate", "endDate"], asSaved, reconcile },
 	apply(draft, details, { day }) {
 		const before = draft.get("event", details.id) ?? termsOfMarket(draft, details.name, day);
 		putEvent(draft, { ...before, ...details });
@@ -169,13 +177,21 @@ const repeatEvent = {
 const saveMarket = {
 	label: "Market",
 	right: "owner",
-	schema: z.object({ eventId: field.id, name: field.name.optional(), ...terms }),
-	apply(draft, { eventId, name, ...newTerms }) {
+	schema: z.object({
+		eventId: field.id,
+		after: field.moment.optional(),
+		name: field.name.optional(),
+		...terms,
+	}),
+	apply(draft, { eventId, after, ...changes }, { at }) {
 		const first = draft.need("event", eventId);
+		const saves = { ...saveEvent.saves, schema: saveEvent.schema };
 		for (const date of datesNamed(draft, first.name)) {
-			const renamed = { ...date, name: name ?? date.name };
-			if (date.startDate >= first.startDate) putEvent(draft, { ...renamed, ...newTerms });
-			else if (name) putEvent(draft, renamed);
+			const isReached = (key) => key === "name" || date.startDate >= first.startDate;
+			const fields = Object.keys(changes).filter(isReached);
+			if (fields.length === 0) continue;
+			const input = { ...date, ...changes, edit: { fields, after } };
+			putEvent(draft, { ...date, ...readSave(draft, saves, { id: date.id, input, madeAt: at }) });
 		}
 	},
 };

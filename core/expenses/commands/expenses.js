@@ -1,7 +1,7 @@
 /** Saving and deleting expenses. */
 import { z } from "zod";
 import { isZero, negate } from "../../base/decimal.js";
-import { eventOn } from "../../events/events.js";
+import { eventOn, isDuring } from "../../events/events.js";
 import { EXPENSE_CATEGORIES } from "../expenses.js";
 import * as field from "../../base/fields.js";
 import { roundMoney } from "../../base/money.js";
@@ -23,6 +23,12 @@ function auditExpense(draft, action, { locationId, category, day, amount }, cont
 	audit(draft, { action, locationId, category, day, amount, ...old }, context);
 }
 
+/** Another phone may have moved the event since this was paid ahead for it. */
+const onEventDays = (expense, event) =>
+	isDuring(event, expense)
+		? expense
+		: { ...expense, locationId: event.locationId, day: event.startDate };
+
 const saveExpense = {
 	label: "Expense",
 	right: "expenses",
@@ -35,16 +41,23 @@ const saveExpense = {
 		note: field.note.default(""),
 		supplier: field.shortText.default(""),
 		receiptPhotoId: field.blankable(field.id),
+		paidFor: field.id.optional(),
 	}),
 	saves: { kind: "expense" },
 	held: expenseInBrief,
 	amends: ({ id }, draft) => (draft.get("expense", id) ? [] : [id]),
-	apply(draft, details, context) {
+	locations: ({ locationId, paidFor }, draft) => [
+		locationId,
+		(paidFor && draft.get("event", paidFor)?.locationId) || locationId,
+	],
+	apply(draft, { paidFor, ...entered }, context) {
 		const { business, member, at, day } = context;
+		const prepaid = paidFor && entered.day > day ? draft.get("event", paidFor) : undefined;
+		const details = prepaid ? onEventDays(entered, prepaid) : entered;
 		const before = draft.get("expense", details.id);
-		const event = eventOn(draft, details.locationId, details.day);
+		const event = prepaid ?? eventOn(draft, details.locationId, details.day);
 		// A stall fee that is paid ahead belongs to the event that it is for.
-		if (details.day > day && !event) {
+		if (details.day > day && !event && !paidFor) {
 			throw new Refusal("invalid", "Choose today, an earlier day, or a day of a coming event.", {
 				field: "day",
 			});
