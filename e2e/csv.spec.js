@@ -24,7 +24,7 @@ test("items come in once mapped, bad rows are listed, and a repeat adds none", a
 	const page = await openPhone(owner);
 	await goTo(page, "More", "Settings", "Import");
 	const [header] = await sharedLines(button(page, "Share the items template"));
-	expect(header).toBe("name,price,category,variant,cost,off sale");
+	expect(header).toBe("name,price,category,variant,cost,off sale,tax");
 	await chooseCsv(page, Buffer.from("name,price\nCafé,2", "latin1"));
 	await expect(text(page, /save it as “CSV UTF-8”/)).toBeVisible();
 
@@ -171,7 +171,7 @@ test("exports keep =1+1 as text, hold unsent sales, and stop at the plan's windo
 	await button(page, "Close").click();
 
 	await cutOffServer(page, server);
-	expect(await sharedLines(row(page, "Menu items"))).toContain(`"'=1+1",2,,,,no`);
+	expect(await sharedLines(row(page, "Menu items"))).toContain(`"'=1+1",2,,,,no,`);
 	await row(page, "Sales").click();
 	expect(await sharedLines(button(page, "Share CSV"))).toEqual([
 		"date,product,qty,total,category,estimated cost,location",

@@ -21,7 +21,8 @@ export default {
 		return answerTo(api.postForm("/menu-scan", form, SCAN), "items");
 	},
 	/** Unless `namesakes` says otherwise, a name in another category is another product. */
-	saveItems: (rows, { namesakes = "apart" } = {}) => save("items", { rows, namesakes }),
+	saveItems: (rows, { namesakes = "apart", taxIncluded } = {}) =>
+		save("items", { rows, namesakes, taxIncluded }),
 	saveIngredients: (rows, { locationId }) => save("ingredients", { rows, locationId }),
 	saveRecipes: (rows) => save("recipes", { rows }),
 	saveSales: (rows, { locationId }) => save("sales", { rows, locationId }),

@@ -1,4 +1,4 @@
-/** Asks for one of a few choices: a sheet, a location, or how to read a doubtful date or number. */
+/** Asks for one of a few choices: a sheet, a location, tax, or how to read a doubtful date or number. */
 import { useState } from "react";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import { ChoiceRow, Screen, Stack } from "../ui/index.js";
@@ -13,6 +13,10 @@ const HEADINGS = {
 	location: ({ message }, location) => ({
 		title: message,
 		message: `This file covers more than one. The rows that you choose go to ${location.name}.`,
+	}),
+	tax: ({ message }) => ({
+		title: message,
+		message: "This file has tax rates that you haven't set up. Your answer goes for all of them.",
 	}),
 	dateOrder: ({ text, line }) => ({ title: `Which day is ${text}?`, message: doubtAbout(line) }),
 	decimalMark: ({ text, line }) => ({ title: `How much is ${text}?`, message: doubtAbout(line) }),

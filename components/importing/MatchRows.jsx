@@ -46,7 +46,11 @@ function ProductRow({ match: { row, product, namesake, outcome, keepsRecipeCost 
 	return (
 		<MatchRow
 			title={row.name}
-			subtitle={dotted([describeRow(row, format), cost])}
+			subtitle={dotted([
+				describeRow(row, format),
+				cost,
+				row.tax && `${row.tax.name} ${format.number(row.tax.percent)}%`,
+			])}
 			outcome={outcome}
 			figure={format.money(row.price)}
 			figureBefore={product && format.money(product.basePrice)}

@@ -13,6 +13,7 @@ import {
 } from "./products.js";
 import { productFromSales, sumByDay, whyNotImportable } from "./sales.js";
 import { sizeKey, variantNamed } from "./sizes.js";
+import { needsNewRate, taxQuestion } from "./traits.js";
 
 /** What can be done with an unknown name, besides matching it. No id has a space. */
 export const CREATE = "new product";
@@ -28,8 +29,10 @@ export function matchedTo(records, choice) {
 	return { product, variant: product?.variants.find(({ id }) => id === variantId) };
 }
 
-/** Returns the `rows` to save, and each one's match with its `outcome`. */
-export function* previewItems(records, rows, { namesakes } = {}) {
+/** Returns the `rows` to save, and each one's match with its `outcome`, or a `question` about tax. */
+export function* previewItems(records, rows, { namesakes, taxIncluded } = {}) {
+	const newlyTaxed = taxIncluded === undefined && rows.find((row) => needsNewRate(records, row));
+	if (newlyTaxed) return { question: taxQuestion(newlyTaxed.tax) };
 	const matches = yield* matchProducts(records.all("product"), rows, namesakes);
 	yield* eachInSteps(matches, [1, 1], (match) => {
 		match.outcome = outcomeOf(records, match);

@@ -11,6 +11,7 @@ import { groupBy } from "../base/groupBy.js";
 import { Refusal } from "../base/refusal.js";
 import { boughtItemOf, createPlainCostSetter, takesPlainCost } from "../stock/plainCost.js";
 import { pairVariants } from "./sizes.js";
+import { addTaxRate, changedTraits, needsNewRate, traitFields } from "./traits.js";
 
 const namedOnce = (variants, context) =>
 	field.distinct("name", "Two variants share this name.")(
@@ -28,7 +29,7 @@ export const productRowSchema = z.object({
 		.superRefine(namedOnce)
 		.default([]),
 	cost: field.amount.optional(),
-	offSale: z.boolean().optional(),
+	...traitFields,
 });
 
 export const productKey = ({ name, category }) => `${nameKey(name)}\n${nameKey(category)}`;
@@ -139,17 +140,6 @@ function pricesAfter(product, row, currency) {
 	return { basePrice, variants: [...kept, ...added] };
 }
 
-export const isOffSale = (product) => product?.availableAt?.length === 0;
-
-/** The fields of a product, other than prices and costs, that a row would change. */
-function changedDetails(product, row) {
-	const changes = {};
-	if (row.offSale !== undefined && row.offSale !== isOffSale(product)) {
-		changes.availableAt = row.offSale ? [] : null;
-	}
-	return changes;
-}
-
 /** The costs that a row gives, as `{ variantId, cost }`, with the product's own last. */
 const costsIn = (row, variants) =>
 	[...variants.map(({ id, cost }) => ({ variantId: id, cost })), { cost: row.cost }].filter(
@@ -174,7 +164,7 @@ export function outcomeOf(records, { row, product }) {
 	const isSame =
 		basePrice === product.basePrice &&
 		variants.every(({ priceDelta }, index) => priceDelta === product.variants[index]?.priceDelta) &&
-		Object.keys(changedDetails(product, row)).length === 0 &&
+		Object.keys(changedTraits(records, product, row)).length === 0 &&
 		!costsIn(row, variants).some(isNewCost);
 	return isSame ? "unchanged" : "updated";
 }
@@ -191,9 +181,10 @@ function importProduct(draft, { row, product }, context, setCost) {
 		...variant,
 		id: variant.id ?? context.newId(),
 	}));
+	if (needsNewRate(draft, row)) addTaxRate(draft, row.tax, context);
 	const details = field.parse(schema, {
 		...(product ?? { id: context.newId(), name: row.name, category: row.category }),
-		...changedDetails(product, row),
+		...changedTraits(draft, product, row),
 		basePrice: after.basePrice,
 		variants,
 	});
@@ -207,7 +198,7 @@ function importProduct(draft, { row, product }, context, setCost) {
 
 /**
  * Saves matches and returns their products' ids. Recipes, options, spelling and categories are left
- * alone. `context` is `{ at, day, newId }`.
+ * alone. `context` is `{ at, day, newId, taxIncluded }`.
  */
 export function importProducts(draft, matches, context) {
 	const setCost = createPlainCostSetter(draft, context);

@@ -26,13 +26,16 @@ async function tourFiles(page, visit) {
 	await visit("remove");
 	await tap("Close");
 	await chooseCsv(page, [
-		"Nombre,Precio,Categoría,Cost,Available,SKU,Barcode,Supplier,Colour,Notes",
-		"Milk tea,9,Té,1,Y,1,2,3,4,5",
+		"Nombre,Precio,Categoría,Cost,Available,SKU,Barcode,Supplier,Colour,Notes,IVA %",
+		"Milk tea,9,Té,1,Y,1,2,3,4,5,16",
 		"Café,S: 2.50 / L: 3.20",
 		"Flan,3,Postres,0.80,N",
 		"Sopa,soon",
 	]);
 	await visit("columns");
+	await tap("Continue");
+	await choice(page, "Yes, it is in the prices").click();
+	await visit("tax");
 	await tap("Continue");
 	await visit("items");
 	await tap("See them all");
@@ -40,6 +43,7 @@ async function tourFiles(page, visit) {
 	await tap("Close");
 	await showSkipped(page);
 	await visit("skipped");
+	await tap("Previous step");
 	await tap("Previous step");
 	await tap("Previous step");
 

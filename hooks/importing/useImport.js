@@ -40,8 +40,9 @@ export function useImport() {
 	const [choices, setChoices] = useState(() => new Map(useMatchStore.getState().matches));
 	const step = trail[trail.length - 1];
 
-	const contextFor = ({ namesakes = "likely" }) => ({
+	const contextFor = ({ namesakes = "likely", tax }) => ({
 		namesakes,
+		taxIncluded: tax && tax === "included",
 		locationId: location.id,
 		at: Date.now(),
 		day: today,
@@ -65,6 +66,7 @@ export function useImport() {
 			return sales.unknown.length > 0 ? matched : withSalesPreview(matched, [0.85, 1]);
 		}
 		const preview = await work(PREVIEWS[kind](records, read.rows, contextFor(answers)), [0.75, 1]);
+		if (preview.question) return { ...next, stage: "question", question: preview.question };
 		const skipped = [...read.skipped, ...preview.skipped].sort((a, b) => a.line - b.line);
 		return { ...next, stage: "preview", preview, skipped };
 	}

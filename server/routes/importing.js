@@ -13,7 +13,10 @@ import { importSales, previewSalesDays, removeImportedSales } from "../services/
 const rowsSchema = z.object({
 	rows: someOf(z.unknown(), "There is nothing to import.", LIMITS.csvRows),
 });
-const itemsSchema = rowsSchema.extend({ namesakes: namesakesSchema });
+const itemsSchema = rowsSchema.extend({
+	namesakes: namesakesSchema,
+	taxIncluded: z.boolean().optional(),
+});
 const locatedSchema = rowsSchema.extend({ locationId: id });
 const removalSchema = z.object({ locationId: id, from: day.optional(), to: day.optional() });
 

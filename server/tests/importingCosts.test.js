@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { productCost, unitCosts } from "@awning/core/catalogue/costing.js";
+import { taxRateOf } from "@awning/core/catalogue/taxRates.js";
 import { EXPORTS, writeExport } from "@awning/core/importing/csv/exports.js";
 import { finish } from "@awning/core/importing/csv/steps.js";
 import { onHand } from "@awning/core/stock/stock.js";
@@ -152,6 +153,39 @@ test("a recipe with a bad line is left out whole, and says why", async () => {
 		/how much a batch of “Icing” makes/,
 	);
 	assert.deepEqual(await costsOf(owner), before);
+});
+
+test("a menu's tax comes in once the owner says whether prices include it, and reads back", async () => {
+	async function taxesOf(who) {
+		const records = await who.records();
+		const taxes = records
+			.all("product")
+			.map((product) => [product.name, taxRateOf(product, records.business)]);
+		return Object.fromEntries(taxes);
+	}
+	const owner = await signUp(server);
+	const ticked = [
+		'Name,Price,"Tax - ""GST"" (5%)",Tax - PST (7%)',
+		"Cola,2,Y,Y",
+		"Pie,4,Y,N",
+		"Tart,4,Y,N",
+		"Loaf,3,N,N",
+	];
+	await assert.rejects(importFile(owner, ticked), /Do these prices include GST \+ PST of 12%/);
+	await importFile(owner, ticked, { taxIncluded: false });
+	const gst = { name: "GST", percent: "5", included: false };
+	const both = { name: "GST + PST", percent: "12", included: false };
+	assert.deepEqual(await taxesOf(owner), { Cola: both, Pie: gst, Tart: gst, Loaf: null });
+	assert.deepEqual([...new Set((await importFile(owner, ticked)).outcomes)], ["unchanged"]);
+
+	await importFile(owner, ["name,price,tax rate", "Cola,2,0", "Pie,4,0.12", "Loaf,3,5", "Tart,4,"]);
+	await importFile(owner, ["name,price,VAT", "Tart,4,0.67"]);
+	assert.deepEqual(await taxesOf(owner), { Cola: null, Pie: both, Tart: gst, Loaf: gst });
+	assert.equal((await owner.records()).business.taxRates.length, 2);
+
+	const twin = await signUp(server);
+	await importFile(twin, await exported(owner, "menu"), { taxIncluded: false });
+	assert.deepEqual(await taxesOf(twin), await taxesOf(owner));
 });
 
 test("every export that has an import reads back to the same figures, here and in a new business", async () => {

@@ -1,5 +1,6 @@
 /** Picks the name, category and offers, still as text, out of each row of an items file. */
 import { headerKey, optionColumns } from "./headers.js";
+import { createTaxReader } from "./taxColumns.js";
 import { isNo, isYes, textsOf, tidy } from "./text.js";
 
 /** "M: 7.50 / L: 9.50" is two variants in one cell. */
@@ -25,10 +26,12 @@ function isOffSale(cells, extras) {
 
 /**
  * Returns the `otherColumns` that it reads, and `readEntry`, to call on each row in order. That gives
- * `{ line, name, category, offers: [{ variant, price, cost, offSale }] }`, or null for a row that is
- * no product.
+ * `{ line, name, category, traits, offers: [{ variant, price, cost, offSale }] }`, or null for a row
+ * that is no product. `traits` are the fields that hold for the whole product, or their `fault`.
  */
-export function createEntryReader({ headers, columns, extras }, answers) {
+export function createEntryReader(sheet, answers) {
+	const { headers, columns, extras } = sheet;
+	const tax = createTaxReader(sheet, answers);
 	const keys = headers.map(headerKey);
 	const options = optionColumns(keys);
 	const usesOptions =
@@ -43,7 +46,8 @@ export function createEntryReader({ headers, columns, extras }, answers) {
 
 	function readEntry({ line, cells }) {
 		const cell = (index) => tidy(cells[index]);
-		const own = { name: cell(columns.name), category: cell(columns.category) };
+		const traits = tax.read(cells);
+		const own = { name: cell(columns.name), category: cell(columns.category), traits };
 		const price = cell(columns.price);
 		const variant = variantColumns.map(cell).filter(Boolean).join(" / ");
 		// Loyverse lists the parts of a composite item on rows of their own.
@@ -58,5 +62,5 @@ export function createEntryReader({ headers, columns, extras }, answers) {
 		return { line, ...product, offers: prices.map((offer) => ({ ...offer, ...details })) };
 	}
 	const optionPairs = usesOptions ? options.flatMap((index) => [index - 1, index]) : [];
-	return { readEntry, otherColumns: [handleColumn, ...optionPairs] };
+	return { readEntry, otherColumns: [handleColumn, ...optionPairs, ...tax.columns] };
 }

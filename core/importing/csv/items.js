@@ -7,15 +7,20 @@ import { costColumn, moneyColumn } from "./numberColumn.js";
 import { eachInSteps } from "./steps.js";
 import { isTotalLabel, isYes, nameFault, quoted, textsOf } from "./text.js";
 
+const OPEN_PRICE =
+	/^(?:variable|vari[aá]vel|variabel|variabile|open|open price|ask|market price)$/i;
+
 /** Files an offer under its product, or returns why it can't be. */
-function addOffer(products, { line, name, category }, offer, { prices, costs }) {
+function addOffer(products, { line, name, category, traits }, offer, { prices, costs }) {
 	const { variant, offSale } = offer;
+	if (OPEN_PRICE.test(offer.price)) return `${quoted(name)} has no fixed price.`;
 	const price = prices.read(offer.price);
 	const cost = /\d/.test(offer.cost) ? costs.read(offer.cost) : { value: "0" };
-	const fault = (variant && nameFault(variant, "variant")) || price.fault || cost.fault;
+	const fault =
+		(variant && nameFault(variant, "variant")) || price.fault || cost.fault || traits.fault;
 	if (fault) return fault;
 	const key = `${name}\n${category}`.toLowerCase();
-	if (!products.has(key)) products.set(key, { line, name, category, offers: new Map() });
+	if (!products.has(key)) products.set(key, { line, name, category, traits, offers: new Map() });
 	const { offers } = products.get(key);
 	const earlier = offers.get(variant.toLowerCase());
 	if (earlier) return `${quoted(`${name} ${variant}`.trim())} is already on line ${earlier.line}.`;
@@ -46,7 +51,7 @@ function dropOffSaleVariants({ name, offers }) {
 	}));
 }
 
-function toRow({ line, name, category, offers }, fromSquare) {
+function toRow({ line, name, category, traits, offers }, fromSquare) {
 	const variants = [...offers.values()]
 		.filter((offer) => offer.name)
 		.map((offer) => ({ name: offer.name, price: offer.price, ...withCost(offer) }));
@@ -61,6 +66,7 @@ function toRow({ line, name, category, offers }, fromSquare) {
 		price,
 		category,
 		variants: plain ? [] : variants,
+		...traits,
 		...withCost(offers.get(plain ? "regular" : "")),
 		...(offSale !== undefined && { offSale }),
 	};

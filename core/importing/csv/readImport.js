@@ -74,7 +74,8 @@ function ignoredColumns({ headers, body }, used) {
  * call it again on the same file with `answers[question.key]` set. Every answer is optional:
  * `sheet`, `kind` (a key of `FIELDS`), `columns` (field to column index, or null for none),
  * `checkColumns` (ask even if they are clear), `location`, `dateOrder`, `day`, `decimalMark`,
- * `currencyDigits`, and `totalsOptional`, which reads a missing total as null.
+ * `currencyDigits`, `tax` ("ignored" leaves it unread), and `totalsOptional`, which reads a missing
+ * total as null.
  */
 export function* readImport(file, answers = {}) {
 	const table = tableOf(file, answers);

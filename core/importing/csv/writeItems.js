@@ -1,11 +1,12 @@
 /** Writes products in the form that the items import reads back unchanged. */
 import { add, compare, min } from "../../base/decimal.js";
+import { taxRateOf } from "../../catalogue/taxRates.js";
 import { boughtItemOf } from "../../stock/plainCost.js";
-import { isOffSale } from "../products.js";
 import { unmistakable } from "../../base/writtenNumbers.js";
+import { isOffSale } from "../traits.js";
 import { writeCsv } from "./write.js";
 
-function productRows({ name, price, category, cost, offSale, variants = [] }) {
+function productRows({ name, price, category, cost, offSale, tax, variants = [] }) {
 	const rowOf = (offer) => ({
 		name,
 		price: unmistakable(offer.price),
@@ -13,6 +14,7 @@ function productRows({ name, price, category, cost, offSale, variants = [] }) {
 		variant: offer.name,
 		cost: unmistakable(offer.cost),
 		"off sale": { true: "yes", false: "no" }[offSale],
+		tax: tax === null ? "none" : tax && `${tax.name} ${tax.percent}%`,
 	});
 	const own = rowOf({ price, cost });
 	if (!variants.length) return [own];
@@ -30,6 +32,7 @@ export function menuRows(product, { records }) {
 		price: product.basePrice,
 		cost: costOf(),
 		offSale: isOffSale(product),
+		tax: records.business.taxRates?.length ? taxRateOf(product, records.business) : undefined,
 		variants: product.variants.map(({ id, name, priceDelta }) => ({
 			name,
 			price: add(product.basePrice, priceDelta),

@@ -39,7 +39,8 @@ export async function importItems(server, session, input) {
 			change,
 			await withPauses(matchProducts(records.all("product"), rows, input.namesakes)),
 			({ row }) => 1 + row.variants.length,
-			(draft, matches) => importProducts(draft, matches, context),
+			(draft, matches) =>
+				importProducts(draft, matches, { ...context, taxIncluded: input.taxIncluded }),
 		);
 	});
 }

@@ -11,7 +11,9 @@ export const importContext = ({ run }, { now }, { member }, locationId) =>
 		const at = now();
 		const day = businessDay(at, business);
 		if (locationId) {
-			draft.need("location", locationId);
+			if (!draft.get("location", locationId)) {
+				throw new Refusal("missing", "That location can't be found.");
+			}
 			const reason = whyClosed(draft, member, locationId, day);
 			if (reason) throw new Refusal("forbidden", reason);
 		}

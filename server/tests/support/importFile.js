@@ -11,7 +11,11 @@ import { previewRecipes } from "@awning/core/importing/recipes.js";
 const PREVIEWS = { items: previewItems, ingredients: previewIngredients, recipes: previewRecipes };
 
 /** Resolves to the preview. That of sales also has the `unknown` names and the days' `changes`. */
-export async function importFile(owner, lines, { choices = {}, namesakes, ...answers } = {}) {
+export async function importFile(
+	owner,
+	lines,
+	{ choices = {}, namesakes, taxIncluded, ...answers } = {},
+) {
 	const { locationId, http } = owner;
 	const records = await owner.records();
 	const day = businessDay(Date.now(), records.business);
@@ -27,9 +31,13 @@ export async function importFile(owner, lines, { choices = {}, namesakes, ...ans
 		await http.post("/imports/sales", { locationId, rows });
 		return { ...sales, changes: days.map(({ before, after }) => `${before} to ${after}`) };
 	}
-	const context = { locationId, namesakes, at: Date.now(), day, newId: randomUUID };
-	const { rows, matches, skipped } = finish(PREVIEWS[read.kind](records, read.rows, context));
-	if (rows.length > 0) await http.post(`/imports/${read.kind}`, { locationId, namesakes, rows });
+	const context = { locationId, namesakes, taxIncluded, at: Date.now(), day, newId: randomUUID };
+	const { question, rows, matches, skipped } = finish(
+		PREVIEWS[read.kind](records, read.rows, context),
+	);
+	if (question) throw new Error(question.message);
+	if (rows.length > 0)
+		await http.post(`/imports/${read.kind}`, { locationId, namesakes, taxIncluded, rows });
 	return {
 		matches,
 		outcomes: matches.map(({ outcome }) => outcome),

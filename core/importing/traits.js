@@ -1,0 +1,54 @@
+/** What a menu file can say of a product besides its prices and cost: whether it is on sale, and its tax. */
+import { z } from "zod";
+import * as field from "../base/fields.js";
+import { isSameName } from "../base/fold.js";
+import { Refusal } from "../base/refusal.js";
+import { NO_TAX, taxRateOf } from "../catalogue/taxRates.js";
+import settingsCommands from "../sales/commands/checkoutSettings.js";
+
+/** A field that a row leaves out stays as it is. A `tax` of null is none. */
+export const traitFields = {
+	offSale: z.boolean().optional(),
+	tax: z.object({ name: field.name, percent: field.percent }).nullish(),
+};
+
+export const isOffSale = (product) => product?.availableAt?.length === 0;
+
+function rateLike({ business }, { name, percent }) {
+	const alike = business.taxRates.filter((rate) => rate.percent === percent);
+	return alike.find((rate) => isSameName(rate.name, name)) ?? alike[0];
+}
+
+export const needsNewRate = (records, { tax }) => Boolean(tax) && !rateLike(records, tax);
+
+/** No file says whether its prices include tax, and a wrong guess would change what customers pay. */
+export const taxQuestion = ({ name, percent }) => ({
+	key: "tax",
+	message: `Do these prices include ${name} of ${percent}%?`,
+	options: [
+		{ value: "included", label: "Yes, it is in the prices" },
+		{ value: "added", label: "No, add it on top" },
+		{ value: "ignored", label: "Import without tax" },
+	],
+});
+
+export function addTaxRate(draft, tax, { taxIncluded: included, newId }) {
+	if (included === undefined) {
+		throw new Refusal("invalid", taxQuestion(tax).message, { field: "taxIncluded" });
+	}
+	const { schema, apply } = settingsCommands["taxRate.save"];
+	const rate = field.parse(schema, { ...tax, id: newId(), included });
+	apply(draft, rate, { business: draft.business });
+}
+
+/** The fields of a product, which may be null for a new one, that a row's traits would change. */
+export function changedTraits(records, product, { offSale, tax }) {
+	const changes = {};
+	if (offSale !== undefined && offSale !== isOffSale(product)) {
+		changes.availableAt = offSale ? [] : null;
+	}
+	if (tax !== undefined && tax?.percent !== taxRateOf(product ?? {}, records.business)?.percent) {
+		changes.taxRateId = tax ? rateLike(records, tax)?.id : NO_TAX;
+	}
+	return changes;
+}
