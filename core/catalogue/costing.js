@@ -15,13 +15,14 @@ import { optionsOf } from "./products.js";
 
 const COST_PLACES = 8;
 
-function boughtCostAt(records, item, at) {
-	if (item.costAt <= at) return item.unitCost;
-	const [next] = records
-		.since("costChange", at + 1)
-		.filter((change) => change.itemId === item.id)
-		.sort((a, b) => a.at - b.at);
-	return next?.previous ?? next?.unitCost ?? item.unitCost;
+/** A Map from each item's id to the first change in its cost after `at`. */
+function firstChangesAfter(records, at) {
+	const first = new Map();
+	for (const change of records.since("costChange", at + 1)) {
+		const known = first.get(change.itemId);
+		if (!known || change.at < known.at) first.set(change.itemId, change);
+	}
+	return first;
 }
 
 /**
@@ -30,12 +31,19 @@ function boughtCostAt(records, item, at) {
  */
 export function unitCosts(records, at = Infinity) {
 	const known = new Map();
+	let changes;
+	function boughtCostOf(item) {
+		if (item.costAt <= at) return item.unitCost;
+		changes ??= firstChangesAfter(records, at);
+		const next = changes.get(item.id);
+		return next?.previous ?? next?.unitCost ?? item.unitCost;
+	}
 	function costOf(itemId) {
 		if (!known.has(itemId)) {
 			const recipe = records.get("recipe", itemId);
 			const item = records.get("item", itemId);
 			if (recipe) known.set(itemId, costRecipe(recipe, costOf).perItemCost);
-			else known.set(itemId, item ? boughtCostAt(records, item, at) : "0");
+			else known.set(itemId, item ? boughtCostOf(item) : "0");
 		}
 		return known.get(itemId);
 	}
