@@ -117,7 +117,7 @@ test("someone whose stores can't be read doesn't get the last user's cart or cou
 	await launchFrom(format1);
 	await withStoreReads(
 		() => Promise.reject(new Error("disk I/O error")),
-		() => signInAgain({ userId: "ben" }),
+		() => signInAgain({ userId: "ben", email: "ben@example.com" }),
 	);
 	expect([useTillStore.getState().counters, useCountStore.getState().counts]).toEqual([{}, {}]);
 });

@@ -54,8 +54,11 @@ export function createMemoryServer({ now = Date.now, ...settings } = {}) {
 		return { results: commands.map((command) => settle(command)) };
 	}
 
+	// As on the real server, an earlier release's cursor gets a snapshot.
 	function pull({ since }) {
-		const before = versions[since ?? 0];
+		const [version, protocol] = (since ?? "").split("/");
+		const reset = Number(protocol) !== PROTOCOL;
+		const before = versions[reset ? 0 : version];
 		const after = server.records();
 		const records = {};
 		const removed = {};
@@ -63,11 +66,11 @@ export function createMemoryServer({ now = Date.now, ...settings } = {}) {
 			records[kind] = after.all(kind).filter((record) => before.get(kind, record.id) !== record);
 			removed[kind] = before.all(kind).flatMap(({ id }) => (after.get(kind, id) ? [] : [id]));
 		}
-		const cursor = String(versions.length - 1);
+		const cursor = `${versions.length - 1}/${PROTOCOL}`;
 		return {
 			records,
 			removed,
-			reset: !since,
+			reset,
 			cursor,
 			more: false,
 			today: businessDay(now(), after.business),
