@@ -4,12 +4,16 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { Platform, View } from "react-native";
 import { useStyles } from "../../hooks/theme/useStyles.js";
 import { useTheme } from "../../hooks/theme/useTheme.js";
+import { uses24HourClock } from "../../services/device/locale.js";
+import { toast } from "../../src/stores/useToastStore.js";
 import { clampDate } from "../../utils/clampDate.js";
 import Button from "../ui/controls/Button.jsx";
 
 /** Mount it only while picking. It always ends with `onClose`; a choice then calls `onPick`. */
 export default function DatePicker({ value, onPick, ...props }) {
-	const { mode, minimumDate, maximumDate, onClose } = props;
+	const { mode, maximumDate, onClose } = props;
+	// Either picker throws if its minimum is after its maximum.
+	const minimumDate = props.minimumDate && clampDate(props.minimumDate, undefined, maximumDate);
 	const Picker = Platform.OS === "android" ? AndroidDialog : IosPanel;
 	// Android's clock ignores the bounds.
 	const bounded = (date) => clampDate(date, minimumDate, maximumDate);
@@ -19,7 +23,15 @@ export default function DatePicker({ value, onPick, ...props }) {
 		onPick(bounded(date));
 	}
 
-	return <Picker key={mode} {...props} value={bounded(value)} onChoose={choose} />;
+	return (
+		<Picker
+			key={mode}
+			{...props}
+			minimumDate={minimumDate}
+			value={bounded(value)}
+			onChoose={choose}
+		/>
+	);
 }
 
 function AndroidDialog({ mode, value, minimumDate, maximumDate, onChoose, onClose }) {
@@ -29,9 +41,20 @@ function AndroidDialog({ mode, value, minimumDate, maximumDate, onChoose, onClos
 
 	// Opens once: opening again on a render would undo what has been tapped so far.
 	useEffect(() => {
-		DateTimePickerAndroid.open({ mode, ...dates(), onValueChange: choose, onDismiss: close });
+		DateTimePickerAndroid.open({
+			mode,
+			...dates(),
+			is24Hour: uses24HourClock(),
+			onValueChange: choose,
+			onDismiss: close,
+			onError() {
+				close();
+				toast("The picker didn't open. Try again.", { tone: "error" });
+			},
+		});
 		return () => {
-			DateTimePickerAndroid.dismiss(mode);
+			// This fails when the app has no window, and then there is no dialog to close.
+			DateTimePickerAndroid.dismiss(mode).catch(() => {});
 		};
 	}, [mode]);
 

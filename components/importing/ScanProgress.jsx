@@ -3,6 +3,7 @@ import { Image } from "expo-image";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Card, ProgressBar, Text } from "../ui/index.js";
+import { useAnnouncement } from "../ui/text/useAnnouncement.js";
 
 const TICK = 150;
 const USUAL_WAIT = 3000;
@@ -14,6 +15,11 @@ export default function ScanProgress({ photo }) {
 		const timer = setInterval(() => setWaited((time) => time + TICK), TICK);
 		return () => clearInterval(timer);
 	}, []);
+	const outlook =
+		waited < LONG_WAIT
+			? "This takes a few seconds."
+			: "Still working. A weak signal can make it a minute.";
+	useAnnouncement(outlook);
 	return (
 		<Card gap="md">
 			{photo ? (
@@ -26,10 +32,8 @@ export default function ScanProgress({ photo }) {
 			) : null}
 			<Text variant="strong">Reading your menu…</Text>
 			<ProgressBar label="Reading your menu" value={waited / (waited + USUAL_WAIT / 2)} />
-			<Text variant="caption" tone="secondary" aria-live="polite">
-				{waited < LONG_WAIT
-					? "This takes a few seconds."
-					: "Still working. A weak signal can make it a minute."}
+			<Text variant="caption" tone="secondary">
+				{outlook}
 			</Text>
 		</Card>
 	);

@@ -1,10 +1,11 @@
-/** Gives the app its theme, Paper's with it, and a status bar to match. */
+/** Gives the app its theme, Paper's with it, and has the phone's own parts match. */
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { StatusBar } from "expo-status-bar";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
+import { useServices } from "../../hooks/data/useServices.js";
 import { ThemeContext } from "../../hooks/theme/useTheme.js";
 import useAppearanceStore from "../../src/stores/useAppearanceStore.js";
 import { buildTheme } from "../../src/styles/buildTheme.js";
@@ -14,6 +15,7 @@ const PAPER_SETTINGS = {
 };
 
 export default function ThemeProvider({ children }) {
+	const { appearance } = useServices();
 	const mode = useAppearanceStore((state) => state.mode);
 	const textSize = useAppearanceStore((state) => state.textSize);
 	const systemScheme = useColorScheme() === "light" ? "light" : "dark";
@@ -23,6 +25,10 @@ export default function ThemeProvider({ children }) {
 		() => buildTheme({ scheme, textSize, reducedMotion }),
 		[scheme, textSize, reducedMotion],
 	);
+
+	useEffect(() => {
+		appearance.setMode(mode);
+	}, [appearance, mode]);
 
 	return (
 		<ThemeContext value={theme}>

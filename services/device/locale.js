@@ -1,4 +1,4 @@
-/** The phone's language, decimal mark, currency and time zone. */
+/** The phone's language, decimal mark, currency, time zone and clock. */
 import { getCalendars, getLocales } from "expo-localization";
 
 /** `currency` and `timeZone` are null where the device doesn't say. */
@@ -8,3 +8,5 @@ export function deviceLocale() {
 	const decimalMark = decimalSeparator === "," ? "," : ".";
 	return { languageTag, decimalMark, currency: currencyCode, timeZone };
 }
+
+export const uses24HourClock = () => getCalendars()[0].uses24hourClock === true;

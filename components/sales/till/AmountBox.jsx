@@ -2,17 +2,13 @@
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../../constants/scales.js";
 import { Card, Row, Text } from "../../ui/index.js";
+import { useAnnouncement } from "../../ui/text/useAnnouncement.js";
 
 export default function AmountBox({ label, value, tone }) {
+	const spoken = `${label} ${value}`;
+	useAnnouncement(spoken);
 	return (
-		<Card
-			accessible
-			role="status"
-			aria-live="polite"
-			aria-label={`${label} ${value}`}
-			tone={tone}
-			padding="sm"
-		>
+		<Card accessible role="status" aria-label={spoken} tone={tone} padding="sm">
 			<Row gap="md" style={styles.row}>
 				<Text variant="overline" tone={tone} style={styles.label}>
 					{label}

@@ -5,6 +5,7 @@ import { methodNames, moneyOf, paymentsOf } from "@awning/core/sales/payments.js
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Icon, Row, Text } from "../../ui/index.js";
+import { useAnnouncement } from "../../ui/text/useAnnouncement.js";
 
 export default function LastSale({ sale, style }) {
 	const format = useFormat();
@@ -14,14 +15,10 @@ export default function LastSale({ sale, style }) {
 	const paid = `Paid ${money(sum(payments.map(moneyOf)))} · ${methodNames(payments)}`;
 	const change = money(sale.change);
 	const changeTone = isPositive(sale.change) ? "success" : "secondary";
+	const spoken = `Order ${sale.number}. ${paid}. Change ${change}`;
+	useAnnouncement(spoken);
 	return (
-		<View
-			accessible
-			role="status"
-			aria-live="polite"
-			aria-label={`Order ${sale.number}. ${paid}. Change ${change}`}
-			style={[styles.box, style]}
-		>
+		<View accessible role="status" aria-label={spoken} style={[styles.box, style]}>
 			<Row gap="xs">
 				<Icon name="checkmark-circle" size={18} tone="success" />
 				<Text variant="label" lines={1} grow>

@@ -1,10 +1,11 @@
 /** A quantity that is typed or tapped up and down. Its value is a decimal string, or "" for blank. */
 import { add, compare, max as larger, min as smaller, negate } from "@awning/core/base/decimal.js";
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import FieldFrame from "./FieldFrame.jsx";
+import NativeInput from "./NativeInput.jsx";
 import IconButton from "../controls/IconButton.jsx";
 import { readNumber, spellNumber } from "./typedNumbers.js";
 
@@ -91,7 +92,7 @@ export default function Stepper({
 					disabled={disabled || (quantity !== "" && compare(from, min) <= 0)}
 					onPress={() => stepBy(negate(step))}
 				/>
-				<TextInput
+				<NativeInput
 					ref={ref}
 					aria-label={label}
 					aria-invalid={Boolean(doubt || error)}

@@ -1,9 +1,10 @@
 /** A labelled text input. A `numeric` one holds a decimal string, however that was typed. */
-import { StyleSheet, TextInput as NativeInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { TextInput } from "react-native-paper";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import FieldFrame from "./FieldFrame.jsx";
+import NativeInput from "./NativeInput.jsx";
 import Text from "../text/Text.jsx";
 import { useNumberInput } from "./useNumberInput.js";
 import { useTypedText } from "./useTypedText.js";

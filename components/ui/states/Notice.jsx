@@ -6,13 +6,16 @@ import Icon from "../text/Icon.jsx";
 import Text from "../text/Text.jsx";
 import { TONE_ICONS } from "../text/toneIcons.js";
 import Touchable from "../controls/Touchable.jsx";
+import { useAnnouncement } from "../text/useAnnouncement.js";
 
 export default function Notice({ tone = "info", icon = TONE_ICONS[tone], title, message, action }) {
 	const { tones } = useTheme();
+	const isAlert = tone === "error";
+	useAnnouncement(isAlert && [title, message].filter(Boolean).join(". "));
 	return (
 		<View
-			role={tone === "error" ? "alert" : "status"}
-			aria-live="polite"
+			role={isAlert ? "alert" : "status"}
+			aria-live={isAlert ? undefined : "polite"}
 			style={[styles.notice, { backgroundColor: tones[tone].tint }]}
 		>
 			<Icon name={icon} tone={tone} />
