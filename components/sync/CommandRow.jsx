@@ -11,6 +11,11 @@ import { IconButton, ListRow, Text } from "../ui/index.js";
 const LOOKS = {
 	waiting: { icon: "time-outline", tone: "warning" },
 	held: { icon: "hand-left-outline", tone: "info", verdict: "Held for the owner to accept." },
+	dismissed: {
+		icon: "close-circle-outline",
+		tone: "error",
+		verdict: "The owner didn't accept this.",
+	},
 	refused: { icon: "close-circle-outline", tone: "error", verdict: "Not saved." },
 };
 

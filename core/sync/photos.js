@@ -30,4 +30,4 @@ export const attachmentsOf = (commands) =>
 
 /** The member who gave an order its present proof photo. */
 export const proofAuthorOf = (order) =>
-	order.log.findLast(({ type }) => type === "proof")?.memberId ?? order.staffId;
+	order.log.findLast(({ type }) => type === "proof")?.memberId ?? order.rungById ?? order.staffId;

@@ -1,7 +1,8 @@
 /** Guards that put the caller's session on `request.session`, or refuse the request. */
+import { id, parse } from "@awning/core/base/fields.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { requireRight } from "@awning/core/team/rights.js";
-import { findDeletion, findSession } from "../services/accounts/sessions.js";
+import { findDeletion, findFormerMemberId, findSession } from "../services/accounts/sessions.js";
 import { takeRequest } from "./shares.js";
 
 export const isRemoved = ({ member }) => member?.status === "removed";
@@ -26,7 +27,7 @@ export function createGuards(context) {
 			const [, token] = /^Bearer (\S+)$/.exec(request.get("authorization")) ?? [];
 			request.session = await findSession(context, token);
 			if (!request.session) throw signedOut(await findDeletion(context, token));
-			for (const check of checks) check(request.session);
+			for (const check of checks) await check(request.session, request.query);
 			takeRequest(request);
 			next();
 		};
@@ -36,10 +37,27 @@ export function createGuards(context) {
 	const inBusiness = ({ member }) => {
 		if (!member) throw new Refusal("forbidden", "Start or join a business first.");
 	};
+	/** With `?formerBusinessId=`, the session stands for whoever its user was there, and `isFormer`. */
+	const formerMemberOr =
+		(...checks) =>
+		async (session, { formerBusinessId }) => {
+			if (!formerBusinessId) return checks.forEach((check) => check(session));
+			const businessId = parse(id, formerBusinessId);
+			const memberId = await findFormerMemberId(context, session, businessId);
+			if (!memberId) throw new Refusal("missing", "That former team can't be found.");
+			Object.assign(session, {
+				businessId,
+				memberId,
+				business: null,
+				member: null,
+				isFormer: true,
+			});
+		};
 	return {
 		user: guard(notRemoved),
 		member: guard(notRemoved, inBusiness),
 		owner: guard(notRemoved, inBusiness, ({ member }) => requireRight(member, "owner")),
-		memberEvenIfRemoved: guard(inBusiness),
+		memberOrFormer: guard(formerMemberOr(notRemoved, inBusiness)),
+		memberEvenIfRemoved: guard(formerMemberOr(inBusiness)),
 	};
 }

@@ -54,6 +54,7 @@ export default (context, guards) =>
 				const { session, body } = request;
 				const batch = parse(batchSchema, body);
 				await requireConfirmed(context, session, batch.confirmed);
+				if (session.isFormer) await context.spend("pushesAfterRemoval", session.memberId);
 				if (isRemoved(session)) await holdLastSales(context, session, batch);
 				const results = await push(context, session, batch);
 				const withoutReceipts = results.map(({ receipt, ...result }) => result);

@@ -147,6 +147,8 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		await inSaveOrder(() => saveCopy(coveredThrough)).catch(() => {
 			throw new Refusal("storage", NO_ROOM_FOR_COPY);
 		});
+		await outbox.takeVerdicts(copy.records.all("heldVerdict"));
+		if (outbox.setbacks() !== state.getState().setbacks) state.setState(outboxState());
 	}
 
 	/** Resolves to whether there is more to pull. */

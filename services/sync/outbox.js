@@ -51,6 +51,12 @@ export async function openOutbox(storage, prefix, coveredThrough) {
 			.catch(() => {});
 	}
 
+	async function dismiss(ids) {
+		if (ids.length === 0) return;
+		await storage.multiRemove(ids.map(setbackKey));
+		setbacks = setbacks.filter(({ command }) => !ids.includes(command.id));
+	}
+
 	// A command that can't be read must not stop the rest, nor go without a word.
 	const damaged = stored.slice(spent.length).filter(({ command }) => !command);
 	spent = [...spent, ...damaged];
@@ -106,9 +112,28 @@ export async function openOutbox(storage, prefix, coveredThrough) {
 			spent = [];
 		},
 
-		async dismiss(ids) {
-			await storage.multiRemove(ids.map(setbackKey));
-			setbacks = setbacks.filter(({ command }) => !ids.includes(command.id));
+		/** Drops entries that no pull will ever cover. */
+		async erase(sent) {
+			await removeKeys(
+				storage,
+				sent.map(({ place }) => commandKey(place)),
+			);
+			entries = entries.filter((entry) => !sent.includes(entry));
+		},
+
+		dismiss,
+
+		/** A held command that the owner accepted is no longer a setback, and one they dismissed says so. */
+		async takeVerdicts(verdicts) {
+			const held = setbacks.filter(({ status }) => status === "held");
+			if (held.length === 0) return;
+			function heldAmong(key) {
+				const ids = new Set(verdicts.flatMap((verdict) => verdict[key]));
+				return held.filter(({ command }) => ids.has(command.id));
+			}
+			const dismissed = heldAmong("dismissedIds");
+			await dismiss([...heldAmong("acceptedIds"), ...dismissed].map(({ command }) => command.id));
+			await addSetbacks(dismissed.map((setback) => ({ ...setback, status: "dismissed" })));
 		},
 	};
 }

@@ -20,6 +20,16 @@ export async function findSession({ pool }, token) {
 	return rows[0];
 }
 
+/** The id that a user last had in a business that removed them, if any. */
+export async function findFormerMemberId({ pool }, { userId }, businessId) {
+	const { rows } = await pool.query(
+		`SELECT id FROM members WHERE business_id = $1 AND user_id = $2 AND status = 'removed'
+		ORDER BY created_at DESC LIMIT 1`,
+		[businessId, userId],
+	);
+	return rows[0]?.id;
+}
+
 /** For a token with no session: "account" or "business" if it ended when that was deleted. */
 export async function findDeletion({ pool }, token = "") {
 	const { rows } = await pool.query("SELECT deleted FROM deleted_sessions WHERE token_hash = $1", [

@@ -38,6 +38,7 @@ export async function savePhoto(context, session, attachment, bytes) {
 	if (order && proofAuthorOf(order) !== memberId) throw someoneElses();
 
 	const isUnused = await admitPhoto(pool, businessId, attachment);
+	if (isUnused && session.isFormer) throw new Refusal("forbidden", "No record uses that photo.");
 	const { rowCount } = await pool.query(
 		`INSERT INTO photos (business_id, id, member_id, kind, record_id, unused, jpeg)
 		VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING`,

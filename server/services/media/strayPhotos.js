@@ -8,9 +8,9 @@ export const PHOTO_IS_UNUSED = `NOT coalesce(
 		WHERE p.kind = 'order' AND id = p.record_id AND business_id = p.business_id),
 	(SELECT receipt_photo_id = p.id FROM expenses
 		WHERE p.kind = 'expense' AND id = p.record_id AND business_id = p.business_id),
-	(SELECT strpos(commands::text, p.id) > 0 FROM held_sales
-		WHERE id = p.record_id AND business_id = p.business_id),
-	false)`;
+	false) AND (SELECT true FROM held_sales
+		WHERE business_id = p.business_id AND strpos(commands::text, p.id) > 0
+			AND strpos(commands::text, p.record_id) > 0 LIMIT 1) IS NULL`;
 
 /** Resolves to whether no record uses an upload yet, and refuses one too many of those. */
 export async function admitPhoto(pool, businessId, { id, kind, recordId }) {
