@@ -7,17 +7,21 @@ import { Button, Notice, Row, Stack } from "../ui/index.js";
 const UNREADABLE = "That can't be opened as a photo. Take another, or choose a different one.";
 
 /** `onPick` gets a JPEG, shrunk to any `format` given. With `primary`, the camera is the main action. */
-export default function PhotoChooser({ onPick, format, primary, disabled }) {
+export default function PhotoChooser({ onPick, onBusy, format, primary, disabled }) {
 	const { photos } = useServices();
 	const [source, setSource] = useState(null);
 	const [problem, setProblem] = useState(null);
-	const [pick, busy] = useAction(async (from) => {
+	async function take(from) {
 		setSource(from);
 		setProblem(null);
 		const photo = await photos.pick(from, format).catch((error) => {
 			setProblem(error?.code === "camera-denied" ? error.message : UNREADABLE);
 		});
 		if (photo) await onPick(photo);
+	}
+	const [pick, busy] = useAction((from) => {
+		onBusy?.(true);
+		return take(from).finally(() => onBusy?.(false));
 	});
 	const choice = (from) => ({
 		grow: true,

@@ -23,7 +23,7 @@ const TOPIC_OF = {
 	cashBackdated: "cash",
 };
 
-/** Logs a command's `action`. A command has one entry at most, and nothing ever changes it. */
+/** Logs an `action` under its command's id. Nothing ever changes an entry. */
 export function audit(draft, { action, locationId, orderId = null, ...details }, context) {
 	const { id, member, at, day, business } = context;
 	draft.put("auditEntry", {

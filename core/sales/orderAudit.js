@@ -22,9 +22,21 @@ const about = ({ id, locationId, number, currency }) => ({
 /** Audits what a command added to the log that an order had `before` it. */
 export function auditOrderChange(draft, before, context) {
 	const order = draft.need("order", before.id);
-	const entry = order.log[before.log.length];
-	const details = DETAILS[entry?.type]?.(entry, order);
-	if (details) audit(draft, { action: entry.type, ...about(order), ...details }, context);
+	// Undoing a void can bring in another phone's, which has its own author and time.
+	order.log.slice(before.log.length).forEach((entry, index) => {
+		const details = DETAILS[entry.type]?.(entry, order);
+		const signature = {
+			id: `${context.id}:${index}`,
+			member: { id: entry.memberId },
+			at: entry.at,
+		};
+		if (details)
+			audit(
+				draft,
+				{ action: entry.type, ...about(order), ...details },
+				{ ...context, ...signature },
+			);
+	});
 }
 
 /** Deals are left out, as the owner set them and no seller chooses one. */

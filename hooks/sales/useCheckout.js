@@ -5,6 +5,7 @@ import { momentOf, wallClock } from "@awning/core/base/days.js";
 import { historyStart } from "@awning/core/team/plans.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { useBusiness, useCan, useToday } from "../account/useBusiness.js";
+import { useAfterPhoto } from "../forms/useAfterPhoto.js";
 import { usePayment } from "./usePayment.js";
 import { useTillState } from "./useTill.js";
 
@@ -24,10 +25,14 @@ export function useCheckout(till, total) {
 			: (whyNotBackdated(backdatedTo, now()) ?? whyTooFarBack(backdatedTo, business, today));
 
 	const busy = useTillState(till, ({ cart }) => !cart);
+	const canPay = Boolean(payment.paid) && !dateError;
+	const pay = () =>
+		canPay && till.pay({ ...payment.paid, backdatedTo, ...(takesProof && { proofPhotoId }) });
+	const paying = useAfterPhoto(pay, proofPhotoId);
 
 	return {
 		payment,
-		proof: takesProof && { value: proofPhotoId, onChange: setProofPhotoId },
+		proof: takesProof && { value: proofPhotoId, onChange: setProofPhotoId, onBusy: paying.onBusy },
 		backdating: mayBackdate && {
 			value: backdate,
 			onChange: setBackdate,
@@ -35,9 +40,9 @@ export function useCheckout(till, total) {
 			latest: wallClock(now(), business),
 			error: dateError,
 		},
-		canPay: Boolean(payment.paid) && !dateError,
+		canPay,
 		dirty: Boolean(proofPhotoId || backdate || payment.dirty),
-		pay: () => till.pay({ ...payment.paid, backdatedTo, ...(takesProof && { proofPhotoId }) }),
-		busy,
+		pay: takesProof ? paying.run : pay,
+		busy: busy || (takesProof && paying.isWaiting),
 	};
 }

@@ -47,7 +47,7 @@ export default function DashboardScreen({ navigation }) {
 				<Notice
 					tone="warning"
 					title={`${heldWords(held)} ${held.length > 1 ? "are" : "is"} waiting for you`}
-					message="Money has changed hands, but it counts nowhere until you accept it."
+					message="None of it counts in your figures until you accept it."
 					action={link("Review held sales", "HeldSales")}
 				/>
 			) : null}

@@ -1,8 +1,10 @@
 /** Sales and other work that couldn't be recorded as they came, for the owner to accept or dismiss. */
 import { heldTotals } from "@awning/core/sync/heldSummaries.js";
-import { useIsOffline } from "../../../hooks/account/useBusiness.js";
+import { hasFeature, planWith } from "@awning/core/team/plans.js";
+import { useBusiness, useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useHeldSales } from "../../../hooks/sync/useHeldSales.js";
+import { offerUpgrade } from "../../../src/stores/useUpgradeStore.js";
 import { heldWords } from "../../../utils/heldWords.js";
 import ConnectionNotice from "../../notices/ConnectionNotice.jsx";
 import HeldSaleCard from "../../sync/HeldSaleCard.jsx";
@@ -31,6 +33,25 @@ function Overview({ sales }) {
 	);
 }
 
+/** Work that needs a plan offers that plan until the business has it. */
+function AcceptButton({ feature, ...button }) {
+	const business = useBusiness();
+	if (!feature || hasFeature(business, feature)) {
+		return <Button compact icon="checkmark" label="Accept" {...button} />;
+	}
+	const plan = planWith(feature);
+	return (
+		<Button
+			compact
+			grow
+			variant="secondary"
+			icon="lock-closed-outline"
+			label={`Needs ${plan.name}`}
+			onPress={() => offerUpgrade(plan.id)}
+		/>
+	);
+}
+
 export default function HeldSalesScreen({ navigation }) {
 	const { sales, decide, isDeciding } = useHeldSales();
 	const isOffline = useIsOffline();
@@ -51,11 +72,9 @@ export default function HeldSalesScreen({ navigation }) {
 			<Row gap="sm">
 				<Button compact variant="danger" label="Dismiss" {...deciding("dismiss", item.id)} />
 				{item.sale || item.change ? (
-					<Button
-						compact
+					<AcceptButton
+						feature={item.change?.feature}
 						variant={footer ? "secondary" : "primary"}
-						icon="checkmark"
-						label="Accept"
 						{...deciding("accept", item.id)}
 					/>
 				) : null}
