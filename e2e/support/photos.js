@@ -17,3 +17,17 @@ export async function choosePhoto(page, scope = page) {
 /** The picture that `choosePhoto` picked is on screen, shrunk to the limit. */
 export const expectPhoto = (scope, label) =>
 	expect(scope.getByRole("img", { name: label })).toHaveJSProperty("naturalHeight", 1600);
+
+/** Holds up the next photo's encoding, as a slow phone would. Returns a way to let it finish. */
+export async function pauseResizing(page) {
+	await page.evaluate(() => {
+		const canvas = globalThis.HTMLCanvasElement.prototype;
+		const { toBlob } = canvas;
+		const resumed = new Promise((resolve) => (globalThis.resumeResizing = resolve));
+		canvas.toBlob = function (...call) {
+			canvas.toBlob = toBlob;
+			resumed.then(() => this.toBlob(...call));
+		};
+	});
+	return () => page.evaluate(() => globalThis.resumeResizing());
+}

@@ -2,7 +2,7 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import connection from "../../services/device/connection.js";
-import { sendSignOuts } from "../../src/stores/useSessionStore.js";
+import { sendFormerWork, sendSignOuts } from "../../src/stores/useSessionStore.js";
 import useSyncStore, { wakeSync } from "../../src/stores/useSyncStore.js";
 
 const TICK = 15_000;
@@ -11,6 +11,7 @@ const tick = () => useSyncStore.setState({ tick: Date.now() });
 function wake() {
 	wakeSync();
 	sendSignOuts();
+	sendFormerWork();
 }
 
 export function useSyncTriggers() {

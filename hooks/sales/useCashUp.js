@@ -1,12 +1,13 @@
 /** One day's cash-up at the current location. */
 import { useMemo, useState } from "react";
-import { cashUp } from "@awning/core/sales/cashUp.js";
+import { cashUp, whyCashDayIsClosed } from "@awning/core/sales/cashUp.js";
 import { taxByRate, tipsIn } from "@awning/core/reports/breakdowns.js";
 import { awaitsServer } from "@awning/core/records/awaitsServer.js";
+import { isOnDuty } from "@awning/core/team/rights.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { dayReportText } from "../../src/documents/dayReport.js";
 import { useAction } from "../forms/useAction.js";
-import { useBusiness, useIsOffline, useToday } from "../account/useBusiness.js";
+import { useBusiness, useIsOffline, useMember, useToday } from "../account/useBusiness.js";
 import { useFormat } from "../data/useFormat.js";
 import { useWholeHistory } from "../data/useHistory.js";
 import { useLocation } from "../account/useLocation.js";
@@ -36,8 +37,12 @@ export function useCashUp() {
 	const format = useFormat();
 	const caveat = useCaveat();
 	const { location, closedReason } = useLocation();
+	const member = useMember();
+	const today = useToday();
+	// A phone gets no figures for a place where its member has yet to start.
+	const hasAccess = isOnDuty(useRecords("event"), member, location.id, today);
 	// The day stays as it was opened, so a count that runs past the day's start lands where it began.
-	const [day, setDay] = useState(useToday());
+	const [day, setDay] = useState(today);
 	const filter = { locationId: location.id, from: day, to: day };
 	const tills = useWholeHistory("tillTotal", filter);
 	const entries = useWholeHistory("cashEntry", filter);
@@ -63,5 +68,18 @@ export function useCashUp() {
 		error: tills.error ?? entries.error,
 		retry: () => Promise.all([tills.retry(), entries.retry()]),
 	};
-	return { location, isOpen: !closedReason, day, setDay, figures, caveat, history, share };
+	const dayClosedReason = whyCashDayIsClosed(day, member, today);
+	const isOpen = !closedReason && !dayClosedReason;
+	return {
+		location,
+		hasAccess,
+		isOpen,
+		dayClosedReason,
+		day,
+		setDay,
+		figures,
+		caveat,
+		history,
+		share,
+	};
 }

@@ -1,10 +1,13 @@
 /** Someone who is no longer on a team still hands in the work and photos that their phone has for it. */
 import { LIMITS } from "@awning/core/base/limits.js";
 import { createHttp } from "../http.js";
+import { createQueue } from "../queue.js";
 import { accountPrefix, userPrefix } from "./accountPrefix.js";
 import { nextBatch, pushBatch } from "./exchange.js";
 import { openOutbox } from "./outbox.js";
 import { openPhotoQueue } from "./photoQueue.js";
+
+const inTurn = createQueue();
 
 async function businessesWithWork(storage, user) {
 	const prefix = userPrefix(user);
@@ -36,7 +39,7 @@ export async function handInFormerWork(phone, account) {
 	let sent = 0;
 	for (const businessId of await businessesWithWork(phone.storage, account)) {
 		if (businessId === account.businessId) continue;
-		sent += await handIn(phone, { ...account, businessId }).catch(() => 0);
+		sent += await inTurn(() => handIn(phone, { ...account, businessId })).catch(() => 0);
 	}
 	return sent;
 }

@@ -80,6 +80,7 @@ export function dayReportOf({ box, takings, rates, tips }, { money }) {
 
 export function dayReportText(cashUp, { business, location, day, at, caveat, format }) {
 	const { box, methods, sales, tax, tips, verdict } = dayReportOf(cashUp, format);
+	const { moved = "0" } = cashUp.entries.find(({ kind }) => kind === "count") ?? {};
 	const entries = cashUp.entries.filter(({ replaced }) => !replaced).reverse();
 	return ledgerText([
 		[`${business.name}, ${location.name}`, `Day report for ${fullDay(day)}`],
@@ -93,6 +94,7 @@ export function dayReportText(cashUp, { business, location, day, at, caveat, for
 			{ label: "Expected cash", value: format.money(cashUp.box.expected) },
 			{ label: "Counted", value: verdict ? format.money(cashUp.box.counted) : "not yet" },
 			verdict?.label,
+			!isZero(moved) && { label: "Since the count", value: format.money(moved) },
 		],
 		[
 			entries.length > 0 && "ENTRIES",

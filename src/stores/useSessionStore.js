@@ -9,12 +9,24 @@ import { isUnauthorized } from "../../services/http.js";
 import signOuts from "../../services/signOuts.js";
 import storage, { persistedAs } from "../../services/storage.js";
 import { withStorageId } from "../../services/sync/accountPrefix.js";
+import { handInFormerWork } from "../../services/sync/formerTeams.js";
 import { loadAccountStores } from "./accountStore.js";
 import { startPhotos, stopPhotos } from "./usePhotoStore.js";
 import useSyncStore, { startSync, stopSync, wakeSync } from "./useSyncStore.js";
+import { toast } from "./useToastStore.js";
 
 let services;
 let token = null;
+
+const thisPhone = () => ({ storage, files: services.files, baseUrl: services.apiUrl, token });
+
+/** Sends what the signed-in user left unsent for a team that has since removed them. */
+export async function sendFormerWork() {
+	const { account } = useSessionStore.getState();
+	if (!token || !account) return;
+	const sent = await handInFormerWork(thisPhone(), account);
+	if (sent > 0) toast("Your unsent work has gone to the owner of your former team.");
+}
 
 function createSession(set, get) {
 	async function enter(given, isNewBusiness = false) {
@@ -30,6 +42,7 @@ function createSession(set, get) {
 			await startSync(sender);
 		}
 		set({ account, isNewBusiness, isLoaded: true, notice: null });
+		sendFormerWork();
 	}
 
 	return {
@@ -86,9 +99,11 @@ function createSession(set, get) {
 		},
 
 		/** Follows a 401, which says so if the account or its business was deleted on another phone. */
-		async endWith({ message, details }) {
+		async endWith({ code, message, details }) {
 			const { account, clear } = get();
+			const phone = thisPhone();
 			await clear(message);
+			if (code === "removed") await handInFormerWork(phone, { ...account, businessId: null });
 			if (details.deleted) await eraseAccount(services, account, details.deleted);
 		},
 	};

@@ -44,9 +44,26 @@ function Day({ figures, location, onEdit }) {
 }
 
 export default function CashUpScreen() {
-	const { location, isOpen, day, setDay, figures, caveat, history, share } = useCashUp();
+	const {
+		location,
+		hasAccess,
+		isOpen,
+		dayClosedReason,
+		day,
+		setDay,
+		figures,
+		caveat,
+		history,
+		share,
+	} = useCashUp();
 	// A stored entry to correct, or just the kind of a new one.
 	const [entry, edit] = useState(null);
+	if (!hasAccess)
+		return (
+			<Screen>
+				<ClosedNotice />
+			</Screen>
+		);
 	const needsCount = isOpen && figures?.box.counted === null;
 	const footer = figures && (
 		<Row>
@@ -71,6 +88,7 @@ export default function CashUpScreen() {
 		<Screen spread footer={footer}>
 			<DaySwitcher day={day} onChange={setDay} />
 			<ClosedNotice />
+			{dayClosedReason ? <Notice icon="lock-closed-outline" message={dayClosedReason} /> : null}
 			{caveat && figures ? <Notice icon="cloud-offline-outline" message={caveat} /> : null}
 			{figures ? (
 				<Day figures={figures} location={location} onEdit={isOpen ? edit : null} />
