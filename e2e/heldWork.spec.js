@@ -9,7 +9,6 @@ import { button, expectBadge, goTo, row, signInAs, text } from "./support/screen
 import { addToCart, choice, sell } from "./support/selling.js";
 import { select } from "./support/stock.js";
 import { fillExpense } from "./support/supply.js";
-import { signOut } from "./support/team.js";
 
 async function placeOf(owner) {
 	const { business } = await owner.records();
@@ -39,8 +38,10 @@ test("a sale and an expense with slow photos, unsent at a sign-out before a remo
 	await tapWhileResizing(phone, "Record payment");
 	await fillExpense(phone, "80", "Transport");
 	await tapWhileResizing(phone, "Save");
+	await goTo(phone, "Sell");
 	await expectBadge(phone, "4 pending");
-	await signOut(phone);
+	await goTo(phone, "More", "Settings", "Sign out");
+	await button(phone.getByRole("dialog"), /^Sign out/).click();
 	await owner.http.delete(`/members/${ben.account.memberId}`);
 	await phone.context().setOffline(false);
 	await signInAs(phone, server, ben.account.email);

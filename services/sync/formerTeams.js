@@ -25,7 +25,7 @@ async function handIn({ storage, files, baseUrl, token }, account) {
 	await photos.attach(outbox.commands());
 	while (outbox.unanswered().length > 0) {
 		const batch = nextBatch(outbox.unanswered(), LIMITS.batchCommands);
-		await outbox.erase((await pushBatch(http, batch, {})).answered);
+		await outbox.erase((await pushBatch(http, batch)).answered);
 	}
 	await photos.flush();
 	return unsent;

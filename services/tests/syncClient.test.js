@@ -101,11 +101,10 @@ test("what the rules refuse is not stored", async () => {
 
 test("what the server refuses is undone, and shown with its reason until it is dismissed", async () => {
 	const phone = await createPhone();
-	const id = await phone.client.send("stock.adjust", {
+	const id = await phone.client.send("product.soldOut", {
 		locationId: "main",
-		itemId: "cup",
-		qtyDelta: 5,
-		reason: "received",
+		productId: "tea",
+		soldOut: true,
 	});
 	await phone.sell();
 	phone.server.change((draft) =>
@@ -120,6 +119,7 @@ test("what the server refuses is undone, and shown with its reason until it is d
 		["held", reason],
 	]);
 	assert.equal(phone.cups(), "10");
+	assert.deepEqual(phone.state().records.get("product", "tea").soldOutAt, []);
 	await phone.client.dismissSetbacks([id]);
 	await phone.restart();
 	assert.deepEqual(setbacks(), [["held", reason]]);
