@@ -48,7 +48,7 @@ test("a sale and an expense with slow photos, unsent at a sign-out before a remo
 	await expect(text(phone, /has gone to the owner of your former team/)).toBeVisible();
 
 	const page = await openPhone(owner);
-	await goTo(page, "Home", "Review held sales");
+	await goTo(page, "Home", "Review held work");
 	await expect(page.getByRole("group", { name: "Expense by Ben" })).toContainText(
 		/-\$80\.00.*Transport/,
 	);

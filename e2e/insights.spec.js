@@ -102,8 +102,8 @@ test("the Dashboard shows today at this stall, its goal and what needs the owner
 	const ben = await hire(server, owner);
 	const [type, sale] = saleAt(locationId, [bao(1)]);
 	await ben.push([ben.command(type, { ...sale, backdatedTo: Date.now() - DAY })]);
-	await button(page, "Review held sales").click();
-	await expect(page.getByRole("heading", { name: "Held sales" })).toBeVisible();
+	await button(page, "Review held work").click();
+	await expect(page.getByRole("heading", { name: "Held work" })).toBeVisible();
 
 	await goTo(page, "Home", /^Switch location/);
 	await page.getByRole("dialog").getByText("Pier").click();

@@ -106,7 +106,7 @@ test("the owner hears of a refund and a void that a removed member made", async 
 	const page = await openPhone(owner);
 	await expectDashboard(page, { sales: "$18.00" });
 	await expect(text(page, "2 changes are waiting for you")).toBeVisible();
-	await button(page, "Review held sales").click();
+	await button(page, "Review held work").click();
 	const [refund, cancel] = ["Refund · B1", "Void · B2"].map((title) =>
 		page.getByRole("group", { name: `${title} by Ben` }),
 	);

@@ -67,7 +67,7 @@ test("a helper joins by link, sells, loses a right and is removed with two sales
 	await expect(text(phone, "You are no longer on the team at Night Owl.")).toBeVisible();
 
 	await expectDashboard(owner, { sales: "$3.00" });
-	await button(owner, "Review held sales").click();
+	await button(owner, "Review held work").click();
 	const held = owner.getByRole("group", { name: / by Ben$/ });
 	await expect(held).toHaveText([/\$6\.00.*2 × Tea.*no longer on the team/, /\$3\.00.*1 × Tea/]);
 	await button(owner, "Accept all").click();
@@ -174,7 +174,7 @@ test("held sales are accepted and dismissed one by one, with their later changes
 		staff.command("order.method", { orderId: sales[0].id, payMethod: "bank" }),
 	]);
 	const page = await openPhone(stall);
-	await goTo(page, "Home", "Review held sales");
+	await goTo(page, "Home", "Review held work");
 	const [first, second] = ["B1", "B2"].map((number) =>
 		page.getByRole("group", { name: `${number} by Ben`, exact: true }),
 	);

@@ -13,7 +13,7 @@ import TaxScreen from "../../components/screens/sales/TaxScreen.jsx";
 export default [
 	{ name: "Staff", title: "Staff", component: StaffScreen, right: "owner" },
 	{ name: "Member", title: "Staff", component: MemberScreen, right: "owner" },
-	{ name: "HeldSales", title: "Held sales", component: HeldSalesScreen, right: "owner" },
+	{ name: "HeldSales", title: "Held work", component: HeldSalesScreen, right: "owner" },
 	{ name: "Locations", title: "Locations", component: LocationsScreen, right: "owner" },
 	{ name: "Location", title: "Location", component: LocationScreen, right: "owner" },
 	{

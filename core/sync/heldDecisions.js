@@ -42,22 +42,24 @@ export function dismissHeldSale(draft, id, now) {
 	draft.remove("heldSale", id);
 }
 
+/** Once its first command has applied, ends a hold and gives each later command to `settle`. */
+export function releaseHeld(draft, held, now, settle) {
+	const [first, ...later] = commandsOf(held);
+	draft.remove("heldSale", held.id);
+	const statuses = later.map((command) => settle(command).status);
+	const having = (status) => later.filter((command, index) => statuses[index] === status);
+	const verdict = { accepted: [first, ...having("applied")], dismissed: having("refused") };
+	putVerdict(draft, held.id, verdict, now);
+}
+
 /** Applies held work as it was made, then whichever of its later changes still apply. */
 export function acceptHeldSale(draft, id, now) {
 	const held = draft.need("heldSale", id);
-	const [first, ...later] = commandsOf(held);
+	const [first] = commandsOf(held);
 	const sender = { memberId: held.memberId, now, approved: true };
 	runCommand(draft, held.change ? first : vouchedFor(first), sender);
 	const { locationId } = held.change ?? draft.need("order", id);
 	if (locationId) draft.need("location", locationId);
-	draft.remove("heldSale", id);
-	const statuses = later.map((command) => settleCommand(draft, command, sender).status);
-	const having = (status) => later.filter((command, index) => statuses[index] === status);
-	putVerdict(
-		draft,
-		id,
-		{ accepted: [first, ...having("applied")], dismissed: having("refused") },
-		now,
-	);
+	releaseHeld(draft, held, now, (command) => settleCommand(draft, command, sender));
 	if (!held.change) keepOutOfQueue(draft, draft.need("order", id), now);
 }

@@ -7,6 +7,7 @@ import { SELL_COMMAND } from "../sales/commands/sell.js";
 import { isOwner } from "../team/rights.js";
 import { CALLS, NOTE_COMMAND } from "./calls.js";
 import { runCommand } from "./commands.js";
+import { releaseHeld } from "./heldDecisions.js";
 import { holdAnyway, settleCommand } from "./heldSales.js";
 import { commandsOf, readCommand } from "./heldSummaries.js";
 import { attachmentsOf } from "./photos.js";
@@ -83,19 +84,19 @@ export function retryRepeat(draft, { id, answeredAt }, now) {
 	const held = draft.get("heldSale", id);
 	if (!held) return;
 	const { memberId } = held;
-	const [first, ...later] = commandsOf(held);
+	const [first] = commandsOf(held);
 	const refusal = refusalOf(draft, () => {
 		requireRecords(draft, first.type, first.payload);
 		runCommand(draft, first, asFirstSent(memberId, answeredAt));
 	});
 	if (refusal) return;
-	draft.remove("heldSale", id);
 	draft.remove("waitingRepeat", id);
 	reportReturn(draft, first, { memberId, now });
-	for (const command of later) {
+	releaseHeld(draft, held, now, (command) => {
 		const proof = draft.get("waitingRepeat", command.id);
 		draft.remove("waitingRepeat", command.id);
-		if (proof) settleRepeat(draft, command, { memberId, now, answeredAt: proof.answeredAt });
-		else settleCommand(draft, command, { memberId, now, lastSyncAt: now });
-	}
+		return proof
+			? settleRepeat(draft, command, { memberId, now, answeredAt: proof.answeredAt })
+			: settleCommand(draft, command, { memberId, now, lastSyncAt: now });
+	});
 }

@@ -7,6 +7,7 @@ import { totalsOf } from "@awning/core/sales/charged.js";
 import { columnOf } from "@awning/core/stock/stock.js";
 import { orderFiguresOf, recountDays } from "../harness/recount.js";
 import { readStored } from "../harness/readStored.js";
+import { checkAuditLog, checkCounts, checkSetbacks } from "./keptWork.js";
 
 const idsOf = (records) => records.map(({ id }) => id).sort();
 
@@ -62,5 +63,8 @@ export async function checkOutcome(server, phones, confirmedSales, mayBeLost) {
 		sumFigures(stored.stockEntry.flatMap(inColumns)),
 	);
 	assert.deepEqual(orderFiguresOf(stored.dayTotal), recountDays(stored.order));
+	checkSetbacks(stored, phones);
+	checkCounts(stored);
+	checkAuditLog(stored);
 	return { orders: stored.order.length, held: stored.heldSale.length };
 }

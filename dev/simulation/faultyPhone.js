@@ -11,7 +11,8 @@ export class FaultyPhone {
 	isReliable = true;
 	isOffline = false;
 	wasFull = false;
-	madeIds = new Set();
+	/** The type of each command that it made, by id. */
+	madeTypes = new Map();
 	skew = 0;
 	writesUntilKill = Infinity;
 	/** Requests that are still on their way, long after the phone gave up on them. */
@@ -71,7 +72,7 @@ export class FaultyPhone {
 	hasGivenUp(id) {
 		const holdsIt = ([key, text]) =>
 			key.includes("/sent/") && text.includes(`{"command":{"id":"${id}"`);
-		return this.wasFull && this.madeIds.has(id) && ![...this.storage.values].some(holdsIt);
+		return this.wasFull && this.madeTypes.has(id) && ![...this.storage.values].some(holdsIt);
 	}
 
 	mend() {

@@ -7,7 +7,9 @@ import { commandRows } from "../../server/tests/support/commandRows.js";
 
 const AUDITED = ["void", "undoVoid", "refund", "undoRefund", "method"];
 
-async function checkRefusals(server, owner, typesById) {
+export async function checkRefusals(server, phones) {
+	const owner = phones[0].actor;
+	const typesById = new Map(phones.flatMap((phone) => [...phone.madeTypes]));
 	const { rows } = await server.context.pool.query(
 		`SELECT id FROM command_results
 		WHERE business_id = $1 AND status = 'refused' AND error->>'code' IN ('forbidden', 'plan')`,
@@ -21,7 +23,7 @@ async function checkRefusals(server, owner, typesById) {
 	assert.deepEqual(dropped, [], "money and stock are never refused for rights, plan or location");
 }
 
-function checkSetbacks(stored, phones) {
+export function checkSetbacks(stored, phones) {
 	const heldIds = new Set(stored.heldSale.flatMap(commandsOf).map(({ id }) => id));
 	const stale = phones
 		.flatMap((phone) => phone.state.setbacks.filter(({ command }) => !phone.hasGivenUp(command.id)))
@@ -29,7 +31,7 @@ function checkSetbacks(stored, phones) {
 	assert.deepEqual(stale, [], "a phone says Held only of what still waits for the owner");
 }
 
-function checkCounts(stored) {
+export function checkCounts(stored) {
 	for (const count of stored.cashEntry.filter(({ kind }) => kind === "count")) {
 		const later = stored.order
 			.filter(({ locationId, day }) => locationId === count.locationId && day === count.day)
@@ -40,7 +42,7 @@ function checkCounts(stored) {
 	}
 }
 
-function checkAuditLog(stored) {
+export function checkAuditLog(stored) {
 	const logged = new Set(
 		stored.auditEntry.map(({ action, memberId, at }) => `${action} ${memberId} ${at}`),
 	);
@@ -54,12 +56,4 @@ function checkAuditLog(stored) {
 		({ type, memberId, at }) => !logged.has(`${type} ${memberId} ${at}`),
 	);
 	assert.deepEqual(unlogged, [], "every change is in the audit log");
-}
-
-/** `typesById` has the type of each command that a phone made. */
-export async function checkKeptWork(server, stored, phones, typesById) {
-	await checkRefusals(server, phones[0].actor, typesById);
-	checkSetbacks(stored, phones);
-	checkCounts(stored);
-	checkAuditLog(stored);
 }

@@ -1,6 +1,6 @@
 /** Three real sync clients and the real server, through a seeded run of work and faults. */
 import { COMMANDS } from "@awning/core/sync/commands.js";
-import { HOUR, MINUTE } from "@awning/core/base/days.js";
+import { DAY, HOUR, MINUTE } from "@awning/core/base/days.js";
 import { SELL_COMMAND } from "@awning/core/sales/commands/sell.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
@@ -13,7 +13,9 @@ import { createRandom } from "../demo/random.js";
 import { startScratchServer } from "../server.js";
 import { checkOutcome } from "./checks.js";
 import { FaultyPhone } from "./faultyPhone.js";
+import { checkRefusals } from "./keptWork.js";
 import { payloadMakers } from "./payloads.js";
+import { tamper } from "./tampering.js";
 
 const STEPS = 250;
 const WEIGHTS = {
@@ -31,6 +33,7 @@ const WEIGHTS = {
 	rights: 1.5,
 	plan: 1,
 	accept: 1,
+	tamper: 0.8,
 	remove: 0.1,
 	dump: 0.8,
 	restore: 0.6,
@@ -53,13 +56,14 @@ async function playSeed(server, clock, seed) {
 	const rolledBack = new Set();
 	let restoreDump = null;
 
+	const payloadOn = (phone, type) =>
+		payloadMakers(phone.state.records, { random, now: phone.client.now(), newId })[type]();
+
 	async function command(phone, type) {
 		if (phone.isKilled || !phone.state.records.business) return;
-		const payload = payloadMakers(phone.state.records, { random, now: phone.client.now(), newId })[
-			type
-		]();
+		const payload = payloadOn(phone, type);
 		await phone.client.send(type, payload).then((id) => {
-			phone.madeIds.add(id);
+			phone.madeTypes.set(id, type);
 			if (type === SELL_COMMAND) confirmed.set(id, payload);
 		}, allowRefusal);
 	}
@@ -68,10 +72,13 @@ async function playSeed(server, clock, seed) {
 	clock.now += MINUTE;
 	const locationIds = [owner.locationId, await owner.addLocation("Second stall")];
 	await owner.apply(menuCommands(owner.locationId).map((step) => owner.command(...step)));
+	const inTwoDays = () => new Date(clock.now + 2 * DAY).toISOString().slice(0, 10);
 	const terms = (share) => ({
 		name: "Ben",
 		rights: Object.fromEntries(Object.keys(RIGHTS).map((right) => [right, chance(share)])),
-		assignments: locationIds.filter(() => chance(share)).map((locationId) => ({ locationId })),
+		assignments: locationIds
+			.filter(() => chance(share))
+			.map((locationId) => ({ locationId, from: chance(share) ? null : inTwoDays() })),
 	});
 	const actors = [
 		owner,
@@ -90,9 +97,10 @@ async function playSeed(server, clock, seed) {
 	}
 
 	const types = Object.keys(COMMANDS);
+	const anyType = () => types[between(0, types.length - 1)];
 	const moves = {
 		sell: (phone) => command(phone, SELL_COMMAND),
-		command: (phone) => command(phone, types[between(0, types.length - 1)]),
+		command: (phone) => command(phone, anyType()),
 		// More than a batch waits, so that one is sent ahead of the other's answer.
 		async rush(phone) {
 			for (let sold = 0; sold <= LIMITS.batchCommands; sold++) await command(phone, SELL_COMMAND);
@@ -119,6 +127,15 @@ async function playSeed(server, clock, seed) {
 		rights: () => owner.http.put(staffPath, terms(0.8)),
 		plan: () => owner.setPlan(weighted(PLAN_WEIGHTS)),
 		remove: () => owner.http.delete(staffPath),
+		async tamper() {
+			if (!phones[0].state.records.business) return;
+			const type = anyType();
+			await tamper(server, {
+				owner,
+				email: actors[2].account.email,
+				toBackdate: [type, payloadOn(phones[0], type)],
+			});
+		},
 		accept: () =>
 			owner.http.post("/held-sales/accept", {
 				ids: phones[0].state.records.all("heldSale").map(({ id }) => id),
@@ -142,6 +159,7 @@ async function playSeed(server, clock, seed) {
 		await phone.start();
 	}
 	const mayBeLost = [...rolledBack].filter((id) => phones.some((phone) => phone.hasGivenUp(id)));
+	await checkRefusals(server, phones);
 	return checkOutcome(server, remaining, confirmed, mayBeLost);
 }
 

@@ -5,7 +5,7 @@ import { isOnDuty } from "@awning/core/team/rights.js";
 import { signIn } from "../harness/actors.js";
 
 /** Each is a command's `[type, payload, createdAt]`, and none may apply. */
-function rewritesOf(records, { memberId, now, anyCommand }) {
+function rewritesOf(records, { memberId, now, toBackdate }) {
 	const today = businessDay(now, records.business);
 	const order = records.all("order").findLast(({ createdAt }) => createdAt < now - 2 * HOUR);
 	const entry = records
@@ -18,7 +18,7 @@ function rewritesOf(records, { memberId, now, anyCommand }) {
 		amount: 20,
 	});
 	return [
-		[...anyCommand(), now - 10 * DAY],
+		[...toBackdate, now - 10 * DAY],
 		order && [
 			"order.void",
 			{ orderId: order.id, reason: "Gone", made: false },
@@ -44,14 +44,14 @@ async function checkReach(staff, records, now) {
 	}
 }
 
-/** `anyCommand()` gives a `[type, payload]`. The owner dismisses whatever is held, so nothing lasts. */
-export async function tamper(server, { owner, email, anyCommand }) {
+/** `toBackdate` is any `[type, payload]`. The owner dismisses whatever is held, so nothing lasts. */
+export async function tamper(server, { owner, email, toBackdate }) {
 	const staff = await signIn(server, email);
 	const { memberId } = staff.account;
 	if (!memberId) return;
 	const now = server.context.now();
 	const records = await owner.records();
-	const rewrites = rewritesOf(records, { memberId, now, anyCommand });
+	const rewrites = rewritesOf(records, { memberId, now, toBackdate });
 	const results = await staff.push(rewrites.map((rewrite) => staff.command(...rewrite)));
 	const applied = rewrites.filter((rewrite, index) => results[index].status === "applied");
 	assert.deepEqual(applied, [], "staff can't rewrite the past");

@@ -50,7 +50,7 @@ export default async function tour(demo, visit, { server, openPhone }) {
 	await visit("cash-since-count", page);
 	await scrollTo(text(page, "Entries"));
 	await visit("cash-corrected", page);
-	await goTo(page, "Home", "Review held sales");
+	await goTo(page, "Home", "Review held work");
 	await visit("held-work", page);
 	await scrollTo(text(page, "Stock count by Ben"));
 	await visit("held-stock", page);

@@ -78,7 +78,7 @@ async function tourChanges(visit, { server, openPhone }) {
 	await button(page, "Add location").click();
 	await visit("upgrade", page);
 	await closeSheet(page);
-	await goTo(page, "Home", "Review held sales");
+	await goTo(page, "Home", "Review held work");
 	await visit("held-sales", page);
 }
 

@@ -48,7 +48,7 @@ export default function DashboardScreen({ navigation }) {
 					tone="warning"
 					title={`${heldWords(held)} ${held.length > 1 ? "are" : "is"} waiting for you`}
 					message="None of it counts in your figures until you accept it."
-					action={link("Review held sales", "HeldSales")}
+					action={link("Review held work", "HeldSales")}
 				/>
 			) : null}
 			{steps ? <FirstSteps steps={steps} /> : null}
