@@ -2,6 +2,7 @@
 import { businessDay } from "@awning/core/base/days.js";
 import { laterChanges } from "@awning/core/sync/heldSummaries.js";
 import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
+import { methodNames, paymentsOf } from "@awning/core/sales/payments.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { useBusiness } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
