@@ -92,6 +92,7 @@ export default function ItemSheet({
 					as={SelectField}
 					label="Unit"
 					options={UNIT_OPTIONS}
+					onChange={form.onUnit}
 				/>
 			</Row>
 			<Amounts control={control} isNew={!item} />

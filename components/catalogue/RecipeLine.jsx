@@ -11,8 +11,7 @@ const SteadyField = memo(FormField);
 
 function RecipeLine({ control, name, index, item, error, onRemove, ...figures }) {
 	const format = useFormat();
-	const { cost, share, circular } = figures;
-	const isFree = cost === "0";
+	const { cost, share, circular, isUncosted } = figures;
 	const costWords = [
 		cost && format.unitCost(cost),
 		share && `${format.percent(share)} of the cost`,
@@ -21,8 +20,10 @@ function RecipeLine({ control, name, index, item, error, onRemove, ...figures })
 		<FieldFrame error={circular ?? error}>
 			<ItemLineHead
 				item={item}
-				caption={isFree ? "This item has no cost yet" : dotted(costWords) || "How much goes in?"}
-				tone={isFree ? "accent" : "secondary"}
+				caption={
+					isUncosted ? "This item has no cost yet" : dotted(costWords) || "How much goes in?"
+				}
+				tone={isUncosted ? "accent" : "secondary"}
 				onRemove={() => onRemove(index)}
 			/>
 			<Stack gap="sm">

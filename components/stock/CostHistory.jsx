@@ -15,12 +15,12 @@ export default function CostHistory({ item }) {
 	const today = useToday();
 	const history = useCostHistory(item.id);
 	const records = useRecords("item");
-	const changes = history.records;
+	const changes = history.records.filter(({ unitCost }) => unitCost !== null);
 	const measure = BULK_UNITS[item.unit] ?? item.unit;
 	const priceOf = ({ unitCost }) => pricePer(item, unitCost, measure);
 	const say = (price) => `${format.unitCost(price)} / ${measure}`;
 	const causeOf = ({ itemId, bought, previous }) => {
-		if (previous === null) return "First cost";
+		if (previous === null && !bought) return "First cost";
 		if (itemId !== item.id) return `New cost of ${records.get("item", itemId).name}`;
 		if (bought?.elsewhere) return "Bought for another location";
 		return bought

@@ -3,25 +3,28 @@ import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { isNegative } from "@awning/core/base/decimal.js";
 import { blankable, parse, quantity } from "@awning/core/base/fields.js";
-import { countedTotal } from "@awning/core/stock/countDraft.js";
+import { countedTotal, partsToShow } from "@awning/core/stock/countDraft.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
 import { useCountLine } from "../../hooks/stock/useStockCount.js";
 import QuantityField from "../fields/QuantityField.jsx";
-import { Button, Card, FormField, LedgerRow, Row, Sheet } from "../ui/index.js";
+import { Button, Card, FormField, LedgerRow, Notice, Row, Sheet } from "../ui/index.js";
+import { describeMoved } from "./wording.js";
 
 const schema = z.object({ packCounts: z.array(blankable(quantity)), loose: blankable(quantity) });
 
 export default function CountLineSheet({ item, locationId, onClose }) {
 	const format = useFormat();
-	const { counted, expected, enter } = useCountLine(locationId, item.id);
-	function finish(total) {
-		enter(parse(blankable(quantity), total));
+	const { expected, moved, entered, enter } = useCountLine(locationId, item.id);
+	function finish(total, parts) {
+		enter({ counted: parse(blankable(quantity), total), parts });
 		onClose();
 	}
-	const first = { packCounts: item.packs.map(() => ""), loose: counted };
-	const { control, submit, dirty } = useSchemaForm(schema, first, (parts) =>
-		finish(countedTotal(item, parts)),
+	const { control, submit, dirty } = useSchemaForm(
+		schema,
+		partsToShow(item, entered),
+		(parts) => finish(countedTotal(item, parts), parts),
+		{ onUnchanged: onClose },
 	);
 	const { data: parts } = schema.safeParse(useWatch({ control }));
 	const total = parts && countedTotal(item, parts);
@@ -36,6 +39,12 @@ export default function CountLineSheet({ item, locationId, onClose }) {
 
 	return (
 		<Sheet title={item.name} dirty={dirty} onClose={onClose} footer={footer}>
+			{moved === "0" ? null : (
+				<Notice
+					title={describeMoved(format, item, entered, moved)}
+					message="Leave it as it is, or enter all that is there now."
+				/>
+			)}
 			{item.packs.map((pack, index) => (
 				<FormField
 					key={pack.name}
@@ -54,7 +63,10 @@ export default function CountLineSheet({ item, locationId, onClose }) {
 				label={item.packs.length > 0 ? "Loose" : "Counted"}
 			/>
 			<Card padding="md" gap="xs">
-				<LedgerRow label="Expected" value={format.qty(expected, item.unit)} />
+				<LedgerRow
+					label={moved === "0" ? "Expected" : "Expected now"}
+					value={format.qty(expected, item.unit)}
+				/>
 				<LedgerRow total label="Counted" value={total ? format.qty(total, item.unit) : "–"} />
 			</Card>
 		</Sheet>

@@ -2,20 +2,19 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
-import { likelyCount, varianceOf } from "@awning/core/stock/countDraft.js";
+import { likelyCount } from "@awning/core/stock/countDraft.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useCountLine } from "../../hooks/stock/useStockCount.js";
 import { useStyles } from "../../hooks/theme/useStyles.js";
 import { SectionLabel, Stepper, Text, Touchable } from "../ui/index.js";
-import { signed, varianceTone } from "./wording.js";
+import { describeMoved, signed, varianceTone } from "./wording.js";
 
 const STEPS = { g: "100", ml: "100" };
 
 function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
-	const { counted, expected, enter } = useCountLine(locationId, item.id);
-	const variance = counted && varianceOf({ counted, expected });
+	const { counted, expected, moved, variance, entered, enter } = useCountLine(locationId, item.id);
 	return (
 		<>
 			{isFirst ? (
@@ -35,11 +34,17 @@ function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 						{{ "": "Not counted", 0: "Matches" }[variance] ??
 							signed(variance, format.qty(variance, item.unit))}
 					</Text>
+					{moved === "0" ? null : (
+						<Text variant="caption" tone="secondary">
+							{describeMoved(format, item, entered, moved)}
+						</Text>
+					)}
 				</Touchable>
 				<Stepper
 					label={`${item.name} counted`}
 					value={counted}
-					onChange={enter}
+					unread={entered?.unread}
+					onChange={(figure, text) => enter(figure ? { counted: figure } : { unread: text })}
 					start={likelyCount(expected)}
 					step={STEPS[item.unit]}
 					edited={counted !== ""}

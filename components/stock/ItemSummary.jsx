@@ -14,7 +14,7 @@ export default function ItemSummary({ item, detail: { qty, unitCost, worth, leve
 	const format = useFormat();
 	const { location } = useLocation();
 	const amount = (value) => format.qty(value, item.unit);
-	const costOf = (measure) => format.money(pricePer(item, unitCost, measure));
+	const costOf = (measure) => (unitCost ? format.money(pricePer(item, unitCost, measure)) : "–");
 	return (
 		<>
 			<Card gap="md">
@@ -43,7 +43,7 @@ export default function ItemSummary({ item, detail: { qty, unitCost, worth, leve
 					{item.packs.map(({ name, qty: size }) => (
 						<LedgerRow key={name} label={`One ${name}`} hint={amount(size)} value={costOf(name)} />
 					))}
-					<LedgerRow label="Stock value" value={format.money(worth)} />
+					<LedgerRow label="Stock value" value={unitCost ? format.money(worth) : "–"} />
 					<LedgerRow
 						label="Low-stock level"
 						value={item.lowStockLevel === null ? "Not set" : amount(item.lowStockLevel)}

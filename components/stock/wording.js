@@ -8,8 +8,12 @@ export const signed = (change, text) => (isPositive(change) ? `+${text}` : text)
 
 export const varianceTone = (variance) => ["error", "text", "success"][compare(variance, 0) + 1];
 
+/** Why a half-done count's line no longer shows the figure that was `entered`. */
+export const describeMoved = (format, { unit }, entered, moved) =>
+	`You counted ${format.qty(entered.counted, unit)} at ${format.time(entered.at)}, and stock has moved by ${signed(moved, format.qty(moved, unit))} since.`;
+
 export const costEach = (format, unitCost, item) =>
-	unitCost === "0" ? "No cost yet" : costWords(format, item, unitCost);
+	unitCost === null ? "No cost yet" : costWords(format, item, unitCost);
 
 function nameOf({ type, reason }, place) {
 	if (type === "transferIn") return `Transfer from ${place}`;

@@ -56,7 +56,7 @@ function offsetAt(at, timeZone) {
 
 // Formatting a date is slow, and every command asks for its day.
 const formatEpochDay = remember((count) => new Date(count * DAY).toISOString().slice(0, 10));
-const dayOf = (utc) => formatEpochDay(Math.floor(utc / DAY));
+export const utcDay = (utc) => formatEpochDay(Math.floor(utc / DAY));
 const sinceMidnight = (time) => Number(time.slice(0, 2)) * HOUR + Number(time.slice(3)) * MINUTE;
 const wallTime = (at, { timeZone }) => at + offsetAt(at, timeZone);
 
@@ -70,7 +70,7 @@ export function isTimeZone(name) {
 
 /** The day that a moment counts towards: until the day start, it is still the night before. */
 export const businessDay = (at, business) =>
-	dayOf(wallTime(at, business) - sinceMidnight(business.dayStart));
+	utcDay(wallTime(at, business) - sinceMidnight(business.dayStart));
 
 export const hourOfDay = (at, business) => Math.floor((wallTime(at, business) % DAY) / HOUR);
 
@@ -86,7 +86,7 @@ export function momentOf({ date, time }, { timeZone }) {
 	return wall - offsetAt(wall - offsetAt(wall, timeZone), timeZone);
 }
 
-export const addDays = (day, count) => dayOf(Date.parse(day) + count * DAY);
+export const addDays = (day, count) => utcDay(Date.parse(day) + count * DAY);
 
 /** How many days `from` to `to` covers, both included. */
 export const countDays = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY + 1;

@@ -10,6 +10,8 @@ export const LIMITS = {
 	methodsOrRates: 20,
 	qrCharacters: 200_000,
 	countLines: 2000,
+	countDays: 31,
+	costReworkDays: 31,
 	recipeDepth: 10,
 	quantity: 1e9,
 	amount: 1e12,

@@ -11,49 +11,57 @@ import {
 	subtract,
 	sum,
 } from "../base/decimal.js";
+import { remember } from "../base/remember.js";
 import { optionsOf } from "./products.js";
 
 const COST_PLACES = 8;
+
+/** In one moment, typed costs come before purchases, and each goes by its id. */
+const tieKeyOf = ({ id, bought }) => `${bought?.purchaseId ?? ""} ${id}`;
+
+export const compareCostChanges = (a, b) => a.at - b.at || (tieKeyOf(a) < tieKeyOf(b) ? -1 : 1);
 
 /** A Map from each item's id to the first change in its cost after `at`. */
 function firstChangesAfter(records, at) {
 	const first = new Map();
 	for (const change of records.since("costChange", at + 1)) {
 		const known = first.get(change.itemId);
-		if (!known || change.at < known.at) first.set(change.itemId, change);
+		if (!known || compareCostChanges(change, known) < 0) first.set(change.itemId, change);
 	}
 	return first;
 }
 
 /**
  * A function from an item's id to its unit cost as of `at`, or now. An item with a recipe takes
- * its cost from it, through every level.
+ * its cost from it, through every level. What has no cost yet adds nothing, so to show a cost or a
+ * margin use the function's `inFull(itemId)`, which is then null.
  */
 export function unitCosts(records, at = Infinity) {
-	const known = new Map();
 	let changes;
 	function boughtCostOf(item) {
-		if (item.costAt <= at) return item.unitCost;
-		changes ??= firstChangesAfter(records, at);
-		const next = changes.get(item.id);
-		return next?.previous ?? next?.unitCost ?? item.unitCost;
+		const next = item.costAt > at && (changes ??= firstChangesAfter(records, at)).get(item.id);
+		if (!next) return item.unitCost;
+		// A first cost that was typed also serves for sales that are imported or backdated to before it.
+		return next.bought ? next.previous : (next.previous ?? next.unitCost);
 	}
-	function costOf(itemId) {
-		if (!known.has(itemId)) {
-			const recipe = records.get("recipe", itemId);
-			const item = records.get("item", itemId);
-			if (recipe) known.set(itemId, costRecipe(recipe, costOf).perItemCost);
-			else known.set(itemId, item ? boughtCostOf(item) : "0");
-		}
-		return known.get(itemId);
-	}
+	const costingOf = remember((itemId) => {
+		const recipe = records.get("recipe", itemId);
+		const item = records.get("item", itemId);
+		if (recipe) return costRecipe(recipe, costingOf);
+		const cost = item ? boughtCostOf(item) : null;
+		return { cost: cost ?? "0", isFull: cost !== null };
+	});
+	const costOf = (itemId) => costingOf(itemId).cost;
+	costOf.inFull = (itemId) => (costingOf(itemId).isFull ? costOf(itemId) : null);
 	return costOf;
 }
 
-function costRecipe(recipe, costOf) {
-	const lineCosts = recipe.lines.map(({ itemId, qty }) => multiply(qty, costOf(itemId)));
-	const batchCost = sum(lineCosts);
-	return { lineCosts, batchCost, perItemCost: divide(batchCost, recipe.yield) };
+function costRecipe({ lines, yield: made }, costingOf) {
+	const batchCost = sum(lines.map(({ itemId, qty }) => multiply(qty, costingOf(itemId).cost)));
+	return {
+		cost: divide(batchCost, made),
+		isFull: lines.every(({ itemId }) => costingOf(itemId).isFull),
+	};
 }
 
 /** The value of quantities of stock, given as `{ [itemId]: qty }`. */
@@ -97,8 +105,15 @@ export function stockUsedBy(records, { productId, variantId, options = [], qty }
 	return { uses, costed: Boolean(recipe || product?.itemId) };
 }
 
+/** The `cost` of a result of `stockUsedBy`. It is `costed` only if all that it uses has a cost. */
+export const costOfUse = ({ uses, costed }, costOf) => ({
+	cost: valueOf(uses, costOf),
+	costed: costed && Object.keys(uses).every((itemId) => costOf.inFull(itemId) !== null),
+});
+
 /** What one of a product, or of its variant, costs to make, or null when it has no cost yet. */
 export function productCost(records, { productId, variantId }, costOf = unitCosts(records)) {
-	const { uses, costed } = stockUsedBy(records, { productId, variantId, qty: 1 });
-	return costed ? valueOf(uses, costOf) : null;
+	const use = stockUsedBy(records, { productId, variantId, qty: 1 });
+	const { cost, costed } = costOfUse(use, costOf);
+	return costed ? cost : null;
 }

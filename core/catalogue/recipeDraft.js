@@ -29,7 +29,9 @@ export function recipeDraftOf(records, targetId) {
 }
 
 /**
- * Gives `{ lines: [{ cost, share, circular }], batchCost, cost, margin }`, where `cost` is for one.
+ * Gives `{ lines: [{ cost, share, circular, isUncosted }], batchCost, cost, margin }`, where `cost`
+ * is for one.
+ *
  * `madeItemId` is the item that the recipe makes, if it makes one, and `soldItemId` the finished
  * item that a product takes beside its recipe. Only saved recipes are followed, and those have no
  * cycle, so a draft with one can't loop.
@@ -39,16 +41,19 @@ export function costDraft(
 	recipe,
 	{ price = null, taxRateId, madeItemId, soldItemId } = {},
 ) {
-	const costOf = unitCosts(records);
+	const costOf = unitCosts(records).inFull;
 	const lines = recipe.lines.map(({ itemId, qty }) => {
 		const circular = madeItemId ? whyCircular(records, madeItemId, itemId) : null;
 		const used = circular ? null : typedQuantity(qty);
-		// A blank line is left out of the total, but with a wrong line there is no total.
+		const isUncosted = costOf(itemId) === null;
+		// A blank line is left out of the total, but with a wrong or uncosted one there is no total.
 		const isWrong = Boolean(circular) || (used === null && qty !== "");
-		return { circular, isWrong, cost: used && multiply(used, costOf(itemId)) };
+		const cost = used && !isUncosted ? multiply(used, costOf(itemId)) : null;
+		return { circular, isUncosted, cost, spoilsTotal: isWrong || (isUncosted && used !== null) };
 	});
 	const costs = lines.flatMap((line) => line.cost ?? []);
-	const batchCost = costs.length === 0 || lines.some((line) => line.isWrong) ? null : sum(costs);
+	const batchCost =
+		costs.length === 0 || lines.some((line) => line.spoilsTotal) ? null : sum(costs);
 	const made = typedQuantity(recipe.yield);
 	const parts = [
 		...(lines.length > 0 ? [batchCost && made && divide(batchCost, made)] : []),
@@ -59,6 +64,7 @@ export function costDraft(
 	return {
 		lines: lines.map((line) => ({
 			circular: line.circular,
+			isUncosted: line.isUncosted,
 			cost: line.cost,
 			share: line.cost && batchCost && percentOf(line.cost, batchCost),
 		})),

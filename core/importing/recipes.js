@@ -131,7 +131,7 @@ export function importRecipe(draft, match, context) {
 
 const costOfOne = (records, { item, product, variant }, costOf) =>
 	item
-		? costOf(item.id)
+		? costOf.inFull(item.id)
 		: productCost(records, { productId: product.id, variantId: variant?.id }, costOf);
 
 /**

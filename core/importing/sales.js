@@ -3,7 +3,7 @@
  * in the files, so that a name replaces its own figure and no other.
  */
 import { z } from "zod";
-import { stockUsedBy, unitCosts, valueOf } from "../catalogue/costing.js";
+import { costOfUse, stockUsedBy, unitCosts } from "../catalogue/costing.js";
 import { eachInSteps, finish, groupRows } from "./csv/steps.js";
 import { addDays, momentOf } from "../base/days.js";
 import { add, divide, isPositive, isZero, min, sum } from "../base/decimal.js";
@@ -185,8 +185,7 @@ export function importDay(draft, place, rows, today) {
 		) {
 			return { ...line, cost: earlier.cost, costed: earlier.costed };
 		}
-		const { uses, costed } = stockUsedBy(draft, { productId, variantId, qty });
-		return { ...line, cost: valueOf(uses, costOf), costed };
+		return { ...line, ...costOfUse(stockUsedBy(draft, { productId, variantId, qty }), costOf) };
 	}
 
 	const lines = linesKept(before, rows);

@@ -1,6 +1,7 @@
 /** Unsaved changes on top of a source of records. Commands read and write through a draft. */
 import { Refusal } from "../base/refusal.js";
 import { KINDS, timeOf, totalId } from "./kinds.js";
+import { isInSpan } from "./spans.js";
 import { Tally } from "./tally.js";
 
 export class Draft {
@@ -9,7 +10,7 @@ export class Draft {
 	undoLog = [];
 	additions = [];
 
-	/** `source` has `get`, `all` and `since`, as `Records` does. */
+	/** `source` has `get`, `all`, `since` and `within`, as `Records` does. */
 	constructor(source) {
 		this.source = source;
 	}
@@ -34,6 +35,15 @@ export class Draft {
 
 	since(kind, at) {
 		return this.overlay(kind, this.source.since(kind, at)).filter((record) => timeOf(record) >= at);
+	}
+
+	within(kind, span) {
+		const records = this.overlay(kind, this.source.within(kind, span));
+		return records.filter((record) => isInSpan(record, span));
+	}
+
+	unsaved(kind) {
+		return this.overlay(kind, []);
 	}
 
 	get business() {
@@ -69,6 +79,26 @@ export class Draft {
 			this.additions.length = additions;
 			throw error;
 		}
+	}
+
+	/** Returns `work`'s `result`, the `ids(kind)` that it wrote, and what each was `before(kind, id)`. */
+	watch(work) {
+		const start = this.undoLog.length;
+		const result = work();
+		const earlier = new Map();
+		for (const [table, id, record] of this.undoLog.slice(start).reverse()) {
+			if (!earlier.has(table)) earlier.set(table, new Map());
+			earlier.get(table).set(id, record);
+		}
+		const ofKind = (kind) => earlier.get(this.written[kind]);
+		return {
+			result,
+			ids: (kind) => [...(ofKind(kind)?.keys() ?? [])],
+			before: (kind, id) => {
+				const record = ofKind(kind).get(id);
+				return record === undefined ? this.source.get(kind, id) : (record ?? undefined);
+			},
+		};
 	}
 
 	/** What changed: a Map by id for each kind, with null for a removed record. */

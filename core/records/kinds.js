@@ -23,6 +23,7 @@ export const KINDS = {
 	stockTotal: { noun: "day", localDays: MONTH_DAYS },
 	cashEntry: { noun: "cash entry", localDays: MONTH_DAYS },
 	costChange: { noun: "cost change", localDays: MONTH_DAYS },
+	recipeChange: { noun: "recipe change", localDays: MONTH_DAYS },
 	expense: { noun: "expense", localDays: MONTH_DAYS },
 	purchase: { noun: "purchase", localDays: MONTH_DAYS },
 	production: { noun: "production run", localDays: MONTH_DAYS },

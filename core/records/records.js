@@ -1,5 +1,6 @@
 /** A business's records, read-only. A change makes a new set that shares what it left alone. */
 import { timeOf } from "./kinds.js";
+import { isInSpan } from "./spans.js";
 import { Table } from "./table.js";
 
 const EMPTY = new Table();
@@ -38,6 +39,15 @@ export class Records {
 
 	since(kind, at) {
 		return this.all(kind).filter((record) => timeOf(record) >= at);
+	}
+
+	within(kind, span) {
+		return this.all(kind).filter((record) => isInSpan(record, span));
+	}
+
+	/** Only a draft has records that the day totals don't include yet. */
+	unsaved() {
+		return [];
 	}
 
 	get business() {

@@ -1,7 +1,7 @@
 /** The sales that an event needs to cover its costs. */
 import { CURRENCIES } from "../base/currencies.js";
 import { add, divide, isPositive, max, multiply, roundUp, subtract, sum } from "../base/decimal.js";
-import { unitCosts, valueOf } from "../catalogue/costing.js";
+import { costOfUse, unitCosts } from "../catalogue/costing.js";
 import { basePriceAt, netPriceOf } from "../catalogue/products.js";
 import { costsOn, ownTotals } from "../events/marketCosts.js";
 import { summarize } from "./summary.js";
@@ -31,11 +31,12 @@ export function breakEvenSales(records, event, dayTotals, { sales, profit, expen
 /** One order of each of the `expected` products, as day totals, for a stall that has yet to sell. */
 function oneOfEach(records, { locationId }, expected) {
 	const costOf = unitCosts(records);
-	return expected.map(({ product, uses, costed }) => {
+	return expected.map(({ product, ...use }) => {
+		const { cost, costed } = costOfUse(use, costOf);
 		const { business } = records;
 		const sales = netPriceOf(product, basePriceAt(product, locationId, business), business);
 		return {
-			figures: { orders: 1, sales, cost: valueOf(uses, costOf), uncosted: costed ? 0 : sales },
+			figures: { orders: 1, sales, cost, uncosted: costed ? 0 : sales },
 		};
 	});
 }

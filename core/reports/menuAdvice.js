@@ -23,7 +23,7 @@ function risenItems(records, costChanges) {
 		const { itemId, previous, bought, day } = change;
 		if (!bought) cheapest.delete(itemId);
 		else if (
-			isPositive(previous) &&
+			isPositive(previous ?? 0) &&
 			compare(previous, cheapest.get(itemId)?.was ?? previous) <= 0
 		) {
 			cheapest.set(itemId, { item: records.get("item", itemId), was: previous, day });

@@ -23,7 +23,7 @@ export function recipeCostHistory(records, itemId) {
 		.filter((change) => materials.has(change.itemId))
 		.sort((a, b) => a.at - b.at)
 		.slice(-MOST_POINTS)
-		.map((change) => ({ ...change, unitCost: unitCosts(records, change.at)(itemId) }))
+		.map((change) => ({ ...change, unitCost: unitCosts(records, change.at).inFull(itemId) }))
 		.filter(({ unitCost }, index, all) => unitCost !== all[index - 1]?.unitCost)
 		.reverse();
 }

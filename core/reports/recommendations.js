@@ -2,6 +2,7 @@
 import { lastDays } from "../base/days.js";
 import { fallenMargins, slowProducts, thinBestSellers } from "./menuAdvice.js";
 import { repeatedWaste, runningOut } from "./stockAdvice.js";
+import { withShortfalls } from "./stockPeriod.js";
 import { unitsSold } from "../sales/unitsSold.js";
 
 export const ADVICE_DAYS = 31;
@@ -17,12 +18,13 @@ export function recommend(records, today, needs) {
 	const selling = recent("dayTotal").filter(({ figures }) => figures.orders || figures.imported);
 	const sellingDays = new Set(selling.map(({ day }) => day)).size;
 	const sold = unitsSold(recent("dayTotal"));
+	const stockTotals = withShortfalls(recent("stockTotal"), recent("production"));
 	const strongest = (findings) => findings?.slice(0, MOST_OF_A_KIND) ?? null;
 	return {
 		runningOut: runningOut(needs),
 		fallenMargin: strongest(fallenMargins(records, recent("costChange"), MOST_OF_A_KIND)),
 		thinMargin: strongest(thinBestSellers(records, sold)),
-		waste: strongest(repeatedWaste(records, recent("stockTotal"))),
+		waste: strongest(repeatedWaste(records, stockTotals)),
 		slow: strongest(slowProducts(records, sold, sellingDays)),
 	};
 }

@@ -1,16 +1,35 @@
 /** Where each item's stock came from and went over a run of days. */
 import { unitCosts } from "../catalogue/costing.js";
-import { multiply, subtract, sum } from "../base/decimal.js";
+import { multiply, negate, subtract, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
 import { shared } from "../records/derived.js";
 import { sumFigures } from "../records/tally.js";
-import { onHand } from "../stock/stock.js";
+import { shortfallOf } from "../stock/production.js";
+import { levelOf } from "../stock/ledger.js";
+import { roundQty } from "../stock/stock.js";
 
 const UNMOVED = { in: "0", sold: "0", used: "0", wasted: "0", moved: "0", variance: "0" };
 
 const columnsOf = (totals, itemId) =>
 	sumFigures(totals.map(({ figures }) => figures[itemId] ?? {}));
 const netOf = (columns) => sum(Object.values(columns));
+
+/**
+ * `stockTotal`s, and one more for each of the `runs` that fell short. What a batch failed to make
+ * was never in stock, so the ledger lacks it, but in a report it came in and was wasted.
+ */
+export const withShortfalls = (totals, runs) => [
+	...totals,
+	...runs
+		.filter((run) => !run.undone && shortfallOf(run) !== "0")
+		.map(({ day, itemId, ...run }) => ({
+			day,
+			figures: { [itemId]: { in: shortfallOf(run), wasted: negate(shortfallOf(run)) } },
+		})),
+];
+
+const rounded = (quantities) =>
+	Object.fromEntries(Object.entries(quantities).map(([key, qty]) => [key, roundQty(qty)]));
 
 /** The few items of a `stockTotal` that have waste or a variance, as `[itemId, columns]`. */
 export const lossesOf = shared(({ figures }) => {
@@ -32,7 +51,7 @@ export function stockPeriod(records, totals, { locationId, from, to }) {
 	const during = totals.filter(({ day }) => day >= from && day <= to);
 	const after = totals.filter(({ day }) => day > to);
 	function closingOf({ id }) {
-		const level = onHand(records, id, locationId);
+		const level = levelOf(records, id, locationId).qty;
 		return after.length > 0 ? subtract(level, netOf(columnsOf(after, id))) : level;
 	}
 	const hasMoved = ({ id }) => Object.keys(columnsOf(during, id)).length > 0;
@@ -45,11 +64,12 @@ export function stockPeriod(records, totals, { locationId, from, to }) {
 			records.business.currency,
 		);
 	return {
-		hasLine: (item) => closingOf(item) !== "0" || hasMoved(item),
+		hasLine: (item) => roundQty(closingOf(item)) !== "0" || hasMoved(item),
 		lineOf(item) {
 			const columns = columnsOf(during, item.id);
 			const closing = closingOf(item);
-			return { item, opening: subtract(closing, netOf(columns)), ...UNMOVED, ...columns, closing };
+			const opening = subtract(closing, netOf(columns));
+			return { item, ...rounded({ opening, ...UNMOVED, ...columns, closing }) };
 		},
 		wasted: valueOf("wasted"),
 		variance: valueOf("variance"),

@@ -7,11 +7,11 @@ import { descending } from "./ranking.js";
 
 /** Stock below zero is a gap in the records, not a debt, so it is worth nothing. */
 export const worthOf = (qty, unitCost, currency) =>
-	isPositive(qty) ? roundMoney(multiply(qty, unitCost), currency) : "0";
+	unitCost !== null && isPositive(qty) ? roundMoney(multiply(qty, unitCost), currency) : "0";
 
 /**
  * `lines` are `{ item, qty, unitCost, value }`, most valuable first. Archived items count while
- * they have stock. `belowZero` says how many items in use were left out.
+ * they have stock. `uncosted` and `belowZero` say how many items add nothing to the total.
  */
 export function stockValue(records, locationId) {
 	const costOf = unitCosts(records);
@@ -22,7 +22,7 @@ export function stockValue(records, locationId) {
 	const lines = levels
 		.filter(({ qty }) => qty > 0)
 		.map(({ item, qty }) => {
-			const unitCost = costOf(item.id);
+			const unitCost = costOf.inFull(item.id);
 			return { item, qty, unitCost, value: worthOf(qty, unitCost, currency) };
 		})
 		.sort((a, b) => descending(a.value, b.value));
@@ -35,6 +35,7 @@ export function stockValue(records, locationId) {
 		lines,
 		kinds,
 		total: totalOf(kinds),
+		uncosted: lines.filter(({ unitCost }) => unitCost === null).length,
 		belowZero: levels.filter(({ item, qty }) => !item.archived && qty < 0).length,
 	};
 }

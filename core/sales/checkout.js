@@ -1,11 +1,9 @@
 /** Taking a payment: the cash that is likely to be handed over, its change, and an earlier date. */
 import { CURRENCIES } from "../base/currencies.js";
-import { businessDay } from "../base/days.js";
 import { add, compare, divide, isPositive, multiply, roundUp, subtract } from "../base/decimal.js";
 import { amount } from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
-import { historyStart } from "../team/plans.js";
 import { mainPayment, moneyOf, paymentBy, sumOf } from "./payments.js";
 import { changeFrom } from "./pricing.js";
 
@@ -90,11 +88,3 @@ export function readCheckout({ earlier, method, received, tip, reference }, tota
 /** Why a sale can't be backdated to a moment, or null when it can. */
 export const whyNotBackdated = (moment, now) =>
 	moment > now ? "A sale can't be dated in the future." : null;
-
-/** A sale from before the plan's history could never be opened again, not even to void it. */
-export function whyTooFarBack(moment, business, today) {
-	const firstDay = historyStart(business, today);
-	return firstDay && businessDay(moment, business) < firstDay
-		? "That is before your plan's history begins. Choose a later date."
-		: null;
-}

@@ -24,7 +24,8 @@ export function tallyLines(draft, place, lines, sign = 1) {
 		const sales = salesOf(line);
 		const uncosted = costed ? "0" : sales;
 		const sold = { qty, sales, ...(weight && { weight: multiply(weight, qty) }) };
-		const product = { ...sold, cost, uncosted };
+		// A cost that is known only in part counts in COGS, but would skew its product's margin.
+		const product = { ...sold, cost: costed ? cost : "0", uncosted };
 		if (variantId) product.variants = { [variantId]: sold };
 		if (options.length > 0) {
 			product.options = Object.fromEntries(options.map((option) => [option.id, { qty }]));

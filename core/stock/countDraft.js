@@ -1,24 +1,41 @@
 /** A count while it is being taken. */
-import { levelAt } from "./stocktaking.js";
-import { max, round, subtract, sum } from "../base/decimal.js";
+import { businessDay } from "../base/days.js";
+import { add, max, round, subtract, sum } from "../base/decimal.js";
 import { totalId } from "../records/kinds.js";
-import { onHand } from "./stock.js";
+import { levelsAt } from "./pastLevels.js";
+import { onHand, roundQty } from "./stock.js";
 import { toItemUnit } from "../catalogue/units.js";
 
 // An unsaved count has no id yet. This one sorts after any that a saved count can have.
 const UNSAVED = "~";
+const COUNTED_PLACES = 3;
 
-/** What the books expect of an item: as of `at`, when its line was entered, or else now. */
-export function expectedOf(records, { itemId, locationId, at }) {
-	if (at === undefined) return onHand(records, itemId, locationId);
-	const line = { itemId, locationId, at, countId: UNSAVED };
-	return levelAt(records, records.since("stockEntry", at), line);
+/**
+ * A half-done count's `line` brought up to now: what is `expected`, and what was `counted` with all
+ * that has `moved` since it was entered. So a figure that is changed never starts from a stale one.
+ */
+export function lineAsOfNow(records, { itemId, locationId }, line) {
+	const expected = onHand(records, itemId, locationId);
+	if (!line?.counted) return { expected, counted: "", moved: "0", variance: "" };
+	const point = { at: line.at, countId: UNSAVED };
+	const [expectedThen] = levelsAt(records, [{ itemId, locationId, point }]);
+	const moved = subtract(expected, roundQty(expectedThen));
+	const variance = varianceOf({ counted: line.counted, expected: expectedThen });
+	return { expected, counted: max(add(line.counted, moved), 0), moved, variance };
 }
 
-/** Where a blank line's stepper starts: what is expected, to three places and never below 0. */
-export const likelyCount = (expected) => max(round(expected, 3), 0);
+/** The items of a half-done count whose lines were entered before today. */
+export const leftOverIds = (lines, business, today) =>
+	Object.keys(lines).filter((itemId) => businessDay(lines[itemId].at, business) < today);
 
-export const varianceOf = ({ counted, expected }) => subtract(counted, expected);
+/** Where a blank line's stepper starts: what is expected, to three places and never below 0. */
+export const likelyCount = (expected) => max(round(expected, COUNTED_PLACES), 0);
+
+/** Two thirds can only be counted as 0.667, which is no variance. */
+export function varianceOf({ counted, expected }) {
+	const variance = subtract(counted, expected);
+	return round(variance, COUNTED_PLACES) === "0" ? "0" : roundQty(variance);
+}
 
 /** `packCounts` follow the item's packs, and `loose` is in its own unit. Null when all are blank. */
 export function countedTotal(item, { packCounts, loose }) {
@@ -27,6 +44,15 @@ export function countedTotal(item, { packCounts, loose }) {
 	);
 	const parts = [...packed, loose].filter((qty) => qty !== null);
 	return parts.length > 0 ? sum(parts) : null;
+}
+
+/** A line's packs and loose stock as they were typed or, if they no longer add up, all as loose. */
+export function partsToShow(item, { counted = "", parts } = {}) {
+	const stillHold =
+		parts?.packCounts.length === item.packs.length && countedTotal(item, parts) === counted;
+	return stillHold
+		? { packCounts: parts.packCounts.map((qty) => qty ?? ""), loose: parts.loose ?? "" }
+		: { packCounts: item.packs.map(() => ""), loose: counted };
 }
 
 /** A new count is most likely the opening one until something has sold that day. */

@@ -7,6 +7,7 @@ import items from "./commands/items.js";
 import { divide, round } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { BULK_UNITS, measuresOf, pricePer, toItemUnit } from "../catalogue/units.js";
+import { isConvertible } from "./unitChange.js";
 
 const PRICE_PLACES = 6;
 const BLANK = { name: "", kind: "ingredient", unit: "pc", packs: [], lowStockLevel: null };
@@ -52,6 +53,20 @@ export function measurable({ unit, packs }) {
 
 const isMeasureOf = (item, { measure }) => !measure || measuresOf(item).includes(measure);
 
+/** The quantities of a form whose unit has just changed `from` another: 25,000 g is still that. */
+export function quantitiesAfterUnitChange({ unit, price, ...typed }, from) {
+	function keep({ qty, measure }) {
+		const meant = measure ?? (qty !== "" && isConvertible(from, unit) ? from : null);
+		return { qty, measure: meant === unit ? null : meant };
+	}
+	return {
+		packs: typed.packs.map((pack) => ({ ...pack, qty: keep(pack.qty) })),
+		per: price ? keep(typed.per) : typed.per,
+		lowStockLevel: keep(typed.lowStockLevel),
+		opening: keep(typed.opening),
+	};
+}
+
 function convert(typed, context) {
 	const item = measurable(typed);
 	function quantityAt(path, quantity) {
@@ -80,7 +95,7 @@ export const itemFormSchema = z.preprocess(
 	}),
 );
 
-export const unitCostOf = ({ price, per }) => divide(price ?? 0, per);
+export const unitCostOf = ({ price, per }) => price && divide(price, per);
 
 /**
  * The `item.save` payload for parsed `values`. A cost that is as the form `first` showed it is left
@@ -96,6 +111,7 @@ export function itemPayload(values, { first, locationId }) {
 	return {
 		...details,
 		unitCost: unitCost === shown ? null : unitCost,
+		...(unitCost === null && shown !== null && { clearsCost: true }),
 		opening: opening === null ? null : { locationId, qty: opening },
 	};
 }

@@ -2,18 +2,22 @@
  * The append-only stock ledger. A level is always its sum, and also the latest count plus later
  * movements, in whatever order they arrive.
  */
-import { businessDay } from "../base/days.js";
+import { businessDay, DAY } from "../base/days.js";
 import { add, negate } from "../base/decimal.js";
 import { levelId } from "../records/kinds.js";
+import { LAST_DAY, latestDayOf, spanSince } from "../records/spans.js";
 import { columnOf, countedLineOf } from "./stock.js";
 
-/** Orders points in the ledger: by time, then other movements before counts, then by count. */
-export const comparePoints = (a, b) =>
-	a.at - b.at || Number(a.countId > b.countId) - Number(a.countId < b.countId);
+const compareIds = (a, b) => Number(a > b) - Number(a < b);
 
-export const pointOf = (entry) => ({
-	at: entry.at,
-	countId: entry.type === "count" ? entry.refId : "",
+/** Orders points in the ledger by time. In one moment, purchases and then counts come last, by id. */
+export const comparePoints = (a, b) =>
+	a.at - b.at || compareIds(a.countId, b.countId) || compareIds(a.purchaseId, b.purchaseId);
+
+export const pointOf = ({ at, type, refId }) => ({
+	at,
+	countId: type === "count" ? refId : "",
+	purchaseId: type === "purchase" ? refId : "",
 });
 
 export function levelOf(draft, itemId, locationId) {
@@ -79,18 +83,29 @@ function append(draft, fields) {
 	return levels;
 }
 
-/** The first count of a level after a point in the ledger, which must be before its `lastCount`. */
-export function nextCount(draft, after, { itemId, locationId, lastCount }) {
-	const [point = lastCount] = draft
-		.since("stockCount", after.at)
+/** Of these counts' lines for a level, the first after a point, as `{ at, countId, before }`. */
+function firstLineAfter(counts, after, { itemId, locationId }) {
+	return counts
 		.filter((count) => count.locationId === locationId)
 		.flatMap((count) => {
 			const line = countedLineOf(count, itemId);
-			return line ? [{ at: line.at, countId: count.id }] : [];
+			return line ? [{ at: line.at, countId: count.id, before: line.before }] : [];
 		})
-		.filter((candidate) => comparePoints(after, candidate) < 0)
-		.sort(comparePoints);
-	return point;
+		.filter((line) => comparePoints(after, line) < 0)
+		.sort(comparePoints)[0];
+}
+
+/**
+ * The first count of a level after a point in the ledger, which must be before its `lastCount`.
+ * It is nearly always in the following week, which saves reading every count since.
+ */
+export function nextCount(draft, after, level) {
+	const firstUntil = (day) =>
+		firstLineAfter(draft.within("stockCount", spanSince(after.at, day)), after, level);
+	const near = firstUntil(latestDayOf(after.at + 7 * DAY));
+	const isFirst = near && (!near.before || comparePoints(near.before, after) <= 0);
+	const { at, countId } = isFirst ? near : (firstUntil(LAST_DAY) ?? level.lastCount);
+	return { at, countId };
 }
 
 /** Adds `changesTo(line)` to an item's line of a count, unless the count is too old to be here. */

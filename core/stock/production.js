@@ -1,7 +1,8 @@
 /** What making batches of an item takes and should give. */
 import { unitCosts, valueOf } from "../catalogue/costing.js";
-import { max, multiply, subtract } from "../base/decimal.js";
-import { positiveQuantity } from "../base/fields.js";
+import { divide, max, multiply, subtract } from "../base/decimal.js";
+import { positiveQuantity, quantity } from "../base/fields.js";
+import { withRecipesAt } from "../catalogue/recipeHistory.js";
 import { ITEM_KINDS, onHand } from "./stock.js";
 
 export const MADE_KINDS = Object.keys(ITEM_KINDS).filter((kind) => ITEM_KINDS[kind].isMade);
@@ -9,30 +10,50 @@ export const MADE_KINDS = Object.keys(ITEM_KINDS).filter((kind) => ITEM_KINDS[ki
 export const shortfallOf = ({ expectedQty, qtyMade = expectedQty }) =>
 	max(subtract(expectedQty, qtyMade), 0);
 
+/** The recipe that a saved run was made by, or null if it had none. */
+function recipeOfRun({ materials, expectedQty, batches }) {
+	const lines = Object.entries(materials).map(([itemId, qty]) => ({
+		itemId,
+		qty: divide(qty, batches),
+	}));
+	return lines.length > 0 ? { yield: divide(expectedQty, batches), lines } : null;
+}
+
+/**
+ * The recipe for a run that is dated `at` and was `enteredAt`. An edit keeps that of the `old` run,
+ * whatever has happened to the recipe since.
+ */
+export const recipeForRun = (records, itemId, { at, enteredAt, old }) =>
+	old?.itemId === itemId
+		? recipeOfRun(old)
+		: withRecipesAt(records, at, enteredAt).get("recipe", itemId);
+
 /**
  * The `materials` (`{ [itemId]: qty }`), their `cost`, the `expectedQty`, and the value of any
  * shortfall as `waste`. An item with no recipe is expected to give just what was made.
  */
-export function planProduction(records, { itemId, batches, qtyMade }, costOf = unitCosts(records)) {
-	const recipe = records.get("recipe", itemId);
-	if (!recipe) return { materials: {}, cost: "0", expectedQty: qtyMade ?? batches, waste: "0" };
+export function planProduction(records, { itemId, batches, qtyMade }, timing) {
+	const recipe = recipeForRun(records, itemId, timing);
+	if (!recipe) return { materials: {}, cost: "0", expectedQty: qtyMade, waste: "0" };
 	const materials = Object.fromEntries(
 		recipe.lines.map((line) => [line.itemId, multiply(line.qty, batches)]),
 	);
+	const { at, enteredAt } = timing;
+	const cost = valueOf(materials, unitCosts(withRecipesAt(records, at, enteredAt), at));
 	const expectedQty = multiply(recipe.yield, batches);
-	const waste = valueOf({ [itemId]: shortfallOf({ expectedQty, qtyMade }) }, costOf);
-	return { materials, cost: valueOf(materials, costOf), expectedQty, waste };
+	const lost = { [itemId]: shortfallOf({ expectedQty, qtyMade }) };
+	return { materials, cost, expectedQty, waste: valueOf(lost, () => divide(cost, expectedQty)) };
 }
 
 /**
  * The plan of a run as it is typed, with its `shortfall` and its `needs`, each
  * `{ item, needed, held, short }`. It is null without a recipe or a usable batch count.
  */
-export function previewProduction(records, { itemId, locationId, ...typed }) {
+export function previewProduction(records, { itemId, locationId, ...typed }, timing) {
 	const { data: batches } = positiveQuantity.safeParse(typed.batches);
-	const { data: qtyMade } = positiveQuantity.safeParse(typed.qtyMade);
-	if (!batches || !records.get("recipe", itemId)) return null;
-	const plan = planProduction(records, { itemId, batches, qtyMade });
+	const { data: qtyMade } = quantity.safeParse(typed.qtyMade);
+	if (!batches || !recipeForRun(records, itemId, timing)) return null;
+	const plan = planProduction(records, { itemId, batches, qtyMade }, timing);
 	const needs = Object.entries(plan.materials).map(([id, needed]) => {
 		const held = onHand(records, id, locationId);
 		const short = max(subtract(needed, max(held, 0)), 0);

@@ -1,5 +1,5 @@
 /** The vocabulary of stock, and what is on hand. */
-import { compare, isNegative, negate, sum } from "../base/decimal.js";
+import { compare, isNegative, negate, round, sum } from "../base/decimal.js";
 import { levelId } from "../records/kinds.js";
 
 export const ITEM_KINDS = {
@@ -70,17 +70,25 @@ export function transferOf({ entry, itemId, qtyDelta }) {
 export const columnOf = ({ type, reason }) =>
 	MOVEMENT_TYPES[type].column ?? ADJUST_REASONS[reason].column;
 
+/**
+ * A sixth is 0.166666666667 in the ledger, and six of them are a hair over 1. The ledger keeps every
+ * digit, so that its sums don't depend on their order, and whatever reads a sum rounds the hair off.
+ */
+export const roundQty = (qty) => round(qty, 6);
+
 /** A ledger entry holds the movements of one action. This lists them, one for each item. */
 export const movementsOf = ({ lines, ...entry }) =>
-	Object.entries(lines).map(([itemId, qtyDelta]) => ({
-		...entry,
-		id: `${entry.id}/${itemId}`,
-		itemId,
-		qtyDelta,
-	}));
+	Object.entries(lines)
+		.filter(([, qtyDelta]) => entry.type !== "count" || roundQty(qtyDelta) !== "0")
+		.map(([itemId, qtyDelta]) => ({
+			...entry,
+			id: `${entry.id}/${itemId}`,
+			itemId,
+			qtyDelta,
+		}));
 
 export const onHand = (records, itemId, locationId) =>
-	records.get("level", levelId(itemId, locationId))?.qty ?? "0";
+	roundQty(records.get("level", levelId(itemId, locationId))?.qty ?? "0");
 
 export const onHandEverywhere = (records, itemId) =>
 	sum(records.all("location").map((location) => onHand(records, itemId, location.id)));

@@ -3,33 +3,10 @@
  * `lastCount` and each line the count `before` it, so that a removal needn't search old history.
  */
 import { businessDay } from "../base/days.js";
-import { subtract, sum } from "../base/decimal.js";
-import {
-	changeCountLine,
-	comparePoints,
-	levelOf,
-	nextCount,
-	pointOf,
-	postEntry,
-} from "./ledger.js";
+import { subtract } from "../base/decimal.js";
+import { changeCountLine, comparePoints, levelOf, nextCount, postEntry } from "./ledger.js";
+import { levelsAt } from "./pastLevels.js";
 import { countedLineOf } from "./stock.js";
-
-/** What the books held at a count's `{ at, countId }`. `entries` include all that came after it. */
-export function levelAt(records, entries, { itemId, locationId, ...point }) {
-	const movedSince = entries
-		.filter((entry) => entry.locationId === locationId && itemId in entry.lines)
-		.filter((entry) => comparePoints(pointOf(entry), point) > 0)
-		.map((entry) => entry.lines[itemId]);
-	return subtract(levelOf(records, itemId, locationId).qty, sum(movedSince));
-}
-
-function entriesByItem(entries) {
-	const byItem = {};
-	for (const entry of entries) {
-		for (const itemId in entry.lines) (byItem[itemId] ??= []).push(entry);
-	}
-	return byItem;
-}
 
 /** Every movement of a line is dated as the line is. */
 function postLine(draft, count, { itemId, at }, { id, reason, memberId, qtyDelta }) {
@@ -66,13 +43,16 @@ function relink(draft, count, { itemId, at }, target) {
 /** Fixes each line's level as of its own time, and returns the lines with what was `expected`. */
 export function postCount(draft, count) {
 	const { id, locationId, memberId, lines } = count;
-	const startedAt = Math.min(...lines.map((line) => line.at));
-	const entries = entriesByItem(draft.since("stockEntry", startedAt));
+	const shelves = lines.map(({ itemId, at }) => ({
+		itemId,
+		locationId,
+		point: { at, countId: id },
+	}));
+	const levels = levelsAt(draft, shelves);
 	return lines.map((line, index) => {
-		const { itemId, counted, at } = line;
-		const point = { at, countId: id };
-		const expected = levelAt(draft, entries[itemId] ?? [], { itemId, locationId, ...point });
-		const qtyDelta = subtract(counted, expected);
+		const { point } = shelves[index];
+		const expected = levels[index];
+		const qtyDelta = subtract(line.counted, expected);
 		postLine(draft, count, line, { id: `${id}:${index}`, memberId, qtyDelta });
 		return { ...line, expected, before: relink(draft, count, line, point) };
 	});

@@ -13,6 +13,8 @@ import { readSave } from "../records/edits.js";
 import { requirePricesPayableIn } from "../catalogue/currencyChange.js";
 import { requireRight, whyClosed, whyReadOnly, whyTooEarly } from "../team/rights.js";
 import calls from "./calls.js";
+import { keepRecipeHistory } from "../catalogue/recipeHistory.js";
+import { reworkCosts } from "../stock/costRework.js";
 import cash from "../sales/commands/cash.js";
 import checkoutSettings from "../sales/commands/checkoutSettings.js";
 import events from "../events/commands/events.js";
@@ -115,5 +117,9 @@ export function runCommand(draft, command, { memberId, now, lastSyncAt, approved
 	if (!approved) authorize(draft, definition, payload, context, lastSyncAt);
 	else if (definition.feature) requireFeature(business, definition.feature);
 	if (isNew) definition.checkNew?.(draft, payload, context);
-	draft.attempt(() => definition.apply(draft, payload, context));
+	draft.attempt(() => {
+		const written = draft.watch(() => definition.apply(draft, payload, context));
+		keepRecipeHistory(draft, written, context);
+		reworkCosts(draft, written, now);
+	});
 }

@@ -54,6 +54,7 @@ const STAFF_VIEW = {
 	expense: { rights: ["expenses"] },
 	item: { rights: ["inventory"] },
 	recipe: { rights: ["inventory"] },
+	recipeChange: { rights: ["inventory"] },
 	level: { rights: ["inventory"], ahead: true },
 	costChange: {
 		rights: ["inventory"],

@@ -1,5 +1,5 @@
 /** The four plans: what each allows, for the screens and the server alike. */
-import { lastDays } from "../base/days.js";
+import { businessDay, lastDays } from "../base/days.js";
 import { Refusal } from "../base/refusal.js";
 
 export const FREE_HISTORY_DAYS = 31;
@@ -81,3 +81,11 @@ export function requireFeature(business, feature) {
 /** The first day of history that the plan shows, or null when it shows all of it. */
 export const historyStart = (business, today) =>
 	hasFeature(business, "fullHistory") ? null : lastDays(FREE_HISTORY_DAYS, today).from;
+
+/** A record from before the plan's history could never be opened again, not even to undo it. */
+export function whyTooFarBack(moment, business, today) {
+	const firstDay = historyStart(business, today);
+	return firstDay && businessDay(moment, business) < firstDay
+		? "That is before your plan's history begins. Choose a later date."
+		: null;
+}

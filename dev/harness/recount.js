@@ -31,7 +31,7 @@ function* postLine(id, line, { qty, sales, tax = 0, cost }) {
 	const product = [id, "products", line.productId];
 	for (const [key, amount] of Object.entries({ sales, cost, uncosted: line.costed ? 0 : sales })) {
 		yield [[id, key], amount];
-		yield [[...product, key], amount];
+		if (line.costed || key !== "cost") yield [[...product, key], amount];
 	}
 	yield [[...product, "qty"], qty];
 	if (line.taxRate) {

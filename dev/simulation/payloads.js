@@ -114,6 +114,7 @@ export function payloadMakers(records, { random, now, newId }) {
 			unitCost: amount(),
 			opening: { locationId, qty: amount() },
 		}),
+		"item.cost": () => ({ itemId, unitCost: sometimes(amount()) }),
 		"item.archive": () => ({ itemId, archived: chance(0.5) }),
 		"item.perishable": () => ({ itemId, perishable: chance(0.5) }),
 		"recipe.save": () => ({
@@ -176,16 +177,18 @@ export function payloadMakers(records, { random, now, newId }) {
 		"stock.countKind": () => ({ id: any("stockCount").id, kind: pick(["opening", "closing"]) }),
 		"purchase.record": () => ({
 			replaces: sometimes(pick(records.all("purchase"))?.id),
+			backdatedTo: sometimes(now - between(1, 100) * HOUR),
 			locationId,
 			lines: some(() => ({ itemId: any("item").id, qty: amount(), total: amount() })),
 		}),
 		"purchase.undo": () => ({ id: any("purchase").id }),
 		"production.record": () => ({
 			replaces: sometimes(pick(records.all("production"))?.id),
+			backdatedTo: sometimes(now - between(1, 100) * HOUR),
 			locationId,
 			itemId: "bun",
 			batches: between(1, 2),
-			qtyMade: between(40, 100),
+			qtyMade: chance(0.1) ? 0 : between(40, 100),
 		}),
 		"production.undo": () => ({ id: any("production").id }),
 		"expense.save": () => ({

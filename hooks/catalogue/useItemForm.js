@@ -1,6 +1,11 @@
 /** The form that adds or edits an item. */
-import { useState } from "react";
-import { itemFormSchema, itemFormValues, itemPayload } from "@awning/core/stock/itemForm.js";
+import { useRef, useState } from "react";
+import {
+	itemFormSchema,
+	itemFormValues,
+	itemPayload,
+	quantitiesAfterUnitChange,
+} from "@awning/core/stock/itemForm.js";
 import { newId } from "../../services/device/ids.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { useFormat } from "../data/useFormat.js";
@@ -15,9 +20,16 @@ export function useItemForm(known, onSaved) {
 		const values = itemFormValues({ id: newId(), ...known });
 		return { ...values, price: values.price && format.typed(values.price) };
 	});
-	return useSchemaForm(itemFormSchema, first, async (values) => {
+	const form = useSchemaForm(itemFormSchema, first, async (values) => {
 		const payload = itemPayload(values, { first, locationId: location.id });
 		await send("item.save", payload);
 		onSaved(payload);
 	});
+	const lastUnit = useRef(first.unit);
+	function onUnit(unit) {
+		const quantities = quantitiesAfterUnitChange(form.getValues(), lastUnit.current);
+		for (const [name, value] of Object.entries(quantities)) form.setValue(name, value);
+		lastUnit.current = unit;
+	}
+	return { ...form, onUnit };
 }

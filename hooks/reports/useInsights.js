@@ -52,6 +52,7 @@ const ADVICE_KINDS = [
 	"dayTotal",
 	"stockTotal",
 	"costChange",
+	"production",
 ];
 
 /**

@@ -1,8 +1,8 @@
 /** A cart being paid: its payment, proof and date, and what stops it. */
 import { useState } from "react";
-import { whyNotBackdated, whyTooFarBack } from "@awning/core/sales/checkout.js";
+import { whyNotBackdated } from "@awning/core/sales/checkout.js";
+import { whyTooFarBack, historyStart } from "@awning/core/team/plans.js";
 import { momentOf, wallClock } from "@awning/core/base/days.js";
-import { historyStart } from "@awning/core/team/plans.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { useBusiness, useCan, useToday } from "../account/useBusiness.js";
 import { useAfterPhoto } from "../forms/useAfterPhoto.js";

@@ -6,8 +6,8 @@ import { useAll, useRecords } from "../data/useRecords.js";
 
 export const useSortedItems = () => inNameOrder(useAll("item"));
 
-/** A function from an item's id to its unit cost now, which is its recipe's if it has one. */
+/** A function from an item's id to its unit cost now: its recipe's if it has one, or null for none. */
 export function useUnitCosts() {
 	const records = useRecords("item", "recipe");
-	return useMemo(() => unitCosts(records), [records]);
+	return useMemo(() => unitCosts(records).inFull, [records]);
 }

@@ -2,7 +2,7 @@
 import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { COMMANDS } from "@awning/core/sync/commands.js";
-import { previewProduction } from "@awning/core/stock/production.js";
+import { previewProduction, recipeForRun } from "@awning/core/stock/production.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { showFailure } from "../forms/useAction.js";
@@ -14,20 +14,28 @@ const { schema } = COMMANDS["production.record"];
 
 /** `like` is an earlier run to start from, or to replace if `isEdit`. `onSaved` gets the new id. */
 export function useProductionForm({ locationId, like, isEdit, onSaved }) {
-	const records = useRecords("item", "recipe", "level");
+	const records = useRecords("item", "recipe", "level", "recipeChange", "costChange");
 	const format = useFormat();
 	const isTypedOver = useRef(Boolean(isEdit) && like.qtyMade !== like.expectedQty);
-	const expectedOf = (run) => previewProduction(records, run)?.expectedQty;
+	const old = isEdit ? like : null;
+	const timingOf = (run) => ({
+		at: run.backdatedTo ?? old?.at ?? Infinity,
+		enteredAt: Infinity,
+		old,
+	});
+	const previewOf = (run) => previewProduction(records, run, timingOf(run));
+	const expectedOf = (run) => previewOf(run)?.expectedQty;
 	const [first] = useState(() => {
 		if (isEdit) {
 			const { id, itemId, batches, qtyMade } = like;
-			return { locationId, itemId, batches, qtyMade, replaces: id };
+			return { locationId, itemId, batches, qtyMade, backdatedTo: null, replaces: id };
 		}
 		const isInUse = records.get("item", like?.itemId)?.archived === false;
 		const start = {
 			locationId,
 			itemId: isInUse ? like.itemId : null,
 			batches: like?.batches ?? "1",
+			backdatedTo: null,
 		};
 		return { ...start, qtyMade: expectedOf(start) ?? like?.qtyMade ?? "" };
 	});
@@ -37,6 +45,7 @@ export function useProductionForm({ locationId, like, isEdit, onSaved }) {
 		const { name, unit } = records.get("item", run.itemId);
 		const undo = () => send("production.undo", { id }).catch(showFailure);
 		if (isEdit) toast("Run changed");
+		else if (run.qtyMade === "0") toast(`${name} recorded as lost`, { undo });
 		else toast(`Made ${format.qty(run.qtyMade, unit)} of ${name}`, { undo });
 		onSaved(id);
 	}
@@ -54,8 +63,8 @@ export function useProductionForm({ locationId, like, isEdit, onSaved }) {
 	return {
 		...form,
 		item: records.get("item", typed.itemId),
-		recipe: records.get("recipe", typed.itemId),
-		preview: previewProduction(records, typed),
+		recipe: recipeForRun(records, typed.itemId, timingOf(typed)),
+		preview: previewOf(typed),
 		onItem() {
 			isTypedOver.current = false;
 			setValue("batches", "1", { shouldValidate: true });

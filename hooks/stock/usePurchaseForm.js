@@ -18,6 +18,7 @@ export function usePurchaseForm({ locationId, like, isEdit, onSaved }) {
 	const first = {
 		locationId,
 		replaces: isEdit ? like.id : null,
+		backdatedTo: null,
 		supplier: like?.supplier ?? "",
 		lines: (like?.lines ?? [])
 			.filter(({ itemId }) => isOffered(records.get("item", itemId)))
@@ -34,6 +35,7 @@ export function usePurchaseForm({ locationId, like, isEdit, onSaved }) {
 	const { control } = form;
 	const { fields, append, remove } = useFieldArray({ control, name: "lines" });
 	const { total, newCosts } = previewPurchase(records, useWatch({ control, name: "lines" }));
+	const isEarlier = useWatch({ control, name: "backdatedTo" }) !== null;
 	const fault = form.formState.errors.lines;
 
 	return {
@@ -43,8 +45,8 @@ export function usePurchaseForm({ locationId, like, isEdit, onSaved }) {
 			id,
 			item: records.get("item", itemId),
 			hasRecipe: Boolean(records.get("recipe", itemId)),
-			// Today's stock and cost already include a purchase that is being edited.
-			newCost: isEdit ? undefined : newCosts[itemId],
+			// Today's stock and cost say nothing of an earlier purchase's average.
+			newCost: isEdit || isEarlier ? undefined : newCosts[itemId],
 		})),
 		linesError: (fault?.root ?? fault)?.message,
 		removeLine: remove,

@@ -1,12 +1,15 @@
 /** Taking a count at this location. */
 import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
-import { expectedOf, likelyCountKind } from "@awning/core/stock/countDraft.js";
+import { leftOverIds, likelyCountKind, lineAsOfNow } from "@awning/core/stock/countDraft.js";
 import useCountStore from "../../src/stores/useCountStore.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "../forms/useAction.js";
-import { useToday } from "../account/useBusiness.js";
+import { useBusiness, useToday } from "../account/useBusiness.js";
 import { useSortedItems } from "./useItems.js";
 import { useLocation } from "../account/useLocation.js";
 import { useNameSearch } from "../data/useNameSearch.js";
@@ -37,14 +40,16 @@ export function useCountRows(locationId) {
 	return { query, setQuery, rows };
 }
 
-/** One item's line. `counted` is "" while it is blank. */
+/** One item's line as of now, and what was `entered`. `counted` is "" while it is blank. */
 export function useCountLine(locationId, itemId) {
-	const line = useCountStore(({ counts }) => counts[locationId]?.lines[itemId]);
+	const entered = useCountStore(({ counts }) => counts[locationId]?.lines[itemId]);
 	const enter = useCountStore((state) => state.enter);
 	return {
-		counted: line?.counted ?? "",
-		expected: useSynced(({ records }) => expectedOf(records, { itemId, locationId, at: line?.at })),
-		enter: (counted) => enter(locationId, itemId, counted),
+		...useSynced(
+			useShallow(({ records }) => lineAsOfNow(records, { itemId, locationId }, entered)),
+		),
+		entered,
+		enter: (line) => enter(locationId, itemId, line),
 	};
 }
 
@@ -61,6 +66,45 @@ export function useCountKind(locationId) {
 	return { kind: chosen ?? likely, setKind: (kind) => setKind(locationId, kind) };
 }
 
+const linesToSave = (entered, itemIds) =>
+	itemIds.map((itemId) => ({ itemId, counted: entered[itemId].counted, at: entered[itemId].at }));
+
+/** The items whose lines were left unsaved on an earlier day. They never join today's count. */
+export function useLeftOverIds(locationId) {
+	const business = useBusiness();
+	const today = useToday();
+	return useCountStore(
+		useShallow(({ counts }) => leftOverIds(counts[locationId]?.lines ?? {}, business, today)),
+	);
+}
+
+/** Saves those lines as a count of their own, or discards them. */
+export function useLeftOverCount(locationId, itemIds) {
+	const records = useRecords("item");
+	const { counts, clear } = useCountStore();
+	const { kind, lines: entered } = counts[locationId];
+	const lines = linesToSave(
+		entered,
+		itemIds.filter((id) => entered[id]?.counted && records.get("item", id)),
+	);
+	const [save, isSaving] = useAction(async () => {
+		await send("stock.count", { locationId, kind: kind ?? "closing", lines });
+		clear(locationId, itemIds);
+		toast("Earlier count saved");
+	});
+	async function discard() {
+		const question = {
+			title: "Discard the earlier count?",
+			message: "What you counted then is cleared. Your stock doesn't change.",
+			action: "Discard the count",
+			danger: true,
+		};
+		if (await confirm(question)) clear(locationId, itemIds);
+	}
+	const startedAt = Math.min(...Object.values(entered).map(({ at }) => at));
+	return { size: lines.length, startedAt, save, isSaving, discard };
+}
+
 /** The count as a whole. `save(onSaved)` hands on the saved count's id. */
 export function useCountDraft(locationId) {
 	const records = useRecords("item");
@@ -70,7 +114,12 @@ export function useCountDraft(locationId) {
 	const itemIds = Object.keys(entered).filter((itemId) => records.get("item", itemId));
 
 	const [save, isSaving] = useAction(async (onSaved) => {
-		const lines = itemIds.map((itemId) => ({ itemId, ...entered[itemId] }));
+		const unreadId = itemIds.find((itemId) => entered[itemId].unread);
+		if (unreadId) {
+			const { name } = records.get("item", unreadId);
+			throw new Refusal("invalid", `Check the figure for ${name} before you save.`);
+		}
+		const lines = linesToSave(entered, itemIds);
 		const id = await send("stock.count", { locationId, kind, lines });
 		clear(locationId);
 		onSaved(id);

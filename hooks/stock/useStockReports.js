@@ -1,7 +1,7 @@
 /** The figures behind the stock reports at this location. */
 import { useMemo } from "react";
 import { countResult } from "@awning/core/reports/countResult.js";
-import { stockPeriod } from "@awning/core/reports/stockPeriod.js";
+import { stockPeriod, withShortfalls } from "@awning/core/reports/stockPeriod.js";
 import { stockValue } from "@awning/core/reports/stockValue.js";
 import { inNameOrder } from "../../utils/format.js";
 import { useBusiness } from "../account/useBusiness.js";
@@ -25,12 +25,14 @@ export function useStockValue() {
 export function useStockPeriod({ from, to }) {
 	const records = useRecords("item", "recipe", "level");
 	const { id: locationId } = useLocation().location;
-	const history = useWholeHistory("stockTotal", { locationId, from });
-	const totals = history.records;
-	const report = useMemo(
-		() => totals && stockPeriod(records, totals, { locationId, from, to }),
-		[records, totals, locationId, from, to],
-	);
+	const totals = useWholeHistory("stockTotal", { locationId, from });
+	const runs = useWholeHistory("production", { locationId, from, to });
+	const report = useMemo(() => {
+		if (!totals.records || !runs.records) return null;
+		const moved = withShortfalls(totals.records, runs.records);
+		return stockPeriod(records, moved, { locationId, from, to });
+	}, [records, totals.records, runs.records, locationId, from, to]);
+	const history = totals.records && !runs.records ? runs : totals;
 	const items = useMemo(
 		() => (report ? inNameOrder(records.all("item")).filter(report.hasLine) : []),
 		[records, report],

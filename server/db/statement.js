@@ -1,5 +1,5 @@
 /** Builds one SQL statement for one business, whose id is always `$1`. */
-import { TABLES } from "./tables.js";
+import { asTimestamp, TABLES } from "./tables.js";
 
 const MOST_PREPARED = 200;
 const names = new Map();
@@ -61,6 +61,16 @@ export class Statement {
 	recordsById(kind, ids) {
 		const forEach = `unnest(${this.bind(ids)}::text[]) wanted, LATERAL`;
 		return this.records(kind, ["id = wanted"], "LIMIT 1", forEach);
+	}
+
+	/** Looks each span of history up by itself, so that nothing between two of them is read. */
+	recordsWithin(kind, spans) {
+		const forEach = `json_to_recordset(${this.bind(JSON.stringify(spans))})
+			span("from" date, "to" date, at bigint), LATERAL`;
+		const conditions = ['day BETWEEN span."from" AND span."to"'];
+		const { soldAt, at: time = soldAt } = TABLES[kind].columns;
+		if (time) conditions.push(`t.${time} >= ${asTimestamp("coalesce(span.at, 0)")}`);
+		return this.records(kind, conditions, "OFFSET 0", forEach);
 	}
 
 	/** Evaluates named expressions together, so that they see the database at one instant. */

@@ -2,12 +2,11 @@
  * A business's records as `core` reads them, loaded as they are asked for. A read of something not
  * yet loaded is noted as a miss: the caller loads the misses and runs its work again.
  */
-import { DAY } from "@awning/core/base/days.js";
 import { LIMITS, megabytes } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
-import { isHistory, KINDS, timeOf } from "@awning/core/records/kinds.js";
+import { isHistory, KINDS } from "@awning/core/records/kinds.js";
+import { isInSpan, spanCovers, spanSince } from "@awning/core/records/spans.js";
 import { Statement } from "./statement.js";
-import { asTimestamp, TABLES } from "./tables.js";
 
 // Work that keeps coming back for more of the catalogue is quicker with all of that kind.
 const LOADS_BEFORE_WHOLE = 3;
@@ -21,24 +20,23 @@ export const changeTooLarge = () =>
 class Shelf {
 	records = new Map();
 	isWhole = false;
-	loadedSince = Infinity;
+	spans = [];
 	loads = 0;
 	usage = null;
 }
 
 const isCatalogue = (kind) => kind in KINDS && !isHistory(kind) && kind !== "heldSale";
 
-function readOf(statement, kind, { whole, since, ids }) {
+function readOf(statement, kind, { whole, spans, ids }) {
 	if (whole) return statement.records(kind);
-	if (since === undefined) return statement.recordsById(kind, [...ids]);
-	// The day narrows the search to an index. No zone or day start puts it further back than this.
-	const earliestDay = new Date(since - 2 * DAY).toISOString().slice(0, 10);
-	const { soldAt, at } = TABLES[kind].columns;
-	return statement.records(kind, [
-		statement.fromDay(earliestDay),
-		`${soldAt ?? at} >= ${asTimestamp(statement.bind(since))}`,
-	]);
+	if (spans.length > 0) return statement.recordsWithin(kind, spans);
+	return statement.recordsById(kind, [...ids]);
 }
+
+const anyCovers = (spans, span) => spans.some((other) => spanCovers(other, span));
+
+const withSpan = (spans, span) =>
+	anyCovers(spans, span) ? spans : [...spans.filter((other) => !spanCovers(span, other)), span];
 
 export class StoredRecords {
 	shelves = {};
@@ -65,9 +63,16 @@ export class StoredRecords {
 	}
 
 	since(kind, at) {
+		return this.within(kind, spanSince(at));
+	}
+
+	within(kind, span) {
 		const shelf = this.shelf(kind);
-		if (at < shelf.loadedSince) this.miss(kind).since = Math.min(at, this.miss(kind).since ?? at);
-		return [...shelf.records.values()].filter((record) => record && timeOf(record) >= at);
+		if (!anyCovers(shelf.spans, span)) {
+			const miss = this.miss(kind);
+			miss.spans = withSpan(miss.spans, span);
+		}
+		return [...shelf.records.values()].filter((record) => record && isInSpan(record, span));
 	}
 
 	/** How many `records` of a kind the business has, and their `bytes`. */
@@ -101,7 +106,7 @@ export class StoredRecords {
 			const shelf = this.shelf(kind);
 			shelf.loads += 1;
 			if (miss.whole) shelf.isWhole = true;
-			else if (miss.since !== undefined) shelf.loadedSince = miss.since;
+			else if (miss.spans.length > 0) shelf.spans = miss.spans.reduce(withSpan, shelf.spans);
 			else for (const id of miss.ids) shelf.records.set(id, null);
 			for (const record of JSON.parse(loaded[kind])) shelf.records.set(record.id, record);
 		}
@@ -119,7 +124,7 @@ export class StoredRecords {
 	}
 
 	miss(kind) {
-		if (!this.misses.has(kind)) this.misses.set(kind, { ids: new Set() });
+		if (!this.misses.has(kind)) this.misses.set(kind, { ids: new Set(), spans: [] });
 		return this.misses.get(kind);
 	}
 }

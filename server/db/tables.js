@@ -65,7 +65,7 @@ export const TABLES = {
 		json: "editedAt packs",
 		numeric: "unitCost lowStockLevel",
 		time: "costAt",
-		boolean: "archived perishable",
+		boolean: "archived perishable isFree",
 	}),
 	product: table("products", {
 		text: "name category itemId taxRateId",
@@ -119,6 +119,12 @@ export const TABLES = {
 		time: "at",
 		date: "day",
 	}),
+	recipeChange: table("recipe_changes", {
+		text: "kind targetId",
+		json: "before",
+		time: "at",
+		date: "day",
+	}),
 	expense: table("expenses", {
 		text: "locationId category note supplier receiptPhotoId memberId eventId",
 		json: "editedAt",
@@ -127,7 +133,7 @@ export const TABLES = {
 		date: "day",
 	}),
 	purchase: table("purchases", {
-		text: "locationId supplier memberId",
+		text: "locationId supplier memberId replacedById",
 		json: "lines",
 		numeric: "total",
 		boolean: "undone",
@@ -135,7 +141,7 @@ export const TABLES = {
 		date: "day",
 	}),
 	production: table("productions", {
-		text: "locationId itemId memberId",
+		text: "locationId itemId memberId replacedById",
 		numeric: "batches qtyMade expectedQty cost waste",
 		json: "materials",
 		boolean: "deducted undone",

@@ -3,7 +3,10 @@ import { copyById } from "@awning/core/records/copyById.js";
 import { createAccountStore } from "./accountStore.js";
 import { now } from "./useSyncStore.js";
 
-/** A count is `{ kind, lines }`, with `{ counted, at }` by item id. A blank item has no line. */
+/**
+ * A count is `{ kind, lines }`, with `{ counted, at }` by item id. A blank item has no line. A line
+ * may also have the `parts` that it was typed in or, in place of a figure, text that is `unread`.
+ */
 export default createAccountStore("counts", (set) => {
 	const change = (locationId, edit) =>
 		set(({ counts }) => {
@@ -13,13 +16,18 @@ export default createAccountStore("counts", (set) => {
 	return {
 		counts: {},
 		setKind: (locationId, kind) => change(locationId, () => ({ kind })),
-		enter: (locationId, itemId, counted) =>
+		enter: (locationId, itemId, line) =>
 			change(locationId, (count) => {
 				const lines = copyById(count.lines);
 				delete lines[itemId];
-				if (counted) lines[itemId] = { counted, at: now() };
+				if (line.counted || line.unread) lines[itemId] = { ...line, at: now() };
 				return { lines };
 			}),
-		clear: (locationId) => change(locationId, () => ({ kind: null, lines: {} })),
+		clear: (locationId, itemIds) =>
+			change(locationId, (count) => {
+				const lines = itemIds ? copyById(count.lines) : {};
+				for (const itemId of itemIds ?? []) delete lines[itemId];
+				return { kind: null, lines };
+			}),
 	};
 });

@@ -6,7 +6,7 @@ import { Sheet, Stack } from "../../ui/index.js";
 import AmountToPay from "../payment/AmountToPay.jsx";
 import PaymentFields from "../payment/PaymentFields.jsx";
 import PaymentOutcome from "../payment/PaymentOutcome.jsx";
-import BackdateFields from "./BackdateFields.jsx";
+import BackdateFields from "../../fields/BackdateFields.jsx";
 import CartTaxes from "./CartTaxes.jsx";
 import CustomerFields from "./CustomerFields.jsx";
 import OrderDiscount from "./OrderDiscount.jsx";
@@ -35,7 +35,13 @@ export default function CheckoutSheet({ till, cart, onClose }) {
 				/>
 			) : null}
 			<CustomerFields till={till} customer={cart.customer} note={cart.note} />
-			{backdating ? <BackdateFields {...backdating} /> : null}
+			{backdating ? (
+				<BackdateFields
+					{...backdating}
+					label="Backdate this sale"
+					hint="For a sale that was made earlier"
+				/>
+			) : null}
 		</Sheet>
 	);
 }

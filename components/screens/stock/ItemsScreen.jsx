@@ -10,6 +10,7 @@ import ItemRow from "../../stock/ItemRow.jsx";
 import LowStockLink from "../../stock/LowStockLink.jsx";
 import NoItems from "../../stock/NoItems.jsx";
 import StockShortcuts from "../../stock/StockShortcuts.jsx";
+import ZeroCostReview from "../../stock/ZeroCostReview.jsx";
 import { Button, List, Row, Screen, SearchField, Segments, Stack } from "../../ui/index.js";
 
 export default function ItemsScreen() {
@@ -29,6 +30,7 @@ export default function ItemsScreen() {
 			<ClosedNotice />
 			<StockShortcuts />
 			<LowStockLink />
+			<ZeroCostReview />
 			<Row>
 				<SearchField grow label="Search items" value={list.query} onChange={list.setQuery} />
 				<Button icon="add" label="Add" aria-label="Add item" onPress={() => setAdding(true)} />

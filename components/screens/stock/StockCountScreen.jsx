@@ -3,13 +3,19 @@ import { useLayoutEffect, useState } from "react";
 import { COUNT_KINDS } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
-import { useCountDraft, useCountKind, useCountRows } from "../../../hooks/stock/useStockCount.js";
+import {
+	useCountDraft,
+	useCountKind,
+	useCountRows,
+	useLeftOverIds,
+} from "../../../hooks/stock/useStockCount.js";
 import { toast } from "../../../src/stores/useToastStore.js";
 import { plural } from "../../../utils/format.js";
 import { tableOptions } from "../../../utils/options.js";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
 import CountLineSheet from "../../stock/CountLineSheet.jsx";
 import CountRow from "../../stock/CountRow.jsx";
+import LeftOverCount from "../../stock/LeftOverCount.jsx";
 import {
 	Button,
 	EmptyState,
@@ -63,6 +69,8 @@ function SaveBar({ locationId, isClosed, onSaved }) {
 export default function StockCountScreen({ navigation }) {
 	const { location, closedReason } = useLocation();
 	const { query, setQuery, rows } = useCountRows(location.id);
+	const leftOverIds = useLeftOverIds(location.id);
+	const isClosed = Boolean(closedReason);
 	const [opened, setOpened] = useState(null);
 	useLayoutEffect(() => {
 		navigation.setOptions({
@@ -71,6 +79,10 @@ export default function StockCountScreen({ navigation }) {
 			),
 		});
 	}, [navigation]);
+
+	if (leftOverIds.length > 0) {
+		return <LeftOverCount locationId={location.id} itemIds={leftOverIds} isClosed={isClosed} />;
+	}
 
 	function showResult(id) {
 		toast("Count saved");
@@ -96,9 +108,7 @@ export default function StockCountScreen({ navigation }) {
 			message="Add your ingredients and packaging in the Stock tab first."
 		/>
 	);
-	const footer = (
-		<SaveBar locationId={location.id} isClosed={Boolean(closedReason)} onSaved={showResult} />
-	);
+	const footer = <SaveBar locationId={location.id} isClosed={isClosed} onSaved={showResult} />;
 	const hasItems = rows.length > 0 || query !== "";
 
 	return (

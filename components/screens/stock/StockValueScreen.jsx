@@ -21,7 +21,7 @@ import {
 export default function StockValueScreen({ navigation }) {
 	const format = useFormat();
 	const { location } = useLocation();
-	const { lines, kinds, total, belowZero } = useStockValue();
+	const { lines, kinds, total, uncosted, belowZero } = useStockValue();
 	const header = (
 		<Stack gap="md">
 			<Card gap="md">
@@ -40,6 +40,11 @@ export default function StockValueScreen({ navigation }) {
 					))}
 				</Stack>
 			</Card>
+			{uncosted > 0 ? (
+				<Notice
+					message={`${plural(uncosted, "item has", "items have")} no cost yet, so your stock is worth more than this.`}
+				/>
+			) : null}
 			{belowZero > 0 ? (
 				<Notice
 					tone="warning"

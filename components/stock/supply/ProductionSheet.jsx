@@ -10,11 +10,12 @@ import LockedFeature from "../../notices/LockedFeature.jsx";
 import QuantityField from "../../fields/QuantityField.jsx";
 import { FormField, FormSheet, Notice, Row, Stack, Stepper, Text } from "../../ui/index.js";
 import MaterialNeeds from "./MaterialNeeds.jsx";
+import WhenField from "./WhenField.jsx";
 
 function yieldHint({ expectedQty, shortfall, waste }, { unit }, format) {
 	const expected = `Should make ${format.qty(expectedQty, unit)}.`;
 	return shortfall === "0"
-		? `${expected} Enter what you really got.`
+		? `${expected} Enter what you really got, or 0 if it was all lost.`
 		: `${expected} ${format.qty(shortfall, unit)} short is ${format.money(waste)} of waste.`;
 }
 
@@ -94,6 +95,12 @@ export default function ProductionSheet({ like, isEdit, onSaved, onClose }) {
 				/>
 			) : null}
 			{preview && !isEdit ? <MaterialNeeds preview={preview} deducts={deduction.allowed} /> : null}
+			<FormField
+				control={control}
+				name="backdatedTo"
+				as={WhenField}
+				edited={isEdit ? like : null}
+			/>
 		</FormSheet>
 	);
 }

@@ -5,9 +5,10 @@ import { UNKNOWN_ITEM } from "../../../constants/unknownItem.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { ListRow, Pill, Text } from "../../ui/index.js";
-import { UNDONE_LOOK } from "./wording.js";
+import { undoneLook } from "./wording.js";
 
-function PurchaseRow({ record: { id, supplier, lines, total, undone } }) {
+function PurchaseRow({ record: purchase }) {
+	const { id, supplier, lines, total, undone } = purchase;
 	const navigation = useNavigation();
 	const format = useFormat();
 	const records = useRecords("item");
@@ -21,7 +22,7 @@ function PurchaseRow({ record: { id, supplier, lines, total, undone } }) {
 			<Text variant="caption" tone="secondary" lines={2}>
 				{names.join(", ")}
 			</Text>
-			{undone ? <Pill {...UNDONE_LOOK} /> : null}
+			{undone ? <Pill {...undoneLook(purchase)} /> : null}
 		</ListRow>
 	);
 }

@@ -8,6 +8,7 @@ import ItemField from "../../catalogue/ItemField.jsx";
 import SupplierField from "../../fields/SupplierField.jsx";
 import { Button, FormField, LedgerRow, Sheet } from "../../ui/index.js";
 import PurchaseLineFields from "./PurchaseLineFields.jsx";
+import WhenField from "./WhenField.jsx";
 
 export default function PurchaseSheet({ like, isEdit, onSaved, onClose }) {
 	const format = useFormat();
@@ -56,6 +57,12 @@ export default function PurchaseSheet({ like, isEdit, onSaved, onClose }) {
 				error={form.linesError}
 				disabled={isFull}
 				onChange={form.addLine}
+			/>
+			<FormField
+				control={control}
+				name="backdatedTo"
+				as={WhenField}
+				edited={isEdit ? like : null}
 			/>
 		</Sheet>
 	);

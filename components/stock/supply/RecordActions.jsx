@@ -16,11 +16,22 @@ export default function RecordActions({ record, reversal, labels, sheet: Form, o
 		navigation.setOptions({ headerRight: () => (reversal.canUndo ? edit : null) });
 	}, [navigation, onLocked, reversal.canUndo]);
 
-	// The edit of a record that is older than the phone's history has no page until it has synced.
-	const show = (id) =>
-		useSyncStore.getState().records.get(reversal.kind, id) &&
-		navigation.replace(route.name, { id });
+	// A record that is older than the phone's history has no page until it has synced.
+	function show(id) {
+		const isHere = useSyncStore.getState().records.get(reversal.kind, id);
+		if (isHere) navigation.replace(route.name, { id });
+		else navigation.setParams({ awaitedId: id });
+	}
+	const { replacedById } = record;
+	const hasArrived = Boolean(replacedById) && replacedById === route.params.awaitedId;
+	useLayoutEffect(() => {
+		if (hasArrived) navigation.replace(route.name, { id: replacedById });
+	}, [hasArrived, navigation, route.name, replacedById]);
 
+	if (replacedById) {
+		const showEdit = () => navigation.replace(route.name, { id: replacedById });
+		return <Button label="See the edited version" onPress={showEdit} />;
+	}
 	return (
 		<Row wrap>
 			{reversal.canUndo ? (

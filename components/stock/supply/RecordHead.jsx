@@ -3,7 +3,7 @@ import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
 import { dotted } from "../../../utils/format.js";
 import { Card, Notice, Stack, Text } from "../../ui/index.js";
-import { UNDONE_LOOK } from "./wording.js";
+import { undoneLook } from "./wording.js";
 
 export default function RecordHead({ record, title, figure, lockedReason, children }) {
 	const format = useFormat();
@@ -14,8 +14,8 @@ export default function RecordHead({ record, title, figure, lockedReason, childr
 			{record.undone ? (
 				<Notice
 					tone="neutral"
-					icon={UNDONE_LOOK.icon}
-					title={UNDONE_LOOK.label}
+					icon={undoneLook(record).icon}
+					title={undoneLook(record).label}
 					message="It no longer counts in your stock, costs or reports."
 				/>
 			) : null}

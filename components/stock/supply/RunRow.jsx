@@ -7,7 +7,7 @@ import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
 import { dotted } from "../../../utils/format.js";
 import { ListRow, Pill } from "../../ui/index.js";
-import { batchWords, UNDONE_LOOK } from "./wording.js";
+import { batchWords, undoneLook } from "./wording.js";
 
 function RunRow({ record: run }) {
 	const navigation = useNavigation();
@@ -23,7 +23,7 @@ function RunRow({ record: run }) {
 			trailing={format.qty(run.qtyMade, unit)}
 			onPress={() => navigation.navigate("ProductionRun", { id: run.id })}
 		>
-			{run.undone ? <Pill {...UNDONE_LOOK} /> : null}
+			{run.undone ? <Pill {...undoneLook(run)} /> : null}
 			{run.undone || shortfall === "0" ? null : (
 				<Pill tone="warning" icon="trash-outline" label={`${format.qty(shortfall, unit)} short`} />
 			)}

@@ -95,8 +95,8 @@ test("a draft is costed as typed, with each line's share", () => {
 	});
 	assert.deepEqual(draft, {
 		lines: [
-			{ cost: "1.5", share: "25", circular: null },
-			{ cost: "4.5", share: "75", circular: null },
+			{ cost: "1.5", share: "25", circular: null, isUncosted: false },
+			{ cost: "4.5", share: "75", circular: null, isUncosted: false },
 		],
 		batchCost: "6",
 		cost: "1.5",

@@ -34,6 +34,7 @@ function* salesRows({ day, locationId, figures }, { records, nameOf, money }) {
 }
 
 function* stockRows(item, { records, costOf, money }) {
+	const unitCost = costOf.inFull(item.id);
 	for (const location of records.all("location")) {
 		const qty = onHand(records, item.id, location.id);
 		if (qty === "0" && (item.archived || !location.active)) continue;
@@ -42,8 +43,8 @@ function* stockRows(item, { records, costOf, money }) {
 			kind: ITEM_KINDS[item.kind].name,
 			"on hand": round(qty, QUANTITY_PLACES),
 			unit: item.unit,
-			"unit cost": round(costOf(item.id), QUANTITY_PLACES),
-			value: money(multiply(qty, costOf(item.id))),
+			"unit cost": unitCost && round(unitCost, QUANTITY_PLACES),
+			value: unitCost && money(multiply(qty, unitCost)),
 			"low-stock level": item.lowStockLevel,
 			location: location.name,
 		};

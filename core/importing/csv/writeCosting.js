@@ -9,11 +9,11 @@ const PRICED_PER = { g: "1000", ml: "1000" };
 export function* ingredientRows(item, { records }) {
 	if (item.archived) return;
 	const quantity = PRICED_PER[item.unit] ?? "1";
-	const isBought = !records.get("recipe", item.id);
+	const hasPrice = item.unitCost !== null && !records.get("recipe", item.id);
 	for (const location of records.all("location").filter(({ active }) => active)) {
 		yield {
 			ingredient: item.name,
-			"price paid": isBought ? unmistakable(multiply(item.unitCost, quantity)) : null,
+			"price paid": hasPrice ? unmistakable(multiply(item.unitCost, quantity)) : null,
 			quantity,
 			unit: item.unit,
 			stock: unmistakable(onHand(records, item.id, location.id)),

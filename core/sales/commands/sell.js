@@ -1,5 +1,5 @@
 /** Ringing up a sale. It carries its names, prices and totals, so a changed menu can't alter it. */
-import { whyNotBackdated, whyTooFarBack } from "../checkout.js";
+import { whyNotBackdated } from "../checkout.js";
 import { businessDay, hourOfDay } from "../../base/days.js";
 import { subtract, sum } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
@@ -7,8 +7,10 @@ import { postEntry } from "../../stock/ledger.js";
 import { roundMoney } from "../../base/money.js";
 import { tallyOrderHistory } from "../orderTotals.js";
 import { Refusal } from "../../base/refusal.js";
+import { whyTooFarBack } from "../../team/plans.js";
 import { can } from "../../team/rights.js";
-import { stockUsedBy, unitCosts, valueOf } from "../../catalogue/costing.js";
+import { costOfUse, stockUsedBy, unitCosts } from "../../catalogue/costing.js";
+import { withRecipesAt } from "../../catalogue/recipeHistory.js";
 import { standingOf } from "../balance.js";
 import { updateEarlierCounts } from "../cashSinceCount.js";
 import { auditDiscounts } from "../orderAudit.js";
@@ -66,10 +68,10 @@ function requireSoundTotals(sale) {
 }
 
 /** The order's lines: each with what was charged, the stock that it `uses`, and its cost when sold. */
-function orderLines(draft, sale, totals, soldAt) {
-	const costOf = unitCosts(draft, soldAt);
+function orderLines(records, sale, totals, soldAt) {
+	const costOf = unitCosts(records, soldAt);
 	return sale.lines.map((line, index) => {
-		const { uses, costed } = stockUsedBy(draft, line);
+		const use = stockUsedBy(records, line);
 		const namedDiscount = namedDiscountOf(line);
 		return {
 			...line,
@@ -77,9 +79,8 @@ function orderLines(draft, sale, totals, soldAt) {
 			...(line.taxRate && { taxRate: rateCharged(line, sale) }),
 			...(namedDiscount && { namedDiscount }),
 			unitPrice: roundMoney(line.unitPrice, sale.currency),
-			cost: valueOf(uses, costOf),
-			costed,
-			uses,
+			...costOfUse(use, costOf),
+			uses: use.uses,
 			refundedQty: 0,
 		};
 	});
@@ -100,7 +101,7 @@ function apply(draft, sale, context) {
 	const day = businessDay(soldAt, business);
 	requireSoundTotals(sale);
 	const totals = totalsOf(sale);
-	const lines = orderLines(draft, sale, totals, soldAt);
+	const lines = orderLines(withRecipesAt(draft, soldAt, context.at), sale, totals, soldAt);
 	const order = {
 		id,
 		number: sale.number,

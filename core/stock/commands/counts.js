@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { unitCosts } from "../../catalogue/costing.js";
 import { correctLine, postCount, removeLine } from "../stocktaking.js";
+import { businessDay, DAY } from "../../base/days.js";
 import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { Refusal } from "../../base/refusal.js";
@@ -33,10 +34,14 @@ const count = {
 		kind: field.oneOf(COUNT_KINDS),
 		lines: field
 			.someOf(countedLine, "Count at least one item.", LIMITS.countLines)
-			.superRefine(field.distinct("itemId", "This item is counted twice.")),
+			.superRefine(field.distinct("itemId", "This item is counted twice."))
+			.refine(
+				(lines) => new Set(lines.map(({ at }) => Math.floor(at / DAY))).size <= LIMITS.countDays,
+				`A count can have lines from ${LIMITS.countDays} different days at most.`,
+			),
 	}),
 	held: ({ lines }, draft) => ({ lines: countedLines(draft, lines) }),
-	apply(draft, { locationId, kind, lines }, { id, at, createdAt, day, member }) {
+	apply(draft, { locationId, kind, lines }, { id, at, createdAt, day, member, business }) {
 		const costOf = unitCosts(draft, at);
 		// If the phone's clock was fast, each line's time moves back by as much as the count's did.
 		const entered = lines.map((line) => ({
@@ -45,7 +50,11 @@ const count = {
 			unitCost: costOf(line.itemId),
 		}));
 		for (const { itemId } of lines) draft.need("item", itemId);
-		const record = { id, locationId, kind, memberId: member.id, at, day, lines: entered };
+		// A count that is saved on a later day belongs to the day on which it was taken.
+		const lastAt = Math.max(...entered.map((line) => line.at));
+		const lastDay = businessDay(lastAt, business);
+		const when = lastDay < day ? { at: lastAt, day: lastDay } : { at, day };
+		const record = { id, locationId, kind, memberId: member.id, ...when, lines: entered };
 		draft.put("stockCount", { ...record, lines: postCount(draft, record) });
 	},
 };

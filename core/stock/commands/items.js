@@ -1,6 +1,6 @@
 /** Items, and the recipes of items, products and variants. */
 import { z } from "zod";
-import { changeCost } from "../costHistory.js";
+import { changeCost, UNCOSTED } from "../costHistory.js";
 import * as field from "../../base/fields.js";
 import { isSameName } from "../../base/fold.js";
 import { postEntry } from "../ledger.js";
@@ -8,7 +8,9 @@ import { recipeSchema, restoreItems, saveRecipe, usersOf } from "../../catalogue
 import { levelId } from "../../records/kinds.js";
 import { Refusal } from "../../base/refusal.js";
 import { ITEM_KINDS } from "../stock.js";
+import { convertFigures, inAnotherUnit } from "../unitChange.js";
 import { UNITS } from "../../catalogue/units.js";
+import { itemLine } from "./heldLines.js";
 
 const pack = z.object({
 	name: field.name.refine((name) => !(name in UNITS), "That is a unit. Try sack, box or tray."),
@@ -57,10 +59,16 @@ const saveItem = {
 			.default([]),
 		// Blank leaves the cost alone, so that a rename can't undo another phone's purchase.
 		unitCost: field.blankable(field.amount),
+		clearsCost: z.boolean().optional(),
 		lowStockLevel: field.blankable(field.quantity),
 		opening: field.blankable(z.object({ locationId: field.id, qty: field.quantity })),
 	}),
-	saves: { kind: "item", asSaved: (item) => ({ ...item, unitCost: null }) },
+	// Two phones' edits merge in this one's unit, and then take the unit that stands.
+	saves: {
+		kind: "item",
+		asSaved: (item, input) => ({ ...convertFigures(item, item.unit, input?.unit), unitCost: null }),
+		reconcile: (merged, given) => convertFigures(merged, given.unit, merged.unit),
+	},
 	locations: ({ opening }) => (opening ? [opening.locationId] : []),
 	held: ({ name, unit, unitCost, opening }) => ({
 		name: "Item saved",
@@ -68,13 +76,14 @@ const saveItem = {
 	}),
 	amends: ({ id }, draft) => (draft.get("item", id) ? [] : [id]),
 	checkNew: requireUniqueItemName,
-	apply(draft, { unitCost, opening, ...details }, { id, at, day, member }) {
+	apply(draft, { unitCost, clearsCost, opening, ...details }, { id, at, day, member }) {
 		const before = draft.get("item", details.id);
 		if (before) checkEdit(draft, before, details);
 		else if (draft.get("recipe", details.id)) throw new Refusal("conflict", "That id is taken.");
-		const item = { archived: false, ...before, ...details };
-		if (before && (unitCost ?? before.unitCost) === before.unitCost) draft.put("item", item);
-		else changeCost(draft, item, { id, unitCost: unitCost ?? "0", at, day });
+		const stored = before ? inAnotherUnit(draft, before, details.unit) : UNCOSTED;
+		const item = { archived: false, ...stored, ...details };
+		if (unitCost === null && !clearsCost) draft.put("item", item);
+		else changeCost(draft, item, { id, unitCost, at, day });
 		if (before || !opening) return;
 		postEntry(draft, {
 			id,
@@ -115,6 +124,17 @@ const markPerishable = {
 		draft.put("item", { ...draft.need("item", itemId), perishable }),
 };
 
+const setCost = {
+	label: "Item's cost",
+	right: "inventory",
+	schema: z.object({ itemId: field.id, unitCost: field.blankable(field.amount) }),
+	held: ({ itemId, unitCost }, draft) => ({
+		lines: [{ ...itemLine(draft, { itemId, qty: null }), unitCost }],
+	}),
+	apply: (draft, { itemId, unitCost }, { id, at, day }) =>
+		changeCost(draft, draft.need("item", itemId), { id, unitCost, at, day }),
+};
+
 function recipeTarget(draft, { targetType, targetId, productId }) {
 	if (targetType === "item") {
 		if (!ITEM_KINDS[draft.need("item", targetId).kind].isMade) {
@@ -142,6 +162,7 @@ const saveTargetsRecipe = {
 
 export default {
 	"item.save": saveItem,
+	"item.cost": setCost,
 	"item.archive": archiveItem,
 	"item.perishable": markPerishable,
 	"recipe.save": saveTargetsRecipe,

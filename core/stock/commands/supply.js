@@ -1,7 +1,5 @@
-/** Stock that is bought or made, and undoing either. */
+/** Stock that is bought or made, and undoing either. Unit costs follow, in `costRework.js`. */
 import { z } from "zod";
-import { changeCost, costChangeId, undoCostChange, weightedAverage } from "../costHistory.js";
-import { unitCosts } from "../../catalogue/costing.js";
 import { negate, sum } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { negateLines, postEntry } from "../ledger.js";
@@ -10,7 +8,8 @@ import { hasFeature } from "../../team/plans.js";
 import { planProduction } from "../production.js";
 import { sumFigures } from "../../records/tally.js";
 import { Refusal } from "../../base/refusal.js";
-import { ITEM_KINDS, onHandEverywhere, undoIdOf } from "../stock.js";
+import { ITEM_KINDS, undoIdOf } from "../stock.js";
+import { backdatedTo, requireWithinHistory, whenRecorded } from "./backdating.js";
 import { itemLine, itemLines } from "./heldLines.js";
 import { hereAndReplaced, replaces, refuseIfUndone } from "./replacing.js";
 
@@ -66,7 +65,7 @@ function post(draft, kind, record, { id, member }, sign = 1) {
 /** Stores a purchase or a production run, and posts its effects. */
 function record(draft, kind, details, { at, day }, context) {
 	const { id, member } = context;
-	const made = { id, ...details, memberId: member.id, at, day, undone: false };
+	const made = { id, ...details, memberId: member.id, at, day, undone: false, replacedById: null };
 	draft.put(kind, made);
 	post(draft, kind, made, context);
 }
@@ -81,11 +80,16 @@ function replace(draft, kind, id, context) {
 	if (!id) return null;
 	const mistake = draft.need(kind, id);
 	refuseIfUndone(mistake.undone);
-	undo(draft, kind, mistake, { ...context, id: undoIdOf(context.id) });
+	undo(
+		draft,
+		kind,
+		{ ...mistake, replacedById: context.id },
+		{ ...context, id: undoIdOf(context.id) },
+	);
 	return mistake;
 }
 
-const undoing = (kind, definition, alsoUndo) => ({
+const undoing = (kind, definition) => ({
 	right: "inventory",
 	...definition,
 	schema: z.object({ id: field.id }),
@@ -93,28 +97,9 @@ const undoing = (kind, definition, alsoUndo) => ({
 	held: ({ id }, draft) => IN_BRIEF[kind](draft.need(kind, id), draft),
 	apply(draft, { id }, context) {
 		const mistake = draft.need(kind, id);
-		if (mistake.undone) return;
-		undo(draft, kind, mistake, context);
-		alsoUndo?.(draft, mistake);
+		if (!mistake.undone) undo(draft, kind, mistake, context);
 	},
 });
-
-const itemIdsOf = (lines = []) => new Set(lines.map((line) => line.itemId));
-
-function undoCosts(draft, mistake, itemIds = itemIdsOf(mistake.lines)) {
-	for (const itemId of itemIds) undoCostChange(draft, mistake, itemId);
-}
-
-function averageIn(draft, item, paid, when) {
-	const bought = { ...paid, onHand: onHandEverywhere(draft, item.id) };
-	const unitCost = weightedAverage(item.unitCost, bought);
-	changeCost(draft, item, {
-		id: costChangeId(paid.purchaseId, item.id),
-		unitCost,
-		bought,
-		...when,
-	});
-}
 
 const purchase = {
 	label: "Purchase",
@@ -127,30 +112,23 @@ const purchase = {
 			z.object({ itemId: field.id, qty: field.positiveQuantity, total: field.amount }),
 			"Add what you bought.",
 		),
+		backdatedTo,
 		replaces,
 	}),
 	locations: hereAndReplaced("purchase"),
 	held: IN_BRIEF.purchase,
-	apply(draft, { locationId, supplier, lines: typed, replaces: oldId }, context) {
-		const { id, business } = context;
-		const old = replace(draft, "purchase", oldId, context);
-		const { at, day } = old ?? context;
-		const dropped = itemIdsOf(old?.lines);
-		const lines = typed.map((line) => ({
+	checkNew: requireWithinHistory,
+	apply(draft, payload, context) {
+		const { locationId, supplier } = payload;
+		const old = replace(draft, "purchase", payload.replaces, context);
+		const when = whenRecorded(payload, old, context);
+		for (const { itemId } of payload.lines) draft.need("item", itemId);
+		const lines = payload.lines.map((line) => ({
 			...line,
-			total: roundMoney(line.total, business.currency),
+			total: roundMoney(line.total, context.business.currency),
 		}));
-		const byItem = sumFigures(
-			lines.map(({ itemId, qty, total }) => ({ [itemId]: { qty, total } })),
-		);
-		for (const [itemId, { qty, total = "0" }] of Object.entries(byItem)) {
-			const paid = { purchaseId: id, locationId, qty, total };
-			if (dropped.delete(itemId)) undoCostChange(draft, old, itemId, paid);
-			else averageIn(draft, draft.need("item", itemId), paid, { at, day });
-		}
-		undoCosts(draft, old, dropped);
 		const total = sum(lines.map((line) => line.total));
-		record(draft, "purchase", { locationId, supplier, lines, total }, { at, day }, context);
+		record(draft, "purchase", { locationId, supplier, lines, total }, when, context);
 	},
 };
 
@@ -161,18 +139,25 @@ const produce = {
 		locationId: field.id,
 		itemId: field.id,
 		batches: field.positiveQuantity,
-		qtyMade: field.positiveQuantity,
+		qtyMade: field.quantity,
+		backdatedTo,
 		replaces,
 	}),
 	locations: hereAndReplaced("production"),
 	held: IN_BRIEF.production,
-	apply(draft, { replaces: oldId, ...run }, context) {
+	checkNew: requireWithinHistory,
+	apply(draft, payload, context) {
+		const { locationId, itemId, batches, qtyMade } = payload;
+		const run = { locationId, itemId, batches, qtyMade };
 		if (!ITEM_KINDS[draft.need("item", run.itemId).kind].isMade) {
 			throw new Refusal("invalid", "Choose a prepared or finished item.", { field: "itemId" });
 		}
-		const old = replace(draft, "production", oldId, context);
-		const when = old ?? context;
-		const plan = planProduction(draft, run, unitCosts(draft, when.at));
+		const old = replace(draft, "production", payload.replaces, context);
+		const when = whenRecorded(payload, old, context);
+		const plan = planProduction(draft, run, { at: when.at, enteredAt: context.at, old });
+		if (plan.expectedQty === "0") {
+			throw new Refusal("invalid", "Must be more than 0.", { field: "qtyMade" });
+		}
 		const deducted = old?.deducted ?? hasFeature(context.business, "productionDeducts");
 		record(draft, "production", { ...run, ...plan, deducted }, when, context);
 	},
@@ -180,11 +165,7 @@ const produce = {
 
 export default {
 	"purchase.record": purchase,
-	"purchase.undo": undoing(
-		"purchase",
-		{ label: "Purchase undone", feature: "purchases" },
-		undoCosts,
-	),
+	"purchase.undo": undoing("purchase", { label: "Purchase undone", feature: "purchases" }),
 	"production.record": produce,
 	"production.undo": undoing("production", { label: "Production undone" }),
 };

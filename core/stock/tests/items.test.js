@@ -59,7 +59,7 @@ test("an edit changes the cost only if the cost was changed", () => {
 	stall.send("purchase.record", { locationId: "main", lines });
 	assert.equal(saveForm(stall, first, { name: "Bread flour" }).unitCost, "0.05");
 	assert.equal(saveForm(stall, first, { price: "40" }).unitCost, "0.04");
-	assert.equal(saveForm(stall, first, { price: "" }).unitCost, "0");
+	assert.equal(saveForm(stall, first, { price: "" }).unitCost, null);
 });
 
 test("the item form names the field at fault", () => {

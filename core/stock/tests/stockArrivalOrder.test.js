@@ -4,6 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { DAY, HOUR } from "../../base/days.js";
 import { sum } from "../../base/decimal.js";
+import { costsByRule } from "../../../dev/harness/costsByRule.js";
 import { movementsOf } from "../stock.js";
 import { createStall, recipeOf, saleOf } from "../../../dev/harness/stall.js";
 
@@ -17,12 +18,13 @@ const otherThan = (locationId) => LOCATIONS.find((id) => id !== locationId);
 
 /** Each action's command, and what it does to levels, worked out without the ledger. */
 const ACTIONS = {
-	"purchase.record": ({ locationId, itemId, qty }) => ({
-		payload: { locationId, lines: [{ itemId, qty, total: 7 }] },
+	"item.cost": ({ itemId, total }) => ({ payload: { itemId, unitCost: total }, moves: [] }),
+	"purchase.record": ({ locationId, itemId, qty, total, backdatedTo }) => ({
+		payload: { locationId, backdatedTo, lines: [{ itemId, qty, total }] },
 		moves: [[itemId, locationId, qty]],
 	}),
-	"production.record": ({ locationId, qty }) => ({
-		payload: { locationId, itemId: "roll", batches: 1, qtyMade: qty },
+	"production.record": ({ locationId, qty, backdatedTo }) => ({
+		payload: { locationId, backdatedTo, itemId: "roll", batches: 1, qtyMade: qty },
 		moves: [
 			["roll", locationId, qty],
 			["flour", locationId, -40],
@@ -55,7 +57,9 @@ const ACTIONS = {
 const anItem = fc.constantFrom(...ITEMS);
 // Time passes in a few whole ticks, so that many commands and count lines share a moment.
 const anAction = fc.record({
-	type: fc.constantFrom(...Object.keys(ACTIONS)),
+	type: fc.constantFrom(...Object.keys(ACTIONS), "purchase.record", "purchase.record"),
+	ticksAgo: fc.nat(2),
+	total: fc.nat(90),
 	pause: fc.nat(2),
 	locationId: fc.constantFrom(...LOCATIONS),
 	itemId: anItem,
@@ -84,8 +88,9 @@ const START = openBakery().now() + DAY;
 
 function commandsOf(actions, phone) {
 	let createdAt = START;
-	return actions.map(({ type, pause, ...details }, index) => {
+	return actions.map(({ type, pause, ticksAgo, ...chosen }, index) => {
 		createdAt += pause * TICK;
+		const details = { ...chosen, backdatedTo: ticksAgo ? createdAt - ticksAgo * TICK : null };
 		return { id: `n${index}-phone${phone}`, type, createdAt, ...ACTIONS[type](details, createdAt) };
 	});
 }
@@ -113,7 +118,7 @@ function levelByRule(commands, { itemId, locationId }) {
 			.sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1))
 			.at(-1) ?? {};
 	const later = commands
-		.filter(({ createdAt }) => createdAt > at)
+		.filter(({ createdAt, payload }) => (payload.backdatedTo ?? createdAt) > at)
 		.flatMap(({ moves }) => moves)
 		.filter(([item, location]) => item === itemId && location === locationId);
 	return sum([counted, ...later.map(([, , qty]) => qty)]);
@@ -137,17 +142,18 @@ function sumsOf(stall, { itemId, locationId }) {
 	};
 }
 
-/** What each count expected, and each day's figures, which the reports are made of. */
+/** What each count expected, each day's figures, and every cost that each item has had. */
 function reportsOf(stall) {
 	const all = (kind) => stall.records().all(kind);
 	const moved = all("stockTotal").filter(({ figures }) => Object.keys(figures).length > 0);
 	return Object.fromEntries([
 		...all("stockCount").map(({ id, lines }) => [id, lines.map((line) => line.expected)]),
+		...all("costChange").map((change) => [change.id, change]),
 		...moved.map(({ id, figures }) => [id, figures]),
 	]);
 }
 
-test("each level is its ledger's sum, and the same for every order of arrival", () => {
+test("levels and unit costs follow their rules, and are the same for every order of arrival", () => {
 	const property = fc.property(
 		fc.tuple(anOutbox, anOutbox, anOutbox),
 		fc.tuple(someTurns, someTurns, someTurns),
@@ -159,6 +165,13 @@ test("each level is its ledger's sum, and the same for every order of arrival", 
 					const level = levelByRule(outboxes.flat(), shelf);
 					assert.deepEqual(sumsOf(stall, shelf), { level, ledger: level, dayTotals: level });
 				}
+				const all = (kind) => stall.records().all(kind);
+				const costOf = costsByRule({
+					costChange: all("costChange"),
+					purchase: all("purchase"),
+					stockEntry: all("stockEntry"),
+				});
+				for (const { id, unitCost } of all("item")) assert.equal(unitCost, costOf(id));
 				assert.deepEqual(reportsOf(stall), reportsOf(stalls[0]));
 			}
 		},

@@ -1,5 +1,6 @@
 /** Saves an import of menu items, ingredients or recipes, in one transaction. */
 import { Refusal } from "@awning/core/base/refusal.js";
+import { keepRecipeHistory } from "@awning/core/catalogue/recipeHistory.js";
 import {
 	importIngredient,
 	ingredientRowSchema,
@@ -30,6 +31,13 @@ async function matchesOf(preview) {
 	return matches;
 }
 
+/** A rule that also keeps the recipes that it overwrites, for sales that are still on a phone. */
+const keepingRecipes = (context, rule) => (draft, matches) => {
+	const written = draft.watch(() => rule(draft, matches));
+	keepRecipeHistory(draft, written, context);
+	return written.result;
+};
+
 export async function importItems(server, session, input) {
 	const rows = await parseRows(productRowSchema, input.rows);
 	await changeBusiness(server, session, async (change) => {
@@ -39,8 +47,9 @@ export async function importItems(server, session, input) {
 			change,
 			await withPauses(matchProducts(records.all("product"), rows, input.namesakes)),
 			({ row }) => 1 + row.variants.length,
-			(draft, matches) =>
+			keepingRecipes(context, (draft, matches) =>
 				importProducts(draft, matches, { ...context, taxIncluded: input.taxIncluded }),
+			),
 		);
 	});
 }
@@ -68,7 +77,9 @@ export async function importRecipes(server, session, input) {
 			change,
 			await matchesOf(previewRecipes(records, rows, context)),
 			({ row }) => row.lines.length,
-			(draft, matches) => matches.map((match) => importRecipe(draft, match, context)),
+			keepingRecipes(context, (draft, matches) =>
+				matches.map((match) => importRecipe(draft, match, context)),
+			),
 		);
 	});
 }

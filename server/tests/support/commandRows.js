@@ -32,6 +32,7 @@ export function commandRows(stall) {
 			{ id: "cup", name: "Mug", kind: "packaging", unit: "pc" },
 			{ anywhere: true },
 		),
+		"item.cost": row("inventory", { itemId: "cup", unitCost: "2" }, { anywhere: true }),
 		"item.archive": row(
 			"inventory",
 			{ itemId: "bun", archived: true },

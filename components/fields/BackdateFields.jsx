@@ -1,15 +1,24 @@
-/** An earlier `{ date, time }` for a sale, by the stall's clock, or null for now. */
-import { DateField, FieldFrame, Row, SwitchRow, TimeField } from "../../ui/index.js";
+/** An earlier `{ date, time }` by the stall's clock, which is first `start`, or null for none. */
+import { DateField, FieldFrame, Row, SwitchRow, TimeField } from "../ui/index.js";
 
-export default function BackdateFields({ value, onChange, firstDay, latest, error }) {
+export default function BackdateFields({
+	label,
+	hint,
+	value,
+	onChange,
+	firstDay,
+	latest,
+	start = latest,
+	error,
+}) {
 	return (
 		<>
 			<SwitchRow
 				flush
-				label="Backdate this sale"
-				hint="For a sale that was made earlier"
+				label={label}
+				hint={hint}
 				value={Boolean(value)}
-				onChange={(isOn) => onChange(isOn ? latest : null)}
+				onChange={(isOn) => onChange(isOn ? start : null)}
 			/>
 			{value ? (
 				<FieldFrame error={error}>
