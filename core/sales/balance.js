@@ -23,8 +23,12 @@ function laterEvents(order) {
 	);
 }
 
-/** `{ day, owed, overpaid, writtenOff }` as they stood after the sale, and after each later event. */
+/**
+ * `{ day, owed, overpaid, writtenOff }` as they stood after the sale, and after each later event. An
+ * order that was simply paid and never changed has no history.
+ */
 export function balanceHistory(order) {
+	if (!order.payments && order.log.length === 0) return [];
 	const paidAtFirst = paymentsInForce(order).filter((payment) => !payment.day);
 	const charged = order.voided ? "0" : order.total;
 	const sale = { day: order.day, change: subtract(charged, sumOf(paidAtFirst, "amount")) };
@@ -41,6 +45,7 @@ export function balanceHistory(order) {
 /** The fields that an order keeps so that it can be found by them. */
 export function standingOf(order) {
 	const history = balanceHistory(order);
+	if (history.length === 0) return { balance: "0", writtenOff: "0", lastDay: null };
 	const { owed, overpaid, writtenOff } = history.at(-1);
 	const laterDays = history.map(({ day }) => day).filter((day) => day > order.day);
 	return {

@@ -38,9 +38,9 @@ export const totalsOf = (sale) => sale.charged ?? chargeFor(sale);
 /** Whether the totals that a sale carries, if any, are whole coins that agree with its prices. */
 export function totalsAddUp({ charged, lines, currency }) {
 	if (!charged) return true;
-	const isWholeCoins = (amount) => roundMoney(amount, currency) === amount;
-	const beforeAddedTax = ({ paid, tax = "0" }, index) =>
-		lines[index].taxRate?.included ? paid : subtract(paid, tax);
+	const isWholeCoins = (amount) => amount === "0" || roundMoney(amount, currency) === amount;
+	const beforeAddedTax = ({ paid, tax }, index) =>
+		!tax || lines[index].taxRate?.included ? paid : subtract(paid, tax);
 	function lineAddsUp(figures, index) {
 		const { discount, total, paid, tax = "0", exempted = "0" } = figures;
 		const { taxRate, deal } = lines[index];

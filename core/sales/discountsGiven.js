@@ -14,14 +14,16 @@ function* reductionsOn(line, order) {
 
 /** An order's `discounts` in all, and `discountsByName` as `{ orders, amount }` under each key. */
 export function discountsGiven(order) {
-	const reductions = order.lines.flatMap((line) =>
-		[...reductionsOn(line, order)]
-			.filter(({ amount }) => !isZero(amount))
-			.map(({ key, amount }) => ({
-				key,
-				amount: withoutTax(amount, line.taxRate, order.currency),
-			})),
-	);
+	const reductions = order.lines
+		.filter((line) => line.discount !== "0" || order.orderDiscount !== "0")
+		.flatMap((line) =>
+			[...reductionsOn(line, order)]
+				.filter(({ amount }) => !isZero(amount))
+				.map(({ key, amount }) => ({
+					key,
+					amount: withoutTax(amount, line.taxRate, order.currency),
+				})),
+		);
 	const total = (some) => sum(some.map(({ amount }) => amount));
 	const discountsByName = {};
 	for (const [key, named] of groupBy(reductions, (reduction) => reduction.key)) {

@@ -25,7 +25,7 @@ export function whyUnsettled({ payments, payLater, customer, currency }, total) 
  * These are of its cash, if it has any. `change` is null when the cash is short.
  */
 export function tenderOf(sale, total) {
-	const payments = paymentsOf({ ...sale, total });
+	const payments = paymentsOf({ payments: sale.payments, payMethod: sale.payMethod, total });
 	const payMethod = mainPayment(payments)?.kind ?? sale.payMethod;
 	const taken = payments.filter(isAtSale);
 	const cash = taken.filter(({ kind }) => kind === "cash");

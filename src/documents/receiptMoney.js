@@ -13,7 +13,7 @@ import {
 import { taxesOf } from "@awning/core/sales/tax.js";
 
 /** A method within a sentence: "cash", but "GCash". */
-export const methodInWords = (method) => method.name || methodName(method).toLowerCase();
+const methodInWords = (method) => method.name || methodName(method).toLowerCase();
 
 /** "cash and Card" */
 export const methodsInWords = (payments) => [...new Set(payments.map(methodInWords))].join(" and ");

@@ -1,4 +1,5 @@
 /** An amount for each method, which together must come to a total. `read` comes from `readShares`. */
+import { CURRENCIES } from "@awning/core/base/currencies.js";
 import { isNegative, negate } from "@awning/core/base/decimal.js";
 import { methodKey, methodName } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -27,6 +28,7 @@ export default function SplitAmounts({
 						<TextField
 							key={key}
 							numeric
+							places={CURRENCIES[currency].digits}
 							label={`Amount by ${methodName(method)}`}
 							placeholder="None"
 							value={value[key] ?? ""}
