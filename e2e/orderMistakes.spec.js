@@ -64,18 +64,19 @@ test("the first of two refunds is undone, and an old order's undo waits for the 
 }) => {
 	const owner = await openTeaStall(server);
 	const recent = teaSale(owner, { number: "A2", lines: THREE_TEAS });
-	const old = teaSale(owner, { number: "A1", backdatedTo: Date.now() - 10 * DAY });
-	const refunds = [refundOf(recent, 2), refundOf(recent, 1), refundOf(old, 1)];
+	const old = teaSale(owner, { number: "A1" }, Date.now() - 10 * DAY);
+	const refunds = [refundOf(recent, 2), refundOf(recent, 1)];
 	await owner.apply([
-		recent,
 		old,
+		owner.command("order.refund", refundOf(old, 1), old.createdAt + 1),
+		recent,
 		...refunds.map((refund) => owner.command("order.refund", refund)),
 	]);
 	const page = await openPhone(owner);
 	await openOrder(page, "A2");
 	await undo(page, "Undo $6.00 refund");
 	await expectTexts(page, "Refund of $6.00 undone", "1 refunded", "Undo $3.00 refund");
-	await expectDashboard(page, { sales: "$3.00" });
+	await expectDashboard(page, { sales: "$6.00" });
 
 	await openOrder(page, "A1");
 	await row(page, "Undo $3.00 refund").waitFor();
@@ -85,7 +86,8 @@ test("the first of two refunds is undone, and an old order's undo waits for the 
 	await expect(row(page, "Undo $3.00 refund")).toBeHidden();
 	await page.context().setOffline(false);
 	await expectTexts(page, "Refund of $3.00 undone");
-	await expectDashboard(page, { sales: "$6.00" });
+	const { records: days } = await owner.http.get("/history/dayTotal");
+	expect(days.map(({ figures }) => figures.sales)).toEqual(["6", "3"]);
 });
 
 test("the owner hears of a refund and a void that a removed member made", async ({
