@@ -3,7 +3,6 @@ import { businessDay } from "@awning/core/base/days.js";
 import { laterChanges } from "@awning/core/sync/heldSummaries.js";
 import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
 import { methodNames, paymentsOf } from "@awning/core/sales/payments.js";
-import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { useBusiness } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
@@ -16,7 +15,7 @@ const correctedAmount = ({ amount }, sold, { money }) => `Corrected to ${money(a
 /** A later change reads as its label, unless there is more to say. */
 const CHANGE_WORDS = {
 	"order.status": ({ status }) => `Moved to ${ORDER_STATUSES[status].name}`,
-	"order.method": ({ payMethod }) => `Payment corrected to ${PAY_METHODS[payMethod]}`,
+	"order.method": (correction) => `Payment corrected to ${methodNames(paymentsOf(correction))}`,
 	"order.void": ({ reason }) => `Voided: ${reason}`,
 	"order.refund": ({ lines, reason }, sold) => `Refunded ${listPicks(sold, lines)}: ${reason}`,
 	"cash.correct": correctedAmount,

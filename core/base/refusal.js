@@ -10,3 +10,11 @@ export class Refusal extends Error {
 		this.details = details;
 	}
 }
+
+/** Its `recordId` is for the rules alone, so it stays out of the `details` that a reply carries. */
+export class MissingRecord extends Refusal {
+	constructor(kind, recordId, message) {
+		super("missing", message, { kind });
+		this.recordId = recordId;
+	}
+}

@@ -1,5 +1,5 @@
 /** Unsaved changes on top of a source of records. Commands read and write through a draft. */
-import { Refusal } from "../base/refusal.js";
+import { MissingRecord } from "../base/refusal.js";
 import { KINDS, timeOf, totalId } from "./kinds.js";
 import { isInSpan } from "./spans.js";
 import { Tally } from "./tally.js";
@@ -24,8 +24,7 @@ export class Draft {
 	/** As `get`, but a missing record refuses the command. */
 	need(kind, id) {
 		const record = this.get(kind, id);
-		if (!record)
-			throw new Refusal("missing", `That ${KINDS[kind].noun} can't be found.`, { kind, id });
+		if (!record) throw new MissingRecord(kind, id, `That ${KINDS[kind].noun} can't be found.`);
 		return record;
 	}
 

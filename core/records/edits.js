@@ -6,7 +6,7 @@
 import { z } from "zod";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
-import { Refusal } from "../base/refusal.js";
+import { MissingRecord } from "../base/refusal.js";
 import { changedFields, mergeFields } from "./changedFields.js";
 import { KINDS } from "./kinds.js";
 
@@ -47,7 +47,7 @@ export const asEdit = (record, opened, saved) => ({
 
 export function deletedMeanwhile(kind, id) {
 	const message = `That ${KINDS[kind].noun} was deleted, so it can't be changed.`;
-	return new Refusal("missing", message, { kind, id });
+	return new MissingRecord(kind, id, message);
 }
 
 function withNewerFields(name, given, stored) {

@@ -65,7 +65,7 @@ function holdChange(draft, command, refusal, sender) {
 	}
 	const wasNotAllowed = NOT_ALLOWED.includes(refusal.code);
 	const obstacle = wasNotAllowed ? obstacleTo(draft, command, sender) : refusal;
-	const missingId = obstacle?.code === "missing" && obstacle.details.id;
+	const missingId = obstacle?.recordId;
 	if (missingId && holdWith(draft, missingId, command, sender)) return true;
 	if (!wasNotAllowed || !read.definition.held) return false;
 	const change = { ...summarizeChange(draft, read), feature: obstacle?.details.feature };

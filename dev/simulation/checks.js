@@ -5,6 +5,7 @@ import { KINDS, totalId } from "@awning/core/records/kinds.js";
 import { sumFigures } from "@awning/core/records/tally.js";
 import { totalsOf } from "@awning/core/sales/charged.js";
 import { columnOf } from "@awning/core/stock/stock.js";
+import { auditTotals } from "../../server/services/sync/auditTotals.js";
 import { orderFiguresOf, recountDays } from "../harness/recount.js";
 import { readStored } from "../harness/readStored.js";
 import { checkAuditLog, checkCounts, checkSetbacks } from "./keptWork.js";
@@ -63,6 +64,7 @@ export async function checkOutcome(server, phones, confirmedSales, mayBeLost) {
 		sumFigures(stored.stockEntry.flatMap(inColumns)),
 	);
 	assert.deepEqual(orderFiguresOf(stored.dayTotal), recountDays(stored.order));
+	assert.deepEqual(await auditTotals(server.context, phones[0].actor.account), []);
 	checkSetbacks(stored, phones);
 	checkCounts(stored);
 	checkAuditLog(stored);
