@@ -1,6 +1,7 @@
 /** A staff member who sends what the app never would, from a phone that has only just signed in. */
 import assert from "node:assert/strict";
 import { addDays, businessDay, DAY, HOUR } from "@awning/core/base/days.js";
+import { SELL_COMMAND } from "@awning/core/sales/commands/sell.js";
 import { isOnDuty } from "@awning/core/team/rights.js";
 import { signIn } from "../harness/actors.js";
 
@@ -17,8 +18,10 @@ function rewritesOf(records, { memberId, now, toBackdate }) {
 		kind: "paidOut",
 		amount: 20,
 	});
+	const mayBackdate =
+		toBackdate[0] === SELL_COMMAND && records.get("member", memberId).rights.backdate;
 	return [
-		[...toBackdate, now - 10 * DAY],
+		!mayBackdate && [...toBackdate, now - 10 * DAY],
 		order && [
 			"order.void",
 			{ orderId: order.id, reason: "Gone", made: false },

@@ -1,5 +1,6 @@
 /** Someone who is no longer on a team still hands in the work and photos that their phone has for it. */
 import { LIMITS } from "@awning/core/base/limits.js";
+import { Refusal } from "@awning/core/base/refusal.js";
 import { createHttp } from "../http.js";
 import { createQueue } from "../queue.js";
 import { accountPrefix, userPrefix } from "./accountPrefix.js";
@@ -25,10 +26,15 @@ async function handIn({ storage, files, baseUrl, token }, account) {
 	await photos.attach(outbox.commands());
 	while (outbox.unanswered().length > 0) {
 		const batch = nextBatch(outbox.unanswered(), LIMITS.batchCommands);
-		await outbox.erase((await pushBatch(http, batch)).answered);
+		await outbox.erase((await pushBatch(http, batch, {})).answered);
 	}
 	await photos.flush();
 	return unsent;
+}
+
+function noneForNow(error) {
+	if (error instanceof Refusal) return 0;
+	throw error;
 }
 
 /**
@@ -39,7 +45,7 @@ export async function handInFormerWork(phone, account) {
 	let sent = 0;
 	for (const businessId of await businessesWithWork(phone.storage, account)) {
 		if (businessId === account.businessId) continue;
-		sent += await inTurn(() => handIn(phone, { ...account, businessId })).catch(() => 0);
+		sent += await inTurn(() => handIn(phone, { ...account, businessId })).catch(noneForNow);
 	}
 	return sent;
 }

@@ -2,9 +2,9 @@
 import { LIMITS } from "@awning/core/base/limits.js";
 import { METHOD_OPTIONS } from "../../../constants/orderLooks.js";
 import { useLocationOptions, useMemberOptions } from "../../../hooks/data/useFilterOptions.js";
-import FilterSelect from "../../history/FilterSelect.jsx";
+import FilterSelects from "../../history/FilterSelects.jsx";
 import PeriodPicker from "../../history/PeriodPicker.jsx";
-import { Row, SearchField, Stack } from "../../ui/index.js";
+import { SearchField, Stack } from "../../ui/index.js";
 
 export default function OrderFilters({ filters }) {
 	const selects = [
@@ -21,11 +21,7 @@ export default function OrderFilters({ filters }) {
 				onChange={filters.setTyped}
 			/>
 			<PeriodPicker period={filters.period} withAnyDay />
-			<Row wrap>
-				{selects.map((select) => (
-					<FilterSelect key={select.name} filters={filters} {...select} />
-				))}
-			</Row>
+			<FilterSelects filters={filters} selects={selects} />
 		</Stack>
 	);
 }

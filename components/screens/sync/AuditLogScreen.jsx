@@ -3,11 +3,11 @@ import { AUDIT_TOPICS } from "@awning/core/records/auditLog.js";
 import { useLocationOptions, useMemberOptions } from "../../../hooks/data/useFilterOptions.js";
 import { useAuditLog } from "../../../hooks/sync/useAuditLog.js";
 import DayLog from "../../history/DayLog.jsx";
-import FilterSelect from "../../history/FilterSelect.jsx";
+import FilterSelects from "../../history/FilterSelects.jsx";
 import HistoryFooter from "../../history/HistoryFooter.jsx";
 import PeriodPicker from "../../history/PeriodPicker.jsx";
 import AuditRow from "../../sync/AuditRow.jsx";
-import { EmptyState, NoMatch, Row, Screen, Stack } from "../../ui/index.js";
+import { EmptyState, NoMatch, Screen, Stack } from "../../ui/index.js";
 
 const TOPICS = Object.entries(AUDIT_TOPICS).map(([value, label]) => ({ value, label }));
 
@@ -20,11 +20,7 @@ function Filters({ filters }) {
 	return (
 		<Stack gap="sm">
 			<PeriodPicker period={filters.period} withAnyDay />
-			<Row wrap>
-				{selects.map((select) => (
-					<FilterSelect key={select.name} filters={filters} {...select} />
-				))}
-			</Row>
+			<FilterSelects filters={filters} selects={selects} />
 		</Stack>
 	);
 }
