@@ -25,11 +25,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 	const copy = new LocalCopy(storage, prefix);
 	await copy.load();
 	const outbox = await openOutbox(storage, prefix, copy.coveredThrough);
-	const clock = createClock(deviceNow, {
-		offset: outbox.notes().clockOffset,
-		syncedAt: outbox.notes().lastSyncAt ?? 0,
-		lastStamp: outbox.commands().at(-1)?.createdAt ?? 0,
-	});
+	const clock = createClock(deviceNow, outbox);
 	const sentLog = await openSentLog(storage, prefix, clock.now);
 	const pusher = createPusher(http, outbox, sentLog);
 	const puller = createPuller(http);
@@ -59,10 +55,22 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		...copyState(),
 		...outboxState(),
 		lastSyncAt: outbox.notes().lastSyncAt,
+		isDateInDoubt: clock.isInDoubt(),
 		/** Its `reset`, and the ids `removed` by kind, among them older records that changed. */
 		lastPull: null,
 		error: null,
 	}));
+
+	async function settleClock() {
+		if (isClosed || !(await clock.settle(state.getState().records.business))) return;
+		state.setState({ ...copyState(), ...outboxState(), isDateInDoubt: clock.isInDoubt() });
+	}
+
+	function ticketAt(records, createdAt) {
+		const day = businessDay(createdAt, records.business);
+		const last = outbox.notes().ticket;
+		return nextTicket(records, { letter: account.letter, day, last, isInDoubt: clock.isInDoubt() });
+	}
 
 	async function keep(command) {
 		try {
@@ -78,13 +86,12 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 	}
 
 	async function send(type, details, id) {
+		await settleClock();
 		const { records } = state.getState();
 		if (records.get("order", id) || outbox.commands().some((command) => command.id === id))
 			return id;
 		const createdAt = clock.stamp();
-		const day = businessDay(createdAt, records.business);
-		const ticket =
-			type === SELL_COMMAND && nextTicket(records, account.letter, day, outbox.notes().ticket);
+		const ticket = type === SELL_COMMAND && ticketAt(records, createdAt);
 		const payload = ticket ? { ...details, number: `${account.letter}${ticket.count}` } : details;
 		const text = JSON.stringify({ id, type, createdAt, payload });
 		if (new TextEncoder().encode(text).length > LIMITS.commandBytes) {
@@ -157,17 +164,17 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		const pulled = await puller.pullNext(copy.cursor, sentLog.confirmedId());
 		if (isClosed) return false;
 		answerCount += 1;
-		const clockOffset = clock.learn(pulled.now, askedAt);
+		clock.learn(pulled.now, askedAt);
 		if (!pulled.more) {
 			const lastSyncAt = clock.now();
 			const lastPull = { reset: pulled.reset, removed: pulled.removed };
-			await takeIn(pulled, { lastSyncAt, lastPull });
-			await outbox.note({ clockOffset, lastSyncAt });
+			await takeIn(pulled, { lastSyncAt, lastPull, isDateInDoubt: false });
+			await outbox.note({ ...clock.toNotes(), lastSyncAt });
 			await sentLog.expire();
 		} else if (pulled.hasCatalogue && !copy.records.business) {
 			// A new phone can sell while the rest arrives.
 			await takeIn(pulled);
-			await outbox.note({ clockOffset });
+			await outbox.note(clock.toNotes());
 		}
 		return pulled.more;
 	}
@@ -199,6 +206,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 	async function syncOnce() {
 		nextSync = null;
 		try {
+			await inSendOrder(settleClock);
 			await exchange().catch(repeatIfRestored);
 		} catch (error) {
 			state.setState({ error });
@@ -206,9 +214,17 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		}
 	}
 
+	clock.watch(() => inSendOrder(settleClock));
+	await inSendOrder(settleClock);
+
 	return {
 		state,
 		now: clock.now,
+		/** Takes the user's word for the time, while `isDateInDoubt`. */
+		setTime(moment) {
+			clock.set(moment);
+			return inSendOrder(settleClock);
+		},
 		/** How many calls the server has answered. */
 		answerCount: () => answerCount,
 

@@ -85,6 +85,20 @@ export async function openOutbox(storage, prefix, coveredThrough) {
 			entries.push({ place, command, size: text.length });
 		},
 
+		/** Replaces the unanswered commands with `change(commands)`. With no room, a restart undoes it. */
+		async rewrite(change) {
+			const waiting = entries.filter(({ place }) => place > notes.answeredThrough);
+			const commands = change(waiting.map(({ command }) => command));
+			const rewritten = waiting.map((entry, index) => ({ ...entry, command: commands[index] }));
+			entries = [...entries.slice(0, entries.length - waiting.length), ...rewritten];
+			for (const [index, { place, command }] of rewritten.entries()) {
+				if (command === waiting[index].command) continue;
+				await storage
+					.setItem(commandKey(place), pack("command", { place, command }))
+					.catch(() => {});
+			}
+		},
+
 		async answer(answered, results) {
 			await addSetbacks(
 				answered.flatMap(({ command }, index) => {

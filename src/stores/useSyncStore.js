@@ -20,6 +20,7 @@ const CLOSED = {
 	hasToday: true,
 	lastPull: null,
 	lastSyncAt: null,
+	isDateInDoubt: false,
 	error: null,
 };
 
@@ -67,5 +68,6 @@ watchCalls(({ method, url, body }) => {
 	// The call has succeeded even if its note is refused, as a staff member's or a full phone's is.
 	return note && open?.client.send(NOTE_COMMAND, note).catch(() => {});
 });
+export const setTime = (moment) => open.client.setTime(moment);
 
 export default useSyncStore;
