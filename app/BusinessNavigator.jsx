@@ -2,18 +2,22 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { can } from "@awning/core/team/rights.js";
 import UpgradeSheet from "../components/team/plan/UpgradeSheet.jsx";
+import LocationKeeper from "../components/navigation/LocationKeeper.jsx";
 import ScreenHeader from "../components/navigation/ScreenHeader.jsx";
+import DateQuestion from "../components/sync/DateQuestion.jsx";
+import { shieldTap } from "../components/ui/index.js";
 import routes from "./routes/index.js";
 import { layoutOf } from "./screenLayout.jsx";
 import TabNavigator from "./TabNavigator.jsx";
 
 const Stack = createNativeStackNavigator();
 const screenOptions = { header: (props) => <ScreenHeader {...props} /> };
+const screenListeners = { focus: shieldTap };
 
 export default function BusinessNavigator({ member }) {
 	return (
 		<>
-			<Stack.Navigator screenOptions={screenOptions}>
+			<Stack.Navigator screenOptions={screenOptions} screenListeners={screenListeners}>
 				<Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
 				{routes
 					.filter(({ right }) => !right || can(member, right))
@@ -27,6 +31,8 @@ export default function BusinessNavigator({ member }) {
 						/>
 					))}
 			</Stack.Navigator>
+			<LocationKeeper />
+			<DateQuestion />
 			<UpgradeSheet />
 		</>
 	);

@@ -28,6 +28,7 @@ export default function OptionFields({ control, index, onRemove }) {
 				<FormField {...at("usesStock")} as={Checkbox} label="Uses stock" />
 				{onRemove ? (
 					<IconButton
+						removesRow
 						icon="trash-outline"
 						label={`Remove option ${index + 1}`}
 						onPress={onRemove}

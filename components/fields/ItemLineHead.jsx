@@ -10,7 +10,12 @@ export default function ItemLineHead({ item, caption, tone, onRemove }) {
 					{caption}
 				</Text>
 			</Stack>
-			<IconButton icon="trash-outline" label={`Remove ${item.name}`} onPress={onRemove} />
+			<IconButton
+				removesRow
+				icon="trash-outline"
+				label={`Remove ${item.name}`}
+				onPress={onRemove}
+			/>
 		</Row>
 	);
 }

@@ -28,6 +28,7 @@ export default function BusinessHeader() {
 	const business = useBusiness();
 	const { location, locations } = useLocation();
 	const [isSwitching, setSwitching] = useState(false);
+	const stopSwitching = () => setSwitching(false);
 	const canSwitch = locations.length > 1;
 	const names = (
 		<>
@@ -58,7 +59,7 @@ export default function BusinessHeader() {
 				<View style={[styles.part, styles.names]}>{names}</View>
 			)}
 			<PendingBadge />
-			{isSwitching ? <LocationSwitcher onClose={() => setSwitching(false)} /> : null}
+			{isSwitching ? <LocationSwitcher onChosen={stopSwitching} onClose={stopSwitching} /> : null}
 		</HeaderBar>
 	);
 }

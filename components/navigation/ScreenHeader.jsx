@@ -1,26 +1,41 @@
 /** The header of a screen that opens over the tabs: back, its title, and its `headerRight`. */
 import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { View } from "react-native";
 import useToastStore from "../../src/stores/useToastStore.js";
-import { IconButton, Text } from "../ui/index.js";
+import { forgetTap, IconButton, Text } from "../ui/index.js";
 import HeaderBar from "./HeaderBar.jsx";
 
-const countBack = (step) =>
-	useToastStore.setState(({ backButtons }) => ({ backButtons: backButtons + step }));
-
-function keepBackInView() {
-	countBack(1);
-	return () => countBack(-1);
+function keepInView(header) {
+	useToastStore.setState({ header });
+	// The next screen's header may have taken over by then.
+	return () =>
+		useToastStore.setState((state) => (state.header === header ? { header: null } : state));
 }
 
 export default function ScreenHeader({ navigation, options }) {
-	useFocusEffect(keepBackInView);
+	const action = options.headerRight?.();
+	const [measuredWidth, setMeasuredWidth] = useState(0);
+	const actionWidth = action ? measuredWidth : 0;
+	useFocusEffect(useCallback(() => keepInView({ actionWidth }), [actionWidth]));
+
+	function goBack() {
+		// Two quick taps on Back are meant.
+		forgetTap();
+		navigation.goBack();
+	}
+
 	return (
 		<HeaderBar>
-			<IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+			<IconButton icon="arrow-back" label="Back" onPress={goBack} />
 			<Text role="heading" aria-level={1} variant="title" lines={1} grow>
 				{options.title}
 			</Text>
-			{options.headerRight?.()}
+			{action ? (
+				<View onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}>
+					{action}
+				</View>
+			) : null}
 		</HeaderBar>
 	);
 }

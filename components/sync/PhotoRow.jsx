@@ -17,7 +17,9 @@ export default function PhotoRow({ photo: { kind, recordId, takenAt, reason }, o
 			title={title}
 			subtitle={format.moment(takenAt)}
 			trailing={
-				reason ? <IconButton icon="close" label={`Dismiss ${title}`} onPress={onDismiss} /> : null
+				reason ? (
+					<IconButton removesRow icon="close" label={`Dismiss ${title}`} onPress={onDismiss} />
+				) : null
 			}
 		>
 			{reason ? (

@@ -1,5 +1,6 @@
 /** The themed parts that screens are built from. */
 export { toast } from "../../src/stores/useToastStore.js";
+export { forgetTap, shieldNextRow, shieldTap } from "./overlays/useTapStore.js";
 export { default as AddButton } from "./controls/AddButton.jsx";
 export { default as Badge } from "./text/Badge.jsx";
 export { default as BrandMark } from "./text/BrandMark.jsx";

@@ -1,7 +1,18 @@
 /** Getting in, More, and the header's sheet and screen, with work in every state of sending. */
+import { DAY } from "@awning/core/base/days.js";
 import { codeSentTo, forgetRates, hire, newEmail } from "../../dev/harness/actors.js";
 import { openTeaStall } from "../../server/tests/support/teaStall.js";
-import { badge, button, expectSynced, field, fillIn, goTo, tab, text } from "../support/screens.js";
+import {
+	badge,
+	button,
+	expectSynced,
+	field,
+	fillIn,
+	goTo,
+	tab,
+	sheet,
+	text,
+} from "../support/screens.js";
 import { sell } from "../support/selling.js";
 import { fillExpense, save } from "../support/supply.js";
 import { holdCalls, visitSheet } from "../support/tours.js";
@@ -55,6 +66,24 @@ async function tourUnsent(visit, { server, openPhone }) {
 	await visit("sync-turned-down", page);
 }
 
+async function tourPlaceAndDay(visit, { server, openPhone }) {
+	const owner = await openTeaStall(server, { plan: "multiStall" });
+	const ben = await hire(server, owner);
+	const page = await openPhone(ben);
+	const assignments = [{ locationId: await owner.addLocation("Pier") }];
+	const moved = { name: "Ben", rights: { sales: true }, assignments };
+	await owner.http.put(`/members/${ben.account.memberId}`, moved);
+	await sheet(page, "Where are you working?").waitFor();
+	await visit("which-location", page);
+	await button(page, "Close").click();
+
+	await page.context().setOffline(true);
+	await page.clock.setSystemTime(Date.now() + 3 * DAY);
+	await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+	await button(page, "Use this date").waitFor();
+	await visit("which-date", page);
+}
+
 export default async function tour(page, visit, tools) {
 	await goTo(page, "More");
 	await visit("more");
@@ -64,4 +93,5 @@ export default async function tour(page, visit, tools) {
 	await visit("sync");
 	await tourSignIn(await tools.openPhone(), visit, tools.server);
 	await tourUnsent(visit, tools);
+	await tourPlaceAndDay(visit, tools);
 }

@@ -8,6 +8,7 @@ import { send, syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { formatDay, plural } from "../../utils/format.js";
 import { useToday } from "../account/useBusiness.js";
+import { useLocation } from "../account/useLocation.js";
 import { useRecords } from "../data/useRecords.js";
 import { showFailure, useAction } from "../forms/useAction.js";
 
@@ -30,10 +31,14 @@ function confirmDeactivation({ name }, { events, staff }) {
 export function useLocationActions(location) {
 	const records = useRecords("event", "member");
 	const today = useToday();
+	const phone = useLocation();
 	const [setActive, busy] = useAction(async (active) => {
 		const bookings = bookingsAt(records, location.id, today);
 		if (!active && !(await confirmDeactivation(location, bookings))) return;
 		await teamService.changeLocation(location, { active });
+		if (!active && phone.location.id === location.id) {
+			phone.choose(phone.locations.find(({ id }) => id !== location.id)?.id);
+		}
 		await syncNow();
 		toast(`${location.name} is ${active ? "open again" : "deactivated"}`);
 	});

@@ -1,7 +1,8 @@
-/** The location that this phone was last switched to. */
+/** The location that this phone is at, and the day on which someone last chose it. */
 import { createAccountStore } from "./accountStore.js";
 
 export default createAccountStore("location", (set) => ({
 	chosenId: null,
-	choose: (chosenId) => set({ chosenId }),
+	chosenOn: null,
+	choose: (chosenId, chosenOn = null) => set({ chosenId, chosenOn }),
 }));

@@ -9,8 +9,8 @@ let timer;
 
 const useToastStore = create((set, get) => ({
 	current: null,
-	/** The focused headers with a Back button to leave in view: two while one hands over. */
-	backButtons: 0,
+	/** The focused screen's header, `{ actionWidth }`, whose Back button and action stay in view. */
+	header: null,
 	show(current) {
 		clearTimeout(timer);
 		const lingers = current.undo || current.tone !== "success";

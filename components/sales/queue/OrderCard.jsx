@@ -11,7 +11,7 @@ import { useSynced } from "../../../hooks/data/useRecords.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import { now } from "../../../src/stores/useSyncStore.js";
-import { Card, Icon, Pill, Row, Stack, Text, toast } from "../../ui/index.js";
+import { Card, Icon, Pill, Row, shieldNextRow, Stack, Text, toast } from "../../ui/index.js";
 import QuantityChip from "./QuantityChip.jsx";
 import { useCardMotion } from "../../../hooks/sales/useCardMotion.js";
 
@@ -37,7 +37,8 @@ function Destination({ status }) {
 	return <Icon name={STATUS_LOOKS[status].icon} tone={STATUS_LOOKS[status].tone} size={32} />;
 }
 
-function OrderCard({ order, disabled, onMove }) {
+/** Unless it `staysPut`, as in a list of every stage, a card that moves gives its place to the next. */
+function OrderCard({ order, disabled, staysPut, onMove }) {
 	const styles = useStyles(createStyles);
 	const { tones } = useTheme();
 	const minutes = useSynced(() => minutesWaited(order, now()));
@@ -53,6 +54,7 @@ function OrderCard({ order, disabled, onMove }) {
 
 	function advance() {
 		if (motion.isSwiping()) return;
+		if (next && !staysPut) shieldNextRow();
 		if (next) moveTo(next);
 		else toast(`${number} is already claimed`, { tone: "info", undo: () => moveTo(back) });
 	}

@@ -44,6 +44,7 @@ export default function QueueSwitcher({ all, columns, openCount, ...cards }) {
 				key={stage}
 				{...cards}
 				padded
+				staysPut={!stage}
 				orders={stage ? columns[stage] : all}
 				empty={<EmptyState {...(stage ? emptyStage(stage) : NOBODY_WAITING)} />}
 				footer={

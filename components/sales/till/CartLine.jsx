@@ -6,7 +6,7 @@ import { choiceText } from "@awning/core/catalogue/choices.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
-import { Icon, Row, Stepper, Text, Touchable } from "../../ui/index.js";
+import { Icon, Row, shieldNextRow, Stepper, Text, Touchable } from "../../ui/index.js";
 import { discountText } from "./wording.js";
 
 function CartLine({ till, line, onEdit }) {
@@ -20,7 +20,10 @@ function CartLine({ till, line, onEdit }) {
 
 	function setQty(qty, typed) {
 		// Typing may pass through blank or 0. Only the minus key takes a line away.
-		if (typed === undefined || Number(qty) > 0) till.replace(line, { ...line, qty: Number(qty) });
+		const isGone = Number(qty) === 0;
+		if (isGone && typed !== undefined) return;
+		if (isGone) shieldNextRow();
+		till.replace(line, { ...line, qty: Number(qty) });
 	}
 
 	return (

@@ -7,6 +7,7 @@ import { SPACE } from "../../../constants/scales.js";
 import { useProductFilters } from "../../../hooks/sales/useProductFilters.js";
 import * as haptics from "../../../services/device/haptics.js";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
+import ShiftNotice from "../../notices/ShiftNotice.jsx";
 import { Button, ChipGroup, Row, SearchField, Stack, toast } from "../../ui/index.js";
 import EmptyMenu from "./EmptyMenu.jsx";
 import LineSheet from "./LineSheet.jsx";
@@ -37,7 +38,7 @@ export default function Catalogue({ till, width, isClosed }) {
 	return (
 		<Stack grow gap="none">
 			<Stack gap="sm" style={styles.tools}>
-				<ClosedNotice />
+				{isClosed ? <ClosedNotice /> : <ShiftNotice />}
 				<Row align="stretch">
 					<SearchField grow value={query} onChange={setQuery} />
 					<ParkedCarts till={till} />

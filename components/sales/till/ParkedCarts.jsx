@@ -54,6 +54,7 @@ function ParkedSheet({ till, parked, onClose }) {
 							/>
 							<IconButton
 								large
+								removesRow
 								icon="trash-outline"
 								label={`Remove ${title}: ${contents}`}
 								onPress={() => discard(cart)}

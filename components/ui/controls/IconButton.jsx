@@ -1,15 +1,30 @@
 /** An action shown as an icon alone; `label` is what a screen reader says. */
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { shieldNextRow } from "../overlays/useTapStore.js";
 import Icon from "../text/Icon.jsx";
 import Touchable from "./Touchable.jsx";
 
-export default function IconButton({ icon, tone = "secondary", filled, large, ...rest }) {
+/** One that `removesRow` keeps a second tap off the row that takes its place. */
+export default function IconButton({
+	icon,
+	tone = "secondary",
+	filled,
+	large,
+	removesRow,
+	onPress,
+	...rest
+}) {
 	const styles = useStyles(createStyles);
+	function press(event) {
+		if (removesRow) shieldNextRow();
+		onPress(event);
+	}
 	return (
 		<Touchable
 			style={[styles.button, filled && styles.filled, large && styles.large]}
 			pressedStyle={styles.pressed}
+			onPress={press}
 			{...rest}
 		>
 			<Icon name={icon} tone={tone} size={large ? 26 : 22} />

@@ -5,12 +5,13 @@ import DialogHost from "./DialogHost.jsx";
 import TapShield from "./TapShield.jsx";
 import Toaster from "./Toaster.jsx";
 import { noteFocus } from "./useKeyboardFocus.js";
-import useLayerStore, { useIsTopmost } from "./useLayerStore.js";
+import { useIsTopmost } from "./useLayerStore.js";
+import { noteTap } from "./useTapStore.js";
 
 const OUT_OF_REACH = Platform.select({ web: { inert: true }, default: { "aria-hidden": true } });
 
 function noteTouch({ nativeEvent }) {
-	useLayerStore.getState().touch({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+	noteTap({ x: nativeEvent.pageX, y: nativeEvent.pageY });
 	return false;
 }
 

@@ -3,20 +3,37 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { useTheme } from "../../../hooks/theme/useTheme.js";
 import useToastStore from "../../../src/stores/useToastStore.js";
 import Row from "../layout/Row.jsx";
 import Icon from "../text/Icon.jsx";
 import Text, { LARGEST_SYSTEM_SCALE } from "../text/Text.jsx";
 import { TONE_ICONS } from "../text/toneIcons.js";
 import { useIsTopmost } from "./useLayerStore.js";
+import { shieldTap } from "./useTapStore.js";
+
+const NARROWEST_TOAST = 220;
+
+/** Between the header's Back button and its action. With no room there, an Undo goes under them. */
+function usePlaceOverScreen(hasUndo) {
+	const { size, space, textScale } = useTheme();
+	const { width } = useLayout();
+	const { top } = useSafeAreaInsets();
+	const header = useToastStore((state) => state.header);
+	const place = { top, left: header ? size.target + space.xs : 0, margin: space.xs };
+	if (!header?.actionWidth) return place;
+	const right = header.actionWidth + space.xs;
+	if (width - place.left - right >= NARROWEST_TOAST * textScale) return { ...place, right };
+	return hasUndo ? { ...place, left: 0, top: top + size.selling } : place;
+}
 
 /** The root and every layer hold one, and the topmost of them draws the toast. */
 export default function Toaster({ inSheet }) {
 	const styles = useStyles(createStyles);
-	const { top } = useSafeAreaInsets();
 	const current = useToastStore((state) => state.current);
-	const besideBack = useToastStore((state) => state.backButtons > 0);
+	const overScreen = usePlaceOverScreen(Boolean(current?.undo));
 	const isTopmost = useIsTopmost();
 	// Good news from before a sheet opened would only hide its title.
 	const [earlier] = useState(current);
@@ -31,14 +48,14 @@ export default function Toaster({ inSheet }) {
 
 	const undo = current.undo && {
 		label: "Undo",
-		onPress: () => current.undo(),
+		onPress() {
+			shieldTap();
+			current.undo();
+		},
 		maxFontSizeMultiplier: LARGEST_SYSTEM_SCALE,
 		contentStyle: styles.undo,
 		labelStyle: styles.undoLabel,
 	};
-	const place = inSheet
-		? styles.overTitles
-		: [styles.overHeader, besideBack && styles.besideBack, { top }];
 
 	return (
 		<Snackbar
@@ -49,7 +66,7 @@ export default function Toaster({ inSheet }) {
 			duration={Infinity}
 			action={undo}
 			onDismiss={dismiss}
-			wrapperStyle={[styles.lane, place]}
+			wrapperStyle={[styles.lane, inSheet ? styles.overTitles : overScreen]}
 			style={styles.toast}
 			contentStyle={styles.words}
 		>
@@ -73,8 +90,6 @@ const createStyles = ({ colors, radius, size, space, textScale, type }) =>
 			maxWidth: size.sheet,
 			paddingBottom: 0,
 		},
-		overHeader: { margin: space.xs },
-		besideBack: { left: size.target + space.xs },
 		overTitles: { top: 0, left: -space.sm, minHeight: "100%", paddingHorizontal: 0 },
 		toast: {
 			flexGrow: 1,

@@ -1,0 +1,22 @@
+/** Offers the location of today's shift to someone whose phone is at another. */
+import { useState } from "react";
+import { useLocation } from "../../hooks/account/useLocation.js";
+import LocationSwitcher from "../navigation/LocationSwitcher.jsx";
+import { Notice } from "../ui/index.js";
+
+export default function ShiftNotice() {
+	const { dueAt } = useLocation();
+	const [isChoosing, setChoosing] = useState(false);
+	const stopChoosing = () => setChoosing(false);
+	if (!dueAt) return null;
+	return (
+		<>
+			<Notice
+				icon="calendar-outline"
+				message={`You have a shift at ${dueAt.name} today.`}
+				action={{ label: "Choose where to sell", onPress: () => setChoosing(true) }}
+			/>
+			{isChoosing ? <LocationSwitcher onChosen={stopChoosing} onClose={stopChoosing} /> : null}
+		</>
+	);
+}
