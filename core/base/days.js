@@ -68,9 +68,28 @@ export function isTimeZone(name) {
 	}
 }
 
-/** The day that a moment counts towards: until the day start, it is still the night before. */
-export const businessDay = (at, business) =>
-	utcDay(wallTime(at, business) - sinceMidnight(business.dayStart));
+/** A day rule is a `timeZone` and a `dayStart`, until which it is still the night before. */
+const dayUnder = (rule, at) => utcDay(wallTime(at, rule) - sinceMidnight(rule.dayStart));
+const laterOf = (day, other) => (day > other ? day : other);
+
+/**
+ * The day that a moment counts towards. Each of the `earlierDayRules` holds alone until it was
+ * `replacedAt`, and after that it keeps the day from going back before its `lastDay`.
+ */
+export function businessDay(at, business) {
+	let day = "";
+	for (const rule of business.earlierDayRules ?? []) {
+		day = laterOf(day, at < rule.until ? dayUnder(rule, at) : rule.lastDay);
+		if (at < rule.replacedAt) return day;
+	}
+	return laterOf(day, dayUnder(business, at));
+}
+
+/** The moment at which a business day begins. */
+export function dayBegins(day, business) {
+	const rule = business.earlierDayRules?.find(({ lastDay }) => day <= lastDay) ?? business;
+	return momentOf({ date: day, time: rule.dayStart }, rule);
+}
 
 export const hourOfDay = (at, business) => Math.floor((wallTime(at, business) % DAY) / HOUR);
 

@@ -1,5 +1,5 @@
 /** The kitchen's view of orders: which are waiting, for how long, and what is left to make. */
-import { MINUTE, momentOf } from "../base/days.js";
+import { MINUTE, dayBegins } from "../base/days.js";
 import { ORDER_STATUSES, unrefundedQty } from "./orders.js";
 
 const LATE_MINUTES = 10;
@@ -21,8 +21,7 @@ export const linesOwed = (order) =>
 
 /** A location's open orders and those claimed today, oldest first. */
 export function queueAt(records, locationId, today) {
-	const { business } = records;
-	const dayBegan = momentOf({ date: today, time: business.dayStart }, business);
+	const dayBegan = dayBegins(today, records.business);
 	// A sale that was backdated to an earlier day was never in the queue.
 	const wasClaimedToday = (order) => order.statusAt >= dayBegan && order.day >= order.rungDay;
 	return records

@@ -3,7 +3,7 @@
  * The phone and the server run it through the same function.
  */
 import { z } from "zod";
-import { settingsChangeSchema } from "../team/business.js";
+import { settingsChangeSchema, withSettings } from "../team/business.js";
 import { businessDay } from "../base/days.js";
 import * as field from "../base/fields.js";
 import { requireFeature } from "../team/plans.js";
@@ -65,7 +65,8 @@ export const COMMANDS = {
 		right: "owner",
 		schema: settingsChangeSchema,
 		checkNew: (draft, { currency }) => currency && requirePricesPayableIn(draft, currency),
-		apply: (draft, settings) => draft.put("business", { ...draft.business, ...settings }),
+		apply: (draft, settings, context) =>
+			draft.put("business", withSettings(draft.business, settings, context)),
 	},
 };
 
@@ -113,7 +114,7 @@ export function runCommand(draft, command, { memberId, now, lastSyncAt, approved
 	const author = draft.need("member", memberId);
 	const member = approved ? { ...author, role: "owner" } : author;
 	const day = businessDay(at, business);
-	const context = { id, createdAt, at, day, member, business };
+	const context = { id, createdAt, at, now, day, member, business };
 	if (!approved) authorize(draft, definition, payload, context, lastSyncAt);
 	else if (definition.feature) requireFeature(business, definition.feature);
 	if (isNew) definition.checkNew?.(draft, payload, context);

@@ -1,6 +1,9 @@
 /** A business's settings, and the records that a new one starts with. */
 import { z } from "zod";
+import { businessDay } from "../base/days.js";
 import * as field from "../base/fields.js";
+
+const DAY_RULES_KEPT = 10;
 
 export const settingsSchema = z.object({
 	name: field.name,
@@ -17,6 +20,24 @@ export const settingsSchema = z.object({
 export const settingsChangeSchema = settingsSchema
 	.extend({ dailyGoal: settingsSchema.shape.dailyGoal.unwrap() })
 	.partial();
+
+/**
+ * The business with settings that were changed `at` one moment and arrive `now`. Other phones go by
+ * the old day start and time zone until then, so those are kept, and today never moves back.
+ */
+export function withSettings(business, settings, { at, now }) {
+	const changed = { ...business, ...settings };
+	const { timeZone, dayStart, earlierDayRules } = business;
+	if (changed.timeZone === timeZone && changed.dayStart === dayStart) return changed;
+	const rule = {
+		timeZone,
+		dayStart,
+		replacedAt: at,
+		until: now,
+		lastDay: businessDay(now, business),
+	};
+	return { ...changed, earlierDayRules: [...(earlierDayRules ?? []), rule].slice(-DAY_RULES_KEPT) };
+}
 
 export const newBusinessSchema = settingsSchema
 	.pick({ name: true, currency: true, timeZone: true })

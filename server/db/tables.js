@@ -46,7 +46,7 @@ export const TABLES = {
 		"businesses",
 		{
 			text: "name currency plan timeZone dayStart defaultTaxRateId",
-			json: "payMethods taxRates",
+			json: "earlierDayRules payMethods taxRates",
 			numeric: "dailyGoal cashRounding",
 			boolean: "takesTips asksEatIn",
 			time: "createdAt",

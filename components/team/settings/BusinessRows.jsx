@@ -42,7 +42,7 @@ const settingsOf = ({ name, currency, timeZone, dayStart, dailyGoal }, format) =
 			label: "Time zone",
 			first: timeZone,
 			as: TimeZoneField,
-			hint: "Every phone shows times in this zone. Past sales keep their day.",
+			hint: "Every phone shows times in this zone. Past sales keep their day, and today never moves back.",
 		},
 	},
 	{
@@ -53,7 +53,7 @@ const settingsOf = ({ name, currency, timeZone, dayStart, dailyGoal }, format) =
 			label: "Day start",
 			first: dayStart,
 			as: TimeField,
-			hint: "Sales before this time count towards the night before. Choose an hour when you're closed. Past sales keep their day.",
+			hint: "Sales before this time count towards the night before. Choose an hour when you're closed. Past sales keep their day, and today never moves back.",
 		},
 	},
 	{

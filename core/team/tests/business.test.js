@@ -18,14 +18,15 @@ test("a setting from a phone that was offline leaves the others as they have sin
 	assert.equal(stall.records().business.dailyGoal, null);
 });
 
-test("a sale keeps its day when the time zone changes", () => {
+test("a sale keeps its day when the time zone changes, and so does today", () => {
 	const stall = createStall();
 	const { id } = stall.sell(TEA);
 	stall.send("business.update", { ...stall.records().business, timeZone: "Pacific/Honolulu" });
 	stall.send("order.method", { orderId: id, payMethod: "bank" });
-	assert.deepEqual([stall.get("order", id).day, stall.sell(TEA).day], ["2027-01-09", "2027-01-08"]);
+	assert.deepEqual([stall.get("order", id).day, stall.sell(TEA).day], ["2027-01-09", "2027-01-09"]);
 	assert.deepEqual(stall.get("tillTotal", "main:2027-01-09").figures.methods, {
 		bank: { orders: "1", sales: "3" },
+		cash: { orders: "1", sales: "3" },
 	});
 });
 
