@@ -25,8 +25,8 @@ function DateSheet() {
 			footer={<Button large label="Use this date" onPress={confirm} />}
 		>
 			<Text tone="secondary">
-				This phone's clock has changed, or some days have passed without a connection. Check the
-				date, so that sales go on the right day.
+				The clock has changed, or some days have passed without a connection. Check the date, so
+				that sales go on the right day.
 			</Text>
 			<Row align="start">
 				<DateField
