@@ -1,4 +1,5 @@
 /** Counting stock, and the reports that follow from it. */
+import { DAY } from "@awning/core/base/days.js";
 import { signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { badge, button, cutOffServer, field, goTo, sheet, text } from "./support/screens.js";
@@ -61,4 +62,42 @@ test("a half-done count survives a restart offline, and a late change alters onl
 		"Cup in pc Opening 0 In +100 Sold 0 Used 0 Wasted -30 Moved 0 Variance 0 Closing 70",
 	);
 	await expect(page.getByRole("group", { name: "Variance: -$23.00" })).toBeVisible();
+});
+
+test("a half-done count follows sales, keeps its packs, and doesn't join the next day's", async ({
+	openPhone,
+	server,
+}) => {
+	const owner = await signUp(server);
+	await stockItem(owner, "Milk", 10, { unit: "l", packs: [{ name: "carton", qty: "1" }] });
+	await stockItem(owner, "Cup", 100);
+	const page = await openPhone(owner);
+	await goTo(page, "Stock", "Count");
+	await field(page, "Cup counted").fill("1..2");
+	await button(page, /^Save count/).click();
+	await expect(text(page, "Check the figure for Cup before you save.")).toBeVisible();
+	await field(page, "Cup counted").fill("100");
+	await button(page, /^Milk Expected/).click();
+	await field(page, "Packs of 1 l").fill("9");
+	await field(page, "Loose").fill("0.5");
+	await button(page, "Done").click();
+
+	const used = { locationId: owner.locationId, itemId: "cup", qtyDelta: "-10", reason: "waste" };
+	await owner.send("stock.adjust", used);
+	await expect(field(page, "Cup counted")).toHaveValue("90");
+	await button(page, /^Cup Expected 90 pc Matches You counted 100 pc/).click();
+	await button(page, "As expected").click();
+	await expect(button(page, "Cup Expected 90 pc Matches")).toBeVisible();
+	await button(page, /^Milk Expected/).click();
+	await expect(field(page, "Packs of 1 l")).toHaveValue("9");
+	await expect(field(page, "Loose")).toHaveValue("0.5");
+	await button(page, "Done").click();
+
+	await cutOffServer(page, server);
+	await page.clock.setSystemTime(Date.now() + DAY);
+	await page.reload();
+	await goTo(page, "Stock", /^Count/);
+	await button(page, "Save that count").click();
+	await expect(field(page, "Milk counted")).toHaveValue("");
+	await expect(button(page, /^Milk Expected 9.5 l/)).toBeVisible();
 });

@@ -66,9 +66,7 @@ function IngredientRow({ match: { row, item, changes, outcome, keepsStock } }) {
 	const counted = item ?? { unit: row.unit, packs: [] };
 	const measure = BULK_UNITS[counted.unit] ?? counted.unit;
 	const priceOf = (unitCost) =>
-		Number(unitCost) > 0
-			? `${format.unitCost(pricePer(counted, unitCost, measure))}/${measure}`
-			: null;
+		unitCost ? `${format.unitCost(pricePer(counted, unitCost, measure))}/${measure}` : null;
 	const stock = changes.stock && `${format.qty(changes.stock, counted.unit)} in stock`;
 	return (
 		<MatchRow
@@ -100,7 +98,7 @@ function RecipeRow({ match }) {
 			title={dotted([(item ?? product).name, variant?.name])}
 			subtitle={[lines, batch].filter(Boolean).join("\n")}
 			outcome={outcome}
-			figure={perUnit(cost)}
+			figure={cost ? perUnit(cost) : "No cost yet"}
 			figureBefore={costBefore && perUnit(costBefore)}
 			notes={[
 				isNew && "This adds a prepared item to your stock.",

@@ -8,6 +8,7 @@ import { columnOf } from "@awning/core/stock/stock.js";
 import { auditTotals } from "../../server/services/sync/auditTotals.js";
 import { orderFiguresOf, recountDays } from "../harness/recount.js";
 import { readStored } from "../harness/readStored.js";
+import { checkArrivalOrder } from "./arrivalOrder.js";
 import { checkAuditLog, checkCounts, checkSetbacks } from "./keptWork.js";
 
 const idsOf = (records) => records.map(({ id }) => id).sort();
@@ -55,6 +56,7 @@ export async function checkOutcome(server, phones, confirmedSales, mayBeLost) {
 		sumFigures(stored.stockEntry.map(({ locationId, lines }) => ({ [locationId]: lines }))),
 	);
 	for (const level of stored.level) assert.equal(level.qty, levelByRule(stored, level), level.id);
+	checkArrivalOrder(stored);
 	const inColumns = (entry) =>
 		Object.entries(entry.lines).map(([itemId, qty]) => ({
 			[totalId(entry.locationId, entry.day)]: { [itemId]: { [columnOf(entry)]: qty } },

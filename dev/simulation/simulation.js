@@ -11,6 +11,7 @@ import { menuCommands } from "../demo/menu.js";
 import { readStored } from "../harness/readStored.js";
 import { createRandom } from "../demo/random.js";
 import { startScratchServer } from "../server.js";
+import { changeRecipe } from "./arrivalOrder.js";
 import { checkOutcome } from "./checks.js";
 import { FaultyPhone } from "./faultyPhone.js";
 import { checkRefusals } from "./keptWork.js";
@@ -21,6 +22,8 @@ const STEPS = 250;
 const WEIGHTS = {
 	sell: 26,
 	command: 36,
+	buy: 3,
+	recipe: 1,
 	sync: 22,
 	rush: 0.02,
 	signal: 3,
@@ -101,6 +104,13 @@ async function playSeed(server, clock, seed) {
 	const moves = {
 		sell: (phone) => command(phone, SELL_COMMAND),
 		command: (phone) => command(phone, anyType()),
+		buy: (phone) => command(phone, "purchase.record"),
+		recipe(phone) {
+			const products = phone.state.records.all("product");
+			return (
+				products.length > 0 && changeRecipe(owner, clock, products[between(0, products.length - 1)])
+			);
+		},
 		// More than a batch waits, so that one is sent ahead of the other's answer.
 		async rush(phone) {
 			for (let sold = 0; sold <= LIMITS.batchCommands; sold++) await command(phone, SELL_COMMAND);

@@ -65,3 +65,11 @@ export const stockItem = (actor, name, qty, details) =>
 		opening: { locationId: actor.locationId, qty },
 		...details,
 	});
+
+/** Adds items as 1.0.0 stored those whose cost was left blank. */
+export async function storeZeroCosts(server, owner, names) {
+	for (const name of names) await stockItem(owner, name, 0, { unitCost: 0 });
+	await server.context.pool.query("UPDATE items SET is_free = NULL WHERE business_id = $1", [
+		owner.account.businessId,
+	]);
+}

@@ -1,8 +1,9 @@
 /** Items, their sheets, the movement log, counts and the stock reports. */
+import { DAY } from "@awning/core/base/days.js";
 import { signUp } from "../../dev/harness/actors.js";
 import { addDemoMenu } from "../support/counter.js";
-import { button, closeSheet, field, goTo, row } from "../support/screens.js";
-import { openItem } from "../support/stock.js";
+import { button, closeSheet, cutOffServer, field, goTo, row } from "../support/screens.js";
+import { openItem, storeZeroCosts } from "../support/stock.js";
 import { slug, visitSheet } from "../support/tours.js";
 
 async function visitEdit(page, visit, title) {
@@ -56,6 +57,24 @@ async function tourNewStall(visit, { server, openPhone }) {
 	await visitEdit(page, visit, "Edit adjustment");
 }
 
+async function tourUpgradedStall(visit, { server, openPhone }) {
+	const owner = await signUp(server);
+	await storeZeroCosts(server, owner, ["Rice", "Water"]);
+	const page = await openPhone(owner);
+	await goTo(page, "Stock");
+	await visit("zero-costs", page);
+	await button(page, "Review costs").click();
+	await visit("review-costs", page);
+	await closeSheet(page, "Which of these are free?");
+	await goTo(page, "Stock", "Count");
+	await field(page, "Rice counted").fill("3");
+	await cutOffServer(page, server);
+	await page.clock.setSystemTime(Date.now() + DAY);
+	await page.reload();
+	await goTo(page, "Stock", /^Count/);
+	await visit("count-left-over", page);
+}
+
 export default async function tour(page, visit, others) {
 	await goTo(page, "Stock");
 	await visit("items");
@@ -78,4 +97,5 @@ export default async function tour(page, visit, others) {
 		await button(page, "Back").click();
 	}
 	await tourNewStall(visit, others);
+	await tourUpgradedStall(visit, others);
 }

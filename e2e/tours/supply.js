@@ -19,6 +19,9 @@ async function tourNewStall(visit, { server, openPhone }) {
 	await visit("production-empty", page);
 	const run = await fillRun(page, "Steamed bun", { batches: "2", made: "5" });
 	await visit("new-run-free", page);
+	await run.getByRole("switch", { name: "It happened earlier" }).click();
+	await button(run, /^Date/).scrollIntoViewIfNeeded();
+	await visit("run-earlier", page);
 	await save(run);
 	await row(page, "Steamed bun").click();
 	await visit("run-free", page);

@@ -79,7 +79,7 @@ export default function DashboardScreen({ navigation }) {
 					{summary.uncostedPercent > 0 ? (
 						<Notice
 							title={`${format.percent(summary.uncostedPercent)} of today's sales have no cost yet`}
-							message="Profit looks higher than it is. Once those products have a recipe, their next sales are costed."
+							message="Profit looks higher than it is. Once those products have a recipe whose items all have a cost, their next sales are costed."
 							action={link("Add their costs", "Menu")}
 						/>
 					) : null}
