@@ -55,7 +55,9 @@ export default function CommandRow({ command, status = "waiting", error, onDismi
 			title={title}
 			subtitle={command.createdAt && format.moment(command.createdAt)}
 			trailing={
-				error ? <IconButton icon="close" label={`Dismiss ${title}`} onPress={onDismiss} /> : null
+				error ? (
+					<IconButton removesRow icon="close" label={`Dismiss ${title}`} onPress={onDismiss} />
+				) : null
 			}
 		>
 			{error ? (

@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { distinct, id, listOf, positiveQuantity } from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
+import { nameToRestore } from "./itemNames.js";
 import { optionsOf } from "./products.js";
 import { Refusal } from "../base/refusal.js";
 
@@ -60,7 +61,8 @@ export function restoreItems(draft, itemIds) {
 	const needed = new Set(itemIds);
 	for (const itemId of needed) {
 		const item = draft.need("item", itemId);
-		if (item.archived) draft.put("item", { ...item, archived: false });
+		if (item.archived)
+			draft.put("item", { ...item, name: nameToRestore(draft, item), archived: false });
 		for (const part of partsOf(draft, itemId)) needed.add(part);
 	}
 }

@@ -45,8 +45,8 @@ export const asEdit = (record, opened, saved) => ({
 	edit: { fields: changedFields(opened, saved), after: lastEditOf(record) },
 });
 
-export function deletedMeanwhile(kind, id) {
-	const message = `That ${KINDS[kind].noun} was deleted, so it can't be changed.`;
+export function deletedMeanwhile(kind, id, noun = KINDS[kind].noun) {
+	const message = `That ${noun} was deleted, so it can't be changed.`;
 	return new MissingRecord(kind, id, message);
 }
 
@@ -59,7 +59,7 @@ function withNewerFields(name, given, stored) {
 	}
 	const filled = { ...given };
 	for (const [field, value] of Object.entries(stored)) {
-		const isNewer = !FIRST_FIELDS[name].includes(field);
+		const isNewer = !FIRST_FIELDS[name]?.includes(field);
 		if (isNewer && !(field in given) && value !== null) filled[field] = value;
 		if (!isNewer && field in given && field in FIRST_FIELDS) {
 			filled[field] = withNewerFields(field, given[field], value);
@@ -99,16 +99,17 @@ function readEdit({ schema, together = [], reconcile }, { record, stored }, inpu
 /**
  * Parses a save of the record `id` into the whole of what it should now be. `saves` has its `kind`
  * and `schema`, and may have:
+ * - `find(records, id)` and a `noun`, for what is kept inside another record;
  * - `asSaved(record, input)`, where a save's shape isn't the record's;
  * - `together`, fields that all change when one does;
  * - `reconcile(merged, given)`, which settles changes that are each sound but clash.
  */
 export function readSave(records, saves, { id, input, madeAt = 0 }) {
-	const { kind, schema, asSaved } = saves;
-	const record = field.id.safeParse(id).success && records.get(kind, id);
+	const { kind, noun, schema, asSaved, find = () => records.get(kind, id) } = saves;
+	const record = field.id.safeParse(id).success && find(records, id);
 	if (!record) {
 		const details = field.parse(schema, input);
-		if (input.edit) throw deletedMeanwhile(kind, id);
+		if (input.edit) throw deletedMeanwhile(kind, id, noun);
 		return details;
 	}
 	const stored = withoutBlanks(asSaved?.(record, input) ?? record);

@@ -7,7 +7,8 @@ import items from "./commands/items.js";
 import { divide, round } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { BULK_UNITS, measuresOf, pricePer, toItemUnit } from "../catalogue/units.js";
-import { isConvertible } from "./unitChange.js";
+import { asEdit } from "../records/edits.js";
+import { convertFigures, isConvertible } from "./unitChange.js";
 
 const PRICE_PLACES = 6;
 const BLANK = { name: "", kind: "ingredient", unit: "pc", packs: [], lowStockLevel: null };
@@ -114,4 +115,10 @@ export function itemPayload(values, { first, locationId }) {
 		...(unitCost === null && shown !== null && { clearsCost: true }),
 		opening: opening === null ? null : { locationId, qty: opening },
 	};
+}
+
+/** The payload that edits a `stored` item. Quantities that only changed their unit weren't edited. */
+export function itemEdit(values, { first, opened, stored }) {
+	const before = convertFigures(itemPayload(opened, { first }), opened.unit, values.unit);
+	return asEdit(stored, before, itemPayload(values, { first }));
 }

@@ -1,6 +1,7 @@
 /** The form that adds or edits an item. */
 import { useRef, useState } from "react";
 import {
+	itemEdit,
 	itemFormSchema,
 	itemFormValues,
 	itemPayload,
@@ -16,12 +17,15 @@ import { useSchemaForm } from "../forms/useSchemaForm.js";
 export function useItemForm(known, onSaved) {
 	const format = useFormat();
 	const { location } = useLocation();
+	const [stored] = useState(known.id ? known : null);
 	const [first] = useState(() => {
 		const values = itemFormValues({ id: newId(), ...known });
 		return { ...values, price: values.price && format.typed(values.price) };
 	});
-	const form = useSchemaForm(itemFormSchema, first, async (values) => {
-		const payload = itemPayload(values, { first, locationId: location.id });
+	const form = useSchemaForm(itemFormSchema, first, async (values, opened) => {
+		const payload = stored
+			? itemEdit(values, { first, opened, stored })
+			: itemPayload(values, { first, locationId: location.id });
 		await send("item.save", payload);
 		onSaved(payload);
 	});

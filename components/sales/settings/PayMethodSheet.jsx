@@ -1,6 +1,7 @@
 /** Adds or edits a payment method. */
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
+import { asEdit } from "@awning/core/records/edits.js";
 import { payMethodSchema } from "@awning/core/sales/payMethods.js";
 import { METHOD_OPTIONS } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -32,8 +33,9 @@ export default function PayMethodSheet({ method, onClose }) {
 		feeFixed: method.feeFixed ? format.typed(method.feeFixed) : "",
 		qr: storedQr,
 	}));
-	const form = useSchemaForm(payMethodSchema, first, async ({ qr, ...saved }) => {
-		await send("payMethod.save", { ...saved, ...(qr !== first.qr && { qr }) });
+	const form = useSchemaForm(payMethodSchema, first, async (saved, opened) => {
+		const { qr, ...details } = method.id ? asEdit(method, opened, saved) : saved;
+		await send("payMethod.save", { ...details, ...(qr !== first.qr && { qr }) });
 		onClose();
 		toast(`${saved.name} saved`);
 	});

@@ -1,6 +1,7 @@
 /** Adds or edits a tax rate. */
 import { useState } from "react";
 import { taxRateSchema } from "@awning/core/catalogue/taxRates.js";
+import { asEdit } from "@awning/core/records/edits.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
 import { newId } from "../../../services/device/ids.js";
@@ -25,8 +26,8 @@ export default function TaxRateSheet({ rate, onClose }) {
 		eatInPercent: rate.eatInPercent ?? "",
 		isDefault: rate.id === defaultTaxRateId || taxRates.length === 0,
 	}));
-	const form = useSchemaForm(taxRateSchema, first, async (saved) => {
-		await send("taxRate.save", saved);
+	const form = useSchemaForm(taxRateSchema, first, async (saved, opened) => {
+		await send("taxRate.save", rate.id ? asEdit(rate, opened, saved) : saved);
 		onClose();
 		toast(`${saved.name} saved`);
 	});

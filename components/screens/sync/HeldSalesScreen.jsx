@@ -8,7 +8,16 @@ import { offerUpgrade } from "../../../src/stores/useUpgradeStore.js";
 import { heldWords } from "../../../utils/heldWords.js";
 import ConnectionNotice from "../../notices/ConnectionNotice.jsx";
 import HeldSaleCard from "../../sync/HeldSaleCard.jsx";
-import { Button, EmptyState, List, Row, Screen, Stack, Text } from "../../ui/index.js";
+import {
+	Button,
+	EmptyState,
+	List,
+	Row,
+	Screen,
+	shieldNextRow,
+	Stack,
+	Text,
+} from "../../ui/index.js";
 
 function Overview({ sales }) {
 	const format = useFormat();
@@ -59,7 +68,10 @@ export default function HeldSalesScreen({ navigation }) {
 		grow: true,
 		disabled: isOffline,
 		busy: isDeciding(verdict, id),
-		onPress: () => decide(verdict, id),
+		onPress() {
+			shieldNextRow();
+			decide(verdict, id);
+		},
 	});
 	const footer = sales.length > 1 && (
 		<Row gap="sm">

@@ -31,6 +31,11 @@ const savePayMethod = {
 	label: "Payment method",
 	right: "owner",
 	schema: payMethodSchema,
+	saves: {
+		kind: "payMethod",
+		noun: "payment method",
+		find: ({ business }, id) => business.payMethods.find((method) => method.id === id),
+	},
 	checkNew({ business }, method) {
 		// It may be named after the plain Wallet or Bank that it replaces, and after no other kind.
 		const kinds = Object.keys(PAY_METHODS).filter(
@@ -66,6 +71,14 @@ const saveTaxRate = {
 	label: "Tax rate",
 	right: "owner",
 	schema: taxRateSchema,
+	saves: {
+		kind: "taxRate",
+		noun: "tax rate",
+		find({ business }, id) {
+			const rate = business.taxRates.find((other) => other.id === id);
+			return rate && { ...rate, isDefault: business.defaultTaxRateId === id };
+		},
+	},
 	apply(draft, { isDefault, ...rate }, { business }) {
 		const before = business.taxRates.find(({ id }) => id === rate.id);
 		change(draft, {

@@ -4,6 +4,7 @@ import { changeCost, UNCOSTED } from "../costHistory.js";
 import * as field from "../../base/fields.js";
 import { isSameName } from "../../base/fold.js";
 import { postEntry } from "../ledger.js";
+import { itemInUseNamed } from "../../catalogue/itemNames.js";
 import { recipeSchema, restoreItems, saveRecipe, usersOf } from "../../catalogue/recipes.js";
 import { levelId } from "../../records/kinds.js";
 import { Refusal } from "../../base/refusal.js";
@@ -66,6 +67,7 @@ const saveItem = {
 	// Two phones' edits merge in this one's unit, and then take the unit that stands.
 	saves: {
 		kind: "item",
+		together: ["unitCost", "clearsCost"],
 		asSaved: (item, input) => ({ ...convertFigures(item, item.unit, input?.unit), unitCost: null }),
 		reconcile: (merged, given) => convertFigures(merged, given.unit, merged.unit),
 	},
@@ -102,6 +104,12 @@ const archiveItem = {
 	label: "Item archived or restored",
 	right: "inventory",
 	schema: z.object({ itemId: field.id, archived: z.boolean() }),
+	checkNew(draft, { itemId, archived }) {
+		const item = draft.need("item", itemId);
+		const taken = item.archived && !archived && itemInUseNamed(draft, item);
+		if (taken)
+			throw new Refusal("conflict", `You already have ${taken.name}. Rename one of them first.`);
+	},
 	apply(draft, { itemId, archived }) {
 		const item = draft.need("item", itemId);
 		const [user] = archived ? usersOf(draft, itemId) : [];

@@ -2,7 +2,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { unitCosts, valueOf } from "../../catalogue/costing.js";
-import { itemFormSchema, itemFormValues, itemPayload, typedInItemUnit } from "../itemForm.js";
+import {
+	itemEdit,
+	itemFormSchema,
+	itemFormValues,
+	itemPayload,
+	typedInItemUnit,
+} from "../itemForm.js";
 import { lowStock } from "../stock.js";
 import { measuresOf, toItemUnit } from "../../catalogue/units.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
@@ -101,4 +107,25 @@ test("an archived item keeps its history, is never low, and can be restored", ()
 	assert.deepEqual(lowStock(stall.records(), "main"), []);
 	stall.send("item.archive", { itemId: "lid", archived: false });
 	assert.equal(lowStock(stall.records(), "main")[0].qty, "8");
+});
+
+test("two stale item forms each change only their own fields, even across a change of unit", () => {
+	const restock = { price: "3", lowStockLevel: typed("500"), packs: [SACK] };
+	const rename = { name: "Wheat", unit: "kg" };
+	for (const changes of [
+		[restock, rename],
+		[rename, restock],
+	]) {
+		const stall = createStall();
+		const stored = saveForm(stall, newFlour);
+		const first = itemFormValues(stored);
+		const opened = itemFormSchema.parse(first);
+		for (const change of changes) {
+			const values = itemFormSchema.parse({ ...first, ...change });
+			stall.send("item.save", itemEdit(values, { first, opened, stored }));
+		}
+		const { name, unit, unitCost, lowStockLevel, packs } = stall.get("item", "flour");
+		assert.deepEqual([name, unit, unitCost, lowStockLevel], ["Wheat", "kg", "3000", "0.5"]);
+		assert.deepEqual(packs, [{ name: "sack", qty: "25" }]);
+	}
 });

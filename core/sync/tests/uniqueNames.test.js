@@ -64,3 +64,16 @@ test("a product isn't restored, or merged into a category, beside its namesake",
 	enter("product.renameCategory", { from: "Drinks", to: "DRINKS" });
 	assert.equal(stall.get("product", "gift").category, "DRINKS");
 });
+
+test("an item isn't restored beside its namesake, and is numbered if a product brings it back", () => {
+	const { stall, milk, tea, enter } = teaStall();
+	enter("product.save", tea("tea", { recipe: recipeOf({ milk: 1 }) }));
+	enter("product.archive", { productId: "tea", archived: true });
+	enter("item.archive", { itemId: "milk", archived: true });
+	enter("item.save", milk("second"));
+	assert.throws(() => enter("item.archive", { itemId: "milk", archived: false }), {
+		message: "You already have Milk. Rename one of them first.",
+	});
+	enter("product.archive", { productId: "tea", archived: false });
+	assert.equal(stall.get("item", "milk").name, "Milk (2)");
+});
