@@ -1,8 +1,14 @@
 /** Choosing a product's variant and options. A choice is `{ variantId, optionIds }`. */
+import { isSoldOutAt } from "./soldOut.js";
+
 const PLAIN = { id: null, name: "Standard", priceDelta: "0" };
 
 export const hasChoices = (product) =>
 	product.variants.length > 0 || product.modifierGroups.length > 0;
+
+/** Whether the till has anything to ask before the product goes in the cart. */
+export const needsAnswers = (product) =>
+	hasChoices(product) || product.asksPrice || Boolean(product.weightUnit);
 
 /** A lone variant, such as an imported "Large", sits beside the plain product unless it `isSole`. */
 export const isAlsoSoldPlain = ({ variants }) => variants.length === 1 && !variants[0].isSole;
@@ -10,10 +16,31 @@ export const isAlsoSoldPlain = ({ variants }) => variants.length === 1 && !varia
 export const variantsOf = (product) =>
 	isAlsoSoldPlain(product) ? [PLAIN, ...product.variants] : product.variants;
 
-export const firstChoice = (product) => ({
-	variantId: variantsOf(product)[0]?.id ?? null,
-	optionIds: [],
-});
+const onSale = (product, place, parts) =>
+	parts.filter(({ id }) => !isSoldOutAt(product, place, id));
+
+/** False when the product is sold out, or so are too many choices of something that it needs. */
+export function canBeSoldAt(product, place) {
+	if (isSoldOutAt(product, place)) return false;
+	if (product.soldOutMarks.length === 0) return true;
+	const hasEnough = (parts, least) => onSale(product, place, parts).length >= least;
+	return (
+		hasEnough(variantsOf(product), Math.min(product.variants.length, 1)) &&
+		product.modifierGroups.every(({ options, min }) => hasEnough(options, min))
+	);
+}
+
+/** The usual variant and options, leaving out what is sold out at a `place`. */
+export function firstChoice(product, place = {}) {
+	const variants = onSale(product, place, variantsOf(product));
+	const usual = variants.find(({ id }) => id === product.defaultVariantId) ?? variants[0];
+	const options = product.modifierGroups.flatMap((group) =>
+		onSale(product, place, group.options)
+			.filter(({ isDefault }) => isDefault)
+			.slice(0, group.max),
+	);
+	return { variantId: usual?.id ?? null, optionIds: options.map(({ id }) => id) };
+}
 
 export const choiceOf = (line) => ({
 	variantId: line.variantId,
@@ -51,6 +78,10 @@ export function ruleOf({ min, max }) {
 	return min === max ? `Choose ${min}` : `Choose ${min} to ${max}`;
 }
 
-/** A line's variant and options in words, such as "Large, Pearls". */
-export const choiceText = ({ variantName, options }) =>
-	[variantName, ...options.map((option) => option.name)].filter(Boolean).join(", ");
+const optionText = ({ groupName, name }) => (groupName ? `${groupName} ${name}` : name);
+
+/** A line's weight, variant and options in words, such as "Large, Sugar 50%, Pearls". */
+export const choiceText = ({ weight, weightUnit, variantName, options }, printNumber = String) =>
+	[weight && `${printNumber(weight)} ${weightUnit}`, variantName, ...options.map(optionText)]
+		.filter(Boolean)
+		.join(", ");

@@ -1,13 +1,13 @@
 /** What a product costs a customer at a location, and which choices it allows. */
-import { max, sum } from "../base/decimal.js";
+import { add, max, multiply, sum } from "../base/decimal.js";
+import { nameKey } from "../base/fold.js";
+import { roundMoney } from "../base/money.js";
 import { hasFeature } from "../team/plans.js";
 import { taxRateOf, withoutTax } from "./taxRates.js";
 
 /** A product whose `availableAt` is null is offered everywhere, at later stalls too. */
 export const isOfferedAt = (product, locationId) =>
 	!product.archived && (product.availableAt?.includes(locationId) ?? true);
-
-export const isSoldOutAt = (product, locationId) => product.soldOutAt.includes(locationId);
 
 /** The id of the record that a product sold out at a location on a day. */
 export const sellOutId = (productId, { locationId, day }) => `${productId}:${locationId}:${day}`;
@@ -23,17 +23,39 @@ export function basePriceAt(product, locationId, business) {
 export const netPriceOf = (product, price, business) =>
 	withoutTax(price, taxRateOf(product, business), business.currency);
 
-/** A line for `order.sell`, which freezes the names and prices of a choice. */
-export function saleLine(product, { variantId, optionIds = [], qty = 1 }, locationId, business) {
+/** Names that say how much, and not of what. */
+const AMOUNT_ALONE =
+	/^([\d\s.,%/⁄+-]+|no|none|yes|less|light|half|normal|regular|full|more|extra)$/;
+
+/** The chosen options. One such as "50%", or whose name another group has too, gets its `groupName`. */
+function chosenOptions(product, optionIds) {
+	const isNamed = (key) => (option) => nameKey(option.name) === key;
+	const isUnclear = (key) =>
+		AMOUNT_ALONE.test(key) || optionsOf(product).filter(isNamed(key)).length > 1;
+	return product.modifierGroups.flatMap((group) =>
+		group.options
+			.filter(({ id }) => optionIds.includes(id))
+			.map(({ id, name, price }) => ({
+				id,
+				name,
+				price,
+				...(isUnclear(nameKey(name)) && { groupName: group.name }),
+			})),
+	);
+}
+
+/**
+ * A line for `order.sell`, which freezes the names and prices of a choice. Its `price` stands in for
+ * the menu's where that is asked, and its `weight` is of each one. Options are priced by the piece.
+ */
+export function saleLine(product, choice, locationId, business) {
+	const { variantId, optionIds = [], qty = 1 } = choice;
 	const variant = product.variants.find(({ id }) => id === variantId);
-	const options = optionsOf(product)
-		.filter(({ id }) => optionIds.includes(id))
-		.map(({ id, name, price }) => ({ id, name, price }));
-	const price = sum([
-		basePriceAt(product, locationId, business),
-		variant?.priceDelta ?? 0,
-		...options.map((option) => option.price),
-	]);
+	const options = chosenOptions(product, optionIds);
+	const asked = product.asksPrice ? choice.price : null;
+	const weight = product.weightUnit ? choice.weight : null;
+	const price = add(asked ?? basePriceAt(product, locationId, business), variant?.priceDelta ?? 0);
+	const piece = weight ? roundMoney(multiply(price, weight), business.currency) : price;
 	const taxRate = taxRateOf(product, business);
 	return {
 		productId: product.id,
@@ -42,8 +64,24 @@ export function saleLine(product, { variantId, optionIds = [], qty = 1 }, locati
 		variantName: variant?.name ?? "",
 		options,
 		qty,
-		unitPrice: max(price, 0),
+		unitPrice: max(sum([piece, ...options.map((option) => option.price)]), 0),
 		discount: null,
 		...(taxRate && { taxRate }),
+		...(weight && { weight, weightUnit: product.weightUnit, weightPrice: max(price, 0) }),
+		...(asked && { askedPrice: true }),
+		...(product === OFF_MENU && { offMenu: true }),
 	};
 }
+
+/** What an amount that isn't on the menu is rung up as. No record has its id. */
+export const OFF_MENU = {
+	id: "off-menu",
+	name: "Other amount",
+	basePrice: "0",
+	asksPrice: true,
+	variants: [],
+	modifierGroups: [],
+	locationPrices: [],
+	soldOutAt: [],
+	soldOutMarks: [],
+};

@@ -13,6 +13,16 @@ export const UNITS = {
 	"fl oz": { name: "Fluid ounce", measures: "volume", size: "29.5735295625" },
 };
 
+export const WEIGHT_UNITS = Object.fromEntries(
+	Object.entries(UNITS).filter(([, { measures }]) => measures === "mass"),
+);
+
+/** How much of a finished item goes with one of a product, or with one `weightUnit` of it. */
+export const itemPerSale = (item, weightUnit) =>
+	WEIGHT_UNITS[weightUnit]?.size && WEIGHT_UNITS[item?.unit]
+		? toItemUnit(item, 1, weightUnit)
+		: "1";
+
 /** The larger unit in which a small one is usually priced. */
 export const BULK_UNITS = { g: "kg", ml: "l", oz: "lb" };
 

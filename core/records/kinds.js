@@ -11,6 +11,7 @@ export const KINDS = {
 	member: { noun: "team member" },
 	item: { noun: "item" },
 	product: { noun: "product" },
+	productPhoto: { noun: "photo" },
 	recipe: { noun: "recipe" },
 	level: { noun: "stock level" },
 	event: { noun: "event" },

@@ -5,7 +5,7 @@ import { chargeFor } from "./charged.js";
 import { ownDiscountOn } from "./orders.js";
 import { priceOrder } from "./pricing.js";
 import { rateCharged, taxesOf } from "./tax.js";
-import { isSoldOutAt } from "../catalogue/products.js";
+import { isSoldOutAt } from "../catalogue/soldOut.js";
 import { Refusal } from "../base/refusal.js";
 
 /** The cart's id becomes its order's, which is how a paid cart is known after a restart. */
@@ -33,8 +33,11 @@ export const countInCart = (cart, productId) =>
 	cart ? countOf(cart.lines.filter((line) => line.productId === productId)) : 0;
 
 /** The most that a line may be raised to. What is in the cart still sells once it is sold out. */
-export const mostOf = (line, product, locationId) =>
-	product && isSoldOutAt(product, locationId) ? line.qty : LIMITS.quantity;
+export function mostOf(line, product, place) {
+	const partIds = [line.productId, line.variantId, ...line.options.map(({ id }) => id)];
+	const hasRunOut = product && partIds.some((partId) => isSoldOutAt(product, place, partId));
+	return hasRunOut ? line.qty : LIMITS.quantity;
+}
 
 export const priceCart = (cart, currency) => priceOrder({ ...cart, currency });
 
@@ -84,11 +87,11 @@ function withLines(cart, lines, currency) {
 	return changed;
 }
 
-export const addLine = (cart, line, currency) => withLines(cart, [...cart.lines, line], currency);
+export const addLine = (cart, line, currency) => withLines(cart, cart.lines.concat(line), currency);
 
-/** Puts `line` in the place of `old`. A quantity of 0 removes it. */
+/** Puts `line`, or a list of lines, in the place of `old`. A quantity of 0 removes it. */
 export function replaceLine(cart, old, line, currency) {
 	const key = lineKey(old);
-	const lines = cart.lines.map((other) => (lineKey(other) === key ? line : other));
+	const lines = cart.lines.flatMap((other) => (lineKey(other) === key ? line : other));
 	return withLines(cart, lines, currency);
 }

@@ -22,11 +22,13 @@ import eventPlans from "../events/commands/plans.js";
 import prepaid from "../expenses/commands/prepaid.js";
 import expenses from "../expenses/commands/expenses.js";
 import items from "../stock/commands/items.js";
+import layout from "../catalogue/commands/layout.js";
 import offers from "../catalogue/commands/offers.js";
 import orderChanges from "../sales/commands/orderChanges.js";
 import products from "../catalogue/commands/products.js";
 import queue from "../sales/commands/queue.js";
 import sell from "../sales/commands/sell.js";
+import soldOut from "../catalogue/commands/soldOut.js";
 import stock from "../stock/commands/stock.js";
 import supply from "../stock/commands/supply.js";
 
@@ -52,6 +54,8 @@ export const COMMANDS = {
 	...items,
 	...products,
 	...offers,
+	...soldOut,
+	...layout,
 	...stock,
 	...supply,
 	...expenses,

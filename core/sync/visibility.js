@@ -38,9 +38,11 @@ const STAFF_VIEW = {
 			...without(product, "editedAt"),
 			availableAt: product.availableAt?.filter(isAt) ?? null,
 			soldOutAt: product.soldOutAt.filter(isAt),
+			soldOutMarks: product.soldOutMarks.filter(({ locationId }) => isAt(locationId)),
 			locationPrices: product.locationPrices.filter(({ locationId }) => isAt(locationId)),
 		}),
 	},
+	productPhoto: { rights: ["sales"] },
 	order: {
 		rights: ["sales"],
 		trim: (order) => ({

@@ -77,6 +77,7 @@ export function foundBusiness(
 			plan,
 			dayStart: "04:00",
 			dailyGoal: null,
+			categories: [],
 			...PLAIN_CHECKOUT,
 			createdAt: now,
 		},

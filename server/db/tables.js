@@ -46,7 +46,7 @@ export const TABLES = {
 		"businesses",
 		{
 			text: "name currency plan timeZone dayStart defaultTaxRateId",
-			json: "earlierDayRules payMethods taxRates",
+			json: "categories earlierDayRules payMethods taxRates",
 			numeric: "dailyGoal cashRounding",
 			boolean: "takesTips asksEatIn",
 			time: "createdAt",
@@ -62,17 +62,19 @@ export const TABLES = {
 	}),
 	item: table("items", {
 		text: "name kind unit",
-		json: "editedAt packs",
+		json: "editedAt allergens packs",
 		numeric: "unitCost lowStockLevel",
 		time: "costAt",
 		boolean: "archived perishable isFree",
 	}),
 	product: table("products", {
-		text: "name category itemId taxRateId",
+		text: "name category itemId taxRateId weightUnit defaultVariantId",
 		numeric: "basePrice",
-		json: "editedAt availableAt soldOutAt locationPrices variants modifierGroups",
-		boolean: "archived",
+		json: "editedAt availableAt soldOutAt soldOutMarks locationPrices variants modifierGroups allergens contains",
+		integer: "position",
+		boolean: "archived asksPrice",
 	}),
+	productPhoto: table("product_photos", { text: "picture" }),
 	recipe: table("recipes", { text: "targetType productId", numeric: "yield", json: "lines" }),
 	level: table("stock_levels", { text: "itemId locationId", numeric: "qty", json: "lastCount" }),
 	event: table("events", {

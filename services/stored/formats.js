@@ -5,9 +5,18 @@ import { PLAIN_CHECKOUT } from "@awning/core/team/business.js";
 
 /** By kind, what a record in a 1.0.0 local copy takes for the fields added since, until a pull. */
 const ADDED_IN_FORMAT_2 = {
-	business: { ...PLAIN_CHECKOUT },
+	business: { categories: [], ...PLAIN_CHECKOUT },
 	cashEntry: { salesAfter: null, backdated: false, log: [] },
-	product: { taxRateId: null },
+	product: {
+		taxRateId: null,
+		asksPrice: false,
+		weightUnit: null,
+		defaultVariantId: null,
+		position: null,
+		soldOutMarks: [],
+		allergens: null,
+		contains: null,
+	},
 	order: { payments: null, balance: "0", writtenOff: "0", eatIn: null },
 };
 

@@ -58,7 +58,7 @@ function CartLine({ till, line, onEdit }) {
 				whole
 				edited={false}
 				label={`Quantity of ${name}`}
-				max={mostOf(line, product, till.locationId)}
+				max={mostOf(line, product, till)}
 				value={line.qty}
 				onChange={setQty}
 			/>

@@ -2,7 +2,7 @@
 import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { hasChoices } from "@awning/core/catalogue/choices.js";
-import { isSoldOutAt } from "@awning/core/catalogue/products.js";
+import { isSoldOutAt } from "@awning/core/catalogue/soldOut.js";
 import { SPACE } from "../../../constants/scales.js";
 import { useProductFilters } from "../../../hooks/sales/useProductFilters.js";
 import * as haptics from "../../../services/device/haptics.js";
@@ -24,7 +24,7 @@ export default function Catalogue({ till, width, isClosed }) {
 
 	const pick = useCallback(
 		(product) => {
-			if (isSoldOutAt(product, till.locationId)) {
+			if (isSoldOutAt(product, till)) {
 				haptics.warn();
 				toast(`${product.name} is sold out. Tap Sold out to bring it back.`, { tone: "warning" });
 			} else if (hasChoices(product)) setChoosing(product);

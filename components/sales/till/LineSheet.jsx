@@ -47,7 +47,7 @@ export default function LineSheet({ till, product, line, onClose }) {
 					whole
 					label="Quantity"
 					min="1"
-					max={line && mostOf(line, product, till.locationId)}
+					max={line && mostOf(line, product, till)}
 					value={qty}
 					onChange={setQty}
 				/>

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { countInCart } from "@awning/core/sales/cart.js";
 import { firstChoice, hasChoices } from "@awning/core/catalogue/choices.js";
-import { isSoldOutAt } from "@awning/core/catalogue/products.js";
+import { isSoldOutAt } from "@awning/core/catalogue/soldOut.js";
 import { useTillState } from "../../../hooks/sales/useTill.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Badge, Icon, Text, Touchable } from "../../ui/index.js";
@@ -14,7 +14,7 @@ const ALWAYS_FITS = 7;
 function ProductTile({ product, till, format, width, disabled, onPress }) {
 	const styles = useStyles(createStyles);
 	const count = useTillState(till, ({ cart }) => countInCart(cart, product.id));
-	const isSoldOut = isSoldOutAt(product, till.locationId);
+	const isSoldOut = isSoldOutAt(product, till);
 	const price = isSoldOut
 		? "Sold out"
 		: format.money(till.lineOf(product, firstChoice(product)).unitPrice);

@@ -1,5 +1,5 @@
 /** Marks products sold out at this location, or back on sale. */
-import { isSoldOutAt } from "@awning/core/catalogue/products.js";
+import { isSoldOutAt } from "@awning/core/catalogue/soldOut.js";
 import { showFailure } from "../../../hooks/forms/useAction.js";
 import { useProductFilters } from "../../../hooks/sales/useProductFilters.js";
 import { send } from "../../../src/stores/useSyncStore.js";
@@ -25,7 +25,7 @@ export default function SoldOutSheet({ locationId, onClose }) {
 				renderItem={({ item }) => (
 					<SwitchRow
 						label={item.name}
-						value={isSoldOutAt(item, locationId)}
+						value={isSoldOutAt(item, { locationId })}
 						onChange={(soldOut) => mark(item.id, soldOut)}
 					/>
 				)}

@@ -6,7 +6,11 @@ import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
 import { isSameName } from "../../base/fold.js";
 import { categoriesOf, requireFreeNames, requireUniqueProductName } from "../productNames.js";
-import { optionsOf, sellOutId } from "../products.js";
+import { allergenList } from "../allergens.js";
+import { withCategoryRenamed } from "../menuLayout.js";
+import { optionsOf } from "../products.js";
+import { withSharedChanges } from "../sharedGroups.js";
+import { WEIGHT_UNITS } from "../units.js";
 import { itemsUsedBy, recipeSchema, restoreItems, saveRecipe } from "../recipes.js";
 import { Refusal } from "../../base/refusal.js";
 
@@ -17,6 +21,8 @@ const optionSchema = z
 		price: field.amount,
 		itemId: field.blankable(field.id),
 		qty: field.blankable(field.positiveQuantity),
+		isDefault: z.boolean().nullish(),
+		allergens: allergenList.nullish(),
 	})
 	.refine(({ itemId, qty }) => !itemId || qty, {
 		message: "Enter how much it uses.",
@@ -60,6 +66,11 @@ export const productSchema = z.object({
 	name: field.name,
 	category: field.shortText.default(""),
 	basePrice: field.amount,
+	asksPrice: z.boolean().default(false),
+	// With one, the price and the recipe's yield are in this unit.
+	weightUnit: field.blankable(field.oneOf(WEIGHT_UNITS)),
+	allergens: field.blankable(allergenList),
+	defaultVariantId: field.blankable(field.id),
 	taxRateId: field.blankable(field.id),
 	itemId: field.blankable(field.id),
 	availableAt: field.blankable(field.listOf(field.id)),
@@ -68,8 +79,12 @@ export const productSchema = z.object({
 		.superRefine(field.distinct("id", "This variant is listed twice."))
 		.default([]),
 	modifierGroups: field.listOf(groupSchema).default([]),
+	// A 1.0.0 phone's save lacks this, as its owner was changing one product only.
+	sharesChanges: z.boolean().optional(),
 	recipe: recipeSchema.optional(),
 });
+
+export const sharersSchema = field.listOf(field.id, LIMITS.countLines);
 
 export const renameCategorySchema = z.object({ from: field.shortText, to: field.shortText });
 
@@ -83,12 +98,23 @@ function update(draft, product) {
 	restoreItemsOf(draft, product);
 }
 
-function saveProduct(draft, { recipe, ...details }, { business }) {
+/** An option keeps `isDefault` and `allergens` only when they say something, so copies stay alike. */
+const storedOption = ({ isDefault, allergens, ...option }, currency) => ({
+	...option,
+	price: roundMoney(option.price, currency),
+	...(isDefault && { isDefault }),
+	...(allergens && { allergens }),
+});
+
+function saveProduct(draft, { recipe, sharesChanges, ...details }, { business }) {
 	const price = (amount) => roundMoney(amount, business.currency);
 	const before = draft.get("product", details.id);
 	const product = {
 		archived: false,
 		soldOutAt: [],
+		soldOutMarks: [],
+		position: null,
+		contains: null,
 		locationPrices: [],
 		...before,
 		...details,
@@ -102,11 +128,11 @@ function saveProduct(draft, { recipe, ...details }, { business }) {
 		})),
 		modifierGroups: details.modifierGroups.map((group) => ({
 			...group,
-			options: group.options.map((option) => ({ ...option, price: price(option.price) })),
+			options: group.options.map((option) => storedOption(option, business.currency)),
 		})),
 	};
 	product.variants.forEach((variant, index) => {
-		const reason = whyBelowZero(product.basePrice, variant);
+		const reason = !product.asksPrice && whyBelowZero(product.basePrice, variant);
 		if (reason) throw new Refusal("invalid", reason, { field: `variants.${index}.priceDelta` });
 	});
 	for (const { itemId } of [product, ...optionsOf(product)]) if (itemId) draft.need("item", itemId);
@@ -123,11 +149,14 @@ function saveProduct(draft, { recipe, ...details }, { business }) {
 		if (isGone && draft.get("recipe", id)?.productId === productId) draft.remove("recipe", id);
 	}
 	restoreItemsOf(draft, product);
+	if (!before || !sharesChanges) return;
+	for (const sharer of withSharedChanges(draft, before, product)) update(draft, sharer);
 }
 
 /** One phone may ask for more choices than another has left in a group. */
-const withGroupsInRange = (product) => ({
+const withGroupsInRange = (product, { sharesChanges }) => ({
 	...product,
+	sharesChanges,
 	modifierGroups: product.modifierGroups
 		.filter(({ options }) => options.length > 0)
 		.map((group) => ({ ...group, min: Math.min(group.min, group.max, group.options.length) })),
@@ -151,18 +180,21 @@ function duplicate(draft, product, { name }, context) {
 	const variants = product.variants.map((variant, index) =>
 		withRecipe(variant, `${context.id}.${index}`),
 	);
+	const usual = product.variants.findIndex(({ id }) => id === product.defaultVariantId);
 	const copy = {
 		...withRecipe(product, context.id),
 		name,
 		variants,
 		archived: false,
 		soldOutAt: [],
+		soldOutMarks: [],
+		defaultVariantId: variants[usual]?.id ?? null,
 	};
 	saveProduct(draft, copy, context);
 }
 
-/** A group of the same name on the other product is replaced, so copying again updates it. */
-function copyGroup(draft, product, { groupId, toProductIds }) {
+/** Shares a group with some products, in place of any of the same name, and takes it off others. */
+function copyGroup(draft, product, { groupId, toProductIds, offProductIds }) {
 	const group = product.modifierGroups.find(({ id }) => id === groupId);
 	if (!group) throw new Refusal("invalid", `${product.name} no longer has that group.`);
 	for (const target of toProductIds.map((id) => draft.need("product", id))) {
@@ -174,6 +206,10 @@ function copyGroup(draft, product, { groupId, toProductIds }) {
 		}
 		modifierGroups.splice(place < 0 ? modifierGroups.length : place, 0, group);
 		update(draft, { ...target, modifierGroups });
+	}
+	for (const target of offProductIds.map((id) => draft.need("product", id))) {
+		const modifierGroups = target.modifierGroups.filter(({ id }) => id !== groupId);
+		draft.put("product", { ...target, modifierGroups });
 	}
 }
 
@@ -197,6 +233,11 @@ function renameCategory(draft, { from, to }) {
 	for (const product of products) {
 		if (product.category === from) draft.put("product", { ...product, category });
 	}
+	const { business } = draft;
+	if (from === category || !business.categories.some(({ name }) => name === from)) return;
+	const isMerged = products.some((product) => product.category === category);
+	const categories = withCategoryRenamed(business.categories, from, category, isMerged);
+	draft.put("business", { ...business, categories });
 }
 
 function setLocationPrice(draft, product, { locationId, price }, { business }) {
@@ -204,14 +245,6 @@ function setLocationPrice(draft, product, { locationId, price }, { business }) {
 	if (price !== null)
 		locationPrices.push({ locationId, price: roundMoney(price, business.currency) });
 	draft.put("product", { ...product, locationPrices });
-}
-
-function setSoldOut(draft, product, { locationId, soldOut }, { at, day }) {
-	const elsewhere = product.soldOutAt.filter((other) => other !== locationId);
-	draft.put("product", { ...product, soldOutAt: soldOut ? [...elsewhere, locationId] : elsewhere });
-	const id = sellOutId(product.id, { locationId, day });
-	if (soldOut) draft.put("sellOut", { id, productId: product.id, locationId, day, at });
-	else draft.remove("sellOut", id);
 }
 
 export default {
@@ -234,8 +267,8 @@ export default {
 		duplicate,
 	),
 	"product.copyGroup": onProduct(
-		{ label: "Copy of an option group" },
-		{ groupId: field.id, toProductIds: field.someOf(field.id, "Choose at least one product.") },
+		{ label: "Option group shared" },
+		{ groupId: field.id, toProductIds: sharersSchema, offProductIds: sharersSchema.default([]) },
 		copyGroup,
 	),
 	"product.renameCategory": {
@@ -249,10 +282,5 @@ export default {
 		{ label: "Location price", feature: "locationPrices" },
 		{ locationId: field.id, price: field.blankable(field.amount) },
 		setLocationPrice,
-	),
-	"product.soldOut": onProduct(
-		{ label: "Sold out or back", right: "sales" },
-		{ locationId: field.id, soldOut: z.boolean() },
-		setSoldOut,
 	),
 };

@@ -72,9 +72,9 @@ test("a line sells at the price shown after its product changes, sells out and i
 	stall.addProduct("tea", "9");
 	stall.send("product.soldOut", { productId: "tea", locationId: "main", soldOut: true });
 	stall.send("product.archive", { productId: "tea", archived: true });
-	assert.equal(mostOf(lines[0], stall.get("product", "tea"), "main"), 2);
+	assert.equal(mostOf(lines[0], stall.get("product", "tea"), { locationId: "main" }), 2);
 	const order = stall.sell(lines);
-	assert.deepEqual([order.total, choiceText(order.lines[0])], ["9", "Large, half"]);
+	assert.deepEqual([order.total, choiceText(order.lines[0])], ["9", "Large, Sugar half"]);
 });
 
 const choose = (group, ...ids) =>

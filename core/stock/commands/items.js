@@ -6,6 +6,7 @@ import { isSameName } from "../../base/fold.js";
 import { postEntry } from "../ledger.js";
 import { itemInUseNamed } from "../../catalogue/itemNames.js";
 import { recipeSchema, restoreItems, saveRecipe, usersOf } from "../../catalogue/recipes.js";
+import { allergenList } from "../../catalogue/allergens.js";
 import { levelId } from "../../records/kinds.js";
 import { Refusal } from "../../base/refusal.js";
 import { ITEM_KINDS } from "../stock.js";
@@ -62,6 +63,7 @@ const saveItem = {
 		unitCost: field.blankable(field.amount),
 		clearsCost: z.boolean().optional(),
 		lowStockLevel: field.blankable(field.quantity),
+		allergens: field.blankable(allergenList),
 		opening: field.blankable(z.object({ locationId: field.id, qty: field.quantity })),
 	}),
 	// Two phones' edits merge in this one's unit, and then take the unit that stands.

@@ -1,0 +1,57 @@
+/**
+ * Allergens. A list of them is null until someone has checked. What a thing contains in all is
+ * `{ found, isChecked }`, and only one that `isChecked` may ever be said to have none.
+ */
+import * as field from "../base/fields.js";
+
+/** The fourteen of the EU and the UK, which take in the nine of the US. */
+export const ALLERGENS = {
+	celery: "Celery",
+	crustaceans: "Crustaceans",
+	eggs: "Eggs",
+	fish: "Fish",
+	gluten: "Gluten",
+	lupin: "Lupin",
+	milk: "Milk",
+	molluscs: "Molluscs",
+	mustard: "Mustard",
+	peanuts: "Peanuts",
+	sesame: "Sesame",
+	soy: "Soy",
+	sulphites: "Sulphites",
+	treeNuts: "Tree nuts",
+};
+
+const inOrder = (keys) => Object.keys(ALLERGENS).filter((key) => keys.includes(key));
+
+export const allergenList = field
+	.listOf(field.oneOf(ALLERGENS, "That isn't an allergen that Awning knows."))
+	.transform(inOrder);
+
+export const allergenNames = (keys) => keys.map((key) => ALLERGENS[key]).join(", ");
+
+export const UNCHECKED = { found: [], isChecked: false };
+
+export const together = (parts) => ({
+	found: inOrder(parts.flatMap(({ found }) => found)),
+	isChecked: parts.every(({ isChecked }) => isChecked),
+});
+
+/** What the plain product, or one of its variants or options, contains. */
+export const allergensIn = (product, partId) =>
+	product.contains?.[partId ?? product.id] ?? UNCHECKED;
+
+export const allergensInChoice = (product, { variantId, optionIds }) =>
+	together([variantId, ...optionIds].map((partId) => allergensIn(product, partId)));
+
+/** Allergens stay out of sight until something on the menu has been checked. */
+export const tracksAllergens = (products) =>
+	products.some(({ contains, archived }) => contains && !archived);
+
+export function describeAllergens({ found, isChecked }) {
+	if (found.length === 0) {
+		return isChecked ? "None of the 14 allergens." : "Not all checked for allergens.";
+	}
+	const contains = `Contains ${allergenNames(found).toLowerCase()}.`;
+	return isChecked ? contains : `${contains} Not all checked, so there may be more.`;
+}
