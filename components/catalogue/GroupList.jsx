@@ -20,9 +20,9 @@ export default function GroupList({ control, productId }) {
 						subtitle={`${ruleOf(group)}: ${group.options.map(priced).join(", ")}`}
 						onPress={() => edit(group)}
 					>
-						{group.copyTo.length > 0 ? (
+						{group.sharedWith.length > 0 ? (
 							<Text variant="caption" tone="accent">
-								Copies to {plural(group.copyTo.length, "product")} when you save
+								Shared with {plural(group.sharedWith.length, "other product")}
 							</Text>
 						) : null}
 					</ListRow>

@@ -11,7 +11,7 @@ import CopyToField from "./CopyToField.jsx";
 import EntrySheet from "./EntrySheet.jsx";
 import OptionFields from "./OptionFields.jsx";
 
-const BLANK = { name: "", min: 0, max: 1, copyTo: [] };
+const BLANK = { name: "", min: 0, max: 1, sharedWith: [] };
 
 function Count({ label, ...field }) {
 	return (
@@ -72,7 +72,7 @@ export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
 					onPress={addOption}
 				/>
 			</Stack>
-			<FormField control={control} name="copyTo" as={CopyToField} productId={productId} />
+			<FormField control={control} name="sharedWith" as={CopyToField} productId={productId} />
 		</EntrySheet>
 	);
 }

@@ -39,6 +39,7 @@ export default function RecipeFields({
 	price,
 	taxRateId,
 	soldItemId,
+	weightUnit,
 	onUsePrice,
 }) {
 	const records = useRecords("recipe", "item");
@@ -51,7 +52,7 @@ export default function RecipeFields({
 	const draft = costDraft(
 		records,
 		{ yield: made, lines },
-		{ price, taxRateId, soldItemId, madeItemId: madeItem?.id },
+		{ price, taxRateId, soldItemId, weightUnit, madeItemId: madeItem?.id },
 	);
 	const figures = new Map(lines.map(({ itemId }, index) => [itemId, draft.lines[index]]));
 	const isFull = fields.length >= LIMITS.lines;

@@ -82,6 +82,7 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 					price={price}
 					taxRateId={base.taxRateId}
 					soldItemId={base.soldItemId}
+					weightUnit={base.weightUnit}
 					onUsePrice={base.price && setPrice}
 				/>
 			) : null}

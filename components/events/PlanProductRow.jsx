@@ -1,7 +1,7 @@
 /** A product in a plan, with its forecast and the quantity that the owner may set instead. */
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { compare, round, roundUp } from "@awning/core/base/decimal.js";
+import { compare, multiply, round, roundUp } from "@awning/core/base/decimal.js";
 import { sellOutDays } from "@awning/core/events/sellOuts.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
@@ -16,6 +16,8 @@ function useNotes({ product, suggestion, planBy, pastDays = [] }) {
 	const extra = isSuggested ? compare(roundUp(suggestion.qty), roundUp(suggestion.expected)) : 0;
 	return [
 		soldOut.length > 0 && `It sold out on ${listDates(soldOut.reverse())}, so it may sell more.`,
+		product.weightUnit && "It is sold by weight, so this counts sales of its usual weight.",
+		product.asksPrice && "Its price is asked, so this counts how many, whatever each sells for.",
 		isSuggested && suggestion.isNew && "It is new, so it is judged from its first sale.",
 		extra > 0 && "It doesn't keep, but its margin is worth a few spare.",
 		extra < 0 && "It doesn't keep, and its margin is too thin for spares.",
@@ -37,6 +39,8 @@ function PlanProductRow(props) {
 		estimate === "0" && high === 0 ? "No sales to go by" : figure,
 		high > 0 && `Likely ${format.number(low)}–${format.number(high)}`,
 		left !== qty && `${format.number(left)} to go`,
+		props.weight &&
+			`About ${format.qty(round(multiply(props.weight, qty || 0), 2), product.weightUnit)} in all`,
 	];
 	return (
 		<Row wrap justify="end" style={styles.row}>

@@ -13,6 +13,7 @@ import {
 } from "../base/decimal.js";
 import { remember } from "../base/remember.js";
 import { optionsOf } from "./products.js";
+import { itemPerSale } from "./units.js";
 
 const COST_PLACES = 8;
 
@@ -83,9 +84,11 @@ export const priceForMargin = (cost, margin, currency) =>
 /**
  * The stock that selling a line takes, as `{ [itemId]: qty }`. It stops at prepared and finished
  * items, whose own materials went at production. `costed` is false for a product with neither
- * recipe nor item.
+ * recipe nor item. A weighed line takes its weight's share of both, and its options by the piece.
  */
-export function stockUsedBy(records, { productId, variantId, options = [], qty }) {
+export function stockUsedBy(records, sold) {
+	const { productId, variantId, options = [], qty, weight } = sold;
+	const share = weight ? multiply(weight, qty) : qty;
 	const product = records.get("product", productId);
 	const recipe =
 		(variantId && records.get("recipe", variantId)) || records.get("recipe", productId);
@@ -94,10 +97,14 @@ export function stockUsedBy(records, { productId, variantId, options = [], qty }
 		uses[itemId] = uses[itemId] ? add(uses[itemId], amount) : amount;
 	};
 	for (const line of recipe?.lines ?? []) {
-		const perBatch = multiply(line.qty, qty);
+		const perBatch = multiply(line.qty, share);
 		take(line.itemId, recipe.yield === "1" ? perBatch : divide(perBatch, recipe.yield));
 	}
-	if (product?.itemId) take(product.itemId, multiply(1, qty));
+	if (product?.itemId) {
+		const unit = sold.weightUnit ?? product.weightUnit;
+		const each = unit ? itemPerSale(records.get("item", product.itemId), unit) : 1;
+		take(product.itemId, multiply(each, share));
+	}
 	const chosen = new Set(options.map(({ id }) => id));
 	for (const option of product && chosen.size > 0 ? optionsOf(product) : []) {
 		if (chosen.delete(option.id) && option.itemId) take(option.itemId, multiply(option.qty, qty));

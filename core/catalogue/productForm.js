@@ -4,18 +4,29 @@
  */
 import { z } from "zod";
 import { isAlsoSoldPlain, variantsOf } from "./choices.js";
-import { groupSchema, productSchema, variantSchema, whyBelowZero } from "./commands/products.js";
+import {
+	groupSchema,
+	productSchema,
+	sharersSchema,
+	variantSchema,
+	whyBelowZero,
+} from "./commands/products.js";
+import { pictureSchema } from "./commands/layout.js";
 import { add, isNegative, negate, subtract } from "../base/decimal.js";
 import * as field from "../base/fields.js";
-import { LIMITS } from "../base/limits.js";
 import { asEdit } from "../records/edits.js";
 import { hasFeature } from "../team/plans.js";
 import { costDraft, NO_RECIPE, recipeDraftOf, typedPrice } from "./recipeDraft.js";
+import { hasGroup, sharersOf } from "./sharedGroups.js";
 
 const BLANK = {
 	name: "",
 	category: "",
 	basePrice: "",
+	asksPrice: false,
+	weightUnit: null,
+	allergens: null,
+	defaultVariantId: null,
 	taxRateId: null,
 	itemId: null,
 	availableAt: null,
@@ -39,7 +50,12 @@ export function productFormValues(records, known, { locationIds, spell }) {
 		id,
 		name,
 		category,
-		basePrice: basePrice && spell(basePrice),
+		basePrice: product.asksPrice && basePrice === "0" ? "" : basePrice && spell(basePrice),
+		asksPrice: product.asksPrice,
+		weightUnit: product.weightUnit ?? "kg",
+		allergens: product.allergens,
+		defaultVariantId: product.defaultVariantId,
+		picture: records.get("productPhoto", id)?.picture ?? null,
 		taxRateId: product.taxRateId,
 		itemId,
 		recipe,
@@ -47,12 +63,16 @@ export function productFormValues(records, known, { locationIds, spell }) {
 			...variant,
 			recipe: recipeDraftOf(records, variant.id),
 		})),
-		modifierGroups: modifierGroups.map((group) => ({ ...group, copyTo: [] })),
+		modifierGroups: modifierGroups.map((group) => ({
+			...group,
+			sharedWith: sharersOf(records, group, id),
+		})),
 		availableAt: availableAt ?? locationIds,
 		prices,
 		has: {
 			recipe: recipe.lines.length > 0,
 			item: itemId !== null,
+			weight: product.weightUnit !== null,
 			variants: product.variants.length > 0,
 			plain: isAlsoSoldPlain(product),
 			groups: modifierGroups.length > 0,
@@ -75,6 +95,8 @@ function variantsToSave(variants, has) {
 
 const switchedOn = ({ has, ...typed }) => ({
 	...typed,
+	basePrice: typed.basePrice || (typed.asksPrice ? "0" : ""),
+	weightUnit: has.weight ? typed.weightUnit : null,
 	recipe: has.recipe ? typed.recipe : NO_RECIPE,
 	itemId: has.item ? (typed.itemId ?? "") : null,
 	variants: variantsToSave(typed.variants, has),
@@ -83,9 +105,12 @@ const switchedOn = ({ has, ...typed }) => ({
 	prices: has.prices ? typed.prices : typed.prices.map((local) => ({ ...local, price: "" })),
 });
 
-const groupWithCopies = groupSchema.safeExtend({
-	copyTo: z.array(field.id).max(LIMITS.lines, `Choose up to ${LIMITS.lines} products at a time.`),
-});
+const groupWithSharers = groupSchema
+	.safeExtend({ sharedWith: sharersSchema })
+	.refine(({ max, options }) => options.filter(({ isDefault }) => isDefault).length <= max, {
+		message: "More options than this are chosen by default.",
+		path: ["max"],
+	});
 
 function checkLocalPrices({ prices, variants }, context) {
 	prices.forEach(({ price }, index) => {
@@ -100,37 +125,51 @@ export const productFormSchema = z.preprocess(
 	productSchema
 		.extend({
 			itemId: field.id.nullable(),
-			modifierGroups: field.listOf(groupWithCopies),
+			modifierGroups: field.listOf(groupWithSharers),
+			picture: pictureSchema,
 			prices: z.array(z.object({ locationId: field.id, price: field.blankable(field.amount) })),
 		})
 		.superRefine(checkLocalPrices),
 );
 
+/** Gives a group to the products that were ticked for it, and takes it off those that were unticked. */
+function sharingCommands(productId, { sharedWith, ...group }, { records, opened }) {
+	const before = opened.modifierGroups.find(({ id }) => id === group.id)?.sharedWith ?? [];
+	const lacksIt = (id) => !before.includes(id) && !hasGroup(records.get("product", id), group);
+	const toProductIds = sharedWith.filter(lacksIt);
+	const offProductIds = before.filter((id) => !sharedWith.includes(id));
+	if (toProductIds.length + offProductIds.length === 0) return [];
+	return [["product.copyGroup", { productId, groupId: group.id, toProductIds, offProductIds }]];
+}
+
+/** The form's values without those that other commands save. */
+const productIn = ({ prices: _prices, picture: _picture, modifierGroups, ...product }) => ({
+	...product,
+	modifierGroups: modifierGroups.map(({ sharedWith: _sharedWith, ...group }) => group),
+	sharesChanges: true,
+});
+
 /**
  * The `[type, payload]` pairs that save the form's parsed values. `stored` is the product that it
  * `opened` with, unless it is a new one.
  */
-export function productCommands({ prices, ...product }, { opened, stored }) {
-	const { id: productId } = product;
-	const { prices: pricesBefore, ...productBefore } = opened;
+export function productCommands(values, { records, opened, stored }) {
+	const { id: productId, prices, picture, modifierGroups } = values;
+	const product = productIn(values);
 	return [
-		["product.save", stored ? asEdit(stored, productBefore, product) : product],
+		["product.save", stored ? asEdit(stored, productIn(opened), product) : product],
 		...prices
-			.filter(({ price }, index) => price !== (pricesBefore[index].price || null))
+			.filter(({ price }, index) => price !== (opened.prices[index].price || null))
 			.map((local) => ["product.price", { productId, ...local }]),
-		...product.modifierGroups
-			.filter(({ copyTo }) => copyTo.length > 0)
-			.map(({ id, copyTo }) => [
-				"product.copyGroup",
-				{ productId, groupId: id, toProductIds: copyTo },
-			]),
+		...modifierGroups.flatMap((group) => sharingCommands(productId, group, { records, opened })),
+		...(picture === opened.picture ? [] : [["product.photo", { productId, picture }]]),
 	];
 }
 
 /** What a half-typed product gives its variants: its price, tax, recipe and finished item. */
 export function productBase(typed) {
-	const { basePrice, taxRateId, recipe, itemId } = switchedOn(typed);
-	return { price: typedPrice(basePrice), taxRateId, recipe, soldItemId: itemId };
+	const { basePrice, taxRateId, recipe, itemId, weightUnit } = switchedOn(typed);
+	return { price: typedPrice(basePrice), taxRateId, recipe, soldItemId: itemId, weightUnit };
 }
 
 /** The `{ price, cost, margin }` of a variant of `productBase`, or of the product without one. */
@@ -193,9 +232,14 @@ export const variantFormSchema = (basePrice) =>
 		return variant;
 	});
 
-export const optionFormValues = ({ id, name = "", price = "0", itemId = null, qty }, spell) => ({
+export const optionFormValues = (
+	{ id, name = "", price = "0", itemId = null, qty, isDefault, allergens = null },
+	spell,
+) => ({
 	id,
 	name,
+	isDefault: Boolean(isDefault),
+	allergens,
 	price: price === "0" ? "" : spell(price),
 	usesStock: itemId !== null,
 	itemId,
@@ -218,5 +262,5 @@ export const groupFormSchema = z.preprocess(
 		...typed,
 		options: typed.options.map((option, index) => typedOption(option, index, context)),
 	}),
-	groupWithCopies,
+	groupWithSharers,
 );

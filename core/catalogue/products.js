@@ -54,7 +54,7 @@ export function saleLine(product, choice, locationId, business) {
 	const options = chosenOptions(product, optionIds);
 	const asked = product.asksPrice ? choice.price : null;
 	const weight = product.weightUnit ? choice.weight : null;
-	const price = add(asked ?? basePriceAt(product, locationId, business), variant?.priceDelta ?? 0);
+	const price = asked ?? add(basePriceAt(product, locationId, business), variant?.priceDelta ?? 0);
 	const piece = weight ? roundMoney(multiply(price, weight), business.currency) : price;
 	const taxRate = taxRateOf(product, business);
 	return {

@@ -4,6 +4,7 @@ import { compare, divide, multiply, percentOf, sum } from "../base/decimal.js";
 import { amount, positiveQuantity, quantity } from "../base/fields.js";
 import { netPriceOf } from "./products.js";
 import { whyCircular } from "./recipes.js";
+import { itemPerSale } from "./units.js";
 import { taxRateOf, withTax } from "./taxRates.js";
 
 /** Saving a recipe with no lines removes it. */
@@ -39,7 +40,7 @@ export function recipeDraftOf(records, targetId) {
 export function costDraft(
 	records,
 	recipe,
-	{ price = null, taxRateId, madeItemId, soldItemId } = {},
+	{ price = null, taxRateId, madeItemId, soldItemId, weightUnit } = {},
 ) {
 	const costOf = unitCosts(records).inFull;
 	const lines = recipe.lines.map(({ itemId, qty }) => {
@@ -55,9 +56,10 @@ export function costDraft(
 	const batchCost =
 		costs.length === 0 || lines.some((line) => line.spoilsTotal) ? null : sum(costs);
 	const made = typedQuantity(recipe.yield);
+	const each = itemPerSale(records.get("item", soldItemId), weightUnit);
 	const parts = [
 		...(lines.length > 0 ? [batchCost && made && divide(batchCost, made)] : []),
-		...(soldItemId ? [costOf(soldItemId)] : []),
+		...(soldItemId ? [costOf(soldItemId) && multiply(costOf(soldItemId), each)] : []),
 	];
 	const cost = parts.length === 0 || parts.includes(null) ? null : sum(parts);
 	const netPrice = price && netPriceOf({ taxRateId }, price, records.business);

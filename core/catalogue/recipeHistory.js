@@ -6,8 +6,10 @@ function stockLinksOf(product) {
 	const options = optionsOf(product)
 		.filter((option) => option.itemId)
 		.map(({ id, itemId, qty }) => ({ id, itemId, qty }));
-	const { itemId } = product;
-	return itemId || options.length > 0 ? { itemId, modifierGroups: [{ options }] } : null;
+	const { itemId, weightUnit } = product;
+	return itemId || options.length > 0
+		? { itemId, weightUnit, modifierGroups: [{ options }] }
+		: null;
 }
 
 /** By kind, the part of a record that says what stock is taken. */

@@ -17,6 +17,10 @@ export const WEIGHT_UNITS = Object.fromEntries(
 	Object.entries(UNITS).filter(([, { measures }]) => measures === "mass"),
 );
 
+/** What a weighed line weighs in all, so that totals add up whatever unit it was sold in. */
+export const gramsOf = ({ weight, weightUnit, qty }) =>
+	multiply(multiply(weight, qty), WEIGHT_UNITS[weightUnit]?.size ?? 0);
+
 /** How much of a finished item goes with one of a product, or with one `weightUnit` of it. */
 export const itemPerSale = (item, weightUnit) =>
 	WEIGHT_UNITS[weightUnit]?.size && WEIGHT_UNITS[item?.unit]

@@ -1,5 +1,7 @@
 /** The products of an event's plan: how many of each to expect, and the stock that one takes. */
 import { divide, isPositive, max, multiply, round, subtract, sum } from "../base/decimal.js";
+import { needsAnswers } from "../catalogue/choices.js";
+import { UNITS } from "../catalogue/units.js";
 import { stockUsedBy, unitCosts, valueOf } from "../catalogue/costing.js";
 import { basePriceAt, isOfferedAt, netPriceOf, optionsOf } from "../catalogue/products.js";
 import { sumFigures } from "../records/tally.js";
@@ -10,8 +12,6 @@ import { LIKELY_DEVIATIONS, likelyRange } from "./suggestion.js";
 const DAYS_TO_KNOW_SWING = 4;
 
 const UNSOLD = { expected: 0, deviation: 0, isNew: false };
-
-const hasChoices = ({ variants, modifierGroups }) => variants.length + modifierGroups.length > 0;
 
 /** The share of a product's sales that each variant took. With none sold, they share evenly. */
 function variantShares(records, product, { qty = 0, variants = {} }) {
@@ -26,10 +26,22 @@ function variantShares(records, product, { qty = 0, variants = {} }) {
 		: product.variants.map(({ id }, _, all) => ({ variantId: id, share: divide(1, all.length) }));
 }
 
+/**
+ * What one sale of a weighed product weighs on average, in its unit, or one of that unit with none to
+ * go by. An imported day has no weights, as its quantity is the weight.
+ */
+function averageWeight({ id, weightUnit }, totals = []) {
+	const days = totals.flatMap(({ figures }) => figures.products?.[id] ?? []);
+	const weightOn = ({ grams, qty = 0 }) => (grams ? divide(grams, UNITS[weightUnit].size) : qty);
+	const weight = sum(days.map(weightOn));
+	const count = sum(days.map(({ qty = 0 }) => qty));
+	return isPositive(weight) && isPositive(count) ? divide(weight, count) : "1";
+}
+
 /** The stock that one of a product takes on average, in the mix in which it `sold`. */
-function averageUse(records, product, sold) {
+function averageUse(records, product, sold, weight) {
 	const variants = variantShares(records, product, sold).map(({ variantId, share }) =>
-		stockUsedBy(records, { productId: product.id, variantId, qty: share }),
+		stockUsedBy(records, { productId: product.id, variantId, qty: share, weight }),
 	);
 	const options = optionsOf(product).flatMap(({ id, itemId, qty }) => {
 		const chosen = sold.options?.[id]?.qty ?? 0;
@@ -55,7 +67,8 @@ function deviationsToMake(margin, wastedCost) {
 
 /**
  * The products on offer at the event, as `{ product, estimate, suggestion, uses, costed }`, given
- * its `outlook`. `uses` is the stock that one takes. The suggestion has the `expected` sales, their
+ * its `outlook`. `uses` is the stock that one takes, and `weight` what a weighed one weighs.
+ * The suggestion has the `expected` sales, their
  * `low` and `high`, the `qty` to bring, and whether the product `isNew`.
  */
 export function expectedProducts(records, { locationId }, { estimate, suggestion }) {
@@ -79,12 +92,14 @@ export function expectedProducts(records, { locationId }, { estimate, suggestion
 		.all("product")
 		.filter((product) => isOfferedAt(product, locationId))
 		.map((product) => {
-			const mix = hasChoices(product) ? mixOf(product) : {};
-			const { uses, costed } = averageUse(records, product, mix);
+			const mix = needsAnswers(product) ? mixOf(product) : {};
+			const weight = product.weightUnit && averageWeight(product, estimate.basis?.totals);
+			const { uses, costed } = averageUse(records, product, mix, weight);
 			const sales = suggestion?.products.get(product.id) ?? UNSOLD;
 			const qty = sales.expected + sales.deviation * extraDeviations(product, mix, uses);
 			return {
 				product,
+				weight,
 				uses,
 				costed,
 				estimate: estimate.units[product.id] ?? "0",

@@ -1,14 +1,20 @@
-/** What a menu file can say of a product besides its prices and cost: whether it is on sale, and its tax. */
+/** What a menu file can say of a product besides its prices and cost. */
 import { z } from "zod";
 import * as field from "../base/fields.js";
 import { isSameName } from "../base/fold.js";
 import { Refusal } from "../base/refusal.js";
+import { allergenList } from "../catalogue/allergens.js";
+import { WEIGHT_UNITS } from "../catalogue/units.js";
+import { changedFields } from "../records/changedFields.js";
 import { NO_TAX, taxRateOf } from "../catalogue/taxRates.js";
 import settingsCommands from "../sales/commands/checkoutSettings.js";
 
 /** A field that a row leaves out stays as it is. A `tax` of null is none. */
 export const traitFields = {
 	offSale: z.boolean().optional(),
+	asksPrice: z.boolean().optional(),
+	weightUnit: field.oneOf(WEIGHT_UNITS).nullish(),
+	allergens: allergenList.optional(),
 	tax: z.object({ name: field.name, percent: field.percent }).nullish(),
 };
 
@@ -42,8 +48,13 @@ export function addTaxRate(draft, tax, { taxIncluded: included, newId }) {
 }
 
 /** The fields of a product, which may be null for a new one, that a row's traits would change. */
-export function changedTraits(records, product, { offSale, tax }) {
+export function changedTraits(records, product, row) {
+	const { offSale, tax } = row;
 	const changes = {};
+	for (const key of ["asksPrice", "weightUnit", "allergens"]) {
+		const isChanged = row[key] !== undefined && changedFields(product?.[key], row[key]).length > 0;
+		if (isChanged) changes[key] = row[key];
+	}
 	if (offSale !== undefined && offSale !== isOffSale(product)) {
 		changes.availableAt = offSale ? [] : null;
 	}

@@ -1,5 +1,6 @@
 /** What orders add to a location's day: the owner's day total, and the till's total for cash-up. */
-import { multiply, negate, sum } from "../base/decimal.js";
+import { negate, sum } from "../base/decimal.js";
+import { gramsOf } from "../catalogue/units.js";
 import { Draft } from "../records/draft.js";
 import { Records } from "../records/records.js";
 import { balanceHistory, paymentsInForce, standingOf } from "./balance.js";
@@ -23,7 +24,7 @@ export function tallyLines(draft, place, lines, sign = 1) {
 		const { productId, variantId, options = [], qty, weight, cost, costed, taxRate, tax } = line;
 		const sales = salesOf(line);
 		const uncosted = costed ? "0" : sales;
-		const sold = { qty, sales, ...(weight && { weight: multiply(weight, qty) }) };
+		const sold = { qty, sales, ...(weight && { grams: gramsOf(line) }) };
 		// A cost that is known only in part counts in COGS, but would skew its product's margin.
 		const product = { ...sold, cost: costed ? cost : "0", uncosted };
 		if (variantId) product.variants = { [variantId]: sold };

@@ -13,6 +13,7 @@ import { readSave } from "../records/edits.js";
 import { requirePricesPayableIn } from "../catalogue/currencyChange.js";
 import { requireRight, whyClosed, whyReadOnly, whyTooEarly } from "../team/rights.js";
 import calls from "./calls.js";
+import { rollUpAllergens } from "../catalogue/allergenRollUp.js";
 import { keepRecipeHistory } from "../catalogue/recipeHistory.js";
 import { reworkCosts } from "../stock/costRework.js";
 import cash from "../sales/commands/cash.js";
@@ -125,6 +126,7 @@ export function runCommand(draft, command, { memberId, now, lastSyncAt, approved
 	draft.attempt(() => {
 		const written = draft.watch(() => definition.apply(draft, payload, context));
 		keepRecipeHistory(draft, written, context);
+		rollUpAllergens(draft, written);
 		reworkCosts(draft, written, now);
 	});
 }

@@ -16,7 +16,7 @@ export function openProductEditor(stall, known) {
 	return (type, options) => {
 		const typed = structuredClone(first);
 		type(typed);
-		const commands = productCommands(parse(productFormSchema, typed), { opened, stored });
+		const commands = productCommands(parse(productFormSchema, typed), { records, opened, stored });
 		for (const command of commands) stall.send(...command, options);
 	};
 }

@@ -4,7 +4,7 @@ import { ORDER_STATUSES, entriesInForce, undoOf } from "@awning/core/sales/order
 import { chargeFor } from "@awning/core/sales/charged.js";
 import { isAtSale, paymentsOf, sumOf } from "@awning/core/sales/payments.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
-import { optionsOf, saleLine } from "@awning/core/catalogue/products.js";
+import { OFF_MENU, optionsOf, saleLine } from "@awning/core/catalogue/products.js";
 import { checkoutSettingMakers, randomlyPaid, TAX_RATE_IDS } from "./checkoutPayloads.js";
 
 /** Returns a function for each type. With nothing to pick from, a payload names what isn't there. */
@@ -47,12 +47,14 @@ export function payloadMakers(records, { random, now, newId }) {
 	}
 
 	function line() {
-		const product = pick(records.all("product"));
+		const product = chance(0.05) ? OFF_MENU : pick(records.all("product"));
 		if (!product) return null;
 		const choice = {
 			variantId: pick(product.variants)?.id,
 			optionIds: [pick(optionsOf(product))?.id],
 			qty: between(1, 3),
+			price: amount(),
+			weight: amount(),
 		};
 		return { ...saleLine(product, choice, locationId, records.business), discount: discount() };
 	}
@@ -112,6 +114,7 @@ export function payloadMakers(records, { random, now, newId }) {
 			id: newId(),
 			...(chance(0.5) && any("item")),
 			unitCost: amount(),
+			allergens: sometimes([pick(["milk", "soy"])]),
 			opening: { locationId, qty: amount() },
 		}),
 		"item.cost": () => ({ itemId, unitCost: sometimes(amount()) }),
@@ -128,6 +131,9 @@ export function payloadMakers(records, { random, now, newId }) {
 			id: newOrOld("product"),
 			name: `Dish ${newId()}`,
 			basePrice: amount(),
+			asksPrice: chance(0.2),
+			weightUnit: sometimes(pick(["kg", "lb"])),
+			allergens: sometimes(["sesame"]),
 			taxRateId: sometimes(pick(TAX_RATE_IDS)),
 			recipe: recipe(),
 		}),
@@ -144,7 +150,16 @@ export function payloadMakers(records, { random, now, newId }) {
 		}),
 		"location.offer": () => ({ locationId, productIds: [productId], offered: chance(0.5) }),
 		"product.price": () => ({ productId, locationId, price: amount() }),
-		"product.soldOut": () => ({ productId, locationId, soldOut: chance(0.5) }),
+		"product.soldOut": () => ({
+			...pick([{ productId }, { productId: "milk-tea", partId: "with-pearls" }]),
+			locationId,
+			soldOut: chance(0.5),
+			todayOnly: chance(0.5),
+		}),
+		"product.photo": () => ({ productId, picture: sometimes("/9j/AAAA") }),
+		"menu.arrangeProducts": () => ({ productIds: some(() => any("product").id) }),
+		"menu.arrangeCategories": () => ({ names: some(() => any("product").category) }),
+		"menu.colourCategory": () => ({ name: any("product").category, colour: pick(["red", "teal"]) }),
 		"stock.adjust": () => ({
 			replaces: sometimes(anyMovement("adjust")),
 			locationId,

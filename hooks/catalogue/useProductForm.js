@@ -17,7 +17,7 @@ import { useSchemaForm } from "../forms/useSchemaForm.js";
 
 /** Edits `productId`, or starts a product in `category`, or one that sells the item `itemId`. */
 export function useProductForm({ productId, itemId = null, category = "" }) {
-	const records = useRecords("product", "recipe", "item");
+	const records = useRecords("product", "productPhoto", "recipe", "item");
 	const format = useFormat();
 	// Fixed as the form opens, so that its price rows don't shift if another phone adds a location.
 	const [locations] = useState(useLocation().locations);
@@ -35,7 +35,8 @@ export function useProductForm({ productId, itemId = null, category = "" }) {
 	const leave = useLeaveGuard(form.dirty);
 
 	async function save(values, opened) {
-		for (const command of productCommands(values, { opened, stored })) await send(...command);
+		for (const command of productCommands(values, { records, opened, stored }))
+			await send(...command);
 		leave();
 		toast(`${values.name} saved`);
 	}

@@ -18,7 +18,8 @@ function subjectOf(records, { targetType, targetId, productId }) {
 	const product = records.get("product", variantId ? productId : targetId);
 	if (!product) return undefined;
 	const { name, price } = marginFor(records, product, { variantId });
-	return { name, price, taxRateId: product.taxRateId, soldItemId: product.itemId };
+	const { taxRateId, itemId: soldItemId, weightUnit } = product;
+	return { name, price, taxRateId, soldItemId, weightUnit };
 }
 
 export function useRecipeForm(target) {

@@ -35,6 +35,7 @@ function ProductRecipe({ form: { control, setValue } }) {
 	const price = useWatch({ control, compute: (typed) => productBase(typed).price });
 	const taxRateId = useWatch({ control, name: "taxRateId" });
 	const soldItemId = useWatch({ control, compute: (typed) => productBase(typed).soldItemId });
+	const weightUnit = useWatch({ control, compute: (typed) => productBase(typed).weightUnit });
 	const setPrice = (needed) =>
 		setValue("basePrice", format.typed(needed), { shouldDirty: true, shouldValidate: true });
 	return (
@@ -44,6 +45,7 @@ function ProductRecipe({ form: { control, setValue } }) {
 			price={price}
 			taxRateId={taxRateId}
 			soldItemId={soldItemId}
+			weightUnit={weightUnit}
 			onUsePrice={setPrice}
 		/>
 	);

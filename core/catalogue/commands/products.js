@@ -132,7 +132,7 @@ function saveProduct(draft, { recipe, sharesChanges, ...details }, { business })
 		})),
 	};
 	product.variants.forEach((variant, index) => {
-		const reason = !product.asksPrice && whyBelowZero(product.basePrice, variant);
+		const reason = whyBelowZero(product.basePrice, variant);
 		if (reason) throw new Refusal("invalid", reason, { field: `variants.${index}.priceDelta` });
 	});
 	for (const { itemId } of [product, ...optionsOf(product)]) if (itemId) draft.need("item", itemId);

@@ -183,6 +183,9 @@ export const EXTRAS = {
 			disponibleparalaventa disponivelparavenda disponiblealavente`,
 		offSale: "offsale unavailable",
 		archived: "archived",
+		byWeight: "soldbyweight byweight sellbyweight weighed vendidoporpeso venduaupoids",
+		asksPrice: "askprice asktheprice openprice variableprice",
+		allergens: "allergens allergen allergies alergenos allergenes alergenios",
 	}),
 	sales: byName({
 		status: "status orderstatus transactionstatus paymentstatus estado statut stato",

@@ -1,5 +1,6 @@
 /** Picks the name, category and offers, still as text, out of each row of an items file. */
 import { headerKey, optionColumns } from "./headers.js";
+import { readSellingTraits } from "./sellingColumns.js";
 import { createTaxReader } from "./taxColumns.js";
 import { isNo, isYes, textsOf, tidy } from "./text.js";
 
@@ -46,7 +47,7 @@ export function createEntryReader(sheet, answers) {
 
 	function readEntry({ line, cells }) {
 		const cell = (index) => tidy(cells[index]);
-		const traits = tax.read(cells);
+		const traits = { ...readSellingTraits(cells, extras), ...tax.read(cells) };
 		const own = { name: cell(columns.name), category: cell(columns.category), traits };
 		const price = cell(columns.price);
 		const variant = variantColumns.map(cell).filter(Boolean).join(" / ");

@@ -13,8 +13,8 @@ const OPEN_PRICE =
 /** Files an offer under its product, or returns why it can't be. */
 function addOffer(products, { line, name, category, traits }, offer, { prices, costs }) {
 	const { variant, offSale } = offer;
-	if (OPEN_PRICE.test(offer.price)) return `${quoted(name)} has no fixed price.`;
-	const price = prices.read(offer.price);
+	const isOpen = OPEN_PRICE.test(offer.price) || Boolean(traits.asksPrice && !offer.price);
+	const price = isOpen ? { value: "0" } : prices.read(offer.price);
 	const cost = /\d/.test(offer.cost) ? costs.read(offer.cost) : { value: "0" };
 	const fault =
 		(variant && nameFault(variant, "variant")) || price.fault || cost.fault || traits.fault;
@@ -33,6 +33,7 @@ function addOffer(products, { line, name, category, traits }, offer, { prices, c
 		price: price.value,
 		cost: cost.value,
 		offSale,
+		isOpen,
 	});
 	return null;
 }
@@ -67,6 +68,7 @@ function toRow({ line, name, category, traits, offers }, fromSquare) {
 		category,
 		variants: plain ? [] : variants,
 		...traits,
+		...([...offers.values()].some(({ isOpen }) => isOpen) && { asksPrice: true }),
 		...withCost(offers.get(plain ? "regular" : "")),
 		...(offSale !== undefined && { offSale }),
 	};

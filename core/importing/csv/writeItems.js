@@ -4,9 +4,10 @@ import { taxRateOf } from "../../catalogue/taxRates.js";
 import { boughtItemOf } from "../../stock/plainCost.js";
 import { unmistakable } from "../../base/writtenNumbers.js";
 import { isOffSale } from "../traits.js";
+import { sellingCells } from "./sellingColumns.js";
 import { writeCsv } from "./write.js";
 
-function productRows({ name, price, category, cost, offSale, tax, variants = [] }) {
+function productRows({ name, price, category, cost, offSale, tax, variants = [], ...product }) {
 	const rowOf = (offer) => ({
 		name,
 		price: unmistakable(offer.price),
@@ -15,6 +16,7 @@ function productRows({ name, price, category, cost, offSale, tax, variants = [] 
 		cost: unmistakable(offer.cost),
 		"off sale": { true: "yes", false: "no" }[offSale],
 		tax: tax === null ? "none" : tax && `${tax.name} ${tax.percent}%`,
+		...sellingCells(product),
 	});
 	const own = rowOf({ price, cost });
 	if (!variants.length) return [own];

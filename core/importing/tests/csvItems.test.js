@@ -94,11 +94,9 @@ tip,Tip,,,,,,,variable`;
 	assert.deepEqual(products(file), [
 		["Tea", "2", "Drinks", "Big / Hot 3", "Small / Iced 2"],
 		["Box", "9", "Food"],
+		["Tip", "0", ""],
 	]);
-	assert.deepEqual(
-		read(file).skipped.map(({ line }) => line),
-		[6],
-	);
+	assert.deepEqual([read(file).skipped, read(file).rows[2].asksPrice], [[], true]);
 });
 
 test("Square's variations become variants, and archived items are listed", () => {

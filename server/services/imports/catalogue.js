@@ -1,5 +1,6 @@
 /** Saves an import of menu items, ingredients or recipes, in one transaction. */
 import { Refusal } from "@awning/core/base/refusal.js";
+import { rollUpAllergens } from "@awning/core/catalogue/allergenRollUp.js";
 import { keepRecipeHistory } from "@awning/core/catalogue/recipeHistory.js";
 import {
 	importIngredient,
@@ -31,10 +32,11 @@ async function matchesOf(preview) {
 	return matches;
 }
 
-/** A rule that also keeps the recipes that it overwrites, for sales that are still on a phone. */
+/** A rule that, as a command does, keeps the recipes that it overwrites and rolls allergens up. */
 const keepingRecipes = (context, rule) => (draft, matches) => {
 	const written = draft.watch(() => rule(draft, matches));
 	keepRecipeHistory(draft, written, context);
+	rollUpAllergens(draft, written);
 	return written.result;
 };
 

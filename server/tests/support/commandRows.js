@@ -83,6 +83,10 @@ export function commandRows(stall) {
 			lines: [{ itemId: "cup", qty: 1 }],
 		}),
 		"product.save": row("owner", { id: "tea", name: "Tea", basePrice: 4 }),
+		"product.photo": row("owner", { productId: "tea", picture: "/9j/BBBB" }),
+		"menu.arrangeProducts": row("owner", { productIds: ["toast", "tea"] }),
+		"menu.arrangeCategories": row("owner", { names: [""] }),
+		"menu.colourCategory": row("owner", { name: "", colour: "teal" }),
 		"product.archive": row("owner", { productId: "tea", archived: true }),
 		"product.duplicate": row("owner", { productId: "tea", name: "Iced tea" }),
 		"product.copyGroup": row("owner", {

@@ -23,6 +23,7 @@ export async function openFullStall(server) {
 	await owner.apply([
 		named("a", "item.save", { id: "bun", name: "Bun", kind: "prepared", unit: "pc" }),
 		named("b", "product.save", { id: "toast", name: "Toast", basePrice: 2, modifierGroups }),
+		named("tile", "product.photo", { productId: "toast", picture: "/9j/AAAA" }),
 		named("order", "order.sell", teaSale(owner, { proofPhotoId: "proof" }).payload),
 		named("voided", "order.sell", teaSale(owner).payload),
 		named("void", "order.void", { orderId: "voided", reason: "Left", made: false }),
