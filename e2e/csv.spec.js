@@ -24,7 +24,9 @@ test("items come in once mapped, bad rows are listed, and a repeat adds none", a
 	const page = await openPhone(owner);
 	await goTo(page, "More", "Settings", "Import");
 	const [header] = await sharedLines(button(page, "Share the items template"));
-	expect(header).toBe("name,price,category,variant,cost,off sale,tax");
+	expect(header).toBe(
+		"name,price,category,variant,cost,off sale,tax,sold by weight,ask price,allergens",
+	);
 	await chooseCsv(page, Buffer.from("name,price\nCafé,2", "latin1"));
 	await expect(text(page, /save it as “CSV UTF-8”/)).toBeVisible();
 

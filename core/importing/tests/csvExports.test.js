@@ -33,7 +33,7 @@ const LINES = {
 		'2027-01-09,12:00,A1,"\'=1+1",,,3,3,0.9,8.1,2.7,5.4,USD,Cash,Queued,Main stall,Ana,,,2027-01-09 12:00 UTC,2027-01-09,Cash,,,0,5.4,0,0,0,',
 	],
 	expenses: ['2027-01-09,Stall fee,8,,"\'@gate, paid",Main stall,Ana'],
-	menu: ['"\'=1+1",3,,,,no,', '"\'=1+1",4,,Large,,no,'],
+	menu: ['"\'=1+1",3,,,,no,,no,no,', '"\'=1+1",4,,Large,,no,,no,no,'],
 	ingredients: ["cup,0.25,1,pc,8,,pc,Ingredient,Main stall"],
 	recipes: ['"\'=1+1",cup,1,pc,1,,,Product,Ingredient'],
 	stock: ["cup,Ingredient,8,pc,0.25,2,,Main stall"],
