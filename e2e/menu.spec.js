@@ -123,8 +123,8 @@ test("a product gains variants, options and local prices offline, then is copied
 	await fillQuantity(group, "Quantity", "0.05 kg");
 	await button(group, "Add an option").click();
 	await field(group, "Option").last().fill("Plain");
-	await button(group, "Copy to other products: None").click();
-	const copies = sheet(page, "Copy to other products");
+	await button(group, "Shared with: None").click();
+	const copies = sheet(page, "Shared with");
 	await copies.getByRole("radio", { name: "Drinks" }).click();
 	await button(copies, "Tick all").click();
 	await button(copies, "Done").click();

@@ -1,4 +1,4 @@
-/** A category's heading in the menu's list, with a button to rename it. */
+/** A category's heading in the menu's list, with a button to rename or colour it. */
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/scales.js";
 import { IconButton, Row, Text } from "../ui/index.js";

@@ -1,23 +1,34 @@
-/** Renames a category, merges it into another, or removes it. */
+/** Renames or colours a category, merges it into another, or removes it. */
+import { useState } from "react";
 import { renameCategorySchema } from "@awning/core/catalogue/commands/products.js";
+import { useShelves } from "../../hooks/catalogue/useShelves.js";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { FormField, FormSheet } from "../ui/index.js";
+import ColourField from "./ColourField.jsx";
 
 export default function CategorySheet({ category, onClose }) {
+	const shelf = useShelves().find(({ name }) => name === category);
+	const [colour, setColour] = useState(null);
 	const first = { from: category, to: category };
 	const form = useSchemaForm(renameCategorySchema, first, async (names) => {
-		await send("product.renameCategory", names);
+		if (colour) await send("menu.colourCategory", { name: category, colour });
+		if (names.to !== category) await send("product.renameCategory", names);
 		onClose();
 	});
 	return (
-		<FormSheet title="Rename category" form={form} action="Save category" onClose={onClose}>
+		<FormSheet title="Edit category" form={form} action="Save category" onClose={onClose}>
 			<FormField
 				control={form.control}
 				name="to"
 				label="Category name"
 				hint="Another category's name merges the two. Leave it blank to remove the category and keep its products."
 				onSubmitEditing={form.submit}
+			/>
+			<ColourField
+				label="Colour of its tiles"
+				value={colour ?? shelf?.colour}
+				onChange={setColour}
 			/>
 		</FormSheet>
 	);

@@ -1,13 +1,14 @@
-/** Edits a group of options: how many a customer picks, and which other products get a copy. */
+/** Edits a group of options: how many a customer picks, and which other products share it. */
 import { useState } from "react";
-import { useFieldArray } from "react-hook-form";
+import { useFieldArray, useWatch } from "react-hook-form";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { groupFormSchema, optionFormValues } from "@awning/core/catalogue/productForm.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
 import { newId } from "../../services/device/ids.js";
-import { AddButton, FieldFrame, FormField, Row, Stack, Stepper } from "../ui/index.js";
-import CopyToField from "./CopyToField.jsx";
+import { AddButton, Button, FieldFrame, FormField, Row, Stack, Stepper } from "../ui/index.js";
+import ArrangeButton from "./ArrangeButton.jsx";
+import SharedWithField from "./SharedWithField.jsx";
 import EntrySheet from "./EntrySheet.jsx";
 import OptionFields from "./OptionFields.jsx";
 
@@ -19,6 +20,11 @@ function Count({ label, ...field }) {
 			<FormField {...field} as={Stepper} label={label} whole edited={false} />
 		</FieldFrame>
 	);
+}
+
+function ArrangeOptions({ control, onChange }) {
+	const options = useWatch({ control, name: "options" });
+	return <ArrangeButton label="Arrange options" rows={options} onChange={onChange} />;
 }
 
 export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
@@ -34,8 +40,15 @@ export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
 	const form = useSchemaForm(groupFormSchema, first, onSave);
 	const { control } = form;
 	const { isSubmitted } = form.formState;
-	const { fields, append, remove } = useFieldArray({ control, name: "options" });
+	const { fields, append, remove, replace } = useFieldArray({ control, name: "options" });
 	const recheckCounts = () => isSubmitted && form.trigger(["min", "max"]);
+
+	const groupId = useWatch({ control, name: "id" });
+
+	function splitOff() {
+		form.setValue("id", newId(), { shouldDirty: true });
+		form.setValue("sharedWith", []);
+	}
 
 	function addOption() {
 		append(optionFormValues({ id: newId() }), { focusName: `options.${fields.length}.name` });
@@ -71,8 +84,17 @@ export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
 					disabled={fields.length >= LIMITS.lines}
 					onPress={addOption}
 				/>
+				<ArrangeOptions control={control} onChange={replace} />
 			</Stack>
-			<FormField control={control} name="sharedWith" as={CopyToField} productId={productId} />
+			<FormField control={control} name="sharedWith" as={SharedWithField} productId={productId} />
+			{entry.sharedWith?.length > 0 && groupId === entry.id ? (
+				<Button
+					variant="secondary"
+					icon="unlink-outline"
+					label="Change it for this product only"
+					onPress={splitOff}
+				/>
+			) : null}
 		</EntrySheet>
 	);
 }

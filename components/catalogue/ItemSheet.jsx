@@ -11,6 +11,7 @@ import { tableOptions } from "../../utils/options.js";
 import MeasureField from "../fields/MeasureField.jsx";
 import MoneyField from "../fields/MoneyField.jsx";
 import { FormField, FormSheet, Notice, Row, SelectField } from "../ui/index.js";
+import AllergenField from "./AllergenField.jsx";
 import ItemPacks from "./ItemPacks.jsx";
 
 const UNIT_OPTIONS = tableOptions(UNITS);
@@ -96,6 +97,7 @@ export default function ItemSheet({
 				/>
 			</Row>
 			<Amounts control={control} isNew={!item} />
+			<FormField control={control} name="allergens" as={AllergenField} />
 		</FormSheet>
 	);
 }

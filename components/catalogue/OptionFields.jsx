@@ -1,8 +1,10 @@
 /** One option of a group: its name, what it adds to the price, and the stock that it uses. */
 import { useWatch } from "react-hook-form";
 import { costDraft } from "@awning/core/catalogue/recipeDraft.js";
+import { useTracksAllergens } from "../../hooks/catalogue/useTracksAllergens.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
+import AllergenField from "./AllergenField.jsx";
 import ItemField from "./ItemField.jsx";
 import QuantityField from "../fields/QuantityField.jsx";
 import MoneyField from "../fields/MoneyField.jsx";
@@ -11,6 +13,7 @@ import { Card, Checkbox, FormField, IconButton, Row } from "../ui/index.js";
 export default function OptionFields({ control, index, onRemove }) {
 	const records = useRecords("recipe", "item");
 	const format = useFormat();
+	const tracksAllergens = useTracksAllergens();
 	const at = (key) => ({ control, name: `options.${index}.${key}` });
 	const { usesStock, itemId, qty } = useWatch({ control, name: `options.${index}` }) ?? {};
 	const item = usesStock && records.get("item", itemId);
@@ -24,6 +27,7 @@ export default function OptionFields({ control, index, onRemove }) {
 				as={MoneyField}
 				placeholder={format.typed("0")}
 			/>
+			<FormField {...at("isDefault")} as={Checkbox} label="Chosen by default" />
 			<Row justify="between">
 				<FormField {...at("usesStock")} as={Checkbox} label="Uses stock" />
 				{onRemove ? (
@@ -45,6 +49,7 @@ export default function OptionFields({ control, index, onRemove }) {
 					hint={cost && `Costs you ${format.unitCost(cost)}.`}
 				/>
 			) : null}
+			{tracksAllergens && !usesStock ? <FormField {...at("allergens")} as={AllergenField} /> : null}
 		</Card>
 	);
 }

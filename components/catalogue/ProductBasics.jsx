@@ -16,6 +16,10 @@ function NameField({ productId, category, error, ...input }) {
 
 export default function ProductBasics({ form: { control, setFocus, clearErrors }, isNew }) {
 	const [productId, category] = useWatch({ control, name: ["id", "category"] });
+	const [asksPrice, isWeighed, weightUnit] = useWatch({
+		control,
+		name: ["asksPrice", "has.weight", "weightUnit"],
+	});
 	return (
 		<>
 			<FormField
@@ -32,7 +36,8 @@ export default function ProductBasics({ form: { control, setFocus, clearErrors }
 			<FormField
 				control={control}
 				name="basePrice"
-				label="Price"
+				label={isWeighed ? `Price per ${weightUnit}` : "Price"}
+				hint={asksPrice ? "Optional. The till asks, and starts from this." : undefined}
 				as={MoneyField}
 				onChange={() => clearErrors("variants")}
 			/>

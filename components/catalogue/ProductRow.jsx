@@ -24,6 +24,8 @@ function ProductRow({ product, marginsOf }) {
 	const navigation = useNavigation();
 	const { variants, modifierGroups, availableAt } = product;
 	const extras = [
+		product.weightUnit && `Per ${product.weightUnit}`,
+		product.asksPrice && "Price is asked",
 		variants.length > 0 && plural(variants.length, "variant"),
 		...modifierGroups.map((group) => group.name),
 		availableAt && (availableAt.length > 0 ? "Some locations only" : "Not on sale anywhere"),

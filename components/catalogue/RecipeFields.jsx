@@ -70,7 +70,10 @@ export default function RecipeFields({
 		? { as: QuantityField, item: madeItem, hint: "What these quantities make." }
 		: {
 				numeric: true,
-				hint: `How many servings these quantities make.${soldItem ? ` Each also takes one ${soldItem.name}.` : ""}`,
+				suffix: weightUnit ?? undefined,
+				hint: weightUnit
+					? "What these quantities make, by weight."
+					: `How many servings these quantities make.${soldItem ? ` Each also takes one ${soldItem.name}.` : ""}`,
 			};
 
 	return (

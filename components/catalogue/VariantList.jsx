@@ -5,6 +5,7 @@ import { useListEditing } from "../../hooks/catalogue/useListEditing.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import {
 	AddButton,
+	ChipGroup,
 	Divider,
 	FieldFrame,
 	FormField,
@@ -13,13 +14,28 @@ import {
 	SwitchRow,
 	Text,
 } from "../ui/index.js";
+import ArrangeButton from "./ArrangeButton.jsx";
 import PricedRow from "./PricedRow.jsx";
 import VariantSheet from "./VariantSheet.jsx";
+
+function UsualVariant({ variants, value, onChange }) {
+	const label = "Chosen by default";
+	const options = variants.map(({ id, name }) => ({ value: id, label: name }));
+	const usual = variants.find(({ id }) => id === value) ?? variants[0];
+	return (
+		<FieldFrame label={label}>
+			<ChipGroup wrap label={label} options={options} value={usual.id} onChange={onChange} />
+		</FieldFrame>
+	);
+}
 
 export default function VariantList({ control }) {
 	const records = useRecords("recipe", "item");
 	const base = productBase(useWatch({ control }));
-	const { entries, errors, isFull, sheet, edit, add } = useListEditing(control, "variants");
+	const { entries, setEntries, errors, isFull, sheet, edit, add } = useListEditing(
+		control,
+		"variants",
+	);
 	const wasSoldPlain = useFormState({ control }).defaultValues.has.plain;
 	return (
 		<>
@@ -58,6 +74,15 @@ export default function VariantList({ control }) {
 			))}
 			<Stack padding="lg">
 				<AddButton label="Add a variant" disabled={isFull} onPress={add} />
+				{entries.length > 1 ? (
+					<FormField
+						control={control}
+						name="defaultVariantId"
+						as={UsualVariant}
+						variants={entries}
+					/>
+				) : null}
+				<ArrangeButton label="Arrange variants" rows={entries} onChange={setEntries} />
 			</Stack>
 			{sheet ? <VariantSheet {...sheet} base={base} /> : null}
 		</>

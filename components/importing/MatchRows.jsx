@@ -56,6 +56,8 @@ function ProductRow({ match: { row, product, namesake, outcome, keepsRecipeCost 
 			figureBefore={product && format.money(product.basePrice)}
 			notes={[namesake && elsewhere, keepsRecipeCost && "Its cost still comes from its recipe."]}
 		>
+			{row.asksPrice ? <Pill label="Price is asked" /> : null}
+			{row.weightUnit ? <Pill label={`Per ${row.weightUnit}`} /> : null}
 			{row.offSale ? <Pill label="Off sale" /> : null}
 		</MatchRow>
 	);

@@ -38,6 +38,7 @@ export { default as Pill } from "./text/Pill.jsx";
 export { default as ProgressBar } from "./charts/ProgressBar.jsx";
 export { default as RankedBars } from "./charts/RankedBars.jsx";
 export { default as RemovableCard } from "./layout/RemovableCard.jsx";
+export { default as ReorderList } from "./layout/ReorderList.jsx";
 export { default as Row } from "./layout/Row.jsx";
 export { default as RowGroup } from "./layout/RowGroup.jsx";
 export { default as RowSection } from "./layout/RowSection.jsx";

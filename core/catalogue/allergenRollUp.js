@@ -5,6 +5,7 @@
 import { remember } from "../base/remember.js";
 import { together, UNCHECKED } from "./allergens.js";
 import { optionsOf } from "./products.js";
+import { itemsUsedBy } from "./recipes.js";
 
 const declared = (allergens) => (allergens ? { found: allergens, isChecked: true } : UNCHECKED);
 
@@ -79,4 +80,23 @@ export function rollUpAllergens(draft, written) {
 		const contains = rollUp(product);
 		if (differ(contains, product.contains)) draft.put("product", { ...product, contains });
 	}
+}
+
+/** The bought items that go into the menu, and whose allergens nobody has checked. */
+export function uncheckedItems(records) {
+	const unvouchedIn = (product) =>
+		itemsUsedBy(records, product).filter(
+			(id) => id !== product.itemId || !product.allergens || records.get("recipe", id),
+		);
+	const used = new Set(
+		records
+			.all("product")
+			.filter(({ archived }) => !archived)
+			.flatMap(unvouchedIn),
+	);
+	for (const id of used) records.get("recipe", id)?.lines.forEach(({ itemId }) => used.add(itemId));
+	return [...used]
+		.filter((id) => !records.get("recipe", id))
+		.map((id) => records.get("item", id))
+		.filter((item) => !item.allergens && isEaten(item));
 }

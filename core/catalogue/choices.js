@@ -1,4 +1,5 @@
-/** Choosing a product's variant and options. A choice is `{ variantId, optionIds }`. */
+/** Choosing a product. A choice is `{ variantId, optionIds }`, with any asked `price` and `weight`. */
+import { subtract, sum } from "../base/decimal.js";
 import { isSoldOutAt } from "./soldOut.js";
 
 const PLAIN = { id: null, name: "Standard", priceDelta: "0" };
@@ -42,9 +43,14 @@ export function firstChoice(product, place = {}) {
 	return { variantId: usual?.id ?? null, optionIds: options.map(({ id }) => id) };
 }
 
+const askedPriceOf = ({ weightPrice, unitPrice, options }) =>
+	weightPrice ?? subtract(unitPrice, sum(options.map(({ price }) => price)));
+
 export const choiceOf = (line) => ({
 	variantId: line.variantId,
 	optionIds: line.options.map((option) => option.id),
+	...(line.weight && { weight: line.weight }),
+	...(line.askedPrice && { price: askedPriceOf(line) }),
 });
 
 const chosenIn = (group, { optionIds }) =>

@@ -52,7 +52,8 @@ export function saleLine(product, choice, locationId, business) {
 	const { variantId, optionIds = [], qty = 1 } = choice;
 	const variant = product.variants.find(({ id }) => id === variantId);
 	const options = chosenOptions(product, optionIds);
-	const asked = product.asksPrice ? choice.price : null;
+	const asked =
+		product.asksPrice && choice.price ? roundMoney(choice.price, business.currency) : null;
 	const weight = product.weightUnit ? choice.weight : null;
 	const price = asked ?? add(basePriceAt(product, locationId, business), variant?.priceDelta ?? 0);
 	const piece = weight ? roundMoney(multiply(price, weight), business.currency) : price;

@@ -4,7 +4,7 @@
  */
 import { changedFields } from "../records/changedFields.js";
 
-export const isSameGroup = (a, b) => a.id === b.id && changedFields(a, b).length === 0;
+const isSameGroup = (a, b) => a.id === b.id && changedFields(a, b).length === 0;
 
 export const hasGroup = (product, group) =>
 	product.modifierGroups.some((other) => isSameGroup(other, group));
@@ -16,10 +16,10 @@ export const sharersOf = (records, group, productId) =>
 		.filter((other) => other.id !== productId && !other.archived && hasGroup(other, group))
 		.map(({ id }) => id);
 
-/** Every group on the menu once, as `{ group, products }`. */
-export function groupsOnMenu(records) {
+/** Every group of the products on the `menu` once, as `{ group, products }`. */
+export function groupsOnMenu(menu) {
 	const byId = new Map();
-	for (const product of records.all("product").filter(({ archived }) => !archived)) {
+	for (const product of menu.filter(({ archived }) => !archived)) {
 		for (const group of product.modifierGroups) {
 			const alike = byId.get(group.id) ?? [];
 			const shared = alike.find((other) => isSameGroup(other.group, group));

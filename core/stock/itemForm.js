@@ -30,6 +30,7 @@ export function itemFormValues(known) {
 		per: { qty: "1", measure: bulk },
 		lowStockLevel: inOwnUnit(item.lowStockLevel),
 		opening: inOwnUnit(""),
+		allergens: item.allergens ?? null,
 	};
 }
 

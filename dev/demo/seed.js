@@ -3,6 +3,7 @@ import { DAY } from "@awning/core/base/days.js";
 import { hire, signUp } from "../harness/actors.js";
 import { TEST_LOGINS } from "./testLogins.js";
 import { CHECKOUT_SETTINGS } from "./checkout.js";
+import { counterCommands } from "./counter.js";
 import { menuCommands } from "./menu.js";
 import { SPECIALS } from "./specials.js";
 import { liveTwoMonths } from "./weekends.js";
@@ -41,4 +42,5 @@ export async function seedDemo(server, timeZone = LOCAL_ZONE) {
 	for (const helper of [ben, mia]) await helper.offlineSince(now - AGE);
 	const home = { locationId: owner.locationId, helper: ben };
 	await liveTwoMonths({ owner, home, away: { locationId, helper: mia }, now });
+	await owner.apply(counterCommands(await owner.records()).map((pair) => owner.command(...pair)));
 }

@@ -9,7 +9,13 @@ export default async function tour(page, visit, { server, openPhone }) {
 	await visit("list");
 	await button(page, "Rename Bao").click();
 	await visit("category");
-	await closeSheet(page, "Rename category");
+	await closeSheet(page, "Edit category");
+	await button(page, "Arrange").click();
+	await visit("arrange");
+	await closeSheet(page, "Arrange the till");
+	await button(page, "Allergens").click();
+	await visit("allergen-chart");
+	await closeSheet(page, "Allergen chart");
 
 	await openProduct(page, "Milk tea");
 	await visit("product");
@@ -17,6 +23,11 @@ export default async function tour(page, visit, { server, openPhone }) {
 	await visit("product-cost");
 	await scrollTo(toggle(page, "Variants"));
 	await visit("product-choices");
+	await scrollTo(toggle(page, "Ask the price"));
+	await visit("product-till");
+	await button(page, /^Its own allergens/).click();
+	await visit("allergens");
+	await closeSheet(page, "Its own allergens");
 	await scrollTo(button(page, "Archive"));
 	await visit("product-locations");
 	await row(page, "Large").click();
@@ -24,9 +35,9 @@ export default async function tour(page, visit, { server, openPhone }) {
 	await closeSheet(page, "Edit variant");
 	await row(page, "Toppings").click();
 	await visit("group");
-	await button(page, "Copy to other products: None").click();
+	await button(page, "Shared with: None").click();
 	await visit("copy-group");
-	await closeSheet(page, "Copy to other products");
+	await closeSheet(page, "Shared with");
 	await closeSheet(page, "Edit group");
 
 	await openRecipe(page, "Steamed bun");

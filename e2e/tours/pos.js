@@ -43,8 +43,15 @@ async function tourCart(page, visit) {
 	await visit("parked");
 	await closeSheet(page, "Parked carts");
 	await button(page, "Sold out").click();
+	await button(page, "Sizes and options: Limeade").click();
+	await page.getByRole("switch", { name: "Less" }).click();
 	await visit("sold-out");
 	await closeSheet(page, "Sold out");
+	await tile(page, "Roast pork").click();
+	await field(page, "Weight").fill("0.25");
+	await button(page, "Write a note").click();
+	await visit("weight");
+	await closeSheet(page, "Roast pork");
 }
 
 async function tourNewStall(page, visit, owner) {

@@ -20,7 +20,7 @@ export function useListEditing(control, name) {
 
 	function save(saved) {
 		requireOwnName(saved, others);
-		finish(isNew ? [...entries, saved] : entries.map((old) => (old.id === saved.id ? saved : old)));
+		finish(isNew ? [...entries, saved] : entries.map((old) => (old.id === entry.id ? saved : old)));
 	}
 
 	const sheet = entry && {
@@ -32,6 +32,7 @@ export function useListEditing(control, name) {
 	const isFull = entries.length >= LIMITS.lines;
 	return {
 		entries,
+		setEntries: onChange,
 		errors: fieldState.error,
 		isFull,
 		sheet,

@@ -27,12 +27,19 @@ function rowsOf(sections, search) {
 export function useMenu() {
 	const records = useRecords("product", "recipe", "item");
 	const products = inNameOrder(records.all("product"));
+	const { business } = records;
 	const [search, setSearch] = useState("");
 	const [chosen, setFilter] = useState(ALL);
 
 	const { onSale, archived, filters } = useMemo(() => {
-		const onSale = groupByCategory(products.filter((product) => !product.archived));
-		const archived = groupByCategory(products.filter((product) => product.archived));
+		const onSale = groupByCategory(
+			products.filter((product) => !product.archived),
+			business,
+		);
+		const archived = groupByCategory(
+			products.filter((product) => product.archived),
+			business,
+		);
 		const filters = [
 			{ value: ALL, label: "All" },
 			...onSale.filter(({ name }) => name).map(({ name }) => ({ value: name, label: name })),
@@ -41,7 +48,7 @@ export function useMenu() {
 				: []),
 		];
 		return { onSale, archived, filters };
-	}, [products]);
+	}, [products, business]);
 	const filter = filters.some(({ value }) => value === chosen) ? chosen : ALL;
 	if (filter !== chosen) setFilter(filter);
 

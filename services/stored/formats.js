@@ -51,6 +51,7 @@ const MIGRATIONS = {
 	session: [],
 	appearance: [],
 	counter: [],
+	lineNotes: [],
 	counts: [],
 	location: [],
 	scan: [],

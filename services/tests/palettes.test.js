@@ -1,7 +1,7 @@
 /** Both palettes meet WCAG AA wherever the app puts text or an outline. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PALETTES } from "../../src/styles/palettes.js";
+import { CATEGORY_TINTS, PALETTES } from "../../src/styles/palettes.js";
 
 const GROUNDS = ["page", "card", "raised"];
 const PLAIN_TEXT = ["text", "secondary", "muted"];
@@ -44,6 +44,13 @@ for (const [scheme, colors] of Object.entries(PALETTES)) {
 	test(`${scheme}: a tint carries its own tone and plain text`, () => {
 		for (const tone of TONES) assertContrast([tone], [`${tone}Tint`], 4.5);
 		assertContrast(PLAIN_TEXT, TINTS, 4.5);
+	});
+
+	test(`${scheme}: a tile's words read on every category's colour`, () => {
+		for (const [name, tint] of Object.entries(CATEGORY_TINTS[scheme])) {
+			for (const ink of ["text", "secondary"])
+				assert.ok(contrast(colors[ink], tint) >= 4.5, `${ink} on ${name}`);
+		}
 	});
 
 	test(`${scheme}: a button's label reads on amber`, () => {

@@ -2,7 +2,7 @@
 import { DarkTheme, DefaultTheme } from "@react-navigation/native";
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
 import { FONT_SIZE, RADIUS, SIZE, SPACE, TEXT_SCALE } from "../../constants/scales.js";
-import { PALETTES } from "./palettes.js";
+import { CATEGORY_TINTS, PALETTES } from "./palettes.js";
 
 const BRAND_FONT = "Fraunces_700Bold";
 
@@ -88,6 +88,7 @@ export function buildTheme({ scheme, textSize, reducedMotion }) {
 		dark,
 		colors,
 		tones,
+		categoryTints: CATEGORY_TINTS[scheme],
 		/** The colour of text or an icon, by tone ("warning") or by palette token ("muted"). */
 		inks: buildInks(colors, tones),
 		type: buildType(TEXT_SCALE[textSize]),

@@ -50,6 +50,30 @@ export const PALETTES = {
 	},
 };
 
+/** The grounds of the till's tiles, by their category's colour. */
+export const CATEGORY_TINTS = {
+	dark: {
+		red: "#5C1D24",
+		orange: "#54290C",
+		lime: "#31380B",
+		green: "#0F3D22",
+		teal: "#083B42",
+		blue: "#15326B",
+		violet: "#3B2470",
+		pink: "#571A48",
+	},
+	light: {
+		red: "#FECACA",
+		orange: "#FED7AA",
+		lime: "#E4F2A0",
+		green: "#BBF7D0",
+		teal: "#A5F0F0",
+		blue: "#BFDBFE",
+		violet: "#DDD6FE",
+		pink: "#FBCFE8",
+	},
+};
+
 /** The mark keeps its colours in both themes. */
 export const BRAND = {
 	ground: "#151923",

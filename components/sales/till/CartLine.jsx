@@ -3,8 +3,10 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { mostOf, priceLine } from "@awning/core/sales/cart.js";
 import { choiceText } from "@awning/core/catalogue/choices.js";
+import { OFF_MENU } from "@awning/core/catalogue/products.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
+import { usePlace } from "../../../hooks/sales/usePlace.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Icon, Row, shieldNextRow, Stepper, Text, Touchable } from "../../ui/index.js";
 import { discountText } from "./wording.js";
@@ -12,9 +14,10 @@ import { discountText } from "./wording.js";
 function CartLine({ till, line, onEdit }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
-	const product = useRecord("product", line.productId);
-	const choices = choiceText(line);
-	const name = choices ? `${line.name}, ${choices}` : line.name;
+	const place = usePlace(till);
+	const product = useRecord("product", line.productId) ?? (line.offMenu && OFF_MENU);
+	const choices = choiceText(line, format.number);
+	const name = [line.name, choices, line.note].filter(Boolean).join(", ");
 	const discount = line.discount && discountText(line.discount, format);
 	const total = format.money(priceLine(line, till.currency).total);
 
@@ -41,6 +44,11 @@ function CartLine({ till, line, onEdit }) {
 						{choices}
 					</Text>
 				) : null}
+				{line.note ? (
+					<Text variant="label" tone="info" lines={3}>
+						{line.note}
+					</Text>
+				) : null}
 				{discount ? (
 					<Text variant="label" tone="success">
 						{discount}
@@ -58,7 +66,7 @@ function CartLine({ till, line, onEdit }) {
 				whole
 				edited={false}
 				label={`Quantity of ${name}`}
-				max={mostOf(line, product, till)}
+				max={mostOf(line, product, place)}
 				value={line.qty}
 				onChange={setQty}
 			/>

@@ -1,14 +1,17 @@
 /** The menu as a seller works it: search, categories, the grid, and the sheets that open from them. */
 import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
-import { hasChoices } from "@awning/core/catalogue/choices.js";
-import { isSoldOutAt } from "@awning/core/catalogue/soldOut.js";
+import { canBeSoldAt, needsAnswers } from "@awning/core/catalogue/choices.js";
+import { OFF_MENU } from "@awning/core/catalogue/products.js";
 import { SPACE } from "../../../constants/scales.js";
+import { usePlace } from "../../../hooks/sales/usePlace.js";
+import { useTiles } from "../../../hooks/sales/useTiles.js";
 import { useProductFilters } from "../../../hooks/sales/useProductFilters.js";
 import * as haptics from "../../../services/device/haptics.js";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
 import ShiftNotice from "../../notices/ShiftNotice.jsx";
-import { Button, ChipGroup, Row, SearchField, Stack, toast } from "../../ui/index.js";
+import { Button, ChipGroup, IconButton, Row, SearchField, Stack, toast } from "../../ui/index.js";
+import AllergenButton from "./AllergenButton.jsx";
 import EmptyMenu from "./EmptyMenu.jsx";
 import LineSheet from "./LineSheet.jsx";
 import ParkedCarts from "./ParkedCarts.jsx";
@@ -16,21 +19,22 @@ import ProductGrid from "./ProductGrid.jsx";
 import SoldOutSheet from "./SoldOutSheet.jsx";
 
 export default function Catalogue({ till, width, isClosed }) {
-	const { products, categories, category, setCategory, query, setQuery } = useProductFilters(
-		till.locationId,
-	);
+	const { shelves, products, categories, category, setCategory, query, setQuery } =
+		useProductFilters(till.locationId);
+	const place = usePlace(till);
+	const tiles = useTiles(shelves, width);
 	const [choosing, setChoosing] = useState(null);
 	const [isMarking, setMarking] = useState(false);
 
 	const pick = useCallback(
 		(product) => {
-			if (isSoldOutAt(product, till)) {
+			if (!canBeSoldAt(product, place)) {
 				haptics.warn();
 				toast(`${product.name} is sold out. Tap Sold out to bring it back.`, { tone: "warning" });
-			} else if (hasChoices(product)) setChoosing(product);
+			} else if (needsAnswers(product)) setChoosing(product);
 			else till.add(till.lineOf(product));
 		},
-		[till],
+		[till, place],
 	);
 
 	if (categories.length === 0) return <EmptyMenu />;
@@ -39,10 +43,18 @@ export default function Catalogue({ till, width, isClosed }) {
 		<Stack grow gap="none">
 			<Stack gap="sm" style={styles.tools}>
 				{isClosed ? <ClosedNotice /> : <ShiftNotice />}
-				<Row align="stretch">
+				<Row align="stretch" gap="xs">
 					<SearchField grow value={query} onChange={setQuery} />
 					<ParkedCarts till={till} />
-					<Button variant="secondary" label="Sold out" onPress={() => setMarking(true)} />
+					<AllergenButton locationId={till.locationId} />
+					<IconButton
+						filled
+						icon="keypad-outline"
+						label={OFF_MENU.name}
+						disabled={isClosed}
+						onPress={() => setChoosing(OFF_MENU)}
+					/>
+					<Button compact variant="secondary" label="Sold out" onPress={() => setMarking(true)} />
 				</Row>
 				{chips.length > 1 && !query ? (
 					<ChipGroup
@@ -57,7 +69,8 @@ export default function Catalogue({ till, width, isClosed }) {
 			<ProductGrid
 				key={JSON.stringify([category, Boolean(query)])}
 				products={products}
-				width={width}
+				tiles={tiles}
+				place={place}
 				till={till}
 				disabled={isClosed}
 				onPress={pick}
@@ -65,13 +78,11 @@ export default function Catalogue({ till, width, isClosed }) {
 			{choosing ? (
 				<LineSheet till={till} product={choosing} onClose={() => setChoosing(null)} />
 			) : null}
-			{isMarking ? (
-				<SoldOutSheet locationId={till.locationId} onClose={() => setMarking(false)} />
-			) : null}
+			{isMarking ? <SoldOutSheet place={place} onClose={() => setMarking(false)} /> : null}
 		</Stack>
 	);
 }
 
 const styles = StyleSheet.create({
-	tools: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+	tools: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 });

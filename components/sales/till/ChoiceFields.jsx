@@ -1,4 +1,4 @@
-/** A product's variants and option groups, each with its rule. */
+/** A product's variants and option groups as chips, each group with its rule. */
 import {
 	isFull,
 	ruleOf,
@@ -7,12 +7,13 @@ import {
 	variantsOf,
 } from "@awning/core/catalogue/choices.js";
 import { isPositive, isZero } from "@awning/core/base/decimal.js";
+import { isSoldOutAt } from "@awning/core/catalogue/soldOut.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
-import { ChoiceRow, Row, Stack, Text } from "../../ui/index.js";
+import { Chip, Row, Stack, Text } from "../../ui/index.js";
 
 function Group({ name, rule, isUnmet, single, children }) {
 	return (
-		<Stack gap="sm" role={single ? "radiogroup" : "group"} aria-label={name}>
+		<Stack gap="xs" role={single ? "radiogroup" : "group"} aria-label={name}>
 			<Row>
 				<Text variant="overline" tone="secondary" grow>
 					{name}
@@ -21,28 +22,42 @@ function Group({ name, rule, isUnmet, single, children }) {
 					{rule}
 				</Text>
 			</Row>
-			{children}
+			<Row wrap gap="xs">
+				{children}
+			</Row>
 		</Stack>
 	);
 }
 
-export default function ChoiceFields({ product, choice, unmet, onChange }) {
+export default function ChoiceFields({ product, place, choice, unmet, onChange }) {
 	const format = useFormat();
-	const extra = (amount) =>
-		isZero(amount) ? null : `${isPositive(amount) ? "+" : ""}${format.money(amount)}`;
 	const variants = variantsOf(product);
+
+	function chipFor({ id, name }, { extra, selected, isBarred }) {
+		const isSoldOut = isSoldOutAt(product, place, id);
+		const priced = isZero(extra)
+			? name
+			: `${name} ${isPositive(extra) ? "+" : ""}${format.money(extra)}`;
+		return {
+			label: isSoldOut ? `${name} · Sold out` : priced,
+			selected,
+			disabled: !selected && (isSoldOut || isBarred),
+		};
+	}
 
 	return (
 		<>
 			{variants.length > 0 ? (
 				<Group single name="Which one?" rule="Choose 1">
-					{variants.map(({ id, name, priceDelta }) => (
-						<ChoiceRow
-							key={id}
-							title={name}
-							trailing={extra(priceDelta)}
-							selected={id === choice.variantId}
-							onPress={() => onChange({ ...choice, variantId: id })}
+					{variants.map((variant) => (
+						<Chip
+							key={variant.id}
+							role="radio"
+							{...chipFor(variant, {
+								extra: variant.priceDelta,
+								selected: variant.id === choice.variantId,
+							})}
+							onPress={() => onChange({ ...choice, variantId: variant.id })}
 						/>
 					))}
 				</Group>
@@ -55,15 +70,16 @@ export default function ChoiceFields({ product, choice, unmet, onChange }) {
 					single={takesExactlyOne(group)}
 					isUnmet={unmet.includes(group)}
 				>
-					{group.options.map(({ id, name, price }) => (
-						<ChoiceRow
-							key={id}
-							multiple={!takesExactlyOne(group)}
-							title={name}
-							trailing={extra(price)}
-							selected={choice.optionIds.includes(id)}
-							disabled={isFull(group, choice) && !choice.optionIds.includes(id)}
-							onPress={() => onChange(toggleOption(choice, group, id))}
+					{group.options.map((option) => (
+						<Chip
+							key={option.id}
+							role={takesExactlyOne(group) ? "radio" : "checkbox"}
+							{...chipFor(option, {
+								extra: option.price,
+								selected: choice.optionIds.includes(option.id),
+								isBarred: isFull(group, choice),
+							})}
+							onPress={() => onChange(toggleOption(choice, group, option.id))}
 						/>
 					))}
 				</Group>

@@ -1,44 +1,36 @@
-/** A product's options and quantity: for a new line, or for a `line` of the cart with its discount. */
-import { useState } from "react";
+/** A product's choices, quantity and note: for a new line, or for a `line` of the cart with its discount. */
 import { mostOf, priceLine } from "@awning/core/sales/cart.js";
-import {
-	choiceOf,
-	choiceText,
-	firstChoice,
-	ruleOf,
-	unmetGroups,
-} from "@awning/core/catalogue/choices.js";
+import { choiceText } from "@awning/core/catalogue/choices.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useLineDraft } from "../../../hooks/sales/useLineDraft.js";
+import { usePlace } from "../../../hooks/sales/usePlace.js";
 import { dotted } from "../../../utils/format.js";
 import { Button, Row, Sheet, Stepper, Text } from "../../ui/index.js";
+import AllergenLine from "./AllergenLine.jsx";
+import AskedFields from "./AskedFields.jsx";
 import ChoiceFields from "./ChoiceFields.jsx";
 import DiscountRow from "./DiscountRow.jsx";
+import NoteFields from "./NoteFields.jsx";
 
 export default function LineSheet({ till, product, line, onClose }) {
 	const format = useFormat();
-	const [newChoice, setChoice] = useState(line ? null : firstChoice(product));
-	const [qty, setQty] = useState(String(line?.qty ?? 1));
-	const [discount, setDiscount] = useState(line?.discount ?? null);
-
-	// Until its options are touched, a line keeps the price it was given, whatever the menu says now.
-	const chosen = newChoice ? till.lineOf(product, newChoice) : line;
-	const unmet = newChoice ? unmetGroups(product, newChoice) : [];
-	const draft = { ...chosen, qty: Number(qty), discount };
+	const place = usePlace(till);
+	const editor = useLineDraft({ till, place, product, line });
+	const { draft, missing, choice, setChoice } = editor;
 	const priced = priceLine(draft, till.currency);
-
-	function save(saved) {
-		if (line ? till.replace(line, saved) : till.add(saved)) onClose();
-	}
+	const isReady = !missing && draft.qty > 0;
+	const save = () => isReady && editor.save() && onClose();
+	const remove = () => till.replace(line, []) && onClose();
 
 	const footer = (
 		<>
-			{unmet.length > 0 ? (
+			{missing ? (
 				<Text variant="label" tone="accent" align="center" lines={2}>
-					{ruleOf(unmet[0])} from {unmet[0].name}
+					{missing}
 				</Text>
 			) : (
 				<Text variant="label" tone="secondary" align="center" lines={1}>
-					{dotted([`${format.money(draft.unitPrice)} each`, choiceText(draft)])}
+					{dotted([`${format.money(draft.unitPrice)} each`, choiceText(draft, format.number)])}
 				</Text>
 			)}
 			<Row wrap>
@@ -47,51 +39,57 @@ export default function LineSheet({ till, product, line, onClose }) {
 					whole
 					label="Quantity"
 					min="1"
-					max={line && mostOf(line, product, till)}
-					value={qty}
-					onChange={setQty}
+					max={line && mostOf(line, product, place)}
+					value={editor.qty}
+					onChange={editor.setQty}
 				/>
 				<Button
 					large
 					grow
 					label={`${line ? "Update" : "Add"} ${format.money(priced.total)}`}
-					disabled={unmet.length > 0 || draft.qty === 0}
-					onPress={() => save(draft)}
+					disabled={!isReady}
+					onPress={save}
 				/>
 			</Row>
 		</>
 	);
 
 	return (
-		<Sheet
-			title={draft.name}
-			footer={footer}
-			dirty={Boolean(line) && discount !== line.discount}
-			onClose={onClose}
-		>
+		<Sheet title={draft.name} gap="md" footer={footer} dirty={editor.isDirty} onClose={onClose}>
 			{product ? (
-				<ChoiceFields
-					product={product}
-					choice={newChoice ?? choiceOf(line)}
-					unmet={unmet}
-					onChange={setChoice}
-				/>
+				<>
+					<AskedFields
+						till={till}
+						product={product}
+						editor={editor}
+						isNew={!line}
+						onSubmit={save}
+					/>
+					<ChoiceFields
+						product={product}
+						place={place}
+						choice={choice}
+						unmet={editor.unmet}
+						onChange={setChoice}
+					/>
+					{draft.offMenu ? null : <AllergenLine product={product} choice={choice} />}
+				</>
 			) : null}
+			<NoteFields
+				{...editor.noting}
+				qty={draft.qty}
+				isOpenAtFirst={Boolean(line || draft.offMenu)}
+			/>
 			{line ? (
 				<>
 					<DiscountRow
 						label="Item discount"
-						value={discount}
+						value={draft.discount}
 						amount={priced.discount}
 						totalWith={(other) => priceLine({ ...draft, discount: other }, till.currency).total}
-						onChange={setDiscount}
+						onChange={editor.setDiscount}
 					/>
-					<Button
-						variant="danger"
-						icon="trash-outline"
-						label="Remove from cart"
-						onPress={() => save({ ...line, qty: 0 })}
-					/>
+					<Button variant="danger" icon="trash-outline" label="Remove from cart" onPress={remove} />
 				</>
 			) : null}
 		</Sheet>

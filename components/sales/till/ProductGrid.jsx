@@ -1,20 +1,14 @@
-/** The tiles, in as many columns as `width` has room for. */
+/** The tiles, laid out as `useTiles` says. */
 import { memo } from "react";
 import { Keyboard } from "react-native";
-import { SPACE } from "../../../constants/scales.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
-import { useTheme } from "../../../hooks/theme/useTheme.js";
 import { List, NoMatch } from "../../ui/index.js";
 import ProductTile from "./ProductTile.jsx";
 
-const NARROWEST_TILE = 148;
 const idOf = (product) => product.id;
 
-function ProductGrid({ products, width, ...tile }) {
+function ProductGrid({ products, tiles: { columns, tileWidth, lookOf }, ...tile }) {
 	const format = useFormat();
-	const { textScale } = useTheme();
-	const room = width - 2 * SPACE.lg + SPACE.sm;
-	const columns = Math.max(2, Math.floor(room / (NARROWEST_TILE * textScale + SPACE.sm)));
 	return (
 		<List
 			key={columns}
@@ -22,14 +16,14 @@ function ProductGrid({ products, width, ...tile }) {
 			numColumns={columns}
 			data={products}
 			keyExtractor={idOf}
-			initialNumToRender={7}
-			maxToRenderPerBatch={4}
+			initialNumToRender={5}
+			maxToRenderPerBatch={3}
 			windowSize={5}
 			// Not keyboardDismissMode, which in a browser also ends typing when the grid moves by itself.
 			onScrollBeginDrag={Keyboard.dismiss}
 			contentContainerStyle={{ paddingTop: 0 }}
 			renderItem={({ item }) => (
-				<ProductTile product={item} format={format} width={room / columns - SPACE.sm} {...tile} />
+				<ProductTile product={item} format={format} width={tileWidth} {...lookOf(item)} {...tile} />
 			)}
 			empty={
 				<NoMatch title="No product matches" message="Check the spelling, or clear the search." />

@@ -1,45 +1,83 @@
-/** A product in the grid. It watches only its own count, so a tap draws no other tile again. */
+/** A product in the grid. It watches only its own count and stock, so a tap draws no other tile again. */
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { countInCart } from "@awning/core/sales/cart.js";
-import { firstChoice, hasChoices } from "@awning/core/catalogue/choices.js";
-import { isSoldOutAt } from "@awning/core/catalogue/soldOut.js";
+import { canBeSoldAt, firstChoice, hasChoices } from "@awning/core/catalogue/choices.js";
+import { leftToSell } from "@awning/core/stock/leftToSell.js";
+import { useSynced } from "../../../hooks/data/useRecords.js";
 import { useTillState } from "../../../hooks/sales/useTill.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { styleForEach } from "../../../src/styles/styleForEach.js";
+import ProductPicture from "../../catalogue/ProductPicture.jsx";
 import { Badge, Icon, Text, Touchable } from "../../ui/index.js";
 
 // A price of up to this many characters fits any tile, so it needn't be measured.
 const ALWAYS_FITS = 7;
 
-function ProductTile({ product, till, format, width, disabled, onPress }) {
+function priceText({ product, till, place, format }) {
+	if (product.asksPrice) return "Ask price";
+	const price = format.money(till.lineOf(product, firstChoice(product, place)).unitPrice);
+	return product.weightUnit ? `${price}/${product.weightUnit}` : price;
+}
+
+const leftText = (left, { weightUnit }, format) =>
+	`${weightUnit ? format.qty(left, weightUnit) : format.number(left)} left`;
+
+function ProductTile(props) {
+	const { product, till, place, format, title, lines, colour, picture, category } = props;
 	const styles = useStyles(createStyles);
+	const tint = useStyles(createTints)[colour] ?? styles.untinted;
 	const count = useTillState(till, ({ cart }) => countInCart(cart, product.id));
-	const isSoldOut = isSoldOutAt(product, till);
-	const price = isSoldOut
-		? "Sold out"
-		: format.money(till.lineOf(product, firstChoice(product)).unitPrice);
-	const spoken = [product.name, price, count > 0 && `${count} in the cart`];
+	const left = useSynced(({ records }) => leftToSell(records, product, place.locationId));
+	const isSoldOut = !canBeSoldAt(product, place);
+	const isDim = isSoldOut || left === "0";
+	const price = isSoldOut ? "Sold out" : priceText(props);
+	const details = [left !== null && !isSoldOut && leftText(left, product, format), category].filter(
+		Boolean,
+	);
+	const spoken = [product.name, price, ...details, count > 0 && `${count} in the cart`];
+	const ground = isDim ? styles.dimGround : tint;
 
 	return (
 		<Touchable
 			label={[...spoken, hasChoices(product) && "has options"].filter(Boolean).join(", ")}
-			disabled={disabled}
-			onPress={() => onPress(product)}
-			style={[styles.tile, { width }, isSoldOut && styles.soldOut, count > 0 && styles.inCart]}
+			disabled={props.disabled}
+			onPress={() => props.onPress(product)}
+			style={[
+				styles.tile,
+				{ width: props.width },
+				ground,
+				isDim && styles.dim,
+				count > 0 && styles.inCart,
+			]}
 		>
-			<Text variant="strong" tone={isSoldOut ? "muted" : "text"} lines={3}>
-				{product.name}
+			{picture ? (
+				<ProductPicture picture={picture} style={[styles.picture, isDim && styles.faded]} />
+			) : null}
+			<Text variant="label" tone={isDim ? "muted" : "text"} lines={lines}>
+				{title}
 			</Text>
+			{details.length > 0 ? (
+				<Text
+					variant="tiny"
+					tone="secondary"
+					lines={1}
+					style={picture && [styles.onPicture, ground]}
+				>
+					{details.join(" · ")}
+				</Text>
+			) : null}
 			<View style={styles.foot}>
 				<Text
-					variant="subtitle"
-					tone={isSoldOut ? "error" : "accent"}
+					variant="label"
+					bold
+					tone={isSoldOut ? "error" : "text"}
 					fit={price.length > ALWAYS_FITS}
 					grow
 				>
 					{price}
 				</Text>
-				{count === 0 && hasChoices(product) ? <Icon name="options-outline" size={18} /> : null}
+				{count === 0 && hasChoices(product) ? <Icon name="options-outline" size={16} /> : null}
 				<Badge count={count} />
 			</View>
 		</Touchable>
@@ -48,22 +86,40 @@ function ProductTile({ product, till, format, width, disabled, onPress }) {
 
 export default memo(ProductTile);
 
+const createTints = ({ categoryTints }) => styleForEach(categoryTints, "backgroundColor");
+
 const createStyles = ({ colors, radius, space, textScale }) =>
 	StyleSheet.create({
 		tile: {
 			flexShrink: 1,
-			minHeight: 80,
-			justifyContent: "space-between",
-			gap: 2,
-			paddingHorizontal: space.md,
-			paddingVertical: 10,
-			borderRadius: radius.lg,
-			borderWidth: 1.5,
-			borderColor: colors.hairline,
-			backgroundColor: colors.card,
+			minHeight: 86,
+			paddingHorizontal: 6,
+			paddingTop: 3,
+			paddingBottom: 1,
+			borderRadius: radius.md,
+			borderWidth: 2,
+			borderColor: "transparent",
+			overflow: "hidden",
 		},
-		inCart: { backgroundColor: colors.accentTint, borderColor: colors.accentFill },
-		soldOut: { backgroundColor: colors.page, borderStyle: "dashed", borderColor: colors.outline },
+		untinted: { backgroundColor: colors.neutralTint },
+		inCart: { borderStyle: "solid", borderColor: colors.accentFill },
+		dim: { borderStyle: "dashed", borderColor: colors.outline },
+		dimGround: { backgroundColor: colors.page },
+		picture: { flexGrow: 1, marginHorizontal: -6, marginTop: -3, marginBottom: 2 },
+		faded: { opacity: 0.35 },
+		onPicture: {
+			position: "absolute",
+			top: 0,
+			left: 0,
+			paddingHorizontal: 6,
+			borderBottomRightRadius: radius.sm,
+		},
 		// As tall as the badge, so that the grid doesn't move when one appears.
-		foot: { flexDirection: "row", alignItems: "center", gap: space.xs, minHeight: 24 * textScale },
+		foot: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: space.xs / 2,
+			minHeight: 24 * textScale,
+			marginTop: "auto",
+		},
 	});

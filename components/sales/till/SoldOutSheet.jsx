@@ -1,18 +1,97 @@
-/** Marks products sold out at this location, or back on sale. */
-import { isSoldOutAt } from "@awning/core/catalogue/soldOut.js";
+/** Marks products, and their variants and options, sold out at this location or back on sale. */
+import { memo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { hasChoices } from "@awning/core/catalogue/choices.js";
+import { isSoldOutAt, soldOutFor } from "@awning/core/catalogue/soldOut.js";
+import { SPACE } from "../../../constants/scales.js";
 import { showFailure } from "../../../hooks/forms/useAction.js";
 import { useProductFilters } from "../../../hooks/sales/useProductFilters.js";
 import { send } from "../../../src/stores/useSyncStore.js";
-import { List, NoMatch, SearchField, Sheet, SwitchRow } from "../../ui/index.js";
+import {
+	Button,
+	Checkbox,
+	List,
+	NoMatch,
+	Row,
+	SearchField,
+	Sheet,
+	Stack,
+	SwitchRow,
+} from "../../ui/index.js";
 
-export default function SoldOutSheet({ locationId, onClose }) {
-	const { products, query, setQuery } = useProductFilters(locationId);
-	const mark = (productId, soldOut) =>
-		send("product.soldOut", { productId, locationId, soldOut }).catch(showFailure);
+function Mark({ product, place, part = product }) {
+	const howLong = soldOutFor(product, place, part.id);
+	const mark = (soldOut, todayOnly) =>
+		send("product.soldOut", {
+			productId: product.id,
+			partId: part.id,
+			locationId: place.locationId,
+			soldOut,
+			todayOnly,
+		}).catch(showFailure);
+	return (
+		<>
+			<SwitchRow
+				label={part.name}
+				hint={part.groupName}
+				value={howLong}
+				onChange={(soldOut) => mark(soldOut, true)}
+			/>
+			{howLong ? (
+				<Stack role="group" aria-label={`${part.name} is sold out`} style={styles.inset}>
+					<Checkbox
+						label="Stays sold out after today"
+						value={howLong === "lasting"}
+						onChange={(lasts) => mark(true, !lasts)}
+					/>
+				</Stack>
+			) : null}
+		</>
+	);
+}
+
+const ProductMarks = memo(function ProductMarks({ product, place }) {
+	const parts = [
+		...product.variants,
+		...product.modifierGroups.flatMap(({ name, options }) =>
+			options.map((option) => ({ ...option, groupName: name })),
+		),
+	];
+	const [isOpen, setOpen] = useState(false);
+	const gone = parts.filter(({ id }) => isSoldOutAt(product, place, id)).map(({ name }) => name);
+	const label = gone.length > 0 ? `Out of ${gone.join(", ")}` : "Sizes and options";
+	return (
+		<>
+			<Mark product={product} place={place} />
+			{hasChoices(product) ? (
+				<Row>
+					<Button
+						compact
+						variant="ghost"
+						icon={isOpen ? "chevron-up" : "chevron-down"}
+						label={label}
+						aria-label={`${label}: ${product.name}`}
+						onPress={() => setOpen(!isOpen)}
+					/>
+				</Row>
+			) : null}
+			{isOpen ? (
+				<Stack gap="none" style={styles.inset}>
+					{parts.map((part) => (
+						<Mark key={part.id} product={product} place={place} part={part} />
+					))}
+				</Stack>
+			) : null}
+		</>
+	);
+});
+
+export default function SoldOutSheet({ place, onClose }) {
+	const { products, query, setQuery } = useProductFilters(place.locationId);
 	return (
 		<Sheet
 			title="Sold out"
-			subtitle="Switch on what has run out here."
+			subtitle="Switch on what has run out here. It is back on sale tomorrow."
 			scroll={false}
 			padded={false}
 			onClose={onClose}
@@ -20,15 +99,10 @@ export default function SoldOutSheet({ locationId, onClose }) {
 			<List
 				grouped
 				data={products}
+				extraData={place}
 				keyExtractor={(product) => product.id}
 				header={<SearchField value={query} onChange={setQuery} />}
-				renderItem={({ item }) => (
-					<SwitchRow
-						label={item.name}
-						value={isSoldOutAt(item, { locationId })}
-						onChange={(soldOut) => mark(item.id, soldOut)}
-					/>
-				)}
+				renderItem={({ item }) => <ProductMarks product={item} place={place} />}
 				empty={
 					<NoMatch title="No product matches" message="Check the spelling, or clear the search." />
 				}
@@ -36,3 +110,5 @@ export default function SoldOutSheet({ locationId, onClose }) {
 		</Sheet>
 	);
 }
+
+const styles = StyleSheet.create({ inset: { paddingLeft: SPACE.lg } });

@@ -4,6 +4,7 @@ import { useMenu } from "../../../hooks/catalogue/useMenu.js";
 import CategoryHeading from "../../catalogue/CategoryHeading.jsx";
 import CategorySheet from "../../catalogue/CategorySheet.jsx";
 import MenuFilters from "../../catalogue/MenuFilters.jsx";
+import MenuTools from "../../catalogue/MenuTools.jsx";
 import ProductRow from "../../catalogue/ProductRow.jsx";
 import { Button, EmptyState, List, NoMatch, Row, Screen } from "../../ui/index.js";
 
@@ -62,7 +63,14 @@ export default function MenuScreen({ navigation }) {
 			<List
 				data={menu.rows}
 				initialNumToRender={9}
-				header={menu.isEmpty ? null : <MenuFilters menu={menu} />}
+				header={
+					menu.isEmpty ? null : (
+						<>
+							<MenuFilters menu={menu} />
+							<MenuTools category={menu.category} />
+						</>
+					)
+				}
 				empty={empty}
 				renderItem={({ item: { product, category } }) =>
 					product ? (

@@ -4,6 +4,7 @@ import { productBase } from "@awning/core/catalogue/productForm.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useProductActions } from "../../../hooks/catalogue/useProductActions.js";
 import { useProductForm } from "../../../hooks/catalogue/useProductForm.js";
+import { useAfterPhoto } from "../../../hooks/forms/useAfterPhoto.js";
 import { useTitle } from "../../../hooks/navigation/useTitle.js";
 import GroupList from "../../catalogue/GroupList.jsx";
 import ProductActions from "../../catalogue/ProductActions.jsx";
@@ -12,6 +13,7 @@ import ProductFooter from "../../catalogue/ProductFooter.jsx";
 import ProductLocations from "../../catalogue/ProductLocations.jsx";
 import RecipeFields from "../../catalogue/RecipeFields.jsx";
 import SwitchCard from "../../catalogue/SwitchCard.jsx";
+import TillFields from "../../catalogue/TillFields.jsx";
 import VariantList from "../../catalogue/VariantList.jsx";
 import ItemField from "../../catalogue/ItemField.jsx";
 import { Columns, FormField, Notice, Screen, SectionLabel } from "../../ui/index.js";
@@ -55,11 +57,13 @@ export default function ProductScreen({ route: { params = {} } }) {
 	const { form, product, locations, startVariants } = useProductForm(params);
 	const { control } = form;
 	const isNew = !product;
+	const afterPhoto = useAfterPhoto(form.submit, useWatch({ control, name: "picture" }));
+	const saving = { ...form, submit: afterPhoto.run, busy: form.busy || afterPhoto.isWaiting };
 
 	useTitle(isNew ? "New product" : "Edit product");
 
 	return (
-		<Screen spread gap="md" footer={<ProductFooter form={form} />}>
+		<Screen spread gap="md" footer={<ProductFooter form={saving} />}>
 			{product?.archived ? <ArchivedNotice product={product} /> : null}
 			<Columns gap="md">
 				<>
@@ -115,6 +119,8 @@ export default function ProductScreen({ route: { params = {} } }) {
 					>
 						<GroupList control={control} productId={product?.id} />
 					</SwitchCard>
+
+					<TillFields form={form} onPhotoBusy={afterPhoto.onBusy} />
 
 					<SectionLabel>Locations</SectionLabel>
 					<ProductLocations control={control} locations={locations} product={product} />

@@ -1,11 +1,11 @@
-/** Chooses the other products that get a copy of an option group. */
+/** Chooses the other products that share an option group. */
 import { useState } from "react";
 import { useMenu } from "../../hooks/catalogue/useMenu.js";
 import { plural } from "../../utils/format.js";
 import { Button, ChoiceRow, FieldButton, List, NoMatch, SectionLabel, Sheet } from "../ui/index.js";
 import MenuFilters from "./MenuFilters.jsx";
 
-const LABEL = "Copy to other products";
+const LABEL = "Shared with";
 
 function ProductChoices({ productId, value, onChange, onClose }) {
 	const menu = useMenu();
@@ -57,17 +57,16 @@ function ProductChoices({ productId, value, onChange, onClose }) {
 	);
 }
 
-export default function CopyToField({ productId, value, onChange, error }) {
+export default function SharedWithField({ productId, value, onChange, error }) {
 	const [isChoosing, setChoosing] = useState(false);
 	return (
 		<FieldButton
 			label={LABEL}
-			text={value.length > 0 ? plural(value.length, "product") : ""}
+			text={value.length > 0 ? plural(value.length, "other product") : ""}
 			placeholder="None"
-			hint="On those products, it replaces any group of the same name."
+			hint="A change here changes it for all of them. It replaces any group of the same name, and unticking a product takes it off."
 			error={error}
 			onPress={() => setChoosing(true)}
-			onClear={() => onChange([])}
 		>
 			{isChoosing ? (
 				<ProductChoices

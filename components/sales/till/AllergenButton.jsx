@@ -1,0 +1,16 @@
+/** Opens the allergen chart from the till, once the stall has begun to check its allergens. */
+import { useState } from "react";
+import { useTracksAllergens } from "../../../hooks/catalogue/useTracksAllergens.js";
+import AllergenChart from "../../catalogue/AllergenChart.jsx";
+import { IconButton } from "../../ui/index.js";
+
+export default function AllergenButton({ locationId }) {
+	const [isOpen, setOpen] = useState(false);
+	if (!useTracksAllergens()) return null;
+	return (
+		<>
+			<IconButton filled icon="nutrition-outline" label="Allergens" onPress={() => setOpen(true)} />
+			{isOpen ? <AllergenChart locationId={locationId} onClose={() => setOpen(false)} /> : null}
+		</>
+	);
+}

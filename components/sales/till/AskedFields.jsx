@@ -1,0 +1,39 @@
+/** The weight and the price, for a product that asks for them. `editor` comes from `useLineDraft`. */
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import MoneyField from "../../fields/MoneyField.jsx";
+import { TextField } from "../../ui/index.js";
+
+export default function AskedFields({ till, product, editor, isNew, onSubmit }) {
+	const format = useFormat();
+	const { weightUnit, asksPrice } = product;
+	const { choice, setChoice } = editor;
+	const { unitPrice } = till.lineOf(product, { variantId: choice.variantId });
+	const inputFor = (key) => ({
+		value: editor[key].text,
+		error: editor[key].error,
+		onChange: (text) => setChoice({ ...choice, [key]: text }),
+		onSubmitEditing: onSubmit,
+		selectTextOnFocus: true,
+	});
+	return (
+		<>
+			{weightUnit ? (
+				<TextField
+					numeric
+					label="Weight"
+					suffix={weightUnit}
+					hint={asksPrice ? undefined : `1 ${weightUnit} is ${format.money(unitPrice)}.`}
+					autoFocus={isNew}
+					{...inputFor("weight")}
+				/>
+			) : null}
+			{asksPrice ? (
+				<MoneyField
+					label={weightUnit ? `Price per ${weightUnit}` : "Price"}
+					autoFocus={isNew && !weightUnit}
+					{...inputFor("price")}
+				/>
+			) : null}
+		</>
+	);
+}

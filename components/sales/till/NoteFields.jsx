@@ -1,0 +1,52 @@
+/** A line's own note, the recent ones to tap instead, and whether it is for one or for all. */
+import { useState } from "react";
+import { LIMITS } from "@awning/core/base/limits.js";
+import useNoteStore from "../../../src/stores/useNoteStore.js";
+import { Button, ChipGroup, Segments, Stack, TextField } from "../../ui/index.js";
+
+export default function NoteFields({ note, setNote, qty, isOpenAtFirst, ...split }) {
+	const [isOpen, setOpen] = useState(isOpenAtFirst);
+	const recent = useNoteStore(({ notes }) => notes);
+	if (!isOpen) {
+		return (
+			<Button
+				compact
+				variant="ghost"
+				icon="create-outline"
+				label="Write a note"
+				onPress={() => setOpen(true)}
+			/>
+		);
+	}
+	return (
+		<Stack gap="sm">
+			<TextField
+				label="Item note"
+				placeholder="Optional"
+				maxLength={LIMITS.nameLength}
+				autoFocus={!isOpenAtFirst && recent.length === 0}
+				value={note}
+				onChange={setNote}
+			/>
+			{recent.length > 0 ? (
+				<ChipGroup
+					label="Recent notes"
+					options={recent.map((value) => ({ value, label: value }))}
+					value={note}
+					onChange={(picked) => setNote(picked === note ? "" : picked)}
+				/>
+			) : null}
+			{split.maySplit ? (
+				<Segments
+					label="The note is for"
+					options={[
+						{ value: "one", label: "Just one" },
+						{ value: "all", label: `All ${qty}` },
+					]}
+					value={split.isNoteForOne ? "one" : "all"}
+					onChange={(value) => split.setNoteForOne(value === "one")}
+				/>
+			) : null}
+		</Stack>
+	);
+}
