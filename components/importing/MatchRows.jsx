@@ -57,7 +57,7 @@ function ProductRow({ match: { row, product, namesake, outcome, keepsRecipeCost 
 			notes={[namesake && elsewhere, keepsRecipeCost && "Its cost still comes from its recipe."]}
 		>
 			{row.asksPrice ? <Pill label="Price is asked" /> : null}
-			{row.weightUnit ? <Pill label={`Per ${row.weightUnit}`} /> : null}
+			{row.weightUnit || row.isWeighed ? <Pill label="By weight" /> : null}
 			{row.offSale ? <Pill label="Off sale" /> : null}
 		</MatchRow>
 	);

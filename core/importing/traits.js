@@ -14,7 +14,8 @@ export const traitFields = {
 	offSale: z.boolean().optional(),
 	asksPrice: z.boolean().optional(),
 	weightUnit: field.oneOf(WEIGHT_UNITS).nullish(),
-	allergens: allergenList.optional(),
+	allergens: allergenList.nullish(),
+	isWeighed: z.boolean().optional(),
 	tax: z.object({ name: field.name, percent: field.percent }).nullish(),
 };
 
@@ -55,6 +56,7 @@ export function changedTraits(records, product, row) {
 		const isChanged = row[key] !== undefined && changedFields(product?.[key], row[key]).length > 0;
 		if (isChanged) changes[key] = row[key];
 	}
+	if (row.isWeighed && !product?.weightUnit) changes.weightUnit = "kg";
 	if (offSale !== undefined && offSale !== isOffSale(product)) {
 		changes.availableAt = offSale ? [] : null;
 	}

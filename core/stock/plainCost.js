@@ -8,8 +8,11 @@ import { nameKey } from "../base/fold.js";
 import { LIMITS } from "../base/limits.js";
 import { changeCost } from "./costHistory.js";
 
-const isBought = (records, item) =>
-	item?.kind === "finished" && item.unit === "pc" && !records.get("recipe", item.id);
+/** A weighed product's cost is for one of its unit of weight. */
+const unitOf = (product) => product.weightUnit ?? "pc";
+
+const isBought = (records, item, unit) =>
+	item?.kind === "finished" && item.unit === unit && !records.get("recipe", item.id);
 
 function onlyItemIn(recipe) {
 	const isOneOfOne = recipe?.lines.length === 1 && recipe.lines[0].qty === recipe.yield;
@@ -22,7 +25,7 @@ export function boughtItemOf(records, product, variantId) {
 	const takesMore = variantId ? product.itemId : [product, ...product.variants].some(hasRecipe);
 	const itemId = variantId ? onlyItemIn(records.get("recipe", variantId)) : product.itemId;
 	const item = itemId && !takesMore ? records.get("item", itemId) : null;
-	return isBought(records, item) ? item : null;
+	return isBought(records, item, unitOf(product)) ? item : null;
 }
 
 /** False where a recipe, or an item that is made, already gives the cost. */
@@ -41,12 +44,12 @@ function createItemSupply(draft, newId) {
 		...draft.all("product").map(({ itemId }) => itemId),
 		...draft.all("recipe").map(onlyItemIn),
 	]);
-	return (wanted) => {
+	return (wanted, unit) => {
 		for (let count = 1; ; count++) {
 			const name = numbered(wanted, count);
-			const item = byName.get(nameKey(name)) ?? newItem(newId(), name);
+			const item = byName.get(nameKey(name)) ?? newItem(newId(), name, unit);
 			const isNew = !byName.has(nameKey(name));
-			if (!isNew && (used.has(item.id) || !isBought(draft, item))) continue;
+			if (!isNew && (used.has(item.id) || !isBought(draft, item, unit))) continue;
 			byName.set(nameKey(name), item);
 			used.add(item.id);
 			return item;
@@ -60,11 +63,11 @@ function numbered(name, count) {
 	return forgivingText(LIMITS.nameLength - mark.length).parse(name) + mark;
 }
 
-const newItem = (id, name) => ({
+const newItem = (id, name, unit) => ({
 	id,
 	name,
 	kind: "finished",
-	unit: "pc",
+	unit,
 	packs: [],
 	lowStockLevel: null,
 	archived: false,
@@ -82,7 +85,8 @@ export function createPlainCostSetter(draft, { at, day, newId }) {
 		const variant = product.variants.find(({ id }) => id === variantId);
 		const linked = boughtItemOf(draft, product, variantId);
 		if (!linked) itemNamed ??= createItemSupply(draft, newId);
-		const item = linked ?? itemNamed(variant ? `${product.name} (${variant.name})` : product.name);
+		const name = variant ? `${product.name} (${variant.name})` : product.name;
+		const item = linked ?? itemNamed(name, unitOf(product));
 		if (item.unitCost !== unitCost) changeCost(draft, item, { id: newId(), unitCost, at, day });
 		if (linked) return;
 		if (variant) {

@@ -213,3 +213,38 @@ test("every export that has an import reads back to the same figures, here and i
 		assert.deepEqual([name, ...new Set(outcomes), ...reasons], [name, "unchanged"]);
 	}
 });
+
+test("by-weight, open-price and allergen columns come in, and read back from the export", async () => {
+	const file = [
+		"Name,Sold by weight,Cost,Price,Allergens",
+		'Fudge,Y,12.00,40.00,"Dairy, nuts"',
+		"Party cake,N,0.00,variable,",
+		"Water,N,0.20,1.00,None",
+		"Pavlova,N,,5.00,Egg and kiwi",
+	];
+	async function menuOf(owner) {
+		const describe = ({ id, name, weightUnit, asksPrice, contains }) => [
+			name,
+			[weightUnit, asksPrice, contains?.[id]],
+		];
+		return Object.fromEntries((await owner.records()).all("product").map(describe));
+	}
+	const expected = {
+		Fudge: ["kg", false, { found: ["milk", "peanuts", "treeNuts"], isChecked: true }],
+		"Party cake": [null, true, undefined],
+		Water: [null, false, { found: [], isChecked: true }],
+		Pavlova: [null, false, undefined],
+	};
+	const owner = await signUp(server);
+	assert.deepEqual((await importFile(owner, file)).reasons, [
+		"The allergens of “Pavlova” are left unchecked, as “kiwi” isn't one of the 14.",
+	]);
+	assert.deepEqual(await menuOf(owner), expected);
+	assert.equal((await itemsOf(owner))[0], "Fudge, finished: 0 kg at 12");
+
+	const menu = await exported(owner, "menu");
+	assert.deepEqual(new Set((await importFile(owner, menu)).outcomes), new Set(["unchanged"]));
+	const other = await signUp(server);
+	await importFile(other, menu);
+	assert.deepEqual([await menuOf(other), await costsOf(other)], [expected, await costsOf(owner)]);
+});

@@ -2,14 +2,20 @@
 import { useState } from "react";
 import { useTracksAllergens } from "../../../hooks/catalogue/useTracksAllergens.js";
 import AllergenChart from "../../catalogue/AllergenChart.jsx";
-import { IconButton } from "../../ui/index.js";
+import { Button } from "../../ui/index.js";
 
 export default function AllergenButton({ locationId }) {
 	const [isOpen, setOpen] = useState(false);
 	if (!useTracksAllergens()) return null;
 	return (
 		<>
-			<IconButton filled icon="nutrition-outline" label="Allergens" onPress={() => setOpen(true)} />
+			<Button
+				compact
+				variant="ghost"
+				icon="warning-outline"
+				label="Allergen chart"
+				onPress={() => setOpen(true)}
+			/>
 			{isOpen ? <AllergenChart locationId={locationId} onClose={() => setOpen(false)} /> : null}
 		</>
 	);

@@ -3,7 +3,7 @@ import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { canBeSoldAt, needsAnswers } from "@awning/core/catalogue/choices.js";
 import { OFF_MENU } from "@awning/core/catalogue/products.js";
-import { SPACE } from "../../../constants/scales.js";
+import { RADIUS, SIZE, SPACE } from "../../../constants/scales.js";
 import { usePlace } from "../../../hooks/sales/usePlace.js";
 import { useTiles } from "../../../hooks/sales/useTiles.js";
 import { useProductFilters } from "../../../hooks/sales/useProductFilters.js";
@@ -11,7 +11,6 @@ import * as haptics from "../../../services/device/haptics.js";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
 import ShiftNotice from "../../notices/ShiftNotice.jsx";
 import { Button, ChipGroup, IconButton, Row, SearchField, Stack, toast } from "../../ui/index.js";
-import AllergenButton from "./AllergenButton.jsx";
 import EmptyMenu from "./EmptyMenu.jsx";
 import LineSheet from "./LineSheet.jsx";
 import ParkedCarts from "./ParkedCarts.jsx";
@@ -43,13 +42,14 @@ export default function Catalogue({ till, width, isClosed }) {
 		<Stack grow gap="none">
 			<Stack gap="sm" style={styles.tools}>
 				{isClosed ? <ClosedNotice /> : <ShiftNotice />}
-				<Row align="stretch" gap="xs">
+				<Row align="stretch">
 					<SearchField grow value={query} onChange={setQuery} />
 					<ParkedCarts till={till} />
-					<AllergenButton locationId={till.locationId} />
 					<IconButton
 						filled
 						icon="keypad-outline"
+						tone="text"
+						style={styles.key}
 						label={OFF_MENU.name}
 						disabled={isClosed}
 						onPress={() => setChoosing(OFF_MENU)}
@@ -84,5 +84,6 @@ export default function Catalogue({ till, width, isClosed }) {
 }
 
 const styles = StyleSheet.create({
+	key: { width: SIZE.control, height: "auto", borderRadius: RADIUS.lg },
 	tools: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 });

@@ -3,6 +3,7 @@ import { memo } from "react";
 import { Keyboard } from "react-native";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { List, NoMatch } from "../../ui/index.js";
+import AllergenButton from "./AllergenButton.jsx";
 import ProductTile from "./ProductTile.jsx";
 
 const idOf = (product) => product.id;
@@ -25,6 +26,7 @@ function ProductGrid({ products, tiles: { columns, tileWidth, lookOf }, ...tile 
 			renderItem={({ item }) => (
 				<ProductTile product={item} format={format} width={tileWidth} {...lookOf(item)} {...tile} />
 			)}
+			footer={<AllergenButton locationId={tile.place.locationId} />}
 			empty={
 				<NoMatch title="No product matches" message="Check the spelling, or clear the search." />
 			}

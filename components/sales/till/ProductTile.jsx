@@ -35,7 +35,7 @@ function ProductTile(props) {
 	const details = [left !== null && !isSoldOut && leftText(left, product, format), category].filter(
 		Boolean,
 	);
-	const spoken = [product.name, price, ...details, count > 0 && `${count} in the cart`];
+	const spoken = [product.name, ...details, price, count > 0 && `${count} in the cart`];
 	const ground = isDim ? styles.dimGround : tint;
 
 	return (
@@ -60,7 +60,7 @@ function ProductTile(props) {
 			{details.length > 0 ? (
 				<Text
 					variant="tiny"
-					tone="secondary"
+					tone={left === null || isDim ? "secondary" : "text"}
 					lines={1}
 					style={picture && [styles.onPicture, ground]}
 				>

@@ -134,7 +134,11 @@ export function* readItems(sheet, answers) {
 	const fromSquare = headers.map(headerKey).includes("variationname");
 	yield* eachInSteps([...products.values()], [0.9, 1], (product) => {
 		skipped.push(...dropOffSaleVariants(product));
-		rows.push(toRow(product, fromSquare));
+		const { unknownAllergen, ...row } = toRow(product, fromSquare);
+		rows.push(row);
+		if (!unknownAllergen) return;
+		const reason = `The allergens of ${quoted(row.name)} are left unchecked, as ${quoted(unknownAllergen)} isn't one of the 14.`;
+		skipped.push({ line: row.line, reason });
 	});
 	return { rows, skipped, otherColumns };
 }

@@ -22,7 +22,7 @@ const allergensCalled = (word) =>
 		[headerKey(key), ...(OTHER_NAMES[key]?.split(" ") ?? [])].includes(headerKey(word)),
 	);
 
-/** A blank is not checked. A word that isn't known is a fault, or the list would pass for complete. */
+/** A blank says nothing. A word that isn't known leaves the list unchecked, as it would pass for complete. */
 function readAllergens(text) {
 	if (/^(none|no)$/i.test(text)) return { allergens: [] };
 	const words = text
@@ -31,15 +31,15 @@ function readAllergens(text) {
 		.filter((word) => /\p{L}/u.test(word));
 	if (words.length === 0) return {};
 	const unknown = words.find((word) => allergensCalled(word).length === 0);
-	if (unknown)
-		return { fault: `${quoted(unknown)} isn't one of the 14 allergens that Awning lists.` };
+	if (unknown) return { allergens: null, unknownAllergen: unknown };
 	return { allergens: [...new Set(words.flatMap(allergensCalled))].sort() };
 }
 
-/** Other tills say only that a product is weighed, and their scales weigh in kilograms. */
+/** Other tills say only that a product is weighed, and not in what. */
 function readWeightUnit(text) {
 	const unit = Object.keys(WEIGHT_UNITS).find((key) => key === text.toLowerCase());
-	if (unit || isYes(text)) return { weightUnit: unit ?? "kg" };
+	if (unit) return { weightUnit: unit };
+	if (isYes(text)) return { isWeighed: true };
 	if (isNo(text)) return { weightUnit: null };
 	return text ? { fault: `${quoted(text)} isn't a unit of weight. Use kg, g, lb or oz.` } : {};
 }
