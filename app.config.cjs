@@ -57,6 +57,8 @@ module.exports = {
 		["expo-secure-store", { faceIDPermission: false }],
 		// The words are English, so a phone set to Arabic or Hebrew must not mirror the screens.
 		["expo-localization", { supportsRTL: false }],
-		[require.resolve("./plugins/withAsyncStorageSize.cjs"), { megabytes: 200 }],
+		// An app that is built with the iOS 27 SDK won't launch without the scene life cycle.
+		["expo-build-properties", { ios: { enableSceneSupport: true } }],
+		require.resolve("./plugins/withNextStorage.cjs"),
 	],
 };

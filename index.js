@@ -5,8 +5,15 @@ import DatePicker from "./components/fields/DatePicker.jsx";
 import billing from "./services/billing.js";
 import device from "./services/device/index.js";
 import { readApiUrl } from "./src/config/api.js";
+import { readPrivacyUrl } from "./src/config/privacy.js";
 
-const services = { ...device, DatePicker, billing, apiUrl: readApiUrl() };
+const services = {
+	...device,
+	DatePicker,
+	billing,
+	apiUrl: readApiUrl(),
+	privacyUrl: readPrivacyUrl(),
+};
 
 function Root() {
 	return <App services={services} />;

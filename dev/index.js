@@ -30,6 +30,7 @@ const services = {
 	...(inBrowser && browser),
 	billing: fakeBilling,
 	apiUrl: testApiUrl ?? devServerUrl(),
+	privacyUrl: "https://awning.example/privacy",
 };
 
 function Root() {

@@ -1,9 +1,9 @@
 /** Selling in the production app: to the queue, through stacked sheets, and with the server down. */
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { Keyboard, Modal } from "react-native";
 import photos from "../../services/device/photos.js";
-import storage from "../../services/storage.js";
 import { demoStall } from "./support/demoStall.js";
 import { network, requestsTo } from "./support/network.js";
 import {
@@ -41,14 +41,14 @@ test("a sale goes from its tile to the server, and through the queue", async () 
 
 /** Holds up the next sale's write. Returns a function that ends it, with an error if given one. */
 function holdNextSale() {
-	const write = storage.setItem.getMockImplementation();
+	const write = AsyncStorage.setItem.getMockImplementation();
 	let end;
 	const held = new Promise((resolve, reject) => {
 		end = (error) => (error ? reject(error) : resolve());
 	});
-	storage.setItem.mockImplementation(async (key, value) => {
+	AsyncStorage.setItem.mockImplementation(async (key, value) => {
 		if (key.includes("/outbox/")) {
-			storage.setItem.mockImplementation(write);
+			AsyncStorage.setItem.mockImplementation(write);
 			await held;
 		}
 		return write(key, value);
@@ -119,7 +119,7 @@ test("a slow save that fails leaves the checkout as it was", async () => {
 	expect(screen.getByHintText("This is under way.")).toHaveAccessibleName("Record payment");
 	expect(control("Record payment")).toBeDisabled();
 	// The client makes room and writes once more.
-	storage.setItem.mockRejectedValueOnce(new Error("No room"));
+	AsyncStorage.setItem.mockRejectedValueOnce(new Error("No room"));
 	await endWrite(new Error("No room"));
 	expectText(/storage is full.*still in the cart/);
 	await tap("Record payment");

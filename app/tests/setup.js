@@ -4,9 +4,7 @@ import "react-native-gesture-handler/jestSetup";
 // axios looks for XMLHttpRequest as it loads, so this comes before any test imports it.
 import "./support/network.js";
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
-);
+jest.mock("@react-native-async-storage/async-storage", () => require("./support/asyncStorage.js"));
 jest.mock("@react-native-community/netinfo", () =>
 	require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
@@ -39,7 +37,7 @@ jest.mock("expo-linking", () => ({
 jest.mock("expo-secure-store", () => {
 	const keychain = new Map();
 	return {
-		getItemAsync: async (key) => keychain.get(key) ?? null,
+		getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
 		setItemAsync: async (key, value) => keychain.set(key, value),
 		deleteItemAsync: async (key) => keychain.delete(key),
 	};

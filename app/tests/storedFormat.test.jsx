@@ -2,6 +2,7 @@
  * What phones have in storage. format1.json is what released ones hold, so it is never edited:
  * a change that fails on it needs a new format, and a migration from this one.
  */
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { File, Paths } from "expo-file-system";
 import { MINUTE } from "@awning/core/base/days.js";
 import { summarize } from "@awning/core/reports/summary.js";
@@ -108,9 +109,11 @@ async function signInAgain(account) {
 
 /** Runs `action` while `instead` stands in for each read of an account's stores. */
 async function withStoreReads(instead, action) {
-	const read = storage.getItem.getMockImplementation();
-	storage.getItem.mockImplementation((key) => (key.includes("/store/") ? instead() : read(key)));
-	await action().finally(() => storage.getItem.mockImplementation(read));
+	const read = AsyncStorage.getItem.getMockImplementation();
+	AsyncStorage.getItem.mockImplementation((key) =>
+		key.includes("/store/") ? instead() : read(key),
+	);
+	await action().finally(() => AsyncStorage.getItem.mockImplementation(read));
 }
 
 test("someone whose stores can't be read doesn't get the last user's cart or count", async () => {

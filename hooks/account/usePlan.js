@@ -1,16 +1,32 @@
 /** Keeping the phone's idea of the plan in step with billing, and restoring a purchase. */
 import { useEffect } from "react";
 import { planOf } from "@awning/core/team/plans.js";
-import { syncNow } from "../../src/stores/useSyncStore.js";
+import usePurchaseStore from "../../src/stores/usePurchaseStore.js";
+import useSyncStore, { syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { useAction } from "../forms/useAction.js";
+import { showFailure, useAction } from "../forms/useAction.js";
 import { useBusiness } from "./useBusiness.js";
 import { useServices } from "../data/useServices.js";
+
+async function finishPurchase(billing) {
+	try {
+		const plan = await billing.resend(usePurchaseStore);
+		if (plan) toast(`You're on ${planOf({ plan }).name}.`);
+	} catch (error) {
+		if (error.code !== "unconfirmed") showFailure(error);
+	}
+}
 
 /** A store can renew or end a plan at any moment, so this is mounted for the whole session. */
 export function usePlanChanges() {
 	const { billing } = useServices();
 	useEffect(() => billing.onPlanChange(syncNow), [billing]);
+	useEffect(() => {
+		finishPurchase(billing);
+		return useSyncStore.subscribe(({ lastPull }, before) => {
+			if (lastPull && lastPull !== before.lastPull) finishPurchase(billing);
+		});
+	}, [billing]);
 }
 
 /** The current plan, checked against billing's. */
@@ -24,7 +40,7 @@ export function usePlan() {
 	}, [billing, plan]);
 
 	const [restore, isRestoring] = useAction(async () => {
-		const restored = await billing.restore();
+		const restored = await billing.restore(usePurchaseStore);
 		if (!restored) {
 			toast("No purchase to restore. Your plan is unchanged.", { tone: "info" });
 			return;

@@ -1,5 +1,6 @@
 /** Buying a plan through the app store. */
 import { Refusal } from "@awning/core/base/refusal.js";
+import usePurchaseStore from "../../src/stores/usePurchaseStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "../forms/useAction.js";
@@ -9,7 +10,7 @@ import { useServices } from "../data/useServices.js";
 export function usePlanPurchase(onBought) {
 	const { billing } = useServices();
 	return useAction(async (plan) => {
-		const bought = await billing.purchase(plan.id).catch((error) => {
+		const bought = await billing.purchase(plan.id, usePurchaseStore).catch((error) => {
 			// An app store's error doesn't say whether the plan changed, so that is added.
 			throw error instanceof Refusal
 				? error

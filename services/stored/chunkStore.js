@@ -60,7 +60,7 @@ export class ChunkStore {
 		}
 		try {
 			if (writes.length > 0) await this.storage.multiSet(writes);
-			await this.storage.setItem(this.manifestKey, JSON.stringify(next));
+			await this.writeManifest(next);
 		} catch (error) {
 			await this.discard(writes.map(([key]) => key));
 			throw error;
@@ -69,15 +69,25 @@ export class ChunkStore {
 		await this.discard(replaced);
 	}
 
+	async writeManifest(next) {
+		const store = (manifest) => this.storage.setItem(this.manifestKey, JSON.stringify(manifest));
+		try {
+			await store(next);
+		} catch (error) {
+			// An iPhone remembers a write that failed, and stores it with the next one that works.
+			await store(this.manifest).catch(() => {});
+			throw error;
+		}
+	}
+
 	/** Frees chunks' room with no write, which a full phone would refuse. They then read as missing. */
 	drop(names) {
-		return removeKeys(this.storage, this.keysOf(names));
+		return this.discard(this.keysOf(names));
 	}
 
 	async clear() {
-		await this.storage.removeItem(this.manifestKey);
+		await this.discard([this.manifestKey, ...(await this.storedPieces())]);
 		this.manifest = EMPTY_MANIFEST;
-		await removeKeys(this.storage, await this.storedPieces());
 	}
 
 	names() {

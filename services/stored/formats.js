@@ -55,6 +55,7 @@ const MIGRATIONS = {
 	counts: [],
 	location: [],
 	scan: [],
+	purchase: [],
 	matches: [({ matches }) => ({ matches: matches.map(([name, id]) => [nameKey(name), id]) })],
 };
 

@@ -1,4 +1,5 @@
 /** A phone running the production entry, over stand-ins for its native modules and its network. */
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { useLinkingURL } from "expo-linking";
@@ -9,12 +10,17 @@ import tokenStore from "../../../services/device/tokenStore.js";
 import storage from "../../../services/storage.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
 import useToastStore from "../../../src/stores/useToastStore.js";
+import { disk } from "./asyncStorage.js";
 import { nativeFaults } from "./nativeFaults.js";
 import { API_URL, network } from "./network.js";
 
 process.env.EXPO_PUBLIC_API_URL = API_URL;
+process.env.EXPO_PUBLIC_PRIVACY_URL = "https://awning.test/privacy";
 require("../../../index.js");
 const [Root] = registerRootComponent.mock.lastCall;
+
+/** What the entry hands to the app. */
+export const { services } = Root().props;
 
 export const TOKEN = "session-token";
 
@@ -67,21 +73,24 @@ export async function launchSignedIn(stall, account) {
 
 async function quit() {
 	const { isLoaded, clear } = useSessionStore.getState();
+	disk.isFull = false;
 	if (isLoaded) await clear();
 	useSessionStore.setState(useSessionStore.getInitialState());
 	useToastStore.getState().dismiss();
 	// A read waits for the store's writes, none of which may land after the app is gone.
 	await useSessionStore.persist.rehydrate();
-	await storage.clear();
+	await AsyncStorage.clear();
 }
 
 /** Kills the app and opens it again, with only what its storage and keychain held. */
 export async function restart() {
 	const stored = await storage.multiGet(await storage.getAllKeys());
 	const token = await tokenStore.read();
+	const { isFull } = disk;
 	screen.unmount();
 	await quit();
 	await storage.multiSet(stored);
+	disk.isFull = isFull;
 	await tokenStore.write(token);
 	await start();
 }

@@ -1,15 +1,17 @@
 /** Signs in, or up, with a code that is sent by email. */
 import { useState } from "react";
+import { usePrivacyPolicy } from "../../../hooks/account/usePrivacyPolicy.js";
 import { useInviteCode } from "../../../hooks/team/useInviteCode.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
 import AuthPage from "../../team/signIn/AuthPage.jsx";
 import CodeForm from "../../team/signIn/CodeForm.jsx";
 import EmailForm from "../../team/signIn/EmailForm.jsx";
-import { Notice } from "../../ui/index.js";
+import { Button, Notice } from "../../ui/index.js";
 
 export default function SignInScreen() {
 	const notice = useSessionStore((state) => state.notice);
 	const isInvited = Boolean(useInviteCode());
+	const openPrivacyPolicy = usePrivacyPolicy();
 	const [{ email, isSent }, setStep] = useState({ email: "", isSent: false });
 	return (
 		<AuthPage
@@ -18,6 +20,7 @@ export default function SignInScreen() {
 					? "Sign in to accept your invite."
 					: "Sell, cost and plan your stall, signal or not."
 			}
+			below={<Button variant="ghost" label="Privacy policy" onPress={openPrivacyPolicy} />}
 		>
 			{notice ? <Notice tone="warning" message={notice} /> : null}
 			{isSent ? (

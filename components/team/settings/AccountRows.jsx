@@ -4,6 +4,7 @@ import { useState } from "react";
 import { isOwner } from "@awning/core/team/rights.js";
 import { useSignOut, useSignOutOthers } from "../../../hooks/account/useAccountActions.js";
 import { useIsOffline, useMember } from "../../../hooks/account/useBusiness.js";
+import { usePrivacyPolicy } from "../../../hooks/account/usePrivacyPolicy.js";
 import DeleteAccountSheet from "./DeleteAccountSheet.jsx";
 import { ListRow, RowSection } from "../../ui/index.js";
 
@@ -13,6 +14,7 @@ export default function AccountRows() {
 	const isOffline = useIsOffline();
 	const [signOut] = useSignOut();
 	const [signOutOthers] = useSignOutOthers();
+	const openPrivacyPolicy = usePrivacyPolicy();
 	const [isDeleting, setDeleting] = useState(false);
 	const rename = () => navigation.navigate("Member", { memberId: member.id });
 	const needsServer = {
@@ -42,6 +44,12 @@ export default function AccountRows() {
 					title="Sign out other phones"
 					onPress={signOutOthers}
 					{...needsServer}
+				/>
+				<ListRow
+					icon="shield-checkmark-outline"
+					tone="neutral"
+					title="Privacy policy"
+					onPress={openPrivacyPolicy}
 				/>
 				<ListRow
 					danger

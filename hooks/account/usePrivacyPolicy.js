@@ -1,0 +1,14 @@
+/** Gives the action that opens the privacy policy in the phone's browser. */
+import { Linking } from "react-native";
+import { useServices } from "../data/useServices.js";
+import { useAction } from "../forms/useAction.js";
+
+export function usePrivacyPolicy() {
+	const { privacyUrl } = useServices();
+	const [open] = useAction(() =>
+		Linking.openURL(privacyUrl).catch(() => {
+			throw new Error(`No browser opened. The privacy policy is at ${privacyUrl}`);
+		}),
+	);
+	return open;
+}
