@@ -2,7 +2,7 @@
  * Gives AsyncStorage its Room backend on Android, which starts from a copy of the default one's
  * database. The default one deletes that database, outbox and all, if it fails to open once.
  */
-const { withGradleProperties } = require("expo/config-plugins");
+const { CodeGenerator, withGradleProperties, withMainApplication } = require("expo/config-plugins");
 
 const PROPERTIES = {
 	AsyncStorage_useNextStorage: "true",
@@ -12,7 +12,31 @@ const PROPERTIES = {
 	AsyncStorage_next_roomVersion: "2.7.2",
 };
 
-module.exports = function withNextStorage(config) {
+// Room copies the database's main file alone, and a phone that keeps a write-ahead log may have its
+// latest sales only there.
+const CHECKPOINT = `    val oldStorage = getDatabasePath("RKStorage")
+    if (oldStorage.exists() && !getDatabasePath("AsyncStorage").exists()) {
+      val mode = android.database.sqlite.SQLiteDatabase.OPEN_READWRITE
+      android.database.sqlite.SQLiteDatabase.openDatabase(oldStorage.path, null, mode).use { database ->
+        database.rawQuery("PRAGMA wal_checkpoint(FULL)", null).use { it.moveToFirst() }
+      }
+    }`;
+
+function withCheckpoint(config) {
+	return withMainApplication(config, (application) => {
+		application.modResults.contents = CodeGenerator.mergeContents({
+			src: application.modResults.contents,
+			newSrc: CHECKPOINT,
+			anchor: /super\.onCreate\(\)/,
+			offset: 1,
+			tag: "checkpoint-old-storage",
+			comment: "    //",
+		}).contents;
+		return application;
+	});
+}
+
+function withRoom(config) {
 	return withGradleProperties(config, (gradle) => {
 		gradle.modResults = [
 			...gradle.modResults.filter(({ key }) => !(key in PROPERTIES)),
@@ -20,4 +44,6 @@ module.exports = function withNextStorage(config) {
 		];
 		return gradle;
 	});
-};
+}
+
+module.exports = (config) => withCheckpoint(withRoom(config));

@@ -28,6 +28,9 @@ const storage = {
 	multiRemove: (keys) => inTurn(() => inBatches(keys, AsyncStorage.multiRemove)),
 };
 
+/** Rejects if the phone can't open its storage just now. */
+export const openStorage = () => storage.getItem("awning");
+
 const stores = createStoreStorage(storage);
 
 const storeStorage = {

@@ -30,7 +30,7 @@ beforeEach(async () => {
 
 test.each([
 	["the next sync", () => step(syncNow)],
-	["a restart", restart],
+	["a restart", () => restart()],
 ])("a receipt whose call is cut is sent again after %s, and then no more", async (_, goOn) => {
 	network.answers[REDEEM] = cutTheCall;
 	await tap("Get Stall Pro");

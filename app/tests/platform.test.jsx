@@ -10,7 +10,7 @@ import { expectText, launch, launchSignedIn, open, step, tap } from "./support/p
 
 const spoken = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 
-test("typing 1450 gives 1450 in a field and in a stepper, and an error is spoken", async () => {
+test("typing 1450 gives 1450 in a field, and an error is spoken", async () => {
 	await launchSignedIn(demoStall());
 	await tap("Stock", "tab");
 	await tap(/^Add/);
@@ -18,10 +18,13 @@ test("typing 1450 gives 1450 in a field and in a stepper, and an error is spoken
 	expect(screen.getByLabelText("Cost")).toHaveDisplayValue("1450");
 	await tap("Save item");
 	expect(spoken()).toContain(screen.getByLabelText("Name").props.accessibilityHint);
+});
 
+test("typing 1450 gives 1450 in a stepper", async () => {
+	await launchSignedIn(demoStall());
 	await open("StockCount");
-	const stepper = screen.getAllByLabelText(/^Increase /)[0].props.accessibilityLabel;
-	const label = stepper.replace("Increase ", "");
+	const increase = screen.getAllByLabelText(/^Increase /)[0].props.accessibilityLabel;
+	const label = increase.replace("Increase ", "");
 	await pressKeys(label, "1450");
 	expect(screen.getByLabelText(label)).toHaveDisplayValue("1450");
 });

@@ -30,6 +30,17 @@ jest.mock("expo-constants", () => {
 	actual.default.executionEnvironment = actual.ExecutionEnvironment.Bare;
 	return actual;
 });
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+	getPendingResultAsync: jest.fn(async () => null),
+	launchCameraAsync: jest.fn(),
+	launchImageLibraryAsync: jest.fn(),
+	requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock("expo-image-manipulator", () => ({
+	ImageManipulator: { manipulate: jest.fn() },
+	SaveFormat: { JPEG: "jpeg" },
+}));
 jest.mock("expo-linking", () => ({
 	...jest.requireActual("expo-linking"),
 	useLinkingURL: jest.fn(),

@@ -1,22 +1,30 @@
 /** Takes a photo or picks one from the library, and says so when the camera is denied. */
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useAction } from "../../hooks/forms/useAction.js";
 import { useServices } from "../../hooks/data/useServices.js";
 import { Button, Notice, Row, Stack } from "../ui/index.js";
 
 const UNREADABLE = "That can't be opened as a photo. Take another, or choose a different one.";
+const INTERRUPTED = "Your phone closed Awning before your last photo was added.";
 
 /** `onPick` gets a JPEG, shrunk to any `format` given. With `primary`, the camera is the main action. */
 export default function PhotoChooser({ onPick, onBusy, format, primary, disabled }) {
-	const { photos } = useServices();
+	const { files, photos } = useServices();
 	const [source, setSource] = useState(null);
 	const [problem, setProblem] = useState(null);
+	const [hasInterrupted, setInterrupted] = useState(false);
+	useEffect(() => {
+		photos.hasInterrupted().then((isWaiting) => isWaiting && setInterrupted(true));
+	}, [photos]);
+
 	async function take(from) {
+		setInterrupted(false);
 		setSource(from);
 		setProblem(null);
 		const photo = await photos.pick(from, format).catch((error) => {
 			setProblem(error?.code === "camera-denied" ? error.message : UNREADABLE);
 		});
+		files.emptyCache("pickedPhotos");
 		if (photo) await onPick(photo);
 	}
 	const [pick, busy] = useAction((from) => {
@@ -33,6 +41,13 @@ export default function PhotoChooser({ onPick, onBusy, format, primary, disabled
 	return (
 		<Stack gap="sm">
 			{problem ? <Notice tone="warning" icon="camera-outline" message={problem} /> : null}
+			{hasInterrupted && !disabled ? (
+				<Notice
+					icon="camera-outline"
+					message={INTERRUPTED}
+					action={{ label: "Use that photo", onPress: () => pick("interrupted") }}
+				/>
+			) : null}
 			<Row wrap>
 				<Button
 					{...choice("camera")}

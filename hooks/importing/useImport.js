@@ -95,7 +95,7 @@ export function useImport() {
 		await advance(async () => {
 			checkFileSize(picked.size);
 			return open(picked.name, await files.readBytes(picked.uri));
-		});
+		}).finally(() => files.emptyCache("documents"));
 	});
 
 	const [save, isSaving] = useAction(async () => {

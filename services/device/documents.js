@@ -13,12 +13,16 @@ const CSV_TYPES = [
 
 const WORKBOOK_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
+const UNOPENED = "That file couldn't be opened. Save it to this phone, and choose it again.";
+
 const documents = {
 	/** Gives `{ uri, name, size }`, or null if cancelled. */
 	async pickSpreadsheet() {
 		const result = await getDocumentAsync({
 			type: [...CSV_TYPES, WORKBOOK_TYPE],
 			copyToCacheDirectory: true,
+		}).catch((cause) => {
+			throw new Error(UNOPENED, { cause });
 		});
 		if (result.canceled) return null;
 		const [{ uri, name, size }] = result.assets;

@@ -1,11 +1,14 @@
 /** Files on the phone. Photos that await upload live outside the cache, which the system may empty. */
 import { Directory, File, Paths } from "expo-file-system";
+import { emptyCache } from "./cache.js";
 
 // Callers hold names, not uris, because iOS moves the app's folder on an update.
 const photoFolder = () => new Directory(Paths.document, "photos-v1");
 const keptFile = (name) => new File(photoFolder(), name);
 
 const files = {
+	emptyCache,
+
 	async keep(uri, name) {
 		photoFolder().create({ idempotent: true });
 		await new File(uri).copy(keptFile(name), { overwrite: true });

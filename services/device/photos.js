@@ -1,4 +1,5 @@
 /** Takes or chooses a photo, and shrinks it for upload. */
+import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -21,35 +22,50 @@ async function openCamera() {
 	}
 }
 
-// Measures the decoded image: the picker's own figures can be zero, or ignore the rotation.
+/** The picker's result from before Android killed the app, which the picker gives only once. */
+let interrupted = null;
+
+const SOURCES = {
+	camera: openCamera,
+	library: () => ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS),
+	interrupted: () => interrupted,
+};
+
 async function shrink(uri, { longSide, quality, ...saving }) {
-	const context = ImageManipulator.manipulate(uri);
-	let original, resized;
+	// The manipulator would decode at full size, and 50 megapixels take 200 MB.
+	const decoded = await Image.loadAsync({ uri }, { maxWidth: longSide, maxHeight: longSide });
+	const context = ImageManipulator.manipulate(decoded);
+	let image;
 	try {
-		original = await context.renderAsync();
-		const { width, height } = original;
+		// A browser decodes at full size all the same.
+		const { width, height } = decoded;
 		if (Math.max(width, height) > longSide) {
 			context.resize(width >= height ? { width: longSide } : { height: longSide });
-			resized = await context.renderAsync();
 		}
-		const image = resized ?? original;
+		image = await context.renderAsync();
 		return await image.saveAsync({ format: SaveFormat.JPEG, compress: quality, ...saving });
 	} finally {
-		for (const bitmap of [context, original, resized]) bitmap?.release();
+		for (const bitmap of [context, decoded, image]) bitmap?.release();
 	}
 }
 
 const photos = {
+	/** Whether a photo was taken or chosen as the app was killed. It waits until the next pick. */
+	async hasInterrupted() {
+		const pending = await ImagePicker.getPendingResultAsync().catch(() => null);
+		if (pending?.assets) interrupted = pending;
+		return interrupted !== null;
+	},
+
 	/**
-	 * `source` is "camera" or "library". Gives a JPEG's `{ uri }`, with its `base64` if the format asks
-	 * for that, or null if cancelled.
+	 * `source` is "camera", "library" or "interrupted". Gives a JPEG's `{ uri }`, with its `base64` if
+	 * the format asks for that, or null if cancelled.
 	 */
 	async pick(source, format = FOR_UPLOAD) {
-		const result =
-			source === "camera"
-				? await openCamera()
-				: await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
-		if (result.canceled) return null;
+		const picking = SOURCES[source]();
+		interrupted = null;
+		const result = await picking;
+		if (!result?.assets) return null;
 		const { uri, base64 } = await shrink(result.assets[0].uri, format);
 		return { uri, base64 };
 	},

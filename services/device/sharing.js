@@ -1,10 +1,12 @@
 /** Hands text and files to the system's share sheet. */
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
+import { cacheFolder } from "./cache.js";
 
 // A name may hold the owner's own words, and a slash in them must not become a folder.
-const outgoingFile = (name) => new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, "-"));
+const outgoingFile = (name) =>
+	new File(cacheFolder("shared"), name.replace(/[\\/:*?"<>|#%]/g, "-"));
 
 // The system's own errors name classes and paths.
 const explained = (share) => (content) =>
@@ -22,7 +24,7 @@ const sharing = {
 
 	shareFile: explained(async ({ name, text, mimeType }) => {
 		const file = outgoingFile(name);
-		file.create({ overwrite: true });
+		file.create({ overwrite: true, intermediates: true });
 		file.write(text);
 		await shareAsync(file.uri, { mimeType, dialogTitle: name });
 	}),

@@ -80,7 +80,11 @@ export async function openOutbox(storage, prefix, coveredThrough) {
 		async append(command) {
 			const place = lastPlace + 1;
 			const text = pack("command", { place, command });
-			await storage.setItem(commandKey(place), text);
+			await storage.setItem(commandKey(place), text).catch(async (error) => {
+				// An iPhone remembers a write that failed, and stores it with the next one that works.
+				await storage.removeItem(commandKey(place));
+				throw error;
+			});
 			lastPlace = place;
 			entries.push({ place, command, size: text.length });
 		},

@@ -7,13 +7,16 @@ import { newId } from "../../services/device/ids.js";
 import { eraseAccount } from "../../services/eraseAccount.js";
 import { isUnauthorized } from "../../services/http.js";
 import signOuts from "../../services/signOuts.js";
-import storage, { persistedAs } from "../../services/storage.js";
+import storage, { openStorage, persistedAs } from "../../services/storage.js";
 import { withStorageId } from "../../services/sync/accountPrefix.js";
 import { handInFormerWork } from "../../services/sync/formerTeams.js";
 import { loadAccountStores } from "./accountStore.js";
 import { startPhotos, stopPhotos } from "./usePhotoStore.js";
 import useSyncStore, { startSync, stopSync, wakeSync } from "./useSyncStore.js";
 import { toast } from "./useToastStore.js";
+
+const TOKEN_UNREAD =
+	"This phone couldn't read your sign-in. Reopen Awning, or sign in again. Your unsent work is safe.";
 
 let services;
 let token = null;
@@ -48,6 +51,8 @@ function createSession(set, get) {
 	return {
 		isLoaded: false,
 		account: null,
+		/** Whose token couldn't be read. It stays stored, so that the next launch can try again. */
+		lockedAccount: null,
 		deviceId: null,
 		/** True from creating a business until the menu scan has been offered. */
 		isNewBusiness: false,
@@ -56,18 +61,25 @@ function createSession(set, get) {
 
 		async load(phoneServices) {
 			services = phoneServices;
-			[token] = await Promise.all([
+			services.files.emptyCache("shrunkPhotos", "documents");
+			// Storage that won't open must not be taken for a new phone's, and then written over.
+			await openStorage();
+			const [reading] = await Promise.allSettled([
 				services.tokenStore.read(),
 				useSessionStore.persist.rehydrate(),
 			]);
+			token = reading.value ?? null;
+			if (reading.status === "rejected") set({ lockedAccount: get().account });
 			if (!get().deviceId) set({ deviceId: newId() });
 			await enter(token ? get().account : null);
+			if (get().lockedAccount) set({ notice: TOKEN_UNREAD });
 			signOuts.send(services);
 		},
 
 		requestCode: (email) => accountService.requestCode({ email, deviceId: get().deviceId }),
 
 		async signIn({ email, code }) {
+			set({ lockedAccount: null });
 			const reply = await accountService.verifyCode({ email, code, deviceId: get().deviceId });
 			await services.tokenStore.write(reply.token);
 			token = reply.token;
@@ -83,6 +95,7 @@ function createSession(set, get) {
 			pointApiAt(services.apiUrl, null);
 			set({ account: null, notice });
 			stopPhotos();
+			services.files.emptyCache("pickedPhotos", "shrunkPhotos", "documents", "shared");
 			await Promise.all([stopSync(), services.tokenStore.clear()]);
 		},
 
@@ -113,7 +126,10 @@ const useSessionStore = create(
 	persist(createSession, {
 		...persistedAs("session"),
 		skipHydration: true,
-		partialize: ({ account, deviceId }) => ({ account, deviceId }),
+		partialize: ({ account, lockedAccount, deviceId }) => ({
+			account: account ?? lockedAccount,
+			deviceId,
+		}),
 	}),
 );
 

@@ -4,13 +4,18 @@ import { Platform } from "react-native";
 
 const SQLITE_VARIABLES = 999;
 
-export const disk = { isFull: false };
+export const disk = { isFull: false, opens: true };
 
 const { multiGet, multiSet, multiRemove } = mock;
 
 function needRoom() {
 	if (disk.isFull) throw new Error("No space left on device");
 }
+
+const onceOpen = (call) => async (keys) => {
+	if (!disk.opens) throw new Error("unable to open database file");
+	return call(keys);
+};
 
 const inOneStatement = (call) => async (keys) => {
 	if (keys.length > SQLITE_VARIABLES) throw new Error("too many SQL variables");
@@ -32,10 +37,14 @@ export default Object.assign(
 	mock,
 	Platform.select({
 		android: {
-			multiGet: inOneStatement(multiGet),
+			multiGet: onceOpen(inOneStatement(multiGet)),
 			multiSet: inTransaction(multiSet),
 			multiRemove: inOneStatement(multiRemove),
 		},
-		ios: { multiSet: throughManifest(multiSet), multiRemove: throughManifest(multiRemove) },
+		ios: {
+			multiGet: onceOpen(multiGet),
+			multiSet: throughManifest(multiSet),
+			multiRemove: throughManifest(multiRemove),
+		},
 	}),
 );

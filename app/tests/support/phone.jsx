@@ -83,7 +83,7 @@ async function quit() {
 }
 
 /** Kills the app and opens it again, with only what its storage and keychain held. */
-export async function restart() {
+export async function restart(whileClosed) {
 	const stored = await storage.multiGet(await storage.getAllKeys());
 	const token = await tokenStore.read();
 	const { isFull } = disk;
@@ -92,6 +92,7 @@ export async function restart() {
 	await storage.multiSet(stored);
 	disk.isFull = isFull;
 	await tokenStore.write(token);
+	whileClosed?.();
 	await start();
 }
 

@@ -4,6 +4,9 @@ const keyOf = (name) => `/photos/${encodeURIComponent(name)}`;
 const blobAt = async (uri) => (await fetch(uri)).blob();
 
 const files = {
+	// A browser keeps no copy of what is picked.
+	emptyCache() {},
+
 	async keep(uri, name) {
 		const cache = await openCache();
 		await cache.put(keyOf(name), new Response(await blobAt(uri)));
