@@ -1,7 +1,7 @@
 /** Counts one item the way that it sits on the shelf: so many packs, and some loose. */
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
-import { isNegative } from "@awning/core/base/decimal.js";
+import { isNegative, subtract } from "@awning/core/base/decimal.js";
 import { blankable, parse, quantity } from "@awning/core/base/fields.js";
 import { countedTotal, partsToShow } from "@awning/core/stock/countDraft.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -28,6 +28,7 @@ export default function CountLineSheet({ item, locationId, onClose }) {
 	);
 	const { data: parts } = schema.safeParse(useWatch({ control }));
 	const total = parts && countedTotal(item, parts);
+	const standsFromBefore = moved !== "0" && !dirty;
 	const footer = (
 		<Row>
 			{isNegative(expected) ? null : (
@@ -64,8 +65,8 @@ export default function CountLineSheet({ item, locationId, onClose }) {
 			/>
 			<Card padding="md" gap="xs">
 				<LedgerRow
-					label={moved === "0" ? "Expected" : "Expected now"}
-					value={format.qty(expected, item.unit)}
+					label={standsFromBefore ? "Expected then" : "Expected"}
+					value={format.qty(standsFromBefore ? subtract(expected, moved) : expected, item.unit)}
 				/>
 				<LedgerRow total label="Counted" value={total ? format.qty(total, item.unit) : "–"} />
 			</Card>

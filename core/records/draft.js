@@ -9,6 +9,8 @@ export class Draft {
 	tallies = {};
 	undoLog = [];
 	additions = [];
+	/** Work that several commands share: null, or anything with `finish()`. */
+	postponed = null;
 
 	/** `source` has `get`, `all`, `since` and `within`, as `Records` does. */
 	constructor(source) {
@@ -68,6 +70,7 @@ export class Draft {
 	attempt(work) {
 		const writes = this.undoLog.length;
 		const additions = this.additions.length;
+		const { postponed } = this;
 		try {
 			return work();
 		} catch (error) {
@@ -76,6 +79,7 @@ export class Draft {
 				else table.set(id, before);
 			}
 			this.additions.length = additions;
+			this.postponed = postponed;
 			throw error;
 		}
 	}
@@ -100,8 +104,15 @@ export class Draft {
 		};
 	}
 
+	finishPostponed() {
+		const { postponed } = this;
+		this.postponed = null;
+		postponed?.finish();
+	}
+
 	/** What changed: a Map by id for each kind, with null for a removed record. */
 	changes() {
+		this.finishPostponed();
 		this.keep();
 		const changes = { ...this.written };
 		for (const [kind, open] of Object.entries(this.tallies)) {

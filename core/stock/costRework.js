@@ -68,23 +68,20 @@ function itemsMovedEarly(draft, entries) {
 	);
 }
 
-const earliestOf = (records) => Math.min(...records.map(({ at }) => at));
+const earliestOf = (records) => records.reduce((least, { at }) => Math.min(least, at), Infinity);
+
+const horizonAt = (now) => now - LIMITS.costReworkDays * DAY;
 
 /**
- * `written` is what one command wrote, from `draft.watch`. A late record leaves alone the costs of
- * over 31 days ago. A purchase that is undone or edited is taken out however old it is.
+ * Follows new `entries`, and `purchases` that were just recorded or undone. A late record leaves
+ * alone the costs of over 31 days ago, but an undone purchase is taken out however old it is.
  */
-export function reworkCosts(draft, written, now) {
-	const recordsOf = (kind) => written.ids(kind).map((id) => draft.get(kind, id));
-	const entries = recordsOf("stockEntry");
-	const purchases = recordsOf("purchase");
+function rework(draft, { entries, purchases }, now) {
 	const removed = purchases.flatMap((one) => (one.undone ? storedChangesOf(draft, one) : []));
-	const horizon = Math.min(now - LIMITS.costReworkDays * DAY, earliestOf(removed));
+	const horizon = Math.min(horizonAt(now), earliestOf(removed));
 	const added = purchases.flatMap((one) => (one.undone ? [] : changesMadeBy(draft, one, horizon)));
 	const boughtIds = [...removed, ...added].map((change) => change.itemId);
 	const itemIds = new Set([...boughtIds, ...itemsMovedEarly(draft, entries)]);
-	if (itemIds.size === 0) return;
-
 	const later = groupBy(
 		draft.since("costChange", Math.max(horizon, earliestOf(entries))),
 		(change) => change.itemId,
@@ -98,4 +95,31 @@ export function reworkCosts(draft, written, now) {
 			...added.filter((change) => change.itemId === itemId),
 		]);
 	}
+}
+
+/** A thousand late sales share one rework. Costs are right without it `until` the first that it moves. */
+function postponeRework(draft, newEntries, now) {
+	const { entries: waiting = [], from: waitingFrom = Infinity, until } = draft.postponed ?? {};
+	const entries = [...waiting, ...newEntries];
+	const from = Math.min(waitingFrom, Math.max(horizonAt(now), earliestOf(newEntries)));
+	draft.postponed = {
+		entries,
+		from,
+		until: from < waitingFrom ? earliestOf(draft.since("costChange", from)) : until,
+		finish: () => rework(draft, { entries, purchases: [] }, now),
+	};
+}
+
+/** Applies a command that is dated `at`, has costs follow it, and returns `draft.watch`'s result. */
+export function reworkingCosts(draft, { at, now }, apply) {
+	if (at >= draft.postponed?.until) draft.finishPostponed();
+	const written = draft.watch(apply);
+	const recordsOf = (kind) => written.ids(kind).map((id) => draft.get(kind, id));
+	const entries = recordsOf("stockEntry");
+	const purchases = recordsOf("purchase");
+	if (purchases.length > 0) {
+		draft.finishPostponed();
+		rework(draft, { entries, purchases }, now);
+	} else if (itemsMovedEarly(draft, entries).length > 0) postponeRework(draft, entries, now);
+	return written;
 }

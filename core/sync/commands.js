@@ -15,7 +15,7 @@ import { requireRight, whyClosed, whyReadOnly, whyTooEarly } from "../team/right
 import calls from "./calls.js";
 import { rollUpAllergens } from "../catalogue/allergenRollUp.js";
 import { keepRecipeHistory } from "../catalogue/recipeHistory.js";
-import { reworkCosts } from "../stock/costRework.js";
+import { reworkingCosts } from "../stock/costRework.js";
 import cash from "../sales/commands/cash.js";
 import checkoutSettings from "../sales/commands/checkoutSettings.js";
 import events from "../events/commands/events.js";
@@ -124,9 +124,10 @@ export function runCommand(draft, command, { memberId, now, lastSyncAt, approved
 	else if (definition.feature) requireFeature(business, definition.feature);
 	if (isNew) definition.checkNew?.(draft, payload, context);
 	draft.attempt(() => {
-		const written = draft.watch(() => definition.apply(draft, payload, context));
+		const written = reworkingCosts(draft, { at, now }, () =>
+			definition.apply(draft, payload, context),
+		);
 		keepRecipeHistory(draft, written, context);
 		rollUpAllergens(draft, written);
-		reworkCosts(draft, written, now);
 	});
 }

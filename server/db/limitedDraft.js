@@ -5,6 +5,9 @@ import { Draft } from "@awning/core/records/draft.js";
 
 const sizeOf = (record) => (record ? Buffer.byteLength(JSON.stringify(record)) : 0);
 
+/** A late sale can give an item's cost more digits, and must never be refused for that. */
+const sizeWithoutCost = (record) => sizeOf(record && { ...record, unitCost: undefined });
+
 /** Only growth is refused, so a business that is already past a limit can still edit and delete. */
 function whyOverLimit({ name, records, bytes, each }, usage, growth, size) {
 	if (growth.records > 0 && usage.records > records) {
@@ -45,7 +48,7 @@ export class LimitedDraft extends Draft {
 
 	countChange(kind, before, record) {
 		const limit = RECORD_LIMITS[kind];
-		const measure = limit.bytes ? sizeOf : () => 0;
+		const measure = limit.bytes ? sizeWithoutCost : () => 0;
 		const size = measure(record);
 		const growth = { records: (record ? 1 : 0) - (before ? 1 : 0), bytes: size - measure(before) };
 		if (growth.records === 0 && growth.bytes === 0) return;

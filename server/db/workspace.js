@@ -48,6 +48,7 @@ export async function inWorkspace(db, businessId, work) {
 
 	/** Writes what has changed so far. A long import calls it between slices. */
 	async function flush() {
+		await run(() => draft.finishPostponed());
 		const changes = draft.changes();
 		if (Object.keys(changes).length === 0) return;
 		await writeChanges(db, businessId, { ...changes, tombstone: tombstonesFor(changes, stored) });

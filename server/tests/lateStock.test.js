@@ -70,6 +70,22 @@ test("sales that sync after a purchase rework its cost without reading the ledge
 	assert.equal((await owner.records()).get("item", "cup").unitCost, "3");
 });
 
+test("a sale made after a purchase is costed with the earlier sales of its own batch", async () => {
+	const owner = await openTeaStall(server, { plan: "stallPro" });
+	const sales = Array.from({ length: 5 }, () => teaSale(owner));
+	const lines = [{ itemId: "cup", qty: 10, total: 30 }];
+	await owner.send("purchase.record", { locationId: owner.locationId, lines });
+	const refused = owner.command("stock.adjust", {
+		locationId: owner.locationId,
+		itemId: "none",
+		qtyDelta: 1,
+		reason: "received",
+	});
+	const last = teaSale(owner);
+	await owner.push([...sales, refused, last]);
+	assert.equal((await owner.records()).get("order", last.id).estCost, "6");
+});
+
 test("a sale that syncs after an import changed its recipe takes the recipe of its time", async () => {
 	const owner = await openTeaStall(server);
 	const sale = teaSale(owner);

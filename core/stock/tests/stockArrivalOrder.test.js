@@ -5,6 +5,7 @@ import fc from "fast-check";
 import { DAY, HOUR } from "../../base/days.js";
 import { sum } from "../../base/decimal.js";
 import { costsByRule } from "../../../dev/harness/costsByRule.js";
+import { runCommand } from "../../sync/commands.js";
 import { movementsOf } from "../stock.js";
 import { createStall, recipeOf, saleOf } from "../../../dev/harness/stall.js";
 
@@ -12,6 +13,7 @@ const ITEMS = ["flour", "roll", "bag"];
 const LOCATIONS = ["main", "pier"];
 const SHELVES = LOCATIONS.flatMap((locationId) => ITEMS.map((itemId) => ({ itemId, locationId })));
 const MOST_EACH = 8;
+const BATCH_SIZES = [8, 1, 3, 24];
 const TICK = 5 * HOUR;
 
 const otherThan = (locationId) => LOCATIONS.find((id) => id !== locationId);
@@ -95,15 +97,15 @@ function commandsOf(actions, phone) {
 	});
 }
 
-/** Each turn names the phone whose next command arrives. */
-function deliver(outboxes, turns) {
+/** Each turn names the phone whose next command arrives. A batch of them shares one transaction. */
+function deliver(outboxes, turns, batchSize) {
 	const stall = openBakery();
-	stall.wait(10 * DAY);
+	const sender = { memberId: "owner", now: stall.wait(10 * DAY) };
 	const waiting = outboxes.map((commands) => [...commands]);
-	for (const { moves: _moves, ...command } of turns.flatMap((phone) =>
-		waiting[phone].splice(0, 1),
-	)) {
-		assert.equal(stall.settle(command).status, "applied");
+	const arriving = turns.flatMap((phone) => waiting[phone].splice(0, 1));
+	while (arriving.length > 0) {
+		const batch = arriving.splice(0, batchSize);
+		stall.change((draft) => batch.forEach((command) => runCommand(draft, command, sender)));
 	}
 	return stall;
 }
@@ -159,7 +161,9 @@ test("levels and unit costs follow their rules, and are the same for every order
 		fc.tuple(someTurns, someTurns, someTurns),
 		(phones, shuffles) => {
 			const outboxes = phones.map(commandsOf);
-			const stalls = [TURNS, ...shuffles].map((turns) => deliver(outboxes, turns));
+			const stalls = [TURNS, ...shuffles].map((turns, index) =>
+				deliver(outboxes, turns, BATCH_SIZES[index]),
+			);
 			for (const stall of stalls) {
 				for (const shelf of SHELVES) {
 					const level = levelByRule(outboxes.flat(), shelf);
