@@ -49,7 +49,7 @@ export function keepRecipeHistory(draft, written, { at, day }) {
  * The records for costing, with recipes as they were at `at`. What is backdated to before it had a
  * recipe takes the one that it had when it was `enteredAt`.
  */
-export function withRecipesAt(records, at, enteredAt) {
+export function withRecipesAt(records, at, enteredAt = at) {
 	const later = records.since("recipeChange", at + 1).sort((a, b) => a.at - b.at);
 	if (later.length === 0) return records;
 	function asOf(moment, kind, id) {

@@ -11,6 +11,7 @@ import { withCategoryRenamed } from "../menuLayout.js";
 import { optionsOf } from "../products.js";
 import { withSharedChanges } from "../sharedGroups.js";
 import { WEIGHT_UNITS } from "../units.js";
+import { withRecipesAt } from "../recipeHistory.js";
 import { itemsUsedBy, recipeSchema, restoreItems, saveRecipe } from "../recipes.js";
 import { Refusal } from "../../base/refusal.js";
 
@@ -174,9 +175,10 @@ function requireUniqueCopyName(draft, { productId, name }) {
 	requireUniqueProductName(draft, { name, category: draft.need("product", productId).category });
 }
 
-/** The copy's id is the command's. */
+/** The copy's id is the command's, and its recipes are those of its time. */
 function duplicate(draft, product, { name }, context) {
-	const withRecipe = (part, id) => ({ ...part, id, recipe: draft.get("recipe", part.id) });
+	const then = withRecipesAt(draft, context.at);
+	const withRecipe = (part, id) => ({ ...part, id, recipe: then.get("recipe", part.id) });
 	const variants = product.variants.map((variant, index) =>
 		withRecipe(variant, `${context.id}.${index}`),
 	);

@@ -133,6 +133,18 @@ test("a recipe change that arrives late rewrites nothing", () => {
 	assert.equal(stall.sellJuice(1, soldAt).estCost, "1");
 });
 
+test("a product that was duplicated offline has the recipe of its time", () => {
+	const stall = limeStall();
+	const createdAt = stall.wait(MINUTE);
+	stall.addProduct("juice", 5, { recipe: recipeOf({ lime: 2 }) });
+	const copyId = stall.send(
+		"product.duplicate",
+		{ productId: "juice", name: "Copy" },
+		{ createdAt },
+	);
+	assert.deepEqual(stall.get("recipe", copyId).lines, [{ itemId: "lime", qty: "1" }]);
+});
+
 test("before a first recipe, a late sale takes nothing, and a backdated one takes that recipe", () => {
 	const stall = limeStall();
 	stall.addProduct("soda", 4);
