@@ -5,6 +5,7 @@ import { expectDashboard, expectFigures } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
 import { choose, section, showTab } from "./support/insights.js";
 import { button, expectSynced, goTo, row, sheet, text } from "./support/screens.js";
+import { fillExpense, save } from "./support/supply.js";
 
 const bao = (qty) => ({ productId: "bao", name: "Bao", unitPrice: 3, qty });
 const water = { productId: "water", name: "Water", unitPrice: 2, qty: 1 };
@@ -170,6 +171,19 @@ test("Insights has 31 days offline, and a longer range from the server", async (
 	await expect(ledger(page)).toBeHidden();
 	await page.context().setOffline(false);
 	await expectLedger(page, ["$125.00", "$41.00", "$5.00", "$79.00"]);
+
+	await page.context().setOffline(true);
+	const expense = await fillExpense(page, "9");
+	await button(expense, /^Date/).click();
+	await page.getByLabel("Date picker").fill(addDays(today, -40));
+	await save(expense);
+	await goTo(page, "More", "Insights");
+	await startFrom(page, addDays(today, -45));
+	const notice = text(page, /^Changes on this phone to days over a month ago/);
+	await expect(notice).toBeVisible();
+	await page.context().setOffline(false);
+	await expectLedger(page, ["$125.00", "$41.00", "$14.00", "$70.00"]);
+	await expect(notice).toBeHidden();
 });
 
 test("each plan opens its sections, and the rest stay in view", async ({ openPhone, server }) => {
