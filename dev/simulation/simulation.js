@@ -16,6 +16,7 @@ import { checkOutcome } from "./checks.js";
 import { FaultyPhone } from "./faultyPhone.js";
 import { checkRefusals } from "./keptWork.js";
 import { payloadMakers } from "./payloads.js";
+import { startSharedEdits, withoutShared } from "./sharedEdits.js";
 import { tamper } from "./tampering.js";
 
 const STEPS = 250;
@@ -24,6 +25,8 @@ const WEIGHTS = {
 	command: 36,
 	buy: 3,
 	recipe: 1,
+	edit: 10,
+	rename: 0.8,
 	sync: 22,
 	rush: 0.02,
 	signal: 3,
@@ -58,23 +61,31 @@ async function playSeed(server, clock, seed) {
 	/** Sales that a restore may have taken from the server. */
 	const rolledBack = new Set();
 	let restoreDump = null;
+	let wasRestored = false;
 
 	const payloadOn = (phone, type) =>
-		payloadMakers(phone.state.records, { random, now: phone.client.now(), newId })[type]();
+		payloadMakers(withoutShared(phone.state.records), { random, now: phone.client.now(), newId })[
+			type
+		]();
+
+	/** Resolves to the command's id, unless the phone refuses it. */
+	const send = (phone, type, payload) =>
+		phone.client.send(type, payload).then((id) => {
+			phone.madeTypes.set(id, type);
+			if (type === SELL_COMMAND) confirmed.set(id, payload);
+			return id;
+		}, allowRefusal);
 
 	async function command(phone, type) {
 		if (phone.isKilled || !phone.state.records.business) return;
-		const payload = payloadOn(phone, type);
-		await phone.client.send(type, payload).then((id) => {
-			phone.madeTypes.set(id, type);
-			if (type === SELL_COMMAND) confirmed.set(id, payload);
-		}, allowRefusal);
+		await send(phone, type, payloadOn(phone, type));
 	}
 
 	const owner = await signUp(server, { plan: "multiStall", timeZone: "UTC" });
 	clock.now += MINUTE;
 	const locationIds = [owner.locationId, await owner.addLocation("Second stall")];
 	await owner.apply(menuCommands(owner.locationId).map((step) => owner.command(...step)));
+	const shared = await startSharedEdits(server, owner, { random, send });
 	const inTwoDays = () => new Date(clock.now + 2 * DAY).toISOString().slice(0, 10);
 	const terms = (share) => ({
 		name: "Ben",
@@ -111,6 +122,11 @@ async function playSeed(server, clock, seed) {
 				products.length > 0 && changeRecipe(owner, clock, products[between(0, products.length - 1)])
 			);
 		},
+		edit() {
+			const side = between(0, 1);
+			return shared.edit(phones[side], side);
+		},
+		rename: () => shared.rename(phones[0], actors[2].account.memberId),
 		// More than a batch waits, so that one is sent ahead of the other's answer.
 		async rush(phone) {
 			for (let sold = 0; sold <= LIMITS.batchCommands; sold++) await command(phone, SELL_COMMAND);
@@ -131,6 +147,7 @@ async function playSeed(server, clock, seed) {
 			const before = await readStored(server, owner.account.businessId);
 			for (const { id } of [...before.order, ...before.heldSale]) rolledBack.add(id);
 			await restoreDump();
+			wasRestored = true;
 		},
 		skew: (phone) => (phone.skew = between(-5, 5) * HOUR),
 		night: () => (clock.now += between(8, 60) * HOUR),
@@ -170,6 +187,7 @@ async function playSeed(server, clock, seed) {
 	}
 	const mayBeLost = [...rolledBack].filter((id) => phones.some((phone) => phone.hasGivenUp(id)));
 	await checkRefusals(server, phones);
+	await shared.check({ wasRestored });
 	return checkOutcome(server, remaining, confirmed, mayBeLost);
 }
 
