@@ -40,7 +40,10 @@ for (const file of readdirSync(new URL("tours", import.meta.url))) {
 					});
 				expect.soft(await findFaults(shown), stop).toEqual([]);
 			}
-			await tour(page, visit, { server, openPhone: (actor) => openPhone(actor, options) });
+			await tour(page, visit, {
+				server,
+				openPhone: (actor, own) => openPhone(actor, { ...options, ...own }),
+			});
 		});
 	}
 }

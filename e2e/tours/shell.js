@@ -69,7 +69,7 @@ async function tourUnsent(visit, { server, openPhone }) {
 async function tourPlaceAndDay(visit, { server, openPhone }) {
 	const owner = await openTeaStall(server, { plan: "multiStall" });
 	const ben = await hire(server, owner);
-	const page = await openPhone(ben);
+	const page = await openPhone(ben, { now: Date.now });
 	const assignments = [{ locationId: await owner.addLocation("Pier") }];
 	const moved = { name: "Ben", rights: { sales: true }, assignments };
 	await owner.http.put(`/members/${ben.account.memberId}`, moved);
