@@ -54,6 +54,14 @@ module.exports = {
 				microphonePermission: false,
 			},
 		],
+		[
+			"react-native-ble-manager",
+			{
+				bluetoothAlwaysPermission:
+					"Awning uses Bluetooth to print receipts and kitchen tickets on your printer.",
+				neverForLocation: true,
+			},
+		],
 		["expo-secure-store", { faceIDPermission: false }],
 		// The words are English, so a phone set to Arabic or Hebrew must not mirror the screens.
 		["expo-localization", { supportsRTL: false }],

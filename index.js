@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import App from "./app/App.jsx";
 import DatePicker from "./components/fields/DatePicker.jsx";
 import billing from "./services/billing.js";
+import bluetoothPrinter from "./services/device/bluetoothPrinter.js";
 import device from "./services/device/index.js";
 import { readApiUrl } from "./src/config/api.js";
 import { readPrivacyUrl } from "./src/config/privacy.js";
@@ -11,6 +12,7 @@ const services = {
 	...device,
 	DatePicker,
 	billing,
+	printers: bluetoothPrinter,
 	apiUrl: readApiUrl(),
 	privacyUrl: readPrivacyUrl(),
 };

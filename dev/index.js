@@ -1,4 +1,4 @@
-/** Dev entry: the same app with the fake store and, in a browser, stand-ins for the phone's services. */
+/** Dev entry: the same app with a fake store and printer and, in a browser, stand-ins for the phone's services. */
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
@@ -9,6 +9,8 @@ import device from "../services/device/index.js";
 import browser from "./standIns/browser/index.js";
 import DevPanel from "./DevPanel.jsx";
 import fakeBilling from "./standIns/fakeBilling.js";
+import PrintedPaper from "./standIns/PrintedPaper.jsx";
+import screenPrinter from "./standIns/screenPrinter.js";
 
 const inBrowser = Platform.OS === "web";
 
@@ -29,12 +31,18 @@ const services = {
 	DatePicker,
 	...(inBrowser && browser),
 	billing: fakeBilling,
+	printers: screenPrinter,
 	apiUrl: testApiUrl ?? devServerUrl(),
 	privacyUrl: "https://awning.example/privacy",
 };
 
 function Root() {
-	const app = <App services={services} />;
+	const app = (
+		<>
+			<App services={services} />
+			<PrintedPaper />
+		</>
+	);
 	return testApiUrl ? app : <DevPanel apiUrl={services.apiUrl}>{app}</DevPanel>;
 }
 

@@ -84,7 +84,7 @@ test("an evening on two phones adds up", async ({ openPhone, server }) => {
 		await button(ben, "Increase Pork bao").click();
 		await giveBack(sheet(ben, "Refund"), { made: true, reason: "Dropped", action: "Refund $4.05" });
 		await expect(text(ben, "Refunded $4.05 by cash")).toBeVisible();
-		const [, , lines, totals] = (await sharedText(ben, "Share receipt")).split("\n\n");
+		const [, , lines, totals] = (await sharedText(ben, "Receipt")).split("\n\n");
 		expect(lines).toBe(
 			"2 × Pork bao: $9.00\n   1 refunded\n1 × Milk tea (Large): $5.00\n   Pearls",
 		);

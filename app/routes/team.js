@@ -6,6 +6,8 @@ import LocationsScreen from "../../components/screens/team/LocationsScreen.jsx";
 import MemberScreen from "../../components/screens/team/MemberScreen.jsx";
 import PaymentsScreen from "../../components/screens/sales/PaymentsScreen.jsx";
 import PlanScreen from "../../components/screens/team/PlanScreen.jsx";
+import PrinterScreen from "../../components/screens/sales/PrinterScreen.jsx";
+import ReceiptsScreen from "../../components/screens/sales/ReceiptsScreen.jsx";
 import StaffScreen from "../../components/screens/team/StaffScreen.jsx";
 import SettingsScreen from "../../components/screens/team/SettingsScreen.jsx";
 import TaxScreen from "../../components/screens/sales/TaxScreen.jsx";
@@ -24,6 +26,8 @@ export default [
 	},
 	{ name: "Payments", title: "Payments", component: PaymentsScreen, right: "owner" },
 	{ name: "Tax", title: "Tax", component: TaxScreen, right: "owner" },
+	{ name: "Receipts", title: "Receipts", component: ReceiptsScreen, right: "owner" },
+	{ name: "Printer", title: "Printer", component: PrinterScreen, right: "sales" },
 	{ name: "Plan", title: "Plan", component: PlanScreen, right: "owner" },
 	{ name: "Settings", title: "Settings", component: SettingsScreen },
 ];

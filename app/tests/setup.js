@@ -53,6 +53,12 @@ jest.mock("expo-secure-store", () => {
 		deleteItemAsync: async (key) => keychain.delete(key),
 	};
 });
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+// It throws on import without its native half.
+jest.mock("react-native-ble-manager", () => ({
+	start: jest.fn(async () => {}),
+	checkState: jest.fn(async () => "off"),
+}));
 jest.mock("socket.io-client", () => {
 	const socket = { on: () => socket, connect: () => socket, disconnect: () => socket };
 	return { io: jest.fn(() => socket) };

@@ -1,12 +1,16 @@
-/** Chooses a run of days: a recent one by a chip, or any that the plan allows by its dates. */
+/** Chooses a run of days: a recent or a calendar one by a chip, or any that the plan allows by its dates. */
 import { useHistoryStart, useToday } from "../../hooks/account/useBusiness.js";
 import { ChipGroup, DateField, Row, Stack } from "../ui/index.js";
+import CalendarSteps from "./CalendarSteps.jsx";
 
 const CHOICES = [
 	{ value: "all", label: "Any day" },
 	{ value: 1, label: "Today" },
 	{ value: 7, label: "7 days" },
 	{ value: 31, label: "31 days" },
+	{ value: "month", label: "Month" },
+	{ value: "quarter", label: "Quarter" },
+	{ value: "year", label: "Year" },
 	{ value: "dates", label: "Dates" },
 ];
 
@@ -24,6 +28,7 @@ export default function PeriodPicker({ period, withAnyDay, wrap }) {
 				onChange={choose}
 				wrap={wrap}
 			/>
+			{period.calendar ? <CalendarSteps period={period} /> : null}
 			{choice === "dates" ? (
 				<Row gap="md" align="start">
 					<DateField

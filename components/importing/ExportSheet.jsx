@@ -3,13 +3,18 @@ import { EXPORTS } from "@awning/core/importing/csv/exports.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { useFeature } from "../../hooks/account/useBusiness.js";
 import { useExport } from "../../hooks/importing/useExport.js";
-import { useWholeHistory } from "../../hooks/data/useHistory.js";
+import { statusOfAll, useWholeHistory } from "../../hooks/data/useHistory.js";
 import HistoryStatus from "../history/HistoryStatus.jsx";
 import PeriodPicker from "../history/PeriodPicker.jsx";
 import { Button, Notice, ProgressBar, Sheet } from "../ui/index.js";
 
 export default function ExportSheet({ file: { name, title, subtitle }, period, onClose }) {
-	const history = useWholeHistory(EXPORTS[name].kind, { from: period.from, to: period.to });
+	const { kind, andKind, withLater } = EXPORTS[name];
+	const filter = { from: period.from, to: period.to, withLater };
+	const main = useWholeHistory(kind, filter);
+	const other = useWholeHistory(andKind ?? kind, filter);
+	const histories = andKind ? [main, other] : [main];
+	const oldestFirst = () => histories.flatMap(({ records }) => [...records].reverse());
 	const { share, busy, progress } = useExport(name);
 	const { allowed, planName, offer } = useFeature("fullHistory");
 	const footer = (
@@ -17,8 +22,8 @@ export default function ExportSheet({ file: { name, title, subtitle }, period, o
 			icon="share-outline"
 			label="Share CSV"
 			busy={busy}
-			disabled={!history.records}
-			onPress={() => share([...history.records].reverse(), period)}
+			disabled={histories.some(({ records }) => !records)}
+			onPress={() => share(oldestFirst(), period)}
 		/>
 	);
 	return (
@@ -29,7 +34,7 @@ export default function ExportSheet({ file: { name, title, subtitle }, period, o
 			footer={footer}
 		>
 			<PeriodPicker wrap period={period} withAnyDay={allowed} />
-			<HistoryStatus history={history} />
+			<HistoryStatus history={statusOfAll(histories)} />
 			{busy ? <ProgressBar label="Writing the file" value={progress} /> : null}
 			{allowed ? null : (
 				<Notice

@@ -6,6 +6,7 @@ import { SIZE, SPACE } from "../../constants/scales.js";
 import { useBusiness } from "../../hooks/account/useBusiness.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import { useSyncStatus } from "../../hooks/data/useSyncStatus.js";
+import UnprintedButton from "../documents/UnprintedButton.jsx";
 import LocationSwitcher from "./LocationSwitcher.jsx";
 import { Icon, Pill, Row, Text, Touchable } from "../ui/index.js";
 import HeaderBar from "./HeaderBar.jsx";
@@ -58,6 +59,7 @@ export default function BusinessHeader() {
 			) : (
 				<View style={[styles.part, styles.names]}>{names}</View>
 			)}
+			<UnprintedButton />
 			<PendingBadge />
 			{isSwitching ? <LocationSwitcher onChosen={stopSwitching} onClose={stopSwitching} /> : null}
 		</HeaderBar>

@@ -5,6 +5,12 @@ import * as field from "../base/fields.js";
 
 const DAY_RULES_KEPT = 10;
 
+export const receiptSettingsSchema = z.object({
+	receiptHeader: field.note,
+	taxNumber: field.shortText,
+	receiptFooter: field.note,
+});
+
 export const settingsSchema = z.object({
 	name: field.name,
 	currency: field.currency,
@@ -14,6 +20,7 @@ export const settingsSchema = z.object({
 	takesTips: z.boolean(),
 	cashRounding: field.blankable(field.positiveAmount).unwrap(),
 	asksEatIn: z.boolean(),
+	...receiptSettingsSchema.shape,
 });
 
 /** Only what was changed, so that a phone that has been offline can't put the rest back. */
@@ -43,7 +50,7 @@ export const newBusinessSchema = settingsSchema
 	.pick({ name: true, currency: true, timeZone: true })
 	.extend({ locationName: field.name, ownerName: field.name });
 
-/** Payment and tax settings with nothing switched on. */
+/** Payment, tax and receipt settings with nothing switched on. */
 export const PLAIN_CHECKOUT = {
 	payMethods: [],
 	takesTips: false,
@@ -51,6 +58,9 @@ export const PLAIN_CHECKOUT = {
 	taxRates: [],
 	defaultTaxRateId: null,
 	asksEatIn: false,
+	receiptHeader: "",
+	taxNumber: "",
+	receiptFooter: "",
 };
 
 export function foundBusiness(

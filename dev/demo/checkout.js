@@ -8,5 +8,12 @@ export const CHECKOUT_SETTINGS = [
 		"taxRate.save",
 		{ id: "sales-tax", name: "Sales tax", percent: "6", included: true, isDefault: true },
 	],
-	["business.update", { takesTips: true }],
+	[
+		"business.update",
+		{
+			takesTips: true,
+			receiptHeader: "Bao, bowls and milk tea",
+			receiptFooter: "See you next weekend!",
+		},
+	],
 ];

@@ -1,7 +1,7 @@
 /** Steps on the order and cash-up screens. */
 import { expect } from "@playwright/test";
 import { readShared } from "./files.js";
-import { button, fillIn, goTo, sheet } from "./screens.js";
+import { button, fillIn, goTo, row, sheet } from "./screens.js";
 
 const radio = (scope, name) => scope.getByRole("radio", { name });
 
@@ -40,4 +40,8 @@ export const expectLines = (page, name, lines) =>
 		})
 		.toEqual(lines.flat());
 
-export const sharedText = (page, label) => readShared(button(page, label));
+/** Taps the button that offers a document, and returns what is shared in the chosen `way`. */
+export async function sharedText(page, label, way = "Share as text") {
+	await button(page, label).click();
+	return readShared(row(page, way));
+}

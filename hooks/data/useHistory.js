@@ -90,6 +90,13 @@ export function useWholeHistory(kind, filter) {
 	};
 }
 
+/** Several histories as one, for a `HistoryStatus`. */
+export const statusOfAll = (histories) => ({
+	loading: histories.some(({ loading }) => loading),
+	error: histories.find(({ error }) => error)?.error ?? null,
+	retry: () => Promise.all(histories.map(({ retry }) => retry())),
+});
+
 /** One record, wherever it is. An older one that has changed is withheld until it is read again. */
 export function useHistoryRecord(kind, id) {
 	const local = useRecord(kind, id);

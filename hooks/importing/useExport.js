@@ -14,7 +14,7 @@ export function useExport(name) {
 	const records = useRecords("product", "item", "recipe", "level", "location", "member");
 	const [work, progress] = useProgress();
 	const [share, busy] = useAction(async (list, period) => {
-		const text = await work(writeExport(name, list, records));
+		const text = await work(writeExport(name, list, records, period));
 		if (!text) {
 			toast(period ? "Nothing to export for those days." : "Nothing to export yet.", {
 				tone: "info",

@@ -5,14 +5,11 @@ import { taxByRate, tipsIn } from "@awning/core/reports/breakdowns.js";
 import { awaitsServer } from "@awning/core/records/awaitsServer.js";
 import { isOnDuty } from "@awning/core/team/rights.js";
 import { now } from "../../src/stores/useSyncStore.js";
-import { dayReportText } from "../../src/documents/dayReport.js";
-import { useAction } from "../forms/useAction.js";
-import { useBusiness, useIsOffline, useMember, useToday } from "../account/useBusiness.js";
-import { useFormat } from "../data/useFormat.js";
-import { useWholeHistory } from "../data/useHistory.js";
+import { dayReportDocument, OFFLINE_CAVEAT } from "../../src/documents/dayReport.js";
+import { useIsOffline, useMember, useToday } from "../account/useBusiness.js";
+import { statusOfAll, useWholeHistory } from "../data/useHistory.js";
 import { useLocation } from "../account/useLocation.js";
 import { useRecords, useSynced } from "../data/useRecords.js";
-import { useServices } from "../data/useServices.js";
 
 /** What the figures may lack until the next sync, in words, or "". */
 function useCaveat() {
@@ -23,7 +20,7 @@ function useCaveat() {
 		),
 	);
 	return [
-		isOffline && "This phone is offline, so other phones' sales may be missing.",
+		isOffline && OFFLINE_CAVEAT,
 		hasUnshown && "A change to an older order will count once it has synced.",
 	]
 		.filter(Boolean)
@@ -32,9 +29,6 @@ function useCaveat() {
 
 /** `figures` is null while an older day is on its way from the server, as `history` tells. */
 export function useCashUp() {
-	const { sharing } = useServices();
-	const business = useBusiness();
-	const format = useFormat();
 	const caveat = useCaveat();
 	const { location, closedReason } = useLocation();
 	const member = useMember();
@@ -57,17 +51,9 @@ export function useCashUp() {
 			},
 		[tills.records, entries.records, members],
 	);
-	const [share] = useAction(() =>
-		sharing.shareText({
-			title: `Day report ${day}`,
-			text: dayReportText(figures, { business, location, day, at: now(), caveat, format }),
-		}),
-	);
-	const history = {
-		loading: tills.loading || entries.loading,
-		error: tills.error ?? entries.error,
-		retry: () => Promise.all([tills.retry(), entries.retry()]),
-	};
+	const reportOf = ({ records: { business }, format }) =>
+		dayReportDocument(figures, { business, location, day, at: now(), caveat, format });
+	const history = statusOfAll([tills, entries]);
 	const dayClosedReason = whyCashDayIsClosed(day, member, today);
 	const isOpen = !closedReason && !dayClosedReason;
 	return {
@@ -80,6 +66,6 @@ export function useCashUp() {
 		figures,
 		caveat,
 		history,
-		share,
+		reportOf,
 	};
 }

@@ -14,13 +14,11 @@ import { whyClosed } from "@awning/core/team/rights.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { receiptText } from "../../src/documents/receipt.js";
 import { methodsInWords } from "../../src/documents/receiptMoney.js";
 import { useAction } from "../forms/useAction.js";
 import { useMember, useToday } from "../account/useBusiness.js";
 import { useFormat } from "../data/useFormat.js";
 import { useRecords, useSynced } from "../data/useRecords.js";
-import { useServices } from "../data/useServices.js";
 
 const WAITING = "Your change is saved on this phone. It will show here once it has synced.";
 const REMOVE_PROOF = {
@@ -45,7 +43,6 @@ function undoQuestion(order, entry, format) {
 }
 
 export function useOrderActions(order) {
-	const { sharing } = useServices();
 	const records = useRecords("location", "event");
 	const member = useMember();
 	const today = useToday();
@@ -57,12 +54,6 @@ export function useOrderActions(order) {
 		whyClosed(records, member, order.locationId, today) ??
 		(isWaiting ? WAITING : null);
 
-	const [share] = useAction(() => {
-		const { business } = records;
-		const location = records.get("location", order.locationId);
-		const text = receiptText(order, { business, location, format });
-		return sharing.shareText({ title: `Receipt ${order.number}`, text });
-	});
 	const [setProof] = useAction(async (proofPhotoId) => {
 		if (proofPhotoId || (await confirm(REMOVE_PROOF))) {
 			await send("order.proof", { orderId: order.id, proofPhotoId });
@@ -82,7 +73,6 @@ export function useOrderActions(order) {
 		canVoid: canChange && !whyNotVoidable(order, today),
 		undoable: lockedReason ? [] : entriesInForce(order, order.voided ? "void" : "refund"),
 		undo,
-		share,
 		setProof,
 	};
 }

@@ -45,7 +45,7 @@ export const TABLES = {
 	business: table(
 		"businesses",
 		{
-			text: "name currency plan timeZone dayStart defaultTaxRateId",
+			text: "name currency plan timeZone dayStart defaultTaxRateId receiptHeader taxNumber receiptFooter",
 			json: "categories earlierDayRules payMethods taxRates",
 			numeric: "dailyGoal cashRounding",
 			boolean: "takesTips asksEatIn",

@@ -1,5 +1,6 @@
-/** Hands text and files to the system's share sheet. */
+/** Hands text and files to the system's share sheet, and pages to its print dialog. */
 import { File } from "expo-file-system";
+import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import { cacheFolder } from "./cache.js";
@@ -17,6 +18,9 @@ const explained = (share) => (content) =>
 		);
 	});
 
+// In points, for iOS. Android takes them from the page's style.
+const margins = { top: 45, right: 45, bottom: 45, left: 45 };
+
 const sharing = {
 	shareText: explained(async ({ title, text }) => {
 		await Share.share({ title, message: text }, { subject: title, dialogTitle: title });
@@ -28,6 +32,28 @@ const sharing = {
 		file.write(text);
 		await shareAsync(file.uri, { mimeType, dialogTitle: name });
 	}),
+
+	sharePdf: explained(async ({ title, html }) => {
+		const { uri } = await printToFileAsync({ html, margins });
+		const file = outgoingFile(`${title}.pdf`);
+		cacheFolder("shared").create({ idempotent: true });
+		await new File(uri).move(file, { overwrite: true });
+		await shareAsync(file.uri, {
+			mimeType: "application/pdf",
+			UTI: "com.adobe.pdf",
+			dialogTitle: title,
+		});
+	}),
+
+	async printPage({ html }) {
+		try {
+			await printAsync({ html, margins });
+		} catch (cause) {
+			// iOS reports a dialog that was closed as a failure.
+			if (cause.code === "ERR_PRINT_INCOMPLETE") return;
+			throw new Error("That couldn't be printed. Try again, or share it as a PDF.", { cause });
+		}
+	},
 };
 
 export default sharing;

@@ -56,6 +56,8 @@ const MIGRATIONS = {
 	location: [],
 	scan: [],
 	purchase: [],
+	printer: [],
+	printing: [],
 	matches: [({ matches }) => ({ matches: matches.map(([name, id]) => [nameKey(name), id]) })],
 };
 

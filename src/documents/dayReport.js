@@ -1,9 +1,11 @@
-/** A cash-up in words, for its screen and for the day report that is shared. */
+/** A cash-up in words, for its screen and for the day report that is shared or printed. */
 import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
 import { isNegative, isZero, negate } from "@awning/core/base/decimal.js";
 import { plural } from "../../utils/format.js";
 import { taxLedger, tipLedger } from "./besideSales.js";
-import { fullDay, fullMoment, ledgerText } from "./ledgerText.js";
+import { fullDay, fullMoment, headed } from "./ledgerText.js";
+
+export const OFFLINE_CAVEAT = "This phone is offline, so other phones' sales may be missing.";
 
 function verdictOf(difference, money) {
 	if (difference === null) return null;
@@ -26,11 +28,17 @@ function methodHint({ orders, tips, rounding, deposits, refunds }, money) {
 		.join(", ");
 }
 
-/** Ledger rows for the cash `box`, `methods`, `sales`, `tax` and `tips`, and the count's `verdict`. */
-export function dayReportOf({ box, takings, rates, tips }, { money }) {
-	const row = (label, amount, rest) => ({ label, value: money(amount), ...rest });
-	const rowIfAny = (label, amount) => !isZero(amount) && row(label, amount);
-	const beside = [
+export const methodLedger = ({ methods }, { money }) =>
+	methods.map((method) => ({
+		label: method.name,
+		value: money(method.net),
+		hint: methodHint(method, money),
+	}));
+
+/** The rows that lead from net sales to the money that was taken. */
+export function stepsToMoneyTaken(takings, { money }) {
+	const rowIfAny = (label, amount) => !isZero(amount) && { label, value: money(amount) };
+	return [
 		rowIfAny("Tax", takings.tax),
 		rowIfAny("Tips", takings.tips),
 		rowIfAny("Cash rounding", takings.rounding),
@@ -43,6 +51,13 @@ export function dayReportOf({ box, takings, rates, tips }, { money }) {
 		),
 		rowIfAny("Written off", negate(takings.writtenOff)),
 	].filter(Boolean);
+}
+
+/** Ledger rows for the cash `box`, `methods`, `sales`, `tax` and `tips`, and the count's `verdict`. */
+export function dayReportOf({ box, takings, rates, tips }, { money }) {
+	const row = (label, amount, rest) => ({ label, value: money(amount), ...rest });
+	const rowIfAny = (label, amount) => !isZero(amount) && row(label, amount);
+	const beside = stepsToMoneyTaken(takings, { money });
 	return {
 		verdict: verdictOf(box.difference, money),
 		box: [
@@ -55,9 +70,7 @@ export function dayReportOf({ box, takings, rates, tips }, { money }) {
 			row("Paid in", box.paidIn),
 			row("Paid out", negate(box.paidOut)),
 		].filter(Boolean),
-		methods: takings.methods.map((method) =>
-			row(method.name, method.net, { hint: methodHint(method, money) }),
-		),
+		methods: methodLedger(takings, { money }),
 		tax: taxLedger(rates, { money }),
 		tips: tipLedger(tips, { money }),
 		sales: [
@@ -78,32 +91,32 @@ export function dayReportOf({ box, takings, rates, tips }, { money }) {
 	};
 }
 
-export function dayReportText(cashUp, { business, location, day, at, caveat, format }) {
+export function dayReportDocument(cashUp, { business, location, day, at, caveat, format }) {
 	const { box, methods, sales, tax, tips, verdict } = dayReportOf(cashUp, format);
 	const { moved = "0" } = cashUp.entries.find(({ kind }) => kind === "count") ?? {};
 	const entries = cashUp.entries.filter(({ replaced }) => !replaced).reverse();
-	return ledgerText([
-		[`${business.name}, ${location.name}`, `Day report for ${fullDay(day)}`],
-		["SALES", ...sales],
-		["BY METHOD", ...methods],
-		[tax.length > 0 && "TAX", ...tax],
-		[tips.length > 0 && "TIPS", ...tips],
-		[
-			"CASH BOX",
+	const sections = [
+		[{ text: `${business.name}, ${location.name}`, bold: true }, `Day report for ${fullDay(day)}`],
+		headed("SALES", sales),
+		headed("BY METHOD", methods),
+		headed("TAX", tax),
+		headed("TIPS", tips),
+		headed("CASH BOX", [
 			...box,
-			{ label: "Expected cash", value: format.money(cashUp.box.expected) },
+			{ label: "Expected cash", value: format.money(cashUp.box.expected), total: true },
 			{ label: "Counted", value: verdict ? format.money(cashUp.box.counted) : "not yet" },
 			verdict?.label,
 			!isZero(moved) && { label: "Since the count", value: format.money(moved) },
-		],
-		[
-			entries.length > 0 && "ENTRIES",
-			...entries.map((entry) => ({
+		]),
+		headed(
+			"ENTRIES",
+			entries.map((entry) => ({
 				label: `${format.time(entry.at)} ${CASH_ENTRY_KINDS[entry.kind].name}`,
 				value: format.money(entry.amount),
 				hint: entry.note,
 			})),
-		],
+		),
 		[`As of ${fullMoment(at, business)}`, caveat],
-	]);
+	];
+	return { title: `Day report ${day}`, sections };
 }

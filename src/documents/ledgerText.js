@@ -1,4 +1,8 @@
-/** Receipts and reports as plain text to share. */
+/**
+ * A document is `{ title, sections }`, and this writes its sections as plain text. A section lists
+ * rows: words, `{ text }` or `{ label, value, hint }`. A row may be `indented`, `centred`, `bold`,
+ * `large` or a `total`. Empty rows and sections are left out.
+ */
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { wallClock } from "@awning/core/base/days.js";
@@ -11,12 +15,24 @@ export function fullMoment(at, business) {
 	return `${fullDay(date)}, ${time}`;
 }
 
-const lineOf = (row) =>
-	typeof row === "string" ? row : `${row.label}: ${row.value}${row.hint ? ` (${row.hint})` : ""}`;
+export const centred = (text, look) => text && { text, centred: true, ...look };
 
-/** Each section lists words or `{ label, value, hint }` rows. Empty ones are left out. */
-export const ledgerText = (sections) =>
+/** A section under a heading, which goes too if there are no rows. */
+export const headed = (heading, rows) =>
+	rows.some(Boolean) ? [{ text: heading, bold: true }, ...rows] : [];
+
+/** The sections that have something in them, with every row as an object. */
+export const filled = (sections) =>
 	sections
-		.map((rows) => rows.filter(Boolean).map(lineOf).join("\n"))
-		.filter(Boolean)
+		.map((rows) =>
+			rows.filter(Boolean).map((row) => (typeof row === "string" ? { text: row } : row)),
+		)
+		.filter((rows) => rows.length > 0);
+
+const lineOf = ({ text, label, value, hint, indented }) =>
+	(indented ? "   " : "") + (text ?? `${label}: ${value}${hint ? ` (${hint})` : ""}`);
+
+export const ledgerText = (sections) =>
+	filled(sections)
+		.map((rows) => rows.map(lineOf).join("\n"))
 		.join("\n\n");

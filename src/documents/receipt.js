@@ -1,11 +1,14 @@
-/** An order's receipt in words, for its ticket on screen and for the text that a customer gets. */
+/** An order's receipt in words, for its ticket on screen and for what a customer gets. */
 import { isZero, negate } from "@awning/core/base/decimal.js";
-import { grossOf } from "@awning/core/sales/orders.js";
-import { fullMoment, ledgerText } from "./ledgerText.js";
-import { paymentRows, totalRows } from "./receiptMoney.js";
+import { choiceText } from "@awning/core/catalogue/choices.js";
+import { grossOf, ownDiscountOn } from "@awning/core/sales/orders.js";
+import { centred, fullMoment } from "./ledgerText.js";
+import { discountWords, paymentRows, totalRows } from "./receiptMoney.js";
 
-export const lineName = ({ name, variantName }) =>
-	variantName ? `${name} (${variantName})` : name;
+export function lineName({ name, ...line }) {
+	const size = choiceText({ ...line, options: [] });
+	return size ? `${name} (${size})` : name;
+}
 
 /** "2 × Tea, 1 × Bun" */
 export const listLines = (lines) =>
@@ -15,17 +18,33 @@ export const listLines = (lines) =>
 export const listPicks = (lines, picks) =>
 	listLines(picks.flatMap(({ index, qty }) => (lines[index] ? { ...lines[index], qty } : [])));
 
+/** What is under a line's name: its weight, options and note. */
+const detailsOf = ({ weight, weightUnit, weightPrice, options, note }, money, format) =>
+	[
+		weight && `${format.number(weight)} ${weightUnit} at ${money(weightPrice)}/${weightUnit}`,
+		choiceText({ options }),
+		note && `Note: ${note}`,
+	].filter(Boolean);
+
+/** What came off a line, in the order that it did. */
+const reductionsOf = (line, money) =>
+	[
+		{ label: line.deal?.name, amount: line.deal?.amountOff },
+		{ label: `Less ${line.taxRate?.name}`, amount: line.exempted },
+		{ ...discountWords(line, "Discount"), amount: ownDiscountOn(line) },
+	]
+		.filter(({ amount = "0" }) => !isZero(amount))
+		.map(({ amount, ...words }) => ({ ...words, value: money(negate(amount)) }));
+
 /** The `lines`, `totals` and `payment` of a receipt, each a list of ledger rows. */
 export function receiptOf(order, format) {
 	const money = (amount) => format.money(amount, order.currency);
-	const takenOff = (label, amount, tone) =>
-		!isZero(amount) && { label, value: money(negate(amount)), tone };
 	return {
 		lines: order.lines.map((line) => ({
-			label: listLines([line]),
+			label: listLines([{ ...line, weight: null }]),
 			value: money(grossOf(line)),
-			options: line.options.map(({ name }) => name).join(", "),
-			discount: takenOff("Discount", line.discount, "success"),
+			details: detailsOf(line, money, format),
+			reductions: reductionsOf(line, money),
 			refunded: line.refundedQty > 0 && `${line.refundedQty} refunded`,
 		})),
 		totals: totalRows(order, money),
@@ -33,24 +52,52 @@ export function receiptOf(order, format) {
 	};
 }
 
-/** Text goes by any messenger or SMS, on a weak signal too, and a screen reader can read it. */
-export function receiptText(order, { business, location, format }) {
+export const USUAL_FOOTER = "Thank you!";
+
+const letterhead = (business, location) => [
+	centred(business.name, { large: true }),
+	centred(location?.name),
+	centred(business.receiptHeader),
+	centred(business.taxNumber),
+];
+
+const footerOf = (business) => centred(business.receiptFooter || USUAL_FOOTER);
+
+export function receiptDocument(order, { records, format }) {
+	const { business } = records;
 	const { lines, totals, payment } = receiptOf(order, format);
-	const indented = (words) => words && `   ${words}`;
-	return ledgerText([
-		[business.name, location?.name],
-		[
-			`Order ${order.number}${order.voided ? " (VOIDED)" : ""}`,
-			fullMoment(order.soldAt, business),
-			order.customer && `For ${order.customer}`,
+	return {
+		title: `Receipt ${order.number}`,
+		narrow: true,
+		sections: [
+			letterhead(business, records.get("location", order.locationId)),
+			[
+				{ text: `Order ${order.number}${order.voided ? " (VOIDED)" : ""}`, bold: true },
+				fullMoment(order.soldAt, { timeZone: order.timeZone ?? business.timeZone }),
+				order.customer && `For ${order.customer}`,
+				order.eatIn && "Eat in",
+			],
+			lines.flatMap(({ label, value, details, reductions, refunded }) => [
+				{ label, value },
+				...details.map((text) => ({ text, indented: true })),
+				...reductions.map((row) => ({ ...row, indented: true })),
+				refunded && { text: refunded, indented: true },
+			]),
+			[...totals, ...payment],
+			[!order.voided && footerOf(business)],
 		],
-		lines.flatMap((line) => [
-			line,
-			indented(line.options),
-			line.discount && { ...line.discount, label: indented(line.discount.label) },
-			indented(line.refunded),
-		]),
-		[...totals, ...payment],
-		[!order.voided && "Thank you!"],
-	]);
+	};
 }
+
+/** Shows how the header and an amount come out, and whether the paper's width is set right. */
+export const testSlip = ({ records: { business }, format }) => ({
+	title: "Test slip",
+	sections: [
+		letterhead(business),
+		[
+			{ label: "Test", value: format.money("1234"), total: true },
+			"The amount should be at the right edge. If it isn't, choose the other paper width.",
+		],
+		[footerOf(business)],
+	],
+});

@@ -34,12 +34,20 @@ export const taxRows = (taxes, money) =>
 const rowUnlessZero = (money) => (label, amount, tone) =>
 	!isZero(amount) && { label, value: money(amount), tone };
 
+/** The `label` and `hint` of a line's or an order's discount. A saved one has a name, and may have an ID. */
+export const discountWords = ({ namedDiscount }, plainLabel) => ({
+	label: namedDiscount?.name || plainLabel,
+	hint: namedDiscount?.idNumber && `ID ${namedDiscount.idNumber}`,
+});
+
 export function totalRows(order, money) {
 	const row = rowUnlessZero(money);
 	const taxes = taxesOf(order.lines);
 	const payments = paymentsOf(order);
+	const { label, hint } = discountWords(order, "Order discount");
+	const discount = row(label, negate(order.orderDiscount), "success");
 	const adjustments = [
-		row("Order discount", negate(order.orderDiscount), "success"),
+		discount && { ...discount, hint },
 		...taxRows(
 			taxes.filter(({ included }) => !included),
 			money,

@@ -2,6 +2,7 @@
 import { saleOfCart } from "@awning/core/sales/cart.js";
 import { finishPaying, resume, startPaying } from "@awning/core/sales/till.js";
 import { SELL_COMMAND } from "@awning/core/sales/commands/sell.js";
+import { printAtSale } from "./usePrintStore.js";
 import { changeTill, tillAt } from "./useTillStore.js";
 import useSyncStore, { send } from "./useSyncStore.js";
 
@@ -18,4 +19,5 @@ export async function sellCart(locationId, details) {
 	}
 	const order = useSyncStore.getState().records.get("order", id);
 	changeTill(locationId, finishPaying, order ?? { id });
+	if (order) printAtSale(order);
 }

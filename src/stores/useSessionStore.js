@@ -150,4 +150,6 @@ api.interceptors.response.use(null, (error) => {
 
 export const sendSignOuts = () => services && signOuts.send(services);
 
+export const printerService = () => services.printers;
+
 export default useSessionStore;

@@ -17,6 +17,7 @@ import Bars from "./Bars.jsx";
 import BesideSales from "./BesideSales.jsx";
 import SalesBars from "./SalesBars.jsx";
 import Section from "./Section.jsx";
+import ShareSummary from "./ShareSummary.jsx";
 import SummaryChart from "./SummaryChart.jsx";
 
 // A full bar is this many times the low-stock level.
@@ -109,6 +110,7 @@ export default function OverviewTab({ scope }) {
 							<SummaryChart scope={scope} totals={totals} summary={summary} />
 						) : null}
 						<ProfitLedger summary={summary} />
+						<ShareSummary scope={scope} totals={totals} />
 						<Section title="Sales by staff">
 							<SalesBars label="Sales by staff" rows={salesByStaff(records, totals)} />
 						</Section>

@@ -17,12 +17,13 @@ import {
 } from "../../ui/index.js";
 import ChangeLog from "./ChangeLog.jsx";
 import MethodSheet from "./MethodSheet.jsx";
+import ReceiptSheet from "./ReceiptSheet.jsx";
 import RefundSheet from "./RefundSheet.jsx";
 import Ticket from "./Ticket.jsx";
 import UndoRows from "./UndoRows.jsx";
 import VoidSheet from "./VoidSheet.jsx";
 
-const SHEETS = { method: MethodSheet, refund: RefundSheet, void: VoidSheet };
+const SHEETS = { method: MethodSheet, receipt: ReceiptSheet, refund: RefundSheet, void: VoidSheet };
 const PROOF = "Proof photo";
 
 function Proof({ order, onChange }) {
@@ -68,7 +69,7 @@ function Corrections({ order, canVoid, onOpen }) {
 }
 
 export default function OrderDetail({ order }) {
-	const { lockedReason, canChange, canRefund, canVoid, undoable, undo, share, setProof } =
+	const { lockedReason, canChange, canRefund, canVoid, undoable, undo, setProof } =
 		useOrderActions(order);
 	const [opened, open] = useState(null);
 	const OpenSheet = SHEETS[opened];
@@ -77,7 +78,7 @@ export default function OrderDetail({ order }) {
 			{canRefund ? (
 				<Button grow variant="secondary" label="Refund" onPress={() => open("refund")} />
 			) : null}
-			<Button grow icon="share-outline" label="Share receipt" onPress={share} />
+			<Button grow icon="share-outline" label="Receipt" onPress={() => open("receipt")} />
 		</Row>
 	);
 	return (

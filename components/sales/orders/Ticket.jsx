@@ -62,7 +62,7 @@ function Heading({ order }) {
 	);
 }
 
-function TicketLine({ label, value, options, discount, refunded }) {
+function TicketLine({ label, value, details, reductions, refunded }) {
 	const styles = useStyles(createStyles);
 	return (
 		<View accessible>
@@ -72,21 +72,21 @@ function TicketLine({ label, value, options, discount, refunded }) {
 					{value}
 				</Text>
 			</Row>
-			{options ? (
-				<Text variant="caption" tone="secondary">
-					{options}
+			{details.map((words, index) => (
+				<Text key={index} variant="caption" tone="secondary">
+					{words}
 				</Text>
-			) : null}
-			{discount ? (
-				<Row justify="between">
-					<Text variant="caption" tone="success">
-						{discount.label}
+			))}
+			{reductions.map((reduction, index) => (
+				<Row key={index} align="start">
+					<Text variant="caption" tone="success" grow>
+						{dotted([reduction.label, reduction.hint])}
 					</Text>
 					<Text variant="label" tone="success">
-						{discount.value}
+						{reduction.value}
 					</Text>
 				</Row>
-			) : null}
+			))}
 			{refunded ? (
 				<Text variant="label" tone="error">
 					{refunded}

@@ -1,41 +1,76 @@
 /** The number to call out and the change to hand back, large enough to read at arm's length. */
+import { useNavigation } from "@react-navigation/native";
+import { useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { isPositive, sum } from "@awning/core/base/decimal.js";
-import { methodNames, moneyOf, paymentsOf } from "@awning/core/sales/payments.js";
+import { debtOn } from "@awning/core/sales/balance.js";
+import { isAtSale, methodNames, moneyOf, paymentsOf } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
-import { Icon, Row, Text } from "../../ui/index.js";
+import { Row, shieldTap, Text, Touchable } from "../../ui/index.js";
 import { useAnnouncement } from "../../ui/text/useAnnouncement.js";
+import LastSaleActions from "./LastSaleActions.jsx";
 
-export default function LastSale({ sale, style }) {
+function Figures({ sale }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
 	const money = (amount) => format.money(amount, sale.currency);
 	const payments = paymentsOf(sale);
-	const paid = `Paid ${money(sum(payments.map(moneyOf)))} · ${methodNames(payments)}`;
-	const change = money(sale.change);
+	const paid = isPositive(debtOn(sale))
+		? `${money(debtOn(sale))} unpaid`
+		: `Paid ${money(sum(payments.map(moneyOf)))} · ${methodNames(payments)}`;
+	const tookCash = payments.some((payment) => payment.kind === "cash" && isAtSale(payment));
+	const change = tookCash ? money(sale.change) : null;
 	const changeTone = isPositive(sale.change) ? "success" : "secondary";
-	const spoken = `Order ${sale.number}. ${paid}. Change ${change}`;
+	const spoken = `Order ${sale.number}. ${paid}${change ? `. Change ${change}` : ""}`;
 	useAnnouncement(spoken);
 	return (
-		<View accessible role="status" aria-label={spoken} style={[styles.box, style]}>
+		<View accessible role="status" aria-label={spoken} style={styles.figures}>
 			<Row gap="xs">
-				<Icon name="checkmark-circle" size={18} tone="success" />
 				<Text variant="label" lines={1} grow>
 					{paid}
 				</Text>
-				<Text variant="overline" tone={changeTone}>
-					Change
-				</Text>
+				{change ? (
+					<Text variant="overline" tone={changeTone}>
+						Change
+					</Text>
+				) : null}
 			</Row>
-			<Row gap="lg">
+			<Row gap="md">
 				<Text variant="hero" style={styles.number}>
 					{sale.number}
 				</Text>
-				<Text variant="hero" tone={changeTone} align="right" fit grow>
-					{change}
-				</Text>
+				{change ? (
+					<Text variant="hero" tone={changeTone} align="right" fit grow>
+						{change}
+					</Text>
+				) : null}
 			</Row>
+		</View>
+	);
+}
+
+export default function LastSale({ sale, style }) {
+	const navigation = useNavigation();
+	const styles = useStyles(createStyles);
+	// It takes the place of the button that was just tapped.
+	useLayoutEffect(() => {
+		shieldTap();
+	}, []);
+	// A sale that was backdated far enough isn't on the phone, which then has only its figures.
+	const isWhole = Boolean(sale.lines);
+	return (
+		<View style={[styles.box, style]}>
+			<View style={styles.order}>
+				<Touchable
+					label={`Open order ${sale.number}`}
+					onPress={() => navigation.navigate("Order", { orderId: sale.id })}
+					style={StyleSheet.absoluteFill}
+					pressedStyle={styles.pressed}
+				/>
+				<Figures sale={sale} />
+			</View>
+			{isWhole ? <LastSaleActions order={sale} /> : null}
 		</View>
 	);
 }
@@ -43,12 +78,18 @@ export default function LastSale({ sale, style }) {
 const createStyles = ({ colors, radius, space }) =>
 	StyleSheet.create({
 		box: {
-			justifyContent: "center",
-			gap: 2,
-			paddingHorizontal: space.lg,
-			paddingVertical: space.sm,
+			flexDirection: "row",
+			overflow: "hidden",
 			borderRadius: radius.lg,
 			backgroundColor: colors.successTint,
+		},
+		order: { flex: 1, justifyContent: "center" },
+		pressed: { backgroundColor: colors.hairline },
+		figures: {
+			gap: 2,
+			paddingHorizontal: space.md,
+			paddingVertical: space.sm,
+			pointerEvents: "none",
 		},
 		number: { flexShrink: 0 },
 	});

@@ -12,6 +12,9 @@ const HISTORIES = [
 	["sales", "Sales", "Each product's total for each day", "stats-chart-outline"],
 	["orders", "Orders", "Every line of every order", "receipt-outline"],
 	["expenses", "Expenses", "What you spent, and on what", "wallet-outline"],
+	["payments", "Payments", "Money in and out, by method, with tips and fees", "card-outline"],
+	["cash-ups", "Cash-ups", "Each day's cash box against its count", "cash-outline"],
+	["purchases", "Purchases", "The stock that you bought, and from whom", "cart-outline"],
 	["movements", "Stock movements", "Everything that came in or went out", "swap-vertical-outline"],
 ].map(([name, title, subtitle, icon]) => ({ name, title, subtitle, icon }));
 
@@ -58,6 +61,12 @@ export default function ExportScreen() {
 					subtitle="Edit the prices, then import it again"
 				/>
 				<CatalogueRow
+					name="options"
+					icon="options-outline"
+					title="Options"
+					subtitle="Each product's modifiers and add-ons"
+				/>
+				<CatalogueRow
 					name="ingredients"
 					icon="nutrition-outline"
 					title="Ingredients"
@@ -68,6 +77,12 @@ export default function ExportScreen() {
 					icon="reader-outline"
 					title="Recipes"
 					subtitle="What goes into each product and prepared item"
+				/>
+				<CatalogueRow
+					name="events"
+					icon="calendar-outline"
+					title="Events"
+					subtitle="Every date, with its fees and shifts"
 				/>
 				<CatalogueRow
 					name="stock"

@@ -3,6 +3,8 @@ import { useState } from "react";
 import { useCashUp } from "../../../hooks/sales/useCashUp.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { dayReportOf } from "../../../src/documents/dayReport.js";
+import { printDocument } from "../../../src/stores/usePrintStore.js";
+import DocumentSheet from "../../documents/DocumentSheet.jsx";
 import CashBox from "../../sales/cashUp/CashBox.jsx";
 import CashEntries from "../../sales/cashUp/CashEntries.jsx";
 import CashEntrySheet from "../../sales/cashUp/CashEntrySheet.jsx";
@@ -54,10 +56,11 @@ export default function CashUpScreen() {
 		figures,
 		caveat,
 		history,
-		share,
+		reportOf,
 	} = useCashUp();
 	// A stored entry to correct, or just the kind of a new one.
 	const [entry, edit] = useState(null);
+	const [isSharing, setSharing] = useState(false);
 	if (!hasAccess)
 		return (
 			<Screen>
@@ -80,7 +83,7 @@ export default function CashUpScreen() {
 				variant={needsCount ? "secondary" : "primary"}
 				icon="share-outline"
 				label="Share report"
-				onPress={share}
+				onPress={() => setSharing(true)}
 			/>
 		</Row>
 	);
@@ -95,6 +98,20 @@ export default function CashUpScreen() {
 			) : (
 				<HistoryStatus history={history} />
 			)}
+			{isSharing && figures ? (
+				<DocumentSheet
+					title="Day report"
+					documentOf={reportOf}
+					slips={[
+						{
+							title: "Print report",
+							icon: "receipt-outline",
+							print: () => printDocument(reportOf),
+						},
+					]}
+					onClose={() => setSharing(false)}
+				/>
+			) : null}
 			{entry ? (
 				<CashEntrySheet
 					entry={{ locationId: location.id, day, ...entry }}

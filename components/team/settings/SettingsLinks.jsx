@@ -1,9 +1,10 @@
-/** Settings that have screens of their own. Of these, staff have only Sync. */
+/** Settings that have screens of their own. Of these, staff have only Printer and Sync. */
 import { useNavigation } from "@react-navigation/native";
 import { planOf } from "@awning/core/team/plans.js";
 import { useBusiness, useCan } from "../../../hooks/account/useBusiness.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useSyncStatus } from "../../../hooks/data/useSyncStatus.js";
+import usePrinterStore from "../../../src/stores/usePrinterStore.js";
 import { ListRow, RowSection } from "../../ui/index.js";
 
 function Link({ to, ...row }) {
@@ -15,8 +16,21 @@ export default function SettingsLinks() {
 	const business = useBusiness();
 	const { locations } = useLocation();
 	const status = useSyncStatus();
+	const isOwner = useCan("owner");
+	const sells = useCan("sales");
+	const printerName = usePrinterStore(
+		({ printer }) => printer?.name ?? "Receipts and kitchen tickets",
+	);
 	const sync = <Link to="Sync" icon="sync-outline" title="Sync" subtitle={status.label} />;
-	if (!useCan("owner")) return <RowSection title="Data">{sync}</RowSection>;
+	const printer = <Link to="Printer" icon="print-outline" title="Printer" subtitle={printerName} />;
+	if (!isOwner) {
+		return (
+			<>
+				{sells ? <RowSection title="Selling">{printer}</RowSection> : null}
+				<RowSection title="Data">{sync}</RowSection>
+			</>
+		);
+	}
 	return (
 		<>
 			<RowSection title="Selling">
@@ -32,6 +46,13 @@ export default function SettingsLinks() {
 					title="Tax"
 					subtitle="Rates, and eat in or takeaway"
 				/>
+				<Link
+					to="Receipts"
+					icon="receipt-outline"
+					title="Receipts"
+					subtitle="Header, footer and tax number"
+				/>
+				{printer}
 			</RowSection>
 			<RowSection title="Locations and plan">
 				<Link

@@ -2,6 +2,7 @@
 import { unitCosts } from "../../catalogue/costing.js";
 import { wallClock } from "../../base/days.js";
 import { multiply, round } from "../../base/decimal.js";
+import { soonestFirst } from "../../events/events.js";
 import { EXPENSE_CATEGORIES } from "../../expenses/expenses.js";
 import { roundMoney } from "../../base/money.js";
 import {
@@ -13,11 +14,12 @@ import {
 } from "../../stock/stock.js";
 import { eachInSteps } from "./steps.js";
 import { writeCsv, writeRows } from "./write.js";
+import { cashDays, cashUpRows } from "./writeCashUps.js";
 import { ingredientRows, recipeRows } from "./writeCosting.js";
 import { menuRows } from "./writeItems.js";
+import { eventRows, optionRows, purchaseRows, QUANTITY_PLACES } from "./writeLists.js";
+import { earliestFirst, moneyMoves, paymentRows } from "./writePayments.js";
 import { orderRows } from "./writeOrders.js";
-
-const QUANTITY_PLACES = 6;
 
 function* salesRows({ day, locationId, figures }, { records, nameOf, money }) {
 	for (const [productId, sold] of Object.entries(figures.products ?? {})) {
@@ -81,12 +83,27 @@ function* movementRows(entry, { records, nameOf, timeAt }) {
 	}
 }
 
-/** A row's keys are its file's headers. The records of `andKind` follow those of `kind`. */
+/**
+ * A row's keys are its file's headers. The records of `andKind` follow those of `kind`, and
+ * `withLater` is history's filter. Before `rowsOf` gets them, `partsOf(record, period)` may split
+ * each record, and `arrange` may sort or group them all.
+ */
 export const EXPORTS = {
 	sales: { kind: "dayTotal", rowsOf: salesRows },
 	orders: { kind: "order", rowsOf: orderRows },
 	expenses: { kind: "expense", rowsOf: expenseRows },
+	purchases: { kind: "purchase", rowsOf: purchaseRows },
+	"cash-ups": { kind: "tillTotal", andKind: "cashEntry", arrange: cashDays, rowsOf: cashUpRows },
+	payments: {
+		kind: "order",
+		withLater: true,
+		partsOf: moneyMoves,
+		arrange: earliestFirst,
+		rowsOf: paymentRows,
+	},
 	menu: { kind: "product", rowsOf: menuRows },
+	options: { kind: "product", rowsOf: optionRows },
+	events: { kind: "event", arrange: (events) => events.sort(soonestFirst), rowsOf: eventRows },
 	ingredients: { kind: "item", rowsOf: ingredientRows },
 	recipes: { kind: "product", andKind: "item", rowsOf: recipeRows },
 	stock: { kind: "item", rowsOf: stockRows },
@@ -94,7 +111,10 @@ export const EXPORTS = {
 };
 
 /** Writes `list`, records of the export's kind, in steps. Returns the text, or null for no rows. */
-export function* writeExport(name, list, records) {
+export function* writeExport(name, list, records, period = {}) {
+	const { partsOf = (record) => [record], arrange = (all) => all, rowsOf } = EXPORTS[name];
+	const sources = [];
+	yield* eachInSteps(list, [0, 0.2], (record) => sources.push(...partsOf(record, period)));
 	let headers;
 	const { business } = records;
 	const helpers = {
@@ -102,11 +122,11 @@ export function* writeExport(name, list, records) {
 		costOf: unitCosts(records),
 		nameOf: (kind, id) => records.get(kind, id)?.name,
 		money: (amount) => roundMoney(amount, business.currency),
-		timeAt: (at) => wallClock(at, business).time,
+		timeAt: (at, timeZone) => wallClock(at, { timeZone: timeZone ?? business.timeZone }).time,
 	};
 	const parts = [];
-	yield* eachInSteps(list, [0, 1], (record) => {
-		const rows = [...EXPORTS[name].rowsOf(record, helpers)];
+	yield* eachInSteps(arrange(sources), [0.2, 1], (source) => {
+		const rows = [...rowsOf(source, helpers)];
 		if (rows.length === 0) return;
 		headers ??= Object.keys(rows[0]);
 		parts.push((parts.length === 0 ? writeCsv : writeRows)(headers, rows));

@@ -14,6 +14,15 @@ stall.addProduct("tea", 3, {
 	name: "=1+1",
 	recipe: recipeOf({ cup: 1 }),
 	variants: [{ id: "large", name: "Large", priceDelta: 1 }],
+	modifierGroups: [
+		{
+			id: "extras",
+			name: "Extras",
+			min: 0,
+			max: 1,
+			options: [{ id: "spare", name: "Spare cup", price: "0.5", itemId: "cup", qty: 1 }],
+		},
+	],
 });
 const order = stall.sell([{ productId: "tea", name: "=1+1", unitPrice: 3, qty: 3 }], {
 	number: "A1",
@@ -21,11 +30,38 @@ const order = stall.sell([{ productId: "tea", name: "=1+1", unitPrice: 3, qty: 3
 });
 const refund = { lines: [{ index: 0, qty: 1 }], method: "cash", reason: "Cold", made: false };
 stall.send("order.refund", { orderId: order.id, ...refund });
+for (const entry of [
+	{ kind: "float", amount: 20 },
+	{ kind: "paidOut", amount: 2, note: "Ice" },
+	{ kind: "count", amount: 23 },
+]) {
+	stall.send("cash.record", { locationId: "main", day: stall.today(), ...entry });
+}
+const bought = {
+	locationId: "main",
+	supplier: "Metro",
+	lines: [{ itemId: "cup", qty: 4, total: 1 }],
+};
+stall.send("purchase.undo", { id: stall.send("purchase.record", bought) });
+stall.send("purchase.record", bought);
+stall.send("event.save", {
+	id: "fair",
+	name: "Fair",
+	locationId: "main",
+	startDate: "2027-01-16",
+	endDate: "2027-01-17",
+	fee: 40,
+	shifts: [{ memberId: "owner", date: "2027-01-16" }],
+});
 const fee = { id: "fee", locationId: "main", amount: 8, category: "stallFee", note: "@gate, paid" };
 stall.send("expense.save", { ...fee, day: stall.today() });
 
 const records = stall.records();
-const textOf = (name) => finish(writeExport(name, records.all(EXPORTS[name].kind), records));
+function textOf(name) {
+	const { kind, andKind } = EXPORTS[name];
+	const list = [kind, andKind].filter(Boolean).flatMap((one) => records.all(one));
+	return finish(writeExport(name, list, records));
+}
 
 const LINES = {
 	sales: ['2027-01-09,"\'=1+1",2,5.4,,0.5,Main stall'],
@@ -34,13 +70,24 @@ const LINES = {
 	],
 	expenses: ['2027-01-09,Stall fee,8,,"\'@gate, paid",Main stall,Ana'],
 	menu: ['"\'=1+1",3,,,,no,,no,no,', '"\'=1+1",4,,Large,,no,,no,no,'],
-	ingredients: ["cup,0.25,1,pc,8,,pc,Ingredient,Main stall"],
+	payments: [
+		"2027-01-09,12:00,A1,Sale,Cash,Cash,8.1,0,0,8.1,0,8.1,,USD,,,,Main stall,Ana",
+		"2027-01-09,12:00,A1,Refund,Cash,Cash,-2.7,0,0,-2.7,0,-2.7,,USD,,,,Main stall,Ana",
+	],
+	"cash-ups": ["2027-01-09,Main stall,20,8.1,0,0,0,2.7,0,2,23.4,23,0,-0.4,Ana,Paid out 2: Ice"],
+	purchases: ["2027-01-09,12:00,Metro,cup,4,pc,1,0.25,Main stall,Ana"],
+	options: ['"\'=1+1",,Extras,0,1,Spare cup,0.5,no,cup,1,pc'],
+	events: ["Fair,Main stall,2027-01-16,2027-01-17,,40,,,,2027-01-16 Ana"],
+	ingredients: ["cup,0.25,1,pc,12,,pc,Ingredient,Main stall"],
 	recipes: ['"\'=1+1",cup,1,pc,1,,,Product,Ingredient'],
-	stock: ["cup,Ingredient,8,pc,0.25,2,,Main stall"],
+	stock: ["cup,Ingredient,12,pc,0.25,3,,Main stall"],
 	movements: [
 		"2027-01-09,12:00,cup,10,pc,Adjustment,Opening stock,,Main stall,Ana",
 		"2027-01-09,12:00,cup,-3,pc,Sale,,,Main stall,Ana",
 		"2027-01-09,12:00,cup,1,pc,Sale,Undone,Cold,Main stall,Ana",
+		"2027-01-09,12:00,cup,4,pc,Purchase,,,Main stall,Ana",
+		"2027-01-09,12:00,cup,-4,pc,Purchase,Undone,,Main stall,Ana",
+		"2027-01-09,12:00,cup,4,pc,Purchase,,,Main stall,Ana",
 	],
 };
 

@@ -1,0 +1,42 @@
+/** Shares a period's figures on one page, for an accountant. */
+import { useState } from "react";
+import { totalsAwaitServer } from "@awning/core/records/awaitsServer.js";
+import { useIsOffline } from "../../../hooks/account/useBusiness.js";
+import { useRecord, useSynced } from "../../../hooks/data/useRecords.js";
+import { OFFLINE_CAVEAT } from "../../../src/documents/dayReport.js";
+import { periodSummary } from "../../../src/documents/periodSummary.js";
+import { now } from "../../../src/stores/useSyncStore.js";
+import DocumentSheet from "../../documents/DocumentSheet.jsx";
+import { Button } from "../../ui/index.js";
+
+export default function ShareSummary({ scope: { from, to, locationId }, totals }) {
+	const [isOpen, setOpen] = useState(false);
+	const location = useRecord("location", locationId);
+	const isOffline = useIsOffline();
+	const lacksChanges = useSynced((state) => totalsAwaitServer(state, from));
+	const caveat = [
+		isOffline && OFFLINE_CAVEAT,
+		lacksChanges && "Changes to days over a month ago will count once they have synced.",
+	]
+		.filter(Boolean)
+		.join(" ");
+	return (
+		<>
+			<Button
+				variant="secondary"
+				icon="share-outline"
+				label="Share summary"
+				onPress={() => setOpen(true)}
+			/>
+			{isOpen ? (
+				<DocumentSheet
+					title="Summary"
+					documentOf={(context) =>
+						periodSummary(totals, { ...context, location, from, to, at: now(), caveat })
+					}
+					onClose={() => setOpen(false)}
+				/>
+			) : null}
+		</>
+	);
+}

@@ -1,0 +1,19 @@
+/** Shares or prints an order's receipt, or prints its kitchen ticket. */
+import { receiptDocument } from "../../../src/documents/receipt.js";
+import { printOrder } from "../../../src/stores/usePrintStore.js";
+import DocumentSheet from "../../documents/DocumentSheet.jsx";
+
+export default function ReceiptSheet({ order, onClose }) {
+	const slip = (kind, title, icon) => ({ title, icon, print: () => printOrder(kind, order) });
+	return (
+		<DocumentSheet
+			title={`Receipt ${order.number}`}
+			documentOf={(context) => receiptDocument(order, context)}
+			slips={[
+				slip("receipt", "Print receipt", "receipt-outline"),
+				slip("ticket", "Print kitchen ticket", "restaurant-outline"),
+			]}
+			onClose={onClose}
+		/>
+	);
+}

@@ -1,0 +1,74 @@
+/** The words that the business puts at the top and the foot of its receipts. */
+import { useWatch } from "react-hook-form";
+import { changedFields } from "@awning/core/records/changedFields.js";
+import { receiptSettingsSchema } from "@awning/core/team/business.js";
+import { useBusiness } from "../../../hooks/account/useBusiness.js";
+import { useLocation } from "../../../hooks/account/useLocation.js";
+import { useLeaveGuard } from "../../../hooks/forms/useLeaveGuard.js";
+import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
+import { USUAL_FOOTER } from "../../../src/documents/receipt.js";
+import { send } from "../../../src/stores/useSyncStore.js";
+import { Button, Card, Divider, FormField, Screen, Text, toast } from "../../ui/index.js";
+
+function Preview({ control }) {
+	const { name } = useBusiness();
+	const { location } = useLocation();
+	const { receiptHeader, taxNumber, receiptFooter } = useWatch({ control });
+	return (
+		<Card role="group" aria-label="Preview" gap="sm">
+			<Text variant="brand" align="center">
+				{name}
+			</Text>
+			<Text variant="caption" align="center">
+				{[location.name, receiptHeader.trim(), taxNumber.trim()].filter(Boolean).join("\n")}
+			</Text>
+			<Divider />
+			<Text variant="caption" tone="muted" align="center">
+				The order, its tax and its payments
+			</Text>
+			<Divider />
+			<Text variant="caption" align="center">
+				{receiptFooter.trim() || USUAL_FOOTER}
+			</Text>
+		</Card>
+	);
+}
+
+export default function ReceiptsScreen() {
+	const stored = receiptSettingsSchema.parse(useBusiness());
+	const form = useSchemaForm(receiptSettingsSchema, stored, save);
+	const leave = useLeaveGuard(form.dirty);
+	async function save(values, opened) {
+		const changes = changedFields(opened, values).map((name) => [name, values[name]]);
+		if (changes.length > 0) await send("business.update", Object.fromEntries(changes));
+		toast("Receipts saved");
+		leave();
+	}
+	const { control } = form;
+	return (
+		<Screen footer={<Button label="Save" busy={form.busy} onPress={form.submit} />}>
+			<Preview control={control} />
+			<FormField
+				multiline
+				control={control}
+				name="receiptHeader"
+				label="Header"
+				hint="Such as your address and phone number."
+			/>
+			<FormField
+				control={control}
+				name="taxNumber"
+				label="Tax number"
+				autoCorrect={false}
+				hint="As it should read, such as VAT No. 123 4567 89."
+			/>
+			<FormField
+				multiline
+				control={control}
+				name="receiptFooter"
+				label="Footer"
+				placeholder={USUAL_FOOTER}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,114 @@
+/** Receipt printers over Bluetooth Low Energy. Expo Go lacks the library, so only index.js imports this. */
+import { PermissionsAndroid, Platform } from "react-native";
+import BleManager from "react-native-ble-manager";
+
+const SEARCH_SECONDS = 4;
+const RADIO_CHECKS = 20;
+const RADIO_CHECK_MS = 500;
+const CONNECT_MS = 10_000;
+const PRINT_MS = 60_000;
+
+// There is no standard service for printing. These are the ones that makers of such printers use.
+const PRINTING_SERVICE = /^((0000)?(18f0|ff00|ffe0|fff0)(-|$)|e7810a71-|49535343-fe7d-)/i;
+// In the last of them, this characteristic can be written to but is for settings.
+const SETTINGS_CHANNEL = /^49535343-(?!8841)/i;
+
+const NOT_ALLOWED = "Allow Awning to use Bluetooth in this phone's settings.";
+const RADIO_FAULTS = {
+	unauthorized: NOT_ALLOWED,
+	unsupported: "This phone has no Bluetooth Low Energy.",
+};
+
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** The library fails with codes and, on iOS, waits for ever for a printer that is off. */
+function within(ms, work, failure) {
+	let timer;
+	return new Promise((resolve, reject) => {
+		const fail = () => reject(new Error(failure));
+		timer = setTimeout(fail, ms);
+		work.then(resolve, fail);
+	}).finally(() => clearTimeout(timer));
+}
+
+async function requirePermission() {
+	if (Platform.OS !== "android") return;
+	const { ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } =
+		PermissionsAndroid.PERMISSIONS;
+	const needsLocation = Platform.Version < 31;
+	const answers = await PermissionsAndroid.requestMultiple(
+		needsLocation ? [ACCESS_FINE_LOCATION] : [BLUETOOTH_SCAN, BLUETOOTH_CONNECT],
+	);
+	if (Object.values(answers).every((answer) => answer === PermissionsAndroid.RESULTS.GRANTED))
+		return;
+	throw new Error(
+		needsLocation
+			? "Allow Awning to use location in this phone's settings. Android asks for it to find printers."
+			: NOT_ALLOWED,
+	);
+}
+
+let started;
+
+async function requireRadio() {
+	await requirePermission();
+	// Starting is what makes iOS ask, so it waits until a printer is wanted.
+	await (started ??= BleManager.start({ showAlert: false }));
+	let state = await BleManager.checkState();
+	for (let check = 0; state === "unknown" && check < RADIO_CHECKS; check++) {
+		await pause(RADIO_CHECK_MS);
+		state = await BleManager.checkState();
+	}
+	if (state !== "on") throw new Error(RADIO_FAULTS[state] ?? "Turn on this phone's Bluetooth.");
+}
+
+async function connect(id) {
+	await BleManager.connect(id);
+	const { characteristics = [] } = await BleManager.retrieveServices(id);
+	return characteristics.find(
+		({ service, characteristic, properties }) =>
+			PRINTING_SERVICE.test(service) &&
+			!SETTINGS_CHANNEL.test(characteristic) &&
+			(properties.Write || properties.WriteWithoutResponse),
+	);
+}
+
+/** A write that is answered can't overrun the printer, so it is used where it is offered. */
+const write = (id, { service, characteristic, properties }, bytes) =>
+	properties.Write
+		? BleManager.write(id, service, characteristic, [...bytes])
+		: BleManager.writeWithoutResponse(id, service, characteristic, [...bytes]);
+
+const bluetoothPrinter = {
+	/** Named devices as `{ id, name }`, nearest first. Many printers don't say that they are one. */
+	async search() {
+		await requireRadio();
+		const scan = BleManager.scan({ seconds: SEARCH_SECONDS });
+		await within(CONNECT_MS, scan, "The search didn't start. Try again.");
+		await pause(SEARCH_SECONDS * 1000);
+		const devices = await BleManager.getDiscoveredPeripherals();
+		return devices
+			.sort((a, b) => b.rssi - a.rssi)
+			.map(({ id, name, advertising }) => ({ id, name: name || advertising?.localName }))
+			.filter(({ name }) => name);
+	},
+
+	async print(id, bytes) {
+		await requireRadio();
+		try {
+			const channel = await within(
+				CONNECT_MS,
+				connect(id),
+				"Check that the printer is on and near.",
+			);
+			if (!channel) throw new Error("Awning can't print on this device. Choose another.");
+			await within(PRINT_MS, write(id, channel, bytes), "The printer stopped answering.");
+		} catch (error) {
+			// Otherwise what is still to be sent could come out later, beside its reprint.
+			BleManager.disconnect(id).catch(() => {});
+			throw error;
+		}
+	},
+};
+
+export default bluetoothPrinter;

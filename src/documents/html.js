@@ -1,0 +1,43 @@
+/** A document as a page, for a PDF or the system's print dialog. */
+import escapeHtml from "escape-html";
+import { filled } from "./ledgerText.js";
+
+const LOOKS = ["indented", "centred", "bold", "large", "total"];
+
+const STYLE = `
+@page { margin: 16mm; }
+body { max-width: 150mm; margin: 0 auto; font: 11pt/1.45 -apple-system, Roboto, sans-serif; }
+body.narrow { max-width: 90mm; }
+section { padding: 3mm 0; }
+section + section { border-top: 1px dashed; }
+p { margin: 0.6mm 0; white-space: pre-line; overflow-wrap: anywhere; break-inside: avoid; }
+p.figure { display: grid; grid-template-columns: 1fr auto; column-gap: 5mm; }
+.value { font-variant-numeric: tabular-nums; }
+small { grid-column: 1 / -1; opacity: 0.75; }
+.indented { padding-left: 5mm; font-size: 10pt; }
+.centred { text-align: center; }
+.bold, .large, .total { font-weight: 700; }
+.bold { break-after: avoid; }
+.total small { font-weight: 400; }
+.large { font-size: 18pt; }`;
+
+function rowHtml({ text, label, value, hint, ...row }) {
+	const looks = LOOKS.filter((look) => row[look]).join(" ");
+	if (text) return `<p dir="auto" class="${looks}">${escapeHtml(text)}</p>`;
+	const cells = [
+		`<span>${escapeHtml(label)}</span>`,
+		`<span class="value">${escapeHtml(value)}</span>`,
+		hint ? `<small>${escapeHtml(hint)}</small>` : "",
+	];
+	return `<p class="figure ${looks}">${cells.join("")}</p>`;
+}
+
+export const htmlOf = ({ title, sections, narrow }) =>
+	[
+		'<!doctype html><html><head><meta charset="utf-8">',
+		'<meta name="viewport" content="width=device-width, initial-scale=1">',
+		`<title>${escapeHtml(title)}</title><style>${STYLE}</style></head>`,
+		narrow ? '<body class="narrow">' : "<body>",
+		...filled(sections).map((rows) => `<section>${rows.map(rowHtml).join("")}</section>`),
+		"</body></html>",
+	].join("\n");

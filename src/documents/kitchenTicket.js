@@ -1,0 +1,37 @@
+/** What the kitchen needs of an order. It has no prices, and no ID that a discount asked for. */
+import { choiceText } from "@awning/core/catalogue/choices.js";
+import { unrefundedQty } from "@awning/core/sales/orders.js";
+import { dotted } from "../../utils/format.js";
+import { centred } from "./ledgerText.js";
+
+const SERVED = { true: "EAT IN", false: "TAKEAWAY" };
+
+function lineRows(line, format) {
+	const under = (text, look) => text && { text, indented: true, ...look };
+	return [
+		{ text: `${unrefundedQty(line)} × ${line.name}`, bold: true },
+		under(choiceText(line, format.number)),
+		under(line.note && `Note: ${line.note}`, { bold: true }),
+		under(dotted([line.deal?.name, line.namedDiscount?.name])),
+		under(line.handedOver && "Already handed over"),
+	];
+}
+
+export function kitchenTicket(order, { format }) {
+	const lines = order.lines.filter((line) => unrefundedQty(line) > 0);
+	const isCancelled = order.voided || lines.length === 0;
+	return {
+		title: `Kitchen ticket ${order.number}`,
+		sections: [
+			[
+				centred(order.number, { large: true }),
+				centred(order.customer, { large: true }),
+				centred(dotted([SERVED[order.eatIn], format.time(order.soldAt)]), { bold: true }),
+			],
+			isCancelled
+				? [centred("CANCELLED. DO NOT MAKE.", { bold: true })]
+				: lines.flatMap((line) => lineRows(line, format)),
+			[order.note && { text: `Note: ${order.note}`, bold: true }, order.namedDiscount?.name],
+		],
+	};
+}

@@ -1,0 +1,63 @@
+/** What is on its way to the receipt printer, and what failed to print. */
+import { deviceLocale } from "../../services/device/locale.js";
+import { asInterrupted, createPrintQueue } from "../../services/printQueue.js";
+import { escPosOf } from "../documents/escPos.js";
+import { kitchenTicket } from "../documents/kitchenTicket.js";
+import { createPaperFormat } from "../documents/printable.js";
+import { receiptDocument } from "../documents/receipt.js";
+import { createAccountStore } from "./accountStore.js";
+import usePrinterStore from "./usePrinterStore.js";
+import { printerService } from "./useSessionStore.js";
+import useSyncStore from "./useSyncStore.js";
+import { toast } from "./useToastStore.js";
+
+const ORDER_DOCUMENTS = { receipt: receiptDocument, ticket: kitchenTicket };
+
+const usePrintStore = createAccountStore("printing", () => ({ jobs: [] }), {
+	partialize: ({ jobs }) => ({ jobs: asInterrupted(jobs) }),
+});
+
+function forPaper(documentOf) {
+	const { records } = useSyncStore.getState();
+	const format = createPaperFormat(records.business, deviceLocale().languageTag);
+	return documentOf({ records, format });
+}
+
+const orderDocument = (kind, order) => forPaper((context) => ORDER_DOCUMENTS[kind](order, context));
+
+function send({ kind, orderId, document }) {
+	const { printer, paper } = usePrinterStore.getState();
+	if (!printer) throw new Error("No printer is chosen.");
+	// The order may have been voided or refunded since its job failed.
+	const order = orderId && useSyncStore.getState().records.get("order", orderId);
+	const bytes = escPosOf(order ? orderDocument(kind, order) : document, paper);
+	return printerService().print(printer.id, bytes);
+}
+
+export const printQueue = createPrintQueue(usePrintStore, {
+	send,
+	onFailure: ({ document }, why) =>
+		toast(`${document.title} didn't print. ${why}`, { tone: "error" }),
+});
+
+/** `documentOf` gets `{ records, format }`. */
+export function printDocument(documentOf) {
+	const document = forPaper(documentOf);
+	return printQueue.add({ id: document.title, document });
+}
+
+/** `kind` is "receipt" or "ticket". */
+export async function printOrder(kind, order) {
+	const document = orderDocument(kind, order);
+	await printQueue.add({ id: `${kind} ${order.id}`, kind, orderId: order.id, document });
+}
+
+/** For an order that this phone has just rung up. It never waits, and never throws. */
+export function printAtSale(order) {
+	const { printer, printsReceipts, printsTickets } = usePrinterStore.getState();
+	if (!printer) return;
+	if (printsTickets && order.status !== "claimed") printOrder("ticket", order);
+	if (printsReceipts && !order.backdated) printOrder("receipt", order);
+}
+
+export default usePrintStore;
