@@ -31,3 +31,9 @@ export const GIVEN_BACK_LOOKS = {
 	refunded: { label: "Refunded", tone: "error", icon: "arrow-undo-outline" },
 	partRefunded: { label: "Part refunded", tone: "warning", icon: "arrow-undo-outline" },
 };
+
+export const DEBT_LOOKS = {
+	unpaid: { label: "Unpaid", tone: "error", icon: "hourglass-outline" },
+	overpaid: { label: "Overpaid", tone: "info", icon: "arrow-up-circle-outline" },
+	writtenOff: { label: "Written off", tone: "neutral", icon: "close-circle-outline" },
+};

@@ -9,6 +9,7 @@ import { useEventPlan } from "../../hooks/events/useEventPlan.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useServices } from "../../hooks/data/useServices.js";
 import { useAction } from "../../hooks/forms/useAction.js";
+import { listLines } from "../../src/documents/receipt.js";
 import { formatDays } from "../../utils/format.js";
 import {
 	Button,
@@ -97,6 +98,19 @@ function SavedPlanNotice({ planner: { plan, history, isForOtherDates, reestimate
 	);
 }
 
+function PreOrderedNotice({ dishes }) {
+	const navigation = useNavigation();
+	if (dishes.length === 0) return null;
+	return (
+		<Notice
+			icon="calendar-outline"
+			title="Pre-orders come on top"
+			message={`What to prepare and buy includes ${listLines(dishes)}.`}
+			action={{ label: "Open pre-orders", onPress: () => navigation.navigate("PreOrders") }}
+		/>
+	);
+}
+
 function PlanHeader({ event, planner, part, onPart }) {
 	const { plan, forecast } = planner;
 	const isAhead = event.startDate >= useToday();
@@ -112,6 +126,7 @@ function PlanHeader({ event, planner, part, onPart }) {
 			<ClashNotices event={event} />
 			<ForecastCard event={event} planner={planner} />
 			<SavedPlanNotice planner={planner} />
+			<PreOrderedNotice dishes={plan.preOrdered} />
 			{isAhead ? <BreakEvenAhead event={event} forecast={forecast} /> : null}
 			<Segments label="Part of the plan" options={options} value={part} onChange={onPart} />
 			{part !== "products" && forecast.progress ? (
@@ -166,7 +181,7 @@ export default function PlanTab({ event, planEdits }) {
 	const canReset = !ItemRow && plan.products.some(({ isSet }) => isSet);
 	const footer = (
 		<Row gap="sm">
-			{plan.products.some(({ left }) => isPositive(left)) ? (
+			{plan.preOrdered.length > 0 || plan.products.some(({ left }) => isPositive(left)) ? (
 				<Button grow variant="secondary" icon="share-outline" label="Share list" onPress={share} />
 			) : null}
 			{isSaved && !planner.isForOtherDates ? (

@@ -4,6 +4,7 @@ import { isPositive } from "@awning/core/base/decimal.js";
 import { weekdayOf } from "@awning/core/events/events.js";
 import { BASIS_DAYS } from "@awning/core/events/forecast.js";
 import { shoppingText } from "@awning/core/stock/shopping.js";
+import { lineName } from "../../src/documents/receipt.js";
 import { formatDay, formatDays, plural } from "../../utils/format.js";
 
 const WEEKDAYS = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
@@ -53,7 +54,7 @@ export function describeReason({ cause, percent }, event, place) {
 }
 
 /** A plan as a message: what to bring, what to prepare and what to buy. */
-export function planText({ products, batches, shopping }, { title, format }) {
+export function planText({ products, preOrdered, batches, shopping }, { title, format }) {
 	const section = (heading, lines) =>
 		lines.length > 0 ? [[heading, ...lines.map((line) => `• ${line}`)].join("\n")] : [];
 	const toSell = products
@@ -65,6 +66,12 @@ export function planText({ products, batches, shopping }, { title, format }) {
 			({ item, count, makes }) =>
 				`${item.name}: ${plural(count, "batch", "batches")} (${format.qty(makes, item.unit)})`,
 		);
-	const head = [title, ...section("To sell", toSell), ...section("To prepare", toPrepare)];
+	const promised = preOrdered.map((dish) => `${lineName(dish)}: ${format.number(dish.qty)}`);
+	const head = [
+		title,
+		...section("To sell", toSell),
+		...section("Pre-ordered", promised),
+		...section("To prepare", toPrepare),
+	];
 	return shoppingText(shopping, { title: head.join("\n\n"), format });
 }

@@ -1,6 +1,7 @@
 /** The way to everything that has no tab of its own. */
 import { can, isOwner } from "@awning/core/team/rights.js";
 import { useMember } from "../../hooks/account/useBusiness.js";
+import { useLaterLists } from "../../hooks/sales/useLaterLists.js";
 import { Columns, ListRow, Notice, RowSection, Screen } from "../ui/index.js";
 
 const link = (route, title, subtitle, icon, right) => ({ route, title, subtitle, icon, right });
@@ -10,6 +11,8 @@ const WORKING_RIGHTS = ["sales", "inventory", "expenses"];
 const SECTIONS = {
 	Money: [
 		link("Orders", "Orders", "Receipts, refunds and corrections", "receipt-outline", "sales"),
+		link("Owed", "Owed", "Who has yet to pay, and how much", "hourglass-outline", "sales"),
+		link("PreOrders", "Pre-orders", "Pickups to come, and deposits", "calendar-outline", "sales"),
 		link("CashUp", "Cash-up", "Float, cash count and the day's report", "cash-outline", "sales"),
 		link("Expenses", "Expenses", "Fees, gas, transport and the rest", "wallet-outline", "expenses"),
 		link("Insights", "Insights", "Profit, margins and what sells", "stats-chart-outline", "owner"),
@@ -39,8 +42,10 @@ const SECTIONS = {
 
 export default function MoreScreen({ navigation }) {
 	const member = useMember();
-	const isShown = ({ right, isForStaff }) =>
-		isForStaff ? !isOwner(member) : !right || can(member, right);
+	const { hasOwed, hasPreOrders } = useLaterLists();
+	const unused = { Owed: !hasOwed, PreOrders: !hasPreOrders };
+	const isShown = ({ route, right, isForStaff }) =>
+		!unused[route] && (isForStaff ? !isOwner(member) : !right || can(member, right));
 	const section = (heading) =>
 		SECTIONS[heading].some(isShown) ? (
 			<RowSection title={heading}>

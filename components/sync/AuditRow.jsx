@@ -1,4 +1,4 @@
-/** One entry of the audit log: what was done, by whom and when. One about an order opens it. */
+/** One entry of the audit log: what was done, by whom and when. It opens its order or pre-order. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { businessDay } from "@awning/core/base/days.js";
@@ -26,13 +26,15 @@ function AuditRow({ entry: { action, details, memberId, locationId, orderId, at,
 	];
 	const forDay = details.day && details.day !== day && `For ${formatDay(details.day)}`;
 	const caption = dotted([...lines, forDay, details.note]);
+	const { preOrderId } = details;
+	const route = (orderId && ["Order", { orderId }]) ?? (preOrderId && ["PreOrder", { preOrderId }]);
 	return (
 		<ListRow
 			{...look}
-			title={dotted([title, details.number])}
+			title={dotted([title, details.number, details.customer])}
 			subtitle={dotted(whoAndWhen)}
 			trailing={format.money(details.amount, details.currency)}
-			onPress={orderId ? () => navigation.navigate("Order", { orderId }) : undefined}
+			onPress={route && (() => navigation.navigate(...route))}
 		>
 			{caption ? <Text variant="caption">{caption}</Text> : null}
 		</ListRow>

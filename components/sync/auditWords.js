@@ -35,6 +35,21 @@ export const AUDIT_WORDS = {
 			`From ${methodsIn(details.before, details, format)} to ${methodsIn(details.after, details, format)}`,
 		],
 	}),
+	undoPayment: () => ({ ...DELETED, title: "Payment undone" }),
+	undoDeposit: () => ({ ...DELETED, title: "Deposit undone" }),
+	payBack: () => ({ icon: "arrow-undo-outline", tone: "error", title: "Money returned" }),
+	writeOff: () => ({ icon: "close-circle-outline", tone: "error", title: "Write-off" }),
+	undoWriteOff: () => ({ ...UNDONE, title: "Write-off undone" }),
+	cancelPreOrder: ({ returned, kept, currency }, { money }) => ({
+		icon: "ban-outline",
+		tone: "error",
+		title: "Pre-order cancelled",
+		lines: [
+			returned !== "0" && `${money(returned, currency)} returned`,
+			kept !== "0" && `${money(kept, currency)} kept`,
+		],
+	}),
+	reopenPreOrder: () => ({ ...UNDONE, title: "Cancellation undone" }),
 	expenseCorrected: (details, format) => ({
 		...CHANGED,
 		title: "Expense corrected",

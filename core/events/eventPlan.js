@@ -11,6 +11,7 @@ import {
 	subtract,
 } from "../base/decimal.js";
 import { sumFigures } from "../records/tally.js";
+import { demandOf, openPreOrders } from "../sales/preOrders.js";
 import { onHand } from "../stock/stock.js";
 import { expectedProducts } from "./expectedProducts.js";
 import { forecastInUse, whyForecastsDiffer } from "./forecastChoice.js";
@@ -22,15 +23,18 @@ const tidy = (qty) => round(qty, 6);
 
 /**
  * What a plan starts from: the event's outlook, its `expected` products, the `reason` why the
- * estimate and the suggestion differ, if they do, and which of them to `planBy`.
+ * estimate and the suggestion differ, if they do, which of them to `planBy`, and what is `preOrdered`.
  */
 export function forecastEvent(records, event, dayTotals, today) {
 	const outlook = outlookOf(records, event, dayTotals, today);
 	const expected = expectedProducts(records, event, outlook);
 	const reason = whyForecastsDiffer(expected, outlook);
+	const { locationId, startDate, endDate: to } = event;
+	const from = startDate > today ? startDate : today;
 	return {
 		...outlook,
 		expected,
+		preOrdered: demandOf(records, openPreOrders(records.all("preOrder"), { locationId, from, to })),
 		reason,
 		planBy: forecastInUse(reason, pickedForecast(records, event)),
 	};
@@ -48,13 +52,14 @@ function parentsFirst(records, itemIds) {
 	return [...done].reverse();
 }
 
-/** The stock that selling what is `left` of planned products takes, as `{ [itemId]: qty }`. */
-export const stockToSell = (products) =>
-	sumFigures(
-		products.flatMap(({ uses, left }) =>
+/** The stock for what is `left` of planned products and a forecast's pre-orders, by item. */
+export const stockToSell = (products, { preOrdered }) =>
+	sumFigures([
+		preOrdered.uses,
+		...products.flatMap(({ uses, left }) =>
 			Object.entries(uses).map(([itemId, qty]) => ({ [itemId]: multiply(qty, left) })),
 		),
-	);
+	]);
 
 /**
  * The `batches` and `materials` for the `wanted` stock, as `{ item, need, stock, short }`. A batch
@@ -129,7 +134,7 @@ export const isForOtherDates = (saved, event) =>
 
 export function planEvent(records, event, forecast, choices) {
 	const products = planProducts(forecast, choices);
-	return { products, ...planStock(records, event, stockToSell(products)) };
+	return { products, ...planStock(records, event, stockToSell(products, forecast)) };
 }
 
 const byProduct = (rows) => Object.fromEntries(rows.map(({ productId, qty }) => [productId, qty]));

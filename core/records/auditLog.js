@@ -5,6 +5,7 @@ export const AUDIT_TOPICS = {
 	refund: "Refunds",
 	discount: "Discounts",
 	correction: "Corrections",
+	debt: "Debts and pre-orders",
 	cash: "Cash edits",
 };
 
@@ -15,6 +16,13 @@ const TOPIC_OF = {
 	undoRefund: "refund",
 	discount: "discount",
 	method: "correction",
+	undoPayment: "correction",
+	undoDeposit: "correction",
+	payBack: "refund",
+	writeOff: "debt",
+	undoWriteOff: "debt",
+	cancelPreOrder: "debt",
+	reopenPreOrder: "debt",
 	expenseCorrected: "correction",
 	expenseDeleted: "correction",
 	cashCorrected: "cash",

@@ -29,6 +29,7 @@ export const KINDS = {
 	purchase: { noun: "purchase", localDays: MONTH_DAYS },
 	production: { noun: "production run", localDays: MONTH_DAYS },
 	sellOut: { noun: "sell-out", localDays: MONTH_DAYS },
+	preOrder: { noun: "pre-order", localDays: MONTH_DAYS },
 	heldVerdict: { noun: "decision", localDays: MONTH_DAYS },
 	auditEntry: { noun: "logged change", localDays: RECENT_DAYS },
 	stockCount: { noun: "stock count", localDays: RECENT_DAYS },
@@ -42,8 +43,13 @@ export const isHistory = (kind) => Boolean(KINDS[kind]?.localDays);
 /** The first day of a history kind that a phone keeps. */
 export const localStart = (kind, today) => lastDays(KINDS[kind].localDays, today).from;
 
-/** The day by which a phone keeps a record: an order stays while money moved on it lately. */
-export const keptDayOf = (record) => record.lastDay ?? record.day;
+/** The last day on which money moved on an order or a pre-order, or any other record's own. */
+export const lastDayOf = (record) => record.lastDay ?? record.day;
+
+const isStillOpen = ({ balance = "0", status }) => balance !== "0" || status === "open";
+
+/** The day by which a record ages out. An open debt or pre-order never does. */
+export const keptDayOf = (record) => (isStillOpen(record) ? "9999-12-31" : lastDayOf(record));
 
 export const levelId = (itemId, locationId) => `${itemId}:${locationId}`;
 export const totalId = (locationId, day) => `${locationId}:${day}`;

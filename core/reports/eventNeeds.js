@@ -86,12 +86,12 @@ export function nextEvents(records, today) {
 	);
 }
 
-/** The `nextEvents` that have sales to go by or a saved plan, as `{ event, items }`. */
+/** The `nextEvents` that have sales to go by, a saved plan or pre-orders, as `{ event, items }`. */
 export const eventNeeds = (records, today, dayTotals = records.all("dayTotal")) =>
 	nextEvents(records, today).flatMap((event) => {
 		const saved = records.get("eventPlan", event.id);
 		const forecast = forecastEvent(records, event, dayTotals, today);
-		if (!forecast.estimate.basis && !saved) return [];
-		const wanted = stockToSell(productsToCover(event, forecast, saved));
+		if (!forecast.estimate.basis && !saved && forecast.preOrdered.dishes.length === 0) return [];
+		const wanted = stockToSell(productsToCover(event, forecast, saved), forecast);
 		return { event, items: itemsFor(records, event, wanted, usualTake(records, event, today)) };
 	});

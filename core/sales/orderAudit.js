@@ -2,6 +2,7 @@
 import { isZero, sum } from "../base/decimal.js";
 import { audit } from "../records/auditLog.js";
 import { ownDiscountOn } from "./orders.js";
+import { moneyOf } from "./payments.js";
 
 /** By the type of an entry in an order's log. Other types aren't audited. */
 const DETAILS = {
@@ -10,6 +11,10 @@ const DETAILS = {
 	refund: ({ amount, reason }) => ({ amount, note: reason }),
 	undoRefund: ({ undoes }, { log }) => ({ amount: log.find(({ id }) => id === undoes).amount }),
 	method: ({ before, after }, { total }) => ({ amount: total, before, after }),
+	undoPayment: ({ payment }) => ({ amount: moneyOf(payment) }),
+	payBack: ({ payments }) => ({ amount: sum(payments.map(moneyOf)) }),
+	writeOff: ({ amount }, { customer }) => ({ amount, customer }),
+	undoWriteOff: ({ amount }, { customer }) => ({ amount, customer }),
 };
 
 const about = ({ id, locationId, number, currency }) => ({
@@ -40,7 +45,12 @@ export function auditOrderChange(draft, before, context) {
 }
 
 /** Deals are left out, as the owner set them and no seller chooses one. */
+export const sellersDiscountOn = ({ orderDiscount, lines }) =>
+	sum([orderDiscount, ...lines.map(ownDiscountOn)]);
+
+/** A pre-order's discount was logged as it was agreed, under whoever gave it. */
 export function auditDiscounts(draft, order, context) {
-	const amount = sum([order.orderDiscount, ...order.lines.map(ownDiscountOn)]);
-	if (!isZero(amount)) audit(draft, { action: "discount", ...about(order), amount }, context);
+	const amount = sellersDiscountOn(order);
+	if (order.preOrderId || isZero(amount)) return;
+	audit(draft, { action: "discount", ...about(order), amount }, context);
 }

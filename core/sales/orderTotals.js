@@ -1,5 +1,5 @@
 /** What orders add to a location's day: the owner's day total, and the till's total for cash-up. */
-import { negate, sum } from "../base/decimal.js";
+import { isNegative, negate, sum } from "../base/decimal.js";
 import { gramsOf } from "../catalogue/units.js";
 import { Draft } from "../records/draft.js";
 import { Records } from "../records/records.js";
@@ -11,12 +11,12 @@ import { methodKey, moneyOf, paymentsOf, returnedBy } from "./payments.js";
 import { partsOfRefund } from "./refunds.js";
 import { salesOf, taxKey } from "./tax.js";
 
-function tallyBoth(draft, place, figures, sign = 1) {
+export function tallyBoth(draft, place, figures, sign = 1) {
 	draft.tally("dayTotal", place, figures, sign);
 	draft.tally("tillTotal", place, figures, sign);
 }
 
-const placeOn = ({ locationId }, day) => ({ locationId, day });
+export const placeOn = ({ locationId }, day) => ({ locationId, day });
 
 /** Adds sold lines to a day's sales, cost and products, or takes them away when `sign` is -1. */
 export function tallyLines(draft, place, lines, sign = 1) {
@@ -72,16 +72,25 @@ export function tallyDeposit(draft, place, payment, sign = 1) {
 	tallyExtras(draft, place, { ...payment, sellerId: payment.memberId }, sign);
 }
 
+function tallyReturned(draft, place, method, amount, sign) {
+	const key = methodKey(method);
+	draft.tally("dayTotal", place, { methods: { [key]: { sales: amount } } }, -sign);
+	draft.tally("tillTotal", place, { methods: { [key]: { refunds: amount } } }, sign);
+}
+
 /** Money counts on the day that it arrives. A deposit was counted before, and is now used up. */
 function tallyPayments(draft, order, sign) {
 	for (const payment of paymentsInForce(order).filter(({ deposit }) => !deposit)) {
 		const place = placeOn(order, payment.day ?? order.day);
 		const methods = { [methodKey(payment)]: { orders: 1, sales: payment.amount } };
-		tallyBoth(draft, place, { methods }, sign);
+		if (isNegative(payment.amount))
+			tallyReturned(draft, place, payment, negate(payment.amount), sign);
+		else tallyBoth(draft, place, { methods }, sign);
 		tallyExtras(draft, place, { ...payment, sellerId: payment.memberId ?? order.staffId }, sign);
 	}
+	const at = entriesInForce(order, "void")[0]?.at;
 	for (const { kind, name, amount } of paymentsOf(order).filter(({ deposit }) => deposit)) {
-		if (order.voided) tallyDeposit(draft, order, { kind, name, amount: negate(amount) }, sign);
+		if (order.voided) tallyDeposit(draft, order, { kind, name, amount: negate(amount), at }, sign);
 		else tallyBoth(draft, order, { deposits: amount }, -sign);
 	}
 }
@@ -116,9 +125,7 @@ function tallyRefund(draft, order, refund, sign) {
 	draft.tally("dayTotal", place, by, -sign);
 	tallyBoth(draft, place, { refunds: sales }, sign);
 	for (const payment of returnedBy(refund)) {
-		const key = methodKey(payment);
-		draft.tally("dayTotal", place, { methods: { [key]: { sales: payment.amount } } }, -sign);
-		draft.tally("tillTotal", place, { methods: { [key]: { refunds: payment.amount } } }, sign);
+		tallyReturned(draft, place, payment, payment.amount, sign);
 		tallyExtras(draft, place, { ...payment, at: refund.at }, -sign);
 	}
 	if (refund.made) tallyWaste(draft, place, parts, sign);
@@ -133,17 +140,22 @@ export function tallyOrderHistory(draft, order, sign = 1) {
 	for (const entry of entriesInForce(order, "refund")) tallyRefund(draft, order, entry, sign);
 }
 
-/** Stores an order with `changes` to its money, and corrects the totals of only the days that differ. */
-export function reviseOrder(draft, order, changes) {
-	const revised = { ...order, ...changes };
+/** Corrects the totals of only the days on which a record's `tally` differs from what it `was`. */
+export function tallyDifference(draft, tally, was, record) {
 	const difference = new Draft(new Records());
-	tallyOrderHistory(difference, order, -1);
-	tallyOrderHistory(difference, revised);
+	tally(difference, was, -1);
+	tally(difference, record);
 	for (const [kind, totals] of Object.entries(difference.changes())) {
 		for (const { figures, ...place } of totals.values()) {
 			if (Object.keys(figures).length > 0) draft.tally(kind, place, figures);
 		}
 	}
+}
+
+/** Stores an order with `changes` to its money, and corrects the totals. */
+export function reviseOrder(draft, order, changes) {
+	const revised = { ...order, ...changes };
+	tallyDifference(draft, tallyOrderHistory, order, revised);
 	updateEarlierCounts(draft, revised, order);
 	draft.put("order", { ...revised, ...standingOf(revised) });
 }

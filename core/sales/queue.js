@@ -1,5 +1,6 @@
 /** The kitchen's view of orders: which are waiting, for how long, and what is left to make. */
 import { MINUTE, dayBegins } from "../base/days.js";
+import { localStart } from "../records/kinds.js";
 import { ORDER_STATUSES, unrefundedQty } from "./orders.js";
 
 const LATE_MINUTES = 10;
@@ -24,9 +25,11 @@ export function queueAt(records, locationId, today) {
 	const dayBegan = dayBegins(today, records.business);
 	// A sale that was backdated to an earlier day was never in the queue.
 	const wasClaimedToday = (order) => order.statusAt >= dayBegan && order.day >= order.rungDay;
+	// An unpaid order stays on the phone, but nobody is still waiting for it.
+	const oldest = localStart("order", today);
 	return records
 		.all("order")
-		.filter((order) => order.locationId === locationId && !order.voided)
+		.filter((order) => order.locationId === locationId && !order.voided && order.day >= oldest)
 		.filter((order) => (isOpen(order) || wasClaimedToday(order)) && order.lines.some(isOwed))
 		.sort((a, b) => a.soldAt - b.soldAt || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
 }
@@ -50,15 +53,14 @@ export const lastMovedAt = (queue) =>
 		0,
 	);
 
-/** `{ key, name, variantName, qty }` for each dish that is queued or being prepared, most first. */
-export function leftToMake(queue) {
+/** `{ key, name, variantName, qty }` for each dish that is queued, preparing or pre-ordered, most first. */
+export function leftToMake(queue, preOrders = []) {
 	const dishes = new Map();
-	for (const { lines } of queue.filter(isUnmade)) {
-		for (const line of lines.filter(isOwed)) {
-			const key = `${line.productId}:${line.variantId}`;
-			const qty = unrefundedQty(line) + (dishes.get(key)?.qty ?? 0);
-			dishes.set(key, { key, name: line.name, variantName: line.variantName, qty });
-		}
+	const preOrdered = preOrders.flatMap(({ agreed }) => agreed.lines);
+	for (const line of [...queue.filter(isUnmade).flatMap(linesOwed), ...preOrdered]) {
+		const key = `${line.productId}:${line.variantId}`;
+		const qty = line.qty + (dishes.get(key)?.qty ?? 0);
+		dishes.set(key, { key, name: line.name, variantName: line.variantName, qty });
 	}
 	return [...dishes.values()].sort((a, b) => b.qty - a.qty);
 }

@@ -68,10 +68,7 @@ export const saleSchema = z.object({
 	eatIn: z.boolean().nullable().default(null),
 	charged: chargedSchema.nullable().default(null),
 	payMethod: field.oneOf(PAY_METHODS),
-	payments: field
-		.listOf(paymentSchema.extend({ deposit: flag }), LIMITS.payments)
-		.nullable()
-		.default(null),
+	payments: field.listOf(paymentSchema, LIMITS.payments).nullable().default(null),
 	payLater: flag,
 	tendered: field.amount.nullable().default(null),
 	proofPhotoId: field.id.nullable().default(null),
@@ -80,5 +77,4 @@ export const saleSchema = z.object({
 	backdatedTo: field.moment.nullable().default(null),
 	handedOver: flag,
 	sellerId: field.id.nullable().default(null),
-	preOrderId: field.id.nullable().default(null),
 });

@@ -48,11 +48,11 @@ export const startPaying = (till) => ({
 
 /** Keeps the sale's figures, as a backdated order may be too old for the phone to hold. */
 export function finishPaying(till, order) {
-	const { id, number, total, change, payMethod, payments, currency, rungDay } = order;
+	const { id, number, total, balance, change, payMethod, payments, currency, rungDay } = order;
 	return {
 		...till,
 		paying: without(till.paying, id),
-		lastSale: { id, number, total, change, payMethod, payments, currency, rungDay },
+		lastSale: { id, number, total, balance, change, payMethod, payments, currency, rungDay },
 	};
 }
 

@@ -18,6 +18,8 @@ import { keepRecipeHistory } from "../catalogue/recipeHistory.js";
 import { reworkingCosts } from "../stock/costRework.js";
 import cash from "../sales/commands/cash.js";
 import checkoutSettings from "../sales/commands/checkoutSettings.js";
+import debts from "../sales/commands/debts.js";
+import preOrders from "../sales/commands/preOrders.js";
 import events from "../events/commands/events.js";
 import eventPlans from "../events/commands/plans.js";
 import prepaid from "../expenses/commands/prepaid.js";
@@ -35,7 +37,8 @@ import supply from "../stock/commands/supply.js";
 
 /**
  * Each type has a `label`, a `schema`, the `right` and plan `feature` that it needs, and `apply`.
- * It acts at its payload's `locationId`, unless `locations` says otherwise.
+ * It acts at its payload's `locationId`, unless `locations` says otherwise. One that `takesNumber` is
+ * given the phone's next order number.
  *
  * One that records money or stock has `held(payload, draft)`. If it isn't allowed, it then waits for
  * the owner, and reads as that returns: any of `name`, `number`, `total` (negative for money that
@@ -50,6 +53,8 @@ import supply from "../stock/commands/supply.js";
 export const COMMANDS = {
 	...sell,
 	...orderChanges,
+	...debts,
+	...preOrders,
 	...queue,
 	...checkoutSettings,
 	...items,

@@ -4,7 +4,7 @@ import { EXPENSE_CATEGORIES } from "../expenses/expenses.js";
 import * as field from "../base/fields.js";
 import { fold, searchWords } from "../base/fold.js";
 import { AUDIT_TOPICS } from "../records/auditLog.js";
-import { keptDayOf } from "../records/kinds.js";
+import { lastDayOf } from "../records/kinds.js";
 import { paymentsOf } from "../sales/payments.js";
 import { PAY_METHODS } from "../sales/pricing.js";
 import { MOVEMENT_TYPES } from "../stock/stock.js";
@@ -43,7 +43,7 @@ export const searchTextOf = (order) =>
 export function matchesFilter(record, filter) {
 	const { from, withLater, to, payMethod, itemId, search } = filter;
 	return (
-		(!from || (withLater ? keptDayOf(record) : record.day) >= from) &&
+		(!from || (withLater ? lastDayOf(record) : record.day) >= from) &&
 		(!to || record.day <= to) &&
 		EXACT_FILTERS.every((key) => !filter[key] || record[key] === filter[key]) &&
 		(!payMethod || paymentsOf(record).some(({ kind }) => kind === payMethod)) &&

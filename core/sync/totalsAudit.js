@@ -4,6 +4,7 @@ import { tallyImportedDay } from "../importing/sales.js";
 import { Draft } from "../records/draft.js";
 import { Records } from "../records/records.js";
 import { tallyOrderHistory } from "../sales/orderTotals.js";
+import { tallyPreOrder } from "../sales/preOrders.js";
 import { tallySupply } from "../stock/commands/supply.js";
 import { tallyEntry } from "../stock/ledger.js";
 
@@ -18,6 +19,7 @@ const takeAway = (kind) => (draft, total) => draft.tally(kind, total, total.figu
  */
 const TALLIES = {
 	order: tallyOrderHistory,
+	preOrder: tallyPreOrder,
 	stockEntry: tallyEntry,
 	purchase: unlessUndone("purchase"),
 	production: unlessUndone("production"),

@@ -2,7 +2,7 @@
 import { businessDay } from "../base/days.js";
 import { TERMS } from "../events/marketCosts.js";
 import { historyStart } from "../team/plans.js";
-import { isHistory } from "../records/kinds.js";
+import { isHistory, keptDayOf } from "../records/kinds.js";
 import { can, dutiesFrom, hasBegun, isOwner } from "../team/rights.js";
 import { MOVEMENT_TYPES } from "../stock/stock.js";
 
@@ -50,6 +50,7 @@ const STAFF_VIEW = {
 			lines: order.lines.map((line) => without(line, "cost", "costed", "uses")),
 		}),
 	},
+	preOrder: { rights: ["sales"], ahead: true },
 	paymentQr: { rights: ["sales"] },
 	tillTotal: { rights: ["sales"] },
 	cashEntry: { rights: ["sales"] },
@@ -129,7 +130,7 @@ export function maySeeAt(viewer, kind, locationId) {
 /** The record as this viewer may see it, or null. */
 export function visibleTo(viewer, kind, record) {
 	if (!maySeeKind(viewer, kind)) return null;
-	if (isHistory(kind) && viewer.historyFrom && record.day < viewer.historyFrom) return null;
+	if (isHistory(kind) && viewer.historyFrom && keptDayOf(record) < viewer.historyFrom) return null;
 	if (isOwner(viewer.member)) return record;
 	if (!maySeeAt(viewer, kind, record.locationId)) return null;
 	const { trim } = STAFF_VIEW[kind];

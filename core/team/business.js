@@ -18,6 +18,8 @@ export const settingsSchema = z.object({
 	dayStart: field.timeOfDay,
 	dailyGoal: field.blankable(field.amount),
 	takesTips: z.boolean(),
+	offersPayLater: z.boolean(),
+	takesPreOrders: z.boolean(),
 	cashRounding: field.blankable(field.positiveAmount).unwrap(),
 	asksEatIn: z.boolean(),
 	...receiptSettingsSchema.shape,
@@ -54,6 +56,8 @@ export const newBusinessSchema = settingsSchema
 export const PLAIN_CHECKOUT = {
 	payMethods: [],
 	takesTips: false,
+	offersPayLater: false,
+	takesPreOrders: false,
 	cashRounding: null,
 	taxRates: [],
 	defaultTaxRateId: null,

@@ -4,6 +4,7 @@ import { hire, signUp } from "../harness/actors.js";
 import { TEST_LOGINS } from "./testLogins.js";
 import { CHECKOUT_SETTINGS } from "./checkout.js";
 import { counterCommands } from "./counter.js";
+import { takeOrdersForLater } from "./later.js";
 import { menuCommands } from "./menu.js";
 import { SPECIALS } from "./specials.js";
 import { liveTwoMonths } from "./weekends.js";
@@ -43,4 +44,5 @@ export async function seedDemo(server, timeZone = LOCAL_ZONE) {
 	const home = { locationId: owner.locationId, helper: ben };
 	await liveTwoMonths({ owner, home, away: { locationId, helper: mia }, now });
 	await owner.apply(counterCommands(await owner.records()).map((pair) => owner.command(...pair)));
+	await takeOrdersForLater(owner, now);
 }

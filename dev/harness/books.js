@@ -15,6 +15,11 @@ export function booksOf(stall) {
 		levels,
 		total("stockEntry", ({ locationId, lines }) => ({ [locationId]: lines })),
 	);
+	// From the first sale's day, so that no order has aged out of a history that took longer.
+	const [firstDay = stall.today()] = records
+		.all("order")
+		.map(({ day }) => day)
+		.sort();
 	return {
 		levels,
 		costs: total("item", ({ id, unitCost }) => ({ [id]: unitCost })),
@@ -22,6 +27,6 @@ export function booksOf(stall) {
 		tills: byDay("tillTotal"),
 		stock: byDay("stockTotal"),
 		expected: records.all("stockCount").map(({ lines }) => lines.map((line) => line.expected)),
-		queue: queueAt(records, "main", stall.today()).map((order) => [order.status, linesOwed(order)]),
+		queue: queueAt(records, "main", firstDay).map((order) => [order.status, linesOwed(order)]),
 	};
 }

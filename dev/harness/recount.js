@@ -55,17 +55,37 @@ function* postTakings(id, branches, { orders, sales }) {
 	}
 }
 
-/** `sign` is -1 for money that went back. */
-function* postPayment(id, payment, { staffId }, sign) {
-	const method = [id, "methods", [payment.kind, payment.name].filter(Boolean).join(":")];
+const methodPath = (id, { kind, name }) => [id, "methods", [kind, name].filter(Boolean).join(":")];
+
+function* postExtras(id, payment, sellerId, sign) {
+	const method = methodPath(id, payment);
 	const signed = (amount = 0) => Exact(amount).times(sign);
-	yield [[...method, "orders"], Math.max(sign, 0)];
-	yield [[...method, "sales"], signed(payment.amount)];
-	yield [[id, "staff", staffId, "tips"], signed(payment.tip)];
+	yield [[id, "staff", sellerId, "tips"], signed(payment.tip)];
 	const extras = { tips: payment.tip, rounding: payment.rounding, fees: payment.fee };
 	for (const [key, amount] of Object.entries(extras)) {
 		yield [[id, key], signed(amount)];
 		yield [[...method, key], signed(amount)];
+	}
+}
+
+/** `sign` is -1 for money that a refund gave back. */
+function* postPayment(id, payment, { staffId }, sign) {
+	const amount = Exact(payment.amount).times(sign);
+	yield [[...methodPath(id, payment), "orders"], sign > 0 && amount.gte(0) ? 1 : 0];
+	yield [[...methodPath(id, payment), "sales"], amount];
+	yield* postExtras(id, payment, payment.memberId ?? staffId, sign);
+}
+
+function* postPreOrder({ locationId, deposits, status, closed }) {
+	for (const deposit of deposits) {
+		const id = `${locationId}:${deposit.day}`;
+		yield [[id, "deposits"], deposit.amount];
+		yield [[...methodPath(id, deposit), "deposits"], deposit.amount];
+		yield* postExtras(id, deposit, deposit.memberId, 1);
+		if (status !== "cancelled") continue;
+		const keptOn = `${locationId}:${[deposit.day, closed.day].sort()[1]}`;
+		yield [[keptOn, "deposits"], Exact(deposit.amount).neg()];
+		yield [[keptOn, "depositsKept"], deposit.amount];
 	}
 }
 
@@ -135,13 +155,70 @@ function* postRefunds(order, hourAt) {
 	}
 }
 
+const amountOf = (payments) => payments.reduce((total, { amount }) => total.plus(amount), Exact(0));
+
+/** Money pays off what is owed, then what was written off, and the rest is overpaid. */
+function changesTo({ owed, writtenOff, overpaid }, { type, amount }) {
+	if (type === "writeOff") return { owed: owed.neg(), writtenOff: owed };
+	const money = Exact(amount);
+	const least = (a, b) => (a.lt(b) ? a : b);
+	if (money.lt(0)) {
+		const returned = least(overpaid, money.neg());
+		return { overpaid: returned.neg(), owed: money.neg().minus(returned) };
+	}
+	const settled = least(owed, money);
+	const recovered = least(writtenOff, money.minus(settled));
+	return {
+		owed: settled.neg(),
+		writtenOff: recovered.neg(),
+		overpaid: money.minus(settled).minus(recovered),
+	};
+}
+
+function* postBalance(order, payments) {
+	const undone = order.log.map(({ undoes }) => undoes);
+	const later = [
+		...payments.filter(({ day }) => day),
+		...refundsOf(order).map((refund) => ({
+			...refund,
+			amount: Exact(refund.amount).minus(amountOf(refund.payments ?? [refund])),
+		})),
+		...order.log.filter(({ type, id }) => type === "writeOff" && !undone.includes(id)),
+	].sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
+	const paidAtFirst = amountOf(payments.filter(({ day }) => !day));
+	const sale = { day: order.day, amount: paidAtFirst.minus(order.voided ? 0 : order.total) };
+	const pots = { owed: Exact(0), writtenOff: Exact(0), overpaid: Exact(0) };
+	for (const event of [sale, ...later]) {
+		for (const [pot, change] of Object.entries(changesTo(pots, event))) {
+			pots[pot] = pots[pot].plus(change);
+			yield [[`${order.locationId}:${event.day}`, pot], change];
+		}
+	}
+}
+
+function* postMoney(order) {
+	const id = `${order.locationId}:${order.day}`;
+	const voidedAt = order.voided && order.log.findLast(({ type }) => type === "void").at;
+	const payments = order.payments ?? [{ kind: order.payMethod, amount: order.total }];
+	const standing = payments.filter(({ at }) => !order.voided || at > voidedAt);
+	for (const payment of payments) {
+		if (payment.deposit) {
+			const used = Exact(payment.amount).neg();
+			yield [[id, "deposits"], used];
+			if (order.voided) yield [[...methodPath(id, payment), "deposits"], used];
+		} else if (standing.includes(payment)) {
+			yield* postPayment(`${order.locationId}:${payment.day ?? order.day}`, payment, order, 1);
+		}
+	}
+	yield* postBalance(order, standing);
+}
+
 function* postOrder(order, hourAt) {
+	yield* postMoney(order);
+	if (order.voided) return;
 	const id = `${order.locationId}:${order.day}`;
 	const branches = { staff: order.staffId, hours: hourAt(order.soldAt) };
 	yield* postTakings(id, branches, { orders: 1, sales: 0 });
-	for (const payment of order.payments ?? [{ kind: order.payMethod, amount: order.total }]) {
-		yield* postPayment(id, payment, order, 1);
-	}
 	for (const line of order.lines) {
 		const sales = Exact(line.paid).minus(line.tax ?? 0);
 		yield* postTakings(id, branches, { orders: 0, sales });
@@ -175,14 +252,15 @@ function* postImports(imports) {
 }
 
 /**
- * The figures that these orders add up to, by day total's id. Hours are those of `timeZone`.
+ * The figures that these orders and `preOrders` add up to, by day total's id. Hours are those of `timeZone`.
  * `imports` are `{ locationId, rows }`, oldest first. A costed product's row has `costOf(qty)`.
  */
-export function recountDays(orders, { timeZone = "UTC" } = {}, imports = []) {
+export function recountDays(orders, { timeZone = "UTC", preOrders = [] } = {}, imports = []) {
 	const clock = new Intl.DateTimeFormat("en-GB", { timeZone, hour: "numeric", hourCycle: "h23" });
 	const hourAt = (at) => Number(clock.format(at));
-	const rungUp = orders.flatMap((order) => (order.voided ? [] : [...postOrder(order, hourAt)]));
-	return nest([...rungUp, ...postImports(imports)]);
+	const rungUp = orders.flatMap((order) => [...postOrder(order, hourAt)]);
+	const deposits = preOrders.flatMap((preOrder) => [...postPreOrder(preOrder)]);
+	return nest([...rungUp, ...deposits, ...postImports(imports)]);
 }
 
 /** Day totals in the shape of `recountDays`, without what sales alone can't account for. */

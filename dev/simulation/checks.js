@@ -33,14 +33,21 @@ function levelByRule(stored, { itemId, locationId }) {
 export async function checkOutcome(server, phones, confirmedSales, mayBeLost) {
 	const mustBeKept = (id) => !mayBeLost.includes(id);
 	const stored = await readStored(server, phones[0].actor.account.businessId);
+	const sales = stored.order.filter(({ preOrderId }) => !preOrderId);
 	assert.deepEqual(
-		idsOf([...stored.order, ...stored.heldSale.filter((held) => !held.change)]).filter(mustBeKept),
+		idsOf([...sales, ...stored.heldSale.filter((held) => !held.change)]).filter(mustBeKept),
 		[...confirmedSales.keys()].filter(mustBeKept).sort(),
 		"each confirmed sale is on the server once",
 	);
-	for (const { id, total } of stored.order) {
+	for (const { id, total } of sales) {
 		assert.equal(total, totalsOf(confirmedSales.get(id)).total, "a sale keeps what it was charged");
 	}
+	const priced = (records) => records.map(({ id, total }) => `${id} ${total}`).sort();
+	assert.deepEqual(
+		priced(stored.order.filter(({ preOrderId }) => preOrderId)),
+		priced(stored.preOrder.filter(({ status }) => status === "started")),
+		"each started pre-order is one sale, at its agreed price",
+	);
 
 	for (const phone of phones) {
 		const truth = await phone.actor.records();
@@ -65,7 +72,10 @@ export async function checkOutcome(server, phones, confirmedSales, mayBeLost) {
 		sumFigures(stored.stockTotal.map(({ id, figures }) => ({ [id]: figures }))),
 		sumFigures(stored.stockEntry.flatMap(inColumns)),
 	);
-	assert.deepEqual(orderFiguresOf(stored.dayTotal), recountDays(stored.order));
+	assert.deepEqual(
+		orderFiguresOf(stored.dayTotal),
+		recountDays(stored.order, { preOrders: stored.preOrder }),
+	);
 	assert.deepEqual(await auditTotals(server.context, phones[0].actor.account), []);
 	checkSetbacks(stored, phones);
 	checkCounts(stored);

@@ -5,7 +5,17 @@ import { isAtSale, moneyOf, paymentsOf } from "@awning/core/sales/payments.js";
 import { commandsOf } from "@awning/core/sync/heldSummaries.js";
 import { commandRows } from "../../server/tests/support/commandRows.js";
 
-const AUDITED = ["void", "undoVoid", "refund", "undoRefund", "method"];
+const AUDITED = [
+	"void",
+	"undoVoid",
+	"refund",
+	"undoRefund",
+	"method",
+	"payBack",
+	"undoPayment",
+	"writeOff",
+	"undoWriteOff",
+];
 
 export async function checkRefusals(server, phones) {
 	const owner = phones[0].actor;

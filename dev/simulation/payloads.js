@@ -6,6 +6,7 @@ import { isAtSale, paymentsOf, sumOf } from "@awning/core/sales/payments.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { OFF_MENU, optionsOf, saleLine } from "@awning/core/catalogue/products.js";
 import { checkoutSettingMakers, randomlyPaid, TAX_RATE_IDS } from "./checkoutPayloads.js";
+import { laterMakers } from "./laterPayloads.js";
 
 /** Returns a function for each type. With nothing to pick from, a payload names what isn't there. */
 export function payloadMakers(records, { random, now, newId }) {
@@ -77,6 +78,7 @@ export function payloadMakers(records, { random, now, newId }) {
 			eatIn,
 			charged,
 			...randomlyPaid(charged.total, records.business, { pick, chance }),
+			...(chance(0.1) && { payLater: true, payments: [], customer: pick(["Jo", "Sam"]) }),
 		};
 	}
 
@@ -101,6 +103,7 @@ export function payloadMakers(records, { random, now, newId }) {
 		}),
 		"order.method": paymentCorrection,
 		...checkoutSettingMakers({ pick, chance }),
+		...laterMakers(records, { pick, chance, between, now, sale }),
 		"order.proof": () => ({ orderId: order.id, proofPhotoId: newId() }),
 		"order.void": givenBack,
 		"order.refund": () => ({ ...givenBack(), method: payMethod, lines: [{ index: 0, qty: 1 }] }),

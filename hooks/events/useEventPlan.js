@@ -35,7 +35,7 @@ const isShort = ({ short }) => short !== "0";
 
 /** `edits` are the unsaved choices, or null. The screen holds them, so they outlast a change of tab. */
 export function useEventPlan(event, { edits, setEdits }) {
-	const menu = useRecords("product", "recipe", "item", "event");
+	const menu = useRecords("product", "recipe", "item", "event", "preOrder");
 	const stock = useRecords("recipe", "item", "level");
 	const today = useToday();
 	const saved = useRecord("eventPlan", event.id);
@@ -48,7 +48,7 @@ export function useEventPlan(event, { edits, setEdits }) {
 	}, [menu, event, history.records, today]);
 	const products = useMemo(() => planProducts(forecast, choices), [forecast, choices]);
 	const supplies = useMemo(() => {
-		const { batches, materials } = planStock(stock, event, stockToSell(products));
+		const { batches, materials } = planStock(stock, event, stockToSell(products, forecast));
 		const named = byNameOf("item", materials, stock);
 		const lacking = named.filter(isShort);
 		const shortfalls = lacking.map(({ item, short }) => ({ itemId: item.id, qty: short }));
@@ -58,7 +58,7 @@ export function useEventPlan(event, { edits, setEdits }) {
 			materials: [...lacking, ...named.filter((row) => !isShort(row))],
 			shopping: shoppingList(stock, shortfalls),
 		};
-	}, [stock, event, products]);
+	}, [stock, event, products, forecast]);
 
 	/** A `qty` of "" gives the product back to the forecast. */
 	const override = useCallback(
@@ -96,7 +96,7 @@ export function useEventPlan(event, { edits, setEdits }) {
 	});
 
 	return {
-		plan: { products, ...supplies },
+		plan: { products, preOrdered: forecast.preOrdered.dishes, ...supplies },
 		forecast,
 		history,
 		choices,

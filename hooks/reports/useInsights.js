@@ -49,6 +49,7 @@ const ADVICE_KINDS = [
 	"level",
 	"event",
 	"eventPlan",
+	"preOrder",
 	"dayTotal",
 	"stockTotal",
 	"costChange",

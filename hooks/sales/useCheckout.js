@@ -26,8 +26,8 @@ export function useCheckout(till, total) {
 
 	const busy = useTillState(till, ({ cart }) => !cart);
 	const canPay = Boolean(payment.paid) && !dateError;
-	const pay = () =>
-		canPay && till.pay({ ...payment.paid, backdatedTo, ...(takesProof && { proofPhotoId }) });
+	const record = (paid) => till.pay({ ...paid, backdatedTo, ...(takesProof && { proofPhotoId }) });
+	const pay = () => canPay && record(payment.paid);
 	const paying = useAfterPhoto(pay, proofPhotoId);
 
 	return {
@@ -41,6 +41,7 @@ export function useCheckout(till, total) {
 			error: dateError,
 		},
 		canPay,
+		record,
 		dirty: Boolean(proofPhotoId || backdate || payment.dirty),
 		pay: takesProof ? paying.run : pay,
 		busy: busy || (takesProof && paying.isWaiting),

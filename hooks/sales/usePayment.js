@@ -9,9 +9,12 @@ import { useFormat } from "../data/useFormat.js";
 
 const UNTYPED = { received: "", reference: "", isPartial: false };
 
-/** All that `readCheckout` gives, with what was `typed` and the ways to change it. */
-export function usePayment(total) {
-	const business = useBusiness();
+/**
+ * All that `readCheckout` gives, with what was `typed` and the ways to change it. An earlier order
+ * may be in another `currency` than the business's.
+ */
+export function usePayment(total, currency) {
+	const business = { ...useBusiness(), ...(currency && { currency }) };
 	const format = useFormat();
 	const [typed, setTyped] = useState({ ...UNTYPED, key: "cash", tip: "", earlier: [] });
 	const type = (changes) => setTyped((before) => ({ ...before, ...changes }));
@@ -25,6 +28,7 @@ export function usePayment(total) {
 	return {
 		...read,
 		paid: tipError ? undefined : read.paid,
+		payments: [...typed.earlier, read.payment],
 		total,
 		typed,
 		type,

@@ -19,6 +19,7 @@ import { plural } from "../../utils/format.js";
 import { showFailure, useAction } from "../forms/useAction.js";
 import { useToday } from "../account/useBusiness.js";
 import { useRecords, useSynced } from "../data/useRecords.js";
+import { useDuePreOrders } from "./usePreOrders.js";
 
 /** Claimed cards leave together once nothing has moved for this long, so none goes mid-tap. */
 const LULL = 10_000;
@@ -46,7 +47,8 @@ export function useQueue(locationId) {
 	const today = useToday();
 	const queue = useMemo(() => queueAt(records, locationId, today), [records, locationId, today]);
 	const columns = useMemo(() => byStage(queue), [queue]);
-	const toMake = useMemo(() => leftToMake(queue), [queue]);
+	const due = useDuePreOrders(locationId);
+	const toMake = useMemo(() => leftToMake(queue, due), [queue, due]);
 	const staleCount = useSynced(() => staleOrders(queue, now()).length);
 
 	const [tidiedAt, setTidiedAt] = useState(now);

@@ -48,7 +48,7 @@ export const TABLES = {
 			text: "name currency plan timeZone dayStart defaultTaxRateId receiptHeader taxNumber receiptFooter",
 			json: "categories earlierDayRules payMethods taxRates",
 			numeric: "dailyGoal cashRounding",
-			boolean: "takesTips asksEatIn",
+			boolean: "takesTips offersPayLater takesPreOrders asksEatIn",
 			time: "createdAt",
 		},
 		{ businessColumn: "id" },
@@ -107,6 +107,13 @@ export const TABLES = {
 		json: "log",
 		time: "at",
 		date: "day",
+	}),
+	preOrder: table("pre_orders", {
+		text: "locationId memberId customer note currency status",
+		json: "agreed deposits closed",
+		numeric: "total",
+		time: "at pickupAt arrangedAt",
+		date: "day lastDay pickupDay",
 	}),
 	heldVerdict: table("held_verdicts", { json: "acceptedIds dismissedIds", date: "day" }),
 	auditEntry: table(

@@ -1,12 +1,12 @@
 /** How the local copy is cut up, so that a sale rewrites little and no stored value is large. */
 import { DAY, MINUTE } from "@awning/core/base/days.js";
-import { isHistory, timeOf } from "@awning/core/records/kinds.js";
+import { isHistory, keptDayOf, timeOf } from "@awning/core/records/kinds.js";
 
 const CATALOGUE_PARTS = 8;
 const BUSY_KINDS = ["order", "stockEntry"];
 const BUSY_SPAN = 15 * MINUTE;
 
-const dayOf = (kind, record) => (isHistory(kind) ? record.day : "");
+const dayOf = (kind, record) => (isHistory(kind) ? keptDayOf(record) : "");
 
 function partOf(kind, record) {
 	if (!isHistory(kind)) return record.id.charCodeAt(0) % CATALOGUE_PARTS;

@@ -1,7 +1,7 @@
 /** One account's data on one phone: takes commands, keeps them safe and syncs when it is asked. */
 import { createStore } from "zustand/vanilla";
 import { businessDay } from "@awning/core/base/days.js";
-import { SELL_COMMAND } from "@awning/core/sales/commands/sell.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { createQueue } from "../queue.js";
@@ -91,7 +91,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		if (records.get("order", id) || outbox.commands().some((command) => command.id === id))
 			return id;
 		const createdAt = clock.stamp();
-		const ticket = type === SELL_COMMAND && ticketAt(records, createdAt);
+		const ticket = COMMANDS[type]?.takesNumber && ticketAt(records, createdAt);
 		const payload = ticket ? { ...details, number: `${account.letter}${ticket.count}` } : details;
 		const text = JSON.stringify({ id, type, createdAt, payload });
 		if (new TextEncoder().encode(text).length > LIMITS.commandBytes) {

@@ -1,5 +1,12 @@
 /** An order's tax and payments in words. `money` prints an amount of its currency. */
-import { isPositive, isZero, negate, subtract, sum } from "@awning/core/base/decimal.js";
+import {
+	isNegative,
+	isPositive,
+	isZero,
+	negate,
+	subtract,
+	sum,
+} from "@awning/core/base/decimal.js";
 import { debtOn } from "@awning/core/sales/balance.js";
 import { entriesInForce, subtotalOf } from "@awning/core/sales/orders.js";
 import {
@@ -66,6 +73,12 @@ export function totalRows(order, money) {
 	].filter(Boolean);
 }
 
+function paymentLabel(payment) {
+	const method = methodInWords(payment);
+	if (payment.deposit) return `Deposit by ${method}`;
+	return isNegative(payment.amount) ? `Returned by ${method}` : `Paid by ${method}`;
+}
+
 export function paymentRows(order, money) {
 	const row = rowUnlessZero(money);
 	const payments = paymentsOf(order);
@@ -76,7 +89,7 @@ export function paymentRows(order, money) {
 	const moneyOut = sum(returned.map(moneyOf));
 	return [
 		...payments.map((payment) => ({
-			label: `${payment.deposit ? "Deposit" : "Paid"} by ${methodInWords(payment)}`,
+			label: paymentLabel(payment),
 			value: money(sum([moneyOf(payment), payment === withChange ? order.change : 0])),
 			hint: payment.reference && `Reference ${payment.reference}`,
 		})),
@@ -85,5 +98,6 @@ export function paymentRows(order, money) {
 		row("Refunded", negate(moneyOut), "error"),
 		!isZero(moneyOut) && { label: "Paid after refunds", value: money(subtract(moneyIn, moneyOut)) },
 		row("Unpaid", debtOn(order), "error"),
+		isNegative(order.balance) && row("Overpaid", negate(order.balance), "info"),
 	].filter(Boolean);
 }

@@ -19,7 +19,8 @@ export const changeTill = (locationId, change, ...details) =>
 function isStored(id) {
 	const { records, pending, setbacks } = useSyncStore.getState();
 	const commands = [...pending, ...setbacks.map(({ command }) => command)];
-	return Boolean(records.get("order", id)) || commands.some((command) => command.id === id);
+	const made = records.get("order", id) ?? records.get("preOrder", id);
+	return Boolean(made) || commands.some((command) => command.id === id);
 }
 
 // This can't wait for the Sell tab to open: by then a sync may have dropped a days-old order.

@@ -37,6 +37,11 @@ export function demoStall() {
 		shifts: [{ memberId: "Ben", date: "2027-01-16" }],
 	});
 	const ids = {
+		preOrder: stall.send("preOrder.take", {
+			...saleOf("main", porkBao(20)),
+			customer: "Priya",
+			pickupAt: Date.parse("2027-01-30T15:00:00Z"),
+		}),
 		order: stall.sell(porkBao(2), { number: "B1", customer: "Noor" }).id,
 		purchase: stall.send("purchase.record", {
 			...here,

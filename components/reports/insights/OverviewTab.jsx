@@ -15,6 +15,7 @@ import ProfitLedger from "../../figures/ProfitLedger.jsx";
 import { Columns } from "../../ui/index.js";
 import Bars from "./Bars.jsx";
 import BesideSales from "./BesideSales.jsx";
+import OpenBalances from "./OpenBalances.jsx";
 import SalesBars from "./SalesBars.jsx";
 import Section from "./Section.jsx";
 import ShareSummary from "./ShareSummary.jsx";
@@ -119,6 +120,7 @@ export default function OverviewTab({ scope }) {
 				) : null}
 			</>
 			<>
+				<OpenBalances locationId={scope.locationId} />
 				<Margins locationId={scope.locationId} />
 				<LowItems locationId={scope.locationId} />
 			</>

@@ -1,5 +1,6 @@
 /** Who rang an order up, and who has changed it since, oldest first. */
-import { methodNames, returnedBy } from "@awning/core/sales/payments.js";
+import { absolute, isNegative } from "@awning/core/base/decimal.js";
+import { methodNames, moneyOf, paymentsOf, returnedBy } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { listPicks } from "../../../src/documents/receipt.js";
@@ -8,6 +9,8 @@ import { ListRow, Pill, RowSection, Text } from "../../ui/index.js";
 
 const whyAndStock = ({ reason, made }) =>
 	`${reason} · ${made ? "Counted as waste" : "Back in stock"}`;
+
+const moneyIn = (order, format) => (amount) => format.money(amount, order.currency);
 
 const UNDONE = { icon: "arrow-redo-outline", tone: "success" };
 
@@ -18,7 +21,7 @@ const WORDS = {
 		if (methodNames(before) !== methodNames(after)) {
 			return { ...look, title: `${methodNames(before)} corrected to ${methodsInWords(after)}` };
 		}
-		const was = moneyByMethod(before, (amount) => format.money(amount, order.currency));
+		const was = moneyByMethod(before, moneyIn(order, format));
 		return { ...look, title: "Payment corrected", details: `It was ${was}.` };
 	},
 	proof: ({ removed }) => ({
@@ -33,7 +36,7 @@ const WORDS = {
 		details: whyAndStock(entry),
 	}),
 	refund(entry, order, format) {
-		const money = (amount) => format.money(amount, order.currency);
+		const money = moneyIn(order, format);
 		const returned = moneyByMethod(returnedBy(entry), money);
 		return {
 			icon: "arrow-undo-outline",
@@ -47,12 +50,48 @@ const WORDS = {
 		const { amount } = order.log.find(({ id }) => id === undoes);
 		return { ...UNDONE, title: `Refund of ${money(amount, order.currency)} undone` };
 	},
+	payment: (payment, order, format) => ({
+		icon: "cash-outline",
+		tone: "success",
+		title: `Paid ${moneyByMethod([payment], moneyIn(order, format))}`,
+	}),
+	payBack: ({ payments }, order, format) => ({
+		icon: "arrow-undo-outline",
+		tone: "error",
+		title: `Returned ${moneyByMethod(payments, moneyIn(order, format))}`,
+	}),
+	undoPayment({ payment }, order, { money }) {
+		const amount = money(absolute(moneyOf(payment)), order.currency);
+		const wasReturned = isNegative(payment.amount);
+		return {
+			...UNDONE,
+			title: wasReturned ? `Return of ${amount} undone` : `Payment of ${amount} undone`,
+		};
+	},
+	writeOff: ({ amount }, order, { money }) => ({
+		icon: "close-circle-outline",
+		tone: "error",
+		title: `${money(amount, order.currency)} written off`,
+	}),
+	undoWriteOff: () => ({ ...UNDONE, title: "Write-off undone" }),
 };
+
+/** The log, with each later payment in its place. One that was undone is kept only by its undoing. */
+function historyOf(order) {
+	const undone = order.log.flatMap(({ payment }) => payment ?? []);
+	const payments = [...paymentsOf(order), ...undone]
+		.filter(({ day, amount }) => day && !isNegative(amount))
+		.map((payment) => ({ ...payment, type: "payment" }));
+	return [...payments, ...order.log].sort((a, b) => a.at - b.at);
+}
 
 export default function ChangeLog({ order }) {
 	const records = useRecords("member");
 	const format = useFormat();
-	const entries = [{ type: "sale", memberId: order.staffId, at: order.createdAt }, ...order.log];
+	const entries = [
+		{ type: "sale", memberId: order.staffId, at: order.createdAt },
+		...historyOf(order),
+	];
 	return (
 		<RowSection title="What happened">
 			{entries.map((entry, index) => {

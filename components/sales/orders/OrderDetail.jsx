@@ -15,6 +15,7 @@ import {
 	SectionLabel,
 	Stack,
 } from "../../ui/index.js";
+import { DebtCorrections, SettleButton } from "../owed/OrderDebt.jsx";
 import ChangeLog from "./ChangeLog.jsx";
 import MethodSheet from "./MethodSheet.jsx";
 import ReceiptSheet from "./ReceiptSheet.jsx";
@@ -84,11 +85,13 @@ export default function OrderDetail({ order }) {
 	return (
 		<Screen spread footer={footer}>
 			{lockedReason ? <Notice message={lockedReason} /> : null}
+			<SettleButton order={order} />
 			<Columns>
 				<Ticket order={order} />
 				<>
 					<Proof order={order} onChange={canChange ? setProof : null} />
 					{canChange ? <Corrections order={order} canVoid={canVoid} onOpen={open} /> : null}
+					<DebtCorrections order={order} />
 					<UndoRows order={order} entries={undoable} onUndo={undo} />
 					<ChangeLog order={order} />
 				</>

@@ -8,6 +8,7 @@ import { useFormat } from "../../../hooks/data/useFormat.js";
 import { dotted } from "../../../utils/format.js";
 import { listLines } from "../../../src/documents/receipt.js";
 import { Icon, ListRow, Pill, Row, Text } from "../../ui/index.js";
+import DebtPill from "../owed/DebtPill.jsx";
 
 function OrderRow({ order }) {
 	const navigation = useNavigation();
@@ -33,6 +34,7 @@ function OrderRow({ order }) {
 				</Text>
 			</Row>
 			{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}
+			<DebtPill order={order} />
 		</ListRow>
 	);
 }

@@ -10,6 +10,7 @@ import { useTheme } from "../../../hooks/theme/useTheme.js";
 import { dotted } from "../../../utils/format.js";
 import { receiptOf } from "../../../src/documents/receipt.js";
 import { LedgerRow, Pill, Row, Stack, Text } from "../../ui/index.js";
+import DebtPill from "../owed/DebtPill.jsx";
 
 const NOTCH = 22;
 
@@ -55,6 +56,8 @@ function Heading({ order }) {
 					<Pill label={ORDER_STATUSES[order.status].name} {...STATUS_LOOKS[order.status]} />
 				) : null}
 				{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}
+				<DebtPill order={order} />
+				{order.preOrderId ? <Pill label="Pre-order" icon="calendar-outline" /> : null}
 				{order.eatIn ? <Pill label="Eat in" icon="restaurant-outline" /> : null}
 				{order.backdated ? <Pill label="Backdated" icon="calendar-outline" /> : null}
 			</Row>

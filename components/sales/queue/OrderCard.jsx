@@ -4,9 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { choiceText } from "@awning/core/catalogue/choices.js";
+import { debtOn } from "@awning/core/sales/balance.js";
 import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
 import { isLate, linesOwed, minutesWaited, stageBefore } from "@awning/core/sales/queue.js";
-import { STATUS_LOOKS } from "../../../constants/orderLooks.js";
+import { DEBT_LOOKS, STATUS_LOOKS } from "../../../constants/orderLooks.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSynced } from "../../../hooks/data/useRecords.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
@@ -46,6 +48,8 @@ function OrderCard({ order, disabled, staysPut, onMove }) {
 	const { name, next } = ORDER_STATUSES[status];
 	const { tone, icon } = STATUS_LOOKS[status];
 	const lines = linesOwed(order);
+	const { money } = useFormat();
+	const unpaid = debtOn(order) !== "0" && `Unpaid ${money(debtOn(order), order.currency)}`;
 	const late = isLate(order, minutes);
 	const back = stageBefore(status);
 	const age = `${late ? "Late · " : ""}${ageText(minutes)}`;
@@ -60,7 +64,7 @@ function OrderCard({ order, disabled, staysPut, onMove }) {
 	}
 
 	const dishes = lines.map((line) => `${line.qty} ${line.name} ${choiceText(line)}`.trim());
-	const spoken = [`Order ${number}`, name, customer, age, ...dishes, note].filter(Boolean);
+	const spoken = [`Order ${number}`, name, customer, unpaid, age, ...dishes, note].filter(Boolean);
 	const backAction = back && { name: "back", label: `Move back to ${ORDER_STATUSES[back].name}` };
 
 	return (
@@ -104,6 +108,7 @@ function OrderCard({ order, disabled, staysPut, onMove }) {
 								</Row>
 							</Row>
 						</View>
+						{unpaid ? <Pill {...DEBT_LOOKS.unpaid} label={unpaid} /> : null}
 						{lines.map((line, index) => (
 							<Dish key={index} qty={line.qty} name={line.name} choices={choiceText(line)} />
 						))}

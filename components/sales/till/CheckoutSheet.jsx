@@ -3,6 +3,7 @@ import { priceCart } from "@awning/core/sales/cart.js";
 import { useCheckout } from "../../../hooks/sales/useCheckout.js";
 import PhotoField from "../../photos/PhotoField.jsx";
 import { Sheet, Stack } from "../../ui/index.js";
+import LaterButtons from "../owed/LaterButtons.jsx";
 import AmountToPay from "../payment/AmountToPay.jsx";
 import PaymentFields from "../payment/PaymentFields.jsx";
 import PaymentOutcome from "../payment/PaymentOutcome.jsx";
@@ -13,7 +14,8 @@ import OrderDiscount from "./OrderDiscount.jsx";
 
 export default function CheckoutSheet({ till, cart, onClose }) {
 	const { total } = priceCart(cart, till.currency);
-	const { payment, proof, backdating, canPay, pay, busy, dirty } = useCheckout(till, total);
+	const checkout = useCheckout(till, total);
+	const { payment, proof, backdating, canPay, pay, busy, dirty } = checkout;
 	// A discount could bring the total under what has been paid already.
 	const isPartPaid = payment.typed.earlier.length > 0;
 
@@ -25,6 +27,7 @@ export default function CheckoutSheet({ till, cart, onClose }) {
 					<CartTaxes till={till} cart={cart} />
 				</AmountToPay>
 				{isPartPaid ? null : <OrderDiscount till={till} cart={cart} />}
+				<LaterButtons till={till} cart={cart} checkout={checkout} />
 				<PaymentFields payment={payment} onRecord={canPay ? pay : null} />
 			</Stack>
 			{proof ? (

@@ -1,4 +1,4 @@
-/** How the stall takes money: its methods, tips and cash rounding. */
+/** How the stall takes money: its methods, tips, paying later, pre-orders and cash rounding. */
 import { useState } from "react";
 import { methodKey, methodName } from "@awning/core/sales/payments.js";
 import { methodsOf, smallestCoins } from "@awning/core/sales/payMethods.js";
@@ -64,6 +64,20 @@ export default function PaymentsScreen() {
 					hint="Record tips and change that is kept, apart from sales"
 					value={business.takesTips}
 					onChange={changeSetting("takesTips")}
+				/>
+				<SwitchRow
+					icon="hourglass-outline"
+					label="Pay later"
+					hint="Sell to a named customer, and keep track of what they owe"
+					value={business.offersPayLater}
+					onChange={changeSetting("offersPayLater")}
+				/>
+				<SwitchRow
+					icon="calendar-outline"
+					label="Pre-orders"
+					hint="Take orders for a later pickup, with or without a deposit"
+					value={business.takesPreOrders}
+					onChange={changeSetting("takesPreOrders")}
 				/>
 			</RowSection>
 			<SelectField

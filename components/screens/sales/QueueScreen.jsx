@@ -1,4 +1,4 @@
-/** Paid orders on their way from Queued to Claimed, live across the location's phones. */
+/** Orders on their way from Queued to Claimed, live across the location's phones. */
 import { StyleSheet, View } from "react-native";
 import { STALE_MINUTES } from "@awning/core/sales/queue.js";
 import { SPACE } from "../../../constants/scales.js";
@@ -8,6 +8,7 @@ import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useQueue } from "../../../hooks/sales/useQueue.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import { plural } from "../../../utils/format.js";
+import DuePreOrders from "../../sales/preOrders/DuePreOrders.jsx";
 import LeftToMake from "../../sales/queue/LeftToMake.jsx";
 import QueueColumns from "../../sales/queue/QueueColumns.jsx";
 import QueueSwitcher from "../../sales/queue/QueueSwitcher.jsx";
@@ -46,6 +47,7 @@ export default function QueueScreen() {
 		<Screen scroll={false} fullWidth gap="sm">
 			<StayAwake />
 			<LeftToMake dishes={toMake} />
+			<DuePreOrders locationId={location.id} />
 			{closedReason || (wide && staleNotice) ? (
 				<View style={styles.gutters}>{staleNotice ?? <ClosedNotice />}</View>
 			) : null}

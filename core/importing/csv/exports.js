@@ -20,6 +20,7 @@ import { menuRows } from "./writeItems.js";
 import { eventRows, optionRows, purchaseRows, QUANTITY_PLACES } from "./writeLists.js";
 import { earliestFirst, moneyMoves, paymentRows } from "./writePayments.js";
 import { orderRows } from "./writeOrders.js";
+import { debtRows, preOrderRows } from "./writeOwed.js";
 
 function* salesRows({ day, locationId, figures }, { records, nameOf, money }) {
 	for (const [productId, sold] of Object.entries(figures.products ?? {})) {
@@ -91,6 +92,9 @@ function* movementRows(entry, { records, nameOf, timeAt }) {
 export const EXPORTS = {
 	sales: { kind: "dayTotal", rowsOf: salesRows },
 	orders: { kind: "order", rowsOf: orderRows },
+	owed: { kind: "order", rowsOf: debtRows },
+	"pre-orders": { kind: "preOrder", rowsOf: preOrderRows },
+	"open-pre-orders": { kind: "preOrder", rowsOf: preOrderRows },
 	expenses: { kind: "expense", rowsOf: expenseRows },
 	purchases: { kind: "purchase", rowsOf: purchaseRows },
 	"cash-ups": { kind: "tillTotal", andKind: "cashEntry", arrange: cashDays, rowsOf: cashUpRows },

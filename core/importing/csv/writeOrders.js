@@ -69,6 +69,8 @@ export function* orderRows(order, { records, nameOf }) {
 			"net without tax": sales,
 			...wholeOrderCells(order, index === 0),
 			reference: listed(payments.map(({ reference }) => reference)),
+			owed: index === 0 ? order.balance : null,
+			"written off": index === 0 ? order.writtenOff : null,
 		};
 	}
 }

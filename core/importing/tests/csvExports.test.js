@@ -6,7 +6,7 @@ import { readImport } from "../csv/readImport.js";
 import { finish } from "../csv/steps.js";
 import { readTable } from "../csv/table.js";
 import { previewItems } from "../preview.js";
-import { createStall, recipeOf } from "../../../dev/harness/stall.js";
+import { createStall, recipeOf, saleOf } from "../../../dev/harness/stall.js";
 
 const stall = createStall();
 stall.addItem("cup", { unitCost: "0.25", stock: 10 });
@@ -57,17 +57,32 @@ const fee = { id: "fee", locationId: "main", amount: 8, category: "stallFee", no
 stall.send("expense.save", { ...fee, day: stall.today() });
 
 const records = stall.records();
+
+const bazaar = createStall();
+const partPaid = saleOf("main", [{ productId: "tea", unitPrice: 3, qty: 2 }], {
+	customer: "=Jo",
+	payments: [{ kind: "cash", amount: 1 }],
+});
+bazaar.send("order.sell", { ...partPaid, number: "A2", payLater: true });
+bazaar.send("preOrder.take", { ...partPaid, pickupAt: Date.parse("2027-01-16T15:00Z") });
+const PRE_ORDER =
+	'2027-01-09,"\'=Jo",2027-01-16,15:00,2 × tea,6,1,Cash,0,0,USD,Open,,Main stall,Ana,';
+
 function textOf(name) {
+	const source = /owed|pre-orders/.test(name) ? bazaar.records() : records;
 	const { kind, andKind } = EXPORTS[name];
-	const list = [kind, andKind].filter(Boolean).flatMap((one) => records.all(one));
-	return finish(writeExport(name, list, records));
+	const list = [kind, andKind].filter(Boolean).flatMap((one) => source.all(one));
+	return finish(writeExport(name, list, source));
 }
 
 const LINES = {
 	sales: ['2027-01-09,"\'=1+1",2,5.4,,0.5,Main stall'],
 	orders: [
-		'2027-01-09,12:00,A1,"\'=1+1",,,3,3,0.9,8.1,2.7,5.4,USD,Cash,Queued,Main stall,Ana,,,2027-01-09 12:00 UTC,2027-01-09,Cash,,,0,5.4,0,0,0,',
+		'2027-01-09,12:00,A1,"\'=1+1",,,3,3,0.9,8.1,2.7,5.4,USD,Cash,Queued,Main stall,Ana,,,2027-01-09 12:00 UTC,2027-01-09,Cash,,,0,5.4,0,0,0,,0,0',
 	],
+	owed: ['"\'=Jo",2027-01-09,A2,2 × tea,6,5,0,USD,Main stall,'],
+	"pre-orders": [PRE_ORDER],
+	"open-pre-orders": [PRE_ORDER],
 	expenses: ['2027-01-09,Stall fee,8,,"\'@gate, paid",Main stall,Ana'],
 	menu: ['"\'=1+1",3,,,,no,,no,no,', '"\'=1+1",4,,Large,,no,,no,no,'],
 	payments: [

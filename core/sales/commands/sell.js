@@ -60,7 +60,7 @@ function soldBy(draft, { sellerId }, member) {
 
 const isHandedOver = (sale) => sale.handedOver || sale.lines.every((line) => line.handedOver);
 
-function requireSoundTotals(sale) {
+export function requireSoundTotals(sale) {
 	if (totalsAddUp(sale)) return;
 	const { charged, currency } = sale;
 	const message = `This sale's totals don't add up. It says that ${charged.total} ${currency} was charged, and its prices come to ${chargeFor(sale).total} ${currency}.`;
@@ -116,7 +116,7 @@ function apply(draft, sale, context) {
 		estCost: sum(lines.map((line) => line.cost)),
 		...settlePayment(sale, totals.total),
 		methodAt: null,
-		preOrderId: sale.preOrderId,
+		preOrderId: sale.preOrderId ?? null,
 		proofPhotoId: sale.proofPhotoId,
 		customer: sale.customer,
 		note: sale.note,
@@ -161,6 +161,7 @@ export default {
 		label: "Sale",
 		right: "sales",
 		backdatingRight: "backdate",
+		takesNumber: true,
 		schema,
 		checkNew,
 		apply,

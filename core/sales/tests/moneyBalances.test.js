@@ -3,13 +3,15 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { CARD, createCheckoutStall } from "../../../dev/harness/checkoutStall.js";
+import { saleOf } from "../../../dev/harness/stall.js";
 import { DAY } from "../../base/days.js";
 import { add, divide, min, subtract, sum } from "../../base/decimal.js";
 import { sumFigures } from "../../records/tally.js";
+import { AUDITED_KINDS, TotalsAudit } from "../../sync/totalsAudit.js";
+import { paymentsInForce } from "../balance.js";
 import { chargeFor } from "../charged.js";
 import { debtClearedBy } from "../moneyReturned.js";
 import { entriesInForce, leftToRefund, undoOf, whyNotVoidable } from "../orders.js";
-import { reviseOrder, tallyDeposit } from "../orderTotals.js";
 import { isAtSale, paymentBy, paymentsOf, returnBy, returnedBy, sumOf } from "../payments.js";
 import { CASH } from "../payMethods.js";
 import { refundAmount } from "../refunds.js";
@@ -49,35 +51,36 @@ function openCounter() {
 		sum(payments.flatMap(({ amount, tip = 0, rounding = 0 }) => [amount, tip, rounding]));
 	const receive = (payments) => (held = add(held, worth(payments)));
 	const handBack = (payments) => (held = subtract(held, worth(payments)));
-	const stamp = () => ({
-		id: `later${stall.wait(1000)}`,
-		day: stall.today(),
-		at: stall.now(),
-		memberId: "owner",
-	});
-	const revise = (order, changes) => stall.change((draft) => reviseOrder(draft, order, changes));
+	const pay = (by, amount = by.amount) => paymentBy(by.method, { ...by, amount }, business);
 
-	function sell({ lines, discount: off, parts, deposit, payLater }) {
+	/** Returns its `id` and the deposit that is still `held`, if it goes on to be started. */
+	function preOrder(sale, { deposit, ending, isStartedAnyway }) {
+		const payments = [pay(deposit)];
+		const id = stall.send("preOrder.take", { ...sale, pickupAt: stall.now() + DAY, payments });
+		receive(payments);
+		stall.wait(DAY);
+		if (ending === "start") return { id, held: deposit.amount };
+		const returned = ending === "return" ? [returnBy(CASH, deposit.amount, business)] : [];
+		stall.send("preOrder.cancel", { id, payments: returned });
+		handBack(returned);
+		return isStartedAnyway && { id, held: subtract(deposit.amount, sumOf(returned, "amount")) };
+	}
+
+	function sell({ lines, discount: off, parts, booking, payLater }) {
 		const charged = chargeFor({ lines, discount: off, currency: "USD" });
+		const sale = saleOf("main", lines, { discount: off, charged, customer: "Jo" });
+		const booked = booking && preOrder(sale, booking);
+		if (booking && !booked) return;
 		const payments = [];
-		let left = charged.total;
-		if (deposit) {
-			const down = paymentBy(deposit.method, { amount: deposit.amount }, business);
-			stall.change((draft) =>
-				tallyDeposit(draft, { locationId: "main", day: stall.today() }, down),
-			);
-			receive([down]);
-			stall.wait(DAY);
-			payments.push({ ...down, deposit: true });
-			left = subtract(left, min(left, deposit.amount));
-		}
+		let left = subtract(charged.total, min(charged.total, booked?.held ?? 0));
 		for (const [index, part] of parts.entries()) {
 			const amount = index === parts.length - 1 && !payLater ? left : min(left, part.amount);
-			payments.push(paymentBy(part.method, { ...part, amount }, business));
+			payments.push(pay(part, amount));
 			left = subtract(left, amount);
 		}
-		stall.sell(lines, { discount: off, charged, payments, payLater, customer: "Jo" });
-		receive(payments.filter(isAtSale));
+		if (booked) stall.send("preOrder.start", { id: booked.id, payments });
+		else stall.send("order.sell", { ...sale, payments, payLater });
+		receive(payments);
 	}
 
 	const changes = {
@@ -113,11 +116,27 @@ function openCounter() {
 			receive(payments);
 		},
 		collect(order, by) {
-			const payment = { ...paymentBy(by.method, by, business), ...stamp() };
-			revise(order, { payments: [...paymentsOf(order), payment] });
-			receive([payment]);
+			stall.send("order.collect", { orderId: order.id, payments: [pay(by)] });
+			receive([pay(by)]);
 		},
-		writeOff: (order) => revise(order, { log: [...order.log, { type: "writeOff", ...stamp() }] }),
+		startAgain({ preOrderId: id }, by) {
+			if (!id) return;
+			stall.send("preOrder.start", { id, payments: [pay(by)] });
+			receive([pay(by)]);
+		},
+		payBack(order, by) {
+			const payments = [returnBy(by.method, by.amount, business)];
+			stall.send("order.payBack", { orderId: order.id, payments });
+			handBack(payments);
+		},
+		undoPayment(order) {
+			const payment = paymentsInForce(order).find(({ day }) => day);
+			if (!payment) return;
+			stall.send("order.undoPayment", { orderId: order.id, paymentId: payment.id });
+			handBack([payment]);
+		},
+		writeOff: (order) => stall.send("order.writeOff", { orderId: order.id }),
+		undoWriteOff: (order) => stall.send("order.undoWriteOff", { orderId: order.id }),
 	};
 	return { stall, sell, changes, held: () => held };
 }
@@ -126,7 +145,13 @@ const sale = fc.record({
 	lines: fc.array(line, { minLength: 1, maxLength: 4 }),
 	discount,
 	parts: fc.array(money, { minLength: 1, maxLength: 3 }),
-	deposit: maybe(money),
+	booking: maybe(
+		fc.record({
+			deposit: money,
+			ending: fc.constantFrom("start", "return", "keep"),
+			isStartedAnyway: fc.boolean(),
+		}),
+	),
 	payLater: fc.boolean(),
 });
 const change = fc.record({
@@ -147,7 +172,7 @@ test("money received − money returned = sales + tax + tips + rounding + deposi
 				sell(details);
 				for (const { name, pick, by } of afterwards) {
 					const orders = stall.records().all("order");
-					changes[name](orders[pick % orders.length], by);
+					if (orders.length > 0) changes[name](orders[pick % orders.length], by);
 				}
 			}
 			const books = sumFigures(stall.dayTotals().map(({ figures }) => figures));
@@ -168,6 +193,11 @@ test("money received − money returned = sales + tax + tips + rounding + deposi
 				sumOf(stall.records().all("order"), "balance"),
 				subtract(total("owed"), total("overpaid")),
 			);
+			assert.equal(total("deposits"), "0", "every deposit was used, returned or kept");
+
+			const rebuild = new TotalsAudit();
+			for (const kind of AUDITED_KINDS) rebuild.add(kind, stall.records().all(kind));
+			assert.deepEqual(rebuild.differences(), []);
 		}),
 	);
 });

@@ -28,7 +28,7 @@ function conditionsFor(kind, filter, viewer, { bind, fromDay, fromLastDay }) {
 	const { from, withLater, to, payMethod, itemId, search } = filter;
 	// The bound lets PostgreSQL stop at the earliest such order, and not read all that came before.
 	const sinceOrLater = (day) => `(${fromDay(day)} OR ${fromLastDay(day)})
-		AND day BETWEEN least(${bind(day)}::date, (SELECT min(day + 0) FROM orders
+		AND day BETWEEN least(${bind(day)}::date, (SELECT min(day + 0) FROM ${TABLES[kind].name}
 			WHERE business_id = $1::text AND ${fromLastDay(day)})) AND 'infinity'`;
 	const isLocated = viewer.locationIds && TABLES[kind].columns.locationId;
 	return [

@@ -34,13 +34,22 @@ const cursorSchema = z.object({
 		.nullable(),
 });
 
+/** The rows that `keptDayOf` keeps for good, as their indexes name them. */
+const STILL_OPEN = { order: "balance <> 0", preOrder: "status = 'open'" };
+
 /** The sets of a kind's rows that a phone keeps. Joined by OR, they would make PostgreSQL read all. */
 function keptSets(statement, kind, today) {
 	if (!isHistory(kind)) return [null];
 	const oldest = localStart(kind, today);
 	const recent = statement.fromDay(oldest);
-	if (kind !== "order") return [recent];
-	return [recent, `${statement.fromLastDay(oldest)} AND (${recent}) IS NOT TRUE`];
+	const open = STILL_OPEN[kind];
+	if (!open) return [recent];
+	const movedLately = statement.fromLastDay(oldest);
+	return [
+		recent,
+		`${movedLately} AND (${recent}) IS NOT TRUE`,
+		`${open} AND (${recent} OR ${movedLately}) IS NOT TRUE`,
+	];
 }
 
 /** Null when only a fresh snapshot will do. */

@@ -2,6 +2,8 @@
 import { teaSale } from "./teaStall.js";
 
 const givenBack = { orderId: "order", reason: "Cold", made: true };
+const payments = [{ kind: "cash", amount: 1 }];
+const pickup = { customer: "Jo", pickupAt: Date.UTC(2030, 0) };
 const move = { orderId: "order", status: "ready", seenAt: 0 };
 
 /**
@@ -21,6 +23,18 @@ export function commandRows(stall) {
 		"order.refund": row("sales", { ...givenBack, method: "cash", lines: [{ index: 0, qty: 1 }] }),
 		"order.undoVoid": row("sales", { orderId: "voided", voidIds: ["void"] }),
 		"order.undoRefund": row("sales", { orderId: "refunded", refundId: "refund" }),
+		"order.collect": row("sales", { orderId: "unpaid", payments }),
+		"order.payBack": row("sales", { orderId: "unpaid", payments }),
+		"order.undoPayment": row("sales", { orderId: "unpaid", paymentId: "collection:0" }),
+		"order.writeOff": row("owner", { orderId: "unpaid" }),
+		"order.undoWriteOff": row("owner", { orderId: "unpaid" }),
+		"preOrder.take": row("sales", { ...teaSale(stall).payload, ...pickup, payments }),
+		"preOrder.change": row("sales", { id: "booked", ...pickup }),
+		"preOrder.deposit": row("sales", { id: "booked", payments }),
+		"preOrder.undoDeposit": row("sales", { id: "booked", paymentId: "booked:0" }),
+		"preOrder.start": row("sales", { id: "booked", payments }),
+		"preOrder.cancel": row("sales", { id: "booked", payments }),
+		"preOrder.reopen": row("sales", { id: "cancelled", cancelId: "cancellation" }),
 		"queue.move": row("sales", { locationId, moves: [move] }, { neverHeld }),
 		"product.soldOut": row("sales", { productId: "tea", locationId, soldOut: true }, { neverHeld }),
 		"cash.record": row("sales", { locationId, day, kind: "paidOut", amount: 1 }),

@@ -20,6 +20,8 @@ export async function openFullStall(server) {
 			options: [{ id: "jam", name: "Jam", price: 1, itemId: "cup", qty: 1 }],
 		},
 	];
+	const partPaid = { customer: "Jo", payments: [{ kind: "cash", amount: 1 }], payLater: true };
+	const booking = teaSale(owner, { ...partPaid, pickupAt: Date.now() }).payload;
 	await owner.apply([
 		named("a", "item.save", { id: "bun", name: "Bun", kind: "prepared", unit: "pc" }),
 		named("b", "product.save", { id: "toast", name: "Toast", basePrice: 2, modifierGroups }),
@@ -35,6 +37,11 @@ export async function openFullStall(server) {
 			reason: "Cold",
 			made: false,
 		}),
+		named("unpaid", "order.sell", teaSale(owner, partPaid).payload),
+		named("collection", "order.collect", { orderId: "unpaid", payments: partPaid.payments }),
+		named("booked", "preOrder.take", booking),
+		named("cancelled", "preOrder.take", booking),
+		named("cancellation", "preOrder.cancel", { id: "cancelled" }),
 		named("adjustment", "stock.adjust", {
 			locationId,
 			itemId: "cup",

@@ -1,0 +1,32 @@
+/** What customers owe now, and the deposits that the stall holds. A stall with neither sees nothing. */
+import { totalsByCurrency } from "@awning/core/sales/debts.js";
+import { depositOn, openPreOrders } from "@awning/core/sales/preOrders.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useAll } from "../../../hooks/data/useRecords.js";
+import { useDebtors } from "../../../hooks/sales/useDebtors.js";
+import { LedgerRow } from "../../ui/index.js";
+import Section from "./Section.jsx";
+
+export default function OpenBalances({ locationId }) {
+	const format = useFormat();
+	const debtors = useDebtors().filter((debtor) => !locationId || debtor.locationId === locationId);
+	const preOrders = openPreOrders(useAll("preOrder"), { locationId });
+	const rowsOf = (label, hint, records, amountOf) =>
+		totalsByCurrency(records, amountOf)
+			.filter(({ total }) => total !== "0")
+			.map(({ total, currency }) => ({ label, hint, value: format.money(total, currency) }));
+	const rows = [
+		rowsOf("Owed to you", "Already counted in sales", debtors, ({ owed }) => owed),
+		rowsOf("Overpaid", "To give back", debtors, ({ overpaid }) => overpaid),
+		rowsOf("Pre-ordered", "Not yet counted in sales", preOrders, ({ total }) => total),
+		rowsOf("Deposits held", "Not yet counted in profit", preOrders, depositOn),
+	].flat();
+	if (rows.length === 0) return null;
+	return (
+		<Section title="Still open now">
+			{rows.map((row, index) => (
+				<LedgerRow key={index} {...row} />
+			))}
+		</Section>
+	);
+}

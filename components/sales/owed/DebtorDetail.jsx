@@ -1,0 +1,93 @@
+/** One customer's unsettled orders, with the ways to collect, remind and write off. */
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { absolute, add, isPositive } from "@awning/core/base/decimal.js";
+import { useCan, useToday } from "../../../hooks/account/useBusiness.js";
+import { useClosedReason, useLocation } from "../../../hooks/account/useLocation.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useRecords } from "../../../hooks/data/useRecords.js";
+import { useServices } from "../../../hooks/data/useServices.js";
+import { useAction } from "../../../hooks/forms/useAction.js";
+import { useDebtActions } from "../../../hooks/sales/useDebtActions.js";
+import { listLines } from "../../../src/documents/receipt.js";
+import { reminderText } from "../../../src/documents/reminder.js";
+import { dotted, formatDay } from "../../../utils/format.js";
+import { Button, List, ListRow, Notice, Row, RowGroup, Screen } from "../../ui/index.js";
+import AmountBox from "../till/AmountBox.jsx";
+import DebtPill from "./DebtPill.jsx";
+import TakePaymentSheet from "./TakePaymentSheet.jsx";
+import WriteOffRow from "./WriteOffRow.jsx";
+
+function DebtRow({ order, money }) {
+	const navigation = useNavigation();
+	return (
+		<ListRow
+			title={dotted([formatDay(order.day, useToday()), order.number])}
+			subtitle={listLines(order.lines)}
+			trailing={money(absolute(add(order.balance, order.writtenOff)))}
+			onPress={() => navigation.navigate("Order", { orderId: order.id })}
+		>
+			<DebtPill order={order} />
+		</ListRow>
+	);
+}
+
+export default function DebtorDetail({ debtor }) {
+	const { customer, locationId, currency, orders, owed, writtenOff } = debtor;
+	const { sharing } = useServices();
+	const records = useRecords("location");
+	const format = useFormat();
+	const actions = useDebtActions(orders);
+	const closedReason = useClosedReason(locationId);
+	const isElsewhere = useLocation().location?.id !== locationId;
+	const mayWriteOff = useCan("owner") && !closedReason && isPositive(owed);
+	const [isPaying, setPaying] = useState(false);
+	const due = add(owed, writtenOff);
+	const [remind] = useAction(() => {
+		const text = reminderText(debtor, { business: records.business, format });
+		return sharing.shareText({ title: "Reminder", text });
+	});
+	const place = records.get("location", locationId)?.name;
+	const notice = closedReason ?? (isElsewhere && `A payment counts in the cash-up at ${place}.`);
+	const footer = (
+		<Row align="stretch">
+			{isPositive(owed) ? (
+				<Button grow variant="secondary" icon="share-outline" label="Remind" onPress={remind} />
+			) : null}
+			<Button
+				grow
+				label="Take payment"
+				disabled={Boolean(closedReason)}
+				onPress={() => setPaying(true)}
+			/>
+		</Row>
+	);
+	return (
+		<Screen scroll={false} footer={isPositive(due) ? footer : null}>
+			<List
+				grouped
+				data={orders}
+				renderItem={({ item }) => <DebtRow order={item} money={actions.money} />}
+				header={
+					<>
+						<AmountBox tone="accent" label="Owes" value={actions.money(owed)} />
+						{notice ? <Notice message={notice} /> : null}
+					</>
+				}
+				footer={
+					<RowGroup>{mayWriteOff ? <WriteOffRow owed={owed} actions={actions} /> : null}</RowGroup>
+				}
+			/>
+			{isPaying ? (
+				<TakePaymentSheet
+					title="Take payment"
+					subtitle={customer}
+					due={due}
+					currency={currency}
+					onRecord={actions.collect}
+					onClose={() => setPaying(false)}
+				/>
+			) : null}
+		</Screen>
+	);
+}

@@ -1,0 +1,92 @@
+/** What can be done about an order that is unpaid or overpaid, or was paid later. */
+import { useState } from "react";
+import { absolute, isNegative, isPositive, negate } from "@awning/core/base/decimal.js";
+import { debtOn, paymentsInForce } from "@awning/core/sales/balance.js";
+import { methodName, moneyOf, paymentsOf } from "@awning/core/sales/payments.js";
+import { useCan } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useDebtActions } from "../../../hooks/sales/useDebtActions.js";
+import { useMoneyLocks } from "../../../hooks/sales/useMoneyLocks.js";
+import { dotted } from "../../../utils/format.js";
+import { Button, ListRow, RowGroup } from "../../ui/index.js";
+import ReturnSheet from "./ReturnSheet.jsx";
+import TakePaymentSheet from "./TakePaymentSheet.jsx";
+import WriteOffRow from "./WriteOffRow.jsx";
+
+/** Any seller at its location may settle an order, on any day. */
+export function SettleButton({ order }) {
+	const { money, collect, payBack } = useDebtActions([order]);
+	const { lockedReason } = useMoneyLocks("order", order);
+	const [opened, open] = useState(null);
+	const { customer, currency, balance } = order;
+	const debt = debtOn(order);
+	if (lockedReason) return null;
+	const sheet = { subtitle: customer, currency, onClose: () => open(null) };
+	return (
+		<>
+			{isPositive(debt) ? (
+				<Button
+					icon="cash-outline"
+					label={`Take payment of ${money(debt)}`}
+					onPress={() => open("collect")}
+				/>
+			) : null}
+			{isNegative(balance) ? (
+				<Button
+					icon="arrow-undo-outline"
+					label={`Return the ${money(negate(balance))} overpaid`}
+					onPress={() => open("payBack")}
+				/>
+			) : null}
+			{opened === "collect" ? (
+				<TakePaymentSheet {...sheet} title="Take payment" due={debt} onRecord={collect} />
+			) : null}
+			{opened === "payBack" && isNegative(balance) ? (
+				<ReturnSheet
+					{...sheet}
+					title="Return overpayment"
+					amount={negate(balance)}
+					paid={paymentsOf(order)}
+					button={{ label: "Record as returned" }}
+					onRecord={(payments) => payBack(order, payments)}
+				/>
+			) : null}
+		</>
+	);
+}
+
+export function DebtCorrections({ order }) {
+	const actions = useDebtActions([order]);
+	const { lockedReason, mayUndo } = useMoneyLocks("order", order);
+	const format = useFormat();
+	const mayWriteOff = useCan("owner") && !lockedReason;
+	const undoable = paymentsInForce(order).filter((payment) => payment.day && mayUndo(payment));
+	const undoTitle = (amount) =>
+		isNegative(amount)
+			? `Undo ${actions.money(absolute(amount))} returned`
+			: `Undo ${actions.money(amount)} payment`;
+	return (
+		<RowGroup>
+			{undoable.map((payment) => (
+				<ListRow
+					key={payment.id}
+					icon="arrow-redo-outline"
+					title={undoTitle(moneyOf(payment))}
+					subtitle={dotted([methodName(payment), format.moment(payment.at)])}
+					onPress={() => actions.undoPayment(order, payment)}
+				/>
+			))}
+			{mayWriteOff && isPositive(order.balance) ? (
+				<WriteOffRow owed={order.balance} actions={actions} />
+			) : null}
+			{mayWriteOff && isPositive(order.writtenOff) ? (
+				<ListRow
+					icon="arrow-redo-outline"
+					title="Undo write-off"
+					subtitle="Count it as owed again"
+					onPress={() => actions.undoWriteOff(order)}
+				/>
+			) : null}
+		</RowGroup>
+	);
+}

@@ -1,0 +1,13 @@
+/** Says that a shared list may be out of date while the phone is offline. */
+import { useIsOffline } from "../../../hooks/account/useBusiness.js";
+import { Notice } from "../../ui/index.js";
+
+export default function OtherPhonesNotice() {
+	return useIsOffline() ? (
+		<Notice
+			tone="warning"
+			icon="cloud-offline-outline"
+			message="Offline. What other phones have recorded may be missing."
+		/>
+	) : null;
+}

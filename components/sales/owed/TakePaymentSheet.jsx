@@ -1,0 +1,56 @@
+/** Takes all or part of what is `due`, and hands the payments to `onRecord`. */
+import { useState } from "react";
+import { isPositive } from "@awning/core/base/decimal.js";
+import { readPart } from "@awning/core/sales/laterPayments.js";
+import { useBusiness } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useAction } from "../../../hooks/forms/useAction.js";
+import { usePayment } from "../../../hooks/sales/usePayment.js";
+import MoneyField from "../../fields/MoneyField.jsx";
+import { Notice, Sheet } from "../../ui/index.js";
+import AmountToPay from "../payment/AmountToPay.jsx";
+import PaymentFields from "../payment/PaymentFields.jsx";
+import PaymentOutcome from "../payment/PaymentOutcome.jsx";
+
+/** The amount starts as all that is due, unless it `isDeposit`. Other props are `Sheet`'s. */
+export default function TakePaymentSheet({ due, currency, isDeposit, onRecord, ...sheet }) {
+	const format = useFormat();
+	const business = useBusiness();
+	const [first] = useState(isDeposit ? "" : format.typed(due));
+	const [typed, setTyped] = useState(first);
+	const { amount, error } = readPart(typed, due, currency);
+	const payment = usePayment(amount, currency);
+	const [record, busy] = useAction(async () => {
+		await onRecord(payment.payments);
+		sheet.onClose();
+	});
+	const canRecord = Boolean(payment.paid) && isPositive(amount);
+	return (
+		<Sheet
+			tall
+			gap="sm"
+			dirty={payment.dirty || typed !== first}
+			footer={
+				<PaymentOutcome payment={payment} busy={busy} disabled={!canRecord} onPress={record} />
+			}
+			{...sheet}
+		>
+			{currency === business.currency ? null : (
+				<Notice tone="warning" message={`These amounts are in ${currency}, as the order was.`} />
+			)}
+			{payment.typed.earlier.length > 0 ? null : (
+				<MoneyField
+					autoFocus={isDeposit}
+					selectTextOnFocus
+					label={isDeposit ? "Deposit" : "Paying now"}
+					hint={`${format.money(due, currency)} is left to pay.`}
+					value={typed}
+					onChange={setTyped}
+					error={error}
+				/>
+			)}
+			<AmountToPay payment={payment} />
+			<PaymentFields payment={payment} onRecord={canRecord ? record : null} />
+		</Sheet>
+	);
+}

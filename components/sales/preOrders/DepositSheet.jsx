@@ -1,0 +1,23 @@
+/** Takes a deposit on a pre-order that is already saved. */
+import { leftToPay } from "@awning/core/sales/preOrders.js";
+import { send } from "../../../src/stores/useSyncStore.js";
+import { toast } from "../../ui/index.js";
+import TakePaymentSheet from "../owed/TakePaymentSheet.jsx";
+
+export default function DepositSheet({ preOrder, onClose }) {
+	async function record(payments) {
+		await send("preOrder.deposit", { id: preOrder.id, payments });
+		toast("Deposit recorded");
+	}
+	return (
+		<TakePaymentSheet
+			isDeposit
+			title="Take a deposit"
+			subtitle={preOrder.customer}
+			due={leftToPay(preOrder)}
+			currency={preOrder.currency}
+			onRecord={record}
+			onClose={onClose}
+		/>
+	);
+}

@@ -1,0 +1,27 @@
+/** Who a pre-order is for, when they will come, and what else was agreed. */
+import { wallClock } from "@awning/core/base/days.js";
+import { useBusiness } from "../../../hooks/account/useBusiness.js";
+import { now } from "../../../src/stores/useSyncStore.js";
+import { DateField, FormField, Row, TimeField } from "../../ui/index.js";
+import CustomerField from "../owed/CustomerField.jsx";
+
+export default function PickupFields({ control }) {
+	const { date } = wallClock(now(), useBusiness());
+	return (
+		<>
+			<FormField control={control} name="customer" as={CustomerField} />
+			<Row align="start">
+				<FormField
+					grow
+					control={control}
+					name="date"
+					as={DateField}
+					label="Pickup date"
+					min={date}
+				/>
+				<FormField grow control={control} name="time" as={TimeField} label="Pickup time" />
+			</Row>
+			<FormField control={control} name="note" label="Note" placeholder="Such as a phone number" />
+		</>
+	);
+}

@@ -1,0 +1,63 @@
+/** Makes a pre-order a sale and sends it to the queue, paid now or at pickup. */
+import { isPositive, negate } from "@awning/core/base/decimal.js";
+import { depositOn, leftToPay } from "@awning/core/sales/preOrders.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useAction } from "../../../hooks/forms/useAction.js";
+import { usePayment } from "../../../hooks/sales/usePayment.js";
+import useSyncStore, { send } from "../../../src/stores/useSyncStore.js";
+import { Button, LedgerRow, Notice, Sheet, toast } from "../../ui/index.js";
+import AmountToPay from "../payment/AmountToPay.jsx";
+import PaymentFields from "../payment/PaymentFields.jsx";
+import PaymentOutcome from "../payment/PaymentOutcome.jsx";
+
+const HEADING = { title: "Start order", subtitle: "It goes to the queue, and is a sale today." };
+
+export default function StartSheet({ preOrder, onClose }) {
+	const { id, currency, total } = preOrder;
+	const format = useFormat();
+	const payment = usePayment(leftToPay(preOrder), currency);
+	const deposit = depositOn(preOrder);
+	const [start, busy] = useAction(async (paid) => {
+		await send("preOrder.start", { id, ...paid });
+		onClose();
+		toast(`${useSyncStore.getState().records.get("order", id).number} is in the queue`);
+	});
+
+	if (!isPositive(payment.total)) {
+		const footer = <Button large label="Send to the queue" busy={busy} onPress={() => start()} />;
+		return (
+			<Sheet {...HEADING} footer={footer} onClose={onClose}>
+				<Notice tone="success" icon="checkmark-circle" message="Nothing is left to pay." />
+			</Sheet>
+		);
+	}
+	const { paid, payments } = payment;
+	const startPaid = paid ? () => start({ payments, tendered: paid.tendered }) : null;
+	return (
+		<Sheet
+			{...HEADING}
+			tall
+			gap="sm"
+			dirty={payment.dirty}
+			footer={<PaymentOutcome payment={payment} busy={busy} disabled={!paid} onPress={startPaid} />}
+			onClose={onClose}
+		>
+			<AmountToPay payment={payment}>
+				{isPositive(deposit) ? (
+					<LedgerRow
+						label={`Deposit on ${format.money(total, currency)}`}
+						value={format.money(negate(deposit), currency)}
+						tone="success"
+					/>
+				) : null}
+			</AmountToPay>
+			<Button
+				variant="secondary"
+				icon="hourglass-outline"
+				label="Start now, pay at pickup"
+				onPress={() => start({ payments: payment.typed.earlier })}
+			/>
+			<PaymentFields payment={payment} onRecord={startPaid} />
+		</Sheet>
+	);
+}

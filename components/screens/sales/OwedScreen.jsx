@@ -1,0 +1,57 @@
+/** What customers owe, by name, with the oldest debt first. */
+import { useState } from "react";
+import { isPositive } from "@awning/core/base/decimal.js";
+import { fold } from "@awning/core/base/fold.js";
+import { totalsByCurrency } from "@awning/core/sales/debts.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useSynced } from "../../../hooks/data/useRecords.js";
+import { useDebtors } from "../../../hooks/sales/useDebtors.js";
+import DebtorRow from "../../sales/owed/DebtorRow.jsx";
+import OtherPhonesNotice from "../../sales/owed/OtherPhonesNotice.jsx";
+import AmountBox from "../../sales/till/AmountBox.jsx";
+import { EmptyState, List, NoMatch, Screen, SearchField } from "../../ui/index.js";
+
+const SEARCH_FROM = 8;
+const NOBODY = (
+	<EmptyState
+		icon="checkmark-done"
+		title="Nobody owes you anything"
+		message="Choose Pay later at checkout, and the order waits here until it is paid."
+	/>
+);
+
+export default function OwedScreen() {
+	const format = useFormat();
+	const debtors = useDebtors();
+	const isLoading = useSynced(({ hasToday }) => !hasToday);
+	const [query, setQuery] = useState("");
+	const owing = debtors.filter(({ owed }) => isPositive(owed));
+	const header = (
+		<>
+			{totalsByCurrency(owing, ({ owed }) => owed).map(({ currency, total }) => (
+				<AmountBox
+					key={currency}
+					tone="accent"
+					label="Owed"
+					value={format.money(total, currency)}
+				/>
+			))}
+			{debtors.length >= SEARCH_FROM || query ? (
+				<SearchField label="Search customers" value={query} onChange={setQuery} />
+			) : null}
+		</>
+	);
+	return (
+		<Screen scroll={false}>
+			<List
+				grouped
+				data={debtors.filter(({ customer }) => fold(customer).includes(fold(query)))}
+				renderItem={({ item }) => <DebtorRow debtor={item} />}
+				header={header}
+				loading={isLoading}
+				empty={query ? <NoMatch title="Nobody by that name owes anything" /> : NOBODY}
+				footer={<OtherPhonesNotice />}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,85 @@
+/** Settling an order after its sale: later payments, overpayments and write-offs. */
+import { isPositive } from "../../base/decimal.js";
+import { paymentsInForce } from "../balance.js";
+import {
+	heldAsReturned,
+	heldAsTaken,
+	paymentIdSchema,
+	returnedNow,
+	takenNow,
+	takenSchema,
+	whyTooLateToUndo,
+	withPayments,
+} from "../laterPayments.js";
+import { returnsSchema } from "../moneyReturned.js";
+import { entriesInForce } from "../orders.js";
+import { reviseOrder } from "../orderTotals.js";
+import { paymentsOf } from "../payments.js";
+import { logged, onOrder, refuseIf } from "./onOrder.js";
+
+/** The money has changed hands, so it is kept even if another phone has collected the same debt. */
+export function collect(draft, order, { payments }, context) {
+	const taken = takenNow(payments, order.currency, context);
+	reviseOrder(draft, order, { payments: withPayments(paymentsOf(order), taken) });
+}
+
+/** Hands money back with no food. What goes beyond an overpayment is owed again. */
+export function payBack(draft, order, { payments }, context) {
+	const returned = returnedNow(payments, order.currency, context);
+	reviseOrder(draft, order, {
+		payments: withPayments(paymentsOf(order), returned),
+		log: logged(order, { type: "payBack", payments }, context),
+	});
+}
+
+const laterPayment = (order, paymentId) =>
+	paymentsInForce(order).find(({ id }) => id === paymentId);
+
+/** Corrects the totals of the payment's own day. The log keeps what it was. */
+function undoPayment(draft, order, { paymentId }, context) {
+	const payment = laterPayment(order, paymentId);
+	if (!payment) return;
+	refuseIf(whyTooLateToUndo(payment, context.member, context.day));
+	reviseOrder(draft, order, {
+		payments: paymentsOf(order).filter((other) => other !== payment),
+		log: logged(order, { type: "undoPayment", undoes: paymentId, payment }, context),
+	});
+}
+
+function heldUndoPayment(order, { paymentId }) {
+	const payment = laterPayment(order, paymentId);
+	return payment ? heldAsReturned([payment]) : { total: null };
+}
+
+function writeOff(draft, order, payload, context) {
+	if (!isPositive(order.balance)) return;
+	const entry = { type: "writeOff", id: context.id, day: context.day, amount: order.balance };
+	reviseOrder(draft, order, { log: logged(order, entry, context) });
+}
+
+function undoWriteOff(draft, order, payload, context) {
+	const log = entriesInForce(order, "writeOff").reduce(
+		(earlier, { id, amount }) =>
+			logged({ log: earlier }, { type: "undoWriteOff", undoes: id, amount }, context),
+		order.log,
+	);
+	reviseOrder(draft, order, { log });
+}
+
+export default {
+	"order.collect": onOrder("Later payment", { payments: takenSchema }, collect, {
+		held: (order, { payments }) => heldAsTaken(payments),
+	}),
+	"order.payBack": onOrder(
+		"Overpayment returned",
+		{ payments: returnsSchema.refine((payments) => payments.length > 0, "Enter an amount.") },
+		payBack,
+		{ held: (order, { payments }) => heldAsReturned(payments) },
+	),
+	"order.undoPayment": onOrder("Payment undone", { paymentId: paymentIdSchema }, undoPayment, {
+		held: heldUndoPayment,
+		amends: ({ paymentId }) => [paymentId],
+	}),
+	"order.writeOff": { ...onOrder("Write-off", {}, writeOff), right: "owner" },
+	"order.undoWriteOff": { ...onOrder("Write-off undone", {}, undoWriteOff), right: "owner" },
+};

@@ -1,0 +1,65 @@
+/** Settling what is owed on some orders of one customer. */
+import { isPositive, negate } from "@awning/core/base/decimal.js";
+import { spreadOverDebts } from "@awning/core/sales/debts.js";
+import { moneyOf, sumOf } from "@awning/core/sales/payments.js";
+import { methodsInWords, moneyByMethod } from "../../src/documents/receiptMoney.js";
+import { confirm } from "../../src/stores/useDialogStore.js";
+import { send } from "../../src/stores/useSyncStore.js";
+import { toast } from "../../src/stores/useToastStore.js";
+import { useFormat } from "../data/useFormat.js";
+import { showFailure, useAction } from "../forms/useAction.js";
+
+async function sendEach(type, payloads) {
+	for (const payload of payloads) await send(type, payload);
+}
+
+/** Asks before a later payment or a deposit is struck from the books. */
+export function confirmUndoPayment(payment, money) {
+	const amount = moneyOf(payment);
+	const method = methodsInWords([payment]);
+	return confirm({
+		title: "Undo this payment?",
+		message: isPositive(amount)
+			? `${money(amount)} comes off the ${method} takings. Do this only if it was recorded by mistake.`
+			: `${money(negate(amount))} goes back into the ${method} takings. Do this only if you have the money.`,
+		action: "Undo it",
+		cancel: "Keep it",
+	});
+}
+
+export function useDebtActions(orders) {
+	const format = useFormat();
+	const money = (amount) => format.money(amount, orders[0].currency);
+
+	const [writeOff] = useAction(async () => {
+		const unpaid = orders.filter(({ balance }) => isPositive(balance));
+		const named = unpaid.map(({ id }) => ({ orderId: id }));
+		await sendEach("order.writeOff", named);
+		toast(`${money(sumOf(unpaid, "balance"))} written off`, {
+			undo: () => sendEach("order.undoWriteOff", named).catch(showFailure),
+		});
+	});
+	const [undoWriteOff] = useAction(async (order) => {
+		await send("order.undoWriteOff", { orderId: order.id });
+		toast("Write-off undone");
+	});
+	const [undoPayment] = useAction(async (order, payment) => {
+		if (!(await confirmUndoPayment(payment, money))) return;
+		await send("order.undoPayment", { orderId: order.id, paymentId: payment.id });
+		toast("Payment undone");
+	});
+	return {
+		money,
+		writeOff,
+		undoWriteOff,
+		undoPayment,
+		async collect(payments) {
+			await sendEach("order.collect", spreadOverDebts(payments, orders));
+			toast(`Payment of ${money(sumOf(payments, "amount"))} recorded`);
+		},
+		async payBack(order, payments) {
+			await send("order.payBack", { orderId: order.id, payments });
+			toast(`Recorded. Give back ${moneyByMethod(payments, money)}.`);
+		},
+	};
+}
