@@ -1,9 +1,11 @@
 /** Production entry: hands the phone's services to the app. */
 import { registerRootComponent } from "expo";
+import BleManager from "react-native-ble-manager";
 import App from "./app/App.jsx";
 import DatePicker from "./components/fields/DatePicker.jsx";
 import billing from "./services/billing.js";
-import bluetoothPrinter from "./services/device/bluetoothPrinter.js";
+import { requireBluetoothPermission } from "./services/device/bluetoothPermission.js";
+import { createBluetoothPrinter } from "./services/device/bluetoothPrinter.js";
 import device from "./services/device/index.js";
 import { readApiUrl } from "./src/config/api.js";
 import { readPrivacyUrl } from "./src/config/privacy.js";
@@ -12,7 +14,7 @@ const services = {
 	...device,
 	DatePicker,
 	billing,
-	printers: bluetoothPrinter,
+	printers: createBluetoothPrinter(BleManager, requireBluetoothPermission),
 	apiUrl: readApiUrl(),
 	privacyUrl: readPrivacyUrl(),
 };

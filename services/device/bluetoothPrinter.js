@@ -1,7 +1,4 @@
-/** Receipt printers over Bluetooth Low Energy. Expo Go lacks the library, so only index.js imports this. */
-import { PermissionsAndroid, Platform } from "react-native";
-import BleManager from "react-native-ble-manager";
-
+/** Receipt printers over Bluetooth Low Energy. */
 const SEARCH_SECONDS = 4;
 const RADIO_CHECKS = 20;
 const RADIO_CHECK_MS = 500;
@@ -13,7 +10,7 @@ const PRINTING_SERVICE = /^((0000)?(18f0|ff00|ffe0|fff0)(-|$)|e7810a71-|49535343
 // In the last of them, this characteristic can be written to but is for settings.
 const SETTINGS_CHANNEL = /^49535343-(?!8841)/i;
 
-const NOT_ALLOWED = "Allow Awning to use Bluetooth in this phone's settings.";
+export const NOT_ALLOWED = "Allow Awning to use Bluetooth in this phone's settings.";
 const RADIO_FAULTS = {
 	unauthorized: NOT_ALLOWED,
 	unsupported: "This phone has no Bluetooth Low Energy.",
@@ -31,84 +28,68 @@ function within(ms, work, failure) {
 	}).finally(() => clearTimeout(timer));
 }
 
-async function requirePermission() {
-	if (Platform.OS !== "android") return;
-	const { ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } =
-		PermissionsAndroid.PERMISSIONS;
-	const needsLocation = Platform.Version < 31;
-	const answers = await PermissionsAndroid.requestMultiple(
-		needsLocation ? [ACCESS_FINE_LOCATION] : [BLUETOOTH_SCAN, BLUETOOTH_CONNECT],
-	);
-	if (Object.values(answers).every((answer) => answer === PermissionsAndroid.RESULTS.GRANTED))
-		return;
-	throw new Error(
-		needsLocation
-			? "Allow Awning to use location in this phone's settings. Android asks for it to find printers."
-			: NOT_ALLOWED,
-	);
-}
+/** `radio` is react-native-ble-manager. Expo Go lacks it, so the production entry hands it in. */
+export function createBluetoothPrinter(radio, requirePermission) {
+	let started;
 
-let started;
-
-async function requireRadio() {
-	await requirePermission();
-	// Starting is what makes iOS ask, so it waits until a printer is wanted.
-	await (started ??= BleManager.start({ showAlert: false }));
-	let state = await BleManager.checkState();
-	for (let check = 0; state === "unknown" && check < RADIO_CHECKS; check++) {
-		await pause(RADIO_CHECK_MS);
-		state = await BleManager.checkState();
-	}
-	if (state !== "on") throw new Error(RADIO_FAULTS[state] ?? "Turn on this phone's Bluetooth.");
-}
-
-async function connect(id) {
-	await BleManager.connect(id);
-	const { characteristics = [] } = await BleManager.retrieveServices(id);
-	return characteristics.find(
-		({ service, characteristic, properties }) =>
-			PRINTING_SERVICE.test(service) &&
-			!SETTINGS_CHANNEL.test(characteristic) &&
-			(properties.Write || properties.WriteWithoutResponse),
-	);
-}
-
-/** A write that is answered can't overrun the printer, so it is used where it is offered. */
-const write = (id, { service, characteristic, properties }, bytes) =>
-	properties.Write
-		? BleManager.write(id, service, characteristic, [...bytes])
-		: BleManager.writeWithoutResponse(id, service, characteristic, [...bytes]);
-
-const bluetoothPrinter = {
-	/** Named devices as `{ id, name }`, nearest first. Many printers don't say that they are one. */
-	async search() {
-		await requireRadio();
-		const scan = BleManager.scan({ seconds: SEARCH_SECONDS });
-		await within(CONNECT_MS, scan, "The search didn't start. Try again.");
-		await pause(SEARCH_SECONDS * 1000);
-		const devices = await BleManager.getDiscoveredPeripherals();
-		return devices
-			.sort((a, b) => b.rssi - a.rssi)
-			.map(({ id, name, advertising }) => ({ id, name: name || advertising?.localName }))
-			.filter(({ name }) => name);
-	},
-
-	async print(id, bytes) {
-		await requireRadio();
-		try {
-			const channel = await within(
-				CONNECT_MS,
-				connect(id),
-				"Check that the printer is on and near.",
-			);
-			if (!channel) throw new Error("Awning can't print on this device. Choose another.");
-			await within(PRINT_MS, write(id, channel, bytes), "The printer stopped answering.");
-		} catch (error) {
-			// Otherwise what is still to be sent could come out later, beside its reprint.
-			BleManager.disconnect(id).catch(() => {});
-			throw error;
+	async function requireRadio() {
+		await requirePermission();
+		// Starting is what makes iOS ask, so it waits until a printer is wanted.
+		await (started ??= radio.start({ showAlert: false }));
+		let state = await radio.checkState();
+		for (let check = 0; state === "unknown" && check < RADIO_CHECKS; check++) {
+			await pause(RADIO_CHECK_MS);
+			state = await radio.checkState();
 		}
-	},
-};
+		if (state !== "on") throw new Error(RADIO_FAULTS[state] ?? "Turn on this phone's Bluetooth.");
+	}
 
-export default bluetoothPrinter;
+	async function connect(id) {
+		await radio.connect(id);
+		const { characteristics = [] } = await radio.retrieveServices(id);
+		return characteristics.find(
+			({ service, characteristic, properties }) =>
+				PRINTING_SERVICE.test(service) &&
+				!SETTINGS_CHANNEL.test(characteristic) &&
+				(properties.Write || properties.WriteWithoutResponse),
+		);
+	}
+
+	/** A write that is answered can't overrun the printer, so it is used where it is offered. */
+	const write = (id, { service, characteristic, properties }, bytes) =>
+		properties.Write
+			? radio.write(id, service, characteristic, [...bytes])
+			: radio.writeWithoutResponse(id, service, characteristic, [...bytes]);
+
+	return {
+		/** Named devices as `{ id, name }`, nearest first. Many printers don't say that they are one. */
+		async search() {
+			await requireRadio();
+			const scan = radio.scan({ seconds: SEARCH_SECONDS });
+			await within(CONNECT_MS, scan, "The search didn't start. Try again.");
+			await pause(SEARCH_SECONDS * 1000);
+			const devices = await radio.getDiscoveredPeripherals();
+			return devices
+				.sort((a, b) => b.rssi - a.rssi)
+				.map(({ id, name, advertising }) => ({ id, name: name || advertising?.localName }))
+				.filter(({ name }) => name);
+		},
+
+		async print(id, bytes) {
+			await requireRadio();
+			try {
+				const channel = await within(
+					CONNECT_MS,
+					connect(id),
+					"Check that the printer is on and near.",
+				);
+				if (!channel) throw new Error("Awning can't print on this device. Choose another.");
+				await within(PRINT_MS, write(id, channel, bytes), "The printer stopped answering.");
+			} catch (error) {
+				// Otherwise what is still to be sent could come out later, beside its reprint.
+				radio.disconnect(id).catch(() => {});
+				throw error;
+			}
+		},
+	};
+}
