@@ -34,7 +34,7 @@ export default function PrintedPaper() {
 }
 
 const styles = StyleSheet.create({
-	roll: { position: "absolute", top: 64, alignSelf: "center", maxHeight: "65%" },
+	roll: { position: "absolute", top: 64, left: 16, maxHeight: "65%" },
 	slip: { marginBottom: 4, padding: 12, backgroundColor: "#FFFFFF" },
 	line: {
 		color: "#000000",

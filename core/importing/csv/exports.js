@@ -100,6 +100,7 @@ export const EXPORTS = {
 	"cash-ups": { kind: "tillTotal", andKind: "cashEntry", arrange: cashDays, rowsOf: cashUpRows },
 	payments: {
 		kind: "order",
+		andKind: "preOrder",
 		withLater: true,
 		partsOf: moneyMoves,
 		arrange: earliestFirst,

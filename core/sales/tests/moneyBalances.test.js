@@ -2,10 +2,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
+import Papa from "papaparse";
 import { CARD, createCheckoutStall } from "../../../dev/harness/checkoutStall.js";
 import { saleOf } from "../../../dev/harness/stall.js";
 import { DAY } from "../../base/days.js";
 import { add, divide, min, subtract, sum } from "../../base/decimal.js";
+import { writeExport } from "../../importing/csv/exports.js";
+import { finish } from "../../importing/csv/steps.js";
 import { sumFigures } from "../../records/tally.js";
 import { AUDITED_KINDS, TotalsAudit } from "../../sync/totalsAudit.js";
 import { paymentsInForce } from "../balance.js";
@@ -164,6 +167,24 @@ const history = fc.array(fc.tuple(sale, fc.array(change, { maxLength: 6 })), {
 	maxLength: 4,
 });
 
+/** Each day's Payments export adds up to that day's takings, tips, fees and write-offs. */
+function checkPaymentsExport(stall) {
+	const records = stall.records();
+	const orders = [...records.all("order"), ...records.all("preOrder")];
+	for (const { day, figures } of stall.dayTotals()) {
+		const text = finish(writeExport("payments", orders, records, { from: day, to: day }));
+		const rows = Papa.parse(text ?? "", { header: true }).data;
+		const column = (header) => sum(rows.map((row) => row[header] || 0));
+		const { tips = "0", fees = "0", writtenOff = "0" } = figures;
+		assert.deepEqual(["received", "tip", "fee", "written off"].map(column), [
+			stall.cashUp(day).takings.received,
+			tips,
+			fees,
+			writtenOff,
+		]);
+	}
+}
+
 test("money received − money returned = sales + tax + tips + rounding + deposits + overpaid − owed − written off", () => {
 	fc.assert(
 		fc.property(history, (steps) => {
@@ -194,6 +215,7 @@ test("money received − money returned = sales + tax + tips + rounding + deposi
 				subtract(total("owed"), total("overpaid")),
 			);
 			assert.equal(total("deposits"), "0", "every deposit was used, returned or kept");
+			checkPaymentsExport(stall);
 
 			const rebuild = new TotalsAudit();
 			for (const kind of AUDITED_KINDS) rebuild.add(kind, stall.records().all(kind));
