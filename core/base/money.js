@@ -14,11 +14,14 @@ import {
 
 export const roundMoney = (amount, currency) => round(amount, CURRENCIES[currency].digits);
 
+/** An amount in the currency's smallest coins. */
+export const coinsIn = (amount, currency) => multiply(amount, 10 ** CURRENCIES[currency].digits);
+
 /** Shares `amount` out in proportion to `weights`, by largest remainder, so no coin is lost. */
 export function spread(amount, weights, currency) {
 	if (isZero(amount)) return weights.map(() => "0");
-	const coinsPerUnit = 10 ** CURRENCIES[currency].digits;
-	const coins = multiply(amount, coinsPerUnit);
+	const coinsPerUnit = coinsIn(1, currency);
+	const coins = coinsIn(amount, currency);
 	const whole = sum(weights);
 	const shares = weights.map((weight, index) => {
 		const scaled = multiply(coins, weight);

@@ -12,9 +12,12 @@ const pricesOf = (product) => [
 
 export function requirePricesPayableIn(records, currency) {
 	const wouldRound = (price) => compare(price, roundMoney(price, currency)) !== 0;
-	const [first, ...others] = records
-		.all("product")
-		.filter((product) => !product.archived && pricesOf(product).some(wouldRound));
+	const [first, ...others] = [
+		...records
+			.all("product")
+			.filter((product) => !product.archived && pricesOf(product).some(wouldRound)),
+		...records.all("deal").filter(({ price }) => wouldRound(price)),
+	];
 	if (!first) return;
 	const products = others.length > 0 ? `${first.name} and ${others.length} more` : first.name;
 	throw new Refusal(

@@ -12,6 +12,8 @@ export const KINDS = {
 	item: { noun: "item" },
 	product: { noun: "product" },
 	productPhoto: { noun: "photo" },
+	deal: { noun: "deal" },
+	savedDiscount: { noun: "saved discount" },
 	recipe: { noun: "recipe" },
 	level: { noun: "stock level" },
 	event: { noun: "event" },

@@ -1,6 +1,7 @@
 /** Sales split by product, category, hour, method, staff or stall. */
 import { isZero, max, sum } from "../base/decimal.js";
 import { groupBy } from "../base/groupBy.js";
+import { readKey } from "../sales/namedKeys.js";
 import { methodName, methodOfKey } from "../sales/payments.js";
 import { taxLabel } from "../sales/tax.js";
 import { seatHolders } from "../team/team.js";
@@ -94,6 +95,15 @@ export const taxByRate = (totals) =>
 		...row,
 		name: taxLabel(row.id),
 	}));
+
+/** `{ id, name, isDeal, orders, amount }` for each deal and saved discount, as it was given. */
+export const discountsByName = (dayTotals) =>
+	largestFirst(sumBranch(dayTotals, "discountsByName", ["orders", "amount"]), "amount").map(
+		(row) => {
+			const { head, name } = readKey(row.id);
+			return { ...row, name, isDeal: head === "deal" };
+		},
+	);
 
 /** How far into the business day an hour of the clock comes: 01:00 is after 23:00. */
 export const hoursIntoDay = (hour, { dayStart }) => (hour - dayStart.slice(0, 2) + 24) % 24;

@@ -1,6 +1,7 @@
 /** An order before it is paid. Its lines keep the names and prices that the seller was shown. */
-import { add, compare } from "../base/decimal.js";
+import { add, compare, sum } from "../base/decimal.js";
 import { LIMITS } from "../base/limits.js";
+import { dealsOn, piecesOfLines } from "./cartDeals.js";
 import { chargeFor } from "./charged.js";
 import { ownDiscountOn } from "./orders.js";
 import { priceOrder } from "./pricing.js";
@@ -39,22 +40,41 @@ export function mostOf(line, product, place) {
 	return hasRunOut ? line.qty : LIMITS.quantity;
 }
 
-export const priceCart = (cart, currency) => priceOrder({ ...cart, currency });
+/** A cart as the sale that it would be, with its deals on its lines. */
+function asSale(cart, currency) {
+	const { id: _orderId, deals, ...sale } = cart;
+	return { ...sale, currency, lines: deals ? piecesOfLines(cart, currency).flat() : cart.lines };
+}
 
-export const taxesOfCart = (cart, currency) =>
-	taxesOf(
-		priceCart(cart, currency).lines.map((priced, index) => ({
+export const priceCart = (cart, currency) => priceOrder(asSale(cart, currency));
+
+export function taxesOfCart(cart, currency) {
+	const sale = asSale(cart, currency);
+	return taxesOf(
+		priceOrder(sale).lines.map((priced, index) => ({
 			...priced,
-			taxRate: rateCharged(cart.lines[index], cart),
+			taxRate: rateCharged(sale.lines[index], sale),
 		})),
 	);
+}
+
+/** Each line's `total` after its deals and its own discount, which took `amountOff`, and its `deals`. */
+export const priceCartLines = (cart, currency) =>
+	piecesOfLines(cart, currency).map((pieces) => {
+		const { lines, subtotal } = priceOrder({ ...cart, lines: pieces, currency });
+		return {
+			total: subtotal,
+			amountOff: sum(lines.map((priced, at) => ownDiscountOn({ ...pieces[at], ...priced }))),
+			deals: pieces.flatMap(({ deal, qty }) => (deal ? { name: deal.name, qty } : [])),
+		};
+	});
 
 /** A line's `discount` as an amount, and its `total` after that. */
 export const priceLine = (line, currency) => priceOrder({ lines: [line], currency }).lines[0];
 
 /** The `order.sell` payload for a cart, with the totals that the seller was shown. */
-export function saleOfCart({ id: _orderId, ...cart }, details) {
-	const sale = { ...cart, ...details };
+export function saleOfCart(cart, details) {
+	const sale = { ...asSale(cart, details.currency), ...details };
 	return { ...sale, charged: chargeFor(sale) };
 }
 
@@ -73,7 +93,8 @@ function joinLines(first, second, currency) {
 	return { ...joined, discount: { ...first.discount, value } };
 }
 
-function withLines(cart, lines, currency) {
+/** The deals were for the old lines, so they go. `withDeals` finds them again. */
+function withLines({ deals: _deals, ...cart }, lines, currency) {
 	const merged = new Map();
 	for (const line of lines.filter(({ qty }) => qty > 0)) {
 		const key = lineKey(line);
@@ -94,4 +115,13 @@ export function replaceLine(cart, old, line, currency) {
 	const key = lineKey(old);
 	const lines = cart.lines.flatMap((other) => (lineKey(other) === key ? line : other));
 	return withLines(cart, lines, currency);
+}
+
+/** The cart with the deals that save its customer the most. They stay until its lines change. */
+export function withDeals({ deals: _deals, ...cart }, records, locationId) {
+	const deals = dealsOn(cart.lines, records, locationId);
+	if (deals.length === 0) return cart;
+	const { lines } = asSale({ ...cart, deals }, records.business.currency);
+	refuseOver(lines.length, LIMITS.lines, "The limit for lines in an order is");
+	return { ...cart, deals };
 }

@@ -20,6 +20,7 @@ import cash from "../sales/commands/cash.js";
 import checkoutSettings from "../sales/commands/checkoutSettings.js";
 import debts from "../sales/commands/debts.js";
 import preOrders from "../sales/commands/preOrders.js";
+import dealsAndDiscounts from "../sales/commands/dealsAndDiscounts.js";
 import events from "../events/commands/events.js";
 import eventPlans from "../events/commands/plans.js";
 import prepaid from "../expenses/commands/prepaid.js";
@@ -57,6 +58,7 @@ export const COMMANDS = {
 	...preOrders,
 	...queue,
 	...checkoutSettings,
+	...dealsAndDiscounts,
 	...items,
 	...products,
 	...offers,

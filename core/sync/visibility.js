@@ -42,6 +42,17 @@ const STAFF_VIEW = {
 			locationPrices: product.locationPrices.filter(({ locationId }) => isAt(locationId)),
 		}),
 	},
+	deal: {
+		rights: ["sales"],
+		trim: (deal, { isAt }) => ({ ...deal, availableAt: deal.availableAt?.filter(isAt) ?? null }),
+	},
+	savedDiscount: {
+		rights: ["sales"],
+		trim: (discount, { isAt }) => ({
+			...discount,
+			onAt: discount.onAt.filter(({ locationId }) => isAt(locationId)),
+		}),
+	},
 	productPhoto: { rights: ["sales"] },
 	order: {
 		rights: ["sales"],

@@ -1,7 +1,7 @@
 /** A stall in memory whose sales go through a cart and the checkout, as a phone's do. */
 import { saleLine } from "@awning/core/catalogue/products.js";
 import { totalId } from "@awning/core/records/kinds.js";
-import { newCart, priceCart, saleOfCart } from "@awning/core/sales/cart.js";
+import { newCart, priceCart, saleOfCart, withDeals } from "@awning/core/sales/cart.js";
 import { cashUp } from "@awning/core/sales/cashUp.js";
 import { readCheckout } from "@awning/core/sales/checkout.js";
 import { CASH } from "@awning/core/sales/payMethods.js";
@@ -26,13 +26,18 @@ export function createCheckoutStall(settings) {
 		read,
 
 		/** A cart of `{ [productId]: qty }`. */
-		cartOf: (quantities, details) => ({
-			...newCart("cart"),
-			lines: Object.entries(quantities).map(([id, qty]) =>
-				saleLine(stall.get("product", id), { qty }, "main", business()),
+		cartOf: (quantities, details) =>
+			withDeals(
+				{
+					...newCart("cart"),
+					lines: Object.entries(quantities).map(([id, qty]) =>
+						saleLine(stall.get("product", id), { qty }, "main", business()),
+					),
+					...details,
+				},
+				stall.records(),
+				"main",
 			),
-			...details,
-		}),
 
 		/** Returns the order. `typed` is what `readCheckout` takes, and is exact cash if left out. */
 		checkOut(cart, typed) {

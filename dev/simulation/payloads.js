@@ -1,10 +1,12 @@
 /** A random payload for every type of command, from what one phone can see. */
 import { addDays, businessDay, HOUR } from "@awning/core/base/days.js";
 import { ORDER_STATUSES, entriesInForce, undoOf } from "@awning/core/sales/orders.js";
-import { chargeFor } from "@awning/core/sales/charged.js";
+import { saleOfCart, withDeals } from "@awning/core/sales/cart.js";
+import { asGiven } from "@awning/core/sales/savedDiscounts.js";
 import { isAtSale, paymentsOf, sumOf } from "@awning/core/sales/payments.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { OFF_MENU, optionsOf, saleLine } from "@awning/core/catalogue/products.js";
+import { dealMakers } from "./dealPayloads.js";
 import { checkoutSettingMakers, randomlyPaid, TAX_RATE_IDS } from "./checkoutPayloads.js";
 import { laterMakers } from "./laterPayloads.js";
 
@@ -16,8 +18,9 @@ export function payloadMakers(records, { random, now, newId }) {
 	const some = (make, most = 3) => Array.from({ length: between(1, most) }, make);
 	const newOrOld = (kind) => (chance(0.5) ? newId() : any(kind).id);
 	const amount = () => (between(1, 2000) / 100).toFixed(2);
+	const saved = records.all("savedDiscount").map((one) => asGiven(one, one.asksId && "ID-1"));
 	const discount = () =>
-		chance(0.2) ? { type: pick(["percent", "amount"]), value: amount() } : null;
+		chance(0.2) ? pick([{ type: pick(["percent", "amount"]), value: amount() }, ...saved]) : null;
 	const locations = [...records.all("location")].sort((a, b) => a.name.localeCompare(b.name));
 	const somewhere = () => pick(locations)?.id;
 	const locationId = somewhere();
@@ -71,13 +74,11 @@ export function payloadMakers(records, { random, now, newId }) {
 			backdatedTo: chance(0.1) ? now - between(1, 100) * HOUR : null,
 		};
 		if (chance(0.2)) return details;
-		const eatIn = chance(0.3);
-		const charged = chargeFor({ ...details, eatIn });
+		const cart = withDeals({ ...details, eatIn: chance(0.3) }, records, locationId);
+		const sold = saleOfCart(cart, { currency: details.currency });
 		return {
-			...details,
-			eatIn,
-			charged,
-			...randomlyPaid(charged.total, records.business, { pick, chance }),
+			...sold,
+			...randomlyPaid(sold.charged.total, records.business, { pick, chance }),
 			...(chance(0.1) && { payLater: true, payments: [], customer: pick(["Jo", "Sam"]) }),
 		};
 	}
@@ -102,6 +103,7 @@ export function payloadMakers(records, { random, now, newId }) {
 			moves: some(() => ({ orderId: any("order").id, status: "claimed", seenAt: now })),
 		}),
 		"order.method": paymentCorrection,
+		...dealMakers(records, locationId, { pick, chance, between }),
 		...checkoutSettingMakers({ pick, chance }),
 		...laterMakers(records, { pick, chance, between, now, sale }),
 		"order.proof": () => ({ orderId: order.id, proofPhotoId: newId() }),

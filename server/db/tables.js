@@ -90,6 +90,18 @@ export const TABLES = {
 		json: "overrides products items",
 		time: "savedAt",
 	}),
+	deal: table("deals", {
+		text: "name",
+		numeric: "price",
+		json: "parts availableAt",
+		boolean: "hasTile",
+	}),
+	savedDiscount: table("saved_discounts", {
+		text: "name type",
+		numeric: "value",
+		json: "onAt",
+		boolean: "asksId taxExempt staysOn",
+	}),
 	paymentQr: table("payment_qrs", { text: "picture" }),
 	heldSale: table("held_sales", {
 		text: "memberId reason",

@@ -20,7 +20,7 @@ function withSaved(list, saved, plural) {
 	return [...list, saved];
 }
 
-function requireFreeName(list, { id, name }) {
+export function requireFreeName(list, { id, name }) {
 	if (list.some((other) => other.id !== id && isSameName(other.name, name))) {
 		throw new Refusal("invalid", "That name is taken. Choose another.", { field: "name" });
 	}

@@ -26,6 +26,13 @@ export async function openFullStall(server) {
 		named("a", "item.save", { id: "bun", name: "Bun", kind: "prepared", unit: "pc" }),
 		named("b", "product.save", { id: "toast", name: "Toast", basePrice: 2, modifierGroups }),
 		named("tile", "product.photo", { productId: "toast", picture: "/9j/AAAA" }),
+		named("deal", "deal.save", {
+			id: "toasts",
+			name: "Toasts",
+			price: 3,
+			parts: [{ qty: 2, productIds: ["toast"] }],
+		}),
+		named("discount", "discount.save", { id: "friend", name: "Friend", type: "amount", value: 1 }),
 		named("order", "order.sell", teaSale(owner, { proofPhotoId: "proof" }).payload),
 		named("voided", "order.sell", teaSale(owner).payload),
 		named("void", "order.void", { orderId: "voided", reason: "Left", made: false }),
