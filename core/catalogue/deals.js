@@ -4,7 +4,7 @@ import { max, multiply, subtract, sum } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
-import { firstChoice } from "./choices.js";
+import { canBeSoldAt, firstChoice } from "./choices.js";
 import { isOfferedAt } from "./products.js";
 
 const partSchema = z.object({
@@ -36,6 +36,13 @@ export const productsOfPart = (records, { productIds }) =>
 	productIds
 		.map((id) => records.get("product", id))
 		.filter((product) => product && !product.archived && canBeInDeal(product));
+
+/** For each unit of a deal, the products that could fill it at a `place`. */
+export const stepsOf = (records, { parts }, place) =>
+	parts.flatMap((part) => {
+		const isOnSale = (one) => isOfferedAt(one, place.locationId) && canBeSoldAt(one, place);
+		return Array(part.qty).fill(productsOfPart(records, part).filter(isOnSale));
+	});
 
 const deltaOf = (product, { variantId }) =>
 	product.variants.find(({ id }) => id === variantId)?.priceDelta ?? "0";

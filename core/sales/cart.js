@@ -70,7 +70,7 @@ export const priceCartLines = (cart, currency) =>
 	});
 
 /** A line's `discount` as an amount, and its `total` after that. */
-export const priceLine = (line, currency) => priceOrder({ lines: [line], currency }).lines[0];
+const priceLine = (line, currency) => priceOrder({ lines: [line], currency }).lines[0];
 
 /** The `order.sell` payload for a cart, with the totals that the seller was shown. */
 export function saleOfCart(cart, details) {
@@ -124,4 +124,14 @@ export function withDeals({ deals: _deals, ...cart }, records, locationId) {
 	const { lines } = asSale({ ...cart, deals }, records.business.currency);
 	refuseOver(lines.length, LIMITS.lines, "The limit for lines in an order is");
 	return { ...cart, deals };
+}
+
+/** What `priceCartLines` would give for `line` in the place of `old`. A new line is priced alone. */
+export function priceInPlaceOf(cart, old, line, { records, locationId }) {
+	const { currency } = records.business;
+	const index = old && cart ? cart.lines.map(lineKey).indexOf(lineKey(old)) : -1;
+	if (index < 0) return priceCartLines({ lines: [line] }, currency)[0];
+	const lines = cart.lines.map((other, at) => (at === index ? line : other));
+	const deals = dealsOn(lines, records, locationId);
+	return priceCartLines({ ...cart, lines, deals }, currency)[index];
 }

@@ -1,8 +1,10 @@
 /** What the demo stall's customers order, and how they pay. */
+import { piecesOfLines, dealsOn } from "@awning/core/sales/cartDeals.js";
 import { paidBy } from "@awning/core/sales/checkout.js";
 import { paymentBy } from "@awning/core/sales/payments.js";
 import { methodsOf } from "@awning/core/sales/payMethods.js";
 import { priceOrder } from "@awning/core/sales/pricing.js";
+import { asGiven } from "@awning/core/sales/savedDiscounts.js";
 import { saleLine } from "@awning/core/catalogue/products.js";
 
 const MAINS = {
@@ -32,9 +34,12 @@ export function randomOrder(records, random) {
 		};
 		return saleLine(product, choice, null, business);
 	}
-	const lines = [lineFrom(MAINS, { 1: 3, 2: 4, 3: 2, 4: 1 })];
-	if (random.chance(0.7)) lines.push(lineFrom(EXTRAS, { 1: 3, 2: 2 }));
-	const discount = random.chance(0.06) ? { type: "percent", value: "10" } : null;
+	const ordered = [lineFrom(MAINS, { 1: 3, 2: 4, 3: 2, 4: 1 })];
+	if (random.chance(0.7)) ordered.push(lineFrom(EXTRAS, { 1: 3, 2: 2 }));
+	const deals = dealsOn(ordered, records, null);
+	const lines = piecesOfLines({ lines: ordered, deals }, currency).flat();
+	const usual = records.get("savedDiscount", "stallholder") ?? { type: "percent", value: "10" };
+	const discount = random.chance(0.06) ? asGiven(usual) : null;
 	const payMethod = random.weighted(METHODS);
 	const { total } = priceOrder({ lines, discount, currency });
 	const method = methodsOf(business).find(({ kind }) => kind === payMethod);

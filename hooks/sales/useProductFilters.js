@@ -1,7 +1,14 @@
-/** The products on offer at a location, narrowed by a search or a category. */
+/** The products and deal tiles on offer at a location, narrowed by a search or a category. */
 import { useMemo, useState } from "react";
+import { dealsAt } from "@awning/core/catalogue/deals.js";
+import { inNameOrder } from "../../utils/format.js";
+import { createSearch } from "../../utils/search.js";
 import { useShelves } from "../catalogue/useShelves.js";
 import { useNameSearch } from "../data/useNameSearch.js";
+import { useAll } from "../data/useRecords.js";
+
+const drawsFrom = ({ parts }, { products }) =>
+	products.some(({ id }) => parts.some(({ productIds }) => productIds.includes(id)));
 
 export function useProductFilters(locationId) {
 	const shelves = useShelves(locationId);
@@ -15,5 +22,12 @@ export function useProductFilters(locationId) {
 	const category = shelf?.name ?? null;
 	const products = shelf?.products ?? matches;
 	const categories = shelves.map(({ name }) => name);
-	return { shelves, products, categories, category, setCategory, query, setQuery };
+	const allDeals = useAll("deal");
+	const deals = useMemo(() => {
+		const tiled = dealsAt(inNameOrder(allDeals), locationId).filter(
+			(deal) => deal.hasTile && (!shelf || drawsFrom(deal, shelf)),
+		);
+		return createSearch(tiled, ({ name }) => name).find(query);
+	}, [allDeals, locationId, shelf, query]);
+	return { shelves, deals, products, categories, category, setCategory, query, setQuery };
 }

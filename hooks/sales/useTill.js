@@ -1,12 +1,22 @@
 /** What a seller can do at this location's till, and a way to read one part of it. */
 import { useMemo } from "react";
-import { addLine, newCart, priceCart, replaceLine } from "@awning/core/sales/cart.js";
+import { businessDay } from "@awning/core/base/days.js";
+import {
+	addLine,
+	newCart,
+	priceCart,
+	priceInPlaceOf,
+	replaceLine,
+	withDeals,
+} from "@awning/core/sales/cart.js";
 import { paidExactly } from "@awning/core/sales/checkout.js";
+import { asGiven, discountLeftOn } from "@awning/core/sales/savedDiscounts.js";
 import { park, resume, withCart, withoutParked, withParked } from "@awning/core/sales/till.js";
 import { saleLine } from "@awning/core/catalogue/products.js";
 import * as haptics from "../../services/device/haptics.js";
 import { newId } from "../../services/device/ids.js";
 import { sellCart } from "../../src/stores/sellCart.js";
+import useSyncStore, { now, send } from "../../src/stores/useSyncStore.js";
 import useTillStore, { changeTill, tillAt } from "../../src/stores/useTillStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { showFailure } from "../forms/useAction.js";
@@ -33,7 +43,18 @@ function createTill(locationId, business) {
 		return true;
 	}
 
-	const onCart = (edit) => (state) => withCart(state, edit(state.cart ?? newCart(newId())));
+	const records = () => useSyncStore.getState().records;
+
+	function startCart() {
+		const day = businessDay(now(), business);
+		const leftOn = discountLeftOn(records().all("savedDiscount"), { locationId, day });
+		return { ...newCart(newId()), discount: leftOn ? asGiven(leftOn) : null };
+	}
+
+	const onCart = (edit) => (state) => withCart(state, edit(state.cart ?? startCart()));
+	const onLines = (edit) => onCart((cart) => withDeals(edit(cart), records(), locationId));
+	const amend = (details) => change(onCart((cart) => ({ ...cart, ...details })));
+	const leaveOn = (id) => send("discount.leaveOn", { id, locationId });
 
 	async function pay(payment) {
 		const { cart } = tillAt(locationId);
@@ -59,10 +80,17 @@ function createTill(locationId, business) {
 		pay,
 		payExactly,
 		lineOf: (product, choice = {}) => saleLine(product, choice, locationId, business),
-		add: (line) => attempt(onCart((cart) => addLine(cart, line, currency))),
-		replace: (old, line) => attempt(onCart((cart) => replaceLine(cart, old, line, currency))),
+		add: (line) => attempt(onLines((cart) => addLine(cart, line, currency))),
+		replace: (old, line) => attempt(onLines((cart) => replaceLine(cart, old, line, currency))),
 		/** Sets the cart's `discount`, `customer`, `note` or `eatIn`. */
-		amend: (details) => change(onCart((cart) => ({ ...cart, ...details }))),
+		amend,
+		priceInPlaceOf: (old, line) =>
+			priceInPlaceOf(tillAt(locationId).cart, old, line, { records: records(), locationId }),
+		leaveDiscountOn: ({ id }) => leaveOn(id).catch(fail),
+		endDiscount: ({ name }) =>
+			leaveOn(null).then(() => {
+				if (tillAt(locationId).cart?.discount?.name === name) amend({ discount: null });
+			}, fail),
 		park: () => attempt(park) && toast("Cart parked"),
 		resume: (cart) => attempt(resume, cart),
 		clear() {

@@ -1,18 +1,25 @@
 /** All that a cart holds, for its sheet on a phone or its column on a tablet. */
-import { useCallback, useState } from "react";
-import { lineKey } from "@awning/core/sales/cart.js";
+import { useState } from "react";
+import { lineKey, priceCartLines } from "@awning/core/sales/cart.js";
 import { List } from "../../ui/index.js";
 import CartActions from "./CartActions.jsx";
 import CartLine from "./CartLine.jsx";
 import CustomerFields from "./CustomerFields.jsx";
 import LineSheet from "./LineSheet.jsx";
 import OrderDiscount from "./OrderDiscount.jsx";
+import { dealsText } from "./wording.js";
 
 export default function CartContents({ till, cart }) {
 	const [editing, setEditing] = useState(null);
-	const renderLine = useCallback(
-		({ item }) => <CartLine till={till} line={item} onEdit={setEditing} />,
-		[till],
+	const priced = priceCartLines(cart, till.currency);
+	const renderLine = ({ item, index }) => (
+		<CartLine
+			till={till}
+			line={item}
+			amount={priced[index].total}
+			deals={dealsText(priced[index].deals, item)}
+			onEdit={setEditing}
+		/>
 	);
 	const footer = (
 		<>

@@ -1,17 +1,18 @@
 /** One line of the cart: tap it to edit, or step its quantity, down to nothing. */
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { mostOf, priceLine } from "@awning/core/sales/cart.js";
+import { mostOf } from "@awning/core/sales/cart.js";
 import { choiceText } from "@awning/core/catalogue/choices.js";
 import { OFF_MENU } from "@awning/core/catalogue/products.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
 import { usePlace } from "../../../hooks/sales/usePlace.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
+import { dotted } from "../../../utils/format.js";
 import { Icon, Row, shieldNextRow, Stepper, Text, Touchable } from "../../ui/index.js";
-import { discountText } from "./wording.js";
+import { discountText } from "../deals/wording.js";
 
-function CartLine({ till, line, onEdit }) {
+function CartLine({ till, line, amount, deals, onEdit }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
 	const place = usePlace(till);
@@ -19,7 +20,7 @@ function CartLine({ till, line, onEdit }) {
 	const choices = choiceText(line, format.number);
 	const name = [line.name, choices, line.note].filter(Boolean).join(", ");
 	const discount = line.discount && discountText(line.discount, format);
-	const total = format.money(priceLine(line, till.currency).total);
+	const total = format.money(amount);
 
 	function setQty(qty, typed) {
 		// Typing may pass through blank or 0. Only the minus key takes a line away.
@@ -32,7 +33,7 @@ function CartLine({ till, line, onEdit }) {
 	return (
 		<Row style={styles.line}>
 			<Touchable
-				label={[`Edit ${name}`, discount, total].filter(Boolean).join(", ")}
+				label={[`Edit ${name}`, deals, discount, total].filter(Boolean).join(", ")}
 				onPress={() => onEdit({ line, product })}
 				style={styles.words}
 			>
@@ -49,9 +50,9 @@ function CartLine({ till, line, onEdit }) {
 						{line.note}
 					</Text>
 				) : null}
-				{discount ? (
+				{deals || discount ? (
 					<Text variant="label" tone="success">
-						{discount}
+						{dotted([deals, discount])}
 					</Text>
 				) : null}
 				<Row>

@@ -11,6 +11,7 @@ import * as haptics from "../../../services/device/haptics.js";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
 import ShiftNotice from "../../notices/ShiftNotice.jsx";
 import { Button, ChipGroup, IconButton, Row, SearchField, Stack, toast } from "../../ui/index.js";
+import DiscountLeftOn from "./DiscountLeftOn.jsx";
 import EmptyMenu from "./EmptyMenu.jsx";
 import LineSheet from "./LineSheet.jsx";
 import ParkedCarts from "./ParkedCarts.jsx";
@@ -18,7 +19,7 @@ import ProductGrid from "./ProductGrid.jsx";
 import SoldOutSheet from "./SoldOutSheet.jsx";
 
 export default function Catalogue({ till, width, isClosed }) {
-	const { shelves, products, categories, category, setCategory, query, setQuery } =
+	const { shelves, deals, products, categories, category, setCategory, query, setQuery } =
 		useProductFilters(till.locationId);
 	const place = usePlace(till);
 	const tiles = useTiles(shelves, width);
@@ -42,6 +43,7 @@ export default function Catalogue({ till, width, isClosed }) {
 		<Stack grow gap="none">
 			<Stack gap="sm" style={styles.tools}>
 				{isClosed ? <ClosedNotice /> : <ShiftNotice />}
+				<DiscountLeftOn till={till} place={place} />
 				<Row align="stretch">
 					<SearchField grow value={query} onChange={setQuery} />
 					<ParkedCarts till={till} />
@@ -68,6 +70,7 @@ export default function Catalogue({ till, width, isClosed }) {
 			{/* Each category, and a search, starts at its top and draws only its first rows. */}
 			<ProductGrid
 				key={JSON.stringify([category, Boolean(query)])}
+				deals={deals}
 				products={products}
 				tiles={tiles}
 				place={place}

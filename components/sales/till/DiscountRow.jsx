@@ -5,7 +5,7 @@ import { negate } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Icon, Text, Touchable } from "../../ui/index.js";
-import { discountText } from "./wording.js";
+import { discountText } from "../deals/wording.js";
 import DiscountSheet from "./DiscountSheet.jsx";
 
 export default function DiscountRow({ amount, ...discount }) {
@@ -13,18 +13,18 @@ export default function DiscountRow({ amount, ...discount }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
 	const [isOpen, setOpen] = useState(false);
-	const percent = value?.type === "percent" ? discountText(value, format) : null;
+	const terms = value?.name || value?.type === "percent" ? discountText(value, format) : null;
 	const figure = value ? format.money(negate(amount)) : "Add";
 	return (
 		<>
 			<Touchable
-				label={`${label}: ${[percent, figure].filter(Boolean).join(", ")}`}
+				label={`${label}: ${[terms, figure].filter(Boolean).join(", ")}`}
 				onPress={() => setOpen(true)}
 				style={styles.row}
 			>
 				<Icon name="pricetag-outline" tone={value ? "success" : "secondary"} />
 				<Text variant="strong" grow>
-					{percent ?? label}
+					{terms ?? label}
 				</Text>
 				<Text variant="strong" bold tone={value ? "success" : "accent"}>
 					{figure}

@@ -1,29 +1,36 @@
-/** Sets a discount by percent or amount. `totalWith(discount)` says what would be left to pay. */
+/**
+ * Sets a discount, saved or typed. `totalWith(discount)` says what would be left to pay. With
+ * `onLeaveOn`, a saved one may stay on until closing.
+ */
 import { useWatch } from "react-hook-form";
 import { discountSchema } from "@awning/core/sales/saleSchema.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
-import MoneyField from "../../fields/MoneyField.jsx";
-import { Button, FormField, LedgerRow, Row, Segments, Sheet } from "../../ui/index.js";
+import { Button, LedgerRow, Row, Sheet } from "../../ui/index.js";
+import DiscountFields from "../deals/DiscountFields.jsx";
 import QuickKeys from "./QuickKeys.jsx";
+import SavedDiscounts from "./SavedDiscounts.jsx";
 
-const TYPES = [
-	{ value: "percent", label: "Percent" },
-	{ value: "amount", label: "Amount" },
-];
 const COMMON_PERCENTS = ["5", "10", "20", "50", "100"];
 const BLANK = { type: "percent", value: "" };
 
-export default function DiscountSheet({ label, value, totalWith, onChange, onClose }) {
+export default function DiscountSheet({ label, value, totalWith, onChange, onLeaveOn, onClose }) {
 	const format = useFormat();
 	function apply(discount) {
 		onClose();
 		onChange(discount);
 	}
-	const { control, submit, dirty } = useSchemaForm(discountSchema, value ?? BLANK, apply);
+	function giveSaved(discount, saved) {
+		apply(discount);
+		if (saved.staysOn) onLeaveOn?.(saved);
+	}
+	// What is typed is a discount of its own, and never passes under a saved one's name.
+	const named = value?.name ? value : null;
+	const first = named ? BLANK : (value ?? BLANK);
+	const { control, submit, dirty } = useSchemaForm(discountSchema, first, apply);
 	const typed = useWatch({ control });
 	const isPercent = typed.type === "percent";
-	const total = totalWith(discountSchema.safeParse(typed).data ?? null);
+	const total = totalWith(discountSchema.safeParse(typed).data ?? named);
 
 	const footer = (
 		<Row>
@@ -33,24 +40,17 @@ export default function DiscountSheet({ label, value, totalWith, onChange, onClo
 	);
 	return (
 		<Sheet title={label} footer={footer} dirty={dirty && typed.value !== ""} onClose={onClose}>
-			<FormField control={control} name="type" as={Segments} label="Discount by" options={TYPES} />
-			{isPercent ? (
-				<QuickKeys
-					keys={COMMON_PERCENTS.map((percent) => ({
-						label: `${percent}%`,
-						onPress: () => apply({ type: "percent", value: percent }),
-					}))}
-				/>
-			) : null}
-			<FormField
-				control={control}
-				name="value"
-				numeric
-				label={isPercent ? "Percent off" : "Amount off"}
-				as={isPercent ? undefined : MoneyField}
-				suffix={isPercent ? "%" : undefined}
-				onSubmitEditing={submit}
-			/>
+			<SavedDiscounts value={value} mayStayOn={Boolean(onLeaveOn)} onGive={giveSaved} />
+			<DiscountFields control={control} onSubmit={submit}>
+				{isPercent ? (
+					<QuickKeys
+						keys={COMMON_PERCENTS.map((percent) => ({
+							label: `${percent}%`,
+							onPress: () => apply({ type: "percent", value: percent }),
+						}))}
+					/>
+				) : null}
+			</DiscountFields>
 			<LedgerRow total label="Left to pay" value={format.money(total)} />
 		</Sheet>
 	);

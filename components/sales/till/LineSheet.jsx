@@ -1,5 +1,5 @@
 /** A product's choices, quantity and note: for a new line, or for a `line` of the cart with its discount. */
-import { mostOf, priceLine } from "@awning/core/sales/cart.js";
+import { mostOf } from "@awning/core/sales/cart.js";
 import { choiceText } from "@awning/core/catalogue/choices.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLineDraft } from "../../../hooks/sales/useLineDraft.js";
@@ -17,7 +17,7 @@ export default function LineSheet({ till, product, line, onClose }) {
 	const place = usePlace(till);
 	const editor = useLineDraft({ till, place, product, line });
 	const { draft, missing, choice, setChoice } = editor;
-	const priced = priceLine(draft, till.currency);
+	const priced = till.priceInPlaceOf(line, draft);
 	const isReady = !missing && draft.qty > 0;
 	const save = () => isReady && editor.save() && onClose();
 	const remove = () => till.replace(line, []) && onClose();
@@ -85,8 +85,8 @@ export default function LineSheet({ till, product, line, onClose }) {
 					<DiscountRow
 						label="Item discount"
 						value={draft.discount}
-						amount={priced.discount}
-						totalWith={(other) => priceLine({ ...draft, discount: other }, till.currency).total}
+						amount={priced.amountOff}
+						totalWith={(other) => till.priceInPlaceOf(line, { ...draft, discount: other }).total}
 						onChange={editor.setDiscount}
 					/>
 					<Button variant="danger" icon="trash-outline" label="Remove from cart" onPress={remove} />

@@ -10,6 +10,7 @@ export default function OrderDiscount({ till, cart }) {
 			value={cart.discount}
 			amount={priceWith(cart.discount).orderDiscount}
 			totalWith={(discount) => priceWith(discount).total}
+			onLeaveOn={till.leaveDiscountOn}
 			onChange={(discount) => till.amend({ discount })}
 		/>
 	);

@@ -1,6 +1,6 @@
 /** A product in the grid. It watches only its own count and stock, so a tap draws no other tile again. */
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { countInCart } from "@awning/core/sales/cart.js";
 import { canBeSoldAt, firstChoice, hasChoices } from "@awning/core/catalogue/choices.js";
 import { leftToSell } from "@awning/core/stock/leftToSell.js";
@@ -10,6 +10,7 @@ import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { styleForEach } from "../../../src/styles/styleForEach.js";
 import ProductPicture from "../../catalogue/ProductPicture.jsx";
 import { Badge, Icon, Text, Touchable } from "../../ui/index.js";
+import { createTileStyles } from "./tileStyles.js";
 
 // A price of up to this many characters fits any tile, so it needn't be measured.
 const ALWAYS_FITS = 7;
@@ -25,7 +26,7 @@ const leftText = (left, { weightUnit }, format) =>
 
 function ProductTile(props) {
 	const { product, till, place, format, title, lines, colour, picture, category } = props;
-	const styles = useStyles(createStyles);
+	const styles = useStyles(createTileStyles);
 	const tint = useStyles(createTints)[colour] ?? styles.untinted;
 	const count = useTillState(till, ({ cart }) => countInCart(cart, product.id));
 	const left = useSynced(({ records }) => leftToSell(records, product, place.locationId));
@@ -87,39 +88,3 @@ function ProductTile(props) {
 export default memo(ProductTile);
 
 const createTints = ({ categoryTints }) => styleForEach(categoryTints, "backgroundColor");
-
-const createStyles = ({ colors, radius, space, textScale }) =>
-	StyleSheet.create({
-		tile: {
-			flexShrink: 1,
-			minHeight: 86,
-			paddingHorizontal: 6,
-			paddingTop: 3,
-			paddingBottom: 1,
-			borderRadius: radius.md,
-			borderWidth: 2,
-			borderColor: "transparent",
-			overflow: "hidden",
-		},
-		untinted: { backgroundColor: colors.neutralTint },
-		inCart: { borderStyle: "solid", borderColor: colors.accentFill },
-		dim: { borderStyle: "dashed", borderColor: colors.outline },
-		dimGround: { backgroundColor: colors.page },
-		picture: { flexGrow: 1, marginHorizontal: -6, marginTop: -3, marginBottom: 2 },
-		faded: { opacity: 0.35 },
-		onPicture: {
-			position: "absolute",
-			top: 0,
-			left: 0,
-			paddingHorizontal: 6,
-			borderBottomRightRadius: radius.sm,
-		},
-		// As tall as the badge, so that the grid doesn't move when one appears.
-		foot: {
-			flexDirection: "row",
-			alignItems: "center",
-			gap: space.xs / 2,
-			minHeight: 24 * textScale,
-			marginTop: "auto",
-		},
-	});

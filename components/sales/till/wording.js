@@ -1,6 +1,7 @@
 /** A cart's parts in words. */
+import { sum } from "@awning/core/base/decimal.js";
 import { countOf, priceCart } from "@awning/core/sales/cart.js";
-import { plural } from "../../../utils/format.js";
+import { dotted, plural } from "../../../utils/format.js";
 
 /** A cart's `count` and `total`, and both as they are `spoken`. No cart reads as an empty one. */
 export function cartWords(cart, currency, format) {
@@ -12,5 +13,13 @@ export function cartWords(cart, currency, format) {
 export const linesText = (lines) =>
 	lines.map(({ qty, name }) => (qty > 1 ? `${qty} × ${name}` : name)).join(", ");
 
-export const discountText = ({ type, value }, format) =>
-	`${type === "percent" ? `${format.number(value)}%` : format.money(value)} off`;
+/** What a cart's deals save, such as "Lunch deal saves $1.50", or null if it has none. */
+export function savingText({ deals }, format) {
+	if (!deals) return null;
+	const saving = format.money(sum(deals.map((deal) => deal.saving)));
+	return deals.length === 1 ? `${deals[0].name} saves ${saving}` : `Deals save ${saving}`;
+}
+
+/** The deals that a line is in, with how many of it where that isn't all. */
+export const dealsText = (deals, line) =>
+	dotted(deals.map(({ name, qty }) => (qty < line.qty ? `${qty} in ${name}` : name)));
