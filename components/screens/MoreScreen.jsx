@@ -26,6 +26,13 @@ const SECTIONS = {
 	],
 	Planning: [
 		link("Menu", "Menu", "Products, prices and recipes", "restaurant-outline", "owner"),
+		link(
+			"Deals",
+			"Deals and discounts",
+			"Set prices and named discounts",
+			"pricetags-outline",
+			"owner",
+		),
 		link("Events", "Events", "Markets, shifts and what to bring", "calendar-outline", "owner"),
 		{
 			...link("Shifts", "My shifts", "Where and when you're on", "calendar-outline"),

@@ -5,6 +5,7 @@ import { TEST_LOGINS } from "./testLogins.js";
 import { CHECKOUT_SETTINGS } from "./checkout.js";
 import { counterCommands } from "./counter.js";
 import { takeOrdersForLater } from "./later.js";
+import { DEALS } from "./deals.js";
 import { menuCommands } from "./menu.js";
 import { SPECIALS } from "./specials.js";
 import { liveTwoMonths } from "./weekends.js";
@@ -28,6 +29,7 @@ export async function seedDemo(server, timeZone = LOCAL_ZONE) {
 		...menuCommands(owner.locationId),
 		...SPECIALS,
 		...CHECKOUT_SETTINGS,
+		...DEALS,
 		["business.update", { ...settings, dayStart: "04:00", dailyGoal: "400" }],
 	];
 	await owner.apply(setUp.map((pair, index) => owner.command(...pair, now - AGE + index)));

@@ -89,13 +89,26 @@ function* postPreOrder({ locationId, deposits, status, closed }) {
 	}
 }
 
-/** A line's own discount and its share of the order's, each without the tax that was within it. */
-function* postDiscounts(id, { unitPrice, qty, total, paid, tax = 0, taxRate }, currency) {
+/** A line's deal, its own discount and its share of the order's, each without the tax that was within it. */
+function* postDiscounts(id, line, { namedDiscount, currency }, counted) {
+	const { unitPrice, qty, total, paid, tax = 0, taxRate, deal, exempted = 0 } = line;
 	const charged = taxRate?.included ? paid : Exact(paid).minus(tax);
 	const percent = Exact(taxRate?.included ? taxRate.percent : 0);
-	for (const off of [Exact(unitPrice).times(qty).minus(total), Exact(total).minus(charged)]) {
+	const dealOff = Exact(deal?.amountOff ?? 0);
+	const ownOff = Exact(unitPrice).times(qty).minus(dealOff).minus(exempted).minus(total);
+	const reductions = [
+		[dealOff, "deal", deal?.name],
+		[ownOff, "saved", line.namedDiscount?.name],
+		[Exact(total).minus(charged), "saved", namedDiscount?.name],
+	];
+	for (const [off, kind, name] of reductions) {
 		const taxWithin = off.times(percent).div(percent.plus(100)).round(CURRENCIES[currency].digits);
 		yield [[id, "discounts"], off.minus(taxWithin)];
+		if (!name || off.eq(0)) continue;
+		const key = `${kind}:${name}`;
+		yield [[id, "discountsByName", key, "amount"], off.minus(taxWithin)];
+		if (!counted.has(key)) yield [[id, "discountsByName", key, "orders"], 1];
+		counted.add(key);
 	}
 }
 
@@ -219,11 +232,12 @@ function* postOrder(order, hourAt) {
 	const id = `${order.locationId}:${order.day}`;
 	const branches = { staff: order.staffId, hours: hourAt(order.soldAt) };
 	yield* postTakings(id, branches, { orders: 1, sales: 0 });
+	const countedNames = new Set();
 	for (const line of order.lines) {
 		const sales = Exact(line.paid).minus(line.tax ?? 0);
 		yield* postTakings(id, branches, { orders: 0, sales });
 		yield* postLine(id, line, { qty: line.qty, sales, tax: line.tax, cost: line.cost });
-		yield* postDiscounts(id, line, order.currency);
+		yield* postDiscounts(id, line, order, countedNames);
 	}
 	yield* postRefunds(order, hourAt);
 }

@@ -16,6 +16,7 @@ import { Columns } from "../../ui/index.js";
 import Bars from "./Bars.jsx";
 import BesideSales from "./BesideSales.jsx";
 import OpenBalances from "./OpenBalances.jsx";
+import DiscountsGiven from "./DiscountsGiven.jsx";
 import SalesBars from "./SalesBars.jsx";
 import Section from "./Section.jsx";
 import ShareSummary from "./ShareSummary.jsx";
@@ -115,6 +116,7 @@ export default function OverviewTab({ scope }) {
 						<Section title="Sales by staff">
 							<SalesBars label="Sales by staff" rows={salesByStaff(records, totals)} />
 						</Section>
+						<DiscountsGiven totals={totals} />
 						<BesideSales totals={totals} />
 					</>
 				) : null}

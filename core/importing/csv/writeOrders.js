@@ -41,6 +41,7 @@ export function* orderRows(order, { records, nameOf }) {
 		const givenBack = order.voided ? [line] : partsRefundedOf(order, index);
 		const net = subtract(line.paid, sumOf(givenBack, "paid"));
 		const sales = subtract(salesOf(line), sum(givenBack.map(salesOf)));
+		const discounts = [line.namedDiscount, order.namedDiscount].filter(Boolean);
 		yield {
 			date: order.day,
 			time: clock.time,
@@ -71,6 +72,11 @@ export function* orderRows(order, { records, nameOf }) {
 			reference: listed(payments.map(({ reference }) => reference)),
 			owed: index === 0 ? order.balance : null,
 			"written off": index === 0 ? order.writtenOff : null,
+			deal: line.deal?.name,
+			"deal saving": line.deal?.amountOff,
+			"discount name": listed(discounts.map(({ name }) => name)),
+			"discount id": listed(discounts.map(({ idNumber }) => idNumber)),
+			"tax exempted": line.exempted,
 		};
 	}
 }
