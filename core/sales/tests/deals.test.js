@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createCheckoutStall } from "../../../dev/harness/checkoutStall.js";
 import { saleLine } from "../../catalogue/products.js";
+import { orderRows } from "../../importing/csv/writeOrders.js";
 import { discountsByName, productTotals } from "../../reports/breakdowns.js";
 import { acceptHeldSale } from "../../sync/heldDecisions.js";
 import {
@@ -94,6 +95,18 @@ test("a line that is partly in a deal is sold as two, which share its amount off
 		{ total: "216", amountOff: "24", deals: [{ name: "Two", qty: 2 }] },
 	]);
 	assert.deepEqual(paid(stall.checkOut(cart)), ["135", "81"]);
+});
+
+test("the Orders export names a line's deal and discount", () => {
+	const stall = openStall();
+	const discount = { type: "percent", value: "20", name: "Senior", idNumber: "SC-1" };
+	const order = stall.checkOut(stall.cartOf({ taro: 3 }, { discount }));
+	const rows = [...orderRows(order, { records: stall.records(), nameOf: () => "" })];
+	const columns = ["deal", "deal saving", "discount name", "discount id", "discount", "paid"];
+	assert.deepEqual(
+		rows.map((row) => columns.map((column) => row[column]).join()),
+		["Two,30,Senior,SC-1,60,120", ",,Senior,SC-1,18,72"],
+	);
 });
 
 test("a dearer size and paid options are charged on top", () => {
