@@ -19,9 +19,9 @@ function wordsShown(words, { letters, lines }) {
 	return words;
 }
 
-/** As much of the start as fits before the words that the `others` don't all have. */
-function keepingDifference({ words, room }, others) {
-	const isOwn = (word, index) => others.some((other) => other.words[index]?.trim() !== word.trim());
+/** As much of the start as fits before the words that aren't `common` to its like, by position. */
+function keepingDifference({ words, room }, common) {
+	const isOwn = (_, index) => !common[index];
 	const own = words.filter(isOwn);
 	if (own.length === 0) return words;
 	for (let count = words.findIndex(isOwn) - 1; count > 0; count--) {
@@ -29,6 +29,15 @@ function keepingDifference({ words, room }, others) {
 		if (wordsShown(short, room) === short) return short;
 	}
 	return ["…", ...own];
+}
+
+function toldApart(alike) {
+	const common = alike[0].words.map((word, index) =>
+		alike.every(({ words }) => words[index]?.trim() === word.trim()),
+	);
+	return alike
+		.filter(({ words, shown }) => shown !== words)
+		.map((tile) => [tile.id, keepingDifference(tile, common).join("").trim()]);
 }
 
 /** `tiles` are `{ id, name, room }`. Gives a Map by id of only the names that need shortening. */
@@ -43,13 +52,6 @@ export function shortenedNames(tiles) {
 		wordsShown(words, { ...room, lines: 2 })
 			.join("")
 			.trim();
-	return new Map(
-		[...groupBy(cut, startOf).values()]
-			.filter((alike) => alike.length > 1)
-			.flatMap((alike) =>
-				alike
-					.filter(({ words, shown }) => shown !== words)
-					.map((tile) => [tile.id, keepingDifference(tile, alike).join("").trim()]),
-			),
-	);
+	const groups = [...groupBy(cut, startOf).values()].filter((alike) => alike.length > 1);
+	return new Map(groups.flatMap(toldApart));
 }

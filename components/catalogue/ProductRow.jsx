@@ -20,6 +20,8 @@ function RestoreButton({ product }) {
 	);
 }
 
+const withoutZeroPrice = (row) => (row.price === "0" ? { ...row, price: null } : row);
+
 function ProductRow({ product, marginsOf }) {
 	const navigation = useNavigation();
 	const { variants, modifierGroups, availableAt } = product;
@@ -34,7 +36,7 @@ function ProductRow({ product, marginsOf }) {
 		<RowGroup>
 			<PricedRow
 				name={product.name}
-				margins={marginsOf(product)}
+				margins={product.asksPrice ? marginsOf(product).map(withoutZeroPrice) : marginsOf(product)}
 				onPress={() => navigation.navigate("Product", { productId: product.id })}
 			>
 				{extras.length > 0 ? (

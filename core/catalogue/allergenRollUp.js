@@ -52,7 +52,18 @@ function createRollUp(records) {
 
 const differ = (a, b) => JSON.stringify(a ?? null) !== JSON.stringify(b ?? null);
 
-/** An item, or an item's recipe, can be in any product. */
+const sourcesOf = (product) =>
+	product &&
+	[product, ...product.variants, ...optionsOf(product)].map(({ id, itemId, allergens }) => [
+		id,
+		itemId,
+		allergens,
+	]);
+
+/**
+ * An item, or an item's recipe, can be in any product. A product whose sources are as they were is
+ * left alone, or a seller's phone would work it out again with no recipes.
+ */
 function productsTouched(draft, written) {
 	const recipes = written
 		.ids("recipe")
@@ -67,7 +78,12 @@ function productsTouched(draft, written) {
 	if (recipes.some(({ productId }) => !productId) || written.ids("item").some(hasOtherAllergens)) {
 		return draft.all("product");
 	}
-	const ids = new Set([...written.ids("product"), ...recipes.map(({ productId }) => productId)]);
+	const changed = written
+		.ids("product")
+		.filter((id) =>
+			differ(sourcesOf(written.before("product", id)), sourcesOf(draft.get("product", id))),
+		);
+	const ids = new Set([...changed, ...recipes.map(({ productId }) => productId)]);
 	return [...ids].flatMap((id) => draft.get("product", id) ?? []);
 }
 

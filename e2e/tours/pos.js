@@ -46,6 +46,7 @@ async function tourCart(page, visit) {
 	await button(page, "Sizes and options: Limeade").click();
 	await page.getByRole("switch", { name: "Less" }).click();
 	await visit("sold-out");
+	await page.getByRole("switch", { name: "Less" }).click();
 	await closeSheet(page, "Sold out");
 	await tile(page, "Roast pork").click();
 	await field(page, "Weight").fill("0.25");

@@ -22,7 +22,7 @@ export default function IconButton({
 	}
 	return (
 		<Touchable
-			style={[styles.button, filled && styles.filled, large && styles.large]}
+			style={[styles.button, filled && styles.filled, large && styles.large, style]}
 			pressedStyle={styles.pressed}
 			onPress={press}
 			{...rest}

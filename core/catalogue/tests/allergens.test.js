@@ -1,6 +1,9 @@
 /** Allergens roll up to a product, and what isn't all checked never reads as free of them. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { Draft } from "../../records/draft.js";
+import { Records } from "../../records/records.js";
+import { runCommand } from "../../sync/commands.js";
 import { createViewer, visibleTo } from "../../sync/visibility.js";
 import { allergenChart } from "../allergenChart.js";
 import { uncheckedItems } from "../allergenRollUp.js";
@@ -93,4 +96,17 @@ test("a seller with no stock rights has the whole chart", () => {
 			"Warm:  true",
 		],
 	);
+});
+
+test("marking a product sold out, on a phone with no recipes, leaves its allergens alone", () => {
+	const { stall } = bakery();
+	const { item: _items, recipe: _recipes, ...sellersTables } = stall.records().tables;
+	const draft = new Draft(new Records(sellersTables));
+	const command = stall.command("product.soldOut", {
+		productId: "roll",
+		locationId: "main",
+		soldOut: true,
+	});
+	runCommand(draft, command, { memberId: "owner", now: stall.now() });
+	assert.deepEqual(draft.get("product", "roll").contains, stall.get("product", "roll").contains);
 });
