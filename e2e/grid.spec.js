@@ -125,6 +125,7 @@ test("the owner arranges the till, edits a shared group once and shares the char
 	const chart = await readShared(button(page, "Share"));
 	expect(chart).toContain("Tofu bao: Contains gluten, milk, soy.");
 	expect(chart).toContain("Pearls: Not all checked for allergens.");
+	expect(await readShared(button(page, "Print"))).toContain("Pearls <b>(not all checked)</b>");
 	await button(page, "Check").click();
 	await button(page, "Allergens: Not checked").click();
 	await button(page, "It has none of these").click();

@@ -42,11 +42,7 @@ export default function AllergenChart({ locationId, onClose }) {
 		sharing.shareText({ title: heading.title, text: chartText(sections, heading) }),
 	);
 	const [print] = useAction(() =>
-		sharing.shareFile({
-			name: `${heading.title}.html`,
-			text: chartHtml(sections, heading),
-			mimeType: "text/html",
-		}),
+		sharing.printPage({ title: heading.title, html: chartHtml(sections, heading) }),
 	);
 
 	return (
@@ -57,7 +53,7 @@ export default function AllergenChart({ locationId, onClose }) {
 			footer={
 				<Row wrap>
 					<Button grow variant="secondary" icon="share-outline" label="Share" onPress={share} />
-					<Button grow icon="print-outline" label="Page to print" onPress={print} />
+					<Button grow icon="print-outline" label="Print" onPress={print} />
 				</Row>
 			}
 			onClose={onClose}

@@ -8,6 +8,7 @@ import { CURRENCIES } from "@awning/core/base/currencies.js";
 const Exact = createBig();
 Exact.DP = 12;
 
+const GRAMS_IN = { g: "1", kg: "1000", oz: "28.349523125", lb: "453.59237" };
 const NOT_FROM_ORDERS = ["expenses", "purchases", "waste"];
 
 /** `{ "location:day": figures }` from `[path, amount]` postings. As in the totals, no zero is kept. */
@@ -33,7 +34,9 @@ function* postLine(id, line, { qty, sales, tax = 0, cost }) {
 		yield [[id, key], amount];
 		if (line.costed || key !== "cost") yield [[...product, key], amount];
 	}
+	const grams = line.weight ? Exact(line.weight).times(qty).times(GRAMS_IN[line.weightUnit]) : 0;
 	yield [[...product, "qty"], qty];
+	yield [[...product, "grams"], grams];
 	if (line.taxRate) {
 		const { name, percent, exempt } = line.taxRate;
 		const rate = [id, "taxes", `${exempt ? "exempt" : percent}:${name}`];
@@ -44,6 +47,7 @@ function* postLine(id, line, { qty, sales, tax = 0, cost }) {
 	for (const option of line.options) yield [[...product, "options", option.id, "qty"], qty];
 	if (!line.variantId) return;
 	yield [[...product, "variants", line.variantId, "qty"], qty];
+	yield [[...product, "variants", line.variantId, "grams"], grams];
 	yield [[...product, "variants", line.variantId, "sales"], sales];
 }
 

@@ -1,4 +1,5 @@
 /** The allergen chart as a message, and as a page to print. */
+import escapeHtml from "escape-html";
 import { ALLERGENS, describeAllergens } from "@awning/core/catalogue/allergens.js";
 
 const CAUTION =
@@ -13,12 +14,11 @@ export const chartText = (sections, { title, date }) =>
 		CAUTION,
 	].join("\n\n");
 
-const escaped = (text) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
-
-const STYLE = `@page { size: landscape; margin: 12mm }
+const STYLE = `@page { margin: 12mm }
 body { font: 12px system-ui, sans-serif }
 table { width: 100%; border-collapse: collapse }
 th, td { border: 1px solid; padding: 4px; text-align: center }
+thead span { display: inline-block; writing-mode: vertical-rl; white-space: nowrap }
 tbody th { text-align: left }
 tbody th[scope=row] { font-weight: normal }
 tr { break-inside: avoid }`;
@@ -30,17 +30,17 @@ function rowHtml({ name, contents: { found, isChecked } }) {
 		(key) => `<td>${found.includes(key) ? "●" : unmarked}</td>`,
 	);
 	const warning = isChecked ? "" : " <b>(not all checked)</b>";
-	return `<tr><th scope="row">${escaped(name)}${warning}</th>${cells.join("")}</tr>`;
+	return `<tr><th scope="row">${escapeHtml(name)}${warning}</th>${cells.join("")}</tr>`;
 }
 
 export function chartHtml(sections, { title, date }) {
 	const names = Object.values(ALLERGENS);
 	const sectionHtml = ({ name, rows }) =>
-		`<tbody><tr><th colspan="${names.length + 1}">${escaped(name)}</th></tr>${rows.map(rowHtml).join("")}</tbody>`;
+		`<tbody><tr><th colspan="${names.length + 1}">${escapeHtml(name)}</th></tr>${rows.map(rowHtml).join("")}</tbody>`;
 	return `<!doctype html>
-<html lang="en"><meta charset="utf-8"><title>${escaped(title)}</title><style>${STYLE}</style>
-<h1>${escaped(title)}</h1><p>${escaped(date)}. ● means that it contains this, and ? that it isn't known.</p>
-<table><thead><tr><td></td>${names.map((name) => `<th>${name}</th>`).join("")}</tr></thead>
+<html lang="en"><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${STYLE}</style>
+<h1>${escapeHtml(title)}</h1><p>${escapeHtml(date)}. ● means that it contains this, and ? that it isn't known.</p>
+<table><thead><tr><td></td>${names.map((name) => `<th><span>${name}</span></th>`).join("")}</tr></thead>
 ${sections.map(sectionHtml).join("\n")}</table>
 <p>${CAUTION}</p></html>`;
 }

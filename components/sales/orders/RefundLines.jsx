@@ -1,8 +1,10 @@
 /** Chooses how many of each of an order's lines to refund. Its value is a list of `{ index, qty }`. */
+import { choiceText } from "@awning/core/catalogue/choices.js";
 import { leftToRefund } from "@awning/core/sales/orders.js";
 import { refundAmount } from "@awning/core/sales/refunds.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { lineName } from "../../../src/documents/receipt.js";
+import { dotted } from "../../../utils/format.js";
 import { FieldFrame, Row, SectionLabel, Stack, Stepper, Text } from "../../ui/index.js";
 
 export default function RefundLines({ order, value, onChange, error }) {
@@ -32,7 +34,7 @@ export default function RefundLines({ order, value, onChange, error }) {
 							<Stack gap="none" grow>
 								<Text variant="strong">{lineName(line)}</Text>
 								<Text variant="caption" tone="secondary">
-									{[...line.options.map(({ name }) => name), `${qty} for ${paid}`].join(" · ")}
+									{dotted([choiceText({ options: line.options }), line.note, `${qty} for ${paid}`])}
 								</Text>
 							</Stack>
 							<Stepper

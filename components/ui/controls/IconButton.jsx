@@ -13,6 +13,7 @@ export default function IconButton({
 	large,
 	removesRow,
 	onPress,
+	style,
 	...rest
 }) {
 	const styles = useStyles(createStyles);

@@ -10,6 +10,7 @@ import { choiceOf, choiceText } from "../choices.js";
 import { productCost } from "../costing.js";
 import { OFF_MENU, saleLine } from "../products.js";
 import { openProductEditor } from "../../../dev/harness/productEditor.js";
+import { recountDays } from "../../../dev/harness/recount.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
 function sweetStall() {
@@ -53,6 +54,22 @@ test("a weighed line's options go by the piece, and a refund brings back one pie
 		[stall.summary().sales, stall.stock("sugar"), stall.stock("box")],
 		["50", "9800", "9"],
 	);
+});
+
+test("a day's totals keep weights in grams, less refunds, as a recount does", () => {
+	const { stall, lineOf } = sweetStall();
+	stall.addProduct("fudge", 8, { weightUnit: "lb" });
+	const { id: orderId } = stall.sell([lineOf("fudge", { weight: "0.5", qty: 3 })]);
+	stall.send("order.refund", {
+		orderId,
+		lines: [{ index: 0, qty: 1 }],
+		method: "cash",
+		reason: "Wrong",
+		made: false,
+	});
+	const [{ id, figures }] = stall.records().all("dayTotal");
+	assert.equal(figures.products.fudge.grams, "453.59237");
+	assert.deepEqual(figures.products, recountDays(stall.records().all("order"))[id].products);
 });
 
 test("finished stock in grams is sold, costed and shown in kilograms", () => {
