@@ -62,6 +62,7 @@ module.exports = {
 				neverForLocation: true,
 			},
 		],
+		["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
 		["expo-secure-store", { faceIDPermission: false }],
 		// The words are English, so a phone set to Arabic or Hebrew must not mirror the screens.
 		["expo-localization", { supportsRTL: false }],

@@ -1,11 +1,13 @@
 /** The tabs, and the screens that open over them. A member has only those that their rights open. */
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { can } from "@awning/core/team/rights.js";
+import PinRequest from "../components/team/lock/PinRequest.jsx";
 import UpgradeSheet from "../components/team/plan/UpgradeSheet.jsx";
 import LocationKeeper from "../components/navigation/LocationKeeper.jsx";
 import ScreenHeader from "../components/navigation/ScreenHeader.jsx";
 import DateQuestion from "../components/sync/DateQuestion.jsx";
 import { shieldTap } from "../components/ui/index.js";
+import { useIsLocked } from "../hooks/account/useBusiness.js";
 import routes from "./routes/index.js";
 import { layoutOf } from "./screenLayout.jsx";
 import TabNavigator from "./TabNavigator.jsx";
@@ -15,6 +17,7 @@ const screenOptions = { header: (props) => <ScreenHeader {...props} /> };
 const screenListeners = { focus: shieldTap };
 
 export default function BusinessNavigator({ member }) {
+	const isLocked = useIsLocked();
 	return (
 		<>
 			<Stack.Navigator screenOptions={screenOptions} screenListeners={screenListeners}>
@@ -26,14 +29,14 @@ export default function BusinessNavigator({ member }) {
 							key={route.name}
 							name={route.name}
 							component={route.component}
-							layout={layoutOf(route)}
+							layout={layoutOf(route, isLocked)}
 							options={{ title: route.title }}
 						/>
 					))}
 			</Stack.Navigator>
 			<LocationKeeper />
 			<DateQuestion />
-			<UpgradeSheet />
+			{isLocked ? <PinRequest /> : <UpgradeSheet />}
 		</>
 	);
 }

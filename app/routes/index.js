@@ -1,4 +1,7 @@
-/** Every screen that opens over the tabs: `{ name, title, component }`, and the `right` it needs. */
+/**
+ * Every screen that opens over the tabs: `{ name, title, component }`, and the `right` it needs.
+ * A phone that is locked to selling asks for its PIN for all but those marked `whenLocked`.
+ */
 import SyncScreen from "../../components/screens/sync/SyncScreen.jsx";
 import events from "./events.js";
 import importing from "./importing.js";

@@ -27,7 +27,7 @@ export default [
 	{ name: "Payments", title: "Payments", component: PaymentsScreen, right: "owner" },
 	{ name: "Tax", title: "Tax", component: TaxScreen, right: "owner" },
 	{ name: "Receipts", title: "Receipts", component: ReceiptsScreen, right: "owner" },
-	{ name: "Printer", title: "Printer", component: PrinterScreen, right: "sales" },
+	{ name: "Printer", title: "Printer", component: PrinterScreen, right: "sales", whenLocked: true },
 	{ name: "Plan", title: "Plan", component: PlanScreen, right: "owner" },
 	{ name: "Settings", title: "Settings", component: SettingsScreen },
 ];

@@ -24,6 +24,10 @@ jest.mock("expo-crypto", () => ({
 }));
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
+jest.mock("expo-audio", () => {
+	const player = { play: jest.fn(), seekTo: async () => {} };
+	return { createAudioPlayer: () => player, setAudioModeAsync: async () => {} };
+});
 jest.mock("expo-constants", () => {
 	const actual = jest.requireActual("expo-constants");
 	// As in a store's build, where links use the app's own scheme.

@@ -1,4 +1,4 @@
-/** The tabs' header: the business's name, the location switcher and the pending badge. */
+/** The tabs' header: the business's name, the location switcher, the lock and the pending badge. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,8 +7,10 @@ import { useBusiness } from "../../hooks/account/useBusiness.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import { useSyncStatus } from "../../hooks/data/useSyncStatus.js";
 import UnprintedButton from "../documents/UnprintedButton.jsx";
+import { useAction } from "../../hooks/forms/useAction.js";
+import useLockStore, { phoneLock, requirePin } from "../../src/stores/useLockStore.js";
 import LocationSwitcher from "./LocationSwitcher.jsx";
-import { Icon, Pill, Row, Text, Touchable } from "../ui/index.js";
+import { Icon, IconButton, Pill, Row, Text, Touchable } from "../ui/index.js";
 import HeaderBar from "./HeaderBar.jsx";
 
 function PendingBadge() {
@@ -25,10 +27,20 @@ function PendingBadge() {
 	);
 }
 
+function LockButton() {
+	const canLock = useLockStore(({ hasPin, isLocked }) => hasPin && !isLocked);
+	const [lock] = useAction(phoneLock.lock);
+	return canLock ? <IconButton icon="lock-open-outline" label="Lock to selling" onPress={lock} /> : null;
+}
+
 export default function BusinessHeader() {
 	const business = useBusiness();
 	const { location, locations } = useLocation();
 	const [isSwitching, setSwitching] = useState(false);
+	const [startSwitching] = useAction(async () => {
+		await requirePin("Switch location");
+		setSwitching(true);
+	});
 	const stopSwitching = () => setSwitching(false);
 	const canSwitch = locations.length > 1;
 	const names = (
@@ -51,7 +63,7 @@ export default function BusinessHeader() {
 			{canSwitch ? (
 				<Touchable
 					label={`Switch location: ${business.name}, ${location.name}`}
-					onPress={() => setSwitching(true)}
+					onPress={startSwitching}
 					style={[styles.part, styles.names]}
 				>
 					{names}
@@ -60,6 +72,7 @@ export default function BusinessHeader() {
 				<View style={[styles.part, styles.names]}>{names}</View>
 			)}
 			<UnprintedButton />
+			<LockButton />
 			<PendingBadge />
 			{isSwitching ? <LocationSwitcher onChosen={stopSwitching} onClose={stopSwitching} /> : null}
 		</HeaderBar>

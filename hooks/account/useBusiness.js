@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { businessDay } from "@awning/core/base/days.js";
 import { hasFeature, historyStart, planWith } from "@awning/core/team/plans.js";
 import { can } from "@awning/core/team/rights.js";
+import useLockStore from "../../src/stores/useLockStore.js";
 import useSessionStore from "../../src/stores/useSessionStore.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { offerUpgrade } from "../../src/stores/useUpgradeStore.js";
@@ -16,7 +17,13 @@ export const useMember = () =>
 		useSessionStore(({ account }) => account?.memberId),
 	);
 
-export const useCan = (right) => can(useMember(), right);
+export const useIsLocked = () => useLockStore((state) => state.isLocked);
+
+/** Whoever holds a locked phone has the sales right alone. */
+export function useCan(right) {
+	const isLocked = useIsLocked();
+	return can(useMember(), right) && (right === "sales" || !isLocked);
+}
 
 /** Today's business day, which turns over by itself. */
 export const useToday = () => useSynced(({ records }) => businessDay(now(), records.business));

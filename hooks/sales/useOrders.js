@@ -1,7 +1,8 @@
-/** The order history, with its search and filters. */
+/** The order history, with its search and filters. A locked phone has only today's. */
 import { useEffect, useMemo, useState } from "react";
 import { orderListRows } from "@awning/core/sales/orderList.js";
 import { useHistory } from "../data/useHistory.js";
+import { useIsLocked } from "../account/useBusiness.js";
 import { useLocation } from "../account/useLocation.js";
 import { usePeriod } from "../data/usePeriod.js";
 
@@ -10,7 +11,9 @@ const TYPING_PAUSE = 200;
 
 export function useOrders() {
 	const { location } = useLocation();
-	const period = usePeriod("all");
+	const isLocked = useIsLocked();
+	const widest = isLocked ? 1 : "all";
+	const period = usePeriod(widest);
 	const [typed, setTyped] = useState("");
 	const [search, setSearch] = useState("");
 	const [chosen, setChosen] = useState({ payMethod: "", staffId: "", locationId: location.id });
@@ -30,13 +33,13 @@ export function useOrders() {
 	return {
 		history,
 		rows,
-		filters: { ...chosen, choose, typed, setTyped, period },
-		isFiltered: Boolean(search || chosen.payMethod || chosen.staffId || period.from),
+		filters: { ...chosen, choose, typed, setTyped, period, isLocked },
+		isFiltered: Boolean(search || chosen.payMethod || chosen.staffId || period.choice !== widest),
 		clear() {
 			choose({ payMethod: "", staffId: "" });
 			setTyped("");
 			setSearch("");
-			period.choose("all");
+			period.choose(widest);
 		},
 	};
 }

@@ -11,6 +11,7 @@ import storage, { openStorage, persistedAs } from "../../services/storage.js";
 import { withStorageId } from "../../services/sync/accountPrefix.js";
 import { handInFormerWork } from "../../services/sync/formerTeams.js";
 import { loadAccountStores } from "./accountStore.js";
+import { phoneLock } from "./useLockStore.js";
 import { startPhotos, stopPhotos } from "./usePhotoStore.js";
 import useSyncStore, { startSync, stopSync, wakeSync } from "./useSyncStore.js";
 import { toast } from "./useToastStore.js";
@@ -29,6 +30,13 @@ export async function sendFormerWork() {
 	if (!token || !account) return;
 	const sent = await handInFormerWork(thisPhone(), account);
 	if (sent > 0) toast("Your unsent work has gone to the owner of your former team.");
+}
+
+/** A token whose lock can't be read goes unused, or the phone would open unlocked. */
+async function readKeychain() {
+	const { tokenStore } = services;
+	const [kept] = await Promise.all([tokenStore.read(), phoneLock.load(tokenStore)]);
+	return kept;
 }
 
 function createSession(set, get) {
@@ -65,7 +73,7 @@ function createSession(set, get) {
 			// Storage that won't open must not be taken for a new phone's, and then written over.
 			await openStorage();
 			const [reading] = await Promise.allSettled([
-				services.tokenStore.read(),
+				readKeychain(),
 				useSessionStore.persist.rehydrate(),
 			]);
 			token = reading.value ?? null;
@@ -81,6 +89,7 @@ function createSession(set, get) {
 		async signIn({ email, code }) {
 			set({ lockedAccount: null });
 			const reply = await accountService.verifyCode({ email, code, deviceId: get().deviceId });
+			await phoneLock.forgetPin();
 			await services.tokenStore.write(reply.token);
 			token = reply.token;
 			await enter(reply.account);

@@ -2,12 +2,15 @@
 import { create } from "zustand";
 import { Records } from "@awning/core/records/records.js";
 import { NOTE_COMMAND, noteOf } from "@awning/core/sync/calls.js";
+import { COMMANDS } from "@awning/core/sync/commands.js";
+import { needsPin } from "@awning/core/team/phoneLock.js";
 import { watchCalls } from "../../services/api.js";
 import { newId } from "../../services/device/ids.js";
 import { createHttp } from "../../services/http.js";
 import storage from "../../services/storage.js";
 import { openSyncClient } from "../../services/sync/client.js";
 import { keepInSync } from "../../services/sync/keepInSync.js";
+import useLockStore, { requirePin } from "./useLockStore.js";
 
 const CLOSED = {
 	records: new Records(),
@@ -52,7 +55,10 @@ export async function stopSync() {
 }
 
 /** Makes a change, offline too. Resolves to the command's id once it is safe, or throws a `Refusal`. */
-export const send = (type, payload, id) => open.client.send(type, payload, id);
+export async function send(type, payload, id) {
+	if (useLockStore.getState().isLocked && needsPin(type)) await requirePin(COMMANDS[type].label);
+	return open.client.send(type, payload, id);
+}
 
 /** Syncs, as after a call that changed something on the server. A failure shows in `error`. */
 export const syncNow = async () => open?.client.sync().catch(() => {});

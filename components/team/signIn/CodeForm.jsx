@@ -4,7 +4,8 @@ import { useAction } from "../../../hooks/forms/useAction.js";
 import { useBackButton } from "../../../hooks/navigation/useBackButton.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
-import { Button, FormField, Row, Text, toast } from "../../ui/index.js";
+import { Button, Row, toast } from "../../ui/index.js";
+import CodeField from "./CodeField.jsx";
 import SubmitButton from "./SubmitButton.jsx";
 
 export default function CodeForm({ email, onBack }) {
@@ -18,18 +19,7 @@ export default function CodeForm({ email, onBack }) {
 	useBackButton(onBack);
 	return (
 		<>
-			<Text tone="secondary">
-				We sent a code to <Text bold>{email}</Text>.
-			</Text>
-			<FormField
-				control={form.control}
-				name="code"
-				label="Six-digit code"
-				inputMode="numeric"
-				autoComplete="one-time-code"
-				autoFocus
-				onSubmitEditing={form.submit}
-			/>
+			<CodeField form={form} email={email} />
 			<SubmitButton form={form} label="Sign in" />
 			<Row wrap justify="center">
 				<Button
