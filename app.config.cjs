@@ -62,7 +62,10 @@ module.exports = {
 				neverForLocation: true,
 			},
 		],
-		["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+		[
+			"expo-audio",
+			{ microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+		],
 		["expo-secure-store", { faceIDPermission: false }],
 		// The words are English, so a phone set to Arabic or Hebrew must not mirror the screens.
 		["expo-localization", { supportsRTL: false }],

@@ -8,6 +8,7 @@ import ScreenHeader from "../components/navigation/ScreenHeader.jsx";
 import DateQuestion from "../components/sync/DateQuestion.jsx";
 import { shieldTap } from "../components/ui/index.js";
 import { useIsLocked } from "../hooks/account/useBusiness.js";
+import { useQueueChime } from "../hooks/sales/useChime.js";
 import routes from "./routes/index.js";
 import { layoutOf } from "./screenLayout.jsx";
 import TabNavigator from "./TabNavigator.jsx";
@@ -18,6 +19,7 @@ const screenListeners = { focus: shieldTap };
 
 export default function BusinessNavigator({ member }) {
 	const isLocked = useIsLocked();
+	useQueueChime();
 	return (
 		<>
 			<Stack.Navigator screenOptions={screenOptions} screenListeners={screenListeners}>

@@ -40,14 +40,16 @@ export default function TabNavigator() {
 	useScanOffer();
 	return (
 		<Tabs.Navigator screenOptions={screenOptions} tabBar={tabBar}>
-			{tabs.filter(({ right }) => !right || can(member, right)).map((tab) => (
-				<Tabs.Screen
-					key={tab.name}
-					name={tab.name}
-					component={tab.component}
-					layout={layoutOf(tab)}
-				/>
-			))}
+			{tabs
+				.filter(({ right }) => !right || can(member, right))
+				.map((tab) => (
+					<Tabs.Screen
+						key={tab.name}
+						name={tab.name}
+						component={tab.component}
+						layout={layoutOf(tab)}
+					/>
+				))}
 		</Tabs.Navigator>
 	);
 }

@@ -11,6 +11,19 @@ const TABLET = { viewport: { width: 1024, height: 768 } };
 const column = (page, name) => page.getByRole("group", { name, exact: true });
 const toMake = (page) => button(page, /to make/);
 
+/** Returns a function that says how many sounds the page has begun to play. */
+async function listenForChimes(page) {
+	const heard = await page.evaluateHandle(() => {
+		const state = { count: 0 };
+		const { play } = HTMLMediaElement.prototype;
+		HTMLMediaElement.prototype.play = function () {
+			return play.call(this).then(() => (state.count += 1));
+		};
+		return state;
+	});
+	return () => heard.evaluate(({ count }) => count);
+}
+
 test("a cook's tablet follows the counter, and the counter follows the cook", async ({
 	openPhone,
 	server,
@@ -53,6 +66,44 @@ test("a cook's tablet follows the counter, and the counter follows the cook", as
 
 	await cook.context().setOffline(true);
 	await expect(text(cook, /^Offline\. Orders from other phones/)).toBeVisible();
+});
+
+test("the cook's phone chimes, skips what was handed over, and keeps a void until it is seen", async ({
+	openPhone,
+	server,
+}) => {
+	const { owner, page, orders } = await openCounter({ openPhone, server });
+	const cook = await openPhone(owner);
+	await goTo(cook, "Queue");
+	await expectSynced(cook);
+	const counterChimes = await listenForChimes(page);
+	const cookChimes = await listenForChimes(cook);
+	await goTo(page, "More", "Menu", "Sesame cookie");
+	await page.getByRole("switch", { name: "Hand over at once" }).click();
+	await button(page, "Save").click();
+	await expect(button(page, "Save")).toBeHidden();
+
+	await sell(page, ["Sesame cookie"]);
+	const number = await sell(page, ["Sesame cookie", "Pork bao"]);
+	await expect(orderCard(cook, number)).toContainText("Already handed over: 1 × Sesame cookie");
+	await expect(button(cook, /^Order /)).toHaveCount(1);
+	await expect.poll(cookChimes).toBe(1);
+	expect(await counterChimes()).toBe(0);
+
+	await orderCard(cook, number).click();
+	await expectSynced(cook);
+	const orderId = (await orders())[1].id;
+	await owner.send("order.void", { orderId, reason: "Customer left", made: false });
+	await goTo(page, "Queue");
+	await expect(column(page, `Order ${number}, Voided`)).toContainText("Stop making this.");
+	await button(cook, "Seen").click();
+	await expect(text(page, "Nobody is waiting")).toBeVisible();
+
+	await goTo(page, "More", "Locations", "Main stall");
+	await page.getByRole("switch", { name: "Hand over at once" }).click();
+	await sell(page, ["Pork bao"]);
+	await expectSynced(page);
+	expect((await orders())[2].status).toBe("claimed");
 });
 
 test("old orders are marked late, and can all be claimed at once", async ({

@@ -3,6 +3,7 @@
  * A phone that is locked to selling asks for its PIN for all but those marked `whenLocked`.
  */
 import SyncScreen from "../../components/screens/sync/SyncScreen.jsx";
+import LockScreen from "../../components/screens/team/LockScreen.jsx";
 import events from "./events.js";
 import importing from "./importing.js";
 import insights from "./insights.js";
@@ -14,6 +15,7 @@ import team from "./team.js";
 
 export default [
 	{ name: "Sync", title: "Sync", component: SyncScreen },
+	{ name: "Lock", title: "Lock to selling", component: LockScreen, right: "owner" },
 	...orders,
 	...menu,
 	...stock,

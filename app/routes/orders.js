@@ -10,11 +10,23 @@ import AuditLogScreen from "../../components/screens/sync/AuditLogScreen.jsx";
 
 export default [
 	{ name: "Orders", title: "Orders", component: OrdersScreen, right: "sales" },
-	{ name: "Order", title: "Order", component: OrderScreen, right: "sales" },
+	{ name: "Order", title: "Order", component: OrderScreen, right: "sales", whenLocked: true },
 	{ name: "Owed", title: "Owed", component: OwedScreen, right: "sales" },
 	{ name: "Debtor", title: "Customer", component: DebtorScreen, right: "sales" },
-	{ name: "PreOrders", title: "Pre-orders", component: PreOrdersScreen, right: "sales" },
-	{ name: "PreOrder", title: "Pre-order", component: PreOrderScreen, right: "sales" },
+	{
+		name: "PreOrders",
+		title: "Pre-orders",
+		component: PreOrdersScreen,
+		right: "sales",
+		whenLocked: true,
+	},
+	{
+		name: "PreOrder",
+		title: "Pre-order",
+		component: PreOrderScreen,
+		right: "sales",
+		whenLocked: true,
+	},
 	{ name: "CashUp", title: "Cash-up", component: CashUpScreen, right: "sales" },
 	{ name: "AuditLog", title: "Audit log", component: AuditLogScreen, right: "owner" },
 ];

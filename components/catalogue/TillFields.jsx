@@ -21,7 +21,14 @@ export default function TillFields({ form: { control, clearErrors }, onPhotoBusy
 					hint="Type it in for each sale"
 					onChange={() => clearErrors("basePrice")}
 				/>
-				<FormField control={control} name="skipsQueue" as={SwitchRow} icon="flash-outline" label="Hand over at once" hint="It skips the queue" />
+				<FormField
+					control={control}
+					name="skipsQueue"
+					as={SwitchRow}
+					icon="flash-outline"
+					label="Hand over at once"
+					hint="It skips the queue"
+				/>
 			</RowGroup>
 			<SwitchCard
 				control={control}

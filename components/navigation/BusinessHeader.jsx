@@ -30,7 +30,9 @@ function PendingBadge() {
 function LockButton() {
 	const canLock = useLockStore(({ hasPin, isLocked }) => hasPin && !isLocked);
 	const [lock] = useAction(phoneLock.lock);
-	return canLock ? <IconButton icon="lock-open-outline" label="Lock to selling" onPress={lock} /> : null;
+	return canLock ? (
+		<IconButton icon="lock-open-outline" label="Lock to selling" onPress={lock} />
+	) : null;
 }
 
 export default function BusinessHeader() {

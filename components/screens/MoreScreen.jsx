@@ -41,6 +41,13 @@ const SECTIONS = {
 	],
 	Business: [
 		link("Staff", "Staff", "Invites, rights and assignments", "people-outline", "owner"),
+		link(
+			"Lock",
+			"Lock to selling",
+			"Share this phone, behind a PIN",
+			"lock-closed-outline",
+			"owner",
+		),
 		link("Locations", "Locations", "Where you sell, and what", "storefront-outline", "owner"),
 		link("Plan", "Plan", "Compare and change plans", "ribbon-outline", "owner"),
 		link("Settings", "Settings", "Preferences and your account", "settings-outline"),

@@ -1,7 +1,7 @@
 /** The kitchen's view of orders: which are waiting, for how long, and what is left to make. */
 import { MINUTE, dayBegins } from "../base/days.js";
 import { localStart } from "../records/kinds.js";
-import { ORDER_STATUSES, unrefundedQty } from "./orders.js";
+import { entriesInForce, ORDER_STATUSES, unrefundedQty } from "./orders.js";
 
 const LATE_MINUTES = 10;
 
@@ -13,14 +13,29 @@ export const STAGES = Object.keys(ORDER_STATUSES);
 export const stageBefore = (status) => STAGES[STAGES.indexOf(status) - 1] ?? null;
 
 const isOpen = (order) => order.status !== "claimed";
-const isUnmade = ({ status }) => status === "queued" || status === "preparing";
-const isOwed = (line) => unrefundedQty(line) > 0;
+const isStarted = ({ status }) => status === "preparing" || status === "ready";
 
-/** An order's lines, less what was refunded. */
+export const isForKitchen = (line) => !line.handedOver;
+
+const isOwed = (line) => isForKitchen(line) && unrefundedQty(line) > 0;
+const isWanted = (order) => !order.voided && order.lines.some(isOwed);
+const isUnmade = (order) => ["queued", "preparing"].includes(order.status) && isWanted(order);
+
+/** The void, or the last refund, that left the kitchen nothing to make of an order. */
+export const cancellationOf = (order) =>
+	isWanted(order) ? undefined : entriesInForce(order, order.voided ? "void" : "refund").at(-1);
+
+const hasUnseenCancellation = (order) =>
+	isStarted(order) && cancellationOf(order)?.at > (order.voidSeenAt ?? 0);
+
+/** An order's lines, less what was refunded or handed over at the counter. */
 export const linesOwed = (order) =>
 	order.lines.filter(isOwed).map((line) => ({ ...line, qty: unrefundedQty(line) }));
 
-/** A location's open orders and those claimed today, oldest first. */
+/**
+ * A location's open orders and those claimed today, oldest first. One that was called off after it
+ * was started stays until someone has seen that.
+ */
 export function queueAt(records, locationId, today) {
 	const dayBegan = dayBegins(today, records.business);
 	// A sale that was backdated to an earlier day was never in the queue.
@@ -29,8 +44,9 @@ export function queueAt(records, locationId, today) {
 	const oldest = localStart("order", today);
 	return records
 		.all("order")
-		.filter((order) => order.locationId === locationId && !order.voided && order.day >= oldest)
-		.filter((order) => (isOpen(order) || wasClaimedToday(order)) && order.lines.some(isOwed))
+		.filter((order) => order.locationId === locationId && order.day >= oldest)
+		.filter((order) => isOpen(order) || wasClaimedToday(order))
+		.filter((order) => isWanted(order) || hasUnseenCancellation(order))
 		.sort((a, b) => a.soldAt - b.soldAt || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
 }
 
@@ -53,14 +69,14 @@ export const lastMovedAt = (queue) =>
 		0,
 	);
 
-/** `{ key, name, variantName, qty }` for each dish that is queued, preparing or pre-ordered, most first. */
+/** A line, with a `key`, for each dish that is queued, preparing or pre-ordered, most first. */
 export function leftToMake(queue, preOrders = []) {
 	const dishes = new Map();
 	const preOrdered = preOrders.flatMap(({ agreed }) => agreed.lines);
 	for (const line of [...queue.filter(isUnmade).flatMap(linesOwed), ...preOrdered]) {
-		const key = `${line.productId}:${line.variantId}`;
+		const key = [line.productId, line.variantId, line.weight, line.offMenu && line.name].join();
 		const qty = line.qty + (dishes.get(key)?.qty ?? 0);
-		dishes.set(key, { key, name: line.name, variantName: line.variantName, qty });
+		dishes.set(key, { ...line, key, qty });
 	}
 	return [...dishes.values()].sort((a, b) => b.qty - a.qty);
 }
@@ -69,8 +85,20 @@ export const minutesWaited = (order, now) => Math.max(0, Math.floor((now - order
 
 export const isLate = (order, minutes) => isUnmade(order) && minutes >= LATE_MINUTES;
 
+const isStale = (order, now) => minutesWaited(order, now) >= STALE_MINUTES;
+
 export const staleOrders = (queue, now) =>
-	queue.filter((order) => isOpen(order) && minutesWaited(order, now) >= STALE_MINUTES);
+	queue.filter((order) => isOpen(order) && isWanted(order) && isStale(order, now));
+
+/** Whether a location has an order to start, or one to stop making, that it didn't have `before`. */
+export function hasQueueNews(records, before, { locationId, now }) {
+	function isNews(order) {
+		const known = before.get("order", order.id);
+		if (known) return hasUnseenCancellation(order) && !cancellationOf(known);
+		return isUnmade(order) && !isStale(order, now);
+	}
+	return records.all("order").some((order) => order.locationId === locationId && isNews(order));
+}
 
 /** The payload that moves an order, as this phone sees it, to a stage. */
 export const moveTo = (order, status) => ({ orderId: order.id, status, seenAt: order.statusAt });

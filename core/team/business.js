@@ -95,7 +95,14 @@ export function foundBusiness(
 			...PLAIN_CHECKOUT,
 			createdAt: now,
 		},
-		location: { id: newId(), name: locationName, active: true, readOnly: false, createdAt: now },
+		location: {
+			id: newId(),
+			name: locationName,
+			active: true,
+			readOnly: false,
+			skipsQueue: false,
+			createdAt: now,
+		},
 		member: owner,
 	};
 }

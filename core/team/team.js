@@ -134,7 +134,15 @@ export function saveLocation(draft, id, input, now) {
 	if (draft.all("location").some((other) => other.id !== id && isSameName(other.name, name))) {
 		throw new Refusal("conflict", "Another location has this name.", { field: "name" });
 	}
-	draft.put("location", { id, readOnly: false, createdAt: now, ...before, name, active });
+	draft.put("location", {
+		id,
+		readOnly: false,
+		skipsQueue: false,
+		createdAt: now,
+		...before,
+		name,
+		active,
+	});
 	if (!before) offerMenuAt(draft, id);
 	if (seatHolders(draft, "locations").length === 0) {
 		throw new Refusal("conflict", "Keep at least one location active.");

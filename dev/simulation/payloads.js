@@ -98,6 +98,8 @@ export function payloadMakers(records, { random, now, newId }) {
 			status: pick(Object.keys(ORDER_STATUSES)),
 			seenAt: order.statusAt,
 		}),
+		"order.cancelSeen": () => ({ orderId: order.id, entryId: order.log?.at(-1)?.id ?? "none" }),
+		"location.skipQueue": () => ({ locationId, skipsQueue: chance(0.5) }),
 		"queue.move": () => ({
 			locationId,
 			moves: some(() => ({ orderId: any("order").id, status: "claimed", seenAt: now })),

@@ -5,6 +5,7 @@ import { LIMITS } from "@awning/core/base/limits.js";
 import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
 import {
 	byStage,
+	cancellationOf,
 	lastMovedAt,
 	leftToMake,
 	moveTo,
@@ -34,6 +35,12 @@ async function move(order, status) {
 		() => toast(`${order.number} is ${ORDER_STATUSES[status].name.toLowerCase()}`, { undo }),
 		showFailure,
 	);
+}
+
+function markSeen(order) {
+	haptics.tap();
+	const entryId = cancellationOf(order).id;
+	send("order.cancelSeen", { orderId: order.id, entryId }).catch(showFailure);
 }
 
 async function moveMany(locationId, moves) {
@@ -80,5 +87,14 @@ export function useQueue(locationId) {
 	});
 
 	const openCount = queue.length - columns.claimed.length;
-	return { all, columns, openCount, toMake, staleCount, onMove: move, claimStale };
+	return {
+		all,
+		columns,
+		openCount,
+		toMake,
+		staleCount,
+		onMove: move,
+		onSeen: markSeen,
+		claimStale,
+	};
 }

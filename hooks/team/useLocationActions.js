@@ -1,4 +1,4 @@
-/** Deactivating or reopening a location, and choosing the products that it offers. */
+/** Deactivating or reopening a location, and choosing what it offers and whether it has a queue. */
 import { useCallback } from "react";
 import { isOfferedAt } from "@awning/core/catalogue/products.js";
 import { bookingsAt } from "@awning/core/events/events.js";
@@ -59,5 +59,8 @@ export function useLocationActions(location) {
 		});
 	}
 
-	return { setActive, busy, offer, offerAll };
+	const skipQueue = (skipsQueue) =>
+		send("location.skipQueue", { locationId: location.id, skipsQueue }).catch(showFailure);
+
+	return { setActive, busy, offer, offerAll, skipQueue };
 }

@@ -53,7 +53,11 @@ export const TABLES = {
 		},
 		{ businessColumn: "id" },
 	),
-	location: table("locations", { text: "name", boolean: "active readOnly", time: "createdAt" }),
+	location: table("locations", {
+		text: "name",
+		boolean: "active readOnly skipsQueue",
+		time: "createdAt",
+	}),
 	member: table("members", {
 		text: "userId email name role status",
 		json: "rights assignments",
@@ -72,7 +76,7 @@ export const TABLES = {
 		numeric: "basePrice",
 		json: "editedAt availableAt soldOutAt soldOutMarks locationPrices variants modifierGroups allergens contains",
 		integer: "position",
-		boolean: "archived asksPrice",
+		boolean: "archived asksPrice skipsQueue",
 	}),
 	productPhoto: table("product_photos", { text: "picture" }),
 	recipe: table("recipes", { text: "targetType productId", numeric: "yield", json: "lines" }),

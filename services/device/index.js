@@ -1,11 +1,12 @@
 /** The phone's services that an entry point hands to <App>. */
 import appearance from "./appearance.js";
+import chime from "./chime.js";
 import documents from "./documents.js";
 import files from "./files.js";
 import photos from "./photos.js";
 import sharing from "./sharing.js";
 import tokenStore from "./tokenStore.js";
 
-const device = { appearance, documents, files, photos, sharing, tokenStore };
+const device = { appearance, chime, documents, files, photos, sharing, tokenStore };
 
 export default device;

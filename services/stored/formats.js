@@ -7,9 +7,11 @@ import { PLAIN_CHECKOUT } from "@awning/core/team/business.js";
 const ADDED_IN_FORMAT_2 = {
 	business: { categories: [], ...PLAIN_CHECKOUT },
 	cashEntry: { salesAfter: null, backdated: false, log: [] },
+	location: { skipsQueue: false },
 	product: {
 		taxRateId: null,
 		asksPrice: false,
+		skipsQueue: false,
 		weightUnit: null,
 		defaultVariantId: null,
 		position: null,
@@ -50,7 +52,9 @@ const MIGRATIONS = {
 	photo: [],
 	session: [],
 	appearance: [],
+	chime: [],
 	counter: [],
+	seller: [],
 	lineNotes: [],
 	counts: [],
 	location: [],

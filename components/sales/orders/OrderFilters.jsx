@@ -20,10 +20,12 @@ export default function OrderFilters({ filters }) {
 				value={filters.typed}
 				onChange={filters.setTyped}
 			/>
-			{filters.isLocked ? null : (<>
-			<PeriodPicker period={filters.period} withAnyDay />
-			<FilterSelects filters={filters} selects={selects} />
-			</>)}
+			{filters.isLocked ? null : (
+				<>
+					<PeriodPicker period={filters.period} withAnyDay />
+					<FilterSelects filters={filters} selects={selects} />
+				</>
+			)}
 		</Stack>
 	);
 }

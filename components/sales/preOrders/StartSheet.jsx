@@ -4,6 +4,7 @@ import { depositOn, leftToPay } from "@awning/core/sales/preOrders.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { usePayment } from "../../../hooks/sales/usePayment.js";
+import { sellerIdAt } from "../../../src/stores/useSellerStore.js";
 import useSyncStore, { send } from "../../../src/stores/useSyncStore.js";
 import { Button, LedgerRow, Notice, Sheet, toast } from "../../ui/index.js";
 import AmountToPay from "../payment/AmountToPay.jsx";
@@ -18,7 +19,8 @@ export default function StartSheet({ preOrder, onClose }) {
 	const payment = usePayment(leftToPay(preOrder), currency);
 	const deposit = depositOn(preOrder);
 	const [start, busy] = useAction(async (paid) => {
-		await send("preOrder.start", { id, ...paid });
+		const sellerId = sellerIdAt(useSyncStore.getState().records, preOrder.locationId);
+		await send("preOrder.start", { id, sellerId, ...paid });
 		onClose();
 		toast(`${useSyncStore.getState().records.get("order", id).number} is in the queue`);
 	});

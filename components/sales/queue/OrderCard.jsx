@@ -12,9 +12,10 @@ import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSynced } from "../../../hooks/data/useRecords.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
+import { listLines } from "../../../src/documents/receipt.js";
 import { now } from "../../../src/stores/useSyncStore.js";
-import { Card, Icon, Pill, Row, shieldNextRow, Stack, Text, toast } from "../../ui/index.js";
-import QuantityChip from "./QuantityChip.jsx";
+import { Card, Icon, Pill, Row, shieldNextRow, Text, toast } from "../../ui/index.js";
+import Dishes from "./Dishes.jsx";
 import { useCardMotion } from "../../../hooks/sales/useCardMotion.js";
 
 function ageText(minutes) {
@@ -22,16 +23,9 @@ function ageText(minutes) {
 	return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
-function Dish({ qty, name, choices }) {
-	return (
-		<Row align="start">
-			<QuantityChip qty={qty} />
-			<Stack grow gap="none">
-				<Text variant="subtitle">{name}</Text>
-				{choices ? <Text tone="secondary">{choices}</Text> : null}
-			</Stack>
-		</Row>
-	);
+function handedOverText({ lines }) {
+	const given = lines.filter((line) => line.handedOver);
+	return given.length > 0 && `Already handed over: ${listLines(given)}`;
 }
 
 function Destination({ status }) {
@@ -48,8 +42,9 @@ function OrderCard({ order, disabled, staysPut, onMove }) {
 	const { name, next } = ORDER_STATUSES[status];
 	const { tone, icon } = STATUS_LOOKS[status];
 	const lines = linesOwed(order);
-	const { money } = useFormat();
-	const unpaid = debtOn(order) !== "0" && `Unpaid ${money(debtOn(order), order.currency)}`;
+	const handedOver = handedOverText(order);
+	const format = useFormat();
+	const unpaid = debtOn(order) !== "0" && `Unpaid ${format.money(debtOn(order), order.currency)}`;
 	const late = isLate(order, minutes);
 	const back = stageBefore(status);
 	const age = `${late ? "Late · " : ""}${ageText(minutes)}`;
@@ -63,8 +58,20 @@ function OrderCard({ order, disabled, staysPut, onMove }) {
 		else toast(`${number} is already claimed`, { tone: "info", undo: () => moveTo(back) });
 	}
 
-	const dishes = lines.map((line) => `${line.qty} ${line.name} ${choiceText(line)}`.trim());
-	const spoken = [`Order ${number}`, name, customer, unpaid, age, ...dishes, note].filter(Boolean);
+	const dishes = lines.flatMap((line) => [
+		`${line.qty} ${line.name} ${choiceText(line, format.number)}`.trim(),
+		line.note,
+	]);
+	const spoken = [
+		`Order ${number}`,
+		name,
+		customer,
+		unpaid,
+		age,
+		...dishes,
+		handedOver,
+		note,
+	].filter(Boolean);
 	const backAction = back && { name: "back", label: `Move back to ${ORDER_STATUSES[back].name}` };
 
 	return (
@@ -109,9 +116,12 @@ function OrderCard({ order, disabled, staysPut, onMove }) {
 							</Row>
 						</View>
 						{unpaid ? <Pill {...DEBT_LOOKS.unpaid} label={unpaid} /> : null}
-						{lines.map((line, index) => (
-							<Dish key={index} qty={line.qty} name={line.name} choices={choiceText(line)} />
-						))}
+						<Dishes lines={lines} />
+						{handedOver ? (
+							<Text variant="caption" tone="secondary">
+								{handedOver}
+							</Text>
+						) : null}
 						{note ? (
 							<Row align="start" style={styles.note}>
 								<Icon name="chatbox-ellipses-outline" size={18} tone="accent" />

@@ -32,8 +32,10 @@ export default function QueueScreen() {
 	const { textScale } = useTheme();
 	const isOffline = useIsOffline();
 	const wide = width >= FOUR_COLUMNS_FROM * textScale;
-	const { all, columns, openCount, toMake, staleCount, onMove, claimStale } = useQueue(location.id);
-	const cards = { columns, onMove, disabled: Boolean(closedReason) };
+	const { all, columns, openCount, toMake, staleCount, onMove, onSeen, claimStale } = useQueue(
+		location.id,
+	);
+	const cards = { columns, onMove, onSeen, disabled: Boolean(closedReason) };
 	const staleNotice =
 		staleCount > 0 && !closedReason ? (
 			<Notice

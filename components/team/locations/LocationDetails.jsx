@@ -1,11 +1,11 @@
-/** A location's status, and the rows that rename, price, deactivate or reopen it. */
+/** A location's status, and the rows that rename it, set how it sells, and deactivate or reopen it. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useClosedReason, useLocation } from "../../../hooks/account/useLocation.js";
 import { useLocationActions } from "../../../hooks/team/useLocationActions.js";
 import ConnectionNotice from "../../notices/ConnectionNotice.jsx";
-import { ListRow, Notice, RowGroup } from "../../ui/index.js";
+import { ListRow, Notice, RowGroup, SwitchRow } from "../../ui/index.js";
 import LocationSheet from "./LocationSheet.jsx";
 
 export default function LocationDetails({ location }) {
@@ -13,7 +13,7 @@ export default function LocationDetails({ location }) {
 	const isOffline = useIsOffline();
 	const { locations } = useLocation();
 	const closedReason = useClosedReason(location.id);
-	const { setActive, busy } = useLocationActions(location);
+	const { setActive, busy, skipQueue } = useLocationActions(location);
 	const [isRenaming, setRenaming] = useState(false);
 	const seePlans = { label: "See plans", onPress: () => navigation.navigate("Plan") };
 	const switching = {
@@ -47,6 +47,15 @@ export default function LocationDetails({ location }) {
 					/>
 				) : (
 					<ListRow icon="play-outline" tone="success" title="Reopen" {...switching} />
+				)}
+				{closedReason ? null : (
+					<SwitchRow
+						icon="flash-outline"
+						label="Hand over at once"
+						hint="Every sale here skips the queue"
+						value={location.skipsQueue}
+						onChange={skipQueue}
+					/>
 				)}
 				{location.active && locations.length > 1 ? (
 					<ListRow danger icon="pause-outline" title="Deactivate" {...switching} />

@@ -68,6 +68,7 @@ export const productSchema = z.object({
 	category: field.shortText.default(""),
 	basePrice: field.amount,
 	asksPrice: z.boolean().default(false),
+	skipsQueue: z.boolean().default(false),
 	// With one, the price and the recipe's yield are in this unit.
 	weightUnit: field.blankable(field.oneOf(WEIGHT_UNITS)),
 	allergens: field.blankable(allergenList),

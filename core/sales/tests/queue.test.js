@@ -2,8 +2,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY, HOUR, MINUTE } from "../../base/days.js";
+import { withHandOver } from "../handOver.js";
 import {
 	byStage,
+	cancellationOf,
+	hasQueueNews,
 	isLate,
 	lastMovedAt,
 	leftToMake,
@@ -13,7 +16,7 @@ import {
 	queueAt,
 	staleOrders,
 } from "../queue.js";
-import { createStall } from "../../../dev/harness/stall.js";
+import { createStall, saleOf } from "../../../dev/harness/stall.js";
 
 const GIVEN_BACK = { reason: "Changed their mind", made: false };
 
@@ -112,4 +115,97 @@ test("moving many orders passes over those that are missing or at another locati
 	stall.send("queue.move", { locationId: "main", moves });
 	const statuses = orders.map((order) => current(order).status);
 	assert.deepEqual(statuses, ["claimed", "queued", "claimed"]);
+});
+
+test("a product or a whole location can skip the queue, and by default none does", () => {
+	const { stall, current, queue } = createKitchen();
+	stall.addProduct("bao", "4");
+	stall.addProduct("cookie", "2", { skipsQueue: true });
+	function statusOfSale(number, ...productIds) {
+		const lines = productIds.map((productId) => ({ productId, unitPrice: "2" }));
+		const sale = withHandOver(saleOf("main", lines, { number }), stall.records());
+		return current({ id: stall.send("order.sell", sale) }).status;
+	}
+	assert.equal(statusOfSale("A1", "bao"), "queued");
+	assert.equal(statusOfSale("A2", "cookie"), "claimed");
+	assert.equal(statusOfSale("A3", "bao", "cookie"), "queued");
+	stall.send("location.skipQueue", { locationId: "main", skipsQueue: true });
+	assert.equal(statusOfSale("A4", "bao", "off-menu"), "claimed");
+
+	assert.deepEqual(numbers(queue()), ["A1", "A3"]);
+	assert.deepEqual(
+		leftToMake(queue()).map(({ name, qty }) => [name, qty]),
+		[["bao", 2]],
+	);
+	assert.equal(stall.summary().sales, "12");
+});
+
+test("pieces of different weights are different things to make", () => {
+	const { stall, queue } = createKitchen();
+	const piece = (weight) => ({ productId: "pork", unitPrice: "45", weight, weightUnit: "kg" });
+	stall.sell([piece("0.25"), piece("0.5")]);
+	stall.sell([piece("0.25")]);
+	assert.deepEqual(
+		leftToMake(queue()).map(({ weight, qty }) => `${qty} × ${weight}`),
+		["2 × 0.25", "1 × 0.5"],
+	);
+});
+
+test("a started order that is voided stays, unmade and never stale, until that void is seen", () => {
+	const { stall, sell, move, queue } = createKitchen();
+	const order = sell("A1");
+	const orderId = order.id;
+	move(order, "preparing");
+	const first = stall.send("order.void", { orderId, ...GIVEN_BACK });
+	stall.wait(HOUR);
+	assert.deepEqual(numbers(byStage(queue()).preparing), ["A1"]);
+	assert.deepEqual([leftToMake(queue()), staleOrders(queue(), stall.now())], [[], []]);
+
+	stall.send("order.undoVoid", { orderId, voidIds: [first] });
+	assert.equal(leftToMake(queue()).length, 1);
+	const second = stall.send("order.void", { orderId, ...GIVEN_BACK });
+	stall.send("order.cancelSeen", { orderId, entryId: first });
+	assert.deepEqual(numbers(queue()), ["A1"]);
+	const slowClock = { createdAt: stall.now() - 5 * MINUTE };
+	stall.send("order.cancelSeen", { orderId, entryId: second }, slowClock);
+	assert.deepEqual(queue(), []);
+});
+
+test("a cook who started offline is told of a void, and of a refund of everything", () => {
+	const { stall, sell, move, queue } = createKitchen();
+	const voided = sell("A1");
+	const refunded = sell("A2");
+	const lines = [{ index: 0, qty: 1 }];
+	stall.send("order.void", { orderId: voided.id, ...GIVEN_BACK });
+	stall.send("order.refund", { orderId: refunded.id, lines, method: "cash", ...GIVEN_BACK });
+	move(voided, "preparing");
+	move(refunded, "ready");
+	assert.deepEqual(
+		queue().map((order) => cancellationOf(order).type),
+		["void", "refund"],
+	);
+});
+
+test("news is a fresh order to make here, or a started one to stop", () => {
+	const { stall, sell, move } = createKitchen();
+	stall.addLocation("pier");
+	function isNews(change) {
+		const before = stall.records();
+		change();
+		return hasQueueNews(stall.records(), before, { locationId: "main", now: stall.now() });
+	}
+	const order = sell("A1");
+	const news = {
+		elsewhere: isNews(() => sell("A2", 1, { locationId: "pier" })),
+		old: isNews(() => sell("A3", 1, { backdatedTo: stall.now() - HOUR })),
+		handedOver: isNews(() => sell("A4", 1, { handedOver: true })),
+		fresh: isNews(() => sell("A5")),
+		moved: isNews(() => move(order, "preparing")),
+		voided: isNews(() => stall.send("order.void", { orderId: order.id, ...GIVEN_BACK })),
+		nothing: isNews(() => stall.wait(MINUTE)),
+	};
+	assert.deepEqual(
+		Object.keys(news).filter((key) => news[key]),
+		["fresh", "voided"],
+	);
 });

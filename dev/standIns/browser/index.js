@@ -1,10 +1,11 @@
 /** Browser stand-ins for the phone's services that have no browser version of their own. */
 import appearance from "./appearance.js";
+import chime from "./chime.js";
 import DatePicker from "./DatePicker.jsx";
 import files from "./files.js";
 import sharing from "./sharing.js";
 import tokenStore from "./tokenStore.js";
 
-const browser = { appearance, DatePicker, files, sharing, tokenStore };
+const browser = { appearance, chime, DatePicker, files, sharing, tokenStore };
 
 export default browser;

@@ -35,6 +35,8 @@ export function commandRows(stall) {
 		"preOrder.start": row("sales", { id: "booked", payments }),
 		"preOrder.cancel": row("sales", { id: "booked", payments }),
 		"preOrder.reopen": row("sales", { id: "cancelled", cancelId: "cancellation" }),
+		"order.cancelSeen": row("sales", { orderId: "voided", entryId: "void" }, { neverHeld }),
+		"location.skipQueue": row("owner", { locationId, skipsQueue: true }),
 		"queue.move": row("sales", { locationId, moves: [move] }, { neverHeld }),
 		"product.soldOut": row("sales", { productId: "tea", locationId, soldOut: true }, { neverHeld }),
 		"cash.record": row("sales", { locationId, day, kind: "paidOut", amount: 1 }),
