@@ -4,6 +4,7 @@ import { depositOn, leftToPay } from "@awning/core/sales/preOrders.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { usePayment } from "../../../hooks/sales/usePayment.js";
+import { printAtSale } from "../../../src/stores/usePrintStore.js";
 import { sellerIdAt } from "../../../src/stores/useSellerStore.js";
 import useSyncStore, { send } from "../../../src/stores/useSyncStore.js";
 import { Button, LedgerRow, Notice, Sheet, toast } from "../../ui/index.js";
@@ -22,7 +23,9 @@ export default function StartSheet({ preOrder, onClose }) {
 		const sellerId = sellerIdAt(useSyncStore.getState().records, preOrder.locationId);
 		await send("preOrder.start", { id, sellerId, ...paid });
 		onClose();
-		toast(`${useSyncStore.getState().records.get("order", id).number} is in the queue`);
+		const order = useSyncStore.getState().records.get("order", id);
+		toast(`${order.number} is in the queue`);
+		printAtSale(order);
 	});
 
 	if (!isPositive(payment.total)) {
