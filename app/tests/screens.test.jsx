@@ -19,6 +19,7 @@ const TABS = {
 /** What each route `shows` when the owner, or the member named `as`, opens it with `params`. */
 const ROUTES = {
 	Sync: { shows: ["Nothing waiting", "Sat 9 Jan, 12:00"] },
+	Lock: { shows: ["Selling stays open", "Choose a PIN and lock"] },
 	Orders: { shows: ["B1 · Noor", "10 × Pork bao", "$45.00"] },
 	Order: { params: { orderId: ids.order }, shows: ["Order B1", "2 × Pork bao", "$9.00"] },
 	Owed: { shows: ["Nobody owes you anything"] },
