@@ -173,7 +173,7 @@ test("Insights has 31 days offline, and a longer range from the server", async (
 	await expectLedger(page, ["$125.00", "$41.00", "$5.00", "$79.00"]);
 
 	await page.context().setOffline(true);
-	const expense = await fillExpense(page, "9");
+	const expense = await fillExpense(page, "9", "Stall fee");
 	await button(expense, /^Date/).click();
 	await page.getByLabel("Date picker").fill(addDays(today, -40));
 	await save(expense);
