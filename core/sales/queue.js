@@ -1,6 +1,8 @@
 /** The kitchen's view of orders: which are waiting, for how long, and what is left to make. */
 import { MINUTE, dayBegins } from "../base/days.js";
+import { groupBy } from "../base/groupBy.js";
 import { localStart } from "../records/kinds.js";
+import { countOf, lineKey } from "./cart.js";
 import { entriesInForce, ORDER_STATUSES, unrefundedQty } from "./orders.js";
 
 const LATE_MINUTES = 10;
@@ -28,9 +30,14 @@ export const cancellationOf = (order) =>
 const hasUnseenCancellation = (order) =>
 	isStarted(order) && cancellationOf(order)?.at > (order.voidSeenAt ?? 0);
 
-/** An order's lines, less what was refunded or handed over at the counter. */
-export const linesOwed = (order) =>
-	order.lines.filter(isOwed).map((line) => ({ ...line, qty: unrefundedQty(line) }));
+/** An order's lines, less what was refunded or handed over at the counter. What a deal split is joined. */
+export function linesOwed(order) {
+	const owed = order.lines.filter(isOwed).map((line) => ({ ...line, qty: unrefundedQty(line) }));
+	return Array.from(groupBy(owed, lineKey).values(), (alike) => ({
+		...alike[0],
+		qty: countOf(alike),
+	}));
+}
 
 /**
  * A location's open orders and those claimed today, oldest first. One that was called off after it

@@ -15,6 +15,7 @@ import {
 	saleOfCart,
 	withDeals,
 } from "../cart.js";
+import { linesOwed } from "../queue.js";
 
 const MEAL = { burger: 1, fries: 1, cola: 1 };
 const paid = ({ lines }) => lines.map((line) => line.paid);
@@ -95,6 +96,15 @@ test("a line that is partly in a deal is sold as two, which share its amount off
 		{ total: "216", amountOff: "24", deals: [{ name: "Two", qty: 2 }] },
 	]);
 	assert.deepEqual(paid(stall.checkOut(cart)), ["135", "81"]);
+});
+
+test("the kitchen sees one line where a deal made two", () => {
+	const stall = openStall();
+	const owed = linesOwed(stall.checkOut(stall.cartOf({ taro: 3, cola: 1 })));
+	assert.deepEqual(
+		owed.map(({ qty, name }) => `${qty} ${name}`),
+		["3 taro", "1 cola"],
+	);
 });
 
 test("the Orders export names a line's deal and discount", () => {
