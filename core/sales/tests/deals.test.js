@@ -11,6 +11,7 @@ import {
 	newCart,
 	priceCart,
 	priceCartLines,
+	priceInPlaceOf,
 	replaceLine,
 	saleOfCart,
 	withDeals,
@@ -96,6 +97,23 @@ test("a line that is partly in a deal is sold as two, which share its amount off
 		{ total: "216", amountOff: "24", deals: [{ name: "Two", qty: 2 }] },
 	]);
 	assert.deepEqual(paid(stall.checkOut(cart)), ["135", "81"]);
+});
+
+test("a line that is being edited shows the price that it would have in the cart", () => {
+	const stall = openStall();
+	const cart = stall.cartOf(MEAL);
+	const [burger] = cart.lines;
+	const totalWith = (old, changes) =>
+		priceInPlaceOf(
+			cart,
+			old,
+			{ ...burger, ...changes },
+			{ records: stall.records(), locationId: "main" },
+		).total;
+	assert.equal(totalWith(burger, { qty: 2 }), "17.1");
+	assert.equal(totalWith(burger, { qty: 0 }), "0");
+	assert.equal(totalWith(burger, { discount: { type: "percent", value: "50" } }), "3.8");
+	assert.equal(totalWith(undefined), "9.5");
 });
 
 test("the kitchen sees one line where a deal made two", () => {
