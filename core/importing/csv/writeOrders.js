@@ -1,6 +1,7 @@
 /** The Orders export: a row for each line. What belongs to a whole order is on its first row only. */
 import { wallClock } from "../../base/days.js";
 import { add, subtract, sum } from "../../base/decimal.js";
+import { choiceText } from "../../catalogue/choices.js";
 import { paymentsInForce } from "../../sales/balance.js";
 import { entriesInForce, ORDER_STATUSES, orderDiscountOn } from "../../sales/orders.js";
 import { methodNames, paymentsOf, returnedBy, sumOf } from "../../sales/payments.js";
@@ -48,7 +49,7 @@ export function* orderRows(order, { records, nameOf }) {
 			order: order.number,
 			product: line.name,
 			variant: line.variantName,
-			options: line.options.map((option) => option.name).join(", "),
+			options: choiceText({ options: line.options }),
 			qty: line.qty,
 			"unit price": line.unitPrice,
 			discount: add(line.discount, orderDiscountOn(line)),
@@ -77,6 +78,9 @@ export function* orderRows(order, { records, nameOf }) {
 			"discount name": listed(discounts.map(({ name }) => name)),
 			"discount id": listed(discounts.map(({ idNumber }) => idNumber)),
 			"tax exempted": line.exempted,
+			weight: line.weight,
+			"weight unit": line.weightUnit,
+			"item note": line.note,
 		};
 	}
 }

@@ -78,7 +78,7 @@ function textOf(name) {
 const LINES = {
 	sales: ['2027-01-09,"\'=1+1",2,5.4,,0.5,Main stall'],
 	orders: [
-		'2027-01-09,12:00,A1,"\'=1+1",,,3,3,0.9,8.1,2.7,5.4,USD,Cash,Queued,Main stall,Ana,,,2027-01-09 12:00 UTC,2027-01-09,Cash,,,0,5.4,0,0,0,,0,0',
+		'2027-01-09,12:00,A1,"\'=1+1",,,3,3,0.9,8.1,2.7,5.4,USD,Cash,Queued,Main stall,Ana,,,2027-01-09 12:00 UTC,2027-01-09,Cash,,,0,5.4,0,0,0,,0,0,,,,,,,,',
 	],
 	owed: ['"\'=Jo",2027-01-09,A2,2 × tea,6,5,0,USD,Main stall,'],
 	"pre-orders": [PRE_ORDER],
