@@ -1,4 +1,5 @@
 /** What is on its way to the receipt printer, and what failed to print. */
+import { isForKitchen } from "@awning/core/sales/queue.js";
 import { deviceLocale } from "../../services/device/locale.js";
 import { asInterrupted, createPrintQueue } from "../../services/printQueue.js";
 import { escPosOf } from "../documents/escPos.js";
@@ -56,7 +57,9 @@ export async function printOrder(kind, order) {
 export function printAtSale(order) {
 	const { printer, printsReceipts, printsTickets } = usePrinterStore.getState();
 	if (!printer) return;
-	if (printsTickets && order.status !== "claimed") printOrder("ticket", order);
+	// Its status doesn't tell, as a kitchen that works from paper may have the queue switched off.
+	const isToBeMade = order.day === order.rungDay && order.lines.some(isForKitchen);
+	if (printsTickets && isToBeMade) printOrder("ticket", order);
 	if (printsReceipts && !order.backdated) printOrder("receipt", order);
 }
 

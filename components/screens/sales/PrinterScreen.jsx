@@ -46,7 +46,7 @@ function PrinterSettings({ onSearch }) {
 				<SwitchRow
 					icon="restaurant-outline"
 					label="Kitchen ticket"
-					hint="For orders that go to the queue"
+					hint="If there is something to make"
 					{...setting("printsTickets")}
 				/>
 			</RowSection>
