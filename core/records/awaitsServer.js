@@ -10,7 +10,7 @@ const subjectOf = ({ payload }) => payload.orderId ?? payload.replaces ?? payloa
 export const awaitsServer = ({ records, unpulled }, kind, id, namedAs = id) =>
 	!records.get(kind, id) && unpulled.some((command) => subjectOf(command) === namedAs);
 
-const KINDS_IN_TOTALS = ["order", "expense", "purchase", "production"];
+const KINDS_IN_TOTALS = ["order", "preOrder", "expense", "purchase", "production"];
 
 /** Whether totals that reach back `from` a day may lack a change that this phone has yet to sync. */
 export function totalsAwaitServer({ records, unpulled, copyDay }, from) {

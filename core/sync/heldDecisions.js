@@ -57,9 +57,14 @@ export function acceptHeldSale(draft, id, now) {
 	const held = draft.need("heldSale", id);
 	const [first] = commandsOf(held);
 	const sender = { memberId: held.memberId, now, approved: true };
-	runCommand(draft, held.change ? first : vouchedFor(first), sender);
-	const { locationId } = held.change ?? draft.need("order", id);
-	if (locationId) draft.need("location", locationId);
-	releaseHeld(draft, held, now, (command) => settleCommand(draft, command, sender));
-	if (!held.change) keepOutOfQueue(draft, draft.need("order", id), now);
+	const written = draft.watch(() => {
+		runCommand(draft, held.change ? first : vouchedFor(first), sender);
+		const { locationId } = held.change ?? draft.need("order", id);
+		if (locationId) draft.need("location", locationId);
+		releaseHeld(draft, held, now, (command) => settleCommand(draft, command, sender));
+	});
+	for (const orderId of written.ids("order")) {
+		const order = draft.need("order", orderId);
+		if (order.createdAt >= held.at) keepOutOfQueue(draft, order, now);
+	}
 }

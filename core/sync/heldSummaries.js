@@ -25,6 +25,7 @@ export function summarizeSale(payload) {
 		currency,
 		backdatedTo,
 		lines: linesInBrief(sale),
+		...(sale.payLater && sale.customer && { note: `${sale.customer} will pay later.` }),
 		total,
 	};
 }

@@ -1,6 +1,7 @@
 /** The order history, with its search and filters. A locked phone has only today's. */
 import { useEffect, useMemo, useState } from "react";
 import { orderListRows } from "@awning/core/sales/orderList.js";
+import { useHistoryStart } from "../account/useBusiness.js";
 import { useHistory } from "../data/useHistory.js";
 import { useIsLocked } from "../account/useBusiness.js";
 import { useLocation } from "../account/useLocation.js";
@@ -24,7 +25,8 @@ export function useOrders() {
 	}, [typed]);
 
 	const choose = (changes) => setChosen({ ...chosen, ...changes });
-	const { from, to } = period;
+	const planStart = useHistoryStart();
+	const { from = planStart, to } = period;
 	const history = useHistory("order", { ...chosen, search, from, to, withLater: Boolean(from) });
 	const rows = useMemo(
 		() => orderListRows(history.records, { from, to }),

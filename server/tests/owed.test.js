@@ -1,7 +1,7 @@
 /** Debts and pre-orders across phones, plans and rights. */
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { DAY } from "@awning/core/base/days.js";
+import { DAY, MINUTE } from "@awning/core/base/days.js";
 import { hire, signIn } from "../../dev/harness/actors.js";
 import { openSyncedPhone } from "../../dev/harness/syncedPhone.js";
 import { startScratchServer } from "../../dev/server.js";
@@ -83,9 +83,9 @@ test("a seller who has lost the right: deposit, sale and payment are held, and c
 	const owner = await openTeaStall(server, { plan: "multiStall" });
 	const ben = await hire(server, owner, { rights: {} });
 	const booked = await owner.send("preOrder.take", booking(owner));
-	const take = ben.command("preOrder.take", booking(ben));
+	const take = ben.command("preOrder.take", booking(ben), Date.now() - 50 * MINUTE);
 	const startAndCollect = (id) => [
-		ben.command("preOrder.start", { id }),
+		ben.command("preOrder.start", { id }, Date.now() - 40 * MINUTE),
 		ben.command("order.collect", { orderId: id, payments: cash("2") }),
 	];
 	const results = await ben.push([take, ...[take.id, booked].flatMap(startAndCollect)]);
@@ -97,7 +97,12 @@ test("a seller who has lost the right: deposit, sale and payment are held, and c
 		"Pre-order started",
 	]);
 	await owner.http.post("/held-sales/accept", { ids: held.map(({ id }) => id) });
-	const [{ figures }] = (await owner.records()).all("tillTotal");
+	const records = await owner.records();
+	assert.deepEqual(
+		records.all("order").map(({ status }) => status),
+		["claimed", "claimed"],
+	);
+	const [{ figures }] = records.all("tillTotal");
 	assert.equal(figures.sales, "6");
 	assert.deepEqual(figures.methods.cash, { orders: "2", sales: "4", deposits: "2" });
 });

@@ -1,11 +1,17 @@
 /** The order history, newest first, with search and filters. */
 import { useOrders } from "../../../hooks/sales/useOrders.js";
+import LaterPaymentRow from "../../sales/orders/LaterPaymentRow.jsx";
 import OrderFilters from "../../sales/orders/OrderFilters.jsx";
 import OrderRow from "../../sales/orders/OrderRow.jsx";
 import RefundRow from "../../sales/orders/RefundRow.jsx";
 import DayLog from "../../history/DayLog.jsx";
 import HistoryFooter from "../../history/HistoryFooter.jsx";
 import { EmptyState, NoMatch, Screen } from "../../ui/index.js";
+
+function renderRow({ order, refund, payment }) {
+	if (refund) return <RefundRow order={order} refund={refund} />;
+	return payment ? <LaterPaymentRow order={order} payment={payment} /> : <OrderRow order={order} />;
+}
 
 export default function OrdersScreen({ navigation }) {
 	const { history, rows, filters, isFiltered, clear } = useOrders();
@@ -31,9 +37,7 @@ export default function OrdersScreen({ navigation }) {
 		<Screen scroll={false}>
 			<DayLog
 				records={rows}
-				renderRecord={({ order, refund }) =>
-					refund ? <RefundRow order={order} refund={refund} /> : <OrderRow order={order} />
-				}
+				renderRecord={renderRow}
 				onEndReached={history.loadMore}
 				loading={history.loading}
 				header={<OrderFilters filters={filters} />}

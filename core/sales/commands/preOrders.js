@@ -141,6 +141,7 @@ function cancel(draft, preOrder, { payments, reason }, context) {
 		refuseIf(payments.length === 0 && "This pre-order has already been started.");
 		return onItsOrder(draft, preOrder, payBack, payments, context);
 	}
+	if (preOrder.status === "cancelled" && payments.length === 0) return;
 	const returned = sumOf(payments, "amount");
 	refuseIf(
 		compare(returned, depositOn(preOrder)) > 0 &&

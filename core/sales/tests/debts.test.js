@@ -6,6 +6,7 @@ import { DAY } from "../../base/days.js";
 import { cashUp } from "../cashUp.js";
 import { debtorsOf, debtStateOf, namesFitting, spreadOverDebts } from "../debts.js";
 import { readPart } from "../laterPayments.js";
+import { orderListRows } from "../orderList.js";
 import { paymentBy } from "../payments.js";
 import { queueAt } from "../queue.js";
 
@@ -60,6 +61,11 @@ test("an unpaid order is queued and is a sale that day, and its money counts as 
 		["30", "0", "0"],
 	);
 	assert.deepEqual(stall.debtors(), []);
+	const listed = orderListRows(stall.records().all("order"), { from: days[1] });
+	assert.deepEqual(
+		listed.map(({ payment }) => payment.amount),
+		["15", "10"],
+	);
 });
 
 test("an old debt stays owed, but leaves the queue", () => {

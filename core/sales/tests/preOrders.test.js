@@ -89,7 +89,7 @@ test("cancelling returns the deposit on the day that it leaves, and only once", 
 
 test("a deposit that is kept is profit on that day, until it is returned after all", () => {
 	const stall = orderCake();
-	stall.act("cancel", {}, { memberId: "ben" });
+	for (const memberId of ["ben", "owner"]) stall.act("cancel", {}, { memberId });
 	assert.deepEqual(stall.books(SATURDAY), { sales: "0", cash: "0" });
 	stall.wait(DAY);
 	stall.act("cancel", { payments: cash("100") });
