@@ -1,5 +1,7 @@
 /** A stall that lets regulars pay later and takes orders ahead, with no signal. */
+import { DAY } from "@awning/core/base/days.js";
 import { signUp } from "../dev/harness/actors.js";
+import { saleOf } from "../dev/harness/stall.js";
 import { expect, test } from "./support/fixtures.js";
 import { sharedText } from "./support/orders.js";
 import { button, expectSynced, field, goTo, row, sheet, text } from "./support/screens.js";
@@ -13,10 +15,17 @@ test("a debt and a pre-order are taken and settled offline, on Free", async ({
 	await owner.send("product.save", { id: "cake", name: "Cake", basePrice: "300" });
 	const page = await openPhone(owner);
 	await expectSynced(page);
-	await page.context().setOffline(true);
 	await goTo(page, "More");
 	await expect(row(page, "Orders")).toBeVisible();
 	await expect(row(page, "Owed").or(row(page, "Pre-orders"))).toHaveCount(0);
+	await owner.send("preOrder.take", {
+		...saleOf(owner.locationId, [{ productId: "Tart", unitPrice: "20" }]),
+		customer: "Sam",
+		pickupAt: Date.now() + 3 * DAY,
+		payments: [{ kind: "wallet", amount: "5" }],
+	});
+	await expect(row(page, "Pre-orders")).toBeVisible();
+	await page.context().setOffline(true);
 	await goTo(page, "More", "Settings", "Payments");
 	for (const name of ["Pay later", "Pre-orders"]) await page.getByRole("switch", { name }).click();
 
@@ -40,13 +49,19 @@ test("a debt and a pre-order are taken and settled offline, on Free", async ({
 	await button(sheet(page, "Take a deposit"), "Record payment").click();
 
 	await goTo(page, "Queue");
-	await expect(orderCard(page, "A1")).toContainText("Unpaid $250.00");
+	await expect(orderCard(page, "B1")).toContainText("Unpaid $250.00");
 	await button(page, /1 pre-order/).click();
 	await button(page, "Start order").click();
 	await expect(amountBox(page, "To pay $200.00")).toBeVisible();
 	await button(page, "Record payment").click();
 	await goTo(page, "Queue");
-	await expect(orderCard(page, "A2")).toContainText("Jo");
+	await expect(orderCard(page, "B2")).toContainText("Jo");
+
+	await goTo(page, "More", "Pre-orders", "1 × Tart");
+	await row(page, "Cancel pre-order").click();
+	await choice(page, "Keep the deposit").click();
+	await button(sheet(page, "Cancel pre-order"), "Cancel pre-order").click();
+	await expect(row(page, "Return deposit")).toBeVisible();
 
 	await goTo(page, "More", "Owed", "Jo");
 	expect(await sharedText(page, "Remind")).toContain("Left to pay: $250.00");
@@ -64,6 +79,7 @@ test("a debt and a pre-order are taken and settled offline, on Free", async ({
 	expect(figures).toMatchObject({
 		sales: "600",
 		writtenOff: "50",
+		depositsKept: "5",
 		methods: { cash: { sales: "450", deposits: "100" } },
 	});
 });

@@ -30,12 +30,13 @@ export default async function tour(page, visit) {
 	await visit("order");
 	await scrollTo(row(page, "Undo $10.00 payment"));
 	await visit("order-log");
+	await visitSheet(visit, "refund", button(page, "Refund"));
 
 	await goTo(page, "More", "Pre-orders");
 	await visit("pre-orders");
 	await tab(page, "Past").click();
 	await visit("past");
-	await tab(page, /^Open/).click();
+	await tab(page, "Open").click();
 	await row(page, "24 × Pork bao").click();
 	await visit("pre-order");
 	await visitSheet(visit, "start", button(page, "Start order"));

@@ -1,9 +1,8 @@
 /** The order history, with its search and filters. A locked phone has only today's. */
 import { useEffect, useMemo, useState } from "react";
 import { orderListRows } from "@awning/core/sales/orderList.js";
-import { useHistoryStart } from "../account/useBusiness.js";
 import { useHistory } from "../data/useHistory.js";
-import { useIsLocked } from "../account/useBusiness.js";
+import { useIsLocked, useHistoryStart } from "../account/useBusiness.js";
 import { useLocation } from "../account/useLocation.js";
 import { usePeriod } from "../data/usePeriod.js";
 

@@ -9,6 +9,11 @@ import OtherPhonesNotice from "../../sales/owed/OtherPhonesNotice.jsx";
 import PreOrderRow from "../../sales/preOrders/PreOrderRow.jsx";
 import { EmptyState, Screen, Segments } from "../../ui/index.js";
 
+const PARTS = [
+	{ value: "open", label: "Open" },
+	{ value: "past", label: "Past" },
+];
+
 function ByPickupDay({ preOrders, empty, ...list }) {
 	return (
 		<DayLog
@@ -49,11 +54,7 @@ export default function PreOrdersScreen({ navigation }) {
 	const open = useMemo(() => openPreOrders(preOrders), [preOrders]);
 	const isLoading = useSynced(({ hasToday }) => !hasToday);
 	const [part, setPart] = useState("open");
-	const options = [
-		{ value: "open", label: "Open", count: open.length },
-		{ value: "past", label: "Past" },
-	];
-	const header = <Segments label="Pre-orders" options={options} value={part} onChange={setPart} />;
+	const header = <Segments label="Pre-orders" options={PARTS} value={part} onChange={setPart} />;
 	const empty = {
 		title: "No open pre-orders",
 		message: "Fill a cart, and choose Pre-order at checkout.",
