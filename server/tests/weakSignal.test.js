@@ -8,7 +8,9 @@ import { startScratchServer } from "../../dev/server.js";
 import { createMemoryStorage } from "../../dev/standIns/memoryStorage.js";
 import { createHttp, isUnauthorized, TIMEOUT, unreachable } from "../../services/http.js";
 import { openSyncClient } from "../../services/sync/client.js";
+import { openPhotoQueue } from "../../services/sync/photoQueue.js";
 import { newId } from "../services/secrets.js";
+import { drawProof } from "./support/photos.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 
 /** Stands for a gateway in front of the server, which answers some calls by itself. */
@@ -159,4 +161,41 @@ test("a gateway's own refusal is only a failure to get through", async () => {
 		assert.deepEqual([error.code, isUnauthorized(error)], ["unreachable", false]);
 	}
 	await assert.rejects(http.get("/sync"), isUnauthorized);
+});
+
+test("a photo that meets a gateway's 403 is kept through a restart, and arrives later", async () => {
+	const owner = await openTeaStall(server);
+	const picture = new Blob([await drawProof().resize(60).jpeg().toBuffer()], {
+		type: "image/jpeg",
+	});
+	const kept = new Map();
+	const phone = {
+		storage: createMemoryStorage(),
+		files: {
+			keep: async (uri, name) => kept.set(name, uri),
+			uriOf: async (name) => kept.get(name) ?? null,
+			remove: async (name) => kept.delete(name),
+			formPart: async () => picture,
+		},
+		account: owner.account,
+		newId,
+		now: Date.now,
+		mustYield: () => false,
+	};
+	const http = createHttp({ baseUrl: `${server.url}/gateway/403/forbidden`, token: owner.token });
+	const blocked = await openPhotoQueue({ ...phone, http });
+	const proofPhotoId = await blocked.add("proof");
+	const sale = teaSale(owner, { proofPhotoId });
+	await owner.push([sale]);
+	await blocked.attach([sale]);
+	await blocked.flush();
+	const { waiting, refused } = stateOf(blocked);
+	assert.deepEqual([waiting.map(({ id }) => id), refused, kept.size], [[proofPhotoId], [], 1]);
+	const download = () => owner.http.get(`/media/${proofPhotoId}`);
+	await assert.rejects(download(), { code: "missing" });
+
+	const restarted = await openPhotoQueue({ ...phone, http: owner.http });
+	await restarted.flush();
+	assert.deepEqual([stateOf(restarted), kept.size], [{ waiting: [], refused: [] }, 0]);
+	assert.ok((await download()).length > 0);
 });
