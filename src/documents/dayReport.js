@@ -49,7 +49,10 @@ export function stepsToMoneyTaken(takings, { money }) {
 			isNegative(takings.owed) ? "Earlier debts settled" : "Still owed",
 			negate(takings.owed),
 		),
-		rowIfAny("Written off", negate(takings.writtenOff)),
+		rowIfAny(
+			isNegative(takings.writtenOff) ? "No longer written off" : "Written off",
+			negate(takings.writtenOff),
+		),
 	].filter(Boolean);
 }
 
