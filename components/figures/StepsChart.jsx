@@ -2,7 +2,7 @@
 import { useToday } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { formatDay, formatDays } from "../../utils/format.js";
-import { LineChart } from "../ui/index.js";
+import { BarChart } from "../ui/index.js";
 
 /** `steps` and the optional `stepsBefore` come from `summarySteps`. */
 export default function StepsChart({ label, steps, stepsBefore, figure }) {
@@ -17,5 +17,5 @@ export default function StepsChart({ label, steps, stepsBefore, figure }) {
 			before: stepsBefore?.[index].summary[figure],
 		};
 	});
-	return <LineChart label={label} points={points} formatValue={format.money} />;
+	return <BarChart label={label} points={points} formatValue={format.money} />;
 }

@@ -3,6 +3,7 @@ export { toast } from "../../src/stores/useToastStore.js";
 export { forgetTap, shieldNextRow, shieldTap } from "./overlays/useTapStore.js";
 export { default as AddButton } from "./controls/AddButton.jsx";
 export { default as Badge } from "./text/Badge.jsx";
+export { default as BarChart } from "./charts/BarChart.jsx";
 export { default as BrandMark } from "./text/BrandMark.jsx";
 export { default as Button } from "./controls/Button.jsx";
 export { default as Card } from "./layout/Card.jsx";
