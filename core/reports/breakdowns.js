@@ -1,7 +1,8 @@
-/** Sales split by product, category, hour, method, staff or stall. */
-import { isZero, max, sum } from "../base/decimal.js";
+/** Sales split by product, category, size, add-on, hour, method, staff or stall. */
+import { isPositive, isZero, max, subtract, sum } from "../base/decimal.js";
 import { groupBy } from "../base/groupBy.js";
 import { readKey } from "../sales/namedKeys.js";
+import { sumFigures } from "../records/tally.js";
 import { methodName, methodOfKey } from "../sales/payments.js";
 import { taxLabel } from "../sales/tax.js";
 import { seatHolders } from "../team/team.js";
@@ -37,9 +38,11 @@ export function ranked(rows) {
 	}));
 }
 
+const totalOf = (dayTotals, key) => sum(dayTotals.map(({ figures }) => figures[key] ?? 0));
+
 /** Imported sales have no seller or method, so they get a row of their own. */
 function withImported(rows, dayTotals) {
-	const sales = sum(dayTotals.map(({ figures }) => figures.imported ?? 0));
+	const sales = totalOf(dayTotals, "imported");
 	const imported = { id: "imported", name: "Imported sales", orders: null, sales };
 	return ranked(isZero(sales) ? rows : [...rows, imported]);
 }
@@ -58,6 +61,64 @@ export const productTotals = (records, dayTotals, keys = ["qty", "sales"]) =>
 export function salesByCategory(products) {
 	const entries = products.map((figures) => ({ id: figures.category || "No category", figures }));
 	return ranked(sumById(entries, ["qty", "sales"]).map((row) => ({ ...row, name: row.id })));
+}
+
+const REMOVED = "No longer on the menu";
+
+/** `{ product, id, figures }` for each of the products' "variants" or "options" that sold. */
+function choicesSold(records, dayTotals, branch) {
+	const chosen = dayTotals.flatMap(({ figures }) =>
+		Object.entries(figures.products ?? {}).filter(([, sold]) => sold[branch]),
+	);
+	return [...groupBy(chosen, ([productId]) => productId)].flatMap(([productId, days]) =>
+		Object.entries(sumFigures(days.map(([, sold]) => sold[branch]))).map(([id, figures]) => ({
+			product: records.get("product", productId),
+			id,
+			figures,
+		})),
+	);
+}
+
+/** The `sales` that a breakdown can't place, with their `share` of the period's, or null. */
+const uncoveredPart = (sales, dayTotals) =>
+	isZero(sales) ? null : { sales, share: shareOfSales(sales, totalOf(dayTotals, "sales")) };
+
+/** `rows` for each size of each product. Sales that were recorded with no size are `uncovered`. */
+export function salesBySize(records, dayTotals) {
+	const rows = choicesSold(records, dayTotals, "variants").map(({ product, id, figures }) => ({
+		id: `${product?.id}/${id}`,
+		name: product?.name ?? REMOVED,
+		size: product?.variants.find((variant) => variant.id === id)?.name ?? "Removed size",
+		qty: figures.qty ?? "0",
+		sales: figures.sales ?? "0",
+	}));
+	const unsized = subtract(totalOf(dayTotals, "sales"), sum(rows.map(({ sales }) => sales)));
+	return { rows: largestFirst(rows, "sales"), uncovered: uncoveredPart(unsized, dayTotals) };
+}
+
+/** An option's name under its group's, or null for a free answer to a choice that must be made. */
+function addOnName(product, optionId) {
+	const isIt = ({ id }) => id === optionId;
+	const group = product?.modifierGroups.find(({ options }) => options.some(isIt));
+	if (!group) return REMOVED;
+	const { name, price } = group.options.find(isIt);
+	return group.min === 0 || isPositive(price) ? `${group.name} · ${name}` : null;
+}
+
+/**
+ * `rows` of how often each add-on was taken, on any product. Totals keep no amount for an add-on, as
+ * its price is part of its product's. Imported sales name none, so they are `uncovered`. Options that
+ * have left the menu may not have been add-ons, and are only counted, as `removedQty`.
+ */
+export function addOnsSold(records, dayTotals) {
+	const entries = choicesSold(records, dayTotals, "options")
+		.map(({ product, id, figures }) => ({ id: addOnName(product, id), figures }))
+		.filter(({ id }) => id);
+	const rows = sumById(entries, ["qty"]).map((row) => ({ ...row, name: row.id }));
+	const uncovered = uncoveredPart(totalOf(dayTotals, "imported"), dayTotals);
+	const removed = rows.find(({ id }) => id === REMOVED);
+	const listed = rows.filter((row) => row !== removed);
+	return { rows: largestFirst(listed, "qty"), uncovered, removedQty: removed?.qty ?? "0" };
 }
 
 const withMethod = (row) => ({ ...row, name: methodName(methodOfKey(row.id)) });

@@ -1,4 +1,4 @@
-/** Sales by product, category, hour and payment method. */
+/** Sales by product, category, size, add-on, hour and payment method. */
 import { useMemo } from "react";
 import {
 	productTotals,
@@ -13,6 +13,7 @@ import { useReport } from "../../../hooks/reports/useInsights.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import HistoryStatus from "../../history/HistoryStatus.jsx";
 import { Columns, LineChart } from "../../ui/index.js";
+import ChoicesSold from "./ChoicesSold.jsx";
 import SalesBars from "./SalesBars.jsx";
 import Section from "./Section.jsx";
 
@@ -69,6 +70,7 @@ export default function SalesTab({ scope }) {
 				>
 					<SalesBars label="Sales by category" rows={salesByCategory(products)} />
 				</Section>
+				{allowed ? <ChoicesSold totals={totals} /> : null}
 			</>
 			<>
 				<Section
