@@ -26,6 +26,7 @@ const SUBJECTS = [
 	"events",
 	"expenses",
 	"reports",
+	"day",
 	"importing",
 	"sync",
 ];

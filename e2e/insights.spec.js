@@ -117,7 +117,7 @@ test("the Dashboard shows today at this stall, its goal and what needs the owner
 	await expect(text(page, "$12.00 to go")).toBeVisible();
 });
 
-test("first steps lead a new business on, and go with its first sale", async ({
+test("first steps lead a new business on, tick themselves off, and can be hidden", async ({
 	openPhone,
 	server,
 }) => {
@@ -129,6 +129,9 @@ test("first steps lead a new business on, and go with its first sale", async ({
 	await expect(page.getByRole("heading", { name: "Menu", exact: true })).toBeVisible();
 	await owner.send(...saleAt(owner.locationId, [water]));
 	await expectDashboard(page, { sales: "$2.00" });
+	await expect(row(page, "Make your first sale")).toContainText("Done");
+	await expect(row(page, "Add your next market")).not.toContainText("Done");
+	await button(page, "Hide").click();
 	await expect(row(page, "Scan your menu")).toBeHidden();
 });
 

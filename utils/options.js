@@ -6,3 +6,7 @@ export const recordOptions = (records) =>
 /** For a table such as `UNITS`, whose entries each have a `name`. */
 export const tableOptions = (table) =>
 	Object.entries(table).map(([value, { name }]) => ({ value, label: name }));
+
+/** For a table whose entries are just names. */
+export const nameOptions = (table) =>
+	Object.entries(table).map(([value, label]) => ({ value, label }));

@@ -4,6 +4,7 @@
  */
 import SyncScreen from "../../components/screens/sync/SyncScreen.jsx";
 import LockScreen from "../../components/screens/team/LockScreen.jsx";
+import day from "./day.js";
 import events from "./events.js";
 import importing from "./importing.js";
 import insights from "./insights.js";
@@ -22,6 +23,7 @@ export default [
 	...supply,
 	...events,
 	...insights,
+	...day,
 	...importing,
 	...team,
 ];

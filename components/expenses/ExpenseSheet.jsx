@@ -2,6 +2,7 @@
 import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses/expenses.js";
 import { useFeature, useHistoryStart } from "../../hooks/account/useBusiness.js";
 import { useExpenseForm } from "../../hooks/expenses/useExpenseForm.js";
+import { nameOptions } from "../../utils/options.js";
 import { useClosedReason } from "../../hooks/account/useLocation.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
 import LockedFeature from "../notices/LockedFeature.jsx";
@@ -19,7 +20,7 @@ import {
 	Sheet,
 } from "../ui/index.js";
 
-const CATEGORIES = Object.entries(EXPENSE_CATEGORIES).map(([value, label]) => ({ value, label }));
+const CATEGORIES = nameOptions(EXPENSE_CATEGORIES);
 const CASH_OUT =
 	"Shows as cash out beside profit, since stock comes off profit as it is sold. Leave out anything that is already in Purchases.";
 const PAID_AHEAD = "Paid ahead for an event? Date this on one of its days.";

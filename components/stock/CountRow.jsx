@@ -3,13 +3,12 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { likelyCount } from "@awning/core/stock/countDraft.js";
+import { QUANTITY_STEPS } from "../../constants/quantitySteps.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useCountLine } from "../../hooks/stock/useStockCount.js";
 import { useStyles } from "../../hooks/theme/useStyles.js";
 import { SectionLabel, Stepper, Text, Touchable } from "../ui/index.js";
 import { describeMoved, signed, varianceTone } from "./wording.js";
-
-const STEPS = { g: "100", ml: "100" };
 
 function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 	const format = useFormat();
@@ -46,7 +45,7 @@ function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 					unread={entered?.unread}
 					onChange={(figure, text) => enter(figure ? { counted: figure } : { unread: text })}
 					start={likelyCount(expected)}
-					step={STEPS[item.unit]}
+					step={QUANTITY_STEPS[item.unit]}
 					edited={counted !== ""}
 				/>
 			</View>

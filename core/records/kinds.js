@@ -25,6 +25,7 @@ export const KINDS = {
 	tillTotal: { noun: "day", localDays: MONTH_DAYS },
 	stockTotal: { noun: "day", localDays: MONTH_DAYS },
 	cashEntry: { noun: "cash entry", localDays: MONTH_DAYS },
+	dayStep: { noun: "opening or closing", localDays: MONTH_DAYS },
 	costChange: { noun: "cost change", localDays: MONTH_DAYS },
 	recipeChange: { noun: "recipe change", localDays: MONTH_DAYS },
 	expense: { noun: "expense", localDays: MONTH_DAYS },

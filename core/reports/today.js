@@ -1,6 +1,7 @@
 /** What the Dashboard says about a day: its goal, its trend, and a new business's first steps. */
 import { businessDay } from "../base/days.js";
 import { divide, isPositive, max, subtract, sum } from "../base/decimal.js";
+import { productCost, unitCosts } from "../catalogue/costing.js";
 import { eventOn } from "../events/events.js";
 import { localStart } from "../records/kinds.js";
 import { hoursIntoDay } from "./breakdowns.js";
@@ -36,22 +37,24 @@ export function salesTrend(dayTotals, { day, hour }, business) {
 }
 
 /**
- * Which of the steps to a first costed sale are done, or null once the business is selling. It is
- * also null for one that has a menu and is older than the phone's day totals, as it may have sold
- * before them.
+ * Which of a new business's first steps are done, or null once they all are. It is also null for one
+ * that has a menu and is older than the phone's day totals, as it may have sold before them.
  */
 export function firstSteps(records, today) {
-	if (records.all("dayTotal").some(({ figures }) => figures.orders)) return null;
 	const { business } = records;
 	const products = records.all("product").filter((product) => !product.archived);
 	const isNew = businessDay(business.createdAt, business) >= localStart("dayTotal", today);
 	if (!isNew && products.length > 0) return null;
-	return {
+	const costOf = unitCosts(records);
+	const hasCost = ({ id: productId, variants }) =>
+		[null, ...variants.map(({ id }) => id)].some(
+			(variantId) => productCost(records, { productId, variantId }, costOf) !== null,
+		);
+	const steps = {
 		menu: products.length > 0,
-		stock: records.all("item").length > 0,
-		costs:
-			products.some((product) => product.itemId) ||
-			records.all("recipe").some((recipe) => recipe.productId),
-		sale: false,
+		sale: records.all("dayTotal").some(({ figures }) => figures.orders),
+		costs: products.some(hasCost),
+		market: records.all("event").length > 0,
 	};
+	return Object.values(steps).every(Boolean) ? null : steps;
 }

@@ -5,7 +5,7 @@ import { levelId } from "../records/kinds.js";
 import { onHand } from "./stock.js";
 
 /** A bought item may be there only for its cost, and then nobody ever enters its stock. */
-function isStocked(records, itemId, locationId) {
+export function isStocked(records, itemId, locationId) {
 	const cameIn = (total) =>
 		total.locationId === locationId && (total.figures[itemId]?.in || total.figures[itemId]?.moved);
 	return Boolean(

@@ -16,13 +16,14 @@ import calls from "./calls.js";
 import { rollUpAllergens } from "../catalogue/allergenRollUp.js";
 import { keepRecipeHistory } from "../catalogue/recipeHistory.js";
 import { reworkingCosts } from "../stock/costRework.js";
-import cash from "../sales/commands/cash.js";
 import checkoutSettings from "../sales/commands/checkoutSettings.js";
 import debts from "../sales/commands/debts.js";
 import preOrders from "../sales/commands/preOrders.js";
 import dealsAndDiscounts from "../sales/commands/dealsAndDiscounts.js";
 import events from "../events/commands/events.js";
 import eventPlans from "../events/commands/plans.js";
+import daySteps from "../day/commands/daySteps.js";
+import payOuts from "../expenses/commands/payOuts.js";
 import prepaid from "../expenses/commands/prepaid.js";
 import expenses from "../expenses/commands/expenses.js";
 import items from "../stock/commands/items.js";
@@ -67,7 +68,8 @@ export const COMMANDS = {
 	...stock,
 	...supply,
 	...expenses,
-	...cash,
+	...payOuts,
+	...daySteps,
 	...events,
 	...eventPlans,
 	...prepaid,

@@ -45,6 +45,13 @@ export function payloadMakers(records, { random, now, newId }) {
 				.flatMap((sold) => entriesInForce(sold, type).map((entry) => undoOf(sold, entry)[1])),
 		) ?? {};
 
+	const dayStep = () => ({
+		locationId,
+		day,
+		seen: records.all("dayStep").map(({ id }) => id),
+		lines: [{ itemId, qty: between(1, 30), fate: pick(["waste", "keep", "giveaway"]) }],
+	});
+
 	function countedLine() {
 		const { id, lines = [] } = any("stockCount");
 		return { id, itemId: pick(lines)?.itemId };
@@ -225,11 +232,22 @@ export function payloadMakers(records, { random, now, newId }) {
 		"cash.record": () => ({
 			locationId,
 			day,
-			kind: pick(["float", "paidOut", "count"]),
+			...pick([
+				{ kind: "float" },
+				{ kind: "paidOut", category: sometimes("supplies") },
+				{ kind: "count" },
+			]),
 			amount: amount(),
 		}),
 		"cash.correct": () => ({ id: any("cashEntry").id, amount: amount() }),
 		"cash.delete": () => ({ id: any("cashEntry").id }),
+		"day.open": () => ({ ...dayStep(), float: sometimes(amount()) }),
+		"day.close": () => ({
+			...dayStep(),
+			fee: sometimes(amount()),
+			isFeeFromBox: chance(0.5),
+			counted: sometimes(amount()),
+		}),
 		"event.save"() {
 			const startDate = addDays(day, between(-1, 3));
 			return {

@@ -174,6 +174,13 @@ export const TABLES = {
 		date: "day",
 	}),
 	sellOut: table("sell_outs", { text: "locationId productId", time: "at", date: "day" }),
+	dayStep: table("day_steps", {
+		text: "locationId memberId step",
+		json: "lines",
+		numeric: "fee",
+		time: "at",
+		date: "day",
+	}),
 	stockCount: table("stock_counts", {
 		text: "locationId kind memberId",
 		json: "lines",

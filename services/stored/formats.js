@@ -58,6 +58,7 @@ const MIGRATIONS = {
 	lineNotes: [],
 	counts: [],
 	location: [],
+	firstSteps: [],
 	scan: [],
 	purchase: [],
 	printer: [],

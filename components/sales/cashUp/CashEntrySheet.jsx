@@ -1,4 +1,6 @@
 /** Records a float, a count or cash paid in or out, or corrects or removes one that has an `id`. */
+import { useState } from "react";
+import { z } from "zod";
 import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
@@ -10,25 +12,37 @@ import { formatDay } from "../../../utils/format.js";
 import MoneyField from "../../fields/MoneyField.jsx";
 import { Button, FormField, Row, Sheet, toast } from "../../ui/index.js";
 import { ENTRY_LOOKS } from "./entryLooks.js";
+import NotesAndCoins from "./NotesAndCoins.jsx";
 
-export default function CashEntrySheet({ entry, onClose }) {
+/** A pay-out may have `expense`: its first `category`, or null for none, and the `Field` that sets it. */
+export default function CashEntrySheet({ entry, expense, onClose }) {
 	const format = useFormat();
 	const today = useToday();
 	const { id, kind, locationId, day, amount, note = "" } = entry;
 	const { name, schema } = CASH_ENTRY_KINDS[kind];
-	const { about, example = "Optional", hint } = ENTRY_LOOKS[kind];
+	const { about, example = "Optional" } = ENTRY_LOOKS[kind];
+	const [pieces, setPieces] = useState(null);
 
-	const first = { amount: id ? format.typed(amount) : "", note };
-	const form = useSchemaForm(schema, first, async (values) => {
+	const first = {
+		amount: id ? format.typed(amount) : "",
+		note,
+		category: expense?.category ?? null,
+	};
+	const withCategory = schema.extend({ category: z.string().nullable() });
+	const form = useSchemaForm(withCategory, first, async ({ category, ...typed }, opened) => {
+		const isRecategorised = category !== opened.category;
+		const values = isRecategorised ? { ...typed, category } : typed;
 		if (!id) await send("cash.record", { kind, locationId, day, ...values });
-		else if (values.amount !== amount || values.note !== note)
+		else if (values.amount !== amount || values.note !== note || isRecategorised)
 			await send("cash.correct", { id, ...values });
 		onClose();
 	});
 	const [remove, isRemoving] = useAction(async () => {
 		const agreed = await confirm({
 			title: "Remove this entry?",
-			message: "It comes off the cash-up, and stays in the owner's audit log.",
+			message: first.category
+				? "It comes off the cash-up and your expenses, and stays in the owner's audit log."
+				: "It comes off the cash-up, and stays in the owner's audit log.",
 			action: "Remove",
 			danger: true,
 		});
@@ -58,10 +72,20 @@ export default function CashEntrySheet({ entry, onClose }) {
 				label="Amount"
 				as={MoneyField}
 				autoFocus={!id}
-				hint={entry.replaced ? "A later one replaced this, so it no longer counts." : hint}
+				hint={entry.replaced ? "A later one replaced this, so it no longer counts." : undefined}
 				onSubmitEditing={form.submit}
 			/>
+			{kind === "count" ? (
+				<NotesAndCoins
+					value={pieces}
+					onChange={setPieces}
+					onTotal={(total) =>
+						form.setValue("amount", total, { shouldDirty: true, shouldValidate: true })
+					}
+				/>
+			) : null}
 			<FormField control={form.control} name="note" label="Note" placeholder={example} />
+			{expense ? <FormField control={form.control} name="category" as={expense.Field} /> : null}
 		</Sheet>
 	);
 }

@@ -16,7 +16,6 @@ export const ENTRY_LOOKS = {
 		tone: "error",
 		about: "Cash taken from the box that isn't a refund.",
 		example: "Such as ice",
-		hint: "This changes the cash box only. To count it against profit, add an expense too.",
 	},
 	count: {
 		icon: "calculator-outline",

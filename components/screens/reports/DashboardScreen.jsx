@@ -2,6 +2,7 @@
 import { useDashboard } from "../../../hooks/reports/useDashboard.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { heldWords } from "../../../utils/heldWords.js";
+import DayButtons from "../../day/DayButtons.jsx";
 import FirstSteps from "../../reports/dashboard/FirstSteps.jsx";
 import LowStockRow from "../../reports/dashboard/LowStockRow.jsx";
 import TodayCard from "../../reports/dashboard/TodayCard.jsx";
@@ -51,9 +52,10 @@ export default function DashboardScreen({ navigation }) {
 					action={link("Review held work", "HeldSales")}
 				/>
 			) : null}
-			{steps ? <FirstSteps steps={steps} /> : null}
+			{steps && !steps.sale ? <FirstSteps steps={steps} /> : null}
 			<Columns>
 				<>
+					{!steps || steps.menu ? <DayButtons hasSold={summary.orders > 0} /> : null}
 					<Stack gap="sm">
 						<TodayCard summary={summary} trend={trend} goal={goal} />
 						<FigureStrip
@@ -85,6 +87,7 @@ export default function DashboardScreen({ navigation }) {
 					) : null}
 				</>
 				<>
+					{steps?.sale ? <FirstSteps steps={steps} /> : null}
 					{lastEvent ? (
 						<Stack>
 							<SectionLabel>Last event</SectionLabel>

@@ -5,6 +5,7 @@ import { useFormat } from "../../../hooks/data/useFormat.js";
 import { dayReportOf } from "../../../src/documents/dayReport.js";
 import { printDocument } from "../../../src/stores/usePrintStore.js";
 import DocumentSheet from "../../documents/DocumentSheet.jsx";
+import PayOutSheet from "../../expenses/PayOutSheet.jsx";
 import CashBox from "../../sales/cashUp/CashBox.jsx";
 import CashEntries from "../../sales/cashUp/CashEntries.jsx";
 import CashEntrySheet from "../../sales/cashUp/CashEntrySheet.jsx";
@@ -67,6 +68,7 @@ export default function CashUpScreen() {
 				<ClosedNotice />
 			</Screen>
 		);
+	const EntrySheet = entry?.kind === "paidOut" ? PayOutSheet : CashEntrySheet;
 	const needsCount = isOpen && figures?.box.counted === null;
 	const footer = figures && (
 		<Row>
@@ -113,10 +115,7 @@ export default function CashUpScreen() {
 				/>
 			) : null}
 			{entry ? (
-				<CashEntrySheet
-					entry={{ locationId: location.id, day, ...entry }}
-					onClose={() => edit(null)}
-				/>
+				<EntrySheet entry={{ locationId: location.id, day, ...entry }} onClose={() => edit(null)} />
 			) : null}
 		</Screen>
 	);

@@ -213,19 +213,19 @@ test("the goal is the event's while one is on at that stall", () => {
 	]);
 });
 
-test("first steps tick off, go with the first sale, and don't return after a break", () => {
-	const stepsOf = (stall, day = stall.today()) => firstSteps(stall.records(), day);
-	assert.deepEqual(stepsOf(createStall()), {
-		menu: false,
-		stock: false,
-		costs: false,
-		sale: false,
-	});
-	const stall = bakery();
-	assert.deepEqual(stepsOf(stall), { menu: true, stock: true, costs: true, sale: false });
-	assert.equal(stepsOf(stall, "2027-06-01"), null);
+test("first steps tick off, go once all are done, and don't return after a break", () => {
+	const stall = createStall();
+	const stepsOn = (day = stall.today()) => firstSteps(stall.records(), day);
+	assert.deepEqual(stepsOn(), { menu: false, sale: false, costs: false, market: false });
+	stall.addItem("dough", { unitCost: null });
+	stall.addProduct("bun", 50, { recipe: recipeOf({ dough: 1 }) });
 	stall.sell([buns(1)]);
-	assert.equal(stepsOf(stall), null);
+	assert.deepEqual(stepsOn(), { menu: true, sale: true, costs: false, market: false });
+	stall.send("item.cost", { itemId: "dough", unitCost: 15 });
+	assert.deepEqual(stepsOn(), { menu: true, sale: true, costs: true, market: false });
+	assert.equal(stepsOn("2027-06-01"), null);
+	addEvent(stall, "next", "2027-01-16", "2027-01-16");
+	assert.equal(stepsOn(), null);
 });
 
 test("events are compared by the days that they have run", () => {

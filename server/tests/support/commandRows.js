@@ -42,6 +42,15 @@ export function commandRows(stall) {
 		"cash.record": row("sales", { locationId, day, kind: "paidOut", amount: 1 }),
 		"cash.correct": row("sales", { id: "float", amount: 1 }),
 		"cash.delete": row("sales", { id: "float" }),
+		"day.open": row("owner", { locationId, day, float: 60, lines: [{ itemId: "bun", qty: 5 }] }),
+		"day.close": row("owner", {
+			locationId,
+			day,
+			lines: [{ itemId: "bun", qty: 2, fate: "waste" }],
+			fee: 3,
+			isFeeFromBox: true,
+			counted: 50,
+		}),
 
 		"item.save": row(
 			"inventory",

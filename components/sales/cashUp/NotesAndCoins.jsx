@@ -1,0 +1,40 @@
+/** Counts a cash box piece by piece, for those who want to. */
+import { denominationsOf, valueOfPieces } from "@awning/core/sales/denominations.js";
+import { useBusiness } from "../../../hooks/account/useBusiness.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
+import { AddButton, Card, Divider, LedgerRow, Row, Stepper, Text } from "../../ui/index.js";
+
+/** `value` has a count for each note and coin, or is null until wanted. `onTotal` gets their sum. */
+export default function NotesAndCoins({ value: pieces, onChange, onTotal }) {
+	const { currency } = useBusiness();
+	const format = useFormat();
+	if (!pieces) {
+		return (
+			<AddButton icon="cash-outline" label="Count notes and coins" onPress={() => onChange({})} />
+		);
+	}
+	function count(denomination, howMany) {
+		const counted = { ...pieces, [denomination]: howMany };
+		onChange(counted);
+		onTotal(format.typed(valueOfPieces(counted)));
+	}
+	return (
+		<Card role="group" aria-label="Notes and coins" gap="sm">
+			{denominationsOf(currency).map((denomination) => (
+				<Row key={denomination} wrap justify="between">
+					<Text variant="strong">{format.money(denomination)}</Text>
+					<Stepper
+						whole
+						label={`Number of ${format.money(denomination)}`}
+						value={pieces[denomination] ?? ""}
+						start="0"
+						edited={pieces[denomination] > 0}
+						onChange={(howMany) => count(denomination, howMany)}
+					/>
+				</Row>
+			))}
+			<Divider />
+			<LedgerRow total label="In all" value={format.money(valueOfPieces(pieces))} />
+		</Card>
+	);
+}

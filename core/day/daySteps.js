@@ -1,0 +1,27 @@
+/** A day's openings and closings, and the goods that they list. */
+import { z } from "zod";
+import { DAY } from "../base/days.js";
+import { newestFirst } from "../records/kinds.js";
+import { ITEM_KINDS, onHand } from "../stock/stock.js";
+
+/** Each time that a location's day had this `step`, "open" or "close", latest first. */
+export const stepsTaken = (records, step, { locationId, day }) =>
+	records
+		.since("dayStep", Date.parse(day) - DAY)
+		.filter((taken) => taken.step === step && taken.locationId === locationId && taken.day === day)
+		.sort(newestFirst);
+
+/** `{ item, stock }` for each prepared or finished item. */
+export const goodsAt = (records, locationId) =>
+	records
+		.all("item")
+		.filter((item) => !item.archived && ITEM_KINDS[item.kind].isMade)
+		.map((item) => ({ item, stock: onHand(records, item.id, locationId) }));
+
+/** What a form holds for its list of goods, by item. `unread` is typed text that isn't a quantity. */
+export const enteredGoods = z
+	.record(z.string(), z.looseObject({}))
+	.refine(
+		(entered) => !Object.values(entered).some(({ unread }) => unread),
+		"Check the marked quantities.",
+	);
