@@ -17,6 +17,8 @@ export default function BarChart(chart) {
 			{...plot}
 			series={series}
 			barRadius={3}
+			barWidthRatio={0.95}
+			barGapRatio={0}
 			selectionAnimation={false}
 			renderBar={({ bar, radius }) => (
 				<Rect
