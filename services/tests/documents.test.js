@@ -9,7 +9,7 @@ import { readEscPos } from "../../dev/standIns/readEscPos.js";
 import { dayReportDocument } from "../../src/documents/dayReport.js";
 import { escPosOf, PAPER_COLUMNS } from "../../src/documents/escPos.js";
 import { htmlOf } from "../../src/documents/html.js";
-import { kitchenTicket } from "../../src/documents/kitchenTicket.js";
+import { kitchenTicket, needsTicket } from "../../src/documents/kitchenTicket.js";
 import { ledgerText } from "../../src/documents/ledgerText.js";
 import { periodSummary } from "../../src/documents/periodSummary.js";
 import { createPaperFormat } from "../../src/documents/printable.js";
@@ -133,6 +133,22 @@ test("a kitchen ticket has what to make, with no price and no ID", () => {
 	assert.deepEqual(ticket(stall.cancel(order)).slice(3), [
 		"CANCELLED. DO NOT MAKE.",
 		"Note: One bag",
+	]);
+});
+
+test("with the queue off, only what is ready-made needs no ticket", () => {
+	const stall = createCheckoutStall();
+	stall.addProduct("Burger", 9);
+	stall.addProduct("Can", 2, { skipsQueue: true });
+	const sell = (...ids) =>
+		stall.sell(ids.map((productId) => ({ productId, unitPrice: 1, handedOver: true })));
+	const both = sell("Burger", "Can");
+	assert.equal(needsTicket(sell("Can"), stall.records()), false);
+	assert.equal(needsTicket(both, stall.records()), true);
+	assert.deepEqual(textOf(kitchenTicket(both, contextOf(stall))).slice(-3), [
+		"1 × Burger",
+		"1 × Can",
+		"   Already handed over",
 	]);
 });
 

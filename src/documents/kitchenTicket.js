@@ -6,18 +6,25 @@ import { centred } from "./ledgerText.js";
 
 const SERVED = { true: "EAT IN", false: "TAKEAWAY" };
 
-function lineRows(line, format) {
+// Where the queue is off every line counts as handed over, though a kitchen may work from paper.
+const isReadyMade = (line, records) =>
+	line.handedOver && records.get("product", line.productId)?.skipsQueue;
+
+export const needsTicket = (order, records) =>
+	order.day === order.rungDay && order.lines.some((line) => !isReadyMade(line, records));
+
+function lineRows(line, { records, format }) {
 	const under = (text, look) => text && { text, indented: true, ...look };
 	return [
 		{ text: `${unrefundedQty(line)} × ${line.name}`, bold: true },
 		under(choiceText(line, format.number)),
 		under(line.note && `Note: ${line.note}`, { bold: true }),
 		under(dotted([line.deal?.name, line.namedDiscount?.name])),
-		under(line.handedOver && "Already handed over"),
+		under(isReadyMade(line, records) && "Already handed over"),
 	];
 }
 
-export function kitchenTicket(order, { format }) {
+export function kitchenTicket(order, { records, format }) {
 	const lines = order.lines.filter((line) => unrefundedQty(line) > 0);
 	const isCancelled = order.voided || lines.length === 0;
 	return {
@@ -30,7 +37,7 @@ export function kitchenTicket(order, { format }) {
 			],
 			isCancelled
 				? [centred("CANCELLED. DO NOT MAKE.", { bold: true })]
-				: lines.flatMap((line) => lineRows(line, format)),
+				: lines.flatMap((line) => lineRows(line, { records, format })),
 			[order.note && { text: `Note: ${order.note}`, bold: true }, order.namedDiscount?.name],
 		],
 	};

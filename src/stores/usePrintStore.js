@@ -1,9 +1,8 @@
 /** What is on its way to the receipt printer, and what failed to print. */
-import { isForKitchen } from "@awning/core/sales/queue.js";
 import { deviceLocale } from "../../services/device/locale.js";
 import { asInterrupted, createPrintQueue } from "../../services/printQueue.js";
 import { escPosOf } from "../documents/escPos.js";
-import { kitchenTicket } from "../documents/kitchenTicket.js";
+import { kitchenTicket, needsTicket } from "../documents/kitchenTicket.js";
 import { createPaperFormat } from "../documents/printable.js";
 import { receiptDocument } from "../documents/receipt.js";
 import { createAccountStore } from "./accountStore.js";
@@ -57,9 +56,8 @@ export async function printOrder(kind, order) {
 export function printAtSale(order) {
 	const { printer, printsReceipts, printsTickets } = usePrinterStore.getState();
 	if (!printer) return;
-	// Its status doesn't tell, as a kitchen that works from paper may have the queue switched off.
-	const isToBeMade = order.day === order.rungDay && order.lines.some(isForKitchen);
-	if (printsTickets && isToBeMade) printOrder("ticket", order);
+	const { records } = useSyncStore.getState();
+	if (printsTickets && needsTicket(order, records)) printOrder("ticket", order);
 	if (printsReceipts && !order.backdated) printOrder("receipt", order);
 }
 
