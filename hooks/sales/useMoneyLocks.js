@@ -1,4 +1,4 @@
-/** What stops this member from taking money for an order or a pre-order, or from undoing that. */
+/** What stops this member from moving money on an order or a pre-order, or from undoing that. */
 import { awaitsServer } from "@awning/core/records/awaitsServer.js";
 import { whyTooLateToUndo } from "@awning/core/sales/laterPayments.js";
 import { useMember, useToday } from "../account/useBusiness.js";
@@ -10,7 +10,7 @@ const WAITING = "Your change is saved on this phone. It will show here once it h
 export function useMoneyLocks(kind, { id, locationId }) {
 	const member = useMember();
 	const today = useToday();
-	// Until such a change shows, another would be made blind, and could take the money twice.
+	// Until such a change shows, another would be made blind, and could move the money twice.
 	const isWaiting = useSynced((state) => awaitsServer(state, kind, id));
 	const lockedReason = useClosedReason(locationId) ?? (isWaiting ? WAITING : null);
 	return {

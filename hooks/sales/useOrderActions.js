@@ -7,10 +7,8 @@ import {
 	whyNotUndoable,
 	whyNotVoidable,
 } from "@awning/core/sales/orders.js";
-import { awaitsServer } from "@awning/core/records/awaitsServer.js";
 import { sum } from "@awning/core/base/decimal.js";
 import { moneyOf, paymentsOf, returnedBy } from "@awning/core/sales/payments.js";
-import { whyClosed } from "@awning/core/team/rights.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
@@ -18,9 +16,8 @@ import { methodsInWords } from "../../src/documents/receiptMoney.js";
 import { useAction } from "../forms/useAction.js";
 import { useMember, useToday } from "../account/useBusiness.js";
 import { useFormat } from "../data/useFormat.js";
-import { useRecords, useSynced } from "../data/useRecords.js";
+import { useMoneyLocks } from "./useMoneyLocks.js";
 
-const WAITING = "Your change is saved on this phone. It will show here once it has synced.";
 const REMOVE_PROOF = {
 	title: "Remove the proof photo?",
 	message: "It can't be brought back.",
@@ -43,16 +40,11 @@ function undoQuestion(order, entry, format) {
 }
 
 export function useOrderActions(order) {
-	const records = useRecords("location", "event");
 	const member = useMember();
 	const today = useToday();
 	const format = useFormat();
-	// Until such a change shows, another would be made blind, and could refund a line twice.
-	const isWaiting = useSynced((state) => awaitsServer(state, "order", order.id));
-	const lockedReason =
-		whyNotUndoable(order, member, today) ??
-		whyClosed(records, member, order.locationId, today) ??
-		(isWaiting ? WAITING : null);
+	const locks = useMoneyLocks("order", order);
+	const lockedReason = whyNotUndoable(order, member, today) ?? locks.lockedReason;
 
 	const [setProof] = useAction(async (proofPhotoId) => {
 		if (proofPhotoId || (await confirm(REMOVE_PROOF))) {
