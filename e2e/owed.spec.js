@@ -3,7 +3,7 @@ import { DAY } from "@awning/core/base/days.js";
 import { signUp } from "../dev/harness/actors.js";
 import { saleOf } from "../dev/harness/stall.js";
 import { expect, test } from "./support/fixtures.js";
-import { sharedText } from "./support/orders.js";
+import { readShared } from "./support/files.js";
 import { button, expectSynced, field, goTo, row, sheet, text } from "./support/screens.js";
 import { addToCart, amountBox, choice, lastSale, orderCard } from "./support/selling.js";
 
@@ -64,7 +64,7 @@ test("a debt and a pre-order are taken and settled offline, on Free", async ({
 	await expect(row(page, "Return deposit")).toBeVisible();
 
 	await goTo(page, "More", "Owed", "Jo");
-	expect(await sharedText(page, "Remind")).toContain("Left to pay: $250.00");
+	expect(await readShared(button(page, "Remind"))).toContain("Left to pay: $250.00");
 	await button(page, "Take payment").click();
 	await field(page, "Paying now").fill("200");
 	await button(page, "Record payment").click();
