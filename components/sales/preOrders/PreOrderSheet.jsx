@@ -47,7 +47,7 @@ export default function PreOrderSheet({ till, cart, total, onClose }) {
 					onPress={() => submitAnd(askForDeposit)}
 				/>
 			) : null}
-			<Button grow label="Save pre-order" busy={form.busy} onPress={() => submitAnd(save)} />
+			<Button grow label="Save" busy={form.busy} onPress={() => submitAnd(save)} />
 		</Row>
 	);
 	return (
