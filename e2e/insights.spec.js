@@ -1,5 +1,5 @@
 /** The Dashboard and Insights, on figures that are worked out by hand. */
-import { addDays, businessDay, DAY } from "@awning/core/base/days.js";
+import { addDays, businessDay, DAY, HOUR } from "@awning/core/base/days.js";
 import { hire, signUp } from "../dev/harness/actors.js";
 import { expectDashboard, expectFigures } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
@@ -23,7 +23,8 @@ async function openStall(server, plan) {
 	const owner = await signUp(server, { plan });
 	const { locationId } = owner;
 	const today = businessDay(Date.now(), (await owner.records()).business);
-	const daysAgo = (days, ...command) => owner.command(...command, Date.now() - days * DAY);
+	// An hour back, as Home's trend compares only hours that have ended.
+	const daysAgo = (days, ...command) => owner.command(...command, Date.now() - days * DAY - HOUR);
 	const pork = { id: "pork", name: "Pork", kind: "ingredient", unit: "pc", unitCost: 0.5 };
 	const recipe = { yield: 1, lines: [{ itemId: "pork", qty: 2 }] };
 	await owner.apply([
@@ -189,6 +190,36 @@ test("Insights has 31 days offline, and a longer range from the server", async (
 	await expect(notice).toBeHidden();
 });
 
+test("sizes and add-ons are broken down, and a tap on a day's bar reads it out", async ({
+	openPhone,
+	server,
+}) => {
+	const { owner, locationId } = await openStall(server, "stallPro");
+	const options = [{ id: "pearls", name: "Pearls", price: 1 }];
+	await owner.send("product.save", {
+		id: "tea",
+		name: "Tea",
+		basePrice: 3,
+		variants: [{ id: "large", name: "Large", priceDelta: 1 }],
+		modifierGroups: [{ id: "extras", name: "Extras", min: 0, max: 1, options }],
+	});
+	const tea = { productId: "tea", name: "Tea", variantId: "large", options, unitPrice: 5, qty: 1 };
+	await owner.send(...saleAt(locationId, [tea]), Date.now() - DAY);
+	const page = await openPhone(owner);
+	const bars = page
+		.getByRole("img", { name: /^Sales in the last 7 days/ })
+		.locator("rect[opacity]");
+	await bars.nth(-2).click({ force: true });
+	await expect(text(page, "Yesterday: $5.00")).toBeVisible();
+
+	await goTo(page, "More", "Insights");
+	await showTab(page, "Sales");
+	await expectFigures(page, { "Tea · Large": "$5.00, 1 sold", "Extras · Pearls": "1 sold" });
+	await expect(section(page, "Sales by size")).toContainText(
+		"This leaves out $20.00, or 80% of the period's sales.",
+	);
+});
+
 test("each plan opens its sections, and the rest stay in view", async ({ openPhone, server }) => {
 	const { owner } = await openStall(server);
 	const page = await openPhone(owner);
@@ -205,7 +236,7 @@ test("each plan opens its sections, and the rest stay in view", async ({ openPho
 	await expectLedger(page, ["$20.00", "$6.00", "$5.00", "$9.00"]);
 	await expectLocks({
 		Overview: [],
-		Compare: [ops, multi, ops],
+		Compare: [ops, multi, ops, ops],
 		Advice: [ops, multi],
 		Sales: [stall, stall, stall, stall],
 	});
