@@ -6,6 +6,8 @@ export default {
 	verifyCode: (attempt) => api.post("/auth/verify", attempt),
 	createBusiness: async (details) => (await api.post("/businesses", details)).account,
 	acceptInvite: async (code) => (await api.post("/invites/accept", { code })).account,
+	ownInvites: async () => (await api.get("/account/invites")).invites,
+	acceptOwnInvite: async (id) => (await api.post(`/account/invites/${id}`)).account,
 	signOutOthers: () => api.post("/auth/sign-out-others"),
 	deleteAccount: () => api.delete("/account"),
 };

@@ -29,6 +29,10 @@ const ROUTES = {
 	CashUp: { shows: [/Expected cash/, "$9.00"] },
 	Menu: { shows: ["Chicken rice bowl", "78.9% margin"] },
 	Product: { params: { productId: "milk-tea" }, shows: ["Black tea", "83.6%"] },
+	CopyRecipe: {
+		params: { productId: "milk-tea" },
+		shows: ["Sizes with the same name are copied too."],
+	},
 	Recipe: { params: { targetType: "item", targetId: "bun" }, shows: ["Flour", "$3.18"] },
 	Item: { params: { itemId: "pork" }, shows: ["8,160 g", "$89.76", "-700 g"] },
 	Movements: { shows: ["+48 pc", "-140 g"] },

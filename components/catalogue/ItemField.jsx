@@ -1,5 +1,6 @@
 /** Picks an item by search, or creates a missing one without leaving the form. */
 import { useEffect, useMemo, useRef, useState } from "react";
+import { canStandIn } from "@awning/core/catalogue/recipeCopy.js";
 import { ITEM_KINDS, onHand } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
@@ -10,7 +11,7 @@ import { FieldButton, PickSheet } from "../ui/index.js";
 
 const ALL_KINDS = Object.keys(ITEM_KINDS);
 
-function ItemChoices({ kinds, ...sheet }) {
+function ItemChoices({ kinds, standsInFor, ...sheet }) {
 	const records = useRecords("item", "level");
 	const format = useFormat();
 	const { location } = useLocation();
@@ -19,6 +20,7 @@ function ItemChoices({ kinds, ...sheet }) {
 			records
 				.all("item")
 				.filter((item) => !item.archived && kinds.includes(item.kind))
+				.filter((item) => !standsInFor || canStandIn(item, standsInFor))
 				.sort(byName)
 				.map((item) => ({
 					value: item.id,
@@ -29,17 +31,21 @@ function ItemChoices({ kinds, ...sheet }) {
 						return format.qty(onHand(records, item.id, location.id), item.unit);
 					},
 				})),
-		[records, kinds, format, location.id],
+		[records, kinds, standsInFor, format, location.id],
 	);
 	return <PickSheet {...sheet} options={options} emptyTitle="No items yet" />;
 }
 
-/** `value` is an item's id. `kinds` narrows the choice, and a filter sets `creatable={false}`. */
+/**
+ * `value` is an item's id. `kinds` narrows the choice, as does the item that it `standsInFor`. A filter
+ * sets `creatable={false}`.
+ */
 export default function ItemField({
 	label,
 	value,
 	onChange,
 	kinds = ALL_KINDS,
+	standsInFor,
 	creatable = true,
 	clearable,
 	...field
@@ -67,6 +73,7 @@ export default function ItemField({
 			{isPicking ? (
 				<ItemChoices
 					title={label}
+					standsInFor={standsInFor}
 					kinds={kinds}
 					value={value}
 					onPick={(id) => (chosenId.current = id)}
@@ -77,6 +84,8 @@ export default function ItemField({
 			{newName ? (
 				<ItemSheet
 					name={newName}
+					unit={standsInFor?.unit}
+					kind={standsInFor?.kind}
 					kinds={kinds}
 					onSaved={({ id }) => (chosenId.current = id)}
 					onClose={() => setNewName(null)}

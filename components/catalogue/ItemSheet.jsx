@@ -2,7 +2,7 @@
 import { useWatch } from "react-hook-form";
 import { itemFormSchema, measurable, unitCostOf } from "@awning/core/stock/itemForm.js";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
-import { UNITS } from "@awning/core/catalogue/units.js";
+import { UNITS, WEIGHT_UNITS } from "@awning/core/catalogue/units.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useItemForm } from "../../hooks/catalogue/useItemForm.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
@@ -12,6 +12,7 @@ import MeasureField from "../fields/MeasureField.jsx";
 import MoneyField from "../fields/MoneyField.jsx";
 import { FormField, FormSheet, Notice, Row, SelectField } from "../ui/index.js";
 import AllergenField from "./AllergenField.jsx";
+import CupWeightField from "./CupWeightField.jsx";
 import ItemPacks from "./ItemPacks.jsx";
 
 const UNIT_OPTIONS = tableOptions(UNITS);
@@ -51,20 +52,22 @@ function Amounts({ control, isNew }) {
 				label="Low-stock level"
 				hint="Flagged at this or less. Leave blank for no flag."
 			/>
+			{typed.unit in WEIGHT_UNITS ? <CupWeightField control={control} /> : null}
 		</>
 	);
 }
 
-/** Edits `item`, or starts a new one with `name` and `kind`. `onSaved` gets its id, name and kind. */
+/** Edits `item`, or starts a new one with `name`, `kind` and `unit`. `onSaved` gets its id, name and kind. */
 export default function ItemSheet({
 	item,
 	name = "",
 	kinds = Object.keys(ITEM_KINDS),
 	kind = kinds[0],
+	unit = "pc",
 	onSaved,
 	onClose,
 }) {
-	const form = useItemForm(item ?? { name, kind }, (saved) => {
+	const form = useItemForm(item ?? { name, kind, unit }, (saved) => {
 		onClose();
 		onSaved(saved);
 	});

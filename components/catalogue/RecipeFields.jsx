@@ -30,7 +30,7 @@ function Figures({ draft: { batchCost, cost, netPrice, margin }, price = null, m
 
 /**
  * `prefix` is the recipe's place in its form, such as "recipe.". It makes `madeItem`, or else
- * something that sells for `price` and may also take the finished item `soldItemId`.
+ * something that sells for `price` and may also take the finished item `soldItemId`, or one from `batch`.
  */
 export default function RecipeFields({
 	control,
@@ -39,8 +39,12 @@ export default function RecipeFields({
 	price,
 	taxRateId,
 	soldItemId,
+	batch,
 	weightUnit,
 	onUsePrice,
+	addLabel = "Add an ingredient",
+	yieldLabel = "Batch yield",
+	hasTarget = madeItem?.kind !== "prepared",
 }) {
 	const records = useRecords("recipe", "item");
 	const linesName = `${prefix}lines`;
@@ -52,9 +56,10 @@ export default function RecipeFields({
 	const draft = costDraft(
 		records,
 		{ yield: made, lines },
-		{ price, taxRateId, soldItemId, weightUnit, madeItemId: madeItem?.id },
+		{ price, taxRateId, soldItemId, batch, weightUnit, madeItemId: madeItem?.id },
 	);
 	const figures = new Map(lines.map(({ itemId }, index) => [itemId, draft.lines[index]]));
+	const listError = get(errors, linesName);
 	const isFull = fields.length >= LIMITS.lines;
 	const soldItem = records.get("item", soldItemId);
 
@@ -91,7 +96,8 @@ export default function RecipeFields({
 				/>
 			))}
 			<ItemField
-				label="Add an ingredient"
+				label={addLabel}
+				error={fields.length === 0 ? (listError?.root ?? listError)?.message : undefined}
 				placeholder="Search, or create a new one"
 				hint={
 					isFull
@@ -101,9 +107,9 @@ export default function RecipeFields({
 				disabled={isFull}
 				onChange={add}
 			/>
-			<FormField control={control} name={yieldName} label="Batch yield" {...yieldInput} />
+			<FormField control={control} name={yieldName} label={yieldLabel} {...yieldInput} />
 			<Figures draft={draft} price={price} madeItem={madeItem} />
-			{draft.cost && isPositive(draft.cost) && madeItem?.kind !== "prepared" ? (
+			{draft.cost && isPositive(draft.cost) && hasTarget ? (
 				<TargetPrice cost={draft.cost} price={price} taxRateId={taxRateId} onUse={onUsePrice} />
 			) : null}
 		</Stack>

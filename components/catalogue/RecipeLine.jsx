@@ -1,16 +1,19 @@
 /** One ingredient of a recipe: how much of it, what that costs, and its share of the whole. */
-import { memo } from "react";
+import { memo, useCallback, useState } from "react";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { dotted } from "../../utils/format.js";
 import ItemLineHead from "../fields/ItemLineHead.jsx";
 import QuantityField from "../fields/QuantityField.jsx";
 import { FieldFrame, FormField, ProgressBar, Stack } from "../ui/index.js";
+import CupWeightSheet from "./CupWeightSheet.jsx";
 
 // Typing one quantity moves every line's share, but needn't redraw every line's field.
 const SteadyField = memo(FormField);
 
 function RecipeLine({ control, name, index, item, error, onRemove, ...figures }) {
 	const format = useFormat();
+	const [question, setQuestion] = useState(null);
+	const askCupWeight = useCallback((onWeighed) => setQuestion({ onWeighed }), []);
 	const { cost, share, circular, isUncosted } = figures;
 	const costWords = [
 		cost && format.unitCost(cost),
@@ -34,9 +37,14 @@ function RecipeLine({ control, name, index, item, error, onRemove, ...figures })
 					item={item}
 					label={item.name}
 					hideLabel
+					offersFractions
+					askCupWeight={askCupWeight}
 				/>
 				<ProgressBar label={`${item.name}: share of the cost`} value={share / 100} tone="info" />
 			</Stack>
+			{question ? (
+				<CupWeightSheet item={item} {...question} onClose={() => setQuestion(null)} />
+			) : null}
 		</FieldFrame>
 	);
 }

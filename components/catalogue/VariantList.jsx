@@ -2,6 +2,7 @@
 import { useFormState, useWatch } from "react-hook-form";
 import { draftMargin, productBase } from "@awning/core/catalogue/productForm.js";
 import { useListEditing } from "../../hooks/catalogue/useListEditing.js";
+import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import {
 	AddButton,
@@ -29,7 +30,13 @@ function UsualVariant({ variants, value, onChange }) {
 	);
 }
 
+function howMade({ lines, scale }, format) {
+	if (scale) return `${format.number(scale.times)} × the recipe`;
+	return lines.length > 0 ? "Its own recipe" : "Made like the product";
+}
+
 export default function VariantList({ control }) {
+	const format = useFormat();
 	const records = useRecords("recipe", "item");
 	const base = productBase(useWatch({ control }));
 	const { entries, setEntries, errors, isFull, sheet, edit, add } = useListEditing(
@@ -61,7 +68,7 @@ export default function VariantList({ control }) {
 						<FieldFrame error={errors?.[index]?.priceDelta?.message}>
 							<Row justify="between">
 								<Text variant="caption" tone="muted">
-									{variant.recipe.lines.length > 0 ? "Its own recipe" : "Made like the product"}
+									{howMade(variant.recipe, format)}
 								</Text>
 								<Text variant="label" tone="accent">
 									Edit

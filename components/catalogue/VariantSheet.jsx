@@ -1,4 +1,4 @@
-/** Edits a variant: its name, how its price differs, and a recipe of its own. */
+/** Edits a variant: its name, how its price differs, and its recipe. */
 import { useWatch } from "react-hook-form";
 import {
 	differenceForPrice,
@@ -12,6 +12,7 @@ import MoneyField from "../fields/MoneyField.jsx";
 import { ChipGroup, FormField, Stack, SwitchRow } from "../ui/index.js";
 import EntrySheet from "./EntrySheet.jsx";
 import RecipeFields from "./RecipeFields.jsx";
+import ScaleFields from "./ScaleFields.jsx";
 
 const DIRECTIONS = [
 	{ value: false, label: "Higher price", icon: "add" },
@@ -27,9 +28,9 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 		onSave,
 	);
 	const { control, getValues, setValue } = form;
-	const [cheaper, difference, hasRecipe] = useWatch({
+	const [cheaper, difference, hasRecipe, isMultiple] = useWatch({
 		control,
-		name: ["cheaper", "difference", "hasRecipe"],
+		name: ["cheaper", "difference", "hasRecipe", "isMultiple"],
 	});
 	const price = typedVariantPrice(base.price, { cheaper, difference });
 
@@ -40,6 +41,7 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 	}
 
 	function startFromProduct() {
+		setValue("isMultiple", false);
 		if (getValues("recipe.lines").length === 0) setValue("recipe", base.recipe);
 	}
 
@@ -66,6 +68,18 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 					wrap
 				/>
 			</Stack>
+			{isMultiple || base.recipe.lines.length > 0 ? (
+				<FormField
+					control={control}
+					name="isMultiple"
+					as={SwitchRow}
+					flush
+					label="A multiple of the recipe"
+					hint="Follows the product's when that changes"
+					onChange={() => setValue("hasRecipe", false)}
+				/>
+			) : null}
+			{isMultiple ? <ScaleFields control={control} base={base} price={price} /> : null}
 			<FormField
 				control={control}
 				name="hasRecipe"
@@ -82,6 +96,7 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 					price={price}
 					taxRateId={base.taxRateId}
 					soldItemId={base.soldItemId}
+					batch={base.batch}
 					weightUnit={base.weightUnit}
 					onUsePrice={base.price && setPrice}
 				/>

@@ -1,11 +1,25 @@
 /** A number beside the unit or pack that it is typed in. Its value is `{ qty, measure }`. */
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { quantity } from "@awning/core/base/fields.js";
-import { measuresOf, toItemUnit } from "@awning/core/catalogue/units.js";
+import { spellFraction } from "@awning/core/base/writtenNumbers.js";
+import {
+	KITCHEN_MEASURES,
+	lacksCupWeight,
+	measuresOf,
+	toItemUnit,
+} from "@awning/core/catalogue/units.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
-import { FieldFrame, Row, SelectField, TextField } from "../ui/index.js";
+import { Chip, FieldFrame, Row, SelectField, TextField } from "../ui/index.js";
+import FractionKeys from "./FractionKeys.jsx";
 
-/** A null measure is the item's own unit. `item` may be missing until one is chosen. */
+const TOO_SMALL_TO_SPLIT = ["g", "ml"];
+
+/**
+ * A null measure is the item's own unit. `item` may be missing until one is chosen. Cups and spoons
+ * come with fraction keys, and `offersFractions` lets other measures open them. With `onUnknownCup`,
+ * cups and spoons are listed even for an item that hasn't said what a cup weighs.
+ */
 export default function MeasureField({
 	item,
 	label,
@@ -15,6 +29,8 @@ export default function MeasureField({
 	hint,
 	grow,
 	style,
+	offersFractions,
+	onUnknownCup,
 	...input
 }) {
 	const format = useFormat();
@@ -26,6 +42,17 @@ export default function MeasureField({
 		qty && value.measure && measures.includes(measure)
 			? `That is ${format.qty(toItemUnit(item, qty, measure), item.unit)}.`
 			: null;
+	const [wantsKeys, setWantsKeys] = useState(false);
+	const hasKeys = wantsKeys || KITCHEN_MEASURES.includes(measure);
+	const offered =
+		onUnknownCup && lacksCupWeight(item)
+			? [...new Set([...measures, ...KITCHEN_MEASURES])]
+			: measures;
+
+	function choose(name) {
+		if (measures.includes(name)) onChange({ ...value, measure: name === item.unit ? null : name });
+		else onUnknownCup(name);
+	}
 
 	return (
 		<FieldFrame
@@ -43,21 +70,36 @@ export default function MeasureField({
 					label={label}
 					suffix={hasChoice ? undefined : measure}
 					value={value.qty}
+					spelled={hasKeys && qty ? spellFraction(qty) : null}
 					onChange={(typed) => onChange({ ...value, qty: typed })}
 					style={styles.number}
 				/>
+				{offersFractions && !hasKeys && !TOO_SMALL_TO_SPLIT.includes(measure) ? (
+					<Chip
+						label="½"
+						aria-label={`½, fractions of ${label}`}
+						onPress={() => setWantsKeys(true)}
+					/>
+				) : null}
 				{hasChoice ? (
 					<SelectField
 						hideLabel
 						label={`${label} unit`}
 						placeholder="Unit"
-						options={measures.map((name) => ({ value: name, label: name }))}
+						options={offered.map((name) => ({ value: name, label: name }))}
 						value={measure}
-						onChange={(name) => onChange({ ...value, measure: name === item.unit ? null : name })}
+						onChange={choose}
 						style={styles.measure}
 					/>
 				) : null}
 			</Row>
+			{hasKeys ? (
+				<FractionKeys
+					label={`${label} fraction`}
+					qty={qty}
+					onChange={(next) => onChange({ ...value, qty: next })}
+				/>
+			) : null}
 		</FieldFrame>
 	);
 }

@@ -1,6 +1,7 @@
 /** An item in the Stock tab: its unit cost, what is on hand here, and its flag. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { isCostOnly } from "@awning/core/catalogue/finishedItems.js";
 import { onHand } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSynced } from "../../hooks/data/useRecords.js";
@@ -16,7 +17,7 @@ function ItemRow({ item, unitCost, locationId }) {
 		<FigureRow
 			title={item.name}
 			details={[costEach(format, unitCost, item)]}
-			figure={format.qty(qty, item.unit)}
+			figure={isCostOnly(item) ? "Not counted" : format.qty(qty, item.unit)}
 			onPress={() => navigation.navigate("Item", { itemId: item.id })}
 		>
 			<StockFlag item={item} qty={qty} />

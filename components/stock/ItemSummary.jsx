@@ -1,4 +1,5 @@
 /** The head of an item's page: what is on hand, what it costs, and its level at each location. */
+import { isCostOnly } from "@awning/core/catalogue/finishedItems.js";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { pricePer } from "@awning/core/catalogue/units.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -24,11 +25,13 @@ export default function ItemSummary({ item, detail: { qty, unitCost, worth, leve
 					</Text>
 					{item.name.length > FITS_HEADER ? <Text variant="subtitle">{item.name}</Text> : null}
 					<Text variant="hero" fit>
-						{amount(qty)}
+						{isCostOnly(item) ? "Not counted" : amount(qty)}
 					</Text>
 					<Row justify="between" wrap>
 						<Text variant="caption" tone="secondary">
-							On hand at {location.name}
+							{isCostOnly(item)
+								? "Count it to start keeping its stock."
+								: `On hand at ${location.name}`}
 						</Text>
 						<StockFlag item={item} qty={qty} />
 					</Row>
@@ -50,7 +53,7 @@ export default function ItemSummary({ item, detail: { qty, unitCost, worth, leve
 					/>
 				</Stack>
 			</Card>
-			{levels.length > 1 ? (
+			{levels.length > 1 && !isCostOnly(item) ? (
 				<Stack gap="sm">
 					<SectionLabel>By location</SectionLabel>
 					<Card gap="xs" role="group" aria-label="By location">

@@ -1,5 +1,5 @@
 /** Numbers as people write them: with either decimal mark, with thousands marks, in any script. */
-import { decimal, negate } from "./decimal.js";
+import { add, decimal, divide, negate, roundDown, subtract } from "./decimal.js";
 
 // Thousands come in threes, or in India's twos before the last three.
 const SHAPES = {
@@ -25,6 +25,34 @@ export function readWithMark(digits, mark) {
 export const unmistakable = (value) =>
 	/^-?[1-9]\d{0,2}\.\d{3}$/.test(value) ? `${value}0` : value;
 
+// Without the spaces, 1½ would become eleven halves.
+const withSlashes = (text) => text.replace(/[¼-¾⅐-⅞]/, (glyph) => ` ${glyph.normalize("NFKC")} `);
+
+/** What "1½", "1 1/2" or "3/4" comes to, or null. "11/2" is null, as it may have lost a space. */
+export function readFraction(text) {
+	const parts = /^(?:(\d{1,6})[ -]+)?(\d{1,3})[/⁄]([1-9]\d{0,2})$/.exec(withSlashes(text).trim());
+	if (!parts) return null;
+	const [, whole = 0, top, bottom] = parts;
+	return top.length > 1 && Number(top) > Number(bottom) ? null : add(whole, divide(top, bottom));
+}
+
+export const COMMON_FRACTIONS = [..."¼⅓½⅔¾"];
+
+/** The one of `COMMON_FRACTIONS` that a quantity ends in, or null. */
+export const fractionOf = (value) =>
+	COMMON_FRACTIONS.find((glyph) => readFraction(glyph) === subtract(value, roundDown(value))) ??
+	null;
+
+/** A quantity's whole part with this fraction after it, or alone if that is null. */
+export const withFraction = (value, glyph) =>
+	add(roundDown(value), glyph ? readFraction(glyph) : 0);
+
+/** "1½" for 1.5, or null for a quantity that ends in no common fraction. */
+export function spellFraction(value) {
+	const glyph = fractionOf(value);
+	return glyph && `${roundDown(value).replace(/^0$/, "")}${glyph}`;
+}
+
 function toWesternDigit(digit) {
 	const code = digit.codePointAt(0);
 	const zero = ZEROS.find((first) => code >= first && code <= first + 9);
@@ -32,7 +60,7 @@ function toWesternDigit(digit) {
 }
 
 const toWestern = (text) =>
-	text
+	withSlashes(text)
 		.normalize("NFKC")
 		.trim()
 		.replace(/\p{Nd}/gu, toWesternDigit)
@@ -48,6 +76,8 @@ function marksThousands(text, { decimalMark, places }) {
 }
 
 function readUnsigned(text, habits) {
+	const asFraction = habits.places === undefined && readFraction(text);
+	if (asFraction) return { value: asFraction };
 	const readings = Object.keys(SHAPES).flatMap((mark) => readWithMark(text, mark) ?? []);
 	const [small, large] = [...new Set(readings)].sort((a, b) => a - b);
 	if (!small || !/\d/.test(text)) return { error: NOT_A_NUMBER };
@@ -60,7 +90,7 @@ function readUnsigned(text, habits) {
 
 /**
  * What was typed in a number field, as `{ value }` or `{ error }`. A blank is "". `decimalMark` is
- * the phone's, and `places` are the currency's when the field holds money.
+ * the phone's, and `places` are the currency's when the field holds money, which takes no fraction.
  */
 export function readTypedNumber(typed, habits) {
 	const text = toWestern(typed);

@@ -16,7 +16,18 @@ import { add, isNegative, negate, subtract } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { asEdit } from "../records/edits.js";
 import { hasFeature } from "../team/plans.js";
-import { costDraft, NO_RECIPE, recipeDraftOf, typedPrice } from "./recipeDraft.js";
+import { costCommands, costFormValues, costSwitchedOn } from "./costForm.js";
+import {
+	costDraft,
+	isOwnRecipe,
+	NO_RECIPE,
+	recipeDraftOf,
+	recipeOfSize,
+	sizeDraftOf,
+	typedPrice,
+} from "./recipeDraft.js";
+import { batchSchema } from "./recipes.js";
+import { scaleSchema } from "./scaledRecipes.js";
 import { hasGroup, sharersOf } from "./sharedGroups.js";
 
 const BLANK = {
@@ -41,6 +52,7 @@ export function productFormValues(records, known, { locationIds, spell }) {
 	const product = { ...BLANK, ...known };
 	const { id, name, category, basePrice, itemId, availableAt, modifierGroups } = product;
 	const recipe = recipeDraftOf(records, id);
+	const costing = costFormValues(records, product, spell);
 	// Prices that the plan hides stay out of the form, which could neither show nor mark them.
 	const pricedAt = hasFeature(records.business, "locationPrices") ? locationIds : [];
 	const prices = pricedAt.map((locationId) => {
@@ -61,9 +73,10 @@ export function productFormValues(records, known, { locationIds, spell }) {
 		taxRateId: product.taxRateId,
 		itemId,
 		recipe,
+		...costing.values,
 		variants: product.variants.map((variant) => ({
 			...variant,
-			recipe: recipeDraftOf(records, variant.id),
+			recipe: sizeDraftOf(records, variant.id),
 		})),
 		modifierGroups: modifierGroups.map((group) => ({
 			...group,
@@ -73,7 +86,7 @@ export function productFormValues(records, known, { locationIds, spell }) {
 		prices,
 		has: {
 			recipe: recipe.lines.length > 0,
-			item: itemId !== null,
+			...costing.has,
 			weight: product.weightUnit !== null,
 			variants: product.variants.length > 0,
 			plain: isAlsoSoldPlain(product),
@@ -88,7 +101,7 @@ export function productFormValues(records, known, { locationIds, spell }) {
 export const REGULAR = { name: "Regular", priceDelta: "0", recipe: NO_RECIPE };
 
 const isRealChoice = ({ name, priceDelta, recipe }) =>
-	name !== REGULAR.name || priceDelta !== REGULAR.priceDelta || recipe.lines.length > 0;
+	name !== REGULAR.name || priceDelta !== REGULAR.priceDelta || isOwnRecipe(recipe);
 
 function variantsToSave(variants, has) {
 	if (!has.variants || !variants.some(isRealChoice)) return [];
@@ -100,7 +113,7 @@ const switchedOn = ({ has, ...typed }) => ({
 	basePrice: typed.basePrice || (typed.asksPrice ? "0" : ""),
 	weightUnit: has.weight ? typed.weightUnit : null,
 	recipe: has.recipe ? typed.recipe : NO_RECIPE,
-	itemId: has.item ? (typed.itemId ?? "") : null,
+	...costSwitchedOn({ has, ...typed }),
 	variants: variantsToSave(typed.variants, has),
 	modifierGroups: has.groups ? typed.modifierGroups : [],
 	availableAt: has.someLocations ? typed.availableAt : null,
@@ -127,6 +140,9 @@ export const productFormSchema = z.preprocess(
 	productSchema
 		.extend({
 			itemId: field.id.nullable(),
+			takesCost: z.boolean(),
+			cost: field.blankable(field.amount),
+			batch: batchSchema.nullable(),
 			modifierGroups: field.listOf(groupWithSharers),
 			picture: pictureSchema,
 			prices: z.array(z.object({ locationId: field.id, price: field.blankable(field.amount) })),
@@ -145,7 +161,15 @@ function sharingCommands(productId, { sharedWith, ...group }, { records, opened 
 }
 
 /** The form's values without those that other commands save. */
-const productIn = ({ prices: _prices, picture: _picture, modifierGroups, ...product }) => ({
+const productIn = ({
+	prices: _prices,
+	picture: _picture,
+	takesCost: _takesCost,
+	cost: _cost,
+	batch: _batch,
+	modifierGroups,
+	...product
+}) => ({
 	...product,
 	modifierGroups: modifierGroups.map(({ sharedWith: _sharedWith, ...group }) => group),
 	sharesChanges: true,
@@ -158,8 +182,11 @@ const productIn = ({ prices: _prices, picture: _picture, modifierGroups, ...prod
 export function productCommands(values, { records, opened, stored }) {
 	const { id: productId, prices, picture, modifierGroups } = values;
 	const product = productIn(values);
+	const costing = costCommands(values, { records, opened, stored });
 	return [
+		...costing.before,
 		["product.save", stored ? asEdit(stored, productIn(opened), product) : product],
+		...costing.after,
 		...prices
 			.filter(({ price }, index) => price !== (opened.prices[index].price || null))
 			.map((local) => ["product.price", { productId, ...local }]),
@@ -170,14 +197,23 @@ export function productCommands(values, { records, opened, stored }) {
 
 /** What a half-typed product gives its variants: its price, tax, recipe and finished item. */
 export function productBase(typed) {
-	const { basePrice, taxRateId, recipe, itemId, weightUnit } = switchedOn(typed);
-	return { price: typedPrice(basePrice), taxRateId, recipe, soldItemId: itemId, weightUnit };
+	const { basePrice, taxRateId, recipe, itemId, weightUnit, batch, takesCost, cost } =
+		switchedOn(typed);
+	return {
+		price: typedPrice(basePrice),
+		taxRateId,
+		recipe,
+		soldItemId: itemId,
+		weightUnit,
+		batch,
+		plainCost: takesCost ? typedPrice(cost) : undefined,
+	};
 }
 
 /** The `{ price, cost, margin }` of a variant of `productBase`, or of the product without one. */
 export function draftMargin(records, base, { priceDelta = "0", recipe = NO_RECIPE } = {}) {
 	const price = base.price && add(base.price, priceDelta);
-	const used = recipe.lines.length > 0 ? recipe : base.recipe;
+	const used = recipeOfSize(records, base.recipe, recipe);
 	const { cost, margin } = costDraft(records, used, { ...base, price });
 	return { price, cost, margin };
 }
@@ -194,7 +230,17 @@ export function draftMargins(records, typed) {
 export function variantFormValues({ id, name = "", priceDelta = "0", recipe = NO_RECIPE }, spell) {
 	const cheaper = isNegative(priceDelta);
 	const difference = priceDelta === "0" ? "" : spell(cheaper ? negate(priceDelta) : priceDelta);
-	return { id, name, cheaper, difference, recipe, hasRecipe: recipe.lines.length > 0 };
+	const { scale, ...own } = recipe;
+	return {
+		id,
+		name,
+		cheaper,
+		difference,
+		recipe: own,
+		hasRecipe: own.lines.length > 0,
+		isMultiple: Boolean(scale),
+		scale: scale ?? { times: "", swaps: [] },
+	};
 }
 
 /** Null while the difference isn't an amount. */
@@ -219,16 +265,27 @@ export function differenceForPrice(basePrice, price, spell) {
 }
 
 const typedVariant = z.preprocess(
-	(typed) => ({ ...typed, recipe: typed.hasRecipe ? typed.recipe : NO_RECIPE }),
-	variantSchema
-		.omit({ priceDelta: true })
-		.extend({ cheaper: z.boolean(), difference: field.blankable(field.amount) }),
+	(typed) => ({
+		...typed,
+		recipe: typed.hasRecipe ? typed.recipe : NO_RECIPE,
+		scale: typed.isMultiple ? typed.scale : null,
+	}),
+	variantSchema.omit({ priceDelta: true }).extend({
+		cheaper: z.boolean(),
+		difference: field.blankable(field.amount),
+		scale: scaleSchema.nullable(),
+	}),
 );
 
 /** `basePrice` is null until the product has one. */
 export const variantFormSchema = (basePrice) =>
-	typedVariant.transform(({ id, name, recipe, ...price }, context) => {
-		const variant = { id, name, priceDelta: typedDelta(price), recipe };
+	typedVariant.transform(({ id, name, recipe, scale, ...price }, context) => {
+		const variant = {
+			id,
+			name,
+			priceDelta: typedDelta(price),
+			recipe: scale ? { ...NO_RECIPE, scale } : recipe,
+		};
 		const message = basePrice && whyBelowZero(basePrice, variant);
 		if (message) context.addIssue({ code: "custom", message, path: ["difference"] });
 		return variant;

@@ -1,15 +1,26 @@
 /** What makes a recipe sound, and where an item is used. A recipe's id is its target's. */
 import { z } from "zod";
-import { distinct, id, listOf, positiveQuantity } from "../base/fields.js";
+import { distinct, id, listOf, parse, positiveQuantity } from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { nameToRestore } from "./itemNames.js";
 import { optionsOf } from "./products.js";
 import { Refusal } from "../base/refusal.js";
+import { scaledRecipe, scaleSchema } from "./scaledRecipes.js";
 
 export const recipeSchema = z.object({
 	yield: positiveQuantity,
 	lines: listOf(z.object({ itemId: id, qty: positiveQuantity })).superRefine(
 		distinct("itemId", "This item is already in the recipe."),
+	),
+});
+
+/** With a `scale`, a variant's lines follow from its product's, whatever lines are given. */
+export const sizeRecipeSchema = recipeSchema.extend({ scale: scaleSchema.nullish() });
+
+export const batchSchema = recipeSchema.extend({
+	lines: recipeSchema.shape.lines.refine(
+		(lines) => lines.length > 0,
+		"Add what goes into one batch.",
 	),
 });
 
@@ -73,8 +84,7 @@ export const itemsUsedBy = (records, product) => [
 	...[product, ...optionsOf(product)].flatMap((part) => part.itemId ?? []),
 ];
 
-/** Stores a recipe for `{ id, targetType, productId }`. One with no lines is removed. */
-export function saveRecipe(draft, target, recipe) {
+function storeRecipe(draft, target, recipe) {
 	const owner =
 		draft.get("recipe", target.id) ?? (draft.get("item", target.id) && { productId: null });
 	if (owner && owner.productId !== target.productId) {
@@ -89,6 +99,26 @@ export function saveRecipe(draft, target, recipe) {
 	if (target.targetType === "item") checkNesting(draft, target.id);
 	const user = draft.get(target.productId ? "product" : "item", target.productId ?? target.id);
 	if (!user.archived) restoreItems(draft, partsOf(draft, target.id));
+}
+
+function storeScaled(draft, { id, productId }, scale) {
+	const base = draft.get("recipe", productId) ?? { yield: "1", lines: [] };
+	const recipe = parse(recipeSchema, scaledRecipe(draft, base, scale));
+	storeRecipe(draft, { id, targetType: "variant", productId, scale }, recipe);
+}
+
+/**
+ * Stores a recipe for `{ id, targetType, productId }`, and those of the sizes that are multiples of
+ * it. One with no lines is removed.
+ */
+export function saveRecipe(draft, target, recipe) {
+	if (recipe.scale) storeScaled(draft, target, recipe.scale);
+	else storeRecipe(draft, target, recipe);
+	if (target.targetType !== "product") return;
+	for (const { id } of draft.need("product", target.id).variants) {
+		const size = draft.get("recipe", id);
+		if (size?.scale) storeScaled(draft, size, size.scale);
+	}
 }
 
 /** The products and items that use an item: `{ kind, id, name }` each. */

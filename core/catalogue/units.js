@@ -1,5 +1,5 @@
 /** Units of stock, and the other units and packs in which a quantity may be typed. */
-import { divide, multiply } from "../base/decimal.js";
+import { divide, multiply, round } from "../base/decimal.js";
 import { Refusal } from "../base/refusal.js";
 
 export const UNITS = {
@@ -30,18 +30,38 @@ export const itemPerSale = (item, weightUnit) =>
 /** The larger unit in which a small one is usually priced. */
 export const BULK_UNITS = { g: "kg", ml: "l", oz: "lb" };
 
-/** The item's own unit first, then the others of its kind, then its packs' names. */
-export function measuresOf({ unit, packs }) {
+/** How many of each fill a cup. No stock is counted in these, and a pack of the same name wins. */
+const IN_A_CUP = { cup: 1, tbsp: 16, tsp: 48 };
+const CUP_SIZES = { ml: "240", l: "0.24", "fl oz": "8" };
+// Few enough that a third of a cup is 80 ml, and not a hair less.
+const KITCHEN_PLACES = 9;
+
+export const KITCHEN_MEASURES = Object.keys(IN_A_CUP);
+
+export const lacksCupWeight = ({ unit, cupGrams }) => unit in WEIGHT_UNITS && !cupGrams;
+
+/** A cup of an item in its own unit, or null if that isn't known. */
+function cupOf({ unit, cupGrams }) {
+	if (unit in WEIGHT_UNITS && cupGrams) return divide(cupGrams, UNITS[unit].size);
+	return CUP_SIZES[unit] ?? null;
+}
+
+/** The item's own unit first, then the others of its kind, cups and spoons, and its packs' names. */
+export function measuresOf(item) {
+	const { unit, packs } = item;
 	const others = Object.keys(UNITS).filter(
 		(other) => other !== unit && UNITS[other].measures === UNITS[unit].measures,
 	);
-	return [unit, ...others, ...packs.map((pack) => pack.name)];
+	const kitchen = cupOf(item) ? KITCHEN_MEASURES : [];
+	return [...new Set([unit, ...others, ...kitchen, ...packs.map((pack) => pack.name)])];
 }
 
 /** Converts a quantity typed in one of `measuresOf(item)` to the item's own unit. */
 export function toItemUnit(item, qty, measure) {
 	const pack = item.packs.find(({ name }) => name === measure);
 	if (pack) return multiply(qty, pack.qty);
+	const cup = KITCHEN_MEASURES.includes(measure) && cupOf(item);
+	if (cup) return round(divide(multiply(qty, cup), IN_A_CUP[measure]), KITCHEN_PLACES);
 	if (UNITS[measure]?.measures !== UNITS[item.unit].measures) {
 		throw new Refusal("invalid", `${measure} can't be turned into ${item.unit}.`);
 	}

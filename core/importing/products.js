@@ -9,7 +9,8 @@ import { roundMoney } from "../base/money.js";
 import { nameKey } from "../base/fold.js";
 import { groupBy } from "../base/groupBy.js";
 import { Refusal } from "../base/refusal.js";
-import { boughtItemOf, createPlainCostSetter, takesPlainCost } from "../stock/plainCost.js";
+import { boughtItemOf, takesPlainCost } from "../catalogue/finishedItems.js";
+import { createPlainCostSetter } from "../stock/plainCost.js";
 import { pairVariants } from "./sizes.js";
 import { addTaxRate, changedTraits, needsNewRate, traitFields } from "./traits.js";
 

@@ -8,11 +8,11 @@ import { LIMITS } from "../base/limits.js";
 import { Refusal } from "../base/refusal.js";
 import { productCost, unitCosts } from "../catalogue/costing.js";
 import { recipeSchema, saveRecipe } from "../catalogue/recipes.js";
-import { measuresOf, toItemUnit } from "../catalogue/units.js";
+import { lacksCupWeight, measuresOf, toItemUnit } from "../catalogue/units.js";
 import { Draft } from "../records/draft.js";
-import { boughtItemOf } from "../stock/plainCost.js";
+import { boughtItemOf } from "../catalogue/finishedItems.js";
 import { ITEM_KINDS } from "../stock/stock.js";
-import { unitNamed } from "./csv/measures.js";
+import { kitchenMeasureNamed, unitNamed } from "./csv/measures.js";
 import { eachInSteps } from "./csv/steps.js";
 import { quoted } from "./csv/text.js";
 import { addItem, indexItems } from "./ingredients.js";
@@ -62,10 +62,13 @@ function partsFirst(rows) {
 function inItemUnit(item, qty, written) {
 	if (!written) return qty;
 	const isWritten = ({ name }) => isSameName(name, written) || isSameName(`${name}s`, written);
-	const measure = item.packs.find(isWritten)?.name ?? unitNamed(written);
+	const kitchenMeasure = kitchenMeasureNamed(written);
+	const measure = item.packs.find(isWritten)?.name ?? unitNamed(written) ?? kitchenMeasure;
 	if (measuresOf(item).includes(measure)) return toItemUnit(item, qty, measure);
 	const message = `You count ${quoted(item.name)} in ${item.unit}, and ${quoted(written)} can't be turned into that.`;
-	throw new Refusal("invalid", message);
+	const remedy =
+		kitchenMeasure && lacksCupWeight(item) ? " Edit the item to say what a cup of it weighs." : "";
+	throw new Refusal("invalid", message + remedy);
 }
 
 /** A yield may be of anything that can be counted: "12 buns" is 12. */

@@ -2,7 +2,7 @@
 import { unitCosts } from "../catalogue/costing.js";
 import { isPositive, multiply, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
-import { ITEM_KINDS, onHand } from "../stock/stock.js";
+import { ITEM_KINDS, onHand, stockFlag } from "../stock/stock.js";
 import { descending } from "./ranking.js";
 
 /** Stock below zero is a gap in the records, not a debt, so it is worth nothing. */
@@ -36,6 +36,8 @@ export function stockValue(records, locationId) {
 		kinds,
 		total: totalOf(kinds),
 		uncosted: lines.filter(({ unitCost }) => unitCost === null).length,
-		belowZero: levels.filter(({ item, qty }) => !item.archived && qty < 0).length,
+		belowZero: levels.filter(
+			({ item, qty }) => !item.archived && stockFlag(item, qty) === "negative",
+		).length,
 	};
 }

@@ -6,7 +6,7 @@ import { z } from "zod";
 import items from "./commands/items.js";
 import { divide, round } from "../base/decimal.js";
 import * as field from "../base/fields.js";
-import { BULK_UNITS, measuresOf, pricePer, toItemUnit } from "../catalogue/units.js";
+import { BULK_UNITS, measuresOf, pricePer, toItemUnit, WEIGHT_UNITS } from "../catalogue/units.js";
 import { asEdit } from "../records/edits.js";
 import { convertFigures, isConvertible } from "./unitChange.js";
 
@@ -31,6 +31,7 @@ export function itemFormValues(known) {
 		lowStockLevel: inOwnUnit(item.lowStockLevel),
 		opening: inOwnUnit(""),
 		allergens: item.allergens ?? null,
+		cupGrams: item.cupGrams ?? "",
 	};
 }
 
@@ -40,11 +41,12 @@ export function typedInItemUnit(item, { qty, measure }) {
 	return success && measure ? toItemUnit(item, data, measure) : qty.trim();
 }
 
-/** The unit of a half-typed item, and those of its packs that are complete. */
-export function measurable({ unit, packs }) {
+/** The unit and cup of a half-typed item, and those of its packs that are complete. */
+export function measurable({ unit, packs, cupGrams }) {
 	const bare = { unit, packs: [] };
 	return {
 		unit,
+		cupGrams: field.positiveQuantity.safeParse(cupGrams).data,
 		packs: packs.flatMap(({ name, qty: size }) => {
 			const qty = isMeasureOf(bare, size) && typedInItemUnit(bare, size);
 			const parsed = items["item.save"].schema.shape.packs.safeParse([{ name, qty }]);
@@ -78,6 +80,7 @@ function convert(typed, context) {
 	}
 	return {
 		...typed,
+		cupGrams: typed.unit in WEIGHT_UNITS ? typed.cupGrams : null,
 		packs: typed.packs.map((pack, index) => ({
 			name: pack.name,
 			qty: quantityAt(["packs", index, "qty"], pack.qty),

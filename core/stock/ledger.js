@@ -142,11 +142,21 @@ function compensate(draft, entry, level) {
 	}));
 }
 
+/** Entering stock of an item that held only a cost shows that its owner wants it counted. */
+function startCounting(draft, entry) {
+	if (["sold", "used", "wasted"].includes(columnOf(entry))) return;
+	for (const itemId in entry.lines) {
+		const item = draft.get("item", itemId);
+		if (item?.costOnly) draft.put("item", { ...item, costOnly: false });
+	}
+}
+
 /**
  * Posts `{ id, type, reason, note, refId, locationId, memberId, at, day, lines }`, whose lines are
  * `{ [itemId]: qtyDelta }`. An adjustment may also keep the value of its `waste`.
  */
 export function postEntry(draft, entry) {
+	startCounting(draft, entry);
 	for (const level of append(draft, entry)) {
 		if (level.lastCount && comparePoints(pointOf(entry), level.lastCount) < 0) {
 			compensate(draft, entry, level);

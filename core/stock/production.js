@@ -3,12 +3,12 @@ import { unitCosts, valueOf } from "../catalogue/costing.js";
 import { divide, max, multiply, subtract } from "../base/decimal.js";
 import { positiveQuantity, quantity } from "../base/fields.js";
 import { withRecipesAt } from "../catalogue/recipeHistory.js";
-import { ITEM_KINDS, onHand } from "./stock.js";
+import { ITEM_KINDS, onHand, roundQty } from "./stock.js";
 
 export const MADE_KINDS = Object.keys(ITEM_KINDS).filter((kind) => ITEM_KINDS[kind].isMade);
 
 export const shortfallOf = ({ expectedQty, qtyMade = expectedQty }) =>
-	max(subtract(expectedQty, qtyMade), 0);
+	max(roundQty(subtract(expectedQty, qtyMade)), 0);
 
 /** The recipe that a saved run was made by, or null if it had none. */
 function recipeOfRun({ materials, expectedQty, batches }) {
@@ -40,9 +40,15 @@ export function planProduction(records, { itemId, batches, qtyMade }, timing) {
 	);
 	const { at, enteredAt } = timing;
 	const cost = valueOf(materials, unitCosts(withRecipesAt(records, at, enteredAt), at));
-	const expectedQty = multiply(recipe.yield, batches);
+	const expectedQty = roundQty(multiply(recipe.yield, batches));
 	const lost = { [itemId]: shortfallOf({ expectedQty, qtyMade }) };
 	return { materials, cost, expectedQty, waste: valueOf(lost, () => divide(cost, expectedQty)) };
+}
+
+/** The batches that give a typed quantity with no waste, or null if it isn't one. */
+export function batchesFor(recipe, typedQty) {
+	const { data: qtyMade } = positiveQuantity.safeParse(typedQty);
+	return recipe && qtyMade ? divide(qtyMade, recipe.yield) : null;
 }
 
 /**

@@ -1,5 +1,6 @@
 /** The vocabulary of stock, and what is on hand. */
 import { compare, isNegative, negate, round, sum } from "../base/decimal.js";
+import { isCostOnly } from "../catalogue/finishedItems.js";
 import { levelId } from "../records/kinds.js";
 
 export const ITEM_KINDS = {
@@ -102,6 +103,7 @@ export function isPerishable(records, itemId) {
 
 /** "negative", "low" or null. An item with no low-stock level is never low. */
 export function stockFlag(item, qty) {
+	if (isCostOnly(item)) return null;
 	if (isNegative(qty)) return "negative";
 	return item.lowStockLevel !== null && compare(qty, item.lowStockLevel) <= 0 ? "low" : null;
 }

@@ -30,6 +30,7 @@ import items from "../stock/commands/items.js";
 import layout from "../catalogue/commands/layout.js";
 import offers from "../catalogue/commands/offers.js";
 import orderChanges from "../sales/commands/orderChanges.js";
+import productCosts from "../stock/commands/productCosts.js";
 import products from "../catalogue/commands/products.js";
 import queue from "../sales/commands/queue.js";
 import sell from "../sales/commands/sell.js";
@@ -62,6 +63,7 @@ export const COMMANDS = {
 	...dealsAndDiscounts,
 	...items,
 	...products,
+	...productCosts,
 	...offers,
 	...soldOut,
 	...layout,

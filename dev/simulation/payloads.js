@@ -134,6 +134,9 @@ export function payloadMakers(records, { random, now, newId }) {
 		"item.cost": () => ({ itemId, unitCost: sometimes(amount()) }),
 		"item.archive": () => ({ itemId, archived: chance(0.5) }),
 		"item.perishable": () => ({ itemId, perishable: chance(0.5) }),
+		"product.cost": () => ({ productId, unitCost: pick(["0.4", "1.25", null]) }),
+		"product.makeAhead": () => ({ productId, batch: recipe() }),
+		"recipe.copy": () => ({ copies: [{ productId, recipe: recipe() }] }),
 		"recipe.save": () => ({
 			...recipe(),
 			...pick([

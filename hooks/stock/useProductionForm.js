@@ -1,8 +1,8 @@
-/** Recording a production run. The quantity made follows the batches until it is typed over. */
+/** Recording a production run. The quantity made follows the batches, or is typed and can set them. */
 import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { COMMANDS } from "@awning/core/sync/commands.js";
-import { previewProduction, recipeForRun } from "@awning/core/stock/production.js";
+import { batchesFor, previewProduction, recipeForRun } from "@awning/core/stock/production.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { showFailure } from "../forms/useAction.js";
@@ -54,6 +54,10 @@ export function useProductionForm({ locationId, like, isEdit, onSaved }) {
 	});
 	const { control, getValues, setValue, clearErrors } = form;
 	const typed = useWatch({ control });
+	const recipe = recipeForRun(records, typed.itemId, timingOf(typed));
+	const preview = previewOf(typed);
+	const fittingBatches =
+		typed.qtyMade === preview?.expectedQty ? null : batchesFor(recipe, typed.qtyMade);
 
 	function suggest(qty) {
 		setValue("qtyMade", qty);
@@ -63,8 +67,13 @@ export function useProductionForm({ locationId, like, isEdit, onSaved }) {
 	return {
 		...form,
 		item: records.get("item", typed.itemId),
-		recipe: recipeForRun(records, typed.itemId, timingOf(typed)),
-		preview: previewOf(typed),
+		recipe,
+		preview,
+		fittingBatches,
+		fitBatches() {
+			isTypedOver.current = false;
+			setValue("batches", fittingBatches, { shouldDirty: true, shouldValidate: true });
+		},
 		onItem() {
 			isTypedOver.current = false;
 			setValue("batches", "1", { shouldValidate: true });

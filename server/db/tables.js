@@ -67,9 +67,9 @@ export const TABLES = {
 	item: table("items", {
 		text: "name kind unit",
 		json: "editedAt allergens packs",
-		numeric: "unitCost lowStockLevel",
+		numeric: "unitCost lowStockLevel cupGrams",
 		time: "costAt",
-		boolean: "archived perishable isFree",
+		boolean: "archived perishable isFree costOnly",
 	}),
 	product: table("products", {
 		text: "name category itemId taxRateId weightUnit defaultVariantId",
@@ -79,7 +79,7 @@ export const TABLES = {
 		boolean: "archived asksPrice skipsQueue",
 	}),
 	productPhoto: table("product_photos", { text: "picture" }),
-	recipe: table("recipes", { text: "targetType productId", numeric: "yield", json: "lines" }),
+	recipe: table("recipes", { text: "targetType productId", numeric: "yield", json: "lines scale" }),
 	level: table("stock_levels", { text: "itemId locationId", numeric: "qty", json: "lastCount" }),
 	event: table("events", {
 		text: "locationId name planBy",

@@ -2,10 +2,10 @@
 import { Router } from "express";
 import { addressSchema, joinSchema, signInSchema } from "@awning/core/team/accounts.js";
 import { newBusinessSchema } from "@awning/core/team/business.js";
-import { parse } from "@awning/core/base/fields.js";
+import { id, parse } from "@awning/core/base/fields.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { createBusiness, deleteAccount } from "../services/accounts/accounts.js";
-import { joinWithCode } from "../services/accounts/invites.js";
+import { joinOwnInvite, joinWithCode, listOwnInvites } from "../services/accounts/invites.js";
 import { endOtherSessions, endSession } from "../services/accounts/sessions.js";
 import { sendSignInCode, signIn } from "../services/accounts/signIn.js";
 
@@ -40,6 +40,13 @@ export default (context, guards) =>
 			await context.spend("joinsPerAddress", ip);
 			await context.spend("joinsPerUser", session.userId);
 			response.json({ account: await joinWithCode(context, session, code) });
+		})
+		.get("/account/invites", guards.user, async ({ session }, response) => {
+			response.json({ invites: await listOwnInvites(context, session) });
+		})
+		.post("/account/invites/:id", guards.user, async ({ session, params }, response) => {
+			await context.spend("joinsPerUser", session.userId);
+			response.json({ account: await joinOwnInvite(context, session, parse(id, params.id)) });
 		})
 		// Mail apps and cameras open web links only, so an invite's link comes here on its way to the app.
 		.get("/join", (request, response) => {

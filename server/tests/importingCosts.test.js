@@ -248,3 +248,29 @@ test("by-weight, open-price and allergen columns come in, and read back from the
 	await importFile(other, menu);
 	assert.deepEqual([await menuOf(other), await costsOf(other)], [expected, await costsOf(owner)]);
 });
+
+test("a recipes file takes cups, spoons and fractions, and says when a cup has no weight", async () => {
+	const owner = await signUp(server);
+	const addItem = (name, unit, cupGrams) =>
+		owner.send("item.save", { id: name, name, kind: "ingredient", unit, cupGrams });
+	await addItem("Flour", "g", 120);
+	await addItem("Sugar", "g");
+	await addItem("Milk", "ml");
+	await addItem("Vanilla", "ml");
+	for (const name of ["Pancake", "Fudge"])
+		await owner.send("product.save", { id: name, name, basePrice: 3 });
+	const file = [
+		"product,ingredient,quantity,unit",
+		"Pancake,Flour,1½ cups,",
+		"Pancake,Milk,2 1/3,Tablespoons",
+		"Pancake,Vanilla,¾,tsp.",
+		"Fudge,Sugar,1,cup",
+	].join("\n");
+	const { reasons } = await importFile(owner, file);
+	const { lines } = (await owner.records()).get("recipe", "Pancake");
+	assert.deepEqual(
+		lines.map(({ qty }) => qty),
+		["180", "35", "3.75"],
+	);
+	assert.match(reasons[0], /Fudge.*what a cup of it weighs/);
+});

@@ -158,3 +158,23 @@ test("an invite that is retried after a lost reply makes one member, whose lates
 	await join(ben, retried.code);
 	await assert.rejects(owner.http.post("/invites", details), /no longer open/);
 });
+
+test("an emailed invite is listed for its address alone, who can join without its code", async () => {
+	const owner = await newOwner();
+	const email = newEmail();
+	const { member } = await invite(owner, email);
+	const invited = await newcomer(email);
+	const stranger = await newcomer();
+	const listFor = async (user) => (await user.http.get("/account/invites")).invites;
+	const accept = (user) => user.http.post(`/account/invites/${member.id}`);
+	assert.deepEqual(await listFor(stranger), []);
+	await assert.rejects(accept(stranger), NOT_OPEN);
+	waited += 8 * DAY;
+	assert.deepEqual(await listFor(invited), []);
+	await assert.rejects(accept(invited), NOT_OPEN);
+	await renew(owner, { member });
+	assert.deepEqual(await listFor(invited), [{ id: member.id, businessName: "Night Owl" }]);
+	await accept(invited);
+	assert.equal((await accept(invited)).account.businessId, owner.account.businessId);
+	assert.deepEqual(await listFor(invited), []);
+});

@@ -97,6 +97,7 @@ function createSession(set, get) {
 
 		createBusiness: async (details) => enter(await accountService.createBusiness(details), true),
 		join: async (code) => enter(await accountService.acceptInvite(code)),
+		joinOwnInvite: async (id) => enter(await accountService.acceptOwnInvite(id)),
 
 		/** Forgets the token and the local copy. The outbox and photos stay for their author. */
 		async clear(notice = null) {

@@ -4,6 +4,7 @@ import { useInviteCode } from "../../../hooks/team/useInviteCode.js";
 import AuthPage from "../../team/signIn/AuthPage.jsx";
 import JoinForm from "../../team/signIn/JoinForm.jsx";
 import NewBusinessForm from "../../team/signIn/NewBusinessForm.jsx";
+import OwnInvites from "../../team/signIn/OwnInvites.jsx";
 import SignedInAs from "../../team/signIn/SignedInAs.jsx";
 import { Segments } from "../../ui/index.js";
 
@@ -18,6 +19,7 @@ export default function StartScreen() {
 	const way = chosen ?? (code ? "join" : "create");
 	return (
 		<AuthPage tagline="One more step and you can sell." below={<SignedInAs />}>
+			{code ? null : <OwnInvites />}
 			<Segments label="How to start" options={WAYS} value={way} onChange={choose} />
 			{way === "join" ? <JoinForm key={code} code={code} /> : <NewBusinessForm />}
 		</AuthPage>

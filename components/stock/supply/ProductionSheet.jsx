@@ -1,4 +1,5 @@
 /** Records a run: the item, its batches, the quantity really made, and the materials it takes. */
+import { round } from "@awning/core/base/decimal.js";
 import { MADE_KINDS } from "@awning/core/stock/production.js";
 import { useFeature } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -8,7 +9,7 @@ import { useProductionForm } from "../../../hooks/stock/useProductionForm.js";
 import ItemField from "../../catalogue/ItemField.jsx";
 import LockedFeature from "../../notices/LockedFeature.jsx";
 import QuantityField from "../../fields/QuantityField.jsx";
-import { FormField, FormSheet, Notice, Row, Stack, Stepper, Text } from "../../ui/index.js";
+import { Button, FormField, FormSheet, Notice, Row, Stack, Stepper, Text } from "../../ui/index.js";
 import MaterialNeeds from "./MaterialNeeds.jsx";
 import WhenField from "./WhenField.jsx";
 
@@ -17,6 +18,13 @@ function yieldHint({ expectedQty, shortfall, waste }, { unit }, format) {
 	return shortfall === "0"
 		? `${expected} Enter what you really got, or 0 if it was all lost.`
 		: `${expected} ${format.qty(shortfall, unit)} short is ${format.money(waste)} of waste.`;
+}
+
+// Batches that a quantity set, such as two thirds, have more digits than fit.
+const shownBatches = (batches) => batches && round(batches, 4);
+
+function BatchStepper({ value, ...stepper }) {
+	return <Stepper {...stepper} value={shownBatches(value)} />;
 }
 
 export default function ProductionSheet({ like, isEdit, onSaved, onClose }) {
@@ -63,7 +71,7 @@ export default function ProductionSheet({ like, isEdit, onSaved, onClose }) {
 					<FormField
 						control={control}
 						name="batches"
-						as={Stepper}
+						as={BatchStepper}
 						label="Batches"
 						onChange={form.onBatches}
 					/>
@@ -79,6 +87,14 @@ export default function ProductionSheet({ like, isEdit, onSaved, onClose }) {
 					hint={preview ? yieldHint(preview, item, format) : undefined}
 					selectTextOnFocus
 					onChange={form.onQtyMade}
+				/>
+			) : null}
+			{form.fittingBatches ? (
+				<Button
+					variant="secondary"
+					icon="calculator-outline"
+					label={`Set batches to ${format.number(shownBatches(form.fittingBatches))}`}
+					onPress={form.fitBatches}
 				/>
 			) : null}
 			{item && !recipe ? (

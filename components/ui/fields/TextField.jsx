@@ -17,13 +17,14 @@ export default function TextField({
 	suffix,
 	numeric,
 	places,
+	spelled,
 	grow,
 	style,
 	...props
 }) {
 	const { colors, dark } = useTheme();
 	const styles = useStyles(createStyles);
-	const asNumber = useNumberInput(props, places);
+	const asNumber = useNumberInput(props, { places, spelled });
 	const { value, onChange, error, ...rest } = numeric ? { ...props, ...asNumber } : props;
 	const text = useTypedText(value, onChange);
 

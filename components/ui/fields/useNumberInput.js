@@ -2,7 +2,8 @@
 import { useState } from "react";
 import { readNumber, spellNumber } from "./typedNumbers.js";
 
-export function useNumberInput({ value, onChange, error, placeholder }, places) {
+/** `spelled` is how to show a value that wasn't typed, if not as a decimal. */
+export function useNumberInput({ value, onChange, error, placeholder }, { places, spelled }) {
 	const [entry, setEntry] = useState(null);
 	// What was typed is dropped once the owner sets another value.
 	const typed = entry?.value === value ? entry : null;
@@ -16,7 +17,7 @@ export function useNumberInput({ value, onChange, error, placeholder }, places) 
 	}
 
 	return {
-		value: typed?.text ?? spellNumber(value),
+		value: typed?.text ?? spelled ?? spellNumber(value),
 		onChange: change,
 		error: error && (typed?.error ?? error),
 		placeholder: placeholder && spellNumber(placeholder),

@@ -12,7 +12,13 @@ import { optionsOf } from "../products.js";
 import { withSharedChanges } from "../sharedGroups.js";
 import { WEIGHT_UNITS } from "../units.js";
 import { withRecipesAt } from "../recipeHistory.js";
-import { itemsUsedBy, recipeSchema, restoreItems, saveRecipe } from "../recipes.js";
+import {
+	itemsUsedBy,
+	recipeSchema,
+	restoreItems,
+	saveRecipe,
+	sizeRecipeSchema,
+} from "../recipes.js";
 import { Refusal } from "../../base/refusal.js";
 
 const optionSchema = z
@@ -56,7 +62,7 @@ export const variantSchema = z.object({
 	name: field.name,
 	priceDelta: field.signedAmount,
 	isSole: z.boolean().optional(),
-	recipe: recipeSchema.optional(),
+	recipe: sizeRecipeSchema.optional(),
 });
 
 export const whyBelowZero = (price, { name, priceDelta }) =>

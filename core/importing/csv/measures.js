@@ -1,7 +1,8 @@
 /** Reads quantities with their units, as a kitchen writes them: "25 kg", "200gr", "1½ cups". */
-import { add, divide, FINE_PLACES } from "../../base/decimal.js";
+import { FINE_PLACES } from "../../base/decimal.js";
 import { fold } from "../../base/fold.js";
 import { LIMITS } from "../../base/limits.js";
+import { readFraction } from "../../base/writtenNumbers.js";
 import { UNITS } from "../../catalogue/units.js";
 import { NumberColumn } from "./numberColumn.js";
 
@@ -27,22 +28,28 @@ export function unitNamed(text) {
 	return UNIT_OF.get(key) ?? UNIT_OF.get(key.replace(/s$/, "")) ?? null;
 }
 
+const KITCHEN_SPELLINGS = {
+	cup: /^(cups?|tazas?)$/,
+	tbsp: /^(tbsps?|tbs|tbl|tblsp|tablespoons?|cdas?|cucharadas?|sdm)$/,
+	tsp: /^(tsps?|teaspoons?|cdtas?|cucharaditas?|sdt)$/,
+};
+
+/** "cup", "tbsp" or "tsp" if the text spells one, or else null. */
+export const kitchenMeasureNamed = (text) =>
+	Object.keys(KITCHEN_SPELLINGS).find((name) => KITCHEN_SPELLINGS[name].test(spellingKey(text))) ??
+	null;
+
 /** The unit in "Quantity (g)" or "Price per kg", or "". */
 export function unitInHeader(header = "") {
 	const [, text = ""] = /(?:[([/]|\bper |\bin )\s*([\p{L} .]+?)[)\]]?$/iu.exec(header) ?? [];
-	return unitNamed(text.replace(/^(?:per|in) /i, "")) ?? "";
+	const written = text.replace(/^(?:per|in) /i, "");
+	return unitNamed(written) ?? kitchenMeasureNamed(written) ?? "";
 }
 
 /** Parts "25 kg" into `{ amount: "25", unit: "kg" }`. Either may be blank. */
 export function splitMeasure(text) {
 	const [, amount, unit] = /^([^\p{L}]+)(\p{L}[\p{L} .]*)$/u.exec(text) ?? [text, text, ""];
 	return { amount: amount.trim(), unit };
-}
-
-function fractionIn(text) {
-	const spelled = text.replace(/[¼-¾⅐-⅞]/, (glyph) => ` ${glyph.normalize("NFKC")}`).trim();
-	const parts = /^(?:(\d{1,6}) +)?(\d{1,3})[/⁄]([1-9]\d{0,2})$/.exec(spelled);
-	return parts && add(parts[1] ?? 0, divide(parts[2], parts[3]));
 }
 
 /** A column of quantities that also takes fractions. */
@@ -52,7 +59,7 @@ export class MeasureColumn extends NumberColumn {
 	}
 
 	read(text) {
-		const value = fractionIn(text);
+		const value = readFraction(text);
 		return value ? { value } : super.read(text);
 	}
 }

@@ -1,7 +1,7 @@
 /** Writes products in the form that the items import reads back unchanged. */
 import { add, compare, min } from "../../base/decimal.js";
 import { taxRateOf } from "../../catalogue/taxRates.js";
-import { boughtItemOf } from "../../stock/plainCost.js";
+import { boughtItemOf } from "../../catalogue/finishedItems.js";
 import { unmistakable } from "../../base/writtenNumbers.js";
 import { isOffSale } from "../traits.js";
 import { sellingCells } from "./sellingColumns.js";

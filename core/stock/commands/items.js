@@ -64,6 +64,7 @@ const saveItem = {
 		clearsCost: z.boolean().optional(),
 		lowStockLevel: field.blankable(field.quantity),
 		allergens: field.blankable(allergenList),
+		cupGrams: field.blankable(field.positiveQuantity),
 		opening: field.blankable(z.object({ locationId: field.id, qty: field.quantity })),
 	}),
 	// Two phones' edits merge in this one's unit, and then take the unit that stands.

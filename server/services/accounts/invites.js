@@ -8,6 +8,7 @@ import { hash, newId, newInviteCode } from "../secrets.js";
 import { seatSession } from "./sessions.js";
 
 const MEMBER_ID_LENGTH = 16;
+const INVITES_SHOWN = 10;
 
 const hashCode = (code) => hash(code.toUpperCase().replace(/[^A-Z0-9]/g, ""));
 
@@ -61,13 +62,46 @@ export function createInvite(context, session, { requestId = newId(), ...details
 export const renewInvite = (context, session, renewal) =>
 	issueInvite(context, session, renewal.id, (draft) => reopenInvite(draft, renewal, context.now()));
 
+async function openInvitesTo(context, email) {
+	const { rows } = await context.pool.query(
+		`SELECT business_id AS "businessId", members.id AS "memberId", businesses.name AS "businessName"
+		FROM members JOIN businesses ON businesses.id = business_id
+		WHERE members.email = $1 AND status = 'invited' AND invite_expires_at > $2
+		ORDER BY invite_expires_at DESC LIMIT $3`,
+		[email, new Date(context.now()), INVITES_SHOWN],
+	);
+	return rows;
+}
+
+/** Signing in proved the address, which is all that an emailed code proves. */
+export async function listOwnInvites(context, { email }) {
+	const invites = await openInvitesTo(context, email);
+	return invites.map(({ memberId, businessName }) => ({ id: memberId, businessName }));
+}
+
+export async function joinOwnInvite(context, session, id) {
+	const invites = await openInvitesTo(context, session.email);
+	return join(
+		context,
+		session,
+		invites.find(({ memberId }) => memberId === id) ?? seatOf(session, id),
+	);
+}
+
+/** The same user again, after a lost reply. */
+const seatOf = ({ businessId, memberId }, id) =>
+	memberId === id ? { businessId, memberId } : null;
+
 export async function joinWithCode(context, session, code) {
-	const { userId, email } = session;
 	const { rows } = await context.pool.query(
 		`SELECT business_id AS "businessId", member_id AS "memberId" FROM invites WHERE code_hash = $1`,
 		[hashCode(code)],
 	);
-	const [invite] = rows;
+	return join(context, session, rows[0]);
+}
+
+function join(context, session, invite) {
+	const { userId, email } = session;
 	if (!invite) throw inviteNotOpen();
 	return changeBusiness(context, invite, async ({ run, db }) => {
 		await db.query("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [userId]);

@@ -101,6 +101,14 @@ export function commandRows(stall) {
 		),
 		"expense.delete": row("expenses", { id: "fee" }),
 
+		"product.cost": row("owner", { productId: "tea", unitCost: 1 }),
+		"product.makeAhead": row("owner", {
+			productId: "tea",
+			batch: { yield: 2, lines: [{ itemId: "bun", qty: 1 }] },
+		}),
+		"recipe.copy": row("owner", {
+			copies: [{ productId: "tea", recipe: { yield: 1, lines: [{ itemId: "bun", qty: 1 }] } }],
+		}),
 		"recipe.save": row("owner", {
 			targetType: "item",
 			targetId: "bun",

@@ -29,6 +29,8 @@ export function routeRows({ locationId, invitedId }) {
 		"DELETE /account": { who: "user" },
 		"POST /businesses": { who: "user", body: newBusiness },
 		"POST /invites/accept": { who: "user", body: { code: "ABCD" }, status: 400 },
+		"GET /account/invites": { who: "user" },
+		"POST /account/invites/:id": { who: "user", params: { id: invitedId }, status: 400 },
 		"POST /sync": { who: "member", body: { commands: [] } },
 		"GET /sync": { who: "member", query: { since: "" } },
 		"GET /plan": { who: "member" },

@@ -1,0 +1,22 @@
+/** Asks what a cup of an item weighs, the first time that a recipe measures it so. */
+import { useItemForm } from "../../hooks/catalogue/useItemForm.js";
+import { FormSheet } from "../ui/index.js";
+import CupWeightField from "./CupWeightField.jsx";
+
+export default function CupWeightSheet({ item, onWeighed, onClose }) {
+	const form = useItemForm(item, (saved) => {
+		onClose();
+		if (saved.cupGrams) onWeighed(saved);
+	});
+	return (
+		<FormSheet
+			title="Cups and spoons"
+			subtitle={item.name}
+			form={form}
+			action="Save weight"
+			onClose={onClose}
+		>
+			<CupWeightField control={form.control} autoFocus />
+		</FormSheet>
+	);
+}
