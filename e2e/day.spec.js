@@ -50,6 +50,9 @@ test("a day is opened from its plan and closed with its profit, offline", async 
 	await button(page, "Next").click();
 	await expect(text(page, /^Expected \$51\.50/)).toBeVisible();
 	await button(page, "Count notes and coins").click();
+	await field(page, "Number of $10.00").fill("4.5");
+	await button(page, "Close the day").click();
+	await expect(field(page, "Cash counted")).toHaveAttribute("aria-invalid", "true");
 	await fillIn(page, { "Number of $10.00": "5", "Number of $0.25": "6" });
 	await expect(field(page, "Cash counted")).toHaveValue("51.50");
 	await button(page, "Close the day").dblclick();

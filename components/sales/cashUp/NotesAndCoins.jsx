@@ -4,6 +4,11 @@ import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { AddButton, Card, Divider, LedgerRow, Row, Stepper, Text } from "../../ui/index.js";
 
+/** The total while a count can't be read. No form takes it for an amount. */
+const UNKNOWN_TOTAL = "?";
+
+const isUnread = (pieces) => Object.values(pieces).includes(null);
+
 /** `value` has a count for each note and coin, or is null until wanted. `onTotal` gets their sum. */
 export default function NotesAndCoins({ value: pieces, onChange, onTotal }) {
 	const { currency } = useBusiness();
@@ -16,7 +21,7 @@ export default function NotesAndCoins({ value: pieces, onChange, onTotal }) {
 	function count(denomination, howMany) {
 		const counted = { ...pieces, [denomination]: howMany };
 		onChange(counted);
-		onTotal(format.typed(valueOfPieces(counted)));
+		onTotal(isUnread(counted) ? UNKNOWN_TOTAL : format.typed(valueOfPieces(counted)));
 	}
 	return (
 		<Card role="group" aria-label="Notes and coins" gap="sm">
@@ -29,12 +34,16 @@ export default function NotesAndCoins({ value: pieces, onChange, onTotal }) {
 						value={pieces[denomination] ?? ""}
 						start="0"
 						edited={pieces[denomination] > 0}
-						onChange={(howMany) => count(denomination, howMany)}
+						onChange={(howMany, text) => count(denomination, !howMany && text ? null : howMany)}
 					/>
 				</Row>
 			))}
 			<Divider />
-			<LedgerRow total label="In all" value={format.money(valueOfPieces(pieces))} />
+			<LedgerRow
+				total
+				label="In all"
+				value={isUnread(pieces) ? UNKNOWN_TOTAL : format.money(valueOfPieces(pieces))}
+			/>
 		</Card>
 	);
 }
