@@ -83,8 +83,8 @@ test("an old order refunded offline can't be refunded blind again, and counts to
 	await expect(text(page, "$47.00")).toBeVisible();
 	await row(page, "Float").click();
 	await button(page, "Remove").click();
-	await expect(button(page, "Set float")).toBeVisible();
-	await button(page, "Undo").click();
+	await button(page.getByRole("dialog", { name: "Remove this entry?" }), "Remove").click();
+	await enterCash(button(page, "Set float"), "50");
 	await expect(text(page, "$47.00")).toBeVisible();
 	await button(page, "Previous day").click();
 	await expect(button(page, "Set float")).toBeVisible();
