@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { distinct, id, listOf, parse, positiveQuantity } from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
+import { claimField } from "../records/edits.js";
 import { nameToRestore } from "./itemNames.js";
 import { optionsOf } from "./products.js";
 import { Refusal } from "../base/refusal.js";
@@ -119,6 +120,14 @@ export function saveRecipe(draft, target, recipe) {
 		const size = draft.get("recipe", id);
 		if (size?.scale) storeScaled(draft, size, size.scale);
 	}
+}
+
+/** As `saveRecipe`, unless the recipe was changed after `at`, by itself or in its product's editor. */
+export function saveRecipeIfLatest(draft, target, recipe, at) {
+	const { id, targetType, productId } = target;
+	const path = targetType === "variant" ? `variants/${id}/recipe` : "recipe";
+	const isLatest = claimField(draft, productId ? "product" : "item", productId ?? id, path, at);
+	if (isLatest) saveRecipe(draft, target, recipe);
 }
 
 /** The products and items that use an item: `{ kind, id, name }` each. */

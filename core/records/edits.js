@@ -75,6 +75,18 @@ function withEditTimes(record, fields, at) {
 	return Object.fromEntries(latestFirst.slice(0, LIMITS.lines));
 }
 
+/**
+ * For a command that changes one field, at `path`, of a product or an item. Notes its time and
+ * returns the record, or null if a later change stands.
+ */
+export function claimField(draft, kind, id, path, at) {
+	const record = draft.need(kind, id);
+	if (at < record.editedAt?.[path]) return null;
+	const claimed = { ...record, editedAt: withEditTimes(record, [path], at) };
+	draft.put(kind, claimed);
+	return claimed;
+}
+
 /** A field that is newer than a record is null in it, and takes its schema's default. */
 const withoutBlanks = (record) =>
 	Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null));

@@ -8,7 +8,7 @@ import { divide, round } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { BULK_UNITS, measuresOf, pricePer, toItemUnit, WEIGHT_UNITS } from "../catalogue/units.js";
 import { asEdit } from "../records/edits.js";
-import { convertFigures, isConvertible } from "./unitChange.js";
+import { convertFigures, isConvertible } from "../catalogue/unitChange.js";
 
 const PRICE_PLACES = 6;
 const BLANK = { name: "", kind: "ingredient", unit: "pc", packs: [], lowStockLevel: null };

@@ -16,6 +16,7 @@ import calls from "./calls.js";
 import { rollUpAllergens } from "../catalogue/allergenRollUp.js";
 import { keepRecipeHistory } from "../catalogue/recipeHistory.js";
 import { reworkingCosts } from "../stock/costRework.js";
+import { inCurrentUnits } from "../catalogue/enteredUnits.js";
 import checkoutSettings from "../sales/commands/checkoutSettings.js";
 import debts from "../sales/commands/debts.js";
 import preOrders from "../sales/commands/preOrders.js";
@@ -49,6 +50,7 @@ import supply from "../stock/commands/supply.js";
  * does one that names it in `amends(payload, draft)`.
  *
  * One that `saves` a record can also edit just some of its fields: see `readSave`.
+ * One with figures in an item's unit lists them in `quantities`: see `enteredUnits.js`.
  *
  * `checkNew` holds rules, such as unique names, that refuse a command only while it is being made.
  * Later, a refusal would also lose the sales and stock that an offline phone has built on it.
@@ -125,7 +127,8 @@ export function runCommand(draft, command, { memberId, now, lastSyncAt, approved
 	const { id, type, createdAt } = field.parse(compiled(envelope), command);
 	const definition = COMMANDS[type];
 	const at = Math.min(createdAt, now);
-	const payload = readPayload(draft, definition, command.payload, at);
+	const input = inCurrentUnits(draft, command.payload, definition);
+	const payload = readPayload(draft, definition, input, at);
 	const { business } = draft;
 	const author = draft.need("member", memberId);
 	const member = approved ? { ...author, role: "owner" } : author;

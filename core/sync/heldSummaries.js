@@ -4,6 +4,7 @@ import { Refusal } from "../base/refusal.js";
 import { chargedSchema, totalsAddUp, totalsOf } from "../sales/charged.js";
 import { linesInBrief } from "../sales/orders.js";
 import { saleSchema } from "../sales/saleSchema.js";
+import { inCurrentUnits } from "../catalogue/enteredUnits.js";
 import { COMMANDS } from "./commands.js";
 
 /** Drops totals that are unreadable or don't add up, so a sale is shown and accepted at its prices. */
@@ -34,13 +35,14 @@ export function summarizeSale(payload) {
 export function readCommand(command) {
 	const definition = Object.keys(COMMANDS).includes(command.type) && COMMANDS[command.type];
 	const payload = definition && definition.schema.safeParse(command.payload).data;
-	return payload ? { ...command, definition, payload } : null;
+	return payload ? { ...command, definition, payload, units: command.payload.units } : null;
 }
 
-function detailsOf(draft, { definition, payload }) {
+function detailsOf(draft, { definition, payload, units }) {
 	try {
 		const [locationId] = definition.locations?.(payload, draft) ?? [payload.locationId];
-		return { locationId, ...definition.held?.(payload, draft) };
+		const converted = inCurrentUnits(draft, { ...payload, units }, definition);
+		return { locationId, ...definition.held?.(converted, draft) };
 	} catch (error) {
 		if (error instanceof Refusal) return { locationId: payload.locationId };
 		throw error;

@@ -4,6 +4,7 @@ import { businessDay } from "@awning/core/base/days.js";
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { withUnits } from "@awning/core/catalogue/enteredUnits.js";
 import { createQueue } from "../queue.js";
 import { accountPrefix } from "./accountPrefix.js";
 import { createClock } from "./clock.js";
@@ -92,7 +93,9 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 			return id;
 		const createdAt = clock.stamp();
 		const ticket = COMMANDS[type]?.takesNumber && ticketAt(records, createdAt);
-		const payload = ticket ? { ...details, number: `${account.letter}${ticket.count}` } : details;
+		const payload = ticket
+			? { ...details, number: `${account.letter}${ticket.count}` }
+			: withUnits(records, details, COMMANDS[type]);
 		const text = JSON.stringify({ id, type, createdAt, payload });
 		if (new TextEncoder().encode(text).length > LIMITS.commandBytes) {
 			throw new Refusal("limit", TOO_LARGE);

@@ -5,6 +5,8 @@ import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
 import { isSameName } from "../../base/fold.js";
+import { claimField } from "../../records/edits.js";
+import { convertLines, convertRecipe, convertSizes } from "../enteredUnits.js";
 import { categoriesOf, requireFreeNames, requireUniqueProductName } from "../productNames.js";
 import { allergenList } from "../allergens.js";
 import { withCategoryRenamed } from "../menuLayout.js";
@@ -170,6 +172,15 @@ const withGroupsInRange = (product, { sharesChanges }) => ({
 		.map((group) => ({ ...group, min: Math.min(group.min, group.max, group.options.length) })),
 });
 
+const productQuantities = ({ recipe, variants, modifierGroups }, convert) => ({
+	recipe: convertRecipe(recipe, convert),
+	variants: convertSizes(variants, convert),
+	modifierGroups: modifierGroups.map((group) => ({
+		...group,
+		options: convertLines(group.options, convert),
+	})),
+});
+
 const onProduct = (definition, fields, change) => ({
 	right: "owner",
 	...definition,
@@ -182,7 +193,7 @@ function requireUniqueCopyName(draft, { productId, name }) {
 	requireUniqueProductName(draft, { name, category: draft.need("product", productId).category });
 }
 
-/** The copy's id is the command's, and its recipes are those of its time. */
+/** The copy's id is the command's, and its recipes and finished item are those of its time. */
 function duplicate(draft, product, { name }, context) {
 	const then = withRecipesAt(draft, context.at);
 	const withRecipe = (part, id) => ({ ...part, id, recipe: then.get("recipe", part.id) });
@@ -194,6 +205,8 @@ function duplicate(draft, product, { name }, context) {
 		...withRecipe(product, context.id),
 		name,
 		variants,
+		itemId: then.get("product", product.id)?.itemId ?? null,
+		editedAt: null,
 		archived: false,
 		soldOutAt: [],
 		soldOutMarks: [],
@@ -249,7 +262,9 @@ function renameCategory(draft, { from, to }) {
 	draft.put("business", { ...business, categories });
 }
 
-function setLocationPrice(draft, product, { locationId, price }, { business }) {
+function setLocationPrice(draft, { id }, { locationId, price }, { business, at }) {
+	const product = claimField(draft, "product", id, `locationPrices/${locationId}`, at);
+	if (!product) return;
 	const locationPrices = product.locationPrices.filter((other) => other.locationId !== locationId);
 	if (price !== null)
 		locationPrices.push({ locationId, price: roundMoney(price, business.currency) });
@@ -262,6 +277,7 @@ export default {
 		right: "owner",
 		schema: productSchema,
 		saves: { kind: "product", reconcile: withGroupsInRange },
+		quantities: productQuantities,
 		checkNew: requireUniqueProductName,
 		apply: saveProduct,
 	},

@@ -6,6 +6,7 @@ import { businessDay, DAY } from "../../base/days.js";
 import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { Refusal } from "../../base/refusal.js";
+import { convertLines, oneQuantity } from "../../catalogue/enteredUnits.js";
 import { COUNT_KINDS } from "../stock.js";
 import { itemLine } from "./heldLines.js";
 
@@ -40,6 +41,7 @@ const count = {
 				`A count can have lines from ${LIMITS.countDays} different days at most.`,
 			),
 	}),
+	quantities: ({ lines }, convert) => ({ lines: convertLines(lines, convert, "counted") }),
 	held: ({ lines }, draft) => ({ lines: countedLines(draft, lines) }),
 	apply(draft, { locationId, kind, lines }, { id, at, createdAt, day, member, business }) {
 		const costOf = unitCosts(draft, at);
@@ -59,8 +61,9 @@ const count = {
 	},
 };
 
-const onCount = (label, fields, change) => ({
+const onCount = (label, fields, change, quantities) => ({
 	label,
+	quantities,
 	right: "inventory",
 	schema: z.object({ id: field.id, ...fields }),
 	locations: ({ id }, draft) => [draft.need("stockCount", id).locationId],
@@ -99,6 +102,7 @@ export default {
 		"Stock count corrected",
 		{ itemId: field.id, counted: field.quantity, seenAt: field.moment.default(0) },
 		correct,
+		oneQuantity("counted"),
 	),
 	"stock.removeCount": onCount(
 		"Stock count removed",

@@ -5,12 +5,18 @@ import * as field from "../../base/fields.js";
 import { isSameName } from "../../base/fold.js";
 import { postEntry } from "../ledger.js";
 import { itemInUseNamed } from "../../catalogue/itemNames.js";
-import { recipeSchema, restoreItems, saveRecipe, usersOf } from "../../catalogue/recipes.js";
+import {
+	recipeSchema,
+	restoreItems,
+	saveRecipeIfLatest,
+	usersOf,
+} from "../../catalogue/recipes.js";
 import { allergenList } from "../../catalogue/allergens.js";
 import { levelId } from "../../records/kinds.js";
 import { Refusal } from "../../base/refusal.js";
+import { convertRecipe } from "../../catalogue/enteredUnits.js";
 import { ITEM_KINDS } from "../stock.js";
-import { convertFigures, inAnotherUnit } from "../unitChange.js";
+import { convertFigures, inAnotherUnit } from "../../catalogue/unitChange.js";
 import { UNITS } from "../../catalogue/units.js";
 import { itemLine } from "./heldLines.js";
 
@@ -139,6 +145,7 @@ const setCost = {
 	label: "Item's cost",
 	right: "inventory",
 	schema: z.object({ itemId: field.id, unitCost: field.blankable(field.amount) }),
+	quantities: ({ itemId, unitCost }, convert) => ({ unitCost: convert.cost(itemId, unitCost) }),
 	held: ({ itemId, unitCost }, draft) => ({
 		lines: [{ ...itemLine(draft, { itemId, qty: null }), unitCost }],
 	}),
@@ -168,7 +175,10 @@ const saveTargetsRecipe = {
 		targetId: field.id,
 		productId: field.blankable(field.id),
 	}),
-	apply: (draft, recipe) => saveRecipe(draft, recipeTarget(draft, recipe), recipe),
+	quantities: (recipe, convert) =>
+		convertRecipe(recipe, convert, recipe.targetType === "item" ? recipe.targetId : null),
+	apply: (draft, recipe, { at }) =>
+		saveRecipeIfLatest(draft, recipeTarget(draft, recipe), recipe, at),
 };
 
 export default {

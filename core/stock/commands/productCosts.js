@@ -5,10 +5,11 @@ import { madeItemOf, unitOf } from "../../catalogue/finishedItems.js";
 import {
 	batchSchema,
 	recipeSchema,
-	saveRecipe,
+	saveRecipeIfLatest,
 	sizeRecipeSchema,
 } from "../../catalogue/recipes.js";
 import { UNCOSTED } from "../costHistory.js";
+import { convertRecipe, convertSizes } from "../../catalogue/enteredUnits.js";
 import { createItemSupply } from "../itemSupply.js";
 import { endPlainCost, setPlainCost } from "../plainCost.js";
 
@@ -18,7 +19,7 @@ function idsFrom(commandId) {
 	return () => `${commandId}.${++count}`;
 }
 
-function makeAhead(draft, { productId, batch }, newId) {
+function makeAhead(draft, { productId, batch }, newId, at) {
 	endPlainCost(draft, productId);
 	const product = draft.need("product", productId);
 	let item = madeItemOf(draft, product);
@@ -27,16 +28,16 @@ function makeAhead(draft, { productId, batch }, newId) {
 		draft.put("item", { ...UNCOSTED, ...item, costOnly: false });
 		draft.put("product", { ...product, itemId: item.id });
 	}
-	saveRecipe(draft, { id: item.id, targetType: "item", productId: null }, batch);
+	saveRecipeIfLatest(draft, { id: item.id, targetType: "item", productId: null }, batch, at);
 }
 
-function saveCopy(draft, { productId, batch, recipe, sizes }, newId) {
-	if (batch) makeAhead(draft, { productId, batch }, newId);
+function saveCopy(draft, { productId, batch, recipe, sizes }, newId, at) {
+	if (batch) makeAhead(draft, { productId, batch }, newId, at);
 	else endPlainCost(draft, productId);
-	saveRecipe(draft, { id: productId, targetType: "product", productId }, recipe);
+	saveRecipeIfLatest(draft, { id: productId, targetType: "product", productId }, recipe, at);
 	for (const { id } of draft.need("product", productId).variants) {
 		const size = sizes.find((one) => one.id === id);
-		if (size) saveRecipe(draft, { id, targetType: "variant", productId }, size.recipe);
+		if (size) saveRecipeIfLatest(draft, { id, targetType: "variant", productId }, size.recipe, at);
 	}
 }
 
@@ -46,6 +47,13 @@ const copySchema = z.object({
 	batch: field.blankable(batchSchema),
 	recipe: recipeSchema,
 	sizes: field.listOf(z.object({ id: field.id, recipe: sizeRecipeSchema })).default([]),
+});
+
+const convertCopy = (copy, convert) => ({
+	...copy,
+	batch: convertRecipe(copy.batch, convert),
+	recipe: convertRecipe(copy.recipe, convert),
+	sizes: convertSizes(copy.sizes, convert),
 });
 
 export default {
@@ -60,15 +68,19 @@ export default {
 		label: "Recipe made ahead",
 		right: "owner",
 		schema: z.object({ productId: field.id, batch: batchSchema }),
-		apply: (draft, payload, { id }) => makeAhead(draft, payload, idsFrom(id)),
+		quantities: ({ batch }, convert) => ({ batch: convertRecipe(batch, convert) }),
+		apply: (draft, payload, { id, at }) => makeAhead(draft, payload, idsFrom(id), at),
 	},
 	"recipe.copy": {
 		label: "Recipe copied",
 		right: "owner",
 		schema: z.object({ copies: field.someOf(copySchema, "Choose at least one product.") }),
-		apply(draft, { copies }, { id }) {
+		quantities: ({ copies }, convert) => ({
+			copies: copies.map((copy) => convertCopy(copy, convert)),
+		}),
+		apply(draft, { copies }, { id, at }) {
 			const newId = idsFrom(id);
-			for (const copy of copies) saveCopy(draft, copy, newId);
+			for (const copy of copies) saveCopy(draft, copy, newId, at);
 		},
 	},
 };

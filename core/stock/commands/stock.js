@@ -3,6 +3,7 @@ import { z } from "zod";
 import { unitCosts, valueOf } from "../../catalogue/costing.js";
 import { negate } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
+import { oneQuantity } from "../../catalogue/enteredUnits.js";
 import { negateLines, postEntry } from "../ledger.js";
 import { Refusal } from "../../base/refusal.js";
 import { ADJUST_REASONS, isUndoable, transferEndId, undoIdOf } from "../stock.js";
@@ -78,6 +79,7 @@ const adjust = {
 				path: ["reason"],
 			},
 		),
+	quantities: oneQuantity("qtyDelta"),
 	locations: hereAndReplaced("stockEntry"),
 	held: ({ itemId, qtyDelta, reason, note }, draft) => ({
 		lines: [itemLine(draft, { itemId, qty: qtyDelta })],
@@ -120,6 +122,7 @@ const transfer = {
 			message: "Choose a different location.",
 			path: ["toLocationId"],
 		}),
+	quantities: oneQuantity("qty"),
 	locations: ({ fromLocationId, toLocationId, replaces: oldId }, draft) => [
 		fromLocationId,
 		toLocationId,

@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { negate, sum } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
+import { convertLines, oneQuantity } from "../../catalogue/enteredUnits.js";
 import { negateLines, postEntry } from "../ledger.js";
 import { roundMoney } from "../../base/money.js";
 import { hasFeature } from "../../team/plans.js";
@@ -115,6 +116,7 @@ const purchase = {
 		backdatedTo,
 		replaces,
 	}),
+	quantities: ({ lines }, convert) => ({ lines: convertLines(lines, convert) }),
 	locations: hereAndReplaced("purchase"),
 	held: IN_BRIEF.purchase,
 	checkNew: requireWithinHistory,
@@ -143,6 +145,7 @@ const produce = {
 		backdatedTo,
 		replaces,
 	}),
+	quantities: oneQuantity("qtyMade"),
 	locations: hereAndReplaced("production"),
 	held: IN_BRIEF.production,
 	checkNew: requireWithinHistory,

@@ -1,11 +1,11 @@
 /** Counting an item in another unit of the same kind, such as kg for g. */
 import { divide, multiply } from "../base/decimal.js";
-import { toItemUnit, UNITS } from "../catalogue/units.js";
+import { toItemUnit, UNITS } from "./units.js";
 
 export const isConvertible = (from, to) =>
 	from !== to && typeof to === "string" && UNITS[from].measures === UNITS[to]?.measures;
 
-const convertCost = (cost, from, to) =>
+export const convertCost = (cost, from, to) =>
 	cost && divide(multiply(cost, UNITS[to].size), UNITS[from].size);
 
 /** The item with its cost, packs and low-stock level turned `from` one unit `to` another. */
