@@ -13,7 +13,7 @@ const PERIOD_REPORT = {
 	Dough: "in g Opening 0 In +16,000 Sold 0 Used -12,000 Wasted 0 Moved 0 Variance 0 Closing 4,000",
 	Flour:
 		"in g Opening 0 In +25,000 Sold 0 Used -10,000 Wasted 0 Moved 0 Variance -200 Closing 14,800",
-	Roll: "in pc Opening 0 In +146 Sold -10 Used 0 Wasted 0 Moved 0 Variance -2 Closing 134",
+	Roll: "in pc Opening 0 In +150 Sold -10 Used 0 Wasted -4 Moved 0 Variance -2 Closing 134",
 };
 
 async function writeRecipe(page, name, kind, uses, makes) {

@@ -173,7 +173,7 @@ test("exports keep =1+1 as text, hold unsent sales, and stop at the plan's windo
 	await button(page, "Close").click();
 
 	await cutOffServer(page, server);
-	expect(await sharedLines(row(page, "Menu items"))).toContain(`"'=1+1",2,,,,no,`);
+	expect(await sharedLines(row(page, "Menu items"))).toContain(`"'=1+1",2,,,,no,,no,no,`);
 	await row(page, "Sales").click();
 	expect(await sharedLines(button(page, "Share CSV"))).toEqual([
 		"date,product,qty,total,category,estimated cost,location",

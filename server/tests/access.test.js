@@ -112,6 +112,10 @@ for (const type of Object.keys(COMMANDS)) {
 			mayHold,
 		});
 		if (row.right !== "owner") await owner.setPlan("multiStall");
+		if (row.ownOnly) {
+			await expectTurnedDown(trusted, /forbidden/);
+			row.payload.id = await trusted.send(row.ownOnly, commandRows(owner)[row.ownOnly].payload);
+		}
 		assert.equal((await send(row.right === "owner" ? owner : trusted)).status, "applied");
 	});
 }

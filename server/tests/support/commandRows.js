@@ -9,6 +9,7 @@ const move = { orderId: "order", status: "ready", seenAt: 0 };
 /**
  * `anywhere` marks a change that belongs to no location, and `neverHeld` staff's work that moves
  * no money or stock, and so is refused when it isn't allowed. `from` is the cheapest plan that has it.
+ * With `ownOnly`, staff may change only what they made by that command themselves.
  */
 export function commandRows(stall) {
 	const { locationId, otherLocationId, day } = stall;
@@ -40,8 +41,8 @@ export function commandRows(stall) {
 		"queue.move": row("sales", { locationId, moves: [move] }, { neverHeld }),
 		"product.soldOut": row("sales", { productId: "tea", locationId, soldOut: true }, { neverHeld }),
 		"cash.record": row("sales", { locationId, day, kind: "paidOut", amount: 1 }),
-		"cash.correct": row("sales", { id: "float", amount: 1 }),
-		"cash.delete": row("sales", { id: "float" }),
+		"cash.correct": row("sales", { id: "float", amount: 1 }, { ownOnly: "cash.record" }),
+		"cash.delete": row("sales", { id: "float" }, { ownOnly: "cash.record" }),
 		"day.open": row("owner", { locationId, day, float: 60, lines: [{ itemId: "bun", qty: 5 }] }),
 		"day.close": row("owner", {
 			locationId,
