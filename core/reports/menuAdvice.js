@@ -97,17 +97,29 @@ export function thinBestSellers(records, sold) {
 		.filter(({ margin }) => margin < THIN_MARGIN || compare(add(margin, THIN_GAP), usual) <= 0);
 }
 
-/** Products on sale that sold under a fifth of the `average` product, slowest first. */
-export function slowProducts(records, sold, sellingDays) {
+/**
+ * Products on sale that sold under a fifth of the `average` product, slowest first. Each is judged
+ * over those of the selling `days` on which it was on the menu.
+ */
+export function slowProducts(records, sold, days) {
 	const rows = onMenu(records)
 		.filter(({ soldOutAt, availableAt }) => soldOutAt.length === 0 && availableAt?.length !== 0)
-		.map(({ id, name }) => ({ id, productId: id, name, qty: sold.get(id) ?? "0" }));
-	if (sellingDays < LEAST_DAYS || rows.length < 2) return null;
-	const average = divide(sum(rows.map((row) => row.qty)), rows.length);
-	if (average < LEAST_AVERAGE) return null;
-	const least = multiply(average, SLOW_SHARE);
-	return rows
-		.filter(({ qty }) => compare(qty, least) < 0)
-		.sort((a, b) => descending(b.qty, a.qty))
-		.map((row) => ({ ...row, sellingDays, average: round(average, 0) }));
+		.map(({ id, name, addedOn }) => ({
+			id,
+			productId: id,
+			name,
+			qty: sold.get(id) ?? "0",
+			sellingDays: days.filter((day) => !addedOn || day >= addedOn).length,
+		}))
+		.filter(({ sellingDays }) => sellingDays >= LEAST_DAYS);
+	if (rows.length < 2) return null;
+	const total = (key) => sum(rows.map((row) => row[key]));
+	const daily = divide(total("qty"), total("sellingDays"));
+	const judged = rows
+		.map((row) => ({ ...row, average: round(multiply(daily, row.sellingDays), 0) }))
+		.filter(({ average }) => average >= LEAST_AVERAGE);
+	if (judged.length === 0) return null;
+	return judged
+		.filter(({ qty, average }) => compare(qty, multiply(average, SLOW_SHARE)) < 0)
+		.sort((a, b) => descending(b.qty, a.qty));
 }

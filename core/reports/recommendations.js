@@ -16,7 +16,7 @@ export function recommend(records, today, needs) {
 	const { from } = lastDays(ADVICE_DAYS, today);
 	const recent = (kind) => records.all(kind).filter(({ day }) => day >= from);
 	const selling = recent("dayTotal").filter(({ figures }) => figures.orders || figures.imported);
-	const sellingDays = new Set(selling.map(({ day }) => day)).size;
+	const sellingDays = [...new Set(selling.map(({ day }) => day))];
 	const sold = unitsSold(recent("dayTotal"));
 	const stockTotals = withShortfalls(recent("stockTotal"), recent("production"));
 	const strongest = (findings) => findings?.slice(0, MOST_OF_A_KIND) ?? null;

@@ -77,6 +77,7 @@ export const TABLES = {
 		json: "editedAt availableAt soldOutAt soldOutMarks locationPrices variants modifierGroups allergens contains",
 		integer: "position",
 		boolean: "archived asksPrice skipsQueue",
+		date: "addedOn",
 	}),
 	productPhoto: table("product_photos", { text: "picture" }),
 	recipe: table("recipes", { text: "targetType productId", numeric: "yield", json: "lines scale" }),

@@ -116,7 +116,7 @@ const storedOption = ({ isDefault, allergens, ...option }, currency) => ({
 	...(allergens && { allergens }),
 });
 
-function saveProduct(draft, { recipe, sharesChanges, ...details }, { business }) {
+function saveProduct(draft, { recipe, sharesChanges, ...details }, { business, day }) {
 	const price = (amount) => roundMoney(amount, business.currency);
 	const before = draft.get("product", details.id);
 	const product = {
@@ -128,6 +128,7 @@ function saveProduct(draft, { recipe, sharesChanges, ...details }, { business })
 		locationPrices: [],
 		...before,
 		...details,
+		addedOn: before ? before.addedOn : day,
 		basePrice: price(details.basePrice),
 		variants: details.variants.map(({ recipe: _, isSole, ...variant }) => ({
 			...variant,

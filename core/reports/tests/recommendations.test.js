@@ -109,6 +109,22 @@ test("a slow product shows after four selling days, unless it is sold out", () =
 	assert.deepEqual(adviceOf(stall).slow, []);
 });
 
+test("a new product is judged only by the days since it was added", () => {
+	const stall = baoStall();
+	const sellFor = (days, quantities) => {
+		for (let day = 0; day < days; day++) {
+			sell(stall, { bao: 10, tea: 10, ...quantities });
+			stall.wait(DAY);
+		}
+	};
+	sellFor(20);
+	stall.addProduct("pudding", 10);
+	stall.addProduct("jelly", 10);
+	assert.deepEqual(adviceOf(stall).slow, []);
+	sellFor(4, { pudding: 5 });
+	assert.deepEqual(columns(adviceOf(stall).slow, "productId", "sellingDays"), [["jelly", 4]]);
+});
+
 test("waste is repeated on its third day, and a trifle is let be", () => {
 	const stall = baoStall();
 	for (const wasted of [0, 4, 4, 4]) {
