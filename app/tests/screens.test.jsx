@@ -69,7 +69,7 @@ const ROUTES = {
 	LocationPrices: { shows: ["Limeade", "$3.00"], chip: "Old Town" },
 	Payments: { shows: ["Always offered", "Tips"] },
 	Tax: { shows: ["No tax is recorded"] },
-	Receipts: { shows: ["Tax number", "Thank you!"] },
+	Receipts: { shows: [/VAT No\./, "Thank you!"] },
 	Printer: { shows: ["No printer yet"] },
 	Plan: { shows: ["Your plan", "Move down to Free"] },
 	Settings: { shows: ["Night Owl", "US dollar (USD)"] },

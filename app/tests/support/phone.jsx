@@ -61,6 +61,7 @@ export async function launch(stall, account) {
 	network.answers = {
 		"POST /auth/code": {},
 		"POST /auth/verify": { token: TOKEN, account: { ...stall.server.account, ...account } },
+		"GET /account/invites": { invites: [] },
 		"GET /plan": { plan: stall.records().business.plan },
 	};
 	await start();
