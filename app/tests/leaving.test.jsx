@@ -38,6 +38,9 @@ test("a phone asks for its next code under the id that it signed in with", async
 	expect(requestsTo("POST /auth/code")[0].body).toEqual({ email: "ana@example.com", deviceId });
 });
 
+// It leads to the user's work for any business, so it lasts as long as their account.
+const EMAIL_MARK = "awning/ana/email/ana%40example.com";
+
 test.each([
 	["a deleted account erases", "account", false],
 	["a deleted business erases", "business", false],
@@ -55,7 +58,8 @@ test.each([
 	await restart();
 	expectText("It is over.", "Send code");
 	const keys = (await storage.getAllKeys()).filter((key) => key.includes("/ana/"));
-	expect(keys.length > 0).toBe(isKept);
+	expect(keys.includes(EMAIL_MARK)).toBe(deleted !== "account");
+	expect(keys.some((key) => key !== EMAIL_MARK)).toBe(isKept);
 	expect(String(await storage.multiGet(await storage.getAllKeys())).includes("Unsent name")).toBe(
 		isKept,
 	);

@@ -67,6 +67,11 @@ test.each(["", "http://example.com", "https://"])("the privacy policy can't be a
 	expect(readPrivacyUrl).toThrow("EXPO_PUBLIC_PRIVACY_URL");
 });
 
+async function shareReceipt() {
+	await tap("Receipt");
+	await tap(/^Share as text/);
+}
+
 test("closing the share sheet says nothing, and one that fails says so", async () => {
 	const share = jest.spyOn(Share, "share");
 	const stall = demoStall();
@@ -74,11 +79,11 @@ test("closing the share sheet says nothing, and one that fails says so", async (
 	await open("Order", { orderId: stall.ids.order });
 	const before = useToastStore.getState();
 	share.mockResolvedValueOnce({ action: Share.dismissedAction });
-	await tap(/^Share/);
+	await shareReceipt();
 	expect(share.mock.lastCall[0].title).toBe("Receipt B1");
 	expect(useToastStore.getState()).toBe(before);
 
 	share.mockRejectedValueOnce(new Error("E_UNABLE_TO_OPEN_DIALOG"));
-	await tap(/^Share/);
+	await shareReceipt();
 	expectText(/couldn't be shared/);
 });

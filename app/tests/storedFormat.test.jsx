@@ -133,9 +133,12 @@ test("a 401 that comes sooner than slow storage still ends the session", async (
 		Object.assign(this, { status: 401, responseText: JSON.stringify({ protocol: 2, error }) });
 		setTimeout(() => this.onloadend(), 10);
 	}
+	// Reads take turns, so they share one wait, however many stores there are.
+	let wait;
 	function readSlowly() {
 		refuse.mockImplementation(answer401);
-		return new Promise((resolve) => setTimeout(resolve, 50, null));
+		wait ??= new Promise((resolve) => setTimeout(resolve, 50, null));
+		return wait;
 	}
 	await withStoreReads(readSlowly, signInAgain).finally(() => refuse.mockRestore());
 	expectText("You were signed out.", "Send code");
