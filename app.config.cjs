@@ -70,7 +70,7 @@ module.exports = {
 		// The words are English, so a phone set to Arabic or Hebrew must not mirror the screens.
 		["expo-localization", { supportsRTL: false }],
 		// An app that is built with the iOS 27 SDK won't launch without the scene life cycle.
-		["expo-build-properties", { ios: { enableSceneSupport: true } }],
+		[require.resolve("expo-build-properties/app.plugin.js"), { ios: { enableSceneSupport: true } }],
 		require.resolve("./plugins/withNextStorage.cjs"),
 	],
 };

@@ -2,7 +2,7 @@
 import { expect } from "@playwright/test";
 import { button, goTo, tab } from "./screens.js";
 
-export const PIN = "2580";
+const PIN = "2580";
 
 export async function enterPin(page, pin = PIN) {
 	for (const digit of pin) await button(page, digit).last().click();
