@@ -48,9 +48,9 @@ module.exports = {
 			"expo-image-picker",
 			{
 				cameraPermission:
-					"Awning uses the camera to scan your menu and to photograph receipts and proof of payment.",
+					"Awning uses the camera to scan your menu and to photograph products, payment codes, receipts and proof of payment.",
 				photosPermission:
-					"Awning uses the photos you choose to read your menu and to attach receipts and proof of payment.",
+					"Awning uses the photos you choose to read your menu and to show products, payment codes, receipts and proof of payment.",
 				microphonePermission: false,
 			},
 		],

@@ -80,7 +80,7 @@ export default function SettingsLinks() {
 					to="Import"
 					icon="download-outline"
 					title="Import"
-					subtitle="Products or past sales, from CSV"
+					subtitle="A menu, costs or past sales, from a file"
 				/>
 				<Link to="Export" icon="share-outline" title="Export" subtitle="Your records, as CSV" />
 				{sync}
