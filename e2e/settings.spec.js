@@ -84,9 +84,11 @@ test("staff see only their own settings, and a sale unsent at sign-out goes out 
 	await goTo(page, "More", "Settings");
 	await expect(page.getByRole("button")).toHaveText([
 		/./,
+		/Printer/,
 		/Sync/,
 		/Sign out/,
 		/Sign out other phones/,
+		/Privacy policy/,
 		/Delete account/,
 	]);
 	await row(page, "Sign out").click();
