@@ -24,7 +24,7 @@ import { depositOn, depositsHeld, revisePreOrder } from "../preOrders.js";
 import { saleSchema } from "../saleSchema.js";
 import { collect, payBack } from "./debts.js";
 import { refuseIf, signed } from "./onOrder.js";
-import sell, { requireSoundTotals, SELL_COMMAND } from "./sell.js";
+import { applySale, requireSoundTotals } from "./sell.js";
 
 const paidNow = field.listOf(paymentSchema, LIMITS.payments).default([]);
 
@@ -132,7 +132,7 @@ function start(draft, preOrder, { id, payments, ...details }, context) {
 		preOrderId: id,
 	};
 	revisePreOrder(draft, preOrder, { status: "started", closed: closedBy(context) });
-	sell[SELL_COMMAND].apply(draft, sale, { ...context, id });
+	applySale(draft, sale, { ...context, id });
 }
 
 /** `payments` are handed back, and the rest of the deposit is kept. A later cancel may return that. */

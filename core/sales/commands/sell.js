@@ -95,7 +95,7 @@ function stockTakenBy(lines) {
 	return taken;
 }
 
-function apply(draft, sale, context) {
+export function applySale(draft, sale, context) {
 	const { id, member, business } = context;
 	const soldAt = whenSold(sale, context);
 	const day = businessDay(soldAt, business);
@@ -164,6 +164,6 @@ export default {
 		takesNumber: true,
 		schema,
 		checkNew,
-		apply,
+		apply: applySale,
 	},
 };
