@@ -185,6 +185,12 @@ test("no text becomes a printer command, or runs past the paper's edge", () => {
 	);
 });
 
+test("no sign becomes a command, though a code page has it as a command's picture", () => {
+	const signs = Array.from({ length: 0x2700 }, (_, point) => String.fromCodePoint(point));
+	assert.equal(readEscPos(escPosOf({ sections: [[signs.join(" ")]] }, 58)).cuts, 1);
+	assert.deepEqual(onPaper({ sections: [["Tea • § 19"]] }), ["Tea * ? 19"]);
+});
+
 test("accents and Cyrillic print, and other letters come as near as they can", () => {
 	const rows = ["Crème brûlée", "Żurek", { label: "Борщ €", value: "3,50 €" }, "Phở bò", "茶"];
 	assert.deepEqual(

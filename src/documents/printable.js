@@ -6,20 +6,32 @@ import { createFormat } from "../../utils/format.js";
 /** The code pages on whose numbers Epson and the common makes of cheap printer agree. */
 export const CODE_PAGES = ["cp437", "cp858", "windows1252", "cp852", "cp866"];
 
-const PLAIN = { "×": "x", "−": "-", "–": "-", "—": "-", "‘": "'", "’": "'", "“": '"', "”": '"' };
+const PLAIN = {
+	"•": "*",
+	"×": "x",
+	"−": "-",
+	"–": "-",
+	"—": "-",
+	"‘": "'",
+	"’": "'",
+	"“": '"',
+	"”": '"',
+};
 
 // Bytes below 32, and 127, are commands, whatever picture a code page has for them.
 const isCommand = (byte) => byte < 32 || byte === 127;
 const UNASSIGNED = 0xfffd;
 
-const charactersOf = remember(
-	(page) =>
-		new Set(
-			CodepageEncoder.getEncoding(page).codepoints.flatMap((point, byte) =>
-				isCommand(byte) || point === UNASSIGNED ? [] : String.fromCodePoint(point),
-			),
-		),
-);
+const pointsOf = (page) => CodepageEncoder.getEncoding(page).codepoints;
+
+// The encoder may pick any page for mixed text, so a command's picture in one is left out of all.
+const charactersOf = remember((page) => {
+	const pictures = CODE_PAGES.flatMap((any) => pointsOf(any).filter((_, byte) => isCommand(byte)));
+	const points = pointsOf(page).filter(
+		(point) => point !== UNASSIGNED && !pictures.includes(point),
+	);
+	return new Set(String.fromCodePoint(...points));
+});
 
 /** The first code page that has all of some text, if any does. */
 export const pageFor = (text) =>
