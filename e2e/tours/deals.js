@@ -1,6 +1,6 @@
 /** The demo stall's deals and saved discounts: their editors, the till and Insights. */
 import { SIZE } from "../../constants/scales.js";
-import { button, closeSheet, field, goTo, row, sheet } from "../support/screens.js";
+import { button, closeSheet, expectSynced, field, goTo, row, sheet } from "../support/screens.js";
 import { cartStrip, choice, pay, tile } from "../support/selling.js";
 import { scrollTo, visitSheet } from "../support/tours.js";
 
@@ -37,6 +37,10 @@ export default async function tour(page, visit) {
 	if (hasStrip) await closeSheet(page, "Cart");
 	await visit("till");
 	await pay(page);
+	// Other tours share this stall.
+	await button(page, "End").click();
+	await button(page, "End").waitFor({ state: "hidden" });
+	await expectSynced(page);
 
 	await goTo(page, "More", "Insights");
 	await scrollTo(page.getByRole("region", { name: "Deals and discounts" }));
