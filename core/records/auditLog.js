@@ -31,11 +31,11 @@ const TOPIC_OF = {
 	cashBackdated: "cash",
 };
 
-/** Logs an `action` under its command's id. Nothing ever changes an entry. */
+/** Logs an `action`, of which one command may have several kinds. Nothing ever changes an entry. */
 export function audit(draft, { action, locationId, orderId = null, ...details }, context) {
 	const { id, member, at, day, business } = context;
 	draft.put("auditEntry", {
-		id,
+		id: `${id}:${action}`,
 		locationId,
 		day,
 		at,

@@ -53,3 +53,17 @@ test("only a pay-out can be an expense, and only for someone with that right", (
 	assert.throws(() => stall.send("cash.record", ICE, { memberId: "sam" }), { code: "forbidden" });
 	assert.deepEqual(stall.records().all("cashEntry"), []);
 });
+
+test("the audit log keeps a change to the pay-out beside the change to its expense", () => {
+	const stall = createStall();
+	const id = stall.send("cash.record", ICE);
+	stall.send("cash.correct", { id, amount: 15, note: "Ice" });
+	stall.send("cash.delete", { id });
+	const logged = stall.records().all("auditEntry");
+	assert.deepEqual(logged.map(({ action }) => action).sort(), [
+		"cashCorrected",
+		"cashDeleted",
+		"expenseCorrected",
+		"expenseDeleted",
+	]);
+});
