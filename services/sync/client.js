@@ -157,7 +157,8 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		await inSaveOrder(() => saveCopy(coveredThrough)).catch(() => {
 			throw new Refusal("storage", NO_ROOM_FOR_COPY);
 		});
-		await outbox.takeVerdicts(copy.records.all("heldVerdict"));
+		// A full phone may fail to store these, and takes them again at its next pull.
+		await outbox.takeVerdicts(copy.records.all("heldVerdict")).catch(() => {});
 		if (outbox.setbacks() !== state.getState().setbacks) state.setState(outboxState());
 	}
 
