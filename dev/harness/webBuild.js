@@ -12,8 +12,10 @@ const DEV_FOLDER = fileURLToPath(new URL("..", import.meta.url));
 export async function serveWebBuild(folder = DEV_FOLDER) {
 	if (process.env.APP_URL && folder === DEV_FOLDER) return { url: process.env.APP_URL, stop() {} };
 	await promisify(execFile)("npx", ["expo", "export", "--platform", "web"], { cwd: folder });
+	const root = join(folder, "dist");
 	const server = express()
-		.use(express.static(join(folder, "dist")))
+		.use(express.static(root))
+		.get("/app{/*screen}", (request, response) => response.sendFile("index.html", { root }))
 		.listen(0, "127.0.0.1");
 	await once(server, "listening");
 	return { url: `http://127.0.0.1:${server.address().port}`, stop: () => void server.close() };
