@@ -16,13 +16,6 @@ const SECTIONS = {
 		link("CashUp", "Cash-up", "Float, cash count and the day's report", "cash-outline", "sales"),
 		link("Expenses", "Expenses", "Fees, gas, transport and the rest", "wallet-outline", "expenses"),
 		link("Insights", "Insights", "Profit, margins and what sells", "stats-chart-outline", "owner"),
-		link(
-			"AuditLog",
-			"Audit log",
-			"Voids, refunds, discounts and cash edits",
-			"shield-checkmark-outline",
-			"owner",
-		),
 	],
 	Planning: [
 		link("Menu", "Menu", "Products, prices and recipes", "restaurant-outline", "owner"),
@@ -39,7 +32,7 @@ const SECTIONS = {
 			isForStaff: true,
 		},
 	],
-	Business: [
+	Team: [
 		link("Staff", "Staff", "Invites, rights and assignments", "people-outline", "owner"),
 		link(
 			"Lock",
@@ -48,9 +41,18 @@ const SECTIONS = {
 			"lock-closed-outline",
 			"owner",
 		),
+		link(
+			"AuditLog",
+			"Audit log",
+			"Who voided, refunded or edited",
+			"shield-checkmark-outline",
+			"owner",
+		),
+	],
+	Business: [
+		link("Settings", "Settings", "Selling, this phone and your account", "settings-outline"),
 		link("Locations", "Locations", "Where you sell, and what", "storefront-outline", "owner"),
 		link("Plan", "Plan", "Compare and change plans", "ribbon-outline", "owner"),
-		link("Settings", "Settings", "Preferences and your account", "settings-outline"),
 	],
 };
 
@@ -87,7 +89,10 @@ export default function MoreScreen({ navigation }) {
 					{section("Money")}
 					{section("Planning")}
 				</>
-				{section("Business")}
+				<>
+					{section("Business")}
+					{section("Team")}
+				</>
 			</Columns>
 		</Screen>
 	);

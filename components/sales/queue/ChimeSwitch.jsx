@@ -1,7 +1,7 @@
 /** Whether this phone chimes for the queue. Switching it on plays the chime. */
 import { useChime } from "../../../hooks/sales/useChime.js";
 import useChimeStore from "../../../src/stores/useChimeStore.js";
-import { RowSection, SwitchRow } from "../../ui/index.js";
+import { SwitchRow } from "../../ui/index.js";
 
 export default function ChimeSwitch() {
 	const { isOn, setOn } = useChimeStore();
@@ -11,14 +11,12 @@ export default function ChimeSwitch() {
 		if (isWanted) chime();
 	}
 	return (
-		<RowSection title="Sound">
-			<SwitchRow
-				icon="notifications-outline"
-				label="Chime for new orders"
-				hint="When another phone here takes one"
-				value={isOn}
-				onChange={change}
-			/>
-		</RowSection>
+		<SwitchRow
+			icon="notifications-outline"
+			label="Chime for new orders"
+			hint="When another phone here takes one"
+			value={isOn}
+			onChange={change}
+		/>
 	);
 }

@@ -4,8 +4,8 @@ import { CURRENCY_OPTIONS } from "../../../constants/currencyOptions.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { zoneName } from "../../../utils/timeZones.js";
-import MoneyField from "../../fields/MoneyField.jsx";
 import { ListRow, PickField, RowSection, TimeField } from "../../ui/index.js";
+import { goalField } from "./goalField.js";
 import SettingSheet from "./SettingSheet.jsx";
 import TimeZoneField from "./TimeZoneField.jsx";
 
@@ -59,14 +59,7 @@ const settingsOf = ({ name, currency, timeZone, dayStart, dailyGoal }, format) =
 	{
 		icon: "flag-outline",
 		shown: dailyGoal ? format.money(dailyGoal) : "Not set",
-		field: {
-			name: "dailyGoal",
-			label: "Daily goal",
-			first: dailyGoal ? format.typed(dailyGoal) : "",
-			as: MoneyField,
-			autoFocus: true,
-			hint: "The sales to aim for, shown on Home. An event can have its own. Leave blank for none.",
-		},
+		field: goalField(dailyGoal, format),
 	},
 ];
 
