@@ -52,11 +52,12 @@ export function spreadTax(lines, currency) {
 /** What a line, or a refunded part of one, counts for in sales. */
 export const salesOf = ({ paid, tax }) => (tax ? subtract(paid, tax) : paid);
 
-/** `{ label, included, sales, tax }` for each rate on an order's lines. */
+/** `{ label, included, exempt, sales, tax }` for each rate on an order's lines. */
 export const taxesOf = (lines) =>
 	groupsByRate(lines).map((group) => ({
 		label: taxLabel(taxKey(group[0].taxRate)),
 		included: group[0].taxRate.included,
+		exempt: Boolean(group[0].taxRate.exempt),
 		sales: sum(group.map(salesOf)),
 		tax: sum(group.map((line) => line.tax ?? 0)),
 	}));

@@ -87,7 +87,7 @@ test("a receipt has the stall's words, each line's details, the tax and the paym
 		"",
 		"Total: $9.00",
 		"Includes VAT 20%: $0.83",
-		"Includes VAT exempt: $0.00",
+		"Includes tax-exempt sales: $4.00",
 		"Tip: $1.00",
 		"Paid by Card: $6.00 (Reference 991)",
 		"Paid by cash: $5.00",

@@ -31,12 +31,14 @@ export const moneyByMethod = (payments, money) =>
 		.map((payment) => `${money(moneyOf(payment))} by ${methodInWords(payment)}`)
 		.join(" and ");
 
-/** `taxes` come from `taxesOf`. */
+/** A row for each of `taxesOf` that was charged. Exempt lines paid none, so they have no row. */
 export const taxRows = (taxes, money) =>
-	taxes.map(({ label, included, tax }) => ({
-		label: included ? `Includes ${label}` : label,
-		value: money(tax),
-	}));
+	taxes
+		.filter(({ exempt }) => !exempt)
+		.map(({ label, included, tax }) => ({
+			label: included ? `Includes ${label}` : label,
+			value: money(tax),
+		}));
 
 const rowUnlessZero = (money) => (label, amount, tone) =>
 	!isZero(amount) && { label, value: money(amount), tone };
@@ -67,6 +69,10 @@ export function totalRows(order, money) {
 		...taxRows(
 			taxes.filter(({ included }) => included),
 			money,
+		),
+		row(
+			"Includes tax-exempt sales",
+			sum(taxes.filter(({ exempt }) => exempt).map(({ sales }) => sales)),
 		),
 		row("Tip", sumOf(payments, "tip")),
 		row("Cash rounding", sumOf(payments, "rounding")),
