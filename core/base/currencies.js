@@ -66,3 +66,11 @@ const ROWS = [
 export const CURRENCIES = Object.fromEntries(
 	ROWS.map(([code, name, digits, notes]) => [code, { code, name, digits, notes }]),
 );
+
+const EURO_AREA = "AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK".split(" ");
+
+/** The currency on offer for a region such as "GB", or null. A country's own begins with its code. */
+export function currencyOfRegion(region) {
+	if (EURO_AREA.includes(region)) return "EUR";
+	return Object.keys(CURRENCIES).find((code) => code.slice(0, 2) === region) ?? null;
+}
