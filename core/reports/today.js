@@ -2,6 +2,7 @@
 import { businessDay } from "../base/days.js";
 import { divide, isPositive, max, subtract, sum } from "../base/decimal.js";
 import { productCost, unitCosts } from "../catalogue/costing.js";
+import { isCostOnly } from "../catalogue/finishedItems.js";
 import { eventOn } from "../events/events.js";
 import { localStart } from "../records/kinds.js";
 import { hoursIntoDay } from "./breakdowns.js";
@@ -35,6 +36,12 @@ export function salesTrend(dayTotals, { day, hour }, business) {
 	const percent = changePercent(soFar(today), soFar(before));
 	return percent === null ? null : { day: before.day, hour, percent };
 }
+
+/** Which of Home's parts a business has a use for: a stall may keep no stock, and go to no markets. */
+export const partsInUse = (records) => ({
+	stock: records.all("item").some((item) => !item.archived && !isCostOnly(item)),
+	events: records.all("event").length > 0,
+});
 
 /**
  * Which of a new business's first steps are done, or null once they all are. It is also null for one

@@ -1,9 +1,11 @@
 /** Today's sales, how they compare, and how far the goal is. */
-import { useNavigation } from "@react-navigation/native";
-import { isZero } from "@awning/core/base/decimal.js";
+import { useState } from "react";
+import { add, isZero } from "@awning/core/base/decimal.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { formatDay, plural } from "../../../utils/format.js";
 import TrendPill from "../../figures/TrendPill.jsx";
+import { goalField } from "../../team/settings/goalField.js";
+import SettingSheet from "../../team/settings/SettingSheet.jsx";
 import { AddButton, Card, ProgressBar, Row, Stack, Text } from "../../ui/index.js";
 
 function Goal({ goal, event, left, progress }) {
@@ -25,8 +27,9 @@ function Goal({ goal, event, left, progress }) {
 }
 
 export default function TodayCard({ summary, trend, goal }) {
-	const navigation = useNavigation();
-	const sales = useFormat().money(summary.sales);
+	const format = useFormat();
+	const [isSettingGoal, setSettingGoal] = useState(false);
+	const sales = format.money(summary.sales);
 	return (
 		<Card gap="md">
 			<Stack gap="xs">
@@ -43,6 +46,11 @@ export default function TodayCard({ summary, trend, goal }) {
 						{sales}
 					</Text>
 				</Stack>
+				{isZero(summary.tax) ? null : (
+					<Text variant="caption" tone="secondary">
+						{`${format.money(add(summary.sales, summary.tax))} with tax`}
+					</Text>
+				)}
 				{trend ? (
 					<Row wrap>
 						<TrendPill percent={trend.percent} />
@@ -59,9 +67,12 @@ export default function TodayCard({ summary, trend, goal }) {
 					compact
 					icon="flag-outline"
 					label="Set a daily goal"
-					onPress={() => navigation.navigate("Settings")}
+					onPress={() => setSettingGoal(true)}
 				/>
 			)}
+			{isSettingGoal ? (
+				<SettingSheet {...goalField(null, format)} onClose={() => setSettingGoal(false)} />
+			) : null}
 		</Card>
 	);
 }

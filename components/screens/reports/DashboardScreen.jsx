@@ -24,7 +24,7 @@ import {
 } from "../../ui/index.js";
 
 export default function DashboardScreen({ navigation }) {
-	const { hasToday, summary, week, trend, goal, low, events, lastEvent, steps, held } =
+	const { hasToday, summary, week, trend, goal, uses, low, events, lastEvent, steps, held } =
 		useDashboard();
 	const format = useFormat();
 	const link = (label, route) => ({ label, onPress: () => navigation.navigate(route) });
@@ -77,7 +77,7 @@ export default function DashboardScreen({ navigation }) {
 							</Text>
 						) : null}
 					</Stack>
-					<LowStockRow low={low} />
+					{uses.stock ? <LowStockRow low={low} /> : null}
 					{summary.uncostedPercent > 0 ? (
 						<Notice
 							title={`${format.percent(summary.uncostedPercent)} of today's sales have no cost yet`}
@@ -96,7 +96,7 @@ export default function DashboardScreen({ navigation }) {
 							</RowGroup>
 						</Stack>
 					) : null}
-					<UpcomingEvents events={events} />
+					{uses.events ? <UpcomingEvents events={events} /> : null}
 					{week.some((step) => step.summary.sales !== "0") ? (
 						<Stack>
 							<SectionLabel action={link("See insights", "Insights")}>Last 7 days</SectionLabel>

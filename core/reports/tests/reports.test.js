@@ -14,7 +14,7 @@ import { begunEvents, eventFigures } from "../eventComparison.js";
 import { changePercent, periodBefore, summarySteps } from "../periods.js";
 import { costsOf, marginEarned, profitByProduct, ratiosOf } from "../profit.js";
 import { summarize } from "../summary.js";
-import { firstSteps, goalProgress, salesTrend } from "../today.js";
+import { firstSteps, goalProgress, partsInUse, salesTrend } from "../today.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
 const totalsOf = (stall) => stall.records().all("dayTotal");
@@ -211,6 +211,15 @@ test("the goal is the event's while one is on at that stall", () => {
 		["80", "0", 1.25],
 		["80", "0", 1.25],
 	]);
+});
+
+test("Home leaves out stock and events until the business has some", () => {
+	const stall = createStall();
+	stall.addProduct("bun", 50);
+	assert.deepEqual(partsInUse(stall.records()), { stock: false, events: false });
+	stall.addItem("dough");
+	addEvent(stall, "next", "2027-01-16", "2027-01-16");
+	assert.deepEqual(partsInUse(stall.records()), { stock: true, events: true });
 });
 
 test("first steps tick off, go once all are done, and don't return after a break", () => {
