@@ -19,7 +19,7 @@ function BreakEven({ summary, breakEven }) {
 	const { target, progress, isMet, gap } = breakEven;
 	return (
 		<>
-			<LedgerRow label="Break-even sales" value={format.money(target)} />
+			<LedgerRow label="Sales to break even" value={format.money(target)} />
 			<ProgressBar
 				label="Sales against break-even"
 				value={progress}

@@ -1,6 +1,16 @@
 /** The sales that an event needs to cover its costs. */
 import { CURRENCIES } from "../base/currencies.js";
-import { add, divide, isPositive, max, multiply, roundUp, subtract, sum } from "../base/decimal.js";
+import {
+	add,
+	divide,
+	isPositive,
+	max,
+	min,
+	multiply,
+	roundUp,
+	subtract,
+	sum,
+} from "../base/decimal.js";
 import { costOfUse, unitCosts } from "../catalogue/costing.js";
 import { basePriceAt, netPriceOf } from "../catalogue/products.js";
 import { costsOn, ownTotals } from "../events/marketCosts.js";
@@ -15,17 +25,19 @@ export function breakEvenSales(records, event, dayTotals, { sales, profit, expen
 	const margin = add(profit, expenses);
 	const kept = subtract(margin, divide(multiply(sales, event.commissionPercent ?? 0), 100));
 	if (!isPositive(sales) || !isPositive(kept)) return null;
-	const recorded = summarize(ownTotals(records, event, dayTotals), currency).expensesByCategory;
-	const { stallFee: paid = 0, wages = 0, ...others } = recorded;
-	const { fee, pay } = costsOn(event, 0, currency);
+	const soFar = summarize(ownTotals(records, event, dayTotals), currency);
+	const { stallFee: paid = 0, wages = 0, ...others } = soFar.expensesByCategory;
+	const { fee, commission, pay } = costsOn(event, soFar.sales, currency);
 	const running = sum([max(wages, pay), ...Object.values(others)]);
 	const salesToCover = (costs, earned) => divide(multiply(costs, sales), earned);
-	// The organiser gets the fee and the commission, or keeps what was paid if that is more.
-	const needed = max(
-		salesToCover(add(running, fee), kept),
+	const forTerms = salesToCover(add(running, fee), kept);
+	// The commission within what was paid is no fixed cost, as fewer sales would have owed less.
+	const forPaid = min(
 		salesToCover(add(running, paid), margin),
+		salesToCover(add(running, subtract(paid, commission)), kept),
 	);
-	return roundUp(needed, CURRENCIES[currency].digits);
+	// The organiser gets the fee and the commission, or keeps what was paid if that is more.
+	return roundUp(max(forTerms, forPaid), CURRENCIES[currency].digits);
 }
 
 /** One order of each of the `expected` products, as day totals, for a stall that has yet to sell. */

@@ -59,6 +59,14 @@ test("500 plus 10% of 12,000 is 1,700, in the result and over its days", () => {
 	assert.equal(expensesOn(stall, SUNDAY, SUNDAY), "300");
 });
 
+test("paying the commission leaves break-even where it was, and only what is paid over it adds", () => {
+	const { stall, event } = fairWeekend();
+	spendOn(stall, SUNDAY, 1700);
+	assert.equal(resultOf(stall, event).breakEven.target, "833.34");
+	spendOn(stall, SUNDAY, 40);
+	assert.equal(resultOf(stall, event).breakEven.target, "900");
+});
+
 test("what is also recorded as an expense counts once, whichever day it is paid on", () => {
 	const { stall, event, expenses } = fairWeekend();
 	spendOn(stall, SATURDAY, 500);
