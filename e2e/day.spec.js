@@ -42,7 +42,7 @@ test("a day is opened from its plan and closed with its profit, offline", async 
 
 	await goTo(page, "Home", "Close the day");
 	await field(page, "Bagel left").fill("8");
-	await tab(goods(page, "Croissant"), "Given away").click();
+	await tab(goods(page, "Croissant"), "Giveaway").click();
 	await tab(goods(page, "Doughnut"), "Keep").click();
 	await button(page, "Next").click();
 	await expect(field(page, "Fee paid")).toHaveValue("11.50");

@@ -84,7 +84,8 @@ export default function CostFields({ form: { control, setValue, getValues, dirty
 				onChange={moveRecipe}
 			>
 				<Text variant="caption" tone="secondary">
-					Record each batch in Stock, under Production. Sales then come out of what you made.
+					Record what you make when you open the day, or under Production in Stock. Sales then come
+					out of what you made.
 				</Text>
 				<RecipeFields
 					control={control}
@@ -123,7 +124,7 @@ export default function CostFields({ form: { control, setValue, getValues, dirty
 					name="has.item"
 					icon="cube-outline"
 					label="Sell a finished item"
-					hint="One that is already in Stock"
+					hint="Count it in Stock, with no recipe needed"
 				>
 					<FormField
 						control={control}

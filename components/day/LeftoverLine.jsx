@@ -8,18 +8,18 @@ import GoodsCard from "./GoodsCard.jsx";
 
 const FATES = nameOptions(LEFTOVER_FATES);
 
-function LeftoverLine({ row, qty = row.stock, fate = row.fate, unread, onEnter }) {
+function LeftoverLine({ row, qty = row.left, fate = row.fate, unread, onEnter }) {
 	const format = useFormat();
-	const { item, stock } = row;
+	const { item, stock, left } = row;
 	return (
 		<GoodsCard
 			item={item}
 			facts={[`Expected ${format.qty(stock, item.unit)}`]}
 			label={`${item.name} left`}
 			value={qty}
-			start={stock}
+			start={left}
 			unread={unread}
-			edited={qty !== stock}
+			edited={qty !== left}
 			onEnter={onEnter}
 		>
 			<Segments

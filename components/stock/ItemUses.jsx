@@ -1,7 +1,7 @@
 /** An item's own recipe, the recipes and products that use it, and the ways to make and sell it. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { isPerishable, ITEM_KINDS } from "@awning/core/stock/stock.js";
+import { isCountedGood, isPerishable, ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { useCan } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
@@ -44,11 +44,11 @@ function Making({ item, recipe, isSold }) {
 					onPress={() => navigation.push("Production", { itemId: item.id })}
 				/>
 			) : null}
-			{isOwner && recipe && !item.archived ? (
+			{isOwner && isCountedGood(item) ? (
 				<SwitchRow
 					icon="time-outline"
 					label="Leftovers keep"
-					hint="If not, plans weigh waste against missed sales"
+					hint="If not, they are waste at closing, and plans allow for that"
 					value={!isPerishable(records, item.id)}
 					onChange={setKeeps}
 				/>

@@ -1,17 +1,24 @@
 /** What Close starts from: the leftovers, and the market's fee. */
-import { isPositive } from "../base/decimal.js";
+import { isPositive, isZero, max } from "../base/decimal.js";
 import { organiserStatement } from "../reports/eventResult.js";
 import { isPerishable } from "../stock/stock.js";
 import { goodsAt } from "./daySteps.js";
 
 /** All but "keep" are also reasons for a stock adjustment. */
-export const LEFTOVER_FATES = { waste: "Waste", keep: "Keep", giveaway: "Given away" };
+export const LEFTOVER_FATES = { waste: "Waste", keep: "Keep", giveaway: "Giveaway" };
 
-/** `{ item, stock, fate }` for each prepared or finished item on hand. What doesn't keep is waste. */
+/**
+ * `{ item, stock, left, fate }` for each good that may be left over. Below 0, a batch went unrecorded,
+ * so some of it may be. What doesn't keep is waste.
+ */
 export const leftoverRows = (records, locationId) =>
 	goodsAt(records, locationId)
-		.filter(({ stock }) => isPositive(stock))
-		.map((row) => ({ ...row, fate: isPerishable(records, row.item.id) ? "waste" : "keep" }));
+		.filter(({ stock }) => !isZero(stock))
+		.map((row) => ({
+			...row,
+			left: max(row.stock, 0),
+			fate: isPerishable(records, row.item.id) ? "waste" : "keep",
+		}));
 
 /**
  * The lines of `day.close`. `entered` has, by item, any `qty` and `fate` that were chosen. What is
@@ -20,7 +27,7 @@ export const leftoverRows = (records, locationId) =>
 export const closingLines = (rows, entered) =>
 	rows.flatMap((row) => {
 		const { qty, fate = row.fate } = entered[row.item.id] ?? {};
-		return fate === "keep" && !qty ? [] : { itemId: row.item.id, qty: qty || row.stock, fate };
+		return fate === "keep" && !qty ? [] : { itemId: row.item.id, qty: qty || row.left, fate };
 	});
 
 /**

@@ -2,7 +2,7 @@
 import { z } from "zod";
 import { DAY } from "../base/days.js";
 import { newestFirst } from "../records/kinds.js";
-import { ITEM_KINDS, onHand } from "../stock/stock.js";
+import { isCountedGood, onHand } from "../stock/stock.js";
 
 /** Each time that a location's day had this `step`, "open" or "close", latest first. */
 export const stepsTaken = (records, step, { locationId, day }) =>
@@ -11,11 +11,11 @@ export const stepsTaken = (records, step, { locationId, day }) =>
 		.filter((taken) => taken.step === step && taken.locationId === locationId && taken.day === day)
 		.sort(newestFirst);
 
-/** `{ item, stock }` for each prepared or finished item. */
+/** `{ item, stock }` for each prepared or finished item whose stock is counted. */
 export const goodsAt = (records, locationId) =>
 	records
 		.all("item")
-		.filter((item) => !item.archived && ITEM_KINDS[item.kind].isMade)
+		.filter(isCountedGood)
 		.map((item) => ({ item, stock: onHand(records, item.id, locationId) }));
 
 /** What a form holds for its list of goods, by item. `unread` is typed text that isn't a quantity. */

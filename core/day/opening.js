@@ -49,15 +49,17 @@ export function plannedForDay(records, event, dayTotals, day) {
 	]);
 }
 
-/** `{ item, stock, isMade, planned }` for each prepared or finished item whose stock is kept here. */
+/** `{ item, stock, isMade, planned }` for each good. None is planned of what was never stocked here. */
 export const openingRows = (records, locationId, planned = {}) =>
-	goodsAt(records, locationId)
-		.filter(({ item, stock }) => isPositive(stock) || isStocked(records, item.id, locationId))
-		.map((row) => ({
-			...row,
-			isMade: Boolean(records.get("recipe", row.item.id)),
-			planned: planned[row.item.id] ?? "0",
-		}));
+	goodsAt(records, locationId).map(({ item, stock }) => {
+		const isKeptHere = () => isPositive(stock) || isStocked(records, item.id, locationId);
+		return {
+			item,
+			stock,
+			isMade: Boolean(records.get("recipe", item.id)),
+			planned: planned[item.id] && isKeptHere() ? planned[item.id] : "0",
+		};
+	});
 
 /** The lines of `day.open`. `entered` has, by item, any `qty` that replaces the plan's. */
 export const openingLines = (rows, entered) =>

@@ -94,11 +94,15 @@ export const onHand = (records, itemId, locationId) =>
 export const onHandEverywhere = (records, itemId) =>
 	sum(records.all("location").map((location) => onHand(records, itemId, location.id)));
 
-/** Whether a made item is lost if it doesn't sell. Until the owner says, only a finished one is. */
+/** A prepared or finished item that is in use, and that isn't there only for its cost. */
+export const isCountedGood = (item) =>
+	Boolean(ITEM_KINDS[item.kind].isMade) && !item.archived && !isCostOnly(item);
+
+/** Whether a good is lost if it doesn't sell. Until the owner says, only a finished one with a recipe is. */
 export function isPerishable(records, itemId) {
-	if (!records.get("recipe", itemId)) return false;
 	const { perishable, kind } = records.get("item", itemId);
-	return perishable ?? kind === "finished";
+	if (!ITEM_KINDS[kind].isMade) return false;
+	return perishable ?? (kind === "finished" && Boolean(records.get("recipe", itemId)));
 }
 
 /** "negative", "low" or null. An item with no low-stock level is never low. */

@@ -145,6 +145,38 @@ test("a leftover that differs from stock is a count, and only what is given away
 	assert.equal(boxOf(stall).counted, null);
 });
 
+test("Open lists a good that has no stock yet, but not one that only holds a cost", () => {
+	const stall = bakery();
+	stall.addProduct("jam", 6);
+	stall.send("product.cost", { productId: "jam", unitCost: 2 });
+	stall.sell([{ productId: "jam", unitPrice: 6, qty: 1 }]);
+	const listed = (rows) => rows.map(({ item }) => item.id).sort();
+	assert.deepEqual(listed(openingRows(stall.records(), "main")), ["can", "roll", "unstocked"]);
+	assert.deepEqual(listed(leftoverRows(stall.records(), "main")), ["can"]);
+});
+
+test("rolls that sold without being recorded as made can be left over, and tomorrow starts from 0", () => {
+	for (const [entered, waste] of [
+		[{}, "0"],
+		[{ roll: { qty: "4" } }, "4"],
+	]) {
+		const stall = bakery();
+		stall.sell(rolls(20));
+		stall.wait(HOUR);
+		const lines = closingLines(leftoverRows(stall.records(), "main"), entered);
+		stall.send("day.close", { ...place, lines });
+		assert.deepEqual([stall.stock("roll"), stall.summary().waste], ["0", waste]);
+	}
+});
+
+test("a bought good that doesn't keep is waste too", () => {
+	const stall = bakery();
+	stall.send("item.perishable", { itemId: "can", perishable: true });
+	assert.deepEqual(closingLines(leftoverRows(stall.records(), "main"), {}), [
+		{ itemId: "can", qty: "4", fate: "waste" },
+	]);
+});
+
 test("a sale that syncs after the close leaves no negative stock, and the box then balances", () => {
 	const stall = afterSelling(30);
 	const soldAt = stall.now() - 1000;
