@@ -1,10 +1,12 @@
 /** The files that an owner can export, and how a record becomes rows of each. */
 import { unitCosts } from "../../catalogue/costing.js";
+import { isCostOnly } from "../../catalogue/finishedItems.js";
 import { wallClock } from "../../base/days.js";
-import { multiply, round } from "../../base/decimal.js";
+import { round } from "../../base/decimal.js";
 import { soonestFirst } from "../../events/events.js";
 import { EXPENSE_CATEGORIES } from "../../expenses/expenses.js";
 import { roundMoney } from "../../base/money.js";
+import { worthOf } from "../../reports/stockValue.js";
 import {
 	ADJUST_REASONS,
 	amendmentOf,
@@ -36,7 +38,7 @@ function* salesRows({ day, locationId, figures }, { records, nameOf, money }) {
 	}
 }
 
-function* stockRows(item, { records, costOf, money }) {
+function* stockRows(item, { records, costOf }) {
 	const unitCost = costOf.inFull(item.id);
 	for (const location of records.all("location")) {
 		const qty = onHand(records, item.id, location.id);
@@ -44,10 +46,10 @@ function* stockRows(item, { records, costOf, money }) {
 		yield {
 			name: item.name,
 			kind: ITEM_KINDS[item.kind].name,
-			"on hand": round(qty, QUANTITY_PLACES),
+			"on hand": isCostOnly(item) ? null : round(qty, QUANTITY_PLACES),
 			unit: item.unit,
 			"unit cost": unitCost && round(unitCost, QUANTITY_PLACES),
-			value: unitCost && money(multiply(qty, unitCost)),
+			value: unitCost && worthOf(qty, unitCost, records.business.currency),
 			"low-stock level": item.lowStockLevel,
 			location: location.name,
 		};

@@ -113,6 +113,20 @@ for (const name of Object.keys(EXPORTS)) {
 	});
 }
 
+test("the stock export gives no value to stock below 0, and no quantity to what isn't counted", () => {
+	const baker = createStall();
+	baker.addItem("loaf", { kind: "finished", unitCost: 1 });
+	baker.addProduct("bread", 8, { itemId: "loaf" });
+	baker.addProduct("jam", 8);
+	baker.send("product.cost", { productId: "jam", unitCost: 2 });
+	baker.sell(["bread", "jam"].map((productId) => ({ productId, unitPrice: 8, qty: 3 })));
+	const text = finish(writeExport("stock", baker.records().all("item"), baker.records()));
+	assert.deepEqual(text.split("\r\n").slice(1, -1).sort(), [
+		"jam,Finished,,pc,2,0,,Main stall",
+		"loaf,Finished,-3,pc,1,0,,Main stall",
+	]);
+});
+
 test("importing the menu's export changes nothing", () => {
 	const { rows } = finish(readImport(finish(readTable(new TextEncoder().encode(textOf("menu"))))));
 	const { matches } = finish(previewItems(records, rows));
