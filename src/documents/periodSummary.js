@@ -43,7 +43,7 @@ function profitLedger(summary, { methods = {} }, { money, percent }) {
 		...Object.entries(EXPENSE_CATEGORIES).map(([category, name]) =>
 			part(name, summary.expensesByCategory[category]),
 		),
-		row("Payment fees", negate(summary.fees)),
+		rowIfAny("Payment fees", negate(summary.fees)),
 		...Object.entries(methods).map(([key, { fees }]) => part(methodName(methodOfKey(key)), fees)),
 		rowIfAny("Debts written off", negate(summary.writtenOff)),
 		row("Estimated profit", summary.profit, {
@@ -70,6 +70,7 @@ export function periodSummary(totals, { records, location, from, to, at, caveat,
 		...stepsToMoneyTaken(takings, format),
 		rowIfAny("Imported sales", negate(summary.imported), { hint: "They have no method" }),
 	];
+	const taxes = taxByRate(totals);
 	const taken = row("Money taken", takings.received, { total: true });
 	return {
 		title: `Summary ${from} to ${to}`,
@@ -77,12 +78,17 @@ export function periodSummary(totals, { records, location, from, to, at, caveat,
 			[
 				{ text: business.name, large: true },
 				business.taxNumber,
-				`Summary from ${fullDay(from)} to ${fullDay(to)}`,
+				from === to
+					? `Summary for ${fullDay(from)}`
+					: `Summary from ${fullDay(from)} to ${fullDay(to)}`,
 				`${location?.name ?? "All locations"}, in ${business.currency}`,
 			],
-			headed("SALES, WITHOUT TAX", salesLedger(takings, figures, format.money)),
+			headed(
+				taxes.length > 0 ? "SALES, WITHOUT TAX" : "SALES",
+				salesLedger(takings, figures, format.money),
+			),
 			headed("PROFIT", profitLedger(summary, figures, format)),
-			headed("TAX", taxLedger(taxByRate(totals), format)),
+			headed("TAX", taxLedger(taxes, format)),
 			headed("TIPS", tipLedger(tipsIn(records, totals), format)),
 			headed("TAKINGS BY METHOD", [
 				...methodLedger(takings, format),
