@@ -23,9 +23,11 @@ export default function EventRow({ event, children, ...rest }) {
 			onPress={() => navigation.navigate("Event", { eventId: event.id })}
 			{...rest}
 		>
-			<Fact icon="storefront-outline" lines={1}>
-				{records.get("location", event.locationId).name}
-			</Fact>
+			{records.all("location").length > 1 ? (
+				<Fact icon="storefront-outline" lines={1}>
+					{records.get("location", event.locationId).name}
+				</Fact>
+			) : null}
 			{names.length > 0 && phase !== "ended" ? (
 				<Fact icon="people-outline" lines={2}>
 					{names.join(", ")}

@@ -31,6 +31,7 @@ import EventFacts from "./EventFacts.jsx";
 import ForecastCard from "./ForecastCard.jsx";
 import { BatchRow, MaterialRow, ShoppingRow } from "./PlanItemRows.jsx";
 import PlanProductRow from "./PlanProductRow.jsx";
+import UndeductedNotice from "./UndeductedNotice.jsx";
 import { planText } from "./wording.js";
 
 const PARTS = {
@@ -127,6 +128,7 @@ function PlanHeader({ event, planner, part, onPart }) {
 			<ForecastCard event={event} planner={planner} />
 			<SavedPlanNotice planner={planner} />
 			<PreOrderedNotice dishes={plan.preOrdered} />
+			<UndeductedNotice event={event} materials={plan.materials} />
 			{isAhead ? <BreakEvenAhead event={event} forecast={forecast} /> : null}
 			<Segments label="Part of the plan" options={options} value={part} onChange={onPart} />
 			{part !== "products" && forecast.progress ? (

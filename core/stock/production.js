@@ -3,6 +3,8 @@ import { unitCosts, valueOf } from "../catalogue/costing.js";
 import { divide, max, multiply, subtract } from "../base/decimal.js";
 import { positiveQuantity, quantity } from "../base/fields.js";
 import { withRecipesAt } from "../catalogue/recipeHistory.js";
+import { sumFigures } from "../records/tally.js";
+import { levelOf } from "./ledger.js";
 import { ITEM_KINDS, onHand, roundQty } from "./stock.js";
 
 export const MADE_KINDS = Object.keys(ITEM_KINDS).filter((kind) => ITEM_KINDS[kind].isMade);
@@ -43,6 +45,19 @@ export function planProduction(records, { itemId, batches, qtyMade }, timing) {
 	const expectedQty = roundQty(multiply(recipe.yield, batches));
 	const lost = { [itemId]: shortfallOf({ expectedQty, qtyMade }) };
 	return { materials, cost, expectedQty, waste: valueOf(lost, () => divide(cost, expectedQty)) };
+}
+
+/** By item, what a location's runs used since its last count, on a plan that left it in stock. */
+export function undeductedMaterials(records, locationId) {
+	const countedAt = (itemId) => levelOf(records, itemId, locationId).lastCount?.at ?? 0;
+	const runs = records
+		.all("production")
+		.filter((run) => run.locationId === locationId && !run.deducted && !run.undone);
+	return sumFigures(
+		runs.map(({ materials, at }) =>
+			Object.fromEntries(Object.entries(materials).filter(([itemId]) => at > countedAt(itemId))),
+		),
+	);
 }
 
 /** The batches that give a typed quantity with no waste, or null if it isn't one. */

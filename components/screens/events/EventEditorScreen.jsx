@@ -86,13 +86,15 @@ export default function EventEditorScreen({ navigation, route }) {
 			{markets.length > 0 ? (
 				<MarketChips markets={markets} chosen={termsFrom} onPick={editor.pickMarket} />
 			) : null}
-			<FormField
-				control={control}
-				name="locationId"
-				as={SelectField}
-				label="Location"
-				options={recordOptions(editor.locations)}
-			/>
+			{editor.locations.length > 1 ? (
+				<FormField
+					control={control}
+					name="locationId"
+					as={SelectField}
+					label="Location"
+					options={recordOptions(editor.locations)}
+				/>
+			) : null}
 			<Row align="start" gap="md">
 				<DateField grow label="Starts" onChange={editor.setStart} {...dateField("startDate")} />
 				<DateField

@@ -1,12 +1,14 @@
 /** One event: its plan until it ends, and its result. */
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import { stepsTaken } from "@awning/core/day/daySteps.js";
 import { phaseOf } from "@awning/core/events/events.js";
+import { datesNamed } from "@awning/core/events/markets.js";
 import { SIZE, SPACE } from "../../../constants/scales.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
 import { usePlanEdits } from "../../../hooks/events/useEventPlan.js";
-import { useRecord } from "../../../hooks/data/useRecords.js";
+import { useRecord, useRecords } from "../../../hooks/data/useRecords.js";
 import PlanTab from "../../events/PlanTab.jsx";
 import ResultTab from "../../events/ResultTab.jsx";
 import { Button, IconButton, Segments } from "../../ui/index.js";
@@ -16,8 +18,23 @@ const TABS = [
 	{ value: "result", label: "Result" },
 ];
 
-function EventTabs({ event, tab = "plan", navigation }) {
+/** Opens the market's next date if it has one, and otherwise books one. */
+function NextDateButton({ event, today }) {
+	const navigation = useNavigation();
+	const next = datesNamed(useRecords("event"), event.name).find(({ endDate }) => endDate >= today);
+	if (!next) {
+		const repeat = () => navigation.navigate("EventEditor", { repeatId: event.id });
+		return <Button icon="repeat" label="Plan it again" onPress={repeat} />;
+	}
+	const open = () => navigation.push("Event", { eventId: next.id });
+	return <Button icon="calendar-outline" label="Plan the next date" onPress={open} />;
+}
+
+function EventTabs({ event, chosenTab, navigation }) {
 	const today = useToday();
+	const lastDay = { locationId: event.locationId, day: event.endDate };
+	const isClosed = stepsTaken(useRecords("dayStep"), "close", lastDay).length > 0;
+	const tab = chosenTab ?? (isClosed ? "result" : "plan");
 	const planEdits = usePlanEdits();
 
 	useLayoutEffect(() => {
@@ -29,13 +46,7 @@ function EventTabs({ event, tab = "plan", navigation }) {
 	}, [navigation, event.id, event.name]);
 
 	if (phaseOf(event, today) === "ended") {
-		const repeat = () => navigation.navigate("EventEditor", { repeatId: event.id });
-		return (
-			<ResultTab
-				event={event}
-				footer={<Button icon="repeat" label="Plan it again" onPress={repeat} />}
-			/>
-		);
+		return <ResultTab event={event} footer={<NextDateButton event={event} today={today} />} />;
 	}
 	return (
 		<>
@@ -63,7 +74,7 @@ export default function EventScreen({ navigation, route: { params } }) {
 		if (isDeleted) navigation.goBack();
 	}, [isDeleted, navigation]);
 	return event ? (
-		<EventTabs key={event.id} event={event} tab={params.tab} navigation={navigation} />
+		<EventTabs key={event.id} event={event} chosenTab={params.tab} navigation={navigation} />
 	) : null;
 }
 

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY } from "../../base/days.js";
-import { previewProduction } from "../production.js";
+import { previewProduction, undeductedMaterials } from "../production.js";
 import { createStall } from "../../../dev/harness/stall.js";
 
 /** A batch of 50 rolls takes 2,000 g of flour at 0.23, which is 460. */
@@ -147,4 +147,21 @@ test("no batches, a negative quantity, an ingredient and a missing right are ref
 	stall.addStaff("ben", { sales: true });
 	assert.throws(() => stall.make({}, { memberId: "ben" }), { code: "forbidden" });
 	assert.deepEqual(stall.levels(), ["5000", "0"]);
+});
+
+test("on Free, the flour of two runs is known to be gone until it is counted", () => {
+	const stall = bakery({ plan: "free" });
+	const undeducted = () => undeductedMaterials(stall.records(), "main");
+	stall.make();
+	stall.make();
+	stall.send("production.undo", { id: stall.make() });
+	assert.deepEqual(undeducted(), { flour: "4000" });
+	stall.wait(DAY);
+	const lines = [{ itemId: "flour", counted: 1000, at: stall.now() }];
+	stall.send("stock.count", { locationId: "main", kind: "opening", lines });
+	assert.deepEqual(undeducted(), {});
+
+	const paid = bakery();
+	paid.make();
+	assert.deepEqual(undeductedMaterials(paid.records(), "main"), {});
 });

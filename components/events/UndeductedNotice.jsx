@@ -1,0 +1,25 @@
+/** Warns that a plan's materials may be short, where production leaves what it used in stock. */
+import { useNavigation } from "@react-navigation/native";
+import { add, compare } from "@awning/core/base/decimal.js";
+import { undeductedMaterials } from "@awning/core/stock/production.js";
+import { useRecords } from "../../hooks/data/useRecords.js";
+import { Notice } from "../ui/index.js";
+
+export default function UndeductedNotice({ event, materials }) {
+	const navigation = useNavigation();
+	const used = undeductedMaterials(useRecords("production", "level"), event.locationId);
+	const names = materials
+		.filter(
+			({ item, need, stock }) => used[item.id] && compare(add(need, used[item.id]), stock) > 0,
+		)
+		.map(({ item }) => item.name);
+	if (names.length === 0) return null;
+	return (
+		<Notice
+			tone="warning"
+			title="You may have less than this shows"
+			message={`What your batches used hasn't come off your stock. Count these before you shop: ${names.join(", ")}.`}
+			action={{ label: "Count stock", onPress: () => navigation.navigate("StockCount") }}
+		/>
+	);
+}
