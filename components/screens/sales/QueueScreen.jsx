@@ -1,17 +1,16 @@
 /** Orders on their way from Queued to Claimed, live across the location's phones. */
 import { StyleSheet, View } from "react-native";
-import { STALE_MINUTES } from "@awning/core/sales/queue.js";
 import { SPACE } from "../../../constants/scales.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useQueue } from "../../../hooks/sales/useQueue.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
-import { plural } from "../../../utils/format.js";
 import DuePreOrders from "../../sales/preOrders/DuePreOrders.jsx";
 import LeftToMake from "../../sales/queue/LeftToMake.jsx";
 import QueueColumns from "../../sales/queue/QueueColumns.jsx";
 import QueueSwitcher from "../../sales/queue/QueueSwitcher.jsx";
+import StaleOrders from "../../sales/queue/StaleOrders.jsx";
 import StayAwake from "../../sales/queue/StayAwake.jsx";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
 import { Notice, Screen } from "../../ui/index.js";
@@ -38,10 +37,11 @@ export default function QueueScreen() {
 	const cards = { columns, onMove, onSeen, disabled: Boolean(closedReason) };
 	const staleNotice =
 		staleCount > 0 && !closedReason ? (
-			<Notice
-				icon="hourglass-outline"
-				message={`${plural(staleCount, "order is", "orders are")} over ${STALE_MINUTES} minutes old.`}
-				action={{ label: `Mark ${staleCount} as claimed`, onPress: claimStale }}
+			<StaleOrders
+				count={staleCount}
+				location={location}
+				isUnworked={columns.queued.length === openCount && columns.claimed.length === 0}
+				onClaim={claimStale}
 			/>
 		) : null;
 
