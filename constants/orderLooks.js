@@ -6,7 +6,7 @@ import { SPLIT } from "@awning/core/sales/shares.js";
 export const METHOD_ICONS = {
 	cash: "cash-outline",
 	wallet: "wallet-outline",
-	bank: "business-outline",
+	bank: "card-outline",
 };
 
 export const methodOption = (method) => ({

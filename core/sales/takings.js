@@ -17,11 +17,11 @@ function takenBy(methods) {
 	return { orders: total("orders"), ...taken, refunds, net };
 }
 
-/** A kind that took nothing is still listed, unless a named method stands for it. */
+/** Cash is always listed, and any other method once money has moved by it. */
 function methodsIn(byKey = {}) {
 	return Object.keys(PAY_METHODS).flatMap((kind) => {
 		const keys = Object.keys(byKey).filter((key) => methodOfKey(key).kind === kind);
-		return (keys.length > 0 ? keys.sort() : [kind]).map((key) => ({
+		return (keys.length === 0 && kind === "cash" ? [kind] : keys.sort()).map((key) => ({
 			method: key,
 			kind,
 			name: methodName(methodOfKey(key)),

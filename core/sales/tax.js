@@ -1,5 +1,5 @@
 /** An order's tax: worked out for each rate, rounded once and spread over that rate's lines. */
-import { subtract, sum } from "../base/decimal.js";
+import { isPositive, subtract, sum } from "../base/decimal.js";
 import { groupBy } from "../base/groupBy.js";
 import { spread } from "../base/money.js";
 import { taxOn } from "../catalogue/taxRates.js";
@@ -52,12 +52,13 @@ export function spreadTax(lines, currency) {
 /** What a line, or a refunded part of one, counts for in sales. */
 export const salesOf = ({ paid, tax }) => (tax ? subtract(paid, tax) : paid);
 
-/** `{ label, included, exempt, sales, tax }` for each rate on an order's lines. */
+/** `{ label, included, exempt, isCharged, sales, tax }` for each rate on an order's lines. */
 export const taxesOf = (lines) =>
 	groupsByRate(lines).map((group) => ({
 		label: taxLabel(taxKey(group[0].taxRate)),
 		included: group[0].taxRate.included,
 		exempt: Boolean(group[0].taxRate.exempt),
+		isCharged: isPositive(group[0].taxRate.percent),
 		sales: sum(group.map(salesOf)),
 		tax: sum(group.map((line) => line.tax ?? 0)),
 	}));

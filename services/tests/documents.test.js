@@ -97,6 +97,26 @@ test("a receipt has the stall's words, each line's details, the tax and the paym
 	]);
 });
 
+test("a receipt says what was sold at a zero rate, and how much tax a refund took back", () => {
+	const stall = createCheckoutStall();
+	const { id } = stall.sell([
+		{ productId: "Chips", unitPrice: 3.5, qty: 2, taxRate: VAT },
+		{ productId: "Brownie", unitPrice: 3, taxRate: { ...VAT, percent: "0" } },
+	]);
+	const lines = [{ index: 0, qty: 1 }];
+	stall.send("order.refund", { orderId: id, lines, method: "cash", reason: "Cold", made: true });
+	const printed = textOf(receiptDocument(stall.get("order", id), contextOf(stall)));
+	assert.deepEqual(printed.slice(printed.indexOf("Total: $10.00"), -2), [
+		"Total: $10.00",
+		"Includes VAT 20%: $1.17",
+		"Includes sales at VAT 0%: $3.00",
+		"Paid by cash: $10.00",
+		"Refunded: -$3.50",
+		"Includes tax: -$0.59",
+		"Paid after refunds: $6.50",
+	]);
+});
+
 for (const [paper, columns] of Object.entries(PAPER_COLUMNS)) {
 	test(`on ${paper} mm paper, amounts end at the edge and the paper is cut once`, () => {
 		const { stall, order } = busyOrder();
@@ -264,7 +284,7 @@ test("the summary leads from sales to profit, and to the money taken", () => {
 			],
 			["TAX", "VAT 20%: $7.00", "Tax in all: $7.00"],
 			["TIPS", "Ana: $1.00", "Tips in all: $1.00"],
-			["TAKINGS BY METHOD", "Cash: $27.00", "Wallet: $0.00", "Card: $6.00", "Money taken: $33.00"],
+			["TAKINGS BY METHOD", "Cash: $27.00", "Card: $6.00", "Money taken: $33.00"],
 			[
 				"FROM SALES TO TAKINGS",
 				"Net sales: $35.00",

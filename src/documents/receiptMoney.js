@@ -17,6 +17,7 @@ import {
 	returnedBy,
 	sumOf,
 } from "@awning/core/sales/payments.js";
+import { partsRefundedOf } from "@awning/core/sales/refunds.js";
 import { taxesOf } from "@awning/core/sales/tax.js";
 
 /** A method within a sentence: "cash", but "GCash". */
@@ -31,10 +32,10 @@ export const moneyByMethod = (payments, money) =>
 		.map((payment) => `${money(moneyOf(payment))} by ${methodInWords(payment)}`)
 		.join(" and ");
 
-/** A row for each of `taxesOf` that was charged. Exempt lines paid none, so they have no row. */
+/** A row for each of `taxesOf` that was charged, which an exempt or zero rate is not. */
 export const taxRows = (taxes, money) =>
 	taxes
-		.filter(({ exempt }) => !exempt)
+		.filter(({ isCharged }) => isCharged)
 		.map(({ label, included, tax }) => ({
 			label: included ? `Includes ${label}` : label,
 			value: money(tax),
@@ -70,10 +71,11 @@ export function totalRows(order, money) {
 			taxes.filter(({ included }) => included),
 			money,
 		),
-		row(
-			"Includes tax-exempt sales",
-			sum(taxes.filter(({ exempt }) => exempt).map(({ sales }) => sales)),
-		),
+		...taxes
+			.filter(({ isCharged }) => !isCharged)
+			.map(({ exempt, label, sales }) =>
+				row(exempt ? "Includes tax-exempt sales" : `Includes sales at ${label}`, sales),
+			),
 		row("Tip", sumOf(payments, "tip")),
 		row("Cash rounding", sumOf(payments, "rounding")),
 	].filter(Boolean);
@@ -84,6 +86,12 @@ function paymentLabel(payment) {
 	if (payment.deposit) return `Deposit by ${method}`;
 	return isNegative(payment.amount) ? `Returned by ${method}` : `Paid by ${method}`;
 }
+
+const taxRefunded = (order) =>
+	sumOf(
+		order.lines.flatMap((_, index) => partsRefundedOf(order, index)),
+		"tax",
+	);
 
 export function paymentRows(order, money) {
 	const row = rowUnlessZero(money);
@@ -102,6 +110,7 @@ export function paymentRows(order, money) {
 		row("Change", order.change),
 		isPositive(cleared) && row("Taken off what is owed", negate(cleared), "error"),
 		row("Refunded", negate(moneyOut), "error"),
+		row("Includes tax", negate(taxRefunded(order))),
 		!isZero(moneyOut) && { label: "Paid after refunds", value: money(subtract(moneyIn, moneyOut)) },
 		row("Unpaid", debtOn(order), "error"),
 		isNegative(order.balance) && row("Overpaid", negate(order.balance), "info"),
