@@ -1,5 +1,6 @@
 /** The rows of an event's result: a day against its goal, and a product against its plan. */
 import { compare, isZero, negate } from "@awning/core/base/decimal.js";
+import { soldName } from "@awning/core/catalogue/products.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
 import { formatDay } from "../../utils/format.js";
@@ -47,7 +48,7 @@ export function PlannedRow({ row: { productId, planned, sold, difference } }) {
 	];
 	return (
 		<MeasuredRow
-			title={product?.name ?? "Not on the menu"}
+			title={soldName(productId, product)}
 			value={`${format.number(sold)} sold${isZero(planned) ? "" : ` of ${format.number(planned)}`}`}
 			progress={sold / planned}
 			isMet={side >= 0}

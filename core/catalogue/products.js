@@ -86,3 +86,7 @@ export const OFF_MENU = {
 	soldOutAt: [],
 	soldOutMarks: [],
 };
+
+/** What reports call the product that has an `id`, whose `product` record there may not be. */
+export const soldName = (id, product) =>
+	product?.name ?? (id === OFF_MENU.id ? OFF_MENU.name : "Not on the menu");

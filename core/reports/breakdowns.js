@@ -1,6 +1,7 @@
 /** Sales split by product, category, size, add-on, hour, method, staff or stall. */
 import { isPositive, isZero, max, subtract, sum } from "../base/decimal.js";
 import { groupBy } from "../base/groupBy.js";
+import { soldName } from "../catalogue/products.js";
 import { readKey } from "../sales/namedKeys.js";
 import { sumFigures } from "../records/tally.js";
 import { methodName, methodOfKey } from "../sales/payments.js";
@@ -49,8 +50,8 @@ function withImported(rows, dayTotals) {
 
 /** Gives a row the `name` and `category` of the product whose `id` it has. */
 export function withProduct(records, row) {
-	const { name = "Not on the menu", category = "" } = records.get("product", row.id) ?? {};
-	return Object.assign(row, { name, category });
+	const product = records.get("product", row.id);
+	return Object.assign(row, { name: soldName(row.id, product), category: product?.category ?? "" });
 }
 
 /** Each product that sold, as `{ id, name, category }` with the figures that `keys` name. */

@@ -1,8 +1,9 @@
 /** What the Dashboard says about a day: its goal, its trend, and a new business's first steps. */
 import { businessDay } from "../base/days.js";
-import { divide, isPositive, max, subtract, sum } from "../base/decimal.js";
+import { divide, isNegative, isPositive, max, subtract, sum } from "../base/decimal.js";
 import { productCost, unitCosts } from "../catalogue/costing.js";
 import { isCostOnly } from "../catalogue/finishedItems.js";
+import { OFF_MENU } from "../catalogue/products.js";
 import { eventOn } from "../events/events.js";
 import { localStart } from "../records/kinds.js";
 import { hoursIntoDay } from "./breakdowns.js";
@@ -33,9 +34,19 @@ export function salesTrend(dayTotals, { day, hour }, business) {
 				.filter(([other]) => hoursIntoDay(other, business) < hoursIntoDay(hour, business))
 				.map(([, taken]) => taken.sales ?? 0),
 		);
+	// Refunds of earlier days' orders can take a morning below 0, which is no "down 110%".
+	if (isNegative(soFar(today))) return null;
 	const percent = changePercent(soFar(today), soFar(before));
 	return percent === null ? null : { day: before.day, hour, percent };
 }
+
+/** Whether any of the sales with no cost were of the menu's products, which can be given one. */
+export const hasProductsToCost = (dayTotals) =>
+	dayTotals.some(({ figures }) =>
+		Object.entries(figures.products ?? {}).some(
+			([id, { uncosted = 0 }]) => id !== OFF_MENU.id && isPositive(uncosted),
+		),
+	);
 
 /** Which of Home's parts a business has a use for: a stall may keep no stock, and go to no markets. */
 export const partsInUse = (records) => ({

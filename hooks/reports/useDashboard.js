@@ -5,7 +5,13 @@ import { justEnded, upcomingEvents } from "@awning/core/events/events.js";
 import { withMarketCosts } from "@awning/core/events/marketCosts.js";
 import { localStart } from "@awning/core/records/kinds.js";
 import { summarySteps } from "@awning/core/reports/periods.js";
-import { firstSteps, goalProgress, partsInUse, salesTrend } from "@awning/core/reports/today.js";
+import {
+	firstSteps,
+	goalProgress,
+	hasProductsToCost,
+	partsInUse,
+	salesTrend,
+} from "@awning/core/reports/today.js";
 import { lowStock } from "@awning/core/stock/stock.js";
 import { now } from "../../src/stores/useSyncStore.js";
 import { useToday } from "../account/useBusiness.js";
@@ -32,6 +38,7 @@ export function useDashboard() {
 			week: hasPast ? week : [],
 			trend: salesTrend(totals, { day, hour }, business),
 			goal: goalProgress(records, { locationId, day }, summary.sales),
+			canAddCosts: hasProductsToCost(totals.filter((total) => total.day === day)),
 			uses: partsInUse(records),
 			low: lowStock(records, locationId),
 			events: upcomingEvents(records, day),

@@ -35,7 +35,7 @@ function Hours({ totals, hasImports }) {
 			) : null}
 			<SalesBars
 				label="Busiest hours"
-				rows={ranked(hours)}
+				rows={ranked(hours.filter(({ orders }) => orders > 0))}
 				limit={3}
 				empty="No sales were rung up in this period."
 				note={hasImports && "Imported sales have no time of day, so they aren't here."}

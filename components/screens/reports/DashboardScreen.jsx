@@ -24,8 +24,20 @@ import {
 } from "../../ui/index.js";
 
 export default function DashboardScreen({ navigation }) {
-	const { hasToday, summary, week, trend, goal, uses, low, events, lastEvent, steps, held } =
-		useDashboard();
+	const {
+		hasToday,
+		summary,
+		week,
+		trend,
+		goal,
+		uses,
+		low,
+		events,
+		lastEvent,
+		steps,
+		held,
+		canAddCosts,
+	} = useDashboard();
 	const format = useFormat();
 	const link = (label, route) => ({ label, onPress: () => navigation.navigate(route) });
 	const profitTone = { 1: "success", "-1": "error" }[Math.sign(summary.profit)];
@@ -81,8 +93,12 @@ export default function DashboardScreen({ navigation }) {
 					{summary.uncostedPercent > 0 ? (
 						<Notice
 							title={`${format.percent(summary.uncostedPercent)} of today's sales have no cost yet`}
-							message="Profit looks higher than it is. Once those products have a recipe whose items all have a cost, their next sales are costed."
-							action={link("Add their costs", "Menu")}
+							message={
+								canAddCosts
+									? "Profit looks higher than it is. Once those products have a cost, their next sales count it."
+									: "Profit looks higher than it is, as what is rung up with Other amount has no cost."
+							}
+							action={canAddCosts ? link("Add their costs", "Menu") : undefined}
 						/>
 					) : null}
 				</>

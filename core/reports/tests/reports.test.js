@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY, HOUR } from "../../base/days.js";
+import { OFF_MENU } from "../../catalogue/products.js";
 import {
 	productTotals,
 	ranked,
@@ -14,7 +15,7 @@ import { begunEvents, eventFigures } from "../eventComparison.js";
 import { changePercent, periodBefore, summarySteps } from "../periods.js";
 import { costsOf, marginEarned, profitByProduct, ratiosOf } from "../profit.js";
 import { summarize } from "../summary.js";
-import { firstSteps, goalProgress, partsInUse, salesTrend } from "../today.js";
+import { firstSteps, goalProgress, hasProductsToCost, partsInUse, salesTrend } from "../today.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
 const totalsOf = (stall) => stall.records().all("dayTotal");
@@ -192,6 +193,20 @@ test("a refund of yesterday's order gives today no false percentage", () => {
 	assert.deepEqual([grossMargin, netMargin], [null, null]);
 	const shares = ranked([{ sales: "6" }, { sales: "-5" }]).map(({ share }) => share);
 	assert.deepEqual(shares, ["100", null]);
+	stall.wait(HOUR);
+	stall.sell([buns(1)]);
+	const { business } = stall.records();
+	assert.equal(salesTrend(totalsOf(stall), { day: stall.today(), hour: 13 }, business), null);
+});
+
+test("an amount that is off the menu keeps its name, and is no product to cost", () => {
+	const stall = bakery();
+	stall.sell([buns(1), { productId: OFF_MENU.id, offMenu: true, unitPrice: 5 }]);
+	const names = productTotals(stall.records(), totalsOf(stall)).map(({ name }) => name);
+	assert.deepEqual(names, ["bun", "Other amount"]);
+	assert.equal(hasProductsToCost(totalsOf(stall)), false);
+	stall.sell([{ productId: "water", unitPrice: 25 }]);
+	assert.equal(hasProductsToCost(totalsOf(stall)), true);
 });
 
 test("the goal is the event's while one is on at that stall", () => {
