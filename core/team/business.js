@@ -101,6 +101,8 @@ export function foundBusiness(
 			active: true,
 			readOnly: false,
 			skipsQueue: false,
+			showsPage: false,
+			pageKey: null,
 			createdAt: now,
 		},
 		member: owner,

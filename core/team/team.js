@@ -138,6 +138,8 @@ export function saveLocation(draft, id, input, now) {
 		id,
 		readOnly: false,
 		skipsQueue: false,
+		showsPage: false,
+		pageKey: null,
 		createdAt: now,
 		...before,
 		name,

@@ -54,8 +54,8 @@ export const TABLES = {
 		{ businessColumn: "id" },
 	),
 	location: table("locations", {
-		text: "name",
-		boolean: "active readOnly skipsQueue",
+		text: "name pageKey",
+		boolean: "active readOnly skipsQueue showsPage",
 		time: "createdAt",
 	}),
 	member: table("members", {

@@ -7,7 +7,7 @@ import { PLAIN_CHECKOUT } from "@awning/core/team/business.js";
 const ADDED_IN_FORMAT_2 = {
 	business: { categories: [], ...PLAIN_CHECKOUT },
 	cashEntry: { salesAfter: null, backdated: false, log: [] },
-	location: { skipsQueue: false },
+	location: { skipsQueue: false, showsPage: false, pageKey: null },
 	product: {
 		taxRateId: null,
 		asksPrice: false,
