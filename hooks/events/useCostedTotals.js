@@ -5,7 +5,7 @@ import { useHistoryStart } from "../account/useBusiness.js";
 import { useWholeHistory } from "../data/useHistory.js";
 import { useRecords } from "../data/useRecords.js";
 
-export function useCostedTotals({ from, to, locationId }) {
+export function useCostedTotals({ from = "", to, locationId }) {
 	const events = useRecords("event");
 	const knownFrom = [costsStartFor(events, from), useHistoryStart() ?? ""].sort()[1];
 	const history = useWholeHistory("dayTotal", { from: knownFrom, to, locationId });

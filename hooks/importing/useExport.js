@@ -11,7 +11,7 @@ import { useServices } from "../data/useServices.js";
 export function useExport(name) {
 	const { sharing } = useServices();
 	const today = useToday();
-	const records = useRecords("product", "item", "recipe", "level", "location", "member");
+	const records = useRecords("product", "item", "recipe", "level", "location", "member", "event");
 	const [work, progress] = useProgress();
 	const [share, busy] = useAction(async (list, period) => {
 		const text = await work(writeExport(name, list, records, period));

@@ -1,10 +1,10 @@
 /** The files that an owner can export, and how a record becomes rows of each. */
 import { unitCosts } from "../../catalogue/costing.js";
 import { isCostOnly } from "../../catalogue/finishedItems.js";
+import { soldName } from "../../catalogue/products.js";
 import { wallClock } from "../../base/days.js";
 import { round } from "../../base/decimal.js";
 import { soonestFirst } from "../../events/events.js";
-import { EXPENSE_CATEGORIES } from "../../expenses/expenses.js";
 import { roundMoney } from "../../base/money.js";
 import { worthOf } from "../../reports/stockValue.js";
 import {
@@ -18,6 +18,7 @@ import { eachInSteps } from "./steps.js";
 import { writeCsv, writeRows } from "./write.js";
 import { cashDays, cashUpRows } from "./writeCashUps.js";
 import { ingredientRows, recipeRows } from "./writeCosting.js";
+import { expenseDays, expenseRows } from "./writeExpenses.js";
 import { menuRows } from "./writeItems.js";
 import { eventRows, optionRows, purchaseRows, QUANTITY_PLACES } from "./writeLists.js";
 import { earliestFirst, moneyMoves, paymentRows } from "./writePayments.js";
@@ -28,7 +29,7 @@ function* salesRows({ day, locationId, figures }, { records, nameOf, money }) {
 	for (const [productId, sold] of Object.entries(figures.products ?? {})) {
 		yield {
 			date: day,
-			product: nameOf("product", productId),
+			product: soldName(productId, records.get("product", productId)),
 			qty: sold.qty ?? "0",
 			total: sold.sales ?? "0",
 			category: records.get("product", productId)?.category,
@@ -56,18 +57,6 @@ function* stockRows(item, { records, costOf }) {
 	}
 }
 
-function* expenseRows(expense, { nameOf }) {
-	yield {
-		date: expense.day,
-		category: EXPENSE_CATEGORIES[expense.category],
-		amount: expense.amount,
-		supplier: expense.supplier,
-		note: expense.note,
-		location: nameOf("location", expense.locationId),
-		"recorded by": nameOf("member", expense.memberId),
-	};
-}
-
 function* movementRows(entry, { records, nameOf, timeAt }) {
 	const time = timeAt(entry.at);
 	for (const [itemId, qtyDelta] of Object.entries(entry.lines)) {
@@ -89,7 +78,8 @@ function* movementRows(entry, { records, nameOf, timeAt }) {
 /**
  * A row's keys are its file's headers. The records of `andKind` follow those of `kind`, and
  * `withLater` is history's filter. Before `rowsOf` gets them, `partsOf(record, period)` may split
- * each record, and `arrange` may sort or group them all.
+ * each record, and `arrange` may sort or group them all. With `andCostedTotals`, the days' totals
+ * from `withMarketCosts` follow too.
  */
 export const EXPORTS = {
 	sales: { kind: "dayTotal", rowsOf: salesRows },
@@ -97,7 +87,7 @@ export const EXPORTS = {
 	owed: { kind: "order", rowsOf: debtRows },
 	"pre-orders": { kind: "preOrder", rowsOf: preOrderRows },
 	"open-pre-orders": { kind: "preOrder", rowsOf: preOrderRows },
-	expenses: { kind: "expense", rowsOf: expenseRows },
+	expenses: { kind: "expense", andCostedTotals: true, arrange: expenseDays, rowsOf: expenseRows },
 	purchases: { kind: "purchase", rowsOf: purchaseRows },
 	"cash-ups": { kind: "tillTotal", andKind: "cashEntry", arrange: cashDays, rowsOf: cashUpRows },
 	payments: {

@@ -1,6 +1,9 @@
 /** What each export holds. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { OFF_MENU } from "../../catalogue/products.js";
+import { withMarketCosts } from "../../events/marketCosts.js";
+import { summarize } from "../../reports/summary.js";
 import { EXPORTS, writeExport } from "../csv/exports.js";
 import { readImport } from "../csv/readImport.js";
 import { finish } from "../csv/steps.js";
@@ -134,4 +137,34 @@ test("importing the menu's export changes nothing", () => {
 		matches.map(({ outcome }) => outcome),
 		["unchanged"],
 	);
+});
+
+test("the expenses file adds up to Insights' expenses, with what a market's terms cost", () => {
+	const van = createStall();
+	const day = van.today();
+	const shifts = [{ memberId: "owner", date: day }];
+	const terms = { fee: 30, commissionPercent: 10, hourlyPay: 12, hours: 4, shifts };
+	van.send("event.save", {
+		id: "lane",
+		name: "Lane",
+		locationId: "main",
+		startDate: day,
+		endDate: day,
+		...terms,
+	});
+	van.send("expense.save", { ...fee, day, amount: 20, note: "Deposit" });
+	van.sell([{ productId: OFF_MENU.id, offMenu: true, unitPrice: 50 }]);
+	const totals = withMarketCosts(van.records(), van.records().all("dayTotal"), day);
+	const linesOf = (name, list) =>
+		finish(writeExport(name, list, van.records()))
+			.trim()
+			.split("\r\n")
+			.slice(1);
+	assert.deepEqual(linesOf("expenses", [...van.records().all("expense"), ...totals]), [
+		"2027-01-09,Stall fee,20,,Deposit,Main stall,Ana",
+		"2027-01-09,Stall fee,15,,Lane,Main stall,",
+		"2027-01-09,Wages,48,,Lane,Main stall,",
+	]);
+	assert.equal(summarize(totals, "USD").expenses, "83");
+	assert.deepEqual(linesOf("sales", totals), ["2027-01-09,Other amount,1,50,,,Main stall"]);
 });
