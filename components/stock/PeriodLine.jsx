@@ -22,15 +22,17 @@ const SHORT_FIGURE = 8;
 export default function PeriodLine({ line, onPress }) {
 	const format = useFormat();
 	const { wide } = useLayout();
-	const cells = COLUMNS.map(({ key, label, isLevel, tone }) => {
-		const number = format.number(line[key]);
-		const isQuiet = !isLevel && line[key] === "0";
-		return {
-			label,
-			text: isLevel ? number : signed(line[key], number),
-			tone: isQuiet ? "muted" : tone,
-		};
-	});
+	const cells = COLUMNS.filter(({ key }) => line[key] !== null).map(
+		({ key, label, isLevel, tone }) => {
+			const number = format.number(line[key]);
+			const isQuiet = !isLevel && line[key] === "0";
+			return {
+				label,
+				text: isLevel ? number : signed(line[key], number),
+				tone: isQuiet ? "muted" : tone,
+			};
+		},
+	);
 	const across = (wide ? 8 : 4) / (cells.some(({ text }) => text.length > SHORT_FIGURE) ? 2 : 1);
 	return (
 		<Card padding="md" onPress={onPress}>

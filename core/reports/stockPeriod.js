@@ -1,5 +1,6 @@
 /** Where each item's stock came from and went over a run of days. */
 import { unitCosts } from "../catalogue/costing.js";
+import { isCostOnly } from "../catalogue/finishedItems.js";
 import { multiply, negate, subtract, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
 import { shared } from "../records/derived.js";
@@ -9,6 +10,7 @@ import { levelOf } from "../stock/ledger.js";
 import { roundQty } from "../stock/stock.js";
 
 const UNMOVED = { in: "0", sold: "0", used: "0", wasted: "0", moved: "0", variance: "0" };
+const UNCOUNTED = { opening: null, closing: null };
 
 const columnsOf = (totals, itemId) =>
 	sumFigures(totals.map(({ figures }) => figures[itemId] ?? {}));
@@ -45,7 +47,7 @@ export const lossesOf = shared(({ figures }) => {
  * Works back from today's levels, so `totals` are the location's `stockTotal`s from `from` until
  * today, even when `to` is earlier. `lineOf` works out an item's columns, which are signed: opening
  * plus them all is closing. `hasLine` is false for an item with no stock and no movement. `wasted`
- * and `variance` are valued at today's unit costs.
+ * and `variance` are valued at today's unit costs. An item that isn't counted has no levels.
  */
 export function stockPeriod(records, totals, { locationId, from, to }) {
 	const during = totals.filter(({ day }) => day >= from && day <= to);
@@ -69,7 +71,8 @@ export function stockPeriod(records, totals, { locationId, from, to }) {
 			const columns = columnsOf(during, item.id);
 			const closing = closingOf(item);
 			const opening = subtract(closing, netOf(columns));
-			return { item, ...rounded({ opening, ...UNMOVED, ...columns, closing }) };
+			const levels = isCostOnly(item) ? UNCOUNTED : rounded({ opening, closing });
+			return { item, ...rounded({ ...UNMOVED, ...columns }), ...levels };
 		},
 		wasted: valueOf("wasted"),
 		variance: valueOf("variance"),
