@@ -26,6 +26,8 @@ export const STATUS_LOOKS = {
 	claimed: { tone: "neutral", icon: "checkmark-done" },
 };
 
+export const EAT_IN_LOOK = { label: "Eat in", tone: "info", icon: "restaurant-outline" };
+
 export const GIVEN_BACK_LOOKS = {
 	voided: { label: "Voided", tone: "error", icon: "ban-outline" },
 	refunded: { label: "Refunded", tone: "error", icon: "arrow-undo-outline" },

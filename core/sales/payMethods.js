@@ -3,8 +3,9 @@ import { z } from "zod";
 import { CURRENCIES } from "../base/currencies.js";
 import { divide } from "../base/decimal.js";
 import * as field from "../base/fields.js";
+import { groupBy } from "../base/groupBy.js";
 import { LIMITS } from "../base/limits.js";
-import { methodKey, paymentsOf } from "./payments.js";
+import { methodKey, methodName, paymentsOf } from "./payments.js";
 import { PAY_METHODS } from "./pricing.js";
 
 const COINS = [5, 10, 20, 25, 50, 100, 500, 1000];
@@ -23,22 +24,38 @@ export const payMethodSchema = z.object({
 	feeFixed: field.blankable(field.amount),
 	asksReference: z.boolean().default(false),
 	oneTap: z.boolean().default(false),
+	hidden: z.boolean().default(false),
 	qr: qrPicture.nullish(),
 });
 
 export const CASH = { kind: "cash" };
 
-/** Cash comes first, always. A plain Wallet or Bank is offered until a method of its kind is named. */
-export function methodsOf({ payMethods }) {
+/** Cash comes first, always. A plain Wallet or Bank is listed until a method of its kind is named. */
+export function listedMethods({ payMethods }) {
 	return Object.keys(PAY_METHODS).flatMap((kind) => {
 		const named = payMethods.filter((method) => method.kind === kind);
 		return kind === "cash" || named.length === 0 ? [{ kind }, ...named] : named;
 	});
 }
 
+/** The methods that checkout offers. */
+export const methodsOf = (business) => listedMethods(business).filter(({ hidden }) => !hidden);
+
+/** `{ kind, names }` for each kind, as the business knows it: a van's "Bank" is its "Card". */
+export const kindsByName = (business) =>
+	Array.from(
+		groupBy(listedMethods(business), ({ kind }) => kind),
+		([kind, methods]) => ({ kind, names: methods.map(methodName) }),
+	);
+
 /** Today's methods, and any that paid for an order and is no longer offered. */
 export function methodsFor(order, business) {
-	const methods = new Map(methodsOf(business).map((method) => [methodKey(method), method]));
+	const used = paymentsOf(order).map(methodKey);
+	const methods = new Map(
+		listedMethods(business)
+			.map((method) => [methodKey(method), method])
+			.filter(([key, { hidden }]) => !hidden || used.includes(key)),
+	);
 	for (const { kind, name } of paymentsOf(order)) {
 		const key = methodKey({ kind, name });
 		if (!methods.has(key)) methods.set(key, { kind, name });

@@ -1,14 +1,19 @@
 /** Narrows the order history by words, days, payment method, seller and location. */
 import { LIMITS } from "@awning/core/base/limits.js";
-import { METHOD_OPTIONS } from "../../../constants/orderLooks.js";
+import { kindsByName } from "@awning/core/sales/payMethods.js";
+import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useLocationOptions, useMemberOptions } from "../../../hooks/data/useFilterOptions.js";
 import FilterSelects from "../../history/FilterSelects.jsx";
 import PeriodPicker from "../../history/PeriodPicker.jsx";
 import { SearchField, Stack } from "../../ui/index.js";
 
 export default function OrderFilters({ filters }) {
+	const kinds = kindsByName(useBusiness()).map(({ kind, names }) => ({
+		value: kind,
+		label: names.join(", "),
+	}));
 	const selects = [
-		{ name: "payMethod", label: "Payment method", any: "Any method", options: METHOD_OPTIONS },
+		{ name: "payMethod", label: "Payment method", any: "Any method", options: kinds },
 		{ name: "staffId", label: "Sold by", any: "All staff", options: useMemberOptions() },
 		{ name: "locationId", label: "Location", any: "All locations", options: useLocationOptions() },
 	];

@@ -2,7 +2,7 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { givenBackOf, ORDER_STATUSES } from "@awning/core/sales/orders.js";
-import { GIVEN_BACK_LOOKS, STATUS_LOOKS } from "../../../constants/orderLooks.js";
+import { EAT_IN_LOOK, GIVEN_BACK_LOOKS, STATUS_LOOKS } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
@@ -58,7 +58,7 @@ function Heading({ order }) {
 				{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}
 				<DebtPill order={order} />
 				{order.preOrderId ? <Pill label="Pre-order" icon="calendar-outline" /> : null}
-				{order.eatIn ? <Pill label="Eat in" icon="restaurant-outline" /> : null}
+				{order.eatIn ? <Pill {...EAT_IN_LOOK} /> : null}
 				{order.backdated ? <Pill label="Backdated" icon="calendar-outline" /> : null}
 			</Row>
 		</Stack>

@@ -1,6 +1,6 @@
 /** The change to hand back, or how short a payment is and the ways to pay the rest. */
 import { useState } from "react";
-import { methodKey } from "@awning/core/sales/payments.js";
+import { methodKey, methodName } from "@awning/core/sales/payments.js";
 import { methodOption } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { Button, PickSheet, Row } from "../../ui/index.js";
@@ -18,6 +18,17 @@ function PayTheRest({ payment: { methods, method, payRestBy } }) {
 	const others = methods.filter(
 		(other) => other.kind !== "cash" || methodKey(other) !== methodKey(method),
 	);
+	if (others.length === 1) {
+		const [only] = others;
+		return (
+			<Button
+				grow
+				variant="secondary"
+				label={`Pay the rest by ${methodName(only)}`}
+				onPress={() => payRestBy(only)}
+			/>
+		);
+	}
 	return (
 		<>
 			<Button grow variant="secondary" label="Pay the rest by…" onPress={() => setOpen(true)} />

@@ -28,6 +28,7 @@ export default function PayMethodSheet({ method, onClose }) {
 		id: newId(),
 		asksReference: false,
 		oneTap: false,
+		hidden: false,
 		...method,
 		feePercent: method.feePercent ?? "",
 		feeFixed: method.feeFixed ? format.typed(method.feeFixed) : "",
@@ -108,6 +109,16 @@ export default function PayMethodSheet({ method, onClose }) {
 				label="Ask for a reference"
 				hint="Such as a transaction number, at checkout"
 			/>
+			{method.name ? (
+				<FormField
+					control={control}
+					name="hidden"
+					as={SwitchRow}
+					flush
+					label="Hide at checkout"
+					hint="For a way to pay that you don't take"
+				/>
+			) : null}
 			{kind === "cash" ? null : (
 				<FormField
 					control={control}

@@ -1,7 +1,7 @@
 /** How the stall takes money: its methods, tips, paying later, pre-orders and cash rounding. */
 import { useState } from "react";
 import { methodKey, methodName } from "@awning/core/sales/payments.js";
-import { methodsOf, smallestCoins } from "@awning/core/sales/payMethods.js";
+import { listedMethods, smallestCoins } from "@awning/core/sales/payMethods.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
 import { METHOD_ICONS } from "../../../constants/orderLooks.js";
 import { changeSetting } from "../../../hooks/account/changeSetting.js";
@@ -15,7 +15,7 @@ import { AddButton, ListRow, RowSection, Screen, SelectField, SwitchRow } from "
 function MethodRow({ method, onEdit }) {
 	const { money, number } = useFormat();
 	const qr = useRecord("paymentQr", method.id);
-	const { id, kind, feePercent, feeFixed, oneTap } = method;
+	const { id, kind, feePercent, feeFixed, oneTap, hidden } = method;
 	const row = { icon: METHOD_ICONS[kind], title: methodName(method) };
 	if (!id && kind === "cash") return <ListRow {...row} subtitle="Always offered" />;
 	const fee = [feePercent && `${number(feePercent)}%`, feeFixed && money(feeFixed)].filter(Boolean);
@@ -25,10 +25,12 @@ function MethodRow({ method, onEdit }) {
 		oneTap && "One tap",
 		qr && "QR code",
 	];
+	const about = id ? dotted(facts) : "Name it, give it a fee or a QR code, or hide it";
 	return (
 		<ListRow
 			{...row}
-			subtitle={id ? dotted(facts) : "Give it your own name, a fee or a QR code"}
+			tone={hidden ? "neutral" : undefined}
+			subtitle={hidden ? "Hidden at checkout" : about}
 			onPress={() => onEdit({ ...method, name: row.title })}
 		/>
 	);
@@ -48,7 +50,7 @@ export default function PaymentsScreen() {
 	return (
 		<Screen>
 			<RowSection title="Methods">
-				{methodsOf(business).map((method) => (
+				{listedMethods(business).map((method) => (
 					<MethodRow key={method.id ?? methodKey(method)} method={method} onEdit={edit} />
 				))}
 			</RowSection>

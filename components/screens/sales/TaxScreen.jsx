@@ -46,7 +46,8 @@ function Rates({ onEdit }) {
 			</RowSection>
 			<Text variant="caption" tone="secondary">
 				To give a product another rate, or none, open it in the menu. Sales, margins and profit
-				leave tax out.
+				leave tax out. If you claim back the tax on what you buy, enter costs and expenses without
+				it.
 			</Text>
 			<AddButton variant="secondary" {...add} />
 		</>

@@ -7,7 +7,7 @@ import { salesByMethod, tipsIn } from "../../reports/breakdowns.js";
 import { acceptHeldSale } from "../../sync/heldDecisions.js";
 import { paidExactly } from "../checkout.js";
 import { methodName, moneyOf, returnBy } from "../payments.js";
-import { CASH, methodsFor, methodsOf } from "../payMethods.js";
+import { CASH, kindsByName, methodsFor, methodsOf } from "../payMethods.js";
 import { amountsAsPaid, readShares, SPLIT } from "../shares.js";
 
 function selling(price, settings = {}) {
@@ -172,6 +172,18 @@ test("a named method stands for its kind, and stays in reports once it is delete
 	stall.send("payMethod.delete", { id: "card" });
 	assert.deepEqual(offered(), ["Cash", "Wallet", "Bank"]);
 	assert.equal(salesByMethod(stall.dayTotals())[0].name, "Card");
+});
+
+test("a hidden method leaves the checkout, but an order that it paid can still go back by it", () => {
+	const stall = selling("5");
+	const wallet = { id: "wallet", kind: "wallet", name: "Wallet" };
+	const order = stall.pay({ method: { kind: "wallet" } });
+	stall.send("payMethod.save", { ...wallet, hidden: true }, { isNew: true });
+	assert.deepEqual(methodsOf(stall.business()).map(methodName), ["Cash", "Card"]);
+	assert.deepEqual(methodsFor(order, stall.business()).map(methodName), ["Cash", "Wallet", "Card"]);
+	assert.deepEqual(kindsByName(stall.business()).at(-1), { kind: "bank", names: ["Card"] });
+	stall.send("payMethod.save", { ...wallet, hidden: false });
+	assert.deepEqual(methodsOf(stall.business()).map(methodName), ["Cash", "Wallet", "Card"]);
 });
 
 test("a method keeps its QR code until that is removed, and takes only a JPEG", () => {
