@@ -159,7 +159,7 @@ test("Insights has 31 days offline, and a longer range from the server", async (
 	await expectFigures(page, {
 		Bao: "$63.00, 21 sold · 96.9% of sales",
 		Drinks: "$2.00, 1 sold · 3.1% of sales",
-		Wallet: "$8.00, 1 order · 12.3% of sales",
+		Wallet: "$8.00, 1 order · 12.3% of payments",
 	});
 	await showTab(page, "Profit");
 	await expectFigures(page, {

@@ -1,5 +1,5 @@
 /** Sales split by product, category, size, add-on, hour, method, staff or stall. */
-import { isPositive, isZero, max, subtract, sum } from "../base/decimal.js";
+import { add, isPositive, isZero, max, subtract, sum } from "../base/decimal.js";
 import { groupBy } from "../base/groupBy.js";
 import { soldName } from "../catalogue/products.js";
 import { readKey } from "../sales/namedKeys.js";
@@ -128,11 +128,19 @@ const withMember = (records) => (row) => ({
 	name: records.get("member", row.id)?.name ?? "Former staff",
 });
 
-/** Here `sales` is what was paid towards orders, tax included, and each row has its `fees`. */
-export const salesByMethod = (dayTotals) =>
-	withImported(
-		sumBranch(dayTotals, "methods", ["orders", "sales", "fees"]).map(withMethod),
+/** Here `sales` is what was paid towards orders and pre-orders, tax included. Each row has its `fees`. */
+export function salesByMethod(dayTotals) {
+	const rows = sumBranch(dayTotals, "methods", ["orders", "sales", "deposits", "fees"]);
+	return withImported(
+		rows.map((row) => withMethod({ ...row, sales: add(row.sales, row.deposits) })),
 		dayTotals,
+	);
+}
+
+/** Whether any money was paid, or is due, on another day than its sale's. */
+export const hasDebtsOrDeposits = (dayTotals) =>
+	dayTotals.some(({ figures }) =>
+		["deposits", "depositsKept", "owed", "overpaid", "writtenOff"].some((key) => figures[key]),
 	);
 
 export const salesByStaff = (records, dayTotals) =>

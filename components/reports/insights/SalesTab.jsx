@@ -1,6 +1,7 @@
 /** Sales by product, category, size, add-on, hour and payment method. */
 import { useMemo } from "react";
 import {
+	hasDebtsOrDeposits,
 	productTotals,
 	ranked,
 	salesByCategory,
@@ -41,6 +42,22 @@ function Hours({ totals, hasImports }) {
 				note={hasImports && "Imported sales have no time of day, so they aren't here."}
 			/>
 		</>
+	);
+}
+
+function Methods({ totals, hasTax }) {
+	const notes = [
+		hasTax && "This is what customers paid, so it includes tax.",
+		hasDebtsOrDeposits(totals) &&
+			"Deposits and debts count here on the day that they are paid, so this can differ from sales.",
+	];
+	return (
+		<SalesBars
+			label="Sales by payment method"
+			rows={salesByMethod(totals)}
+			describeShare={(percent) => `${percent} of payments`}
+			note={notes.filter(Boolean).join(" ")}
+		/>
 	);
 }
 
@@ -85,11 +102,7 @@ export default function SalesTab({ scope }) {
 					title="Sales by payment method"
 					pitch="See how much comes as cash, wallet and bank."
 				>
-					<SalesBars
-						label="Sales by payment method"
-						rows={salesByMethod(totals)}
-						note={summary.tax !== "0" && "This is what customers paid, so it includes tax."}
-					/>
+					<Methods totals={totals} hasTax={summary.tax !== "0"} />
 				</Section>
 			</>
 		</Columns>

@@ -5,6 +5,7 @@ import { createCheckoutStall } from "../../../dev/harness/checkoutStall.js";
 import { recipeOf } from "../../../dev/harness/stall.js";
 import { DAY } from "../../base/days.js";
 import { forecastEvent, planEvent } from "../../events/eventPlan.js";
+import { hasDebtsOrDeposits, salesByMethod } from "../../reports/breakdowns.js";
 import { saleOfCart } from "../cart.js";
 import { cashUp } from "../cashUp.js";
 import { openPreOrders, readPickup } from "../preOrders.js";
@@ -50,6 +51,14 @@ test("Tuesday has cash 100 and no sales, and Saturday has sales 300 and cash 200
 	const { status, balance, change, estCost } = stall.order();
 	assert.deepEqual([status, balance, change, estCost], ["queued", "0", "300", "40"]);
 	assert.equal(stall.stock("flour"), "8");
+});
+
+test("a deposit is among the week's payments by method, which add up to the sale", () => {
+	const stall = orderCake();
+	stall.act("start", { payments: [{ kind: "wallet", amount: "200" }] });
+	const rows = salesByMethod(stall.dayTotals()).map(({ name, sales }) => `${name} ${sales}`);
+	assert.deepEqual(rows, ["Wallet 200", "Cash 100"]);
+	assert.equal(hasDebtsOrDeposits(stall.dayTotals()), true);
 });
 
 test("a pre-order needs a name, and a pickup time that is still to come", () => {
