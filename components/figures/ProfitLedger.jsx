@@ -43,7 +43,7 @@ export default function ProfitLedger({ summary }) {
 			<LedgerRow
 				label="Expenses"
 				value={format.money(expenses)}
-				hint={mention("With", { "of market fees and pay": summary.marketCosts })}
+				hint={mention("With", { "of market fees and pay not yet recorded": summary.marketCosts })}
 			/>
 			{Object.entries(OCCASIONAL).map(([key, label]) =>
 				isZero(summary[key]) ? null : (

@@ -5,6 +5,7 @@ import { heldWords } from "../../../utils/heldWords.js";
 import DayButtons from "../../day/DayButtons.jsx";
 import FirstSteps from "../../reports/dashboard/FirstSteps.jsx";
 import LowStockRow from "../../reports/dashboard/LowStockRow.jsx";
+import ProfitNotes from "../../reports/dashboard/ProfitNotes.jsx";
 import TodayCard from "../../reports/dashboard/TodayCard.jsx";
 import UpcomingEvents from "../../reports/dashboard/UpcomingEvents.jsx";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
@@ -20,7 +21,6 @@ import {
 	Screen,
 	SectionLabel,
 	Stack,
-	Text,
 } from "../../ui/index.js";
 
 export default function DashboardScreen({ navigation }) {
@@ -83,11 +83,7 @@ export default function DashboardScreen({ navigation }) {
 								},
 							]}
 						/>
-						{summary.cashOut > 0 ? (
-							<Text variant="caption" tone="muted">
-								{`Stock bought: ${format.money(summary.cashOut)}, counted as it's used.`}
-							</Text>
-						) : null}
+						<ProfitNotes summary={summary} />
 					</Stack>
 					{uses.stock ? <LowStockRow low={low} /> : null}
 					{summary.uncostedPercent > 0 ? (
