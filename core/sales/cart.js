@@ -65,7 +65,9 @@ export const priceCartLines = (cart, currency) =>
 		return {
 			total: subtotal,
 			amountOff: sum(lines.map((priced, at) => ownDiscountOn({ ...pieces[at], ...priced }))),
-			deals: pieces.flatMap(({ deal, qty }) => (deal ? { name: deal.name, qty } : [])),
+			deals: pieces.flatMap(({ deal, qty }) =>
+				deal ? { name: deal.name, amountOff: deal.amountOff, qty } : [],
+			),
 		};
 	});
 

@@ -14,6 +14,8 @@ function OrderRow({ order }) {
 	const navigation = useNavigation();
 	const format = useFormat();
 	const givenBack = givenBackOf(order);
+	const payments = paymentsOf(order);
+	const icon = payments.length > 0 ? METHOD_ICONS[order.payMethod] : "time-outline";
 	return (
 		<ListRow
 			title={dotted([order.number, order.customer]) || "Order"}
@@ -24,10 +26,10 @@ function OrderRow({ order }) {
 				{listLines(order.lines)}
 			</Text>
 			<Row gap="xs">
-				<Icon name={METHOD_ICONS[order.payMethod]} size={14} tone="muted" />
+				<Icon name={icon} size={14} tone="muted" />
 				<Text variant="caption" tone="muted">
 					{dotted([
-						methodNames(paymentsOf(order)),
+						methodNames(payments),
 						format.time(order.soldAt),
 						order.proofPhotoId && "Photo",
 					])}

@@ -36,7 +36,7 @@ export default function PreOrderCard({ preOrder }) {
 						key={index}
 						label={`${line.qty} × ${line.name}`}
 						value={money(agreed.charged.lines[index].paid)}
-						hint={dotted([choiceText(line, format.number), line.note])}
+						hint={dotted([choiceText(line, format.number), line.note, line.deal?.name])}
 					/>
 				))}
 			</Stack>

@@ -1,6 +1,7 @@
 /** All that a cart holds, for its sheet on a phone or its column on a tablet. */
 import { useState } from "react";
 import { lineKey, priceCartLines } from "@awning/core/sales/cart.js";
+import { useFormat } from "../../../hooks/data/useFormat.js";
 import { List } from "../../ui/index.js";
 import CartActions from "./CartActions.jsx";
 import CartLine from "./CartLine.jsx";
@@ -10,6 +11,7 @@ import OrderDiscount from "./OrderDiscount.jsx";
 import { dealsText } from "./wording.js";
 
 export default function CartContents({ till, cart }) {
+	const format = useFormat();
 	const [editing, setEditing] = useState(null);
 	const priced = priceCartLines(cart, till.currency);
 	const renderLine = ({ item, index }) => (
@@ -17,7 +19,7 @@ export default function CartContents({ till, cart }) {
 			till={till}
 			line={item}
 			amount={priced[index].total}
-			deals={dealsText(priced[index].deals, item)}
+			deals={dealsText(priced[index].deals, item, format)}
 			onEdit={setEditing}
 		/>
 	);

@@ -30,7 +30,7 @@ export default function DealSteps({ title, steps, settled, till, place, onClose 
 	const footer = (
 		<>
 			<Text variant="label" tone="secondary" align="center" lines={2}>
-				{chosen.length > 0 ? linesText(chosen) : "Nothing chosen yet"}
+				{linesText(product ? [...chosen, product] : chosen) || "Nothing chosen yet"}
 			</Text>
 			<Row>
 				<Button

@@ -20,6 +20,12 @@ export function savingText({ deals }, format) {
 	return deals.length === 1 ? `${deals[0].name} saves ${saving}` : `Deals save ${saving}`;
 }
 
-/** The deals that a line is in, with how many of it where that isn't all. */
-export const dealsText = (deals, line) =>
-	dotted(deals.map(({ name, qty }) => (qty < line.qty ? `${qty} in ${name}` : name)));
+/** A line's share of each deal's saving, without which its price would look like a mistake. */
+export const dealsText = (deals, line, { money }) =>
+	dotted(
+		deals.map(({ name, amountOff, qty }) =>
+			qty < line.qty
+				? `${name}: ${money(amountOff)} off ${qty} of these`
+				: `${name}: ${money(amountOff)} off`,
+		),
+	);
