@@ -53,9 +53,14 @@ test("a debt and a pre-order are taken and settled offline, on Free", async ({
 	await button(page, /1 pre-order/).click();
 	await button(page, "Start order").click();
 	await expect(amountBox(page, "To pay $200.00")).toBeVisible();
-	await button(page, "Record payment").click();
+	await button(page, "Start now, pay at pickup").click();
 	await goTo(page, "Queue");
+	await button(page, "Take payment for B2").click();
+	await field(page, "Cash received").fill("250");
+	await button(page, "Record payment").click();
+	await expect(text(page, "Recorded. The change is $50.00.")).toBeVisible();
 	await expect(orderCard(page, "B2")).toContainText("Jo");
+	await expect(orderCard(page, "B2")).not.toContainText("Unpaid");
 
 	await goTo(page, "More", "Pre-orders", "1 × Tart");
 	await row(page, "Cancel pre-order").click();
@@ -70,7 +75,7 @@ test("a debt and a pre-order are taken and settled offline, on Free", async ({
 	await button(page, "Record payment").click();
 	await expect(amountBox(page, "Owes $50.00")).toBeVisible();
 	await row(page, "Write off $50.00").click();
-	await expect(amountBox(page, "Owes $0.00")).toBeVisible();
+	await expect(amountBox(page, "Written off $50.00")).toBeVisible();
 
 	await page.context().setOffline(false);
 	await goTo(page, "Home");

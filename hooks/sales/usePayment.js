@@ -30,6 +30,7 @@ export function usePayment(total, currency) {
 		paid: tipError ? undefined : read.paid,
 		payments: [...typed.earlier, read.payment],
 		total,
+		change,
 		typed,
 		type,
 		methods,

@@ -1,7 +1,7 @@
-/** One customer's unsettled orders, with the ways to collect, remind and write off. */
+/** One customer's unsettled orders, with the ways to collect, remind, write off and pay back. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { absolute, add, isPositive } from "@awning/core/base/decimal.js";
+import { absolute, add, isNegative, isPositive } from "@awning/core/base/decimal.js";
 import { useCan, useToday } from "../../../hooks/account/useBusiness.js";
 import { useClosedReason, useLocation } from "../../../hooks/account/useLocation.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -15,8 +15,15 @@ import { dotted, formatDay } from "../../../utils/format.js";
 import { Button, List, ListRow, Notice, Row, RowGroup, Screen } from "../../ui/index.js";
 import AmountBox from "../till/AmountBox.jsx";
 import DebtPill from "./DebtPill.jsx";
+import { SettleButton } from "./OrderDebt.jsx";
 import TakePaymentSheet from "./TakePaymentSheet.jsx";
 import WriteOffRow from "./WriteOffRow.jsx";
+
+const BALANCES = [
+	{ figure: "owed", label: "Owes", tone: "accent" },
+	{ figure: "overpaid", label: "Overpaid", tone: "info" },
+	{ figure: "writtenOff", label: "Written off", tone: "neutral" },
+];
 
 function DebtRow({ order, money }) {
 	const navigation = useNavigation();
@@ -43,6 +50,7 @@ export default function DebtorDetail({ debtor }) {
 	const mayWriteOff = useCan("owner") && !closedReason && isPositive(owed);
 	const [isPaying, setPaying] = useState(false);
 	const due = add(owed, writtenOff);
+	const overpaidOrder = orders.find(({ balance }) => isNegative(balance));
 	const [remind] = useAction(() => {
 		const text = reminderText(debtor, { business: records.business, format });
 		return sharing.shareText({ title: "Reminder", text });
@@ -70,7 +78,12 @@ export default function DebtorDetail({ debtor }) {
 				renderItem={({ item }) => <DebtRow order={item} money={actions.money} />}
 				header={
 					<>
-						<AmountBox tone="accent" label="Owes" value={actions.money(owed)} />
+						{BALANCES.filter(({ figure }) => isPositive(debtor[figure])).map(
+							({ figure, ...look }) => (
+								<AmountBox key={figure} {...look} value={actions.money(debtor[figure])} />
+							),
+						)}
+						{overpaidOrder ? <SettleButton key={overpaidOrder.id} order={overpaidOrder} /> : null}
 						{notice ? <Notice message={notice} /> : null}
 					</>
 				}

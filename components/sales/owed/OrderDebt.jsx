@@ -9,19 +9,19 @@ import { useDebtActions } from "../../../hooks/sales/useDebtActions.js";
 import { useMoneyLocks } from "../../../hooks/sales/useMoneyLocks.js";
 import { dotted } from "../../../utils/format.js";
 import { Button, ListRow, RowGroup } from "../../ui/index.js";
+import CollectSheet from "./CollectSheet.jsx";
 import ReturnSheet from "./ReturnSheet.jsx";
-import TakePaymentSheet from "./TakePaymentSheet.jsx";
 import WriteOffRow from "./WriteOffRow.jsx";
 
 /** Any seller at its location may settle an order, on any day. */
 export function SettleButton({ order }) {
-	const { money, collect, payBack } = useDebtActions([order]);
+	const { money, payBack } = useDebtActions([order]);
 	const { lockedReason } = useMoneyLocks("order", order);
 	const [opened, open] = useState(null);
 	const { customer, currency, balance } = order;
 	const debt = debtOn(order);
 	if (lockedReason) return null;
-	const sheet = { subtitle: customer, currency, onClose: () => open(null) };
+	const close = () => open(null);
 	return (
 		<>
 			{isPositive(debt) ? (
@@ -38,17 +38,17 @@ export function SettleButton({ order }) {
 					onPress={() => open("payBack")}
 				/>
 			) : null}
-			{opened === "collect" ? (
-				<TakePaymentSheet {...sheet} title="Take payment" due={debt} onRecord={collect} />
-			) : null}
+			{opened === "collect" ? <CollectSheet order={order} onClose={close} /> : null}
 			{opened === "payBack" && isNegative(balance) ? (
 				<ReturnSheet
-					{...sheet}
 					title="Return overpayment"
+					subtitle={customer}
+					currency={currency}
 					amount={negate(balance)}
 					paid={paymentsOf(order)}
 					button={{ label: "Record as returned" }}
 					onRecord={(payments) => payBack(order, payments)}
+					onClose={close}
 				/>
 			) : null}
 		</>

@@ -1,16 +1,27 @@
 /** Takes all or part of what is `due`, and hands the payments to `onRecord`. */
 import { useState } from "react";
-import { isPositive } from "@awning/core/base/decimal.js";
+import { divide, isPositive } from "@awning/core/base/decimal.js";
+import { roundMoney } from "@awning/core/base/money.js";
 import { readPart } from "@awning/core/sales/laterPayments.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { usePayment } from "../../../hooks/sales/usePayment.js";
 import MoneyField from "../../fields/MoneyField.jsx";
-import { Notice, Sheet } from "../../ui/index.js";
+import { Notice, Sheet, toast } from "../../ui/index.js";
 import AmountToPay from "../payment/AmountToPay.jsx";
 import PaymentFields from "../payment/PaymentFields.jsx";
 import PaymentOutcome from "../payment/PaymentOutcome.jsx";
+import QuickKeys from "../till/QuickKeys.jsx";
+
+function UsualDeposits({ due, currency, onChoose }) {
+	const half = roundMoney(divide(due, 2), currency);
+	const keys = [
+		{ label: "Half", onPress: () => onChoose(half) },
+		{ label: "In full", onPress: () => onChoose(due) },
+	];
+	return <QuickKeys keys={keys} />;
+}
 
 /** The amount starts as all that is due, unless it `isDeposit`. Other props are `Sheet`'s. */
 export default function TakePaymentSheet({ due, currency, isDeposit, onRecord, ...sheet }) {
@@ -23,6 +34,10 @@ export default function TakePaymentSheet({ due, currency, isDeposit, onRecord, .
 	const [record, busy] = useAction(async () => {
 		await onRecord(payment.payments);
 		sheet.onClose();
+		// The sheet takes the figure with it, before the change has been counted out.
+		if (isPositive(payment.change)) {
+			toast(`Recorded. The change is ${format.money(payment.change, currency)}.`, { tone: "info" });
+		}
 	});
 	const canRecord = Boolean(payment.paid) && isPositive(amount);
 	return (
@@ -39,15 +54,24 @@ export default function TakePaymentSheet({ due, currency, isDeposit, onRecord, .
 				<Notice tone="warning" message={`These amounts are in ${currency}, as the order was.`} />
 			)}
 			{payment.typed.earlier.length > 0 ? null : (
-				<MoneyField
-					autoFocus={isDeposit}
-					selectTextOnFocus
-					label={isDeposit ? "Deposit" : "Paying now"}
-					hint={`${format.money(due, currency)} is left to pay.`}
-					value={typed}
-					onChange={setTyped}
-					error={error}
-				/>
+				<>
+					<MoneyField
+						autoFocus={isDeposit}
+						selectTextOnFocus
+						label={isDeposit ? "Deposit" : "Paying now"}
+						hint={`${format.money(due, currency)} is left to pay.`}
+						value={typed}
+						onChange={setTyped}
+						error={error}
+					/>
+					{isDeposit ? (
+						<UsualDeposits
+							due={due}
+							currency={currency}
+							onChoose={(part) => setTyped(format.typed(part))}
+						/>
+					) : null}
+				</>
 			)}
 			<AmountToPay payment={payment} />
 			<PaymentFields payment={payment} onRecord={canRecord ? record : null} />

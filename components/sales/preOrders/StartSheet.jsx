@@ -24,7 +24,10 @@ export default function StartSheet({ preOrder, onClose }) {
 		await send("preOrder.start", { id, sellerId, ...paid });
 		onClose();
 		const order = useSyncStore.getState().records.get("order", id);
-		toast(`${order.number} is in the queue`);
+		if (isPositive(order.change)) {
+			const change = format.money(order.change, currency);
+			toast(`${order.number} is in the queue. The change is ${change}.`, { tone: "info" });
+		} else toast(`${order.number} is in the queue`);
 		printAtSale(order);
 	});
 

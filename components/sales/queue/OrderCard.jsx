@@ -15,6 +15,7 @@ import { useTheme } from "../../../hooks/theme/useTheme.js";
 import { listLines } from "../../../src/documents/receipt.js";
 import { now } from "../../../src/stores/useSyncStore.js";
 import { Card, Icon, Pill, Row, shieldNextRow, Text, toast } from "../../ui/index.js";
+import CollectButton from "./CollectButton.jsx";
 import Dishes from "./Dishes.jsx";
 import { useCardMotion } from "../../../hooks/sales/useCardMotion.js";
 
@@ -34,7 +35,7 @@ function Destination({ status }) {
 }
 
 /** Unless it `staysPut`, as in a list of every stage, a card that moves gives its place to the next. */
-function OrderCard({ order, disabled, staysPut, onMove }) {
+function OrderCard({ order, disabled, staysPut, onMove, onCollect }) {
 	const styles = useStyles(createStyles);
 	const { tones } = useTheme();
 	const minutes = useSynced(() => minutesWaited(order, now()));
@@ -131,6 +132,7 @@ function OrderCard({ order, disabled, staysPut, onMove }) {
 					</Card>
 				</Animated.View>
 			</GestureDetector>
+			{unpaid ? <CollectButton order={order} onCollect={onCollect} /> : null}
 		</View>
 	);
 }

@@ -1,11 +1,14 @@
 /** Orders on their way from Queued to Claimed, live across the location's phones. */
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../../constants/scales.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
+import { useRecord } from "../../../hooks/data/useRecords.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useQueue } from "../../../hooks/sales/useQueue.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
+import CollectSheet from "../../sales/owed/CollectSheet.jsx";
 import DuePreOrders from "../../sales/preOrders/DuePreOrders.jsx";
 import LeftToMake from "../../sales/queue/LeftToMake.jsx";
 import QueueColumns from "../../sales/queue/QueueColumns.jsx";
@@ -34,7 +37,15 @@ export default function QueueScreen() {
 	const { all, columns, openCount, toMake, staleCount, onMove, onSeen, claimStale } = useQueue(
 		location.id,
 	);
-	const cards = { columns, onMove, onSeen, disabled: Boolean(closedReason) };
+	const [payingId, setPayingId] = useState(null);
+	const paying = useRecord("order", payingId);
+	const cards = {
+		columns,
+		onMove,
+		onSeen,
+		onCollect: setPayingId,
+		disabled: Boolean(closedReason),
+	};
 	const staleNotice =
 		staleCount > 0 && !closedReason ? (
 			<StaleOrders
@@ -60,6 +71,7 @@ export default function QueueScreen() {
 			)}
 			{/* At the foot, so that a signal that comes and goes doesn't move the cards. */}
 			{isOffline ? <View style={[styles.gutters, styles.foot]}>{OFFLINE}</View> : null}
+			{paying ? <CollectSheet order={paying} onClose={() => setPayingId(null)} /> : null}
 		</Screen>
 	);
 }
