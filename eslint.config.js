@@ -91,7 +91,8 @@ const NO_ASYNC_STORAGE = {
 	message: "Go through services/storage.js.",
 };
 const NO_BUSINESS_STATE = {
-	regex: "/(hooks|stores)/(?!theme/|data/useServices|use(Toast|Dialog|Appearance))",
+	regex:
+		"/(hooks|stores)/(?!theme/|data/useServices|forms/useUnloadGuard|use(Toast|Dialog|Appearance))",
 	message: "Primitives use only the theme, layout, services, toasts, dialogs and appearance.",
 };
 

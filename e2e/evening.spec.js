@@ -58,6 +58,7 @@ test("an evening on two phones adds up", async ({ openPhone, server }) => {
 		await row(ben, "Void order").click();
 		await giveBack(sheet(ben, "Void order"), { made: false, reason: "Left", action: "Void $4.00" });
 		await ben.reload();
+		await goTo(ben, "Sell");
 		await expectBadge(ben, "4 pending");
 		await openOrder(ben, proved);
 		await expectPhoto(ben, "Proof photo");

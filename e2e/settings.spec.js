@@ -58,6 +58,7 @@ test("every setting is saved, offline too, and the look survives a restart", asy
 	for (const name of ["Light", "Largest"]) await tileOf(page, name).click();
 	await page.context().setOffline(false);
 	await page.reload();
+	await goTo(page, "Home");
 	await expectSynced(page);
 	expect((await owner.records()).business).toMatchObject({
 		name: "Early Bird",

@@ -7,8 +7,29 @@ import ShiftsScreen from "../../components/screens/events/ShiftsScreen.jsx";
 
 export default [
 	{ name: "Events", title: "Events", component: EventsScreen, right: "owner" },
-	{ name: "Event", title: "Event", component: EventScreen, right: "owner" },
-	{ name: "EventEditor", title: "New event", component: EventEditorScreen, right: "owner" },
-	{ name: "Market", title: "Market", component: MarketScreen, right: "owner" },
+	{
+		name: "Event",
+		title: "Event",
+		component: EventScreen,
+		right: "owner",
+		idParam: "eventId",
+		kind: "event",
+	},
+	{
+		name: "EventEditor",
+		title: "New event",
+		component: EventEditorScreen,
+		right: "owner",
+		idParam: "eventId?",
+		kind: "event",
+	},
+	{
+		name: "Market",
+		title: "Market",
+		component: MarketScreen,
+		right: "owner",
+		idParam: "eventId",
+		kind: "event",
+	},
 	{ name: "Shifts", title: "My shifts", component: ShiftsScreen },
 ];

@@ -1,6 +1,9 @@
 /**
  * Every screen that opens over the tabs: `{ name, title, component }`, and the `right` it needs.
  * A phone that is locked to selling asks for its PIN for all but those marked `whenLocked`.
+ *
+ * A screen's address is its name and then its `idParam`, which ends in `?` if it can be left out.
+ * With a `kind`, the screen opens only once the phone holds the record of that kind and id.
  */
 import SyncScreen from "../../components/screens/sync/SyncScreen.jsx";
 import LockScreen from "../../components/screens/team/LockScreen.jsx";

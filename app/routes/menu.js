@@ -7,8 +7,21 @@ import DealsScreen from "../../components/screens/sales/DealsScreen.jsx";
 
 export default [
 	{ name: "Menu", title: "Menu", component: MenuScreen, right: "owner" },
-	{ name: "Product", title: "Product", component: ProductScreen, right: "owner" },
-	{ name: "CopyRecipe", title: "Copy recipe", component: CopyRecipeScreen, right: "owner" },
-	{ name: "Recipe", title: "Recipe", component: RecipeScreen, right: "owner" },
+	{
+		name: "Product",
+		title: "Product",
+		component: ProductScreen,
+		right: "owner",
+		idParam: "productId?",
+		kind: "product",
+	},
+	{
+		name: "CopyRecipe",
+		title: "Copy recipe",
+		component: CopyRecipeScreen,
+		right: "owner",
+		idParam: "productId",
+	},
+	{ name: "Recipe", title: "Recipe", component: RecipeScreen, right: "owner", idParam: "targetId" },
 	{ name: "Deals", title: "Deals and discounts", component: DealsScreen, right: "owner" },
 ];

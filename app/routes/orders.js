@@ -10,7 +10,14 @@ import AuditLogScreen from "../../components/screens/sync/AuditLogScreen.jsx";
 
 export default [
 	{ name: "Orders", title: "Orders", component: OrdersScreen, right: "sales" },
-	{ name: "Order", title: "Order", component: OrderScreen, right: "sales", whenLocked: true },
+	{
+		name: "Order",
+		title: "Order",
+		component: OrderScreen,
+		right: "sales",
+		whenLocked: true,
+		idParam: "orderId",
+	},
 	{ name: "Owed", title: "Owed", component: OwedScreen, right: "sales" },
 	{ name: "Debtor", title: "Customer", component: DebtorScreen, right: "sales" },
 	{
@@ -26,6 +33,7 @@ export default [
 		component: PreOrderScreen,
 		right: "sales",
 		whenLocked: true,
+		idParam: "preOrderId",
 	},
 	{ name: "CashUp", title: "Cash-up", component: CashUpScreen, right: "sales" },
 	{ name: "AuditLog", title: "Audit log", component: AuditLogScreen, right: "owner" },

@@ -10,11 +10,17 @@ import StockReportsScreen from "../../components/screens/stock/StockReportsScree
 import StockValueScreen from "../../components/screens/stock/StockValueScreen.jsx";
 
 export default [
-	{ name: "Item", title: "Item", component: ItemScreen },
-	{ name: "Movements", title: "Movements", component: MovementsScreen },
+	{ name: "Item", title: "Item", component: ItemScreen, idParam: "itemId", kind: "item" },
+	{
+		name: "Movements",
+		title: "Movements",
+		component: MovementsScreen,
+		idParam: "itemId?",
+		kind: "item",
+	},
 	{ name: "StockCount", title: "Count", component: StockCountScreen },
 	{ name: "PastCounts", title: "Past counts", component: PastCountsScreen },
-	{ name: "PastCount", title: "Count", component: PastCountScreen },
+	{ name: "PastCount", title: "Count", component: PastCountScreen, idParam: "id" },
 	{ name: "StockReports", title: "Stock reports", component: StockReportsScreen },
 	{ name: "LowStock", title: "Low stock", component: LowStockScreen },
 	{ name: "StockValue", title: "Stock value", component: StockValueScreen },

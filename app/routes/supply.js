@@ -8,9 +8,22 @@ import PurchasesScreen from "../../components/screens/stock/PurchasesScreen.jsx"
 const right = "inventory";
 
 export default [
-	{ name: "Production", title: "Production", component: ProductionScreen, right },
-	{ name: "ProductionRun", title: "Production run", component: ProductionRunScreen, right },
+	{
+		name: "Production",
+		title: "Production",
+		component: ProductionScreen,
+		right,
+		idParam: "itemId?",
+		kind: "item",
+	},
+	{
+		name: "ProductionRun",
+		title: "Production run",
+		component: ProductionRunScreen,
+		right,
+		idParam: "id",
+	},
 	{ name: "Purchases", title: "Purchases", component: PurchasesScreen, right },
-	{ name: "Purchase", title: "Purchase", component: PurchaseScreen, right },
+	{ name: "Purchase", title: "Purchase", component: PurchaseScreen, right, idParam: "id" },
 	{ name: "Expenses", title: "Expenses", component: ExpensesScreen, right: "expenses" },
 ];

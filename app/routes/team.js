@@ -14,15 +14,31 @@ import TaxScreen from "../../components/screens/sales/TaxScreen.jsx";
 
 export default [
 	{ name: "Staff", title: "Staff", component: StaffScreen, right: "owner" },
-	{ name: "Member", title: "Staff", component: MemberScreen, right: "owner" },
+	{
+		name: "Member",
+		title: "Staff",
+		component: MemberScreen,
+		right: "owner",
+		idParam: "memberId?",
+		kind: "member",
+	},
 	{ name: "HeldSales", title: "Held work", component: HeldSalesScreen, right: "owner" },
 	{ name: "Locations", title: "Locations", component: LocationsScreen, right: "owner" },
-	{ name: "Location", title: "Location", component: LocationScreen, right: "owner" },
+	{
+		name: "Location",
+		title: "Location",
+		component: LocationScreen,
+		right: "owner",
+		idParam: "locationId",
+		kind: "location",
+	},
 	{
 		name: "LocationPrices",
 		title: "Prices per location",
 		component: LocationPricesScreen,
 		right: "owner",
+		idParam: "locationId?",
+		kind: "location",
 	},
 	{ name: "Payments", title: "Payments", component: PaymentsScreen, right: "owner" },
 	{ name: "Tax", title: "Tax", component: TaxScreen, right: "owner" },

@@ -60,3 +60,4 @@ export { default as TextField } from "./fields/TextField.jsx";
 export { default as ThemeProvider } from "./ThemeProvider.jsx";
 export { default as TimeField } from "./fields/TimeField.jsx";
 export { default as Touchable } from "./controls/Touchable.jsx";
+export { default as useLayerStore } from "./overlays/useLayerStore.js";

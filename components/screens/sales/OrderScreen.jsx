@@ -1,14 +1,23 @@
 /** One order, from the phone's copy or, when it is older, from the server. */
+import { orderListRows } from "@awning/core/sales/orderList.js";
+import { useIsLocked, useToday } from "../../../hooks/account/useBusiness.js";
 import { useHistoryRecord } from "../../../hooks/data/useHistory.js";
 import { useTitle } from "../../../hooks/navigation/useTitle.js";
 import OrderDetail from "../../sales/orders/OrderDetail.jsx";
 import { EmptyState, Screen, Spinner } from "../../ui/index.js";
+import UnlockScreen from "../team/UnlockScreen.jsx";
+
+const isListedOn = (day, order) => orderListRows([order], { from: day, to: day }).length > 0;
 
 export default function OrderScreen({ route }) {
 	const { record: order, error, retry } = useHistoryRecord("order", route.params.orderId);
 	const title = `Order ${order?.number ?? ""}`.trim();
+	const isLocked = useIsLocked();
+	const today = useToday();
 	useTitle(title);
 
+	// A locked phone lists only today's orders, but an address can name any.
+	if (order && isLocked && !isListedOn(today, order)) return <UnlockScreen />;
 	if (order) return <OrderDetail order={order} />;
 	const isOffline = !error?.details?.status;
 	return (

@@ -5,6 +5,7 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useLatestCallback from "use-latest-callback";
 import { SPACE } from "../../../constants/scales.js";
+import { useUnloadGuard } from "../../../hooks/forms/useUnloadGuard.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { confirmDiscard } from "../../../src/stores/useDialogStore.js";
@@ -18,6 +19,7 @@ import { ClearsHomeBarContext } from "../layout/usePage.js";
 import { useSheetMotion } from "./useSheetMotion.js";
 
 export default function Sheet({ title, onClose, dirty, ...panel }) {
+	useUnloadGuard(dirty);
 	const requestClose = useLatestCallback(async () => {
 		if (!dirty || (await confirmDiscard())) onClose();
 	});

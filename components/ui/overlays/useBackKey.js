@@ -1,7 +1,8 @@
-/** Android's Back, or Escape in a browser, asks the topmost layer to close. */
+/** Android's Back, or a browser's Back or Escape, asks the topmost layer to close. */
 import { useEffect } from "react";
 import { BackHandler, Platform } from "react-native";
 import useLatestCallback from "use-latest-callback";
+import useLayerStore from "./useLayerStore.js";
 
 function listenForBack(onBack) {
 	const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -11,10 +12,14 @@ function listenForBack(onBack) {
 	return () => subscription.remove();
 }
 
-function listenForEscape(page, onEscape) {
-	const onKeyUp = ({ key }) => key === "Escape" && onEscape();
+function listenInBrowser(page, close) {
+	const onKeyUp = ({ key }) => key === "Escape" && close();
 	page.addEventListener("keyup", onKeyUp);
-	return () => page.removeEventListener("keyup", onKeyUp);
+	useLayerStore.setState({ closeTopmost: close });
+	return () => {
+		page.removeEventListener("keyup", onKeyUp);
+		useLayerStore.setState({ closeTopmost: null });
+	};
 }
 
 export function useBackKey(frame, isTopmost, onRequestClose) {
@@ -22,7 +27,7 @@ export function useBackKey(frame, isTopmost, onRequestClose) {
 	useEffect(() => {
 		if (!isTopmost) return undefined;
 		return Platform.OS === "web"
-			? listenForEscape(frame.current.ownerDocument, close)
+			? listenInBrowser(frame.current.ownerDocument, close)
 			: listenForBack(close);
 	}, [frame, isTopmost, close]);
 }

@@ -8,6 +8,8 @@ export const LayerContext = createContext();
 
 const useLayerStore = create((set) => ({
 	ids: [],
+	/** Asks the topmost layer to close. Only a browser sets it, for its Back button. */
+	closeTopmost: null,
 	open(id) {
 		shieldTap();
 		set(({ ids }) => ({ ids: [...ids, id] }));

@@ -1,4 +1,5 @@
 /** Browser stand-ins for the phone's services that have no browser version of their own. */
+import addressBar from "../../../services/browser/addressBar.js";
 import appearance from "./appearance.js";
 import chime from "./chime.js";
 import DatePicker from "./DatePicker.jsx";
@@ -6,6 +7,6 @@ import files from "./files.js";
 import sharing from "./sharing.js";
 import tokenStore from "./tokenStore.js";
 
-const browser = { appearance, chime, DatePicker, files, sharing, tokenStore };
+const browser = { addressBar, appearance, chime, DatePicker, files, sharing, tokenStore };
 
 export default browser;

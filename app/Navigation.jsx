@@ -1,0 +1,53 @@
+/** Holds the navigators' state and, in a browser, keeps it in step with the address and Back. */
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useLayerStore } from "../components/ui/index.js";
+import { useServices } from "../hooks/data/useServices.js";
+import { useTheme } from "../hooks/theme/useTheme.js";
+import { toast } from "../src/stores/useToastStore.js";
+import { addressOf, asksForAnother, linking, START } from "./addresses.js";
+
+const documentTitle = {
+	formatter: (options, route) => `${options?.title ?? route?.name} · Awning`,
+};
+
+function BrowserHistory({ addressBar, navigation }) {
+	const closeTopmost = useLayerStore((state) => state.closeTopmost);
+
+	// As on Android, Back closes an open sheet or dialog before it leaves a screen.
+	useEffect(() => {
+		if (!closeTopmost) return undefined;
+		const shownAddress = () => addressOf(navigation.getRootState());
+		return addressBar.takeOverBack({ shownAddress, onBack: closeTopmost });
+	}, [addressBar, navigation, closeTopmost]);
+
+	// Whoever signs in next starts at their first tab.
+	useEffect(() => () => addressBar.replace(START), [addressBar]);
+
+	return null;
+}
+
+export default function Navigation({ children }) {
+	const { addressBar } = useServices();
+	const theme = useTheme();
+	const navigation = useNavigationContainerRef();
+	const [firstAddress] = useState(() => addressBar?.read());
+
+	function explainDetour() {
+		if (firstAddress && asksForAnother(firstAddress, navigation.getCurrentRoute().name))
+			toast("That page doesn't exist, or isn't open to you.", { tone: "info" });
+	}
+
+	return (
+		<NavigationContainer
+			ref={navigation}
+			theme={theme.navigation}
+			linking={addressBar && linking}
+			documentTitle={documentTitle}
+			onReady={explainDetour}
+		>
+			{children}
+			{addressBar ? <BrowserHistory addressBar={addressBar} navigation={navigation} /> : null}
+		</NavigationContainer>
+	);
+}
