@@ -15,5 +15,8 @@ export const SIZE = {
 	sheet: 520,
 	page: 720,
 	spread: 1120,
+	laptopSpread: 1400,
+	sideBar: 220,
 	wideFrom: 600,
+	laptopFrom: 1100,
 };

@@ -5,6 +5,7 @@
  * A screen's address is its name and then its `idParam`, which ends in `?` if it can be left out.
  * With a `kind`, the screen opens only once the phone holds the record of that kind and id.
  */
+import { can } from "@awning/core/team/rights.js";
 import SyncScreen from "../../components/screens/sync/SyncScreen.jsx";
 import LockScreen from "../../components/screens/team/LockScreen.jsx";
 import day from "./day.js";
@@ -16,6 +17,9 @@ import orders from "./orders.js";
 import stock from "./stock.js";
 import supply from "./supply.js";
 import team from "./team.js";
+
+/** The routes of a table that a member's rights open. */
+export const openTo = (member, table) => table.filter(({ right }) => !right || can(member, right));
 
 export default [
 	{ name: "Sync", title: "Sync", component: SyncScreen },

@@ -24,3 +24,15 @@ export const TABS = [
 	{ name: "Stock", icon: "cube", right: "inventory", component: ItemsScreen },
 	{ name: "More", icon: "grid", component: MoreScreen },
 ];
+
+/** The screens that a laptop's side bar lists under the tabs, each with its icon. */
+export const SIDE_BAR_ICONS = {
+	Orders: "list",
+	CashUp: "cash",
+	Expenses: "wallet",
+	Insights: "stats-chart",
+	Menu: "restaurant",
+	Events: "calendar",
+	Staff: "people",
+	Settings: "settings",
+};

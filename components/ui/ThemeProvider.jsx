@@ -15,7 +15,7 @@ const PAPER_SETTINGS = {
 };
 
 export default function ThemeProvider({ children }) {
-	const { appearance } = useServices();
+	const { appearance, keyboard } = useServices();
 	const mode = useAppearanceStore((state) => state.mode);
 	const textSize = useAppearanceStore((state) => state.textSize);
 	const systemScheme = useColorScheme() === "light" ? "light" : "dark";
@@ -29,6 +29,8 @@ export default function ThemeProvider({ children }) {
 	useEffect(() => {
 		appearance.setMode(mode);
 	}, [appearance, mode]);
+
+	useEffect(() => keyboard?.start(theme.colors.text), [keyboard, theme]);
 
 	return (
 		<ThemeContext value={theme}>

@@ -1,8 +1,16 @@
-/** The window's size, and whether there is room for a tablet's layout. */
-import { useWindowDimensions } from "react-native";
+/** The room that a screen has beside a laptop's side bar, and whether a tablet's layout fits in it. */
+import { Platform, useWindowDimensions } from "react-native";
 import { SIZE } from "../../constants/scales.js";
 
 export function useLayout() {
 	const { width, height } = useWindowDimensions();
-	return { width, height, wide: width >= SIZE.wideFrom };
+	const isLaptop = Platform.OS === "web" && width >= SIZE.laptopFrom;
+	const sideBarWidth = isLaptop ? SIZE.sideBar : 0;
+	return {
+		width: width - sideBarWidth,
+		height,
+		wide: width >= SIZE.wideFrom,
+		isLaptop,
+		sideBarWidth,
+	};
 }

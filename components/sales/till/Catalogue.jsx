@@ -37,6 +37,12 @@ export default function Catalogue({ till, width, isClosed }) {
 		[till, place],
 	);
 
+	function pickFirstMatch() {
+		if (isClosed || products.length === 0) return;
+		pick(products[0]);
+		setQuery("");
+	}
+
 	if (categories.length === 0) return <EmptyMenu />;
 	const chips = categories.map((name) => ({ value: name, label: name || "No category" }));
 	return (
@@ -45,7 +51,7 @@ export default function Catalogue({ till, width, isClosed }) {
 				{isClosed ? <ClosedNotice /> : <ShiftNotice />}
 				<DiscountLeftOn till={till} place={place} />
 				<Row align="stretch">
-					<SearchField grow value={query} onChange={setQuery} />
+					<SearchField grow value={query} onChange={setQuery} onEnter={pickFirstMatch} />
 					<ParkedCarts till={till} />
 					<IconButton
 						filled

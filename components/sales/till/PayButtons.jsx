@@ -36,7 +36,7 @@ export default function PayButtons({ till, disabled, onCheckout }) {
 				</Row>
 			) : null}
 			<Row align="stretch">
-				<Button {...shared} variant="secondary" label="Checkout" onPress={onCheckout} />
+				<Button {...shared} submits variant="secondary" label="Checkout" onPress={onCheckout} />
 				{sharesRow ? oneTap : null}
 				<Button
 					{...shared}

@@ -2,6 +2,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { PIN_LENGTH } from "@awning/core/team/phoneLock.js";
+import { pressedBy } from "../../../constants/keyRoles.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Icon, Row, Stack, Text, Touchable } from "../../ui/index.js";
 import { useAnnouncement } from "../../ui/text/useAnnouncement.js";
@@ -24,6 +25,7 @@ export default function PinPad({ prompt, error, disabled, onEnter }) {
 	const digitKey = (digit) => (
 		<Touchable
 			key={digit}
+			dataSet={pressedBy(digit)}
 			disabled={disabled}
 			onPress={() => type(digit)}
 			style={[styles.key, styles.digit]}
@@ -59,6 +61,7 @@ export default function PinPad({ prompt, error, disabled, onEnter }) {
 				{digitKey("0")}
 				<Touchable
 					label="Delete the last digit"
+					dataSet={pressedBy("Backspace")}
 					disabled={!typed}
 					onPress={() => setTyped(typed.slice(0, -1))}
 					style={styles.key}

@@ -5,7 +5,7 @@ export default function SubmitButton({ form: { submit, busy, failure }, label })
 	return (
 		<>
 			{failure ? <Notice tone="error" message={failure} /> : null}
-			<Button label={failure ? "Try again" : label} busy={busy} onPress={submit} />
+			<Button submits label={failure ? "Try again" : label} busy={busy} onPress={submit} />
 		</>
 	);
 }

@@ -1,6 +1,7 @@
 /** A labelled action. */
 import { StyleSheet } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
+import { KEY_ROLE } from "../../../constants/keyRoles.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import Row from "../layout/Row.jsx";
@@ -20,6 +21,7 @@ export default function Button({
 	large,
 	compact,
 	grow,
+	submits,
 	style,
 	...rest
 }) {
@@ -46,6 +48,7 @@ export default function Button({
 			textColor={inks[tone]}
 			accessibilityLabel={spokenLabel ?? label}
 			accessibilityHint={busy ? "This is under way." : undefined}
+			dataSet={submits ? KEY_ROLE.submits : KEY_ROLE[variant]}
 			aria-busy={busy}
 			disabled={Boolean(disabled || busy)}
 			style={[

@@ -1,7 +1,8 @@
-/** A search box with a button that clears it. */
+/** A search box with a button that clears it. `onEnter` is for a laptop's Enter key, once there is text. */
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Searchbar } from "react-native-paper";
+import { useServices } from "../../../hooks/data/useServices.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import IconButton from "../controls/IconButton.jsx";
@@ -10,11 +11,13 @@ import { useTypedText } from "./useTypedText.js";
 
 const renderGlass = () => <Icon name="search" size={18} />;
 
-export default function SearchField({ label = "Search", value, onChange, grow, ...rest }) {
+export default function SearchField({ label = "Search", value, onChange, onEnter, grow, ...rest }) {
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
 	const text = useTypedText(value, onChange);
 	const [focused, setFocused] = useState(false);
+	const { keyboard } = useServices();
+	const takesEnter = onEnter && value.trim() !== "" && keyboard?.isAttached();
 
 	// Paper's own clear button is too small for a thumb.
 	const renderClear = () =>
@@ -37,6 +40,7 @@ export default function SearchField({ label = "Search", value, onChange, grow, .
 			onBlur={() => setFocused(false)}
 			style={[styles.box, focused && styles.focused, grow && styles.grow]}
 			inputStyle={styles.input}
+			{...(takesEnter && { onSubmitEditing: onEnter, blurOnSubmit: false })}
 			{...text}
 			{...rest}
 		/>

@@ -2,6 +2,7 @@
 import { add, compare, max as larger, min as smaller, negate } from "@awning/core/base/decimal.js";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { KEY_ROLE } from "../../../constants/keyRoles.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import FieldFrame from "./FieldFrame.jsx";
@@ -102,6 +103,7 @@ export default function Stepper({
 					readOnly={disabled}
 					inputMode={whole ? "numeric" : "decimal"}
 					enterKeyHint="done"
+					dataSet={KEY_ROLE.stepper}
 					selectTextOnFocus
 					maxFontSizeMultiplier={1.1}
 					placeholder={spellNumber(start ?? "–")}

@@ -1,6 +1,7 @@
 /** A labelled text input. A `numeric` one holds a decimal string, however that was typed. */
 import { StyleSheet, View } from "react-native";
 import { TextInput } from "react-native-paper";
+import { KEY_ROLE } from "../../../constants/keyRoles.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import FieldFrame from "./FieldFrame.jsx";
@@ -62,6 +63,7 @@ export default function TextField({
 				inputMode={numeric ? "decimal" : undefined}
 				// The number pads on iOS have no key that puts them away, until this adds one.
 				enterKeyHint="done"
+				dataSet={rest.multiline || rest.onSubmitEditing ? undefined : KEY_ROLE.field}
 				selectTextOnFocus={numeric}
 				keyboardAppearance={dark ? "dark" : "light"}
 				placeholderTextColor={colors.muted}

@@ -1,6 +1,7 @@
 /** A page: its ground, width, scrolling, fixed footer, and room for the keyboard and home bar. */
 import { useRef, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KEY_ROLE } from "../../../constants/keyRoles.js";
 import { SPACE } from "../../../constants/scales.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { ClearsHomeBarContext, usePage } from "./usePage.js";
@@ -55,7 +56,9 @@ export default function Screen({
 				</ClearsHomeBarContext>
 				{footer ? (
 					<View style={[styles.footerBar, { paddingBottom: insets.bottom }]}>
-						<View style={[column, styles.footer]}>{footer}</View>
+						<View dataSet={KEY_ROLE.footer} style={[column, styles.footer]}>
+							{footer}
+						</View>
 					</View>
 				) : null}
 			</KeyboardAvoidingView>

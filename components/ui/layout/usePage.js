@@ -3,6 +3,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { createContext, useContext } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE } from "../../../constants/scales.js";
+import { useLayout } from "../../../hooks/theme/useLayout.js";
 
 /** True inside a part that already keeps its content above the home bar. */
 export const ClearsHomeBarContext = createContext(false);
@@ -10,12 +11,14 @@ export const ClearsHomeBarContext = createContext(false);
 const FULL = { width: "100%" };
 const CENTRED = { ...FULL, maxWidth: SIZE.page, alignSelf: "center" };
 const SPREAD = { ...CENTRED, maxWidth: SIZE.spread };
+const LAPTOP_SPREAD = { ...CENTRED, maxWidth: SIZE.laptopSpread };
 
 export function usePage(fullWidth, spread) {
 	const insets = useSafeAreaInsets();
 	const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
 	const cleared = useContext(ClearsHomeBarContext);
-	const centred = spread ? SPREAD : CENTRED;
+	const widest = useLayout().isLaptop ? LAPTOP_SPREAD : SPREAD;
+	const centred = spread ? widest : CENTRED;
 	return {
 		column: fullWidth ? FULL : centred,
 		insets: { ...insets, bottom: aboveTabs || cleared ? 0 : insets.bottom },

@@ -37,6 +37,11 @@ export default function PickSheet({
 		handler(answer);
 	}
 
+	function pickFirst() {
+		const first = matches.find(({ disabled }) => !disabled);
+		if (first) finish(onPick, first.value);
+	}
+
 	const OptionRow = asLinks ? ListRow : ChoiceRow;
 	const renderOption = (option) => (
 		<OptionRow
@@ -71,6 +76,7 @@ export default function PickSheet({
 				<SearchField
 					value={query}
 					onChange={setQuery}
+					onEnter={pickFirst}
 					placeholder={onCreate ? "Search, or type a new one" : "Search"}
 				/>
 				{creatable ? (

@@ -4,6 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useLatestCallback from "use-latest-callback";
+import { KEY_ROLE } from "../../../constants/keyRoles.js";
 import { SPACE } from "../../../constants/scales.js";
 import { useUnloadGuard } from "../../../hooks/forms/useUnloadGuard.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
@@ -102,7 +103,11 @@ function Panel({
 							<View style={[styles.still, body]}>{children}</View>
 						)}
 					</ClearsHomeBarContext>
-					{footer ? <View style={styles.footer}>{footer}</View> : null}
+					{footer ? (
+						<View dataSet={KEY_ROLE.footer} style={styles.footer}>
+							{footer}
+						</View>
+					) : null}
 				</Animated.View>
 			</View>
 		</KeyboardAvoidingView>

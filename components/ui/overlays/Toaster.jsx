@@ -19,10 +19,15 @@ const NARROWEST_TOAST = 220;
 /** Between the header's Back button and its action. With no room there, an Undo goes under them. */
 function usePlaceOverScreen(hasUndo) {
 	const { size, space, textScale } = useTheme();
-	const { width } = useLayout();
+	const { width, sideBarWidth } = useLayout();
 	const { top } = useSafeAreaInsets();
 	const header = useToastStore((state) => state.header);
-	const place = { top, left: header ? size.target + space.xs : 0, margin: space.xs };
+	const place = {
+		top,
+		left: header ? size.target + space.xs : 0,
+		margin: space.xs,
+		marginLeft: sideBarWidth + space.xs,
+	};
 	if (!header?.actionWidth) return place;
 	const right = header.actionWidth + space.xs;
 	if (width - place.left - right >= NARROWEST_TOAST * textScale) return { ...place, right };
