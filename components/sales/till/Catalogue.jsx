@@ -37,11 +37,7 @@ export default function Catalogue({ till, width, isClosed }) {
 		[till, place],
 	);
 
-	function pickFirstMatch() {
-		if (isClosed || products.length === 0) return;
-		pick(products[0]);
-		setQuery("");
-	}
+	const pickFirstMatch = isClosed || products.length === 0 ? undefined : () => pick(products[0]);
 
 	if (categories.length === 0) return <EmptyMenu />;
 	const chips = categories.map((name) => ({ value: name, label: name || "No category" }));

@@ -1,4 +1,4 @@
-/** A search box with a button that clears it. `onEnter` is for a laptop's Enter key, once there is text. */
+/** A search box with a button that clears it. On a laptop, Enter calls `onEnter` and clears it. */
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Searchbar } from "react-native-paper";
@@ -18,6 +18,11 @@ export default function SearchField({ label = "Search", value, onChange, onEnter
 	const [focused, setFocused] = useState(false);
 	const { keyboard } = useServices();
 	const takesEnter = onEnter && value.trim() !== "" && keyboard?.isAttached();
+
+	function enter() {
+		onEnter();
+		text.onChangeText("");
+	}
 
 	// Paper's own clear button is too small for a thumb.
 	const renderClear = () =>
@@ -40,7 +45,7 @@ export default function SearchField({ label = "Search", value, onChange, onEnter
 			onBlur={() => setFocused(false)}
 			style={[styles.box, focused && styles.focused, grow && styles.grow]}
 			inputStyle={styles.input}
-			{...(takesEnter && { onSubmitEditing: onEnter, blurOnSubmit: false })}
+			{...(takesEnter && { onSubmitEditing: enter, blurOnSubmit: false })}
 			{...text}
 			{...rest}
 		/>

@@ -29,17 +29,13 @@ export default function PickSheet({
 	const search = useMemo(() => createSearch(options, optionText), [options]);
 	const name = query.trim();
 	const matches = search.find(name);
+	const firstMatch = matches.find(({ disabled }) => !disabled);
 	const creatable = onCreate && name !== "" && !search.hasExactly(name);
 
 	// Closing comes first, so that a handler is free to open the next sheet.
 	function finish(handler, answer) {
 		onClose();
 		handler(answer);
-	}
-
-	function pickFirst() {
-		const first = matches.find(({ disabled }) => !disabled);
-		if (first) finish(onPick, first.value);
 	}
 
 	const OptionRow = asLinks ? ListRow : ChoiceRow;
@@ -76,7 +72,7 @@ export default function PickSheet({
 				<SearchField
 					value={query}
 					onChange={setQuery}
-					onEnter={pickFirst}
+					onEnter={firstMatch && (() => finish(onPick, firstMatch.value))}
 					placeholder={onCreate ? "Search, or type a new one" : "Search"}
 				/>
 				{creatable ? (
