@@ -218,6 +218,7 @@ export default defineConfig([
 		},
 	},
 	{ files: within("src/styles"), rules: { "no-restricted-syntax": ["error", ...HERMES_SYNTAX] } },
+	{ files: within("services/browser"), rules: { "no-restricted-globals": "off" } },
 	{ files: ["services/storage.js"], rules: banImports(NO_NODE) },
 	{
 		files: within("components/ui"),
