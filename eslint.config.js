@@ -17,6 +17,7 @@ const zone = (target, from, message, except) => ({ target, from, message, except
 
 /** Within core/, and among the parts and hooks, a subject may use only those before it. */
 const SUBJECTS = [
+	"language",
 	"base",
 	"records",
 	"team",
@@ -74,6 +75,7 @@ const ZONES = [
 	),
 	zone("components/ui", "components", "Primitives know no business.", ["ui"]),
 	zone("components/ui", "core", "Primitives know no business.", [
+		"language",
 		"base/decimal.js",
 		"base/writtenNumbers.js",
 	]),
@@ -130,7 +132,7 @@ const HERMES_PROPERTIES = [
 	{ object: "Object", property: "groupBy" },
 	{ object: "Map", property: "groupBy" },
 	{ object: "Array", property: "fromAsync" },
-	...["DisplayNames", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter"].map(
+	...["DisplayNames", "ListFormat", "Locale", "RelativeTimeFormat", "Segmenter"].map(
 		(property) => ({ object: "Intl", property }),
 	),
 	{ object: "Intl", property: "supportedValuesOf" },

@@ -1,7 +1,15 @@
 /** Screen tests run twice: as on iOS and as on Android. */
 
 // Libraries that publish only source or ES modules, which Jest must compile.
-const COMPILED = ["@?react-native", "@?expo", "@react-navigation", "standard-navigation", "nanoid"];
+const COMPILED = [
+	"@?react-native",
+	"@?expo",
+	"@react-navigation",
+	"standard-navigation",
+	"nanoid",
+	"intl-messageformat",
+	"@formatjs",
+];
 
 const project = (platform) => ({
 	displayName: platform,

@@ -1,7 +1,7 @@
 /** An HTTP client for our server. Every failure is thrown as a `Refusal` that a screen can show. */
 import { create } from "axios";
 import { gzipSync, strToU8 } from "fflate";
-import { Refusal } from "@awning/core/base/refusal.js";
+import { Refusal, refusalFrom } from "@awning/core/base/refusal.js";
 import { PROTOCOL, PROTOCOL_HEADER, serverBehind } from "@awning/core/sync/protocol.js";
 
 export const TIMEOUT = 15_000;
@@ -22,8 +22,7 @@ function explain({ code: cause, config, response }) {
 	if (!error?.code) return unreachable();
 	// A gateway's refusal may look like ours, but it has no protocol number. Nor has a 1.0.0 server's.
 	if (!protocol && response.status < 500) return "field" in error ? serverBehind() : unreachable();
-	const { code, message, ...details } = error;
-	return new Refusal(code, message, { ...details, status: response.status });
+	return refusalFrom({ ...error, status: response.status });
 }
 
 export const isUnauthorized = (error) => error.details?.status === 401;

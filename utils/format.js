@@ -1,18 +1,18 @@
 /** Figures, dates and names as people read them. */
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import { CURRENCIES } from "@awning/core/base/currencies.js";
 import { addDays, wallClock } from "@awning/core/base/days.js";
 import { round } from "@awning/core/base/decimal.js";
+import { formatDate } from "@awning/core/language/dates.js";
+import { t } from "@awning/core/language/messages.js";
 import { shared } from "@awning/core/records/derived.js";
 import { remember } from "@awning/core/base/remember.js";
 
 /** "Sat 9 Jan". Given `today`, it says "Today" or "Yesterday", and adds the year when that differs. */
 export function formatDay(day, today) {
-	if (day === today) return "Today";
-	if (today && day === addDays(today, -1)) return "Yesterday";
+	if (day === today) return t("common.today");
+	if (today && day === addDays(today, -1)) return t("common.yesterday");
 	const isOtherYear = today && day.slice(0, 4) !== today.slice(0, 4);
-	return format(parseISO(day), isOtherYear ? "EEE d MMM yyyy" : "EEE d MMM");
+	return formatDate(day, isOtherYear ? "weekdayDayMonthYear" : "weekdayDayMonth");
 }
 
 /** "Sat 19 Dec – Sun 20 Dec 2026": a year that both days share is said once. */

@@ -1,6 +1,7 @@
 /** The price that a target margin needs. */
 import { useState } from "react";
 import { compare } from "@awning/core/base/decimal.js";
+import { firstFault } from "@awning/core/base/faults.js";
 import { targetMarginSchema, targetPrice } from "@awning/core/catalogue/recipeDraft.js";
 import { useBusiness } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -19,7 +20,7 @@ export default function TargetPrice({ cost, price, taxRateId, onUse }) {
 		needed && needed !== price && (typed !== USUAL_MARGIN || compare(needed, price ?? 0) > 0);
 	return (
 		<Stack gap="sm">
-			<FieldFrame error={typed && error?.issues[0].message}>
+			<FieldFrame error={typed && firstFault(error)}>
 				<Row>
 					<Text tone="secondary" grow>
 						Target margin, %

@@ -1,4 +1,5 @@
 /** Business days. A day is "YYYY-MM-DD", and a time is epoch milliseconds. */
+import { phrase } from "../language/messages.js";
 import { Refusal } from "./refusal.js";
 import { remember } from "./remember.js";
 
@@ -117,6 +118,5 @@ export const listDays = (from, to) =>
 export const lastDays = (count, day) => ({ from: addDays(day, 1 - count), to: day });
 
 export function requireNotFuture(day, today) {
-	if (day > today)
-		throw new Refusal("invalid", "Choose today or an earlier day.", { field: "day" });
+	if (day > today) throw new Refusal("invalid", phrase("base.futureDay"), { field: "day" });
 }

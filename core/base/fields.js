@@ -3,31 +3,30 @@ import { z } from "zod";
 import { CURRENCIES } from "./currencies.js";
 import { isTimeZone } from "./days.js";
 import { FINE_PLACES, round } from "./decimal.js";
+import { fault, phraseOf } from "./faults.js";
 import { LIMITS } from "./limits.js";
 import { Refusal } from "./refusal.js";
-import { NOT_A_NUMBER } from "./writtenNumbers.js";
 
 // Control characters and halves of emoji, which PostgreSQL can't store.
 const UNSTORABLE = /[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/gu;
 const NUMBER = /^-?(\d{1,30}[.,]?\d{0,30}|[.,]\d{1,30})$/;
 
 const cleanText = (text) => text.replace(UNSTORABLE, "").trim();
-const spelled = (limit) => limit.toLocaleString("en-US");
 
 /** Ids become object keys, so "constructor", "__proto__" and the like are refused. */
 const ID = new RegExp(
 	`^(?!(?:${Object.getOwnPropertyNames(Object.prototype).join("|")})$)[\\w.-]{1,64}$`,
 );
-export const id = z.string("Choose one.").regex(ID, "Choose one.");
+export const id = z.string(fault("base.chooseOne")).regex(ID, fault("base.chooseOne"));
 
 const text = (most) =>
 	z
-		.string("Enter some text.")
+		.string(fault("base.enterText"))
 		.overwrite(cleanText)
-		.max(most, `Keep it to ${spelled(most)} characters.`);
+		.max(most, fault("base.textTooLong", { most }));
 
 export const shortText = text(LIMITS.nameLength);
-export const name = shortText.min(1, "Enter a name.");
+export const name = shortText.min(1, fault("base.enterName"));
 export const note = text(LIMITS.noteLength);
 
 /** Text that is cut to size instead of refused, for a sale that is already paid. */
@@ -37,20 +36,23 @@ export const forgivingText = (most) =>
 /** A command has no locale, so the comma of its "25,000" could mark thousands or decimals. */
 const whyAmbiguous = (typed) =>
 	/^-?[1-9]\d{0,2},\d{3}$/.test(typed)
-		? `Type ${typed.replace(",", "")} or ${Number(typed.replace(",", "."))}, whichever you mean.`
+		? fault("base.ambiguousNumber", {
+				large: typed.replace(",", ""),
+				small: Number(typed.replace(",", ".")),
+			})
 		: null;
 
 function number({ most, least = "zero" }) {
 	function check(input) {
 		const typed = `${input}`.trim();
-		if (!NUMBER.test(typed)) return { message: NOT_A_NUMBER };
+		if (!NUMBER.test(typed)) return { message: fault("base.notANumber") };
 		const doubt = whyAmbiguous(typed);
 		if (doubt) return { message: doubt };
 		const value = round(typed.replace(",", "."), FINE_PLACES);
 		const size = Number(value);
-		if (Math.abs(size) > most) return { message: `The limit is ${spelled(most)}.` };
-		if (least === "positive" && size <= 0) return { message: "Must be more than 0." };
-		if (least === "zero" && size < 0) return { message: "Can't be less than 0." };
+		if (Math.abs(size) > most) return { message: fault("base.overLimit", { most }) };
+		if (least === "positive" && size <= 0) return { message: fault("base.mustBePositive") };
+		if (least === "zero" && size < 0) return { message: fault("base.belowZero") };
 		return { value };
 	}
 	return z.unknown().transform((input, context) => {
@@ -75,9 +77,9 @@ export const wholeNumber = (least) =>
 	z.preprocess(
 		(input) => (typeof input === "string" && /^\s*\d+\s*$/.test(input) ? Number(input) : input),
 		z
-			.int("Enter a whole number.")
-			.min(least, `Must be at least ${least}.`)
-			.max(LIMITS.quantity, `The limit is ${spelled(LIMITS.quantity)}.`),
+			.int(fault("base.enterWholeNumber"))
+			.min(least, fault("base.atLeast", { least }))
+			.max(LIMITS.quantity, fault("base.overLimit", { most: LIMITS.quantity })),
 	);
 
 /** A field that may be left blank, which is null and never zero. */
@@ -85,26 +87,24 @@ export const blankable = (field) =>
 	z.preprocess((input) => (input === "" ? null : input), field.nullable()).default(null);
 
 export const day = z.iso
-	.date("Choose a real date.")
-	.refine((value) => value >= "2000" && value < "2100", "Choose a date between 2000 and 2099.");
-export const moment = z.int("That isn't a time.").min(0, "That isn't a time.");
-export const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Choose a time.");
-export const timeZone = shortText.refine(isTimeZone, "Choose a time zone.");
-export const oneOf = (table, message = "Choose one.") => z.enum(Object.keys(table), message);
-export const currency = oneOf(CURRENCIES, "Choose a currency.");
+	.date(fault("base.notADate"))
+	.refine((value) => value >= "2000" && value < "2100", fault("base.dateOutOfRange"));
+export const moment = z.int(fault("base.notATime")).min(0, fault("base.notATime"));
+export const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, fault("base.chooseTime"));
+export const timeZone = shortText.refine(isTimeZone, fault("base.chooseTimeZone"));
+export const oneOf = (table, message = fault("base.chooseOne")) =>
+	z.enum(Object.keys(table), message);
+export const currency = oneOf(CURRENCIES, fault("base.chooseCurrency"));
 export const email = z
-	.string("Enter an email address.")
+	.string(fault("base.enterEmail"))
 	.trim()
 	.toLowerCase()
-	.max(254, "That email address is too long.")
-	.pipe(z.email("Enter an email address, such as ana@example.com."));
+	.max(254, fault("base.emailTooLong"))
+	.pipe(z.email(fault("base.notAnEmail")));
 
 /** A bounded list. Its length is checked first, so an overlong one is refused without being read. */
 export const listOf = (row, most = LIMITS.lines) =>
-	z
-		.array(z.unknown())
-		.max(most, `The limit is ${spelled(most)} lines.`)
-		.pipe(z.array(row));
+	z.array(z.unknown()).max(most, fault("base.tooManyLines", { most })).pipe(z.array(row));
 
 export const someOf = (row, message, most) =>
 	listOf(row, most).refine((rows) => rows.length > 0, message);
@@ -122,6 +122,6 @@ export const distinct = (key, message) => (rows, context) => {
 export function parse(schema, input) {
 	const result = schema.safeParse(input);
 	if (result.success) return result.data;
-	const [{ path, message }] = result.error.issues;
-	throw new Refusal("invalid", message, { field: path.join(".") });
+	const [issue] = result.error.issues;
+	throw new Refusal("invalid", phraseOf(issue), { field: issue.path.join(".") });
 }

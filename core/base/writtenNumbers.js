@@ -1,4 +1,5 @@
 /** Numbers as people write them: with either decimal mark, with thousands marks, in any script. */
+import { t } from "../language/messages.js";
 import { add, decimal, divide, negate, roundDown, subtract } from "./decimal.js";
 
 // Thousands come in threes, or in India's twos before the last three.
@@ -12,8 +13,6 @@ const ZEROS = [..."0٠۰०০੦૦୦௦౦೦൦๐໐༠၀០"].map((zero) 
 
 const MINUS = /^[-−]/;
 const THOUSANDS_PLACES = 3;
-
-export const NOT_A_NUMBER = "Enter a number, such as 12 or 3.50.";
 
 /** What digits and marks mean if `mark` is the decimal one, or null if it can't be. */
 export function readWithMark(digits, mark) {
@@ -80,12 +79,12 @@ function readUnsigned(text, habits) {
 	if (asFraction) return { value: asFraction };
 	const readings = Object.keys(SHAPES).flatMap((mark) => readWithMark(text, mark) ?? []);
 	const [small, large] = [...new Set(readings)].sort((a, b) => a - b);
-	if (!small || !/\d/.test(text)) return { error: NOT_A_NUMBER };
+	if (!small || !/\d/.test(text)) return { error: t("base.notANumber") };
 	if (!large) return { value: small };
 	const isThousands = marksThousands(text, habits);
 	if (isThousands !== null) return { value: isThousands ? large : small };
 	const fraction = unmistakable(small).replace(".", habits.decimalMark);
-	return { error: `Type ${large} or ${fraction}, whichever you mean.` };
+	return { error: t("base.ambiguousNumber", { large, small: fraction }) };
 }
 
 /**

@@ -1,5 +1,6 @@
 /** The dishes read from a menu's photos, while the owner checks them. */
 import { z } from "zod";
+import { firstFault } from "../base/faults.js";
 import { finish } from "./csv/steps.js";
 import { roundMoney } from "../base/money.js";
 import { indexProducts, productKey, productRowSchema } from "./products.js";
@@ -65,7 +66,7 @@ export function draftFaults(drafts) {
 	for (const draft of drafts.filter(({ ticked }) => ticked)) {
 		const fault = listed.has(productKey(draft))
 			? "Listed twice. Rename or untick one."
-			: productRowSchema.safeParse(draft).error?.issues[0].message;
+			: firstFault(productRowSchema.safeParse(draft).error);
 		if (fault) faults.set(draft.id, fault);
 		listed.add(productKey(draft));
 	}

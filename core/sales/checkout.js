@@ -1,6 +1,7 @@
 /** Taking a payment: the cash that is likely to be handed over, its change, and an earlier date. */
 import { CURRENCIES } from "../base/currencies.js";
 import { add, compare, divide, isPositive, multiply, roundUp, subtract } from "../base/decimal.js";
+import { firstFault } from "../base/faults.js";
 import { amount } from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
@@ -26,7 +27,7 @@ export function quickTenders(total, currency) {
  */
 export function readTender(typed, total, currency) {
 	const { data, error } = amount.safeParse(typed.trim() || total);
-	if (error) return { error: error.issues[0].message };
+	if (error) return { error: firstFault(error) };
 	const tendered = roundMoney(data, currency);
 	const change = changeFrom(tendered, total);
 	return change === null ? { tendered, short: subtract(total, tendered) } : { tendered, change };
@@ -42,7 +43,7 @@ export const quickTips = (total, currency) =>
 /** Reads a typed tip, where a blank is none. Gives the `tip`, and any `error`. */
 export function readTip(typed, currency) {
 	const { data = "0", error } = amount.safeParse(typed.trim() || 0);
-	return { tip: roundMoney(data, currency), error: error?.issues[0].message };
+	return { tip: roundMoney(data, currency), error: firstFault(error) };
 }
 
 /** What a sale says of its payments. A lone one with nothing but an amount needs only its kind. */

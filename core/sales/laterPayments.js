@@ -1,6 +1,7 @@
 /** Money that moves apart from a sale: towards a debt, as a deposit, or back from either. */
 import { z } from "zod";
 import { compare, negate, sum } from "../base/decimal.js";
+import { firstFault } from "../base/faults.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
@@ -20,7 +21,7 @@ export function readPart(typed, due, currency) {
 	const { data = "0", error } = field.amount.safeParse(typed.trim() || 0);
 	const amount = roundMoney(data, currency);
 	if (compare(amount, due) > 0) return { amount: "0", error: "That is more than is left to pay." };
-	return { amount, error: error?.issues[0].message };
+	return { amount, error: firstFault(error) };
 }
 
 /** Payments as they are kept: each with an id, and with when and by whom it was taken. */

@@ -3,6 +3,7 @@
  * one method's key, or `SPLIT` with what was typed under each key.
  */
 import { add, compare, isPositive, isZero, max, min, subtract } from "../base/decimal.js";
+import { firstFault } from "../base/faults.js";
 import * as field from "../base/fields.js";
 import { roundMoney } from "../base/money.js";
 import { entriesInForce } from "./orders.js";
@@ -50,7 +51,7 @@ export function readShares({ key, amounts }, methods, total, currency) {
 	const shares = [];
 	for (const method of methods) {
 		const { data, error } = field.amount.safeParse(amounts[methodKey(method)]?.trim() || 0);
-		if (error) return { errors: { [methodKey(method)]: error.issues[0].message } };
+		if (error) return { errors: { [methodKey(method)]: firstFault(error) } };
 		const amount = roundMoney(data, currency);
 		if (isPositive(amount)) shares.push({ method, amount });
 	}

@@ -1,7 +1,7 @@
 /** A form that is filled in one page at a time, where any page can be skipped. */
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
+import { resolverFor } from "../forms/resolverFor.js";
 import { useAction } from "../forms/useAction.js";
 import { useLeaveGuard } from "../forms/useLeaveGuard.js";
 
@@ -13,7 +13,7 @@ export function useGuide({ pages: offered, schema, defaultValues, onFinish }) {
 	const [pages] = useState(offered);
 	const [index, setIndex] = useState(0);
 	const [skipped, setSkipped] = useState([]);
-	const form = useForm({ resolver: zodResolver(schema), defaultValues, mode: "onTouched" });
+	const form = useForm({ resolver: resolverFor(schema), defaultValues, mode: "onTouched" });
 	const leave = useLeaveGuard(form.formState.isDirty || index > skipped.length);
 	const page = pages[index];
 	const isLast = index === pages.length - 1;

@@ -1,8 +1,9 @@
 /** A form that is checked by one of `core`'s schemas. */
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { toast } from "../../src/stores/useToastStore.js";
+import { resolverFor } from "./resolverFor.js";
 import { useAction } from "./useAction.js";
 
 /**
@@ -17,12 +18,12 @@ export function useSchemaForm(
 	onSubmit,
 	{ inline = false, onUnchanged } = {},
 ) {
-	const form = useForm({ resolver: zodResolver(schema), defaultValues });
+	const form = useForm({ resolver: resolverFor(schema), defaultValues });
 	const [first] = useState(defaultValues);
 	const { isDirty, errors } = form.formState;
 	// In a long form, the field at fault may have scrolled out of sight.
 	const pointOut = () =>
-		Object.keys(defaultValues).length > 3 && toast("Check the marked fields.", { tone: "error" });
+		Object.keys(defaultValues).length > 3 && toast(t("base.checkMarkedFields"), { tone: "error" });
 
 	async function save(values) {
 		if (onUnchanged && !isDirty) return onUnchanged();

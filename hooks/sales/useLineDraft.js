@@ -1,6 +1,7 @@
 /** A line as it is chosen: a new one of `product`, or a change to a `line` of the cart. */
 import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
+import { firstFault } from "@awning/core/base/faults.js";
 import * as field from "@awning/core/base/fields.js";
 import { choiceOf, firstChoice, ruleOf, unmetGroups } from "@awning/core/catalogue/choices.js";
 import { withNote, withNoteOnOne } from "@awning/core/sales/lineNotes.js";
@@ -9,7 +10,7 @@ import useNoteStore from "../../src/stores/useNoteStore.js";
 /** A field's `text`, with the `value` that it reads as, or its `error`. A blank has neither. */
 function read(schema, text = "") {
 	const { data, error } = schema.safeParse(text);
-	return { text, value: data, error: text ? error?.issues[0].message : undefined };
+	return { text, value: data, error: text ? firstFault(error) : undefined };
 }
 
 function whatIsMissing(product, { price, weight, unmet }) {

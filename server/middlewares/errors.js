@@ -44,8 +44,7 @@ export function sendError(error, request, response, next) {
 		const message = "Something went wrong on our side. Try again in a moment.";
 		return response.status(500).json({ error: { code: "server", message } });
 	}
-	const { code, message, details } = refusal;
 	return response
-		.status(STATUSES[code])
-		.json(numbered(request, { error: { code, message, ...details } }));
+		.status(STATUSES[refusal.code])
+		.json(numbered(request, { error: refusal.toReply() }));
 }

@@ -1,6 +1,8 @@
 /** Items: units and packs, the item form, and archiving. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { phraseOf } from "../../base/faults.js";
+import { say } from "../../language/messages.js";
 import { unitCosts, valueOf } from "../../catalogue/costing.js";
 import {
 	itemEdit,
@@ -72,7 +74,7 @@ test("the item form names the field at fault", () => {
 	const faultsOf = (changes) =>
 		itemFormSchema
 			.safeParse({ ...newFlour, ...changes })
-			.error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
+			.error.issues.map((issue) => `${issue.path.join(".")}: ${say(phraseOf(issue))}`);
 	assert.deepEqual(faultsOf({ price: "5", per: typed("0") }), ["per: Must be more than 0."]);
 	assert.deepEqual(faultsOf({ price: "5", per: typed("1", "sack") }), ["per: Choose a unit."]);
 	assert.deepEqual(faultsOf({ unit: "ml", packs: [SACK] }), ["packs.0.qty: Choose a unit."]);
