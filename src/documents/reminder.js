@@ -1,5 +1,6 @@
 /** What a customer is sent about a debt or a pre-order. */
 import { isPositive } from "@awning/core/base/decimal.js";
+import { choiceText } from "@awning/core/catalogue/choices.js";
 import { depositOn, leftToPay } from "@awning/core/sales/preOrders.js";
 import { fullDay, fullMoment, ledgerText } from "./ledgerText.js";
 import { listLines } from "./receipt.js";
@@ -20,6 +21,14 @@ export function reminderText({ customer, currency, orders, owed }, { business, f
 	]);
 }
 
+/** With its options and note, so that the customer can check them. */
+const agreedRows = (line) => [
+	listLines([line]),
+	...[choiceText({ options: line.options }), line.note].map(
+		(text) => text && { text, indented: true },
+	),
+];
+
 export function confirmationText(preOrder, { business, location, format }) {
 	const money = (amount) => format.money(amount, preOrder.currency);
 	const deposit = depositOn(preOrder);
@@ -29,7 +38,7 @@ export function confirmationText(preOrder, { business, location, format }) {
 			`Pre-order for ${preOrder.customer}`,
 			{ label: "Pickup", value: fullMoment(preOrder.pickupAt, business) },
 		],
-		[...preOrder.agreed.lines.map((line) => listLines([line])), preOrder.note],
+		[...preOrder.agreed.lines.flatMap(agreedRows), preOrder.note],
 		[
 			{ label: "Total", value: money(preOrder.total) },
 			isPositive(deposit) && { label: "Deposit paid", value: money(deposit) },
