@@ -9,6 +9,7 @@ import { discountsGiven } from "./discountsGiven.js";
 import { entriesInForce } from "./orders.js";
 import { methodKey, moneyOf, paymentsOf, returnedBy } from "./payments.js";
 import { partsOfRefund } from "./refunds.js";
+import { takerOf } from "./seller.js";
 import { salesOf, taxKey } from "./tax.js";
 
 export function tallyBoth(draft, place, figures, sign = 1) {
@@ -69,7 +70,7 @@ function tallyExtras(draft, place, { sellerId, ...payment }, sign) {
 export function tallyDeposit(draft, place, payment, sign = 1) {
 	const held = { deposits: payment.amount };
 	tallyBoth(draft, place, { ...held, methods: { [methodKey(payment)]: held } }, sign);
-	tallyExtras(draft, place, { ...payment, sellerId: payment.memberId }, sign);
+	tallyExtras(draft, place, { ...payment, sellerId: takerOf(payment) }, sign);
 }
 
 function tallyReturned(draft, place, method, amount, sign) {
@@ -86,7 +87,7 @@ function tallyPayments(draft, order, sign) {
 		if (isNegative(payment.amount))
 			tallyReturned(draft, place, payment, negate(payment.amount), sign);
 		else tallyBoth(draft, place, { methods }, sign);
-		tallyExtras(draft, place, { ...payment, sellerId: payment.memberId ?? order.staffId }, sign);
+		tallyExtras(draft, place, { ...payment, sellerId: takerOf(payment) ?? order.staffId }, sign);
 	}
 	const at = entriesInForce(order, "void")[0]?.at;
 	for (const { kind, name, amount } of paymentsOf(order).filter(({ deposit }) => deposit)) {

@@ -77,7 +77,7 @@ function* postPayment(id, payment, { staffId }, sign) {
 	const amount = Exact(payment.amount).times(sign);
 	yield [[...methodPath(id, payment), "orders"], sign > 0 && amount.gte(0) ? 1 : 0];
 	yield [[...methodPath(id, payment), "sales"], amount];
-	yield* postExtras(id, payment, payment.memberId ?? staffId, sign);
+	yield* postExtras(id, payment, payment.sellerId ?? payment.memberId ?? staffId, sign);
 }
 
 function* postPreOrder({ locationId, deposits, status, closed }) {
@@ -85,7 +85,7 @@ function* postPreOrder({ locationId, deposits, status, closed }) {
 		const id = `${locationId}:${deposit.day}`;
 		yield [[id, "deposits"], deposit.amount];
 		yield [[...methodPath(id, deposit), "deposits"], deposit.amount];
-		yield* postExtras(id, deposit, deposit.memberId, 1);
+		yield* postExtras(id, deposit, deposit.sellerId ?? deposit.memberId, 1);
 		if (status !== "cancelled") continue;
 		const keptOn = `${locationId}:${[deposit.day, closed.day].sort()[1]}`;
 		yield [[keptOn, "deposits"], Exact(deposit.amount).neg()];

@@ -4,6 +4,7 @@ import { spreadOverDebts } from "@awning/core/sales/debts.js";
 import { moneyOf, sumOf } from "@awning/core/sales/payments.js";
 import { methodsInWords, moneyByMethod } from "../../src/documents/receiptMoney.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
+import { sellerIdNow } from "../../src/stores/useSellerStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useFormat } from "../data/useFormat.js";
@@ -54,7 +55,9 @@ export function useDebtActions(orders) {
 		undoWriteOff,
 		undoPayment,
 		async collect(payments) {
-			await sendEach("order.collect", spreadOverDebts(payments, orders));
+			const sellerId = sellerIdNow(orders[0].locationId);
+			const shares = spreadOverDebts(payments, orders).map((share) => ({ ...share, sellerId }));
+			await sendEach("order.collect", shares);
 			toast(`Payment of ${money(sumOf(payments, "amount"))} recorded`);
 		},
 		async payBack(order, payments) {

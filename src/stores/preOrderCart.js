@@ -2,6 +2,7 @@
 import { saleOfCart } from "@awning/core/sales/cart.js";
 import { withCart } from "@awning/core/sales/till.js";
 import useCustomerStore from "./useCustomerStore.js";
+import { sellerIdNow } from "./useSellerStore.js";
 import { send } from "./useSyncStore.js";
 import { changeTill, tillAt } from "./useTillStore.js";
 
@@ -10,9 +11,10 @@ export async function preOrderCart(locationId, details, { currency, asksEatIn })
 	const { cart } = tillAt(locationId);
 	if (!cart) return;
 	const eatIn = cart.eatIn ?? (asksEatIn ? false : undefined);
+	const sellerId = sellerIdNow(locationId);
 	await send(
 		"preOrder.take",
-		saleOfCart(cart, { ...details, locationId, currency, eatIn }),
+		saleOfCart(cart, { ...details, locationId, currency, eatIn, sellerId }),
 		cart.id,
 	);
 	changeTill(locationId, withCart, null);

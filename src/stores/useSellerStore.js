@@ -3,7 +3,7 @@ import { businessDay } from "@awning/core/base/days.js";
 import { sellersAt } from "@awning/core/team/phoneLock.js";
 import { createAccountStore } from "./accountStore.js";
 import useLockStore from "./useLockStore.js";
-import { now } from "./useSyncStore.js";
+import useSyncStore, { now } from "./useSyncStore.js";
 
 const useSellerStore = createAccountStore("seller", (set) => ({
 	chosenId: null,
@@ -19,5 +19,8 @@ export function sellerIdAt(records, locationId) {
 	const maySell = sellersAt(records, { locationId, day }, now()).some(({ id }) => id === chosenId);
 	return maySell && chosenOn === day ? chosenId : null;
 }
+
+/** The same, by the records as they stand. */
+export const sellerIdNow = (locationId) => sellerIdAt(useSyncStore.getState().records, locationId);
 
 export default useSellerStore;

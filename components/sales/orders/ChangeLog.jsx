@@ -1,6 +1,7 @@
 /** Who rang an order up, and who has changed it since, oldest first. */
 import { absolute, isNegative } from "@awning/core/base/decimal.js";
 import { methodNames, moneyOf, paymentsOf, returnedBy } from "@awning/core/sales/payments.js";
+import { takerOf } from "@awning/core/sales/seller.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { listPicks } from "../../../src/documents/receipt.js";
@@ -81,7 +82,7 @@ function historyOf(order) {
 	const undone = order.log.flatMap(({ payment }) => payment ?? []);
 	const payments = [...paymentsOf(order), ...undone]
 		.filter(({ day, amount }) => day && !isNegative(amount))
-		.map((payment) => ({ ...payment, type: "payment" }));
+		.map((payment) => ({ ...payment, type: "payment", memberId: takerOf(payment) }));
 	return [...payments, ...order.log].sort((a, b) => a.at - b.at);
 }
 

@@ -1,6 +1,7 @@
 /** Who took a pre-order and its deposits, and who started or cancelled it, oldest first. */
 import { absolute, isNegative } from "@awning/core/base/decimal.js";
 import { moneyOf } from "@awning/core/sales/payments.js";
+import { takerOf } from "@awning/core/sales/seller.js";
 import { METHOD_ICONS } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
@@ -32,7 +33,10 @@ export default function PreOrderLog({ preOrder, actions }) {
 	const steps = [
 		[preOrder, { icon: "calendar-outline", tone: "neutral", title: "Pre-ordered" }],
 		closed && [closed, CLOSED[status]],
-		...deposits.map((deposit) => [deposit, depositRow(deposit, actions)]),
+		...deposits.map((deposit) => [
+			{ ...deposit, memberId: takerOf(deposit) },
+			depositRow(deposit, actions),
+		]),
 	].filter(Boolean);
 	return (
 		<RowSection title="What happened">

@@ -5,7 +5,7 @@ import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { usePayment } from "../../../hooks/sales/usePayment.js";
 import { printAtSale } from "../../../src/stores/usePrintStore.js";
-import { sellerIdAt } from "../../../src/stores/useSellerStore.js";
+import { sellerIdNow } from "../../../src/stores/useSellerStore.js";
 import useSyncStore, { send } from "../../../src/stores/useSyncStore.js";
 import { Button, LedgerRow, Notice, Sheet, toast } from "../../ui/index.js";
 import AmountToPay from "../payment/AmountToPay.jsx";
@@ -20,7 +20,7 @@ export default function StartSheet({ preOrder, onClose }) {
 	const payment = usePayment(leftToPay(preOrder), currency);
 	const deposit = depositOn(preOrder);
 	const [start, busy] = useAction(async (paid) => {
-		const sellerId = sellerIdAt(useSyncStore.getState().records, preOrder.locationId);
+		const sellerId = sellerIdNow(preOrder.locationId);
 		await send("preOrder.start", { id, sellerId, ...paid });
 		onClose();
 		const order = useSyncStore.getState().records.get("order", id);

@@ -3,6 +3,7 @@ import { isNegative, isZero, negate, subtract } from "../../base/decimal.js";
 import { balanceHistory, paymentsInForce } from "../../sales/balance.js";
 import { entriesInForce } from "../../sales/orders.js";
 import { methodName, moneyOf, paymentsOf, returnedBy } from "../../sales/payments.js";
+import { takerOf } from "../../sales/seller.js";
 import { PAY_METHODS } from "../../sales/pricing.js";
 
 const givenBack = ({ kind, name, amount, rounding = "0" }) => ({
@@ -95,6 +96,6 @@ export function* paymentRows({ order, ...move }, { nameOf, timeAt }) {
 		customer: order.customer,
 		"deals and discounts": move.discounts,
 		location: nameOf("location", order.locationId),
-		"recorded by": nameOf("member", move.memberId),
+		"recorded by": nameOf("member", takerOf(move)),
 	};
 }

@@ -6,7 +6,6 @@ import {
 	heldAsTaken,
 	paymentIdSchema,
 	returnedNow,
-	takenNow,
 	takenSchema,
 	whyTooLateToUndo,
 	withPayments,
@@ -15,11 +14,15 @@ import { returnsSchema } from "../moneyReturned.js";
 import { entriesInForce } from "../orders.js";
 import { reviseOrder } from "../orderTotals.js";
 import { paymentsOf } from "../payments.js";
+import { saleSchema } from "../saleSchema.js";
+import { takenBySeller } from "../seller.js";
 import { logged, onOrder, refuseIf } from "./onOrder.js";
 
+export const collectFields = { payments: takenSchema, sellerId: saleSchema.shape.sellerId };
+
 /** The money has changed hands, so it is kept even if another phone has collected the same debt. */
-export function collect(draft, order, { payments }, context) {
-	const taken = takenNow(payments, order.currency, context);
+export function collect(draft, order, payload, context) {
+	const taken = takenBySeller(draft, payload, order.currency, context);
 	reviseOrder(draft, order, { payments: withPayments(paymentsOf(order), taken) });
 }
 
@@ -67,7 +70,7 @@ function undoWriteOff(draft, order, payload, context) {
 }
 
 export default {
-	"order.collect": onOrder("Later payment", { payments: takenSchema }, collect, {
+	"order.collect": onOrder("Later payment", collectFields, collect, {
 		held: (order, { payments }) => heldAsTaken(payments),
 	}),
 	"order.payBack": onOrder(

@@ -11,8 +11,6 @@ import {
 	heldAsTaken,
 	paymentIdSchema,
 	returnedNow,
-	takenNow,
-	takenSchema,
 	whyTooLateToUndo,
 	withPayments,
 } from "../laterPayments.js";
@@ -22,7 +20,8 @@ import { linesInBrief } from "../orders.js";
 import { moneyOf, paymentSchema, sumOf } from "../payments.js";
 import { depositOn, depositsHeld, revisePreOrder } from "../preOrders.js";
 import { saleSchema } from "../saleSchema.js";
-import { collect, payBack } from "./debts.js";
+import { takenBySeller } from "../seller.js";
+import { collect, collectFields, payBack } from "./debts.js";
 import { refuseIf, signed } from "./onOrder.js";
 import { applySale, requireSoundTotals } from "./sell.js";
 
@@ -42,6 +41,7 @@ const takeSchema = saleSchema
 		discount: true,
 		eatIn: true,
 		charged: true,
+		sellerId: true,
 	})
 	.extend({ ...arrangements, payments: paidNow });
 
@@ -66,7 +66,7 @@ const closedBy = (context, details) =>
 	signed({ id: context.id, day: context.day, ...details }, context);
 
 function take(draft, payload, context) {
-	const { locationId, currency, lines, discount, eatIn, payments } = payload;
+	const { locationId, currency, lines, discount, eatIn } = payload;
 	requireSoundTotals(payload);
 	const charged = totalsOf(payload);
 	const preOrder = {
@@ -80,7 +80,7 @@ function take(draft, payload, context) {
 		status: "open",
 		closed: null,
 	};
-	revisePreOrder(draft, preOrder, { deposits: takenNow(payments, currency, context) });
+	revisePreOrder(draft, preOrder, { deposits: takenBySeller(draft, payload, currency, context) });
 	const amount = sellersDiscountOn({
 		...charged,
 		lines: lines.map((line, index) => ({ ...line, ...charged.lines[index] })),
@@ -96,16 +96,16 @@ function rearrange(draft, preOrder, payload, { at, business }) {
 }
 
 /** Once another phone has started a pre-order, its money belongs to the order. */
-function onItsOrder(draft, { id }, change, payments, context) {
-	if (payments.length === 0) return;
+function onItsOrder(draft, { id }, change, payload, context) {
+	if (payload.payments.length === 0) return;
 	const order = draft.need("order", id);
-	change(draft, order, { payments }, context);
+	change(draft, order, payload, context);
 	auditOrderChange(draft, order, context);
 }
 
-function addDeposit(draft, preOrder, { payments }, context) {
-	if (preOrder.status === "started") return onItsOrder(draft, preOrder, collect, payments, context);
-	const taken = takenNow(payments, preOrder.currency, context);
+function addDeposit(draft, preOrder, payload, context) {
+	if (preOrder.status === "started") return onItsOrder(draft, preOrder, collect, payload, context);
+	const taken = takenBySeller(draft, payload, preOrder.currency, context);
 	revisePreOrder(draft, preOrder, { deposits: withPayments(preOrder.deposits, taken) });
 }
 
@@ -122,8 +122,9 @@ function undoDeposit(draft, preOrder, { paymentId }, context) {
 }
 
 /** The food is made, so this makes a sale even if another phone has cancelled the pre-order. */
-function start(draft, preOrder, { id, payments, ...details }, context) {
-	if (preOrder.status === "started") return onItsOrder(draft, preOrder, collect, payments, context);
+function start(draft, preOrder, payload, context) {
+	if (preOrder.status === "started") return onItsOrder(draft, preOrder, collect, payload, context);
+	const { id, payments, ...details } = payload;
 	const { locationId, currency, customer, note, agreed } = preOrder;
 	const terms = { locationId, currency, customer, note, payMethod: "cash", payLater: true };
 	const sale = {
@@ -139,7 +140,7 @@ function start(draft, preOrder, { id, payments, ...details }, context) {
 function cancel(draft, preOrder, { payments, reason }, context) {
 	if (preOrder.status === "started") {
 		refuseIf(payments.length === 0 && "This pre-order has already been started.");
-		return onItsOrder(draft, preOrder, payBack, payments, context);
+		return onItsOrder(draft, preOrder, payBack, { payments }, context);
 	}
 	if (preOrder.status === "cancelled" && payments.length === 0) return;
 	const returned = sumOf(payments, "amount");
@@ -202,7 +203,7 @@ export default {
 		{ ...arrangements, seenAt: field.moment.default(0) },
 		rearrange,
 	),
-	"preOrder.deposit": onPreOrder("Deposit", { payments: takenSchema }, addDeposit, {
+	"preOrder.deposit": onPreOrder("Deposit", collectFields, addDeposit, {
 		held: heldPayments,
 	}),
 	"preOrder.undoDeposit": onPreOrder(

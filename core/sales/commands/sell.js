@@ -16,6 +16,7 @@ import { updateEarlierCounts } from "../cashSinceCount.js";
 import { auditDiscounts } from "../orderAudit.js";
 import { chargeFor, totalsAddUp, totalsOf } from "../charged.js";
 import { saleSchema as schema } from "../saleSchema.js";
+import { namesAnother } from "../seller.js";
 import { tenderOf, whyUnsettled } from "../settlement.js";
 import { rateCharged } from "../tax.js";
 
@@ -51,12 +52,10 @@ function namedDiscountOf({ discount }) {
 }
 
 /** On a shared phone a sale is its seller's, and `rungById` is who was signed in. */
-function soldBy(draft, { sellerId }, member) {
-	const isAnother = sellerId && sellerId !== member.id && draft.get("member", sellerId);
-	return isAnother
-		? { staffId: sellerId, rungById: member.id }
+const soldBy = (draft, sale, member) =>
+	namesAnother(draft, sale, member)
+		? { staffId: sale.sellerId, rungById: member.id }
 		: { staffId: member.id, rungById: null };
-}
 
 const isHandedOver = (sale) => sale.handedOver || sale.lines.every((line) => line.handedOver);
 

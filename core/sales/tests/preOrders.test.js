@@ -5,7 +5,7 @@ import { createCheckoutStall } from "../../../dev/harness/checkoutStall.js";
 import { recipeOf } from "../../../dev/harness/stall.js";
 import { DAY } from "../../base/days.js";
 import { forecastEvent, planEvent } from "../../events/eventPlan.js";
-import { hasDebtsOrDeposits, salesByMethod } from "../../reports/breakdowns.js";
+import { hasDebtsOrDeposits, salesByMethod, tipsIn } from "../../reports/breakdowns.js";
 import { saleOfCart } from "../cart.js";
 import { cashUp } from "../cashUp.js";
 import { openPreOrders, readPickup } from "../preOrders.js";
@@ -59,6 +59,23 @@ test("a deposit is among the week's payments by method, which add up to the sale
 	const rows = salesByMethod(stall.dayTotals()).map(({ name, sales }) => `${name} ${sales}`);
 	assert.deepEqual(rows, ["Wallet 200", "Cash 100"]);
 	assert.equal(hasDebtsOrDeposits(stall.dayTotals()), true);
+});
+
+test("on a shared phone, a tip with a deposit or at pickup is the named seller's", () => {
+	const stall = orderCake({ sellerId: "ben" });
+	const byBen = (amount, tip) => ({ sellerId: "ben", payments: [{ kind: "cash", amount, tip }] });
+	const tips = () =>
+		tipsIn(stall.records(), stall.dayTotals()).bySeller.map((row) => `${row.name} ${row.tips}`);
+	assert.equal(stall.preOrder().deposits[0].sellerId, "ben");
+	stall.act("deposit", byBen("50", "5"));
+	stall.act("start");
+	const orderId = stall.order().id;
+	stall.send("order.collect", { orderId, ...byBen("150", "20") });
+	assert.deepEqual(tips(), ["ben 25"]);
+	const { id: paymentId, memberId } = stall.order().payments.at(-1);
+	assert.equal(memberId, "owner");
+	stall.send("order.undoPayment", { orderId, paymentId });
+	assert.deepEqual(tips(), ["ben 5"]);
 });
 
 test("a pre-order needs a name, and a pickup time that is still to come", () => {
