@@ -4,6 +4,7 @@ import { signUp } from "../dev/harness/actors.js";
 import { saleOf } from "../dev/harness/stall.js";
 import { expect, test } from "./support/fixtures.js";
 import { readShared } from "./support/files.js";
+import { enterPin, lockPhone } from "./support/lock.js";
 import { button, expectSynced, field, goTo, row, sheet, text } from "./support/screens.js";
 import { addToCart, amountBox, choice, lastSale, orderCard } from "./support/selling.js";
 
@@ -68,17 +69,19 @@ test("a debt and a pre-order are taken and settled offline, on Free", async ({
 	await button(sheet(page, "Cancel pre-order"), "Cancel pre-order").click();
 	await expect(row(page, "Return deposit")).toBeVisible();
 
-	await goTo(page, "More", "Owed", "Jo");
+	await lockPhone(page);
+	await goTo(page, "Today", "Owed", "Jo");
 	expect(await readShared(button(page, "Remind"))).toContain("Left to pay: $250.00");
 	await button(page, "Take payment").click();
 	await field(page, "Paying now").fill("200");
 	await button(page, "Record payment").click();
 	await expect(amountBox(page, "Owes $50.00")).toBeVisible();
 	await row(page, "Write off $50.00").click();
+	await enterPin(page);
 	await expect(amountBox(page, "Written off $50.00")).toBeVisible();
 
 	await page.context().setOffline(false);
-	await goTo(page, "Home");
+	await goTo(page, "Sell");
 	await expectSynced(page);
 	const [{ figures }] = (await owner.records()).all("tillTotal");
 	expect(figures).toMatchObject({

@@ -18,8 +18,8 @@ export default [
 		whenLocked: true,
 		idParam: "orderId",
 	},
-	{ name: "Owed", title: "Owed", component: OwedScreen, right: "sales" },
-	{ name: "Debtor", title: "Customer", component: DebtorScreen, right: "sales" },
+	{ name: "Owed", title: "Owed", component: OwedScreen, right: "sales", whenLocked: true },
+	{ name: "Debtor", title: "Customer", component: DebtorScreen, right: "sales", whenLocked: true },
 	{
 		name: "PreOrders",
 		title: "Pre-orders",

@@ -6,6 +6,7 @@ import { useLocationOptions, useMemberOptions } from "../../../hooks/data/useFil
 import FilterSelects from "../../history/FilterSelects.jsx";
 import PeriodPicker from "../../history/PeriodPicker.jsx";
 import { SearchField, Stack } from "../../ui/index.js";
+import LaterLinks from "./LaterLinks.jsx";
 
 export default function OrderFilters({ filters }) {
 	const kinds = kindsByName(useBusiness()).map(({ kind, names }) => ({
@@ -25,7 +26,9 @@ export default function OrderFilters({ filters }) {
 				value={filters.typed}
 				onChange={filters.setTyped}
 			/>
-			{filters.isLocked ? null : (
+			{filters.isLocked ? (
+				<LaterLinks />
+			) : (
 				<>
 					<PeriodPicker period={filters.period} withAnyDay />
 					<FilterSelects filters={filters} selects={selects} />

@@ -1,0 +1,21 @@
+/** The ways to Owed and Pre-orders on a locked phone, which has no More tab. */
+import { useNavigation } from "@react-navigation/native";
+import { useLaterLists } from "../../../hooks/sales/useLaterLists.js";
+import { Button, Row } from "../../ui/index.js";
+
+export default function LaterLinks() {
+	const { navigate } = useNavigation();
+	const { hasOwed, hasPreOrders } = useLaterLists();
+	const links = [
+		hasOwed && { route: "Owed", label: "Owed", icon: "hourglass-outline" },
+		hasPreOrders && { route: "PreOrders", label: "Pre-orders", icon: "calendar-outline" },
+	].filter(Boolean);
+	if (links.length === 0) return null;
+	return (
+		<Row align="stretch">
+			{links.map(({ route, ...look }) => (
+				<Button key={route} grow variant="secondary" {...look} onPress={() => navigate(route)} />
+			))}
+		</Row>
+	);
+}
