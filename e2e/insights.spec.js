@@ -215,7 +215,7 @@ test("sizes and add-ons are broken down, and a tap on a day's bar reads it out",
 	await goTo(page, "More", "Insights");
 	await showTab(page, "Sales");
 	await expectFigures(page, { "Tea · Large": "$5.00, 1 sold", "Extras · Pearls": "1 sold" });
-	await expect(section(page, "Sales by size")).toContainText(
+	await expect(section(page, "Sales by variant")).toContainText(
 		"This leaves out $20.00, or 80% of the period's sales.",
 	);
 });

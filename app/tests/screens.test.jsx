@@ -35,7 +35,7 @@ const ROUTES = {
 	Product: { params: { productId: "milk-tea" }, shows: ["Black tea", "83.6%"] },
 	CopyRecipe: {
 		params: { productId: "milk-tea" },
-		shows: ["Sizes with the same name are copied too."],
+		shows: ["Variants with the same name are copied too."],
 	},
 	Recipe: { params: { targetType: "item", targetId: "bun" }, shows: ["Flour", "$3.18"] },
 	Item: { params: { itemId: "pork" }, shows: ["8,160 g", "$89.76", "-700 g"] },

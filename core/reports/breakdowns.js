@@ -89,7 +89,7 @@ export function salesBySize(records, dayTotals) {
 	const rows = choicesSold(records, dayTotals, "variants").map(({ product, id, figures }) => ({
 		id: `${product?.id}/${id}`,
 		name: product?.name ?? REMOVED,
-		size: product?.variants.find((variant) => variant.id === id)?.name ?? "Removed size",
+		size: product?.variants.find((variant) => variant.id === id)?.name ?? "Removed variant",
 		qty: figures.qty ?? "0",
 		sales: figures.sales ?? "0",
 	}));

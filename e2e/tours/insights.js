@@ -6,7 +6,7 @@ import { scrollTo, slug } from "../support/tours.js";
 
 const SECTIONS = {
 	Overview: ["Sales by staff", "Low stock now"],
-	Sales: ["Sales by size", "Sales by hour"],
+	Sales: ["Sales by variant", "Sales by hour"],
 	Profit: ["Profit by product"],
 	Compare: ["Locations side by side", "Best markets", "Event against event"],
 	Advice: ["Transfers between locations"],

@@ -1,4 +1,4 @@
-/** Sales by size, and add-ons. Each shows only for a period in which some sold. */
+/** Sales by variant, and add-ons. Each shows only for a period in which some sold. */
 import { useMemo } from "react";
 import { addOnsSold, salesBySize } from "@awning/core/reports/breakdowns.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -28,11 +28,11 @@ export default function ChoicesSold({ totals }) {
 	return (
 		<>
 			{sizes.rows.length > 0 ? (
-				<Section title="Sales by size">
+				<Section title="Sales by variant">
 					<SalesBars
-						label="Sales by size"
+						label="Sales by variant"
 						rows={sizes.rows.map((row) => ({ ...row, name: dotted([row.name, row.size]) }))}
-						note={noteOn(sizes, "Those were sold or imported with no size.")}
+						note={noteOn(sizes, "Those were sold or imported with no variant.")}
 					/>
 				</Section>
 			) : null}

@@ -80,7 +80,7 @@ export default function DealSheet({ deal, onClose }) {
 				name="price"
 				as={MoneyField}
 				label="Deal price"
-				hint={[apart, "Paid options and dearer sizes are charged on top."]
+				hint={[apart, "Paid options and dearer variants are charged on top."]
 					.filter(Boolean)
 					.join(" ")}
 			/>

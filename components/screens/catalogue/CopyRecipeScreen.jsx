@@ -33,7 +33,7 @@ function Heading({ copying: { source, swapped, swap, menu, shown, areTicked, tog
 					{source.product.name}
 				</Text>
 				{source.sizes.length > 0 ? (
-					<Text tone="secondary">Sizes with the same name are copied too.</Text>
+					<Text tone="secondary">Variants with the same name are copied too.</Text>
 				) : null}
 			</Stack>
 			<FieldFrame label={SWAP_LABEL}>

@@ -1,4 +1,4 @@
-/** Sales by size, and add-ons. */
+/** Sales by variant, and add-ons. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { saleLine } from "../../catalogue/products.js";
@@ -89,7 +89,7 @@ test("a size or add-on that has left the menu keeps its figures", () => {
 	const stall = teaStall();
 	stall.addProduct("taro", 4, { variants: [], modifierGroups: [] });
 	const { size, sales } = breakDown(salesBySize, stall).rows[1];
-	assert.deepEqual([size, sales], ["Removed size", "5"]);
+	assert.deepEqual([size, sales], ["Removed variant", "5"]);
 	const { rows, removedQty } = breakDown(addOnsSold, stall);
 	assert.deepEqual([rows.map(({ qty }) => qty), removedQty], [["3"], "2"]);
 });
