@@ -7,6 +7,8 @@ export default defineConfig({
 	globalSetup: "./e2e/support/globalSetup.js",
 	outputDir: process.env.E2E_OUTPUT,
 	forbidOnly: Boolean(process.env.CI),
+	// All of it is plain JavaScript that Node runs as it is.
+	build: { external: ["**/*.js"] },
 	fullyParallel: true,
 	timeout: 120_000,
 	expect: { timeout: 15_000 },

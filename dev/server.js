@@ -40,14 +40,21 @@ export async function startDevServer({
 	return devServer;
 }
 
+const startOn = (database, options) =>
+	startDevServer({ databaseUrl: database.url, host: "127.0.0.1", port: 0, ...options });
+
 /** A dev server on a free loopback port and a database of its own, which `stop` drops. */
-export async function startScratchServer(options) {
-	const database = await createScratchDatabase();
-	const server = await startDevServer({
-		databaseUrl: database.url,
-		host: "127.0.0.1",
-		port: 0,
-		...options,
-	});
+export async function startScratchServer({ template, ...options } = {}) {
+	const database = await createScratchDatabase(template?.url);
+	const server = await startOn(database, options);
 	return { ...server, stop: () => server.stop().then(database.drop) };
+}
+
+/** A migrated database with whatever `fill(server)` adds. Scratch servers can start on copies of it. */
+export async function createTemplate(fill) {
+	const database = await createScratchDatabase();
+	const server = await startOn(database);
+	await fill?.(server);
+	await server.stop();
+	return database;
 }

@@ -3,8 +3,6 @@
  * `SCREENSHOTS` set to a folder, it also saves a picture of each.
  */
 import { readdirSync } from "node:fs";
-import { seedDemo } from "../dev/demo/seed.js";
-import { MIDDAY_ZONE } from "../dev/harness/middayZone.js";
 import { TEST_LOGINS } from "../dev/demo/testLogins.js";
 import { expect, test } from "./support/fixtures.js";
 import { findFaults } from "./support/inspect.js";
@@ -25,12 +23,13 @@ const LOOKS = {
 	},
 };
 
+test.use({ template: ({ demoTemplate }, provide) => provide(demoTemplate) });
+
 for (const file of readdirSync(new URL("tours", import.meta.url))) {
 	const name = file.replace(".js", "");
 	const { default: tour } = await import(`./tours/${file}`);
 	for (const [look, options] of Object.entries(LOOKS)) {
 		test(`${name} screens are accessible: ${look}`, async ({ openPhone, server }) => {
-			await seedDemo(server, MIDDAY_ZONE);
 			const page = await openPhone({ account: TEST_LOGINS[0] }, options);
 			async function visit(stop, shown = page) {
 				await shown.waitForTimeout(SETTLE_TIME);

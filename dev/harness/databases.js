@@ -23,17 +23,19 @@ async function administer(url, work) {
 	}
 }
 
-export const ensureDatabase = (url) =>
+export const ensureDatabase = (url, template = "template0") =>
 	administer(url, async (client, name) => {
 		const found = await client.query("SELECT FROM pg_database WHERE datname = $1", [nameOf(url)]);
 		if (found.rowCount === 0)
-			await client.query(`CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`);
+			await client.query(
+				`CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE ${pg.escapeIdentifier(template)}`,
+			);
 	});
 
-/** An empty database of its own, beside the configured one. */
-export async function createScratchDatabase() {
+/** A database of its own, beside the configured one: empty, or a copy of the one at `copyOf`. */
+export async function createScratchDatabase(copyOf) {
 	const url = sibling(configuredDatabase(), `awning_scratch_${randomBytes(6).toString("hex")}`);
-	await ensureDatabase(url);
+	await ensureDatabase(url, copyOf && nameOf(copyOf));
 	return {
 		url,
 		drop: () =>

@@ -1,22 +1,34 @@
-/** Gives each worker a real server, and each test as many phones as it asks for. */
+/** Gives each test a real server and database of its own, and as many phones as it asks for. */
 import { test as base, expect } from "@playwright/test";
+import { seedDemo } from "../../dev/demo/seed.js";
 import { MIDDAY_ZONE } from "../../dev/harness/middayZone.js";
-import { startScratchServer } from "../../dev/server.js";
+import { createTemplate, startScratchServer } from "../../dev/server.js";
 import { badge, signInAs } from "./screens.js";
 
 // Chromium's own reports of requests that failed, which offline tests cause on purpose.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 
+/** Made once in a worker, when a test first asks for it. */
+const templateFixture = (fill) => [
+	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
+	async ({}, provide) => {
+		const template = await createTemplate(fill);
+		await provide(template);
+		await template.drop();
+	},
+	{ scope: "worker" },
+];
+
 export const test = base.extend({
-	serverOptions: [{}, { scope: "worker", option: true }],
-	server: [
-		async ({ serverOptions }, provide) => {
-			const server = await startScratchServer(serverOptions);
-			await provide(server);
-			await server.stop();
-		},
-		{ scope: "worker" },
-	],
+	emptyTemplate: templateFixture(),
+	demoTemplate: templateFixture((server) => seedDemo(server, MIDDAY_ZONE)),
+	template: ({ emptyTemplate }, provide) => provide(emptyTemplate),
+	serverOptions: [{}, { option: true }],
+	async server({ template, serverOptions }, provide) {
+		const server = await startScratchServer({ template, ...serverOptions });
+		await provide(server);
+		await server.stop();
+	},
 
 	/**
 	 * `openPhone(actor)` opens the app in a new browser context and signs in as that actor through

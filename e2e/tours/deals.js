@@ -37,7 +37,6 @@ export default async function tour(page, visit) {
 	if (hasStrip) await closeSheet(page, "Cart");
 	await visit("till");
 	await pay(page);
-	// Other tours share this stall.
 	await button(page, "End").click();
 	await button(page, "End").waitFor({ state: "hidden" });
 	await expectSynced(page);

@@ -61,7 +61,6 @@ async function tourSale(page, visit) {
 	await visit("insights");
 }
 
-/** It has a stall of its own, as the other tours share the demo's settings. */
 export default async function tour(demo, visit, { server, openPhone }) {
 	const owner = await signUp(server);
 	await addDemoMenu(owner);

@@ -36,7 +36,6 @@ async function tourSale(page, visit) {
 	await closeSheet(page, "Summary");
 }
 
-/** It has a stall of its own, as the other tours share the demo's settings. */
 export default async function tour(demo, visit, { server, openPhone }) {
 	const owner = await signUp(server);
 	await addDemoMenu(owner);
