@@ -1,6 +1,7 @@
 /**
- * Walks each tour of the demo stall, and checks every screen and sheet on the way. With
- * `SCREENSHOTS` set to a folder, it also saves a picture of each.
+ * Walks each tour on its own copy of the demo stall, and checks every screen and sheet on the way.
+ * With `SCREENSHOTS` set to a folder, it also saves a picture of each. A tour is handed the demo
+ * owner's phone, unless it exports `opensDemo = false`.
  */
 import { readdirSync } from "node:fs";
 import { TEST_LOGINS } from "../dev/demo/testLogins.js";
@@ -27,10 +28,12 @@ test.use({ template: ({ demoTemplate }, provide) => provide(demoTemplate) });
 
 for (const file of readdirSync(new URL("tours", import.meta.url))) {
 	const name = file.replace(".js", "");
-	const { default: tour } = await import(`./tours/${file}`);
-	for (const [look, options] of Object.entries(LOOKS)) {
+	const { default: tour, opensDemo = true } = await import(`./tours/${file}`);
+	for (const look of Object.keys(LOOKS)) {
+		// Half-way through a fade, any text has too little contrast.
+		const options = { ...LOOKS[look], reducedMotion: "reduce" };
 		test(`${name} screens are accessible: ${look}`, async ({ openPhone, server }) => {
-			const page = await openPhone({ account: TEST_LOGINS[0] }, options);
+			const page = opensDemo ? await openPhone({ account: TEST_LOGINS[0] }, options) : null;
 			async function visit(stop, shown = page) {
 				await shown.waitForTimeout(SETTLE_TIME);
 				if (process.env.SCREENSHOTS)

@@ -21,6 +21,8 @@ async function takeOrders(owner) {
 	]);
 }
 
+export const opensDemo = false;
+
 export default async function tour(_demo, visit, { server, openPhone }) {
 	const owner = await openTeaStall(server, { plan: "multiStall" });
 	await hire(server, owner);

@@ -61,6 +61,8 @@ async function tourSale(page, visit) {
 	await visit("insights");
 }
 
+export const opensDemo = false;
+
 export default async function tour(demo, visit, { server, openPhone }) {
 	const owner = await signUp(server);
 	await addDemoMenu(owner);

@@ -36,6 +36,8 @@ async function tourSale(page, visit) {
 	await closeSheet(page, "Summary");
 }
 
+export const opensDemo = false;
+
 export default async function tour(demo, visit, { server, openPhone }) {
 	const owner = await signUp(server);
 	await addDemoMenu(owner);

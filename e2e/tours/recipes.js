@@ -17,6 +17,8 @@ import {
 import { fillQuantity } from "../support/stock.js";
 import { scrollTo } from "../support/tours.js";
 
+export const opensDemo = false;
+
 export default async function tour(_demo, visit, { server, openPhone }) {
 	const owner = await signUp(server, { plan: "foodOpsPro" });
 	await addLatteBar(owner);

@@ -25,6 +25,8 @@ async function changePulls(page, changes) {
 	});
 }
 
+export const opensDemo = false;
+
 export default async function tour(demoPage, visit, { server, openPhone }) {
 	const owner = await openTeaStall(server, { plan: "multiStall" });
 	const page = await openPhone(owner);
