@@ -4,8 +4,8 @@ import { Router } from "express";
 import { pino } from "pino";
 import { PLANS } from "@awning/core/team/plans.js";
 import { startServer } from "../server/server.js";
-import createMenuReader from "../server/services/menuScan/index.js";
 import { configuredDatabase, createScratchDatabase, ensureDatabase } from "./harness/databases.js";
+import { createPromptMenuReader } from "./harness/promptMenuReader.js";
 import { seedDemo } from "./demo/seed.js";
 import { createPrintingMailer } from "./standIns/printingMailer.js";
 
@@ -26,7 +26,7 @@ export async function startDevServer({
 		databaseUrl,
 		logger: pino({ level: "error" }),
 		mailer,
-		menuReader: options.menuReader ?? createMenuReader({}),
+		menuReader: options.menuReader ?? createPromptMenuReader(),
 		verifyReceipt,
 		// A browser, unlike a phone, calls the server from another origin.
 		before: [cors({ maxAge: 86_400 }), inbox],

@@ -1,4 +1,5 @@
 /** Reads a photo of a menu into draft items, one photo at a time, away from the server's process. */
+import { constants } from "node:os";
 import { LIMITS, megabytes } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { findModelFiles } from "./modelFiles.js";
@@ -9,6 +10,7 @@ export default function createMenuReader({
 	queueLength = 6,
 	timeLimitMs = 45_000,
 	idleMs = 120_000,
+	priority = constants.priority.PRIORITY_BELOW_NORMAL,
 } = {}) {
 	const modelFiles = findModelFiles(modelFolder);
 	let worker = null;
@@ -20,7 +22,7 @@ export default function createMenuReader({
 	async function scan(image) {
 		if (closed) throw new Error("The menu reader is closed.");
 		clearTimeout(idleTimer);
-		if (!worker?.isRunning()) worker = startWorker(modelFiles);
+		if (!worker?.isRunning()) worker = startWorker({ modelFiles, priority });
 		try {
 			return { items: await worker.read(image, timeLimitMs) };
 		} finally {

@@ -6,10 +6,11 @@ import { loadOcr } from "./ocr.js";
 import { parseMenu } from "./parser/parseMenu.js";
 import { decodePhoto } from "./photo.js";
 
-// Set before the model's threads start, since they inherit it.
-os.setPriority(Math.max(os.getPriority(), os.constants.priority.PRIORITY_BELOW_NORMAL));
+const { modelFiles, priority } = JSON.parse(process.argv[2]);
 
-const modelFiles = JSON.parse(process.argv[2]);
+// Set before the model's threads start, since they inherit it.
+os.setPriority(Math.max(os.getPriority(), priority));
+
 let readText = null;
 
 process.on("message", async (image) => {

@@ -2,8 +2,8 @@
 import { fork } from "node:child_process";
 import { Refusal } from "@awning/core/base/refusal.js";
 
-export function startWorker(modelFiles) {
-	const child = fork(new URL("./worker.js", import.meta.url), [JSON.stringify(modelFiles)], {
+export function startWorker(settings) {
+	const child = fork(new URL("./worker.js", import.meta.url), [JSON.stringify(settings)], {
 		serialization: "advanced",
 		execArgv: [],
 		env: { ...process.env, ORT_DISABLE_TELEMETRY: "1" },
