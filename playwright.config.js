@@ -10,6 +10,8 @@ export default defineConfig({
 	// All of it is plain JavaScript that Node runs as it is.
 	build: { external: ["**/*.js"] },
 	fullyParallel: true,
+	// A test spends much of its time waiting, so the default of half the cores leaves some idle.
+	workers: "100%",
 	timeout: 120_000,
 	expect: { timeout: 15_000 },
 	reporter: "list",
