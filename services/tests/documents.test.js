@@ -1,8 +1,8 @@
 /** Receipts, kitchen tickets and reports: as text, as a page, and as a printer reads their bytes. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
 import { withMarketCosts } from "@awning/core/events/marketCosts.js";
+import fc from "../../dev/harness/fastCheck.js";
 import { CARD, createCheckoutStall } from "../../dev/harness/checkoutStall.js";
 import { recipeOf } from "../../dev/harness/stall.js";
 import { readEscPos } from "../../dev/standIns/readEscPos.js";

@@ -1,7 +1,7 @@
 /** After any mix of sales, changes to them and imports, every report agrees with what was sold. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import fc from "../../../dev/harness/fastCheck.js";
 import { addDays, HOUR } from "../../base/days.js";
 import { subtract, sum } from "../../base/decimal.js";
 import { matchesFilter } from "../../sync/history.js";
@@ -22,7 +22,7 @@ import { summarize } from "../summary.js";
 import { orderFiguresOf, recountDays } from "../../../dev/harness/recount.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
-const RUNS = { seed: 20_270_109, numRuns: 300 };
+const RUNS = { numRuns: 300 };
 const PLACES = ["main", "park"];
 
 const method = fc.constantFrom("cash", "wallet", "bank");

@@ -1,7 +1,7 @@
 /** The short cuts that keep reports quick give what the plain, exact computation gives. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import fc from "../../../dev/harness/fastCheck.js";
 import { compare, decimal, sum } from "../../base/decimal.js";
 import { derivedFrom } from "../../records/derived.js";
 import { menuMargins } from "../../catalogue/margins.js";

@@ -1,7 +1,7 @@
 /** The totals that a sale carries: kept if they add up, and held if they don't. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import fc from "../../../dev/harness/fastCheck.js";
 import { createStall, saleOf } from "../../../dev/harness/stall.js";
 import { acceptHeldSale } from "../../sync/heldDecisions.js";
 import { newCart, priceCart, saleOfCart } from "../cart.js";

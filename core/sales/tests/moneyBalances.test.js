@@ -1,8 +1,8 @@
 /** Whatever is done to orders, the money that changed hands is accounted for. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
 import Papa from "papaparse";
+import fc from "../../../dev/harness/fastCheck.js";
 import { CARD, createCheckoutStall } from "../../../dev/harness/checkoutStall.js";
 import { saleOf } from "../../../dev/harness/stall.js";
 import { DAY } from "../../base/days.js";

@@ -1,7 +1,7 @@
 /** What an order comes to, how it is paid and when it counts as sold. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import * as fc from "fast-check";
+import fc from "../../../dev/harness/fastCheck.js";
 import { quickTenders, readTender } from "../checkout.js";
 import { CURRENCIES } from "../../base/currencies.js";
 import { DAY, HOUR, momentOf } from "../../base/days.js";
@@ -113,7 +113,7 @@ test("a sale from a clock two hours fast is dated at its arrival", () => {
 	assert.equal(order.soldAt, stall.now());
 });
 
-const SEEDED = { seed: 4, numRuns: 1000 };
+const RUNS = { numRuns: 1000 };
 const upTo = (most) => fc.nat(most * 1000).map((thousandths) => divide(thousandths, 1000));
 const discounts = fc.option(fc.oneof(upTo(100).map(percent), upTo(900).map(amount)));
 const currencies = fc.constantFrom(...Object.keys(CURRENCIES));
@@ -135,7 +135,7 @@ test("lines always sum to the total, and the discounts make up the rest", () => 
 		assert.equal(sum(lines.map((line) => line.paid)), total);
 		assert.equal(sum([total, orderDiscount, ...lines.map((line) => line.discount)]), sum(gross));
 	});
-	fc.assert(property, SEEDED);
+	fc.assert(property, RUNS);
 });
 
 test("no figure goes below 0 or holds part of a coin", () => {
@@ -146,7 +146,7 @@ test("no figure goes below 0 or holds part of a coin", () => {
 			assert.equal(roundMoney(figure, order.currency), figure);
 		}
 	});
-	fc.assert(property, SEEDED);
+	fc.assert(property, RUNS);
 });
 
 test("every quick tender covers the total, and its change makes up the difference", () => {
@@ -157,5 +157,5 @@ test("every quick tender covers the total, and its change makes up the differenc
 			assert.equal(add(total, readTender(tender, total, currency).change), tender);
 		}
 	});
-	fc.assert(property, SEEDED);
+	fc.assert(property, RUNS);
 });

@@ -1,14 +1,14 @@
 /** Whatever the order and however it is split, refunds give back exactly what was taken. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import fc from "../../../dev/harness/fastCheck.js";
 import { cashUp } from "../cashUp.js";
 import { compare, divide, isNegative, sum } from "../../base/decimal.js";
 import { roundMoney } from "../../base/money.js";
 import { leftToRefund } from "../orders.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
-const SEEDED = { seed: 20270109, numRuns: 300 };
+const RUNS = { numRuns: 300 };
 
 const thousandths = (most) => fc.nat(most * 1000).map((count) => divide(count, 1000));
 const discount = fc.option(
@@ -71,7 +71,7 @@ test("refunds never exceed what was paid, and asking for too much changes nothin
 			assert.equal(refunded, sum(log.map((entry) => entry.amount)));
 		}
 	});
-	fc.assert(property, SEEDED);
+	fc.assert(property, RUNS);
 });
 
 test("refunding everything, in any steps, returns exactly the total, the cost and the stock", () => {
@@ -91,5 +91,5 @@ test("refunding everything, in any steps, returns exactly the total, the cost an
 		assert.equal(stall.stock("flour"), "1000");
 		assert.equal(cashUp(stall.records().all("tillTotal")[0], []).takings.net, "0");
 	});
-	fc.assert(property, SEEDED);
+	fc.assert(property, RUNS);
 });

@@ -1,7 +1,7 @@
 /** Undoing a void or a refund leaves the books as if it had never been made. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import fc from "../../../dev/harness/fastCheck.js";
 import { runCommand } from "../../sync/commands.js";
 import { DAY } from "../../base/days.js";
 import { isNegative, sum } from "../../base/decimal.js";
@@ -11,7 +11,7 @@ import { paidFor, partsRefundedOf } from "../refunds.js";
 import { booksOf } from "../../../dev/harness/books.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
-const SEEDED = { seed: 20270109, numRuns: 300 };
+const RUNS = { numRuns: 300 };
 const GIVEN_BACK = {
 	reason: "Mistake",
 	made: false,
@@ -162,7 +162,7 @@ test("after any refunds and undos, undoing the rest restores the sale, and refun
 			);
 		},
 	);
-	fc.assert(property, SEEDED);
+	fc.assert(property, RUNS);
 });
 
 /** A phone with no signal that voids and undoes in turn, `taps` times in all. */
@@ -202,5 +202,5 @@ test("in any order of arrival, an order is voided once if any phone left it so, 
 		if (meant.length > 0) faultless.giveBack("void", { made: voids[0].made });
 		assert.deepEqual(booksOf(stall), booksOf(faultless));
 	});
-	fc.assert(property, SEEDED);
+	fc.assert(property, RUNS);
 });

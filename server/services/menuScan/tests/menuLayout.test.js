@@ -1,8 +1,8 @@
 /** The layout parser, on text boxes placed as menus place them. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
 import { LIMITS } from "@awning/core/base/limits.js";
+import fc from "../../../../dev/harness/fastCheck.js";
 import { parseMenu } from "../parser/parseMenu.js";
 import { box, HEADING, read, SMALL, table, withoutArea } from "./menuBoxes.js";
 
@@ -251,6 +251,6 @@ test("any boxes at all give well-formed items", () => {
 				}
 			}
 		}),
-		{ seed: 6, numRuns: 1000 },
+		{ numRuns: 1000 },
 	);
 });
