@@ -7,7 +7,7 @@ import { choiceText } from "@awning/core/catalogue/choices.js";
 import { debtOn } from "@awning/core/sales/balance.js";
 import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
 import { isLate, linesOwed, minutesWaited, stageBefore } from "@awning/core/sales/queue.js";
-import { DEBT_LOOKS, STATUS_LOOKS } from "../../../constants/orderLooks.js";
+import { DEBT_LOOKS, EAT_IN_LOOK, STATUS_LOOKS } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSynced } from "../../../hooks/data/useRecords.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
@@ -67,6 +67,7 @@ function OrderCard({ order, disabled, staysPut, onMove, onCollect }) {
 		`Order ${number}`,
 		name,
 		customer,
+		order.eatIn && EAT_IN_LOOK.label,
 		unpaid,
 		age,
 		...dishes,
@@ -117,6 +118,7 @@ function OrderCard({ order, disabled, staysPut, onMove, onCollect }) {
 							</Row>
 						</View>
 						{unpaid ? <Pill {...DEBT_LOOKS.unpaid} label={unpaid} /> : null}
+						{order.eatIn ? <Pill {...EAT_IN_LOOK} /> : null}
 						<Dishes lines={lines} />
 						{handedOver ? (
 							<Text variant="caption" tone="secondary">
