@@ -1,7 +1,7 @@
 /** The ways out of a cart: the checkout, exact cash, and each method that has a one-tap button. */
 import { priceCart } from "@awning/core/sales/cart.js";
 import { moneyOf, paymentBy } from "@awning/core/sales/payments.js";
-import { CASH } from "@awning/core/sales/payMethods.js";
+import { CASH, methodsOf } from "@awning/core/sales/payMethods.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useTillState } from "../../../hooks/sales/useTill.js";
@@ -21,7 +21,7 @@ function useCashLabel(till) {
 }
 
 export default function PayButtons({ till, disabled, onCheckout }) {
-	const methods = useBusiness().payMethods.filter(({ oneTap }) => oneTap);
+	const methods = methodsOf(useBusiness()).filter(({ oneTap }) => oneTap);
 	const cashLabel = useCashLabel(till);
 	const sharesRow = methods.length === 1 && methods[0].name.length <= SHORT_NAME;
 	const shared = { large: true, grow: true, compact: sharesRow, disabled };
