@@ -137,6 +137,17 @@ test("a period runs from opening to closing, whatever moved before, after or els
 	assert.deepEqual([report.wasted, report.variance], ["-15", "-5"]);
 });
 
+test("a can that has only a cost shows what sold, and no level below 0", () => {
+	const stall = createStall();
+	stall.addProduct("cola", 2);
+	stall.send("product.cost", { productId: "cola", unitCost: "0.55" });
+	stall.sell([{ productId: "cola", unitPrice: 2, qty: 3 }]);
+	const period = { locationId: "main", from: stall.today(), to: stall.today() };
+	const report = stockPeriod(stall.records(), stall.records().all("stockTotal"), period);
+	const { opening, sold, closing } = report.lineOf(stall.records().all("item")[0]);
+	assert.deepEqual({ opening, sold, closing }, { opening: null, sold: "-3", closing: null });
+});
+
 test("a made item's cost over time follows its materials, through every level", () => {
 	const stall = createStall();
 	stall.addItem("flour", { unit: "g", unitCost: "0.04" });
