@@ -1,17 +1,12 @@
 /** How each action in the audit log reads. */
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
 import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
-import { methodName } from "@awning/core/sales/payments.js";
+import { correctionLines } from "../../src/documents/correctionWords.js";
 import { formatDay } from "../../utils/format.js";
 
 const UNDONE = { icon: "arrow-redo-outline", tone: "success" };
 const CHANGED = { icon: "create-outline", tone: "warning" };
 const DELETED = { icon: "trash-outline", tone: "error" };
-
-function methodsIn(payments, { currency }, { money }) {
-	if (payments.length === 1) return methodName(payments[0]);
-	return payments.map((one) => `${methodName(one)} ${money(one.amount, currency)}`).join(" + ");
-}
 
 /** What an entry or an expense said before, where that differs. */
 const oldValues = ({ was, amount, note, day, currency }, { money }) => [
@@ -31,9 +26,7 @@ export const AUDIT_WORDS = {
 		icon: "swap-horizontal",
 		tone: "info",
 		title: "Payment corrected",
-		lines: [
-			`From ${methodsIn(details.before, details, format)} to ${methodsIn(details.after, details, format)}`,
-		],
+		lines: correctionLines(details, (amount) => format.money(amount, details.currency)),
 	}),
 	undoPayment: () => ({ ...DELETED, title: "Payment undone" }),
 	undoDeposit: () => ({ ...DELETED, title: "Deposit undone" }),

@@ -49,7 +49,10 @@ export function usePaymentCorrection(order, onSaved) {
 			seenAt: order.methodAt,
 		});
 		onSaved();
-		toast(`Now recorded as paid by ${methodsInWords(payments)}`);
+		const paidBy = methodsInWords(payments);
+		toast(
+			paidBy === methodsInWords(before) ? "Payment corrected" : `Now recorded as paid by ${paidBy}`,
+		);
 	});
 
 	return {

@@ -1,6 +1,7 @@
 /** An order's ticket, proof photo and change log, with all that can still be done to it. */
 import { useState } from "react";
 import { isAtSale, paymentsOf } from "@awning/core/sales/payments.js";
+import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useOrderActions } from "../../../hooks/sales/useOrderActions.js";
 import Photo from "../../photos/Photo.jsx";
 import PhotoField from "../../photos/PhotoField.jsx";
@@ -44,6 +45,7 @@ function Proof({ order, onChange }) {
 }
 
 function Corrections({ order, canVoid, onOpen }) {
+	const { takesTips } = useBusiness();
 	const wasPaid = paymentsOf(order).some(isAtSale);
 	if (!wasPaid && !canVoid) return null;
 	return (
@@ -52,7 +54,7 @@ function Corrections({ order, canVoid, onOpen }) {
 				<ListRow
 					icon="swap-horizontal"
 					title="Correct payment method"
-					subtitle="It was paid another way"
+					subtitle={takesTips ? "Or add a tip that came later" : "It was paid another way"}
 					onPress={() => onOpen("method")}
 				/>
 			) : null}
