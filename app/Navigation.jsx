@@ -27,11 +27,13 @@ function BrowserHistory({ addressBar, navigation }) {
 	return null;
 }
 
-export default function Navigation({ children }) {
+export default function Navigation({ readerKey, children }) {
 	const { addressBar } = useServices();
 	const theme = useTheme();
 	const navigation = useNavigationContainerRef();
 	const [firstAddress] = useState(() => addressBar?.read());
+	// A new language opens on the screen where it was chosen.
+	const [lastState, setLastState] = useState();
 
 	function explainDetour() {
 		if (firstAddress && asksForAnother(firstAddress, navigation.getCurrentRoute().name))
@@ -39,15 +41,20 @@ export default function Navigation({ children }) {
 	}
 
 	return (
-		<NavigationContainer
-			ref={navigation}
-			theme={theme.navigation}
-			linking={addressBar && linking}
-			documentTitle={documentTitle}
-			onReady={explainDetour}
-		>
-			{children}
+		<>
+			<NavigationContainer
+				key={readerKey}
+				initialState={lastState}
+				onStateChange={setLastState}
+				ref={navigation}
+				theme={theme.navigation}
+				linking={addressBar && linking}
+				documentTitle={documentTitle}
+				onReady={explainDetour}
+			>
+				{children}
+			</NavigationContainer>
 			{addressBar ? <BrowserHistory addressBar={addressBar} navigation={navigation} /> : null}
-		</NavigationContainer>
+		</>
 	);
 }

@@ -1,5 +1,5 @@
-/** Formats figures in the business's currency and time zone. */
-import { deviceLocale } from "../../services/device/locale.js";
+/** Formats figures in the business's currency and time zone, and the reader's locale. */
+import { currentWords } from "@awning/core/language/messages.js";
 import { createFormat } from "../../utils/format.js";
 import { useBusiness } from "../account/useBusiness.js";
 
@@ -7,7 +7,8 @@ const formats = new WeakMap();
 
 export function useFormat() {
 	const business = useBusiness();
-	if (!formats.has(business))
-		formats.set(business, createFormat(business, deviceLocale().languageTag));
+	const { locale } = currentWords();
+	if (formats.get(business)?.locale !== locale)
+		formats.set(business, { locale, ...createFormat(business, locale) });
 	return formats.get(business);
 }

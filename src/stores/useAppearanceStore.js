@@ -1,4 +1,4 @@
-/** This phone's choice of theme and text size. */
+/** This phone's choice of theme, text size and language. */
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 import { persistedAs } from "../../services/storage.js";
@@ -10,8 +10,11 @@ const useAppearanceStore = create(
 			mode: "dark",
 			/** "normal", "large" or "largest". */
 			textSize: "normal",
+			/** One of `LANGUAGES`, or null to follow the phone. */
+			language: null,
 			setMode: (mode) => set({ mode }),
 			setTextSize: (textSize) => set({ textSize }),
+			setLanguage: (language) => set({ language }),
 		}),
 		persistedAs("appearance"),
 	),

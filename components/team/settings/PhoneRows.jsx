@@ -3,6 +3,7 @@ import { useCan } from "../../../hooks/account/useBusiness.js";
 import { useSyncStatus } from "../../../hooks/data/useSyncStatus.js";
 import usePrinterStore from "../../../src/stores/usePrinterStore.js";
 import { RowSection } from "../../ui/index.js";
+import LanguageRow from "./LanguageRow.jsx";
 import LinkRow from "./LinkRow.jsx";
 
 /** `chime` is the queue's switch, for those who sell. */
@@ -18,6 +19,7 @@ export default function PhoneRows({ chime }) {
 				<LinkRow to="Printer" icon="print-outline" title="Printer" subtitle={printerName} />
 			) : null}
 			{sells ? chime : null}
+			<LanguageRow />
 			<LinkRow to="Sync" icon="sync-outline" title="Sync" subtitle={status.label} />
 		</RowSection>
 	);
