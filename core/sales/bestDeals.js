@@ -52,7 +52,10 @@ function modelOf(deals, pools) {
 	return { direction: "maximize", objective: "saving", constraints, variables };
 }
 
-/** A solution that needs no search: the best with fractions of deals, each rounded down in turn. */
+/**
+ * A solution that needs no search: the best with fractions of deals, each rounded down in turn.
+ * Each turn keeps only the variables that the last one used, which makes it a much smaller problem.
+ */
 function roundedDown(model, integers) {
 	const solution = solve(model);
 	const [key, times] =
@@ -60,7 +63,8 @@ function roundedDown(model, integers) {
 	if (!key) return solution;
 	const constraints = new Map(model.constraints).set(key, { equal: Math.floor(times) });
 	const others = integers.filter((other) => other !== key);
-	return roundedDown({ ...model, constraints }, others);
+	const variables = new Map(solution.variables.map(([name]) => [name, model.variables.get(name)]));
+	return roundedDown({ ...model, constraints, variables }, others);
 }
 
 function solveInWholeDeals(model, integers) {
