@@ -1,5 +1,6 @@
 /** Copying one product's recipes to others, with one ingredient swapped in each. */
 import { isSameName, nameKey } from "../base/fold.js";
+import { shared } from "../records/derived.js";
 import { variantsOf } from "./choices.js";
 import { boughtItemOf, madeItemOf, unitOf } from "./finishedItems.js";
 import { draftMargin } from "./productForm.js";
@@ -40,10 +41,11 @@ export const takesCopy = (records, { product }, target) =>
 /** 20 ml of one syrup can't become 20 pieces of another thing. */
 export const canStandIn = (item, other) => UNITS[item.unit].measures === UNITS[other.unit].measures;
 
-const wordsOf = ({ name }) =>
+const wordsOf = shared(({ name }) =>
 	nameKey(name)
 		.split(/[^\p{L}\p{N}]+/u)
-		.filter(Boolean);
+		.filter(Boolean),
+);
 
 /**
  * The item that a target's name points to, or null unless one stands out. Where Vanilla latte takes
@@ -55,11 +57,10 @@ export function likelySwap(records, { product }, swapped, target) {
 	const [best, next] = records
 		.all("item")
 		.filter((item) => !item.archived && item.kind === swapped.kind && canStandIn(item, swapped))
-		.map((item) => ({ item, words: wordsOf(item) }))
-		.filter(({ words }) => telling.length > 0 && telling.every((word) => words.includes(word)))
-		.map(({ item, words }) => ({
+		.filter((item) => telling.length > 0 && telling.every((word) => wordsOf(item).includes(word)))
+		.map((item) => ({
 			item,
-			strays: words.filter((word) => !wanted.includes(word)).length,
+			strays: wordsOf(item).filter((word) => !wanted.includes(word)).length,
 		}))
 		.sort((a, b) => a.strays - b.strays);
 	return best && best.strays !== next?.strays ? best.item : null;

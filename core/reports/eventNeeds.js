@@ -9,6 +9,7 @@ import {
 	round,
 	subtract,
 	sum,
+	Total,
 } from "../base/decimal.js";
 import { forecastEvent, planStock, productsToCover, stockToSell } from "../events/eventPlan.js";
 import { upcomingEvents, weekdayOf } from "../events/events.js";
@@ -22,10 +23,15 @@ import { seatHolders } from "../team/team.js";
 export const EVENT_HORIZON = 14;
 
 // What went into batches is left out, as the plan works that out from the batches to make.
-const takenOf = (itemId, total) => {
-	const { sold = 0, wasted = 0 } = total?.figures[itemId] ?? {};
-	return negate(sum([sold, wasted]));
-};
+function takenIn(stockTotals, itemId) {
+	const taken = new Total();
+	for (const { figures } of stockTotals) {
+		const { sold, wasted } = figures[itemId] ?? {};
+		if (sold) taken.add(sold, -1);
+		if (wasted) taken.add(wasted, -1);
+	}
+	return taken.value;
+}
 
 /** What the usual trade takes from now until an event, as `{ [itemId]: qty }`, by weekday averages. */
 function usualTake(records, { locationId, startDate }, today) {
@@ -45,11 +51,10 @@ function usualTake(records, { locationId, startDate }, today) {
 	const todays = records.get("stockTotal", totalId(locationId, today));
 
 	function takeOf(itemId) {
-		const average = ({ alike, daysSampled }) =>
-			divide(sum(alike.map((total) => takenOf(itemId, total))), daysSampled || 1);
+		const average = ({ alike, daysSampled }) => divide(takenIn(alike, itemId), daysSampled || 1);
 		const whole = sum(weekdays.map((weekday) => multiply(average(weekday), weekday.daysAhead)));
 		const usualToday = average(weekdays[0]);
-		const restOfToday = max(subtract(usualToday, takenOf(itemId, todays)), 0);
+		const restOfToday = max(subtract(usualToday, todays ? takenIn([todays], itemId) : 0), 0);
 		return round(max(sum([whole, negate(usualToday), restOfToday]), 0), 2);
 	}
 	const itemIds = new Set(totals.flatMap(({ figures }) => Object.keys(figures)));

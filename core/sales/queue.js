@@ -79,13 +79,16 @@ export const lastMovedAt = (queue) =>
 /** A line, with a `key`, for each dish that is queued, preparing or pre-ordered, most first. */
 export function leftToMake(queue, preOrders = []) {
 	const dishes = new Map();
-	const preOrdered = preOrders.flatMap(({ agreed }) => agreed.lines);
-	for (const line of [...queue.filter(isUnmade).flatMap(linesOwed), ...preOrdered]) {
+	function count(line, qty) {
 		const key = [line.productId, line.variantId, line.weight, line.offMenu && line.name].join();
-		const qty = line.qty + (dishes.get(key)?.qty ?? 0);
-		dishes.set(key, { ...line, key, qty });
+		dishes.set(key, { line, key, qty: qty + (dishes.get(key)?.qty ?? 0) });
 	}
-	return [...dishes.values()].sort((a, b) => b.qty - a.qty);
+	const owed = queue.filter(isUnmade).flatMap(({ lines }) => lines.filter(isOwed));
+	for (const line of owed) count(line, unrefundedQty(line));
+	for (const line of preOrders.flatMap(({ agreed }) => agreed.lines)) count(line, line.qty);
+	return Array.from(dishes.values(), ({ line, key, qty }) => ({ ...line, key, qty })).sort(
+		(a, b) => b.qty - a.qty,
+	);
 }
 
 export const minutesWaited = (order, now) => Math.max(0, Math.floor((now - order.soldAt) / MINUTE));

@@ -1,13 +1,14 @@
 /** How many of each product sold over a run of days. */
-import { add } from "../base/decimal.js";
+import { Total } from "../base/decimal.js";
 
 /** A Map from each product's id to its quantity. */
 export function unitsSold(dayTotals) {
 	const sold = new Map();
 	for (const { figures } of dayTotals) {
-		for (const [id, { qty = "0" }] of Object.entries(figures.products ?? {})) {
-			sold.set(id, add(sold.get(id) ?? 0, qty));
+		for (const id in figures.products) {
+			if (!sold.has(id)) sold.set(id, new Total());
+			sold.get(id).add(figures.products[id].qty ?? 0);
 		}
 	}
-	return sold;
+	return new Map(Array.from(sold, ([id, total]) => [id, total.value]));
 }
