@@ -78,7 +78,8 @@ export class StoredRecords {
 	/** How many `records` of a kind the business has, and their `bytes`. */
 	usage(kind) {
 		const { usage } = this.shelf(kind);
-		if (!usage) this.unmeasured.add(kind);
+		// Measuring reads the whole kind, and a record that looks new may only be waiting to load.
+		if (!usage && !this.misses.has(kind)) this.unmeasured.add(kind);
 		return usage ?? { records: 0, bytes: 0 };
 	}
 

@@ -2,9 +2,11 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY } from "@awning/core/base/days.js";
+import { runCommand } from "@awning/core/sync/commands.js";
 import { hire } from "../../dev/harness/actors.js";
 import { startScratchServer } from "../../dev/server.js";
 import { inTransaction } from "../db/pool.js";
+import { inWorkspace } from "../db/workspace.js";
 import { findSession } from "../services/accounts/sessions.js";
 import { readHistory } from "../services/sync/history.js";
 import { pull } from "../services/sync/pull.js";
@@ -15,14 +17,14 @@ const { pool } = server.context;
 after(server.stop);
 
 const ROWS_READ = `SELECT (seq_tup_read + idx_tup_fetch)::int AS count FROM pg_stat_xact_user_tables
-	WHERE relname IN ('orders', 'stock_entries') ORDER BY relname`;
+	WHERE relname = ANY($1) ORDER BY relname`;
 
-/** How many orders `work(context)` reads, or stock entries if they are more. */
-const mostRowsRead = (work) =>
+/** The most rows that `work(context)` reads from any one of `tables`. */
+const mostRowsRead = (work, tables = ["orders", "stock_entries"]) =>
 	inTransaction(pool, async (db) => {
-		const before = await db.query(ROWS_READ);
+		const before = await db.query(ROWS_READ, [tables]);
 		await work({ ...server.context, pool: db });
-		const { rows } = await db.query(ROWS_READ);
+		const { rows } = await db.query(ROWS_READ, [tables]);
 		return Math.max(...rows.map(({ count }, index) => count - before.rows[index].count));
 	});
 
@@ -64,4 +66,28 @@ test("a page, a snapshot and a pull read only their own rows, with any statistic
 			assert.equal(await mostRowsRead((context) => pull(context, session, cursor)), 0);
 		}
 	}
+});
+
+test("a sale reads no more stock levels once its business has many others", async () => {
+	const owner = await openTeaStall(server, { plan: "foodOpsPro" });
+	const { businessId, memberId } = owner.account;
+	const sell = (draft) => runCommand(draft, teaSale(owner), { memberId, now: Date.now() });
+	const levelsRead = () =>
+		mostRowsRead(
+			({ pool: db }) => inWorkspace(db, businessId, ({ run }) => run(sell)),
+			["stock_levels"],
+		);
+	const amongFew = await levelsRead();
+	const spice = {
+		kind: "ingredient",
+		unit: "g",
+		opening: { locationId: owner.locationId, qty: 5 },
+	};
+	await owner.apply(
+		Array.from({ length: 100 }, (_, index) =>
+			owner.command("item.save", { ...spice, id: `spice${index}`, name: `Spice ${index}` }),
+		),
+	);
+	assert.ok(amongFew > 0);
+	assert.equal(await levelsRead(), amongFew);
 });

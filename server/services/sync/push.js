@@ -31,13 +31,19 @@ const LONGEST_TURN = 50;
 
 const validId = (id) => (typeof id === "string" && commandIdSchema.safeParse(id).data) || null;
 
-/** Reads in one go what most of the batch will ask for. */
+/** Reads in one go what most of the batch will ask for. The commands haven't been checked yet. */
 function preload(draft, commands) {
 	const catalogue = commands.length >= LARGE_BATCH ? ["product", "recipe", "item", "level"] : [];
 	for (const kind of ["business", "member", "location", ...catalogue]) draft.all(kind);
+	const ask = (kind, id) => validId(id) && draft.get(kind, id);
 	for (const command of commands) {
-		const orderId = validId(command?.payload?.orderId);
-		if (orderId) draft.get("order", orderId);
+		const { orderId, lines } = command?.payload ?? {};
+		ask("order", orderId);
+		for (const line of Array.isArray(lines) ? lines.slice(0, LIMITS.lines) : []) {
+			ask("product", line?.productId);
+			ask("recipe", line?.productId);
+			ask("recipe", line?.variantId);
+		}
 	}
 }
 
