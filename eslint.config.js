@@ -8,8 +8,9 @@ import globals from "globals";
 const within = (...folders) => folders.map((folder) => `${folder}/**/*.{js,jsx}`);
 
 const APP_FOLDERS = ["app", "components", "hooks", "src", "services", "constants", "utils"];
-const APP = ["index.js", ...within(...APP_FOLDERS)];
-const SHIPPED = ["index.js", ...APP_FOLDERS, "core", "server"];
+const ENTRIES = ["index.js", "web/index.js", "web/startInBrowser.js"];
+const APP = [...ENTRIES, ...within(...APP_FOLDERS)];
+const SHIPPED = ["index.js", "web", ...APP_FOLDERS, "core", "server"];
 const TESTS = within("**/tests");
 
 /** Files in `target` may not import from `from`. */
@@ -55,7 +56,7 @@ const ZONES = [
 	zone(SHIPPED, "**/tests/**", "Nothing shipped imports test code."),
 	zone("core", [...APP_FOLDERS, "server"], "core/ depends on nothing else of ours."),
 	zone("server", APP_FOLDERS, "The server shares only core/ with the app."),
-	zone(["index.js", ...APP_FOLDERS], "server", "The app shares only core/ with the server."),
+	zone([...ENTRIES, ...APP_FOLDERS], "server", "The app shares only core/ with the server."),
 	zone(
 		["constants", "utils", "src/styles", "src/config"],
 		["app", "components", "hooks", "src/stores", "services"],
@@ -194,7 +195,12 @@ export default defineConfig([
 		},
 	},
 	{
-		files: ["*.config.js", "**/*.cjs", ...within("server", "dev", "e2e", "bench"), ...TESTS],
+		files: [
+			"*.config.js",
+			"**/*.cjs",
+			...within("server", "web/build", "dev", "e2e", "bench"),
+			...TESTS,
+		],
 		languageOptions: { globals: globals.node },
 		// These two guard Metro's inlining of settings, which Node doesn't need.
 		rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
@@ -220,8 +226,8 @@ export default defineConfig([
 		},
 	},
 	{ files: within("src/styles"), rules: { "no-restricted-syntax": ["error", ...HERMES_SYNTAX] } },
-	{ files: within("services/browser"), rules: { "no-restricted-globals": "off" } },
-	{ files: ["services/storage.js"], rules: banImports(NO_NODE) },
+	{ files: ["services/device/storage.js"], rules: banImports(NO_NODE) },
+	{ files: within("services/browser", "web"), rules: { "no-restricted-globals": "off" } },
 	{
 		files: within("components/ui"),
 		rules: banImports(NO_NODE, NO_ASYNC_STORAGE, NO_BUSINESS_STATE),

@@ -7,6 +7,7 @@ import billing from "./services/billing.js";
 import { requireBluetoothPermission } from "./services/device/bluetoothPermission.js";
 import { createBluetoothPrinter } from "./services/device/bluetoothPrinter.js";
 import device from "./services/device/index.js";
+import { provideStorage } from "./services/storage.js";
 import { readApiUrl } from "./src/config/api.js";
 import { readPrivacyUrl } from "./src/config/privacy.js";
 
@@ -23,4 +24,5 @@ function Root() {
 	return <App services={services} />;
 }
 
+provideStorage(services.storage);
 registerRootComponent(Root);

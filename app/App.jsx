@@ -1,10 +1,10 @@
-/** The app and its providers. An entry point hands in the phone's `services`. */
+/** The app and its providers. An entry point hands in the phone's or the browser's `services`. */
 import { Fraunces_700Bold } from "@expo-google-fonts/fraunces/700Bold";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
-import { useEffect, useState } from "react";
+import { Fragment, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary, LayerHost, ThemeProvider } from "../components/ui/index.js";
@@ -43,6 +43,7 @@ function Launch({ services }) {
 }
 
 export default function App({ services }) {
+	const { Gate = Fragment } = services;
 	return (
 		<GestureHandlerRootView>
 			<SafeAreaProvider>
@@ -50,7 +51,9 @@ export default function App({ services }) {
 					<ThemeProvider>
 						<ErrorBoundary>
 							<LayerHost>
-								<Launch services={services} />
+								<Gate>
+									<Launch services={services} />
+								</Gate>
 							</LayerHost>
 						</ErrorBoundary>
 					</ThemeProvider>

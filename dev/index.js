@@ -1,21 +1,18 @@
-/** Dev entry: the same app with a fake store and printer and, in a browser, stand-ins for the phone's services. */
+/** Dev entry: the same app with a fake store and printer, on a phone or in a browser. */
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
-import { enableScreens } from "react-native-screens";
 import App from "../app/App.jsx";
 import DatePicker from "../components/fields/DatePicker.jsx";
 import device from "../services/device/index.js";
-import browser from "./standIns/browser/index.js";
+import { provideStorage } from "../services/storage.js";
+import { startInBrowser } from "../web/startInBrowser.js";
 import DevPanel from "./DevPanel.jsx";
 import fakeBilling from "./standIns/fakeBilling.js";
 import PrintedPaper from "./standIns/PrintedPaper.jsx";
 import screenPrinter from "./standIns/screenPrinter.js";
 
 const inBrowser = Platform.OS === "web";
-
-// A phone stops drawing the tabs that are out of sight. A browser has to be asked to.
-enableScreens();
 
 // A browser test names its own server before the page loads.
 const testApiUrl = globalThis.AWNING_API_URL;
@@ -27,9 +24,7 @@ function devServerUrl() {
 }
 
 const services = {
-	...device,
-	DatePicker,
-	...(inBrowser && browser),
+	...(inBrowser ? startInBrowser() : { ...device, DatePicker }),
 	billing: fakeBilling,
 	printers: screenPrinter,
 	apiUrl: testApiUrl ?? devServerUrl(),
@@ -46,4 +41,5 @@ function Root() {
 	return testApiUrl ? app : <DevPanel apiUrl={services.apiUrl}>{app}</DevPanel>;
 }
 
+provideStorage(services.storage);
 registerRootComponent(Root);

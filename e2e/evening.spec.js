@@ -23,6 +23,7 @@ import {
 	text,
 } from "./support/screens.js";
 import { addToCart, discountLine, pay, sell } from "./support/selling.js";
+import { restart } from "./support/storage.js";
 
 test("an evening on two phones adds up", async ({ openPhone, server }) => {
 	test.slow();
@@ -57,7 +58,7 @@ test("an evening on two phones adds up", async ({ openPhone, server }) => {
 		await openOrder(ben, await sell(ben, ["Tofu bao"], {}));
 		await row(ben, "Void order").click();
 		await giveBack(sheet(ben, "Void order"), { made: false, reason: "Left", action: "Void $4.00" });
-		await ben.reload();
+		await restart(ben);
 		await goTo(ben, "Sell");
 		await expectBadge(ben, "4 pending");
 		await openOrder(ben, proved);

@@ -1,10 +1,10 @@
 /** Events: from the editor, through the plan, to the result. */
-import { readFile } from "node:fs/promises";
 import { DAY } from "@awning/core/base/days.js";
 import { hire, signUp } from "../dev/harness/actors.js";
 import { formatDay } from "../utils/format.js";
 import { expectDashboard } from "./support/dashboard.js";
 import { addEvent, calendarOf, openEvent, pickDay, shiftChips, show } from "./support/events.js";
+import { readShared } from "./support/files.js";
 import { expect, test } from "./support/fixtures.js";
 import {
 	button,
@@ -132,9 +132,7 @@ test("an event is created, planned and sold offline, and shows its result", asyn
 	await expectTexts(page, "Need 160 pc · have 30 pc", "Make 3 batches (150 pc)");
 	await show(page, "To buy");
 	await expectTexts(page, "1 × sack (5,000 g)", "2 × case (100 pc)", "$30.00");
-	const shared = page.waitForEvent("download");
-	await button(page, "Share list").click();
-	expect(await readFile(await (await shared).path(), "utf8")).toContain(
+	expect(await readShared(button(page, "Share list"))).toContain(
 		"To prepare\n• Bun: 3 batches (150 pc)\n\nTo buy\n• Box: 2 × case (100 pc)\n• Flour: 1 × sack (5,000 g)\nEstimated cost: $30.00",
 	);
 	await button(page, "Save plan").click();
@@ -184,9 +182,7 @@ test("a weekly market plans by its own past, and its fee and commission reach Ho
 	await button(page, "Add a fee, commission or pay").click();
 	await fillIn(page, { Name: "Harbour", Fee: "83", Commission: "10" });
 	await button(page, "Save event").click();
-	const shared = page.waitForEvent("download");
-	await button(page, "Share with the organiser").click();
-	expect(await readFile(await (await shared).path(), "utf8")).toContain(
+	expect(await readShared(button(page, "Share with the organiser"))).toContain(
 		"Total sales: $240.00\n\nFee: $83.00\nCommission at 10%: $24.00\nTotal due: $107.00",
 	);
 

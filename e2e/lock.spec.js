@@ -17,6 +17,7 @@ import {
 	text,
 } from "./support/screens.js";
 import { choice, sell } from "./support/selling.js";
+import { restart } from "./support/storage.js";
 
 test("a locked phone sells offline under each seller's name, and a void needs the PIN", async ({
 	openPhone,
@@ -30,7 +31,7 @@ test("a locked phone sells offline under each seller's name, and a void needs th
 	await lockPhone(page);
 	await sell(page, ["Limeade"]);
 	await choice(page, "Ben").click();
-	await page.reload();
+	await restart(page);
 	const number = await sell(page, ["Pork bao"]);
 	await expect(page.getByRole("tablist").last().getByRole("tab")).toContainText([
 		"Sell",
@@ -77,7 +78,7 @@ test("wrong PINs slow down, and signing in by email clears the PIN", async ({
 	await goTo(page, "Unlock");
 	await enterPin(page, "1111".repeat(5));
 	await expect(text(page, /^Try again in \d+ seconds\.$/)).toBeVisible();
-	await page.reload();
+	await restart(page);
 	await sell(page, ["Limeade"]);
 	await goTo(page, "Unlock");
 	await expect(button(page, "2")).toBeDisabled();

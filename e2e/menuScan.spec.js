@@ -15,6 +15,7 @@ import {
 	text,
 } from "./support/screens.js";
 import { addToCart, pay, tile } from "./support/selling.js";
+import { restart } from "./support/storage.js";
 
 const FAILURE = "Couldn't read menu, try a clearer photo or add items manually.";
 const READING = { timeout: 60_000 };
@@ -110,7 +111,7 @@ test("a review outlasts a restart, with its strips and a page that zooms", async
 	await correct(page, "Flat White", { Name: "House White" });
 	await tickBox(page, "Iced Latte").click();
 
-	await page.reload();
+	await restart(page);
 	await goTo(page, "More", "Settings", "Scan a menu");
 	await expect(tickBox(page, "House White")).toBeChecked();
 	await expect(tickBox(page, "Iced Latte")).not.toBeChecked();

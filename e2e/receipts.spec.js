@@ -6,6 +6,7 @@ import { expect, test } from "./support/fixtures.js";
 import { sharedText } from "./support/orders.js";
 import { button, expectSynced, goTo, row } from "./support/screens.js";
 import { addToCart, choice, lastSale, sell } from "./support/selling.js";
+import { restart } from "./support/storage.js";
 
 async function openVan(server) {
 	const owner = await signUp(server, { plan: "foodOpsPro" });
@@ -31,7 +32,7 @@ test("a sale is undone in two taps, and the rest reach the accountant", async ({
 	await addToCart(page, "Burger");
 	await button(page, "Card").click();
 	await expect(lastSale(page)).toHaveAccessibleName(/Paid \$12\.25 · Card$/);
-	expect(await sharedText(page, "Receipt", "Share as PDF")).toContain("VAT &lt;123&gt;");
+	expect(await sharedText(page, "Receipt", "Print a page")).toContain("VAT &lt;123&gt;");
 	await button(page, /^Open order /).click();
 	await expect(page.getByRole("group", { name: "Receipt" })).toContainText("Paid by Card");
 
@@ -64,7 +65,7 @@ test("staff print at each sale offline, and a failed ticket waits to be asked fo
 	const number = await sell(page, ["Burger"]);
 	await expect(page.getByText(`Kitchen ticket ${number} didn't print.`)).toBeVisible();
 
-	await page.reload();
+	await restart(page);
 	await button(page, "1 not printed").click();
 	await page.context().setOffline(true);
 	await row(page, "Switched-off printer").click();

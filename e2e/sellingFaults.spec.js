@@ -14,6 +14,7 @@ import {
 	text,
 } from "./support/screens.js";
 import { addToCart, cartStrip, expectCart, lastSale, pay, sell, tile } from "./support/selling.js";
+import { restart } from "./support/storage.js";
 
 const totalsOf = (orders) => orders.map((order) => order.total);
 
@@ -131,7 +132,7 @@ test("a paid cart that was never cleared from storage doesn't come back", async 
 	await addToCart(page, "Pork bao");
 	await breakStorage(page, "/store/counter");
 	await pay(page);
-	await page.reload();
+	await restart(page);
 	await goTo(page, "Sell");
 	await expect(text(page, "Tap a product to start an order")).toBeVisible();
 	expect(await sell(page, ["Tofu bao"])).toBe("B2");
@@ -151,7 +152,7 @@ test("pending sales and carts survive a restart with the server down", async ({
 	await button(page, "Park").click();
 	await addToCart(page, "Tofu bao", "Tofu bao");
 
-	await page.reload();
+	await restart(page);
 	await goTo(page, "Sell");
 	await expectBadge(page, "1 pending");
 	await expect(button(page, "1 parked cart")).toBeVisible();

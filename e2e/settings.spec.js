@@ -14,7 +14,8 @@ import {
 	text,
 } from "./support/screens.js";
 import { sell } from "./support/selling.js";
-import { answer, signOut, storedKeys } from "./support/team.js";
+import { restart, storedKeys } from "./support/storage.js";
+import { answer, signOut } from "./support/team.js";
 
 const tileOf = (page, name) => page.getByRole("radio", { name, exact: true });
 
@@ -57,7 +58,7 @@ test("every setting is saved, offline too, and the look survives a restart", asy
 	await expect(row(page, "Delete account")).toBeDisabled();
 	for (const name of ["Light", "Largest"]) await tileOf(page, name).click();
 	await page.context().setOffline(false);
-	await page.reload();
+	await restart(page);
 	await goTo(page, "Home");
 	await expectSynced(page);
 	expect((await owner.records()).business).toMatchObject({

@@ -11,6 +11,7 @@ import {
 	startBusiness,
 	text,
 } from "./support/screens.js";
+import { restart } from "./support/storage.js";
 
 test("a wrong code says so, and the right one then works", async ({ openPhone, server }) => {
 	const { account } = await signUp(server);
@@ -50,7 +51,7 @@ test("a signed-in app opens with the server down", async ({ openPhone, server })
 	await startBusiness(page, server);
 	await expectSynced(page);
 	await cutOffServer(page, server);
-	await page.reload();
+	await restart(page);
 	await expect(text(page, "Night Owl")).toBeVisible();
 	await expectBadge(page, "Offline");
 });

@@ -1,6 +1,6 @@
 /** Items, adjustments, transfers, the movement log and the low-stock report. */
-import { readFile } from "node:fs/promises";
 import { hire, signUp } from "../dev/harness/actors.js";
+import { readShared } from "./support/files.js";
 import { expect, test } from "./support/fixtures.js";
 import { addProduct } from "./support/menu.js";
 import {
@@ -55,9 +55,7 @@ test("acceptance 3: stock of 8 with a low-stock level of 8 is in the low-stock r
 	await expect(button(page, /^Lime .*8 pc left · low at 8 pc/)).toBeVisible();
 	await expect(text(page, "Lemon")).toBeHidden();
 
-	const shared = page.waitForEvent("download");
-	await button(page, "Share shopping list").click();
-	const message = await readFile(await (await shared).path(), "utf8");
+	const message = await readShared(button(page, "Share shopping list"));
 	expect(message).toContain("To buy\n• Lime: 8 pc\nEstimated cost: $4.00");
 });
 

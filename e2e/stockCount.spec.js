@@ -4,6 +4,7 @@ import { signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { badge, button, cutOffServer, field, goTo, sheet, text } from "./support/screens.js";
 import { expectStock, fillQuantity, stockItem } from "./support/stock.js";
+import { restart } from "./support/storage.js";
 
 test("a half-done count survives a restart offline, and a late change alters only its variance", async ({
 	openPhone,
@@ -27,7 +28,7 @@ test("a half-done count survives a restart offline, and a late change alters onl
 	await field(page, "Lime counted").fill("");
 	await expect(button(page, "Save count of 1 item")).toBeVisible();
 
-	await page.reload();
+	await restart(page);
 	await goTo(page, "Stock", /^Count/);
 	await expect(field(page, "Cup counted")).toHaveValue("70");
 	await button(page, /^Flour Expected 30,000 g/).click();
@@ -95,7 +96,7 @@ test("a half-done count follows sales, keeps its packs, and doesn't join the nex
 
 	await cutOffServer(page, server);
 	await page.clock.setSystemTime(Date.now() + DAY);
-	await page.reload();
+	await restart(page);
 	await goTo(page, "Stock", /^Count/);
 	await button(page, "Save that count").click();
 	await expect(field(page, "Milk counted")).toHaveValue("");

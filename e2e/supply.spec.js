@@ -5,6 +5,7 @@ import { expect, test } from "./support/fixtures.js";
 import { pick } from "./support/menu.js";
 import { button, expectSynced, field, goTo, row, sheet, text } from "./support/screens.js";
 import { expectStock, findItem, stockItem } from "./support/stock.js";
+import { restart } from "./support/storage.js";
 import { expectTexts, fillPurchase, fillRun, save } from "./support/supply.js";
 
 /** It has 10 limes at 1.00. A juice takes 2 and sells for 5.00, and 4 make 10 tarts. */
@@ -202,7 +203,7 @@ test("zero and negative quantities get a message at the field, and nothing is sa
 	const run = await fillRun(page, "Tart");
 	await expectRefused(run, "Batches", "0");
 	await expectRefused(run, "Quantity made", "-3", "Can't be less than 0.");
-	await page.reload();
+	await restart(page);
 
 	const purchase = await fillPurchase(page, { Lime: ["1", "1"] });
 	for (const typed of ["0", "-3"]) await expectRefused(purchase, "Quantity of Lime", typed);

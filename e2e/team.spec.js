@@ -1,10 +1,10 @@
 /** Staff, from the invite to the removal. */
-import { readFile } from "node:fs/promises";
 import { addDays, businessDay } from "@awning/core/base/days.js";
 import { hire, newEmail } from "../dev/harness/actors.js";
 import { openTeaStall, teaSale } from "../server/tests/support/teaStall.js";
 import { formatDay } from "../utils/format.js";
 import { expectDashboard } from "./support/dashboard.js";
+import { readShared } from "./support/files.js";
 import { expect, test } from "./support/fixtures.js";
 import { toggle } from "./support/menu.js";
 import {
@@ -20,10 +20,11 @@ import {
 	text,
 } from "./support/screens.js";
 import { sell, tile } from "./support/selling.js";
+import { storedPairs } from "./support/storage.js";
 import { answer, signOut } from "./support/team.js";
 
 const CODE = /^\w{4}-\w{4}-\w{4}$/;
-const storedText = (page) => page.evaluate(() => Object.values(localStorage).join());
+const storedText = async (page) => (await storedPairs(page)).join();
 
 test("a helper joins by link, sells, loses a right and is removed with two sales unsent, which the owner accepts", async ({
 	openPhone,
@@ -107,11 +108,7 @@ test("a code is shared, replaced and used, and its holder is told when they are 
 	await button(page, "Make code").click();
 	const oldCode = await text(page, CODE).textContent();
 	await expect(page.getByRole("img", { name: /^QR code/ })).toBeVisible();
-	const [shared] = await Promise.all([
-		page.waitForEvent("download"),
-		button(page, "Share").click(),
-	]);
-	expect(await readFile(await shared.path(), "utf8")).toContain(`/join?code=${oldCode}`);
+	expect(await readShared(button(page, "Share"))).toContain(`/join?code=${oldCode}`);
 	await button(page, "Done").click();
 
 	await button(page, "Invite staff").click();

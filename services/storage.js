@@ -1,31 +1,22 @@
-/** The one door to the phone's storage. */
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createQueue } from "./queue.js";
+/** The one door to storage, which is the phone's or the browser's as the entry point chooses. */
 import { formatOf, migrate } from "./stored/formats.js";
 import { createStoreStorage } from "./stored/storeStorage.js";
 
-// Android reads or removes keys in one SQL statement, which takes no more than this.
-const KEYS_PER_CALL = 999;
+let provide;
 
-// Android also runs calls side by side, so a later write could land before an earlier one.
-const inTurn = createQueue();
+// Some stores read as they are imported, which is before the entry point runs.
+const provided = new Promise((resolve) => (provide = resolve));
 
-async function inBatches(keys, call) {
-	const results = [];
-	for (let start = 0; start < keys.length; start += KEYS_PER_CALL) {
-		results.push(await call(keys.slice(start, start + KEYS_PER_CALL)));
-	}
-	return results.flat();
-}
+export const provideStorage = (chosen) => provide(chosen);
 
 const storage = {
-	getAllKeys: () => inTurn(() => AsyncStorage.getAllKeys()),
-	getItem: (key) => inTurn(() => AsyncStorage.getItem(key)),
-	setItem: (key, value) => inTurn(() => AsyncStorage.setItem(key, value)),
-	removeItem: (key) => inTurn(() => AsyncStorage.removeItem(key)),
-	multiGet: (keys) => inTurn(() => inBatches(keys, AsyncStorage.multiGet)),
-	multiSet: (pairs) => inTurn(() => AsyncStorage.multiSet(pairs)),
-	multiRemove: (keys) => inTurn(() => inBatches(keys, AsyncStorage.multiRemove)),
+	getAllKeys: async () => (await provided).getAllKeys(),
+	getItem: async (key) => (await provided).getItem(key),
+	setItem: async (key, value) => (await provided).setItem(key, value),
+	removeItem: async (key) => (await provided).removeItem(key),
+	multiGet: async (keys) => (await provided).multiGet(keys),
+	multiSet: async (pairs) => (await provided).multiSet(pairs),
+	multiRemove: async (keys) => (await provided).multiRemove(keys),
 };
 
 /** Rejects if the phone can't open its storage just now. */

@@ -29,16 +29,18 @@ export default function DocumentSheet({ title, documentOf, slips = [], onClose }
 					subtitle="By any messenger or SMS"
 					{...way(shareText)}
 				/>
-				<ListRow
-					icon="document-text-outline"
-					title="Share as PDF"
-					subtitle="To email or keep"
-					{...way(sharePdf)}
-				/>
+				{sharePdf ? (
+					<ListRow
+						icon="document-text-outline"
+						title="Share as PDF"
+						subtitle="To email or keep"
+						{...way(sharePdf)}
+					/>
+				) : null}
 				<ListRow
 					icon="print-outline"
 					title="Print a page"
-					subtitle="With this phone's print dialog"
+					subtitle={sharePdf ? "With this phone's print dialog" : "Or save it as a PDF"}
 					{...way(printPage)}
 				/>
 			</RowGroup>

@@ -8,9 +8,26 @@ export async function giveFile(control, file) {
 	await (await chooser).setFiles(file);
 }
 
-/** Taps a control, and returns the text that it shares, which a browser downloads. */
+/** Runs in the page. Its `text` resolves to what the app next copies or sends to the print dialog. */
+const watchOutput = () => ({
+	text: new Promise((resolve) => {
+		// Tests that run side by side would share the real clipboard.
+		navigator.clipboard.writeText = async (text) => resolve(text);
+		navigator.share = undefined;
+		const catchPage = ({ target }) =>
+			target.srcdoc && (target.contentWindow.print = () => resolve(target.srcdoc));
+		document.addEventListener("load", catchPage, { capture: true });
+	}),
+});
+
+/** Taps a control, and returns the text that it copies, prints or downloads. */
 export async function readShared(control) {
-	const download = control.page().waitForEvent("download");
+	const page = control.page();
+	const output = await page.evaluateHandle(watchOutput);
+	const download = new Promise((resolve) => page.once("download", resolve));
 	await control.click();
-	return readFile(await (await download).path(), "utf8");
+	return Promise.race([
+		output.evaluate(({ text }) => text),
+		download.then(async (file) => readFile(await file.path(), "utf8")),
+	]);
 }

@@ -4,6 +4,7 @@ import { seedDemo } from "../../dev/demo/seed.js";
 import { MIDDAY_ZONE } from "../../dev/harness/middayZone.js";
 import { createTemplate, startScratchServer } from "../../dev/server.js";
 import { badge, signInAs } from "./screens.js";
+import { storeBeforeStart } from "./storage.js";
 
 // Chromium's own reports of requests that failed, which offline tests cause on purpose.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
@@ -44,10 +45,7 @@ export const test = base.extend({
 			if (now) await context.clock.install({ time: now() });
 			if (appearance) {
 				const saved = JSON.stringify({ state: appearance, version: 1 });
-				await context.addInitScript(
-					(text) => localStorage.setItem("awning/store/appearance", text),
-					saved,
-				);
+				await storeBeforeStart(context, [["awning/store/appearance", saved]]);
 			}
 			const page = await context.newPage();
 			page.on("pageerror", (error) => errors.push(error.stack));

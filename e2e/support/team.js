@@ -9,6 +9,3 @@ export async function signOut(page) {
 	await goTo(page, "More", "Settings", "Sign out");
 	await answer(page, "Sign out?", "Sign out");
 }
-
-export const storedKeys = (page, part) =>
-	page.evaluate((sought) => Object.keys(localStorage).filter((key) => key.includes(sought)), part);

@@ -4,6 +4,7 @@ import { signUp } from "../../dev/harness/actors.js";
 import { addDemoMenu } from "../support/counter.js";
 import { button, closeSheet, cutOffServer, field, goTo, row } from "../support/screens.js";
 import { openItem, storeZeroCosts } from "../support/stock.js";
+import { restart } from "../support/storage.js";
 import { slug, visitSheet } from "../support/tours.js";
 
 async function visitEdit(page, visit, title) {
@@ -70,7 +71,7 @@ async function tourUpgradedStall(visit, { server, openPhone }) {
 	await field(page, "Rice counted").fill("3");
 	await cutOffServer(page, server);
 	await page.clock.setSystemTime(Date.now() + DAY);
-	await page.reload();
+	await restart(page);
 	await goTo(page, "Stock", /^Count/);
 	await visit("count-left-over", page);
 }

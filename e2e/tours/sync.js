@@ -12,6 +12,7 @@ import {
 	text,
 } from "../support/screens.js";
 import { sell } from "../support/selling.js";
+import { restart, store, storedKeys } from "../support/storage.js";
 
 const PULL = /\/sync\?/;
 
@@ -34,11 +35,9 @@ export default async function tour(demoPage, visit, { server, openPhone }) {
 	const restore = await dumpBusiness(server, owner.account.businessId);
 
 	await changePulls(page, { more: true });
-	await page.evaluate(() => {
-		const manifest = Object.keys(localStorage).find((key) => key.endsWith("/copy/manifest"));
-		localStorage.setItem(manifest, "{ damaged");
-	});
-	await page.reload();
+	const [manifest] = await storedKeys(page, "/copy/manifest");
+	await store(page, [[manifest, "{ damaged"]]);
+	await restart(page);
 	await text(page, "Today's figures are on their way").waitFor();
 	await visit("menu-only", page);
 	await button(page, "Start selling").click();
@@ -56,7 +55,7 @@ export default async function tour(demoPage, visit, { server, openPhone }) {
 	await goTo(page, "Home");
 	await expectSynced(page);
 	await restore();
-	await page.reload();
+	await restart(page);
 	await expectBadge(page, "Restored");
 	await visit("restored-badge", page);
 	await badge(page).click();

@@ -17,7 +17,8 @@ export function useDocumentActions(documentOf) {
 			const { title, sections } = documentOf(context);
 			return sharing.shareText({ title, text: ledgerText(sections) });
 		},
-		sharePdf: () => sharing.sharePdf(asPage()),
+		/** A browser has none: its print dialog makes the PDF. */
+		sharePdf: sharing.sharePdf && (() => sharing.sharePdf(asPage())),
 		printPage: () => sharing.printPage(asPage()),
 	};
 }

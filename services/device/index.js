@@ -5,8 +5,9 @@ import documents from "./documents.js";
 import files from "./files.js";
 import photos from "./photos.js";
 import sharing from "./sharing.js";
+import storage from "./storage.js";
 import tokenStore from "./tokenStore.js";
 
-const device = { appearance, chime, documents, files, photos, sharing, tokenStore };
+const device = { appearance, chime, documents, files, photos, sharing, storage, tokenStore };
 
 export default device;

@@ -2,7 +2,7 @@
 import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
 import { useRef } from "react";
-import { clampDate } from "../../../utils/clampDate.js";
+import { clampDate } from "../../utils/clampDate.js";
 
 const PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
 

@@ -1,0 +1,56 @@
+/** Lets one tab at a time run the app. Two would write their sales under the same keys. */
+import { createStore } from "zustand/vanilla";
+import { claimDatabase } from "./database.js";
+
+const LOCK = "awning";
+// The page that a reload replaces may take a moment to let go.
+const RELOAD_MS = 500;
+
+/** `status` is "opening", "open", "elsewhere", or "unable" in a browser that can't store or lock. */
+export const tabState = createStore(() => ({ status: "opening" }));
+
+/** A tab that has been taken over does this too, as all that it holds in memory is out of date. */
+export function restartTab() {
+	tabState.setState({ status: "opening" });
+	location.reload();
+}
+
+/** Resolves to whether the lock was granted. It is held until the page goes or another tab takes it. */
+const holdLock = (options) =>
+	new Promise((resolve, reject) => {
+		let isHeld = false;
+		navigator.locks
+			.request(LOCK, options, (lock) => {
+				isHeld = lock !== null;
+				resolve(isHeld);
+				return isHeld && new Promise(() => {});
+			})
+			.catch((error) => {
+				if (isHeld) restartTab();
+				else if (options.signal?.aborted) resolve(false);
+				else reject(error);
+			});
+	});
+
+async function openWith(getLock) {
+	try {
+		const hasLock = await getLock();
+		if (hasLock) await claimDatabase(restartTab);
+		tabState.setState({ status: hasLock ? "open" : "elsewhere" });
+	} catch {
+		tabState.setState({ status: "unable" });
+	}
+}
+
+export const openIfFree = () =>
+	openWith(
+		async () =>
+			(await holdLock({ ifAvailable: true })) ||
+			holdLock({ signal: AbortSignal.timeout(RELOAD_MS) }),
+	);
+
+/** What the other tab has stored is kept, and it can store no more. */
+export function takeOver() {
+	tabState.setState({ status: "opening" });
+	return openWith(() => holdLock({ steal: true }));
+}

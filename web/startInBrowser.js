@@ -1,0 +1,38 @@
+/** What the production and dev entries share in a browser. */
+import { enableScreens } from "react-native-screens";
+import DatePicker from "../components/browser/DatePicker.jsx";
+import TabGate from "../components/browser/TabGate.jsx";
+import appearance from "../services/browser/appearance.js";
+import chime from "../services/browser/chime.js";
+import files from "../services/browser/files.js";
+import { createSharing } from "../services/browser/sharing.js";
+import storage, { askForLastingStorage } from "../services/browser/storage.js";
+import { openIfFree } from "../services/browser/tab.js";
+import tokenStore from "../services/browser/tokenStore.js";
+import documents from "../services/device/documents.js";
+import photos from "../services/device/photos.js";
+import useSessionStore from "../src/stores/useSessionStore.js";
+import { toast } from "../src/stores/useToastStore.js";
+
+/** Opens the app in this tab once `preparation` is over, and returns the browser's services. */
+export function startInBrowser(preparation = Promise.resolve()) {
+	// A phone stops drawing the tabs that are out of sight. A browser has to be asked to.
+	enableScreens();
+	preparation.then(openIfFree);
+	// Firefox puts the question to the user, so it waits until there is something to keep.
+	useSessionStore.subscribe(({ account }, before) => {
+		if (account && !before.account) askForLastingStorage();
+	});
+	return {
+		appearance,
+		chime,
+		DatePicker,
+		documents,
+		files,
+		Gate: TabGate,
+		photos,
+		sharing: createSharing({ onCopied: () => toast("Copied. Paste it into a message.") }),
+		storage,
+		tokenStore,
+	};
+}
