@@ -20,15 +20,15 @@ const totalsOf = (orders) => orders.map((order) => order.total);
 
 /** Makes writes fail for keys that hold `part`, until the next restart. Returns the undoing. */
 async function breakStorage(page, part) {
-	const setItem = await page.evaluateHandle((broken) => {
-		const original = Storage.prototype.setItem;
-		Storage.prototype.setItem = function (key, value) {
+	const put = await page.evaluateHandle((broken) => {
+		const original = IDBObjectStore.prototype.put;
+		IDBObjectStore.prototype.put = function (value, key) {
 			if (key.includes(broken)) throw new Error("No room");
-			original.call(this, key, value);
+			return original.call(this, value, key);
 		};
 		return original;
 	}, part);
-	return () => setItem.evaluate((original) => void (Storage.prototype.setItem = original));
+	return () => put.evaluate((original) => void (IDBObjectStore.prototype.put = original));
 }
 
 /** Hands each push to `handle(route, count)`, counting from 1. Returns the undoing. */

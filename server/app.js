@@ -1,4 +1,4 @@
-/** The HTTP API. */
+/** The HTTP API, and the browser app if it has been built. */
 import compression from "compression";
 import express from "express";
 import helmet from "helmet";
@@ -6,6 +6,7 @@ import { pinoHttp } from "pino-http";
 import { createGuards } from "./middlewares/authenticate.js";
 import { notFound, sendError } from "./middlewares/errors.js";
 import { checkProtocol } from "./middlewares/protocol.js";
+import { serveWebApp } from "./middlewares/webApp.js";
 import routes from "./routes/index.js";
 
 // Headers, queries and a failed row's values can hold tokens and codes, so none is logged.
@@ -20,9 +21,9 @@ function customLogLevel(request, { statusCode }) {
 	return statusCode > 500 ? "warn" : "info";
 }
 
-export function createApp(context, { proxies, before }) {
+export function createApp(context, { proxies, before, webBuild }) {
 	const guards = createGuards(context);
-	return express()
+	const app = express()
 		.set("trust proxy", proxies)
 		.set("etag", false)
 		.use(pinoHttp({ logger: context.logger, serializers, customLogLevel }), helmet(), ...before)
@@ -32,6 +33,7 @@ export function createApp(context, { proxies, before }) {
 		})
 		.use(compression({ threshold: "2kb" }))
 		.use(checkProtocol)
-		.use(routes.map((group) => group(context, guards)))
-		.use(notFound, sendError);
+		.use(routes.map((group) => group(context, guards)));
+	if (context.hasWebApp) app.use(serveWebApp(webBuild));
+	return app.use(notFound, sendError);
 }

@@ -5,6 +5,7 @@ import { HOUR } from "@awning/core/base/days.js";
 import { createApp } from "./app.js";
 import { migrate } from "./db/migrate.js";
 import { createPool } from "./db/pool.js";
+import { canServeWebApp } from "./middlewares/webApp.js";
 import { createNudges } from "./services/sync/nudges.js";
 import { pruneExpired } from "./services/prune.js";
 import { createRateLimits } from "./services/rateLimits.js";
@@ -12,6 +13,7 @@ import { createRateLimits } from "./services/rateLimits.js";
 /**
  * `verifyReceipt(receipt, businessId)` resolves to the plan that a receipt paid for, or null.
  * `proxies` is how many stand in front, and `before` is middleware to run ahead of the routes.
+ * `webBuild` is the folder in which to look for the browser app.
  */
 export async function startServer({
 	databaseUrl,
@@ -20,6 +22,7 @@ export async function startServer({
 	publicUrl,
 	proxies = 0,
 	startingPlan,
+	webBuild,
 	before = [],
 	logger,
 	mailer,
@@ -36,12 +39,13 @@ export async function startServer({
 		menuReader,
 		verifyReceipt,
 		startingPlan,
+		hasWebApp: canServeWebApp(webBuild, { publicUrl, logger }),
 		now,
 		spend: createRateLimits(pool),
 	};
 	const httpServer = createServer(
 		{ keepAliveTimeout: 75_000 },
-		createApp(context, { proxies, before }),
+		createApp(context, { proxies, before, webBuild }),
 	);
 	context.nudges = createNudges(httpServer, context);
 	await once(httpServer.listen(port, host), "listening");

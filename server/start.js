@@ -1,4 +1,5 @@
 /** The production server: real email, the real menu reader, and no store whose receipts it trusts. */
+import { join } from "node:path";
 import { pino } from "pino";
 import { startServer } from "./server.js";
 import { createSmtpMailer } from "./services/accounts/mail.js";
@@ -15,6 +16,7 @@ try {
 		publicUrl: settings.PUBLIC_URL,
 		proxies: settings.PROXIES,
 		startingPlan: settings.STARTING_PLAN,
+		webBuild: join(import.meta.dirname, "../web/dist"),
 		logger,
 		mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
 		menuReader: createMenuReader({ modelFolder: settings.MENU_MODEL_FOLDER }),

@@ -7,18 +7,18 @@ import chime from "../services/browser/chime.js";
 import files from "../services/browser/files.js";
 import { createSharing } from "../services/browser/sharing.js";
 import storage, { askForLastingStorage } from "../services/browser/storage.js";
-import { openIfFree } from "../services/browser/tab.js";
+import { openWhenFree } from "../services/browser/tab.js";
 import tokenStore from "../services/browser/tokenStore.js";
 import documents from "../services/device/documents.js";
 import photos from "../services/device/photos.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
 import { toast } from "../src/stores/useToastStore.js";
 
-/** Opens the app in this tab once `preparation` is over, and returns the browser's services. */
-export function startInBrowser(preparation = Promise.resolve()) {
+/** Returns the browser's services. `beforeOpening` runs once this tab has the right to the app. */
+export function startInBrowser({ beforeOpening } = {}) {
 	// A phone stops drawing the tabs that are out of sight. A browser has to be asked to.
 	enableScreens();
-	preparation.then(openIfFree);
+	openWhenFree(beforeOpening);
 	// Firefox puts the question to the user, so it waits until there is something to keep.
 	useSessionStore.subscribe(({ account }, before) => {
 		if (account && !before.account) askForLastingStorage();

@@ -97,7 +97,8 @@ const envelope = z.object({
 	createdAt: field.moment,
 });
 
-const compiled = remember((schema) => z.compile(schema));
+// The browser app turns compiling off, which `compile` doesn't look at.
+const compiled = remember((schema) => (z.config().jitless ? schema : z.compile(schema)));
 
 function authorize(draft, definition, payload, { member, business, at, day }, lastSyncAt) {
 	const { right, feature, locations, backdatingRight = "owner" } = definition;

@@ -5,8 +5,15 @@ import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import express from "express";
+import { webAppPolicy } from "../../server/middlewares/webApp.js";
 
 const DEV_FOLDER = fileURLToPath(new URL("..", import.meta.url));
+
+// As in production, but each test's server has its own port, and zod compiles as it does on a phone.
+const policy = webAppPolicy({
+	connections: ["http://127.0.0.1:*", "ws://127.0.0.1:*"],
+	scripts: ["'unsafe-eval'"],
+});
 
 /** Builds and serves the app, unless `APP_URL` says where this checkout's is running already. */
 export async function serveWebBuild(folder = DEV_FOLDER) {
@@ -14,7 +21,7 @@ export async function serveWebBuild(folder = DEV_FOLDER) {
 	await promisify(execFile)("npx", ["expo", "export", "--platform", "web"], { cwd: folder });
 	const root = join(folder, "dist");
 	const server = express()
-		.use(express.static(root))
+		.use(policy, express.static(root))
 		.get("/app{/*screen}", (request, response) => response.sendFile("index.html", { root }))
 		.listen(0, "127.0.0.1");
 	await once(server, "listening");

@@ -1,18 +1,34 @@
-/** Fails unless the production export in dist/ is free of dev code and test logins. */
-import { readFileSync } from "node:fs";
-import path from "node:path";
+/** Fails unless the phones' and the browser's production bundles are free of dev code and test logins. */
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { WEB_EXPORT } from "../../web/build/buildWebApp.js";
 import { TEST_LOGINS } from "../demo/testLogins.js";
 
+const PHONE_EXPORT = join(import.meta.dirname, "../../dist");
 const NOT_SHIPPED = /(^|\/)(dev|e2e|bench|server|tests)\//;
 
-const read = (file) => readFileSync(path.join(import.meta.dirname, "../../dist", file));
+function scriptsOf(platform) {
+	if (platform !== "web") {
+		const { fileMetadata } = JSON.parse(readFileSync(join(PHONE_EXPORT, "metadata.json")));
+		return [join(PHONE_EXPORT, fileMetadata[platform].bundle)];
+	}
+	const names = readdirSync(WEB_EXPORT, { recursive: true });
+	return names.filter((name) => name.endsWith(".js")).map((name) => join(WEB_EXPORT, name));
+}
 
-const { fileMetadata } = JSON.parse(read("metadata.json"));
+const built = [
+	...(existsSync(PHONE_EXPORT) ? ["ios", "android"] : []),
+	...(existsSync(WEB_EXPORT) ? ["web"] : []),
+];
+if (built.length === 0) {
+	console.error("There is no bundle to check. Run `npm run export` or `npm run build:web`.");
+	process.exitCode = 1;
+}
 
-for (const platform of ["ios", "android"]) {
-	const { bundle } = fileMetadata[platform];
-	const code = read(bundle);
-	const { sources } = JSON.parse(read(`${bundle}.map`));
+for (const platform of built) {
+	const scripts = scriptsOf(platform);
+	const code = Buffer.concat(scripts.map((script) => readFileSync(script)));
+	const sources = scripts.flatMap((script) => JSON.parse(readFileSync(`${script}.map`)).sources);
 	const ours = sources.filter((source) => !source.includes("node_modules/"));
 
 	const faults = [

@@ -38,7 +38,7 @@ export const test = base.extend({
 	async openPhone({ browser, server }, provide) {
 		const contexts = [];
 		const errors = [];
-		await provide(async (actor, { path = "/", appearance, now, ...options } = {}) => {
+		await provide(async (actor, { path = "/", appearance, now, prepare, ...options } = {}) => {
 			const context = await browser.newContext({ timezoneId: MIDDAY_ZONE, ...options });
 			contexts.push(context);
 			await context.addInitScript((url) => (globalThis.AWNING_API_URL = url), server.url);
@@ -47,13 +47,14 @@ export const test = base.extend({
 				const saved = JSON.stringify({ state: appearance, version: 1 });
 				await storeBeforeStart(context, [["awning/store/appearance", saved]]);
 			}
+			await prepare?.(context);
 			const page = await context.newPage();
 			page.on("pageerror", (error) => errors.push(error.stack));
 			page.on("console", (message) => {
 				if (message.type() === "error" && !NETWORK_NOISE.test(message.text()))
 					errors.push(message.text());
 			});
-			await page.goto(process.env.APP_URL + path);
+			await page.goto(new URL(path, process.env.APP_URL).href);
 			if (actor) {
 				await signInAs(page, server, actor.account.email);
 				await expect(badge(page)).toBeVisible();

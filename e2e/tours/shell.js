@@ -91,6 +91,11 @@ export default async function tour(page, visit, tools) {
 	await badge(page).click();
 	await text(page, "Nothing waiting").waitFor();
 	await visit("sync");
+	const secondTab = await page.context().newPage();
+	await secondTab.goto(page.url());
+	await button(secondTab, "Use it here").waitFor();
+	await visit("second-tab", secondTab);
+	await secondTab.close();
 	await tourSignIn(await tools.openPhone(), visit, tools.server);
 	await tourUnsent(visit, tools);
 	await tourPlaceAndDay(visit, tools);

@@ -1,10 +1,14 @@
 /** Lets one tab at a time run the app. Two would write their sales under the same keys. */
 import { createStore } from "zustand/vanilla";
+import { createQueue } from "../queue.js";
 import { claimDatabase } from "./database.js";
 
 const LOCK = "awning";
 // The page that a reload replaces may take a moment to let go.
 const RELOAD_MS = 500;
+
+const inTurn = createQueue();
+let hasHadLock = false;
 
 /** `status` is "opening", "open", "elsewhere", or "unable" in a browser that can't store or lock. */
 export const tabState = createStore(() => ({ status: "opening" }));
@@ -32,25 +36,29 @@ const holdLock = (options) =>
 			});
 	});
 
-async function openWith(getLock) {
+const holdFreeLock = async () =>
+	(await holdLock({ ifAvailable: true })) || holdLock({ signal: AbortSignal.timeout(RELOAD_MS) });
+
+async function open(getLock, beforeOpening) {
+	if (hasHadLock) return;
 	try {
-		const hasLock = await getLock();
-		if (hasLock) await claimDatabase(restartTab);
-		tabState.setState({ status: hasLock ? "open" : "elsewhere" });
+		hasHadLock = await getLock();
+		if (hasHadLock) {
+			await claimDatabase(restartTab);
+			await beforeOpening?.();
+		}
+		tabState.setState({ status: hasHadLock ? "open" : "elsewhere" });
 	} catch {
 		tabState.setState({ status: "unable" });
 	}
 }
 
-export const openIfFree = () =>
-	openWith(
-		async () =>
-			(await holdLock({ ifAvailable: true })) ||
-			holdLock({ signal: AbortSignal.timeout(RELOAD_MS) }),
-	);
+/** Opens the app as soon as this tab is in sight and no other has it. */
+export function openWhenFree(beforeOpening) {
+	const attempt = () => document.hidden || inTurn(() => open(holdFreeLock, beforeOpening));
+	document.addEventListener("visibilitychange", attempt);
+	attempt();
+}
 
 /** What the other tab has stored is kept, and it can store no more. */
-export function takeOver() {
-	tabState.setState({ status: "opening" });
-	return openWith(() => holdLock({ steal: true }));
-}
+export const takeOver = () => inTurn(() => open(() => holdLock({ steal: true })));
