@@ -1,6 +1,7 @@
 /** The way to everything that has no tab of its own. */
 import { can, isOwner } from "@awning/core/team/rights.js";
 import { useMember } from "../../hooks/account/useBusiness.js";
+import { useServices } from "../../hooks/data/useServices.js";
 import { useLaterLists } from "../../hooks/sales/useLaterLists.js";
 import { Columns, ListRow, Notice, RowSection, Screen } from "../ui/index.js";
 
@@ -58,6 +59,7 @@ const SECTIONS = {
 
 export default function MoreScreen({ navigation }) {
 	const member = useMember();
+	const { UpdateNotice } = useServices();
 	const { hasOwed, hasPreOrders } = useLaterLists();
 	const unused = { Owed: !hasOwed, PreOrders: !hasPreOrders };
 	const isShown = ({ route, right, isForStaff }) =>
@@ -78,6 +80,7 @@ export default function MoreScreen({ navigation }) {
 		) : null;
 	return (
 		<Screen spread>
+			{UpdateNotice ? <UpdateNotice /> : null}
 			{WORKING_RIGHTS.some((right) => can(member, right)) ? null : (
 				<Notice
 					title="Nothing is open to you yet"

@@ -1,5 +1,6 @@
 /** This phone's receipt printer, what it prints at each sale, and what failed to print. */
 import { useState } from "react";
+import { useServices } from "../../../hooks/data/useServices.js";
 import { PAPER_COLUMNS } from "../../../src/documents/escPos.js";
 import { testSlip } from "../../../src/documents/receipt.js";
 import usePrinterStore from "../../../src/stores/usePrinterStore.js";
@@ -66,9 +67,21 @@ function PrinterSettings({ onSearch }) {
 }
 
 export default function PrinterScreen() {
+	const { printers } = useServices();
 	const hasPrinter = usePrinterStore(({ printer }) => Boolean(printer));
 	const [isSearching, setSearching] = useState(false);
 	const search = () => setSearching(true);
+	if (!printers) {
+		return (
+			<Screen>
+				<EmptyState
+					icon="print-outline"
+					title="Bluetooth printers need the phone app"
+					message="In a browser, open a receipt or a report and choose Print a page."
+				/>
+			</Screen>
+		);
+	}
 	return (
 		<Screen>
 			<PrintJobs />
