@@ -28,7 +28,7 @@ const test = base.extend({
 		},
 		{ scope: "worker", timeout: BUILD_MS },
 	],
-	serverOptions: [({ webBuild }, provide) => provide({ webBuild }), { scope: "worker" }],
+	serverOptions: ({ webBuild }, provide) => provide({ webBuild }),
 
 	/** A till on the production build. Breaking the policy or calling another host fails the test. */
 	async counter({ openPhone, server }, provide) {

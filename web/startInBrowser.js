@@ -2,9 +2,11 @@
 import { enableScreens } from "react-native-screens";
 import DatePicker from "../components/browser/DatePicker.jsx";
 import TabGate from "../components/browser/TabGate.jsx";
+import addressBar from "../services/browser/addressBar.js";
 import appearance from "../services/browser/appearance.js";
 import chime from "../services/browser/chime.js";
 import files from "../services/browser/files.js";
+import keyboard from "../services/browser/keyboard.js";
 import { createSharing } from "../services/browser/sharing.js";
 import storage, { askForLastingStorage } from "../services/browser/storage.js";
 import { openWhenFree } from "../services/browser/tab.js";
@@ -24,12 +26,14 @@ export function startInBrowser({ beforeOpening } = {}) {
 		if (account && !before.account) askForLastingStorage();
 	});
 	return {
+		addressBar,
 		appearance,
 		chime,
 		DatePicker,
 		documents,
 		files,
 		Gate: TabGate,
+		keyboard,
 		photos,
 		sharing: createSharing({ onCopied: () => toast("Copied. Paste it into a message.") }),
 		storage,
