@@ -1,4 +1,5 @@
 /** Screen tests run twice: as on iOS and as on Android. */
+import { availableParallelism } from "node:os";
 
 // Libraries that publish only source or ES modules, which Jest must compile.
 const COMPILED = [
@@ -23,4 +24,9 @@ const project = (platform) => ({
 	],
 });
 
-export default { projects: ["ios", "android"].map(project), testTimeout: 60_000 };
+export default {
+	projects: ["ios", "android"].map(project),
+	// Jest's default of all cores but one would leave half of a two-core machine idle.
+	maxWorkers: Math.max(2, availableParallelism() - 1),
+	testTimeout: 60_000,
+};
