@@ -11,17 +11,16 @@ export async function openSyncedPhone(
 	baseUrl,
 	storage = createMemoryStorage(),
 ) {
-	const client = await openSyncClient({
-		storage,
-		http: createHttp({ baseUrl, token }),
-		account,
-		newId,
-	});
+	const http = createHttp({ baseUrl, token });
+	const client = await openSyncClient({ storage, http, account, newId });
 	await client.sync();
 	return {
 		...client,
 		/** Syncs by itself, as the app does, until `stop`. */
-		goLive: () => keepInSync(client, { baseUrl, token }),
+		goLive: () => keepInSync(client, { baseUrl: http.defaults.baseURL, token }),
+
+		/** Follows a server that has started again, as its old port may have been taken meanwhile. */
+		follow: ({ url }) => (http.defaults.baseURL = url),
 
 		/** Resolves as soon as the phone's state passes a test. */
 		until: (passes) =>

@@ -4,7 +4,6 @@ import { PHOTO_IS_UNUSED } from "./media/strayPhotos.js";
 const PHOTO_IS_DUE = "checked_at < now() - interval '45 days'";
 
 const EXPIRED = [
-	"DELETE FROM sign_in_codes WHERE expires_at < now()",
 	"DELETE FROM waiting_repeats WHERE answered_at < now() - interval '60 days'",
 	"DELETE FROM rate_limits WHERE expire < date_part('epoch', now()) * 1000",
 	"DELETE FROM sessions WHERE coalesce(last_sync_at, created_at) < now() - interval '1 year'",
@@ -21,6 +20,8 @@ const EXPIRED = [
 	`UPDATE photos p SET checked_at = now(), unused = ${PHOTO_IS_UNUSED} WHERE ${PHOTO_IS_DUE}`,
 ];
 
-export async function pruneExpired({ pool }) {
+export async function pruneExpired({ pool, now }) {
+	// A code lasts only minutes, so it goes by the clock that dated it, not by the database's.
+	await pool.query("DELETE FROM sign_in_codes WHERE expires_at < $1", [new Date(now())]);
 	for (const statement of EXPIRED) await pool.query(statement);
 }

@@ -25,7 +25,7 @@ async function startProcess(context, settings) {
 		...settings,
 	});
 	context.after(() => started.stop("SIGKILL"));
-	return { ...started, port: new URL(started.url).port };
+	return started;
 }
 
 async function sell(phone, owner, count) {
@@ -62,7 +62,7 @@ test(
 		await interrupted;
 		assert.deepEqual([await owner.cups(), phone.state.getState().pending.length], ["-10", 300]);
 
-		await startProcess(context, { PORT: first.port });
+		phone.follow(await startProcess(context));
 		await phone.sync();
 		assert.deepEqual([await owner.cups(), orderCount(phone)], ["-610", 310]);
 	},
@@ -141,7 +141,7 @@ test(
 		const restored = await createScratchDatabase();
 		context.after(restored.drop);
 		execFileSync("pg_restore", ["--no-owner", `--dbname=${restored.url}`], { input: backup });
-		await startProcess(context, { DATABASE_URL: restored.url, PORT: original.port });
+		phone.follow(await startProcess(context, { DATABASE_URL: restored.url }));
 		// This push reuses the very version number that the phone's cursor has.
 		await phone.sync();
 		const { records, pending } = phone.state.getState();
