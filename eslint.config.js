@@ -205,6 +205,13 @@ export default defineConfig([
 		// These two guard Metro's inlining of settings, which Node doesn't need.
 		rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
 	},
+	{
+		files: TESTS,
+		rules: banImports({
+			regex: "^fast-check$",
+			message: "Import dev/harness/fastCheck.js, which draws the same inputs on every run.",
+		}),
+	},
 	{ files: within("app/tests"), languageOptions: { globals: globals.jest } },
 	// Playwright's fixtures call a `use` that is not React's.
 	{ files: within("e2e"), rules: { "react-hooks/rules-of-hooks": "off" } },
