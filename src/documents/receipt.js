@@ -1,5 +1,6 @@
 /** An order's receipt in words, for its ticket on screen and for what a customer gets. */
-import { isZero, negate } from "@awning/core/base/decimal.js";
+import { isZero, negate, sum } from "@awning/core/base/decimal.js";
+import { groupBy } from "@awning/core/base/groupBy.js";
 import { choiceText } from "@awning/core/catalogue/choices.js";
 import { grossOf, ownDiscountOn } from "@awning/core/sales/orders.js";
 import { centred, fullMoment } from "./ledgerText.js";
@@ -10,9 +11,12 @@ export function lineName({ name, ...line }) {
 	return size ? `${name} (${size})` : name;
 }
 
-/** "2 × Tea, 1 × Bun" */
+/** "2 × Tea, 1 × Bun". Lines of one name, such as those that a deal split, are joined. */
 export const listLines = (lines) =>
-	lines.map((line) => `${line.qty} × ${lineName(line)}`).join(", ");
+	Array.from(
+		groupBy(lines, lineName),
+		([name, alike]) => `${sum(alike.map(({ qty }) => qty))} × ${name}`,
+	).join(", ");
 
 /** The same for `{ index, qty }` picked from lines. A pick that names no line is left out. */
 export const listPicks = (lines, picks) =>

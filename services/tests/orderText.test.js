@@ -1,10 +1,17 @@
-/** What a customer is sent about a pre-order. */
+/** Orders and pre-orders in words. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY } from "@awning/core/base/days.js";
 import { createStall, saleOf } from "../../dev/harness/stall.js";
+import { listLines } from "../../src/documents/receipt.js";
 import { confirmationText } from "../../src/documents/reminder.js";
 import { createFormat } from "../../utils/format.js";
+
+test("a list joins the lines that a deal split, and keeps variants apart", () => {
+	const tea = (qty, variantName) => ({ name: "Tea", variantName, qty });
+	const lines = [tea(2, "Small"), tea(1, "Large"), tea(1, "Small")];
+	assert.equal(listLines(lines), "3 × Tea (Small), 1 × Tea (Large)");
+});
 
 test("a confirmation has each line's options and note", () => {
 	const stall = createStall();
