@@ -76,12 +76,14 @@ test("a debt and a pre-order are taken and settled offline, on Free", async ({
 	await field(page, "Paying now").fill("200");
 	await button(page, "Record payment").click();
 	await expect(amountBox(page, "Owes $50.00")).toBeVisible();
-	await row(page, "Write off $50.00").click();
+	await expect(row(page, "Write off $50.00")).toBeHidden();
+	await goTo(page, "Unlock");
 	await enterPin(page);
+	await goTo(page, "More", "Owed", "Jo", "Write off $50.00");
 	await expect(amountBox(page, "Written off $50.00")).toBeVisible();
 
 	await page.context().setOffline(false);
-	await goTo(page, "Sell");
+	await goTo(page, "Home");
 	await expectSynced(page);
 	const [{ figures }] = (await owner.records()).all("tillTotal");
 	expect(figures).toMatchObject({
