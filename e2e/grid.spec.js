@@ -61,7 +61,7 @@ test("twelve tiles fit, and a line is weighed, priced, noted and sold out", asyn
 	expect(await boxes()).toEqual(before);
 
 	await button(page, "Sold out").click();
-	await button(page, "Sizes and options: Limeade").click();
+	await button(page, "Variants and options: Limeade").click();
 	await toggle(page, "Less").click();
 	await closeSheet(page, "Sold out");
 	await tile(page, "Milk tea").click();

@@ -43,7 +43,7 @@ async function tourCart(page, visit) {
 	await visit("parked");
 	await closeSheet(page, "Parked carts");
 	await button(page, "Sold out").click();
-	await button(page, "Sizes and options: Limeade").click();
+	await button(page, "Variants and options: Limeade").click();
 	await page.getByRole("switch", { name: "Less" }).click();
 	await visit("sold-out");
 	await page.getByRole("switch", { name: "Less" }).click();

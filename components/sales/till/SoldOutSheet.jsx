@@ -59,7 +59,7 @@ const ProductMarks = memo(function ProductMarks({ product, place }) {
 	];
 	const [isOpen, setOpen] = useState(false);
 	const gone = parts.filter(({ id }) => isSoldOutAt(product, place, id)).map(({ name }) => name);
-	const label = gone.length > 0 ? `Sold out: ${gone.join(", ")}` : "Sizes and options";
+	const label = gone.length > 0 ? `Sold out: ${gone.join(", ")}` : "Variants and options";
 	return (
 		<>
 			<Mark product={product} place={place} />
