@@ -51,6 +51,7 @@ export default function MenuScreen({ navigation }) {
 
 	return (
 		<Screen
+			aside
 			scroll={false}
 			footer={
 				<Button

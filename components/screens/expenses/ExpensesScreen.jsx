@@ -91,7 +91,7 @@ export default function ExpensesScreen() {
 	);
 
 	return (
-		<Screen scroll={false} footer={add}>
+		<Screen aside scroll={false} footer={add}>
 			<DayLog
 				records={expenses}
 				renderRecord={(expense) => <ExpenseRow expense={expense} onOpen={setOpen} />}

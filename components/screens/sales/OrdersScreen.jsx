@@ -34,7 +34,7 @@ export default function OrdersScreen({ navigation }) {
 		/>
 	);
 	return (
-		<Screen scroll={false}>
+		<Screen aside scroll={false}>
 			<DayLog
 				records={rows}
 				renderRecord={renderRow}

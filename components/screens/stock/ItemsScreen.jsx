@@ -53,7 +53,7 @@ export default function ItemsScreen() {
 	);
 
 	return (
-		<Screen scroll={false}>
+		<Screen aside scroll={false}>
 			<List
 				grouped
 				data={list.items}

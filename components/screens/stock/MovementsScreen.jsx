@@ -65,7 +65,7 @@ export default function MovementsScreen({ route }) {
 	);
 
 	return (
-		<Screen scroll={false}>
+		<Screen aside scroll={false}>
 			<DayLog
 				records={log.rows}
 				renderRecord={(item) => (

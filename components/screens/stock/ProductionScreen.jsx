@@ -58,7 +58,7 @@ export default function ProductionScreen({ route: { params } }) {
 	);
 
 	return (
-		<Screen scroll={false} footer={record}>
+		<Screen aside scroll={false} footer={record}>
 			<DayLog
 				records={history.records}
 				renderRecord={(entry) => <RunRow record={entry} />}

@@ -68,7 +68,7 @@ export default function PurchasesScreen({ navigation }) {
 	);
 
 	return (
-		<Screen scroll={false} footer={allowed ? record : null}>
+		<Screen aside scroll={false} footer={allowed ? record : null}>
 			<DayLog
 				records={history.records}
 				renderRecord={(entry) => <PurchaseRow record={entry} />}

@@ -41,7 +41,7 @@ export default function AuditLogScreen() {
 		/>
 	);
 	return (
-		<Screen scroll={false}>
+		<Screen aside scroll={false}>
 			<DayLog
 				records={history.records}
 				renderRecord={(entry) => <AuditRow entry={entry} />}

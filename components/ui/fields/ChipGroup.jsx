@@ -1,6 +1,7 @@
 /** One choice, or several, from chips that scroll sideways or wrap. */
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACE } from "../../../constants/scales.js";
+import { useLayout } from "../../../hooks/theme/useLayout.js";
 import Chip from "../controls/Chip.jsx";
 import FieldFrame from "./FieldFrame.jsx";
 import Row from "../layout/Row.jsx";
@@ -18,9 +19,11 @@ export default function ChipGroup({
 	hint,
 	error,
 }) {
+	// A mouse can't scroll sideways.
+	const wraps = useLayout().isLaptop || wrap;
 	const chosen = multiple ? (value ?? []) : [value];
 	const chips = (
-		<Row role={multiple ? "group" : "radiogroup"} aria-label={label} wrap={wrap}>
+		<Row role={multiple ? "group" : "radiogroup"} aria-label={label} wrap={wraps}>
 			{options.map((option) => (
 				<Chip
 					key={String(option.value)}
@@ -37,7 +40,7 @@ export default function ChipGroup({
 
 	return (
 		<FieldFrame hint={hint} error={error}>
-			{wrap ? (
+			{wraps ? (
 				chips
 			) : (
 				<ScrollView

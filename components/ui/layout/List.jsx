@@ -1,14 +1,31 @@
 /** A virtualised list on the page's width rules, with its header, empty and loading states. */
-import { FlatList, StyleSheet, View } from "react-native";
+import { useContext } from "react";
+import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { SPACE } from "../../../constants/scales.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { ROW_GAPS } from "./rowGaps.jsx";
 import Skeleton from "../states/Skeleton.jsx";
 import Stack from "./Stack.jsx";
 import { useListWindow } from "./useListWindow.js";
-import { usePage } from "./usePage.js";
+import { HeaderAsideContext, usePage } from "./usePage.js";
 
-export default function List({
+const ASIDE_WIDTH = 420;
+
+export default function List(list) {
+	const styles = useStyles(createStyles);
+	const isHeaderAside = useContext(HeaderAsideContext);
+	if (!isHeaderAside || !list.header) return <Rows {...list} />;
+	return (
+		<View style={styles.sideBySide}>
+			<ScrollView style={styles.aside}>
+				<Stack padding="lg">{list.header}</Stack>
+			</ScrollView>
+			<Rows {...list} fullWidth header={null} />
+		</View>
+	);
+}
+
+function Rows({
 	data,
 	renderItem,
 	header,
@@ -70,8 +87,10 @@ export default function List({
 	);
 }
 
-const createStyles = ({ colors, radius }) =>
+const createStyles = ({ colors, radius, textScale }) =>
 	StyleSheet.create({
+		sideBySide: { flex: 1, flexDirection: "row" },
+		aside: { flexGrow: 0, width: ASIDE_WIDTH * textScale, maxWidth: "50%" },
 		list: { flex: 1 },
 		fill: { flexGrow: 1 },
 		header: { marginBottom: SPACE.md },

@@ -3,21 +3,24 @@ import { useRef, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { KEY_ROLE } from "../../../constants/keyRoles.js";
 import { SPACE } from "../../../constants/scales.js";
+import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
-import { ClearsHomeBarContext, usePage } from "./usePage.js";
+import { ClearsHomeBarContext, HeaderAsideContext, usePage } from "./usePage.js";
 
 export default function Screen({
 	scroll = true,
 	gap = scroll ? "lg" : "none",
 	fullWidth,
 	spread,
+	aside,
 	headerless,
 	centered,
 	footer,
 	children,
 }) {
 	const styles = useStyles(createStyles);
-	const { column, insets } = usePage(fullWidth, spread);
+	const hasAside = useLayout().isLaptop && Boolean(aside);
+	const { column, insets } = usePage(fullWidth, spread || hasAside);
 	const page = useRef(null);
 	// The keyboard's place is given in the window, and a header pushes the page down it.
 	const [pageTop, setPageTop] = useState(0);
@@ -51,7 +54,9 @@ export default function Screen({
 							{children}
 						</ScrollView>
 					) : (
-						<View style={[styles.fill, body]}>{children}</View>
+						<View style={[styles.fill, body]}>
+							<HeaderAsideContext value={hasAside}>{children}</HeaderAsideContext>
+						</View>
 					)}
 				</ClearsHomeBarContext>
 				{footer ? (

@@ -8,6 +8,9 @@ import { useLayout } from "../../../hooks/theme/useLayout.js";
 /** True inside a part that already keeps its content above the home bar. */
 export const ClearsHomeBarContext = createContext(false);
 
+/** True on a laptop's screen whose list has its header beside its rows. */
+export const HeaderAsideContext = createContext(false);
+
 const FULL = { width: "100%" };
 const CENTRED = { ...FULL, maxWidth: SIZE.page, alignSelf: "center" };
 const SPREAD = { ...CENTRED, maxWidth: SIZE.spread };
