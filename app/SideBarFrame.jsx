@@ -7,16 +7,17 @@ import { useLayout } from "../hooks/theme/useLayout.js";
 import routes, { openTo } from "./routes/index.js";
 import { LOCKED_TABS, SIDE_BAR_ICONS, TABS } from "./routes/tabs.js";
 
-const LINKS = Object.entries(SIDE_BAR_ICONS).map(([name, icon]) => ({
-	...routes.find((route) => route.name === name),
-	icon,
-}));
+const allLinks = () =>
+	Object.entries(SIDE_BAR_ICONS).map(([name, icon]) => ({
+		...routes.find((route) => route.name === name),
+		icon,
+	}));
 
 function Bar({ width, state, navigation, onChosen }) {
 	const member = useMember();
 	const isLocked = useIsLocked();
 	const tabs = openTo(member, isLocked ? LOCKED_TABS : TABS);
-	const links = isLocked ? [] : openTo(member, LINKS);
+	const links = isLocked ? [] : openTo(member, allLinks());
 	const openLink = state.routes.findLast(({ name }) => name in SIDE_BAR_ICONS);
 	const tabState = state.routes[0].state;
 	const openTab = tabs.find(({ name }) => name === tabState?.routes[tabState.index ?? 0].name);

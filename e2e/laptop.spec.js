@@ -38,6 +38,10 @@ test("a sale and a product are entered from the keyboard", async ({ openPhone, s
 	await button(page, "Menu").press("Enter");
 	await button(page, "Add product").press("Enter");
 	await expect(field(page, "Name")).toBeFocused();
-	await keyboard.type("Duck bao\n25\n");
+	await keyboard.type("Duck bao\n");
+	await expect(field(page, "Price")).toBeFocused();
+	await keyboard.type("25\n");
+	await button(page, "Add product").waitFor();
+	await keyboard.type("duck");
 	await expect(row(page, "Duck bao")).toContainText("$25.00");
 });

@@ -1,5 +1,6 @@
 /** A laptop's keyboard: what React Native's parts don't do with it by themselves. */
 import { KEY_ROLE } from "../../constants/keyRoles.js";
+import { RADIUS } from "../../constants/scales.js";
 import { ARROWS, CHOICES, neighbourOf, PRESSABLES, reachable, tabStops } from "./controls.js";
 
 const marked = ({ keyRole }) => `[data-key-role=${keyRole}]`;
@@ -78,12 +79,16 @@ function onKeyDown(event) {
 	event.stopPropagation();
 }
 
-/** The ring is inside a control, since cards clip what sticks out. A select is unseen over its field. */
+/**
+ * The ring is inside a control, since cards clip what sticks out. A chip's inert face would cover it
+ * there. A select lies unseen over its field, so the field takes its ring.
+ */
 const focusRing = (color) => `
 	:focus-visible:not(input, textarea), :has(> select:focus-visible) {
 		outline: 2px solid ${color};
 		outline-offset: -2px;
 	}
+	:focus-visible:has(> [inert]:only-child) { outline-offset: 1px; border-radius: ${RADIUS.xl}px; }
 	[tabindex="-1"]:focus-visible { outline: none; }`;
 
 const keyboard = {
