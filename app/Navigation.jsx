@@ -1,6 +1,7 @@
 /** Holds the navigators' state and, in a browser, keeps it in step with the address and Back. */
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useLayerStore } from "../components/ui/index.js";
 import { useServices } from "../hooks/data/useServices.js";
 import { useTheme } from "../hooks/theme/useTheme.js";
@@ -37,7 +38,7 @@ export default function Navigation({ readerKey, children }) {
 
 	function explainDetour() {
 		if (firstAddress && asksForAnother(firstAddress, navigation.getCurrentRoute().name))
-			toast("That page doesn't exist, or isn't open to you.", { tone: "info" });
+			toast(t("address.notOpen"), { tone: "info" });
 	}
 
 	return (

@@ -4,9 +4,15 @@ import { addDemoMenu } from "./support/counter.js";
 import { expect, test } from "./support/fixtures.js";
 import { lockPhone } from "./support/lock.js";
 import { button, field, goTo, sheet, signInAs, tab, text } from "./support/screens.js";
+import { restart, storedPairs } from "./support/storage.js";
 
 const urlOf = (path) => `${process.env.APP_URL}/app/${path}`;
 const NOT_OPEN = "That page doesn't exist, or isn't open to you.";
+
+async function typeAddress(page, path) {
+	await storedPairs(page);
+	await page.goto(urlOf(path));
+}
 
 test("a link outlasts sign-in and reload, and Back loses nothing", async ({
 	openPhone,
@@ -17,7 +23,7 @@ test("a link outlasts sign-in and reload, and Back loses nothing", async ({
 	const page = await openPhone(null, { path: "/app/product/pork-bao" });
 	await signInAs(page, server, owner.account.email);
 	await expect(field(page, "Name")).toHaveValue("Pork bao");
-	await page.reload();
+	await restart(page);
 	await expect(field(page, "Name")).toHaveValue("Pork bao");
 
 	await goTo(page, "More", "Menu", "Add product");
@@ -43,7 +49,7 @@ test("a link outlasts sign-in and reload, and Back loses nothing", async ({
 	await page.goBack();
 	await expect(tab(page, "More")).toHaveAttribute("aria-selected", "true");
 
-	await page.goto(urlOf("location/gone"));
+	await typeAddress(page, "location/gone");
 	await button(page, "Go back").click();
 	await expect(page).toHaveURL(urlOf("home"));
 });
@@ -52,16 +58,16 @@ test("an address opens nothing that rights or the lock close", async ({ openPhon
 	const owner = await signUp(server, { plan: "foodOpsPro" });
 	const staff = await openPhone(await hire(server, owner));
 	for (const path of ["insights", "nowhere"]) {
-		await staff.goto(urlOf(path));
+		await typeAddress(staff, path);
 		await expect(text(staff, NOT_OPEN)).toBeVisible();
 		await expect(staff).toHaveURL(urlOf("sell"));
 	}
 
 	const page = await openPhone(owner);
 	await lockPhone(page);
-	await page.goto(urlOf("home"));
+	await typeAddress(page, "home");
 	await expect(text(page, NOT_OPEN)).toBeVisible();
 	await expect(page).toHaveURL(urlOf("sell"));
-	await page.goto(urlOf("insights"));
+	await typeAddress(page, "insights");
 	await expect(text(page, "Unlock this phone")).toBeVisible();
 });

@@ -2,7 +2,7 @@
 import { enableScreens } from "react-native-screens";
 import DatePicker from "../components/browser/DatePicker.jsx";
 import TabGate from "../components/browser/TabGate.jsx";
-import addressBar from "../services/browser/addressBar.js";
+import { createAddressBar } from "../services/browser/addressBar.js";
 import appearance from "../services/browser/appearance.js";
 import chime from "../services/browser/chime.js";
 import files from "../services/browser/files.js";
@@ -26,7 +26,7 @@ export function startInBrowser({ beforeOpening } = {}) {
 		if (account && !before.account) askForLastingStorage();
 	});
 	return {
-		addressBar,
+		addressBar: createAddressBar(),
 		appearance,
 		chime,
 		DatePicker,

@@ -1,6 +1,7 @@
 /** Shows a screen once the record that it is about is here. An address can name any id. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useSynced } from "../../hooks/data/useRecords.js";
 import { EmptyState, Screen } from "../ui/index.js";
 
@@ -16,9 +17,9 @@ export default function RecordGate({ kind, id, children }) {
 		<Screen centered>
 			<EmptyState
 				icon="search-outline"
-				title="This can't be found"
-				message="It may have been removed, or it may not have synced yet."
-				action={{ label: "Go back", onPress: () => navigation.goBack() }}
+				title={t("address.missing.title")}
+				message={t("address.missing.message")}
+				action={{ label: t("address.missing.goBack"), onPress: () => navigation.goBack() }}
 			/>
 		</Screen>
 	);
