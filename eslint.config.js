@@ -78,6 +78,7 @@ const ZONES = [
 	zone("components/ui", "core", "Primitives know no business.", [
 		"language",
 		"base/decimal.js",
+		"base/palettes.js",
 		"base/writtenNumbers.js",
 	]),
 	zone("components/ui", "services", "Primitives know no business.", ["device"]),
@@ -232,9 +233,12 @@ export default defineConfig([
 			"no-restricted-syntax": ["error", ...HERMES_SYNTAX, ...NATIVE_VIEW_SYNTAX, ...COLOUR_SYNTAX],
 		},
 	},
-	{ files: within("src/styles"), rules: { "no-restricted-syntax": ["error", ...HERMES_SYNTAX] } },
 	{ files: ["services/device/storage.js"], rules: banImports(NO_NODE) },
 	{ files: within("services/browser", "web"), rules: { "no-restricted-globals": "off" } },
+	{
+		files: ["core/base/palettes.js", ...within("src/styles")],
+		rules: { "no-restricted-syntax": ["error", ...HERMES_SYNTAX] },
+	},
 	{
 		files: within("components/ui"),
 		rules: banImports(NO_NODE, NO_ASYNC_STORAGE, NO_BUSINESS_STATE),

@@ -3,8 +3,9 @@ import accounts from "./accounts.js";
 import health from "./health.js";
 import importing from "./importing.js";
 import media from "./media.js";
+import pageFiles from "./pageFiles.js";
 import plan from "./plan.js";
 import sync from "./sync.js";
 import team from "./team.js";
 
-export default [sync, accounts, team, plan, media, importing, health];
+export default [sync, accounts, team, plan, media, importing, pageFiles, health];

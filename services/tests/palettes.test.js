@@ -1,7 +1,7 @@
 /** Both palettes meet WCAG AA wherever the app puts text or an outline. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { CATEGORY_TINTS, PALETTES } from "../../src/styles/palettes.js";
+import { CATEGORY_TINTS, PALETTES } from "@awning/core/base/palettes.js";
 
 const GROUNDS = ["page", "card", "raised"];
 const PLAIN_TEXT = ["text", "secondary", "muted"];

@@ -2,7 +2,7 @@
 import { DarkTheme, DefaultTheme } from "@react-navigation/native";
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
 import { FONT_SIZE, RADIUS, SIZE, SPACE, TEXT_SCALE } from "../../constants/scales.js";
-import { CATEGORY_TINTS, PALETTES } from "./palettes.js";
+import { CATEGORY_TINTS, PALETTES } from "@awning/core/base/palettes.js";
 
 const BRAND_FONT = "Fraunces_700Bold";
 

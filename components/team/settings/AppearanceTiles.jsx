@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { FONT_SIZE, TEXT_SCALE } from "../../../constants/scales.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import useAppearanceStore from "../../../src/stores/useAppearanceStore.js";
-import { PALETTES } from "../../../src/styles/palettes.js";
+import { PALETTES } from "@awning/core/base/palettes.js";
 import { SectionLabel, Stack, Text, Touchable } from "../../ui/index.js";
 
 const MODES = { dark: "Dark", light: "Light", system: "System" };

@@ -6,7 +6,7 @@ import { useAction } from "../../../hooks/forms/useAction.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useServices } from "../../../hooks/data/useServices.js";
-import { PALETTES } from "../../../src/styles/palettes.js";
+import { PALETTES } from "@awning/core/base/palettes.js";
 import { Button, Card, Notice, Row, Sheet, Text } from "../../ui/index.js";
 
 // Cameras read dark on light best, whatever the theme.

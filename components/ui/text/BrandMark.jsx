@@ -1,7 +1,7 @@
 /** Awning's mark: a striped stall on a navy tile. */
 import { View } from "react-native";
 import { G, Path, Rect, Svg } from "react-native-svg";
-import { BRAND } from "../../../src/styles/palettes.js";
+import { BRAND } from "@awning/core/base/palettes.js";
 
 const scallop = (left) => `M${left} 42h18v5a9 9 0 0 1-18 0z`;
 

@@ -17,6 +17,7 @@ export function routeRows({ locationId, invitedId }) {
 	};
 	return {
 		"GET /health": { who: "anyone" },
+		"GET /pages/fraunces.woff2": { who: "anyone" },
 		"GET /join": { who: "anyone", query: { code: "ABCD" }, status: 302 },
 		"POST /auth/code": { who: "anyone", body: { email: "di@example.com" } },
 		"POST /auth/verify": {

@@ -1,4 +1,4 @@
-/** Every colour in the app. Tints are opaque, so text on one reads the same on any ground. */
+/** Every colour in the app and its pages. Tints are opaque, so text on one reads the same anywhere. */
 export const PALETTES = {
 	dark: {
 		page: "#0C0F17",
