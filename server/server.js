@@ -6,6 +6,7 @@ import { createApp } from "./app.js";
 import { migrate } from "./db/migrate.js";
 import { createPool } from "./db/pool.js";
 import { canServeWebApp } from "./middlewares/webApp.js";
+import { createLivePages } from "./services/customerPage/livePages.js";
 import { createNudges } from "./services/sync/nudges.js";
 import { pruneExpired } from "./services/prune.js";
 import { createRateLimits } from "./services/rateLimits.js";
@@ -42,6 +43,7 @@ export async function startServer({
 		hasWebApp: canServeWebApp(webBuild, { publicUrl, logger }),
 		now,
 		spend: createRateLimits(pool),
+		livePages: createLivePages({ pool, logger, now }),
 	};
 	const httpServer = createServer(
 		{ keepAliveTimeout: 75_000 },
@@ -58,6 +60,7 @@ export async function startServer({
 
 	async function stop() {
 		clearInterval(pruning);
+		context.livePages.close();
 		const closing = setInterval(() => httpServer.closeIdleConnections(), 50);
 		await Promise.all([context.nudges.close(), firstPrune]);
 		clearInterval(closing);

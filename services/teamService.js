@@ -11,6 +11,8 @@ export default {
 	addLocation: (id, name) => api.put(`/locations/${id}`, { name }),
 	changeLocation: (location, changes) =>
 		api.put(`/locations/${location.id}`, asEdit(location, location, { ...location, ...changes })),
+	switchPage: (locationId, showsPage) => api.put(`/customer-pages/${locationId}`, { showsPage }),
+	replacePageLink: (locationId) => api.post(`/customer-pages/${locationId}`),
 	keepWritable: (ids) => api.put("/plan/writable", { ids }),
 
 	/** `verdict` is "accept" or "dismiss". Resolves to `{ id, message }` for each that stays held. */

@@ -4,8 +4,9 @@ import { addDays, wallClock } from "@awning/core/base/days.js";
 import { round } from "@awning/core/base/decimal.js";
 import { formatDate } from "@awning/core/language/dates.js";
 import { t } from "@awning/core/language/messages.js";
-import { shared } from "@awning/core/records/derived.js";
 import { remember } from "@awning/core/base/remember.js";
+
+export { byName, inNameOrder } from "@awning/core/records/nameOrder.js";
 
 /** "Sat 9 Jan". Given `today`, it says "Today" or "Yesterday", and adds the year when that differs. */
 export function formatDay(day, today) {
@@ -28,14 +29,6 @@ export const plural = (count, one, many = `${one}s`) =>
 
 /** "Cash · 14:05". Empty parts are left out. */
 export const dotted = (parts) => parts.filter(Boolean).join(" · ");
-
-const collator = new Intl.Collator(undefined, { numeric: true });
-
-/** Sorts records by name, as in `[...items].sort(byName)`. */
-export const byName = (a, b) => collator.compare(a.name, b.name);
-
-/** All the records of a kind in name order. Screens share the list, so it is sorted once. */
-export const inNameOrder = shared((records) => Object.freeze([...records].sort(byName)));
 
 export function createFormat(business, locale) {
 	const printers = new Map();

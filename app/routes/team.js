@@ -1,4 +1,5 @@
 /** The team, the stalls, the plan and the settings. */
+import CustomerPageScreen from "../../components/screens/team/CustomerPageScreen.jsx";
 import HeldSalesScreen from "../../components/screens/sync/HeldSalesScreen.jsx";
 import LocationPricesScreen from "../../components/screens/team/LocationPricesScreen.jsx";
 import LocationScreen from "../../components/screens/team/LocationScreen.jsx";
@@ -43,6 +44,7 @@ export default [
 	{ name: "Payments", title: "Payments", component: PaymentsScreen, right: "owner" },
 	{ name: "Tax", title: "Tax", component: TaxScreen, right: "owner" },
 	{ name: "Receipts", title: "Receipts", component: ReceiptsScreen, right: "owner" },
+	{ name: "CustomerPage", title: "Customer page", component: CustomerPageScreen, right: "owner" },
 	{ name: "Printer", title: "Printer", component: PrinterScreen, right: "sales", whenLocked: true },
 	{ name: "Plan", title: "Plan", component: PlanScreen, right: "owner" },
 	{ name: "Settings", title: "Settings", component: SettingsScreen },

@@ -36,6 +36,7 @@ export { default as Notice } from "./states/Notice.jsx";
 export { default as PickField } from "./fields/PickField.jsx";
 export { default as PickSheet } from "./overlays/PickSheet.jsx";
 export { default as Pill } from "./text/Pill.jsx";
+export { default as QrCode } from "./text/QrCode.jsx";
 export { default as ProgressBar } from "./charts/ProgressBar.jsx";
 export { default as RankedBars } from "./charts/RankedBars.jsx";
 export { default as RemovableCard } from "./layout/RemovableCard.jsx";

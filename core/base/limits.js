@@ -38,6 +38,11 @@ export const LIMITS = {
 	codeTries: 5,
 	codeMinutes: 10,
 	inviteDays: 7,
+	pageNumbers: 200,
+	pagesPerAddress: 600,
+	pagesPerLocation: 1000,
+	pagesPerProcess: 10_000,
+	pageRequestsAMinute: 3000,
 };
 
 /**

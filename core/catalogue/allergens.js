@@ -3,24 +3,27 @@
  * `{ found, isChecked }`, and only one that `isChecked` may ever be said to have none.
  */
 import * as field from "../base/fields.js";
+import { phrase, translated } from "../language/messages.js";
 
 /** The fourteen of the EU and the UK, which take in the nine of the US. */
-export const ALLERGENS = {
-	celery: "Celery",
-	crustaceans: "Crustaceans",
-	eggs: "Eggs",
-	fish: "Fish",
-	gluten: "Gluten",
-	lupin: "Lupin",
-	milk: "Milk",
-	molluscs: "Molluscs",
-	mustard: "Mustard",
-	peanuts: "Peanuts",
-	sesame: "Sesame",
-	soy: "Soy",
-	sulphites: "Sulphites",
-	treeNuts: "Tree nuts",
+export const ALLERGEN_NAMES = {
+	celery: phrase("allergens.celery"),
+	crustaceans: phrase("allergens.crustaceans"),
+	eggs: phrase("allergens.eggs"),
+	fish: phrase("allergens.fish"),
+	gluten: phrase("allergens.gluten"),
+	lupin: phrase("allergens.lupin"),
+	milk: phrase("allergens.milk"),
+	molluscs: phrase("allergens.molluscs"),
+	mustard: phrase("allergens.mustard"),
+	peanuts: phrase("allergens.peanuts"),
+	sesame: phrase("allergens.sesame"),
+	soy: phrase("allergens.soy"),
+	sulphites: phrase("allergens.sulphites"),
+	treeNuts: phrase("allergens.treeNuts"),
 };
+
+export const ALLERGENS = translated({ ...ALLERGEN_NAMES });
 
 const inOrder = (keys) => Object.keys(ALLERGENS).filter((key) => keys.includes(key));
 

@@ -23,6 +23,9 @@ const isOwed = (line) => isForKitchen(line) && unrefundedQty(line) > 0;
 const isWanted = (order) => !order.voided && order.lines.some(isOwed);
 const isUnmade = (order) => ["queued", "preparing"].includes(order.status) && isWanted(order);
 
+/** Whether a customer is still to collect it. */
+export const isAwaited = (order) => isOpen(order) && isWanted(order);
+
 /** The void, or the last refund, that left the kitchen nothing to make of an order. */
 export const cancellationOf = (order) =>
 	isWanted(order) ? undefined : entriesInForce(order, order.voided ? "void" : "refund").at(-1);
@@ -98,7 +101,7 @@ export const isLate = (order, minutes) => isUnmade(order) && minutes >= LATE_MIN
 const isStale = (order, now) => minutesWaited(order, now) >= STALE_MINUTES;
 
 export const staleOrders = (queue, now) =>
-	queue.filter((order) => isOpen(order) && isWanted(order) && isStale(order, now));
+	queue.filter((order) => isAwaited(order) && isStale(order, now));
 
 /** Whether a location has an order to start, or one to stop making, that it didn't have `before`. */
 export function hasQueueNews(records, before, { locationId, now }) {

@@ -27,6 +27,8 @@ export const CALLS = {
 	[SIGN_OUT_OTHERS]: { label: "Other phones signed out", again() {} },
 	"POST /invites": { label: "Staff invite" },
 	"POST /members/:id/invite": { label: "Invite sent again" },
+	"PUT /customer-pages/:id": { label: "Customer page switched on or off" },
+	"POST /customer-pages/:id": { label: "Customer page's new link" },
 	"POST /plan/receipt": { label: "Plan change" },
 	"PUT /plan/writable": { label: "Choice of what stays in use" },
 	"POST /held-sales/:id": { label: "Decision on held work" },

@@ -34,6 +34,8 @@ export async function seedDemo(server, timeZone = LOCAL_ZONE) {
 	];
 	await owner.apply(setUp.map((pair, index) => owner.command(...pair, now - AGE + index)));
 
+	await owner.showPage(owner.locationId);
+
 	const ben = await hire(server, owner, { email: staff.email });
 	const locationId = await owner.addLocation("Old Town");
 	const mia = await hire(server, owner, {

@@ -59,6 +59,12 @@ function actorFor(server, { token, account }) {
 				new Date(moment),
 			]),
 
+		/** Turns on a location's page for customers, and resolves to the key in its link. */
+		async showPage(locationId) {
+			await http.put(`/customer-pages/${locationId}`, { showsPage: true });
+			return (await actor.records()).get("location", locationId).pageKey;
+		},
+
 		async addLocation(name) {
 			const id = newId();
 			await http.put(`/locations/${id}`, { name });

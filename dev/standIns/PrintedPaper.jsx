@@ -1,5 +1,6 @@
 /** What the on-screen printer has printed, hanging over the app until it is torn off. */
 import { Platform, Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
+import { QrCode } from "../../components/ui/index.js";
 import { usePaperStore } from "./screenPrinter.js";
 
 export default function PrintedPaper() {
@@ -10,15 +11,19 @@ export default function PrintedPaper() {
 			<ScrollView tabIndex={0}>
 				{slips.map((lines, slip) => (
 					<View key={slip} role="group" aria-label="Printed paper" style={styles.slip}>
-						{lines.map(({ text, bold, large }, index) => (
-							<Text
-								key={index}
-								allowFontScaling={false}
-								style={[styles.line, bold && styles.bold, large && styles.large]}
-							>
-								{large ? text.trim() : text}
-							</Text>
-						))}
+						{lines.map(({ text, bold, large, qr }, index) =>
+							qr ? (
+								<QrCode key={index} link={qr} label={qr} size={120} />
+							) : (
+								<Text
+									key={index}
+									allowFontScaling={false}
+									style={[styles.line, bold && styles.bold, large && styles.large]}
+								>
+									{large ? text.trim() : text}
+								</Text>
+							),
+						)}
 					</View>
 				))}
 			</ScrollView>

@@ -2,7 +2,7 @@
 import { useMemo, useState } from "react";
 import { currentMargins } from "@awning/core/catalogue/margins.js";
 import { inNameOrder } from "../../utils/format.js";
-import { groupByCategory } from "../../utils/groupByCategory.js";
+import { groupByCategory } from "@awning/core/catalogue/shelves.js";
 import { createSearch } from "../../utils/search.js";
 import { useRecords } from "../data/useRecords.js";
 

@@ -1,5 +1,6 @@
 /** Every group of routes. Each is a function of the server's context and its guards. */
 import accounts from "./accounts.js";
+import customerPage from "./customerPage.js";
 import health from "./health.js";
 import importing from "./importing.js";
 import media from "./media.js";
@@ -8,4 +9,4 @@ import plan from "./plan.js";
 import sync from "./sync.js";
 import team from "./team.js";
 
-export default [sync, accounts, team, plan, media, importing, pageFiles, health];
+export default [sync, accounts, team, plan, media, importing, customerPage, pageFiles, health];

@@ -11,5 +11,8 @@ export const newId = customAlphabet(DIGITS + LETTERS + LETTERS.toUpperCase(), 16
 export const newToken = () => randomBytes(32).toString("base64url");
 export const newSignInCode = customAlphabet(DIGITS, 6);
 
+/** Short, as it goes in a QR code that is the size of a thumb. */
+export const newPageKey = customAlphabet("23456789abcdefghjkmnpqrstuvwxyz", 12);
+
 /** Twelve characters, none that looks like another, to be read aloud across a stall. */
 export const newInviteCode = customAlphabet("23456789ABCDEFGHJKMNPQRSTUVWXYZ", 12);

@@ -25,7 +25,7 @@ function writeFigure(encoder, label, value, margin) {
 	encoder.table(columns, [[cell(label), cell(value)]]);
 }
 
-function writeRow(encoder, { text, label, value, hint, ...look }) {
+function writeRow(encoder, { text, link, label, value, hint, ...look }) {
 	const margin = look.indented ? INDENT : 0;
 	encoder.bold(Boolean(look.bold || look.large || look.total));
 	if (!text) writeFigure(encoder, printable(label), printable(value), margin);
@@ -37,6 +37,7 @@ function writeRow(encoder, { text, label, value, hint, ...look }) {
 	}
 	encoder.bold(false);
 	if (hint) writeIndented(encoder, printable(hint), margin + INDENT);
+	if (link) encoder.align("center").qrcode(link).align("left");
 }
 
 export function escPosOf({ sections }, paper) {

@@ -1,8 +1,10 @@
 /** A document as a page, for a PDF or the system's print dialog. */
 import escapeHtml from "escape-html";
 import { filled } from "./ledgerText.js";
+import { qrSvg } from "./qrSvg.js";
 
 const LOOKS = ["indented", "centred", "bold", "large", "total"];
+const PAGE_LOOKS = ["narrow", "poster"];
 
 const STYLE = `
 @page { margin: 16mm; }
@@ -19,11 +21,20 @@ small { grid-column: 1 / -1; opacity: 0.75; }
 .bold, .large, .total { font-weight: 700; }
 .bold { break-after: avoid; }
 .total small { font-weight: 400; }
-.large { font-size: 18pt; }`;
+.large { font-size: 18pt; }
+a { display: block; color: inherit; font-size: 0.7em; font-weight: 400; text-decoration: none; }
+svg { display: block; width: 36mm; margin: 0 auto; }
+.poster { font-size: 22pt; line-height: 1.25; }
+.poster .large { font: 700 40pt/1.15 Georgia, serif; }
+.poster section { padding: 8mm 0; }
+.poster svg { width: 85%; }`;
 
-function rowHtml({ text, label, value, hint, ...row }) {
+const linkHtml = (link) =>
+	link ? `<a href="${escapeHtml(link)}">${qrSvg(link)}${escapeHtml(link)}</a>` : "";
+
+function rowHtml({ text, link, label, value, hint, ...row }) {
 	const looks = LOOKS.filter((look) => row[look]).join(" ");
-	if (text) return `<p dir="auto" class="${looks}">${escapeHtml(text)}</p>`;
+	if (text) return `<p dir="auto" class="${looks}">${escapeHtml(text)}${linkHtml(link)}</p>`;
 	const cells = [
 		`<span>${escapeHtml(label)}</span>`,
 		`<span class="value">${escapeHtml(value)}</span>`,
@@ -32,12 +43,12 @@ function rowHtml({ text, label, value, hint, ...row }) {
 	return `<p class="figure ${looks}">${cells.join("")}</p>`;
 }
 
-export const htmlOf = ({ title, sections, narrow }) =>
+export const htmlOf = ({ title, sections, ...document }) =>
 	[
 		'<!doctype html><html><head><meta charset="utf-8">',
 		'<meta name="viewport" content="width=device-width, initial-scale=1">',
 		`<title>${escapeHtml(title)}</title><style>${STYLE}</style></head>`,
-		narrow ? '<body class="narrow">' : "<body>",
+		`<body class="${PAGE_LOOKS.filter((look) => document[look]).join(" ")}">`,
 		...filled(sections).map((rows) => `<section>${rows.map(rowHtml).join("")}</section>`),
 		"</body></html>",
 	].join("\n");

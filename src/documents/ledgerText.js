@@ -1,7 +1,7 @@
 /**
  * A document is `{ title, sections }`, and this writes its sections as plain text. A section lists
- * rows: words, `{ text }` or `{ label, value, hint }`. A row may be `indented`, `centred`, `bold`,
- * `large` or a `total`. Empty rows and sections are left out.
+ * rows: words, `{ text, link }` or `{ label, value, hint }`. A row may be `indented`, `centred`,
+ * `bold`, `large` or a `total`. On paper, a link is a QR code. Empty rows and sections are left out.
  */
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
@@ -29,8 +29,10 @@ export const filled = (sections) =>
 		)
 		.filter((rows) => rows.length > 0);
 
-const lineOf = ({ text, label, value, hint, indented }) =>
-	(indented ? "   " : "") + (text ?? `${label}: ${value}${hint ? ` (${hint})` : ""}`);
+const lineOf = ({ text, link, label, value, hint, indented }) =>
+	(indented ? "   " : "") +
+	(text ?? `${label}: ${value}${hint ? ` (${hint})` : ""}`) +
+	(link ? `\n${link}` : "");
 
 export const ledgerText = (sections) =>
 	filled(sections)

@@ -2,7 +2,10 @@
 import { isZero, negate, sum } from "@awning/core/base/decimal.js";
 import { groupBy } from "@awning/core/base/groupBy.js";
 import { choiceText } from "@awning/core/catalogue/choices.js";
+import { t } from "@awning/core/language/messages.js";
+import { orderLink } from "@awning/core/sales/nowServing.js";
 import { grossOf, ownDiscountOn } from "@awning/core/sales/orders.js";
+import { pageLink } from "@awning/core/team/customerPage.js";
 import { centred, fullMoment } from "./ledgerText.js";
 import { discountWords, paymentRows, totalRows } from "./receiptMoney.js";
 
@@ -67,7 +70,16 @@ const letterhead = (business, location) => [
 
 const footerOf = (business) => centred(business.receiptFooter || USUAL_FOOTER);
 
-export function receiptDocument(order, { records, format }) {
+/** Where the customer's page is on, a way to follow the order or, once that is over, to the menu. */
+function pageRow(order, records, serverUrl) {
+	const toOrder = orderLink(records, order, serverUrl);
+	if (toOrder)
+		return centred(t("customerPage.scanToFollow", { number: order.number }), { link: toOrder });
+	const link = pageLink(records.get("location", order.locationId), serverUrl);
+	return link && centred(t("customerPage.seeMenu"), { link });
+}
+
+export function receiptDocument(order, { records, format, serverUrl }) {
 	const { business } = records;
 	const { lines, totals, payment } = receiptOf(order, format);
 	return {
@@ -88,6 +100,7 @@ export function receiptDocument(order, { records, format }) {
 				refunded && { text: refunded, indented: true },
 			]),
 			[...totals, ...payment],
+			[pageRow(order, records, serverUrl)],
 			[!order.voided && footerOf(business)],
 		],
 	};

@@ -7,7 +7,7 @@ import { createPaperFormat } from "../documents/printable.js";
 import { receiptDocument } from "../documents/receipt.js";
 import { createAccountStore } from "./accountStore.js";
 import usePrinterStore from "./usePrinterStore.js";
-import { printerService } from "./useSessionStore.js";
+import { printerService, serverUrl } from "./useSessionStore.js";
 import useSyncStore from "./useSyncStore.js";
 import { toast } from "./useToastStore.js";
 
@@ -20,7 +20,7 @@ const usePrintStore = createAccountStore("printing", () => ({ jobs: [] }), {
 function forPaper(documentOf) {
 	const { records } = useSyncStore.getState();
 	const format = createPaperFormat(records.business, deviceLocale().languageTag);
-	return documentOf({ records, format });
+	return documentOf({ records, format, serverUrl: serverUrl() });
 }
 
 const orderDocument = (kind, order) => forPaper((context) => ORDER_DOCUMENTS[kind](order, context));
@@ -40,7 +40,7 @@ export const printQueue = createPrintQueue(usePrintStore, {
 		toast(`${document.title} didn't print. ${why}`, { tone: "error" }),
 });
 
-/** `documentOf` gets `{ records, format }`. */
+/** `documentOf` gets `{ records, format, serverUrl }`. */
 export function printDocument(documentOf) {
 	const document = forPaper(documentOf);
 	return printQueue.add({ id: document.title, document });

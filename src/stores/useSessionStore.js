@@ -160,6 +160,8 @@ api.interceptors.response.use(null, (error) => {
 
 export const sendSignOuts = () => services && signOuts.send(services);
 
+export const serverUrl = () => services.apiUrl;
+
 export const printerService = () => services.printers;
 
 export default useSessionStore;

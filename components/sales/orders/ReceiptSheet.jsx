@@ -1,14 +1,16 @@
 /** Shares or prints an order's receipt, or prints its kitchen ticket. */
+import { useServices } from "../../../hooks/data/useServices.js";
 import { receiptDocument } from "../../../src/documents/receipt.js";
 import { printOrder } from "../../../src/stores/usePrintStore.js";
 import DocumentSheet from "../../documents/DocumentSheet.jsx";
 
 export default function ReceiptSheet({ order, onClose }) {
+	const { apiUrl } = useServices();
 	const slip = (kind, title, icon) => ({ title, icon, print: () => printOrder(kind, order) });
 	return (
 		<DocumentSheet
 			title={`Receipt ${order.number}`}
-			documentOf={(context) => receiptDocument(order, context)}
+			documentOf={(context) => receiptDocument(order, { ...context, serverUrl: apiUrl })}
 			slips={[
 				slip("receipt", "Print receipt", "receipt-outline"),
 				slip("ticket", "Print kitchen ticket", "restaurant-outline"),

@@ -4,14 +4,19 @@ import { useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { isPositive, sum } from "@awning/core/base/decimal.js";
 import { debtOn } from "@awning/core/sales/balance.js";
+import { orderLink } from "@awning/core/sales/nowServing.js";
 import { isAtSale, methodNames, moneyOf, paymentsOf } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
+import { useSynced } from "../../../hooks/data/useRecords.js";
+import { useServices } from "../../../hooks/data/useServices.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Row, shieldTap, Text, Touchable } from "../../ui/index.js";
 import { useAnnouncement } from "../../ui/text/useAnnouncement.js";
 import LastSaleActions from "./LastSaleActions.jsx";
+import OrderCode from "./OrderCode.jsx";
 
-function Figures({ sale }) {
+/** Beside a QR code it `isNarrow`, and has the change under the number. */
+function Figures({ sale, isNarrow }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
 	const money = (amount) => format.money(amount, sale.currency);
@@ -24,17 +29,37 @@ function Figures({ sale }) {
 	const changeTone = isPositive(sale.change) ? "success" : "secondary";
 	const spoken = `Order ${sale.number}. ${paid}${change ? `. Change ${change}` : ""}`;
 	useAnnouncement(spoken);
+	const changeLabel = change ? (
+		<Text variant="overline" tone={changeTone}>
+			Change
+		</Text>
+	) : null;
+	if (isNarrow) {
+		return (
+			<View accessible role="status" aria-label={spoken} style={styles.narrowFigures}>
+				<Text variant={change ? "amount" : "hero"} fit>
+					{sale.number}
+				</Text>
+				{changeLabel}
+				{change ? (
+					<Text variant="amount" tone={changeTone} fit>
+						{change}
+					</Text>
+				) : (
+					<Text variant="label" lines={2}>
+						{paid}
+					</Text>
+				)}
+			</View>
+		);
+	}
 	return (
 		<View accessible role="status" aria-label={spoken} style={styles.figures}>
 			<Row gap="xs">
 				<Text variant="label" lines={1} grow>
 					{paid}
 				</Text>
-				{change ? (
-					<Text variant="overline" tone={changeTone}>
-						Change
-					</Text>
-				) : null}
+				{changeLabel}
 			</Row>
 			<Row gap="md">
 				<Text variant="hero" style={styles.number}>
@@ -59,8 +84,11 @@ export default function LastSale({ sale, style }) {
 	}, []);
 	// A sale that was backdated far enough isn't on the phone, which then has only its figures.
 	const isWhole = Boolean(sale.lines);
+	const { apiUrl } = useServices();
+	const link = useSynced(({ records }) => (isWhole ? orderLink(records, sale, apiUrl) : null));
 	return (
 		<View style={[styles.box, style]}>
+			{link ? <OrderCode key={link} number={sale.number} link={link} /> : null}
 			<View style={styles.order}>
 				<Touchable
 					label={`Open order ${sale.number}`}
@@ -68,7 +96,7 @@ export default function LastSale({ sale, style }) {
 					style={StyleSheet.absoluteFill}
 					pressedStyle={styles.pressed}
 				/>
-				<Figures sale={sale} />
+				<Figures sale={sale} isNarrow={Boolean(link)} />
 			</View>
 			{isWhole ? <LastSaleActions order={sale} /> : null}
 		</View>
@@ -91,5 +119,6 @@ const createStyles = ({ colors, radius, space }) =>
 			paddingVertical: space.sm,
 			pointerEvents: "none",
 		},
+		narrowFigures: { paddingHorizontal: space.md, pointerEvents: "none" },
 		number: { flexShrink: 0 },
 	});

@@ -1,4 +1,5 @@
 /** How every phone of the business sells. Each extra is off until it is set up here. */
+import { t } from "@awning/core/language/messages.js";
 import { RowSection } from "../../ui/index.js";
 import LinkRow from "./LinkRow.jsx";
 
@@ -22,6 +23,12 @@ export default function SellingRows() {
 				icon="receipt-outline"
 				title="Receipts"
 				subtitle="Header, footer and tax number"
+			/>
+			<LinkRow
+				to="CustomerPage"
+				icon="qr-code-outline"
+				title={t("customerPage.title")}
+				subtitle={t("customerPage.rowHint")}
 			/>
 		</RowSection>
 	);

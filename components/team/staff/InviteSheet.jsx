@@ -1,16 +1,9 @@
 /** A new invite's code, as text and QR. Only its hash is stored, so this is the one time it shows. */
-import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
-import { RADIUS, SPACE } from "../../../constants/scales.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useServices } from "../../../hooks/data/useServices.js";
-import { PALETTES } from "@awning/core/base/palettes.js";
-import { Button, Card, Notice, Row, Sheet, Text } from "../../ui/index.js";
-
-// Cameras read dark on light best, whatever the theme.
-const { text: INK, card: PAPER } = PALETTES.light;
+import { Button, Card, Notice, QrCode, Row, Sheet, Text } from "../../ui/index.js";
 
 export default function InviteSheet({ invite: { member, code, link, emailed }, onClose }) {
 	const business = useBusiness();
@@ -35,9 +28,7 @@ export default function InviteSheet({ invite: { member, code, link, emailed }, o
 			{member.email && !emailed ? (
 				<Notice tone="warning" message="The email couldn't be sent. Share this code instead." />
 			) : null}
-			<View accessible role="img" aria-label="QR code of the invite's link" style={styles.qr}>
-				<QRCode value={link} size={168} color={INK} backgroundColor={PAPER} />
-			</View>
+			<QrCode link={link} label="QR code of the invite's link" />
 			<Card tone="accent" padding="md">
 				<Text variant="heading" tone="accent" align="center" selectable>
 					{code}
@@ -50,7 +41,3 @@ export default function InviteSheet({ invite: { member, code, link, emailed }, o
 		</Sheet>
 	);
 }
-
-const styles = StyleSheet.create({
-	qr: { alignSelf: "center", padding: SPACE.xl, borderRadius: RADIUS.lg, backgroundColor: PAPER },
-});

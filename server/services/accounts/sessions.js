@@ -39,7 +39,7 @@ export async function findDeletion({ pool }, token = "") {
 }
 
 /** 1 is A, 26 is Z and 27 is AA. */
-const letterOf = (number) =>
+export const letterOf = (number) =>
 	number === 0
 		? ""
 		: letterOf(Math.floor((number - 1) / 26)) + String.fromCharCode(65 + ((number - 1) % 26));

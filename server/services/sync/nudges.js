@@ -1,4 +1,4 @@
-/** Tells a business's phones, on any server process, that there is something to pull. No data. */
+/** Tells a business's phones and pages, on any server process, that something changed. No data. */
 import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 import { createListeningPool } from "../../db/listeningPool.js";
@@ -7,7 +7,7 @@ import { findSession } from "../accounts/sessions.js";
 // In a rush, one message to the other processes carries all the nudges of a few milliseconds.
 const RELAY_PAUSE = 10;
 
-export function createNudges(httpServer, { pool, logger }) {
+export function createNudges(httpServer, { pool, logger, livePages }) {
 	const io = new Server(httpServer, {
 		serveClient: false,
 		transports: ["websocket"],
@@ -25,10 +25,14 @@ export function createNudges(httpServer, { pool, logger }) {
 	const tellOwnPhones = (businessId, sender) =>
 		io.of("/").adapter.rooms.has(businessId) &&
 		io.local.to(businessId).except(sender).emit("changed");
-	io.on("changed", (nudges) => nudges.forEach((nudge) => tellOwnPhones(...nudge)));
+	function tellThisProcess(businessId, sender) {
+		tellOwnPhones(businessId, sender);
+		livePages.noteChange(businessId);
+	}
+	io.on("changed", (nudges) => nudges.forEach((nudge) => tellThisProcess(...nudge)));
 
 	function dismissOwnPhones(room, spared) {
-		tellOwnPhones(room, spared);
+		tellThisProcess(room, spared);
 		io.local.in(room).except(spared).disconnectSockets(true);
 	}
 	io.on("dismissed", dismissOwnPhones);
@@ -44,7 +48,7 @@ export function createNudges(httpServer, { pool, logger }) {
 		/** The session that made the change needs no telling. */
 		send(businessId, senderTokenHash = []) {
 			// A plain broadcast would make this process's phones wait for the trip through PostgreSQL.
-			tellOwnPhones(businessId, senderTokenHash);
+			tellThisProcess(businessId, senderTokenHash);
 			unrelayed.push([businessId, senderTokenHash]);
 			pause ??= setImmediate(relay);
 		},

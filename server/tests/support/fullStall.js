@@ -86,5 +86,6 @@ export async function openFullStall(server) {
 		day,
 		invitedId: member.id,
 		otherLocationId,
+		pageKey: await owner.showPage(locationId),
 	});
 }

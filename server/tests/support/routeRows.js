@@ -6,7 +6,7 @@ import { SMALL_PHOTO } from "./fullStall.js";
  * business's records is refused to strangers, and one that is `located` to staff from elsewhere.
  * A route that `hides` says "not found" to those without the right.
  */
-export function routeRows({ locationId, invitedId }) {
+export function routeRows({ locationId, invitedId, pageKey: key }) {
 	const terms = { name: "Di", rights: { sales: true }, assignments: [{ locationId }] };
 	const newBusiness = {
 		name: "A",
@@ -19,6 +19,10 @@ export function routeRows({ locationId, invitedId }) {
 		"GET /health": { who: "anyone" },
 		"GET /pages/fraunces.woff2": { who: "anyone" },
 		"GET /join": { who: "anyone", query: { code: "ABCD" }, status: 302 },
+		"GET /s/:key": { who: "anyone", params: { key }, query: { wide: "" } },
+		// An open page's stream never ends, so customerPage.test.js has that one.
+		"GET /s/:key/live": { who: "anyone", params: { key: "ended" } },
+		"GET /s/:key/photos/:id": { who: "anyone", params: { key, id: "toast" } },
 		"POST /auth/code": { who: "anyone", body: { email: "di@example.com" } },
 		"POST /auth/verify": {
 			who: "anyone",
@@ -68,6 +72,13 @@ export function routeRows({ locationId, invitedId }) {
 			body: { name: "Park" },
 			from: "multiStall",
 		},
+		"PUT /customer-pages/:id": {
+			who: "owner",
+			params: { id: locationId },
+			body: { showsPage: false },
+			names: true,
+		},
+		"POST /customer-pages/:id": { who: "owner", params: { id: locationId }, names: true },
 		"POST /held-sales/accept": { who: "owner", body: { ids: ["held"] } },
 		"POST /held-sales/dismiss": { who: "owner", body: { ids: ["held"] } },
 		"POST /menu-scan": { who: "owner", photo: SMALL_PHOTO },
