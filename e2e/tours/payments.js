@@ -5,7 +5,7 @@ import { addDemoMenu } from "../support/counter.js";
 import { openOrder } from "../support/orders.js";
 import { choosePhoto } from "../support/photos.js";
 import { button, closeSheet, field, goTo, row, sheet } from "../support/screens.js";
-import { addToCart, choice, lastSale } from "../support/selling.js";
+import { addToCart, choice, lastSale, orderCard } from "../support/selling.js";
 import { scrollTo, visitSheet } from "../support/tours.js";
 
 async function tourSettings(page, visit) {
@@ -47,6 +47,9 @@ async function tourSale(page, visit) {
 	await button(page, "It has arrived").click();
 	const [, number] = (await lastSale(page).getAttribute("aria-label")).match(/^Order (\w+)/);
 
+	await goTo(page, "Queue");
+	await orderCard(page, number).getByText("Eat in").scrollIntoViewIfNeeded();
+	await visit("eat-in");
 	await openOrder(page, number);
 	await visit("order");
 	await visitSheet(visit, "correction", row(page, "Correct payment method"));

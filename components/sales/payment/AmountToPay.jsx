@@ -5,7 +5,7 @@ import { useFormat } from "../../../hooks/data/useFormat.js";
 import { IconButton, LedgerRow, Row, Stack } from "../../ui/index.js";
 import AmountBox from "../till/AmountBox.jsx";
 
-/** `payment` comes from `usePayment`. Children are rows that explain the total. */
+/** `payment` comes from `usePayment`. Children explain the total, so they go once part is paid. */
 export default function AmountToPay({ payment, children }) {
 	const { money } = useFormat();
 	const { earlier } = payment.typed;
@@ -16,7 +16,7 @@ export default function AmountToPay({ payment, children }) {
 				label={earlier.length > 0 ? "Left to pay" : "To pay"}
 				value={money(payment.toCollect)}
 			/>
-			{children}
+			{earlier.length === 0 ? children : null}
 			{earlier.map((part, index) => (
 				<Row key={index}>
 					<Stack grow>
