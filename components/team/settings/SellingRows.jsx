@@ -10,7 +10,7 @@ export default function SellingRows() {
 				to="Payments"
 				icon="card-outline"
 				title="Payments"
-				subtitle="Cards, wallets, tips, pay later and pre-orders"
+				subtitle="Cards, tips, pay later and pre-orders"
 			/>
 			<LinkRow
 				to="Tax"
