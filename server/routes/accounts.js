@@ -4,6 +4,9 @@ import { addressSchema, joinSchema, signInSchema } from "@awning/core/team/accou
 import { newBusinessSchema } from "@awning/core/team/business.js";
 import { id, parse } from "@awning/core/base/fields.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
+import { invitePage } from "../pages/invite.js";
+import { readerFor } from "../pages/reader.js";
+import { sendPage } from "../pages/shell.js";
 import { createBusiness, deleteAccount } from "../services/accounts/accounts.js";
 import { joinOwnInvite, joinWithCode, listOwnInvites } from "../services/accounts/invites.js";
 import { endOtherSessions, endSession } from "../services/accounts/sessions.js";
@@ -50,7 +53,6 @@ export default (context, guards) =>
 		})
 		// Mail apps and cameras open web links only, so an invite's link comes here on its way to the app.
 		.get("/join", (request, response) => {
-			response.redirect(
-				`awning://join?code=${encodeURIComponent(parse(joinSchema, request.query).code)}`,
-			);
+			const { code } = parse(joinSchema, request.query);
+			sendPage(response, invitePage(readerFor(request), { code, hasWebApp: context.hasWebApp }));
 		});

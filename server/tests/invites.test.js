@@ -23,7 +23,7 @@ const invite = ({ http, locationId }, email) =>
 		assignments: [{ locationId }],
 	});
 
-test("the email names the business, and its link opens the app with the code", async () => {
+test("the email names the business, and its link offers the app with the code", async () => {
 	const owner = await newOwner();
 	const email = newEmail();
 	const { code, emailed } = await invite(owner, ` ${email.toUpperCase()}`);
@@ -32,8 +32,9 @@ test("the email names the business, and its link opens the app with the code", a
 	assert.match(text, new RegExp(`enter this code: ${code}\n\nThe invite works once, for 7 days`));
 	const [link] = text.match(/^http\S+$/m);
 	assert.equal(link, `${server.url}/join?code=${code}`);
-	const { headers } = await fetch(link, { redirect: "manual" });
-	assert.equal(headers.get("location"), `awning://join?code=${code}`);
+	const page = await (await fetch(link)).text();
+	assert.ok(page.includes(`href="awning://join?code=${code}"`));
+	assert.doesNotMatch(page, /this browser/);
 	const { account } = await (await newcomer(email)).http.post("/invites/accept", { token: link });
 	assert.equal(account.businessId, owner.account.businessId);
 });

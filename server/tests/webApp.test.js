@@ -60,6 +60,11 @@ test("the API keeps its addresses, and a missing file is not answered with the p
 	}
 });
 
+test("an invite's page offers the browser too, in its reader's language", async () => {
+	const page = await (await get("/join?code=AB%20CD", { "Accept-Language": "es-MX" })).text();
+	assert.match(page, /href="app\/\?code=AB%20CD">\s*Continuar en este navegador/);
+});
+
 test("a server with no build serves only the API", async (context) => {
 	const plain = await start(join(folder, "never-built"));
 	context.after(plain.stop);
