@@ -5,6 +5,7 @@ import { MIDDAY_ZONE } from "../../dev/harness/middayZone.js";
 import { createTemplate, startScratchServer } from "../../dev/server.js";
 import { badge, signInAs } from "./screens.js";
 import { storeBeforeStart } from "./storage.js";
+import { watchWrites } from "./writes.js";
 
 // Chromium's own reports of requests that failed, which offline tests cause on purpose.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
@@ -42,6 +43,7 @@ export const test = base.extend({
 			const context = await browser.newContext({ timezoneId: MIDDAY_ZONE, ...options });
 			contexts.push(context);
 			await context.addInitScript((url) => (globalThis.AWNING_API_URL = url), server.url);
+			await context.addInitScript(watchWrites);
 			if (now) await context.clock.install({ time: now() });
 			if (appearance) {
 				const saved = JSON.stringify({ state: appearance, version: 1 });

@@ -1,6 +1,7 @@
 /** Ways round the app that every browser test uses. */
 import { expect } from "@playwright/test";
 import { codeSentTo, forgetRates, newEmail } from "../../dev/harness/actors.js";
+import { untilStored } from "./writes.js";
 
 const exactly = (name) => ({ name, exact: typeof name === "string" });
 
@@ -32,6 +33,7 @@ export async function fillIn(scope, values) {
 
 /** Goes back to the tabs, opens one, and then taps each of `buttons` in turn. */
 export async function goTo(page, tabName, ...buttons) {
+	await untilStored(page);
 	const back = button(page, "Back");
 	await expect(async () => {
 		if (await back.isVisible()) await back.click({ timeout: 1000 });
@@ -62,8 +64,11 @@ export async function startBusiness(page, server, { skipScan = true } = {}) {
 	return email;
 }
 
-export const expectBadge = (page, label) =>
-	expect(badge(page)).toHaveAccessibleName(`Sync: ${label}`);
+export async function expectBadge(page, label) {
+	await untilStored(page);
+	await expect(badge(page)).toHaveAccessibleName(`Sync: ${label}`);
+}
+
 export const expectSynced = (page) => expectBadge(page, "Synced");
 
 /** Cuts a phone off from the server alone, so that it can still restart. Returns the undoing. */

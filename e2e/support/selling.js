@@ -1,6 +1,7 @@
 /** Selling and working the queue through the screens. */
 import { expect } from "@playwright/test";
 import { button, field, fillIn, goTo, sheet } from "./screens.js";
+import { untilStored } from "./writes.js";
 
 const startingWith = (words) => new RegExp(`^${words.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&")}`);
 
@@ -75,6 +76,7 @@ export async function pay(page, payment) {
 		await button(form, "Record payment").click();
 		await expect(form).toBeHidden();
 	} else await button(page, "Exact cash").click();
+	await untilStored(page);
 	return (await lastSale(page).getAttribute("aria-label")).match(/^Order (\w+)/)[1];
 }
 
