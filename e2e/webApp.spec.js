@@ -16,18 +16,26 @@ const PRIVACY_URL = "https://awning.example/privacy";
 const ELSEWHERE = "Awning is open in another tab";
 const BUILD_MS = 600_000;
 
+/** Hands a fixture's test a new folder, once `fill(folder)` has filled it. */
+async function provideFolder(provide, fill) {
+	const folder = await mkdtemp(join(tmpdir(), "awning-web-"));
+	await fill(folder);
+	await provide(folder);
+	await rm(folder, { recursive: true });
+}
+
 const test = base.extend({
-	webBuild: [
+	sharedBuild: [
 		// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
-		async ({}, provide) => {
-			const folder = await mkdtemp(join(tmpdir(), "awning-web-"));
-			if (process.env.WEB_BUILD) await cp(process.env.WEB_BUILD, folder, { recursive: true });
-			else await buildWebApp(folder, { privacyUrl: PRIVACY_URL });
-			await provide(folder);
-			await rm(folder, { recursive: true });
-		},
+		({}, provide) =>
+			process.env.WEB_BUILD
+				? provide(process.env.WEB_BUILD)
+				: provideFolder(provide, (folder) => buildWebApp(folder, { privacyUrl: PRIVACY_URL })),
 		{ scope: "worker", timeout: BUILD_MS },
 	],
+	/** The test's own copy, which it may change. */
+	webBuild: ({ sharedBuild }, provide) =>
+		provideFolder(provide, (folder) => cp(sharedBuild, folder, { recursive: true })),
 	serverOptions: ({ webBuild }, provide) => provide({ webBuild }),
 
 	/** A till on the production build. Breaking the policy or calling another host fails the test. */
