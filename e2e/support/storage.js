@@ -38,7 +38,9 @@ export const storedKeys = async (page, part) =>
 export const store = (page, pairs, { clear } = {}) =>
 	page.evaluate(visitDatabase, { pairs, clear });
 
-export const storeBeforeStart = (context, pairs) => context.addInitScript(visitDatabase, { pairs });
+/** It passes over the blank page that a tab starts on, which has no origin and may store nothing. */
+export const storeBeforeStart = (context, pairs) =>
+	context.addInitScript(`if (origin !== "null") (${visitDatabase})(${JSON.stringify({ pairs })});`);
 
 /** Reloads the app once its last tap is stored. A test is quicker than any thumb. */
 export async function restart(page) {
