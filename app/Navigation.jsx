@@ -6,10 +6,11 @@ import { useLayerStore } from "../components/ui/index.js";
 import { useServices } from "../hooks/data/useServices.js";
 import { useTheme } from "../hooks/theme/useTheme.js";
 import { toast } from "../src/stores/useToastStore.js";
+import { dotted } from "../utils/format.js";
 import { addressOf, asksForAnother, linking, START } from "./addresses.js";
 
 const documentTitle = {
-	formatter: (options, route) => `${options?.title ?? route?.name} · Awning`,
+	formatter: (options) => dotted([options?.title, "Awning"]),
 };
 
 function BrowserHistory({ addressBar, navigation }) {

@@ -34,6 +34,7 @@ export default function TabNavigator() {
 					name={tab.name}
 					component={tab.component}
 					layout={layoutOf(tab)}
+					options={{ title: tab.title }}
 				/>
 			))}
 		</Tabs.Navigator>

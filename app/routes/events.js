@@ -1,4 +1,5 @@
 /** Markets, events with their plans and results, and a staff member's own shifts. */
+import { phrase } from "@awning/core/language/messages.js";
 import EventEditorScreen from "../../components/screens/events/EventEditorScreen.jsx";
 import EventScreen from "../../components/screens/events/EventScreen.jsx";
 import EventsScreen from "../../components/screens/events/EventsScreen.jsx";
@@ -6,10 +7,15 @@ import MarketScreen from "../../components/screens/events/MarketScreen.jsx";
 import ShiftsScreen from "../../components/screens/events/ShiftsScreen.jsx";
 
 export default [
-	{ name: "Events", title: "Events", component: EventsScreen, right: "owner" },
+	{
+		name: "Events",
+		title: phrase("common.events"),
+		component: EventsScreen,
+		right: "owner",
+	},
 	{
 		name: "Event",
-		title: "Event",
+		title: phrase("common.event"),
 		component: EventScreen,
 		right: "owner",
 		idParam: "eventId",
@@ -17,7 +23,7 @@ export default [
 	},
 	{
 		name: "EventEditor",
-		title: "New event",
+		title: phrase("screens.newEvent"),
 		component: EventEditorScreen,
 		right: "owner",
 		idParam: "eventId?",
@@ -25,11 +31,11 @@ export default [
 	},
 	{
 		name: "Market",
-		title: "Market",
+		title: phrase("screens.market"),
 		component: MarketScreen,
 		right: "owner",
 		idParam: "eventId",
 		kind: "event",
 	},
-	{ name: "Shifts", title: "My shifts", component: ShiftsScreen },
+	{ name: "Shifts", title: phrase("screens.shifts"), component: ShiftsScreen },
 ];

@@ -5,6 +5,7 @@
  * A screen's address is its name and then its `idParam`, which ends in `?` if it can be left out.
  * With a `kind`, the screen opens only once the phone holds the record of that kind and id.
  */
+import { phrase, translated } from "@awning/core/language/messages.js";
 import { can } from "@awning/core/team/rights.js";
 import SyncScreen from "../../components/screens/sync/SyncScreen.jsx";
 import LockScreen from "../../components/screens/team/LockScreen.jsx";
@@ -21,9 +22,9 @@ import team from "./team.js";
 /** The routes of a table that a member's rights open. */
 export const openTo = (member, table) => table.filter(({ right }) => !right || can(member, right));
 
-export default [
-	{ name: "Sync", title: "Sync", component: SyncScreen },
-	{ name: "Lock", title: "Lock to selling", component: LockScreen, right: "owner" },
+export default translated([
+	{ name: "Sync", title: phrase("screens.sync"), component: SyncScreen },
+	{ name: "Lock", title: phrase("screens.lock"), component: LockScreen, right: "owner" },
 	...orders,
 	...menu,
 	...stock,
@@ -33,4 +34,4 @@ export default [
 	...day,
 	...importing,
 	...team,
-];
+]);

@@ -1,4 +1,12 @@
 /** The owner's reports. */
+import { phrase } from "@awning/core/language/messages.js";
 import InsightsScreen from "../../components/screens/reports/InsightsScreen.jsx";
 
-export default [{ name: "Insights", title: "Insights", component: InsightsScreen, right: "owner" }];
+export default [
+	{
+		name: "Insights",
+		title: phrase("common.insights"),
+		component: InsightsScreen,
+		right: "owner",
+	},
+];

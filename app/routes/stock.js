@@ -1,4 +1,5 @@
 /** Items, movements, counts and the stock reports. */
+import { phrase } from "@awning/core/language/messages.js";
 import ItemScreen from "../../components/screens/stock/ItemScreen.jsx";
 import LowStockScreen from "../../components/screens/stock/LowStockScreen.jsx";
 import MovementsScreen from "../../components/screens/stock/MovementsScreen.jsx";
@@ -10,19 +11,25 @@ import StockReportsScreen from "../../components/screens/stock/StockReportsScree
 import StockValueScreen from "../../components/screens/stock/StockValueScreen.jsx";
 
 export default [
-	{ name: "Item", title: "Item", component: ItemScreen, idParam: "itemId", kind: "item" },
+	{
+		name: "Item",
+		title: phrase("common.item"),
+		component: ItemScreen,
+		idParam: "itemId",
+		kind: "item",
+	},
 	{
 		name: "Movements",
-		title: "Movements",
+		title: phrase("screens.movements"),
 		component: MovementsScreen,
 		idParam: "itemId?",
 		kind: "item",
 	},
-	{ name: "StockCount", title: "Count", component: StockCountScreen },
-	{ name: "PastCounts", title: "Past counts", component: PastCountsScreen },
-	{ name: "PastCount", title: "Count", component: PastCountScreen, idParam: "id" },
-	{ name: "StockReports", title: "Stock reports", component: StockReportsScreen },
-	{ name: "LowStock", title: "Low stock", component: LowStockScreen },
-	{ name: "StockValue", title: "Stock value", component: StockValueScreen },
-	{ name: "StockPeriod", title: "Stock in and out", component: StockPeriodScreen },
+	{ name: "StockCount", title: phrase("screens.count"), component: StockCountScreen },
+	{ name: "PastCounts", title: phrase("screens.pastCounts"), component: PastCountsScreen },
+	{ name: "PastCount", title: phrase("screens.count"), component: PastCountScreen, idParam: "id" },
+	{ name: "StockReports", title: phrase("screens.stockReports"), component: StockReportsScreen },
+	{ name: "LowStock", title: phrase("screens.lowStock"), component: LowStockScreen },
+	{ name: "StockValue", title: phrase("screens.stockValue"), component: StockValueScreen },
+	{ name: "StockPeriod", title: phrase("screens.stockPeriod"), component: StockPeriodScreen },
 ].map((route) => ({ ...route, right: "inventory" }));

@@ -1,4 +1,5 @@
 /** Production, purchases and expenses. */
+import { phrase } from "@awning/core/language/messages.js";
 import ExpensesScreen from "../../components/screens/expenses/ExpensesScreen.jsx";
 import ProductionRunScreen from "../../components/screens/stock/ProductionRunScreen.jsx";
 import ProductionScreen from "../../components/screens/stock/ProductionScreen.jsx";
@@ -10,7 +11,7 @@ const right = "inventory";
 export default [
 	{
 		name: "Production",
-		title: "Production",
+		title: phrase("common.production"),
 		component: ProductionScreen,
 		right,
 		idParam: "itemId?",
@@ -18,12 +19,28 @@ export default [
 	},
 	{
 		name: "ProductionRun",
-		title: "Production run",
+		title: phrase("screens.productionRun"),
 		component: ProductionRunScreen,
 		right,
 		idParam: "id",
 	},
-	{ name: "Purchases", title: "Purchases", component: PurchasesScreen, right },
-	{ name: "Purchase", title: "Purchase", component: PurchaseScreen, right, idParam: "id" },
-	{ name: "Expenses", title: "Expenses", component: ExpensesScreen, right: "expenses" },
+	{
+		name: "Purchases",
+		title: phrase("common.purchases"),
+		component: PurchasesScreen,
+		right,
+	},
+	{
+		name: "Purchase",
+		title: phrase("common.purchase"),
+		component: PurchaseScreen,
+		right,
+		idParam: "id",
+	},
+	{
+		name: "Expenses",
+		title: phrase("common.expenses"),
+		component: ExpensesScreen,
+		right: "expenses",
+	},
 ];

@@ -1,4 +1,5 @@
 /** The team, the stalls, the plan and the settings. */
+import { phrase } from "@awning/core/language/messages.js";
 import CustomerPageScreen from "../../components/screens/team/CustomerPageScreen.jsx";
 import HeldSalesScreen from "../../components/screens/sync/HeldSalesScreen.jsx";
 import LocationPricesScreen from "../../components/screens/team/LocationPricesScreen.jsx";
@@ -14,20 +15,35 @@ import SettingsScreen from "../../components/screens/team/SettingsScreen.jsx";
 import TaxScreen from "../../components/screens/sales/TaxScreen.jsx";
 
 export default [
-	{ name: "Staff", title: "Staff", component: StaffScreen, right: "owner" },
+	{
+		name: "Staff",
+		title: phrase("common.staff"),
+		component: StaffScreen,
+		right: "owner",
+	},
 	{
 		name: "Member",
-		title: "Staff",
+		title: phrase("common.staff"),
 		component: MemberScreen,
 		right: "owner",
 		idParam: "memberId?",
 		kind: "member",
 	},
-	{ name: "HeldSales", title: "Held work", component: HeldSalesScreen, right: "owner" },
-	{ name: "Locations", title: "Locations", component: LocationsScreen, right: "owner" },
+	{
+		name: "HeldSales",
+		title: phrase("screens.heldWork"),
+		component: HeldSalesScreen,
+		right: "owner",
+	},
+	{
+		name: "Locations",
+		title: phrase("common.locations"),
+		component: LocationsScreen,
+		right: "owner",
+	},
 	{
 		name: "Location",
-		title: "Location",
+		title: phrase("common.location"),
 		component: LocationScreen,
 		right: "owner",
 		idParam: "locationId",
@@ -35,17 +51,43 @@ export default [
 	},
 	{
 		name: "LocationPrices",
-		title: "Prices per location",
+		title: phrase("common.pricesPerLocation"),
 		component: LocationPricesScreen,
 		right: "owner",
 		idParam: "locationId?",
 		kind: "location",
 	},
-	{ name: "Payments", title: "Payments", component: PaymentsScreen, right: "owner" },
-	{ name: "Tax", title: "Tax", component: TaxScreen, right: "owner" },
-	{ name: "Receipts", title: "Receipts", component: ReceiptsScreen, right: "owner" },
-	{ name: "CustomerPage", title: "Customer page", component: CustomerPageScreen, right: "owner" },
-	{ name: "Printer", title: "Printer", component: PrinterScreen, right: "sales", whenLocked: true },
-	{ name: "Plan", title: "Plan", component: PlanScreen, right: "owner" },
-	{ name: "Settings", title: "Settings", component: SettingsScreen },
+	{
+		name: "Payments",
+		title: phrase("screens.payments"),
+		component: PaymentsScreen,
+		right: "owner",
+	},
+	{ name: "Tax", title: phrase("common.tax"), component: TaxScreen, right: "owner" },
+	{
+		name: "Receipts",
+		title: phrase("screens.receipts"),
+		component: ReceiptsScreen,
+		right: "owner",
+	},
+	{
+		name: "CustomerPage",
+		title: phrase("customerPage.title"),
+		component: CustomerPageScreen,
+		right: "owner",
+	},
+	{
+		name: "Printer",
+		title: phrase("screens.printer"),
+		component: PrinterScreen,
+		right: "sales",
+		whenLocked: true,
+	},
+	{
+		name: "Plan",
+		title: phrase("screens.plan"),
+		component: PlanScreen,
+		right: "owner",
+	},
+	{ name: "Settings", title: phrase("common.settings"), component: SettingsScreen },
 ];

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/theme/useStyles.js";
 import { BrandMark, Divider, Icon, Row, Text, Touchable } from "../ui/index.js";
 
-function Entry({ route: { name, title = name, icon }, isCurrent, ...rest }) {
+function Entry({ route: { title, icon }, isCurrent, ...rest }) {
 	const styles = useStyles(createStyles);
 	const tone = isCurrent ? "accent" : "secondary";
 	return (

@@ -9,20 +9,20 @@ export default function TabBar({ tabs, state, navigation, insets }) {
 		<View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
 			{state.routes.map(({ key, name }, index) => {
 				const isCurrent = index === state.index;
-				const { icon } = tabs.find((tab) => tab.name === name);
+				const { title, icon } = tabs.find((tab) => tab.name === name);
 				const tone = isCurrent ? "accent" : "secondary";
 				return (
 					<Touchable
 						key={key}
 						role="tab"
-						label={name}
+						label={title}
 						aria-selected={isCurrent}
 						onPress={() => navigation.navigate(name)}
 						style={styles.tab}
 					>
 						<Icon name={isCurrent ? icon : `${icon}-outline`} size={22} tone={tone} />
 						<Text variant="tiny" tone={tone} lines={1}>
-							{name}
+							{title}
 						</Text>
 					</Touchable>
 				);

@@ -3,14 +3,14 @@ import { useIsOffline } from "../../hooks/account/useBusiness.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { Notice } from "../ui/index.js";
 
-/** `to` ends the sentence "Connect to …". */
-export default function ConnectionNotice({ to }) {
+/** `message` says what for, as in "Connect to invite someone." */
+export default function ConnectionNotice({ to, message = `Connect to ${to}.` }) {
 	if (!useIsOffline()) return null;
 	return (
 		<Notice
 			icon="cloud-offline-outline"
 			title="You're offline"
-			message={`Connect to ${to}.`}
+			message={message}
 			action={{ label: "Try again", onPress: syncNow }}
 		/>
 	);
