@@ -17,8 +17,8 @@ import { costsOn, ownTotals } from "../events/marketCosts.js";
 import { summarize } from "./summary.js";
 
 /**
- * The sales at which the margin of `trade`, a summary, covers the event's terms and the expenses
- * that `dayTotals` hold for it. Null when that margin, less the commission, is nothing.
+ * The sales at which the margin of `trade`, a summary, covers the event's terms, and the expenses
+ * and waste that `dayTotals` hold for it. Null when that margin, less the commission, is nothing.
  */
 export function breakEvenSales(records, event, dayTotals, { sales, profit, expenses }) {
 	const { currency } = records.business;
@@ -28,7 +28,7 @@ export function breakEvenSales(records, event, dayTotals, { sales, profit, expen
 	const soFar = summarize(ownTotals(records, event, dayTotals), currency);
 	const { stallFee: paid = 0, wages = 0, ...others } = soFar.expensesByCategory;
 	const { fee, commission, pay } = costsOn(event, soFar.sales, currency);
-	const running = sum([max(wages, pay), ...Object.values(others)]);
+	const running = sum([max(wages, pay), soFar.waste, ...Object.values(others)]);
 	const salesToCover = (costs, earned) => divide(multiply(costs, sales), earned);
 	const forTerms = salesToCover(add(running, fee), kept);
 	// The commission within what was paid is no fixed cost, as fewer sales would have owed less.

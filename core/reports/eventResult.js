@@ -1,6 +1,6 @@
 /** Whether an event paid: its days against the goal, its profit, and its plan against its sales. */
 import { listDays } from "../base/days.js";
-import { compare, divide, isPositive, max, subtract } from "../base/decimal.js";
+import { add, compare, divide, isPositive, max, subtract } from "../base/decimal.js";
 import { eventOn, isDuring } from "../events/events.js";
 import { chargesOf, costsOn, ownTotals } from "../events/marketCosts.js";
 import { unitsSold } from "../sales/unitsSold.js";
@@ -37,7 +37,9 @@ export function eventResult(records, event, dayTotals) {
 	});
 	const own = ownTotals(records, event, during);
 	const summary = summarize([...own, ...chargesOf(records, event, during)], currency);
-	const breakEven = against(summary.sales, breakEvenSales(records, event, during, summary));
+	// Selling more would not have wasted more, so waste is a cost to cover and no part of the margin.
+	const trade = { ...summary, profit: add(summary.profit, summary.waste) };
+	const breakEven = against(summary.sales, breakEvenSales(records, event, during, trade));
 	return { summary, days, breakEven };
 }
 

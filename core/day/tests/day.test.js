@@ -5,6 +5,7 @@ import { CURRENCIES } from "../../base/currencies.js";
 import { HOUR } from "../../base/days.js";
 import { roundMoney } from "../../base/money.js";
 import { withMarketCosts } from "../../events/marketCosts.js";
+import { eventResult } from "../../reports/eventResult.js";
 import { summarize } from "../../reports/summary.js";
 import { cashUp } from "../../sales/cashUp.js";
 import { denominationsOf, valueOfPieces } from "../../sales/denominations.js";
@@ -129,6 +130,18 @@ test("sales 150, 30 rolls sold, 6 wasted and a fee of 35 from the box leave 79, 
 	assert.equal(profitOf(stall), "79");
 	assert.equal(boxOf(stall).difference, "0");
 	assert.equal(feeOf(stall), null);
+});
+
+test("a slow market's leftovers are a cost to cover: (20 + 29) ÷ (80% − 10%) is 70", () => {
+	const stall = afterSelling(7);
+	stall.send("day.close", { ...place, lines: wasted(29), fee: "23.5" });
+	const records = stall.records();
+	const { breakEven } = eventResult(
+		records,
+		stall.get("event", "harbour"),
+		records.all("dayTotal"),
+	);
+	assert.deepEqual([breakEven.target, breakEven.gap], ["70", "35"]);
 });
 
 test("a leftover that differs from stock is a count, and only what is given away is a cost", () => {
