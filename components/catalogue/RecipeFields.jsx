@@ -13,19 +13,27 @@ import { marginTone } from "./wording.js";
 import RecipeLine from "./RecipeLine.jsx";
 import TargetPrice from "./TargetPrice.jsx";
 
-function Figures({ draft: { batchCost, cost, netPrice, margin }, price = null, madeItem }) {
+function Figures({
+	draft: { batchCost, cost, netPrice, margin },
+	price = null,
+	madeItem,
+	isWholeSale,
+}) {
 	const format = useFormat();
 	const figure = (label, value, print) => ({ label, value: value ? print(value) : "–" });
-	const each = madeItem
-		? [figure(`Cost per ${madeItem.unit}`, cost, format.unitCost)]
-		: [
-				figure("Per-item cost", cost, format.money),
-				netPrice === price
-					? figure("Selling price", price, format.money)
-					: figure("Price without tax", netPrice, format.money),
-				{ ...figure("Margin", margin, format.percent), tone: margin ? marginTone(margin) : "text" },
-			];
-	return <FigureStrip figures={[figure("Batch cost", batchCost, format.money), ...each]} />;
+	const costs = [
+		figure("Batch cost", batchCost, format.money),
+		madeItem
+			? figure(`Cost per ${madeItem.unit}`, cost, format.unitCost)
+			: figure("Per-item cost", cost, format.money),
+	];
+	const sale = [
+		netPrice === price
+			? figure("Selling price", price, format.money)
+			: figure("Price without tax", netPrice, format.money),
+		{ ...figure("Margin", margin, format.percent), tone: margin ? marginTone(margin) : "text" },
+	];
+	return <FigureStrip figures={isWholeSale ? [...costs, ...sale] : costs} />;
 }
 
 /**
@@ -108,7 +116,12 @@ export default function RecipeFields({
 				onChange={add}
 			/>
 			<FormField control={control} name={yieldName} label={yieldLabel} {...yieldInput} />
-			<Figures draft={draft} price={price} madeItem={madeItem} />
+			<Figures
+				draft={draft}
+				price={price}
+				madeItem={madeItem}
+				isWholeSale={!madeItem || (hasTarget && Boolean(price))}
+			/>
 			{draft.cost && isPositive(draft.cost) && hasTarget ? (
 				<TargetPrice cost={draft.cost} price={price} taxRateId={taxRateId} onUse={onUsePrice} />
 			) : null}

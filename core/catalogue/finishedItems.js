@@ -34,3 +34,15 @@ export const isCostOnly = (item) => Boolean(item?.costOnly) && item.lowStockLeve
 /** The item with a recipe that a product is sold from, or null. */
 export const madeItemOf = (records, { itemId }) =>
 	(itemId && records.get("recipe", itemId) && records.get("item", itemId)) || null;
+
+/** The only product that sells an item, if one piece of it is all that a sale takes. Otherwise null. */
+export function soleProductOf(records, item) {
+	const selling = records
+		.all("product")
+		.filter(({ itemId, archived }) => itemId === item.id && !archived);
+	if (selling.length !== 1) return null;
+	const [product] = selling;
+	const takesMore =
+		product.weightUnit || product.variants.length > 0 || records.get("recipe", product.id);
+	return takesMore ? null : product;
+}

@@ -1,5 +1,6 @@
 /** The recipe editor's form, and what the recipe is for. */
 import { useState } from "react";
+import { soleProductOf } from "@awning/core/catalogue/finishedItems.js";
 import { recipeDraftOf } from "@awning/core/catalogue/recipeDraft.js";
 import { recipeSchema } from "@awning/core/catalogue/recipes.js";
 import { marginFor } from "@awning/core/catalogue/margins.js";
@@ -12,7 +13,10 @@ import { useSchemaForm } from "../forms/useSchemaForm.js";
 function subjectOf(records, { targetType, targetId, productId }) {
 	if (targetType === "item") {
 		const madeItem = records.get("item", targetId);
-		return madeItem && { name: madeItem.name, madeItem };
+		if (!madeItem) return undefined;
+		const sold = soleProductOf(records, madeItem);
+		const price = sold && !sold.asksPrice ? sold.basePrice : null;
+		return { name: madeItem.name, madeItem, price, taxRateId: sold?.taxRateId };
 	}
 	const variantId = targetType === "variant" ? targetId : null;
 	const product = records.get("product", variantId ? productId : targetId);
