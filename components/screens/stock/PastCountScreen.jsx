@@ -1,8 +1,9 @@
 /** A saved count: expected beside counted, and what the differences are worth. */
 import { useState } from "react";
 import { COUNT_KINDS } from "@awning/core/stock/stock.js";
+import { useFeature } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
-import { useRecord } from "../../../hooks/data/useRecords.js";
+import { useAll, useRecord } from "../../../hooks/data/useRecords.js";
 import { useSavedCount } from "../../../hooks/stock/useSavedCount.js";
 import { useCountResult } from "../../../hooks/stock/useStockReports.js";
 import { useTitle } from "../../../hooks/navigation/useTitle.js";
@@ -24,17 +25,28 @@ import {
 	Text,
 } from "../../ui/index.js";
 
+const USED_IN_BATCHES =
+	"On your plan, this includes what your batches used. A count doesn't change your profit.";
+
 function Summary({ count, result }) {
 	const format = useFormat();
 	const member = useRecord("member", count.memberId);
 	const location = useRecord("location", count.locationId);
+	const deducts = useFeature("productionDeducts").allowed;
+	const runs = useAll("production");
+	const wentIntoBatches = ({ itemId, variance }) =>
+		variance < 0 && runs.some(({ materials }) => itemId in materials);
 	const money = (value) => signed(value, format.money(value));
 	return (
 		<Card>
 			<Text variant="caption" tone="secondary">
 				{dotted([format.moment(count.at), location?.name, member?.name])}
 			</Text>
-			<LedgerRow label="Missing" value={money(result.missing)} />
+			<LedgerRow
+				label="Missing"
+				value={money(result.missing)}
+				hint={!deducts && result.lines.some(wentIntoBatches) ? USED_IN_BATCHES : undefined}
+			/>
 			<LedgerRow label="Extra" value={money(result.extra)} />
 			<Divider />
 			<LedgerRow total label="Variance" value={money(result.net)} tone={varianceTone(result.net)} />
