@@ -6,8 +6,8 @@ import UpgradeSheet from "../components/team/plan/UpgradeSheet.jsx";
 import LocationKeeper from "../components/navigation/LocationKeeper.jsx";
 import ScreenHeader from "../components/navigation/ScreenHeader.jsx";
 import DateQuestion from "../components/sync/DateQuestion.jsx";
-import { shieldTap } from "../components/ui/index.js";
-import { useIsLocked } from "../hooks/account/useBusiness.js";
+import { LayerGateContext, shieldTap } from "../components/ui/index.js";
+import { useIsLocked, useMember } from "../hooks/account/useBusiness.js";
 import { useQueueChime } from "../hooks/sales/useChime.js";
 import routes, { openTo } from "./routes/index.js";
 import { layoutOf } from "./screenLayout.jsx";
@@ -19,11 +19,18 @@ const screenOptions = { header: (props) => <ScreenHeader {...props} /> };
 const screenListeners = { focus: shieldTap };
 const layout = Platform.select({ web: (props) => <SideBarFrame {...props} /> });
 
+/** A session can end under an open sheet, and the business's records go with it. */
+function WhileMember({ children }) {
+	return useMember() ? children : null;
+}
+
+const whileMember = (layer) => <WhileMember>{layer}</WhileMember>;
+
 export default function BusinessNavigator({ member }) {
 	const isLocked = useIsLocked();
 	useQueueChime();
 	return (
-		<>
+		<LayerGateContext value={whileMember}>
 			<Stack.Navigator
 				screenOptions={screenOptions}
 				screenListeners={screenListeners}
@@ -43,6 +50,6 @@ export default function BusinessNavigator({ member }) {
 			<LocationKeeper />
 			<DateQuestion />
 			{isLocked ? <PinRequest /> : <UpgradeSheet />}
-		</>
+		</LayerGateContext>
 	);
 }

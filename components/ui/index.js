@@ -62,3 +62,4 @@ export { default as ThemeProvider } from "./ThemeProvider.jsx";
 export { default as TimeField } from "./fields/TimeField.jsx";
 export { default as Touchable } from "./controls/Touchable.jsx";
 export { default as useLayerStore } from "./overlays/useLayerStore.js";
+export { LayerGateContext } from "./overlays/useLayerStore.js";

@@ -10,10 +10,11 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useBackKey } from "./useBackKey.js";
 import { useKeyboardFocus } from "./useKeyboardFocus.js";
-import useLayerStore, { LayerContext, useIsTopmost } from "./useLayerStore.js";
+import useLayerStore, { LayerContext, LayerGateContext, useIsTopmost } from "./useLayerStore.js";
 
 export default function Layer(frame) {
 	const id = useId();
+	const gate = useContext(LayerGateContext);
 	// The host is above these providers, so their values are carried over to it.
 	const queries = useContext(QueryClientContext);
 	const container = useContext(NavigationContainerRefContext);
@@ -30,17 +31,19 @@ export default function Layer(frame) {
 
 	return (
 		<Portal>
-			<QueryClientContext value={queries}>
-				<NavigationContainerRefContext value={container}>
-					<NavigationContext value={navigation}>
-						<NavigationRouteContext value={route}>
-							<LayerContext value={id}>
-								<Frame {...frame} />
-							</LayerContext>
-						</NavigationRouteContext>
-					</NavigationContext>
-				</NavigationContainerRefContext>
-			</QueryClientContext>
+			{gate(
+				<QueryClientContext value={queries}>
+					<NavigationContainerRefContext value={container}>
+						<NavigationContext value={navigation}>
+							<NavigationRouteContext value={route}>
+								<LayerContext value={id}>
+									<Frame {...frame} />
+								</LayerContext>
+							</NavigationRouteContext>
+						</NavigationContext>
+					</NavigationContainerRefContext>
+				</QueryClientContext>,
+			)}
 		</Portal>
 	);
 }

@@ -27,3 +27,9 @@ export function useIsTopmost() {
 }
 
 export default useLayerStore;
+
+/**
+ * A function that wraps each layer opened below it. The host drops a layer one render after its
+ * owner goes, so this lets one go at once with the data that it reads.
+ */
+export const LayerGateContext = createContext((layer) => layer);
