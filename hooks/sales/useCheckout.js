@@ -7,7 +7,6 @@ import { now } from "../../src/stores/useSyncStore.js";
 import { useBusiness, useCan, useToday } from "../account/useBusiness.js";
 import { useAfterPhoto } from "../forms/useAfterPhoto.js";
 import { usePayment } from "./usePayment.js";
-import { useTillState } from "./useTill.js";
 
 export function useCheckout(till, total) {
 	const business = useBusiness();
@@ -24,7 +23,6 @@ export function useCheckout(till, total) {
 			? null
 			: (whyNotBackdated(backdatedTo, now()) ?? whyTooFarBack(backdatedTo, business, today));
 
-	const busy = useTillState(till, ({ cart }) => !cart);
 	const canPay = Boolean(payment.paid) && !dateError;
 	const record = (paid) => till.pay({ ...paid, backdatedTo, ...(takesProof && { proofPhotoId }) });
 	const pay = () => canPay && record(payment.paid);
@@ -44,6 +42,6 @@ export function useCheckout(till, total) {
 		record,
 		dirty: Boolean(proofPhotoId || backdate || payment.dirty),
 		pay: takesProof ? paying.run : pay,
-		busy: busy || (takesProof && paying.isWaiting),
+		isWaitingForPhoto: takesProof && paying.isWaiting,
 	};
 }

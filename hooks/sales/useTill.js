@@ -117,3 +117,5 @@ export const useTillState = ({ locationId }, selector) =>
 
 /** The cart being rung up, or null. */
 export const useCart = (till) => useTillState(till, ({ cart }) => cart);
+
+export const useHasCart = (till) => useTillState(till, ({ cart }) => Boolean(cart));

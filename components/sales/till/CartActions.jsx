@@ -1,7 +1,8 @@
 /** The ways to put a cart away unpaid: park it or clear it. */
+import { memo } from "react";
 import { Button, Row } from "../../ui/index.js";
 
-export default function CartActions({ till }) {
+function CartActions({ till }) {
 	return (
 		<Row>
 			<Button
@@ -15,3 +16,5 @@ export default function CartActions({ till }) {
 		</Row>
 	);
 }
+
+export default memo(CartActions);

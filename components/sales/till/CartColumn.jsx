@@ -1,7 +1,7 @@
 /** The cart beside a tablet's grid. Between carts it shows the last sale. */
 import { useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { useCart } from "../../../hooks/sales/useTill.js";
+import { useCart, useHasCart } from "../../../hooks/sales/useTill.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLastSale } from "../../../hooks/sales/useLastSale.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
@@ -14,7 +14,7 @@ import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
 import { cartWords } from "./wording.js";
 
-export default function CartColumn({ till, width, isClosed, onCheckout }) {
+function Column({ till, width, children }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
 	const cart = useCart(till);
@@ -58,9 +58,18 @@ export default function CartColumn({ till, width, isClosed, onCheckout }) {
 						<EatInChip till={till} cart={cart} />
 					</Row>
 				)}
-				<PayButtons till={till} disabled={!cart || isClosed} onCheckout={onCheckout} />
+				{children}
 			</Stack>
 		</View>
+	);
+}
+
+export default function CartColumn({ till, width, isClosed, onCheckout }) {
+	const hasCart = useHasCart(till);
+	return (
+		<Column till={till} width={width}>
+			<PayButtons till={till} disabled={!hasCart || isClosed} onCheckout={onCheckout} />
+		</Column>
 	);
 }
 

@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLastSale } from "../../../hooks/sales/useLastSale.js";
-import { useCart } from "../../../hooks/sales/useTill.js";
+import { useCart, useHasCart } from "../../../hooks/sales/useTill.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Icon, Row, Stack, Text } from "../../ui/index.js";
 import CartSummary from "./CartSummary.jsx";
@@ -28,30 +28,47 @@ function BetweenCarts({ till }) {
 	);
 }
 
-export default function CartStrip({ till, isClosed, onOpen, onCheckout }) {
-	const styles = useStyles(createStyles);
+function CartHeading({ till, onOpen }) {
 	const cart = useCart(till);
+	const styles = useStyles(createStyles);
+	if (!cart) return null;
+	return (
+		<Row style={styles.top}>
+			<CartSummary cart={cart} currency={till.currency} onOpen={onOpen} />
+			<ChangeReminder till={till} />
+			<EatInChip till={till} cart={cart} />
+		</Row>
+	);
+}
+
+/** Its `children` are only hidden between carts, as drawing them anew slows an order's first tap. */
+function Strip({ till, children }) {
+	const hasCart = useHasCart(till);
+	const styles = useStyles(createStyles);
 	const [height, setHeight] = useState(USUAL_HEIGHT);
-	if (!cart) {
-		return (
-			<View style={[styles.strip, styles.betweenCarts, { minHeight: height }]}>
-				<BetweenCarts till={till} />
-			</View>
-		);
+	function keepHeight({ nativeEvent: { layout } }) {
+		if (layout.height > 0) setHeight(layout.height);
 	}
 	return (
-		<View
-			key="cart"
-			style={styles.strip}
-			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-		>
-			<Row style={styles.top}>
-				<CartSummary cart={cart} currency={till.currency} onOpen={onOpen} />
-				<ChangeReminder till={till} />
-				<EatInChip till={till} cart={cart} />
-			</Row>
+		<>
+			{hasCart ? null : (
+				<View style={[styles.strip, styles.betweenCarts, { minHeight: height }]}>
+					<BetweenCarts till={till} />
+				</View>
+			)}
+			<View style={[styles.strip, !hasCart && styles.hidden]} onLayout={keepHeight}>
+				{children}
+			</View>
+		</>
+	);
+}
+
+export default function CartStrip({ till, isClosed, onOpen, onCheckout }) {
+	return (
+		<Strip till={till}>
+			<CartHeading till={till} onOpen={onOpen} />
 			<PayButtons till={till} disabled={isClosed} onCheckout={onCheckout} />
-		</View>
+		</Strip>
 	);
 }
 
@@ -65,6 +82,7 @@ const createStyles = ({ colors, space }) =>
 			backgroundColor: colors.card,
 		},
 		betweenCarts: { paddingTop: space.md, paddingBottom: space.md },
+		hidden: { display: "none" },
 		top: { paddingVertical: 2 },
 		fill: { flexGrow: 1 },
 	});

@@ -1,6 +1,7 @@
 /** Records how a cart was paid. No money passes through the app. */
 import { priceCart } from "@awning/core/sales/cart.js";
 import { useCheckout } from "../../../hooks/sales/useCheckout.js";
+import { useHasCart } from "../../../hooks/sales/useTill.js";
 import PhotoField from "../../photos/PhotoField.jsx";
 import { Sheet, Stack } from "../../ui/index.js";
 import LaterButtons from "../owed/LaterButtons.jsx";
@@ -12,14 +13,20 @@ import CartTaxes from "./CartTaxes.jsx";
 import CustomerFields from "./CustomerFields.jsx";
 import OrderDiscount from "./OrderDiscount.jsx";
 
+/** The cart leaves the till while its sale is being stored. */
+function Footer({ till, checkout: { payment, canPay, pay, isWaitingForPhoto } }) {
+	const busy = !useHasCart(till) || isWaitingForPhoto;
+	return <PaymentOutcome payment={payment} busy={busy} disabled={!canPay} onPress={pay} />;
+}
+
 export default function CheckoutSheet({ till, cart, onClose }) {
 	const { total } = priceCart(cart, till.currency);
 	const checkout = useCheckout(till, total);
-	const { payment, proof, backdating, canPay, pay, busy, dirty } = checkout;
+	const { payment, proof, backdating, canPay, pay, dirty } = checkout;
 	// A discount could bring the total under what has been paid already.
 	const isPartPaid = payment.typed.earlier.length > 0;
 
-	const footer = <PaymentOutcome payment={payment} busy={busy} disabled={!canPay} onPress={pay} />;
+	const footer = <Footer till={till} checkout={checkout} />;
 	return (
 		<Sheet tall title="Checkout" gap="md" footer={footer} dirty={dirty} onClose={onClose}>
 			<Stack gap="sm">

@@ -1,8 +1,9 @@
 /** The name to call out and a note for the kitchen, kept with the cart as they are typed. */
+import { memo } from "react";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { TextField } from "../../ui/index.js";
 
-export default function CustomerFields({ till, customer, note }) {
+function CustomerFields({ till, customer, note }) {
 	return (
 		<>
 			<TextField
@@ -24,3 +25,5 @@ export default function CustomerFields({ till, customer, note }) {
 		</>
 	);
 }
+
+export default memo(CustomerFields);

@@ -1,8 +1,9 @@
 /** The discount on a whole cart. */
+import { memo } from "react";
 import { priceCart } from "@awning/core/sales/cart.js";
 import DiscountRow from "./DiscountRow.jsx";
 
-export default function OrderDiscount({ till, cart }) {
+function OrderDiscount({ till, cart }) {
 	const priceWith = (discount) => priceCart({ ...cart, discount }, till.currency);
 	return (
 		<DiscountRow
@@ -15,3 +16,5 @@ export default function OrderDiscount({ till, cart }) {
 		/>
 	);
 }
+
+export default memo(OrderDiscount);

@@ -1,4 +1,5 @@
 /** A small choice, solid amber once chosen. Without `selected` it is a plain button. */
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Chip as PaperChip } from "react-native-paper";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
@@ -7,9 +8,24 @@ import { LARGEST_SYSTEM_SCALE } from "../text/Text.jsx";
 import Face from "./Face.jsx";
 import Touchable from "./Touchable.jsx";
 
-export default function Chip({ label, icon, selected, large, ...rest }) {
+// Chips come in rows, and a choice changes only two of them.
+const ChipFace = memo(function ChipFace({ label, icon, selected, large }) {
 	const styles = useStyles(createStyles);
+	return (
+		<Face>
+			<PaperChip
+				maxFontSizeMultiplier={LARGEST_SYSTEM_SCALE}
+				style={[styles.chip, large && styles.large, selected && styles.selected]}
+				textStyle={[styles.label, large && styles.largeLabel, selected && styles.selectedLabel]}
+			>
+				{icon ? <Icon name={icon} size={16} tone={selected ? "onAccent" : "text"} /> : null}
+				{icon ? ` ${label}` : label}
+			</PaperChip>
+		</Face>
+	);
+});
 
+export default function Chip({ label, icon, selected, large, ...rest }) {
 	// Paper's own touch target can't say that it is checked.
 	return (
 		<Touchable
@@ -18,16 +34,7 @@ export default function Chip({ label, icon, selected, large, ...rest }) {
 			aria-checked={selected}
 			{...rest}
 		>
-			<Face>
-				<PaperChip
-					maxFontSizeMultiplier={LARGEST_SYSTEM_SCALE}
-					style={[styles.chip, large && styles.large, selected && styles.selected]}
-					textStyle={[styles.label, large && styles.largeLabel, selected && styles.selectedLabel]}
-				>
-					{icon ? <Icon name={icon} size={16} tone={selected ? "onAccent" : "text"} /> : null}
-					{icon ? ` ${label}` : label}
-				</PaperChip>
-			</Face>
+			<ChipFace label={label} icon={icon} selected={selected} large={large} />
 		</Touchable>
 	);
 }
