@@ -1,5 +1,6 @@
 /** Copying one product's recipes to others, with one ingredient swapped in each. */
 import { isSameName, nameKey } from "../base/fold.js";
+import { groupBy } from "../base/groupBy.js";
 import { shared } from "../records/derived.js";
 import { variantsOf } from "./choices.js";
 import { boughtItemOf, madeItemOf, unitOf } from "./finishedItems.js";
@@ -41,11 +42,19 @@ export const takesCopy = (records, { product }, target) =>
 /** 20 ml of one syrup can't become 20 pieces of another thing. */
 export const canStandIn = (item, other) => UNITS[item.unit].measures === UNITS[other.unit].measures;
 
-const wordsOf = shared(({ name }) =>
+const wordsOf = ({ name }) =>
 	nameKey(name)
 		.split(/[^\p{L}\p{N}]+/u)
-		.filter(Boolean),
-);
+		.filter(Boolean);
+
+/** A Map from each word to the `{ item, words }` whose names have it. */
+const itemsByWord = shared((items) => {
+	const mentions = items.flatMap((item) => {
+		const words = wordsOf(item);
+		return Array.from(new Set(words), (word) => ({ word, item, words }));
+	});
+	return groupBy(mentions, ({ word }) => word);
+});
 
 /**
  * The item that a target's name points to, or null unless one stands out. Where Vanilla latte takes
@@ -54,13 +63,13 @@ const wordsOf = shared(({ name }) =>
 export function likelySwap(records, { product }, swapped, target) {
 	const telling = wordsOf(target).filter((word) => !wordsOf(product).includes(word));
 	const wanted = [...telling, ...wordsOf(swapped)];
-	const [best, next] = records
-		.all("item")
-		.filter((item) => !item.archived && item.kind === swapped.kind && canStandIn(item, swapped))
-		.filter((item) => telling.length > 0 && telling.every((word) => wordsOf(item).includes(word)))
-		.map((item) => ({
+	const candidates = itemsByWord(records.all("item")).get(telling[0]) ?? [];
+	const [best, next] = candidates
+		.filter(({ item }) => !item.archived && item.kind === swapped.kind && canStandIn(item, swapped))
+		.filter(({ words }) => telling.every((word) => words.includes(word)))
+		.map(({ item, words }) => ({
 			item,
-			strays: wordsOf(item).filter((word) => !wanted.includes(word)).length,
+			strays: words.filter((word) => !wanted.includes(word)).length,
 		}))
 		.sort((a, b) => a.strays - b.strays);
 	return best && best.strays !== next?.strays ? best.item : null;
