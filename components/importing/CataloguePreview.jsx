@@ -1,11 +1,10 @@
 /** What a file of menu items, ingredients or recipes would add, and which figures it would change. */
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
-import { plural } from "../../utils/format.js";
 import { FigureStrip, RowGroup, SwitchRow } from "../ui/index.js";
 import { countOutcomes, IMPORT_KINDS } from "./kinds.js";
 import { MATCH_ROWS } from "./MatchRows.jsx";
 import PreviewList from "./PreviewList.jsx";
-import { counted } from "./wording.js";
 
 function NamesakesSwitch({ flow }) {
 	const doubtful = flow.preview.matches.filter(({ namesake }) => namesake);
@@ -13,8 +12,8 @@ function NamesakesSwitch({ flow }) {
 	return (
 		<RowGroup>
 			<SwitchRow
-				label="Same name, same product"
-				hint={`${plural(doubtful.length, "name is", "names are")} on your menu in another category.`}
+				label={t("importing.preview.namesakes")}
+				hint={t("importing.preview.namesakesHint", { count: doubtful.length })}
 				value={doubtful.every(({ product }) => product)}
 				onChange={(isSame) => flow.revise({ namesakes: isSame ? "same" : "apart" })}
 			/>
@@ -24,11 +23,14 @@ function NamesakesSwitch({ flow }) {
 
 export default function CataloguePreview({ flow }) {
 	const format = useFormat();
-	const { noun, listName } = IMPORT_KINDS[flow.kind];
+	const { listName } = IMPORT_KINDS[flow.kind];
 	const Row = MATCH_ROWS[flow.kind];
 	const { added, updated, unchanged } = countOutcomes(flow.preview.matches);
 	const changes = added + updated;
-	const label = changes > 0 ? `Import ${counted(format, changes, noun)}` : "Already up to date";
+	const label =
+		changes > 0
+			? t("importing.preview.import", { kind: flow.kind, count: changes })
+			: t("importing.preview.upToDate");
 	return (
 		<PreviewList
 			flow={flow}
@@ -39,9 +41,9 @@ export default function CataloguePreview({ flow }) {
 		>
 			<FigureStrip
 				figures={[
-					{ label: "New", value: format.number(added) },
-					{ label: "Updated", value: format.number(updated) },
-					{ label: "No change", value: format.number(unchanged) },
+					{ label: t("importing.preview.newCount"), value: format.number(added) },
+					{ label: t("importing.preview.updatedCount"), value: format.number(updated) },
+					{ label: t("importing.outcome.unchanged"), value: format.number(unchanged) },
 				]}
 			/>
 			<NamesakesSwitch flow={flow} />

@@ -1,25 +1,31 @@
 /** Asks for one of a few choices: a sheet, a location, tax, or how to read a doubtful date or number. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import { ChoiceRow, Screen, Stack } from "../ui/index.js";
 import StepButtons from "./StepButtons.jsx";
 import StepHeading from "./StepHeading.jsx";
 
-const doubtAbout = (line) =>
-	`Line ${line} can be read in more than one way. Your answer goes for the whole file.`;
+const doubtAbout = (line) => t("importing.ask.doubt", { line });
 
 const HEADINGS = {
-	sheet: ({ message }) => ({ title: message, message: "You can bring in the others afterwards." }),
+	sheet: ({ message }) => ({ title: message, message: t("importing.ask.sheetHint") }),
 	location: ({ message }, location) => ({
 		title: message,
-		message: `This file covers more than one. The rows that you choose go to ${location.name}.`,
+		message: t("importing.ask.locationHint", { location: location.name }),
 	}),
 	tax: ({ message }) => ({
 		title: message,
-		message: "This file has tax rates that you haven't set up. Your answer goes for all of them.",
+		message: t("importing.ask.taxHint"),
 	}),
-	dateOrder: ({ text, line }) => ({ title: `Which day is ${text}?`, message: doubtAbout(line) }),
-	decimalMark: ({ text, line }) => ({ title: `How much is ${text}?`, message: doubtAbout(line) }),
+	dateOrder: ({ text, line }) => ({
+		title: t("importing.ask.date", { text }),
+		message: doubtAbout(line),
+	}),
+	decimalMark: ({ text, line }) => ({
+		title: t("importing.ask.number", { text }),
+		message: doubtAbout(line),
+	}),
 };
 
 export default function ChoiceQuestion({ flow }) {

@@ -1,5 +1,6 @@
 /** Asks which day a sales file without dates is for, offering the one in its name. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useToday } from "../../hooks/account/useBusiness.js";
 import { DateField, Screen } from "../ui/index.js";
 import ColumnsButton from "./ColumnsButton.jsx";
@@ -13,16 +14,12 @@ export default function DayQuestion({ flow }) {
 	const submit = () => flow.answer({ day });
 	return (
 		<Screen footer={<StepButtons flow={flow} disabled={!day} onPress={submit} />}>
-			<StepHeading
-				file={flow.file}
-				title={message}
-				message="This file has no dates, so all of it goes on one day."
-			/>
+			<StepHeading file={flow.file} title={message} message={t("importing.ask.dayHint")} />
 			<DateField
-				label="Day"
+				label={t("importing.sales.day")}
 				value={day}
 				max={today}
-				hint={day && day === suggestion ? "From the file's name or title." : null}
+				hint={day && day === suggestion ? t("importing.ask.dayFromTitle") : null}
 				onChange={setDay}
 			/>
 			<ColumnsButton flow={flow} />

@@ -1,6 +1,7 @@
 /** A scanned dish: a tick box, what was read, and anything to know before saving it. */
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { SPACE } from "../../constants/scales.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { Card, Checkbox, ListRow, Pill, Text } from "../ui/index.js";
@@ -9,10 +10,13 @@ import { describeRow } from "./wording.js";
 
 function noteOn({ draft, product, isSame }, format) {
 	if (!isSame) {
-		return `${product.category ? `Under ${product.category}` : "With no category"}. Saving adds a second one.`;
+		const { category } = product;
+		return category
+			? t("scan.draft.inOtherCategory", { category })
+			: t("scan.draft.withNoCategory");
 	}
 	if (product.basePrice === draft.price) return null;
-	return `Now ${format.money(product.basePrice)}. Saving changes its price.`;
+	return t("scan.draft.otherPrice", { price: format.money(product.basePrice) });
 }
 
 function DraftCard({ draft, page, product, isSame, fault, onChange, onEdit }) {
@@ -23,7 +27,7 @@ function DraftCard({ draft, page, product, isSame, fault, onChange, onEdit }) {
 			<View style={styles.dish}>
 				<Checkbox
 					hideLabel
-					label={`Save ${draft.name}`}
+					label={t("scan.draft.save", { name: draft.name })}
 					value={draft.ticked}
 					onChange={(ticked) => onChange(draft.id, { ticked })}
 				/>
@@ -34,8 +38,10 @@ function DraftCard({ draft, page, product, isSame, fault, onChange, onEdit }) {
 					onPress={() => onEdit(draft)}
 					style={styles.row}
 				>
-					{draft.doubtful ? <Pill tone="warning" icon="eye-outline" label="Check this" /> : null}
-					{product ? <Pill tone="info" label="On the menu" /> : null}
+					{draft.doubtful ? (
+						<Pill tone="warning" icon="eye-outline" label={t("scan.draft.doubtful")} />
+					) : null}
+					{product ? <Pill tone="info" label={t("scan.draft.onMenu")} /> : null}
 					{note ? (
 						<Text variant="caption" tone={fault ? "error" : "secondary"}>
 							{note}

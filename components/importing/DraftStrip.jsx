@@ -2,6 +2,7 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { RADIUS } from "../../constants/scales.js";
 
 // Every strip lays its page out in the same square and then scales it, so all share one bitmap.
@@ -21,7 +22,7 @@ export default function DraftStrip({ page, draft: { name, area } }) {
 		<View
 			accessible
 			role="img"
-			aria-label={`${name}, as printed`}
+			aria-label={t("scan.draft.asPrinted", { name })}
 			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
 			style={[styles.strip, { maxWidth: TALLEST * aspectRatio }]}
 		>

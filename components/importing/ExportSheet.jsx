@@ -1,5 +1,6 @@
 /** Chooses the days of a history export, and shares it once every record is here. */
 import { EXPORTS } from "@awning/core/importing/csv/exports.js";
+import { t } from "@awning/core/language/messages.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { useFeature } from "../../hooks/account/useBusiness.js";
 import { useCostedTotals } from "../../hooks/events/useCostedTotals.js";
@@ -9,7 +10,7 @@ import HistoryStatus from "../history/HistoryStatus.jsx";
 import PeriodPicker from "../history/PeriodPicker.jsx";
 import { Button, Notice, ProgressBar, Sheet } from "../ui/index.js";
 
-function PeriodSheet({ file: { name, title, subtitle }, period, costedTotals, onClose }) {
+function PeriodSheet({ file: { name, heading, subtitle }, period, costedTotals, onClose }) {
 	const { kind, andKind, withLater } = EXPORTS[name];
 	const filter = { from: period.from, to: period.to, withLater };
 	const main = useWholeHistory(kind, filter);
@@ -21,27 +22,22 @@ function PeriodSheet({ file: { name, title, subtitle }, period, costedTotals, on
 	const footer = (
 		<Button
 			icon="share-outline"
-			label="Share CSV"
+			label={t("exporting.share")}
 			busy={busy}
 			disabled={histories.some(({ records }) => !records)}
 			onPress={() => share(oldestFirst(), period)}
 		/>
 	);
 	return (
-		<Sheet
-			title={`Export ${title.toLowerCase()}`}
-			subtitle={subtitle}
-			onClose={onClose}
-			footer={footer}
-		>
+		<Sheet title={heading} subtitle={subtitle} onClose={onClose} footer={footer}>
 			<PeriodPicker wrap period={period} withAnyDay={allowed} />
 			<HistoryStatus history={statusOfAll(histories)} />
-			{busy ? <ProgressBar label="Writing the file" value={progress} /> : null}
+			{busy ? <ProgressBar label={t("exporting.writing")} value={progress} /> : null}
 			{allowed ? null : (
 				<Notice
 					icon="lock-closed-outline"
-					message={`Free exports the last ${FREE_HISTORY_DAYS} days.`}
-					action={{ label: `See ${planName}`, onPress: offer }}
+					message={t("exporting.freeWindow", { days: FREE_HISTORY_DAYS })}
+					action={{ label: t("importing.seePlan", { plan: planName }), onPress: offer }}
 				/>
 			)}
 		</Sheet>

@@ -1,11 +1,12 @@
 /** The last step of a scan or an import. Unless told otherwise, it leads to the first sale. */
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@awning/core/language/messages.js";
 import { EmptyState, Screen, StepDots } from "../ui/index.js";
 
 export default function Finished(state) {
 	const navigation = useNavigation();
 	const sell = {
-		label: "Start selling",
+		label: t("importing.done.startSelling"),
 		icon: "storefront-outline",
 		onPress: () => navigation.popTo("Tabs", { screen: "Sell" }),
 	};

@@ -1,6 +1,7 @@
 /** The import's first step: what can come in, a template for each, and the file chooser. */
 import { useState } from "react";
-import { TEMPLATES } from "@awning/core/importing/csv/templates.js";
+import { templateOf } from "@awning/core/importing/csv/templates.js";
+import { t } from "@awning/core/language/messages.js";
 import { useAction } from "../../hooks/forms/useAction.js";
 import { useServices } from "../../hooks/data/useServices.js";
 import ConnectionNotice from "../notices/ConnectionNotice.jsx";
@@ -23,17 +24,22 @@ import RemoveSalesSheet from "./RemoveSalesSheet.jsx";
 export default function ImportStart({ flow }) {
 	const { sharing } = useServices();
 	const [sheet, setSheet] = useState(null);
-	const [share] = useAction(({ fileName, text }) =>
-		sharing.shareFile({ name: fileName, text, mimeType: "text/csv" }),
+	const [share] = useAction((kind) =>
+		sharing.shareFile({ ...templateOf(kind), mimeType: "text/csv" }),
 	);
 	const footer = (
 		<>
 			<Text variant="caption" tone="secondary" align="center">
-				CSV or Excel. You see a preview first.
+				{t("importing.start.formats")}
 			</Text>
 			<Row wrap>
-				<Button grow variant="secondary" label="Paste rows" onPress={() => setSheet("paste")} />
-				<Button grow label="Choose a file" onPress={flow.chooseFile} />
+				<Button
+					grow
+					variant="secondary"
+					label={t("importing.paste.title")}
+					onPress={() => setSheet("paste")}
+				/>
+				<Button grow label={t("importing.start.chooseFile")} onPress={flow.chooseFile} />
 			</Row>
 		</>
 	);
@@ -41,10 +47,10 @@ export default function ImportStart({ flow }) {
 		<Screen footer={footer}>
 			<StepDots count={3} step={1} />
 			{flow.problem ? (
-				<Notice tone="error" title="That file can't be imported" message={flow.problem} />
+				<Notice tone="error" title={t("importing.start.failed")} message={flow.problem} />
 			) : null}
-			<ConnectionNotice to="save an import" />
-			<RowSection title="What can come in, with templates">
+			<ConnectionNotice message={t("importing.start.offline")} />
+			<RowSection title={t("importing.start.kinds")}>
 				{Object.entries(IMPORT_KINDS).map(([kind, { icon, title, columns }]) => (
 					<ListRow
 						key={kind}
@@ -54,8 +60,8 @@ export default function ImportStart({ flow }) {
 						trailing={
 							<IconButton
 								icon="share-outline"
-								label={`Share the ${kind} template`}
-								onPress={() => share(TEMPLATES[kind])}
+								label={t("importing.start.shareTemplate", { kind })}
+								onPress={() => share(kind)}
 							/>
 						}
 					/>
@@ -65,8 +71,8 @@ export default function ImportStart({ flow }) {
 				<ListRow
 					icon="arrow-undo-outline"
 					tone="neutral"
-					title="Remove imported sales"
-					subtitle="If the wrong file went in"
+					title={t("importing.remove.title")}
+					subtitle={t("importing.remove.subtitle")}
 					onPress={() => setSheet("remove")}
 				/>
 			</RowGroup>

@@ -7,26 +7,46 @@ import {
 	LEAVE_OUT,
 	matchedTo,
 } from "@awning/core/importing/preview.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useAll, useRecords } from "../../hooks/data/useRecords.js";
 import { byName, dotted } from "../../utils/format.js";
 import { Button, List, ListRow, PickSheet, Pill, Row, Screen, Stack } from "../ui/index.js";
 import StepButtons from "./StepButtons.jsx";
 import StepHeading from "./StepHeading.jsx";
-import { counted } from "./wording.js";
 
-const CREATING = { value: CREATE, label: "Add as a new product", icon: "add-circle-outline" };
-const LEAVING = { value: LEAVE_OUT, label: "Leave out", icon: "remove-circle-outline" };
+const CREATING = translated({
+	value: CREATE,
+	label: phrase("importing.match.create"),
+	icon: "add-circle-outline",
+});
+const LEAVING = translated({
+	value: LEAVE_OUT,
+	label: phrase("importing.match.leaveOut"),
+	icon: "remove-circle-outline",
+});
 
 const nameOf = (product, variant) => (variant ? `${product.name} (${variant.name})` : product.name);
 
 function lookOf(name, choice, { product, variant }, format) {
 	if (product)
-		return { tone: "info", label: "Matched", detail: `Counts as ${nameOf(product, variant)}` };
+		return {
+			tone: "info",
+			label: t("importing.match.matched"),
+			detail: t("importing.match.countsAs", { name: nameOf(product, variant) }),
+		};
 	if (choice !== LEAVE_OUT)
-		return { tone: "success", label: "New", detail: `${format.money(name.price)} each` };
-	if (name.isShared) return { label: "Left out", detail: "Several products have this name" };
-	return { label: "Left out", detail: name.price === "0" && "No price in this file" };
+		return {
+			tone: "success",
+			label: t("importing.outcome.added"),
+			detail: t("importing.match.priceEach", { price: format.money(name.price) }),
+		};
+	if (name.isShared)
+		return { label: t("importing.match.leftOut"), detail: t("importing.match.shared") };
+	return {
+		label: t("importing.match.leftOut"),
+		detail: name.price === "0" && t("importing.match.noPrice"),
+	};
 }
 
 /** A name that several products share, or a product's unknown size, can't be added as a new product. */
@@ -37,7 +57,7 @@ function ChoiceSheet({ name, ...sheet }) {
 		[null, ...product.variants].map((variant) => ({
 			value: choiceOf(product, variant),
 			label: nameOf(product, variant),
-			subtitle: dotted([product.category, product.archived && "Archived"]),
+			subtitle: dotted([product.category, product.archived && t("importing.match.archived")]),
 		})),
 	);
 	const options = [...(isOnMenu(name) ? [] : [CREATING]), LEAVING, ...products];
@@ -60,12 +80,12 @@ export default function MatchProducts({ flow }) {
 		<Stack gap="md">
 			<StepHeading
 				file={file}
-				title={`${counted(format, sales.unknown.length, "name")} to match`}
-				message="Tap a name to count it as one of your products. The rest can join the menu, or be left out."
+				title={t("importing.match.title", { count: sales.unknown.length })}
+				message={t("importing.match.hint")}
 			/>
 			<Row wrap>
-				{forAll("Add the rest", CREATE)}
-				{forAll("Leave the rest out", LEAVE_OUT)}
+				{forAll(t("importing.match.addRest"), CREATE)}
+				{forAll(t("importing.match.leaveRestOut"), LEAVE_OUT)}
 			</Row>
 		</Stack>
 	);
@@ -76,7 +96,11 @@ export default function MatchProducts({ flow }) {
 		return (
 			<ListRow
 				title={name.name}
-				subtitle={dotted([name.category, counted(format, name.rowCount, "row"), detail])}
+				subtitle={dotted([
+					name.category,
+					t("importing.match.rowCount", { count: name.rowCount }),
+					detail,
+				])}
 				trailing={<Pill {...pill} />}
 				onPress={() => setOpened(name)}
 			/>

@@ -1,16 +1,17 @@
 /** A product, ingredient or recipe in a preview: its figure, and what saving it would do. */
 import { pricePer, BULK_UNITS } from "@awning/core/catalogue/units.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { dotted } from "../../utils/format.js";
 import { ListRow, Pill, Stack, Text } from "../ui/index.js";
 import { describeRow } from "./wording.js";
 
-const OUTCOMES = {
-	added: { label: "New", tone: "success" },
-	restored: { label: "Restored", tone: "info" },
-	updated: { label: "Updated", tone: "info" },
-	unchanged: { label: "No change", tone: "muted" },
-};
+const OUTCOMES = translated({
+	added: { label: phrase("importing.outcome.added"), tone: "success" },
+	restored: { label: phrase("importing.outcome.restored"), tone: "info" },
+	updated: { label: phrase("importing.outcome.updated"), tone: "info" },
+	unchanged: { label: phrase("importing.outcome.unchanged"), tone: "muted" },
+});
 const LINES_SHOWN = 6;
 
 function MatchRow({ outcome, figure, figureBefore, notes, children, ...row }) {
@@ -21,7 +22,7 @@ function MatchRow({ outcome, figure, figureBefore, notes, children, ...row }) {
 		<Stack gap="none" align="end">
 			<Text variant="strong">{figure}</Text>
 			<Text variant="caption" tone={tone}>
-				{hasMoved ? `Was ${figureBefore}` : label}
+				{hasMoved ? t("importing.preview.was", { figure: figureBefore }) : label}
 			</Text>
 		</Stack>
 	);
@@ -39,10 +40,13 @@ function MatchRow({ outcome, figure, figureBefore, notes, children, ...row }) {
 
 function ProductRow({ match: { row, product, namesake, outcome, keepsRecipeCost } }) {
 	const format = useFormat();
-	const cost = row.cost && !keepsRecipeCost && `Costs ${format.unitCost(row.cost)}`;
+	const cost =
+		row.cost &&
+		!keepsRecipeCost &&
+		t("importing.preview.costs", { cost: format.unitCost(row.cost) });
 	const elsewhere = namesake?.category
-		? `Your menu has this name under ${namesake.category}.`
-		: "Your menu has this name with no category.";
+		? t("importing.preview.inOtherCategory", { category: namesake.category })
+		: t("importing.preview.withNoCategory");
 	return (
 		<MatchRow
 			title={row.name}
@@ -54,11 +58,11 @@ function ProductRow({ match: { row, product, namesake, outcome, keepsRecipeCost 
 			outcome={outcome}
 			figure={format.money(row.price)}
 			figureBefore={product && format.money(product.basePrice)}
-			notes={[namesake && elsewhere, keepsRecipeCost && "Its cost still comes from its recipe."]}
+			notes={[namesake && elsewhere, keepsRecipeCost && t("importing.preview.keepsRecipeCost")]}
 		>
-			{row.asksPrice ? <Pill label="Price is asked" /> : null}
-			{row.weightUnit || row.isWeighed ? <Pill label="By weight" /> : null}
-			{row.offSale ? <Pill label="Off sale" /> : null}
+			{row.asksPrice ? <Pill label={t("importing.preview.asksPrice")} /> : null}
+			{row.weightUnit || row.isWeighed ? <Pill label={t("importing.preview.byWeight")} /> : null}
+			{row.offSale ? <Pill label={t("importing.preview.offSale")} /> : null}
 		</MatchRow>
 	);
 }
@@ -69,15 +73,17 @@ function IngredientRow({ match: { row, item, changes, outcome, keepsStock } }) {
 	const measure = BULK_UNITS[counted.unit] ?? counted.unit;
 	const priceOf = (unitCost) =>
 		unitCost ? `${format.unitCost(pricePer(counted, unitCost, measure))}/${measure}` : null;
-	const stock = changes.stock && `${format.qty(changes.stock, counted.unit)} in stock`;
+	const stock =
+		changes.stock &&
+		t("importing.preview.inStock", { amount: format.qty(changes.stock, counted.unit) });
 	return (
 		<MatchRow
 			title={row.name}
 			subtitle={stock}
 			outcome={outcome}
-			figure={priceOf(changes.unitCost ?? item?.unitCost) ?? "No price"}
+			figure={priceOf(changes.unitCost ?? item?.unitCost) ?? t("importing.preview.noPrice")}
 			figureBefore={priceOf(item?.unitCost)}
-			notes={[keepsStock && "Its stock stays as it is. Count it to change that."]}
+			notes={[keepsStock && t("importing.preview.keepsStock")]}
 		/>
 	);
 }
@@ -91,20 +97,24 @@ function RecipeRow({ match }) {
 		...shown.map(({ ingredient, qty, unit }) =>
 			`${ingredient} ${format.number(qty)}\u00a0${unit}`.trim(),
 		),
-		row.lines.length > shown.length && `${row.lines.length - shown.length} more`,
+		row.lines.length > shown.length &&
+			t("importing.preview.more", { count: row.lines.length - shown.length }),
 	]);
 	const batch =
-		row.yield !== "1" && `Makes ${format.qty(match.recipe.yield, item?.unit ?? "")}`.trim();
+		row.yield !== "1" &&
+		t("importing.preview.makes", {
+			amount: format.qty(match.recipe.yield, item?.unit ?? "").trim(),
+		});
 	return (
 		<MatchRow
 			title={dotted([(item ?? product).name, variant?.name])}
 			subtitle={[lines, batch].filter(Boolean).join("\n")}
 			outcome={outcome}
-			figure={cost ? perUnit(cost) : "No cost yet"}
+			figure={cost ? perUnit(cost) : t("common.noCostYet")}
 			figureBefore={costBefore && perUnit(costBefore)}
 			notes={[
-				isNew && "This adds a prepared item to your stock.",
-				endsPlainCost && "This takes the place of its plain cost.",
+				isNew && t("importing.preview.addsPrepared"),
+				endsPlainCost && t("importing.preview.endsPlainCost"),
 			]}
 		/>
 	);

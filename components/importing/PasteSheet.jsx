@@ -1,12 +1,15 @@
 /** Takes rows copied from a spreadsheet. The import keeps the text, so closing the sheet loses nothing. */
+import { t } from "@awning/core/language/messages.js";
 import { Button, Sheet, TextField } from "../ui/index.js";
 
 export default function PasteSheet({ flow: { pasted, setPasted, readPasted }, onClose }) {
 	return (
 		<Sheet
-			title="Paste rows"
+			title={t("importing.paste.title")}
 			onClose={onClose}
-			footer={<Button label="Continue" disabled={!pasted.trim()} onPress={readPasted} />}
+			footer={
+				<Button label={t("common.continue")} disabled={!pasted.trim()} onPress={readPasted} />
+			}
 		>
 			<TextField
 				multiline
@@ -14,8 +17,8 @@ export default function PasteSheet({ flow: { pasted, setPasted, readPasted }, on
 				autoCapitalize="none"
 				autoCorrect={false}
 				enterKeyHint="enter"
-				label="Rows from your spreadsheet"
-				hint="Copy the cells together with their column names."
+				label={t("importing.paste.label")}
+				hint={t("importing.paste.hint")}
 				value={pasted}
 				onChange={setPasted}
 			/>

@@ -1,5 +1,6 @@
 /** The frame of a preview: a summary, the rows that go in or those skipped, and the Import button. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import ConnectionNotice from "../notices/ConnectionNotice.jsx";
 import { EmptyState, List, ListRow, Screen, Segments, Stack } from "../ui/index.js";
 import ColumnsButton from "./ColumnsButton.jsx";
@@ -8,7 +9,7 @@ import StepButtons from "./StepButtons.jsx";
 import StepHeading from "./StepHeading.jsx";
 
 const renderSkipped = ({ item: { line, reason } }) => (
-	<ListRow title={`Line ${line}`} subtitle={reason} />
+	<ListRow title={t("importing.preview.line", { line })} subtitle={reason} />
 );
 
 /** `listName` names `data`, and `action` takes `Button`'s props. Children are the summary. */
@@ -25,21 +26,26 @@ export default function PreviewList({
 	const [tab, setTab] = useState(data.length === 0 && skipped.length > 0 ? "skipped" : "rows");
 	const tabs = [
 		{ value: "rows", label: `${listName} (${data.length})` },
-		{ value: "skipped", label: `Skipped (${skipped.length})` },
+		{ value: "skipped", label: t("importing.preview.skipped", { count: skipped.length }) },
 	];
 	const header = (
 		<Stack gap="md">
-			<StepHeading file={file} title="Check, then import" message={message} />
-			<ConnectionNotice to="save this import" />
+			<StepHeading file={file} title={t("importing.preview.title")} message={message} />
+			<ConnectionNotice message={t("importing.preview.offline")} />
 			{children}
 			<IgnoredColumns names={flow.ignored} />
 			<ColumnsButton flow={flow} />
 			{skipped.length > 0 ? (
-				<Segments label="Rows" options={tabs} value={tab} onChange={setTab} />
+				<Segments
+					label={t("importing.preview.rows")}
+					options={tabs}
+					value={tab}
+					onChange={setTab}
+				/>
 			) : null}
 		</Stack>
 	);
-	const next = data.length > 0 ? action : { label: "Nothing to import", disabled: true };
+	const next = data.length > 0 ? action : { label: t("importing.preview.nothing"), disabled: true };
 	return (
 		<Screen scroll={false} footer={<StepButtons flow={flow} onPress={flow.save} {...next} />}>
 			<List
@@ -50,8 +56,8 @@ export default function PreviewList({
 				header={header}
 				empty={
 					<EmptyState
-						title="No rows are left"
-						message="Go back a step, or mend the file and choose it again."
+						title={t("importing.preview.emptyTitle")}
+						message={t("importing.preview.emptyMessage")}
 					/>
 				}
 			/>

@@ -1,4 +1,5 @@
 /** Takes a period's imported sales out of the current location's reports. */
+import { t } from "@awning/core/language/messages.js";
 import { useAction } from "../../hooks/forms/useAction.js";
 import { useToday } from "../../hooks/account/useBusiness.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
@@ -7,7 +8,7 @@ import importService from "../../services/importService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { formatDays, plural } from "../../utils/format.js";
+import { formatDays } from "../../utils/format.js";
 import PeriodPicker from "../history/PeriodPicker.jsx";
 import { Button, Sheet, Text } from "../ui/index.js";
 
@@ -18,27 +19,37 @@ export default function RemoveSalesSheet({ onClose }) {
 	const [remove, busy] = useAction(async () => {
 		const { from, to } = period;
 		const agreed = await confirm({
-			title: from ? "Remove these imported sales?" : "Remove all imported sales?",
-			message: `${from ? formatDays(period, today) : "Every day"} at ${location.name}. You would need the file to bring them back.`,
-			action: "Remove",
+			title: from ? t("importing.remove.confirmSome") : t("importing.remove.confirmAll"),
+			message: t("importing.remove.warning", {
+				days: from ? formatDays(period, today) : t("importing.remove.everyDay"),
+				location: location.name,
+			}),
+			action: t("common.remove"),
 			danger: true,
 		});
 		if (!agreed) return;
 		const days = await importService.removeSales({ locationId: location.id, from, to });
 		await syncNow();
-		if (days > 0) toast(`Imported sales removed from ${plural(days, "day")}`);
-		else toast("Those days have no imported sales.", { tone: "info" });
+		if (days > 0) toast(t("importing.remove.done", { count: days }));
+		else toast(t("importing.remove.none"), { tone: "info" });
 		onClose();
 	});
 	return (
 		<Sheet
-			title="Remove imported sales"
+			title={t("importing.remove.title")}
 			subtitle={location.name}
 			onClose={onClose}
-			footer={<Button variant="danger" label="Remove sales" busy={busy} onPress={remove} />}
+			footer={
+				<Button
+					variant="danger"
+					label={t("importing.remove.action")}
+					busy={busy}
+					onPress={remove}
+				/>
+			}
 		>
 			<PeriodPicker wrap period={period} withAnyDay />
-			<Text tone="secondary">Sales rung up in Awning stay, and so does your menu.</Text>
+			<Text tone="secondary">{t("importing.remove.hint")}</Text>
 		</Sheet>
 	);
 }

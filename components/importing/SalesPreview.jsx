@@ -1,18 +1,17 @@
 /** A sales file day by day, before and after, with the days that have sales from Awning's till marked. */
 import { useMemo } from "react";
-import { countUntotalled } from "@awning/core/importing/csv/sales.js";
+import { t } from "@awning/core/language/messages.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { useFeature, useHistoryStart, useToday } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useWholeHistory } from "../../hooks/data/useHistory.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import { useDayChanges } from "../../hooks/importing/useDayChanges.js";
-import { formatDay, formatDays, plural } from "../../utils/format.js";
+import { formatDay, formatDays } from "../../utils/format.js";
 import ClosedNotice from "../notices/ClosedNotice.jsx";
 import HistoryStatus from "../history/HistoryStatus.jsx";
 import { FigureStrip, ListRow, Notice, Pill, Stack, Text } from "../ui/index.js";
 import PreviewList from "./PreviewList.jsx";
-import { counted } from "./wording.js";
 
 function HiddenDaysNotice({ days }) {
 	const shownFrom = useHistoryStart();
@@ -22,9 +21,9 @@ function HiddenDaysNotice({ days }) {
 	return (
 		<Notice
 			icon="lock-closed-outline"
-			title={`${plural(hidden, "older day is", "older days are")} kept but not shown`}
-			message={`Free shows the last ${FREE_HISTORY_DAYS} days. The rest appear when you upgrade.`}
-			action={{ label: `See ${planName}`, onPress: offer }}
+			title={t("importing.sales.hiddenDays", { count: hidden })}
+			message={t("importing.sales.hiddenDaysHint", { days: FREE_HISTORY_DAYS })}
+			action={{ label: t("importing.seePlan", { plan: planName }), onPress: offer }}
 		/>
 	);
 }
@@ -37,17 +36,22 @@ function DayRow({ day, qty, total, change, isRungUp }) {
 		<Stack gap="none" align="end">
 			<Text variant="strong">{format.money(change.after)}</Text>
 			<Text variant="caption" tone={isSame || change.before === "0" ? "muted" : "info"}>
-				{isSame ? "No change" : `Was ${format.money(change.before)}`}
+				{isSame
+					? t("importing.outcome.unchanged")
+					: t("importing.preview.was", { figure: format.money(change.before) })}
 			</Text>
 		</Stack>
 	) : null;
 	return (
 		<ListRow
 			title={formatDay(day, today)}
-			subtitle={`${format.number(qty)} sold for ${format.money(total)} in this file`}
+			subtitle={t("importing.sales.soldInFile", {
+				qty: format.number(qty),
+				total: format.money(total),
+			})}
 			trailing={trailing}
 		>
-			{isRungUp ? <Pill tone="warning" label="Has Awning sales" /> : null}
+			{isRungUp ? <Pill tone="warning" label={t("importing.sales.rungUp")} /> : null}
 		</ListRow>
 	);
 }
@@ -66,12 +70,11 @@ export default function SalesPreview({ flow }) {
 		[tills.records],
 	);
 	const overlap = days.filter(({ day }) => rungUp.has(day)).length;
-	const untotalled = countUntotalled(flow.skipped);
+	const { untotalled } = flow;
 	const effects = [
-		created > 0 && `Adds ${counted(format, created, "product")} to your menu.`,
-		leftOut > 0 && `${counted(format, leftOut, "row")} left out.`,
-		revised > 0 &&
-			`${plural(revised, "day was", "days were")} imported before. Each name in this file replaces its own figure, and the other names stay.`,
+		created > 0 && t("importing.sales.addsProducts", { count: created }),
+		leftOut > 0 && t("importing.sales.leftOut", { count: leftOut }),
+		revised > 0 && t("importing.sales.importedBefore", { count: revised }),
 	].filter(Boolean);
 
 	const renderDay = ({ item }) => (
@@ -80,15 +83,18 @@ export default function SalesPreview({ flow }) {
 	return (
 		<PreviewList
 			flow={flow}
-			message={days.length > 0 && `${formatDays(period, today)}, at ${location.name}`}
-			listName="Days"
+			message={
+				days.length > 0 &&
+				t("importing.sales.period", { days: formatDays(period, today), location: location.name })
+			}
+			listName={t("importing.sales.days")}
 			data={days}
 			renderItem={renderDay}
 			action={{
 				label:
 					rowCount === 0 && revised > 0
-						? `Update ${counted(format, revised, "day")}`
-						: `Import ${counted(format, rowCount, "row")}`,
+						? t("importing.sales.update", { count: revised })
+						: t("importing.sales.import", { count: rowCount }),
 				busy: flow.isSaving || loading,
 				disabled: Boolean(closedReason) || !tills.records || !changes || rowCount + revised === 0,
 			}}
@@ -97,25 +103,28 @@ export default function SalesPreview({ flow }) {
 			{error && !closedReason ? (
 				<Notice
 					tone="error"
-					title="These days couldn't be checked"
+					title={t("importing.sales.checkFailed")}
 					message={error.message}
-					action={{ label: "Check again", onPress: retry }}
+					action={{ label: t("importing.sales.checkAgain"), onPress: retry }}
 				/>
 			) : null}
 			<FigureStrip
 				figures={[
-					{ label: "Sales", value: format.money(total), tone: "accent" },
-					{ label: days.length === 1 ? "Day" : "Days", value: format.number(days.length) },
+					{ label: t("common.sales"), value: format.money(total), tone: "accent" },
+					{
+						label: t(days.length === 1 ? "importing.sales.day" : "importing.sales.days"),
+						value: format.number(days.length),
+					},
 				]}
 			/>
 			{effects.length > 0 ? <Text tone="secondary">{effects.join(" ")}</Text> : null}
 			{untotalled > 0 ? (
 				<Notice
 					tone="warning"
-					title={`No total on ${counted(format, untotalled, "row")}`}
-					message="A row without one is skipped, unless you count it at today's price."
+					title={t("importing.sales.untotalled", { count: untotalled })}
+					message={t("importing.sales.untotalledHint")}
 					action={{
-						label: "Use menu prices",
+						label: t("importing.sales.useMenuPrices"),
 						onPress: () => flow.answer({ totalsOptional: true }),
 					}}
 				/>
@@ -124,8 +133,8 @@ export default function SalesPreview({ flow }) {
 			{overlap > 0 ? (
 				<Notice
 					tone="warning"
-					title={`${plural(overlap, "day already has", "days already have")} sales in Awning`}
-					message="The file's sales are added on top. If they are the same sales, take those days out of the file first."
+					title={t("importing.sales.overlap", { count: overlap })}
+					message={t("importing.sales.overlapHint")}
 				/>
 			) : null}
 			<HiddenDaysNotice days={days} />

@@ -3,6 +3,7 @@ import { Image } from "expo-image";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ResumableZoom } from "react-native-zoom-toolkit";
+import { t } from "@awning/core/language/messages.js";
 import { Button, Row, Sheet } from "../ui/index.js";
 
 const ZOOM_STEP = 2;
@@ -17,14 +18,14 @@ export default function ScanPageSheet({ title, page, onClose }) {
 				grow
 				variant="secondary"
 				icon="remove"
-				label="Zoom out"
+				label={t("scan.pages.zoomOut")}
 				onPress={() => zoomBy(1 / ZOOM_STEP)}
 			/>
 			<Button
 				grow
 				variant="secondary"
 				icon="add"
-				label="Zoom in"
+				label={t("scan.pages.zoomIn")}
 				onPress={() => zoomBy(ZOOM_STEP)}
 			/>
 		</Row>
@@ -36,7 +37,7 @@ export default function ScanPageSheet({ title, page, onClose }) {
 					<ResumableZoom ref={viewer}>
 						<Image
 							source={page.uri}
-							accessibilityLabel="Your menu"
+							accessibilityLabel={t("scan.yourMenu")}
 							contentFit="contain"
 							allowDownscaling={false}
 							draggable={false}

@@ -2,6 +2,7 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { RADIUS, SIZE } from "../../constants/scales.js";
 import { useIsOffline } from "../../hooks/account/useBusiness.js";
 import PhotoChooser from "../photos/PhotoChooser.jsx";
@@ -19,10 +20,14 @@ export default function ScanPages({ scan: { pages, reading, read, isSaving, star
 	return (
 		<Row wrap>
 			{pages.map((page, index) => (
-				<Touchable key={page.id} label={`View page ${index + 1}`} onPress={() => setOpened(index)}>
+				<Touchable
+					key={page.id}
+					label={t("scan.pages.view", { number: index + 1 })}
+					onPress={() => setOpened(index)}
+				>
 					<Image
 						source={page.uri}
-						accessibilityLabel={`Page ${index + 1}`}
+						accessibilityLabel={t("scan.pages.numbered", { number: index + 1 })}
 						style={styles.thumbnail}
 					/>
 				</Touchable>
@@ -30,20 +35,20 @@ export default function ScanPages({ scan: { pages, reading, read, isSaving, star
 			<Button
 				variant="secondary"
 				icon="camera-outline"
-				label="Add a page"
+				label={t("scan.pages.add")}
 				disabled={Boolean(reading) || isSaving || isOffline}
 				onPress={() => setIsAdding(true)}
 			/>
 			<Button
 				variant="ghost"
-				label="Start over"
+				label={t("scan.startOver.action")}
 				disabled={Boolean(reading) || isSaving}
 				onPress={startOver}
 			/>
 			{isAdding ? (
 				<Sheet
-					title="Add a page"
-					subtitle="Its dishes join this list."
+					title={t("scan.pages.add")}
+					subtitle={t("scan.pages.addHint")}
 					onClose={() => setIsAdding(false)}
 				>
 					<PhotoChooser primary disabled={isOffline} onPick={add} />
@@ -51,7 +56,7 @@ export default function ScanPages({ scan: { pages, reading, read, isSaving, star
 			) : null}
 			{opened === null ? null : (
 				<ScanPageSheet
-					title={`Page ${opened + 1}`}
+					title={t("scan.pages.numbered", { number: opened + 1 })}
 					page={pages[opened]}
 					onClose={() => setOpened(null)}
 				/>

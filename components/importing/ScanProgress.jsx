@@ -2,6 +2,7 @@
 import { Image } from "expo-image";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { Card, ProgressBar, Text } from "../ui/index.js";
 import { useAnnouncement } from "../ui/text/useAnnouncement.js";
 
@@ -15,23 +16,20 @@ export default function ScanProgress({ photo }) {
 		const timer = setInterval(() => setWaited((time) => time + TICK), TICK);
 		return () => clearInterval(timer);
 	}, []);
-	const outlook =
-		waited < LONG_WAIT
-			? "This takes a few seconds."
-			: "Still working. A weak signal can make it a minute.";
+	const outlook = waited < LONG_WAIT ? t("scan.progress.shortWait") : t("scan.progress.longWait");
 	useAnnouncement(outlook);
 	return (
 		<Card gap="md">
 			{photo ? (
 				<Image
 					source={photo}
-					accessibilityLabel="Your menu"
+					accessibilityLabel={t("scan.yourMenu")}
 					contentFit="contain"
 					style={styles.photo}
 				/>
 			) : null}
-			<Text variant="strong">Reading your menu…</Text>
-			<ProgressBar label="Reading your menu" value={waited / (waited + USUAL_WAIT / 2)} />
+			<Text variant="strong">{t("scan.progress.title")}</Text>
+			<ProgressBar label={t("scan.progress.label")} value={waited / (waited + USUAL_WAIT / 2)} />
 			<Text variant="caption" tone="secondary">
 				{outlook}
 			</Text>

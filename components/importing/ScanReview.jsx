@@ -1,5 +1,5 @@
 /** The scan's second step: tick, correct and save the dishes that were read. */
-import { plural } from "../../utils/format.js";
+import { t } from "@awning/core/language/messages.js";
 import ConnectionNotice from "../notices/ConnectionNotice.jsx";
 import {
 	AddButton,
@@ -28,33 +28,31 @@ export default function ScanReview({ scan }) {
 			<StepDots count={3} step={2} />
 			<Stack gap="xs">
 				<Text role="heading" aria-level={2} variant="heading">
-					{`Found ${plural(drafts.length, "dish", "dishes")}`}
+					{t("scan.review.found", { count: drafts.length })}
 				</Text>
 				<Text tone="secondary">
-					{doubts > 0 ? `${plural(doubts, "was", "were")} hard to read. ` : ""}
-					Check every name and price against your menu, and tap a dish to correct it.
+					{doubts > 0 ? `${t("scan.review.hardToRead", { count: doubts })} ` : ""}
+					{t("scan.review.check")}
 				</Text>
 			</Stack>
 			<ScanPages scan={scan} />
 			{scan.reading ? <ScanProgress /> : null}
 			{scan.failure ? <ScanFailure scan={scan} /> : null}
-			<ConnectionNotice to="save these dishes" />
+			<ConnectionNotice message={t("scan.review.offline")} />
 			<SectionLabel
 				action={{
-					label: isAllTicked ? "Untick all" : "Tick all",
+					label: isAllTicked ? t("common.untickAll") : t("common.tickAll"),
 					onPress: () => scan.tickAll(!isAllTicked),
 				}}
 			>
-				{`${tickedCount} ticked`}
+				{t("scan.review.ticked", { count: tickedCount })}
 			</SectionLabel>
 		</Stack>
 	);
 	const footer = (
 		<Button
 			label={
-				tickedCount > 0
-					? `Save ${plural(tickedCount, "dish", "dishes")}`
-					: "Tick the dishes to save"
+				tickedCount > 0 ? t("scan.review.save", { count: tickedCount }) : t("scan.review.tickSome")
 			}
 			disabled={tickedCount === 0 || Boolean(scan.reading)}
 			busy={scan.isSaving}
@@ -67,7 +65,7 @@ export default function ScanReview({ scan }) {
 				data={drafts}
 				initialNumToRender={8}
 				header={header}
-				footer={<AddButton label="Add a missed dish" onPress={() => scan.edit(BLANK)} />}
+				footer={<AddButton label={t("scan.review.addMissed")} onPress={() => scan.edit(BLANK)} />}
 				renderItem={({ item: draft }) => (
 					<DraftCard
 						draft={draft}

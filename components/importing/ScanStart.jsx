@@ -1,5 +1,6 @@
 /** The scan's first step: what it does, how to take a good photo, and the other ways in. */
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@awning/core/language/messages.js";
 import { useIsOffline } from "../../hooks/account/useBusiness.js";
 import ConnectionNotice from "../notices/ConnectionNotice.jsx";
 import PhotoChooser from "../photos/PhotoChooser.jsx";
@@ -22,25 +23,25 @@ export default function ScanStart({ scan }) {
 	return (
 		<Screen footer={<PhotoChooser primary disabled={isOffline} onPick={scan.read} />}>
 			<StepDots count={3} step={1} />
-			<ConnectionNotice to="scan a menu" />
+			<ConnectionNotice message={t("scan.start.offline")} />
 			{scan.failure ? <ScanFailure scan={scan} /> : <MenuSketch />}
 			<Stack gap="xs">
 				<Text role="heading" aria-level={2} variant="heading" align="center">
-					Your menu, from a photo
+					{t("scan.start.title")}
 				</Text>
 				<Text tone="secondary" align="center">
-					Fill the frame with one page, straight on and without glare. You check each dish next.
+					{t("scan.start.hint")}
 				</Text>
 			</Stack>
 			<RowGroup>
 				<ListRow
 					icon="create-outline"
-					title="Add items manually"
+					title={t("scan.start.addManually")}
 					onPress={() => navigation.replace("Product")}
 				/>
 				<ListRow
 					icon="document-text-outline"
-					title="Import from another till"
+					title={t("scan.start.import")}
 					onPress={() => navigation.replace("Import")}
 				/>
 			</RowGroup>

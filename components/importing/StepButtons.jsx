@@ -1,4 +1,5 @@
 /** An import's way back to the step before, beside its way on, which takes `Button`'s props. */
+import { t } from "@awning/core/language/messages.js";
 import { Button, IconButton, Row } from "../ui/index.js";
 
 export default function StepButtons({ flow, ...next }) {
@@ -7,11 +8,11 @@ export default function StepButtons({ flow, ...next }) {
 			<IconButton
 				filled
 				icon="chevron-back"
-				label="Previous step"
+				label={t("importing.previousStep")}
 				disabled={flow.isSaving}
 				onPress={flow.back}
 			/>
-			<Button grow label="Continue" busy={flow.isSaving} {...next} />
+			<Button grow label={t("common.continue")} busy={flow.isSaving} {...next} />
 		</Row>
 	);
 }

@@ -1,36 +1,35 @@
 /** What each kind of import is called and looks like, in the order that an owner would bring them in. */
-export const IMPORT_KINDS = {
+import { phrase, translated } from "@awning/core/language/messages.js";
+
+export const IMPORT_KINDS = translated({
 	items: {
-		title: "Menu items",
+		title: phrase("importing.kind.items"),
 		icon: "restaurant-outline",
-		columns: "Name, price, category and cost, or your old till's export",
-		noun: "product",
-		listName: "Products",
-		done: "Menu imported",
+		columns: phrase("importing.kind.itemsColumns"),
+		listName: phrase("importing.preview.products"),
+		done: phrase("importing.done.items"),
 	},
 	ingredients: {
-		title: "Ingredients",
+		title: phrase("importing.kind.ingredients"),
 		icon: "nutrition-outline",
-		columns: "Name, price paid, quantity, unit and stock",
-		noun: "ingredient",
-		listName: "Ingredients",
-		done: "Ingredients imported",
+		columns: phrase("importing.kind.ingredientsColumns"),
+		listName: phrase("importing.kind.ingredients"),
+		done: phrase("importing.done.ingredients"),
 	},
 	recipes: {
-		title: "Recipes",
+		title: phrase("importing.kind.recipes"),
 		icon: "reader-outline",
-		columns: "Product, ingredient, quantity, unit and yield",
-		noun: "recipe",
-		listName: "Recipes",
-		done: "Recipes imported",
+		columns: phrase("importing.kind.recipesColumns"),
+		listName: phrase("importing.kind.recipes"),
+		done: phrase("importing.done.recipes"),
 	},
 	sales: {
-		title: "Past sales",
+		title: phrase("importing.kind.sales"),
 		icon: "stats-chart-outline",
-		columns: "From Loyverse, Square, Toast or your own log. Stock and cash stay as they are",
-		done: "Sales imported",
+		columns: phrase("importing.kind.salesColumns"),
+		done: phrase("importing.done.sales"),
 	},
-};
+});
 
 /** How many of a preview's matches are new, changed and unchanged. */
 export function countOutcomes(matches) {

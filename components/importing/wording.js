@@ -1,4 +1,5 @@
 /** How rows on their way in are put into words. */
+import { t } from "@awning/core/language/messages.js";
 import { dotted } from "../../utils/format.js";
 
 const VARIANTS_SHOWN = 4;
@@ -8,11 +9,8 @@ export function describeRow({ category, variants }, format) {
 	const shown = variants.slice(0, VARIANTS_SHOWN);
 	const sizes = dotted([
 		...shown.map(({ name, price }) => `${name}\u00a0${format.money(price)}`),
-		variants.length > shown.length && `${variants.length - shown.length} more`,
+		variants.length > shown.length &&
+			t("importing.preview.more", { count: variants.length - shown.length }),
 	]);
 	return [category, sizes].filter(Boolean).join("\n");
 }
-
-/** As `plural`, for counts that can run to thousands. */
-export const counted = (format, count, noun) =>
-	`${format.number(count)} ${noun}${count === 1 ? "" : "s"}`;

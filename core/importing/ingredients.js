@@ -5,6 +5,7 @@ import * as field from "../base/fields.js";
 import { nameKey } from "../base/fold.js";
 import { toItemUnit, UNITS } from "../catalogue/units.js";
 import { restoreItems } from "../catalogue/recipes.js";
+import { phrase } from "../language/messages.js";
 import { levelId } from "../records/kinds.js";
 import itemCommands from "../stock/commands/items.js";
 import { changeCost } from "../stock/costHistory.js";
@@ -12,6 +13,7 @@ import { postEntry } from "../stock/ledger.js";
 import { ITEM_KINDS } from "../stock/stock.js";
 import { eachInSteps, groupRows } from "./csv/steps.js";
 import { quoted } from "./csv/text.js";
+import { skippedRow } from "./skippedRow.js";
 
 // The stock export rounds to this many places, which is no reason to change a figure.
 const EXPORTED_PLACES = 6;
@@ -72,11 +74,16 @@ export function* previewIngredients(records, rows, { locationId }) {
 	yield* eachInSteps(rows, [0.3, 1], (row) => {
 		const [item] = items.named(row.name, row.kind);
 		const key = `${item?.kind ?? row.kind ?? "ingredient"} ${nameKey(row.name)}`;
-		const skip = (reason) => skipped.push({ line: row.line, reason });
-		if (claimed.has(key)) return skip(`${quoted(row.name)} is listed twice.`);
+		const skip = (why) => skipped.push(skippedRow(row, why));
+		if (claimed.has(key))
+			return skip(phrase("importing.row.listedTwice", { name: quoted(row.name) }));
 		if (item && UNITS[item.unit].measures !== UNITS[row.unit].measures) {
 			return skip(
-				`You count ${quoted(item.name)} in ${item.unit}, and ${row.unit} can't be turned into that.`,
+				phrase("importing.item.otherMeasure", {
+					name: quoted(item.name),
+					unit: item.unit,
+					written: row.unit,
+				}),
 			);
 		}
 		claimed.add(key);

@@ -1,4 +1,5 @@
 /** What an import of items or sales would do, worked out in steps before anything is saved. */
+import { say } from "../language/messages.js";
 import { eachInSteps, groupRows } from "./csv/steps.js";
 import { add, multiply, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
@@ -71,8 +72,8 @@ export function* matchSales(records, file, today) {
 	const rows = [];
 	const skipped = [...file.skipped];
 	for (const row of file.rows) {
-		const reason = whyNotImportable(row.date, today);
-		if (reason) skipped.push({ line: row.line, reason });
+		const why = whyNotImportable(row.date, today);
+		if (why) skipped.push({ line: row.line, reason: say(why) });
 		else rows.push(row);
 	}
 	const menu = yield* indexProducts(records.all("product"), [0, 0.1]);

@@ -1,6 +1,8 @@
 /** Putting the rows of a file or a scanned menu on the menu, without making duplicates. */
 import { z } from "zod";
+import { fault } from "../base/faults.js";
 import productCommands from "../catalogue/commands/products.js";
+import { phrase } from "../language/messages.js";
 import { eachInSteps } from "./csv/steps.js";
 import { add, compare, max, subtract } from "../base/decimal.js";
 import * as field from "../base/fields.js";
@@ -15,7 +17,7 @@ import { pairVariants } from "./sizes.js";
 import { addTaxRate, changedTraits, needsNewRate, traitFields } from "./traits.js";
 
 const namedOnce = (variants, context) =>
-	field.distinct("name", "Two variants share this name.")(
+	field.distinct("name", fault("importing.product.variantsShareName"))(
 		variants.map(({ name }) => ({ name: nameKey(name) })),
 		context,
 	);
@@ -90,7 +92,8 @@ export function* matchProducts(products, rows, namesakes = "likely") {
 	const listed = new Set();
 	yield* eachInSteps(rows, [0.3, 0.6], (row) => {
 		const key = productKey(row);
-		if (listed.has(key)) throw new Refusal("invalid", `${row.name} is listed twice.`);
+		if (listed.has(key))
+			throw new Refusal("invalid", phrase("importing.row.listedTwice", { name: row.name }));
 		listed.add(key);
 	});
 	const isUnlisted = (product) => product && !listed.has(productKey(product));
@@ -176,7 +179,10 @@ function importProduct(draft, { row, product }, context, setCost) {
 	const { schema, apply } = productCommands["product.save"];
 	const after = pricesAfter(product, row, business.currency);
 	if (after.variants.length > LIMITS.lines) {
-		throw new Refusal("limit", `${row.name} would have more than ${LIMITS.lines} variants.`);
+		throw new Refusal(
+			"limit",
+			phrase("importing.product.wouldHaveTooMany", { name: row.name, most: LIMITS.lines }),
+		);
 	}
 	const variants = after.variants.map((variant) => ({
 		...variant,

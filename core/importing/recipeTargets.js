@@ -1,8 +1,9 @@
 /** Telling what a recipe in a file is for: a product, one of its variants, or an item that is made. */
 import { isSameName } from "../base/fold.js";
 import { Refusal } from "../base/refusal.js";
+import { phrase } from "../language/messages.js";
 import { ITEM_KINDS } from "../stock/stock.js";
-import { unitNamed } from "./csv/measures.js";
+import { measureNamed } from "./csv/measures.js";
 import { quoted } from "./csv/text.js";
 import { indexSpellings, matchedTo } from "./preview.js";
 import { indexProducts } from "./products.js";
@@ -25,12 +26,15 @@ export function* createTargetFinder(records, items, newId) {
 		}
 		const exact = menu.exactly({ name: row.product, category: row.category });
 		if (namesakes.length > 1 && !namesakes.includes(exact)) {
-			throw new Refusal("invalid", `Several products are called ${name}. Add a category column.`);
+			throw new Refusal("invalid", phrase("importing.recipe.severalProducts", { name }));
 		}
 		const product = namesakes.length > 1 ? exact : namesakes[0];
 		const variant = row.variant ? variantNamed(product, row.variant) : null;
 		if (row.variant && !variant) {
-			throw new Refusal("invalid", `${name} has no variant called ${quoted(row.variant)}.`);
+			throw new Refusal(
+				"invalid",
+				phrase("importing.recipe.unknownVariant", { name, variant: quoted(row.variant) }),
+			);
 		}
 		// A product that is made ahead has its recipe on its finished item.
 		const item =
@@ -49,13 +53,18 @@ export function* createTargetFinder(records, items, newId) {
 		const kind = row.kind ?? namesakes[0]?.kind ?? (use && "prepared");
 		if (!kind) return null;
 		if (!ITEM_KINDS[kind].isMade) {
-			const message = `${quoted(row.product)} is bought, not made. Change it to a prepared item first.`;
-			throw new Refusal("invalid", message);
+			throw new Refusal(
+				"invalid",
+				phrase("importing.recipe.boughtItem", { name: quoted(row.product) }),
+			);
 		}
-		const unit = unitNamed(row.yieldUnit) ?? unitNamed(use?.unit ?? "") ?? "pc";
-		if (unit !== "pc" && row.yield === "1" && !unitNamed(row.yieldUnit)) {
-			const message = `Say how much a batch of ${quoted(row.product)} makes, such as 500 ${unit}, in a yield column.`;
-			throw new Refusal("invalid", message);
+		const yieldUnit = measureNamed(row.yieldUnit)?.unit;
+		const unit = yieldUnit ?? measureNamed(use?.unit ?? "")?.unit ?? "pc";
+		if (unit !== "pc" && row.yield === "1" && !yieldUnit) {
+			throw new Refusal(
+				"invalid",
+				phrase("importing.recipe.needsYield", { name: quoted(row.product), unit }),
+			);
 		}
 		return { item: { id: newId(), name: row.product, kind, unit, packs: [] }, isNew: true };
 	}
@@ -66,7 +75,7 @@ export function* createTargetFinder(records, items, newId) {
 		if (target) return target;
 		throw new Refusal(
 			"invalid",
-			`${quoted(row.product)} isn't on your menu. Add or import it first.`,
+			phrase("importing.recipe.unknownProduct", { name: quoted(row.product) }),
 		);
 	};
 }

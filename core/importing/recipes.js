@@ -1,6 +1,7 @@
 /** Setting recipes from the rows of a file. Each replaces the recipe that its product or item has. */
 import { z } from "zod";
-import { add } from "../base/decimal.js";
+import { add, multiply } from "../base/decimal.js";
+import { fault } from "../base/faults.js";
 import * as field from "../base/fields.js";
 import { isSameName, nameKey } from "../base/fold.js";
 import { groupBy } from "../base/groupBy.js";
@@ -9,14 +10,16 @@ import { Refusal } from "../base/refusal.js";
 import { productCost, unitCosts } from "../catalogue/costing.js";
 import { recipeSchema, saveRecipe } from "../catalogue/recipes.js";
 import { lacksCupWeight, measuresOf, toItemUnit } from "../catalogue/units.js";
+import { phrase } from "../language/messages.js";
 import { Draft } from "../records/draft.js";
 import { boughtItemOf } from "../catalogue/finishedItems.js";
 import { ITEM_KINDS } from "../stock/stock.js";
-import { kitchenMeasureNamed, unitNamed } from "./csv/measures.js";
+import { kitchenMeasureNamed, measureNamed } from "./csv/measures.js";
 import { eachInSteps } from "./csv/steps.js";
 import { quoted } from "./csv/text.js";
 import { addItem, indexItems } from "./ingredients.js";
 import { createTargetFinder } from "./recipeTargets.js";
+import { skippedRow } from "./skippedRow.js";
 
 const text = field.shortText.default("");
 
@@ -35,7 +38,7 @@ export const recipeRowSchema = z.object({
 			qty: field.positiveQuantity,
 			unit: text,
 		}),
-		"A recipe needs an ingredient.",
+		fault("importing.recipe.needsIngredient"),
 	),
 });
 
@@ -61,21 +64,30 @@ function partsFirst(rows) {
 /** A quantity with no unit is in the item's own. */
 function inItemUnit(item, qty, written) {
 	if (!written) return qty;
-	const isWritten = ({ name }) => isSameName(name, written) || isSameName(`${name}s`, written);
+	const isWritten = ({ name }) =>
+		["", "s", "es"].some((ending) => isSameName(name + ending, written));
+	const pack = item.packs.find(isWritten);
+	if (pack) return toItemUnit(item, qty, pack.name);
 	const kitchenMeasure = kitchenMeasureNamed(written);
-	const measure = item.packs.find(isWritten)?.name ?? unitNamed(written) ?? kitchenMeasure;
-	if (measuresOf(item).includes(measure)) return toItemUnit(item, qty, measure);
-	const message = `You count ${quoted(item.name)} in ${item.unit}, and ${quoted(written)} can't be turned into that.`;
-	const remedy =
-		kitchenMeasure && lacksCupWeight(item) ? " Edit the item to say what a cup of it weighs." : "";
-	throw new Refusal("invalid", message + remedy);
+	const { unit, size } = measureNamed(written) ?? { unit: kitchenMeasure, size: "1" };
+	if (measuresOf(item).includes(unit)) return toItemUnit(item, multiply(qty, size), unit);
+	const mismatch = phrase("importing.item.otherMeasure", {
+		name: quoted(item.name),
+		unit: item.unit,
+		written: quoted(written),
+	});
+	const needsCupWeight = kitchenMeasure && lacksCupWeight(item);
+	throw new Refusal(
+		"invalid",
+		needsCupWeight ? phrase("importing.recipe.needsCupWeight", { mismatch }) : mismatch,
+	);
 }
 
-/** A yield may be of anything that can be counted: "12 buns" is 12. */
+/** A yield may be of anything that can be counted: "12 buns" is 12, and "2 dozen buns" 24. */
 function yieldOf(row, { item }) {
 	const made = item ?? { name: row.product, unit: "pc", packs: [] };
-	const isCount = made.unit === "pc" && !unitNamed(row.yieldUnit);
-	return inItemUnit(made, row.yield, isCount ? "" : row.yieldUnit);
+	const measure = [row.yieldUnit, row.yieldUnit.split(" ")[0]].find(measureNamed);
+	return inItemUnit(made, row.yield, measure ?? (made.unit === "pc" ? "" : row.yieldUnit));
 }
 
 /** Of several items with an ingredient's name, one that is in use here already is meant. */
@@ -85,8 +97,10 @@ function linesOf(row, items, { ownId, usedIds }) {
 		const namesakes = items.named(ingredient, kind).filter(({ id }) => id !== ownId);
 		const item = namesakes.find(({ id }) => usedIds.includes(id)) ?? namesakes[0];
 		if (!item) {
-			const message = `${quoted(ingredient)} isn't one of your items. Add or import it first.`;
-			throw new Refusal("invalid", message);
+			throw new Refusal(
+				"invalid",
+				phrase("importing.recipe.unknownItem", { name: quoted(ingredient) }),
+			);
 		}
 		quantities.set(item.id, add(quantities.get(item.id) ?? 0, inItemUnit(item, qty, unit)));
 	}
@@ -155,17 +169,17 @@ export function* previewRecipes(records, rows, context) {
 		try {
 			const match = matchOf(records, row, findTarget(row, uses.get(nameKey(row.product))), items);
 			const { id } = match.item ?? match.variant ?? match.product;
-			if (claimed.has(id)) throw new Refusal("invalid", "The file has another recipe for it.");
+			if (claimed.has(id)) throw new Refusal("invalid", phrase("importing.recipe.repeated"));
 			draft.attempt(() => importRecipe(draft, match, context));
 			if (match.isNew) items.add(match.item);
 			claimed.add(id);
 			matches.push(match);
 		} catch (error) {
 			if (!(error instanceof Refusal)) throw error;
-			skipped.push({
-				line: row.line,
-				reason: `The recipe for ${quoted(row.product)} is left out. ${error.message}`,
-			});
+			const name = quoted(row.product);
+			skipped.push(
+				skippedRow(row, phrase("importing.recipe.leftOut", { name, why: error.phrase })),
+			);
 		}
 	});
 	const costsBefore = unitCosts(records);

@@ -4,6 +4,7 @@
  */
 import { z } from "zod";
 import { costOfUse, stockUsedBy, unitCosts } from "../catalogue/costing.js";
+import { phrase } from "../language/messages.js";
 import { eachInSteps, finish, groupRows } from "./csv/steps.js";
 import { addDays, momentOf } from "../base/days.js";
 import { add, divide, isPositive, isZero, min, sum } from "../base/decimal.js";
@@ -36,7 +37,7 @@ export const salesRowSchema = z.object({
 export const hasSales = ({ qty, total, cost = 0 }) => ![qty, total, cost].every(isZero);
 
 export const whyNotImportable = (day, today) =>
-	day > today ? `The date ${day} is in the future.` : null;
+	day > today ? phrase("importing.row.future", { day }) : null;
 
 const lineKey = ({ product, category = "", variant = "", productId }) =>
 	[nameKey(product), nameKey(category), nameKey(variant), productId].join("\n");
@@ -89,8 +90,8 @@ function importedDay(draft, { locationId, day }) {
 function checkDaySize(day, lines) {
 	const products = new Set(Object.entries(lines).map(([key, line]) => line.productId ?? key));
 	if (products.size <= LIMITS.importedProductsADay) return;
-	const most = LIMITS.importedProductsADay.toLocaleString("en");
-	throw new Refusal("limit", `${day} would have sales of more than ${most} different products.`);
+	const most = LIMITS.importedProductsADay;
+	throw new Refusal("limit", phrase("importing.sales.tooManyProducts", { day, most }));
 }
 
 /** Version 1.0.0 kept one line for all of a product's `names`, with the product's id as its key. */
@@ -133,10 +134,7 @@ function linesKept({ day, lines }, rows) {
 		const missing = line.names.filter((name) => !isResent(name, line));
 		if (missing.length > 0 && missing.length < line.names.length) {
 			const names = line.names.map((name) => `“${name}”`).join(", ");
-			throw new Refusal(
-				"conflict",
-				`On ${day}, these were imported as one figure: ${names}. Import a file that has them all, or remove that day's imported sales first.`,
-			);
+			throw new Refusal("conflict", phrase("importing.sales.oneFigure", { day, names }));
 		}
 		return missing.length > 0;
 	});

@@ -1,9 +1,11 @@
 /** The dishes read from a menu's photos, while the owner checks them. */
 import { z } from "zod";
 import { firstFault } from "../base/faults.js";
+import { t } from "../language/messages.js";
 import { finish } from "./csv/steps.js";
 import { roundMoney } from "../base/money.js";
 import { indexProducts, productKey, productRowSchema } from "./products.js";
+import { sizeNumberIn } from "./sizes.js";
 
 /** A dish with sizes is priced by its first. */
 export const draftSchema = z.preprocess(
@@ -24,6 +26,12 @@ export function findOnMenu(products) {
 	};
 }
 
+/** The server numbers unnamed sizes in English. */
+function inOwnWords(size) {
+	const number = sizeNumberIn(size.name);
+	return number ? { ...size, name: t("scan.sizeNumber", { number }) } : size;
+}
+
 /**
  * What a page adds to `drafts`. Photos overlap, so a dish that was read before is dropped,
  * even if it has been edited since. One that is on the menu already starts unticked.
@@ -40,7 +48,7 @@ export function draftsFrom(records, drafts, items, newId) {
 		const row = {
 			...priced(item),
 			category: item.category ?? "",
-			variants: (item.variants ?? []).map(priced),
+			variants: (item.variants ?? []).map(inOwnWords).map(priced),
 		};
 		const readAs = `${productKey(row)}\n${row.price}`;
 		if (seen.has(readAs)) continue;
@@ -65,7 +73,7 @@ export function draftFaults(drafts) {
 	const listed = new Set();
 	for (const draft of drafts.filter(({ ticked }) => ticked)) {
 		const fault = listed.has(productKey(draft))
-			? "Listed twice. Rename or untick one."
+			? t("scan.listedTwice")
 			: firstFault(productRowSchema.safeParse(draft).error);
 		if (fault) faults.set(draft.id, fault);
 		listed.add(productKey(draft));

@@ -1,6 +1,7 @@
 /** Telling which of a product's variants a file or a scan means. */
 import { add } from "../base/decimal.js";
 import { fold, nameKey } from "../base/fold.js";
+import { anyOf } from "./words/index.js";
 
 const SHORT_SIZES = new Map(
 	Object.entries({
@@ -10,8 +11,10 @@ const SHORT_SIZES = new Map(
 		regular: "r reg",
 	}).flatMap(([size, shorts]) => shorts.split(" ").map((short) => [short, size])),
 );
-// What a scan calls a price that has no label.
-const UNNAMED_SIZE = /^size \d+$/i;
+const UNNAMED_SIZE = new RegExp(`^${anyOf("columns", "size")} (\\d+)$`);
+
+/** The 2 of "Size 2", in any language, which is what a scan calls a price that has no label. */
+export const sizeNumberIn = (name) => UNNAMED_SIZE.exec(fold(name))?.[1];
 
 /** The same text for "Latte (L)" and "latte - large", or for "12oz" and "12 oz". */
 export const sizeKey = (text) =>
@@ -49,7 +52,7 @@ export function pairVariants(product, listed) {
 		const byKey = new Map(sizes.map((size) => [keyOf(size), size]));
 		for (const variant of variants) pair(variant, byKey.get(keyOf(variant)));
 	}
-	const isUnnamed = ({ name }) => UNNAMED_SIZE.test(name);
+	const isUnnamed = ({ name }) => Boolean(sizeNumberIn(name));
 	const hasOwnPrice = (sizes) => (size) =>
 		sizes.filter(({ price }) => price === size.price).length === 1;
 

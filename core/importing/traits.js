@@ -5,6 +5,7 @@ import { isSameName } from "../base/fold.js";
 import { Refusal } from "../base/refusal.js";
 import { allergenList } from "../catalogue/allergens.js";
 import { WEIGHT_UNITS } from "../catalogue/units.js";
+import { phrase, say, t } from "../language/messages.js";
 import { changedFields } from "../records/changedFields.js";
 import { NO_TAX, taxRateOf } from "../catalogue/taxRates.js";
 import settingsCommands from "../sales/commands/checkoutSettings.js";
@@ -28,20 +29,23 @@ function rateLike({ business }, { name, percent }) {
 
 export const needsNewRate = (records, { tax }) => Boolean(tax) && !rateLike(records, tax);
 
+const askIfIncluded = ({ name, percent }) =>
+	phrase("importing.ask.tax", { name, percent: Number(percent) });
+
 /** No file says whether its prices include tax, and a wrong guess would change what customers pay. */
-export const taxQuestion = ({ name, percent }) => ({
+export const taxQuestion = (tax) => ({
 	key: "tax",
-	message: `Do these prices include ${name} of ${percent}%?`,
+	message: say(askIfIncluded(tax)),
 	options: [
-		{ value: "included", label: "Yes, it is in the prices" },
-		{ value: "added", label: "No, add it on top" },
-		{ value: "ignored", label: "Import without tax" },
+		{ value: "included", label: t("importing.ask.taxIncluded") },
+		{ value: "added", label: t("importing.ask.taxAdded") },
+		{ value: "ignored", label: t("importing.ask.taxIgnored") },
 	],
 });
 
 export function addTaxRate(draft, tax, { taxIncluded: included, newId }) {
 	if (included === undefined) {
-		throw new Refusal("invalid", taxQuestion(tax).message, { field: "taxIncluded" });
+		throw new Refusal("invalid", askIfIncluded(tax), { field: "taxIncluded" });
 	}
 	const { schema, apply } = settingsCommands["taxRate.save"];
 	const rate = field.parse(schema, { ...tax, id: newId(), included });

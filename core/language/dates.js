@@ -16,6 +16,7 @@ const PATTERNS = {
 	dayMonth: phrase("dates.dayMonth"),
 	dayLongMonth: phrase("dates.dayLongMonth"),
 	dayMonthYear: phrase("dates.dayMonthYear"),
+	dayLongMonthYear: phrase("dates.dayLongMonthYear"),
 	monthYear: phrase("dates.monthYear"),
 };
 

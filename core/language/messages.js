@@ -44,14 +44,27 @@ export function wordsFor({ language, locale = language }) {
 	return { language, locale, t, say, listed };
 }
 
+const ENGLISH = wordsFor({ language: DEFAULT_LANGUAGE });
+
 // A phone has one reader at a time. The server never sets one, so its own messages are English.
-let words = wordsFor({ language: DEFAULT_LANGUAGE });
+let words = ENGLISH;
 
 export function setReader(reader) {
 	words = wordsFor(reader);
 }
 
 export const currentWords = () => words;
+
+/** Returns what `write` gives in English, whoever is reading. It must not wait for anything. */
+export function inEnglish(write) {
+	const readersWords = words;
+	words = ENGLISH;
+	try {
+		return write();
+	} finally {
+		words = readersWords;
+	}
+}
 
 /** A value may be text, a number, a phrase, or a list of these. */
 export const t = (key, values) => words.t(key, values);

@@ -26,7 +26,7 @@ async function tourFiles(page, visit) {
 	await visit("remove");
 	await tap("Close");
 	await chooseCsv(page, [
-		"Nombre,Precio,Categoría,Cost,Available,SKU,Barcode,Supplier,Colour,Notes,IVA %",
+		"Nombre corto,Precio feria,Categoría,Cost,Available,SKU,Barcode,Supplier,Colour,Notes,IVA %",
 		"Milk tea,9,Té,1,Y,1,2,3,4,5,16",
 		"Café,S: 2.50 / L: 3.20",
 		"Flan,3,Postres,0.80,N",

@@ -1,5 +1,6 @@
 /** Writes one of the exports and hands it to the share sheet. */
 import { writeExport } from "@awning/core/importing/csv/exports.js";
+import { t } from "@awning/core/language/messages.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "../forms/useAction.js";
 import { useToday } from "../account/useBusiness.js";
@@ -16,7 +17,7 @@ export function useExport(name) {
 	const [share, busy] = useAction(async (list, period) => {
 		const text = await work(writeExport(name, list, records, period));
 		if (!text) {
-			toast(period ? "Nothing to export for those days." : "Nothing to export yet.", {
+			toast(period ? t("exporting.nothingInPeriod") : t("exporting.nothingYet"), {
 				tone: "info",
 			});
 			return;

@@ -7,6 +7,7 @@ import { checkFileSize } from "@awning/core/importing/csv/table.js";
 import { previewIngredients } from "@awning/core/importing/ingredients.js";
 import { matchSales, previewItems, previewSales } from "@awning/core/importing/preview.js";
 import { previewRecipes } from "@awning/core/importing/recipes.js";
+import { t } from "@awning/core/language/messages.js";
 import { newId } from "../../services/device/ids.js";
 import importService from "../../services/importService.js";
 import useMatchStore from "../../src/stores/useMatchStore.js";
@@ -57,8 +58,8 @@ export function useImport() {
 	async function interpret(file, answers) {
 		const currencyDigits = CURRENCIES[records.business.currency].digits;
 		const read = await work(readImport(file, { ...answers, currencyDigits }), [0.25, 0.75]);
-		const { kind, question, ignored } = read;
-		const next = { file, answers, kind, ignored };
+		const { kind, question, ignored, untotalled } = read;
+		const next = { file, answers, kind, ignored, untotalled };
 		if (question) return { ...next, stage: "question", question };
 		if (kind === "sales") {
 			const sales = await work(matchSales(records, read, today), [0.75, 0.85]);
@@ -119,7 +120,8 @@ export function useImport() {
 		pasted,
 		setPasted,
 		chooseFile,
-		readPasted: () => advance(() => open("Pasted rows", new TextEncoder().encode(pasted))),
+		readPasted: () =>
+			advance(() => open(t("importing.paste.fileName"), new TextEncoder().encode(pasted))),
 		save,
 		answer: (more) => advance(readAgain(more)),
 		/** As `answer`, but the result takes this step's place. */

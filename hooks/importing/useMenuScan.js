@@ -2,6 +2,7 @@
 import { useMemo, useState } from "react";
 import { productRowSchema } from "@awning/core/importing/products.js";
 import { draftsFrom, draftFaults, findOnMenu } from "@awning/core/importing/scanDrafts.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { newId } from "../../services/device/ids.js";
 import importService from "../../services/importService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
@@ -9,19 +10,18 @@ import { dismissPhotos, keepPhoto } from "../../src/stores/usePhotoStore.js";
 import useScanStore from "../../src/stores/useScanStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { plural } from "../../utils/format.js";
 import { showFailure, useAction } from "../forms/useAction.js";
 import { useRecords } from "../data/useRecords.js";
 import { useServices } from "../data/useServices.js";
 import { useScanPages } from "./useScanPages.js";
 
-const START_OVER = {
-	title: "Start over?",
-	message: "These dishes haven't been saved. Their photos and your corrections will go too.",
-	action: "Discard",
-	cancel: "Keep checking",
+const START_OVER = translated({
+	title: phrase("scan.startOver.title"),
+	message: phrase("scan.startOver.message"),
+	action: phrase("scan.startOver.discard"),
+	cancel: phrase("scan.startOver.keep"),
 	danger: true,
-};
+});
 
 const { addDrafts, addPage, change, clear, tickAll } = useScanStore.getState();
 
@@ -51,12 +51,12 @@ export function useMenuScan() {
 			if (items.length === 0) return setFailure({ photo });
 			const earlier = useScanStore.getState().drafts;
 			const added = draftsFrom(records, earlier, items, newId);
-			if (added.length === 0) return toast("Nothing new on that page", { tone: "info" });
+			if (added.length === 0) return toast(t("scan.pages.nothingNew"), { tone: "info" });
 			// On a full phone, the dishes can still be checked without their photo.
 			const pageId = await keepPhoto(photo.uri).catch(showFailure);
 			if (pageId) addPage(pageId);
 			addDrafts(added.map((draft) => ({ ...draft, pageId })));
-			if (earlier.length > 0) toast(`${plural(added.length, "dish", "dishes")} added below`);
+			if (earlier.length > 0) toast(t("scan.pages.added", { count: added.length }));
 		} catch (error) {
 			setFailure({ photo, error });
 		} finally {

@@ -5,6 +5,7 @@ import { productCost, unitCosts } from "@awning/core/catalogue/costing.js";
 import { taxRateOf } from "@awning/core/catalogue/taxRates.js";
 import { EXPORTS, writeExport } from "@awning/core/importing/csv/exports.js";
 import { finish } from "@awning/core/importing/csv/steps.js";
+import { wordsFor } from "@awning/core/language/messages.js";
 import { onHand } from "@awning/core/stock/stock.js";
 import { signUp } from "../../dev/harness/actors.js";
 import { saleOf } from "../../dev/harness/stall.js";
@@ -273,4 +274,23 @@ test("a recipes file takes cups, spoons and fractions, and says when a cup has n
 		["180", "35", "3.75"],
 	);
 	assert.match(reasons[0], /Fudge.*what a cup of it weighs/);
+});
+
+test("a recipe takes dozens and ons, and a refusal of one can be put in any language", async () => {
+	const owner = await signUp(server);
+	await owner.send("item.save", { id: "gula", name: "Gula", kind: "ingredient", unit: "g" });
+	await importFile(owner, ["Menu,Harga", "Klepon,2000"]);
+	const { matches } = await importFile(owner, [
+		"Menu,Bahan,Jumlah,Hasil",
+		"Klepon,Gula,3 ons,2 lusin kue",
+	]);
+	const [{ row, recipe }] = matches;
+	assert.deepEqual([recipe.yield, recipe.lines[0].qty], ["24", "300"]);
+
+	const rows = [{ ...row, product: "Onde" }];
+	const refusal = await owner.http.post("/imports/recipes", { rows }).catch((error) => error);
+	assert.equal(
+		wordsFor({ language: "id" }).say(refusal.phrase),
+		"Resep “Onde” dilewati. “Onde” tidak ada di menu. Tambah atau impor dulu.",
+	);
 });

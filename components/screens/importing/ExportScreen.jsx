@@ -1,6 +1,7 @@
 /** The business's records as CSV files, for a spreadsheet or an accountant. */
 import { useState } from "react";
 import { EXPORTS } from "@awning/core/importing/csv/exports.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { debtorsOf } from "@awning/core/sales/debts.js";
 import { openPreOrders } from "@awning/core/sales/preOrders.js";
 import { useLaterLists } from "../../../hooks/sales/useLaterLists.js";
@@ -11,16 +12,64 @@ import { inNameOrder } from "../../../utils/format.js";
 import ExportSheet from "../../importing/ExportSheet.jsx";
 import { Icon, ListRow, RowSection, Screen, Spinner, Text } from "../../ui/index.js";
 
-const HISTORIES = [
-	["sales", "Sales", "Each product's total for each day", "stats-chart-outline"],
-	["orders", "Orders", "Every line of every order", "receipt-outline"],
-	["pre-orders", "Pre-orders", "Each one taken, with its deposit", "calendar-outline"],
-	["expenses", "Expenses", "What you spent, and on what", "wallet-outline"],
-	["payments", "Payments", "Money in and out, by method, with tips and fees", "card-outline"],
-	["cash-ups", "Cash-ups", "Each day's cash box against its count", "cash-outline"],
-	["purchases", "Purchases", "The stock that you bought, and from whom", "cart-outline"],
-	["movements", "Stock movements", "Everything that came in or went out", "swap-vertical-outline"],
-].map(([name, title, subtitle, icon]) => ({ name, title, subtitle, icon }));
+const HISTORIES = translated([
+	{
+		name: "sales",
+		icon: "stats-chart-outline",
+		title: phrase("common.sales"),
+		heading: phrase("exporting.sales.heading"),
+		subtitle: phrase("exporting.sales.holds"),
+	},
+	{
+		name: "orders",
+		icon: "receipt-outline",
+		title: phrase("common.orders"),
+		heading: phrase("exporting.orders.heading"),
+		subtitle: phrase("exporting.orders.holds"),
+	},
+	{
+		name: "pre-orders",
+		icon: "calendar-outline",
+		title: phrase("common.preOrders"),
+		heading: phrase("exporting.preOrders.heading"),
+		subtitle: phrase("exporting.preOrders.holds"),
+	},
+	{
+		name: "expenses",
+		icon: "wallet-outline",
+		title: phrase("common.expenses"),
+		heading: phrase("exporting.expenses.heading"),
+		subtitle: phrase("exporting.expenses.holds"),
+	},
+	{
+		name: "payments",
+		icon: "card-outline",
+		title: phrase("exporting.payments.title"),
+		heading: phrase("exporting.payments.heading"),
+		subtitle: phrase("exporting.payments.holds"),
+	},
+	{
+		name: "cash-ups",
+		icon: "cash-outline",
+		title: phrase("exporting.cashUps.title"),
+		heading: phrase("exporting.cashUps.heading"),
+		subtitle: phrase("exporting.cashUps.holds"),
+	},
+	{
+		name: "purchases",
+		icon: "cart-outline",
+		title: phrase("common.purchases"),
+		heading: phrase("exporting.purchases.heading"),
+		subtitle: phrase("exporting.purchases.holds"),
+	},
+	{
+		name: "movements",
+		icon: "swap-vertical-outline",
+		title: phrase("exporting.movements.title"),
+		heading: phrase("exporting.movements.heading"),
+		subtitle: phrase("exporting.movements.holds"),
+	},
+]);
 
 const unsettled = (orders) => debtorsOf(orders).flatMap((debtor) => debtor.orders);
 
@@ -47,11 +96,8 @@ export default function ExportScreen() {
 	const [opened, setOpened] = useState(null);
 	return (
 		<Screen>
-			<Text tone="secondary">
-				CSV files that open in any spreadsheet. They cover all your locations, and what this phone
-				has yet to sync.
-			</Text>
-			<RowSection title="Over a period">
+			<Text tone="secondary">{t("exporting.intro")}</Text>
+			<RowSection title={t("exporting.overAPeriod")}>
 				{histories.map((file) => (
 					<ListRow
 						key={file.name}
@@ -62,50 +108,50 @@ export default function ExportScreen() {
 					/>
 				))}
 			</RowSection>
-			<RowSection title="As of now">
+			<RowSection title={t("exporting.asOfNow")}>
 				<CatalogueRow
 					name="menu"
 					icon="restaurant-outline"
-					title="Menu items"
-					subtitle="Edit the prices, then import it again"
+					title={t("importing.kind.items")}
+					subtitle={t("exporting.menu.holds")}
 				/>
 				<CatalogueRow
 					name="options"
 					icon="options-outline"
-					title="Options"
-					subtitle="Each product's modifiers and add-ons"
+					title={t("exporting.options.title")}
+					subtitle={t("exporting.options.holds")}
 				/>
 				<CatalogueRow
 					name="ingredients"
 					icon="nutrition-outline"
-					title="Ingredients"
-					subtitle="Edit what you pay, then import it again"
+					title={t("importing.kind.ingredients")}
+					subtitle={t("exporting.ingredients.holds")}
 				/>
 				<CatalogueRow
 					name="recipes"
 					icon="reader-outline"
-					title="Recipes"
-					subtitle="What goes into each product and prepared item"
+					title={t("importing.kind.recipes")}
+					subtitle={t("exporting.recipes.holds")}
 				/>
 				<CatalogueRow
 					name="events"
 					icon="calendar-outline"
-					title="Events"
-					subtitle="Every date, with its fees and shifts"
+					title={t("common.events")}
+					subtitle={t("exporting.events.holds")}
 				/>
 				<CatalogueRow
 					name="stock"
 					icon="cube-outline"
-					title="Stock items"
-					subtitle="What is on hand, and its cost"
+					title={t("exporting.stock.title")}
+					subtitle={t("exporting.stock.holds")}
 				/>
 				{hasOwed ? (
 					<CatalogueRow
 						name="owed"
 						choose={unsettled}
 						icon="hourglass-outline"
-						title="Owed"
-						subtitle="Each unpaid order, by customer"
+						title={t("exporting.owed.title")}
+						subtitle={t("exporting.owed.holds")}
 					/>
 				) : null}
 				{hasPreOrders ? (
@@ -113,8 +159,8 @@ export default function ExportScreen() {
 						name="open-pre-orders"
 						choose={openPreOrders}
 						icon="calendar-outline"
-						title="Open pre-orders"
-						subtitle="What is still to be picked up"
+						title={t("exporting.openPreOrders.title")}
+						subtitle={t("exporting.openPreOrders.holds")}
 					/>
 				) : null}
 			</RowSection>

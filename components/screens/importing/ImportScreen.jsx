@@ -1,4 +1,5 @@
 /** Brings in menu items, ingredients, recipes or past sales from a spreadsheet, one step at a time. */
+import { t } from "@awning/core/language/messages.js";
 import { useImport } from "../../../hooks/importing/useImport.js";
 import { useLeaveGuard } from "../../../hooks/forms/useLeaveGuard.js";
 import CataloguePreview from "../../importing/CataloguePreview.jsx";
@@ -20,8 +21,8 @@ export default function ImportScreen() {
 		return (
 			<Screen centered>
 				<Card gap="md">
-					<Text variant="strong">Reading your file…</Text>
-					<ProgressBar label="Reading your file" value={flow.progress} />
+					<Text variant="strong">{t("importing.start.reading")}</Text>
+					<ProgressBar label={t("importing.start.readingProgress")} value={flow.progress} />
 				</Card>
 			</Screen>
 		);

@@ -1,7 +1,7 @@
 /** From a photo of a printed menu to products that are ready to sell. */
 import { useLayoutEffect } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useMenuScan } from "../../../hooks/importing/useMenuScan.js";
-import { plural } from "../../../utils/format.js";
 import Finished from "../../importing/Finished.jsx";
 import ScanReview from "../../importing/ScanReview.jsx";
 import ScanStart from "../../importing/ScanStart.jsx";
@@ -12,16 +12,18 @@ export default function MenuScanScreen({ navigation, route }) {
 	const hasDrafts = scan.drafts.length > 0;
 	const canSkip = route.params?.isOffer && !hasDrafts;
 	useLayoutEffect(() => {
-		const skip = () => <Button variant="ghost" label="Skip" onPress={() => navigation.goBack()} />;
+		const skip = () => (
+			<Button variant="ghost" label={t("common.skip")} onPress={() => navigation.goBack()} />
+		);
 		navigation.setOptions({ headerRight: canSkip ? skip : undefined });
 	}, [navigation, canSkip]);
 
 	if (scan.savedCount > 0) {
 		return (
 			<Finished
-				title={`${plural(scan.savedCount, "dish is", "dishes are")} ready to sell`}
-				message="When you have a moment, give each a recipe to see what it earns."
-				secondaryAction={{ label: "See the menu", onPress: () => navigation.popTo("Menu") }}
+				title={t("scan.done.title", { count: scan.savedCount })}
+				message={t("scan.done.message")}
+				secondaryAction={{ label: t("scan.done.seeMenu"), onPress: () => navigation.popTo("Menu") }}
 			/>
 		);
 	}

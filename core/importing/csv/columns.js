@@ -1,7 +1,9 @@
 /** Works out what kind of file a table is, and which column holds what. */
+import { t } from "../../language/messages.js";
 import { dateReadings } from "./dates.js";
 import { EXTRAS, FIELDS } from "./fields.js";
-import { columnsAmong, columnsNamed, guessColumn, headerKey } from "./headers.js";
+import { headerKey } from "./headerKey.js";
+import { columnsAmong, columnsNamed, guessColumn } from "./headers.js";
 import { splitMeasure, unitInHeader, unitNamed } from "./measures.js";
 import { numberReadings } from "./numbers.js";
 import { tidy } from "./text.js";
@@ -17,7 +19,7 @@ function describeColumns(headers, body) {
 		const values = top.map(({ cells }) => tidy(cells[index])).filter(Boolean);
 		return {
 			index,
-			header: header || `Column ${index + 1}`,
+			header: header || t("importing.columns.numbered", { number: index + 1 }),
 			samples: [...new Set(values)].slice(0, SAMPLES),
 		};
 	});
@@ -42,11 +44,11 @@ function mapColumns(kind, { keys, dateColumn }, { columns: chosen = {}, totalsOp
 			chosen[field] === undefined
 				? columnsNamed(entry, keys).filter((index) => !taken.includes(index))
 				: [chosen[field]].filter((index) => Number.isInteger(index) && index in keys);
-		if (found.length > 1) problems.push(`More than one column could be ${label}.`);
+		if (found.length > 1) problems.push(t("importing.columns.several", { field: label }));
 		else if (!found.length && !mayBeAbsent(entry)) {
-			problems.push(`No column was found for ${label}.`);
+			problems.push(t("importing.columns.notFound", { field: label }));
 		} else if (Object.values(columns).includes(found[0])) {
-			problems.push(`${label} needs a column of its own.`);
+			problems.push(t("importing.columns.shared", { field: label }));
 		}
 		columns[field] = found[0] ?? null;
 		if (entry.required && !found.length && mayBeAbsent(entry)) absent.push(field);
@@ -105,7 +107,7 @@ function detectKind(sheet, answers) {
 		// Sales with a unit price and no total must not pass for a menu.
 		isDated && (sales.columns.qty !== null || sheet.dateColumn === date) && sales,
 		items.problems.length > 0 && signsOfSales > 1 && sales,
-		doubt && { ...ingredients, problems: ["This could be ingredients or a menu."] },
+		doubt && { ...ingredients, problems: [t("importing.columns.menuOrIngredients")] },
 		...mappings,
 	].filter(Boolean);
 	const fitsAnswers = ({ columns }) => answered.every((field) => field in columns);
@@ -127,7 +129,7 @@ export function chooseColumns(headers, body, answers) {
 	if (problems.length > 0 || answers.checkColumns) {
 		const question = {
 			key: "columns",
-			message: [...problems, "Choose which column holds what."].join(" "),
+			message: [...problems, t("importing.columns.choose")].join(" "),
 			fields,
 			columns: described,
 			absent,

@@ -1,6 +1,8 @@
 /** A column of dates, whose order of day, month and year is decided from all of its values. */
-import { DATE_ORDERS, dateReadings, spellDay } from "./dates.js";
-import { quoted } from "./text.js";
+import { formatDate } from "../../language/dates.js";
+import { t } from "../../language/messages.js";
+import { DATE_ORDERS, dateReadings } from "./dates.js";
+import { quoted, valueName } from "./text.js";
 
 /** Show it every value with `add`, then `settle` it, then `read` each value. */
 export class DateColumn {
@@ -35,21 +37,23 @@ export class DateColumn {
 		const { text, line, readings } = doubt;
 		const options = this.orders
 			.filter((order) => readings[order])
-			.map((order) => ({ value: order, label: spellDay(readings[order]) }))
+			.map((order) => ({ value: order, label: formatDate(readings[order], "dayLongMonthYear") }))
 			.filter(({ label }, index, all) => all.findIndex((other) => other.label === label) === index);
-		const choices = options.map(({ label }) => label).join(" or ");
-		const message = `Which day is the date ${quoted(text)} on line ${line}: ${choices}?`;
+		const choices = options
+			.map(({ label }) => label)
+			.reduce((first, second) => t("importing.ask.either", { first, second }));
+		const message = t("importing.ask.dateOnLine", { text: quoted(text), line, choices });
 		return { key: "dateOrder", message, text, line, options };
 	}
 
 	/** Returns `{ value }`, or `{ fault }` in the owner's words. */
 	read(text) {
-		if (!text) return { fault: "The date is missing." };
+		if (!text) return { fault: t("importing.cell.missing", { value: valueName("date") }) };
 		const readings = this.readings.get(text);
-		if (!readings) return { fault: `${quoted(text)} isn't a date. Write it like 2027-01-31.` };
+		if (!readings) return { fault: t("importing.cell.notADate", { text: quoted(text) }) };
 		const value = readings.certain ?? this.orders.map((order) => readings[order]).find(Boolean);
 		return value
 			? { value }
-			: { fault: `The date ${quoted(text)} has its day and month in another order.` };
+			: { fault: t("importing.cell.otherDateOrder", { text: quoted(text) }) };
 	}
 }

@@ -1,39 +1,51 @@
 /** Reads one date as people write it, under each order of day, month and year. */
 import { fold } from "../../base/fold.js";
+import { LANGUAGES } from "../../language/languages.js";
+import { anyOf } from "../words/index.js";
 
 export const DATE_ORDERS = ["dmy", "mdy", "ymd"];
 
-const MONTHS =
-	"January February March April May June July August September October November December".split(
-		" ",
-	);
 const LONGEST = 60;
 const DAY_MS = 86_400_000;
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /;
-const TIME =
-	/(?:t|,? (?:at |- )?)\d\d?(?:[:.h]\d\d(?:[:.]\d\d(?:\.\d+)?)? ?(?:[ap]\.? ?m\.?)?| ?[ap]\.? ?m\.?) ?(?:z|utc|gmt|[a-z]{1,2}[sd]?t)? ?(?:[+-]\d\d?(?::?\d\d)?)?$/;
+const CLOCK =
+	/\d\d?(?:[:.h]\d\d(?:[:.]\d\d(?:\.\d+)?)? ?(?:[ap]\.? ?m\.?|h|hr?s\.?)?| ?[ap]\.? ?m\.?|h)/;
+const ZONE = /(?:z|utc|gmt|wib|wita|[a-z]{1,2}[sd]?t)? ?(?:[+-]\d\d?(?::?\d\d)?)?/;
+const TIME = new RegExp(
+	`(?:t|,? (?:${anyOf("links", "at")} |- )?)${CLOCK.source} ?${ZONE.source}$`,
+);
 const WRITTEN_DATE =
-	/\d{4}[-/._]\d\d?[-/._]\d\d?|\d\d?[-/._]\d\d?[-/._]\d{4}|\d\d? \p{L}{3,10}\.? \d{4}|\p{L}{3,10}\.? \d\d?, \d{4}|20\d{6}/gu;
-// Spanish, Portuguese, French, Italian, German, Dutch and Indonesian, where they start otherwise.
+	/\d{4}[-/._]\d\d?[-/._]\d\d?|\d\d?[-/._]\d\d?[-/._]\d{4}|\d\d? (?:de )?\p{L}{3,10}\.? (?:del? )?\d{4}|\p{L}{3,10}\.? \d\d?, \d{4}|20\d{6}/giu;
+// As in "sexta-feira, 13 de março de 2026".
+const FILLERS = ["", "de", "del", "feira"];
+// French, Italian, German and Dutch, and other spellings than those of Awning's own calendars.
 const OTHER_MONTHS = [
-	"enero janeiro janvier gennaio januari",
-	"febrero fevereiro fevrier febbraio februari",
-	"marzo marco mars maart maret mrt mrz",
-	"abril avril aprile",
-	"mayo maio maggio mei",
-	"junio junho juin giugno",
-	"julio julho juillet luglio",
-	"agosto aout augustus agustus",
-	"septiembre setembro septembre settembre",
-	"octubre outubro octobre ottobre oktober",
-	"noviembre novembro novembre",
-	"diciembre dezembro decembre dicembre dezember desember",
+	"janvier gennaio",
+	"fevrier febbraio pebruari",
+	"mars maart mrt mrz",
+	"avril aprile",
+	"maggio",
+	"juin giugno",
+	"juillet luglio",
+	"aout augustus agt ags",
+	"septembre settembre setiembre",
+	"octobre ottobre",
+	"novembre nopember",
+	"decembre dicembre dezember",
 ];
-const MONTH_NAMES = MONTHS.map((name, index) => [
-	name.toLowerCase(),
-	...OTHER_MONTHS[index].split(" "),
+
+const calendarNames = (part, index) =>
+	Object.values(LANGUAGES).map(({ calendar }) =>
+		fold(calendar.localize[part](index, { width: "wide" })),
+	);
+
+const MONTH_NAMES = OTHER_MONTHS.map((others, index) => [
+	...calendarNames("month", index),
+	...others.split(" "),
 ]);
+const WEEKDAY_STARTS = [0, 1, 2, 3, 4, 5, 6]
+	.flatMap((index) => calendarNames("day", index))
+	.map((name) => name.slice(0, 3));
 
 function toDay(year, month, day) {
 	if (!/^(?:20)?\d\d$/.test(year) || !/^\d\d?$/.test(month) || !/^\d\d?$/.test(day)) return null;
@@ -43,16 +55,19 @@ function toDay(year, month, day) {
 }
 
 function splitDate(text) {
-	const bare = fold(text).replace(WEEKDAY, "").replace(TIME, "");
+	const bare = fold(text).replace(TIME, "");
 	if (/^\d{5}(?:[.,]\d+)?$/.test(bare)) {
 		const date = new Date(SPREADSHEET_DAY_ZERO + parseInt(bare, 10) * DAY_MS);
 		return date.toISOString().slice(0, 10).split("-");
 	}
-	return bare
+	const parts = bare
 		.replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3")
-		.replace(/(\d)(?:st|nd|rd|th)\b/, "$1")
+		.replace(/(\d)(?:(?:st|nd|rd|th|r?o)\b|°)/, "$1")
 		.split(/[-/._, 年月日]+/)
-		.filter((part) => part && part !== "de");
+		.filter((part) => !FILLERS.includes(part));
+	// "Mar" is March, unless a whole date follows it: then it is Tuesday in Spanish.
+	const hasWeekday = parts.length === 4 && WEEKDAY_STARTS.includes(parts[0].slice(0, 3));
+	return hasWeekday ? parts.slice(1) : parts;
 }
 
 const monthNamed = (word) =>
@@ -83,8 +98,3 @@ export function dateReadings(text) {
 
 /** The different dates that a file's name or title holds, as they are written. */
 export const datesIn = (text) => [...new Set(text.match(WRITTEN_DATE))].filter(dateReadings);
-
-export function spellDay(day) {
-	const [year, month, date] = day.split("-").map(Number);
-	return `${date} ${MONTHS[month - 1]} ${year}`;
-}

@@ -6,6 +6,7 @@ import { wallClock } from "../../base/days.js";
 import { round } from "../../base/decimal.js";
 import { soonestFirst } from "../../events/events.js";
 import { roundMoney } from "../../base/money.js";
+import { inEnglish } from "../../language/messages.js";
 import { worthOf } from "../../reports/stockValue.js";
 import {
 	ADJUST_REASONS,
@@ -107,11 +108,16 @@ export const EXPORTS = {
 	movements: { kind: "stockEntry", rowsOf: movementRows },
 };
 
-/** Writes `list`, records of the export's kind, in steps. Returns the text, or null for no rows. */
+/**
+ * Writes `list`, records of the export's kind, in steps. Returns the text, or null for no rows. It is
+ * the same in every language, as formulas and other programs rely on its words.
+ */
 export function* writeExport(name, list, records, period = {}) {
 	const { partsOf = (record) => [record], arrange = (all) => all, rowsOf } = EXPORTS[name];
 	const sources = [];
-	yield* eachInSteps(list, [0, 0.2], (record) => sources.push(...partsOf(record, period)));
+	yield* eachInSteps(list, [0, 0.2], (record) =>
+		sources.push(...inEnglish(() => partsOf(record, period))),
+	);
 	let headers;
 	const { business } = records;
 	const helpers = {
@@ -123,7 +129,7 @@ export function* writeExport(name, list, records, period = {}) {
 	};
 	const parts = [];
 	yield* eachInSteps(arrange(sources), [0.2, 1], (source) => {
-		const rows = [...rowsOf(source, helpers)];
+		const rows = inEnglish(() => [...rowsOf(source, helpers)]);
 		if (rows.length === 0) return;
 		headers ??= Object.keys(rows[0]);
 		parts.push((parts.length === 0 ? writeCsv : writeRows)(headers, rows));

@@ -1,69 +1,52 @@
 /**
- * The fields of each kind of import, and the column names that mean them, as `headerKey` spells them.
+ * The fields of each kind of import, and the columns that mean them, by their meanings in `../words/`.
  *
  * `names` are in ranks, best first; two columns of one rank are for the owner to settle. A `hint` is
  * enough for a guess that the owner confirms, never for reading a file unasked. A required field
  * with `ifAbsent` can be answered with no column, which then has that meaning.
  */
-const words = (text) => text.trim().split(/\s+/);
+import { phrase, translated } from "../../language/messages.js";
+import { headerKeysOf } from "./headerKey.js";
 
-const field = (key, label, ranks, more) => ({
-	field: key,
-	label,
-	required: true,
-	names: ranks.map(words),
-	...more,
-});
+const field = (key, label, ranks, more) =>
+	translated({ field: key, label, required: true, names: ranks.map(headerKeysOf), ...more });
 const optional = (key, label, ranks, more) =>
 	field(key, label, ranks, { ...more, required: false });
 
-const NAME_HINT = /^(?:name|nom|nama|item|produ[ck]|arti[ck]|title)/;
+const NAME_HINT = /^(?:name|nom|nama|item|produ[ckt]|arti[ck]|title)/;
 const PRICE_HINT = /price|precio|preco|prix|preis|prezzo|prijs|harga|^rate$/;
-const QTY_HINT = /qty|quanti|cantidad|menge|anzahl/;
-const QTY =
-	"qty quantity cantidad quantidade quantite quantita menge anzahl aantal antal kuantitas";
-const INGREDIENT =
-	"ingredient ingredients ingredientname material rawmaterial ingrediente zutat bahan namabahan";
-const LOCATION = "location store tienda loja";
+const QTY_HINT = /qty|qtd|quanti|cantidad|jumlah|menge|anzahl/;
 
 const category = optional(
 	"category",
-	"Category",
-	[
-		"category categoryname",
-		"reportingcategory",
-		"categories productcategory categoria categorie kategorie kategori",
-		"menugroup",
-		"salescategory",
-	],
-	{ hint: /[ck]ategor|group|section/ },
+	phrase("common.category"),
+	["category", "reportingCategory", "categories", "menuGroup", "salesCategory"],
+	{ hint: /[ck]ategor|gro?up|section|seccion|secao|kelompok/ },
 );
-const variant = optional(
-	"variant",
-	"Variant",
-	[
-		"variant variantname variation variations variationname itemvariation pricepointname variante varian",
-		"size",
-	],
-	{ hint: /^varia(?!ble)/ },
-);
-const unit = optional(
-	"unit",
-	"Unit",
-	["unit uom unitofmeasure unidad unidade unite einheit satuan", "units measure"],
-	{ hint: /^(?:pack|purchase|recipe)unit$/ },
-);
+const variant = optional("variant", phrase("importing.field.variant"), ["variant", "size"], {
+	hint: /^varia(?!ble|vel|bel)/,
+});
+const unit = optional("unit", phrase("importing.field.unit"), ["unit", "units measure"], {
+	hint: /^(?:pack|purchase|recipe)unit$/,
+});
 
 export const FIELDS = {
 	items: [
-		field("name", "Name", ["name itemname productname", "item product menuitem dish"], {
-			hint: NAME_HINT,
-		}),
+		field(
+			"name",
+			phrase("common.name"),
+			["name productName", "item product menuItem dish", "menu"],
+			{
+				hint: NAME_HINT,
+			},
+		),
 		field(
 			"price",
-			"Price",
-			["price", "defaultprice sellingprice retailprice salesprice unitprice pricegross pricenet"],
-			{ hint: PRICE_HINT },
+			phrase("common.price"),
+			["price", "sellingPrice unitPrice grossOrNetPrice", "value"],
+			{
+				hint: PRICE_HINT,
+			},
 		),
 		category,
 		variant,
@@ -71,101 +54,72 @@ export const FIELDS = {
 	sales: [
 		field(
 			"date",
-			"Date",
-			[
-				"date",
-				"businessdate",
-				"saledate salesdate orderdate",
-				"day fecha data datum tanggal transactiondate",
-				"datetime timestamp sentdate",
-			],
-			{ hint: /date|fecha|tanggal/, ifAbsent: "None: it is all one day" },
+			phrase("common.date"),
+			["date", "businessDate", "saleDate", "day", "dateAndTime"],
+			{
+				hint: /date|fecha|^datad|tanggal/,
+				ifAbsent: phrase("importing.field.noDate"),
+			},
 		),
 		field(
 			"product",
-			"Product",
-			[
-				"productname itemname",
-				"product",
-				"item menuitem itemopenitem",
-				"name",
-				"articulo artigo article articolo artikel barang producto produto produit produkt namn",
-				"description beschreibung descripcion descrizione",
-			],
+			phrase("common.product"),
+			["productName", "product", "item menuItem", "dish", "name", "description", "menu"],
 			{ hint: NAME_HINT },
 		),
-		field(
-			"qty",
-			"Quantity",
-			[
-				QTY,
-				"qtysold quantitysold itemssold itemqty articulosvendidos itensvendidos articlesvendus",
-				"unitssold units",
-			],
-			{ hint: QTY_HINT, ifAbsent: "None: each row is one sale" },
-		),
+		field("qty", phrase("common.quantity"), ["qty", "qtySold", "unitsSold units", "qtyOrTotal"], {
+			hint: QTY_HINT,
+			ifAbsent: phrase("importing.field.noQuantity"),
+		}),
 		field(
 			"total",
-			"Total",
-			[
-				"total",
-				`netsales netprice netamount netitemamt finalprice slutpris ventasnetas vendasliquidas ventesnettes
-				venditenette nettoumsatz penjualanbersih`,
-				"totalsales totalamount totalprice linetotal sales revenue amount",
-				// SumUp's, with tax and without.
-				"pricegross pricenet preisbrutto preisnetto prixttc prixht",
-			],
+			phrase("common.total"),
+			["total", "netSales", "sales totalPrice amount", "grossOrNetPrice", "qtyOrTotal"],
 			{
-				hint: /total|sales|amount|paid|importe|montant|umsatz|betrag/,
-				ifAbsent: "None: use menu prices",
+				hint: /total|sales|amount|paid|importe|^valor$|montant|umsatz|betrag/,
+				ifAbsent: phrase("importing.field.noTotal"),
 			},
 		),
 		variant,
 		category,
 	],
 	ingredients: [
-		field("name", "Name", [INGREDIENT, "name itemname", "item product productname"], {
+		field("name", phrase("common.name"), ["ingredient", "name productName", "item product"], {
 			hint: NAME_HINT,
 		}),
 		field(
 			"price",
-			"Price paid",
-			[
-				"pricepaid paid purchaseprice purchasecost packprice packcost packageprice packagecost",
-				"price cost",
-				"unitcost costperunit unitprice priceperunit priceperkg costperkg",
-			],
-			{ hint: /price|cost|precio|preco|prix|preis|harga/ },
+			phrase("importing.field.pricePaid"),
+			["pricePaid", "price cost", "unitCost unitPrice pricePerUnit", "value"],
+			{ hint: /price|cost|custo|precio|preco|prix|preis|harga/ },
 		),
 		optional(
 			"qty",
-			"Quantity for that price",
-			[
-				"packsize packagesize purchasequantity purchaseqty quantitybought",
-				QTY,
-				"amount size weight",
-			],
+			phrase("importing.field.quantityBought"),
+			["packSize", "qty", "amount size weight qtyOrTotal"],
 			{ hint: QTY_HINT },
 		),
 		unit,
-		optional("stock", "Stock", ["stock instock onhand stockonhand currentstock stok"], {
+		optional("stock", phrase("importing.field.stock"), ["stock"], {
 			hint: /^stock(?!unit)|onhand/,
 		}),
 	],
 	recipes: [
 		field(
 			"product",
-			"Product",
-			["product productname", "recipe recipename menuitem dish", "item itemname name menu drink"],
+			phrase("common.product"),
+			["product", "recipe menuItem dish", "productName", "item name menu drink"],
 			{ hint: /^(?:produ|rece|resep|rezept)/ },
 		),
-		field("ingredient", "Ingredient", [INGREDIENT, "component"], { hint: /ingred|materia/ }),
-		field("qty", "Quantity", ["quantityused qtyused amountused", QTY, "amount"], {
+		field("ingredient", phrase("importing.field.ingredient"), ["ingredient", "component"], {
+			hint: /ingred|materia|bahan/,
+		}),
+		field("qty", phrase("common.quantity"), ["qtyUsed", "qty", "amount weight qtyOrTotal"], {
 			hint: QTY_HINT,
 		}),
 		unit,
-		optional("yield", "Yield", ["yield batchyield makes", "servings serves portions"], {
-			hint: /yield|rendi|porti/,
+		optional("yield", phrase("importing.field.yield"), ["yield", "servings"], {
+			hint: /yield|rendi|por[cst]i/,
 		}),
 		variant,
 		category,
@@ -173,34 +127,35 @@ export const FIELDS = {
 };
 
 const byName = (extras) =>
-	Object.fromEntries(Object.entries(extras).map(([key, names]) => [key, words(names)]));
+	Object.fromEntries(
+		Object.entries(extras).map(([key, meanings]) => [key, headerKeysOf(meanings)]),
+	);
 
 /** Columns that are read when a file has them, and never asked about. Several may share a meaning. */
 export const EXTRAS = {
 	items: byName({
-		cost: "cost costprice unitcost defaultunitcost coste costo custo cout biaya",
-		available: `available availableforsale forsale sellable disponiblesparalaventa
-			disponibleparalaventa disponivelparavenda disponiblealavente`,
-		offSale: "offsale unavailable",
+		cost: "cost costPrice unitCost",
+		available: "available",
+		offSale: "offSale",
 		archived: "archived",
-		byWeight: "soldbyweight byweight sellbyweight weighed vendidoporpeso venduaupoids",
-		asksPrice: "askprice asktheprice openprice variableprice",
-		allergens: "allergens allergen allergies alergenos allergenes alergenios",
+		byWeight: "byWeight",
+		asksPrice: "asksPrice",
+		allergens: "allergens",
 	}),
 	sales: byName({
-		status: "status orderstatus transactionstatus paymentstatus estado statut stato",
-		voided: "void voided cancelled canceled",
-		type: "type typ receipttype eventtype transactiontype tipoderecibo typederecu jenisstruk",
-		refundedQty: "itemsrefunded articulosreembolsados itensreembolsados articlesrembourses",
-		cost: "estimatedcost",
-		location: LOCATION,
+		status: "status",
+		voided: "voided",
+		type: "type",
+		refundedQty: "refundedQty",
+		cost: "estimatedCost",
+		location: "location store",
 	}),
 	ingredients: byName({
 		kind: "kind",
-		total: "total totalcost totalprice",
-		stockUnit: "stockunit",
-		lowStockLevel: "lowstocklevel lowstock reorderlevel",
+		total: "total totalCost totalPrice qtyOrTotal",
+		stockUnit: "stockUnit",
+		lowStockLevel: "lowStockLevel",
 		location: "location",
 	}),
-	recipes: byName({ kind: "kind", ingredientKind: "ingredientkind" }),
+	recipes: byName({ kind: "kind", ingredientKind: "ingredientKind" }),
 };

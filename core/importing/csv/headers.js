@@ -1,16 +1,9 @@
 /** Finding a field's columns by their names. */
-import { fold } from "../../base/fold.js";
 import { FIELDS } from "./fields.js";
+import { headerKey } from "./headerKey.js";
 
 /** How far down a file its column names may sit. */
 export const HEADER_SEARCH_ROWS = 30;
-
-/** "Price [Main stall]", "price (€)" and " PRICE " are all "price", but "Price (Net)" is not. */
-export const headerKey = (header) =>
-	fold(header)
-		.replace(/^(price|preis|prix) ?\((gross|net|brutto|netto|ttc|ht)\)/, "$1$2")
-		.replace(/\[[^[\]]*\]|\([^()]*\)/g, "")
-		.replace(/[^\p{L}\d#%]/gu, "");
 
 export const columnsAmong = (names, keys) =>
 	keys.flatMap((key, index) => (names.includes(key) ? [index] : []));

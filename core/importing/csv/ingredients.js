@@ -1,42 +1,37 @@
 /** Reads the rows of a cost sheet: what was paid for how much of each ingredient. */
 import { divide, isZero, multiply } from "../../base/decimal.js";
-import { fold, nameKey } from "../../base/fold.js";
+import { nameKey } from "../../base/fold.js";
 import { toItemUnit, UNITS } from "../../catalogue/units.js";
-import { ITEM_KINDS } from "../../stock/stock.js";
-import { headerKey } from "./headers.js";
-import { MeasureColumn, splitMeasure, unitInHeader, unitNamed } from "./measures.js";
+import { t } from "../../language/messages.js";
+import { anyOf, meaningIn } from "../words/index.js";
+import { headerKey, headerKeysOf } from "./headerKey.js";
+import { MeasureColumn, measureNamed, splitMeasure, unitInHeader, unitNamed } from "./measures.js";
 import { costColumn } from "./numberColumn.js";
 import { eachInSteps } from "./steps.js";
 import { isTotalLabel, nameFault, quoted, tidy } from "./text.js";
 
 // Recipes take grams and millilitres, so what is bought in bulk is counted in those.
 const COUNTED_IN = { kg: "g", l: "ml", lb: "oz" };
-const MULTIPLES = [
-	{ pattern: /^(?:dozens?|doz|dz|lusin)\.?$/, unit: "pc", size: "12" },
-	{ pattern: /^cl$/, unit: "ml", size: "10" },
-	{ pattern: /^dl$/, unit: "ml", size: "100" },
-	{
-		pattern:
-			/^(?:(?:bag|bottle|box|bunch|can|carton|case|jar|loaf|pack|packet|roll|sachet|sheet|slice|tin|tray|tub)(?:e?s)?)?$/,
-		unit: "pc",
-		size: "1",
-	},
-];
-const PRICE_OF_ONE = /^unit(?:cost|price)$|^(?:cost|price)per/;
+const PIECE = { unit: "pc", size: "1" };
+const UNIT_PRICES = headerKeysOf("unitCost unitPrice pricePerUnit");
+const PRICE_PER = new RegExp(
+	`^(?:${headerKeysOf("price cost value").join("|")})${anyOf("links", "per")}`,
+);
 
-/** What one of the written unit is, as `{ unit, size }`. A blank or a container is a piece. */
-function measureNamed(text) {
-	const unit = unitNamed(text);
-	return unit ? { unit, size: "1" } : MULTIPLES.find(({ pattern }) => pattern.test(fold(text)));
-}
+const isPack = meaningIn("packs");
 
-export const itemKindNamed = (text) =>
-	Object.keys(ITEM_KINDS).find((kind) => kind === nameKey(text)) ?? null;
+/** As `measureNamed`, but a blank or a container is a piece. */
+const boughtMeasure = (text) => measureNamed(text) ?? (!text || isPack(text) ? PIECE : null);
+
+export const itemKindNamed = meaningIn("itemKinds");
 
 function createEntryReader({ headers, columns, extras }) {
 	const priceHeader = headers[columns.price];
 	const pricedPer = unitInHeader(priceHeader);
-	const isPriceOfOne = Boolean(pricedPer) || PRICE_OF_ONE.test(headerKey(priceHeader));
+	const priceKey = headerKey(priceHeader);
+	const isPriceOfOne =
+		Boolean(pricedPer) || UNIT_PRICES.includes(priceKey) || PRICE_PER.test(priceKey);
+	const headerUnits = headers.map((header) => unitInHeader(header));
 	return ({ line, cells }) => {
 		const cell = (index) => tidy(cells[index]);
 		const quantity = splitMeasure(cell(columns.qty));
@@ -44,11 +39,11 @@ function createEntryReader({ headers, columns, extras }) {
 		const pack = /^\d/.test(cell(columns.unit))
 			? splitMeasure(cell(columns.unit))
 			: { amount: "", unit: cell(columns.unit) };
-		const unit = quantity.unit || pack.unit || unitInHeader(headers[columns.qty]) || pricedPer;
+		const unit = quantity.unit || pack.unit || headerUnits[columns.qty] || pricedPer;
 		const stockUnit = cell(extras.stockUnit[0]);
 		const level = (index) => {
 			const { amount, unit: own } = splitMeasure(cell(index));
-			return { amount, unit: own || stockUnit || unitInHeader(headers[index]) || unit };
+			return { amount, unit: own || stockUnit || headerUnits[index] || unit };
 		};
 		return {
 			line,
@@ -74,13 +69,13 @@ const isAbout = (rounded, exact) => Math.abs(rounded - exact) < exact / 100;
 /** Returns the row with every figure in the unit that the item is counted in, or `{ fault }`. */
 function rowOf(entry, prices, quantities) {
 	const { line, name, kind } = entry;
-	const boughtIn = measureNamed(entry.bought.unit)?.unit;
+	const boughtIn = boughtMeasure(entry.bought.unit)?.unit;
 	const unit = unitNamed(entry.stockUnit) ?? COUNTED_IN[boughtIn] ?? boughtIn;
 	function convert({ amount, unit: written }) {
-		const measure = measureNamed(written);
-		if (!measure) return { fault: `${quoted(written)} isn't a unit. Use g, kg, ml, l or pc.` };
+		const measure = boughtMeasure(written);
+		if (!measure) return { fault: t("importing.cell.notAUnit", { text: quoted(written) }) };
 		if (UNITS[measure.unit].measures !== UNITS[unit]?.measures) {
-			return { fault: `${quoted(written)} can't be turned into ${unit}.` };
+			return { fault: t("importing.cell.otherMeasure", { text: quoted(written), unit }) };
 		}
 		const { value, fault } = quantities.read(amount);
 		if (fault) return { fault };
@@ -102,7 +97,7 @@ function rowOf(entry, prices, quantities) {
 		[price, bought, packSize, stock, lowStockLevel].find((figure) => figure.fault)?.fault;
 	if (fault) return { fault };
 	const qty = multiply(bought.value, packSize.value);
-	if (isZero(qty)) return { fault: "The quantity is zero." };
+	if (isZero(qty)) return { fault: t("importing.cell.zeroQuantity") };
 	const unitCost = price.value && divide(price.value, qty);
 	return {
 		line,
@@ -141,10 +136,10 @@ export function* readIngredients(sheet, answers) {
 	yield* eachInSteps(entries, [0.5, 1], (entry) => {
 		const key = `${entry.kind} ${nameKey(entry.name)}`;
 		const row = entry.isHeading
-			? { fault: "This row has no price, unit or stock." }
+			? { fault: t("importing.row.noFigures") }
 			: rowOf(entry, prices, quantities);
 		const reason = rows.has(key)
-			? `${quoted(entry.name)} is already on line ${rows.get(key).line}.`
+			? t("importing.row.repeated", { name: quoted(entry.name), line: rows.get(key).line })
 			: row.fault;
 		if (reason) skipped.push({ line: entry.line, reason });
 		else rows.set(key, row);

@@ -1,5 +1,6 @@
 /** Picks the name, category and offers, still as text, out of each row of an items file. */
-import { headerKey, optionColumns } from "./headers.js";
+import { headerKey, headerKeysOf } from "./headerKey.js";
+import { columnsAmong, optionColumns } from "./headers.js";
 import { readSellingTraits } from "./sellingColumns.js";
 import { createTaxReader } from "./taxColumns.js";
 import { isNo, isYes, textsOf, tidy } from "./text.js";
@@ -40,9 +41,7 @@ export function createEntryReader(sheet, answers) {
 		(columns.variant === null && answers.columns?.variant !== null);
 	const variantColumns = usesOptions ? options : [columns.variant];
 	const handleColumn = keys.indexOf("handle");
-	const componentColumn = keys.findIndex((key) =>
-		/^(?:skuofincludeditem|refdelcomponente)$/.test(key),
-	);
+	const [componentColumn] = columnsAmong(headerKeysOf("includedItem"), keys);
 	const byHandle = new Map();
 
 	function readEntry({ line, cells }) {

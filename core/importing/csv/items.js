@@ -1,33 +1,39 @@
 /** Reads the rows of an items file into products, with their variants gathered. */
 import { isZero, min, sum } from "../../base/decimal.js";
+import { nameKey } from "../../base/fold.js";
 import { LIMITS } from "../../base/limits.js";
-import { headerKey } from "./headers.js";
+import { t } from "../../language/messages.js";
+import { cellMeans } from "../words/index.js";
+import { headerKey } from "./headerKey.js";
 import { createEntryReader } from "./itemEntries.js";
 import { costColumn, moneyColumn } from "./numberColumn.js";
 import { eachInSteps } from "./steps.js";
 import { isTotalLabel, isYes, nameFault, quoted, textsOf } from "./text.js";
 
-const OPEN_PRICE =
-	/^(?:variable|vari[aá]vel|variabel|variabile|open|open price|ask|market price)$/i;
+const isOpenPrice = cellMeans("openPrice");
 
 /** Files an offer under its product, or returns why it can't be. */
 function addOffer(products, { line, name, category, traits }, offer, { prices, costs }) {
 	const { variant, offSale } = offer;
-	const isOpen = OPEN_PRICE.test(offer.price) || Boolean(traits.asksPrice && !offer.price);
+	const isOpen = isOpenPrice(offer.price) || Boolean(traits.asksPrice && !offer.price);
 	const price = isOpen ? { value: "0" } : prices.read(offer.price);
 	const cost = /\d/.test(offer.cost) ? costs.read(offer.cost) : { value: "0" };
 	const fault =
 		(variant && nameFault(variant, "variant")) || price.fault || cost.fault || traits.fault;
 	if (fault) return fault;
-	const key = `${name}\n${category}`.toLowerCase();
+	const key = `${nameKey(name)}\n${nameKey(category)}`;
 	if (!products.has(key)) products.set(key, { line, name, category, traits, offers: new Map() });
 	const { offers } = products.get(key);
-	const earlier = offers.get(variant.toLowerCase());
-	if (earlier) return `${quoted(`${name} ${variant}`.trim())} is already on line ${earlier.line}.`;
+	const earlier = offers.get(nameKey(variant));
+	if (earlier)
+		return t("importing.row.repeated", {
+			name: quoted(`${name} ${variant}`.trim()),
+			line: earlier.line,
+		});
 	if (variant && offers.size - Number(offers.has("")) >= LIMITS.lines) {
-		return `A product can have up to ${LIMITS.lines} variants.`;
+		return t("importing.product.tooManyVariants", { most: LIMITS.lines });
 	}
-	offers.set(variant.toLowerCase(), {
+	offers.set(nameKey(variant), {
 		line,
 		name: variant,
 		price: price.value,
@@ -48,7 +54,7 @@ function dropOffSaleVariants({ name, offers }) {
 	for (const [key] of offSale) offers.delete(key);
 	return offSale.map(([, offer]) => ({
 		line: offer.line,
-		reason: `${quoted(`${name} ${offer.name}`)} is off sale.`,
+		reason: t("importing.product.offSale", { name: quoted(`${name} ${offer.name}`) }),
 	}));
 }
 
@@ -102,7 +108,10 @@ export function* readItems(sheet, answers) {
 		const entry = readEntry(row);
 		if (!entry) return;
 		if (textsOf(row.cells, extras.archived).some(isYes)) {
-			skipped.push({ line: row.line, reason: `${quoted(entry.name)} is archived.` });
+			skipped.push({
+				line: row.line,
+				reason: t("importing.product.archived", { name: quoted(entry.name) }),
+			});
 			return;
 		}
 		for (const { price, cost } of entry.offers) {
@@ -120,7 +129,7 @@ export function* readItems(sheet, answers) {
 	const products = new Map();
 	yield* eachInSteps(entries, [0.5, 0.9], (entry) => {
 		const fault = looksLikeTotals(entry)
-			? "This looks like a totals row. If it is a product, give it a category."
+			? t("importing.row.totalsOrProduct")
 			: nameFault(entry.name, "name") || (entry.category && nameFault(entry.category, "category"));
 		const reason =
 			fault ||
@@ -137,7 +146,10 @@ export function* readItems(sheet, answers) {
 		const { unknownAllergen, ...row } = toRow(product, fromSquare);
 		rows.push(row);
 		if (!unknownAllergen) return;
-		const reason = `The allergens of ${quoted(row.name)} are left unchecked, as ${quoted(unknownAllergen)} isn't one of the 14.`;
+		const reason = t("importing.product.unknownAllergen", {
+			name: quoted(row.name),
+			word: quoted(unknownAllergen),
+		});
 		skipped.push({ line: row.line, reason });
 	});
 	return { rows, skipped, otherColumns };

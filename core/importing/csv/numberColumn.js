@@ -1,8 +1,9 @@
 /** A column of numbers, whose decimal mark is decided from all of its values. */
 import { compare, FINE_PLACES, isNegative, round } from "../../base/decimal.js";
 import { LIMITS } from "../../base/limits.js";
+import { t } from "../../language/messages.js";
 import { numberReadings } from "./numbers.js";
-import { quoted } from "./text.js";
+import { quoted, valueName } from "./text.js";
 
 const MARKS = [".", ","];
 const DEFAULT_PLACES = 6;
@@ -12,10 +13,10 @@ const otherMark = (mark) => (mark === "." ? "," : ".");
 /** Show it every value with `add`, then `settle` it, then `read` each value. */
 export class NumberColumn {
 	/** In a column that is `usuallyWhole`, such as one of rupiah, 14.000 is fourteen thousand. */
-	constructor({ label, limit, places, signed = false, usuallyWhole = places === 0 }) {
+	constructor({ holds, limit, places, signed = false, usuallyWhole = places === 0 }) {
 		this.signed = signed;
 		this.usuallyWhole = usuallyWhole;
-		this.label = label;
+		this.valueName = valueName(holds);
 		this.limit = limit;
 		this.places = places ?? DEFAULT_PLACES;
 		this.readings = new Map();
@@ -60,10 +61,16 @@ export class NumberColumn {
 			compare(readings[a], readings[b]),
 		);
 		const [whole, fraction] = readings[fractionMark].split(".");
-		const fractionLabel = fraction ? `${whole} and a fraction` : whole;
+		const fractionLabel = fraction ? t("importing.ask.andAFraction", { whole }) : whole;
 		return {
 			key: "decimalMark",
-			message: `How much is the ${this.label} ${quoted(doubt.text)} on line ${doubt.line}: ${readings[thousandsMark]}, or ${fractionLabel}?`,
+			message: t("importing.ask.numberOnLine", {
+				value: this.valueName,
+				text: quoted(doubt.text),
+				line: doubt.line,
+				large: readings[thousandsMark],
+				small: fractionLabel,
+			}),
 			...doubt,
 			options: [
 				{ value: thousandsMark, label: readings[thousandsMark] },
@@ -74,26 +81,33 @@ export class NumberColumn {
 
 	/** Returns `{ value }`, or `{ fault }` in the owner's words. */
 	read(text) {
-		if (!text) return { fault: `The ${this.label} is missing.` };
-		const refuse = (why) => ({ fault: `The ${this.label} ${quoted(text)} ${why}.` });
+		if (!text) return { fault: t("importing.cell.missing", { value: this.valueName }) };
+		const refuse = (why) => ({
+			fault: t("importing.cell.badNumber", {
+				value: this.valueName,
+				text: quoted(text),
+				why,
+				most: this.limit,
+			}),
+		});
 		const readings = this.readings.get(text) ?? numberReadings(text);
-		if (!readings) return refuse("isn't a number");
+		if (!readings) return refuse("unreadable");
 		const value = readings[this.mark] ?? readings[otherMark(this.mark)];
-		if (isNegative(value) && !this.signed) return refuse("is below zero");
-		if (Math.abs(value) > this.limit) return refuse(`is over ${this.limit.toLocaleString("en")}`);
+		if (isNegative(value) && !this.signed) return refuse("negative");
+		if (Math.abs(value) > this.limit) return refuse("tooLarge");
 		return { value: round(value, this.places) };
 	}
 }
 
-export const quantityColumn = (label, options) =>
-	new NumberColumn({ label, limit: LIMITS.quantity, ...options });
+export const quantityColumn = (holds, options) =>
+	new NumberColumn({ holds, limit: LIMITS.quantity, ...options });
 
-export const moneyColumn = (label, { currencyDigits }, options) =>
-	new NumberColumn({ label, limit: LIMITS.amount, places: currencyDigits, ...options });
+export const moneyColumn = (holds, { currencyDigits }, options) =>
+	new NumberColumn({ holds, limit: LIMITS.amount, places: currencyDigits, ...options });
 
 /** Costs keep their parts of a coin. */
-export const costColumn = (label, answers, options) =>
-	moneyColumn(label, answers, {
+export const costColumn = (holds, answers, options) =>
+	moneyColumn(holds, answers, {
 		places: FINE_PLACES,
 		usuallyWhole: answers.currencyDigits === 0,
 		...options,

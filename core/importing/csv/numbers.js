@@ -31,6 +31,8 @@ export function numberReadings(text) {
 	const [, outerSign, innerSign, digits, exponent = "", trailingSign] = written;
 	const sign = [outerSign, innerSign, trailingSign].includes("-") ? "-" : "";
 	const readWith = (mark) => {
+		// Before an exponent, a mark is never for thousands.
+		if (exponent && /\D/.test(digits.replace(mark, ""))) return null;
 		const size = readWithMark(digits, mark);
 		return size && decimal(`${sign}${size}${exponent}`);
 	};

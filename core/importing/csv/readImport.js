@@ -1,5 +1,6 @@
 /** Turns a file's rows and the owner's answers into rows to import, or into the next question. */
 import { Refusal } from "../../base/refusal.js";
+import { phrase, t } from "../../language/messages.js";
 import { chooseColumns } from "./columns.js";
 import { readIngredients } from "./ingredients.js";
 import { readItems } from "./items.js";
@@ -34,7 +35,7 @@ function* alignRows({ brokenLines, delimiter }, { headers, body }, columns) {
 	const aligned = [];
 	const unreadable = brokenLines.map((line) => ({
 		line,
-		reason: 'This row has a stray quote mark (").',
+		reason: t("importing.row.strayQuote"),
 	}));
 	const shiftFault = createShiftCheck(headers, columns, delimiter);
 	yield* eachInSteps(body, [0, 0.1], (row) => {
@@ -56,8 +57,11 @@ function chooseLocation(rows, [column] = [], answer) {
 	if (names.includes(answer)) {
 		return { rows: rows.filter((row) => ["", answer].includes(locationOf(row))) };
 	}
-	const options = [...choices(names), { value: ALL_LOCATIONS, label: "All of them" }];
-	return { question: { key: "location", message: "Which location's rows go in?", options } };
+	const options = [
+		...choices(names),
+		{ value: ALL_LOCATIONS, label: t("importing.ask.allLocations") },
+	];
+	return { question: { key: "location", message: t("importing.ask.location"), options } };
 }
 
 /** The names of the columns that hold something and weren't read. */
@@ -65,7 +69,7 @@ function ignoredColumns({ headers, body }, used) {
 	const isIgnored = (index) =>
 		!used.includes(index) && body.some(({ cells }) => cells[index]?.trim());
 	return headers.flatMap((header, index) =>
-		isIgnored(index) ? [header || `Column ${index + 1}`] : [],
+		isIgnored(index) ? [header || t("importing.columns.numbered", { number: index + 1 })] : [],
 	);
 }
 
@@ -81,11 +85,11 @@ export function* readImport(file, answers = {}) {
 	const table = tableOf(file, answers);
 	if (!table) {
 		const options = choices(file.sheets.map(({ name }) => name));
-		return { question: { key: "sheet", message: "Which sheet goes in?", options } };
+		return { question: { key: "sheet", message: t("importing.ask.sheet"), options } };
 	}
 	const layout = splitHeader(table.rows);
 	if (!layout.body.length && !table.brokenLines.length) {
-		throw new Refusal("invalid", "This file has no rows under its column names.");
+		throw new Refusal("invalid", phrase("importing.file.onlyHeaders"));
 	}
 	checkRowCount(layout.body.length);
 	refuseReceiptList(layout.headers);

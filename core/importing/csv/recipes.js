@@ -2,13 +2,18 @@
 import { isZero } from "../../base/decimal.js";
 import { nameKey } from "../../base/fold.js";
 import { LIMITS } from "../../base/limits.js";
+import { t } from "../../language/messages.js";
+import { cellMeans } from "../words/index.js";
 import { itemKindNamed } from "./ingredients.js";
 import { MeasureColumn, splitMeasure, unitInHeader } from "./measures.js";
 import { eachInSteps } from "./steps.js";
 import { isTotalLabel, nameFault, quoted, tidy } from "./text.js";
 
+const meansProduct = cellMeans("product");
+
 /** Returns a function to call on each row in order. A row with no product belongs to the one above. */
 function createEntryReader({ headers, columns, extras }) {
+	const headerUnit = unitInHeader(headers[columns.qty]);
 	let target = { product: "", variant: "", category: "", kind: null };
 	return ({ line, cells }) => {
 		const cell = (index) => tidy(cells[index]);
@@ -19,7 +24,7 @@ function createEntryReader({ headers, columns, extras }) {
 				product: cell(columns.product),
 				variant,
 				category: cell(columns.category),
-				kind: nameKey(kind) === "product" ? "product" : itemKindNamed(kind),
+				kind: meansProduct(kind) ? "product" : itemKindNamed(kind),
 			};
 		} else if (variant) target = { ...target, variant };
 		const { amount, unit } = splitMeasure(cell(columns.qty));
@@ -29,7 +34,7 @@ function createEntryReader({ headers, columns, extras }) {
 			ingredient: cell(columns.ingredient),
 			kind: itemKindNamed(cell(extras.ingredientKind[0])),
 			amount,
-			unit: unit || cell(columns.unit) || unitInHeader(headers[columns.qty]),
+			unit: unit || cell(columns.unit) || headerUnit,
 			batch: splitMeasure(cell(columns.yield)),
 		};
 	};
@@ -43,9 +48,9 @@ const targetFault = ({ product, variant, category }) =>
 function addYield(recipe, { amount, unit }, yields) {
 	const { value, fault } = yields.read(amount);
 	if (fault) return fault;
-	if (isZero(value)) return "The yield is zero.";
+	if (isZero(value)) return t("importing.cell.zeroYield");
 	if (recipe.yield && recipe.yield !== value)
-		return `An earlier row gives a yield of ${recipe.yield}.`;
+		return t("importing.recipe.otherYield", { amount: recipe.yield });
 	recipe.yield = value;
 	recipe.yieldUnit ||= unit;
 	return null;
@@ -55,7 +60,8 @@ function addLine(recipe, { ingredient, kind, amount, unit }, quantities) {
 	const { value: qty, fault } = quantities.read(amount);
 	const reason = nameFault(ingredient, "ingredient") ?? fault;
 	if (reason) return reason;
-	if (recipe.lines.length >= LIMITS.lines) return `A recipe can have up to ${LIMITS.lines} lines.`;
+	if (recipe.lines.length >= LIMITS.lines)
+		return t("importing.recipe.tooManyLines", { most: LIMITS.lines });
 	if (!isZero(qty)) recipe.lines.push({ ingredient, kind, qty, unit });
 	return null;
 }
@@ -90,20 +96,21 @@ export function* readRecipes(sheet, answers) {
 	const skipped = [];
 	yield* eachInSteps(entries, [0.5, 1], (entry) => {
 		const { line, target } = entry;
-		const key = Object.values(target).join("\n").toLowerCase();
+		const key = Object.values(target)
+			.map((part) => nameKey(part ?? ""))
+			.join("\n");
 		if (!recipes.has(key))
 			recipes.set(key, { line, ...target, yield: null, yieldUnit: "", lines: [] });
 		const recipe = recipes.get(key);
 		const gap = [line - 1, line + 1].find((next) => unreadable.has(next));
 		const fault =
 			addEntry(recipe, entry, { quantities, yields }) ??
-			(gap && !spoiled.has(recipe)
-				? `Line ${gap} can't be read, and may be part of this recipe.`
-				: null);
+			(gap && !spoiled.has(recipe) ? t("importing.recipe.unreadableLine", { line: gap }) : null);
 		if (!fault) return;
 		spoiled.add(recipe);
-		const effect = target.product && ` The recipe for ${quoted(target.product)} is left out.`;
-		skipped.push({ line, reason: fault + effect });
+		const name = quoted(target.product);
+		const reason = target.product ? t("importing.recipe.spoiled", { fault, name }) : fault;
+		skipped.push({ line, reason });
 	});
 
 	const rows = [];
@@ -111,7 +118,10 @@ export function* readRecipes(sheet, answers) {
 		if (spoiled.has(recipe)) continue;
 		if (recipe.lines.length > 0) rows.push({ ...recipe, yield: recipe.yield ?? "1" });
 		else
-			skipped.push({ line: recipe.line, reason: `${quoted(recipe.product)} has no ingredients.` });
+			skipped.push({
+				line: recipe.line,
+				reason: t("importing.recipe.empty", { name: quoted(recipe.product) }),
+			});
 	}
 	return { rows, skipped };
 }

@@ -1,28 +1,30 @@
 /** Reads the rows of a sales file: another till's export, or a summary or log kept by hand. */
 import { absolute, isZero, negate, subtract } from "../../base/decimal.js";
-import { fold } from "../../base/fold.js";
 import { Refusal } from "../../base/refusal.js";
+import { phrase, t } from "../../language/messages.js";
+import { cellMeans, cellStarts } from "../words/index.js";
 import { DateColumn } from "./dateColumn.js";
 import { dateReadings, datesIn } from "./dates.js";
-import { headerKey } from "./headers.js";
+import { headerKey } from "./headerKey.js";
 import { costColumn, moneyColumn, quantityColumn } from "./numberColumn.js";
 import { eachInSteps } from "./steps.js";
 import { isTotalLabel, isYes, nameFault, textsOf, tidy } from "./text.js";
 
-const NO_TOTAL = "The total is missing.";
-const EXPORTS_TO_USE =
-	"Export your sales item by item, with their dates: “Receipts by item” in Loyverse, “Items Detail CSV” in Square, or “Item Details” in Toast.";
-const CANCELLED = /^(?:cancel|void|fail|declin|delet|ann?ul|storn|(?:di)?batal|geannul)/;
-const REFUND = /^(?:refund|return|reembols|devolu|rembours|rimbors|(?:ruck)?erstatt|pengembal)/;
-// Toast's product mix repeats a dish's name on the rows of its modifiers.
-const NO_SALE = /^(?:modifier|special ?request|gift ?card)$/;
-const NO_CATEGORY = /^(?:none|no category|uncategori[sz]ed)$/i;
+const EXPORTS_TO_USE = phrase("importing.file.exportsToUse");
+
+const meansCancelled = cellStarts("cancelled");
+const meansRefund = cellStarts("refund");
+const meansNoSale = cellMeans("noSale");
+const meansNoCategory = cellMeans("noCategory");
 
 /** Loyverse's and Square's lists of receipts have a total for each, and none for its items. */
 export function refuseReceiptList(headers) {
 	const keys = headers.map(headerKey);
 	if (keys.includes("totalcollected") && keys.includes("description") && !keys.includes("item")) {
-		throw new Refusal("invalid", `This file has a row for each receipt. ${EXPORTS_TO_USE}`);
+		throw new Refusal(
+			"invalid",
+			phrase("importing.file.listsReceipts", { remedy: EXPORTS_TO_USE }),
+		);
 	}
 }
 
@@ -30,22 +32,19 @@ export function refuseReceiptList(headers) {
 function askForDay(titles) {
 	const [first, second] = titles.map(datesIn).find((dates) => dates.length > 0) ?? [];
 	if (second) {
-		const message = `This file adds up the days from ${first} to ${second}, going by its name or title. ${EXPORTS_TO_USE}`;
-		throw new Refusal("invalid", message);
+		throw new Refusal(
+			"invalid",
+			phrase("importing.file.spansDays", { first, second, remedy: EXPORTS_TO_USE }),
+		);
 	}
 	const days = new Set(first ? Object.values(dateReadings(first)).filter(Boolean) : []);
 	const suggestion = days.size === 1 ? [...days][0] : null;
-	return { key: "day", message: "Which day are these sales from?", suggestion };
+	return { key: "day", message: t("importing.ask.day"), suggestion };
 }
-
-/** How many skipped rows lack nothing but a total, and so would be read with `totalsOptional`. */
-export const countUntotalled = (skipped) =>
-	skipped.filter(({ reason }) => reason === NO_TOTAL).length;
 
 function entryOf({ line, cells }, { columns, extras }, day) {
 	const cell = (index) => tidy(cells[index]);
-	const says = (indexes, pattern) =>
-		textsOf(cells, indexes).some((text) => pattern.test(fold(text)));
+	const says = (indexes, means) => textsOf(cells, indexes).some(means);
 	const product = cell(columns.product);
 	const category = cell(columns.category);
 	return {
@@ -54,24 +53,24 @@ function entryOf({ line, cells }, { columns, extras }, day) {
 		isTotalsRow: isTotalLabel(cell(columns.date) || product),
 		date: columns.date === null ? day : cell(columns.date),
 		variant: cell(columns.variant),
-		category: NO_CATEGORY.test(category) ? "" : category,
+		category: meansNoCategory(category) ? "" : category,
 		qty: columns.qty === null ? "1" : cell(columns.qty),
 		refundedQty: cell(extras.refundedQty[0]) || "0",
 		total: cell(columns.total),
 		cost: cell(extras.cost[0]),
-		isNoSale: says(extras.type, NO_SALE),
-		isRefund: says(extras.type, REFUND),
+		isNoSale: says(extras.type, meansNoSale),
+		isRefund: says(extras.type, meansRefund),
 		isCancelled:
-			says([...extras.status, ...extras.type], CANCELLED) ||
+			says([...extras.status, ...extras.type], meansCancelled) ||
 			textsOf(cells, extras.voided).some(isYes) ||
 			/\(voided\)$/i.test(product),
 	};
 }
 
 function productFault({ product, variant, category, isNoSale }) {
-	if (isNoSale) return "This row is a modifier or a gift card, not a product.";
+	if (isNoSale) return t("importing.row.noSale");
 	// A day's subtotal has a date, and would count that day twice.
-	if (isTotalLabel(product)) return "This looks like a totals row.";
+	if (isTotalLabel(product)) return t("importing.row.totals");
 	return (
 		nameFault(product, "product") ??
 		(variant ? nameFault(variant, "variant") : null) ??
@@ -88,7 +87,7 @@ function figuresOf(entry, { quantities, totals, costs, blankTotal, hasQuantities
 	const fault = sold.fault ?? refunded.fault ?? cost.fault;
 	if (fault) return { fault };
 	if (isZero(sold.value) && isZero(refunded.value) && isZero(total.value ?? 0) && !cost.value) {
-		return { fault: "The quantity is zero." };
+		return { fault: t("importing.cell.zeroQuantity") };
 	}
 	if (total.fault) return total;
 	const isRefund = entry.isRefund || (!hasQuantities && Number(total.value) < 0);
@@ -100,7 +99,10 @@ function figuresOf(entry, { quantities, totals, costs, blankTotal, hasQuantities
 	};
 }
 
-/** Also returns the `cancelled` rows, without figures, as an earlier import may have counted them. */
+/**
+ * Also returns the `cancelled` rows, without figures, as an earlier import may have counted them, and
+ * how many are `untotalled`: skipped only for want of a total, which `totalsOptional` would let in.
+ */
 export function* readSales(sheet, answers) {
 	const { body, columns, titles } = sheet;
 	if (columns.date === null && !answers.day) return { question: askForDay(titles) };
@@ -129,11 +131,12 @@ export function* readSales(sheet, answers) {
 	if (question) return { question };
 
 	const usesMenuPrices = answers.totalsOptional || columns.total === null;
-	const blankTotal = usesMenuPrices ? { value: null } : { fault: NO_TOTAL };
+	const blankTotal = usesMenuPrices ? { value: null } : { ...totals.read(""), lacksTotal: true };
 	const numbers = { quantities, totals, costs, blankTotal, hasQuantities: columns.qty !== null };
 	const rows = [];
 	const skipped = [];
 	const cancelled = [];
+	let untotalled = 0;
 	yield* eachInSteps(entries, [0.6, 1], (entry) => {
 		const { line, product, variant, category } = entry;
 		const date = dates.read(entry.date);
@@ -148,10 +151,11 @@ export function* readSales(sheet, answers) {
 		};
 		if (entry.isCancelled) {
 			cancelled.push(row);
-			return skipped.push({ line, reason: "This row was cancelled or voided." });
+			return skipped.push({ line, reason: t("importing.row.cancelled") });
 		}
-		const { fault, ...figures } = figuresOf(entry, numbers);
+		const { fault, lacksTotal, ...figures } = figuresOf(entry, numbers);
+		if (lacksTotal) untotalled += 1;
 		return fault ? skipped.push({ line, reason: fault }) : rows.push({ ...row, ...figures });
 	});
-	return { rows, skipped, cancelled, hasCategories: columns.category !== null };
+	return { rows, skipped, cancelled, untotalled, hasCategories: columns.category !== null };
 }

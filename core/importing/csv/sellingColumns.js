@@ -1,32 +1,29 @@
 /** A menu file's by-weight, open-price and allergen columns, in and out. */
 import { ALLERGENS, allergenNames } from "../../catalogue/allergens.js";
 import { WEIGHT_UNITS } from "../../catalogue/units.js";
-import { headerKey } from "./headers.js";
-import { isNo, isYes, quoted, tidy } from "./text.js";
+import { t } from "../../language/messages.js";
+import { anyOf, spellingsOf } from "../words/index.js";
+import { headerKey } from "./headerKey.js";
+import { unitNamed } from "./measures.js";
+import { isNo, isNone, isYes, quoted, tidy } from "./text.js";
 
-const OTHER_NAMES = {
-	crustaceans: "crustacean crustaceanshellfish shellfish",
-	eggs: "egg",
-	gluten: "wheat barley rye oats cerealscontaininggluten",
-	milk: "dairy lactose",
-	molluscs: "mollusc mollusk mollusks shellfish",
-	peanuts: "peanut groundnuts nuts",
-	sesame: "sesameseeds",
-	soy: "soya soybean soybeans",
-	sulphites: "sulfites sulphurdioxide sulfurdioxide",
-	treeNuts: "treenut nuts",
-};
+const SPELLINGS = Object.keys(ALLERGENS).map((allergen) => ({
+	allergen,
+	keys: spellingsOf("allergens", allergen).map(headerKey),
+}));
+const BETWEEN_ALLERGENS = new RegExp(`[,;/|&]| ${anyOf("links", "and")} `, "i");
 
-const allergensCalled = (word) =>
-	Object.keys(ALLERGENS).filter((key) =>
-		[headerKey(key), ...(OTHER_NAMES[key]?.split(" ") ?? [])].includes(headerKey(word)),
-	);
+function allergensCalled(word) {
+	const key = headerKey(word);
+	return SPELLINGS.filter(({ keys }) => keys.includes(key)).map(({ allergen }) => allergen);
+}
 
 /** A blank says nothing. A word that isn't known leaves the list unchecked, as it would pass for complete. */
 function readAllergens(text) {
-	if (/^(none|no)$/i.test(text)) return { allergens: [] };
+	// A lone "N" may be a menu's mark for nuts.
+	if (isNone(text) || (isNo(text) && /\p{L}{2}/u.test(text))) return { allergens: [] };
 	const words = text
-		.split(/[,;/|&]|\band\b/i)
+		.split(BETWEEN_ALLERGENS)
 		.map(tidy)
 		.filter((word) => /\p{L}/u.test(word));
 	if (words.length === 0) return {};
@@ -37,11 +34,11 @@ function readAllergens(text) {
 
 /** Other tills say only that a product is weighed, and not in what. */
 function readWeightUnit(text) {
-	const unit = Object.keys(WEIGHT_UNITS).find((key) => key === text.toLowerCase());
-	if (unit) return { weightUnit: unit };
+	const unit = unitNamed(text);
+	if (unit in WEIGHT_UNITS) return { weightUnit: unit };
 	if (isYes(text)) return { isWeighed: true };
 	if (isNo(text)) return { weightUnit: null };
-	return text ? { fault: `${quoted(text)} isn't a unit of weight. Use kg, g, lb or oz.` } : {};
+	return text ? { fault: t("importing.cell.notAWeight", { text: quoted(text) }) } : {};
 }
 
 /** The traits that a row gives, or their `fault`. */

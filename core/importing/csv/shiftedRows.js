@@ -1,4 +1,6 @@
 /** Spots rows whose cells have slid under the wrong headers because of an unquoted delimiter. */
+import { t } from "../../language/messages.js";
+
 const isNumberHead = (cell = "") => /^[^\d.,]*\d+$/.test(cell);
 const isNumberTail = (cell = "") => /^\d{1,3}(?:\.\d+)? ?\p{Sc}?$/u.test(cell);
 
@@ -7,7 +9,6 @@ export function createShiftCheck(headers, columns, delimiter) {
 	const numberColumns = ["price", "qty", "total", "stock", "yield"]
 		.map((field) => columns[field])
 		.filter(Number.isInteger);
-	const mark = delimiter === "\t" ? "a tab" : `“${delimiter}”`;
 
 	// "Tea,2,50" fits under name,price,category, but is not a tea at 2 in category 50.
 	const isSplitAt = (cells, index) => {
@@ -26,10 +27,12 @@ export function createShiftCheck(headers, columns, delimiter) {
 
 	return (cells) => {
 		if (cells.slice(headers.length).some((cell) => cell.trim())) {
-			return `This row has more cells than there are columns. Put quotes around any value that holds ${mark}.`;
+			return delimiter === "\t"
+				? t("importing.row.strayTab")
+				: t("importing.row.strayDelimiter", { delimiter });
 		}
 		if (delimiter === "," && numberColumns.some((index) => isSplitAt(cells, index))) {
-			return "A comma seems to have split a number in two. Write it like 1250.50.";
+			return t("importing.row.splitNumber");
 		}
 		return null;
 	};

@@ -2,6 +2,7 @@
 import Papa from "papaparse";
 import { LIMITS, megabytes } from "../../base/limits.js";
 import { Refusal } from "../../base/refusal.js";
+import { phrase } from "../../language/messages.js";
 import { HEADER_SEARCH_ROWS, countKnownHeaders } from "./headers.js";
 
 // The comma is last so that it loses a tie: in "Tea;2,50" it is a decimal mark.
@@ -9,18 +10,18 @@ const DELIMITERS = ["\t", ";", "|", ","];
 const CHARACTERS_A_STEP = 64 * 1024;
 // Each broken line costs a second look at the lines below it.
 const MOST_BROKEN_LINES = 100;
-const SAVE_AS_CSV = "Open it in your spreadsheet, save it as “CSV UTF-8” and try again.";
+const SAVE_AS_CSV = phrase("importing.file.saveAsCsv");
 
 export function checkRowCount(count) {
 	if (count <= LIMITS.csvRows) return;
-	const most = LIMITS.csvRows.toLocaleString("en");
-	throw new Refusal("limit", `This file has more than ${most} rows. Split it into smaller files.`);
+	const most = LIMITS.csvRows;
+	throw new Refusal("limit", phrase("importing.file.tooManyRows", { most }));
 }
 
 export function checkFileSize(size) {
 	if (size > LIMITS.csvBytes) {
 		const most = megabytes(LIMITS.csvBytes);
-		throw new Refusal("limit", `This file is larger than ${most}. Split it into smaller files.`);
+		throw new Refusal("limit", phrase("importing.file.tooLarge", { most }));
 	}
 }
 
@@ -29,7 +30,7 @@ function decode(bytes) {
 	try {
 		return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
 	} catch {
-		throw new Refusal("invalid", `This file isn't UTF-8 text. ${SAVE_AS_CSV}`);
+		throw new Refusal("invalid", phrase("importing.file.notText", { remedy: SAVE_AS_CSV }));
 	}
 }
 
@@ -50,7 +51,10 @@ function parseStep(lines, start, delimiter) {
 	let end = start;
 	for (let size = 0; end < lines.length && size < CHARACTERS_A_STEP; end++) {
 		if (lines[end].length > CHARACTERS_A_STEP) {
-			throw new Refusal("invalid", `Line ${end + 1} is too long for a CSV file. ${SAVE_AS_CSV}`);
+			throw new Refusal(
+				"invalid",
+				phrase("importing.file.longLine", { line: end + 1, remedy: SAVE_AS_CSV }),
+			);
 		}
 		size += lines[end].length + 1;
 	}
@@ -91,10 +95,10 @@ export function* readTable(bytes) {
 		if (brokenLines.length > MOST_BROKEN_LINES) {
 			throw new Refusal(
 				"invalid",
-				`Many lines have a stray quote mark ("), from line ${brokenLines[0]} on. ${SAVE_AS_CSV}`,
+				phrase("importing.file.strayQuotes", { line: brokenLines[0], remedy: SAVE_AS_CSV }),
 			);
 		}
 	}
-	if (!rows.length) throw new Refusal("invalid", "This file has no rows to import.");
+	if (!rows.length) throw new Refusal("invalid", phrase("importing.file.empty"));
 	return { delimiter, rows, brokenLines };
 }

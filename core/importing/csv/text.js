@@ -1,5 +1,7 @@
 /** A cell's text: tidied to be kept, and shortened to be quoted. */
 import { LIMITS } from "../../base/limits.js";
+import { phrase, t } from "../../language/messages.js";
+import { cellMeans } from "../words/index.js";
 
 const QUOTED_LENGTH = 40;
 const SPREADSHEET_ERROR = /^#(?:N\/A|NAME\?|(?:REF|VALUE|NUM|NULL|ERROR|DIV\/0)!)$/;
@@ -17,20 +19,25 @@ export function quoted(text) {
 	return start === text ? `“${text}”` : `“${start}…”`;
 }
 
+/** What a sentence calls the `value` in a cell, such as "price" or "taxName". */
+export const valueName = (value) => phrase("importing.cell.valueName", { value });
+
 /** Why the text can't serve as a name, or null when it can. */
-export function nameFault(text, label) {
-	if (!text) return `The ${label} is missing.`;
-	if (SPREADSHEET_ERROR.test(text)) return `The ${label} is a spreadsheet error, ${quoted(text)}.`;
+export function nameFault(text, holds) {
+	const value = valueName(holds);
+	if (!text) return t("importing.cell.missing", { value });
+	if (SPREADSHEET_ERROR.test(text)) {
+		return t("importing.cell.spreadsheetError", { value, text: quoted(text) });
+	}
 	if (text.length > LIMITS.nameLength) {
-		return `The ${label} is longer than ${LIMITS.nameLength} characters.`;
+		return t("importing.cell.tooLong", { value, most: LIMITS.nameLength });
 	}
 	return null;
 }
 
-export const isTotalLabel = (text) =>
-	/^(?:(?:grand |sub[ -]?)?total(?:s|es?)?|sum|summe|gesamt) ?:?$/i.test(text);
-
 export const textsOf = (cells, indexes) => indexes.map((index) => tidy(cells[index]));
 
-export const isYes = (text) => /^(?:y|yes|true|1|x|✓|s[ií]|sim|oui|ja|ya)$/i.test(text);
-export const isNo = (text) => /^(?:n|no|false|0|não|non|nein|nee|tidak)$/i.test(text);
+export const isTotalLabel = cellMeans("total");
+export const isYes = cellMeans("yes");
+export const isNo = cellMeans("no");
+export const isNone = cellMeans("none");

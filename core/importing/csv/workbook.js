@@ -5,6 +5,7 @@ import { decimal } from "../../base/decimal.js";
 import { LIMITS, megabytes } from "../../base/limits.js";
 import { Refusal } from "../../base/refusal.js";
 import { unmistakable } from "../../base/writtenNumbers.js";
+import { phrase } from "../../language/messages.js";
 
 const SPREADSHEET_DIGITS = 15;
 const SPREADSHEET_ROWS = 2 ** 20;
@@ -13,7 +14,7 @@ const CELL_OR_ROW = /\sr\s*=\s*["']([^"'\d<>]*)(\d[^"'<>]*)["'][^<>]*>/g;
 const tooLarge = () =>
 	new Refusal(
 		"limit",
-		`This workbook unpacks to more than ${megabytes(LIMITS.csvBytes)}. Save the sheet that you need as “CSV UTF-8”, which is smaller.`,
+		phrase("importing.file.workbookTooLarge", { most: megabytes(LIMITS.csvBytes) }),
 	);
 
 /** No part is unpacked beyond the size that it declares, so adding those up bounds them all. */
@@ -67,9 +68,6 @@ export async function readWorkbook(bytes) {
 		return sheets.map(tableOf).filter(({ rows }) => rows.length > 0);
 	} catch (error) {
 		if (error instanceof Refusal) throw error;
-		throw new Refusal(
-			"invalid",
-			"This isn't a workbook that Awning can read. Save it as .xlsx or “CSV UTF-8” and try again.",
-		);
+		throw new Refusal("invalid", phrase("importing.file.notAWorkbook"));
 	}
 }

@@ -5,9 +5,18 @@ import { boughtItemOf } from "../../catalogue/finishedItems.js";
 import { unmistakable } from "../../base/writtenNumbers.js";
 import { isOffSale } from "../traits.js";
 import { sellingCells } from "./sellingColumns.js";
-import { writeCsv } from "./write.js";
 
-function productRows({ name, price, category, cost, offSale, tax, variants = [], ...product }) {
+/** Takes a row as the import reads it, with each price in full. */
+export function productRows({
+	name,
+	price,
+	category,
+	cost,
+	offSale,
+	tax,
+	variants = [],
+	...product
+}) {
 	const rowOf = (offer) => ({
 		name,
 		price: unmistakable(offer.price),
@@ -41,10 +50,4 @@ export function menuRows(product, { records }) {
 			cost: costOf(id),
 		})),
 	});
-}
-
-/** Takes rows as the import reads them, with each price in full. */
-export function writeItemsCsv(products) {
-	const rows = products.flatMap(productRows);
-	return writeCsv(Object.keys(rows[0]), rows);
 }

@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { OFF_MENU } from "../../catalogue/products.js";
 import { withMarketCosts } from "../../events/marketCosts.js";
+import { setReader, t } from "../../language/messages.js";
 import { summarize } from "../../reports/summary.js";
 import { EXPORTS, writeExport } from "../csv/exports.js";
 import { readImport } from "../csv/readImport.js";
@@ -115,6 +116,15 @@ for (const name of Object.keys(EXPORTS)) {
 		assert.equal(finish(writeExport(name, [], records)), null);
 	});
 }
+
+test("every export is the same on a phone in another language", (context) => {
+	const names = Object.keys(EXPORTS);
+	const english = names.map(textOf);
+	context.after(() => setReader({ language: "en" }));
+	setReader({ language: "pt" });
+	assert.deepEqual(names.map(textOf), english);
+	assert.equal(t("common.sales"), "Vendas");
+});
 
 test("the stock export gives no value to stock below 0, and no quantity to what isn't counted", () => {
 	const baker = createStall();

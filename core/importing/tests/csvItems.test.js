@@ -140,3 +140,20 @@ test("variants past the limit are listed", () => {
 	assert.equal(rows[0].variants.length, 200);
 	assert.deepEqual(skipped, [{ line: 202, reason: "A product can have up to 200 variants." }]);
 });
+
+test("a price with an exponent needs no question", () => {
+	assert.equal(read("name,price\nPie,3.250E+01").rows[0].price, "32.5");
+});
+
+test("rows of one product or recipe are gathered whatever the shape of their apostrophes", () => {
+	const menu = read("name,price,variant\nMum's pie,3,Small\nMum’s pie,5,Large");
+	assert.deepEqual(
+		menu.rows.map(({ variants }) => variants.length),
+		[2],
+	);
+	const recipes = read("product,ingredient,qty\nMum's pie,Flour,3\nMum’s pie,Egg,1");
+	assert.deepEqual(
+		recipes.rows.map(({ lines }) => lines.length),
+		[2],
+	);
+});

@@ -20,6 +20,7 @@ test("sales are read exactly, without their totals rows", () => {
 			rows: [{ line: 2, date: "2026-03-04", product: "Tea", qty: "1200", total: "2400.5" }],
 			skipped: [{ line: 3, reason: "This looks like a totals row." }],
 			cancelled: [],
+			untotalled: 0,
 			hasCategories: false,
 			ignored: [],
 		},

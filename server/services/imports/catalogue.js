@@ -28,7 +28,7 @@ const load = ({ run }, kinds) =>
 /** The phone has left out what it could see was wrong, so a row that is skipped now refuses them all. */
 async function matchesOf(preview) {
 	const { matches, skipped } = await withPauses(preview);
-	if (skipped.length > 0) throw new Refusal("invalid", skipped[0].reason);
+	if (skipped.length > 0) throw new Refusal("invalid", skipped[0].phrase);
 	return matches;
 }
 

@@ -2,6 +2,7 @@
 import { constants } from "node:os";
 import { LIMITS, megabytes } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { findModelFiles } from "./modelFiles.js";
 import { startWorker } from "./workerProcess.js";
 
@@ -33,10 +34,13 @@ export default function createMenuReader({
 	return {
 		async read(image) {
 			if (image.length > LIMITS.imageBytes) {
-				throw new Refusal("limit", `Use a photo under ${megabytes(LIMITS.imageBytes)}.`);
+				throw new Refusal(
+					"limit",
+					phrase("scan.photoTooLarge", { most: megabytes(LIMITS.imageBytes) }),
+				);
 			}
 			if (queued >= queueLength) {
-				throw new Refusal("busy", "Many menus are being read right now. Try again in a minute.");
+				throw new Refusal("busy", phrase("scan.busy"));
 			}
 			queued += 1;
 			const result = queue.then(() => scan(image)).finally(() => (queued -= 1));

@@ -21,7 +21,6 @@ process.on("message", async (image) => {
 		const items = parseMenu(boxes).map((item) => ({ ...item, area: areaOnPhoto(item.area, page) }));
 		process.send({ items });
 	} catch (error) {
-		const { code, message } = error;
-		process.send(error instanceof Refusal ? { refusal: { code, message } } : { failure: error });
+		process.send(error instanceof Refusal ? { refusal: error.toReply() } : { failure: error });
 	}
 });

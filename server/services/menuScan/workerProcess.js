@@ -1,6 +1,6 @@
 /** Starts and talks to the OCR worker: a process, so native code can be cut short or crash alone. */
 import { fork } from "node:child_process";
-import { Refusal } from "@awning/core/base/refusal.js";
+import { refusalFrom } from "@awning/core/base/refusal.js";
 
 export function startWorker(settings) {
 	const child = fork(new URL("./worker.js", import.meta.url), [JSON.stringify(settings)], {
@@ -28,7 +28,7 @@ export function startWorker(settings) {
 
 	child.on("message", ({ items, refusal, failure }) => {
 		if (items) return job?.resolve(items);
-		if (refusal) return job?.reject(new Refusal(refusal.code, refusal.message));
+		if (refusal) return job?.reject(refusalFrom(refusal));
 		job?.reject(new Error(`The menu reader failed: ${failure.message}`, { cause: failure }));
 		stop();
 	});

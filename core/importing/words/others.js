@@ -1,0 +1,33 @@
+/** What tills export in French, German, Italian, Dutch and Swedish, which Awning doesn't speak. */
+export default {
+	columns: {
+		product: "produit, produkt",
+		item: "article, articolo, artikel",
+		name: "namn",
+		description: "beschreibung, descrizione",
+		categories: "catégorie, kategorie",
+		grossOrNetPrice: "preis brutto, preis netto, prix ttc, prix ht",
+		cost: "coût",
+		available: "disponible à la vente",
+		byWeight: "vendu au poids",
+		allergens: "allergènes",
+		namedTax: "tva, mwst",
+		day: "datum",
+		qty: "quantité, quantità, menge, anzahl, aantal, antal",
+		qtySold: "articles vendus",
+		netSales: "slutpris, ventes nettes, vendite nette, nettoumsatz",
+		status: "statut, stato",
+		type: "typ, type de reçu",
+		refundedQty: "articles remboursés",
+		ingredient: "zutat",
+		unit: "unité, einheit",
+	},
+	cells: {
+		yes: "oui, ja",
+		no: "non, nein, nee",
+		total: "totale, subtotale, summe, gesamt",
+		openPrice: "variabile",
+	},
+	stems: { cancelled: "storn, geannul", refund: "rembours, rimbors, erstatt, rückerstatt" },
+	units: { pc: "stk, stück", g: "gramm" },
+};
