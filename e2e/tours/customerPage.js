@@ -29,6 +29,7 @@ async function tourPage(page, visit, owner, link) {
 	await page.locator("#servingTab").dispatchEvent("click");
 	await page.getByRole("link", { name: "B1" }).click();
 	await visit("preparing");
+	await page.emulateMedia({ colorScheme: "dark" });
 	const [{ id: orderId }] = (await owner.records()).all("order");
 	await owner.send("order.status", { orderId, status: "ready", seenAt: 0 });
 	await page.getByText("Come and get it").waitFor();

@@ -38,7 +38,6 @@ async function openStall(details) {
 
 const visit = (path, headers) => fetch(`${server.url}/s/${path}`, { headers });
 const sourceOf = async (...request) => (await visit(...request)).text();
-const bodyOf = (source) => /<main.*<\/main>/s.exec(source)[0];
 const textOf = (source) =>
 	source
 		.replace(/<[^>]*>/g, " ")
@@ -117,7 +116,7 @@ test("it shows no customer's name, note, cost, stock level or takings", async (t
 
 	const page = await watch(t, key);
 	await eventually(() => page.updates.length > 0);
-	assert.deepEqual(Object.keys(page.updates[0]), ["numbers", "edition"]);
+	assert.deepEqual(Object.keys(page.updates[0]), ["numbers", "quiet", "edition"]);
 	assert.equal(textOf(page.updates[0].numbers), "Ready Nothing is ready just now. Preparing A1");
 	assert.match(
 		await menuOf(key),
@@ -339,15 +338,15 @@ test("it says when the stall's till has gone quiet, though another phone syncs",
 	await sell(owner, "A1");
 	const page = await watch(t, owner.key);
 	const isQuiet = (source) => /out of touch/.test(source);
-	assert.ok(!isQuiet(bodyOf(await sourceOf(owner.key))));
+	assert.ok(!isQuiet(await sourceOf(owner.key)));
 	pass(6 * MINUTE);
-	await eventually(() => isQuiet(page.updates.at(-1)?.numbers));
+	await eventually(() => isQuiet(page.updates.at(-1)?.quiet));
 	await (await signIn(server, owner.account.email)).records();
 	pass(0);
 	assert.ok(isQuiet(await sourceOf(owner.key)));
 	await owner.records();
 	pass(0);
-	await eventually(() => !isQuiet(page.updates.at(-1).numbers));
+	await eventually(() => !isQuiet(page.updates.at(-1).quiet));
 });
 
 test("what sold out today shows at once, and is back the next day with no sync", async (t) => {

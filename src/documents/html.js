@@ -27,7 +27,7 @@ svg { display: block; width: 36mm; margin: 0 auto; }
 .poster { font-size: 22pt; line-height: 1.25; }
 .poster .large { font: 700 40pt/1.15 Georgia, serif; }
 .poster section { padding: 8mm 0; }
-.poster svg { width: 85%; }`;
+.poster svg { width: 75%; }`;
 
 const linkHtml = (link) =>
 	link ? `<a href="${escapeHtml(link)}">${qrSvg(link)}${escapeHtml(link)}</a>` : "";

@@ -35,13 +35,14 @@ function Figures({ sale, isNarrow }) {
 		</Text>
 	) : null;
 	if (isNarrow) {
+		const showsChange = change && !isPositive(debtOn(sale));
 		return (
 			<View accessible role="status" aria-label={spoken} style={styles.narrowFigures}>
-				<Text variant={change ? "amount" : "hero"} fit>
+				<Text variant={showsChange ? "amount" : "hero"} fit>
 					{sale.number}
 				</Text>
-				{changeLabel}
-				{change ? (
+				{showsChange ? changeLabel : null}
+				{showsChange ? (
 					<Text variant="amount" tone={changeTone} fit>
 						{change}
 					</Text>

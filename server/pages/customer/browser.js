@@ -77,7 +77,8 @@ async function renewMenu() {
 	if (!reply.ok) lose();
 }
 
-function show({ numbers, edition }) {
+function show({ numbers, quiet, edition }) {
+	part("quiet").textContent = quiet;
 	const focused = numberLinks().find((link) => link === document.activeElement)?.hash;
 	part("numbers").innerHTML = numbers;
 	numberLinks()

@@ -16,6 +16,8 @@ function allergenWords({ found, isChecked }, { t }) {
 const allergenLine = (allergens, reader) =>
 	allergens && html`<p class="allergens">${allergenWords(allergens, reader)}</p>`;
 
+const addsNone = (allergens) => allergens?.isChecked && allergens.found.length === 0;
+
 const priceOrSoldOut = ({ isSoldOut }, price, { t }) =>
 	isSoldOut ? html`<b class="out">${t("common.soldOut")}</b>` : html`<b>${price}</b>`;
 
@@ -26,7 +28,7 @@ function optionGroup({ name, options }, { money, reader }) {
 			<p class="priced">
 				<bdi>${option.name}</bdi>${priceOrSoldOut(option, extra(option.price), reader)}
 			</p>
-			${allergenLine(option.allergens, reader)}
+			${!addsNone(option.allergens) && allergenLine(option.allergens, reader)}
 		</li>`;
 	return html`<h4 dir="auto">${name}</h4>
 		<ul>
@@ -52,7 +54,7 @@ function productRow(product, context) {
 			<summary>${t("customerPage.options")}</summary>
 			${product.groups.map((group) => optionGroup(group, context))}
 		</details>`;
-	return html`<li class="${isSoldOut ? "dish gone" : "dish"}">
+	return html`<li class="dish ${isSoldOut && "gone"}">
 		${photoId && html`<img src="${photoUrl(photoId)}" alt="" loading="lazy" />`}
 		<div>
 			<p class="priced"><bdi>${name}</bdi>${priceOrSoldOut(product, priceOf(product), reader)}</p>

@@ -16,10 +16,8 @@ const stage = (id, heading, numbers, whenEmpty) =>
 		}
 	</section>`;
 
-export function numbersHtml({ queue, menu }, { t, moment }) {
-	const time = queue.quietSince && moment(queue.quietSince, menu.timeZone);
-	return html`${[
-		time && html`<p class="notice">${t("customerPage.quiet", { time })}</p>`,
+export const numbersHtml = ({ queue }, { t }) =>
+	html`${[
 		stage("ready", t("customerPage.ready"), queue.ready, t("customerPage.noneReady")),
 		stage(
 			"preparing",
@@ -28,4 +26,7 @@ export function numbersHtml({ queue, menu }, { t, moment }) {
 			t("customerPage.nonePreparing"),
 		),
 	]}`;
-}
+
+/** Empty unless the stall hasn't synced lately. */
+export const quietNotice = ({ queue: { quietSince }, menu }, { t, moment }) =>
+	quietSince ? t("customerPage.quiet", { time: moment(quietSince, menu.timeZone) }) : "";

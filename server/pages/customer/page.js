@@ -2,7 +2,7 @@
 import { html } from "../html.js";
 import { readInline } from "../shell.js";
 import { menuHtml } from "./menu.js";
-import { numbersHtml } from "./numbers.js";
+import { numbersHtml, quietNotice } from "./numbers.js";
 
 const style = readInline(new URL("style.css", import.meta.url));
 const script = readInline(new URL("browser.js", import.meta.url));
@@ -67,6 +67,7 @@ export function customerPage(view, reader, { key, isWide, heartbeat }) {
 			<p class="hint" dir="auto">${locationName}</p>
 		</header>
 		<p id="offline" class="notice" role="alert" hidden>${t("customerPage.offline")}</p>
+		<p id="quiet" class="notice" aria-live="polite">${quietNotice(view, reader)}</p>
 		${!isWide && [ownOrder(reader), tabs(reader)]}
 		<section id="serving">
 			<h2>${t("customerPage.nowServing")}</h2>
@@ -80,7 +81,11 @@ export function customerPage(view, reader, { key, isWide, heartbeat }) {
 
 export const updateOf = (view, reader) =>
 	writtenOnce(view, reader, () =>
-		JSON.stringify({ numbers: String(numbersHtml(view, reader)), edition: view.edition }),
+		JSON.stringify({
+			numbers: String(numbersHtml(view, reader)),
+			quiet: quietNotice(view, reader),
+			edition: view.edition,
+		}),
 	);
 
 const messagePage = (language, title, advice) => ({

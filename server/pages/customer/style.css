@@ -37,6 +37,9 @@ h3 {
 	border-radius: 10px;
 	background: var(--accentTint);
 }
+.notice:empty {
+	display: none;
+}
 #offline {
 	position: sticky;
 	top: 8px;
@@ -98,13 +101,14 @@ h3 {
 .priced {
 	display: flex;
 	align-items: baseline;
-	justify-content: space-between;
-	gap: 12px;
+	flex-wrap: wrap;
+	column-gap: 12px;
 	font-weight: 600;
 }
+.priced bdi {
+	flex: 1 5em;
+}
 .priced b {
-	flex: none;
-	max-width: 60%;
 	color: var(--accent);
 }
 .priced.hint,
@@ -189,6 +193,7 @@ summary:active {
 	padding-bottom: 4px;
 	border: 2px solid var(--tone, var(--outline));
 	background: var(--tint, var(--card));
+	text-wrap: balance;
 	text-align: center;
 }
 #ownNumber {
@@ -260,6 +265,13 @@ summary:active {
 }
 .wide #ready ul {
 	font-size: 3.4em;
+}
+/* Nobody scrolls this screen, so a long list gets smaller numbers. */
+.wide #ready ul:has(:nth-child(7)) {
+	font-size: 2.2em;
+}
+.wide #numbers section ul:has(:nth-child(19)) {
+	font-size: 1.3em;
 }
 .wide #numbers a {
 	min-height: 1.9em;
