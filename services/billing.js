@@ -1,11 +1,10 @@
 /** Plans, sold through an app store. The server decides what a store's receipt is worth. */
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import api from "./api.js";
 import { createQueue } from "./queue.js";
 
 const REFUSED_FOR_GOOD = ["invalid", "forbidden", "conflict"];
-const UNCONFIRMED =
-	"Your purchase is safe. Your plan will change as soon as the server confirms it.";
 
 /**
  * `store` has `buy(planId)`, which resolves to a receipt or to null when the buyer cancels, and
@@ -20,7 +19,8 @@ export function createBilling(store) {
 		if (!receipt) return null;
 		await unanswered.setState({ receipt });
 		const { plan } = await api.post("/plan/receipt", { receipt }).catch((error) => {
-			if (!REFUSED_FOR_GOOD.includes(error.code)) throw new Refusal("unconfirmed", UNCONFIRMED);
+			if (!REFUSED_FOR_GOOD.includes(error.code))
+				throw new Refusal("unconfirmed", phrase("plans.purchasePending"));
 			unanswered.setState({ receipt: null });
 			throw error;
 		});
@@ -46,10 +46,7 @@ export function createBilling(store) {
 /** No app store is connected, so plans are set by whoever runs the server. */
 export default createBilling({
 	async buy() {
-		throw new Refusal(
-			"forbidden",
-			"Plans can't be bought in the app. Ask whoever runs your Awning server to change yours.",
-		);
+		throw new Refusal("forbidden", phrase("plans.noStore"));
 	},
 	latestReceipt: async () => null,
 });

@@ -3,20 +3,20 @@ import { create } from "axios";
 import { gzipSync, strToU8 } from "fflate";
 import { Refusal, refusalFrom } from "@awning/core/base/refusal.js";
 import { PROTOCOL, PROTOCOL_HEADER, serverBehind } from "@awning/core/sync/protocol.js";
+import { currentWords, phrase } from "@awning/core/language/messages.js";
 
 export const TIMEOUT = 15_000;
 // A few sales go quickly enough as they are.
 const WORTH_COMPRESSING = 4096;
 
-export const unreachable = () =>
-	new Refusal("unreachable", "Can't reach the server. Check your connection and try again.");
+export const unreachable = () => new Refusal("unreachable", phrase("server.unreachable"));
 
 // Android reports a call that ran out of time as any other network error.
 const isOverdue = (config) => performance.now() - config?.sentAt >= config?.timeout;
 
 function explain({ code: cause, config, response }) {
 	if (cause === "ECONNABORTED" || (!response && isOverdue(config)))
-		return new Refusal("timeout", "The server took too long to answer. Try again.");
+		return new Refusal("timeout", phrase("server.timeout"));
 	// An answer that isn't in our form came from something in between, such as a Wi-Fi login page.
 	const { error, protocol } = response?.data ?? {};
 	if (!error?.code) return unreachable();
@@ -47,6 +47,8 @@ export function createHttp({ baseUrl, token, timeout = TIMEOUT, onAnswer } = {})
 	});
 	http.interceptors.request.use((config) => ({
 		...config,
+		// The language of any email that the call sends.
+		headers: config.headers.set("Accept-Language", currentWords().language),
 		body: config.data,
 		sentAt: performance.now(),
 	}));

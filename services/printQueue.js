@@ -1,8 +1,10 @@
 /** Sends jobs to a printer one at a time, and each only once. One that fails waits for a person. */
+import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { createQueue } from "./queue.js";
 
 const MOST_JOBS = 50;
-const INTERRUPTED = "The app closed first. Check whether it came out.";
+const INTERRUPTED = new Refusal("printer", phrase("device.printer.interrupted")).toReply();
 
 /** Jobs as they are stored. After a restart, nobody knows if one that was under way came out. */
 export const asInterrupted = (jobs) =>
@@ -21,9 +23,10 @@ export function createPrintQueue(store, { send, onFailure }) {
 		try {
 			await send(job);
 			change((jobs) => jobs.filter((other) => other !== job));
-		} catch ({ message }) {
-			change((jobs) => jobs.map((other) => (other === job ? { ...job, failure: message } : other)));
-			onFailure(job, message);
+		} catch (error) {
+			const failure = { message: error.message, phrase: error.phrase };
+			change((jobs) => jobs.map((other) => (other === job ? { ...job, failure } : other)));
+			onFailure(job, error.message);
 		}
 	}
 

@@ -15,7 +15,7 @@ export default {
 	replacePageLink: (locationId) => api.post(`/customer-pages/${locationId}`),
 	keepWritable: (ids) => api.put("/plan/writable", { ids }),
 
-	/** `verdict` is "accept" or "dismiss". Resolves to `{ id, message }` for each that stays held. */
+	/** `verdict` is "accept" or "dismiss". Resolves to a refusal, with an `id`, for each that stays held. */
 	async decideHeldSales(verdict, ids) {
 		const failed = [];
 		for (let start = 0; start < ids.length; start += LIMITS.lines) {

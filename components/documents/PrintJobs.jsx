@@ -1,4 +1,5 @@
 /** What is printing, and what failed to and can be printed again. */
+import { messageOf } from "@awning/core/language/stored.js";
 import usePrintStore, { printQueue } from "../../src/stores/usePrintStore.js";
 import { Button, IconButton, ListRow, Row, RowSection, Spinner, Stack } from "../ui/index.js";
 
@@ -20,7 +21,7 @@ function JobRow({ job }) {
 			icon="alert-circle"
 			tone="error"
 			title={title}
-			subtitle={job.failure}
+			subtitle={messageOf(job.failure)}
 			trailing={again}
 		/>
 	);

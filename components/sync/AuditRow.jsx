@@ -2,13 +2,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { businessDay } from "@awning/core/base/days.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { dotted, formatDay } from "../../utils/format.js";
 import { ListRow, Text } from "../ui/index.js";
 import { AUDIT_WORDS } from "./auditWords.js";
 
-const FROM_NEWER_SERVER = { icon: "create-outline", tone: "neutral", title: "A change" };
+const FROM_NEWER_SERVER = translated({
+	icon: "create-outline",
+	tone: "neutral",
+	title: phrase("sync.someChange"),
+});
 
 function AuditRow({ entry: { action, details, memberId, locationId, orderId, at, day } }) {
 	const navigation = useNavigation();
@@ -20,11 +25,12 @@ function AuditRow({ entry: { action, details, memberId, locationId, orderId, at,
 		...look
 	} = AUDIT_WORDS[action]?.(details, format) ?? FROM_NEWER_SERVER;
 	const whoAndWhen = [
-		records.get("member", memberId)?.name ?? "Former staff",
+		records.get("member", memberId)?.name ?? t("common.formerStaff"),
 		businessDay(at, records.business) === day ? format.time(at) : format.moment(at),
 		records.all("location").length > 1 && records.get("location", locationId)?.name,
 	];
-	const forDay = details.day && details.day !== day && `For ${formatDay(details.day)}`;
+	const forDay =
+		details.day && details.day !== day && t("sync.forDay", { day: formatDay(details.day) });
 	const caption = dotted([...lines, forDay, details.note]);
 	const { preOrderId } = details;
 	const route = (orderId && ["Order", { orderId }]) ?? (preOrderId && ["PreOrder", { preOrderId }]);

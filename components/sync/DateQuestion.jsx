@@ -1,6 +1,7 @@
 /** Asks for the date when the phone's clock has jumped, and there is no server to ask. */
 import { useState } from "react";
 import { momentOf, wallClock } from "@awning/core/base/days.js";
+import { t } from "@awning/core/language/messages.js";
 import { useBusiness, useIsOffline } from "../../hooks/account/useBusiness.js";
 import { useSynced } from "../../hooks/data/useRecords.js";
 import { now, setTime } from "../../src/stores/useSyncStore.js";
@@ -20,25 +21,22 @@ function DateSheet() {
 
 	return (
 		<Sheet
-			title="What is today's date?"
+			title={t("sync.date.question")}
 			onClose={() => setTime(now())}
-			footer={<Button large label="Use this date" onPress={confirm} />}
+			footer={<Button large label={t("sync.date.use")} onPress={confirm} />}
 		>
-			<Text tone="secondary">
-				The clock has changed, or some days have passed without a connection. Check the date, so
-				that sales go on the right day.
-			</Text>
+			<Text tone="secondary">{t("sync.date.why")}</Text>
 			<Row align="start">
 				<DateField
 					grow
-					label="Date"
+					label={t("common.date")}
 					min={lastSyncAt ? wallClock(lastSyncAt, business).date : undefined}
 					value={date}
 					onChange={(next) => setPicked({ ...picked, date: next })}
 				/>
 				<TimeField
 					grow
-					label="Time"
+					label={t("sync.date.time")}
 					value={time}
 					onChange={(next) => setPicked({ ...picked, time: next })}
 				/>

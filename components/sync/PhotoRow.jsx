@@ -1,11 +1,14 @@
 /** One photo that hasn't reached the server: what it is for, and why it was refused if it was. */
+import { t } from "@awning/core/language/messages.js";
 import { PHOTO_HOLDERS } from "@awning/core/sync/photos.js";
+import { sayStored } from "@awning/core/language/stored.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";
 import { IconButton, ListRow, Text } from "../ui/index.js";
 
-export default function PhotoRow({ photo: { kind, recordId, takenAt, reason }, onDismiss }) {
+export default function PhotoRow({ photo, onDismiss }) {
+	const { kind, recordId, takenAt, reason, reasonPhrase } = photo;
 	const format = useFormat();
 	const record = useRecord(kind, recordId);
 	const subject = record && (record.number ?? format.money(record.amount));
@@ -18,13 +21,18 @@ export default function PhotoRow({ photo: { kind, recordId, takenAt, reason }, o
 			subtitle={format.moment(takenAt)}
 			trailing={
 				reason ? (
-					<IconButton removesRow icon="close" label={`Dismiss ${title}`} onPress={onDismiss} />
+					<IconButton
+						removesRow
+						icon="close"
+						label={t("sync.dismissRow", { title })}
+						onPress={onDismiss}
+					/>
 				) : null
 			}
 		>
 			{reason ? (
 				<Text variant="caption" tone="error">
-					Not uploaded. {reason}
+					{t("sync.photo.notUploaded")} {sayStored(reasonPhrase, reason)}
 				</Text>
 			) : null}
 		</ListRow>

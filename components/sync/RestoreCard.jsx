@@ -1,13 +1,19 @@
 /** Tells the owner that the server was restored, what phones sent again and what they couldn't. */
 import { useNavigation } from "@react-navigation/native";
+import { say, t } from "@awning/core/language/messages.js";
 import { CALLS } from "@awning/core/sync/calls.js";
-import { COMMANDS } from "@awning/core/sync/commands.js";
+import { commandLabel, COMMANDS } from "@awning/core/sync/commands.js";
 import { LOST_PHOTO, REPEAT_DAYS } from "@awning/core/sync/restoreReport.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useAll } from "../../hooks/data/useRecords.js";
 import { Button, Card, LedgerRow, Stack, Text } from "../ui/index.js";
 
-const LABELLED = { ...COMMANDS, ...CALLS, [LOST_PHOTO]: { label: "Photo" } };
+/** `key` is a command's type or a call's route. */
+function labelOf(key) {
+	if (key in COMMANDS) return commandLabel(key);
+	if (key in CALLS) return say(CALLS[key].label);
+	return key === LOST_PHOTO ? t("sync.restore.photo") : t("sync.restore.other");
+}
 
 function Counts({ title, counts }) {
 	const format = useFormat();
@@ -18,7 +24,7 @@ function Counts({ title, counts }) {
 				{title}
 			</Text>
 			{Object.entries(counts).map(([key, count]) => (
-				<LedgerRow key={key} label={LABELLED[key]?.label ?? "Other"} value={format.number(count)} />
+				<LedgerRow key={key} label={labelOf(key)} value={format.number(count)} />
 			))}
 		</Stack>
 	);
@@ -32,19 +38,19 @@ export default function RestoreCard({ report: { noticedAt, cameBack, lost, membe
 	return (
 		<Card gap="md">
 			<Stack gap="xs">
-				<Text variant="subtitle">The server was restored from a backup</Text>
+				<Text variant="subtitle">{t("sync.restore.title")}</Text>
 				<Text variant="caption" tone="secondary">
-					{`Each phone sends its last ${REPEAT_DAYS} days of work again. Open Awning on every phone that was in use, and sign in if it asks.`}
+					{t("sync.restore.advice", { days: REPEAT_DAYS })}
 				</Text>
-				<LedgerRow label="Noticed" value={format.moment(noticedAt)} />
-				<LedgerRow label="Sent again by" value={names.join(", ")} />
+				<LedgerRow label={t("sync.restore.noticed")} value={format.moment(noticedAt)} />
+				<LedgerRow label={t("sync.restore.sentBy")} value={names.join(", ")} />
 			</Stack>
-			<Counts title="Came back" counts={cameBack} />
-			<Counts title="Couldn't come back: do these again" counts={lost} />
+			<Counts title={t("sync.restore.cameBack")} counts={cameBack} />
+			<Counts title={t("sync.restore.lost")} counts={lost} />
 			{held > 0 ? (
 				<Button
 					variant="secondary"
-					label={`Review ${format.number(held)} held`}
+					label={t("sync.restore.review", { count: held })}
 					onPress={() => navigation.navigate("HeldSales")}
 				/>
 			) : null}

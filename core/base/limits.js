@@ -1,4 +1,6 @@
 /** The sizes past which input is refused, shared by the forms and the server. */
+import { phrase } from "../language/messages.js";
+
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
@@ -50,20 +52,25 @@ export const LIMITS = {
  * JSON, and the bytes that `each` may. Every kind that isn't history needs a line, as it is read whole.
  */
 export const RECORD_LIMITS = {
-	location: { name: "locations", records: 200 },
-	member: { name: "past and present team members", records: 1000, bytes: 2 * MEGABYTE },
-	item: { name: "items", records: 10_000, bytes: 4 * MEGABYTE },
-	product: { name: "products", records: 10_000, bytes: 8 * MEGABYTE, each: 250 * KILOBYTE },
-	productPhoto: { name: "product photos", records: 300, bytes: 3 * MEGABYTE },
-	deal: { name: "deals", records: 50 },
-	savedDiscount: { name: "saved discounts", records: 20 },
-	recipe: { name: "recipes", records: 20_000, bytes: 8 * MEGABYTE },
-	level: { name: "stock levels", records: 50_000 },
-	event: { name: "events", records: 3000, bytes: 4 * MEGABYTE },
-	eventPlan: { name: "saved plans", records: 3000, bytes: 16 * MEGABYTE },
-	paymentQr: { name: "QR codes", records: LIMITS.methodsOrRates },
-	heldSale: { name: "sales held for the owner", records: 20_000, bytes: 24 * MEGABYTE },
-	restore: { name: "reports of a restore", records: 1 },
+	location: { name: phrase("limits.kind.location"), records: 200 },
+	member: { name: phrase("limits.kind.member"), records: 1000, bytes: 2 * MEGABYTE },
+	item: { name: phrase("limits.kind.item"), records: 10_000, bytes: 4 * MEGABYTE },
+	product: {
+		name: phrase("limits.kind.product"),
+		records: 10_000,
+		bytes: 8 * MEGABYTE,
+		each: 250 * KILOBYTE,
+	},
+	productPhoto: { name: phrase("limits.kind.productPhoto"), records: 300, bytes: 3 * MEGABYTE },
+	deal: { name: phrase("limits.kind.deal"), records: 50 },
+	savedDiscount: { name: phrase("limits.kind.savedDiscount"), records: 20 },
+	recipe: { name: phrase("limits.kind.recipe"), records: 20_000, bytes: 8 * MEGABYTE },
+	level: { name: phrase("limits.kind.level"), records: 50_000 },
+	event: { name: phrase("limits.kind.event"), records: 3000, bytes: 4 * MEGABYTE },
+	eventPlan: { name: phrase("limits.kind.eventPlan"), records: 3000, bytes: 16 * MEGABYTE },
+	paymentQr: { name: phrase("limits.kind.paymentQr"), records: LIMITS.methodsOrRates },
+	heldSale: { name: phrase("limits.kind.heldSale"), records: 20_000, bytes: 24 * MEGABYTE },
+	restore: { name: phrase("limits.kind.restore"), records: 1 },
 };
 
 export const kilobytes = (bytes) => `${bytes / KILOBYTE} KB`;

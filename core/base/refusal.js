@@ -1,4 +1,5 @@
 import { phrase, say } from "../language/messages.js";
+import { englishOf } from "../language/stored.js";
 
 /**
  * A rule saying no, for a `reason` that a stall owner can act on, which is a phrase.
@@ -14,9 +15,14 @@ export class Refusal extends Error {
 		this.details = details;
 	}
 
-	/** The `error` of a reply or of a command's result. */
+	/** The `error` of a reply or of a command's result. Its `message` is always English. */
 	toReply() {
-		return { code: this.code, message: this.message, phrase: this.phrase, ...this.details };
+		return {
+			code: this.code,
+			message: englishOf(this.phrase),
+			phrase: this.phrase,
+			...this.details,
+		};
 	}
 }
 

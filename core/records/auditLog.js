@@ -1,13 +1,14 @@
 /** The owner's one list of what was taken back, marked down or changed, with who and when. */
+import { phrase, translated } from "../language/messages.js";
 
-export const AUDIT_TOPICS = {
-	void: "Voids",
-	refund: "Refunds",
-	discount: "Discounts",
-	correction: "Corrections",
-	debt: "Debts and pre-orders",
-	cash: "Cash edits",
-};
+export const AUDIT_TOPICS = translated({
+	void: phrase("records.topic.void"),
+	refund: phrase("records.topic.refund"),
+	discount: phrase("records.topic.discount"),
+	correction: phrase("records.topic.correction"),
+	debt: phrase("records.topic.debt"),
+	cash: phrase("records.topic.cash"),
+});
 
 const TOPIC_OF = {
 	void: "void",

@@ -1,6 +1,7 @@
 /** Unsaved changes on top of a source of records. Commands read and write through a draft. */
 import { MissingRecord } from "../base/refusal.js";
-import { KINDS, timeOf, totalId } from "./kinds.js";
+import { phrase } from "../language/messages.js";
+import { timeOf, totalId } from "./kinds.js";
 import { isInSpan } from "./spans.js";
 import { Tally } from "./tally.js";
 
@@ -26,7 +27,7 @@ export class Draft {
 	/** As `get`, but a missing record refuses the command. */
 	need(kind, id) {
 		const record = this.get(kind, id);
-		if (!record) throw new MissingRecord(kind, id, `That ${KINDS[kind].noun} can't be found.`);
+		if (!record) throw new MissingRecord(kind, id, phrase("records.missing", { kind }));
 		return record;
 	}
 

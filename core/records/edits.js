@@ -7,8 +7,8 @@ import { z } from "zod";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { MissingRecord } from "../base/refusal.js";
+import { phrase } from "../language/messages.js";
 import { changedFields, mergeFields } from "./changedFields.js";
-import { KINDS } from "./kinds.js";
 
 /**
  * What 1.0.0 saves of each kind, and of the parts within them. A save that leaves one of these out
@@ -45,10 +45,8 @@ export const asEdit = (record, opened, saved) => ({
 	edit: { fields: changedFields(opened, saved), after: lastEditOf(record) },
 });
 
-export function deletedMeanwhile(kind, id, noun = KINDS[kind].noun) {
-	const message = `That ${noun} was deleted, so it can't be changed.`;
-	return new MissingRecord(kind, id, message);
-}
+export const deletedMeanwhile = (kind, id) =>
+	new MissingRecord(kind, id, phrase("records.deleted", { kind }));
 
 function withNewerFields(name, given, stored) {
 	if (!stored || !given || typeof given !== "object") return given;
@@ -111,17 +109,17 @@ function readEdit({ schema, together = [], reconcile }, { record, stored }, inpu
 /**
  * Parses a save of the record `id` into the whole of what it should now be. `saves` has its `kind`
  * and `schema`, and may have:
- * - `find(records, id)` and a `noun`, for what is kept inside another record;
+ * - `find(records, id)`, for what is kept inside another record;
  * - `asSaved(record, input)`, where a save's shape isn't the record's;
  * - `together`, fields that all change when one does;
  * - `reconcile(merged, given)`, which settles changes that are each sound but clash.
  */
 export function readSave(records, saves, { id, input, madeAt = 0 }) {
-	const { kind, noun, schema, asSaved, find = () => records.get(kind, id) } = saves;
+	const { kind, schema, asSaved, find = () => records.get(kind, id) } = saves;
 	const record = field.id.safeParse(id).success && find(records, id);
 	if (!record) {
 		const details = field.parse(schema, input);
-		if (input.edit) throw deletedMeanwhile(kind, id, noun);
+		if (input.edit) throw deletedMeanwhile(kind, id);
 		return details;
 	}
 	const stored = withoutBlanks(asSaved?.(record, input) ?? record);

@@ -1,6 +1,7 @@
 /** The owner's calls that aren't commands. Their phone notes each one, so a restore can't hide it. */
 import { z } from "zod";
 import * as field from "../base/fields.js";
+import { phrase } from "../language/messages.js";
 import { removeMember, saveLocation, updateMember } from "../team/team.js";
 
 export const NOTE_COMMAND = "call.note";
@@ -14,26 +15,26 @@ function ensureRemoved(draft, { id }, now) {
 
 /** By route. After a restore, one with `again` is made again, and the owner is told of the others. */
 export const CALLS = {
-	[REMOVAL]: { label: "Team member removed", again: ensureRemoved },
+	[REMOVAL]: { label: phrase("sync.call.memberRemoved"), again: ensureRemoved },
 	"PUT /members/:id": {
-		label: "Team member changed",
+		label: phrase("sync.call.memberChanged"),
 		again: (draft, { id, body }) => updateMember(draft, id, body),
 	},
 	"PUT /locations/:id": {
-		label: "Location",
+		label: phrase("common.location"),
 		again: (draft, { id, body }, now) => saveLocation(draft, id, body, now),
 	},
 	// Sessions aren't records, so the server ends them itself.
-	[SIGN_OUT_OTHERS]: { label: "Other phones signed out", again() {} },
-	"POST /invites": { label: "Staff invite" },
-	"POST /members/:id/invite": { label: "Invite sent again" },
-	"PUT /customer-pages/:id": { label: "Customer page switched on or off" },
-	"POST /customer-pages/:id": { label: "Customer page's new link" },
-	"POST /plan/receipt": { label: "Plan change" },
-	"PUT /plan/writable": { label: "Choice of what stays in use" },
-	"POST /held-sales/:id": { label: "Decision on held work" },
-	"POST /imports/:id": { label: "Import" },
-	"DELETE /imports/:id": { label: "Import removed" },
+	[SIGN_OUT_OTHERS]: { label: phrase("sync.call.othersSignedOut"), again() {} },
+	"POST /invites": { label: phrase("sync.call.invite") },
+	"POST /members/:id/invite": { label: phrase("sync.call.inviteAgain") },
+	"PUT /customer-pages/:id": { label: phrase("sync.call.pageSwitched") },
+	"POST /customer-pages/:id": { label: phrase("sync.call.pageLink") },
+	"POST /plan/receipt": { label: phrase("sync.call.planChange") },
+	"PUT /plan/writable": { label: phrase("sync.call.writable") },
+	"POST /held-sales/:id": { label: phrase("sync.call.heldDecision") },
+	"POST /imports/:id": { label: phrase("sync.call.import") },
+	"DELETE /imports/:id": { label: phrase("sync.call.importRemoved") },
 };
 
 /** The payload that notes a call, or null for one that needs no note. */
@@ -46,7 +47,7 @@ export function noteOf(method, path, body) {
 
 export default {
 	[NOTE_COMMAND]: {
-		label: "Record of an online change",
+		label: phrase("sync.call.note"),
 		right: "owner",
 		schema: z.object({ route: field.oneOf(CALLS), id: field.id, body: z.unknown().optional() }),
 		// A restore may come between a removal and its note.

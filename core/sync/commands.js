@@ -3,6 +3,8 @@
  * The phone and the server run it through the same function.
  */
 import { z } from "zod";
+import { fault } from "../base/faults.js";
+import { phrase, say } from "../language/messages.js";
 import { settingsChangeSchema, withSettings } from "../team/business.js";
 import { businessDay } from "../base/days.js";
 import * as field from "../base/fields.js";
@@ -40,14 +42,15 @@ import stock from "../stock/commands/stock.js";
 import supply from "../stock/commands/supply.js";
 
 /**
- * Each type has a `label`, a `schema`, the `right` and plan `feature` that it needs, and `apply`.
+ * Each type has a `label` phrase, a `schema`, the `right` and plan `feature` it needs, and `apply`.
  * It acts at its payload's `locationId`, unless `locations` says otherwise. One that `takesNumber` is
  * given the phone's next order number.
  *
  * One that records money or stock has `held(payload, draft)`. If it isn't allowed, it then waits for
  * the owner, and reads as that returns: any of `name`, `number`, `total` (negative for money that
- * left), `payMethod`, `lines` and `note`. One that needs a record which is held waits with it, and so
- * does one that names it in `amends(payload, draft)`.
+ * left), `payMethod`, `lines` and `note`. A `name` is a phrase. A `note` is a phrase, what someone
+ * typed, or a list of those. One that needs a record which is held waits with it, and so does one
+ * that names it in `amends(payload, draft)`.
  *
  * One that `saves` a record can also edit just some of its fields: see `readSave`.
  * One with figures in an item's unit lists them in `quantities`: see `enteredUnits.js`.
@@ -79,7 +82,7 @@ export const COMMANDS = {
 	...prepaid,
 	...calls,
 	"business.update": {
-		label: "Business settings",
+		label: phrase("sync.businessSettings"),
 		right: "owner",
 		schema: settingsChangeSchema,
 		checkNew: (draft, { currency }) => currency && requirePricesPayableIn(draft, currency),
@@ -88,12 +91,18 @@ export const COMMANDS = {
 	},
 };
 
+/** An outbox may hold a type that this release doesn't know. */
+export function commandLabel(type) {
+	const label = COMMANDS[type]?.label ?? phrase("sync.someChange");
+	return typeof label === "string" ? label : say(label);
+}
+
 /** Shorter than other ids, so that there is room for those that derive from it. */
 export const commandIdSchema = field.id.max(48);
 
 const envelope = z.object({
 	id: commandIdSchema,
-	type: field.oneOf(COMMANDS, "This kind of change isn't known."),
+	type: field.oneOf(COMMANDS, fault("sync.unknownChange")),
 	createdAt: field.moment,
 });
 

@@ -8,7 +8,13 @@ import { Refusal } from "../base/refusal.js";
 import { SELL_COMMAND } from "../sales/commands/sell.js";
 import { isOwner } from "../team/rights.js";
 import { COMMANDS, runCommand } from "./commands.js";
-import { commandsOf, readCommand, summarizeChange, summarizeSale } from "./heldSummaries.js";
+import {
+	commandsOf,
+	heldFor,
+	readCommand,
+	summarizeChange,
+	summarizeSale,
+} from "./heldSummaries.js";
 
 const NOT_ALLOWED = ["forbidden", "plan"];
 const COMMANDS_THAT_AMEND = Object.keys(COMMANDS).filter((type) => COMMANDS[type].amends);
@@ -23,7 +29,15 @@ function serialize(command, now) {
 
 function putHeld(draft, command, { reason, sale = null, change = null }, { memberId, now }) {
 	const { createdAt: at, text } = serialize(command, now);
-	draft.put("heldSale", { id: command.id, memberId, reason, sale, change, at, commands: [text] });
+	draft.put("heldSale", {
+		id: command.id,
+		memberId,
+		...heldFor(reason),
+		sale,
+		change,
+		at,
+		commands: [text],
+	});
 }
 
 /** A record has the id that its command's payload gives it, or one made from the command's own. */
@@ -70,27 +84,31 @@ function holdChange(draft, command, refusal, sender) {
 	if (!wasNotAllowed || !read.definition.held) return false;
 	const change = { ...summarizeChange(draft, read), feature: obstacle?.details.feature };
 	if (change.locationId && !draft.get("location", change.locationId)) return false;
-	putHeld(draft, command, { reason: refusal.message, change }, sender);
+	putHeld(draft, command, { reason: refusal.phrase, change }, sender);
 	return true;
 }
 
 /** The result of a command that can't apply: held if it is worth keeping, and else refused. */
 export function turnDown(draft, command, refusal, sender) {
-	const { code, message, details } = refusal;
 	const isSale = command.type === SELL_COMMAND;
 	if (isSale) {
-		putHeld(draft, command, { reason: message, sale: summarizeSale(command.payload) }, sender);
+		putHeld(
+			draft,
+			command,
+			{ reason: refusal.phrase, sale: summarizeSale(command.payload) },
+			sender,
+		);
 	}
 	const isHeld = isSale || holdChange(draft, command, refusal, sender);
-	return { status: isHeld ? "held" : "refused", error: { code, message, ...details } };
+	return { status: isHeld ? "held" : "refused", error: refusal.toReply() };
 }
 
 /** As `turnDown`, for a readable command that must be held whatever its type, and whatever it lacks. */
-export function holdAnyway(draft, command, { message }, sender) {
-	const result = turnDown(draft, command, new Refusal("forbidden", message), sender);
+export function holdAnyway(draft, command, reason, sender) {
+	const result = turnDown(draft, command, new Refusal("forbidden", reason), sender);
 	if (result.status !== "held") {
 		const change = summarizeChange(draft, readCommand(command));
-		putHeld(draft, command, { reason: message, change }, sender);
+		putHeld(draft, command, { reason, change }, sender);
 	}
 	return { ...result, status: "held" };
 }
@@ -117,7 +135,10 @@ function holdAmendment(draft, command, sender) {
 export function settleCommand(draft, command, sender) {
 	if (command.type === "queue.move") holdMoves(draft, command, sender);
 	const amended = holdAmendment(draft, command, sender);
-	if (amended) return { status: "held", error: { code: "forbidden", message: amended.reason } };
+	if (amended) {
+		const error = { code: "forbidden", message: amended.reason, phrase: amended.reasonPhrase };
+		return { status: "held", error };
+	}
 	try {
 		runCommand(draft, command, sender);
 		return { status: "applied" };

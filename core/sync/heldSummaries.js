@@ -1,16 +1,34 @@
 /** How held work reads to the owner. */
 import { sum } from "../base/decimal.js";
 import { Refusal } from "../base/refusal.js";
+import { phrase } from "../language/messages.js";
 import { chargedSchema, totalsAddUp, totalsOf } from "../sales/charged.js";
 import { linesInBrief } from "../sales/orders.js";
 import { saleSchema } from "../sales/saleSchema.js";
 import { inCurrentUnits } from "../catalogue/enteredUnits.js";
+import { englishOf } from "../language/stored.js";
 import { COMMANDS } from "./commands.js";
 
 /** Drops totals that are unreadable or don't add up, so a sale is shown and accepted at its prices. */
 export const heldSaleSchema = saleSchema
 	.extend({ charged: chargedSchema.catch(null), payments: saleSchema.shape.payments.catch(null) })
 	.transform((sale) => (totalsAddUp(sale) ? sale : { ...sale, charged: null }));
+
+const asPhrase = (part) =>
+	typeof part === "string" ? phrase("common.verbatim", { text: part }) : part;
+
+/** A summary's `note` in English and, unless someone typed all of it, as a `notePhrase`. */
+function noted(note) {
+	const parts = [note].flat().filter(Boolean);
+	if (parts.length === 0) return {};
+	const whole = parts.reduce((first, second) => phrase("sync.held.twoFacts", { first, second }));
+	return typeof whole === "string"
+		? { note: whole }
+		: { note: englishOf(whole), notePhrase: whole };
+}
+
+/** Why work is held, as its record keeps that. */
+export const heldFor = (reason) => ({ reason: englishOf(reason), reasonPhrase: reason });
 
 /** A sale in brief, from its payload, or null when it can't be read. */
 export function summarizeSale(payload) {
@@ -26,7 +44,9 @@ export function summarizeSale(payload) {
 		currency,
 		backdatedTo,
 		lines: linesInBrief(sale),
-		...(sale.payLater && sale.customer && { note: `${sale.customer} will pay later.` }),
+		...(sale.payLater &&
+			sale.customer &&
+			noted(phrase("sync.held.willPayLater", { customer: sale.customer }))),
 		total,
 	};
 }
@@ -50,13 +70,18 @@ function detailsOf(draft, { definition, payload, units }) {
 }
 
 /** Any other command in brief. One whose records are missing has only its label as its `name`. */
-export const summarizeChange = (draft, command) => ({
-	name: command.definition.label,
-	currency: draft.business.currency,
-	total: null,
-	lines: [],
-	...detailsOf(draft, command),
-});
+export function summarizeChange(draft, command) {
+	const { name = command.definition.label, note, ...details } = detailsOf(draft, command);
+	return {
+		name: englishOf(asPhrase(name)),
+		namePhrase: asPhrase(name),
+		currency: draft.business.currency,
+		total: null,
+		lines: [],
+		...details,
+		...noted(note),
+	};
+}
 
 export const commandsOf = (held) => held.commands.map((text) => JSON.parse(text));
 

@@ -1,11 +1,12 @@
 /** Which records hold photos. A record has only the photo's id, which the phone makes. */
 import { z } from "zod";
 import * as field from "../base/fields.js";
+import { phrase, translated } from "../language/messages.js";
 
-export const PHOTO_HOLDERS = {
-	order: { key: "proofPhotoId", label: "Proof photo" },
-	expense: { key: "receiptPhotoId", label: "Receipt photo" },
-};
+export const PHOTO_HOLDERS = translated({
+	order: { key: "proofPhotoId", label: phrase("sync.photo.proof") },
+	expense: { key: "receiptPhotoId", label: phrase("sync.photo.receipt") },
+});
 
 /** An upload names the one record that its photo is for, and only that record ever shows it. */
 export const attachmentSchema = z.object({

@@ -3,6 +3,7 @@
  * proves when it was `answeredAt` applies as it did then. Any other is held for the owner.
  */
 import { Refusal } from "../base/refusal.js";
+import { phrase } from "../language/messages.js";
 import { SELL_COMMAND } from "../sales/commands/sell.js";
 import { isOwner } from "../team/rights.js";
 import { CALLS, NOTE_COMMAND } from "./calls.js";
@@ -12,8 +13,6 @@ import { holdAnyway, settleCommand } from "./heldSales.js";
 import { commandsOf, readCommand } from "./heldSummaries.js";
 import { attachmentsOf } from "./photos.js";
 import { addToReport, LOST_PHOTO } from "./restoreReport.js";
-
-const UNPROVEN = "It was sent again after a restore, with no proof that the server had taken it.";
 
 /** Runs `work`, whole or not at all, and returns its refusal if it has one. */
 function refusalOf(draft, work) {
@@ -62,7 +61,7 @@ export function settleRepeat(draft, command, sender) {
 	}
 	if (command.type === NOTE_COMMAND) return repeatCall(draft, payload, sender);
 	if (answeredAt || isFromOwner) addToReport(draft, sender);
-	if (!answeredAt) return holdAnyway(draft, command, new Refusal("forbidden", UNPROVEN), sender);
+	if (!answeredAt) return holdAnyway(draft, command, phrase("sync.held.unproven"), sender);
 
 	const firstSender = asFirstSent(memberId, answeredAt);
 	const missing = refusalOf(draft, () => requireRecords(draft, command.type, payload));
@@ -72,7 +71,9 @@ export function settleRepeat(draft, command, sender) {
 		return result;
 	}
 	draft.put("waitingRepeat", { id: command.id, answeredAt });
-	return result.status === "held" ? result : holdAnyway(draft, command, result.error, firstSender);
+	return result.status === "held"
+		? result
+		: holdAnyway(draft, command, result.error.phrase, firstSender);
 }
 
 /** The proven repeats that were held, in the order in which they first applied. */

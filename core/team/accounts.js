@@ -1,9 +1,10 @@
 /** What someone types to sign in or to join a business. */
 import { z } from "zod";
+import { fault } from "../base/faults.js";
 import { email, id } from "../base/fields.js";
 
-const SIX_DIGITS = "Enter the six digits from the email.";
-const INVITE_CODE = "Enter the invite code.";
+const SIX_DIGITS = fault("members.enterSixDigits");
+const INVITE_CODE = fault("members.enterInviteCode");
 
 export const addressSchema = z.object({ email, deviceId: id.optional() });
 

@@ -1,64 +1,78 @@
 /** The four plans: what each allows, for the screens and the server alike. */
 import { businessDay, lastDays } from "../base/days.js";
 import { Refusal } from "../base/refusal.js";
+import { phrase, translated } from "../language/messages.js";
 
 export const FREE_HISTORY_DAYS = 31;
 
-/** Cheapest first. Each plan includes the features of those before it. */
-export const PLANS = [
+/** As phrases, for a refusal. */
+export const PLAN_NAMES = {
+	free: phrase("plans.name.free"),
+	stallPro: phrase("plans.name.stallPro"),
+	foodOpsPro: phrase("plans.name.foodOpsPro"),
+	multiStall: phrase("plans.name.multiStall"),
+};
+
+const ROWS = [
 	{
 		id: "free",
-		name: "Free",
+		name: PLAN_NAMES.free,
 		locations: 1,
 		staff: 0,
 		adds: {
-			selling: "Selling and the order queue, offline too",
-			setUp: "Menu scan and CSV import",
-			costing: "Recipes, costs and margins",
-			stock: "Stock, counts and the production log",
-			expenses: "Basic expenses",
-			events: "Events, with a preview of the plan",
-			summary: `Profit summary and ${FREE_HISTORY_DAYS} days of history`,
+			selling: phrase("plans.feature.selling"),
+			setUp: phrase("plans.feature.setUp"),
+			costing: phrase("plans.feature.costing"),
+			stock: phrase("plans.feature.stock"),
+			expenses: phrase("plans.feature.expenses"),
+			events: phrase("plans.feature.events"),
+			summary: phrase("plans.feature.summary", { days: FREE_HISTORY_DAYS }),
 		},
 	},
 	{
 		id: "stallPro",
-		name: "Stall Pro",
+		name: PLAN_NAMES.stallPro,
 		locations: 1,
 		staff: 0,
 		adds: {
-			fullHistory: "Full history",
-			purchases: "Purchases that update your costs",
-			productionDeducts: "Materials deducted at production",
-			expenseDetails: "Suppliers and receipts on expenses",
-			breakdowns: "Sales by product, category, hour and method",
+			fullHistory: phrase("plans.feature.fullHistory"),
+			purchases: phrase("plans.feature.purchases"),
+			productionDeducts: phrase("plans.feature.productionDeducts"),
+			expenseDetails: phrase("plans.feature.expenseDetails"),
+			breakdowns: phrase("plans.feature.breakdowns"),
 		},
 	},
 	{
 		id: "foodOpsPro",
-		name: "Food Ops Pro",
+		name: PLAN_NAMES.foodOpsPro,
 		locations: 1,
 		staff: 1,
 		adds: {
-			staff: "Staff accounts",
-			savedPlans: "Saved event plans",
-			profitAnalysis: "Profit analysis",
-			comparisons: "Comparisons of periods and events",
-			recommendations: "Recommendations",
+			staff: phrase("plans.feature.staff"),
+			savedPlans: phrase("plans.feature.savedPlans"),
+			profitAnalysis: phrase("plans.feature.profitAnalysis"),
+			comparisons: phrase("plans.feature.comparisons"),
+			recommendations: phrase("plans.feature.recommendations"),
 		},
 	},
 	{
 		id: "multiStall",
-		name: "Multi-Stall",
+		name: PLAN_NAMES.multiStall,
 		locations: 3,
 		staff: 5,
 		adds: {
-			locations: "More than one location",
-			locationPrices: "Prices per location",
-			crossStall: "Locations side by side",
+			locations: phrase("plans.feature.locations"),
+			locationPrices: phrase("common.pricesPerLocation"),
+			crossStall: phrase("plans.feature.crossStall"),
 		},
 	},
 ];
+
+// Copied before `translated` turns them into text.
+const FEATURE_NAMES = Object.assign({}, ...ROWS.map(({ adds }) => adds));
+
+/** Cheapest first. Each plan includes the features of those before it. */
+export const PLANS = translated(ROWS);
 
 /** The business's plan. One that we don't know is Free. */
 export const planOf = (business) => PLANS.find(({ id }) => id === business.plan) ?? PLANS[0];
@@ -72,10 +86,11 @@ export const hasFeature = (business, feature) =>
 export function requireFeature(business, feature) {
 	if (hasFeature(business, feature)) return;
 	const plan = planWith(feature);
-	throw new Refusal("plan", `${plan.adds[feature]}: this needs ${plan.name}.`, {
-		feature,
-		plan: plan.id,
+	const reason = phrase("plans.needsPlan", {
+		feature: FEATURE_NAMES[feature],
+		plan: PLAN_NAMES[plan.id],
 	});
+	throw new Refusal("plan", reason, { feature, plan: plan.id });
 }
 
 /** The first day of history that the plan shows, or null when it shows all of it. */
@@ -86,6 +101,6 @@ export const historyStart = (business, today) =>
 export function whyTooFarBack(moment, business, today) {
 	const firstDay = historyStart(business, today);
 	return firstDay && businessDay(moment, business) < firstDay
-		? "That is before your plan's history begins. Choose a later date."
+		? phrase("plans.beforeHistory")
 		: null;
 }

@@ -1,13 +1,21 @@
 /** Who may do what, where and when. */
 import { HOUR } from "../base/days.js";
 import { Refusal } from "../base/refusal.js";
+import { phrase, translated } from "../language/messages.js";
 
-export const RIGHTS = {
-	sales: { name: "Sales", opens: "Sell, work the queue, see orders and cash up" },
-	inventory: { name: "Inventory", opens: "Items and their costs, stock, production, purchases" },
-	expenses: { name: "Expenses", opens: "Record and see expenses" },
-	backdate: { name: "Backdate", opens: "Give a sale an earlier date and time" },
+const RIGHT_NAMES = {
+	sales: phrase("common.sales"),
+	inventory: phrase("rights.inventory.name"),
+	expenses: phrase("common.expenses"),
+	backdate: phrase("rights.backdate.name"),
 };
+
+export const RIGHTS = translated({
+	sales: { name: RIGHT_NAMES.sales, opens: phrase("rights.sales.opens") },
+	inventory: { name: RIGHT_NAMES.inventory, opens: phrase("rights.inventory.opens") },
+	expenses: { name: RIGHT_NAMES.expenses, opens: phrase("rights.expenses.opens") },
+	backdate: { name: RIGHT_NAMES.backdate, opens: phrase("rights.backdate.opens") },
+});
 
 export const isOwner = (member) => member.role === "owner";
 
@@ -41,24 +49,24 @@ export const isOnDuty = (records, member, locationId, day) =>
 
 export function requireRight(member, right) {
 	if (member.status !== "active") {
-		throw new Refusal("forbidden", `${member.name} is no longer on the team.`);
+		throw new Refusal("forbidden", phrase("rights.notOnTeam", { name: member.name }));
 	}
 	if (!can(member, right)) {
-		const message = RIGHTS[right]
-			? `This needs the ${RIGHTS[right].name} right, which the owner gives.`
-			: "Only the owner can do this.";
-		throw new Refusal("forbidden", message);
+		const reason = RIGHT_NAMES[right]
+			? phrase("rights.needsRight", { right: RIGHT_NAMES[right] })
+			: phrase("rights.ownerOnly");
+		throw new Refusal("forbidden", reason);
 	}
 }
 
 /** Why the member can change nothing at all, or null when they can. */
 export const whyReadOnly = (member) =>
-	member.readOnly ? `${member.name}'s account is read-only on the current plan.` : null;
+	member.readOnly ? phrase("rights.memberReadOnly", { name: member.name }) : null;
 
 /** A record dated well before its phone's sign-in or last sync may come from a turned-back clock. */
 export const whyTooEarly = (member, backdatingRight, { at, lastSyncAt }) =>
 	lastSyncAt && at < lastSyncAt - HOUR && !can(member, backdatingRight)
-		? `${member.name}'s phone dated this before its last sign-in or sync.`
+		? phrase("rights.datedTooEarly", { name: member.name })
 		: null;
 
 /** Why the member can't record anything at a location on a day, or null when they can. */
@@ -66,10 +74,10 @@ export function whyClosed(records, member, locationId, day) {
 	const location = records.get("location", locationId);
 	if (!location || !isOnDuty(records, member, locationId, day)) {
 		return isOwner(member)
-			? "That location doesn't exist."
-			: `${member.name} isn't assigned to this location on this day.`;
+			? phrase("rights.noSuchLocation")
+			: phrase("rights.notAssigned", { name: member.name });
 	}
-	if (!location.active) return `${location.name} is deactivated.`;
-	if (location.readOnly) return `${location.name} is read-only on the current plan.`;
+	if (!location.active) return phrase("rights.locationDeactivated", { location: location.name });
+	if (location.readOnly) return phrase("rights.locationReadOnly", { location: location.name });
 	return whyReadOnly(member);
 }

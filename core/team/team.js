@@ -1,9 +1,11 @@
 /** Locations and staff, and the room that a plan has for them. */
 import { z } from "zod";
 import { businessDay, DAY } from "../base/days.js";
+import { fault } from "../base/faults.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
-import { planOf, PLANS } from "./plans.js";
+import { phrase, say } from "../language/messages.js";
+import { PLAN_NAMES, planOf, PLANS } from "./plans.js";
 import { isSameName } from "../base/fold.js";
 import { Draft } from "../records/draft.js";
 import { readSave } from "../records/edits.js";
@@ -19,7 +21,7 @@ const assignmentSchema = z
 		to: field.blankable(field.day),
 	})
 	.refine(({ from, to }) => !from || !to || from <= to, {
-		message: "The last day can't be before the first.",
+		message: fault("members.lastDayBeforeFirst"),
 		path: ["to"],
 	});
 
@@ -48,17 +50,19 @@ const SEATS = {
 	locations: {
 		kind: "location",
 		takesSeat: (location) => location.active,
-		phrase: (count) => `${count} location${count === 1 ? "" : "s"}`,
+		allowance: (plan, count) => phrase("plans.allowsLocations", { plan, count }),
 	},
 	staff: {
 		kind: "member",
 		takesSeat: (member, now) =>
 			!isOwner(member) && member.status !== "removed" && !isExpired(member, now),
-		phrase: (count) => (count ? `${count} staff account${count === 1 ? "" : "s"}` : "no staff"),
+		allowance: (plan, count) => phrase("plans.allowsStaff", { plan, count }),
 	},
 };
 
-export const allowanceOf = (plan, seat) => `${plan.name} allows ${SEATS[seat].phrase(plan[seat])}`;
+const allowancePhrase = (plan, seat) => SEATS[seat].allowance(PLAN_NAMES[plan.id], plan[seat]);
+
+export const allowanceOf = (plan, seat) => say(allowancePhrase(plan, seat));
 
 /** What counts against a plan's "locations", or its "staff" as of `now`, oldest first. */
 export const seatHolders = (records, seat, now) =>
@@ -73,9 +77,10 @@ export function requireSeat(records, seat, now) {
 	const taken = seatHolders(records, seat, now).length;
 	if (taken < plan[seat]) return;
 	const roomier = PLANS.find((other) => other[seat] > taken);
-	const allowance = allowanceOf(plan, seat);
-	if (roomier) throw new Refusal("plan", `${allowance}.`, { plan: roomier.id });
-	throw new Refusal("limit", `${allowance}, and you have reached that limit.`);
+	const allowance = allowancePhrase(plan, seat);
+	if (roomier)
+		throw new Refusal("plan", phrase("plans.noRoom", { allowance }), { plan: roomier.id });
+	throw new Refusal("limit", phrase("plans.limitReached", { allowance }));
 }
 
 /**
@@ -132,7 +137,7 @@ export function saveLocation(draft, id, input, now) {
 	const before = draft.get("location", id);
 	if (active && !before?.active) requireSeat(draft, "locations");
 	if (draft.all("location").some((other) => other.id !== id && isSameName(other.name, name))) {
-		throw new Refusal("conflict", "Another location has this name.", { field: "name" });
+		throw new Refusal("conflict", phrase("members.locationNameTaken"), { field: "name" });
 	}
 	draft.put("location", {
 		id,
@@ -147,7 +152,7 @@ export function saveLocation(draft, id, input, now) {
 	});
 	if (!before) offerMenuAt(draft, id);
 	if (seatHolders(draft, "locations").length === 0) {
-		throw new Refusal("conflict", "Keep at least one location active.");
+		throw new Refusal("conflict", phrase("members.keepOneLocation"));
 	}
 	fitToPlan(draft, now);
 }
@@ -164,15 +169,15 @@ function requireFreeAddress(draft, email) {
 		.all("member")
 		.find((other) => other.email === email && other.status !== "removed");
 	if (!holder) return;
-	const message =
+	const reason =
 		holder.status === "invited"
-			? `That address was invited as ${holder.name}. Open that invite to send it again.`
-			: "That address is already on the team.";
-	throw new Refusal("conflict", message, { field: "email" });
+			? phrase("members.addressInvited", { name: holder.name })
+			: phrase("members.addressOnTeam");
+	throw new Refusal("conflict", reason, { field: "email" });
 }
 
 function requireOpenInvite({ status }) {
-	if (status !== "invited") throw new Refusal("conflict", "This invite is no longer open.");
+	if (status !== "invited") throw new Refusal("conflict", phrase("members.inviteClosed"));
 }
 
 /** The same id again, as after a lost reply, replaces that invite. */
@@ -195,11 +200,10 @@ export function inviteMember(draft, invite, now) {
 	});
 }
 
-const refuseCode = (message) => new Refusal("invalid", message, { field: "code" });
+const refuseCode = (reason) => new Refusal("invalid", reason, { field: "code" });
 
 /** One refusal for a code that is unknown, used or expired, so that a guess learns nothing. */
-export const inviteNotOpen = () =>
-	refuseCode("That invite isn't open. Check the code, or ask the owner for a new one.");
+export const inviteNotOpen = () => refuseCode(phrase("members.inviteNotOpen"));
 
 /** `user` is `{ userId, email, memberId }`, with a `memberId` if they are active in any business. */
 export function acceptInvite(draft, invitedId, { userId, email, memberId }, now) {
@@ -208,9 +212,9 @@ export function acceptInvite(draft, invitedId, { userId, email, memberId }, now)
 	if (memberId === member.id) return;
 	if (member.status !== "invited" || isExpired(member, now)) throw inviteNotOpen();
 	if (member.email && member.email !== email) {
-		throw refuseCode("This invite was sent to another address. Sign in with that one.");
+		throw refuseCode(phrase("members.inviteForOtherAddress"));
 	}
-	if (memberId) throw refuseCode("This account already belongs to a business.");
+	if (memberId) throw refuseCode(phrase("members.alreadyInBusiness"));
 	draft.put("member", { ...member, userId, email, status: "active", inviteExpiresAt: null });
 	fitToPlan(draft, now);
 }
@@ -233,7 +237,8 @@ export function reopenInvite(draft, { id, email }, now) {
 export function updateMember(draft, id, input) {
 	const changes = readSave(draft, { kind: "member", schema: memberSchema }, { id, input });
 	const member = draft.need("member", id);
-	if (member.status === "removed") throw new Refusal("conflict", `${member.name} was removed.`);
+	if (member.status === "removed")
+		throw new Refusal("conflict", phrase("members.wasRemoved", { name: member.name }));
 	putMember(draft, { ...member, ...(isOwner(member) ? { name: changes.name } : changes) });
 }
 
@@ -241,7 +246,7 @@ export function updateMember(draft, id, input) {
 export function removeMember(draft, id, now) {
 	const today = businessDay(now, draft.business);
 	const member = draft.need("member", id);
-	if (isOwner(member)) throw new Refusal("conflict", "The owner can't be removed.");
+	if (isOwner(member)) throw new Refusal("conflict", phrase("members.ownerStays"));
 	draft.put("member", { ...member, status: "removed", inviteExpiresAt: null });
 	for (const event of draft.all("event")) {
 		const shifts = event.shifts.filter((shift) => shift.memberId !== id || shift.date < today);

@@ -1,10 +1,16 @@
 /** The location that the phone is working at. */
 import { useMemo } from "react";
+import { say } from "@awning/core/language/messages.js";
 import { whyClosed } from "@awning/core/team/rights.js";
 import { workplaceOf } from "@awning/core/team/workplace.js";
 import useLocationStore from "../../src/stores/useLocationStore.js";
 import { useMember, useToday } from "./useBusiness.js";
 import { useRecords } from "../data/useRecords.js";
+
+function closedReasonAt(records, member, locationId, day) {
+	const reason = whyClosed(records, member, locationId, day);
+	return reason && say(reason);
+}
 
 /**
  * The current `location`, the active `locations` to `choose` from, and `closedReason`, which says
@@ -23,7 +29,7 @@ export function useLocation() {
 			locations,
 			shiftsAt,
 			dueAt: chosenOn === today || shiftsAt.includes(location) ? undefined : shiftsAt[0],
-			closedReason: whyClosed(records, member, location?.id, today),
+			closedReason: closedReasonAt(records, member, location?.id, today),
 			choose: (locationId) => choose(locationId, today),
 		};
 	}, [records, member, today, chosenId, chosenOn, choose]);
@@ -31,5 +37,5 @@ export function useLocation() {
 
 /** Why this member can record nothing at a location today, or null. */
 export function useClosedReason(locationId) {
-	return whyClosed(useRecords("location", "event"), useMember(), locationId, useToday());
+	return closedReasonAt(useRecords("location", "event"), useMember(), locationId, useToday());
 }

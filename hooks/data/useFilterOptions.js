@@ -1,5 +1,6 @@
 /** The places and people that history can be narrowed to, past ones included. */
 import { useMemo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { byName } from "../../utils/format.js";
 import { recordOptions } from "../../utils/options.js";
 import { useAll } from "./useRecords.js";
@@ -12,7 +13,7 @@ export function useLocationOptions() {
 				.sort((a, b) => b.active - a.active || a.createdAt - b.createdAt)
 				.map(({ id, name, active }) => ({
 					value: id,
-					label: active ? name : `${name} (deactivated)`,
+					label: active ? name : t("records.deactivatedLocation", { name }),
 				})),
 		[locations],
 	);

@@ -1,4 +1,5 @@
 /** How sync is doing, in one word with its colour and icon. */
+import { t } from "@awning/core/language/messages.js";
 import usePhotoStore from "../../src/stores/usePhotoStore.js";
 import { useIsOffline } from "../account/useBusiness.js";
 import { useSynced } from "./useRecords.js";
@@ -14,20 +15,27 @@ export function useSyncStatus() {
 	const restore = useRestoreReport();
 	const isOffline = useIsOffline();
 	if (errorCode === "serverBehind")
-		return { label: "Update server", tone: "error", icon: "cloud-download-outline" };
+		return { label: t("sync.status.serverBehind"), tone: "error", icon: "cloud-download-outline" };
 	if (pending > 0) {
 		return {
-			label: `${pending} pending`,
+			label: t("sync.status.pending", { count: pending }),
 			tone: "warning",
 			icon: isOffline ? "cloud-offline-outline" : "cloud-upload-outline",
 		};
 	}
 	if (errorCode === "storage")
-		return { label: "Storage full", tone: "error", icon: "alert-circle-outline" };
-	if (restore.isUnseen) return { label: "Restored", tone: "warning", icon: "refresh-outline" };
+		return { label: t("sync.status.storageFull"), tone: "error", icon: "alert-circle-outline" };
+	if (restore.isUnseen)
+		return { label: t("sync.status.restored"), tone: "warning", icon: "refresh-outline" };
 	if (setbacks > 0)
-		return { label: `${setbacks} to check`, tone: "error", icon: "alert-circle-outline" };
-	if (isOffline) return { label: "Offline", tone: "neutral", icon: "cloud-offline-outline" };
-	if (!hasToday) return { label: "Loading", tone: "info", icon: "cloud-download-outline" };
-	return { label: "Synced", tone: "success", icon: "cloud-done-outline" };
+		return {
+			label: t("sync.status.toCheck", { count: setbacks }),
+			tone: "error",
+			icon: "alert-circle-outline",
+		};
+	if (isOffline)
+		return { label: t("sync.status.offline"), tone: "neutral", icon: "cloud-offline-outline" };
+	if (!hasToday)
+		return { label: t("sync.status.loading"), tone: "info", icon: "cloud-download-outline" };
+	return { label: t("sync.status.synced"), tone: "success", icon: "cloud-done-outline" };
 }

@@ -1,5 +1,6 @@
 /** A cart being paid: its payment, proof and date, and what stops it. */
 import { useState } from "react";
+import { say } from "@awning/core/language/messages.js";
 import { whyNotBackdated } from "@awning/core/sales/checkout.js";
 import { whyTooFarBack, historyStart } from "@awning/core/team/plans.js";
 import { momentOf, wallClock } from "@awning/core/base/days.js";
@@ -18,10 +19,11 @@ export function useCheckout(till, total) {
 
 	const takesProof = [payment.method, ...payment.typed.earlier].some(({ kind }) => kind !== "cash");
 	const backdatedTo = mayBackdate && backdate ? momentOf(backdate, business) : null;
+	const tooFarBack = backdatedTo === null ? null : whyTooFarBack(backdatedTo, business, today);
 	const dateError =
 		backdatedTo === null
 			? null
-			: (whyNotBackdated(backdatedTo, now()) ?? whyTooFarBack(backdatedTo, business, today));
+			: (whyNotBackdated(backdatedTo, now()) ?? (tooFarBack && say(tooFarBack)));
 
 	const canPay = Boolean(payment.paid) && !dateError;
 	const record = (paid) => till.pay({ ...paid, backdatedTo, ...(takesProof && { proofPhotoId }) });

@@ -1,5 +1,5 @@
 /** What this member can do to an order today, and why not when they can't. */
-import { COMMANDS } from "@awning/core/sync/commands.js";
+import { commandLabel } from "@awning/core/sync/commands.js";
 import {
 	leftToRefund,
 	entriesInForce,
@@ -55,7 +55,7 @@ export function useOrderActions(order) {
 		if (!(await confirm(undoQuestion(order, entry, format)))) return;
 		const [type, payload] = undoOf(order, entry);
 		await send(type, payload);
-		toast(COMMANDS[type].label);
+		toast(commandLabel(type));
 	});
 	const canChange = !lockedReason && !order.voided;
 	return {

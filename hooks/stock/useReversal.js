@@ -1,5 +1,5 @@
 /** Undoing a purchase or a production run, and why not when it can't be done. */
-import { COMMANDS } from "@awning/core/sync/commands.js";
+import { commandLabel } from "@awning/core/sync/commands.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
@@ -26,7 +26,7 @@ export function useReversal(kind, record) {
 		const question = { ...QUESTIONS[kind], action: "Undo it", cancel: "Keep it", danger: true };
 		if (!(await confirm(question))) return;
 		await send(type, { id });
-		toast(COMMANDS[type].label);
+		toast(commandLabel(type));
 	});
 	return { kind, undo, canUndo: !undone && !reason, lockedReason: undone ? null : reason };
 }

@@ -1,5 +1,7 @@
 /** The sales that wait for the owner, oldest first, and deciding on them. */
 import { useMemo, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
+import { messageOf } from "@awning/core/language/stored.js";
 import teamService from "../../services/teamService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
@@ -8,11 +10,16 @@ import { heldWords } from "../../utils/heldWords.js";
 import { useAction } from "../forms/useAction.js";
 import { useAll } from "../data/useRecords.js";
 
+function dismissalQuestion(held) {
+	if (held.length > 1) return t("sync.held.dismissThese", { work: heldWords(held) });
+	return held[0].change ? t("sync.held.dismissChange") : t("sync.held.dismissSale");
+}
+
 const confirmDismissal = (held) =>
 	confirm({
-		title: `Dismiss ${held.length > 1 ? heldWords(held) : `this ${held[0].change ? "change" : "sale"}`}?`,
-		message: "What you dismiss never counts in your sales, cash or stock. This can't be undone.",
-		action: "Dismiss",
+		title: dismissalQuestion(held),
+		message: t("sync.held.dismissWarning"),
+		action: t("sync.held.dismiss"),
 		danger: true,
 	});
 
@@ -29,9 +36,12 @@ export function useHeldSales() {
 		const failed = await teamService.decideHeldSales(verdict, ids).finally(syncNow);
 		if (failed.length > 0) {
 			const left = chosen.filter((sale) => failed.some((failure) => failure.id === sale.id));
-			throw new Error(`${heldWords(left)} couldn't be accepted. ${failed[0].message}`);
+			throw new Error(
+				t("sync.held.notAccepted", { work: heldWords(left), reason: messageOf(failed[0]) }),
+			);
 		}
-		toast(`${heldWords(chosen)} ${verdict}ed`);
+		const work = heldWords(chosen);
+		toast(t(verdict === "accept" ? "sync.held.accepted" : "sync.held.dismissed", { work }));
 	});
 	const isDeciding = (verdict, id) => busy && latest?.verdict === verdict && latest.id === id;
 	return { sales, decide, isDeciding };

@@ -1,6 +1,7 @@
 /** A draft that keeps a business within `RECORD_LIMITS`, whichever rule or route writes to it. */
 import { kilobytes, megabytes, RECORD_LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { Draft } from "@awning/core/records/draft.js";
 
 const sizeOf = (record) => (record ? Buffer.byteLength(JSON.stringify(record)) : 0);
@@ -11,12 +12,12 @@ const sizeWithoutCost = (record) => sizeOf(record && { ...record, unitCost: unde
 /** Only growth is refused, so a business that is already past a limit can still edit and delete. */
 function whyOverLimit({ name, records, bytes, each }, usage, growth, size) {
 	if (growth.records > 0 && usage.records > records) {
-		return `A business can have ${records.toLocaleString("en-US")} ${name} at most.`;
+		return phrase("limits.recordCount", { count: records, records: name });
 	}
 	if (growth.bytes <= 0) return null;
-	if (size > each) return `Each of a business's ${name} can take up ${kilobytes(each)} at most.`;
+	if (size > each) return phrase("limits.recordSize", { records: name, size: kilobytes(each) });
 	return usage.bytes > bytes
-		? `A business's ${name} can take up ${megabytes(bytes)} at most.`
+		? phrase("limits.recordsSize", { records: name, size: megabytes(bytes) })
 		: null;
 }
 

@@ -4,6 +4,7 @@
  */
 import { LIMITS, megabytes } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { isHistory, KINDS } from "@awning/core/records/kinds.js";
 import { isInSpan, spanCovers, spanSince } from "@awning/core/records/spans.js";
 import { Statement } from "./statement.js";
@@ -12,10 +13,7 @@ import { Statement } from "./statement.js";
 const LOADS_BEFORE_WHOLE = 3;
 
 export const changeTooLarge = () =>
-	new Refusal(
-		"tooLarge",
-		`That is too much at once. One change can read and write ${megabytes(LIMITS.changeBytes)} of records.`,
-	);
+	new Refusal("tooLarge", phrase("limits.changeSize", { size: megabytes(LIMITS.changeBytes) }));
 
 class Shelf {
 	records = new Map();

@@ -110,7 +110,7 @@ export const TABLES = {
 	paymentQr: table("payment_qrs", { text: "picture" }),
 	heldSale: table("held_sales", {
 		text: "memberId reason",
-		json: "sale change commands",
+		json: "reasonPhrase sale change commands",
 		time: "at",
 	}),
 	restore: table("restores", { time: "noticedAt updatedAt", json: "memberIds cameBack lost" }),
@@ -219,7 +219,7 @@ export const TABLES = {
 	waitingRepeat: table("waiting_repeats", { time: "answeredAt" }),
 	commandResult: table(
 		"command_results",
-		{ text: "status receipt", json: "error" },
+		{ text: "status receipt memberId", json: "error" },
 		{ appendOnly: true },
 	),
 };

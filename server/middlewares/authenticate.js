@@ -1,6 +1,7 @@
 /** Guards that put the caller's session on `request.session`, or refuse the request. */
 import { id, parse } from "@awning/core/base/fields.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { requireRight } from "@awning/core/team/rights.js";
 import { findDeletion, findFormerMemberId, findSession } from "../services/accounts/sessions.js";
 import { takeRequest } from "./shares.js";
@@ -8,15 +9,15 @@ import { takeRequest } from "./shares.js";
 export const isRemoved = ({ member }) => member?.status === "removed";
 
 export const removal = ({ business }) =>
-	new Refusal("removed", `You are no longer on the team at ${business.name}.`);
+	new Refusal("removed", phrase("members.youWereRemoved", { business: business.name }));
 
 const DELETIONS = {
-	account: "This account was deleted.",
-	business: "This business was deleted by its owner.",
+	account: phrase("members.accountDeleted"),
+	business: phrase("members.businessDeleted"),
 };
 
 const signedOut = (deleted) =>
-	new Refusal("signedOut", DELETIONS[deleted] ?? "You were signed out. Sign in again.", {
+	new Refusal("signedOut", DELETIONS[deleted] ?? phrase("members.signedOut"), {
 		deleted,
 	});
 
@@ -35,7 +36,7 @@ export function createGuards(context) {
 		if (isRemoved(session)) throw removal(session);
 	};
 	const inBusiness = ({ member }) => {
-		if (!member) throw new Refusal("forbidden", "Start or join a business first.");
+		if (!member) throw new Refusal("forbidden", phrase("members.needsBusiness"));
 	};
 	/** With `?formerBusinessId=`, the session stands for whoever its user was there, and `isFormer`. */
 	const formerMemberOr =
@@ -44,7 +45,7 @@ export function createGuards(context) {
 			if (!formerBusinessId) return checks.forEach((check) => check(session));
 			const businessId = parse(id, formerBusinessId);
 			const memberId = await findFormerMemberId(context, session, businessId);
-			if (!memberId) throw new Refusal("missing", "That former team can't be found.");
+			if (!memberId) throw new Refusal("missing", phrase("members.noFormerTeam"));
 			Object.assign(session, {
 				businessId,
 				memberId,

@@ -1,6 +1,7 @@
-/** Turns whatever went wrong into `{ error: { code, message } }`. */
+/** Turns whatever went wrong into `{ error: { code, message, phrase } }`. */
 import { megabytes } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { numbered } from "./protocol.js";
 
 const STATUSES = {
@@ -22,18 +23,15 @@ const STATUSES = {
 function asRefusal(error) {
 	if (error instanceof Refusal) return error;
 	if (error.type === "entity.too.large") {
-		return new Refusal(
-			"tooLarge",
-			`That is too much at once. The limit is ${megabytes(error.limit)}.`,
-		);
+		return new Refusal("tooLarge", phrase("limits.bodySize", { size: megabytes(error.limit) }));
 	}
 	if (error.status >= 400 && error.status < 500)
-		return new Refusal("invalid", "That request can't be read.");
+		return new Refusal("invalid", phrase("server.unreadable"));
 	return null;
 }
 
 export function notFound() {
-	throw new Refusal("missing", "There is nothing at this address.");
+	throw new Refusal("missing", phrase("server.notFound"));
 }
 
 export function sendError(error, request, response, next) {
@@ -41,8 +39,8 @@ export function sendError(error, request, response, next) {
 	const refusal = asRefusal(error);
 	if (!refusal) {
 		response.err = error;
-		const message = "Something went wrong on our side. Try again in a moment.";
-		return response.status(500).json({ error: { code: "server", message } });
+		const failure = new Refusal("server", phrase("server.failed"));
+		return response.status(500).json({ error: failure.toReply() });
 	}
 	return response
 		.status(STATUSES[refusal.code])

@@ -2,6 +2,7 @@
 import multer from "multer";
 import { LIMITS, megabytes } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { takePhoto } from "./shares.js";
 
 const read = multer({
@@ -10,11 +11,8 @@ const read = multer({
 
 const refusalFor = (error) =>
 	error?.code === "LIMIT_FILE_SIZE"
-		? new Refusal(
-				"tooLarge",
-				`That photo is too large. The limit is ${megabytes(LIMITS.imageBytes)}.`,
-			)
-		: new Refusal("invalid", 'Send one photo, as the "photo" part of a multipart form.');
+		? new Refusal("tooLarge", phrase("limits.photoSize", { size: megabytes(LIMITS.imageBytes) }))
+		: new Refusal("invalid", phrase("server.photo.sendOne"));
 
 /** The bytes go on `request.file.buffer`, and the other parts on `request.body`. */
 export function photoUpload(request, response, next) {

@@ -2,17 +2,12 @@
 import { CURRENCIES } from "@awning/core/base/currencies.js";
 import { roundMoney } from "@awning/core/base/money.js";
 import { remember } from "@awning/core/base/remember.js";
-import { readerOf } from "@awning/core/language/languages.js";
-import { wordsFor } from "@awning/core/language/messages.js";
-
-// Intl throws at a tag that is badly formed.
-const PLAIN_TAG = /^[a-z]{2,3}(-[a-z]{4})?(-[a-z]{2}|-\d{3})?(?=-|$)/i;
+import { callersWords } from "../middlewares/language.js";
 
 const DAY_STYLE = { weekday: "short", day: "numeric", month: "short" };
 
 export function readerFor(request) {
-	const tags = request.acceptsLanguages().flatMap((tag) => PLAIN_TAG.exec(tag)?.[0] ?? []);
-	const words = wordsFor(readerOf(tags));
+	const words = callersWords(request);
 	const { locale } = words;
 	const moneyFormat = remember((currency) => {
 		const { digits } = CURRENCIES[currency];

@@ -4,6 +4,7 @@ import { addressSchema, joinSchema, signInSchema } from "@awning/core/team/accou
 import { newBusinessSchema } from "@awning/core/team/business.js";
 import { id, parse } from "@awning/core/base/fields.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
+import { callersWords } from "../middlewares/language.js";
 import { invitePage } from "../pages/invite.js";
 import { readerFor } from "../pages/reader.js";
 import { sendPage } from "../pages/shell.js";
@@ -15,7 +16,12 @@ import { sendSignInCode, signIn } from "../services/accounts/signIn.js";
 export default (context, guards) =>
 	Router()
 		.post("/auth/code", jsonBody(), async (request, response) => {
-			await sendSignInCode(context, parse(addressSchema, request.body), request.ip);
+			await sendSignInCode(
+				context,
+				parse(addressSchema, request.body),
+				request.ip,
+				callersWords(request),
+			);
 			response.json({});
 		})
 		.post("/auth/verify", jsonBody(), async (request, response) => {
@@ -29,8 +35,8 @@ export default (context, guards) =>
 			await endOtherSessions(context, session);
 			response.json({});
 		})
-		.delete("/account", guards.user, async ({ session }, response) => {
-			await deleteAccount(context, session);
+		.delete("/account", guards.user, async (request, response) => {
+			await deleteAccount(context, request.session, callersWords(request));
 			response.json({});
 		})
 		.post("/businesses", guards.user, jsonBody(), async ({ session, body }, response) => {

@@ -2,6 +2,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { Router } from "express";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 
 // A frozen database takes the query and never answers.
 const PATIENCE = 2000;
@@ -12,6 +13,6 @@ export default ({ pool }) =>
 			pool.query("SELECT 1").catch(() => null),
 			pause(PATIENCE, null, { ref: false }),
 		]);
-		if (!answer) throw new Refusal("busy", "The database can't be reached.");
+		if (!answer) throw new Refusal("busy", phrase("server.noDatabase"));
 		response.json({ status: "ok" });
 	});

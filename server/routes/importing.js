@@ -1,6 +1,7 @@
 /** Reading a photo of a menu, and saving what a scan or a file brought in. */
 import { Router } from "express";
 import { z } from "zod";
+import { fault } from "@awning/core/base/faults.js";
 import { day, id, parse, someOf } from "@awning/core/base/fields.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { namesakesSchema } from "@awning/core/importing/products.js";
@@ -11,7 +12,7 @@ import { importSales, previewSalesDays, removeImportedSales } from "../services/
 
 // Each row is checked later, a slice at a time.
 const rowsSchema = z.object({
-	rows: someOf(z.unknown(), "There is nothing to import.", LIMITS.csvRows),
+	rows: someOf(z.unknown(), fault("server.nothingToImport"), LIMITS.csvRows),
 });
 const itemsSchema = rowsSchema.extend({
 	namesakes: namesakesSchema,

@@ -1,6 +1,7 @@
 /** Pushing commands, pulling changes, and reading history. */
 import { Router } from "express";
 import { z } from "zod";
+import { fault } from "@awning/core/base/faults.js";
 import { id, parse } from "@awning/core/base/fields.js";
 import { historyFilterSchema } from "@awning/core/sync/history.js";
 import { LIMITS } from "@awning/core/base/limits.js";
@@ -18,15 +19,15 @@ const batchSchema = z.object({
 	after: id.nullish(),
 	confirmed: id.optional(),
 	commands: z
-		.array(z.unknown(), "Send a list of commands.")
-		.max(LIMITS.batchCommands, `The limit is ${LIMITS.batchCommands} commands at once.`),
+		.array(z.unknown(), fault("server.push.sendList"))
+		.max(LIMITS.batchCommands, fault("limits.batchCommands", { count: LIMITS.batchCommands })),
 });
 const pullSchema = z.object({
 	since: z.unknown().optional(),
 	confirmed: id.optional(),
 	bytes: z.coerce.number().int().min(1).optional(),
 });
-const kindSchema = z.enum(Object.keys(KINDS).filter(isHistory), "There is no such history.");
+const kindSchema = z.enum(Object.keys(KINDS).filter(isHistory), fault("server.history.unknown"));
 const pageSchema = historyFilterSchema.extend({
 	before: z.string().optional(),
 	limit: z.coerce.number().int().min(1).max(2000).default(50),

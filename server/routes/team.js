@@ -1,6 +1,7 @@
 /** The owner's staff, locations and held sales. */
 import { Router } from "express";
 import { z } from "zod";
+import { fault } from "@awning/core/base/faults.js";
 import { id, parse, someOf } from "@awning/core/base/fields.js";
 import { acceptHeldSale, dismissHeldSale } from "@awning/core/sync/heldDecisions.js";
 import { Refusal } from "@awning/core/base/refusal.js";
@@ -12,10 +13,11 @@ import {
 	updateMember,
 } from "@awning/core/team/team.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
+import { callersWords } from "../middlewares/language.js";
 import { applyRule, changeBusiness } from "../services/sync/changeBusiness.js";
 import { createInvite, renewInvite } from "../services/accounts/invites.js";
 
-const idsSchema = z.object({ ids: someOf(id, "Choose a sale.") });
+const idsSchema = z.object({ ids: someOf(id, fault("server.chooseSale")) });
 
 export default (context, guards) => {
 	const owner = [guards.owner, jsonBody()];
@@ -42,7 +44,7 @@ export default (context, guards) => {
 				for (const sale of held.sort((a, b) => a.at - b.at)) {
 					await run((draft) => decide(draft, sale.id, context.now())).catch((error) => {
 						if (!(error instanceof Refusal)) throw error;
-						failed.push({ id: sale.id, message: error.message });
+						failed.push({ ...error.toReply(), id: sale.id });
 					});
 				}
 			});
@@ -50,15 +52,17 @@ export default (context, guards) => {
 		};
 
 	return Router()
-		.post("/invites", owner, async ({ session, body }, response) => {
+		.post("/invites", owner, async (request, response) => {
+			const { session, body } = request;
 			const details = parse(inviteSchema, body);
 			await context.spend("invitesPerBusiness", session.businessId);
-			response.json(await createInvite(context, session, details));
+			response.json(await createInvite(context, session, details, callersWords(request)));
 		})
-		.post("/members/:id/invite", owner, async ({ session, params, body }, response) => {
+		.post("/members/:id/invite", owner, async (request, response) => {
+			const { session, params, body } = request;
 			const renewal = { id: parse(id, params.id), ...parse(renewalSchema, body ?? {}) };
 			await context.spend("invitesPerBusiness", session.businessId);
-			response.json(await renewInvite(context, session, renewal));
+			response.json(await renewInvite(context, session, renewal, callersWords(request)));
 		})
 		.put("/members/:id", owner, saveHandler(updateMember))
 		.delete("/members/:id", owner, async ({ session, params }, response) => {

@@ -1,6 +1,7 @@
 /** How often costly or guessable things may be asked for, counted in PostgreSQL. */
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { hash } from "./secrets.js";
 
 const RATES = {
@@ -48,7 +49,7 @@ export function createRateLimits(pool) {
 		} catch (outcome) {
 			if (!(outcome instanceof RateLimiterRes)) throw outcome;
 			const minutes = Math.ceil(outcome.msBeforeNext / 60_000);
-			throw new Refusal("tooOften", `Too many tries. Try again in ${minutes} min.`);
+			throw new Refusal("tooOften", phrase("limits.tooManyTries", { minutes }));
 		}
 	};
 }

@@ -2,9 +2,9 @@
 import pLimit from "p-limit";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 
-export const tooMuchAtOnce = (limit) =>
-	new Refusal("tooOften", `A business can send ${limit} at once. Try again in a moment.`);
+export const TOO_MANY_REQUESTS = phrase("limits.requestsAtOnce", { count: LIMITS.requestsAtOnce });
 
 /** Returns `inTurn(businessId, work)`. */
 export function createTurns() {
@@ -12,8 +12,7 @@ export function createTurns() {
 	return async (businessId, work) => {
 		const queue = queues.get(businessId) ?? { run: pLimit(1), length: 0 };
 		// A caller who hangs up no longer counts as a request, but their work is still queued.
-		if (queue.length >= LIMITS.requestsAtOnce)
-			throw tooMuchAtOnce(`${LIMITS.requestsAtOnce} requests`);
+		if (queue.length >= LIMITS.requestsAtOnce) throw new Refusal("tooOften", TOO_MANY_REQUESTS);
 		queues.set(businessId, queue);
 		queue.length += 1;
 		try {

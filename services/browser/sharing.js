@@ -1,4 +1,5 @@
 /** Shares or copies text, downloads files, and prints pages. The print dialog makes a browser's PDFs. */
+import { t } from "@awning/core/language/messages.js";
 
 let printFrame = null;
 
@@ -8,13 +9,13 @@ async function share(content) {
 	} catch (cause) {
 		// Closing the share sheet is reported as a failure.
 		if (cause.name === "AbortError") return;
-		throw new Error("That couldn't be shared. Try again.", { cause });
+		throw new Error(t("device.browserNotShared"), { cause });
 	}
 }
 
 const copy = (text) =>
 	navigator.clipboard.writeText(text).catch((cause) => {
-		throw new Error("That couldn't be copied. Allow this site to use the clipboard.", { cause });
+		throw new Error(t("device.notCopied"), { cause });
 	});
 
 async function download({ name, text, mimeType }) {

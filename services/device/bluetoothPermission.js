@@ -1,5 +1,7 @@
 /** Asks Android for leave to use Bluetooth. iOS asks by itself. */
 import { PermissionsAndroid, Platform } from "react-native";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { NOT_ALLOWED } from "./bluetoothPrinter.js";
 
 export async function requireBluetoothPermission() {
@@ -12,9 +14,8 @@ export async function requireBluetoothPermission() {
 	);
 	if (Object.values(answers).every((answer) => answer === PermissionsAndroid.RESULTS.GRANTED))
 		return;
-	throw new Error(
-		needsLocation
-			? "Allow Awning to use location in this phone's settings. Android asks for it to find printers."
-			: NOT_ALLOWED,
+	throw new Refusal(
+		"printer",
+		needsLocation ? phrase("device.printer.allowLocation") : NOT_ALLOWED,
 	);
 }

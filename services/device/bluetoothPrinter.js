@@ -1,4 +1,7 @@
 /** Receipt printers over Bluetooth Low Energy. */
+import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
+
 const SEARCH_SECONDS = 4;
 const RADIO_CHECKS = 20;
 const RADIO_CHECK_MS = 500;
@@ -10,10 +13,10 @@ const PRINTING_SERVICE = /^((0000)?(18f0|ff00|ffe0|fff0)(-|$)|e7810a71-|49535343
 // In the last of them, this characteristic can be written to but is for settings.
 const SETTINGS_CHANNEL = /^49535343-(?!8841)/i;
 
-export const NOT_ALLOWED = "Allow Awning to use Bluetooth in this phone's settings.";
+export const NOT_ALLOWED = phrase("device.printer.allowBluetooth");
 const RADIO_FAULTS = {
 	unauthorized: NOT_ALLOWED,
-	unsupported: "This phone has no Bluetooth Low Energy.",
+	unsupported: phrase("device.printer.noBluetooth"),
 };
 
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
@@ -22,7 +25,7 @@ const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 function within(ms, work, failure) {
 	let timer;
 	return new Promise((resolve, reject) => {
-		const fail = () => reject(new Error(failure));
+		const fail = () => reject(new Refusal("printer", failure));
 		timer = setTimeout(fail, ms);
 		work.then(resolve, fail);
 	}).finally(() => clearTimeout(timer));
@@ -41,7 +44,8 @@ export function createBluetoothPrinter(radio, requirePermission) {
 			await pause(RADIO_CHECK_MS);
 			state = await radio.checkState();
 		}
-		if (state !== "on") throw new Error(RADIO_FAULTS[state] ?? "Turn on this phone's Bluetooth.");
+		if (state !== "on")
+			throw new Refusal("printer", RADIO_FAULTS[state] ?? phrase("device.printer.bluetoothOff"));
 	}
 
 	async function connect(id) {
@@ -66,7 +70,7 @@ export function createBluetoothPrinter(radio, requirePermission) {
 		async search() {
 			await requireRadio();
 			const scan = radio.scan({ seconds: SEARCH_SECONDS });
-			await within(CONNECT_MS, scan, "The search didn't start. Try again.");
+			await within(CONNECT_MS, scan, phrase("device.printer.searchFailed"));
 			await pause(SEARCH_SECONDS * 1000);
 			const devices = await radio.getDiscoveredPeripherals();
 			return devices
@@ -78,13 +82,9 @@ export function createBluetoothPrinter(radio, requirePermission) {
 		async print(id, bytes) {
 			await requireRadio();
 			try {
-				const channel = await within(
-					CONNECT_MS,
-					connect(id),
-					"Check that the printer is on and near.",
-				);
-				if (!channel) throw new Error("Awning can't print on this device. Choose another.");
-				await within(PRINT_MS, write(id, channel, bytes), "The printer stopped answering.");
+				const channel = await within(CONNECT_MS, connect(id), phrase("device.printer.notFound"));
+				if (!channel) throw new Refusal("printer", phrase("device.printer.unsuitable"));
+				await within(PRINT_MS, write(id, channel, bytes), phrase("device.printer.stopped"));
 			} catch (error) {
 				// Otherwise what is still to be sent could come out later, beside its reprint.
 				radio.disconnect(id).catch(() => {});

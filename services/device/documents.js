@@ -1,5 +1,6 @@
 /** The system's file picker. */
 import { getDocumentAsync } from "expo-document-picker";
+import { t } from "@awning/core/language/messages.js";
 
 // Android's file providers know a .csv by any of these, and grey out a type that isn't listed.
 const CSV_TYPES = [
@@ -13,8 +14,6 @@ const CSV_TYPES = [
 
 const WORKBOOK_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
-const UNOPENED = "That file couldn't be opened. Save it to this phone, and choose it again.";
-
 const documents = {
 	/** Gives `{ uri, name, size }`, or null if cancelled. */
 	async pickSpreadsheet() {
@@ -22,7 +21,7 @@ const documents = {
 			type: [...CSV_TYPES, WORKBOOK_TYPE],
 			copyToCacheDirectory: true,
 		}).catch((cause) => {
-			throw new Error(UNOPENED, { cause });
+			throw new Error(t("device.fileUnopened"), { cause });
 		});
 		if (result.canceled) return null;
 		const [{ uri, name, size }] = result.assets;

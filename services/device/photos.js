@@ -2,12 +2,13 @@
 import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { t } from "@awning/core/language/messages.js";
 
 const FOR_UPLOAD = { longSide: 1600, quality: 0.8 };
 const PICKER_OPTIONS = { mediaTypes: ["images"] };
 
 function cameraDenied() {
-	const message = "Awning can't use the camera. Allow it in Settings, or choose a photo instead.";
+	const message = t("device.cameraDenied");
 	return Object.assign(new Error(message), { code: "camera-denied" });
 }
 

@@ -3,6 +3,7 @@ import { File } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { cacheFolder } from "./cache.js";
 
 // A name may hold the owner's own words, and a slash in them must not become a folder.
@@ -12,10 +13,7 @@ const outgoingFile = (name) =>
 // The system's own errors name classes and paths.
 const explained = (share) => (content) =>
 	share(content).catch((cause) => {
-		throw new Error(
-			"That couldn't be shared. Try again, or free some space if this phone is full.",
-			{ cause },
-		);
+		throw new Error(t("device.notShared"), { cause });
 	});
 
 // In points, for iOS. Android takes them from the page's style.
@@ -51,7 +49,7 @@ const sharing = {
 		} catch (cause) {
 			// iOS reports a dialog that was closed as a failure.
 			if (cause.code === "ERR_PRINT_INCOMPLETE") return;
-			throw new Error("That couldn't be printed. Try again, or share it as a PDF.", { cause });
+			throw new Error(t("device.notPrinted"), { cause });
 		}
 	},
 };

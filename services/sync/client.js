@@ -1,8 +1,9 @@
 /** One account's data on one phone: takes commands, keeps them safe and syncs when it is asked. */
 import { createStore } from "zustand/vanilla";
 import { businessDay } from "@awning/core/base/days.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { COMMANDS } from "@awning/core/sync/commands.js";
-import { LIMITS } from "@awning/core/base/limits.js";
+import { kilobytes, LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { withUnits } from "@awning/core/catalogue/enteredUnits.js";
 import { createQueue } from "../queue.js";
@@ -15,11 +16,6 @@ import { createPuller } from "./puller.js";
 import { createPusher } from "./pusher.js";
 import { openSentLog } from "./sentLog.js";
 import { nextTicket } from "./tickets.js";
-
-const NO_ROOM =
-	"This phone's storage is full, so that wasn't saved. Free some space, or connect to send what is waiting.";
-const NO_ROOM_FOR_COPY = "This phone's storage is full. Free some space to keep working offline.";
-const TOO_LARGE = `That is too much to save at once. The limit is ${LIMITS.commandBytes / 1024} KB.`;
 
 export async function openSyncClient({ storage, http, account, newId, deviceNow = Date.now }) {
 	const prefix = accountPrefix(account);
@@ -82,7 +78,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 					await outbox.append(command);
 				});
 		} catch {
-			throw new Refusal("storage", NO_ROOM);
+			throw new Refusal("storage", phrase("device.noRoom"));
 		}
 	}
 
@@ -98,7 +94,10 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 			: withUnits(records, details, COMMANDS[type]);
 		const text = JSON.stringify({ id, type, createdAt, payload });
 		if (new TextEncoder().encode(text).length > LIMITS.commandBytes) {
-			throw new Refusal("limit", TOO_LARGE);
+			throw new Refusal(
+				"limit",
+				phrase("limits.saveSize", { size: kilobytes(LIMITS.commandBytes) }),
+			);
 		}
 		const command = JSON.parse(text);
 		const changed = withNewCommand(records, command, sender());
@@ -155,7 +154,7 @@ export async function openSyncClient({ storage, http, account, newId, deviceNow 
 		if (outbox.commands().length === 0) clock.rewind();
 		state.setState({ ...copyState(), unpulled: outbox.commands(), error: null, ...news });
 		await inSaveOrder(() => saveCopy(coveredThrough)).catch(() => {
-			throw new Refusal("storage", NO_ROOM_FOR_COPY);
+			throw new Refusal("storage", phrase("device.noRoomForCopy"));
 		});
 		// A full phone may fail to store these, and takes them again at its next pull.
 		await outbox.takeVerdicts(copy.records.all("heldVerdict")).catch(() => {});

@@ -2,9 +2,11 @@
  * The commands that a phone has made, each under its own key. One stays until the local copy
  * includes its effect. One that the server turned down is kept as a setback until it is dismissed.
  */
+import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { pack, readValues, removeKeys } from "../stored/values.js";
 
-const DAMAGED = { code: "storage", message: "This phone's storage was damaged. Enter it again." };
+const DAMAGED = new Refusal("storage", phrase("device.storageDamaged")).toReply();
 
 export async function openOutbox(storage, prefix, coveredThrough) {
 	const commandKey = (place) => `${prefix}outbox/${place}`;

@@ -4,6 +4,7 @@
  */
 import { createStore } from "zustand/vanilla";
 import { DAY } from "@awning/core/base/days.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { attachmentsOf } from "@awning/core/sync/photos.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { pack, readValues } from "../stored/values.js";
@@ -64,13 +65,13 @@ export async function openPhotoQueue({ storage, files, http, account, newId, now
 
 	async function upload({ id, kind, recordId }) {
 		const uri = await files.uriOf(fileOf(id));
-		if (!uri) throw new Refusal("invalid", "The photo is no longer on this phone.");
+		if (!uri) throw new Refusal("invalid", phrase("device.photo.gone"));
 		const form = new FormData();
 		for (const [name, value] of Object.entries({ id, kind, recordId })) form.append(name, value);
 		form.append("photo", await files.formPart(uri, fileOf(id)));
 		const reply = await http.postForm("/media", form, { timeout: UPLOAD_TIMEOUT });
 		// A Wi-Fi login page answers anything with success.
-		if (!reply?.path) throw new Refusal("unreachable", "The server didn't get the photo.");
+		if (!reply?.path) throw new Refusal("unreachable", phrase("device.photo.notReceived"));
 	}
 
 	async function uploadAll() {
@@ -83,7 +84,8 @@ export async function openPhotoQueue({ storage, files, http, account, newId, now
 				await forget(photo.id);
 			} catch (error) {
 				if (REFUSED_FOR_GOOD.includes(error.code)) {
-					await update([{ ...photo, status: "refused", reason: error.message }]);
+					const { message: reason, phrase: reasonPhrase } = error;
+					await update([{ ...photo, status: "refused", reason, reasonPhrase }]);
 				} else if (error instanceof Refusal && error.code !== "server") {
 					// To the back, in case it is only this photo that can't get through.
 					photos.delete(photo.id);
@@ -105,7 +107,7 @@ export async function openPhotoQueue({ storage, files, http, account, newId, now
 				photos.set(photo.id, photo);
 				await files.keep(uri, fileOf(photo.id));
 			} catch {
-				throw new Refusal("storage", "The photo couldn't be saved. Free some space and try again.");
+				throw new Refusal("storage", phrase("device.photo.notSaved"));
 			}
 			return photo.id;
 		},

@@ -33,7 +33,7 @@ test("a failed job says so, holds up no other, and is sent again only when asked
 	printer.isOn = true;
 	await queue.add({ id: "b" });
 	assert.deepEqual(printer.reported, ["a: It is off."]);
-	assert.deepEqual(jobs(), [{ id: "a", failure: "It is off." }]);
+	assert.deepEqual(jobs(), [{ id: "a", failure: { message: "It is off.", phrase: undefined } }]);
 	await queue.add(jobs()[0]);
 	assert.deepEqual(printer.tried, ["a", "b", "a"]);
 	assert.deepEqual(jobs(), []);
@@ -43,7 +43,7 @@ test("a job that a restart cut short is listed, and not sent", async () => {
 	const { queue, printer, jobs } = setUp(asInterrupted([{ id: "a" }]));
 	await queue.add({ id: "b" });
 	assert.deepEqual(printer.tried, ["b"]);
-	assert.match(jobs()[0].failure, /Check whether it came out/);
+	assert.match(jobs()[0].failure.message, /Check whether it came out/);
 	queue.dismissFailed();
 	assert.deepEqual(jobs(), []);
 });

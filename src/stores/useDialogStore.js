@@ -1,5 +1,6 @@
 /** The one question waiting for a yes or a no. */
 import { create } from "zustand";
+import { t } from "@awning/core/language/messages.js";
 
 const useDialogStore = create((set, get) => ({
 	question: null,
@@ -15,15 +16,15 @@ const useDialogStore = create((set, get) => ({
 }));
 
 /** Resolves to true if the user chooses `action`. For what cannot be undone. */
-export const confirm = ({ title, message, action, cancel = "Cancel", danger = false }) =>
+export const confirm = ({ title, message, action, cancel = t("common.cancel"), danger = false }) =>
 	useDialogStore.getState().ask({ title, message, action, cancel, danger });
 
 export const confirmDiscard = () =>
 	confirm({
-		title: "Discard your changes?",
-		message: "What you entered here hasn't been saved.",
-		action: "Discard",
-		cancel: "Keep editing",
+		title: t("device.discard.question"),
+		message: t("device.discard.warning"),
+		action: t("device.discard.action"),
+		cancel: t("device.discard.keepEditing"),
 		danger: true,
 	});
 

@@ -1,6 +1,7 @@
 /** Whether this phone is locked to selling, and the one request that waits for its PIN. */
 import { create } from "zustand";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { createPhoneLock } from "../../services/phoneLock.js";
 
 export const phoneLock = createPhoneLock();
@@ -25,7 +26,7 @@ export async function requirePin(purpose) {
 	const isApproved = await new Promise((resolve) =>
 		useLockStore.setState({ request: { purpose, resolve } }),
 	);
-	if (!isApproved) throw new Refusal("locked", "That needs the PIN, so nothing was changed.");
+	if (!isApproved) throw new Refusal("locked", phrase("device.needsPin"));
 }
 
 export default useLockStore;

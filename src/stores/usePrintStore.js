@@ -1,4 +1,6 @@
 /** What is on its way to the receipt printer, and what failed to print. */
+import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase, t } from "@awning/core/language/messages.js";
 import { deviceLocale } from "../../services/device/locale.js";
 import { asInterrupted, createPrintQueue } from "../../services/printQueue.js";
 import { escPosOf } from "../documents/escPos.js";
@@ -27,7 +29,7 @@ const orderDocument = (kind, order) => forPaper((context) => ORDER_DOCUMENTS[kin
 
 function send({ kind, orderId, document }) {
 	const { printer, paper } = usePrinterStore.getState();
-	if (!printer) throw new Error("No printer is chosen.");
+	if (!printer) throw new Refusal("printer", phrase("device.printer.noneChosen"));
 	// The order may have been voided or refunded since its job failed.
 	const order = orderId && useSyncStore.getState().records.get("order", orderId);
 	const bytes = escPosOf(order ? orderDocument(kind, order) : document, paper);
@@ -37,7 +39,7 @@ function send({ kind, orderId, document }) {
 export const printQueue = createPrintQueue(usePrintStore, {
 	send,
 	onFailure: ({ document }, why) =>
-		toast(`${document.title} didn't print. ${why}`, { tone: "error" }),
+		toast(t("device.printer.jobFailed", { title: document.title, reason: why }), { tone: "error" }),
 });
 
 /** `documentOf` gets `{ records, format, serverUrl }`. */

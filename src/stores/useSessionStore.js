@@ -1,6 +1,7 @@
 /** Who is signed in. The token is in the phone's secure store, and the rest in its storage. */
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
+import { phrase, t } from "@awning/core/language/messages.js";
 import accountService from "../../services/accountService.js";
 import api, { pointApiAt } from "../../services/api.js";
 import { newId } from "../../services/device/ids.js";
@@ -16,9 +17,6 @@ import { startPhotos, stopPhotos } from "./usePhotoStore.js";
 import useSyncStore, { startSync, stopSync, wakeSync } from "./useSyncStore.js";
 import { toast } from "./useToastStore.js";
 
-const TOKEN_UNREAD =
-	"This phone couldn't read your sign-in. Reopen Awning, or sign in again. Your unsent work is safe.";
-
 let services;
 let token = null;
 
@@ -29,7 +27,7 @@ export async function sendFormerWork() {
 	const { account } = useSessionStore.getState();
 	if (!token || !account) return;
 	const sent = await handInFormerWork(thisPhone(), account);
-	if (sent > 0) toast("Your unsent work has gone to the owner of your former team.");
+	if (sent > 0) toast(t("sync.formerWorkSent"));
 }
 
 /** A token whose lock can't be read goes unused, or the phone would open unlocked. */
@@ -64,7 +62,7 @@ function createSession(set, get) {
 		deviceId: null,
 		/** True from creating a business until the menu scan has been offered. */
 		isNewBusiness: false,
-		/** Why the last session ended, when the user didn't end it. */
+		/** A phrase that says why the last session ended, when the user didn't end it. */
 		notice: null,
 
 		async load(phoneServices) {
@@ -80,7 +78,7 @@ function createSession(set, get) {
 			if (reading.status === "rejected") set({ lockedAccount: get().account });
 			if (!get().deviceId) set({ deviceId: newId() });
 			await enter(token ? get().account : null);
-			if (get().lockedAccount) set({ notice: TOKEN_UNREAD });
+			if (get().lockedAccount) set({ notice: phrase("device.signInUnread") });
 			signOuts.send(services);
 		},
 
@@ -122,10 +120,10 @@ function createSession(set, get) {
 		},
 
 		/** Follows a 401, which says so if the account or its business was deleted on another phone. */
-		async endWith({ code, message, details }) {
+		async endWith({ code, phrase: notice, details }) {
 			const { account, clear } = get();
 			const phone = thisPhone();
-			await clear(message);
+			await clear(notice);
 			if (code === "removed") await handInFormerWork(phone, { ...account, businessId: null });
 			if (details.deleted) await eraseAccount(services, account, details.deleted);
 		},

@@ -2,7 +2,7 @@
 import { create } from "zustand";
 import { Records } from "@awning/core/records/records.js";
 import { NOTE_COMMAND, noteOf } from "@awning/core/sync/calls.js";
-import { COMMANDS } from "@awning/core/sync/commands.js";
+import { commandLabel } from "@awning/core/sync/commands.js";
 import { needsPin } from "@awning/core/team/phoneLock.js";
 import { watchCalls } from "../../services/api.js";
 import { newId } from "../../services/device/ids.js";
@@ -56,7 +56,7 @@ export async function stopSync() {
 
 /** Makes a change, offline too. Resolves to the command's id once it is safe, or throws a `Refusal`. */
 export async function send(type, payload, id) {
-	if (useLockStore.getState().isLocked && needsPin(type)) await requirePin(COMMANDS[type].label);
+	if (useLockStore.getState().isLocked && needsPin(type)) await requirePin(commandLabel(type));
 	return open.client.send(type, payload, id);
 }
 

@@ -1,7 +1,9 @@
 /** The owner's one list of voids, refunds, discounts, corrections and cash edits, newest first. */
+import { t } from "@awning/core/language/messages.js";
 import { AUDIT_TOPICS } from "@awning/core/records/auditLog.js";
 import { useLocationOptions, useMemberOptions } from "../../../hooks/data/useFilterOptions.js";
 import { useAuditLog } from "../../../hooks/sync/useAuditLog.js";
+import { tableOptions } from "../../../utils/options.js";
 import DayLog from "../../history/DayLog.jsx";
 import FilterSelects from "../../history/FilterSelects.jsx";
 import HistoryFooter from "../../history/HistoryFooter.jsx";
@@ -9,13 +11,26 @@ import PeriodPicker from "../../history/PeriodPicker.jsx";
 import AuditRow from "../../sync/AuditRow.jsx";
 import { EmptyState, NoMatch, Screen, Stack } from "../../ui/index.js";
 
-const TOPICS = Object.entries(AUDIT_TOPICS).map(([value, label]) => ({ value, label }));
-
 function Filters({ filters }) {
 	const selects = [
-		{ name: "topic", label: "Kind of change", any: "All changes", options: TOPICS },
-		{ name: "memberId", label: "Made by", any: "Everyone", options: useMemberOptions() },
-		{ name: "locationId", label: "Location", any: "All locations", options: useLocationOptions() },
+		{
+			name: "topic",
+			label: t("sync.audit.kind"),
+			any: t("sync.audit.allChanges"),
+			options: tableOptions(AUDIT_TOPICS),
+		},
+		{
+			name: "memberId",
+			label: t("sync.audit.madeBy"),
+			any: t("sync.audit.everyone"),
+			options: useMemberOptions(),
+		},
+		{
+			name: "locationId",
+			label: t("common.location"),
+			any: t("common.allLocations"),
+			options: useLocationOptions(),
+		},
 	];
 	return (
 		<Stack gap="sm">
@@ -29,15 +44,15 @@ export default function AuditLogScreen() {
 	const { history, filters, isFiltered, clear } = useAuditLog();
 	const empty = isFiltered ? (
 		<NoMatch
-			title={history.error ? "No changes match on this phone" : "No changes match"}
-			message="Try other days, or another kind of change."
-			action={{ label: "Clear filters", variant: "secondary", onPress: clear }}
+			title={history.error ? t("sync.audit.noMatchOnPhone") : t("sync.audit.noMatch")}
+			message={t("sync.audit.noMatchAdvice")}
+			action={{ label: t("common.clearFilters"), variant: "secondary", onPress: clear }}
 		/>
 	) : (
 		<EmptyState
 			icon="shield-checkmark-outline"
-			title={history.error ? "No changes on this phone" : "No changes to show"}
-			message="Every void, refund, discount, correction and cash edit is listed here, with who made it and when."
+			title={history.error ? t("sync.audit.emptyOnPhone") : t("sync.audit.empty")}
+			message={t("sync.audit.emptyAdvice")}
 		/>
 	);
 	return (

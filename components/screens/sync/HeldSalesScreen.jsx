@@ -1,4 +1,5 @@
 /** Sales and other work that couldn't be recorded as they came, for the owner to accept or dismiss. */
+import { t } from "@awning/core/language/messages.js";
 import { heldTotals } from "@awning/core/sync/heldSummaries.js";
 import { hasFeature, planWith } from "@awning/core/team/plans.js";
 import { useBusiness, useIsOffline } from "../../../hooks/account/useBusiness.js";
@@ -23,19 +24,18 @@ function Overview({ sales }) {
 	const format = useFormat();
 	return (
 		<Stack gap="md">
-			<ConnectionNotice to="accept or dismiss these" />
+			<ConnectionNotice message={t("sync.held.connect")} />
 			<Stack gap="xs">
 				<Text variant="overline" tone="secondary">
-					{heldWords(sales)} waiting
+					{t("sync.held.waiting", { work: heldWords(sales) })}
 				</Text>
 				{heldTotals(sales).map(({ currency, total }) => (
 					<Text key={currency} variant="amount" fit>
-						{`${format.money(total, currency)} in sales`}
+						{t("sync.held.inSales", { amount: format.money(total, currency) })}
 					</Text>
 				))}
 				<Text variant="caption" tone="secondary">
-					Not in your figures yet. What you accept counts on the day it happened, with any changes
-					listed under it.
+					{t("sync.held.notCounted")}
 				</Text>
 			</Stack>
 		</Stack>
@@ -46,7 +46,7 @@ function Overview({ sales }) {
 function AcceptButton({ feature, ...button }) {
 	const business = useBusiness();
 	if (!feature || hasFeature(business, feature)) {
-		return <Button compact icon="checkmark" label="Accept" {...button} />;
+		return <Button compact icon="checkmark" label={t("sync.held.accept")} {...button} />;
 	}
 	const plan = planWith(feature);
 	return (
@@ -55,7 +55,7 @@ function AcceptButton({ feature, ...button }) {
 			grow
 			variant="secondary"
 			icon="lock-closed-outline"
-			label={`Needs ${plan.name}`}
+			label={t("sync.held.needsPlan", { plan: plan.name })}
 			onPress={() => offerUpgrade(plan.id)}
 		/>
 	);
@@ -75,14 +75,19 @@ export default function HeldSalesScreen({ navigation }) {
 	});
 	const footer = sales.length > 1 && (
 		<Row gap="sm">
-			<Button variant="secondary" label="Dismiss all" {...deciding("dismiss")} />
-			<Button label="Accept all" {...deciding("accept")} />
+			<Button variant="secondary" label={t("sync.held.dismissAll")} {...deciding("dismiss")} />
+			<Button label={t("sync.held.acceptAll")} {...deciding("accept")} />
 		</Row>
 	);
 	const renderSale = ({ item }) => (
 		<HeldSaleCard held={item}>
 			<Row gap="sm">
-				<Button compact variant="danger" label="Dismiss" {...deciding("dismiss", item.id)} />
+				<Button
+					compact
+					variant="danger"
+					label={t("sync.held.dismiss")}
+					{...deciding("dismiss", item.id)}
+				/>
 				{item.sale || item.change ? (
 					<AcceptButton
 						feature={item.change?.feature}
@@ -105,9 +110,9 @@ export default function HeldSalesScreen({ navigation }) {
 					<EmptyState
 						icon="checkmark-done-outline"
 						tone="success"
-						title="Nothing is waiting"
-						message="Sales, cash entries, expenses and stock changes wait here when they can't be recorded, such as from someone you removed."
-						action={{ label: "Done", onPress: () => navigation.goBack() }}
+						title={t("sync.held.empty")}
+						message={t("sync.held.emptyAdvice")}
+						action={{ label: t("common.done"), onPress: () => navigation.goBack() }}
 					/>
 				}
 			/>

@@ -1,5 +1,7 @@
 /** Behind the pending badge: what is waiting, what was turned down and when the last sync was. */
 import { useEffect } from "react";
+import { t } from "@awning/core/language/messages.js";
+import { messageOf } from "@awning/core/language/stored.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -38,22 +40,21 @@ function Overview({ waiting, turnedDown }) {
 		<Stack gap="md">
 			<Card gap="sm">
 				<Row justify="between">
-					<Text variant="subtitle">This phone</Text>
+					<Text variant="subtitle">{t("sync.screen.thisPhone")}</Text>
 					<Pill {...status} />
 				</Row>
-				<LedgerRow label="Last sync" value={lastSyncAt ? format.moment(lastSyncAt) : "Not yet"} />
-				<LedgerRow label="Waiting to send" value={format.number(waiting + repeating)} />
-				<LedgerRow label="Turned down or held" value={format.number(turnedDown)} />
+				<LedgerRow
+					label={t("sync.screen.lastSync")}
+					value={lastSyncAt ? format.moment(lastSyncAt) : t("sync.screen.notYet")}
+				/>
+				<LedgerRow label={t("sync.screen.waiting")} value={format.number(waiting + repeating)} />
+				<LedgerRow label={t("sync.screen.turnedDown")} value={format.number(turnedDown)} />
 			</Card>
 			{isOffline && error?.code !== "serverBehind" ? (
-				<Notice
-					tone="info"
-					icon="cloud-offline-outline"
-					message="Keep selling. Everything is saved on this phone, and goes out by itself when the server can be reached."
-				/>
+				<Notice tone="info" icon="cloud-offline-outline" message={t("sync.screen.keepSelling")} />
 			) : null}
 			{error && error.code !== "unreachable" ? (
-				<Notice tone="error" message={error.message} />
+				<Notice tone="error" message={messageOf(error)} />
 			) : null}
 			{report ? <RestoreCard report={report} /> : null}
 		</Stack>
@@ -82,9 +83,14 @@ export default function SyncScreen() {
 	const footer = (
 		<Row gap="sm">
 			{turnedDown.length > 1 ? (
-				<Button grow variant="secondary" label="Dismiss all" onPress={() => dismiss(turnedDown)} />
+				<Button
+					grow
+					variant="secondary"
+					label={t("sync.screen.dismissAll")}
+					onPress={() => dismiss(turnedDown)}
+				/>
 			) : null}
-			<Button grow icon="sync" label="Sync now" busy={isSyncing} onPress={sync} />
+			<Button grow icon="sync" label={t("sync.screen.syncNow")} busy={isSyncing} onPress={sync} />
 		</Row>
 	);
 	return (
@@ -98,8 +104,8 @@ export default function SyncScreen() {
 				empty={
 					<EmptyState
 						icon="cloud-done-outline"
-						title="Nothing waiting"
-						message="Everything from this phone has reached the server."
+						title={t("sync.screen.empty")}
+						message={t("sync.screen.emptyAdvice")}
 					/>
 				}
 			/>

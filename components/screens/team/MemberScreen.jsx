@@ -1,5 +1,6 @@
 /** Invites someone, or changes a member's name, rights and assignments. */
 import { useState } from "react";
+import { say } from "@awning/core/language/messages.js";
 import { isOwner, whyReadOnly } from "@awning/core/team/rights.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useMemberForm } from "../../../hooks/team/useMemberForm.js";
@@ -44,7 +45,7 @@ export default function MemberScreen({ navigation, route }) {
 				<Notice
 					tone="warning"
 					icon="lock-closed-outline"
-					message={whyReadOnly(member)}
+					message={say(whyReadOnly(member))}
 					action={{ label: "See plans", onPress: () => navigation.navigate("Plan") }}
 				/>
 			) : null}

@@ -1,5 +1,6 @@
 /** Signs in, or up, with a code that is sent by email. */
 import { useState } from "react";
+import { say } from "@awning/core/language/messages.js";
 import { usePrivacyPolicy } from "../../../hooks/account/usePrivacyPolicy.js";
 import { useInviteCode } from "../../../hooks/team/useInviteCode.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
@@ -9,7 +10,7 @@ import EmailForm from "../../team/signIn/EmailForm.jsx";
 import { Button, Notice } from "../../ui/index.js";
 
 export default function SignInScreen() {
-	const notice = useSessionStore((state) => state.notice);
+	const notice = useSessionStore((state) => state.notice && say(state.notice));
 	const isInvited = Boolean(useInviteCode());
 	const openPrivacyPolicy = usePrivacyPolicy();
 	const [{ email, isSent }, setStep] = useState({ email: "", isSent: false });

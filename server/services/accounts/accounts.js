@@ -1,12 +1,15 @@
 /** A user's place in a business: starting one, coming back to it and leaving for good. */
+import { phrase } from "@awning/core/language/messages.js";
 import { foundBusiness } from "@awning/core/team/business.js";
 import { isOwner } from "@awning/core/team/rights.js";
 import { removeMember } from "@awning/core/team/team.js";
+import { Refusal } from "@awning/core/base/refusal.js";
+import { heldFor } from "@awning/core/sync/heldSummaries.js";
 import { changeBusiness } from "../sync/changeBusiness.js";
 import { newId } from "../secrets.js";
 import { seatSession } from "./sessions.js";
 
-const DEPARTED = "The person who recorded this has deleted their account.";
+const DEPARTED = new Refusal("forbidden", phrase("members.departed"));
 
 /** The `{ businessId, memberId }` of a user. Each is active in one business at most. */
 export async function findMembership(db, userId) {
@@ -47,19 +50,19 @@ export async function createBusiness(context, session, details) {
 }
 
 /** The business keeps a former member's sales, but nothing that says who they were. */
-async function forgetMember({ run, db }, { businessId, id, name }, now) {
+async function forgetMember({ run, db }, { businessId, id }, { now, name }) {
 	await run((draft) => {
 		removeMember(draft, id, now);
-		const anonymous = { userId: null, email: null, name: "Former staff" };
+		const anonymous = { userId: null, email: null, name };
 		draft.put("member", { ...draft.need("member", id), ...anonymous });
 		for (const held of draft.all("heldSale")) {
-			if (held.memberId === id) draft.put("heldSale", { ...held, reason: DEPARTED });
+			if (held.memberId === id) draft.put("heldSale", { ...held, ...heldFor(DEPARTED.phrase) });
 		}
 	});
-	// A refusal that names a member opens with their name.
+	// The only member whom a command's refusal may name is its sender.
 	await db.query(
-		`UPDATE command_results SET error = $3 WHERE business_id = $1 AND error->>'message' ^@ ANY ($2)`,
-		[businessId, [`${name} `, `${name}'s `], { code: "forbidden", message: DEPARTED }],
+		"UPDATE command_results SET error = $3 WHERE business_id = $1 AND member_id = $2",
+		[businessId, id, DEPARTED.toReply()],
 	);
 }
 
@@ -84,17 +87,18 @@ async function eraseBusiness(db, { businessId, userId }) {
 }
 
 /** Deletes a user. An owner's business goes too, with all of its records and photos. */
-export async function deleteAccount(context, session) {
+export async function deleteAccount(context, session, { t }) {
 	const { userId } = session;
 	const { rows: memberships } = await context.pool.query(
-		`SELECT business_id AS "businessId", user_id AS "userId", id, role, name, status FROM members
+		`SELECT business_id AS "businessId", user_id AS "userId", id, role, status FROM members
 		WHERE user_id = $1 ORDER BY status = 'active'`,
 		[userId],
 	);
 	for (const member of memberships) {
 		await changeBusiness(context, member, async (change) => {
 			if (isOwner(member)) await eraseBusiness(change.db, member);
-			else await forgetMember(change, member, context.now());
+			else
+				await forgetMember(change, member, { now: context.now(), name: t("common.formerStaff") });
 			// In the same step, or another phone of theirs could hear "removed" and erase nothing.
 			if (member.status === "active") await endAsDeleted(change.db, userId, "user_id", userId);
 		});

@@ -12,21 +12,21 @@ const INVITES_SHOWN = 10;
 
 const hashCode = (code) => hash(code.toUpperCase().replace(/[^A-Z0-9]/g, ""));
 
-function emailInvite(context, { business }, { member, code, link }) {
+function emailInvite(context, { business }, { member, code, link }, { t }) {
 	return sendMail(context, {
 		to: member.email,
-		subject: `Join ${business.name} on Awning`,
+		subject: t("mail.invite.subject", { business: business.name }),
 		paragraphs: [
-			`You're invited to work with ${business.name} on Awning.`,
-			`With the Awning app on your phone, open this link:\n${link}`,
-			`Or sign in to the app as ${member.email} and enter this code: ${code}`,
-			`The invite works once, for ${LIMITS.inviteDays} days, and only for this address.`,
+			t("mail.invite.opening", { business: business.name }),
+			t("mail.invite.link", { link }),
+			t("mail.invite.code", { email: member.email, code }),
+			t("mail.invite.terms", { days: LIMITS.inviteDays }),
 		],
 	});
 }
 
 /** Gives an invited member a new code, which replaces any they had, once the rule `open` has run. */
-async function issueInvite(context, session, memberId, open) {
+async function issueInvite(context, session, memberId, open, words) {
 	const code = newInviteCode().match(/.{4}/g).join("-");
 	const member = await changeBusiness(context, session, async ({ run, db }) => {
 		const invited = await run((draft) => {
@@ -44,23 +44,24 @@ async function issueInvite(context, session, memberId, open) {
 	// The invite stands even if the email fails: the owner is told, and can hand the code over.
 	const emailed =
 		Boolean(member.email) &&
-		(await emailInvite(context, session, invite).then(
+		(await emailInvite(context, session, invite, words).then(
 			() => true,
 			() => false,
 		));
 	return { ...invite, emailed };
 }
 
-export function createInvite(context, session, { requestId = newId(), ...details }) {
+export function createInvite(context, session, { requestId = newId(), ...details }, words) {
 	// A retry gets the same member, and no caller can choose another business's member's id.
 	const id = hash(`${session.businessId} ${requestId}`).slice(0, MEMBER_ID_LENGTH);
-	return issueInvite(context, session, id, (draft) =>
-		inviteMember(draft, { id, ...details }, context.now()),
-	);
+	const open = (draft) => inviteMember(draft, { id, ...details }, context.now());
+	return issueInvite(context, session, id, open, words);
 }
 
-export const renewInvite = (context, session, renewal) =>
-	issueInvite(context, session, renewal.id, (draft) => reopenInvite(draft, renewal, context.now()));
+export function renewInvite(context, session, renewal, words) {
+	const reopen = (draft) => reopenInvite(draft, renewal, context.now());
+	return issueInvite(context, session, renewal.id, reopen, words);
+}
 
 async function openInvitesTo(context, email) {
 	const { rows } = await context.pool.query(

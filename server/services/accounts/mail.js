@@ -1,6 +1,7 @@
 /** Sending email. A mailer is anything with `send({ to, subject, text })`. */
 import { createTransport } from "nodemailer";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 
 // Under the app's own timeout, so that the user hears why a code didn't come.
 const TIMEOUT = 10_000;
@@ -20,6 +21,6 @@ export async function sendMail({ mailer, logger }, { to, subject, paragraphs }) 
 		// Once connected, a mail server's own words may repeat the address.
 		const reason = command === "CONN" ? message : undefined;
 		logger.error({ code, command, responseCode, reason }, "email could not be sent");
-		throw new Refusal("busy", "The email couldn't be sent. Check the address and try again.");
+		throw new Refusal("busy", phrase("mail.notSent"));
 	}
 }

@@ -5,6 +5,7 @@
 import { MINUTE } from "@awning/core/base/days.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { resumeMembership } from "./accounts.js";
 import { isKnownDevice, rememberDevice } from "./knownDevices.js";
 import { sendMail } from "./mail.js";
@@ -15,13 +16,13 @@ const ANY_DEVICE = "";
 
 const hashCode = (email, code) => hash(`${email} ${code}`);
 
-const emailCode = (context, email, code) =>
+const emailCode = (context, email, code, { t }) =>
 	sendMail(context, {
 		to: email,
-		subject: `${code} is your Awning code`,
+		subject: t("mail.code.subject", { code }),
 		paragraphs: [
-			`Your Awning sign-in code is ${code}.`,
-			`It works once, for ${LIMITS.codeMinutes} minutes. If you didn't ask for it, ignore this email.`,
+			t("mail.code.opening", { code }),
+			t("mail.code.terms", { minutes: LIMITS.codeMinutes }),
 		],
 	});
 
@@ -34,7 +35,7 @@ async function admitCaller(context, { email, deviceId }, ip) {
 }
 
 /** Does the same for every address, so that no one learns which of them has an account. */
-export async function sendSignInCode(context, { email, deviceId }, ip) {
+export async function sendSignInCode(context, { email, deviceId }, ip, words) {
 	const { pool, spend, now } = context;
 	const { isKnown, key } = await admitCaller(context, { email, deviceId }, ip);
 	const refunds = isKnown
@@ -42,7 +43,7 @@ export async function sendSignInCode(context, { email, deviceId }, ip) {
 		: [await spend("codesPerAddress", ip), await spend("codesPerEmail", email)];
 	const code = newSignInCode();
 	try {
-		await emailCode(context, email, code);
+		await emailCode(context, email, code, words);
 	} catch (error) {
 		await Promise.all(refunds.map((refund) => refund()));
 		throw error;
@@ -68,7 +69,7 @@ async function spendCode({ pool, now }, { email, code, deviceId }) {
 		[email, deviceId, ANY_DEVICE, LIMITS.codeTries, new Date(now())],
 	);
 	if (tried.rowCount === 0) {
-		throw new Refusal("invalid", "That code no longer works. Ask for a new one.", {
+		throw new Refusal("invalid", phrase("members.codeExpired"), {
 			field: "code",
 		});
 	}
@@ -77,7 +78,7 @@ async function spendCode({ pool, now }, { email, code, deviceId }) {
 		[email, tried.rows.map((row) => row.device_id), hashCode(email, code)],
 	);
 	if (spent.rowCount === 0) {
-		throw new Refusal("invalid", "That code isn't right. Check the email and try again.", {
+		throw new Refusal("invalid", phrase("members.codeWrong"), {
 			field: "code",
 		});
 	}

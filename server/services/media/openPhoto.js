@@ -2,9 +2,10 @@
 import sharp from "sharp";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 
 export function refuseAsUnreadable() {
-	throw new Refusal("invalid", "That file can't be opened as a photo. Use a JPEG, PNG or WebP.");
+	throw new Refusal("invalid", phrase("server.photo.unreadable"));
 }
 
 /** Gives a sharp pipeline for the photo, upright and on white. Its pixels may yet prove damaged. */
@@ -16,7 +17,7 @@ export async function openPhoto(bytes, formats) {
 	if (!formats.includes(format)) refuseAsUnreadable();
 	if (width * height > LIMITS.imagePixels) {
 		const megapixels = LIMITS.imagePixels / 1e6;
-		throw new Refusal("limit", `That photo is too large. The limit is ${megapixels} megapixels.`);
+		throw new Refusal("limit", phrase("limits.photoPixels", { megapixels }));
 	}
 	return photo.autoOrient().flatten({ background: "white" });
 }

@@ -1,4 +1,5 @@
 /** Stores photos, and gives each only to those who may see the record that it was uploaded for. */
+import { phrase } from "@awning/core/language/messages.js";
 import { PHOTO_HOLDERS, proofAuthorOf } from "@awning/core/sync/photos.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { visibleTo } from "@awning/core/sync/visibility.js";
@@ -25,8 +26,7 @@ async function findHolder(pool, businessId, { id, kind, recordId }) {
 	return rows.find((record) => record[PHOTO_HOLDERS[kind].key] === id);
 }
 
-const someoneElses = () =>
-	new Refusal("conflict", "That photo belongs to another record or member.");
+const someoneElses = () => new Refusal("conflict", phrase("server.photo.taken"));
 
 /** A repeat changes nothing: the first upload stands. */
 export async function savePhoto(context, session, attachment, bytes) {
@@ -38,7 +38,7 @@ export async function savePhoto(context, session, attachment, bytes) {
 	if (order && proofAuthorOf(order) !== memberId) throw someoneElses();
 
 	const isUnused = await admitPhoto(pool, businessId, attachment);
-	if (isUnused && session.isFormer) throw new Refusal("forbidden", "No record uses that photo.");
+	if (isUnused && session.isFormer) throw new Refusal("forbidden", phrase("server.photo.unused"));
 	const { rowCount } = await pool.query(
 		`INSERT INTO photos (business_id, id, member_id, kind, record_id, unused, jpeg)
 		VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING`,
@@ -61,7 +61,7 @@ export async function readPhoto(context, session, id) {
 	const upload = await findUpload(pool, businessId, id);
 	const holder = upload && (await findHolder(pool, businessId, upload));
 	if (!holder || !visibleTo(await loadViewer(context, session), upload.kind, holder)) {
-		throw new Refusal("missing", "That photo can't be found.");
+		throw new Refusal("missing", phrase("server.photo.missing"));
 	}
 	const { rows } = await pool.query("SELECT jpeg FROM photos WHERE business_id = $1 AND id = $2", [
 		businessId,

@@ -1,6 +1,7 @@
 /** Photos that no record uses. One may arrive before its record, so a business may keep a few. */
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 
 // Scalar subqueries, so that each record is looked up by its key and no history is scanned.
 export const PHOTO_IS_UNUSED = `NOT coalesce(
@@ -25,10 +26,7 @@ export async function admitPhoto(pool, businessId, { id, kind, recordId }) {
 		[businessId, id],
 	);
 	if (others.rowCount >= LIMITS.strayPhotos) {
-		throw new Refusal(
-			"limit",
-			`A business can have ${LIMITS.strayPhotos} photos that no order or expense uses.`,
-		);
+		throw new Refusal("limit", phrase("limits.strayPhotos", { count: LIMITS.strayPhotos }));
 	}
 	return true;
 }

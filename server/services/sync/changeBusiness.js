@@ -2,6 +2,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { inTransaction } from "../../db/pool.js";
 import { runPrepared } from "../../db/statement.js";
 import { inWorkspace } from "../../db/workspace.js";
@@ -21,10 +22,7 @@ async function underLock(pool, businessId, deadline, work) {
 		});
 		if (outcome) return outcome;
 		if (performance.now() > deadline) {
-			throw new Refusal(
-				"busy",
-				`Another change to this business has taken over ${LIMITS.lockSeconds} seconds. Try again in a moment.`,
-			);
+			throw new Refusal("busy", phrase("server.busy", { seconds: LIMITS.lockSeconds }));
 		}
 		await pause(RETRY_PAUSE);
 	}

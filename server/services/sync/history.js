@@ -3,8 +3,9 @@ import { z } from "zod";
 import * as field from "@awning/core/base/fields.js";
 import { searchWords } from "@awning/core/base/fold.js";
 import { LIMITS } from "@awning/core/base/limits.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { EXACT_FILTERS } from "@awning/core/sync/history.js";
-import { KINDS, timeOf } from "@awning/core/records/kinds.js";
+import { timeOf } from "@awning/core/records/kinds.js";
 import { Refusal } from "@awning/core/base/refusal.js";
 import { maySeeKind, visibleTo } from "@awning/core/sync/visibility.js";
 import { Statement } from "../../db/statement.js";
@@ -16,14 +17,16 @@ const placeSchema = z.tuple([z.iso.date(), field.moment.max(8e12), z.string().re
 
 async function viewerOf(context, session, kind) {
 	const viewer = await loadViewer(context, session);
-	if (!maySeeKind(viewer, kind)) throw new Refusal("forbidden", "Your rights don't include this.");
+	if (!maySeeKind(viewer, kind)) throw new Refusal("forbidden", phrase("rights.notIncluded"));
 	return viewer;
 }
 
 function conditionsFor(kind, filter, viewer, { bind, fromDay, fromLastDay }) {
 	const column = (key) => {
 		if (TABLES[kind].columns[key]) return TABLES[kind].columns[key];
-		throw new Refusal("invalid", `This history can't be filtered by ${key}.`, { field: key });
+		throw new Refusal("invalid", phrase("server.history.badFilter", { filter: key }), {
+			field: key,
+		});
 	};
 	const { from, withLater, to, payMethod, itemId, search } = filter;
 	// The bound lets PostgreSQL stop at the earliest such order, and not read all that came before.
@@ -59,7 +62,7 @@ export async function readHistory(context, session, kind, { before, limit, ...fi
 	const conditions = conditionsFor(kind, filter, viewer, statement);
 	if (before) {
 		const place = decodeCursor(placeSchema, before);
-		if (!place) throw new Refusal("invalid", "That page can't be found.", { field: "before" });
+		if (!place) throw new Refusal("invalid", phrase("server.history.noPage"), { field: "before" });
 		const [day, moment, id] = place.map(bind);
 		conditions.push(`(day, ${time}, id) < (${day}::date, ${asTimestamp(moment)}, ${id}::text)`);
 	}
@@ -80,6 +83,6 @@ export async function readRecord(context, session, kind, id) {
 		rows: statement.records(kind, [`id = ${statement.bind(id)}`]),
 	});
 	const record = rows[0] && visibleTo(viewer, kind, rows[0]);
-	if (!record) throw new Refusal("missing", `That ${KINDS[kind].noun} can't be found.`);
+	if (!record) throw new Refusal("missing", phrase("records.missing", { kind }));
 	return record;
 }

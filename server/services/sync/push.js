@@ -1,5 +1,6 @@
 /** Takes a batch of a phone's commands. Each gets its own result, and a repeat gets it again. */
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { phrase } from "@awning/core/language/messages.js";
 import { commandIdSchema } from "@awning/core/sync/commands.js";
 import { settleCommand, turnDown } from "@awning/core/sync/heldSales.js";
 import { kilobytes, LIMITS } from "@awning/core/base/limits.js";
@@ -13,16 +14,16 @@ import { finishRepeats } from "./repeats.js";
 const NO_ID = {
 	id: null,
 	status: "refused",
-	error: { code: "invalid", message: "This change has no id." },
+	error: new Refusal("invalid", phrase("server.push.noId")).toReply(),
 };
 const OVERSIZED = {
 	status: "refused",
-	error: {
-		code: "limit",
-		message: `The limit is ${kilobytes(LIMITS.commandBytes)} for one change.`,
-	},
+	error: new Refusal(
+		"limit",
+		phrase("limits.commandSize", { size: kilobytes(LIMITS.commandBytes) }),
+	).toReply(),
 };
-const UNEXPECTED = new Refusal("invalid", "The server couldn't apply this change.");
+const UNEXPECTED = new Refusal("invalid", phrase("server.push.failed"));
 
 // From this many commands, one read of the catalogue beats looking up what each one needs.
 const LARGE_BATCH = 20;
@@ -83,7 +84,8 @@ async function settleAll(context, session, commands, settle = settleAny) {
 				const receipt =
 					status === "applied" ? receipts.sign(command, sender.answeredAt ?? arrival) : null;
 				const result = { id, status, error, receipt };
-				draft.put("commandResult", result);
+				// An error may name its sender, so it must be found again if they delete their account.
+				draft.put("commandResult", { ...result, memberId: error && session.memberId });
 				return result;
 			};
 			if (id && !answers.get(id)) {
@@ -96,7 +98,7 @@ async function settleAll(context, session, commands, settle = settleAny) {
 			}
 		}
 		await finishRepeats(context, session, { run, db }, { commands, applied });
-		return ids.map((id) => answers.get(id) ?? NO_ID);
+		return ids.map((id) => answers.get(id) ?? NO_ID).map(({ memberId, ...result }) => result);
 	});
 }
 

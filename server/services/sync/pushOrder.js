@@ -1,6 +1,7 @@
 /** A phone may send a batch before its last is answered. This keeps the later one waiting its turn. */
 import { setTimeout as pause } from "node:timers/promises";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { runPrepared } from "../../db/statement.js";
 
 // About eight seconds in all, which is well within a phone's patience.
@@ -16,7 +17,7 @@ async function untilAnswered(pool, businessId, id) {
 		if ((await runPrepared(pool, FIND_RESULT, [businessId, id])).rowCount > 0) return;
 		await pause(time);
 	}
-	throw new Refusal("busy", "Earlier changes haven't arrived yet. Try again.");
+	throw new Refusal("busy", phrase("server.push.outOfTurn"));
 }
 
 /** Calls `work` for the push that ends with `lastId`, once the command `after` has its result. */

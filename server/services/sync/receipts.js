@@ -1,6 +1,7 @@
 /** A receipt proves when the server applied a command, so that it keeps its date after a restore. */
 import { createHmac } from "node:crypto";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { runPrepared } from "../../db/statement.js";
 import { hash } from "../secrets.js";
 
@@ -12,7 +13,7 @@ export async function requireConfirmed({ pool }, { businessId }, confirmed) {
 	if (!confirmed) return;
 	const find = "SELECT FROM command_results WHERE business_id = $1 AND id = $2";
 	if ((await runPrepared(pool, find, [businessId, confirmed])).rowCount > 0) return;
-	throw new Refusal("restored", "The server was restored from a backup. Send your work again.");
+	throw new Refusal("restored", phrase("server.push.restored"));
 }
 
 /** Receipts name the sender by email, as someone who joins again after a restore gets new ids. */
