@@ -1,2 +1,4 @@
 /** Stands in for an item that the server knows of and this phone has yet to pull. */
-export const UNKNOWN_ITEM = { name: "Item not synced yet", unit: "" };
+import { phrase, translated } from "@awning/core/language/messages.js";
+
+export const UNKNOWN_ITEM = translated({ name: phrase("ui.unknownItem"), unit: "" });

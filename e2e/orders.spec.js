@@ -106,7 +106,7 @@ test("a proof can be added later, needs a connection once uploaded, and can be r
 	await openOrder(page, "A1");
 	await expect(text(page, "This photo needs a connection")).toBeVisible();
 	await page.context().setOffline(false);
-	await button(page, "Open proof photo").click();
+	await button(page, "Open: Proof photo").click();
 	await expectPhoto(sheet(page, "Proof photo"), "Proof photo");
 	await button(page, "Close").click();
 	await button(page, "Remove photo").click();

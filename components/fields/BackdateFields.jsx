@@ -1,4 +1,5 @@
 /** An earlier `{ date, time }` by the stall's clock, which is first `start`, or null for none. */
+import { t } from "@awning/core/language/messages.js";
 import { DateField, FieldFrame, Row, SwitchRow, TimeField } from "../ui/index.js";
 
 export default function BackdateFields({
@@ -25,7 +26,7 @@ export default function BackdateFields({
 					<Row align="start">
 						<DateField
 							grow
-							label="Date"
+							label={t("common.date")}
 							min={firstDay ?? undefined}
 							max={latest.date}
 							value={value.date}
@@ -33,7 +34,7 @@ export default function BackdateFields({
 						/>
 						<TimeField
 							grow
-							label="Time"
+							label={t("ui.time")}
 							value={value.time}
 							onChange={(time) => onChange({ ...value, time })}
 						/>

@@ -1,6 +1,7 @@
 /** Picks one of the menu's categories, or names a new one. */
 import { useMemo } from "react";
 import { categoriesOf } from "@awning/core/catalogue/productNames.js";
+import { t } from "@awning/core/language/messages.js";
 import { useAll } from "../../hooks/data/useRecords.js";
 import { byName } from "../../utils/format.js";
 import { PickField } from "../ui/index.js";
@@ -20,8 +21,8 @@ export default function CategoryField({ value, onChange, unsaved, ...field }) {
 			{...field}
 			options={options}
 			value={value}
-			placeholder="None"
-			emptyTitle="No categories yet"
+			placeholder={t("ui.category.none")}
+			emptyTitle={t("ui.category.empty")}
 			clearable
 			onChange={(name) => onChange(name ?? "")}
 			onCreate={onChange}

@@ -2,6 +2,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Platform, View } from "react-native";
+import { currentWords, t } from "@awning/core/language/messages.js";
 import { useStyles } from "../../hooks/theme/useStyles.js";
 import { useTheme } from "../../hooks/theme/useTheme.js";
 import { uses24HourClock } from "../../services/device/locale.js";
@@ -45,11 +46,14 @@ function AndroidDialog({ mode, value, minimumDate, maximumDate, onChoose, onClos
 			mode,
 			...dates(),
 			is24Hour: uses24HourClock(),
+			// Android's dialog takes no locale, so only its buttons follow Settings.
+			positiveButton: { label: t("common.done") },
+			negativeButton: { label: t("common.cancel") },
 			onValueChange: choose,
 			onDismiss: close,
 			onError() {
 				close();
-				toast("The picker didn't open. Try again.", { tone: "error" });
+				toast(t("ui.picker.failed"), { tone: "error" });
 			},
 		});
 		return () => {
@@ -70,9 +74,10 @@ function IosPanel({ mode, value, minimumDate, maximumDate, label, onChoose, onCl
 	return (
 		<View style={styles.panel}>
 			<DateTimePicker
-				accessibilityLabel={`${label} picker`}
+				accessibilityLabel={t("ui.picker.label", { label })}
 				mode={mode}
 				display="spinner"
+				locale={currentWords().locale}
 				value={draft}
 				minimumDate={minimumDate}
 				maximumDate={maximumDate}
@@ -82,8 +87,8 @@ function IosPanel({ mode, value, minimumDate, maximumDate, label, onChoose, onCl
 				style={styles.wheels}
 			/>
 			<View style={styles.actions}>
-				<Button variant="secondary" label="Cancel" onPress={onClose} grow />
-				<Button label="Done" onPress={() => onChoose(draft)} grow />
+				<Button variant="secondary" label={t("common.cancel")} onPress={onClose} grow />
+				<Button label={t("common.done")} onPress={() => onChoose(draft)} grow />
 			</View>
 		</View>
 	);

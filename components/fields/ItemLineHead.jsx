@@ -1,4 +1,5 @@
 /** The head of an item's line in a form: its name, a caption, and the button that removes it. */
+import { t } from "@awning/core/language/messages.js";
 import { IconButton, Row, Stack, Text } from "../ui/index.js";
 
 export default function ItemLineHead({ item, caption, tone, onRemove }) {
@@ -13,7 +14,7 @@ export default function ItemLineHead({ item, caption, tone, onRemove }) {
 			<IconButton
 				removesRow
 				icon="trash-outline"
-				label={`Remove ${item.name}`}
+				label={t("ui.removeNamed", { name: item.name })}
 				onPress={onRemove}
 			/>
 		</Row>

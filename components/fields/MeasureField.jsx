@@ -9,6 +9,7 @@ import {
 	measuresOf,
 	toItemUnit,
 } from "@awning/core/catalogue/units.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { Chip, FieldFrame, Row, SelectField, TextField } from "../ui/index.js";
 import FractionKeys from "./FractionKeys.jsx";
@@ -40,7 +41,9 @@ export default function MeasureField({
 	const { data: qty } = quantity.safeParse(value.qty);
 	const spelled =
 		qty && value.measure && measures.includes(measure)
-			? `That is ${format.qty(toItemUnit(item, qty, measure), item.unit)}.`
+			? t("ui.measure.converted", {
+					quantity: format.qty(toItemUnit(item, qty, measure), item.unit),
+				})
 			: null;
 	const [wantsKeys, setWantsKeys] = useState(false);
 	const hasKeys = wantsKeys || KITCHEN_MEASURES.includes(measure);
@@ -77,15 +80,15 @@ export default function MeasureField({
 				{offersFractions && !hasKeys && !TOO_SMALL_TO_SPLIT.includes(measure) ? (
 					<Chip
 						label="½"
-						aria-label={`½, fractions of ${label}`}
+						aria-label={t("ui.measure.showFractions", { label })}
 						onPress={() => setWantsKeys(true)}
 					/>
 				) : null}
 				{hasChoice ? (
 					<SelectField
 						hideLabel
-						label={`${label} unit`}
-						placeholder="Unit"
+						label={t("ui.measure.unitOf", { label })}
+						placeholder={t("ui.measure.unit")}
 						options={offered.map((name) => ({ value: name, label: name }))}
 						value={measure}
 						onChange={choose}
@@ -95,7 +98,7 @@ export default function MeasureField({
 			</Row>
 			{hasKeys ? (
 				<FractionKeys
-					label={`${label} fraction`}
+					label={t("ui.measure.fractionOf", { label })}
 					qty={qty}
 					onChange={(next) => onChange({ ...value, qty: next })}
 				/>

@@ -1,5 +1,6 @@
 /** A supplier's name, typed or tapped from the latest ones. */
 import { useMemo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { newestFirst } from "@awning/core/records/kinds.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { ChipGroup, Stack, TextField } from "../ui/index.js";
@@ -16,9 +17,14 @@ export default function SupplierField({ kind, ...field }) {
 	}, [records, kind]);
 	return (
 		<Stack gap="sm">
-			<TextField {...field} label="Supplier" placeholder="Optional" autoCapitalize="words" />
+			<TextField
+				{...field}
+				label={t("ui.supplier.label")}
+				placeholder={t("common.optional")}
+				autoCapitalize="words"
+			/>
 			{options.length > 0 && !field.value ? (
-				<ChipGroup label="Recent suppliers" options={options} onChange={field.onChange} />
+				<ChipGroup label={t("ui.supplier.recent")} options={options} onChange={field.onChange} />
 			) : null}
 		</Stack>
 	);

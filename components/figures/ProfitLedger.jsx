@@ -1,49 +1,59 @@
 /** From sales down to estimated profit, with what was spent on stock beside it. */
 import { isZero } from "@awning/core/base/decimal.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { Card, Divider, LedgerRow } from "../ui/index.js";
 
-const COGS = "Estimated cost of goods sold (COGS)";
-const OCCASIONAL = {
-	fees: "Payment fees",
-	writtenOff: "Debts written off",
-	depositsKept: "Plus deposits kept",
-};
+const OCCASIONAL = translated({
+	fees: phrase("ui.ledger.fees"),
+	writtenOff: phrase("ui.ledger.writtenOff"),
+	depositsKept: phrase("ui.ledger.depositsKept"),
+});
+
+function deductions(discounts, refunds) {
+	if (discounts && refunds) return t("ui.ledger.afterBoth", { discounts, refunds });
+	if (discounts) return t("ui.ledger.afterDiscounts", { discounts });
+	return refunds && t("ui.ledger.afterRefunds", { refunds });
+}
+
+function exclusions(tax, tips) {
+	if (tax && tips) return t("ui.ledger.withoutBoth", { tax, tips });
+	if (tax) return t("ui.ledger.withoutTax", { tax });
+	return tips && t("ui.ledger.withoutTips", { tips });
+}
 
 /** `summary` comes from `summarize`. */
 export default function ProfitLedger({ summary }) {
 	const format = useFormat();
-	const { sales, discounts, refunds, imported, cogs, waste, expenses, profit, cashOut } = summary;
-	const mention = (start, amounts) => {
-		const parts = Object.entries(amounts)
-			.filter(([, amount]) => !isZero(amount))
-			.map(([name, amount]) => `${format.money(amount)} ${name}`);
-		return parts.length > 0 ? `${start} ${parts.join(" and ")}` : null;
-	};
+	const { sales, cogs, expenses, profit, cashOut } = summary;
+	const moneyIfAny = (amount) => (isZero(amount) ? null : format.money(amount));
+	const imported = moneyIfAny(summary.imported);
+	const waste = moneyIfAny(summary.waste);
+	const marketCosts = moneyIfAny(summary.marketCosts);
 	const salesHint = [
-		mention("After", { "of discounts": discounts, "of refunds": refunds }),
-		mention("With", { imported }),
-		mention("Without", { "of tax": summary.tax, "of tips": summary.tips }),
+		deductions(moneyIfAny(summary.discounts), moneyIfAny(summary.refunds)),
+		imported && t("ui.ledger.withImported", { imported }),
+		exclusions(moneyIfAny(summary.tax), moneyIfAny(summary.tips)),
 	];
 	const profitHint =
 		summary.uncostedPercent > 0 &&
-		`${format.percent(summary.uncostedPercent)} of sales have no cost yet`;
+		t("ui.ledger.uncosted", { percent: format.percent(summary.uncostedPercent) });
 	return (
-		<Card role="group" aria-label="Profit summary">
+		<Card role="group" aria-label={t("ui.ledger.label")}>
 			<LedgerRow
-				label="Sales"
+				label={t("common.sales")}
 				value={format.money(sales)}
 				hint={salesHint.filter(Boolean).join(". ")}
 			/>
 			<LedgerRow
-				label="Stock used"
+				label={t("ui.ledger.stockUsed")}
 				value={format.money(cogs)}
-				hint={mention(`${COGS}, with`, { "of waste": waste }) ?? COGS}
+				hint={waste ? t("ui.ledger.cogsWithWaste", { waste }) : t("ui.ledger.cogs")}
 			/>
 			<LedgerRow
-				label="Expenses"
+				label={t("common.expenses")}
 				value={format.money(expenses)}
-				hint={mention("With", { "of market fees and pay not yet recorded": summary.marketCosts })}
+				hint={marketCosts && t("ui.ledger.withMarketCosts", { marketCosts })}
 			/>
 			{Object.entries(OCCASIONAL).map(([key, label]) =>
 				isZero(summary[key]) ? null : (
@@ -53,7 +63,7 @@ export default function ProfitLedger({ summary }) {
 			<Divider />
 			<LedgerRow
 				total
-				label="Estimated profit"
+				label={t("common.estimatedProfit")}
 				value={format.money(profit)}
 				tone={profit < 0 ? "error" : "accent"}
 				hint={profitHint}
@@ -62,9 +72,9 @@ export default function ProfitLedger({ summary }) {
 				<>
 					<Divider />
 					<LedgerRow
-						label="Stock bought"
+						label={t("ui.ledger.stockBought")}
 						value={format.money(cashOut)}
-						hint="Cash out. It reaches profit as the stock is used"
+						hint={t("ui.ledger.stockBoughtHint")}
 					/>
 				</>
 			)}

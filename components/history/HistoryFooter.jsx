@@ -1,4 +1,5 @@
 /** The foot of a history list: how the older part is doing, and where the plan's window ends. */
+import { t } from "@awning/core/language/messages.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { useCan } from "../../hooks/account/useBusiness.js";
 import { Stack } from "../ui/index.js";
@@ -13,8 +14,8 @@ export default function HistoryFooter({ history }) {
 			{isOwner ? (
 				<LockedFeature
 					feature="fullHistory"
-					title={`The last ${FREE_HISTORY_DAYS} days`}
-					message="Anything older is kept safe, and comes back when you upgrade."
+					title={t("history.lastDays", { days: FREE_HISTORY_DAYS })}
+					message={t("history.olderIsKept")}
 				/>
 			) : null}
 		</Stack>

@@ -1,18 +1,19 @@
 /** Chooses a run of days: a recent or a calendar one by a chip, or any that the plan allows by its dates. */
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useHistoryStart, useToday } from "../../hooks/account/useBusiness.js";
 import { ChipGroup, DateField, Row, Stack } from "../ui/index.js";
 import CalendarSteps from "./CalendarSteps.jsx";
 
-const CHOICES = [
-	{ value: "all", label: "Any day" },
-	{ value: 1, label: "Today" },
-	{ value: 7, label: "7 days" },
-	{ value: 31, label: "31 days" },
-	{ value: "month", label: "Month" },
-	{ value: "quarter", label: "Quarter" },
-	{ value: "year", label: "Year" },
-	{ value: "dates", label: "Dates" },
-];
+const CHOICES = translated([
+	{ value: "all", label: phrase("history.period.anyDay") },
+	{ value: 1, label: phrase("common.today") },
+	{ value: 7, label: phrase("history.period.week") },
+	{ value: 31, label: phrase("history.period.recentMonth") },
+	{ value: "month", label: phrase("history.period.month") },
+	{ value: "quarter", label: phrase("history.period.quarter") },
+	{ value: "year", label: phrase("history.period.year") },
+	{ value: "dates", label: phrase("history.period.dates") },
+]);
 
 /** `period` comes from `usePeriod`. A list can offer `withAnyDay`, where a report needs an end. */
 export default function PeriodPicker({ period, withAnyDay, wrap }) {
@@ -22,7 +23,7 @@ export default function PeriodPicker({ period, withAnyDay, wrap }) {
 	return (
 		<Stack gap="sm">
 			<ChipGroup
-				label="Period"
+				label={t("history.period.label")}
 				options={CHOICES.slice(withAnyDay ? 0 : 1)}
 				value={choice}
 				onChange={choose}
@@ -33,7 +34,7 @@ export default function PeriodPicker({ period, withAnyDay, wrap }) {
 				<Row gap="md" align="start">
 					<DateField
 						grow
-						label="From"
+						label={t("history.period.from")}
 						value={from}
 						min={earliest}
 						max={to}
@@ -41,7 +42,7 @@ export default function PeriodPicker({ period, withAnyDay, wrap }) {
 					/>
 					<DateField
 						grow
-						label="To"
+						label={t("history.period.to")}
 						value={to}
 						min={from}
 						max={today}

@@ -2,6 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { SIZE, SPACE } from "../../constants/scales.js";
 import { useBusiness } from "../../hooks/account/useBusiness.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
@@ -18,7 +19,7 @@ function PendingBadge() {
 	const status = useSyncStatus();
 	return (
 		<Touchable
-			label={`Sync: ${status.label}`}
+			label={t("ui.header.sync", { status: status.label })}
 			onPress={() => navigation.navigate("Sync")}
 			style={styles.part}
 		>
@@ -31,7 +32,7 @@ function LockButton() {
 	const canLock = useLockStore(({ hasPin, isLocked }) => hasPin && !isLocked);
 	const [lock] = useAction(phoneLock.lock);
 	return canLock ? (
-		<IconButton icon="lock-open-outline" label="Lock to selling" onPress={lock} />
+		<IconButton icon="lock-open-outline" label={t("screens.lock")} onPress={lock} />
 	) : null;
 }
 
@@ -40,7 +41,7 @@ export default function BusinessHeader() {
 	const { location, locations } = useLocation();
 	const [isSwitching, setSwitching] = useState(false);
 	const [startSwitching] = useAction(async () => {
-		await requirePin("Switch location");
+		await requirePin(t("team.workplace.switch"));
 		setSwitching(true);
 	});
 	const stopSwitching = () => setSwitching(false);
@@ -64,7 +65,10 @@ export default function BusinessHeader() {
 		<HeaderBar>
 			{canSwitch ? (
 				<Touchable
-					label={`Switch location: ${business.name}, ${location.name}`}
+					label={t("ui.header.switchLocation", {
+						business: business.name,
+						location: location.name,
+					})}
 					onPress={startSwitching}
 					style={[styles.part, styles.names]}
 				>

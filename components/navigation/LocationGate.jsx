@@ -1,4 +1,5 @@
 /** Shows a screen only to someone who has a location to see it at. */
+import { t } from "@awning/core/language/messages.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import { EmptyState, Screen } from "../ui/index.js";
 
@@ -9,8 +10,8 @@ export default function LocationGate({ children }) {
 		<Screen centered>
 			<EmptyState
 				icon="calendar-outline"
-				title="No shifts coming up"
-				message="Ask the owner to assign you to a location or an event. It will show here by itself."
+				title={t("team.workplace.noShifts")}
+				message={t("team.workplace.noShiftsAdvice")}
 			/>
 		</Screen>
 	);

@@ -1,5 +1,6 @@
 /** Keeps the phone at its location until someone moves it, and asks if that is taken away. */
 import { useEffect } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import useLocationStore from "../../src/stores/useLocationStore.js";
 import LocationSwitcher from "./LocationSwitcher.jsx";
@@ -14,8 +15,8 @@ export default function LocationKeeper() {
 	if (!locationId || !chosenId || chosenId === locationId) return null;
 	return (
 		<LocationSwitcher
-			title="Where are you working?"
-			subtitle="This phone's last location is no longer open to you."
+			title={t("team.workplace.question")}
+			subtitle={t("team.workplace.lost")}
 			onClose={() => choose(locationId)}
 		/>
 	);

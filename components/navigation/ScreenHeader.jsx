@@ -2,6 +2,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import useToastStore from "../../src/stores/useToastStore.js";
 import { forgetTap, IconButton, Text } from "../ui/index.js";
 import HeaderBar from "./HeaderBar.jsx";
@@ -27,7 +28,7 @@ export default function ScreenHeader({ navigation, options }) {
 
 	return (
 		<HeaderBar>
-			<IconButton icon="arrow-back" label="Back" onPress={goBack} />
+			<IconButton icon="arrow-back" label={t("common.back")} onPress={goBack} />
 			<Text role="heading" aria-level={1} variant="title" lines={1} grow>
 				{options.title}
 			</Text>

@@ -1,5 +1,6 @@
 /** Says why nothing can be recorded at this location today, and when the member is next on. */
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@awning/core/language/messages.js";
 import { dutiesFrom, hasBegun, isOnDuty, isOwner } from "@awning/core/team/rights.js";
 import { useMember, useToday } from "../../hooks/account/useBusiness.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
@@ -16,7 +17,7 @@ export default function ClosedNotice() {
 	if (!closedReason) return null;
 	if (isOnDuty(records, member, location.id, today)) {
 		const action = isOwner(member)
-			? { label: "See plans", onPress: () => navigation.navigate("Plan") }
+			? { label: t("common.seePlans"), onPress: () => navigation.navigate("Plan") }
 			: undefined;
 		return (
 			<Notice tone="warning" icon="lock-closed-outline" message={closedReason} action={action} />
@@ -25,17 +26,26 @@ export default function ClosedNotice() {
 	const placeOf = (duty) => locations.find(({ id }) => id === duty.locationId);
 	const next = dutiesFrom(records, member, today).find(placeOf);
 	const isOnToday = next && hasBegun(next, today);
+
+	function whenNext() {
+		if (!next) return t("team.workplace.nothingNext");
+		const { name } = placeOf(next);
+		return isOnToday
+			? t("team.workplace.nextToday", { location: name })
+			: t("team.workplace.nextOn", { day: formatDay(next.from, today), location: name });
+	}
+
 	return (
 		<Notice
 			tone="info"
 			icon="calendar-outline"
-			title="You're not on here today"
-			message={
-				next
-					? `You're next on ${isOnToday ? "today" : formatDay(next.from, today)}, at ${placeOf(next).name}.`
-					: "You have no shifts coming up."
+			title={t("team.workplace.offDuty")}
+			message={whenNext()}
+			action={
+				isOnToday
+					? { label: t("team.workplace.goThere"), onPress: () => choose(next.locationId) }
+					: undefined
 			}
-			action={isOnToday ? { label: "Switch", onPress: () => choose(next.locationId) } : undefined}
 		/>
 	);
 }

@@ -1,4 +1,5 @@
 /** Says, while the phone is offline, that something needs the server. */
+import { t } from "@awning/core/language/messages.js";
 import { useIsOffline } from "../../hooks/account/useBusiness.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { Notice } from "../ui/index.js";
@@ -9,9 +10,9 @@ export default function ConnectionNotice({ to, message = `Connect to ${to}.` }) 
 	return (
 		<Notice
 			icon="cloud-offline-outline"
-			title="You're offline"
+			title={t("ui.offline")}
 			message={message}
-			action={{ label: "Try again", onPress: syncNow }}
+			action={{ label: t("common.tryAgain"), onPress: syncNow }}
 		/>
 	);
 }

@@ -1,5 +1,6 @@
 /** Offers the location of today's shift to someone whose phone is at another. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import LocationSwitcher from "../navigation/LocationSwitcher.jsx";
 import { Notice } from "../ui/index.js";
@@ -13,8 +14,8 @@ export default function ShiftNotice() {
 		<>
 			<Notice
 				icon="calendar-outline"
-				message={`You have a shift at ${dueAt.name} today.`}
-				action={{ label: "Choose where to sell", onPress: () => setChoosing(true) }}
+				message={t("team.workplace.shiftElsewhere", { location: dueAt.name })}
+				action={{ label: t("team.workplace.choose"), onPress: () => setChoosing(true) }}
 			/>
 			{isChoosing ? <LocationSwitcher onChosen={stopChoosing} onClose={stopChoosing} /> : null}
 		</>

@@ -2,28 +2,29 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { usePhoto } from "../../hooks/data/usePhoto.js";
 import { useStyles } from "../../hooks/theme/useStyles.js";
 import { Icon, Notice, Sheet, Spinner, Touchable } from "../ui/index.js";
 
 const THUMBNAIL_HEIGHT = 132;
 
-const EXCUSES = {
+const EXCUSES = translated({
 	notUploaded: {
 		icon: "cloud-upload-outline",
-		title: "Not uploaded yet",
-		message: "It will show here once the phone that took it is online.",
+		title: phrase("ui.photo.notUploaded"),
+		message: phrase("ui.photo.notUploadedAdvice"),
 	},
 	offline: {
 		icon: "cloud-offline-outline",
-		title: "This photo needs a connection",
-		message: "It will show here once you're back online.",
+		title: phrase("ui.photo.offline"),
+		message: phrase("ui.photo.offlineAdvice"),
 	},
-	failed: { tone: "error", title: "The photo didn't load" },
-};
+	failed: { tone: "error", title: phrase("ui.photo.failed") },
+});
 
 function Excuse({ photo: { status, retry } }) {
-	return <Notice {...EXCUSES[status]} action={{ label: "Try again", onPress: retry }} />;
+	return <Notice {...EXCUSES[status]} action={{ label: t("common.tryAgain"), onPress: retry }} />;
 }
 
 function Picture({ photo: { image, status }, label, fit }) {
@@ -37,7 +38,7 @@ function Picture({ photo: { image, status }, label, fit }) {
 					style={StyleSheet.absoluteFill}
 				/>
 			) : null}
-			{status === "loading" ? <Spinner label="Loading the photo" /> : null}
+			{status === "loading" ? <Spinner label={t("ui.photo.loading")} /> : null}
 		</>
 	);
 }
@@ -58,7 +59,7 @@ function Thumbnail({ photoId, label, onPress }) {
 	const photo = usePhoto(photoId);
 	if (photo.hasFailed) return <Excuse photo={photo} />;
 	return (
-		<Touchable label={`Open ${label.toLowerCase()}`} onPress={onPress} style={styles.thumbnail}>
+		<Touchable label={t("ui.photo.open", { label })} onPress={onPress} style={styles.thumbnail}>
 			<Picture photo={photo} label={label} fit="cover" />
 			<View style={styles.corner}>
 				<Icon name="expand-outline" size={16} tone="text" />
@@ -67,7 +68,7 @@ function Thumbnail({ photoId, label, onPress }) {
 	);
 }
 
-export default function Photo({ photoId, label = "Photo" }) {
+export default function Photo({ photoId, label = t("ui.photo.label") }) {
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<>

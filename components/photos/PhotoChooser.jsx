@@ -1,11 +1,9 @@
 /** Takes a photo or picks one from the library, and says so when the camera is denied. */
 import { useEffect, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useAction } from "../../hooks/forms/useAction.js";
 import { useServices } from "../../hooks/data/useServices.js";
 import { Button, Notice, Row, Stack } from "../ui/index.js";
-
-const UNREADABLE = "That can't be opened as a photo. Take another, or choose a different one.";
-const INTERRUPTED = "Your phone closed Awning before your last photo was added.";
 
 /** `onPick` gets a JPEG, shrunk to any `format` given. With `primary`, the camera is the main action. */
 export default function PhotoChooser({ onPick, onBusy, format, primary, disabled }) {
@@ -22,7 +20,7 @@ export default function PhotoChooser({ onPick, onBusy, format, primary, disabled
 		setSource(from);
 		setProblem(null);
 		const photo = await photos.pick(from, format).catch((error) => {
-			setProblem(error?.code === "camera-denied" ? error.message : UNREADABLE);
+			setProblem(error?.code === "camera-denied" ? error.message : t("ui.photo.unreadable"));
 		});
 		files.emptyCache("pickedPhotos");
 		if (photo) await onPick(photo);
@@ -44,8 +42,8 @@ export default function PhotoChooser({ onPick, onBusy, format, primary, disabled
 			{hasInterrupted && !disabled ? (
 				<Notice
 					icon="camera-outline"
-					message={INTERRUPTED}
-					action={{ label: "Use that photo", onPress: () => pick("interrupted") }}
+					message={t("ui.photo.interrupted")}
+					action={{ label: t("ui.photo.useInterrupted"), onPress: () => pick("interrupted") }}
 				/>
 			) : null}
 			<Row wrap>
@@ -53,13 +51,13 @@ export default function PhotoChooser({ onPick, onBusy, format, primary, disabled
 					{...choice("camera")}
 					variant={primary ? "primary" : "secondary"}
 					icon="camera-outline"
-					label="Take photo"
+					label={t("ui.photo.take")}
 				/>
 				<Button
 					{...choice("library")}
 					variant="secondary"
 					icon="images-outline"
-					label="Choose photo"
+					label={t("ui.photo.choose")}
 				/>
 			</Row>
 		</Stack>

@@ -1,4 +1,5 @@
 /** A form's photo. Its value is a photo's id, or null. For `onBusy`, see `useAfterPhoto`. */
+import { t } from "@awning/core/language/messages.js";
 import { keepPhoto } from "../../src/stores/usePhotoStore.js";
 import { FieldFrame, IconButton, Row, Stack } from "../ui/index.js";
 import Photo from "./Photo.jsx";
@@ -25,7 +26,7 @@ export default function PhotoField({
 						filled
 						icon="trash-outline"
 						tone="error"
-						label="Remove photo"
+						label={t("ui.photo.remove")}
 						disabled={disabled}
 						onPress={() => onChange(null)}
 					/>

@@ -18,6 +18,8 @@ const PATTERNS = {
 	dayMonthYear: phrase("dates.dayMonthYear"),
 	dayLongMonthYear: phrase("dates.dayLongMonthYear"),
 	monthYear: phrase("dates.monthYear"),
+	quarterYear: phrase("dates.quarterYear"),
+	year: phrase("dates.year"),
 };
 
 /** A `YYYY-MM-DD` day in one of the `PATTERNS`. */

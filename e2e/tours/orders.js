@@ -49,7 +49,7 @@ export default async function tour(demo, visit, { server, openPhone }) {
 
 	await openOrder(page, "A1 · Mia");
 	await visit("ticket", page);
-	await visitSheet(visit, "photo", button(page, "Open proof photo"));
+	await visitSheet(visit, "photo", button(page, "Open: Proof photo"));
 	await text(page, /^Refunded \$/).scrollIntoViewIfNeeded();
 	await visit("change-log", page);
 	await visitSheet(visit, "refund", button(page, "Refund"));

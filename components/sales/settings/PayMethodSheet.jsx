@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { asEdit } from "@awning/core/records/edits.js";
 import { payMethodSchema } from "@awning/core/sales/payMethods.js";
-import { METHOD_OPTIONS } from "../../../constants/orderLooks.js";
+import { kindOptions } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
@@ -68,7 +68,7 @@ export default function PayMethodSheet({ method, onClose }) {
 					as={ChipGroup}
 					wrap
 					label="Kind"
-					options={METHOD_OPTIONS}
+					options={kindOptions()}
 					hint={KIND_HINTS[kind]}
 				/>
 			</FieldFrame>

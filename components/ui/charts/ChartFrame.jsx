@@ -1,16 +1,22 @@
 /** What charts share: a tap reads a point out, and a screen reader gets it all in words. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import Text from "../text/Text.jsx";
 
 const HEIGHT = 168;
 const MOST_SPOKEN = 31;
-const SCALES = Object.entries({ T: 1e12, B: 1e9, M: 1e6, k: 1e3 });
 
+/** "12.5k", for the axis. */
 function shorten(value) {
-	const [letter, size] = SCALES.find(([, least]) => Math.abs(value) >= least) ?? ["", 1];
-	return `${Number((value / size).toFixed(2))}${letter}`;
+	const size = Math.abs(value);
+	const per = (unit) => Number((value / unit).toFixed(2));
+	if (size >= 1e12) return t("ui.chart.trillions", { figure: per(1e12) });
+	if (size >= 1e9) return t("ui.chart.billions", { figure: per(1e9) });
+	if (size >= 1e6) return t("ui.chart.millions", { figure: per(1e6) });
+	if (size >= 1e3) return t("ui.chart.thousands", { figure: per(1e3) });
+	return t("ui.chart.ones", { figure: per(1) });
 }
 
 const plotOf = (points, { colors, type }) => ({
@@ -53,16 +59,24 @@ export default function ChartFrame({ label, points, formatValue, draw }) {
 	const [tappedLabel, setTappedLabel] = useState(null);
 	if (points.length === 0) return null;
 
-	const say = (point) =>
+	const readOut = (point) =>
 		point.before === undefined
 			? `${point.label}: ${formatValue(point.value)}`
-			: `${point.label}: ${formatValue(point.value)} against ${formatValue(point.before)}`;
+			: t("ui.chart.against", {
+					label: point.label,
+					value: formatValue(point.value),
+					before: formatValue(point.before),
+				});
 	const highest = points.reduce((a, b) => (Number(b.value) > Number(a.value) ? b : a));
 	const shown = points.find((point) => point.label === tappedLabel) ?? highest;
 	const words =
 		points.length > MOST_SPOKEN
-			? `${points[0].label} to ${points.at(-1).label}. Highest, ${say(highest)}`
-			: points.map(say).join("; ");
+			? t("ui.chart.summary", {
+					first: points[0].label,
+					last: points.at(-1).label,
+					highest: readOut(highest),
+				})
+			: points.map(readOut).join("; ");
 	const onSelect = ({ x: place }) => setTappedLabel(points[place].label);
 	const plot = { ...plotOf(points, theme), width, interaction: { mode: "tap", onSelect } };
 
@@ -76,7 +90,7 @@ export default function ChartFrame({ label, points, formatValue, draw }) {
 				{width > 0 ? draw(plot, points.indexOf(shown)) : null}
 			</View>
 			<Text variant="label" tone="secondary" align="center">
-				{say(shown)}
+				{readOut(shown)}
 			</Text>
 		</View>
 	);

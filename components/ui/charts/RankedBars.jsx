@@ -1,6 +1,7 @@
 /** Labelled figures, each over a bar in proportion to the largest. A sheet holds any past `limit`. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { SIZE, SPACE } from "../../../constants/scales.js";
 import Button from "../controls/Button.jsx";
 import List from "../layout/List.jsx";
@@ -66,7 +67,7 @@ export default function RankedBars({ label, rows, figure = "value", describe, li
 				<Button
 					compact
 					variant="secondary"
-					label={`See all ${rows.length}`}
+					label={t("ui.seeAll", { count: rows.length })}
 					onPress={() => setOpen(true)}
 				/>
 			) : null}

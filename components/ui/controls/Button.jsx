@@ -1,6 +1,7 @@
 /** A labelled action. */
 import { StyleSheet } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
+import { t } from "@awning/core/language/messages.js";
 import { KEY_ROLE } from "../../../constants/keyRoles.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
@@ -47,7 +48,7 @@ export default function Button({
 			icon={renderFace}
 			textColor={inks[tone]}
 			accessibilityLabel={spokenLabel ?? label}
-			accessibilityHint={busy ? "This is under way." : undefined}
+			accessibilityHint={busy ? t("ui.busy") : undefined}
 			dataSet={submits ? KEY_ROLE.submits : KEY_ROLE[variant]}
 			aria-busy={busy}
 			disabled={Boolean(disabled || busy)}

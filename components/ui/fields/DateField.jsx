@@ -1,7 +1,7 @@
 /** A day, as "YYYY-MM-DD", between an optional `min` and `max`. */
 import { endOfDay } from "date-fns/endOfDay";
-import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { formatDate } from "@awning/core/language/dates.js";
 import MomentField from "./MomentField.jsx";
 
 export default function DateField({ value, min, max, ...field }) {
@@ -12,7 +12,7 @@ export default function DateField({ value, min, max, ...field }) {
 			pattern="yyyy-MM-dd"
 			icon="calendar-outline"
 			moment={day}
-			text={day && format(day, "d MMM yyyy")}
+			text={day && formatDate(value, "dayMonthYear")}
 			earliest={min ? parseISO(min) : undefined}
 			latest={max ? endOfDay(parseISO(max)) : undefined}
 			{...field}

@@ -1,6 +1,7 @@
 /** A field whose value is chosen somewhere else: it looks like an input and opens a picker. */
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import FieldFrame from "./FieldFrame.jsx";
 import Icon from "../text/Icon.jsx";
@@ -14,7 +15,7 @@ export default function FieldButton({
 	hideLabel,
 	text,
 	fit,
-	placeholder = "Choose",
+	placeholder = t("ui.choose"),
 	icon = "chevron-down",
 	onPress,
 	onClear,
@@ -67,7 +68,11 @@ export default function FieldButton({
 					)}
 					{overlay}
 					{clearable ? (
-						<IconButton icon="close-circle" label={`Clear ${label}`} onPress={onClear} />
+						<IconButton
+							icon="close-circle"
+							label={t("ui.clearField", { label })}
+							onPress={onClear}
+						/>
 					) : null}
 				</View>
 			</FieldFrame>

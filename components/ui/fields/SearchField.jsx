@@ -2,6 +2,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Searchbar } from "react-native-paper";
+import { t } from "@awning/core/language/messages.js";
 import { useServices } from "../../../hooks/data/useServices.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
@@ -11,7 +12,14 @@ import { useTypedText } from "./useTypedText.js";
 
 const renderGlass = () => <Icon name="search" size={18} />;
 
-export default function SearchField({ label = "Search", value, onChange, onEnter, grow, ...rest }) {
+export default function SearchField({
+	label = t("ui.search"),
+	value,
+	onChange,
+	onEnter,
+	grow,
+	...rest
+}) {
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
 	const text = useTypedText(value, onChange);
@@ -27,7 +35,7 @@ export default function SearchField({ label = "Search", value, onChange, onEnter
 	// Paper's own clear button is too small for a thumb.
 	const renderClear = () =>
 		value ? (
-			<IconButton icon="close-circle" label="Clear search" onPress={() => onChange("")} />
+			<IconButton icon="close-circle" label={t("ui.clearSearch")} onPress={() => onChange("")} />
 		) : null;
 
 	return (
@@ -37,7 +45,7 @@ export default function SearchField({ label = "Search", value, onChange, onEnter
 			placeholder={label}
 			placeholderTextColor={colors.muted}
 			icon={renderGlass}
-			searchAccessibilityLabel="Magnifying glass"
+			searchAccessibilityLabel={t("ui.searchIcon")}
 			right={renderClear}
 			autoCapitalize="none"
 			autoCorrect={false}

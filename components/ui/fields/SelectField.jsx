@@ -2,6 +2,7 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import Button from "../controls/Button.jsx";
 import FieldButton from "./FieldButton.jsx";
@@ -20,7 +21,7 @@ export default function SelectField({
 	options,
 	value,
 	onChange,
-	placeholder = "Choose",
+	placeholder = t("ui.choose"),
 	disabled,
 	...field
 }) {
@@ -61,7 +62,7 @@ export default function SelectField({
 				<Sheet
 					title={label}
 					onClose={() => setWheelAt(null)}
-					footer={<Button label="Done" onPress={() => choose(wheelAt)} />}
+					footer={<Button label={t("common.done")} onPress={() => choose(wheelAt)} />}
 				>
 					<Picker
 						accessibilityLabel={label}

@@ -2,6 +2,7 @@
 import { add, compare, max as larger, min as smaller, negate } from "@awning/core/base/decimal.js";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { KEY_ROLE } from "../../../constants/keyRoles.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
@@ -14,9 +15,9 @@ const DIGIT_WIDTH = 0.66;
 
 function readQuantity(typed, whole) {
 	const reading = readNumber(typed);
-	if (reading.value?.startsWith("-")) return { error: "Can't be less than 0." };
-	if (whole && reading.value?.includes(".")) return { error: "Enter a whole number." };
-	return /^\d{10}/.test(reading.value) ? { error: "Enter nine digits at most." } : reading;
+	if (reading.value?.startsWith("-")) return { error: t("base.belowZero") };
+	if (whole && reading.value?.includes(".")) return { error: t("base.enterWholeNumber") };
+	return /^\d{10}/.test(reading.value) ? { error: t("ui.stepper.tooLong") } : reading;
 }
 
 /**
@@ -88,7 +89,7 @@ export default function Stepper({
 				<IconButton
 					icon="remove"
 					tone="text"
-					label={`Decrease ${label}`}
+					label={t("ui.stepper.decrease", { label })}
 					large={large}
 					disabled={disabled || (quantity !== "" && compare(from, min) <= 0)}
 					onPress={() => stepBy(negate(step))}
@@ -115,7 +116,7 @@ export default function Stepper({
 				<IconButton
 					icon="add"
 					tone="text"
-					label={`Increase ${label}`}
+					label={t("ui.stepper.increase", { label })}
 					large={large}
 					disabled={disabled || (max !== undefined && compare(from, max) >= 0)}
 					onPress={() => stepBy(step)}

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { t } from "@awning/core/language/messages.js";
 import { SIZE, SPACE, RADIUS } from "../../../constants/scales.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import IconButton from "../controls/IconButton.jsx";
@@ -61,14 +62,14 @@ function ReorderRow({ name, index, count, drag, onMove }) {
 			<IconButton
 				filled
 				icon="arrow-up"
-				label={`Move ${name} up`}
+				label={t("ui.reorder.up", { name })}
 				disabled={index === 0}
 				onPress={() => onMove(index, index - 1)}
 			/>
 			<IconButton
 				filled
 				icon="arrow-down"
-				label={`Move ${name} down`}
+				label={t("ui.reorder.down", { name })}
 				disabled={index === count - 1}
 				onPress={() => onMove(index, index + 1)}
 			/>
@@ -83,7 +84,7 @@ export default function ReorderList({ rows, onChange, ...list }) {
 		const moved = rows.filter((_, index) => index !== from);
 		moved.splice(to, 0, rows[from]);
 		AccessibilityInfo.announceForAccessibility(
-			`${rows[from].name} is now ${to + 1} of ${rows.length}.`,
+			t("ui.reorder.moved", { name: rows[from].name, place: to + 1, count: rows.length }),
 		);
 		return onChange(moved);
 	}

@@ -1,6 +1,7 @@
 /** One choice from a list, by search if it is long. With `onCreate`, a name that isn't there can be added. */
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { SPACE } from "../../../constants/scales.js";
 import { createSearch, optionText } from "../../../utils/search.js";
 import AddButton from "../controls/AddButton.jsx";
@@ -23,7 +24,7 @@ export default function PickSheet({
 	onCreate,
 	onClose,
 	asLinks,
-	emptyTitle = "Nothing to choose from yet",
+	emptyTitle = t("ui.pick.empty"),
 }) {
 	const [query, setQuery] = useState("");
 	const search = useMemo(() => createSearch(options, optionText), [options]);
@@ -63,7 +64,7 @@ export default function PickSheet({
 	const empty = name ? (
 		<NoMatch />
 	) : (
-		<EmptyState title={emptyTitle} message={onCreate && "Type a name above to create one."} />
+		<EmptyState title={emptyTitle} message={onCreate && t("ui.pick.createHint")} />
 	);
 
 	return (
@@ -73,10 +74,10 @@ export default function PickSheet({
 					value={query}
 					onChange={setQuery}
 					onEnter={firstMatch && (() => finish(onPick, firstMatch.value))}
-					placeholder={onCreate ? "Search, or type a new one" : "Search"}
+					placeholder={onCreate ? t("ui.pick.searchOrCreate") : t("ui.search")}
 				/>
 				{creatable ? (
-					<AddButton label={`Create “${name}”`} onPress={() => finish(onCreate, name)} />
+					<AddButton label={t("ui.pick.create", { name })} onPress={() => finish(onCreate, name)} />
 				) : null}
 			</Stack>
 			{/* A search starts at its first match, however far the list was scrolled. */}

@@ -4,6 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useLatestCallback from "use-latest-callback";
+import { t } from "@awning/core/language/messages.js";
 import { KEY_ROLE } from "../../../constants/keyRoles.js";
 import { SPACE } from "../../../constants/scales.js";
 import { useUnloadGuard } from "../../../hooks/forms/useUnloadGuard.js";
@@ -85,7 +86,7 @@ function Panel({
 									) : null}
 									<Toaster inSheet />
 								</View>
-								<IconButton icon="close" label="Close" onPress={onClose} />
+								<IconButton icon="close" label={t("common.close")} onPress={onClose} />
 							</View>
 						</View>
 					</GestureDetector>

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@awning/core/language/messages.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
@@ -52,7 +53,7 @@ export default function Toaster({ inSheet }) {
 	}
 
 	const undo = current.undo && {
-		label: "Undo",
+		label: t("common.undo"),
 		onPress() {
 			shieldTap();
 			current.undo();

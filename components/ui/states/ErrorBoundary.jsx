@@ -1,5 +1,6 @@
 /** Catches a screen that fails to draw, and offers a fresh start in place of a blank page. */
 import { Component } from "react";
+import { t } from "@awning/core/language/messages.js";
 import EmptyState from "./EmptyState.jsx";
 import Screen from "../layout/Screen.jsx";
 
@@ -17,9 +18,9 @@ export default class ErrorBoundary extends Component {
 				<EmptyState
 					icon="alert-circle-outline"
 					tone="error"
-					title="Something went wrong"
-					message="The sales you have taken are safe on this phone."
-					action={{ label: "Try again", onPress: () => this.setState({ failed: false }) }}
+					title={t("ui.crash.title")}
+					message={t("ui.crash.message")}
+					action={{ label: t("common.tryAgain"), onPress: () => this.setState({ failed: false }) }}
 				/>
 			</Screen>
 		);

@@ -1,4 +1,5 @@
 /** Stands where a feature of a higher plan would be: it names the plan and offers it. */
+import { t } from "@awning/core/language/messages.js";
 import Card from "../layout/Card.jsx";
 import Icon from "../text/Icon.jsx";
 import IconTile from "../text/IconTile.jsx";
@@ -18,7 +19,7 @@ export default function LockedCard({ title, message, plan, onPress }) {
 					</Row>
 					<Row gap="xs">
 						<Text variant="label" bold tone="accent">
-							{`Unlock with ${plan}`}
+							{t("ui.unlockWith", { plan })}
 						</Text>
 						<Icon name="arrow-forward" size={14} tone="accent" />
 					</Row>

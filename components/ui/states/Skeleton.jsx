@@ -7,6 +7,7 @@ import Animated, {
 	withRepeat,
 	withTiming,
 } from "react-native-reanimated";
+import { t } from "@awning/core/language/messages.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import Row from "../layout/Row.jsx";
 import RowGroup from "../layout/RowGroup.jsx";
@@ -24,7 +25,7 @@ export default function Skeleton() {
 	}, [opacity]);
 
 	return (
-		<Animated.View accessible role="progressbar" aria-label="Loading" style={pulse}>
+		<Animated.View accessible role="progressbar" aria-label={t("ui.loading")} style={pulse}>
 			<RowGroup>
 				{TITLE_WIDTHS.map((width, index) => (
 					<Row key={index} gap="md" padding="lg">
