@@ -1,4 +1,5 @@
 /** The way to everything that has no tab of its own. */
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { can, isOwner } from "@awning/core/team/rights.js";
 import { useMember } from "../../hooks/account/useBusiness.js";
 import { useServices } from "../../hooks/data/useServices.js";
@@ -9,53 +10,65 @@ const link = (route, title, subtitle, icon, right) => ({ route, title, subtitle,
 
 const WORKING_RIGHTS = ["sales", "inventory", "expenses"];
 
-const SECTIONS = {
-	Money: [
-		link("Orders", "Orders", "Receipts, refunds and corrections", "receipt-outline", "sales"),
-		link("Owed", "Owed", "Who has yet to pay, and how much", "hourglass-outline", "sales"),
-		link("PreOrders", "Pre-orders", "Pickups to come, and deposits", "calendar-outline", "sales"),
-		link("CashUp", "Cash-up", "Float, cash count and the day's report", "cash-outline", "sales"),
-		link("Expenses", "Expenses", "Fees, gas, transport and the rest", "wallet-outline", "expenses"),
-		link("Insights", "Insights", "Profit, margins and what sells", "stats-chart-outline", "owner"),
-	],
-	Planning: [
-		link("Menu", "Menu", "Products, prices and recipes", "restaurant-outline", "owner"),
+const SECTIONS = translated({
+	money: [
+		link("Orders", phrase("common.orders"), phrase("more.orders"), "receipt-outline", "sales"),
+		link("Owed", phrase("screens.owed"), phrase("more.owed"), "hourglass-outline", "sales"),
 		link(
-			"Deals",
-			"Deals and discounts",
-			"Set prices and named discounts",
-			"pricetags-outline",
+			"PreOrders",
+			phrase("common.preOrders"),
+			phrase("more.preOrders"),
+			"calendar-outline",
+			"sales",
+		),
+		link("CashUp", phrase("screens.cashUp"), phrase("more.cashUp"), "cash-outline", "sales"),
+		link(
+			"Expenses",
+			phrase("common.expenses"),
+			phrase("more.expenses"),
+			"wallet-outline",
+			"expenses",
+		),
+		link(
+			"Insights",
+			phrase("common.insights"),
+			phrase("more.insights"),
+			"stats-chart-outline",
 			"owner",
 		),
-		link("Events", "Events", "Markets, shifts and what to bring", "calendar-outline", "owner"),
+	],
+	planning: [
+		link("Menu", phrase("common.menu"), phrase("more.menu"), "restaurant-outline", "owner"),
+		link("Deals", phrase("screens.deals"), phrase("more.deals"), "pricetags-outline", "owner"),
+		link("Events", phrase("common.events"), phrase("more.events"), "calendar-outline", "owner"),
 		{
-			...link("Shifts", "My shifts", "Where and when you're on", "calendar-outline"),
+			...link("Shifts", phrase("screens.shifts"), phrase("more.shifts"), "calendar-outline"),
 			isForStaff: true,
 		},
 	],
-	Team: [
-		link("Staff", "Staff", "Invites, rights and assignments", "people-outline", "owner"),
-		link(
-			"Lock",
-			"Lock to selling",
-			"Share this phone, behind a PIN",
-			"lock-closed-outline",
-			"owner",
-		),
+	team: [
+		link("Staff", phrase("common.staff"), phrase("more.staff"), "people-outline", "owner"),
+		link("Lock", phrase("screens.lock"), phrase("more.lock"), "lock-closed-outline", "owner"),
 		link(
 			"AuditLog",
-			"Audit log",
-			"Who voided, refunded or edited",
+			phrase("screens.auditLog"),
+			phrase("more.auditLog"),
 			"shield-checkmark-outline",
 			"owner",
 		),
 	],
-	Business: [
-		link("Settings", "Settings", "Selling, this phone and your account", "settings-outline"),
-		link("Locations", "Locations", "Where you sell, and what", "storefront-outline", "owner"),
-		link("Plan", "Plan", "Compare and change plans", "ribbon-outline", "owner"),
+	business: [
+		link("Settings", phrase("common.settings"), phrase("more.settings"), "settings-outline"),
+		link(
+			"Locations",
+			phrase("common.locations"),
+			phrase("more.locations"),
+			"storefront-outline",
+			"owner",
+		),
+		link("Plan", phrase("screens.plan"), phrase("more.plan"), "ribbon-outline", "owner"),
 	],
-};
+});
 
 export default function MoreScreen({ navigation }) {
 	const member = useMember();
@@ -64,10 +77,10 @@ export default function MoreScreen({ navigation }) {
 	const unused = { Owed: !hasOwed, PreOrders: !hasPreOrders };
 	const isShown = ({ route, right, isForStaff }) =>
 		!unused[route] && (isForStaff ? !isOwner(member) : !right || can(member, right));
-	const section = (heading) =>
-		SECTIONS[heading].some(isShown) ? (
+	const section = (heading, links) =>
+		links.some(isShown) ? (
 			<RowSection title={heading}>
-				{SECTIONS[heading].filter(isShown).map(({ route, title, subtitle, icon }) => (
+				{links.filter(isShown).map(({ route, title, subtitle, icon }) => (
 					<ListRow
 						key={route}
 						title={title}
@@ -82,19 +95,16 @@ export default function MoreScreen({ navigation }) {
 		<Screen spread>
 			{UpdateNotice ? <UpdateNotice /> : null}
 			{WORKING_RIGHTS.some((right) => can(member, right)) ? null : (
-				<Notice
-					title="Nothing is open to you yet"
-					message="Ask the owner for access to sales, inventory or expenses."
-				/>
+				<Notice title={t("more.noRights")} message={t("more.noRightsAdvice")} />
 			)}
 			<Columns>
 				<>
-					{section("Money")}
-					{section("Planning")}
+					{section(t("more.money"), SECTIONS.money)}
+					{section(t("more.planning"), SECTIONS.planning)}
 				</>
 				<>
-					{section("Business")}
-					{section("Team")}
+					{section(t("settings.business"), SECTIONS.business)}
+					{section(t("more.team"), SECTIONS.team)}
 				</>
 			</Columns>
 		</Screen>

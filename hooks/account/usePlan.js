@@ -1,5 +1,6 @@
 /** Keeping the phone's idea of the plan in step with billing, and restoring a purchase. */
 import { useEffect } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { planOf } from "@awning/core/team/plans.js";
 import usePurchaseStore from "../../src/stores/usePurchaseStore.js";
 import useSyncStore, { syncNow } from "../../src/stores/useSyncStore.js";
@@ -11,7 +12,7 @@ import { useServices } from "../data/useServices.js";
 async function finishPurchase(billing) {
 	try {
 		const plan = await billing.resend(usePurchaseStore);
-		if (plan) toast(`You're on ${planOf({ plan }).name}.`);
+		if (plan) toast(t("team.plan.nowOn", { plan: planOf({ plan }).name }));
 	} catch (error) {
 		if (error.code !== "unconfirmed") showFailure(error);
 	}
@@ -42,11 +43,11 @@ export function usePlan() {
 	const [restore, isRestoring] = useAction(async () => {
 		const restored = await billing.restore(usePurchaseStore);
 		if (!restored) {
-			toast("No purchase to restore. Your plan is unchanged.", { tone: "info" });
+			toast(t("team.plan.nothingToRestore"), { tone: "info" });
 			return;
 		}
 		await syncNow();
-		toast(`Restored ${planOf({ plan: restored }).name}.`);
+		toast(t("team.plan.restored", { plan: planOf({ plan: restored }).name }));
 	});
 
 	return { plan, restore, isRestoring };

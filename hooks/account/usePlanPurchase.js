@@ -1,5 +1,6 @@
 /** Buying a plan through the app store. */
 import { Refusal } from "@awning/core/base/refusal.js";
+import { t } from "@awning/core/language/messages.js";
 import usePurchaseStore from "../../src/stores/usePurchaseStore.js";
 import { syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
@@ -14,14 +15,14 @@ export function usePlanPurchase(onBought) {
 			// An app store's error doesn't say whether the plan changed, so that is added.
 			throw error instanceof Refusal
 				? error
-				: new Error(`${error.message} Your plan is unchanged.`);
+				: new Error(t("team.plan.purchaseFailed", { reason: error.message }));
 		});
 		if (!bought) {
-			toast("Purchase cancelled. Your plan is unchanged.", { tone: "info" });
+			toast(t("team.plan.purchaseCancelled"), { tone: "info" });
 			return;
 		}
 		await syncNow();
-		toast(`You're on ${plan.name}.`);
+		toast(t("team.plan.nowOn", { plan: plan.name }));
 		onBought?.();
 	});
 }

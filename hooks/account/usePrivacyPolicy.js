@@ -1,5 +1,6 @@
 /** Gives the action that opens the privacy policy in the phone's browser. */
 import { Linking } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useServices } from "../data/useServices.js";
 import { useAction } from "../forms/useAction.js";
 
@@ -7,7 +8,7 @@ export function usePrivacyPolicy() {
 	const { privacyUrl } = useServices();
 	const [open] = useAction(() =>
 		Linking.openURL(privacyUrl).catch(() => {
-			throw new Error(`No browser opened. The privacy policy is at ${privacyUrl}`);
+			throw new Error(t("settings.privacy.noBrowser", { link: privacyUrl }));
 		}),
 	);
 	return open;

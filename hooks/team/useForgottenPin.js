@@ -1,5 +1,6 @@
 /** Clears a forgotten PIN by an emailed code. The phone stays signed in, and selling, throughout. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { signInSchema } from "@awning/core/team/accounts.js";
 import accountService from "../../services/accountService.js";
 import signOuts from "../../services/signOuts.js";
@@ -17,7 +18,7 @@ export function useForgottenPin() {
 
 	const [sendCode, isSending] = useAction(async () => {
 		await useSessionStore.getState().requestCode(email);
-		if (isSent) toast("A new code is on its way.");
+		if (isSent) toast(t("signIn.resent"));
 		setSent(true);
 	});
 
@@ -28,7 +29,7 @@ export function useForgottenPin() {
 		await signOuts.add(services, token);
 		signOuts.send(services);
 		await phoneLock.forgetPin();
-		toast("The PIN is cleared, and this phone is unlocked.");
+		toast(t("team.pin.cleared"));
 	}
 	const form = useSchemaForm(signInSchema, { email, code: "" }, clearPin, { inline: true });
 	return { email, isSent, sendCode, isSending, form };

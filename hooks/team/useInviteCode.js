@@ -1,6 +1,7 @@
 /** The invite code in the link that opened the app, if one did. */
 import { parse, useLinkingURL } from "expo-linking";
 import { useEffect } from "react";
+import { t } from "@awning/core/language/messages.js";
 import useSessionStore from "../../src/stores/useSessionStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 
@@ -15,7 +16,7 @@ export function useUnusableInviteNotice() {
 	const code = useInviteCode();
 	useEffect(() => {
 		if (!code || !useSessionStore.getState().account?.businessId) return;
-		toast("You're already in a business. To join another, sign in with a different email.", {
+		toast(t("signIn.join.alreadyIn"), {
 			tone: "info",
 		});
 	}, [code]);

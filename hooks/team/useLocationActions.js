@@ -2,11 +2,12 @@
 import { useCallback } from "react";
 import { isOfferedAt } from "@awning/core/catalogue/products.js";
 import { bookingsAt } from "@awning/core/events/events.js";
+import { t } from "@awning/core/language/messages.js";
 import teamService from "../../services/teamService.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send, syncNow } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { formatDay, plural } from "../../utils/format.js";
+import { formatDay } from "../../utils/format.js";
 import { useToday } from "../account/useBusiness.js";
 import { useLocation } from "../account/useLocation.js";
 import { useRecords } from "../data/useRecords.js";
@@ -16,14 +17,19 @@ function confirmDeactivation({ name }, { events, staff }) {
 	const [next] = events;
 	const warnings = [
 		next &&
-			`It has ${plural(events.length, "event")} to come, starting with ${next.name} on ${formatDay(next.startDate)}.`,
-		staff.length > 0 && `These staff work there: ${staff.map((member) => member.name).join(", ")}.`,
-		"Nobody can sell or move stock there until you reopen it, so transfer any stock that you need first. Its history is kept.",
+			t("team.location.hasEvents", {
+				count: events.length,
+				event: next.name,
+				day: formatDay(next.startDate),
+			}),
+		staff.length > 0 &&
+			t("team.location.hasStaff", { names: staff.map((member) => member.name).join(", ") }),
+		t("team.location.deactivateWarning"),
 	];
 	return confirm({
-		title: `Deactivate ${name}?`,
+		title: t("team.location.deactivateQuestion", { name }),
 		message: warnings.filter(Boolean).join("\n\n"),
-		action: "Deactivate",
+		action: t("team.location.deactivate"),
 		danger: true,
 	});
 }
@@ -40,7 +46,9 @@ export function useLocationActions(location) {
 			phone.choose(phone.locations.find(({ id }) => id !== location.id)?.id);
 		}
 		await syncNow();
-		toast(`${location.name} is ${active ? "open again" : "deactivated"}`);
+		toast(
+			t(active ? "team.location.reopened" : "team.location.deactivated", { name: location.name }),
+		);
 	});
 
 	const offer = useCallback(
@@ -54,7 +62,8 @@ export function useLocationActions(location) {
 			.filter((product) => isOfferedAt(product, location.id) !== offered)
 			.map(({ id }) => id);
 		offer(changing, offered);
-		toast(`${plural(changing.length, "product")} switched ${offered ? "on" : "off"}`, {
+		const count = changing.length;
+		toast(t(offered ? "team.location.switchedOn" : "team.location.switchedOff", { count }), {
 			undo: () => offer(changing, !offered),
 		});
 	}

@@ -1,5 +1,6 @@
 /** Inviting someone, and changing or removing a member or an invite. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { asEdit } from "@awning/core/records/edits.js";
 import { RIGHTS } from "@awning/core/team/rights.js";
 import { emailInviteSchema, memberSchema } from "@awning/core/team/team.js";
@@ -31,18 +32,17 @@ const newcomerAt = ({ id }) => ({
 const partingWith = ({ name, status }) =>
 	status === "invited"
 		? {
-				title: `Cancel ${name}'s invite?`,
-				message: "Its code and link will stop working.",
-				action: "Cancel invite",
-				cancel: "Keep it",
-				done: "Invite cancelled",
+				title: t("team.invite.cancelQuestion", { name }),
+				message: t("team.invite.cancelWarning"),
+				action: t("team.invite.cancel"),
+				cancel: t("common.keepIt"),
+				done: t("team.invite.cancelled"),
 			}
 		: {
-				title: `Remove ${name}?`,
-				message:
-					"Their phone is signed out at its next sync. Their past sales stay, and any sales or refunds still on their phone come to you to accept.",
-				action: "Remove",
-				done: `${name} was removed`,
+				title: t("team.member.removeQuestion", { name }),
+				message: t("team.member.removeWarning"),
+				action: t("common.remove"),
+				done: t("team.member.removed", { name }),
 			};
 
 /** Without a `member` it invites one, `by` "email" or "code". `invite` is the code just made. */
@@ -81,7 +81,7 @@ export function useMemberForm(member, by) {
 		await teamService.updateMember(member.id, asEdit(member, opened, details));
 		if (asksEmail && email !== opened.email)
 			await issue(teamService.renewInvite(member.id, email), SAVED);
-		else await finish(`Saved ${details.name}`);
+		else await finish(t("team.member.saved", { name: details.name }));
 	}
 
 	const [renew, isRenewing] = useAction(() => issue(teamService.renewInvite(member.id)));

@@ -1,6 +1,7 @@
 /** What each product costs a customer at a location. A row opens the product, where prices are set. */
 import { useState } from "react";
 import { basePriceAt, isOfferedAt } from "@awning/core/catalogue/products.js";
+import { t } from "@awning/core/language/messages.js";
 import { useBusiness, useFeature } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
@@ -23,8 +24,8 @@ export default function LocationPricesScreen({ navigation, route }) {
 			<Screen>
 				<LockedFeature
 					feature="locationPrices"
-					title="Prices per location"
-					message="Charge more at the festival and less at your regular pitch, from one menu."
+					title={t("common.pricesPerLocation")}
+					message={t("team.prices.pitch")}
 				/>
 			</Screen>
 		);
@@ -35,13 +36,13 @@ export default function LocationPricesScreen({ navigation, route }) {
 		return (
 			<ListRow
 				title={item.name}
-				subtitle={isOfferedAt(item, locationId) ? item.category : "Not offered here"}
+				subtitle={isOfferedAt(item, locationId) ? item.category : t("team.prices.notOffered")}
 				trailing={format.money(price)}
 				onPress={() => navigation.navigate("Product", { productId: item.id })}
 			>
 				{price === item.basePrice ? null : (
 					<Text variant="label" tone="accent">
-						Usually {format.money(item.basePrice)}
+						{t("team.prices.usually", { price: format.money(item.basePrice) })}
 					</Text>
 				)}
 			</ListRow>
@@ -50,12 +51,12 @@ export default function LocationPricesScreen({ navigation, route }) {
 	const header = (
 		<Stack gap="md">
 			<ChipGroup
-				label="Location"
+				label={t("common.location")}
 				options={recordOptions(locations)}
 				value={locationId}
 				onChange={setLocationId}
 			/>
-			<SearchField label="Search products" value={query} onChange={setQuery} />
+			<SearchField label={t("team.location.searchProducts")} value={query} onChange={setQuery} />
 		</Stack>
 	);
 	return (

@@ -1,6 +1,7 @@
 /** One location: its name, whether it is open, and the products that it offers. */
 import { memo } from "react";
 import { basePriceAt, isOfferedAt } from "@awning/core/catalogue/products.js";
+import { t } from "@awning/core/language/messages.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLocationActions } from "../../../hooks/team/useLocationActions.js";
@@ -26,7 +27,7 @@ export default function LocationScreen({ route }) {
 	const isOffered = (product) => isOfferedAt(product, location.id);
 	const hasAll = matches.every(isOffered);
 	const switchAll = {
-		label: hasAll ? "All off" : "All on",
+		label: hasAll ? t("team.location.allOff") : t("team.location.allOn"),
 		onPress: () => offerAll(matches, !hasAll),
 	};
 
@@ -38,9 +39,16 @@ export default function LocationScreen({ route }) {
 			{products.length > 0 ? (
 				<>
 					<SectionLabel action={isWritable && matches.length > 0 ? switchAll : undefined}>
-						Offered here: {products.filter(isOffered).length} of {products.length}
+						{t("team.location.offered", {
+							offered: products.filter(isOffered).length,
+							count: products.length,
+						})}
 					</SectionLabel>
-					<SearchField label="Search products" value={query} onChange={setQuery} />
+					<SearchField
+						label={t("team.location.searchProducts")}
+						value={query}
+						onChange={setQuery}
+					/>
 				</>
 			) : null}
 		</Stack>

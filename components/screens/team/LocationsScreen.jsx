@@ -1,10 +1,11 @@
 /** The business's locations, open and deactivated. */
 import { useState } from "react";
 import { isOfferedAt } from "@awning/core/catalogue/products.js";
+import { t } from "@awning/core/language/messages.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useAll } from "../../../hooks/data/useRecords.js";
 import { useSeats } from "../../../hooks/account/useSeats.js";
-import { byName, plural } from "../../../utils/format.js";
+import { byName } from "../../../utils/format.js";
 import LocationSheet from "../../team/locations/LocationSheet.jsx";
 import ConnectionNotice from "../../notices/ConnectionNotice.jsx";
 import LockedFeature from "../../notices/LockedFeature.jsx";
@@ -18,11 +19,15 @@ function LocationRow({ location: { id, name, active, readOnly }, onPress }) {
 			icon="storefront-outline"
 			tone={active ? "accent" : "neutral"}
 			title={name}
-			subtitle={active ? `Offers ${plural(offered.length, "product")}` : "Its history is kept"}
+			subtitle={
+				active
+					? t("team.locations.offers", { count: offered.length })
+					: t("team.locations.historyKept")
+			}
 			onPress={onPress}
 		>
 			{active && readOnly ? (
-				<Pill tone="warning" icon="lock-closed-outline" label="Read-only" />
+				<Pill tone="warning" icon="lock-closed-outline" label={t("team.readOnly")} />
 			) : null}
 		</ListRow>
 	);
@@ -33,13 +38,18 @@ export default function LocationsScreen({ navigation }) {
 	const { holders, ifRoom } = useSeats("locations");
 	const [isAdding, setAdding] = useState(false);
 	const deactivated = useAll("location").filter(({ active }) => !active);
-	const groups = Object.entries({ Open: holders, Deactivated: deactivated.sort(byName) }).filter(
-		([, group]) => group.length > 0,
-	);
+	const groups = [
+		[t("team.locations.open"), holders],
+		[t("team.locations.deactivated"), deactivated.sort(byName)],
+	].filter(([, group]) => group.length > 0);
 	const add = () => ifRoom(() => setAdding(true));
 	return (
-		<Screen footer={<Button icon="add" label="Add location" disabled={isOffline} onPress={add} />}>
-			<ConnectionNotice to="add or change locations" />
+		<Screen
+			footer={
+				<Button icon="add" label={t("team.locations.add")} disabled={isOffline} onPress={add} />
+			}
+		>
+			<ConnectionNotice message={t("team.locations.needsConnection")} />
 			<SeatSummary seat="locations" />
 			{groups.map(([heading, group]) => (
 				<RowSection key={heading} title={heading}>
@@ -54,8 +64,8 @@ export default function LocationsScreen({ navigation }) {
 			))}
 			<LockedFeature
 				feature="locations"
-				title="More than one location"
-				message="Each has its own stock, products and prices, and you see them side by side."
+				title={t("team.locations.several")}
+				message={t("team.locations.pitch")}
 			/>
 			{isAdding ? <LocationSheet onClose={() => setAdding(false)} /> : null}
 		</Screen>

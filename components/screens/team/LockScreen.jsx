@@ -1,5 +1,6 @@
 /** Locks this phone to selling before it is handed over, and looks after its PIN. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useFeature } from "../../../hooks/account/useBusiness.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import useLockStore, { phoneLock } from "../../../src/stores/useLockStore.js";
@@ -17,46 +18,44 @@ export default function LockScreen({ navigation }) {
 	});
 	const [removePin] = useAction(async () => {
 		await phoneLock.forgetPin();
-		toast("PIN removed");
+		toast(t("team.lock.pinRemoved"));
 	});
 	const footer = hasPin ? (
-		<Button icon="lock-closed" label="Lock now" onPress={lock} />
+		<Button icon="lock-closed" label={t("team.lock.now")} onPress={lock} />
 	) : (
-		<Button icon="lock-closed" label="Choose a PIN and lock" onPress={choosePin} />
+		<Button icon="lock-closed" label={t("team.lock.chooseAndLock")} onPress={choosePin} />
 	);
 	return (
 		<Screen footer={footer}>
-			<Text tone="secondary">
-				Hand this phone to someone, and keep your figures to yourself. It needs no signal.
-			</Text>
-			<RowSection title="While it is locked">
+			<Text tone="secondary">{t("team.lock.intro")}</Text>
+			<RowSection title={t("team.lock.whileLocked")}>
 				<ListRow
 					icon="storefront-outline"
 					tone="success"
-					title="Selling stays open"
-					subtitle="Sell, Queue and today's orders"
+					title={t("team.lock.sellingOpen")}
+					subtitle={t("team.lock.sellingOpenHint")}
 				/>
 				<ListRow
 					icon="keypad-outline"
-					title="The rest needs your PIN"
-					subtitle="Voids, refunds, costs, stock and settings"
+					title={t("team.lock.restNeedsPin")}
+					subtitle={t("team.lock.restNeedsPinHint")}
 				/>
 				{hasStaff ? (
 					<ListRow
 						icon="people-outline"
 						tone="info"
-						title="Sellers tap their name"
-						subtitle="Staff who are on here today get their own sales"
+						title={t("team.lock.sellers")}
+						subtitle={t("team.lock.sellersHint")}
 					/>
 				) : null}
 			</RowSection>
 			{hasPin ? (
-				<RowSection title="PIN">
-					<ListRow icon="create-outline" title="Change the PIN" onPress={choosePin} />
+				<RowSection title={t("team.lock.pin")}>
+					<ListRow icon="create-outline" title={t("team.lock.changePin")} onPress={choosePin} />
 					<ListRow
 						danger
 						icon="trash-outline"
-						title="Remove the PIN"
+						title={t("team.lock.removePin")}
 						chevron={false}
 						onPress={removePin}
 					/>
@@ -64,7 +63,7 @@ export default function LockScreen({ navigation }) {
 			) : null}
 			{isChoosing ? (
 				<NewPinSheet
-					onSet={hasPin ? () => toast("PIN changed") : lock}
+					onSet={hasPin ? () => toast(t("team.lock.pinChanged")) : lock}
 					onClose={() => setChoosing(false)}
 				/>
 			) : null}

@@ -1,6 +1,6 @@
 /** Invites someone, or changes a member's name, rights and assignments. */
 import { useState } from "react";
-import { say } from "@awning/core/language/messages.js";
+import { phrase, say, t, translated } from "@awning/core/language/messages.js";
 import { isOwner, whyReadOnly } from "@awning/core/team/rights.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useMemberForm } from "../../../hooks/team/useMemberForm.js";
@@ -13,10 +13,10 @@ import InviteStatus from "../../team/staff/InviteStatus.jsx";
 import RightsFields from "../../team/staff/RightsFields.jsx";
 import { Button, FormField, Notice, Screen, Segments } from "../../ui/index.js";
 
-const WAYS = [
-	{ value: "email", label: "By email", action: "Send invite" },
-	{ value: "code", label: "By code", action: "Make code" },
-];
+const WAYS = translated([
+	{ value: "email", label: phrase("team.invite.byEmail"), action: phrase("team.invite.send") },
+	{ value: "code", label: phrase("team.invite.byCode"), action: phrase("team.invite.makeCode") },
+]);
 
 export default function MemberScreen({ navigation, route }) {
 	const member = useRecord("member", route.params?.memberId);
@@ -27,9 +27,12 @@ export default function MemberScreen({ navigation, route }) {
 	const disabled = useIsOffline();
 	const isStaff = !member || !isOwner(member);
 	const isInvited = member?.status === "invited";
-	const title = member?.name ?? "Invite staff";
-	const action = member ? "Save" : WAYS.find(({ value }) => value === by).action;
-	const signsIn = member?.status === "active" ? ` Signs in as ${member.email}.` : "";
+	const title = member?.name ?? t("team.invite.title");
+	const action = member ? t("common.save") : WAYS.find(({ value }) => value === by).action;
+	const nameHint =
+		member?.status === "active"
+			? t("team.member.nameAndEmailHint", { email: member.email })
+			: t("team.member.nameHint");
 
 	useTitle(title);
 
@@ -37,16 +40,18 @@ export default function MemberScreen({ navigation, route }) {
 		<Screen
 			footer={<Button label={action} busy={form.busy} disabled={disabled} onPress={form.submit} />}
 		>
-			<ConnectionNotice to={member ? "save changes here" : "invite someone"} />
+			<ConnectionNotice
+				message={t(member ? "team.member.needsConnection" : "team.invite.needsConnection")}
+			/>
 			{member ? null : (
-				<Segments label="How to invite" options={WAYS} value={by} onChange={setBy} />
+				<Segments label={t("team.invite.how")} options={WAYS} value={by} onChange={setBy} />
 			)}
 			{member?.readOnly ? (
 				<Notice
 					tone="warning"
 					icon="lock-closed-outline"
 					message={say(whyReadOnly(member))}
-					action={{ label: "See plans", onPress: () => navigation.navigate("Plan") }}
+					action={{ label: t("common.seePlans"), onPress: () => navigation.navigate("Plan") }}
 				/>
 			) : null}
 			{isInvited ? (
@@ -55,20 +60,16 @@ export default function MemberScreen({ navigation, route }) {
 			<FormField
 				control={control}
 				name="name"
-				label="Display name"
-				hint={`Shown on orders, shifts and reports.${signsIn}`}
+				label={t("team.member.name")}
+				hint={nameHint}
 				autoCapitalize="words"
 			/>
 			{asksEmail ? (
 				<FormField
 					control={control}
 					name="email"
-					label="Email"
-					hint={
-						member
-							? "Change it to send a new invite there instead."
-							: "The invite works only for this address."
-					}
+					label={t("signIn.email")}
+					hint={member ? t("team.invite.changeEmailHint") : t("team.invite.emailHint")}
 					inputMode="email"
 					autoCapitalize="none"
 					autoCorrect={false}
@@ -83,7 +84,7 @@ export default function MemberScreen({ navigation, route }) {
 			{member && isStaff ? (
 				<Button
 					variant="danger"
-					label={isInvited ? "Cancel invite" : "Remove from the team"}
+					label={isInvited ? t("team.invite.cancel") : t("team.member.remove")}
 					busy={isRemoving}
 					disabled={disabled}
 					onPress={remove}

@@ -1,5 +1,6 @@
 /** The four plans side by side, the way between them, and what the current one has no room for. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { PLANS } from "@awning/core/team/plans.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { usePlan } from "../../../hooks/account/usePlan.js";
@@ -29,7 +30,7 @@ export default function PlanScreen() {
 		if (plan === current) return null;
 		return PLANS.indexOf(plan) > PLANS.indexOf(current) ? (
 			<Button
-				label={`Get ${plan.name}`}
+				label={t("team.plan.get", { plan: plan.name })}
 				busy={isBuying && plan === higher}
 				disabled={disabled}
 				onPress={() => upgrade(plan)}
@@ -37,7 +38,7 @@ export default function PlanScreen() {
 		) : (
 			<Button
 				variant="secondary"
-				label={`Move down to ${plan.name}`}
+				label={t("team.plan.moveDownTo", { plan: plan.name })}
 				disabled={disabled}
 				onPress={() => setLower(plan)}
 			/>
@@ -46,7 +47,7 @@ export default function PlanScreen() {
 
 	return (
 		<Screen spread>
-			<ConnectionNotice to="change or restore your plan" />
+			<ConnectionNotice message={t("team.plan.needsConnection")} />
 			<ReadOnlyNotice />
 			<PlanTable current={current} />
 			{PLAN_PAIRS.map((pair) => (
@@ -60,11 +61,11 @@ export default function PlanScreen() {
 			))}
 			<Stack gap="none" align="center">
 				<Text variant="caption" tone="secondary" align="center">
-					Paid for a plan that isn&apos;t showing?
+					{t("team.plan.restoreQuestion")}
 				</Text>
 				<Button
 					variant="ghost"
-					label="Restore purchase"
+					label={t("team.plan.restore")}
 					busy={isRestoring}
 					disabled={disabled}
 					onPress={restore}

@@ -1,6 +1,6 @@
 /** Signs in, or up, with a code that is sent by email. */
 import { useState } from "react";
-import { say } from "@awning/core/language/messages.js";
+import { say, t } from "@awning/core/language/messages.js";
 import { usePrivacyPolicy } from "../../../hooks/account/usePrivacyPolicy.js";
 import { useInviteCode } from "../../../hooks/team/useInviteCode.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
@@ -16,12 +16,10 @@ export default function SignInScreen() {
 	const [{ email, isSent }, setStep] = useState({ email: "", isSent: false });
 	return (
 		<AuthPage
-			tagline={
-				isInvited
-					? "Sign in to accept your invite."
-					: "Sell, cost and plan your stall, signal or not."
+			tagline={isInvited ? t("signIn.invitedTagline") : t("signIn.tagline")}
+			below={
+				<Button variant="ghost" label={t("settings.privacy.title")} onPress={openPrivacyPolicy} />
 			}
-			below={<Button variant="ghost" label="Privacy policy" onPress={openPrivacyPolicy} />}
 		>
 			{notice ? <Notice tone="warning" message={notice} /> : null}
 			{isSent ? (

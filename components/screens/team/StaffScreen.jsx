@@ -1,4 +1,5 @@
 /** The team: the owner, the staff and the invites that are out. */
+import { t } from "@awning/core/language/messages.js";
 import { isOwner } from "@awning/core/team/rights.js";
 import { useFeature, useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useAll } from "../../../hooks/data/useRecords.js";
@@ -10,8 +11,6 @@ import SeatSummary from "../../team/plan/SeatSummary.jsx";
 import MemberRow from "../../team/staff/MemberRow.jsx";
 import { Button, EmptyState, RowSection, Screen } from "../../ui/index.js";
 
-const PITCH = "Helpers sell on their own phones, and see only what you allow.";
-
 export default function StaffScreen({ navigation }) {
 	const feature = useFeature("staff");
 	const isOffline = useIsOffline();
@@ -19,19 +18,24 @@ export default function StaffScreen({ navigation }) {
 	const members = useAll("member")
 		.filter(({ status }) => status !== "removed")
 		.sort(byName);
-	const groups = Object.entries({
-		You: members.filter(isOwner),
-		Staff: members.filter((member) => !isOwner(member) && member.status === "active"),
-		Invites: members.filter(({ status }) => status === "invited"),
-	}).filter(([, group]) => group.length > 0);
+	const groups = [
+		[t("team.staff.you"), members.filter(isOwner)],
+		[t("common.staff"), members.filter((member) => !isOwner(member) && member.status === "active")],
+		[t("team.staff.invites"), members.filter(({ status }) => status === "invited")],
+	].filter(([, group]) => group.length > 0);
 	const invite = () => ifRoom(() => navigation.navigate("Member"));
 	return (
 		<Screen
 			footer={
-				<Button icon="person-add" label="Invite staff" disabled={isOffline} onPress={invite} />
+				<Button
+					icon="person-add"
+					label={t("team.invite.title")}
+					disabled={isOffline}
+					onPress={invite}
+				/>
 			}
 		>
-			<ConnectionNotice to="invite or change staff" />
+			<ConnectionNotice message={t("team.staff.needsConnection")} />
 			<SeatSummary seat="staff" />
 			{groups.map(([heading, group]) => (
 				<RowSection key={heading} title={heading}>
@@ -44,12 +48,16 @@ export default function StaffScreen({ navigation }) {
 					))}
 				</RowSection>
 			))}
-			<LockedFeature feature="staff" title="Staff accounts" message={PITCH} />
+			<LockedFeature
+				feature="staff"
+				title={t("team.staff.accounts")}
+				message={t("team.staff.pitch")}
+			/>
 			{feature.allowed && members.length === 1 ? (
 				<EmptyState
 					icon="people-outline"
-					title="Just you so far"
-					message={`${PITCH} Invite one by email or with a code.`}
+					title={t("team.staff.empty")}
+					message={`${t("team.staff.pitch")} ${t("team.staff.emptyAdvice")}`}
 				/>
 			) : null}
 		</Screen>

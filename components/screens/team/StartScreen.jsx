@@ -1,5 +1,6 @@
 /** For someone with no business yet: start one, or join a team. */
 import { useState } from "react";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useInviteCode } from "../../../hooks/team/useInviteCode.js";
 import AuthPage from "../../team/signIn/AuthPage.jsx";
 import JoinForm from "../../team/signIn/JoinForm.jsx";
@@ -8,19 +9,19 @@ import OwnInvites from "../../team/signIn/OwnInvites.jsx";
 import SignedInAs from "../../team/signIn/SignedInAs.jsx";
 import { Segments } from "../../ui/index.js";
 
-const WAYS = [
-	{ value: "create", label: "New business" },
-	{ value: "join", label: "Join a team" },
-];
+const WAYS = translated([
+	{ value: "create", label: phrase("signIn.start.newBusiness") },
+	{ value: "join", label: phrase("signIn.start.joinTeam") },
+]);
 
 export default function StartScreen() {
 	const code = useInviteCode();
 	const [chosen, choose] = useState(null);
 	const way = chosen ?? (code ? "join" : "create");
 	return (
-		<AuthPage tagline="One more step and you can sell." below={<SignedInAs />}>
+		<AuthPage tagline={t("signIn.start.tagline")} below={<SignedInAs />}>
 			{code ? null : <OwnInvites />}
-			<Segments label="How to start" options={WAYS} value={way} onChange={choose} />
+			<Segments label={t("signIn.start.how")} options={WAYS} value={way} onChange={choose} />
 			{way === "join" ? <JoinForm key={code} code={code} /> : <NewBusinessForm />}
 		</AuthPage>
 	);

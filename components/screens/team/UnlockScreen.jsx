@@ -1,4 +1,5 @@
 /** What a locked phone shows in place of everything but selling. */
+import { t } from "@awning/core/language/messages.js";
 import { phoneLock } from "../../../src/stores/useLockStore.js";
 import PinCheck from "../../team/lock/PinCheck.jsx";
 import { IconTile, Screen, Stack, Text } from "../../ui/index.js";
@@ -9,7 +10,7 @@ export default function UnlockScreen() {
 			<Stack align="center" gap="sm">
 				<IconTile icon="lock-closed" />
 				<Text role="heading" aria-level={2} variant="title" align="center">
-					Unlock this phone
+					{t("team.lock.unlock")}
 				</Text>
 			</Stack>
 			<PinCheck onRight={phoneLock.unlock} />

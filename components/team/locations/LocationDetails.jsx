@@ -1,6 +1,7 @@
 /** A location's status, and the rows that rename it, set how it sells, and deactivate or reopen it. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useClosedReason, useLocation } from "../../../hooks/account/useLocation.js";
 import { useLocationActions } from "../../../hooks/team/useLocationActions.js";
@@ -15,7 +16,7 @@ export default function LocationDetails({ location }) {
 	const closedReason = useClosedReason(location.id);
 	const { setActive, busy, skipQueue } = useLocationActions(location);
 	const [isRenaming, setRenaming] = useState(false);
-	const seePlans = { label: "See plans", onPress: () => navigation.navigate("Plan") };
+	const seePlans = { label: t("common.seePlans"), onPress: () => navigation.navigate("Plan") };
 	const switching = {
 		chevron: false,
 		disabled: isOffline || busy,
@@ -23,7 +24,7 @@ export default function LocationDetails({ location }) {
 	};
 	return (
 		<>
-			<ConnectionNotice to="rename, deactivate or reopen this location" />
+			<ConnectionNotice message={t("team.location.needsConnection")} />
 			{closedReason ? (
 				<Notice
 					tone="warning"
@@ -35,30 +36,40 @@ export default function LocationDetails({ location }) {
 			<RowGroup>
 				<ListRow
 					icon="create-outline"
-					title="Rename"
+					title={t("team.location.rename")}
 					disabled={isOffline}
 					onPress={() => setRenaming(true)}
 				/>
 				{location.active ? (
 					<ListRow
 						icon="pricetags-outline"
-						title="Prices here"
+						title={t("team.location.prices")}
 						onPress={() => navigation.navigate("LocationPrices", { locationId: location.id })}
 					/>
 				) : (
-					<ListRow icon="play-outline" tone="success" title="Reopen" {...switching} />
+					<ListRow
+						icon="play-outline"
+						tone="success"
+						title={t("team.location.reopen")}
+						{...switching}
+					/>
 				)}
 				{closedReason ? null : (
 					<SwitchRow
 						icon="flash-outline"
-						label="Hand over at once"
-						hint="Every sale here skips the queue"
+						label={t("team.location.skipQueue")}
+						hint={t("team.location.skipQueueHint")}
 						value={location.skipsQueue}
 						onChange={skipQueue}
 					/>
 				)}
 				{location.active && locations.length > 1 ? (
-					<ListRow danger icon="pause-outline" title="Deactivate" {...switching} />
+					<ListRow
+						danger
+						icon="pause-outline"
+						title={t("team.location.deactivate")}
+						{...switching}
+					/>
 				) : null}
 			</RowGroup>
 			{isRenaming ? <LocationSheet location={location} onClose={() => setRenaming(false)} /> : null}

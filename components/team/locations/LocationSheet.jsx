@@ -1,5 +1,6 @@
 /** Names a new location, or renames one. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { locationSchema } from "@awning/core/team/team.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
 import { newId } from "../../../services/device/ids.js";
@@ -15,21 +16,21 @@ export default function LocationSheet({ location, onClose }) {
 		if (location) await teamService.changeLocation(location, { name });
 		else await teamService.addLocation(id, name);
 		await syncNow();
-		toast(`${location ? "Renamed to" : "Added"} ${name}`);
+		toast(t(location ? "team.location.renamed" : "team.location.added", { name }));
 		onClose();
 	});
 	return (
 		<FormSheet
-			title={location ? "Rename location" : "New location"}
+			title={location ? t("team.location.renameTitle") : t("team.location.newTitle")}
 			form={form}
-			action="Save location"
+			action={t("team.location.save")}
 			onClose={onClose}
 		>
 			<FormField
 				control={form.control}
 				name="name"
-				label="Name"
-				hint={location ? undefined : "It starts with your menu, and no stock."}
+				label={t("common.name")}
+				hint={location ? undefined : t("team.location.newHint")}
 				autoCapitalize="words"
 				autoFocus
 				onSubmitEditing={form.submit}

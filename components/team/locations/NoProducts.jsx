@@ -1,5 +1,6 @@
 /** Stands where a location's products would be: none match, or the menu is empty. */
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@awning/core/language/messages.js";
 import { EmptyState, NoMatch } from "../../ui/index.js";
 
 export default function NoProducts({ isSearching }) {
@@ -9,9 +10,9 @@ export default function NoProducts({ isSearching }) {
 	) : (
 		<EmptyState
 			icon="restaurant-outline"
-			title="No products yet"
-			message="Build your menu first. Every location starts with all of it."
-			action={{ label: "Open the menu", onPress: () => navigation.navigate("Menu") }}
+			title={t("team.location.noProducts")}
+			message={t("team.location.noProductsAdvice")}
+			action={{ label: t("team.location.openMenu"), onPress: () => navigation.navigate("Menu") }}
 		/>
 	);
 }

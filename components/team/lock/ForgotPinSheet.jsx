@@ -1,4 +1,5 @@
 /** Signs the owner in by email, which clears this phone's PIN. */
+import { t } from "@awning/core/language/messages.js";
 import { useForgottenPin } from "../../../hooks/team/useForgottenPin.js";
 import ConnectionNotice from "../../notices/ConnectionNotice.jsx";
 import { Button, Sheet, Text } from "../../ui/index.js";
@@ -9,22 +10,27 @@ export default function ForgotPinSheet({ onClose }) {
 	const { email, isSent, sendCode, isSending, form } = useForgottenPin();
 	const sending = { busy: isSending, onPress: sendCode };
 	const footer = isSent ? (
-		<SubmitButton form={form} label="Clear the PIN" />
+		<SubmitButton form={form} label={t("team.pin.clear")} />
 	) : (
-		<Button label="Send code" {...sending} />
+		<Button label={t("signIn.sendCode")} {...sending} />
 	);
 	return (
-		<Sheet title="Forgotten PIN" footer={footer} onClose={onClose}>
-			<ConnectionNotice to="clear the PIN" />
+		<Sheet title={t("team.pin.forgotten")} footer={footer} onClose={onClose}>
+			<ConnectionNotice message={t("team.pin.needsConnection")} />
 			{isSent ? (
 				<>
 					<CodeField form={form} email={email} />
-					<Button variant="ghost" label="Send a new code" {...sending} />
+					<Button variant="ghost" label={t("signIn.resend")} {...sending} />
 				</>
 			) : (
 				<Text tone="secondary">
-					Sign in with a code that we email to <Text bold>{email}</Text>, and the PIN is cleared.
-					Your sales stay as they are.
+					{t("team.pin.howToClear", {
+						email: (
+							<Text key="email" bold>
+								{email}
+							</Text>
+						),
+					})}
 				</Text>
 			)}
 		</Sheet>

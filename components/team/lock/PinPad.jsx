@@ -1,6 +1,7 @@
 /** Dots over a keypad. It hands on a PIN at its last digit, and starts again empty. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { PIN_LENGTH } from "@awning/core/team/phoneLock.js";
 import { pressedBy } from "../../../constants/keyRoles.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
@@ -43,7 +44,7 @@ export default function PinPad({ prompt, error, disabled, onEnter }) {
 			<View
 				accessible
 				role="img"
-				aria-label={`${typed.length} of ${PIN_LENGTH} digits entered`}
+				aria-label={t("team.pin.progress", { typed: typed.length, length: PIN_LENGTH })}
 				style={styles.dots}
 			>
 				{Array.from({ length: PIN_LENGTH }, (_, index) => (
@@ -60,7 +61,7 @@ export default function PinPad({ prompt, error, disabled, onEnter }) {
 				<View style={styles.key} />
 				{digitKey("0")}
 				<Touchable
-					label="Delete the last digit"
+					label={t("team.pin.backspace")}
 					dataSet={pressedBy("Backspace")}
 					disabled={!typed}
 					onPress={() => setTyped(typed.slice(0, -1))}

@@ -1,5 +1,6 @@
 /** Asks for the PIN for one thing, after which the phone is still locked. */
 import { useEffect } from "react";
+import { t } from "@awning/core/language/messages.js";
 import useLockStore from "../../../src/stores/useLockStore.js";
 import { Sheet } from "../../ui/index.js";
 import PinCheck from "./PinCheck.jsx";
@@ -11,7 +12,7 @@ export default function PinRequest() {
 	useEffect(() => () => answer(false), [answer]);
 	if (!request) return null;
 	return (
-		<Sheet title="PIN needed" subtitle={request.purpose} onClose={() => answer(false)}>
+		<Sheet title={t("team.pin.needed")} subtitle={request.purpose} onClose={() => answer(false)}>
 			<PinCheck onRight={() => answer(true)} />
 		</Sheet>
 	);

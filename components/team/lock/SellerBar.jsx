@@ -1,5 +1,6 @@
 /** The names that sellers tap on a locked phone. With no staff here today, there is no bar. */
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useSellers } from "../../../hooks/team/useSellers.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { ChipGroup } from "../../ui/index.js";
@@ -15,7 +16,12 @@ export default function SellerBar({ locationId }) {
 	}));
 	return (
 		<View style={styles.bar}>
-			<ChipGroup label="Who is selling" options={options} value={sellerId} onChange={choose} />
+			<ChipGroup
+				label={t("team.lock.whoSells")}
+				options={options}
+				value={sellerId}
+				onChange={choose}
+			/>
 		</View>
 	);
 }

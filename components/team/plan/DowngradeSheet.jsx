@@ -1,5 +1,6 @@
 /** Says what a smaller plan would change for this business, before the owner moves to it. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { FREE_HISTORY_DAYS, planWith } from "@awning/core/team/plans.js";
 import { previewDowngrade } from "@awning/core/team/team.js";
 import { usePlanPurchase } from "../../../hooks/account/usePlanPurchase.js";
@@ -13,14 +14,20 @@ export default function DowngradeSheet({ plan, onClose }) {
 	const [purchase, busy] = usePlanPurchase(onClose);
 	const footer = (
 		<Row gap="sm">
-			<Button grow variant="secondary" label="Keep my plan" onPress={onClose} />
-			<Button grow variant="danger" label="Move down" busy={busy} onPress={() => purchase(plan)} />
+			<Button grow variant="secondary" label={t("team.plan.keep")} onPress={onClose} />
+			<Button
+				grow
+				variant="danger"
+				label={t("team.plan.moveDown")}
+				busy={busy}
+				onPress={() => purchase(plan)}
+			/>
 		</Row>
 	);
 	return (
 		<Sheet
-			title={`Move down to ${plan.name}?`}
-			subtitle="Nothing is deleted. It all comes back when you upgrade."
+			title={t("team.plan.moveDownQuestion", { plan: plan.name })}
+			subtitle={t("team.plan.moveDownHint")}
 			onClose={onClose}
 			footer={footer}
 		>
@@ -28,18 +35,20 @@ export default function DowngradeSheet({ plan, onClose }) {
 				<Notice
 					tone="warning"
 					icon="lock-closed-outline"
-					title={`Read-only: ${readOnly.map(({ name }) => name).join(", ")}`}
-					message="Nothing new can be recorded at or by these. Afterwards, you can choose which ones the plan keeps in use."
+					title={t("team.plan.readOnlyNames", {
+						names: readOnly.map(({ name }) => name).join(", "),
+					})}
+					message={t("team.plan.readOnlyWarning")}
 				/>
 			) : null}
 			{features.includes("fullHistory") ? (
 				<Notice
 					icon="time-outline"
-					title={`History goes back ${FREE_HISTORY_DAYS} days`}
-					message="Older sales, expenses and stock movements are hidden."
+					title={t("team.plan.shortHistory", { days: FREE_HISTORY_DAYS })}
+					message={t("team.plan.shortHistoryWarning")}
 				/>
 			) : null}
-			<SectionLabel>These will be locked</SectionLabel>
+			<SectionLabel>{t("team.plan.willLock")}</SectionLabel>
 			<Stack gap="sm">
 				{features.map((feature) => (
 					<Row key={feature} gap="sm" align="start">

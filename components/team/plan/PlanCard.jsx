@@ -1,13 +1,14 @@
 /** One plan: whom it suits and what it gives. Its children are the way to it. */
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import PlanFeatures from "./PlanFeatures.jsx";
 import { Card, Divider, IconTile, Pill, Row, Stack, Text } from "../../ui/index.js";
 
-const PITCHES = {
-	free: { icon: "storefront-outline", suits: "Start selling and costing" },
-	stallPro: { icon: "trending-up-outline", suits: "Know your real costs" },
-	foodOpsPro: { icon: "calendar-outline", suits: "Plan events, with a helper" },
-	multiStall: { icon: "map-outline", suits: "Several locations and a team" },
-};
+const PITCHES = translated({
+	free: { icon: "storefront-outline", suits: phrase("team.plan.suitsFree") },
+	stallPro: { icon: "trending-up-outline", suits: phrase("team.plan.suitsStallPro") },
+	foodOpsPro: { icon: "calendar-outline", suits: phrase("team.plan.suitsFoodOpsPro") },
+	multiStall: { icon: "map-outline", suits: phrase("team.plan.suitsMultiStall") },
+});
 
 export default function PlanCard({ plan, isCurrent, children }) {
 	const { icon, suits } = PITCHES[plan.id];
@@ -20,7 +21,9 @@ export default function PlanCard({ plan, isCurrent, children }) {
 						<Text role="heading" aria-level={2} variant="title">
 							{plan.name}
 						</Text>
-						{isCurrent ? <Pill tone="accent" icon="checkmark-circle" label="Current" /> : null}
+						{isCurrent ? (
+							<Pill tone="accent" icon="checkmark-circle" label={t("team.plan.current")} />
+						) : null}
 					</Row>
 					<Text variant="caption" tone="secondary">
 						{suits}

@@ -1,15 +1,15 @@
 /** What a plan gives, as a ticked list. */
+import { t } from "@awning/core/language/messages.js";
 import { PLANS } from "@awning/core/team/plans.js";
-import { plural } from "../../../utils/format.js";
 import { Icon, Row, Stack, Text } from "../../ui/index.js";
 
 export default function PlanFeatures({ plan }) {
 	const cheaper = PLANS[PLANS.indexOf(plan) - 1];
 	const lines = Object.values({
-		rest: cheaper && `Everything in ${cheaper.name}`,
+		rest: cheaper && t("team.plan.everythingIn", { plan: cheaper.name }),
 		...plan.adds,
-		locations: plural(plan.locations, "location"),
-		staff: plan.staff > 0 && plural(plan.staff, "staff account"),
+		locations: t("team.plan.locationCount", { count: plan.locations }),
+		staff: plan.staff > 0 && t("team.plan.staffCount", { count: plan.staff }),
 	});
 	return (
 		<Stack gap="sm">

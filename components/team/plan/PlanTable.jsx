@@ -1,21 +1,29 @@
 /** The four plans' limits at a glance, with the current plan's row marked. */
 import { StyleSheet, View } from "react-native";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { FREE_HISTORY_DAYS, hasFeature, PLANS } from "@awning/core/team/plans.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Card, Text } from "../../ui/index.js";
 
-const COLUMNS = [
-	{ heading: "Plan", flex: 9, align: "left", cellOf: (plan) => plan.name },
-	{ heading: "Locations", flex: 6, align: "center", cellOf: (plan) => plan.locations },
-	{ heading: "Staff", flex: 4, align: "center", cellOf: (plan) => plan.staff },
+const COLUMNS = translated([
+	{ heading: phrase("screens.plan"), flex: 9, align: "left", cellOf: (plan) => plan.name },
 	{
-		heading: "History",
+		heading: phrase("common.locations"),
+		flex: 6,
+		align: "center",
+		cellOf: (plan) => plan.locations,
+	},
+	{ heading: phrase("common.staff"), flex: 4, align: "center", cellOf: (plan) => plan.staff },
+	{
+		heading: phrase("team.plan.history"),
 		flex: 6,
 		align: "right",
 		cellOf: ({ id }) =>
-			hasFeature({ plan: id }, "fullHistory") ? "All" : `${FREE_HISTORY_DAYS} days`,
+			hasFeature({ plan: id }, "fullHistory")
+				? t("team.plan.allHistory")
+				: t("common.dayCount", { count: FREE_HISTORY_DAYS }),
 	},
-];
+]);
 
 export default function PlanTable({ current }) {
 	const styles = useStyles(createStyles);
@@ -23,11 +31,11 @@ export default function PlanTable({ current }) {
 		<Card padding="sm" gap="xs">
 			<View style={styles.top}>
 				<Text variant="overline" tone="secondary">
-					Your plan
+					{t("team.plan.yours")}
 				</Text>
 				<Text variant="heading">{current.name}</Text>
 			</View>
-			<View role="table" aria-label="The plans' limits">
+			<View role="table" aria-label={t("team.plan.limits")}>
 				<View role="row" style={styles.row}>
 					{COLUMNS.map(({ heading, flex, align }) => (
 						<Text

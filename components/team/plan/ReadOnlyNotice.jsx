@@ -1,5 +1,6 @@
 /** Names what the plan has no room for, and lets the owner choose otherwise where there is a choice. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useSeats } from "../../../hooks/account/useSeats.js";
 import { Notice } from "../../ui/index.js";
 import WritableSheet from "./WritableSheet.jsx";
@@ -17,11 +18,11 @@ export default function ReadOnlyNotice() {
 			<Notice
 				tone="warning"
 				icon="lock-closed-outline"
-				title={`Read-only: ${extras.map(({ name }) => name).join(", ")}`}
-				message="Your plan has no room for more. Nothing was deleted."
+				title={t("team.plan.readOnlyNames", { names: extras.map(({ name }) => name).join(", ") })}
+				message={t("team.plan.noRoom")}
 				action={
 					choices.length > 0 && {
-						label: "Choose which stay in use",
+						label: t("team.plan.chooseInUse"),
 						onPress: () => setChoosing(true),
 					}
 				}

@@ -1,4 +1,5 @@
 /** Offers the plan that has what the owner just reached for. Staff are told whom to ask. */
+import { t } from "@awning/core/language/messages.js";
 import { PLANS } from "@awning/core/team/plans.js";
 import { useCan, useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { usePlanChanges } from "../../../hooks/account/usePlan.js";
@@ -18,22 +19,22 @@ export default function UpgradeSheet() {
 	const plan = PLANS.find(({ id }) => id === offer.plan);
 	const footer = isOwner ? (
 		<Button
-			label={`Get ${plan.name}`}
+			label={t("team.plan.get", { plan: plan.name })}
 			busy={busy}
 			disabled={isOffline}
 			onPress={() => purchase(plan)}
 		/>
 	) : (
-		<Notice tone="info" message="Only the owner can change the plan." />
+		<Notice tone="info" message={t("team.plan.ownerOnly")} />
 	);
 	return (
 		<Sheet
-			title={`Upgrade to ${plan.name}`}
+			title={t("team.plan.upgradeTo", { plan: plan.name })}
 			subtitle={offer.reason}
 			onClose={close}
 			footer={footer}
 		>
-			{isOwner ? <ConnectionNotice to="change your plan" /> : null}
+			{isOwner ? <ConnectionNotice message={t("team.plan.upgradeNeedsConnection")} /> : null}
 			<PlanFeatures plan={plan} />
 		</Sheet>
 	);

@@ -1,5 +1,6 @@
 /** Picks the locations and staff that stay writable when the plan has no room for them all. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { allowanceOf } from "@awning/core/team/team.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import teamService from "../../../services/teamService.js";
@@ -17,7 +18,7 @@ export default function WritableSheet({ choices, onClose }) {
 	const [save, busy] = useAction(async () => {
 		await teamService.keepWritable(choices.flatMap(picked));
 		await syncNow();
-		toast("Your choice is saved");
+		toast(t("team.plan.choiceSaved"));
 		onClose();
 	});
 
@@ -29,13 +30,13 @@ export default function WritableSheet({ choices, onClose }) {
 
 	return (
 		<Sheet
-			title="Which stay in use?"
-			subtitle="The rest are read-only. You can swap at any time."
+			title={t("team.plan.inUseQuestion")}
+			subtitle={t("team.plan.inUseHint")}
 			dirty={Object.keys(picks).length > 0}
 			onClose={onClose}
-			footer={<Button label="Save choice" busy={busy} onPress={save} />}
+			footer={<Button label={t("team.plan.saveChoice")} busy={busy} onPress={save} />}
 		>
-			<ConnectionNotice to="save your choice" />
+			<ConnectionNotice message={t("team.plan.choiceNeedsConnection")} />
 			{choices.map((choice) => (
 				<Stack key={choice.seat} gap="sm">
 					<SectionLabel>{allowanceOf(choice.plan, choice.seat)}</SectionLabel>
@@ -44,7 +45,7 @@ export default function WritableSheet({ choices, onClose }) {
 							key={id}
 							icon={ICONS[choice.seat]}
 							title={name}
-							subtitle={status === "invited" ? "Invited" : undefined}
+							subtitle={status === "invited" ? t("team.invite.pending") : undefined}
 							multiple={choice.room > 1}
 							selected={picked(choice).includes(id)}
 							onPress={() => pick(choice, id)}

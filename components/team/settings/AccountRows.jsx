@@ -1,6 +1,7 @@
 /** Who is signed in, and the ways out. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { isOwner } from "@awning/core/team/rights.js";
 import { useSignOut, useSignOutOthers } from "../../../hooks/account/useAccountActions.js";
 import { useIsOffline, useMember } from "../../../hooks/account/useBusiness.js";
@@ -20,11 +21,11 @@ export default function AccountRows() {
 	const needsServer = {
 		chevron: false,
 		disabled: isOffline,
-		subtitle: isOffline && "Needs a connection",
+		subtitle: isOffline && t("settings.needsConnection"),
 	};
 	return (
 		<>
-			<RowSection title="Account">
+			<RowSection title={t("settings.account")}>
 				<ListRow
 					icon="person-outline"
 					title={member.name}
@@ -34,27 +35,27 @@ export default function AccountRows() {
 				<ListRow
 					icon="log-out-outline"
 					tone="neutral"
-					title="Sign out"
+					title={t("settings.signOut.action")}
 					chevron={false}
 					onPress={signOut}
 				/>
 				<ListRow
 					icon="phone-portrait-outline"
 					tone="neutral"
-					title="Sign out other phones"
+					title={t("settings.otherPhones.title")}
 					onPress={signOutOthers}
 					{...needsServer}
 				/>
 				<ListRow
 					icon="shield-checkmark-outline"
 					tone="neutral"
-					title="Privacy policy"
+					title={t("settings.privacy.title")}
 					onPress={openPrivacyPolicy}
 				/>
 				<ListRow
 					danger
 					icon="trash-outline"
-					title="Delete account"
+					title={t("settings.delete.title")}
 					onPress={() => setDeleting(true)}
 					{...needsServer}
 				/>

@@ -1,13 +1,22 @@
 /** This phone's theme and text size, each choice a tile that previews it. */
 import { StyleSheet, View } from "react-native";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { FONT_SIZE, TEXT_SCALE } from "../../../constants/scales.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import useAppearanceStore from "../../../src/stores/useAppearanceStore.js";
 import { PALETTES } from "@awning/core/base/palettes.js";
 import { SectionLabel, Stack, Text, Touchable } from "../../ui/index.js";
 
-const MODES = { dark: "Dark", light: "Light", system: "System" };
-const TEXT_SIZES = { normal: "Normal", large: "Large", largest: "Largest" };
+const MODES = translated({
+	dark: phrase("settings.theme.dark"),
+	light: phrase("settings.theme.light"),
+	system: phrase("settings.theme.system"),
+});
+const TEXT_SIZES = translated({
+	normal: phrase("settings.textSize.normal"),
+	large: phrase("settings.textSize.large"),
+	largest: phrase("settings.textSize.largest"),
+});
 
 function ThemePreview({ choice }) {
 	const styles = useStyles(createStyles);
@@ -27,7 +36,7 @@ function TextPreview({ choice }) {
 	return (
 		<View style={styles.specimen}>
 			<Text bold style={{ fontSize, lineHeight: fontSize * 1.25 }}>
-				Aa
+				{t("settings.textSize.specimen")}
 			</Text>
 		</View>
 	);
@@ -65,9 +74,15 @@ export default function AppearanceTiles() {
 	const { mode, setMode, textSize, setTextSize } = useAppearanceStore();
 	return (
 		<>
-			<Tiles title="Theme" choices={MODES} preview={ThemePreview} value={mode} onChange={setMode} />
 			<Tiles
-				title="Text size"
+				title={t("settings.theme.title")}
+				choices={MODES}
+				preview={ThemePreview}
+				value={mode}
+				onChange={setMode}
+			/>
+			<Tiles
+				title={t("settings.textSize.title")}
 				choices={TEXT_SIZES}
 				preview={TextPreview}
 				value={textSize}

@@ -1,6 +1,7 @@
 /** The business's own settings, each a row that opens its field. */
 import { useState } from "react";
-import { CURRENCY_OPTIONS } from "../../../constants/currencyOptions.js";
+import { t } from "@awning/core/language/messages.js";
+import { currencyLabel, currencyOptions } from "../../../constants/currencyOptions.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { zoneName } from "../../../utils/timeZones.js";
@@ -15,7 +16,8 @@ const settingsOf = ({ name, currency, timeZone, dayStart, dailyGoal }, format) =
 		shown: name,
 		field: {
 			name: "name",
-			label: "Business name",
+			title: t("settings.name.change"),
+			label: t("settings.name.label"),
 			first: name,
 			autoCapitalize: "words",
 			autoFocus: true,
@@ -23,15 +25,15 @@ const settingsOf = ({ name, currency, timeZone, dayStart, dailyGoal }, format) =
 	},
 	{
 		icon: "cash-outline",
-		shown: CURRENCY_OPTIONS.find(({ value }) => value === currency).label,
+		shown: currencyLabel(currency),
 		field: {
 			name: "currency",
-			label: "Currency",
+			title: t("settings.currency.change"),
+			label: t("settings.currency.label"),
 			first: currency,
 			as: PickField,
-			options: CURRENCY_OPTIONS,
-			warning:
-				"Nothing is converted. Prices, costs and report totals keep their numbers and take the new symbol, so check your menu afterwards.",
+			options: currencyOptions(),
+			warning: t("settings.currency.warning"),
 		},
 	},
 	{
@@ -39,10 +41,11 @@ const settingsOf = ({ name, currency, timeZone, dayStart, dailyGoal }, format) =
 		shown: zoneName(timeZone),
 		field: {
 			name: "timeZone",
-			label: "Time zone",
+			title: t("settings.timeZone.change"),
+			label: t("settings.timeZone.label"),
 			first: timeZone,
 			as: TimeZoneField,
-			hint: "Every phone shows times in this zone. Past sales keep their day, and today never moves back.",
+			hint: t("settings.timeZone.hint"),
 		},
 	},
 	{
@@ -50,15 +53,16 @@ const settingsOf = ({ name, currency, timeZone, dayStart, dailyGoal }, format) =
 		shown: dayStart,
 		field: {
 			name: "dayStart",
-			label: "Day start",
+			title: t("settings.dayStart.change"),
+			label: t("settings.dayStart.label"),
 			first: dayStart,
 			as: TimeField,
-			hint: "Sales before this time count towards the night before. Choose an hour when you're closed. Past sales keep their day, and today never moves back.",
+			hint: t("settings.dayStart.hint"),
 		},
 	},
 	{
 		icon: "flag-outline",
-		shown: dailyGoal ? format.money(dailyGoal) : "Not set",
+		shown: dailyGoal ? format.money(dailyGoal) : t("settings.goal.none"),
 		field: goalField(dailyGoal, format),
 	},
 ];
@@ -68,7 +72,7 @@ export default function BusinessRows() {
 	const [editing, setEditing] = useState(null);
 	return (
 		<>
-			<RowSection title="Business">
+			<RowSection title={t("settings.business")}>
 				{settings.map(({ icon, shown, field }) => (
 					<ListRow
 						key={field.name}

@@ -1,23 +1,29 @@
 /** The ways to bring records in, and to take them out. */
+import { t } from "@awning/core/language/messages.js";
 import { RowSection } from "../../ui/index.js";
 import LinkRow from "./LinkRow.jsx";
 
 export default function DataRows() {
 	return (
-		<RowSection title="Data">
+		<RowSection title={t("settings.data")}>
 			<LinkRow
 				to="MenuScan"
 				icon="scan-outline"
-				title="Scan a menu"
-				subtitle="Add products from a photo"
+				title={t("screens.menuScan")}
+				subtitle={t("settings.menuScanHint")}
 			/>
 			<LinkRow
 				to="Import"
 				icon="download-outline"
-				title="Import"
-				subtitle="A menu, costs or past sales, from a file"
+				title={t("screens.import")}
+				subtitle={t("settings.importHint")}
 			/>
-			<LinkRow to="Export" icon="share-outline" title="Export" subtitle="Your records, as CSV" />
+			<LinkRow
+				to="Export"
+				icon="share-outline"
+				title={t("screens.export")}
+				subtitle={t("settings.exportHint")}
+			/>
 		</RowSection>
 	);
 }

@@ -1,4 +1,5 @@
-/** The business's locations and its plan. Prices per location wait for a second location. */
+/** The business's locations, their prices, and its plan. */
+import { t } from "@awning/core/language/messages.js";
 import { planOf } from "@awning/core/team/plans.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
@@ -9,22 +10,20 @@ export default function PlanRows() {
 	const plan = planOf(useBusiness());
 	const { locations } = useLocation();
 	return (
-		<RowSection title="Locations and plan">
+		<RowSection title={t("settings.locationsAndPlan")}>
 			<LinkRow
 				to="Locations"
 				icon="storefront-outline"
-				title="Locations"
-				subtitle={`${locations.length} open`}
+				title={t("common.locations")}
+				subtitle={t("settings.openLocations", { count: locations.length })}
 			/>
-			{locations.length > 1 ? (
-				<LinkRow
-					to="LocationPrices"
-					icon="pricetags-outline"
-					title="Prices per location"
-					subtitle="What each location charges"
-				/>
-			) : null}
-			<LinkRow to="Plan" icon="ribbon-outline" title="Plan" subtitle={plan.name} />
+			<LinkRow
+				to="LocationPrices"
+				icon="pricetags-outline"
+				title={t("common.pricesPerLocation")}
+				subtitle={t("settings.pricesHint")}
+			/>
+			<LinkRow to="Plan" icon="ribbon-outline" title={t("screens.plan")} subtitle={plan.name} />
 		</RowSection>
 	);
 }

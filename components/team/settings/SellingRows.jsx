@@ -5,24 +5,24 @@ import LinkRow from "./LinkRow.jsx";
 
 export default function SellingRows() {
 	return (
-		<RowSection title="Selling">
+		<RowSection title={t("settings.selling")}>
 			<LinkRow
 				to="Payments"
 				icon="card-outline"
-				title="Payments"
-				subtitle="Cards, tips, pay later and pre-orders"
+				title={t("screens.payments")}
+				subtitle={t("settings.paymentsHint")}
 			/>
 			<LinkRow
 				to="Tax"
 				icon="calculator-outline"
-				title="Tax"
-				subtitle="Rates, and eat in or takeaway"
+				title={t("common.tax")}
+				subtitle={t("settings.taxHint")}
 			/>
 			<LinkRow
 				to="Receipts"
 				icon="receipt-outline"
-				title="Receipts"
-				subtitle="Header, footer and tax number"
+				title={t("screens.receipts")}
+				subtitle={t("settings.receiptsHint")}
 			/>
 			<LinkRow
 				to="CustomerPage"

@@ -1,10 +1,9 @@
 /** Picks a time zone by city or country. */
 import { useEffect, useMemo, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { toast } from "../../../src/stores/useToastStore.js";
 import { timeZoneOptions } from "../../../utils/timeZones.js";
 import { PickField } from "../../ui/index.js";
-
-const NO_CITIES = "The list of cities didn't load. Search by country.";
 
 export default function TimeZoneField(field) {
 	const [savedZone] = useState(field.value);
@@ -13,7 +12,7 @@ export default function TimeZoneField(field) {
 	useEffect(() => {
 		import("city-timezones").then(
 			({ cityMapping }) => setCities(cityMapping),
-			() => toast(NO_CITIES, { tone: "info" }),
+			() => toast(t("settings.timeZone.noCities"), { tone: "info" }),
 		);
 	}, []);
 	const options = useMemo(() => timeZoneOptions(savedZone, cities), [savedZone, cities]);

@@ -1,11 +1,13 @@
 /** The daily goal as `SettingSheet` takes it, for Home and Settings. */
+import { t } from "@awning/core/language/messages.js";
 import MoneyField from "../../fields/MoneyField.jsx";
 
 export const goalField = (dailyGoal, format) => ({
 	name: "dailyGoal",
-	label: "Daily goal",
+	title: t("settings.goal.change"),
+	label: t("settings.goal.label"),
 	first: dailyGoal ? format.typed(dailyGoal) : "",
 	as: MoneyField,
 	autoFocus: true,
-	hint: "The sales to aim for, shown on Home. An event can have its own. Leave blank for none.",
+	hint: t("settings.goal.hint"),
 });

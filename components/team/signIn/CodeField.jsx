@@ -1,16 +1,23 @@
 /** Where the code from a sign-in email is typed. */
+import { t } from "@awning/core/language/messages.js";
 import { FormField, Text } from "../../ui/index.js";
 
 export default function CodeField({ form, email }) {
 	return (
 		<>
 			<Text tone="secondary">
-				We sent a code to <Text bold>{email}</Text>.
+				{t("signIn.codeSent", {
+					email: (
+						<Text key="email" bold>
+							{email}
+						</Text>
+					),
+				})}
 			</Text>
 			<FormField
 				control={form.control}
 				name="code"
-				label="Six-digit code"
+				label={t("signIn.code")}
 				inputMode="numeric"
 				autoComplete="one-time-code"
 				autoFocus

@@ -1,4 +1,5 @@
 /** The second step of signing in: the code from the email. */
+import { t } from "@awning/core/language/messages.js";
 import { signInSchema } from "@awning/core/team/accounts.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { useBackButton } from "../../../hooks/navigation/useBackButton.js";
@@ -14,22 +15,22 @@ export default function CodeForm({ email, onBack }) {
 	const form = useSchemaForm(signInSchema, { email, code: "" }, signIn, { inline: true });
 	const [resend, isResending] = useAction(async () => {
 		await requestCode(email);
-		toast("A new code is on its way.");
+		toast(t("signIn.resent"));
 	});
 	useBackButton(onBack);
 	return (
 		<>
 			<CodeField form={form} email={email} />
-			<SubmitButton form={form} label="Sign in" />
+			<SubmitButton form={form} label={t("signIn.action")} />
 			<Row wrap justify="center">
 				<Button
 					variant="ghost"
 					compact
-					label="Send a new code"
+					label={t("signIn.resend")}
 					busy={isResending}
 					onPress={resend}
 				/>
-				<Button variant="ghost" compact label="Change email" onPress={onBack} />
+				<Button variant="ghost" compact label={t("signIn.changeEmail")} onPress={onBack} />
 			</Row>
 		</>
 	);

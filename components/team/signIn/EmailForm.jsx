@@ -1,4 +1,5 @@
 /** The first step of signing in: where to send the code. */
+import { t } from "@awning/core/language/messages.js";
 import { addressSchema } from "@awning/core/team/accounts.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
@@ -21,15 +22,15 @@ export default function EmailForm({ email, onSent }) {
 			<FormField
 				control={form.control}
 				name="email"
-				label="Email"
-				hint="New or returning, we'll email you a six-digit code."
+				label={t("signIn.email")}
+				hint={t("signIn.emailHint")}
 				inputMode="email"
 				autoCapitalize="none"
 				autoComplete="email"
 				autoCorrect={false}
 				onSubmitEditing={form.submit}
 			/>
-			<SubmitButton form={form} label="Send code" />
+			<SubmitButton form={form} label={t("signIn.sendCode")} />
 		</>
 	);
 }

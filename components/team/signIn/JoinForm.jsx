@@ -1,4 +1,5 @@
 /** Joins a team with an invite's code. */
+import { t } from "@awning/core/language/messages.js";
 import { joinSchema } from "@awning/core/team/accounts.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
@@ -13,13 +14,13 @@ export default function JoinForm({ code = "" }) {
 			<FormField
 				control={form.control}
 				name="code"
-				label="Invite code"
-				hint="It's in your invite email, or on the owner's phone."
+				label={t("signIn.join.code")}
+				hint={t("signIn.join.codeHint")}
 				autoCapitalize="characters"
 				autoCorrect={false}
 				onSubmitEditing={form.submit}
 			/>
-			<SubmitButton form={form} label="Join" />
+			<SubmitButton form={form} label={t("signIn.join.action")} />
 		</>
 	);
 }

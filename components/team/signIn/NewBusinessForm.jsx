@@ -1,7 +1,8 @@
 /** Names a new business and its first location. */
+import { t } from "@awning/core/language/messages.js";
 import { newBusinessSchema } from "@awning/core/team/business.js";
 import { CURRENCIES } from "@awning/core/base/currencies.js";
-import { CURRENCY_OPTIONS } from "../../../constants/currencyOptions.js";
+import { currencyOptions } from "../../../constants/currencyOptions.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
 import { deviceLocale } from "../../../services/device/locale.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
@@ -13,7 +14,7 @@ export default function NewBusinessForm() {
 	const { currency, timeZone } = deviceLocale();
 	const blank = {
 		name: "",
-		locationName: "Main stall",
+		locationName: t("signIn.start.mainStall"),
 		ownerName: "",
 		currency: currency in CURRENCIES ? currency : "USD",
 		timeZone,
@@ -22,23 +23,28 @@ export default function NewBusinessForm() {
 	const { control } = form;
 	return (
 		<>
-			<FormField control={control} name="name" label="Business name" autoCapitalize="words" />
+			<FormField
+				control={control}
+				name="name"
+				label={t("settings.name.label")}
+				autoCapitalize="words"
+			/>
 			<FormField
 				control={control}
 				name="ownerName"
-				label="Your name"
+				label={t("signIn.start.ownerName")}
 				autoComplete="name"
 				autoCapitalize="words"
 			/>
-			<FormField control={control} name="locationName" label="First location" />
+			<FormField control={control} name="locationName" label={t("signIn.start.firstLocation")} />
 			<FormField
 				control={control}
 				name="currency"
 				as={PickField}
-				label="Currency"
-				options={CURRENCY_OPTIONS}
+				label={t("settings.currency.label")}
+				options={currencyOptions()}
 			/>
-			<SubmitButton form={form} label="Create business" />
+			<SubmitButton form={form} label={t("signIn.start.create")} />
 		</>
 	);
 }

@@ -1,4 +1,5 @@
 /** Tells someone who signed in without their invite's link that it is waiting. */
+import { t } from "@awning/core/language/messages.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { useOwnInvites } from "../../../hooks/team/useOwnInvites.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
@@ -8,10 +9,12 @@ function Invite({ id, businessName }) {
 	const [join, busy] = useAction(useSessionStore((state) => state.joinOwnInvite));
 	return (
 		<Stack gap="lg">
-			<Text role="alert" variant="subtitle">{`${businessName} has invited you to its team.`}</Text>
+			<Text role="alert" variant="subtitle">
+				{t("signIn.join.invitedBy", { business: businessName })}
+			</Text>
 			<Button
 				icon="people-outline"
-				label={`Join ${businessName}`}
+				label={t("signIn.join.named", { business: businessName })}
 				busy={busy}
 				onPress={() => join(id)}
 			/>
@@ -25,8 +28,8 @@ export default function OwnInvites() {
 	if (hasFailed && invites.length === 0) {
 		return (
 			<Notice
-				message="Couldn't check whether you have an invite."
-				action={{ label: "Check again", onPress: retry }}
+				message={t("signIn.join.checkFailed")}
+				action={{ label: t("signIn.join.checkAgain"), onPress: retry }}
 			/>
 		);
 	}

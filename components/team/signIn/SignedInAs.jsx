@@ -1,5 +1,6 @@
 /** Names the account, with the ways out for someone who has no Settings to go to. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import useSessionStore from "../../../src/stores/useSessionStore.js";
 import DeleteAccountSheet from "../settings/DeleteAccountSheet.jsx";
@@ -12,11 +13,16 @@ export default function SignedInAs() {
 	return (
 		<Stack gap="none" align="center">
 			<Text variant="caption" tone="secondary" align="center">
-				Signed in as {email}
+				{t("signIn.signedInAs", { email })}
 			</Text>
 			<Row justify="center" wrap>
-				<Button variant="ghost" compact label="Sign out" onPress={signOut} />
-				<Button variant="ghost" compact label="Delete account" onPress={() => setDeleting(true)} />
+				<Button variant="ghost" compact label={t("settings.signOut.action")} onPress={signOut} />
+				<Button
+					variant="ghost"
+					compact
+					label={t("settings.delete.title")}
+					onPress={() => setDeleting(true)}
+				/>
 			</Row>
 			{isDeleting ? <DeleteAccountSheet onClose={() => setDeleting(false)} /> : null}
 		</Stack>

@@ -1,5 +1,6 @@
 /** The member form's assignments: each is a location, with a first and last day if it has them. */
 import { useFieldArray } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useAll } from "../../../hooks/data/useRecords.js";
 import { byName } from "../../../utils/format.js";
@@ -25,47 +26,49 @@ export default function AssignmentFields({ control }) {
 			.sort(byName)
 			.map(({ id, name, active }) => ({
 				value: id,
-				label: active ? name : `${name} (deactivated)`,
+				label: active ? name : t("team.assignment.deactivated", { name }),
 			}));
 	const next =
 		locations.find(({ id }) => fields.every(({ locationId }) => locationId !== id)) ?? locations[0];
 	const day = { control, as: DateField, clearable: true, grow: true };
 	return (
 		<Stack gap="sm">
-			<SectionLabel>Where and when</SectionLabel>
+			<SectionLabel>{t("team.assignment.heading")}</SectionLabel>
 			{fields.map(({ id, locationId }, index) => (
-				<RemovableCard key={id} title={`Assignment ${index + 1}`} onRemove={() => remove(index)}>
+				<RemovableCard
+					key={id}
+					title={t("team.assignment.title", { place: index + 1 })}
+					onRemove={() => remove(index)}
+				>
 					<FormField
 						control={control}
 						name={`assignments.${index}.locationId`}
 						as={SelectField}
-						label="Location"
+						label={t("common.location")}
 						options={optionsWith(locationId)}
 					/>
 					<Row align="start">
 						<FormField
 							{...day}
 							name={`assignments.${index}.from`}
-							label="First day"
-							placeholder="Any"
+							label={t("team.assignment.firstDay")}
+							placeholder={t("team.assignment.noStart")}
 						/>
 						<FormField
 							{...day}
 							name={`assignments.${index}.to`}
-							label="Last day"
-							placeholder="No end"
+							label={t("team.assignment.lastDay")}
+							placeholder={t("team.assignment.noEnd")}
 						/>
 					</Row>
 				</RemovableCard>
 			))}
 			<AddButton
-				label="Add an assignment"
+				label={t("team.assignment.add")}
 				onPress={() => append({ locationId: next.id, from: null, to: null })}
 			/>
 			<Text variant="caption" tone="secondary">
-				{fields.length > 0
-					? "A shift at an event counts as an assignment too."
-					: "With no assignment, they can work only their shifts at events."}
+				{fields.length > 0 ? t("team.assignment.shiftsCount") : t("team.assignment.shiftsOnly")}
 			</Text>
 		</Stack>
 	);

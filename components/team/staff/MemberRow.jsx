@@ -1,5 +1,6 @@
 /** One person on the team: their initial, what they may do, where, and how their invite stands. */
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { dutiesFrom, isOwner, RIGHTS } from "@awning/core/team/rights.js";
 import { isExpired } from "@awning/core/team/team.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
@@ -10,17 +11,21 @@ import { ListRow, Pill, Row, Text } from "../../ui/index.js";
 
 function pillsOf(member) {
 	if (isExpired(member, now()))
-		return [{ label: "Invite expired", tone: "error", icon: "alert-circle-outline" }];
+		return [{ label: t("team.invite.expired"), tone: "error", icon: "alert-circle-outline" }];
 	return [
-		member.status === "invited" && { label: "Invited", tone: "info", icon: "time-outline" },
-		member.readOnly && { label: "Read-only", tone: "warning", icon: "lock-closed-outline" },
+		member.status === "invited" && {
+			label: t("team.invite.pending"),
+			tone: "info",
+			icon: "time-outline",
+		},
+		member.readOnly && { label: t("team.readOnly"), tone: "warning", icon: "lock-closed-outline" },
 	].filter(Boolean);
 }
 
 function rightsOf(member) {
-	if (isOwner(member)) return "Owner";
+	if (isOwner(member)) return t("team.member.owner");
 	const given = Object.keys(RIGHTS).filter((right) => member.rights[right]);
-	return given.map((right) => RIGHTS[right].name).join(" · ") || "No rights";
+	return given.map((right) => RIGHTS[right].name).join(" · ") || t("team.member.noRights");
 }
 
 export default function MemberRow({ member, onPress }) {
@@ -30,7 +35,8 @@ export default function MemberRow({ member, onPress }) {
 	const places = dutiesFrom(records, member, today)
 		.map(({ locationId }) => records.get("location", locationId))
 		.filter(({ active }) => active);
-	const where = [...new Set(places)].map(({ name }) => name).join(", ") || "Not assigned anywhere";
+	const where =
+		[...new Set(places)].map(({ name }) => name).join(", ") || t("team.member.unassigned");
 	const pills = pillsOf(member);
 	const initial = (
 		<View aria-hidden style={styles.avatar}>
