@@ -1,5 +1,9 @@
-/** Awning's identity, icons and permissions on iOS and Android. */
+/** Awning's identity, icons, languages and permissions on iOS and Android. */
 const path = require("node:path");
+const english = require("./core/language/catalogues/en.json");
+const spanish = require("./core/language/catalogues/es.json");
+const indonesian = require("./core/language/catalogues/id.json");
+const portuguese = require("./core/language/catalogues/pt.json");
 const { version } = require("./package.json");
 
 const NIGHT = "#0C0F17";
@@ -7,6 +11,17 @@ const IDENTIFIER = "app.awning.stall";
 
 // Whole paths, because dev/ builds on this config from its own folder.
 const image = (name) => path.join(__dirname, "assets/images", name);
+
+const CATALOGUES = { en: english, es: spanish, "pt-BR": portuguese, id: indonesian };
+
+// iOS shows these itself, in the phone's language. Android words its own.
+const permissionTexts = (catalogue) => ({
+	ios: {
+		NSCameraUsageDescription: catalogue["permissions.camera"],
+		NSPhotoLibraryUsageDescription: catalogue["permissions.photos"],
+		NSBluetoothAlwaysUsageDescription: catalogue["permissions.bluetooth"],
+	},
+});
 
 module.exports = {
 	name: "Awning",
@@ -18,12 +33,16 @@ module.exports = {
 	userInterfaceStyle: "automatic",
 	backgroundColor: NIGHT,
 	icon: image("icon.png"),
+	locales: Object.fromEntries(
+		Object.entries(CATALOGUES).map(([locale, catalogue]) => [locale, permissionTexts(catalogue)]),
+	),
 	ios: {
 		bundleIdentifier: IDENTIFIER,
 		buildNumber: "1",
 		supportsTablet: true,
 		config: { usesNonExemptEncryption: false },
 		infoPlist: {
+			CFBundleAllowMixedLocalizations: true,
 			NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
 		},
 	},
@@ -47,18 +66,15 @@ module.exports = {
 		[
 			"expo-image-picker",
 			{
-				cameraPermission:
-					"Awning uses the camera to scan your menu and to photograph products, payment codes, receipts and proof of payment.",
-				photosPermission:
-					"Awning uses the photos you choose to read your menu and to show products, payment codes, receipts and proof of payment.",
+				cameraPermission: english["permissions.camera"],
+				photosPermission: english["permissions.photos"],
 				microphonePermission: false,
 			},
 		],
 		[
 			"react-native-ble-manager",
 			{
-				bluetoothAlwaysPermission:
-					"Awning uses Bluetooth to print receipts and kitchen tickets on your printer.",
+				bluetoothAlwaysPermission: english["permissions.bluetooth"],
 				neverForLocation: true,
 			},
 		],
@@ -67,8 +83,8 @@ module.exports = {
 			{ microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
 		],
 		["expo-secure-store", { faceIDPermission: false }],
-		// The words are English, so a phone set to Arabic or Hebrew must not mirror the screens.
-		["expo-localization", { supportsRTL: false }],
+		// Our languages read left to right, so a phone set to Arabic must not mirror the screens.
+		["expo-localization", { supportedLocales: Object.keys(CATALOGUES), supportsRTL: false }],
 		// An app that is built with the iOS 27 SDK won't launch without the scene life cycle.
 		[require.resolve("expo-build-properties/app.plugin.js"), { ios: { enableSceneSupport: true } }],
 		require.resolve("./plugins/withNextStorage.cjs"),

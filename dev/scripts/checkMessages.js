@@ -7,11 +7,12 @@ import { valuesOf } from "../lint/catalogues.js";
 const ROOT = join(import.meta.dirname, "../..");
 const SHIPPED = "app components constants core hooks server services src utils".split(" ");
 
-const sources = SHIPPED.flatMap((folder) =>
+const files = SHIPPED.flatMap((folder) =>
 	readdirSync(join(ROOT, folder), { recursive: true })
 		.filter((path) => /\.jsx?$/.test(path) && !/\b(tests|node_modules)\//.test(path))
-		.map((path) => readFileSync(join(ROOT, folder, path), "utf8")),
+		.map((path) => join(folder, path)),
 );
+const sources = [...files, "app.config.cjs"].map((file) => readFileSync(join(ROOT, file), "utf8"));
 const used = new Set(sources.flatMap((source) => source.match(/(?<=")\w+(\.\w+)+(?=")/g) ?? []));
 const english = LANGUAGES[DEFAULT_LANGUAGE].catalogue;
 
