@@ -5,7 +5,7 @@ import { syncNow } from "../../src/stores/useSyncStore.js";
 import { Notice } from "../ui/index.js";
 
 /** `message` says what for, as in "Connect to invite someone." */
-export default function ConnectionNotice({ to, message = `Connect to ${to}.` }) {
+export default function ConnectionNotice({ message }) {
 	if (!useIsOffline()) return null;
 	return (
 		<Notice
