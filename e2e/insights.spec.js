@@ -4,7 +4,7 @@ import { hire, signUp } from "../dev/harness/actors.js";
 import { expectDashboard, expectFigures } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
 import { choose, section, showTab } from "./support/insights.js";
-import { button, expectSynced, goTo, row, sheet, text } from "./support/screens.js";
+import { answerPicker, button, expectSynced, goTo, row, sheet, text } from "./support/screens.js";
 import { fillExpense, save } from "./support/supply.js";
 
 const bao = (qty) => ({ productId: "bao", name: "Bao", unitPrice: 3, qty });
@@ -74,7 +74,7 @@ async function expectColumns(page, name, rows) {
 async function startFrom(page, day) {
 	await choose(page, "Dates");
 	await button(page, /^From/).click();
-	await page.getByLabel("From picker").fill(day);
+	await answerPicker(page, day);
 }
 
 test("the Dashboard shows today at this stall, its goal and what needs the owner", async ({
@@ -179,7 +179,7 @@ test("Insights has 31 days offline, and a longer range from the server", async (
 	await page.context().setOffline(true);
 	const expense = await fillExpense(page, "9", "Stall fee");
 	await button(expense, /^Date/).click();
-	await page.getByLabel("Date picker").fill(addDays(today, -40));
+	await answerPicker(page, addDays(today, -40));
 	await save(expense);
 	await goTo(page, "More", "Insights");
 	await startFrom(page, addDays(today, -45));

@@ -2,7 +2,7 @@
 import { addDays, momentOf, wallClock } from "@awning/core/base/days.js";
 import { openCounter } from "./support/counter.js";
 import { expect, test } from "./support/fixtures.js";
-import { button, expectSynced, field, goTo, sheet, text } from "./support/screens.js";
+import { answerPicker, button, expectSynced, field, goTo, sheet, text } from "./support/screens.js";
 import {
 	addToCart,
 	amountBox,
@@ -199,11 +199,11 @@ test("a sale can be backdated, but not into the future", async ({ openPhone, ser
 		async beforePaying(form) {
 			await form.getByRole("switch", { name: "Backdate this sale" }).click();
 			await button(form, /^Time/).click();
-			await page.getByLabel("Time picker").fill(lastNight.time);
+			await answerPicker(page, lastNight.time);
 			await expect(text(page, "A sale can't be dated in the future.")).toBeVisible();
 			await expect(button(form, "Record payment")).toBeDisabled();
 			await button(form, /^Date/).click();
-			await page.getByLabel("Date picker").fill(lastNight.date);
+			await answerPicker(page, lastNight.date);
 		},
 	});
 	await expectSynced(page);

@@ -4,6 +4,7 @@ import { openTeaStall } from "../server/tests/support/teaStall.js";
 import { expect, test } from "./support/fixtures.js";
 import { pick } from "./support/menu.js";
 import {
+	answerPicker,
 	button,
 	expectBadge,
 	expectSynced,
@@ -46,7 +47,7 @@ test("every setting is saved, offline too, and the look survives a restart", asy
 		"Daily goal": (label) => field(page, label).fill("250,5"),
 		"Day start": async () => {
 			await button(page, /^Day start: /).click();
-			await page.getByLabel("Day start picker").fill("05:30");
+			await answerPicker(page, "05:30");
 		},
 	};
 	for (const [label, change] of Object.entries(changes)) {

@@ -3,7 +3,16 @@ import { DAY, HOUR, wallClock } from "@awning/core/base/days.js";
 import { hire, signUp } from "../dev/harness/actors.js";
 import { expect, test } from "./support/fixtures.js";
 import { pick } from "./support/menu.js";
-import { button, expectSynced, field, goTo, row, sheet, text } from "./support/screens.js";
+import {
+	answerPicker,
+	button,
+	expectSynced,
+	field,
+	goTo,
+	row,
+	sheet,
+	text,
+} from "./support/screens.js";
 import { expectStock, findItem, stockItem } from "./support/stock.js";
 import { restart } from "./support/storage.js";
 import { expectTexts, fillPurchase, fillRun, save } from "./support/supply.js";
@@ -120,7 +129,7 @@ test("a purchase dated before a count leaves the level, and a whole batch can be
 	await purchase.getByRole("switch", { name: "It happened earlier" }).click();
 	await button(purchase, /^Time/).click();
 	const { business } = await owner.records();
-	await page.getByLabel("Time picker").fill(wallClock(Date.now() - HOUR, business).time);
+	await answerPicker(page, wallClock(Date.now() - HOUR, business).time);
 	await save(purchase);
 	await expectStock(page, "Lime", "20 pc");
 

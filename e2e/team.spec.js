@@ -8,6 +8,7 @@ import { readShared } from "./support/files.js";
 import { expect, test } from "./support/fixtures.js";
 import { toggle } from "./support/menu.js";
 import {
+	answerPicker,
 	button,
 	expectBadge,
 	expectSynced,
@@ -103,7 +104,7 @@ test("a code is shared, replaced and used, and its holder is told when they are 
 	await expect(text(page, /^Enter an email address/)).toBeVisible();
 	await tab(page, "By code").click();
 	await button(page, "First day: Any").click();
-	await page.getByLabel("First day picker").fill(firstDay);
+	await answerPicker(page, firstDay);
 	await button(page, "Make code").click();
 	const oldCode = await text(page, CODE).textContent();
 	await expect(page.getByRole("img", { name: /^QR code/ })).toBeVisible();

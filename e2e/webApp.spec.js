@@ -69,6 +69,7 @@ test("it can be installed, and starts and sells with no connection", async ({
 	const { installabilityErrors } = await devtools.send("Page.getInstallabilityErrors");
 	expect(installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito")).toEqual([]);
 	expect(await page.evaluate(() => globalThis.askedToPersist)).toBe(true);
+	await expect(page.locator("link[rel=privacy-policy]")).toHaveAttribute("href", /^https:/);
 
 	await storedPairs(page);
 	for (const path of ["/s/stall", "/health"]) {

@@ -1,5 +1,6 @@
-/** What the production and dev entries share in a browser. */
+/** What the production and dev entries share in a browser. The dev entry imports it on phones too. */
 import { enableScreens } from "react-native-screens";
+import { t } from "@awning/core/language/messages.js";
 import DatePicker from "../components/browser/DatePicker.jsx";
 import TabGate from "../components/browser/TabGate.jsx";
 import { createAddressBar } from "../services/browser/addressBar.js";
@@ -35,7 +36,7 @@ export function startInBrowser({ beforeOpening } = {}) {
 		Gate: TabGate,
 		keyboard,
 		photos,
-		sharing: createSharing({ onCopied: () => toast("Copied. Paste it into a message.") }),
+		sharing: createSharing({ onCopied: () => toast(t("browser.copied")) }),
 		storage,
 		tokenStore,
 	};

@@ -1,5 +1,6 @@
 /** Shows the app in the one tab that may run it, and says why not in any other. */
 import { useStore } from "zustand";
+import { t } from "@awning/core/language/messages.js";
 import { restartTab, tabState, takeOver } from "../../services/browser/tab.js";
 import { EmptyState, Screen } from "../ui/index.js";
 
@@ -12,17 +13,17 @@ export default function TabGate({ children }) {
 			{status === "elsewhere" ? (
 				<EmptyState
 					icon="browsers-outline"
-					title="Awning is open in another tab"
-					message="It runs in one tab at a time, so that no sale is lost. Your cart and unsent sales will come with you."
-					action={{ label: "Use it here", onPress: takeOver }}
+					title={t("browser.otherTab.title")}
+					message={t("browser.otherTab.message")}
+					action={{ label: t("browser.otherTab.takeOver"), onPress: takeOver }}
 				/>
 			) : (
 				<EmptyState
 					icon="alert-circle-outline"
 					tone="error"
-					title="This browser can't keep your sales"
-					message="Open Awning at its https:// address in an up-to-date browser, and allow the site to store data."
-					action={{ label: "Try again", onPress: restartTab }}
+					title={t("browser.unable.title")}
+					message={t("browser.unable.message")}
+					action={{ label: t("common.tryAgain"), onPress: restartTab }}
 				/>
 			)}
 		</Screen>

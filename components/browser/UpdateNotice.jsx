@@ -1,5 +1,6 @@
 /** Offers a new version that would otherwise wait for the app's next start. */
 import { useStore } from "zustand";
+import { t } from "@awning/core/language/messages.js";
 import { restartTab } from "../../services/browser/tab.js";
 import { versionState } from "../../services/browser/versions.js";
 import { Notice } from "../ui/index.js";
@@ -10,9 +11,9 @@ export default function UpdateNotice() {
 	return (
 		<Notice
 			icon="refresh-outline"
-			title="A new version is ready"
-			message="It starts when you next open Awning. Your cart and unsent sales are kept."
-			action={{ label: "Restart now", onPress: restartTab }}
+			title={t("browser.newVersion.title")}
+			message={t("browser.newVersion.message")}
+			action={{ label: t("browser.newVersion.restart"), onPress: restartTab }}
 		/>
 	);
 }

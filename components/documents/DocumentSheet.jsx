@@ -1,4 +1,5 @@
 /** Shares or prints a receipt or a report. */
+import { t } from "@awning/core/language/messages.js";
 import { useDocumentActions } from "../../hooks/documents/useDocumentActions.js";
 import { useAction } from "../../hooks/forms/useAction.js";
 import usePrinterStore from "../../src/stores/usePrinterStore.js";
@@ -40,7 +41,7 @@ export default function DocumentSheet({ title, documentOf, slips = [], onClose }
 				<ListRow
 					icon="print-outline"
 					title="Print a page"
-					subtitle={sharePdf ? "With this phone's print dialog" : "Or save it as a PDF"}
+					subtitle={sharePdf ? "With this phone's print dialog" : t("browser.orSavePdf")}
 					{...way(printPage)}
 				/>
 			</RowGroup>

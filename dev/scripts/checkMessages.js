@@ -5,7 +5,7 @@ import { DEFAULT_LANGUAGE, LANGUAGES } from "@awning/core/language/languages.js"
 import { valuesOf } from "../lint/catalogues.js";
 
 const ROOT = join(import.meta.dirname, "../..");
-const SHIPPED = "app components constants core hooks server services src utils".split(" ");
+const SHIPPED = "app components constants core hooks server services src utils web".split(" ");
 
 const files = SHIPPED.flatMap((folder) =>
 	readdirSync(join(ROOT, folder), { recursive: true })

@@ -1,6 +1,6 @@
 /** Setting up and getting round events. */
 import { addDays, businessDay } from "@awning/core/base/days.js";
-import { button, goTo } from "./screens.js";
+import { answerPicker, button, goTo } from "./screens.js";
 
 /** Resolves to a function from a count of days after today to that business day. */
 export async function calendarOf(owner) {
@@ -31,7 +31,7 @@ export const show = (page, label) =>
 
 export async function pickDay(page, label, day) {
 	await button(page, new RegExp(`^${label}: `)).click();
-	await page.getByLabel(`${label} picker`).fill(day);
+	await answerPicker(page, day);
 }
 
 export const shiftChips = (page, name) =>

@@ -31,6 +31,14 @@ export async function fillIn(scope, values) {
 	for (const [name, value] of Object.entries(values)) await field(scope, name).fill(value);
 }
 
+/** Enters a day or a time in the picker that is open. */
+export async function answerPicker(page, value) {
+	const input = page.locator("input:is([type=date], [type=time])");
+	await input.fill(value);
+	await button(page.getByRole("dialog").filter({ has: input }), "Done").click();
+	await expect(input).toBeHidden();
+}
+
 /** Goes back to the tabs, opens one, and then taps each of `buttons` in turn. */
 export async function goTo(page, tabName, ...buttons) {
 	await untilStored(page);

@@ -91,6 +91,8 @@ export default async function tour(page, visit, tools) {
 	await badge(page).click();
 	await text(page, "Nothing waiting").waitFor();
 	await visit("sync");
+	await goTo(page, "More", "Expenses", "Add expense");
+	await visitSheet(visit, "date-picker", button(page, /^Date: /));
 	const secondTab = await page.context().newPage();
 	await secondTab.goto(page.url());
 	await button(secondTab, "Use it here").waitFor();

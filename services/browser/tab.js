@@ -16,7 +16,8 @@ export const tabState = createStore(() => ({ status: "opening" }));
 /** A tab that has been taken over does this too, as all that it holds in memory is out of date. */
 export function restartTab() {
 	tabState.setState({ status: "opening" });
-	location.reload();
+	// Once the app has closed, no unsaved form can ask to stay on a page that no longer works.
+	setTimeout(() => location.reload());
 }
 
 /** Resolves to whether the lock was granted. It is held until the page goes or another tab takes it. */

@@ -1,5 +1,6 @@
 /** This phone's receipt printer, what it prints at each sale, and what failed to print. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useServices } from "../../../hooks/data/useServices.js";
 import { PAPER_COLUMNS } from "../../../src/documents/escPos.js";
 import { testSlip } from "../../../src/documents/receipt.js";
@@ -76,8 +77,8 @@ export default function PrinterScreen() {
 			<Screen>
 				<EmptyState
 					icon="print-outline"
-					title="Bluetooth printers need the phone app"
-					message="In a browser, open a receipt or a report and choose Print a page."
+					title={t("browser.noPrinter.title")}
+					message={t("browser.noPrinter.message")}
 				/>
 			</Screen>
 		);
