@@ -2,6 +2,7 @@
 import { memo } from "react";
 import { eventOn } from "@awning/core/events/events.js";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";
@@ -28,7 +29,7 @@ function ExpenseRow({ expense, onOpen }) {
 					{event.name}
 				</Fact>
 			) : null}
-			{receiptPhotoId ? <Fact icon="image-outline">Receipt</Fact> : null}
+			{receiptPhotoId ? <Fact icon="image-outline">{t("expenses.receipt")}</Fact> : null}
 		</ListRow>
 	);
 }

@@ -1,7 +1,9 @@
 /** Adds an expense, or edits or deletes one. */
 import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses/expenses.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFeature, useHistoryStart } from "../../hooks/account/useBusiness.js";
 import { useExpenseForm } from "../../hooks/expenses/useExpenseForm.js";
+import { dotted } from "../../utils/format.js";
 import { nameOptions } from "../../utils/options.js";
 import { useClosedReason } from "../../hooks/account/useLocation.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
@@ -20,11 +22,6 @@ import {
 	Sheet,
 } from "../ui/index.js";
 
-const CATEGORIES = nameOptions(EXPENSE_CATEGORIES);
-const CASH_OUT =
-	"Shows as cash out beside profit, since stock comes off profit as it is sold. Leave out anything that is already in Purchases.";
-const PAID_AHEAD = "Paid ahead for an event? Date this on one of its days.";
-
 /** After a downgrade, an expense still shows the supplier and receipt that it has. */
 function Details({ control, supplier, hasReceipt, onPhotoBusy }) {
 	const { allowed } = useFeature("expenseDetails");
@@ -33,20 +30,22 @@ function Details({ control, supplier, hasReceipt, onPhotoBusy }) {
 			{allowed ? (
 				<FormField control={control} name="supplier" as={SupplierField} kind="expense" />
 			) : null}
-			{!allowed && supplier ? <LedgerRow label="Supplier" value={supplier} /> : null}
+			{!allowed && supplier ? (
+				<LedgerRow label={t("expenses.form.supplier")} value={supplier} />
+			) : null}
 			{allowed || hasReceipt ? (
 				<FormField
 					control={control}
 					name="receiptPhotoId"
 					as={PhotoField}
-					label="Receipt photo"
+					label={t("expenses.form.receiptPhoto")}
 					onBusy={onPhotoBusy}
 				/>
 			) : null}
 			<LockedFeature
 				feature="expenseDetails"
-				title="Supplier and receipt photo"
-				message="Keep who you paid, and the proof, with each expense."
+				title={t("expenses.form.detailsTitle")}
+				message={t("expenses.form.detailsPurpose")}
 			/>
 		</>
 	);
@@ -61,15 +60,20 @@ export default function ExpenseSheet({ expense, location, onClose }) {
 	const { control, category, event } = form;
 	const actions = (
 		<Row>
-			{expense ? <Button variant="danger" label="Delete" onPress={form.remove} /> : null}
-			<Button grow label="Save" busy={form.busy} onPress={form.submit} />
+			{expense ? (
+				<Button variant="danger" label={t("common.delete")} onPress={form.remove} />
+			) : null}
+			<Button grow label={t("common.save")} busy={form.busy} onPress={form.submit} />
 		</Row>
 	);
 
 	return (
 		<Sheet
-			title={expense ? "Edit expense" : "New expense"}
-			subtitle={author ? `${location.name} · Added by ${author.name}` : location.name}
+			title={expense ? t("expenses.form.editTitle") : t("expenses.form.newTitle")}
+			subtitle={dotted([
+				location.name,
+				author && t("expenses.form.addedBy", { name: author.name }),
+			])}
 			dirty={form.dirty}
 			onClose={() => onClose()}
 			footer={closedReason ? <Notice icon="lock-closed-outline" message={closedReason} /> : actions}
@@ -77,7 +81,7 @@ export default function ExpenseSheet({ expense, location, onClose }) {
 			<FormField
 				control={control}
 				name="amount"
-				label="Amount"
+				label={t("common.amount")}
 				as={MoneyField}
 				autoFocus={!expense}
 			/>
@@ -85,19 +89,28 @@ export default function ExpenseSheet({ expense, location, onClose }) {
 				control={control}
 				name="category"
 				as={SelectField}
-				label="Category"
-				options={CATEGORIES}
-				hint={isCashOut({ category }) ? CASH_OUT : undefined}
+				label={t("common.category")}
+				options={nameOptions(EXPENSE_CATEGORIES)}
+				hint={isCashOut({ category }) ? t("expenses.form.cashOutHint") : undefined}
 			/>
 			<FormField
 				control={control}
 				name="day"
 				as={DateField}
-				label="Date"
+				label={t("common.date")}
 				min={earliest}
-				hint={event ? `Falls in ${event.name}.` : category === "stallFee" && PAID_AHEAD}
+				hint={
+					event
+						? t("expenses.form.duringEvent", { event: event.name })
+						: category === "stallFee" && t("expenses.form.paidAheadHint")
+				}
 			/>
-			<FormField control={control} name="note" label="Note" placeholder="Optional" />
+			<FormField
+				control={control}
+				name="note"
+				label={t("common.note")}
+				placeholder={t("common.optional")}
+			/>
 			<Details
 				control={control}
 				supplier={expense?.supplier}

@@ -1,5 +1,6 @@
 /** What a period's expenses add up to, in all and by category. */
 import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses/expenses.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { Card, Divider, RankedBars, Stack, Text } from "../ui/index.js";
 
@@ -10,16 +11,21 @@ export default function ExpenseTotals({ totals, caption, onCategory }) {
 		label: EXPENSE_CATEGORIES[row.category],
 		value: Number(row.amount),
 		text: format.money(row.amount),
-		...(isCashOut(row) && { tone: "info", hint: "Shows as cash out, beside profit" }),
+		...(isCashOut(row) && { tone: "info", hint: t("expenses.totals.cashOutHint") }),
 		onPress: () => onCategory(row.category),
 	}));
 	const total = format.money(totals.total);
 	return (
 		<Card gap="md">
 			<Stack gap="none">
-				<Stack gap="none" accessible role="group" aria-label={`Spent: ${total}`}>
+				<Stack
+					gap="none"
+					accessible
+					role="group"
+					aria-label={t("expenses.totals.spentAmount", { total })}
+				>
 					<Text variant="overline" tone="secondary">
-						Spent
+						{t("expenses.totals.spent")}
 					</Text>
 					<Text variant="hero" fit>
 						{total}
@@ -30,12 +36,12 @@ export default function ExpenseTotals({ totals, caption, onCategory }) {
 				</Text>
 				{totals.cashOut === "0" ? null : (
 					<Text variant="caption" tone="secondary">
-						{format.money(totals.offProfit)} of it comes off profit
+						{t("expenses.totals.offProfit", { amount: format.money(totals.offProfit) })}
 					</Text>
 				)}
 			</Stack>
 			<Divider />
-			<RankedBars label="Totals by category" rows={rows} />
+			<RankedBars label={t("expenses.totals.byCategory")} rows={rows} />
 		</Card>
 	);
 }

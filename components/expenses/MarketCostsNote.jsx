@@ -1,5 +1,6 @@
 /** Tells the owner what markets' terms take off profit beyond the expenses in the list. */
 import { isPositive, sum } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useCostedTotals } from "../../hooks/events/useCostedTotals.js";
 import { Notice } from "../ui/index.js";
@@ -12,7 +13,7 @@ export default function MarketCostsNote({ period: { from, to }, locationId }) {
 	return (
 		<Notice
 			icon="calendar-outline"
-			message={`Your markets' fees, commission and pay take another ${format.money(costs)} off profit in these days.`}
+			message={t("expenses.marketCosts", { amount: format.money(costs) })}
 		/>
 	);
 }

@@ -1,27 +1,26 @@
 /** A pay-out from the cash box, which one tick also makes an expense. */
 import { EXPENSE_CATEGORIES, isCashOut } from "@awning/core/expenses/expenses.js";
+import { t } from "@awning/core/language/messages.js";
 import { useCan } from "../../hooks/account/useBusiness.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
 import { nameOptions } from "../../utils/options.js";
 import CashEntrySheet from "../sales/cashUp/CashEntrySheet.jsx";
 import { Checkbox, SelectField } from "../ui/index.js";
 
-const CATEGORIES = nameOptions(EXPENSE_CATEGORIES);
-
 function ExpenseTick({ value: category, onChange }) {
 	return (
 		<>
 			<Checkbox
-				label="Also an expense"
-				hint={category ? undefined : "Without this, it changes the cash box but not your profit."}
+				label={t("expenses.payOut.alsoExpense")}
+				hint={category ? undefined : t("expenses.payOut.withoutExpense")}
 				value={category !== null}
 				onChange={(isExpense) => onChange(isExpense ? "supplies" : null)}
 			/>
 			{category ? (
 				<SelectField
-					label="Category"
-					hint={isCashOut({ category }) ? "It reaches profit as the stock is used." : undefined}
-					options={CATEGORIES}
+					label={t("common.category")}
+					hint={isCashOut({ category }) ? t("expenses.payOut.stockHint") : undefined}
+					options={nameOptions(EXPENSE_CATEGORIES)}
 					value={category}
 					onChange={onChange}
 				/>

@@ -1,5 +1,6 @@
 /** Adds stock of an item at this location, or takes some out, with a reason. */
 import { useWatch } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { useAdjustForm } from "../../hooks/stock/useAdjustForm.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import LevelPreview from "./LevelPreview.jsx";
@@ -13,29 +14,31 @@ export default function AdjustSheet({ item, adds, edited, onClose }) {
 	const form = useAdjustForm({ item, locationId, adds, edited }, onClose);
 	const { control } = form;
 	const qty = useWatch({ control, name: "qty" });
-	const title = adds ? "Add stock" : "Take out stock";
+	const title = adds ? t("stock.adjust.add") : t("stock.adjust.takeOutTitle");
 	return (
 		<FormSheet
-			title={edited ? "Edit adjustment" : title}
+			title={edited ? t("stock.adjust.editTitle") : title}
 			subtitle={item.name}
 			form={form}
-			action={edited ? "Save changes" : title}
+			action={edited ? t("stock.saveChanges") : title}
 			onClose={onClose}
 		>
-			<FormField control={control} name="qty" as={QuantityField} label="Quantity" item={item} />
-			<FieldFrame label="Reason">
+			<FormField
+				control={control}
+				name="qty"
+				as={QuantityField}
+				label={t("common.quantity")}
+				item={item}
+			/>
+			<FieldFrame label={t("common.reason")}>
 				<FormField
 					control={control}
 					name="reason"
 					as={ChipGroup}
 					wrap
-					label="Reason"
+					label={t("common.reason")}
 					options={form.reasons}
-					hint={
-						adds
-							? "The unit cost stays as it is."
-							: "Waste, staff meals and giveaways come off your profit. A correction doesn't."
-					}
+					hint={adds ? t("stock.adjust.addHint") : t("stock.adjust.takeOutHint")}
 				/>
 			</FieldFrame>
 			{edited ? null : (
@@ -46,7 +49,12 @@ export default function AdjustSheet({ item, adds, edited, onClose }) {
 					toLocationId={adds ? locationId : null}
 				/>
 			)}
-			<FormField control={control} name="note" label="Note" placeholder="Optional" />
+			<FormField
+				control={control}
+				name="note"
+				label={t("common.note")}
+				placeholder={t("common.optional")}
+			/>
 		</FormSheet>
 	);
 }

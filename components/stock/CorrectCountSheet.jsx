@@ -1,6 +1,7 @@
 /** Corrects a mistyped line of a saved count, or takes it out. */
 import { z } from "zod";
 import { quantity } from "@awning/core/base/fields.js";
+import { t } from "@awning/core/language/messages.js";
 import { useAction } from "../../hooks/forms/useAction.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
@@ -19,28 +20,28 @@ export default function CorrectCountSheet({ countId: id, line, onClose }) {
 	const form = useSchemaForm(schema, { counted: line.counted }, async ({ counted }) => {
 		if (counted !== line.counted) {
 			await send("stock.correctCount", { id, itemId, counted, seenAt: line.corrected?.at });
-			toast("Count corrected");
+			toast(t("count.correct.done"));
 		}
 		onClose();
 	});
 	const [remove] = useAction(async () => {
 		const question = {
-			title: `Remove ${item.name} from this count?`,
-			message: "Its stock is worked out again as if you had left it blank. This can't be undone.",
-			action: "Remove",
+			title: t("count.removeLine.question", { name: item.name }),
+			message: t("count.removeLine.effect"),
+			action: t("common.remove"),
 			danger: true,
 		};
 		if (!(await confirm(question))) return;
 		await send("stock.removeCount", { id, itemId });
-		toast(`${item.name} removed from the count`);
+		toast(t("count.removeLine.done", { name: item.name }));
 		onClose();
 	});
 	return (
 		<FormSheet
-			title="Correct count"
+			title={t("count.correct.title")}
 			subtitle={item.name}
 			form={form}
-			action="Save correction"
+			action={t("count.correct.save")}
 			onClose={onClose}
 		>
 			<FormField
@@ -48,15 +49,15 @@ export default function CorrectCountSheet({ countId: id, line, onClose }) {
 				name="counted"
 				as={QuantityField}
 				item={item}
-				label="Counted"
-				hint="Enter what was there when you counted. What has moved since is kept."
+				label={t("count.line.counted")}
+				hint={t("count.correct.hint")}
 				selectTextOnFocus
 			/>
 			<Card padding="md" gap="xs">
-				<LedgerRow label="When" value={format.moment(line.at)} />
-				<LedgerRow label="Expected" value={format.qty(line.expected, item.unit)} />
+				<LedgerRow label={t("stock.when")} value={format.moment(line.at)} />
+				<LedgerRow label={t("count.line.expected")} value={format.qty(line.expected, item.unit)} />
 			</Card>
-			<Button variant="danger" label="Remove from this count" onPress={remove} />
+			<Button variant="danger" label={t("count.removeLine.action")} onPress={remove} />
 		</FormSheet>
 	);
 }

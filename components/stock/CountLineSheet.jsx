@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { isNegative, subtract } from "@awning/core/base/decimal.js";
 import { blankable, parse, quantity } from "@awning/core/base/fields.js";
+import { t } from "@awning/core/language/messages.js";
 import { countedTotal, partsToShow } from "@awning/core/stock/countDraft.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
@@ -32,9 +33,14 @@ export default function CountLineSheet({ item, locationId, onClose }) {
 	const footer = (
 		<Row>
 			{isNegative(expected) ? null : (
-				<Button grow variant="secondary" label="As expected" onPress={() => finish(expected)} />
+				<Button
+					grow
+					variant="secondary"
+					label={t("count.line.asExpected")}
+					onPress={() => finish(expected)}
+				/>
 			)}
-			<Button grow label="Done" onPress={submit} />
+			<Button grow label={t("common.done")} onPress={submit} />
 		</Row>
 	);
 
@@ -43,7 +49,7 @@ export default function CountLineSheet({ item, locationId, onClose }) {
 			{moved === "0" ? null : (
 				<Notice
 					title={describeMoved(format, item, entered, moved)}
-					message="Leave it as it is, or enter all that is there now."
+					message={t("count.line.movedHint")}
 				/>
 			)}
 			{item.packs.map((pack, index) => (
@@ -51,7 +57,7 @@ export default function CountLineSheet({ item, locationId, onClose }) {
 					key={pack.name}
 					control={control}
 					name={`packCounts.${index}`}
-					label={`Packs of ${format.qty(pack.qty, item.unit)}`}
+					label={t("count.line.packsOf", { qty: format.qty(pack.qty, item.unit) })}
 					numeric
 					suffix={pack.name}
 				/>
@@ -61,14 +67,18 @@ export default function CountLineSheet({ item, locationId, onClose }) {
 				name="loose"
 				as={QuantityField}
 				item={item}
-				label={item.packs.length > 0 ? "Loose" : "Counted"}
+				label={item.packs.length > 0 ? t("count.line.loose") : t("count.line.counted")}
 			/>
 			<Card padding="md" gap="xs">
 				<LedgerRow
-					label={standsFromBefore ? "Expected then" : "Expected"}
+					label={standsFromBefore ? t("count.line.expectedThen") : t("count.line.expected")}
 					value={format.qty(standsFromBefore ? subtract(expected, moved) : expected, item.unit)}
 				/>
-				<LedgerRow total label="Counted" value={total ? format.qty(total, item.unit) : "–"} />
+				<LedgerRow
+					total
+					label={t("count.line.counted")}
+					value={total ? format.qty(total, item.unit) : "–"}
+				/>
 			</Card>
 		</Sheet>
 	);

@@ -1,6 +1,7 @@
 /** One item of a count in progress. The rows of a kind join into one card under its name. */
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { likelyCount } from "@awning/core/stock/countDraft.js";
 import { QUANTITY_STEPS } from "../../constants/quantitySteps.js";
@@ -27,10 +28,10 @@ function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 						{item.name}
 					</Text>
 					<Text variant="caption" tone="secondary">
-						Expected {format.qty(expected, item.unit)}
+						{t("count.line.expectedQty", { qty: format.qty(expected, item.unit) })}
 					</Text>
 					<Text variant="caption" tone={variance ? varianceTone(variance) : "muted"}>
-						{{ "": "Not counted", 0: "Matches" }[variance] ??
+						{{ "": t("stock.notCounted"), 0: t("count.line.matches") }[variance] ??
 							signed(variance, format.qty(variance, item.unit))}
 					</Text>
 					{moved === "0" ? null : (
@@ -40,7 +41,7 @@ function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 					)}
 				</Touchable>
 				<Stepper
-					label={`${item.name} counted`}
+					label={t("count.line.stepper", { name: item.name })}
 					value={counted}
 					unread={entered?.unread}
 					onChange={(figure, text) => enter(figure ? { counted: figure } : { unread: text })}

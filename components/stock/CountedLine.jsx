@@ -1,4 +1,5 @@
 /** A line of a saved count: expected beside counted, and who has changed it since. */
+import { t } from "@awning/core/language/messages.js";
 import { UNKNOWN_ITEM } from "../../constants/unknownItem.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
@@ -18,23 +19,32 @@ export default function CountedLine({ line, onPress }) {
 	const signature = change && dotted([author?.name, format.moment(change.at)]);
 	if (removed) {
 		return (
-			<FigureRow title={name} details={[`Counted ${qty(counted)}`, signature]}>
-				<Pill label="Removed" icon="trash-outline" />
+			<FigureRow
+				title={name}
+				details={[t("count.line.countedQty", { qty: qty(counted) }), signature]}
+			>
+				<Pill label={t("count.past.removed")} icon="trash-outline" />
 			</FigureRow>
 		);
 	}
 	const matches = variance === "0";
-	const correction = corrected ? [`Corrected from ${qty(corrected.from)}`, signature] : [];
+	const correction = corrected
+		? [t("count.line.correctedFrom", { qty: qty(corrected.from) }), signature]
+		: [];
 	return (
 		<FigureRow
 			title={name}
-			details={[`Expected ${qty(expected)}`, `Counted ${qty(counted)}`, ...correction]}
+			details={[
+				t("count.line.expectedQty", { qty: qty(expected) }),
+				t("count.line.countedQty", { qty: qty(counted) }),
+				...correction,
+			]}
 			figure={matches ? null : signed(variance, qty(variance))}
 			tone={varianceTone(variance)}
 			onPress={item && onPress}
 		>
 			{matches ? (
-				<Pill label="Matches" icon="checkmark" />
+				<Pill label={t("count.line.matches")} icon="checkmark" />
 			) : (
 				<Text variant="caption" tone="secondary">
 					{signed(value, format.money(value))}

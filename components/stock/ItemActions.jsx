@@ -1,6 +1,7 @@
 /** The foot of an item's page: add stock, remove some, or move it to another location. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useCan, useFeature } from "../../hooks/account/useBusiness.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import { toast } from "../../src/stores/useToastStore.js";
@@ -19,7 +20,7 @@ export default function ItemActions({ item }) {
 	function transfer() {
 		if (locations.length > 1) return setSheet("transfer");
 		if (!moreLocations.allowed) return moreLocations.offer();
-		toast("Add a second location to move stock to.", { tone: "info" });
+		toast(t("stock.transfer.needsLocation"), { tone: "info" });
 		return navigation.navigate("Locations");
 	}
 
@@ -29,13 +30,19 @@ export default function ItemActions({ item }) {
 				grow
 				compact
 				variant="secondary"
-				label="Take out"
+				label={t("stock.adjust.takeOut")}
 				onPress={() => setSheet("remove")}
 			/>
 			{isOwner || locations.length > 1 ? (
-				<Button grow compact variant="secondary" label="Transfer" onPress={transfer} />
+				<Button
+					grow
+					compact
+					variant="secondary"
+					label={t("stock.transfer.action")}
+					onPress={transfer}
+				/>
 			) : null}
-			<Button grow compact label="Add stock" onPress={() => setSheet("add")} />
+			<Button grow compact label={t("stock.adjust.add")} onPress={() => setSheet("add")} />
 			{sheet === "transfer" ? <TransferSheet itemId={item.id} onClose={close} /> : null}
 			{sheet === "add" || sheet === "remove" ? (
 				<AdjustSheet item={item} adds={sheet === "add"} onClose={close} />

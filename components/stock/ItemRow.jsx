@@ -2,6 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { isCostOnly } from "@awning/core/catalogue/finishedItems.js";
+import { t } from "@awning/core/language/messages.js";
 import { onHand } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSynced } from "../../hooks/data/useRecords.js";
@@ -17,7 +18,7 @@ function ItemRow({ item, unitCost, locationId }) {
 		<FigureRow
 			title={item.name}
 			details={[costEach(format, unitCost, item)]}
-			figure={isCostOnly(item) ? "Not counted" : format.qty(qty, item.unit)}
+			figure={isCostOnly(item) ? t("stock.notCounted") : format.qty(qty, item.unit)}
 			onPress={() => navigation.navigate("Item", { itemId: item.id })}
 		>
 			<StockFlag item={item} qty={qty} />

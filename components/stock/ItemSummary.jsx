@@ -1,5 +1,6 @@
 /** The head of an item's page: what is on hand, what it costs, and its level at each location. */
 import { isCostOnly } from "@awning/core/catalogue/finishedItems.js";
+import { t } from "@awning/core/language/messages.js";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { pricePer } from "@awning/core/catalogue/units.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -25,13 +26,13 @@ export default function ItemSummary({ item, detail: { qty, unitCost, worth, leve
 					</Text>
 					{item.name.length > FITS_HEADER ? <Text variant="subtitle">{item.name}</Text> : null}
 					<Text variant="hero" fit>
-						{isCostOnly(item) ? "Not counted" : amount(qty)}
+						{isCostOnly(item) ? t("stock.notCounted") : amount(qty)}
 					</Text>
 					<Row justify="between" wrap>
 						<Text variant="caption" tone="secondary">
 							{isCostOnly(item)
-								? "Count it to start keeping its stock."
-								: `On hand at ${location.name}`}
+								? t("stock.item.countToStart")
+								: t("stock.item.onHandAt", { location: location.name })}
 						</Text>
 						<StockFlag item={item} qty={qty} />
 					</Row>
@@ -39,24 +40,31 @@ export default function ItemSummary({ item, detail: { qty, unitCost, worth, leve
 				<Divider />
 				<Stack gap="xs">
 					<LedgerRow
-						label="Unit cost"
-						hint={recipe ? "From its recipe" : undefined}
+						label={t("stock.item.unitCost")}
+						hint={recipe ? t("stock.item.fromRecipe") : undefined}
 						value={costEach(format, unitCost, item)}
 					/>
 					{item.packs.map(({ name, qty: size }) => (
-						<LedgerRow key={name} label={`One ${name}`} hint={amount(size)} value={costOf(name)} />
+						<LedgerRow
+							key={name}
+							label={t("stock.item.onePack", { pack: name })}
+							hint={amount(size)}
+							value={costOf(name)}
+						/>
 					))}
-					<LedgerRow label="Stock value" value={unitCost ? format.money(worth) : "–"} />
+					<LedgerRow label={t("screens.stockValue")} value={unitCost ? format.money(worth) : "–"} />
 					<LedgerRow
-						label="Low-stock level"
-						value={item.lowStockLevel === null ? "Not set" : amount(item.lowStockLevel)}
+						label={t("stock.item.lowStockLevel")}
+						value={
+							item.lowStockLevel === null ? t("stock.item.notSet") : amount(item.lowStockLevel)
+						}
 					/>
 				</Stack>
 			</Card>
 			{levels.length > 1 && !isCostOnly(item) ? (
 				<Stack gap="sm">
-					<SectionLabel>By location</SectionLabel>
-					<Card gap="xs" role="group" aria-label="By location">
+					<SectionLabel>{t("stock.item.byLocation")}</SectionLabel>
+					<Card gap="xs" role="group" aria-label={t("stock.item.byLocation")}>
 						{levels.map((level) => (
 							<LedgerRow key={level.id} label={level.name} value={amount(level.qty)} />
 						))}

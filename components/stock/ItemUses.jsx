@@ -1,6 +1,7 @@
 /** An item's own recipe, the recipes and products that use it, and the ways to make and sell it. */
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { isCountedGood, isPerishable, ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { useCan } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -8,7 +9,7 @@ import { useLocation } from "../../hooks/account/useLocation.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { showFailure } from "../../hooks/forms/useAction.js";
 import { send } from "../../src/stores/useSyncStore.js";
-import { byName, plural } from "../../utils/format.js";
+import { byName } from "../../utils/format.js";
 import { ListRow, PickSheet, RowGroup, SectionLabel, Stack, SwitchRow, Text } from "../ui/index.js";
 
 const MOST_SHOWN = 5;
@@ -27,11 +28,14 @@ function Making({ item, recipe, isSold }) {
 			{recipe || (isOwner && ITEM_KINDS[item.kind].isMade) ? (
 				<ListRow
 					icon="restaurant-outline"
-					title={recipe ? "Recipe" : "Add a recipe"}
+					title={recipe ? t("common.recipe") : t("stock.uses.addRecipe")}
 					subtitle={
 						recipe
-							? `${plural(recipe.lines.length, "item")}, makes ${format.qty(recipe.yield, item.unit)}`
-							: "If you make it yourself, to work out its cost"
+							? t("stock.uses.recipeSummary", {
+									count: recipe.lines.length,
+									qty: format.qty(recipe.yield, item.unit),
+								})
+							: t("stock.uses.addRecipeHint")
 					}
 					onPress={isOwner ? openRecipe : undefined}
 				/>
@@ -39,16 +43,16 @@ function Making({ item, recipe, isSold }) {
 			{recipe && !item.archived && !closedReason ? (
 				<ListRow
 					icon="flame-outline"
-					title="Make a batch"
-					subtitle="Record it, and it goes into stock"
+					title={t("stock.uses.makeBatch")}
+					subtitle={t("stock.uses.makeBatchHint")}
 					onPress={() => navigation.push("Production", { itemId: item.id })}
 				/>
 			) : null}
 			{isOwner && isCountedGood(item) ? (
 				<SwitchRow
 					icon="time-outline"
-					label="Leftovers keep"
-					hint="If not, they are waste at closing, and plans allow for that"
+					label={t("stock.uses.keeps")}
+					hint={t("stock.uses.keepsHint")}
 					value={!isPerishable(records, item.id)}
 					onChange={setKeeps}
 				/>
@@ -56,8 +60,8 @@ function Making({ item, recipe, isSold }) {
 			{isOwner && item.kind === "finished" && !item.archived && !isSold ? (
 				<ListRow
 					icon="pricetag-outline"
-					title="Sell as a product"
-					subtitle="Each sale takes one from stock"
+					title={t("stock.uses.sell")}
+					subtitle={t("stock.uses.sellHint")}
 					onPress={() => navigation.push("Product", { itemId: item.id })}
 				/>
 			) : null}
@@ -72,7 +76,7 @@ export default function ItemUses({ item, detail: { recipe, users, isSold } }) {
 	const options = [...users].sort(byName).map(({ kind, id, name }) => ({
 		value: id,
 		label: name,
-		subtitle: kind === "product" ? "On the menu" : "Made ahead",
+		subtitle: kind === "product" ? t("stock.uses.onMenu") : t("stock.uses.madeAhead"),
 		disabled: kind === "product" && !isOwner,
 	}));
 	function open(id) {
@@ -80,13 +84,18 @@ export default function ItemUses({ item, detail: { recipe, users, isSold } }) {
 			navigation.push("Item", { itemId: id });
 		else navigation.push("Product", { productId: id });
 	}
-	const seeAll = { label: `See all ${users.length}`, onPress: () => setShowsAll(true) };
+	const seeAll = {
+		label: t("stock.seeAllCount", { count: users.length }),
+		onPress: () => setShowsAll(true),
+	};
 	return (
 		<>
 			<Making item={item} recipe={recipe} isSold={isSold} />
 			<Stack gap="sm">
-				<SectionLabel action={users.length > MOST_SHOWN ? seeAll : undefined}>Used in</SectionLabel>
-				{users.length === 0 ? <Text tone="secondary">No recipe or product uses it.</Text> : null}
+				<SectionLabel action={users.length > MOST_SHOWN ? seeAll : undefined}>
+					{t("stock.uses.title")}
+				</SectionLabel>
+				{users.length === 0 ? <Text tone="secondary">{t("stock.uses.none")}</Text> : null}
 				<RowGroup>
 					{options.slice(0, MOST_SHOWN).map(({ value, label, subtitle, disabled }) => (
 						<ListRow
@@ -101,7 +110,7 @@ export default function ItemUses({ item, detail: { recipe, users, isSold } }) {
 			{showsAll ? (
 				<PickSheet
 					asLinks
-					title="Used in"
+					title={t("stock.uses.title")}
 					options={options}
 					onPick={open}
 					onClose={() => setShowsAll(false)}

@@ -1,7 +1,7 @@
 /** A count that was left unsaved on an earlier day, to be saved or discarded before today's. */
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useLeftOverCount } from "../../hooks/stock/useStockCount.js";
-import { plural } from "../../utils/format.js";
 import ClosedNotice from "../notices/ClosedNotice.jsx";
 import { EmptyState, Screen } from "../ui/index.js";
 
@@ -13,15 +13,15 @@ export default function LeftOverCount({ locationId, itemIds, isClosed }) {
 			<ClosedNotice />
 			<EmptyState
 				icon="clipboard-outline"
-				title="An earlier count was never saved"
-				message={`You counted ${plural(size, "item")} on ${format.moment(startedAt)}. Saving fixes their stock as of then, and keeps all that has moved since.`}
+				title={t("count.earlier.title")}
+				message={t("count.earlier.explanation", { count: size, when: format.moment(startedAt) })}
 				action={{
-					label: "Save that count",
+					label: t("count.earlier.save"),
 					disabled: size === 0 || isClosed,
 					busy: isSaving,
 					onPress: save,
 				}}
-				secondaryAction={{ label: "Discard it", onPress: discard }}
+				secondaryAction={{ label: t("count.earlier.discard"), onPress: discard }}
 			/>
 		</Screen>
 	);

@@ -1,6 +1,7 @@
 /** An item's level where stock leaves and where it arrives, now and once a typed quantity moves. */
 import { add, isNegative, subtract } from "@awning/core/base/decimal.js";
 import { positiveQuantity } from "@awning/core/base/fields.js";
+import { t } from "@awning/core/language/messages.js";
 import { onHand } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
@@ -18,7 +19,7 @@ export default function LevelPreview({ item, qty, fromLocationId, toLocationId }
 		return (
 			<LedgerRow
 				label={records.get("location", locationId).name}
-				hint={isNegative(after) ? "Below zero" : undefined}
+				hint={isNegative(after) ? t("stock.flag.belowZero") : undefined}
 				tone={isNegative(after) ? "error" : undefined}
 				value={`${moved ? `${format.number(before)} → ` : ""}${format.qty(after, item.unit)}`}
 			/>

@@ -1,9 +1,9 @@
 /** One line that says how many items are low here, and opens the report. */
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useLowStock } from "../../hooks/stock/useLowStock.js";
 import { useStyles } from "../../hooks/theme/useStyles.js";
-import { plural } from "../../utils/format.js";
 import { Icon, Text, Touchable } from "../ui/index.js";
 
 export default function LowStockLink() {
@@ -11,7 +11,7 @@ export default function LowStockLink() {
 	const styles = useStyles(createStyles);
 	const { length } = useLowStock();
 	if (length === 0) return null;
-	const label = `${plural(length, "item")} running low`;
+	const label = t("stock.low.itemCount", { count: length });
 	return (
 		<Touchable label={label} onPress={() => navigation.navigate("LowStock")} style={styles.link}>
 			<Icon name="trending-down" tone="warning" size={18} />

@@ -1,5 +1,6 @@
 /** One movement of one item: what happened, who did it, when, and by how much. */
 import { isPositive } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
 import { dotted } from "../../utils/format.js";
@@ -14,7 +15,7 @@ export default function MovementRow({ movement, hideItem, showLocation, onPress 
 	const member = useRecord("member", memberId);
 	const what = describeEntry(entry, useRecord("location", refId));
 	const location = useRecord("location", entry.locationId);
-	const who = member?.name ?? "Someone";
+	const who = member?.name ?? t("stock.movement.someone");
 	const details = hideItem
 		? [who, format.moment(at)]
 		: [what, who, format.time(at), showLocation && location?.name];

@@ -1,6 +1,7 @@
 /** A movement that has no page of its own, such as an adjustment or a transfer. */
 import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { useMovementActions } from "../../hooks/stock/useMovementActions.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecord, useRecords } from "../../hooks/data/useRecords.js";
@@ -31,13 +32,19 @@ export default function MovementSheet({ movement, isUndone, onClose }) {
 	const [opened, open] = useState(null);
 	const footer = canChange && (
 		<Row wrap>
-			<Button grow compact variant="secondary" label="Edit" onPress={() => open("edit")} />
+			<Button
+				grow
+				compact
+				variant="secondary"
+				label={t("common.edit")}
+				onPress={() => open("edit")}
+			/>
 			{transfer && !item.archived ? (
 				<Button
 					grow
 					compact
 					variant="secondary"
-					label="Move it back"
+					label={t("stock.transfer.moveBack")}
 					onPress={() => open("back")}
 				/>
 			) : null}
@@ -45,7 +52,7 @@ export default function MovementSheet({ movement, isUndone, onClose }) {
 				grow
 				compact
 				variant="danger"
-				label={`Undo this ${transfer ? "transfer" : "adjustment"}`}
+				label={transfer ? t("stock.transfer.undo") : t("stock.adjust.undo")}
 				busy={isUndoing}
 				onPress={undo}
 			/>
@@ -62,16 +69,24 @@ export default function MovementSheet({ movement, isUndone, onClose }) {
 				{signed(qtyDelta, format.qty(qtyDelta, item.unit))}
 			</Text>
 			<Stack gap="xs">
-				<LedgerRow label="Location" value={records.get("location", entry.locationId)?.name} />
-				<LedgerRow label="By" value={member?.name ?? "Someone"} />
-				<LedgerRow label="When" value={format.moment(at)} />
+				<LedgerRow
+					label={t("common.location")}
+					value={records.get("location", entry.locationId)?.name}
+				/>
+				<LedgerRow
+					label={t("stock.movement.by")}
+					value={member?.name ?? t("stock.movement.someone")}
+				/>
+				<LedgerRow label={t("stock.when")} value={format.moment(at)} />
 			</Stack>
 			{note ? (
 				<Card padding="md">
 					<Text>{note}</Text>
 				</Card>
 			) : null}
-			{isUndone ? <Notice icon="arrow-undo-outline" message="This has been undone." /> : null}
+			{isUndone ? (
+				<Notice icon="arrow-undo-outline" message={t("stock.movement.wasUndone")} />
+			) : null}
 			{lockedReason ? <Notice message={lockedReason} /> : null}
 			{opened === "back" ? <TransferSheet {...wayBack(transfer)} onClose={onClose} /> : null}
 			{opened === "edit" && transfer ? (

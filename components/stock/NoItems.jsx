@@ -1,42 +1,43 @@
 /** What an empty tab of items says: what belongs there, or where a search did find something. */
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { EmptyState, NoMatch } from "../ui/index.js";
 
-const INTRODUCTIONS = {
+const INTRODUCTIONS = translated({
 	ingredient: {
 		icon: "nutrition-outline",
-		title: "No ingredients yet",
-		message: "Add what you cook with, like flour or milk. Recipes take their cost from these.",
-		add: "Add an ingredient",
+		title: phrase("stock.noIngredients.title"),
+		message: phrase("stock.noIngredients.hint"),
+		add: phrase("stock.noIngredients.add"),
 	},
 	packaging: {
 		icon: "cube-outline",
-		title: "No packaging yet",
-		message: "Cups, boxes and bags cost money too, and run out at the worst time.",
-		add: "Add packaging",
+		title: phrase("stock.noPackaging.title"),
+		message: phrase("stock.noPackaging.hint"),
+		add: phrase("stock.noPackaging.add"),
 	},
 	prepared: {
 		icon: "flame-outline",
-		title: "No prepared items yet",
-		message: "These are what you make ahead and use in other recipes, like dough or a sauce.",
-		add: "Add a prepared item",
+		title: phrase("stock.noPrepared.title"),
+		message: phrase("stock.noPrepared.hint"),
+		add: phrase("stock.noPrepared.add"),
 	},
 	finished: {
 		icon: "fast-food-outline",
-		title: "No finished items yet",
-		message: "These are ready to sell as they are, like cookies or bottled drinks.",
-		add: "Add a finished item",
+		title: phrase("stock.noFinished.title"),
+		message: phrase("stock.noFinished.hint"),
+		add: phrase("stock.noFinished.add"),
 	},
-};
+});
 
 export default function NoItems({ list: { query, kind, setKind, tabs }, onAdd }) {
 	if (query.trim()) {
 		const found = tabs.find(({ count }) => count > 0);
 		return (
 			<NoMatch
-				title="No match here"
+				title={t("stock.list.noMatch")}
 				action={
 					found && {
-						label: `See ${found.count} in ${found.label}`,
+						label: t("stock.list.seeInKind", { count: found.count, kind: found.label }),
 						onPress: () => setKind(found.value),
 					}
 				}

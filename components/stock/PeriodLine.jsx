@@ -1,21 +1,22 @@
 /** One item's card in the period report, which reads from opening to closing. */
 import { StyleSheet, View } from "react-native";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { SPACE } from "../../constants/scales.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useLayout } from "../../hooks/theme/useLayout.js";
 import { Card, Row, Text } from "../ui/index.js";
 import { signed } from "./wording.js";
 
-const COLUMNS = [
-	{ key: "opening", label: "Opening", isLevel: true },
-	{ key: "in", label: "In" },
-	{ key: "sold", label: "Sold" },
-	{ key: "used", label: "Used" },
-	{ key: "wasted", label: "Wasted" },
-	{ key: "moved", label: "Moved" },
-	{ key: "variance", label: "Variance" },
-	{ key: "closing", label: "Closing", isLevel: true, tone: "accent" },
-];
+const COLUMNS = translated([
+	{ key: "opening", label: phrase("stock.period.opening"), isLevel: true },
+	{ key: "in", label: phrase("stock.period.in") },
+	{ key: "sold", label: phrase("stock.period.sold") },
+	{ key: "used", label: phrase("stock.period.used") },
+	{ key: "wasted", label: phrase("stock.period.wasted") },
+	{ key: "moved", label: phrase("stock.period.moved") },
+	{ key: "variance", label: phrase("count.variance") },
+	{ key: "closing", label: phrase("stock.period.closing"), isLevel: true, tone: "accent" },
+]);
 // The most characters that fit when four figures share a phone's width.
 const SHORT_FIGURE = 8;
 
@@ -41,7 +42,7 @@ export default function PeriodLine({ line, onPress }) {
 					{line.item.name}
 				</Text>
 				<Text variant="caption" tone="secondary">
-					in {line.item.unit}
+					{t("stock.period.inUnit", { unit: line.item.unit })}
 				</Text>
 			</Row>
 			<View style={styles.cells}>

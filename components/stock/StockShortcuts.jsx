@@ -1,18 +1,19 @@
 /** The Stock tab's way to the count, production, purchases, the movement log and reports. */
 import { useNavigation } from "@react-navigation/native";
 import { ScrollView, StyleSheet } from "react-native";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { SIZE, SPACE } from "../../constants/scales.js";
 import { useCountSize } from "../../hooks/stock/useStockCount.js";
 import { useStyles } from "../../hooks/theme/useStyles.js";
 import { Badge, IconTile, Text, Touchable } from "../ui/index.js";
 
-const SHORTCUTS = [
-	{ route: "StockCount", label: "Count", icon: "clipboard-outline" },
-	{ route: "Production", label: "Production", icon: "flame-outline" },
-	{ route: "Purchases", label: "Purchases", icon: "cart-outline" },
-	{ route: "Movements", label: "Movements", icon: "swap-vertical-outline" },
-	{ route: "StockReports", label: "Reports", icon: "document-text-outline" },
-];
+const SHORTCUTS = translated([
+	{ route: "StockCount", label: phrase("stock.shortcut.count"), icon: "clipboard-outline" },
+	{ route: "Production", label: phrase("common.production"), icon: "flame-outline" },
+	{ route: "Purchases", label: phrase("common.purchases"), icon: "cart-outline" },
+	{ route: "Movements", label: phrase("stock.shortcut.movements"), icon: "swap-vertical-outline" },
+	{ route: "StockReports", label: phrase("stock.shortcut.reports"), icon: "document-text-outline" },
+]);
 
 export default function StockShortcuts() {
 	const navigation = useNavigation();
@@ -30,7 +31,7 @@ export default function StockShortcuts() {
 			{SHORTCUTS.map(({ route, label, icon }) => (
 				<Touchable
 					key={route}
-					label={unsavedAt(route) ? `${label} ${counted} not saved yet` : label}
+					label={unsavedAt(route) ? t("stock.shortcut.unsaved", { label, count: counted }) : label}
 					onPress={() => navigation.navigate(route)}
 					style={styles.shortcut}
 				>

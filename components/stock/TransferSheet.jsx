@@ -1,5 +1,6 @@
 /** Moves stock of one item from one location to another. */
 import { useWatch } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import { showFailure } from "../../hooks/forms/useAction.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -43,8 +44,11 @@ export default function TransferSheet({
 		const { unit } = records.get("item", transfer.itemId);
 		const { name } = locations.find((to) => to.id === transfer.toLocationId);
 		const undo = () => send("stock.undoTransfer", { id }).catch(showFailure);
-		if (replaces) toast("Transfer changed");
-		else toast(`Moved ${format.qty(transfer.qty, unit)} to ${name}`, { undo });
+		if (replaces) toast(t("stock.transfer.changed"));
+		else
+			toast(t("stock.transfer.done", { qty: format.qty(transfer.qty, unit), location: name }), {
+				undo,
+			});
 		onClose();
 	}
 	const form = useSchemaForm(schema, first, save, { onUnchanged: replaces && onClose });
@@ -56,20 +60,32 @@ export default function TransferSheet({
 
 	return (
 		<FormSheet
-			title={replaces ? "Edit transfer" : "Transfer stock"}
+			title={replaces ? t("stock.transfer.editTitle") : t("stock.transfer.title")}
 			subtitle={itemId ? item.name : undefined}
 			form={form}
-			action={replaces ? "Save changes" : "Transfer"}
+			action={replaces ? t("stock.saveChanges") : t("stock.transfer.action")}
 			onClose={onClose}
 		>
 			{itemId ? null : (
-				<FormField control={control} name="itemId" as={ItemField} label="Item" creatable={false} />
+				<FormField
+					control={control}
+					name="itemId"
+					as={ItemField}
+					label={t("common.item")}
+					creatable={false}
+				/>
 			)}
 			<Row align="start">
-				<FormField {...place} name="fromLocationId" label="From" />
-				<FormField {...place} name="toLocationId" label="To" />
+				<FormField {...place} name="fromLocationId" label={t("stock.transfer.from")} />
+				<FormField {...place} name="toLocationId" label={t("stock.transfer.to")} />
 			</Row>
-			<FormField control={control} name="qty" as={QuantityField} label="Quantity" item={item} />
+			<FormField
+				control={control}
+				name="qty"
+				as={QuantityField}
+				label={t("common.quantity")}
+				item={item}
+			/>
 			{item && !replaces && typed.toLocationId && typed.fromLocationId !== typed.toLocationId ? (
 				<LevelPreview
 					item={item}
@@ -78,7 +94,12 @@ export default function TransferSheet({
 					toLocationId={typed.toLocationId}
 				/>
 			) : null}
-			<FormField control={control} name="note" label="Note" placeholder="Optional" />
+			<FormField
+				control={control}
+				name="note"
+				label={t("common.note")}
+				placeholder={t("common.optional")}
+			/>
 		</FormSheet>
 	);
 }

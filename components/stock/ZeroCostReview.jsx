@@ -1,11 +1,12 @@
 /** Asks whether each cost of 0 that an earlier release stored means free, or was left blank. */
 import { useMemo, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { doubtfulZeroCosts } from "@awning/core/stock/costHistory.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { useAction } from "../../hooks/forms/useAction.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { inNameOrder, plural } from "../../utils/format.js";
+import { inNameOrder } from "../../utils/format.js";
 import { Button, ChoiceRow, List, Notice, Sheet, Text } from "../ui/index.js";
 
 function ReviewSheet({ doubtful, onClose }) {
@@ -15,22 +16,17 @@ function ReviewSheet({ doubtful, onClose }) {
 		for (const { id } of doubtful) {
 			await send("item.cost", { itemId: id, unitCost: isFree[id] ? "0" : null });
 		}
-		toast("Costs reviewed");
+		toast(t("stock.zeroCosts.done"));
 		onClose();
 	});
-	const explanation = (
-		<Text tone="secondary">
-			Tick what is really free, like tap water. The rest will have no cost until you enter one or
-			buy some.
-		</Text>
-	);
+	const explanation = <Text tone="secondary">{t("stock.zeroCosts.explanation")}</Text>;
 	return (
 		<Sheet
-			title="Which of these are free?"
+			title={t("stock.zeroCosts.title")}
 			scroll={false}
 			padded={false}
 			onClose={onClose}
-			footer={<Button label="Save review" busy={isSaving} onPress={save} />}
+			footer={<Button label={t("stock.zeroCosts.save")} busy={isSaving} onPress={save} />}
 		>
 			<List
 				data={items}
@@ -58,8 +54,8 @@ export default function ZeroCostReview() {
 		<>
 			{doubtful.length > 0 ? (
 				<Notice
-					message={`${plural(doubtful.length, "item costs", "items cost")} 0. If that was a blank, your margins read too high.`}
-					action={{ label: "Review costs", onPress: () => setOpen(true) }}
+					message={t("stock.zeroCosts.warning", { count: doubtful.length })}
+					action={{ label: t("stock.zeroCosts.review"), onPress: () => setOpen(true) }}
 				/>
 			) : null}
 			{isOpen ? <ReviewSheet doubtful={doubtful} onClose={() => setOpen(false)} /> : null}

@@ -1,19 +1,22 @@
 /** The categories of expense, and what expenses add up to. */
 import { compare, subtract, sum } from "../base/decimal.js";
+import { phrase, translated } from "../language/messages.js";
 import { sumFigures } from "../records/tally.js";
 
-export const EXPENSE_CATEGORIES = {
-	stallFee: "Stall fee",
-	stockBought: "Stock bought",
-	wages: "Wages",
-	transport: "Transport",
-	utilities: "Gas, power and water",
-	supplies: "Supplies",
-	equipment: "Equipment",
-	marketing: "Marketing",
-	permits: "Permits and insurance",
-	other: "Other",
+export const CATEGORY_PHRASES = {
+	stallFee: phrase("expenses.category.stallFee"),
+	stockBought: phrase("expenses.category.stockBought"),
+	wages: phrase("expenses.category.wages"),
+	transport: phrase("expenses.category.transport"),
+	utilities: phrase("expenses.category.utilities"),
+	supplies: phrase("expenses.category.supplies"),
+	equipment: phrase("expenses.category.equipment"),
+	marketing: phrase("expenses.category.marketing"),
+	permits: phrase("expenses.category.permits"),
+	other: phrase("expenses.category.other"),
 };
+
+export const EXPENSE_CATEGORIES = translated({ ...CATEGORY_PHRASES });
 
 /** Stock reaches profit through COGS, so what is paid for it shows beside profit as cash out. */
 export const isCashOut = ({ category }) => category === "stockBought";

@@ -3,6 +3,7 @@
  * and a null measure is its own unit. The cost is a `price` for the quantity `per`.
  */
 import { z } from "zod";
+import { fault } from "../base/faults.js";
 import items from "./commands/items.js";
 import { divide, round } from "../base/decimal.js";
 import * as field from "../base/fields.js";
@@ -75,7 +76,8 @@ function convert(typed, context) {
 	const item = measurable(typed);
 	function quantityAt(path, quantity) {
 		if (isMeasureOf(item, quantity)) return typedInItemUnit(item, quantity);
-		if (quantity.qty) context.addIssue({ code: "custom", message: "Choose a unit.", path });
+		const message = fault("stock.item.chooseUnit");
+		if (quantity.qty) context.addIssue({ code: "custom", message, path });
 		return "";
 	}
 	return {

@@ -3,6 +3,7 @@ import { unitCosts } from "../catalogue/costing.js";
 import { compare, divide, isPositive, multiply, roundUp, subtract, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
 import { UNITS } from "../catalogue/units.js";
+import { t } from "../language/messages.js";
 
 /** The pack that leaves least over, and the larger of two that tie. Pieces are bought whole. */
 function roundUpToPacks(item, short) {
@@ -59,8 +60,12 @@ export function shoppingText({ lines, total }, { title, format }) {
 	const toMake = lines.filter((line) => line.toMake);
 	return [
 		title,
-		section("To buy", toBuy, `Estimated cost: ${format.money(total)}`),
-		section("To make", toMake),
+		section(
+			t("stock.shopping.toBuy"),
+			toBuy,
+			t("stock.shopping.total", { amount: format.money(total) }),
+		),
+		section(t("stock.shopping.toMake"), toMake),
 	]
 		.filter(Boolean)
 		.join("\n\n");

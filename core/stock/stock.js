@@ -1,41 +1,59 @@
 /** The vocabulary of stock, and what is on hand. */
 import { compare, isNegative, negate, round, sum } from "../base/decimal.js";
 import { isCostOnly } from "../catalogue/finishedItems.js";
+import { phrase, translated } from "../language/messages.js";
 import { levelId } from "../records/kinds.js";
 
-export const ITEM_KINDS = {
-	ingredient: { name: "Ingredient", plural: "Ingredients" },
-	packaging: { name: "Packaging", plural: "Packaging" },
-	prepared: { name: "Prepared", plural: "Prepared", isMade: true },
-	finished: { name: "Finished", plural: "Finished", isMade: true },
+export const ITEM_KINDS = translated({
+	ingredient: { name: phrase("stock.kind.ingredient"), plural: phrase("stock.kinds.ingredient") },
+	packaging: { name: phrase("stock.kind.packaging"), plural: phrase("stock.kinds.packaging") },
+	prepared: {
+		name: phrase("stock.kind.prepared"),
+		plural: phrase("stock.kinds.prepared"),
+		isMade: true,
+	},
+	finished: {
+		name: phrase("stock.kind.finished"),
+		plural: phrase("stock.kinds.finished"),
+		isMade: true,
+	},
+});
+
+export const REASON_PHRASES = {
+	received: phrase("stock.reason.received"),
+	opening: phrase("stock.reason.opening"),
+	waste: phrase("common.waste"),
+	staffMeal: phrase("stock.reason.staffMeal"),
+	giveaway: phrase("stock.reason.giveaway"),
+	correction: phrase("stock.reason.correction"),
 };
 
 /** `column` is where a movement counts in the stock report. What is `wasted` counts in COGS. */
-export const ADJUST_REASONS = {
-	received: { name: "Stock received", column: "in", adds: true },
-	opening: { name: "Opening stock", column: "in", adds: true },
-	waste: { name: "Waste", column: "wasted", removes: true },
-	staffMeal: { name: "Staff meal", column: "wasted", removes: true },
-	giveaway: { name: "Giveaway", column: "wasted", removes: true },
-	correction: { name: "Correction", column: "variance", adds: true, removes: true },
-};
+export const ADJUST_REASONS = translated({
+	received: { name: REASON_PHRASES.received, column: "in", adds: true },
+	opening: { name: REASON_PHRASES.opening, column: "in", adds: true },
+	waste: { name: REASON_PHRASES.waste, column: "wasted", removes: true },
+	staffMeal: { name: REASON_PHRASES.staffMeal, column: "wasted", removes: true },
+	giveaway: { name: REASON_PHRASES.giveaway, column: "wasted", removes: true },
+	correction: { name: REASON_PHRASES.correction, column: "variance", adds: true, removes: true },
+});
 
 /** `source` is the kind of record that a movement's `refId` names. */
-export const MOVEMENT_TYPES = {
-	purchase: { name: "Purchase", column: "in", source: "purchase" },
-	production: { name: "Production", column: "in", source: "production" },
-	consumption: { name: "Used in production", column: "used", source: "production" },
-	sale: { name: "Sale", column: "sold", source: "order" },
-	adjust: { name: "Adjustment", source: "order" },
-	transferIn: { name: "Transfer in", column: "moved", source: "location" },
-	transferOut: { name: "Transfer out", column: "moved", source: "location" },
-	count: { name: "Count", column: "variance", source: "stockCount" },
-};
+export const MOVEMENT_TYPES = translated({
+	purchase: { name: phrase("common.purchase"), column: "in", source: "purchase" },
+	production: { name: phrase("common.production"), column: "in", source: "production" },
+	consumption: { name: phrase("stock.type.consumption"), column: "used", source: "production" },
+	sale: { name: phrase("stock.type.sale"), column: "sold", source: "order" },
+	adjust: { name: phrase("stock.type.adjust"), source: "order" },
+	transferIn: { name: phrase("stock.type.transferIn"), column: "moved", source: "location" },
+	transferOut: { name: phrase("stock.type.transferOut"), column: "moved", source: "location" },
+	count: { name: phrase("screens.count"), column: "variance", source: "stockCount" },
+});
 
-export const COUNT_KINDS = {
-	opening: { name: "Opening count" },
-	closing: { name: "Closing count" },
-};
+export const COUNT_KINDS = translated({
+	opening: { name: phrase("count.kind.opening") },
+	closing: { name: phrase("count.kind.closing") },
+});
 
 /** A saved count's line for an item. A removed line stays on the count, and is skipped here. */
 export const countedLineOf = (count, itemId) =>
@@ -46,11 +64,19 @@ export const undoIdOf = (entryId) => `${entryId}:undo`;
 
 const isUndoing = (entry) => entry.id.endsWith(undoIdOf(""));
 
-const AMENDMENTS = { reversal: "Undone", restored: "Restored", corrected: "Corrected" };
+const AMENDMENTS = translated({
+	reversal: phrase("stock.amendment.undone"),
+	restored: phrase("stock.amendment.restored"),
+	corrected: phrase("stock.amendment.corrected"),
+});
 
-/** What an entry does to an earlier one, in a word, or null if it stands alone. */
-export const amendmentOf = (entry) =>
-	AMENDMENTS[entry.reason] ?? (isUndoing(entry) ? AMENDMENTS.reversal : null);
+/** What an entry does to an earlier one, as a key of `AMENDMENTS`, or null if it stands alone. */
+export function amendmentKindOf(entry) {
+	if (entry.reason in AMENDMENTS) return entry.reason;
+	return isUndoing(entry) ? "reversal" : null;
+}
+
+export const amendmentOf = (entry) => AMENDMENTS[amendmentKindOf(entry)] ?? null;
 
 /** Only an adjustment made by hand can be undone. A void's or refund's waste is undone with it. */
 export const isUndoable = (entry) => entry.type === "adjust" && !entry.refId && !isUndoing(entry);

@@ -1,6 +1,7 @@
 /** Adding, editing or deleting an expense. */
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import { eventOn } from "@awning/core/events/events.js";
 import { asEdit, deletedMeanwhile } from "@awning/core/records/edits.js";
@@ -36,7 +37,11 @@ export function useExpenseForm({ expense, locationId, onDone }) {
 		if (wasOnPhone && !isOnPhone) throw deletedMeanwhile("expense", first.id);
 		const paidFor = eventOn(events, details.locationId, details.day)?.id;
 		await send("expense.save", expense ? asEdit(first, opened, details) : { ...details, paidFor });
-		toast(details.day === today ? "Expense saved" : `Expense saved for ${formatDay(details.day)}`);
+		toast(
+			details.day === today
+				? t("expenses.saved")
+				: t("expenses.savedForDay", { day: formatDay(details.day) }),
+		);
 		onDone(details);
 	});
 	const [category, day, receiptPhotoId] = useWatch({
@@ -46,14 +51,17 @@ export function useExpenseForm({ expense, locationId, onDone }) {
 
 	const [remove] = useAction(async () => {
 		const agreed = await confirm({
-			title: "Delete this expense?",
-			message: `${format.money(expense.amount)} comes off your totals${expense.receiptPhotoId ? ", and its receipt goes too" : ""}. It can't be brought back.`,
-			action: "Delete expense",
+			title: t("expenses.delete.question"),
+			message: t(
+				expense.receiptPhotoId ? "expenses.delete.effectWithReceipt" : "expenses.delete.effect",
+				{ amount: format.money(expense.amount) },
+			),
+			action: t("expenses.delete.action"),
 			danger: true,
 		});
 		if (!agreed) return;
 		await send("expense.delete", { id: expense.id });
-		toast("Expense deleted");
+		toast(t("expenses.deleted"));
 		onDone();
 	});
 

@@ -1,7 +1,9 @@
 /** The form that adds stock of an item here, or takes some out. */
 import { z } from "zod";
 import { negate } from "@awning/core/base/decimal.js";
+import { fault } from "@awning/core/base/faults.js";
 import * as field from "@awning/core/base/fields.js";
+import { t } from "@awning/core/language/messages.js";
 import { ADJUST_REASONS } from "@awning/core/stock/stock.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
@@ -12,7 +14,7 @@ import { useSchemaForm } from "../forms/useSchemaForm.js";
 // A phone's decimal keypad has no minus, so the form takes a size and the sheet gives the direction.
 const schema = z.object({
 	qty: field.positiveQuantity,
-	reason: field.oneOf(ADJUST_REASONS, "Choose a reason."),
+	reason: field.oneOf(ADJUST_REASONS, fault("stock.adjust.chooseReason")),
 	note: field.note,
 });
 
@@ -26,8 +28,9 @@ export function useAdjustForm({ item, locationId, adds, edited }, onSaved) {
 		const adjustment = { locationId, itemId: item.id, qtyDelta: directed(qty), ...why };
 		const id = await send("stock.adjust", { ...adjustment, replaces: edited?.entry.id });
 		const undo = () => send("stock.undoAdjust", { id }).catch(showFailure);
-		if (edited) toast("Adjustment changed");
-		else toast(`${adds ? "Added" : "Took out"} ${format.qty(qty, item.unit)}`, { undo });
+		const moved = format.qty(qty, item.unit);
+		if (edited) toast(t("stock.adjust.changed"));
+		else toast(t(adds ? "stock.adjust.added" : "stock.adjust.tookOut", { qty: moved }), { undo });
 		onSaved();
 	}
 	const form = useSchemaForm(schema, first, save, { onUnchanged: edited && onSaved });

@@ -1,6 +1,7 @@
 /** One item: its level and worth here, where it is used, and archiving it. */
 import { useMemo } from "react";
 import { usersOf } from "@awning/core/catalogue/recipes.js";
+import { t } from "@awning/core/language/messages.js";
 import { worthOf } from "@awning/core/reports/stockValue.js";
 import { onHand } from "@awning/core/stock/stock.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -19,7 +20,7 @@ export function useItemDetail(item) {
 	const users = useMemo(() => usersOf(menu, item.id), [menu, item.id]);
 	const [toggleArchived] = useAction(async () => {
 		await send("item.archive", { itemId: item.id, archived: !item.archived });
-		toast(`${item.name} ${item.archived ? "restored" : "archived"}`);
+		toast(t(item.archived ? "stock.item.restored" : "stock.item.archived", { name: item.name }));
 	});
 	return {
 		qty,

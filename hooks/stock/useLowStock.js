@@ -1,5 +1,6 @@
 /** What is low at this location, and the shopping list that would put it right. */
 import { useMemo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { restockOf, shoppingList, shoppingText } from "@awning/core/stock/shopping.js";
 import { lowStock } from "@awning/core/stock/stock.js";
 import { byName, formatDay } from "../../utils/format.js";
@@ -30,7 +31,7 @@ export function useRestockList() {
 		return { list, rows: sorted.map((row, index) => ({ ...row, toGet: list.lines[index] })) };
 	}, [low, records]);
 	const [share] = useAction(() => {
-		const title = `Shopping list for ${location.name}, ${formatDay(today)}`;
+		const title = t("stock.shopping.title", { location: location.name, day: formatDay(today) });
 		return sharing.shareText({ title, text: shoppingText(list, { title, format }) });
 	});
 	return { rows, total: list.total, share };

@@ -1,6 +1,7 @@
 /** Recording a production run. The quantity made follows the batches, or is typed and can set them. */
 import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import { batchesFor, previewProduction, recipeForRun } from "@awning/core/stock/production.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -44,9 +45,9 @@ export function useProductionForm({ locationId, like, isEdit, onSaved }) {
 		const id = await send("production.record", run);
 		const { name, unit } = records.get("item", run.itemId);
 		const undo = () => send("production.undo", { id }).catch(showFailure);
-		if (isEdit) toast("Run changed");
-		else if (run.qtyMade === "0") toast(`${name} recorded as lost`, { undo });
-		else toast(`Made ${format.qty(run.qtyMade, unit)} of ${name}`, { undo });
+		if (isEdit) toast(t("supply.run.changed"));
+		else if (run.qtyMade === "0") toast(t("supply.run.lost", { name }), { undo });
+		else toast(t("supply.run.made", { qty: format.qty(run.qtyMade, unit), name }), { undo });
 		onSaved(id);
 	}
 	const form = useSchemaForm(schema, first, save, {

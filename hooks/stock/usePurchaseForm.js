@@ -1,5 +1,6 @@
 /** Recording a purchase. Its total and the new unit costs follow the typing. */
 import { useFieldArray, useWatch } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import { previewPurchase } from "@awning/core/stock/purchases.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -26,7 +27,7 @@ export function usePurchaseForm({ locationId, like, isEdit, onSaved }) {
 	};
 	async function save(purchase) {
 		const id = await send("purchase.record", purchase);
-		toast("Purchase saved");
+		toast(t("supply.purchase.saved"));
 		onSaved(id);
 	}
 	const form = useSchemaForm(schema, first, save, {
@@ -52,7 +53,7 @@ export function usePurchaseForm({ locationId, like, isEdit, onSaved }) {
 		removeLine: remove,
 		addLine(itemId) {
 			if (fields.some((line) => line.itemId === itemId)) {
-				toast("That is already in this purchase.", { tone: "info" });
+				toast(t("supply.purchase.alreadyListed"), { tone: "info" });
 			} else append({ itemId, qty: "", total: "" }, { focusName: `lines.${fields.length}.qty` });
 		},
 	};

@@ -1,4 +1,5 @@
 /** Undoing a purchase or a production run, and why not when it can't be done. */
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { commandLabel } from "@awning/core/sync/commands.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -6,24 +7,28 @@ import { toast } from "../../src/stores/useToastStore.js";
 import { useLockedReason } from "./useLockedReason.js";
 import { useAction } from "../forms/useAction.js";
 
-const QUESTIONS = {
+const QUESTIONS = translated({
 	purchase: {
-		title: "Undo this purchase?",
-		message:
-			"Its stock is taken back out, and unit costs are worked out again without it. Sales already made keep their cost.",
+		title: phrase("supply.purchase.undoQuestion"),
+		message: phrase("supply.purchase.undoEffect"),
 	},
 	production: {
-		title: "Undo this run?",
-		message: "What it made is taken back out, and any materials that it took are put back.",
+		title: phrase("supply.run.undoQuestion"),
+		message: phrase("supply.run.undoEffect"),
 	},
-};
+});
 
 export function useReversal(kind, record) {
 	const { id, undone } = record;
 	const reason = useLockedReason(kind, record);
 	const type = `${kind}.undo`;
 	const [undo] = useAction(async () => {
-		const question = { ...QUESTIONS[kind], action: "Undo it", cancel: "Keep it", danger: true };
+		const question = {
+			...QUESTIONS[kind],
+			action: t("common.undoIt"),
+			cancel: t("common.keepIt"),
+			danger: true,
+		};
 		if (!(await confirm(question))) return;
 		await send(type, { id });
 		toast(commandLabel(type));

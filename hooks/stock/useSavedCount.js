@@ -1,4 +1,5 @@
 /** What can be done to a saved count as a whole, and why not when it can't. */
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { COUNT_KINDS } from "@awning/core/stock/stock.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -6,12 +7,12 @@ import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "../forms/useAction.js";
 import { useLockedReason } from "./useLockedReason.js";
 
-const REMOVE = {
-	title: "Remove this count?",
-	message: "Your stock is worked out again as if you had never taken it. This can't be undone.",
-	action: "Remove",
+const REMOVE = translated({
+	title: phrase("count.remove.question"),
+	message: phrase("count.remove.effect"),
+	action: phrase("common.remove"),
 	danger: true,
-};
+});
 
 export function useSavedCount(count) {
 	const { id } = count;
@@ -20,7 +21,7 @@ export function useSavedCount(count) {
 	const [remove] = useAction(async () => {
 		if (!(await confirm(REMOVE))) return;
 		await send("stock.removeCount", { id });
-		toast("Count removed");
+		toast(t("count.remove.done"));
 	});
 	return { lockedReason: useLockedReason("stockCount", count), otherKind, switchKind, remove };
 }

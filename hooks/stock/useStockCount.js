@@ -2,6 +2,7 @@
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase, t } from "@awning/core/language/messages.js";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { leftOverIds, likelyCountKind, lineAsOfNow } from "@awning/core/stock/countDraft.js";
 import useCountStore from "../../src/stores/useCountStore.js";
@@ -90,13 +91,13 @@ export function useLeftOverCount(locationId, itemIds) {
 	const [save, isSaving] = useAction(async () => {
 		await send("stock.count", { locationId, kind: kind ?? "closing", lines });
 		clear(locationId, itemIds);
-		toast("Earlier count saved");
+		toast(t("count.earlier.saved"));
 	});
 	async function discard() {
 		const question = {
-			title: "Discard the earlier count?",
-			message: "What you counted then is cleared. Your stock doesn't change.",
-			action: "Discard the count",
+			title: t("count.earlier.discardQuestion"),
+			message: t("count.earlier.discardEffect"),
+			action: t("count.earlier.discardAction"),
 			danger: true,
 		};
 		if (await confirm(question)) clear(locationId, itemIds);
@@ -117,7 +118,7 @@ export function useCountDraft(locationId) {
 		const unreadId = itemIds.find((itemId) => entered[itemId].unread);
 		if (unreadId) {
 			const { name } = records.get("item", unreadId);
-			throw new Refusal("invalid", `Check the figure for ${name} before you save.`);
+			throw new Refusal("invalid", phrase("count.checkFigure", { name }));
 		}
 		const lines = linesToSave(entered, itemIds);
 		const id = await send("stock.count", { locationId, kind, lines });
@@ -126,9 +127,9 @@ export function useCountDraft(locationId) {
 	});
 	async function startOver() {
 		const question = {
-			title: "Start this count over?",
-			message: "What you have counted so far is cleared. Your stock doesn't change.",
-			action: "Clear the count",
+			title: t("count.startOver.question"),
+			message: t("count.startOver.effect"),
+			action: t("count.startOver.action"),
 			danger: true,
 		};
 		if (await confirm(question)) clear(locationId);

@@ -1,11 +1,12 @@
 /** Expenses in a period: totals by category, and the list to add to, edit or delete from. */
 import { useState } from "react";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
+import { t } from "@awning/core/language/messages.js";
 import { useCan, useToday } from "../../../hooks/account/useBusiness.js";
 import { useExpenses } from "../../../hooks/expenses/useExpenses.js";
 import { useClosedReason, useLocation } from "../../../hooks/account/useLocation.js";
 import { useLocationOptions } from "../../../hooks/data/useFilterOptions.js";
-import { formatDays, plural } from "../../../utils/format.js";
+import { formatDays } from "../../../utils/format.js";
 import ExpenseRow from "../../expenses/ExpenseRow.jsx";
 import ExpenseSheet from "../../expenses/ExpenseSheet.jsx";
 import ExpenseTotals from "../../expenses/ExpenseTotals.jsx";
@@ -46,7 +47,7 @@ export default function ExpensesScreen() {
 			{locations.length > 1 ? (
 				<SelectField
 					hideLabel
-					label="Location"
+					label={t("common.location")}
 					options={locations}
 					value={location.id}
 					onChange={chooseLocation}
@@ -66,9 +67,13 @@ export default function ExpensesScreen() {
 						onCategory={setCategory}
 					/>
 					<SectionLabel
-						action={category && { label: "Show all", onPress: () => setCategory(null) }}
+						action={
+							category && { label: t("expenses.list.showAll"), onPress: () => setCategory(null) }
+						}
 					>
-						{category ? `Only ${EXPENSE_CATEGORIES[category]}` : plural(expenses.length, "expense")}
+						{category
+							? t("expenses.list.onlyCategory", { category: EXPENSE_CATEGORIES[category] })
+							: t("expenses.list.count", { count: expenses.length })}
 					</SectionLabel>
 				</>
 			) : null}
@@ -77,14 +82,14 @@ export default function ExpensesScreen() {
 	const empty = (
 		<EmptyState
 			icon="wallet-outline"
-			title="No expenses in these days"
-			message="Add stall fees, gas, transport and wages, so that your profit is the real one."
+			title={t("expenses.list.empty")}
+			message={t("expenses.list.emptyHint")}
 		/>
 	);
 	const add = (
 		<Button
 			icon="add"
-			label="Add expense"
+			label={t("expenses.list.add")}
 			disabled={Boolean(closedReason)}
 			onPress={() => setOpen("new")}
 		/>

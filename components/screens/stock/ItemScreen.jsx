@@ -1,5 +1,6 @@
 /** One item: its levels, movements, cost over time and uses. */
 import { useLayoutEffect, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useItemDetail } from "../../../hooks/stock/useItemDetail.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
@@ -20,12 +21,18 @@ function Item({ item, navigation }) {
 	useLayoutEffect(() => {
 		navigation.setOptions({
 			title: item.name,
-			headerRight: () => <Button variant="ghost" label="Edit" onPress={() => setEditing(true)} />,
+			headerRight: () => (
+				<Button variant="ghost" label={t("common.edit")} onPress={() => setEditing(true)} />
+			),
 		});
 	}, [navigation, item.name]);
 
 	const footer = item.archived ? (
-		<Button icon="arrow-undo-outline" label="Restore item" onPress={detail.toggleArchived} />
+		<Button
+			icon="arrow-undo-outline"
+			label={t("stock.item.restore")}
+			onPress={detail.toggleArchived}
+		/>
 	) : (
 		!closedReason && <ItemActions item={item} />
 	);
@@ -44,7 +51,7 @@ function Item({ item, navigation }) {
 						<Button
 							variant="danger"
 							icon="archive-outline"
-							label="Archive item"
+							label={t("stock.item.archive")}
 							onPress={detail.toggleArchived}
 						/>
 					)}
@@ -53,7 +60,7 @@ function Item({ item, navigation }) {
 			{isEditing ? (
 				<ItemSheet
 					item={item}
-					onSaved={({ name }) => toast(`${name} saved`)}
+					onSaved={({ name }) => toast(t("common.saved", { name }))}
 					onClose={() => setEditing(false)}
 				/>
 			) : null}
@@ -67,9 +74,9 @@ export default function ItemScreen({ navigation, route }) {
 	return (
 		<Screen centered>
 			<EmptyState
-				title="This item isn't here any more"
-				message="The server may have turned it down. Sync says why."
-				action={{ label: "Open Sync", onPress: () => navigation.replace("Sync") }}
+				title={t("stock.item.gone")}
+				message={t("stock.item.goneHint")}
+				action={{ label: t("stock.item.openSync"), onPress: () => navigation.replace("Sync") }}
 			/>
 		</Screen>
 	);

@@ -1,5 +1,6 @@
 /** The Stock tab: items in four kinds, and the way to everything else about stock. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useItemList } from "../../../hooks/stock/useItemList.js";
 import { useUnitCosts } from "../../../hooks/stock/useItems.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
@@ -22,7 +23,7 @@ export default function ItemsScreen() {
 	function reveal({ name, kind }) {
 		list.setKind(kind);
 		list.setQuery("");
-		toast(`${name} added`);
+		toast(t("stock.item.added", { name }));
 	}
 
 	const header = (
@@ -32,11 +33,21 @@ export default function ItemsScreen() {
 			<LowStockLink />
 			<ZeroCostReview />
 			<Row>
-				<SearchField grow label="Search items" value={list.query} onChange={list.setQuery} />
-				<Button icon="add" label="Add" aria-label="Add item" onPress={() => setAdding(true)} />
+				<SearchField
+					grow
+					label={t("stock.list.search")}
+					value={list.query}
+					onChange={list.setQuery}
+				/>
+				<Button
+					icon="add"
+					label={t("common.add")}
+					aria-label={t("stock.list.add")}
+					onPress={() => setAdding(true)}
+				/>
 			</Row>
 			<Segments
-				label="Kind of item"
+				label={t("stock.list.kind")}
 				options={list.tabs}
 				value={list.kind}
 				onChange={list.setKind}
@@ -47,7 +58,11 @@ export default function ItemsScreen() {
 		<Button
 			variant="ghost"
 			icon="archive-outline"
-			label={list.showsArchived ? "Hide archived" : `Show ${list.archivedCount} archived`}
+			label={
+				list.showsArchived
+					? t("stock.list.hideArchived")
+					: t("stock.list.showArchived", { count: list.archivedCount })
+			}
 			onPress={() => list.setShowsArchived(!list.showsArchived)}
 		/>
 	);

@@ -1,4 +1,5 @@
 /** The low-stock report, which is also a shopping list to share. */
+import { t } from "@awning/core/language/messages.js";
 import { amountToGet } from "@awning/core/stock/shopping.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
@@ -18,7 +19,8 @@ import {
 
 function LowItem({ row: { item, qty, toGet }, onPress }) {
 	const format = useFormat();
-	const level = item.lowStockLevel && ` · low at ${format.qty(item.lowStockLevel, item.unit)}`;
+	const level =
+		item.lowStockLevel && t("stock.low.lowAt", { qty: format.qty(item.lowStockLevel, item.unit) });
 	return (
 		<Card onPress={onPress}>
 			<Row align="start">
@@ -28,12 +30,14 @@ function LowItem({ row: { item, qty, toGet }, onPress }) {
 				<StockFlag item={item} qty={qty} />
 			</Row>
 			<Text tone="secondary">
-				<Text variant="strong">{format.qty(qty, item.unit)} left</Text>
-				{level}
+				<Text variant="strong">{t("stock.low.left", { qty: format.qty(qty, item.unit) })}</Text>
+				{level ? ` · ${level}` : null}
 			</Text>
 			<Divider />
 			<LedgerRow
-				label={`${toGet.toMake ? "Make" : "Buy"} ${amountToGet(toGet, format)}`}
+				label={t(toGet.toMake ? "stock.low.make" : "stock.low.buy", {
+					qty: amountToGet(toGet, format),
+				})}
 				value={toGet.toMake ? "" : format.money(toGet.cost)}
 			/>
 		</Card>
@@ -47,14 +51,13 @@ export default function LowStockScreen({ navigation }) {
 	const hasRows = rows.length > 0;
 	const footer = (
 		<>
-			<LedgerRow total label="Estimated cost" value={format.money(total)} />
-			<Button icon="share-outline" label="Share shopping list" onPress={share} />
+			<LedgerRow total label={t("stock.low.estimatedCost")} value={format.money(total)} />
+			<Button icon="share-outline" label={t("stock.low.share")} onPress={share} />
 		</>
 	);
 	const header = (
 		<Text variant="caption" tone="secondary">
-			At {location.name}. Each amount brings the item up to twice its low-stock level, in whole
-			packs.
+			{t("stock.low.explanation", { location: location.name })}
 		</Text>
 	);
 	return (
@@ -71,8 +74,8 @@ export default function LowStockScreen({ navigation }) {
 					<EmptyState
 						icon="checkmark-circle-outline"
 						tone="success"
-						title="Nothing is running low"
-						message="Give an item a low-stock level, and it shows here once it falls that far."
+						title={t("stock.low.empty")}
+						message={t("stock.low.emptyHint")}
 					/>
 				}
 			/>

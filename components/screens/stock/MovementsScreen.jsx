@@ -1,5 +1,6 @@
 /** The movement log: every change to stock, by location, item, type and date. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { MOVEMENT_TYPES } from "@awning/core/stock/stock.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useMovements } from "../../../hooks/stock/useMovements.js";
@@ -14,8 +15,6 @@ import MovementRow from "../../stock/MovementRow.jsx";
 import MovementSheet from "../../stock/MovementSheet.jsx";
 import { EmptyState, Row, Screen, SelectField, Stack } from "../../ui/index.js";
 
-const TYPES = [{ value: null, label: "Any type" }, ...tableOptions(MOVEMENT_TYPES)];
-
 export default function MovementsScreen({ route }) {
 	const [itemId, setItemId] = useState(route.params?.itemId ?? null);
 	const [type, setType] = useState(null);
@@ -24,14 +23,15 @@ export default function MovementsScreen({ route }) {
 	const period = usePeriod("all");
 	const log = useMovements({ locationId, itemId, type, from: period.from, to: period.to });
 	const { open, shown, close } = useOpenMovement();
+	const types = [{ value: null, label: t("stock.log.anyType") }, ...tableOptions(MOVEMENT_TYPES)];
 
 	const filters = (
 		<Stack gap="sm">
 			{locations.length > 1 ? (
 				<SelectField
 					hideLabel
-					label="Location"
-					options={[...recordOptions(locations), { value: null, label: "All locations" }]}
+					label={t("common.location")}
+					options={[...recordOptions(locations), { value: null, label: t("common.allLocations") }]}
 					value={locationId}
 					onChange={setLocationId}
 				/>
@@ -42,12 +42,19 @@ export default function MovementsScreen({ route }) {
 					hideLabel
 					clearable
 					creatable={false}
-					label="Item"
-					placeholder="Any item"
+					label={t("common.item")}
+					placeholder={t("stock.log.anyItem")}
 					value={itemId}
 					onChange={setItemId}
 				/>
-				<SelectField grow hideLabel label="Type" options={TYPES} value={type} onChange={setType} />
+				<SelectField
+					grow
+					hideLabel
+					label={t("stock.log.type")}
+					options={types}
+					value={type}
+					onChange={setType}
+				/>
 			</Row>
 			<PeriodPicker withAnyDay period={period} />
 		</Stack>
@@ -55,11 +62,9 @@ export default function MovementsScreen({ route }) {
 	const empty = (
 		<EmptyState
 			icon="swap-vertical-outline"
-			title="No movements"
+			title={t("stock.log.empty")}
 			message={
-				itemId || type || period.from
-					? "Try another item, type or date."
-					: "Add stock or make a sale, and every change shows here."
+				itemId || type || period.from ? t("stock.log.noMatchHint") : t("stock.log.emptyHint")
 			}
 		/>
 	);

@@ -1,5 +1,6 @@
 /** A saved count: expected beside counted, and what the differences are worth. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { COUNT_KINDS } from "@awning/core/stock/stock.js";
 import { useFeature } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -25,9 +26,6 @@ import {
 	Text,
 } from "../../ui/index.js";
 
-const USED_IN_BATCHES =
-	"On your plan, this includes what your batches used. A count doesn't change your profit.";
-
 function Summary({ count, result }) {
 	const format = useFormat();
 	const member = useRecord("member", count.memberId);
@@ -43,13 +41,20 @@ function Summary({ count, result }) {
 				{dotted([format.moment(count.at), location?.name, member?.name])}
 			</Text>
 			<LedgerRow
-				label="Missing"
+				label={t("count.past.missing")}
 				value={money(result.missing)}
-				hint={!deducts && result.lines.some(wentIntoBatches) ? USED_IN_BATCHES : undefined}
+				hint={
+					!deducts && result.lines.some(wentIntoBatches) ? t("count.past.usedInBatches") : undefined
+				}
 			/>
-			<LedgerRow label="Extra" value={money(result.extra)} />
+			<LedgerRow label={t("count.past.extra")} value={money(result.extra)} />
 			<Divider />
-			<LedgerRow total label="Variance" value={money(result.net)} tone={varianceTone(result.net)} />
+			<LedgerRow
+				total
+				label={t("count.variance")}
+				value={money(result.net)}
+				tone={varianceTone(result.net)}
+			/>
 		</Card>
 	);
 }
@@ -65,8 +70,8 @@ function Result({ count }) {
 		<Notice
 			tone="neutral"
 			icon="trash-outline"
-			title="This count was removed"
-			message="It no longer counts in your stock or reports."
+			title={t("count.past.wasRemoved")}
+			message={t("count.past.wasRemovedHint")}
 		/>
 	) : (
 		<Stack gap="md">
@@ -76,7 +81,7 @@ function Result({ count }) {
 				<SectionLabel>{describeResult(result)}</SectionLabel>
 				{lockedReason ? null : (
 					<Text variant="caption" tone="secondary">
-						Mistyped something? Tap it to correct it.
+						{t("count.past.tapToCorrect")}
 					</Text>
 				)}
 			</Stack>
@@ -86,10 +91,12 @@ function Result({ count }) {
 		<Stack gap="sm">
 			<Button
 				variant="secondary"
-				label={`Change to ${COUNT_KINDS[otherKind].name.toLowerCase()}`}
+				label={t(
+					otherKind === "opening" ? "count.past.changeToOpening" : "count.past.changeToClosing",
+				)}
 				onPress={switchKind}
 			/>
-			<Button variant="danger" label="Remove count" onPress={remove} />
+			<Button variant="danger" label={t("count.remove.action")} onPress={remove} />
 		</Stack>
 	);
 	return (

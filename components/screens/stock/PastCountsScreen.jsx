@@ -1,4 +1,5 @@
 /** The counts taken at this location, each with the value of its variance. */
+import { t } from "@awning/core/language/messages.js";
 import { COUNT_KINDS } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useHistory } from "../../../hooks/data/useHistory.js";
@@ -28,10 +29,10 @@ export default function PastCountsScreen({ navigation }) {
 	const empty = (
 		<EmptyState
 			icon="clipboard-outline"
-			title="No counts yet"
-			message="Count when you open or close, and see what went missing."
+			title={t("count.past.empty")}
+			message={t("count.past.emptyHint")}
 			action={{
-				label: "Count stock",
+				label: t("count.start"),
 				onPress: () => navigation.navigate("StockCount", undefined, { pop: true }),
 			}}
 		/>

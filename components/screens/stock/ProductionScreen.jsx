@@ -1,5 +1,6 @@
 /** The production log, searched by item and date, and the way to record a run. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { MADE_KINDS } from "@awning/core/stock/production.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useSupplyLog } from "../../../hooks/stock/useSupplyLog.js";
@@ -25,8 +26,8 @@ export default function ProductionScreen({ route: { params } }) {
 				hideLabel
 				clearable
 				creatable={false}
-				label="Item"
-				placeholder="Any item"
+				label={t("common.item")}
+				placeholder={t("stock.log.anyItem")}
 				kinds={MADE_KINDS}
 				value={itemId}
 				onChange={setItemId}
@@ -34,24 +35,23 @@ export default function ProductionScreen({ route: { params } }) {
 			<PeriodPicker withAnyDay period={period} />
 		</Stack>
 	);
-	const where = history.error ? " on this phone" : "";
 	const empty = isFiltered ? (
 		<NoMatch
-			title={`No runs match${where}`}
-			message="Try another item or other dates."
-			action={{ label: "Clear filters", variant: "secondary", onPress: clear }}
+			title={history.error ? t("supply.runs.noMatchOnPhone") : t("supply.runs.noMatch")}
+			message={t("supply.runs.noMatchHint")}
+			action={{ label: t("common.clearFilters"), variant: "secondary", onPress: clear }}
 		/>
 	) : (
 		<EmptyState
 			icon="flame-outline"
-			title={`No runs${where || " yet"}`}
-			message="Record each batch of dough, sauce or rolls that you make, and it goes into stock."
+			title={history.error ? t("supply.runs.emptyOnPhone") : t("supply.runs.empty")}
+			message={t("supply.runs.emptyHint")}
 		/>
 	);
 	const record = (
 		<Button
 			icon="add"
-			label="Record production"
+			label={t("supply.runs.record")}
 			disabled={Boolean(closedReason)}
 			onPress={() => setNewRun({ itemId })}
 		/>

@@ -1,5 +1,6 @@
 /** The history of purchases, and the way to record one. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useFeature } from "../../../hooks/account/useBusiness.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useSupplyLog } from "../../../hooks/stock/useSupplyLog.js";
@@ -11,8 +12,6 @@ import PeriodPicker from "../../history/PeriodPicker.jsx";
 import PurchaseRow from "../../stock/supply/PurchaseRow.jsx";
 import PurchaseSheet from "../../stock/supply/PurchaseSheet.jsx";
 import { Button, EmptyState, Screen, Stack, Text } from "../../ui/index.js";
-
-const PURPOSE = "Record what you buy and what you paid. Stock, unit costs and margins follow.";
 
 export default function PurchasesScreen({ navigation }) {
 	const { closedReason } = useLocation();
@@ -29,12 +28,11 @@ export default function PurchasesScreen({ navigation }) {
 		<>
 			<LockedFeature
 				feature="purchases"
-				title="Purchases that update your costs"
-				message={PURPOSE}
+				title={t("supply.purchases.lockedTitle")}
+				message={t("supply.purchases.purpose")}
 			/>
 			<Text variant="caption" tone="secondary">
-				Until then, use Add stock on an item&apos;s page, and enter what you paid in Expenses as
-				Stock bought.
+				{t("supply.purchases.withoutPlan")}
 			</Text>
 		</>
 	);
@@ -48,20 +46,23 @@ export default function PurchasesScreen({ navigation }) {
 			<PeriodPicker withAnyDay period={period} />
 		</Stack>
 	);
-	const where = history.error ? " on this phone" : "";
 	const empty = isFiltered ? (
 		<EmptyState
 			icon="search-outline"
-			title={`No purchases in these days${where}`}
-			action={{ label: "Show any day", variant: "secondary", onPress: clear }}
+			title={history.error ? t("supply.purchases.noMatchOnPhone") : t("supply.purchases.noMatch")}
+			action={{ label: t("supply.purchases.showAnyDay"), variant: "secondary", onPress: clear }}
 		/>
 	) : (
-		<EmptyState icon="cart-outline" title={`No purchases${where || " yet"}`} message={PURPOSE} />
+		<EmptyState
+			icon="cart-outline"
+			title={history.error ? t("supply.purchases.emptyOnPhone") : t("supply.purchases.empty")}
+			message={t("supply.purchases.purpose")}
+		/>
 	);
 	const record = (
 		<Button
 			icon="add"
-			label="Record purchase"
+			label={t("supply.purchases.record")}
 			disabled={Boolean(closedReason)}
 			onPress={() => setRecording(true)}
 		/>

@@ -1,5 +1,6 @@
 /** An opening or closing count: what is expected beside what is there. */
 import { useLayoutEffect, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { COUNT_KINDS } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
@@ -10,7 +11,6 @@ import {
 	useLeftOverIds,
 } from "../../../hooks/stock/useStockCount.js";
 import { toast } from "../../../src/stores/useToastStore.js";
-import { plural } from "../../../utils/format.js";
 import { tableOptions } from "../../../utils/options.js";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
 import CountLineSheet from "../../stock/CountLineSheet.jsx";
@@ -30,12 +30,17 @@ import {
 	Text,
 } from "../../ui/index.js";
 
-const KINDS = tableOptions(COUNT_KINDS);
-
 // These two read the draft themselves, so that a tap on a stepper doesn't draw the list again.
 function KindChoice({ locationId }) {
 	const { kind, setKind } = useCountKind(locationId);
-	return <Segments label="Kind of count" options={KINDS} value={kind} onChange={setKind} />;
+	return (
+		<Segments
+			label={t("count.kindLabel")}
+			options={tableOptions(COUNT_KINDS)}
+			value={kind}
+			onChange={setKind}
+		/>
+	);
 }
 
 function SaveBar({ locationId, isClosed, onSaved }) {
@@ -44,19 +49,21 @@ function SaveBar({ locationId, isClosed, onSaved }) {
 	return (
 		<>
 			<Text variant="caption" tone="secondary" align="center">
-				{startedAt ? `Started ${format.moment(startedAt)}` : "Items left blank don't change."}
+				{startedAt
+					? t("count.startedAt", { when: format.moment(startedAt) })
+					: t("count.blanksStay")}
 			</Text>
 			<Row>
 				<IconButton
 					filled
 					icon="trash-outline"
-					label="Start over"
+					label={t("count.startOver.label")}
 					disabled={size === 0}
 					onPress={startOver}
 				/>
 				<Button
 					grow
-					label={size > 0 ? `Save count of ${plural(size, "item")}` : "Save count"}
+					label={size > 0 ? t("count.saveItems", { count: size }) : t("count.save")}
 					disabled={size === 0 || isClosed}
 					busy={isSaving}
 					onPress={() => save(onSaved)}
@@ -75,7 +82,11 @@ export default function StockCountScreen({ navigation }) {
 	useLayoutEffect(() => {
 		navigation.setOptions({
 			headerRight: () => (
-				<Button variant="ghost" label="Past counts" onPress={() => navigation.push("PastCounts")} />
+				<Button
+					variant="ghost"
+					label={t("screens.pastCounts")}
+					onPress={() => navigation.push("PastCounts")}
+				/>
 			),
 		});
 	}, [navigation]);
@@ -85,7 +96,7 @@ export default function StockCountScreen({ navigation }) {
 	}
 
 	function showResult(id) {
-		toast("Count saved");
+		toast(t("count.saved"));
 		navigation.replace("PastCount", { id });
 	}
 
@@ -93,20 +104,16 @@ export default function StockCountScreen({ navigation }) {
 		<Stack gap="md">
 			<ClosedNotice />
 			<KindChoice locationId={location.id} />
-			<SearchField label="Search items" value={query} onChange={setQuery} />
+			<SearchField label={t("stock.list.search")} value={query} onChange={setQuery} />
 			<Text variant="caption" tone="secondary">
-				Counting at {location.name}. Tap a name to count in packs or another unit.
+				{t("count.explanation", { location: location.name })}
 			</Text>
 		</Stack>
 	);
 	const empty = query ? (
-		<NoMatch title="No match here" />
+		<NoMatch title={t("stock.list.noMatch")} />
 	) : (
-		<EmptyState
-			icon="clipboard-outline"
-			title="Nothing to count yet"
-			message="Add your ingredients and packaging in the Stock tab first."
-		/>
+		<EmptyState icon="clipboard-outline" title={t("count.empty")} message={t("count.emptyHint")} />
 	);
 	const footer = <SaveBar locationId={location.id} isClosed={isClosed} onSaved={showResult} />;
 	const hasItems = rows.length > 0 || query !== "";

@@ -1,4 +1,5 @@
 /** Each item's opening, in, sold, used, wasted, moved, variance and closing, for a run of days. */
+import { t } from "@awning/core/language/messages.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
@@ -31,7 +32,7 @@ export default function StockPeriodScreen({ navigation }) {
 		label,
 		value: signed(value, format.money(value)),
 		tone: varianceTone(value),
-		hint: "At current costs",
+		hint: t("stock.period.atCurrentCosts"),
 	});
 
 	const header = (
@@ -44,26 +45,28 @@ export default function StockPeriodScreen({ navigation }) {
 						{location.name} · {formatDays(period, today)}
 					</Text>
 					<FigureStrip
-						figures={[figure("Wasted", report.wasted), figure("Variance", report.variance)]}
+						figures={[
+							figure(t("stock.period.wasted"), report.wasted),
+							figure(t("count.variance"), report.variance),
+						]}
 					/>
-					<SearchField label="Search items" value={query} onChange={setQuery} />
+					<SearchField label={t("stock.list.search")} value={query} onChange={setQuery} />
 				</>
 			) : null}
 		</Stack>
 	);
 	const empty = hasLines ? (
-		<NoMatch title="No match here" />
+		<NoMatch title={t("stock.list.noMatch")} />
 	) : (
 		<EmptyState
 			icon="repeat-outline"
-			title="No stock in these days"
-			message="Choose other dates, or add stock to an item."
+			title={t("stock.period.empty")}
+			message={t("stock.period.emptyHint")}
 		/>
 	);
 	const legend = (
 		<Text variant="caption" tone="muted">
-			In is bought, made or received. Used went into production. Moved is transfers. Variance is
-			what counts and corrections changed.
+			{t("stock.period.legend")}
 		</Text>
 	);
 

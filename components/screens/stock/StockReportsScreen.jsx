@@ -1,9 +1,9 @@
 /** The way to each stock report. */
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useLowStock } from "../../../hooks/stock/useLowStock.js";
 import { useStockValue } from "../../../hooks/stock/useStockReports.js";
-import { plural } from "../../../utils/format.js";
 import { ListRow, RowGroup, Screen, SectionLabel } from "../../ui/index.js";
 
 export default function StockReportsScreen({ navigation }) {
@@ -11,12 +11,17 @@ export default function StockReportsScreen({ navigation }) {
 	const { location } = useLocation();
 	const { length: low } = useLowStock();
 	const { total } = useStockValue();
-	const toRestock = low > 0 ? `${plural(low, "item")} to buy or make` : "Nothing is running low";
+	const toRestock = low > 0 ? t("stock.reports.toRestock", { count: low }) : t("stock.low.empty");
 	const reports = [
-		["LowStock", "Low stock", toRestock, "trending-down"],
-		["StockValue", "Stock value", `${format.money(total)} on hand`, "wallet-outline"],
-		["StockPeriod", "Stock in and out", "From opening to closing, by item", "repeat-outline"],
-		["PastCounts", "Past counts", "What was missing, and its cost", "clipboard-outline"],
+		["LowStock", t("screens.lowStock"), toRestock, "trending-down"],
+		[
+			"StockValue",
+			t("screens.stockValue"),
+			t("stock.onHand", { amount: format.money(total) }),
+			"wallet-outline",
+		],
+		["StockPeriod", t("screens.stockPeriod"), t("stock.reports.periodHint"), "repeat-outline"],
+		["PastCounts", t("screens.pastCounts"), t("stock.reports.countsHint"), "clipboard-outline"],
 	];
 	return (
 		<Screen gap="md">

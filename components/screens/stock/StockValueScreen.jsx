@@ -1,9 +1,9 @@
 /** What the stock at this location is worth, by kind and by item. */
+import { t } from "@awning/core/language/messages.js";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useStockValue } from "../../../hooks/stock/useStockReports.js";
-import { plural } from "../../../utils/format.js";
 import FigureRow from "../../stock/FigureRow.jsx";
 import { costEach } from "../../stock/wording.js";
 import {
@@ -30,7 +30,7 @@ export default function StockValueScreen({ navigation }) {
 						{format.money(total)}
 					</Text>
 					<Text variant="caption" tone="secondary">
-						On hand at {location.name}, at current costs
+						{t("stock.value.caption", { location: location.name })}
 					</Text>
 				</Stack>
 				<Divider />
@@ -40,16 +40,12 @@ export default function StockValueScreen({ navigation }) {
 					))}
 				</Stack>
 			</Card>
-			{uncosted > 0 ? (
-				<Notice
-					message={`${plural(uncosted, "item has", "items have")} no cost yet, so your stock is worth more than this.`}
-				/>
-			) : null}
+			{uncosted > 0 ? <Notice message={t("stock.value.uncosted", { count: uncosted })} /> : null}
 			{belowZero > 0 ? (
 				<Notice
 					tone="warning"
-					message={`${plural(belowZero, "item is", "items are")} below zero, and left out.`}
-					action={{ label: "Count stock", onPress: () => navigation.navigate("StockCount") }}
+					message={t("stock.value.belowZero", { count: belowZero })}
+					action={{ label: t("count.start"), onPress: () => navigation.navigate("StockCount") }}
 				/>
 			) : null}
 		</Stack>
@@ -63,7 +59,7 @@ export default function StockValueScreen({ navigation }) {
 				keyExtractor={(line) => line.item.id}
 				renderItem={({ item: { item, qty, unitCost, value } }) => (
 					<FigureRow
-						title={item.archived ? `${item.name} (archived)` : item.name}
+						title={item.archived ? t("stock.value.archivedItem", { name: item.name }) : item.name}
 						details={[`${format.qty(qty, item.unit)} · ${costEach(format, unitCost, item)}`]}
 						figure={format.money(value)}
 						onPress={() => navigation.push("Item", { itemId: item.id })}
@@ -73,8 +69,8 @@ export default function StockValueScreen({ navigation }) {
 				empty={
 					<EmptyState
 						icon="cube-outline"
-						title="No stock here"
-						message="Open an item and add stock, or take a count."
+						title={t("stock.value.empty")}
+						message={t("stock.value.emptyHint")}
 					/>
 				}
 			/>

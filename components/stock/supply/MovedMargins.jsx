@@ -2,6 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { compare } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import {
 	Button,
@@ -15,7 +16,6 @@ import {
 	Text,
 } from "../../ui/index.js";
 
-const TITLE = "Margins that moved";
 const MOST_LISTED = 3;
 const FELL = { tone: "error", icon: "trending-down" };
 const ROSE = { tone: "success", icon: "trending-up" };
@@ -27,12 +27,15 @@ function MarginRow({ row: { productId, name, cost, costBefore, margin, marginBef
 	return (
 		<ListRow
 			title={name}
-			subtitle={`Cost ${print(costBefore)} → ${print(cost)}`}
+			subtitle={t("supply.margins.cost", { before: print(costBefore), after: print(cost) })}
 			onPress={() => onOpen(productId)}
 		>
 			<Pill
 				{...(compare(margin, marginBefore) < 0 ? FELL : ROSE)}
-				label={`Margin ${format.percent(marginBefore)} → ${format.percent(margin)}`}
+				label={t("supply.margins.margin", {
+					before: format.percent(marginBefore),
+					after: format.percent(margin),
+				})}
 			/>
 		</ListRow>
 	);
@@ -46,10 +49,10 @@ export default function MovedMargins({ margins }) {
 		navigation.push("Product", { productId });
 	}
 
-	if (margins.length === 0) return <Text tone="secondary">No product&apos;s margin moved.</Text>;
+	if (margins.length === 0) return <Text tone="secondary">{t("supply.margins.none")}</Text>;
 	return (
 		<Stack gap="sm">
-			<SectionLabel>{TITLE}</SectionLabel>
+			<SectionLabel>{t("supply.margins.title")}</SectionLabel>
 			<RowGroup>
 				{margins.slice(0, MOST_LISTED).map((row) => (
 					<MarginRow key={row.id} row={row} onOpen={openProduct} />
@@ -59,15 +62,20 @@ export default function MovedMargins({ margins }) {
 				<Button
 					compact
 					variant="secondary"
-					label={`See all ${margins.length}`}
+					label={t("stock.seeAllCount", { count: margins.length })}
 					onPress={() => setOpen(true)}
 				/>
 			) : null}
 			<Text variant="caption" tone="muted">
-				Worked out with the menu as it is now. Tap a product to change its price.
+				{t("supply.margins.explanation")}
 			</Text>
 			{isOpen ? (
-				<Sheet title={TITLE} scroll={false} padded={false} onClose={() => setOpen(false)}>
+				<Sheet
+					title={t("supply.margins.title")}
+					scroll={false}
+					padded={false}
+					onClose={() => setOpen(false)}
+				>
 					<List
 						grouped
 						data={margins}

@@ -1,5 +1,6 @@
 /** Records a run: the item, its batches, the quantity really made, and the materials it takes. */
 import { round } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { MADE_KINDS } from "@awning/core/stock/production.js";
 import { useFeature } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -14,10 +15,14 @@ import MaterialNeeds from "./MaterialNeeds.jsx";
 import WhenField from "./WhenField.jsx";
 
 function yieldHint({ expectedQty, shortfall, waste }, { unit }, format) {
-	const expected = `Should make ${format.qty(expectedQty, unit)}.`;
+	const expected = format.qty(expectedQty, unit);
 	return shortfall === "0"
-		? `${expected} Enter what you really got, or 0 if it was all lost.`
-		: `${expected} ${format.qty(shortfall, unit)} short is ${format.money(waste)} of waste.`;
+		? t("supply.run.yieldHint", { expected })
+		: t("supply.run.shortfallHint", {
+				expected,
+				short: format.qty(shortfall, unit),
+				amount: format.money(waste),
+			});
 }
 
 // Batches that a quantity set, such as two thirds, have more digits than fit.
@@ -45,34 +50,34 @@ export default function ProductionSheet({ like, isEdit, onSaved, onClose }) {
 
 	return (
 		<FormSheet
-			title={isEdit ? "Edit production run" : "New production run"}
+			title={isEdit ? t("supply.run.editTitle") : t("supply.run.newTitle")}
 			subtitle={location.name}
 			form={form}
-			action="Save run"
+			action={t("supply.run.save")}
 			onClose={onClose}
 		>
 			<FormField
 				control={control}
 				name="itemId"
 				as={ItemField}
-				label="What you made"
-				placeholder="A prepared or finished item"
+				label={t("supply.run.item")}
+				placeholder={t("supply.run.itemPlaceholder")}
 				kinds={MADE_KINDS}
 				onChange={form.onItem}
 			/>
 			{recipe ? (
 				<Row>
 					<Stack gap="none" grow>
-						<Text variant="strong">Batches</Text>
+						<Text variant="strong">{t("supply.run.batches")}</Text>
 						<Text variant="caption" tone="secondary">
-							One makes {format.qty(recipe.yield, item.unit)}
+							{t("supply.run.batchYield", { qty: format.qty(recipe.yield, item.unit) })}
 						</Text>
 					</Stack>
 					<FormField
 						control={control}
 						name="batches"
 						as={BatchStepper}
-						label="Batches"
+						label={t("supply.run.batches")}
 						onChange={form.onBatches}
 					/>
 				</Row>
@@ -82,7 +87,7 @@ export default function ProductionSheet({ like, isEdit, onSaved, onClose }) {
 					control={control}
 					name="qtyMade"
 					as={QuantityField}
-					label="Quantity made"
+					label={t("supply.run.qtyMade")}
 					item={item}
 					hint={preview ? yieldHint(preview, item, format) : undefined}
 					selectTextOnFocus
@@ -93,21 +98,20 @@ export default function ProductionSheet({ like, isEdit, onSaved, onClose }) {
 				<Button
 					variant="secondary"
 					icon="calculator-outline"
-					label={`Set batches to ${format.number(shownBatches(form.fittingBatches))}`}
+					label={t("supply.run.setBatches", {
+						figure: format.number(shownBatches(form.fittingBatches)),
+					})}
 					onPress={form.fitBatches}
 				/>
 			) : null}
 			{item && !recipe ? (
-				<Notice
-					title="No recipe yet"
-					message="This adds to its stock and takes no materials. The owner can give it a recipe on its page in Stock."
-				/>
+				<Notice title={t("supply.run.noRecipe")} message={t("supply.run.noRecipeHint")} />
 			) : null}
 			{recipe && !isEdit ? (
 				<LockedFeature
 					feature="productionDeducts"
-					title="Materials not deducted"
-					message="What you made goes into stock, but its materials stay there too until your next count."
+					title={t("supply.materials.notDeducted")}
+					message={t("supply.materials.notDeductedHint")}
 				/>
 			) : null}
 			{preview && !isEdit ? <MaterialNeeds preview={preview} deducts={deduction.allowed} /> : null}

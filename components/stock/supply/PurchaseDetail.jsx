@@ -1,11 +1,11 @@
 /** A purchase: what was paid, the margins that it moved, and each line's new unit cost. */
 import { useNavigation } from "@react-navigation/native";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { UNKNOWN_ITEM } from "../../../constants/unknownItem.js";
 import { useFeature } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { usePurchaseDetail } from "../../../hooks/stock/usePurchaseDetail.js";
 import { useReversal } from "../../../hooks/stock/useReversal.js";
-import { plural } from "../../../utils/format.js";
 import { costWords } from "../../../utils/costWords.js";
 import { List, ListRow, Screen, SectionLabel, Stack, Text } from "../../ui/index.js";
 import MovedMargins from "./MovedMargins.jsx";
@@ -14,7 +14,10 @@ import RecordActions from "./RecordActions.jsx";
 import RecordHead from "./RecordHead.jsx";
 import { costChangeWords } from "./wording.js";
 
-const LABELS = { undo: "Undo purchase", repeat: "Buy again" };
+const LABELS = translated({
+	undo: phrase("supply.purchase.undo"),
+	repeat: phrase("supply.purchase.repeat"),
+});
 
 function BoughtLine({ line: { item, qty, total, paidEach, change } }) {
 	const navigation = useNavigation();
@@ -23,7 +26,10 @@ function BoughtLine({ line: { item, qty, total, paidEach, change } }) {
 	return (
 		<ListRow
 			title={item.name}
-			subtitle={`${format.qty(qty, item.unit)} at ${costWords(format, item, paidEach)}`}
+			subtitle={t("supply.purchase.qtyAtCost", {
+				qty: format.qty(qty, item.unit),
+				cost: costWords(format, item, paidEach),
+			})}
 			trailing={format.money(total)}
 			onPress={() => navigation.push("Item", { itemId: item.id })}
 		>
@@ -45,12 +51,12 @@ export default function PurchaseDetail({ purchase }) {
 		<Stack gap="md">
 			<RecordHead
 				record={purchase}
-				title={purchase.supplier || "Total paid"}
+				title={purchase.supplier || t("supply.purchase.totalPaid")}
 				figure={format.money(purchase.total)}
 				lockedReason={reversal.lockedReason}
 			/>
 			{margins ? <MovedMargins margins={margins} /> : null}
-			<SectionLabel>{`${plural(lines.length, "item")} bought`}</SectionLabel>
+			<SectionLabel>{t("supply.purchase.itemsBought", { count: lines.length })}</SectionLabel>
 		</Stack>
 	);
 	const footer = (

@@ -1,5 +1,6 @@
 /** One line of a new purchase: how much, what was paid, and the unit cost that this leads to. */
 import { memo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import ItemLineHead from "../../fields/ItemLineHead.jsx";
 import QuantityField from "../../fields/QuantityField.jsx";
@@ -15,26 +16,26 @@ function PurchaseLineFields({ control, index, item, hasRecipe, newCost, onRemove
 			<ItemLineHead
 				item={item}
 				caption={
-					hasRecipe ? "Its cost comes from its recipe" : costChangeWords(format, item, change)
+					hasRecipe ? t("supply.purchase.costFromRecipe") : costChangeWords(format, item, change)
 				}
 				tone={newCost ? "accent" : "secondary"}
 				onRemove={() => onRemove(index)}
 			/>
-			<FieldFrame label="Quantity">
+			<FieldFrame label={t("common.quantity")}>
 				<FormField
 					control={control}
 					name={`lines.${index}.qty`}
 					as={QuantityField}
 					item={item}
-					label={`Quantity of ${item.name}`}
+					label={t("supply.purchase.quantityOf", { name: item.name })}
 					hideLabel
 				/>
 			</FieldFrame>
-			<FieldFrame label="Total paid">
+			<FieldFrame label={t("supply.purchase.totalPaid")}>
 				<FormField
 					control={control}
 					name={`lines.${index}.total`}
-					label={`Total paid for ${item.name}`}
+					label={t("supply.purchase.totalPaidFor", { name: item.name })}
 					as={MoneyField}
 					hideLabel
 				/>

@@ -1,6 +1,7 @@
 /** One purchase in the history. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { UNKNOWN_ITEM } from "../../../constants/unknownItem.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
@@ -15,7 +16,7 @@ function PurchaseRow({ record: purchase }) {
 	const names = lines.map(({ itemId }) => (records.get("item", itemId) ?? UNKNOWN_ITEM).name);
 	return (
 		<ListRow
-			title={supplier || "Purchase"}
+			title={supplier || t("common.purchase")}
 			trailing={format.money(total)}
 			onPress={() => navigation.navigate("Purchase", { id })}
 		>

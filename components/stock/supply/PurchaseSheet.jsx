@@ -1,5 +1,6 @@
 /** Records a purchase: a supplier, and a line for each item bought. */
 import { LIMITS } from "@awning/core/base/limits.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
@@ -27,14 +28,14 @@ export default function PurchaseSheet({ like, isEdit, onSaved, onClose }) {
 	const isFull = lines.length >= LIMITS.lines;
 	const footer = (
 		<>
-			<LedgerRow total label="Total" value={format.money(form.total)} />
-			<Button label="Save purchase" busy={form.busy} onPress={form.submit} />
+			<LedgerRow total label={t("common.total")} value={format.money(form.total)} />
+			<Button label={t("supply.purchase.save")} busy={form.busy} onPress={form.submit} />
 		</>
 	);
 
 	return (
 		<Sheet
-			title={isEdit ? "Edit purchase" : "New purchase"}
+			title={isEdit ? t("supply.purchase.editTitle") : t("supply.purchase.newTitle")}
 			subtitle={location.name}
 			dirty={form.dirty}
 			onClose={onClose}
@@ -51,9 +52,9 @@ export default function PurchaseSheet({ like, isEdit, onSaved, onClose }) {
 				/>
 			))}
 			<ItemField
-				label="Add an item"
-				placeholder="Search, or create a new one"
-				hint={isFull ? `A purchase has ${LIMITS.lines} lines at most.` : undefined}
+				label={t("supply.purchase.addItem")}
+				placeholder={t("supply.purchase.itemPlaceholder")}
+				hint={isFull ? t("supply.purchase.full", { most: LIMITS.lines }) : undefined}
 				error={form.linesError}
 				disabled={isFull}
 				onChange={form.addLine}

@@ -1,6 +1,7 @@
 /** What can be done on a purchase's or run's page: edit it, undo it, or start another like it. */
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useLayoutEffect, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import useSyncStore from "../../../src/stores/useSyncStore.js";
 import { Button, Row } from "../../ui/index.js";
@@ -12,7 +13,9 @@ export default function RecordActions({ record, reversal, labels, sheet: Form, o
 	const { closedReason } = useLocation();
 	const [opened, open] = useState(null);
 	useLayoutEffect(() => {
-		const edit = <Button variant="ghost" label="Edit" onPress={onLocked ?? (() => open("edit"))} />;
+		const edit = (
+			<Button variant="ghost" label={t("common.edit")} onPress={onLocked ?? (() => open("edit"))} />
+		);
 		navigation.setOptions({ headerRight: () => (reversal.canUndo ? edit : null) });
 	}, [navigation, onLocked, reversal.canUndo]);
 
@@ -30,7 +33,7 @@ export default function RecordActions({ record, reversal, labels, sheet: Form, o
 
 	if (replacedById) {
 		const showEdit = () => navigation.replace(route.name, { id: replacedById });
-		return <Button label="See the edited version" onPress={showEdit} />;
+		return <Button label={t("supply.record.seeEdited")} onPress={showEdit} />;
 	}
 	return (
 		<Row wrap>
@@ -47,7 +50,7 @@ export default function RecordActions({ record, reversal, labels, sheet: Form, o
 				grow
 				compact
 				variant={record.undone ? "primary" : "secondary"}
-				label={record.undone ? "Enter it again" : labels.repeat}
+				label={record.undone ? t("supply.record.enterAgain") : labels.repeat}
 				disabled={Boolean(closedReason)}
 				onPress={onLocked ?? (() => open("repeat"))}
 			/>

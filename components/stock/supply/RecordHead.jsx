@@ -1,4 +1,5 @@
 /** The head of a purchase's or run's page: whether it stands, its figure, and when, where and who. */
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
 import { dotted } from "../../../utils/format.js";
@@ -16,7 +17,7 @@ export default function RecordHead({ record, title, figure, lockedReason, childr
 					tone="neutral"
 					icon={undoneLook(record).icon}
 					title={undoneLook(record).label}
-					message="It no longer counts in your stock, costs or reports."
+					message={t("supply.record.undoneHint")}
 				/>
 			) : null}
 			{lockedReason ? <Notice message={lockedReason} /> : null}

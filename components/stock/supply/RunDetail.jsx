@@ -1,5 +1,6 @@
 /** A production run: what it made against what it should have, and the materials that it took. */
 import { useNavigation } from "@react-navigation/native";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { shortfallOf } from "@awning/core/stock/production.js";
 import { UNKNOWN_ITEM } from "../../../constants/unknownItem.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -21,7 +22,7 @@ import RecordActions from "./RecordActions.jsx";
 import RecordHead from "./RecordHead.jsx";
 import { batchWords } from "./wording.js";
 
-const LABELS = { undo: "Undo run", repeat: "Make again" };
+const LABELS = translated({ undo: phrase("supply.run.undo"), repeat: phrase("supply.run.repeat") });
 
 function Material({ itemId, qty }) {
 	const navigation = useNavigation();
@@ -45,15 +46,15 @@ function Yield({ run, unit }) {
 			<Divider />
 			<Stack gap="xs">
 				<LedgerRow
-					label="Should make"
+					label={t("supply.run.shouldMake")}
 					hint={batchWords(format, run.batches)}
 					value={format.qty(run.expectedQty, unit)}
 				/>
-				<LedgerRow label="Cost of materials" value={format.money(run.cost)} />
+				<LedgerRow label={t("supply.materials.cost")} value={format.money(run.cost)} />
 				{shortfall === "0" ? null : (
 					<LedgerRow
-						label="Waste"
-						hint={`${format.qty(shortfall, unit)} short`}
+						label={t("common.waste")}
+						hint={t("supply.short", { qty: format.qty(shortfall, unit) })}
 						value={format.money(run.waste)}
 						tone="error"
 					/>
@@ -81,11 +82,11 @@ export default function RunDetail({ run }) {
 			</RecordHead>
 			{hadRecipe && !run.deducted ? (
 				<Notice
-					title="Materials not deducted"
-					message="This was recorded on the Free plan, so its materials stayed in stock."
+					title={t("supply.materials.notDeducted")}
+					message={t("supply.materials.stayedInStock")}
 				/>
 			) : null}
-			{hadRecipe ? <SectionLabel>Materials used</SectionLabel> : null}
+			{hadRecipe ? <SectionLabel>{t("supply.materials.used")}</SectionLabel> : null}
 		</Stack>
 	);
 
@@ -103,7 +104,7 @@ export default function RunDetail({ run }) {
 				keyExtractor={([itemId]) => itemId}
 				renderItem={({ item: [itemId, qty] }) => <Material itemId={itemId} qty={qty} />}
 				header={header}
-				empty={<Text tone="secondary">It had no recipe, so it took no materials.</Text>}
+				empty={<Text tone="secondary">{t("supply.materials.none")}</Text>}
 			/>
 		</Screen>
 	);

@@ -1,6 +1,7 @@
 /** One run in the production log. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { shortfallOf } from "@awning/core/stock/production.js";
 import { UNKNOWN_ITEM } from "../../../constants/unknownItem.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -25,7 +26,11 @@ function RunRow({ record: run }) {
 		>
 			{run.undone ? <Pill {...undoneLook(run)} /> : null}
 			{run.undone || shortfall === "0" ? null : (
-				<Pill tone="warning" icon="trash-outline" label={`${format.qty(shortfall, unit)} short`} />
+				<Pill
+					tone="warning"
+					icon="trash-outline"
+					label={t("supply.short", { qty: format.qty(shortfall, unit) })}
+				/>
 			)}
 		</ListRow>
 	);

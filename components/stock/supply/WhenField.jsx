@@ -1,5 +1,6 @@
 /** When a purchase or run happened. Its value is a moment, or null for now or as the `edited` one. */
 import { momentOf, wallClock } from "@awning/core/base/days.js";
+import { t } from "@awning/core/language/messages.js";
 import {
 	useBusiness,
 	useCan,
@@ -16,8 +17,8 @@ export default function WhenField({ edited, value, onChange, error }) {
 	const mayBackdate = useCan("backdate");
 	return (
 		<BackdateFields
-			label={edited ? "Change when it happened" : "It happened earlier"}
-			hint="A count that was taken since then already includes it"
+			label={edited ? t("supply.when.change") : t("supply.when.earlier")}
+			hint={t("supply.when.hint")}
 			value={value && wallClock(value, business)}
 			onChange={(clock) => onChange(clock && momentOf(clock, business))}
 			firstDay={mayBackdate ? historyStart : (edited?.day ?? today)}

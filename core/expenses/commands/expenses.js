@@ -1,8 +1,10 @@
 /** Saving and deleting expenses. */
 import { z } from "zod";
 import { isZero, negate } from "../../base/decimal.js";
+import { fault } from "../../base/faults.js";
 import { eventOn, isDuring } from "../../events/events.js";
-import { EXPENSE_CATEGORIES } from "../expenses.js";
+import { phrase } from "../../language/messages.js";
+import { CATEGORY_PHRASES, EXPENSE_CATEGORIES } from "../expenses.js";
 import * as field from "../../base/fields.js";
 import { roundMoney } from "../../base/money.js";
 import { requireFeature } from "../../team/plans.js";
@@ -15,7 +17,7 @@ export const tallyExpense = (draft, expense, sign = 1) =>
 const expenseInBrief = ({ amount, category, supplier, note, day }) => ({
 	total: negate(amount),
 	day,
-	note: [EXPENSE_CATEGORIES[category], supplier, note].filter(Boolean).join(" · "),
+	note: [CATEGORY_PHRASES[category], supplier, note],
 });
 
 function auditExpense(draft, action, { locationId, category, day, amount }, context, was) {
@@ -30,13 +32,13 @@ const onEventDays = (expense, event) =>
 		: { ...expense, locationId: event.locationId, day: event.startDate };
 
 const saveExpense = {
-	label: "Expense",
+	label: phrase("expenses.expense"),
 	right: "expenses",
 	schema: z.object({
 		id: field.id,
 		locationId: field.id,
 		amount: field.positiveAmount,
-		category: field.oneOf(EXPENSE_CATEGORIES, "Choose a category."),
+		category: field.oneOf(EXPENSE_CATEGORIES, fault("expenses.chooseCategory")),
 		day: field.day,
 		note: field.note.default(""),
 		supplier: field.shortText.default(""),
@@ -58,12 +60,12 @@ const saveExpense = {
 		const event = prepaid ?? eventOn(draft, details.locationId, details.day);
 		// A stall fee that is paid ahead belongs to the event that it is for.
 		if (details.day > day && !event && !paidFor) {
-			throw new Refusal("invalid", "Choose today, an earlier day, or a day of a coming event.", {
+			throw new Refusal("invalid", phrase("expenses.dayInFuture"), {
 				field: "day",
 			});
 		}
 		if (before && before.locationId !== details.locationId) {
-			throw new Refusal("conflict", "An expense stays at the location where it was recorded.");
+			throw new Refusal("conflict", phrase("expenses.locationStays"));
 		}
 		// After a downgrade, an expense may keep the details that it already has.
 		if (
@@ -72,7 +74,8 @@ const saveExpense = {
 			requireFeature(business, "expenseDetails");
 		}
 		const amount = roundMoney(details.amount, business.currency);
-		if (isZero(amount)) throw new Refusal("invalid", "Must be more than 0.", { field: "amount" });
+		if (isZero(amount))
+			throw new Refusal("invalid", phrase("base.mustBePositive"), { field: "amount" });
 		const eventId = (before?.day === details.day ? before.eventId : event?.id) ?? null;
 		const expense = { memberId: member.id, at, ...before, ...details, amount, eventId };
 		if (before) tallyExpense(draft, before, -1);
@@ -85,7 +88,7 @@ const saveExpense = {
 };
 
 const deleteExpense = {
-	label: "Expense deleted",
+	label: phrase("expenses.deleted"),
 	right: "expenses",
 	schema: z.object({ id: field.id }),
 	locations: ({ id }, draft) => [draft.need("expense", id).locationId],

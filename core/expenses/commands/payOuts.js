@@ -1,6 +1,8 @@
 /** Cash entries, as expenses see them: a pay-out with a `category` is also an expense of the same id. */
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
 import { Refusal } from "../../base/refusal.js";
+import { phrase } from "../../language/messages.js";
 import cash from "../../sales/commands/cash.js";
 import { requireRight } from "../../team/rights.js";
 import { EXPENSE_CATEGORIES } from "../expenses.js";
@@ -15,7 +17,7 @@ function keepExpenseInStep(draft, { id, was, category }, context) {
 	if (!expense && !category) return;
 	requireRight(context.member, "expenses");
 	if (!entry || category === null) return expenses["expense.delete"].apply(draft, { id }, context);
-	if (entry.kind !== "paidOut") throw new Refusal("invalid", "Only a pay-out can be an expense.");
+	if (entry.kind !== "paidOut") throw new Refusal("invalid", phrase("expenses.payOut.only"));
 	const latest = (key) => (expense && entry[key] === was[key] ? expense : entry)[key];
 	const details = {
 		...(expense ?? { id, locationId: entry.locationId, day: entry.day, ...NO_DETAILS }),
@@ -30,7 +32,7 @@ function keepExpenseInStep(draft, { id, was, category }, context) {
 const withExpense = (definition) => ({
 	...definition,
 	schema: definition.schema.extend({
-		category: field.oneOf(EXPENSE_CATEGORIES, "Choose a category.").nullish(),
+		category: field.oneOf(EXPENSE_CATEGORIES, fault("expenses.chooseCategory")).nullish(),
 	}),
 	apply(draft, { category, ...payload }, context) {
 		const was = payload.id && draft.get("cashEntry", payload.id);

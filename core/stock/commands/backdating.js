@@ -2,6 +2,7 @@
 import { businessDay } from "../../base/days.js";
 import * as field from "../../base/fields.js";
 import { Refusal } from "../../base/refusal.js";
+import { phrase } from "../../language/messages.js";
 import { whyTooFarBack } from "../../team/plans.js";
 import { can } from "../../team/rights.js";
 
@@ -22,13 +23,17 @@ export function whenRecorded(payload, old, context) {
 	const usual = old ?? context;
 	if (payload.backdatedTo === null) return { at: usual.at, day: usual.day };
 	if (payload.backdatedTo > context.createdAt) {
-		throw new Refusal("invalid", "Choose a time that has already passed.", AT_FIELD);
+		throw new Refusal("invalid", phrase("supply.when.inFuture"), AT_FIELD);
 	}
 	const { member, business } = context;
 	const at = Math.min(payload.backdatedTo, context.at);
 	const day = businessDay(at, business);
 	if (day !== usual.day && !can(member, "backdate")) {
-		throw new Refusal("forbidden", `${member.name} may not give this another date.`, AT_FIELD);
+		throw new Refusal(
+			"forbidden",
+			phrase("supply.when.mayNotBackdate", { name: member.name }),
+			AT_FIELD,
+		);
 	}
 	return { at, day };
 }

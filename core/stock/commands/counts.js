@@ -1,6 +1,8 @@
 /** Counting stock, and putting a saved count right. */
 import { z } from "zod";
+import { fault } from "../../base/faults.js";
 import { unitCosts } from "../../catalogue/costing.js";
+import { phrase } from "../../language/messages.js";
 import { correctLine, postCount, removeLine } from "../stocktaking.js";
 import { businessDay, DAY } from "../../base/days.js";
 import * as field from "../../base/fields.js";
@@ -28,17 +30,17 @@ function changedLines({ id, itemId, counted }, draft) {
 }
 
 const count = {
-	label: "Stock count",
+	label: phrase("count.command.save"),
 	right: "inventory",
 	schema: z.object({
 		locationId: field.id,
 		kind: field.oneOf(COUNT_KINDS),
 		lines: field
-			.someOf(countedLine, "Count at least one item.", LIMITS.countLines)
-			.superRefine(field.distinct("itemId", "This item is counted twice."))
+			.someOf(countedLine, fault("count.needsItem"), LIMITS.countLines)
+			.superRefine(field.distinct("itemId", fault("count.itemTwice")))
 			.refine(
 				(lines) => new Set(lines.map(({ at }) => Math.floor(at / DAY))).size <= LIMITS.countDays,
-				`A count can have lines from ${LIMITS.countDays} different days at most.`,
+				fault("count.tooManyDays", { most: LIMITS.countDays }),
 			),
 	}),
 	quantities: ({ lines }, convert) => ({ lines: convertLines(lines, convert, "counted") }),
@@ -74,7 +76,7 @@ const onCount = (label, fields, change, quantities) => ({
 
 function needLine({ lines }, itemId) {
 	const line = lines.find((candidate) => candidate.itemId === itemId);
-	if (!line) throw new Refusal("invalid", "That item isn't in this count.");
+	if (!line) throw new Refusal("invalid", phrase("count.itemMissing"));
 	return line;
 }
 
@@ -84,7 +86,7 @@ function needLine({ lines }, itemId) {
  */
 function correct(draft, saved, { itemId, counted, seenAt }, change) {
 	const line = needLine(saved, itemId);
-	if (line.removed) throw new Refusal("conflict", "That line has been removed from the count.");
+	if (line.removed) throw new Refusal("conflict", phrase("count.lineWasRemoved"));
 	const at = Math.max(change.at, Math.min(seenAt, line.corrected?.at ?? 0) + 1);
 	correctLine(draft, saved, line, counted, { ...change, at });
 }
@@ -99,18 +101,18 @@ function remove(draft, saved, { itemId }, change) {
 export default {
 	"stock.count": count,
 	"stock.correctCount": onCount(
-		"Stock count corrected",
+		phrase("count.command.correct"),
 		{ itemId: field.id, counted: field.quantity, seenAt: field.moment.default(0) },
 		correct,
 		oneQuantity("counted"),
 	),
 	"stock.removeCount": onCount(
-		"Stock count removed",
+		phrase("count.command.remove"),
 		{ itemId: field.blankable(field.id) },
 		remove,
 	),
 	"stock.countKind": onCount(
-		"Stock count renamed",
+		phrase("count.command.rename"),
 		{ kind: field.oneOf(COUNT_KINDS) },
 		(draft, saved, { kind }) => draft.put("stockCount", { ...saved, kind }),
 	),

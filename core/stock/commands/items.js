@@ -1,5 +1,7 @@
 /** Items, and the recipes of items, products and variants. */
 import { z } from "zod";
+import { fault } from "../../base/faults.js";
+import { phrase } from "../../language/messages.js";
 import { changeCost, UNCOSTED } from "../costHistory.js";
 import * as field from "../../base/fields.js";
 import { isSameName } from "../../base/fold.js";
@@ -21,7 +23,7 @@ import { UNITS } from "../../catalogue/units.js";
 import { itemLine } from "./heldLines.js";
 
 const pack = z.object({
-	name: field.name.refine((name) => !(name in UNITS), "That is a unit. Try sack, box or tray."),
+	name: field.name.refine((name) => !(name in UNITS), fault("stock.item.packIsUnit")),
 	qty: field.positiveQuantity,
 });
 
@@ -33,12 +35,12 @@ function checkEdit(draft, before, { kind, unit }) {
 		unit !== before.unit &&
 		(hasMoved() || hasRecipe() || usersOf(draft, before.id, { withArchived: true }).length > 0)
 	) {
-		const message = `Stock or recipes already count ${before.name} in ${before.unit}, so its unit stays.`;
-		throw new Refusal("conflict", message, { field: "unit" });
+		const reason = phrase("stock.item.unitStays", { name: before.name, unit: before.unit });
+		throw new Refusal("conflict", reason, { field: "unit" });
 	}
 	if (!ITEM_KINDS[kind].isMade && hasRecipe()) {
-		const message = `${before.name} has a recipe, so it stays prepared or finished.`;
-		throw new Refusal("conflict", message, { field: "kind" });
+		const reason = phrase("stock.item.kindStays", { name: before.name });
+		throw new Refusal("conflict", reason, { field: "kind" });
 	}
 }
 
@@ -49,12 +51,14 @@ function requireUniqueItemName(draft, { id, name, kind }) {
 		.filter((item) => item.kind === kind && isSameName(item.name, name));
 	const taken = namesakes.find((item) => !item.archived);
 	if (taken && !namesakes.some((item) => item.id === id)) {
-		throw new Refusal("conflict", `You already have ${taken.name}.`, { field: "name" });
+		throw new Refusal("conflict", phrase("stock.item.nameTaken", { name: taken.name }), {
+			field: "name",
+		});
 	}
 }
 
 const saveItem = {
-	label: "Item",
+	label: phrase("common.item"),
 	right: "inventory",
 	schema: z.object({
 		id: field.id,
@@ -63,7 +67,7 @@ const saveItem = {
 		unit: field.oneOf(UNITS),
 		packs: field
 			.listOf(pack)
-			.superRefine(field.distinct("name", "Two packs share this name."))
+			.superRefine(field.distinct("name", fault("stock.item.packNameTwice")))
 			.default([]),
 		// Blank leaves the cost alone, so that a rename can't undo another phone's purchase.
 		unitCost: field.blankable(field.amount),
@@ -82,7 +86,7 @@ const saveItem = {
 	},
 	locations: ({ opening }) => (opening ? [opening.locationId] : []),
 	held: ({ name, unit, unitCost, opening }) => ({
-		name: "Item saved",
+		name: phrase("stock.command.saveItem"),
 		lines: [{ name, unit, qty: opening?.qty ?? null, unitCost }],
 	}),
 	amends: ({ id }, draft) => (draft.get("item", id) ? [] : [id]),
@@ -90,7 +94,8 @@ const saveItem = {
 	apply(draft, { unitCost, clearsCost, opening, ...details }, { id, at, day, member }) {
 		const before = draft.get("item", details.id);
 		if (before) checkEdit(draft, before, details);
-		else if (draft.get("recipe", details.id)) throw new Refusal("conflict", "That id is taken.");
+		else if (draft.get("recipe", details.id))
+			throw new Refusal("conflict", phrase("stock.item.idTaken"));
 		const stored = before ? inAnotherUnit(draft, before, details.unit) : UNCOSTED;
 		const item = { archived: false, ...stored, ...details };
 		if (unitCost === null && !clearsCost) draft.put("item", item);
@@ -110,14 +115,14 @@ const saveItem = {
 };
 
 const archiveItem = {
-	label: "Item archived or restored",
+	label: phrase("stock.command.archiveItem"),
 	right: "inventory",
 	schema: z.object({ itemId: field.id, archived: z.boolean() }),
 	checkNew(draft, { itemId, archived }) {
 		const item = draft.need("item", itemId);
 		const taken = item.archived && !archived && itemInUseNamed(draft, item);
 		if (taken)
-			throw new Refusal("conflict", `You already have ${taken.name}. Rename one of them first.`);
+			throw new Refusal("conflict", phrase("stock.item.renameFirst", { name: taken.name }));
 	},
 	apply(draft, { itemId, archived }) {
 		const item = draft.need("item", itemId);
@@ -125,7 +130,7 @@ const archiveItem = {
 		if (user) {
 			throw new Refusal(
 				"conflict",
-				`${item.name} is used by ${user.name}. Take it out there first.`,
+				phrase("stock.item.stillUsed", { name: item.name, user: user.name }),
 			);
 		}
 		if (archived) draft.put("item", { ...item, archived });
@@ -134,7 +139,7 @@ const archiveItem = {
 };
 
 const markPerishable = {
-	label: "Whether an item keeps",
+	label: phrase("stock.command.perishable"),
 	right: "owner",
 	schema: z.object({ itemId: field.id, perishable: z.boolean() }),
 	apply: (draft, { itemId, perishable }) =>
@@ -142,7 +147,7 @@ const markPerishable = {
 };
 
 const setCost = {
-	label: "Item's cost",
+	label: phrase("stock.command.itemCost"),
 	right: "inventory",
 	schema: z.object({ itemId: field.id, unitCost: field.blankable(field.amount) }),
 	quantities: ({ itemId, unitCost }, convert) => ({ unitCost: convert.cost(itemId, unitCost) }),
@@ -156,19 +161,19 @@ const setCost = {
 function recipeTarget(draft, { targetType, targetId, productId }) {
 	if (targetType === "item") {
 		if (!ITEM_KINDS[draft.need("item", targetId).kind].isMade) {
-			throw new Refusal("invalid", "Only prepared and finished items have recipes.");
+			throw new Refusal("invalid", phrase("stock.item.takesNoRecipe"));
 		}
 		return { id: targetId, targetType, productId: null };
 	}
 	const product = draft.need("product", targetType === "product" ? targetId : (productId ?? ""));
 	if (targetType === "variant" && !product.variants.some(({ id }) => id === targetId)) {
-		throw new Refusal("invalid", `${product.name} no longer has that variant.`);
+		throw new Refusal("invalid", phrase("stock.variantGone", { name: product.name }));
 	}
 	return { id: targetId, targetType, productId: product.id };
 }
 
 const saveTargetsRecipe = {
-	label: "Recipe",
+	label: phrase("common.recipe"),
 	right: "owner",
 	schema: recipeSchema.extend({
 		targetType: z.enum(["product", "variant", "item"]),

@@ -1,5 +1,6 @@
 /** Costing a product in one step: as bought, as made ahead, or like another. */
 import { z } from "zod";
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
 import { madeItemOf, unitOf } from "../../catalogue/finishedItems.js";
 import {
@@ -8,6 +9,7 @@ import {
 	saveRecipeIfLatest,
 	sizeRecipeSchema,
 } from "../../catalogue/recipes.js";
+import { phrase } from "../../language/messages.js";
 import { UNCOSTED } from "../costHistory.js";
 import { convertRecipe, convertSizes } from "../../catalogue/enteredUnits.js";
 import { createItemSupply } from "../itemSupply.js";
@@ -58,23 +60,23 @@ const convertCopy = (copy, convert) => ({
 
 export default {
 	"product.cost": {
-		label: "Product's cost",
+		label: phrase("stock.command.productCost"),
 		right: "owner",
 		schema: z.object({ productId: field.id, unitCost: field.blankable(field.amount) }),
 		apply: (draft, payload, { id, at, day }) =>
 			setPlainCost(draft, payload, { at, day, newId: idsFrom(id) }),
 	},
 	"product.makeAhead": {
-		label: "Recipe made ahead",
+		label: phrase("stock.command.makeAhead"),
 		right: "owner",
 		schema: z.object({ productId: field.id, batch: batchSchema }),
 		quantities: ({ batch }, convert) => ({ batch: convertRecipe(batch, convert) }),
 		apply: (draft, payload, { id, at }) => makeAhead(draft, payload, idsFrom(id), at),
 	},
 	"recipe.copy": {
-		label: "Recipe copied",
+		label: phrase("stock.command.copyRecipe"),
 		right: "owner",
-		schema: z.object({ copies: field.someOf(copySchema, "Choose at least one product.") }),
+		schema: z.object({ copies: field.someOf(copySchema, fault("stock.chooseProducts")) }),
 		quantities: ({ copies }, convert) => ({
 			copies: copies.map((copy) => convertCopy(copy, convert)),
 		}),

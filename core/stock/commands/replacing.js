@@ -4,12 +4,13 @@
  */
 import * as field from "../../base/fields.js";
 import { Refusal } from "../../base/refusal.js";
+import { phrase } from "../../language/messages.js";
 
 export const replaces = field.blankable(field.id);
 
 /** Without this, two phones that edit one record would each leave a replacement for it. */
 export function refuseIfUndone(isUndone) {
-	if (isUndone) throw new Refusal("conflict", "That has already been undone or edited.");
+	if (isUndone) throw new Refusal("conflict", phrase("stock.alreadyUndone"));
 }
 
 /** The `locations` of a command at one location, which may replace a record of `kind`. */

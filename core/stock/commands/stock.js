@@ -1,19 +1,21 @@
 /** Adjusting, moving and counting stock. */
 import { z } from "zod";
+import { fault } from "../../base/faults.js";
 import { unitCosts, valueOf } from "../../catalogue/costing.js";
 import { negate } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { oneQuantity } from "../../catalogue/enteredUnits.js";
+import { phrase } from "../../language/messages.js";
 import { negateLines, postEntry } from "../ledger.js";
 import { Refusal } from "../../base/refusal.js";
-import { ADJUST_REASONS, isUndoable, transferEndId, undoIdOf } from "../stock.js";
+import { ADJUST_REASONS, isUndoable, REASON_PHRASES, transferEndId, undoIdOf } from "../stock.js";
 import counts from "./counts.js";
 import { itemLine } from "./heldLines.js";
 import { hereAndReplaced, replaces, refuseIfUndone } from "./replacing.js";
 
 function adjustmentEntries(draft, id) {
 	const entry = draft.need("stockEntry", id);
-	if (!isUndoable(entry)) throw new Refusal("invalid", "Only an adjustment can be undone here.");
+	if (!isUndoable(entry)) throw new Refusal("invalid", phrase("stock.adjust.notUndoable"));
 	return [entry];
 }
 
@@ -61,21 +63,21 @@ const undoing = (label, entriesOf) => ({
 });
 
 const adjust = {
-	label: "Stock adjustment",
+	label: phrase("stock.command.adjust"),
 	right: "inventory",
 	schema: z
 		.object({
 			locationId: field.id,
 			itemId: field.id,
-			qtyDelta: field.signedQuantity.refine((qty) => qty !== "0", "Must be more than 0."),
-			reason: field.oneOf(ADJUST_REASONS, "Choose a reason."),
+			qtyDelta: field.signedQuantity.refine((qty) => qty !== "0", fault("base.mustBePositive")),
+			reason: field.oneOf(ADJUST_REASONS, fault("stock.adjust.chooseReason")),
 			note: field.note.default(""),
 			replaces,
 		})
 		.refine(
 			({ qtyDelta, reason }) => ADJUST_REASONS[reason][Number(qtyDelta) < 0 ? "removes" : "adds"],
 			{
-				message: "This reason moves stock the other way.",
+				message: fault("stock.adjust.wrongWay"),
 				path: ["reason"],
 			},
 		),
@@ -83,7 +85,7 @@ const adjust = {
 	locations: hereAndReplaced("stockEntry"),
 	held: ({ itemId, qtyDelta, reason, note }, draft) => ({
 		lines: [itemLine(draft, { itemId, qty: qtyDelta })],
-		note: note || ADJUST_REASONS[reason].name,
+		note: note || REASON_PHRASES[reason],
 	}),
 	apply(draft, { locationId, itemId, qtyDelta, reason, note, replaces: oldId }, context) {
 		const { id, member } = context;
@@ -107,7 +109,7 @@ const adjust = {
 };
 
 const transfer = {
-	label: "Stock transfer",
+	label: phrase("stock.command.transfer"),
 	right: "inventory",
 	schema: z
 		.object({
@@ -119,7 +121,7 @@ const transfer = {
 			replaces,
 		})
 		.refine(({ fromLocationId, toLocationId }) => fromLocationId !== toLocationId, {
-			message: "Choose a different location.",
+			message: fault("stock.transfer.sameLocation"),
 			path: ["toLocationId"],
 		}),
 	quantities: oneQuantity("qty"),
@@ -130,7 +132,9 @@ const transfer = {
 	],
 	held: (move, draft) => ({
 		lines: [itemLine(draft, move)],
-		note: `Moved to ${draft.need("location", move.toLocationId).name}`,
+		note: phrase("stock.transfer.movedTo", {
+			location: draft.need("location", move.toLocationId).name,
+		}),
 	}),
 	apply(draft, { itemId, fromLocationId, toLocationId, qty, note, replaces: oldId }, context) {
 		const { id, member } = context;
@@ -155,8 +159,8 @@ const transfer = {
 
 export default {
 	"stock.adjust": adjust,
-	"stock.undoAdjust": undoing("Stock adjustment undone", adjustmentEntries),
+	"stock.undoAdjust": undoing(phrase("stock.command.undoAdjust"), adjustmentEntries),
 	"stock.transfer": transfer,
-	"stock.undoTransfer": undoing("Stock transfer undone", transferEntries),
+	"stock.undoTransfer": undoing(phrase("stock.command.undoTransfer"), transferEntries),
 	...counts,
 };

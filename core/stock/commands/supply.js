@@ -1,8 +1,10 @@
 /** Stock that is bought or made, and undoing either. Unit costs follow, in `costRework.js`. */
 import { z } from "zod";
 import { negate, sum } from "../../base/decimal.js";
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
 import { convertLines, oneQuantity } from "../../catalogue/enteredUnits.js";
+import { phrase } from "../../language/messages.js";
 import { negateLines, postEntry } from "../ledger.js";
 import { roundMoney } from "../../base/money.js";
 import { hasFeature } from "../../team/plans.js";
@@ -103,7 +105,7 @@ const undoing = (kind, definition) => ({
 });
 
 const purchase = {
-	label: "Purchase",
+	label: phrase("common.purchase"),
 	right: "inventory",
 	feature: "purchases",
 	schema: z.object({
@@ -111,7 +113,7 @@ const purchase = {
 		supplier: field.shortText.default(""),
 		lines: field.someOf(
 			z.object({ itemId: field.id, qty: field.positiveQuantity, total: field.amount }),
-			"Add what you bought.",
+			fault("supply.purchase.needsLine"),
 		),
 		backdatedTo,
 		replaces,
@@ -135,7 +137,7 @@ const purchase = {
 };
 
 const produce = {
-	label: "Production",
+	label: phrase("common.production"),
 	right: "inventory",
 	schema: z.object({
 		locationId: field.id,
@@ -153,13 +155,13 @@ const produce = {
 		const { locationId, itemId, batches, qtyMade } = payload;
 		const run = { locationId, itemId, batches, qtyMade };
 		if (!ITEM_KINDS[draft.need("item", run.itemId).kind].isMade) {
-			throw new Refusal("invalid", "Choose a prepared or finished item.", { field: "itemId" });
+			throw new Refusal("invalid", phrase("supply.run.chooseMadeItem"), { field: "itemId" });
 		}
 		const old = replace(draft, "production", payload.replaces, context);
 		const when = whenRecorded(payload, old, context);
 		const plan = planProduction(draft, run, { at: when.at, enteredAt: context.at, old });
 		if (plan.expectedQty === "0") {
-			throw new Refusal("invalid", "Must be more than 0.", { field: "qtyMade" });
+			throw new Refusal("invalid", phrase("base.mustBePositive"), { field: "qtyMade" });
 		}
 		const deducted = old?.deducted ?? hasFeature(context.business, "productionDeducts");
 		record(draft, "production", { ...run, ...plan, deducted }, when, context);
@@ -168,7 +170,10 @@ const produce = {
 
 export default {
 	"purchase.record": purchase,
-	"purchase.undo": undoing("purchase", { label: "Purchase undone", feature: "purchases" }),
+	"purchase.undo": undoing("purchase", {
+		label: phrase("supply.command.undoPurchase"),
+		feature: "purchases",
+	}),
 	"production.record": produce,
-	"production.undo": undoing("production", { label: "Production undone" }),
+	"production.undo": undoing("production", { label: phrase("supply.command.undoProduction") }),
 };
