@@ -1,4 +1,5 @@
 /** A warning for each of the clashes that `doubleBookings` found. */
+import { t } from "@awning/core/language/messages.js";
 import { Notice } from "../ui/index.js";
 import { listDates } from "./wording.js";
 
@@ -7,8 +8,8 @@ export default function BookedTwice({ clashes }) {
 		<Notice
 			key={`${member.id} ${elsewhere.id}`}
 			tone="warning"
-			title={`${member.name} is booked twice`}
-			message={`Also at ${elsewhere.name} on ${listDates(dates)}.`}
+			title={t("events.clash.memberTwice", { name: member.name })}
+			message={t("events.clash.alsoAt", { place: elsewhere.name, days: listDates(dates) })}
 		/>
 	));
 }

@@ -1,9 +1,9 @@
 /** What a coming event must sell to cover its costs, in money and in orders. */
 import { useMemo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { breakEvenAhead } from "@awning/core/reports/eventBreakEven.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
-import { plural } from "../../utils/format.js";
 import { Card, LedgerRow, Notice } from "../ui/index.js";
 
 export default function BreakEvenAhead({ event, forecast }) {
@@ -19,20 +19,23 @@ export default function BreakEvenAhead({ event, forecast }) {
 		return (
 			<Notice
 				tone="warning"
-				title="This event can't break even"
-				message="The cost of your goods and the commission take all that a sale brings in."
+				title={t("events.breakEven.never")}
+				message={t("events.breakEven.neverReason")}
 			/>
 		);
 	}
 	const hint = [
-		orders && `About ${plural(orders, "order")}${isByMenu ? " of one product each" : ""}.`,
+		orders &&
+			t(isByMenu ? "events.breakEven.singleOrders" : "events.breakEven.orders", {
+				count: Number(orders),
+			}),
 		uncostedPercent > 0 &&
-			`It will take more, as ${format.percent(uncostedPercent)} of sales have no cost yet.`,
+			t("events.breakEven.uncosted", { percent: format.percent(uncostedPercent) }),
 	];
 	return (
 		<Card>
 			<LedgerRow
-				label="Sales to break even"
+				label={t("events.breakEven.sales")}
 				value={format.money(sales)}
 				hint={hint.filter(Boolean).join(" ")}
 			/>

@@ -1,6 +1,7 @@
 /** A market's fee, commission and pay, out of sight until it has any. */
 import { useState } from "react";
 import { hasCosts } from "@awning/core/events/marketCosts.js";
+import { t } from "@awning/core/language/messages.js";
 import MoneyField from "../fields/MoneyField.jsx";
 import { AddButton, FormField, Row, SectionLabel, Text } from "../ui/index.js";
 
@@ -8,35 +9,40 @@ import { AddButton, FormField, Row, SectionLabel, Text } from "../ui/index.js";
 export default function CostFields({ control, event }) {
 	const [isAdding, setAdding] = useState(false);
 	if (!isAdding && !hasCosts(event) && !event.hours) {
-		return <AddButton label="Add a fee, commission or pay" onPress={() => setAdding(true)} />;
+		return <AddButton label={t("markets.costs.add")} onPress={() => setAdding(true)} />;
 	}
 	const number = { control, numeric: true, grow: true };
 	return (
 		<>
-			<SectionLabel>Costs</SectionLabel>
+			<SectionLabel>{t("markets.costs.title")}</SectionLabel>
 			<Row align="start" gap="md">
-				<FormField {...number} name="fee" label="Fee" as={MoneyField} hint="For the whole event" />
+				<FormField
+					{...number}
+					name="fee"
+					label={t("markets.costs.fee")}
+					as={MoneyField}
+					hint={t("markets.costs.feeHint")}
+				/>
 				<FormField
 					{...number}
 					name="commissionPercent"
-					label="Commission"
+					label={t("markets.costs.commission")}
 					suffix="%"
-					hint="Of its sales"
+					hint={t("markets.costs.commissionHint")}
 				/>
 			</Row>
 			<Row align="start" gap="md">
 				<FormField
 					{...number}
 					name="hourlyPay"
-					label="Hourly pay"
+					label={t("markets.costs.hourlyPay")}
 					as={MoneyField}
-					hint="For every shift"
+					hint={t("markets.costs.hourlyPayHint")}
 				/>
-				<FormField {...number} name="hours" label="Hours a day" />
+				<FormField {...number} name="hours" label={t("markets.costs.hours")} />
 			</Row>
 			<Text variant="caption" tone="secondary">
-				These come off your profit from the first sale. If you also record one as a Stall fee or
-				Wages expense on one of its days, it still counts once.
+				{t("markets.costs.countOnce")}
 			</Text>
 		</>
 	);

@@ -1,7 +1,7 @@
 /** A day as a calendar leaf, to lead a row that also gives the date in words. */
-import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { StyleSheet, View } from "react-native";
+import { formatDate } from "@awning/core/language/dates.js";
 import { RADIUS, SIZE, SPACE } from "../../constants/scales.js";
 import { useTheme } from "../../hooks/theme/useTheme.js";
 import { Text } from "../ui/index.js";
@@ -11,9 +11,9 @@ export default function DateTile({ day, tone = "accent" }) {
 	return (
 		<View aria-hidden style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
 			<Text variant="overline" tone={tone}>
-				{format(parseISO(day), "MMM")}
+				{formatDate(day, "shortMonth")}
 			</Text>
-			<Text variant="title">{format(parseISO(day), "d")}</Text>
+			<Text variant="title">{parseISO(day).getDate()}</Text>
 		</View>
 	);
 }

@@ -1,10 +1,11 @@
 /** When and where an event is, its goal and terms, and who is on. */
 import { daysOf, scheduledStaff } from "@awning/core/events/events.js";
 import { countDays } from "@awning/core/base/days.js";
+import { t } from "@awning/core/language/messages.js";
 import { useToday } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
-import { formatDays } from "../../utils/format.js";
+import { dotted, formatDays } from "../../utils/format.js";
 import { Fact, Stack, Text } from "../ui/index.js";
 import MarketFacts from "./MarketFacts.jsx";
 import { listDates } from "./wording.js";
@@ -21,8 +22,10 @@ export default function EventFacts({ event }) {
 		<Stack gap="xs">
 			<Text variant="subtitle">{formatDays(daysOf(event), today)}</Text>
 			<Fact icon="storefront-outline">
-				{records.get("location", event.locationId).name}
-				{event.dailyGoal > 0 ? ` · Goal ${format.money(event.dailyGoal)} a day` : ""}
+				{dotted([
+					records.get("location", event.locationId).name,
+					event.dailyGoal > 0 && t("events.goalADay", { amount: format.money(event.dailyGoal) }),
+				])}
 			</Fact>
 			<MarketFacts event={event} />
 			{staff.length > 0 ? <Fact icon="people-outline">{staff.join(", ")}</Fact> : null}

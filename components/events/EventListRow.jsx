@@ -2,6 +2,7 @@
 import { isNegative } from "@awning/core/base/decimal.js";
 import { doubleBookings, overlapsOf } from "@awning/core/events/events.js";
 import { endsRepeat } from "@awning/core/events/repeats.js";
+import { t } from "@awning/core/language/messages.js";
 import { eventResult } from "@awning/core/reports/eventResult.js";
 import { useEventTotals } from "../../hooks/events/useEventTotals.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -14,10 +15,21 @@ const WARNING = { tone: "warning", icon: "warning-outline" };
 function Flags({ event }) {
 	const records = useRecords("event", "eventPlan", "member", "location");
 	const flags = [
-		overlapsOf(records, event).length > 0 && { ...WARNING, label: "Overlaps" },
-		doubleBookings(records, event).length > 0 && { ...WARNING, label: "Booked twice" },
-		endsRepeat(records, event) && { tone: "neutral", icon: "repeat", label: "Last repeat" },
-		records.get("eventPlan", event.id) && { tone: "info", icon: "checkmark", label: "Planned" },
+		overlapsOf(records, event).length > 0 && { ...WARNING, label: t("events.list.overlaps") },
+		doubleBookings(records, event).length > 0 && {
+			...WARNING,
+			label: t("events.list.bookedTwice"),
+		},
+		endsRepeat(records, event) && {
+			tone: "neutral",
+			icon: "repeat",
+			label: t("events.list.lastRepeat"),
+		},
+		records.get("eventPlan", event.id) && {
+			tone: "info",
+			icon: "checkmark",
+			label: t("events.list.planned"),
+		},
 	].filter(Boolean);
 	if (flags.length === 0) return null;
 	return (
@@ -37,7 +49,7 @@ function Profit({ event }) {
 	const { profit } = eventResult(records, event, totals.records).summary;
 	return (
 		<Text variant="label" tone={isNegative(profit) ? "error" : "accent"}>
-			Profit {format.money(profit)}
+			{t("events.list.profit", { amount: format.money(profit) })}
 		</Text>
 	);
 }

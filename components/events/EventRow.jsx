@@ -1,6 +1,7 @@
 /** An event in a list, with its dates, its place and who is scheduled. It opens the event. */
 import { useNavigation } from "@react-navigation/native";
 import { daysOf, phaseOf, scheduledStaff } from "@awning/core/events/events.js";
+import { t } from "@awning/core/language/messages.js";
 import { useToday } from "../../hooks/account/useBusiness.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { formatDays } from "../../utils/format.js";
@@ -33,7 +34,9 @@ export default function EventRow({ event, children, ...rest }) {
 					{names.join(", ")}
 				</Fact>
 			) : null}
-			{phase === "running" ? <Pill tone="success" icon="radio-button-on" label="On now" /> : null}
+			{phase === "running" ? (
+				<Pill tone="success" icon="radio-button-on" label={t("events.list.onNow")} />
+			) : null}
 			{children}
 		</ListRow>
 	);

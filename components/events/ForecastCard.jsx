@@ -3,10 +3,10 @@ import { countDays } from "@awning/core/base/days.js";
 import { roundUp, sum } from "@awning/core/base/decimal.js";
 import { BASIS_DAYS } from "@awning/core/events/forecast.js";
 import { hasRealTrade } from "@awning/core/events/outlook.js";
+import { t } from "@awning/core/language/messages.js";
 import { useToday } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
-import { plural } from "../../utils/format.js";
 import { ChoiceRow, ListRow, Notice, RowGroup, Spinner, Stack, Stepper } from "../ui/index.js";
 import { describeBasis, describeReason } from "./wording.js";
 
@@ -14,25 +14,25 @@ const MOST_BUFFER = "500";
 
 /** Says when the forecast lacks sales that it should go by. */
 function MissingSales({ basis, history: { loading, error, retry } }) {
-	if (loading) return <Spinner label="Fetching older sales" />;
+	if (loading) return <Spinner label={t("eventPlan.forecast.fetching")} />;
 	if (error) {
 		const message = basis
-			? `These figures go by the last ${BASIS_DAYS} days alone. Connect to count the earlier dates too.`
-			: `This phone has no sales from the last ${BASIS_DAYS} days. Connect to estimate from earlier ones, or enter your own quantities.`;
+			? t("eventPlan.forecast.onlyRecent", { days: BASIS_DAYS })
+			: t("eventPlan.forecast.noneRecent", { days: BASIS_DAYS });
 		return (
 			<Notice
 				icon="cloud-offline-outline"
-				title={error.details?.status ? error.message : "Older sales need a connection"}
+				title={error.details?.status ? error.message : t("eventPlan.forecast.offline")}
 				message={message}
-				action={{ label: "Try again", onPress: retry }}
+				action={{ label: t("common.tryAgain"), onPress: retry }}
 			/>
 		);
 	}
 	if (basis && hasRealTrade(basis.totals)) return null;
 	return (
 		<Notice
-			title={basis ? "Very few sales to estimate from" : "No sales to estimate from yet"}
-			message="Enter how many of each product you expect to sell, and the rest is worked out."
+			title={basis ? t("eventPlan.forecast.fewSales") : t("eventPlan.forecast.noSales")}
+			message={t("eventPlan.forecast.enterOwn")}
 		/>
 	);
 }
@@ -46,14 +46,14 @@ function ForecastChoice({ event, place, forecast, basisText, onPick }) {
 		onPress: () => onPick(name),
 	});
 	return (
-		<Stack role="radiogroup" aria-label="Products to plan for" gap="sm">
+		<Stack role="radiogroup" aria-label={t("eventPlan.forecast.choice")} gap="sm">
 			<ChoiceRow
-				title="Suggestion"
+				title={t("eventPlan.forecast.suggestion")}
 				subtitle={describeReason(reason, event, place)}
 				{...choice("suggestion", (row) => row.suggestion.qty)}
 			/>
 			<ChoiceRow
-				title="Estimate"
+				title={t("eventPlan.forecast.estimate")}
 				subtitle={basisText}
 				{...choice("estimate", (row) => row.estimate)}
 			/>
@@ -85,17 +85,19 @@ export default function ForecastCard({ event, planner }) {
 			<RowGroup>
 				{forecast.reason ? null : (
 					<ListRow
-						title={`Estimate for ${plural(countDays(event.startDate, event.endDate), "day")}`}
+						title={t("eventPlan.forecast.estimateFor", {
+							count: countDays(event.startDate, event.endDate),
+						})}
 						subtitle={basisText}
 					/>
 				)}
 				<ListRow
-					title="Buffer"
-					subtitle={`${bufferPercent}% extra`}
+					title={t("eventPlan.buffer.title")}
+					subtitle={t("eventPlan.buffer.extra", { percent: bufferPercent })}
 					trailing={
 						<Stepper
 							whole
-							label="Buffer percent"
+							label={t("eventPlan.buffer.percent")}
 							step="5"
 							max={MOST_BUFFER}
 							value={bufferPercent}

@@ -1,5 +1,6 @@
 /** A market in a list, with when it is next on and what it costs. It opens the market. */
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@awning/core/language/messages.js";
 import { useToday } from "../../hooks/account/useBusiness.js";
 import { formatDay } from "../../utils/format.js";
 import { ListRow } from "../ui/index.js";
@@ -14,7 +15,7 @@ export default function MarketRow({ market }) {
 		<ListRow
 			icon="location-outline"
 			title={market.name}
-			subtitle={endDate < today ? `Last date: ${day}` : `Next date: ${day}`}
+			subtitle={endDate < today ? t("markets.lastDate", { day }) : t("markets.nextDate", { day })}
 			onPress={() => navigation.navigate("Market", marketRoute(market))}
 		>
 			<MarketFacts event={market.current} />

@@ -1,11 +1,9 @@
 /** The rows of a plan's batches, materials and shopping list. */
 import { isPositive, roundUp } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { amountToGet } from "@awning/core/stock/shopping.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
-import { plural } from "../../utils/format.js";
 import { ListRow, Pill, Text } from "../ui/index.js";
-
-const ENOUGH = <Pill tone="success" icon="checkmark" label="Enough" />;
 
 // Thousandths of a gram would pass an estimate off as a measurement.
 const roughly = (qty) => roundUp(qty, qty < 100 ? 2 : 0);
@@ -15,10 +13,17 @@ function NeedRow({ row: { item, need, stock, short }, onOpen, children }) {
 	return (
 		<ListRow
 			title={item.name}
-			subtitle={`Need ${format.qty(roughly(need), item.unit)} · have ${format.qty(stock, item.unit)}`}
+			subtitle={t("eventPlan.item.needAndStock", {
+				need: format.qty(roughly(need), item.unit),
+				stock: format.qty(stock, item.unit),
+			})}
 			onPress={() => onOpen(item)}
 		>
-			{isPositive(short) ? children : ENOUGH}
+			{isPositive(short) ? (
+				children
+			) : (
+				<Pill tone="success" icon="checkmark" label={t("eventPlan.item.enough")} />
+			)}
 		</ListRow>
 	);
 }
@@ -28,7 +33,10 @@ export function BatchRow({ row, onOpen }) {
 	return (
 		<NeedRow row={row} onOpen={onOpen}>
 			<Text variant="strong" tone="accent">
-				Make {plural(row.count, "batch", "batches")} ({format.qty(row.makes, row.item.unit)})
+				{t("eventPlan.item.make", {
+					count: Number(row.count),
+					qty: format.qty(row.makes, row.item.unit),
+				})}
 			</Text>
 		</NeedRow>
 	);
@@ -41,7 +49,7 @@ export function MaterialRow({ row, onOpen }) {
 			<Pill
 				tone="error"
 				icon="alert-circle"
-				label={`Short ${format.qty(roughly(row.short), row.item.unit)}`}
+				label={t("eventPlan.item.short", { qty: format.qty(roughly(row.short), row.item.unit) })}
 			/>
 		</NeedRow>
 	);

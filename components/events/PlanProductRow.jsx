@@ -3,6 +3,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { compare, multiply, round, roundUp } from "@awning/core/base/decimal.js";
 import { sellOutDays } from "@awning/core/events/sellOuts.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { useStyles } from "../../hooks/theme/useStyles.js";
@@ -15,12 +16,12 @@ function useNotes({ product, suggestion, planBy, pastDays = [] }) {
 	const isSuggested = planBy === "suggestion";
 	const extra = isSuggested ? compare(roundUp(suggestion.qty), roundUp(suggestion.expected)) : 0;
 	return [
-		soldOut.length > 0 && `It sold out on ${listDates(soldOut.reverse())}, so it may sell more.`,
-		product.weightUnit && "It is sold by weight, so this counts sales of its usual weight.",
-		product.asksPrice && "Its price is asked, so this counts how many, whatever each sells for.",
-		isSuggested && suggestion.isNew && "It is new, so it is judged from its first sale.",
-		extra > 0 && "It doesn't keep, but its margin is worth a few spare.",
-		extra < 0 && "It doesn't keep, and its margin is too thin for spares.",
+		soldOut.length > 0 && t("eventPlan.product.soldOut", { days: listDates(soldOut.reverse()) }),
+		product.weightUnit && t("eventPlan.product.weighed"),
+		product.asksPrice && t("eventPlan.product.asksPrice"),
+		isSuggested && suggestion.isNew && t("eventPlan.product.isNew"),
+		extra > 0 && t("eventPlan.product.worthSpares"),
+		extra < 0 && t("eventPlan.product.noSpares"),
 	].filter(Boolean);
 }
 
@@ -33,14 +34,17 @@ function PlanProductRow(props) {
 	const { expected, low, high } = suggestion;
 	const figure =
 		planBy === "suggestion"
-			? `Expect ${format.number(round(expected))}`
-			: `Estimate ${format.number(round(estimate, 1))}`;
+			? t("eventPlan.product.expect", { qty: format.number(round(expected)) })
+			: t("eventPlan.product.estimate", { qty: format.number(round(estimate, 1)) });
 	const facts = [
-		estimate === "0" && high === 0 ? "No sales to go by" : figure,
-		high > 0 && `Likely ${format.number(low)}–${format.number(high)}`,
-		left !== qty && `${format.number(left)} to go`,
+		estimate === "0" && high === 0 ? t("eventPlan.product.noSales") : figure,
+		high > 0 &&
+			t("eventPlan.product.likely", { low: format.number(low), high: format.number(high) }),
+		left !== qty && t("eventPlan.product.left", { qty: format.number(left) }),
 		props.weight &&
-			`About ${format.qty(round(multiply(props.weight, qty || 0), 2), product.weightUnit)} in all`,
+			t("eventPlan.product.weight", {
+				weight: format.qty(round(multiply(props.weight, qty || 0), 2), product.weightUnit),
+			}),
 	];
 	return (
 		<Row wrap justify="end" style={styles.row}>
@@ -53,7 +57,7 @@ function PlanProductRow(props) {
 				))}
 				{costed ? null : (
 					<Text variant="caption" tone="warning">
-						No recipe yet
+						{t("eventPlan.product.noRecipe")}
 					</Text>
 				)}
 			</View>

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
 import { isOutdated } from "@awning/core/events/eventPlan.js";
 import { daysOf } from "@awning/core/events/events.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useFeature, useToday } from "../../hooks/account/useBusiness.js";
 import { useEventPlan } from "../../hooks/events/useEventPlan.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -34,67 +35,67 @@ import PlanProductRow from "./PlanProductRow.jsx";
 import UndeductedNotice from "./UndeductedNotice.jsx";
 import { planText } from "./wording.js";
 
-const PARTS = {
+const PARTS = translated({
 	products: {
-		label: "Products",
+		label: phrase("eventPlan.products.title"),
 		rowsOf: (plan) => plan.products,
 		counts: ({ qty }) => isPositive(qty),
 		empty: {
 			icon: "restaurant-outline",
-			title: "Nothing on the menu here",
-			message: "Add the products that you will sell at this location.",
+			title: phrase("eventPlan.products.empty"),
+			message: phrase("eventPlan.products.emptyHint"),
 		},
 	},
 	batches: {
-		label: "To prepare",
+		label: phrase("eventPlan.batches.title"),
 		rowsOf: (plan) => plan.batches,
 		counts: ({ count }) => isPositive(count),
 		ItemRow: BatchRow,
 		empty: {
 			icon: "flame-outline",
-			title: "Nothing to prepare",
-			message: "Items that you make in batches show here when a planned product uses them.",
+			title: phrase("eventPlan.batches.empty"),
+			message: phrase("eventPlan.batches.emptyHint"),
 		},
 	},
 	materials: {
-		label: "Materials",
+		label: phrase("eventPlan.materials.title"),
 		rowsOf: (plan) => plan.materials,
 		ItemRow: MaterialRow,
 		empty: {
 			icon: "cube-outline",
-			title: "No materials needed",
-			message: "Give products a quantity and a recipe to see what they take.",
+			title: phrase("eventPlan.materials.empty"),
+			message: phrase("eventPlan.materials.emptyHint"),
 		},
 	},
 	shopping: {
-		label: "To buy",
+		label: phrase("eventPlan.shopping.title"),
 		rowsOf: (plan) => plan.shopping.lines,
 		ItemRow: ShoppingRow,
 		empty: {
 			icon: "basket-outline",
-			title: "Nothing to buy",
-			message: "This plan takes nothing that you are short of.",
+			title: phrase("eventPlan.shopping.empty"),
+			message: phrase("eventPlan.shopping.emptyHint"),
 		},
 	},
-};
+});
 
 function SavedPlanNotice({ planner: { plan, history, isForOtherDates, reestimate } }) {
 	if (isForOtherDates) {
 		return (
 			<Notice
 				tone="warning"
-				title="This plan was saved for other dates"
-				message="The event has changed since, so these quantities may not be enough."
-				action={{ label: "Work it out again", onPress: () => reestimate({ overrides: {} }) }}
+				title={t("eventPlan.saved.otherDates")}
+				message={t("eventPlan.saved.otherDatesHint")}
+				action={{ label: t("eventPlan.saved.redo"), onPress: () => reestimate({ overrides: {} }) }}
 			/>
 		);
 	}
 	if (!isOutdated(plan.products) || history.error || history.loading) return null;
 	return (
 		<Notice
-			title="These are your saved quantities"
-			message="The forecast has changed since."
-			action={{ label: "Use the new figures", onPress: () => reestimate() }}
+			title={t("eventPlan.saved.outdated")}
+			message={t("eventPlan.saved.outdatedHint")}
+			action={{ label: t("eventPlan.saved.useNew"), onPress: () => reestimate() }}
 		/>
 	);
 }
@@ -105,9 +106,12 @@ function PreOrderedNotice({ dishes }) {
 	return (
 		<Notice
 			icon="calendar-outline"
-			title="Pre-orders come on top"
-			message={`What to prepare and buy includes ${listLines(dishes)}.`}
-			action={{ label: "Open pre-orders", onPress: () => navigation.navigate("PreOrders") }}
+			title={t("eventPlan.preOrders.title")}
+			message={t("eventPlan.preOrders.included", { dishes: listLines(dishes) })}
+			action={{
+				label: t("eventPlan.preOrders.open"),
+				onPress: () => navigation.navigate("PreOrders"),
+			}}
 		/>
 	);
 }
@@ -130,15 +134,19 @@ function PlanHeader({ event, planner, part, onPart }) {
 			<PreOrderedNotice dishes={plan.preOrdered} />
 			<UndeductedNotice event={event} materials={plan.materials} />
 			{isAhead ? <BreakEvenAhead event={event} forecast={forecast} /> : null}
-			<Segments label="Part of the plan" options={options} value={part} onChange={onPart} />
+			<Segments label={t("eventPlan.parts")} options={options} value={part} onChange={onPart} />
 			{part !== "products" && forecast.progress ? (
 				<Text variant="caption" tone="secondary">
-					For the rest of the event, less what has sold today.
+					{t("eventPlan.restOfEvent")}
 				</Text>
 			) : null}
 			{part === "shopping" && plan.shopping.lines.length > 0 ? (
 				<Card>
-					<LedgerRow total label="Estimated cost" value={format.money(plan.shopping.total)} />
+					<LedgerRow
+						total
+						label={t("eventPlan.shopping.cost")}
+						value={format.money(plan.shopping.total)}
+					/>
 				</Card>
 			) : null}
 		</Stack>
@@ -155,7 +163,7 @@ export default function PlanTab({ event, planEdits }) {
 	const format = useFormat();
 	const { sharing } = useServices();
 	const [share] = useAction(() => {
-		const title = `Plan for ${event.name}, ${formatDays(daysOf(event))}`;
+		const title = t("eventPlan.share.title", { name: event.name, days: formatDays(daysOf(event)) });
 		return sharing.shareText({ title, text: planText(plan, { title, format }) });
 	});
 
@@ -168,7 +176,10 @@ export default function PlanTab({ event, planEdits }) {
 	}
 
 	const openItem = (item) => navigation.navigate("Item", { itemId: item.id });
-	const openMenu = { label: "Open the menu", onPress: () => navigation.navigate("Menu") };
+	const openMenu = {
+		label: t("eventPlan.products.openMenu"),
+		onPress: () => navigation.navigate("Menu"),
+	};
 	const renderItem = ({ item: row }) =>
 		ItemRow ? (
 			<ItemRow row={row} onOpen={openItem} />
@@ -184,15 +195,27 @@ export default function PlanTab({ event, planEdits }) {
 	const footer = (
 		<Row gap="sm">
 			{plan.preOrdered.length > 0 || plan.products.some(({ left }) => isPositive(left)) ? (
-				<Button grow variant="secondary" icon="share-outline" label="Share list" onPress={share} />
+				<Button
+					grow
+					variant="secondary"
+					icon="share-outline"
+					label={t("eventPlan.share.button")}
+					onPress={share}
+				/>
 			) : null}
 			{isSaved && !planner.isForOtherDates ? (
-				<Button grow disabled variant="secondary" icon="checkmark" label="Saved" />
+				<Button
+					grow
+					disabled
+					variant="secondary"
+					icon="checkmark"
+					label={t("eventPlan.saved.label")}
+				/>
 			) : (
 				<Button
 					grow
 					icon={savedPlans.allowed ? undefined : "lock-closed"}
-					label="Save plan"
+					label={t("eventPlan.save")}
 					busy={planner.isSaving}
 					onPress={planner.save}
 				/>
@@ -215,12 +238,16 @@ export default function PlanTab({ event, planEdits }) {
 						{canReset ? (
 							<Button
 								variant="ghost"
-								label="Clear my quantities"
+								label={t("eventPlan.products.clear")}
 								onPress={() => planner.reestimate({ overrides: {} })}
 							/>
 						) : null}
 						{isSaved ? (
-							<Button variant="danger" label="Delete saved plan" onPress={planner.remove} />
+							<Button
+								variant="danger"
+								label={t("eventPlan.saved.delete")}
+								onPress={planner.remove}
+							/>
 						) : null}
 					</>
 				}

@@ -1,5 +1,6 @@
 /** Whether an event comes round again, and until when. */
 import { repeatsOpenTo } from "@awning/core/events/repeats.js";
+import { t } from "@awning/core/language/messages.js";
 import { DateField, FormField, SelectField } from "../ui/index.js";
 import { describeRepeat } from "./marketWording.js";
 
@@ -18,21 +19,21 @@ export default function RepeatFields({ form, booking, repeat, every, onEvery }) 
 	return (
 		<>
 			<SelectField
-				label="Repeats"
-				options={[{ value: null, label: "Doesn't repeat" }, ...options]}
+				label={t("markets.repeat.label")}
+				options={[{ value: null, label: t("markets.repeat.never") }, ...options]}
 				value={every}
 				onChange={onEvery}
 				error={form.formState.errors.every?.message}
-				hint={dropsDates ? "The dates after this one go, with their shifts and plans." : undefined}
+				hint={dropsDates ? t("markets.repeat.dropsDates") : undefined}
 			/>
 			{every ? (
 				<FormField
 					control={form.control}
 					name="until"
 					as={DateField}
-					label="Until"
+					label={t("markets.repeat.until")}
 					min={booking.startDate}
-					hint="Each date gets these shifts and costs, and can be moved or skipped."
+					hint={t("markets.repeat.untilHint")}
 				/>
 			) : null}
 		</>

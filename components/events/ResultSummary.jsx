@@ -1,6 +1,7 @@
 /** Whether an event paid: its profit, how far its sales are from breaking even, and the sums. */
 import { isNegative, isZero } from "@awning/core/base/decimal.js";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import ProfitLedger from "../figures/ProfitLedger.jsx";
 import { Card, Divider, LedgerRow, ProgressBar, Text } from "../ui/index.js";
@@ -11,22 +12,24 @@ function BreakEven({ summary, breakEven }) {
 		return (
 			<Text variant="caption" tone="secondary">
 				{isZero(summary.expenses)
-					? "No expenses yet. Edit the event and add its fee to see the break-even point."
-					: "No break-even point yet: sales have left nothing over the cost of their goods."}
+					? t("events.breakEven.noExpenses")
+					: t("events.breakEven.noMargin")}
 			</Text>
 		);
 	}
 	const { target, progress, isMet, gap } = breakEven;
 	return (
 		<>
-			<LedgerRow label="Sales to break even" value={format.money(target)} />
+			<LedgerRow label={t("events.breakEven.sales")} value={format.money(target)} />
 			<ProgressBar
-				label="Sales against break-even"
+				label={t("events.breakEven.progress")}
 				value={progress}
 				tone={isMet ? "success" : "accent"}
 			/>
 			<Text variant="caption" tone="secondary">
-				{`You sold ${format.money(gap)} ${isMet ? "more" : "less"} than it takes to cover your costs.`}
+				{t(isMet ? "events.breakEven.over" : "events.breakEven.under", {
+					amount: format.money(gap),
+				})}
 			</Text>
 			<Divider />
 			{Object.entries(summary.expensesByCategory).map(([category, amount]) => (
@@ -45,9 +48,9 @@ export default function ResultSummary({ result, isRunning }) {
 	const { profit } = result.summary;
 	return (
 		<>
-			<Card role="group" aria-label="Result">
+			<Card role="group" aria-label={t("events.result.title")}>
 				<Text variant="overline" tone="secondary">
-					{isRunning ? "Estimated profit so far" : "Estimated profit"}
+					{isRunning ? t("events.result.profitSoFar") : t("common.estimatedProfit")}
 				</Text>
 				<Text variant="hero" tone={isNegative(profit) ? "error" : "text"} fit>
 					{format.money(profit)}

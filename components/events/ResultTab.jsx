@@ -1,6 +1,7 @@
 /** How an event went: its profit, each day against the goal, and its plan against its sales. */
 import { useMemo, useState } from "react";
 import { phaseOf } from "@awning/core/events/events.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { eventResult, plannedAgainstSold } from "@awning/core/reports/eventResult.js";
 import { useToday } from "../../hooks/account/useBusiness.js";
@@ -16,10 +17,10 @@ import { DayRow, PlannedRow } from "./ResultRows.jsx";
 import ResultSummary from "./ResultSummary.jsx";
 import ShareStatement from "./ShareStatement.jsx";
 
-const VIEWS = [
-	{ value: "days", label: "Day by day" },
-	{ value: "products", label: "Planned and sold" },
-];
+const VIEWS = translated([
+	{ value: "days", label: phrase("events.result.byDay") },
+	{ value: "products", label: phrase("events.result.byProduct") },
+]);
 
 function Figures({ event, totals }) {
 	const records = useRecords("event");
@@ -38,17 +39,22 @@ function Figures({ event, totals }) {
 			<ResultSummary result={result} isRunning={phaseOf(event, today) === "running"} />
 			<ShareStatement event={event} totals={totals} />
 			{saved ? (
-				<Segments label="Result by" options={VIEWS} value={view} onChange={setView} />
+				<Segments
+					label={t("events.result.views")}
+					options={VIEWS}
+					value={view}
+					onChange={setView}
+				/>
 			) : (
-				<SectionLabel>Day by day</SectionLabel>
+				<SectionLabel>{t("events.result.byDay")}</SectionLabel>
 			)}
 		</Stack>
 	);
 	const offer = (
 		<LockedFeature
 			feature="savedPlans"
-			title="Planned and sold"
-			message="Save a plan before an event, and see afterwards how close it came."
+			title={t("events.result.byProduct")}
+			message={t("events.result.pitch")}
 		/>
 	);
 	return (
@@ -60,7 +66,7 @@ function Figures({ event, totals }) {
 				products ? <PlannedRow row={item} /> : <DayRow row={item} today={today} />
 			}
 			header={header}
-			empty={<EmptyState icon="restaurant-outline" title="Nothing planned or sold" />}
+			empty={<EmptyState icon="restaurant-outline" title={t("events.result.empty")} />}
 			footer={saved ? null : offer}
 		/>
 	);
@@ -74,8 +80,8 @@ export default function ResultTab({ event, footer }) {
 			<Screen>
 				<EmptyState
 					icon="hourglass-outline"
-					title={`Starts ${formatDay(event.startDate, today)}`}
-					message="Sell as usual. Sales and expenses at its location on its days add up here."
+					title={t("events.result.starts", { day: formatDay(event.startDate, today) })}
+					message={t("events.result.startsHint")}
 				/>
 			</Screen>
 		);
@@ -93,8 +99,8 @@ export default function ResultTab({ event, footer }) {
 			{totals.isLocked ? (
 				<LockedFeature
 					feature="fullHistory"
-					title={`This event began over ${FREE_HISTORY_DAYS} days ago`}
-					message="Its result is kept safe, and comes back when you upgrade."
+					title={t("events.result.locked", { days: FREE_HISTORY_DAYS })}
+					message={t("events.result.lockedHint")}
 				/>
 			) : (
 				<HistoryStatus history={totals} />

@@ -1,4 +1,5 @@
 /** Shares an event's sales, and what is due on them, with its organiser. */
+import { t } from "@awning/core/language/messages.js";
 import { organiserStatement } from "@awning/core/reports/eventResult.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
@@ -14,13 +15,13 @@ export default function ShareStatement({ event, totals }) {
 	const [share] = useAction(() => {
 		const statement = organiserStatement(records, event, totals);
 		const text = statementText(statement, { event, business: records.business, format });
-		return sharing.shareText({ title: `Statement for ${event.name}`, text });
+		return sharing.shareText({ title: t("markets.statement.title", { name: event.name }), text });
 	});
 	return (
 		<Button
 			variant="secondary"
 			icon="share-outline"
-			label="Share with the organiser"
+			label={t("markets.statement.share")}
 			onPress={share}
 		/>
 	);

@@ -1,11 +1,11 @@
 /** Who works which of an event's days. A long event is shown a week at a time. */
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { addDays, countDays, listDays } from "@awning/core/base/days.js";
 import { doubleBookings } from "@awning/core/events/events.js";
+import { formatDate } from "@awning/core/language/dates.js";
+import { t } from "@awning/core/language/messages.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
-import { formatDays, plural } from "../../utils/format.js";
+import { formatDays } from "../../utils/format.js";
 import { ChipGroup, FieldFrame, IconButton, Row, RowGroup, Stack, Text } from "../ui/index.js";
 import BookedTwice from "./BookedTwice.jsx";
 
@@ -19,7 +19,7 @@ export default function ShiftsField({ members, event, value, onChange, error }) 
 	const [to] = [addDays(from, 6), endDate].sort();
 	const options = listDays(from, to).map((day) => ({
 		value: day,
-		label: format(parseISO(day), "EEE d"),
+		label: formatDate(day, "weekdayDay"),
 	}));
 
 	const schedule = (memberId, dates) =>
@@ -35,7 +35,7 @@ export default function ShiftsField({ members, event, value, onChange, error }) 
 					<Row padding="xs">
 						<IconButton
 							icon="chevron-back"
-							label="Earlier days"
+							label={t("events.shifts.earlier")}
 							disabled={week === 0}
 							onPress={() => setWeek(week - 1)}
 						/>
@@ -44,7 +44,7 @@ export default function ShiftsField({ members, event, value, onChange, error }) 
 						</Text>
 						<IconButton
 							icon="chevron-forward"
-							label="Later days"
+							label={t("events.shifts.later")}
 							disabled={week === weeks - 1}
 							onPress={() => setWeek(week + 1)}
 						/>
@@ -59,13 +59,15 @@ export default function ShiftsField({ members, event, value, onChange, error }) 
 									{name}
 								</Text>
 								<Text variant="caption" tone="secondary">
-									{dates.length > 0 ? plural(dates.length, "shift") : "Not on"}
+									{dates.length > 0
+										? t("events.shifts.count", { count: dates.length })
+										: t("events.shifts.none")}
 								</Text>
 							</Row>
 							<ChipGroup
 								multiple
 								wrap
-								label={`${name}'s shifts`}
+								label={t("events.shifts.ofMember", { name })}
 								options={options}
 								value={dates}
 								onChange={(chosen) => schedule(id, chosen)}

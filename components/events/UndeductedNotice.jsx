@@ -1,6 +1,7 @@
 /** Warns that a plan's materials may be short, where production leaves what it used in stock. */
 import { useNavigation } from "@react-navigation/native";
 import { add, compare } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { undeductedMaterials } from "@awning/core/stock/production.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { Notice } from "../ui/index.js";
@@ -17,9 +18,12 @@ export default function UndeductedNotice({ event, materials }) {
 	return (
 		<Notice
 			tone="warning"
-			title="You may have less than this shows"
-			message={`What your batches used hasn't come off your stock. Count these before you shop: ${names.join(", ")}.`}
-			action={{ label: "Count stock", onPress: () => navigation.navigate("StockCount") }}
+			title={t("eventPlan.undeducted.title")}
+			message={t("eventPlan.undeducted.message", { names: names.join(", ") })}
+			action={{
+				label: t("eventPlan.undeducted.count"),
+				onPress: () => navigation.navigate("StockCount"),
+			}}
 		/>
 	);
 }

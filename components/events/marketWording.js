@@ -1,48 +1,63 @@
 /** A market's repeat, terms and statement in words. */
-import { format as formatDate } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import { isPositive } from "@awning/core/base/decimal.js";
-import { daysOf } from "@awning/core/events/events.js";
+import { daysOf, weekdayOf } from "@awning/core/events/events.js";
 import { weekOfMonth } from "@awning/core/events/repeats.js";
+import { formatDate } from "@awning/core/language/dates.js";
+import { t } from "@awning/core/language/messages.js";
 import { dotted, formatDay } from "../../utils/format.js";
 
-const ORDINALS = ["first", "second", "third", "fourth", "fifth"];
-
 export function describeRepeat({ every, from }) {
-	const weekday = formatDate(parseISO(from), "EEEE");
+	const weekday = formatDate(from, "weekday");
+	// Portuguese weekdays differ in gender, so its messages choose by the day's number.
+	const dayNumber = weekdayOf(from);
 	return {
-		week: `Every ${weekday}`,
-		twoWeeks: `Every other ${weekday}`,
-		weekdayOfMonth: `Monthly, on the ${ORDINALS[weekOfMonth(from) - 1]} ${weekday}`,
-		lastWeekdayOfMonth: `Monthly, on the last ${weekday}`,
-		dayOfMonth: `Monthly, on the ${formatDate(parseISO(from), "do")}`,
+		week: t("markets.repeat.week", { weekday, dayNumber }),
+		twoWeeks: t("markets.repeat.twoWeeks", { weekday }),
+		weekdayOfMonth: t("markets.repeat.weekdayOfMonth", {
+			week: weekOfMonth(from),
+			weekday,
+			dayNumber,
+		}),
+		lastWeekdayOfMonth: t("markets.repeat.lastWeekdayOfMonth", { weekday, dayNumber }),
+		dayOfMonth: t("markets.repeat.dayOfMonth", { day: formatDate(from, "dayOfMonth") }),
 	}[every];
 }
 
 export const describeCosts = ({ fee, commissionPercent, hourlyPay }, format) =>
 	dotted([
-		fee > 0 && `Fee ${format.money(fee)}`,
-		commissionPercent > 0 && `${format.number(commissionPercent)}% commission`,
-		hourlyPay > 0 && `Pay ${format.money(hourlyPay)} an hour`,
+		fee > 0 && t("markets.terms.fee", { amount: format.money(fee) }),
+		commissionPercent > 0 &&
+			t("markets.terms.commission", { percent: format.number(commissionPercent) }),
+		hourlyPay > 0 && t("markets.terms.pay", { amount: format.money(hourlyPay) }),
 	]);
 
 /** An `organiserStatement` as a message. It says nothing of the stall's own costs or profit. */
 export function statementText(statement, { event, business, format }) {
 	const { days, sales, fee, commission, due, paid, owed } = statement;
-	const line = (label, amount) => `${label}: ${format.money(amount)}`;
+	const { money } = format;
 	const dates = [...new Set(Object.values(daysOf(event)))].map((day) =>
-		formatDate(parseISO(day), "d MMM yyyy"),
+		formatDate(day, "dayMonthYear"),
 	);
 	const charges = [
-		isPositive(fee) && line("Fee", fee),
+		isPositive(fee) && t("markets.statement.fee", { amount: money(fee) }),
 		event.commissionPercent > 0 &&
-			line(`Commission at ${format.number(event.commissionPercent)}%`, commission),
-		line("Total due", due),
-		...(isPositive(paid) ? [line("Paid", paid), line("Still to pay", owed)] : []),
+			t("markets.statement.commission", {
+				percent: format.number(event.commissionPercent),
+				amount: money(commission),
+			}),
+		t("markets.statement.due", { amount: money(due) }),
+		isPositive(paid) && t("markets.statement.paid", { amount: money(paid) }),
+		isPositive(paid) && t("markets.statement.owed", { amount: money(owed) }),
 	];
 	return [
-		[`Sales statement from ${business.name}`, `${event.name}, ${dates.join(" – ")}`],
-		[...days.map((one) => line(formatDay(one.day), one.sales)), line("Total sales", sales)],
+		[
+			t("markets.statement.heading", { business: business.name }),
+			`${event.name}, ${dates.join(" – ")}`,
+		],
+		[
+			...days.map((one) => `${formatDay(one.day)}: ${money(one.sales)}`),
+			t("markets.statement.sales", { amount: money(sales) }),
+		],
 		...(isPositive(due) ? [charges.filter(Boolean)] : []),
 	]
 		.map((lines) => lines.join("\n"))

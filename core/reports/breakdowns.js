@@ -2,6 +2,7 @@
 import { add, isPositive, isZero, max, subtract, sum } from "../base/decimal.js";
 import { groupBy } from "../base/groupBy.js";
 import { soldName } from "../catalogue/products.js";
+import { t } from "../language/messages.js";
 import { readKey } from "../sales/namedKeys.js";
 import { sumFigures } from "../records/tally.js";
 import { methodName, methodOfKey } from "../sales/payments.js";
@@ -44,7 +45,7 @@ const totalOf = (dayTotals, key) => sum(dayTotals.map(({ figures }) => figures[k
 /** Imported sales have no seller or method, so they get a row of their own. */
 function withImported(rows, dayTotals) {
 	const sales = totalOf(dayTotals, "imported");
-	const imported = { id: "imported", name: "Imported sales", orders: null, sales };
+	const imported = { id: "imported", name: t("reports.importedSales"), orders: null, sales };
 	return ranked(isZero(sales) ? rows : [...rows, imported]);
 }
 
@@ -60,11 +61,14 @@ export const productTotals = (records, dayTotals, keys = ["qty", "sales"]) =>
 
 /** `products` comes from `productTotals`. */
 export function salesByCategory(products) {
-	const entries = products.map((figures) => ({ id: figures.category || "No category", figures }));
+	const entries = products.map((figures) => ({
+		id: figures.category || t("common.noCategory"),
+		figures,
+	}));
 	return ranked(sumById(entries, ["qty", "sales"]).map((row) => ({ ...row, name: row.id })));
 }
 
-const REMOVED = "No longer on the menu";
+const REMOVED_OPTION = Symbol();
 
 /** `{ product, id, figures }` for each of the products' "variants" or "options" that sold. */
 function choicesSold(records, dayTotals, branch) {
@@ -88,8 +92,9 @@ const uncoveredPart = (sales, dayTotals) =>
 export function salesBySize(records, dayTotals) {
 	const rows = choicesSold(records, dayTotals, "variants").map(({ product, id, figures }) => ({
 		id: `${product?.id}/${id}`,
-		name: product?.name ?? REMOVED,
-		size: product?.variants.find((variant) => variant.id === id)?.name ?? "Removed variant",
+		name: product?.name ?? t("reports.variants.removedProduct"),
+		size:
+			product?.variants.find((variant) => variant.id === id)?.name ?? t("reports.variants.removed"),
 		qty: figures.qty ?? "0",
 		sales: figures.sales ?? "0",
 	}));
@@ -101,7 +106,7 @@ export function salesBySize(records, dayTotals) {
 function addOnName(product, optionId) {
 	const isIt = ({ id }) => id === optionId;
 	const group = product?.modifierGroups.find(({ options }) => options.some(isIt));
-	if (!group) return REMOVED;
+	if (!group) return REMOVED_OPTION;
 	const { name, price } = group.options.find(isIt);
 	return group.min === 0 || isPositive(price) ? `${group.name} · ${name}` : null;
 }
@@ -117,7 +122,7 @@ export function addOnsSold(records, dayTotals) {
 		.filter(({ id }) => id);
 	const rows = sumById(entries, ["qty"]).map((row) => ({ ...row, name: row.id }));
 	const uncovered = uncoveredPart(totalOf(dayTotals, "imported"), dayTotals);
-	const removed = rows.find(({ id }) => id === REMOVED);
+	const removed = rows.find(({ id }) => id === REMOVED_OPTION);
 	const listed = rows.filter((row) => row !== removed);
 	return { rows: largestFirst(listed, "qty"), uncovered, removedQty: removed?.qty ?? "0" };
 }
@@ -125,7 +130,7 @@ export function addOnsSold(records, dayTotals) {
 const withMethod = (row) => ({ ...row, name: methodName(methodOfKey(row.id)) });
 const withMember = (records) => (row) => ({
 	...row,
-	name: records.get("member", row.id)?.name ?? "Former staff",
+	name: records.get("member", row.id)?.name ?? t("common.formerStaff"),
 });
 
 /** Here `sales` is what was paid towards orders and pre-orders, tax included. Each row has its `fees`. */

@@ -2,6 +2,7 @@
 import { divide, isZero, subtract } from "../base/decimal.js";
 import { EXPENSE_CATEGORIES } from "../expenses/expenses.js";
 import { roundMoney } from "../base/money.js";
+import { t } from "../language/messages.js";
 import { productTotals } from "./breakdowns.js";
 import { marginOn, percentOfSales } from "./percentages.js";
 import { largestFirst } from "./ranking.js";
@@ -16,10 +17,10 @@ export const ratiosOf = ({ sales, imported, orders, cogs, profit }, currency) =>
 /** All that stands between sales and profit, as `{ id, name, amount, share }` of sales. */
 export function costsOf({ sales, cogs, waste, fees, writtenOff, expensesByCategory }) {
 	const names = {
-		goods: "Ingredients and packaging",
-		waste: "Waste",
-		paymentFees: "Payment fees",
-		writtenOff: "Debts written off",
+		goods: t("reports.figure.goods"),
+		waste: t("common.waste"),
+		paymentFees: t("reports.figure.paymentFees"),
+		writtenOff: t("reports.figure.writtenOff"),
 		...EXPENSE_CATEGORIES,
 	};
 	const rows = Object.entries({

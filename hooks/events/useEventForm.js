@@ -7,11 +7,12 @@ import { isSameName } from "@awning/core/base/fold.js";
 import { commandsToSave, eventFormSchema, MARKET_FIELDS } from "@awning/core/events/eventForm.js";
 import { movedTo, repeatOf } from "@awning/core/events/events.js";
 import { datesNamed, listMarkets } from "@awning/core/events/markets.js";
+import { t } from "@awning/core/language/messages.js";
 import { newId } from "../../services/device/ids.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { formatDay, plural } from "../../utils/format.js";
+import { formatDay } from "../../utils/format.js";
 import { useToday } from "../account/useBusiness.js";
 import { useLocation } from "../account/useLocation.js";
 import { useFormat } from "../data/useFormat.js";
@@ -34,8 +35,16 @@ const typedTerms = ({ dailyGoal, fee, commissionPercent, hourlyPay, hours }, for
 
 const deletionOf = (event) =>
 	event.repeat
-		? { title: `Skip ${formatDay(event.startDate)}?`, action: "Skip", done: "Date skipped" }
-		: { title: `Delete ${event.name}?`, action: "Delete", done: "Event deleted" };
+		? {
+				title: t("events.editor.skipQuestion", { day: formatDay(event.startDate) }),
+				action: t("common.skip"),
+				done: t("events.editor.skipped"),
+			}
+		: {
+				title: t("events.editor.deleteQuestion", { name: event.name }),
+				action: t("common.delete"),
+				done: t("events.deleted"),
+			};
 
 export function useEventForm({ eventId, repeatId }) {
 	const navigation = useNavigation();
@@ -93,12 +102,12 @@ export function useEventForm({ eventId, repeatId }) {
 		}
 		leave();
 		if (isNew) navigation.navigate("Event", { eventId: values.id });
-		else toast("Event saved");
+		else toast(t("events.saved"));
 	}
 
 	const [remove] = useAction(async () => {
 		const { done, ...question } = deletionOf(opened);
-		const message = "Its shifts and saved plan go too. Sales and expenses stay.";
+		const message = t("events.editor.deleteHint");
 		if (!(await confirm({ ...question, message, danger: true }))) return;
 		await send("event.delete", { id: opened.id });
 		leave();
@@ -117,9 +126,9 @@ export function useEventForm({ eventId, repeatId }) {
 		const isAgreed =
 			kept.length === shifts.length ||
 			(await confirm({
-				title: `Remove ${plural(shifts.length - kept.length, "shift")}?`,
-				message: `Nobody can be on after ${formatDay(day)} if the event ends then.`,
-				action: "Remove",
+				title: t("events.editor.removeShifts", { count: shifts.length - kept.length }),
+				message: t("events.editor.removeShiftsHint", { day: formatDay(day) }),
+				action: t("common.remove"),
 				danger: true,
 			}));
 		if (isAgreed) setFields({ endDate: day, shifts: kept });

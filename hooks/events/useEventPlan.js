@@ -10,6 +10,7 @@ import {
 	planToSave,
 	stockToSell,
 } from "@awning/core/events/eventPlan.js";
+import { t } from "@awning/core/language/messages.js";
 import { descending } from "@awning/core/reports/ranking.js";
 import { shoppingList } from "@awning/core/stock/shopping.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
@@ -80,12 +81,17 @@ export function useEventPlan(event, { edits, setEdits }) {
 		const plan = planEvent(stock, event, forecast, choices);
 		await send("event.savePlan", planToSave(event, plan, choices));
 		setEdits(null);
-		toast("Plan saved");
+		toast(t("eventPlan.saved.toast"));
 	});
 	const [remove] = useAction(async () => {
-		const message = "The event stays, and its plan goes back to the forecast.";
+		const message = t("eventPlan.saved.deleteHint");
 		if (
-			!(await confirm({ title: "Delete the saved plan?", message, action: "Delete", danger: true }))
+			!(await confirm({
+				title: t("eventPlan.saved.deleteQuestion"),
+				message,
+				action: t("common.delete"),
+				danger: true,
+			}))
 		)
 			return;
 		await send("event.deletePlan", { id: event.id });

@@ -1,5 +1,6 @@
 /** The figures behind Insights: what they cover, a period's totals, and the recommendations. */
 import { useMemo, useState } from "react";
+import { phrase, translated } from "@awning/core/language/messages.js";
 import { hasFeature } from "@awning/core/team/plans.js";
 import { recommend } from "@awning/core/reports/recommendations.js";
 import { eventNeeds, nextEvents } from "@awning/core/reports/eventNeeds.js";
@@ -13,7 +14,7 @@ import { useLocationOptions } from "../data/useFilterOptions.js";
 import { usePeriod } from "../data/usePeriod.js";
 import { useRecords, useSynced } from "../data/useRecords.js";
 
-const EVERYWHERE = { value: "all", label: "All locations" };
+const EVERYWHERE = translated({ value: "all", label: phrase("common.allLocations") });
 
 /** The chosen period and location, and the `scope` that they make: `{ from, to, locationId }`. */
 export function useInsightsFilters() {

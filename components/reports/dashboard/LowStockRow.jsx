@@ -1,6 +1,6 @@
 /** How many items are low here, and the first few by name. It opens the low-stock report. */
 import { useNavigation } from "@react-navigation/native";
-import { plural } from "../../../utils/format.js";
+import { t } from "@awning/core/language/messages.js";
 import { Card, ListRow, Text } from "../../ui/index.js";
 
 const MOST_NAMED = 3;
@@ -12,18 +12,18 @@ export default function LowStockRow({ low }) {
 		.slice(0, MOST_NAMED)
 		.map(({ item }) => item.name)
 		.join(", ");
-	const others = low.length > MOST_NAMED ? ` and ${low.length - MOST_NAMED} more` : "";
+	const others = low.length - MOST_NAMED;
 	return (
 		<Card padding="none" stripe={isLow ? "warning" : undefined}>
 			<ListRow
-				title={`Low stock: ${plural(low.length, "item")}`}
+				title={t("home.lowStock.title", { count: low.length })}
 				icon={isLow ? "alert-circle-outline" : "checkmark-circle-outline"}
 				tone={isLow ? "warning" : "success"}
 				onPress={() => navigation.navigate("LowStock")}
 			>
 				{isLow ? (
 					<Text variant="caption" tone="secondary" lines={2}>
-						{names + others}
+						{others > 0 ? t("home.lowStock.namesAndMore", { names, count: others }) : names}
 					</Text>
 				) : null}
 			</ListRow>

@@ -1,8 +1,9 @@
 /** Today's sales, how they compare, and how far the goal is. */
 import { useState } from "react";
 import { add, isZero } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
-import { formatDay, plural } from "../../../utils/format.js";
+import { formatDay } from "../../../utils/format.js";
 import TrendPill from "../../figures/TrendPill.jsx";
 import { goalField } from "../../team/settings/goalField.js";
 import SettingSheet from "../../team/settings/SettingSheet.jsx";
@@ -11,15 +12,22 @@ import { AddButton, Card, ProgressBar, Row, Stack, Text } from "../../ui/index.j
 function Goal({ goal, event, left, progress }) {
 	const format = useFormat();
 	const isMet = isZero(left);
+	const amount = format.money(goal);
 	return (
 		<Stack gap="sm">
-			<ProgressBar label="Daily goal" value={progress} tone={isMet ? "success" : "accent"} />
+			<ProgressBar
+				label={t("events.editor.goal")}
+				value={progress}
+				tone={isMet ? "success" : "accent"}
+			/>
 			<Row justify="between" wrap>
 				<Text variant="label" tone={isMet ? "success" : "text"}>
-					{isMet ? "Goal reached" : `${format.money(left)} to go`}
+					{isMet ? t("home.goal.reached") : t("home.goal.left", { amount: format.money(left) })}
 				</Text>
 				<Text variant="caption" tone="secondary">
-					{`${event?.name ?? "Daily"} goal ${format.money(goal)}`}
+					{event
+						? t("home.goal.ofEvent", { name: event.name, amount })
+						: t("home.goal.daily", { amount })}
 				</Text>
 			</Row>
 		</Stack>
@@ -35,27 +43,30 @@ export default function TodayCard({ summary, trend, goal }) {
 			<Stack gap="xs">
 				<Row justify="between">
 					<Text variant="overline" tone="secondary">
-						Sales today
+						{t("home.sales.title")}
 					</Text>
 					<Text variant="label" tone="secondary">
-						{plural(summary.orders, "order")}
+						{t("common.orderCount", { count: summary.orders })}
 					</Text>
 				</Row>
-				<Stack accessible role="group" aria-label={`Sales today: ${sales}`}>
+				<Stack accessible role="group" aria-label={t("home.sales.spoken", { amount: sales })}>
 					<Text variant="hero" fit>
 						{sales}
 					</Text>
 				</Stack>
 				{isZero(summary.tax) ? null : (
 					<Text variant="caption" tone="secondary">
-						{`${format.money(add(summary.sales, summary.tax))} with tax`}
+						{t("home.sales.withTax", { amount: format.money(add(summary.sales, summary.tax)) })}
 					</Text>
 				)}
 				{trend ? (
 					<Row wrap>
 						<TrendPill percent={trend.percent} />
 						<Text variant="caption" tone="secondary">
-							{`vs ${formatDay(trend.day)} up to ${String(trend.hour).padStart(2, "0")}:00`}
+							{t("home.sales.against", {
+								day: formatDay(trend.day),
+								hour: String(trend.hour).padStart(2, "0"),
+							})}
 						</Text>
 					</Row>
 				) : null}
@@ -66,7 +77,7 @@ export default function TodayCard({ summary, trend, goal }) {
 				<AddButton
 					compact
 					icon="flag-outline"
-					label="Set a daily goal"
+					label={t("home.goal.set")}
 					onPress={() => setSettingGoal(true)}
 				/>
 			)}

@@ -1,5 +1,6 @@
 /** The next few events, with their staff. */
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@awning/core/language/messages.js";
 import EventRow from "../../events/EventRow.jsx";
 import { AddButton, RowGroup, SectionLabel, Stack } from "../../ui/index.js";
 
@@ -9,8 +10,10 @@ export default function UpcomingEvents({ events }) {
 	const navigation = useNavigation();
 	return (
 		<Stack>
-			<SectionLabel action={{ label: "All events", onPress: () => navigation.navigate("Events") }}>
-				Upcoming events
+			<SectionLabel
+				action={{ label: t("home.events.all"), onPress: () => navigation.navigate("Events") }}
+			>
+				{t("home.events.upcoming")}
 			</SectionLabel>
 			{events.length > 0 ? (
 				<RowGroup>
@@ -20,7 +23,7 @@ export default function UpcomingEvents({ events }) {
 				</RowGroup>
 			) : (
 				<AddButton
-					label="Plan your next market"
+					label={t("home.events.plan")}
 					onPress={() => navigation.navigate("EventEditor")}
 				/>
 			)}

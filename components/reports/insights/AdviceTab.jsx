@@ -1,5 +1,6 @@
 /** Recommendations from the last month's figures, and transfers that would cover a shortfall. */
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@awning/core/language/messages.js";
 import { ADVICE_DAYS } from "@awning/core/reports/recommendations.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useAdvice } from "../../../hooks/reports/useInsights.js";
@@ -16,7 +17,7 @@ function Recommendations({ findings }) {
 	return (
 		<>
 			<Text variant="caption" tone="secondary">
-				{`From your own figures of the last ${ADVICE_DAYS} days.`}
+				{t("advice.basis", { days: ADVICE_DAYS })}
 			</Text>
 			{kinds.flatMap(({ id, kind, found }) =>
 				(found ?? []).map((finding) => {
@@ -38,7 +39,7 @@ function Recommendations({ findings }) {
 						<ListRow
 							key={id}
 							title={kind.name}
-							subtitle={found ? kind.fine : `Too little data yet. ${kind.needs}`}
+							subtitle={found ? kind.fine : `${t("advice.tooLittleData")} ${kind.needs}`}
 							icon={found ? "checkmark" : kind.icon}
 							tone={found ? "success" : "neutral"}
 						/>
@@ -50,22 +51,17 @@ function Recommendations({ findings }) {
 
 export default function AdviceTab() {
 	const { hasPast, findings, transfers } = useAdvice();
-	if (!hasPast) return <Notice message="Advice shows once this phone has synced the last month." />;
+	if (!hasPast) return <Notice message={t("advice.notSynced")} />;
 	return (
 		<Columns>
-			<Section
-				bare
-				feature="recommendations"
-				title="Recommendations"
-				pitch="Hear when a margin falls, a product stops selling, or stock won't last the next event."
-			>
+			<Section bare feature="recommendations" title={t("advice.title")} pitch={t("advice.pitch")}>
 				<Recommendations findings={findings} />
 			</Section>
 			<Section
 				bare
 				feature="crossStall"
-				title="Transfers between locations"
-				pitch="Cover one location's shortfall with what another can spare."
+				title={t("advice.transfer.section")}
+				pitch={t("advice.transfer.pitch")}
 			>
 				<Transfers transfers={transfers} />
 			</Section>

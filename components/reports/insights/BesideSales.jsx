@@ -1,4 +1,5 @@
 /** Money that was taken but isn't sales: tax by rate, and tips by method and by seller. */
+import { t } from "@awning/core/language/messages.js";
 import { taxByRate, tipsIn } from "@awning/core/reports/breakdowns.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
@@ -9,11 +10,11 @@ import Section from "./Section.jsx";
 export default function BesideSales({ totals }) {
 	const records = useRecords("member");
 	const format = useFormat();
-	const ledgers = {
-		Tax: taxLedger(taxByRate(totals), format),
-		Tips: tipLedger(tipsIn(records, totals), format),
-	};
-	return Object.entries(ledgers)
+	const ledgers = [
+		[t("common.tax"), taxLedger(taxByRate(totals), format)],
+		[t("common.tips"), tipLedger(tipsIn(records, totals), format)],
+	];
+	return ledgers
 		.filter(([, rows]) => rows.length > 0)
 		.map(([title, rows]) => (
 			<Section key={title} title={title}>

@@ -1,5 +1,6 @@
 /** Sales by variant, and add-ons. Each shows only for a period in which some sold. */
 import { useMemo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { addOnsSold, salesBySize } from "@awning/core/reports/breakdowns.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
@@ -10,8 +11,8 @@ import Section from "./Section.jsx";
 
 function leftOutWords({ sales, share }, { money, percent }) {
 	return share > 0
-		? `This leaves out ${money(sales)}, or ${percent(share)} of the period's sales.`
-		: `This leaves out ${money(sales)} of the period's sales.`;
+		? t("reports.leftOut.share", { amount: money(sales), percent: percent(share) })
+		: t("reports.leftOut.amount", { amount: money(sales) });
 }
 
 export default function ChoicesSold({ totals }) {
@@ -21,28 +22,30 @@ export default function ChoicesSold({ totals }) {
 	const addOns = useMemo(() => addOnsSold(records, totals), [records, totals]);
 	const noteOn = ({ uncovered }, why) => uncovered && `${leftOutWords(uncovered, format)} ${why}`;
 	const addOnNotes = [
-		noteOn(addOns, "Imported sales don't name their add-ons."),
-		addOns.removedQty > 0 &&
-			`Options that are no longer on the menu aren't listed: ${format.number(addOns.removedQty)} sold.`,
+		noteOn(addOns, t("reports.addOns.imported")),
+		addOns.removedQty > 0 && t("reports.addOns.removed", { qty: format.number(addOns.removedQty) }),
 	];
 	return (
 		<>
 			{sizes.rows.length > 0 ? (
-				<Section title="Sales by variant">
+				<Section title={t("reports.variants.title")}>
 					<SalesBars
-						label="Sales by variant"
+						label={t("reports.variants.title")}
 						rows={sizes.rows.map((row) => ({ ...row, name: dotted([row.name, row.size]) }))}
-						note={noteOn(sizes, "Those were sold or imported with no variant.")}
+						note={noteOn(sizes, t("reports.variants.none"))}
 					/>
 				</Section>
 			) : null}
 			{addOns.rows.length > 0 ? (
-				<Section title="Add-ons sold">
+				<Section title={t("reports.addOns.title")}>
 					<Bars
-						label="Add-ons sold"
+						label={t("reports.addOns.title")}
 						rows={addOns.rows}
 						figure="qty"
-						describe={({ name, qty }) => ({ label: name, text: `${format.number(qty)} sold` })}
+						describe={({ name, qty }) => ({
+							label: name,
+							text: t("reports.sold", { qty: Number(qty) }),
+						})}
 						note={addOnNotes.filter(Boolean).join(" ")}
 					/>
 				</Section>

@@ -1,5 +1,6 @@
 /** Period against period, locations side by side, the best markets, and event against event. */
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@awning/core/language/messages.js";
 import { summariesByStall } from "@awning/core/reports/breakdowns.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { useCostedTotals } from "../../../hooks/events/useCostedTotals.js";
@@ -21,14 +22,15 @@ function Locations({ scope: { from, to } }) {
 		title: location.name,
 		summary,
 	}));
-	if (columns.length > 1) return <ProfitComparison label="Every location" columns={columns} />;
+	if (columns.length > 1)
+		return <ProfitComparison label={t("reports.locations.table")} columns={columns} />;
 	return (
 		<>
-			<Text tone="secondary">With a second location, you can see which one pays better.</Text>
+			<Text tone="secondary">{t("reports.locations.onlyOne")}</Text>
 			<Button
 				compact
 				variant="secondary"
-				label="Open locations"
+				label={t("reports.locations.open")}
 				onPress={() => navigation.navigate("Locations")}
 			/>
 		</>
@@ -40,30 +42,30 @@ export default function CompareTab({ scope }) {
 		<Columns>
 			<Section
 				feature="comparisons"
-				title="Period against period"
-				pitch="See whether this week beat the last."
+				title={t("reports.periods.title")}
+				pitch={t("reports.periods.pitch")}
 			>
 				<PeriodComparison scope={scope} />
 			</Section>
 			<>
 				<Section
 					feature="crossStall"
-					title="Locations side by side"
-					pitch="Every location's sales, costs and profit in one table."
+					title={t("reports.locations.title")}
+					pitch={t("reports.locations.pitch")}
 				>
 					<Locations scope={scope} />
 				</Section>
 				<Section
 					feature="comparisons"
-					title="Best markets"
-					pitch="See which market is worth its fee."
+					title={t("reports.markets.title")}
+					pitch={t("reports.markets.pitch")}
 				>
 					<MarketRanking />
 				</Section>
 				<Section
 					feature="comparisons"
-					title="Event against event"
-					pitch="Put any two dates side by side."
+					title={t("reports.events.title")}
+					pitch={t("reports.events.pitch")}
 				>
 					<EventComparison />
 				</Section>

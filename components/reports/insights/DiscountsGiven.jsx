@@ -1,7 +1,8 @@
 /** What each deal and saved discount took off. */
+import { t } from "@awning/core/language/messages.js";
 import { discountsByName } from "@awning/core/reports/breakdowns.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
-import { dotted, plural } from "../../../utils/format.js";
+import { dotted } from "../../../utils/format.js";
 import { LedgerRow, Text } from "../../ui/index.js";
 import Section from "./Section.jsx";
 
@@ -10,18 +11,21 @@ export default function DiscountsGiven({ totals }) {
 	const rows = discountsByName(totals);
 	if (rows.length === 0) return null;
 	return (
-		<Section title="Deals and discounts">
+		<Section title={t("reports.discounts.title")}>
 			{rows.map(({ id, name, isDeal, orders, amount }) => (
 				<LedgerRow
 					key={id}
 					label={name}
-					hint={dotted([isDeal ? "Deal" : "Discount", plural(Number(orders), "order")])}
+					hint={dotted([
+						isDeal ? t("reports.discounts.deal") : t("reports.discounts.discount"),
+						t("common.orderCount", { count: Number(orders) }),
+					])}
 					value={format.money(amount)}
 					tone="success"
 				/>
 			))}
 			<Text variant="caption" tone="secondary">
-				This is what each took off, before refunds and without tax.
+				{t("reports.discounts.note")}
 			</Text>
 		</Section>
 	);

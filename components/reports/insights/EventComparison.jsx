@@ -4,6 +4,7 @@ import { useState } from "react";
 import { nameKey } from "@awning/core/base/fold.js";
 import { groupBy } from "@awning/core/base/groupBy.js";
 import { daysOf } from "@awning/core/events/events.js";
+import { t } from "@awning/core/language/messages.js";
 import { begunEvents, eventFigures } from "@awning/core/reports/eventComparison.js";
 import { useEventTotals } from "../../../hooks/events/useEventTotals.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
@@ -31,7 +32,7 @@ function Figures({ events, titleOf }) {
 		title: titleOf(event),
 		summary: eventFigures(records, event, histories[index].records, today),
 	}));
-	return <ProfitComparison label="Both events" columns={columns} />;
+	return <ProfitComparison label={t("reports.events.table")} columns={columns} />;
 }
 
 export default function EventComparison() {
@@ -43,13 +44,11 @@ export default function EventComparison() {
 	if (events.length < 2) {
 		return (
 			<>
-				<Text tone="secondary">
-					Once you have been to two events, you can see which paid better.
-				</Text>
+				<Text tone="secondary">{t("reports.events.tooFew")}</Text>
 				<Button
 					compact
 					variant="secondary"
-					label="Open events"
+					label={t("reports.events.open")}
 					onPress={() => navigation.navigate("Events")}
 				/>
 			</>
@@ -67,13 +66,13 @@ export default function EventComparison() {
 	return (
 		<>
 			<PickField
-				label="Event"
+				label={t("common.event")}
 				options={events.map(optionOf)}
 				value={first.id}
 				onChange={(id) => choose([id, second.id])}
 			/>
 			<PickField
-				label="Against"
+				label={t("reports.events.against")}
 				options={others.map(optionOf)}
 				value={second.id}
 				onChange={(id) => choose([first.id, id])}

@@ -1,21 +1,21 @@
 /** The last year's markets, ranked by what a day or an hour at each earned. */
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { isRanked, marketFigures } from "@awning/core/reports/marketRanking.js";
 import { largestFirst } from "@awning/core/reports/ranking.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useWholeHistory } from "../../../hooks/data/useHistory.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
-import { plural } from "../../../utils/format.js";
 import { marketRoute } from "../../events/MarketRow.jsx";
 import HistoryStatus from "../../history/HistoryStatus.jsx";
 import { RankedBars, Segments, Text } from "../../ui/index.js";
 
-const MEASURES = [
-	{ value: "dailyProfit", label: "Profit a day" },
-	{ value: "hourlyProfit", label: "Profit an hour" },
-];
+const MEASURES = translated([
+	{ value: "dailyProfit", label: phrase("reports.figure.dailyProfit") },
+	{ value: "hourlyProfit", label: phrase("reports.figure.hourlyProfit") },
+]);
 
 export default function MarketRanking() {
 	const navigation = useNavigation();
@@ -33,7 +33,7 @@ export default function MarketRanking() {
 	);
 	if (!figures) return <HistoryStatus history={history} />;
 	if (figures.length === 0) {
-		return <Text tone="secondary">Once an event is over, its market is ranked here.</Text>;
+		return <Text tone="secondary">{t("reports.markets.empty")}</Text>;
 	}
 	const known = figures.filter((row) => row[measure] !== null);
 	const rows = largestFirst(known, measure).map((row) => ({
@@ -41,17 +41,22 @@ export default function MarketRanking() {
 		label: row.name,
 		value: row[measure],
 		text: format.money(row[measure]),
-		hint: `From ${plural(row.days, "day")} in the last year`,
+		hint: t("reports.markets.daysWorked", { count: row.days }),
 		tone: "success",
 		onPress: () => navigation.navigate("Market", marketRoute(row)),
 	}));
 	return (
 		<>
-			<Segments label="Rank by" options={MEASURES} value={measure} onChange={setMeasure} />
-			<RankedBars label="Markets" rows={rows} />
+			<Segments
+				label={t("reports.markets.rankBy")}
+				options={MEASURES}
+				value={measure}
+				onChange={setMeasure}
+			/>
+			<RankedBars label={t("markets.title")} rows={rows} />
 			{known.length < figures.length ? (
 				<Text variant="caption" tone="secondary">
-					A market with only imported sales is left out until you give its dates their hours.
+					{t("reports.markets.noHours")}
 				</Text>
 			) : null}
 		</>

@@ -1,4 +1,5 @@
 /** What customers owe now, and the deposits that the stall holds. A stall with neither sees nothing. */
+import { t } from "@awning/core/language/messages.js";
 import { totalsByCurrency } from "@awning/core/sales/debts.js";
 import { depositOn, openPreOrders } from "@awning/core/sales/preOrders.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -16,14 +17,29 @@ export default function OpenBalances({ locationId }) {
 			.filter(({ total }) => total !== "0")
 			.map(({ total, currency }) => ({ label, hint, value: format.money(total, currency) }));
 	const rows = [
-		rowsOf("Owed to you", "Already counted in sales", debtors, ({ owed }) => owed),
-		rowsOf("Overpaid", "To give back", debtors, ({ overpaid }) => overpaid),
-		rowsOf("Pre-ordered", "Not yet counted in sales", preOrders, ({ total }) => total),
-		rowsOf("Deposits held", "Not yet counted in profit", preOrders, depositOn),
+		rowsOf(t("reports.balances.owed"), t("reports.balances.owedHint"), debtors, ({ owed }) => owed),
+		rowsOf(
+			t("reports.balances.overpaid"),
+			t("reports.balances.overpaidHint"),
+			debtors,
+			({ overpaid }) => overpaid,
+		),
+		rowsOf(
+			t("eventPlan.share.preOrdered"),
+			t("reports.balances.preOrderedHint"),
+			preOrders,
+			({ total }) => total,
+		),
+		rowsOf(
+			t("reports.balances.deposits"),
+			t("reports.balances.depositsHint"),
+			preOrders,
+			depositOn,
+		),
 	].flat();
 	if (rows.length === 0) return null;
 	return (
-		<Section title="Still open now">
+		<Section title={t("reports.balances.title")}>
 			{rows.map((row, index) => (
 				<LedgerRow key={index} {...row} />
 			))}

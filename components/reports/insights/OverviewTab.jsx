@@ -1,6 +1,7 @@
 /** What every plan sees: the profit summary, margins, sales by staff and low stock. */
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { salesByStaff } from "@awning/core/reports/breakdowns.js";
 import { menuMargins } from "@awning/core/catalogue/margins.js";
 import { largestFirst } from "@awning/core/reports/ranking.js";
@@ -9,7 +10,7 @@ import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useReport } from "../../../hooks/reports/useInsights.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
-import { plural } from "../../../utils/format.js";
+import { dotted } from "../../../utils/format.js";
 import HistoryStatus from "../../history/HistoryStatus.jsx";
 import ProfitLedger from "../../figures/ProfitLedger.jsx";
 import { Columns } from "../../ui/index.js";
@@ -42,25 +43,33 @@ function Margins({ locationId }) {
 		text: format.percent(margin),
 		hint:
 			netPrice === price
-				? `Sells at ${format.money(price)} · costs ${format.money(cost)}`
-				: `${format.money(netPrice)} without tax · costs ${format.money(cost)}`,
+				? t("reports.margins.priceAndCost", {
+						price: format.money(price),
+						cost: format.money(cost),
+					})
+				: t("reports.margins.netPriceAndCost", {
+						price: format.money(netPrice),
+						cost: format.money(cost),
+					}),
 		onPress: () => navigation.navigate("Product", { productId }),
 	});
-	const missing =
-		uncosted > 0 ? ` ${plural(uncosted, "product has", "products have")} no cost yet.` : "";
+	const notes = [
+		t("reports.margins.note"),
+		uncosted > 0 && t("reports.margins.uncosted", { count: uncosted }),
+	];
 	return (
 		<Section
-			title="Product margins"
-			action={{ label: "Open menu", onPress: () => navigation.navigate("Menu") }}
+			title={t("reports.margins.title")}
+			action={{ label: t("reports.margins.openMenu"), onPress: () => navigation.navigate("Menu") }}
 		>
 			<Bars
-				label="Product margins"
+				label={t("reports.margins.title")}
 				rows={rows}
 				figure="margin"
 				describe={describe}
 				max={100}
-				empty="No product has a cost yet. Give one a recipe to see its margin."
-				note={`Thinnest first, at today's prices and costs.${missing}`}
+				empty={t("reports.margins.empty")}
+				note={notes.filter(Boolean).join(" ")}
 			/>
 		</Section>
 	);
@@ -81,7 +90,12 @@ function LowItems({ locationId }) {
 					label: item.name,
 					value: qty > 0 ? qty / item.lowStockLevel : 0,
 					text: format.qty(qty, item.unit),
-					hint: `${flag === "negative" ? "Below zero" : `Low at ${format.qty(item.lowStockLevel, item.unit)}`}${locationId ? "" : ` · ${place.name}`}`,
+					hint: dotted([
+						flag === "negative"
+							? t("reports.lowStock.belowZero")
+							: t("reports.lowStock.level", { qty: format.qty(item.lowStockLevel, item.unit) }),
+						!locationId && place.name,
+					]),
 					onPress: () => navigation.navigate("Item", { itemId: item.id }),
 				}))
 				.sort((a, b) => a.value - b.value),
@@ -89,12 +103,17 @@ function LowItems({ locationId }) {
 	);
 	// The low-stock report shows only the phone's current location, so others get no link.
 	const action = locationId === location.id && {
-		label: "Open report",
+		label: t("reports.lowStock.open"),
 		onPress: () => navigation.navigate("LowStock"),
 	};
 	return (
-		<Section title="Low stock now" action={action}>
-			<Bars label="Low stock" rows={rows} max={WELL_STOCKED} empty="Nothing is running low." />
+		<Section title={t("reports.lowStock.title")} action={action}>
+			<Bars
+				label={t("reports.lowStock.chart")}
+				rows={rows}
+				max={WELL_STOCKED}
+				empty={t("reports.lowStock.empty")}
+			/>
 		</Section>
 	);
 }
@@ -113,8 +132,8 @@ export default function OverviewTab({ scope }) {
 						) : null}
 						<ProfitLedger summary={summary} />
 						<ShareSummary scope={scope} totals={totals} />
-						<Section title="Sales by staff">
-							<SalesBars label="Sales by staff" rows={salesByStaff(records, totals)} />
+						<Section title={t("reports.byStaff")}>
+							<SalesBars label={t("reports.byStaff")} rows={salesByStaff(records, totals)} />
 						</Section>
 						<DiscountsGiven totals={totals} />
 						<BesideSales totals={totals} />

@@ -1,4 +1,5 @@
 /** The chosen period against the one before it. */
+import { t } from "@awning/core/language/messages.js";
 import { changePercent, periodBefore, summarySteps } from "@awning/core/reports/periods.js";
 import { useBusiness, useToday } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -21,8 +22,8 @@ export default function PeriodComparison({ scope }) {
 	if (waiting) return <HistoryStatus history={waiting.history} />;
 	const percent = changePercent(current.summary.sales, before.summary.sales);
 	const columns = [
-		{ id: "current", title: "This period", summary: current.summary },
-		{ id: "before", title: "Before", summary: before.summary, tone: "neutral" },
+		{ id: "current", title: t("reports.periods.current"), summary: current.summary },
+		{ id: "before", title: t("reports.periods.before"), summary: before.summary, tone: "neutral" },
 	];
 	const dates = formatDays(earlier, today);
 	return (
@@ -31,13 +32,13 @@ export default function PeriodComparison({ scope }) {
 				{percent === null ? null : <TrendPill percent={percent} />}
 				<Text variant="caption" tone="secondary">
 					{percent === null
-						? `No sales to compare with on ${dates}`
-						: `Sales against the same weekdays before: ${dates}`}
+						? t("reports.periods.noneBefore", { dates })
+						: t("reports.periods.against", { dates })}
 				</Text>
 			</Stack>
 			{scope.from === scope.to ? (
 				<RankedBars
-					label="Sales on both days"
+					label={t("reports.periods.bothDays")}
 					rows={columns.map(({ id, title, tone, summary: { sales } }) => ({
 						id,
 						tone,
@@ -48,13 +49,13 @@ export default function PeriodComparison({ scope }) {
 				/>
 			) : (
 				<StepsChart
-					label="Sales against the period before"
+					label={t("reports.periods.chart")}
 					figure="sales"
 					steps={summarySteps(current.totals, scope, currency)}
 					stepsBefore={summarySteps(before.totals, earlier, currency)}
 				/>
 			)}
-			<SideBySide label="Both periods" columns={columns} />
+			<SideBySide label={t("reports.periods.table")} columns={columns} />
 		</>
 	);
 }

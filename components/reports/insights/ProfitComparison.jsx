@@ -1,4 +1,5 @@
 /** Events or locations against each other: their profit as bars, and every figure under it. */
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { RankedBars } from "../../ui/index.js";
 import SideBySide from "./SideBySide.jsx";
@@ -11,12 +12,14 @@ export default function ProfitComparison({ label, columns }) {
 		label: title,
 		value: profit,
 		text: format.money(profit),
-		hint: `${profit < 0 ? "Loss" : "Profit"} on ${format.money(sales)} of sales`,
+		hint: t(profit < 0 ? "reports.compare.lossOn" : "reports.compare.profitOn", {
+			amount: format.money(sales),
+		}),
 		tone: "success",
 	}));
 	return (
 		<>
-			<RankedBars label="Estimated profit" rows={rows} />
+			<RankedBars label={t("common.estimatedProfit")} rows={rows} />
 			<SideBySide label={label} columns={columns} />
 		</>
 	);

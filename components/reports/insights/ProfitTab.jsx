@@ -1,11 +1,11 @@
 /** Profit analysis: the margins, where the money went, and which products earned it. */
 import { useMemo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { costsOf, marginEarned, profitByProduct, ratiosOf } from "@awning/core/reports/profit.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useReport } from "../../../hooks/reports/useInsights.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
-import { plural } from "../../../utils/format.js";
 import HistoryStatus from "../../history/HistoryStatus.jsx";
 import { Columns, FigureStrip, Text } from "../../ui/index.js";
 import Bars from "./Bars.jsx";
@@ -20,17 +20,25 @@ function Margins({ summary }) {
 			<FigureStrip
 				figures={[
 					{
-						label: "Est. profit",
+						label: t("reports.figure.estimatedProfit"),
 						value: format.money(summary.profit),
 						tone: summary.profit < 0 ? "error" : "accent",
 					},
-					{ label: "Gross margin", value: percent(grossMargin), hint: "After stock used" },
-					{ label: "Net margin", value: percent(netMargin), hint: "After all costs" },
+					{
+						label: t("reports.figure.grossMargin"),
+						value: percent(grossMargin),
+						hint: t("reports.kept.grossHint"),
+					},
+					{
+						label: t("reports.figure.netMargin"),
+						value: percent(netMargin),
+						hint: t("reports.kept.netHint"),
+					},
 				]}
 			/>
 			{summary.uncostedPercent > 0 ? (
 				<Text variant="caption" tone="secondary">
-					{`${format.percent(summary.uncostedPercent)} of sales have no cost yet, so these read high.`}
+					{t("reports.kept.uncosted", { percent: format.percent(summary.uncostedPercent) })}
 				</Text>
 			) : null}
 		</>
@@ -44,11 +52,11 @@ function Costs({ summary }) {
 		label: name,
 		value: amount,
 		text: format.money(amount),
-		hint: share > 0 && `${format.percent(share)} of sales`,
+		hint: share > 0 && t("reports.shareOfSales", { percent: format.percent(share) }),
 		tone: "info",
 	}));
 	return (
-		<Bars label="Where the money went" rows={rows} limit={6} empty="No costs in this period." />
+		<Bars label={t("reports.costs.title")} rows={rows} limit={6} empty={t("reports.costs.empty")} />
 	);
 }
 
@@ -56,13 +64,13 @@ function Earners({ totals }) {
 	const records = useRecords("product");
 	const format = useFormat();
 	const { rows, uncosted } = useMemo(() => profitByProduct(records, totals), [records, totals]);
-	const leftOut =
-		uncosted > 0
-			? ` ${plural(uncosted, "product is", "products are")} left out, as sold with no cost.`
-			: "";
+	const notes = [
+		t("reports.earners.note"),
+		uncosted > 0 && t("reports.earners.leftOut", { count: uncosted }),
+	];
 	return (
 		<Bars
-			label="Profit by product"
+			label={t("reports.earners.title")}
 			rows={rows}
 			figure="profit"
 			describe={({ name, sales, profit }) => {
@@ -70,12 +78,17 @@ function Earners({ totals }) {
 				return {
 					label: name,
 					text: format.money(profit),
-					hint: margin !== null && `${format.percent(margin)} of ${format.money(sales)} sold`,
+					hint:
+						margin !== null &&
+						t("reports.earners.margin", {
+							percent: format.percent(margin),
+							amount: format.money(sales),
+						}),
 					tone: "success",
 				};
 			}}
-			empty="Nothing with a cost was sold in this period."
-			note={`Before waste and expenses.${leftOut}`}
+			empty={t("reports.earners.empty")}
+			note={notes.filter(Boolean).join(" ")}
 		/>
 	);
 }
@@ -89,23 +102,23 @@ export default function ProfitTab({ scope }) {
 				<Section
 					bare
 					feature="profitAnalysis"
-					title="What you keep"
-					pitch="See how much of each sale is left after every cost."
+					title={t("reports.kept.title")}
+					pitch={t("reports.kept.pitch")}
 				>
 					<Margins summary={summary} />
 				</Section>
 				<Section
 					feature="profitAnalysis"
-					title="Where the money went"
-					pitch="Ingredients, waste, fees and wages, as shares of your sales."
+					title={t("reports.costs.title")}
+					pitch={t("reports.costs.pitch")}
 				>
 					<Costs summary={summary} />
 				</Section>
 			</>
 			<Section
 				feature="profitAnalysis"
-				title="Profit by product"
-				pitch="The best seller isn't always the best earner."
+				title={t("reports.earners.title")}
+				pitch={t("reports.earners.pitch")}
 			>
 				<Earners totals={totals} />
 			</Section>

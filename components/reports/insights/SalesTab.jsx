@@ -1,5 +1,6 @@
 /** Sales by product, category, size, add-on, hour and payment method. */
 import { useMemo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import {
 	hasDebtsOrDeposits,
 	productTotals,
@@ -32,14 +33,14 @@ function Hours({ totals, hasImports }) {
 	return (
 		<>
 			{hours.length > 1 ? (
-				<LineChart label="Sales by hour" points={points} formatValue={format.money} />
+				<LineChart label={t("reports.byHour.title")} points={points} formatValue={format.money} />
 			) : null}
 			<SalesBars
-				label="Busiest hours"
+				label={t("reports.byHour.busiest")}
 				rows={ranked(hours.filter(({ orders }) => orders > 0))}
 				limit={3}
-				empty="No sales were rung up in this period."
-				note={hasImports && "Imported sales have no time of day, so they aren't here."}
+				empty={t("reports.byHour.empty")}
+				note={hasImports && t("reports.byHour.imported")}
 			/>
 		</>
 	);
@@ -47,15 +48,14 @@ function Hours({ totals, hasImports }) {
 
 function Methods({ totals, hasTax }) {
 	const notes = [
-		hasTax && "This is what customers paid, so it includes tax.",
-		hasDebtsOrDeposits(totals) &&
-			"Deposits and debts count here on the day that they are paid, so this can differ from sales.",
+		hasTax && t("reports.byMethod.withTax"),
+		hasDebtsOrDeposits(totals) && t("reports.byMethod.otherDays"),
 	];
 	return (
 		<SalesBars
-			label="Sales by payment method"
+			label={t("reports.byMethod.title")}
 			rows={salesByMethod(totals)}
-			describeShare={(percent) => `${percent} of payments`}
+			describeShare={(percent) => t("reports.byMethod.share", { percent })}
 			note={notes.filter(Boolean).join(" ")}
 		/>
 	);
@@ -75,32 +75,32 @@ export default function SalesTab({ scope }) {
 			<>
 				<Section
 					feature="breakdowns"
-					title="Sales by product"
-					pitch="See your best sellers, and what barely moves."
+					title={t("reports.byProduct.title")}
+					pitch={t("reports.byProduct.pitch")}
 				>
-					<SalesBars label="Sales by product" rows={products} />
+					<SalesBars label={t("reports.byProduct.title")} rows={products} />
 				</Section>
 				<Section
 					feature="breakdowns"
-					title="Sales by category"
-					pitch="See which part of the menu brings the money in."
+					title={t("reports.byCategory.title")}
+					pitch={t("reports.byCategory.pitch")}
 				>
-					<SalesBars label="Sales by category" rows={salesByCategory(products)} />
+					<SalesBars label={t("reports.byCategory.title")} rows={salesByCategory(products)} />
 				</Section>
 				{allowed ? <ChoicesSold totals={totals} /> : null}
 			</>
 			<>
 				<Section
 					feature="breakdowns"
-					title="Sales by hour"
-					pitch="Know when the rush comes, and when to pack up."
+					title={t("reports.byHour.title")}
+					pitch={t("reports.byHour.pitch")}
 				>
 					<Hours totals={totals} hasImports={summary.imported > 0} />
 				</Section>
 				<Section
 					feature="breakdowns"
-					title="Sales by payment method"
-					pitch="See how much comes as cash, wallet and bank."
+					title={t("reports.byMethod.title")}
+					pitch={t("reports.byMethod.pitch")}
 				>
 					<Methods totals={totals} hasTax={summary.tax !== "0"} />
 				</Section>

@@ -1,6 +1,7 @@
 /** Chooses the days and the location that the figures cover. */
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { FREE_HISTORY_DAYS } from "@awning/core/team/plans.js";
 import { SIZE, SPACE } from "../../../constants/scales.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
@@ -20,8 +21,8 @@ export default function ScopePicker({ filters: { period, places, place, choosePl
 			{period.choice === "dates" ? (
 				<LockedFeature
 					feature="fullHistory"
-					title={`Look back past ${FREE_HISTORY_DAYS} days`}
-					message="Your older figures are kept, and waiting."
+					title={t("reports.scope.lookBack", { days: FREE_HISTORY_DAYS })}
+					message={t("reports.scope.lookBackHint")}
 				/>
 			) : null}
 			{places.length > 1 ? (
@@ -30,7 +31,7 @@ export default function ScopePicker({ filters: { period, places, place, choosePl
 						{formatDays(period, today)}
 					</Text>
 					<Touchable
-						label={`Location: ${label}`}
+						label={t("reports.scope.location", { name: label })}
 						onPress={() => setPicking(true)}
 						style={styles.place}
 					>
@@ -43,7 +44,7 @@ export default function ScopePicker({ filters: { period, places, place, choosePl
 			) : null}
 			{isPicking ? (
 				<PickSheet
-					title="Choose a location"
+					title={t("reports.scope.chooseLocation")}
 					options={places}
 					value={place}
 					onPick={choosePlace}

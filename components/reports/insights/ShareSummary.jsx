@@ -1,5 +1,6 @@
 /** Shares a period's figures on one page, for an accountant. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { totalsAwaitServer } from "@awning/core/records/awaitsServer.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useRecord, useSynced } from "../../../hooks/data/useRecords.js";
@@ -14,10 +15,7 @@ export default function ShareSummary({ scope: { from, to, locationId }, totals }
 	const location = useRecord("location", locationId);
 	const isOffline = useIsOffline();
 	const lacksChanges = useSynced((state) => totalsAwaitServer(state, from));
-	const caveat = [
-		isOffline && OFFLINE_CAVEAT,
-		lacksChanges && "Changes to days over a month ago will count once they have synced.",
-	]
+	const caveat = [isOffline && OFFLINE_CAVEAT, lacksChanges && t("reports.summary.unsynced")]
 		.filter(Boolean)
 		.join(" ");
 	return (
@@ -25,12 +23,12 @@ export default function ShareSummary({ scope: { from, to, locationId }, totals }
 			<Button
 				variant="secondary"
 				icon="share-outline"
-				label="Share summary"
+				label={t("reports.summary.share")}
 				onPress={() => setOpen(true)}
 			/>
 			{isOpen ? (
 				<DocumentSheet
-					title="Summary"
+					title={t("reports.summary.title")}
 					documentOf={(context) =>
 						periodSummary(totals, { ...context, location, from, to, at: now(), caveat })
 					}

@@ -1,5 +1,6 @@
 /** Summaries in columns, figure by figure. */
 import { StyleSheet, View } from "react-native";
+import { phrase, translated } from "@awning/core/language/messages.js";
 import { ratiosOf } from "@awning/core/reports/profit.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -9,20 +10,20 @@ import { useTheme } from "../../../hooks/theme/useTheme.js";
 import { Text } from "../../ui/index.js";
 
 /** Each is a label, a figure and its format. One that the summaries lack is left out. */
-const ROWS = [
-	["Days", "days", "number"],
-	["Sales", "sales", "money"],
-	["Orders", "orders", "number"],
-	["Avg. order", "averageOrder", "money"],
-	["Stock used (COGS)", "cogs", "money"],
-	["Expenses", "expenses", "money"],
-	["Payment fees", "fees", "money"],
-	["Debts written off", "writtenOff", "money"],
-	["Deposits kept", "depositsKept", "money"],
-	["Est. profit", "profit", "money"],
-	["Profit a day", "dailyProfit", "money"],
-	["Net margin", "netMargin", "percent"],
-];
+const ROWS = translated([
+	[phrase("reports.figure.days"), "days", "number"],
+	[phrase("common.sales"), "sales", "money"],
+	[phrase("common.orders"), "orders", "number"],
+	[phrase("reports.figure.averageOrder"), "averageOrder", "money"],
+	[phrase("reports.figure.cogs"), "cogs", "money"],
+	[phrase("common.expenses"), "expenses", "money"],
+	[phrase("reports.figure.paymentFees"), "fees", "money"],
+	[phrase("reports.figure.writtenOff"), "writtenOff", "money"],
+	[phrase("reports.figure.depositsKept"), "depositsKept", "money"],
+	[phrase("reports.figure.estimatedProfit"), "profit", "money"],
+	[phrase("reports.figure.dailyProfit"), "dailyProfit", "money"],
+	[phrase("reports.figure.netMargin"), "netMargin", "percent"],
+]);
 
 const HIDDEN_AT_ZERO = ["fees", "writtenOff", "depositsKept"];
 const FITS_BESIDE_LABEL = 11;

@@ -1,17 +1,18 @@
 /** Sales, stock used, expenses or profit over a period. A single day has the four side by side. */
 import { useMemo, useState } from "react";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { summarySteps } from "@awning/core/reports/periods.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import StepsChart from "../../figures/StepsChart.jsx";
 import { Card, RankedBars, Segments, Stack, Text } from "../../ui/index.js";
 
-const FIGURES = [
-	{ value: "sales", label: "Sales", tone: "accent" },
-	{ value: "cogs", label: "Stock used", tone: "info" },
-	{ value: "expenses", label: "Expenses", tone: "neutral" },
-	{ value: "profit", label: "Profit", tone: "success" },
-];
+const FIGURES = translated([
+	{ value: "sales", label: phrase("common.sales"), tone: "accent" },
+	{ value: "cogs", label: phrase("reports.figure.stockUsed"), tone: "info" },
+	{ value: "expenses", label: phrase("common.expenses"), tone: "neutral" },
+	{ value: "profit", label: phrase("reports.figure.profit"), tone: "success" },
+]);
 
 export default function SummaryChart({ scope, totals, summary }) {
 	const format = useFormat();
@@ -27,7 +28,7 @@ export default function SummaryChart({ scope, totals, summary }) {
 		}));
 		return (
 			<Card>
-				<RankedBars label="The day in bars" rows={rows} />
+				<RankedBars label={t("reports.chart.day")} rows={rows} />
 			</Card>
 		);
 	}
@@ -42,8 +43,13 @@ export default function SummaryChart({ scope, totals, summary }) {
 					{format.money(summary[figure])}
 				</Text>
 			</Stack>
-			<StepsChart label={`${label} over the period`} steps={steps} figure={figure} />
-			<Segments label="Charted figure" options={FIGURES} value={figure} onChange={setFigure} />
+			<StepsChart label={t("reports.chart.overPeriod", { figure })} steps={steps} figure={figure} />
+			<Segments
+				label={t("reports.chart.figure")}
+				options={FIGURES}
+				value={figure}
+				onChange={setFigure}
+			/>
 		</Card>
 	);
 }

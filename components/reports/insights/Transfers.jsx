@@ -1,21 +1,38 @@
 /** Moves between locations that would cover a shortfall. Each opens a transfer, filled in. */
 import { useState } from "react";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import TransferSheet from "../../stock/TransferSheet.jsx";
 import { Button, Card, Text } from "../../ui/index.js";
 import AdviceCard from "./AdviceCard.jsx";
 
-const KIND = { name: "Transfer", icon: "swap-horizontal", tone: "success" };
+const KIND = translated({
+	name: phrase("advice.transfer.name"),
+	icon: "swap-horizontal",
+	tone: "success",
+});
 const PAGE = 5;
 
 function describe({ item, from, to, qty }, format) {
 	const amount = (value) => format.qty(value, item.unit);
-	const purpose = to.event ? ` for ${to.event.name}` : "";
+	const place = to.location.name;
+	const stock = amount(to.stock);
+	const short = amount(to.short);
+	const need = to.event
+		? t("advice.transfer.needForEvent", { place, stock, short, event: to.event.name })
+		: t("advice.transfer.need", { place, stock, short });
+	const spare = t("advice.transfer.spare", {
+		place: from.location.name,
+		stock: amount(from.stock),
+		spare: amount(from.spare),
+	});
 	return {
-		title: `Move ${amount(qty)} of ${item.name} to ${to.location.name}`,
-		lines: [
-			`${to.location.name} has ${amount(to.stock)} and needs ${amount(to.short)} more${purpose}. ${from.location.name} has ${amount(from.stock)} and can spare ${amount(from.spare)}.`,
-		],
+		title: t("advice.transfer.title", {
+			qty: amount(qty),
+			name: item.name,
+			place,
+		}),
+		lines: [`${need} ${spare}`],
 	};
 }
 
@@ -27,7 +44,7 @@ export default function Transfers({ transfers }) {
 		<>
 			{transfers.length === 0 ? (
 				<Card>
-					<Text tone="secondary">No location is short of something that another can spare.</Text>
+					<Text tone="secondary">{t("advice.transfer.none")}</Text>
 				</Card>
 			) : null}
 			{transfers.slice(0, shown).map((move) => (
@@ -35,14 +52,14 @@ export default function Transfers({ transfers }) {
 					key={move.id}
 					kind={KIND}
 					{...describe(move, format)}
-					action="Move the stock"
+					action={t("advice.transfer.action")}
 					onPress={() => setOpen(move)}
 				/>
 			))}
 			{transfers.length > shown ? (
 				<Button
 					variant="secondary"
-					label={`Show more (${transfers.length - shown})`}
+					label={t("advice.transfer.showMore", { count: transfers.length - shown })}
 					onPress={() => setShown(shown + PAGE)}
 				/>
 			) : null}

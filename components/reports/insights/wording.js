@@ -1,95 +1,134 @@
 /** Each kind of recommendation in words, with the screen that acts on it and the data it `needs`. */
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { changePercent } from "@awning/core/reports/periods.js";
 import { EVENT_HORIZON } from "@awning/core/reports/eventNeeds.js";
 import { costWords } from "../../../utils/costWords.js";
-import { formatDay, plural } from "../../../utils/format.js";
+import { formatDay } from "../../../utils/format.js";
 
 const MOST_NAMED = 3;
 
-function shortLine({ item, stock, need, before }, format) {
+function shortLine({ item, before, ...row }, format) {
 	// These are estimates, so large amounts are shown without decimals.
 	const amount = (qty) => format.qty(qty < 10 ? qty : Math.ceil(qty), item.unit);
-	const sooner = before > 0 ? `, and about ${amount(before)} before then` : "";
-	return `${item.name}: you have ${format.qty(stock, item.unit)}, and need ${amount(need)}${sooner}.`;
+	const { name } = item;
+	const stock = format.qty(row.stock, item.unit);
+	const need = amount(row.need);
+	return before > 0
+		? t("advice.runningOut.itemUsedSooner", { name, stock, need, before: amount(before) })
+		: t("advice.runningOut.item", { name, stock, need });
 }
 
 const product = ({ productId }) => ["Product", { productId }];
 
-export const ADVICE = {
+export const ADVICE = translated({
 	runningOut: {
-		name: "Stock for the next event",
+		name: phrase("advice.runningOut.name"),
 		icon: "calendar-outline",
 		tone: "error",
-		needs: `Needs an event in the next ${EVENT_HORIZON} days, and some sales to go by.`,
-		fine: "You have enough.",
+		needs: phrase("advice.runningOut.needs", { days: EVENT_HORIZON }),
+		fine: phrase("advice.runningOut.fine"),
 		describe: ({ event, items }, format) => ({
-			title: `${plural(items.length, "item")} won't last through ${event.name}`,
+			title: t("advice.runningOut.title", { count: items.length, event: event.name }),
 			lines: [
 				...items.slice(0, MOST_NAMED).map((row) => shortLine(row, format)),
-				...(items.length > MOST_NAMED ? [`And ${items.length - MOST_NAMED} more.`] : []),
+				...(items.length > MOST_NAMED
+					? [t("advice.runningOut.more", { count: items.length - MOST_NAMED })]
+					: []),
 			],
-			action: "Open the plan",
+			action: t("advice.runningOut.action"),
 			route: ["Event", { eventId: event.id, tab: "plan" }],
 		}),
 	},
 	fallenMargin: {
-		name: "Margin after a purchase",
+		name: phrase("advice.fallenMargin.name"),
 		icon: "trending-down",
 		tone: "warning",
-		needs: "Needs a recorded purchase.",
-		fine: "No purchase has cut a margin by much.",
+		needs: phrase("advice.fallenMargin.needs"),
+		fine: phrase("advice.fallenMargin.fine"),
 		describe: ({ rise: { item, was, day }, ...row }, format) => ({
-			title: `${row.name}'s margin fell from ${format.percent(row.marginBefore)} to ${format.percent(row.margin)}`,
+			title: t("advice.fallenMargin.title", {
+				name: row.name,
+				before: format.percent(row.marginBefore),
+				margin: format.percent(row.margin),
+			}),
 			lines: [
-				`${item.name} rose ${format.percent(changePercent(item.unitCost, was))} (${costWords(format, item, was, item.unitCost)}) after you bought it on ${formatDay(day)}. One now costs ${format.money(row.cost)} to make, up from ${format.money(row.costBefore)}.`,
+				t("advice.fallenMargin.detail", {
+					name: item.name,
+					rise: format.percent(changePercent(item.unitCost, was)),
+					costs: costWords(format, item, was, item.unitCost),
+					day: formatDay(day),
+					cost: format.money(row.cost),
+					before: format.money(row.costBefore),
+				}),
 			],
-			action: "Review the price",
+			action: t("advice.fallenMargin.action"),
 			route: product(row),
 		}),
 	},
 	thinMargin: {
-		name: "Best seller's margin",
+		name: phrase("advice.thinMargin.name"),
 		icon: "pricetag-outline",
 		tone: "warning",
-		needs: "Needs more sales of products that have a cost.",
-		fine: "Your best sellers earn their keep.",
+		needs: phrase("advice.thinMargin.needs"),
+		fine: phrase("advice.thinMargin.fine"),
 		describe: (row, format) => ({
-			title: `${row.name} sells well but earns little`,
+			title: t("advice.thinMargin.title", { name: row.name }),
 			lines: [
-				`${row.product.name} is your number ${row.rank + 1}, with ${format.number(row.qty)} sold. It sells at ${format.money(row.netPrice)}${row.netPrice === row.price ? "" : " without tax"} and costs ${format.money(row.cost)}: a margin of ${format.percent(row.margin)}, against ${format.percent(row.usual)} across your menu.`,
+				t(
+					row.netPrice === row.price
+						? "advice.thinMargin.detail"
+						: "advice.thinMargin.detailWithoutTax",
+					{
+						name: row.product.name,
+						rank: row.rank + 1,
+						qty: format.number(row.qty),
+						price: format.money(row.netPrice),
+						cost: format.money(row.cost),
+						margin: format.percent(row.margin),
+						usual: format.percent(row.usual),
+					},
+				),
 			],
-			action: "Change the price or recipe",
+			action: t("advice.thinMargin.action"),
 			route: product(row),
 		}),
 	},
 	waste: {
-		name: "Repeated waste",
+		name: phrase("advice.waste.name"),
 		icon: "trash-outline",
 		tone: "warning",
-		needs: "Needs a few days of stock movements.",
-		fine: "Nothing is wasted again and again.",
+		needs: phrase("advice.waste.needs"),
+		fine: phrase("advice.waste.fine"),
 		describe: ({ item, qty, days, share, value }, format) => ({
-			title: `${format.money(value)} of ${item.name} went unsold`,
+			title: t("advice.waste.title", { amount: format.money(value), name: item.name }),
 			lines: [
-				`${format.qty(qty, item.unit)} was wasted or given away, over ${days} days. That is ${format.percent(share)} of all that you used. Try buying or preparing less at a time.`,
+				t("advice.waste.detail", {
+					qty: format.qty(qty, item.unit),
+					days,
+					percent: format.percent(share),
+				}),
 			],
-			action: "Open the item",
+			action: t("advice.waste.action"),
 			route: ["Item", { itemId: item.id }],
 		}),
 	},
 	slow: {
-		name: "Slow product",
+		name: phrase("advice.slow.name"),
 		icon: "hourglass-outline",
 		tone: "info",
-		needs: "Needs a few more days of sales.",
-		fine: "Everything on the menu is selling.",
+		needs: phrase("advice.slow.needs"),
+		fine: phrase("advice.slow.fine"),
 		describe: (row, format) => ({
-			title: `${row.name} barely sells`,
+			title: t("advice.slow.title", { name: row.name }),
 			lines: [
-				`${format.number(row.qty)} sold in ${row.sellingDays} selling days, where your average product sold ${format.number(row.average)}. Give it a push, or take it off the menu.`,
+				t("advice.slow.detail", {
+					qty: format.number(row.qty),
+					days: row.sellingDays,
+					average: format.number(row.average),
+				}),
 			],
-			action: "Open the product",
+			action: t("advice.slow.action"),
 			route: product(row),
 		}),
 	},
-};
+});

@@ -1,5 +1,6 @@
 /** Adds or edits an event: its name, place, dates, repeat, goal, costs and shifts. */
 import { scheduledStaff, soonestFirst } from "@awning/core/events/events.js";
+import { t } from "@awning/core/language/messages.js";
 import { seatHolders } from "@awning/core/team/team.js";
 import { useFeature, useMember, useToday } from "../../../hooks/account/useBusiness.js";
 import { useEventForm } from "../../../hooks/events/useEventForm.js";
@@ -45,12 +46,13 @@ function Shifts({ control, booking, onInvite }) {
 			/>
 		);
 	}
-	if (staffAccounts.allowed) return <AddButton label="Invite staff" onPress={onInvite} />;
+	if (staffAccounts.allowed)
+		return <AddButton label={t("events.editor.invite")} onPress={onInvite} />;
 	return (
 		<LockedFeature
 			feature="staff"
-			title="Bring a helper"
-			message="Give staff their shifts, and they can sell on those days."
+			title={t("events.editor.helper")}
+			message={t("events.editor.helperPitch")}
 		/>
 	);
 }
@@ -62,7 +64,14 @@ function MarketChips({ markets, chosen, onPick }) {
 		.slice(0, MOST_MARKETS)
 		.map((market) => ({ value: market.current.id, label: market.name }));
 	const pick = (id) => onPick(markets.find(({ current }) => current.id === id));
-	return <ChipGroup label="Your markets" options={options} value={chosen.id} onChange={pick} />;
+	return (
+		<ChipGroup
+			label={t("events.editor.markets")}
+			options={options}
+			value={chosen.id}
+			onChange={pick}
+		/>
+	);
 }
 
 export default function EventEditorScreen({ navigation, route }) {
@@ -71,16 +80,18 @@ export default function EventEditorScreen({ navigation, route }) {
 	const { control, formState } = form;
 	const today = useToday();
 
-	useTitle(isNew ? "New event" : "Edit event");
+	useTitle(isNew ? t("screens.newEvent") : t("events.editor.edit"));
 
 	const dateField = (name) => ({ value: booking[name], error: formState.errors[name]?.message });
 	return (
-		<Screen footer={<Button label="Save event" busy={form.busy} onPress={form.submit} />}>
+		<Screen
+			footer={<Button label={t("events.editor.save")} busy={form.busy} onPress={form.submit} />}
+		>
 			<FormField
 				control={control}
 				name="name"
-				label="Name"
-				placeholder="Night market"
+				label={t("common.name")}
+				placeholder={t("events.editor.nameExample")}
 				autoCapitalize="words"
 			/>
 			{markets.length > 0 ? (
@@ -91,15 +102,20 @@ export default function EventEditorScreen({ navigation, route }) {
 					control={control}
 					name="locationId"
 					as={SelectField}
-					label="Location"
+					label={t("common.location")}
 					options={recordOptions(editor.locations)}
 				/>
 			) : null}
 			<Row align="start" gap="md">
-				<DateField grow label="Starts" onChange={editor.setStart} {...dateField("startDate")} />
 				<DateField
 					grow
-					label="Ends"
+					label={t("events.editor.starts")}
+					onChange={editor.setStart}
+					{...dateField("startDate")}
+				/>
+				<DateField
+					grow
+					label={t("events.editor.ends")}
 					min={booking.startDate}
 					onChange={editor.setEnd}
 					{...dateField("endDate")}
@@ -119,8 +135,8 @@ export default function EventEditorScreen({ navigation, route }) {
 				as={MoneyField}
 				control={control}
 				name="dailyGoal"
-				label="Daily goal"
-				hint="Optional. Home shows it on the event's days."
+				label={t("events.editor.goal")}
+				hint={t("events.editor.goalHint")}
 			/>
 			<CostFields control={control} event={termsFrom} />
 			{editor.touchesMarket ? (
@@ -129,17 +145,17 @@ export default function EventEditorScreen({ navigation, route }) {
 					control={control}
 					name="wholeMarket"
 					as={SwitchRow}
-					label="Change the whole market"
-					hint="The name goes to every date, and the goal and costs to this one and those after it."
+					label={t("events.editor.wholeMarket")}
+					hint={t("events.editor.wholeMarketHint")}
 				/>
 			) : null}
-			<SectionLabel>Shifts</SectionLabel>
+			<SectionLabel>{t("events.shifts.title")}</SectionLabel>
 			<Shifts control={control} booking={booking} onInvite={() => navigation.navigate("Staff")} />
 			{isNew ? null : (
 				<Button
 					variant="danger"
 					icon="trash-outline"
-					label={opened.repeat ? "Skip this date" : "Delete event"}
+					label={opened.repeat ? t("events.editor.skip") : t("events.editor.delete")}
 					onPress={editor.remove}
 				/>
 			)}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { stepsTaken } from "@awning/core/day/daySteps.js";
 import { phaseOf } from "@awning/core/events/events.js";
 import { datesNamed } from "@awning/core/events/markets.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { SIZE, SPACE } from "../../../constants/scales.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
 import { usePlanEdits } from "../../../hooks/events/useEventPlan.js";
@@ -13,10 +14,10 @@ import PlanTab from "../../events/PlanTab.jsx";
 import ResultTab from "../../events/ResultTab.jsx";
 import { Button, IconButton, Segments } from "../../ui/index.js";
 
-const TABS = [
-	{ value: "plan", label: "Plan" },
-	{ value: "result", label: "Result" },
-];
+const TABS = translated([
+	{ value: "plan", label: phrase("eventPlan.tab") },
+	{ value: "result", label: phrase("events.result.title") },
+]);
 
 /** Opens the market's next date if it has one, and otherwise books one. */
 function NextDateButton({ event, today }) {
@@ -24,10 +25,10 @@ function NextDateButton({ event, today }) {
 	const next = datesNamed(useRecords("event"), event.name).find(({ endDate }) => endDate >= today);
 	if (!next) {
 		const repeat = () => navigation.navigate("EventEditor", { repeatId: event.id });
-		return <Button icon="repeat" label="Plan it again" onPress={repeat} />;
+		return <Button icon="repeat" label={t("events.planAgain")} onPress={repeat} />;
 	}
 	const open = () => navigation.push("Event", { eventId: next.id });
-	return <Button icon="calendar-outline" label="Plan the next date" onPress={open} />;
+	return <Button icon="calendar-outline" label={t("events.planNext")} onPress={open} />;
 }
 
 function EventTabs({ event, chosenTab, navigation }) {
@@ -41,7 +42,9 @@ function EventTabs({ event, chosenTab, navigation }) {
 		const edit = () => navigation.navigate("EventEditor", { eventId: event.id });
 		navigation.setOptions({
 			title: event.name,
-			headerRight: () => <IconButton icon="create-outline" label="Edit event" onPress={edit} />,
+			headerRight: () => (
+				<IconButton icon="create-outline" label={t("events.editor.edit")} onPress={edit} />
+			),
 		});
 	}, [navigation, event.id, event.name]);
 
@@ -52,7 +55,7 @@ function EventTabs({ event, chosenTab, navigation }) {
 		<>
 			<View style={styles.tabs}>
 				<Segments
-					label="Event"
+					label={t("common.event")}
 					options={TABS}
 					value={tab}
 					onChange={(next) => navigation.setParams({ tab: next })}

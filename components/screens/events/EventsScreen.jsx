@@ -2,6 +2,7 @@
 import { useState } from "react";
 import { pastEvents, upcomingEvents } from "@awning/core/events/events.js";
 import { listMarkets } from "@awning/core/events/markets.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { byName } from "../../../utils/format.js";
@@ -9,32 +10,32 @@ import EventListRow from "../../events/EventListRow.jsx";
 import MarketRow from "../../events/MarketRow.jsx";
 import { Button, EmptyState, List, Screen, Segments } from "../../ui/index.js";
 
-const VIEWS = [
+const VIEWS = translated([
 	{
 		value: "upcoming",
-		label: "Upcoming",
+		label: phrase("events.list.upcoming"),
 		list: upcomingEvents,
 		renderItem: ({ item }) => <EventListRow event={item} />,
-		title: "No events coming up",
-		message: "Add your next market to see what to prepare and buy for it.",
+		title: phrase("events.list.noneUpcoming"),
+		message: phrase("events.list.noneUpcomingHint"),
 	},
 	{
 		value: "past",
-		label: "Past",
+		label: phrase("events.list.past"),
 		list: pastEvents,
 		renderItem: ({ item }) => <EventListRow isPast event={item} />,
-		title: "No past events",
-		message: "Add a market that you have already worked to see whether it paid.",
+		title: phrase("events.list.nonePast"),
+		message: phrase("events.list.nonePastHint"),
 	},
 	{
 		value: "markets",
-		label: "Markets",
+		label: phrase("markets.title"),
 		list: (records, today) => listMarkets(records, today).sort(byName),
 		renderItem: ({ item }) => <MarketRow market={item} />,
-		title: "No markets yet",
-		message: "Add an event. Those that share a name are the dates of one market.",
+		title: phrase("markets.empty"),
+		message: phrase("markets.emptyHint"),
 	},
-];
+]);
 
 export default function EventsScreen({ navigation }) {
 	const records = useRecords("event");
@@ -45,7 +46,11 @@ export default function EventsScreen({ navigation }) {
 		<Screen
 			scroll={false}
 			footer={
-				<Button icon="add" label="New event" onPress={() => navigation.navigate("EventEditor")} />
+				<Button
+					icon="add"
+					label={t("screens.newEvent")}
+					onPress={() => navigation.navigate("EventEditor")}
+				/>
 			}
 		>
 			<List
@@ -54,7 +59,9 @@ export default function EventsScreen({ navigation }) {
 				renderItem={renderItem}
 				initialNumToRender={8}
 				windowSize={3}
-				header={<Segments label="Events" options={VIEWS} value={view} onChange={setView} />}
+				header={
+					<Segments label={t("common.events")} options={VIEWS} value={view} onChange={setView} />
+				}
 				empty={<EmptyState icon="calendar-outline" title={title} message={message} />}
 			/>
 		</Screen>

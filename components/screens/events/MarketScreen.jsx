@@ -2,6 +2,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useLayoutEffect, useState } from "react";
 import { listMarkets } from "@awning/core/events/markets.js";
+import { t } from "@awning/core/language/messages.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import EventListRow from "../../events/EventListRow.jsx";
@@ -19,25 +20,30 @@ function Market({ market: { name, dates, current }, navigation }) {
 		const edit = () => navigation.navigate("EventEditor", { eventId: current.id });
 		navigation.setOptions({
 			title: name,
-			headerRight: () => <IconButton icon="create-outline" label="Edit market" onPress={edit} />,
+			headerRight: () => (
+				<IconButton icon="create-outline" label={t("markets.edit")} onPress={edit} />
+			),
 		});
 	}, [navigation, name, current.id]);
 
 	const views = [
-		{ value: "upcoming", label: "Upcoming", count: upcoming.length },
-		{ value: "past", label: "Past", count: past.length },
+		{ value: "upcoming", label: t("events.list.upcoming"), count: upcoming.length },
+		{ value: "past", label: t("events.list.past"), count: past.length },
 	];
 	const header = (
 		<Stack gap="md">
 			<Stack gap="xs">
 				<MarketFacts event={current} />
 			</Stack>
-			<Segments label="Dates" options={views} value={view} onChange={setView} />
+			<Segments label={t("markets.dates.title")} options={views} value={view} onChange={setView} />
 		</Stack>
 	);
 	const addDate = () => navigation.navigate("EventEditor", { repeatId: dates.at(-1).id });
 	return (
-		<Screen scroll={false} footer={<Button icon="add" label="Add a date" onPress={addDate} />}>
+		<Screen
+			scroll={false}
+			footer={<Button icon="add" label={t("markets.dates.add")} onPress={addDate} />}
+		>
 			<List
 				grouped
 				data={isPast ? past : upcoming}
@@ -48,12 +54,8 @@ function Market({ market: { name, dates, current }, navigation }) {
 				empty={
 					<EmptyState
 						icon="calendar-outline"
-						title={isPast ? "No past dates" : "No dates coming up"}
-						message={
-							isPast
-								? "Each date shows its profit here once it is over."
-								: "Add the next one to plan for it."
-						}
+						title={isPast ? t("markets.dates.nonePast") : t("markets.dates.noneUpcoming")}
+						message={isPast ? t("markets.dates.nonePastHint") : t("markets.dates.noneUpcomingHint")}
 					/>
 				}
 			/>

@@ -1,4 +1,5 @@
 /** Where and when a staff member is on: their assignments and event shifts. */
+import { t } from "@awning/core/language/messages.js";
 import { dutiesFrom, hasBegun } from "@awning/core/team/rights.js";
 import { SIZE } from "../../../constants/scales.js";
 import { useMember, useToday } from "../../../hooks/account/useBusiness.js";
@@ -9,8 +10,10 @@ import { EmptyState, IconTile, List, ListRow, Pill, Screen } from "../../ui/inde
 
 function describeDates({ from, to }, today) {
 	if (from && to) return formatDays({ from, to });
-	if (to) return `Until ${formatDay(to)}`;
-	return from && from > today ? `From ${formatDay(from, today)}` : "Any day";
+	if (to) return t("events.shifts.until", { day: formatDay(to) });
+	return from && from > today
+		? t("events.shifts.from", { day: formatDay(from, today) })
+		: t("events.shifts.anyDay");
 }
 
 function DutyRow({ duty, today }) {
@@ -31,7 +34,9 @@ function DutyRow({ duty, today }) {
 			title={(event ?? location).name}
 			subtitle={event ? `${dates} · ${location.name}` : dates}
 		>
-			{isOn ? <Pill tone="success" icon="radio-button-on" label="On today" /> : null}
+			{isOn ? (
+				<Pill tone="success" icon="radio-button-on" label={t("events.shifts.today")} />
+			) : null}
 		</ListRow>
 	);
 }
@@ -53,8 +58,8 @@ export default function ShiftsScreen() {
 				empty={
 					<EmptyState
 						icon="calendar-outline"
-						title="No shifts coming up"
-						message="They show here when the owner puts you on a location or an event."
+						title={t("events.shifts.empty")}
+						message={t("events.shifts.emptyHint")}
 					/>
 				}
 			/>

@@ -1,4 +1,5 @@
 /** Home: whether today is paying, what is running low, and what comes next. */
+import { t } from "@awning/core/language/messages.js";
 import { useDashboard } from "../../../hooks/reports/useDashboard.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { heldWords } from "../../../utils/heldWords.js";
@@ -39,16 +40,20 @@ export default function DashboardScreen({ navigation }) {
 		canAddCosts,
 	} = useDashboard();
 	const format = useFormat();
-	const link = (label, route) => ({ label, onPress: () => navigation.navigate(route) });
+	const addCosts = { label: t("home.uncosted.add"), onPress: () => navigation.navigate("Menu") };
+	const seeInsights = {
+		label: t("home.week.insights"),
+		onPress: () => navigation.navigate("Insights"),
+	};
 	const profitTone = { 1: "success", "-1": "error" }[Math.sign(summary.profit)];
 	if (!hasToday) {
 		return (
 			<Screen>
 				<EmptyState
 					icon="cloud-download-outline"
-					title="Today's figures are on their way"
-					message="This phone has your menu, so you can sell while the rest arrives."
-					action={link("Start selling", "Sell")}
+					title={t("home.loading.title")}
+					message={t("home.loading.message")}
+					action={{ label: t("home.loading.sell"), onPress: () => navigation.navigate("Sell") }}
 				/>
 			</Screen>
 		);
@@ -59,9 +64,9 @@ export default function DashboardScreen({ navigation }) {
 			{held.length > 0 ? (
 				<Notice
 					tone="warning"
-					title={`${heldWords(held)} ${held.length > 1 ? "are" : "is"} waiting for you`}
-					message="None of it counts in your figures until you accept it."
-					action={link("Review held work", "HeldSales")}
+					title={t("home.held.title", { held: heldWords(held), count: held.length })}
+					message={t("home.held.message")}
+					action={{ label: t("home.held.review"), onPress: () => navigation.navigate("HeldSales") }}
 				/>
 			) : null}
 			{steps && !steps.sale ? <FirstSteps steps={steps} /> : null}
@@ -72,14 +77,20 @@ export default function DashboardScreen({ navigation }) {
 						<TodayCard summary={summary} trend={trend} goal={goal} />
 						<FigureStrip
 							figures={[
-								{ label: "Stock used", value: format.money(summary.cogs), hint: "Est. COGS" },
-								{ label: "Expenses", value: format.money(summary.expenses) },
 								{
-									label: "Est. profit",
+									label: t("reports.figure.stockUsed"),
+									value: format.money(summary.cogs),
+									hint: t("home.estimatedCogs"),
+								},
+								{ label: t("common.expenses"), value: format.money(summary.expenses) },
+								{
+									label: t("reports.figure.estimatedProfit"),
 									value: format.money(summary.profit),
 									tone: profitTone,
 									hint:
-										summary.fees > 0 ? `After ${format.money(summary.fees)} in fees` : undefined,
+										summary.fees > 0
+											? t("home.profit.afterFees", { amount: format.money(summary.fees) })
+											: undefined,
 								},
 							]}
 						/>
@@ -88,13 +99,9 @@ export default function DashboardScreen({ navigation }) {
 					{uses.stock ? <LowStockRow low={low} /> : null}
 					{summary.uncostedPercent > 0 ? (
 						<Notice
-							title={`${format.percent(summary.uncostedPercent)} of today's sales have no cost yet`}
-							message={
-								canAddCosts
-									? "Profit looks higher than it is. Once those products have a cost, their next sales count it."
-									: "Profit looks higher than it is, as what is rung up with Other amount has no cost."
-							}
-							action={canAddCosts ? link("Add their costs", "Menu") : undefined}
+							title={t("home.uncosted.title", { percent: format.percent(summary.uncostedPercent) })}
+							message={canAddCosts ? t("home.uncosted.products") : t("home.uncosted.otherAmount")}
+							action={canAddCosts ? addCosts : undefined}
 						/>
 					) : null}
 				</>
@@ -102,7 +109,7 @@ export default function DashboardScreen({ navigation }) {
 					{steps?.sale ? <FirstSteps steps={steps} /> : null}
 					{lastEvent ? (
 						<Stack>
-							<SectionLabel>Last event</SectionLabel>
+							<SectionLabel>{t("home.events.last")}</SectionLabel>
 							<RowGroup>
 								<EventListRow event={lastEvent} isPast />
 							</RowGroup>
@@ -111,9 +118,9 @@ export default function DashboardScreen({ navigation }) {
 					{uses.events ? <UpcomingEvents events={events} /> : null}
 					{week.some((step) => step.summary.sales !== "0") ? (
 						<Stack>
-							<SectionLabel action={link("See insights", "Insights")}>Last 7 days</SectionLabel>
+							<SectionLabel action={seeInsights}>{t("home.week.title")}</SectionLabel>
 							<Card padding="md">
-								<StepsChart label="Sales in the last 7 days" steps={week} figure="sales" />
+								<StepsChart label={t("home.week.chart")} steps={week} figure="sales" />
 							</Card>
 						</Stack>
 					) : null}

@@ -2,10 +2,12 @@
 import { z } from "zod";
 import { countDays } from "../../base/days.js";
 import { compare, isPositive } from "../../base/decimal.js";
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
 import { Refusal } from "../../base/refusal.js";
+import { phrase } from "../../language/messages.js";
 import { readSave } from "../../records/edits.js";
 import { copyTo, isDuring, movedTo } from "../events.js";
 import { datesNamed, termsOfMarket } from "../markets.js";
@@ -22,7 +24,7 @@ const MOST_DAYS = 366;
 const MONEY_FIELDS = ["dailyGoal", "fee", "hourlyPay"];
 
 const upTo = (most) =>
-	field.quantity.refine((value) => compare(value, most) <= 0, `The limit is ${most}.`);
+	field.quantity.refine((value) => compare(value, most) <= 0, fault("base.overLimit", { most }));
 
 /** Blank clears it, and a save that doesn't name it leaves it alone. */
 const term = (schema) => field.blankable(schema).unwrap().optional();
@@ -69,7 +71,7 @@ function reconcile(merged, given) {
 }
 
 const saveEvent = {
-	label: "Event",
+	label: phrase("common.event"),
 	right: "owner",
 	schema: z
 		.object({
@@ -85,20 +87,20 @@ const saveEvent = {
 				.default([]),
 		})
 		.refine(({ startDate, endDate }) => startDate <= endDate, {
-			message: "The event can't end before it starts.",
+			message: fault("events.fault.endsFirst"),
 			path: ["endDate"],
 		})
 		.refine(({ startDate, endDate }) => countDays(startDate, endDate) <= MOST_DAYS, {
-			message: `An event lasts ${MOST_DAYS} days at most.`,
+			message: fault("events.fault.tooLong", { days: MOST_DAYS }),
 			path: ["endDate"],
 		})
 		.refine(
 			({ startDate, endDate, shifts }) =>
 				shifts.every(({ date }) => startDate <= date && date <= endDate),
-			{ message: "Every shift must fall on one of the event's days.", path: ["shifts"] },
+			{ message: fault("events.fault.shiftOutside"), path: ["shifts"] },
 		)
 		.refine(({ hourlyPay, hours }) => !isPositive(hourlyPay ?? 0) || isPositive(hours ?? 0), {
-			message: "Enter the hours that a shift is paid for.",
+			message: fault("events.fault.noHours"),
 			path: ["hours"],
 		}),
 	saves: { kind: "event", together: ["startDate", "endDate"], asSaved, reconcile },
@@ -109,7 +111,7 @@ const saveEvent = {
 };
 
 const deleteEvent = {
-	label: "Event deleted",
+	label: phrase("events.deleted"),
 	right: "owner",
 	schema: z.object({ id: field.id }),
 	apply(draft, { id }) {
@@ -122,12 +124,12 @@ const deleteEvent = {
 export function checkRepeat(event, { every, until }) {
 	if (!every) return;
 	if (every !== event.repeat?.every && !repeatsOpenTo(event).includes(every)) {
-		throw new Refusal("invalid", "An event on these days can't repeat that way.", {
+		throw new Refusal("invalid", phrase("events.fault.cannotRepeat"), {
 			field: "every",
 		});
 	}
 	if (!until || until < event.startDate || countDays(event.startDate, until) > MOST_DAYS + 1) {
-		throw new Refusal("invalid", "Choose a day within a year after this date.", { field: "until" });
+		throw new Refusal("invalid", phrase("events.fault.repeatEnd"), { field: "until" });
 	}
 }
 
@@ -148,7 +150,7 @@ function addDates(draft, event, days) {
  * past the old end are added, so a date that was moved or skipped stays so.
  */
 const repeatEvent = {
-	label: "Repeating event",
+	label: phrase("events.repeating"),
 	right: "owner",
 	schema: z.object({
 		id: field.id,
@@ -175,7 +177,7 @@ const repeatEvent = {
 
 /** A new name goes to every date of an event's market, and new terms to that date and later ones. */
 const saveMarket = {
-	label: "Market",
+	label: phrase("screens.market"),
 	right: "owner",
 	schema: z.object({
 		eventId: field.id,

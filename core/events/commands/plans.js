@@ -2,13 +2,14 @@
 import { z } from "zod";
 import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
+import { phrase } from "../../language/messages.js";
 
 const planned = (key) =>
 	field.listOf(z.object({ [key]: field.id, qty: field.quantity }), LIMITS.countLines);
 
 /** A saved plan has its event's id. It keeps the owner's choices, and the dates that it was for. */
 const savePlan = {
-	label: "Event plan",
+	label: phrase("eventPlan.command.save"),
 	right: "owner",
 	feature: "savedPlans",
 	schema: z.object({
@@ -31,14 +32,14 @@ const savePlan = {
 };
 
 const deletePlan = {
-	label: "Event plan deleted",
+	label: phrase("eventPlan.command.delete"),
 	right: "owner",
 	schema: z.object({ id: field.id }),
 	apply: (draft, { id }) => draft.remove("eventPlan", id),
 };
 
 const pickForecast = {
-	label: "Estimate or suggestion",
+	label: phrase("eventPlan.command.pick"),
 	right: "owner",
 	schema: z.object({ id: field.id, planBy: z.enum(["estimate", "suggestion"]) }),
 	apply: (draft, { id, planBy }) => draft.put("event", { ...draft.need("event", id), planBy }),
