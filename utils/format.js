@@ -2,6 +2,7 @@
 import { CURRENCIES } from "@awning/core/base/currencies.js";
 import { addDays, wallClock } from "@awning/core/base/days.js";
 import { round } from "@awning/core/base/decimal.js";
+import { shownUnit } from "@awning/core/catalogue/units.js";
 import { formatDate } from "@awning/core/language/dates.js";
 import { t } from "@awning/core/language/messages.js";
 import { remember } from "@awning/core/base/remember.js";
@@ -68,7 +69,7 @@ export function createFormat(business, locale) {
 			.replace(/\p{Nd}+([.,٫]\p{Nd}+)?/u, "")
 			.trim(),
 		number,
-		qty: (value, unit) => `${number(value)} ${unit}`,
+		qty: (value, unit) => `${number(value)} ${shownUnit(unit)}`,
 		percent: (value) => `${print(value, { most: 1 })}%`,
 		time,
 		moment: (at) => `${formatDay(wallClock(at, business).date)}, ${time(at)}`,

@@ -8,6 +8,7 @@ import {
 	lacksCupWeight,
 	measuresOf,
 	toItemUnit,
+	shownUnit,
 } from "@awning/core/catalogue/units.js";
 import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -71,7 +72,7 @@ export default function MeasureField({
 					numeric
 					hideLabel
 					label={label}
-					suffix={hasChoice ? undefined : measure}
+					suffix={hasChoice ? undefined : shownUnit(measure)}
 					value={value.qty}
 					spelled={hasKeys && qty ? spellFraction(qty) : null}
 					onChange={(typed) => onChange({ ...value, qty: typed })}
@@ -89,7 +90,7 @@ export default function MeasureField({
 						hideLabel
 						label={t("ui.measure.unitOf", { label })}
 						placeholder={t("ui.measure.unit")}
-						options={offered.map((name) => ({ value: name, label: name }))}
+						options={offered.map((name) => ({ value: name, label: shownUnit(name) }))}
 						value={measure}
 						onChange={choose}
 						style={styles.measure}

@@ -1,5 +1,5 @@
 /** A product, ingredient or recipe in a preview: its figure, and what saving it would do. */
-import { pricePer, BULK_UNITS } from "@awning/core/catalogue/units.js";
+import { pricePer, BULK_UNITS, shownUnit } from "@awning/core/catalogue/units.js";
 import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { dotted } from "../../utils/format.js";
@@ -72,7 +72,9 @@ function IngredientRow({ match: { row, item, changes, outcome, keepsStock } }) {
 	const counted = item ?? { unit: row.unit, packs: [] };
 	const measure = BULK_UNITS[counted.unit] ?? counted.unit;
 	const priceOf = (unitCost) =>
-		unitCost ? `${format.unitCost(pricePer(counted, unitCost, measure))}/${measure}` : null;
+		unitCost
+			? `${format.unitCost(pricePer(counted, unitCost, measure))}/${shownUnit(measure)}`
+			: null;
 	const stock =
 		changes.stock &&
 		t("importing.preview.inStock", { amount: format.qty(changes.stock, counted.unit) });
@@ -91,11 +93,11 @@ function IngredientRow({ match: { row, item, changes, outcome, keepsStock } }) {
 function RecipeRow({ match }) {
 	const format = useFormat();
 	const { row, item, isNew, product, variant, outcome, cost, costBefore, endsPlainCost } = match;
-	const perUnit = (amount) => `${format.unitCost(amount)}/${item?.unit ?? "pc"}`;
+	const perUnit = (amount) => `${format.unitCost(amount)}/${shownUnit(item?.unit ?? "pc")}`;
 	const shown = row.lines.slice(0, LINES_SHOWN);
 	const lines = dotted([
 		...shown.map(({ ingredient, qty, unit }) =>
-			`${ingredient} ${format.number(qty)}\u00a0${unit}`.trim(),
+			`${ingredient} ${format.number(qty)}\u00a0${shownUnit(unit)}`.trim(),
 		),
 		row.lines.length > shown.length &&
 			t("importing.preview.more", { count: row.lines.length - shown.length }),

@@ -1,5 +1,5 @@
 /** How an item's cost has changed: a line, and the latest changes. */
-import { BULK_UNITS, pricePer } from "@awning/core/catalogue/units.js";
+import { BULK_UNITS, pricePer, shownUnit } from "@awning/core/catalogue/units.js";
 import { formatDate } from "@awning/core/language/dates.js";
 import { t } from "@awning/core/language/messages.js";
 import { useToday } from "../../hooks/account/useBusiness.js";
@@ -20,7 +20,7 @@ export default function CostHistory({ item }) {
 	const changes = history.records.filter(({ unitCost }) => unitCost !== null);
 	const measure = BULK_UNITS[item.unit] ?? item.unit;
 	const priceOf = ({ unitCost }) => pricePer(item, unitCost, measure);
-	const priceWords = (price) => `${format.unitCost(price)} / ${measure}`;
+	const priceWords = (price) => `${format.unitCost(price)} / ${shownUnit(measure)}`;
 	const causeOf = ({ itemId, bought, previous }) => {
 		if (previous === null && !bought) return t("stock.costs.first");
 		if (itemId !== item.id)

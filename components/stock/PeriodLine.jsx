@@ -1,5 +1,6 @@
 /** One item's card in the period report, which reads from opening to closing. */
 import { StyleSheet, View } from "react-native";
+import { shownUnit } from "@awning/core/catalogue/units.js";
 import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { SPACE } from "../../constants/scales.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -42,7 +43,7 @@ export default function PeriodLine({ line, onPress }) {
 					{line.item.name}
 				</Text>
 				<Text variant="caption" tone="secondary">
-					{t("stock.period.inUnit", { unit: line.item.unit })}
+					{t("stock.period.inUnit", { unit: shownUnit(line.item.unit) })}
 				</Text>
 			</Row>
 			<View style={styles.cells}>

@@ -1,5 +1,6 @@
 /** One piece of held work: who made it, when and where, why it waits, and what is held with it. */
 import { businessDay } from "@awning/core/base/days.js";
+import { shownUnit } from "@awning/core/catalogue/units.js";
 import { t } from "@awning/core/language/messages.js";
 import { laterChanges } from "@awning/core/sync/heldSummaries.js";
 import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
@@ -35,7 +36,7 @@ function lineWords(line, format) {
 	return dotted([
 		name,
 		qty && format.qty(qty, unit),
-		unitCost && `${format.unitCost(unitCost)} / ${unit}`,
+		unitCost && `${format.unitCost(unitCost)} / ${shownUnit(unit)}`,
 	]);
 }
 

@@ -1,17 +1,33 @@
 /** Units of stock, and the other units and packs in which a quantity may be typed. */
 import { divide, multiply, round } from "../base/decimal.js";
 import { Refusal } from "../base/refusal.js";
+import { phrase, say, translated } from "../language/messages.js";
 
-export const UNITS = {
-	pc: { name: "Piece", measures: "count", size: "1" },
-	g: { name: "Gram", measures: "mass", size: "1" },
-	kg: { name: "Kilogram", measures: "mass", size: "1000" },
-	oz: { name: "Ounce", measures: "mass", size: "28.349523125" },
-	lb: { name: "Pound", measures: "mass", size: "453.59237" },
-	ml: { name: "Millilitre", measures: "volume", size: "1" },
-	l: { name: "Litre", measures: "volume", size: "1000" },
-	"fl oz": { name: "Fluid ounce", measures: "volume", size: "29.5735295625" },
-};
+export const UNITS = translated({
+	pc: { name: phrase("units.name.pc"), measures: "count", size: "1" },
+	g: { name: phrase("units.name.g"), measures: "mass", size: "1" },
+	kg: { name: phrase("units.name.kg"), measures: "mass", size: "1000" },
+	oz: { name: phrase("units.name.oz"), measures: "mass", size: "28.349523125" },
+	lb: { name: phrase("units.name.lb"), measures: "mass", size: "453.59237" },
+	ml: { name: phrase("units.name.ml"), measures: "volume", size: "1" },
+	l: { name: phrase("units.name.l"), measures: "volume", size: "1000" },
+	"fl oz": { name: phrase("units.name.flOz"), measures: "volume", size: "29.5735295625" },
+});
+
+// The other units' ids are symbols that every language writes alike.
+const SHORT_NAMES = new Map([
+	["pc", phrase("units.short.pc")],
+	["cup", phrase("units.short.cup")],
+	["tbsp", phrase("units.short.tbsp")],
+	["tsp", phrase("units.short.tsp")],
+]);
+
+/** A measure as it is written beside a figure. A pack's name stays as it was typed. */
+export const shownUnit = (measure) =>
+	SHORT_NAMES.has(measure) ? say(SHORT_NAMES.get(measure)) : measure;
+
+/** The same as a value of a refusal, which its reader puts into words. */
+export const unitPhrase = (measure) => SHORT_NAMES.get(measure) ?? measure;
 
 export const WEIGHT_UNITS = Object.fromEntries(
 	Object.entries(UNITS).filter(([, { measures }]) => measures === "mass"),
@@ -63,7 +79,10 @@ export function toItemUnit(item, qty, measure) {
 	const cup = KITCHEN_MEASURES.includes(measure) && cupOf(item);
 	if (cup) return round(divide(multiply(qty, cup), IN_A_CUP[measure]), KITCHEN_PLACES);
 	if (UNITS[measure]?.measures !== UNITS[item.unit].measures) {
-		throw new Refusal("invalid", `${measure} can't be turned into ${item.unit}.`);
+		throw new Refusal(
+			"invalid",
+			phrase("units.cannotConvert", { from: unitPhrase(measure), to: unitPhrase(item.unit) }),
+		);
 	}
 	return divide(multiply(qty, UNITS[measure].size), UNITS[item.unit].size);
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { divide, isZero, multiply, round } from "../base/decimal.js";
 import * as field from "../base/fields.js";
 import { nameKey } from "../base/fold.js";
-import { toItemUnit, UNITS } from "../catalogue/units.js";
+import { toItemUnit, UNITS, unitPhrase } from "../catalogue/units.js";
 import { restoreItems } from "../catalogue/recipes.js";
 import { phrase } from "../language/messages.js";
 import { levelId } from "../records/kinds.js";
@@ -81,8 +81,8 @@ export function* previewIngredients(records, rows, { locationId }) {
 			return skip(
 				phrase("importing.item.otherMeasure", {
 					name: quoted(item.name),
-					unit: item.unit,
-					written: row.unit,
+					unit: unitPhrase(item.unit),
+					written: unitPhrase(row.unit),
 				}),
 			);
 		}

@@ -1,6 +1,7 @@
 /** Telling what a recipe in a file is for: a product, one of its variants, or an item that is made. */
 import { isSameName } from "../base/fold.js";
 import { Refusal } from "../base/refusal.js";
+import { unitPhrase } from "../catalogue/units.js";
 import { phrase } from "../language/messages.js";
 import { ITEM_KINDS } from "../stock/stock.js";
 import { measureNamed } from "./csv/measures.js";
@@ -63,7 +64,10 @@ export function* createTargetFinder(records, items, newId) {
 		if (unit !== "pc" && row.yield === "1" && !yieldUnit) {
 			throw new Refusal(
 				"invalid",
-				phrase("importing.recipe.needsYield", { name: quoted(row.product), unit }),
+				phrase("importing.recipe.needsYield", {
+					name: quoted(row.product),
+					unit: unitPhrase(unit),
+				}),
 			);
 		}
 		return { item: { id: newId(), name: row.product, kind, unit, packs: [] }, isNew: true };

@@ -9,7 +9,7 @@ import { LIMITS } from "../base/limits.js";
 import { Refusal } from "../base/refusal.js";
 import { productCost, unitCosts } from "../catalogue/costing.js";
 import { recipeSchema, saveRecipe } from "../catalogue/recipes.js";
-import { lacksCupWeight, measuresOf, toItemUnit } from "../catalogue/units.js";
+import { lacksCupWeight, measuresOf, toItemUnit, unitPhrase } from "../catalogue/units.js";
 import { phrase } from "../language/messages.js";
 import { Draft } from "../records/draft.js";
 import { boughtItemOf } from "../catalogue/finishedItems.js";
@@ -73,7 +73,7 @@ function inItemUnit(item, qty, written) {
 	if (measuresOf(item).includes(unit)) return toItemUnit(item, multiply(qty, size), unit);
 	const mismatch = phrase("importing.item.otherMeasure", {
 		name: quoted(item.name),
-		unit: item.unit,
+		unit: unitPhrase(item.unit),
 		written: quoted(written),
 	});
 	const needsCupWeight = kitchenMeasure && lacksCupWeight(item);

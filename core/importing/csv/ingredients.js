@@ -1,7 +1,7 @@
 /** Reads the rows of a cost sheet: what was paid for how much of each ingredient. */
 import { divide, isZero, multiply } from "../../base/decimal.js";
 import { nameKey } from "../../base/fold.js";
-import { toItemUnit, UNITS } from "../../catalogue/units.js";
+import { toItemUnit, UNITS, shownUnit } from "../../catalogue/units.js";
 import { t } from "../../language/messages.js";
 import { anyOf, meaningIn } from "../words/index.js";
 import { headerKey, headerKeysOf } from "./headerKey.js";
@@ -75,7 +75,9 @@ function rowOf(entry, prices, quantities) {
 		const measure = boughtMeasure(written);
 		if (!measure) return { fault: t("importing.cell.notAUnit", { text: quoted(written) }) };
 		if (UNITS[measure.unit].measures !== UNITS[unit]?.measures) {
-			return { fault: t("importing.cell.otherMeasure", { text: quoted(written), unit }) };
+			return {
+				fault: t("importing.cell.otherMeasure", { text: quoted(written), unit: shownUnit(unit) }),
+			};
 		}
 		const { value, fault } = quantities.read(amount);
 		if (fault) return { fault };

@@ -102,8 +102,8 @@ export default {
 	},
 	kitchenMeasures: {
 		cup: "xícara, xíc, xícara de chá, xícaras de chá",
-		tbsp: "colher de sopa, colheres de sopa, col. de sopa, colh. de sopa, c. de sopa",
-		tsp: "colher de chá, colheres de chá, col. de chá, colh. de chá, c. de chá",
+		tbsp: "colher de sopa, colheres de sopa, col. de sopa, colh. de sopa, c. de sopa, c. sopa",
+		tsp: "colher de chá, colheres de chá, col. de chá, colh. de chá, c. de chá, c. chá",
 	},
 	multiples: { dozen: "dúzia" },
 	packs: {

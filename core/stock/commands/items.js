@@ -19,7 +19,7 @@ import { Refusal } from "../../base/refusal.js";
 import { convertRecipe } from "../../catalogue/enteredUnits.js";
 import { ITEM_KINDS } from "../stock.js";
 import { convertFigures, inAnotherUnit } from "../../catalogue/unitChange.js";
-import { UNITS } from "../../catalogue/units.js";
+import { UNITS, unitPhrase } from "../../catalogue/units.js";
 import { itemLine } from "./heldLines.js";
 
 const pack = z.object({
@@ -35,7 +35,10 @@ function checkEdit(draft, before, { kind, unit }) {
 		unit !== before.unit &&
 		(hasMoved() || hasRecipe() || usersOf(draft, before.id, { withArchived: true }).length > 0)
 	) {
-		const reason = phrase("stock.item.unitStays", { name: before.name, unit: before.unit });
+		const reason = phrase("stock.item.unitStays", {
+			name: before.name,
+			unit: unitPhrase(before.unit),
+		});
 		throw new Refusal("conflict", reason, { field: "unit" });
 	}
 	if (!ITEM_KINDS[kind].isMade && hasRecipe()) {
