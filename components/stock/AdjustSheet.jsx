@@ -1,5 +1,6 @@
 /** Adds stock of an item at this location, or takes some out, with a reason. */
 import { useWatch } from "react-hook-form";
+import { isCostOnly } from "@awning/core/catalogue/finishedItems.js";
 import { t } from "@awning/core/language/messages.js";
 import { useAdjustForm } from "../../hooks/stock/useAdjustForm.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
@@ -41,7 +42,7 @@ export default function AdjustSheet({ item, adds, edited, onClose }) {
 					hint={adds ? t("stock.adjust.addHint") : t("stock.adjust.takeOutHint")}
 				/>
 			</FieldFrame>
-			{edited ? null : (
+			{edited || (isCostOnly(item) && !adds) ? null : (
 				<LevelPreview
 					item={item}
 					qty={qty}

@@ -55,7 +55,12 @@ export default function CorrectCountSheet({ countId: id, line, onClose }) {
 			/>
 			<Card padding="md" gap="xs">
 				<LedgerRow label={t("stock.when")} value={format.moment(line.at)} />
-				<LedgerRow label={t("count.line.expected")} value={format.qty(line.expected, item.unit)} />
+				{line.isFirst ? null : (
+					<LedgerRow
+						label={t("count.line.expected")}
+						value={format.qty(line.expected, item.unit)}
+					/>
+				)}
 			</Card>
 			<Button variant="danger" label={t("count.removeLine.action")} onPress={remove} />
 		</FormSheet>

@@ -32,7 +32,7 @@ export default function CountLineSheet({ item, locationId, onClose }) {
 	const standsFromBefore = moved !== "0" && !dirty;
 	const footer = (
 		<Row>
-			{isNegative(expected) ? null : (
+			{expected === null || isNegative(expected) ? null : (
 				<Button
 					grow
 					variant="secondary"
@@ -70,10 +70,12 @@ export default function CountLineSheet({ item, locationId, onClose }) {
 				label={item.packs.length > 0 ? t("count.line.loose") : t("count.line.counted")}
 			/>
 			<Card padding="md" gap="xs">
-				<LedgerRow
-					label={standsFromBefore ? t("count.line.expectedThen") : t("count.line.expected")}
-					value={format.qty(standsFromBefore ? subtract(expected, moved) : expected, item.unit)}
-				/>
+				{expected === null ? null : (
+					<LedgerRow
+						label={standsFromBefore ? t("count.line.expectedThen") : t("count.line.expected")}
+						value={format.qty(standsFromBefore ? subtract(expected, moved) : expected, item.unit)}
+					/>
+				)}
 				<LedgerRow
 					total
 					label={t("count.line.counted")}

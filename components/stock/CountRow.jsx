@@ -15,6 +15,12 @@ function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 	const format = useFormat();
 	const styles = useStyles(createStyles);
 	const { counted, expected, moved, variance, entered, enter } = useCountLine(locationId, item.id);
+	function outcome() {
+		if (counted === "") return t("stock.notCounted");
+		if (expected === null) return t("count.first");
+		if (variance === "0") return t("count.line.matches");
+		return signed(variance, format.qty(variance, item.unit));
+	}
 	return (
 		<>
 			{isFirst ? (
@@ -27,12 +33,13 @@ function CountRow({ item, isFirst, isLast, locationId, onOpen }) {
 					<Text variant="strong" lines={3}>
 						{item.name}
 					</Text>
-					<Text variant="caption" tone="secondary">
-						{t("count.line.expectedQty", { qty: format.qty(expected, item.unit) })}
-					</Text>
+					{expected === null ? null : (
+						<Text variant="caption" tone="secondary">
+							{t("count.line.expectedQty", { qty: format.qty(expected, item.unit) })}
+						</Text>
+					)}
 					<Text variant="caption" tone={variance ? varianceTone(variance) : "muted"}>
-						{{ "": t("stock.notCounted"), 0: t("count.line.matches") }[variance] ??
-							signed(variance, format.qty(variance, item.unit))}
+						{outcome()}
 					</Text>
 					{moved === "0" ? null : (
 						<Text variant="caption" tone="secondary">

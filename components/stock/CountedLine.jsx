@@ -9,7 +9,7 @@ import FigureRow from "./FigureRow.jsx";
 import { signed, varianceTone } from "./wording.js";
 
 export default function CountedLine({ line, onPress }) {
-	const { itemId, expected, counted, variance, value, corrected, removed } = line;
+	const { itemId, expected, counted, variance, value, isFirst, corrected, removed } = line;
 	const format = useFormat();
 	const item = useRecord("item", itemId);
 	const change = removed ?? corrected;
@@ -35,7 +35,7 @@ export default function CountedLine({ line, onPress }) {
 		<FigureRow
 			title={name}
 			details={[
-				t("count.line.expectedQty", { qty: qty(expected) }),
+				...(isFirst ? [] : [t("count.line.expectedQty", { qty: qty(expected) })]),
 				t("count.line.countedQty", { qty: qty(counted) }),
 				...correction,
 			]}
@@ -44,7 +44,7 @@ export default function CountedLine({ line, onPress }) {
 			onPress={item && onPress}
 		>
 			{matches ? (
-				<Pill label={t("count.line.matches")} icon="checkmark" />
+				<Pill label={t(isFirst ? "count.first" : "count.line.matches")} icon="checkmark" />
 			) : (
 				<Text variant="caption" tone="secondary">
 					{signed(value, format.money(value))}

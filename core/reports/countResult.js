@@ -11,7 +11,7 @@ export function countResult(count, currency) {
 	const lines = count.lines
 		.filter((line) => !line.removed)
 		.map((line) => {
-			const variance = varianceOf(line);
+			const variance = line.isFirst ? "0" : varianceOf(line);
 			return { ...line, variance, value: roundMoney(multiply(variance, line.unitCost), currency) };
 		});
 	const differing = lines

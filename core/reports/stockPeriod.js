@@ -1,6 +1,7 @@
 /** Where each item's stock came from and went over a run of days. */
 import { unitCosts } from "../catalogue/costing.js";
 import { isCostOnly } from "../catalogue/finishedItems.js";
+import { businessDay } from "../base/days.js";
 import { multiply, negate, subtract, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
 import { shared } from "../records/derived.js";
@@ -10,7 +11,6 @@ import { levelOf } from "../stock/ledger.js";
 import { roundQty } from "../stock/stock.js";
 
 const UNMOVED = { in: "0", sold: "0", used: "0", wasted: "0", moved: "0", variance: "0" };
-const UNCOUNTED = { opening: null, closing: null };
 
 const columnsOf = (totals, itemId) =>
 	sumFigures(totals.map(({ figures }) => figures[itemId] ?? {}));
@@ -47,7 +47,7 @@ export const lossesOf = shared(({ figures }) => {
  * Works back from today's levels, so `totals` are the location's `stockTotal`s from `from` until
  * today, even when `to` is earlier. `lineOf` works out an item's columns, which are signed: opening
  * plus them all is closing. `hasLine` is false for an item with no stock and no movement. `wasted`
- * and `variance` are valued at today's unit costs. An item that isn't counted has no levels.
+ * and `variance` are valued at today's unit costs. A level is null if the item wasn't yet counted.
  */
 export function stockPeriod(records, totals, { locationId, from, to }) {
 	const during = totals.filter(({ day }) => day >= from && day <= to);
@@ -56,6 +56,10 @@ export function stockPeriod(records, totals, { locationId, from, to }) {
 		const level = levelOf(records, id, locationId).qty;
 		return after.length > 0 ? subtract(level, netOf(columnsOf(after, id))) : level;
 	}
+	const startDayOf = ({ countedFrom }) =>
+		countedFrom ? businessDay(countedFrom, records.business) : "";
+	const hasOpening = (item) => !isCostOnly(item) && startDayOf(item) < from;
+	const hasClosing = (item) => !isCostOnly(item) && startDayOf(item) <= to;
 	const hasMoved = ({ id }) => Object.keys(columnsOf(during, id)).length > 0;
 
 	const costOf = unitCosts(records);
@@ -66,13 +70,17 @@ export function stockPeriod(records, totals, { locationId, from, to }) {
 			records.business.currency,
 		);
 	return {
-		hasLine: (item) => roundQty(closingOf(item)) !== "0" || hasMoved(item),
+		hasLine: (item) => (hasClosing(item) && roundQty(closingOf(item)) !== "0") || hasMoved(item),
 		lineOf(item) {
 			const columns = columnsOf(during, item.id);
 			const closing = closingOf(item);
 			const opening = subtract(closing, netOf(columns));
-			const levels = isCostOnly(item) ? UNCOUNTED : rounded({ opening, closing });
-			return { item, ...rounded({ ...UNMOVED, ...columns }), ...levels };
+			return {
+				item,
+				...rounded({ ...UNMOVED, ...columns }),
+				opening: hasOpening(item) ? roundQty(opening) : null,
+				closing: hasClosing(item) ? roundQty(closing) : null,
+			};
 		},
 		wasted: valueOf("wasted"),
 		variance: valueOf("variance"),

@@ -1,6 +1,7 @@
 /** A count while it is being taken. */
 import { businessDay } from "../base/days.js";
 import { add, max, round, subtract, sum } from "../base/decimal.js";
+import { isCostOnly } from "../catalogue/finishedItems.js";
 import { totalId } from "../records/kinds.js";
 import { levelsAt } from "./pastLevels.js";
 import { onHand, roundQty } from "./stock.js";
@@ -13,14 +14,17 @@ const COUNTED_PLACES = 3;
 /**
  * A half-done count's `line` brought up to now: what is `expected`, and what was `counted` with all
  * that has `moved` since it was entered. So a figure that is changed never starts from a stale one.
+ * Of an item that isn't counted yet, `expected` is null and there is no variance.
  */
 export function lineAsOfNow(records, { itemId, locationId }, line) {
-	const expected = onHand(records, itemId, locationId);
+	const level = onHand(records, itemId, locationId);
+	const expected = isCostOnly(records.get("item", itemId)) ? null : level;
 	if (!line?.counted) return { expected, counted: "", moved: "0", variance: "" };
 	const point = { at: line.at, countId: UNSAVED };
 	const [expectedThen] = levelsAt(records, [{ itemId, locationId, point }]);
-	const moved = subtract(expected, roundQty(expectedThen));
-	const variance = varianceOf({ counted: line.counted, expected: expectedThen });
+	const moved = subtract(level, roundQty(expectedThen));
+	const variance =
+		expected === null ? "" : varianceOf({ counted: line.counted, expected: expectedThen });
 	return { expected, counted: max(add(line.counted, moved), 0), moved, variance };
 }
 
@@ -29,7 +33,7 @@ export const leftOverIds = (lines, business, today) =>
 	Object.keys(lines).filter((itemId) => businessDay(lines[itemId].at, business) < today);
 
 /** Where a blank line's stepper starts: what is expected, to three places and never below 0. */
-export const likelyCount = (expected) => max(round(expected, COUNTED_PLACES), 0);
+export const likelyCount = (expected) => max(round(expected ?? 0, COUNTED_PLACES), 0);
 
 /** Two thirds can only be counted as 0.667, which is no variance. */
 export function varianceOf({ counted, expected }) {

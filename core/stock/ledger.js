@@ -6,7 +6,7 @@ import { businessDay, DAY } from "../base/days.js";
 import { add, negate } from "../base/decimal.js";
 import { levelId } from "../records/kinds.js";
 import { LAST_DAY, latestDayOf, spanSince } from "../records/spans.js";
-import { columnOf, countedLineOf } from "./stock.js";
+import { columnOf, countedLineOf, countTypeOf, isCountType } from "./stock.js";
 
 const compareIds = (a, b) => Number(a > b) - Number(a < b);
 
@@ -16,7 +16,7 @@ export const comparePoints = (a, b) =>
 
 export const pointOf = ({ at, type, refId }) => ({
 	at,
-	countId: type === "count" ? refId : "",
+	countId: isCountType(type) ? refId : "",
 	purchaseId: type === "purchase" ? refId : "",
 });
 
@@ -125,10 +125,11 @@ export function changeCountLine(draft, countId, itemId, changesTo) {
 function compensate(draft, entry, level) {
 	const { itemId, locationId } = level;
 	const point = nextCount(draft, pointOf(entry), level);
+	const count = draft.get("stockCount", point.countId);
 	const qtyDelta = entry.lines[itemId];
 	append(draft, {
 		id: `${entry.id}:${itemId}`,
-		type: "count",
+		type: countTypeOf(count && countedLineOf(count, itemId)),
 		reason: "late",
 		refId: point.countId,
 		locationId,
@@ -147,7 +148,9 @@ function startCounting(draft, entry) {
 	if (["sold", "used", "wasted"].includes(columnOf(entry))) return;
 	for (const itemId in entry.lines) {
 		const item = draft.get("item", itemId);
-		if (item?.costOnly) draft.put("item", { ...item, costOnly: false });
+		if (item?.costOnly || entry.at < (item?.countedFrom ?? 0)) {
+			draft.put("item", { ...item, costOnly: false, countedFrom: entry.at });
+		}
 	}
 }
 

@@ -48,7 +48,16 @@ export const MOVEMENT_TYPES = translated({
 	transferIn: { name: phrase("stock.type.transferIn"), column: "moved", source: "location" },
 	transferOut: { name: phrase("stock.type.transferOut"), column: "moved", source: "location" },
 	count: { name: phrase("screens.count"), column: "variance", source: "stockCount" },
+	firstCount: { name: phrase("count.first"), column: "in", source: "stockCount" },
 });
+
+export const isCountType = (type) => MOVEMENT_TYPES[type].source === "stockCount";
+
+/** A line `isFirst` if its item wasn't counted until then: it finds stock, and not a variance. */
+export const countTypeOf = (line) => (line?.isFirst ? "firstCount" : "count");
+
+/** Whether an item's stock was kept at a moment. Until then, its level is only minus what sold. */
+export const wasCountedAt = (item, at) => !isCostOnly(item) && at >= (item.countedFrom ?? 0);
 
 export const COUNT_KINDS = translated({
 	opening: { name: phrase("count.kind.opening") },

@@ -6,13 +6,14 @@ import { businessDay } from "../base/days.js";
 import { subtract } from "../base/decimal.js";
 import { changeCountLine, comparePoints, levelOf, nextCount, postEntry } from "./ledger.js";
 import { levelsAt } from "./pastLevels.js";
-import { countedLineOf } from "./stock.js";
+import { countedLineOf, countTypeOf, wasCountedAt } from "./stock.js";
 
 /** Every movement of a line is dated as the line is. */
-function postLine(draft, count, { itemId, at }, { id, reason, memberId, qtyDelta }) {
+function postLine(draft, count, line, { id, reason, memberId, qtyDelta }) {
+	const { itemId, at } = line;
 	postEntry(draft, {
 		id,
-		type: "count",
+		type: countTypeOf(line),
 		reason,
 		refId: count.id,
 		locationId: count.locationId,
@@ -49,7 +50,9 @@ export function postCount(draft, count) {
 		point: { at, countId: id },
 	}));
 	const levels = levelsAt(draft, shelves);
-	return lines.map((line, index) => {
+	return lines.map((entered, index) => {
+		const isFirst = !wasCountedAt(draft.need("item", entered.itemId), entered.at);
+		const line = isFirst ? { ...entered, isFirst } : entered;
 		const { point } = shelves[index];
 		const expected = levels[index];
 		const qtyDelta = subtract(line.counted, expected);

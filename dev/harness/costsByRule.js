@@ -18,7 +18,7 @@ function stepsOf(itemId, { costChange, purchase, stockEntry }) {
 		.map(({ id, type, at, lines }) => ({
 			id,
 			at,
-			step: type === "count" ? "count" : "movement",
+			step: ["count", "firstCount"].includes(type) ? "count" : "movement",
 			qty: lines[itemId],
 		}));
 	const typed = costChange

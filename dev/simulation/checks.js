@@ -4,7 +4,7 @@ import { sum } from "@awning/core/base/decimal.js";
 import { KINDS, totalId } from "@awning/core/records/kinds.js";
 import { sumFigures } from "@awning/core/records/tally.js";
 import { totalsOf } from "@awning/core/sales/charged.js";
-import { columnOf } from "@awning/core/stock/stock.js";
+import { columnOf, isCountType } from "@awning/core/stock/stock.js";
 import { auditTotals } from "../../server/services/sync/auditTotals.js";
 import { orderFiguresOf, recountDays } from "../harness/recount.js";
 import { readStored } from "../harness/readStored.js";
@@ -22,7 +22,7 @@ function levelByRule(stored, { itemId, locationId }) {
 			.filter((line) => line.itemId === itemId && !line.removed)
 			.sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1))
 			.at(-1) ?? {};
-	const later = here("stockEntry").filter((entry) => entry.type !== "count" && entry.at > at);
+	const later = here("stockEntry").filter((entry) => !isCountType(entry.type) && entry.at > at);
 	return sum([counted, ...later.map(({ lines }) => lines[itemId] ?? 0)]);
 }
 

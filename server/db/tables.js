@@ -68,7 +68,7 @@ export const TABLES = {
 		text: "name kind unit",
 		json: "editedAt allergens packs",
 		numeric: "unitCost lowStockLevel cupGrams",
-		time: "costAt",
+		time: "costAt countedFrom",
 		boolean: "archived perishable isFree costOnly",
 	}),
 	product: table("products", {

@@ -2,8 +2,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addDays } from "../../base/days.js";
+import { setReader } from "../../language/messages.js";
 import { asEdit } from "../../records/edits.js";
-import { totalExpenses } from "../expenses.js";
+import { EXPENSE_CATEGORIES, totalExpenses } from "../expenses.js";
 import { createStall, recipeOf } from "../../../dev/harness/stall.js";
 
 function spender(settings) {
@@ -30,6 +31,22 @@ test("sales 5,000, COGS 1,500, stall fee 800, a sack of flour 1,150: profit 2,70
 	stall.spend({ id: "flour", amount: 1150, category: "stockBought" });
 	const { expenses, profit, cashOut } = stall.summary();
 	assert.deepEqual([expenses, profit, cashOut], ["800", "2700", "1150"]);
+});
+
+test("stock that is bought in Spanish is cash out in Indonesian too", (context) => {
+	context.after(() => setReader({ language: "en" }));
+	const stall = spender();
+	setReader({ language: "es" });
+	const [category] = Object.entries(EXPENSE_CATEGORIES).find(
+		([, name]) => name === "Compra de stock",
+	);
+	stall.spend({ category });
+	setReader({ language: "id" });
+	const { expenses, cashOut } = stall.summary();
+	assert.deepEqual(
+		[EXPENSE_CATEGORIES[stall.get("expense", "fee").category], expenses, cashOut],
+		["Belanja stok", "0", "800"],
+	);
 });
 
 test("totals are exact, largest first, and tell stock bought from the rest", () => {

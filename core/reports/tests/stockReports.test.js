@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createFormat } from "../../../utils/format.js";
 import { DAY } from "../../base/days.js";
+import { lineAsOfNow } from "../../stock/countDraft.js";
 import { countResult } from "../countResult.js";
 import { recipeCostHistory } from "../recipeCostHistory.js";
 import { stockPeriod } from "../stockPeriod.js";
@@ -146,6 +147,53 @@ test("a can that has only a cost shows what sold, and no level below 0", () => {
 	const report = stockPeriod(stall.records(), stall.records().all("stockTotal"), period);
 	const { opening, sold, closing } = report.lineOf(stall.records().all("item")[0]);
 	assert.deepEqual({ opening, sold, closing }, { opening: null, sold: "-3", closing: null });
+});
+
+test("a can's first count expects nothing, and leaves no variance and no earlier level", () => {
+	const stall = createStall();
+	const locationId = "main";
+	stall.addProduct("cola", 2);
+	stall.send("product.cost", { productId: "cola", unitCost: "0.5" });
+	const { itemId } = stall.get("product", "cola");
+	const sell = (qty, sale) => stall.sell([{ productId: "cola", unitPrice: 2, qty }], sale);
+	const count = (counted) =>
+		stall.send("stock.count", {
+			locationId,
+			kind: "closing",
+			lines: [{ itemId, counted, at: stall.now() }],
+		});
+	const netOf = (id) => countResult(stall.get("stockCount", id), "USD").net;
+	function figuresOn(day) {
+		const period = { locationId, from: day, to: day };
+		const report = stockPeriod(stall.records(), stall.records().all("stockTotal"), period);
+		const { opening, variance, closing } = report.lineOf(stall.get("item", itemId));
+		return [opening, variance, closing];
+	}
+
+	const days = [stall.today()];
+	const soldAt = stall.now();
+	sell(3);
+	const typed = { counted: "20", at: stall.wait(DAY) };
+	days.push(stall.today());
+	assert.deepEqual(lineAsOfNow(stall.records(), { itemId, locationId }, typed), {
+		expected: null,
+		counted: "20",
+		moved: "0",
+		variance: "",
+	});
+	const firstId = count(20);
+	stall.wait(DAY);
+	days.push(stall.today());
+	stall.send("stock.correctCount", { id: firstId, itemId, counted: 22 });
+	sell(1, { backdatedTo: soldAt });
+	const secondId = count(21);
+
+	assert.deepEqual([firstId, secondId].map(netOf), ["0", "-0.5"]);
+	assert.deepEqual(days.map(figuresOn), [
+		[null, "0", null],
+		[null, "0", "22"],
+		["22", "-1", "21"],
+	]);
 });
 
 test("a made item's cost over time follows its materials, through every level", () => {

@@ -1,0 +1,3 @@
+-- Up Migration
+
+ALTER TABLE items ADD counted_from timestamptz;
