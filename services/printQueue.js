@@ -24,7 +24,7 @@ export function createPrintQueue(store, { send, onFailure }) {
 			await send(job);
 			change((jobs) => jobs.filter((other) => other !== job));
 		} catch (error) {
-			const failure = { message: error.message, phrase: error.phrase };
+			const failure = error instanceof Refusal ? error.toReply() : { message: error.message };
 			change((jobs) => jobs.map((other) => (other === job ? { ...job, failure } : other)));
 			onFailure(job, error.message);
 		}

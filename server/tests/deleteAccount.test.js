@@ -76,6 +76,21 @@ test("a staff member's deletion keeps their sales without their name, and frees 
 	await hire(server, owner);
 });
 
+test("a deleted member's earlier name leaves their refusals, and a namesake's refusals stay", async () => {
+	const owner = await openTeaStall(server, { plan: "multiStall" });
+	const terms = { rights: { sales: true }, assignments: [] };
+	const leaver = await hire(server, owner, { ...terms, name: "Ottoline Vane" });
+	const namesake = await hire(server, owner, { ...terms, name: "Otto" });
+	const namesakesSale = teaSale(namesake);
+	await leaver.push([teaSale(leaver)]);
+	const answer = await namesake.push([namesakesSale]);
+	await owner.http.put(`/members/${leaver.account.memberId}`, { ...terms, name: "Otto" });
+	assert.deepEqual(await rowsHolding("Ottoline"), { command_results: 1, held_sales: 1 });
+	await leaver.http.delete("/account");
+	assert.deepEqual(await rowsHolding("Ottoline"), {});
+	assert.deepEqual(await namesake.push([namesakesSale]), answer);
+});
+
 test("someone with no business can delete their account", async () => {
 	const user = await signIn(server, newEmail());
 	await user.http.delete("/account");

@@ -2,16 +2,28 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { listMarkets } from "@awning/core/events/markets.js";
+import { setReader } from "@awning/core/language/messages.js";
+import { sayStored } from "@awning/core/language/stored.js";
 import { Records } from "@awning/core/records/records.js";
 import { signIn } from "../../dev/harness/actors.js";
 import { readStored } from "../../dev/harness/readStored.js";
 import { RELEASED_RECORDS, startOnReleasedDatabase } from "./support/releasedDatabase.js";
 import { teaSale } from "./support/teaStall.js";
 
-const server = await startOnReleasedDatabase();
+const businessId = RELEASED_RECORDS.business[0].id;
+
+// Refusals with no held work to say whose they were. Cyrus is a name that nobody has any more.
+const server = await startOnReleasedDatabase(`
+	INSERT INTO public.command_results
+	SELECT '${businessId}', id, 69, 'refused', json_build_object('code', 'forbidden', 'message', message)
+	FROM (VALUES
+		('by-cy', 'Cy''s account is read-only on the current plan.'),
+		('by-cyrus', 'Cyrus isn''t assigned to this location on this day.'),
+		('at-cy', 'Cy Street is deactivated.')
+	) refused (id, message)`);
 after(server.stop);
 
-const migrated = await readStored(server, RELEASED_RECORDS.business[0].id);
+const migrated = await readStored(server, businessId);
 
 const isRecord = (value) => value?.constructor === Object;
 
@@ -59,6 +71,23 @@ test("its orders' discounts and changes open the audit log", () => {
 		["void", "undoVoid", "method"].map((action) => amountsOf(action).length),
 		[2, 1, 1],
 	);
+});
+
+test("what it held still reads in English on a Spanish phone", (context) => {
+	setReader({ language: "es" });
+	context.after(() => setReader({ language: "en" }));
+	const { reason, reasonPhrase, change } = migrated.heldSale.find((held) => held.change);
+	assert.equal(sayStored(reasonPhrase, reason), "Cy is no longer on the team.");
+	assert.equal(sayStored(change.namePhrase, change.name), "Paid out");
+});
+
+test("a member who deletes their account leaves the refusals that it stored", async () => {
+	await (await signIn(server, "cy@example.com")).http.delete("/account");
+	const { rows } = await server.context.pool.query(
+		`SELECT id FROM command_results WHERE error::text LIKE '%Cy%'
+		UNION ALL SELECT id FROM held_sales WHERE reason LIKE '%Cy%'`,
+	);
+	assert.deepEqual(rows, [{ id: "at-cy" }]);
 });
 
 test("what it held can be accepted", async () => {

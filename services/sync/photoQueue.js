@@ -84,7 +84,7 @@ export async function openPhotoQueue({ storage, files, http, account, newId, now
 				await forget(photo.id);
 			} catch (error) {
 				if (REFUSED_FOR_GOOD.includes(error.code)) {
-					const { message: reason, phrase: reasonPhrase } = error;
+					const { message: reason, phrase: reasonPhrase } = error.toReply();
 					await update([{ ...photo, status: "refused", reason, reasonPhrase }]);
 				} else if (error instanceof Refusal && error.code !== "server") {
 					// To the back, in case it is only this photo that can't get through.

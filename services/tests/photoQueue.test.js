@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY } from "@awning/core/base/days.js";
 import { Refusal } from "@awning/core/base/refusal.js";
+import { phrase } from "@awning/core/language/messages.js";
 import { createMemoryStorage } from "../../dev/standIns/memoryStorage.js";
 import { openPhotoQueue } from "../sync/photoQueue.js";
 
@@ -46,7 +47,10 @@ function createPhone() {
 	return phone;
 }
 
-const refusal = (code, message) => () => Promise.reject(new Refusal(code, message));
+const refusal =
+	(code, text = code) =>
+	() =>
+		Promise.reject(new Refusal(code, phrase("common.verbatim", { text })));
 
 test("a photo uploads once, for the record that it was attached to, and leaves nothing behind", async () => {
 	const phone = createPhone();

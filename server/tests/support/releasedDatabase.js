@@ -11,12 +11,12 @@ const AFTER_ITS_LAST_SALE = Date.parse("2027-01-03T12:00:00Z");
 
 export const RELEASED_RECORDS = JSON.parse(fixture("database1.json"));
 
-/** A server that has just migrated a copy of it, which `stop` drops. */
-export async function startOnReleasedDatabase() {
+/** A server that has just migrated a copy of it, with any `moreRows`, which `stop` drops. */
+export async function startOnReleasedDatabase(moreRows = "") {
 	const database = await createScratchDatabase();
 	const client = new pg.Client(database.url);
 	await client.connect();
-	await client.query(fixture("database1.sql")).finally(() => client.end());
+	await client.query(fixture("database1.sql") + moreRows).finally(() => client.end());
 	const startedAt = Date.now();
 	const server = await startDevServer({
 		databaseUrl: database.url,
