@@ -6,6 +6,7 @@ import TabGate from "../components/browser/TabGate.jsx";
 import { createAddressBar } from "../services/browser/addressBar.js";
 import appearance from "../services/browser/appearance.js";
 import chime from "../services/browser/chime.js";
+import connection from "../services/browser/connection.js";
 import files from "../services/browser/files.js";
 import keyboard from "../services/browser/keyboard.js";
 import { createSharing } from "../services/browser/sharing.js";
@@ -30,6 +31,7 @@ export function startInBrowser({ beforeOpening } = {}) {
 		addressBar: createAddressBar(),
 		appearance,
 		chime,
+		connection,
 		DatePicker,
 		documents,
 		files,

@@ -9,7 +9,7 @@ const SHIPPED = "app components constants core hooks server services src utils w
 
 const files = SHIPPED.flatMap((folder) =>
 	readdirSync(join(ROOT, folder), { recursive: true })
-		.filter((path) => /\.jsx?$/.test(path) && !/\b(tests|node_modules)\//.test(path))
+		.filter((path) => /\.jsx?$/.test(path) && !/\b(tests|node_modules|_expo)\//.test(path))
 		.map((path) => join(folder, path)),
 );
 const sources = [...files, "app.config.cjs"].map((file) => readFileSync(join(ROOT, file), "utf8"));

@@ -1,9 +1,9 @@
 /** Wakes sync when the network or the app comes back, and keeps the business day turning. */
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import connection from "../../services/device/connection.js";
 import { sendFormerWork, sendSignOuts } from "../../src/stores/useSessionStore.js";
 import useSyncStore, { wakeSync } from "../../src/stores/useSyncStore.js";
+import { useServices } from "./useServices.js";
 
 const TICK = 15_000;
 const tick = () => useSyncStore.setState({ tick: Date.now() });
@@ -15,6 +15,7 @@ function wake() {
 }
 
 export function useSyncTriggers() {
+	const { connection } = useServices();
 	useEffect(() => {
 		const ticking = setInterval(tick, TICK);
 		const stopWatching = connection.watch((isConnected) => {
@@ -32,5 +33,5 @@ export function useSyncTriggers() {
 			stopWatching();
 			foreground.remove();
 		};
-	}, []);
+	}, [connection]);
 }

@@ -1,6 +1,7 @@
 /** The phone's services that an entry point hands to <App>. */
 import appearance from "./appearance.js";
 import chime from "./chime.js";
+import connection from "./connection.js";
 import documents from "./documents.js";
 import files from "./files.js";
 import photos from "./photos.js";
@@ -8,6 +9,16 @@ import sharing from "./sharing.js";
 import storage from "./storage.js";
 import tokenStore from "./tokenStore.js";
 
-const device = { appearance, chime, documents, files, photos, sharing, storage, tokenStore };
+const device = {
+	appearance,
+	chime,
+	connection,
+	documents,
+	files,
+	photos,
+	sharing,
+	storage,
+	tokenStore,
+};
 
 export default device;
