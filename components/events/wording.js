@@ -35,7 +35,7 @@ export function describeBasis({ period, isLocal, totals, from, to }, place, toda
 }
 
 /** Why the suggestion differs from the estimate, in a line. */
-export function describeReason({ cause, percent }, event, place) {
+export function describeReason({ cause, percent = 0 }, event, place) {
 	const direction = percent > 0 ? "up" : "down";
 	const size = `${Math.abs(percent)}%`;
 	const weekdays = listDays(event.startDate, event.endDate).map((day) =>
@@ -52,6 +52,7 @@ export function describeReason({ cause, percent }, event, place) {
 			? onWeekdaysAt(place)
 			: t("eventPlan.reason.theseDays", { name: place, size, direction }),
 		trend: t("eventPlan.reason.trend", { size, direction }),
+		preOrders: t("eventPlan.reason.preOrders"),
 		trialDays: t("eventPlan.reason.trialDays"),
 		newProduct: t("eventPlan.reason.newProduct"),
 		mix: t("eventPlan.reason.mix"),

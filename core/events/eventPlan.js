@@ -92,7 +92,9 @@ export function planStock(records, { locationId }, wanted) {
 function stillToSell(qty, productId, progress) {
 	if (!progress) return { today: "0", left: qty };
 	const today = multiply(qty, progress.today);
-	const restOfToday = max(subtract(today, progress.products[productId]?.qty ?? 0), 0);
+	// Pre-orders came on top of the plan, so selling them uses none of it up.
+	const { qty: sold = 0, preOrdered = 0 } = progress.products[productId] ?? {};
+	const restOfToday = max(subtract(today, subtract(sold, preOrdered)), 0);
 	return {
 		today: roundUp(tidy(today)),
 		left: roundUp(tidy(add(restOfToday, multiply(qty, progress.later)))),

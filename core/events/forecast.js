@@ -1,6 +1,6 @@
 /** The estimate: an event's sales as so many average selling days. */
 import { addDays, countDays, lastDays } from "../base/days.js";
-import { divide, isPositive, multiply } from "../base/decimal.js";
+import { divide, isPositive, multiply, sum } from "../base/decimal.js";
 import { unitsSold } from "../sales/unitsSold.js";
 
 export const BASIS_DAYS = 28;
@@ -47,8 +47,21 @@ export function averageUnits(totals, dayCount) {
 	);
 }
 
-/** An event's `units` by product id, unrounded, and their `basis`. */
+/** The units of all products that were pre-ordered, on `dayCount` days like the average of `totals`. */
+function averagePreOrdered(totals, dayCount) {
+	const units = totals.flatMap(({ figures }) =>
+		Object.values(figures.products).flatMap(({ preOrdered }) => preOrdered ?? []),
+	);
+	return divide(multiply(sum(units), dayCount), totals.length);
+}
+
+/** An event's `units` by product id, unrounded, how many in all stand for `preOrdered` sales, and their `basis`. */
 export function estimateSales(dayTotals, { locationId, startDate, endDate }, { today }) {
 	const basis = chooseBasis(dayTotals, locationId, today);
-	return { basis, units: averageUnits(basis?.totals ?? [], countDays(startDate, endDate)) };
+	const dayCount = countDays(startDate, endDate);
+	return {
+		basis,
+		units: averageUnits(basis?.totals ?? [], dayCount),
+		preOrdered: basis ? averagePreOrdered(basis.totals, dayCount) : "0",
+	};
 }

@@ -9,9 +9,10 @@ const toBring = (row) => Number(row.suggestion.qty);
 
 /**
  * The largest part of the way from the estimate to the suggestion, as `{ cause, percent }`. The
- * cause is "trialDays", "market", "weekday", "newProduct", "trend", "mix" or "perishables".
+ * cause is "preOrders", "trialDays", "market", "weekday", "newProduct", "trend", "mix" or
+ * "perishables".
  */
-function mainReason(rows, suggestion) {
+function mainReason(rows, suggestion, preOrdered) {
 	const estimate = sumOf(rows, estimated);
 	const sales = sumOf(rows, expected);
 	// The pattern also counts products that aren't on offer here.
@@ -24,7 +25,8 @@ function mainReason(rows, suggestion) {
 	);
 	const steps = {
 		[suggestion.isFromMarket ? "market" : "weekday"]: byWeekday - byAverageDay,
-		trialDays: suggestion.hasTrialDays ? byAverageDay - estimate : 0,
+		preOrders: -preOrdered,
+		trialDays: suggestion.hasTrialDays ? byAverageDay - (estimate - preOrdered) : 0,
 		newProduct,
 		trend: sales - byWeekday - newProduct,
 		mix:
@@ -35,14 +37,21 @@ function mainReason(rows, suggestion) {
 	return { cause, percent: Math.round((100 * units) / (byAverageDay || estimate)) };
 }
 
-/** Why the suggestion is over a tenth from the estimate, product by product, or null if it isn't. */
-export function whyForecastsDiffer(expectedProducts, { suggestion }) {
-	if (!suggestion) return null;
+/**
+ * Why the suggestion is over a tenth from the estimate, product by product, or null if it isn't.
+ * Pre-orders in the estimate are a reason however few they are, as it would plan a standing one twice.
+ */
+export function whyForecastsDiffer(expectedProducts, outlook) {
+	const { suggestion } = outlook;
+	const preOrdered = Number(outlook.estimate.preOrdered);
 	const gap = sumOf(expectedProducts, (row) =>
 		Math.abs(Math.ceil(toBring(row)) - Math.ceil(estimated(row))),
 	);
 	const estimate = sumOf(expectedProducts, (row) => Math.ceil(estimated(row)));
-	return gap > estimate * WORTH_ASKING ? mainReason(expectedProducts, suggestion) : null;
+	if (suggestion && gap > estimate * WORTH_ASKING) {
+		return mainReason(expectedProducts, suggestion, preOrdered);
+	}
+	return preOrdered > 0 ? { cause: "preOrders" } : null;
 }
 
 /** What a plan goes by. Where the two differ, it is the suggestion until the owner has `picked`. */

@@ -24,10 +24,13 @@ const meanOf = (rows, valueOf) => sumOf(rows, valueOf) / rows.length;
 const onWeekday = (days, weekday) => days.filter((day) => day.weekday === weekday);
 const unitsOf = ({ units }) => units;
 
-/** A day total as `{ locationId, day, weekday, units, sold }`, with a Map of what `sold`. */
+/**
+ * A day total as `{ locationId, day, weekday, units, sold }`, with a Map of what `sold`. Pre-orders
+ * are left out, as a plan has the open ones on top.
+ */
 export function asSellingDay({ locationId, day, figures }) {
 	const sold = Object.entries(figures.products ?? {})
-		.map(([productId, { qty }]) => [productId, Number(qty)])
+		.map(([productId, { qty = 0, preOrdered = 0 }]) => [productId, qty - preOrdered])
 		.filter(([, qty]) => qty > 0);
 	const units = sumOf(sold, ([, qty]) => qty);
 	return { locationId, day, weekday: weekdayOf(day), units, sold: new Map(sold) };

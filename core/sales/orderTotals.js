@@ -28,6 +28,7 @@ export function tallyLines(draft, place, lines, sign = 1) {
 		const sold = { qty, sales, ...(weight && { grams: gramsOf(line) }) };
 		// A cost that is known only in part counts in COGS, but would skew its product's margin.
 		const product = { ...sold, cost: costed ? cost : "0", uncosted };
+		if (line.isPreOrdered) product.preOrdered = qty;
 		if (variantId) product.variants = { [variantId]: sold };
 		if (options.length > 0) {
 			product.options = Object.fromEntries(options.map((option) => [option.id, { qty }]));
@@ -39,6 +40,10 @@ export function tallyLines(draft, place, lines, sign = 1) {
 	}
 }
 
+/** A plan has the open pre-orders on top, so the totals say how many units were pre-ordered. */
+const markPreOrdered = (order, lines) =>
+	order.preOrderId ? lines.map((line) => ({ ...line, isPreOrdered: true })) : lines;
+
 function tallySale(draft, order, sign) {
 	const taken = { orders: 1, sales: sum(order.lines.map(salesOf)) };
 	const { discounts, discountsByName } = discountsGiven(order);
@@ -46,7 +51,7 @@ function tallySale(draft, order, sign) {
 	const hours = { [order.hour]: taken };
 	draft.tally("dayTotal", order, { orders: 1, discounts, discountsByName, staff, hours }, sign);
 	draft.tally("tillTotal", order, { ...taken, discounts }, sign);
-	tallyLines(draft, order, order.lines, sign);
+	tallyLines(draft, order, markPreOrdered(order, order.lines), sign);
 }
 
 /**
@@ -122,7 +127,7 @@ function tallyRefund(draft, order, refund, sign) {
 	const parts = partsOfRefund(order, refund);
 	const sales = sum(parts.map(salesOf));
 	const by = { staff: { [order.staffId]: { sales } }, hours: { [refund.hour]: { sales } } };
-	tallyLines(draft, place, parts, -sign);
+	tallyLines(draft, place, markPreOrdered(order, parts), -sign);
 	draft.tally("dayTotal", place, by, -sign);
 	tallyBoth(draft, place, { refunds: sales }, sign);
 	for (const payment of returnedBy(refund)) {

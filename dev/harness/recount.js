@@ -28,7 +28,7 @@ function nest(postings) {
 	return days;
 }
 
-function* postLine(id, line, { qty, sales, tax = 0, cost }) {
+function* postLine(id, line, { qty, sales, tax = 0, cost, preOrderId }) {
 	const product = [id, "products", line.productId];
 	for (const [key, amount] of Object.entries({ sales, cost, uncosted: line.costed ? 0 : sales })) {
 		yield [[id, key], amount];
@@ -36,6 +36,7 @@ function* postLine(id, line, { qty, sales, tax = 0, cost }) {
 	}
 	const grams = line.weight ? Exact(line.weight).times(qty).times(GRAMS_IN[line.weightUnit]) : 0;
 	yield [[...product, "qty"], qty];
+	yield [[...product, "preOrdered"], preOrderId ? qty : 0];
 	yield [[...product, "grams"], grams];
 	if (line.taxRate) {
 		const { name, percent, exempt } = line.taxRate;
@@ -160,6 +161,7 @@ function* postRefunds(order, hourAt) {
 				sales: sales.neg(),
 				tax: tax.neg(),
 				cost: cost.neg(),
+				preOrderId: order.preOrderId,
 			});
 			amount = amount.plus(sales);
 		}
@@ -240,7 +242,7 @@ function* postOrder(order, hourAt) {
 	for (const line of order.lines) {
 		const sales = Exact(line.paid).minus(line.tax ?? 0);
 		yield* postTakings(id, branches, { orders: 0, sales });
-		yield* postLine(id, line, { qty: line.qty, sales, tax: line.tax, cost: line.cost });
+		yield* postLine(id, line, { ...line, sales, preOrderId: order.preOrderId });
 		yield* postDiscounts(id, line, order, countedNames);
 	}
 	yield* postRefunds(order, hourAt);

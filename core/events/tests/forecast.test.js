@@ -65,5 +65,5 @@ test("after a break, the latest 28 selling days stand in", () => {
 });
 
 test("with no sales before today there is no estimate", () => {
-	assert.deepEqual(estimate([teas(0, 3)]), { basis: null, units: {} });
+	assert.deepEqual(estimate([teas(0, 3)]), { basis: null, units: {}, preOrdered: "0" });
 });
