@@ -19,8 +19,8 @@ export function costsOf({ sales, cogs, waste, fees, writtenOff, expensesByCatego
 	const names = {
 		goods: t("reports.figure.goods"),
 		waste: t("common.waste"),
-		paymentFees: t("reports.figure.paymentFees"),
-		writtenOff: t("reports.figure.writtenOff"),
+		paymentFees: t("ui.ledger.fees"),
+		writtenOff: t("ui.ledger.writtenOff"),
 		...EXPENSE_CATEGORIES,
 	};
 	const rows = Object.entries({

@@ -92,7 +92,7 @@ function LowItems({ locationId }) {
 					text: format.qty(qty, item.unit),
 					hint: dotted([
 						flag === "negative"
-							? t("reports.lowStock.belowZero")
+							? t("stock.flag.belowZero")
 							: t("reports.lowStock.level", { qty: format.qty(item.lowStockLevel, item.unit) }),
 						!locationId && place.name,
 					]),
@@ -109,7 +109,7 @@ function LowItems({ locationId }) {
 	return (
 		<Section title={t("reports.lowStock.title")} action={action}>
 			<Bars
-				label={t("reports.lowStock.chart")}
+				label={t("screens.lowStock")}
 				rows={rows}
 				max={WELL_STOCKED}
 				empty={t("reports.lowStock.empty")}

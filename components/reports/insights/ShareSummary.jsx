@@ -4,7 +4,6 @@ import { t } from "@awning/core/language/messages.js";
 import { totalsAwaitServer } from "@awning/core/records/awaitsServer.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useRecord, useSynced } from "../../../hooks/data/useRecords.js";
-import { OFFLINE_CAVEAT } from "../../../src/documents/dayReport.js";
 import { periodSummary } from "../../../src/documents/periodSummary.js";
 import { now } from "../../../src/stores/useSyncStore.js";
 import DocumentSheet from "../../documents/DocumentSheet.jsx";
@@ -15,7 +14,10 @@ export default function ShareSummary({ scope: { from, to, locationId }, totals }
 	const location = useRecord("location", locationId);
 	const isOffline = useIsOffline();
 	const lacksChanges = useSynced((state) => totalsAwaitServer(state, from));
-	const caveat = [isOffline && OFFLINE_CAVEAT, lacksChanges && t("reports.summary.unsynced")]
+	const caveat = [
+		isOffline && t("documents.offlineCaveat"),
+		lacksChanges && t("reports.summary.unsynced"),
+	]
 		.filter(Boolean)
 		.join(" ");
 	return (

@@ -9,7 +9,7 @@ import { Card, RankedBars, Segments, Stack, Text } from "../../ui/index.js";
 
 const FIGURES = translated([
 	{ value: "sales", label: phrase("common.sales"), tone: "accent" },
-	{ value: "cogs", label: phrase("reports.figure.stockUsed"), tone: "info" },
+	{ value: "cogs", label: phrase("ui.ledger.stockUsed"), tone: "info" },
 	{ value: "expenses", label: phrase("common.expenses"), tone: "neutral" },
 	{ value: "profit", label: phrase("reports.figure.profit"), tone: "success" },
 ]);

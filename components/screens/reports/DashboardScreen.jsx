@@ -78,7 +78,7 @@ export default function DashboardScreen({ navigation }) {
 						<FigureStrip
 							figures={[
 								{
-									label: t("reports.figure.stockUsed"),
+									label: t("ui.ledger.stockUsed"),
 									value: format.money(summary.cogs),
 									hint: t("home.estimatedCogs"),
 								},
