@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
 import { ALLERGENS, allergenNames } from "../../catalogue/allergens.js";
-import { UNITS } from "../../catalogue/units.js";
+import { KITCHEN_MEASURES, shownUnit, UNITS } from "../../catalogue/units.js";
 import { formatDate } from "../../language/dates.js";
 import { LANGUAGES } from "../../language/languages.js";
 import { setReader, t } from "../../language/messages.js";
@@ -45,7 +45,13 @@ for (const language of Object.keys(LANGUAGES)) {
 			assert.equal(question.message, t("importing.columns.choose"));
 			assert.deepEqual(Object.values(question.guesses), [...fields.keys()]);
 		}
-		for (const [unit, { name }] of Object.entries(UNITS)) assert.equal(unitNamed(name), unit, name);
+		for (const [unit, { name }] of Object.entries(UNITS)) {
+			assert.deepEqual([unitNamed(name), unitNamed(shownUnit(unit))], [unit, unit]);
+		}
+		assert.deepEqual(
+			KITCHEN_MEASURES.map((measure) => kitchenMeasureNamed(shownUnit(measure))),
+			KITCHEN_MEASURES,
+		);
 		for (const [kind, { name }] of Object.entries(ITEM_KINDS))
 			assert.equal(itemKindNamed(name), kind);
 		for (const allergen of Object.keys(ALLERGENS)) {
