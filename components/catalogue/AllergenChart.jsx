@@ -2,6 +2,7 @@
 import { useMemo } from "react";
 import { allergenChart } from "@awning/core/catalogue/allergenChart.js";
 import { describeAllergens } from "@awning/core/catalogue/allergens.js";
+import { t } from "@awning/core/language/messages.js";
 import { useBusiness, useToday } from "../../hooks/account/useBusiness.js";
 import { useShelves } from "../../hooks/catalogue/useShelves.js";
 import { useNameSearch } from "../../hooks/data/useNameSearch.js";
@@ -28,7 +29,10 @@ function renderRow({ item: { name, section, contents } }) {
 export default function AllergenChart({ locationId, onClose }) {
 	const shelves = useShelves(locationId);
 	const { sharing } = useServices();
-	const heading = { title: `Allergens at ${useBusiness().name}`, date: useToday() };
+	const heading = {
+		title: t("menu.allergens.at", { business: useBusiness().name }),
+		date: useToday(),
+	};
 	const sections = useMemo(() => allergenChart(shelves), [shelves]);
 	const rows = useMemo(
 		() =>
@@ -47,13 +51,19 @@ export default function AllergenChart({ locationId, onClose }) {
 
 	return (
 		<Sheet
-			title="Allergen chart"
+			title={t("menu.allergens.chart")}
 			scroll={false}
 			padded={false}
 			footer={
 				<Row wrap>
-					<Button grow variant="secondary" icon="share-outline" label="Share" onPress={share} />
-					<Button grow icon="print-outline" label="Print" onPress={print} />
+					<Button
+						grow
+						variant="secondary"
+						icon="share-outline"
+						label={t("common.share")}
+						onPress={share}
+					/>
+					<Button grow icon="print-outline" label={t("menu.allergens.print")} onPress={print} />
 				</Row>
 			}
 			onClose={onClose}
@@ -68,7 +78,7 @@ export default function AllergenChart({ locationId, onClose }) {
 					</>
 				}
 				renderItem={renderRow}
-				empty={<NoMatch message="Check the spelling, or clear the search." />}
+				empty={<NoMatch message={t("common.checkSpelling")} />}
 			/>
 		</Sheet>
 	);

@@ -1,9 +1,9 @@
 /** A list of allergens, chosen in a sheet. Its value is null until someone has checked. */
 import { useState } from "react";
 import { ALLERGENS, allergenNames } from "@awning/core/catalogue/allergens.js";
+import { t } from "@awning/core/language/messages.js";
+import { nameOptions } from "../../utils/options.js";
 import { Button, ChipGroup, FieldButton, Sheet } from "../ui/index.js";
-
-const OPTIONS = Object.entries(ALLERGENS).map(([value, label]) => ({ value, label }));
 
 function AllergenChoices({ title, first, onChange, onClose }) {
 	const [chosen, setChosen] = useState(first);
@@ -14,18 +14,21 @@ function AllergenChoices({ title, first, onChange, onClose }) {
 	return (
 		<Sheet
 			title={title}
-			subtitle="Read the label, and tap each one that it contains or may contain."
+			subtitle={t("menu.allergens.howTo")}
 			dirty={chosen !== first}
 			footer={
-				<Button label={chosen?.length > 0 ? "Done" : "It has none of these"} onPress={finish} />
+				<Button
+					label={chosen?.length > 0 ? t("common.done") : t("menu.allergens.hasNone")}
+					onPress={finish}
+				/>
 			}
 			onClose={onClose}
 		>
 			<ChipGroup
 				multiple
 				wrap
-				label="Contains"
-				options={OPTIONS}
+				label={t("menu.allergens.containsLabel")}
+				options={nameOptions(ALLERGENS)}
 				value={chosen}
 				onChange={setChosen}
 			/>
@@ -33,13 +36,19 @@ function AllergenChoices({ title, first, onChange, onClose }) {
 	);
 }
 
-export default function AllergenField({ label = "Allergens", value, onChange, hint, error }) {
+export default function AllergenField({
+	label = t("menu.allergens.label"),
+	value,
+	onChange,
+	hint,
+	error,
+}) {
 	const [isChoosing, setChoosing] = useState(false);
 	return (
 		<FieldButton
 			label={label}
-			text={value ? allergenNames(value) || "None" : ""}
-			placeholder="Not checked"
+			text={value ? allergenNames(value) || t("menu.none") : ""}
+			placeholder={t("menu.allergens.notChecked")}
 			hint={hint}
 			error={error}
 			onPress={() => setChoosing(true)}

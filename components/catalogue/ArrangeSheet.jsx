@@ -1,14 +1,15 @@
 /** A sheet round a `ReorderList`, whose props it takes. */
+import { t } from "@awning/core/language/messages.js";
 import { Button, ReorderList, Sheet } from "../ui/index.js";
 
 export default function ArrangeSheet({ title, onClose, ...list }) {
 	return (
 		<Sheet
 			title={title}
-			subtitle="Drag by the handle, or use the arrows."
+			subtitle={t("menu.arrange.howTo")}
 			scroll={false}
 			padded={false}
-			footer={<Button label="Done" onPress={onClose} />}
+			footer={<Button label={t("common.done")} onPress={onClose} />}
 			onClose={onClose}
 		>
 			<ReorderList {...list} />

@@ -1,6 +1,7 @@
 /** Renames or colours a category, merges it into another, or removes it. */
 import { useState } from "react";
-import { renameCategorySchema } from "@awning/core/catalogue/commands/products.js";
+import { renameCategorySchema } from "@awning/core/catalogue/commands/categories.js";
+import { t } from "@awning/core/language/messages.js";
 import { useShelves } from "../../hooks/catalogue/useShelves.js";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -17,16 +18,21 @@ export default function CategorySheet({ category, onClose }) {
 		onClose();
 	});
 	return (
-		<FormSheet title="Edit category" form={form} action="Save category" onClose={onClose}>
+		<FormSheet
+			title={t("menu.category.edit")}
+			form={form}
+			action={t("menu.category.save")}
+			onClose={onClose}
+		>
 			<FormField
 				control={form.control}
 				name="to"
-				label="Category name"
-				hint="Another category's name merges the two. Leave it blank to remove the category and keep its products."
+				label={t("menu.category.name")}
+				hint={t("menu.category.nameHint")}
 				onSubmitEditing={form.submit}
 			/>
 			<ColourField
-				label="Colour of its tiles"
+				label={t("menu.category.colour")}
 				value={colour ?? shelf?.colour}
 				onChange={setColour}
 			/>

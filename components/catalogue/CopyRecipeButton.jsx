@@ -1,6 +1,7 @@
 /** Leads from a product that has a recipe to copying it, as it was last saved. */
 import { useNavigation } from "@react-navigation/native";
 import { recipesToCopy } from "@awning/core/catalogue/recipeCopy.js";
+import { t } from "@awning/core/language/messages.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { Button, FieldFrame } from "../ui/index.js";
 
@@ -9,17 +10,11 @@ export default function CopyRecipeButton({ product, dirty }) {
 	const { items } = recipesToCopy(useRecords("recipe", "item"), product);
 	if (items.length === 0) return null;
 	return (
-		<FieldFrame
-			hint={
-				dirty
-					? "Save your changes before you copy."
-					: "Swap one ingredient in each, such as the syrup."
-			}
-		>
+		<FieldFrame hint={dirty ? t("recipes.copy.saveFirst") : t("recipes.copy.hint")}>
 			<Button
 				variant="secondary"
 				icon="git-branch-outline"
-				label="Copy to other products"
+				label={t("recipes.copy.open")}
 				disabled={dirty}
 				onPress={() => navigation.navigate("CopyRecipe", { productId: product.id })}
 			/>

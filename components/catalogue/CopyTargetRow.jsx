@@ -1,5 +1,7 @@
 /** A product that a recipe may be copied to. Once ticked, it shows its ingredient and its new cost. */
 import { hasCosting } from "@awning/core/catalogue/recipeCopy.js";
+import { shownUnit } from "@awning/core/catalogue/units.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { dotted } from "../../utils/format.js";
 import { ChoiceRow, Stack, Text } from "../ui/index.js";
@@ -14,11 +16,11 @@ export default function CopyTargetRow({ product, copying }) {
 	const isCosted = hasCosting(records, product);
 	const preview = isTicked ? copying.previewOf(product) : null;
 	const words = preview && marginWords(preview.margins, format);
-	const standing = isCosted ? "Already costed" : "No cost yet";
+	const standing = isCosted ? t("recipes.copy.alreadyCosted") : t("common.noCostYet");
 	const warnings = [
-		isTicked && isCosted && "This replaces the recipe or cost that it has now.",
-		...(preview?.unmatched ?? []).map(
-			({ name }) => `${source.product.name} has no ${name}, so check that one afterwards.`,
+		isTicked && isCosted && t("recipes.copy.replaces"),
+		...(preview?.unmatched ?? []).map(({ name }) =>
+			t("recipes.copy.unmatched", { product: source.product.name, variant: name }),
 		),
 	].filter(Boolean);
 	return (
@@ -33,13 +35,13 @@ export default function CopyTargetRow({ product, copying }) {
 			{isTicked && swapped ? (
 				<ItemField
 					hideLabel
-					label={`${product.name} takes`}
-					placeholder={`In place of ${swapped.name}`}
+					label={t("recipes.copy.takes", { product: product.name })}
+					placeholder={t("recipes.inPlaceOf", { item: swapped.name })}
 					standsInFor={swapped}
 					value={itemId}
 					error={
 						itemId && !preview
-							? `Choose something that can be measured in ${swapped.unit}.`
+							? t("recipes.copy.otherMeasure", { unit: shownUnit(swapped.unit) })
 							: undefined
 					}
 					onChange={(chosen) => copying.choose(product, chosen)}

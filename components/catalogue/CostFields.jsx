@@ -2,8 +2,9 @@
 import { useWatch } from "react-hook-form";
 import { NO_BATCH, takesTypedCost } from "@awning/core/catalogue/costForm.js";
 import { isCostOnly, unitOf } from "@awning/core/catalogue/finishedItems.js";
-import { productBase } from "@awning/core/catalogue/productForm.js";
+import { productBase } from "@awning/core/catalogue/draftMargins.js";
 import { NO_RECIPE } from "@awning/core/catalogue/recipeDraft.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecord } from "../../hooks/data/useRecords.js";
 import MoneyField from "../fields/MoneyField.jsx";
@@ -22,11 +23,11 @@ function PlainCost({ control, itemId, weightUnit }) {
 			control={control}
 			name="cost"
 			as={MoneyField}
-			label={weightUnit ? `What you pay per ${weightUnit}` : "What you pay for one"}
+			label={weightUnit ? t("menu.cost.perWeight", { unit: weightUnit }) : t("menu.cost.forOne")}
 			hint={
 				item && !isCostOnly(item)
-					? `Each sale takes ${item.name} from stock.`
-					: "For something that you buy ready to sell, such as a can."
+					? t("menu.cost.takesItem", { item: item.name })
+					: t("menu.cost.boughtHint")
 			}
 		/>
 	);
@@ -74,24 +75,23 @@ export default function CostFields({ form: { control, setValue, getValues, dirty
 
 	return (
 		<>
-			<SectionLabel>Cost and stock</SectionLabel>
+			<SectionLabel>{t("menu.cost.title")}</SectionLabel>
 			<SwitchCard
 				control={control}
 				name="has.ahead"
 				icon="time-outline"
-				label="I make this ahead"
-				hint="Baked or bottled in batches"
+				label={t("menu.cost.ahead")}
+				hint={t("menu.cost.aheadHint")}
 				onChange={moveRecipe}
 			>
 				<Text variant="caption" tone="secondary">
-					Record what you make when you open the day, or under Production in Stock. Sales then come
-					out of what you made.
+					{t("menu.cost.aheadAbout")}
 				</Text>
 				<RecipeFields
 					control={control}
 					prefix="batch."
-					addLabel="Add to the batch"
-					yieldLabel="One batch makes"
+					addLabel={t("menu.cost.addToBatch")}
+					yieldLabel={t("menu.cost.batchMakes")}
 					madeItem={madeItem}
 					price={sale.price}
 					taxRateId={sale.taxRateId}
@@ -103,12 +103,8 @@ export default function CostFields({ form: { control, setValue, getValues, dirty
 				control={control}
 				name="has.recipe"
 				icon="restaurant-outline"
-				label="Recipe"
-				hint={
-					has.ahead || has.item
-						? "What you add when serving, such as a bag"
-						: "Made to order: each sale uses its ingredients"
-				}
+				label={t("common.recipe")}
+				hint={has.ahead || has.item ? t("menu.cost.servingHint") : t("menu.cost.toOrderHint")}
 			>
 				<RecipeFields
 					control={control}
@@ -123,16 +119,16 @@ export default function CostFields({ form: { control, setValue, getValues, dirty
 					control={control}
 					name="has.item"
 					icon="cube-outline"
-					label="Sell a finished item"
-					hint="Count it in Stock, with no recipe needed"
+					label={t("menu.cost.sellFinished")}
+					hint={t("menu.cost.sellFinishedHint")}
 				>
 					<FormField
 						control={control}
 						name="itemId"
 						as={ItemField}
 						kinds={FINISHED}
-						label="Finished item"
-						hint="Each sale takes one from stock."
+						label={t("menu.cost.finishedItem")}
+						hint={t("menu.cost.takesOne")}
 					/>
 				</SwitchCard>
 			)}

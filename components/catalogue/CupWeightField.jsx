@@ -1,4 +1,5 @@
 /** What a cup of an item weighs, which lets it be measured in cups and spoons. */
+import { t } from "@awning/core/language/messages.js";
 import { FormField } from "../ui/index.js";
 
 export default function CupWeightField(field) {
@@ -7,8 +8,8 @@ export default function CupWeightField(field) {
 			name="cupGrams"
 			numeric
 			suffix="g"
-			label="One cup weighs"
-			hint="For recipes in cups and spoons. Flour is about 125 g, and sugar 200 g."
+			label={t("units.cup.weighs")}
+			hint={t("units.cup.hint")}
 			{...field}
 		/>
 	);

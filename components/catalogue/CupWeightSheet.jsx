@@ -1,4 +1,5 @@
 /** Asks what a cup of an item weighs, the first time that a recipe measures it so. */
+import { t } from "@awning/core/language/messages.js";
 import { useItemForm } from "../../hooks/catalogue/useItemForm.js";
 import { FormSheet } from "../ui/index.js";
 import CupWeightField from "./CupWeightField.jsx";
@@ -10,10 +11,10 @@ export default function CupWeightSheet({ item, onWeighed, onClose }) {
 	});
 	return (
 		<FormSheet
-			title="Cups and spoons"
+			title={t("units.cup.title")}
 			subtitle={item.name}
 			form={form}
-			action="Save weight"
+			action={t("units.cup.save")}
 			onClose={onClose}
 		>
 			<CupWeightField control={form.control} autoFocus />

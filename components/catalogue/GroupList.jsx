@@ -4,15 +4,13 @@ import { ruleOf } from "@awning/core/catalogue/choices.js";
 import { isZero } from "@awning/core/base/decimal.js";
 import { isSameName } from "@awning/core/base/fold.js";
 import { groupsOnMenu, sharersOf } from "@awning/core/catalogue/sharedGroups.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { useListEditing } from "../../hooks/catalogue/useListEditing.js";
-import { plural } from "../../utils/format.js";
 import { AddButton, Button, Divider, ListRow, PickSheet, Stack, Text } from "../ui/index.js";
 import ArrangeButton from "./ArrangeButton.jsx";
 import GroupSheet from "./GroupSheet.jsx";
-
-const PICK_LABEL = "Use another product's group";
 
 /** A group that was split from another still has the same options, which a product can't have twice. */
 const overlap = (a, b) =>
@@ -44,7 +42,7 @@ export default function GroupList({ control, productId }) {
 					<ListRow title={group.name} subtitle={describe(group)} onPress={() => edit(group)}>
 						{group.sharedWith.length > 0 ? (
 							<Text variant="caption" tone="accent">
-								Shared with {plural(group.sharedWith.length, "other product")}
+								{t("menu.group.sharedWithCount", { count: group.sharedWith.length })}
 							</Text>
 						) : null}
 					</ListRow>
@@ -52,23 +50,23 @@ export default function GroupList({ control, productId }) {
 				</Stack>
 			))}
 			<Stack padding="lg" gap="xs">
-				<AddButton label="Add a group" disabled={isFull} onPress={add} />
+				<AddButton label={t("menu.group.add")} disabled={isFull} onPress={add} />
 				{others.length > 0 && !isFull ? (
 					<Button
 						compact
 						variant="ghost"
 						icon="link-outline"
-						label={PICK_LABEL}
+						label={t("menu.group.useAnother")}
 						onPress={() => setPicking(true)}
 					/>
 				) : null}
-				<ArrangeButton label="Arrange groups" rows={entries} onChange={setEntries} />
+				<ArrangeButton label={t("menu.arrange.groups")} rows={entries} onChange={setEntries} />
 			</Stack>
 			{sheet ? <GroupSheet {...sheet} productId={productId} /> : null}
 			{isPicking ? (
 				<PickSheet
 					asLinks
-					title={PICK_LABEL}
+					title={t("menu.group.useAnother")}
 					options={others.map((group, index) => ({
 						value: String(index),
 						label: group.name,

@@ -2,7 +2,8 @@
 import { useState } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { LIMITS } from "@awning/core/base/limits.js";
-import { groupFormSchema, optionFormValues } from "@awning/core/catalogue/productForm.js";
+import { groupFormSchema, optionFormValues } from "@awning/core/catalogue/groupForm.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
 import { newId } from "../../services/device/ids.js";
@@ -24,7 +25,7 @@ function Count({ label, ...field }) {
 
 function ArrangeOptions({ control, onChange }) {
 	const options = useWatch({ control, name: "options" });
-	return <ArrangeButton label="Arrange options" rows={options} onChange={onChange} />;
+	return <ArrangeButton label={t("menu.arrange.options")} rows={options} onChange={onChange} />;
 }
 
 export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
@@ -56,15 +57,29 @@ export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
 	}
 
 	return (
-		<EntrySheet noun="group" form={form} {...sheet}>
-			<FormField control={control} name="name" label="Group name" placeholder="Toppings" />
-			<FieldFrame hint="With a minimum of 0, the customer can skip this group.">
+		<EntrySheet
+			title={sheet.onRemove ? t("menu.group.edit") : t("menu.group.new")}
+			form={form}
+			{...sheet}
+		>
+			<FormField
+				control={control}
+				name="name"
+				label={t("menu.group.name")}
+				placeholder={t("menu.group.nameExample")}
+			/>
+			<FieldFrame hint={t("menu.group.minimumHint")}>
 				<Row align="start">
-					<Count control={control} name="min" label="Minimum picks" onChange={recheckCounts} />
+					<Count
+						control={control}
+						name="min"
+						label={t("menu.group.minimum")}
+						onChange={recheckCounts}
+					/>
 					<Count
 						control={control}
 						name="max"
-						label="Maximum picks"
+						label={t("menu.group.maximum")}
 						min="1"
 						onChange={recheckCounts}
 					/>
@@ -80,7 +95,7 @@ export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
 					/>
 				))}
 				<AddButton
-					label="Add an option"
+					label={t("menu.option.add")}
 					disabled={fields.length >= LIMITS.lines}
 					onPress={addOption}
 				/>
@@ -91,7 +106,7 @@ export default function GroupSheet({ entry, productId, onSave, ...sheet }) {
 				<Button
 					variant="secondary"
 					icon="unlink-outline"
-					label="Change it for this product only"
+					label={t("menu.group.splitOff")}
 					onPress={splitOff}
 				/>
 			) : null}

@@ -1,6 +1,7 @@
 /** Picks an item by search, or creates a missing one without leaving the form. */
 import { useEffect, useMemo, useRef, useState } from "react";
 import { canStandIn } from "@awning/core/catalogue/recipeCopy.js";
+import { t } from "@awning/core/language/messages.js";
 import { ITEM_KINDS, onHand } from "@awning/core/stock/stock.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
@@ -33,7 +34,7 @@ function ItemChoices({ kinds, standsInFor, ...sheet }) {
 				})),
 		[records, kinds, standsInFor, format, location.id],
 	);
-	return <PickSheet {...sheet} options={options} emptyTitle="No items yet" />;
+	return <PickSheet {...sheet} options={options} emptyTitle={t("menu.item.noneYet")} />;
 }
 
 /**

@@ -1,8 +1,9 @@
 /** Adds an item, or edits one. */
 import { useWatch } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { itemFormSchema, measurable, unitCostOf } from "@awning/core/stock/itemForm.js";
 import { ITEM_KINDS } from "@awning/core/stock/stock.js";
-import { UNITS, WEIGHT_UNITS } from "@awning/core/catalogue/units.js";
+import { UNITS, WEIGHT_UNITS, shownUnit } from "@awning/core/catalogue/units.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useItemForm } from "../../hooks/catalogue/useItemForm.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
@@ -15,8 +16,6 @@ import AllergenField from "./AllergenField.jsx";
 import CupWeightField from "./CupWeightField.jsx";
 import ItemPacks from "./ItemPacks.jsx";
 
-const UNIT_OPTIONS = tableOptions(UNITS);
-
 function Amounts({ control, isNew }) {
 	const format = useFormat();
 	const { location, closedReason } = useLocation();
@@ -25,16 +24,19 @@ function Amounts({ control, isNew }) {
 	const measured = { control, as: MeasureField, item: measurable(typed) };
 	const { data } = itemFormSchema.safeParse(typed);
 	const costHint = data?.price
-		? `1 ${data.unit} costs ${format.unitCost(unitCostOf(data))}.`
-		: "How much that cost buys.";
+		? t("menu.item.unitCosts", {
+				unit: shownUnit(data.unit),
+				cost: format.unitCost(unitCostOf(data)),
+			})
+		: t("menu.item.perHint");
 	return (
 		<>
 			{hasRecipe ? (
-				<Notice icon="restaurant-outline" message="Its cost comes from its recipe." />
+				<Notice icon="restaurant-outline" message={t("menu.item.costFromRecipe")} />
 			) : (
 				<>
-					<FormField control={control} name="price" label="Cost" as={MoneyField} />
-					<FormField {...measured} name="per" label="Per" hint={costHint} />
+					<FormField control={control} name="price" label={t("menu.item.cost")} as={MoneyField} />
+					<FormField {...measured} name="per" label={t("menu.item.per")} hint={costHint} />
 				</>
 			)}
 			<ItemPacks control={control} unit={typed.unit} />
@@ -42,15 +44,15 @@ function Amounts({ control, isNew }) {
 				<FormField
 					{...measured}
 					name="opening"
-					label="Opening stock"
-					hint={`What you have at ${location.name} now.`}
+					label={t("menu.item.opening")}
+					hint={t("menu.item.openingHint", { location: location.name })}
 				/>
 			) : null}
 			<FormField
 				{...measured}
 				name="lowStockLevel"
-				label="Low-stock level"
-				hint="Flagged at this or less. Leave blank for no flag."
+				label={t("menu.item.lowLevel")}
+				hint={t("menu.item.lowLevelHint")}
 			/>
 			{typed.unit in WEIGHT_UNITS ? <CupWeightField control={control} /> : null}
 		</>
@@ -74,19 +76,19 @@ export default function ItemSheet({
 	const { control } = form;
 	return (
 		<FormSheet
-			title={item ? "Edit item" : "New item"}
+			title={item ? t("menu.item.edit") : t("menu.item.new")}
 			form={form}
-			action="Save item"
+			action={t("menu.item.save")}
 			onClose={onClose}
 		>
-			<FormField control={control} name="name" label="Name" />
+			<FormField control={control} name="name" label={t("common.name")} />
 			<Row align="start">
 				<FormField
 					grow
 					control={control}
 					name="kind"
 					as={SelectField}
-					label="Kind"
+					label={t("menu.item.kind")}
 					options={kinds.map((value) => ({ value, label: ITEM_KINDS[value].name }))}
 				/>
 				<FormField
@@ -94,8 +96,8 @@ export default function ItemSheet({
 					control={control}
 					name="unit"
 					as={SelectField}
-					label="Unit"
-					options={UNIT_OPTIONS}
+					label={t("menu.item.unit")}
+					options={tableOptions(UNITS)}
 					onChange={form.onUnit}
 				/>
 			</Row>

@@ -1,5 +1,6 @@
 /** Puts the categories, or the products of one, in the order in which the till shows them. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useShelves } from "../../hooks/catalogue/useShelves.js";
 import { showFailure } from "../../hooks/forms/useAction.js";
 import { send } from "../../src/stores/useSyncStore.js";
@@ -13,7 +14,7 @@ export default function MenuOrderSheet({ category, onClose }) {
 	const categories = shelves.map(({ name }) => ({
 		id: `/${name}`,
 		value: name,
-		name: name || "No category",
+		name: name || t("common.noCategory"),
 	}));
 
 	function save(rows) {
@@ -26,13 +27,13 @@ export default function MenuOrderSheet({ category, onClose }) {
 	const options = categories.map(({ value, name }) => ({ value, label: name }));
 	return (
 		<ArrangeSheet
-			title="Arrange the till"
+			title={t("menu.arrange.title")}
 			rows={shelf?.products ?? categories}
 			header={
 				shelves.length > 1 ? (
 					<ChipGroup
-						label="What to arrange"
-						options={[{ value: null, label: "Categories" }, ...options]}
+						label={t("menu.arrange.what")}
+						options={[{ value: null, label: t("menu.arrange.categories") }, ...options]}
 						value={shelf?.name ?? null}
 						onChange={choose}
 					/>

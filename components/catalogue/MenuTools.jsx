@@ -1,5 +1,6 @@
 /** The buttons over the menu that arrange the till and open the allergen chart. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { Button, Row } from "../ui/index.js";
 import AllergenChart from "./AllergenChart.jsx";
 import MenuOrderSheet from "./MenuOrderSheet.jsx";
@@ -15,8 +16,8 @@ export default function MenuTools({ category }) {
 	});
 	return (
 		<Row wrap>
-			<Button {...opening("order")} icon="swap-vertical" label="Arrange" />
-			<Button {...opening("allergens")} icon="warning-outline" label="Allergens" />
+			<Button {...opening("order")} icon="swap-vertical" label={t("menu.arrange.open")} />
+			<Button {...opening("allergens")} icon="warning-outline" label={t("menu.allergens.label")} />
 			{sheet === "order" ? <MenuOrderSheet category={category} onClose={close} /> : null}
 			{sheet === "allergens" ? <AllergenChart onClose={close} /> : null}
 		</Row>

@@ -1,5 +1,6 @@
 /** The photo on a product's tile, or null. It is kept small, as every phone holds a copy. */
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { RADIUS } from "../../constants/scales.js";
 import PhotoChooser from "../photos/PhotoChooser.jsx";
 import { FieldFrame, IconButton, Row } from "../ui/index.js";
@@ -17,7 +18,7 @@ export default function PictureField({ label, error, value, onChange, onBusy }) 
 						filled
 						icon="trash-outline"
 						tone="error"
-						label="Remove photo"
+						label={t("menu.photo.remove")}
 						onPress={() => onChange(null)}
 					/>
 				</Row>

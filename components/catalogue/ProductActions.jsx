@@ -1,12 +1,11 @@
 /** Duplicate and Archive, which act on the product as it was last saved. */
+import { t } from "@awning/core/language/messages.js";
 import { useProductActions } from "../../hooks/catalogue/useProductActions.js";
 import { Button, FieldFrame, Row } from "../ui/index.js";
 
 export default function ProductActions({ product, dirty }) {
 	const { archive, duplicate } = useProductActions(product);
-	const hint = dirty
-		? "Save your changes before you duplicate or archive."
-		: "Archiving takes it off sale and keeps its history.";
+	const hint = dirty ? t("menu.product.saveFirst") : t("menu.product.archiveHint");
 	return (
 		<FieldFrame hint={hint}>
 			<Row wrap>
@@ -14,7 +13,7 @@ export default function ProductActions({ product, dirty }) {
 					grow
 					variant="secondary"
 					icon="copy-outline"
-					label="Duplicate"
+					label={t("menu.product.duplicate")}
 					disabled={dirty}
 					onPress={duplicate}
 				/>
@@ -22,7 +21,7 @@ export default function ProductActions({ product, dirty }) {
 					grow
 					variant="danger"
 					icon="archive-outline"
-					label="Archive"
+					label={t("menu.product.archive")}
 					disabled={dirty}
 					onPress={archive}
 				/>

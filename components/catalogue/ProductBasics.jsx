@@ -1,6 +1,7 @@
 /** All that a simple product needs: a name, a price and, if wanted, a category. */
 import { useWatch } from "react-hook-form";
-import { describeNamesake, namesakeOf } from "@awning/core/catalogue/productNames.js";
+import { namesakeOf, whyNameIsTaken } from "@awning/core/catalogue/productNames.js";
+import { say, t } from "@awning/core/language/messages.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import CategoryField from "../fields/CategoryField.jsx";
 import MoneyField from "../fields/MoneyField.jsx";
@@ -10,7 +11,7 @@ import TaxField from "./TaxField.jsx";
 function NameField({ productId, category, error, ...input }) {
 	const records = useRecords("product");
 	const namesake = namesakeOf(records, { id: productId, name: input.value, category });
-	const clash = namesake && describeNamesake(namesake);
+	const clash = namesake && say(whyNameIsTaken(namesake));
 	return <TextField {...input} hint={clash} error={namesake?.archived === false ? clash : error} />;
 }
 
@@ -26,7 +27,7 @@ export default function ProductBasics({ form: { control, setFocus, clearErrors }
 				control={control}
 				name="name"
 				as={NameField}
-				label="Name"
+				label={t("common.name")}
 				productId={productId}
 				category={category}
 				autoFocus={isNew}
@@ -36,8 +37,8 @@ export default function ProductBasics({ form: { control, setFocus, clearErrors }
 			<FormField
 				control={control}
 				name="basePrice"
-				label={isWeighed ? `Price per ${weightUnit}` : "Price"}
-				hint={asksPrice ? "Optional. The till asks, and starts from this." : undefined}
+				label={isWeighed ? t("menu.product.pricePer", { unit: weightUnit }) : t("common.price")}
+				hint={asksPrice ? t("menu.product.askedPriceHint") : undefined}
 				as={MoneyField}
 				onChange={() => clearErrors("variants")}
 			/>
@@ -45,10 +46,10 @@ export default function ProductBasics({ form: { control, setFocus, clearErrors }
 				control={control}
 				name="category"
 				as={CategoryField}
-				label="Category"
+				label={t("common.category")}
 				onChange={() => clearErrors("name")}
 			/>
-			<FormField control={control} name="taxRateId" as={TaxField} label="Tax" />
+			<FormField control={control} name="taxRateId" as={TaxField} label={t("common.tax")} />
 		</>
 	);
 }

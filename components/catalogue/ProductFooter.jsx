@@ -1,6 +1,6 @@
 /** The product editor's foot, which follows the whole form. */
 import { useWatch } from "react-hook-form";
-import { draftMargins } from "@awning/core/catalogue/productForm.js";
+import { draftMargins } from "@awning/core/catalogue/draftMargins.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { marginWords } from "./wording.js";

@@ -1,4 +1,5 @@
 /** Where a product is sold, and its price at each location. */
+import { t } from "@awning/core/language/messages.js";
 import { useFeature } from "../../hooks/account/useBusiness.js";
 import LockedFeature from "../notices/LockedFeature.jsx";
 import MoneyField from "../fields/MoneyField.jsx";
@@ -18,7 +19,7 @@ function LocationChips({ locations, value, ...field }) {
 				label: name,
 				icon: value.includes(id) ? "checkmark" : undefined,
 			}))}
-			hint={isSold ? null : "With none chosen, it isn't on sale anywhere."}
+			hint={isSold ? null : t("menu.locations.noneChosen")}
 		/>
 	);
 }
@@ -32,14 +33,14 @@ export default function ProductLocations({ control, locations, product }) {
 					control={control}
 					name="has.someLocations"
 					icon="storefront-outline"
-					label="Only at some locations"
-					hint="Otherwise every location sells it"
+					label={t("menu.locations.onlySome")}
+					hint={t("menu.locations.onlySomeHint")}
 				>
 					<FormField
 						control={control}
 						name="availableAt"
 						as={LocationChips}
-						label="Sold at"
+						label={t("menu.locations.soldAt")}
 						locations={locations}
 					/>
 				</SwitchCard>
@@ -49,16 +50,16 @@ export default function ProductLocations({ control, locations, product }) {
 					control={control}
 					name="has.prices"
 					icon="pricetags-outline"
-					label="Prices per location"
-					hint="Charge more or less at a location"
+					label={t("common.pricesPerLocation")}
+					hint={t("menu.locations.pricesHint")}
 				>
 					{locations.map(({ id, name }, index) => (
 						<FormField
 							key={id}
 							control={control}
 							name={`prices.${index}.price`}
-							label={`Price at ${name}`}
-							placeholder="The usual price"
+							label={t("menu.locations.priceAt", { location: name })}
+							placeholder={t("menu.locations.usualPrice")}
 							as={MoneyField}
 						/>
 					))}
@@ -66,8 +67,8 @@ export default function ProductLocations({ control, locations, product }) {
 			) : (
 				<LockedFeature
 					feature="locationPrices"
-					title="Prices per location"
-					message="Charge more or less at a location."
+					title={t("common.pricesPerLocation")}
+					message={t("menu.locations.pricesLocked")}
 				/>
 			)}
 		</>

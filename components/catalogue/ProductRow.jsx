@@ -1,8 +1,8 @@
 /** A product in the menu's list. An archived one can be restored from here. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useProductActions } from "../../hooks/catalogue/useProductActions.js";
-import { plural } from "../../utils/format.js";
 import { Button, RowGroup, Text } from "../ui/index.js";
 import PricedRow from "./PricedRow.jsx";
 
@@ -13,8 +13,8 @@ function RestoreButton({ product }) {
 			compact
 			variant="ghost"
 			icon="arrow-undo-outline"
-			label="Restore"
-			aria-label={`Restore ${product.name}`}
+			label={t("menu.product.restore")}
+			aria-label={t("menu.product.restoreNamed", { name: product.name })}
 			onPress={restore}
 		/>
 	);
@@ -26,11 +26,12 @@ function ProductRow({ product, marginsOf }) {
 	const navigation = useNavigation();
 	const { variants, modifierGroups, availableAt } = product;
 	const extras = [
-		product.weightUnit && `Per ${product.weightUnit}`,
-		product.asksPrice && "Price is asked",
-		variants.length > 0 && plural(variants.length, "variant"),
+		product.weightUnit && t("menu.product.perUnit", { unit: product.weightUnit }),
+		product.asksPrice && t("menu.product.priceIsAsked"),
+		variants.length > 0 && t("menu.variant.count", { count: variants.length }),
 		...modifierGroups.map((group) => group.name),
-		availableAt && (availableAt.length > 0 ? "Some locations only" : "Not on sale anywhere"),
+		availableAt &&
+			(availableAt.length > 0 ? t("menu.locations.some") : t("menu.locations.nowhere")),
 	].filter(Boolean);
 	return (
 		<RowGroup>

@@ -1,4 +1,5 @@
 /** Ticks some of the products for which `isListed` holds. Its value is their ids. */
+import { t } from "@awning/core/language/messages.js";
 import { useMenu } from "../../hooks/catalogue/useMenu.js";
 import { Button, ChoiceRow, List, NoMatch, SectionLabel, Sheet } from "../ui/index.js";
 import MenuFilters from "./MenuFilters.jsx";
@@ -13,7 +14,7 @@ export default function ProductsSheet({ title, isListed, value, onChange, onClos
 			areChosen(ids) ? value.filter((id) => !ids.includes(id)) : [...new Set([...value, ...ids])],
 		);
 	const all = {
-		label: areChosen(shownIds) ? "Untick all" : "Tick all",
+		label: areChosen(shownIds) ? t("common.untickAll") : t("common.tickAll"),
 		onPress: () => toggle(shownIds),
 	};
 
@@ -23,7 +24,7 @@ export default function ProductsSheet({ title, isListed, value, onChange, onClos
 			onClose={onClose}
 			scroll={false}
 			padded={false}
-			footer={<Button label="Done" onPress={onClose} />}
+			footer={<Button label={t("common.done")} onPress={onClose} />}
 		>
 			<List
 				data={shown}
@@ -31,12 +32,12 @@ export default function ProductsSheet({ title, isListed, value, onChange, onClos
 				header={
 					<>
 						<MenuFilters menu={menu} />
-						<SectionLabel
-							action={shown.length > 0 ? all : undefined}
-						>{`${value.length} chosen`}</SectionLabel>
+						<SectionLabel action={shown.length > 0 ? all : undefined}>
+							{t("menu.pick.chosen", { count: value.length })}
+						</SectionLabel>
 					</>
 				}
-				empty={<NoMatch title="Nothing to choose here" message="Try another search or category." />}
+				empty={<NoMatch title={t("menu.pick.emptyTitle")} message={t("menu.pick.emptyMessage")} />}
 				renderItem={({ item }) => (
 					<ChoiceRow
 						multiple

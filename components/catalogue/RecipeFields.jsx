@@ -3,6 +3,8 @@ import { get, useFieldArray, useFormState, useWatch } from "react-hook-form";
 import { isPositive } from "@awning/core/base/decimal.js";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { costDraft } from "@awning/core/catalogue/recipeDraft.js";
+import { shownUnit } from "@awning/core/catalogue/units.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { toast } from "../../src/stores/useToastStore.js";
@@ -13,6 +15,13 @@ import { marginTone } from "./wording.js";
 import RecipeLine from "./RecipeLine.jsx";
 import TargetPrice from "./TargetPrice.jsx";
 
+function servingsHint(weightUnit, soldItem) {
+	if (weightUnit) return t("recipes.yield.byWeight");
+	return soldItem
+		? t("recipes.yield.servingsWithItem", { item: soldItem.name })
+		: t("recipes.yield.servings");
+}
+
 function Figures({
 	draft: { batchCost, cost, netPrice, margin },
 	price = null,
@@ -22,16 +31,23 @@ function Figures({
 	const format = useFormat();
 	const figure = (label, value, print) => ({ label, value: value ? print(value) : "–" });
 	const costs = [
-		figure("Batch cost", batchCost, format.money),
+		figure(t("recipes.figures.batchCost"), batchCost, format.money),
 		madeItem
-			? figure(`Cost per ${madeItem.unit}`, cost, format.unitCost)
-			: figure("Per-item cost", cost, format.money),
+			? figure(
+					t("recipes.figures.costPer", { unit: shownUnit(madeItem.unit) }),
+					cost,
+					format.unitCost,
+				)
+			: figure(t("recipes.figures.itemCost"), cost, format.money),
 	];
 	const sale = [
 		netPrice === price
-			? figure("Selling price", price, format.money)
-			: figure("Price without tax", netPrice, format.money),
-		{ ...figure("Margin", margin, format.percent), tone: margin ? marginTone(margin) : "text" },
+			? figure(t("recipes.figures.price"), price, format.money)
+			: figure(t("recipes.figures.netPrice"), netPrice, format.money),
+		{
+			...figure(t("recipes.figures.margin"), margin, format.percent),
+			tone: margin ? marginTone(margin) : "text",
+		},
 	];
 	return <FigureStrip figures={isWholeSale ? [...costs, ...sale] : costs} />;
 }
@@ -50,8 +66,8 @@ export default function RecipeFields({
 	batch,
 	weightUnit,
 	onUsePrice,
-	addLabel = "Add an ingredient",
-	yieldLabel = "Batch yield",
+	addLabel = t("recipes.add"),
+	yieldLabel = t("recipes.yield.label"),
 	hasTarget = madeItem?.kind !== "prepared",
 }) {
 	const records = useRecords("recipe", "item");
@@ -73,20 +89,18 @@ export default function RecipeFields({
 
 	function add(itemId) {
 		if (figures.has(itemId)) {
-			toast("That is already in the recipe.", { tone: "info" });
+			toast(t("recipes.alreadyIn"), { tone: "info" });
 			return;
 		}
 		append({ itemId, qty: "" }, { focusName: `${linesName}.${fields.length}.qty` });
 	}
 
 	const yieldInput = madeItem
-		? { as: QuantityField, item: madeItem, hint: "What these quantities make." }
+		? { as: QuantityField, item: madeItem, hint: t("recipes.yield.hint") }
 		: {
 				numeric: true,
 				suffix: weightUnit ?? undefined,
-				hint: weightUnit
-					? "What these quantities make, by weight."
-					: `How many servings these quantities make.${soldItem ? ` Each also takes one ${soldItem.name}.` : ""}`,
+				hint: servingsHint(weightUnit, soldItem),
 			};
 
 	return (
@@ -106,12 +120,8 @@ export default function RecipeFields({
 			<ItemField
 				label={addLabel}
 				error={fields.length === 0 ? (listError?.root ?? listError)?.message : undefined}
-				placeholder="Search, or create a new one"
-				hint={
-					isFull
-						? `A recipe has ${LIMITS.lines} lines at most.`
-						: "Packaging and prepared items count too."
-				}
+				placeholder={t("recipes.addPlaceholder")}
+				hint={isFull ? t("recipes.lineLimit", { most: LIMITS.lines }) : t("recipes.addHint")}
 				disabled={isFull}
 				onChange={add}
 			/>

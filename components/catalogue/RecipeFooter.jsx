@@ -1,6 +1,8 @@
 /** The recipe editor's foot, which keeps the cost in view however long the recipe is. */
 import { useWatch } from "react-hook-form";
 import { costDraft } from "@awning/core/catalogue/recipeDraft.js";
+import { shownUnit } from "@awning/core/catalogue/units.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { marginWords } from "./wording.js";
@@ -12,12 +14,15 @@ export default function RecipeFooter({ form, madeItem, ...sale }) {
 	const typed = useWatch({ control: form.control });
 	const draft = costDraft(records, typed, { ...sale, madeItemId: madeItem?.id });
 	if (madeItem && draft.cost) {
-		const headline = `${format.unitCost(draft.cost)} per ${madeItem.unit}`;
+		const headline = t("recipes.figures.perUnit", {
+			cost: format.unitCost(draft.cost),
+			unit: shownUnit(madeItem.unit),
+		});
 		return (
 			<SaveBar
 				form={form}
 				headline={headline}
-				caption={`${format.money(draft.batchCost)} a batch`}
+				caption={t("recipes.figures.perBatch", { cost: format.money(draft.batchCost) })}
 			/>
 		);
 	}

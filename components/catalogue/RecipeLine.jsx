@@ -1,5 +1,6 @@
 /** One ingredient of a recipe: how much of it, what that costs, and its share of the whole. */
 import { memo, useCallback, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { dotted } from "../../utils/format.js";
 import ItemLineHead from "../fields/ItemLineHead.jsx";
@@ -17,14 +18,14 @@ function RecipeLine({ control, name, index, item, error, onRemove, ...figures })
 	const { cost, share, circular, isUncosted } = figures;
 	const costWords = [
 		cost && format.unitCost(cost),
-		share && `${format.percent(share)} of the cost`,
+		share && t("recipes.line.share", { percent: format.percent(share) }),
 	];
 	return (
 		<FieldFrame error={circular ?? error}>
 			<ItemLineHead
 				item={item}
 				caption={
-					isUncosted ? "This item has no cost yet" : dotted(costWords) || "How much goes in?"
+					isUncosted ? t("recipes.line.uncosted") : dotted(costWords) || t("recipes.line.howMuch")
 				}
 				tone={isUncosted ? "accent" : "secondary"}
 				onRemove={() => onRemove(index)}
@@ -40,7 +41,11 @@ function RecipeLine({ control, name, index, item, error, onRemove, ...figures })
 					offersFractions
 					askCupWeight={askCupWeight}
 				/>
-				<ProgressBar label={`${item.name}: share of the cost`} value={share / 100} tone="info" />
+				<ProgressBar
+					label={t("recipes.line.shareLabel", { item: item.name })}
+					value={share / 100}
+					tone="info"
+				/>
 			</Stack>
 			{question ? (
 				<CupWeightSheet item={item} {...question} onClose={() => setQuestion(null)} />

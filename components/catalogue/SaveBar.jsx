@@ -1,5 +1,6 @@
 /** An editor's Save button, beside its cost and margin as they stand. */
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { Button, Row, Stack, Text } from "../ui/index.js";
 
 export default function SaveBar({ form: { submit, busy }, headline, tone, caption }) {
@@ -15,7 +16,7 @@ export default function SaveBar({ form: { submit, busy }, headline, tone, captio
 					{caption}
 				</Text>
 			</Stack>
-			<Button label="Save" busy={busy} onPress={submit} style={styles.save} />
+			<Button label={t("common.save")} busy={busy} onPress={submit} style={styles.save} />
 		</Row>
 	);
 }

@@ -1,6 +1,7 @@
 /** A size as a multiple of its product's recipe, with its own cup, and what that comes to. */
 import { useController, useWatch } from "react-hook-form";
 import { costDraft, recipeOfSize } from "@awning/core/catalogue/recipeDraft.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
 import { Card, FormField, LedgerRow } from "../ui/index.js";
@@ -33,15 +34,15 @@ export default function ScaleFields({ control, base, price }) {
 				name="scale.times"
 				numeric
 				prefix="×"
-				label="Times the recipe"
-				placeholder="1.5"
-				hint="Packaging, and anything that you swap, isn't multiplied."
+				label={t("recipes.scale.times")}
+				placeholder={format.number("1.5")}
+				hint={t("recipes.scale.hint")}
 			/>
 			{swappable.map((item) => (
 				<ItemField
 					key={item.id}
-					label={`In place of ${item.name}`}
-					placeholder="The same"
+					label={t("recipes.inPlaceOf", { item: item.name })}
+					placeholder={t("recipes.scale.same")}
 					clearable
 					standsInFor={item}
 					value={swaps.find(({ from }) => from === item.id)?.to}
@@ -59,7 +60,7 @@ export default function ScaleFields({ control, base, price }) {
 					))}
 					<LedgerRow
 						total
-						label="Per-item cost"
+						label={t("recipes.figures.itemCost")}
 						hint={marginWords([draft], format).margin}
 						value={draft.cost ? format.money(draft.cost) : "–"}
 					/>

@@ -1,25 +1,23 @@
 /** Chooses the other products that share an option group. */
 import { useState } from "react";
-import { plural } from "../../utils/format.js";
+import { t } from "@awning/core/language/messages.js";
 import { FieldButton } from "../ui/index.js";
 import ProductsSheet from "./ProductsSheet.jsx";
-
-const LABEL = "Shared with";
 
 export default function SharedWithField({ productId, value, onChange, error }) {
 	const [isChoosing, setChoosing] = useState(false);
 	return (
 		<FieldButton
-			label={LABEL}
-			text={value.length > 0 ? plural(value.length, "other product") : ""}
-			placeholder="None"
-			hint="A change here changes it for all of them. It replaces any group of the same name, and unticking a product takes it off."
+			label={t("menu.group.sharedWith")}
+			text={value.length > 0 ? t("menu.group.otherProducts", { count: value.length }) : ""}
+			placeholder={t("menu.none")}
+			hint={t("menu.group.sharedHint")}
 			error={error}
 			onPress={() => setChoosing(true)}
 		>
 			{isChoosing ? (
 				<ProductsSheet
-					title={LABEL}
+					title={t("menu.group.sharedWith")}
 					isListed={({ id }) => id !== productId}
 					value={value}
 					onChange={onChange}

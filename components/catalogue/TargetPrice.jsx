@@ -3,6 +3,7 @@ import { useState } from "react";
 import { compare } from "@awning/core/base/decimal.js";
 import { firstFault } from "@awning/core/base/faults.js";
 import { targetMarginSchema, targetPrice } from "@awning/core/catalogue/recipeDraft.js";
+import { t } from "@awning/core/language/messages.js";
 import { useBusiness } from "../../hooks/account/useBusiness.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { Button, FieldFrame, LedgerRow, Row, Stack, Stepper, Text } from "../ui/index.js";
@@ -23,17 +24,23 @@ export default function TargetPrice({ cost, price, taxRateId, onUse }) {
 			<FieldFrame error={typed && firstFault(error)}>
 				<Row>
 					<Text tone="secondary" grow>
-						Target margin, %
+						{t("recipes.target.caption")}
 					</Text>
-					<Stepper label="Target margin" step="5" max="100" value={typed} onChange={setTyped} />
+					<Stepper
+						label={t("recipes.target.label")}
+						step="5"
+						max="100"
+						value={typed}
+						onChange={setTyped}
+					/>
 				</Row>
 			</FieldFrame>
-			{needed ? <LedgerRow label="Needs a price of" value={format.money(needed)} /> : null}
+			{needed ? <LedgerRow label={t("recipes.target.needs")} value={format.money(needed)} /> : null}
 			{onUse && isWorthOffering ? (
 				<Button
 					compact
 					variant="secondary"
-					label={`Set the price to ${format.money(needed)}`}
+					label={t("recipes.target.use", { price: format.money(needed) })}
 					onPress={() => onUse(needed)}
 				/>
 			) : null}

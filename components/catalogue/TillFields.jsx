@@ -1,5 +1,6 @@
 /** How a product is rung up and shown: its asked price, weight, photo and allergens. */
 import { WEIGHT_UNITS } from "@awning/core/catalogue/units.js";
+import { t } from "@awning/core/language/messages.js";
 import { ChipGroup, FormField, RowGroup, SectionLabel, SwitchRow } from "../ui/index.js";
 import AllergenField from "./AllergenField.jsx";
 import PictureField from "./PictureField.jsx";
@@ -10,15 +11,15 @@ const UNIT_OPTIONS = Object.keys(WEIGHT_UNITS).map((value) => ({ value, label: v
 export default function TillFields({ form: { control, clearErrors }, onPhotoBusy }) {
 	return (
 		<>
-			<SectionLabel>At the till</SectionLabel>
+			<SectionLabel>{t("menu.till.title")}</SectionLabel>
 			<RowGroup>
 				<FormField
 					control={control}
 					name="asksPrice"
 					as={SwitchRow}
 					icon="keypad-outline"
-					label="Ask the price"
-					hint="Type it in for each sale"
+					label={t("menu.till.askPrice")}
+					hint={t("menu.till.askPriceHint")}
 					onChange={() => clearErrors("basePrice")}
 				/>
 				<FormField
@@ -26,40 +27,40 @@ export default function TillFields({ form: { control, clearErrors }, onPhotoBusy
 					name="skipsQueue"
 					as={SwitchRow}
 					icon="flash-outline"
-					label="Hand over at once"
-					hint="It skips the queue"
+					label={t("menu.till.handOver")}
+					hint={t("menu.till.handOverHint")}
 				/>
 			</RowGroup>
 			<SwitchCard
 				control={control}
 				name="has.weight"
 				icon="scale-outline"
-				label="Sold by weight"
-				hint="Type in what the scale shows"
+				label={t("menu.till.byWeight")}
+				hint={t("menu.till.byWeightHint")}
 			>
 				<FormField
 					control={control}
 					name="weightUnit"
 					as={ChipGroup}
 					wrap
-					label="Unit of weight"
+					label={t("menu.till.weightUnit")}
 					options={UNIT_OPTIONS}
-					hint="The price is for one of this unit, and the recipe's yield is in it."
+					hint={t("menu.till.weightUnitHint")}
 				/>
 			</SwitchCard>
 			<FormField
 				control={control}
 				name="picture"
 				as={PictureField}
-				label="Photo on its tile"
+				label={t("menu.photo.label")}
 				onBusy={onPhotoBusy}
 			/>
 			<FormField
 				control={control}
 				name="allergens"
 				as={AllergenField}
-				label="Its own allergens"
-				hint="Only for what no ingredient covers. Those of its recipe and options are added by themselves."
+				label={t("menu.allergens.own")}
+				hint={t("menu.allergens.ownHint")}
 			/>
 		</>
 	);

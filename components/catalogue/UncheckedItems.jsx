@@ -1,8 +1,9 @@
 /** Counts the menu's ingredients whose allergens nobody has checked, and opens the next one. */
 import { useMemo, useState } from "react";
 import { uncheckedItems } from "@awning/core/catalogue/allergenRollUp.js";
+import { t } from "@awning/core/language/messages.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
-import { byName, plural } from "../../utils/format.js";
+import { byName } from "../../utils/format.js";
 import { Notice, toast } from "../ui/index.js";
 import ItemSheet from "./ItemSheet.jsx";
 
@@ -15,14 +16,14 @@ export default function UncheckedItems() {
 			{items.length > 0 ? (
 				<Notice
 					tone="warning"
-					message={`You have ${plural(items.length, "ingredient")} to check, starting with ${items[0].name}.`}
-					action={{ label: "Check", onPress: () => setChecking(items[0]) }}
+					message={t("menu.allergens.toCheck", { count: items.length, first: items[0].name })}
+					action={{ label: t("menu.allergens.check"), onPress: () => setChecking(items[0]) }}
 				/>
 			) : null}
 			{checking ? (
 				<ItemSheet
 					item={checking}
-					onSaved={({ name }) => toast(`${name} saved`)}
+					onSaved={({ name }) => toast(t("common.saved", { name }))}
 					onClose={() => setChecking(null)}
 				/>
 			) : null}

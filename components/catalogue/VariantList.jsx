@@ -1,6 +1,7 @@
 /** A product's variants, each with its price, cost and margin. */
 import { useFormState, useWatch } from "react-hook-form";
-import { draftMargin, productBase } from "@awning/core/catalogue/productForm.js";
+import { draftMargin, productBase } from "@awning/core/catalogue/draftMargins.js";
+import { t } from "@awning/core/language/messages.js";
 import { useListEditing } from "../../hooks/catalogue/useListEditing.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useRecords } from "../../hooks/data/useRecords.js";
@@ -20,7 +21,7 @@ import PricedRow from "./PricedRow.jsx";
 import VariantSheet from "./VariantSheet.jsx";
 
 function UsualVariant({ variants, value, onChange }) {
-	const label = "Chosen by default";
+	const label = t("menu.chosenByDefault");
 	const options = variants.map(({ id, name }) => ({ value: id, label: name }));
 	const usual = variants.find(({ id }) => id === value) ?? variants[0];
 	return (
@@ -31,8 +32,8 @@ function UsualVariant({ variants, value, onChange }) {
 }
 
 function howMade({ lines, scale }, format) {
-	if (scale) return `${format.number(scale.times)} × the recipe`;
-	return lines.length > 0 ? "Its own recipe" : "Made like the product";
+	if (scale) return t("menu.variant.timesRecipe", { times: format.number(scale.times) });
+	return lines.length > 0 ? t("menu.variant.ownRecipe") : t("menu.variant.sameRecipe");
 }
 
 export default function VariantList({ control }) {
@@ -52,8 +53,8 @@ export default function VariantList({ control }) {
 						control={control}
 						name="has.plain"
 						as={SwitchRow}
-						label="Standard"
-						hint="Also sell it with no variant, at its own price"
+						label={t("menu.variant.standard")}
+						hint={t("menu.variant.standardHint")}
 					/>
 					<Divider />
 				</>
@@ -71,7 +72,7 @@ export default function VariantList({ control }) {
 									{howMade(variant.recipe, format)}
 								</Text>
 								<Text variant="label" tone="accent">
-									Edit
+									{t("common.edit")}
 								</Text>
 							</Row>
 						</FieldFrame>
@@ -80,7 +81,7 @@ export default function VariantList({ control }) {
 				</Stack>
 			))}
 			<Stack padding="lg">
-				<AddButton label="Add a variant" disabled={isFull} onPress={add} />
+				<AddButton label={t("menu.variant.add")} disabled={isFull} onPress={add} />
 				{entries.length > 1 ? (
 					<FormField
 						control={control}
@@ -89,7 +90,7 @@ export default function VariantList({ control }) {
 						variants={entries}
 					/>
 				) : null}
-				<ArrangeButton label="Arrange variants" rows={entries} onChange={setEntries} />
+				<ArrangeButton label={t("menu.arrange.variants")} rows={entries} onChange={setEntries} />
 			</Stack>
 			{sheet ? <VariantSheet {...sheet} base={base} /> : null}
 		</>

@@ -5,7 +5,8 @@ import {
 	typedVariantPrice,
 	variantFormSchema,
 	variantFormValues,
-} from "@awning/core/catalogue/productForm.js";
+} from "@awning/core/catalogue/variantForm.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm.js";
 import MoneyField from "../fields/MoneyField.jsx";
@@ -14,10 +15,10 @@ import EntrySheet from "./EntrySheet.jsx";
 import RecipeFields from "./RecipeFields.jsx";
 import ScaleFields from "./ScaleFields.jsx";
 
-const DIRECTIONS = [
-	{ value: false, label: "Higher price", icon: "add" },
-	{ value: true, label: "Lower price", icon: "remove" },
-];
+const DIRECTIONS = translated([
+	{ value: false, label: phrase("menu.variant.higher"), icon: "add" },
+	{ value: true, label: phrase("menu.variant.lower"), icon: "remove" },
+]);
 
 /** `base` is the product as typed so far, from `productBase`. */
 export default function VariantSheet({ entry, base, onSave, ...sheet }) {
@@ -46,23 +47,32 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 	}
 
 	return (
-		<EntrySheet noun="variant" form={form} {...sheet}>
-			<FormField control={control} name="name" label="Variant name" placeholder="Large" />
+		<EntrySheet
+			title={sheet.onRemove ? t("menu.variant.edit") : t("menu.variant.new")}
+			form={form}
+			{...sheet}
+		>
+			<FormField
+				control={control}
+				name="name"
+				label={t("menu.variant.name")}
+				placeholder={t("menu.variant.nameExample")}
+			/>
 			<Stack gap="sm">
 				<FormField
 					control={control}
 					name="difference"
-					label="Price difference"
+					label={t("menu.variant.difference")}
 					as={MoneyField}
 					sign={cheaper ? "−" : "+"}
 					placeholder={format.typed("0")}
-					hint={price && `Sells for ${format.money(price)}.`}
+					hint={price && t("menu.variant.sellsFor", { price: format.money(price) })}
 				/>
 				<FormField
 					control={control}
 					name="cheaper"
 					as={ChipGroup}
-					label="More or less than the product"
+					label={t("menu.variant.direction")}
 					options={DIRECTIONS}
 					onChange={() => form.clearErrors("difference")}
 					wrap
@@ -74,8 +84,8 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 					name="isMultiple"
 					as={SwitchRow}
 					flush
-					label="A multiple of the recipe"
-					hint="Follows the product's when that changes"
+					label={t("menu.variant.multiple")}
+					hint={t("menu.variant.multipleHint")}
 					onChange={() => setValue("hasRecipe", false)}
 				/>
 			) : null}
@@ -85,8 +95,8 @@ export default function VariantSheet({ entry, base, onSave, ...sheet }) {
 				name="hasRecipe"
 				as={SwitchRow}
 				flush
-				label="Its own recipe"
-				hint="Used in place of the product's"
+				label={t("menu.variant.ownRecipe")}
+				hint={t("menu.variant.ownRecipeHint")}
 				onChange={startFromProduct}
 			/>
 			{hasRecipe ? (

@@ -1,6 +1,7 @@
 /** Close's pages: the leftovers, the market's fee, and the cash. */
 import { useState } from "react";
 import { subtract } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useCloseDay } from "../../hooks/day/useCloseDay.js";
 import MoneyField from "../fields/MoneyField.jsx";
@@ -16,14 +17,14 @@ export default function CloseGuide({ place, box, caveat, onClosed }) {
 	const [pieces, setPieces] = useState(null);
 	const format = useFormat();
 	const { control, setValue } = guide.form;
-	const page = { guide, finish: "Close the day" };
+	const page = { guide, finish: t("screens.closeDay") };
 
 	if (guide.page === "goods") {
 		return (
 			<GoodsPage
 				{...page}
-				title="What is left over?"
-				about="Waste and what you give away come out of stock, and off today's profit."
+				title={t("day.close.leftTitle")}
+				about={t("day.close.leftAbout")}
 				rows={rows}
 				Line={LeftoverLine}
 			/>
@@ -31,15 +32,15 @@ export default function CloseGuide({ place, box, caveat, onClosed }) {
 	}
 	if (guide.page === "fee") {
 		const about = owed
-			? `You owe ${event.name} ${format.money(owed)}. Profit counts it once, whether you pay now or later.`
-			: `Enter what you paid today for your place at ${event.name}.`;
+			? t("day.close.feeOwed", { event: event.name, amount: format.money(owed) })
+			: t("day.close.feeAbout", { event: event.name });
 		return (
-			<GuidePage {...page} title="Did you pay the fee?" about={about}>
-				<FormField control={control} name="fee" label="Fee paid" as={MoneyField} />
+			<GuidePage {...page} title={t("day.close.feeTitle")} about={about}>
+				<FormField control={control} name="fee" label={t("day.close.feePaid")} as={MoneyField} />
 				<FormField
 					control={control}
 					name="isFeeFromBox"
-					label="Paid from the cash box"
+					label={t("day.close.feeFromBox")}
 					as={Checkbox}
 				/>
 			</GuidePage>
@@ -47,18 +48,21 @@ export default function CloseGuide({ place, box, caveat, onClosed }) {
 	}
 	const about =
 		feeFromBox > 0
-			? `Take out the fee of ${format.money(feeFromBox)}. Then count the rest, float included.`
-			: "Count all of it, float included.";
+			? t("day.close.countRest", { amount: format.money(feeFromBox) })
+			: t("day.close.countAll");
 	return (
-		<GuidePage {...page} title="How much cash is in the box?" about={about}>
+		<GuidePage {...page} title={t("day.close.cashTitle")} about={about}>
 			<FormField
 				control={control}
 				name="counted"
-				label="Cash counted"
+				label={t("day.close.cashCounted")}
 				as={MoneyField}
 				hint={
 					box &&
-					`Expected ${format.money(subtract(box.expected, feeFromBox))}, with a float of ${format.money(box.float)}.`
+					t("day.close.cashExpected", {
+						expected: format.money(subtract(box.expected, feeFromBox)),
+						float: format.money(box.float),
+					})
 				}
 			/>
 			<NotesAndCoins

@@ -1,6 +1,7 @@
 /** Home's way into Open and Close. The one that comes next is solid, and a done one says when. */
 import { useNavigation } from "@react-navigation/native";
 import { stepsTaken } from "@awning/core/day/daySteps.js";
+import { t } from "@awning/core/language/messages.js";
 import { useToday } from "../../hooks/account/useBusiness.js";
 import { useLocation } from "../../hooks/account/useLocation.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
@@ -24,7 +25,7 @@ export default function DayButtons({ hasSold }) {
 				compact
 				variant={isUnderWay || closed ? "secondary" : "primary"}
 				icon={opened ? "checkmark" : "sunny-outline"}
-				label={opened ? `Opened ${format.time(opened.at)}` : "Open the day"}
+				label={opened ? t("day.open.at", { time: format.time(opened.at) }) : t("screens.openDay")}
 				onPress={() => navigation.navigate("OpenDay")}
 			/>
 			<Button
@@ -32,7 +33,7 @@ export default function DayButtons({ hasSold }) {
 				compact
 				variant={isUnderWay && !closed ? "primary" : "secondary"}
 				icon={closed ? "checkmark" : "moon-outline"}
-				label={closed ? `Closed ${format.time(closed.at)}` : "Close the day"}
+				label={closed ? t("day.close.at", { time: format.time(closed.at) }) : t("screens.closeDay")}
 				onPress={() => navigation.navigate("CloseDay")}
 			/>
 		</Row>

@@ -1,9 +1,10 @@
 /** How a closed day went: its profit, and how the cash count came out. */
 import { useNavigation } from "@react-navigation/native";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useReport } from "../../hooks/reports/useInsights.js";
 import { dayReportOf } from "../../src/documents/dayReport.js";
-import { dotted, formatDay, plural } from "../../utils/format.js";
+import { dotted, formatDay } from "../../utils/format.js";
 import ProfitLedger from "../figures/ProfitLedger.jsx";
 import HistoryStatus from "../history/HistoryStatus.jsx";
 import ShareSummary from "../reports/insights/ShareSummary.jsx";
@@ -13,16 +14,16 @@ function Profit({ summary, day }) {
 	const profit = useFormat().money(summary.profit);
 	return (
 		<Card>
-			<Stack accessible role="group" aria-label={`The day's profit: ${profit}`} gap="xs">
+			<Stack accessible role="group" aria-label={t("day.result.profitLabel", { profit })} gap="xs">
 				<Text variant="overline" tone="secondary">
-					{"The day's profit"}
+					{t("day.result.profit")}
 				</Text>
 				<Text variant="hero" tone={summary.profit < 0 ? "error" : "success"} fit>
 					{profit}
 				</Text>
 			</Stack>
 			<Text variant="label" tone="secondary">
-				{dotted([formatDay(day), plural(summary.orders, "order")])}
+				{dotted([formatDay(day), t("common.orderCount", { count: summary.orders })])}
 			</Text>
 		</Card>
 	);
@@ -38,7 +39,7 @@ export default function DayResult({ place: { locationId, day }, figures, caveat,
 	const footer = (
 		<Row wrap>
 			{totals ? <ShareSummary scope={scope} totals={totals} /> : null}
-			<Button grow label="Done" onPress={navigation.goBack} />
+			<Button grow label={t("common.done")} onPress={navigation.goBack} />
 		</Row>
 	);
 	return (
@@ -48,14 +49,23 @@ export default function DayResult({ place: { locationId, day }, figures, caveat,
 				<ListRow
 					icon={verdict?.icon ?? "calculator-outline"}
 					tone={verdict?.tone ?? "neutral"}
-					title={verdict?.label ?? "The cash wasn't counted"}
-					subtitle={verdict ? `Counted ${format.money(figures.box.counted)}` : undefined}
+					title={verdict?.label ?? t("day.result.notCounted")}
+					subtitle={
+						verdict
+							? t("day.result.counted", { amount: format.money(figures.box.counted) })
+							: undefined
+					}
 					onPress={() => navigation.navigate("CashUp")}
 				/>
 			</RowGroup>
 			{summary ? <ProfitLedger summary={summary} /> : null}
 			{caveat ? <Notice icon="cloud-offline-outline" message={caveat} /> : null}
-			<Button variant="ghost" icon="refresh" label="Close again" onPress={onCloseAgain} />
+			<Button
+				variant="ghost"
+				icon="refresh"
+				label={t("day.result.closeAgain")}
+				onPress={onCloseAgain}
+			/>
 		</Screen>
 	);
 }

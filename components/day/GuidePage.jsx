@@ -1,4 +1,5 @@
 /** One page of Open or Close: its question, its fields or its list, and the ways on. */
+import { t } from "@awning/core/language/messages.js";
 import {
 	Button,
 	IconButton,
@@ -34,12 +35,16 @@ export default function GuidePage({ guide, finish, title, about, error, list, ch
 			{error ? <Notice tone="error" message={error} /> : null}
 			<Row>
 				{guide.previous ? (
-					<IconButton icon="arrow-back" label="Previous step" onPress={shielded(guide.previous)} />
+					<IconButton
+						icon="arrow-back"
+						label={t("day.previous")}
+						onPress={shielded(guide.previous)}
+					/>
 				) : null}
-				<Button variant="secondary" label="Skip" onPress={shielded(guide.skip)} />
+				<Button variant="secondary" label={t("common.skip")} onPress={shielded(guide.skip)} />
 				<Button
 					grow
-					label={guide.isLast ? finish : "Next"}
+					label={guide.isLast ? finish : t("day.next")}
 					busy={guide.isLast && guide.busy}
 					onPress={shielded(guide.next)}
 				/>

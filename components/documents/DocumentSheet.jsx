@@ -26,22 +26,22 @@ export default function DocumentSheet({ title, documentOf, slips = [], onClose }
 			<RowGroup>
 				<ListRow
 					icon="chatbubble-outline"
-					title="Share as text"
-					subtitle="By any messenger or SMS"
+					title={t("documents.share.text")}
+					subtitle={t("documents.share.textHint")}
 					{...way(shareText)}
 				/>
 				{sharePdf ? (
 					<ListRow
 						icon="document-text-outline"
-						title="Share as PDF"
-						subtitle="To email or keep"
+						title={t("documents.share.pdf")}
+						subtitle={t("documents.share.pdfHint")}
 						{...way(sharePdf)}
 					/>
 				) : null}
 				<ListRow
 					icon="print-outline"
-					title="Print a page"
-					subtitle={sharePdf ? "With this phone's print dialog" : t("browser.orSavePdf")}
+					title={t("documents.share.page")}
+					subtitle={sharePdf ? t("documents.share.pageHint") : t("browser.orSavePdf")}
 					{...way(printPage)}
 				/>
 			</RowGroup>

@@ -1,6 +1,7 @@
 /** Searches for Bluetooth printers, and makes the chosen one this phone's. */
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useServices } from "../../hooks/data/useServices.js";
 import usePrinterStore from "../../src/stores/usePrinterStore.js";
 import {
@@ -20,8 +21,8 @@ function Found({ devices, error, onChoose }) {
 	if (!devices) {
 		return (
 			<Stack align="center" padding="xl">
-				<Spinner large label="Searching" />
-				<Text tone="secondary">Looking for printers nearby…</Text>
+				<Spinner large label={t("documents.printer.searching")} />
+				<Text tone="secondary">{t("documents.printer.looking")}</Text>
 			</Stack>
 		);
 	}
@@ -29,8 +30,8 @@ function Found({ devices, error, onChoose }) {
 		return (
 			<EmptyState
 				icon="bluetooth-outline"
-				title="No printer was found"
-				message="Switch it on, bring it near, and disconnect it from any other phone. It must have Bluetooth Low Energy (BLE)."
+				title={t("documents.printer.notFound")}
+				message={t("documents.printer.notFoundHint")}
 			/>
 		);
 	}
@@ -64,13 +65,13 @@ export default function FindPrinterSheet({ onClose }) {
 	const footer = (
 		<Button
 			variant="secondary"
-			label="Search again"
+			label={t("documents.printer.searchAgain")}
 			disabled={isPending}
 			onPress={() => search()}
 		/>
 	);
 	return (
-		<Sheet title="Choose a printer" footer={footer} onClose={onClose}>
+		<Sheet title={t("documents.printer.choose")} footer={footer} onClose={onClose}>
 			<Found devices={data} error={error} onChoose={choose} />
 		</Sheet>
 	);

@@ -1,6 +1,7 @@
 /** Stays in the header while something has failed to print, and leads to it. */
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { SIZE } from "../../constants/scales.js";
 import usePrintStore from "../../src/stores/usePrintStore.js";
 import { Pill, Touchable } from "../ui/index.js";
@@ -11,7 +12,7 @@ export default function UnprintedButton() {
 	if (count === 0) return null;
 	return (
 		<Touchable
-			label={`${count} not printed`}
+			label={t("documents.jobs.failedCount", { count })}
 			onPress={() => navigation.navigate("Printer")}
 			style={styles.button}
 		>

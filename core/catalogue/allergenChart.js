@@ -1,4 +1,5 @@
 /** The allergen chart: what each product and option on the menu contains. */
+import { t } from "../language/messages.js";
 import { changedFields } from "../records/changedFields.js";
 import { allergensIn } from "./allergens.js";
 import { variantsOf } from "./choices.js";
@@ -20,11 +21,11 @@ export function allergenChart(shelves) {
 	const groups = groupsOnMenu(shelves.flatMap(({ products }) => products));
 	return [
 		...shelves.map(({ name, products }) => ({
-			name: name || "Menu",
+			name: name || t("common.menu"),
 			rows: products.flatMap(productRows),
 		})),
 		...groups.map(({ group, products: [product] }) => ({
-			name: `Options: ${group.name}`,
+			name: t("menu.allergens.optionsOf", { group: group.name }),
 			rows: group.options.map(({ id, name }) => ({ name, contents: allergensIn(product, id) })),
 		})),
 	];

@@ -2,8 +2,9 @@
  * Allergens. A list of them is null until someone has checked. What a thing contains in all is
  * `{ found, isChecked }`, and only one that `isChecked` may ever be said to have none.
  */
+import { fault } from "../base/faults.js";
 import * as field from "../base/fields.js";
-import { phrase, translated } from "../language/messages.js";
+import { phrase, t, translated } from "../language/messages.js";
 
 /** The fourteen of the EU and the UK, which take in the nine of the US. */
 export const ALLERGEN_NAMES = {
@@ -28,7 +29,7 @@ export const ALLERGENS = translated({ ...ALLERGEN_NAMES });
 const inOrder = (keys) => Object.keys(ALLERGENS).filter((key) => keys.includes(key));
 
 export const allergenList = field
-	.listOf(field.oneOf(ALLERGENS, "That isn't an allergen that Awning knows."))
+	.listOf(field.oneOf(ALLERGENS, fault("menu.allergens.unknown")))
 	.transform(inOrder);
 
 export const allergenNames = (keys) => keys.map((key) => ALLERGENS[key]).join(", ");
@@ -53,8 +54,10 @@ export const tracksAllergens = (products) =>
 
 export function describeAllergens({ found, isChecked }) {
 	if (found.length === 0) {
-		return isChecked ? "None of the 14 allergens." : "Not all checked for allergens.";
+		return t(isChecked ? "menu.allergens.noneOf14" : "menu.allergens.notAllChecked");
 	}
-	const contains = `Contains ${allergenNames(found).toLowerCase()}.`;
-	return isChecked ? contains : `${contains} Not all checked, so there may be more.`;
+	const allergens = found
+		.map((allergen) => t("menu.allergens.inSentence", { allergen }))
+		.join(", ");
+	return t(isChecked ? "menu.allergens.contains" : "menu.allergens.containsAtLeast", { allergens });
 }

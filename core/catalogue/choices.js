@@ -1,8 +1,9 @@
 /** Choosing a product. A choice is `{ variantId, optionIds }`, with any asked `price` and `weight`. */
 import { subtract, sum } from "../base/decimal.js";
+import { phrase, t, translated } from "../language/messages.js";
 import { isSoldOutAt } from "./soldOut.js";
 
-const PLAIN = { id: null, name: "Standard", priceDelta: "0" };
+const PLAIN = translated({ id: null, name: phrase("menu.variant.standard"), priceDelta: "0" });
 
 export const hasChoices = (product) =>
 	product.variants.length > 0 || product.modifierGroups.length > 0;
@@ -80,8 +81,10 @@ export const unmetGroups = (product, choice) =>
 	});
 
 export function ruleOf({ min, max }) {
-	if (min === 0) return `Optional, up to ${max}`;
-	return min === max ? `Choose ${min}` : `Choose ${min} to ${max}`;
+	if (min === 0) return t("menu.group.optionalUpTo", { max });
+	return min === max
+		? t("menu.group.chooseExactly", { min })
+		: t("menu.group.chooseBetween", { min, max });
 }
 
 const optionText = ({ groupName, name }) => (groupName ? `${groupName} ${name}` : name);

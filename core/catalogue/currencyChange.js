@@ -2,6 +2,7 @@
 import { compare } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
 import { Refusal } from "../base/refusal.js";
+import { phrase } from "../language/messages.js";
 import { optionsOf } from "./products.js";
 
 const pricesOf = (product) => [
@@ -19,10 +20,9 @@ export function requirePricesPayableIn(records, currency) {
 		...records.all("deal").filter(({ price }) => wouldRound(price)),
 	];
 	if (!first) return;
-	const products = others.length > 0 ? `${first.name} and ${others.length} more` : first.name;
 	throw new Refusal(
 		"conflict",
-		`${currency} has too few decimals for the prices of ${products}. Change those prices first.`,
+		phrase("menu.tooFewDecimals", { currency, name: first.name, others: others.length }),
 		{ field: "currency" },
 	);
 }

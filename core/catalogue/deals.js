@@ -1,6 +1,7 @@
 /** A deal is so many from these products, and so many from those, for one price. */
 import { z } from "zod";
 import { max, multiply, subtract, sum } from "../base/decimal.js";
+import { fault } from "../base/faults.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
@@ -10,20 +11,23 @@ import { isOfferedAt } from "./products.js";
 const partSchema = z.object({
 	qty: field
 		.wholeNumber(1)
-		.refine((qty) => qty <= LIMITS.dealPartUnits, `The limit is ${LIMITS.dealPartUnits}.`),
+		.refine(
+			(qty) => qty <= LIMITS.dealPartUnits,
+			fault("base.overLimit", { most: LIMITS.dealPartUnits }),
+		),
 	productIds: z
 		.array(field.id)
-		.min(1, "Choose at least one product.")
-		.max(LIMITS.lines, `The limit is ${LIMITS.lines} products.`),
+		.min(1, fault("menu.needsProduct"))
+		.max(LIMITS.lines, fault("menu.deal.productLimit", { most: LIMITS.lines })),
 });
 
 export const dealSchema = z.object({
 	id: field.id,
 	name: field.name,
 	price: field.positiveAmount,
-	parts: field.someOf(partSchema, "Add what is in the deal.", LIMITS.dealParts),
+	parts: field.someOf(partSchema, fault("menu.deal.needsPart"), LIMITS.dealParts),
 	hasTile: z.boolean().default(false),
-	availableAt: field.someOf(field.id, "Choose at least one location.").nullable().default(null),
+	availableAt: field.someOf(field.id, fault("menu.deal.needsLocation")).nullable().default(null),
 });
 
 export const dealsAt = (deals, locationId) => deals.filter((deal) => isOfferedAt(deal, locationId));

@@ -6,7 +6,8 @@
 import { z } from "zod";
 import * as field from "../base/fields.js";
 import { Refusal } from "../base/refusal.js";
-import { toItemUnit, UNITS } from "./units.js";
+import { phrase } from "../language/messages.js";
+import { toItemUnit, UNITS, unitPhrase } from "./units.js";
 import { convertCost, isConvertible } from "./unitChange.js";
 
 const unitsSchema = z.record(field.id, field.oneOf(UNITS));
@@ -32,8 +33,8 @@ export function inCurrentUnits(records, input, { schema, quantities }) {
 		const { name, unit: to = from } = records.get("item", itemId) ?? {};
 		if (from === to) continue;
 		if (!isConvertible(from, to)) {
-			const message = `${name} is now counted in ${to}, not ${from}. Enter this again.`;
-			throw new Refusal("conflict", message);
+			const reason = phrase("units.changed", { name, to: unitPhrase(to), from: unitPhrase(from) });
+			throw new Refusal("conflict", reason);
 		}
 		changes.set(itemId, { from, to });
 	}

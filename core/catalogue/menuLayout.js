@@ -1,15 +1,16 @@
 /** How the owner has laid out the menu. A business's `categories` are `{ name, colour, position }`. */
+import { phrase, translated } from "../language/messages.js";
 
-export const CATEGORY_COLOURS = {
-	red: "Red",
-	orange: "Orange",
-	lime: "Lime",
-	green: "Green",
-	teal: "Teal",
-	blue: "Blue",
-	violet: "Violet",
-	pink: "Pink",
-};
+export const CATEGORY_COLOURS = translated({
+	red: phrase("menu.colour.red"),
+	orange: phrase("menu.colour.orange"),
+	lime: phrase("menu.colour.lime"),
+	green: phrase("menu.colour.green"),
+	teal: phrase("menu.colour.teal"),
+	blue: phrase("menu.colour.blue"),
+	violet: phrase("menu.colour.violet"),
+	pink: phrase("menu.colour.pink"),
+});
 
 const COLOURS = Object.keys(CATEGORY_COLOURS);
 const LAST = Number.MAX_SAFE_INTEGER;

@@ -2,12 +2,15 @@
 import { isSameName, nameKey } from "../base/fold.js";
 import { LIMITS } from "../base/limits.js";
 import { Refusal } from "../base/refusal.js";
+import { phrase, t } from "../language/messages.js";
 
 /** Refuses a variant or option group that the till couldn't tell from the product's `others`. */
 export function requireOwnName({ name }, others) {
 	const taken = others.find((other) => isSameName(other.name, name));
 	if (taken)
-		throw new Refusal("conflict", `This product already has ${taken.name}.`, { field: "name" });
+		throw new Refusal("conflict", phrase("menu.name.inProduct", { name: taken.name }), {
+			field: "name",
+		});
 }
 
 /** The categories that these products are in, in no set order. */
@@ -25,10 +28,12 @@ export function namesakeOf(records, { id, name, category }) {
 	return namesakes.find((other) => !other.archived) ?? namesakes[0];
 }
 
-export const describeNamesake = ({ name, category, archived }) =>
-	archived
-		? `${name} is in the archive, where it can be restored.`
-		: `${category || "The menu"} already has ${name}.`;
+export function whyNameIsTaken({ name, category, archived }) {
+	if (archived) return phrase("menu.name.inArchive", { name });
+	return category
+		? phrase("menu.name.inCategory", { category, name })
+		: phrase("menu.name.onMenu", { name });
+}
 
 /** Twins from two offline phones can each still be saved, as long as the name isn't changed. */
 export function requireUniqueProductName(records, product) {
@@ -36,7 +41,7 @@ export function requireUniqueProductName(records, product) {
 	if (before?.name === product.name && before.category === product.category) return;
 	const namesake = namesakeOf(records, product);
 	if (namesake && !namesake.archived) {
-		throw new Refusal("conflict", describeNamesake(namesake), { field: "name" });
+		throw new Refusal("conflict", whyNameIsTaken(namesake), { field: "name" });
 	}
 }
 
@@ -48,13 +53,17 @@ export function requireFreeNames(records, products, category) {
 		.all("product")
 		.filter((other) => !other.archived && !arriving.has(other.id))
 		.find((other) => isSameName(other.category, category) && names.has(nameKey(other.name)));
-	if (taken) throw new Refusal("conflict", `${describeNamesake(taken)} Rename one of them first.`);
+	if (taken)
+		throw new Refusal(
+			"conflict",
+			phrase("menu.name.renameFirst", { reason: whyNameIsTaken(taken) }),
+		);
 }
 
 /** "Tea (copy)", or "Tea (copy 2)" if that is taken, cut to the longest that a name may be. */
 export function nameForCopy(records, { name, category }) {
 	for (let count = 1; ; count++) {
-		const mark = count === 1 ? " (copy)" : ` (copy ${count})`;
+		const mark = ` ${t("menu.name.copyMark", { count })}`;
 		const candidate = name.slice(0, LIMITS.nameLength - mark.length) + mark;
 		if (!namesakeOf(records, { name: candidate, category })) return candidate;
 	}

@@ -2,6 +2,7 @@
 import { add, max, multiply, sum } from "../base/decimal.js";
 import { nameKey } from "../base/fold.js";
 import { roundMoney } from "../base/money.js";
+import { phrase, t, translated } from "../language/messages.js";
 import { hasFeature } from "../team/plans.js";
 import { taxRateOf, withoutTax } from "./taxRates.js";
 
@@ -75,9 +76,9 @@ export function saleLine(product, choice, locationId, business) {
 }
 
 /** What an amount that isn't on the menu is rung up as. No record has its id. */
-export const OFF_MENU = {
+export const OFF_MENU = translated({
 	id: "off-menu",
-	name: "Other amount",
+	name: phrase("menu.otherAmount"),
 	basePrice: "0",
 	asksPrice: true,
 	variants: [],
@@ -85,8 +86,8 @@ export const OFF_MENU = {
 	locationPrices: [],
 	soldOutAt: [],
 	soldOutMarks: [],
-};
+});
 
 /** What reports call the product that has an `id`, whose `product` record there may not be. */
 export const soldName = (id, product) =>
-	product?.name ?? (id === OFF_MENU.id ? OFF_MENU.name : "Not on the menu");
+	product?.name ?? (id === OFF_MENU.id ? OFF_MENU.name : t("menu.notOnMenu"));

@@ -4,7 +4,7 @@ import { groupBy } from "../base/groupBy.js";
 import { shared } from "../records/derived.js";
 import { variantsOf } from "./choices.js";
 import { boughtItemOf, madeItemOf, unitOf } from "./finishedItems.js";
-import { draftMargin } from "./productForm.js";
+import { draftMargin } from "./draftMargins.js";
 import { recipeDraftOf, sizeDraftOf } from "./recipeDraft.js";
 import { withSwaps } from "./scaledRecipes.js";
 import { toItemUnit, UNITS } from "./units.js";

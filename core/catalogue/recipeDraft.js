@@ -1,4 +1,6 @@
 /** What a recipe costs while it is being typed. A figure that can't be known yet is null. */
+import { fault } from "../base/faults.js";
+import { say } from "../language/messages.js";
 import { marginOf, priceForMargin, unitCosts } from "./costing.js";
 import { compare, divide, multiply, percentOf, sum } from "../base/decimal.js";
 import { amount, positiveQuantity, quantity } from "../base/fields.js";
@@ -13,7 +15,7 @@ export const NO_RECIPE = { yield: "1", lines: [] };
 
 export const targetMarginSchema = quantity.refine(
 	(margin) => compare(margin, 100) < 0,
-	"Must be under 100.",
+	fault("recipes.target.under100"),
 );
 
 /** The menu price at which a product keeps `margin` percent, once any tax within it is paid. */
@@ -92,7 +94,7 @@ export function costDraft(
 	const netPrice = price && netPriceOf({ taxRateId }, price, records.business);
 	return {
 		lines: lines.map((line) => ({
-			circular: line.circular,
+			circular: line.circular && say(line.circular),
 			isUncosted: line.isUncosted,
 			cost: line.cost,
 			share: line.cost && batchCost && percentOf(line.cost, batchCost),

@@ -1,7 +1,9 @@
 /** What makes a recipe sound, and where an item is used. A recipe's id is its target's. */
 import { z } from "zod";
+import { fault } from "../base/faults.js";
 import { distinct, id, listOf, parse, positiveQuantity } from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
+import { phrase } from "../language/messages.js";
 import { claimField } from "../records/edits.js";
 import { nameToRestore } from "./itemNames.js";
 import { optionsOf } from "./products.js";
@@ -11,7 +13,7 @@ import { scaledRecipe, scaleSchema } from "./scaledRecipes.js";
 export const recipeSchema = z.object({
 	yield: positiveQuantity,
 	lines: listOf(z.object({ itemId: id, qty: positiveQuantity })).superRefine(
-		distinct("itemId", "This item is already in the recipe."),
+		distinct("itemId", fault("recipes.itemTwice")),
 	),
 });
 
@@ -19,10 +21,7 @@ export const recipeSchema = z.object({
 export const sizeRecipeSchema = recipeSchema.extend({ scale: scaleSchema.nullish() });
 
 export const batchSchema = recipeSchema.extend({
-	lines: recipeSchema.shape.lines.refine(
-		(lines) => lines.length > 0,
-		"Add what goes into one batch.",
-	),
+	lines: recipeSchema.shape.lines.refine((lines) => lines.length > 0, fault("recipes.needsBatch")),
 });
 
 const partsOf = (records, targetId) =>
@@ -41,7 +40,7 @@ export function whyCircular(records, targetId, itemId) {
 	const way = wayBack(itemId);
 	if (!way) return null;
 	const names = [targetId, ...way].map((step) => records.get("item", step).name);
-	return `${names[0]} can't be made from itself: ${names.join(" → ")}.`;
+	return phrase("recipes.circular", { name: names[0], path: names.join(" → ") });
 }
 
 /** Refuses an item's recipe that leads back to it, or that makes any recipe nest too deep. */
@@ -63,8 +62,8 @@ function checkNesting(records, itemId) {
 		recipe.targetType === "item" && depthOf(recipe.id) > LIMITS.recipeDepth;
 	if (records.all("recipe").some(isTooDeep)) {
 		const depths = parts.map(depthOf);
-		const message = `Recipes can nest ${LIMITS.recipeDepth} levels deep at most.`;
-		throw new Refusal("limit", message, atLine(depths.indexOf(Math.max(...depths))));
+		const reason = phrase("recipes.tooDeep", { most: LIMITS.recipeDepth });
+		throw new Refusal("limit", reason, atLine(depths.indexOf(Math.max(...depths))));
 	}
 }
 
@@ -89,7 +88,7 @@ function storeRecipe(draft, target, recipe) {
 	const owner =
 		draft.get("recipe", target.id) ?? (draft.get("item", target.id) && { productId: null });
 	if (owner && owner.productId !== target.productId) {
-		throw new Refusal("conflict", "That recipe belongs to something else.");
+		throw new Refusal("conflict", phrase("recipes.belongsElsewhere"));
 	}
 	if (recipe.lines.length === 0) {
 		draft.remove("recipe", target.id);

@@ -1,6 +1,7 @@
 /** The tax on a product. A rate is `{ name, percent, included }`, and may have an `eatInPercent`. */
 import { z } from "zod";
 import { add, divide, multiply, subtract } from "../base/decimal.js";
+import { fault } from "../base/faults.js";
 import * as field from "../base/fields.js";
 import { roundMoney } from "../base/money.js";
 
@@ -8,7 +9,7 @@ import { roundMoney } from "../base/money.js";
 export const NO_TAX = "none";
 
 export const taxRateSchema = z.object({
-	id: field.id.refine((id) => id !== NO_TAX, "Choose another id."),
+	id: field.id.refine((id) => id !== NO_TAX, fault("menu.tax.reservedId")),
 	name: field.name,
 	percent: field.percent,
 	eatInPercent: field.blankable(field.percent),

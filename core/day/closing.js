@@ -1,11 +1,16 @@
 /** What Close starts from: the leftovers, and the market's fee. */
 import { isPositive, isZero, max } from "../base/decimal.js";
+import { phrase, translated } from "../language/messages.js";
 import { organiserStatement } from "../reports/eventResult.js";
 import { isPerishable } from "../stock/stock.js";
 import { goodsAt } from "./daySteps.js";
 
 /** All but "keep" are also reasons for a stock adjustment. */
-export const LEFTOVER_FATES = { waste: "Waste", keep: "Keep", giveaway: "Giveaway" };
+export const LEFTOVER_FATES = translated({
+	waste: phrase("common.waste"),
+	keep: phrase("day.fate.keep"),
+	giveaway: phrase("day.fate.giveaway"),
+});
 
 /**
  * `{ item, stock, left, fate }` for each good that may be left over. Below 0, a batch went unrecorded,

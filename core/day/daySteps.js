@@ -1,6 +1,7 @@
 /** A day's openings and closings, and the goods that they list. */
 import { z } from "zod";
 import { DAY } from "../base/days.js";
+import { fault } from "../base/faults.js";
 import { newestFirst } from "../records/kinds.js";
 import { isCountedGood, onHand } from "../stock/stock.js";
 
@@ -23,5 +24,5 @@ export const enteredGoods = z
 	.record(z.string(), z.looseObject({}))
 	.refine(
 		(entered) => !Object.values(entered).some(({ unread }) => unread),
-		"Check the marked quantities.",
+		fault("day.checkQuantities"),
 	);

@@ -34,6 +34,8 @@ import layout from "../catalogue/commands/layout.js";
 import offers from "../catalogue/commands/offers.js";
 import orderChanges from "../sales/commands/orderChanges.js";
 import productCosts from "../stock/commands/productCosts.js";
+import categories from "../catalogue/commands/categories.js";
+import optionGroups from "../catalogue/commands/optionGroups.js";
 import products from "../catalogue/commands/products.js";
 import queue from "../sales/commands/queue.js";
 import sell from "../sales/commands/sell.js";
@@ -68,6 +70,8 @@ export const COMMANDS = {
 	...dealsAndDiscounts,
 	...items,
 	...products,
+	...optionGroups,
+	...categories,
 	...productCosts,
 	...offers,
 	...soldOut,

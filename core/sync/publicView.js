@@ -34,7 +34,8 @@ function publicProduct(records, product, place, showsAllergens) {
 		isSoldOut: !canBeSoldAt(product, place),
 		allergens: allergensOf(variants.length > 0 ? variants : [product]),
 		variants: variants.map(({ id, name }) => ({
-			name,
+			// The page names the plain product, in its reader's language.
+			name: id === null ? null : name,
 			price: priceOf({ variantId: id }),
 			isSoldOut: isSoldOutAt(product, place, id),
 		})),

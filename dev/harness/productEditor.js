@@ -1,10 +1,7 @@
 /** The product editor without its screen. */
 import { parse } from "@awning/core/base/fields.js";
-import {
-	productCommands,
-	productFormSchema,
-	productFormValues,
-} from "@awning/core/catalogue/productForm.js";
+import { productFormSchema, productFormValues } from "@awning/core/catalogue/productForm.js";
+import { productCommands } from "@awning/core/catalogue/productFormCommands.js";
 
 /** Opens it on `known`, and returns `save(type, options)`, where `type` changes the form's values. */
 export function openProductEditor(stall, known) {

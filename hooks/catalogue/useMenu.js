@@ -1,6 +1,7 @@
 /** The menu as a list: its search, its filter, and products under their categories' headings. */
 import { useMemo, useState } from "react";
 import { currentMargins } from "@awning/core/catalogue/margins.js";
+import { t } from "@awning/core/language/messages.js";
 import { inNameOrder } from "../../utils/format.js";
 import { groupByCategory } from "@awning/core/catalogue/shelves.js";
 import { createSearch } from "../../utils/search.js";
@@ -41,10 +42,10 @@ export function useMenu() {
 			business,
 		);
 		const filters = [
-			{ value: ALL, label: "All" },
+			{ value: ALL, label: t("menu.filter.all") },
 			...onSale.filter(({ name }) => name).map(({ name }) => ({ value: name, label: name })),
 			...(archived.length > 0
-				? [{ value: ARCHIVED, label: "Archived", icon: "archive-outline" }]
+				? [{ value: ARCHIVED, label: t("menu.filter.archived"), icon: "archive-outline" }]
 				: []),
 		];
 		return { onSale, archived, filters };

@@ -1,6 +1,7 @@
 /** Archiving, restoring and duplicating a product. */
 import { useNavigation } from "@react-navigation/native";
 import { nameForCopy } from "@awning/core/catalogue/productNames.js";
+import { t } from "@awning/core/language/messages.js";
 import useSyncStore, { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useAction } from "../forms/useAction.js";
@@ -11,20 +12,20 @@ export function useProductActions(product) {
 
 	const [restore] = useAction(async () => {
 		await send("product.archive", { productId, archived: false });
-		toast(`${name} is back on the menu`);
+		toast(t("menu.product.restored", { name }));
 	});
 
 	const [archive] = useAction(async () => {
 		await send("product.archive", { productId, archived: true });
 		navigation.goBack();
-		toast(`${name} archived`, { undo: restore });
+		toast(t("menu.product.archived", { name }), { undo: restore });
 	});
 
 	const [duplicate] = useAction(async () => {
 		const copyName = nameForCopy(useSyncStore.getState().records, product);
 		const copyId = await send("product.duplicate", { productId, name: copyName });
 		navigation.replace("Product", { productId: copyId });
-		toast("Duplicated. This is the copy.");
+		toast(t("menu.product.duplicated"));
 	});
 
 	return { archive, restore, duplicate };

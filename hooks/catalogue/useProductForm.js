@@ -1,11 +1,12 @@
 /** The product editor's form, and the locations that it can set prices and availability for. */
 import { useState } from "react";
 import {
-	productCommands,
 	productFormSchema,
 	productFormValues,
 	REGULAR,
 } from "@awning/core/catalogue/productForm.js";
+import { productCommands } from "@awning/core/catalogue/productFormCommands.js";
+import { t } from "@awning/core/language/messages.js";
 import { newId } from "../../services/device/ids.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
@@ -38,7 +39,7 @@ export function useProductForm({ productId, itemId = null, category = "" }) {
 		for (const command of productCommands(values, { records, opened, stored }))
 			await send(...command);
 		leave();
-		toast(`${values.name} saved`);
+		toast(t("common.saved", { name: values.name }));
 	}
 
 	function startVariants(isOn) {

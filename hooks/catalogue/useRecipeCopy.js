@@ -8,9 +8,9 @@ import {
 	recipesToCopy,
 	takesCopy,
 } from "@awning/core/catalogue/recipeCopy.js";
+import { t } from "@awning/core/language/messages.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { plural } from "../../utils/format.js";
 import { useRecords } from "../data/useRecords.js";
 import { useAction } from "../forms/useAction.js";
 import { useLeaveGuard } from "../forms/useLeaveGuard.js";
@@ -46,12 +46,14 @@ export function useRecipeCopy(product) {
 	const [save, busy] = useAction(async () => {
 		const unready = ticked.find((target) => !copyOf(target));
 		if (unready) {
-			toast(`Choose what ${unready.name} takes in place of ${swapped.name}.`, { tone: "error" });
+			toast(t("recipes.copy.chooseSwap", { product: unready.name, item: swapped.name }), {
+				tone: "error",
+			});
 			return;
 		}
 		await send("recipe.copy", { copies: ticked.map(copyOf) });
 		leave();
-		toast(`Recipe copied to ${plural(ticked.length, "product")}`);
+		toast(t("recipes.copy.done", { count: ticked.length }));
 	});
 
 	return {

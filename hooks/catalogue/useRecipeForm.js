@@ -4,6 +4,7 @@ import { soleProductOf } from "@awning/core/catalogue/finishedItems.js";
 import { recipeDraftOf } from "@awning/core/catalogue/recipeDraft.js";
 import { recipeSchema } from "@awning/core/catalogue/recipes.js";
 import { marginFor } from "@awning/core/catalogue/margins.js";
+import { t } from "@awning/core/language/messages.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
 import { useLeaveGuard } from "../forms/useLeaveGuard.js";
@@ -40,7 +41,7 @@ export function useRecipeForm(target) {
 	async function save(recipe) {
 		await send("recipe.save", { ...target, ...recipe });
 		leave();
-		toast(recipe.lines.length > 0 ? "Recipe saved" : "Saved with no recipe");
+		toast(recipe.lines.length > 0 ? t("recipes.saved") : t("recipes.savedEmpty"));
 	}
 
 	return { form, subject: subjectOf(records, target) };

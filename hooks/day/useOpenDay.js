@@ -2,6 +2,7 @@
 import { useMemo, useState } from "react";
 import { enteredGoods, stepsTaken } from "@awning/core/day/daySteps.js";
 import { lastFloat, openingLines, openingRows, plannedForDay } from "@awning/core/day/opening.js";
+import { t } from "@awning/core/language/messages.js";
 import { COMMANDS } from "@awning/core/sync/commands.js";
 import { send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
@@ -47,7 +48,7 @@ export function useOpenDay(place, planned) {
 		async onFinish({ float, goods }, leave) {
 			const lines = goods ? openingLines(rows, goods) : [];
 			await send("day.open", { ...place, seen, lines, float: standsAlready(float) ? null : float });
-			toast("The day is open");
+			toast(t("day.open.done"));
 			leave();
 		},
 	});

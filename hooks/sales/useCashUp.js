@@ -1,11 +1,12 @@
 /** One day's cash-up at the current location. */
 import { useMemo, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { cashUp, whyCashDayIsClosed } from "@awning/core/sales/cashUp.js";
 import { taxByRate, tipsIn } from "@awning/core/reports/breakdowns.js";
 import { awaitsServer } from "@awning/core/records/awaitsServer.js";
 import { isOnDuty } from "@awning/core/team/rights.js";
 import { now } from "../../src/stores/useSyncStore.js";
-import { dayReportDocument, OFFLINE_CAVEAT } from "../../src/documents/dayReport.js";
+import { dayReportDocument } from "../../src/documents/dayReport.js";
 import { useIsOffline, useMember, useToday } from "../account/useBusiness.js";
 import { statusOfAll, useWholeHistory } from "../data/useHistory.js";
 import { useLocation } from "../account/useLocation.js";
@@ -20,7 +21,7 @@ function useCaveat() {
 		),
 	);
 	return [
-		isOffline && OFFLINE_CAVEAT,
+		isOffline && t("documents.offlineCaveat"),
 		hasUnshown && "A change to an older order will count once it has synced.",
 	]
 		.filter(Boolean)

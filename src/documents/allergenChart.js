@@ -1,9 +1,7 @@
 /** The allergen chart as a message, and as a page to print. */
 import escapeHtml from "escape-html";
 import { ALLERGENS, describeAllergens } from "@awning/core/catalogue/allergens.js";
-
-const CAUTION =
-	"This lists ingredients. Food that is made in one kitchen may carry traces of others, so please ask.";
+import { currentWords, t } from "@awning/core/language/messages.js";
 
 export const chartText = (sections, { title, date }) =>
 	[
@@ -11,7 +9,7 @@ export const chartText = (sections, { title, date }) =>
 		...sections.map(({ name, rows }) =>
 			[name, ...rows.map((row) => `${row.name}: ${describeAllergens(row.contents)}`)].join("\n"),
 		),
-		CAUTION,
+		t("documents.allergens.caution"),
 	].join("\n\n");
 
 const STYLE = `@page { margin: 12mm }
@@ -29,7 +27,7 @@ function rowHtml({ name, contents: { found, isChecked } }) {
 	const cells = Object.keys(ALLERGENS).map(
 		(key) => `<td>${found.includes(key) ? "●" : unmarked}</td>`,
 	);
-	const warning = isChecked ? "" : " <b>(not all checked)</b>";
+	const warning = isChecked ? "" : ` <b>${escapeHtml(t("documents.allergens.notAllChecked"))}</b>`;
 	return `<tr><th scope="row">${escapeHtml(name)}${warning}</th>${cells.join("")}</tr>`;
 }
 
@@ -38,9 +36,9 @@ export function chartHtml(sections, { title, date }) {
 	const sectionHtml = ({ name, rows }) =>
 		`<tbody><tr><th colspan="${names.length + 1}">${escapeHtml(name)}</th></tr>${rows.map(rowHtml).join("")}</tbody>`;
 	return `<!doctype html>
-<html lang="en"><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${STYLE}</style>
-<h1>${escapeHtml(title)}</h1><p>${escapeHtml(date)}. ● means that it contains this, and ? that it isn't known.</p>
-<table><thead><tr><td></td>${names.map((name) => `<th><span>${name}</span></th>`).join("")}</tr></thead>
+<html lang="${currentWords().language}"><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${STYLE}</style>
+<h1>${escapeHtml(title)}</h1><p>${escapeHtml(date)}. ${escapeHtml(t("documents.allergens.key"))}</p>
+<table><thead><tr><td></td>${names.map((name) => `<th><span>${escapeHtml(name)}</span></th>`).join("")}</tr></thead>
 ${sections.map(sectionHtml).join("\n")}</table>
-<p>${CAUTION}</p></html>`;
+<p>${escapeHtml(t("documents.allergens.caution"))}</p></html>`;
 }

@@ -1,4 +1,5 @@
 /** Tax and tips as ledger rows, for cash-up and Insights. A stall with none gets no rows. */
+import { t } from "@awning/core/language/messages.js";
 import { sumOf } from "@awning/core/sales/payments.js";
 
 /** `rates` come from `taxByRate`. */
@@ -8,9 +9,9 @@ export function taxLedger(rates, { money }) {
 		...rates.map(({ name, sales, tax }) => ({
 			label: name,
 			value: money(tax),
-			hint: `On ${money(sales)} of sales`,
+			hint: t("documents.ledger.taxedSales", { sales: money(sales) }),
 		})),
-		{ label: "Tax in all", value: money(sumOf(rates, "tax")), total: true },
+		{ label: t("documents.ledger.allTax"), value: money(sumOf(rates, "tax")), total: true },
 	];
 }
 
@@ -20,7 +21,7 @@ export function tipLedger({ byMethod, bySeller }, { money }) {
 	return [
 		...bySeller.map(({ name, tips }) => ({ label: name, value: money(tips) })),
 		{
-			label: "Tips in all",
+			label: t("documents.ledger.allTips"),
 			value: money(sumOf(bySeller, "tips")),
 			hint: byMethod.map(({ name, tips }) => `${name} ${money(tips)}`).join(" · "),
 			total: true,

@@ -1,4 +1,5 @@
 /** What a correction changed about an order's payments, in words. */
+import { t } from "@awning/core/language/messages.js";
 import { methodName, sumOf } from "@awning/core/sales/payments.js";
 
 function methodsIn(payments, money) {
@@ -13,7 +14,7 @@ export function correctionLines({ before, after }, money) {
 	const oldTip = sumOf(before, "tip");
 	const newTip = sumOf(after, "tip");
 	return [
-		from !== to && `From ${from} to ${to}`,
-		oldTip !== newTip && `Tip changed from ${money(oldTip)} to ${money(newTip)}`,
+		from !== to && t("documents.correction.method", { from, to }),
+		oldTip !== newTip && t("documents.correction.tip", { from: money(oldTip), to: money(newTip) }),
 	].filter(Boolean);
 }

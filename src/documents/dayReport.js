@@ -1,28 +1,35 @@
 /** A cash-up in words, for its screen and for the day report that is shared or printed. */
+import { t } from "@awning/core/language/messages.js";
 import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
 import { isNegative, isZero, negate } from "@awning/core/base/decimal.js";
-import { plural } from "../../utils/format.js";
 import { taxLedger, tipLedger } from "./besideSales.js";
 import { fullDay, fullMoment, headed } from "./ledgerText.js";
 
-export const OFFLINE_CAVEAT = "This phone is offline, so other phones' sales may be missing.";
-
 function verdictOf(difference, money) {
 	if (difference === null) return null;
-	if (isZero(difference)) return { label: "Balanced", tone: "success", icon: "checkmark-circle" };
+	if (isZero(difference))
+		return { label: t("documents.dayReport.balanced"), tone: "success", icon: "checkmark-circle" };
 	return isNegative(difference)
-		? { label: `Short by ${money(negate(difference))}`, tone: "error", icon: "arrow-down-circle" }
-		: { label: `Over by ${money(difference)}`, tone: "info", icon: "arrow-up-circle" };
+		? {
+				label: t("documents.dayReport.short", { amount: money(negate(difference)) }),
+				tone: "error",
+				icon: "arrow-down-circle",
+			}
+		: {
+				label: t("documents.dayReport.over", { amount: money(difference) }),
+				tone: "info",
+				icon: "arrow-up-circle",
+			};
 }
 
 function methodHint({ orders, tips, rounding, deposits, refunds }, money) {
 	const unlessZero = (amount, words) => !isZero(amount) && words;
 	return [
-		plural(orders, "order"),
-		unlessZero(tips, `with ${money(tips)} in tips`),
-		unlessZero(rounding, `with ${money(rounding)} of rounding`),
-		unlessZero(deposits, `with ${money(deposits)} in deposits`),
-		unlessZero(refunds, `less ${money(refunds)} refunded`),
+		t("common.orderCount", { count: Number(orders) }),
+		unlessZero(tips, t("documents.ledger.withTips", { amount: money(tips) })),
+		unlessZero(rounding, t("documents.ledger.withRounding", { amount: money(rounding) })),
+		unlessZero(deposits, t("documents.ledger.withDeposits", { amount: money(deposits) })),
+		unlessZero(refunds, t("documents.ledger.lessRefunds", { amount: money(refunds) })),
 	]
 		.filter(Boolean)
 		.join(", ");
@@ -39,18 +46,22 @@ export const methodLedger = ({ methods }, { money }) =>
 export function stepsToMoneyTaken(takings, { money }) {
 	const rowIfAny = (label, amount) => !isZero(amount) && { label, value: money(amount) };
 	return [
-		rowIfAny("Tax", takings.tax),
-		rowIfAny("Tips", takings.tips),
-		rowIfAny("Cash rounding", takings.rounding),
-		rowIfAny("Change in deposits held", takings.deposits),
-		rowIfAny("Deposits kept", takings.depositsKept),
-		rowIfAny("Overpaid", takings.overpaid),
+		rowIfAny(t("common.tax"), takings.tax),
+		rowIfAny(t("common.tips"), takings.tips),
+		rowIfAny(t("common.cashRounding"), takings.rounding),
+		rowIfAny(t("documents.ledger.depositsHeld"), takings.deposits),
+		rowIfAny(t("documents.ledger.depositsKept"), takings.depositsKept),
+		rowIfAny(t("ui.order.overpaid"), takings.overpaid),
 		rowIfAny(
-			isNegative(takings.owed) ? "Earlier debts settled" : "Still owed",
+			isNegative(takings.owed)
+				? t("documents.ledger.debtsSettled")
+				: t("documents.ledger.stillOwed"),
 			negate(takings.owed),
 		),
 		rowIfAny(
-			isNegative(takings.writtenOff) ? "No longer written off" : "Written off",
+			isNegative(takings.writtenOff)
+				? t("documents.ledger.noLongerWrittenOff")
+				: t("ui.order.writtenOff"),
 			negate(takings.writtenOff),
 		),
 	].filter(Boolean);
@@ -64,30 +75,32 @@ export function dayReportOf({ box, takings, rates, tips }, { money }) {
 	return {
 		verdict: verdictOf(box.difference, money),
 		box: [
-			row("Float", box.float),
-			row("Cash sales", box.sales),
-			rowIfAny("Cash tips", takings.cash.tips),
-			rowIfAny("Cash rounding", takings.cash.rounding),
-			rowIfAny("Cash deposits", takings.cash.deposits),
-			row("Cash refunds", negate(box.refunds)),
-			row("Paid in", box.paidIn),
-			row("Paid out", negate(box.paidOut)),
+			row(t("day.open.float"), box.float),
+			row(t("documents.dayReport.cashSales"), box.sales),
+			rowIfAny(t("documents.dayReport.cashTips"), takings.cash.tips),
+			rowIfAny(t("common.cashRounding"), takings.cash.rounding),
+			rowIfAny(t("documents.dayReport.cashDeposits"), takings.cash.deposits),
+			row(t("documents.dayReport.cashRefunds"), negate(box.refunds)),
+			row(t("documents.dayReport.paidIn"), box.paidIn),
+			row(t("documents.dayReport.paidOut"), negate(box.paidOut)),
 		].filter(Boolean),
 		methods: methodLedger(takings, { money }),
 		tax: taxLedger(rates, { money }),
 		tips: tipLedger(tips, { money }),
 		sales: [
-			row("Sales before discounts", takings.gross, { hint: plural(takings.orders, "order") }),
-			row("Discounts", negate(takings.discounts), {
+			row(t("documents.ledger.gross"), takings.gross, {
+				hint: t("common.orderCount", { count: Number(takings.orders) }),
+			}),
+			row(t("documents.ledger.discounts"), negate(takings.discounts), {
 				tone: isZero(takings.discounts) ? "text" : "success",
 			}),
-			row("Refunds", negate(takings.refunds)),
-			row("Net sales", takings.net, { total: true }),
+			row(t("documents.ledger.refunds"), negate(takings.refunds)),
+			row(t("documents.ledger.net"), takings.net, { total: true }),
 			...beside,
-			beside.length > 0 && row("Money taken", takings.received, { total: true }),
+			beside.length > 0 && row(t("documents.ledger.taken"), takings.received, { total: true }),
 			!isZero(takings.voids) &&
-				row("Voided", takings.voided, {
-					hint: `${plural(takings.voids, "order")}, not counted above`,
+				row(t("ui.order.voided"), takings.voided, {
+					hint: t("documents.ledger.voidedHint", { count: Number(takings.voids) }),
 					tone: "secondary",
 				}),
 		].filter(Boolean),
@@ -99,27 +112,37 @@ export function dayReportDocument(cashUp, { business, location, day, at, caveat,
 	const { moved = "0" } = cashUp.entries.find(({ kind }) => kind === "count") ?? {};
 	const entries = cashUp.entries.filter(({ replaced }) => !replaced).reverse();
 	const sections = [
-		[{ text: `${business.name}, ${location.name}`, bold: true }, `Day report for ${fullDay(day)}`],
-		headed("SALES", sales),
-		headed("BY METHOD", methods),
-		headed("TAX", tax),
-		headed("TIPS", tips),
-		headed("CASH BOX", [
+		[
+			{ text: `${business.name}, ${location.name}`, bold: true },
+			t("documents.dayReport.heading", { day: fullDay(day) }),
+		],
+		headed(t("documents.heading.sales"), sales),
+		headed(t("documents.heading.byMethod"), methods),
+		headed(t("documents.heading.tax"), tax),
+		headed(t("documents.heading.tips"), tips),
+		headed(t("documents.heading.cashBox"), [
 			...box,
-			{ label: "Expected cash", value: format.money(cashUp.box.expected), total: true },
-			{ label: "Counted", value: verdict ? format.money(cashUp.box.counted) : "not yet" },
+			{
+				label: t("documents.dayReport.expected"),
+				value: format.money(cashUp.box.expected),
+				total: true,
+			},
+			{
+				label: t("documents.dayReport.counted"),
+				value: verdict ? format.money(cashUp.box.counted) : t("documents.dayReport.notYet"),
+			},
 			verdict?.label,
-			!isZero(moved) && { label: "Since the count", value: format.money(moved) },
+			!isZero(moved) && { label: t("documents.dayReport.sinceCount"), value: format.money(moved) },
 		]),
 		headed(
-			"ENTRIES",
+			t("documents.heading.entries"),
 			entries.map((entry) => ({
 				label: `${format.time(entry.at)} ${CASH_ENTRY_KINDS[entry.kind].name}`,
 				value: format.money(entry.amount),
 				hint: entry.note,
 			})),
 		),
-		[`As of ${fullMoment(at, business)}`, caveat],
+		[t("documents.asOf", { moment: fullMoment(at, business) }), caveat],
 	];
-	return { title: `Day report ${day}`, sections };
+	return { title: t("documents.dayReport.title", { day }), sections };
 }

@@ -1,5 +1,6 @@
 /** A document as a page, for a PDF or the system's print dialog. */
 import escapeHtml from "escape-html";
+import { currentWords } from "@awning/core/language/messages.js";
 import { filled } from "./ledgerText.js";
 import { qrSvg } from "./qrSvg.js";
 
@@ -45,7 +46,7 @@ function rowHtml({ text, link, label, value, hint, ...row }) {
 
 export const htmlOf = ({ title, sections, ...document }) =>
 	[
-		'<!doctype html><html><head><meta charset="utf-8">',
+		`<!doctype html><html lang="${currentWords().language}"><head><meta charset="utf-8">`,
 		'<meta name="viewport" content="width=device-width, initial-scale=1">',
 		`<title>${escapeHtml(title)}</title><style>${STYLE}</style></head>`,
 		`<body class="${PAGE_LOOKS.filter((look) => document[look]).join(" ")}">`,

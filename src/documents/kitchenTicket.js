@@ -1,10 +1,14 @@
 /** What the kitchen needs of an order. It has no prices, and no ID that a discount asked for. */
 import { choiceText } from "@awning/core/catalogue/choices.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { unrefundedQty } from "@awning/core/sales/orders.js";
 import { dotted } from "../../utils/format.js";
 import { centred } from "./ledgerText.js";
 
-const SERVED = { true: "EAT IN", false: "TAKEAWAY" };
+const SERVED = translated({
+	true: phrase("documents.ticket.eatIn"),
+	false: phrase("documents.ticket.takeaway"),
+});
 
 // Where the queue is off every line counts as handed over, though a kitchen may work from paper.
 const isReadyMade = (line, records) =>
@@ -18,9 +22,9 @@ function lineRows(line, { records, format }) {
 	return [
 		{ text: `${unrefundedQty(line)} × ${line.name}`, bold: true },
 		under(choiceText(line, format.number)),
-		under(line.note && `Note: ${line.note}`, { bold: true }),
+		under(line.note && t("documents.note", { note: line.note }), { bold: true }),
 		under(dotted([line.deal?.name, line.namedDiscount?.name])),
-		under(isReadyMade(line, records) && "Already handed over"),
+		under(isReadyMade(line, records) && t("documents.ticket.handedOver")),
 	];
 }
 
@@ -28,7 +32,7 @@ export function kitchenTicket(order, { records, format }) {
 	const lines = order.lines.filter((line) => unrefundedQty(line) > 0);
 	const isCancelled = order.voided || lines.length === 0;
 	return {
-		title: `Kitchen ticket ${order.number}`,
+		title: t("documents.ticket.title", { number: order.number }),
 		sections: [
 			[
 				centred(order.number, { large: true }),
@@ -36,9 +40,12 @@ export function kitchenTicket(order, { records, format }) {
 				centred(dotted([SERVED[order.eatIn], format.time(order.soldAt)]), { bold: true }),
 			],
 			isCancelled
-				? [centred("CANCELLED. DO NOT MAKE.", { bold: true })]
+				? [centred(t("documents.ticket.cancelled"), { bold: true })]
 				: lines.flatMap((line) => lineRows(line, { records, format })),
-			[order.note && { text: `Note: ${order.note}`, bold: true }, order.namedDiscount?.name],
+			[
+				order.note && { text: t("documents.note", { note: order.note }), bold: true },
+				order.namedDiscount?.name,
+			],
 		],
 	};
 }

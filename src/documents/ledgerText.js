@@ -3,12 +3,11 @@
  * rows: words, `{ text, link }` or `{ label, value, hint }`. A row may be `indented`, `centred`,
  * `bold`, `large` or a `total`. On paper, a link is a QR code. Empty rows and sections are left out.
  */
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import { wallClock } from "@awning/core/base/days.js";
+import { formatDate } from "@awning/core/language/dates.js";
 
 /** What is shared is read later, so its date always has the year. */
-export const fullDay = (day) => format(parseISO(day), "EEE d MMM yyyy");
+export const fullDay = (day) => formatDate(day, "weekdayDayMonthYear");
 
 export function fullMoment(at, business) {
 	const { date, time } = wallClock(at, business);

@@ -1,13 +1,13 @@
 /** A period's figures on one page, for an accountant. */
 import { add, isZero, negate } from "@awning/core/base/decimal.js";
 import { EXPENSE_CATEGORIES } from "@awning/core/expenses/expenses.js";
+import { t } from "@awning/core/language/messages.js";
 import { sumFigures } from "@awning/core/records/tally.js";
 import { taxByRate, tipsIn } from "@awning/core/reports/breakdowns.js";
 import { summarize } from "@awning/core/reports/summary.js";
 import { readKey } from "@awning/core/sales/namedKeys.js";
 import { methodName, methodOfKey } from "@awning/core/sales/payments.js";
 import { takingsOf } from "@awning/core/sales/takings.js";
-import { plural } from "../../utils/format.js";
 import { taxLedger, tipLedger } from "./besideSales.js";
 import { methodLedger, stepsToMoneyTaken } from "./dayReport.js";
 import { fullDay, fullMoment, headed } from "./ledgerText.js";
@@ -22,37 +22,41 @@ const rowsIn = (money) => {
 function salesLedger(takings, { discountsByName = {} }, money) {
 	const { row, part } = rowsIn(money);
 	return [
-		row("Sales before discounts", takings.gross, { hint: plural(takings.orders, "order") }),
-		row("Discounts", negate(takings.discounts)),
+		row(t("documents.ledger.gross"), takings.gross, {
+			hint: t("common.orderCount", { count: Number(takings.orders) }),
+		}),
+		row(t("documents.ledger.discounts"), negate(takings.discounts)),
 		...Object.keys(discountsByName)
 			.sort()
 			.map((key) => part(readKey(key).name, discountsByName[key].amount)),
-		row("Refunds", negate(takings.refunds)),
-		row("Net sales", takings.net, { total: true }),
+		row(t("documents.ledger.refunds"), negate(takings.refunds)),
+		row(t("documents.ledger.net"), takings.net, { total: true }),
 	];
 }
 
 function profitLedger(summary, { methods = {} }, { money, percent }) {
 	const { row, rowIfAny, part } = rowsIn(money);
 	return [
-		row("Net sales", summary.sales),
-		rowIfAny("Deposits kept", summary.depositsKept),
-		row("Stock used", negate(summary.cogs), { hint: "Estimated cost of goods sold" }),
-		part("Waste", summary.waste),
-		row("Expenses", negate(summary.expenses)),
+		row(t("documents.ledger.net"), summary.sales),
+		rowIfAny(t("documents.ledger.depositsKept"), summary.depositsKept),
+		row(t("ui.ledger.stockUsed"), negate(summary.cogs), { hint: t("documents.summary.cogs") }),
+		part(t("common.waste"), summary.waste),
+		row(t("common.expenses"), negate(summary.expenses)),
 		...Object.entries(EXPENSE_CATEGORIES).map(([category, name]) =>
 			part(name, summary.expensesByCategory[category]),
 		),
-		rowIfAny("Payment fees", negate(summary.fees)),
+		rowIfAny(t("ui.ledger.fees"), negate(summary.fees)),
 		...Object.entries(methods).map(([key, { fees }]) => part(methodName(methodOfKey(key)), fees)),
-		rowIfAny("Debts written off", negate(summary.writtenOff)),
-		row("Estimated profit", summary.profit, {
+		rowIfAny(t("ui.ledger.writtenOff"), negate(summary.writtenOff)),
+		row(t("common.estimatedProfit"), summary.profit, {
 			total: true,
 			hint:
 				summary.uncostedPercent > 0 &&
-				`${percent(summary.uncostedPercent)} of sales have no cost yet`,
+				t("ui.ledger.uncosted", { percent: percent(summary.uncostedPercent) }),
 		}),
-		rowIfAny("Stock bought", summary.cashOut, { hint: "It reaches profit as the stock is used" }),
+		rowIfAny(t("ui.ledger.stockBought"), summary.cashOut, {
+			hint: t("documents.summary.boughtHint"),
+		}),
 	];
 }
 
@@ -68,37 +72,42 @@ export function periodSummary(totals, { records, location, from, to, at, caveat,
 	const takings = takingsOf({ ...figures, sales: add(summary.sales, summary.refunds) });
 	const steps = [
 		...stepsToMoneyTaken(takings, format),
-		rowIfAny("Imported sales", negate(summary.imported), { hint: "They have no method" }),
+		rowIfAny(t("documents.summary.imported"), negate(summary.imported), {
+			hint: t("documents.summary.importedHint"),
+		}),
 	];
 	const taxes = taxByRate(totals);
-	const taken = row("Money taken", takings.received, { total: true });
+	const taken = row(t("documents.ledger.taken"), takings.received, { total: true });
 	return {
-		title: `Summary ${from} to ${to}`,
+		title: t("documents.summary.title", { from, to }),
 		sections: [
 			[
 				{ text: business.name, large: true },
 				business.taxNumber,
 				from === to
-					? `Summary for ${fullDay(from)}`
-					: `Summary from ${fullDay(from)} to ${fullDay(to)}`,
-				`${location?.name ?? "All locations"}, in ${business.currency}`,
+					? t("documents.summary.ofDay", { day: fullDay(from) })
+					: t("documents.summary.ofPeriod", { from: fullDay(from), to: fullDay(to) }),
+				t("documents.summary.scope", {
+					location: location?.name ?? t("common.allLocations"),
+					currency: business.currency,
+				}),
 			],
 			headed(
-				taxes.length > 0 ? "SALES, WITHOUT TAX" : "SALES",
+				taxes.length > 0 ? t("documents.heading.salesWithoutTax") : t("documents.heading.sales"),
 				salesLedger(takings, figures, format.money),
 			),
-			headed("PROFIT", profitLedger(summary, figures, format)),
-			headed("TAX", taxLedger(taxes, format)),
-			headed("TIPS", tipLedger(tipsIn(records, totals), format)),
-			headed("TAKINGS BY METHOD", [
+			headed(t("documents.heading.profit"), profitLedger(summary, figures, format)),
+			headed(t("documents.heading.tax"), taxLedger(taxes, format)),
+			headed(t("documents.heading.tips"), tipLedger(tipsIn(records, totals), format)),
+			headed(t("documents.heading.takings"), [
 				...methodLedger(takings, format),
-				{ ...taken, hint: "After refunds, and before fees" },
+				{ ...taken, hint: t("documents.summary.takenHint") },
 			]),
 			headed(
-				"FROM SALES TO TAKINGS",
-				steps.some(Boolean) ? [row("Net sales", summary.sales), ...steps, taken] : [],
+				t("documents.heading.salesToTakings"),
+				steps.some(Boolean) ? [row(t("documents.ledger.net"), summary.sales), ...steps, taken] : [],
 			),
-			[`As of ${fullMoment(at, business)}`, caveat],
+			[t("documents.asOf", { moment: fullMoment(at, business) }), caveat],
 		],
 	};
 }

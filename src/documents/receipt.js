@@ -28,17 +28,22 @@ export const listPicks = (lines, picks) =>
 /** What is under a line's name: its weight, options and note. */
 const detailsOf = ({ weight, weightUnit, weightPrice, options, note }, money, format) =>
 	[
-		weight && `${format.number(weight)} ${weightUnit} at ${money(weightPrice)}/${weightUnit}`,
+		weight &&
+			t("documents.receipt.weighed", {
+				weight: format.number(weight),
+				unit: weightUnit,
+				price: money(weightPrice),
+			}),
 		choiceText({ options }),
-		note && `Note: ${note}`,
+		note && t("documents.note", { note }),
 	].filter(Boolean);
 
 /** What came off a line, in the order that it did. */
 const reductionsOf = (line, money) =>
 	[
 		{ label: line.deal?.name, amount: line.deal?.amountOff },
-		{ label: `Less ${line.taxRate?.name}`, amount: line.exempted },
-		{ ...discountWords(line, "Discount"), amount: ownDiscountOn(line) },
+		{ label: t("documents.receipt.lessTax", { tax: line.taxRate?.name }), amount: line.exempted },
+		{ ...discountWords(line, t("documents.receipt.discount")), amount: ownDiscountOn(line) },
 	]
 		.filter(({ amount = "0" }) => !isZero(amount))
 		.map(({ amount, ...words }) => ({ ...words, value: money(negate(amount)) }));
@@ -52,14 +57,13 @@ export function receiptOf(order, format) {
 			value: money(grossOf(line)),
 			details: detailsOf(line, money, format),
 			reductions: reductionsOf(line, money),
-			refunded: line.refundedQty > 0 && `${line.refundedQty} refunded`,
+			refunded:
+				line.refundedQty > 0 && t("documents.receipt.refundedQty", { qty: line.refundedQty }),
 		})),
 		totals: totalRows(order, money),
 		payment: paymentRows(order, money),
 	};
 }
-
-export const USUAL_FOOTER = "Thank you!";
 
 const letterhead = (business, location) => [
 	centred(business.name, { large: true }),
@@ -68,7 +72,7 @@ const letterhead = (business, location) => [
 	centred(business.taxNumber),
 ];
 
-const footerOf = (business) => centred(business.receiptFooter || USUAL_FOOTER);
+const footerOf = (business) => centred(business.receiptFooter || t("documents.thanks"));
 
 /** Where the customer's page is on, a way to follow the order or, once that is over, to the menu. */
 function pageRow(order, records, serverUrl) {
@@ -83,15 +87,20 @@ export function receiptDocument(order, { records, format, serverUrl }) {
 	const { business } = records;
 	const { lines, totals, payment } = receiptOf(order, format);
 	return {
-		title: `Receipt ${order.number}`,
+		title: t("documents.receipt.title", { number: order.number }),
 		narrow: true,
 		sections: [
 			letterhead(business, records.get("location", order.locationId)),
 			[
-				{ text: `Order ${order.number}${order.voided ? " (VOIDED)" : ""}`, bold: true },
+				{
+					text: t(order.voided ? "documents.receipt.voidedOrder" : "documents.receipt.order", {
+						number: order.number,
+					}),
+					bold: true,
+				},
 				fullMoment(order.soldAt, { timeZone: order.timeZone ?? business.timeZone }),
-				order.customer && `For ${order.customer}`,
-				order.eatIn && "Eat in",
+				order.customer && t("documents.receipt.customer", { customer: order.customer }),
+				order.eatIn && t("ui.order.eatIn"),
 			],
 			lines.flatMap(({ label, value, details, reductions, refunded }) => [
 				{ label, value },
@@ -108,12 +117,12 @@ export function receiptDocument(order, { records, format, serverUrl }) {
 
 /** Shows how the header and an amount come out, and whether the paper's width is set right. */
 export const testSlip = ({ records: { business }, format }) => ({
-	title: "Test slip",
+	title: t("documents.testSlip.title"),
 	sections: [
 		letterhead(business),
 		[
-			{ label: "Test", value: format.money("1234"), total: true },
-			"The amount should be at the right edge. If it isn't, choose the other paper width.",
+			{ label: t("documents.testSlip.label"), value: format.money("1234"), total: true },
+			t("documents.testSlip.advice"),
 		],
 		[footerOf(business)],
 	],

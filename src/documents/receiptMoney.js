@@ -7,37 +7,40 @@ import {
 	subtract,
 	sum,
 } from "@awning/core/base/decimal.js";
+import { listed, t } from "@awning/core/language/messages.js";
 import { debtOn } from "@awning/core/sales/balance.js";
 import { entriesInForce, subtotalOf } from "@awning/core/sales/orders.js";
-import {
-	isAtSale,
-	methodName,
-	moneyOf,
-	paymentsOf,
-	returnedBy,
-	sumOf,
-} from "@awning/core/sales/payments.js";
+import { isAtSale, moneyOf, paymentsOf, returnedBy, sumOf } from "@awning/core/sales/payments.js";
 import { partsRefundedOf } from "@awning/core/sales/refunds.js";
 import { taxesOf } from "@awning/core/sales/tax.js";
 
 /** A method within a sentence: "cash", but "GCash". */
-const methodInWords = (method) => method.name || methodName(method).toLowerCase();
+const methodInWords = ({ kind, name }) => name || t("documents.payment.method", { kind });
 
 /** "cash and Card" */
-export const methodsInWords = (payments) => [...new Set(payments.map(methodInWords))].join(" and ");
+export const methodsInWords = (payments) => listed([...new Set(payments.map(methodInWords))]);
+
+/** The values of a message that says how something was paid. Some languages word plain cash apart. */
+const howPaid = (payment) => ({
+	method: methodInWords(payment),
+	isCash: payment.kind === "cash" && !payment.name,
+});
 
 /** "$10.00 by cash and $14.50 by Card" */
-export const moneyByMethod = (payments, money) =>
-	payments
-		.map((payment) => `${money(moneyOf(payment))} by ${methodInWords(payment)}`)
-		.join(" and ");
+export function moneyByMethod(payments, money) {
+	const parts = payments.map((payment) => {
+		const { method, isCash } = howPaid(payment);
+		return t("documents.payment.amountBy", { amount: money(moneyOf(payment)), method, isCash });
+	});
+	return listed(parts);
+}
 
 /** A row for each of `taxesOf` that was charged, which an exempt or zero rate is not. */
 export const taxRows = (taxes, money) =>
 	taxes
 		.filter(({ isCharged }) => isCharged)
 		.map(({ label, included, tax }) => ({
-			label: included ? `Includes ${label}` : label,
+			label: included ? t("documents.receipt.includesRate", { rate: label }) : label,
 			value: money(tax),
 		}));
 
@@ -47,14 +50,14 @@ const rowUnlessZero = (money) => (label, amount, tone) =>
 /** The `label` and `hint` of a line's or an order's discount. A saved one has a name, and may have an ID. */
 export const discountWords = ({ namedDiscount }, plainLabel) => ({
 	label: namedDiscount?.name || plainLabel,
-	hint: namedDiscount?.idNumber && `ID ${namedDiscount.idNumber}`,
+	hint: namedDiscount?.idNumber && t("documents.receipt.idNumber", { id: namedDiscount.idNumber }),
 });
 
 export function totalRows(order, money) {
 	const row = rowUnlessZero(money);
 	const taxes = taxesOf(order.lines);
 	const payments = paymentsOf(order);
-	const { label, hint } = discountWords(order, "Order discount");
+	const { label, hint } = discountWords(order, t("documents.receipt.orderDiscount"));
 	const discount = row(label, negate(order.orderDiscount), "success");
 	const adjustments = [
 		discount && { ...discount, hint },
@@ -64,9 +67,12 @@ export function totalRows(order, money) {
 		),
 	].filter(Boolean);
 	return [
-		adjustments.length > 0 && { label: "Subtotal", value: money(subtotalOf(order)) },
+		adjustments.length > 0 && {
+			label: t("documents.receipt.subtotal"),
+			value: money(subtotalOf(order)),
+		},
 		...adjustments,
-		{ label: "Total", value: money(order.total), total: true },
+		{ label: t("common.total"), value: money(order.total), total: true },
 		...taxRows(
 			taxes.filter(({ included }) => included),
 			money,
@@ -74,17 +80,24 @@ export function totalRows(order, money) {
 		...taxes
 			.filter(({ isCharged }) => !isCharged)
 			.map(({ exempt, label, sales }) =>
-				row(exempt ? "Includes tax-exempt sales" : `Includes sales at ${label}`, sales),
+				row(
+					exempt
+						? t("documents.receipt.includesExempt")
+						: t("documents.receipt.includesSalesAt", { rate: label }),
+					sales,
+				),
 			),
-		row("Tip", sumOf(payments, "tip")),
-		row("Cash rounding", sumOf(payments, "rounding")),
+		row(t("documents.receipt.tip"), sumOf(payments, "tip")),
+		row(t("common.cashRounding"), sumOf(payments, "rounding")),
 	].filter(Boolean);
 }
 
 function paymentLabel(payment) {
-	const method = methodInWords(payment);
-	if (payment.deposit) return `Deposit by ${method}`;
-	return isNegative(payment.amount) ? `Returned by ${method}` : `Paid by ${method}`;
+	const { method, isCash } = howPaid(payment);
+	if (payment.deposit) return t("documents.payment.depositBy", { method, isCash });
+	return isNegative(payment.amount)
+		? t("documents.payment.returnedBy", { method, isCash })
+		: t("documents.payment.paidBy", { method, isCash });
 }
 
 const taxRefunded = (order) =>
@@ -105,14 +118,17 @@ export function paymentRows(order, money) {
 		...payments.map((payment) => ({
 			label: paymentLabel(payment),
 			value: money(sum([moneyOf(payment), payment === withChange ? order.change : 0])),
-			hint: payment.reference && `Reference ${payment.reference}`,
+			hint: payment.reference && t("documents.payment.reference", { reference: payment.reference }),
 		})),
-		row("Change", order.change),
-		isPositive(cleared) && row("Taken off what is owed", negate(cleared), "error"),
-		row("Refunded", negate(moneyOut), "error"),
-		row("Includes tax", negate(taxRefunded(order))),
-		!isZero(moneyOut) && { label: "Paid after refunds", value: money(subtract(moneyIn, moneyOut)) },
-		row("Unpaid", debtOn(order), "error"),
-		isNegative(order.balance) && row("Overpaid", negate(order.balance), "info"),
+		row(t("documents.payment.change"), order.change),
+		isPositive(cleared) && row(t("documents.payment.offDebt"), negate(cleared), "error"),
+		row(t("ui.order.refunded"), negate(moneyOut), "error"),
+		row(t("documents.receipt.includesTax"), negate(taxRefunded(order))),
+		!isZero(moneyOut) && {
+			label: t("documents.payment.afterRefunds"),
+			value: money(subtract(moneyIn, moneyOut)),
+		},
+		row(t("ui.order.unpaid"), debtOn(order), "error"),
+		isNegative(order.balance) && row(t("ui.order.overpaid"), negate(order.balance), "info"),
 	].filter(Boolean);
 }

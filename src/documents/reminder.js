@@ -1,6 +1,7 @@
 /** What a customer is sent about a debt or a pre-order. */
 import { isPositive } from "@awning/core/base/decimal.js";
 import { choiceText } from "@awning/core/catalogue/choices.js";
+import { t } from "@awning/core/language/messages.js";
 import { depositOn, leftToPay } from "@awning/core/sales/preOrders.js";
 import { fullDay, fullMoment, ledgerText } from "./ledgerText.js";
 import { listLines } from "./receipt.js";
@@ -8,7 +9,7 @@ import { listLines } from "./receipt.js";
 export function reminderText({ customer, currency, orders, owed }, { business, format }) {
 	const money = (amount) => format.money(amount, currency);
 	return ledgerText([
-		[`Hello ${customer}, this is a friendly reminder from ${business.name}.`],
+		[t("documents.reminder.greeting", { customer, business: business.name })],
 		orders
 			.filter(({ balance }) => isPositive(balance))
 			.map(({ day, balance, lines }) => ({
@@ -16,8 +17,8 @@ export function reminderText({ customer, currency, orders, owed }, { business, f
 				value: money(balance),
 				hint: listLines(lines),
 			})),
-		[{ label: "Left to pay", value: money(owed) }],
-		["Thank you!"],
+		[{ label: t("documents.reminder.leftToPay"), value: money(owed) }],
+		[t("documents.thanks")],
 	]);
 }
 
@@ -35,15 +36,15 @@ export function confirmationText(preOrder, { business, location, format }) {
 	return ledgerText([
 		[business.name, location?.name],
 		[
-			`Pre-order for ${preOrder.customer}`,
-			{ label: "Pickup", value: fullMoment(preOrder.pickupAt, business) },
+			t("documents.preOrder.heading", { customer: preOrder.customer }),
+			{ label: t("documents.preOrder.pickup"), value: fullMoment(preOrder.pickupAt, business) },
 		],
 		[...preOrder.agreed.lines.flatMap(agreedRows), preOrder.note],
 		[
-			{ label: "Total", value: money(preOrder.total) },
-			isPositive(deposit) && { label: "Deposit paid", value: money(deposit) },
-			{ label: "Left to pay", value: money(leftToPay(preOrder)) },
+			{ label: t("common.total"), value: money(preOrder.total) },
+			isPositive(deposit) && { label: t("documents.preOrder.deposit"), value: money(deposit) },
+			{ label: t("documents.reminder.leftToPay"), value: money(leftToPay(preOrder)) },
 		],
-		["Thank you!"],
+		[t("documents.thanks")],
 	]);
 }

@@ -1,8 +1,8 @@
 /** Copies a product's recipe and its sizes' to other products, swapping an ingredient in each. */
 import { recipesToCopy } from "@awning/core/catalogue/recipeCopy.js";
+import { t } from "@awning/core/language/messages.js";
 import { useRecipeCopy } from "../../../hooks/catalogue/useRecipeCopy.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
-import { plural } from "../../../utils/format.js";
 import CopyTargetRow from "../../catalogue/CopyTargetRow.jsx";
 import MenuFilters from "../../catalogue/MenuFilters.jsx";
 import {
@@ -18,14 +18,15 @@ import {
 	Text,
 } from "../../ui/index.js";
 
-const SWAP_LABEL = "Which ingredient differs?";
-
 function Heading({ copying: { source, swapped, swap, menu, shown, areTicked, toggle } }) {
 	const options = [
-		{ value: null, label: "None" },
+		{ value: null, label: t("menu.none") },
 		...source.items.map(({ id, name }) => ({ value: id, label: name })),
 	];
-	const all = { label: areTicked(shown) ? "Untick all" : "Tick all", onPress: () => toggle(shown) };
+	const all = {
+		label: areTicked(shown) ? t("common.untickAll") : t("common.tickAll"),
+		onPress: () => toggle(shown),
+	};
 	return (
 		<>
 			<Stack gap="xs">
@@ -33,20 +34,22 @@ function Heading({ copying: { source, swapped, swap, menu, shown, areTicked, tog
 					{source.product.name}
 				</Text>
 				{source.sizes.length > 0 ? (
-					<Text tone="secondary">Variants with the same name are copied too.</Text>
+					<Text tone="secondary">{t("recipes.copy.variantsToo")}</Text>
 				) : null}
 			</Stack>
-			<FieldFrame label={SWAP_LABEL}>
+			<FieldFrame label={t("recipes.copy.whichDiffers")}>
 				<ChipGroup
 					wrap
-					label={SWAP_LABEL}
+					label={t("recipes.copy.whichDiffers")}
 					options={options}
 					value={swapped?.id ?? null}
 					onChange={swap}
 				/>
 			</FieldFrame>
 			<MenuFilters menu={menu} />
-			<SectionLabel action={shown.length > 0 ? all : undefined}>Copy to</SectionLabel>
+			<SectionLabel action={shown.length > 0 ? all : undefined}>
+				{t("recipes.copy.to")}
+			</SectionLabel>
 		</>
 	);
 }
@@ -54,7 +57,7 @@ function Heading({ copying: { source, swapped, swap, menu, shown, areTicked, tog
 function Targets({ product }) {
 	const copying = useRecipeCopy(product);
 	const { count, busy, save } = copying;
-	const label = count > 0 ? `Copy to ${plural(count, "product")}` : "Choose products";
+	const label = count > 0 ? t("recipes.copy.toCount", { count }) : t("recipes.copy.choose");
 	return (
 		<Screen
 			scroll={false}
@@ -65,10 +68,7 @@ function Targets({ product }) {
 				extraData={copying}
 				header={<Heading copying={copying} />}
 				empty={
-					<NoMatch
-						title="No products to copy to"
-						message="Try another search or category, or add the products to your menu first."
-					/>
+					<NoMatch title={t("recipes.copy.noTargets")} message={t("recipes.copy.noTargetsHint")} />
 				}
 				renderItem={({ item }) => <CopyTargetRow product={item} copying={copying} />}
 			/>
@@ -84,9 +84,9 @@ export default function CopyRecipeScreen({ navigation, route }) {
 	return (
 		<Screen centered>
 			<EmptyState
-				title="There is no recipe to copy"
-				message="It may have been removed on another phone."
-				action={{ label: "Go back", onPress: () => navigation.goBack() }}
+				title={t("recipes.copy.noRecipe")}
+				message={t("recipes.copy.noRecipeHint")}
+				action={{ label: t("recipes.goBack"), onPress: () => navigation.goBack() }}
 			/>
 		</Screen>
 	);

@@ -1,5 +1,6 @@
 /** The menu: every product with its price, cost and margin. */
 import { useLayoutEffect, useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useMenu } from "../../../hooks/catalogue/useMenu.js";
 import CategoryHeading from "../../catalogue/CategoryHeading.jsx";
 import CategorySheet from "../../catalogue/CategorySheet.jsx";
@@ -13,7 +14,7 @@ export default function MenuScreen({ navigation }) {
 	const [renaming, setRenaming] = useState(null);
 
 	useLayoutEffect(() => {
-		const link = (route, label, icon) => (
+		const link = ({ route, label, icon }) => (
 			<Button
 				compact
 				variant="ghost"
@@ -25,27 +26,30 @@ export default function MenuScreen({ navigation }) {
 		navigation.setOptions({
 			headerRight: () => (
 				<Row gap="none">
-					{link("MenuScan", "Scan", "camera-outline")}
-					{link("Import", "Import", "document-text-outline")}
+					{link({ route: "MenuScan", label: t("menu.scan"), icon: "camera-outline" })}
+					{link({ route: "Import", label: t("screens.import"), icon: "document-text-outline" })}
 				</Row>
 			),
 		});
 	}, [navigation]);
 
 	const empty = menu.search ? (
-		<NoMatch message="Try fewer letters, or another category." />
+		<NoMatch message={t("menu.noMatch")} />
 	) : (
 		<EmptyState
 			icon="restaurant-outline"
-			title="Nothing on the menu yet"
-			message="A name and a price are enough to start selling. Have a printed menu? A photo adds it all at once."
+			title={t("menu.empty.title")}
+			message={t("menu.empty.message")}
 			action={{
-				label: "Scan a menu",
+				label: t("screens.menuScan"),
 				icon: "camera-outline",
 				variant: "secondary",
 				onPress: () => navigation.navigate("MenuScan"),
 			}}
-			secondaryAction={{ label: "Import a CSV file", onPress: () => navigation.navigate("Import") }}
+			secondaryAction={{
+				label: t("menu.empty.import"),
+				onPress: () => navigation.navigate("Import"),
+			}}
 		/>
 	);
 
@@ -56,7 +60,7 @@ export default function MenuScreen({ navigation }) {
 			footer={
 				<Button
 					icon="add"
-					label="Add product"
+					label={t("menu.product.add")}
 					onPress={() => navigation.navigate("Product", { category: menu.category })}
 				/>
 			}

@@ -1,5 +1,6 @@
 /** Adds or edits a product. A name and a price are enough; switches reveal the rest. */
 import { useWatch } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { useProductActions } from "../../../hooks/catalogue/useProductActions.js";
 import { useProductForm } from "../../../hooks/catalogue/useProductForm.js";
 import { useAfterPhoto } from "../../../hooks/forms/useAfterPhoto.js";
@@ -21,8 +22,8 @@ function ArchivedNotice({ product }) {
 		<Notice
 			tone="warning"
 			icon="archive-outline"
-			message="This product is archived, so it isn't on sale."
-			action={{ label: "Restore", onPress: restore }}
+			message={t("menu.product.isArchived")}
+			action={{ label: t("menu.product.restore"), onPress: restore }}
 		/>
 	);
 }
@@ -34,7 +35,7 @@ export default function ProductScreen({ route: { params = {} } }) {
 	const afterPhoto = useAfterPhoto(form.submit, useWatch({ control, name: "picture" }));
 	const saving = { ...form, submit: afterPhoto.run, busy: form.busy || afterPhoto.isWaiting };
 
-	useTitle(isNew ? "New product" : "Edit product");
+	useTitle(isNew ? t("menu.product.new") : t("menu.product.edit"));
 
 	return (
 		<Screen spread gap="md" footer={<ProductFooter form={saving} />}>
@@ -46,13 +47,13 @@ export default function ProductScreen({ route: { params = {} } }) {
 					<CostFields form={form} product={product} />
 				</>
 				<>
-					<SectionLabel>Choices</SectionLabel>
+					<SectionLabel>{t("menu.product.choices")}</SectionLabel>
 					<SwitchCard
 						control={control}
 						name="has.variants"
 						icon="layers-outline"
-						label="Variants"
-						hint="Sizes or flavours"
+						label={t("menu.product.variants")}
+						hint={t("menu.product.variantsHint")}
 						padded={false}
 						onChange={startVariants}
 					>
@@ -62,8 +63,8 @@ export default function ProductScreen({ route: { params = {} } }) {
 						control={control}
 						name="has.groups"
 						icon="options-outline"
-						label="Options and add-ons"
-						hint="Toppings, sauces, spice"
+						label={t("menu.product.options")}
+						hint={t("menu.product.optionsHint")}
 						padded={false}
 					>
 						<GroupList control={control} productId={product?.id} />
@@ -71,7 +72,7 @@ export default function ProductScreen({ route: { params = {} } }) {
 
 					<TillFields form={form} onPhotoBusy={afterPhoto.onBusy} />
 
-					<SectionLabel>Locations</SectionLabel>
+					<SectionLabel>{t("common.locations")}</SectionLabel>
 					<ProductLocations control={control} locations={locations} product={product} />
 
 					{product && !product.archived ? (

@@ -1,4 +1,5 @@
 /** The recipe of one product, variant, or prepared or finished item. */
+import { t } from "@awning/core/language/messages.js";
 import { useRecipeForm } from "../../../hooks/catalogue/useRecipeForm.js";
 import RecipeFields from "../../catalogue/RecipeFields.jsx";
 import RecipeFooter from "../../catalogue/RecipeFooter.jsx";
@@ -10,9 +11,9 @@ export default function RecipeScreen({ navigation, route }) {
 		return (
 			<Screen centered>
 				<EmptyState
-					title="This can't be found"
-					message="It may not have been saved. The Sync screen shows what was refused."
-					action={{ label: "Go back", onPress: () => navigation.goBack() }}
+					title={t("recipes.missing")}
+					message={t("recipes.missingHint")}
+					action={{ label: t("recipes.goBack"), onPress: () => navigation.goBack() }}
 				/>
 			</Screen>
 		);
@@ -25,9 +26,7 @@ export default function RecipeScreen({ navigation, route }) {
 					{name}
 				</Text>
 				<Text tone="secondary">
-					{subject.madeItem
-						? "What goes into one batch. This sets its cost wherever it is used."
-						: "What goes into one batch. Each sale takes its share from stock."}
+					{subject.madeItem ? t("recipes.aboutItem") : t("recipes.aboutProduct")}
 				</Text>
 			</Stack>
 			<RecipeFields control={form.control} {...recipe} />

@@ -1,6 +1,7 @@
 /** Opens today: the float, and what was made or brought. */
 import { useState } from "react";
 import { eventOn } from "@awning/core/events/events.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFeature, useToday } from "../../../hooks/account/useBusiness.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
@@ -16,18 +17,16 @@ import { FormField, Text } from "../../ui/index.js";
 function floatHint(earlier, day) {
 	if (!earlier) return undefined;
 	return earlier.day === day
-		? "This is already set for today."
-		: `This was your float on ${formatDay(earlier.day)}.`;
+		? t("day.open.floatSet")
+		: t("day.open.floatWas", { day: formatDay(earlier.day) });
 }
 
 function StockNotes({ rows }) {
 	const { locations } = useLocation();
 	const deducts = useFeature("productionDeducts").allowed;
 	const notes = [
-		!deducts &&
-			rows.some(({ isMade }) => isMade) &&
-			"On your plan, the materials of what you made aren't deducted.",
-		locations.length > 1 && "For stock from another location, make a transfer instead.",
+		!deducts && rows.some(({ isMade }) => isMade) && t("day.open.notDeducted"),
+		locations.length > 1 && t("day.open.useTransfer"),
 	].filter(Boolean);
 	return notes.length > 0 ? (
 		<Text variant="caption" tone="muted">
@@ -38,14 +37,14 @@ function StockNotes({ rows }) {
 
 function OpenGuide({ place, event, planned }) {
 	const { guide, rows, earlierFloat } = useOpenDay(place, planned);
-	const page = { guide, finish: "Open the day" };
+	const page = { guide, finish: t("screens.openDay") };
 	if (guide.page === "float") {
 		return (
-			<GuidePage {...page} title="What is your float?" about={ENTRY_LOOKS.float.about}>
+			<GuidePage {...page} title={t("day.open.floatTitle")} about={ENTRY_LOOKS.float.about}>
 				<FormField
 					control={guide.form.control}
 					name="float"
-					label="Float"
+					label={t("day.open.float")}
 					as={MoneyField}
 					hint={floatHint(earlierFloat, place.day)}
 				/>
@@ -53,12 +52,12 @@ function OpenGuide({ place, event, planned }) {
 		);
 	}
 	const about = rows.some((row) => row.planned !== "0")
-		? `This is filled in from the plan for ${event.name}, and is added to your stock.`
-		: "What you enter is added to your stock.";
+		? t("day.open.fromPlan", { event: event.name })
+		: t("day.open.goodsAbout");
 	return (
 		<GoodsPage
 			{...page}
-			title="What did you make or bring?"
+			title={t("day.open.goodsTitle")}
 			about={about}
 			rows={rows}
 			Line={OpeningLine}

@@ -1,12 +1,12 @@
 /** The words that the business puts at the top and the foot of its receipts. */
 import { useWatch } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { changedFields } from "@awning/core/records/changedFields.js";
 import { receiptSettingsSchema } from "@awning/core/team/business.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useLeaveGuard } from "../../../hooks/forms/useLeaveGuard.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
-import { USUAL_FOOTER } from "../../../src/documents/receipt.js";
 import { send } from "../../../src/stores/useSyncStore.js";
 import { Button, Card, Divider, FormField, Screen, Text, toast } from "../../ui/index.js";
 
@@ -28,7 +28,7 @@ function Preview({ control }) {
 			</Text>
 			<Divider />
 			<Text variant="caption" align="center">
-				{receiptFooter.trim() || USUAL_FOOTER}
+				{receiptFooter.trim() || t("documents.thanks")}
 			</Text>
 		</Card>
 	);
@@ -67,7 +67,7 @@ export default function ReceiptsScreen() {
 				control={control}
 				name="receiptFooter"
 				label="Footer"
-				placeholder={USUAL_FOOTER}
+				placeholder={t("documents.thanks")}
 			/>
 		</Screen>
 	);

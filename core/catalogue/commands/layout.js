@@ -1,8 +1,10 @@
 /** The order, colours and photos of the till's tiles. */
 import { z } from "zod";
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { Refusal } from "../../base/refusal.js";
+import { phrase } from "../../language/messages.js";
 import { CATEGORY_COLOURS } from "../menuLayout.js";
 
 /** Lays `changes`, each with a `name`, over the business's categories. Those that are gone drop out. */
@@ -15,7 +17,7 @@ function changeCategories(draft, changes) {
 	const inUse = new Set(draft.all("product").map(({ category }) => category));
 	const categories = [...byName.values()].filter(({ name }) => inUse.has(name));
 	if (categories.length > LIMITS.lines) {
-		throw new Refusal("limit", `Up to ${LIMITS.lines} categories can have a colour or a place.`);
+		throw new Refusal("limit", phrase("menu.category.limit", { most: LIMITS.lines }));
 	}
 	draft.put("business", { ...business, categories });
 }
@@ -39,19 +41,19 @@ function setPhoto(draft, { productId, picture }) {
 export const pictureSchema = field.blankable(
 	z
 		.string()
-		.max(LIMITS.tileCharacters, "That photo is too detailed for a tile. Try another.")
-		.pipe(z.base64("That isn't a photo.")),
+		.max(LIMITS.tileCharacters, fault("menu.photo.tooDetailed"))
+		.pipe(z.base64(fault("menu.photo.invalid"))),
 );
 
 export default {
 	"menu.arrangeProducts": {
-		label: "Order of products",
+		label: phrase("menu.command.arrangeProducts"),
 		right: "owner",
 		schema: z.object({ productIds: field.listOf(field.id, LIMITS.countLines) }),
 		apply: arrangeProducts,
 	},
 	"menu.arrangeCategories": {
-		label: "Order of categories",
+		label: phrase("menu.command.arrangeCategories"),
 		right: "owner",
 		schema: z.object({ names: field.listOf(field.shortText) }),
 		apply: (draft, { names }) =>
@@ -61,13 +63,13 @@ export default {
 			),
 	},
 	"menu.colourCategory": {
-		label: "Colour of a category",
+		label: phrase("menu.command.colourCategory"),
 		right: "owner",
 		schema: z.object({ name: field.shortText, colour: field.oneOf(CATEGORY_COLOURS) }),
 		apply: (draft, category) => changeCategories(draft, [category]),
 	},
 	"product.photo": {
-		label: "Photo of a product",
+		label: phrase("menu.command.photo"),
 		right: "owner",
 		schema: z.object({ productId: field.id, picture: pictureSchema }),
 		apply: setPhoto,

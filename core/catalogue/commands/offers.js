@@ -1,11 +1,13 @@
 /** Which products a stall offers. */
 import { z } from "zod";
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
+import { phrase } from "../../language/messages.js";
 
 const schema = z.object({
 	locationId: field.id,
-	productIds: field.someOf(field.id, "Choose at least one product.", LIMITS.csvRows),
+	productIds: field.someOf(field.id, fault("menu.needsProduct"), LIMITS.csvRows),
 	offered: z.boolean(),
 });
 
@@ -23,5 +25,5 @@ function apply(draft, { locationId, productIds, offered }) {
 }
 
 export default {
-	"location.offer": { label: "A location's products", right: "owner", schema, apply },
+	"location.offer": { label: phrase("menu.command.offer"), right: "owner", schema, apply },
 };

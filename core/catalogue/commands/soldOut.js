@@ -2,6 +2,7 @@
 import { z } from "zod";
 import * as field from "../../base/fields.js";
 import { Refusal } from "../../base/refusal.js";
+import { phrase } from "../../language/messages.js";
 import { optionsOf, sellOutId } from "../products.js";
 import { withSoldOut } from "../soldOut.js";
 
@@ -17,7 +18,7 @@ const schema = z.object({
 function productsWithPart(draft, product, partId) {
 	if ([product, ...product.variants].some(({ id }) => id === partId)) return [product];
 	const option = optionsOf(product).find(({ id }) => id === partId);
-	if (!option) throw new Refusal("invalid", `${product.name} no longer has that choice.`);
+	if (!option) throw new Refusal("invalid", phrase("menu.choiceGone", { product: product.name }));
 	const isIt = ({ id, name }) => id === option.id && name === option.name;
 	return draft.all("product").filter((other) => optionsOf(other).some(isIt));
 }
@@ -36,5 +37,5 @@ function apply(draft, { productId, partId, locationId, soldOut, todayOnly }, { a
 }
 
 export default {
-	"product.soldOut": { label: "Sold out or back", right: "sales", schema, apply },
+	"product.soldOut": { label: phrase("menu.command.soldOut"), right: "sales", schema, apply },
 };

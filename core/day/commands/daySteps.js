@@ -2,11 +2,13 @@
 import { z } from "zod";
 import { addDays, dayBegins } from "../../base/days.js";
 import { divide, isPositive, negate, roundDown, subtract, sum } from "../../base/decimal.js";
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { roundMoney } from "../../base/money.js";
 import expenses from "../../expenses/commands/expenses.js";
 import payOuts from "../../expenses/commands/payOuts.js";
+import { phrase } from "../../language/messages.js";
 import { itemLines } from "../../stock/commands/heldLines.js";
 import stock from "../../stock/commands/stock.js";
 import supply from "../../stock/commands/supply.js";
@@ -21,7 +23,7 @@ const BATCH_PLACES = 11;
 const linesOf = (fields) =>
 	field
 		.listOf(z.object({ itemId: field.id, ...fields }), LIMITS.countLines)
-		.superRefine(field.distinct("itemId", "This item is listed twice."))
+		.superRefine(field.distinct("itemId", fault("day.itemTwice")))
 		.default([]);
 
 const optionalAmount = field.blankable(field.amount);
@@ -68,7 +70,7 @@ const recorderOf = (draft, locationId, context) => (type, key, details) => {
 const numbered = (lines) => lines.map((line, index) => ({ ...line, index }));
 
 const openDay = {
-	label: "Day opened",
+	label: phrase("day.command.open"),
 	right: "owner",
 	schema: stepSchema.extend({
 		float: optionalAmount,
@@ -91,7 +93,7 @@ const openDay = {
 };
 
 const closeDay = {
-	label: "Day closed",
+	label: phrase("day.command.close"),
 	right: "owner",
 	schema: stepSchema.extend({
 		lines: linesOf({ qty: field.quantity, fate: field.oneOf(LEFTOVER_FATES) }),

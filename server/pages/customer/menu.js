@@ -44,9 +44,10 @@ function productRow(product, context) {
 		if (price === null) return t("customerPage.askPrice");
 		return unit ? `${money(price)}/${unit}` : money(price);
 	}
+	const nameOf = (variant) => variant.name ?? t("menu.variant.standard");
 	const variantRow = (variant) =>
 		html`<p class="priced hint">
-			<bdi>${variant.name}</bdi>${priceOrSoldOut(variant, priceOf(variant), reader)}
+			<bdi>${nameOf(variant)}</bdi>${priceOrSoldOut(variant, priceOf(variant), reader)}
 		</p>`;
 	const options =
 		product.groups.length > 0 &&
