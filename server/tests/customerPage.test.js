@@ -279,6 +279,14 @@ test("only the photos of what is on the menu are served", async () => {
 	assert.equal((await visit(path)).status, 404);
 });
 
+test("the plain product beside a lone variant is named in the customer's language", async () => {
+	const owner = await openStall();
+	const variants = [{ id: "large", name: "Large", priceDelta: "1" }];
+	await owner.send("product.save", { id: "mate", name: "Mate", basePrice: "2", variants });
+	assert.match(await menuOf(owner.key, { "accept-language": "en" }), /Mate .* Standard .* Large/);
+	assert.match(await menuOf(owner.key, { "accept-language": "pt" }), /Mate .* Padrão .* Large/);
+});
+
 test("it is in the customer's language, with their numbers and dates", async () => {
 	const owner = await openStall();
 	const { locationId, key } = owner;
