@@ -5,7 +5,7 @@ import { newBusinessSchema } from "@awning/core/team/business.js";
 import { id, parse } from "@awning/core/base/fields.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
 import { callersWords } from "../middlewares/language.js";
-import { invitePage } from "../pages/invite.js";
+import { appLink, invitePage } from "../pages/invite.js";
 import { readerFor } from "../pages/reader.js";
 import { sendPage } from "../pages/shell.js";
 import { createBusiness, deleteAccount } from "../services/accounts/accounts.js";
@@ -60,5 +60,6 @@ export default (context, guards) =>
 		// Mail apps and cameras open web links only, so an invite's link comes here on its way to the app.
 		.get("/join", (request, response) => {
 			const { code } = parse(joinSchema, request.query);
-			sendPage(response, invitePage(readerFor(request), { code, hasWebApp: context.hasWebApp }));
+			if (context.hasWebApp) sendPage(response, invitePage(readerFor(request), code));
+			else response.redirect(appLink(code));
 		});

@@ -32,9 +32,8 @@ test("the email names the business, and its link offers the app with the code", 
 	assert.match(text, new RegExp(`enter this code: ${code}\n\nThe invite works once, for 7 days`));
 	const [link] = text.match(/^http\S+$/m);
 	assert.equal(link, `${server.url}/join?code=${code}`);
-	const page = await (await fetch(link)).text();
-	assert.ok(page.includes(`href="awning://join?code=${code}"`));
-	assert.doesNotMatch(page, /this browser/);
+	const { headers } = await fetch(link, { redirect: "manual" });
+	assert.equal(headers.get("location"), `awning://join?code=${code}`);
 	const { account } = await (await newcomer(email)).http.post("/invites/accept", { token: link });
 	assert.equal(account.businessId, owner.account.businessId);
 });
