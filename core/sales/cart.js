@@ -1,6 +1,7 @@
 /** An order before it is paid. Its lines keep the names and prices that the seller was shown. */
 import { add, compare, sum } from "../base/decimal.js";
 import { LIMITS } from "../base/limits.js";
+import { phrase } from "../language/messages.js";
 import { dealsOn, piecesOfLines } from "./cartDeals.js";
 import { chargeFor } from "./charged.js";
 import { ownDiscountOn } from "./orders.js";
@@ -80,10 +81,14 @@ export function saleOfCart(cart, details) {
 	return { ...sale, charged: chargeFor(sale) };
 }
 
-function refuseOver(amount, limit, sentence) {
-	if (compare(amount, limit) > 0) {
-		throw new Refusal("limit", `${sentence} ${limit.toLocaleString("en-US")}.`);
-	}
+const OVER_LIMIT = {
+	quantity: phrase("till.limit.quantity", { most: LIMITS.quantity }),
+	lines: phrase("till.limit.lines", { most: LIMITS.lines }),
+	amount: phrase("till.limit.total", { most: LIMITS.amount }),
+};
+
+function refuseOver(figure, limit) {
+	if (compare(figure, LIMITS[limit]) > 0) throw new Refusal("limit", OVER_LIMIT[limit]);
 }
 
 /** An amount off is for the whole line, so the amounts of two lines add up. */
@@ -102,11 +107,11 @@ function withLines({ deals: _deals, ...cart }, lines, currency) {
 		const key = lineKey(line);
 		const twin = merged.get(key);
 		merged.set(key, twin ? joinLines(twin, line, currency) : line);
-		refuseOver(merged.get(key).qty, LIMITS.quantity, "The limit for a quantity is");
+		refuseOver(merged.get(key).qty, "quantity");
 	}
 	const changed = { ...cart, lines: [...merged.values()] };
-	refuseOver(merged.size, LIMITS.lines, "The limit for lines in an order is");
-	refuseOver(priceCart(changed, currency).subtotal, LIMITS.amount, "The limit for a total is");
+	refuseOver(merged.size, "lines");
+	refuseOver(priceCart(changed, currency).subtotal, "amount");
 	return changed;
 }
 
@@ -124,7 +129,7 @@ export function withDeals({ deals: _deals, ...cart }, records, locationId) {
 	const deals = dealsOn(cart.lines, records, locationId);
 	if (deals.length === 0) return cart;
 	const { lines } = asSale({ ...cart, deals }, records.business.currency);
-	refuseOver(lines.length, LIMITS.lines, "The limit for lines in an order is");
+	refuseOver(lines.length, "lines");
 	return { ...cart, deals };
 }
 

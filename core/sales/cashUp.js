@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { negate, subtract, sum } from "../base/decimal.js";
 import * as field from "../base/fields.js";
+import { phrase, translated } from "../language/messages.js";
 import { newestFirst } from "../records/kinds.js";
 import { isOwner } from "../team/rights.js";
 import { isTimedCount } from "./cashSinceCount.js";
@@ -10,49 +11,50 @@ import { takingsOf } from "./takings.js";
 const reading = z.object({ amount: field.amount, note: field.note });
 const payment = z.object({ amount: field.positiveAmount, note: field.note });
 
+export const CASH_ENTRY_PHRASES = {
+	float: {
+		name: phrase("cashUp.float.name"),
+		corrected: phrase("cashUp.float.corrected"),
+		deleted: phrase("cashUp.float.deleted"),
+	},
+	paidIn: {
+		name: phrase("cashUp.paidIn.name"),
+		corrected: phrase("cashUp.paidIn.corrected"),
+		deleted: phrase("cashUp.paidIn.deleted"),
+	},
+	paidOut: {
+		name: phrase("cashUp.paidOut.name"),
+		corrected: phrase("cashUp.paidOut.corrected"),
+		deleted: phrase("cashUp.paidOut.deleted"),
+	},
+	count: {
+		name: phrase("cashUp.count.name"),
+		corrected: phrase("cashUp.count.corrected"),
+		deleted: phrase("cashUp.count.deleted"),
+	},
+};
+
 /**
  * Only a day's latest float and latest count are used, while what is paid in and out adds up. Each
  * kind's `schema` serves its form and its commands.
  */
-export const CASH_ENTRY_KINDS = {
-	float: {
-		name: "Float",
-		corrected: "Float corrected",
-		deleted: "Float deleted",
-		schema: reading,
-		replacesEarlier: true,
-	},
-	paidIn: {
-		name: "Paid in",
-		corrected: "Pay-in corrected",
-		deleted: "Pay-in deleted",
-		schema: payment,
-	},
-	paidOut: {
-		name: "Paid out",
-		corrected: "Pay-out corrected",
-		deleted: "Pay-out deleted",
-		schema: payment,
-	},
-	count: {
-		name: "Cash count",
-		corrected: "Cash count corrected",
-		deleted: "Cash count deleted",
-		schema: reading,
-		replacesEarlier: true,
-	},
-};
+export const CASH_ENTRY_KINDS = translated({
+	float: { ...CASH_ENTRY_PHRASES.float, schema: reading, replacesEarlier: true },
+	paidIn: { ...CASH_ENTRY_PHRASES.paidIn, schema: payment },
+	paidOut: { ...CASH_ENTRY_PHRASES.paidOut, schema: payment },
+	count: { ...CASH_ENTRY_PHRASES.count, schema: reading, replacesEarlier: true },
+});
 
 /** Why the member can't record cash for a `day`, or null when they can. */
 export const whyCashDayIsClosed = (day, member, today) =>
-	isOwner(member) || day >= today ? null : "Only the owner can change an earlier day's cash-up.";
+	isOwner(member) || day >= today ? null : phrase("cashUp.dayClosed");
 
 /** Why the member can't correct, replace or delete an entry, or null when they can. */
 export function whyCashEntryIsLocked(entry, member, today) {
 	const isTheirs = isOwner(member) || entry.memberId === member.id;
 	return (
 		whyCashDayIsClosed(entry.day, member, today) ??
-		(isTheirs ? null : "Only the owner can change someone else's cash entry.")
+		(isTheirs ? null : phrase("cashUp.someoneElses"))
 	);
 }
 

@@ -5,6 +5,7 @@ import { firstFault } from "../base/faults.js";
 import { amount } from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
+import { phrase, t } from "../language/messages.js";
 import { mainPayment, moneyOf, paymentBy, sumOf } from "./payments.js";
 import { changeFrom } from "./pricing.js";
 
@@ -83,9 +84,8 @@ export function readCheckout({ earlier, method, received, tip, reference }, tota
 		return { ...read, paid: { ...paid, tendered: add(earlierCash, tender.tendered) } };
 	}
 	if (!isPositive(tender.change)) return { ...read, paid };
-	return { ...read, tender: { error: "That is more than is left to pay." } };
+	return { ...read, tender: { error: t("payment.overWhatIsLeft") } };
 }
 
 /** Why a sale can't be backdated to a moment, or null when it can. */
-export const whyNotBackdated = (moment, now) =>
-	moment > now ? "A sale can't be dated in the future." : null;
+export const whyNotBackdated = (moment, now) => (moment > now ? phrase("sales.futureDate") : null);

@@ -4,6 +4,7 @@ import { absolute, add, compare, divide, isZero, min, subtract } from "../base/d
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { Refusal } from "../base/refusal.js";
+import { phrase } from "../language/messages.js";
 import { debtOn } from "./balance.js";
 import { isSound, mainPayment, paymentSchema, sumOf } from "./payments.js";
 
@@ -37,7 +38,7 @@ export function moneyReturned(order, amount, { method, payments, cleared = "0" }
 	const drift = subtract(amount, add(sumOf(payments, "amount"), cleared));
 	const mostDrift = divide(lines.length, 10 ** CURRENCIES[currency].digits);
 	if (compare(absolute(drift), mostDrift) > 0 || !payments.every((one) => isSound(one, currency))) {
-		throw new Refusal("invalid", `What goes back must come to ${amount} ${currency}.`, {
+		throw new Refusal("invalid", phrase("sales.returnMustAddUp", { amount, currency }), {
 			field: "payments",
 		});
 	}

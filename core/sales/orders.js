@@ -1,23 +1,22 @@
 /** An order's life after it is paid: its stages, and what may be changed or given back. */
 import { add, subtract, sum } from "../base/decimal.js";
+import { phrase, translated } from "../language/messages.js";
 import { isOwner } from "../team/rights.js";
 
-export const ORDER_STATUSES = {
-	queued: { name: "Queued", next: "preparing" },
-	preparing: { name: "Preparing", next: "ready" },
-	ready: { name: "Ready", next: "claimed" },
-	claimed: { name: "Claimed", next: null },
-};
+export const ORDER_STATUSES = translated({
+	queued: { name: phrase("queue.status.queued"), next: "preparing" },
+	preparing: { name: phrase("queue.status.preparing"), next: "ready" },
+	ready: { name: phrase("queue.status.ready"), next: "claimed" },
+	claimed: { name: phrase("queue.status.claimed"), next: null },
+});
 
 /** Why the member can't undo an order's void or refund today, or null when they can. */
 export const whyNotUndoable = (order, member, today) =>
-	isOwner(member) || order.rungDay === today
-		? null
-		: "Only the owner can change an earlier day's order.";
+	isOwner(member) || order.rungDay === today ? null : phrase("sales.earlierDaysOrder");
 
 /** Why the member can't refund an order or correct its method today, or null when they can. */
 export const whyNotChangeable = (order, member, today) =>
-	order.voided ? "This order was voided." : whyNotUndoable(order, member, today);
+	order.voided ? phrase("sales.wasVoided") : whyNotUndoable(order, member, today);
 
 /** The voids or the refunds in an order's log that haven't been undone. */
 export function entriesInForce(order, type) {
@@ -36,11 +35,11 @@ export const undoOf = (order, { type, id, repeats = [] }) =>
 
 /** Why an order can't be voided today, or null when it can. */
 export function whyNotVoidable(order, today) {
-	if (order.voided) return "This order was voided.";
+	if (order.voided) return phrase("sales.wasVoided");
 	if (order.lines.some((line) => line.refundedQty > 0)) {
-		return "Part of this order was refunded. Refund the rest instead.";
+		return phrase("sales.wasPartRefunded");
 	}
-	if (order.rungDay !== today) return "An earlier day's order can be refunded, but not voided.";
+	if (order.rungDay !== today) return phrase("sales.tooLateToVoid");
 	return null;
 }
 

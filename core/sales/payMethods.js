@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { CURRENCIES } from "../base/currencies.js";
 import { divide } from "../base/decimal.js";
+import { fault } from "../base/faults.js";
 import * as field from "../base/fields.js";
 import { groupBy } from "../base/groupBy.js";
 import { LIMITS } from "../base/limits.js";
@@ -12,13 +13,13 @@ const COINS = [5, 10, 20, 25, 50, 100, 500, 1000];
 
 const qrPicture = z
 	.string()
-	.max(LIMITS.qrCharacters, "That picture is too large. Crop it to the code, and choose it again.")
-	.regex(/^\/9j\/[A-Za-z0-9+/]*={0,2}$/, "That picture can't be read. Choose another.");
+	.max(LIMITS.qrCharacters, fault("selling.methods.qrTooLarge"))
+	.regex(/^\/9j\/[A-Za-z0-9+/]*={0,2}$/, fault("selling.methods.qrUnreadable"));
 
 /** `qr` is a JPEG in base 64. Null removes it, and one that is left out stays as it is. */
 export const payMethodSchema = z.object({
 	id: field.id,
-	name: field.name.max(24, "Keep it to 24 characters, so that it fits a button."),
+	name: field.name.max(24, fault("selling.methods.nameTooLong")),
 	kind: field.oneOf(PAY_METHODS),
 	feePercent: field.blankable(field.percent),
 	feeFixed: field.blankable(field.amount),

@@ -7,8 +7,9 @@ import { add, compare, divide, isZero, multiply, round, subtract, sum } from "..
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { roundMoney } from "../base/money.js";
+import { inEnglish } from "../language/messages.js";
 import { namedKey, readKey } from "./namedKeys.js";
-import { PAY_METHODS } from "./pricing.js";
+import { KIND_PHRASES, PAY_METHODS } from "./pricing.js";
 
 const text = field.forgivingText(LIMITS.nameLength).optional();
 
@@ -22,12 +23,24 @@ export const paymentSchema = z.object({
 	reference: text,
 });
 
+/** Kinds are stored under their English names, so that phones of any language agree on the totals. */
+const STORED_KIND_NAMES = inEnglish(() => ({ ...PAY_METHODS }));
+
 /** A method that is named after its kind is that kind. */
-const ownName = ({ kind, name }) => (name === PAY_METHODS[kind] ? undefined : name);
+const ownName = ({ kind, name }) => (name === STORED_KIND_NAMES[kind] ? undefined : name);
+
+/** The name to save for a method whose `name` was typed, or left as shown, on this phone. */
+export const nameToStore = ({ kind, name }) =>
+	name === PAY_METHODS[kind] ? STORED_KIND_NAMES[kind] : name;
 
 export const methodKey = (method) => namedKey(method.kind, ownName(method));
 
-export const methodName = ({ kind, name }) => name || PAY_METHODS[kind];
+export const methodName = (method) => ownName(method) || PAY_METHODS[method.kind];
+
+/** Some payments' methods, as a value for a phrase that is stored or sent. */
+export const methodPhrases = (payments) => [
+	...new Set(payments.map((payment) => ownName(payment) || KIND_PHRASES[payment.kind])),
+];
 
 /** "Cash + Card", or "" for no payments. */
 export const methodNames = (payments) => [...new Set(payments.map(methodName))].join(" + ");

@@ -8,6 +8,7 @@ import { isNegative, isPositive, max, min, negate, subtract } from "../base/deci
 import * as field from "../base/fields.js";
 import { Refusal } from "../base/refusal.js";
 import { stockUsedBy } from "../catalogue/costing.js";
+import { phrase } from "../language/messages.js";
 import { sumFigures } from "../records/tally.js";
 import { placeOn, tallyBoth, tallyDeposit, tallyDifference } from "./orderTotals.js";
 import { sumOf } from "./payments.js";
@@ -47,7 +48,7 @@ export const pickupFormSchema = z.object({
 export function readPickup({ date, time, ...rest }, business, now, was) {
 	const pickupAt = momentOf({ date, time }, business);
 	if (pickupAt < now && pickupAt !== was) {
-		throw new Refusal("invalid", "That time has passed.", { field: "time" });
+		throw new Refusal("invalid", phrase("preOrders.timePassed"), { field: "time" });
 	}
 	return { ...rest, pickupAt };
 }

@@ -2,10 +2,17 @@
 import { add, compare, divide, min, multiply, subtract, sum } from "../base/decimal.js";
 import { roundMoney, spread } from "../base/money.js";
 import { withoutTax } from "../catalogue/taxRates.js";
+import { phrase, translated } from "../language/messages.js";
 import { isExempt, rateCharged, spreadTax, usualRate } from "./tax.js";
 
+export const KIND_PHRASES = {
+	cash: phrase("payment.kind.cash"),
+	wallet: phrase("payment.kind.wallet"),
+	bank: phrase("payment.kind.bank"),
+};
+
 /** The three kinds of payment. Each method that an owner names is of one. */
-export const PAY_METHODS = { cash: "Cash", wallet: "Wallet", bank: "Bank" };
+export const PAY_METHODS = translated({ ...KIND_PHRASES });
 
 /** A discount is `{ type: "percent" | "amount", value }` or null. It never exceeds the amount. */
 function discountOn(amount, discount, currency) {

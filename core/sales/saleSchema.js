@@ -1,5 +1,6 @@
 /** What `order.sell` carries. A line's optional fields are stored only when it has them. */
 import { z } from "zod";
+import { fault } from "../base/faults.js";
 import * as field from "../base/fields.js";
 import { LIMITS } from "../base/limits.js";
 import { chargedSchema } from "./charged.js";
@@ -20,7 +21,7 @@ export const discountSchema = z
 		taxExempt: flag,
 	})
 	.refine(({ type, value }) => type === "amount" || Number(value) <= 100, {
-		message: "A discount can't be more than 100%.",
+		message: fault("deals.discount.overWhole"),
 		path: ["value"],
 	});
 
@@ -63,7 +64,7 @@ export const saleSchema = z.object({
 	locationId: field.id,
 	number: label,
 	currency: field.currency,
-	lines: field.someOf(lineSchema, "Add something to the cart first."),
+	lines: field.someOf(lineSchema, fault("sales.cartEmpty")),
 	discount: discountSchema.nullable().default(null),
 	eatIn: z.boolean().nullable().default(null),
 	charged: chargedSchema.nullable().default(null),

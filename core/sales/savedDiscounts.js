@@ -1,5 +1,6 @@
 /** Discounts that the owner has named. `onAt` lists where, and on which day, one is left on. */
 import { z } from "zod";
+import { fault } from "../base/faults.js";
 import * as field from "../base/fields.js";
 
 const flag = z.boolean().default(false);
@@ -15,20 +16,20 @@ export const savedDiscountSchema = z
 		staysOn: flag,
 	})
 	.refine(({ type, value }) => type === "amount" || Number(value) <= 100, {
-		message: "A discount can't be more than 100%.",
+		message: fault("deals.discount.overWhole"),
 		path: ["value"],
 	})
 	.refine(({ value, taxExempt }) => taxExempt || Number(value) > 0, {
-		message: "Enter more than 0.",
+		message: fault("deals.discount.aboveZero"),
 		path: ["value"],
 	})
 	.refine(({ staysOn, asksId }) => !(staysOn && asksId), {
-		message: "A discount that asks for an ID can't stay on for everyone.",
+		message: fault("deals.discount.idCannotStayOn"),
 		path: ["staysOn"],
 	});
 
 export const customerIdSchema = z.object({
-	idNumber: field.shortText.min(1, "Enter the number on the customer's ID."),
+	idNumber: field.shortText.min(1, fault("till.discount.enterId")),
 });
 
 /** A saved discount as a cart or a line carries it. */

@@ -1,6 +1,7 @@
 /** Whether a sale's payments settle its total, and the change that they leave. */
 import { compare, sum } from "../base/decimal.js";
 import { roundMoney } from "../base/money.js";
+import { phrase } from "../language/messages.js";
 import { isAtSale, isSound, mainPayment, moneyOf, paymentsOf, sumOf } from "./payments.js";
 import { changeFrom } from "./pricing.js";
 
@@ -8,16 +9,16 @@ import { changeFrom } from "./pricing.js";
 export function whyUnsettled({ payments, payLater, customer, currency }, total) {
 	if (!payments) return null;
 	if (!payments.every((payment) => isSound(payment, currency))) {
-		return "One of this sale's payments isn't an amount that can be paid.";
+		return phrase("sales.unsoundPayment");
 	}
 	const paid = sumOf(payments, "amount");
 	const isShort = compare(paid, total) < 0;
 	// Only a deposit may be more than the total, and it then shows as overpaid.
 	const isOver = compare(sumOf(payments.filter(isAtSale), "amount"), total) > 0;
 	if (isOver || (isShort && !payLater)) {
-		return `This sale's payments come to ${paid} ${currency}, and its total is ${total} ${currency}.`;
+		return phrase("sales.paymentsDiffer", { paid, currency, total });
 	}
-	return isShort && !customer ? "Enter the name of who will pay later." : null;
+	return isShort && !customer ? phrase("sales.nameWhoOwes") : null;
 }
 
 /**

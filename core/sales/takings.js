@@ -30,15 +30,26 @@ function methodsIn(byKey = {}) {
 	});
 }
 
-const PLAIN_FIGURES =
-	"orders discounts refunds voids voided tax tips rounding owed overpaid writtenOff deposits depositsKept";
+const PLAIN_FIGURES = [
+	"orders",
+	"discounts",
+	"refunds",
+	"voids",
+	"voided",
+	"tax",
+	"tips",
+	"rounding",
+	"owed",
+	"overpaid",
+	"writtenOff",
+	"deposits",
+	"depositsKept",
+];
 
 /** `gross` and `net` are sales, without tax. `received` is the money of all `methods`. */
 export function takingsOf(figures) {
 	const { sales = "0" } = figures;
-	const plain = Object.fromEntries(
-		PLAIN_FIGURES.split(" ").map((key) => [key, figures[key] ?? "0"]),
-	);
+	const plain = Object.fromEntries(PLAIN_FIGURES.map((key) => [key, figures[key] ?? "0"]));
 	const methods = methodsIn(figures.methods);
 	return {
 		...plain,

@@ -3,6 +3,7 @@ import { isPositive, subtract, sum } from "../base/decimal.js";
 import { groupBy } from "../base/groupBy.js";
 import { spread } from "../base/money.js";
 import { taxOn } from "../catalogue/taxRates.js";
+import { t } from "../language/messages.js";
 import { namedKey, readKey } from "./namedKeys.js";
 
 const EXEMPT = "exempt";
@@ -28,7 +29,7 @@ export const taxKey = ({ name, percent, exempt }) => namedKey(exempt ? EXEMPT : 
 /** "VAT 20%" */
 export function taxLabel(key) {
 	const { head, name } = readKey(key);
-	return head === EXEMPT ? `${name} exempt` : `${name} ${head}%`;
+	return head === EXEMPT ? t("sales.taxExempt", { name }) : `${name} ${head}%`;
 }
 
 const groupsByRate = (lines) => [

@@ -3,6 +3,7 @@
  * and those that are `paying`, whose sales are being stored.
  */
 import { Refusal } from "../base/refusal.js";
+import { phrase } from "../language/messages.js";
 
 const MOST_PARKED = 30;
 
@@ -23,7 +24,7 @@ export const withoutParked = (till, { id }) => ({
 export function park(till) {
 	if (!till.cart) return till;
 	if (till.parked.length >= MOST_PARKED) {
-		throw new Refusal("limit", `The limit is ${MOST_PARKED} parked carts. Remove one first.`);
+		throw new Refusal("limit", phrase("till.limit.parked", { most: MOST_PARKED }));
 	}
 	return withCart(withParked(till, till.cart), null);
 }

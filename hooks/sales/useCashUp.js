@@ -1,6 +1,6 @@
 /** One day's cash-up at the current location. */
 import { useMemo, useState } from "react";
-import { t } from "@awning/core/language/messages.js";
+import { say, t } from "@awning/core/language/messages.js";
 import { cashUp, whyCashDayIsClosed } from "@awning/core/sales/cashUp.js";
 import { taxByRate, tipsIn } from "@awning/core/reports/breakdowns.js";
 import { awaitsServer } from "@awning/core/records/awaitsServer.js";
@@ -20,10 +20,7 @@ function useCaveat() {
 			({ payload: { orderId } }) => orderId && awaitsServer(state, "order", orderId),
 		),
 	);
-	return [
-		isOffline && t("documents.offlineCaveat"),
-		hasUnshown && "A change to an older order will count once it has synced.",
-	]
+	return [isOffline && t("documents.offlineCaveat"), hasUnshown && t("cashUp.awaitsSync")]
 		.filter(Boolean)
 		.join(" ");
 }
@@ -55,7 +52,8 @@ export function useCashUp() {
 	const reportOf = ({ records: { business }, format }) =>
 		dayReportDocument(figures, { business, location, day, at: now(), caveat, format });
 	const history = statusOfAll([tills, entries]);
-	const dayClosedReason = whyCashDayIsClosed(day, member, today);
+	const whyDayClosed = whyCashDayIsClosed(day, member, today);
+	const dayClosedReason = whyDayClosed && say(whyDayClosed);
 	const isOpen = !closedReason && !dayClosedReason;
 	return {
 		location,

@@ -19,11 +19,11 @@ export function useCheckout(till, total) {
 
 	const takesProof = [payment.method, ...payment.typed.earlier].some(({ kind }) => kind !== "cash");
 	const backdatedTo = mayBackdate && backdate ? momentOf(backdate, business) : null;
-	const tooFarBack = backdatedTo === null ? null : whyTooFarBack(backdatedTo, business, today);
-	const dateError =
+	const dateFault =
 		backdatedTo === null
 			? null
-			: (whyNotBackdated(backdatedTo, now()) ?? (tooFarBack && say(tooFarBack)));
+			: (whyNotBackdated(backdatedTo, now()) ?? whyTooFarBack(backdatedTo, business, today));
+	const dateError = dateFault && say(dateFault);
 
 	const canPay = Boolean(payment.paid) && !dateError;
 	const record = (paid) => till.pay({ ...paid, backdatedTo, ...(takesProof && { proofPhotoId }) });

@@ -1,5 +1,6 @@
 /** Settling what is owed on some orders of one customer. */
 import { isPositive, negate } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { spreadOverDebts } from "@awning/core/sales/debts.js";
 import { moneyOf, sumOf } from "@awning/core/sales/payments.js";
 import { methodsInWords, moneyByMethod } from "../../src/documents/receiptMoney.js";
@@ -19,12 +20,12 @@ export function confirmUndoPayment(payment, money) {
 	const amount = moneyOf(payment);
 	const method = methodsInWords([payment]);
 	return confirm({
-		title: "Undo this payment?",
+		title: t("owed.undoPayment.title"),
 		message: isPositive(amount)
-			? `${money(amount)} comes off the ${method} takings. Do this only if it was recorded by mistake.`
-			: `${money(negate(amount))} goes back into the ${method} takings. Do this only if you have the money.`,
-		action: "Undo it",
-		cancel: "Keep it",
+			? t("owed.undoPayment.taken", { amount: money(amount), method })
+			: t("owed.undoPayment.returned", { amount: money(negate(amount)), method }),
+		action: t("common.undoIt"),
+		cancel: t("common.keepIt"),
 	});
 }
 
@@ -36,18 +37,18 @@ export function useDebtActions(orders) {
 		const unpaid = orders.filter(({ balance }) => isPositive(balance));
 		const named = unpaid.map(({ id }) => ({ orderId: id }));
 		await sendEach("order.writeOff", named);
-		toast(`${money(sumOf(unpaid, "balance"))} written off`, {
+		toast(t("owed.amountWrittenOff", { amount: money(sumOf(unpaid, "balance")) }), {
 			undo: () => sendEach("order.undoWriteOff", named).catch(showFailure),
 		});
 	});
 	const [undoWriteOff] = useAction(async (order) => {
 		await send("order.undoWriteOff", { orderId: order.id });
-		toast("Write-off undone");
+		toast(t("sales.command.writeOffUndone"));
 	});
 	const [undoPayment] = useAction(async (order, payment) => {
 		if (!(await confirmUndoPayment(payment, money))) return;
 		await send("order.undoPayment", { orderId: order.id, paymentId: payment.id });
-		toast("Payment undone");
+		toast(t("sales.command.paymentUndone"));
 	});
 	return {
 		money,
@@ -58,11 +59,11 @@ export function useDebtActions(orders) {
 			const sellerId = sellerIdNow(orders[0].locationId);
 			const shares = spreadOverDebts(payments, orders).map((share) => ({ ...share, sellerId }));
 			await sendEach("order.collect", shares);
-			toast(`Payment of ${money(sumOf(payments, "amount"))} recorded`);
+			toast(t("owed.paymentRecorded", { amount: money(sumOf(payments, "amount")) }));
 		},
 		async payBack(order, payments) {
 			await send("order.payBack", { orderId: order.id, payments });
-			toast(`Recorded. Give back ${moneyByMethod(payments, money)}.`);
+			toast(t("owed.returnRecorded", { payments: moneyByMethod(payments, money) }));
 		},
 	};
 }

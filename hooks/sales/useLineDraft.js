@@ -3,7 +3,8 @@ import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
 import { firstFault } from "@awning/core/base/faults.js";
 import * as field from "@awning/core/base/fields.js";
-import { choiceOf, firstChoice, ruleOf, unmetGroups } from "@awning/core/catalogue/choices.js";
+import { choiceOf, firstChoice, unmetGroups } from "@awning/core/catalogue/choices.js";
+import { t } from "@awning/core/language/messages.js";
 import { withNote, withNoteOnOne } from "@awning/core/sales/lineNotes.js";
 import useNoteStore from "../../src/stores/useNoteStore.js";
 
@@ -14,9 +15,13 @@ function read(schema, text = "") {
 }
 
 function whatIsMissing(product, { price, weight, unmet }) {
-	if (product.weightUnit && !weight.value) return "Enter the weight";
-	if (product.asksPrice && !price.value) return "Enter the price";
-	return unmet.length > 0 ? `${ruleOf(unmet[0])} from ${unmet[0].name}` : null;
+	if (product.weightUnit && !weight.value) return t("till.line.enterWeight");
+	if (product.asksPrice && !price.value) return t("till.line.enterPrice");
+	if (unmet.length === 0) return null;
+	const [{ name, min, max }] = unmet;
+	return min === max
+		? t("till.line.chooseFrom", { min, name })
+		: t("till.line.chooseRangeFrom", { min, max, name });
 }
 
 export function useLineDraft({ till, place, product, line }) {

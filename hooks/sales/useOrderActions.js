@@ -1,4 +1,5 @@
 /** What this member can do to an order today, and why not when they can't. */
+import { phrase, say, t, translated } from "@awning/core/language/messages.js";
 import { commandLabel } from "@awning/core/sync/commands.js";
 import {
 	leftToRefund,
@@ -18,24 +19,24 @@ import { useMember, useToday } from "../account/useBusiness.js";
 import { useFormat } from "../data/useFormat.js";
 import { useMoneyLocks } from "./useMoneyLocks.js";
 
-const REMOVE_PROOF = {
-	title: "Remove the proof photo?",
-	message: "It can't be brought back.",
-	action: "Remove",
+const REMOVE_PROOF = translated({
+	title: phrase("orders.removeProof.title"),
+	message: phrase("orders.removeProof.message"),
+	action: phrase("common.remove"),
 	danger: true,
-};
+});
 
 function undoQuestion(order, entry, format) {
 	const payments = entry.type === "void" ? paymentsOf(order) : returnedBy(entry);
 	const money = format.money(sum(payments.map(moneyOf)), order.currency);
 	const paidBy = methodsInWords(payments);
 	return {
-		title: `Undo this ${entry.type}?`,
+		title: entry.type === "void" ? t("orders.undo.voidQuestion") : t("orders.undo.refundQuestion"),
 		message: paidBy
-			? `${money} goes back into ${paidBy} sales, and the food counts as sold again. Do this only if you have the money.`
-			: "The food counts as sold again, and is owed for.",
-		action: "Undo it",
-		cancel: "Keep it",
+			? t("orders.undo.paid", { amount: money, methods: paidBy })
+			: t("orders.undo.unpaid"),
+		action: t("common.undoIt"),
+		cancel: t("common.keepIt"),
 	};
 }
 
@@ -44,7 +45,8 @@ export function useOrderActions(order) {
 	const today = useToday();
 	const format = useFormat();
 	const locks = useMoneyLocks("order", order);
-	const lockedReason = whyNotUndoable(order, member, today) ?? locks.lockedReason;
+	const whyTooLate = whyNotUndoable(order, member, today);
+	const lockedReason = whyTooLate ? say(whyTooLate) : locks.lockedReason;
 
 	const [setProof] = useAction(async (proofPhotoId) => {
 		if (proofPhotoId || (await confirm(REMOVE_PROOF))) {

@@ -1,6 +1,7 @@
 /** A correction of the payments that were taken as an order was rung up. */
 import { useState } from "react";
 import { isZero } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { readTip } from "@awning/core/sales/checkout.js";
 import { isAtSale, mainPayment, paymentsOf, sumOf } from "@awning/core/sales/payments.js";
 import {
@@ -51,7 +52,9 @@ export function usePaymentCorrection(order, onSaved) {
 		onSaved();
 		const paidBy = methodsInWords(payments);
 		toast(
-			paidBy === methodsInWords(before) ? "Payment corrected" : `Now recorded as paid by ${paidBy}`,
+			paidBy === methodsInWords(before)
+				? t("orders.method.corrected")
+				: t("orders.method.changed", { methods: paidBy }),
 		);
 	});
 

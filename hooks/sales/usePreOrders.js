@@ -1,5 +1,6 @@
 /** Pre-orders that are due, and what this member can do to one. */
 import { useMemo } from "react";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { openPreOrders } from "@awning/core/sales/preOrders.js";
 import { confirmationText } from "../../src/documents/reminder.js";
 import { confirm } from "../../src/stores/useDialogStore.js";
@@ -13,12 +14,12 @@ import { useAction } from "../forms/useAction.js";
 import { confirmUndoPayment } from "./useDebtActions.js";
 import { useMoneyLocks } from "./useMoneyLocks.js";
 
-const REOPEN = {
-	title: "Undo this cancellation?",
-	message: "The whole deposit counts as held again. Do this only if you have the money.",
-	action: "Undo it",
-	cancel: "Keep it",
-};
+const REOPEN = translated({
+	title: phrase("preOrders.reopen.title"),
+	message: phrase("preOrders.reopen.message"),
+	action: phrase("common.undoIt"),
+	cancel: phrase("common.keepIt"),
+});
 
 /** A location's open pre-orders for pickup today. */
 export function useDuePreOrders(locationId) {
@@ -41,17 +42,17 @@ export function usePreOrderActions(preOrder) {
 	const [share] = useAction(() => {
 		const location = records.get("location", locationId);
 		const text = confirmationText(preOrder, { business: records.business, location, format });
-		return sharing.shareText({ title: "Pre-order", text });
+		return sharing.shareText({ title: t("common.preOrder"), text });
 	});
 	const [undoDeposit] = useAction(async (deposit) => {
 		if (!(await confirmUndoPayment(deposit, money))) return;
 		await send("preOrder.undoDeposit", { id, paymentId: deposit.id });
-		toast("Payment undone");
+		toast(t("sales.command.paymentUndone"));
 	});
 	const [reopen] = useAction(async () => {
 		if (deposits.length > 0 && !(await confirm(REOPEN))) return;
 		await send("preOrder.reopen", { id, cancelId: closed.id });
-		toast("Pre-order reopened");
+		toast(t("sales.command.preOrderReopened"));
 	});
 	return {
 		money,

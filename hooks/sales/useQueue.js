@@ -2,7 +2,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { LIMITS } from "@awning/core/base/limits.js";
-import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
+import { t } from "@awning/core/language/messages.js";
 import {
 	byStage,
 	cancellationOf,
@@ -16,7 +16,6 @@ import {
 import * as haptics from "../../services/device/haptics.js";
 import useSyncStore, { now, send } from "../../src/stores/useSyncStore.js";
 import { toast } from "../../src/stores/useToastStore.js";
-import { plural } from "../../utils/format.js";
 import { showFailure, useAction } from "../forms/useAction.js";
 import { useToday } from "../account/useBusiness.js";
 import { useRecords, useSynced } from "../data/useRecords.js";
@@ -32,7 +31,7 @@ async function move(order, status) {
 	haptics.tap();
 	const undo = () => send("order.status", moveBack(order)).catch(showFailure);
 	await send("order.status", moveTo(order, status)).then(
-		() => toast(`${order.number} is ${ORDER_STATUSES[status].name.toLowerCase()}`, { undo }),
+		() => toast(t("queue.moved", { number: order.number, status }), { undo }),
 		showFailure,
 	);
 }
@@ -81,7 +80,7 @@ export function useQueue(locationId) {
 			stale.map((order) => moveTo(order, "claimed")),
 		);
 		tidy();
-		toast(`${plural(stale.length, "order")} marked claimed`, {
+		toast(t("queue.stale.marked", { count: stale.length }), {
 			undo: () => moveMany(locationId, stale.map(moveBack)).catch(showFailure),
 		});
 	});

@@ -1,6 +1,7 @@
 /** What a seller can do at this location's till, and a way to read one part of it. */
 import { useMemo } from "react";
 import { businessDay } from "@awning/core/base/days.js";
+import { t } from "@awning/core/language/messages.js";
 import {
 	addLine,
 	newCart,
@@ -63,7 +64,7 @@ function createTill(locationId, business) {
 		try {
 			await sellCart(locationId, { ...payment, eatIn, currency });
 		} catch (error) {
-			fail(new Error(`${error.message} The order is still in the cart.`));
+			fail(new Error(t("till.cart.notSold", { reason: error.message })));
 			return;
 		}
 		haptics.success();
@@ -91,17 +92,17 @@ function createTill(locationId, business) {
 			leaveOn(null).then(() => {
 				if (tillAt(locationId).cart?.discount?.name === name) amend({ discount: null });
 			}, fail),
-		park: () => attempt(park) && toast("Cart parked"),
+		park: () => attempt(park) && toast(t("till.cart.parked")),
 		resume: (cart) => attempt(resume, cart),
 		clear() {
 			const { cart } = tillAt(locationId);
 			if (!cart) return;
 			attempt(withCart, null);
-			toast("Cart cleared", { undo: () => change(resume, cart) });
+			toast(t("till.cart.cleared"), { undo: () => change(resume, cart) });
 		},
 		discard(cart) {
 			attempt(withoutParked, cart);
-			toast("Parked cart removed", { undo: () => change(withParked, cart) });
+			toast(t("till.parked.removed"), { undo: () => change(withParked, cart) });
 		},
 	};
 }

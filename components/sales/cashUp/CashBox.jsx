@@ -1,15 +1,20 @@
 /** What the cash box should hold, how the count compares, and how that figure comes about. */
 import { isNegative, isZero, negate } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { whyCashEntryIsLocked } from "@awning/core/sales/cashUp.js";
 import { useMember, useToday } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { Button, Card, Divider, LedgerRow, Notice, Row, Stack, Text } from "../../ui/index.js";
 
 function countWords({ amount, at, moved }, { money, time }) {
-	if (isZero(moved)) return `Counted ${money(amount)}`;
+	if (isZero(moved)) return t("cashUp.counted", { amount: money(amount) });
 	return isNegative(moved)
-		? `Counted ${money(amount)} at ${time(at)}. Since then, ${money(negate(moved))} has left the box.`
-		: `Counted ${money(amount)} at ${time(at)}. Since then, ${money(moved)} has come in.`;
+		? t("cashUp.countedThenOut", {
+				amount: money(amount),
+				time: time(at),
+				moved: money(negate(moved)),
+			})
+		: t("cashUp.countedThenIn", { amount: money(amount), time: time(at), moved: money(moved) });
 }
 
 /** `onEdit` takes an entry, or the kind of a new one. It is null where nothing can be recorded. */
@@ -26,10 +31,10 @@ export default function CashBox({ figures: { box, entries }, report, location, o
 	);
 	return (
 		<Stack gap="sm">
-			<Card role="group" aria-label="Cash box" gap="md">
+			<Card role="group" aria-label={t("cashUp.box")} gap="md">
 				<Stack accessible gap="none">
 					<Text variant="overline" tone="secondary" lines={2}>
-						Expected cash · {location.name}
+						{t("cashUp.expectedAt", { location: location.name })}
 					</Text>
 					<Text variant="hero" tone="accent" fit>
 						{format.money(box.expected)}
@@ -54,9 +59,12 @@ export default function CashBox({ figures: { box, entries }, report, location, o
 				<Row wrap>
 					{isFloatLocked
 						? null
-						: action(float ? "Edit float" : "Set float", float ?? { kind: "float" })}
-					{action("Pay in", { kind: "paidIn" })}
-					{action("Pay out", { kind: "paidOut" })}
+						: action(
+								float ? t("cashUp.float.edit") : t("cashUp.float.set"),
+								float ?? { kind: "float" },
+							)}
+					{action(t("cashUp.paidIn.action"), { kind: "paidIn" })}
+					{action(t("cashUp.paidOut.action"), { kind: "paidOut" })}
 				</Row>
 			) : null}
 		</Stack>

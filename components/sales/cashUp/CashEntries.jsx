@@ -1,4 +1,5 @@
 /** A day's floats, counts and payments in and out, newest first. A tap corrects one. */
+import { t } from "@awning/core/language/messages.js";
 import { CASH_ENTRY_KINDS, whyCashEntryIsLocked } from "@awning/core/sales/cashUp.js";
 import { businessDay } from "@awning/core/base/days.js";
 import { useMember, useToday } from "../../../hooks/account/useBusiness.js";
@@ -15,12 +16,12 @@ export default function CashEntries({ entries, onEdit }) {
 	if (entries.length === 0) return null;
 	const whoAndWhen = ({ memberId, at, day }) =>
 		[
-			records.get("member", memberId)?.name ?? "Former staff",
+			records.get("member", memberId)?.name ?? t("common.formerStaff"),
 			businessDay(at, records.business) === day ? format.time(at) : format.moment(at),
 		].join(" · ");
 	const mayEdit = (entry) => onEdit && !whyCashEntryIsLocked(entry, member, today);
 	return (
-		<RowSection title="Entries">
+		<RowSection title={t("cashUp.entries")}>
 			{entries.map((entry) => (
 				<ListRow
 					key={entry.id}
@@ -34,10 +35,13 @@ export default function CashEntries({ entries, onEdit }) {
 					{entry.note ? <Text variant="caption">{entry.note}</Text> : null}
 					{entry.log.map((change) => (
 						<Text key={change.at} variant="caption" tone="warning">
-							Corrected from {format.money(change.amount)} · {whoAndWhen({ ...entry, ...change })}
+							{t("cashUp.correctedFrom", {
+								amount: format.money(change.amount),
+								whoAndWhen: whoAndWhen({ ...entry, ...change }),
+							})}
 						</Text>
 					))}
-					{entry.replaced ? <Pill label="Replaced" /> : null}
+					{entry.replaced ? <Pill label={t("cashUp.replaced")} /> : null}
 				</ListRow>
 			))}
 		</RowSection>

@@ -1,6 +1,7 @@
 /** Records a float, a count or cash paid in or out, or corrects or removes one that has an `id`. */
 import { useState } from "react";
 import { z } from "zod";
+import { t } from "@awning/core/language/messages.js";
 import { CASH_ENTRY_KINDS } from "@awning/core/sales/cashUp.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
@@ -20,7 +21,7 @@ export default function CashEntrySheet({ entry, expense, onClose }) {
 	const today = useToday();
 	const { id, kind, locationId, day, amount, note = "" } = entry;
 	const { name, schema } = CASH_ENTRY_KINDS[kind];
-	const { about, example = "Optional" } = ENTRY_LOOKS[kind];
+	const { about, example = t("common.optional") } = ENTRY_LOOKS[kind];
 	const [pieces, setPieces] = useState(null);
 
 	const first = {
@@ -39,28 +40,28 @@ export default function CashEntrySheet({ entry, expense, onClose }) {
 	});
 	const [remove, isRemoving] = useAction(async () => {
 		const agreed = await confirm({
-			title: "Remove this entry?",
-			message: first.category
-				? "It comes off the cash-up and your expenses, and stays in the owner's audit log."
-				: "It comes off the cash-up, and stays in the owner's audit log.",
-			action: "Remove",
+			title: t("cashUp.remove.title"),
+			message: first.category ? t("cashUp.remove.withExpense") : t("cashUp.remove.message"),
+			action: t("common.remove"),
 			danger: true,
 		});
 		if (!agreed) return;
 		await send("cash.delete", { id });
 		onClose();
-		toast(`${name} removed`);
+		toast(t("cashUp.remove.done", { name }));
 	});
 
 	const footer = (
 		<Row>
-			{id ? <Button variant="danger" label="Remove" busy={isRemoving} onPress={remove} /> : null}
-			<Button grow label="Save" busy={form.busy} onPress={form.submit} />
+			{id ? (
+				<Button variant="danger" label={t("common.remove")} busy={isRemoving} onPress={remove} />
+			) : null}
+			<Button grow label={t("common.save")} busy={form.busy} onPress={form.submit} />
 		</Row>
 	);
 	return (
 		<Sheet
-			title={day === today ? name : `${name} for ${formatDay(day)}`}
+			title={day === today ? name : t("cashUp.entryForDay", { name, day: formatDay(day) })}
 			subtitle={about}
 			dirty={form.dirty}
 			onClose={onClose}
@@ -69,10 +70,10 @@ export default function CashEntrySheet({ entry, expense, onClose }) {
 			<FormField
 				control={form.control}
 				name="amount"
-				label="Amount"
+				label={t("common.amount")}
 				as={MoneyField}
 				autoFocus={!id}
-				hint={entry.replaced ? "A later one replaced this, so it no longer counts." : undefined}
+				hint={entry.replaced ? t("cashUp.replacedHint") : undefined}
 				onSubmitEditing={form.submit}
 			/>
 			{kind === "count" ? (
@@ -84,7 +85,12 @@ export default function CashEntrySheet({ entry, expense, onClose }) {
 					}
 				/>
 			) : null}
-			<FormField control={form.control} name="note" label="Note" placeholder={example} />
+			<FormField
+				control={form.control}
+				name="note"
+				label={t("common.note")}
+				placeholder={example}
+			/>
 			{expense ? <FormField control={form.control} name="category" as={expense.Field} /> : null}
 		</Sheet>
 	);

@@ -1,5 +1,6 @@
 /** Moves between the days that the plan's history covers. */
 import { addDays } from "@awning/core/base/days.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFeature, useHistoryStart, useToday } from "../../../hooks/account/useBusiness.js";
 import { formatDay } from "../../../utils/format.js";
 import { DateField, IconButton, Row } from "../../ui/index.js";
@@ -11,11 +12,11 @@ export default function DaySwitcher({ day, onChange }) {
 	const goBack = () => (earliest && day <= earliest ? offer() : onChange(addDays(day, -1)));
 	return (
 		<Row>
-			<IconButton filled icon="chevron-back" label="Previous day" onPress={goBack} />
+			<IconButton filled icon="chevron-back" label={t("cashUp.previousDay")} onPress={goBack} />
 			<DateField
 				grow
 				hideLabel
-				label="Day"
+				label={t("cashUp.day")}
 				text={formatDay(day, today)}
 				value={day}
 				min={earliest}
@@ -25,7 +26,7 @@ export default function DaySwitcher({ day, onChange }) {
 			<IconButton
 				filled
 				icon="chevron-forward"
-				label="Next day"
+				label={t("cashUp.nextDay")}
 				disabled={day >= today}
 				onPress={() => onChange(addDays(day, 1))}
 			/>

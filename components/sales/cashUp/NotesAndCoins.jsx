@@ -1,4 +1,5 @@
 /** Counts a cash box piece by piece, for those who want to. */
+import { t } from "@awning/core/language/messages.js";
 import { denominationsOf, valueOfPieces } from "@awning/core/sales/denominations.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -15,7 +16,11 @@ export default function NotesAndCoins({ value: pieces, onChange, onTotal }) {
 	const format = useFormat();
 	if (!pieces) {
 		return (
-			<AddButton icon="cash-outline" label="Count notes and coins" onPress={() => onChange({})} />
+			<AddButton
+				icon="cash-outline"
+				label={t("cashUp.pieces.start")}
+				onPress={() => onChange({})}
+			/>
 		);
 	}
 	function count(denomination, howMany) {
@@ -24,13 +29,13 @@ export default function NotesAndCoins({ value: pieces, onChange, onTotal }) {
 		onTotal(isUnread(counted) ? UNKNOWN_TOTAL : format.typed(valueOfPieces(counted)));
 	}
 	return (
-		<Card role="group" aria-label="Notes and coins" gap="sm">
+		<Card role="group" aria-label={t("cashUp.pieces.title")} gap="sm">
 			{denominationsOf(currency).map((denomination) => (
 				<Row key={denomination} wrap justify="between">
 					<Text variant="strong">{format.money(denomination)}</Text>
 					<Stepper
 						whole
-						label={`Number of ${format.money(denomination)}`}
+						label={t("cashUp.pieces.numberOf", { value: format.money(denomination) })}
 						value={pieces[denomination] ?? ""}
 						start="0"
 						edited={pieces[denomination] > 0}
@@ -41,7 +46,7 @@ export default function NotesAndCoins({ value: pieces, onChange, onTotal }) {
 			<Divider />
 			<LedgerRow
 				total
-				label="In all"
+				label={t("cashUp.pieces.total")}
 				value={isUnread(pieces) ? UNKNOWN_TOTAL : format.money(valueOfPieces(pieces))}
 			/>
 		</Card>

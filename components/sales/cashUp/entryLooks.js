@@ -1,25 +1,27 @@
 /** How each kind of cash-up entry is shown and explained. */
-export const ENTRY_LOOKS = {
+import { phrase, translated } from "@awning/core/language/messages.js";
+
+export const ENTRY_LOOKS = translated({
 	float: {
 		icon: "sunny-outline",
 		tone: "accent",
-		about: "The cash in the box before the first sale.",
+		about: phrase("cashUp.float.about"),
 	},
 	paidIn: {
 		icon: "arrow-down",
 		tone: "success",
-		about: "Cash put in the box that isn't a sale.",
-		example: "Such as more change",
+		about: phrase("cashUp.paidIn.about"),
+		example: phrase("cashUp.paidIn.example"),
 	},
 	paidOut: {
 		icon: "arrow-up",
 		tone: "error",
-		about: "Cash taken from the box that isn't a refund.",
-		example: "Such as ice",
+		about: phrase("cashUp.paidOut.about"),
+		example: phrase("cashUp.paidOut.example"),
 	},
 	count: {
 		icon: "calculator-outline",
 		tone: "info",
-		about: "All the cash in the box, float included.",
+		about: phrase("cashUp.count.about"),
 	},
-};
+});

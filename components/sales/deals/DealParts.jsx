@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useFieldArray } from "react-hook-form";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { canBeInDeal, productsOfPart } from "@awning/core/catalogue/deals.js";
+import { t } from "@awning/core/language/messages.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import ProductsSheet from "../../catalogue/ProductsSheet.jsx";
 import {
@@ -22,16 +23,16 @@ function ProductsField({ value, onChange, error }) {
 	const products = productsOfPart(useRecords("product"), { productIds: value });
 	return (
 		<FieldButton
-			label="From"
+			label={t("deals.part.from")}
 			hideLabel
 			text={productsText(products)}
-			placeholder="Choose products"
+			placeholder={t("deals.part.chooseProducts")}
 			error={error}
 			onPress={() => setChoosing(true)}
 		>
 			{isChoosing ? (
 				<ProductsSheet
-					title="Choose products"
+					title={t("deals.part.chooseProducts")}
 					isListed={(product) => !product.archived && canBeInDeal(product)}
 					value={value}
 					onChange={onChange}
@@ -47,17 +48,23 @@ export default function DealParts({ control }) {
 	return (
 		<>
 			{fields.map(({ id }, index) => (
-				<Card key={id} role="group" aria-label={`Part ${index + 1}`} gap="sm" padding="md">
+				<Card
+					key={id}
+					role="group"
+					aria-label={t("deals.part.numbered", { number: index + 1 })}
+					gap="sm"
+					padding="md"
+				>
 					<Row>
 						<Text variant="strong" grow>
-							{index === 0 ? "Any" : "And any"}
+							{index === 0 ? t("deals.part.first") : t("deals.part.next")}
 						</Text>
 						<FormField
 							control={control}
 							name={`parts.${index}.qty`}
 							as={Stepper}
 							whole
-							label="How many"
+							label={t("deals.part.howMany")}
 							min="1"
 							max={LIMITS.dealPartUnits}
 						/>
@@ -65,7 +72,7 @@ export default function DealParts({ control }) {
 							<IconButton
 								removesRow
 								icon="trash-outline"
-								label={`Remove part ${index + 1}`}
+								label={t("deals.part.remove", { number: index + 1 })}
 								onPress={() => remove(index)}
 							/>
 						) : null}
@@ -75,7 +82,7 @@ export default function DealParts({ control }) {
 			))}
 			{fields.length < LIMITS.dealParts ? (
 				<AddButton
-					label="Add something else"
+					label={t("deals.part.add")}
 					onPress={() => append({ qty: "1", productIds: [] }, { shouldFocus: false })}
 				/>
 			) : null}

@@ -2,6 +2,7 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { dealSchema } from "@awning/core/catalogue/deals.js";
+import { t } from "@awning/core/language/messages.js";
 import { useLocation } from "../../../hooks/account/useLocation.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
@@ -31,7 +32,7 @@ function LocationsField({ value, onChange, error }) {
 		<>
 			<SwitchRow
 				flush
-				label="At every location"
+				label={t("deals.everywhere")}
 				value={!value}
 				onChange={(isEverywhere) => onChange(isEverywhere ? null : [location.id])}
 			/>
@@ -39,7 +40,7 @@ function LocationsField({ value, onChange, error }) {
 				<ChipGroup
 					multiple
 					wrap
-					label="Locations"
+					label={t("common.locations")}
 					options={options}
 					value={value}
 					onChange={onChange}
@@ -56,41 +57,44 @@ export default function DealSheet({ deal, onClose }) {
 	const form = useSchemaForm(dealSchema, first, async (saved) => {
 		await send("deal.save", saved);
 		onClose();
-		toast(`${saved.name} saved`);
+		toast(t("common.saved", { name: saved.name }));
 	});
 	const { control } = form;
 	const apart = apartText(useRecords("product"), useWatch({ control, name: "parts" }), useFormat());
 	const deletion = deal.id && {
-		title: `Delete ${deal.name}?`,
-		message: "Its products will sell at their own prices. Past orders and reports keep it.",
+		title: t("selling.deleteQuestion", { name: deal.name }),
+		message: t("deals.deleteMessage"),
 		run: () => send("deal.delete", { id: deal.id }),
 	};
 	return (
 		<DeletableSheet
-			title={deal.id ? "Edit deal" : "New deal"}
+			title={deal.id ? t("deals.edit") : t("deals.new")}
 			gap="md"
 			form={form}
 			deletion={deletion}
 			onClose={onClose}
 		>
-			<FormField control={control} name="name" label="Name" placeholder="Lunch deal" />
+			<FormField
+				control={control}
+				name="name"
+				label={t("common.name")}
+				placeholder={t("deals.nameExample")}
+			/>
 			<DealParts control={control} />
 			<FormField
 				control={control}
 				name="price"
 				as={MoneyField}
-				label="Deal price"
-				hint={[apart, "Paid options and dearer variants are charged on top."]
-					.filter(Boolean)
-					.join(" ")}
+				label={t("deals.price")}
+				hint={[apart, t("deals.priceHint")].filter(Boolean).join(" ")}
 			/>
 			<FormField
 				control={control}
 				name="hasTile"
 				as={SwitchRow}
 				flush
-				label="Show a tile"
-				hint="It asks for each choice. The deal applies with or without it."
+				label={t("deals.hasTile")}
+				hint={t("deals.hasTileHint")}
 			/>
 			<FormField control={control} name="availableAt" as={LocationsField} />
 		</DeletableSheet>

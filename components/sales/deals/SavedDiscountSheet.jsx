@@ -1,5 +1,6 @@
 /** Adds or edits a saved discount. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { savedDiscountSchema } from "@awning/core/sales/savedDiscounts.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
@@ -25,43 +26,48 @@ export default function SavedDiscountSheet({ discount, onClose }) {
 	const form = useSchemaForm(savedDiscountSchema, first, async (saved) => {
 		await send("discount.save", saved);
 		onClose();
-		toast(`${saved.name} saved`);
+		toast(t("common.saved", { name: saved.name }));
 	});
 	const toggle = { control: form.control, as: SwitchRow, flush: true };
 	const deletion = discount.id && {
-		title: `Delete ${discount.name}?`,
-		message: "Past orders and reports keep it.",
+		title: t("selling.deleteQuestion", { name: discount.name }),
+		message: t("deals.discount.deleteMessage"),
 		run: () => send("discount.delete", { id: discount.id }),
 	};
 	return (
 		<DeletableSheet
-			title={discount.id ? "Edit discount" : "New discount"}
+			title={discount.id ? t("deals.discount.edit") : t("deals.discount.new")}
 			gap="md"
 			form={form}
 			deletion={deletion}
 			onClose={onClose}
 		>
-			<FormField control={form.control} name="name" label="Name" placeholder="Student" />
+			<FormField
+				control={form.control}
+				name="name"
+				label={t("common.name")}
+				placeholder={t("deals.discount.nameExample")}
+			/>
 			<DiscountFields control={form.control} />
 			<FormField
 				{...toggle}
 				name="asksId"
-				label="Ask for an ID"
-				hint="Kept with the order, and off the kitchen's card"
+				label={t("deals.discount.askId")}
+				hint={t("deals.discount.askIdHint")}
 			/>
 			{taxRates.length > 0 || first.taxExempt ? (
 				<FormField
 					{...toggle}
 					name="taxExempt"
-					label="Tax-exempt"
-					hint="The tax comes off first, then the discount"
+					label={t("deals.discount.taxExempt")}
+					hint={t("deals.discount.taxExemptHint")}
 				/>
 			) : null}
 			<FormField
 				{...toggle}
 				name="staysOn"
-				label="Stay on until closing"
-				hint="Once given to an order, every later one gets it that day"
+				label={t("deals.discount.stayOn")}
+				hint={t("deals.discount.stayOnHint")}
 			/>
 		</DeletableSheet>
 	);

@@ -1,20 +1,23 @@
 /** Deals and saved discounts in words. */
 import { compare, max, min } from "@awning/core/base/decimal.js";
 import { priceApart, productsOfPart } from "@awning/core/catalogue/deals.js";
+import { t } from "@awning/core/language/messages.js";
 import { dotted } from "../../../utils/format.js";
-
-const MOST_NAMED = 3;
 
 export function productsText(products) {
 	const names = products.map(({ name }) => name);
-	if (names.length <= MOST_NAMED) return names.join(" or ");
-	return `${names.slice(0, MOST_NAMED - 1).join(", ")} or ${names.length - MOST_NAMED + 1} others`;
+	const [first = "", second, third] = names;
+	if (names.length < 2) return first;
+	if (names.length === 2) return t("deals.eitherOfTwo", { first, second });
+	if (names.length === 3) return t("deals.anyOfThree", { first, second, third });
+	return t("deals.anyOfMany", { first, second, count: names.length - 2 });
 }
 
 export const partsText = (records, { parts }) =>
 	parts
 		.map(
-			(part) => `${part.qty} × ${productsText(productsOfPart(records, part)) || "nothing on sale"}`,
+			(part) =>
+				`${part.qty} × ${productsText(productsOfPart(records, part)) || t("deals.nothingOnSale")}`,
 		)
 		.join(" + ");
 
@@ -24,21 +27,25 @@ export function apartText(records, parts, { money }) {
 	if (least === null) return null;
 	const most = priceApart(records, parts, max);
 	return compare(least, most) === 0
-		? `On their own, these cost ${money(most)}.`
-		: `On their own, these cost ${money(least)} to ${money(most)}.`;
+		? t("deals.priceApart", { price: money(most) })
+		: t("deals.priceRangeApart", { least: money(least), most: money(most) });
 }
 
 const amountOffText = ({ type, value }, format) =>
-	`${type === "percent" ? `${format.number(value)}%` : format.money(value)} off`;
+	t("deals.off", { amount: type === "percent" ? `${format.number(value)}%` : format.money(value) });
 
 /** A discount on a cart or a line, such as "Senior · 20% off · No tax". */
 export const discountText = (discount, format) =>
-	dotted([discount.name, amountOffText(discount, format), discount.taxExempt && "No tax"]);
+	dotted([
+		discount.name,
+		amountOffText(discount, format),
+		discount.taxExempt && t("deals.discount.noTax"),
+	]);
 
 export const termsText = (saved, format) =>
 	dotted([
 		amountOffText(saved, format),
-		saved.taxExempt && "No tax",
-		saved.asksId && "Asks for an ID",
-		saved.staysOn && "Stays on until closing",
+		saved.taxExempt && t("deals.discount.noTax"),
+		saved.asksId && t("deals.discount.asksId"),
+		saved.staysOn && t("deals.discount.staysOn"),
 	]);

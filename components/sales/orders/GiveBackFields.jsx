@@ -1,10 +1,11 @@
 /** What a void and a refund both ask: whether the food was made, and why it is given back. */
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { ChipGroup, FieldFrame, FormField, Stack, TextField } from "../../ui/index.js";
 
-const MADE = [
-	{ value: false, label: "Not made", hint: "What it would have used goes back in stock." },
-	{ value: true, label: "Already made", hint: "What it used counts as waste." },
-];
+const MADE = translated([
+	{ value: false, label: phrase("orders.made.no"), hint: phrase("orders.made.noHint") },
+	{ value: true, label: phrase("orders.made.yes"), hint: phrase("orders.made.yesHint") },
+]);
 
 function MadeField({ label, ...field }) {
 	const hint = MADE.find(({ value }) => value === field.value)?.hint;
@@ -14,7 +15,7 @@ function MadeField({ label, ...field }) {
 				wrap
 				label={label}
 				options={MADE}
-				hint={hint ?? "This decides between restocking and waste."}
+				hint={hint ?? t("orders.made.hint")}
 				{...field}
 			/>
 		</FieldFrame>
@@ -24,9 +25,9 @@ function MadeField({ label, ...field }) {
 function ReasonField({ reasons, ...field }) {
 	return (
 		<Stack gap="sm">
-			<TextField placeholder="Type one, or tap below" {...field} />
+			<TextField placeholder={t("orders.reason.placeholder")} {...field} />
 			<ChipGroup
-				label="Common reasons"
+				label={t("orders.reason.common")}
 				options={reasons.map((reason) => ({ value: reason, label: reason }))}
 				value={field.value}
 				onChange={field.onChange}
@@ -38,12 +39,12 @@ function ReasonField({ reasons, ...field }) {
 export default function GiveBackFields({ control, reasons }) {
 	return (
 		<>
-			<FormField control={control} name="made" as={MadeField} label="Was the food made?" />
+			<FormField control={control} name="made" as={MadeField} label={t("orders.made.question")} />
 			<FormField
 				control={control}
 				name="reason"
 				as={ReasonField}
-				label="Reason"
+				label={t("common.reason")}
 				reasons={reasons}
 			/>
 		</>

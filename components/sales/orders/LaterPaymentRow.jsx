@@ -1,6 +1,7 @@
 /** A payment in the history, on a later day than its order. */
 import { useNavigation } from "@react-navigation/native";
 import { isNegative } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { methodName, moneyOf } from "@awning/core/sales/payments.js";
 import { METHOD_ICONS } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -15,8 +16,8 @@ export default function LaterPaymentRow({ order, payment }) {
 		<ListRow
 			title={
 				isNegative(payment.amount)
-					? `Returned on ${order.number} from ${soldOn}`
-					: `Payment for ${order.number} from ${soldOn}`
+					? t("orders.row.returned", { number: order.number, day: soldOn })
+					: t("orders.row.payment", { number: order.number, day: soldOn })
 			}
 			subtitle={order.customer}
 			trailing={format.money(moneyOf(payment), order.currency)}

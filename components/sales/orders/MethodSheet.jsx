@@ -1,5 +1,6 @@
 /** Corrects how an order was paid, and asks whether its refunds went back the same way. */
 import { LIMITS } from "@awning/core/base/limits.js";
+import { t } from "@awning/core/language/messages.js";
 import { methodNames, returnedBy } from "@awning/core/sales/payments.js";
 import { SPLIT } from "@awning/core/sales/shares.js";
 import { methodOption, SPLIT_OPTION } from "../../../constants/orderLooks.js";
@@ -20,12 +21,15 @@ import TipField from "../payment/TipField.jsx";
 
 function RefundQuestion({ refunds, method, money, value, onChange }) {
 	const returned = refunds.flatMap(returnedBy);
-	const label = "How did the refund go back?";
+	const label = t("orders.method.refundQuestion");
 	const options = [
-		{ value: false, label: `${methodNames(returned)}, as recorded` },
-		{ value: true, label: `${methodNames([method])} too` },
+		{
+			value: false,
+			label: t("orders.method.refundAsRecorded", { methods: methodNames(returned) }),
+		},
+		{ value: true, label: t("orders.method.refundToo", { method: methodNames([method]) }) },
 	];
-	const hint = `It is recorded as ${moneyByMethod(returned, money)}.`;
+	const hint = t("orders.method.refundHint", { payments: moneyByMethod(returned, money) });
 	return (
 		<FieldFrame label={label}>
 			<ChipGroup
@@ -47,15 +51,15 @@ export default function MethodSheet({ order, onClose }) {
 	const { amount, choice, tip, reference, refundQuestion } = correction;
 	return (
 		<Sheet
-			title="Correct payment method"
-			subtitle={`How was the ${money(amount)} really paid?`}
+			title={t("orders.method.title")}
+			subtitle={t("orders.method.question", { amount: money(amount) })}
 			dirty={correction.dirty}
 			onClose={onClose}
 			footer={
 				<>
 					{refundQuestion ? <RefundQuestion {...refundQuestion} money={money} /> : null}
 					<Button
-						label="Save correction"
+						label={t("orders.method.save")}
 						busy={correction.busy}
 						disabled={!correction.canSave}
 						onPress={correction.save}
@@ -63,13 +67,13 @@ export default function MethodSheet({ order, onClose }) {
 				</>
 			}
 		>
-			<Stack role="radiogroup" aria-label="Payment method" gap="sm">
+			<Stack role="radiogroup" aria-label={t("payment.method")} gap="sm">
 				{[...choice.methods.map(methodOption), SPLIT_OPTION].map(({ value, label, icon }) => (
 					<ChoiceRow
 						key={value}
 						icon={icon}
 						title={label}
-						subtitle={value === choice.firstKey ? "As recorded now" : undefined}
+						subtitle={value === choice.firstKey ? t("orders.method.asRecorded") : undefined}
 						selected={value === choice.key}
 						onPress={() => choice.setKey(value)}
 					/>
@@ -79,7 +83,7 @@ export default function MethodSheet({ order, onClose }) {
 			{tip ? <TipField total={amount} currency={order.currency} {...tip} /> : null}
 			{reference ? (
 				<TextField
-					label="Reference"
+					label={t("payment.reference")}
 					autoCorrect={false}
 					maxLength={LIMITS.nameLength}
 					{...reference}

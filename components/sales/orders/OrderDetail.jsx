@@ -1,5 +1,6 @@
 /** An order's ticket, proof photo and change log, with all that can still be done to it. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { isAtSale, paymentsOf } from "@awning/core/sales/payments.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useOrderActions } from "../../../hooks/sales/useOrderActions.js";
@@ -26,19 +27,19 @@ import UndoRows from "./UndoRows.jsx";
 import VoidSheet from "./VoidSheet.jsx";
 
 const SHEETS = { method: MethodSheet, receipt: ReceiptSheet, refund: RefundSheet, void: VoidSheet };
-const PROOF = "Proof photo";
 
 function Proof({ order, onChange }) {
 	const { proofPhotoId } = order;
 	const isCash = paymentsOf(order).every(({ kind }) => kind === "cash");
 	if (!proofPhotoId && (!onChange || isCash)) return null;
+	const label = t("payment.proofPhoto");
 	return (
 		<Stack>
-			<SectionLabel>{PROOF}</SectionLabel>
+			<SectionLabel>{label}</SectionLabel>
 			{onChange ? (
-				<PhotoField hideLabel label={PROOF} value={proofPhotoId} onChange={onChange} />
+				<PhotoField hideLabel label={label} value={proofPhotoId} onChange={onChange} />
 			) : (
-				<Photo photoId={proofPhotoId} label={PROOF} />
+				<Photo photoId={proofPhotoId} label={label} />
 			)}
 		</Stack>
 	);
@@ -53,8 +54,8 @@ function Corrections({ order, canVoid, onOpen }) {
 			{wasPaid ? (
 				<ListRow
 					icon="swap-horizontal"
-					title="Correct payment method"
-					subtitle={takesTips ? "Or add a tip that came later" : "It was paid another way"}
+					title={t("orders.method.title")}
+					subtitle={takesTips ? t("orders.method.orTip") : t("orders.method.hint")}
 					onPress={() => onOpen("method")}
 				/>
 			) : null}
@@ -62,8 +63,8 @@ function Corrections({ order, canVoid, onOpen }) {
 				<ListRow
 					danger
 					icon="ban-outline"
-					title="Void order"
-					subtitle="Cancel the whole sale"
+					title={t("orders.void.title")}
+					subtitle={t("orders.void.hint")}
 					onPress={() => onOpen("void")}
 				/>
 			) : null}
@@ -79,9 +80,19 @@ export default function OrderDetail({ order }) {
 	const footer = (
 		<Row>
 			{canRefund ? (
-				<Button grow variant="secondary" label="Refund" onPress={() => open("refund")} />
+				<Button
+					grow
+					variant="secondary"
+					label={t("orders.refund.start")}
+					onPress={() => open("refund")}
+				/>
 			) : null}
-			<Button grow icon="share-outline" label="Receipt" onPress={() => open("receipt")} />
+			<Button
+				grow
+				icon="share-outline"
+				label={t("orders.receipt.title")}
+				onPress={() => open("receipt")}
+			/>
 		</Row>
 	);
 	return (

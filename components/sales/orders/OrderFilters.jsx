@@ -1,5 +1,6 @@
 /** Narrows the order history by words, days, payment method, seller and location. */
 import { LIMITS } from "@awning/core/base/limits.js";
+import { t } from "@awning/core/language/messages.js";
 import { kindsByName } from "@awning/core/sales/payMethods.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useLocationOptions, useMemberOptions } from "../../../hooks/data/useFilterOptions.js";
@@ -14,14 +15,29 @@ export default function OrderFilters({ filters }) {
 		label: names.join(", "),
 	}));
 	const selects = [
-		{ name: "payMethod", label: "Payment method", any: "Any method", options: kinds },
-		{ name: "staffId", label: "Sold by", any: "All staff", options: useMemberOptions() },
-		{ name: "locationId", label: "Location", any: "All locations", options: useLocationOptions() },
+		{
+			name: "payMethod",
+			label: t("payment.method"),
+			any: t("orders.filter.anyMethod"),
+			options: kinds,
+		},
+		{
+			name: "staffId",
+			label: t("orders.filter.soldBy"),
+			any: t("orders.filter.allStaff"),
+			options: useMemberOptions(),
+		},
+		{
+			name: "locationId",
+			label: t("common.location"),
+			any: t("common.allLocations"),
+			options: useLocationOptions(),
+		},
 	];
 	return (
 		<Stack gap="sm">
 			<SearchField
-				label="Search orders"
+				label={t("orders.filter.search")}
 				maxLength={LIMITS.nameLength}
 				value={filters.typed}
 				onChange={filters.setTyped}

@@ -1,6 +1,7 @@
 /** One order in the history, under its day's name when it is the day's first. */
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { givenBackOf } from "@awning/core/sales/orders.js";
 import { methodNames, paymentsOf } from "@awning/core/sales/payments.js";
 import { GIVEN_BACK_LOOKS, METHOD_ICONS } from "../../../constants/orderLooks.js";
@@ -18,7 +19,7 @@ function OrderRow({ order }) {
 	const icon = payments.length > 0 ? METHOD_ICONS[order.payMethod] : "time-outline";
 	return (
 		<ListRow
-			title={dotted([order.number, order.customer]) || "Order"}
+			title={dotted([order.number, order.customer]) || t("screens.order")}
 			trailing={format.money(order.total, order.currency)}
 			onPress={() => navigation.navigate("Order", { orderId: order.id })}
 		>
@@ -31,7 +32,7 @@ function OrderRow({ order }) {
 					{dotted([
 						methodNames(payments),
 						format.time(order.soldAt),
-						order.proofPhotoId && "Photo",
+						order.proofPhotoId && t("orders.row.photo"),
 					])}
 				</Text>
 			</Row>

@@ -1,4 +1,5 @@
 /** Shares or prints an order's receipt, or prints its kitchen ticket. */
+import { t } from "@awning/core/language/messages.js";
 import { useServices } from "../../../hooks/data/useServices.js";
 import { receiptDocument } from "../../../src/documents/receipt.js";
 import { printOrder } from "../../../src/stores/usePrintStore.js";
@@ -9,11 +10,11 @@ export default function ReceiptSheet({ order, onClose }) {
 	const slip = (kind, title, icon) => ({ title, icon, print: () => printOrder(kind, order) });
 	return (
 		<DocumentSheet
-			title={`Receipt ${order.number}`}
+			title={t("orders.receipt.numbered", { number: order.number })}
 			documentOf={(context) => receiptDocument(order, { ...context, serverUrl: apiUrl })}
 			slips={[
-				slip("receipt", "Print receipt", "receipt-outline"),
-				slip("ticket", "Print kitchen ticket", "restaurant-outline"),
+				slip("receipt", t("orders.receipt.print"), "receipt-outline"),
+				slip("ticket", t("orders.receipt.printTicket"), "restaurant-outline"),
 			]}
 			onClose={onClose}
 		/>

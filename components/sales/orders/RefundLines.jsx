@@ -1,5 +1,6 @@
 /** Chooses how many of each of an order's lines to refund. Its value is a list of `{ index, qty }`. */
 import { choiceText } from "@awning/core/catalogue/choices.js";
+import { t } from "@awning/core/language/messages.js";
 import { leftToRefund } from "@awning/core/sales/orders.js";
 import { refundAmount } from "@awning/core/sales/refunds.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -19,13 +20,13 @@ export default function RefundLines({ order, value, onChange, error }) {
 		);
 	const isAll = left.every(({ index, qty }) => pickedOf(index) === qty);
 	const toggle = {
-		label: isAll ? "Clear" : "Select all",
+		label: isAll ? t("orders.refund.selectNone") : t("orders.refund.selectAll"),
 		onPress: () => onChange(isAll ? [] : left),
 	};
 	return (
 		<FieldFrame error={error}>
 			<Stack>
-				<SectionLabel action={toggle}>What goes back</SectionLabel>
+				<SectionLabel action={toggle}>{t("orders.refund.lines")}</SectionLabel>
 				{left.map(({ index, qty }) => {
 					const line = order.lines[index];
 					const paid = format.money(refundAmount(order, [{ index, qty }]), order.currency);
@@ -34,7 +35,11 @@ export default function RefundLines({ order, value, onChange, error }) {
 							<Stack gap="none" grow>
 								<Text variant="strong">{lineName(line)}</Text>
 								<Text variant="caption" tone="secondary">
-									{dotted([choiceText({ options: line.options }), line.note, `${qty} for ${paid}`])}
+									{dotted([
+										choiceText({ options: line.options }),
+										line.note,
+										t("orders.refund.quantityFor", { qty, paid }),
+									])}
 								</Text>
 							</Stack>
 							<Stepper

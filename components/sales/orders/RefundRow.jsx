@@ -1,6 +1,7 @@
 /** A refund in the history, on a later day than its order. */
 import { useNavigation } from "@react-navigation/native";
 import { negate } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { methodNames, returnedBy } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { listPicks } from "../../../src/documents/receipt.js";
@@ -12,7 +13,7 @@ export default function RefundRow({ order, refund }) {
 	const format = useFormat();
 	return (
 		<ListRow
-			title={`Refund of ${order.number} from ${formatDay(order.day)}`}
+			title={t("orders.row.refund", { number: order.number, day: formatDay(order.day) })}
 			trailing={format.money(negate(refund.amount), order.currency)}
 			onPress={() => navigation.navigate("Order", { orderId: order.id })}
 		>

@@ -2,6 +2,7 @@
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { isPositive, subtract } from "@awning/core/base/decimal.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { refundSchema } from "@awning/core/sales/commands/giveBack.js";
 import { leftToRefund, undoOf } from "@awning/core/sales/orders.js";
 import { debtClearedBy } from "@awning/core/sales/moneyReturned.js";
@@ -20,7 +21,12 @@ import SplitAmounts from "../payment/SplitAmounts.jsx";
 import GiveBackFields from "./GiveBackFields.jsx";
 import RefundLines from "./RefundLines.jsx";
 
-const REASONS = ["Wrong order", "Sold out", "Took too long", "Not happy with it"];
+const REASONS = translated([
+	phrase("orders.reason.wrongOrder"),
+	phrase("common.soldOut"),
+	phrase("orders.reason.tooSlow"),
+	phrase("orders.reason.unhappy"),
+]);
 
 const answersSchema = refundSchema.pick({ lines: true, made: true, reason: true });
 
@@ -28,8 +34,14 @@ function GiveBackBy({ choice: { methods, firstKey, key, setKey, split } }) {
 	const options = [...methods.map(methodOption), ...(firstKey === SPLIT ? [SPLIT_OPTION] : [])];
 	return (
 		<>
-			<FieldFrame label="Give back by">
-				<ChipGroup wrap label="Give back by" options={options} value={key} onChange={setKey} />
+			<FieldFrame label={t("payment.giveBackBy")}>
+				<ChipGroup
+					wrap
+					label={t("payment.giveBackBy")}
+					options={options}
+					value={key}
+					onChange={setKey}
+				/>
 			</FieldFrame>
 			{key === SPLIT ? <SplitAmounts {...split} /> : null}
 		</>
@@ -57,7 +69,7 @@ export default function RefundSheet({ order, onClose }) {
 	const rounding = payments?.find((payment) => payment.rounding)?.rounding;
 
 	async function save(answers) {
-		if (!payments) throw new Error(`The amounts must come to ${money(total)}.`);
+		if (!payments) throw new Error(t("orders.refund.mustAddUp", { total: money(total) }));
 		const returned = { method: mainPayment(payments)?.kind ?? order.payMethod, payments, cleared };
 		// Sent only so that the Sync screen can say what was handed back if the refund is refused.
 		const handedBack = { amount, currency: order.currency };
@@ -70,7 +82,9 @@ export default function RefundSheet({ order, onClose }) {
 		onClose();
 		const giveBack = moneyByMethod(payments, money);
 		toast(
-			giveBack ? `Refund recorded. Give back ${giveBack}.` : "Refund recorded. No money goes back.",
+			giveBack
+				? t("orders.refund.recorded", { payments: giveBack })
+				: t("orders.refund.recordedNoMoney"),
 			{
 				undo: () => send(...undoOf(order, { type: "refund", id })).catch(showFailure),
 			},
@@ -87,18 +101,18 @@ export default function RefundSheet({ order, onClose }) {
 
 	return (
 		<FormSheet
-			title="Refund"
-			subtitle="Awning records it. You hand the money back."
+			title={t("sales.command.refund")}
+			subtitle={t("orders.refund.youHandBack")}
 			form={form}
-			action={`Refund ${money(amount)}`}
+			action={t("orders.refund.action", { amount: money(amount) })}
 			onClose={onClose}
 		>
 			<FormField control={control} name="lines" as={RefundLines} order={order} />
 			{isPositive(cleared) ? (
-				<LedgerRow label="Taken off what is owed" value={money(cleared)} />
+				<LedgerRow label={t("orders.refund.offDebt")} value={money(cleared)} />
 			) : null}
 			{onlyClears ? null : <GiveBackBy choice={choice} />}
-			{rounding ? <LedgerRow label="Cash rounding" value={money(rounding)} /> : null}
+			{rounding ? <LedgerRow label={t("common.cashRounding")} value={money(rounding)} /> : null}
 			<GiveBackFields control={control} reasons={REASONS} />
 		</FormSheet>
 	);

@@ -1,6 +1,7 @@
 /** An order as a notched receipt ticket. */
 import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
+import { t } from "@awning/core/language/messages.js";
 import { givenBackOf, ORDER_STATUSES } from "@awning/core/sales/orders.js";
 import { EAT_IN_LOOK, GIVEN_BACK_LOOKS, STATUS_LOOKS } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -48,7 +49,7 @@ function Heading({ order }) {
 			<Text variant="hero">{order.number}</Text>
 			{order.customer ? (
 				<Text variant="strong" align="center">
-					For {order.customer}
+					{t("orders.forCustomer", { customer: order.customer })}
 				</Text>
 			) : null}
 			<Row wrap justify="center">
@@ -57,9 +58,9 @@ function Heading({ order }) {
 				) : null}
 				{givenBack ? <Pill {...GIVEN_BACK_LOOKS[givenBack]} /> : null}
 				<DebtPill order={order} />
-				{order.preOrderId ? <Pill label="Pre-order" icon="calendar-outline" /> : null}
+				{order.preOrderId ? <Pill label={t("common.preOrder")} icon="calendar-outline" /> : null}
 				{order.eatIn ? <Pill {...EAT_IN_LOOK} /> : null}
-				{order.backdated ? <Pill label="Backdated" icon="calendar-outline" /> : null}
+				{order.backdated ? <Pill label={t("orders.backdated")} icon="calendar-outline" /> : null}
 			</Row>
 		</Stack>
 	);
@@ -103,7 +104,7 @@ export default function Ticket({ order }) {
 	const styles = useStyles(createStyles);
 	const { lines, totals, payment } = receiptOf(order, useFormat());
 	return (
-		<View role="group" aria-label="Receipt">
+		<View role="group" aria-label={t("orders.receipt.title")}>
 			<View style={[styles.paper, styles.top]}>
 				<Heading order={order} />
 			</View>
@@ -114,7 +115,7 @@ export default function Ticket({ order }) {
 				))}
 				{order.note ? (
 					<Text variant="caption" tone="secondary">
-						Note: {order.note}
+						{t("orders.note", { note: order.note })}
 					</Text>
 				) : null}
 			</Stack>

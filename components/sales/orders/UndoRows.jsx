@@ -1,13 +1,14 @@
 /** A row for each void or refund of an order that can be undone. */
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { dotted } from "../../../utils/format.js";
 import { listPicks } from "../../../src/documents/receipt.js";
 import { ListRow, RowGroup } from "../../ui/index.js";
 
 const WORDS = {
-	void: () => ({ title: "Undo void", subtitle: "Count this sale again" }),
+	void: () => ({ title: t("orders.undo.void"), subtitle: t("orders.undo.voidHint") }),
 	refund: ({ amount, lines, at }, order, format) => ({
-		title: `Undo ${format.money(amount, order.currency)} refund`,
+		title: t("orders.undo.refund", { amount: format.money(amount, order.currency) }),
 		subtitle: dotted([listPicks(order.lines, lines), format.moment(at)]),
 	}),
 };

@@ -1,14 +1,19 @@
 /** Cancels a whole order on the day that it was rung up. */
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { voidSchema } from "@awning/core/sales/commands/giveBack.js";
 import { paymentsOf } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
-import { RUNG_BY_MISTAKE, voidOrder } from "../../../hooks/sales/voidOrder.js";
+import { voidOrder } from "../../../hooks/sales/voidOrder.js";
 import { moneyByMethod } from "../../../src/documents/receiptMoney.js";
 import { Button, Notice, Sheet } from "../../ui/index.js";
 import GiveBackFields from "./GiveBackFields.jsx";
 
-const REASONS = [RUNG_BY_MISTAKE, "Customer left", "Payment failed"];
+const REASONS = translated([
+	phrase("orders.reason.mistake"),
+	phrase("orders.reason.customerLeft"),
+	phrase("orders.reason.paymentFailed"),
+]);
 
 export default function VoidSheet({ order, onClose }) {
 	const format = useFormat();
@@ -20,13 +25,13 @@ export default function VoidSheet({ order, onClose }) {
 	});
 	return (
 		<Sheet
-			title="Void order"
+			title={t("orders.void.title")}
 			dirty={form.dirty}
 			onClose={onClose}
 			footer={
 				<Button
 					variant="danger"
-					label={`Void ${money(order.total)}`}
+					label={t("orders.void.action", { amount: money(order.total) })}
 					busy={form.busy}
 					onPress={form.submit}
 				/>
@@ -34,11 +39,7 @@ export default function VoidSheet({ order, onClose }) {
 		>
 			<Notice
 				tone="warning"
-				message={
-					paid
-						? `The order leaves the queue, and ${paid} comes off the takings.`
-						: "The order leaves the queue, and nothing is owed for it."
-				}
+				message={paid ? t("orders.void.paid", { payments: paid }) : t("orders.void.unpaid")}
 			/>
 			<GiveBackFields control={form.control} reasons={REASONS} />
 		</Sheet>

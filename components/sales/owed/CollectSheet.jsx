@@ -1,4 +1,5 @@
 /** Takes what is unpaid on one order. */
+import { t } from "@awning/core/language/messages.js";
 import { debtOn } from "@awning/core/sales/balance.js";
 import { useDebtActions } from "../../../hooks/sales/useDebtActions.js";
 import TakePaymentSheet from "./TakePaymentSheet.jsx";
@@ -7,7 +8,7 @@ export default function CollectSheet({ order, onClose }) {
 	const { collect } = useDebtActions([order]);
 	return (
 		<TakePaymentSheet
-			title="Take payment"
+			title={t("owed.takePayment")}
 			subtitle={order.customer}
 			due={debtOn(order)}
 			currency={order.currency}

@@ -1,5 +1,6 @@
 /** A customer's name, typed or tapped from earlier ones. */
 import { LIMITS } from "@awning/core/base/limits.js";
+import { t } from "@awning/core/language/messages.js";
 import { namesFitting } from "@awning/core/sales/debts.js";
 import { useEarlierNames } from "../../../hooks/sales/useDebtors.js";
 import { ChipGroup, Stack, TextField } from "../../ui/index.js";
@@ -11,7 +12,7 @@ export default function CustomerField(field) {
 	return (
 		<Stack gap="sm">
 			<TextField
-				label="Customer name"
+				label={t("till.customerName")}
 				autoCapitalize="words"
 				autoCorrect={false}
 				maxLength={LIMITS.nameLength}
@@ -19,7 +20,7 @@ export default function CustomerField(field) {
 			/>
 			{names.length > 0 ? (
 				<ChipGroup
-					label="Earlier customers"
+					label={t("owed.earlierCustomers")}
 					options={names.map((name) => ({ value: name, label: name }))}
 					value={field.value}
 					onChange={field.onChange}

@@ -2,6 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { absolute, add, isNegative, isPositive } from "@awning/core/base/decimal.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useCan, useToday } from "../../../hooks/account/useBusiness.js";
 import { useClosedReason, useLocation } from "../../../hooks/account/useLocation.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -19,11 +20,11 @@ import { SettleButton } from "./OrderDebt.jsx";
 import TakePaymentSheet from "./TakePaymentSheet.jsx";
 import WriteOffRow from "./WriteOffRow.jsx";
 
-const BALANCES = [
-	{ figure: "owed", label: "Owes", tone: "accent" },
-	{ figure: "overpaid", label: "Overpaid", tone: "info" },
-	{ figure: "writtenOff", label: "Written off", tone: "neutral" },
-];
+const BALANCES = translated([
+	{ figure: "owed", label: phrase("owed.owes"), tone: "accent" },
+	{ figure: "overpaid", label: phrase("ui.order.overpaid"), tone: "info" },
+	{ figure: "writtenOff", label: phrase("ui.order.writtenOff"), tone: "neutral" },
+]);
 
 function DebtRow({ order, money }) {
 	const navigation = useNavigation();
@@ -53,18 +54,24 @@ export default function DebtorDetail({ debtor }) {
 	const overpaidOrder = orders.find(({ balance }) => isNegative(balance));
 	const [remind] = useAction(() => {
 		const text = reminderText(debtor, { business: records.business, format });
-		return sharing.shareText({ title: "Reminder", text });
+		return sharing.shareText({ title: t("owed.reminder"), text });
 	});
 	const place = records.get("location", locationId)?.name;
-	const notice = closedReason ?? (isElsewhere && `A payment counts in the cash-up at ${place}.`);
+	const notice = closedReason ?? (isElsewhere && t("owed.countsElsewhere", { place }));
 	const footer = (
 		<Row align="stretch">
 			{isPositive(owed) ? (
-				<Button grow variant="secondary" icon="share-outline" label="Remind" onPress={remind} />
+				<Button
+					grow
+					variant="secondary"
+					icon="share-outline"
+					label={t("owed.remind")}
+					onPress={remind}
+				/>
 			) : null}
 			<Button
 				grow
-				label="Take payment"
+				label={t("owed.takePayment")}
 				disabled={Boolean(closedReason)}
 				onPress={() => setPaying(true)}
 			/>
@@ -93,7 +100,7 @@ export default function DebtorDetail({ debtor }) {
 			/>
 			{isPaying ? (
 				<TakePaymentSheet
-					title="Take payment"
+					title={t("owed.takePayment")}
 					subtitle={customer}
 					due={due}
 					currency={currency}

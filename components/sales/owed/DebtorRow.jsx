@@ -2,6 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { DEBT_LOOKS } from "../../../constants/orderLooks.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -22,16 +23,22 @@ function DebtorRow({ debtor }) {
 	];
 	return (
 		<ListRow
-			title={customer || "No name"}
+			title={customer || t("owed.noName")}
 			subtitle={dotted(facts)}
 			trailing={isPositive(owed) ? money(owed) : null}
 			onPress={() => navigation.navigate("Debtor", { debtorId: id, customer })}
 		>
 			{isPositive(overpaid) ? (
-				<Pill {...DEBT_LOOKS.overpaid} label={`Overpaid ${money(overpaid)}`} />
+				<Pill
+					{...DEBT_LOOKS.overpaid}
+					label={t("owed.amountOverpaid", { amount: money(overpaid) })}
+				/>
 			) : null}
 			{isPositive(writtenOff) ? (
-				<Pill {...DEBT_LOOKS.writtenOff} label={`${money(writtenOff)} written off`} />
+				<Pill
+					{...DEBT_LOOKS.writtenOff}
+					label={t("owed.amountWrittenOff", { amount: money(writtenOff) })}
+				/>
 			) : null}
 		</ListRow>
 	);

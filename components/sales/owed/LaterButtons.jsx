@@ -1,6 +1,7 @@
 /** The checkout's ways to leave a cart unpaid for now, where the stall has switched them on. */
 import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { Button, Row } from "../../ui/index.js";
 import PreOrderSheet from "../preOrders/PreOrderSheet.jsx";
@@ -20,7 +21,7 @@ export default function LaterButtons({ till, cart, checkout }) {
 					grow
 					variant="secondary"
 					icon="hourglass-outline"
-					label="Pay later"
+					label={t("owed.payLater")}
 					disabled={!isPositive(payment.due) || Boolean(backdating.error)}
 					onPress={() => open("payLater")}
 				/>
@@ -30,7 +31,7 @@ export default function LaterButtons({ till, cart, checkout }) {
 					grow
 					variant="secondary"
 					icon="calendar-outline"
-					label="Pre-order"
+					label={t("common.preOrder")}
 					disabled={payment.typed.earlier.length > 0 || Boolean(backdating.value)}
 					onPress={() => open("preOrder")}
 				/>

@@ -1,6 +1,7 @@
 /** What can be done about an order that is unpaid or overpaid, or was paid later. */
 import { useState } from "react";
 import { absolute, isNegative, isPositive, negate } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { debtOn, paymentsInForce } from "@awning/core/sales/balance.js";
 import { methodName, moneyOf, paymentsOf } from "@awning/core/sales/payments.js";
 import { useCan } from "../../../hooks/account/useBusiness.js";
@@ -27,26 +28,26 @@ export function SettleButton({ order }) {
 			{isPositive(debt) ? (
 				<Button
 					icon="cash-outline"
-					label={`Take payment of ${money(debt)}`}
+					label={t("owed.takeAmount", { amount: money(debt) })}
 					onPress={() => open("collect")}
 				/>
 			) : null}
 			{isNegative(balance) ? (
 				<Button
 					icon="arrow-undo-outline"
-					label={`Return the ${money(negate(balance))} overpaid`}
+					label={t("owed.returnAmount", { amount: money(negate(balance)) })}
 					onPress={() => open("payBack")}
 				/>
 			) : null}
 			{opened === "collect" ? <CollectSheet order={order} onClose={close} /> : null}
 			{opened === "payBack" && isNegative(balance) ? (
 				<ReturnSheet
-					title="Return overpayment"
+					title={t("owed.returnOverpayment")}
 					subtitle={customer}
 					currency={currency}
 					amount={negate(balance)}
 					paid={paymentsOf(order)}
-					button={{ label: "Record as returned" }}
+					button={{ label: t("owed.recordReturn") }}
 					onRecord={(payments) => payBack(order, payments)}
 					onClose={close}
 				/>
@@ -63,8 +64,8 @@ export function DebtCorrections({ order }) {
 	const undoable = paymentsInForce(order).filter((payment) => payment.day && mayUndo(payment));
 	const undoTitle = (amount) =>
 		isNegative(amount)
-			? `Undo ${actions.money(absolute(amount))} returned`
-			: `Undo ${actions.money(amount)} payment`;
+			? t("owed.undoReturnOf", { amount: actions.money(absolute(amount)) })
+			: t("owed.undoPaymentOf", { amount: actions.money(amount) });
 	return (
 		<RowGroup>
 			{undoable.map((payment) => (
@@ -82,8 +83,8 @@ export function DebtCorrections({ order }) {
 			{mayWriteOff && isPositive(order.writtenOff) ? (
 				<ListRow
 					icon="arrow-redo-outline"
-					title="Undo write-off"
-					subtitle="Count it as owed again"
+					title={t("owed.undoWriteOff")}
+					subtitle={t("owed.undoWriteOffHint")}
 					onPress={() => actions.undoWriteOff(order)}
 				/>
 			) : null}

@@ -1,6 +1,7 @@
 /** Sells a cart to a named customer, who will pay the rest later. */
 import { useWatch } from "react-hook-form";
 import { isPositive, subtract } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { debtorIdOf, payLaterFormSchema } from "@awning/core/sales/debts.js";
 import { methodName, sumOf } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -23,19 +24,28 @@ export default function PayLaterSheet({ till, cart, checkout: { payment, record 
 	const debtor = useDebtor(debtorIdOf({ ...till, customer }));
 	const owed = subtract(payment.total, sumOf(payments, "amount"));
 	return (
-		<FormSheet title="Pay later" gap="md" form={form} action="Record as unpaid" onClose={onClose}>
-			<AmountBox tone="accent" label="To pay later" value={money(owed)} />
+		<FormSheet
+			title={t("owed.payLater")}
+			gap="md"
+			form={form}
+			action={t("owed.recordUnpaid")}
+			onClose={onClose}
+		>
+			<AmountBox tone="accent" label={t("owed.toPayLater")} value={money(owed)} />
 			{payments.map((part, index) => (
 				<LedgerRow
 					key={index}
-					label={`Paid now by ${methodName(part)}`}
+					label={t("owed.paidNowBy", { method: methodName(part) })}
 					value={money(part.amount)}
 					tone="success"
 				/>
 			))}
 			<FormField control={form.control} name="customer" as={CustomerField} />
 			{debtor && isPositive(debtor.owed) ? (
-				<Notice tone="warning" message={`${debtor.customer} already owes ${money(debtor.owed)}.`} />
+				<Notice
+					tone="warning"
+					message={t("owed.alreadyOwes", { customer: debtor.customer, amount: money(debtor.owed) })}
+				/>
 			) : null}
 		</FormSheet>
 	);

@@ -1,6 +1,7 @@
 /** Hands an `amount` back by the method chosen, and gives that payment to `onRecord`. */
 import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { methodKey, moneyOf, returnBy } from "@awning/core/sales/payments.js";
 import { CASH, methodsFor } from "@awning/core/sales/payMethods.js";
 import { methodOption } from "../../../constants/orderLooks.js";
@@ -30,13 +31,13 @@ export default function ReturnSheet(props) {
 				<>
 					<AmountBox
 						tone="accent"
-						label="Give back"
+						label={t("payment.giveBack")}
 						value={format.money(moneyOf(payment), currency)}
 					/>
-					<FieldFrame label="Give back by">
+					<FieldFrame label={t("payment.giveBackBy")}>
 						<ChipGroup
 							wrap
-							label="Give back by"
+							label={t("payment.giveBackBy")}
 							options={methods.map(methodOption)}
 							value={methodKey(method)}
 							onChange={setKey}

@@ -2,6 +2,7 @@
 import { useState } from "react";
 import { divide, isPositive } from "@awning/core/base/decimal.js";
 import { roundMoney } from "@awning/core/base/money.js";
+import { t } from "@awning/core/language/messages.js";
 import { readPart } from "@awning/core/sales/laterPayments.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -17,8 +18,8 @@ import QuickKeys from "../till/QuickKeys.jsx";
 function UsualDeposits({ due, currency, onChoose }) {
 	const half = roundMoney(divide(due, 2), currency);
 	const keys = [
-		{ label: "Half", onPress: () => onChoose(half) },
-		{ label: "In full", onPress: () => onChoose(due) },
+		{ label: t("payment.half"), onPress: () => onChoose(half) },
+		{ label: t("payment.inFull"), onPress: () => onChoose(due) },
 	];
 	return <QuickKeys keys={keys} />;
 }
@@ -36,7 +37,9 @@ export default function TakePaymentSheet({ due, currency, isDeposit, onRecord, .
 		sheet.onClose();
 		// The sheet takes the figure with it, before the change has been counted out.
 		if (isPositive(payment.change)) {
-			toast(`Recorded. The change is ${format.money(payment.change, currency)}.`, { tone: "info" });
+			toast(t("payment.recordedWithChange", { change: format.money(payment.change, currency) }), {
+				tone: "info",
+			});
 		}
 	});
 	const canRecord = Boolean(payment.paid) && isPositive(amount);
@@ -51,15 +54,15 @@ export default function TakePaymentSheet({ due, currency, isDeposit, onRecord, .
 			{...sheet}
 		>
 			{currency === business.currency ? null : (
-				<Notice tone="warning" message={`These amounts are in ${currency}, as the order was.`} />
+				<Notice tone="warning" message={t("payment.otherCurrency", { currency })} />
 			)}
 			{payment.typed.earlier.length > 0 ? null : (
 				<>
 					<MoneyField
 						autoFocus={isDeposit}
 						selectTextOnFocus
-						label={isDeposit ? "Deposit" : "Paying now"}
-						hint={`${format.money(due, currency)} is left to pay.`}
+						label={isDeposit ? t("preOrders.deposit") : t("payment.payingNow")}
+						hint={t("payment.amountLeft", { amount: format.money(due, currency) })}
 						value={typed}
 						onChange={setTyped}
 						error={error}

@@ -1,4 +1,5 @@
 /** The owner's way to give up on what is `owed`. `actions` come from `useDebtActions`. */
+import { t } from "@awning/core/language/messages.js";
 import { ListRow } from "../../ui/index.js";
 
 export default function WriteOffRow({ owed, actions: { money, writeOff } }) {
@@ -6,8 +7,8 @@ export default function WriteOffRow({ owed, actions: { money, writeOff } }) {
 		<ListRow
 			danger
 			icon="close-circle-outline"
-			title={`Write off ${money(owed)}`}
-			subtitle="It comes off profit, unless it is paid later"
+			title={t("owed.writeOff", { amount: money(owed) })}
+			subtitle={t("owed.writeOffHint")}
 			chevron={false}
 			onPress={writeOff}
 		/>

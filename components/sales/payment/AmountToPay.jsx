@@ -1,5 +1,6 @@
 /** What is left to pay, over the parts that have been paid so far. */
 import { negate } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { methodName } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { IconButton, LedgerRow, Row, Stack } from "../../ui/index.js";
@@ -13,7 +14,7 @@ export default function AmountToPay({ payment, children }) {
 		<>
 			<AmountBox
 				tone="accent"
-				label={earlier.length > 0 ? "Left to pay" : "To pay"}
+				label={earlier.length > 0 ? t("payment.leftToPay") : t("payment.toPay")}
 				value={money(payment.toCollect)}
 			/>
 			{earlier.length === 0 ? children : null}
@@ -21,14 +22,17 @@ export default function AmountToPay({ payment, children }) {
 				<Row key={index}>
 					<Stack grow>
 						<LedgerRow
-							label={`Paid by ${methodName(part)}`}
+							label={t("payment.paidByMethod", { method: methodName(part) })}
 							value={money(negate(part.amount))}
 							tone="success"
 						/>
 					</Stack>
 					<IconButton
 						icon="close"
-						label={`Remove the ${money(part.amount)} by ${methodName(part)}`}
+						label={t("payment.removePart", {
+							amount: money(part.amount),
+							method: methodName(part),
+						})}
 						onPress={() => payment.removePart(part)}
 					/>
 				</Row>

@@ -1,4 +1,5 @@
 /** The cash handed over: exact, one of the currency's likely notes, or typed. */
+import { t } from "@awning/core/language/messages.js";
 import { quickTenders } from "@awning/core/sales/checkout.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import MoneyField from "../../fields/MoneyField.jsx";
@@ -13,7 +14,7 @@ export default function CashFields({ total, currency, tender, value, onChange })
 		onPress: () => onChange(format.typed(sum)),
 	}));
 	const exact = {
-		label: "Exact",
+		label: t("payment.exact"),
 		selected: tender.tendered === total,
 		onPress: () => onChange(""),
 	};
@@ -21,11 +22,11 @@ export default function CashFields({ total, currency, tender, value, onChange })
 		<>
 			<QuickKeys
 				role="radiogroup"
-				aria-label="Quick amounts"
+				aria-label={t("payment.quickAmounts")}
 				keys={[exact, ...notes].map((key) => ({ ...key, role: "radio" }))}
 			/>
 			<MoneyField
-				label="Cash received"
+				label={t("payment.cashReceived")}
 				placeholder={format.typed(total)}
 				value={value}
 				onChange={onChange}

@@ -1,4 +1,5 @@
 /** The methods on offer: large rows, or keys side by side where rows would hide the cash fields. */
+import { t } from "@awning/core/language/messages.js";
 import { methodKey, methodName } from "@awning/core/sales/payments.js";
 import { METHOD_ICONS } from "../../../constants/orderLooks.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
@@ -22,9 +23,9 @@ export default function MethodField({ total, methods, isCrowded, value, onChange
 		onPress: () => onChange(method),
 	}));
 	if (isCrowded || height < ROWS_FIT_FROM * textScale || total >= LONG_TOTAL)
-		return <QuickKeys role="radiogroup" aria-label="Paid by" keys={keys} />;
+		return <QuickKeys role="radiogroup" aria-label={t("payment.paidBy")} keys={keys} />;
 	return (
-		<Stack gap="xs" role="radiogroup" aria-label="Paid by">
+		<Stack gap="xs" role="radiogroup" aria-label={t("payment.paidBy")}>
 			{keys.map(({ label, ...method }) => (
 				<ChoiceRow key={label} title={label} {...method} />
 			))}

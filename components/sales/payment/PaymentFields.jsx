@@ -1,5 +1,6 @@
 /** How an amount is being paid. `payment` comes from `usePayment`. */
 import { LIMITS } from "@awning/core/base/limits.js";
+import { t } from "@awning/core/language/messages.js";
 import { methodName } from "@awning/core/sales/payments.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -17,7 +18,7 @@ function PartField({ payment: { method, typed, type, toCollect, tender } }) {
 		return (
 			<Button
 				variant="ghost"
-				label={`Pay only part by ${name}`}
+				label={t("payment.onlyPartBy", { method: name })}
 				onPress={() => type({ isPartial: true })}
 			/>
 		);
@@ -25,7 +26,7 @@ function PartField({ payment: { method, typed, type, toCollect, tender } }) {
 	return (
 		<MoneyField
 			autoFocus
-			label={`Amount by ${name}`}
+			label={t("payment.amountBy", { method: name })}
 			placeholder={format.typed(toCollect)}
 			value={typed.received}
 			onChange={(received) => type({ received })}
@@ -61,7 +62,9 @@ export default function PaymentFields({ payment, onRecord }) {
 			) : (
 				<QrButton method={method} amount={tender.tendered ?? toCollect} onRecord={onRecord} />
 			)}
-			{rounding ? <LedgerRow label="Cash rounding" value={format.money(rounding)} /> : null}
+			{rounding ? (
+				<LedgerRow label={t("common.cashRounding")} value={format.money(rounding)} />
+			) : null}
 			{takesTips ? (
 				<TipField
 					total={payment.total}
@@ -74,8 +77,8 @@ export default function PaymentFields({ payment, onRecord }) {
 			) : null}
 			{method.asksReference ? (
 				<TextField
-					label="Reference"
-					placeholder="Optional"
+					label={t("payment.reference")}
+					placeholder={t("common.optional")}
 					autoCapitalize="characters"
 					autoCorrect={false}
 					maxLength={LIMITS.nameLength}

@@ -1,5 +1,6 @@
 /** The change to hand back, or how short a payment is and the ways to pay the rest. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { methodKey, methodName } from "@awning/core/sales/payments.js";
 import { methodOption } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -8,8 +9,15 @@ import AmountBox from "../till/AmountBox.jsx";
 
 function ChangeBox({ tender: { change, short } }) {
 	const format = useFormat();
-	if (short) return <AmountBox tone="error" label="Short by" value={format.money(short)} />;
-	return <AmountBox tone="success" label="Change" value={change ? format.money(change) : "–"} />;
+	if (short)
+		return <AmountBox tone="error" label={t("payment.shortBy")} value={format.money(short)} />;
+	return (
+		<AmountBox
+			tone="success"
+			label={t("payment.change")}
+			value={change ? format.money(change) : "–"}
+		/>
+	);
 }
 
 function PayTheRest({ payment: { methods, method, payRestBy } }) {
@@ -24,18 +32,23 @@ function PayTheRest({ payment: { methods, method, payRestBy } }) {
 			<Button
 				grow
 				variant="secondary"
-				label={`Pay the rest by ${methodName(only)}`}
+				label={t("payment.restByMethod", { method: methodName(only) })}
 				onPress={() => payRestBy(only)}
 			/>
 		);
 	}
 	return (
 		<>
-			<Button grow variant="secondary" label="Pay the rest by…" onPress={() => setOpen(true)} />
+			<Button
+				grow
+				variant="secondary"
+				label={t("payment.restByButton")}
+				onPress={() => setOpen(true)}
+			/>
 			{isOpen ? (
 				<PickSheet
 					asLinks
-					title="Pay the rest by"
+					title={t("payment.restByTitle")}
 					options={others.map(methodOption)}
 					onPick={(key) => payRestBy(others.find((other) => methodKey(other) === key))}
 					onClose={() => setOpen(false)}
@@ -54,13 +67,18 @@ export default function PaymentOutcome({ payment, ...button }) {
 			<Row align="stretch">
 				{part ? <PayTheRest payment={payment} /> : null}
 				{canKeepChange ? (
-					<Button grow variant="secondary" label="Keep the change" onPress={payment.keepChange} />
+					<Button
+						grow
+						variant="secondary"
+						label={t("payment.keepChange")}
+						onPress={payment.keepChange}
+					/>
 				) : null}
 				<Button
 					large
 					grow
 					icon={part || canKeepChange ? undefined : "checkmark"}
-					label="Record payment"
+					label={t("payment.record")}
 					{...button}
 				/>
 			</Row>

@@ -1,5 +1,6 @@
 /** Opens a method's QR code, if it has one. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
 import { Button } from "../../ui/index.js";
 import QrSheet from "./QrSheet.jsx";
@@ -14,7 +15,7 @@ export default function QrButton(props) {
 				large
 				variant="secondary"
 				icon="qr-code-outline"
-				label="Show QR code"
+				label={t("payment.qr.show")}
 				onPress={() => setOpen(true)}
 			/>
 			{isOpen ? <QrSheet {...props} qr={qr} onClose={() => setOpen(false)} /> : null}

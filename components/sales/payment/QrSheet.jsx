@@ -1,5 +1,7 @@
 /** A method's QR code and the amount to send, as large as the screen allows, for the customer. */
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
+import { methodName } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { Button, Sheet } from "../../ui/index.js";
 import AmountBox from "../till/AmountBox.jsx";
@@ -13,19 +15,19 @@ export default function QrSheet({ method, qr, amount, onRecord, onClose }) {
 		onRecord();
 	}
 	const footer = onRecord ? (
-		<Button large icon="checkmark" label="It has arrived" onPress={record} />
+		<Button large icon="checkmark" label={t("payment.qr.arrived")} onPress={record} />
 	) : (
-		<Button large label="Done" onPress={onClose} />
+		<Button large label={t("common.done")} onPress={onClose} />
 	);
 	return (
 		<Sheet
-			title={`Scan to pay by ${method.name}`}
+			title={t("payment.qr.title", { method: methodName(method) })}
 			scroll={false}
 			gap="md"
 			footer={footer}
 			onClose={onClose}
 		>
-			<AmountBox tone="accent" label="Send" value={format.money(amount)} />
+			<AmountBox tone="accent" label={t("payment.qr.send")} value={format.money(amount)} />
 			<QrPicture picture={qr.picture} style={styles.picture} />
 		</Sheet>
 	);

@@ -1,6 +1,7 @@
 /** An amount for each method, which together must come to a total. `read` comes from `readShares`. */
 import { CURRENCIES } from "@awning/core/base/currencies.js";
 import { isNegative, negate } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { methodKey, methodName } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { FieldFrame, Stack, TextField } from "../../ui/index.js";
@@ -17,8 +18,8 @@ export default function SplitAmounts({
 	const gap =
 		left &&
 		(isNegative(left)
-			? `That is ${money(negate(left))} too much.`
-			: `${money(left)} is still to be shared out.`);
+			? t("payment.split.tooMuch", { amount: money(negate(left)) })
+			: t("payment.split.left", { amount: money(left) }));
 	return (
 		<FieldFrame error={gap}>
 			<Stack>
@@ -29,8 +30,8 @@ export default function SplitAmounts({
 							key={key}
 							numeric
 							places={CURRENCIES[currency].digits}
-							label={`Amount by ${methodName(method)}`}
-							placeholder="None"
+							label={t("payment.amountBy", { method: methodName(method) })}
+							placeholder={t("payment.noAmount")}
 							value={value[key] ?? ""}
 							onChange={(typed) => onChange({ ...value, [key]: typed })}
 							error={errors?.[key]}

@@ -1,4 +1,5 @@
 /** A tip: a usual share of the total, or typed. `tip` is the amount that `value` was read as. */
+import { t } from "@awning/core/language/messages.js";
 import { quickTips } from "@awning/core/sales/checkout.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import MoneyField from "../../fields/MoneyField.jsx";
@@ -9,7 +10,13 @@ export default function TipField({ total, currency, tip, value, onChange, error 
 	return (
 		<FieldFrame error={error}>
 			<Row align="end" gap="xs">
-				<MoneyField grow label="Tip" placeholder="None" value={value} onChange={onChange} />
+				<MoneyField
+					grow
+					label={t("payment.tip")}
+					placeholder={t("payment.noTipOrFee")}
+					value={value}
+					onChange={onChange}
+				/>
 				{quickTips(total, currency).map((usual) => {
 					const isChosen = value !== "" && usual.tip === tip;
 					return (

@@ -2,6 +2,7 @@
 import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
 import { LIMITS } from "@awning/core/base/limits.js";
+import { t } from "@awning/core/language/messages.js";
 import { depositOn } from "@awning/core/sales/preOrders.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { moneyByMethod } from "../../../src/documents/receiptMoney.js";
@@ -11,16 +12,16 @@ import ReturnSheet from "../owed/ReturnSheet.jsx";
 
 function DepositChoice({ deposit, isKept, onChange }) {
 	return (
-		<Stack gap="xs" role="radiogroup" aria-label="The deposit">
+		<Stack gap="xs" role="radiogroup" aria-label={t("preOrders.cancel.depositChoice")}>
 			<ChoiceRow
-				title={`Return the ${deposit} deposit`}
-				subtitle="Awning records it. You hand the money back."
+				title={t("preOrders.cancel.returnAmount", { deposit })}
+				subtitle={t("orders.refund.youHandBack")}
 				selected={!isKept}
 				onPress={() => onChange(false)}
 			/>
 			<ChoiceRow
-				title="Keep the deposit"
-				subtitle="It counts as profit today."
+				title={t("preOrders.cancel.keep")}
+				subtitle={t("preOrders.cancel.keepHint")}
 				selected={isKept}
 				onPress={() => onChange(true)}
 			/>
@@ -36,12 +37,16 @@ export default function CancelSheet({ preOrder, onClose }) {
 	const [reason, setReason] = useState("");
 	const deposit = depositOn(preOrder);
 	const isOpen = status === "open";
-	const title = isOpen ? "Cancel pre-order" : "Return deposit";
+	const title = isOpen ? t("preOrders.cancel.title") : t("preOrders.returnDeposit");
 
 	async function cancel(payments) {
 		await send("preOrder.cancel", { id, payments, reason });
 		const returned = moneyByMethod(payments, money);
-		toast(returned ? `Recorded. Give back ${returned}.` : "Pre-order cancelled");
+		toast(
+			returned
+				? t("owed.returnRecorded", { payments: returned })
+				: t("sales.command.preOrderCancelled"),
+		);
 	}
 	return (
 		<ReturnSheet
@@ -60,8 +65,8 @@ export default function CancelSheet({ preOrder, onClose }) {
 			) : null}
 			{isOpen ? (
 				<TextField
-					label="Reason"
-					placeholder="Optional"
+					label={t("common.reason")}
+					placeholder={t("common.optional")}
 					maxLength={LIMITS.noteLength}
 					value={reason}
 					onChange={setReason}

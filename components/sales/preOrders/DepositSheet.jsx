@@ -1,4 +1,5 @@
 /** Takes a deposit on a pre-order that is already saved. */
+import { t } from "@awning/core/language/messages.js";
 import { leftToPay } from "@awning/core/sales/preOrders.js";
 import { sellerIdNow } from "../../../src/stores/useSellerStore.js";
 import { send } from "../../../src/stores/useSyncStore.js";
@@ -9,12 +10,12 @@ export default function DepositSheet({ preOrder, onClose }) {
 	async function record(payments) {
 		const sellerId = sellerIdNow(preOrder.locationId);
 		await send("preOrder.deposit", { id: preOrder.id, sellerId, payments });
-		toast("Deposit recorded");
+		toast(t("preOrders.depositRecorded"));
 	}
 	return (
 		<TakePaymentSheet
 			isDeposit
-			title="Take a deposit"
+			title={t("preOrders.takeDeposit")}
 			subtitle={preOrder.customer}
 			due={leftToPay(preOrder)}
 			currency={preOrder.currency}

@@ -1,10 +1,11 @@
 /** The queue's reminder of today's pre-orders, which opens the only one or their list. */
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useDuePreOrders } from "../../../hooks/sales/usePreOrders.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
-import { dotted, plural } from "../../../utils/format.js";
+import { dotted } from "../../../utils/format.js";
 import { Icon, Text, Touchable } from "../../ui/index.js";
 
 export default function DuePreOrders({ locationId }) {
@@ -22,7 +23,10 @@ export default function DuePreOrders({ locationId }) {
 		<Touchable onPress={open} style={styles.strip}>
 			<Icon name="calendar-outline" size={18} tone="info" />
 			<Text variant="label" lines={1} grow>
-				{dotted([plural(due.length, "pre-order"), `${format.time(pickupAt)} for ${customer}`])}
+				{dotted([
+					t("preOrders.count", { count: due.length }),
+					t("preOrders.timeFor", { time: format.time(pickupAt), customer }),
+				])}
 			</Text>
 			<Icon name="chevron-forward" size={16} tone="info" />
 		</Touchable>

@@ -1,5 +1,6 @@
 /** Who a pre-order is for, when they will come, and what else was agreed. */
 import { wallClock } from "@awning/core/base/days.js";
+import { t } from "@awning/core/language/messages.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { now } from "../../../src/stores/useSyncStore.js";
 import { DateField, FormField, Row, TimeField } from "../../ui/index.js";
@@ -16,12 +17,23 @@ export default function PickupFields({ control }) {
 					control={control}
 					name="date"
 					as={DateField}
-					label="Pickup date"
+					label={t("preOrders.pickupDate")}
 					min={date}
 				/>
-				<FormField grow control={control} name="time" as={TimeField} label="Pickup time" />
+				<FormField
+					grow
+					control={control}
+					name="time"
+					as={TimeField}
+					label={t("preOrders.pickupTime")}
+				/>
 			</Row>
-			<FormField control={control} name="note" label="Note" placeholder="Such as a phone number" />
+			<FormField
+				control={control}
+				name="note"
+				label={t("common.note")}
+				placeholder={t("preOrders.noteExample")}
+			/>
 		</>
 	);
 }

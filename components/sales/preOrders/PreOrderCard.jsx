@@ -1,6 +1,7 @@
 /** What was agreed for a pre-order, and what is left to pay. */
 import { isPositive, negate } from "@awning/core/base/decimal.js";
 import { choiceText } from "@awning/core/catalogue/choices.js";
+import { t } from "@awning/core/language/messages.js";
 import { depositOn, leftToPay } from "@awning/core/sales/preOrders.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
@@ -16,10 +17,10 @@ export default function PreOrderCard({ preOrder }) {
 	const deposit = depositOn(preOrder);
 	const depositRow =
 		status === "cancelled"
-			? { label: "Deposit kept", value: money(deposit) }
-			: { label: "Deposit", value: money(negate(deposit)), tone: "success" };
+			? { label: t("preOrders.depositKept"), value: money(deposit) }
+			: { label: t("preOrders.deposit"), value: money(negate(deposit)), tone: "success" };
 	return (
-		<Card role="group" aria-label="Pre-order" gap="md">
+		<Card role="group" aria-label={t("common.preOrder")} gap="md">
 			<Stack gap="xs">
 				<Row wrap justify="between">
 					<Text variant="heading">{customer}</Text>
@@ -42,10 +43,10 @@ export default function PreOrderCard({ preOrder }) {
 			</Stack>
 			<Divider />
 			<Stack gap="xs">
-				<LedgerRow total={status !== "open"} label="Total" value={money(total)} />
+				<LedgerRow total={status !== "open"} label={t("common.total")} value={money(total)} />
 				{isPositive(deposit) ? <LedgerRow {...depositRow} /> : null}
 				{status === "open" ? (
-					<LedgerRow total label="Left to pay" value={money(leftToPay(preOrder))} />
+					<LedgerRow total label={t("payment.leftToPay")} value={money(leftToPay(preOrder))} />
 				) : null}
 			</Stack>
 		</Card>

@@ -2,6 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { depositOn, leftToPay } from "@awning/core/sales/preOrders.js";
 import { usePreOrderActions } from "../../../hooks/sales/usePreOrders.js";
 import { Button, Columns, ListRow, Notice, Row, RowGroup, Screen } from "../../ui/index.js";
@@ -25,13 +26,16 @@ function Changes({ preOrder, actions: { mayReopen, reopen }, onOpen }) {
 	const rows = [
 		isOpen &&
 			isPositive(leftToPay(preOrder)) &&
-			row("cash-outline", "Take a deposit", () => onOpen("deposit")),
-		isOpen && row("create-outline", "Change time, name or note", () => onOpen("change")),
-		isOpen && { ...row("ban-outline", "Cancel pre-order", () => onOpen("cancel")), danger: true },
+			row("cash-outline", t("preOrders.takeDeposit"), () => onOpen("deposit")),
+		isOpen && row("create-outline", t("preOrders.changeDetails"), () => onOpen("change")),
+		isOpen && {
+			...row("ban-outline", t("preOrders.cancel.title"), () => onOpen("cancel")),
+			danger: true,
+		},
 		preOrder.status === "cancelled" &&
 			isPositive(depositOn(preOrder)) &&
-			row("arrow-undo-outline", "Return deposit", () => onOpen("cancel")),
-		mayReopen && row("arrow-redo-outline", "Undo cancellation", reopen),
+			row("arrow-undo-outline", t("preOrders.returnDeposit"), () => onOpen("cancel")),
+		mayReopen && row("arrow-redo-outline", t("preOrders.reopen.action"), reopen),
 	];
 	return (
 		<RowGroup>
@@ -52,10 +56,16 @@ export default function PreOrderDetail({ preOrder }) {
 	const footers = {
 		open: (
 			<Row align="stretch">
-				<Button grow variant="secondary" icon="share-outline" label="Share" onPress={share} />
 				<Button
 					grow
-					label="Start order"
+					variant="secondary"
+					icon="share-outline"
+					label={t("common.share")}
+					onPress={share}
+				/>
+				<Button
+					grow
+					label={t("preOrders.start.title")}
 					disabled={Boolean(lockedReason)}
 					onPress={() => open("start")}
 				/>
@@ -64,7 +74,7 @@ export default function PreOrderDetail({ preOrder }) {
 		started: (
 			<Button
 				icon="receipt-outline"
-				label="Open its order"
+				label={t("preOrders.openOrder")}
 				onPress={() => navigation.navigate("Order", { orderId: id })}
 			/>
 		),

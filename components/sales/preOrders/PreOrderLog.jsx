@@ -1,5 +1,6 @@
 /** Who took a pre-order and its deposits, and who started or cancelled it, oldest first. */
 import { absolute, isNegative } from "@awning/core/base/decimal.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { moneyOf } from "@awning/core/sales/payments.js";
 import { takerOf } from "@awning/core/sales/seller.js";
 import { METHOD_ICONS } from "../../../constants/orderLooks.js";
@@ -9,18 +10,31 @@ import { methodsInWords } from "../../../src/documents/receiptMoney.js";
 import { dotted } from "../../../utils/format.js";
 import { IconButton, ListRow, RowSection } from "../../ui/index.js";
 
-const CLOSED = {
-	started: { icon: "checkmark-done", tone: "success", title: "Started" },
-	cancelled: { icon: "ban-outline", tone: "error", title: "Cancelled" },
-};
+const CLOSED = translated({
+	started: { icon: "checkmark-done", tone: "success", title: phrase("preOrders.status.started") },
+	cancelled: { icon: "ban-outline", tone: "error", title: phrase("preOrders.status.cancelled") },
+});
 
 function depositRow(deposit, { money, mayUndoDeposit, undoDeposit }) {
-	const paid = `${money(absolute(moneyOf(deposit)))} by ${methodsInWords([deposit])}`;
+	const amount = money(absolute(moneyOf(deposit)));
+	const method = methodsInWords([deposit]);
 	const row = isNegative(deposit.amount)
-		? { icon: "arrow-undo-outline", tone: "error", title: `Returned ${paid}` }
-		: { icon: METHOD_ICONS[deposit.kind], tone: "success", title: `Deposit of ${paid}` };
+		? {
+				icon: "arrow-undo-outline",
+				tone: "error",
+				title: t("preOrders.log.returned", { amount, method }),
+			}
+		: {
+				icon: METHOD_ICONS[deposit.kind],
+				tone: "success",
+				title: t("preOrders.log.deposit", { amount, method }),
+			};
 	const undo = (
-		<IconButton icon="close" label={`Undo: ${row.title}`} onPress={() => undoDeposit(deposit)} />
+		<IconButton
+			icon="close"
+			label={t("preOrders.log.undo", { entry: row.title })}
+			onPress={() => undoDeposit(deposit)}
+		/>
 	);
 	return { ...row, trailing: mayUndoDeposit(deposit) ? undo : null };
 }
@@ -31,7 +45,7 @@ export default function PreOrderLog({ preOrder, actions }) {
 	const records = useRecords("member");
 	const format = useFormat();
 	const steps = [
-		[preOrder, { icon: "calendar-outline", tone: "neutral", title: "Pre-ordered" }],
+		[preOrder, { icon: "calendar-outline", tone: "neutral", title: t("preOrders.log.taken") }],
 		closed && [closed, CLOSED[status]],
 		...deposits.map((deposit) => [
 			{ ...deposit, memberId: takerOf(deposit) },
@@ -39,11 +53,11 @@ export default function PreOrderLog({ preOrder, actions }) {
 		]),
 	].filter(Boolean);
 	return (
-		<RowSection title="What happened">
+		<RowSection title={t("orders.log.title")}>
 			{steps
 				.sort(([a], [b]) => a.at - b.at)
 				.map(([{ id, memberId, at, reason }, row]) => {
-					const who = records.get("member", memberId)?.name ?? "Former staff";
+					const who = records.get("member", memberId)?.name ?? t("common.formerStaff");
 					return <ListRow key={id} {...row} subtitle={dotted([who, format.moment(at), reason])} />;
 				})}
 		</RowSection>

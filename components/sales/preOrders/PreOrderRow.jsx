@@ -2,6 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { depositOn } from "@awning/core/sales/preOrders.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
@@ -18,7 +19,10 @@ function PreOrderRow({ preOrder }) {
 	const held = depositOn(preOrder);
 	const deposit = format.money(held, currency);
 	const facts = dotted([
-		isPositive(held) && (status === "cancelled" ? `${deposit} kept` : `${deposit} deposit`),
+		isPositive(held) &&
+			(status === "cancelled"
+				? t("preOrders.row.kept", { deposit })
+				: t("preOrders.row.deposit", { deposit })),
 		records.all("location").length > 1 && records.get("location", locationId)?.name,
 	]);
 	return (

@@ -2,6 +2,7 @@
 import { useRef, useState } from "react";
 import { HOUR, wallClock } from "@awning/core/base/days.js";
 import { isPositive } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { pickupFormSchema, readPickup } from "@awning/core/sales/preOrders.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -34,7 +35,7 @@ export default function PreOrderSheet({ till, cart, total, onClose }) {
 	}
 	async function save(pickup, payments = []) {
 		await preOrderCart(till.locationId, { ...pickup, payments }, business);
-		toast(`Pre-order saved for ${format.moment(pickup.pickupAt)}`);
+		toast(t("preOrders.saved", { moment: format.moment(pickup.pickupAt) }));
 	}
 
 	const footer = (
@@ -43,27 +44,27 @@ export default function PreOrderSheet({ till, cart, total, onClose }) {
 				<Button
 					grow
 					variant="secondary"
-					label="Take a deposit"
+					label={t("preOrders.takeDeposit")}
 					onPress={() => submitAnd(askForDeposit)}
 				/>
 			) : null}
-			<Button grow label="Save" busy={form.busy} onPress={() => submitAnd(save)} />
+			<Button grow label={t("common.save")} busy={form.busy} onPress={() => submitAnd(save)} />
 		</Row>
 	);
 	return (
 		<Sheet
-			title="Pre-order"
-			subtitle="It becomes a sale, at this price, when a seller starts it."
+			title={t("common.preOrder")}
+			subtitle={t("preOrders.about")}
 			footer={footer}
 			dirty={form.dirty}
 			onClose={onClose}
 		>
-			<LedgerRow total label="Total" value={format.money(total)} />
+			<LedgerRow total label={t("common.total")} value={format.money(total)} />
 			<PickupFields control={form.control} />
 			{awaitingDeposit ? (
 				<TakePaymentSheet
 					isDeposit
-					title="Take a deposit"
+					title={t("preOrders.takeDeposit")}
 					subtitle={awaitingDeposit.customer}
 					due={total}
 					currency={business.currency}

@@ -1,5 +1,6 @@
 /** Makes a pre-order a sale and sends it to the queue, paid now or at pickup. */
 import { isPositive, negate } from "@awning/core/base/decimal.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { depositOn, leftToPay } from "@awning/core/sales/preOrders.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
@@ -12,7 +13,10 @@ import AmountToPay from "../payment/AmountToPay.jsx";
 import PaymentFields from "../payment/PaymentFields.jsx";
 import PaymentOutcome from "../payment/PaymentOutcome.jsx";
 
-const HEADING = { title: "Start order", subtitle: "It goes to the queue, and is a sale today." };
+const HEADING = translated({
+	title: phrase("preOrders.start.title"),
+	subtitle: phrase("preOrders.start.about"),
+});
 
 export default function StartSheet({ preOrder, onClose }) {
 	const { id, currency, total } = preOrder;
@@ -26,16 +30,20 @@ export default function StartSheet({ preOrder, onClose }) {
 		const order = useSyncStore.getState().records.get("order", id);
 		if (isPositive(order.change)) {
 			const change = format.money(order.change, currency);
-			toast(`${order.number} is in the queue. The change is ${change}.`, { tone: "info" });
-		} else toast(`${order.number} is in the queue`);
+			toast(t("preOrders.start.doneWithChange", { number: order.number, change }), {
+				tone: "info",
+			});
+		} else toast(t("preOrders.start.done", { number: order.number }));
 		printAtSale(order);
 	});
 
 	if (!isPositive(payment.total)) {
-		const footer = <Button large label="Send to the queue" busy={busy} onPress={() => start()} />;
+		const footer = (
+			<Button large label={t("preOrders.start.send")} busy={busy} onPress={() => start()} />
+		);
 		return (
 			<Sheet {...HEADING} footer={footer} onClose={onClose}>
-				<Notice tone="success" icon="checkmark-circle" message="Nothing is left to pay." />
+				<Notice tone="success" icon="checkmark-circle" message={t("preOrders.start.paidUp")} />
 			</Sheet>
 		);
 	}
@@ -53,7 +61,7 @@ export default function StartSheet({ preOrder, onClose }) {
 			<AmountToPay payment={payment}>
 				{isPositive(deposit) ? (
 					<LedgerRow
-						label={`Deposit on ${format.money(total, currency)}`}
+						label={t("preOrders.start.depositOn", { total: format.money(total, currency) })}
 						value={format.money(negate(deposit), currency)}
 						tone="success"
 					/>
@@ -62,7 +70,7 @@ export default function StartSheet({ preOrder, onClose }) {
 			<Button
 				variant="secondary"
 				icon="hourglass-outline"
-				label="Start now, pay at pickup"
+				label={t("preOrders.start.payAtPickup")}
 				onPress={() => start({ payments: payment.typed.earlier })}
 			/>
 			<PaymentFields payment={payment} onRecord={startPaid} />

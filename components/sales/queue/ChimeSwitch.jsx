@@ -1,4 +1,5 @@
 /** Whether this phone chimes for the queue. Switching it on plays the chime. */
+import { t } from "@awning/core/language/messages.js";
 import { useChime } from "../../../hooks/sales/useChime.js";
 import useChimeStore from "../../../src/stores/useChimeStore.js";
 import { SwitchRow } from "../../ui/index.js";
@@ -13,8 +14,8 @@ export default function ChimeSwitch() {
 	return (
 		<SwitchRow
 			icon="notifications-outline"
-			label="Chime for new orders"
-			hint="When another phone here takes one"
+			label={t("queue.chime")}
+			hint={t("queue.chimeHint")}
 			value={isOn}
 			onChange={change}
 		/>

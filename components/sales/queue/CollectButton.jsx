@@ -1,5 +1,6 @@
 /** Under an unpaid order's card, so that it can be paid for as it is handed over. */
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { SPACE } from "../../../constants/scales.js";
 import { useMoneyLocks } from "../../../hooks/sales/useMoneyLocks.js";
 import { Button } from "../../ui/index.js";
@@ -12,7 +13,7 @@ export default function CollectButton({ order, onCollect }) {
 			<Button
 				variant="secondary"
 				icon="cash-outline"
-				label={`Take payment for ${order.number}`}
+				label={t("queue.takePayment", { number: order.number })}
 				onPress={() => onCollect(order.id)}
 			/>
 		</View>

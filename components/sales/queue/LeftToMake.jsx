@@ -1,6 +1,7 @@
 /** The running count of dishes to make. Its height is fixed, so it never moves the cards. */
 import { Fragment, useState } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { countOf } from "@awning/core/sales/cart.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { lineName } from "../../../src/documents/receipt.js";
@@ -19,11 +20,11 @@ export default function LeftToMake({ dishes }) {
 				<Stack gap="none" align="center" style={styles.total}>
 					<Text variant="heading">{countOf(dishes)}</Text>
 					<Text variant="tiny" tone="secondary">
-						to make
+						{t("queue.toMake.caption")}
 					</Text>
 				</Stack>
 				<Text tone={dishes.length > 0 ? "text" : "secondary"} lines={2} grow>
-					{dishes.length === 0 ? "All caught up" : null}
+					{dishes.length === 0 ? t("queue.toMake.none") : null}
 					{dishes.slice(0, MOST_LISTED).map((dish, index) => (
 						<Fragment key={dish.key}>
 							{index > 0 ? ", " : null}
@@ -38,8 +39,8 @@ export default function LeftToMake({ dishes }) {
 			</Touchable>
 			{isOpen ? (
 				<Sheet
-					title="Left to make"
-					subtitle="From orders that are queued or being prepared"
+					title={t("queue.toMake.title")}
+					subtitle={t("queue.toMake.about")}
 					scroll={false}
 					padded={false}
 					onClose={() => setOpen(false)}
@@ -53,8 +54,8 @@ export default function LeftToMake({ dishes }) {
 						empty={
 							<EmptyState
 								icon="checkmark-done"
-								title="All caught up"
-								message="Dishes are counted here as orders are paid."
+								title={t("queue.toMake.none")}
+								message={t("queue.toMake.noneHint")}
 							/>
 						}
 					/>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { choiceText } from "@awning/core/catalogue/choices.js";
+import { t } from "@awning/core/language/messages.js";
 import { debtOn } from "@awning/core/sales/balance.js";
 import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
 import { isLate, linesOwed, minutesWaited, stageBefore } from "@awning/core/sales/queue.js";
@@ -20,13 +21,15 @@ import Dishes from "./Dishes.jsx";
 import { useCardMotion } from "../../../hooks/sales/useCardMotion.js";
 
 function ageText(minutes) {
-	if (minutes < 1) return "Just now";
-	return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+	if (minutes < 1) return t("queue.justNow");
+	return minutes < 60
+		? t("queue.minutes", { minutes })
+		: t("queue.hoursAndMinutes", { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 
 function handedOverText({ lines }) {
 	const given = lines.filter((line) => line.handedOver);
-	return given.length > 0 && `Already handed over: ${listLines(given)}`;
+	return given.length > 0 && t("queue.handedOver", { lines: listLines(given) });
 }
 
 function Destination({ status }) {
@@ -45,10 +48,12 @@ function OrderCard({ order, disabled, staysPut, onMove, onCollect }) {
 	const lines = linesOwed(order);
 	const handedOver = handedOverText(order);
 	const format = useFormat();
-	const unpaid = debtOn(order) !== "0" && `Unpaid ${format.money(debtOn(order), order.currency)}`;
+	const unpaid =
+		debtOn(order) !== "0" &&
+		t("queue.unpaid", { amount: format.money(debtOn(order), order.currency) });
 	const late = isLate(order, minutes);
 	const back = stageBefore(status);
-	const age = `${late ? "Late · " : ""}${ageText(minutes)}`;
+	const age = late ? t("queue.late", { age: ageText(minutes) }) : ageText(minutes);
 	const moveTo = (target) => onMove(order, target);
 	const motion = useCardMotion({ status, next, back, enabled: !disabled, onSwipe: moveTo });
 
@@ -56,7 +61,7 @@ function OrderCard({ order, disabled, staysPut, onMove, onCollect }) {
 		if (motion.isSwiping()) return;
 		if (next && !staysPut) shieldNextRow();
 		if (next) moveTo(next);
-		else toast(`${number} is already claimed`, { tone: "info", undo: () => moveTo(back) });
+		else toast(t("queue.alreadyClaimed", { number }), { tone: "info", undo: () => moveTo(back) });
 	}
 
 	const dishes = lines.flatMap((line) => [
@@ -64,7 +69,7 @@ function OrderCard({ order, disabled, staysPut, onMove, onCollect }) {
 		line.note,
 	]);
 	const spoken = [
-		`Order ${number}`,
+		t("orders.numbered", { number }),
 		name,
 		customer,
 		age,
@@ -74,7 +79,10 @@ function OrderCard({ order, disabled, staysPut, onMove, onCollect }) {
 		handedOver,
 		note,
 	].filter(Boolean);
-	const backAction = back && { name: "back", label: `Move back to ${ORDER_STATUSES[back].name}` };
+	const backAction = back && {
+		name: "back",
+		label: t("queue.moveBack", { stage: ORDER_STATUSES[back].name }),
+	};
 
 	return (
 		<View style={styles.row}>
@@ -86,7 +94,9 @@ function OrderCard({ order, disabled, staysPut, onMove, onCollect }) {
 				<Animated.View style={motion.card}>
 					<Card
 						label={spoken.join(", ")}
-						accessibilityHint={next ? `Moves it to ${ORDER_STATUSES[next].name}` : undefined}
+						accessibilityHint={
+							next ? t("queue.moveHint", { stage: ORDER_STATUSES[next].name }) : undefined
+						}
 						accessibilityActions={back ? [backAction] : undefined}
 						onAccessibilityAction={() => moveTo(back)}
 						disabled={disabled}

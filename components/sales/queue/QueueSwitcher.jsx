@@ -1,6 +1,7 @@
 /** A phone's queue: every open order in one list, or one stage at a time. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { ORDER_STATUSES } from "@awning/core/sales/orders.js";
 import { STAGES } from "@awning/core/sales/queue.js";
 import { STATUS_LOOKS } from "../../../constants/orderLooks.js";
@@ -9,16 +10,16 @@ import { EmptyState, Segments, Text } from "../../ui/index.js";
 import { EMPTY_STAGES } from "./wording.js";
 import OrderCards from "./OrderCards.jsx";
 
-const NOBODY_WAITING = {
+const NOBODY_WAITING = translated({
 	icon: "receipt-outline",
-	title: "Nobody is waiting",
-	message: "Paid orders from every phone at this location arrive here, oldest first.",
-};
+	title: phrase("queue.empty.nobody"),
+	message: phrase("queue.empty.nobodyHint"),
+});
 
 function emptyStage(status) {
 	return {
 		...STATUS_LOOKS[status],
-		title: `Nothing ${ORDER_STATUSES[status].name.toLowerCase()}`,
+		title: t("queue.empty.title", { status }),
 		message: EMPTY_STAGES[status],
 	};
 }
@@ -34,8 +35,8 @@ export default function QueueSwitcher({ all, columns, openCount, ...cards }) {
 		<>
 			<View style={styles.switcher}>
 				<Segments
-					label="Stage"
-					options={[{ value: null, label: "All", count: openCount }, ...stages]}
+					label={t("queue.stage")}
+					options={[{ value: null, label: t("sales.all"), count: openCount }, ...stages]}
 					value={stage}
 					onChange={setStage}
 				/>
@@ -49,7 +50,7 @@ export default function QueueSwitcher({ all, columns, openCount, ...cards }) {
 				empty={<EmptyState {...(stage ? emptyStage(stage) : NOBODY_WAITING)} />}
 				footer={
 					<Text variant="caption" tone="muted" align="center" style={styles.hint}>
-						Tap or swipe right to move an order on.{"\n"}Swipe left to move it back.
+						{t("queue.gestures")}
 					</Text>
 				}
 			/>

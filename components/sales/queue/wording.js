@@ -1,7 +1,9 @@
 /** What each stage says when it holds no order. */
-export const EMPTY_STAGES = {
-	queued: "Paid orders arrive here.",
-	preparing: "Tap a queued order to start it.",
-	ready: "Tap an order once it is made.",
-	claimed: "Tap a ready order as it is collected.",
-};
+import { phrase, translated } from "@awning/core/language/messages.js";
+
+export const EMPTY_STAGES = translated({
+	queued: phrase("queue.empty.queued"),
+	preparing: phrase("queue.empty.preparing"),
+	ready: phrase("queue.empty.ready"),
+	claimed: phrase("queue.empty.claimed"),
+});

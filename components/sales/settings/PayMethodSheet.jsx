@@ -1,8 +1,10 @@
 /** Adds or edits a payment method. */
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { asEdit } from "@awning/core/records/edits.js";
 import { payMethodSchema } from "@awning/core/sales/payMethods.js";
+import { nameToStore } from "@awning/core/sales/payments.js";
 import { kindOptions } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
@@ -14,11 +16,11 @@ import { ChipGroup, FieldFrame, FormField, Row, SwitchRow, toast } from "../../u
 import DeletableSheet from "./DeletableSheet.jsx";
 import QrField from "./QrField.jsx";
 
-const KIND_HINTS = {
-	cash: "It goes in the cash box, and counts in cash-up.",
-	wallet: "An app such as GCash or Venmo.",
-	bank: "A card reader or a transfer, such as Pix.",
-};
+const KIND_HINTS = translated({
+	cash: phrase("selling.methods.cashHint"),
+	wallet: phrase("selling.methods.walletHint"),
+	bank: phrase("selling.methods.bankHint"),
+});
 
 /** A `method` without an id is new. */
 export default function PayMethodSheet({ method, onClose }) {
@@ -36,20 +38,24 @@ export default function PayMethodSheet({ method, onClose }) {
 	}));
 	const form = useSchemaForm(payMethodSchema, first, async (saved, opened) => {
 		const { qr, ...details } = method.id ? asEdit(method, opened, saved) : saved;
-		await send("payMethod.save", { ...details, ...(qr !== first.qr && { qr }) });
+		await send("payMethod.save", {
+			...details,
+			name: nameToStore(details),
+			...(qr !== first.qr && { qr }),
+		});
 		onClose();
-		toast(`${saved.name} saved`);
+		toast(t("common.saved", { name: saved.name }));
 	});
 	const { control } = form;
 	const kind = useWatch({ control, name: "kind" });
 	const deletion = method.id && {
-		title: `Delete ${method.name}?`,
-		message: "It leaves the checkout. Past orders and reports keep it.",
+		title: t("selling.deleteQuestion", { name: method.name }),
+		message: t("selling.methods.deleteMessage"),
 		run: () => send("payMethod.delete", { id: method.id }),
 	};
 	return (
 		<DeletableSheet
-			title={method.name ? "Edit payment method" : "New payment method"}
+			title={method.name ? t("selling.methods.edit") : t("selling.methods.new")}
 			form={form}
 			deletion={deletion}
 			onClose={onClose}
@@ -57,39 +63,39 @@ export default function PayMethodSheet({ method, onClose }) {
 			<FormField
 				control={control}
 				name="name"
-				label="Name"
-				placeholder="Card"
+				label={t("common.name")}
+				placeholder={t("selling.methods.nameExample")}
 				autoCapitalize="words"
 			/>
-			<FieldFrame label="Kind">
+			<FieldFrame label={t("selling.methods.kind")}>
 				<FormField
 					control={control}
 					name="kind"
 					as={ChipGroup}
 					wrap
-					label="Kind"
+					label={t("selling.methods.kind")}
 					options={kindOptions()}
 					hint={KIND_HINTS[kind]}
 				/>
 			</FieldFrame>
-			<FieldFrame hint="What you are charged for each payment. It comes off your profit.">
+			<FieldFrame hint={t("selling.methods.feeHint")}>
 				<Row align="start">
 					<FormField
 						control={control}
 						name="feePercent"
-						label="Fee"
+						label={t("selling.methods.fee")}
 						numeric
 						grow
 						suffix="%"
-						placeholder="None"
+						placeholder={t("payment.noTipOrFee")}
 					/>
 					<FormField
 						control={control}
 						name="feeFixed"
-						label="Fixed fee"
+						label={t("selling.methods.fixedFee")}
 						as={MoneyField}
 						grow
-						placeholder="None"
+						placeholder={t("payment.noTipOrFee")}
 					/>
 				</Row>
 			</FieldFrame>
@@ -98,16 +104,16 @@ export default function PayMethodSheet({ method, onClose }) {
 				name="oneTap"
 				as={SwitchRow}
 				flush
-				label="One-tap button"
-				hint="Beside Exact cash, under the cart"
+				label={t("selling.methods.oneTapButton")}
+				hint={t("selling.methods.oneTapHint")}
 			/>
 			<FormField
 				control={control}
 				name="asksReference"
 				as={SwitchRow}
 				flush
-				label="Ask for a reference"
-				hint="Such as a transaction number, at checkout"
+				label={t("selling.methods.askReference")}
+				hint={t("selling.methods.askReferenceHint")}
 			/>
 			{method.name ? (
 				<FormField
@@ -115,8 +121,8 @@ export default function PayMethodSheet({ method, onClose }) {
 					name="hidden"
 					as={SwitchRow}
 					flush
-					label="Hide at checkout"
-					hint="For a way to pay that you don't take"
+					label={t("selling.methods.hide")}
+					hint={t("selling.methods.hideHint")}
 				/>
 			) : null}
 			{kind === "cash" ? null : (
@@ -124,8 +130,8 @@ export default function PayMethodSheet({ method, onClose }) {
 					control={control}
 					name="qr"
 					as={QrField}
-					label="Payment QR code"
-					hint="Optional. Customers scan it from your screen, even when you have no signal."
+					label={t("payment.qr.label")}
+					hint={t("selling.methods.qrHint")}
 				/>
 			)}
 		</DeletableSheet>

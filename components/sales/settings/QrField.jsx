@@ -1,5 +1,6 @@
 /** The picture of a method's QR code, or null. It is kept small, as every phone holds a copy. */
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import PhotoChooser from "../../photos/PhotoChooser.jsx";
 import { FieldFrame, IconButton, Row } from "../../ui/index.js";
 import QrPicture from "../payment/QrPicture.jsx";
@@ -16,7 +17,7 @@ export default function QrField({ label, hint, error, value, onChange }) {
 						filled
 						icon="trash-outline"
 						tone="error"
-						label="Remove QR code"
+						label={t("selling.methods.removeQr")}
 						onPress={() => onChange(null)}
 					/>
 				</Row>

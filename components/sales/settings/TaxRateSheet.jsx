@@ -1,6 +1,7 @@
 /** Adds or edits a tax rate. */
 import { useState } from "react";
 import { taxRateSchema } from "@awning/core/catalogue/taxRates.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { asEdit } from "@awning/core/records/edits.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
@@ -9,10 +10,10 @@ import { send } from "../../../src/stores/useSyncStore.js";
 import { ChipGroup, FieldFrame, FormField, Row, SwitchRow, toast } from "../../ui/index.js";
 import DeletableSheet from "./DeletableSheet.jsx";
 
-const WAYS = [
-	{ value: true, label: "Included in prices" },
-	{ value: false, label: "Added on top" },
-];
+const WAYS = translated([
+	{ value: true, label: phrase("selling.tax.included") },
+	{ value: false, label: phrase("selling.tax.onTop") },
+]);
 
 /** A `rate` without an id is new. */
 export default function TaxRateSheet({ rate, onClose }) {
@@ -29,20 +30,20 @@ export default function TaxRateSheet({ rate, onClose }) {
 	const form = useSchemaForm(taxRateSchema, first, async (saved, opened) => {
 		await send("taxRate.save", rate.id ? asEdit(rate, opened, saved) : saved);
 		onClose();
-		toast(`${saved.name} saved`);
+		toast(t("common.saved", { name: saved.name }));
 	});
 	const { control } = form;
 	const deletion = rate.id && {
-		title: `Delete ${rate.name}?`,
+		title: t("selling.deleteQuestion", { name: rate.name }),
 		message: first.isDefault
-			? "Its products will have no tax. Past orders and reports keep theirs."
-			: "Its products will take the default. Past orders and reports keep their tax.",
+			? t("selling.tax.deleteDefaultMessage")
+			: t("selling.tax.deleteMessage"),
 		run: () => send("taxRate.delete", { id: rate.id }),
 	};
 	return (
 		<DeletableSheet
-			title={rate.id ? "Edit tax rate" : "New tax rate"}
-			subtitle={rate.id && "Past orders keep the tax that they were sold with."}
+			title={rate.id ? t("selling.tax.edit") : t("selling.tax.new")}
+			subtitle={rate.id && t("selling.tax.editHint")}
 			form={form}
 			deletion={deletion}
 			onClose={onClose}
@@ -50,31 +51,38 @@ export default function TaxRateSheet({ rate, onClose }) {
 			<FormField
 				control={control}
 				name="name"
-				label="Name"
-				placeholder="VAT"
-				hint="As it should read on a receipt."
+				label={t("common.name")}
+				placeholder={t("selling.tax.nameExample")}
+				hint={t("selling.tax.nameHint")}
 			/>
-			<FieldFrame hint="Leave the eat-in rate blank unless it differs.">
+			<FieldFrame hint={t("selling.tax.eatInRateHint")}>
 				<Row align="start">
-					<FormField control={control} name="percent" label="Rate" numeric grow suffix="%" />
 					<FormField
 						control={control}
-						name="eatInPercent"
-						label="Eat-in rate"
+						name="percent"
+						label={t("selling.tax.rate")}
 						numeric
 						grow
 						suffix="%"
-						placeholder="The same"
+					/>
+					<FormField
+						control={control}
+						name="eatInPercent"
+						label={t("selling.tax.eatInRate")}
+						numeric
+						grow
+						suffix="%"
+						placeholder={t("selling.tax.sameRate")}
 					/>
 				</Row>
 			</FieldFrame>
-			<FieldFrame label="This tax is">
+			<FieldFrame label={t("selling.tax.way")}>
 				<FormField
 					control={control}
 					name="included"
 					as={ChipGroup}
 					wrap
-					label="This tax is"
+					label={t("selling.tax.way")}
 					options={WAYS}
 				/>
 			</FieldFrame>
@@ -83,8 +91,8 @@ export default function TaxRateSheet({ rate, onClose }) {
 				name="isDefault"
 				as={SwitchRow}
 				flush
-				label="Default rate"
-				hint="For every product that has no rate of its own"
+				label={t("selling.tax.isDefault")}
+				hint={t("selling.tax.isDefaultHint")}
 			/>
 		</DeletableSheet>
 	);

@@ -1,5 +1,6 @@
 /** Opens the allergen chart from the till, once the stall has begun to check its allergens. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useTracksAllergens } from "../../../hooks/catalogue/useTracksAllergens.js";
 import AllergenChart from "../../catalogue/AllergenChart.jsx";
 import { Button } from "../../ui/index.js";
@@ -13,7 +14,7 @@ export default function AllergenButton({ locationId }) {
 				compact
 				variant="ghost"
 				icon="warning-outline"
-				label="Allergen chart"
+				label={t("till.allergenChart")}
 				onPress={() => setOpen(true)}
 			/>
 			{isOpen ? <AllergenChart locationId={locationId} onClose={() => setOpen(false)} /> : null}

@@ -1,4 +1,5 @@
 /** The weight and the price, for a product that asks for them. `editor` comes from `useLineDraft`. */
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import MoneyField from "../../fields/MoneyField.jsx";
 import { TextField } from "../../ui/index.js";
@@ -20,16 +21,20 @@ export default function AskedFields({ till, product, editor, isNew, onSubmit }) 
 			{weightUnit ? (
 				<TextField
 					numeric
-					label="Weight"
+					label={t("till.line.weight")}
 					suffix={weightUnit}
-					hint={asksPrice ? undefined : `1 ${weightUnit} is ${format.money(unitPrice)}.`}
+					hint={
+						asksPrice
+							? undefined
+							: t("till.line.unitCosts", { unit: weightUnit, price: format.money(unitPrice) })
+					}
 					autoFocus={isNew}
 					{...inputFor("weight")}
 				/>
 			) : null}
 			{asksPrice ? (
 				<MoneyField
-					label={weightUnit ? `Price per ${weightUnit}` : "Price"}
+					label={weightUnit ? t("till.line.pricePer", { unit: weightUnit }) : t("common.price")}
 					autoFocus={isNew && !weightUnit}
 					{...inputFor("price")}
 				/>

@@ -1,5 +1,6 @@
 /** The ways to put a cart away unpaid: park it or clear it. */
 import { memo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { Button, Row } from "../../ui/index.js";
 
 function CartActions({ till }) {
@@ -9,10 +10,16 @@ function CartActions({ till }) {
 				grow
 				variant="secondary"
 				icon="pause-circle-outline"
-				label="Park"
+				label={t("till.cart.park")}
 				onPress={till.park}
 			/>
-			<Button grow variant="danger" icon="trash-outline" label="Clear" onPress={till.clear} />
+			<Button
+				grow
+				variant="danger"
+				icon="trash-outline"
+				label={t("till.cart.clear")}
+				onPress={till.clear}
+			/>
 		</Row>
 	);
 }

@@ -1,6 +1,7 @@
 /** The cart beside a tablet's grid. Between carts it shows the last sale. */
 import { useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useCart, useHasCart } from "../../../hooks/sales/useTill.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLastSale } from "../../../hooks/sales/useLastSale.js";
@@ -35,8 +36,8 @@ function Column({ till, width, children }) {
 					<EmptyState
 						icon="basket-outline"
 						tone="neutral"
-						title="The cart is empty"
-						message="Tap a product to start an order."
+						title={t("till.cart.empty")}
+						message={t("till.cart.emptyHint")}
 					/>
 				)}
 			</View>
@@ -48,7 +49,7 @@ function Column({ till, width, children }) {
 					<Row>
 						<Stack grow gap="none">
 							<Text variant="caption" tone="secondary">
-								Total for {count}
+								{t("till.cart.totalFor", { count })}
 							</Text>
 							<Text variant="amount" tone="accent" fit>
 								{total}

@@ -1,6 +1,7 @@
 /** One line of the cart: tap it to edit, or step its quantity, down to nothing. */
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { mostOf } from "@awning/core/sales/cart.js";
 import { choiceText } from "@awning/core/catalogue/choices.js";
 import { OFF_MENU } from "@awning/core/catalogue/products.js";
@@ -33,7 +34,7 @@ function CartLine({ till, line, amount, deals, onEdit }) {
 	return (
 		<Row style={styles.line}>
 			<Touchable
-				label={[`Edit ${name}`, deals, discount, total].filter(Boolean).join(", ")}
+				label={[t("till.line.edit", { name }), deals, discount, total].filter(Boolean).join(", ")}
 				onPress={() => onEdit({ line, product })}
 				style={styles.words}
 			>
@@ -66,7 +67,7 @@ function CartLine({ till, line, amount, deals, onEdit }) {
 				large
 				whole
 				edited={false}
-				label={`Quantity of ${name}`}
+				label={t("till.line.quantityOf", { name })}
 				max={mostOf(line, product, place)}
 				value={line.qty}
 				onChange={setQty}

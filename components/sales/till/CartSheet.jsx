@@ -1,4 +1,5 @@
 /** The cart, opened from its strip on a phone. */
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { LedgerRow, Row, Sheet, Stack } from "../../ui/index.js";
 import CartContents from "./CartContents.jsx";
@@ -15,7 +16,7 @@ export default function CartSheet({ till, cart, isClosed, onCheckout, onClose })
 			<Row gap="md">
 				<EatInChip till={till} cart={cart} />
 				<Stack grow>
-					<LedgerRow total label="Total" value={total} />
+					<LedgerRow total label={t("common.total")} value={total} />
 				</Stack>
 			</Row>
 			<PayButtons till={till} disabled={isClosed} onCheckout={onCheckout} />
@@ -23,8 +24,8 @@ export default function CartSheet({ till, cart, isClosed, onCheckout, onClose })
 	);
 	return (
 		<Sheet
-			title="Cart"
-			subtitle={count}
+			title={t("till.cart.title")}
+			subtitle={t("common.itemCount", { count })}
 			scroll={false}
 			padded={false}
 			footer={footer}

@@ -1,6 +1,7 @@
 /** The cart above a phone's tabs. Between carts it shows the last sale, at the same height. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useLastSale } from "../../../hooks/sales/useLastSale.js";
 import { useCart, useHasCart } from "../../../hooks/sales/useTill.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
@@ -22,7 +23,7 @@ function BetweenCarts({ till }) {
 		<Stack grow gap="xs" align="center" justify="center">
 			<Icon name="basket-outline" size={28} tone="muted" />
 			<Text tone="secondary" align="center">
-				{isSaving ? "Saving the sale…" : "Tap a product to start an order"}
+				{isSaving ? t("till.cart.saving") : t("till.cart.prompt")}
 			</Text>
 		</Stack>
 	);

@@ -3,6 +3,7 @@ import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { canBeSoldAt, needsAnswers } from "@awning/core/catalogue/choices.js";
 import { OFF_MENU } from "@awning/core/catalogue/products.js";
+import { t } from "@awning/core/language/messages.js";
 import { RADIUS, SIZE, SPACE } from "../../../constants/scales.js";
 import { usePlace } from "../../../hooks/sales/usePlace.js";
 import { useTiles } from "../../../hooks/sales/useTiles.js";
@@ -30,7 +31,7 @@ export default function Catalogue({ till, width, isClosed }) {
 		(product) => {
 			if (!canBeSoldAt(product, place)) {
 				haptics.warn();
-				toast(`${product.name} is sold out. Tap Sold out to bring it back.`, { tone: "warning" });
+				toast(t("till.soldOut.tapped", { name: product.name }), { tone: "warning" });
 			} else if (needsAnswers(product)) setChoosing(product);
 			else till.add(till.lineOf(product));
 		},
@@ -40,7 +41,7 @@ export default function Catalogue({ till, width, isClosed }) {
 	const pickFirstMatch = isClosed || products.length === 0 ? undefined : () => pick(products[0]);
 
 	if (categories.length === 0) return <EmptyMenu />;
-	const chips = categories.map((name) => ({ value: name, label: name || "No category" }));
+	const chips = categories.map((name) => ({ value: name, label: name || t("common.noCategory") }));
 	return (
 		<Stack grow gap="none">
 			<Stack gap="sm" style={styles.tools}>
@@ -58,12 +59,17 @@ export default function Catalogue({ till, width, isClosed }) {
 						disabled={isClosed}
 						onPress={() => setChoosing(OFF_MENU)}
 					/>
-					<Button compact variant="secondary" label="Sold out" onPress={() => setMarking(true)} />
+					<Button
+						compact
+						variant="secondary"
+						label={t("common.soldOut")}
+						onPress={() => setMarking(true)}
+					/>
 				</Row>
 				{chips.length > 1 && !query ? (
 					<ChipGroup
-						label="Category"
-						options={[{ value: null, label: "All" }, ...chips]}
+						label={t("common.category")}
+						options={[{ value: null, label: t("sales.all") }, ...chips]}
 						value={category}
 						onChange={setCategory}
 					/>

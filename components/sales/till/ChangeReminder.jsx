@@ -1,6 +1,7 @@
 /** The last sale's change, kept in view while the next order is rung up. */
 import { StyleSheet, View } from "react-native";
 import { isPositive } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { useLastSale } from "../../../hooks/sales/useLastSale.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
@@ -14,7 +15,7 @@ export default function ChangeReminder({ till }) {
 	return (
 		<View accessible style={styles.reminder}>
 			<Text variant="tiny" tone="success" align="right" lines={1}>
-				{sale.number} change
+				{t("till.lastSale.changeOf", { number: sale.number })}
 			</Text>
 			<Text variant="subtitle" tone="success" align="right" fit>
 				{format.money(sale.change, sale.currency)}

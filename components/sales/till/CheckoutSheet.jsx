@@ -1,4 +1,5 @@
 /** Records how a cart was paid. No money passes through the app. */
+import { t } from "@awning/core/language/messages.js";
 import { priceCart } from "@awning/core/sales/cart.js";
 import { useCheckout } from "../../../hooks/sales/useCheckout.js";
 import { useHasCart } from "../../../hooks/sales/useTill.js";
@@ -28,7 +29,7 @@ export default function CheckoutSheet({ till, cart, onClose }) {
 
 	const footer = <Footer till={till} checkout={checkout} />;
 	return (
-		<Sheet tall title="Checkout" gap="md" footer={footer} dirty={dirty} onClose={onClose}>
+		<Sheet tall title={t("till.checkout")} gap="md" footer={footer} dirty={dirty} onClose={onClose}>
 			<Stack gap="sm">
 				<AmountToPay payment={payment}>
 					<CartTaxes till={till} cart={cart} />
@@ -38,18 +39,14 @@ export default function CheckoutSheet({ till, cart, onClose }) {
 				<PaymentFields payment={payment} onRecord={canPay ? pay : null} />
 			</Stack>
 			{proof ? (
-				<PhotoField
-					label="Proof photo"
-					hint="Optional. Awning only records the payment, so check that it has arrived."
-					{...proof}
-				/>
+				<PhotoField label={t("payment.proofPhoto")} hint={t("payment.proofHint")} {...proof} />
 			) : null}
 			<CustomerFields till={till} customer={cart.customer} note={cart.note} />
 			{backdating ? (
 				<BackdateFields
 					{...backdating}
-					label="Backdate this sale"
-					hint="For a sale that was made earlier"
+					label={t("payment.backdate")}
+					hint={t("payment.backdateHint")}
 				/>
 			) : null}
 		</Sheet>

@@ -8,6 +8,7 @@ import {
 } from "@awning/core/catalogue/choices.js";
 import { isPositive, isZero } from "@awning/core/base/decimal.js";
 import { isSoldOutAt } from "@awning/core/catalogue/soldOut.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { Chip, Row, Stack, Text } from "../../ui/index.js";
 
@@ -39,7 +40,7 @@ export default function ChoiceFields({ product, place, choice, unmet, onChange }
 			? name
 			: `${name} ${isPositive(extra) ? "+" : ""}${format.money(extra)}`;
 		return {
-			label: isSoldOut ? `${name} · Sold out` : priced,
+			label: isSoldOut ? t("till.line.soldOutChoice", { name }) : priced,
 			selected,
 			disabled: !selected && (isSoldOut || isBarred),
 		};
@@ -48,7 +49,7 @@ export default function ChoiceFields({ product, place, choice, unmet, onChange }
 	return (
 		<>
 			{variants.length > 0 ? (
-				<Group single name="Which one?" rule="Choose 1">
+				<Group single name={t("till.line.whichVariant")} rule={t("till.line.chooseOne")}>
 					{variants.map((variant) => (
 						<Chip
 							key={variant.id}

@@ -1,14 +1,15 @@
 /** The name to call out and a note for the kitchen, kept with the cart as they are typed. */
 import { memo } from "react";
 import { LIMITS } from "@awning/core/base/limits.js";
+import { t } from "@awning/core/language/messages.js";
 import { TextField } from "../../ui/index.js";
 
 function CustomerFields({ till, customer, note }) {
 	return (
 		<>
 			<TextField
-				label="Customer name"
-				placeholder="Optional"
+				label={t("till.customerName")}
+				placeholder={t("common.optional")}
 				autoCapitalize="words"
 				autoCorrect={false}
 				maxLength={LIMITS.nameLength}
@@ -16,8 +17,8 @@ function CustomerFields({ till, customer, note }) {
 				onChange={(typed) => till.amend({ customer: typed })}
 			/>
 			<TextField
-				label="Note"
-				placeholder="Such as no chilli"
+				label={t("common.note")}
+				placeholder={t("till.noteExample")}
 				maxLength={LIMITS.noteLength}
 				value={note}
 				onChange={(typed) => till.amend({ note: typed })}

@@ -1,6 +1,7 @@
 /** Asks for a product from each of `steps`, then adds them with the lines that were already `settled`. */
 import { useState } from "react";
 import { firstChoice, hasChoices, unmetGroups } from "@awning/core/catalogue/choices.js";
+import { t } from "@awning/core/language/messages.js";
 import { Button, ChoiceRow, Row, Sheet, Stack, Text } from "../../ui/index.js";
 import AllergenLine from "./AllergenLine.jsx";
 import ChoiceFields from "./ChoiceFields.jsx";
@@ -30,20 +31,20 @@ export default function DealSteps({ title, steps, settled, till, place, onClose 
 	const footer = (
 		<>
 			<Text variant="label" tone="secondary" align="center" lines={2}>
-				{linesText(product ? [...chosen, product] : chosen) || "Nothing chosen yet"}
+				{linesText(product ? [...chosen, product] : chosen) || t("till.deal.nothingChosen")}
 			</Text>
 			<Row>
 				<Button
 					large
 					variant="secondary"
-					label="Back"
+					label={t("common.back")}
 					disabled={chosen.length === 0}
 					onPress={() => goOnWith(chosen.slice(0, -1))}
 				/>
 				<Button
 					large
 					grow
-					label={isLast ? "Add to cart" : "Next"}
+					label={isLast ? t("till.deal.addToCart") : t("till.deal.next")}
 					disabled={!product || unmet.length > 0}
 					onPress={() => choose(till.lineOf(product, choice))}
 				/>
@@ -54,7 +55,7 @@ export default function DealSteps({ title, steps, settled, till, place, onClose 
 		<Sheet
 			tall
 			title={title}
-			subtitle={`Choice ${chosen.length + 1} of ${steps.length}`}
+			subtitle={t("till.deal.step", { step: chosen.length + 1, steps: steps.length })}
 			gap="sm"
 			footer={footer}
 			onClose={onClose}

@@ -3,6 +3,7 @@ import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { hasChoices } from "@awning/core/catalogue/choices.js";
 import { stepsOf } from "@awning/core/catalogue/deals.js";
+import { t } from "@awning/core/language/messages.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { useTillState } from "../../../hooks/sales/useTill.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
@@ -22,7 +23,7 @@ function DealTile({ deal, till, place, format, width, disabled }) {
 	);
 	const steps = stepsOf(useRecords("product"), deal, place);
 	const isSoldOut = steps.some((products) => products.length === 0);
-	const price = isSoldOut ? "Sold out" : format.money(deal.price);
+	const price = isSoldOut ? t("common.soldOut") : format.money(deal.price);
 
 	function start() {
 		const settled = steps.filter((step) => !isQuestion(step)).map(([only]) => till.lineOf(only));
@@ -33,7 +34,12 @@ function DealTile({ deal, till, place, format, width, disabled }) {
 	return (
 		<>
 			<Touchable
-				label={[deal.name, price, count > 0 && `${count} in the cart`, "deal"]
+				label={[
+					deal.name,
+					price,
+					count > 0 && t("till.tile.inCart", { count }),
+					t("till.tile.deal"),
+				]
 					.filter(Boolean)
 					.join(", ")}
 				disabled={disabled || isSoldOut}

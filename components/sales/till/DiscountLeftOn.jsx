@@ -1,5 +1,6 @@
 /** Says that a discount is on until closing, and ends it. */
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { discountLeftOn } from "@awning/core/sales/savedDiscounts.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useAll } from "../../../hooks/data/useRecords.js";
@@ -19,9 +20,14 @@ export default function DiscountLeftOn({ till, place }) {
 				<Text variant="label" lines={2}>
 					{discountText(discount, format)}
 				</Text>
-				<Text variant="caption">On every order until closing</Text>
+				<Text variant="caption">{t("till.discount.leftOn")}</Text>
 			</Stack>
-			<Button compact variant="secondary" label="End" onPress={() => till.endDiscount(discount)} />
+			<Button
+				compact
+				variant="secondary"
+				label={t("till.discount.end")}
+				onPress={() => till.endDiscount(discount)}
+			/>
 		</Row>
 	);
 }

@@ -2,6 +2,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { negate } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Icon, Text, Touchable } from "../../ui/index.js";
@@ -14,7 +15,7 @@ export default function DiscountRow({ amount, ...discount }) {
 	const styles = useStyles(createStyles);
 	const [isOpen, setOpen] = useState(false);
 	const terms = value?.name || value?.type === "percent" ? discountText(value, format) : null;
-	const figure = value ? format.money(negate(amount)) : "Add";
+	const figure = value ? format.money(negate(amount)) : t("common.add");
 	return (
 		<>
 			<Touchable

@@ -3,6 +3,7 @@
  * `onLeaveOn`, a saved one may stay on until closing.
  */
 import { useWatch } from "react-hook-form";
+import { t } from "@awning/core/language/messages.js";
 import { discountSchema } from "@awning/core/sales/saleSchema.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSchemaForm } from "../../../hooks/forms/useSchemaForm.js";
@@ -34,8 +35,10 @@ export default function DiscountSheet({ label, value, totalWith, onChange, onLea
 
 	const footer = (
 		<Row>
-			{value ? <Button large variant="danger" label="Remove" onPress={() => apply(null)} /> : null}
-			<Button large grow label="Apply" onPress={submit} />
+			{value ? (
+				<Button large variant="danger" label={t("common.remove")} onPress={() => apply(null)} />
+			) : null}
+			<Button large grow label={t("till.discount.apply")} onPress={submit} />
 		</Row>
 	);
 	return (
@@ -51,7 +54,7 @@ export default function DiscountSheet({ label, value, totalWith, onChange, onLea
 					/>
 				) : null}
 			</DiscountFields>
-			<LedgerRow total label="Left to pay" value={format.money(total)} />
+			<LedgerRow total label={t("payment.leftToPay")} value={format.money(total)} />
 		</Sheet>
 	);
 }

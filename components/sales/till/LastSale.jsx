@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { isPositive, sum } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { debtOn } from "@awning/core/sales/balance.js";
 import { orderLink } from "@awning/core/sales/nowServing.js";
 import { isAtSale, methodNames, moneyOf, paymentsOf } from "@awning/core/sales/payments.js";
@@ -22,16 +23,25 @@ function Figures({ sale, isNarrow }) {
 	const money = (amount) => format.money(amount, sale.currency);
 	const payments = paymentsOf(sale);
 	const paid = isPositive(debtOn(sale))
-		? `${money(debtOn(sale))} unpaid`
-		: `Paid ${money(sum(payments.map(moneyOf)))} · ${methodNames(payments)}`;
+		? t("till.lastSale.unpaid", { amount: money(debtOn(sale)) })
+		: t("till.lastSale.paid", {
+				amount: money(sum(payments.map(moneyOf))),
+				methods: methodNames(payments),
+			});
 	const tookCash = payments.some((payment) => payment.kind === "cash" && isAtSale(payment));
 	const change = tookCash ? money(sale.change) : null;
 	const changeTone = isPositive(sale.change) ? "success" : "secondary";
-	const spoken = `Order ${sale.number}. ${paid}${change ? `. Change ${change}` : ""}`;
+	const spoken = [
+		t("orders.numbered", { number: sale.number }),
+		paid,
+		change && t("till.lastSale.change", { change }),
+	]
+		.filter(Boolean)
+		.join(". ");
 	useAnnouncement(spoken);
 	const changeLabel = change ? (
 		<Text variant="overline" tone={changeTone}>
-			Change
+			{t("payment.change")}
 		</Text>
 	) : null;
 	if (isNarrow) {
@@ -92,7 +102,7 @@ export default function LastSale({ sale, style }) {
 			{link ? <OrderCode key={link} number={sale.number} link={link} /> : null}
 			<View style={styles.order}>
 				<Touchable
-					label={`Open order ${sale.number}`}
+					label={t("till.lastSale.open", { number: sale.number })}
 					onPress={() => navigation.navigate("Order", { orderId: sale.id })}
 					style={StyleSheet.absoluteFill}
 					pressedStyle={styles.pressed}

@@ -1,6 +1,7 @@
 /** Undo and Receipt, beside the last sale. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useOrderActions } from "../../../hooks/sales/useOrderActions.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Text, Touchable } from "../../ui/index.js";
@@ -28,9 +29,14 @@ export default function LastSaleActions({ order }) {
 	return (
 		<View style={styles.actions}>
 			{canVoid ? (
-				<Action words="Undo" label="Undo sale" style={styles.upper} onPress={() => open("undo")} />
+				<Action
+					words={t("common.undo")}
+					label={t("till.undo.action")}
+					style={styles.upper}
+					onPress={() => open("undo")}
+				/>
 			) : null}
-			<Action words="Receipt" onPress={() => open("receipt")} />
+			<Action words={t("orders.receipt.title")} onPress={() => open("receipt")} />
 			{OpenSheet ? <OpenSheet order={order} onClose={() => open(null)} /> : null}
 		</View>
 	);

@@ -1,4 +1,5 @@
 /** A product's choices, quantity and note: for a new line, or for a `line` of the cart with its discount. */
+import { t } from "@awning/core/language/messages.js";
 import { mostOf } from "@awning/core/sales/cart.js";
 import { choiceText } from "@awning/core/catalogue/choices.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -30,14 +31,17 @@ export default function LineSheet({ till, product, line, onClose }) {
 				</Text>
 			) : (
 				<Text variant="label" tone="secondary" align="center" lines={1}>
-					{dotted([`${format.money(draft.unitPrice)} each`, choiceText(draft, format.number)])}
+					{dotted([
+						t("till.line.each", { price: format.money(draft.unitPrice) }),
+						choiceText(draft, format.number),
+					])}
 				</Text>
 			)}
 			<Row wrap>
 				<Stepper
 					large
 					whole
-					label="Quantity"
+					label={t("common.quantity")}
 					min="1"
 					max={line && mostOf(line, product, place)}
 					value={editor.qty}
@@ -46,7 +50,9 @@ export default function LineSheet({ till, product, line, onClose }) {
 				<Button
 					large
 					grow
-					label={`${line ? "Update" : "Add"} ${format.money(priced.total)}`}
+					label={t(line ? "till.line.update" : "till.line.add", {
+						total: format.money(priced.total),
+					})}
 					disabled={!isReady}
 					onPress={save}
 				/>
@@ -83,13 +89,18 @@ export default function LineSheet({ till, product, line, onClose }) {
 			{line ? (
 				<>
 					<DiscountRow
-						label="Item discount"
+						label={t("till.discount.onItem")}
 						value={draft.discount}
 						amount={priced.amountOff}
 						totalWith={(other) => till.priceInPlaceOf(line, { ...draft, discount: other }).total}
 						onChange={editor.setDiscount}
 					/>
-					<Button variant="danger" icon="trash-outline" label="Remove from cart" onPress={remove} />
+					<Button
+						variant="danger"
+						icon="trash-outline"
+						label={t("till.line.remove")}
+						onPress={remove}
+					/>
 				</>
 			) : null}
 		</Sheet>

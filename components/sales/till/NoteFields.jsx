@@ -1,6 +1,7 @@
 /** A line's own note, the recent ones to tap instead, and whether it is for one or for all. */
 import { useState } from "react";
 import { LIMITS } from "@awning/core/base/limits.js";
+import { t } from "@awning/core/language/messages.js";
 import useNoteStore from "../../../src/stores/useNoteStore.js";
 import { Button, ChipGroup, Segments, Stack, TextField } from "../../ui/index.js";
 
@@ -13,7 +14,7 @@ export default function NoteFields({ note, setNote, qty, isOpenAtFirst, ...split
 				compact
 				variant="ghost"
 				icon="create-outline"
-				label="Write a note"
+				label={t("till.note.write")}
 				onPress={() => setOpen(true)}
 			/>
 		);
@@ -21,8 +22,8 @@ export default function NoteFields({ note, setNote, qty, isOpenAtFirst, ...split
 	return (
 		<Stack gap="sm">
 			<TextField
-				label="Item note"
-				placeholder="Optional"
+				label={t("till.note.label")}
+				placeholder={t("common.optional")}
 				maxLength={LIMITS.nameLength}
 				autoFocus={!isOpenAtFirst && recent.length === 0}
 				value={note}
@@ -30,7 +31,7 @@ export default function NoteFields({ note, setNote, qty, isOpenAtFirst, ...split
 			/>
 			{recent.length > 0 ? (
 				<ChipGroup
-					label="Recent notes"
+					label={t("till.note.recent")}
 					options={recent.map((value) => ({ value, label: value }))}
 					value={note}
 					onChange={(picked) => setNote(picked === note ? "" : picked)}
@@ -38,10 +39,10 @@ export default function NoteFields({ note, setNote, qty, isOpenAtFirst, ...split
 			) : null}
 			{split.maySplit ? (
 				<Segments
-					label="The note is for"
+					label={t("till.note.isFor")}
 					options={[
-						{ value: "one", label: "Just one" },
-						{ value: "all", label: `All ${qty}` },
+						{ value: "one", label: t("till.note.justOne") },
+						{ value: "all", label: t("till.note.all", { qty }) },
 					]}
 					value={split.isNoteForOne ? "one" : "all"}
 					onChange={(value) => split.setNoteForOne(value === "one")}

@@ -1,6 +1,7 @@
 /** Pays the cart by one method. If the customer has a QR code to scan, that is shown first. */
 import { useState } from "react";
 import { priceCart } from "@awning/core/sales/cart.js";
+import { methodName } from "@awning/core/sales/payments.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
 import { useCart } from "../../../hooks/sales/useTill.js";
 import { Button } from "../../ui/index.js";
@@ -13,7 +14,7 @@ export default function OneTapButton({ till, method, ...button }) {
 	const pay = () => till.payExactly(method);
 	return (
 		<>
-			<Button {...button} label={method.name} onPress={qr ? () => setOpen(true) : pay} />
+			<Button {...button} label={methodName(method)} onPress={qr ? () => setOpen(true) : pay} />
 			{isOpen && qr && cart ? (
 				<QrSheet
 					method={method}

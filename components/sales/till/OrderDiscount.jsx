@@ -1,5 +1,6 @@
 /** The discount on a whole cart. */
 import { memo } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { priceCart } from "@awning/core/sales/cart.js";
 import DiscountRow from "./DiscountRow.jsx";
 
@@ -7,7 +8,7 @@ function OrderDiscount({ till, cart }) {
 	const priceWith = (discount) => priceCart({ ...cart, discount }, till.currency);
 	return (
 		<DiscountRow
-			label="Order discount"
+			label={t("till.discount.onOrder")}
 			value={cart.discount}
 			amount={priceWith(cart.discount).orderDiscount}
 			totalWith={(discount) => priceWith(discount).total}

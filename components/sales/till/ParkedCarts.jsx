@@ -1,11 +1,11 @@
 /** The count of parked carts, and the sheet that resumes or removes one. */
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { countOf, priceCart } from "@awning/core/sales/cart.js";
 import { useCart, useTillState } from "../../../hooks/sales/useTill.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
-import { plural } from "../../../utils/format.js";
 import {
 	Icon,
 	IconButton,
@@ -32,19 +32,20 @@ function ParkedSheet({ till, parked, onClose }) {
 	}
 	return (
 		<Sheet
-			title="Parked carts"
-			subtitle={`Tap one to resume it.${current ? " The cart you have open will be parked." : ""}`}
+			title={t("till.parked.title")}
+			subtitle={current ? t("till.parked.hintWithCart") : t("till.parked.hint")}
 			onClose={onClose}
 		>
 			<RowGroup>
 				{parked.map((cart) => {
-					const title = cart.customer.trim() || plural(countOf(cart.lines), "item");
+					const title =
+						cart.customer.trim() || t("common.itemCount", { count: countOf(cart.lines) });
 					const total = format.money(priceCart(cart, till.currency).total);
 					const contents = linesText(cart.lines);
 					return (
 						<Row key={cart.id} gap="none">
 							<ListRow
-								label={`Resume ${title}: ${contents}, ${total}`}
+								label={t("till.parked.resume", { title, contents, total })}
 								title={title}
 								subtitle={contents}
 								trailing={total}
@@ -56,7 +57,7 @@ function ParkedSheet({ till, parked, onClose }) {
 								large
 								removesRow
 								icon="trash-outline"
-								label={`Remove ${title}: ${contents}`}
+								label={t("till.parked.remove", { title, contents })}
 								onPress={() => discard(cart)}
 							/>
 						</Row>
@@ -75,7 +76,7 @@ export default function ParkedCarts({ till }) {
 	return (
 		<>
 			<Touchable
-				label={plural(parked.length, "parked cart")}
+				label={t("till.parked.count", { count: parked.length })}
 				onPress={() => setOpen(true)}
 				style={styles.button}
 			>

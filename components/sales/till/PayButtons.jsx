@@ -1,6 +1,7 @@
 /** The ways out of a cart: the checkout, exact cash, and each method that has a one-tap button. */
+import { t } from "@awning/core/language/messages.js";
 import { priceCart } from "@awning/core/sales/cart.js";
-import { moneyOf, paymentBy } from "@awning/core/sales/payments.js";
+import { methodName, moneyOf, paymentBy } from "@awning/core/sales/payments.js";
 import { CASH, methodsOf } from "@awning/core/sales/payMethods.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -17,13 +18,15 @@ function useCashLabel(till) {
 	const format = useFormat();
 	const cart = useTillState(till, (state) => business.cashRounding && state.cart);
 	const cash = cart && paymentBy(CASH, { amount: priceCart(cart, till.currency).total }, business);
-	return cash?.rounding ? `Cash ${format.money(moneyOf(cash))}` : "Exact cash";
+	return cash?.rounding
+		? t("till.roundedCash", { amount: format.money(moneyOf(cash)) })
+		: t("till.exactCash");
 }
 
 export default function PayButtons({ till, disabled, onCheckout }) {
 	const methods = methodsOf(useBusiness()).filter(({ oneTap }) => oneTap);
 	const cashLabel = useCashLabel(till);
-	const sharesRow = methods.length === 1 && methods[0].name.length <= SHORT_NAME;
+	const sharesRow = methods.length === 1 && methodName(methods[0]).length <= SHORT_NAME;
 	const shared = { large: true, grow: true, compact: sharesRow, disabled };
 	const oneTap = methods.map((method) => (
 		<OneTapButton key={method.id} {...shared} till={till} method={method} />
@@ -36,7 +39,13 @@ export default function PayButtons({ till, disabled, onCheckout }) {
 				</Row>
 			) : null}
 			<Row align="stretch">
-				<Button {...shared} submits variant="secondary" label="Checkout" onPress={onCheckout} />
+				<Button
+					{...shared}
+					submits
+					variant="secondary"
+					label={t("till.checkout")}
+					onPress={onCheckout}
+				/>
 				{sharesRow ? oneTap : null}
 				<Button
 					{...shared}

@@ -1,6 +1,7 @@
 /** The tiles of deals and then products, laid out as `useTiles` says. */
 import { memo } from "react";
 import { Keyboard } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { List, NoMatch } from "../../ui/index.js";
 import AllergenButton from "./AllergenButton.jsx";
@@ -38,9 +39,7 @@ function ProductGrid({ deals, products, tiles: { columns, tileWidth, lookOf }, .
 				)
 			}
 			footer={<AllergenButton locationId={tile.place.locationId} />}
-			empty={
-				<NoMatch title="No product matches" message="Check the spelling, or clear the search." />
-			}
+			empty={<NoMatch title={t("till.noMatch")} message={t("common.checkSpelling")} />}
 		/>
 	);
 }

@@ -1,6 +1,7 @@
 /** A product in the grid. It watches only its own count and stock, so a tap draws no other tile again. */
 import { memo } from "react";
 import { View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { countInCart } from "@awning/core/sales/cart.js";
 import { canBeSoldAt, firstChoice, hasChoices } from "@awning/core/catalogue/choices.js";
 import { leftToSell } from "@awning/core/stock/leftToSell.js";
@@ -16,13 +17,15 @@ import { createTileStyles } from "./tileStyles.js";
 const ALWAYS_FITS = 7;
 
 function priceText({ product, till, place, format }) {
-	if (product.asksPrice) return "Ask price";
+	if (product.asksPrice) return t("till.tile.askPrice");
 	const price = format.money(till.lineOf(product, firstChoice(product, place)).unitPrice);
 	return product.weightUnit ? `${price}/${product.weightUnit}` : price;
 }
 
 const leftText = (left, { weightUnit }, format) =>
-	`${weightUnit ? format.qty(left, weightUnit) : format.number(left)} left`;
+	t("till.tile.left", {
+		quantity: weightUnit ? format.qty(left, weightUnit) : format.number(left),
+	});
 
 function ProductTile(props) {
 	const { product, till, place, format, title, lines, colour, picture, category } = props;
@@ -32,16 +35,18 @@ function ProductTile(props) {
 	const left = useSynced(({ records }) => leftToSell(records, product, place.locationId));
 	const isSoldOut = !canBeSoldAt(product, place);
 	const isDim = isSoldOut || left === "0";
-	const price = isSoldOut ? "Sold out" : priceText(props);
+	const price = isSoldOut ? t("common.soldOut") : priceText(props);
 	const details = [left !== null && !isSoldOut && leftText(left, product, format), category].filter(
 		Boolean,
 	);
-	const spoken = [product.name, ...details, price, count > 0 && `${count} in the cart`];
+	const spoken = [product.name, ...details, price, count > 0 && t("till.tile.inCart", { count })];
 	const ground = isDim ? styles.dimGround : tint;
 
 	return (
 		<Touchable
-			label={[...spoken, hasChoices(product) && "has options"].filter(Boolean).join(", ")}
+			label={[...spoken, hasChoices(product) && t("till.tile.hasOptions")]
+				.filter(Boolean)
+				.join(", ")}
 			disabled={props.disabled}
 			onPress={() => props.onPress(product)}
 			style={[

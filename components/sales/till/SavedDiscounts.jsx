@@ -1,5 +1,6 @@
 /** The owner's saved discounts, to give in a tap. `onGive` gets the discount, and what it was made from. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { asGiven, customerIdSchema } from "@awning/core/sales/savedDiscounts.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useAll } from "../../../hooks/data/useRecords.js";
@@ -11,12 +12,12 @@ import { termsText } from "../deals/wording.js";
 function CustomerIdSheet({ title, idNumber = "", onEnter, onClose }) {
 	const form = useSchemaForm(customerIdSchema, { idNumber }, (typed) => onEnter(typed.idNumber));
 	return (
-		<FormSheet title={title} form={form} action="Apply" onClose={onClose}>
+		<FormSheet title={title} form={form} action={t("till.discount.apply")} onClose={onClose}>
 			<FormField
 				control={form.control}
 				name="idNumber"
-				label="ID number"
-				hint="It is kept with the order. The kitchen doesn't see it."
+				label={t("till.discount.idNumber")}
+				hint={t("till.discount.idHint")}
 				autoFocus
 				autoCorrect={false}
 				autoCapitalize="characters"
@@ -33,7 +34,7 @@ export default function SavedDiscounts({ value, mayStayOn, onGive }) {
 	if (discounts.length === 0) return null;
 	const give = (saved, idNumber) => onGive(asGiven(saved, idNumber), saved);
 	return (
-		<Stack gap="sm" role="radiogroup" aria-label="Saved discounts">
+		<Stack gap="sm" role="radiogroup" aria-label={t("deals.discount.title")}>
 			{discounts.map((saved) => (
 				<ChoiceRow
 					key={saved.id}

@@ -3,6 +3,7 @@ import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { hasChoices } from "@awning/core/catalogue/choices.js";
 import { isSoldOutAt, soldOutFor } from "@awning/core/catalogue/soldOut.js";
+import { t } from "@awning/core/language/messages.js";
 import { SPACE } from "../../../constants/scales.js";
 import { showFailure } from "../../../hooks/forms/useAction.js";
 import { useProductFilters } from "../../../hooks/sales/useProductFilters.js";
@@ -38,9 +39,13 @@ function Mark({ product, place, part = product }) {
 				onChange={(soldOut) => mark(soldOut, true)}
 			/>
 			{howLong ? (
-				<Stack role="group" aria-label={`${part.name} is sold out`} style={styles.inset}>
+				<Stack
+					role="group"
+					aria-label={t("till.soldOut.spoken", { name: part.name })}
+					style={styles.inset}
+				>
 					<Checkbox
-						label="Stays sold out after today"
+						label={t("till.soldOut.lasting")}
 						value={howLong === "lasting"}
 						onChange={(lasts) => mark(true, !lasts)}
 					/>
@@ -59,7 +64,10 @@ const ProductMarks = memo(function ProductMarks({ product, place }) {
 	];
 	const [isOpen, setOpen] = useState(false);
 	const gone = parts.filter(({ id }) => isSoldOutAt(product, place, id)).map(({ name }) => name);
-	const label = gone.length > 0 ? `Sold out: ${gone.join(", ")}` : "Variants and options";
+	const label =
+		gone.length > 0
+			? t("till.soldOut.parts", { names: gone.join(", ") })
+			: t("till.soldOut.showParts");
 	return (
 		<>
 			<Mark product={product} place={place} />
@@ -90,8 +98,8 @@ export default function SoldOutSheet({ place, onClose }) {
 	const { products, query, setQuery } = useProductFilters(place.locationId);
 	return (
 		<Sheet
-			title="Sold out"
-			subtitle="Switch on what has run out here. It is back on sale tomorrow."
+			title={t("common.soldOut")}
+			subtitle={t("till.soldOut.about")}
 			scroll={false}
 			padded={false}
 			onClose={onClose}
@@ -103,9 +111,7 @@ export default function SoldOutSheet({ place, onClose }) {
 				keyExtractor={(product) => product.id}
 				header={<SearchField value={query} onChange={setQuery} />}
 				renderItem={({ item }) => <ProductMarks product={item} place={place} />}
-				empty={
-					<NoMatch title="No product matches" message="Check the spelling, or clear the search." />
-				}
+				empty={<NoMatch title={t("till.noMatch")} message={t("common.checkSpelling")} />}
 			/>
 		</Sheet>
 	);

@@ -1,8 +1,9 @@
 /** Takes back the sale just made. Saying whether the food was made is also the confirmation. */
+import { t } from "@awning/core/language/messages.js";
 import { paymentsOf } from "@awning/core/sales/payments.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useAction } from "../../../hooks/forms/useAction.js";
-import { RUNG_BY_MISTAKE, voidOrder } from "../../../hooks/sales/voidOrder.js";
+import { voidOrder } from "../../../hooks/sales/voidOrder.js";
 import { listLines } from "../../../src/documents/receipt.js";
 import { moneyByMethod } from "../../../src/documents/receiptMoney.js";
 import { Button, Notice, Sheet, Stack, Text } from "../../ui/index.js";
@@ -11,31 +12,29 @@ export default function UndoSaleSheet({ order, onClose }) {
 	const format = useFormat();
 	const paid = moneyByMethod(paymentsOf(order), (amount) => format.money(amount, order.currency));
 	const [undo, busy] = useAction(async (made) => {
-		await voidOrder(order, { made, reason: RUNG_BY_MISTAKE });
+		await voidOrder(order, { made, reason: t("orders.reason.mistake") });
 		onClose();
 	});
 	const footer = (
 		<Stack gap="sm">
-			<Button large label="Undo and restock" disabled={busy} onPress={() => undo(false)} />
+			<Button large label={t("till.undo.restock")} disabled={busy} onPress={() => undo(false)} />
 			<Button
 				large
 				variant="secondary"
-				label="Undo as waste"
+				label={t("till.undo.waste")}
 				disabled={busy}
 				onPress={() => undo(true)}
 			/>
 		</Stack>
 	);
 	return (
-		<Sheet title={`Undo sale ${order.number}`} footer={footer} onClose={onClose}>
+		<Sheet title={t("till.undo.title", { number: order.number })} footer={footer} onClose={onClose}>
 			<Text variant="strong">{listLines(order.lines)}</Text>
 			<Notice
 				tone="warning"
-				message={paid ? `Give back ${paid}.` : "Nothing will be owed for it."}
+				message={paid ? t("till.undo.giveBack", { payments: paid }) : t("till.undo.nothingOwed")}
 			/>
-			<Text tone="secondary">
-				The order is voided and leaves the queue. Choose waste if the food was already made.
-			</Text>
+			<Text tone="secondary">{t("till.undo.about")}</Text>
 		</Sheet>
 	);
 }

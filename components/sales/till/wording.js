@@ -1,13 +1,14 @@
 /** A cart's parts in words. */
 import { sum } from "@awning/core/base/decimal.js";
+import { t } from "@awning/core/language/messages.js";
 import { countOf, priceCart } from "@awning/core/sales/cart.js";
-import { dotted, plural } from "../../../utils/format.js";
+import { dotted } from "../../../utils/format.js";
 
 /** A cart's `count` and `total`, and both as they are `spoken`. No cart reads as an empty one. */
 export function cartWords(cart, currency, format) {
-	const count = plural(countOf(cart?.lines ?? []), "item");
+	const count = countOf(cart?.lines ?? []);
 	const total = format.money(cart ? priceCart(cart, currency).total : "0");
-	return { count, total, spoken: `Cart: ${count}, ${total}` };
+	return { count, total, spoken: t("till.cart.spoken", { count, total }) };
 }
 
 export const linesText = (lines) =>
@@ -17,7 +18,9 @@ export const linesText = (lines) =>
 export function savingText({ deals }, format) {
 	if (!deals) return null;
 	const saving = format.money(sum(deals.map((deal) => deal.saving)));
-	return deals.length === 1 ? `${deals[0].name} saves ${saving}` : `Deals save ${saving}`;
+	return deals.length === 1
+		? t("till.deal.saves", { name: deals[0].name, saving })
+		: t("till.deal.severalSave", { saving });
 }
 
 /** A line's share of each deal's saving, without which its price would look like a mistake. */
@@ -25,7 +28,7 @@ export const dealsText = (deals, line, { money }) =>
 	dotted(
 		deals.map(({ name, amountOff, qty }) =>
 			qty < line.qty
-				? `${name}: ${money(amountOff)} off ${qty} of these`
-				: `${name}: ${money(amountOff)} off`,
+				? t("till.deal.offSome", { name, amount: money(amountOff), qty })
+				: t("till.deal.offAll", { name, amount: money(amountOff) }),
 		),
 	);

@@ -1,5 +1,6 @@
 /** A day's cash box against its count, with its takings and the report to share. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useCashUp } from "../../../hooks/sales/useCashUp.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { dayReportOf } from "../../../src/documents/dayReport.js";
@@ -37,10 +38,10 @@ function Day({ figures, location, onEdit }) {
 				<CashEntries entries={figures.entries} onEdit={onEdit} />
 			</>
 			<>
-				<Ledger title="By method" rows={report.methods} />
-				<Ledger title="Sales" rows={report.sales} />
-				<Ledger title="Tax" rows={report.tax} />
-				<Ledger title="Tips" rows={report.tips} />
+				<Ledger title={t("cashUp.byMethod")} rows={report.methods} />
+				<Ledger title={t("common.sales")} rows={report.sales} />
+				<Ledger title={t("common.tax")} rows={report.tax} />
+				<Ledger title={t("common.tips")} rows={report.tips} />
 			</>
 		</Columns>
 	);
@@ -76,7 +77,7 @@ export default function CashUpScreen() {
 				<Button
 					grow
 					variant={needsCount ? "primary" : "secondary"}
-					label={needsCount ? "Count cash" : "Recount"}
+					label={needsCount ? t("cashUp.countCash") : t("cashUp.recount")}
 					onPress={() => edit({ kind: "count" })}
 				/>
 			) : null}
@@ -84,7 +85,7 @@ export default function CashUpScreen() {
 				grow
 				variant={needsCount ? "secondary" : "primary"}
 				icon="share-outline"
-				label="Share report"
+				label={t("cashUp.shareReport")}
 				onPress={() => setSharing(true)}
 			/>
 		</Row>
@@ -102,11 +103,11 @@ export default function CashUpScreen() {
 			)}
 			{isSharing && figures ? (
 				<DocumentSheet
-					title="Day report"
+					title={t("cashUp.dayReport")}
 					documentOf={reportOf}
 					slips={[
 						{
-							title: "Print report",
+							title: t("cashUp.printReport"),
 							icon: "receipt-outline",
 							print: () => printDocument(reportOf),
 						},

@@ -1,5 +1,6 @@
 /** The owner's deals and saved discounts. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
 import { inNameOrder } from "../../../utils/format.js";
@@ -26,8 +27,8 @@ export default function DealsScreen() {
 	return (
 		<Screen gap="xxl">
 			<Section
-				title="Deals"
-				about="Several products for one price, such as any two teas, or a burger with fries and a drink. The cart applies the best ones by itself."
+				title={t("deals.title")}
+				about={t("deals.about")}
 				rows={inNameOrder(records.all("deal")).map((one) => (
 					<ListRow
 						key={one.id}
@@ -38,11 +39,11 @@ export default function DealsScreen() {
 						onPress={() => editDeal(one)}
 					/>
 				))}
-				add={{ label: "Add a deal", onPress: () => editDeal({}) }}
+				add={{ label: t("deals.add"), onPress: () => editDeal({}) }}
 			/>
 			<Section
-				title="Saved discounts"
-				about="A discount that you give often, such as to students or in the last hour. Sellers pick it by name, and Insights adds it up."
+				title={t("deals.discount.title")}
+				about={t("deals.discount.about")}
 				rows={inNameOrder(records.all("savedDiscount")).map((one) => (
 					<ListRow
 						key={one.id}
@@ -52,7 +53,7 @@ export default function DealsScreen() {
 						onPress={() => editDiscount(one)}
 					/>
 				))}
-				add={{ label: "Add a discount", onPress: () => editDiscount({}) }}
+				add={{ label: t("deals.discount.add"), onPress: () => editDiscount({}) }}
 			/>
 			{deal ? <DealSheet deal={deal} onClose={() => editDeal(null)} /> : null}
 			{discount ? (

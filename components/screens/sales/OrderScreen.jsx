@@ -1,4 +1,5 @@
 /** One order, from the phone's copy or, when it is older, from the server. */
+import { t } from "@awning/core/language/messages.js";
 import { orderListRows } from "@awning/core/sales/orderList.js";
 import { useIsLocked, useToday } from "../../../hooks/account/useBusiness.js";
 import { useHistoryRecord } from "../../../hooks/data/useHistory.js";
@@ -11,7 +12,7 @@ const isListedOn = (day, order) => orderListRows([order], { from: day, to: day }
 
 export default function OrderScreen({ route }) {
 	const { record: order, error, retry } = useHistoryRecord("order", route.params.orderId);
-	const title = `Order ${order?.number ?? ""}`.trim();
+	const title = order?.number ? t("orders.numbered", { number: order.number }) : t("screens.order");
 	const isLocked = useIsLocked();
 	const today = useToday();
 	useTitle(title);
@@ -25,12 +26,12 @@ export default function OrderScreen({ route }) {
 			{error ? (
 				<EmptyState
 					icon={isOffline ? "cloud-offline-outline" : "receipt-outline"}
-					title="This order can't be opened"
-					message={isOffline ? "Older orders need a connection." : error.message}
-					action={{ label: "Try again", onPress: retry }}
+					title={t("orders.cannotOpen")}
+					message={isOffline ? t("orders.needsConnection") : error.message}
+					action={{ label: t("common.tryAgain"), onPress: retry }}
 				/>
 			) : (
-				<Spinner large label="Loading the order" />
+				<Spinner large label={t("orders.loading")} />
 			)}
 		</Screen>
 	);

@@ -1,4 +1,5 @@
 /** The order history, newest first, with search and filters. */
+import { t } from "@awning/core/language/messages.js";
 import { useOrders } from "../../../hooks/sales/useOrders.js";
 import LaterPaymentRow from "../../sales/orders/LaterPaymentRow.jsx";
 import OrderFilters from "../../sales/orders/OrderFilters.jsx";
@@ -15,20 +16,19 @@ function renderRow({ order, refund, payment }) {
 
 export default function OrdersScreen({ navigation }) {
 	const { history, rows, filters, isFiltered, clear } = useOrders();
-	const where = history.error ? " on this phone" : "";
 	const empty = isFiltered ? (
 		<NoMatch
-			title={`No orders match${where}`}
-			message="Search by order number, customer, product or note, or widen the filters."
-			action={{ label: "Clear filters", variant: "secondary", onPress: clear }}
+			title={history.error ? t("orders.noMatch.onPhone") : t("orders.noMatch.title")}
+			message={t("orders.noMatch.message")}
+			action={{ label: t("common.clearFilters"), variant: "secondary", onPress: clear }}
 		/>
 	) : (
 		<EmptyState
 			icon="receipt-outline"
-			title={`No orders${where || " to show"}`}
-			message="Each sale lands here with its receipt, ready to share, correct or refund."
+			title={history.error ? t("orders.empty.onPhone") : t("orders.empty.title")}
+			message={t("orders.empty.message")}
 			action={{
-				label: "Start selling",
+				label: t("orders.empty.action"),
 				onPress: () => navigation.popTo("Tabs", { screen: "Sell" }),
 			}}
 		/>

@@ -2,6 +2,7 @@
 import { useState } from "react";
 import { isPositive } from "@awning/core/base/decimal.js";
 import { fold } from "@awning/core/base/fold.js";
+import { t } from "@awning/core/language/messages.js";
 import { totalsByCurrency } from "@awning/core/sales/debts.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSynced } from "../../../hooks/data/useRecords.js";
@@ -12,11 +13,11 @@ import AmountBox from "../../sales/till/AmountBox.jsx";
 import { EmptyState, List, NoMatch, Screen, SearchField } from "../../ui/index.js";
 
 const SEARCH_FROM = 8;
-const NOBODY = (
+const NobodyOwes = () => (
 	<EmptyState
 		icon="checkmark-done"
-		title="Nobody owes you anything"
-		message="Choose Pay later at checkout, and the order waits here until it is paid."
+		title={t("owed.empty.title")}
+		message={t("owed.empty.message")}
 	/>
 );
 
@@ -32,12 +33,12 @@ export default function OwedScreen() {
 				<AmountBox
 					key={currency}
 					tone="accent"
-					label="Owed"
+					label={t("screens.owed")}
 					value={format.money(total, currency)}
 				/>
 			))}
 			{debtors.length >= SEARCH_FROM || query ? (
-				<SearchField label="Search customers" value={query} onChange={setQuery} />
+				<SearchField label={t("owed.search")} value={query} onChange={setQuery} />
 			) : null}
 		</>
 	);
@@ -49,7 +50,7 @@ export default function OwedScreen() {
 				renderItem={({ item }) => <DebtorRow debtor={item} />}
 				header={header}
 				loading={isLoading}
-				empty={query ? <NoMatch title="Nobody by that name owes anything" /> : NOBODY}
+				empty={query ? <NoMatch title={t("owed.noMatch")} /> : <NobodyOwes />}
 				footer={<OtherPhonesNotice />}
 			/>
 		</Screen>

@@ -1,5 +1,6 @@
 /** How the stall takes money: its methods, tips, paying later, pre-orders and cash rounding. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { methodKey, methodName } from "@awning/core/sales/payments.js";
 import { listedMethods, smallestCoins } from "@awning/core/sales/payMethods.js";
 import { PAY_METHODS } from "@awning/core/sales/pricing.js";
@@ -17,20 +18,21 @@ function MethodRow({ method, onEdit }) {
 	const qr = useRecord("paymentQr", method.id);
 	const { id, kind, feePercent, feeFixed, oneTap, hidden } = method;
 	const row = { icon: METHOD_ICONS[kind], title: methodName(method) };
-	if (!id && kind === "cash") return <ListRow {...row} subtitle="Always offered" />;
+	if (!id && kind === "cash")
+		return <ListRow {...row} subtitle={t("selling.methods.alwaysOffered")} />;
 	const fee = [feePercent && `${number(feePercent)}%`, feeFixed && money(feeFixed)].filter(Boolean);
 	const facts = [
 		PAY_METHODS[kind],
-		fee.length > 0 && `Fee ${fee.join(" + ")}`,
-		oneTap && "One tap",
-		qr && "QR code",
+		fee.length > 0 && t("selling.methods.feeOf", { fee: fee.join(" + ") }),
+		oneTap && t("selling.methods.oneTap"),
+		qr && t("selling.methods.hasQr"),
 	];
-	const about = id ? dotted(facts) : "Name it, give it a fee or a QR code, or hide it";
+	const about = id ? dotted(facts) : t("selling.methods.plainHint");
 	return (
 		<ListRow
 			{...row}
 			tone={hidden ? "neutral" : undefined}
-			subtitle={hidden ? "Hidden at checkout" : about}
+			subtitle={hidden ? t("selling.methods.hidden") : about}
 			onPress={() => onEdit({ ...method, name: row.title })}
 		/>
 	);
@@ -41,50 +43,50 @@ export default function PaymentsScreen() {
 	const format = useFormat();
 	const [editing, edit] = useState(null);
 	const roundings = [
-		{ value: null, label: "Don't round" },
+		{ value: null, label: t("selling.rounding.none") },
 		...smallestCoins(business.currency).map((coin) => ({
 			value: coin,
-			label: `To the nearest ${format.money(coin)}`,
+			label: t("selling.rounding.toNearest", { coin: format.money(coin) }),
 		})),
 	];
 	return (
 		<Screen>
-			<RowSection title="Methods">
+			<RowSection title={t("selling.methods.title")}>
 				{listedMethods(business).map((method) => (
 					<MethodRow key={method.id ?? methodKey(method)} method={method} onEdit={edit} />
 				))}
 			</RowSection>
 			<AddButton
 				variant="secondary"
-				label="Add a method"
+				label={t("selling.methods.add")}
 				onPress={() => edit({ name: "", kind: "bank" })}
 			/>
-			<RowSection title="At checkout">
+			<RowSection title={t("selling.atCheckout")}>
 				<SwitchRow
 					icon="heart-outline"
-					label="Tips"
-					hint="Record tips and change that is kept, apart from sales"
+					label={t("common.tips")}
+					hint={t("selling.tipsHint")}
 					value={business.takesTips}
 					onChange={changeSetting("takesTips")}
 				/>
 				<SwitchRow
 					icon="hourglass-outline"
-					label="Pay later"
-					hint="Sell to a named customer, and keep track of what they owe"
+					label={t("owed.payLater")}
+					hint={t("selling.payLaterHint")}
 					value={business.offersPayLater}
 					onChange={changeSetting("offersPayLater")}
 				/>
 				<SwitchRow
 					icon="calendar-outline"
-					label="Pre-orders"
-					hint="Take orders for a later pickup, with or without a deposit"
+					label={t("common.preOrders")}
+					hint={t("selling.preOrdersHint")}
 					value={business.takesPreOrders}
 					onChange={changeSetting("takesPreOrders")}
 				/>
 			</RowSection>
 			<SelectField
-				label="Cash rounding"
-				hint="Choose your smallest coin. Other methods pay the exact total."
+				label={t("common.cashRounding")}
+				hint={t("selling.rounding.hint")}
 				options={roundings}
 				value={business.cashRounding}
 				onChange={changeSetting("cashRounding")}

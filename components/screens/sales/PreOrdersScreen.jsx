@@ -1,5 +1,6 @@
 /** Pre-orders by their pickup day: those still open, and those that were started or cancelled. */
 import { useMemo, useState } from "react";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { openPreOrders } from "@awning/core/sales/preOrders.js";
 import { useHistory } from "../../../hooks/data/useHistory.js";
 import { useAll, useSynced } from "../../../hooks/data/useRecords.js";
@@ -9,10 +10,10 @@ import OtherPhonesNotice from "../../sales/owed/OtherPhonesNotice.jsx";
 import PreOrderRow from "../../sales/preOrders/PreOrderRow.jsx";
 import { EmptyState, Screen, Segments } from "../../ui/index.js";
 
-const PARTS = [
-	{ value: "open", label: "Open" },
-	{ value: "past", label: "Past" },
-];
+const PARTS = translated([
+	{ value: "open", label: phrase("preOrders.list.open") },
+	{ value: "past", label: phrase("preOrders.list.past") },
+]);
 
 function ByPickupDay({ preOrders, empty, ...list }) {
 	return (
@@ -41,8 +42,8 @@ function Past({ header }) {
 			loading={history.loading}
 			onEndReached={history.loadMore}
 			empty={{
-				title: "No past pre-orders",
-				message: "Those that were started or cancelled are listed here.",
+				title: t("preOrders.list.noPast"),
+				message: t("preOrders.list.noPastHint"),
 			}}
 			footer={<HistoryFooter history={history} />}
 		/>
@@ -54,11 +55,16 @@ export default function PreOrdersScreen({ navigation }) {
 	const open = useMemo(() => openPreOrders(preOrders), [preOrders]);
 	const isLoading = useSynced(({ hasToday }) => !hasToday);
 	const [part, setPart] = useState("open");
-	const header = <Segments label="Pre-orders" options={PARTS} value={part} onChange={setPart} />;
+	const header = (
+		<Segments label={t("common.preOrders")} options={PARTS} value={part} onChange={setPart} />
+	);
 	const empty = {
-		title: "No open pre-orders",
-		message: "Fill a cart, and choose Pre-order at checkout.",
-		action: { label: "Go to Sell", onPress: () => navigation.popTo("Tabs", { screen: "Sell" }) },
+		title: t("preOrders.list.noOpen"),
+		message: t("preOrders.list.noOpenHint"),
+		action: {
+			label: t("preOrders.list.goToSell"),
+			onPress: () => navigation.popTo("Tabs", { screen: "Sell" }),
+		},
 	};
 	return (
 		<Screen scroll={false}>

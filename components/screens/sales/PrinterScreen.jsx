@@ -1,6 +1,6 @@
 /** This phone's receipt printer, what it prints at each sale, and what failed to print. */
 import { useState } from "react";
-import { t } from "@awning/core/language/messages.js";
+import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { useServices } from "../../../hooks/data/useServices.js";
 import { PAPER_COLUMNS } from "../../../src/documents/escPos.js";
 import { testSlip } from "../../../src/documents/receipt.js";
@@ -19,10 +19,12 @@ import {
 	SwitchRow,
 } from "../../ui/index.js";
 
-const WIDTHS = Object.keys(PAPER_COLUMNS).map((width) => ({
-	value: Number(width),
-	label: `${width} mm`,
-}));
+const WIDTHS = translated(
+	Object.keys(PAPER_COLUMNS).map((width) => ({
+		value: Number(width),
+		label: phrase("selling.printer.width", { width }),
+	})),
+);
 
 function PrinterSettings({ onSearch }) {
 	const settings = usePrinterStore();
@@ -32,35 +34,44 @@ function PrinterSettings({ onSearch }) {
 	});
 	return (
 		<>
-			<RowSection title="This phone's printer">
+			<RowSection title={t("selling.printer.title")}>
 				<ListRow
 					icon="bluetooth-outline"
 					title={settings.printer.name}
-					subtitle="Choose another"
+					subtitle={t("selling.printer.chooseAnother")}
 					onPress={onSearch}
 				/>
 			</RowSection>
-			<FieldFrame label="Paper width">
-				<ChipGroup wrap label="Paper width" options={WIDTHS} {...setting("paper")} />
+			<FieldFrame label={t("selling.printer.paperWidth")}>
+				<ChipGroup
+					wrap
+					label={t("selling.printer.paperWidth")}
+					options={WIDTHS}
+					{...setting("paper")}
+				/>
 			</FieldFrame>
-			<RowSection title="Print at each sale">
-				<SwitchRow icon="receipt-outline" label="Receipt" {...setting("printsReceipts")} />
+			<RowSection title={t("selling.printer.atEachSale")}>
+				<SwitchRow
+					icon="receipt-outline"
+					label={t("orders.receipt.title")}
+					{...setting("printsReceipts")}
+				/>
 				<SwitchRow
 					icon="restaurant-outline"
-					label="Kitchen ticket"
-					hint="If there is something to make"
+					label={t("selling.printer.kitchenTicket")}
+					hint={t("selling.printer.kitchenTicketHint")}
 					{...setting("printsTickets")}
 				/>
 			</RowSection>
 			<Button
 				variant="secondary"
 				icon="print-outline"
-				label="Print a test"
+				label={t("selling.printer.test")}
 				onPress={() => printDocument(testSlip)}
 			/>
 			<Button
 				variant="ghost"
-				label="Forget this printer"
+				label={t("selling.printer.forget")}
 				onPress={() => usePrinterStore.setState({ printer: null })}
 			/>
 		</>
@@ -91,9 +102,9 @@ export default function PrinterScreen() {
 			) : (
 				<EmptyState
 					icon="print-outline"
-					title="No printer yet"
-					message="Print receipts, kitchen tickets and the day's report on a 58 or 80 mm Bluetooth printer. Switch it on first."
-					action={{ label: "Find a printer", onPress: search }}
+					title={t("selling.printer.none")}
+					message={t("selling.printer.about")}
+					action={{ label: t("selling.printer.find"), onPress: search }}
 				/>
 			)}
 			{isSearching ? <FindPrinterSheet onClose={() => setSearching(false)} /> : null}

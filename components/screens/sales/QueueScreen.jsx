@@ -1,6 +1,7 @@
 /** Orders on their way from Queued to Claimed, live across the location's phones. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@awning/core/language/messages.js";
 import { SPACE } from "../../../constants/scales.js";
 import { useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
@@ -20,12 +21,8 @@ import { Notice, Screen } from "../../ui/index.js";
 
 // In narrower columns, a dish's name breaks mid-word.
 const FOUR_COLUMNS_FROM = 720;
-const OFFLINE = (
-	<Notice
-		tone="warning"
-		icon="cloud-offline-outline"
-		message="Offline. Orders from other phones may be missing."
-	/>
+const OfflineNotice = () => (
+	<Notice tone="warning" icon="cloud-offline-outline" message={t("queue.offline")} />
 );
 
 export default function QueueScreen() {
@@ -70,7 +67,11 @@ export default function QueueScreen() {
 				<QueueSwitcher {...cards} all={all} openCount={openCount} header={staleNotice} />
 			)}
 			{/* At the foot, so that a signal that comes and goes doesn't move the cards. */}
-			{isOffline ? <View style={[styles.gutters, styles.foot]}>{OFFLINE}</View> : null}
+			{isOffline ? (
+				<View style={[styles.gutters, styles.foot]}>
+					<OfflineNotice />
+				</View>
+			) : null}
 			{paying ? <CollectSheet order={paying} onClose={() => setPayingId(null)} /> : null}
 		</Screen>
 	);

@@ -15,7 +15,7 @@ function Preview({ control }) {
 	const { location } = useLocation();
 	const { receiptHeader, taxNumber, receiptFooter } = useWatch({ control });
 	return (
-		<Card role="group" aria-label="Preview" gap="sm">
+		<Card role="group" aria-label={t("selling.receipts.preview")} gap="sm">
 			<Text variant="brand" align="center">
 				{name}
 			</Text>
@@ -24,7 +24,7 @@ function Preview({ control }) {
 			</Text>
 			<Divider />
 			<Text variant="caption" tone="muted" align="center">
-				The order, its tax and its payments
+				{t("selling.receipts.body")}
 			</Text>
 			<Divider />
 			<Text variant="caption" align="center">
@@ -41,32 +41,32 @@ export default function ReceiptsScreen() {
 	async function save(values, opened) {
 		const changes = changedFields(opened, values).map((name) => [name, values[name]]);
 		if (changes.length > 0) await send("business.update", Object.fromEntries(changes));
-		toast("Receipts saved");
+		toast(t("selling.receipts.saved"));
 		leave();
 	}
 	const { control } = form;
 	return (
-		<Screen footer={<Button label="Save" busy={form.busy} onPress={form.submit} />}>
+		<Screen footer={<Button label={t("common.save")} busy={form.busy} onPress={form.submit} />}>
 			<Preview control={control} />
 			<FormField
 				multiline
 				control={control}
 				name="receiptHeader"
-				label="Header"
-				hint="Such as your address and phone number."
+				label={t("selling.receipts.header")}
+				hint={t("selling.receipts.headerHint")}
 			/>
 			<FormField
 				control={control}
 				name="taxNumber"
-				label="Tax number"
+				label={t("selling.receipts.taxNumber")}
 				autoCorrect={false}
-				hint="As it should read, such as VAT No. 123 4567 89."
+				hint={t("selling.receipts.taxNumberHint")}
 			/>
 			<FormField
 				multiline
 				control={control}
 				name="receiptFooter"
-				label="Footer"
+				label={t("selling.receipts.footer")}
 				placeholder={t("documents.thanks")}
 			/>
 		</Screen>

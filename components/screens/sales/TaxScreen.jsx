@@ -1,5 +1,6 @@
 /** The business's tax rates, and whether the cart asks about eating in. */
 import { useState } from "react";
+import { t } from "@awning/core/language/messages.js";
 import { changeSetting } from "../../../hooks/account/changeSetting.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
@@ -19,35 +20,37 @@ import {
 function Rates({ onEdit }) {
 	const { taxRates, defaultTaxRateId } = useBusiness();
 	const format = useFormat();
-	const add = { label: "Add a tax rate", onPress: () => onEdit({}) };
+	const add = { label: t("selling.tax.add"), onPress: () => onEdit({}) };
 	if (taxRates.length === 0) {
 		return (
 			<EmptyState
 				icon="calculator-outline"
-				title="No tax is recorded"
-				message="If you charge VAT, GST or sales tax, add its rate. Awning works it out on each sale and keeps it out of your profit."
+				title={t("selling.tax.none")}
+				message={t("selling.tax.about")}
 				action={add}
 			/>
 		);
 	}
 	return (
 		<>
-			<RowSection title="Rates">
+			<RowSection title={t("selling.tax.rates")}>
 				{taxRates.map((rate) => (
 					<ListRow
 						key={rate.id}
 						icon="calculator-outline"
 						title={rateWords(rate, format)}
-						subtitle={rate.included ? "Included in prices" : "Added on top"}
-						trailing={rate.id === defaultTaxRateId ? <Pill label="Default" tone="accent" /> : null}
+						subtitle={rate.included ? t("selling.tax.included") : t("selling.tax.onTop")}
+						trailing={
+							rate.id === defaultTaxRateId ? (
+								<Pill label={t("selling.tax.default")} tone="accent" />
+							) : null
+						}
 						onPress={() => onEdit(rate)}
 					/>
 				))}
 			</RowSection>
 			<Text variant="caption" tone="secondary">
-				To give a product another rate, or none, open it in the menu. Sales, margins and profit
-				leave tax out. If you claim back the tax on what you buy, enter costs and expenses without
-				it.
+				{t("selling.tax.footnote")}
 			</Text>
 			<AddButton variant="secondary" {...add} />
 		</>
@@ -60,11 +63,11 @@ export default function TaxScreen() {
 	return (
 		<Screen>
 			<Rates onEdit={edit} />
-			<RowSection title="On the cart">
+			<RowSection title={t("selling.tax.onCart")}>
 				<SwitchRow
 					icon="restaurant-outline"
-					label="Eat in or takeaway"
-					hint="An order is a takeaway unless you tap Eat in"
+					label={t("selling.tax.asksEatIn")}
+					hint={t("selling.tax.asksEatInHint")}
 					value={asksEatIn}
 					onChange={changeSetting("asksEatIn")}
 				/>

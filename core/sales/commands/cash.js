@@ -5,10 +5,16 @@ import { negate } from "../../base/decimal.js";
 import * as field from "../../base/fields.js";
 import { roundMoney } from "../../base/money.js";
 import { Refusal } from "../../base/refusal.js";
+import { phrase } from "../../language/messages.js";
 import { audit } from "../../records/auditLog.js";
 import { newestFirst } from "../../records/kinds.js";
 import { cashSalesAfter } from "../cashSinceCount.js";
-import { CASH_ENTRY_KINDS, whyCashDayIsClosed, whyCashEntryIsLocked } from "../cashUp.js";
+import {
+	CASH_ENTRY_KINDS,
+	CASH_ENTRY_PHRASES,
+	whyCashDayIsClosed,
+	whyCashEntryIsLocked,
+} from "../cashUp.js";
 
 function forbidIf(reason) {
 	if (reason) throw new Refusal("forbidden", reason);
@@ -44,14 +50,14 @@ function needUnlocked(draft, id, { member, day }) {
 }
 
 const entryInBrief = ({ kind, amount, note, day }) => ({
-	name: CASH_ENTRY_KINDS[kind].name,
+	name: CASH_ENTRY_PHRASES[kind].name,
 	total: kind === "paidOut" ? negate(amount) : amount,
 	note,
 	day,
 });
 
 const recordCash = {
-	label: "Cash-up entry",
+	label: phrase("sales.command.cashEntry"),
 	right: "sales",
 	schema: z.object({
 		locationId: field.id,
@@ -81,13 +87,13 @@ const entryLocation = ({ id }, draft) => [draft.need("cashEntry", id).locationId
 
 /** The entry keeps its author and time, and its `log` gains what it said before. */
 const correctCash = {
-	label: "Cash-up correction",
+	label: phrase("sales.command.cashCorrection"),
 	right: "sales",
 	schema: z.object({ id: field.id, amount: field.amount, note: field.note.default("") }),
 	locations: entryLocation,
 	held({ id, ...correction }, draft) {
 		const entry = draft.need("cashEntry", id);
-		const name = CASH_ENTRY_KINDS[entry.kind].corrected;
+		const name = CASH_ENTRY_PHRASES[entry.kind].corrected;
 		return { ...entryInBrief({ ...entry, ...correction }), name, was: entryInBrief(entry).total };
 	},
 	apply(draft, correction, context) {
@@ -106,13 +112,13 @@ const correctCash = {
 };
 
 const deleteCash = {
-	label: "Cash-up entry deleted",
+	label: phrase("sales.command.cashEntryDeleted"),
 	right: "sales",
 	schema: z.object({ id: field.id }),
 	locations: entryLocation,
 	held({ id }, draft) {
 		const entry = draft.need("cashEntry", id);
-		return { ...entryInBrief(entry), name: CASH_ENTRY_KINDS[entry.kind].deleted };
+		return { ...entryInBrief(entry), name: CASH_ENTRY_PHRASES[entry.kind].deleted };
 	},
 	apply(draft, { id }, context) {
 		auditEntry(draft, "cashDeleted", needUnlocked(draft, id, context), context);

@@ -4,36 +4,42 @@ import * as field from "../../base/fields.js";
 import { isSameName } from "../../base/fold.js";
 import { LIMITS } from "../../base/limits.js";
 import { Refusal } from "../../base/refusal.js";
+import { LANGUAGES } from "../../language/languages.js";
+import { phrase, wordsFor } from "../../language/messages.js";
 import { taxRateSchema } from "../../catalogue/taxRates.js";
 import { payMethodSchema } from "../payMethods.js";
-import { PAY_METHODS } from "../pricing.js";
+import { KIND_PHRASES, PAY_METHODS } from "../pricing.js";
 
 const change = (draft, settings) => draft.put("business", { ...draft.business, ...settings });
 
-function withSaved(list, saved, plural) {
+function withSaved(list, saved, whyFull) {
 	if (list.some(({ id }) => id === saved.id)) {
 		return list.map((other) => (other.id === saved.id ? saved : other));
 	}
 	if (list.length >= LIMITS.methodsOrRates) {
-		throw new Refusal("limit", `The limit is ${LIMITS.methodsOrRates} ${plural}.`);
+		throw new Refusal("limit", whyFull);
 	}
 	return [...list, saved];
 }
 
 export function requireFreeName(list, { id, name }) {
 	if (list.some((other) => other.id !== id && isSameName(other.name, name))) {
-		throw new Refusal("invalid", "That name is taken. Choose another.", { field: "name" });
+		throw new Refusal("invalid", phrase("sales.nameTaken"), { field: "name" });
 	}
 }
 
+const inEveryLanguage = (kind) =>
+	Object.keys(LANGUAGES).map((language) => ({
+		name: wordsFor({ language }).say(KIND_PHRASES[kind]),
+	}));
+
 /** A QR code is a record of its own, as the business is read on every request. */
 const savePayMethod = {
-	label: "Payment method",
+	label: phrase("payment.method"),
 	right: "owner",
 	schema: payMethodSchema,
 	saves: {
 		kind: "payMethod",
-		noun: "payment method",
 		find: ({ business }, id) => business.payMethods.find((method) => method.id === id),
 	},
 	checkNew({ business }, method) {
@@ -41,20 +47,18 @@ const savePayMethod = {
 		const kinds = Object.keys(PAY_METHODS).filter(
 			(kind) => kind === "cash" || kind !== method.kind,
 		);
-		requireFreeName(
-			[...kinds.map((kind) => ({ name: PAY_METHODS[kind] })), ...business.payMethods],
-			method,
-		);
+		requireFreeName([...kinds.flatMap(inEveryLanguage), ...business.payMethods], method);
 	},
 	apply(draft, { qr, ...method }, { business }) {
-		change(draft, { payMethods: withSaved(business.payMethods, method, "payment methods") });
+		const whyFull = phrase("selling.methods.limit", { most: LIMITS.methodsOrRates });
+		change(draft, { payMethods: withSaved(business.payMethods, method, whyFull) });
 		if (qr === null || method.kind === "cash") draft.remove("paymentQr", method.id);
 		else if (qr) draft.put("paymentQr", { id: method.id, picture: qr });
 	},
 };
 
 const deletePayMethod = {
-	label: "Payment method deleted",
+	label: phrase("sales.command.methodDeleted"),
 	right: "owner",
 	schema: z.object({ id: field.id }),
 	apply(draft, { id }, { business }) {
@@ -68,12 +72,11 @@ const defaultApartFrom = (id, { defaultTaxRateId }) =>
 
 /** A rate that comes to depend on eating in switches that question on, or it could never apply. */
 const saveTaxRate = {
-	label: "Tax rate",
+	label: phrase("sales.command.taxRate"),
 	right: "owner",
 	schema: taxRateSchema,
 	saves: {
 		kind: "taxRate",
-		noun: "tax rate",
 		find({ business }, id) {
 			const rate = business.taxRates.find((other) => other.id === id);
 			return rate && { ...rate, isDefault: business.defaultTaxRateId === id };
@@ -81,8 +84,9 @@ const saveTaxRate = {
 	},
 	apply(draft, { isDefault, ...rate }, { business }) {
 		const before = business.taxRates.find(({ id }) => id === rate.id);
+		const whyFull = phrase("selling.tax.limit", { most: LIMITS.methodsOrRates });
 		change(draft, {
-			taxRates: withSaved(business.taxRates, rate, "tax rates"),
+			taxRates: withSaved(business.taxRates, rate, whyFull),
 			defaultTaxRateId: isDefault ? rate.id : defaultApartFrom(rate.id, business),
 			asksEatIn: business.asksEatIn || (rate.eatInPercent !== null && !before?.eatInPercent),
 		});
@@ -90,7 +94,7 @@ const saveTaxRate = {
 };
 
 const deleteTaxRate = {
-	label: "Tax rate deleted",
+	label: phrase("sales.command.taxRateDeleted"),
 	right: "owner",
 	schema: z.object({ id: field.id }),
 	apply(draft, { id }, { business }) {

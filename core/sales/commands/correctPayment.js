@@ -1,14 +1,16 @@
 /** Correcting how an order was paid when it was rung up. */
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
 import { Refusal } from "../../base/refusal.js";
+import { phrase } from "../../language/messages.js";
 import { entriesInForce, whyNotChangeable } from "../orders.js";
 import { reviseOrder } from "../orderTotals.js";
 import {
 	isAtSale,
 	isSound,
 	mainPayment,
-	methodNames,
+	methodPhrases,
 	paymentBy,
 	paymentSchema,
 	paymentsOf,
@@ -22,7 +24,7 @@ import { logged, onOrder, refuseIf } from "./onOrder.js";
 
 const fields = {
 	payMethod: field.oneOf(PAY_METHODS),
-	payments: field.someOf(paymentSchema, "Choose a method.", LIMITS.payments).optional(),
+	payments: field.someOf(paymentSchema, fault("sales.chooseMethod"), LIMITS.payments).optional(),
 	refundIds: field.listOf(field.id).default([]),
 	seenAt: field.moment.nullable().default(null),
 };
@@ -35,8 +37,8 @@ function paymentsAfter(before, { payMethod, payments }, { currency }) {
 		return [paymentBy({ kind: payMethod }, { amount, tip: sumOf(before, "tip") }, { currency })];
 	}
 	if (sumOf(payments, "amount") !== amount || !payments.every((one) => isSound(one, currency))) {
-		const message = `The payments must still come to ${amount} ${currency}.`;
-		throw new Refusal("invalid", message, { field: "payments" });
+		const reason = phrase("sales.correctionMustAddUp", { amount, currency });
+		throw new Refusal("invalid", reason, { field: "payments" });
 	}
 	return payments;
 }
@@ -79,9 +81,11 @@ function correctPayment(draft, order, correction, context) {
 }
 
 export default {
-	"order.method": onOrder("Payment correction", fields, correctPayment, {
+	"order.method": onOrder(phrase("sales.command.paymentCorrection"), fields, correctPayment, {
 		held: (order, correction) => ({
-			note: `Payment corrected to ${methodNames(paymentsOf(correction))}`,
+			note: phrase("sync.held.paymentCorrectedTo", {
+				methods: methodPhrases(paymentsOf(correction)),
+			}),
 		}),
 	}),
 };

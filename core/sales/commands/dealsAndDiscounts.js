@@ -2,6 +2,7 @@
 import { z } from "zod";
 import * as field from "../../base/fields.js";
 import { dealSchema } from "../../catalogue/deals.js";
+import { phrase } from "../../language/messages.js";
 import { savedDiscountSchema } from "../savedDiscounts.js";
 import { requireFreeName } from "./checkoutSettings.js";
 
@@ -14,7 +15,7 @@ const deletionOf = (kind, label) => ({
 });
 
 const saveDeal = {
-	label: "Deal",
+	label: phrase("sales.command.deal"),
 	right: "owner",
 	schema: dealSchema,
 	checkNew: (draft, deal) => requireFreeName(draft.all("deal"), deal),
@@ -22,7 +23,7 @@ const saveDeal = {
 };
 
 const saveDiscount = {
-	label: "Saved discount",
+	label: phrase("sales.command.savedDiscount"),
 	right: "owner",
 	schema: savedDiscountSchema,
 	checkNew: (draft, discount) => requireFreeName(draft.all("savedDiscount"), discount),
@@ -34,7 +35,7 @@ const saveDiscount = {
 
 /** A location has one discount on at a time, and an `id` of null ends it. */
 const leaveDiscountOn = {
-	label: "Discount until closing",
+	label: phrase("sales.command.discountLeftOn"),
 	right: "sales",
 	schema: z.object({ id: field.id.nullable(), locationId: field.id }),
 	apply(draft, { id, locationId }, { day }) {
@@ -52,8 +53,8 @@ const leaveDiscountOn = {
 
 export default {
 	"deal.save": saveDeal,
-	"deal.delete": deletionOf("deal", "Deal deleted"),
+	"deal.delete": deletionOf("deal", phrase("sales.command.dealDeleted")),
 	"discount.save": saveDiscount,
-	"discount.delete": deletionOf("savedDiscount", "Saved discount deleted"),
+	"discount.delete": deletionOf("savedDiscount", phrase("sales.command.savedDiscountDeleted")),
 	"discount.leaveOn": leaveDiscountOn,
 };

@@ -1,5 +1,7 @@
 /** Settling an order after its sale: later payments, overpayments and write-offs. */
 import { isPositive } from "../../base/decimal.js";
+import { fault } from "../../base/faults.js";
+import { phrase } from "../../language/messages.js";
 import { paymentsInForce } from "../balance.js";
 import {
 	heldAsReturned,
@@ -70,19 +72,29 @@ function undoWriteOff(draft, order, payload, context) {
 }
 
 export default {
-	"order.collect": onOrder("Later payment", collectFields, collect, {
+	"order.collect": onOrder(phrase("sales.command.laterPayment"), collectFields, collect, {
 		held: (order, { payments }) => heldAsTaken(payments),
 	}),
 	"order.payBack": onOrder(
-		"Overpayment returned",
-		{ payments: returnsSchema.refine((payments) => payments.length > 0, "Enter an amount.") },
+		phrase("sales.command.payBack"),
+		{
+			payments: returnsSchema.refine((payments) => payments.length > 0, fault("sales.enterAmount")),
+		},
 		payBack,
 		{ held: (order, { payments }) => heldAsReturned(payments) },
 	),
-	"order.undoPayment": onOrder("Payment undone", { paymentId: paymentIdSchema }, undoPayment, {
-		held: heldUndoPayment,
-		amends: ({ paymentId }) => [paymentId],
-	}),
-	"order.writeOff": { ...onOrder("Write-off", {}, writeOff), right: "owner" },
-	"order.undoWriteOff": { ...onOrder("Write-off undone", {}, undoWriteOff), right: "owner" },
+	"order.undoPayment": onOrder(
+		phrase("sales.command.paymentUndone"),
+		{ paymentId: paymentIdSchema },
+		undoPayment,
+		{
+			held: heldUndoPayment,
+			amends: ({ paymentId }) => [paymentId],
+		},
+	),
+	"order.writeOff": { ...onOrder(phrase("sales.command.writeOff"), {}, writeOff), right: "owner" },
+	"order.undoWriteOff": {
+		...onOrder(phrase("sales.command.writeOffUndone"), {}, undoWriteOff),
+		right: "owner",
+	},
 };

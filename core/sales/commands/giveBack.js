@@ -2,7 +2,9 @@
 import { z } from "zod";
 import { hourOfDay } from "../../base/days.js";
 import { add, negate, subtract } from "../../base/decimal.js";
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
+import { phrase } from "../../language/messages.js";
 import { negateLines, postEntry } from "../../stock/ledger.js";
 import {
 	entriesInForce,
@@ -21,16 +23,16 @@ import { logged, onOrder, refuseIf, signed } from "./onOrder.js";
 
 /** What a void and a refund both ask. */
 export const voidSchema = z.object({
-	reason: field.note.min(1, "Say why."),
-	made: z.boolean("Say whether the food was made."),
+	reason: field.note.min(1, fault("sales.sayWhy")),
+	made: z.boolean(fault("sales.sayIfMade")),
 });
 
 const refundedLines = field
 	.someOf(
 		z.object({ index: field.wholeNumber(0), qty: field.wholeNumber(1) }),
-		"Choose what to refund.",
+		fault("sales.chooseRefundLines"),
 	)
-	.superRefine(field.distinct("index", "This line is listed twice."));
+	.superRefine(field.distinct("index", fault("sales.lineTwice")));
 
 export const refundSchema = voidSchema.extend({
 	lines: refundedLines,
@@ -106,8 +108,8 @@ function undoVoid(draft, order, { voidIds }, context) {
 
 function whyNotLeft({ name, qty: sold, refundedQty }, qty) {
 	if (refundedQty + qty <= sold) return null;
-	if (refundedQty === sold) return `${name} has already been refunded.`;
-	return `That is more ${name} than is left to refund.`;
+	if (refundedQty === sold) return phrase("sales.alreadyRefunded", { name });
+	return phrase("sales.overWhatIsRefundable", { name });
 }
 
 function linesAfter(order, picks, sign = 1) {
@@ -124,7 +126,7 @@ function refund(draft, order, { lines: picks, reason, made, ...stated }, context
 	refuseIf(whyNotChangeable(order, context.member, day), { givenBack: order.voided });
 	for (const { index, qty } of picks) {
 		const line = order.lines[index];
-		refuseIf(!line && "That line isn't on this order.");
+		refuseIf(!line && phrase("sales.lineNotOnOrder"));
 		refuseIf(whyNotLeft(line, qty), { givenBack: line.refundedQty > 0 });
 	}
 	const parts = partsToRefund(order, picks);
@@ -163,7 +165,7 @@ function undoRefund(draft, order, { refundId }, context) {
 
 function heldRefund(order, { lines: picks, method, payments, reason }) {
 	const isOnOrder = picks.every(({ index, qty }) => qty <= order.lines[index]?.qty);
-	refuseIf(!isOnOrder && "That line isn't on this order.");
+	refuseIf(!isOnOrder && phrase("sales.lineNotOnOrder"));
 	const sold = linesInBrief(order);
 	return {
 		total: negate(refundAmount(order, picks)),
@@ -182,18 +184,25 @@ function heldUndoRefund(order, { refundId }) {
 }
 
 export default {
-	"order.void": onOrder("Void", voidSchema.shape, voidOrder, {
+	"order.void": onOrder(phrase("sales.command.void"), voidSchema.shape, voidOrder, {
 		held: ({ total }, { reason }) => ({ total: negate(total), note: reason }),
 	}),
 	"order.undoVoid": onOrder(
-		"Void undone",
-		{ voidIds: field.someOf(field.id, "Choose a void.") },
+		phrase("sales.command.voidUndone"),
+		{ voidIds: field.someOf(field.id, fault("sales.chooseVoid")) },
 		undoVoid,
 		{ held: () => ({}), amends: ({ voidIds }) => voidIds },
 	),
-	"order.refund": onOrder("Refund", refundSchema.shape, refund, { held: heldRefund }),
-	"order.undoRefund": onOrder("Refund undone", { refundId: field.id }, undoRefund, {
-		held: heldUndoRefund,
-		amends: ({ refundId }) => [refundId],
+	"order.refund": onOrder(phrase("sales.command.refund"), refundSchema.shape, refund, {
+		held: heldRefund,
 	}),
+	"order.undoRefund": onOrder(
+		phrase("sales.command.refundUndone"),
+		{ refundId: field.id },
+		undoRefund,
+		{
+			held: heldUndoRefund,
+			amends: ({ refundId }) => [refundId],
+		},
+	),
 };

@@ -1,5 +1,6 @@
 /** Changes to a paid order: its stage, its payment and what is given back. */
 import * as field from "../../base/fields.js";
+import { phrase } from "../../language/messages.js";
 import { ORDER_STATUSES, whyNotChangeable } from "../orders.js";
 import correctPayment from "./correctPayment.js";
 import giveBack from "./giveBack.js";
@@ -23,13 +24,18 @@ function attachProof(draft, order, { proofPhotoId }, context) {
 
 export default {
 	"order.status": onOrder(
-		"Queue change",
+		phrase("sales.command.queueChange"),
 		{ status: field.oneOf(ORDER_STATUSES), seenAt: field.moment },
 		setStatus,
 	),
 	...correctPayment,
-	"order.proof": onOrder("Proof change", { proofPhotoId: field.id.nullable() }, attachProof, {
-		held: () => ({}),
-	}),
+	"order.proof": onOrder(
+		phrase("sales.command.proofChange"),
+		{ proofPhotoId: field.id.nullable() },
+		attachProof,
+		{
+			held: () => ({}),
+		},
+	),
 	...giveBack,
 };

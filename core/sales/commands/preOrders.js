@@ -2,8 +2,10 @@
 import { z } from "zod";
 import { businessDay } from "../../base/days.js";
 import { compare } from "../../base/decimal.js";
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
 import { LIMITS } from "../../base/limits.js";
+import { phrase } from "../../language/messages.js";
 import { audit } from "../../records/auditLog.js";
 import { totalsOf } from "../charged.js";
 import {
@@ -30,7 +32,7 @@ const paidNow = field.listOf(paymentSchema, LIMITS.payments).default([]);
 const arrangements = {
 	customer: field.name,
 	note: field.note.default(""),
-	pickupAt: field.moment.max(Date.UTC(2100, 0), "Choose a date before 2100."),
+	pickupAt: field.moment.max(Date.UTC(2100, 0), fault("preOrders.dateTooFar")),
 };
 
 const takeSchema = saleSchema
@@ -114,8 +116,10 @@ const depositOf = ({ deposits }, paymentId) => deposits.find(({ id }) => id === 
 function undoDeposit(draft, preOrder, { paymentId }, context) {
 	const deposit = depositOf(preOrder, paymentId);
 	if (!deposit) return;
-	refuseIf(preOrder.status === "started" && "This deposit has already gone towards the order.");
-	refuseIf(compare(deposit.amount, depositOn(preOrder)) > 0 && "This deposit has been returned.");
+	refuseIf(preOrder.status === "started" && phrase("preOrders.depositUsed"));
+	refuseIf(
+		compare(deposit.amount, depositOn(preOrder)) > 0 && phrase("preOrders.depositWasReturned"),
+	);
 	refuseIf(whyTooLateToUndo(deposit, context.member, context.day));
 	revisePreOrder(draft, preOrder, { deposits: preOrder.deposits.filter((one) => one !== deposit) });
 	auditPreOrder(draft, preOrder, { action: "undoDeposit", amount: moneyOf(deposit) }, context);
@@ -139,15 +143,12 @@ function start(draft, preOrder, payload, context) {
 /** `payments` are handed back, and the rest of the deposit is kept. A later cancel may return that. */
 function cancel(draft, preOrder, { payments, reason }, context) {
 	if (preOrder.status === "started") {
-		refuseIf(payments.length === 0 && "This pre-order has already been started.");
+		refuseIf(payments.length === 0 && phrase("preOrders.alreadyStarted"));
 		return onItsOrder(draft, preOrder, payBack, { payments }, context);
 	}
 	if (preOrder.status === "cancelled" && payments.length === 0) return;
 	const returned = sumOf(payments, "amount");
-	refuseIf(
-		compare(returned, depositOn(preOrder)) > 0 &&
-			"That is more than is left of the deposit. Check that the customer wasn't paid twice.",
-	);
+	refuseIf(compare(returned, depositOn(preOrder)) > 0 && phrase("preOrders.overDeposit"));
 	const deposits = withPayments(
 		preOrder.deposits,
 		returnedNow(payments, preOrder.currency, context),
@@ -170,7 +171,7 @@ function reopen(draft, preOrder, { cancelId }, context) {
 const inBrief = ({ currency, customer }, agreed) => ({
 	currency,
 	lines: linesInBrief(agreed),
-	note: `For ${customer}`,
+	note: phrase("orders.forCustomer", { customer }),
 });
 
 const heldPayments = (preOrder, { payments }) => heldAsTaken(payments);
@@ -192,22 +193,22 @@ const onPreOrder = (label, fields, change, { held, ...definition } = {}) => ({
 
 export default {
 	"preOrder.take": {
-		label: "Pre-order",
+		label: phrase("common.preOrder"),
 		right: "sales",
 		schema: takeSchema,
 		held: (payload) => ({ ...inBrief(payload, payload), ...heldAsTaken(payload.payments) }),
 		apply: take,
 	},
 	"preOrder.change": onPreOrder(
-		"Pre-order changed",
+		phrase("sales.command.preOrderChanged"),
 		{ ...arrangements, seenAt: field.moment.default(0) },
 		rearrange,
 	),
-	"preOrder.deposit": onPreOrder("Deposit", collectFields, addDeposit, {
+	"preOrder.deposit": onPreOrder(phrase("preOrders.deposit"), collectFields, addDeposit, {
 		held: heldPayments,
 	}),
 	"preOrder.undoDeposit": onPreOrder(
-		"Deposit undone",
+		phrase("sales.command.depositUndone"),
 		{ paymentId: paymentIdSchema },
 		undoDeposit,
 		{
@@ -216,17 +217,22 @@ export default {
 			amends: ({ paymentId }) => [paymentId],
 		},
 	),
-	"preOrder.start": onPreOrder("Pre-order started", startFields, start, {
+	"preOrder.start": onPreOrder(phrase("sales.command.preOrderStarted"), startFields, start, {
 		held: heldPayments,
 		takesNumber: true,
 	}),
 	"preOrder.cancel": onPreOrder(
-		"Pre-order cancelled",
+		phrase("sales.command.preOrderCancelled"),
 		{ payments: returnsSchema.default([]), reason: field.note.default("") },
 		cancel,
 		{ held: (preOrder, { payments }) => heldAsReturned(payments) },
 	),
-	"preOrder.reopen": onPreOrder("Pre-order reopened", { cancelId: field.id }, reopen, {
-		amends: ({ cancelId }) => [cancelId],
-	}),
+	"preOrder.reopen": onPreOrder(
+		phrase("sales.command.preOrderReopened"),
+		{ cancelId: field.id },
+		reopen,
+		{
+			amends: ({ cancelId }) => [cancelId],
+		},
+	),
 };

@@ -1,6 +1,8 @@
 /** Moving many orders at once, clearing one that was called off, and doing without the queue. */
 import { z } from "zod";
+import { fault } from "../../base/faults.js";
 import * as field from "../../base/fields.js";
+import { phrase } from "../../language/messages.js";
 import { cancellationOf } from "../queue.js";
 import { onOrder } from "./onOrder.js";
 import orderChanges from "./orderChanges.js";
@@ -21,17 +23,17 @@ function markSeen(draft, order, { entryId }, { at }) {
 
 export default {
 	"queue.move": {
-		label: "Queue change for several orders",
+		label: phrase("sales.command.queueMove"),
 		right: "sales",
 		schema: z.object({
 			locationId: field.id,
-			moves: field.someOf(move.schema, "Choose at least one order."),
+			moves: field.someOf(move.schema, fault("sales.chooseOrders")),
 		}),
 		apply: moveAll,
 	},
-	"order.cancelSeen": onOrder("Cancelled order seen", { entryId: field.id }, markSeen),
+	"order.cancelSeen": onOrder(phrase("sales.command.cancelSeen"), { entryId: field.id }, markSeen),
 	"location.skipQueue": {
-		label: "A location's queue",
+		label: phrase("sales.command.skipQueue"),
 		right: "owner",
 		schema: z.object({ locationId: field.id, skipsQueue: z.boolean() }),
 		apply: (draft, { locationId, skipsQueue }) =>

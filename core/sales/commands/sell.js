@@ -1,4 +1,5 @@
 /** Ringing up a sale. It carries its names, prices and totals, so a changed menu can't alter it. */
+import { phrase } from "../../language/messages.js";
 import { whyNotBackdated } from "../checkout.js";
 import { businessDay, hourOfDay } from "../../base/days.js";
 import { subtract, sum } from "../../base/decimal.js";
@@ -27,7 +28,7 @@ function whenSold({ backdatedTo }, { at, createdAt, member }) {
 	const reason = isBackdated && whyNotBackdated(backdatedTo, createdAt);
 	if (reason) throw new Refusal("invalid", reason, { field: "backdatedTo" });
 	if (isBackdated && !can(member, "backdate")) {
-		throw new Refusal("forbidden", `${member.name} may not give a sale an earlier date.`);
+		throw new Refusal("forbidden", phrase("sales.mayNotBackdate", { name: member.name }));
 	}
 	return Math.min(backdatedTo ?? at, at);
 }
@@ -38,7 +39,7 @@ function settlePayment(sale, total) {
 	if (reason) throw new Refusal("invalid", reason, { field: "payments" });
 	const tender = tenderOf(sale, total);
 	if (tender.change === null) {
-		throw new Refusal("invalid", "The cash received is less than the total.", {
+		throw new Refusal("invalid", phrase("sales.cashShort"), {
 			field: "tendered",
 		});
 	}
@@ -62,8 +63,12 @@ const isHandedOver = (sale) => sale.handedOver || sale.lines.every((line) => lin
 export function requireSoundTotals(sale) {
 	if (totalsAddUp(sale)) return;
 	const { charged, currency } = sale;
-	const message = `This sale's totals don't add up. It says that ${charged.total} ${currency} was charged, and its prices come to ${chargeFor(sale).total} ${currency}.`;
-	throw new Refusal("invalid", message, { field: "charged" });
+	const reason = phrase("sales.totalsDiffer", {
+		charged: charged.total,
+		currency,
+		priced: chargeFor(sale).total,
+	});
+	throw new Refusal("invalid", reason, { field: "charged" });
 }
 
 /** The order's lines: each with what was charged, the stock that it `uses`, and its cost when sold. */
@@ -157,7 +162,7 @@ function checkNew(draft, { backdatedTo }, { business, day }) {
 
 export default {
 	[SELL_COMMAND]: {
-		label: "Sale",
+		label: phrase("sales.command.sale"),
 		right: "sales",
 		backdatingRight: "backdate",
 		takesNumber: true,
