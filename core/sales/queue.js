@@ -83,7 +83,7 @@ export const lastMovedAt = (queue) =>
 export function leftToMake(queue, preOrders = []) {
 	const dishes = new Map();
 	function count(line, qty) {
-		const key = [line.productId, line.variantId, line.weight, line.offMenu && line.name].join();
+		const key = [line.productId, line.variantId, line.weight].join();
 		dishes.set(key, { line, key, qty: qty + (dishes.get(key)?.qty ?? 0) });
 	}
 	const owed = queue.filter(isUnmade).flatMap(({ lines }) => lines.filter(isOwed));

@@ -29,7 +29,9 @@ export const taxKey = ({ name, percent, exempt }) => namedKey(exempt ? EXEMPT : 
 /** "VAT 20%" */
 export function taxLabel(key) {
 	const { head, name } = readKey(key);
-	return head === EXEMPT ? t("sales.taxExempt", { name }) : `${name} ${head}%`;
+	return head === EXEMPT
+		? t("sales.taxExempt", { name })
+		: t("sales.taxAtRate", { name, percent: Number(head) });
 }
 
 const groupsByRate = (lines) => [

@@ -7,7 +7,7 @@ import { DEBT_LOOKS } from "../../../constants/orderLooks.js";
 import { useToday } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
-import { dotted, formatDays, plural } from "../../../utils/format.js";
+import { dotted, formatDays } from "../../../utils/format.js";
 import { ListRow, Pill } from "../../ui/index.js";
 
 function DebtorRow({ debtor }) {
@@ -17,7 +17,7 @@ function DebtorRow({ debtor }) {
 	const format = useFormat();
 	const money = (amount) => format.money(amount, currency);
 	const facts = [
-		plural(orders.length, "order"),
+		t("common.orderCount", { count: orders.length }),
 		formatDays({ from: orders[0].day, to: orders.at(-1).day }, useToday()),
 		records.all("location").length > 1 && records.get("location", locationId)?.name,
 	];

@@ -1,12 +1,11 @@
 /** Who took a pre-order and its deposits, and who started or cancelled it, oldest first. */
 import { absolute, isNegative } from "@awning/core/base/decimal.js";
 import { phrase, t, translated } from "@awning/core/language/messages.js";
-import { moneyOf } from "@awning/core/sales/payments.js";
 import { takerOf } from "@awning/core/sales/seller.js";
 import { METHOD_ICONS } from "../../../constants/orderLooks.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useRecords } from "../../../hooks/data/useRecords.js";
-import { methodsInWords } from "../../../src/documents/receiptMoney.js";
+import { moneyByMethod } from "../../../src/documents/receiptMoney.js";
 import { dotted } from "../../../utils/format.js";
 import { IconButton, ListRow, RowSection } from "../../ui/index.js";
 
@@ -16,18 +15,17 @@ const CLOSED = translated({
 });
 
 function depositRow(deposit, { money, mayUndoDeposit, undoDeposit }) {
-	const amount = money(absolute(moneyOf(deposit)));
-	const method = methodsInWords([deposit]);
+	const payments = moneyByMethod([deposit], (amount) => money(absolute(amount)));
 	const row = isNegative(deposit.amount)
 		? {
 				icon: "arrow-undo-outline",
 				tone: "error",
-				title: t("preOrders.log.returned", { amount, method }),
+				title: t("orders.log.returned", { payments }),
 			}
 		: {
 				icon: METHOD_ICONS[deposit.kind],
 				tone: "success",
-				title: t("preOrders.log.deposit", { amount, method }),
+				title: t("preOrders.log.deposit", { payments }),
 			};
 	const undo = (
 		<IconButton

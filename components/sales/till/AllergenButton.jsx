@@ -14,7 +14,7 @@ export default function AllergenButton({ locationId }) {
 				compact
 				variant="ghost"
 				icon="warning-outline"
-				label={t("till.allergenChart")}
+				label={t("menu.allergens.chart")}
 				onPress={() => setOpen(true)}
 			/>
 			{isOpen ? <AllergenChart locationId={locationId} onClose={() => setOpen(false)} /> : null}
