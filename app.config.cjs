@@ -38,7 +38,7 @@ module.exports = {
 	),
 	ios: {
 		bundleIdentifier: IDENTIFIER,
-		buildNumber: "1",
+		buildNumber: "2",
 		supportsTablet: true,
 		config: { usesNonExemptEncryption: false },
 		infoPlist: {
@@ -48,7 +48,7 @@ module.exports = {
 	},
 	android: {
 		package: IDENTIFIER,
-		versionCode: 1,
+		versionCode: 2,
 		adaptiveIcon: { foregroundImage: image("adaptive-icon.png"), backgroundColor: NIGHT },
 		// The server is the backup; a stall's books don't belong in a staff member's Google account.
 		allowBackup: false,
