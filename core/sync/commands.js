@@ -96,10 +96,7 @@ export const COMMANDS = {
 };
 
 /** An outbox may hold a type that this release doesn't know. */
-export function commandLabel(type) {
-	const label = COMMANDS[type]?.label ?? phrase("sync.someChange");
-	return typeof label === "string" ? label : say(label);
-}
+export const commandLabel = (type) => say(COMMANDS[type]?.label ?? phrase("sync.someChange"));
 
 /** Shorter than other ids, so that there is room for those that derive from it. */
 export const commandIdSchema = field.id.max(48);

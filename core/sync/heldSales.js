@@ -92,12 +92,8 @@ function holdChange(draft, command, refusal, sender) {
 export function turnDown(draft, command, refusal, sender) {
 	const isSale = command.type === SELL_COMMAND;
 	if (isSale) {
-		putHeld(
-			draft,
-			command,
-			{ reason: refusal.phrase, sale: summarizeSale(command.payload) },
-			sender,
-		);
+		const sale = summarizeSale(command.payload);
+		putHeld(draft, command, { reason: refusal.phrase, sale }, sender);
 	}
 	const isHeld = isSale || holdChange(draft, command, refusal, sender);
 	return { status: isHeld ? "held" : "refused", error: refusal.toReply() };

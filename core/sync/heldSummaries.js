@@ -14,9 +14,6 @@ export const heldSaleSchema = saleSchema
 	.extend({ charged: chargedSchema.catch(null), payments: saleSchema.shape.payments.catch(null) })
 	.transform((sale) => (totalsAddUp(sale) ? sale : { ...sale, charged: null }));
 
-const asPhrase = (part) =>
-	typeof part === "string" ? phrase("common.verbatim", { text: part }) : part;
-
 /** A summary's `note` in English and, unless someone typed all of it, as a `notePhrase`. */
 function noted(note) {
 	const parts = [note].flat().filter(Boolean);
@@ -73,8 +70,8 @@ function detailsOf(draft, { definition, payload, units }) {
 export function summarizeChange(draft, command) {
 	const { name = command.definition.label, note, ...details } = detailsOf(draft, command);
 	return {
-		name: englishOf(asPhrase(name)),
-		namePhrase: asPhrase(name),
+		name: englishOf(name),
+		namePhrase: name,
 		currency: draft.business.currency,
 		total: null,
 		lines: [],

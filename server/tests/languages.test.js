@@ -4,6 +4,8 @@ import { after, beforeEach, test } from "node:test";
 import { businessDay } from "@awning/core/base/days.js";
 import { setReader } from "@awning/core/language/messages.js";
 import { messageOf, sayStored } from "@awning/core/language/stored.js";
+import { Draft } from "@awning/core/records/draft.js";
+import { readCommand, summarizeChange } from "@awning/core/sync/heldSummaries.js";
 import { forgetRates, hire, newEmail } from "../../dev/harness/actors.js";
 import { dumpBusiness } from "../../dev/harness/backup.js";
 import { startServerProcess } from "../../dev/harness/serverProcess.js";
@@ -13,6 +15,8 @@ import { createMemoryStorage } from "../../dev/standIns/memoryStorage.js";
 import { createHttp } from "../../services/http.js";
 import { openPhotoQueue } from "../../services/sync/photoQueue.js";
 import { newId } from "../services/secrets.js";
+import { commandRows } from "./support/commandRows.js";
+import { openFullStall } from "./support/fullStall.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 
 const server = await startScratchServer();
@@ -95,6 +99,18 @@ test("held work's name and note are translated, but not what was typed", async (
 		[sayStored(namePhrase, name), sayStored(notePhrase, note)],
 		["Gasto", "Transporte · Taxi home"],
 	);
+});
+
+test("no command's held summary holds a word in the language of whoever made it", async () => {
+	const owner = await openFullStall(server);
+	const draft = new Draft(await owner.records());
+	for (const [type, { payload }] of Object.entries(commandRows(owner))) {
+		const [inEnglish, inSpanish] = ["en", "es"].map((language) => {
+			setReader({ language });
+			return JSON.stringify(summarizeChange(draft, readCommand({ type, payload })));
+		});
+		assert.equal(inSpanish, inEnglish, type);
+	}
 });
 
 test("an accept that fails says why in Spanish", async () => {
