@@ -1,9 +1,11 @@
-/** Expo's lint rules, plus the one-way imports, what phones lack and the single home for colours. */
-import { readdirSync } from "node:fs";
+/** Expo's lint rules, plus the one-way imports, what phones lack and the homes of colours and text. */
+import { readdirSync, readFileSync } from "node:fs";
 import { builtinModules } from "node:module";
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
+import knownMessages from "./dev/lint/knownMessages.js";
+import noInlineText from "./dev/lint/noInlineText.js";
 
 const within = (...folders) => folders.map((folder) => `${folder}/**/*.{js,jsx}`);
 
@@ -177,10 +179,27 @@ const COLOUR_SYNTAX = [
 	":matches(Property[key.name=/color$/i], JSXAttribute[name.name=/color$|^fill$|^stroke$/i]) > Literal[value=/^(white|black|gr[ae]y|red|green|blue|orange|yellow)$/]",
 ].map((selector) => ({ selector, message: "Take colours from the theme in src/styles." }));
 
+const ROUTES = `${import.meta.dirname}/app/routes`;
+const ROUTE_NAMES = readdirSync(ROUTES).flatMap(
+	(file) => readFileSync(`${ROUTES}/${file}`, "utf8").match(/(?<=name: ")\w+/g) ?? [],
+);
+const NAMES = ["Awning", "Tabs", ...ROUTE_NAMES, "Backspace", "Enter", "Escape", "Tab"];
+
+/** Files whose words are a format's or the platform's, or are for whoever builds the app. */
+const NOT_TRANSLATED = [
+	"core/importing/words/*",
+	"core/importing/csv/{dates,fields,ingredients,numbers,write*}.js",
+	"core/importing/{preview,sizes}.js",
+	"services/browser/appearance.js",
+	"services/device/cache.js",
+	"src/config/*",
+];
+
 export default defineConfig([
 	globalIgnores(["**/.*/", "**/dist/", "ios/", "android/", "test-results/", "playwright-report/"]),
 	expoConfig,
 	{
+		plugins: { text: { rules: { "known-messages": knownMessages, "no-inline": noInlineText } } },
 		languageOptions: { ecmaVersion: "latest", parserOptions: { ecmaVersion: "latest" } },
 		settings: {
 			// Parsing the libraries to check their exports would take most of the run.
@@ -232,6 +251,17 @@ export default defineConfig([
 			"no-restricted-properties": ["error", ...HERMES_PROPERTIES],
 			"no-restricted-syntax": ["error", ...HERMES_SYNTAX, ...NATIVE_VIEW_SYNTAX, ...COLOUR_SYNTAX],
 		},
+	},
+	{
+		files: [...APP, ...within("core", "server")],
+		ignores: [...TESTS, "core/language/messages.js", "core/base/faults.js"],
+		rules: { "text/known-messages": "error" },
+	},
+	{
+		// The rest of the server speaks to users only in refusals, which the rule above holds to phrases.
+		files: [...APP, ...within("core", "server/pages")],
+		ignores: [...TESTS, ...NOT_TRANSLATED],
+		rules: { "text/no-inline": ["error", { names: NAMES }] },
 	},
 	{ files: ["services/device/storage.js"], rules: banImports(NO_NODE) },
 	{ files: within("services/browser", "web"), rules: { "no-restricted-globals": "off" } },

@@ -8,10 +8,11 @@ import { englishOf } from "../language/stored.js";
  */
 export class Refusal extends Error {
 	constructor(code, reason, details = {}) {
-		if (typeof reason === "string") reason = phrase("common.verbatim", { text: reason });
-		super(say(reason));
+		// An older server's reason is in words already.
+		const given = typeof reason === "string" ? phrase("common.verbatim", { text: reason }) : reason;
+		super(say(given));
 		this.code = code;
-		this.phrase = reason;
+		this.phrase = given;
 		this.details = details;
 	}
 
@@ -40,6 +41,6 @@ export function refusalFrom({ code, message, phrase: reason, ...details }) {
 		return new Refusal(code, reason, details);
 	} catch {
 		// Another release may have sent no phrase, or one that this one doesn't know.
-		return new Refusal(code, phrase("common.verbatim", { text: message }), details);
+		return new Refusal(code, message, details);
 	}
 }

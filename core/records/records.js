@@ -69,7 +69,7 @@ export class Records {
 export class ChosenRecords extends Records {
 	ofKind(kind) {
 		const table = this.byKind[kind];
-		if (!table) throw new Error(`Ask for "${kind}" records to read them.`);
+		if (!table) throw new TypeError(`Ask for "${kind}" records to read them.`);
 		return table;
 	}
 }

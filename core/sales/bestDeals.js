@@ -24,7 +24,7 @@ function poolsOf(lines, parts) {
 	);
 }
 
-const flowKey = (pool, part) => `${pool.key} to ${part.key}`;
+const flowKey = (pool, part) => `${pool.key} > ${part.key}`;
 
 /** Units flow from each price of a pool, through the pool, to the parts of the deals that are used. */
 function modelOf(deals, pools) {
@@ -44,7 +44,7 @@ function modelOf(deals, pools) {
 			variables.set(flowKey(pool, part), { [pool.key]: -1, [part.key]: 1 });
 		}
 		for (const [price, lines] of groupBy(pool.lines, (line) => line.price)) {
-			const key = `${pool.key} at ${price}`;
+			const key = `${pool.key} @ ${price}`;
 			constraints.set(key, { max: lines.reduce((count, { qty }) => count + qty, 0) });
 			variables.set(key, { saving: price, [pool.key]: 1, [key]: 1 });
 		}

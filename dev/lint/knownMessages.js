@@ -37,7 +37,12 @@ export default {
 			const message = "The language isn't known yet: use `phrase`, or a `translated` table.";
 			context.report({ node, message });
 		},
-		[`NewExpression[callee.name=/^(Refusal|MissingRecord)$/] > CallExpression[callee.name=${WORDS_AT_ONCE}]`](
+		[`:matches(CallExpression[callee.object.name='navigation'], JSXAttribute[name.name='to'] > *) > CallExpression[callee.name='t']`](
+			node,
+		) {
+			context.report({ node, message: "A route's name is the same in every language." });
+		},
+		[`NewExpression[callee.name=/^(Refusal|MissingRecord)$/] > :matches(CallExpression[callee.name=${WORDS_AT_ONCE}], TemplateLiteral, Literal[value=/ /])`](
 			node,
 		) {
 			context.report({ node, message: "A refusal travels as a `phrase`." });

@@ -1,4 +1,4 @@
-/** `npm run lint:messages`: every language has every message with the same values, and all are used. */
+/** Checks that every language has every message with the same values, and all are used. */
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { DEFAULT_LANGUAGE, LANGUAGES } from "@awning/core/language/languages.js";

@@ -12,7 +12,7 @@ const SUBMIT = `:is(${marked(KEY_ROLE.submits)}, ${FOOTER} ${marked(KEY_ROLE.pri
 const SEARCH = "[role=searchbox]";
 const SHEET = "[role=dialog]";
 const NUMBER_IN_SHEET = `${SHEET} :is([inputmode=decimal], [inputmode=numeric])`;
-const TAKES_TYPING = "input, textarea, select";
+const TAKES_TYPING = ":is(input, textarea, select)";
 
 /** On a touch screen, the Enter key only puts the keyboard away. */
 const isAttached = () => matchMedia("(pointer: fine)").matches;
