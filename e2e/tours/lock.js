@@ -1,8 +1,9 @@
-/** Locking a phone to selling, all that it then shows, and a queue with a voided order. */
+/** Locking a phone to selling, all that it then shows, and a queue with voided and unpaid orders. */
 import { hire } from "../../dev/harness/actors.js";
 import { openTeaStall, teaSale } from "../../server/tests/support/teaStall.js";
 import { enterPin } from "../support/lock.js";
-import { button, closeSheet, goTo, tab, text } from "../support/screens.js";
+import { button, closeSheet, goTo, row, tab, text } from "../support/screens.js";
+import { visitSheet } from "../support/tours.js";
 
 async function takeOrders(owner) {
 	const voided = teaSale(owner, { number: "A1", customer: "Mei" });
@@ -18,7 +19,19 @@ async function takeOrders(owner) {
 		owner.command("order.status", { orderId: voided.id, status: "preparing", seenAt: 0 }),
 		owner.command("order.void", { orderId: voided.id, reason: "Customer left", made: false }),
 		teaSale(owner, { number: "A2", lines }),
+		teaSale(owner, { number: "A3", customer: "Jo", payLater: true, payments: [] }),
 	]);
+}
+
+async function tourUnpaid(page, visit) {
+	await goTo(page, "Queue");
+	await button(page, "Take payment for A3").scrollIntoViewIfNeeded();
+	await visit("unpaid", page);
+	await visitSheet(visit, "take-payment", button(page, "Take payment for A3"));
+	await goTo(page, "Today", "Owed");
+	await visit("owed", page);
+	await row(page, "Jo").click();
+	await visit("debtor", page);
 }
 
 export const opensDemo = false;
@@ -37,11 +50,14 @@ export default async function tour(_demo, visit, { server, openPhone }) {
 	await visit("new-pin", page);
 	await enterPin(page);
 	await tab(page, "Unlock").waitFor();
-	for (const name of ["Sell", "Queue", "Today", "Unlock"]) {
+	for (const name of ["Sell", "Queue", "Today"]) {
 		await goTo(page, name);
 		await visit(name.toLowerCase(), page);
 	}
+	await tourUnpaid(page, visit);
 
+	await goTo(page, "Unlock");
+	await visit("unlock", page);
 	await enterPin(page);
 	await tab(page, "Home").waitFor();
 	await visit("unlocked", page);

@@ -1,5 +1,5 @@
 /** Paying later and pre-orders, from the checkout to their lists. It changes nothing. */
-import { button, closeSheet, field, goTo, row, tab } from "../support/screens.js";
+import { button, closeSheet, goTo, row, tab } from "../support/screens.js";
 import { addToCart, choice } from "../support/selling.js";
 import { scrollTo, visitSheet } from "../support/tours.js";
 
@@ -16,7 +16,7 @@ async function tourCheckout(page, visit) {
 	await choice(page, "Rosa").click();
 	await visit("pre-order-form");
 	await button(page, "Take a deposit").click();
-	await field(page, "Deposit").fill("4");
+	await button(page, "Half").click();
 	await visit("deposit");
 }
 

@@ -1,4 +1,4 @@
-/** The last sale's actions, receipt and printer settings, a failed ticket, and the summary. */
+/** The last sale's actions, language, receipt and printer settings, a failed ticket and the summary. */
 import { signUp } from "../../dev/harness/actors.js";
 import { addDemoMenu } from "../support/counter.js";
 import { button, closeSheet, field, goTo, row } from "../support/screens.js";
@@ -6,7 +6,9 @@ import { choice, sell } from "../support/selling.js";
 import { visitSheet } from "../support/tours.js";
 
 async function tourSettings(page, visit) {
-	await goTo(page, "More", "Settings", "Receipts");
+	await goTo(page, "More", "Settings");
+	await visitSheet(visit, "language", row(page, "Language"));
+	await row(page, "Receipts").click();
 	await field(page, "Header").fill("Pitch 14, Harbour Night Market\n555 0100");
 	await field(page, "Tax number").fill("VAT No. 123 4567 89");
 	await visit("words");
