@@ -6,13 +6,14 @@ import { useCart, useHasCart } from "../../../hooks/sales/useTill.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLastSale } from "../../../hooks/sales/useLastSale.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
-import { EmptyState, Row, Stack, Text } from "../../ui/index.js";
+import { EmptyState, Stack, Text } from "../../ui/index.js";
 import CartContents from "./CartContents.jsx";
 import CartTaxes from "./CartTaxes.jsx";
 import ChangeReminder from "./ChangeReminder.jsx";
 import EatInChip from "./EatInChip.jsx";
 import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
+import TotalRow from "./TotalRow.jsx";
 import { cartWords } from "./wording.js";
 
 function Column({ till, width, children }) {
@@ -46,18 +47,21 @@ function Column({ till, width, children }) {
 				{sale && !cart ? (
 					<LastSale sale={sale} />
 				) : (
-					<Row>
-						<Stack grow gap="none">
-							<Text variant="caption" tone="secondary">
-								{t("till.cart.totalFor", { count })}
-							</Text>
-							<Text variant="amount" tone="accent" fit>
-								{total}
-							</Text>
-						</Stack>
+					<TotalRow
+						total={
+							<>
+								<Text variant="caption" tone="secondary">
+									{t("till.cart.totalFor", { count })}
+								</Text>
+								<Text variant="amount" tone="accent" fit>
+									{total}
+								</Text>
+							</>
+						}
+					>
 						<ChangeReminder till={till} />
 						<EatInChip till={till} cart={cart} />
-					</Row>
+					</TotalRow>
 				)}
 				{children}
 			</Stack>

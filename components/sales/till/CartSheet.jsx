@@ -1,11 +1,12 @@
 /** The cart, opened from its strip on a phone. */
 import { t } from "@awning/core/language/messages.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
-import { LedgerRow, Row, Sheet, Stack } from "../../ui/index.js";
+import { LedgerRow, Sheet } from "../../ui/index.js";
 import CartContents from "./CartContents.jsx";
 import CartTaxes from "./CartTaxes.jsx";
 import EatInChip from "./EatInChip.jsx";
 import PayButtons from "./PayButtons.jsx";
+import TotalRow from "./TotalRow.jsx";
 import { cartWords } from "./wording.js";
 
 export default function CartSheet({ till, cart, isClosed, onCheckout, onClose }) {
@@ -13,12 +14,9 @@ export default function CartSheet({ till, cart, isClosed, onCheckout, onClose })
 	const footer = (
 		<>
 			<CartTaxes till={till} cart={cart} />
-			<Row gap="md">
+			<TotalRow total={<LedgerRow total label={t("common.total")} value={total} />}>
 				<EatInChip till={till} cart={cart} />
-				<Stack grow>
-					<LedgerRow total label={t("common.total")} value={total} />
-				</Stack>
-			</Row>
+			</TotalRow>
 			<PayButtons till={till} disabled={isClosed} onCheckout={onCheckout} />
 		</>
 	);

@@ -5,12 +5,13 @@ import { t } from "@awning/core/language/messages.js";
 import { useLastSale } from "../../../hooks/sales/useLastSale.js";
 import { useCart, useHasCart } from "../../../hooks/sales/useTill.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
-import { Icon, Row, Stack, Text } from "../../ui/index.js";
+import { Icon, Stack, Text } from "../../ui/index.js";
 import CartSummary from "./CartSummary.jsx";
 import ChangeReminder from "./ChangeReminder.jsx";
 import EatInChip from "./EatInChip.jsx";
 import LastSale from "./LastSale.jsx";
 import PayButtons from "./PayButtons.jsx";
+import TotalRow from "./TotalRow.jsx";
 
 // With a cart, at the normal text size. Larger text is measured.
 const USUAL_HEIGHT = 125;
@@ -34,11 +35,13 @@ function CartHeading({ till, onOpen }) {
 	const styles = useStyles(createStyles);
 	if (!cart) return null;
 	return (
-		<Row style={styles.top}>
-			<CartSummary cart={cart} currency={till.currency} onOpen={onOpen} />
+		<TotalRow
+			style={styles.top}
+			total={<CartSummary cart={cart} currency={till.currency} onOpen={onOpen} />}
+		>
 			<ChangeReminder till={till} />
 			<EatInChip till={till} cart={cart} />
-		</Row>
+		</TotalRow>
 	);
 }
 

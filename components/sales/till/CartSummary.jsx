@@ -32,7 +32,6 @@ export default function CartSummary({ cart, currency, onOpen }) {
 
 const styles = StyleSheet.create({
 	summary: {
-		flex: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACE.sm,

@@ -4,19 +4,20 @@ import { StyleSheet } from "react-native";
 import { canBeSoldAt, needsAnswers } from "@awning/core/catalogue/choices.js";
 import { OFF_MENU } from "@awning/core/catalogue/products.js";
 import { t } from "@awning/core/language/messages.js";
-import { RADIUS, SIZE, SPACE } from "../../../constants/scales.js";
+import { SPACE } from "../../../constants/scales.js";
 import { usePlace } from "../../../hooks/sales/usePlace.js";
 import { useTiles } from "../../../hooks/sales/useTiles.js";
 import { useProductFilters } from "../../../hooks/sales/useProductFilters.js";
 import * as haptics from "../../../services/device/haptics.js";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
 import ShiftNotice from "../../notices/ShiftNotice.jsx";
-import { Button, ChipGroup, IconButton, Row, SearchField, Stack, toast } from "../../ui/index.js";
+import { ChipGroup, Stack, toast } from "../../ui/index.js";
 import DiscountLeftOn from "./DiscountLeftOn.jsx";
 import EmptyMenu from "./EmptyMenu.jsx";
 import LineSheet from "./LineSheet.jsx";
 import ParkedCarts from "./ParkedCarts.jsx";
 import ProductGrid from "./ProductGrid.jsx";
+import SearchRow from "./SearchRow.jsx";
 import SoldOutSheet from "./SoldOutSheet.jsx";
 
 export default function Catalogue({ till, width, isClosed }) {
@@ -47,25 +48,15 @@ export default function Catalogue({ till, width, isClosed }) {
 			<Stack gap="sm" style={styles.tools}>
 				{isClosed ? <ClosedNotice /> : <ShiftNotice />}
 				<DiscountLeftOn till={till} place={place} />
-				<Row align="stretch">
-					<SearchField grow value={query} onChange={setQuery} onEnter={pickFirstMatch} />
-					<ParkedCarts till={till} />
-					<IconButton
-						filled
-						icon="keypad-outline"
-						tone="text"
-						style={styles.key}
-						label={OFF_MENU.name}
-						disabled={isClosed}
-						onPress={() => setChoosing(OFF_MENU)}
-					/>
-					<Button
-						compact
-						variant="secondary"
-						label={t("common.soldOut")}
-						onPress={() => setMarking(true)}
-					/>
-				</Row>
+				<SearchRow
+					till={till}
+					isClosed={isClosed}
+					value={query}
+					onChange={setQuery}
+					onEnter={pickFirstMatch}
+					onOffMenu={() => setChoosing(OFF_MENU)}
+					onSoldOut={() => setMarking(true)}
+				/>
 				{chips.length > 1 && !query ? (
 					<ChipGroup
 						label={t("common.category")}
@@ -95,6 +86,5 @@ export default function Catalogue({ till, width, isClosed }) {
 }
 
 const styles = StyleSheet.create({
-	key: { width: SIZE.control, height: "auto", borderRadius: RADIUS.lg },
 	tools: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 });

@@ -10,6 +10,7 @@ import { isAtSale, methodNames, moneyOf, paymentsOf } from "@awning/core/sales/p
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useSynced } from "../../../hooks/data/useRecords.js";
 import { useServices } from "../../../hooks/data/useServices.js";
+import { useIsCramped } from "../../../hooks/theme/useIsCramped.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Row, shieldTap, Text, Touchable } from "../../ui/index.js";
 import { useAnnouncement } from "../../ui/text/useAnnouncement.js";
@@ -40,7 +41,7 @@ function Figures({ sale, isNarrow }) {
 		.join(". ");
 	useAnnouncement(spoken);
 	const changeLabel = change ? (
-		<Text variant="overline" tone={changeTone}>
+		<Text variant="overline" tone={changeTone} fit={isNarrow}>
 			{t("payment.change")}
 		</Text>
 	) : null;
@@ -57,17 +58,15 @@ function Figures({ sale, isNarrow }) {
 						{change}
 					</Text>
 				) : (
-					<Text variant="label" lines={2}>
-						{paid}
-					</Text>
+					<Text variant="label">{paid}</Text>
 				)}
 			</View>
 		);
 	}
 	return (
 		<View accessible role="status" aria-label={spoken} style={styles.figures}>
-			<Row gap="xs">
-				<Text variant="label" lines={1} grow>
+			<Row wrap gap="none" justify="end" style={styles.captions}>
+				<Text variant="label" style={styles.paid}>
 					{paid}
 				</Text>
 				{changeLabel}
@@ -97,8 +96,9 @@ export default function LastSale({ sale, style }) {
 	const isWhole = Boolean(sale.lines);
 	const { apiUrl } = useServices();
 	const link = useSynced(({ records }) => (isWhole ? orderLink(records, sale, apiUrl) : null));
+	const isStacked = useIsCramped() && Boolean(link);
 	return (
-		<View style={[styles.box, style]}>
+		<View style={[styles.box, isStacked && styles.stacked, style]}>
 			{link ? <OrderCode key={link} number={sale.number} link={link} /> : null}
 			<View style={styles.order}>
 				<Touchable
@@ -109,7 +109,7 @@ export default function LastSale({ sale, style }) {
 				/>
 				<Figures sale={sale} isNarrow={Boolean(link)} />
 			</View>
-			{isWhole ? <LastSaleActions order={sale} /> : null}
+			{isWhole ? <LastSaleActions order={sale} isBelow={isStacked} /> : null}
 		</View>
 	);
 }
@@ -122,6 +122,7 @@ const createStyles = ({ colors, radius, space }) =>
 			borderRadius: radius.lg,
 			backgroundColor: colors.successTint,
 		},
+		stacked: { flexWrap: "wrap", alignContent: "stretch" },
 		order: { flex: 1, justifyContent: "center" },
 		pressed: { backgroundColor: colors.hairline },
 		figures: {
@@ -131,5 +132,7 @@ const createStyles = ({ colors, radius, space }) =>
 			pointerEvents: "none",
 		},
 		narrowFigures: { paddingHorizontal: space.md, pointerEvents: "none" },
+		captions: { columnGap: space.xs },
+		paid: { flexGrow: 1 },
 		number: { flexShrink: 0 },
 	});

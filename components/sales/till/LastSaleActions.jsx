@@ -1,4 +1,4 @@
-/** Undo and Receipt, beside the last sale. */
+/** Undo and Receipt, beside or below the last sale. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@awning/core/language/messages.js";
@@ -21,18 +21,18 @@ function Action({ words, style, ...rest }) {
 	);
 }
 
-export default function LastSaleActions({ order }) {
+export default function LastSaleActions({ order, isBelow }) {
 	const styles = useStyles(createStyles);
 	const { canVoid } = useOrderActions(order);
 	const [opened, open] = useState(null);
 	const OpenSheet = SHEETS[opened];
 	return (
-		<View style={styles.actions}>
+		<View style={isBelow ? styles.below : styles.beside}>
 			{canVoid ? (
 				<Action
 					words={t("common.undo")}
 					label={t("till.undo.action")}
-					style={styles.upper}
+					style={isBelow ? styles.left : styles.upper}
 					onPress={() => open("undo")}
 				/>
 			) : null}
@@ -44,7 +44,8 @@ export default function LastSaleActions({ order }) {
 
 const createStyles = ({ colors, size, space }) =>
 	StyleSheet.create({
-		actions: { borderLeftWidth: 2, borderColor: colors.card },
+		beside: { borderLeftWidth: 2, borderColor: colors.card },
+		below: { flexDirection: "row", width: "100%", borderTopWidth: 2, borderColor: colors.card },
 		action: {
 			flexGrow: 1,
 			alignItems: "center",
@@ -53,5 +54,6 @@ const createStyles = ({ colors, size, space }) =>
 			paddingHorizontal: space.md,
 		},
 		upper: { borderBottomWidth: 2, borderColor: colors.card },
+		left: { borderRightWidth: 2, borderColor: colors.card },
 		pressed: { backgroundColor: colors.hairline },
 	});

@@ -6,11 +6,27 @@ import { CASH, methodsOf } from "@awning/core/sales/payMethods.js";
 import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useTillState } from "../../../hooks/sales/useTill.js";
+import { useLayout } from "../../../hooks/theme/useLayout.js";
+import { useTheme } from "../../../hooks/theme/useTheme.js";
 import { Button, Row, Stack } from "../../ui/index.js";
 import OneTapButton from "./OneTapButton.jsx";
 
-// The longest name that still fits between the other two buttons on a phone.
-const SHORT_NAME = 6;
+// A longer name would crowd the other two buttons on any phone.
+const SHORT_NAME = 9;
+const LETTER_WIDTH = 9;
+// The row's margins and gaps, and three buttons' padding.
+const ROW_EDGES = 96;
+// A tablet's cart is about as wide as a phone.
+const USUAL_WIDTH = 360;
+
+/** The letters that fit between Checkout and the cash button, whose label may wrap. */
+function useRoomBetween(cashLabel) {
+	const { width } = useLayout();
+	const { textScale } = useTheme();
+	const inRow = (Math.min(width, USUAL_WIDTH) - ROW_EDGES) / (LETTER_WIDTH * textScale);
+	const inCash = Math.max(...cashLabel.split(" ").map((word) => word.length));
+	return Math.min(SHORT_NAME, inRow - t("till.checkout").length - inCash);
+}
 
 /** When rounding makes cash differ from the cart's total, its button says what to collect. */
 function useCashLabel(till) {
@@ -26,7 +42,8 @@ function useCashLabel(till) {
 export default function PayButtons({ till, disabled, onCheckout }) {
 	const methods = methodsOf(useBusiness()).filter(({ oneTap }) => oneTap);
 	const cashLabel = useCashLabel(till);
-	const sharesRow = methods.length === 1 && methodName(methods[0]).length <= SHORT_NAME;
+	const room = useRoomBetween(cashLabel);
+	const sharesRow = methods.length === 1 && methodName(methods[0]).length <= room;
 	const shared = { large: true, grow: true, compact: sharesRow, disabled };
 	const oneTap = methods.map((method) => (
 		<OneTapButton key={method.id} {...shared} till={till} method={method} />
