@@ -15,7 +15,6 @@ import { ChipGroup, Stack, toast } from "../../ui/index.js";
 import DiscountLeftOn from "./DiscountLeftOn.jsx";
 import EmptyMenu from "./EmptyMenu.jsx";
 import LineSheet from "./LineSheet.jsx";
-import ParkedCarts from "./ParkedCarts.jsx";
 import ProductGrid from "./ProductGrid.jsx";
 import SearchRow from "./SearchRow.jsx";
 import SoldOutSheet from "./SoldOutSheet.jsx";

@@ -57,6 +57,8 @@ export default function Button({
 				styles[variant],
 				compact && styles.compact,
 				grow && styles.grow,
+				// A phone would squeeze a one-word label too, and break the word.
+				grow && label.includes(" ") && styles.wraps,
 				disabled && !busy && styles.disabled,
 				style,
 			]}
@@ -80,7 +82,8 @@ const createStyles = ({ colors, radius, size, space }) =>
 		ghost: { backgroundColor: "transparent" },
 		danger: { backgroundColor: colors.errorTint },
 		compact: { borderRadius: radius.md },
-		grow: { flexGrow: 1, flexShrink: 1 },
+		grow: { flexGrow: 1 },
+		wraps: { flexShrink: 1 },
 		disabled: { opacity: 0.45 },
 		content: {
 			flexDirection: "column",
