@@ -24,7 +24,9 @@ export default function ColourField({ label, value, onChange }) {
 							colour === value && styles.chosen,
 						]}
 					>
-						<Text variant="label">{name}</Text>
+						<Text variant="label" align="center" fit>
+							{name}
+						</Text>
 					</Touchable>
 				))}
 			</Row>

@@ -41,7 +41,7 @@ function ProductRow({ product, marginsOf }) {
 				onPress={() => navigation.navigate("Product", { productId: product.id })}
 			>
 				{extras.length > 0 ? (
-					<Text variant="caption" tone="muted" lines={1}>
+					<Text variant="caption" tone="muted" lines={2}>
 						{extras.join(" · ")}
 					</Text>
 				) : null}

@@ -3,8 +3,10 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { t } from "@awning/core/language/messages.js";
+import { SIZE, SPACE } from "../../constants/scales.js";
+import { useLayout } from "../../hooks/theme/useLayout.js";
 import useToastStore from "../../src/stores/useToastStore.js";
-import { forgetTap, IconButton, Text } from "../ui/index.js";
+import { forgetTap, IconButton, Text, useTextWidth } from "../ui/index.js";
 import HeaderBar from "./HeaderBar.jsx";
 
 function keepInView(header) {
@@ -15,7 +17,10 @@ function keepInView(header) {
 }
 
 export default function ScreenHeader({ navigation, options }) {
-	const action = options.headerRight?.();
+	const { width } = useLayout();
+	const { widestWord } = useTextWidth("title");
+	const room = width - SIZE.target - SPACE.lg - widestWord([options.title]);
+	const action = options.headerRight?.({ room });
 	const [measuredWidth, setMeasuredWidth] = useState(0);
 	const actionWidth = action ? measuredWidth : 0;
 	useFocusEffect(useCallback(() => keepInView({ actionWidth }), [actionWidth]));
@@ -29,7 +34,7 @@ export default function ScreenHeader({ navigation, options }) {
 	return (
 		<HeaderBar>
 			<IconButton icon="arrow-back" label={t("common.back")} onPress={goBack} />
-			<Text role="heading" aria-level={1} variant="title" lines={1} grow>
+			<Text role="heading" aria-level={1} variant="title" lines={2} grow>
 				{options.title}
 			</Text>
 			{action ? (

@@ -31,6 +31,7 @@ const createStyles = ({ radius, size, space, tones }) =>
 			gap: space.sm,
 			minHeight: size.target,
 			paddingHorizontal: space.md,
+			paddingVertical: space.sm,
 			borderRadius: radius.lg,
 			backgroundColor: tones.warning.tint,
 		},

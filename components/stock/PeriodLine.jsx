@@ -2,10 +2,10 @@
 import { StyleSheet, View } from "react-native";
 import { shownUnit } from "@awning/core/catalogue/units.js";
 import { phrase, t, translated } from "@awning/core/language/messages.js";
-import { SPACE } from "../../constants/scales.js";
+import { SIZE, SPACE } from "../../constants/scales.js";
 import { useFormat } from "../../hooks/data/useFormat.js";
 import { useLayout } from "../../hooks/theme/useLayout.js";
-import { Card, Row, Text } from "../ui/index.js";
+import { Card, Row, Text, useTextWidth } from "../ui/index.js";
 import { signed } from "./wording.js";
 
 const COLUMNS = translated([
@@ -18,12 +18,12 @@ const COLUMNS = translated([
 	{ key: "variance", label: phrase("count.variance") },
 	{ key: "closing", label: phrase("stock.period.closing"), isLevel: true, tone: "accent" },
 ]);
-// The most characters that fit when four figures share a phone's width.
-const SHORT_FIGURE = 8;
 
 export default function PeriodLine({ line, onPress }) {
 	const format = useFormat();
-	const { wide } = useLayout();
+	const { width } = useLayout();
+	const { widestWord } = useTextWidth("tiny");
+	const { widthOf } = useTextWidth("label");
 	const cells = COLUMNS.filter(({ key }) => line[key] !== null).map(
 		({ key, label, isLevel, tone }) => {
 			const number = format.number(line[key]);
@@ -35,7 +35,10 @@ export default function PeriodLine({ line, onPress }) {
 			};
 		},
 	);
-	const across = (wide ? 8 : 4) / (cells.some(({ text }) => text.length > SHORT_FIGURE) ? 2 : 1);
+	const labelWidth = widestWord(cells.map(({ label }) => label));
+	const cellWidth = Math.max(labelWidth, ...cells.map(({ text }) => widthOf(text))) + SPACE.xs;
+	const room = Math.min(width, SIZE.page) - 2 * (SPACE.lg + SPACE.md);
+	const across = [8, 4, 3].find((count) => count * cellWidth <= room) ?? 2;
 	return (
 		<Card padding="md" onPress={onPress}>
 			<Row justify="between" align="start">

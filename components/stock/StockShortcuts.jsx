@@ -1,6 +1,6 @@
 /** The Stock tab's way to the count, production, purchases, the movement log and reports. */
 import { useNavigation } from "@react-navigation/native";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { phrase, t, translated } from "@awning/core/language/messages.js";
 import { SIZE, SPACE } from "../../constants/scales.js";
 import { useCountSize } from "../../hooks/stock/useStockCount.js";
@@ -21,13 +21,7 @@ export default function StockShortcuts() {
 	const styles = useStyles(createStyles);
 	const unsavedAt = (route) => (route === "StockCount" ? counted : 0);
 	return (
-		<ScrollView
-			horizontal
-			showsHorizontalScrollIndicator={false}
-			keyboardShouldPersistTaps="handled"
-			style={styles.edgeToEdge}
-			contentContainerStyle={styles.row}
-		>
+		<View style={styles.row}>
 			{SHORTCUTS.map(({ route, label, icon }) => (
 				<Touchable
 					key={route}
@@ -36,22 +30,22 @@ export default function StockShortcuts() {
 					style={styles.shortcut}
 				>
 					<IconTile icon={icon} size={SIZE.target} />
-					<Text variant="tiny" tone="secondary">
+					<Text variant="tiny" tone="secondary" align="center" fit>
 						{label}
 					</Text>
 					<Badge count={unsavedAt(route)} style={styles.badge} />
 				</Touchable>
 			))}
-		</ScrollView>
+		</View>
 	);
 }
 
 const createStyles = ({ textScale }) =>
 	StyleSheet.create({
-		edgeToEdge: { flexGrow: 0, marginHorizontal: -SPACE.lg },
-		row: { flexGrow: 1, justifyContent: "space-between", paddingHorizontal: SPACE.xs },
+		row: { flexDirection: "row", justifyContent: "space-between", marginHorizontal: -SPACE.md },
 		badge: { position: "absolute", top: 0, right: 0 },
 		shortcut: {
+			flexShrink: 1,
 			alignItems: "center",
 			gap: SPACE.xs,
 			// Even columns, until larger labels need the room.

@@ -63,3 +63,4 @@ export { default as TimeField } from "./fields/TimeField.jsx";
 export { default as Touchable } from "./controls/Touchable.jsx";
 export { default as useLayerStore } from "./overlays/useLayerStore.js";
 export { LayerGateContext } from "./overlays/useLayerStore.js";
+export { useTextWidth } from "./text/useTextWidth.js";

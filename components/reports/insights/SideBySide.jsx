@@ -7,7 +7,7 @@ import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
-import { Text } from "../../ui/index.js";
+import { Text, useTextWidth } from "../../ui/index.js";
 
 /** Each is a label, a figure and its format. One that the summaries lack is left out. */
 const ROWS = translated([
@@ -33,12 +33,16 @@ export default function SideBySide({ label, columns }) {
 	const styles = useStyles(createStyles);
 	const format = useFormat();
 	const { currency } = useBusiness();
-	const { wide } = useLayout();
-	const { textScale } = useTheme();
+	const { wide, width } = useLayout();
+	const { space, textScale } = useTheme();
+	const { widestWord } = useTextWidth("caption");
 	const isLong = ({ summary }) =>
 		format.money(summary.sales).length * textScale > FITS_BESIDE_LABEL;
-	// Three columns, or long amounts, need a phone's whole width, so their label goes above them.
-	const isStacked = !wide && (columns.length > 2 || columns.some(isLong));
+	// A third of what the page's gutters, the card's padding and the gaps leave.
+	const labelRoom = (width - 4 * space.lg - 2 * space.sm) / 3;
+	const hasLongWord = widestWord(ROWS.map(([name]) => name)) > labelRoom;
+	// Where a phone has no room for a label beside its figures, it goes above them.
+	const isStacked = !wide && (columns.length > 2 || columns.some(isLong) || hasLongWord);
 	const align = isStacked ? "left" : "right";
 	const figures = columns.map(({ id, summary }) => ({
 		id,

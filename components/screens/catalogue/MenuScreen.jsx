@@ -7,30 +7,19 @@ import CategorySheet from "../../catalogue/CategorySheet.jsx";
 import MenuFilters from "../../catalogue/MenuFilters.jsx";
 import MenuTools from "../../catalogue/MenuTools.jsx";
 import ProductRow from "../../catalogue/ProductRow.jsx";
-import { Button, EmptyState, List, NoMatch, Row, Screen } from "../../ui/index.js";
+import HeaderLinks from "../../navigation/HeaderLinks.jsx";
+import { Button, EmptyState, List, NoMatch, Screen } from "../../ui/index.js";
 
 export default function MenuScreen({ navigation }) {
 	const menu = useMenu();
 	const [renaming, setRenaming] = useState(null);
 
 	useLayoutEffect(() => {
-		const link = ({ route, label, icon }) => (
-			<Button
-				compact
-				variant="ghost"
-				icon={icon}
-				label={label}
-				onPress={() => navigation.navigate(route)}
-			/>
-		);
-		navigation.setOptions({
-			headerRight: () => (
-				<Row gap="none">
-					{link({ route: "MenuScan", label: t("menu.scan"), icon: "camera-outline" })}
-					{link({ route: "Import", label: t("screens.import"), icon: "document-text-outline" })}
-				</Row>
-			),
-		});
+		const links = [
+			{ route: "MenuScan", label: t("menu.scan"), icon: "camera-outline" },
+			{ route: "Import", label: t("screens.import"), icon: "document-text-outline" },
+		];
+		navigation.setOptions({ headerRight: ({ room }) => <HeaderLinks links={links} room={room} /> });
 	}, [navigation]);
 
 	const empty = menu.search ? (

@@ -13,6 +13,7 @@ import {
 import { toast } from "../../../src/stores/useToastStore.js";
 import { tableOptions } from "../../../utils/options.js";
 import ClosedNotice from "../../notices/ClosedNotice.jsx";
+import HeaderLinks from "../../navigation/HeaderLinks.jsx";
 import CountLineSheet from "../../stock/CountLineSheet.jsx";
 import CountRow from "../../stock/CountRow.jsx";
 import LeftOverCount from "../../stock/LeftOverCount.jsx";
@@ -80,15 +81,8 @@ export default function StockCountScreen({ navigation }) {
 	const isClosed = Boolean(closedReason);
 	const [opened, setOpened] = useState(null);
 	useLayoutEffect(() => {
-		navigation.setOptions({
-			headerRight: () => (
-				<Button
-					variant="ghost"
-					label={t("screens.pastCounts")}
-					onPress={() => navigation.push("PastCounts")}
-				/>
-			),
-		});
+		const links = [{ route: "PastCounts", label: t("screens.pastCounts"), icon: "time-outline" }];
+		navigation.setOptions({ headerRight: ({ room }) => <HeaderLinks links={links} room={room} /> });
 	}, [navigation]);
 
 	if (leftOverIds.length > 0) {

@@ -6,17 +6,17 @@ import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { Card, Text } from "../../ui/index.js";
 
 const COLUMNS = translated([
-	{ heading: phrase("screens.plan"), flex: 9, align: "left", cellOf: (plan) => plan.name },
+	{ heading: phrase("screens.plan"), flex: 17, align: "left", cellOf: (plan) => plan.name },
 	{
 		heading: phrase("common.locations"),
-		flex: 6,
+		flex: 11,
 		align: "center",
 		cellOf: (plan) => plan.locations,
 	},
-	{ heading: phrase("common.staff"), flex: 4, align: "center", cellOf: (plan) => plan.staff },
+	{ heading: phrase("common.staff"), flex: 10, align: "center", cellOf: (plan) => plan.staff },
 	{
 		heading: phrase("team.plan.history"),
-		flex: 6,
+		flex: 13,
 		align: "right",
 		cellOf: ({ id }) =>
 			hasFeature({ plan: id }, "fullHistory")
@@ -38,16 +38,17 @@ export default function PlanTable({ current }) {
 			<View role="table" aria-label={t("team.plan.limits")}>
 				<View role="row" style={styles.row}>
 					{COLUMNS.map(({ heading, flex, align }) => (
-						<Text
-							key={heading}
-							role="columnheader"
-							variant="tiny"
-							tone="secondary"
-							align={align}
-							style={{ flex }}
-						>
-							{heading}
-						</Text>
+						<View key={heading} role="columnheader" style={{ flex }}>
+							<Text
+								variant="tiny"
+								tone="secondary"
+								align={align}
+								fit
+								style={align === "center" && styles.apart}
+							>
+								{heading}
+							</Text>
+						</View>
 					))}
 				</View>
 				{PLANS.map((plan) => (
@@ -75,5 +76,6 @@ const createStyles = ({ colors, radius, space }) =>
 	StyleSheet.create({
 		top: { paddingHorizontal: space.sm, paddingTop: space.sm },
 		row: { flexDirection: "row", alignItems: "center", padding: space.sm, borderRadius: radius.md },
+		apart: { paddingHorizontal: 2 },
 		current: { backgroundColor: colors.accentTint },
 	});

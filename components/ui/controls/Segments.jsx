@@ -1,40 +1,35 @@
-/** A switcher between a few views, each with an optional count. It scrolls when they don't fit. */
+/** A switcher between a few views, each with an optional count. It wraps when they don't fit. */
 import { memo } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
+import { SPACE } from "../../../constants/scales.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
 import { useStyles } from "../../../hooks/theme/useStyles.js";
-import { useTheme } from "../../../hooks/theme/useTheme.js";
 import Text from "../text/Text.jsx";
+import { useTextWidth } from "../text/useTextWidth.js";
 
-const LABEL_WIDTH = 60;
+const TAB_PADDING = 6;
 
 /** Paper's SegmentedButtons can't be tabs or hold a count, so these are made of its ripple. */
 export default function Segments({ label, options, value, onChange }) {
 	const styles = useStyles(createStyles);
-	const isCrowded = options.length * LABEL_WIDTH * useTheme().textScale > useLayout().width;
+	const { width } = useLayout();
+	const { widthOf } = useTextWidth("label");
+	const needed = options.reduce((sum, option) => sum + widthOf(option.label) + 2 * TAB_PADDING, 0);
+	const isCrowded = needed > width - 2 * SPACE.xl;
 	return (
-		<View style={styles.track}>
-			<ScrollView
-				horizontal
-				showsHorizontalScrollIndicator={false}
-				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={styles.fill}
-			>
-				<View role="tablist" aria-label={label} style={styles.tabs}>
-					{options.map((option) => (
-						<Segment
-							key={String(option.value)}
-							value={option.value}
-							label={option.label}
-							count={option.count}
-							small={isCrowded}
-							selected={option.value === value}
-							onChange={onChange}
-						/>
-					))}
-				</View>
-			</ScrollView>
+		<View role="tablist" aria-label={label} style={styles.track}>
+			{options.map((option) => (
+				<Segment
+					key={String(option.value)}
+					value={option.value}
+					label={option.label}
+					count={option.count}
+					small={isCrowded}
+					selected={option.value === value}
+					onChange={onChange}
+				/>
+			))}
 		</View>
 	);
 }
@@ -71,21 +66,22 @@ const Segment = memo(function Segment({ value, label, count, small, selected, on
 const createStyles = ({ colors, radius, size, space }) =>
 	StyleSheet.create({
 		track: {
+			flexDirection: "row",
+			flexWrap: "wrap",
+			padding: 3,
 			backgroundColor: colors.raised,
 			borderRadius: radius.lg,
 			borderWidth: 1,
 			borderColor: colors.hairline,
-			overflow: "hidden",
 		},
-		fill: { flexGrow: 1 },
-		tabs: { flexGrow: 1, flexDirection: "row", padding: 3 },
 		tab: {
 			flexGrow: 1,
 			alignItems: "center",
 			justifyContent: "center",
 			minHeight: size.target,
 			minWidth: size.target,
-			paddingHorizontal: 6,
+			maxWidth: "100%",
+			paddingHorizontal: TAB_PADDING,
 			paddingVertical: space.xs,
 			borderRadius: radius.md,
 		},

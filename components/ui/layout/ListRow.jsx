@@ -24,7 +24,7 @@ export default function ListRow({
 	const styles = useStyles(createStyles);
 	const Surface = onPress ? Touchable : View;
 	// Only a row that opens something may cut its words short.
-	const lines = onPress ? 3 : undefined;
+	const lines = chevron ? 4 : undefined;
 
 	return (
 		<Surface onPress={onPress} pressedStyle={styles.pressed} style={[styles.row, style]} {...rest}>

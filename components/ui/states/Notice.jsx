@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
 		gap: SPACE.xs,
 		minHeight: SIZE.target,
 		maxWidth: "100%",
+		paddingVertical: SPACE.sm,
 		marginTop: -SPACE.xs,
 		marginBottom: -SPACE.sm,
 	},

@@ -6,6 +6,7 @@ import { useStyles } from "../../../hooks/theme/useStyles.js";
 import { useTheme } from "../../../hooks/theme/useTheme.js";
 import RowGroup from "../layout/RowGroup.jsx";
 import Text from "./Text.jsx";
+import { useTextWidth } from "./useTextWidth.js";
 
 // The least room for a character, as a part of the type's size, before a figure looks shrunken.
 const CHARACTER_WIDTH = 0.45;
@@ -14,9 +15,12 @@ export default function FigureStrip({ figures }) {
 	const styles = useStyles(createStyles);
 	const { width, wide } = useLayout();
 	const { space, type } = useTheme();
+	const { widestWord } = useTextWidth("caption");
 	const [room, setRoom] = useState(width - 2 * space.lg);
 	const longest = Math.max(...figures.map(({ value }) => String(value).length));
-	const needed = longest * type.subtitle.fontSize * CHARACTER_WIDTH + 2 * space.md;
+	const figureWidth = longest * type.subtitle.fontSize * CHARACTER_WIDTH;
+	const wordWidth = widestWord(figures.flatMap(({ label, hint }) => [label, hint || ""]));
+	const needed = Math.max(figureWidth, wordWidth) + 2 * space.md;
 	const fits = figures.length * needed <= room && (wide || figures.length < 4);
 	const rows = fits || figures.length < 3 ? [figures] : [figures.slice(0, 2), figures.slice(2)];
 

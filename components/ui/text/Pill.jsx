@@ -12,7 +12,7 @@ function Pill({ label, tone = "neutral", icon }) {
 		<View style={styles.hug}>
 			<View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
 				{icon ? <Icon name={icon} size={14} tone={tone} /> : null}
-				<Text variant="label" tone={tone} lines={1}>
+				<Text variant="label" tone={tone} lines={2}>
 					{label}
 				</Text>
 			</View>
@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
 		gap: SPACE.xs,
 		paddingHorizontal: 10,
 		paddingVertical: 3,
-		borderRadius: RADIUS.pill,
+		borderRadius: RADIUS.xl,
 	},
 });
