@@ -25,9 +25,6 @@ export function formatDays({ from, to }, today) {
 	return `${last.endsWith(from.slice(0, 4)) ? formatDay(from) : first} – ${last}`;
 }
 
-export const plural = (count, one, many = `${one}s`) =>
-	`${count} ${Number(count) === 1 ? one : many}`;
-
 /** "Cash · 14:05". Empty parts are left out. */
 export const dotted = (parts) => parts.filter(Boolean).join(" · ");
 
