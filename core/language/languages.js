@@ -19,6 +19,12 @@ export const DEFAULT_LANGUAGE = "en";
 
 const languageOf = (tag) => tag.split("-")[0].toLowerCase();
 
+/** `language` with the region of `tag`. Spanish alone would write numbers as Spain does. */
+function inRegionOf(tag, language) {
+	const region = tag?.match(/-([A-Z]{2}|\d{3})\b/)?.[1];
+	return region ? `${language}-${region}` : language;
+}
+
 /**
  * The `language` of the words and the `locale` of the numbers, for a reader who prefers `tags`,
  * such as `["es-MX", "en-US"]`. A language that they have `chosen` comes before those.
@@ -26,7 +32,8 @@ const languageOf = (tag) => tag.split("-")[0].toLowerCase();
 export function readerOf(tags, chosen) {
 	const isOnOffer = (language) => Object.hasOwn(LANGUAGES, language);
 	if (isOnOffer(chosen)) {
-		return { language: chosen, locale: tags.find((tag) => languageOf(tag) === chosen) ?? chosen };
+		const own = tags.find((tag) => languageOf(tag) === chosen);
+		return { language: chosen, locale: own ?? inRegionOf(tags[0], chosen) };
 	}
 	const language = tags.map(languageOf).find(isOnOffer) ?? DEFAULT_LANGUAGE;
 	return { language, locale: tags[0] ?? language };

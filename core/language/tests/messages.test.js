@@ -17,10 +17,15 @@ test("words follow the first language on offer, and numbers the phone's region",
 	assert.equal(readerOf(["constructor"]).language, "en");
 });
 
-test("a chosen language brings its own way of writing numbers", () => {
-	assert.deepEqual(readerOf(["en-US"], "pt"), { language: "pt", locale: "pt" });
+test("a chosen language brings its own way of writing numbers, as in the phone's region", () => {
+	assert.deepEqual(readerOf(["en-US"], "pt"), { language: "pt", locale: "pt-US" });
+	assert.deepEqual(readerOf(["en"], "pt"), { language: "pt", locale: "pt" });
+	assert.equal(readerOf(["zh-Hans-MX"], "es").locale, "es-MX");
 	assert.deepEqual(readerOf(["en-US", "es-MX"], "es"), { language: "es", locale: "es-MX" });
 	const limitIn = (reader) => wordsFor(reader).t("base.overLimit", { most: 25_000.5 });
+	assert.equal(limitIn(readerOf(["en-US"], "es")), "El límite es 25,000.5.");
+	assert.equal(limitIn(readerOf(["en-AR"], "es")), "El límite es 25.000,5.");
+	assert.match(limitIn(readerOf(["en-US"], "pt")), /25\.000,5/);
 	assert.equal(limitIn({ language: "es", locale: "es-MX" }), "El límite es 25,000.5.");
 	assert.equal(limitIn({ language: "es", locale: "es-AR" }), "El límite es 25.000,5.");
 });
