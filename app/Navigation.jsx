@@ -38,7 +38,8 @@ export default function Navigation({ readerKey, children }) {
 	const [lastState, setLastState] = useState();
 
 	function explainDetour() {
-		if (firstAddress && asksForAnother(firstAddress, navigation.getCurrentRoute().name))
+		const isFirstScreen = firstAddress && !lastState;
+		if (isFirstScreen && asksForAnother(firstAddress, navigation.getCurrentRoute().name))
 			toast(t("address.notOpen"), { tone: "info" });
 	}
 

@@ -15,13 +15,21 @@ import { openWhenFree } from "../services/browser/tab.js";
 import tokenStore from "../services/browser/tokenStore.js";
 import documents from "../services/device/documents.js";
 import photos from "../services/device/photos.js";
+import useReaderStore from "../src/stores/useReaderStore.js";
 import useSessionStore from "../src/stores/useSessionStore.js";
 import { toast } from "../src/stores/useToastStore.js";
+
+/** A screen reader takes its voice from this, and the browser its offer to translate. */
+function declareLanguage({ language }) {
+	document.documentElement.lang = language;
+}
 
 /** Returns the browser's services. `beforeOpening` runs once this tab has the right to the app. */
 export function startInBrowser({ beforeOpening } = {}) {
 	// A phone stops drawing the tabs that are out of sight. A browser has to be asked to.
 	enableScreens();
+	declareLanguage(useReaderStore.getState());
+	useReaderStore.subscribe(declareLanguage);
 	openWhenFree(beforeOpening);
 	// Firefox puts the question to the user, so it waits until there is something to keep.
 	useSessionStore.subscribe(({ account }, before) => {
