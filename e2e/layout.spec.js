@@ -4,7 +4,7 @@ import { newId } from "../server/services/secrets.js";
 import { expect, test } from "./support/fixtures.js";
 import { section } from "./support/insights.js";
 import { button, field, fillIn, goTo, row } from "./support/screens.js";
-import { addToCart, choice, tile } from "./support/selling.js";
+import { addToCart, cartStrip, choice, sell, tile } from "./support/selling.js";
 import { stockItem } from "./support/stock.js";
 
 const LARGEST = { mode: "dark", textSize: "largest" };
@@ -106,6 +106,33 @@ test("a long amount shrinks to fit, and a short one grows back", async ({ openPh
 	const full = await heightOf("$1.00", "5");
 	expect(await heightOf("$888,888,888.00", "888888892")).toBeLessThan(full);
 	await expect.poll(() => heightOf("$1.00", "5")).toBe(full);
+});
+
+test("a crowded till shows long amounts whole, in the largest text", async ({
+	openPhone,
+	server,
+}) => {
+	const owner = await signUp(server, { currency: "IDR" });
+	await owner.send("product.save", { id: "tumpeng", name: "Tumpeng", basePrice: 1_250_250 });
+	await owner.send("payMethod.save", { id: "qris", name: "QRIS", kind: "wallet", oneTap: true });
+	await owner.send("business.update", { takesTips: true, asksEatIn: true, cashRounding: "500" });
+	const page = await openPhone(owner, {
+		locale: "en-ID",
+		viewport: { width: 320, height: 740 },
+		appearance: { textSize: "largest" },
+	});
+	await sell(page, ["Tumpeng"], { tendered: "1500000" });
+	await addToCart(page, "Tumpeng");
+	await expect(button(page, /^Cash Rp/)).toBeInViewport({ ratio: 0.99 });
+	const total = cartStrip(page).getByText("Rp 1.250.250");
+	await expect(total).toBeInViewport({ ratio: 0.99 });
+	expect((await total.boundingBox()).width).toBeGreaterThan(100);
+
+	await button(page, "Checkout").click();
+	await choice(page, "QRIS").click();
+	await field(page, "Tip").fill("125000");
+	const hiddenWidth = (input) => input.scrollWidth - input.clientWidth;
+	expect(await field(page, "Tip").evaluate(hiddenWidth)).toBe(0);
 });
 
 test("Movements are listed under their day", async ({ openPhone, server }) => {

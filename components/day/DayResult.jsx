@@ -38,7 +38,7 @@ export default function DayResult({ place: { locationId, day }, figures, caveat,
 	const verdict = figures && dayReportOf(figures, format).verdict;
 	const footer = (
 		<Row wrap>
-			{totals ? <ShareSummary scope={scope} totals={totals} /> : null}
+			{totals ? <ShareSummary grow scope={scope} totals={totals} /> : null}
 			<Button grow label={t("common.done")} onPress={navigation.goBack} />
 		</Row>
 	);

@@ -9,7 +9,7 @@ import { now } from "../../../src/stores/useSyncStore.js";
 import DocumentSheet from "../../documents/DocumentSheet.jsx";
 import { Button } from "../../ui/index.js";
 
-export default function ShareSummary({ scope: { from, to, locationId }, totals }) {
+export default function ShareSummary({ scope: { from, to, locationId }, totals, grow }) {
 	const [isOpen, setOpen] = useState(false);
 	const location = useRecord("location", locationId);
 	const isOffline = useIsOffline();
@@ -23,6 +23,7 @@ export default function ShareSummary({ scope: { from, to, locationId }, totals }
 	return (
 		<>
 			<Button
+				grow={grow}
 				variant="secondary"
 				icon="share-outline"
 				label={t("reports.summary.share")}

@@ -7,25 +7,22 @@ import { useBusiness } from "../../../hooks/account/useBusiness.js";
 import { useFormat } from "../../../hooks/data/useFormat.js";
 import { useTillState } from "../../../hooks/sales/useTill.js";
 import { useLayout } from "../../../hooks/theme/useLayout.js";
-import { useTheme } from "../../../hooks/theme/useTheme.js";
-import { Button, Row, Stack } from "../../ui/index.js";
+import { Button, Row, Stack, useTextWidth } from "../../ui/index.js";
 import OneTapButton from "./OneTapButton.jsx";
 
-// A longer name would crowd the other two buttons on any phone.
-const SHORT_NAME = 9;
-const LETTER_WIDTH = 9;
 // The row's margins and gaps, and three buttons' padding.
 const ROW_EDGES = 96;
 // A tablet's cart is about as wide as a phone.
 const USUAL_WIDTH = 360;
 
-/** The letters that fit between Checkout and the cash button, whose label may wrap. */
-function useRoomBetween(cashLabel) {
+/** Whether a lone method fits between Checkout and the cash button, whose label may wrap. */
+function useSharesRow(methods, cashLabel) {
 	const { width } = useLayout();
-	const { textScale } = useTheme();
-	const inRow = (Math.min(width, USUAL_WIDTH) - ROW_EDGES) / (LETTER_WIDTH * textScale);
-	const inCash = Math.max(...cashLabel.split(" ").map((word) => word.length));
-	return Math.min(SHORT_NAME, inRow - t("till.checkout").length - inCash);
+	const { widthOf, widestWord } = useTextWidth("subtitle");
+	if (methods.length !== 1) return false;
+	const needed =
+		widthOf(t("till.checkout")) + widthOf(methodName(methods[0])) + widestWord([cashLabel]);
+	return needed <= Math.min(width, USUAL_WIDTH) - ROW_EDGES;
 }
 
 /** When rounding makes cash differ from the cart's total, its button says what to collect. */
@@ -42,8 +39,7 @@ function useCashLabel(till) {
 export default function PayButtons({ till, disabled, onCheckout }) {
 	const methods = methodsOf(useBusiness()).filter(({ oneTap }) => oneTap);
 	const cashLabel = useCashLabel(till);
-	const room = useRoomBetween(cashLabel);
-	const sharesRow = methods.length === 1 && methodName(methods[0]).length <= room;
+	const sharesRow = useSharesRow(methods, cashLabel);
 	const shared = { large: true, grow: true, compact: sharesRow, disabled };
 	const oneTap = methods.map((method) => (
 		<OneTapButton key={method.id} {...shared} till={till} method={method} />
