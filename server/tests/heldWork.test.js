@@ -4,7 +4,9 @@ import { after, test } from "node:test";
 import { addDays, businessDay, DAY } from "@awning/core/base/days.js";
 import { cashUp } from "@awning/core/sales/cashUp.js";
 import { hire, signIn } from "../../dev/harness/actors.js";
+import { openSyncedPhone } from "../../dev/harness/syncedPhone.js";
 import { startScratchServer } from "../../dev/server.js";
+import { createMemoryStorage } from "../../dev/standIns/memoryStorage.js";
 import { openTeaStall, teaSale } from "./support/teaStall.js";
 
 const server = await startScratchServer();
@@ -177,4 +179,27 @@ test("only the owner reads the audit log, and can narrow it by topic and person"
 	assert.deepEqual(await actions({ memberId: ben.account.memberId }), ["discount"]);
 	await assert.rejects(ben.http.get("/history/auditEntry"), { code: "forbidden" });
 	assert.deepEqual((await ben.records()).all("auditEntry"), []);
+});
+
+test("a verdict that a phone can't store yet doesn't break off its pull, and is taken later", async () => {
+	const { owner, ben, setTerms, acceptAll } = await stallWithBen();
+	const storage = createMemoryStorage();
+	const phone = await openSyncedPhone(ben, server.url, storage);
+	const setbacks = () => statusesOf(phone.state.getState().setbacks);
+	await phone.send("order.sell", teaSale(ben).payload);
+	await setTerms({ rights: {} });
+	await phone.sync();
+	await acceptAll();
+
+	storage.beforeWrite = (key) => {
+		if (key.includes("setback")) throw new Error("database or disk is full");
+	};
+	await phone.sync();
+	assert.equal(phone.state.getState().error, null);
+	assert.deepEqual(setbacks(), ["held"]);
+
+	storage.beforeWrite = null;
+	await owner.addLocation("Harbour");
+	await phone.sync();
+	assert.deepEqual(setbacks(), []);
 });
