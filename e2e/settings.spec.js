@@ -88,6 +88,7 @@ test("staff see only their own settings, and a sale unsent at sign-out goes out 
 	await expect(page.getByRole("button")).toHaveText([
 		/./,
 		/Printer/,
+		/Language/,
 		/Sync/,
 		/Sign out/,
 		/Sign out other phones/,

@@ -18,7 +18,7 @@ export function routeRows({ locationId, invitedId, pageKey: key }) {
 	return {
 		"GET /health": { who: "anyone" },
 		"GET /pages/fraunces.woff2": { who: "anyone" },
-		"GET /join": { who: "anyone", query: { code: "ABCD" } },
+		"GET /join": { who: "anyone", query: { code: "ABCD" }, status: 302 },
 		"GET /s/:key": { who: "anyone", params: { key }, query: { wide: "" } },
 		// An open page's stream never ends, so customerPage.test.js has that one.
 		"GET /s/:key/live": { who: "anyone", params: { key: "ended" } },
