@@ -28,3 +28,36 @@ export async function findFaults(page) {
 		);
 	return [...serious, ...(await page.evaluate(findSmallTargets, CONTROLS))];
 }
+
+/** Runs in the page. */
+function findTextThatOverflows() {
+	const slides = (element) =>
+		element &&
+		(/auto|scroll/.test(getComputedStyle(element).overflowX) || slides(element.parentElement));
+
+	function isBroken(node, { 0: word, index }) {
+		const range = new Range();
+		range.setStart(node, index);
+		range.setEnd(node, index + word.length);
+		return range.getClientRects().length > 1;
+	}
+
+	function faultIn(node) {
+		const box = node.parentElement;
+		const { left, right } = box.getBoundingClientRect();
+		if ((left < -1 || right > innerWidth + 1) && !slides(box)) return "off the screen";
+		if (box.scrollWidth > box.clientWidth + 1) return "cut short";
+		// An email address may be longer than any line.
+		const words = node.data.includes("@") ? [] : [...node.data.matchAll(/[\p{L}\d.,]+/gu)];
+		return words.some((word) => isBroken(node, word)) ? "broken inside a word" : null;
+	}
+
+	return [...document.querySelectorAll("#root *")]
+		.filter((box) => box.checkVisibility() && !box.closest("[aria-hidden=true]"))
+		.flatMap((box) => [...box.childNodes])
+		.filter((node) => node instanceof Text && faultIn(node))
+		.map((node) => `${faultIn(node)}: ${node.data}`);
+}
+
+/** A line for each text that is cut short, broken inside a word or off the side of the screen. */
+export const findOverflow = (page) => page.evaluate(findTextThatOverflows);

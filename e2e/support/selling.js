@@ -3,7 +3,8 @@ import { expect } from "@playwright/test";
 import { button, field, fillIn, goTo, sheet } from "./screens.js";
 import { untilStored } from "./writes.js";
 
-const startingWith = (words) => new RegExp(`^${words.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&")}`);
+export const startingWith = (words) =>
+	new RegExp(`^${words.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&")}`);
 
 export const tile = (page, name) => button(page, startingWith(`${name}, `));
 export const cartStrip = (page) => button(page, /^Cart: /);
