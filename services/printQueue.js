@@ -4,11 +4,11 @@ import { phrase } from "@awning/core/language/messages.js";
 import { createQueue } from "./queue.js";
 
 const MOST_JOBS = 50;
-const INTERRUPTED = new Refusal("printer", phrase("device.printer.interrupted")).toReply();
+const interrupted = () => new Refusal("printer", phrase("device.printer.interrupted")).toReply();
 
 /** Jobs as they are stored. After a restart, nobody knows if one that was under way came out. */
 export const asInterrupted = (jobs) =>
-	jobs.map((job) => ({ ...job, failure: job.failure ?? INTERRUPTED }));
+	jobs.map((job) => ({ ...job, failure: job.failure ?? interrupted() }));
 
 /** `store` is zustand's and holds `jobs`, each with an `id`, and a `failure` once `send` has thrown. */
 export function createPrintQueue(store, { send, onFailure }) {

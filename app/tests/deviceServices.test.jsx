@@ -10,6 +10,7 @@ import { newId } from "../../services/device/ids.js";
 import device from "../../services/device/index.js";
 import { deviceLocale } from "../../services/device/locale.js";
 import { readApiUrl } from "../../src/config/api.js";
+import { refreshReader } from "../../src/stores/useReaderStore.js";
 import { offerPhoto } from "./support/camera.js";
 
 jest.mock("expo-sharing");
@@ -141,6 +142,7 @@ test("ids are 16 letters and digits, and don't repeat", () => {
 });
 
 test("the locale is the phone's", () => {
+	refreshReader();
 	expect(deviceLocale()).toEqual({
 		languageTag: "en-US",
 		decimalMark: ".",

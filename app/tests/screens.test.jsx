@@ -1,9 +1,18 @@
 /** Every screen of the production app, drawn with a phone's own components. */
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Path, Rect } from "react-native-svg";
+import { switchPage } from "@awning/core/team/customerPage.js";
 import routes from "../routes/index.js";
 import { demoStall, emptyStall } from "./support/demoStall.js";
-import { expectText, launchSignedIn, open, setWindow, step, tap } from "./support/phone.jsx";
+import {
+	control,
+	expectText,
+	launchSignedIn,
+	open,
+	setWindow,
+	step,
+	tap,
+} from "./support/phone.jsx";
 
 const stall = demoStall();
 const { ids } = stall;
@@ -70,6 +79,7 @@ const ROUTES = {
 	Payments: { shows: ["Always offered", "Tips"] },
 	Tax: { shows: ["No tax is recorded"] },
 	Receipts: { shows: [/VAT No\./, "Thank you!"] },
+	CustomerPage: { shows: ["Show a page to customers", /^Anyone with the link sees/] },
 	Printer: { shows: ["No printer yet"] },
 	Plan: { shows: ["Your plan", "Move down to Free"] },
 	Settings: { shows: ["Night Owl", "US dollar (USD)"] },
@@ -109,6 +119,30 @@ test("a new stall on the free plan can open every list and blank form, and come 
 		expectText("Night Owl");
 	}
 });
+
+test("a customer page has its code and poster, and each sale then has a code of its own", async () => {
+	const withPage = demoStall();
+	withPage.server.change((draft) => switchPage(draft, "main", { showsPage: true }, "key"));
+	await launchSignedIn(withPage);
+	await open("CustomerPage");
+	expectText("https://awning.test/s/key");
+	expectQrCode("QR code of the page's link");
+	await tap(/^QR poster/);
+	expectText("Share as PDF");
+	await tap("Close");
+	await tap("Back");
+
+	await tap("Sell", "tab");
+	await tap(/^Limeade, /);
+	await tap("Exact cash");
+	await tap("Enlarge the QR code for A1");
+	expectText("Follow order A1");
+	expectQrCode("Follow order A1");
+});
+
+function expectQrCode(name) {
+	expect(within(control(name, "img")).UNSAFE_getByType(Path).props.d).toMatch(/^M[\d\s.LM]+$/);
+}
 
 /** Gives a chart its width, and returns the props of each `Shape` that it then draws. */
 async function drawChart(name, Shape) {

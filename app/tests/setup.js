@@ -63,6 +63,7 @@ jest.mock("react-native-ble-manager", () => ({
 	start: jest.fn(async () => {}),
 	checkState: jest.fn(async () => "off"),
 }));
+jest.mock("intl-messageformat", () => require("./support/messageFormat.js"));
 jest.mock("socket.io-client", () => {
 	const socket = { on: () => socket, connect: () => socket, disconnect: () => socket };
 	return { io: jest.fn(() => socket) };

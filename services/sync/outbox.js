@@ -6,7 +6,7 @@ import { Refusal } from "@awning/core/base/refusal.js";
 import { phrase } from "@awning/core/language/messages.js";
 import { pack, readValues, removeKeys } from "../stored/values.js";
 
-const DAMAGED = new Refusal("storage", phrase("device.storageDamaged")).toReply();
+const storageDamaged = () => new Refusal("storage", phrase("device.storageDamaged")).toReply();
 
 export async function openOutbox(storage, prefix, coveredThrough) {
 	const commandKey = (place) => `${prefix}outbox/${place}`;
@@ -68,7 +68,7 @@ export async function openOutbox(storage, prefix, coveredThrough) {
 			.map(({ place }) => ({
 				command: { id: `damaged.${place}`, payload: {} },
 				status: "refused",
-				error: DAMAGED,
+				error: storageDamaged(),
 			})),
 	);
 
