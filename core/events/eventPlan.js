@@ -61,30 +61,41 @@ export const stockToSell = (products, { preOrdered }) =>
 		),
 	]);
 
+function againstStock(records, { locationId }, itemId, need) {
+	const stock = max(onHand(records, itemId, locationId), 0);
+	const short = max(tidy(subtract(need, stock)), 0);
+	return { item: records.get("item", itemId), need, stock, short };
+}
+
+/** The `batches` of `planStock`, and the `needs`: the `wanted` stock and what they take, by item id. */
+export function planBatches(records, event, wanted) {
+	const asked = new Map(Object.entries(wanted));
+	const ask = (itemId, qty) => asked.set(itemId, add(asked.get(itemId) ?? 0, qty));
+	const batches = [];
+	const needs = new Map();
+	for (const itemId of parentsFirst(records, [...asked.keys()])) {
+		const need = tidy(asked.get(itemId) ?? 0);
+		if (!isPositive(need)) continue;
+		needs.set(itemId, need);
+		const recipe = records.get("recipe", itemId);
+		if (!recipe) continue;
+		const row = againstStock(records, event, itemId, need);
+		const count = roundUp(divide(row.short, recipe.yield));
+		batches.push({ ...row, count, makes: multiply(count, recipe.yield) });
+		for (const line of recipe.lines) ask(line.itemId, multiply(line.qty, count));
+	}
+	return { batches, needs };
+}
+
 /**
  * The `batches` and `materials` for the `wanted` stock, as `{ item, need, stock, short }`. A batch
  * adds the `count` to prepare and what that `makes`. Each item is netted against its stock once.
  */
-export function planStock(records, { locationId }, wanted) {
-	const needs = new Map(Object.entries(wanted));
-	const take = (itemId, qty) => needs.set(itemId, add(needs.get(itemId) ?? 0, qty));
-	const batches = [];
-	const materials = [];
-	for (const itemId of parentsFirst(records, [...needs.keys()])) {
-		const need = tidy(needs.get(itemId) ?? 0);
-		if (!isPositive(need)) continue;
-		const stock = max(onHand(records, itemId, locationId), 0);
-		const short = max(tidy(subtract(need, stock)), 0);
-		const row = { item: records.get("item", itemId), need, stock, short };
-		const recipe = records.get("recipe", itemId);
-		if (!recipe) {
-			materials.push(row);
-			continue;
-		}
-		const count = roundUp(divide(short, recipe.yield));
-		batches.push({ ...row, count, makes: multiply(count, recipe.yield) });
-		for (const line of recipe.lines) take(line.itemId, multiply(line.qty, count));
-	}
+export function planStock(records, event, wanted) {
+	const { batches, needs } = planBatches(records, event, wanted);
+	const materials = [...needs.keys()]
+		.filter((itemId) => !records.get("recipe", itemId))
+		.map((itemId) => againstStock(records, event, itemId, needs.get(itemId)));
 	return { batches, materials };
 }
 
@@ -154,17 +165,18 @@ export const choicesOf = (saved) => ({
  */
 export function productsToCover(event, forecast, saved) {
 	const products = planProducts(forecast, choicesOf(saved));
+	if (!saved) return products;
 	const hasMoved = isForOtherDates(saved, event);
 	// With no sales to go by, more days can only take more of the same.
 	const stretch =
 		hasMoved && !forecast.estimate.basis
 			? divide(countDays(event.startDate, event.endDate), countDays(saved.startDate, saved.endDate))
 			: 1;
-	const quantities = products.map((row) => [
-		row.product.id,
-		row.isSet && !hasMoved ? row.qty : max(roundUp(tidy(multiply(row.qty, stretch))), row.forecast),
-	]);
-	return planProducts(forecast, { overrides: Object.fromEntries(quantities) });
+	return products.map((row) => {
+		if (row.isSet && !hasMoved) return row;
+		const qty = max(roundUp(tidy(multiply(row.qty, stretch))), row.forecast);
+		return { ...row, qty, ...stillToSell(qty, row.product.id, forecast.progress) };
+	});
 }
 
 /** The payload of `event.savePlan`. */

@@ -29,11 +29,16 @@ const unitsOf = ({ units }) => units;
  * are left out, as a plan has the open ones on top.
  */
 export function asSellingDay({ locationId, day, figures }) {
-	const sold = Object.entries(figures.products ?? {})
-		.map(([productId, { qty = 0, preOrdered = 0 }]) => [productId, qty - preOrdered])
-		.filter(([, qty]) => qty > 0);
-	const units = sumOf(sold, ([, qty]) => qty);
-	return { locationId, day, weekday: weekdayOf(day), units, sold: new Map(sold) };
+	const sold = new Map();
+	let units = 0;
+	for (const productId in figures.products) {
+		const { qty = 0, preOrdered = 0 } = figures.products[productId];
+		const walkUp = qty - preOrdered;
+		if (walkUp <= 0) continue;
+		sold.set(productId, walkUp);
+		units += walkUp;
+	}
+	return { locationId, day, weekday: weekdayOf(day), units, sold };
 }
 
 /** The last four weeks of `days`, or more if that is too few, each with its `weight`. */
@@ -55,6 +60,7 @@ function weighLatest(days) {
  */
 function daysOnSale(days, qtyOn) {
 	const first = days.findIndex(qtyOn);
+	if (first === 0) return days;
 	const since = days.slice(first);
 	const itsWeekdays = new Set(since.filter(qtyOn).map(({ weekday }) => weekday));
 	const missed = days.slice(0, first).filter(({ weekday }) => itsWeekdays.has(weekday));
@@ -64,10 +70,14 @@ function daysOnSale(days, qtyOn) {
 /** A product's usual units on each weekday: the stall's week, bent as far as its own sales bear out. */
 function usualWeek(days, qtyOn, stallWeek) {
 	const share = sumOf(days, qtyOn) / sumOf(days, ({ weekday }) => stallWeek[weekday]);
-	return stallWeek.map((stallUnits, weekday) => {
-		const alike = onWeekday(days, weekday);
-		const byShare = share * stallUnits;
-		const bend = (sumOf(alike, qtyOn) + TELLING_UNITS) / (byShare * alike.length + TELLING_UNITS);
+	const weekdays = WEEKDAYS.map(() => ({ count: 0, sold: 0 }));
+	for (const day of days) {
+		weekdays[day.weekday].count += 1;
+		weekdays[day.weekday].sold += qtyOn(day);
+	}
+	return weekdays.map(({ count, sold }, weekday) => {
+		const byShare = share * stallWeek[weekday];
+		const bend = (sold + TELLING_UNITS) / (byShare * count + TELLING_UNITS);
 		return byShare * bend;
 	});
 }

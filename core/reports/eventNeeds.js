@@ -1,17 +1,14 @@
 /** The stock that each location's next event needs, with what the usual trade takes before it. */
 import { addDays, listDays } from "../base/days.js";
+import { divide, isPositive, max, round, subtract, sum, Total } from "../base/decimal.js";
+import { remember } from "../base/remember.js";
 import {
-	divide,
-	isPositive,
-	max,
-	multiply,
-	negate,
-	round,
-	subtract,
-	sum,
-	Total,
-} from "../base/decimal.js";
-import { forecastEvent, planStock, productsToCover, stockToSell } from "../events/eventPlan.js";
+	forecastEvent,
+	planBatches,
+	planStock,
+	productsToCover,
+	stockToSell,
+} from "../events/eventPlan.js";
 import { upcomingEvents, weekdayOf } from "../events/events.js";
 import { basisWindow } from "../events/forecast.js";
 import { totalId } from "../records/kinds.js";
@@ -42,20 +39,22 @@ function usualTake(records, { locationId, startDate }, today) {
 	if (totals.length === 0 || startDate <= today) return {};
 	const [first] = totals.map(({ day }) => day).sort();
 	const sampled = listDays(first, to).map(weekdayOf);
-	const ahead = listDays(today, addDays(startDate, -1)).map(weekdayOf);
-	const weekdays = [...new Set(ahead)].map((weekday) => ({
+	const weekdaysBetween = listDays(today, addDays(startDate, -1)).slice(1).map(weekdayOf);
+	const thisWeekday = weekdayOf(today);
+	const samplesOf = remember((weekday) => ({
 		alike: totals.filter(({ day }) => weekdayOf(day) === weekday),
-		daysSampled: sampled.filter((other) => other === weekday).length,
-		daysAhead: ahead.filter((other) => other === weekday).length,
+		dayCount: sampled.filter((other) => other === weekday).length,
 	}));
 	const todays = records.get("stockTotal", totalId(locationId, today));
 
 	function takeOf(itemId) {
-		const average = ({ alike, daysSampled }) => divide(takenIn(alike, itemId), daysSampled || 1);
-		const whole = sum(weekdays.map((weekday) => multiply(average(weekday), weekday.daysAhead)));
-		const usualToday = average(weekdays[0]);
-		const restOfToday = max(subtract(usualToday, todays ? takenIn([todays], itemId) : 0), 0);
-		return round(max(sum([whole, negate(usualToday), restOfToday]), 0), 2);
+		const usualOn = remember((weekday) => {
+			const { alike, dayCount } = samplesOf(weekday);
+			return divide(takenIn(alike, itemId), dayCount || 1);
+		});
+		const takenToday = todays ? takenIn([todays], itemId) : 0;
+		const restOfToday = max(subtract(usualOn(thisWeekday), takenToday), 0);
+		return round(max(sum([restOfToday, ...weekdaysBetween.map(usualOn)]), 0), 2);
 	}
 	const itemIds = new Set(totals.flatMap(({ figures }) => Object.keys(figures)));
 	return Object.fromEntries([...itemIds].map((itemId) => [itemId, takeOf(itemId)]));
@@ -66,16 +65,14 @@ function usualTake(records, { locationId, startDate }, today) {
  * has had its part. What doesn't keep, and the plan says to make anyway, is left out.
  */
 function itemsFor(records, event, wanted, takenBefore) {
-	const rowsOf = ({ batches, materials }) =>
-		new Map([...batches, ...materials].map((row) => [row.item.id, row]));
-	const alone = rowsOf(planStock(records, event, wanted));
-	const earlier = rowsOf(planStock(records, event, takenBefore));
+	const madeFresh = planBatches(records, event, wanted)
+		.batches.filter(({ item, short }) => isPerishable(records, item.id) && isPositive(short))
+		.map(({ item }) => item.id);
+	const earlier = planBatches(records, event, takenBefore).needs;
 	const { batches, materials } = planStock(records, event, sumFigures([wanted, takenBefore]));
-	const isMadeFresh = ({ id }) =>
-		isPerishable(records, id) && isPositive(alone.get(id)?.short ?? 0);
-	return [...batches.filter(({ item }) => !isMadeFresh(item)), ...materials]
+	return [...batches.filter(({ item }) => !madeFresh.includes(item.id)), ...materials]
 		.map(({ item, stock, need }) => {
-			const before = earlier.get(item.id)?.need ?? "0";
+			const before = earlier.get(item.id) ?? "0";
 			return { item, stock, need: subtract(need, before), before };
 		})
 		.filter(({ need }) => isPositive(need));
