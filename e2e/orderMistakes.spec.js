@@ -8,6 +8,7 @@ import { giveBack, openOrder } from "./support/orders.js";
 import { button, expectSynced, goTo, row, sheet, text } from "./support/screens.js";
 import { expectTexts } from "./support/supply.js";
 import { answer } from "./support/team.js";
+import { withLastingUndo } from "./support/toasts.js";
 
 const THREE_TEAS = [{ productId: "tea", name: "Tea", unitPrice: "3", qty: 3 }];
 const refundOf = ({ id }, qty) => ({
@@ -36,8 +37,10 @@ test("staff undo a void with no signal, and the order is back in the queue and t
 		await row(page, "Void order").click();
 		await giveBack(sheet(page, "Void order"), { made: true, reason: "Left", action: "Void $3.00" });
 	}
-	await voidIt();
-	await button(page, "Undo").click();
+	await withLastingUndo(page, async () => {
+		await voidIt();
+		await button(page, "Undo").click();
+	});
 	await voidIt();
 	await goTo(page, "Queue");
 	await expectTexts(page, "Nobody is waiting");

@@ -6,6 +6,7 @@ import { toggle } from "./support/menu.js";
 import { button, field, goTo, row, sheet, text } from "./support/screens.js";
 import { choice, tile } from "./support/selling.js";
 import { answer } from "./support/team.js";
+import { withLastingUndo } from "./support/toasts.js";
 
 async function nameLocation(page, name) {
 	await field(page, "Name").fill(name);
@@ -56,9 +57,11 @@ test("a stall is renamed, has its own price and products, and is deactivated and
 	await goTo(page, "More", "Locations", "Pier", "Rename");
 	await nameLocation(page, "Harbour");
 	await toggle(page, "Bun").click();
-	await button(page, "All on").click();
-	await expect(toggle(page, "Bun")).toBeChecked();
-	await button(page, "Undo").click();
+	await withLastingUndo(page, async () => {
+		await button(page, "All on").click();
+		await expect(toggle(page, "Bun")).toBeChecked();
+		await button(page, "Undo").click();
+	});
 	await row(page, "Prices here").click();
 	await row(page, "Tea").click();
 	await toggle(page, "Prices per location").click();

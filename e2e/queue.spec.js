@@ -5,6 +5,7 @@ import { openCounter } from "./support/counter.js";
 import { expect, test } from "./support/fixtures.js";
 import { button, expectSynced, goTo, tab, text } from "./support/screens.js";
 import { expectStatus, orderCard, sell, swipe } from "./support/selling.js";
+import { withLastingUndo } from "./support/toasts.js";
 
 const TABLET = { viewport: { width: 1024, height: 768 } };
 
@@ -49,9 +50,11 @@ test("a cook's tablet follows the counter, and the counter follows the cook", as
 	await swipe(page, "B1", -140);
 	await expectStatus(page, "B1", "Preparing");
 	await swipe(page, "B1", 40);
-	await swipe(page, "B2", 140);
-	await expectStatus(page, "B2", "Preparing");
-	await button(page, "Undo").click();
+	await withLastingUndo(page, async () => {
+		await swipe(page, "B2", 140);
+		await expectStatus(page, "B2", "Preparing");
+		await button(page, "Undo").click();
+	});
 	await expectStatus(page, "B2", "Queued");
 	await expectSynced(page);
 	await expect(orderCard(column(cook, "1 Preparing"), "B1")).toBeVisible();
@@ -119,7 +122,9 @@ test("old orders are marked late, and can all be claimed at once", async ({
 	await owner.apply([...forgotten, soldAgo(12, "Z1"), soldAgo(1, "Z2")]);
 
 	const page = await openPhone(owner);
-	await goTo(page, "Queue", "Mark 250 as claimed", "Undo");
+	await withLastingUndo(page, async () => {
+		await goTo(page, "Queue", "Mark 250 as claimed", "Undo");
+	});
 	await expect(tab(page, "252 Queued")).toBeVisible();
 	await button(page, "Mark 250 as claimed").click();
 	await expect(tab(page, "250 Claimed")).toBeVisible();

@@ -6,6 +6,7 @@ import { expect, test } from "./support/fixtures.js";
 import { button, closeSheet, fillIn, goTo, row, sheet, tab } from "./support/screens.js";
 import { addToCart, cartStrip, expectStatus, orderCard } from "./support/selling.js";
 import { fillQuantity, openItem, stockItem } from "./support/stock.js";
+import { withLastingUndo } from "./support/toasts.js";
 
 const BETWEEN_TAPS_MS = 300;
 
@@ -82,8 +83,11 @@ test("a double tap on Save opens no blank product, and Undo leaves Edit in reach
 	await openItem(page, "Flour");
 	await button(page, "Transfer").click();
 	await fillQuantity(sheet(page, "Transfer stock"), "Quantity", "5");
-	await button(sheet(page, "Transfer stock"), "Transfer").click();
-	await expect(sheet(page, "Transfer stock")).toBeHidden();
+	await withLastingUndo(page, async () => {
+		await button(sheet(page, "Transfer stock"), "Transfer").click();
+		await expect(sheet(page, "Transfer stock")).toBeHidden();
+		await button(page, "Undo").waitFor();
+	});
 	const undo = await button(page, "Undo").boundingBox();
 	const edit = await button(page, "Edit").boundingBox();
 	expect(undo.x + undo.width).toBeLessThanOrEqual(edit.x);

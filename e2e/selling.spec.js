@@ -15,6 +15,7 @@ import {
 	pay,
 	tile,
 } from "./support/selling.js";
+import { withLastingUndo } from "./support/toasts.js";
 
 test("an exact-cash sale takes two taps, and the grid never moves", async ({
 	openPhone,
@@ -151,8 +152,10 @@ test("carts are parked and resumed, and each location keeps its own", async ({
 	await button(page, "1 parked cart").click();
 	await button(page, /^Resume Mei/).click();
 	await cartStrip(page).click();
-	await button(page, "Clear").click();
-	await button(page, "Undo").click();
+	await withLastingUndo(page, async () => {
+		await button(page, "Clear").click();
+		await button(page, "Undo").click();
+	});
 	await expectCart(page, "2 items, $9.00");
 	await pay(page, { method: "Wallet" });
 	await expect(lastSale(page)).toContainText("Paid $9.00 · Wallet");
