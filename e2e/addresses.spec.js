@@ -31,6 +31,9 @@ test("a link outlasts sign-in and reload, and Back loses nothing", async ({
 	await page.goBack();
 	await button(page, "Keep editing").click();
 	await expect(page).toHaveURL(/\/app\/product\b/);
+	const question = page.waitForEvent("dialog");
+	await page.evaluate(() => void setTimeout(() => location.reload()));
+	await (await question).dismiss();
 	await expect(field(page, "Name")).toHaveValue("Duck bao");
 	await page.goBack();
 	await button(page, "Discard").click();
@@ -70,4 +73,6 @@ test("an address opens nothing that rights or the lock close", async ({ openPhon
 	await expect(page).toHaveURL(urlOf("sell"));
 	await typeAddress(page, "insights");
 	await expect(text(page, "Unlock this phone")).toBeVisible();
+	for (const key of ["2", "5", "9", "Backspace", "8", "0"]) await page.keyboard.press(key);
+	await expect(tab(page, "Overview")).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { writeServiceWorker } from "../web/build/serviceWorker.js";
 import { openCounter } from "./support/counter.js";
 import { readShared } from "./support/files.js";
 import { expect, test as base } from "./support/fixtures.js";
+import { findFaults } from "./support/inspect.js";
 import { pick } from "./support/menu.js";
 import { button, expectBadge, expectSynced, goTo, row, text } from "./support/screens.js";
 import { addToCart, expectCart, pay, sell } from "./support/selling.js";
@@ -107,6 +108,7 @@ test("a second tab takes over with the cart and unsent sales, and the first can 
 	const second = await first.context().newPage();
 	await second.goto(first.url());
 	await expect(text(second, ELSEWHERE)).toBeVisible();
+	expect(await findFaults(second)).toEqual([]);
 	await button(second, "Use it here").click();
 	await expect(text(first, ELSEWHERE)).toBeVisible();
 	await goTo(second, "Sell");
@@ -125,6 +127,18 @@ test("a second tab takes over with the cart and unsent sales, and the first can 
 	await second.context().setOffline(false);
 	await expectSynced(second);
 	expect((await orders()).map(({ total }) => total)).toEqual(["4.5", "4"]);
+});
+
+test("an invite's page leads to the app, with its code", async ({ openPhone, server }) => {
+	const page = await openPhone(null, { path: `${server.url}/join?code=8Q4S-KTBB-NP4D` });
+	await page.getByRole("link", { name: "Continue in this browser" }).click();
+	await expect(text(page, "Sign in to accept your invite.")).toBeVisible();
+});
+
+test("a browser that can store nothing says so", async ({ openPhone, server }) => {
+	const prepare = (context) => context.addInitScript(() => delete IDBFactory.prototype.open);
+	const page = await openPhone(null, { path: server.url, prepare });
+	await expect(text(page, "This browser can't keep your sales")).toBeVisible();
 });
 
 test("a new version waits through a sale, and starts when it is asked to", async ({
