@@ -55,6 +55,10 @@ test("a link outlasts sign-in and reload, and Back loses nothing", async ({
 	await typeAddress(page, "location/gone");
 	await button(page, "Go back").click();
 	await expect(page).toHaveURL(urlOf("home"));
+
+	await typeAddress(page, "member");
+	await expect(text(page, "Unlock with Food Ops Pro")).toBeVisible();
+	await expect(button(page, "Send invite")).toBeHidden();
 });
 
 test("an address opens nothing that rights or the lock close", async ({ openPhone, server }) => {

@@ -2,11 +2,12 @@
 import { useState } from "react";
 import { phrase, say, t, translated } from "@awning/core/language/messages.js";
 import { isOwner, whyReadOnly } from "@awning/core/team/rights.js";
-import { useIsOffline } from "../../../hooks/account/useBusiness.js";
+import { useFeature, useIsOffline } from "../../../hooks/account/useBusiness.js";
 import { useMemberForm } from "../../../hooks/team/useMemberForm.js";
 import { useRecord } from "../../../hooks/data/useRecords.js";
 import { useTitle } from "../../../hooks/navigation/useTitle.js";
 import ConnectionNotice from "../../notices/ConnectionNotice.jsx";
+import LockedFeature from "../../notices/LockedFeature.jsx";
 import AssignmentFields from "../../team/staff/AssignmentFields.jsx";
 import InviteSheet from "../../team/staff/InviteSheet.jsx";
 import InviteStatus from "../../team/staff/InviteStatus.jsx";
@@ -20,6 +21,7 @@ const WAYS = translated([
 
 export default function MemberScreen({ navigation, route }) {
 	const member = useRecord("member", route.params?.memberId);
+	const feature = useFeature("staff");
 	const [by, setBy] = useState("email");
 	const { form, asksEmail, invite, closeInvite, renew, isRenewing, remove, isRemoving } =
 		useMemberForm(member, by);
@@ -35,6 +37,18 @@ export default function MemberScreen({ navigation, route }) {
 			: t("team.member.nameHint");
 
 	useTitle(title);
+
+	if (!member && !feature.allowed) {
+		return (
+			<Screen>
+				<LockedFeature
+					feature="staff"
+					title={t("team.staff.accounts")}
+					message={t("team.staff.pitch")}
+				/>
+			</Screen>
+		);
+	}
 
 	return (
 		<Screen
