@@ -177,7 +177,12 @@ test("held sales are accepted and dismissed one by one, with their later changes
 	);
 	await expect(first).toContainText("Payment corrected to Bank");
 	await expect(first).toContainText("Ben isn't assigned to this location on this day.");
+	const heldBack = [];
+	await page.route(`${server.url}/held-sales/accept`, (route) => void heldBack.push(route));
 	await button(first, "Accept").click();
+	await expect.poll(() => heldBack.length).toBe(1);
+	await expect(button(second, "Dismiss")).toBeDisabled();
+	await heldBack[0].continue();
 	await expect(first).toBeHidden();
 	await button(second, "Dismiss").click();
 	await answer(page, "Dismiss this sale?", "Dismiss");

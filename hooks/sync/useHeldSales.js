@@ -44,5 +44,5 @@ export function useHeldSales() {
 		toast(t(verdict === "accept" ? "sync.held.accepted" : "sync.held.dismissed", { work }));
 	});
 	const isDeciding = (verdict, id) => busy && latest?.verdict === verdict && latest.id === id;
-	return { sales, decide, isDeciding };
+	return { sales, decide, busy, isDeciding };
 }

@@ -62,11 +62,12 @@ function AcceptButton({ feature, ...button }) {
 }
 
 export default function HeldSalesScreen({ navigation }) {
-	const { sales, decide, isDeciding } = useHeldSales();
+	const { sales, decide, busy, isDeciding } = useHeldSales();
 	const isOffline = useIsOffline();
 	const deciding = (verdict, id) => ({
 		grow: true,
-		disabled: isOffline,
+		// One decision runs at a time, and it lasts until the sync after it has ended.
+		disabled: isOffline || busy,
 		busy: isDeciding(verdict, id),
 		onPress() {
 			shieldNextRow();
