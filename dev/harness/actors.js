@@ -1,4 +1,5 @@
 /** People who use a dev server through its API, for the demo stall, tests and benchmarks. */
+import { setTimeout } from "node:timers/promises";
 import { LIMITS } from "@awning/core/base/limits.js";
 import { Records } from "@awning/core/records/records.js";
 import { hash, newId } from "../../server/services/secrets.js";
@@ -20,16 +21,28 @@ export const forgetRates = (server) => server.context.pool.query("DELETE FROM ra
 function actorFor(server, { token, account }) {
 	const http = createHttp({ baseUrl: server.url, token, timeout: 120_000 });
 	let lastStamp = 0;
+	// The same by the real clock, as the server's may stand still.
+	let caughtUpAt = 0;
+	function stamp() {
+		lastStamp = Math.max(server.context.now(), lastStamp + 1);
+		caughtUpAt = Math.max(Date.now(), caughtUpAt + 1);
+		return lastStamp;
+	}
+
 	const actor = {
 		token,
 		account,
 		http,
 		/** A command dated now, and after the last, unless `createdAt` says otherwise. */
 		command(type, payload, createdAt) {
-			lastStamp = Math.max(server.context.now(), lastStamp + 1);
-			return { id: newId(), type, createdAt: createdAt ?? lastStamp, payload };
+			return { id: newId(), type, createdAt: createdAt ?? stamp(), payload };
 		},
-		push: async (commands) => (await http.post("/sync", { commands })).results,
+
+		/** Stamps made at once run ahead of the clock, and the server would date them at their arrival. */
+		async push(commands) {
+			if (caughtUpAt > Date.now()) await setTimeout(caughtUpAt - Date.now() + 1);
+			return (await http.post("/sync", { commands })).results;
+		},
 
 		/** Pushes any number of commands, and throws unless they all apply. */
 		async apply(commands) {
